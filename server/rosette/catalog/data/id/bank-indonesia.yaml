@@ -1,0 +1,461 @@
+id: id-bank-indonesia
+name: Bank Indonesia
+country: Indonesia
+country_code: ID
+region: Asia
+years: [1953, null]
+printed_names: [BANK INDONESIA, NEGARA KESATUAN REPUBLIK INDONESIA]
+languages: [id]
+currencies:
+  idr: {code: IDR, unit: Rupiah, plural: Rupiah, printed: [RUPIAH]}
+history: >-
+  Bank Indonesia succeeded the colonial Javasche Bank in 1953. Inflation forced a new rupiah at 1,000 to one in 1965, and the Asian
+  crisis of 1997 brought today's large numbers. Its notes picture national heroes and the regions' cultures.
+series:
+  - id: id-2022
+    name: 2022 National Heroes series
+    years: [2022, null]
+    calendar: gregorian
+    tender: current
+    printer: peruri
+    material: cotton
+    rarity: common
+    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2022]}
+    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the hero in the portrait.}
+      - {id: security-thread}
+      - {id: see-through-register}
+      - {id: tactile-marks}
+      - {id: ascending-serial, side: back}
+    history: >-
+      Released for Independence Day in August 2022, this series keeps the heroes, dances and landscapes of 2016 in stronger colors.
+      Each value is five millimeters longer than the one below, which helps blind users, and the watermark now matches the portrait.
+      The three final zeros are printed small, which revived talk of a redenomination of the rupiah.
+    types:
+      - id: id-2022-1000
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '162'
+        size: [121, 65]
+        estimates: {UNC: 0.7}
+        front: {subject: Tjut Meutia, text: [TJUT MEUTIA], colors: [olive, green]}
+        back: {subject: The Tifa dance and Banda Neira, text: [TARI TIFA, BANDA NEIRA]}
+        history: >-
+          Tjut Meutia led Acehnese guerrillas until Dutch troops killed her in 1910. Banda Neira was once the center of the world's
+          nutmeg trade. This is the shortest note of the set.
+      - id: id-2022-2000
+        value: 2000
+        words: [DUA RIBU RUPIAH]
+        pick: '163'
+        size: [126, 65]
+        estimates: {UNC: 0.8}
+        front: {subject: Mohammad Hoesni Thamrin, text: [MOHAMMAD HOESNI THAMRIN], colors: [gray]}
+        back: {subject: The plate dance and Sianok Canyon, text: [TARI PIRING, NGARAI SIANOK]}
+        history: Thamrin spoke for Jakarta's poor in the colonial People's Council. The plate dance and the canyon both belong to West
+          Sumatra, home of the Minangkabau people.
+      - id: id-2022-5000
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '164'
+        size: [131, 65]
+        estimates: {UNC: 1}
+        front: {subject: Idham Chalid, text: [IDHAM CHALID], colors: [brown, orange]}
+        back: {subject: The Gambyong dance and Mount Bromo, text: [TARI GAMBYONG, GUNUNG BROMO]}
+        history: Idham Chalid chaired the Muslim organization Nahdlatul Ulama for 28 years. A Javanese dance of welcome shares the back
+          with the smoking crater of Bromo.
+      - id: id-2022-10000
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '165'
+        size: [136, 65]
+        estimates: {UNC: 2}
+        front: {subject: Frans Kaisiepo, text: [FRANS KAISIEPO], colors: [purple]}
+        back: {subject: The Pakarena dance and Wakatobi, text: [TARI PAKARENA, TAMAN NASIONAL WAKATOBI]}
+        history: Kaisiepo, born on Biak, campaigned for Papua to join Indonesia and became its governor. The fan dance and the coral
+          reefs on the back are from Sulawesi.
+      - id: id-2022-20000
+        value: 20000
+        words: [DUA PULUH RIBU RUPIAH]
+        pick: '166'
+        size: [141, 65]
+        estimates: {UNC: 3}
+        front: {subject: Sam Ratulangi, text: [RATULANGI], colors: [green]}
+        back: {subject: The Gong dance and Derawan, text: [TARI GONG, DERAWAN]}
+        history: Ratulangi, a mathematician and journalist, was the republic's first governor of Sulawesi. A Dayak dancer and the Derawan
+          Islands represent East Kalimantan on the back.
+      - id: id-2022-50000
+        value: 50000
+        words: [LIMA PULUH RIBU RUPIAH]
+        pick: '167'
+        size: [146, 65]
+        estimates: {UNC: 6}
+        front: {subject: Djuanda Kartawidjaja, text: [DJUANDA KARTAWIDJAJA], colors: [blue]}
+        back: {subject: The Legong dance and Komodo, text: [TARI LEGONG, TAMAN NASIONAL KOMODO]}
+        history: Prime Minister Djuanda declared in 1957 that the seas between the islands were Indonesian. The Balinese dancer makes
+          this a note that many tourists take home.
+      - id: id-2022-100000
+        value: 100000
+        words: [SERATUS RIBU RUPIAH]
+        pick: '168'
+        size: [151, 65]
+        estimates: {UNC: 10}
+        front: {subject: Sukarno and Mohammad Hatta, text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
+        back: {subject: The Betawi mask dance and Raja Ampat, text: [TARI TOPENG BETAWI, RAJA AMPAT]}
+        history: >-
+          Sukarno and Hatta proclaimed independence on 17 August 1945 and became the first president and vice president. Collectors
+          look for matching serials across all seven values.
+  - id: id-2016
+    name: 2016 National Heroes series
+    years: [2016, 2022]
+    calendar: gregorian
+    tender: current
+    printer: peruri
+    material: cotton
+    rarity: common
+    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2016]}
+    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a national hero.}
+      - {id: security-thread}
+      - {id: see-through-register}
+      - {id: tactile-marks}
+      - {id: latent-image}
+    history: >-
+      In December 2016 Indonesia replaced all seven notes at once for the first time. A currency law of 2011 required the name of the
+      unitary republic and the finance minister's signature beside the governor's. Heroes were chosen from across the archipelago, from
+      Aceh to Papua, and each back joins a regional dance with a landscape and a flower.
+    types:
+      - id: id-2016-1000
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '154'
+        size: [141, 65]
+        estimates: {UNC: 0.7}
+        front: {subject: Tjut Meutia, text: [TJUT MEUTIA], colors: [olive, gray]}
+        back: {subject: The Tifa dance and Banda Neira, text: [TARI TIFA, BANDA NEIRA]}
+        history: Tjut Meutia took command of her husband's fighters in Aceh's war against the Dutch. The drum dance comes from eastern
+          Indonesia, as does the spice island with its fort.
+      - id: id-2016-2000
+        value: 2000
+        words: [DUA RIBU RUPIAH]
+        pick: '155'
+        size: [141, 65]
+        estimates: {UNC: 0.8}
+        front: {subject: Mohammad Hoesni Thamrin, text: [MOHAMMAD HOESNI THAMRIN], colors: [gray]}
+        back: {subject: The plate dance and Sianok Canyon, text: [TARI PIRING, NGARAI SIANOK]}
+        history: Jakarta's main avenue is named for Thamrin, a Betawi politician who died under house arrest in 1941. People complained
+          that this note looked too like the 20,000.
+      - id: id-2016-5000
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '156'
+        size: [143, 65]
+        estimates: {UNC: 1}
+        front: {subject: Idham Chalid, text: [IDHAM CHALID], colors: [brown, orange]}
+        back: {subject: The Gambyong dance and Mount Bromo, text: [TARI GAMBYONG, GUNUNG BROMO]}
+        history: >-
+          Idham Chalid, a cleric from South Kalimantan, served as deputy prime minister and speaker of parliament. The year of printing,
+          in tiny type, lets collectors build date sets.
+      - id: id-2016-10000
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '157'
+        size: [145, 65]
+        estimates: {UNC: 2}
+        front: {subject: Frans Kaisiepo, text: [FRANS KAISIEPO], colors: [purple]}
+        back: {subject: The Pakarena dance and Wakatobi, text: [TARI PAKARENA, TAMAN NASIONAL WAKATOBI]}
+        history: Kaisiepo was the first Papuan hero to be pictured on the rupiah. Wakatobi, off southeast Sulawesi, is a marine park
+          that protects some of the richest reefs on earth.
+      - id: id-2016-20000
+        value: 20000
+        words: [DUA PULUH RIBU RUPIAH]
+        pick: '158'
+        size: [147, 65]
+        estimates: {UNC: 3}
+        front: {subject: Sam Ratulangi, text: [RATULANGI], colors: [green]}
+        back: {subject: The Gong dance and Derawan, text: [TARI GONG, DERAWAN]}
+        history: >-
+          Ratulangi, from Minahasa, earned a doctorate in Zurich and helped to prepare independence. The Dayak dancer performs standing
+          on a gong, with hornbill feathers in her hands.
+      - id: id-2016-50000
+        value: 50000
+        words: [LIMA PULUH RIBU RUPIAH]
+        pick: '159'
+        size: [149, 65]
+        estimates: {UNC: 6}
+        front: {subject: Djuanda Kartawidjaja, text: [DJUANDA KARTAWIDJAJA], colors: [blue]}
+        back: {subject: The Legong dance and Komodo, text: [TARI LEGONG, TAMAN NASIONAL KOMODO]}
+        history: Djuanda, an engineer, was Indonesia's last prime minister. The islands on the back shelter the Komodo dragon, and the
+          dancer performs the Legong of Bali's courts.
+      - id: id-2016-100000
+        value: 100000
+        words: [SERATUS RIBU RUPIAH]
+        pick: '160'
+        size: [151, 65]
+        estimates: {UNC: 10}
+        front: {subject: Sukarno and Mohammad Hatta, text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
+        back: {subject: The Betawi mask dance and Raja Ampat, text: [TARI TOPENG BETAWI, RAJA AMPAT]}
+        history: The two founders of the republic have shared its highest note since 1999. A masked dancer from Jakarta is set against
+          the limestone islets of Raja Ampat.
+      - id: id-2016-75000
+        value: 75000
+        words: [TUJUH PULUH LIMA RIBU RUPIAH]
+        pick: '161'
+        years: [2020, 2020]
+        commemorative: true
+        estimates: {UNC: 10}
+        front: {subject: 'Sukarno and Hatta, with the first flag raising', text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, green]}
+        back: {subject: Children in regional dress and a satellite}
+        history: For 75 years of independence the bank printed 75 million of these notes, at first allowing one per identity card. Almost
+          all were kept as souvenirs.
+  - id: id-2000
+    name: 2000 to 2014 issues
+    years: [2000, 2016]
+    calendar: gregorian
+    tender: current
+    printer: peruri
+    material: cotton
+    rarity: common
+    front: {text: [BANK INDONESIA, DEWAN GUBERNUR, DEPUTI GUBERNUR]}
+    back: {text: [DENGAN RAHMAT TUHAN YANG MAHA ESA, BANK INDONESIA MENGELUARKAN UANG SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right], replacement: [X@@######]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a national hero.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      After the Asian financial crisis and the fall of Suharto, Bank Indonesia rebuilt its notes one value at a time. Each pictures
+      a hero of the struggle against colonial rule, with a scene from that hero's home region on the back. The year of printing appears
+      in small type apart from the series year, giving collectors long and inexpensive date runs.
+    types:
+      - id: id-2000-1000
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '141'
+        size: [141, 65]
+        estimates: {UNC: 0.7}
+        front: {subject: Kapitan Pattimura, text: [KAPITAN PATTIMURA], colors: [blue, green, purple]}
+        back: {subject: Maitara and Tidore islands, text: [PULAU MAITARA DAN TIDORE]}
+        history: Pattimura, shown with his machete, led a Moluccan revolt in 1817 and was hanged for it. This is probably the Indonesian
+          note most often found in beginners' collections.
+      - id: id-2000-2000
+        value: 2000
+        words: [DUA RIBU RUPIAH]
+        pick: '148'
+        years: [2009, 2016]
+        size: [141, 65]
+        estimates: {UNC: 0.8}
+        front: {subject: Prince Antasari, text: [PANGERAN ANTASARI], colors: [gray]}
+        back: {subject: Dayak dancers, text: [TARIAN ADAT DAYAK]}
+        history: Antasari led the Banjar War against the Dutch in southern Borneo until smallpox killed him in 1862. His was the first
+          2,000 rupiah note.
+      - id: id-2000-5000
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '142'
+        years: [2001, 2016]
+        size: [143, 65]
+        estimates: {UNC: 1.5}
+        front: {subject: Tuanku Imam Bonjol, text: [TUANKU IMAM BONJOL], colors: [brown, olive]}
+        back: {subject: A weaver of Pandai Sikek, text: [PENGRAJIN TENUN, PANDAI SIKEK]}
+        history: Imam Bonjol led the Padri movement in West Sumatra and died in exile. The weaver is making songket, a cloth patterned
+          with gold thread, in the same province.
+      - id: id-2000-10000
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        years: [2005, 2016]
+        size: [145, 65]
+        estimates: {UNC: 2.5}
+        front: {subject: Sultan Mahmud Badaruddin II, text: [SULTAN MAHMUD BADARUDDIN II], colors: [purple]}
+        back: {subject: A Limas house in Palembang, text: [RUMAH LIMAS, PALEMBANG]}
+        varieties:
+          - {name: Red-purple, pick: '143'}
+          - {name: Blue-purple, pick: '150'}
+        history: The sultan of Palembang fought both the British and the Dutch. The first, reddish version was mistaken for the 100,000,
+          so it turned bluish purple in 2010.
+      - id: id-2000-20000
+        value: 20000
+        words: [DUA PULUH RIBU RUPIAH]
+        pick: '144'
+        years: [2004, 2016]
+        size: [147, 65]
+        estimates: {UNC: 4}
+        front: {subject: Oto Iskandar di Nata, text: [OTO ISKANDAR DI NATA], colors: [green]}
+        back: {subject: Tea pickers, text: [PEMETIK TEH]}
+        history: Oto Iskandar di Nata, a Sundanese nationalist and minister in the first cabinet, was abducted and killed in 1945. The
+          tea gardens are those of his native West Java.
+      - id: id-2000-50000
+        value: 50000
+        words: [LIMA PULUH RIBU RUPIAH]
+        pick: '145'
+        years: [2005, 2016]
+        size: [149, 65]
+        estimates: {UNC: 7}
+        front: {subject: I Gusti Ngurah Rai, text: [I GUSTI NGURAH RAI], colors: [blue]}
+        back: {subject: 'The temple on Lake Beratan, Bali', text: [DANAU BERATAN, BEDUGUL]}
+        history: Ngurah Rai died with all his men in a last stand against the Dutch in 1946. Bali's airport bears his name, and the
+          lake temple is a much photographed sight.
+      - id: id-2000-100000
+        value: 100000
+        words: [SERATUS RIBU RUPIAH]
+        pick: '146'
+        years: [2004, 2016]
+        size: [151, 65]
+        estimates: {UNC: 12}
+        front: {subject: Sukarno and Hatta with the proclamation, text: [PROKLAMASI, SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
+        back: {subject: The parliament building in Jakarta}
+        history: >-
+          The two-sentence proclamation of independence is printed in full between its signers. A 2014 version with the republic's name
+          in the title is collected as a separate variety.
+  - id: id-1992
+    name: 1984 to 1999 issues
+    years: [1992, 2001]
+    calendar: gregorian
+    tender: withdrawn
+    printer: peruri
+    material: cotton
+    rarity: common
+    front: {text: [BANK INDONESIA, DIREKSI]}
+    back: {text: [BANK INDONESIA, BARANGSIAPA MENIRU MEMALSUKAN UANG KERTAS]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, replacement: [X@@######]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a national hero.}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      These notes span the boom of Suharto's later years and the crash of 1997, when the rupiah lost most of its value within months.
+      Wildlife, volcanoes and regional customs made them some of Asia's most colorful money. They have all been withdrawn, and the ten-year
+      period for exchange has ended. Unused bundles of the low values still supply dealers worldwide.
+    types:
+      - id: id-1992-100-1984
+        value: 100
+        words: [SERATUS RUPIAH]
+        pick: '122'
+        years: [1984, 1984]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: A Victoria crowned pigeon, text: ['1984', GOURA VICTORIA], colors: [red]}
+        back: {subject: The Tangga dam on the Asahan River, text: [BENDUNGAN TANGGA ASAHAN]}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the Garuda emblem.}
+        history: The crowned pigeon of New Guinea is the largest pigeon alive. The dam in North Sumatra was built to power an aluminum
+          smelter. Bird collectors keep the note popular.
+      - id: id-1992-500-1988
+        value: 500
+        words: [LIMA RATUS RUPIAH]
+        pick: '123'
+        years: [1988, 1988]
+        size: [140, 68]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: A Javan rusa stag, text: ['1988', RUSA TIMOR], colors: [green]}
+        back: {subject: The Bank Indonesia branch in Cirebon, text: [CIREBON]}
+        history: The rusa deer is native to Java, Bali and Timor. The domed bank building at Cirebon was put up for the colonial Javasche
+          Bank. The note lasted only four years.
+      - id: id-1992-100
+        value: 100
+        words: [SERATUS RUPIAH]
+        pick: '127'
+        years: [1992, 2000]
+        size: [136, 68]
+        estimates: {F: 0.2, XF: 0.5, UNC: 1}
+        front: {subject: A pinisi schooner, text: [PERAHU PINISI, '1992'], colors: [red, orange]}
+        back: {subject: Anak Krakatau, text: [ANAK GUNUNG KRAKATAU]}
+        history: The pinisi is the wooden trading ship of South Sulawesi. Online rumors of rare versions worth fortunes are unfounded;
+          this last 100 rupiah note is extremely common.
+      - id: id-1992-500
+        value: 500
+        words: [LIMA RATUS RUPIAH]
+        pick: '128'
+        years: [1992, 1999]
+        size: [140, 68]
+        estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
+        front: {subject: An orangutan, text: [ORANG UTAN, '1992'], colors: [green]}
+        back: {subject: A traditional house of East Kalimantan, text: [RUMAH ADAT KALIMANTAN TIMUR]}
+        history: The lounging orangutan made this the best-loved Indonesian note, and the butt of countless playground jokes. It is
+          a staple of wildlife collections and remains plentiful.
+      - id: id-1992-1000
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '129'
+        years: [1992, 2000]
+        size: [144, 68]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: Lake Toba, text: [DANAU TOBA, '1992'], colors: [blue]}
+        back: {subject: Stone jumping on Nias, text: [LOMPAT BATU PULAU NIAS]}
+        history: Lake Toba fills the crater of a supervolcano in Sumatra. On the island of Nias, young men prove themselves by leaping
+          a stone pillar two meters high.
+      - id: id-1992-5000
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '130'
+        size: [148, 68]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: A sasando and Rote weaving, text: [SASANDO ROTE, '1992'], colors: [brown]}
+        back: {subject: The crater lakes of Kelimutu, text: [DANAU KELIMUTU]}
+        history: The sasando is a tube zither from Rote with a resonator of palm leaf. Kelimutu, on Flores, has three crater lakes that
+          change color independently of each other.
+      - id: id-1992-10000
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '131'
+        years: [1992, 1998]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Sultan Hamengkubuwono IX and a scout camp, text: [HAMENGKU BUWONO IX, '1992'], colors: [purple, pink]}
+        back: {subject: Borobudur, text: [CANDI BOROBUDUR]}
+        history: The sultan of Yogyakarta backed the revolution, served as vice president and led the scout movement. Borobudur, built
+          around 800, is the world's largest Buddhist temple.
+      - id: id-1992-20000
+        value: 20000
+        words: [DUA PULUH RIBU RUPIAH]
+        pick: '132'
+        years: [1992, 1998]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: A red bird of paradise, text: [CENDRAWASIH MERAH], colors: [green, olive]}
+        back: {subject: Cloves and a map of Indonesia, text: [CENGKEH]}
+        history: The first 20,000 rupiah note pairs a bird of paradise with the spice that drew Europeans to the islands. A 1995 version
+          has a revised security thread.
+      - id: id-1992-50000
+        value: 50000
+        words: [LIMA PULUH RIBU RUPIAH]
+        pick: '133'
+        years: [1993, 1998]
+        estimates: {F: 3, XF: 8, UNC: 18}
+        front: {subject: Suharto among scenes of development, text: [BAPAK PEMBANGUNAN INDONESIA, SOEHARTO], colors: [blue, green, gray]}
+        back: {subject: Soekarno-Hatta airport}
+        history: Suharto had himself pictured as the Father of Development after 25 years in power. The note was called in soon after
+          his fall; a polymer version was sold in folders.
+      - id: id-1992-10000-1998
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '137'
+        years: [1998, 2005]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: Tjut Njak Dhien, text: [TJUT NJAK DHIEN, '1998'], colors: [brown, purple]}
+        back: {subject: Lake Segara Anak on Lombok, text: [SEGARA ANAK]}
+        history: Tjut Njak Dhien fought on in Aceh's forests after her husband's death, until she was old and nearly blind. The lake
+          lies in the crater of Mount Rinjani.
+      - id: id-1992-20000-1998
+        value: 20000
+        words: [DUA PULUH RIBU RUPIAH]
+        pick: '138'
+        years: [1998, 2004]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Ki Hadjar Dewantara, text: [KI HADJAR DEWANTARA, '1998'], colors: [green]}
+        back: {subject: A classroom, text: [KEGIATAN BELAJAR]}
+        history: >-
+          Dewantara founded the Taman Siswa schools for children shut out of Dutch education, and his birthday is National Education
+          Day. The note appeared at the height of the crisis.
+      - id: id-1992-50000-1999
+        value: 50000
+        words: [LIMA PULUH RIBU RUPIAH]
+        pick: '139'
+        years: [1999, 2005]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Wage Rudolf Soepratman, text: [WAGE RUDOLF SOEPRATMAN, '1999'], colors: [gray, purple, green]}
+        back: {subject: A flag raising, text: [PENGIBARAN BENDERA]}
+        history: Soepratman composed the national anthem and first played it on his violin in 1928. His portrait was brought in quickly
+          to replace that of the fallen Suharto.

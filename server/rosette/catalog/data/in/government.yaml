@@ -1,0 +1,66 @@
+id: in-government
+name: Government of India
+country: India
+country_code: IN
+region: Asia
+years: [1861, null]
+printed_names: [GOVERNMENT OF INDIA, भारत सरकार]
+languages: [en_IN, hi]
+currencies:
+  inr: {code: INR, unit: Rupee, plural: Rupees, printed: [RUPEE, RUPEES, रुपया]}
+history: >-
+  The colonial government issued India's paper money from 1861 until the Reserve Bank took over in the 1930s. The state kept the one
+  rupee note, which is signed by a finance ministry secretary.
+series:
+  - id: in-one-rupee
+    name: One rupee notes
+    years: [1957, 2020]
+    calendar: gregorian
+    tender: current
+    printer: india-security-press
+    material: paper
+    size: [97, 63]
+    rarity: common
+    front: {text: [GOVERNMENT OF INDIA, SECRETARY, MINISTRY OF FINANCE]}
+    back: {text: [GOVERNMENT OF INDIA]}
+    serial: {masks: ['##@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the lion capital of Ashoka.}
+      - {id: guilloche}
+      - {id: letterpress-serial}
+    history: >-
+      The one rupee note is the only Indian note issued by the government itself. In law it counts as a coin, so it makes no promise
+      to pay and pictures the rupee coin of its day. A finance ministry secretary signs it. It is a customary addition to wedding gifts,
+      which brings the sum to a lucky odd number.
+    types:
+      - id: in-one-rupee-1966
+        value: 1
+        words: [ONE RUPEE]
+        pick: '77'
+        years: [1966, 1980]
+        estimates: {F: 0.5, XF: 2, UNC: 4}
+        front: {subject: The rupee coin with the lion capital, colors: [purple, gray, brown]}
+        back: {subject: The dated side of the coin and a language panel}
+        history: The coin on the back shows the year between ears of wheat. Collectors build date runs, in which a few signatures and
+          inset letters are much scarcer than the rest.
+      - id: in-one-rupee-1981
+        value: 1
+        words: [ONE RUPEE]
+        pick: 78A
+        years: [1981, 1994]
+        estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
+        front: {subject: The rupee coin with the lion capital, colors: [blue, purple]}
+        back: {subject: The Sagar Samrat oil rig}
+        history: Sagar Samrat drilled the first well in the Bombay High offshore field in 1974. Printing stopped in 1994, when the note
+          cost more to make than it was worth.
+      - id: in-one-rupee-2015
+        value: 1
+        words: [ONE RUPEE]
+        pick: '117'
+        years: [2015, 2020]
+        material: cotton
+        estimates: {UNC: 1}
+        front: {subject: The rupee coin with the rupee sign, colors: [pink, green, blue]}
+        back: {subject: The Sagar Samrat oil rig}
+        history: The note was revived in 2015 after two decades, keeping its oil rig. Few reached shop tills, since dealers and gift
+          givers bought whole packs above face value.

@@ -1,0 +1,386 @@
+id: in-reserve-bank
+name: Reserve Bank of India
+country: India
+country_code: IN
+region: Asia
+years: [1935, null]
+printed_names: [RESERVE BANK OF INDIA, भारतीय रिज़र्व बैंक]
+languages: [en_IN, hi]
+currencies:
+  inr: {code: INR, unit: Rupee, plural: Rupees, printed: [RUPEES, रुपये]}
+history: >-
+  The Reserve Bank opened in 1935, issued its first notes in 1938 and was nationalized in 1949. It issues every Indian note above one
+  rupee, each stating its value in a panel of the country's languages.
+series:
+  - id: in-new-series
+    name: Mahatma Gandhi New Series
+    years: [2016, null]
+    calendar: gregorian
+    tender: current
+    printer: india-presses
+    material: cotton
+    rarity: common
+    front: {numerals: [bottom-right, left], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE
+          BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]}
+    back: {numerals: [top-right, bottom-left]}
+    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-left, bottom-right], replacement: [
+        '#@@ * ######', '##@ * ######']}
+    features:
+      - {id: watermark, side: front, at: [0.8, 0.45], check: Hold the note up to a light. The watermark shows Gandhi's portrait and
+          the value.}
+      - {id: see-through-register, side: front}
+      - {id: ascending-serial, side: front, at: [0.75, 0.88]}
+      - {id: microprint}
+    history: >-
+      On 8 November 2016 the government cancelled every 500 and 1,000 rupee note at four hours' notice, voiding about 86 percent of
+      India's cash. This smaller, brighter series was rushed out to refill the banks. Gandhi moved to the center, Devanagari numerals
+      joined the Western ones, and each back carries the spectacles logo of the Clean India campaign.
+    types:
+      - id: in-new-series-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '109'
+        years: [2017, null]
+        size: [123, 63]
+        estimates: {UNC: 1}
+        front: {subject: Mahatma Gandhi, colors: [brown]}
+        back: {subject: The wheel of the Sun Temple at Konark, text: [SUN TEMPLE, KONARK]}
+        features:
+          - {id: security-thread}
+        history: The stone wheel is one of 24 carved on the thirteenth-century Sun Temple in Odisha, built as the sun god's chariot.
+          Collectors search bundles for star replacements.
+      - id: in-new-series-20
+        value: 20
+        words: [TWENTY RUPEES]
+        pick: '110'
+        years: [2019, null]
+        size: [129, 63]
+        estimates: {UNC: 1}
+        front: {subject: Mahatma Gandhi, colors: [yellow, olive]}
+        back: {subject: The Ellora Caves, text: [ELLORA CAVES]}
+        features:
+          - {id: security-thread}
+        history: The last value to join the series shows Ellora in Maharashtra, where Buddhist, Hindu and Jain temples were cut from
+          one basalt cliff. First-year notes are the ones saved.
+      - id: in-new-series-50
+        value: 50
+        words: [FIFTY RUPEES]
+        pick: '111'
+        years: [2017, null]
+        size: [135, 66]
+        estimates: {UNC: 2}
+        front: {subject: Mahatma Gandhi, colors: [blue, teal]}
+        back: {subject: The stone chariot at Hampi, text: [HAMPI]}
+        features:
+          - {id: security-thread}
+        history: The granite chariot is a shrine to Garuda in the Vittala temple at Hampi, capital of the Vijayanagara empire. The fluorescent
+          blue makes this an easy favorite.
+      - id: in-new-series-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '112'
+        years: [2018, null]
+        size: [142, 66]
+        estimates: {UNC: 3}
+        front: {subject: Mahatma Gandhi, colors: [purple, blue]}
+        back: {subject: The Rani ki Vav stepwell, text: [RANI KI VAV]}
+        features:
+          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
+          - {id: raised-print}
+          - {id: tactile-marks}
+        history: Rani ki Vav, at Patan in Gujarat, is an eleventh-century stepwell lined with sculpture and long buried in silt. Fancy
+          serial numbers bring the only real premiums.
+      - id: in-new-series-200
+        value: 200
+        words: [TWO HUNDRED RUPEES]
+        pick: '113'
+        years: [2017, null]
+        size: [146, 66]
+        estimates: {UNC: 5}
+        front: {subject: Mahatma Gandhi, colors: [orange, yellow]}
+        back: {subject: The Great Stupa at Sanchi, text: [SANCHI STUPA]}
+        features:
+          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
+          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to blue.}
+          - {id: tactile-marks}
+        history: India's first 200 rupee note filled the gap between 100 and 500. It shows the Buddhist stupa begun by the emperor Ashoka
+          at Sanchi in Madhya Pradesh.
+      - id: in-new-series-500
+        value: 500
+        words: [FIVE HUNDRED RUPEES]
+        pick: '114'
+        size: [150, 66]
+        estimates: {UNC: 10}
+        front: {subject: Mahatma Gandhi, colors: [gray, olive]}
+        back: {subject: The Red Fort in Delhi, text: [RED FORT]}
+        features:
+          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
+          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to blue.}
+          - {id: tactile-marks}
+        history: >-
+          The prime minister speaks each Independence Day from Shah Jahan's Red Fort. Hurried early printings produced alignment errors
+          that specialists seek; this is also India's most forged note.
+      - id: in-new-series-2000
+        value: 2000
+        words: [TWO THOUSAND RUPEES]
+        pick: '116'
+        years: [2016, 2018]
+        tender: exchangeable
+        size: [166, 66]
+        estimates: {UNC: 35}
+        front: {subject: Mahatma Gandhi, colors: [pink, purple]}
+        back: {subject: The Mangalyaan Mars orbiter, text: [MANGALYAAN]}
+        features:
+          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
+          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to blue.}
+          - {id: tactile-marks}
+        history: Mangalyaan reached Mars in 2014, on India's first attempt. The note was called in from May 2023; it remains legal tender,
+          but only Reserve Bank offices exchange it.
+  - id: in-gandhi
+    name: Mahatma Gandhi series
+    years: [1996, 2018]
+    calendar: gregorian
+    tender: current
+    printer: india-presses
+    material: cotton
+    rarity: common
+    front: {numerals: [center, top-left, top-right], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO
+          PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]}
+    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-right, bottom-left], replacement: [
+        '#@@ * ######', '##@ * ######']}
+    features:
+      - {id: watermark, side: front, at: [0.15, 0.5], check: Hold the note up to a light. The watermark shows Gandhi's portrait.}
+      - {id: security-thread}
+      - {id: microprint}
+      - {id: uv-fibers}
+    history: >-
+      In 1996 Gandhi replaced Ashoka's lion capital as the main image on India's notes, in a smiling portrait taken from a photograph
+      of 1946. The series served through two decades of rapid growth. Stronger security features and a year on the back came in 2005,
+      star replacement notes in 2006, and the new rupee sign in 2011.
+    types:
+      - id: in-gandhi-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: 88A
+        years: [2002, 2011]
+        size: [117, 63]
+        estimates: {UNC: 1}
+        front: {subject: Mahatma Gandhi, colors: [green, orange]}
+        back: {subject: A farmer on a tractor}
+        varieties:
+          - {name: Undated, pick: 88A}
+          - {name: Dated on the back, pick: 94A}
+        history: The tractor and rising sun, carried over from the 1970s, celebrate the Green Revolution. Coins took over this value,
+          so the note had a short and intermittent run.
+      - id: in-gandhi-10
+        value: 10
+        words: [TEN RUPEES]
+        size: [137, 63]
+        estimates: {UNC: 1}
+        front: {subject: Mahatma Gandhi, colors: [orange, brown, purple]}
+        back: {subject: 'A rhinoceros, an elephant and a tiger'}
+        varieties:
+          - {name: Undated, pick: '89'}
+          - {name: 'Dated, without rupee sign', pick: '95'}
+          - {name: With rupee sign, pick: '102'}
+        history: >-
+          Three of India's great protected animals share the back of its most handled note. Collectors assemble it by governor's signature,
+          year and the small letter behind the serial.
+      - id: in-gandhi-20
+        value: 20
+        words: [TWENTY RUPEES]
+        years: [2001, 2018]
+        size: [147, 63]
+        estimates: {UNC: 1.5}
+        front: {subject: Mahatma Gandhi, colors: [red, orange]}
+        back: {subject: A palm-fringed bay in the Andaman Islands}
+        varieties:
+          - {name: Undated, pick: 89A}
+          - {name: 'Dated, without rupee sign', pick: '96'}
+          - {name: With rupee sign, pick: '103'}
+        history: The view is of North Bay and its lighthouse, near Port Blair in the Andamans. Travelers still hold the note up at the
+          spot to compare the two.
+      - id: in-gandhi-50
+        value: 50
+        words: [FIFTY RUPEES]
+        years: [1997, 2017]
+        size: [147, 73]
+        estimates: {UNC: 2}
+        front: {subject: Mahatma Gandhi, colors: [purple, pink]}
+        back: {subject: Parliament House in New Delhi}
+        varieties:
+          - {name: Undated, pick: '90'}
+          - {name: 'Dated, without rupee sign', pick: '97'}
+          - {name: With rupee sign, pick: '104'}
+        history: The circular Parliament House by Edwin Lutyens and Herbert Baker opened in 1927 and served until 2023. Early undated
+          printings are harder to find crisp than later ones.
+      - id: in-gandhi-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        size: [157, 73]
+        estimates: {UNC: 4}
+        front: {subject: Mahatma Gandhi, colors: [blue, green, purple]}
+        back: {subject: Kangchenjunga in the Himalayas}
+        varieties:
+          - {name: Undated, pick: '91'}
+          - {name: 'Dated, without rupee sign', pick: '98'}
+          - {name: With rupee sign, pick: '105'}
+        history: Kangchenjunga, on Sikkim's border with Nepal, is India's highest mountain. For weeks in late 2016 this was the largest
+          older note still valid, and people queued for it.
+      - id: in-gandhi-500
+        value: 500
+        words: [FIVE HUNDRED RUPEES]
+        years: [1997, 2016]
+        tender: withdrawn
+        size: [167, 73]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Mahatma Gandhi, colors: [olive, yellow, orange]}
+        back: {subject: Gandhi leading the Salt March}
+        varieties:
+          - {name: 'Undated, first colors', pick: '92', estimates: {F: 4, XF: 10, UNC: 25}}
+          - {name: 'Undated, revised colors', pick: '93'}
+          - {name: 'Dated, without rupee sign', pick: '99'}
+          - {name: With rupee sign, pick: '106'}
+        history: The back reproduces a Delhi sculpture of the 1930 march against the British salt tax. Cancelled overnight in 2016,
+          the note survives mostly in travelers' drawers.
+      - id: in-gandhi-1000
+        value: 1000
+        words: [ONE THOUSAND RUPEES]
+        years: [2000, 2016]
+        tender: withdrawn
+        size: [177, 73]
+        estimates: {F: 4, XF: 10, UNC: 22}
+        front: {subject: Mahatma Gandhi, colors: [pink, red, gray]}
+        back: {subject: 'An oil rig, a satellite, a harvester and a computer user'}
+        features:
+          - {id: color-shift-ink, side: front, check: Tilt the note. The central value turns from green to blue.}
+        varieties:
+          - {name: Undated, pick: '94'}
+          - {name: 'Dated, without rupee sign', pick: '100'}
+          - {name: With rupee sign, pick: '107'}
+        history: This value returned in 2000 after a 22-year absence, with a collage of the modern economy. It was demonetized again
+          in 2016, and is collected as a relic of that night.
+  - id: in-ashoka
+    name: Lion Capital series
+    years: [1970, 1997]
+    calendar: none
+    tender: current
+    printer: india-security-press
+    material: paper
+    rarity: common
+    front: {text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, GOVERNOR]}
+    serial: {masks: ['##@ ######', '#@@ ######', '@## ######']}
+    features:
+      - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the lion capital of Ashoka.}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      After independence the lion capital from Ashoka's pillar at Sarnath took the place of the king's portrait. The issues of the 1970s
+      and 1980s paired it with scenes of science, farming and Indian art. They carry no date, so collectors place them by the governor's
+      signature. Nearly all have staple holes, because banks pinned every bundle.
+    types:
+      - id: in-ashoka-2-tiger
+        value: 2
+        words: [TWO RUPEES]
+        pick: '53'
+        years: [1970, 1992]
+        size: [107, 63]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The lion capital, colors: [red, pink]}
+        back: {subject: A Bengal tiger}
+        history: >-
+          The tiger became India's national animal in 1973, when Project Tiger set up its first reserves. Many signatures and inset
+          letters make this a cheap field to specialize in.
+      - id: in-ashoka-2
+        value: 2
+        words: [TWO RUPEES]
+        pick: '79'
+        years: [1976, 1997]
+        size: [107, 63]
+        estimates: {F: 0.5, XF: 1, UNC: 2}
+        front: {subject: The lion capital, colors: [orange, red]}
+        back: {subject: The Aryabhata satellite}
+        history: >-
+          Aryabhata, India's first satellite, was launched on a Soviet rocket in 1975 and named for an ancient astronomer. Collectors
+          of space themes keep this little note in demand.
+      - id: in-ashoka-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '80'
+        years: [1975, 2002]
+        size: [117, 63]
+        estimates: {F: 0.5, XF: 1, UNC: 2}
+        front: {subject: The lion capital, colors: [green, orange]}
+        back: {subject: A farmer plowing with a tractor}
+        history: >-
+          A tractor at sunrise stands for the Green Revolution that ended India's dependence on imported grain. Printed for a quarter
+          century, it is found with many governors' signatures.
+      - id: in-ashoka-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '81'
+        years: [1975, 1992]
+        size: [137, 63]
+        estimates: {F: 0.5, XF: 2, UNC: 4}
+        front: {subject: The lion capital, colors: [brown, purple]}
+        back: {subject: 'Peacocks in a tree, with deer and horses'}
+        history: Two peacocks, the national bird, sit in a roundel of branches with animals around them. Indian collectors know it as
+          the peacock ten and prize its decorative back.
+      - id: in-ashoka-10-dhow
+        value: 10
+        words: [TEN RUPEES]
+        pick: '60'
+        years: [1970, 1992]
+        size: [137, 63]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: The lion capital, colors: [black, brown, gray]}
+        back: {subject: A dhow under sail}
+        history: A sailing dhow appeared on the ten rupee note from colonial days, recalling the Arabian Sea trade. Collectors call
+          it the boat note and sort it by signature.
+      - id: in-ashoka-10-shalimar
+        value: 10
+        words: [TEN RUPEES]
+        pick: '88'
+        years: [1992, 1996]
+        size: [137, 63]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The lion capital, colors: [purple, brown]}
+        back: {subject: The Shalimar Garden in Srinagar}
+        history: The Mughal emperor Jahangir laid out the Shalimar Garden in Kashmir in 1619. This design lasted only about four years
+          before the Gandhi ten replaced it.
+      - id: in-ashoka-20
+        value: 20
+        words: [TWENTY RUPEES]
+        pick: '82'
+        years: [1975, 2002]
+        size: [147, 63]
+        estimates: {F: 0.5, XF: 2, UNC: 4}
+        front: {subject: The lion capital, colors: [red, orange, purple]}
+        back: {subject: The wheel of the Sun Temple at Konark}
+        history: The twenty was introduced in the 1970s to reduce the number of tens needed. Its carved chariot wheel from Konark returned
+          on the ten rupee note of 2018.
+      - id: in-ashoka-50
+        value: 50
+        words: [FIFTY RUPEES]
+        pick: '84'
+        years: [1975, 1997]
+        size: [147, 73]
+        estimates: {F: 1, XF: 3, UNC: 6}
+        front: {subject: The lion capital, colors: [purple, blue]}
+        back: {subject: Parliament House in New Delhi}
+        varieties:
+          - {name: Without flag, pick: '83', estimates: {F: 3, XF: 8, UNC: 20}}
+          - {name: With flag, pick: '84'}
+        history: The first printings showed Parliament House with a bare flagpole. The national flag was soon added, and collectors
+          pay more for the earlier version without it.
+      - id: in-ashoka-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '86'
+        years: [1975, 1996]
+        size: [157, 73]
+        estimates: {F: 2, XF: 5, UNC: 10}
+        front: {subject: The lion capital, colors: [brown, blue, purple]}
+        back: {subject: 'Tea picking, a tractor and a dam'}
+        history: Farm work and irrigation fill the back of what was India's largest note from 1978 until 1987. Clean examples with only
+          small staple holes are the ones to keep.
