@@ -1,0 +1,265 @@
+id: ch-national-bank
+name: Swiss National Bank
+country: Switzerland
+country_code: CH
+region: Europe
+years: [1907, null]
+printed_names: [SCHWEIZERISCHE NATIONALBANK, BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA, BANCA NAZIUNALA SVIZRA]
+languages: [de_CH, fr_CH, it]
+currencies:
+  chf: {code: CHF, unit: Franc, plural: Francs, printed: [FRANKEN, FRANCS, FRANCHI]}
+history: The Swiss National Bank opened in 1907, taking over from dozens of cantonal and private issuers. Its notes are written
+  in the national languages and known for advanced security. Those from the sixth series onward can be exchanged without time
+  limit.
+series:
+  - id: ch-9
+    name: Ninth series
+    years: [2015, null]
+    calendar: none
+    tender: current
+    rarity: common
+    printer: orell-fussli
+    material: hybrid
+    front: {is_vertical: true, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+    back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+    serial: {masks: ['##@#######'], side: back, copies: 2}
+    features:
+      - {id: rolling-ink, side: front, check: Tilt the note. A golden arc sweeps across the globe.}
+      - {id: clear-window, side: front, check: Hold the note up to a light. The transparent Swiss cross becomes a Swiss flag.}
+      - {id: holographic-stripe, side: front, check: Tilt the note. Red and green numbers move in opposite directions along
+          the strip.}
+      - {id: microperforation}
+      - {id: raised-print, side: front}
+      - {id: tactile-marks, side: front}
+    history: Manuela Pfrunder's series, issued from 2016 to 2019, broke with portraits to show the many sides of Switzerland.
+      Each upright note has a theme, a pair of hands or a single hand, and a globe that turns a little further from one value
+      to the next. They are printed on a three-layer sandwich of paper and polymer. The serial's first two digits give the
+      year.
+    types:
+      - id: ch-9-10
+        value: 10
+        words: [Zehn Franken, Diesch Francs, Dix Francs, Dieci Franchi]
+        pick: '75'
+        years: [2016, null]
+        size: [70, 123]
+        estimates: {UNC: 17}
+        front: {subject: 'Hands conducting with a baton, and time zones', colors: [yellow]}
+        back: {subject: A watch movement and railway lines}
+        history: 'Time is the theme, standing for Swiss organization: a conductor''s hands, a watch movement and the railway
+          network. The International Bank Note Society named it the best note of 2017.'
+      - id: ch-9-20
+        value: 20
+        words: [Zwanzig Franken, Ventg Francs, Vingt Francs, Venti Franchi]
+        pick: '76'
+        size: [70, 130]
+        estimates: {UNC: 32}
+        front: {subject: A hand holding a prism, colors: [red]}
+        back: {subject: The Locarno film festival and butterflies}
+        history: Light stands for creativity here. A prism splits a beam on the front, and the back shows a film projected
+          onto the open-air screen in Locarno's Piazza Grande.
+      - id: ch-9-50
+        value: 50
+        words: [Fünfzig Franken, Tschuncanta Francs, Cinquante Francs, Cinquanta Franchi]
+        pick: '77'
+        size: [70, 137]
+        estimates: {UNC: 75}
+        front: {subject: A hand holding a dandelion, colors: [green]}
+        back: {subject: A paraglider over the Alps}
+        history: The first of the series takes wind as its subject, scattering dandelion seeds and carrying a paraglider over
+          glaciated peaks. Collectors voted it the best banknote of 2016.
+      - id: ch-9-100
+        value: 100
+        words: [Hundert Franken, Tschient Francs, Cent Francs, Cento Franchi]
+        years: [2017, null]
+        size: [70, 144]
+        estimates: {UNC: 145}
+        front: {subject: Cupped hands holding water, colors: [blue]}
+        back: {subject: An irrigation channel on a cliff in Valais}
+        history: Water represents the country's humanitarian tradition. The back shows one of the old channels that carry
+          meltwater along cliff faces in Valais. Issued in September 2019, it completed the series.
+      - id: ch-9-200
+        value: 200
+        words: [Zweihundert Franken, Duatschient Francs, Deux Cents Francs, Duecento Franchi]
+        years: [2016, null]
+        size: [70, 151]
+        estimates: {UNC: 280}
+        front: {subject: A hand pointing along three axes, colors: [brown]}
+        back: {subject: A particle collision in a detector}
+        history: Matter and science are the theme, with a particle collision like those recorded at CERN near Geneva. The
+          globe shows the continents as they lay in the age of the dinosaurs.
+      - id: ch-9-1000
+        value: 1000
+        words: [Tausend Franken, Milli Francs, Mille Francs, Mille Franchi]
+        years: [2017, null]
+        size: [70, 158]
+        estimates: {UNC: 1320}
+        front: {subject: A handshake, colors: [purple]}
+        back: {subject: The Federal Assembly in Bern}
+        history: One of the world's most valuable circulating notes is devoted to language, with a handshake and the multilingual
+          parliament. It is mostly used for saving, and collectors pay little above face value.
+  - id: ch-8
+    name: Eighth series
+    years: [1994, 2014]
+    calendar: none
+    tender: exchangeable
+    rarity: common
+    printer: orell-fussli
+    material: cotton
+    front: {is_vertical: true, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+    back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+    serial: {masks: ['##@#######'], side: back, copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: hologram, side: front, check: Tilt the note. The value in the silver foil appears to move.}
+      - {id: color-shift-ink, side: front}
+      - {id: windowed-thread, side: back}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: Jörg Zintzmeyer designed these upright notes on a computer, with portraits of twentieth-century Swiss artists
+      and a column of numerals, each made by a different security technique. All are the same width and grow longer with value.
+      The serial's first two digits give the year of printing. They were recalled in April 2021 and can be exchanged at the
+      National Bank indefinitely.
+    types:
+      - id: ch-8-10
+        value: 10
+        words: [Zehn Franken, Diesch Francs, Dix Francs, Dieci Franchi]
+        pick: '67'
+        years: [1995, 2013]
+        size: [74, 126]
+        estimates: {UNC: 20}
+        front: {subject: Le Corbusier, text: [Le Corbusier], colors: [yellow, orange]}
+        back: {subject: Buildings at Chandigarh and the Modulor}
+        varieties:
+          - {year: 1995, pick: '66'}
+          - {year: 2000, pick: '67'}
+        history: The architect Le Corbusier lifts his round spectacles. The back shows his government buildings at Chandigarh
+          in India and the Modulor, his scale of proportions based on the human body.
+      - id: ch-8-20
+        value: 20
+        words: [Zwanzig Franken, Ventg Francs, Vingt Francs, Venti Franchi]
+        pick: '69'
+        size: [74, 137]
+        estimates: {UNC: 36}
+        front: {subject: Arthur Honegger, text: [Arthur Honegger], colors: [red]}
+        back: {subject: 'Trumpet valves, a locomotive wheel and a score'}
+        varieties:
+          - {year: 1994, pick: '68'}
+          - {year: 2000, pick: '69'}
+        history: The composer Arthur Honegger loved steam engines, and the back combines a driving wheel with the score of
+          his Pacific 231. The earliest printings lack the perforated numeral added later.
+      - id: ch-8-50
+        value: 50
+        words: [Fünfzig Franken, Tschuncanta Francs, Cinquante Francs, Cinquanta Franchi]
+        pick: '71'
+        size: [74, 148]
+        estimates: {UNC: 85}
+        front: {subject: Sophie Taeuber-Arp, text: [Sophie Taeuber-Arp], colors: [green]}
+        back: {subject: Her Dada Head and abstract works}
+        varieties:
+          - {year: 1994, pick: '70'}
+          - {year: 2002, pick: '71'}
+        history: Sophie Taeuber-Arp, a painter, designer and dancer of the Zurich Dada circle, is the only woman in the series.
+          Her note came out first, in 1995, and shows her turned wooden head.
+      - id: ch-8-100
+        value: 100
+        words: [Hundert Franken, Tschient Francs, Cent Francs, Cento Franchi]
+        pick: '72'
+        years: [1996, 2014]
+        size: [74, 159]
+        estimates: {UNC: 155}
+        front: {subject: Alberto Giacometti, text: [Alberto Giacometti], colors: [blue]}
+        back: {subject: His sculpture Walking Man}
+        features:
+          - {id: microperforation, side: front}
+        history: The sculptor Alberto Giacometti came from the Italian-speaking Bregaglia valley. His gaunt Walking Man strides
+          across the back, seen from four sides. Only flawless examples sell for more than face value.
+      - id: ch-8-200
+        value: 200
+        words: [Zweihundert Franken, Duatschient Francs, Deux Cents Francs, Duecento Franchi]
+        pick: '73'
+        years: [1996, 2014]
+        size: [74, 170]
+        estimates: {UNC: 290}
+        front: {subject: Charles Ferdinand Ramuz, text: [Charles Ferdinand Ramuz], colors: [brown]}
+        back: {subject: 'Mountains, Lake Geneva and a manuscript'}
+        features:
+          - {id: microperforation, side: front}
+        history: The novelist Ramuz wrote about the farmers and winegrowers of French-speaking Switzerland, whose landscapes
+          appear behind his handwriting. This was a new denomination, introduced in place of the 500 francs.
+      - id: ch-8-1000
+        value: 1000
+        words: [Tausend Franken, Milli Francs, Mille Francs, Mille Franchi]
+        pick: '74'
+        years: [1996, 2014]
+        size: [74, 181]
+        estimates: {UNC: 1350}
+        front: {subject: Jacob Burckhardt, text: [Jacob Burckhardt], colors: [purple]}
+        back: {subject: Details of ancient and Renaissance architecture}
+        features:
+          - {id: microperforation, side: front}
+        history: The Basel historian Jacob Burckhardt shaped the modern idea of the Italian Renaissance, and the back shows
+          buildings that he studied. Its high face value keeps it out of most collections.
+  - id: ch-6
+    name: Sixth series
+    years: [1975, 1993]
+    calendar: none
+    tender: exchangeable
+    rarity: common
+    printer: orell-fussli
+    material: cotton
+    back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+    front: {text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+    serial: {masks: ['##@#######'], side: back, copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: Ernst and Ursula Hiestand's series was the first to be printed entirely in Switzerland and the first to include
+      Romansh, the fourth national language. It honors scientists and an architect, with their work shown upright on the back.
+      The notes were recalled in 2000 and were due to become worthless in 2020, until a change in the law made them exchangeable
+      indefinitely.
+    types:
+      - id: ch-6-10
+        value: 10
+        words: [Zehn Franken, Dix Francs, Dieci Franchi]
+        pick: '53'
+        years: [1979, 1992]
+        size: [137, 66]
+        estimates: {UNC: 22}
+        front: {subject: Leonhard Euler, text: [Leonhard Euler], colors: [red, orange]}
+        back: {subject: A water turbine and the solar system}
+        history: The Basel-born mathematician Leonhard Euler appears with diagrams from his work on turbines, optics and astronomy.
+          Mathematicians buy the note as a keepsake, which supports its price in new condition.
+      - id: ch-6-20
+        value: 20
+        words: [Zwanzig Franken, Vingt Francs, Venti Franchi]
+        pick: '55'
+        years: [1978, 1992]
+        size: [148, 70]
+        estimates: {UNC: 42}
+        front: {subject: Horace-Bénédict de Saussure, text: [Horace-Bénédict de Saussure], colors: [blue]}
+        back: {subject: Mountaineers and an ammonite}
+        history: The Geneva geologist de Saussure climbed Mont Blanc in 1787 to take measurements at the summit. His hair
+          hygrometer is on the front, and his climbing party and a fossil on the back.
+      - id: ch-6-50
+        value: 50
+        words: [Fünfzig Franken, Cinquante Francs, Cinquanta Franchi]
+        pick: '56'
+        years: [1978, 1988]
+        size: [159, 74]
+        estimates: {UNC: 95}
+        front: {subject: Konrad Gessner, text: [Konrad Gessner], colors: [green]}
+        back: {subject: 'An eagle owl, a primula and stars'}
+        history: Konrad Gessner, a sixteenth-century Zurich physician, tried to describe every known animal and plant. The
+          eagle owl from his History of Animals makes this a favorite with collectors of bird notes.
+      - id: ch-6-100
+        value: 100
+        words: [Hundert Franken, Cent Francs, Cento Franchi]
+        pick: '57'
+        size: [170, 78]
+        estimates: {UNC: 170}
+        front: {subject: Francesco Borromini, text: [Francesco Borromini], colors: [blue]}
+        back: {subject: The church of Sant'Ivo alla Sapienza}
+        history: Born beside Lake Lugano, Borromini became the most daring architect of baroque Rome. The back shows the spiral
+          lantern and floor plan of Sant'Ivo. This note opened the series in 1976.

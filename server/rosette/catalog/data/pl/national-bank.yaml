@@ -1,0 +1,280 @@
+id: pl-national-bank
+name: National Bank of Poland
+country: Poland
+country_code: PL
+region: Europe
+years: [1945, null]
+printed_names: [NARODOWY BANK POLSKI, POLSKA RZECZPOSPOLITA LUDOWA, RZECZPOSPOLITA POLSKA]
+languages: [pl]
+currencies:
+  pln: {code: PLN, unit: Złoty, plural: Złotych, printed: [ZŁOTYCH]}
+  plz: {code: PLZ, unit: Złoty, plural: Złotych, printed: [ZŁOTYCH, ZŁOTE]}
+history: The National Bank of Poland was founded in 1945 and served the communist state before becoming an independent central
+  bank. After the inflation of 1989 and 1990 it replaced 10,000 old złotych with one new złoty in 1995.
+series:
+  - id: pl-1994
+    name: Polish rulers
+    years: [1994, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    printer: de-la-rue-and-pwpw
+    material: cotton
+    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK], numerals: [top-left]}
+    back: {text: [NARODOWY BANK POLSKI, BANKNOTY EMITOWANE PRZEZ NARODOWY BANK POLSKI SĄ PRAWNYM ŚRODKIEM PŁATNICZYM W POLSCE]}
+    serial: {masks: ['@@ #######'], copies: 2, replacement: ['[YZ]@ #######']}
+    features:
+      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold it up to a light. The watermark shows the same ruler as
+          the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register, check: Hold it up to a light. The marks on the two sides join into a crown.}
+      - {id: microprint}
+    history: Poland removed four zeros from its currency on 1 January 1995 and introduced these notes by Andrzej Heidrich,
+      which show its rulers in historical order. The originals are dated 25 March 1994. Versions dated 2012 or later have
+      a clear watermark field and stronger security, and both remain valid. Collectors pay most for the first prefix, AA,
+      and for replacement notes.
+    types:
+      - id: pl-1994-10
+        value: 10
+        words: [DZIESIĘĆ ZŁOTYCH]
+        pick: '183'
+        size: [120, 60]
+        estimates: {UNC: 5}
+        front: {subject: Duke Mieszko I, text: [MIESZKO I], colors: [brown, green]}
+        back: {subject: A silver denar}
+        varieties:
+          - {year: 1994, pick: '173', estimates: {UNC: 9}}
+          - {year: 2012, pick: '183'}
+          - {year: 2016, pick: '183'}
+        history: Mieszko I, whose baptism in 966 is counted as the beginning of the Polish state, appears with rosettes from
+          the floor of Gniezno Cathedral. The back shows an early silver coin.
+      - id: pl-1994-20
+        value: 20
+        words: [DWADZIEŚCIA ZŁOTYCH]
+        pick: '184'
+        size: [126, 63]
+        estimates: {UNC: 9}
+        front: {subject: King Bolesław I the Brave, text: [BOLESŁAW I CHROBRY], colors: [pink, purple]}
+        back: {subject: A denar and the rotunda at Cieszyn}
+        varieties:
+          - {year: 1994, pick: '174', estimates: {UNC: 15}}
+          - {year: 2012, pick: '184'}
+          - {year: 2016, pick: '184'}
+        history: Bolesław the Brave was crowned Poland's first king in 1025. The back shows one of his coins beside the Romanesque
+          chapel of St Nicholas in Cieszyn, among the country's oldest buildings.
+      - id: pl-1994-50
+        value: 50
+        words: [PIĘĆDZIESIĄT ZŁOTYCH]
+        pick: '185'
+        size: [132, 66]
+        estimates: {UNC: 19}
+        front: {subject: King Casimir III the Great, text: [KAZIMIERZ III WIELKI], colors: [blue]}
+        back: {subject: 'The eagle from the royal seal, and Kraków'}
+        varieties:
+          - {year: 1994, pick: '175', estimates: {UNC: 28}}
+          - {year: 2012, pick: '185'}
+          - {year: 2017, pick: '185'}
+        history: Casimir the Great, said to have found Poland built of wood and left it built of stone, founded the university
+          in Kraków. The back shows his seal's eagle with the orb and scepter.
+      - id: pl-1994-100
+        value: 100
+        words: [STO ZŁOTYCH]
+        pick: '186'
+        size: [138, 69]
+        estimates: {UNC: 35}
+        front: {subject: King Władysław II Jagiełło, text: [WŁADYSŁAW II JAGIEŁŁO], colors: [green]}
+        back: {subject: 'An eagle, two swords and Malbork Castle'}
+        varieties:
+          - {year: 1994, pick: '176', estimates: {UNC: 48}}
+          - {year: 2012, pick: '186'}
+          - {year: 2018, pick: '186'}
+        history: Jagiełło united Poland with Lithuania and defeated the Teutonic Knights at Grunwald in 1410. The two swords
+          that they sent him as a challenge lie on the back, beside their castle.
+      - id: pl-1994-200
+        value: 200
+        words: [DWIEŚCIE ZŁOTYCH]
+        pick: '189'
+        size: [144, 72]
+        estimates: {UNC: 66}
+        front: {subject: King Sigismund I the Old, text: [ZYGMUNT I STARY], colors: [yellow, brown]}
+        back: {subject: An eagle and the courtyard of Wawel Castle}
+        varieties:
+          - {year: 1994, pick: '177', estimates: {UNC: 85}}
+          - {year: 2015, pick: '189'}
+          - {year: 2021, pick: '189'}
+        history: Sigismund the Old presided over Poland's Renaissance. The eagle entwined with his initial comes from his
+          chapel at Wawel. This was the highest value for more than twenty years.
+      - id: pl-1994-500
+        value: 500
+        words: [PIĘĆSET ZŁOTYCH]
+        pick: '190'
+        years: [2016, null]
+        size: [150, 75]
+        estimates: {UNC: 155}
+        front: {subject: King John III Sobieski, text: [JAN III SOBIESKI], colors: [gray, blue]}
+        back: {subject: Wilanów Palace and an eagle}
+        printer: pwpw
+        features:
+          - {id: rolling-ink, side: front}
+        history: John Sobieski, who relieved the siege of Vienna in 1683, appears with his palace at Wilanów. Added to the
+          series in 2017, the note is rarely seen in shops.
+  - id: pl-1975
+    name: Great Poles
+    years: [1974, 1993]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: pwpw
+    material: paper
+    size: [138, 63]
+    currency: plz
+    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK]}
+    back: {text: [NARODOWY BANK POLSKI]}
+    serial: {masks: ['@ #######', '@@ #######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold it up to a light. The watermark shows the Polish eagle.}
+      - {id: guilloche}
+      - {id: uv-ink}
+    history: Andrzej Heidrich's gallery of famous Poles began in the 1970s and outlasted communism. Every note is the same
+      size, and new values were added as inflation took hold, until the set ran from ten złotych to two million. Late printings
+      survive in unopened bundles and cost little, whereas first dates with a single-letter prefix can be valuable. Exchange
+      ended in 2010.
+    types:
+      - id: pl-1975-10
+        value: 10
+        words: [DZIESIĘĆ ZŁOTYCH]
+        pick: '148'
+        years: [1982, 1982]
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: Józef Bem, text: [JÓZEF BEM, POLSKA RZECZPOSPOLITA LUDOWA], colors: [teal, green]}
+        back: {subject: The value in an ornament}
+        history: General Józef Bem fought for Poland in 1831 and for Hungary in 1848. His note was issued under martial law
+          as a cheap substitute for a coin, and bears only one date.
+      - id: pl-1975-20
+        value: 20
+        words: [DWADZIEŚCIA ZŁOTYCH]
+        pick: '149'
+        years: [1982, 1982]
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: Romuald Traugutt, text: [ROMUALD TRAUGUTT, POLSKA RZECZPOSPOLITA LUDOWA], colors: [brown, purple]}
+        back: {subject: The value in an ornament}
+        history: Romuald Traugutt led the January Uprising against Russia and was hanged in Warsaw in 1864. Like the ten,
+          this simple note stood in for coins during the economic crisis of 1982.
+      - id: pl-1975-50
+        value: 50
+        words: [PIĘĆDZIESIĄT ZŁOTYCH]
+        pick: '142'
+        years: [1975, 1988]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: Karol Świerczewski, text: [KAROL ŚWIERCZEWSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [green]}
+        back: {subject: The Order of the Cross of Grunwald}
+        history: Karol Świerczewski, the General Walter of the Spanish Civil War, was a hero of communist propaganda after
+          his death in an ambush in 1947. The 1988 date is among the commonest European notes.
+      - id: pl-1975-100
+        value: 100
+        words: [STO ZŁOTYCH]
+        pick: '143'
+        years: [1975, 1988]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: Ludwik Waryński, text: [LUDWIK WARYŃSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [red]}
+        back: {subject: The masthead of a socialist newspaper, text: [PROLETARYAT]}
+        history: Ludwik Waryński founded Poland's first workers' party and died in a tsarist prison. The back reproduces the
+          title of its underground paper. For many Poles this red note sums up the People's Republic.
+      - id: pl-1975-200
+        value: 200
+        words: [DWIEŚCIE ZŁOTYCH]
+        pick: '144'
+        years: [1976, 1988]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Jarosław Dąbrowski, text: [JAROSŁAW DĄBROWSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [purple]}
+        back: {subject: The memorial to the Paris Communards, text: [ZA WASZĄ WOLNOŚĆ I NASZĄ]}
+        history: Jarosław Dąbrowski escaped Russian captivity and died commanding the forces of the Paris Commune in 1871.
+          The back shows a Paris memorial and the old Polish motto, For your freedom and ours.
+      - id: pl-1975-500
+        value: 500
+        words: [PIĘĆSET ZŁOTYCH]
+        pick: '145'
+        years: [1974, 1982]
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: Tadeusz Kościuszko, text: [TADEUSZ KOŚCIUSZKO, POLSKA RZECZPOSPOLITA LUDOWA], colors: [brown]}
+        back: {subject: The banner of the 1794 insurgents, text: [ŻYWIĄ Y BRONIĄ]}
+        history: Kościuszko fought for American independence and then led Poland's rising of 1794. The back shows the banner
+          of his peasant scythemen. This was the first of the series, and the 1974 date is sought after.
+      - id: pl-1975-1000
+        value: 1000
+        words: [TYSIĄC ZŁOTYCH]
+        pick: '146'
+        years: [1975, 1982]
+        estimates: {F: 0.3, XF: 1, UNC: 2.5}
+        front: {subject: Nicolaus Copernicus, text: [MIKOŁAJ KOPERNIK, POLSKA RZECZPOSPOLITA LUDOWA], colors: [blue]}
+        back: {subject: The sun-centered solar system}
+        history: Copernicus appears with his model of the planets circling the sun. He also wrote a treatise on money, observing
+          that bad coin drives out good. The note is popular with astronomy collectors.
+      - id: pl-1975-2000
+        value: 2000
+        words: [DWA TYSIĄCE ZŁOTYCH]
+        pick: '147'
+        years: [1977, 1982]
+        estimates: {F: 0.5, XF: 1.5, UNC: 3}
+        front: {subject: Duke Mieszko I, text: [MIESZKO I, POLSKA RZECZPOSPOLITA LUDOWA], colors: [brown, olive]}
+        back: {subject: King Bolesław the Brave, text: [BOLESŁAW CHROBRY]}
+        history: Poland's first Christian ruler is on one side and his son, its first king, on the other. It is the only note
+          of the series with two portraits, and anticipates today's royal designs.
+      - id: pl-1975-5000
+        value: 5000
+        words: [PIĘĆ TYSIĘCY ZŁOTYCH]
+        pick: '150'
+        years: [1982, 1988]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Frédéric Chopin, text: [FRYDERYK CHOPIN, POLSKA RZECZPOSPOLITA LUDOWA], colors: [green]}
+        back: {subject: Bars of a polonaise}
+        history: Chopin's portrait is paired with the opening bars of one of his polonaises. The note was introduced after
+          the steep price rises of 1982, and has a steady following among music lovers.
+      - id: pl-1975-10000
+        value: 10000
+        words: [DZIESIĘĆ TYSIĘCY ZŁOTYCH]
+        pick: '151'
+        years: [1987, 1988]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Stanisław Wyspiański, text: [STANISŁAW WYSPIAŃSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [teal,
+            purple]}
+        back: {subject: His painting of the Planty park in Kraków}
+        history: The Kraków painter and playwright Wyspiański appears with his view of the park below Wawel at dawn. It was
+          the last new design to name the Polish People's Republic.
+      - id: pl-1975-20000
+        value: 20000
+        words: [DWADZIEŚCIA TYSIĘCY ZŁOTYCH]
+        pick: '152'
+        years: [1989, 1989]
+        estimates: {F: 2, XF: 8, UNC: 20}
+        front: {subject: Marie Skłodowska-Curie, text: [MARIA SKŁODOWSKA-CURIE], colors: [brown, orange]}
+        back: {subject: The Ewa research reactor}
+        history: Warsaw-born Marie Curie won Nobel Prizes in both physics and chemistry, and named polonium for her homeland.
+          The back shows Poland's first nuclear reactor. Her fame keeps the note in demand.
+      - id: pl-1975-50000
+        value: 50000
+        words: [PIĘĆDZIESIĄT TYSIĘCY ZŁOTYCH]
+        pick: '153'
+        years: [1989, 1993]
+        estimates: {F: 2, XF: 8, UNC: 22}
+        front: {subject: Stanisław Staszic, text: [STANISŁAW STASZIC], colors: [brown, green]}
+        back: {subject: The Staszic Palace in Warsaw}
+        varieties:
+          - {year: 1989, pick: '153'}
+          - {year: 1993, pick: '159'}
+        history: Staszic was an Enlightenment priest, geologist and promoter of industry, whose Warsaw palace houses the Academy
+          of Sciences. The note appeared as monthly inflation peaked, and was reissued with more color in 1993.
+      - id: pl-1975-100000
+        value: 100000
+        words: [STO TYSIĘCY ZŁOTYCH]
+        pick: '154'
+        years: [1990, 1993]
+        estimates: {F: 3, XF: 10, UNC: 28}
+        front: {subject: Stanisław Moniuszko, text: [STANISŁAW MONIUSZKO], colors: [blue, gray]}
+        back: {subject: The Grand Theatre in Warsaw}
+        varieties:
+          - {year: 1990, pick: '154'}
+          - {year: 1993, pick: '160'}
+        history: Moniuszko, composer of Halka and father of Polish opera, is shown with the theater where he conducted. The
+          note was worth ten new złotych after the redenomination, so most were handed in.

@@ -1,0 +1,409 @@
+id: tr-central-bank
+name: Central Bank of the Republic of Türkiye
+country: Türkiye
+country_code: TR
+region: Europe
+years: [1931, null]
+printed_names: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]
+languages: [tr]
+currencies:
+  try: {code: TRY, unit: Lira, plural: Lira, printed: [TÜRK LİRASI]}
+  trl: {code: TRL, unit: Lira, plural: Lira, printed: [TÜRK LİRASI]}
+  new-lira: {unit: New Lira, plural: New Lira, printed: [YENİ TÜRK LİRASI]}
+history: Türkiye's central bank opened in 1931 and numbers its note series as emission groups. Nearly all show Mustafa Kemal
+  Atatürk. Decades of inflation led to a 20 million lira note before six zeros were dropped in 2005.
+series:
+  - id: tr-e9
+    name: Ninth emission
+    years: [2009, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    printer: turkish-banknote-plant
+    material: cotton
+    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR, BAŞKAN
+          YARDIMCISI]}
+    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, BANKNOT MATBAASI 2009]}
+    serial: {masks: ['@### ######'], side: back, copies: 2}
+    features:
+      - {id: watermark, side: front, at: [0.13, 0.5], check: Hold it up to a light. The watermark shows Atatürk and the value.}
+      - {id: holographic-stripe, side: front}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: iridescent-band, side: back}
+      - {id: see-through-register}
+    history: The ninth emission arrived on 1 January 2009, when the currency dropped the word 'new' and became simply the
+      Turkish lira again. Atatürk turns further toward the viewer as the values rise, and the backs honor figures of science
+      and the arts. Every note is dated 2009; the serial's first letter shows the printing. Inflation has since eroded most
+      of their value.
+    types:
+      - id: tr-e9-5
+        value: 5
+        words: [BEŞ TÜRK LİRASI]
+        pick: '222'
+        years: [2009, 2013]
+        size: [130, 64]
+        estimates: {UNC: 2}
+        front: {subject: Atatürk, colors: [brown]}
+        back: {subject: 'Aydın Sayılı, with an atom and DNA', text: [AYDIN SAYILI]}
+        history: Aydın Sayılı, a pioneering historian of science, appears with an atom, a strand of DNA and the solar system.
+          This first brown version was too easily confused with the fifty and was recolored.
+      - id: tr-e9-5-purple
+        value: 5
+        words: [BEŞ TÜRK LİRASI]
+        years: [2009, null]
+        size: [130, 64]
+        estimates: {UNC: 1}
+        front: {subject: Atatürk, colors: [purple]}
+        back: {subject: 'Aydın Sayılı, with an atom and DNA', text: [AYDIN SAYILI]}
+        history: In 2013 the five lira changed from brown to purple so that it would stand out from the fifty. It keeps the
+          historian Aydın Sayılı, who earned his doctorate at Harvard in 1942.
+      - id: tr-e9-10
+        value: 10
+        words: [ON TÜRK LİRASI]
+        pick: '223'
+        size: [136, 64]
+        estimates: {UNC: 1}
+        front: {subject: Atatürk, colors: [red]}
+        back: {subject: Cahit Arf and his formula, text: [CAHİT ARF]}
+        history: The mathematician Cahit Arf is shown with the formula for the invariant that bears his name, an abacus and
+          binary digits. Few banknotes print a real equation, which draws collectors of science themes.
+      - id: tr-e9-20
+        value: 20
+        words: [YİRMİ TÜRK LİRASI]
+        pick: '224'
+        size: [142, 68]
+        estimates: {UNC: 1.5}
+        front: {subject: Atatürk, colors: [green]}
+        back: {subject: The architect Kemaleddin and Gazi University, text: [MİMAR KEMALEDDİN]}
+        history: Kemaleddin led the movement that blended Ottoman forms with modern building. Behind him are his Gazi University
+          building in Ankara, an aqueduct, and a cube, sphere and cylinder.
+      - id: tr-e9-50
+        value: 50
+        words: [ELLİ TÜRK LİRASI]
+        pick: '225'
+        size: [148, 68]
+        estimates: {UNC: 3}
+        front: {subject: Atatürk, colors: [orange]}
+        back: {subject: 'Fatma Aliye, with books and a pen', text: [FATMA ALİYE]}
+        history: Fatma Aliye, among the first women novelists of the Ottoman Empire, wrote about marriage, work and education.
+          She is the only woman in the series and appears with her books and inkwell.
+      - id: tr-e9-100
+        value: 100
+        words: [YÜZ TÜRK LİRASI]
+        pick: '226'
+        size: [154, 72]
+        estimates: {UNC: 5}
+        front: {subject: Atatürk, colors: [blue]}
+        back: {subject: 'The composer Itri, with instruments', text: [ITRİ, BUHURİZADE MUSTAFA EFENDİ]}
+        history: Itri was a master of Ottoman classical music around 1700. Drums, a lute and a seated dervish playing the
+          reed flute surround him. The first printing, with prefix A, is the most collected.
+      - id: tr-e9-200
+        value: 200
+        words: [İKİ YÜZ TÜRK LİRASI]
+        pick: '227'
+        size: [160, 72]
+        estimates: {UNC: 8}
+        front: {subject: Atatürk, colors: [pink, purple]}
+        back: {subject: 'Yunus Emre, with roses and doves', text: [YUNUS EMRE, SEVELİM SEVİLELİM]}
+        history: The medieval Sufi poet Yunus Emre appears with his tomb and his line 'Let us love, let us be loved'. Worth
+          about 130 dollars in 2009, the top value now buys a small fraction of that.
+  - id: tr-e8
+    name: Eighth emission, new lira
+    years: [2005, 2008]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: turkish-banknote-plant
+    material: cotton
+    currency: new-lira
+    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR, YENİ TÜRK
+          LİRASI]}
+    back: {text: [YENİ TÜRK LİRASI, '2005']}
+    serial: {masks: ['@## ######'], copies: 2}
+    features:
+      - {id: watermark, side: front, at: [0.13, 0.5], check: Hold it up to a light. The watermark shows Atatürk.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: uv-fibers}
+    history: On 1 January 2005 Türkiye removed six zeros from its money and called the result the new Turkish lira. To ease
+      the change, the four lower values kept the look of the million-lira notes that they replaced. The series circulated
+      for only five years and could be exchanged until the end of 2019, so it now has value only to collectors.
+    types:
+      - id: tr-e8-1
+        value: 1
+        words: [BİR YENİ TÜRK LİRASI]
+        pick: '216'
+        size: [156, 76]
+        estimates: {F: 0.7, XF: 1.5, UNC: 4}
+        front: {subject: Atatürk, colors: [red, blue]}
+        back: {subject: The Atatürk Dam}
+        history: The Atatürk Dam on the Euphrates carries over from the one million lira. A coin of the same value circulated
+          beside the note and replaced it altogether in the next series.
+      - id: tr-e8-5
+        value: 5
+        words: [BEŞ YENİ TÜRK LİRASI]
+        pick: '217'
+        size: [162, 76]
+        estimates: {F: 1.5, XF: 4, UNC: 10}
+        front: {subject: Atatürk, colors: [brown, yellow]}
+        back: {subject: Atatürk's mausoleum in Ankara, text: [ANITKABİR]}
+        history: The back shows Anıtkabir, the colonnaded hilltop tomb of the republic's founder. Collectors like to pair
+          the note with the nearly identical five million lira to show the lost zeros.
+      - id: tr-e8-10
+        value: 10
+        words: [ON YENİ TÜRK LİRASI]
+        pick: '218'
+        size: [162, 76]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: Atatürk and the flag, colors: [red]}
+        back: {subject: The Piri Reis map and a ship}
+        history: The Ottoman admiral Piri Reis drew his world map in 1513, including one of the earliest outlines of South
+          America. That subject makes this the most popular note of the series.
+      - id: tr-e8-20
+        value: 20
+        words: [YİRMİ YENİ TÜRK LİRASI]
+        pick: '219'
+        size: [162, 76]
+        estimates: {F: 3, XF: 10, UNC: 28}
+        front: {subject: Atatürk, colors: [green]}
+        back: {subject: The ruins of Ephesus}
+        history: The ruins of Ephesus, a great Greek and Roman city near the Aegean coast, fill the back. Many of these notes
+          went home with tourists and missed the deadline for exchange.
+      - id: tr-e8-50
+        value: 50
+        words: [ELLİ YENİ TÜRK LİRASI]
+        pick: '220'
+        size: [152, 81]
+        estimates: {F: 7, XF: 22, UNC: 55}
+        front: {subject: Atatürk, colors: [orange]}
+        back: {subject: The rock formations of Cappadocia}
+        features:
+          - {id: hologram, side: front}
+        history: Cappadocia's cone-shaped rocks appear on a value that had no equivalent in the old currency. Its wider format
+          and foil patch were new, and few people put aside so large a sum.
+      - id: tr-e8-100
+        value: 100
+        words: [YÜZ YENİ TÜRK LİRASI]
+        pick: '221'
+        size: [158, 81]
+        estimates: {F: 14, XF: 40, UNC: 100}
+        front: {subject: Atatürk, colors: [blue]}
+        back: {subject: The Ishak Pasha Palace}
+        features:
+          - {id: hologram, side: front}
+        rarity: scarce
+        history: The Ishak Pasha Palace stands on a mountainside near Ararat. Worth five times the largest old note, this
+          is the hardest value of the series to find in uncirculated condition.
+  - id: tr-e7
+    name: Seventh emission
+    years: [1979, 2004]
+    calendar: none
+    tender: withdrawn
+    rarity: common
+    printer: turkish-banknote-plant
+    material: cotton
+    currency: trl
+    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR, BAŞKAN
+          YARDIMCISI]}
+    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]}
+    serial: {masks: ['@## ######'], copies: 2}
+    features:
+      - {id: watermark, side: front, at: [0.13, 0.5], check: Hold it up to a light. The watermark shows Atatürk.}
+      - {id: guilloche}
+      - {id: uv-fibers}
+    history: The seventh emission spans a quarter century of chronic inflation, climbing from ten lira to twenty million and
+      making every tourist a millionaire. All its notes cite the central bank law of 14 January 1970, which is often mistaken
+      for their date. They were replaced in 2005 at a million to one, and the last of them ceased to be exchangeable in 2016.
+    types:
+      - id: tr-e7-10
+        value: 10
+        words: [ON TÜRK LİRASI]
+        pick: '192'
+        years: [1979, 1987]
+        size: [122, 55]
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: Atatürk, colors: [green, gray]}
+        back: {subject: Children giving flowers to Atatürk}
+        history: Schoolchildren present flowers to Atatürk, who dedicated a national holiday to children. The smallest note
+          of the series was soon overtaken by coins, and is easy to find in new condition.
+      - id: tr-e7-100
+        value: 100
+        words: [YÜZ TÜRK LİRASI]
+        pick: '194'
+        years: [1983, 1989]
+        size: [131, 63]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: Atatürk, colors: [purple, brown]}
+        back: {subject: Mehmet Akif Ersoy and the national anthem, text: [MEHMET AKİF ERSOY]}
+        history: Mehmet Akif Ersoy wrote the words of the national anthem in 1921. Its opening verses appear with his Ankara
+          house and the citadel. Specialists distinguish two sizes of the watermark.
+      - id: tr-e7-500
+        value: 500
+        words: [BEŞ YÜZ TÜRK LİRASI]
+        pick: '195'
+        years: [1983, 1989]
+        size: [140, 72]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: Atatürk, colors: [blue]}
+        back: {subject: The İzmir clock tower}
+        features:
+          - {id: security-thread}
+        history: The ornate clock tower on İzmir's waterfront was built in 1901 for the sultan's jubilee. The note was a common
+          leftover from the first package holidays on the Aegean coast.
+      - id: tr-e7-1000
+        value: 1000
+        words: [BİN TÜRK LİRASI]
+        pick: '196'
+        years: [1986, 1992]
+        size: [140, 72]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: Atatürk, colors: [purple, blue]}
+        back: {subject: Mehmed the Conqueror and Istanbul, text: [FATİH SULTAN MEHMET]}
+        features:
+          - {id: security-thread}
+        history: Mehmed II, who took Constantinople in 1453, appears beside the city's skyline. An Ottoman sultan was an unusual
+          choice for the republic's money, which gives this inexpensive note its interest.
+      - id: tr-e7-5000
+        value: 5000
+        words: [BEŞ BİN TÜRK LİRASI]
+        pick: '198'
+        years: [1985, 1994]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Atatürk, colors: [brown, green]}
+        back: {subject: The Afşin-Elbistan power station}
+        features:
+          - {id: security-thread}
+        history: This value went through several versions. Earlier ones honor the poet Rumi, while this last one shows a coal-fired
+          power station in the southeast, a showpiece of state industry.
+      - id: tr-e7-10000
+        value: 10000
+        words: [ON BİN TÜRK LİRASI]
+        pick: '200'
+        years: [1982, 1995]
+        size: [146, 72]
+        estimates: {F: 0.5, XF: 1.5, UNC: 5}
+        front: {subject: Atatürk, colors: [purple, green]}
+        back: {subject: The architect Sinan and the Selimiye Mosque, text: [MİMAR SİNAN]}
+        features:
+          - {id: security-thread}
+        history: Sinan, chief architect to Süleyman the Magnificent, stands beside the mosque at Edirne that he considered
+          his masterpiece. The first printings, from when this was the top value, are the scarcer ones.
+      - id: tr-e7-20000
+        value: 20000
+        words: [YİRMİ BİN TÜRK LİRASI]
+        pick: '201'
+        years: [1988, 1997]
+        size: [152, 76]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: Atatürk, colors: [red, brown]}
+        back: {subject: The central bank's building in Ankara}
+        features:
+          - {id: security-thread}
+        history: The central bank put its own Ankara headquarters on this note in 1988. A cheaper reprint with a paler back
+          followed in 1995, when it had become little more than small change.
+      - id: tr-e7-50000
+        value: 50000
+        words: [ELLİ BİN TÜRK LİRASI]
+        pick: '204'
+        years: [1989, 1999]
+        size: [152, 76]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Atatürk, colors: [green, teal]}
+        back: {subject: The parliament building in Ankara}
+        features:
+          - {id: security-thread}
+        history: The Grand National Assembly, designed by the Austrian architect Clemens Holzmeister, fills the back. Worth
+          more than twenty dollars when it appeared, the note bought a few cents' worth a decade later.
+      - id: tr-e7-100000
+        value: 100000
+        words: [YÜZ BİN TÜRK LİRASI]
+        pick: '206'
+        years: [1991, 2001]
+        size: [158, 76]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: Atatürk and an equestrian monument, colors: [brown]}
+        back: {subject: Children giving flowers to Atatürk}
+        features:
+          - {id: security-thread}
+        history: The scene of children greeting Atatürk returns from the ten lira, at ten thousand times the value. The first
+          version has a patch of color-shifting ink that the later one omits.
+      - id: tr-e7-250000
+        value: 250000
+        words: [İKİ YÜZ ELLİ BİN TÜRK LİRASI]
+        pick: '211'
+        years: [1992, 2004]
+        size: [158, 76]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: Atatürk, colors: [blue]}
+        back: {subject: The Red Tower at Alanya}
+        features:
+          - {id: security-thread}
+        history: The octagonal Red Tower has guarded the Seljuk shipyard at Alanya since the thirteenth century. By the time
+          of the redenomination this quarter-million note was worth less than twenty US cents.
+      - id: tr-e7-500000
+        value: 500000
+        words: [BEŞ YÜZ BİN TÜRK LİRASI]
+        pick: '212'
+        years: [1993, 2004]
+        size: [160, 76]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Atatürk, colors: [purple]}
+        back: {subject: The Çanakkale Martyrs' Memorial}
+        features:
+          - {id: security-thread}
+        history: The four-pillared memorial above the Dardanelles honors the Ottoman dead of Gallipoli, the campaign that
+          made Atatürk's name. Visitors often confused this note with the five million, to their cost.
+      - id: tr-e7-1000000
+        value: 1000000
+        words: [BİR MİLYON TÜRK LİRASI]
+        pick: '213'
+        years: [1995, 2004]
+        size: [160, 76]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Atatürk, colors: [red, blue]}
+        back: {subject: The Atatürk Dam}
+        features:
+          - {id: security-thread}
+        history: Türkiye's first million-lira note shows the huge dam on the Euphrates, completed a few years earlier. It
+          became exactly one new lira in 2005 and is still a popular novelty gift.
+      - id: tr-e7-5000000
+        value: 5000000
+        words: [BEŞ MİLYON TÜRK LİRASI]
+        pick: '210'
+        years: [1997, 2004]
+        size: [162, 76]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Atatürk, colors: [brown, yellow]}
+        back: {subject: Atatürk's mausoleum in Ankara, text: [ANITKABİR]}
+        features:
+          - {id: security-thread}
+        history: Anıtkabir, where Atatürk was laid to rest in 1953, appears on the back. The note was the country's highest
+          value for nearly three years, until prices caught up with it as well.
+      - id: tr-e7-10000000
+        value: 10000000
+        words: [ON MİLYON TÜRK LİRASI]
+        pick: '214'
+        years: [1999, 2004]
+        size: [162, 76]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: Atatürk and the flag, colors: [red]}
+        back: {subject: The Piri Reis map and a ship}
+        features:
+          - {id: security-thread}
+        history: The back reproduces the 1513 map by the admiral Piri Reis, rediscovered in Topkapı Palace in 1929. The note
+          lost half its dollar value during the banking crisis of 2001.
+      - id: tr-e7-20000000
+        value: 20000000
+        words: [YİRMİ MİLYON TÜRK LİRASI]
+        pick: '215'
+        years: [2000, 2004]
+        size: [162, 76]
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {subject: Atatürk, colors: [green]}
+        back: {subject: The ruins of Ephesus}
+        features:
+          - {id: security-thread}
+        history: The highest denomination in Turkish history shows ancient Ephesus. For a time it had the largest number on
+          any circulating note in the world, yet it was worth only about fifteen dollars.
