@@ -9,8 +9,9 @@ languages: [en]
 currencies:
   usd: {code: USD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS]}
 all_denominations: [1, 2, 5, 10, 20, 50, 100, 500, 1000, 5000, 10000]
-history: Congress created the Federal Reserve in 1913, after repeated banking panics, to supply a currency that could expand with demand. Its twelve regional banks
-  issue the notes, and every one issued since 1914 remains legal tender.
+history: >-
+  Congress created the Federal Reserve in 1913, after repeated banking panics, to supply a currency that could expand
+  with demand. Its twelve regional banks issue the notes, and every one issued since 1914 remains legal tender.
 series:
   - id: us-frn-1928
     name: Federal Reserve Notes, Series 1928
@@ -21,11 +22,12 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: In July 1929 American paper money shrank by about a third and took on standard portraits. These first small Federal Reserve Notes promised redemption
-      in gold, a pledge that ended in 1933. The earliest show the district as a large number in the black seal; later printings replaced it with a letter.
+    history: >-
+      In July 1929 American paper money shrank by about a third and took on standard portraits. These first small
+      Federal Reserve Notes promised redemption in gold, a pledge that ended in 1933. The earliest show the district as
+      a large number in the black seal; later printings replaced it with a letter.
     front:
-      text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, REDEEMABLE IN GOLD ON DEMAND, OR IN GOLD OR LAWFUL MONEY, WILL PAY TO THE BEARER ON DEMAND, SERIES
-          OF 1928]
+      text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, REDEEMABLE IN GOLD ON DEMAND, OR IN GOLD OR LAWFUL MONEY, WILL PAY TO THE BEARER ON DEMAND, SERIES OF 1928]
       colors: [gray, green]
     back:
       text: [THE UNITED STATES OF AMERICA]
@@ -39,8 +41,7 @@ series:
         - &letters-2
           index: 0
           label: Federal Reserve Bank
-          meanings: {A: Boston, B: New York, C: Philadelphia, D: Cleveland, E: Richmond, F: Atlanta, G: Chicago, H: St. Louis, I: Minneapolis, J: Kansas City, K: Dallas,
-            L: San Francisco}
+          meanings: {A: Boston, B: New York, C: Philadelphia, D: Cleveland, E: Richmond, F: Atlanta, G: Chicago, H: St. Louis, I: Minneapolis, J: Kansas City, K: Dallas, L: San Francisco}
     features:
       - {id: raised-print, side: front, at: [0.5, 0.6], check: Run a fingernail across the portrait and the lettering. The ink feels rough.}
       - {id: colored-fibers, check: 'Look closely at a blank area. Tiny red and blue fibers lie in the paper, not printed on it.'}
@@ -69,8 +70,10 @@ series:
           - {name: 1928B, year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
           - {name: 1928C, year: 1928, signatures: [Walter O. Woods, Ogden L. Mills], seal: Green, rarity: rare, estimates: {F: 500, XF: 1500, UNC: 4000}}
           - {name: 1928D, year: 1928, signatures: [Walter O. Woods, William H. Woodin], seal: Green, rarity: rare, estimates: {F: 1000, XF: 3000, UNC: 6000}}
-        history: Lincoln, engraved after an 1864 photograph, is paired with his memorial, then only a few years old. Series 1928C and 1928D were printed in small
-          numbers during the Depression and are among the keys to the small-size fives.
+        history: >-
+          Lincoln, engraved after an 1864 photograph, is paired with his memorial, then only a few years old. Series
+          1928C and 1928D were printed in small numbers during the Depression and are among the keys to the small-size
+          fives.
       - id: us-frn-1928-10
         value: 10
         years: [1928, 1928]
@@ -92,8 +95,10 @@ series:
           - {name: 1928A, year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
           - {name: 1928B, year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
           - {name: 1928C, year: 1928, signatures: [Walter O. Woods, Ogden L. Mills], seal: Green, rarity: scarce, estimates: {F: 80, XF: 300, UNC: 900}}
-        history: Hamilton, the first Treasury secretary, moved to the ten with this issue. The car passing the Treasury Building on the back is a composite rather
-          than any one make. Numbered district seals and Series 1928C are the most collected.
+        history: >-
+          Hamilton, the first Treasury secretary, moved to the ten with this issue. The car passing the Treasury
+          Building on the back is a composite rather than any one make. Numbered district seals and Series 1928C are the
+          most collected.
       - id: us-frn-1928-20
         value: 20
         years: [1928, 1928]
@@ -115,8 +120,10 @@ series:
           - {name: 1928A, year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
           - {name: 1928B, year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
           - {name: 1928C, year: 1928, signatures: [Walter O. Woods, Ogden L. Mills], seal: Green, rarity: rare, estimates: {F: 350, XF: 1000, UNC: 3000}}
-        history: Jackson replaced Grover Cleveland on the twenty, an odd honor for a president who fought a central bank. The back shows the south front of the White
-          House. Series 1928C, issued only for Chicago and San Francisco, is the rarity.
+        history: >-
+          Jackson replaced Grover Cleveland on the twenty, an odd honor for a president who fought a central bank. The
+          back shows the south front of the White House. Series 1928C, issued only for Chicago and San Francisco, is the
+          rarity.
       - id: us-frn-1928-50
         value: 50
         years: [1928, 1928]
@@ -136,8 +143,10 @@ series:
         varieties:
           - {name: '1928', year: 1928, signatures: [H. T. Tate, Andrew W. Mellon], seal: Green}
           - {name: 1928A, year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
-        history: Grant, the Union commander and eighteenth president, is backed by the Capitol. Fifty dollars was more than two weeks of typical pay during the Depression,
-          so few were put aside, and crisp notes with numbered seals are sought after.
+        history: >-
+          Grant, the Union commander and eighteenth president, is backed by the Capitol. Fifty dollars was more than two
+          weeks of typical pay during the Depression, so few were put aside, and crisp notes with numbered seals are
+          sought after.
       - id: us-frn-1928-100
         value: 100
         years: [1928, 1928]
@@ -157,8 +166,10 @@ series:
         varieties:
           - {name: '1928', year: 1928, signatures: [H. T. Tate, Andrew W. Mellon], seal: Green}
           - {name: 1928A, year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
-        history: This note first joined Franklin with Independence Hall, a pairing that has lasted ever since. Collectors favor the gold clause and the numbered district
-          seal, and star replacements from any of the banks bring strong prices.
+        history: >-
+          This note first joined Franklin with Independence Hall, a pairing that has lasted ever since. Collectors favor
+          the gold clause and the numbered district seal, and star replacements from any of the banks bring strong
+          prices.
       - id: us-frn-1928-500
         value: 500
         years: [1928, 1928]
@@ -173,8 +184,9 @@ series:
           subject: The value in an ornamental frame
         varieties:
           - {name: '1928', year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
-        history: William McKinley, assassinated in 1901, appears on a note used mainly by banks and for large purchases. High values were retired from 1969, and the
-          gold-clause issue is distinctly harder to find than its 1934 successor.
+        history: >-
+          William McKinley, assassinated in 1901, appears on a note used mainly by banks and for large purchases. High
+          values were retired from 1969, and the gold-clause issue is distinctly harder to find than its 1934 successor.
       - id: us-frn-1928-1000
         value: 1000
         years: [1928, 1928]
@@ -189,8 +201,10 @@ series:
           subject: The value in an ornamental frame
         varieties:
           - {name: '1928', year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
-        history: Grover Cleveland, the first president to serve two separate terms, fronts a note that could once buy a new car. Banks have sent them in for destruction
-          since 1969. Souvenir copies are common, so authentication matters.
+        history: >-
+          Grover Cleveland, the first president to serve two separate terms, fronts a note that could once buy a new
+          car. Banks have sent them in for destruction since 1969. Souvenir copies are common, so authentication
+          matters.
   - id: us-frn-1934
     name: Federal Reserve Notes, Series 1934
     years: [1934, 1934]
@@ -200,12 +214,12 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: After the United States stopped paying out gold, Federal Reserve Notes were reworded to promise only lawful money. Series 1934 and its lettered successors
-      carried the country through the New Deal and the Second World War. Early printings have a vivid yellow-green seal, which collectors prefer to the darker blue-green
-      that followed.
+    history: >-
+      After the United States stopped paying out gold, Federal Reserve Notes were reworded to promise only lawful money.
+      Series 1934 and its lettered successors carried the country through the New Deal and the Second World War. Early
+      printings have a vivid yellow-green seal, which collectors prefer to the darker blue-green that followed.
     front:
-      text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', AND IS REDEEMABLE IN LAWFUL MONEY
-          AT THE UNITED STATES TREASURY, OR AT ANY FEDERAL RESERVE BANK, WILL PAY TO THE BEARER ON DEMAND, SERIES OF 1934]
+      text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', AND IS REDEEMABLE IN LAWFUL MONEY AT THE UNITED STATES TREASURY, OR AT ANY FEDERAL RESERVE BANK, WILL PAY TO THE BEARER ON DEMAND, SERIES OF 1934]
       colors: [gray, green]
     back:
       text: [THE UNITED STATES OF AMERICA]
@@ -239,8 +253,10 @@ series:
           - {name: 1934B, year: 1934, signatures: [W. A. Julian, Fred M. Vinson], seal: Green}
           - {name: 1934C, year: 1934, signatures: [W. A. Julian, John W. Snyder], seal: Green}
           - {name: 1934D, year: 1934, signatures: [Georgia Neese Clark, John W. Snyder], seal: Green}
-        history: Lincoln and his memorial appear on a five that shared wallets with blue-seal and red-seal notes of the same value. Worn examples are plentiful; light
-          green seals, stars and notes from the smaller districts earn the premiums.
+        history: >-
+          Lincoln and his memorial appear on a five that shared wallets with blue-seal and red-seal notes of the same
+          value. Worn examples are plentiful; light green seals, stars and notes from the smaller districts earn the
+          premiums.
       - id: us-frn-1934-10
         value: 10
         years: [1934, 1934]
@@ -263,8 +279,10 @@ series:
           - {name: 1934B, year: 1934, signatures: [W. A. Julian, Fred M. Vinson], seal: Green}
           - {name: 1934C, year: 1934, signatures: [W. A. Julian, John W. Snyder], seal: Green}
           - {name: 1934D, year: 1934, signatures: [Georgia Neese Clark, John W. Snyder], seal: Green}
-        history: Hamilton's ten was printed in vast numbers for wartime payrolls, and it is the old green-seal note most often found among family papers. The Treasury
-          Building fills the back. Condition and a star in the serial decide its value.
+        history: >-
+          Hamilton's ten was printed in vast numbers for wartime payrolls, and it is the old green-seal note most often
+          found among family papers. The Treasury Building fills the back. Condition and a star in the serial decide its
+          value.
       - id: us-frn-1934-20
         value: 20
         years: [1934, 1934]
@@ -287,8 +305,9 @@ series:
           - {name: 1934B, year: 1934, signatures: [W. A. Julian, Fred M. Vinson], seal: Green}
           - {name: 1934C, year: 1934, signatures: [W. A. Julian, John W. Snyder], seal: Green}
           - {name: 1934D, year: 1934, signatures: [Georgia Neese Clark, John W. Snyder], seal: Green}
-        history: The White House on the back of Jackson's twenty was re-engraved during Series 1934C to show the Truman balcony and fuller trees. Collectors like
-          to own both the old and the new back side by side.
+        history: >-
+          The White House on the back of Jackson's twenty was re-engraved during Series 1934C to show the Truman balcony
+          and fuller trees. Collectors like to own both the old and the new back side by side.
       - id: us-frn-1934-50
         value: 50
         years: [1934, 1934]
@@ -311,8 +330,9 @@ series:
           - {name: 1934B, year: 1934, signatures: [W. A. Julian, Fred M. Vinson], seal: Green}
           - {name: 1934C, year: 1934, signatures: [W. A. Julian, John W. Snyder], seal: Green}
           - {name: 1934D, year: 1934, signatures: [Georgia Neese Clark, John W. Snyder], seal: Green}
-        history: Grant's fifty, with the Capitol on the back, was a favorite for wartime savings kept at home. The plain 1934 series is the usual find, while the
-          lettered series were printed in far smaller numbers.
+        history: >-
+          Grant's fifty, with the Capitol on the back, was a favorite for wartime savings kept at home. The plain 1934
+          series is the usual find, while the lettered series were printed in far smaller numbers.
       - id: us-frn-1934-100
         value: 100
         years: [1934, 1934]
@@ -335,8 +355,9 @@ series:
           - {name: 1934B, year: 1934, signatures: [W. A. Julian, Fred M. Vinson], seal: Green}
           - {name: 1934C, year: 1934, signatures: [W. A. Julian, John W. Snyder], seal: Green}
           - {name: 1934D, year: 1934, signatures: [Georgia Neese Clark, John W. Snyder], seal: Green}
-        history: Franklin's hundred, with Independence Hall on the back, was hoarded at home and abroad through the war years. Circulated notes bring only a little
-          over face value, but later series and star replacements are scarce.
+        history: >-
+          Franklin's hundred, with Independence Hall on the back, was hoarded at home and abroad through the war years.
+          Circulated notes bring only a little over face value, but later series and star replacements are scarce.
       - id: us-frn-1934-500
         value: 500
         years: [1934, 1934]
@@ -352,8 +373,10 @@ series:
         varieties:
           - {name: '1934', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}
           - {name: 1934A, year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}
-        history: McKinley's five hundred is the most attainable of the American high denominations. Printing ended in 1945 and the notes were retired from 1969, though
-          they remain legal tender. Steady demand keeps even worn ones well above face value.
+        history: >-
+          McKinley's five hundred is the most attainable of the American high denominations. Printing ended in 1945 and
+          the notes were retired from 1969, though they remain legal tender. Steady demand keeps even worn ones well
+          above face value.
       - id: us-frn-1934-1000
         value: 1000
         years: [1934, 1934]
@@ -369,8 +392,10 @@ series:
         varieties:
           - {name: '1934', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}
           - {name: 1934A, year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}
-        history: Cleveland's thousand is the largest American note that most collectors can hope to own. It served banks and property deals before electronic transfers.
-          Pinholes and tellers' stamps are common, and untouched examples bring much more.
+        history: >-
+          Cleveland's thousand is the largest American note that most collectors can hope to own. It served banks and
+          property deals before electronic transfers. Pinholes and tellers' stamps are common, and untouched examples
+          bring much more.
       - id: us-frn-1934-5000
         value: 5000
         years: [1934, 1934]
@@ -385,8 +410,10 @@ series:
           subject: The value in an ornamental frame
         varieties:
           - {name: '1934', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}
-        history: James Madison, chief framer of the Constitution, appears on a note of which only a few hundred remain outstanding. Almost every example that turns
-          up unexpectedly is a souvenir copy, so expert authentication is essential.
+        history: >-
+          James Madison, chief framer of the Constitution, appears on a note of which only a few hundred remain
+          outstanding. Almost every example that turns up unexpectedly is a souvenir copy, so expert authentication is
+          essential.
       - id: us-frn-1934-10000
         value: 10000
         years: [1934, 1934]
@@ -401,8 +428,10 @@ series:
           subject: The value in an ornamental frame
         varieties:
           - {name: '1934', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}
-        history: Salmon P. Chase, Lincoln's Treasury secretary, fronts the largest note ever issued to the American public. A hundred of them were long displayed
-          at Binion's Horseshoe casino in Las Vegas. Reproductions vastly outnumber the genuine survivors.
+        history: >-
+          Salmon P. Chase, Lincoln's Treasury secretary, fronts the largest note ever issued to the American public. A
+          hundred of them were long displayed at Binion's Horseshoe casino in Las Vegas. Reproductions vastly outnumber
+          the genuine survivors.
   - id: us-frn-1950
     name: Federal Reserve Notes, Series 1950
     years: [1950, 1950]
@@ -412,11 +441,12 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: Series 1950 tidied the postwar dollar with smaller seals and serial numbers, and gave the district seal a toothed rim. It ran through five lettered revisions
-      into the 1960s. These were the last Federal Reserve Notes to promise payment to the bearer in lawful money, and the last without the motto In God We Trust.
+    history: >-
+      Series 1950 tidied the postwar dollar with smaller seals and serial numbers, and gave the district seal a toothed
+      rim. It ran through five lettered revisions into the 1960s. These were the last Federal Reserve Notes to promise
+      payment to the bearer in lawful money, and the last without the motto In God We Trust.
     front:
-      text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', AND IS REDEEMABLE IN LAWFUL MONEY
-          AT THE UNITED STATES TREASURY, OR AT ANY FEDERAL RESERVE BANK, WILL PAY TO THE BEARER ON DEMAND, SERIES 1950]
+      text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', AND IS REDEEMABLE IN LAWFUL MONEY AT THE UNITED STATES TREASURY, OR AT ANY FEDERAL RESERVE BANK, WILL PAY TO THE BEARER ON DEMAND, SERIES 1950]
       colors: [gray, green]
     back:
       text: [THE UNITED STATES OF AMERICA]
@@ -457,8 +487,9 @@ series:
           - {name: 1950C, year: 1950, signatures: [Elizabeth Rudel Smith, C. Douglas Dillon], seal: Green}
           - {name: 1950D, year: 1950, signatures: [Kathryn O'Hay Granahan, C. Douglas Dillon], seal: Green}
           - {name: 1950E, year: 1950, signatures: [Kathryn O'Hay Granahan, Henry H. Fowler], seal: Green, estimates: {F: 10, XF: 22, UNC: 50}}
-        history: Lincoln's five of the Eisenhower years shows his memorial beneath an empty sky, where the motto would later go. Most are common; Series 1950E, printed
-          for only three districts, is the one that collectors look for.
+        history: >-
+          Lincoln's five of the Eisenhower years shows his memorial beneath an empty sky, where the motto would later
+          go. Most are common; Series 1950E, printed for only three districts, is the one that collectors look for.
       - id: us-frn-1950-10
         value: 10
         years: [1950, 1950]
@@ -482,8 +513,9 @@ series:
           - {name: 1950C, year: 1950, signatures: [Elizabeth Rudel Smith, C. Douglas Dillon], seal: Green}
           - {name: 1950D, year: 1950, signatures: [Kathryn O'Hay Granahan, C. Douglas Dillon], seal: Green}
           - {name: 1950E, year: 1950, signatures: [Kathryn O'Hay Granahan, Henry H. Fowler], seal: Green, estimates: {F: 15, XF: 30, UNC: 70}}
-        history: Hamilton's ten still shows 1920s traffic outside the Treasury. Its lack of a motto is often mistaken for an error, but is normal for the series.
-          Crisp notes, stars and the short Series 1950E carry the premiums.
+        history: >-
+          Hamilton's ten still shows 1920s traffic outside the Treasury. Its lack of a motto is often mistaken for an
+          error, but is normal for the series. Crisp notes, stars and the short Series 1950E carry the premiums.
       - id: us-frn-1950-20
         value: 20
         years: [1950, 1950]
@@ -507,8 +539,9 @@ series:
           - {name: 1950C, year: 1950, signatures: [Elizabeth Rudel Smith, C. Douglas Dillon], seal: Green}
           - {name: 1950D, year: 1950, signatures: [Kathryn O'Hay Granahan, C. Douglas Dillon], seal: Green}
           - {name: 1950E, year: 1950, signatures: [Kathryn O'Hay Granahan, Henry H. Fowler], seal: Green, estimates: {F: 30, XF: 55, UNC: 120}}
-        history: Jackson's twenty shows the White House as remodeled under Truman, with its new balcony. So many were saved that worn ones are worth little more than
-          face value. Series 1950E and star notes are the exceptions.
+        history: >-
+          Jackson's twenty shows the White House as remodeled under Truman, with its new balcony. So many were saved
+          that worn ones are worth little more than face value. Series 1950E and star notes are the exceptions.
       - id: us-frn-1950-50
         value: 50
         years: [1950, 1950]
@@ -532,8 +565,9 @@ series:
           - {name: 1950C, year: 1950, signatures: [Elizabeth Rudel Smith, C. Douglas Dillon], seal: Green}
           - {name: 1950D, year: 1950, signatures: [Kathryn O'Hay Granahan, C. Douglas Dillon], seal: Green}
           - {name: 1950E, year: 1950, signatures: [Kathryn O'Hay Granahan, Henry H. Fowler], seal: Green, estimates: {F: 90, XF: 180, UNC: 400}}
-        history: Grant and the Capitol appear on a note that saw little daily use in the 1950s. Print runs were modest beside the lower values, so uncirculated examples
-          and stars from the smaller districts are hard to find.
+        history: >-
+          Grant and the Capitol appear on a note that saw little daily use in the 1950s. Print runs were modest beside
+          the lower values, so uncirculated examples and stars from the smaller districts are hard to find.
       - id: us-frn-1950-100
         value: 100
         years: [1950, 1950]
@@ -557,8 +591,10 @@ series:
           - {name: 1950C, year: 1950, signatures: [Elizabeth Rudel Smith, C. Douglas Dillon], seal: Green}
           - {name: 1950D, year: 1950, signatures: [Kathryn O'Hay Granahan, C. Douglas Dillon], seal: Green}
           - {name: 1950E, year: 1950, signatures: [Kathryn O'Hay Granahan, Henry H. Fowler], seal: Green, estimates: {F: 150, XF: 260, UNC: 550}}
-        history: Franklin's hundred of this period often emerges from safe-deposit boxes in lightly handled condition. Independence Hall stands on the back without
-          a motto. The final Series 1950E is much scarcer than the five before it.
+        history: >-
+          Franklin's hundred of this period often emerges from safe-deposit boxes in lightly handled condition.
+          Independence Hall stands on the back without a motto. The final Series 1950E is much scarcer than the five
+          before it.
   - id: us-frn-1963
     name: Federal Reserve Notes, 1963 to 1988
     years: [1963, 1988]
@@ -568,8 +604,10 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: With Series 1963 the dollar dropped its promise to pay the bearer and added In God We Trust to the back. The design then barely changed for a quarter
-      of a century, apart from an English-language Treasury seal in 1969. Collectors assemble these small-portrait notes by series, district and signature pair.
+    history: >-
+      With Series 1963 the dollar dropped its promise to pay the bearer and added In God We Trust to the back. The
+      design then barely changed for a quarter of a century, apart from an English-language Treasury seal in 1969.
+      Collectors assemble these small-portrait notes by series, district and signature pair.
     front:
       text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', 'WASHINGTON, D.C.']
       colors: [gray, green]
@@ -613,8 +651,10 @@ series:
           - {name: '1985', year: 1985, pick: '475', signatures: [Katherine Davalos Ortega, James A. Baker III], seal: Green}
           - {name: '1988', year: 1988, pick: '481', signatures: [Katherine Davalos Ortega, Nicholas F. Brady], seal: Green}
           - {name: 1988A, year: 1988, pick: '481', signatures: [Catalina Vasquez Villalpando, Nicholas F. Brady], seal: Green}
-        history: Lincoln's green-seal five took over as the silver certificates and red seals were retired. The names of states can be read along the top of his memorial.
-          Series 1969B, with a short-lived signature pair, is the hardest to find.
+        history: >-
+          Lincoln's green-seal five took over as the silver certificates and red seals were retired. The names of states
+          can be read along the top of his memorial. Series 1969B, with a short-lived signature pair, is the hardest to
+          find.
       - id: us-frn-1963-10
         value: 10
         years: [1963, 1988]
@@ -644,8 +684,10 @@ series:
           - {name: 1981A, year: 1981, pick: '470', signatures: [Katherine Davalos Ortega, Donald T. Regan], seal: Green}
           - {name: '1985', year: 1985, pick: '476', signatures: [Katherine Davalos Ortega, James A. Baker III], seal: Green}
           - {name: 1988A, year: 1988, pick: '482', signatures: [Catalina Vasquez Villalpando, Nicholas F. Brady], seal: Green}
-        history: Hamilton faces left on this ten, in a portrait after John Trumbull, and the Treasury Building keeps its vintage street scene. Circulated notes still
-          turn up in change; collectors want crisp examples, stars and Series 1969B.
+        history: >-
+          Hamilton faces left on this ten, in a portrait after John Trumbull, and the Treasury Building keeps its
+          vintage street scene. Circulated notes still turn up in change; collectors want crisp examples, stars and
+          Series 1969B.
       - id: us-frn-1963-20
         value: 20
         years: [1963, 1988]
@@ -674,8 +716,9 @@ series:
           - {name: 1981A, year: 1981, pick: '471', signatures: [Katherine Davalos Ortega, Donald T. Regan], seal: Green}
           - {name: '1985', year: 1985, pick: '477', signatures: [Katherine Davalos Ortega, James A. Baker III], seal: Green}
           - {name: 1988A, year: 1988, pick: '483', signatures: [Catalina Vasquez Villalpando, Nicholas F. Brady], seal: Green}
-        history: Jackson's twenty became the standard note of the first cash machines, with the south front of the White House on its back. Heavy use left relatively
-          few uncirculated, and Series 1969B is scarce in any grade.
+        history: >-
+          Jackson's twenty became the standard note of the first cash machines, with the south front of the White House
+          on its back. Heavy use left relatively few uncirculated, and Series 1969B is scarce in any grade.
       - id: us-frn-1963-50
         value: 50
         years: [1963, 1988]
@@ -703,8 +746,9 @@ series:
           - {name: 1981A, year: 1981, pick: '472', signatures: [Katherine Davalos Ortega, Donald T. Regan], seal: Green}
           - {name: '1985', year: 1985, pick: '478', signatures: [Katherine Davalos Ortega, James A. Baker III], seal: Green}
           - {name: '1988', year: 1988, pick: '484', signatures: [Katherine Davalos Ortega, Nicholas F. Brady], seal: Green}
-        history: Grant and the Capitol appear on a fifty that inflation slowly turned into everyday money. Few collectors could afford to set them aside when new,
-          which gives uncirculated early series and star notes a solid premium.
+        history: >-
+          Grant and the Capitol appear on a fifty that inflation slowly turned into everyday money. Few collectors could
+          afford to set them aside when new, which gives uncirculated early series and star notes a solid premium.
       - id: us-frn-1963-100
         value: 100
         years: [1963, 1988]
@@ -731,8 +775,9 @@ series:
           - {name: 1981A, year: 1981, pick: '473', signatures: [Katherine Davalos Ortega, Donald T. Regan], seal: Green}
           - {name: '1985', year: 1985, pick: '479', signatures: [Katherine Davalos Ortega, James A. Baker III], seal: Green}
           - {name: '1988', year: 1988, pick: '485', signatures: [Katherine Davalos Ortega, Nicholas F. Brady], seal: Green}
-        history: Franklin's hundred became the highest note in issue in 1969 and a store of value around the world. It has no thread or watermark, and skilled forgeries
-          of it prompted the security changes of the 1990s.
+        history: >-
+          Franklin's hundred became the highest note in issue in 1969 and a store of value around the world. It has no
+          thread or watermark, and skilled forgeries of it prompted the security changes of the 1990s.
   - id: us-frn-1990
     name: Federal Reserve Notes, 1990 to 1995
     years: [1990, 1995]
@@ -742,9 +787,10 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: Color copiers and scanners forced the first new defenses on the dollar in decades. From Series 1990 a lettered polyester thread was buried in the paper
-      and a line of microprint was wrapped around the portrait. The familiar small-portrait look was otherwise kept, making this a brief bridge to the redesign of
-      1996.
+    history: >-
+      Color copiers and scanners forced the first new defenses on the dollar in decades. From Series 1990 a lettered
+      polyester thread was buried in the paper and a line of microprint was wrapped around the portrait. The familiar
+      small-portrait look was otherwise kept, making this a brief bridge to the redesign of 1996.
     front:
       text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', 'WASHINGTON, D.C.']
       colors: [gray, green]
@@ -778,8 +824,9 @@ series:
         varieties:
           - {name: '1993', year: 1993, pick: '491', signatures: [Mary Ellen Withrow, Lloyd Bentsen], seal: Green}
           - {name: '1995', year: 1995, pick: '498', signatures: [Mary Ellen Withrow, Robert E. Rubin], seal: Green}
-        history: The five was the last value to receive the thread, beginning with Series 1993. It is the final note with Lincoln's small portrait, which had been
-          in use since the 1920s, and makes an inexpensive type piece.
+        history: >-
+          The five was the last value to receive the thread, beginning with Series 1993. It is the final note with
+          Lincoln's small portrait, which had been in use since the 1920s, and makes an inexpensive type piece.
       - id: us-frn-1990-10
         value: 10
         years: [1990, 1995]
@@ -801,8 +848,9 @@ series:
           - {name: '1990', year: 1990, pick: '486', signatures: [Catalina Vasquez Villalpando, Nicholas F. Brady], seal: Green}
           - {name: '1993', year: 1993, pick: '492', signatures: [Mary Ellen Withrow, Lloyd Bentsen], seal: Green}
           - {name: '1995', year: 1995, pick: '499', signatures: [Mary Ellen Withrow, Robert E. Rubin], seal: Green}
-        history: This was the last ten to show the Treasury Building from its corner, with pedestrians and an old car passing by. Hamilton received a new portrait
-          in 2000, and many people saved these as they disappeared.
+        history: >-
+          This was the last ten to show the Treasury Building from its corner, with pedestrians and an old car passing
+          by. Hamilton received a new portrait in 2000, and many people saved these as they disappeared.
       - id: us-frn-1990-20
         value: 20
         years: [1990, 1995]
@@ -824,8 +872,9 @@ series:
           - {name: '1990', year: 1990, pick: '487', signatures: [Catalina Vasquez Villalpando, Nicholas F. Brady], seal: Green}
           - {name: '1993', year: 1993, pick: '493', signatures: [Mary Ellen Withrow, Lloyd Bentsen], seal: Green}
           - {name: '1995', year: 1995, pick: '500', signatures: [Mary Ellen Withrow, Robert E. Rubin], seal: Green}
-        history: Jackson's last small-portrait twenty is also the last to show the south side of the White House, as the 1998 redesign turned to the north front.
-          Star notes and uncirculated runs interest collectors most.
+        history: >-
+          Jackson's last small-portrait twenty is also the last to show the south side of the White House, as the 1998
+          redesign turned to the north front. Star notes and uncirculated runs interest collectors most.
       - id: us-frn-1990-50
         value: 50
         years: [1990, 1993]
@@ -846,8 +895,9 @@ series:
         varieties:
           - {name: '1990', year: 1990, pick: '488', signatures: [Catalina Vasquez Villalpando, Nicholas F. Brady], seal: Green}
           - {name: '1993', year: 1993, pick: '494', signatures: [Mary Ellen Withrow, Lloyd Bentsen], seal: Green}
-        history: Only two series of Grant's fifty were made with the thread and the old portrait before the large-head note arrived in 1997. The Capitol fills the
-          back. Star replacements from this short run are hard to find.
+        history: >-
+          Only two series of Grant's fifty were made with the thread and the old portrait before the large-head note
+          arrived in 1997. The Capitol fills the back. Star replacements from this short run are hard to find.
       - id: us-frn-1990-100
         value: 100
         years: [1990, 1993]
@@ -868,8 +918,9 @@ series:
         varieties:
           - {name: '1990', year: 1990, pick: '489', signatures: [Catalina Vasquez Villalpando, Nicholas F. Brady], seal: Green}
           - {name: '1993', year: 1993, pick: '495', signatures: [Mary Ellen Withrow, Lloyd Bentsen], seal: Green}
-        history: Franklin's hundred was the first note to get the new thread, reaching the public in 1991. Great numbers went abroad as the Soviet bloc opened, then
-          came home to be destroyed after the redesign of 1996.
+        history: >-
+          Franklin's hundred was the first note to get the new thread, reaching the public in 1991. Great numbers went
+          abroad as the Soviet bloc opened, then came home to be destroyed after the redesign of 1996.
   - id: us-frn-1996
     name: Federal Reserve Notes, large portrait
     years: [1996, 2006]
@@ -879,9 +930,10 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: The first full redesign since the 1920s began with the hundred in 1996 and reached the five and ten in 2000. Portraits grew and moved off center to make
-      room for a watermark, one Federal Reserve seal replaced the twelve district seals, and the serial gained a leading letter for the series. Collectors call them
-      big heads.
+    history: >-
+      The first full redesign since the 1920s began with the hundred in 1996 and reached the five and ten in 2000.
+      Portraits grew and moved off center to make room for a watermark, one Federal Reserve seal replaced the twelve
+      district seals, and the serial gained a leading letter for the series. Collectors call them big heads.
     front:
       text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', UNITED STATES FEDERAL RESERVE SYSTEM]
       colors: [gray, green]
@@ -906,13 +958,11 @@ series:
             - &letters-4
               index: 0
               label: Series
-              meanings: {A: '1996', B: '1999', C: '2001', D: '2003', E: '2004', F: 2003A, G: 2004A, H: '2006', I: '2006', J: '2009', K: 2006A, L: 2009A, M: '2013',
-                N: '2017', P: 2017A, Q: '2021', R: '2025'}
+              meanings: {A: '1996', B: '1999', C: '2001', D: '2003', E: '2004', F: 2003A, G: 2004A, H: '2006', I: '2006', J: '2009', K: 2006A, L: 2009A, M: '2013', N: '2017', P: 2017A, Q: '2021', R: '2025'}
             - &letters-5
               index: 1
               label: Federal Reserve Bank
-              meanings: {A: Boston, B: New York, C: Philadelphia, D: Cleveland, E: Richmond, F: Atlanta, G: Chicago, H: St. Louis, I: Minneapolis, J: Kansas City,
-                K: Dallas, L: San Francisco}
+              meanings: {A: Boston, B: New York, C: Philadelphia, D: Cleveland, E: Richmond, F: Atlanta, G: Chicago, H: St. Louis, I: Minneapolis, J: Kansas City, K: Dallas, L: San Francisco}
         features:
           - {id: watermark, side: front, at: [0.87, 0.48], check: Hold the note up to a light. A faint portrait of Lincoln appears in the blank space on the right.}
           - {id: security-thread, side: front, at: [0.17, 0.5], check: Hold the note up to a light. A strip left of the portrait reads USA FIVE.}
@@ -933,8 +983,10 @@ series:
           - {name: '2003', year: 2003, pick: '517', signatures: [Rosario Marin, John W. Snow], seal: Green, serial_prefix: D}
           - {name: 2003A, year: 2003, pick: '517', signatures: [Anna Escobedo Cabral, John W. Snow], seal: Green, serial_prefix: F}
           - {name: '2006', year: 2006, pick: 523A, signatures: [Anna Escobedo Cabral, Henry M. Paulson Jr.], seal: Green, serial_prefix: H}
-        history: Lincoln's enlarged portrait arrived in May 2000, backed by his memorial. Forgers bleached these fives and reprinted them as hundreds, since both
-          had a portrait watermark, and the design was replaced after only eight years.
+        history: >-
+          Lincoln's enlarged portrait arrived in May 2000, backed by his memorial. Forgers bleached these fives and
+          reprinted them as hundreds, since both had a portrait watermark, and the design was replaced after only eight
+          years.
       - id: us-frn-1996-10
         value: 10
         years: [1999, 2003]
@@ -967,8 +1019,9 @@ series:
           - {name: '1999', year: 1999, pick: '506', signatures: [Mary Ellen Withrow, Lawrence H. Summers], seal: Green, serial_prefix: B}
           - {name: '2001', year: 2001, pick: '511', signatures: [Rosario Marin, Paul H. O'Neill], seal: Green, serial_prefix: C}
           - {name: '2003', year: 2003, pick: '518', signatures: [Rosario Marin, John W. Snow], seal: Green, serial_prefix: D}
-        history: Hamilton was re-engraved for this ten, and the Treasury Building is seen head-on, without the old street scene. It lasted just three series before
-          color arrived in 2006, so a complete set is within easy reach.
+        history: >-
+          Hamilton was re-engraved for this ten, and the Treasury Building is seen head-on, without the old street
+          scene. It lasted just three series before color arrived in 2006, so a complete set is within easy reach.
       - id: us-frn-1996-20
         value: 20
         years: [1996, 2001]
@@ -1001,8 +1054,9 @@ series:
           - {name: '1996', year: 1996, pick: '501', signatures: [Mary Ellen Withrow, Robert E. Rubin], seal: Green, serial_prefix: A}
           - {name: '1999', year: 1999, pick: '507', signatures: [Mary Ellen Withrow, Lawrence H. Summers], seal: Green, serial_prefix: B}
           - {name: '2001', year: 2001, pick: '512', signatures: [Rosario Marin, Paul H. O'Neill], seal: Green, serial_prefix: C}
-        history: Released in September 1998, Jackson's large-portrait twenty switched the White House view from the south front to the north. It was superseded in
-          just five years. Stars and printing errors are what collectors keep.
+        history: >-
+          Released in September 1998, Jackson's large-portrait twenty switched the White House view from the south front
+          to the north. It was superseded in just five years. Stars and printing errors are what collectors keep.
       - id: us-frn-1996-50
         value: 50
         years: [1996, 2001]
@@ -1034,8 +1088,9 @@ series:
         varieties:
           - {name: '1996', year: 1996, pick: '502', signatures: [Mary Ellen Withrow, Robert E. Rubin], seal: Green, serial_prefix: A}
           - {name: '2001', year: 2001, pick: '513', signatures: [Rosario Marin, Paul H. O'Neill], seal: Green, serial_prefix: C}
-        history: Grant's fifty of October 1997 introduced the large, plain numeral on the back for people with low vision, beside the west front of the Capitol. Only
-          two series exist, and 2001 had much the smaller printing.
+        history: >-
+          Grant's fifty of October 1997 introduced the large, plain numeral on the back for people with low vision,
+          beside the west front of the Capitol. Only two series exist, and 2001 had much the smaller printing.
       - id: us-frn-1996-100
         value: 100
         years: [1996, 2006]
@@ -1073,8 +1128,10 @@ series:
           - {name: 2003A, year: 2003, pick: '519', signatures: [Anna Escobedo Cabral, John W. Snow], seal: Green, serial_prefix: F}
           - {name: '2006', year: 2006, pick: '528', signatures: [Anna Escobedo Cabral, Henry M. Paulson Jr.], seal: Green, serial_prefix: H}
           - {name: 2006A, year: 2006, pick: '528', signatures: [Anna Escobedo Cabral, Henry M. Paulson Jr.], seal: Green, serial_prefix: K}
-        history: Franklin led the redesign in March 1996, backed by a worldwide publicity campaign because most hundreds are held abroad. Production ran on as Series
-          2006A while its successor was delayed. Independence Hall remains on the back.
+        history: >-
+          Franklin led the redesign in March 1996, backed by a worldwide publicity campaign because most hundreds are
+          held abroad. Production ran on as Series 2006A while its successor was delayed. Independence Hall remains on
+          the back.
   - id: us-frn-2004
     name: Federal Reserve Notes, color series
     years: [2004, null]
@@ -1084,9 +1141,10 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: Background color returned to American money with the twenty of October 2003, and spread to the other values over the next ten years. The portraits lost
-      their oval frames, and each note gained its own symbol of freedom. Scattered small yellow numerals help copiers recognize the notes and refuse to reproduce
-      them.
+    history: >-
+      Background color returned to American money with the twenty of October 2003, and spread to the other values over
+      the next ten years. The portraits lost their oval frames, and each note gained its own symbol of freedom.
+      Scattered small yellow numerals help copiers recognize the notes and refuse to reproduce them.
     front:
       text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', UNITED STATES FEDERAL RESERVE SYSTEM]
       colors: [gray, green]
@@ -1133,8 +1191,10 @@ series:
           - {name: '2013', year: 2013, pick: '539', signatures: [Rosa Gumataotao Rios, Jacob J. Lew], seal: Green, serial_prefix: M}
           - {name: 2017A, year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green, serial_prefix: P}
           - {name: '2021', year: 2021, signatures: [Lynn Roberge Malerba, Janet L. Yellen], seal: Green, serial_prefix: Q}
-        history: The first of these fives was spent at President Lincoln's Cottage in Washington in March 2008. A purple Great Seal and an arc of stars surround him,
-          and a large purple numeral beside his memorial helps people with low vision.
+        history: >-
+          The first of these fives was spent at President Lincoln's Cottage in Washington in March 2008. A purple Great
+          Seal and an arc of stars surround him, and a large purple numeral beside his memorial helps people with low
+          vision.
       - id: us-frn-2004-10
         value: 10
         years: [2004, null]
@@ -1174,8 +1234,10 @@ series:
           - {name: '2017', year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green, serial_prefix: N}
           - {name: 2017A, year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green, serial_prefix: P}
           - {name: '2021', year: 2021, signatures: [Lynn Roberge Malerba, Janet L. Yellen], seal: Green, serial_prefix: Q}
-        history: Issued in March 2006, the orange ten sets Hamilton between the Statue of Liberty's torch and the opening words of the Constitution. The Treasury
-          that he founded is on the back. Series 2004A star notes include some very short runs.
+        history: >-
+          Issued in March 2006, the orange ten sets Hamilton between the Statue of Liberty's torch and the opening words
+          of the Constitution. The Treasury that he founded is on the back. Series 2004A star notes include some very
+          short runs.
       - id: us-frn-2004-20
         value: 20
         years: [2004, null]
@@ -1216,8 +1278,10 @@ series:
           - {name: '2017', year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green, serial_prefix: N}
           - {name: 2017A, year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green, serial_prefix: P}
           - {name: '2021', year: 2021, signatures: [Lynn Roberge Malerba, Janet L. Yellen], seal: Green, serial_prefix: Q}
-        history: The green and peach twenty opened the series, placing a blue eagle behind Jackson and the north front of the White House on the back. It is the everyday
-          note of American cash machines, so only stars, errors and fancy serials earn much.
+        history: >-
+          The green and peach twenty opened the series, placing a blue eagle behind Jackson and the north front of the
+          White House on the back. It is the everyday note of American cash machines, so only stars, errors and fancy
+          serials earn much.
       - id: us-frn-2004-50
         value: 50
         years: [2004, null]
@@ -1257,8 +1321,10 @@ series:
           - {name: '2013', year: 2013, pick: '542', signatures: [Rosa Gumataotao Rios, Jacob J. Lew], seal: Green, serial_prefix: M}
           - {name: 2017A, year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green, serial_prefix: P}
           - {name: '2021', year: 2021, signatures: [Lynn Roberge Malerba, Janet L. Yellen], seal: Green, serial_prefix: Q}
-        history: Grant stands before a waving flag and a small metallic star on the fifty issued in September 2004, with the Capitol on the back. It is printed in
-          smaller numbers than the twenty or hundred, and some star runs are scarce.
+        history: >-
+          Grant stands before a waving flag and a small metallic star on the fifty issued in September 2004, with the
+          Capitol on the back. It is printed in smaller numbers than the twenty or hundred, and some star runs are
+          scarce.
       - id: us-frn-2004-100
         value: 100
         years: [2009, null]
@@ -1277,8 +1343,7 @@ series:
           - {id: security-thread, side: front, at: [0.26, 0.5], check: Hold the note up to a light. A strip left of the portrait reads USA 100.}
           - {id: uv-thread, side: front, at: [0.26, 0.5], check: Shine a UV lamp on the note. The thread glows pink.}
           - {id: color-shift-ink, side: front, at: [0.855, 0.86], check: Tilt the note. The 100 in the lower right corner turns from copper to green.}
-          - {id: motion-thread, name: 3-D security ribbon, side: front, at: [0.54, 0.5], check: 'Tilt the note. Bells and 100s move within the blue ribbon, which
-              is woven into the paper.'}
+          - {id: motion-thread, name: 3-D security ribbon, side: front, at: [0.54, 0.5], check: 'Tilt the note. Bells and 100s move within the blue ribbon, which is woven into the paper.'}
         front:
           subject: Benjamin Franklin
           text: [FRANKLIN, 'JULY 4, 1776']
@@ -1297,8 +1362,10 @@ series:
           - {name: '2013', year: 2013, pick: '543', signatures: [Rosa Gumataotao Rios, Jacob J. Lew], seal: Green, serial_prefix: M}
           - {name: 2017A, year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green, serial_prefix: P}
           - {name: '2021', year: 2021, signatures: [Lynn Roberge Malerba, Janet L. Yellen], seal: Green, serial_prefix: Q}
-        history: Franklin shares the blue hundred with a quill, an inkwell and words from the Declaration of Independence, and the back shows the rear of Independence
-          Hall. Creasing on the press delayed its release until October 2013. Series 2009 is the least often seen.
+        history: >-
+          Franklin shares the blue hundred with a quill, an inkwell and words from the Declaration of Independence, and
+          the back shows the rear of Independence Hall. Creasing on the press delayed its release until October 2013.
+          Series 2009 is the least often seen.
   - id: us-frn-one
     name: Federal Reserve Notes, one dollar
     years: [1963, null]
@@ -1308,9 +1375,11 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: The one-dollar Federal Reserve Note replaced the silver certificate in November 1963, as the Treasury moved to conserve its silver. Its design has hardly
-      changed since, and Congress has barred spending on a new one. Billions are printed in a typical year, for twelve districts, which makes it the usual starting
-      point for American collectors.
+    history: >-
+      The one-dollar Federal Reserve Note replaced the silver certificate in November 1963, as the Treasury moved to
+      conserve its silver. Its design has hardly changed since, and Congress has barred spending on a new one. Billions
+      are printed in a typical year, for twelve districts, which makes it the usual starting point for American
+      collectors.
     front:
       text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', 'WASHINGTON, D.C.']
       colors: [gray, green]
@@ -1374,8 +1443,10 @@ series:
           - {name: '2017', year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green}
           - {name: 2017A, year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green}
           - {name: '2021', year: 2021, signatures: [Lynn Roberge Malerba, Janet L. Yellen], seal: Green}
-        history: Washington's portrait follows Gilbert Stuart's unfinished painting of 1796, and the back shows both sides of the Great Seal. Collectors hunt for
-          fancy serials, short star runs and the Series 1963B notes of Joseph Barr, Treasury secretary for just a month.
+        history: >-
+          Washington's portrait follows Gilbert Stuart's unfinished painting of 1796, and the back shows both sides of
+          the Great Seal. Collectors hunt for fancy serials, short star runs and the Series 1963B notes of Joseph Barr,
+          Treasury secretary for just a month.
   - id: us-frn-two
     name: Federal Reserve Notes, two dollars
     years: [1976, null]
@@ -1385,8 +1456,10 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
-    history: After a ten-year gap the two-dollar bill returned on 13 April 1976, Jefferson's birthday, in the year of the Bicentennial. The Treasury hoped that it
-      would save money by displacing ones, but the public kept it as a curiosity. It is still printed every few years and can be ordered from a bank.
+    history: >-
+      After a ten-year gap the two-dollar bill returned on 13 April 1976, Jefferson's birthday, in the year of the
+      Bicentennial. The Treasury hoped that it would save money by displacing ones, but the public kept it as a
+      curiosity. It is still printed every few years and can be ordered from a bank.
     front:
       text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, 'THIS NOTE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', 'WASHINGTON, D.C.']
       colors: [gray, green]
@@ -1429,5 +1502,381 @@ series:
           - {name: '2009', year: 2009, pick: 530A, signatures: [Rosa Gumataotao Rios, Timothy F. Geithner], seal: Green}
           - {name: '2013', year: 2013, pick: '538', signatures: [Rosa Gumataotao Rios, Jacob J. Lew], seal: Green}
           - {name: 2017A, year: 2017, signatures: [Jovita Carranza, Steven T. Mnuchin], seal: Green}
-        history: Jefferson's portrait follows Gilbert Stuart, and the back adapts John Trumbull's painting of the Declaration of Independence being presented to Congress.
-          Though widely thought rare, most are worth face value. Stars and first-day postmarked notes of 1976 bring more.
+        history: >-
+          Jefferson's portrait follows Gilbert Stuart, and the back adapts John Trumbull's painting of the Declaration
+          of Independence being presented to Congress. Though widely thought rare, most are worth face value. Stars and
+          first-day postmarked notes of 1976 bring more.
+  - id: us-hawaii-frn
+    name: Hawaii emergency issue, Federal Reserve Notes
+    years: [1934, 1934]
+    calendar: gregorian
+    tender: current
+    printer: bep
+    material: cotton-linen
+    size: [156, 66]
+    rarity: common
+    military: true
+    history: >-
+      After Pearl Harbor, the authorities feared that an invasion of Hawaii would hand Japan millions of usable dollars.
+      From the summer of 1942 ordinary notes in the islands were exchanged for brown-seal notes overprinted HAWAII,
+      which could be repudiated if captured. The restrictions ended in October 1944, by when the notes had followed the
+      fleet across the Pacific.
+    front:
+      text: [HAWAII, FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, AND IS REDEEMABLE IN LAWFUL MONEY AT THE UNITED STATES TREASURY, WILL PAY TO THE BEARER ON DEMAND, SAN FRANCISCO]
+      colors: [gray, brown]
+    back:
+      text: [HAWAII, THE UNITED STATES OF AMERICA]
+      colors: [green, gray]
+    serial:
+      masks: ['L ######## [AB]', 'L ######## *']
+      replacement: ['L ######## *']
+      copies: 2
+      regions: [[0.14, 0.65, 0.25, 0.12], [0.59, 0.24, 0.25, 0.12]]
+      letters:
+        - *letters-2
+    features:
+      - {id: raised-print, side: front, at: [0.5, 0.6], check: Run a fingernail across the portrait and the lettering. The ink feels rough.}
+      - {id: colored-fibers, check: 'Look closely at a blank area. Tiny red and blue fibers lie in the paper, not printed on it.'}
+      - {id: engraving, side: front, at: [0.5, 0.45], check: 'Magnify the portrait. The face stands out from a background of fine, unbroken lines.'}
+      - {id: seal, name: Treasury seal, side: front, at: [0.73, 0.54], check: Magnify the brown Treasury seal. Its sawtooth points are sharp and even.}
+    types:
+      - id: us-hawaii-5
+        value: 5
+        years: [1934, 1934]
+        words: [FIVE DOLLARS]
+        estimates: {F: 80, XF: 170, UNC: 420}
+        front:
+          subject: Abraham Lincoln
+          text: [LINCOLN]
+          numerals: [[0.035, 0.09, 0.085, 0.26], [0.885, 0.09, 0.085, 0.26], [0.025, 0.745, 0.065, 0.2], [0.91, 0.745, 0.065, 0.2]]
+          words_at: [[0.25, 0.84, 0.49, 0.115]]
+        back:
+          subject: The Lincoln Memorial
+          text: [LINCOLN MEMORIAL]
+          numerals: [[0.07, 0.18, 0.065, 0.19], [0.86, 0.18, 0.065, 0.19]]
+          words_at: [[0.27, 0.815, 0.46, 0.11]]
+        varieties:
+          - {name: '1934', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Brown}
+          - {name: 1934A, year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Brown}
+        history: >-
+          Lincoln's five was drawn on the San Francisco Federal Reserve Bank, whose district included the islands. The
+          overprint runs straight across his memorial. It had the smallest printing of the four values, and stars are
+          rare.
+      - id: us-hawaii-10
+        value: 10
+        years: [1934, 1934]
+        words: [TEN DOLLARS]
+        estimates: {F: 80, XF: 190, UNC: 520}
+        front:
+          subject: Alexander Hamilton
+          text: [HAMILTON]
+          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
+          words_at: [[0.26, 0.85, 0.48, 0.11]]
+        back:
+          subject: The Treasury Building
+          text: [U.S. TREASURY]
+          numerals: [[0.05, 0.11, 0.11, 0.22], [0.84, 0.11, 0.11, 0.22]]
+          words_at: [[0.26, 0.81, 0.48, 0.12]]
+        varieties:
+          - {name: 1934A, year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Brown}
+        history: >-
+          Hamilton's ten exists only as Series 1934A, with the San Francisco seal and HAWAII stretched across the
+          Treasury Building. Most were redeemed after the war, and tropical handling left few of the survivors crisp.
+      - id: us-hawaii-20
+        value: 20
+        years: [1934, 1934]
+        words: [TWENTY DOLLARS]
+        estimates: {F: 80, XF: 200, UNC: 700}
+        front:
+          subject: Andrew Jackson
+          text: [JACKSON]
+          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
+          words_at: [[0.25, 0.85, 0.5, 0.11]]
+        back:
+          subject: The White House
+          text: [WHITE HOUSE]
+          numerals: [[0.045, 0.1, 0.12, 0.23], [0.835, 0.1, 0.12, 0.23], [0.045, 0.69, 0.11, 0.21], [0.845, 0.69, 0.11, 0.21]]
+          words_at: [[0.24, 0.81, 0.52, 0.12]]
+        varieties:
+          - {name: 1934A, year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Brown}
+          - {name: '1934', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Brown, rarity: scarce, estimates: {F: 140, XF: 550, UNC: 2000}}
+        history: >-
+          Jackson's twenty, with the overprint across the White House, was the highest Hawaii note and too much for most
+          servicemen to keep. Series 1934A is the usual find, while plain Series 1934 is considerably scarcer.
+  - id: us-frbn-1929
+    name: Federal Reserve Bank Notes, Series 1929
+    years: [1929, 1929]
+    calendar: gregorian
+    tender: current
+    printer: bep
+    material: cotton-linen
+    size: [156, 66]
+    rarity: common
+    history: >-
+      These notes are dated 1929 but were rushed out in March 1933, when runs on the banks had drained the country of
+      cash. To save time the Treasury used stock prepared for national banks, blacking out one officer's title and
+      adding another. Each was the obligation of a single Federal Reserve Bank.
+    front:
+      text: [NATIONAL CURRENCY, THE UNITED STATES OF AMERICA, THE FEDERAL RESERVE BANK OF, OR BY LIKE DEPOSIT OF OTHER SECURITIES, REDEEMABLE IN LAWFUL MONEY OF THE UNITED STATES, SERIES OF 1929]
+      colors: [gray, brown]
+    back:
+      text: [THE UNITED STATES OF AMERICA]
+      colors: [green, gray]
+    serial:
+      masks: ['[A-L] ######## A', '[A-L] ######## *']
+      replacement: ['[A-L] ######## *']
+      copies: 2
+      letters:
+        - *letters-2
+    features:
+      - {id: raised-print, side: front, at: [0.5, 0.6], check: Run a fingernail across the portrait and the lettering. The ink feels rough.}
+      - {id: colored-fibers, check: 'Look closely at a blank area. Tiny red and blue fibers lie in the paper, not printed on it.'}
+      - {id: engraving, side: front, at: [0.5, 0.45], check: 'Magnify the portrait. The face stands out from a background of fine, unbroken lines.'}
+      - {id: seal, name: Treasury seal, side: front, at: [0.72, 0.54], check: Magnify the brown Treasury seal. Its sawtooth points are sharp and even.}
+    types:
+      - id: us-frbn-1929-5
+        value: 5
+        words: [FIVE DOLLARS]
+        estimates: {F: 22, XF: 55, UNC: 150}
+        front:
+          subject: Abraham Lincoln
+          text: [LINCOLN]
+          numerals: [top-left, top-right]
+          words_at: [bottom]
+        back:
+          subject: The Lincoln Memorial
+          text: [LINCOLN MEMORIAL]
+          numerals: [[0.07, 0.18, 0.065, 0.19], [0.86, 0.18, 0.065, 0.19]]
+          words_at: [[0.27, 0.815, 0.46, 0.11]]
+        varieties:
+          - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
+        history: >-
+          Lincoln's five carries a large brown seal and the issuing bank's name in heavy black type. Richmond issued
+          none. Chicago, Cleveland and New York notes are common, while those of San Francisco and St. Louis are prized.
+      - id: us-frbn-1929-10
+        value: 10
+        words: [TEN DOLLARS]
+        estimates: {F: 24, XF: 55, UNC: 150}
+        front:
+          subject: Alexander Hamilton
+          text: [HAMILTON]
+          numerals: [top-left, top-right]
+          words_at: [bottom]
+        back:
+          subject: The Treasury Building
+          text: [U.S. TREASURY]
+          numerals: [[0.05, 0.11, 0.11, 0.22], [0.84, 0.11, 0.11, 0.22]]
+          words_at: [[0.26, 0.81, 0.48, 0.12]]
+        varieties:
+          - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
+        history: >-
+          Hamilton's ten was issued by all twelve Reserve Banks, so it suits a complete district set. New York notes are
+          the easiest to find and Dallas the hardest. Star replacements are scarce from every district.
+      - id: us-frbn-1929-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        estimates: {F: 35, XF: 70, UNC: 180}
+        front:
+          subject: Andrew Jackson
+          text: [JACKSON]
+          numerals: [top-left, top-right]
+          words_at: [bottom]
+        back:
+          subject: The White House
+          text: [WHITE HOUSE]
+          numerals: [[0.045, 0.1, 0.12, 0.23], [0.835, 0.1, 0.12, 0.23], [0.045, 0.69, 0.11, 0.21], [0.845, 0.69, 0.11, 0.21]]
+          words_at: [[0.24, 0.81, 0.52, 0.12]]
+        varieties:
+          - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
+        history: >-
+          Jackson's twenty shows the signatures of two Reserve Bank officers beneath those of the Treasury. Many were
+          stored and released only during the Second World War. Dallas and San Francisco examples bring the strongest
+          prices.
+      - id: us-frbn-1929-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        estimates: {F: 75, XF: 130, UNC: 320}
+        front:
+          subject: Ulysses S. Grant
+          text: [GRANT]
+          numerals: [top-left, top-right]
+          words_at: [bottom]
+        back:
+          subject: The United States Capitol
+          text: [U.S. CAPITOL]
+          numerals: [[0.045, 0.1, 0.12, 0.23], [0.835, 0.1, 0.12, 0.23], [0.045, 0.69, 0.11, 0.21], [0.845, 0.69, 0.11, 0.21]]
+          words_at: [[0.24, 0.81, 0.52, 0.12]]
+        varieties:
+          - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
+        history: >-
+          Grant's brown-seal fifty was issued by only seven of the twelve districts, with the usual Capitol on the back.
+          Circulated pieces cost surprisingly little over face value, considering how few were printed beside ordinary
+          fifties.
+      - id: us-frbn-1929-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        estimates: {F: 135, XF: 200, UNC: 420}
+        front:
+          subject: Benjamin Franklin
+          text: [FRANKLIN]
+          numerals: [top-left, top-right]
+          words_at: [bottom]
+        back:
+          subject: Independence Hall
+          text: [INDEPENDENCE HALL]
+          numerals: [[0.04, 0.1, 0.14, 0.22], [0.82, 0.1, 0.14, 0.22], [0.04, 0.7, 0.14, 0.2], [0.82, 0.7, 0.14, 0.2]]
+          words_at: [[0.22, 0.81, 0.56, 0.12]]
+        varieties:
+          - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
+        history: >-
+          Franklin's hundred was the highest value of this emergency issue and came from seven districts. Many were
+          tucked away by people who no longer trusted banks, so lightly circulated examples survive in fair numbers.
+  - id: us-frn-1914
+    name: Federal Reserve Notes, Series 1914
+    years: [1914, 1914]
+    calendar: gregorian
+    tender: current
+    printer: bep
+    material: paper
+    size: [189, 79]
+    rarity: common
+    history: >-
+      The first Federal Reserve Notes appeared when the twelve Reserve Banks opened in November 1914. They are in the
+      old large format, nicknamed horse blankets, with a portrait on the front and a broad engraved scene on the back.
+      Early printings have red seals and bring several times the price of the blue seals that followed.
+    front:
+      text: [FEDERAL RESERVE NOTE, THE UNITED STATES OF AMERICA, WILL PAY TO THE BEARER ON DEMAND, SERIES OF 1914, 'AUTHORIZED BY FEDERAL RESERVE ACT OF DECEMBER 23, 1913']
+      colors: [gray, blue]
+    back:
+      text: [FEDERAL RESERVE NOTE, THIS NOTE IS RECEIVABLE BY ALL NATIONAL AND MEMBER BANKS]
+      colors: [green, gray]
+    serial: &serial-6
+      masks: ['[A-L]########[A-D*]', '[A-L]#######[A-D*]', '[A-L]######[A-D*]']
+      replacement: ['[A-L]########*', '[A-L]#######*', '[A-L]######*']
+      copies: 2
+      letters:
+        - *letters-2
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: colored-fibers, check: Look for red and blue silk fibers lying in the paper.}
+      - {id: seal, name: Treasury seal, check: 'Magnify the Treasury seal. It is printed in its own color, with a sharp, even rim.'}
+    types:
+      - id: us-frn-1914-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '359'
+        estimates: {F: 70, XF: 140, UNC: 320}
+        front:
+          subject: Abraham Lincoln
+          text: [LINCOLN]
+        back:
+          subject: Columbus sighting land and the landing of the Pilgrims
+        history: >-
+          Lincoln appears in the portrait later carried over to the small five. On the back, Columbus sights land and
+          the Pilgrims come ashore. Blue-seal examples are among the least expensive of all large-size notes.
+      - id: us-frn-1914-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '360'
+        estimates: {F: 80, XF: 160, UNC: 380}
+        front:
+          subject: Andrew Jackson
+          text: [JACKSON]
+        back:
+          subject: Farming and industry
+        history: >-
+          Jackson, now associated with the twenty, held the ten in this series. The back sets a horse-drawn harvest
+          opposite smoking factories. Collectors pursue it by district and by its four signature pairs.
+      - id: us-frn-1914-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '361'
+        estimates: {F: 110, XF: 220, UNC: 520}
+        front:
+          subject: Grover Cleveland
+          text: [CLEVELAND]
+        back:
+          subject: Land, sea and air transport
+        history: >-
+          Grover Cleveland had died only six years before this note honored him. The back celebrates modern travel with
+          a locomotive, a motor car, an airplane and a steamer passing the Statue of Liberty.
+      - id: us-frn-1914-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        pick: '362'
+        estimates: {F: 280, XF: 600, UNC: 1600}
+        rarity: scarce
+        front:
+          subject: Ulysses S. Grant
+          text: [GRANT]
+        back:
+          subject: Panama between two ships
+        history: >-
+          Grant's fifty marks the opening of the Panama Canal in 1914 with a figure of Panama standing between two
+          oceans and their ships. It is much scarcer than the lower values and admired for that back.
+      - id: us-frn-1914-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '363'
+        estimates: {F: 550, XF: 1000, UNC: 2400}
+        rarity: scarce
+        front:
+          subject: Benjamin Franklin
+          text: [FRANKLIN]
+        back:
+          subject: Five allegorical figures
+        history: >-
+          Franklin appears in profile on the first Federal Reserve hundred. The back, by the muralist Kenyon Cox, groups
+          Labor, Plenty, America, Peace and Commerce. Its high face value meant that few were kept.
+  - id: us-frbn-1918
+    name: Federal Reserve Bank Notes, Series 1918
+    years: [1918, 1918]
+    calendar: gregorian
+    tender: current
+    printer: bep
+    material: paper
+    size: [189, 79]
+    rarity: common
+    history: >-
+      The Pittman Act of 1918 melted more than 250 million silver dollars, largely to supply wartime Britain, and the
+      silver certificates that they backed had to be withdrawn. These notes filled the gap. Each names one Federal
+      Reserve Bank in large letters and carries the signatures of its governor and cashier.
+    front:
+      text: [NATIONAL CURRENCY, FEDERAL RESERVE BANK, THE UNITED STATES OF AMERICA, SERIES OF 1918, SECURED BY UNITED STATES CERTIFICATES OF INDEBTEDNESS]
+      colors: [gray, blue]
+    back:
+      text: [NATIONAL CURRENCY, FEDERAL RESERVE BANK NOTE]
+      colors: [green, gray]
+    serial: *serial-6
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: colored-fibers, check: Look for red and blue silk fibers lying in the paper.}
+      - {id: seal, name: Treasury seal, check: 'Magnify the Treasury seal. It is printed in its own color, with a sharp, even rim.'}
+    types:
+      - id: us-frbn-1918-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '371'
+        estimates: {F: 100, XF: 200, UNC: 450}
+        front:
+          subject: George Washington
+        back:
+          subject: An eagle carrying the American flag
+        history: >-
+          Washington sits at the left, while the back shows an eagle in flight gripping the flag, which gives the note
+          its nickname, the Green Eagle. Collectors try to gather one from each of the twelve districts.
+      - id: us-frbn-1918-2
+        value: 2
+        words: [TWO DOLLARS]
+        pick: '372'
+        estimates: {F: 550, XF: 1100, UNC: 2400}
+        rarity: scarce
+        front:
+          subject: Thomas Jefferson
+        back:
+          subject: A battleship
+        history: >-
+          Jefferson is on the front, but the fame of this note rests on the dreadnought steaming across its back. The
+          Battleship note is among the most wanted American types, and demand keeps even worn examples expensive.
