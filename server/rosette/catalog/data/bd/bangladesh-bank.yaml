@@ -1,0 +1,327 @@
+id: bd-bangladesh-bank
+name: Bangladesh Bank
+country: Bangladesh
+country_code: BD
+region: Asia
+years: [1972, null]
+printed_names: [BANGLADESH BANK, বাংলাদেশ ব্যাংক]
+languages: [en_IN]
+currencies:
+  bdt: {code: BDT, unit: Taka, plural: Taka, printed: [TAKA, টাকা]}
+history: >-
+  Bangladesh Bank was formed from the Dhaka branch of Pakistan's central bank after the war of 1971, and the first taka notes followed
+  in March 1972. Its notes are in Bengali on the front and largely English on the back.
+series:
+  - id: bd-mujib
+    name: Sheikh Mujibur Rahman series
+    years: [2011, 2024]
+    calendar: gregorian
+    tender: current
+    printer: security-printing-bangladesh
+    material: cotton
+    rarity: common
+    back: {text: [BANGLADESH BANK]}
+    serial: {masks: ['#######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Sheikh Mujibur Rahman.}
+      - {id: electrotype}
+      - {id: security-thread}
+      - {id: microprint}
+    history: >-
+      From 2011 every Bangladeshi note carried Sheikh Mujibur Rahman, who led the country to independence and was assassinated in 1975,
+      beside the National Martyrs' Memorial at Savar. The series was introduced under his daughter, Sheikh Hasina. After an uprising
+      drove her from power in August 2024, the bank ordered designs without a portrait, though these notes remain in use.
+    types:
+      - id: bd-mujib-5
+        value: 5
+        words: [FIVE TAKA]
+        pick: '53'
+        years: [2011, 2015]
+        estimates: {UNC: 0.7}
+        front: {subject: Sheikh Mujibur Rahman, colors: [brown, purple]}
+        back: {subject: The Kusumba Mosque}
+        history: The stone-faced Kusumba Mosque in Naogaon dates from 1558. This was the last five taka note issued in the bank's name
+          before the value passed to the government.
+      - id: bd-mujib-10
+        value: 10
+        words: [TEN TAKA]
+        pick: '54'
+        years: [2012, 2024]
+        estimates: {UNC: 0.7}
+        front: {subject: Sheikh Mujibur Rahman, colors: [pink, red]}
+        back: {subject: The Baitul Mukarram mosque}
+        history: Baitul Mukarram in Dhaka, the national mosque, was built in the 1960s as a great cube that recalls the Kaaba. The note
+          is collected by year and governor's signature.
+      - id: bd-mujib-20
+        value: 20
+        words: [TWENTY TAKA]
+        pick: 55A
+        years: [2012, 2024]
+        estimates: {UNC: 1}
+        front: {subject: Sheikh Mujibur Rahman, colors: [green]}
+        back: {subject: The Sixty Dome Mosque at Bagerhat}
+        history: >-
+          The fifteenth-century brick mosque at Bagerhat, a World Heritage Site, has rather more domes than its name claims. The first
+          printing's colors were soon changed, making two varieties.
+      - id: bd-mujib-50
+        value: 50
+        words: [FIFTY TAKA]
+        pick: '56'
+        size: [130, 60]
+        estimates: {UNC: 1.5}
+        front: {subject: Sheikh Mujibur Rahman, colors: [pink, orange, brown]}
+        back: {subject: Zainul Abedin's painting of plowing}
+        history: The back reproduces a work by Zainul Abedin, the father of Bangladeshi modern art. A first batch misspelled his name
+          and was recalled, which made it a collector's item.
+      - id: bd-mujib-100
+        value: 100
+        words: [ONE HUNDRED TAKA]
+        pick: '57'
+        size: [140, 62]
+        estimates: {UNC: 2.5}
+        front: {subject: Sheikh Mujibur Rahman, colors: [blue, purple]}
+        back: {subject: The Star Mosque in Dhaka}
+        features:
+          - {id: raised-print}
+          - {id: color-shift-ink}
+        history: The Star Mosque in Old Dhaka is covered with mosaic made of broken china. It has appeared on taka notes since the 1970s,
+          and gives collectors a theme of its own.
+      - id: bd-mujib-500
+        value: 500
+        words: [FIVE HUNDRED TAKA]
+        pick: '58'
+        size: [152, 65]
+        estimates: {UNC: 8}
+        front: {subject: Sheikh Mujibur Rahman, colors: [green, teal]}
+        back: {subject: Farming beside a river}
+        features:
+          - {id: raised-print}
+          - {id: color-shift-ink}
+        history: Fields and boats show the delta country where most Bangladeshis live and work. Heavy use in a humid climate means that
+          crisp examples usually come straight from a bank.
+      - id: bd-mujib-1000
+        value: 1000
+        words: [ONE THOUSAND TAKA]
+        pick: '59'
+        size: [160, 70]
+        estimates: {UNC: 14}
+        front: {subject: Sheikh Mujibur Rahman, colors: [purple, gray]}
+        back: {subject: The National Parliament House}
+        features:
+          - {id: raised-print}
+          - {id: color-shift-ink}
+        history: >-
+          Louis Kahn's concrete parliament in Dhaka, finished in 1982, is a landmark of modern architecture. This is the country's highest
+          value, and the one that forgers copy most.
+      - id: bd-mujib-200
+        value: 200
+        words: [TWO HUNDRED TAKA]
+        pick: '67'
+        years: [2020, 2024]
+        size: [146, 63]
+        estimates: {UNC: 4}
+        front: {subject: Sheikh Mujibur Rahman, colors: [yellow, orange]}
+        back: {subject: Sheikh Mujibur Rahman and river boats}
+        features:
+          - {id: raised-print}
+          - {id: color-shift-ink}
+        history: >-
+          The country's first 200 taka note appeared in March 2020 for the centenary of Mujib's birth. The first printing carries a
+          centenary inscription and is the one that collectors prefer.
+  - id: bd-monuments
+    name: Mosques and monuments issues
+    years: [1979, 2011]
+    tender: current
+    material: cotton
+    rarity: common
+    back: {text: [BANGLADESH BANK]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a Bengal tiger's head.}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      For most of its first forty years Bangladesh kept portraits off its money, as rival parties disputed the founding story. The notes
+      show the brick mosques of the Bengal Sultanate, modern national monuments, and work in the rice and jute fields. Printing moved
+      from foreign firms to a plant at Gazipur from 1988. Many notes have staple holes from bank bundles.
+    types:
+      - id: bd-monuments-5
+        value: 5
+        words: [FIVE TAKA]
+        pick: '25'
+        years: [1981, 2009]
+        estimates: {VF: 0.5, UNC: 1}
+        front: {subject: The mihrab of the Kusumba Mosque, colors: [brown]}
+        back: {subject: A riverside factory}
+        history: >-
+          The carved stone prayer niche belongs to a sixteenth-century mosque in Naogaon. The design ran for nearly thirty years, first
+          undated and later with a year, and is very cheap.
+      - id: bd-monuments-10
+        value: 10
+        words: [TEN TAKA]
+        pick: '26'
+        years: [1982, 1996]
+        calendar: none
+        estimates: {VF: 0.5, UNC: 2}
+        front: {subject: The Atia Mosque in Tangail, colors: [purple, red]}
+        back: {subject: The spillway of the Kaptai Dam}
+        history: The terracotta Atia Mosque was built in 1609 and became famous through this note. Kaptai, in the Chittagong hills,
+          is the country's only large hydroelectric dam.
+      - id: bd-monuments-10-2002
+        value: 10
+        words: [TEN TAKA]
+        pick: '39'
+        years: [2002, 2010]
+        calendar: gregorian
+        estimates: {VF: 0.5, UNC: 1}
+        front: {subject: The Baitul Mukarram mosque, colors: [pink, red]}
+        back: {subject: The National Parliament and the Martyrs' Memorial}
+        history: >-
+          This paper ten replaced an unpopular polymer note after a change of government, and put the national mosque where a portrait
+          had been. Small changes of thread make several varieties.
+      - id: bd-monuments-20
+        value: 20
+        words: [TWENTY TAKA]
+        pick: '27'
+        years: [1979, 2011]
+        estimates: {VF: 0.7, UNC: 2}
+        front: {subject: The Choto Sona Mosque, colors: [green]}
+        back: {subject: Workers washing jute}
+        history: The Small Golden Mosque at Gaur once had gilded domes. On the back men rinse jute, the golden fiber that was long the
+          country's chief export.
+      - id: bd-monuments-50
+        value: 50
+        words: [FIFTY TAKA]
+        pick: '41'
+        years: [1999, 2010]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: The National Parliament, colors: [brown, orange]}
+        back: {subject: The Bagha Mosque in Rajshahi}
+        history: >-
+          Louis Kahn's parliament faces a mosque of 1523 known for its terracotta ornament, with four and a half centuries between them.
+          The note was reduced in size during its run.
+      - id: bd-monuments-100
+        value: 100
+        words: [ONE HUNDRED TAKA]
+        pick: '31'
+        years: [1983, 2000]
+        calendar: none
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: The Star Mosque in Dhaka, colors: [blue, purple, brown]}
+        back: {subject: A gate of Lalbagh Fort}
+        history: The Mughal fort at Lalbagh was begun in 1678 and never finished. This large note served for two decades, and is collected
+          by the signatures of successive governors.
+      - id: bd-monuments-100-2001
+        value: 100
+        words: [ONE HUNDRED TAKA]
+        pick: '49'
+        years: [2001, 2010]
+        calendar: gregorian
+        estimates: {VF: 1.5, UNC: 4}
+        front: {subject: The National Martyrs' Memorial, colors: [blue]}
+        back: {subject: The Jamuna Bridge}
+        history: >-
+          The bridge over the Jamuna, almost five kilometers long, joined the east and northwest of the country in 1998. Portrait and
+          mosque versions of the front followed changes of government.
+      - id: bd-monuments-500
+        value: 500
+        words: [FIVE HUNDRED TAKA]
+        pick: '45'
+        years: [2000, 2010]
+        calendar: gregorian
+        estimates: {VF: 5, UNC: 12}
+        front: {subject: The Sat Gambuj Mosque and the Martyrs' Memorial, colors: [purple, blue]}
+        back: {subject: The Supreme Court in Dhaka}
+        history: The seven-domed mosque is a Mughal building of the seventeenth century in Dhaka. This was the highest value until 2008,
+          so few people could afford to keep one unused.
+      - id: bd-monuments-1000
+        value: 1000
+        words: [ONE THOUSAND TAKA]
+        pick: '51'
+        years: [2008, 2010]
+        calendar: gregorian
+        estimates: {VF: 10, UNC: 20}
+        front: {subject: The Shaheed Minar, colors: [pink, red]}
+        back: {subject: 'Curzon Hall, University of Dhaka'}
+        history: >-
+          The first 1,000 taka note shows the memorial to students shot in 1952 while demanding recognition for Bengali. It was printed
+          for only three years before the portrait series.
+  - id: bd-polymer
+    name: Polymer issue
+    years: [2000, 2000]
+    tender: current
+    rarity: common
+    back: {text: [BANGLADESH BANK]}
+    features:
+      - {id: clear-window}
+      - {id: microprint}
+      - {id: guilloche}
+    history: >-
+      At the turn of the century many countries with hot, wet climates were testing Australia's plastic notes, which promised to last
+      several times longer than paper. Bangladesh tried them on its hard-working ten taka value. The note also restored the portrait
+      of the country's founder, in keeping with the government of the day, which lost power the following year.
+    types:
+      - id: bd-polymer-10
+        value: 10
+        words: [TEN TAKA]
+        pick: '35'
+        years: [2000, 2000]
+        calendar: gregorian
+        printer: note-printing-australia
+        material: polymer
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Sheikh Mujibur Rahman and the Baitul Mukarram mosque, colors: [pink, brown]}
+        back: {subject: The National Parliament}
+        history: Bangladesh's one trial of polymer was printed in Australia. The public disliked it and no more were ordered, so it
+          is needed for every collection of plastic notes.
+  - id: bd-commemorative
+    name: Commemorative notes
+    years: [2011, 2018]
+    calendar: gregorian
+    tender: withdrawn
+    commemorative: true
+    printer: security-printing-bangladesh
+    material: cotton
+    rarity: common
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: microprint}
+    history: >-
+      Since 2011 Bangladesh Bank has marked anniversaries with notes whose odd values match the number of years being celebrated. They
+      are made like real currency, with watermarks and threads, but are sold as souvenirs, loose or in folders, and are not meant to
+      be spent. Their unusual denominations and low price have made them popular with collectors around the world.
+    types:
+      - id: bd-commemorative-40
+        value: 40
+        words: [FORTY TAKA]
+        pick: '60'
+        years: [2011, 2011]
+        size: [122, 60]
+        estimates: {UNC: 3}
+        front: {subject: Sheikh Mujibur Rahman and the Martyrs' Memorial, colors: [red, orange, green]}
+        back: {subject: Armed freedom fighters}
+        history: Forty taka stands for forty years since the victory of 16 December 1971. The back shows guerrillas of the Mukti Bahini,
+          the force that fought the Pakistani army.
+      - id: bd-commemorative-60
+        value: 60
+        words: [SIXTY TAKA]
+        pick: '61'
+        years: [2012, 2012]
+        size: [130, 60]
+        estimates: {UNC: 3}
+        front: {subject: The Shaheed Minar, colors: [orange, brown]}
+        back: {subject: Five martyrs of the language movement}
+        history: Sixty years after police fired on marchers for the Bengali language on 21 February 1952, this note pictured the dead.
+          The date is now International Mother Language Day.
+      - id: bd-commemorative-25
+        value: 25
+        words: [TWENTY FIVE TAKA]
+        pick: '62'
+        years: [2013, 2013]
+        size: [123, 60]
+        estimates: {UNC: 2}
+        front: {subject: 'The Martyrs'' Memorial, with notes and stamps', colors: [blue, purple]}
+        back: {subject: The security printing works at Gazipur}
+        history: >-
+          The state printer celebrated its own silver jubilee with a note that pictures its products and its factory. Notes that show
+          other notes are a collecting theme of their own.

@@ -1,0 +1,163 @@
+id: kr-bank-of-korea
+name: Bank of Korea
+country: South Korea
+country_code: KR
+region: Asia
+years: [1950, null]
+printed_names: [한국은행, THE BANK OF KOREA, BANK OF KOREA, 韓國銀行]
+languages: [ko]
+currencies:
+  krw: {code: KRW, unit: Won, plural: Won, printed: [원, WON]}
+  hwan: {unit: Hwan, plural: Hwan, printed: [환, 圜, HWAN]}
+history: >-
+  The Bank of Korea opened in June 1950, days before the Korean War began. Its currency went from won to hwan in 1953 and back to won
+  in 1962. Modern notes honor figures of the Joseon dynasty.
+series:
+  - id: kr-2006
+    name: 2006 series
+    years: [2006, null]
+    calendar: none
+    tender: current
+    printer: komsco
+    material: cotton
+    rarity: common
+    front: {text: [한국은행, 한국은행 총재]}
+    back: {text: [Bank of Korea]}
+    serial: {masks: ['@@#######@'], copies: 2, regions: [top-left, bottom-right]}
+    features:
+      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: color-shift-ink, side: back, check: Tilt the note. The value on the back changes color.}
+      - {id: raised-print}
+      - {id: latent-image}
+      - {id: see-through-register}
+    history: >-
+      A sharp rise in forgery led South Korea to issue smaller, brighter notes in 2006 and 2007, with a new top value following in 2009.
+      All four people pictured lived in the first two centuries of the Joseon dynasty, and each is surrounded by paintings or instruments
+      of the time. Serial letters changed from Hangul to Latin, and the lowest numbers were auctioned for charity.
+    types:
+      - id: kr-2006-1000
+        value: 1000
+        words: [천원, 1000 WON]
+        pick: '54'
+        years: [2007, null]
+        size: [136, 68]
+        estimates: {UNC: 2}
+        front: {subject: Yi Hwang and the Myeongnyundang hall, text: [퇴계 이황], colors: [blue]}
+        back: {subject: Jeong Seon's painting of a scholar's retreat}
+        history: >-
+          Yi Hwang, known as Toegye, was Korea's foremost Confucian philosopher and loved the plum blossom shown beside him. People
+          camped outside the bank for the first serial numbers.
+      - id: kr-2006-5000
+        value: 5000
+        words: [오천원, 5000 WON]
+        pick: '55'
+        size: [142, 68]
+        estimates: {UNC: 6}
+        front: {subject: Yi I and the Ojukheon house, text: [율곡 이이], colors: [orange, red]}
+        back: {subject: Paintings of a watermelon and cockscomb}
+        features:
+          - {id: hologram, side: front}
+        history: The scholar and reformer Yi I appears with the black bamboo of his birthplace. The paintings on the back are attributed
+          to his mother, who later got a note of her own.
+      - id: kr-2006-10000
+        value: 10000
+        words: [만원, 10000 WON]
+        pick: '56'
+        years: [2007, null]
+        size: [148, 68]
+        estimates: {UNC: 11}
+        front: {subject: King Sejong, text: [세종대왕], colors: [green]}
+        back: {subject: An armillary sphere and a star chart}
+        features:
+          - {id: hologram, side: front}
+        history: Sejong introduced the Korean alphabet in 1446, and lines of the first work written in it stand behind him. The back
+          celebrates Korean astronomy, ancient and modern.
+      - id: kr-2006-50000
+        value: 50000
+        words: [오만원, 50000 WON]
+        pick: '57'
+        years: [2009, null]
+        size: [154, 68]
+        estimates: {UNC: 50}
+        front: {subject: Shin Saimdang, text: [신사임당], colors: [yellow, orange]}
+        back: {subject: Paintings of plum blossom and bamboo}
+        features:
+          - {id: holographic-stripe, side: front}
+          - {id: motion-thread, side: front}
+        history: The sixteenth-century painter and poet is the first woman on a modern won note. With her son on the 5,000, the two
+          form a rare mother and child pair.
+      - id: kr-2006-2000
+        value: 2000
+        words: [이천원, 2000 WON]
+        pick: '58'
+        years: [2018, 2018]
+        calendar: gregorian
+        commemorative: true
+        size: [140, 75]
+        estimates: {UNC: 10}
+        front: {subject: Speed skating and other winter sports, colors: [gray, blue]}
+        back: {subject: Kim Hong-do's tiger under a pine}
+        history: >-
+          South Korea's first commemorative note was made for the Winter Olympics at Pyeongchang. It was sold in folders and uncut sheets
+          above face value, and was never meant for spending.
+  - id: kr-1983
+    name: Issues of 1973 to 2006
+    years: [1983, 2006]
+    calendar: none
+    tender: current
+    printer: komsco
+    material: cotton
+    rarity: common
+    front: {text: [한국은행권, 한국은행, 총재, 한국조폐공사 제조]}
+    back: {text: [THE BANK OF KOREA]}
+    serial: {masks: ['#######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: raised-print}
+      - {id: tactile-marks}
+    history: >-
+      These notes served South Korea through its rise from a poor country to an industrial power, the Seoul Olympics and the crisis
+      of 1997. Their three sages were chosen in the 1970s and have kept their places ever since. A revision in 1983 gave the notes a
+      common look and added raised dots for blind users. Serials use Hangul letters.
+    types:
+      - id: kr-1983-1000
+        value: 1000
+        words: [천원, 1000 WON]
+        pick: '47'
+        size: [151, 76]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Yi Hwang, text: [퇴계 이황], colors: [purple, pink]}
+        back: {subject: The Dosan Seowon academy, text: [도산서원]}
+        history: The academy near Andong grew from the school where Yi Hwang taught in retirement. The jar and arrows beside him belong
+          to tuho, a throwing game that he recommended.
+      - id: kr-1983-5000
+        value: 5000
+        words: [오천원, 5000 WON]
+        pick: '48'
+        size: [156, 76]
+        estimates: {VF: 4, UNC: 10}
+        front: {subject: Yi I, text: [율곡 이이], colors: [orange, brown]}
+        back: {subject: 'Ojukheon, his birthplace', text: [오죽헌]}
+        history: Yi I came first in nine state examinations. A single forger passed tens of thousands of copies of this note, all with
+          serials containing 77246, before his arrest in 2013.
+      - id: kr-1983-10000
+        value: 10000
+        words: [만원, 10000 WON]
+        pick: '50'
+        size: [161, 76]
+        estimates: {VF: 8, UNC: 18}
+        front: {subject: King Sejong and a water clock, text: [세종대왕], colors: [green]}
+        back: {subject: The Gyeonghoeru pavilion, text: [경회루]}
+        history: The self-striking water clock was built for Sejong in 1434. Versions of 1983, 1994 and 2000 differ in their security
+          features, and the first is the most valuable.
+      - id: kr-1983-500
+        value: 500
+        words: [오백원, 500 WON]
+        pick: '43'
+        years: [1973, 1993]
+        size: [159, 69]
+        estimates: {VF: 2, UNC: 6}
+        front: {subject: Admiral Yi Sun-sin and a turtle ship, colors: [green, blue, pink]}
+        back: {subject: The Hyeonchungsa shrine}
+        history: Yi Sun-sin defeated the Japanese fleets of the 1590s with armored turtle ships. A coin replaced the note from 1982,
+          and it is now a nostalgic favorite in Korea.

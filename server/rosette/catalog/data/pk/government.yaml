@@ -1,0 +1,53 @@
+id: pk-government
+name: Government of Pakistan
+country: Pakistan
+country_code: PK
+region: Asia
+years: [1948, 2001]
+printed_names: [GOVERNMENT OF PAKISTAN, حکومت پاکستان]
+languages: [en_IN]
+currencies:
+  pkr: {code: PKR, unit: Rupee, plural: Rupees, printed: [RUPEE, RUPEES, روپیہ]}
+history: >-
+  The government issued Pakistan's first notes in 1948, at first by adding its name to Indian plates. It kept the one rupee note, signed
+  by the finance secretary, until coins replaced it.
+series:
+  - id: pk-one-rupee
+    name: One rupee notes
+    years: [1975, 2001]
+    calendar: none
+    tender: withdrawn
+    printer: pakistan-security-printing
+    material: paper
+    rarity: common
+    back: {text: [GOVERNMENT OF PAKISTAN]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the state emblem.}
+      - {id: guilloche}
+    history: >-
+      Following the practice of British India, Pakistan's one rupee note was issued by the finance ministry and not by the central bank.
+      It has no portrait and no date, so collectors tell printings apart by the secretary's signature and the style of the serial. Inflation
+      reduced it to small change, and it was withdrawn in favor of a coin.
+    types:
+      - id: pk-one-rupee-1
+        value: 1
+        words: [ONE RUPEE]
+        pick: '27'
+        years: [1981, 2001]
+        size: [95, 66]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [brown, purple]}
+        back: {subject: The tomb of Muhammad Iqbal in Lahore}
+        history: The poet Iqbal called for a Muslim state in 1930 and died nine years before it came. His sandstone tomb stands beside
+          the Badshahi Mosque. The note is very common.
+      - id: pk-one-rupee-1-minar
+        value: 1
+        words: [ONE RUPEE]
+        pick: 24A
+        years: [1975, 1981]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The state emblem, colors: [blue]}
+        back: {subject: The Minar-e-Pakistan in Lahore}
+        history: >-
+          The tower marks the spot where the Muslim League demanded a separate homeland in 1940. A first version, with the value in
+          four regional languages, was quickly replaced and is scarce.

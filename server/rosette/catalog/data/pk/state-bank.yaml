@@ -1,0 +1,235 @@
+id: pk-state-bank
+name: State Bank of Pakistan
+country: Pakistan
+country_code: PK
+region: Asia
+years: [1948, null]
+printed_names: [STATE BANK OF PAKISTAN, بینک دولت پاکستان]
+languages: [en_IN]
+currencies:
+  pkr: {code: PKR, unit: Rupee, plural: Rupees, printed: [RUPEES, روپیہ]}
+history: >-
+  Muhammad Ali Jinnah opened the State Bank in July 1948, when Pakistan was still using overprinted Indian notes. His portrait has appeared
+  since 1957. Notes carried Bengali beside Urdu until East Pakistan became Bangladesh.
+series:
+  - id: pk-2005
+    name: New design series
+    years: [2005, null]
+    calendar: gregorian
+    tender: current
+    printer: pakistan-security-printing
+    material: cotton
+    rarity: common
+    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا]}
+    back: {numerals: [top-left, bottom-right], text: [STATE BANK OF PAKISTAN]}
+    serial: {masks: ['@#######', '@@#######', '@@@#######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Jinnah's portrait.}
+      - {id: electrotype}
+      - {id: security-thread}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      Between 2005 and 2008 Pakistan replaced all its notes with smaller ones of a single height, adding 20 and 5,000 rupee values.
+      Muhammad Ali Jinnah, the country's founder, appears on every front in a sherwani, with the text in Urdu. The English backs tour
+      the provinces and the north. Each note shows its year, so collectors build runs by date and governor.
+    types:
+      - id: pk-2005-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '53'
+        years: [2008, 2010]
+        tender: withdrawn
+        size: [115, 65]
+        estimates: {VF: 0.5, UNC: 1}
+        front: {subject: Muhammad Ali Jinnah, colors: [gray, green]}
+        back: {subject: The port of Gwadar, text: [GWADAR]}
+        history: >-
+          Gwadar, on the Balochistan coast, had just been built into a deep-water port with Chinese help. The note lasted only a few
+          years before it was demonetized in favor of a coin.
+      - id: pk-2005-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '45'
+        years: [2006, null]
+        size: [115, 65]
+        estimates: {UNC: 0.6}
+        front: {subject: Muhammad Ali Jinnah, colors: [olive, green, pink]}
+        back: {subject: The Bab-e-Khyber gate, text: [KHYBER PASS, PESHAWAR]}
+        history: The turreted gate stands at the mouth of the Khyber Pass, the old road to Afghanistan. New bundles of this note are
+          in demand every Eid as gifts for children.
+      - id: pk-2005-20
+        value: 20
+        words: [TWENTY RUPEES]
+        pick: '55'
+        size: [123, 65]
+        estimates: {UNC: 0.8}
+        front: {subject: Muhammad Ali Jinnah, colors: [orange, green, brown]}
+        back: {subject: The ruins of Mohenjo-daro, text: [LARKANA]}
+        varieties:
+          - {name: Brown, pick: '46', estimates: {UNC: 2}}
+          - {name: Orange and green, pick: '55'}
+        history: Mohenjo-daro was a planned brick city of the Indus civilization 4,500 years ago. The first, brown twenty was mistaken
+          for the 5,000, and its colors were changed.
+      - id: pk-2005-50
+        value: 50
+        words: [FIFTY RUPEES]
+        pick: '47'
+        years: [2008, null]
+        size: [131, 65]
+        estimates: {UNC: 1}
+        front: {subject: Muhammad Ali Jinnah, colors: [purple]}
+        back: {subject: K2 in the Karakoram, text: [KARAKORAM]}
+        history: K2, at 8,611 meters, is the second highest mountain on earth and among the most dangerous to climb. Its picture draws
+          mountaineers and thematic collectors to this note.
+      - id: pk-2005-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '48'
+        years: [2006, null]
+        size: [139, 65]
+        estimates: {UNC: 1.5}
+        front: {subject: Muhammad Ali Jinnah, colors: [red, pink]}
+        back: {subject: The Quaid-e-Azam Residency at Ziarat, text: [QUAID-E-AZAM RESIDENCY, ZIARAT]}
+        history: Jinnah spent his last weeks in 1948 at this timber lodge among the junipers of Balochistan. Militants burned it in
+          2013, and it was rebuilt the following year.
+      - id: pk-2005-500
+        value: 500
+        words: [FIVE HUNDRED RUPEES]
+        pick: 49A
+        years: [2006, null]
+        size: [147, 65]
+        estimates: {UNC: 4}
+        front: {subject: Muhammad Ali Jinnah, colors: [green]}
+        back: {subject: The Badshahi Mosque in Lahore, text: [BADSHAHI MOSQUE, LAHORE]}
+        history: >-
+          The emperor Aurangzeb completed this red sandstone mosque in 1673. The earliest printings lack the color-shifting flag that
+          was added later, and are collected as a separate type.
+      - id: pk-2005-1000
+        value: 1000
+        words: [ONE THOUSAND RUPEES]
+        pick: '50'
+        years: [2006, null]
+        size: [155, 65]
+        estimates: {UNC: 7}
+        front: {subject: Muhammad Ali Jinnah, colors: [blue]}
+        back: {subject: Islamia College in Peshawar, text: [ISLAMIA COLLEGE, PESHAWAR]}
+        features:
+          - {id: color-shift-ink, side: front, check: Tilt the note. The flag changes color.}
+          - {id: raised-print}
+        history: Islamia College was founded in 1913, and Jinnah remembered it in his will. This is the workhorse of Pakistani cash
+          and a frequent target of forgers.
+      - id: pk-2005-5000
+        value: 5000
+        words: [FIVE THOUSAND RUPEES]
+        pick: '51'
+        years: [2006, null]
+        size: [163, 65]
+        estimates: {UNC: 28}
+        front: {subject: Muhammad Ali Jinnah, colors: [yellow, brown]}
+        back: {subject: The Faisal Mosque in Islamabad, text: [FAISAL MOSQUE, ISLAMABAD]}
+        features:
+          - {id: color-shift-ink, side: front, check: Tilt the note. The flag changes color.}
+          - {id: raised-print}
+        history: The mosque, shaped like a Bedouin tent, was a gift of Saudi Arabia. Proposals to abolish this highest value as a tool
+          of tax evasion come up regularly.
+      - id: pk-2005-75
+        value: 75
+        words: [SEVENTY FIVE RUPEES]
+        pick: '56'
+        years: [2022, 2022]
+        commemorative: true
+        size: [147, 65]
+        estimates: {UNC: 2}
+        front: {subject: 'Jinnah, Fatima Jinnah, Muhammad Iqbal and Syed Ahmad Khan', colors: [green]}
+        back: {subject: A markhor and deodar trees}
+        history: >-
+          Four leaders of the movement for Pakistan mark 75 years of independence, with the national animal and tree behind. Many shopkeepers
+          refused the odd value, so it was mostly saved.
+  - id: pk-1976
+    name: Jinnah issues of 1976 to 2006
+    years: [1976, 2006]
+    calendar: none
+    tender: withdrawn
+    printer: pakistan-security-printing
+    material: paper
+    rarity: common
+    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا]}
+    back: {text: [STATE BANK OF PAKISTAN]}
+    serial: {masks: ['@######', '@@######', '@@#######', '@@@#######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Jinnah's portrait.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      After the loss of East Pakistan in 1971, the State Bank redrew its notes without Bengali text. These large, undated designs, with
+      Jinnah in his karakul cap, then served for thirty years. An Urdu line added to the back in the 1980s says that earning an honest
+      living is worship. Nearly all have staple holes, and the series has been demonetized.
+    types:
+      - id: pk-1976-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '38'
+        years: [1976, 1999]
+        size: [127, 73]
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: Muhammad Ali Jinnah, colors: [brown, pink]}
+        back: {subject: The Khojak railway tunnel}
+        history: >-
+          The Khojak Tunnel, almost four kilometers long, has carried the railway from Quetta to the Afghan border since 1891. Railway
+          collectors seek the note for its castle-like portal.
+      - id: pk-1976-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '39'
+        years: [1976, 2006]
+        size: [140, 73]
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: Muhammad Ali Jinnah, colors: [green, olive]}
+        back: {subject: The ruins of Mohenjo-daro}
+        history: The mound at Mohenjo-daro in Sindh is crowned by a much later Buddhist stupa. Versions without the Urdu motto on the
+          back are the earlier and scarcer ones.
+      - id: pk-1976-50
+        value: 50
+        words: [FIFTY RUPEES]
+        pick: '40'
+        years: [1977, 2006]
+        size: [154, 73]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: Muhammad Ali Jinnah, colors: [purple]}
+        back: {subject: The Alamgiri Gate of Lahore Fort}
+        history: Aurangzeb built this gate with its fluted bastions in the 1670s, facing his great mosque. The note is collected by
+          the signatures of a long line of governors.
+      - id: pk-1976-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '41'
+        size: [165, 73]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Muhammad Ali Jinnah, colors: [red, orange]}
+        back: {subject: Islamia College in Peshawar}
+        history: For a decade this was the country's largest note. A version in the same design, marked for Haj pilgrims' use in Saudi
+          Arabia, is worth a good deal more.
+      - id: pk-1976-500
+        value: 500
+        words: [FIVE HUNDRED RUPEES]
+        pick: '42'
+        years: [1986, 2006]
+        size: [175, 73]
+        estimates: {F: 3, XF: 8, UNC: 18}
+        front: {subject: Muhammad Ali Jinnah, colors: [green, olive]}
+        back: {subject: The State Bank building in Islamabad}
+        history: >-
+          The 500 returned in 1986, fifteen years after the previous one was cancelled during the crisis in East Pakistan. Most were
+          turned in, so unused examples take some finding.
+      - id: pk-1976-1000
+        value: 1000
+        words: [ONE THOUSAND RUPEES]
+        pick: '43'
+        years: [1986, 2006]
+        size: [175, 73]
+        estimates: {F: 5, XF: 12, UNC: 28}
+        front: {subject: Muhammad Ali Jinnah, colors: [blue]}
+        back: {subject: The tomb of Jahangir in Lahore}
+        history: Pakistan's first 1,000 rupee note shows the Mughal emperor's garden tomb with its four minarets. It was a large sum
+          when new, and few were put aside by collectors.

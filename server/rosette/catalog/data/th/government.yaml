@@ -1,0 +1,387 @@
+id: th-government
+name: Bank of Thailand
+country: Thailand
+country_code: TH
+region: Asia
+years: [1902, null]
+printed_names: [รัฐบาลไทย, รัฐบาลสยาม, THAILAND, GOVERNMENT OF SIAM]
+languages: [th]
+currencies:
+  thb: {code: THB, unit: Baht, plural: Baht, printed: [บาท, BAHT, TICALS]}
+history: >-
+  Siam's government first issued notes in 1902, and the Bank of Thailand has managed them since 1942. They are still headed Thai Government
+  and always show the reigning king, so they are handled with respect.
+series:
+  - id: th-series-17
+    name: Series 17
+    years: [2018, null]
+    calendar: none
+    tender: current
+    printer: thai-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
+    serial: {masks: ['#@#######'], copies: 2}
+    features:
+      - {id: raised-print}
+      - {id: tactile-marks}
+      - {id: microprint}
+      - {id: uv-ink}
+    history: >-
+      Series 17 was released in 2018, the first of King Vajiralongkorn, Rama X, who appears in air force uniform. The backs present
+      all ten kings of the Chakri dynasty in order, two to a note, from the founding of Bangkok in 1782. Each serial is printed once
+      in Thai and once in Western digits, and numbers full of lucky nines sell at a premium.
+    types:
+      - id: th-series-17-20
+        value: 20
+        words: [ยี่สิบบาท]
+        pick: '135'
+        size: [138, 72]
+        estimates: {UNC: 1.5}
+        front: {subject: King Vajiralongkorn, colors: [green]}
+        back: {subject: Kings Rama I and Rama II}
+        varieties:
+          - {name: Paper, pick: '135'}
+          - {name: Polymer, pick: '142'}
+        history: Rama I founded Bangkok and the dynasty, and his son was a gifted poet. The note changed from paper to polymer in 2022,
+          and collectors keep one of each.
+      - id: th-series-17-50
+        value: 50
+        words: [ห้าสิบบาท]
+        pick: '136'
+        size: [144, 72]
+        estimates: {UNC: 3}
+        front: {subject: King Vajiralongkorn, colors: [blue]}
+        back: {subject: Kings Rama III and Rama IV}
+        history: Rama III grew rich on the junk trade with China. Rama IV, King Mongkut, was a monk for 27 years and an astronomer who
+          predicted the eclipse of 1868.
+      - id: th-series-17-100
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '137'
+        size: [150, 72]
+        estimates: {UNC: 5}
+        front: {subject: King Vajiralongkorn, colors: [red]}
+        back: {subject: Kings Rama V and Rama VI}
+        history: >-
+          Rama V, Chulalongkorn, abolished slavery and kept Siam independent; his son founded the Thai scouts. The captions on the back
+          were revised early on, creating two varieties.
+      - id: th-series-17-500
+        value: 500
+        words: [ห้าร้อยบาท]
+        pick: '138'
+        size: [156, 72]
+        estimates: {UNC: 22}
+        front: {subject: King Vajiralongkorn, colors: [purple]}
+        back: {subject: Kings Rama VII and Rama VIII}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows King Vajiralongkorn.}
+          - {id: rolling-ink}
+          - {id: color-shift-thread}
+        history: Rama VII granted the first constitution in 1932, and Rama VIII died of a gunshot at twenty. This value is used less
+          than its neighbors and is easy to find crisp.
+      - id: th-series-17-1000
+        value: 1000
+        words: [หนึ่งพันบาท]
+        pick: '139'
+        size: [162, 72]
+        estimates: {UNC: 42}
+        front: {subject: King Vajiralongkorn, colors: [brown, gray]}
+        back: {subject: Kings Rama IX and Rama X}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows King Vajiralongkorn.}
+          - {id: rolling-ink}
+          - {id: color-shift-thread}
+        history: The highest value sets the present king beside his father, Bhumibol, who reigned for seventy years. It was released
+          on the king's birthday, 28 July 2018.
+  - id: th-series-16
+    name: Series 16
+    years: [2012, 2017]
+    calendar: none
+    tender: current
+    printer: thai-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
+    serial: {masks: ['#@#######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows King Bhumibol.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+      - {id: tactile-marks}
+    history: >-
+      The last regular series of King Bhumibol's seventy-year reign shows him in the gown of the royal house. Each back honors a great
+      king of one of the Thai capitals, from Sukhothai through Ayutthaya and Thonburi to Bangkok. After his death in October 2016 many
+      Thais put notes with his portrait away as keepsakes, so new examples are plentiful.
+    types:
+      - id: th-series-16-20
+        value: 20
+        words: [ยี่สิบบาท]
+        pick: '118'
+        years: [2013, 2016]
+        size: [138, 72]
+        estimates: {UNC: 1.5}
+        front: {subject: King Bhumibol, colors: [green]}
+        back: {subject: King Ramkhamhaeng, text: [พ่อขุนรามคำแหงมหาราช]}
+        history: >-
+          Ramkhamhaeng of Sukhothai is credited with inventing the Thai alphabet in 1283, and his stone inscription appears beside him.
+          This is the note that tourists most often bring home.
+      - id: th-series-16-50
+        value: 50
+        words: [ห้าสิบบาท]
+        pick: '119'
+        size: [144, 72]
+        estimates: {UNC: 3}
+        front: {subject: King Bhumibol, colors: [blue]}
+        back: {subject: King Naresuan, text: [สมเด็จพระนเรศวรมหาราช]}
+        history: Naresuan freed Ayutthaya from Burmese overlordship and is famed for a duel on elephant back in 1593. His note opened
+          the series in January 2012.
+      - id: th-series-16-100
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '120'
+        years: [2015, 2016]
+        size: [150, 72]
+        estimates: {UNC: 6}
+        front: {subject: King Bhumibol, colors: [red]}
+        back: {subject: King Taksin, text: [สมเด็จพระเจ้าตากสินมหาราช]}
+        history: Taksin reunited the country after the sack of Ayutthaya in 1767 and ruled from Thonburi. Issued late in the reign,
+          this note had an unusually short run.
+      - id: th-series-16-500
+        value: 500
+        words: [ห้าร้อยบาท]
+        pick: '121'
+        years: [2014, 2016]
+        size: [156, 72]
+        estimates: {UNC: 24}
+        front: {subject: King Bhumibol, colors: [purple]}
+        back: {subject: King Rama I, text: [พระบาทสมเด็จพระพุทธยอดฟ้าจุฬาโลกมหาราช]}
+        history: Rama I moved the capital across the river to Bangkok in 1782 and restored Wat Pho, shown with his monument. Replacement
+          notes, with an S in the prefix, bring more.
+      - id: th-series-16-1000
+        value: 1000
+        words: [หนึ่งพันบาท]
+        pick: '122'
+        years: [2015, 2016]
+        size: [162, 72]
+        estimates: {UNC: 45}
+        front: {subject: King Bhumibol, colors: [brown, gray]}
+        back: {subject: King Chulalongkorn, text: [พระบาทสมเด็จพระจุลจอมเกล้าเจ้าอยู่หัว]}
+        history: Chulalongkorn appears with his equestrian statue and a scene of the ending of slavery. The note was in production for
+          barely two years before the reign ended.
+  - id: th-series-15
+    name: Series 15
+    years: [2001, 2015]
+    calendar: none
+    tender: current
+    printer: thai-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
+    serial: {masks: ['#@#######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows King Bhumibol.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      Series 15 came out as Thailand recovered from the financial crash of 1997. King Bhumibol wears the uniform of the supreme commander
+      of the armed forces, and the backs recall the works of kings of his dynasty. Foil stripes were added to the higher values against
+      color copiers. The notes are undated, and frequent changes of finance minister left many signature varieties.
+    types:
+      - id: th-series-15-20
+        value: 20
+        words: [ยี่สิบบาท]
+        pick: '109'
+        years: [2003, 2013]
+        size: [138, 72]
+        estimates: {UNC: 2}
+        front: {subject: King Bhumibol, colors: [green]}
+        back: {subject: King Ananda Mahidol and the Rama VIII Bridge}
+        history: >-
+          The king's elder brother is shown visiting Bangkok's Chinatown in 1946, shortly before his death, with the bridge named for
+          him. The note is collected by its many signatures.
+      - id: th-series-15-50
+        value: 50
+        words: [ห้าสิบบาท]
+        pick: '112'
+        years: [2004, 2012]
+        size: [144, 72]
+        estimates: {UNC: 4}
+        front: {subject: King Bhumibol, colors: [blue]}
+        back: {subject: King Mongkut with a telescope and globe}
+        history: King Mongkut is honored as the father of Thai science. This paper note replaced a polymer one of nearly the same design,
+          a rare step back from plastic.
+      - id: th-series-15-100
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '114'
+        years: [2005, 2015]
+        size: [150, 72]
+        estimates: {UNC: 6}
+        front: {subject: King Bhumibol, colors: [red]}
+        back: {subject: King Chulalongkorn freeing the slaves}
+        features:
+          - {id: holographic-stripe, side: front}
+        history: Chulalongkorn, in naval uniform, ended slavery by stages and without bloodshed. The note was issued in 2005, a century
+          after the final act of abolition.
+      - id: th-series-15-500
+        value: 500
+        words: [ห้าร้อยบาท]
+        pick: '107'
+        size: [156, 72]
+        estimates: {UNC: 26}
+        front: {subject: King Bhumibol, colors: [purple]}
+        back: {subject: 'King Rama III, the Loha Prasat and a junk'}
+        features:
+          - {id: holographic-stripe, side: front}
+        history: >-
+          Rama III built the many-spired Metal Castle in Bangkok and filled the treasury by trade with China. Early signatures of this
+          long-running note are the ones that bring a premium.
+      - id: th-series-15-1000
+        value: 1000
+        words: [หนึ่งพันบาท]
+        pick: '115'
+        years: [2005, 2015]
+        size: [162, 72]
+        estimates: {UNC: 48}
+        front: {subject: King Bhumibol, colors: [brown, gray]}
+        back: {subject: 'King Bhumibol with a camera, and the Pa Sak dam'}
+        features:
+          - {id: holographic-stripe, side: front}
+        history: The king appears as Thais knew him, touring the countryside with camera and map. The dam and farm plots illustrate
+          his projects for water and self-sufficiency.
+  - id: th-1969
+    name: Series 11 to 14
+    years: [1969, 2004]
+    calendar: none
+    tender: current
+    printer: thai-note-printing
+    material: paper
+    rarity: common
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
+    serial: {masks: ['#@#######', '@######', '#@######', '##@######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows King Bhumibol.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Thailand began printing its own notes in 1969, after decades of relying on De La Rue in London. The designs of the next thirty
+      years follow King Bhumibol from youth to middle age, with temples and the monuments of warrior kings on the backs. Many went home
+      with American servicemen and the first waves of tourists. All are still legal tender.
+    types:
+      - id: th-1969-5
+        value: 5
+        words: [ห้าบาท]
+        pick: '82'
+        years: [1969, 1978]
+        size: [130, 67.5]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: King Bhumibol in royal robes, colors: [purple]}
+        back: {subject: The Aphonphimok pavilion}
+        history: >-
+          The gilded pavilion in the Grand Palace is where kings mounted their palanquins. This was the last five baht note, and a first-day
+          version with an added inscription is scarcer.
+      - id: th-1969-10
+        value: 10
+        words: [สิบบาท]
+        pick: '83'
+        years: [1969, 1978]
+        size: [135, 70]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: King Bhumibol in royal robes, colors: [brown]}
+        back: {subject: Wat Benchamabophit}
+        history: Bangkok's Marble Temple was built for King Chulalongkorn in stone from Carrara. The note is among the first made at
+          the new Thai printing works.
+      - id: th-1969-20
+        value: 20
+        words: [ยี่สิบบาท]
+        pick: '84'
+        years: [1971, 1981]
+        size: [140, 72]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: King Bhumibol in royal robes, colors: [green]}
+        back: {subject: The royal barge Anantanakkharat}
+        history: The barge, with a seven-headed serpent at its prow, is rowed down the Chao Phraya only on great occasions. Collectors
+          of ships on notes count this a favorite.
+      - id: th-1969-100
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '85'
+        years: [1969, 1978]
+        size: [150, 77]
+        estimates: {F: 4, XF: 8, UNC: 16}
+        front: {subject: King Bhumibol in royal robes, colors: [red]}
+        back: {subject: The Temple of the Emerald Buddha}
+        history: The temple within the Grand Palace houses the kingdom's most sacred image. This was the highest value until 1975, and
+          was familiar to soldiers on leave from Vietnam.
+      - id: th-1969-10-1980
+        value: 10
+        words: [สิบบาท]
+        pick: '87'
+        years: [1980, 1995]
+        size: [132, 69]
+        estimates: {F: 0.5, XF: 1, UNC: 2}
+        front: {subject: King Bhumibol in uniform, colors: [brown]}
+        back: {subject: The equestrian statue of King Chulalongkorn}
+        history: The statue was cast in Paris and unveiled in 1908, and people still leave offerings before it. A bimetallic coin ended
+          the ten baht note, and many were saved.
+      - id: th-1969-20-1981
+        value: 20
+        words: [ยี่สิบบาท]
+        pick: '88'
+        years: [1981, 2003]
+        size: [139, 72]
+        estimates: {F: 0.8, XF: 1.5, UNC: 3}
+        front: {subject: King Bhumibol in uniform, colors: [green]}
+        back: {subject: The monument to King Taksin at Chanthaburi}
+        history: >-
+          Taksin rides with four companions at the town where he gathered his fleet to drive out the Burmese. In use for over twenty
+          years, the note has more than a dozen signature pairs.
+      - id: th-1969-100-1978
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '89'
+        years: [1978, 1994]
+        size: [154, 80]
+        estimates: {F: 3.5, XF: 5, UNC: 10}
+        front: {subject: King Bhumibol in uniform, colors: [red]}
+        back: {subject: King Naresuan on a war elephant}
+        history: The monument at Don Chedi marks the field where Naresuan is said to have killed the Burmese crown prince in single
+          combat. The note spans Thailand's boom years.
+      - id: th-1969-50
+        value: 50
+        words: [ห้าสิบบาท]
+        pick: '90'
+        years: [1985, 1996]
+        size: [144, 72]
+        estimates: {F: 2, XF: 3, UNC: 6}
+        front: {subject: King Bhumibol in royal robes, colors: [blue]}
+        back: {subject: King Prajadhipok and the Ananta Samakhom Throne Hall}
+        history: >-
+          Prajadhipok was the last absolute monarch and the first constitutional one. The series was planned around Bangkok's bicentenary,
+          and brought back a value unused for decades.
+      - id: th-1969-100-1994
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '97'
+        years: [1994, 2004]
+        size: [150, 72]
+        estimates: {F: 3.5, XF: 5, UNC: 8}
+        front: {subject: King Bhumibol, colors: [red]}
+        back: {subject: 'Kings Chulalongkorn and Vajiravudh, with schoolchildren'}
+        history: Father and son are honored for founding modern schooling, which moved lessons from the temple to the classroom. Both
+          kinds of teaching are pictured beside their statue.
+      - id: th-1969-60
+        value: 60
+        words: [หกสิบบาท]
+        pick: '93'
+        years: [1987, 1987]
+        commemorative: true
+        size: [159, 159]
+        estimates: {VF: 5, UNC: 10}
+        front: {subject: King Bhumibol enthroned, colors: [brown, yellow]}
+        back: {subject: The royal family meeting the people}
+        history: This square note marked the king's sixtieth birthday, the completion of five twelve-year cycles. It was sold as a keepsake,
+          and its shape makes it a favorite oddity.

@@ -1,0 +1,216 @@
+id: vn-state-bank
+name: State Bank of Vietnam
+country: Vietnam
+country_code: VN
+region: Asia
+years: [1951, null]
+printed_names: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM, NGÂN HÀNG NHÀ NƯỚC VIỆT NAM, VIỆT NAM DÂN CHỦ CỘNG HÒA]
+languages: [vi]
+currencies:
+  vnd: {code: VND, unit: Dong, plural: Dong, printed: [ĐỒNG, HÀO]}
+history: >-
+  Founded in 1951 during the war against France, the bank served North Vietnam and, from 1976, the reunited country. The dong was revalued
+  in 1985, and the inflation that followed produced today's large numbers.
+series:
+  - id: vn-polymer
+    name: Polymer series
+    years: [2003, null]
+    calendar: none
+    tender: current
+    printer: vietnam-banknote-plant
+    material: polymer
+    rarity: common
+    front: {text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM]}
+    back: {text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM]}
+    serial: {masks: ['@@########'], copies: 2}
+    features:
+      - {id: clear-window, check: 'Look through the clear window. It holds the value, embossed in the film.'}
+      - {id: shadow-image}
+      - {id: raised-print}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      Vietnam changed its higher values to polymer between 2003 and 2006, to defeat forgers and the damp climate. Ho Chi Minh, founder
+      of the communist state, appears on every note. There is no printed date, but the first two digits of the serial give the year
+      of printing, so collectors can build date sets and buyers can look for a birth year.
+    types:
+      - id: vn-polymer-10000
+        value: 10000
+        words: [MƯỜI NGHÌN ĐỒNG]
+        pick: '119'
+        years: [2006, null]
+        size: [132, 60]
+        estimates: {UNC: 1}
+        front: {subject: Ho Chi Minh, colors: [yellow, brown, olive]}
+        back: {subject: Offshore oil platforms}
+        history: The platforms work the White Tiger field off Vung Tau, developed with Soviet help. This is one of the cheapest polymer
+          notes in the world, and a common souvenir.
+      - id: vn-polymer-20000
+        value: 20000
+        words: [HAI MƯƠI NGHÌN ĐỒNG]
+        pick: '120'
+        years: [2006, null]
+        size: [136, 65]
+        estimates: {UNC: 2}
+        front: {subject: Ho Chi Minh, colors: [blue]}
+        back: {subject: The Japanese Covered Bridge at Hoi An}
+        history: Japanese merchants built the bridge around 1600, when Hoi An was a great port. Visitors often confuse this note with
+          the 500,000, which is a similar color.
+      - id: vn-polymer-50000
+        value: 50000
+        words: [NĂM MƯƠI NGHÌN ĐỒNG]
+        pick: '121'
+        size: [140, 65]
+        estimates: {UNC: 4}
+        front: {subject: Ho Chi Minh, colors: [pink, purple]}
+        back: {subject: Riverside pavilions at Hue}
+        history: The Nghenh Luong and Phu Van pavilions stand between the Perfume River and the imperial citadel. This was one of the
+          first two polymer values, released in December 2003.
+      - id: vn-polymer-100000
+        value: 100000
+        words: [MỘT TRĂM NGHÌN ĐỒNG]
+        pick: '122'
+        years: [2004, null]
+        size: [144, 65]
+        estimates: {UNC: 7}
+        front: {subject: Ho Chi Minh, colors: [green]}
+        back: {subject: The Temple of Literature in Hanoi}
+        history: >-
+          The temple was dedicated to Confucius in 1070 and housed Vietnam's first university. Its Khue Van pavilion is the emblem of
+          Hanoi. Serials beginning 04 are from the first year.
+      - id: vn-polymer-200000
+        value: 200000
+        words: [HAI TRĂM NGHÌN ĐỒNG]
+        pick: '123'
+        years: [2006, null]
+        size: [148, 65]
+        estimates: {UNC: 12}
+        front: {subject: Ho Chi Minh, colors: [red, brown, orange]}
+        back: {subject: An islet in Ha Long Bay}
+        history: The rock is the Incense Burner islet, one of some two thousand limestone towers in the bay. Tour guides point it out
+          with the note in hand.
+      - id: vn-polymer-500000
+        value: 500000
+        words: [NĂM TRĂM NGHÌN ĐỒNG]
+        pick: '124'
+        size: [152, 65]
+        estimates: {UNC: 28}
+        front: {subject: Ho Chi Minh, colors: [teal, blue]}
+        back: {subject: Ho Chi Minh's childhood home at Kim Lien}
+        history: >-
+          The thatched house in Nghe An province is a place of national pilgrimage. The country's top value is often promoted to speculators,
+          though it is worth only its exchange rate.
+  - id: vn-1987
+    name: Paper issues of 1987 to 1994
+    years: [1987, 1994]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM]}
+    back: {text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM]}
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+      - {id: letterpress-serial}
+    history: >-
+      A botched currency reform in 1985 sent prices up several hundred percent a year, just as the party launched the market reforms
+      called Doi Moi. New, higher values followed quickly, showing the farms and industries of the planned economy. The small ones have
+      been reprinted ever since with their original dates, and serve as change and as offerings at temples.
+    types:
+      - id: vn-1987-100
+        value: 100
+        words: [MỘT TRĂM ĐỒNG]
+        pick: '105'
+        years: [1991, 1991]
+        size: [120, 59]
+        estimates: {UNC: 0.5}
+        front: {subject: The national emblem, colors: [brown, olive]}
+        back: {subject: The Pho Minh pagoda tower, text: ['1991']}
+        history: The brick tower in Nam Dinh has stood since 1305. Worth less than half a US cent, the note is still valid but has vanished
+          from use.
+      - id: vn-1987-200
+        value: 200
+        words: [HAI TRĂM ĐỒNG]
+        pick: '100'
+        years: [1987, 1987]
+        size: [130, 65]
+        estimates: {UNC: 0.5}
+        front: {subject: Ho Chi Minh, colors: [orange, brown, red]}
+        back: {subject: Farm workers and a tractor, text: ['1987']}
+        history: The harvest scene dates from the last year of collective farming, after which Vietnam became a leading rice exporter.
+          Large and small serial digits make two varieties.
+      - id: vn-1987-500
+        value: 500
+        words: [NĂM TRĂM ĐỒNG]
+        pick: '101'
+        years: [1988, 1988]
+        size: [130, 65]
+        estimates: {UNC: 0.5}
+        front: {subject: Ho Chi Minh, colors: [red, pink]}
+        back: {subject: Ships in the port of Haiphong, text: ['1988']}
+        history: Haiphong is the chief port of the north. The note's lucky red color keeps it in demand at the lunar new year, though
+          it buys almost nothing.
+      - id: vn-1987-1000
+        value: 1000
+        words: [MỘT NGHÌN ĐỒNG]
+        pick: '106'
+        years: [1988, 1988]
+        size: [134, 65]
+        estimates: {UNC: 0.5}
+        front: {subject: Ho Chi Minh, colors: [purple, gray, green]}
+        back: {subject: An elephant hauling timber, text: ['1988']}
+        history: The working elephant belongs to the forests of the Central Highlands. Still printed with its 1988 date, this is the
+          smallest note that shops commonly give in change.
+      - id: vn-1987-2000
+        value: 2000
+        words: [HAI NGHÌN ĐỒNG]
+        pick: '107'
+        years: [1988, 1988]
+        size: [134, 65]
+        estimates: {UNC: 0.6}
+        front: {subject: Ho Chi Minh, colors: [brown, gray]}
+        back: {subject: Women in a textile mill, text: ['1988']}
+        history: The women work at the Nam Dinh mill, founded under French rule and once the largest in Indochina. The note is a fixture
+          of world starter collections.
+      - id: vn-1987-5000
+        value: 5000
+        words: [NĂM NGHÌN ĐỒNG]
+        pick: '108'
+        years: [1991, 1991]
+        size: [134, 65]
+        estimates: {UNC: 0.8}
+        front: {subject: Ho Chi Minh, colors: [blue]}
+        back: {subject: The Tri An hydroelectric plant, text: ['1991']}
+        history: The Soviet-aided dam at Tri An had just begun to supply Ho Chi Minh City. This is the highest paper value still in
+          use since the change to polymer.
+      - id: vn-1987-10000
+        value: 10000
+        words: [MƯỜI NGHÌN ĐỒNG]
+        pick: '115'
+        years: [1990, 1993]
+        tender: withdrawn
+        size: [140, 68]
+        estimates: {F: 0.7, XF: 1.5, UNC: 4}
+        front: {subject: Ho Chi Minh, colors: [red]}
+        back: {subject: Junks in Ha Long Bay}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows Ho Chi Minh.}
+        history: Red stands for luck, and this note was a favorite for new year envelopes until its withdrawal in 2013. Vietnamese buyers
+          now pay well over face for crisp ones.
+      - id: vn-1987-20000
+        value: 20000
+        words: [HAI MƯƠI NGHÌN ĐỒNG]
+        pick: '110'
+        years: [1991, 1991]
+        tender: withdrawn
+        size: [140, 68]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: Ho Chi Minh, colors: [blue]}
+        back: {subject: A canning factory, text: ['1991']}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows Ho Chi Minh.}
+        history: >-
+          The production line stands for the export industries that the reforms were meant to build. The note was withdrawn in 2013,
+          some years after its polymer successor appeared.
