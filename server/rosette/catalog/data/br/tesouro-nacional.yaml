@@ -1,0 +1,124 @@
+id: br-tesouro-nacional
+name: Tesouro Nacional
+country: Brazil
+country_code: BR
+region: Americas
+years: [1833, 1967]
+defunct: true
+printed_names: [REPÚBLICA DOS ESTADOS UNIDOS DO BRASIL, TESOURO NACIONAL, THESOURO NACIONAL, IMPERIO DO BRASIL]
+languages: [pt]
+currencies:
+  brz: {code: BRZ, unit: Cruzeiro, plural: Cruzeiros, printed: [CRUZEIRO, CRUZEIROS]}
+  reis: {unit: Real, plural: Réis, printed: [RÉIS, MIL REIS]}
+history: >-
+  The National Treasury issued Brazil's paper money under the empire and the republic, first in mil-réis and from
+  1942 in cruzeiros. Most was engraved in New York or London, and some was signed by hand.
+series:
+  - id: br-1943
+    name: First cruzeiro
+    years: [1943, 1967]
+    calendar: none
+    material: cotton
+    rarity: common
+    tender: withdrawn
+    printer: american-bank-note-and-de-la-rue
+    size: [157, 67]
+    serial: {masks: ['######']}
+    front: {text: [REPÚBLICA DOS ESTADOS UNIDOS DO BRASIL, VALOR RECEBIDO, VALOR LEGAL, ESTAMPA, SÉRIE], numerals: [
+        left, right]}
+    back: {text: [REPÚBLICA DOS ESTADOS UNIDOS DO BRASIL]}
+    features:
+      - {id: raised-print}
+      - {id: engraving, side: front, at: [0.5, 0.5]}
+      - {id: guilloche}
+    history: >-
+      Getúlio Vargas replaced the unwieldy mil-réis with the cruzeiro, named for the Southern Cross, in 1942. Each
+      design came in two versions: the first estampa from New York, with blue fronts, and the second from London,
+      in varied colors. Early notes were signed by hand across the face, which is not damage. In 1967 many were
+      stamped with a value a thousand times smaller.
+    types:
+      - id: br-1943-1
+        value: 1
+        words: [UM CRUZEIRO]
+        pick: '150'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {subject: The Marquis of Tamandaré, text: [MARQUÊS DE TAMANDARÉ], colors: [blue]}
+        back: {subject: The Naval School in Rio de Janeiro, text: [ESCOLA NAVAL]}
+        printer: american-bank-note
+        years: [1944, 1958]
+        history: >-
+          The Marquis of Tamandaré went to sea as a boy in the war of independence and became the patron of the
+          Brazilian navy. The back shows its academy on Villegagnon Island in Guanabara Bay.
+      - id: br-1943-2
+        value: 2
+        words: [DOIS CRUZEIROS]
+        pick: '151'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {subject: The Duke of Caxias, text: [DUQUE DE CAXIAS], colors: [blue, teal]}
+        back: {subject: The military academy at Resende, text: [ESCOLA MILITAR DE REZENDE], colors: [orange, yellow]}
+        years: [1944, 1958]
+        history: >-
+          The army's answer to the naval one-cruzeiro note shows the Duke of Caxias, the empire's foremost general,
+          and the officers' academy opened at Resende in 1944. Its orange back makes it easy to recognize.
+      - id: br-1943-5
+        value: 5
+        words: [CINCO CRUZEIROS]
+        pick: '176'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {subject: The Baron of Rio Branco, text: [BARÃO DO RIO BRANCO], colors: [brown, olive]}
+        back: {subject: The conquest of the Amazon}
+        printer: de-la-rue
+        years: [1950, 1964]
+        history: >-
+          As foreign minister from 1902 to 1912, Rio Branco gained Acre and fixed frontiers with nearly every neighbor
+          without a war. The back shows Antônio Parreiras's painting of the Portuguese claiming the Amazon.
+      - id: br-1943-10
+        value: 10
+        words: [DEZ CRUZEIROS]
+        pick: '167'
+        estimates: {VF: 0.7, UNC: 3}
+        front: {subject: Getúlio Vargas, text: [GETÚLIO VARGAS], colors: [blue, green]}
+        back: {subject: An allegory of national unity, text: [UNIDADE NACIONAL], colors: [green]}
+        history: >-
+          Getúlio Vargas put his own portrait on the ten while he ruled as dictator. It stayed there through his
+          overthrow, his return by election and his suicide in the presidential palace in 1954.
+      - id: br-1943-20
+        value: 20
+        words: [VINTE CRUZEIROS]
+        pick: '168'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Deodoro da Fonseca, text: [DEODORO DA FONSECA], colors: [blue, red]}
+        back: {subject: An allegory of the Republic, text: [PROCLAMAÇÃO DA REPÚBLICA], colors: [red, pink]}
+        history: >-
+          Marshal Deodoro da Fonseca, a friend of the emperor, was persuaded to lead the bloodless coup that ended
+          the monarchy in 1889. A seated figure on the back stands for the republic that he proclaimed.
+      - id: br-1943-50
+        value: 50
+        words: [CINQUENTA CRUZEIROS]
+        pick: '169'
+        estimates: {VF: 1, UNC: 5}
+        front: {subject: Princess Isabel, text: [PRINCESA ISABEL], colors: [blue, purple]}
+        back: {subject: An allegory of the Golden Law, text: [LEI ÁUREA], colors: [purple]}
+        history: >-
+          Princess Isabel abolished slavery in 1888 with a law of just two articles, commemorated by the figure
+          on the back. Many of these notes carry a round stamp revaluing them at five centavos.
+      - id: br-1943-100
+        value: 100
+        words: [CEM CRUZEIROS]
+        pick: '170'
+        estimates: {VF: 1.2, UNC: 6}
+        front: {subject: Emperor Pedro II, text: [D. PEDRO II], colors: [blue, red]}
+        back: {subject: An allegory of national culture, text: [CULTURA NACIONAL], colors: [red, brown]}
+        history: >-
+          Pedro II read a dozen languages, took up photography early and tried Bell's telephone at the Philadelphia
+          exhibition of 1876. An allegory of culture is a fitting companion for the white-bearded emperor.
+      - id: br-1943-1000
+        value: 1000
+        words: [MIL CRUZEIROS]
+        pick: '173'
+        estimates: {VF: 3, UNC: 15}
+        front: {subject: Pedro Álvares Cabral, text: [PEDRO ÁLVARES CABRAL], colors: [blue, orange]}
+        back: {subject: The first Mass in Brazil, text: [PRIMEIRA MISSA], colors: [orange]}
+        history: >-
+          Cabral claimed Brazil for Portugal in 1500, and the back follows Victor Meirelles's painting of the first
+          Mass said there. The orange London printing was affectionately known as the abobrinha, or little squash.
