@@ -1,0 +1,564 @@
+id: ua-national-bank
+name: National Bank of Ukraine
+country: Ukraine
+country_code: UA
+region: Europe
+years: [1991, null]
+printed_names: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, УКРАЇНА]
+languages: [uk]
+currencies:
+  uah: {code: UAH, unit: Hryvnia, plural: Hryvnias, printed: [ГРИВЕНЬ, ГРИВНІ, ГРИВНЯ]}
+  uak: {code: UAK, unit: Karbovanets, plural: Karbovantsiv, printed: [КАРБОВАНЦІВ, КАРБОВАНЦІ, КАРБОВАНЕЦЬ]}
+history: Ukraine's central bank was founded in 1991, the year of independence. Its temporary karbovanets coupons were consumed
+  by hyperinflation, and in September 1996 it introduced the hryvnia, named after the silver ingots of Kyivan Rus.
+series:
+  - id: ua-2014
+    name: Fourth hryvnia series
+    years: [2014, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    printer: ukraine-banknote-works
+    material: paper
+    front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: electrotype}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: Ukraine began upgrading its notes in 2015, keeping the people and colors of the previous series but redrawing
+      them with bolder layouts and modern optical features. A new top value followed in 2019. The series has served throughout
+      the war with Russia, and printings from 2024 add the salute 'Glory to Ukraine! Glory to the heroes!' to the back.
+    types:
+      - id: ua-2014-20
+        value: 20
+        words: [ДВАДЦЯТЬ ГРИВЕНЬ]
+        pick: A126
+        years: [2018, null]
+        size: [130, 69]
+        estimates: {UNC: 1.5}
+        front: {subject: Ivan Franko, text: [ІВАН ФРАНКО], colors: [green]}
+        back: {subject: The Lviv Opera House}
+        features:
+          - {id: color-shift-ink, side: front}
+        history: Ivan Franko was a poet, novelist and political activist in Austrian-ruled Galicia. The back shows the opera
+          house in Lviv, his adopted city. A 2021 version with an emblem for thirty years of independence is the one that
+          collectors look for.
+      - id: ua-2014-50
+        value: 50
+        words: [П'ЯТДЕСЯТ ГРИВЕНЬ]
+        years: [2019, null]
+        size: [136, 72]
+        estimates: {UNC: 2.5}
+        front: {subject: Mykhailo Hrushevsky, text: [МИХАЙЛО ГРУШЕВСЬКИЙ], colors: [purple]}
+        back: {subject: The Central Rada building in Kyiv}
+        features:
+          - {id: color-shift-ink, side: front}
+        history: The historian Mykhailo Hrushevsky headed the Central Rada, the parliament that declared Ukraine independent
+          in 1918. Its domed meeting place in Kyiv is on the back. The note entered circulation in December 2019 and is easy
+          to find new.
+      - id: ua-2014-100
+        value: 100
+        words: [СТО ГРИВЕНЬ]
+        pick: '126'
+        size: [142, 75]
+        estimates: {UNC: 4.5}
+        front: {subject: 'Taras Shevchenko, with a palette', text: [ТАРАС ШЕВЧЕНКО], colors: [olive, yellow]}
+        back: {subject: Kyiv University}
+        features:
+          - {id: rolling-ink, side: front}
+        history: Born a serf, Taras Shevchenko became Ukraine's national poet and a gifted painter, as the palette recalls.
+          The back shows the Kyiv university named after him. Dated in his bicentenary year, this was the first note of the
+          series.
+      - id: ua-2014-200
+        value: 200
+        words: [ДВІСТІ ГРИВЕНЬ]
+        pick: 126A
+        years: [2019, null]
+        size: [148, 75]
+        estimates: {UNC: 8}
+        front: {subject: Lesya Ukrainka, text: [ЛЕСЯ УКРАЇНКА], colors: [pink]}
+        back: {subject: The gate tower of Lutsk Castle and a stork}
+        features:
+          - {id: rolling-ink, side: front}
+          - {id: motion-thread, side: back}
+        history: The poet and dramatist Lesya Ukrainka wrote in Ukrainian when the tsars had banned publishing in it. A stork
+          flies over the castle at Lutsk, where she lived as a child, and a water lily changes color.
+      - id: ua-2014-500
+        value: 500
+        words: [П'ЯТСОТ ГРИВЕНЬ]
+        pick: '127'
+        years: [2015, null]
+        size: [154, 75]
+        estimates: {UNC: 17}
+        front: {subject: Hryhorii Skovoroda, text: [ГРИГОРІЙ СКОВОРОДА], colors: [brown, yellow]}
+        back: {subject: The Kyiv-Mohyla Academy}
+        features:
+          - {id: rolling-ink, side: front}
+          - {id: motion-thread, side: back}
+        history: The eighteenth-century philosopher Skovoroda gave up teaching to wander the country on foot. His drawing
+          of a fountain that fills unequal vessels equally is beside him, and the academy where he studied is on the back.
+      - id: ua-2014-1000
+        value: 1000
+        words: [ОДНА ТИСЯЧА ГРИВЕНЬ]
+        pick: 127A
+        years: [2019, null]
+        size: [160, 75]
+        estimates: {UNC: 32}
+        front: {subject: Volodymyr Vernadsky, text: [ВОЛОДИМИР ВЕРНАДСЬКИЙ], colors: [blue]}
+        back: {subject: The National Academy of Sciences}
+        features:
+          - {id: rolling-ink, side: front}
+          - {id: motion-thread, side: back}
+        history: Volodymyr Vernadsky, a founder of geochemistry who developed the idea of the biosphere, was the first president
+          of the Ukrainian Academy of Sciences. His note introduced a new highest value in October 2019, and first-year examples
+          are the most collected.
+  - id: ua-2003
+    name: Third hryvnia series
+    years: [2003, 2018]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    printer: ukraine-banknote-works
+    material: cotton
+    front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: Introduced from 2003, the third hryvnia series gave each value its own size and a brighter color, and redrew
+      the princes, hetmans and writers of the earlier notes. Collectors arrange it by year and by the signatures of a rapid
+      succession of bank governors. The values up to ten hryvnias have been replaced by coins, and the rest are gradually
+      being retired.
+    types:
+      - id: ua-2003-1-green
+        value: 1
+        words: [ОДНА ГРИВНЯ]
+        pick: '116'
+        years: [2004, 2005]
+        size: [118, 63]
+        estimates: {UNC: 2}
+        front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [olive, gray]}
+        back: {subject: Volodymyr's walled town in Kyiv}
+        tender: exchangeable
+        history: Prince Volodymyr brought Christianity to Kyivan Rus in 988, and the back reconstructs his citadel. This gray-green
+          version was printed for only two years before the colors were changed, so it is the less common of the pair.
+      - id: ua-2003-1
+        value: 1
+        words: [ОДНА ГРИВНЯ]
+        pick: 116A
+        years: [2006, 2018]
+        size: [118, 63]
+        estimates: {UNC: 0.7}
+        front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [blue, yellow]}
+        back: {subject: Volodymyr's walled town in Kyiv}
+        tender: exchangeable
+        history: In 2006 the one hryvnia took on the blue and yellow of the national flag. Volodymyr the Great, whose trident
+          emblem became Ukraine's coat of arms, remains on the front. It is a staple of beginners' world collections.
+      - id: ua-2003-2
+        value: 2
+        words: [ДВІ ГРИВНІ]
+        pick: '117'
+        years: [2004, 2018]
+        size: [118, 63]
+        estimates: {UNC: 0.8}
+        front: {subject: Yaroslav the Wise, text: [ЯРОСЛАВ МУДРИЙ], colors: [orange, brown]}
+        back: {subject: St Sophia Cathedral in Kyiv}
+        tender: exchangeable
+        history: Yaroslav the Wise gave Kyivan Rus its first written law code and married his daughters to European kings.
+          The back shows St Sophia as it looked in his day, with the law book and objects of the period.
+      - id: ua-2003-5
+        value: 5
+        words: [П'ЯТЬ ГРИВЕНЬ]
+        pick: '118'
+        years: [2004, 2015]
+        size: [118, 63]
+        estimates: {UNC: 1}
+        front: {subject: Bohdan Khmelnytsky, text: [БОГДАН ХМЕЛЬНИЦЬКИЙ], colors: [blue]}
+        back: {subject: St Elias Church at Subotiv}
+        tender: exchangeable
+        history: Hetman Bohdan Khmelnytsky led the Cossack uprising against Poland in 1648 and founded a Cossack state. He
+          built the church on the back at his family estate, and was buried there. A coin began replacing the note in 2019.
+      - id: ua-2003-10
+        value: 10
+        words: [ДЕСЯТЬ ГРИВЕНЬ]
+        pick: 119A
+        years: [2004, 2015]
+        size: [124, 66]
+        estimates: {UNC: 1.5}
+        front: {subject: Ivan Mazepa, text: [ІВАН МАЗЕПА], colors: [red]}
+        back: {subject: The Dormition Cathedral of the Kyiv Caves Monastery}
+        tender: exchangeable
+        varieties:
+          - {year: 2004, pick: '119', estimates: {UNC: 5}}
+          - {year: 2006, pick: 119A}
+        history: Hetman Ivan Mazepa was a lavish patron of churches who sided with Sweden against Peter the Great. The portrait
+          was printed in red at first and darkened in 2006, and the early version is worth more.
+      - id: ua-2003-20
+        value: 20
+        words: [ДВАДЦЯТЬ ГРИВЕНЬ]
+        pick: '120'
+        years: [2003, 2016]
+        size: [130, 69]
+        estimates: {UNC: 2}
+        front: {subject: Ivan Franko, text: [ІВАН ФРАНКО], colors: [green]}
+        back: {subject: The Lviv Opera House}
+        history: The first note of the series shows the writer Ivan Franko with lines of his verse in his own hand. On the
+          back is the Lviv Opera and the winged figure of Glory that crowns its roof.
+      - id: ua-2003-50
+        value: 50
+        words: [П'ЯТДЕСЯТ ГРИВЕНЬ]
+        pick: '121'
+        years: [2004, 2014]
+        size: [136, 72]
+        estimates: {UNC: 4}
+        front: {subject: Mykhailo Hrushevsky, text: [МИХАЙЛО ГРУШЕВСЬКИЙ], colors: [purple]}
+        back: {subject: The Central Rada building in Kyiv}
+        history: Hrushevsky wrote a ten-volume history of Ukraine before leading its short-lived republic of 1917 and 1918.
+          The peasant woman and worker on the back are borrowed from that republic's own banknotes, a detail that collectors
+          enjoy.
+      - id: ua-2003-100
+        value: 100
+        words: [СТО ГРИВЕНЬ]
+        pick: '122'
+        years: [2005, 2014]
+        size: [142, 75]
+        estimates: {UNC: 7}
+        front: {subject: Taras Shevchenko, text: [ТАРАС ШЕВЧЕНКО], colors: [olive, yellow]}
+        back: {subject: A blind minstrel and his guide above the Dnipro}
+        history: A young Shevchenko, after his self-portrait of 1840, replaces the familiar old man with a moustache. The
+          back shows a kobzar, the wandering minstrel who gave his name to the poet's most famous book.
+      - id: ua-2003-200
+        value: 200
+        words: [ДВІСТІ ГРИВЕНЬ]
+        pick: '123'
+        years: [2007, 2014]
+        size: [148, 75]
+        estimates: {UNC: 11}
+        front: {subject: Lesya Ukrainka, text: [ЛЕСЯ УКРАЇНКА], colors: [pink]}
+        back: {subject: The gate tower of Lutsk Castle}
+        history: Lesya Ukrainka, author of the verse play The Forest Song, wrote through a lifelong struggle with tuberculosis.
+          The tower on the back guards the medieval castle of Lutsk, in her native Volhynia. This value completed the series
+          in 2007.
+      - id: ua-2003-500
+        value: 500
+        words: [П'ЯТСОТ ГРИВЕНЬ]
+        pick: '124'
+        years: [2006, 2015]
+        size: [154, 75]
+        estimates: {UNC: 22}
+        front: {subject: Hryhorii Skovoroda, text: [ГРИГОРІЙ СКОВОРОДА], colors: [brown, orange]}
+        back: {subject: The Kyiv-Mohyla Academy}
+        history: Ukraine's first 500-hryvnia note honors the wandering philosopher Skovoroda, with symbols taken from his
+          own drawings. It was worth about a hundred dollars when issued, and was forged often enough to prompt an early redesign.
+  - id: ua-1994
+    name: Second hryvnia series
+    years: [1994, 2001]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    material: cotton
+    size: [133, 66]
+    front: {text: [УКРАЇНА]}
+    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    serial: {masks: ['[А-Я][А-Я] #######'], side: back}
+    features:
+      - {id: watermark, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+    history: The second hryvnia series came into use in 1997, only a year after the currency itself. It has the same people
+      and places as the Canadian-printed first series, in new engravings with a portrait watermark and a security thread.
+      Every value is the same size. Notes older than 2003 stopped being legal tender in October 2020 but can be exchanged
+      at the National Bank.
+    types:
+      - id: ua-1994-1
+        value: 1
+        words: [ОДНА ГРИВНЯ]
+        pick: '108'
+        years: [1994, 1995]
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [green, brown]}
+        back: {subject: The ruins of Chersonesus, text: [ХЕРСОНЕС]}
+        printer: ukraine-banknote-works
+        history: Prince Volodymyr is paired with the ruins of Chersonesus in Crimea, where tradition says that he was baptized.
+          The note was among the first made at the new printing works in Kyiv, and saw very heavy use.
+      - id: ua-1994-2
+        value: 2
+        words: [ДВІ ГРИВНІ]
+        pick: '109'
+        years: [1995, 2001]
+        estimates: {VF: 1, UNC: 5}
+        front: {subject: Yaroslav the Wise, text: [ЯРОСЛАВ МУДРИЙ], colors: [brown]}
+        back: {subject: St Sophia Cathedral in Kyiv}
+        printer: ukraine-banknote-works
+        history: Yaroslav the Wise appears with a moustache and no beard, a likeness quite unlike the one on Russia's 1,000
+          rubles. The back shows the cathedral that he built in Kyiv and in which he lies.
+      - id: ua-1994-5
+        value: 5
+        words: [П'ЯТЬ ГРИВЕНЬ]
+        pick: '110'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Bohdan Khmelnytsky, text: [БОГДАН ХМЕЛЬНИЦЬКИЙ], colors: [blue]}
+        back: {subject: St Elias Church at Subotiv}
+        printer: ukraine-banknote-works
+        history: The Cossack leader Khmelnytsky wears his plumed hetman's cap. His church at Subotiv, built like a small fortress,
+          stands on the back. Collectors separate three dates, each with the signature of a different period.
+      - id: ua-1994-10
+        value: 10
+        words: [ДЕСЯТЬ ГРИВЕНЬ]
+        pick: '111'
+        years: [1994, 2000]
+        estimates: {VF: 3, UNC: 13}
+        front: {subject: Ivan Mazepa, text: [ІВАН МАЗЕПА], colors: [brown, orange]}
+        back: {subject: The Kyiv Caves Monastery}
+        history: Putting Mazepa on money was a statement of independence, since Russian and Soviet history had branded him
+          a traitor. The back gives a panorama of the Caves Monastery, whose churches and walls he paid to rebuild.
+  - id: ua-1992
+    name: First hryvnia series
+    years: [1992, 1992]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: canadian-bank-note
+    material: cotton
+    size: [135, 70]
+    front: {text: [УКРАЇНА]}
+    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, '1992']}
+    serial: {masks: ['##########'], side: back}
+    features:
+      - {id: pattern-watermark, check: Hold it up to a light. The watermark shows repeated tridents.}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: The first hryvnias were ordered from Canada in 1991, shipped across the Atlantic in secret and stored for four
+      years while inflation raged. They were finally released in September 1996, at one for 100,000 karbovantsiv. All are
+      dated 1992, but they carry the signatures of three different bank governors. They left circulation in 2020 and remain
+      exchangeable at the National Bank.
+    types:
+      - id: ua-1992-1
+        value: 1
+        words: [ОДНА ГРИВНЯ]
+        pick: '103'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [olive, green]}
+        back: {subject: The ruins of Chersonesus}
+        history: The first note of the new currency shows the prince whose silver coins bore the trident a thousand years
+          earlier. Many Ukrainians kept one as a souvenir of the reform, so good examples are not hard to find.
+      - id: ua-1992-2
+        value: 2
+        words: [ДВІ ГРИВНІ]
+        pick: '104'
+        estimates: {VF: 2, UNC: 7}
+        front: {subject: Yaroslav the Wise, text: [ЯРОСЛАВ МУДРИЙ], colors: [brown, orange]}
+        back: {subject: St Sophia Cathedral in Kyiv}
+        history: Yaroslav ruled Kyiv at the height of its power in the eleventh century, and founded the cathedral on the
+          back. A two-hryvnia value was chosen instead of a three, breaking with Russian and Soviet custom.
+      - id: ua-1992-5
+        value: 5
+        words: [П'ЯТЬ ГРИВЕНЬ]
+        pick: '105'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Bohdan Khmelnytsky, text: [БОГДАН ХМЕЛЬНИЦЬКИЙ], colors: [blue]}
+        back: {subject: St Elias Church at Subotiv}
+        history: Khmelnytsky, founder of the Cossack Hetmanate, is shown with the church at his estate of Subotiv. The design
+          was replaced within a year of its release, which makes clean examples scarcer than the two lower values.
+  - id: ua-coupons
+    name: Karbovanets coupons
+    years: [1991, 1996]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    currency: uak
+    front: {text: [КУПОН, УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    features:
+      - {id: pattern-watermark}
+      - {id: underprint}
+    history: Ukraine introduced these coupons in January 1992 as a stopgap meant to last a few months. They stayed for nearly
+      five years, through inflation that passed 10,000 percent in 1993, and climbed from one karbovanets to a million. The
+      first were so simple that they had no serial numbers. The hryvnia replaced them in 1996, and huge quantities were never
+      handed in.
+    types:
+      - id: ua-coupons-1
+        value: 1
+        words: [КАРБОВАНЕЦЬ]
+        pick: '81'
+        years: [1991, 1991]
+        size: [105, 53]
+        estimates: {F: 0.2, XF: 0.4, UNC: 1}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [brown]}
+        back: {subject: St Sophia Cathedral}
+        history: The woman with outstretched arms is Lybid, legendary sister of the three brothers who founded Kyiv, as she
+          stands on their riverside monument. Printed in France, this was the first money of independent Ukraine.
+      - id: ua-coupons-3
+        value: 3
+        words: [КАРБОВАНЦІ]
+        pick: '82'
+        years: [1991, 1991]
+        size: [105, 53]
+        estimates: {F: 0.2, XF: 0.4, UNC: 1}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [gray, green]}
+        back: {subject: St Sophia Cathedral}
+        history: The value of three was inherited from the Soviet ruble, beside which the coupons first circulated. Lybid
+          stands at the prow of her boat, and the domes of Kyiv's oldest cathedral fill the back.
+      - id: ua-coupons-5
+        value: 5
+        words: [КАРБОВАНЦІВ]
+        pick: '83'
+        years: [1991, 1991]
+        size: [105, 53]
+        estimates: {F: 0.2, XF: 0.4, UNC: 1}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [blue]}
+        back: {subject: St Sophia Cathedral}
+        history: Blue like the Soviet five that it replaced, this small coupon with the figure of Lybid has neither signature
+          nor number. It was worthless within two years, and is usually sold in sets with its companions.
+      - id: ua-coupons-10
+        value: 10
+        words: [КАРБОВАНЦІВ]
+        pick: '84'
+        years: [1991, 1991]
+        size: [105, 53]
+        estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [pink, red]}
+        back: {subject: St Sophia Cathedral}
+        history: At first, state shops accepted only coupons like this for food, which briefly made them more desirable than
+          rubles. Its pink color follows the Soviet ten, and its figure comes from Kyiv's monument to the city's founders.
+      - id: ua-coupons-25
+        value: 25
+        words: [КАРБОВАНЦІВ]
+        pick: '85'
+        years: [1991, 1991]
+        size: [105, 53]
+        estimates: {F: 0.5, XF: 2, UNC: 6}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [purple]}
+        back: {subject: St Sophia Cathedral}
+        history: This violet coupon is Ukraine's last note of twenty-five, another Soviet habit. Fewer were left over in bundles
+          than of the lowest values, so it is one of the harder 1991 coupons to find new.
+      - id: ua-coupons-50
+        value: 50
+        words: [КАРБОВАНЦІВ]
+        pick: '86'
+        years: [1991, 1991]
+        size: [105, 53]
+        estimates: {F: 0.4, XF: 1.5, UNC: 4}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [teal, green]}
+        back: {subject: St Sophia Cathedral}
+        history: With little more than a patterned watermark for protection, the higher 1991 coupons were soon being copied.
+          This one shares the figure of Lybid and the view of St Sophia with the rest of the set.
+      - id: ua-coupons-100
+        value: 100
+        words: [КАРБОВАНЦІВ]
+        pick: '88'
+        years: [1992, 1992]
+        size: [105, 53]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [orange]}
+        back: {subject: St Sophia Cathedral}
+        history: The second group of coupons shows the whole monument, with the brothers Kyi, Shchek and Khoryv standing behind
+          their sister. Serial numbers were now added, with an unusual prefix in the form of a fraction.
+      - id: ua-coupons-200
+        value: 200
+        words: [КАРБОВАНЦІВ]
+        pick: '89'
+        years: [1992, 1992]
+        size: [105, 53]
+        estimates: {F: 0.4, XF: 1, UNC: 4}
+        front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [brown]}
+        back: {subject: St Sophia Cathedral}
+        history: Issued in the year that Ukraine left the ruble zone, this coupon shows the four legendary founders of Kyiv.
+          Its value had no place in the older Soviet range, and was a first sign of the inflation to come.
+      - id: ua-coupons-500
+        value: 500
+        words: [КАРБОВАНЦІВ]
+        pick: '90'
+        years: [1992, 1992]
+        size: [105, 53]
+        estimates: {F: 0.4, XF: 1, UNC: 4}
+        front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [blue, teal]}
+        back: {subject: St Sophia Cathedral}
+        history: The boat monument on this coupon was put up beside the Dnipro in 1982, for Kyiv's official 1,500th birthday.
+          The note lost nearly all its purchasing power within a year of its issue.
+      - id: ua-coupons-1000
+        value: 1000
+        words: [КАРБОВАНЦІВ]
+        pick: '91'
+        years: [1992, 1992]
+        size: [105, 53]
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [red, purple]}
+        back: {subject: St Sophia Cathedral}
+        history: The highest coupon dated 1992 was worth about a dollar and a half at the end of that year and three cents
+          a year later. It shows Kyiv's founders and remains plentiful in new condition.
+      - id: ua-coupons-2000
+        value: 2000
+        words: [КАРБОВАНЦІВ]
+        pick: '92'
+        years: [1993, 1993]
+        size: [105, 53]
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: The founders of Kyiv and the trident, text: ['1993'], colors: [blue, olive]}
+        back: {subject: St Sophia Cathedral}
+        history: The coupons of 1993 added the trident, newly confirmed as Ukraine's coat of arms, to the monument of Kyiv's
+          founders. This value was printed for a single year, the worst of the inflation.
+      - id: ua-coupons-5000
+        value: 5000
+        words: [КАРБОВАНЦІВ]
+        pick: '93'
+        years: [1993, 1995]
+        size: [105, 53]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The founders of Kyiv and the trident, colors: [red, pink]}
+        back: {subject: St Sophia Cathedral}
+        history: The last of the pocket-sized coupons shows the founders of Kyiv beside the national trident. By the time
+          of the 1996 reform it was worth five kopiykas, and few people troubled to exchange it.
+      - id: ua-coupons-10000
+        value: 10000
+        words: [КАРБОВАНЦІВ]
+        pick: '94'
+        years: [1993, 1996]
+        size: [125, 56]
+        estimates: {F: 0.3, XF: 1, UNC: 2.5}
+        front: {subject: The Saint Volodymyr monument, colors: [green]}
+        back: {subject: The National Bank building}
+        history: A larger format begins here, with the statue of Volodymyr holding his cross above the Dnipro. The back shows
+          the National Bank's ornate Kyiv headquarters. The design was reprinted until the final year of the coupons.
+      - id: ua-coupons-20000
+        value: 20000
+        words: [КАРБОВАНЦІВ]
+        pick: '95'
+        years: [1993, 1996]
+        size: [125, 56]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: The Saint Volodymyr monument, colors: [purple]}
+        back: {subject: The National Bank building}
+        history: Kyiv's oldest sculptural monument, the 1853 statue of Saint Volodymyr, stands on this violet coupon. It exists
+          with four dates, and was worth twenty kopiykas when the hryvnia finally arrived.
+      - id: ua-coupons-50000
+        value: 50000
+        words: [КАРБОВАНЦІВ]
+        pick: '96'
+        years: [1993, 1995]
+        size: [125, 56]
+        estimates: {F: 0.4, XF: 1.5, UNC: 4}
+        front: {subject: The Saint Volodymyr monument, colors: [orange, yellow]}
+        back: {subject: The National Bank building}
+        history: When this value appeared in 1993, prices were rising by about half every month. It pairs the baptizer of
+          Kyivan Rus with the central bank's building, and early printings have a fractional serial prefix.
+      - id: ua-coupons-100000
+        value: 100000
+        words: [КАРБОВАНЦІВ]
+        pick: '97'
+        years: [1993, 1994]
+        size: [125, 56]
+        estimates: {F: 0.5, XF: 2, UNC: 6}
+        front: {subject: The Saint Volodymyr monument, colors: [gray, green]}
+        back: {subject: The National Bank building}
+        history: This coupon with the statue of Saint Volodymyr became exactly one hryvnia in September 1996. Collectors often
+          display the two together, as a neat illustration of what five years of inflation had done.
