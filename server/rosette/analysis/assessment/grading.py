@@ -1,0 +1,123 @@
+"""A range on the IBNS scale from the measured wear."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from math import inf
+
+from rosette.analysis.measurements import SideMeasurements
+from rosette.analysis.report import GradeRange
+from rosette.catalog.entries import Grade
+
+GRADES = list(Grade)
+
+
+@dataclass(frozen=True)
+class WearLevel:
+    """A measurement of at most `limit` allows `best_grade`."""
+
+    limit: float
+    best_grade: Grade
+    description: str
+
+
+@dataclass(frozen=True)
+class Criterion:
+    name: str
+    get_measurement: Callable[[SideMeasurements], float | None]
+    levels: tuple[WearLevel, ...]
+
+
+CRITERIA = (
+    Criterion(
+        "folds",
+        lambda side: side.fold_count,
+        (
+            WearLevel(0, Grade.UNCIRCULATED, "no clear folds"),
+            WearLevel(1, Grade.EXTREMELY_FINE, "one fold"),
+            WearLevel(3, Grade.VERY_FINE, "a few folds"),
+            WearLevel(inf, Grade.FINE, "many folds"),
+        ),
+    ),
+    Criterion(
+        "corners",
+        lambda side: side.corner_loss,
+        (
+            WearLevel(0.012, Grade.UNCIRCULATED, "sharp corners"),
+            WearLevel(0.025, Grade.EXTREMELY_FINE, "slightly rounded corners"),
+            WearLevel(0.05, Grade.VERY_FINE, "rounded or bent corners"),
+            WearLevel(inf, Grade.FINE, "badly worn or folded corners"),
+        ),
+    ),
+    Criterion(
+        "edges",
+        lambda side: side.edge_loss,
+        (
+            WearLevel(0.012, Grade.UNCIRCULATED, "even edges"),
+            WearLevel(0.03, Grade.VERY_FINE, "slightly uneven edges"),
+            WearLevel(inf, Grade.FINE, "nicked or ragged edges"),
+        ),
+    ),
+    Criterion(
+        "stains",
+        lambda side: side.soiling,
+        (
+            WearLevel(0.03, Grade.UNCIRCULATED, "no clear stains"),
+            WearLevel(0.08, Grade.EXTREMELY_FINE, "light soiling"),
+            WearLevel(0.2, Grade.VERY_FINE, "some stains or dirt"),
+            WearLevel(inf, Grade.FINE, "heavy stains or dirt"),
+        ),
+    ),
+)
+
+
+def estimate_grade(sides: Sequence[SideMeasurements]) -> GradeRange | None:
+    """The worst wear seen sets the top of the range; what the photos hide lowers its bottom."""
+    if not sides:
+        return None
+    levels = {criterion.name: _find_wear_level(criterion, sides) for criterion in CRITERIA}
+    seen_levels = [level for level in levels.values() if level]
+    hidden_names = [name for name, level in levels.items() if not level]
+    best_grades = [level.best_grade for level in seen_levels] or [Grade.ABOUT_UNCIRCULATED]
+    high_index = min(map(GRADES.index, best_grades))
+    has_one_side = len(sides) == 1
+    step_count = 1 + (len(hidden_names) + has_one_side + 1) // 2
+    return GradeRange(
+        low=GRADES[max(high_index - step_count, 0)],
+        high=GRADES[high_index],
+        explanation=_explain_grade(seen_levels, hidden_names, has_one_side, GRADES[high_index]),
+    )
+
+
+def describe_owner_grade(grade: Grade) -> GradeRange:
+    return GradeRange(low=grade, high=grade, explanation="You set this grade.")
+
+
+def _find_wear_level(criterion: Criterion, sides: Sequence[SideMeasurements]) -> WearLevel | None:
+    values = [value for side in sides if (value := criterion.get_measurement(side)) is not None]
+    if not values:
+        return None
+    return next(level for level in criterion.levels if max(values) <= level.limit)
+
+
+def _explain_grade(
+    seen_levels: Sequence[WearLevel], hidden_names: Sequence[str], has_one_side: bool, high: Grade
+) -> str:
+    sentences = []
+    if seen_levels:
+        descriptions = _join_phrases([level.description for level in seen_levels])
+        sentences.append(f"The {'photo shows' if has_one_side else 'photos show'} {descriptions}.")
+    if hidden_names:
+        sentences.append(
+            f"{_join_phrases(hidden_names).capitalize()} could not be judged, so the range is "
+            "wider. A sharp photo on a plain, dark surface shows more."
+        )
+    if has_one_side:
+        sentences.append("The other side may have wear of its own.")
+    if high is Grade.UNCIRCULATED:
+        sentences.append("Light folds can hide in a photo, so confirm Uncirculated by hand.")
+    return " ".join(sentences)
+
+
+def _join_phrases(phrases: Sequence[str]) -> str:
+    *leading, last = phrases
+    return f"{', '.join(leading)} and {last}" if leading else last

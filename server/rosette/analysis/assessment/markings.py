@@ -1,0 +1,123 @@
+"""Finds the wording and the serials that mark replicas and specimens."""
+
+import re
+import unicodedata
+from collections.abc import Iterable, Sequence
+from functools import cache
+from pathlib import Path
+
+import msgspec
+from rapidfuzz import fuzz
+
+from rosette.analysis.findings import SideFindings, TextLine
+from rosette.catalog.models import NoteType
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+MIN_PHRASE_SIMILARITY = 87
+MIN_PHRASE_CONFIDENCE = 0.6
+MIN_WORD_CONFIDENCE = 0.85
+MIN_OVERPRINT_HEIGHT = 0.07
+
+
+class Wording(msgspec.Struct, frozen=True, forbid_unknown_fields=True):
+    replica_phrases: tuple[str, ...]
+    replica_denials: tuple[str, ...]
+    replica_words: tuple[str, ...]
+    specimen_words: tuple[str, ...]
+    clause_stems: tuple[str, ...]
+
+
+class ReplicaSerial(msgspec.Struct, frozen=True, forbid_unknown_fields=True):
+    country_code: str
+    serial: str
+    face_value: float | None = None
+
+
+def find_replica_wording(sides: Sequence[SideFindings], note_type: NoteType | None) -> str | None:
+    """Return the first replica marking on `sides` that the real `note_type` does not carry."""
+    is_specimen = has_specimen_overprint(sides)
+    inscriptions = (*note_type.front.text, *note_type.back.text) if note_type else ()
+    printed_text = "" if note_type and note_type.is_replica else _compact(" ".join(inscriptions))
+    for side in sides:
+        markings = find_replica_phrases(side.lines)
+        if not is_specimen:
+            markings += _find_denials(side.lines) + _find_replica_words(side.lines)
+        for marking in markings:
+            if _compact(marking) not in printed_text:
+                return marking
+    return None
+
+
+def find_replica_phrases(lines: Sequence[TextLine]) -> list[str]:
+    texts = _list_texts(lines, MIN_PHRASE_CONFIDENCE)
+    return [
+        phrase
+        for phrase in _load_wording().replica_phrases
+        if any(_contains_phrase(text, _compact(phrase)) for text in texts)
+    ]
+
+
+def has_specimen_overprint(sides: Sequence[SideFindings]) -> bool:
+    words = _load_wording().specimen_words
+    return any(_find_whole_lines(side.lines, words) for side in sides)
+
+
+def is_replica_serial(serial: str, country_code: str | None, face_value: float | None) -> bool:
+    return any(
+        (entry.serial, entry.country_code) == (serial, country_code)
+        and entry.face_value in (None, face_value)
+        for entry in _load_replica_serials()
+    )
+
+
+def _contains_phrase(text: str, phrase: str) -> bool:
+    """The length test keeps a fragment, such as "MONEY", from matching a phrase that holds it."""
+    if len(text) < len(phrase):
+        return fuzz.ratio(phrase, text) >= MIN_PHRASE_SIMILARITY
+    return fuzz.partial_ratio(phrase, text, score_cutoff=MIN_PHRASE_SIMILARITY) > 0
+
+
+def _find_denials(lines: Sequence[TextLine]) -> list[str]:
+    return _find_substrings(lines, _load_wording().replica_denials, MIN_WORD_CONFIDENCE)
+
+
+def _find_replica_words(lines: Sequence[TextLine]) -> list[str]:
+    """Beside a legal clause, a small word may be a piece of it; only a large overprint counts."""
+    wording = _load_wording()
+    if _find_substrings(lines, wording.clause_stems, MIN_PHRASE_CONFIDENCE):
+        lines = [line for line in lines if line.box.h >= MIN_OVERPRINT_HEIGHT]
+    return _find_whole_lines(lines, wording.replica_words)
+
+
+def _find_substrings(
+    lines: Sequence[TextLine], phrases: Iterable[str], min_confidence: float
+) -> list[str]:
+    texts = _list_texts(lines, min_confidence)
+    return [phrase for phrase in phrases if any(_compact(phrase) in text for text in texts)]
+
+
+def _find_whole_lines(lines: Sequence[TextLine], words: Iterable[str]) -> list[str]:
+    """Return the `words` that make up a line, once or repeated."""
+    texts = _list_texts(lines, MIN_WORD_CONFIDENCE)
+    return [word for word in words if any(not text.replace(_compact(word), "") for text in texts)]
+
+
+def _list_texts(lines: Sequence[TextLine], min_confidence: float) -> list[str]:
+    texts = (_compact(line.text) for line in lines if line.confidence >= min_confidence)
+    return [text for text in texts if text]
+
+
+def _compact(text: str) -> str:
+    """Return the letters and digits of `text` in upper case, without accents."""
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKD", text)).upper()
+
+
+@cache
+def _load_wording() -> Wording:
+    return msgspec.yaml.decode((DATA_DIRECTORY / "wording.yaml").read_bytes(), type=Wording)
+
+
+@cache
+def _load_replica_serials() -> tuple[ReplicaSerial, ...]:
+    content = (DATA_DIRECTORY / "replica_serials.yaml").read_bytes()
+    return msgspec.yaml.decode(content, type=tuple[ReplicaSerial, ...])
