@@ -1,0 +1,1 @@
+"""Users, device credentials, sessions and recovery by email."""

@@ -1,0 +1,1 @@
+"""All notes of a user: lists, totals, insights and exports."""

@@ -1,0 +1,1 @@
+"""Plans, entitlements and the daily scan quota."""

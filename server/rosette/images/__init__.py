@@ -1,0 +1,1 @@
+"""Validation, storage and delivery of photos."""

@@ -1,0 +1,1 @@
+"""One note: its report, its value and the input of its owner."""

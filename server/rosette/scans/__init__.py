@@ -1,0 +1,1 @@
+"""Uploaded scans and their way through the analysis."""
