@@ -132,7 +132,7 @@ series:
     material: cotton
     rarity: common
     history: The second euro series arrived one value at a time between 2013 and 2019. Reinhold Gerstetter reworked the original bridges and windows in stronger colors, and the map gained Malta and Cyprus. It is named for the princess of Greek myth, whose face, taken from an ancient vase in the Louvre, appears in the watermark and hologram.
-    front: {text: [EURO, ΕΥΡΩ, ЕВРО], numerals: [top, bottom-left]}
+    front: {text: [EURO, ΕΥΡΩ, ЕВРО], numerals: [top-left, top, bottom-left]}
     back: {text: [EURO, ΕΥΡΩ, ЕВРО], numerals: [top-left, bottom-left, bottom-right]}
     serial:
       masks: ['[DEFHJMNPRSTUVWXYZ]@##########']
@@ -177,7 +177,7 @@ series:
         value: 20
         years: [2015, null]
         size: [133, 72]
-        front: {subject: Gothic windows, text: [BCE ECB ЕЦБ EZB EKP EKT ESB EKB BĊE EBC 2015], colors: [blue]}
+        front: {subject: Gothic windows, text: [BCE ECB ЕЦБ EZB EKP EKT EKB BĊE EBC 2015], colors: [blue]}
         back: {subject: A Gothic bridge and a map of Europe}
         estimates: {UNC: 28}
         features: &portrait-window

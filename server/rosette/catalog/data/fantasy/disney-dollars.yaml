@@ -23,8 +23,8 @@ series:
     history: >-
       Disney Dollars went on sale at Disneyland in May 1987, as gift scrip worth one American dollar each at the
       company's parks and stores. They were carefully printed, with serial numbers and the signature of Scrooge McDuck
-      as treasurer. Sales ended in May 2016, and prices have risen since. They are private vouchers, not government
-      money.
+      as treasurer. Sales ended in May 2016. They are private vouchers, not government money, though Disney still honors
+      them.
     front:
       text: [DISNEY DOLLARS, Scrooge McDuck, TREASURER]
     back:

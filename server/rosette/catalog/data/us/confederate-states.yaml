@@ -20,7 +20,6 @@ series:
     years: [1864, 1864]
     calendar: gregorian
     tender: withdrawn
-    printer: keatinge-ball
     material: paper
     rarity: common
     history: >-
@@ -64,6 +63,7 @@ series:
           subject: Clement C. Clay
           colors: [gray, pink]
         back: {colors: [gray]}
+        printer: keatinge-ball
         history: >-
           Clement Clay, a senator from Alabama, was sent to Canada as a Confederate agent in the year of this note. The
           back is blank. Small values were printed sparingly, so the dollar costs more today than the ten.
@@ -76,6 +76,7 @@ series:
           subject: Judah P. Benjamin
           colors: [gray, pink]
         back: {colors: [gray]}
+        printer: keatinge-ball
         history: >-
           Judah Benjamin served in turn as attorney general, secretary of war and secretary of state, then escaped to
           become a leading London barrister. His two has a blank back and is sought by collectors of Jewish history.
@@ -89,6 +90,7 @@ series:
         back:
           subject: The value in blue ornament
           text: [FIVE]
+        printer: keatinge-ball
         history: >-
           The Virginia State Capitol, where the Confederate Congress met, fills the center, with Treasury Secretary
           Christopher Memminger at the lower right. It is an inexpensive type, and collectors pay more for a deep red
@@ -103,6 +105,7 @@ series:
         back:
           subject: The value in blue ornament
           text: [TEN]
+        printer: keatinge-ball
         history: >-
           A team of horses hauls a cannon at the gallop, beside a portrait of Senator Robert Hunter of Virginia. About
           nine million were issued, making it the most common Confederate note and the usual first purchase.
@@ -116,6 +119,7 @@ series:
         back:
           subject: The value in blue ornament
           text: [TWENTY]
+        printer: keatinge-ball
         history: >-
           The Tennessee State Capitol appears here although Nashville had been in Union hands for two years. Vice
           President Alexander Stephens is at the lower right. The note is plentiful, but hand cutting left few with full
@@ -130,6 +134,7 @@ series:
         back:
           subject: The value in blue ornament
           text: [FIFTY]
+        printer: keatinge-ball
         history: >-
           President Jefferson Davis, a former United States senator and secretary of war, looks out from the center of
           the fifty. His portrait keeps it in steady demand, and the reddish tint varies widely from note to note.
@@ -143,6 +148,7 @@ series:
         back:
           subject: The value in blue ornament
           text: [HUNDRED]
+        printer: keatinge-ball
         history: >-
           Lucy Holcombe Pickens, wife of South Carolina's wartime governor, is at the center, with former war secretary
           George Randolph at the right. A slightly smaller contemporary forgery, known as the Havana counterfeit, is
@@ -157,6 +163,7 @@ series:
           subject: Stonewall Jackson, the Confederate seal and flag
         back:
           colors: [gray]
+        printer: keatinge-ball
         history: >-
           General Stonewall Jackson, who died after Chancellorsville in 1863, shares the highest note of the issue with
           the Confederate flag and seal. The back is blank. It is the most wanted 1864 type and among the most copied.
@@ -367,7 +374,6 @@ series:
     serial: *serial-1
     features:
       - {id: hand-signature, check: Look at the two signatures. They were written in pen and have usually turned brown; on a souvenir copy they are printed in black.}
-      - {id: engraving, check: 'Magnify the vignette. Its lines are distinct, and the paper is thin and white or pink, not crinkled brown parchment.'}
     types:
       - id: us-confederate-1861-20-ship
         value: 20

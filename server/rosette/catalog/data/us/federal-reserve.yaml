@@ -83,8 +83,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -108,8 +108,8 @@ series:
         front:
           subject: Andrew Jackson
           text: [JACKSON]
-          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
-          words_at: [[0.25, 0.85, 0.5, 0.11]]
+          numerals: [[0.025, 0.065, 0.085, 0.17], [0.885, 0.065, 0.085, 0.17], [0.025, 0.775, 0.085, 0.17], [0.885, 0.775, 0.085, 0.17]]
+          words_at: [[0.23, 0.86, 0.54, 0.1]]
         back:
           subject: The White House
           text: [WHITE HOUSE]
@@ -266,8 +266,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -292,8 +292,8 @@ series:
         front:
           subject: Andrew Jackson
           text: [JACKSON]
-          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
-          words_at: [[0.25, 0.85, 0.5, 0.11]]
+          numerals: [[0.025, 0.065, 0.085, 0.17], [0.885, 0.065, 0.085, 0.17], [0.025, 0.775, 0.085, 0.17], [0.885, 0.775, 0.085, 0.17]]
+          words_at: [[0.23, 0.86, 0.54, 0.1]]
         back:
           subject: The White House
           text: [WHITE HOUSE]
@@ -499,8 +499,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -525,8 +525,8 @@ series:
         front:
           subject: Andrew Jackson
           text: [JACKSON]
-          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
-          words_at: [[0.25, 0.85, 0.5, 0.11]]
+          numerals: [[0.025, 0.065, 0.085, 0.17], [0.885, 0.065, 0.085, 0.17], [0.025, 0.775, 0.085, 0.17], [0.885, 0.775, 0.085, 0.17]]
+          words_at: [[0.23, 0.86, 0.54, 0.1]]
         back:
           subject: The White House
           text: [WHITE HOUSE]
@@ -663,8 +663,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -696,8 +696,8 @@ series:
         front:
           subject: Andrew Jackson
           text: [JACKSON]
-          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
-          words_at: [[0.25, 0.85, 0.5, 0.11]]
+          numerals: [[0.025, 0.065, 0.085, 0.17], [0.885, 0.065, 0.085, 0.17], [0.025, 0.775, 0.085, 0.17], [0.885, 0.775, 0.085, 0.17]]
+          words_at: [[0.23, 0.86, 0.54, 0.1]]
         back:
           subject: The White House
           text: [WHITE HOUSE]
@@ -837,8 +837,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -861,8 +861,8 @@ series:
         front:
           subject: Andrew Jackson
           text: [JACKSON]
-          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
-          words_at: [[0.25, 0.85, 0.5, 0.11]]
+          numerals: [[0.025, 0.065, 0.085, 0.17], [0.885, 0.065, 0.085, 0.17], [0.025, 0.775, 0.085, 0.17], [0.885, 0.775, 0.085, 0.17]]
+          words_at: [[0.23, 0.86, 0.54, 0.1]]
         back:
           subject: The White House
           text: [WHITE HOUSE]
@@ -1127,7 +1127,7 @@ series:
           - {name: '2003', year: 2003, pick: '519', signatures: [Rosario Marin, John W. Snow], seal: Green, serial_prefix: D}
           - {name: 2003A, year: 2003, pick: '519', signatures: [Anna Escobedo Cabral, John W. Snow], seal: Green, serial_prefix: F}
           - {name: '2006', year: 2006, pick: '528', signatures: [Anna Escobedo Cabral, Henry M. Paulson Jr.], seal: Green, serial_prefix: H}
-          - {name: 2006A, year: 2006, pick: '528', signatures: [Anna Escobedo Cabral, Henry M. Paulson Jr.], seal: Green, serial_prefix: K}
+          - {name: 2006A, year: 2006, signatures: [Anna Escobedo Cabral, Henry M. Paulson Jr.], seal: Green, serial_prefix: K}
         history: >-
           Franklin led the redesign in March 1996, backed by a worldwide publicity campaign because most hundreds are
           held abroad. Production ran on as Series 2006A while its successor was delayed. Independence Hall remains on
@@ -1570,8 +1570,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -1590,8 +1590,8 @@ series:
         front:
           subject: Andrew Jackson
           text: [JACKSON]
-          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
-          words_at: [[0.25, 0.85, 0.5, 0.11]]
+          numerals: [[0.025, 0.065, 0.085, 0.17], [0.885, 0.065, 0.085, 0.17], [0.025, 0.775, 0.085, 0.17], [0.885, 0.775, 0.085, 0.17]]
+          words_at: [[0.23, 0.86, 0.54, 0.1]]
         back:
           subject: The White House
           text: [WHITE HOUSE]

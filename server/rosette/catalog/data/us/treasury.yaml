@@ -195,8 +195,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON, THIS CERTIFIES THAT THERE IS ON DEPOSIT IN THE TREASURY OF, IN SILVER PAYABLE TO THE BEARER ON DEMAND, 'THIS CERTIFICATE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', SERIES OF 1934]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -220,8 +220,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON, THIS CERTIFIES THAT THERE IS ON DEPOSIT IN THE TREASURY OF, IN SILVER PAYABLE TO THE BEARER ON DEMAND, 'THIS CERTIFICATE IS LEGAL TENDER FOR ALL DEBTS, PUBLIC AND PRIVATE', SERIES 1953]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -480,8 +480,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -502,8 +502,8 @@ series:
         front:
           subject: Andrew Jackson
           text: [JACKSON]
-          numerals: [[0.035, 0.08, 0.115, 0.23], [0.85, 0.08, 0.115, 0.23], [0.035, 0.74, 0.1, 0.19], [0.865, 0.74, 0.1, 0.19]]
-          words_at: [[0.25, 0.85, 0.5, 0.11]]
+          numerals: [[0.025, 0.065, 0.085, 0.17], [0.885, 0.065, 0.085, 0.17], [0.025, 0.775, 0.085, 0.17], [0.885, 0.775, 0.085, 0.17]]
+          words_at: [[0.23, 0.86, 0.54, 0.1]]
         back:
           subject: The White House
           text: [WHITE HOUSE]
@@ -636,8 +636,8 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON, SERIES OF 1934 A]
-          numerals: [[0.04, 0.08, 0.1, 0.22], [0.86, 0.08, 0.1, 0.22]]
-          words_at: [[0.26, 0.85, 0.48, 0.11]]
+          numerals: [[0.045, 0.08, 0.075, 0.24], [0.88, 0.08, 0.075, 0.24]]
+          words_at: [[0.27, 0.855, 0.47, 0.1]]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
@@ -1433,6 +1433,7 @@ series:
         numeral: '50'
         label: 50 Cents
         words: [FIFTY CENTS]
+        pick: '119'
         estimates: {F: 70, XF: 170, UNC: 400}
         years: [1863, 1870]
         rarity: scarce
@@ -1449,6 +1450,7 @@ series:
         numeral: '50'
         label: 50 Cents
         words: [FIFTY CENTS]
+        pick: '120'
         estimates: {F: 30, XF: 75, UNC: 180}
         years: [1863, 1873]
         front:
