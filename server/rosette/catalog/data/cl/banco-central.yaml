@@ -1,0 +1,218 @@
+id: cl-banco-central
+name: Banco Central de Chile
+country: Chile
+country_code: CL
+region: Americas
+years: [1925, null]
+printed_names: [BANCO CENTRAL DE CHILE]
+languages: [es]
+currencies:
+  clp: {code: CLP, unit: Peso, plural: Pesos, printed: [PESO, PESOS]}
+  escudo: {unit: Escudo, plural: Escudos, printed: [ESCUDO, ESCUDOS, CENTESIMOS]}
+  old-peso: {unit: Peso, plural: Pesos, printed: [PESOS, CONDORES]}
+history: >-
+  Chile's central bank was founded in 1925. Inflation led it to replace the peso with the escudo in 1960 and the
+  escudo with a new peso in 1975, each time at a thousand to one.
+series:
+  - id: cl-1975
+    name: Peso series of 1975
+    years: [1975, 2009]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: casa-de-moneda-chile
+    size: [145, 70]
+    serial: {masks: ['@@ #######', '@ #######', '#######']}
+    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL]}
+    back: {text: [BANCO CENTRAL DE CHILE]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      The Pinochet government brought back the peso in 1975, after inflation of several hundred percent had ruined
+      the escudo. The notes, engraved at the national mint, favor soldiers and founders of the state. They outlasted
+      the dictatorship by twenty years, with higher values added as needed. Each shows its year of printing, and
+      the earliest dates are much the hardest to find.
+    types:
+      - id: cl-1975-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        pick: '151'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Arturo Prat, colors: [blue, teal]}
+        back: {subject: The liberating fleet of 1820}
+        years: [1975, 1981]
+        tender: exchangeable
+        history: >-
+          Captain Arturo Prat, Chile's great naval hero, began on the fifty and was later promoted to the 10,000.
+          The ships on the back are the squadron that O'Higgins sent north to help free Peru.
+      - id: cl-1975-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '152'
+        estimates: {VF: 1.5, UNC: 7}
+        front: {subject: Diego Portales, colors: [purple, red]}
+        back: {subject: A meeting of notables in 1837}
+        years: [1976, 1984]
+        tender: exchangeable
+        history: >-
+          Diego Portales, a merchant who never became president, built Chile's strong central government in the
+          1830s and was shot by mutinous soldiers. The military regime of the 1970s claimed him as its model.
+      - id: cl-1975-500
+        value: 500
+        words: [QUINIENTOS PESOS]
+        pick: '153'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Pedro de Valdivia, colors: [purple, brown]}
+        back: {subject: The founding of Santiago}
+        years: [1977, 2000]
+        history: >-
+          The conquistador Pedro de Valdivia founded Santiago in 1541, a scene shown on the back after Pedro Lira's
+          painting. He was later captured and killed by the Mapuche. A coin replaced the note in 2000.
+      - id: cl-1975-1000
+        value: 1000
+        words: [MIL PESOS]
+        pick: '154'
+        estimates: {VF: 2, UNC: 6}
+        front: {subject: Ignacio Carrera Pinto, text: [IGNACIO CARRERA PINTO], colors: [green]}
+        back: {subject: The monument to the heroes of La Concepción}
+        years: [1978, 2009]
+        history: >-
+          Captain Ignacio Carrera Pinto died with all his seventy-six men at La Concepción in Peru in 1882, refusing
+          to surrender. Chileans call a thousand pesos a luca, and this was the everyday luca for thirty years.
+      - id: cl-1975-2000
+        value: 2000
+        words: [DOS MIL PESOS]
+        pick: '160'
+        estimates: {VF: 3, UNC: 9}
+        front: {subject: Manuel Rodríguez, text: [MANUEL RODRIGUEZ], colors: [purple]}
+        back: {subject: 'The church of Los Dominicos, Santiago'}
+        years: [2004, 2008]
+        material: polymer
+        printer: note-printing-australia
+        features:
+          - {id: clear-window}
+          - {id: shadow-image, check: Hold the note up to a light. A faint image of the portrait appears.}
+        history: >-
+          Manuel Rodríguez was a guerrilla and master of disguise in the war of independence, said to have hidden
+          at the church on the back. This was Chile's first polymer note, following a paper version of 1997.
+      - id: cl-1975-5000
+        value: 5000
+        words: [CINCO MIL PESOS]
+        pick: '155'
+        estimates: {VF: 7, UNC: 18}
+        front: {subject: Gabriela Mistral, text: [GABRIELA MISTRAL], colors: [red, pink]}
+        back: {subject: Allegorical figures from the Nobel medal}
+        years: [1981, 2008]
+        history: >-
+          Gabriela Mistral, a country schoolteacher, became the first Latin American to win the Nobel Prize in Literature,
+          in 1945. The back borrows the muse and poet from her medal, and the note is nicknamed a gabriela.
+      - id: cl-1975-10000
+        value: 10000
+        words: [DIEZ MIL PESOS]
+        pick: '157'
+        estimates: {VF: 13, UNC: 30}
+        front: {subject: Arturo Prat, text: [ARTURO PRAT], colors: [blue]}
+        back: {subject: The hacienda where Prat was born}
+        years: [1989, 2008]
+        features:
+          - {id: security-thread}
+        history: >-
+          Arturo Prat died at Iquique in 1879, leaping from his wooden corvette onto the deck of a Peruvian ironclad.
+          The back shows his birthplace, the hacienda of San Agustín de Puñual near Ninhue.
+  - id: cl-2009
+    name: Bicentennial series
+    years: [2009, null]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    serial: {masks: ['@@ ########'], side: back}
+    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL]}
+    back: {text: [BANCO CENTRAL DE CHILE]}
+    features:
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: microprint}
+      - {id: tactile-marks, side: front}
+    history: >-
+      Issued from 2009 to 2011 for the two hundredth anniversary of self-government, this family gave the familiar
+      heroes fresh portraits and put national parks on the backs. Each front carries the antú, the Mapuche symbol
+      of the sun, and a cross-section of the copihue, the national flower. The three lower values are polymer and
+      the two higher are cotton paper.
+    types:
+      - id: cl-2009-1000
+        value: 1000
+        words: [MIL PESOS]
+        pick: '161'
+        estimates: {UNC: 2.5}
+        front: {subject: Ignacio Carrera Pinto, text: [IGNACIO CARRERA PINTO], colors: [green]}
+        back: {subject: Guanacos at Torres del Paine, text: [TORRES DEL PAINE]}
+        years: [2010, null]
+        material: polymer
+        size: [120, 70]
+        features:
+          - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
+        history: >-
+          Carrera Pinto lost his military cap in the new portrait. The back shows guanacos beneath the granite towers
+          of Paine in Patagonia, and trekkers like to photograph the note against the real view.
+      - id: cl-2009-2000
+        value: 2000
+        words: [DOS MIL PESOS]
+        pick: '162'
+        estimates: {UNC: 4.5}
+        front: {subject: Manuel Rodríguez, text: [MANUEL RODRÍGUEZ], colors: [purple]}
+        back: {subject: The Nalcas reserve and a slender-billed parakeet, text: [RESERVA NACIONAL NALCAS]}
+        material: polymer
+        size: [127, 70]
+        features:
+          - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
+        history: >-
+          The guerrilla Manuel Rodríguez is paired with the volcanic country of the Nalcas reserve, where monkey
+          puzzle trees grow. The bird is the choroy, a parakeet that is found only in southern Chile.
+      - id: cl-2009-5000
+        value: 5000
+        words: [CINCO MIL PESOS]
+        pick: '163'
+        estimates: {UNC: 9}
+        front: {subject: Gabriela Mistral, text: [GABRIELA MISTRAL], colors: [red, pink]}
+        back: {subject: Chilean palms and an owl at La Campana, text: [LA CAMPANA]}
+        material: polymer
+        size: [134, 70]
+        features:
+          - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
+        history: >-
+          Mistral's note launched the series in 2009, and her softer new likeness caused some debate. La Campana,
+          which Charles Darwin climbed in 1834, protects one of the last forests of the Chilean wine palm.
+      - id: cl-2009-10000
+        value: 10000
+        words: [DIEZ MIL PESOS]
+        pick: '164'
+        estimates: {UNC: 17}
+        front: {subject: Arturo Prat, text: [ARTURO PRAT], colors: [blue]}
+        back: {subject: A condor over Alberto de Agostini park, text: [ALBERTO DE AGOSTINI]}
+        size: [141, 70]
+        printer: crane
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Prat.}
+          - {id: motion-thread, side: front}
+        history: >-
+          Prat was a lawyer as well as a naval officer, and nearly every Chilean town has a street named after him.
+          The condor soars over the glaciers and fjords of Tierra del Fuego.
+      - id: cl-2009-20000
+        value: 20000
+        words: [VEINTE MIL PESOS]
+        pick: '165'
+        estimates: {UNC: 32}
+        front: {subject: Andrés Bello, text: [ANDRÉS BELLO], colors: [orange]}
+        back: {subject: Flamingos on the Surire salt flat, text: [SALAR DE SURIRE]}
+        size: [148, 70]
+        printer: crane
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bello.}
+          - {id: motion-thread, side: front}
+        history: >-
+          Born in Caracas, Andrés Bello founded the University of Chile and wrote the country's civil code. Three
+          species of flamingo feed at Surire, a salt lake more than four thousand meters up in the far north.

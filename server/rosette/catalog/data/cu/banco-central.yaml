@@ -1,0 +1,177 @@
+id: cu-banco-central
+name: Banco Central de Cuba
+country: Cuba
+country_code: CU
+region: Americas
+years: [1997, null]
+printed_names: [BANCO CENTRAL DE CUBA, REPÚBLICA DE CUBA]
+languages: [es]
+currencies:
+  cup: {code: CUP, unit: Peso, plural: Pesos, printed: [PESO, PESOS]}
+  cuc: {code: CUC, unit: Convertible Peso, plural: Convertible Pesos, printed: [PESO CONVERTIBLE, PESOS CONVERTIBLES]}
+history: >-
+  Created in 1997, Cuba's central bank managed two currencies at once: the ordinary peso for wages and rations,
+  and a convertible peso tied to the dollar, which was abolished in 2021.
+series:
+  - id: cu-1997
+    name: National peso
+    years: [1997, null]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: impresos-de-seguridad
+    size: [150, 70]
+    serial: {masks: ['@@ ## ######']}
+    front: {text: [BANCO CENTRAL DE CUBA]}
+    back: {text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA ILIMITADA]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: microprint}
+      - {id: underprint}
+    history: >-
+      Cubans call these notes moneda nacional, to distinguish them from the hard currencies that have circulated
+      alongside since the Soviet collapse. They show fighters of the independence wars and the revolution. Three
+      high values were added in 2015. Since the monetary reform of 2021, inflation has left the peso trading on
+      the street at a small fraction of its old official rate.
+    types:
+      - id: cu-1997-1
+        value: 1
+        words: [UN PESO]
+        pick: '128'
+        estimates: {UNC: 1.5}
+        front: {subject: José Martí, text: [JOSE MARTI], colors: [olive, gray]}
+        back: {subject: Castro's rebels entering Havana, text: [8 DE ENERO DE 1959]}
+        years: [2001, null]
+        history: >-
+          Martí spent most of his life in exile and was killed in his first battle, in 1895. His verses supplied
+          the words of Guantanamera. The triumphal entry into Havana has been on this value since 1961.
+      - id: cu-1997-3
+        value: 3
+        words: [TRES PESOS]
+        pick: '127'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: Che Guevara, text: [ERNESTO GUEVARA], colors: [red, brown]}
+        back: {subject: Guevara cutting sugar cane, text: [TRABAJO VOLUNTARIO]}
+        years: [2004, 2006]
+        history: >-
+          The portrait follows Alberto Korda's photograph of 1960, one of the most reproduced images ever made.
+          Guevara once ran the national bank himself and scandalized bankers by signing its notes with just his
+          nickname.
+      - id: cu-1997-5
+        value: 5
+        words: [CINCO PESOS]
+        pick: '116'
+        estimates: {UNC: 2}
+        front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [green]}
+        back: {subject: The Protest of Baraguá, text: [PROTESTA DE BARAGUA]}
+        history: >-
+          Under the mango trees of Baraguá in 1878, Maceo told a Spanish general that he would accept no peace without
+          independence and an end to slavery. Cubans still use the name as a byword for defiance.
+      - id: cu-1997-10
+        value: 10
+        words: [DIEZ PESOS]
+        pick: '117'
+        estimates: {UNC: 2}
+        front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [brown]}
+        back: {subject: A people's militia, text: [GUERRA DE TODO EL PUEBLO]}
+        history: >-
+          Gómez taught Cuban rebels the machete charge. The back illustrates the War of All the People, the defense
+          doctrine under which every citizen is expected to take up arms in the event of an invasion.
+      - id: cu-1997-20
+        value: 20
+        words: [VEINTE PESOS]
+        pick: '122'
+        estimates: {UNC: 2.5}
+        front: {subject: Camilo Cienfuegos, text: [CAMILO CIENFUEGOS], colors: [blue]}
+        back: {subject: A banana harvest and field work, text: [DESARROLLO AGRICOLA]}
+        years: [1998, null]
+        history: >-
+          Every October schoolchildren throw flowers into the sea for Camilo Cienfuegos, whose plane was never found.
+          The farm scenes on the back promote the drive to grow more food after Soviet aid ended.
+      - id: cu-1997-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        pick: '123'
+        estimates: {UNC: 4}
+        front: {subject: Calixto García, text: [CALIXTO GARCIA], colors: [purple]}
+        back: {subject: The genetic engineering center in Havana, text: [INGENIERIA GENETICA Y BIOTECNOLOGIA]}
+        years: [1998, null]
+        history: >-
+          Calixto García fought in all three wars against Spain and bore a scar on his forehead from shooting himself
+          to avoid capture. The back shows the institute at the heart of Cuba's vaccine industry.
+      - id: cu-1997-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '129'
+        estimates: {UNC: 6}
+        front: {subject: Carlos Manuel de Céspedes, text: [CARLOS MANUEL DE CESPEDES], colors: [red, purple]}
+        back: {subject: The Anti-Imperialist Platform in Havana, text: [TRIBUNA ANTIMPERIALISTA]}
+        years: [2000, null]
+        history: >-
+          Céspedes freed his slaves and began the first war of independence in 1868. The rally ground on the back
+          was built in 2000, facing the American diplomatic mission, during the custody dispute over Elián González.
+  - id: cu-cuc
+    name: Convertible peso
+    years: [2006, 2019]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: cuc
+    tender: withdrawn
+    printer: impresos-de-seguridad
+    size: [150, 70]
+    serial: {masks: ['@@ ## ######']}
+    front: {text: [BANCO CENTRAL DE CUBA, PESOS CONVERTIBLES]}
+    back: {text: [GARANTIZADO INTEGRAMENTE POR VALORES INTERNACIONALES DE LIBRE CONVERTIBILIDAD]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of José Martí.}
+      - {id: security-thread}
+      - {id: microprint}
+    history: >-
+      The convertible peso, or CUC, was the money of tourists and hard-currency shops, equal to one dollar or about
+      twenty-four ordinary pesos. Visitors learned a simple rule to avoid being shortchanged: convertible notes
+      show monuments, while ordinary ones show faces. The currency was abolished in 2021, and notes brought home
+      from a holiday can no longer be exchanged.
+    types:
+      - id: cu-cuc-1
+        value: 1
+        words: [UN PESO CONVERTIBLE]
+        pick: FX46
+        estimates: {VF: 2, UNC: 6}
+        front: {subject: The José Martí Memorial in Havana, colors: [green, olive]}
+        back: {subject: Martí's death at Dos Ríos}
+        history: >-
+          The marble tower and statue of Martí overlook Havana's Plaza de la Revolución. This was the standard tip
+          in hotels and restaurants, so it is the convertible note that travelers most often brought home.
+      - id: cu-cuc-3
+        value: 3
+        words: [TRES PESOS CONVERTIBLES]
+        pick: FX47
+        estimates: {VF: 4, UNC: 12}
+        front: {subject: The Che Guevara monument in Santa Clara, colors: [red]}
+        back: {subject: The battle of Santa Clara}
+        history: >-
+          Guevara's statue stands over his tomb in Santa Clara, where his men derailed an armored train in December
+          1958 and sealed Batista's defeat. His fame makes this the most collected of the convertible notes.
+      - id: cu-cuc-5
+        value: 5
+        words: [CINCO PESOS CONVERTIBLES]
+        pick: FX48
+        estimates: {VF: 4, UNC: 14}
+        front: {subject: The Antonio Maceo monument in Havana, colors: [green, yellow]}
+        back: {subject: The Protest of Baraguá}
+        history: >-
+          Maceo's bronze horse rears above the Malecón, the Havana seafront. Five convertible pesos was about a
+          week's state salary, a gap that led doctors and engineers to take jobs driving taxis.
+      - id: cu-cuc-10
+        value: 10
+        words: [DIEZ PESOS CONVERTIBLES]
+        pick: FX49
+        estimates: {VF: 7, UNC: 22}
+        front: {subject: The Máximo Gómez monument in Havana, colors: [brown]}
+        back: {subject: A power plant and line workers, text: [REVOLUCION ENERGETICA]}
+        history: >-
+          The monument to Gómez stands at the entrance to Havana harbor. The back promotes the Energy Revolution
+          of 2006, when the state swapped millions of old light bulbs and refrigerators in an effort to end blackouts.
