@@ -1,0 +1,131 @@
+id: ie-central-bank
+name: Central Bank of Ireland
+country: Ireland
+country_code: IE
+region: Europe
+years: [1943, 2001]
+printed_names: [CENTRAL BANK OF IRELAND, BANC CEANNAIS NA hÉIREANN]
+languages: [en, ga]
+currencies:
+  iep: {code: IEP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, PUNT, PHUNT], successor: {code: EUR, units: 0.787564}}
+history: The Central Bank of Ireland succeeded the Currency Commission in 1943. The Irish pound, or punt, was equal to sterling
+  until 1979 and gave way to the euro in 2002. Its notes can still be exchanged without time limit.
+series:
+  - id: ie-c
+    name: Series C
+    years: [1992, 2001]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: central-bank-of-ireland
+    material: cotton
+    front: {text: [BANC CEANNAIS NA hÉIREANN]}
+    back: {text: [CENTRAL BANK OF IRELAND]}
+    serial: {masks: ['@@@ ######'], copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Lady Lavery and the value.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+      - {id: see-through-register}
+    history: The artist Robert Ballagh designed Ireland's last pounds, which show people who shaped the modern nation. The
+      fronts are in Irish and the backs in English. Lady Lavery, the face of the first Irish notes, lives on in the watermark.
+      The series lasted less than ten years, through the boom known as the Celtic Tiger, and is still exchangeable at the
+      central bank.
+    types:
+      - id: ie-c-5
+        value: 5
+        words: [CÚIG PHUNT, FIVE POUNDS]
+        pick: '75'
+        years: [1994, 1999]
+        size: [120, 64]
+        estimates: {VF: 10, UNC: 25}
+        front: {subject: Catherine McAuley and the Mater hospital, colors: [brown, blue]}
+        back: {subject: Children in a classroom}
+        history: Catherine McAuley spent her inheritance on a house for poor women in Dublin and founded the Sisters of Mercy.
+          The blackboard on the back carries a well-known poem in Irish by the blind poet Raftery.
+      - id: ie-c-10
+        value: 10
+        words: [DEICH bPUNT, TEN POUNDS]
+        pick: '76'
+        years: [1993, 1999]
+        size: [128, 68]
+        estimates: {VF: 20, UNC: 45}
+        front: {subject: James Joyce and Dublin Bay, colors: [green]}
+        back: {subject: A river mask and the opening of Finnegans Wake, text: ['riverrun, past Eve and Adam''s']}
+        history: A smiling James Joyce appears before the bay of the city that he left but never stopped writing about. The
+          back quotes the first sentence of Finnegans Wake. His readers keep this note in constant demand.
+      - id: ie-c-20
+        value: 20
+        words: [FICHE PUNT, TWENTY POUNDS]
+        pick: '77'
+        years: [1992, 1999]
+        size: [136, 72]
+        estimates: {VF: 36, UNC: 80}
+        front: {subject: Daniel O'Connell and Derrynane House, colors: [purple]}
+        back: {subject: The Four Courts and a pledge of 1845}
+        history: Daniel O'Connell, called the Liberator, won Catholics the right to sit in Parliament in 1829. His home in
+          Kerry is behind him. This note opened the series, replacing a twenty that had been widely forged.
+  - id: ie-b
+    name: Series B
+    years: [1976, 1993]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: central-bank-of-ireland
+    material: cotton
+    front: {text: [BANC CEANNAIS NA hÉIREANN]}
+    back: {text: [CENTRAL BANK OF IRELAND, LEGAL TENDER NOTE]}
+    serial: {masks: ['@@@ ######'], copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Lady Lavery.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: Series B was the first to be designed and printed in Ireland. It moves through the country's literary history,
+      from legend to the twentieth century, against backgrounds taken from old manuscripts and maps. The notes were in use
+      when the Irish pound broke its link with sterling in 1979. Each bears an exact date, and replacement notes have three
+      identical prefix letters.
+    types:
+      - id: ie-b-1
+        value: 1
+        words: [PUNT, ONE POUND]
+        pick: '70'
+        years: [1977, 1989]
+        size: [148, 78]
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Queen Medb, colors: [green, olive]}
+        back: {subject: A page from the Book of the Dun Cow}
+        history: Medb, the warrior queen of Connacht, launches the great cattle raid in Ireland's oldest epic. The text behind
+          her is from a medieval manuscript of the tale. A coin replaced this last pound note in 1990.
+      - id: ie-b-5
+        value: 5
+        words: [CÚIG PHUNT, FIVE POUNDS]
+        pick: '71'
+        size: [156, 82]
+        estimates: {VF: 12, UNC: 35}
+        front: {subject: John Scotus Eriugena, colors: [orange, brown]}
+        back: {subject: Animals and script from the Book of Kells}
+        history: Eriugena was a ninth-century Irish philosopher at the court of the Frankish king, and one of the few in the
+          West who could read Greek. The ornament is drawn from Ireland's illuminated gospel books.
+      - id: ie-b-10
+        value: 10
+        words: [DEICH bPUNT, TEN POUNDS]
+        pick: '72'
+        years: [1978, 1992]
+        size: [164, 86]
+        estimates: {VF: 24, UNC: 70}
+        front: {subject: Jonathan Swift, colors: [purple]}
+        back: {subject: An eighteenth-century map of Dublin}
+        history: Swift, author of Gulliver's Travels and dean of St Patrick's Cathedral, once led a campaign against a debased
+          Irish coinage. The back reproduces John Rocque's map of the Dublin that he knew.
+      - id: ie-b-20
+        value: 20
+        words: [FICHE PUNT, TWENTY POUNDS]
+        pick: '73'
+        years: [1980, 1992]
+        size: [172, 90]
+        estimates: {VF: 48, UNC: 140}
+        front: {subject: W. B. Yeats, colors: [blue]}
+        back: {subject: A map of the Blasket Islands}
+        history: The poet Yeats, who chaired the committee that chose Ireland's first coins, appears with the emblem of his
+          Abbey Theatre. The back maps the Blasket Islands, famous for their storytellers. Crisp examples are scarce.
