@@ -1,0 +1,127 @@
+id: ae-central-bank
+name: Central Bank of the United Arab Emirates
+country: United Arab Emirates
+country_code: AE
+region: Asia
+years: [1973, null]
+printed_names: [UNITED ARAB EMIRATES CENTRAL BANK, CENTRAL BANK OF THE U.A.E., UNITED ARAB EMIRATES CURRENCY BOARD, مصرف الإمارات العربية
+    المتحدة المركزي]
+languages: [ar, en]
+currencies:
+  aed: {code: AED, unit: Dirham, plural: Dirhams, printed: [DIRHAMS, DIRHAM, درهم, دراهم, درهماً]}
+history: >-
+  The dirham was introduced in 1973, two years after the emirates united, replacing the currencies of Bahrain and of Qatar and Dubai.
+  A currency board issued it until the central bank opened in 1980.
+series:
+  - id: ae-paper
+    name: Falcon series
+    years: [1982, 2018]
+    calendar: gregorian
+    tender: current
+    material: cotton
+    rarity: common
+    front: {text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون]}
+    back: {text: [UNITED ARAB EMIRATES CENTRAL BANK]}
+    serial: {masks: ['#########'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a falcon's head.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      For about forty years the Emirates kept the same designs, with Arabic on the front, English on the back and a falcon's head as
+      guardian of every note. They show forts, crafts and early modern buildings from the different emirates, and no ruler. Security
+      features were added step by step, and both Islamic and Western years are printed, which gives collectors many varieties.
+    types:
+      - id: ae-paper-5
+        value: 5
+        words: [Five Dirhams, خمسة دراهم]
+        estimates: {UNC: 3}
+        front: {subject: The Central Souk in Sharjah, colors: [brown, orange]}
+        back: {subject: A bay and mosque at Khor Fakkan}
+        history: The barrel-vaulted Blue Souk, with its wind towers, opened in the late 1970s. Travelers changing planes in Dubai make
+          this one of the most scattered notes in the world.
+      - id: ae-paper-10
+        value: 10
+        words: [Ten Dirhams, عشرة دراهم]
+        size: [147, 62]
+        estimates: {UNC: 5}
+        front: {subject: A khanjar dagger, colors: [green]}
+        back: {subject: A farm with date palms}
+        history: The curved silver khanjar is worn on ceremonial occasions in southeastern Arabia. The irrigated farm reflects Sheikh
+          Zayed's ambition to turn the desert green.
+      - id: ae-paper-20
+        value: 20
+        words: [Twenty Dirhams, عشرون درهماً]
+        years: [1997, 2018]
+        estimates: {UNC: 9}
+        front: {subject: The Dubai Creek Golf and Yacht Club, colors: [blue, teal]}
+        back: {subject: A dhow under sail}
+        history: The clubhouse roof imitates the sails of a dhow like the one on the back. The twenty was added in 1997, and is among
+          the very few notes to picture a golf club.
+      - id: ae-paper-50
+        value: 50
+        words: [Fifty Dirhams, خمسون درهماً]
+        estimates: {UNC: 20}
+        front: {subject: An Arabian oryx, colors: [purple, brown]}
+        back: {subject: Al Jahili Fort in Al Ain}
+        history: The oryx died out in the wild in 1972 and was restored from captive herds, including Abu Dhabi's. The mud-brick fort
+          was built in the 1890s to guard the oasis.
+      - id: ae-paper-100
+        value: 100
+        words: [One Hundred Dirhams, مائة درهم]
+        estimates: {UNC: 37}
+        front: {subject: Al Fahidi Fort in Dubai, colors: [red, pink]}
+        back: {subject: The Dubai World Trade Centre}
+        history: The fort is the oldest building in Dubai, and the trade center of 1979 was its first skyscraper. Early dates without
+          foil are the ones that bring a premium.
+  - id: ae-polymer
+    name: Polymer series
+    years: [2021, null]
+    calendar: gregorian
+    tender: current
+    material: polymer
+    rarity: common
+    front: {text: [مصرف الإمارات العربية المتحدة المركزي]}
+    back: {text: [CENTRAL BANK OF THE U.A.E.]}
+    features:
+      - {id: clear-window}
+      - {id: raised-print}
+      - {id: tactile-marks}
+      - {id: microprint}
+    history: >-
+      The Emirates began a new series on polymer for the federation's fiftieth anniversary in December 2021. The designs mix the founding
+      of the state and its old forts with recent feats of building and technology. They keep the colors of the paper notes, which remain
+      valid, and add Braille marks. Collectors of polymer issues took up the first printings quickly.
+    types:
+      - id: ae-polymer-5
+        value: 5
+        words: [Five Dirhams, خمسة دراهم]
+        pick: '36'
+        years: [2022, null]
+        size: [143, 66]
+        estimates: {UNC: 3}
+        front: {subject: Ajman Fort, colors: [brown, orange]}
+        back: {subject: Dhayah Fort in Ras Al Khaimah}
+        history: Two of the smaller emirates are represented by their forts. Hilltop Dhayah was the last stronghold to fall to a British
+          expedition against the coast in 1819.
+      - id: ae-polymer-10
+        value: 10
+        words: [Ten Dirhams, عشرة دراهم]
+        pick: '37'
+        years: [2022, null]
+        size: [147, 66]
+        estimates: {UNC: 5}
+        front: {subject: The Sheikh Zayed Grand Mosque, colors: [green]}
+        back: {subject: The Khor Fakkan amphitheater}
+        history: Abu Dhabi's white marble mosque, with its 82 domes, is the country's largest. The Roman-style theater on the east coast
+          had opened only in 2020.
+      - id: ae-polymer-50
+        value: 50
+        words: [Fifty Dirhams, خمسون درهماً]
+        pick: '35'
+        estimates: {UNC: 20}
+        front: {subject: Sheikh Zayed and the founding rulers, colors: [purple, blue]}
+        back: {subject: 'Sheikh Zayed signing the union, and the Etihad Museum'}
+        history: The country's first polymer note shows the rulers beneath the new flag in 1971. It was issued for the golden jubilee,
+          with a value to match the occasion.

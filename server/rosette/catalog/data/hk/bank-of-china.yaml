@@ -1,0 +1,127 @@
+id: hk-bank-of-china
+name: Bank of China (Hong Kong)
+country: Hong Kong
+country_code: HK
+region: Asia
+years: [1994, null]
+printed_names: [BANK OF CHINA (HONG KONG), 中國銀行(香港), BANK OF CHINA]
+languages: [en, zh_Hant]
+currencies:
+  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [HONG KONG DOLLARS, 港幣, 圓]}
+history: The Bank of China became Hong Kong's third note issuer in May 1994, three years before the handover. Its notes show its angular
+  tower in Central, designed by I. M. Pei.
+series:
+  - id: hk-boc-2010
+    name: Bank of China 2010 series
+    years: [2010, 2015]
+    calendar: gregorian
+    tender: current
+    printer: hong-kong-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE]}
+    serial: {masks: ['@@######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
+      - {id: rolling-ink, check: Tilt the note. The pattern shifts between gold and green.}
+      - {id: color-shift-thread, check: Tilt the note. The thread changes from magenta to green.}
+      - {id: raised-print}
+      - {id: tactile-marks}
+    history: >-
+      The Bank of China's third Hong Kong series shows its glass tower, whose triangular frame I. M. Pei likened to growing bamboo.
+      The backs turn away from the city to the coasts and hills around it. The notes share their colors, sizes and security features
+      with those of the other two issuing banks, and all three circulate together at equal value.
+    types:
+      - id: hk-boc-2010-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        pick: '341'
+        size: [143, 72]
+        estimates: {UNC: 5}
+        front: {subject: The Bank of China Tower, colors: [blue]}
+        back: {subject: Repulse Bay}
+        history: The curved beach on the south side of Hong Kong Island has been a resort since the 1920s. Mainland collectors give
+          the bank's first prefixes a strong market.
+      - id: hk-boc-2010-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        pick: '342'
+        size: [148, 74]
+        estimates: {UNC: 10}
+        front: {subject: The Bank of China Tower, colors: [green]}
+        back: {subject: The shore of Tung Ping Chau}
+        history: The remote island in the far northeast is known for its layered shale, the youngest rock in the territory. The fifty
+          is the least handled of the lower values.
+      - id: hk-boc-2010-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        pick: '343'
+        size: [153, 77]
+        estimates: {UNC: 19}
+        front: {subject: The Bank of China Tower, colors: [red]}
+        back: {subject: Lion Rock}
+        history: Lion Rock rises over Kowloon, and a television series of the 1970s made it a symbol of getting ahead through hard work.
+          It is the most meaningful view in the set.
+      - id: hk-boc-2010-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰圓]
+        pick: '344'
+        size: [158, 79]
+        estimates: {UNC: 82}
+        front: {subject: The Bank of China Tower, colors: [brown]}
+        back: {subject: High Island Reservoir}
+        history: The reservoir was made in the 1970s by damming a sea channel, after years of water rationing. The works exposed the
+          volcanic columns that are now a geopark.
+  - id: hk-boc-2018
+    name: Bank of China 2018 series
+    years: [2018, null]
+    calendar: gregorian
+    tender: current
+    printer: hong-kong-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
+    back: {is_vertical: true}
+    serial: {masks: ['@@######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
+      - {id: rolling-ink, check: Tilt the note. A shimmering ring moves within the pattern.}
+      - {id: windowed-thread}
+      - {id: raised-print}
+      - {id: tactile-marks}
+    history: >-
+      The Bank of China's 2018 notes pair its tower with a bauhinia, the flower on Hong Kong's flag. Their vertical backs take up the
+      subjects shared by all three issuing banks, from tea drinking to finance. The same bank also issues notes in Macau, and its Hong
+      Kong notes are eagerly collected in mainland China, where serials without a four fetch more.
+    types:
+      - id: hk-boc-2018-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        pick: '348'
+        size: [143, 72]
+        estimates: {UNC: 5}
+        front: {subject: The Bank of China Tower and a bauhinia, colors: [blue]}
+        back: {subject: A teapot and cups}
+        history: Where the other two banks show people at table, this one treats the tea theme as a still life. It was released in time
+          for the lunar new year of 2020.
+      - id: hk-boc-2018-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        pick: '349'
+        size: [148, 74]
+        estimates: {UNC: 10}
+        front: {subject: The Bank of China Tower and a bauhinia, colors: [green]}
+        back: {subject: A butterfly on a flower}
+        history: >-
+          Hong Kong protects several valleys as butterfly reserves, where thousands gather in winter. The subject gives this note a
+          following among nature collectors far from the city.
+      - id: hk-boc-2018-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        pick: '350'
+        size: [153, 77]
+        estimates: {UNC: 18}
+        front: {subject: The Bank of China Tower and a bauhinia, colors: [red]}
+        back: {subject: A Cantonese opera heroine}
+        history: The leading lady wears the jeweled headdress and rouge of the Cantonese stage. Her portrait is often judged the most
+          beautiful of the fifteen designs of 2018.

@@ -1,0 +1,104 @@
+id: hk-government
+name: Government of Hong Kong
+country: Hong Kong
+country_code: HK
+region: Asia
+years: [1935, null]
+printed_names: [GOVERNMENT OF HONGKONG, 香港政府, 香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION]
+languages: [en, zh_Hant]
+currencies:
+  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS, CENT, CENTS, 港幣, 圓]}
+history: >-
+  Hong Kong leaves most of its notes to commercial banks. The government has filled the gaps with small change, from one cent to one
+  dollar in colonial times, and with a ten dollar note since 2002.
+series:
+  - id: hk-government-ten
+    name: Government ten dollar notes
+    years: [2002, null]
+    calendar: gregorian
+    tender: current
+    size: [134, 66]
+    rarity: common
+    front: {text: [香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION, 香港法定貨幣, LEGAL TENDER IN HONG KONG]}
+    serial: {masks: ['@@######'], copies: 2}
+    history: >-
+      Hong Kong replaced its ten dollar notes with a coin in the 1990s, but people still wanted paper for the red envelopes given at
+      the lunar new year. In 2002 the government answered with a note of its own, the only one in circulation not issued by a bank.
+      Its abstract ribbons and bright colors earned it the nickname flower crab.
+    types:
+      - id: hk-government-ten-paper
+        value: 10
+        words: [TEN DOLLARS, 港幣拾圓]
+        pick: '400'
+        years: [2002, 2005]
+        printer: hong-kong-note-printing
+        material: cotton
+        estimates: {UNC: 3}
+        front: {subject: Geometric patterns, colors: [purple, blue, pink]}
+        back: {subject: Geometric patterns}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower.}
+          - {id: security-thread}
+          - {id: see-through-register}
+          - {id: iridescent-band}
+        history: The paper version was printed for only three years. With no portrait or building, its design divided opinion, and it
+          has become scarcer since plastic replaced it.
+      - id: hk-government-ten-polymer
+        value: 10
+        words: [TEN DOLLARS, 港幣拾圓]
+        pick: '401'
+        years: [2007, null]
+        material: polymer
+        estimates: {UNC: 3}
+        front: {subject: Geometric patterns and a clear window, colors: [purple, blue, pink]}
+        back: {subject: Geometric patterns}
+        features:
+          - {id: clear-window}
+          - {id: shadow-image}
+          - {id: see-through-register}
+        history: Hong Kong's only polymer note began as a trial in 2007, ten years after the handover. It looks like the paper one,
+          but has a window and a slicker feel.
+  - id: hk-government-colonial
+    name: Colonial small notes
+    years: [1952, 1995]
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [GOVERNMENT OF HONGKONG, 香港政府, FINANCIAL SECRETARY]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The colonial government issued small notes whenever coins ran short or cost too much to make. They carried the British monarch's
+      portrait, which the commercial banks' notes never did. The one dollar note gave way to a coin in 1960, but the tiny cent lived
+      on for decades to settle exact sums on utility bills and bank accounts.
+    types:
+      - id: hk-government-colonial-0.01
+        value: 0.01
+        numeral: '1'
+        label: 1 Cent
+        words: [ONE CENT, 壹分]
+        pick: '325'
+        years: [1961, 1995]
+        calendar: none
+        size: [89, 45]
+        estimates: {VF: 0.5, UNC: 1.5}
+        front: {subject: Queen Elizabeth II, colors: [brown]}
+        back: {subject: Blank}
+        history: >-
+          Printed on one side and without a serial number, the cent was demonetized in 1995. It is collected by the signatures of five
+          financial secretaries, and often sold as a souvenir.
+      - id: hk-government-colonial-1
+        value: 1
+        words: [ONE DOLLAR, 壹圓]
+        pick: 324A
+        years: [1952, 1959]
+        calendar: gregorian
+        tender: exchangeable
+        printer: bradbury-wilkinson
+        estimates: {F: 2, XF: 7, UNC: 20}
+        front: {subject: Queen Elizabeth II, colors: [green]}
+        back: {subject: Ornament and Chinese text}
+        history: >-
+          The young queen's green dollar circulated as refugees from the mainland swelled the colony's population. Collectors of her
+          portraits keep it in demand, especially in high grade.

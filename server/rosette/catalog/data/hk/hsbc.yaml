@@ -1,0 +1,255 @@
+id: hk-hsbc
+name: The Hongkong and Shanghai Banking Corporation
+country: Hong Kong
+country_code: HK
+region: Asia
+years: [1865, null]
+printed_names: [The Hongkong and Shanghai Banking Corporation, 香港上海滙豐銀行, HSBC]
+languages: [en, zh_Hant]
+currencies:
+  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [DOLLARS, HONG KONG DOLLARS, 港幣, 圓, 元]}
+history: >-
+  Founded in 1865 to finance the China trade, HSBC has issued notes ever since and supplies most of Hong Kong's cash. Each note is backed
+  by US dollars deposited with the territory's Exchange Fund.
+series:
+  - id: hk-hsbc-2018
+    name: HSBC 2018 series
+    years: [2018, null]
+    calendar: gregorian
+    tender: current
+    printer: hong-kong-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at its
+          Office here, By order of the Board of Directors]}
+    back: {is_vertical: true}
+    serial: {masks: ['@@######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
+      - {id: rolling-ink, check: Tilt the note. A shimmering ring moves within the pattern.}
+      - {id: windowed-thread}
+      - {id: raised-print}
+      - {id: tactile-marks}
+    history: >-
+      For the 2018 series Hong Kong's three issuing banks agreed for the first time on one theme for each value, and each interpreted
+      it in its own way. The backs are laid out vertically. HSBC's fronts keep the head of Stephen, one of the pair of bronze lions
+      that guard its headquarters and whose paws passers-by rub for luck.
+    types:
+      - id: hk-hsbc-2018-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾元]
+        pick: '218'
+        size: [143, 72]
+        estimates: {UNC: 5}
+        front: {subject: The HSBC lion, colors: [blue]}
+        back: {subject: A family at tea}
+        history: Yum cha, the meal of tea and dim sum, is the weekly gathering of Hong Kong families. New twenties are ordered by the
+          bundle for red envelopes at the lunar new year.
+      - id: hk-hsbc-2018-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾元]
+        pick: '219'
+        size: [148, 74]
+        estimates: {UNC: 10}
+        front: {subject: The HSBC lion, colors: [green]}
+        back: {subject: A butterfly among flowers}
+        history: More than two hundred kinds of butterfly live in Hong Kong, much of which is country park. Collectors like to set the
+          three banks' butterfly notes side by side.
+      - id: hk-hsbc-2018-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰元]
+        pick: '220'
+        size: [153, 77]
+        estimates: {UNC: 18}
+        front: {subject: The HSBC lion, colors: [red]}
+        back: {subject: Cantonese opera performers}
+        history: Cantonese opera, still staged in bamboo theaters at festivals, is on UNESCO's list of intangible heritage. The red
+          hundred is the territory's everyday note.
+      - id: hk-hsbc-2018-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰元]
+        pick: '221'
+        size: [158, 79]
+        estimates: {UNC: 80}
+        front: {subject: The HSBC lion, colors: [brown]}
+        back: {subject: Hexagonal rock columns}
+        history: The columns in the Hong Kong Geopark formed from volcanic ash about 140 million years ago. At this face value, only
+          special serial numbers carry much of a premium.
+      - id: hk-hsbc-2018-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟元]
+        pick: '222'
+        size: [163, 82]
+        estimates: {UNC: 155}
+        front: {subject: The HSBC lion, colors: [yellow, orange]}
+        back: {subject: Hong Kong as a financial center}
+        history: The top value, known locally as the gold ox, celebrates the city's place in world finance. Small shops often refuse
+          it, remembering forgeries of earlier series.
+  - id: hk-hsbc-2010
+    name: HSBC 2010 series
+    years: [2010, 2016]
+    calendar: gregorian
+    tender: current
+    printer: hong-kong-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at its
+          Office here, By order of the Board of Directors]}
+    serial: {masks: ['@@######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
+      - {id: rolling-ink, check: Tilt the note. The pattern shifts between gold and green.}
+      - {id: color-shift-thread, check: Tilt the note. The thread changes from magenta to green.}
+      - {id: raised-print}
+      - {id: tactile-marks}
+    history: >-
+      HSBC's 2010 series sets its bronze lion beside Norman Foster's steel headquarters in Central, and gives the backs to the festivals
+      of the Hong Kong year. It was the first to carry Braille and raised lines for blind users. All three issuing banks placed their
+      security features in the same positions, so that the public had only one set to learn.
+    types:
+      - id: hk-hsbc-2010-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾元]
+        pick: '212'
+        size: [143, 72]
+        estimates: {UNC: 5}
+        front: {subject: The HSBC lion and headquarters, colors: [blue]}
+        back: {subject: The Mid-Autumn Festival}
+        history: >-
+          Children carry lanterns under the full moon at the autumn harvest festival, when families share mooncakes. This is the Hong
+          Kong note that visitors most often have left over.
+      - id: hk-hsbc-2010-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾元]
+        pick: '213'
+        size: [148, 74]
+        estimates: {UNC: 10}
+        front: {subject: The HSBC lion and headquarters, colors: [green]}
+        back: {subject: The Spring Lantern Festival}
+        history: The lantern festival closes the new year season and is the traditional day for courting. The fifty is printed in smaller
+          numbers than the values on either side.
+      - id: hk-hsbc-2010-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰元]
+        pick: '214'
+        size: [153, 77]
+        estimates: {UNC: 19}
+        front: {subject: The HSBC lion and headquarters, colors: [red]}
+        back: {subject: The Establishment Day parade}
+        history: The parade marks 1 July, the anniversary of the handover to China in 1997. It is the one political occasion in a series
+          otherwise given to old customs.
+      - id: hk-hsbc-2010-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰元]
+        pick: '215'
+        size: [158, 79]
+        estimates: {UNC: 82}
+        front: {subject: The HSBC lion and headquarters, colors: [brown]}
+        back: {subject: The lunar new year}
+        history: The new year is the high point of the calendar, when banks supply hundreds of millions of clean notes for gifts. Serials
+          rich in eights sell for a premium.
+  - id: hk-hsbc-2003
+    name: HSBC 2003 series
+    years: [2003, 2009]
+    calendar: gregorian
+    tender: current
+    printer: hong-kong-note-printing
+    material: cotton
+    rarity: common
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at its
+          Office here]}
+    serial: {masks: ['@@######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower.}
+      - {id: color-shift-ink, check: Tilt the note. The value shifts between gold and green.}
+      - {id: windowed-thread}
+      - {id: iridescent-band}
+      - {id: raised-print}
+    history: >-
+      This was the first series designed after Hong Kong's return to China, and it appeared in the year of the SARS epidemic. The three
+      banks adopted common colors for each value, with the fifty changing from purple to green. HSBC's notes show its lion in front
+      and, behind, the sights and great engineering works that the city wanted visitors to see.
+    types:
+      - id: hk-hsbc-2003-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        pick: '207'
+        size: [143, 72]
+        estimates: {UNC: 6}
+        front: {subject: The HSBC lion, colors: [blue]}
+        back: {subject: The Peak Tram and Victoria Peak}
+        history: The funicular has climbed Victoria Peak since 1888, and remains the classic way to see the harbor. The note is collected
+          by date and is popular with railway enthusiasts.
+      - id: hk-hsbc-2003-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        pick: '208'
+        size: [148, 74]
+        estimates: {UNC: 12}
+        front: {subject: The HSBC lion, colors: [green]}
+        back: {subject: Po Lin Monastery}
+        history: The Buddhist monastery stands high on Lantau Island, beside a giant bronze Buddha finished in 1993. This was the bank's
+          first green fifty after years of purple ones.
+      - id: hk-hsbc-2003-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        pick: '209'
+        size: [153, 77]
+        estimates: {UNC: 21}
+        front: {subject: The HSBC lion, colors: [red]}
+        back: {subject: The Tsing Ma Bridge}
+        history: The suspension bridge opened in 1997 to carry both road and railway to the new airport. Most of these notes have been
+          replaced, so crisp ones earn a small premium.
+  - id: hk-hsbc-1985
+    name: HSBC issues of 1985 to 2002
+    years: [1985, 2002]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [The Hongkong and Shanghai Banking Corporation, 香港上海滙豐銀行, Promises to pay the bearer on demand at its Office here,
+        By order of the Board of Directors]}
+    serial: {masks: ['@@######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      In 1985 the bank opened its new headquarters, then the most expensive building in the world, and put it on smaller notes. The
+      fronts still bore a colonial coat of arms. From 1993, with the handover to China approaching, the arms gave way to a politically
+      neutral lion's head. Both kinds remain valid, and collectors favor those dated before July 1997.
+    types:
+      - id: hk-hsbc-1985-10
+        value: 10
+        words: [TEN DOLLARS, 港幣拾圓]
+        pick: '191'
+        years: [1985, 1992]
+        printer: de-la-rue
+        size: [138, 69]
+        estimates: {VF: 2, UNC: 6}
+        front: {subject: The bank's coat of arms, colors: [green]}
+        back: {subject: 'The headquarters, its lions, a sampan and a ship'}
+        history: The green ten was the traditional note for new year envelopes until a coin replaced it in the 1990s. Families kept
+          so many that it is still common unused.
+      - id: hk-hsbc-1985-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        pick: '201'
+        years: [1993, 2002]
+        size: [143, 72]
+        estimates: {VF: 3, UNC: 8}
+        front: {subject: A lion's head and the skyline, colors: [gray, blue]}
+        back: {subject: The headquarters and the Kowloon clock tower}
+        history: The clock tower is all that remains of the terminus from which trains once left for Canton. Dates on either side of
+          the 1997 handover are collected as a pair.
+      - id: hk-hsbc-1985-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        pick: '203'
+        years: [1993, 2002]
+        size: [153, 77]
+        estimates: {VF: 14, UNC: 28}
+        front: {subject: A lion's head and the skyline, colors: [red]}
+        back: {subject: The headquarters and a pagoda at Sha Tin}
+        history: The pagoda belongs to the Ten Thousand Buddhas Monastery in the New Territories. Notes dated 1 July 1997, the day of
+          the handover, are the most sought.

@@ -1,0 +1,341 @@
+id: il-bank-of-israel
+name: Bank of Israel
+country: Israel
+country_code: IL
+region: Asia
+years: [1954, null]
+printed_names: [בנק ישראל, BANK OF ISRAEL, بنك إسرائيل]
+languages: [he, en]
+currencies:
+  ils: {code: ILS, unit: New Shekel, plural: New Shekels, printed: [שקלים חדשים, NEW SHEKELS, NEW SHEQALIM, NEW SHEQEL]}
+  ilr: {code: ILR, unit: Shekel, plural: Shekels, printed: [שקלים, שקל, SHEQALIM, SHEQEL]}
+  ilp: {code: ILP, unit: Lira, plural: Lirot, printed: [לירות, לירה, לירות ישראליות]}
+history: >-
+  The Bank of Israel took over the note issue in 1954. High inflation replaced the lira with the shekel in 1980, and the shekel with
+  the new shekel in 1985. Notes are lettered in Hebrew, Arabic and English.
+series:
+  - id: il-series-c
+    name: Series C
+    years: [2014, null]
+    calendar: gregorian
+    tender: current
+    material: cotton
+    rarity: common
+    front: {text: [בנק ישראל]}
+    back: {text: [BANK OF ISRAEL, بنك إسرائيل]}
+    serial: {masks: ['##########'], side: back, copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the poet's portrait and the value.}
+      - {id: rolling-ink, check: Tilt the note. The open book turns from gold to green.}
+      - {id: holographic-stripe, side: front}
+      - {id: microperforation}
+      - {id: windowed-thread}
+      - {id: tactile-marks}
+    history: >-
+      The third series of the new shekel honors four Hebrew poets, two women and two men, with lines of their verse in tiny print. Each
+      value has a strong color and its own length, to help people with poor sight. The English spelling changed from sheqel to shekel.
+      The choice of poets drew criticism because none came from a Middle Eastern family.
+    types:
+      - id: il-series-c-20
+        value: 20
+        words: [עשרים שקלים חדשים, 20 NEW SHEKELS]
+        pick: '65'
+        years: [2017, null]
+        size: [129, 71]
+        estimates: {UNC: 10}
+        front: {subject: Rachel the Poetess and palm fronds, text: [רחל המשוררת], colors: [red]}
+        back: {subject: The shore of the Sea of Galilee}
+        history: >-
+          Rachel Bluwstein farmed beside the Sea of Galilee until tuberculosis forced her to leave. Her short poems of longing for the
+          lake became some of Israel's best-loved songs.
+      - id: il-series-c-50
+        value: 50
+        words: [חמישים שקלים חדשים, 50 NEW SHEKELS]
+        pick: '66'
+        size: [136, 71]
+        estimates: {UNC: 23}
+        front: {subject: Shaul Tchernichovsky and a citrus tree, text: [שאול טשרניחובסקי], colors: [green]}
+        back: {subject: A Corinthian capital}
+        history: >-
+          Tchernichovsky, a physician, translated Homer into Hebrew, which the Greek column recalls. His note opened the series in September
+          2014, and that first date is the one collected.
+      - id: il-series-c-100
+        value: 100
+        words: [מאה שקלים חדשים, 100 NEW SHEKELS]
+        pick: '67'
+        years: [2017, null]
+        size: [143, 71]
+        estimates: {UNC: 43}
+        front: {subject: Leah Goldberg and almond blossom, text: [לאה גולדברג], colors: [orange]}
+        back: {subject: Gazelles}
+        history: Goldberg was a poet, translator and professor whose children's books every Israeli knows. The gazelles come from her
+          poem that asks what the does do at night.
+      - id: il-series-c-200
+        value: 200
+        words: [מאתיים שקלים חדשים, 200 NEW SHEKELS]
+        pick: '68'
+        years: [2015, null]
+        size: [150, 71]
+        estimates: {UNC: 82}
+        front: {subject: Nathan Alterman and autumn leaves, text: [נתן אלתרמן], colors: [blue]}
+        back: {subject: Plants by moonlight}
+        history: >-
+          Alterman's weekly newspaper verse made him the voice of the generation that founded the state. The moonlit back illustrates
+          one of his poems. This is Israel's highest value.
+  - id: il-series-b
+    name: Series B
+    years: [1998, 2014]
+    calendar: gregorian
+    tender: current
+    material: cotton
+    size: [138, 71]
+    rarity: common
+    front: {is_vertical: true, text: [בנק ישראל]}
+    back: {is_vertical: true, text: [BANK OF ISRAEL, بنك إسرائيل]}
+    serial: {masks: ['##########'], side: back, copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: security-thread}
+      - {id: color-shift-ink}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      The second series of the new shekel, issued from 1999, kept the same four men as the first but turned the designs upright. All
+      values are one size. Long passages from each man's speeches are worked into the background in small lettering, so the notes can
+      be read as well as spent. They have left everyday use since the poets' series arrived.
+    types:
+      - id: il-series-b-20
+        value: 20
+        words: [עשרים שקלים חדשים, 20 NEW SHEQALIM]
+        pick: '59'
+        estimates: {UNC: 11}
+        front: {subject: Moshe Sharett, text: [משה שרת], colors: [green]}
+        back: {subject: Jewish Brigade volunteers and a watchtower}
+        history: Sharett, the second prime minister, is shown with the raising of Israel's flag at the United Nations in 1949. The design
+          also appeared on polymer in 2008.
+      - id: il-series-b-50
+        value: 50
+        words: [חמישים שקלים חדשים, 50 NEW SHEQALIM]
+        pick: '60'
+        estimates: {UNC: 25}
+        front: {subject: Shmuel Yosef Agnon, text: [שמואל יוסף עגנון], colors: [purple]}
+        back: {subject: 'Agnon''s lectern, pen and glasses'}
+        history: Agnon won the Nobel Prize in Literature in 1966, and the note quotes his acceptance speech. The back lists the titles
+          of his books beside the stand at which he wrote.
+      - id: il-series-b-100
+        value: 100
+        words: [מאה שקלים חדשים, 100 NEW SHEQALIM]
+        pick: '61'
+        estimates: {UNC: 46}
+        front: {subject: Yitzhak Ben-Zvi, text: [יצחק בן-צבי], colors: [brown]}
+        back: {subject: The synagogue of Peki'in}
+        history: >-
+          The second president, a historian of scattered Jewish communities, received guests in a wooden hut. Peki'in in Galilee is
+          said to have had Jewish residents since antiquity.
+      - id: il-series-b-200
+        value: 200
+        words: [מאתיים שקלים חדשים, 200 NEW SHEQALIM]
+        pick: '62'
+        years: [1999, 2014]
+        estimates: {UNC: 86}
+        front: {subject: Zalman Shazar, text: [זלמן שזר], colors: [red]}
+        back: {subject: An alley in Safed}
+        history: >-
+          Shazar, later the third president, brought in compulsory schooling as education minister in 1949. The lane is in Safed, the
+          hill town of the Jewish mystics whom he studied.
+  - id: il-old-shekel
+    name: Shekel series
+    currency: ilr
+    years: [1978, 1984]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    size: [138, 76]
+    rarity: common
+    front: {text: [בנק ישראל]}
+    back: {text: [BANK OF ISRAEL, بنك إسرائيل]}
+    serial: {masks: ['##########'], side: back, copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The shekel replaced the lira at one for ten in February 1980, reviving a biblical name. The first notes simply repeated the last
+      lira designs with a zero removed. Inflation then climbed past 400 percent a year, and values raced from 1 to 10,000 within five
+      years. The stabilization plan of 1985 ended the series, leaving worthless notes in every Israeli home.
+    types:
+      - id: il-old-shekel-1
+        value: 1
+        words: [שקל אחד]
+        pick: '43'
+        years: [1978, 1978]
+        size: [135, 76]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: Moses Montefiore and his windmill, colors: [purple, pink]}
+        back: {subject: The Jaffa Gate}
+        history: >-
+          Montefiore, a London financier, paid for the first Jewish quarter outside Jerusalem's walls and for its windmill. The note
+          was secretly printed two years before its release.
+      - id: il-old-shekel-5
+        value: 5
+        words: [חמישה שקלים]
+        pick: '44'
+        years: [1978, 1978]
+        size: [141, 76]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: Chaim Weizmann, colors: [green]}
+        back: {subject: The Damascus Gate}
+        history: >-
+          Weizmann, a chemist, won the Balfour Declaration and became the first president. The library of his institute stands behind
+          him. Collectors assemble the set of Jerusalem's gates.
+      - id: il-old-shekel-10
+        value: 10
+        words: [עשרה שקלים]
+        pick: '45'
+        years: [1978, 1978]
+        size: [147, 76]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: Theodor Herzl, colors: [blue]}
+        back: {subject: The Zion Gate}
+        history: Herzl, a Viennese journalist, founded political Zionism in 1897, and the entrance to his burial place is shown. The
+          gate on the back still bears bullet scars from 1948.
+      - id: il-old-shekel-50
+        value: 50
+        words: [חמישים שקלים]
+        pick: '46'
+        years: [1978, 1978]
+        size: [153, 76]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: David Ben-Gurion, colors: [brown, yellow]}
+        back: {subject: The Golden Gate}
+        history: The first prime minister appears with the library at Sde Boker, his desert kibbutz. The note is common, but printings
+          with small colored bars on the back are scarce.
+      - id: il-old-shekel-100
+        value: 100
+        words: [מאה שקלים]
+        pick: '47'
+        years: [1979, 1979]
+        size: [159, 76]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: Ze'ev Jabotinsky, colors: [orange, brown]}
+        back: {subject: Herod's Gate}
+        history: Jabotinsky founded the Revisionist movement, whose heirs came to power in 1977 and put him on the currency. His was
+          the last of the notes showing Jerusalem's gates.
+      - id: il-old-shekel-500
+        value: 500
+        words: [חמש מאות שקלים, 500 SHEQALIM]
+        pick: '48'
+        years: [1982, 1982]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Edmond de Rothschild and farm workers, colors: [red]}
+        back: {subject: A bunch of grapes}
+        history: Rothschild financed the early farming settlements and their wineries. The names of the villages that he supported are
+          printed in tiny letters around the grapes.
+      - id: il-old-shekel-1000
+        value: 1000
+        words: [אלף שקלים, 1000 SHEQALIM]
+        pick: '49'
+        years: [1983, 1983]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Maimonides, colors: [green]}
+        back: {subject: Tiberias}
+        history: >-
+          The twelfth-century philosopher and physician is buried at Tiberias. A first printing has a wrong letter in the Hebrew text,
+          and the design lived on as the one new shekel note.
+      - id: il-old-shekel-5000
+        value: 5000
+        words: [חמשת אלפים שקלים, 5000 SHEQALIM]
+        pick: '50'
+        years: [1984, 1984]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Levi Eshkol, colors: [blue]}
+        back: {subject: A water pipe crossing dry land}
+        history: Eshkol, prime minister during the Six-Day War, had earlier founded the national water company. His note lost most of
+          its value within a year of issue.
+      - id: il-old-shekel-10000
+        value: 10000
+        words: [עשרת אלפים שקלים, 10000 SHEQALIM]
+        pick: '51'
+        years: [1984, 1984]
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {subject: Golda Meir, colors: [orange, brown]}
+        back: {subject: A crowd outside the Moscow synagogue}
+        history: Soviet Jews mobbed Meir when she arrived as envoy in 1948. This was the highest value that Israel ever issued, and
+          became ten new shekels the following year.
+  - id: il-lira
+    name: Last lira issues
+    currency: ilp
+    years: [1958, 1975]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [בנק ישראל]}
+    back: {text: [BANK OF ISRAEL]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: raised-print}
+      - {id: guilloche}
+    history: >-
+      The Israeli pound, or lira, began at par with sterling and slid for three decades. Its notes of 1958 showed idealized pioneers,
+      those of 1968 introduced portraits of famous Jews, and the last series added the gates of Jerusalem's Old City. Pilgrims and kibbutz
+      volunteers took many home, and they remain an affordable way to collect the country's early history.
+    types:
+      - id: il-lira-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Lira
+        words: [חצי לירה ישראלית]
+        pick: '29'
+        years: [1958, 1958]
+        size: [130, 72]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: A woman soldier with a basket of oranges, colors: [green]}
+        back: {subject: The Tombs of the Sanhedrin}
+        history: >-
+          The soldier belongs to the Nahal corps, which combined army service with founding farms. Her basket of Jaffa oranges makes
+          this the most admired design of the pioneer set.
+      - id: il-lira-1
+        value: 1
+        words: [לירה ישראלית אחת]
+        pick: '30'
+        years: [1958, 1958]
+        size: [135, 75]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: A fisherman with net and anchor, colors: [blue]}
+        back: {subject: A mosaic from an ancient synagogue}
+        history: The fisherman is one of five types chosen to portray a working nation. Black, red and brown serial numbers mark different
+          printings, all of them inexpensive.
+      - id: il-lira-5
+        value: 5
+        words: [חמש לירות ישראליות]
+        pick: '34'
+        years: [1968, 1968]
+        size: [150, 75]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {subject: Albert Einstein, colors: [green, teal]}
+        back: {subject: The Soreq nuclear reactor}
+        history: Einstein helped to found the Hebrew University and declined the presidency of Israel in 1952. His portrait makes this
+          the Israeli note most wanted by collectors abroad.
+      - id: il-lira-10
+        value: 10
+        words: [עשר לירות ישראליות]
+        pick: '35'
+        years: [1968, 1968]
+        size: [160, 82]
+        estimates: {F: 1, XF: 2, UNC: 6}
+        front: {subject: Chaim Nachman Bialik, colors: [purple, yellow]}
+        back: {subject: Bialik's house in Tel Aviv}
+        history: Bialik, born in Ukraine, is regarded as the national poet, although he died before the state was founded. His domed
+          house is now a museum.
+      - id: il-lira-5-1973
+        value: 5
+        words: [חמש לירות ישראליות]
+        pick: '38'
+        years: [1973, 1973]
+        size: [128, 76]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: Henrietta Szold, colors: [brown]}
+        back: {subject: The Lions' Gate}
+        history: Szold, from Baltimore, founded the Hadassah medical organization and ran the rescue of Jewish children from Nazi Europe.
+          Her note was soon replaced by a coin.

@@ -1,0 +1,243 @@
+id: my-bank-negara
+name: Bank Negara Malaysia
+country: Malaysia
+country_code: MY
+region: Asia
+years: [1967, null]
+printed_names: [BANK NEGARA MALAYSIA]
+languages: [ms]
+currencies:
+  myr: {code: MYR, unit: Ringgit, plural: Ringgit, printed: [RINGGIT, RINGGIT MALAYSIA, RM]}
+history: >-
+  Malaysia's central bank began issuing notes in 1967. Although the throne rotates among nine royal houses every five years, every regular
+  note shows the first king, Tuanku Abdul Rahman of Negeri Sembilan.
+series:
+  - id: my-fourth
+    name: Distinctively Malaysia series
+    years: [2009, null]
+    calendar: none
+    tender: current
+    rarity: common
+    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR]}
+    serial: {masks: ['@@#######'], side: back, copies: 2, replacement: [Z@#######]}
+    features:
+      - {id: raised-print}
+      - {id: see-through-register}
+      - {id: tactile-marks}
+      - {id: microprint}
+    history: >-
+      The fourth series, completed in July 2012, celebrates Malaysia's crafts, wildlife and natural wonders. Each front shows the first
+      king with the national flower, the hibiscus, and patterns from songket weaving. The bank's name is repeated on the back in Jawi,
+      the Arabic script of Malay. Collectors follow the governors' signatures and look for replacement notes, whose serials begin with
+      Z.
+    types:
+      - id: my-fourth-1
+        value: 1
+        words: [SATU RINGGIT]
+        pick: '51'
+        years: [2012, null]
+        material: polymer
+        size: [120, 65]
+        estimates: {UNC: 1}
+        front: {subject: Tuanku Abdul Rahman, colors: [blue]}
+        back: {subject: A wau bulan kite}
+        features:
+          - {id: clear-window, check: Look through the clear window. It holds a crescent and star.}
+        history: The moon kite of Kelantan, named for its crescent tail, was flown over the fields after the rice harvest. This is among
+          the most widely collected polymer notes.
+      - id: my-fourth-5
+        value: 5
+        words: [LIMA RINGGIT]
+        pick: '52'
+        years: [2012, null]
+        material: polymer
+        size: [135, 65]
+        estimates: {UNC: 2.5}
+        front: {subject: Tuanku Abdul Rahman, colors: [green]}
+        back: {subject: Rhinoceros hornbills}
+        features:
+          - {id: clear-window}
+        history: The rhinoceros hornbill is the state bird of Sarawak and is revered by the Iban people. A pair of them makes this a
+          favorite among collectors of birds on notes.
+      - id: my-fourth-10
+        value: 10
+        words: [SEPULUH RINGGIT]
+        pick: '53'
+        years: [2012, null]
+        material: cotton
+        size: [140, 65]
+        estimates: {UNC: 4.5}
+        front: {subject: Tuanku Abdul Rahman, colors: [red]}
+        back: {subject: A rafflesia flower}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: security-thread}
+        history: >-
+          Rafflesia, a leafless parasite of rainforest vines, bears the world's largest flowers and smells of rotting meat. The species
+          shown was first described from Perak in 2003.
+      - id: my-fourth-20
+        value: 20
+        words: [DUA PULUH RINGGIT]
+        pick: '54'
+        years: [2012, null]
+        material: cotton
+        size: [145, 65]
+        estimates: {UNC: 8}
+        front: {subject: Tuanku Abdul Rahman, colors: [orange]}
+        back: {subject: Hawksbill and leatherback turtles}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: security-thread}
+        history: The twenty returned after a gap of more than fifteen years. Leatherbacks once nested by the thousand on the beaches
+          of Terengganu and have all but disappeared from them.
+      - id: my-fourth-50
+        value: 50
+        words: [LIMA PULUH RINGGIT]
+        pick: '50'
+        material: cotton
+        size: [145, 69]
+        estimates: {UNC: 17}
+        front: {subject: Tuanku Abdul Rahman, colors: [teal, blue, green]}
+        back: {subject: 'Tunku Abdul Rahman declaring independence, and oil palms'}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: security-thread}
+          - {id: holographic-stripe, side: front}
+        history: The first prime minister, not to be confused with the king on the front, raises his hand to cry Merdeka in 1957. An
+          early printing with an anniversary logo brings more.
+      - id: my-fourth-100
+        value: 100
+        words: [SERATUS RINGGIT]
+        pick: '55'
+        years: [2012, null]
+        material: cotton
+        size: [150, 69]
+        estimates: {UNC: 33}
+        front: {subject: Tuanku Abdul Rahman, colors: [purple]}
+        back: {subject: Mount Kinabalu and the Mulu pinnacles}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: security-thread}
+        history: 'Both sights are World Heritage Sites in Borneo: the country''s highest mountain, and the limestone blades of Gunung
+          Api. This has been the top value since 1999.'
+  - id: my-third
+    name: Vision 2020 series
+    years: [1996, 2011]
+    calendar: none
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR]}
+    serial: {masks: ['@@#######', '@@@#######'], side: back, copies: 2, replacement: [Z@#######]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: latent-image}
+      - {id: see-through-register}
+    history: >-
+      The third series illustrates Vision 2020, Prime Minister Mahathir's plan to make Malaysia a developed country within a generation.
+      Towers, satellites, trains and factories fill the backs. It arrived just as the Asian financial crisis struck, and the 500 and
+      1,000 ringgit values were abolished in 1999. Notes signed by Ali Abul Hassan, briefly governor then, include the series' rarities.
+    types:
+      - id: my-third-1
+        value: 1
+        words: [SATU RINGGIT]
+        pick: '39'
+        years: [2000, 2011]
+        size: [120, 65]
+        estimates: {UNC: 1}
+        front: {subject: Tuanku Abdul Rahman, colors: [blue]}
+        back: {subject: 'Mount Kinabalu, the Mulu pinnacles and a kite'}
+        history: The one ringgit note was revived in 2000 after the coin that replaced it was widely forged. Its theme is tourism, and
+          nearly all examples bear Governor Zeti's signature.
+      - id: my-third-2
+        value: 2
+        words: [DUA RINGGIT]
+        pick: '40'
+        years: [1996, 1999]
+        size: [130, 65]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Tuanku Abdul Rahman, colors: [purple]}
+        back: {subject: Kuala Lumpur Tower and the MEASAT satellite}
+        history: Malaysia's only two ringgit note marked the opening of the tower and the launch of the first national satellite in
+          1996. It was soon dropped, and many people kept one.
+      - id: my-third-5
+        value: 5
+        words: [LIMA RINGGIT]
+        pick: '41'
+        years: [1999, 2001]
+        size: [135, 65]
+        estimates: {VF: 2, UNC: 5}
+        front: {subject: Tuanku Abdul Rahman, colors: [green]}
+        back: {subject: The Petronas Towers and Kuala Lumpur airport}
+        history: The twin towers were the tallest buildings in the world when this note appeared. The same design was reissued on polymer
+          in 2004, with a clear window.
+      - id: my-third-10
+        value: 10
+        words: [SEPULUH RINGGIT]
+        pick: '46'
+        years: [1997, 2011]
+        size: [140, 65]
+        estimates: {VF: 3, UNC: 6}
+        front: {subject: Tuanku Abdul Rahman, colors: [red]}
+        back: {subject: 'A light rail train, an airliner and a ship'}
+        history: Three kinds of transport stand for the infrastructure boom of the 1990s. A foil stripe was added in 2004 after forgeries
+          spread, which divides the note into two types.
+      - id: my-third-50
+        value: 50
+        words: [LIMA PULUH RINGGIT]
+        pick: '43'
+        years: [1998, 2007]
+        size: [145, 69]
+        estimates: {VF: 13, UNC: 22}
+        front: {subject: Tuanku Abdul Rahman, colors: [teal, green, gray]}
+        back: {subject: An offshore oil platform}
+        history: Oil and gas from the South China Sea paid for many of the era's great projects. The note was the first of its series
+          to be replaced, in 2007.
+  - id: my-second
+    name: Second series
+    years: [1982, 1998]
+    calendar: none
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENUR]}
+    serial: {masks: ['@@#######', '@@@#######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Malaysia's second series surrounded the king with ornament drawn from Malay woodcarving and textiles, and showed the landmarks
+      of Kuala Lumpur on the backs. The first printings have a mark for blind users in one corner, which was dropped in a revision of
+      1986. Contracts were spread among several foreign firms, so collectors sort the notes by imprint as well as signature.
+    types:
+      - id: my-second-1
+        value: 1
+        words: [SATU RINGGIT]
+        pick: '27'
+        years: [1982, 1989]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: Tuanku Abdul Rahman, colors: [blue]}
+        back: {subject: The National Monument}
+        history: The bronze soldiers, by the sculptor of the Iwo Jima memorial, honor those killed in the world wars and the communist
+          insurgency. A coin replaced this note in 1989.
+      - id: my-second-5
+        value: 5
+        words: [LIMA RINGGIT]
+        pick: '28'
+        estimates: {F: 1.5, XF: 3, UNC: 8}
+        front: {subject: Tuanku Abdul Rahman, colors: [green]}
+        back: {subject: The old National Palace}
+        history: The palace was built as a Chinese tin millionaire's mansion. On early printings the flagpole has a crossbar, which
+          was removed after complaints that it resembled a cross.
+      - id: my-second-10
+        value: 10
+        words: [SEPULUH RINGGIT]
+        pick: '29'
+        estimates: {F: 3, XF: 5, UNC: 12}
+        front: {subject: Tuanku Abdul Rahman, colors: [red, brown]}
+        back: {subject: Kuala Lumpur railway station}
+        history: The station of 1910, with its domes and arches in Mughal style, was designed by a British government architect. Four
+          different printers' names can be found on this note.

@@ -1,0 +1,92 @@
+id: tw-central-bank
+name: Central Bank of the Republic of China
+country: Taiwan
+country_code: TW
+region: Asia
+years: [2000, null]
+printed_names: [中華民國, 中央銀行]
+languages: [zh_Hant]
+currencies:
+  twd: {code: TWD, unit: Dollar, plural: Dollars, printed: [圓]}
+history: >-
+  Taiwan's central bank took over the issue of the New Taiwan dollar from the Bank of Taiwan in 2000. Its notes are entirely in Chinese
+  and are dated from the founding of the republic in 1912.
+number_words: {壹佰: 100, 貳佰: 200, 伍佰: 500, 壹仟: 1000, 貳仟: 2000}
+series:
+  - id: tw-2000
+    name: Fifth series
+    years: [1999, null]
+    calendar: minguo
+    tender: current
+    printer: central-engraving-taiwan
+    material: cotton
+    rarity: common
+    front: {text: [中華民國, 中央銀行]}
+    back: {text: [中央印製廠]}
+    serial: {masks: ['@@######@@'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a flower or plant and the value.}
+      - {id: windowed-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+      - {id: latent-image}
+    history: >-
+      Issued from 2000, the year of Taiwan's first change of ruling party, this series broke with a tradition of showing only Sun Yat-sen
+      and Chiang Kai-shek. The higher values picture sport, schooling and technology, with the island's mountains and wildlife behind.
+      The date is the year in which the plate was made, counted from 1912, so year 89 means 2000.
+    types:
+      - id: tw-2000-100
+        value: 100
+        words: [壹佰圓]
+        pick: '1991'
+        years: [2000, null]
+        size: [145, 70]
+        estimates: {UNC: 5}
+        front: {subject: Sun Yat-sen, colors: [red, pink]}
+        back: {subject: The Chung-Shan Building at Yangmingshan}
+        history: Sun founded the Republic of China, and the hall named for him housed its National Assembly. A version of 2011 adds
+          a line marking the republic's centenary.
+      - id: tw-2000-200
+        value: 200
+        words: [貳佰圓]
+        pick: '1992'
+        years: [2001, null]
+        size: [150, 70]
+        estimates: {UNC: 10}
+        front: {subject: Chiang Kai-shek, colors: [green]}
+        back: {subject: The Presidential Office Building}
+        history: Scenes of land reform and schooling appear behind Chiang. The value never caught on, and many Taiwanese have hardly
+          seen one, which makes it a curiosity to keep.
+      - id: tw-2000-500
+        value: 500
+        words: [伍佰圓]
+        pick: '1996'
+        years: [2000, null]
+        size: [155, 70]
+        estimates: {UNC: 22}
+        front: {subject: A youth baseball team, colors: [brown]}
+        back: {subject: Sika deer and Mount Dabajian}
+        history: The boys throwing their caps in the air are from a school team in Taitung. The first version, without a foil stripe,
+          was called in and replaced from 2005.
+      - id: tw-2000-1000
+        value: 1000
+        words: [壹仟圓]
+        pick: '1997'
+        size: [160, 70]
+        estimates: {UNC: 42}
+        front: {subject: Schoolchildren studying a globe, colors: [blue]}
+        back: {subject: Mikado pheasants and Yushan}
+        history: >-
+          Everyone in Taiwan calls this note the little friends, after its four pupils. Yushan is the island's highest peak. Sharp-eyed
+          users found mistakes in the first printing's globe.
+      - id: tw-2000-2000
+        value: 2000
+        words: [貳仟圓]
+        pick: '1995'
+        years: [2001, null]
+        size: [165, 70]
+        estimates: {UNC: 82}
+        front: {subject: Dish antennas and a satellite, colors: [purple]}
+        back: {subject: Formosan landlocked salmon and Mount Nanhu}
+        history: The salmon, stranded since the ice age, survives in a few mountain streams. The note is nearly as elusive, since cash
+          machines seldom stock it.
