@@ -10,6 +10,8 @@ from rosette.analysis.findings import Box, Findings
 Pixels = NDArray[np.uint8]
 """Height x width x 3, in RGB order."""
 
+Floats = NDArray[np.float32]
+
 Points = NDArray[np.float32]
 """N x 2 pixel coordinates."""
 

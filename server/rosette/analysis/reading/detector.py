@@ -9,7 +9,7 @@ from rosette.analysis.images import Pixels, Points
 from rosette.analysis.reading.runtime import (
     convert_to_tensor,
     create_session,
-    get_bundled_model_path,
+    load_bundled_model,
 )
 
 STRIDE = 32
@@ -21,8 +21,8 @@ UNCLIP_RATIO = 1.6
 
 class TextDetector:
     def __init__(self, thread_count: int = 1) -> None:
-        path = get_bundled_model_path("PP-OCRv6_det_small.onnx")
-        self._session = create_session(path, thread_count)
+        model = load_bundled_model("PP-OCRv6_det_small.onnx")
+        self._session = create_session(model, thread_count)
 
     def detect_lines(self, pixels: Pixels, pixel_count: int) -> list[Points]:
         """Return each line's four corners, looking at the image scaled to `pixel_count` pixels."""

@@ -3,12 +3,11 @@
 import cv2
 import onnx
 
-from rosette.analysis.images import Pixels
+from rosette.analysis.images import Floats, Pixels
 from rosette.analysis.reading.runtime import (
-    Floats,
     convert_to_tensor,
     create_session,
-    get_bundled_model_path,
+    load_bundled_model,
 )
 
 LINE_HEIGHT = 48
@@ -31,12 +30,12 @@ class Recognizer:
     """`symbols[0]` is the CTC blank."""
 
     def __init__(self, thread_count: int = 1) -> None:
-        model = onnx.load(get_bundled_model_path("PP-OCRv6_rec_small.onnx"))
+        model = load_bundled_model("PP-OCRv6_rec_small.onnx")
         metadata = {entry.key: entry.value for entry in model.metadata_props}
         self.symbols = ["", *metadata["character"].splitlines(), " "]
         pooling = [node for node in model.graph.node if node.op_type == "AveragePool"][-1]
         model.graph.output.append(onnx.ValueInfoProto(name=pooling.output[0]))
-        self._session = create_session(model.SerializeToString(), thread_count)
+        self._session = create_session(model, thread_count)
 
     def run_line(self, crop: Pixels) -> tuple[Floats, Floats]:
         """Return the probabilities [frames, symbols] and the features [1, 384, 1, frames]."""

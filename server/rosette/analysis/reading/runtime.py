@@ -1,28 +1,41 @@
 """ONNX Runtime sessions for the models inside the RapidOCR package."""
 
 from importlib.metadata import distribution
-from pathlib import Path
 
 import numpy as np
+import onnx
 import onnxruntime
-from numpy.typing import NDArray
 
-from rosette.analysis.images import Pixels
+from rosette.analysis.images import Floats, Pixels
 
-Floats = NDArray[np.float32]
-
-
-def get_bundled_model_path(file_name: str) -> Path:
-    return Path(str(distribution("rapidocr").locate_file(f"rapidocr/models/{file_name}")))
+MIN_WEIGHT = 1e-20
 
 
-def create_session(model: Path | bytes, thread_count: int) -> onnxruntime.InferenceSession:
+def load_bundled_model(file_name: str) -> onnx.ModelProto:
+    """Load a model with its denormal weights set to zero.
+
+    Denormals contribute nothing to the output, but x86 multiplies them in microcode: the
+    detector's 250,000 take two thirds of its time.
+    """
+    path = distribution("rapidocr").locate_file(f"rapidocr/models/{file_name}")
+    model = onnx.load(str(path))
+    for initializer in model.graph.initializer:
+        if initializer.data_type == onnx.TensorProto.FLOAT:
+            weights = onnx.numpy_helper.to_array(initializer)
+            flushed = np.where(np.abs(weights) < MIN_WEIGHT, np.float32(0), weights)
+            initializer.CopyFrom(onnx.numpy_helper.from_array(flushed, initializer.name))
+    return model
+
+
+def create_session(model: onnx.ModelProto, thread_count: int) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = thread_count
     options.log_severity_level = 3
     # Nearly every input has a new shape, so cached allocation patterns would only accumulate.
     options.enable_mem_pattern = False
-    return onnxruntime.InferenceSession(model, options, providers=["CPUExecutionProvider"])
+    return onnxruntime.InferenceSession(
+        model.SerializeToString(), options, providers=["CPUExecutionProvider"]
+    )
 
 
 def convert_to_tensor(pixels: Pixels) -> Floats:

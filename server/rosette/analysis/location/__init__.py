@@ -1,0 +1,1 @@
+"""Finds the note in a photo."""

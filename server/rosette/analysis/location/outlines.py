@@ -1,0 +1,175 @@
+"""Quadrilaterals that may be the note's outline, scored from the image alone."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from rosette.analysis.findings import Box
+from rosette.analysis.geometry import (
+    get_aspect_ratio,
+    get_box_corners,
+    get_image_corners,
+    order_clockwise,
+    shrink_image,
+)
+from rosette.analysis.images import Floats, Photo, Points
+from rosette.analysis.location.edges import BORDER_COUNT, Edges, find_edges
+
+WORKING_LONG_EDGE = 400
+MAX_OUTLINE_COUNT = 150
+MIN_SIDE_LENGTH = 20
+BORDER_SUPPORT = 0.55
+OVERSHOOT_LENGTH = 20
+ASPECT_RATIO_PRIOR = ((1.0, 1.35, 1.6, 2.5, 3.2), (-0.35, -0.12, 0, 0, -0.35))
+# A photo of these proportions is unlike any camera's, so it has been cropped to the note.
+CROPPED_ASPECT_RATIO_PRIOR = (
+    (1.3, 1.36, 1.52, 1.6, 1.74, 1.78, 1.82),
+    (0, 0.6, 0.6, 0.9, 0.9, 0.6, 1),
+)
+
+Indexes = NDArray[np.intp]
+
+
+@dataclass(frozen=True)
+class Outline:
+    """`has_edges` is false when any side is the photo's border or a guess."""
+
+    corners: Points
+    score: float
+    has_edges: bool
+
+
+def find_outlines(photo: Photo) -> list[Outline]:
+    """Return the candidates, best first. The whole photo is always among them."""
+    small = shrink_image(photo.pixels, WORKING_LONG_EDGE)
+    lab = cv2.cvtColor(small, cv2.COLOR_RGB2LAB)
+    edges = find_edges(lab.astype(np.float32))
+    sides = _list_side_combinations(edges)
+    corners = _intersect_sides(edges, sides)
+    center = get_image_corners(small)[2] / 2
+    is_possible = _check_shapes(corners, center)
+    sides, corners = sides[is_possible], corners[is_possible]
+    scores = _score_sides(edges, sides, corners) + _score_shapes(corners, center)
+
+    foreground = _estimate_foreground(lab)
+    to_photo = get_image_corners(photo.pixels)[2] / (2 * center)
+    outlines = [_create_whole_photo_outline(photo, lab)]
+    for index in np.argsort(-scores)[:MAX_OUTLINE_COUNT]:
+        quad = corners[index] + center
+        score = scores[index] + _score_region(foreground, quad)
+        if photo.guide_frame:
+            score += 0.3 * _measure_overlap(quad / (2 * center), photo.guide_frame)
+        has_edges = bool((sides[index] >= BORDER_COUNT).all())
+        outlines.append(Outline(order_clockwise(quad * to_photo), float(score), has_edges))
+    return sorted(outlines, key=lambda outline: -outline.score)
+
+
+def _create_whole_photo_outline(photo: Photo, lab: NDArray[np.uint8]) -> Outline:
+    """A cropped scan's border is the note's own margin, so it has the color of the paper."""
+    corners = order_clockwise(get_image_corners(photo.pixels))
+    prior = np.interp(get_aspect_ratio(corners), *CROPPED_ASPECT_RATIO_PRIOR)
+    height, width = lab.shape[:2]
+    interior = lab[height // 6 : height - height // 6 : 2, width // 6 : width - width // 6 : 2]
+    interior = interior.reshape(-1, 3)
+    paper = interior[interior[:, 0] >= np.percentile(interior[:, 0], 85)].mean(axis=0)
+    inset = min(height, width) // 60
+    border = np.vstack([lab[inset], lab[-1 - inset], lab[:, inset], lab[:, -1 - inset]])
+    distance = np.linalg.norm((np.median(border, axis=0) - paper) * (0.6, 1.5, 1.5))
+    margin_bonus = np.interp(distance, (14, 26), (0.45, 0))
+    return Outline(corners, float(0.45 + prior * (0.5 + margin_bonus)), has_edges=False)
+
+
+def _list_side_combinations(edges: Edges) -> Indexes:
+    """Return edge indexes [n, 4], in order around each quadrilateral."""
+    cosines = np.abs(edges.normals @ edges.normals.T)
+    pairs = np.argwhere(np.triu(cosines > 0.95, k=1))
+    first, second = np.nonzero(np.triu(cosines[np.ix_(pairs[:, 0], pairs[:, 0])] < 0.4))
+    return np.stack([pairs[first, 0], pairs[second, 0], pairs[first, 1], pairs[second, 1]], axis=1)
+
+
+def _intersect_sides(edges: Edges, sides: Indexes) -> Floats:
+    """Return corners [n, 4, 2]; side i runs from corner i to corner i + 1."""
+    lines = np.column_stack([edges.normals, -edges.offsets])
+    crossings = np.cross(lines[:, np.newaxis], lines[np.newaxis])
+    with np.errstate(divide="ignore", invalid="ignore"):
+        points = crossings[..., :2] / crossings[..., 2:]
+    corners: Floats = points[np.roll(sides, 1, axis=1), sides]
+    return corners
+
+
+def _measure_side_lengths(corners: Floats) -> Floats:
+    vectors = np.roll(corners, -1, axis=1) - corners
+    lengths: Floats = np.hypot(vectors[..., 0], vectors[..., 1])
+    return lengths
+
+
+def _check_shapes(corners: Floats, center: Points) -> NDArray[np.bool_]:
+    lengths = _measure_side_lengths(corners)
+    is_inside = (np.abs(corners) <= center + 8).all(axis=(1, 2))
+    is_even = np.abs(lengths[:, :2] - lengths[:, 2:]) < 0.15 * (lengths[:, :2] + lengths[:, 2:])
+    diagonal = np.linalg.norm(corners[:, 0] - corners[:, 2], axis=1)
+    is_convex = diagonal > 0.97 * lengths.max(axis=1)
+    is_possible: NDArray[np.bool_] = (
+        is_inside & is_even.all(axis=1) & is_convex & (lengths.min(axis=1) >= MIN_SIDE_LENGTH)
+    )
+    return is_possible
+
+
+def _score_sides(edges: Edges, sides: Indexes, corners: Floats) -> Floats:
+    """Reward support along every side; an edge that runs on past a corner is the table's."""
+    directions = edges.directions[sides]
+    ends = [(points * directions).sum(axis=2) for points in (corners, np.roll(corners, -1, axis=1))]
+    start, stop = np.minimum(*ends) + edges.radius, np.maximum(*ends) + edges.radius
+
+    def get_mean_support(begin: Floats, end: Floats) -> Floats:
+        first, last = np.clip([begin, end], 0, 2 * edges.radius).astype(np.intp)
+        total = edges.support_sums[sides, last] - edges.support_sums[sides, first]
+        mean: Floats = total / np.maximum(last - first, 1)
+        return mean
+
+    is_border = sides < BORDER_COUNT
+    support = np.where(is_border, BORDER_SUPPORT, get_mean_support(start, stop))
+    overshoot = get_mean_support(start - 6 - OVERSHOOT_LENGTH, start - 6)
+    overshoot += get_mean_support(stop + 6, stop + 6 + OVERSHOOT_LENGTH)
+    overshoot = np.where(is_border, 0.4, overshoot / 2)
+    scores: Floats = 0.6 * support.mean(axis=1) + 0.3 * support.min(axis=1)
+    return scores - 0.35 * overshoot.mean(axis=1)
+
+
+def _score_shapes(corners: Floats, center: Points) -> Floats:
+    lengths = _measure_side_lengths(corners)
+    size = (lengths[:, :2] + lengths[:, 2:]) / 2
+    area_share = size.prod(axis=1) / (4 * center.prod())
+    aspect_scores = np.interp(size.max(axis=1) / size.min(axis=1), *ASPECT_RATIO_PRIOR)
+    skew = (np.abs(lengths[:, :2] - lengths[:, 2:]) / size).sum(axis=1)
+    scores: Floats = aspect_scores + 0.07 * np.log(area_share) - 0.3 * skew
+    return scores
+
+
+def _estimate_foreground(lab: NDArray[np.uint8]) -> Floats:
+    """Return, at a quarter of the size, how unlike the photo's border each pixel's color is."""
+    pixels = np.ascontiguousarray(lab[::4, ::4])
+    is_border = np.ones(pixels.shape[:2], dtype=bool)
+    is_border[2:-2, 2:-2] = False
+    bins = (pixels // (32, 8, 8)) @ (1024, 32, 1)
+    border_shares = np.bincount(bins[is_border], minlength=8192) / is_border.sum()
+    overall_shares = np.bincount(bins.ravel(), minlength=8192) / bins.size
+    foreground: Floats = np.clip(1 - border_shares[bins] / overall_shares[bins], 0, 1)
+    return foreground
+
+
+def _score_region(foreground: Floats, quad: Points) -> float:
+    """Reward a quadrilateral that is filled with foreground and leaves little of it outside."""
+    mask = np.zeros(foreground.shape, dtype=np.uint8)
+    cv2.fillConvexPoly(mask, np.round(quad / 4).astype(np.int32), 1)
+    inside = float(foreground[mask > 0].sum())
+    return 0.5 * 2 * inside / max(float(foreground.sum()) + float(mask.sum()), 1)
+
+
+def _measure_overlap(quad: Points, frame: Box) -> float:
+    """Return the intersection over union of a quadrilateral in fractions and `frame`."""
+    quad = quad.astype(np.float32)
+    shared, _ = cv2.intersectConvexConvex(quad, get_box_corners(frame))
+    return float(shared / (cv2.contourArea(quad) + frame.w * frame.h - shared))

@@ -1,0 +1,63 @@
+"""Everything that one photo offers the matcher."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from rosette.analysis.matching.dates import find_printed_years
+from rosette.analysis.matching.denominations import list_passages, weigh_numerals
+from rosette.analysis.matching.vocabulary import Vocabulary, WordHits
+from rosette.analysis.reading.lines import Line, Reading, measure_legibility
+from rosette.analysis.serials.fitting import may_be_serial
+from rosette.catalog.text import get_script
+
+
+@dataclass(frozen=True, eq=False)
+class SideEvidence:
+    """`digit_scripts` gives the legible digit count of each script other than the Western."""
+
+    lines: Sequence[Line]
+    word_hits: WordHits
+    numerals: dict[str, float]
+    passages: Sequence[Reading]
+    printed_years: set[int]
+    serial_lines: Sequence[Line]
+    digit_scripts: dict[str, float]
+    legibility: float
+    color_shares: dict[str, float]
+    aspect_ratio: float | None
+
+
+def collect_evidence(
+    vocabulary: Vocabulary,
+    lines: Sequence[Line],
+    short_edge: float,
+    color_shares: dict[str, float],
+    aspect_ratio: float | None,
+) -> SideEvidence:
+    serial_lines = [line for line in lines if may_be_serial(line)]
+    return SideEvidence(
+        lines=lines,
+        word_hits=vocabulary.find_words(lines),
+        numerals=weigh_numerals(lines, short_edge),
+        passages=list_passages(lines),
+        printed_years=find_printed_years([line for line in lines if line not in serial_lines]),
+        serial_lines=serial_lines,
+        digit_scripts=_count_native_digits(lines),
+        legibility=sum(measure_legibility(line.best_reading) for line in lines),
+        color_shares=color_shares,
+        aspect_ratio=aspect_ratio,
+    )
+
+
+def _count_native_digits(lines: Sequence[Line]) -> dict[str, float]:
+    counts: dict[str, float] = {}
+    for reading in (line.best_reading for line in lines):
+        digits = [
+            (get_script(character), confidence)
+            for character, confidence in zip(reading.text, reading.confidences, strict=True)
+            if character.isdecimal() and not character.isascii() and confidence > 0.7
+        ]
+        if len(digits) > 1 and reading.confidence > 0.75:
+            for script, confidence in digits:
+                counts[script] = counts.get(script, 0) + confidence
+    return counts

@@ -1,0 +1,149 @@
+"""Ranks the catalog's types, and each issuer's uncatalogued notes, against one or two photos."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from rosette.analysis.matching.denominations import STANDARD_VALUES, Lexicon, build_lexicon
+from rosette.analysis.matching.evidence import SideEvidence
+from rosette.analysis.matching.scoring import IssuerScorer, SideScore, score_digit_scripts
+from rosette.analysis.matching.vocabulary import Vocabulary, WordHits, list_issuer_phrases
+from rosette.catalog import Catalog, NoteType
+from rosette.catalog.entries import IssuerEntry, Rarity, Tender
+
+MAX_ISSUER_COUNT = 8
+ISSUER_SCORE_WINDOW = 9
+UNCATALOGUED_PRIOR = -2.2
+_RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
+
+
+@dataclass(frozen=True)
+class Candidate:
+    """`note_type` is null, and `sides` empty, for a note of the issuer outside the catalog.
+
+    `issuer_evidence` and `value_evidence` are the parts of `score` that establish each.
+    """
+
+    issuer: IssuerEntry
+    face_value: float
+    note_type: NoteType | None
+    sides: tuple[SideScore, ...]
+    score: float
+    issuer_evidence: float
+    value_evidence: float
+
+
+class Matcher:
+    def __init__(self, catalog: Catalog) -> None:
+        self.vocabulary = Vocabulary(catalog)
+        self._issuers = catalog.issuers
+        self._types: dict[str, list[NoteType]] = defaultdict(list)
+        for note_type in catalog.types.values():
+            self._types[note_type.issuer.id].append(note_type)
+        self._lexicons: dict[str, Lexicon] = {
+            issuer.id: build_lexicon(issuer, self._types[issuer.id])
+            for issuer in catalog.issuers.values()
+        }
+
+    def credit_issuers(self, hits: WordHits) -> dict[str, dict[str, float]]:
+        """Return the word credits of the issuers that print the most telling of these words."""
+        bounds: dict[str, float] = defaultdict(float)
+        for word, hit in hits.items():
+            for issuer_id in self.vocabulary.issuer_ids_by_word[word]:
+                bounds[issuer_id] += self.vocabulary.weights[word] * hit.strength
+        leaders = sorted(bounds, key=lambda key: (-bounds[key], key))[: 3 * MAX_ISSUER_COUNT]
+        return {
+            issuer_id: self.vocabulary.credit_words(
+                self.vocabulary.phrases_by_issuer[issuer_id], hits
+            )
+            for issuer_id in leaders
+        }
+
+    def rank_candidates(self, evidence: Sequence[SideEvidence]) -> list[Candidate]:
+        candidates = [
+            candidate
+            for issuer in self._select_issuers(evidence)
+            for candidate in self._score_issuer(issuer, evidence)
+        ]
+        return sorted(candidates, key=lambda candidate: -candidate.score)
+
+    def _select_issuers(self, evidence: Sequence[SideEvidence]) -> list[IssuerEntry]:
+        scores: dict[str, float] = defaultdict(float)
+        for side in evidence:
+            for issuer_id, credits in self.credit_issuers(side.word_hits).items():
+                scores[issuer_id] += sum(credits.values())
+            for issuer in self._issuers.values():
+                scores[issuer.id] += score_digit_scripts(issuer, side)
+        ranked = sorted(scores, key=lambda key: -scores[key])[:MAX_ISSUER_COUNT]
+        floor = max(scores[ranked[0]] - ISSUER_SCORE_WINDOW, 0)
+        return [self._issuers[issuer_id] for issuer_id in ranked if scores[issuer_id] > floor]
+
+    def _score_issuer(
+        self, issuer: IssuerEntry, evidence: Sequence[SideEvidence]
+    ) -> Iterator[Candidate]:
+        scorers = [
+            IssuerScorer(self.vocabulary, issuer, self._lexicons[issuer.id], side)
+            for side in evidence
+        ]
+        typed = [_score_type(note_type, scorers) for note_type in self._types[issuer.id]]
+        yield from typed
+
+        # An uncatalogued series is taken to share as much wording as the closest catalogued one.
+        name_score = sum(
+            sum(self.vocabulary.credit_words(list_issuer_phrases(issuer), side.word_hits).values())
+            + scorer.script_score
+            for side, scorer in zip(evidence, scorers, strict=True)
+        )
+        text_score = max(name_score, 0, *(sum(s.text for s in item.sides) for item in typed))
+        for value, (numeral, words) in _list_read_values(evidence, scorers).items():
+            score = text_score + numeral + words + UNCATALOGUED_PRIOR
+            yield Candidate(issuer, value, None, (), score, name_score + words / 2, numeral + words)
+
+
+def _score_type(note_type: NoteType, scorers: Sequence[IssuerScorer]) -> Candidate:
+    """Photos may be in either order, so both assignments of sides are scored."""
+    options = [scorer.score_type(note_type) for scorer in scorers]
+    in_order = tuple(option[index] for index, option in enumerate(options))
+    swapped = tuple(option[1 - index] for index, option in enumerate(options))
+    is_swapped = sum(side.total for side in swapped) > sum(side.total for side in in_order) + 0.2
+    sides = swapped if is_swapped else in_order
+    return Candidate(
+        issuer=note_type.issuer,
+        face_value=note_type.face_value,
+        note_type=note_type,
+        sides=sides,
+        score=sum(side.total for side in sides) + _get_prior(note_type),
+        issuer_evidence=sum(side.text + side.words / 2 + max(side.serial, 0) for side in sides),
+        value_evidence=sum(side.numeral + side.words for side in sides),
+    )
+
+
+def _get_prior(note_type: NoteType) -> float:
+    """Notes that more people hold are likelier; a replica needs its own wording as evidence."""
+    rarity = min(
+        (_RARITY_PRIORS.get(item.rarity or Rarity.COMMON, 0) for item in note_type.varieties),
+        key=abs,
+    )
+    is_in_print = note_type.years[1] is None
+    circulation = 0.3 * is_in_print + 0.3 * (note_type.tender == Tender.CURRENT)
+    return rarity + circulation - 1.2 * note_type.is_commemorative - 3 * note_type.is_replica
+
+
+def _list_read_values(
+    evidence: Sequence[SideEvidence], scorers: Sequence[IssuerScorer]
+) -> dict[float, tuple[float, float]]:
+    """Return the evidence from numerals and from words for each value that was read."""
+    values: set[float] = {value for scorer in scorers for value in scorer.number_words}
+    values.update(
+        int(digits)
+        for side in evidence
+        for digits in side.numerals
+        if int(digits) in STANDARD_VALUES and digits[0] != "0"
+    )
+    return {
+        value: (
+            sum(side.numerals.get(f"{value:.15g}", 0) for side in evidence),
+            sum(scorer.number_words.get(value, 0) for scorer in scorers),
+        )
+        for value in sorted(values)
+    }

@@ -1,0 +1,163 @@
+"""The words printed on the catalog's notes, and a search for them in noisy text."""
+
+import math
+from collections import Counter, defaultdict
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+from itertools import pairwise
+
+from rapidfuzz import fuzz
+
+from rosette.analysis.reading.lines import Line, Reading
+from rosette.catalog import Catalog
+from rosette.catalog.entries import SIDES, IssuerEntry
+from rosette.catalog.models import NoteType
+from rosette.catalog.text import fold_inscription, get_script
+
+IDEOGRAPHIC_SCRIPTS = ("CJK", "HIRAGANA", "KATAKANA")
+THAI_PIECE_LENGTH = 6
+MIN_SIMILARITY = 0.78
+MIN_READING_CONFIDENCE = 0.35
+
+
+@dataclass(frozen=True)
+class WordHit:
+    """`strength` is 0 to 1."""
+
+    strength: float
+    line: Line
+
+
+WordHits = Mapping[str, WordHit]
+
+
+@cache
+def split_words(phrase: str) -> tuple[str, ...]:
+    """Return the folded words. Scripts without spaces are cut into short pieces."""
+    words: list[str] = []
+    for token in fold_inscription(phrase).split():
+        script = get_script(token[0])
+        if script in IDEOGRAPHIC_SCRIPTS:
+            words += [token[start : start + 2] for start in range(len(token) - 1)]
+        elif script == "THAI":
+            piece_count = max(1, round(len(token) / THAI_PIECE_LENGTH))
+            cuts = [len(token) * index // piece_count for index in range(piece_count + 1)]
+            words += [token[start:stop] for start, stop in pairwise(cuts)]
+        elif len(token) >= (3 if token.isdecimal() else 2):
+            words.append(token)
+    return tuple(dict.fromkeys(words))
+
+
+def list_issuer_phrases(issuer: IssuerEntry) -> tuple[str, ...]:
+    units = (unit for currency in issuer.currencies.values() for unit in currency.printed)
+    return (*issuer.printed_names, *units)
+
+
+def list_side_independent_phrases(note_type: NoteType) -> tuple[str, ...]:
+    imprints = note_type.printer.imprints if note_type.printer else ()
+    signers = {name for variety in note_type.varieties for name in variety.signatures}
+    return (*note_type.currency.printed, *imprints, *sorted(signers))
+
+
+class Vocabulary:
+    def __init__(self, catalog: Catalog) -> None:
+        self.phrases_by_issuer = {
+            issuer.id: set(list_issuer_phrases(issuer)) for issuer in catalog.issuers.values()
+        }
+        for note_type in catalog.types.values():
+            self.phrases_by_issuer[note_type.issuer.id].update(
+                note_type.words,
+                list_side_independent_phrases(note_type),
+                *(note_type.get_face(side).text for side in SIDES),
+            )
+        self.issuer_ids_by_word: dict[str, set[str]] = defaultdict(set)
+        for issuer_id, phrases in self.phrases_by_issuer.items():
+            for phrase in phrases:
+                for word in split_words(phrase):
+                    self.issuer_ids_by_word[word].add(issuer_id)
+        self.weights = {
+            word: _weigh_word(word, len(issuer_ids))
+            for word, issuer_ids in self.issuer_ids_by_word.items()
+        }
+        self._words_by_trigram: dict[str, list[str]] = defaultdict(list)
+        for word in self.weights:
+            if len(word) >= 4 and not word.isdecimal():
+                for trigram in _list_trigrams(word):
+                    self._words_by_trigram[trigram].append(word)
+
+    def find_words(self, lines: Sequence[Line]) -> WordHits:
+        hits: dict[str, WordHit] = {}
+        for line in lines:
+            for reading in line.readings:
+                for word, strength in self._search_reading(reading):
+                    if word not in hits or strength > hits[word].strength:
+                        hits[word] = WordHit(strength, line)
+        return hits
+
+    def measure_coverage(self, phrase: str, hits: WordHits) -> float:
+        """Return the share of the phrase's letters that lie in words that were found."""
+        words = split_words(phrase)
+        found = sum(len(word) * hits[word].strength for word in words if word in hits)
+        return found / sum(map(len, words)) if found else 0
+
+    def credit_words(self, phrases: Iterable[str], hits: WordHits) -> dict[str, float]:
+        """Return each found word's weight, reduced where the rest of its phrase is missing."""
+        credits: dict[str, float] = {}
+        for phrase in phrases:
+            if coverage := self.measure_coverage(phrase, hits):
+                for word in split_words(phrase):
+                    if word in hits:
+                        credit = self.weights[word] * hits[word].strength * math.sqrt(coverage)
+                        credits[word] = max(credits.get(word, 0), credit)
+        return credits
+
+    def _search_reading(self, reading: Reading) -> Iterator[tuple[str, float]]:
+        if reading.confidence < MIN_READING_CONFIDENCE:
+            return
+        tokens = reading.folded_text.split()
+        text = "".join(tokens)
+        # Short words arise from noise by chance, so they count only as far as the reading is sure.
+        exact = {*tokens, *_list_ideograph_pairs(text)}
+        yield from ((word, reading.confidence**2) for word in exact if word in self.weights)
+
+        shared_counts = Counter(
+            word
+            for trigram in _list_trigrams(text)
+            for word in self._words_by_trigram.get(trigram, ())
+        )
+        for word, shared_count in shared_counts.items():
+            if shared_count * 4 < len(word) - 2:
+                continue
+            similarity = measure_similarity(word, text)
+            if similarity >= (1 if len(word) == 4 else MIN_SIMILARITY):
+                # A match means more the more letters it has, and much less for each wrong one.
+                evidence = len(word) * (1 - 2.2 * (1 - similarity))
+                strength = min(1, evidence / min(len(word), 9)) * min(1, (evidence - 1) / 4.5)
+                yield word, strength * min(1, reading.confidence + len(word) / 30)
+
+
+def measure_similarity(word: str, text: str) -> float:
+    """Return 0 to 1 for the best occurrence of the whole of `word` in `text`."""
+    scorer = fuzz.partial_ratio if len(text) > len(word) else fuzz.ratio
+    return scorer(word, text) / 100
+
+
+def _list_trigrams(text: str) -> set[str]:
+    return {text[start : start + 3] for start in range(len(text) - 2)}
+
+
+def _list_ideograph_pairs(text: str) -> Iterator[str]:
+    """Yield both orders, because older notes write Chinese and Japanese from right to left."""
+    for first, second in pairwise(text):
+        if get_script(first) in IDEOGRAPHIC_SCRIPTS:
+            yield from (first + second, second + first)
+
+
+def _weigh_word(word: str, issuer_count: int) -> float:
+    """Weigh a word by how unlikely it is to be read by chance, and by how few issuers use it."""
+    if word.isdecimal():
+        return 0.6
+    is_ideographic = get_script(word[0]) in IDEOGRAPHIC_SCRIPTS
+    length_factor = 0.6 if is_ideographic else min(1, (len(word) - 1) / 6) ** 1.2
+    return length_factor * max(0.8, 4.5 - math.log(issuer_count))

@@ -1,0 +1,157 @@
+"""The whole analysis: locate, read, match, extract the serial, measure."""
+
+from collections.abc import Sequence
+
+import cv2
+import numpy as np
+
+from rosette.analysis.description import describe_serial_copy, describe_side, rectify_side
+from rosette.analysis.failures import classify_failure, is_too_small
+from rosette.analysis.findings import (
+    AnalysisFailedError,
+    Box,
+    FailureCode,
+    Findings,
+)
+from rosette.analysis.images import Analysis, Photo
+from rosette.analysis.matching.decision import (
+    STRONG_IDENTITY_MARGIN,
+    Match,
+    decide_match,
+    has_same_identity,
+)
+from rosette.analysis.matching.evidence import SideEvidence
+from rosette.analysis.matching.identification import build_identification
+from rosette.analysis.matching.matcher import Candidate, Matcher
+from rosette.analysis.reading.detector import TextDetector
+from rosette.analysis.reading.line_reader import LineReader
+from rosette.analysis.reading.region_reader import RegionReader
+from rosette.analysis.serials.extraction import SerialResult, extract_serial
+from rosette.analysis.survey import COARSE_PIXEL_COUNT, FINE_PIXEL_COUNT, Readers, Survey
+from rosette.catalog import Catalog, NoteType
+from rosette.catalog.entries import SIDES, Side
+
+WINDOW_SCORE_RANGE = 4
+SETTLED_IDENTITY_MARGIN = 4
+
+
+class Analyzer:
+    """Holds the models. Create one per process; it analyzes one scan at a time."""
+
+    def __init__(self, catalog: Catalog, thread_count: int = 1) -> None:
+        cv2.setNumThreads(thread_count)
+        detector, line_reader = TextDetector(thread_count), LineReader(thread_count)
+        self._readers = Readers(RegionReader(detector, line_reader), line_reader)
+        self._matcher = Matcher(catalog)
+        # The first run of a model allocates its memory, which the first scan should not wait for.
+        blank = Photo(np.full((420, 900, 3), 255, dtype=np.uint8))
+        survey = Survey(blank, self._readers, self._matcher)
+        survey.read_text()
+        line_reader.read_line(blank.pixels, survey.outline.corners)
+
+    def analyze(self, photos: Sequence[Photo]) -> Analysis:
+        """Analyze one photo, or both sides in either order. Raises `AnalysisFailedError`."""
+        if all(map(is_too_small, photos)):
+            raise AnalysisFailedError(FailureCode.UNREADABLE_PHOTO)
+        surveys = [Survey(photo, self._readers, self._matcher) for photo in photos]
+        evidence, rankings = zip(*map(self._survey_photo, surveys), strict=True)
+        matches = [decide_match(ranking) for ranking in rankings]
+        sides_agree = _compare_sides(matches)
+        match = matches[0]
+        if len(surveys) > 1 and sides_agree is not False:
+            match = decide_match(self._matcher.rank_candidates(evidence))
+        if match is None:
+            raise AnalysisFailedError(classify_failure(surveys[0], evidence[0], rankings[0]))
+        return self._build_analysis(surveys, evidence, match, sides_agree=sides_agree)
+
+    def _survey_photo(self, survey: Survey) -> tuple[SideEvidence, list[Candidate]]:
+        """Read until the country and the value are settled, or nothing is left to try."""
+        survey.read_text()
+        evidence = survey.collect_evidence()
+        ranking = self._matcher.rank_candidates([evidence])
+        for step in ("windows", COARSE_PIXEL_COUNT, FINE_PIXEL_COUNT, "windows"):
+            match = decide_match(ranking)
+            if match and match.identity_margin >= SETTLED_IDENTITY_MARGIN:
+                break
+            leaders = [
+                c
+                for c in ranking
+                if c.note_type and c.score > ranking[0].score - WINDOW_SCORE_RANGE
+            ]
+            if isinstance(step, int):
+                survey.read_at_scale(step)
+            elif leaders:
+                survey.fit_outline(leaders[0])
+                survey.read_value_windows(leaders, 0)
+            evidence = survey.collect_evidence()
+            ranking = self._matcher.rank_candidates([evidence])
+        return evidence, ranking
+
+    def _build_analysis(
+        self,
+        surveys: Sequence[Survey],
+        evidence: Sequence[SideEvidence],
+        match: Match,
+        *,
+        sides_agree: bool | None,
+    ) -> Analysis:
+        note_type = match.best.note_type
+        first_side = match.best.sides[0].side if match.best.sides else "front"
+        sides = SIDES if first_side == "front" else SIDES[::-1]
+        rectified_sides, side_findings, serial_copies, serials = [], [], [], []
+        for index, (survey, side_evidence, side) in enumerate(
+            zip(surveys, evidence, sides, strict=False)
+        ):
+            is_matched = index == 0 or sides_agree is not False
+            own_type = note_type if is_matched else None
+            survey.fit_outline(match.best if is_matched else None, index)
+            result = self._read_serial(survey, side_evidence, own_type, side)
+            rectified = rectify_side(survey)
+            rectified_sides.append(rectified)
+            side_findings.append(
+                describe_side(
+                    rectified,
+                    side_evidence,
+                    self._matcher.vocabulary,
+                    own_type,
+                    side,
+                    result.copies,
+                )
+            )
+            if is_matched:
+                serial_copies += [
+                    describe_serial_copy(vote, rectified, side) for vote in result.copies
+                ]
+                serials.append(result.serial)
+
+        findings = Findings(
+            identification=build_identification(
+                match, evidence[: len(serials)], self._matcher.vocabulary
+            ),
+            sides=tuple(side_findings),
+            serial=max(filter(None, serials), key=len, default=None),
+            serial_copies=tuple(serial_copies),
+            sides_agree=sides_agree,
+        )
+        return Analysis(findings, tuple(rectified_sides))
+
+    def _read_serial(
+        self, survey: Survey, evidence: SideEvidence, note_type: NoteType | None, side: Side
+    ) -> SerialResult:
+        serial_format = note_type.serial if note_type else None
+        regions = serial_format.regions if serial_format and serial_format.side == side else ()
+        windows = [survey.map_box(Box(*region)) for region in regions if isinstance(region, tuple)]
+        return extract_serial(
+            self._readers.line_reader, survey.photo.pixels, evidence.lines, windows, serial_format
+        )
+
+
+def _compare_sides(matches: Sequence[Match | None]) -> bool | None:
+    """Return whether two photos show one note, or null when they do not show enough to tell."""
+    first, second = (*matches, None)[:2]
+    if first is None or second is None:
+        return None
+    if has_same_identity(first.best, second.best):
+        return True
+    is_sure = min(first.identity_margin, second.identity_margin) >= STRONG_IDENTITY_MARGIN
+    return False if is_sure else None

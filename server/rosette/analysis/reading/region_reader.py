@@ -1,0 +1,135 @@
+"""Finds and reads every line in a region of a photo, whichever way up it lies."""
+
+import math
+from collections.abc import Sequence
+
+import numpy as np
+
+from rosette.analysis.geometry import (
+    align_quad,
+    get_aspect_ratio,
+    get_direction,
+    get_image_corners,
+    get_quad_size,
+    map_to_quad,
+    order_clockwise,
+    turn_quad,
+    warp_quad,
+)
+from rosette.analysis.images import Pixels, Points
+from rosette.analysis.reading.detector import TextDetector
+from rosette.analysis.reading.line_reader import LineReader
+from rosette.analysis.reading.lines import Line, measure_legibility
+
+MIN_LINE_HEIGHT = 7
+MIN_WORD_ASPECT_RATIO = 1.6
+MAX_TALL_NUMERAL_ASPECT_RATIO = 2.6
+PARALLEL_COSINE = 0.75
+DECISIVE_LEGIBILITY_MARGIN = 5
+# The recognizer's time is proportional to the sum of the lines' aspect ratios.
+ASPECT_RATIO_BUDGET = 130
+
+
+class RegionReader:
+    def __init__(self, detector: TextDetector, line_reader: LineReader) -> None:
+        self._detector = detector
+        self._line_reader = line_reader
+
+    def detect_quads(self, pixels: Pixels, region: Points, pixel_count: int) -> list[Points]:
+        """Return the lines inside `region`, in the photo's coordinates, long edge first."""
+        crop = warp_quad(pixels, region)
+        size = get_image_corners(crop)[2]
+        quads = self._detector.detect_lines(crop, pixel_count)
+        return [order_clockwise(map_to_quad(quad / size, region)) for quad in quads]
+
+    def read_quads(
+        self, pixels: Pixels, quads: list[Points], region: Points, known_lines: Sequence[Line]
+    ) -> list[Line]:
+        """`known_lines` were read from the same photo, and spare the search for its way up."""
+        quads = _select_within_budget(quads)
+        words = [quad for quad in quads if get_aspect_ratio(quad) >= MIN_WORD_ASPECT_RATIO]
+        lines: list[Line] = []
+        for axis in _group_by_axis(words):
+            lines += self._read_axis(pixels, axis, known_lines)
+
+        upright = find_upright_direction([*known_lines, *lines])
+        for quad in quads:
+            aspect_ratio = get_aspect_ratio(quad)
+            if aspect_ratio >= MAX_TALL_NUMERAL_ASPECT_RATIO:
+                continue
+            aligned = align_quad(quad, get_direction(region) if upright is None else upright)
+            width, height = get_quad_size(aligned)
+            if aspect_ratio < MIN_WORD_ASPECT_RATIO or height > width:
+                lines.append(self._read_short_line(pixels, aligned))
+        return [line for line in lines if line.best_reading.text.strip() or line.numerals]
+
+    def _read_axis(
+        self, pixels: Pixels, quads: list[Points], known_lines: Sequence[Line]
+    ) -> list[Line]:
+        """Read parallel lines both ways until one way has clearly won, then only that way."""
+        direction = get_direction(quads[0])
+        margin = sum(
+            _get_legibility(line) * round(float(get_direction(line.corners) @ direction)) / 2
+            for line in known_lines
+        )
+        alternatives: list[dict[int, Line]] = []
+        for quad in sorted(quads, key=lambda quad: abs(math.log(get_aspect_ratio(quad) / 5))):
+            forward = quad if get_direction(quad) @ direction > 0 else turn_quad(quad, 2)
+            is_decided = abs(margin) >= DECISIVE_LEGIBILITY_MARGIN
+            turns = [0 if margin > 0 else 2] if is_decided else [0, 2]
+            lines = {k: self._line_reader.read_line(pixels, turn_quad(forward, k)) for k in turns}
+            if not is_decided:
+                margin += _get_legibility(lines[0]) - _get_legibility(lines[2])
+            alternatives.append(lines)
+
+        def rank_turn(item: tuple[int, Line]) -> float:
+            agrees = (item[0] == 0) == (margin >= 0)
+            return _get_legibility(item[1]) + (min(abs(margin), 1) if agrees else 0)
+
+        return [max(lines.items(), key=rank_turn)[1] for lines in alternatives]
+
+    def _read_short_line(self, pixels: Pixels, quad: Points) -> Line:
+        """Read upright, then sideways: large numerals often run along a short edge."""
+        line = self._line_reader.read_line(pixels, quad)
+        width, height = get_quad_size(quad)
+        if not width < height < width * MIN_WORD_ASPECT_RATIO:
+            return line
+        sideways = (self._line_reader.read_line(pixels, turn_quad(quad, k)) for k in (1, 3))
+        return max(line, *sideways, key=lambda read: _get_legibility(read) + 0.6 * (read is line))
+
+
+def find_upright_direction(lines: Sequence[Line]) -> Points | None:
+    """Return the reading direction that most legible text shares."""
+    weights = np.array([_get_legibility(line) * math.sqrt(line.height) for line in lines])
+    if not weights.any():
+        return None
+    directions = np.array([get_direction(line.corners) for line in lines])
+    agreement = (directions @ directions.T > 0.97) * weights
+    total = agreement[np.argmax(agreement.sum(axis=1))] @ directions
+    upright: Points = (total / np.linalg.norm(total)).astype(np.float32)
+    return upright
+
+
+def _get_legibility(line: Line) -> float:
+    return measure_legibility(line.best_reading)
+
+
+def _select_within_budget(quads: list[Points]) -> list[Points]:
+    """Keep the largest print, and short lines such as dates before long ones."""
+    legible = [quad for quad in quads if get_quad_size(quad)[1] >= MIN_LINE_HEIGHT]
+    legible.sort(key=lambda quad: -get_quad_size(quad)[1] / get_aspect_ratio(quad) ** 0.2)
+    totals = np.cumsum([get_aspect_ratio(quad) for quad in legible])
+    return legible[: int(np.searchsorted(totals, ASPECT_RATIO_BUDGET)) + 1]
+
+
+def _group_by_axis(quads: list[Points]) -> list[list[Points]]:
+    axes: list[list[Points]] = []
+    for quad in sorted(quads, key=lambda quad: -get_quad_size(quad)[0]):
+        direction = get_direction(quad)
+        for axis in axes:
+            if abs(get_direction(axis[0]) @ direction) > PARALLEL_COSINE:
+                axis.append(quad)
+                break
+        else:
+            axes.append([quad])
+    return axes

@@ -1,0 +1,1 @@
+"""Reads serial numbers by the format of their series."""

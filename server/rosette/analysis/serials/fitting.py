@@ -1,0 +1,123 @@
+"""Fits a reading to a serial mask."""
+
+import re
+import unicodedata
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from rosette.analysis.reading.lines import Line, Reading
+from rosette.catalog.masks import SerialMask
+from rosette.catalog.text import fold_look_alikes
+
+STARS = "★☆*✱✶✩"
+MIN_DIGIT_COUNT = 4
+LOOK_ALIKE_FACTOR = 0.8
+_LOOK_ALIKE_GROUPS = ("0O", "0D", "0Q", "1I", "2Z", "5S", "6G", "8B", "3З", "6Б", "4Ч")  # fmt: skip
+_DIGIT_RUN_PATTERN = re.compile(r"\d(?: ?\d)*")
+
+
+@dataclass(frozen=True)
+class SerialFit:
+    """`weights` gives each character's confidence, lowered where the head is a poor judge."""
+
+    text: str
+    weights: tuple[float, ...]
+    line: Line
+
+    @property
+    def mean_weight(self) -> float:
+        return sum(self.weights) / len(self.weights)
+
+
+@dataclass(frozen=True)
+class _Character:
+    value: str
+    confidence: float
+    starts_group: bool
+
+
+def count_longest_digit_run(reading: Reading) -> int:
+    runs = _DIGIT_RUN_PATTERN.findall(reading.text)
+    return max((len(run.replace(" ", "")) for run in runs), default=0)
+
+
+def may_be_serial(line: Line) -> bool:
+    """True for a short line that is mostly digits, other than a round number."""
+    for reading in line.readings:
+        digits = [unicodedata.decimal(c) for c in reading.text if c.isdecimal()]
+        letter_count = sum(map(str.isalpha, reading.text))
+        is_round = not any(digits[2:]) and any(digits[:2])
+        if MIN_DIGIT_COUNT < len(digits) > letter_count and not is_round:
+            return True
+    return False
+
+
+def fit_line(line: Line, masks: Sequence[SerialMask]) -> list[SerialFit]:
+    """Return the best fit of each of the line's readings."""
+    fits = (
+        max(
+            (fit for mask in masks for fit in _fit_reading(line, reading, mask)),
+            key=lambda fit: sum(fit.weights),
+            default=None,
+        )
+        for reading in line.readings
+    )
+    return [fit for fit in fits if fit]
+
+
+def _fit_reading(line: Line, reading: Reading, mask: SerialMask) -> Iterator[SerialFit]:
+    characters = _list_characters(reading)
+    length = len(mask.positions)
+    has_native_digits = any(c.isdecimal() and not c.isascii() for c in reading.text)
+    for start in range(len(characters) - length + 1):
+        factor = _weigh_neighbors(characters, start, start + length)
+        text, weights = "", []
+        for character, allowed in zip(characters[start:], mask.positions, strict=False):
+            value, coercion_factor = _coerce_character(character.value, allowed)
+            if not value or not factor:
+                break
+            needs_script_head = has_native_digits or not allowed.isascii()
+            head_factor = 1 if needs_script_head == bool(reading.script) else 0.45
+            text += value
+            weights.append(character.confidence * coercion_factor * head_factor * factor)
+        else:
+            yield SerialFit(text, tuple(weights), line)
+
+
+def _list_characters(reading: Reading) -> list[_Character]:
+    characters: list[_Character] = []
+    starts_group = True
+    for symbol, confidence in zip(reading.text, reading.confidences, strict=True):
+        if symbol in STARS or symbol.isalnum():
+            value = "*" if symbol in STARS else str(unicodedata.decimal(symbol, symbol.upper()))
+            characters.append(_Character(value, confidence, starts_group))
+        starts_group = not symbol.isalnum()
+    return characters
+
+
+def _weigh_neighbors(characters: Sequence[_Character], start: int, stop: int) -> float:
+    """A sure character next to the fit suggests that the serial is longer than the mask."""
+    factor = 1.0
+    for neighbor, boundary in ((start - 1, start), (stop, stop)):
+        if 0 <= neighbor < len(characters) and characters[neighbor].confidence > 0.7:
+            is_digit = characters[neighbor].value.isdecimal()
+            if characters[boundary].starts_group:
+                factor *= 0.6 if is_digit else 0.9
+            else:
+                factor *= 0 if is_digit else 0.6
+    return factor
+
+
+@cache
+def _coerce_character(value: str, allowed: str) -> tuple[str, float]:
+    """Return the allowed character that `value` is or resembles, with a confidence factor."""
+    shape = fold_look_alikes(value)
+    for candidate in allowed:
+        if fold_look_alikes(candidate) == shape:
+            return candidate, 1
+    for group in _LOOK_ALIKE_GROUPS:
+        for candidate in allowed:
+            if shape in group and fold_look_alikes(candidate) in group:
+                return candidate, LOOK_ALIKE_FACTOR
+    return "", 0

@@ -1,0 +1,177 @@
+"""Reads one photo in steps of rising cost, so that an easy photo stops early."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+import cv2
+
+from rosette.analysis.findings import Box
+from rosette.analysis.geometry import (
+    expand_quad,
+    get_aspect_ratio,
+    get_box_corners,
+    get_image_corners,
+    get_quad_size,
+    map_from_quad,
+    map_to_quad,
+    order_clockwise,
+    warp_quad,
+)
+from rosette.analysis.images import Photo, Points
+from rosette.analysis.location.outlines import find_outlines
+from rosette.analysis.location.regions import list_numeral_boxes
+from rosette.analysis.location.selection import select_outline, turn_upright
+from rosette.analysis.matching.colors import measure_color_shares
+from rosette.analysis.matching.evidence import SideEvidence, collect_evidence
+from rosette.analysis.matching.matcher import Candidate, Matcher
+from rosette.analysis.reading.line_reader import LineReader
+from rosette.analysis.reading.lines import Line
+from rosette.analysis.reading.region_reader import RegionReader
+from rosette.analysis.serials.fitting import may_be_serial
+
+NOTE_PIXEL_COUNT = 380_000
+COARSE_PIXEL_COUNT = 70_000
+FINE_PIXEL_COUNT = 800_000
+WHOLE_PHOTO_AREA_SHARE = 0.5
+MIN_ISSUER_CREDIT = 3
+MAX_WINDOW_COUNT = 20
+
+
+@dataclass(frozen=True)
+class Readers:
+    region_reader: RegionReader
+    line_reader: LineReader
+
+
+class Survey:
+    """The lines read so far in one photo, and the best outline given those lines."""
+
+    def __init__(self, photo: Photo, readers: Readers, matcher: Matcher) -> None:
+        self.photo = photo
+        self._readers = readers
+        self._matcher = matcher
+        self._outlines = find_outlines(photo)
+        self._whole_photo = order_clockwise(get_image_corners(photo.pixels))
+        self._detected_quads: list[Points] = []
+        self._all_lines: list[Line] = []
+        self.outline = self._outlines[0]
+
+    def read_text(self) -> None:
+        """Read the best outline; if it shows no issuer, look for the note in the whole photo."""
+        region = self._get_search_region()
+        self._read_region(region, NOTE_PIXEL_COUNT)
+        if self._credit_issuer()[0] < MIN_ISSUER_CREDIT and region is not self._whole_photo:
+            self._read_region(self._whole_photo, NOTE_PIXEL_COUNT)
+        self.fit_outline()
+        closer = self._get_search_region()
+        shared_area, _ = cv2.intersectConvexConvex(region, self.outline.corners)
+        is_much_smaller = cv2.contourArea(closer) < 0.45 * cv2.contourArea(region)
+        if is_much_smaller or shared_area < 0.9 * cv2.contourArea(self.outline.corners):
+            self._read_region(closer, NOTE_PIXEL_COUNT)
+            self.fit_outline()
+
+    def read_at_scale(self, pixel_count: int) -> None:
+        """Detect again: a coarse scale finds very large numerals, a fine one small print."""
+        self._read_region(expand_quad(self.outline.corners, 0.02, 0.04), pixel_count)
+
+    def read_value_windows(self, candidates: Sequence[Candidate], photo_index: int) -> None:
+        """Read where the candidates print their value, which the detector often skips."""
+        width, height = get_quad_size(self.outline.corners)
+        digit_count = min(max(len(c.note_type.numeral) for c in candidates if c.note_type), 6)
+        boxes: list[Box] = []
+        for candidate in candidates:
+            if candidate.note_type:
+                face = candidate.note_type.get_face(candidate.sides[photo_index].side)
+                boxes += [Box(*region) for region in face.words_at if isinstance(region, tuple)]
+                for region in face.numerals:
+                    boxes += list_numeral_boxes(region, digit_count, width / height)
+        self._read_windows(boxes)
+
+    def fit_outline(self, best: Candidate | None = None, photo_index: int = 0) -> None:
+        """Choose the outline again, with the proportions of the `best` type where it has them."""
+        note_type = best.note_type if best else None
+        size = note_type.size_mm if note_type else None
+        note_lines = self._list_note_lines()
+        outline = select_outline(self._outlines, note_lines, size[0] / size[1] if size else None)
+        is_vertical = None
+        if best and note_type:
+            is_vertical = bool(note_type.get_face(best.sides[photo_index].side).is_vertical)
+        self.outline = turn_upright(outline, note_lines or self._all_lines, is_vertical=is_vertical)
+
+    def list_lines(self) -> list[Line]:
+        """Return the lines on the note, which leaves out a holder's label or a book below it."""
+        return [
+            line
+            for line in self._all_lines
+            if (
+                abs(map_from_quad(line.corners, self.outline.corners).mean(axis=0) - 0.5) < 0.58
+            ).all()
+        ]
+
+    def collect_evidence(self) -> SideEvidence:
+        corners = self.outline.corners
+        thumbnail = warp_quad(self.photo.pixels, expand_quad(corners, -0.03, -0.05), (96, 48))
+        return collect_evidence(
+            self._matcher.vocabulary,
+            self.list_lines(),
+            short_edge=min(get_quad_size(corners)),
+            color_shares=measure_color_shares(thumbnail),
+            aspect_ratio=get_aspect_ratio(corners) if self.outline.score > 0.7 else None,
+        )
+
+    def map_box(self, box: Box) -> Points:
+        """Return the photo coordinates of a box on the upright note."""
+        return map_to_quad(get_box_corners(box), self.outline.corners)
+
+    def _get_search_region(self) -> Points:
+        area_share = cv2.contourArea(self.outline.corners) / cv2.contourArea(self._whole_photo)
+        if area_share > WHOLE_PHOTO_AREA_SHARE:
+            return self._whole_photo
+        return expand_quad(self.outline.corners, 0.07, 0.08)
+
+    def _read_region(self, region: Points, pixel_count: int) -> None:
+        reader = self._readers.region_reader
+        quads = reader.detect_quads(self.photo.pixels, region, pixel_count)
+        new_quads = [quad for quad in quads if not _is_known(quad, self._detected_quads)]
+        self._detected_quads += new_quads
+        self._all_lines += reader.read_quads(self.photo.pixels, new_quads, region, self._all_lines)
+
+    def _read_windows(self, boxes: Iterable[Box]) -> None:
+        quads: list[Points] = []
+        known = [line.corners for line in self._all_lines if line.is_window]
+        for quad in map(self.map_box, boxes):
+            if len(quads) < MAX_WINDOW_COUNT and not _is_known(quad, known + quads):
+                quads.append(quad)
+        read_line = self._readers.line_reader.read_line
+        self._all_lines += [read_line(self.photo.pixels, quad, is_window=True) for quad in quads]
+
+    def _credit_issuer(self) -> tuple[float, list[Line]]:
+        """Return the best issuer's credit, and the lines that earn it."""
+        hits = self._matcher.vocabulary.find_words(self._all_lines)
+        credits = max(
+            self._matcher.credit_issuers(hits).values(), key=lambda c: sum(c.values()), default={}
+        )
+        lines = [hits[word].line for word, credit in credits.items() if credit > 0.3]
+        return sum(credits.values()), lines
+
+    def _list_note_lines(self) -> list[Line]:
+        inscriptions = self._credit_issuer()[1]
+        return [
+            line
+            for line in self._all_lines
+            if not line.is_window and (line in inscriptions or _is_clear_number(line))
+        ]
+
+
+def _is_clear_number(line: Line) -> bool:
+    is_round = any(digits.endswith("0") and p > 0.8 for digits, p in line.numerals.items())
+    return line.best_reading.confidence > 0.85 and (is_round or may_be_serial(line))
+
+
+def _is_known(quad: Points, known_quads: Sequence[Points]) -> bool:
+    area = cv2.contourArea(quad)
+    for known in known_quads:
+        shared, _ = cv2.intersectConvexConvex(quad, known)
+        if shared > 0.72 * (area + cv2.contourArea(known) - shared):
+            return True
+    return False
