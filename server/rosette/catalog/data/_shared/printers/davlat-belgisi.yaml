@@ -1,0 +1,2 @@
+name: Davlat Belgisi
+description: Uzbekistan's state security printer and mint in Tashkent.
