@@ -1,0 +1,184 @@
+id: la-bank-of-the-lao-pdr
+name: Bank of the Lao PDR
+country: Laos
+country_code: LA
+region: Asia
+years: [1979, null]
+printed_names: [ສາທາລະນະລັດ ປະຊາທິປະໄຕ ປະຊາຊົນລາວ, ທະນາຄານແຫ່ງ ສປປ ລາວ]
+languages: [lo]
+currencies:
+  lak: {code: LAK, unit: Kip, plural: Kip, printed: [ກີບ]}
+history: >-
+  The communist government that took power in 1975 replaced the royal kip with a liberation kip, and that with the present kip in 1979.
+  Its notes are lettered only in Lao, and no coins are in use.
+series:
+  - id: la-1979
+    name: 1979 issue
+    years: [1979, 1988]
+    calendar: none
+    tender: current
+    material: paper
+    rarity: common
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: pattern-watermark, check: Hold the note up to a light. The paper shows stars with a hammer and sickle.}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      Four years after the Pathet Lao abolished the monarchy, a reform replaced their wartime money at a hundred to one. The new notes
+      are pure socialist realism, with soldiers, factories and collective farms under a state emblem that then bore a hammer and sickle.
+      Inflation has left them worth a tiny fraction of a cent, and they are sold to collectors by the brick.
+    types:
+      - id: la-1979-1
+        value: 1
+        words: [ຫນຶ່ງກີບ]
+        pick: '25'
+        years: [1979, 1979]
+        estimates: {UNC: 0.4}
+        front: {subject: A militia unit on the march, colors: [olive, green]}
+        back: {subject: A classroom}
+        history: Village militia and a literacy class show the two duties of the new citizen. This is among the least valuable notes
+          in the world at face, and very common.
+      - id: la-1979-5
+        value: 5
+        words: [ຫ້າກີບ]
+        pick: '26'
+        years: [1979, 1979]
+        size: [106, 52]
+        estimates: {UNC: 0.4}
+        front: {subject: Shoppers at a state store, colors: [green]}
+        back: {subject: Elephants hauling logs}
+        history: Laos was once called the Land of a Million Elephants, and they still worked in its forests. The well-stocked shop was
+          more a hope than a fact in 1979.
+      - id: la-1979-10
+        value: 10
+        words: [ສິບກີບ]
+        pick: '27'
+        years: [1979, 1979]
+        size: [114, 56]
+        estimates: {UNC: 0.4}
+        front: {subject: A sawmill, colors: [brown, red]}
+        back: {subject: A hospital scene}
+        history: Timber was one of the country's few exports. The back shows medical care reaching the people, and earns the note a
+          place in collections on the theme of medicine.
+      - id: la-1979-20
+        value: 20
+        words: [ຊາວກີບ]
+        pick: '28'
+        years: [1979, 1979]
+        estimates: {UNC: 0.4}
+        front: {subject: 'A tank, soldiers and a river patrol boat', colors: [brown, red]}
+        back: {subject: A textile mill}
+        history: The armor and gunboat reflect tense years on the Mekong border with Thailand. Military collectors like this note as
+          one of the few to put a tank on the front.
+      - id: la-1979-50
+        value: 50
+        words: [ຫ້າສິບກີບ]
+        pick: '29'
+        years: [1979, 1979]
+        estimates: {UNC: 0.4}
+        front: {subject: Rice planting, colors: [red, brown]}
+        back: {subject: The Nam Ngum dam}
+        history: The dam north of Vientiane sold power to Thailand even while the two governments were enemies. It began the country's
+          career as an exporter of electricity.
+      - id: la-1979-100
+        value: 100
+        words: [ຮ້ອຍກີບ]
+        pick: '30'
+        years: [1979, 1979]
+        size: [136, 68]
+        estimates: {UNC: 0.5}
+        front: {subject: Harvesting grain, colors: [blue, teal]}
+        back: {subject: 'A bridge, storage tanks and a soldier'}
+        history: The highest value of the reform shows farm, industry and army together. Tourists are sometimes sold it as a souvenir
+          for hundreds of times its face value.
+      - id: la-1979-500
+        value: 500
+        words: [ຫ້າຮ້ອຍກີບ]
+        pick: '31'
+        years: [1988, 2015]
+        calendar: gregorian
+        estimates: {UNC: 0.5}
+        front: {subject: Irrigation works and pylons, colors: [brown, red]}
+        back: {subject: Women picking coffee}
+        history: Coffee has been grown on the Bolaven Plateau since French times. Added in 1988 as market reforms began, this remained
+          the smallest note in real use for many years.
+  - id: la-1992
+    name: Modern kip
+    years: [1992, null]
+    calendar: gregorian
+    tender: current
+    material: cotton
+    rarity: common
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: microprint}
+    history: >-
+      The kip lost most of its value in the Asian crisis of 1997, and larger notes followed in quick succession. Most show Kaysone Phomvihane,
+      who led the communist party from its founding until 1992, beside the golden stupa of That Luang, which replaced the hammer and
+      sickle in the state emblem. The backs display the dams, bridges and factories of a developing country.
+    types:
+      - id: la-1992-1000
+        value: 1000
+        words: [ຫນຶ່ງພັນກີບ]
+        pick: '39'
+        estimates: {UNC: 0.6}
+        front: {subject: Three women and That Luang, colors: [green, blue]}
+        back: {subject: Cattle grazing}
+        history: >-
+          The three women wear the dress of the lowland, midland and highland peoples into which the state groups its many ethnicities.
+          Dates run from 1992, with small changes of design.
+      - id: la-1992-2000
+        value: 2000
+        words: [ສອງພັນກີບ]
+        pick: '41'
+        years: [1997, null]
+        size: [141, 65]
+        estimates: {UNC: 0.7}
+        front: {subject: Kaysone Phomvihane and a temple, colors: [blue, gray]}
+        back: {subject: A hydroelectric plant}
+        history: Kaysone directed the revolution from caves near the Vietnamese border during years of American bombing. The note was
+          redrawn in 2011, and both versions are inexpensive.
+      - id: la-1992-5000
+        value: 5000
+        words: [ຫ້າພັນກີບ]
+        pick: '34'
+        years: [1997, null]
+        estimates: {UNC: 1}
+        front: {subject: Kaysone Phomvihane and That Luang, colors: [brown, red]}
+        back: {subject: The cement works at Vang Vieng}
+        history: That Luang, rebuilt in 1566, is said to hold a relic of the Buddha. The country's first cement plant was thought worthy
+          of the other side.
+      - id: la-1992-10000
+        value: 10000
+        words: [ສິບພັນກີບ]
+        pick: '35'
+        years: [2002, null]
+        estimates: {UNC: 1.5}
+        front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, green]}
+        back: {subject: The bridge over the Mekong at Pakse}
+        history: The long bridge at Pakse was built with Japanese aid and opened in 2000. Visitors often confuse this note with others,
+          since the Lao numerals are unfamiliar.
+      - id: la-1992-20000
+        value: 20000
+        words: [ຊາວພັນກີບ]
+        pick: '36'
+        years: [2002, null]
+        estimates: {UNC: 2.5}
+        front: {subject: Kaysone Phomvihane and Haw Phra Kaew, colors: [red, orange, pink]}
+        back: {subject: The Theun-Hinboun power plant}
+        history: The temple in Vientiane once housed the Emerald Buddha, now in Bangkok. The power plant belongs to the plan to make
+          Laos the battery of Southeast Asia.
+      - id: la-1992-50000
+        value: 50000
+        words: [ຫ້າສິບພັນກີບ]
+        pick: '38'
+        years: [2004, null]
+        estimates: {UNC: 5}
+        front: {subject: Kaysone Phomvihane and That Luang, colors: [orange, red, brown]}
+        back: {subject: The Presidential Palace}
+        history: >-
+          The palace in Vientiane was begun for the royal government and finished by its successors. This is the usual note from cash
+          machines, where a modest withdrawal makes a millionaire.

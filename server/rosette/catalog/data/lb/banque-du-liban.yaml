@@ -1,0 +1,202 @@
+id: lb-banque-du-liban
+name: Banque du Liban
+country: Lebanon
+country_code: LB
+region: Asia
+years: [1964, null]
+printed_names: [BANQUE DU LIBAN, مصرف لبنان]
+languages: [ar, fr]
+currencies:
+  lbp: {code: LBP, unit: Pound, plural: Pounds, printed: [LIVRES, LIVRE, ليرة, ليرات]}
+history: >-
+  Lebanon's central bank opened in 1964, and prints its notes in Arabic and French. The pound collapsed during the civil war in the
+  1980s, and again after the banking crisis of 2019.
+series:
+  - id: lb-1964
+    name: Antiquities series
+    years: [1964, 1993]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [مصرف لبنان]}
+    back: {text: [BANQUE DU LIBAN]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The first notes of the Banque du Liban appeared when Beirut was the banking capital of the Middle East and three pounds bought
+      a dollar. Their delicate engravings of ruins and landscapes stayed unchanged through fifteen years of civil war, until inflation
+      in the late 1980s made them worthless. The last dates survive in quantity, and the set is admired as one of the most beautiful.
+    types:
+      - id: lb-1964-1
+        value: 1
+        words: [UNE LIVRE, ليرة واحدة]
+        pick: '61'
+        years: [1964, 1980]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: The columns of the Temple of Jupiter at Baalbek, colors: [brown, blue]}
+        back: {subject: The Jeita Grotto}
+        history: Six columns remain of the largest temple in the Roman world. The limestone caves of Jeita supply Beirut's drinking
+          water. Dates from the 1960s are much scarcer than 1980.
+      - id: lb-1964-5
+        value: 5
+        words: [CINQ LIVRES, خمس ليرات]
+        pick: '62'
+        years: [1964, 1986]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The National Museum in Beirut, colors: [green]}
+        back: {subject: A bridge over the Dog River}
+        history: The museum stood on the front line in the civil war, its treasures sealed in concrete. Armies since Ramesses II have
+          carved inscriptions beside the river on the back.
+      - id: lb-1964-10
+        value: 10
+        words: [DIX LIVRES, عشر ليرات]
+        pick: '63'
+        years: [1964, 1986]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The ruins of Anjar, colors: [purple]}
+        back: {subject: The Pigeon Rocks at Raouché}
+        history: Anjar was a palace city of the Umayyad caliphs in the Bekaa Valley. The sea arch off Beirut's corniche is the capital's
+          best-known natural sight.
+      - id: lb-1964-25
+        value: 25
+        words: [VINGT-CINQ LIVRES, خمس وعشرون ليرة]
+        pick: '64'
+        years: [1964, 1983]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: The Sea Castle at Sidon, colors: [brown]}
+        back: {subject: Mseilha Fort}
+        history: Crusaders built the castle on an islet in the harbor of Sidon in 1228. Mseilha perches on a rock beside the road to
+          Tripoli. Most unused examples are dated 1983.
+      - id: lb-1964-50
+        value: 50
+        words: [CINQUANTE LIVRES, خمسون ليرة]
+        pick: '65'
+        years: [1964, 1988]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The Temple of Bacchus at Baalbek, colors: [green, teal]}
+        back: {subject: The citadel of Tripoli}
+        history: The Temple of Bacchus is among the best preserved of all Roman temples. The citadel bears the name of the crusader
+          Raymond de Saint-Gilles. The 1988 date is very common.
+      - id: lb-1964-100
+        value: 100
+        words: [CENT LIVRES, مئة ليرة]
+        pick: '66'
+        years: [1964, 1988]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The Beiteddine Palace, colors: [blue]}
+        back: {subject: Cedars in the snow}
+        history: Emir Bashir built the palace in the Chouf mountains in the early 1800s. The cedars, felled since the days of the pharaohs,
+          are the national emblem.
+      - id: lb-1964-250
+        value: 250
+        words: [DEUX CENT CINQUANTE LIVRES, مئتان وخمسون ليرة]
+        pick: '67'
+        years: [1978, 1988]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: Ruins at Tyre, colors: [green, blue, gray]}
+        back: {subject: Roman ruins}
+        history: >-
+          Tyre was the Phoenician port that founded Carthage and made purple dye. This large note was worth about eighty dollars when
+          introduced, and about fifty cents ten years later.
+      - id: lb-1964-500
+        value: 500
+        words: [CINQ CENTS LIVRES, خمسمئة ليرة]
+        pick: '68'
+        years: [1988, 1988]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: A view of Beirut, colors: [brown, olive]}
+        back: {subject: Columns and carvings at Baalbek}
+        history: Issued as the pound went into free fall, the note shows an untroubled Beirut that was then divided and in ruins. It
+          has a single date and was soon replaced by a coin.
+      - id: lb-1964-1000
+        value: 1000
+        words: [MILLE LIVRES, ألف ليرة]
+        pick: '69'
+        years: [1988, 1992]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: A map of Lebanon, colors: [blue, green]}
+        back: {subject: Ancient columns and the central bank}
+        history: A map of the whole country made a statement at a time when militias and foreign armies had carved it up. This was the
+          top value when the war ended.
+  - id: lb-2011
+    name: Reduced-size series
+    years: [2004, null]
+    calendar: gregorian
+    tender: current
+    material: cotton
+    rarity: common
+    front: {text: [مصرف لبنان]}
+    back: {text: [BANQUE DU LIBAN]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a cedar.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      After the civil war Lebanon chose abstract designs of squares, cedars and letters, avoiding any person or place that one community
+      might claim. The notes were later cut down in size. For over twenty years the pound was held at about 1,500 to the dollar, until
+      the banks failed in 2019 and it lost some 98 percent of its value.
+    types:
+      - id: lb-2011-1000
+        value: 1000
+        words: [MILLE LIVRES, ألف ليرة]
+        pick: '90'
+        size: [115, 60]
+        estimates: {UNC: 0.7}
+        front: {subject: Letters of the alphabet and a cedar, colors: [green, teal]}
+        back: {subject: The development of the alphabet}
+        history: The design traces letters from their Phoenician forms, first written on this coast, to Arabic and Latin. Once the price
+          of a snack, the note is now worth about one cent.
+      - id: lb-2011-5000
+        value: 5000
+        words: [CINQ MILLE LIVRES, خمسة آلاف ليرة]
+        pick: '91'
+        size: [120, 62]
+        estimates: {UNC: 1}
+        front: {subject: Geometric patterns, colors: [pink, purple]}
+        back: {subject: Geometric patterns and a cedar}
+        history: The pink 5,000 is pure pattern, with a bar code along its lower edge. It dropped out of use after the crash, and new
+          bundles went to dealers abroad.
+      - id: lb-2011-10000
+        value: 10000
+        words: [DIX MILLE LIVRES, عشرة آلاف ليرة]
+        pick: '92'
+        estimates: {UNC: 1.5}
+        front: {subject: Geometric patterns, colors: [yellow, orange]}
+        back: {subject: The Martyrs' Monument in Beirut}
+        history: The bronze group honors nationalists hanged by the Ottomans in 1916 and is riddled with civil war bullet holes. Its
+          square was the center of the protests of 2019.
+      - id: lb-2011-20000
+        value: 20000
+        words: [VINGT MILLE LIVRES, عشرون ألف ليرة]
+        pick: '93'
+        estimates: {UNC: 2}
+        front: {subject: Geometric patterns, colors: [red, orange]}
+        back: {subject: Geometric patterns and a cedar}
+        history: >-
+          Worth thirteen dollars under the old peg, this was the everyday note of Beirut's cash machines. Collectors now buy it as a
+          record of one of the worst modern financial collapses.
+      - id: lb-2011-50000
+        value: 50000
+        words: [CINQUANTE MILLE LIVRES, خمسون ألف ليرة]
+        pick: '94'
+        size: [140, 77]
+        estimates: {UNC: 2.5}
+        front: {subject: Geometric patterns and a cedar, colors: [blue]}
+        back: {subject: Stylized boats}
+        history: The boats allude to the Phoenician traders from whom many Lebanese claim descent. Three polymer commemoratives of the
+          same value appeared between 2013 and 2015.
+      - id: lb-2011-100000
+        value: 100000
+        words: [CENT MILLE LIVRES, مئة ألف ليرة]
+        pick: '95'
+        size: [147, 82]
+        estimates: {UNC: 4}
+        front: {subject: Geometric patterns and a cedar, colors: [green]}
+        back: {subject: Grapes and ears of grain}
+        history: The highest value fell from about 66 dollars to little more than one, so that a restaurant bill came to need a thick
+          wad. The fruit stands for the Bekaa's farms.

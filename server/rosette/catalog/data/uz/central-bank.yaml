@@ -1,0 +1,232 @@
+id: uz-central-bank
+name: Central Bank of Uzbekistan
+country: Uzbekistan
+country_code: UZ
+region: Asia
+years: [1992, null]
+printed_names: [ЎЗБЕКИСТОН РЕСПУБЛИКАСИ МАРКАЗИЙ БАНКИ, O'ZBEKISTON RESPUBLIKASI MARKAZIY BANKI, ЎЗБЕКИСТОН ДАВЛАТ БАНКИ]
+currencies:
+  uzs: {code: UZS, unit: Sum, plural: Sum, printed: [СЎМ, SO'M]}
+  coupon: {unit: Sum Coupon, plural: Sum Coupons, printed: [СЎМ]}
+history: >-
+  Uzbekistan replaced the ruble with sum coupons in 1993 and with a permanent sum in July 1994. Its notes changed from Cyrillic to Latin
+  letters in 2013, and mostly show the monuments of the Silk Road cities.
+number_words: {БИР: 1, УЧ: 3, БЕШ: 5, ЎН: 10, ЭЛЛИК: 50, ЮЗ: 100, МИНГ: 1000, MING: 1000}
+series:
+  - id: uz-1994
+    name: First sum series
+    years: [1994, 2001]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [ЎЗБЕКИСТОН РЕСПУБЛИКАСИ МАРКАЗИЙ БАНКИ]}
+    back: {text: [ЎЗБЕКИСТОН СЎМИ РЕСПУБЛИКА ҲУДУДИДА]}
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: microprint}
+    history: >-
+      The sum replaced temporary coupons at one to a thousand on 1 July 1994. Its notes borrow their patterns from the tilework of Samarkand
+      and Bukhara and carry the state emblem, with its mythical Huma bird. The government long refused to print higher values despite
+      steep inflation, so Uzbeks went shopping with bags of cash. All of these notes have now been withdrawn.
+    types:
+      - id: uz-1994-1
+        value: 1
+        words: [БИР СЎМ]
+        pick: '73'
+        years: [1994, 1994]
+        size: [120, 62]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [green]}
+        back: {subject: The Navoi Theater in Tashkent}
+        history: Japanese prisoners of war helped to build the opera house, which came through the earthquake of 1966 unharmed. The
+          note soon lost all value and survives in bundles.
+      - id: uz-1994-3
+        value: 3
+        words: [УЧ СЎМ]
+        pick: '74'
+        years: [1994, 1994]
+        size: [120, 62]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
+        front: {subject: The state emblem, colors: [red, pink]}
+        back: {subject: The Chashma Ayub mausoleum in Bukhara}
+        history: The shrine covers a spring that the prophet Job is said to have struck from the ground. The value of three is a holdover
+          from Soviet money.
+      - id: uz-1994-5
+        value: 5
+        words: [БЕШ СЎМ]
+        pick: '75'
+        years: [1994, 1994]
+        size: [142, 69]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
+        front: {subject: The state emblem, colors: [blue, orange]}
+        back: {subject: The Alisher Navoi monument in Tashkent}
+        history: Navoi, a fifteenth-century statesman in Herat, proved that great poetry could be written in a Turkic language. His
+          statue stands under a blue dome in the capital.
+      - id: uz-1994-10
+        value: 10
+        words: [ЎН СЎМ]
+        pick: '76'
+        years: [1994, 1994]
+        size: [142, 69]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
+        front: {subject: The state emblem, colors: [purple, blue]}
+        back: {subject: The Gur-e-Amir in Samarkand}
+        history: Timur lies beneath the ribbed turquoise dome, under a slab of dark jade. The building was a model for the Mughal tombs
+          raised by his descendants in India.
+      - id: uz-1994-25
+        value: 25
+        words: [ЙИГИРМА БЕШ СЎМ]
+        pick: '77'
+        years: [1994, 1994]
+        size: [142, 69]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [blue, pink]}
+        back: {subject: The Shah-i-Zinda necropolis in Samarkand}
+        history: The avenue of tiled tombs grew up around the grave of a cousin of the Prophet. Like the three, the 25 follows the old
+          ruble scale of values.
+      - id: uz-1994-50
+        value: 50
+        words: [ЭЛЛИК СЎМ]
+        pick: '78'
+        years: [1994, 1994]
+        size: [142, 69]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [brown, orange]}
+        back: {subject: The Registan in Samarkand}
+        history: Three great colleges face one another across the Registan, the most famous square in Central Asia. Tourists often buy
+          this note there, in sets, from souvenir sellers.
+      - id: uz-1994-100
+        value: 100
+        words: [ЮЗ СЎМ]
+        pick: '79'
+        years: [1994, 1994]
+        size: [142, 69]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [purple, pink]}
+        back: {subject: The Palace of Friendship of Peoples in Tashkent}
+        history: The concert hall of 1981 dresses Soviet concrete in the patterns of traditional window screens. This was the highest
+          value when the currency was launched.
+      - id: uz-1994-200
+        value: 200
+        words: [ИККИ ЮЗ СЎМ]
+        pick: '80'
+        years: [1997, 1997]
+        size: [144, 78]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [green, blue]}
+        back: {subject: A tiger and sun from the Sher-Dor Madrasa, text: ['1997']}
+        history: The mosaic of a tiger with a human-faced sun on its back defies the usual Islamic ban on living images. It makes this
+          the most recognizable Uzbek note.
+      - id: uz-1994-500
+        value: 500
+        words: [БЕШ ЮЗ СЎМ]
+        pick: '81'
+        years: [1999, 1999]
+        size: [144, 78]
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: The state emblem, colors: [red, green]}
+        back: {subject: The statue of Timur in Tashkent, text: ['1999']}
+        history: Independent Uzbekistan adopted the conqueror Timur as its national hero, and put his statue where Karl Marx had stood.
+          The note is common in new condition.
+      - id: uz-1994-1000
+        value: 1000
+        words: [МИНГ СЎМ]
+        pick: '82'
+        years: [2001, 2001]
+        size: [144, 78]
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: The state emblem, colors: [gray, purple]}
+        back: {subject: The Amir Timur Museum in Tashkent, text: ['2001']}
+        history: For twelve years this was the largest note, though it sank to about a third of a dollar. Travelers' photographs of
+          brick-sized wads of it became a cliché.
+  - id: uz-2013
+    name: Latin-script issues
+    years: [2013, null]
+    calendar: gregorian
+    tender: current
+    printer: davlat-belgisi
+    material: cotton
+    rarity: common
+    front: {text: [O'ZBEKISTON RESPUBLIKASI MARKAZIY BANKI]}
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the state emblem and the value.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: microprint}
+    history: >-
+      Uzbekistan at last began to print higher values in 2013, lettered in the Latin alphabet that it had adopted twenty years before.
+      More followed when a new president freed the exchange rate in 2017. A fresh series from 2021 follows the Silk Road from region
+      to region, pairing a monument on each front with an archaeological site and its finds on the back.
+    types:
+      - id: uz-2013-5000
+        value: 5000
+        words: [BESH MING SO'M]
+        pick: '83'
+        years: [2013, 2013]
+        size: [144, 78]
+        estimates: {UNC: 1.5}
+        front: {subject: The state emblem, colors: [green]}
+        back: {subject: The parliament building in Tashkent, text: ['2013']}
+        history: The first note in Latin letters was five times the previous top value, yet worth only about two dollars. The domed
+          Oliy Majlis was built in the 1990s.
+      - id: uz-2013-10000
+        value: 10000
+        words: [O'N MING SO'M]
+        pick: '84'
+        years: [2017, 2017]
+        size: [144, 78]
+        estimates: {UNC: 2.5}
+        front: {subject: The state emblem, colors: [blue]}
+        back: {subject: The Senate building in Tashkent, text: ['2017']}
+        history: >-
+          The Senate stands on Independence Square, once the largest Lenin Square in the Soviet Union. The note appeared in the first
+          months of President Mirziyoyev's economic reforms.
+      - id: uz-2013-50000
+        value: 50000
+        words: [ELLIK MING SO'M]
+        pick: '85'
+        years: [2017, 2017]
+        size: [144, 78]
+        estimates: {UNC: 8}
+        front: {subject: Storks on the Ezgulik arch, colors: [purple]}
+        back: {subject: The Palace of Forums in Tashkent, text: ['2017']}
+        history: Storks, a sign of peace, fly over the arch at the entrance to Independence Square. The note came out just before the
+          sum's official value was halved.
+      - id: uz-2013-2000-2021
+        value: 2000
+        words: [IKKI MING SO'M]
+        pick: '87'
+        years: [2021, null]
+        size: [142, 69]
+        estimates: {UNC: 1}
+        front: {subject: The Ark of Bukhara, colors: [red, pink]}
+        back: {subject: 'The ruins of Paykend, with a camel'}
+        history: The Ark was the fortress of Bukhara's emirs until 1920. Paykend was a merchant city on the caravan road. This is the
+          cheapest note of the Silk Road set.
+      - id: uz-2013-5000-2021
+        value: 5000
+        words: [BESH MING SO'M]
+        pick: '88'
+        years: [2021, null]
+        size: [142, 69]
+        estimates: {UNC: 1.5}
+        front: {subject: The Sher-Dor Madrasa in Samarkand, colors: [green]}
+        back: {subject: The site of Afrasiab and its pottery}
+        history: Afrasiab is the mound of old Samarkand, destroyed by Genghis Khan in 1220. The tiled college on the front was built
+          four centuries later in the new city.
+      - id: uz-2013-10000-2021
+        value: 10000
+        words: [O'N MING SO'M]
+        pick: '89'
+        years: [2021, null]
+        size: [147, 69]
+        estimates: {UNC: 2.5}
+        front: {subject: The Kukeldash Madrasa in Tashkent, colors: [blue]}
+        back: {subject: The site of Shashtepa and its pottery}
+        history: >-
+          The sixteenth-century college stands beside the capital's Chorsu bazaar. Shashtepa is counted as the oldest settlement within
+          the city, and gives Tashkent its claim to great age.
