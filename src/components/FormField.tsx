@@ -1,0 +1,31 @@
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface Props<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A TextField bound to a react-hook-form field. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: Props<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      errorMessage={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTheme } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const INPUT_CLASSES = 'font-regular text-base text-foreground outline-none';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  errorMessage?: string;
+}
+
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderClass = isFocused ? 'border-primary' : 'border-outline';
+  const borderClass = errorMessage ? 'border-error' : validBorderClass;
+  const heightClass = inputProps.multiline ? 'min-h-28' : 'min-h-button';
+  const caption = errorMessage ?? hint;
+  return (
+    <View className="gap-1.5">
+      <Text variant="smallMedium">{label}</Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        onFocus={() => setIsFocused(true)}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        className={`rounded-button border bg-card p-3 ${INPUT_CLASSES} ${heightClass} ${borderClass}`}
+        {...inputProps}
+      />
+      {caption !== undefined && (
+        <Text
+          role={errorMessage ? 'alert' : undefined}
+          variant="caption"
+          color={errorMessage ? 'error' : 'secondary'}
+        >
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchFieldProps {
+  /** Also the field's accessibility label. */
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View className="flex-row items-center rounded-button border border-divider bg-card pl-3">
+      <Icon name="search" size={20} color="secondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={props.placeholder}
+        placeholderTextColor={colors.secondary}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_SEARCH_LENGTH}
+        className={`min-h-11 min-w-0 flex-1 px-2 ${INPUT_CLASSES}`}
+        {...props}
+      />
+      {props.value !== '' && (
+        <IconButton
+          icon="close"
+          color="secondary"
+          accessibilityLabel={t('common.clearSearch')}
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

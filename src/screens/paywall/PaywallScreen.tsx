@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BrandGradient } from '../../components/BrandGradient';
+import { Button } from '../../components/Button';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { QueryContent } from '../../components/QueryContent';
+import { Rosette } from '../../components/Rosette';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetAccountQuery } from '../../store/accountApi';
+import { useGetPlansQuery } from '../../store/billingApi';
+import type { PlanId } from '../../types';
+import { formatTime } from '../../utils/dates';
+import { Benefits } from './Benefits';
+import { PlanOptions } from './PlanOptions';
+import { PurchaseButton } from './PurchaseButton';
+import { usePaywallActions } from './usePaywallActions';
+
+const skeleton = (
+  <>
+    <Skeleton className="h-40" />
+    <Skeleton className="h-20" />
+    <Skeleton className="h-20" />
+  </>
+);
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const offerQuery = useGetPlansQuery();
+  const { data: account } = useGetAccountQuery();
+  const { purchase, restore, isPurchasing, isRestoring, feedback } =
+    usePaywallActions();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('annual');
+  const selectedPlan = offerQuery.data?.plans.find(
+    plan => plan.id === selectedPlanId,
+  );
+  const isAtFreeLimit =
+    account?.usage.scansLeft === 0 && !account.entitlement.isPremium;
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingBottom: bottom }}>
+      <FocusedStatusBar isOnDark />
+      <ScrollView bounces={false}>
+        <View className="overflow-hidden" style={{ paddingTop: top }}>
+          <BrandGradient isVertical from="accent" to="brand-deep" />
+          <Rosette
+            size={340}
+            color="on-brand"
+            opacity={0.2}
+            className="absolute -right-24 -top-14"
+          />
+          <View className="flex-row justify-between p-3">
+            <IconButton
+              icon="close"
+              color="on-brand"
+              className="bg-on-brand-tint"
+              accessibilityLabel={t('common.close')}
+              onPress={navigation.goBack}
+            />
+            <Button
+              isCompact
+              variant="inverseText"
+              label={t('paywall.restore')}
+              isLoading={isRestoring}
+              onPress={restore}
+            />
+          </View>
+          <View className="px-5 pb-5 pt-10">
+            <Text role="heading" variant="display" color="on-brand">
+              {t('paywall.title')}
+            </Text>
+            <Text color="on-brand-muted">{t('paywall.tagline')}</Text>
+          </View>
+        </View>
+        <View className="gap-5 px-4 pb-3 pt-5">
+          {isAtFreeLimit && (
+            <Notice
+              icon="schedule"
+              message={t('paywall.limitReached', {
+                time: formatTime(account.usage.resetsAt),
+              })}
+            />
+          )}
+          <QueryContent query={offerQuery} skeleton={skeleton}>
+            {offer => (
+              <>
+                <Benefits offer={offer} />
+                <PlanOptions
+                  offer={offer}
+                  selectedPlanId={selectedPlanId}
+                  onSelect={setSelectedPlanId}
+                />
+              </>
+            )}
+          </QueryContent>
+        </View>
+      </ScrollView>
+      <View className="gap-2.5 px-4 py-3">
+        {feedback && <Notice {...feedback} />}
+        {offerQuery.data && selectedPlan && (
+          <PurchaseButton
+            offer={offerQuery.data}
+            plan={selectedPlan}
+            entitlement={account?.entitlement}
+            isLoading={isPurchasing}
+            onPress={() => purchase(selectedPlan.id)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

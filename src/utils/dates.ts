@@ -1,0 +1,14 @@
+import dayjs from 'dayjs';
+
+/** Formats an ISO date or timestamp in local time: "Jan 17, 2027". */
+export function formatDate(date: string | Date): string {
+  return dayjs(date).format('MMM D, YYYY');
+}
+
+/** Formats the local time of an ISO timestamp with the device's 12 or 24 hour clock. */
+export function formatTime(timestamp: string): string {
+  return new Date(timestamp).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
