@@ -1,0 +1,26 @@
+import { PendingUploadsScreen } from '../screens/scan/pending/PendingUploadsScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { SLIDE_UP_OPTIONS, Stack } from './Stack';
+
+export interface ScanParams {
+  /** Captures only the back, for this note. */
+  noteId?: string;
+  /** A failed scan that is discarded once the new one is submitted. */
+  replacedScanId?: string;
+}
+
+export type ScanRoutes = {
+  Scan: ScanParams | undefined;
+  PendingUploads: undefined;
+};
+
+export const scanScreens = (
+  <>
+    <Stack.Screen
+      name="Scan"
+      component={ScanScreen}
+      options={SLIDE_UP_OPTIONS}
+    />
+    <Stack.Screen name="PendingUploads" component={PendingUploadsScreen} />
+  </>
+);
