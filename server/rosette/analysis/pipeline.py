@@ -82,7 +82,7 @@ class Analyzer:
                 survey.read_at_scale(step)
             elif leaders:
                 survey.fit_outline(leaders[0])
-                survey.read_value_windows(leaders, 0)
+                survey.read_value_windows(leaders)
             evidence = survey.collect_evidence()
             ranking = self._matcher.rank_candidates([evidence])
         return evidence, ranking
@@ -142,7 +142,7 @@ class Analyzer:
         regions = serial_format.regions if serial_format and serial_format.side == side else ()
         windows = [survey.map_box(Box(*region)) for region in regions if isinstance(region, tuple)]
         return extract_serial(
-            self._readers.line_reader, survey.photo.pixels, evidence.lines, windows, serial_format
+            self._readers.line_reader, survey.pixels, evidence.lines, windows, serial_format
         )
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 import cv2
 
+from rosette.analysis.exposure import brighten_photo
 from rosette.analysis.findings import Box
 from rosette.analysis.geometry import (
     expand_quad,
@@ -19,7 +20,7 @@ from rosette.analysis.geometry import (
 )
 from rosette.analysis.images import Photo, Points
 from rosette.analysis.location.outlines import find_outlines
-from rosette.analysis.location.regions import list_numeral_boxes
+from rosette.analysis.location.regions import CORNERS, list_numeral_boxes
 from rosette.analysis.location.selection import select_outline, turn_upright
 from rosette.analysis.matching.colors import measure_color_shares
 from rosette.analysis.matching.evidence import SideEvidence, collect_evidence
@@ -55,6 +56,7 @@ class Survey:
         self._detected_quads: list[Points] = []
         self._all_lines: list[Line] = []
         self.outline = self._outlines[0]
+        self.pixels = brighten_photo(photo.pixels, self.outline.corners)
 
     def read_text(self) -> None:
         """Read the best outline; if it shows no issuer, look for the note in the whole photo."""
@@ -74,17 +76,16 @@ class Survey:
         """Detect again: a coarse scale finds very large numerals, a fine one small print."""
         self._read_region(expand_quad(self.outline.corners, 0.02, 0.04), pixel_count)
 
-    def read_value_windows(self, candidates: Sequence[Candidate], photo_index: int) -> None:
+    def read_value_windows(self, candidates: Sequence[Candidate]) -> None:
         """Read where the candidates print their value, which the detector often skips."""
         width, height = get_quad_size(self.outline.corners)
-        digit_count = min(max(len(c.note_type.numeral) for c in candidates if c.note_type), 6)
         boxes: list[Box] = []
         for candidate in candidates:
-            if candidate.note_type:
-                face = candidate.note_type.get_face(candidate.sides[photo_index].side)
+            if note_type := candidate.note_type:
+                face = note_type.get_face(candidate.sides[0].side)
                 boxes += [Box(*region) for region in face.words_at if isinstance(region, tuple)]
-                for region in face.numerals:
-                    boxes += list_numeral_boxes(region, digit_count, width / height)
+                for region in face.numerals or CORNERS:
+                    boxes += list_numeral_boxes(region, len(note_type.numeral), width / height)
         self._read_windows(boxes)
 
     def fit_outline(self, best: Candidate | None = None, photo_index: int = 0) -> None:
@@ -110,7 +111,7 @@ class Survey:
 
     def collect_evidence(self) -> SideEvidence:
         corners = self.outline.corners
-        thumbnail = warp_quad(self.photo.pixels, expand_quad(corners, -0.03, -0.05), (96, 48))
+        thumbnail = warp_quad(self.pixels, expand_quad(corners, -0.03, -0.05), (96, 48))
         return collect_evidence(
             self._matcher.vocabulary,
             self.list_lines(),
@@ -131,10 +132,10 @@ class Survey:
 
     def _read_region(self, region: Points, pixel_count: int) -> None:
         reader = self._readers.region_reader
-        quads = reader.detect_quads(self.photo.pixels, region, pixel_count)
+        quads = reader.detect_quads(self.pixels, region, pixel_count)
         new_quads = [quad for quad in quads if not _is_known(quad, self._detected_quads)]
         self._detected_quads += new_quads
-        self._all_lines += reader.read_quads(self.photo.pixels, new_quads, region, self._all_lines)
+        self._all_lines += reader.read_quads(self.pixels, new_quads, region, self._all_lines)
 
     def _read_windows(self, boxes: Iterable[Box]) -> None:
         quads: list[Points] = []
@@ -143,16 +144,16 @@ class Survey:
             if len(quads) < MAX_WINDOW_COUNT and not _is_known(quad, known + quads):
                 quads.append(quad)
         read_line = self._readers.line_reader.read_line
-        self._all_lines += [read_line(self.photo.pixels, quad, is_window=True) for quad in quads]
+        self._all_lines += [read_line(self.pixels, quad, is_window=True) for quad in quads]
 
     def _credit_issuer(self) -> tuple[float, list[Line]]:
         """Return the best issuer's credit, and the lines that earn it."""
         hits = self._matcher.vocabulary.find_words(self._all_lines)
-        credits = max(
+        word_credits = max(
             self._matcher.credit_issuers(hits).values(), key=lambda c: sum(c.values()), default={}
         )
-        lines = [hits[word].line for word, credit in credits.items() if credit > 0.3]
-        return sum(credits.values()), lines
+        lines = [hits[word].line for word, credit in word_credits.items() if credit > 0.8]
+        return sum(word_credits.values()), lines
 
     def _list_note_lines(self) -> list[Line]:
         inscriptions = self._credit_issuer()[1]

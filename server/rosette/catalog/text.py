@@ -5,7 +5,7 @@ import unicodedata
 from functools import cache
 
 # Letters that NFKD leaves whole, and letters that differ only in typeface between languages.
-_VARIANTS = str.maketrans("ŁØĐİЁЪѢЄЇيىےکڪةہھךםןףץ", "LODIЕЬЕЕІیییككهههכמנפצ", "ـ'’")
+_VARIANTS = str.maketrans("△∧ŁØĐİЁЪѢЄЇيىےکڪةہھךםןףץ", "ΔΛLODIЕЬЕЕІیییككهههכמנפצ", "ـ'’")
 _LOOK_ALIKES = str.maketrans("АВЕКМНОРСТУХІЈЅΑΒΕΖΗΙΚΜΝΟΡΤΥΧΓΠΦ", "ABEKMHOPCTYXIJSABEZHIKMNOPTYXГПФ")
 _TOKEN_PATTERN = re.compile(r"\d+|[^\W\d_]+")
 

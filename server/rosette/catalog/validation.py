@@ -36,7 +36,11 @@ def _check_type(note_type: NoteType) -> Iterator[str]:
     word_count = len(note_type.history.split())
     if word_count not in HISTORY_WORD_RANGE:
         yield f"series and type history total {word_count} words, expected 80 to 150"
+    yield from _check_varieties(note_type)
+    yield from _check_details(note_type)
 
+
+def _check_varieties(note_type: NoteType) -> Iterator[str]:
     first_year, last_year = note_type.years
     if last_year is not None and last_year < first_year:
         yield f"years {note_type.years} are in descending order"
@@ -49,6 +53,8 @@ def _check_type(note_type: NoteType) -> Iterator[str]:
         if variety.pick and variety.pick.startswith("P-"):
             yield f"pick {variety.pick!r} has the prefix 'P-'"
 
+
+def _check_details(note_type: NoteType) -> Iterator[str]:
     if note_type.serial:
         lengths = {len(parse_mask(mask).positions) for mask in note_type.serial.masks}
         for mask in note_type.serial.replacement:

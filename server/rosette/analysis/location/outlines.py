@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
+from rosette.analysis.exposure import brighten_photo
 from rosette.analysis.findings import Box
 from rosette.analysis.geometry import (
     get_aspect_ratio,
@@ -44,6 +45,7 @@ class Outline:
 def find_outlines(photo: Photo) -> list[Outline]:
     """Return the candidates, best first. The whole photo is always among them."""
     small = shrink_image(photo.pixels, WORKING_LONG_EDGE)
+    small = brighten_photo(small, get_image_corners(small))
     lab = cv2.cvtColor(small, cv2.COLOR_RGB2LAB)
     edges = find_edges(lab.astype(np.float32))
     sides = _list_side_combinations(edges)

@@ -3,6 +3,7 @@
 from rosette.analysis.findings import Box
 from rosette.catalog.entries import Region, Zone
 
+CORNERS: tuple[Zone, ...] = ("top-left", "top-right", "bottom-left", "bottom-right")
 _ZONE_CELLS: dict[Zone, tuple[int, int]] = {
     "top-left": (0, 0), "top": (1, 0), "top-right": (2, 0),
     "left": (0, 1), "center": (1, 1), "right": (2, 1),

@@ -4,10 +4,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from rosette.analysis.matching.dates import find_printed_years
-from rosette.analysis.matching.denominations import list_passages, weigh_numerals
+from rosette.analysis.matching.numerals import weigh_numerals
+from rosette.analysis.matching.passages import list_passages
 from rosette.analysis.matching.vocabulary import Vocabulary, WordHits
 from rosette.analysis.reading.lines import Line, Reading, measure_legibility
 from rosette.analysis.serials.fitting import may_be_serial
+from rosette.analysis.serials.voting import do_lines_overlap
 from rosette.catalog.text import get_script
 
 
@@ -35,12 +37,18 @@ def collect_evidence(
     aspect_ratio: float | None,
 ) -> SideEvidence:
     serial_lines = [line for line in lines if may_be_serial(line)]
+    # A window or a second detection may cut a piece out of a serial, which is then no numeral.
+    other_lines = [
+        line
+        for line in lines
+        if not any(do_lines_overlap(line, serial_line) for serial_line in serial_lines)
+    ]
     return SideEvidence(
         lines=lines,
         word_hits=vocabulary.find_words(lines),
-        numerals=weigh_numerals(lines, short_edge),
+        numerals=weigh_numerals(other_lines, short_edge),
         passages=list_passages(lines),
-        printed_years=find_printed_years([line for line in lines if line not in serial_lines]),
+        printed_years=find_printed_years(other_lines),
         serial_lines=serial_lines,
         digit_scripts=_count_native_digits(lines),
         legibility=sum(measure_legibility(line.best_reading) for line in lines),

@@ -4,14 +4,15 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from rosette.analysis.matching.denominations import STANDARD_VALUES, Lexicon, build_lexicon
 from rosette.analysis.matching.evidence import SideEvidence
+from rosette.analysis.matching.number_words import STANDARD_VALUES, Lexicon
 from rosette.analysis.matching.scoring import IssuerScorer, SideScore, score_digit_scripts
+from rosette.analysis.matching.serial_shapes import SerialShapes
 from rosette.analysis.matching.vocabulary import Vocabulary, WordHits, list_issuer_phrases
 from rosette.catalog import Catalog, NoteType
 from rosette.catalog.entries import IssuerEntry, Rarity, Tender
 
-MAX_ISSUER_COUNT = 8
+MAX_ISSUER_COUNT = 12
 ISSUER_SCORE_WINDOW = 9
 UNCATALOGUED_PRIOR = -2.2
 _RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
@@ -36,12 +37,13 @@ class Candidate:
 class Matcher:
     def __init__(self, catalog: Catalog) -> None:
         self.vocabulary = Vocabulary(catalog)
+        self._serial_shapes = SerialShapes(catalog)
         self._issuers = catalog.issuers
         self._types: dict[str, list[NoteType]] = defaultdict(list)
         for note_type in catalog.types.values():
             self._types[note_type.issuer.id].append(note_type)
         self._lexicons: dict[str, Lexicon] = {
-            issuer.id: build_lexicon(issuer, self._types[issuer.id])
+            issuer.id: Lexicon(issuer, self._types[issuer.id])
             for issuer in catalog.issuers.values()
         }
 
@@ -51,7 +53,7 @@ class Matcher:
         for word, hit in hits.items():
             for issuer_id in self.vocabulary.issuer_ids_by_word[word]:
                 bounds[issuer_id] += self.vocabulary.weights[word] * hit.strength
-        leaders = sorted(bounds, key=lambda key: (-bounds[key], key))[: 3 * MAX_ISSUER_COUNT]
+        leaders = sorted(bounds, key=lambda key: (-bounds[key], key))[: 2 * MAX_ISSUER_COUNT]
         return {
             issuer_id: self.vocabulary.credit_words(
                 self.vocabulary.phrases_by_issuer[issuer_id], hits
@@ -70,8 +72,10 @@ class Matcher:
     def _select_issuers(self, evidence: Sequence[SideEvidence]) -> list[IssuerEntry]:
         scores: dict[str, float] = defaultdict(float)
         for side in evidence:
-            for issuer_id, credits in self.credit_issuers(side.word_hits).items():
-                scores[issuer_id] += sum(credits.values())
+            for issuer_id, word_credits in self.credit_issuers(side.word_hits).items():
+                scores[issuer_id] += sum(word_credits.values())
+            for issuer_id, score in self._serial_shapes.score_issuers(side.serial_lines).items():
+                scores[issuer_id] += score
             for issuer in self._issuers.values():
                 scores[issuer.id] += score_digit_scripts(issuer, side)
         ranked = sorted(scores, key=lambda key: -scores[key])[:MAX_ISSUER_COUNT]

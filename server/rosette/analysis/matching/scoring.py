@@ -1,7 +1,6 @@
 """Scores one issuer's types against one photo. Scores add up like log-likelihood ratios."""
 
 import math
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
@@ -9,20 +8,17 @@ import numpy as np
 
 from rosette.analysis.matching.colors import measure_color_agreement
 from rosette.analysis.matching.dates import is_within_years, list_issue_years
-from rosette.analysis.matching.denominations import (
-    Lexicon,
-    get_numeral_evidence,
-    weigh_number_words,
-)
 from rosette.analysis.matching.evidence import SideEvidence
-from rosette.analysis.matching.vocabulary import Vocabulary, list_side_independent_phrases
-from rosette.analysis.serials.fitting import count_longest_digit_run, fit_line
-from rosette.catalog.entries import IssuerEntry, SerialFormat, Side
-from rosette.catalog.masks import parse_mask
+from rosette.analysis.matching.number_words import Lexicon
+from rosette.analysis.matching.numerals import get_numeral_evidence
+from rosette.analysis.matching.serial_shapes import score_serial_format
+from rosette.analysis.matching.vocabulary import Vocabulary, list_imprints
+from rosette.catalog.entries import SIDES, IssuerEntry, SerialFormat, Side
 from rosette.catalog.models import NoteType
 from rosette.catalog.text import get_script
 
 OTHER_SIDE_FACTOR = 0.7
+UNIT_FACTOR = 0.7
 ISSUER_NAME_FACTOR = 0.85
 COLOR_SCORE_BY_AGREEMENT = ((0.05, 0.4, 0.8), (-1.8, 0, 1))
 ASPECT_SCORE_BY_DEVIATION = ((0.03, 0.09, 0.2), (0.4, 0, -1))
@@ -30,10 +26,10 @@ ASPECT_SCORE_BY_DEVIATION = ((0.03, 0.09, 0.2), (0.4, 0, -1))
 
 @dataclass(frozen=True)
 class SideScore:
-    """`credits` is each word's contribution to `text`."""
+    """`word_credits` is each word's contribution to `text`."""
 
     side: Side
-    credits: dict[str, float]
+    word_credits: dict[str, float]
     text: float
     numeral: float
     words: float
@@ -56,36 +52,50 @@ class IssuerScorer:
     ) -> None:
         self._vocabulary = vocabulary
         self._evidence = evidence
-        self._name_credits = vocabulary.credit_words(issuer.printed_names, evidence.word_hits)
+        self._lexicon = lexicon
+        self._word_credits: dict[tuple[str, ...], dict[str, float]] = {}
         self._serial_scores: dict[tuple[str, ...], float] = {}
         self.script_score = score_digit_scripts(issuer, evidence)
-        self.number_words = weigh_number_words(evidence.passages, lexicon)
+        self.number_words = lexicon.weigh_values(evidence.passages)
 
     def score_type(self, note_type: NoteType) -> tuple[SideScore, SideScore]:
         """Return the scores of the photo as the type's front and as its back."""
-        hits = self._evidence.word_hits
-        shared = self._vocabulary.credit_words(list_side_independent_phrases(note_type), hits)
-        front = self._vocabulary.credit_words(note_type.front.text, hits)
-        back = self._vocabulary.credit_words(note_type.back.text, hits)
-        return (
-            self._score_side(
-                note_type, "front", _merge_credits(front, back, shared, self._name_credits)
-            ),
-            self._score_side(
-                note_type, "back", _merge_credits(back, front, shared, self._name_credits)
-            ),
+        front, back = (self._credit_words(note_type.get_face(side).text) for side in SIDES)
+        value_words = self._credit_words(note_type.words)
+        own_units = {word: value_words[word] for word in value_words.keys() & self._lexicon.units}
+        shared = _merge_credits(
+            (1, own_units),
+            (1, self._credit_words(list_imprints(note_type))),
+            (UNIT_FACTOR, self._credit_words(note_type.currency.printed)),
+            (ISSUER_NAME_FACTOR, self._credit_words(note_type.issuer.printed_names)),
+        )
+        as_front = _merge_credits((1, shared), (1, front), (OTHER_SIDE_FACTOR, back))
+        as_back = _merge_credits((1, shared), (1, back), (OTHER_SIDE_FACTOR, front))
+        return self._score_side(note_type, "front", as_front), self._score_side(
+            note_type, "back", as_back
         )
 
-    def _score_side(self, note_type: NoteType, side: Side, credits: dict[str, float]) -> SideScore:
+    def _credit_words(self, phrases: tuple[str, ...]) -> dict[str, float]:
+        if phrases not in self._word_credits:
+            hits = self._evidence.word_hits
+            self._word_credits[phrases] = self._vocabulary.credit_words(phrases, hits)
+        return self._word_credits[phrases]
+
+    def _score_side(
+        self, note_type: NoteType, side: Side, word_credits: dict[str, float]
+    ) -> SideScore:
         evidence = self._evidence
         colors = note_type.get_face(side).colors or note_type.front.colors
         agreement = measure_color_agreement(evidence.color_shares, colors)
         return SideScore(
             side=side,
-            credits=credits,
-            text=sum(credits.values()) + self.script_score,
+            word_credits=word_credits,
+            text=sum(word_credits.values()) + self.script_score,
             numeral=get_numeral_evidence(note_type.numeral, evidence.numerals),
-            words=self.number_words.get(note_type.face_value, 0),
+            words=max(
+                self.number_words.get(value, 0)
+                for value in self._lexicon.spelled_values[note_type.id]
+            ),
             serial=self._score_serial(note_type.serial, side),
             year=_score_year(evidence.printed_years, note_type),
             color=0
@@ -98,8 +108,8 @@ class IssuerScorer:
         if serial_format is None:
             return 0
         if serial_format.masks not in self._serial_scores:
-            self._serial_scores[serial_format.masks] = score_serial_masks(
-                serial_format.masks, self._evidence
+            self._serial_scores[serial_format.masks] = score_serial_format(
+                serial_format, self._evidence.serial_lines
             )
         score = self._serial_scores[serial_format.masks]
         return score if side == serial_format.side else min(score, score / 2)
@@ -113,38 +123,10 @@ def score_digit_scripts(issuer: IssuerEntry, evidence: SideEvidence) -> float:
     return min(5, 0.9 * sum(evidence.digit_scripts.get(script, 0) for script in scripts))
 
 
-def score_serial_masks(mask_texts: Sequence[str], evidence: SideEvidence) -> float:
-    """Reward a fit by how particular it is; penalize a clear serial that has no fit."""
-    masks = [parse_mask(mask) for mask in mask_texts]
-    fits = [fit for line in evidence.serial_lines for fit in fit_line(line, masks)]
-    if fits:
-        return max(
-            min(3, 0.16 * len(fit.text) + 0.45 * sum(not c.isdecimal() for c in fit.text))
-            * fit.mean_weight**2
-            for fit in fits
-        )
-    digit_counts = [sum(allowed.isdecimal() for allowed in mask.positions) for mask in masks]
-    clear_readings = (
-        line.best_reading for line in evidence.serial_lines if line.best_reading.confidence > 0.93
-    )
-    longest = max(map(count_longest_digit_run, clear_readings), default=0)
-    return -1.5 if longest > max(digit_counts) else 0
-
-
-def _merge_credits(
-    own: dict[str, float],
-    other: dict[str, float],
-    shared: dict[str, float],
-    names: dict[str, float],
-) -> dict[str, float]:
+def _merge_credits(*weighted_credits: tuple[float, dict[str, float]]) -> dict[str, float]:
     merged: dict[str, float] = {}
-    for credits, factor in (
-        (own, 1),
-        (other, OTHER_SIDE_FACTOR),
-        (shared, 1),
-        (names, ISSUER_NAME_FACTOR),
-    ):
-        for word, credit in credits.items():
+    for factor, word_credits in weighted_credits:
+        for word, credit in word_credits.items():
             merged[word] = max(merged.get(word, 0), credit * factor)
     return merged
 

@@ -17,6 +17,7 @@ from rosette.catalog.text import fold_inscription, get_script
 
 IDEOGRAPHIC_SCRIPTS = ("CJK", "HIRAGANA", "KATAKANA")
 THAI_PIECE_LENGTH = 6
+WEIGHT_BY_LENGTH = {2: 0.12, 3: 0.35, 4: 0.6, 5: 0.75, 6: 0.9}
 MIN_SIMILARITY = 0.78
 MIN_READING_CONFIDENCE = 0.35
 
@@ -54,10 +55,11 @@ def list_issuer_phrases(issuer: IssuerEntry) -> tuple[str, ...]:
     return (*issuer.printed_names, *units)
 
 
-def list_side_independent_phrases(note_type: NoteType) -> tuple[str, ...]:
+def list_imprints(note_type: NoteType) -> tuple[str, ...]:
+    """Return the printer's and the signers' names, which may stand on either side."""
     imprints = note_type.printer.imprints if note_type.printer else ()
     signers = {name for variety in note_type.varieties for name in variety.signatures}
-    return (*note_type.currency.printed, *imprints, *sorted(signers))
+    return (*imprints, *sorted(signers))
 
 
 class Vocabulary:
@@ -68,7 +70,7 @@ class Vocabulary:
         for note_type in catalog.types.values():
             self.phrases_by_issuer[note_type.issuer.id].update(
                 note_type.words,
-                list_side_independent_phrases(note_type),
+                list_imprints(note_type),
                 *(note_type.get_face(side).text for side in SIDES),
             )
         self.issuer_ids_by_word: dict[str, set[str]] = defaultdict(set)
@@ -103,14 +105,14 @@ class Vocabulary:
 
     def credit_words(self, phrases: Iterable[str], hits: WordHits) -> dict[str, float]:
         """Return each found word's weight, reduced where the rest of its phrase is missing."""
-        credits: dict[str, float] = {}
+        word_credits: dict[str, float] = {}
         for phrase in phrases:
             if coverage := self.measure_coverage(phrase, hits):
                 for word in split_words(phrase):
                     if word in hits:
                         credit = self.weights[word] * hits[word].strength * math.sqrt(coverage)
-                        credits[word] = max(credits.get(word, 0), credit)
-        return credits
+                        word_credits[word] = max(word_credits.get(word, 0), credit)
+        return word_credits
 
     def _search_reading(self, reading: Reading) -> Iterator[tuple[str, float]]:
         if reading.confidence < MIN_READING_CONFIDENCE:
@@ -159,5 +161,5 @@ def _weigh_word(word: str, issuer_count: int) -> float:
     if word.isdecimal():
         return 0.6
     is_ideographic = get_script(word[0]) in IDEOGRAPHIC_SCRIPTS
-    length_factor = 0.6 if is_ideographic else min(1, (len(word) - 1) / 6) ** 1.2
+    length_factor = 0.6 if is_ideographic else WEIGHT_BY_LENGTH.get(len(word), 1)
     return length_factor * max(0.8, 4.5 - math.log(issuer_count))

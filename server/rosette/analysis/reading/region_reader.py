@@ -25,6 +25,7 @@ MIN_LINE_HEIGHT = 7
 MIN_WORD_ASPECT_RATIO = 1.6
 MAX_TALL_NUMERAL_ASPECT_RATIO = 2.6
 PARALLEL_COSINE = 0.75
+DOUBTFUL_CONFIDENCE = 0.88
 DECISIVE_LEGIBILITY_MARGIN = 5
 # The recognizer's time is proportional to the sum of the lines' aspect ratios.
 ASPECT_RATIO_BUDGET = 130
@@ -51,6 +52,7 @@ class RegionReader:
         lines: list[Line] = []
         for axis in _group_by_axis(words):
             lines += self._read_axis(pixels, axis, known_lines)
+        lines = self._reverse_doubtful_lines(pixels, lines, known_lines)
 
         upright = find_upright_direction([*known_lines, *lines])
         for quad in quads:
@@ -87,6 +89,20 @@ class RegionReader:
             return _get_legibility(item[1]) + (min(abs(margin), 1) if agrees else 0)
 
         return [max(lines.items(), key=rank_turn)[1] for lines in alternatives]
+
+    def _reverse_doubtful_lines(
+        self, pixels: Pixels, lines: list[Line], known_lines: Sequence[Line]
+    ) -> list[Line]:
+        """Lines across the main text run up one edge of a note and down the other."""
+        upright = find_upright_direction([*known_lines, *lines])
+        checked = []
+        for line in lines:
+            is_across = upright is not None and abs(get_direction(line.corners) @ upright) < 0.5
+            options = [line]
+            if is_across and line.best_reading.confidence < DOUBTFUL_CONFIDENCE:
+                options.append(self._line_reader.read_line(pixels, turn_quad(line.corners, 2)))
+            checked.append(max(options, key=_get_legibility))
+        return checked
 
     def _read_short_line(self, pixels: Pixels, quad: Points) -> Line:
         """Read upright, then sideways: large numerals often run along a short edge."""

@@ -1,0 +1,63 @@
+"""Evidence for a series from the shape of the serial that was read."""
+
+import math
+from collections import defaultdict
+from collections.abc import Sequence
+
+from rosette.analysis.reading.lines import Line
+from rosette.analysis.serials.fitting import count_longest_digit_run, fit_line
+from rosette.catalog import Catalog
+from rosette.catalog.checksums import has_valid_checksum
+from rosette.catalog.entries import SerialFormat
+from rosette.catalog.masks import SerialMask, parse_mask
+from rosette.catalog.text import fold_text
+
+MAX_SCORE = 3
+CHECKSUM_SCORE = 1.5
+MISFIT_SCORE = -1.5
+CLEAR_READING_CONFIDENCE = 0.93
+
+
+class SerialShapes:
+    """Finds the issuers whose formats a clear serial fits exactly."""
+
+    def __init__(self, catalog: Catalog) -> None:
+        self._issuer_ids: dict[int, dict[SerialMask, set[str]]] = defaultdict(
+            lambda: defaultdict(set)
+        )
+        for note_type in catalog.types.values():
+            for mask in map(parse_mask, note_type.serial.masks if note_type.serial else ()):
+                self._issuer_ids[len(mask.positions)][mask].add(note_type.issuer.id)
+
+    def score_issuers(self, serial_lines: Sequence[Line]) -> dict[str, float]:
+        """The fewer issuers share a shape, the more it says about each."""
+        scores: dict[str, float] = {}
+        for reading in (line.best_reading for line in serial_lines):
+            text = fold_text(reading.text).replace(" ", "")
+            candidates = self._issuer_ids.get(len(text), {})
+            issuer_ids = {
+                key for mask, ids in candidates.items() if mask.matches(text) for key in ids
+            }
+            for issuer_id in issuer_ids:
+                score = max(0.3, MAX_SCORE - 0.7 * math.log(len(issuer_ids))) * reading.confidence
+                scores[issuer_id] = max(scores.get(issuer_id, 0), score)
+        return scores
+
+
+def score_serial_format(serial_format: SerialFormat, serial_lines: Sequence[Line]) -> float:
+    """Reward a fit by how particular it is; penalize a clear serial that has no fit."""
+    masks = [parse_mask(mask) for mask in serial_format.masks]
+    scores = []
+    for fit in (fit for line in serial_lines for fit in fit_line(line, masks)):
+        letter_count = sum(not character.isdecimal() for character in fit.text)
+        score = min(MAX_SCORE, 0.16 * len(fit.text) + 0.45 * letter_count)
+        if serial_format.checksum and has_valid_checksum(serial_format.checksum, fit.text):
+            score += CHECKSUM_SCORE
+        scores.append(score * fit.mean_weight**2)
+    if scores:
+        return max(scores)
+    digit_counts = [sum(allowed.isdecimal() for allowed in mask.positions) for mask in masks]
+    readings = (line.best_reading for line in serial_lines)
+    clear = (reading for reading in readings if reading.confidence > CLEAR_READING_CONFIDENCE)
+    longest = max(map(count_longest_digit_run, clear), default=0)
+    return MISFIT_SCORE if longest > max(digit_counts) else 0
