@@ -2,13 +2,14 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from math import inf
+from math import ceil, inf
 
 from rosette.analysis.measurements import SideMeasurements
 from rosette.analysis.report import GradeRange
 from rosette.catalog.entries import Grade
 
 GRADES = list(Grade)
+UNKNOWNS_PER_STEP = 3
 
 
 @dataclass(frozen=True)
@@ -34,8 +35,8 @@ CRITERIA = (
         (
             WearLevel(0, Grade.UNCIRCULATED, "no clear folds"),
             WearLevel(1, Grade.EXTREMELY_FINE, "one fold"),
-            WearLevel(3, Grade.VERY_FINE, "a few folds"),
-            WearLevel(inf, Grade.FINE, "many folds"),
+            WearLevel(2, Grade.VERY_FINE, "two folds"),
+            WearLevel(inf, Grade.FINE, "several folds"),
         ),
     ),
     Criterion(
@@ -61,9 +62,9 @@ CRITERIA = (
         "stains",
         lambda side: side.soiling,
         (
-            WearLevel(0.03, Grade.UNCIRCULATED, "no clear stains"),
-            WearLevel(0.08, Grade.EXTREMELY_FINE, "light soiling"),
-            WearLevel(0.2, Grade.VERY_FINE, "some stains or dirt"),
+            WearLevel(0.01, Grade.UNCIRCULATED, "no clear stains"),
+            WearLevel(0.03, Grade.EXTREMELY_FINE, "light soiling"),
+            WearLevel(0.1, Grade.VERY_FINE, "some stains or dirt"),
             WearLevel(inf, Grade.FINE, "heavy stains or dirt"),
         ),
     ),
@@ -77,14 +78,16 @@ def estimate_grade(sides: Sequence[SideMeasurements]) -> GradeRange | None:
     levels = {criterion.name: _find_wear_level(criterion, sides) for criterion in CRITERIA}
     seen_levels = [level for level in levels.values() if level]
     hidden_names = [name for name, level in levels.items() if not level]
-    best_grades = [level.best_grade for level in seen_levels] or [Grade.ABOUT_UNCIRCULATED]
-    high_index = min(map(GRADES.index, best_grades))
+    best_grades = (level.best_grade for level in seen_levels)
+    high = min(best_grades, key=GRADES.index, default=Grade.UNCIRCULATED)
     has_one_side = len(sides) == 1
-    step_count = 1 + (len(hidden_names) + has_one_side + 1) // 2
+    # Light folds often escape a photo, so seeing no wear is weaker evidence than seeing some.
+    step_count = 2 if high is Grade.UNCIRCULATED else 1
+    step_count += ceil((len(hidden_names) + has_one_side) / UNKNOWNS_PER_STEP)
     return GradeRange(
-        low=GRADES[max(high_index - step_count, 0)],
-        high=GRADES[high_index],
-        explanation=_explain_grade(seen_levels, hidden_names, has_one_side, GRADES[high_index]),
+        low=GRADES[max(GRADES.index(high) - step_count, 0)],
+        high=high,
+        explanation=_explain_grade(seen_levels, hidden_names, has_one_side, high),
     )
 
 

@@ -15,6 +15,7 @@ ESTIMATE_DATE = date(2027, 1, 10)
 """When the catalog's estimates were last revised."""
 
 UNGRADED_RANGE = (Grade.FINE, Grade.EXTREMELY_FINE)
+UNWORN_GRADES = {Grade.ABOUT_UNCIRCULATED, Grade.UNCIRCULATED}
 LOWER_GRADE_FACTOR = 0.65
 HIGHER_GRADE_FACTOR = 1.3
 MARKET_SPREAD = 0.2
@@ -123,8 +124,10 @@ def _price_type(
     face = get_face_usd(note_type, units_per_usd)
     ranges = []
     for variety in select_most_common(varieties):
-        low, high = (_get_collector_price(note_type, variety, grade, face) for grade in grades)
-        if high or face:
+        low, high = (_get_collector_price(variety, grade, face) for grade in grades)
+        if face and _is_ordinary_circulating_note(note_type, variety, grades):
+            ranges.append(PriceRange(low=face, high=face, face=face))
+        elif high or face:
             ranges.append(
                 PriceRange(
                     low=max(_round_price(low * (1 - MARKET_SPREAD)), face or 0),
@@ -135,15 +138,21 @@ def _price_type(
     return _merge_ranges(ranges) if ranges else None
 
 
-def _get_collector_price(
-    note_type: NoteType, variety: Variety, grade: Grade, face: float | None
-) -> float:
+def _is_ordinary_circulating_note(
+    note_type: NoteType, variety: Variety, grades: tuple[Grade, Grade]
+) -> bool:
+    """Whether the note is current, has a premium only when unworn, and may well be worn."""
+    low, high = grades
+    may_be_worn = (
+        GRADES.index(low) < GRADES.index(Grade.EXTREMELY_FINE) or high not in UNWORN_GRADES
+    )
+    is_current = note_type.tender is Tender.CURRENT
+    return is_current and may_be_worn and variety.estimates.keys() <= UNWORN_GRADES
+
+
+def _get_collector_price(variety: Variety, grade: Grade, face: float | None) -> float:
     """Return 0 where collectors pay no premium over `face`."""
     if not variety.estimates:
-        return 0
-    unworn_grades = {Grade.ABOUT_UNCIRCULATED, Grade.UNCIRCULATED}
-    is_ordinary = note_type.tender is Tender.CURRENT and variety.estimates.keys() <= unworn_grades
-    if face and is_ordinary and grade not in unworn_grades:
         return 0
     price = interpolate_price(variety.estimates, grade)
     return price if price > (face or 0) else 0
@@ -179,7 +188,10 @@ def _get_fancy_premium(fancy_serials: Sequence[FancySerial], country_code: str |
 def _explain_basis(note_type: NoteType, prices: PriceRange, is_face: bool, is_graded: bool) -> str:
     condition = "in this condition" if is_graded else "in average circulated condition"
     if is_face and note_type.tender is Tender.CURRENT:
-        return f"An ordinary note {condition} is worth its face value."
+        return (
+            "An ordinary note from circulation is worth its face value. Collectors pay more only "
+            "for flawless examples."
+        )
     if is_face:
         return f"A note like this {condition} is worth what the bank exchanges it for."
     if prices.low == prices.face:

@@ -11,21 +11,21 @@ from tests.analysis.assessment.builders import (
 )
 
 
-def test_two_flawless_photos_give_about_uncirculated_to_uncirculated():
+def test_two_flawless_photos_give_extremely_fine_to_uncirculated():
     grade = estimate_grade([CLEAR_PHOTO, CLEAR_PHOTO])
 
-    assert (grade.low, grade.high) == (Grade.ABOUT_UNCIRCULATED, Grade.UNCIRCULATED)
+    assert (grade.low, grade.high) == (Grade.EXTREMELY_FINE, Grade.UNCIRCULATED)
 
 
 def test_one_side_widens_the_range():
-    assert estimate_grade([CLEAR_PHOTO]).low is Grade.EXTREMELY_FINE
+    assert estimate_grade([CLEAR_PHOTO]).low is Grade.VERY_FINE
 
 
 @pytest.mark.parametrize(
     ("wear", "expected_high", "expected_phrase"),
     [
         ({"fold_count": 1}, Grade.EXTREMELY_FINE, "one fold"),
-        ({"fold_count": 5}, Grade.FINE, "many folds"),
+        ({"fold_count": 5}, Grade.FINE, "several folds"),
         ({"corner_loss": 0.04}, Grade.VERY_FINE, "rounded or bent corners"),
         ({"edge_loss": 0.06}, Grade.FINE, "ragged edges"),
         ({"soiling": 0.5}, Grade.FINE, "heavy stains"),
@@ -41,7 +41,7 @@ def test_wear_on_either_side_limits_the_grade(wear, expected_high, expected_phra
 def test_photo_that_shows_nothing_gives_a_wide_range_and_says_why():
     grade = estimate_grade([BLURRY_PHOTO])
 
-    assert (grade.low, grade.high) == (Grade.VERY_GOOD, Grade.ABOUT_UNCIRCULATED)
+    assert (grade.low, grade.high) == (Grade.FINE, Grade.UNCIRCULATED)
     assert "could not be judged" in grade.explanation
 
 

@@ -26,6 +26,10 @@ def test_worn_note_in_circulation_is_worth_its_face_value():
     assert "face value" in value.explanation
 
 
+def test_note_in_circulation_that_may_be_worn_is_worth_its_face_value():
+    assert make_report(make_findings()).value.basis is ValueBasis.FACE
+
+
 def test_uncirculated_note_takes_the_dated_estimate():
     value = make_report(make_findings(), grade=Grade.UNCIRCULATED).value
 

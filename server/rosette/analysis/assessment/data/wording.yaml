@@ -2,8 +2,8 @@
 
 # Found anywhere in a line, allowing about one misread character in eight.
 replica_phrases:
-  - FOR MOTION PICTURE USE
-  - MOTION PICTURE PURPOSES
+  - MOTION PICTURE
+  - PROP USE ONLY
   - FOR CINEMATIC USE
   - FOR MOVIE USE ONLY
   - MOVIE MONEY

@@ -1,6 +1,8 @@
 """Traces the paper's outline against the background, to measure worn corners and edges."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
+from statistics import fmean
 
 import cv2
 import numpy as np
@@ -20,7 +22,7 @@ MIN_CONTRAST = 35
 MIN_PLAIN_BACKGROUND_SHARE = 0.93
 END_LENGTH = 24
 
-Floats = NDArray[np.float64]
+Depths = NDArray[np.float64]
 
 
 @dataclass(frozen=True)
@@ -30,12 +32,12 @@ class Edge:
     `ideal_depths` is a smooth fit of them: the edge as cut, allowing for curl and perspective.
     """
 
-    depths: Floats
-    ideal_depths: Floats
+    depths: Depths
+    ideal_depths: Depths
 
 
 def measure_outline(side: RectifiedSide) -> tuple[float | None, float | None]:
-    """Return the mean corner loss and edge loss; each needs two measurable corners or edges."""
+    """Return the mean corner loss and the worst edge loss; each needs two measurable ones."""
     image = _warp_with_background(side)
     edges = [_trace_edge(np.rot90(image, turns)[: OUTSET + INSET]) for turns in range(4)]
     corner_losses = [
@@ -44,7 +46,7 @@ def measure_outline(side: RectifiedSide) -> tuple[float | None, float | None]:
         if edge and following
     ]
     edge_losses = [_measure_edge(edge) for edge in edges if edge]
-    return _average_losses(corner_losses), _average_losses(edge_losses)
+    return _summarize_losses(corner_losses, fmean), _summarize_losses(edge_losses, max)
 
 
 def _warp_with_background(side: RectifiedSide) -> Pixels:
@@ -92,5 +94,5 @@ def _measure_corner(edge: Edge, following: Edge) -> float:
     return float(np.hypot(column_gaps, np.maximum(edge.depths - corner_depth, 0)).min())
 
 
-def _average_losses(losses: list[float]) -> float | None:
-    return round(float(np.mean(losses)) / SHORT_EDGE, 4) if len(losses) >= 2 else None
+def _summarize_losses(losses: list[float], reduce: Callable[[list[float]], float]) -> float | None:
+    return round(reduce(losses) / SHORT_EDGE, 4) if len(losses) >= 2 else None

@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 from msgspec.structs import replace
 
+from rosette.analysis.assessment.measuring.folds import count_folds
 from rosette.analysis.assessment.measuring.outline import measure_outline
 from rosette.analysis.assessment.measuring.quality import (
     measure_brightness,
@@ -11,7 +12,6 @@ from rosette.analysis.assessment.measuring.quality import (
     measure_sharpness,
 )
 from rosette.analysis.assessment.measuring.surface import (
-    count_folds,
     measure_margins,
     measure_soiling,
 )
@@ -37,11 +37,11 @@ def measure_side(side: RectifiedSide) -> SideMeasurements:
     corner_loss, edge_loss = measure_outline(side) if side.has_edges else (None, None)
     return replace(
         quality,
-        fold_count=count_folds(gray),
-        soiling=measure_soiling(pixels),
+        fold_count=count_folds(pixels),
+        soiling=measure_soiling(pixels, gray),
         corner_loss=corner_loss,
         edge_loss=edge_loss,
-        margins=measure_margins(gray) if side.has_edges else None,
+        margins=measure_margins(gray) if corner_loss is not None else None,
     )
 
 
@@ -49,5 +49,7 @@ def _scale_to_landscape(pixels: Pixels) -> Pixels:
     height, width = pixels.shape[:2]
     scale = WORKING_WIDTH / max(height, width)
     size = (max(round(width * scale), 1), max(round(height * scale), 1))
-    scaled = np.asarray(cv2.resize(pixels, size, interpolation=cv2.INTER_AREA), np.uint8)
+    # Area averaging is several times faster by a whole factor, so scale to twice the size first.
+    doubled = cv2.resize(pixels, (2 * size[0], 2 * size[1]), interpolation=cv2.INTER_LINEAR)
+    scaled = np.asarray(cv2.resize(doubled, size, interpolation=cv2.INTER_AREA), np.uint8)
     return np.ascontiguousarray(np.rot90(scaled)) if height > width else scaled
