@@ -9,10 +9,12 @@ from rosette import health
 from rosette.accounts import routes as account_routes
 from rosette.accounts.commands import accounts_group
 from rosette.album import routes as album_routes
+from rosette.analysis_commands import identify_images
 from rosette.api import create_api
 from rosette.billing import routes as billing_routes
 from rosette.billing.commands import plans_group
 from rosette.catalog_api import routes as catalog_routes
+from rosette.catalog_commands import catalog_group
 from rosette.config import load_config
 from rosette.error_handlers import register_error_handlers
 from rosette.extensions import db, jwt, limiter, mail, migrate, socketio
@@ -38,7 +40,7 @@ BLUEPRINTS = (
     billing_routes.blueprint,
     health.blueprint,
 )
-COMMANDS = (accounts_group, notes_group, plans_group, sales_group)
+COMMANDS = (accounts_group, catalog_group, identify_images, notes_group, plans_group, sales_group)
 
 
 def create_app(config_overrides: dict[str, Any] | None = None) -> Flask:
@@ -68,12 +70,12 @@ def create_app(config_overrides: dict[str, Any] | None = None) -> Flask:
 
 
 def _init_sockets(app: Flask) -> None:
-    # Redis pub/sub ignores the database number, so the channel separates environments.
-    environment = app.config["REDIS_URL"].rpartition("/")[2]
-    socketio.init_app(
+    # Redis pub/sub ignores the database number, so the channel includes it.
+    database_number = app.config["REDIS_URL"].rpartition("/")[2]
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
-        message_queue=app.config["SOCKET_MESSAGE_QUEUE"],
-        channel=f"rosette-{environment}",
+        message_queue=app.config["REDIS_URL"],
+        channel=f"{app.config['REDIS_NAMESPACE']}-{database_number}",
         async_mode="threading",
         transports=["websocket"],
         # The token travels in the handshake, so another origin gains nothing from cookies.

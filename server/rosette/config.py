@@ -15,6 +15,7 @@ DEFAULT_SETTINGS: dict[str, str | None] = {
     "SECRET_KEY": None,
     "DATABASE_URL": "postgresql:///rosette_dev",
     "REDIS_URL": "redis://localhost:6379/0",
+    "REDIS_NAMESPACE": "rosette",
     "STORAGE_URL": str(SERVER_DIRECTORY / "instance" / "images"),
     "PROXY_COUNT": "0",
     "LOG_LEVEL": "INFO",
@@ -81,5 +82,5 @@ def _derive_library_config(settings: dict[str, Any]) -> dict[str, Any]:
         "RATELIMIT_STORAGE_URI": settings["REDIS_URL"],
         "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_TIMEOUTS),
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
-        "SOCKET_MESSAGE_QUEUE": settings["REDIS_URL"],
+        "RATELIMIT_KEY_PREFIX": settings["REDIS_NAMESPACE"],
     }

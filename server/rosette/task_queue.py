@@ -32,8 +32,8 @@ def init_task_queue(app: Flask) -> None:
         # Without these, publishing to an unresponsive Redis blocks a request for over 25 s.
         broker_transport_options={**REDIS_TIMEOUTS, "max_retries": 0},
         task_publish_retry=False,
+        task_default_queue=app.config["REDIS_NAMESPACE"],
         task_ignore_result=True,
-        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
         # A pool process loads the recognition models before it reports that it is alive.
         worker_proc_alive_timeout=120,

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, RowMapping, distinct, func, select
+from sqlalchemy import ColumnElement, RowMapping, func, select
 
 from rosette.accounts.models import User
 from rosette.album.listing import TOTAL_VALUE_USD, NoteSort, load_notes
@@ -17,10 +17,10 @@ GROUP_TOTALS = (func.count().label("note_count"), TOTAL_VALUE_USD.label("value_u
 
 def get_album_totals(user: User) -> dict[str, Any]:
     categories = _group_by_category(user)
-    country_codes = select(distinct(Note.country_code).label("code")).filter_by(user_id=user.id)
+    country_codes = select(Note.country_code).filter_by(user_id=user.id).distinct().subquery()
     return {
         "note_count": sum(group["note_count"] for group in categories),
-        "country_count": db.session.scalar(select(func.count(country_codes.subquery().c.code))),
+        "country_count": db.session.scalar(select(func.count(country_codes.c.country_code))),
         "total_value_usd": sum(group["value_usd"] for group in categories),
         "categories": categories,
     }

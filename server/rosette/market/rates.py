@@ -2,13 +2,13 @@
 
 import csv
 import math
+import xml.etree.ElementTree as ET
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from functools import cache
 from pathlib import Path
 from urllib.request import urlopen
-from xml.etree import ElementTree
 
 from babel.numbers import get_currency_name, get_currency_precision, get_currency_symbol
 from sqlalchemy import func, select
@@ -102,7 +102,7 @@ def refresh_rates(feed_url: str) -> None:
 def parse_feed(document: bytes) -> list[Rate]:
     """Convert the ECB's units per euro to units per US dollar."""
     try:
-        day = ElementTree.fromstring(document).find(".//*[@time]")  # noqa: S314 (operator's feed)
+        day = ET.fromstring(document).find(".//*[@time]")  # noqa: S314 (operator's feed)
         if day is None:
             raise ValueError("no element has a time attribute")
         as_of = date.fromisoformat(day.attrib["time"])
@@ -110,7 +110,7 @@ def parse_feed(document: bytes) -> list[Rate]:
         if not all(0 < rate < math.inf for rate in per_euro.values()):
             raise ValueError("a rate is not a positive number")
         usd_per_euro = per_euro["USD"]
-    except (ElementTree.ParseError, KeyError, ValueError) as error:
+    except (ET.ParseError, KeyError, ValueError) as error:
         raise FeedError(f"FX_FEED_URL is not an ECB reference rate feed: {error!r}") from error
     per_euro["EUR"] = 1
     return [Rate(currency, rate / usd_per_euro, as_of) for currency, rate in per_euro.items()]

@@ -6,7 +6,7 @@ from sqlalchemy import update
 
 from rosette.extensions import db
 from rosette.notes.models import Note
-from rosette.notes.tasks import refresh_note_batch
+from rosette.notes.tasks import refresh_all_stale_notes
 
 notes_group = AppGroup("notes", help="Maintain the stored notes.")
 
@@ -18,7 +18,5 @@ def refresh_notes(includes_all: bool) -> None:
     if includes_all:
         db.session.execute(update(Note).values(catalog_version=None))
         db.session.commit()
-    last_id: str | None = ""
-    while last_id is not None:
-        last_id = refresh_note_batch(last_id)
+    refresh_all_stale_notes()
     click.echo("The notes are up to date.")

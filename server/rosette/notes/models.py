@@ -3,7 +3,7 @@ from datetime import date
 from enum import StrEnum
 
 import msgspec
-from sqlalchemy import Computed, Float, ForeignKey, Index, Text
+from sqlalchemy import Computed, Double, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from rosette.analysis.findings import Findings, MatchLevel
@@ -41,8 +41,8 @@ class Certificate:
 def _map_money(name: str) -> Mapped[Money | None]:
     return composite(
         Money,
-        mapped_column(f"{name}_amount", Float),
-        mapped_column(f"{name}_currency", Text),
+        mapped_column(f"{name}_amount", Double, nullable=True),
+        mapped_column(f"{name}_currency", Text, nullable=True),
         return_none_on=lambda amount, _currency: amount is None,
     )
 
@@ -77,9 +77,9 @@ class Note(Base):
     acquired_on: Mapped[date | None]
     storage_location: Mapped[str] = mapped_column(default="")
     certificate: Mapped[Certificate | None] = composite(
-        mapped_column("certificate_company", Text),
-        mapped_column("certificate_grade", Text),
-        mapped_column("certificate_number", Text),
+        mapped_column("certificate_company", Text, nullable=True),
+        mapped_column("certificate_grade", Text, nullable=True),
+        mapped_column("certificate_number", Text, nullable=True),
     )
 
     # Derived from the above by `refresh_note`, for lists, filters and totals.
@@ -92,7 +92,9 @@ class Note(Base):
     year: Mapped[int | None]
     type_first_year: Mapped[int | None]
     type_last_year: Mapped[int | None]
-    filter_year: Mapped[int | None] = mapped_column(Computed("coalesce(year, type_first_year)"))
+    filter_year: Mapped[int | None] = mapped_column(
+        Computed("coalesce(year, type_first_year)", persisted=True)
+    )
     serial: Mapped[str | None]
     is_star: Mapped[bool]
     is_replacement: Mapped[bool]
@@ -100,7 +102,7 @@ class Note(Base):
     value_low_usd: Mapped[float | None]
     value_high_usd: Mapped[float | None]
     value_midpoint_usd: Mapped[float | None] = mapped_column(
-        Computed("(value_low_usd + value_high_usd) / 2")
+        Computed("(value_low_usd + value_high_usd) / 2", persisted=True)
     )
     value_basis: Mapped[NoteValueBasis | None]
     exact_value: Mapped[Money | None] = _map_money("exact_value")

@@ -14,7 +14,7 @@ from rosette.schemas import RequestSchema, create_enum_field, describe, match_pa
 YEAR_RANGE = validate.Range(1600, 2100)
 
 
-def _require_catalog_type(type_id: str) -> None:
+def require_catalog_type(type_id: str) -> None:
     if type_id not in get_catalog().types:
         raise ValidationError("Is not the id of a catalog type.")
 
@@ -63,7 +63,7 @@ class CertificateSchema(RequestSchema):
 
 class IdentityFields(RequestSchema):
     catalog_type_id = fields.String(
-        attribute="type_id", allow_none=True, validate=_require_catalog_type
+        attribute="type_id", allow_none=True, validate=require_catalog_type
     )
     manual_entry = fields.Nested(ManualEntrySchema, allow_none=True)
     year = fields.Integer(allow_none=True, strict=True, validate=YEAR_RANGE)

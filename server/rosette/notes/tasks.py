@@ -29,11 +29,17 @@ def refresh_exchange_rates() -> None:
 @celery.task
 def refresh_stale_notes(after_id: str = "") -> None:
     """Refresh one batch and queue the next behind any waiting scans."""
-    if last_id := refresh_note_batch(after_id):
+    if last_id := _refresh_batch(after_id):
         enqueue(refresh_stale_notes, last_id)
 
 
-def refresh_note_batch(after_id: str) -> str | None:
+def refresh_all_stale_notes() -> None:
+    last_id: str | None = ""
+    while last_id is not None:
+        last_id = _refresh_batch(last_id)
+
+
+def _refresh_batch(after_id: str) -> str | None:
     """Refresh the next stale notes in id order, and return the last id, or None at the end."""
     note_ids = db.session.scalars(
         select(Note.id).where(Note.id > after_id, _is_stale()).order_by(Note.id).limit(BATCH_SIZE)

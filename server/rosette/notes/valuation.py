@@ -55,9 +55,10 @@ def _get_sales_value(report: Report, low_usd: float, high_usd: float) -> ValueRa
 
 
 def _find_exact_face_value(report: Report, units_per_usd: UnitsPerUsd) -> Money | None:
-    if not (report.value and report.face_value and report.currency_code in units_per_usd):
+    currency = report.currency_code or ""
+    if not (report.value and report.face_value and currency in units_per_usd):
         return None
-    face_value = Money(report.face_value, report.currency_code)
+    face_value = Money(report.face_value, currency)
     face_usd = convert_to_usd(face_value, units_per_usd)
     bounds = (report.value.low_usd, report.value.high_usd)
     return face_value if all(math.isclose(bound, face_usd) for bound in bounds) else None

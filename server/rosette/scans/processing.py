@@ -73,7 +73,7 @@ def run_analysis(claim: Claim) -> None:
     originals = scan.list_images(ImageKind.ORIGINAL, ImageKind.ADDED)
     db.session.commit()
 
-    analyzer: PhotoAnalyzer = current_app.extensions["analyzer"]
+    analyzer: PhotoAnalyzer = current_app.extensions["get_analyzer"]()
     try:
         analysis = analyzer.analyze([_load_photo(image) for image in originals])
     except AnalysisFailedError as error:
