@@ -1,0 +1,163 @@
+id: cn-central-bank-of-china
+name: Central Bank of China
+country: China
+country_code: CN
+region: Asia
+years: [1928, 1949]
+defunct: true
+printed_names: [THE CENTRAL BANK OF CHINA, 中央銀行]
+languages: [en, zh_Hant]
+currencies:
+  yuan: {unit: Yuan, plural: Yuan, printed: [YUAN, DOLLARS, 圓, CENTS]}
+  customs: {unit: Customs Gold Unit, plural: Customs Gold Units, printed: [CUSTOMS GOLD UNITS, CUSTOMS GOLD UNIT, 關金]}
+history: >-
+  The Nationalist government founded its central bank in Shanghai in 1928. War with Japan and then with the Communists drove it into
+  one of history's worst inflations, through three currencies, before it retreated to Taiwan in 1949.
+number_words: {壹: 1, 伍: 5, 拾: 10, 貳拾: 20, 伍拾: 50, 壹佰: 100, 伍佰: 500, 壹仟: 1000}
+series:
+  - id: cn-central-1936
+    name: National currency
+    years: [1936, 1945]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [中央銀行, 中華民國]}
+    back: {text: [THE CENTRAL BANK OF CHINA, NATIONAL CURRENCY, GENERAL MANAGER]}
+    serial: {masks: ['######', '@######', '@######@', '@@######', '@/@######@', '######@/@']}
+    features:
+      - {id: engraving}
+      - {id: guilloche}
+      - {id: seal}
+    history: >-
+      China left the silver standard in 1935 and made the notes of its government banks legal tender. They were ordered from the best
+      engravers in London and New York, with Chinese on one side and English on the other, and nearly all show Sun Yat-sen. Eight years
+      of war with Japan destroyed their value. American airmen and marines brought home bundles.
+    types:
+      - id: cn-central-1936-1
+        value: 1
+        words: [壹圓, ONE YUAN]
+        pick: '212'
+        years: [1936, 1936]
+        printer: de-la-rue
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Sun Yat-sen and an ancient bronze vessel, colors: [orange, black]}
+        back: {subject: A gateway and trees at Qufu, text: ['1936']}
+        history: Sun led the movement that overthrew the last emperor in 1912. Several different one yuan notes bear the date 1936,
+          and the printer's name in the margin tells them apart.
+      - id: cn-central-1936-5
+        value: 5
+        words: [伍圓, FIVE YUAN]
+        pick: '213'
+        years: [1936, 1936]
+        printer: de-la-rue
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Sun Yat-sen and an ancient bronze vessel, colors: [green]}
+        back: {subject: A gateway and trees at Qufu, text: ['1936']}
+        history: The back shows the approach to the tomb of Confucius, whose teachings the Nationalists were promoting. Five yuan was
+          then worth about one and a half US dollars.
+      - id: cn-central-1936-10
+        value: 10
+        words: [拾圓, TEN YUAN]
+        pick: '218'
+        years: [1936, 1936]
+        printer: waterlow
+        estimates: {F: 1, XF: 2, UNC: 6}
+        front: {subject: Sun Yat-sen, colors: [green, blue]}
+        back: {subject: A palace hall in Beijing, text: ['1936']}
+        history: Waterlow and De La Rue both supplied tens dated 1936, and they went on being issued well into the war. This is one
+          of the commonest notes of republican China.
+      - id: cn-central-1936-10-1942
+        value: 10
+        words: [拾圓, TEN YUAN]
+        pick: '245'
+        years: [1942, 1942]
+        printer: de-la-rue
+        estimates: {F: 1, XF: 3, UNC: 9}
+        front: {subject: Sun Yat-sen, colors: [blue]}
+        back: {subject: A bugler on the Great Wall, text: ['1942']}
+        history: The soldier sounding his bugle on the Great Wall is a call to resist Japan. With the coast occupied, foreign-printed
+          notes had to be flown in over the Himalayas.
+  - id: cn-customs-gold
+    name: Customs Gold Units
+    currency: customs
+    years: [1930, 1948]
+    calendar: gregorian
+    tender: withdrawn
+    printer: american-bank-note
+    material: paper
+    rarity: common
+    front: {is_vertical: true, text: [中央銀行, 關金, 上海]}
+    back: {is_vertical: true, text: [THE CENTRAL BANK OF CHINA, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, SHANGHAI, '1930']}
+    serial: {masks: ['######', '@######', '@@######']}
+    features:
+      - {id: engraving}
+      - {id: guilloche}
+      - {id: planchettes}
+    history: >-
+      The customs gold unit was created in 1930 so that import duties would not shrink with the price of silver. Its upright notes were
+      at first used only by merchants, but in 1942 they were released for general use at twenty yuan each. Most are dated Shanghai 1930,
+      though printed years later. Despite their name, they cannot be exchanged for gold.
+    types:
+      - id: cn-customs-gold-1
+        value: 1
+        words: [壹圓, ONE CUSTOMS GOLD UNIT]
+        pick: '325'
+        years: [1930, 1930]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Sun Yat-sen, colors: [brown]}
+        back: {subject: The Shanghai Custom House}
+        history: The Custom House, with its clock tower modeled on Big Ben, had opened on the Bund in 1927. One unit was defined as
+          about forty US cents in gold.
+      - id: cn-customs-gold-5
+        value: 5
+        words: [伍圓, FIVE CUSTOMS GOLD UNITS]
+        pick: '326'
+        years: [1930, 1930]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Sun Yat-sen, colors: [black, gray]}
+        back: {subject: The Shanghai Custom House}
+        history: >-
+          China's customs service was run by foreign inspectors and was the government's surest source of income. Signature titles on
+          the back divide this note into several varieties.
+      - id: cn-customs-gold-10
+        value: 10
+        words: [拾圓, TEN CUSTOMS GOLD UNITS]
+        pick: '327'
+        years: [1930, 1930]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Sun Yat-sen, colors: [olive, gray]}
+        back: {subject: The Shanghai Custom House}
+        history: >-
+          The tall format follows the tradition of old Chinese bank drafts, rendered in New York steel engraving. That combination has
+          made the series a lasting favorite with collectors.
+      - id: cn-customs-gold-20
+        value: 20
+        words: [貳拾圓, TWENTY CUSTOMS GOLD UNITS]
+        pick: '328'
+        years: [1930, 1930]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {subject: Sun Yat-sen, colors: [green]}
+        back: {subject: The Shanghai Custom House}
+        history: Worth 400 ordinary yuan, this note let the government issue high values without admitting how far prices had risen.
+          It reached the public during the war years.
+      - id: cn-customs-gold-50
+        value: 50
+        words: [伍拾圓, FIFTY CUSTOMS GOLD UNITS]
+        pick: '329'
+        years: [1930, 1930]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {subject: Sun Yat-sen, colors: [purple]}
+        back: {subject: The Shanghai Custom House}
+        history: Although it names Shanghai, the note was issued from Chongqing while that city was in Japanese hands. Swindlers still
+          offer bundles as a claim on hidden Nationalist gold.
+      - id: cn-customs-gold-100
+        value: 100
+        words: [壹佰圓, ONE HUNDRED CUSTOMS GOLD UNITS]
+        pick: '330'
+        years: [1930, 1930]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: Sun Yat-sen, colors: [red]}
+        back: {subject: The Shanghai Custom House}
+        history: The red hundred was a fortune when ordered and small change by 1947. Later printings in the same style climbed to 250,000
+          units before the system was scrapped.

@@ -1,0 +1,98 @@
+id: mm-japanese-government
+name: Japanese occupation of Burma
+country: Burma
+country_code: MM
+region: Asia
+years: [1942, 1945]
+defunct: true
+military: true
+printed_names: [THE JAPANESE GOVERNMENT, 大日本帝國政府]
+languages: [en]
+currencies:
+  rupee: {unit: Rupee, plural: Rupees, printed: [RUPEE, RUPEES, CENT, CENTS]}
+history: >-
+  Japan drove the British from Burma in 1942 and issued rupees, divided into cents instead of the familiar annas. The notes have block
+  letters beginning with B and were repudiated when the Allies returned in 1945.
+series:
+  - id: mm-japanese
+    name: Japanese occupation rupees
+    years: [1942, 1944]
+    calendar: none
+    tender: withdrawn
+    military: true
+    printer: japan-printing-bureau
+    material: paper
+    rarity: common
+    front: {text: [THE JAPANESE GOVERNMENT, 大日本帝國政府]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      Japan invaded Burma to cut the supply road to China, and paid its way with rupees printed in Tokyo. They are in English, without
+      date or serial number, and their block letters begin with B. The larger values all show the Ananda Temple at Bagan. British and
+      Indian soldiers of the Fourteenth Army brought them home in quantity after the reconquest.
+    types:
+      - id: mm-japanese-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Rupee
+        words: [QUARTER RUPEE]
+        pick: '12'
+        years: [1942, 1942]
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: The value in an ornamental frame, colors: [brown]}
+        back: {subject: An ornamental pattern}
+        history: >-
+          The quarter rupee matched the four anna coin that the Burmese were used to, unlike the cents issued with it. Its fractional
+          value appeals to collectors of odd denominations.
+      - id: mm-japanese-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Rupee
+        words: [HALF RUPEE]
+        pick: '13'
+        years: [1942, 1942]
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: The Ananda Temple at Bagan, colors: [olive, green]}
+        back: {subject: An ornamental pattern}
+        history: The temple, finished about 1105, is the most revered of the thousands on the plain of Bagan. Japan presented itself
+          to the Burmese as a fellow Buddhist nation.
+      - id: mm-japanese-1
+        value: 1
+        words: [ONE RUPEE]
+        pick: '14'
+        years: [1942, 1942]
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: The Ananda Temple at Bagan, colors: [green, pink]}
+        back: {subject: An ornamental pattern}
+        history: The occupation rupee was set equal to the Indian one that it displaced. British special forces had copies made in India
+          for use behind the lines.
+      - id: mm-japanese-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '15'
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The Ananda Temple at Bagan, colors: [purple, yellow]}
+        back: {subject: An ornamental pattern}
+        history: Notes like this paid the laborers of the railway from Thailand, when they were paid at all. Almost every example has
+          the block letters BB, in narrow or wide spacing.
+      - id: mm-japanese-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '16'
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The Ananda Temple at Bagan, colors: [red, pink]}
+        back: {subject: An ornamental pattern}
+        history: >-
+          The ten was the largest value until 1944 and the commonest in soldiers' kit bags. Early printings are watermarked, while later
+          ones have silk threads in the paper instead.
+      - id: mm-japanese-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '17'
+        years: [1944, 1944]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The Ananda Temple at Bagan, colors: [green, gray, purple]}
+        back: {subject: An ornamental pattern}
+        history: Inflation called for this value in 1944, the year of Japan's defeat at Imphal. Retreating troops left crates of it
+          behind in Rangoon, so it is common unused.

@@ -1,0 +1,187 @@
+id: tj-national-bank
+name: National Bank of Tajikistan
+country: Tajikistan
+country_code: TJ
+region: Asia
+years: [1995, null]
+printed_names: [БОНКИ МИЛЛИИ ТОҶИКИСТОН, БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, NATIONAL BANK OF TAJIKISTAN]
+languages: [en]
+currencies:
+  tjs: {code: TJS, unit: Somoni, plural: Somoni, printed: [СОМОНӢ, SOMONI, ДИРАМ, DIRAM, DIRAMS]}
+  tjr: {code: TJR, unit: Ruble, plural: Rubles, printed: [РУБЛ]}
+history: >-
+  Delayed by civil war, Tajikistan was the last Soviet republic to adopt its own money, a ruble, in 1995. The somoni, named for the
+  founder of the Samanid state, replaced it in 2000.
+number_words: {ЯК: 1, ПАНҶ: 5, ДАҲ: 10, БИСТ: 20, ПАНҶОҲ: 50, САД: 100, ДУСАД: 200, ПАНҶСАД: 500, ҲАЗОР: 1000}
+series:
+  - id: tj-ruble
+    name: Tajik ruble
+    currency: tjr
+    years: [1994, 1994]
+    calendar: gregorian
+    tender: withdrawn
+    printer: goznak
+    material: paper
+    rarity: common
+    front: {text: [БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, '1994']}
+    serial: {masks: ['[А-Я][А-Я] #######'], copies: 1}
+    features:
+      - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of stars.}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      Tajikistan went on using Russian money until May 1995, in the middle of a civil war. Its own ruble was printed in Russia and looks
+      strikingly like the Soviet notes of 1961, in the same small sizes and colors. Every back shows the parliament in Dushanbe under
+      the new flag. The somoni replaced it at a thousand to one after only five years.
+    types:
+      - id: tj-ruble-1
+        value: 1
+        words: [ЯК РУБЛ]
+        pick: '1'
+        size: [102, 55]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [brown]}
+        back: {subject: The parliament building}
+        history: The emblem shows a crown and seven stars above the sun rising over mountains. The note copies the tan of the old Soviet
+          ruble, so that people would know it.
+      - id: tj-ruble-5
+        value: 5
+        words: [ПАНҶ РУБЛ]
+        pick: '2'
+        size: [102, 55]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [blue]}
+        back: {subject: The parliament building}
+        history: Blue had been the color of five rubles since tsarist times, and Tajikistan kept the habit. Inflation made this note
+          useless within a year or two.
+      - id: tj-ruble-10
+        value: 10
+        words: [ДАҲ РУБЛ]
+        pick: '3'
+        size: [102, 55]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [red, pink]}
+        back: {subject: The parliament building}
+        history: The red ten lacks only Lenin to pass for its Soviet ancestor at a glance. Unused bundles were sold off after 2000,
+          and remain very cheap.
+      - id: tj-ruble-20
+        value: 20
+        words: [БИСТ РУБЛ]
+        pick: '4'
+        size: [102, 55]
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [purple]}
+        back: {subject: The parliament building}
+        history: The twenty took over the violet of the Soviet 25. The square before the parliament was the scene of the rival demonstrations
+          that led to war in 1992.
+      - id: tj-ruble-50
+        value: 50
+        words: [ПАНҶОҲ РУБЛ]
+        pick: '5'
+        size: [102, 55]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [green, olive]}
+        back: {subject: The parliament building}
+        history: At its introduction this note was officially worth about one US dollar. By the time of the somoni reform it was worth
+          two or three cents.
+      - id: tj-ruble-100
+        value: 100
+        words: [САД РУБЛ]
+        pick: '6'
+        size: [121, 60]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [brown]}
+        back: {subject: The parliament building}
+        history: The higher values are slightly larger but repeat the same design. The text is in Tajik, a form of Persian written in
+          Cyrillic with a few added letters.
+  - id: tj-somoni
+    name: Somoni series
+    years: [1999, null]
+    calendar: gregorian
+    tender: current
+    material: cotton
+    rarity: common
+    front: {text: [БОНКИ МИЛЛИИ ТОҶИКИСТОН]}
+    back: {text: [NATIONAL BANK OF TAJIKISTAN]}
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: microprint}
+    history: >-
+      The somoni was introduced in October 2000, three years after the civil war ended, on notes dated 1999. It is named for Ismail
+      Samani, the ninth-century ruler whom Tajiks regard as the father of their nation. The notes honor writers and scholars of the
+      Persian-speaking world, with English on the back. Four small diram notes stood in for coins.
+    types:
+      - id: tj-somoni-0.01
+        value: 0.01
+        numeral: '1'
+        label: 1 Diram
+        words: [ЯК ДИРАМ, ONE DIRAM]
+        pick: '10'
+        years: [1999, 1999]
+        size: [100, 60]
+        estimates: {UNC: 0.4}
+        front: {subject: The Ayni Opera and Ballet Theater, colors: [brown, red]}
+        back: {subject: The Pamir mountains}
+        history: The Pamirs, called the Roof of the World, cover nearly half of the country. Worth about a tenth of a US cent, the note
+          exists mainly in collectors' packets.
+      - id: tj-somoni-0.05
+        value: 0.05
+        numeral: '5'
+        label: 5 Dirams
+        words: [ПАНҶ ДИРАМ, FIVE DIRAMS]
+        pick: '11'
+        years: [1999, 1999]
+        size: [100, 60]
+        estimates: {UNC: 0.4}
+        front: {subject: The Arbob Palace, colors: [blue]}
+        back: {subject: The tomb of Mirzo Tursunzoda}
+        history: The palace near Khujand was built by a collective farm in imitation of the tsars' Peterhof. Parliament met there in
+          1992 and chose the leader who has ruled since.
+      - id: tj-somoni-0.2
+        value: 0.2
+        numeral: '20'
+        label: 20 Dirams
+        words: [БИСТ ДИРАМ, TWENTY DIRAMS]
+        pick: '12'
+        years: [1999, 1999]
+        size: [100, 60]
+        estimates: {UNC: 0.5}
+        front: {subject: A meeting hall, colors: [green]}
+        back: {subject: A mountain road}
+        history: High passes link the country's regions and were closed by snow for half the year until tunnels were dug. The diram's
+          name descends from the Greek drachma.
+      - id: tj-somoni-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Dirams
+        words: [ПАНҶОҲ ДИРАМ, FIFTY DIRAMS]
+        pick: '13'
+        years: [1999, 1999]
+        size: [100, 60]
+        estimates: {UNC: 0.6}
+        front: {subject: Ismail Samani on horseback, colors: [purple]}
+        back: {subject: A mountain valley}
+        history: Samani ruled from Bukhara over an empire in which Persian literature was reborn. This is the highest of the four small
+          notes that are usually sold as a set.
+      - id: tj-somoni-1
+        value: 1
+        words: [ЯК СОМОНӢ, ONE SOMONI]
+        pick: '14'
+        size: [141, 65]
+        estimates: {UNC: 1}
+        front: {subject: Mirzo Tursunzoda, colors: [green]}
+        back: {subject: The National Bank}
+        history: Tursunzoda was the leading poet of Soviet Tajikistan, and a town bears his name. The globe beside him recalls his work
+          as an envoy to writers in Asia and Africa.
+      - id: tj-somoni-5
+        value: 5
+        words: [ПАНҶ СОМОНӢ, FIVE SOMONI]
+        pick: '15'
+        size: [144, 65]
+        estimates: {UNC: 2}
+        front: {subject: Sadriddin Ayni, colors: [blue]}
+        back: {subject: The tomb of Rudaki}
+        history: Ayni, flogged by the emir of Bukhara as a reformer, wrote the first Tajik novels. Rudaki, who died in 941, is called
+          the father of Persian poetry.

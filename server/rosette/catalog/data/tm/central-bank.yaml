@@ -1,0 +1,178 @@
+id: tm-central-bank
+name: Central Bank of Turkmenistan
+country: Turkmenistan
+country_code: TM
+region: Asia
+years: [1993, null]
+printed_names: [TÜRKMENISTANYŇ MERKEZI BANKY, TÜRKMENISTANYÑ MERKEZI DÖWLET BANKY]
+currencies:
+  tmt: {code: TMT, unit: Manat, plural: Manat, printed: [MANAT]}
+  tmm: {code: TMM, unit: Manat, plural: Manat, printed: [MANAT]}
+history: >-
+  Turkmenistan introduced the manat in November 1993. Its first notes were dominated by President Niyazov. A new manat worth 5,000 old
+  ones replaced them in 2009, showing heroes of Turkmen history and legend.
+number_words: {BIR: 1, BÄŞ: 5, 'ON': 10, ÝIGRIMI: 20, ELLI: 50, ÝÜZ: 100, MÜŇ: 1000}
+series:
+  - id: tm-1993
+    name: First manat
+    currency: tmm
+    years: [1993, 2005]
+    tender: withdrawn
+    printer: de-la-rue
+    material: cotton
+    rarity: common
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing Akhal-Teke horse.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Saparmurat Niyazov, who called himself Türkmenbaşy, Head of the Turkmen, ruled from independence until his death in 2006. He renamed
+      months after himself and his mother, and put his face on all but the smallest notes. The official exchange rate came to bear no
+      relation to the street's. The notes were replaced in 2009, and are collected as relics of his cult.
+    types:
+      - id: tm-1993-1
+        value: 1
+        words: [BIR MANAT]
+        pick: '1'
+        years: [1993, 1993]
+        calendar: none
+        size: [120, 60]
+        estimates: {F: 0.5, XF: 1, UNC: 2}
+        front: {subject: The Academy of Sciences, colors: [orange, brown]}
+        back: {subject: The mausoleum of Il Arslan}
+        history: The twelfth-century tomb with its tent-shaped roof stands at Konye-Urgench, once capital of Khwarezm. Niyazov later
+          closed the academy that is shown on the front.
+      - id: tm-1993-5
+        value: 5
+        words: [BÄŞ MANAT]
+        pick: '2'
+        years: [1993, 1993]
+        calendar: none
+        size: [126, 63]
+        estimates: {F: 0.5, XF: 1, UNC: 2}
+        front: {subject: A music school and a drinking horn, colors: [blue]}
+        back: {subject: The mausoleum of Abu Said}
+        history: The ivory drinking horn is one of a hoard found at Nisa, the Parthian royal city near Ashgabat. This is one of only
+          two values without the president.
+      - id: tm-1993-10
+        value: 10
+        words: [ON MANAT]
+        pick: '3'
+        years: [1993, 1993]
+        calendar: none
+        size: [132, 66]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: Saparmurat Niyazov, colors: [brown]}
+        back: {subject: The mausoleum of Tekesh}
+        history: Niyazov, an orphan who rose to lead the local Communist Party, makes his first appearance on this value. The tomb is
+          that of a shah of Khwarezm who died in 1200.
+      - id: tm-1993-20
+        value: 20
+        words: [ÝIGRIMI MANAT]
+        pick: '4'
+        years: [1993, 1995]
+        size: [138, 69]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: Saparmurat Niyazov and the National Library, colors: [blue]}
+        back: {subject: The Astana Baba mausoleum}
+        history: >-
+          The library is a noted work of Soviet modernism. The president later ordered rural libraries shut, saying that villagers did
+          not read. The note comes undated or dated 1995.
+      - id: tm-1993-50
+        value: 50
+        words: [ELLI MANAT]
+        pick: '5'
+        years: [1993, 1995]
+        size: [144, 72]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: Saparmurat Niyazov and a war memorial, colors: [orange, brown]}
+        back: {subject: The mosque at Anau}
+        history: The fifteenth-century mosque, famous for the dragons on its portal, fell in the earthquake of 1948 that also killed
+          Niyazov's mother and brothers.
+      - id: tm-1993-100
+        value: 100
+        words: [ÝÜZ MANAT]
+        pick: '6'
+        years: [1993, 1995]
+        size: [150, 75]
+        estimates: {F: 0.5, XF: 1.5, UNC: 3}
+        front: {subject: Saparmurat Niyazov and the presidential palace, colors: [blue, gray]}
+        back: {subject: The mausoleum of Sultan Sanjar}
+        history: Sanjar's domed tomb is the chief survivor of Merv, one of the world's largest cities until the Mongols came. At the
+          launch rate this note was worth fifty dollars.
+      - id: tm-1993-500
+        value: 500
+        words: [BÄŞ ÝÜZ MANAT]
+        pick: '7'
+        years: [1993, 1995]
+        size: [156, 78]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: Saparmurat Niyazov and a theater, colors: [red, orange]}
+        back: {subject: The mausoleum of Turabek Khanum}
+        history: The tomb at Konye-Urgench has a mosaic dome that is read as a calendar. This was the top value at the launch, and the
+          undated printing is the scarcer.
+      - id: tm-1993-10000
+        value: 10000
+        words: [ON MÜŇ MANAT]
+        pick: '10'
+        years: [1996, 2005]
+        calendar: gregorian
+        size: [156, 78]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: Saparmurat Niyazov and his palace, colors: [blue, brown]}
+        back: {subject: 'The state emblem, or monuments of Ashgabat on later notes'}
+        history: The highest value was redesigned repeatedly to show the president's new marble monuments and his medals. It was worth
+          about forty US cents on the black market.
+  - id: tm-2009
+    name: New manat
+    years: [2009, null]
+    calendar: gregorian
+    tender: current
+    printer: de-la-rue
+    material: cotton
+    rarity: common
+    front: {text: [TÜRKMENISTANYŇ MERKEZI BANKY]}
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      Two years after Niyazov's death, his successor cut the currency by 5,000 to one and cleared the late president from all but the
+      highest note. In his place came Seljuk sultans, poets and figures of legend. The backs show the white marble buildings of Ashgabat,
+      paid for with natural gas. Commemorative printings of 2017 and 2020 add emblems for sports and neutrality.
+    types:
+      - id: tm-2009-1
+        value: 1
+        words: [BIR MANAT]
+        pick: '22'
+        size: [120, 60]
+        estimates: {UNC: 1}
+        front: {subject: Tughril Beg, text: [TOGRUL BEG TÜRKMEN], colors: [green, orange]}
+        back: {subject: The National Cultural Center}
+        history: >-
+          Tughril founded the Seljuk empire and entered Baghdad in 1055. Because few travelers are admitted to Turkmenistan, even this
+          smallest note reaches collectors mainly through dealers.
+      - id: tm-2009-5
+        value: 5
+        words: [BÄŞ MANAT]
+        pick: '23'
+        size: [126, 63]
+        estimates: {UNC: 3}
+        front: {subject: Sultan Sanjar, text: [SOLTAN SANJAR TÜRKMEN], colors: [brown, gray]}
+        back: {subject: The Independence and Neutrality monuments}
+        history: Sanjar, the last great Seljuk, ruled from Merv for forty years. The three-legged Neutrality arch was topped by a golden
+          statue of Niyazov that turned to face the sun.
+      - id: tm-2009-10
+        value: 10
+        words: [ON MANAT]
+        pick: '24'
+        size: [132, 66]
+        estimates: {UNC: 5}
+        front: {subject: Magtymguly, text: [MAGTYMGULY PYRAGY], colors: [red]}
+        back: {subject: The central bank}
+        history: >-
+          The eighteenth-century poet Magtymguly urged the Turkmen tribes to unite, and his verses are known by heart throughout the
+          country. The central bank's tower fills the back.
