@@ -1,7 +1,5 @@
 """Names the reason why photos gave no match."""
 
-from collections.abc import Sequence
-
 import cv2
 import numpy as np
 
@@ -9,7 +7,6 @@ from rosette.analysis.findings import FailureCode
 from rosette.analysis.geometry import get_aspect_ratio, get_quad_size, shrink_image, warp_quad
 from rosette.analysis.images import Photo
 from rosette.analysis.matching.evidence import SideEvidence
-from rosette.analysis.matching.matcher import Candidate
 from rosette.analysis.survey import Survey
 
 MIN_PHOTO_EDGE = 64
@@ -31,12 +28,9 @@ def has_note_shape(survey: Survey) -> bool:
     return is_proportioned and survey.outline.score >= MIN_OUTLINE_SCORE
 
 
-def classify_failure(
-    survey: Survey, evidence: SideEvidence, candidates: Sequence[Candidate]
-) -> FailureCode:
+def classify_failure(survey: Survey, evidence: SideEvidence, *, has_issuer: bool) -> FailureCode:
     if np.percentile(shrink_image(survey.photo.pixels, 100), 98) < MIN_HIGHLIGHT_BRIGHTNESS:
         return FailureCode.UNREADABLE_PHOTO
-    has_issuer = any(candidate.issuer_evidence >= 4 for candidate in candidates)
     if not has_note_shape(survey):
         return FailureCode.UNIDENTIFIED if has_issuer else FailureCode.NOT_BANKNOTE
 

@@ -1,6 +1,6 @@
 """The whole analysis: locate, read, match, extract the serial, measure."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 
 import cv2
 import numpy as np
@@ -12,6 +12,7 @@ from rosette.analysis.findings import (
     Box,
     FailureCode,
     Findings,
+    Identification,
 )
 from rosette.analysis.images import Analysis, Photo
 from rosette.analysis.matching.decision import (
@@ -22,7 +23,7 @@ from rosette.analysis.matching.decision import (
 )
 from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.matching.identification import build_identification
-from rosette.analysis.matching.matcher import Candidate, Matcher
+from rosette.analysis.matching.matcher import Matcher
 from rosette.analysis.reading.detector import TextDetector
 from rosette.analysis.reading.line_reader import LineReader
 from rosette.analysis.reading.region_reader import RegionReader
@@ -33,6 +34,21 @@ from rosette.catalog.entries import SIDES, Side
 
 WINDOW_SCORE_RANGE = 4
 SETTLED_IDENTITY_MARGIN = 4
+
+
+def _read_value_windows(survey: Survey, match: Match | None) -> None:
+    leaders = [match.best, *match.list_rivals(WINDOW_SCORE_RANGE)] if match else []
+    survey.fit_outline(match.best if match and match.has_issuer else None)
+    survey.read_value_windows(leaders)
+
+
+READING_STEPS: tuple[Callable[[Survey, Match | None], None], ...] = (
+    lambda survey, _: survey.read_text(),
+    _read_value_windows,
+    lambda survey, _: survey.read_at_scale(COARSE_PIXEL_COUNT),
+    lambda survey, _: survey.read_at_scale(FINE_PIXEL_COUNT),
+    _read_value_windows,
+)
 
 
 class Analyzer:
@@ -54,44 +70,41 @@ class Analyzer:
         if all(map(is_too_small, photos)):
             raise AnalysisFailedError(FailureCode.UNREADABLE_PHOTO)
         surveys = [Survey(photo, self._readers, self._matcher) for photo in photos]
-        evidence, rankings = zip(*map(self._survey_photo, surveys), strict=True)
-        matches = [decide_match(ranking) for ranking in rankings]
+        evidence, matches = zip(*map(self._survey_photo, surveys), strict=True)
         sides_agree = _compare_sides(matches)
         match = matches[0]
         if len(surveys) > 1 and sides_agree is not False:
-            match = decide_match(self._matcher.rank_candidates(evidence))
-        if match is None:
-            raise AnalysisFailedError(classify_failure(surveys[0], evidence[0], rankings[0]))
-        return self._build_analysis(surveys, evidence, match, sides_agree=sides_agree)
+            match = decide_match(self._matcher, evidence)
+        if match is None or match.level is None:
+            has_issuer = match is not None and match.has_issuer
+            raise AnalysisFailedError(
+                classify_failure(surveys[0], evidence[0], has_issuer=has_issuer)
+            )
+        matched_evidence = evidence[:1] if sides_agree is False else evidence
+        identification = build_identification(
+            match, match.level, matched_evidence, self._matcher.vocabulary
+        )
+        return self._build_analysis(
+            surveys, evidence, match, identification, sides_agree=sides_agree
+        )
 
-    def _survey_photo(self, survey: Survey) -> tuple[SideEvidence, list[Candidate]]:
+    def _survey_photo(self, survey: Survey) -> tuple[SideEvidence, Match | None]:
         """Read until the country and the value are settled, or nothing is left to try."""
-        survey.read_text()
-        evidence = survey.collect_evidence()
-        ranking = self._matcher.rank_candidates([evidence])
-        for step in ("windows", COARSE_PIXEL_COUNT, FINE_PIXEL_COUNT, "windows"):
-            match = decide_match(ranking)
-            if match and match.identity_margin >= SETTLED_IDENTITY_MARGIN:
-                break
-            leaders = [
-                c
-                for c in ranking
-                if c.note_type and c.score > ranking[0].score - WINDOW_SCORE_RANGE
-            ]
-            if isinstance(step, int):
-                survey.read_at_scale(step)
-            elif leaders:
-                survey.fit_outline(leaders[0])
-                survey.read_value_windows(leaders)
+        match = None
+        for step in READING_STEPS:
+            step(survey, match)
             evidence = survey.collect_evidence()
-            ranking = self._matcher.rank_candidates([evidence])
-        return evidence, ranking
+            match = decide_match(self._matcher, [evidence])
+            if match and match.level and match.identity_margin >= SETTLED_IDENTITY_MARGIN:
+                break
+        return evidence, match
 
     def _build_analysis(
         self,
         surveys: Sequence[Survey],
         evidence: Sequence[SideEvidence],
         match: Match,
+        identification: Identification,
         *,
         sides_agree: bool | None,
     ) -> Analysis:
@@ -125,9 +138,7 @@ class Analyzer:
                 serials.append(result.serial)
 
         findings = Findings(
-            identification=build_identification(
-                match, evidence[: len(serials)], self._matcher.vocabulary
-            ),
+            identification=identification,
             sides=tuple(side_findings),
             serial=max(filter(None, serials), key=len, default=None),
             serial_copies=tuple(serial_copies),
@@ -149,7 +160,7 @@ class Analyzer:
 def _compare_sides(matches: Sequence[Match | None]) -> bool | None:
     """Return whether two photos show one note, or null when they do not show enough to tell."""
     first, second = (*matches, None)[:2]
-    if first is None or second is None:
+    if not (first and first.level and second and second.level):
         return None
     if has_same_identity(first.best, second.best):
         return True

@@ -9,7 +9,6 @@ from rosette.analysis.exposure import brighten_photo
 from rosette.analysis.findings import Box
 from rosette.analysis.geometry import (
     expand_quad,
-    get_aspect_ratio,
     get_box_corners,
     get_image_corners,
     get_quad_size,
@@ -35,6 +34,7 @@ COARSE_PIXEL_COUNT = 70_000
 FINE_PIXEL_COUNT = 800_000
 WHOLE_PHOTO_AREA_SHARE = 0.5
 MIN_ISSUER_CREDIT = 3
+MIN_OUTLINE_SCORE = 0.7
 MAX_WINDOW_COUNT = 20
 
 
@@ -115,9 +115,9 @@ class Survey:
         return collect_evidence(
             self._matcher.vocabulary,
             self.list_lines(),
-            short_edge=min(get_quad_size(corners)),
+            corners=corners,
             color_shares=measure_color_shares(thumbnail),
-            aspect_ratio=get_aspect_ratio(corners) if self.outline.score > 0.7 else None,
+            has_outline=self.outline.score >= MIN_OUTLINE_SCORE,
         )
 
     def map_box(self, box: Box) -> Points:
@@ -152,7 +152,12 @@ class Survey:
         word_credits = max(
             self._matcher.credit_issuers(hits).values(), key=lambda c: sum(c.values()), default={}
         )
-        lines = [hits[word].line for word, credit in word_credits.items() if credit > 0.8]
+        lines = [
+            line
+            for word, credit in word_credits.items()
+            if credit > 0.8
+            for line in hits[word].lines
+        ]
         return sum(word_credits.values()), lines
 
     def _list_note_lines(self) -> list[Line]:

@@ -143,6 +143,7 @@ class Face(Entry, kw_only=True):
     text: tuple[str, ...] = ()
     numerals: tuple[Region, ...] = ()
     words_at: tuple[Region, ...] = ()
+    name_at: tuple[Region, ...] = ()
     colors: tuple[Color, ...] = ()
     is_vertical: bool | None = None
 

@@ -146,6 +146,7 @@ def _merge_faces(inherited: Face, own: Face) -> Face:
         text=inherited.text + own.text,
         numerals=own.numerals or inherited.numerals,
         words_at=own.words_at or inherited.words_at,
+        name_at=own.name_at or inherited.name_at,
         colors=own.colors or inherited.colors,
         is_vertical=inherited.is_vertical if own.is_vertical is None else own.is_vertical,
     )

@@ -4,58 +4,97 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from rosette.analysis.findings import MatchLevel
-from rosette.analysis.matching.matcher import Candidate
+from rosette.analysis.matching.evidence import SideEvidence
+from rosette.analysis.matching.matcher import Candidate, Matcher
 
-MIN_ISSUER_EVIDENCE = 2.5
+MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
+MIN_ISSUER_EVIDENCE = 3.5
+CONCLUSIVE_ISSUER_EVIDENCE = 14
+MIN_COUNTRY_MARGIN = 0.5
+MIN_EXPLAINED_SHARE = 0.25
 MIN_VALUE_EVIDENCE = 0.8
 MIN_PARTIAL_VALUE_EVIDENCE = 2
 STRONG_ISSUER_EVIDENCE = 4
+STRONG_EXPLAINED_SHARE = 0.35
 STRONG_IDENTITY_MARGIN = 2.5
 STRONG_TYPE_MARGIN = 1.2
-STRONG_SERIES_SUPPORT = 0.8
-ALTERNATIVE_SCORE_WINDOW = 3.5
-MAX_ALTERNATIVE_COUNT = 4
+STRONG_DESIGN_SCORE = 0.8
 
 
 @dataclass(frozen=True)
 class Match:
-    """`identity_margin` is the lead over the best candidate of another country or value."""
+    """The best candidate and how far it can be trusted.
 
-    level: MatchLevel
+    The margins are its lead over the best candidate of another country, of another country or
+    value, and of another type. `has_outline` is true when a photo shows a note's shape.
+    """
+
     best: Candidate
-    alternatives: tuple[Candidate, ...]
+    catalogued_rivals: tuple[Candidate, ...]
+    country_margin: float
     identity_margin: float
+    type_margin: float
+    explained_share: float
+    has_outline: bool
+
+    @property
+    def level(self) -> MatchLevel | None:
+        """Null when the issuer or the value was not established."""
+        if not self.has_issuer or not self._has_value:
+            return None
+        if self.best.note_type is None:
+            return MatchLevel.PARTIAL
+        is_strong = (
+            self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
+            and self.explained_share >= STRONG_EXPLAINED_SHARE
+            and self.identity_margin >= STRONG_IDENTITY_MARGIN
+            and self.type_margin >= STRONG_TYPE_MARGIN
+            and sum(side.design for side in self.best.sides) >= STRONG_DESIGN_SCORE
+        )
+        return MatchLevel.STRONG if is_strong else MatchLevel.LIKELY
+
+    @property
+    def has_issuer(self) -> bool:
+        """Something shaped like a note needs less text than something that might be a page."""
+        evidence = self.best.issuer_evidence
+        if evidence >= CONCLUSIVE_ISSUER_EVIDENCE:
+            return True
+        if self.explained_share < MIN_EXPLAINED_SHARE:
+            return False
+        is_supported = self.has_outline and self.country_margin >= MIN_COUNTRY_MARGIN
+        return evidence >= (MIN_SUPPORTED_ISSUER_EVIDENCE if is_supported else MIN_ISSUER_EVIDENCE)
+
+    @property
+    def _has_value(self) -> bool:
+        if self.best.note_type is None:
+            return self.best.value_evidence >= MIN_PARTIAL_VALUE_EVIDENCE
+        # A caption can settle the value although no numeral was read.
+        return (
+            self.best.value_evidence >= MIN_VALUE_EVIDENCE
+            or self.identity_margin >= STRONG_IDENTITY_MARGIN
+        )
+
+    def list_rivals(self, score_range: float) -> list[Candidate]:
+        return [c for c in self.catalogued_rivals if c.score > self.best.score - score_range]
 
 
-def decide_match(candidates: Sequence[Candidate]) -> Match | None:
-    """Return null when the issuer or the value was not established."""
+def decide_match(matcher: Matcher, evidence: Sequence[SideEvidence]) -> Match | None:
+    """Return the best candidate, or null when no issuer is in question."""
+    candidates = matcher.rank_candidates(evidence)
     if not candidates:
         return None
     best, rivals = candidates[0], candidates[1:]
-    identity_margin = _measure_lead(best, [c for c in rivals if not has_same_identity(c, best)])
-    if best.issuer_evidence < MIN_ISSUER_EVIDENCE:
-        return None
-    # A caption can settle the value although no numeral was read.
-    if best.value_evidence < MIN_VALUE_EVIDENCE and identity_margin < STRONG_TYPE_MARGIN:
-        return None
-
     catalogued = [rival for rival in rivals if rival.note_type]
-    alternatives = tuple(
-        rival for rival in catalogued if rival.score > best.score - ALTERNATIVE_SCORE_WINDOW
-    )[:MAX_ALTERNATIVE_COUNT]
-    if best.note_type is None:
-        if best.value_evidence < MIN_PARTIAL_VALUE_EVIDENCE:
-            return None
-        return Match(MatchLevel.PARTIAL, best, alternatives, identity_margin)
-
-    is_strong = (
-        best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
-        and identity_margin >= STRONG_IDENTITY_MARGIN
-        and _measure_lead(best, catalogued) >= STRONG_TYPE_MARGIN
-        and _measure_series_support(best) >= STRONG_SERIES_SUPPORT
+    foreign = [c for c in rivals if c.issuer.country_code != best.issuer.country_code]
+    return Match(
+        best=best,
+        catalogued_rivals=tuple(catalogued),
+        country_margin=_measure_lead(best, foreign),
+        identity_margin=_measure_lead(best, [c for c in rivals if not has_same_identity(c, best)]),
+        type_margin=_measure_lead(best, catalogued),
+        explained_share=matcher.measure_explained_share(best.issuer, evidence),
+        has_outline=any(side.aspect_ratio and 1.35 < side.aspect_ratio < 2.9 for side in evidence),
     )
-    level = MatchLevel.STRONG if is_strong else MatchLevel.LIKELY
-    return Match(level, best, alternatives, identity_margin)
 
 
 def has_same_identity(first: Candidate, second: Candidate) -> bool:
@@ -65,7 +104,3 @@ def has_same_identity(first: Candidate, second: Candidate) -> bool:
 
 def _measure_lead(best: Candidate, rivals: Sequence[Candidate]) -> float:
     return best.score - (rivals[0].score if rivals else 0)
-
-
-def _measure_series_support(best: Candidate) -> float:
-    return sum(side.year + side.serial + side.color + side.aspect for side in best.sides)

@@ -3,11 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from rosette.analysis.geometry import get_aspect_ratio, get_quad_size
+from rosette.analysis.images import Points
 from rosette.analysis.matching.dates import find_printed_years
+from rosette.analysis.matching.layout import Layout
 from rosette.analysis.matching.numerals import weigh_numerals
 from rosette.analysis.matching.passages import list_passages
 from rosette.analysis.matching.vocabulary import Vocabulary, WordHits
-from rosette.analysis.reading.lines import Line, Reading, measure_legibility
+from rosette.analysis.reading.lines import Line, Reading
 from rosette.analysis.serials.fitting import may_be_serial
 from rosette.analysis.serials.voting import do_lines_overlap
 from rosette.catalog.text import get_script
@@ -24,18 +27,20 @@ class SideEvidence:
     printed_years: set[int]
     serial_lines: Sequence[Line]
     digit_scripts: dict[str, float]
-    legibility: float
     color_shares: dict[str, float]
     aspect_ratio: float | None
+    layout: Layout | None
 
 
 def collect_evidence(
     vocabulary: Vocabulary,
     lines: Sequence[Line],
-    short_edge: float,
+    corners: Points,
     color_shares: dict[str, float],
-    aspect_ratio: float | None,
+    *,
+    has_outline: bool,
 ) -> SideEvidence:
+    """`has_outline` is false when `corners` are only a guess."""
     serial_lines = [line for line in lines if may_be_serial(line)]
     # A window or a second detection may cut a piece out of a serial, which is then no numeral.
     other_lines = [
@@ -46,14 +51,14 @@ def collect_evidence(
     return SideEvidence(
         lines=lines,
         word_hits=vocabulary.find_words(lines),
-        numerals=weigh_numerals(other_lines, short_edge),
+        numerals=weigh_numerals(other_lines, min(get_quad_size(corners))),
         passages=list_passages(lines),
         printed_years=find_printed_years(other_lines),
         serial_lines=serial_lines,
         digit_scripts=_count_native_digits(lines),
-        legibility=sum(measure_legibility(line.best_reading) for line in lines),
         color_shares=color_shares,
-        aspect_ratio=aspect_ratio,
+        aspect_ratio=get_aspect_ratio(corners) if has_outline else None,
+        layout=Layout(corners, other_lines, serial_lines) if has_outline else None,
     )
 
 

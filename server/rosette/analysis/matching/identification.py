@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from rosette.analysis.findings import Identification
+from rosette.analysis.findings import Identification, MatchLevel
 from rosette.analysis.matching.dates import (
     convert_years,
     find_series_name,
@@ -16,10 +16,12 @@ from rosette.catalog import NoteType
 from rosette.catalog.entries import IssuerEntry
 
 MIN_UNIT_COVERAGE = 0.5
+ALTERNATIVE_SCORE_RANGE = 3.5
+MAX_ALTERNATIVE_COUNT = 4
 
 
 def build_identification(
-    match: Match, evidence: Sequence[SideEvidence], vocabulary: Vocabulary
+    match: Match, level: MatchLevel, evidence: Sequence[SideEvidence], vocabulary: Vocabulary
 ) -> Identification:
     issuer, note_type = match.best.issuer, match.best.note_type
     printed_years = {year for side in evidence for year in side.printed_years}
@@ -33,13 +35,14 @@ def build_identification(
         currency_key = _select_currency(issuer, evidence, vocabulary)
         year = _select_issuer_year(printed_years - {int(match.best.face_value)}, issuer)
         series_name = None
+    rivals = match.list_rivals(ALTERNATIVE_SCORE_RANGE)[:MAX_ALTERNATIVE_COUNT]
     return Identification(
-        match_level=match.level,
+        match_level=level,
         issuer_id=issuer.id,
         face_value=match.best.face_value,
         currency_key=currency_key,
         type_id=note_type.id if note_type else None,
-        alternative_type_ids=tuple(c.note_type.id for c in match.alternatives if c.note_type),
+        alternative_type_ids=tuple(c.note_type.id for c in rivals if c.note_type),
         year=year,
         series_name=series_name,
     )

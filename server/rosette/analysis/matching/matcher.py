@@ -9,6 +9,7 @@ from rosette.analysis.matching.number_words import STANDARD_VALUES, Lexicon
 from rosette.analysis.matching.scoring import IssuerScorer, SideScore, score_digit_scripts
 from rosette.analysis.matching.serial_shapes import SerialShapes
 from rosette.analysis.matching.vocabulary import Vocabulary, WordHits, list_issuer_phrases
+from rosette.analysis.reading.lines import Line
 from rosette.catalog import Catalog, NoteType
 from rosette.catalog.entries import IssuerEntry, Rarity, Tender
 
@@ -69,6 +70,25 @@ class Matcher:
         ]
         return sorted(candidates, key=lambda candidate: -candidate.score)
 
+    def measure_explained_share(
+        self, issuer: IssuerEntry, evidence: Sequence[SideEvidence]
+    ) -> float:
+        """Return the share of clearly read letters that belong to words which `issuer` prints."""
+        explained = total = 0.0
+        for side in evidence:
+            letter_counts: dict[Line, float] = defaultdict(float)
+            phrases = self.vocabulary.phrases_by_issuer[issuer.id]
+            for word, credit in self.vocabulary.credit_words(phrases, side.word_hits).items():
+                for line in side.word_hits[word].lines:
+                    letter_counts[line] += len(word) * credit / self.vocabulary.weights[word]
+            for line in side.lines:
+                letter_count = sum(map(str.isalpha, line.best_reading.folded_text))
+                if line.best_reading.confidence > 0.9 and letter_count > 3:
+                    total += letter_count
+                    explained += min(letter_counts[line], letter_count)
+        # The constant keeps one stray word on a nearly wordless side from deciding the share.
+        return (explained + 6) / (total + 12)
+
     def _select_issuers(self, evidence: Sequence[SideEvidence]) -> list[IssuerEntry]:
         scores: dict[str, float] = defaultdict(float)
         for side in evidence:
@@ -98,7 +118,9 @@ class Matcher:
             + scorer.script_score
             for side, scorer in zip(evidence, scorers, strict=True)
         )
-        text_score = max(name_score, 0, *(sum(s.text for s in item.sides) for item in typed))
+        text_score = max(
+            name_score, 0, *(sum(s.text + s.missing_text for s in item.sides) for item in typed)
+        )
         for value, (numeral, words) in _list_read_values(evidence, scorers).items():
             score = text_score + numeral + words + UNCATALOGUED_PRIOR
             yield Candidate(issuer, value, None, (), score, name_score + words / 2, numeral + words)

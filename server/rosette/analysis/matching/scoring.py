@@ -37,11 +37,17 @@ class SideScore:
     year: float
     color: float
     aspect: float
+    layout: float
+    missing_text: float
 
     @property
     def total(self) -> float:
-        value = self.numeral + self.words
-        return self.text + value + self.serial + self.year + self.color + self.aspect
+        return self.text + self.missing_text + self.numeral + self.words + self.design
+
+    @property
+    def design(self) -> float:
+        """The part that tests the series, as opposed to the issuer and the value."""
+        return self.serial + self.year + self.color + self.aspect + self.layout
 
 
 class IssuerScorer:
@@ -55,6 +61,14 @@ class IssuerScorer:
         self._lexicon = lexicon
         self._word_credits: dict[tuple[str, ...], dict[str, float]] = {}
         self._serial_scores: dict[tuple[str, ...], float] = {}
+        name_credits = self._credit_words(issuer.printed_names)
+        name_words = sorted(name_credits, key=name_credits.__getitem__)[-1:]
+        self._name_lines = [
+            line
+            for word in name_words
+            if name_credits[word] > 1
+            for line in evidence.word_hits[word].lines
+        ]
         self.script_score = score_digit_scripts(issuer, evidence)
         self.number_words = lexicon.weigh_values(evidence.passages)
 
@@ -102,7 +116,16 @@ class IssuerScorer:
             if agreement is None
             else float(np.interp(agreement, *COLOR_SCORE_BY_AGREEMENT)),
             aspect=_score_aspect_ratio(evidence.aspect_ratio, note_type),
+            layout=evidence.layout.score_design(note_type, side, self._name_lines)
+            if evidence.layout
+            else 0,
+            missing_text=self._score_missing_text(note_type.get_face(side).text),
         )
+
+    def _score_missing_text(self, phrases: tuple[str, ...]) -> float:
+        """Small print often goes unread, so a missing phrase costs less than a found one earns."""
+        weights = self._vocabulary.weigh_missing_phrases(phrases, self._evidence.word_hits)
+        return -min(sum(min(0.08 * weight, 0.6) for weight in weights), 1.5)
 
     def _score_serial(self, serial_format: SerialFormat | None, side: Side) -> float:
         if serial_format is None:

@@ -4,7 +4,7 @@ import math
 from collections import defaultdict
 from collections.abc import Sequence
 
-from rosette.analysis.reading.lines import Line
+from rosette.analysis.reading.lines import Line, Reading
 from rosette.analysis.serials.fitting import count_longest_digit_run, fit_line
 from rosette.catalog import Catalog
 from rosette.catalog.checksums import has_valid_checksum
@@ -53,11 +53,22 @@ def score_serial_format(serial_format: SerialFormat, serial_lines: Sequence[Line
         score = min(MAX_SCORE, 0.16 * len(fit.text) + 0.45 * letter_count)
         if serial_format.checksum and has_valid_checksum(serial_format.checksum, fit.text):
             score += CHECKSUM_SCORE
-        scores.append(score * fit.mean_weight**2)
-    if scores:
-        return max(scores)
-    digit_counts = [sum(allowed.isdecimal() for allowed in mask.positions) for mask in masks]
-    readings = (line.best_reading for line in serial_lines)
-    clear = (reading for reading in readings if reading.confidence > CLEAR_READING_CONFIDENCE)
-    longest = max(map(count_longest_digit_run, clear), default=0)
-    return MISFIT_SCORE if longest > max(digit_counts) else 0
+        scores.append(score * min(1, min(fit.weights) / 0.85) ** 2 * fit.mean_weight)
+    best_score = max(scores, default=0)
+    is_too_long = any(
+        _exceeds_masks(line.best_reading, masks)
+        for line in serial_lines
+        if line.best_reading.confidence > CLEAR_READING_CONFIDENCE
+    )
+    return MISFIT_SCORE if is_too_long and best_score < 1 else best_score
+
+
+def _exceeds_masks(reading: Reading, masks: Sequence[SerialMask]) -> bool:
+    digit_count = max(sum(allowed.isdecimal() for allowed in mask.positions) for mask in masks)
+    run_length = count_longest_digit_run(reading)
+    has_extra_letter = (
+        len(reading.text.replace(" ", "")) == max(len(m.positions) for m in masks) + 1
+    )
+    return run_length > digit_count or (
+        run_length == digit_count and has_extra_letter and reading.text.isascii()
+    )

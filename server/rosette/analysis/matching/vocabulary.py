@@ -4,7 +4,7 @@ import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from itertools import pairwise
 
 from rapidfuzz import fuzz
@@ -20,14 +20,17 @@ THAI_PIECE_LENGTH = 6
 WEIGHT_BY_LENGTH = {2: 0.12, 3: 0.35, 4: 0.6, 5: 0.75, 6: 0.9}
 MIN_SIMILARITY = 0.78
 MIN_READING_CONFIDENCE = 0.35
+MIN_PHRASE_COVERAGE = 0.25
+# Text that a better word already explains counts this much for a second word.
+CLAIMED_TEXT_FACTOR = 0.4
 
 
 @dataclass(frozen=True)
 class WordHit:
-    """`strength` is 0 to 1."""
+    """`strength` is 0 to 1, and that of the best occurrence; `lines` hold all the clear ones."""
 
     strength: float
-    line: Line
+    lines: tuple[Line, ...]
 
 
 WordHits = Mapping[str, WordHit]
@@ -87,14 +90,19 @@ class Vocabulary:
             if len(word) >= 4 and not word.isdecimal():
                 for trigram in _list_trigrams(word):
                     self._words_by_trigram[trigram].append(word)
+        # A photo's lines are searched again after each further step of reading.
+        self._search_reading = lru_cache(maxsize=1024)(self._search_reading_uncached)
 
     def find_words(self, lines: Sequence[Line]) -> WordHits:
-        hits: dict[str, WordHit] = {}
+        strengths: dict[str, dict[Line, float]] = defaultdict(dict)
         for line in lines:
             for reading in line.readings:
-                for word, strength in self._search_reading(reading):
-                    if word not in hits or strength > hits[word].strength:
-                        hits[word] = WordHit(strength, line)
+                for word, strength in self._search_reading(reading).items():
+                    strengths[word][line] = max(strengths[word].get(line, 0), strength)
+        hits = {}
+        for word, by_line in strengths.items():
+            best = max(by_line.values())
+            hits[word] = WordHit(best, tuple(line for line in by_line if by_line[line] >= best / 2))
         return hits
 
     def measure_coverage(self, phrase: str, hits: WordHits) -> float:
@@ -110,39 +118,61 @@ class Vocabulary:
             if coverage := self.measure_coverage(phrase, hits):
                 for word in split_words(phrase):
                     if word in hits:
-                        credit = self.weights[word] * hits[word].strength * math.sqrt(coverage)
+                        credit = self.weights[word] * hits[word].strength * coverage**0.7
                         word_credits[word] = max(word_credits.get(word, 0), credit)
         return word_credits
 
-    def _search_reading(self, reading: Reading) -> Iterator[tuple[str, float]]:
+    def weigh_missing_phrases(self, phrases: Iterable[str], hits: WordHits) -> list[float]:
+        """Return the weight of each phrase of which hardly anything was found."""
+        return [
+            sum(self.weights[word] for word in split_words(phrase))
+            for phrase in phrases
+            if self.measure_coverage(phrase, hits) < MIN_PHRASE_COVERAGE
+        ]
+
+    def _search_reading_uncached(self, reading: Reading) -> dict[str, float]:
         if reading.confidence < MIN_READING_CONFIDENCE:
-            return
+            return {}
         tokens = reading.folded_text.split()
         text = "".join(tokens)
+        strengths = dict(self._search_inexact(text, reading.confidence))
         # Short words arise from noise by chance, so they count only as far as the reading is sure.
-        exact = {*tokens, *_list_ideograph_pairs(text)}
-        yield from ((word, reading.confidence**2) for word in exact if word in self.weights)
+        for word in {*tokens, *_list_ideograph_pairs(text)} & self.weights.keys():
+            strengths[word] = max(strengths.get(word, 0), reading.confidence**2)
+        return strengths
 
+    def _search_inexact(self, text: str, confidence: float) -> Iterator[tuple[str, float]]:
         shared_counts = Counter(
             word
             for trigram in _list_trigrams(text)
             for word in self._words_by_trigram.get(trigram, ())
         )
+        occurrences = []
         for word, shared_count in shared_counts.items():
-            if shared_count * 4 < len(word) - 2:
-                continue
-            similarity = measure_similarity(word, text)
-            if similarity >= (1 if len(word) == 4 else MIN_SIMILARITY):
-                # A match means more the more letters it has, and much less for each wrong one.
-                evidence = len(word) * (1 - 2.2 * (1 - similarity))
-                strength = min(1, evidence / min(len(word), 9)) * min(1, (evidence - 1) / 4.5)
-                yield word, strength * min(1, reading.confidence + len(word) / 30)
+            if shared_count * 4 >= len(word) - 2:
+                similarity, span = _align_word(word, text)
+                if similarity >= (1 if len(word) == 4 else MIN_SIMILARITY):
+                    # A match means more the more letters it has, and less for each wrong one.
+                    letter_count = len(word) * (1 - 2.2 * (1 - similarity))
+                    occurrences.append((letter_count, word, span))
+
+        claimed: set[int] = set()
+        for letter_count, word, span in sorted(occurrences, reverse=True, key=lambda o: o[:2]):
+            strength = min(1, letter_count / min(len(word), 9)) * min(1, (letter_count - 1) / 4.5)
+            strength *= min(1, confidence + len(word) / 30)
+            is_claimed = len(claimed.intersection(span)) > 0.6 * len(span)
+            claimed.update(span)
+            yield word, strength * (CLAIMED_TEXT_FACTOR if is_claimed else 1)
 
 
-def measure_similarity(word: str, text: str) -> float:
-    """Return 0 to 1 for the best occurrence of the whole of `word` in `text`."""
-    scorer = fuzz.partial_ratio if len(text) > len(word) else fuzz.ratio
-    return scorer(word, text) / 100
+def _align_word(word: str, text: str) -> tuple[float, range]:
+    """Return the similarity, 0 to 1, and the span of the best occurrence of the whole word."""
+    if len(text) <= len(word):
+        return fuzz.ratio(word, text) / 100, range(len(text))
+    alignment = fuzz.partial_ratio_alignment(word, text, score_cutoff=100 * MIN_SIMILARITY)
+    if alignment is None:
+        return 0, range(0)
+    return alignment.score / 100, range(alignment.dest_start, alignment.dest_end)
 
 
 def _list_trigrams(text: str) -> set[str]:

@@ -69,7 +69,6 @@ def fit_line(line: Line, masks: Sequence[SerialMask]) -> list[SerialFit]:
 def _fit_reading(line: Line, reading: Reading, mask: SerialMask) -> Iterator[SerialFit]:
     characters = _list_characters(reading)
     length = len(mask.positions)
-    has_native_digits = any(c.isdecimal() and not c.isascii() for c in reading.text)
     for start in range(len(characters) - length + 1):
         factor = _weigh_neighbors(characters, start, start + length)
         text, weights = "", []
@@ -77,12 +76,21 @@ def _fit_reading(line: Line, reading: Reading, mask: SerialMask) -> Iterator[Ser
             value, coercion_factor = _coerce_character(character.value, allowed)
             if not value or not factor:
                 break
-            needs_script_head = has_native_digits or not allowed.isascii()
-            head_factor = 1 if needs_script_head == bool(reading.script) else 0.45
+            head_factor = _weigh_head(reading, mask, allowed)
             text += value
             weights.append(character.confidence * coercion_factor * head_factor * factor)
         else:
             yield SerialFit(text, tuple(weights), line)
+
+
+def _weigh_head(reading: Reading, mask: SerialMask, allowed: str) -> float:
+    """The stock head is the better judge of Latin text, and no judge of any other script."""
+    if not reading.script:
+        return 1 if allowed.isascii() else 0.3
+    has_native_digits = any(c.isdecimal() and not c.isascii() for c in reading.text)
+    if has_native_digits or not allowed.isascii():
+        return 1
+    return 0.45 if "".join(mask.positions).isascii() else 0.9
 
 
 def _list_characters(reading: Reading) -> list[_Character]:

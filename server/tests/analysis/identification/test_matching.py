@@ -1,0 +1,121 @@
+from pathlib import Path
+
+import numpy as np
+import pytest
+
+from rosette.analysis.findings import MatchLevel
+from rosette.analysis.matching.colors import measure_color_agreement, measure_color_shares
+from rosette.analysis.matching.decision import decide_match
+from rosette.analysis.matching.evidence import collect_evidence
+from rosette.analysis.matching.identification import build_identification
+from rosette.analysis.matching.matcher import Matcher
+from rosette.catalog.loader import load_catalog
+from tests.analysis.identification.recorded_text import NOTE_CORNERS, create_line
+
+MATCHER = Matcher(load_catalog([Path(__file__).with_name("arcadia.yaml")]))
+GREEN_SHARES = measure_color_shares(np.array([[[90, 170, 100]] * 8 + [[240] * 3] * 2], np.uint8))
+ISSUER_LINE = create_line("RESERVE BANK OF ARCADIA", y=50)
+FIVE_WORDS = create_line("FIVE CROWNS", y=400)
+
+
+def identify(*lines):
+    evidence = [
+        collect_evidence(MATCHER.vocabulary, lines, NOTE_CORNERS, GREEN_SHARES, has_outline=True)
+    ]
+    match = decide_match(MATCHER, evidence)
+    if match is None or match.level is None:
+        return None
+    return build_identification(match, match.level, evidence, MATCHER.vocabulary)
+
+
+def test_misread_issuer_name_still_matches():
+    assert identify(create_line("RESERUE BANKOF ARCAD1A", y=50), FIVE_WORDS).issuer_id == "xa-bank"
+
+
+def test_number_word_does_not_count_inside_a_longer_one():
+    assert identify(ISSUER_LINE, create_line("FIVE HUNDRED CROWNS", y=400)).face_value == 500
+
+
+def test_number_words_are_joined_across_lines():
+    lines = (create_line("FIVE", y=380), create_line("HUNDRED CROWNS", y=412))
+
+    assert identify(ISSUER_LINE, *lines).face_value == 500
+
+
+def test_chinese_is_read_from_right_to_left():
+    lines = (create_line("行銀源桃", y=50), create_line("圓佰伍", y=400))
+
+    assert identify(*lines).face_value == 500
+
+
+def test_large_numeral_outweighs_a_small_digit():
+    lines = (create_line("100", 880, 420, height=110), create_line("5", 300, 250, height=20))
+
+    assert identify(ISSUER_LINE, *lines).face_value == 100
+
+
+def test_caption_settles_the_value_without_a_numeral():
+    assert identify(ISSUER_LINE, create_line("PURPLE HERON")).face_value == 50
+
+
+def test_issuer_without_a_value_is_no_match():
+    assert identify(ISSUER_LINE) is None
+
+
+def test_prose_that_shares_a_few_words_is_no_match():
+    prose = "Simmer five minutes, then reserve the stock and serve in a silver dish with rice"
+
+    assert identify(create_line(prose, y=100), create_line(prose.swapcase(), y=300)) is None
+
+
+def test_series_that_nothing_tells_apart_are_a_likely_match():
+    assert identify(ISSUER_LINE, FIVE_WORDS).match_level is MatchLevel.LIKELY
+
+
+def test_likely_match_offers_the_other_series():
+    identification = identify(ISSUER_LINE, FIVE_WORDS)
+
+    assert {identification.type_id, *identification.alternative_type_ids} == {
+        "xa-1960-5",
+        "xa-2000-5",
+    }
+
+
+@pytest.mark.parametrize(
+    "clue",
+    [
+        create_line("1966"),
+        create_line("PAYABLE IN SILVER ON DEMAND"),
+        create_line("K 482913"),
+        create_line("5", 100, 80, height=110),
+    ],
+    ids=["year", "inscription", "serial shape", "numeral position"],
+)
+def test_one_clue_tells_the_series_apart(clue):
+    assert identify(ISSUER_LINE, FIVE_WORDS, clue).type_id == "xa-1960-5"
+
+
+def test_year_in_another_calendar_is_converted():
+    assert identify(ISSUER_LINE, FIVE_WORDS, create_line("๒๕๔๘")).year == 2005
+
+
+def test_life_span_is_not_the_year_of_issue():
+    assert identify(ISSUER_LINE, FIVE_WORDS, create_line("1901-1966")).year is None
+
+
+def test_year_after_every_series_gives_a_partial_match():
+    identification = identify(ISSUER_LINE, FIVE_WORDS, create_line("2021"))
+
+    assert (identification.match_level, identification.year) == (MatchLevel.PARTIAL, 2021)
+
+
+def test_value_outside_the_catalog_gives_a_partial_match():
+    identification = identify(ISSUER_LINE, create_line("TWO THOUSAND CROWNS", y=400))
+
+    assert (identification.type_id, identification.face_value) == (None, 2000)
+
+
+def test_color_agrees_more_with_its_own_name():
+    green, red = (measure_color_agreement(GREEN_SHARES, [color]) for color in ("green", "red"))
+
+    assert green > 0.8 > 0.2 > red

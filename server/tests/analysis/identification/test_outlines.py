@@ -1,0 +1,40 @@
+import numpy as np
+
+from rosette.analysis.findings import Box
+from rosette.analysis.images import Photo
+from rosette.analysis.location.outlines import find_outlines
+from tests.analysis.identification.drawing import (
+    TABLE_CORNERS,
+    draw_dollar_front,
+    draw_table,
+    photograph_note,
+)
+
+
+def test_skewed_note_is_outlined():
+    outline = find_outlines(photograph_note(draw_dollar_front()))[0]
+
+    np.testing.assert_allclose(outline.corners, TABLE_CORNERS, atol=15)
+
+
+def test_cropped_scan_is_its_own_outline():
+    outline = find_outlines(Photo(draw_dollar_front()))[0]
+
+    np.testing.assert_allclose(outline.corners, [[0, 0], [1400, 0], [1400, 600], [0, 600]])
+
+
+def test_guide_frame_chooses_between_two_notes():
+    pixels = draw_table()
+    pixels[100:450, 300:1100] = pixels[700:1030, 300:1060] = (214, 226, 208)
+
+    outline = find_outlines(Photo(pixels, guide_frame=Box(0.15, 0.55, 0.55, 0.35)))[0]
+
+    assert outline.corners[:, 1].min() > 650
+
+
+def test_note_that_overflows_the_guide_frame_is_outlined_whole():
+    pixels = photograph_note(draw_dollar_front()).pixels
+
+    outline = find_outlines(Photo(pixels, guide_frame=Box(0.3, 0.35, 0.4, 0.25)))[0]
+
+    np.testing.assert_allclose(outline.corners, TABLE_CORNERS, atol=15)
