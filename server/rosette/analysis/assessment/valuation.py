@@ -18,7 +18,9 @@ UNGRADED_RANGE = (Grade.FINE, Grade.EXTREMELY_FINE)
 UNWORN_GRADES = {Grade.ABOUT_UNCIRCULATED, Grade.UNCIRCULATED}
 LOWER_GRADE_FACTOR = 0.65
 HIGHER_GRADE_FACTOR = 1.3
-MARKET_SPREAD = 0.2
+MARKET_SPREAD = 1.5
+"""Prices for one note in one grade commonly differ from the estimate by this factor."""
+
 MIN_REPLACEMENT_PREMIUM_USD = 3
 FANCY_PREMIUMS_USD = {
     FancySerial.SOLID: 400,
@@ -130,7 +132,7 @@ def _price_type(
         elif high or face:
             ranges.append(
                 PriceRange(
-                    low=max(_round_price(low * (1 - MARKET_SPREAD)), face or 0),
+                    low=max(_round_price(low / MARKET_SPREAD), face or 0),
                     high=max(_round_price(_add_spread(high, face)), face or 0),
                     face=face,
                 )
@@ -160,7 +162,7 @@ def _get_collector_price(variety: Variety, grade: Grade, face: float | None) -> 
 
 def _add_spread(price: float, face: float | None) -> float:
     """Only the premium over `face` is uncertain."""
-    return price + MARKET_SPREAD * max(price - (face or 0), 0)
+    return price + (MARKET_SPREAD - 1) * max(price - (face or 0), 0)
 
 
 def _round_price(price: float) -> float:
