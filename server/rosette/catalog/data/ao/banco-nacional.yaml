@@ -1,0 +1,151 @@
+id: ao-banco-nacional
+name: Banco Nacional de Angola
+country: Angola
+country_code: AO
+region: Africa
+years: [1976, null]
+printed_names: [BANCO NACIONAL DE ANGOLA, REPÚBLICA POPULAR DE ANGOLA]
+languages: [pt]
+currencies:
+  aoa: {code: AOA, unit: Kwanza, plural: Kwanzas, printed: [KWANZA, KWANZAS]}
+  aor: {code: AOR, unit: Kwanza Reajustado, plural: Kwanzas Reajustados, printed: [KWANZAS REAJUSTADOS]}
+  aok: {code: AOK, unit: Kwanza, plural: Kwanzas, printed: [KWANZAS, NOVO KWANZA]}
+history: >-
+  The kwanza, named after a river, replaced the colonial escudo in 1977. Civil war and inflation forced three currency
+  changes in the 1990s, and oil revenue has driven its fortunes since.
+series:
+  - id: ao-1995
+    name: Kwanza reajustado
+    years: [1995, 1995]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: aor
+    tender: withdrawn
+    serial: {masks: ['@@ #######']}
+    front: {subject: José Eduardo dos Santos and Agostinho Neto, text: [BANCO NACIONAL DE ANGOLA, KWANZAS REAJUSTADOS,
+        1 DE MAIO DE 1995]}
+    back: {text: [BANCO NACIONAL DE ANGOLA]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      The readjusted kwanza removed three zeros in 1995, in the middle of a civil war financed by oil on one side
+      and diamonds on the other. Inflation passed 4,000 percent the next year. All values bear the same date and
+      the overlapping portraits of the country's first two presidents. In 1999 a million of them were exchanged
+      for one new kwanza.
+    types:
+      - id: ao-1995-1000
+        value: 1000
+        words: [MIL KWANZAS REAJUSTADOS]
+        pick: '135'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [gray, blue]}
+        back: {subject: A giant sable antelope}
+        history: >-
+          The giant sable, with its great curved horns, lives only in central Angola and is the national emblem.
+          It was feared to have died out in the war until camera traps photographed a herd in 2005.
+      - id: ao-1995-5000
+        value: 5000
+        words: [CINCO MIL KWANZAS REAJUSTADOS]
+        pick: '136'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [green, brown]}
+        back: {subject: The national bank in Luanda}
+        history: >-
+          The domed, rose-colored headquarters of the bank was built by the Portuguese in the 1950s and remains
+          the landmark of Luanda's waterfront. This value lost its usefulness within about a year of issue.
+      - id: ao-1995-10000
+        value: 10000
+        words: [DEZ MIL KWANZAS REAJUSTADOS]
+        pick: '137'
+        estimates: {VF: 1, UNC: 5}
+        front: {colors: [red, purple]}
+        back: {subject: An offshore oil platform}
+        history: >-
+          Offshore wells kept pumping throughout the fighting, safely out of the rebels' reach, and paid for the
+          government's army. The platform on the back has appeared on several generations of Angolan notes.
+      - id: ao-1995-500000
+        value: 500000
+        words: [QUINHENTOS MIL KWANZAS REAJUSTADOS]
+        pick: '140'
+        estimates: {VF: 3, UNC: 12}
+        front: {colors: [brown, red]}
+        back: {subject: The Matala dam}
+        history: >-
+          The Matala dam on the Cunene River supplies the southern highlands. Half a million readjusted kwanzas
+          ended up worth fifty cêntimos, and the high values of this series are harder to find than the low ones.
+      - id: ao-1995-5000000
+        value: 5000000
+        words: [CINCO MILHÕES DE KWANZAS REAJUSTADOS]
+        pick: '142'
+        estimates: {VF: 8, UNC: 30}
+        front: {colors: [purple]}
+        back: {subject: The Serra da Leba}
+        rarity: scarce
+        history: >-
+          Angola's highest denomination shows the Serra da Leba, where a road descends the escarpment in tight hairpins.
+          It was worth about one dollar at the end, and is the key note of the series.
+  - id: ao-2012
+    name: Waterfalls series
+    years: [2012, 2012]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: goznak
+    serial: {masks: ['@@ #######']}
+    front: {subject: José Eduardo dos Santos and Agostinho Neto, text: [BANCO NACIONAL DE ANGOLA, OUTUBRO 2012]}
+    back: {text: [BANCO NACIONAL DE ANGOLA]}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      Issued at the height of an oil boom that made Luanda one of the world's most expensive cities, this series
+      shows a different Angolan waterfall on each back. It was the last to carry José Eduardo dos Santos, president
+      for thirty-eight years, whose profile overlaps that of his predecessor Agostinho Neto. The kwanza has since
+      lost about nine tenths of its value.
+    types:
+      - id: ao-2012-5
+        value: 5
+        words: [CINCO KWANZAS]
+        pick: 151A
+        estimates: {UNC: 1.2}
+        front: {colors: [purple, pink]}
+        back: {subject: The Ruacana Falls, text: [RUACANÁ]}
+        history: >-
+          The Ruacana Falls lie on the Cunene River at the Namibian border. Although dated 2012, this tiny value
+          was released only in 2017, as a cheaper alternative to coins, and went mostly to collectors.
+      - id: ao-2012-10
+        value: 10
+        words: [DEZ KWANZAS]
+        pick: 151B
+        estimates: {UNC: 1.2}
+        front: {colors: [red, pink]}
+        back: {subject: The falls of the Luena, text: [LUENA]}
+        history: >-
+          The Luena River runs through the eastern province of Moxico, where the ceasefire that ended twenty-seven
+          years of civil war was agreed in 2002. The note itself was worth only a few cents when issued.
+      - id: ao-2012-50
+        value: 50
+        words: [CINQUENTA KWANZAS]
+        pick: '152'
+        estimates: {UNC: 1.5}
+        front: {colors: [yellow, orange]}
+        back: {subject: The Cuemba Falls, text: [CUEMBA]}
+        history: >-
+          The Cuemba Falls are in Bié, on the central plateau, a province that saw some of the worst fighting of
+          the war. The fifty was soon displaced in daily use by a coin of the same value.
+      - id: ao-2012-100
+        value: 100
+        words: [CEM KWANZAS]
+        pick: '153'
+        estimates: {UNC: 2}
+        front: {colors: [brown, orange]}
+        back: {subject: The Binga Falls, text: [BINGA]}
+        history: >-
+          The Binga Falls on the Keve River are a favorite outing from the coastal town of Sumbe. This note was
+          worth one American dollar when it was printed, a rate that held until oil prices crashed in 2014.

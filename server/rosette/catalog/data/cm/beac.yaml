@@ -1,0 +1,81 @@
+id: cm-beac
+name: Bank of Central African States
+country: Central African States
+country_code: CM
+region: Africa
+years: [1973, null]
+printed_names: [BANQUE DES ÉTATS DE L'AFRIQUE CENTRALE, BEAC]
+languages: [fr]
+currencies:
+  xaf: {code: XAF, unit: CFA Franc, plural: CFA Francs, printed: [FRANCS, FRANCS CFA]}
+history: >-
+  Cameroon, the Central African Republic, Chad, Congo, Equatorial Guinea and Gabon share this CFA franc, issued
+  from Yaoundé. It equals the West African franc in value, but the two are not interchangeable.
+series:
+  - id: cm-2002
+    name: Series of 2002
+    years: [2002, 2019]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: banque-de-france
+    serial: {masks: ['#########', '@ #########']}
+    front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
+    back: {text: [LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows three antelope heads.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      Six countries used these notes, which show anonymous citizens and scenes of development so as to favor none
+      of them. A capital letter marks the issuing state: A for Gabon, C Chad, F Equatorial Guinea, M the Central
+      African Republic, T Congo and U Cameroon. All are dated 2002, and collectors use the letter and signatures
+      to tell dozens of varieties apart.
+    types:
+      - id: cm-2002-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        estimates: {UNC: 3}
+        front: {subject: A child and a classroom, colors: [brown]}
+        back: {subject: A woman and village huts}
+        history: >-
+          Education is the subject of the smallest note, with pupils at a blackboard on the front. It passed through
+          so many hands in markets and shared taxis that examples from circulation are usually very worn.
+      - id: cm-2002-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        estimates: {UNC: 4.5}
+        front: {subject: A man and logging machinery, colors: [blue]}
+        back: {subject: Farm work and cattle}
+        history: >-
+          Logging and farming share the blue thousand. The member states hold a large part of the Congo Basin forest,
+          the second largest rainforest on earth, and timber is one of their main exports after oil.
+      - id: cm-2002-2000
+        value: 2000
+        words: [DEUX MILLE FRANCS]
+        estimates: {UNC: 8}
+        front: {subject: A woman and a hydroelectric dam, colors: [red, pink]}
+        back: {subject: An open-pit mine}
+        history: >-
+          A dam and a mine represent energy and minerals. Gabon is one of the world's leading sources of manganese,
+          and the rivers of Cameroon give it some of the greatest hydroelectric potential in Africa.
+      - id: cm-2002-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        estimates: {UNC: 16}
+        front: {subject: A man and a port, colors: [green]}
+        back: {subject: An oil pumping station}
+        history: >-
+          Five of the six member states produce oil, which is shown on the back and largely determines the region's
+          fortunes. The port on the front also serves the two landlocked members, Chad and the Central African Republic.
+      - id: cm-2002-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        estimates: {UNC: 30}
+        front: {subject: A woman and the bank's headquarters, colors: [purple]}
+        back: {subject: 'An airplane, a train and a satellite dish'}
+        history: >-
+          The bank's tower in Yaoundé appears on the highest value, with transport and communications on the back.
+          A new series dated 2020 began to replace these notes at the end of 2022.

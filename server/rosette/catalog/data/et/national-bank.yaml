@@ -1,0 +1,92 @@
+id: et-national-bank
+name: National Bank of Ethiopia
+country: Ethiopia
+country_code: ET
+region: Africa
+years: [1963, null]
+printed_names: [NATIONAL BANK OF ETHIOPIA, STATE BANK OF ETHIOPIA]
+languages: [en, am]
+currencies:
+  etb: {code: ETB, unit: Birr, plural: Birr, printed: [BIRR]}
+  dollar: {unit: Ethiopian Dollar, plural: Ethiopian Dollars, printed: [ETHIOPIAN DOLLAR, ETHIOPIAN DOLLARS]}
+history: >-
+  Ethiopia's central bank was founded in 1963 under Haile Selassie, whose portrait appeared until the revolution
+  of 1974. The birr, meaning silver, was called the Ethiopian dollar in English until 1976.
+series:
+  - id: et-1976
+    name: Working people series
+    years: [1976, 2017]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: withdrawn
+    serial: {masks: ['@@ #######']}
+    front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND]}
+    features:
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      The Marxist officers who deposed Haile Selassie replaced his portrait with farmers and craftspeople in 1976.
+      The designs outlived their regime, with small changes after Eritrea's independence. Later printings carry
+      two years, seven or eight apart, because Ethiopia keeps its own calendar. The higher values were abruptly
+      replaced in 2020 to bring hoarded cash back into the banks.
+    types:
+      - id: et-1976-1
+        value: 1
+        words: [ONE BIRR]
+        pick: '46'
+        estimates: {VF: 0.5, UNC: 2}
+        front: {subject: A smiling boy and longhorn cattle, colors: [gray, green]}
+        back: {subject: Birds and the Blue Nile Falls}
+        tender: current
+        history: >-
+          A laughing herd boy makes this one of the most cheerful notes in any collection. The back shows the falls
+          of the Blue Nile, which Ethiopians call Tis Isat, the smoke of fire.
+      - id: et-1976-5
+        value: 5
+        words: [FIVE BIRR]
+        pick: '47'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: A coffee picker, colors: [blue]}
+        back: {subject: A kudu and a caracal}
+        tender: current
+        history: >-
+          Coffee comes from the forests of southwestern Ethiopia and is still the country's main export. A kudu
+          and a wild cat stand before the Simien Mountains on the back. The five was left out of the 2020 exchange.
+      - id: et-1976-10
+        value: 10
+        words: [TEN BIRR]
+        pick: '48'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: A woman weaving a basket, colors: [brown, red]}
+        back: {subject: A tractor plowing}
+        history: >-
+          The weaver is making one of the colorful coiled baskets from which Ethiopians eat their flat injera bread.
+          The tractor on the back expressed the revolution's hopes for a countryside that still plowed with oxen.
+      - id: et-1976-50
+        value: 50
+        words: [FIFTY BIRR]
+        pick: '51'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: A farmer plowing with oxen, colors: [yellow, orange]}
+        back: {subject: The castle at Gondar}
+        years: [1997, 2017]
+        features:
+          - {id: watermark}
+        history: >-
+          The castles of Gondar were built by seventeenth-century emperors and have earned the city the nickname
+          of Africa's Camelot. Holders had three months to exchange this note in 2020, after which it became void.
+      - id: et-1976-100
+        value: 100
+        words: [ONE HUNDRED BIRR]
+        pick: '52'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: A farmer plowing with oxen, colors: [green]}
+        back: {subject: A man at a microscope}
+        years: [1997, 2017]
+        features:
+          - {id: watermark}
+        history: >-
+          A plowman and a scientist represent the country's present and its hoped-for future. This was the highest
+          value for more than forty years, and so the main target of the currency exchange of 2020.

@@ -1,0 +1,94 @@
+id: gy-bank-of-guyana
+name: Bank of Guyana
+country: Guyana
+country_code: GY
+region: Americas
+years: [1965, null]
+printed_names: [BANK OF GUYANA]
+languages: [en]
+currencies:
+  gyd: {code: GYD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS]}
+history: >-
+  The Bank of Guyana opened in 1965, months before British Guiana became independent. Its undated notes show landscapes,
+  industries and buildings instead of portraits, and the dollar has never been redenominated.
+series:
+  - id: gy-1966
+    name: Kaieteur and map series
+    years: [1966, null]
+    calendar: none
+    material: cotton
+    rarity: common
+    tender: current
+    printer: de-la-rue
+    size: [156, 65]
+    serial: {masks: ['@ ## ######', '@ # ######']}
+    front: {text: [BANK OF GUYANA, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT, MINISTER OF FINANCE]}
+    back: {text: [BANK OF GUYANA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a macaw's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Guyana's first notes all showed Kaieteur Falls, where the Potaro River drops 226 meters in a single plunge,
+      with the country's industries on the backs. Higher values with a map were added after the dollar collapsed
+      in the late 1980s. None carries a date, so collectors rely on the signatures of the governor and the finance
+      minister to place them.
+    types:
+      - id: gy-1966-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '21'
+        estimates: {VF: 0.6, UNC: 2}
+        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [red]}
+        back: {subject: Black Bush Polder and a rice harvest, text: [BLACK BUSH POLDER, RICE HARVESTING]}
+        years: [1966, 1992]
+        tender: withdrawn
+        history: >-
+          Much of Guyana's coast lies below high tide, behind dikes first built by the Dutch. The back shows rice
+          farming on that reclaimed land. Large stocks of the last printing survive, so the note is very cheap.
+      - id: gy-1966-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '22'
+        estimates: {VF: 0.6, UNC: 2}
+        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [green]}
+        back: {subject: Cane cutting and a conveyor, text: [SUGAR CANE]}
+        years: [1966, 1992]
+        tender: withdrawn
+        history: >-
+          Sugar shaped Guyana, bringing enslaved Africans and then indentured laborers from India to its plantations.
+          Demerara sugar takes its name from one of the country's rivers. A coin replaced this note in 1996.
+      - id: gy-1966-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '23'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [brown]}
+        back: {subject: Bauxite mining and an alumina plant, text: [BAUXITE MINING, ALUMINA PLANT]}
+        years: [1966, 1992]
+        tender: withdrawn
+        history: >-
+          Bauxite from the mines at Linden supplied much of the aluminum for Allied aircraft in the Second World
+          War. The industry was nationalized in 1971, and the alumina plant on the back closed about ten years later.
+      - id: gy-1966-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '30'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [purple, brown]}
+        back: {subject: Shipbuilding and the ferry Malali, text: [SHIP BUILDING, FERRY VESSEL MALALI]}
+        printer: de-la-rue-and-oberthur
+        history: >-
+          The twenty began as the highest value and is now the lowest. Ferries like the Malali, built in Georgetown,
+          are essential in a country whose name is said to mean land of many waters.
+      - id: gy-1966-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '36'
+        estimates: {VF: 1, UNC: 2.5}
+        front: {subject: A map of Guyana, colors: [blue]}
+        back: {subject: St. George's Cathedral, text: [ST. GEORGE'S CATHEDRAL]}
+        years: [1989, null]
+        history: >-
+          St. George's in Georgetown, completed in the 1890s, is one of the tallest wooden churches in the world.
+          The map on the front includes the Essequibo region, which neighboring Venezuela has long claimed.

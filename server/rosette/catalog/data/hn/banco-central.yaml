@@ -1,0 +1,90 @@
+id: hn-banco-central
+name: Banco Central de Honduras
+country: Honduras
+country_code: HN
+region: Americas
+years: [1950, null]
+printed_names: [BANCO CENTRAL DE HONDURAS]
+languages: [es]
+currencies:
+  hnl: {code: HNL, unit: Lempira, plural: Lempiras, printed: [LEMPIRA, LEMPIRAS]}
+history: >-
+  The lempira, named after a Lenca leader who resisted the Spanish, was introduced in 1931 and held at two to the
+  dollar until 1990. The central bank has issued it since 1950.
+series:
+  - id: hn-1974
+    name: Lempira series
+    years: [1974, null]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: de-la-rue-and-oberthur
+    size: [156, 67]
+    serial: {masks: ['@@ #######', '@ #######']}
+    front: {text: [BANCO CENTRAL DE HONDURAS, PRESIDENTE, GERENTE]}
+    back: {text: [BANCO CENTRAL DE HONDURAS]}
+    features:
+      - {id: raised-print, side: front}
+      - {id: security-thread}
+      - {id: microprint}
+      - {id: see-through-register}
+    history: >-
+      Honduran notes have kept the same portraits and colors since the 1970s, and the same size as the American
+      dollar. Honduras still uses paper for values worth only a few cents, so the low notes are printed in great
+      numbers by a changing list of foreign firms. Each has a full date, and recent printings add raised marks for
+      blind users.
+    types:
+      - id: hn-1974-1
+        value: 1
+        words: [UN LEMPIRA]
+        pick: '96'
+        estimates: {UNC: 1.2}
+        front: {subject: The Lenca leader Lempira, text: [LEMPIRA], colors: [red]}
+        back: {subject: The ball court and a stela at Copán, text: [RUINAS DE COPAN]}
+        history: >-
+          Lempira held a mountain fortress against the Spanish until he was killed in 1537. The back shows the Maya
+          city of Copán, known for its carved stelae and its stairway of more than two thousand glyphs.
+      - id: hn-1974-2
+        value: 2
+        words: [DOS LEMPIRAS]
+        pick: '97'
+        estimates: {UNC: 1.2}
+        front: {subject: Marco Aurelio Soto, text: [MARCO AURELIO SOTO], colors: [purple]}
+        back: {subject: The island and port of Amapala, text: [AMAPALA]}
+        years: [1976, null]
+        history: >-
+          Marco Aurelio Soto began his reforming presidency in 1876 at Amapala, the Pacific port on the volcanic
+          island shown on the back. This note was first issued for the centenary of that event.
+      - id: hn-1974-5
+        value: 5
+        words: [CINCO LEMPIRAS]
+        pick: '98'
+        estimates: {UNC: 1.5}
+        front: {subject: Francisco Morazán, text: [MORAZAN], colors: [gray, brown]}
+        back: {subject: The battle of La Trinidad, text: [BATALLA DE LA TRINIDAD]}
+        history: >-
+          Francisco Morazán was president of the Federal Republic of Central America and was shot in 1842 while
+          trying to restore it. His rise began with the victory at La Trinidad in 1827, shown on the back.
+      - id: hn-1974-10
+        value: 10
+        words: [DIEZ LEMPIRAS]
+        pick: '99'
+        estimates: {UNC: 2}
+        front: {subject: José Trinidad Cabañas, text: [CABAÑAS], colors: [brown]}
+        back: {subject: The national university campus, text: [CIUDAD UNIVERSITARIA]}
+        history: >-
+          General Cabañas, a follower of Morazán who became president in the 1850s, is remembered as the knight
+          without fear or blemish. The back shows the campus of the national university in Tegucigalpa.
+      - id: hn-1974-20
+        value: 20
+        words: [VEINTE LEMPIRAS]
+        pick: '100'
+        estimates: {UNC: 3}
+        front: {subject: Dionisio de Herrera, text: [DIONISIO DE HERRERA], colors: [green]}
+        back: {subject: The old presidential palace}
+        features:
+          - {id: watermark}
+        history: >-
+          Dionisio de Herrera became the first head of state of Honduras in 1824 and later governed Nicaragua too.
+          The turreted palace on the back housed the country's presidents for about seventy years.

@@ -1,0 +1,171 @@
+id: ke-central-bank
+name: Central Bank of Kenya
+country: Kenya
+country_code: KE
+region: Africa
+years: [1966, null]
+printed_names: [CENTRAL BANK OF KENYA, BANKI KUU YA KENYA]
+languages: [en, sw]
+currencies:
+  kes: {code: KES, unit: Shilling, plural: Shillings, printed: [SHILLINGS, SHILINGI]}
+history: >-
+  Kenya's central bank replaced the East African Currency Board in 1966. Its notes showed presidents Kenyatta and
+  Moi until a new constitution banned portraits of individuals from the currency.
+series:
+  - id: ke-2003
+    name: Kenyatta series
+    years: [2003, 2010]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: de-la-rue
+    serial: {masks: ['@@ #######']}
+    front: {subject: Jomo Kenyatta, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, MZEE JOMO KENYATTA]}
+    back: {text: [CENTRAL BANK OF KENYA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: ascending-serial}
+    history: >-
+      When Daniel arap Moi's twenty-four years in power ended in 2002, his successor chose not to put his own face
+      on the money. Instead the bank brought back Jomo Kenyatta, the first president, whom the British had jailed
+      during the Mau Mau rising. The backs were kept from the Moi notes. De La Rue printed them at its plant in
+      Nairobi.
+    types:
+      - id: ke-2003-50
+        value: 50
+        words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
+        pick: '47'
+        estimates: {VF: 1, UNC: 3}
+        front: {colors: [brown, purple]}
+        back: {subject: A camel caravan and the Mombasa tusks}
+        size: [138, 72]
+        history: >-
+          Camels cross the dry north of the country beside the giant aluminum tusks that arch over a Mombasa avenue.
+          The tusks were put up to mark a British royal visit in the 1950s.
+      - id: ke-2003-100
+        value: 100
+        words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
+        pick: '48'
+        estimates: {VF: 1.5, UNC: 4}
+        front: {colors: [purple]}
+        back: {subject: The Kenyatta conference center and statue}
+        size: [141, 74]
+        history: >-
+          The round tower of the Kenyatta International Conference Centre was Nairobi's tallest building for a quarter
+          of a century. The president's seated statue stands in front, so he appears on both sides of the note.
+      - id: ke-2003-200
+        value: 200
+        words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
+        pick: '49'
+        estimates: {VF: 2.5, UNC: 6}
+        front: {colors: [blue, green]}
+        back: {subject: A cotton harvest}
+        size: [144, 76]
+        history: >-
+          Pickers gather cotton on the back, standing for the farms that employ most Kenyans. A version dated December
+          2003 carries an added emblem for forty years of independence and is worth a little more.
+      - id: ke-2003-500
+        value: 500
+        words: [FIVE HUNDRED SHILLINGS, SHILINGI MIA TANO]
+        pick: '50'
+        estimates: {VF: 5, UNC: 12}
+        front: {colors: [green, olive]}
+        back: {subject: The Parliament buildings and mace}
+        size: [147, 78]
+        history: >-
+          The clock tower of Parliament in Nairobi appears with the ceremonial mace. Kenyatta is buried in a guarded
+          mausoleum on the grounds. The note is still valid, but has largely been replaced by the 2019 series.
+      - id: ke-2003-1000
+        value: 1000
+        words: [ONE THOUSAND SHILLINGS, SHILINGI ELFU MOJA]
+        pick: '51'
+        estimates: {VF: 4, UNC: 16}
+        front: {colors: [brown]}
+        back: {subject: Elephants and a buffalo}
+        size: [150, 80]
+        tender: withdrawn
+        history: >-
+          Kenyans called this note the ndovu, or elephant. It was demonetized on four months' notice in 2019 to
+          flush out illicit cash, so one left over from a safari now has value only to collectors.
+  - id: ke-2019
+    name: New generation series
+    years: [2019, null]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    serial: {masks: ['@@ #######']}
+    printer: de-la-rue-and-giesecke
+    front: {subject: The Kenyatta conference center and statue, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA]}
+    back: {text: [CENTRAL BANK OF KENYA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head and the value.}
+      - {id: color-shift-thread}
+      - {id: raised-print, side: front}
+      - {id: tactile-marks, side: front}
+      - {id: iridescent-band, side: back}
+    history: >-
+      The constitution of 2010 forbids portraits of individuals on Kenyan money, so this series shows a Nairobi
+      landmark on every front, with one of the Big Five animals and a dove. Critics went to court because Jomo Kenyatta's
+      statue is plainly visible beside the building, but the judges allowed it. The backs illustrate five themes
+      of national development.
+    types:
+      - id: ke-2019-50
+        value: 50
+        words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
+        pick: '52'
+        estimates: {UNC: 1.5}
+        front: {colors: [red, pink]}
+        back: {subject: 'Wind, geothermal and solar power', text: [GREEN ENERGY]}
+        size: [123, 62]
+        history: >-
+          The theme of the smallest note is green energy. Kenya draws most of its electricity from renewable sources,
+          above all the steam fields of the Rift Valley and the wind farm beside Lake Turkana.
+      - id: ke-2019-100
+        value: 100
+        words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
+        pick: '53'
+        estimates: {UNC: 2.5}
+        front: {colors: [purple]}
+        back: {subject: 'Maize, tea and livestock', text: [AGRICULTURE]}
+        size: [128, 64]
+        history: >-
+          Grain, tea and cattle represent agriculture, the base of the economy. Kenya is the world's leading exporter
+          of black tea. Two raised bars at the edge let blind users tell this note from the fifty.
+      - id: ke-2019-200
+        value: 200
+        words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
+        pick: '54'
+        estimates: {UNC: 4}
+        front: {colors: [blue]}
+        back: {subject: 'Health care, schooling and athletics', text: [SOCIAL SERVICES]}
+        size: [133, 67]
+        history: >-
+          A clinic, schoolchildren and runners share the back under the heading of social services. The athletes
+          salute the distance runners of the Rift Valley highlands, who have won most of Kenya's Olympic medals.
+      - id: ke-2019-500
+        value: 500
+        words: [FIVE HUNDRED SHILLINGS, SHILINGI MIA TANO]
+        pick: '55'
+        estimates: {UNC: 8}
+        front: {colors: [green]}
+        back: {subject: 'A lion, a safari and the coast', text: [TOURISM]}
+        size: [138, 68]
+        history: >-
+          Tourism is the subject of the green note, with the wildlife and Indian Ocean beaches that draw visitors.
+          The word safari itself is simply Swahili for a journey, and entered English from East Africa.
+      - id: ke-2019-1000
+        value: 1000
+        words: [ONE THOUSAND SHILLINGS, SHILINGI ELFU MOJA]
+        pick: '56'
+        estimates: {UNC: 14}
+        front: {colors: [brown]}
+        back: {subject: The Parliament buildings, text: [GOVERNANCE]}
+        size: [143, 70]
+        history: >-
+          Parliament represents governance on the highest value. This note was rushed into use in June 2019, since
+          everyone holding the old thousand had to exchange it by the end of September or lose it.

@@ -1,0 +1,125 @@
+id: kn-eastern-caribbean-central-bank
+name: Eastern Caribbean Central Bank
+country: Eastern Caribbean
+country_code: KN
+region: Americas
+years: [1965, null]
+printed_names: [EASTERN CARIBBEAN CENTRAL BANK, EAST CARIBBEAN CURRENCY AUTHORITY]
+languages: [en]
+currencies:
+  xcd: {code: XCD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS]}
+history: >-
+  Eight island states and territories, from Anguilla to Grenada, share the East Caribbean dollar. Their central
+  bank, based in Saint Kitts, succeeded a currency authority in 1983 and has kept the rate at 2.70 to the American
+  dollar.
+series:
+  - id: kn-1993
+    name: Paper series
+    years: [1993, 2016]
+    calendar: none
+    material: cotton
+    rarity: common
+    tender: current
+    printer: de-la-rue
+    size: [145, 69]
+    serial: {masks: ['@@ ######', '@ ###### @']}
+    front: {subject: 'Elizabeth II, a turtle and the bank''s headquarters', text: [EASTERN CARIBBEAN CENTRAL BANK,
+        THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]}
+    back: {text: [EASTERN CARIBBEAN CENTRAL BANK]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the Queen's portrait.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      One currency serves eight small members, so each back combines landmarks from two islands with a map of the
+      chain. Turtles and reef fish swim around the Queen on the front. Until 2008 a letter after the serial showed
+      which island had issued the note, and collectors try to find all eight; those of Anguilla and Montserrat are
+      the scarcest.
+    types:
+      - id: kn-1993-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '47'
+        estimates: {VF: 2.5, UNC: 6}
+        front: {colors: [green]}
+        back: {subject: Admiral's House in Antigua and Trafalgar Falls in Dominica, text: [ADMIRAL'S HOUSE, TRAFALGAR
+              FALLS]}
+        history: >-
+          The Admiral's House stands in Nelson's Dockyard, the Georgian naval base on Antigua. The twin Trafalgar
+          Falls tumble out of the rainforest of Dominica, the most mountainous of the eight member islands.
+      - id: kn-1993-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '48'
+        estimates: {VF: 4.5, UNC: 10}
+        front: {colors: [blue]}
+        back: {subject: Admiralty Bay in the Grenadines and the schooner Warspite, text: [ADMIRALTY BAY, THE WARSPITE]}
+        history: >-
+          Admiralty Bay is the yacht harbor of Bequia, in Saint Vincent and the Grenadines. The Warspite was a famous
+          Anguillan trading schooner that carried men to the cane fields and was wrecked by a hurricane in 1984.
+      - id: kn-1993-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '49'
+        estimates: {VF: 9, UNC: 18}
+        front: {colors: [purple]}
+        back: {subject: Government House in Montserrat and nutmeg from Grenada, text: [GOVERNMENT HOUSE, NUTMEG]}
+        history: >-
+          Montserrat's Government House had to be abandoned with the rest of the capital after the volcano erupted
+          in 1995. The nutmeg represents Grenada, which grows so much of the spice that it appears on the flag.
+  - id: kn-2019
+    name: Polymer series
+    years: [2019, null]
+    calendar: none
+    material: polymer
+    rarity: common
+    tender: current
+    printer: de-la-rue
+    size: [145, 69]
+    serial: {masks: ['@@ ######']}
+    front: {is_vertical: true, subject: Elizabeth II, text: [EASTERN CARIBBEAN CENTRAL BANK]}
+    back: {is_vertical: true, text: [EASTERN CARIBBEAN CENTRAL BANK]}
+    features:
+      - {id: clear-window}
+      - {id: tactile-marks, side: front}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+    history: >-
+      The islands changed to polymer from 2019 and turned the designs upright, keeping the familiar colors and landmarks.
+      Each value has a different shape of raised dots for blind users. These are among the last notes designed with
+      Elizabeth II, and the bank has since decided that regional figures will replace the monarch, which has increased
+      collectors' interest in them.
+    types:
+      - id: kn-2019-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '56'
+        estimates: {UNC: 4.5}
+        front: {colors: [green]}
+        back: {subject: Trafalgar Falls and Admiral's House, text: [TRAFALGAR FALLS]}
+        years: [2020, null]
+        history: >-
+          The five was the last value to move to polymer. It keeps Dominica's waterfalls and Antigua's naval dockyard,
+          where Horatio Nelson served as a young captain and which is now a World Heritage Site.
+      - id: kn-2019-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '57'
+        estimates: {UNC: 8}
+        front: {colors: [blue]}
+        back: {subject: Admiralty Bay and the schooner Warspite, text: [ADMIRALTY BAY]}
+        history: >-
+          Bequia's sheltered bay and Anguilla's best-known schooner both recall the islands' tradition of building
+          wooden boats on the beach. The upright format leaves room for a map of all eight members of the currency
+          union.
+      - id: kn-2019-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '58'
+        estimates: {UNC: 14}
+        front: {colors: [purple]}
+        back: {subject: Government House in Montserrat and nutmeg, text: [GOVERNMENT HOUSE]}
+        history: >-
+          Nutmeg, shown split open to reveal its red lace of mace, was brought to Grenada in 1843. It shares the
+          back with the gabled residence of Montserrat's governors, now inside the volcano's exclusion zone.

@@ -1,0 +1,81 @@
+id: mw-reserve-bank
+name: Reserve Bank of Malawi
+country: Malawi
+country_code: MW
+region: Africa
+years: [1965, null]
+printed_names: [RESERVE BANK OF MALAWI]
+languages: [en]
+currencies:
+  mwk: {code: MWK, unit: Kwacha, plural: Kwacha, printed: [KWACHA, TAMBALA]}
+history: >-
+  Malawi's kwacha replaced the pound in 1971. President Hastings Banda appeared on every note for thirty years,
+  and fishermen on Lake Malawi have been a constant motif since the first issue.
+series:
+  - id: mw-2012
+    name: Series of 2012
+    years: [2012, null]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    serial: {masks: ['@@ #######']}
+    front: {text: [RESERVE BANK OF MALAWI, PROMISE TO PAY THE BEARER ON DEMAND]}
+    back: {text: [RESERVE BANK OF MALAWI]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      For years every Malawian note had shown the rebel preacher John Chilembwe. The smaller notes of 2012 spread
+      the honor among chiefs and politicians from different regions, each set beside the Reserve Bank and fishermen
+      on Lake Malawi. The backs illustrate development goals. The kwacha was devalued by a third in the month of
+      their release and has fallen much further since.
+    types:
+      - id: mw-2012-20
+        value: 20
+        words: [TWENTY KWACHA]
+        pick: '63'
+        estimates: {UNC: 1}
+        front: {subject: Inkosi ya Makhosi M'mbelwa II, text: [M'MBELWA II], colors: [purple]}
+        back: {subject: A teacher training college and books}
+        size: [128, 64]
+        history: >-
+          M'mbelwa II was paramount chief of the northern Ngoni and an opponent of the federation that tied his
+          country to white-ruled Rhodesia. The first printing misnamed the college on the back, and the caption
+          was corrected.
+      - id: mw-2012-50
+        value: 50
+        words: [FIFTY KWACHA]
+        pick: '64'
+        estimates: {UNC: 1.2}
+        front: {subject: Inkosi ya Makhosi Gomani II, text: [GOMANI II], colors: [blue, green]}
+        back: {subject: Elephants in Kasungu National Park, text: [KASUNGU NATIONAL PARK]}
+        size: [128, 64]
+        history: >-
+          Chief Gomani II was deposed by the British in 1953 for urging his people to resist the Central African
+          Federation. Elephants and a safari vehicle on the back represent the country's hopes for tourism.
+      - id: mw-2012-100
+        value: 100
+        words: [ONE HUNDRED KWACHA]
+        pick: '65'
+        estimates: {UNC: 1.5}
+        front: {subject: James Frederick Sangala, text: [JAMES FREDERICK SANGALA], colors: [red]}
+        back: {subject: The College of Medicine in Blantyre, text: [COLLEGE OF MEDICINE]}
+        size: [128, 64]
+        history: >-
+          James Sangala helped found the Nyasaland African Congress in 1944, the forerunner of the party that won
+          independence. A stethoscope accompanies the country's first medical school, which opened in Blantyre in
+          1991.
+      - id: mw-2012-200
+        value: 200
+        words: [TWO HUNDRED KWACHA]
+        pick: '60'
+        estimates: {UNC: 2}
+        front: {subject: Rose Chibambo, text: [ROSE LOMATHINDA CHIBAMBO], colors: [blue, purple]}
+        back: {subject: The Parliament building in Lilongwe, text: [PARLIAMENT BUILDING]}
+        size: [132, 66]
+        history: >-
+          Rose Chibambo organized women against colonial rule and was jailed in 1959 with her newborn baby. She
+          later spent thirty years in exile after falling out with Banda, and lived to see herself on this note.

@@ -1,0 +1,79 @@
+id: tt-central-bank
+name: Central Bank of Trinidad and Tobago
+country: Trinidad and Tobago
+country_code: TT
+region: Americas
+years: [1964, null]
+printed_names: [CENTRAL BANK OF TRINIDAD AND TOBAGO]
+languages: [en]
+currencies:
+  ttd: {code: TTD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS]}
+history: >-
+  The central bank was founded in 1964, two years after independence. The Queen left its notes when the country
+  became a republic, and native birds have been their emblem since 1985.
+series:
+  - id: tt-1985
+    name: Birds series
+    years: [1985, 2019]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: exchangeable
+    printer: de-la-rue
+    size: [156, 66]
+    serial: {masks: ['@@ ######']}
+    front: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO, THIS NOTE IS LEGAL TENDER FOR, TOGETHER WE ASPIRE TOGETHER
+          WE ACHIEVE]}
+    back: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a bird.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      Every note of this long-running series shows a bird and the national arms on the front. The backs show the
+      twin towers of the financial complex in Port of Spain, beside a scene from the islands' economy. The year
+      on a note is that of its series, not of its printing. Polymer versions replaced the paper ones between 2019
+      and 2021.
+    types:
+      - id: tt-1985-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '46'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front: {subject: A scarlet ibis, colors: [red]}
+        back: {subject: The financial complex and a gas platform}
+        history: >-
+          The scarlet ibis, Trinidad's national bird, gets its color from the crabs that it eats, and flocks of
+          them roost each evening in the Caroni Swamp. The red dollar is a staple of world note collections.
+      - id: tt-1985-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '47'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: A motmot, colors: [green]}
+        back: {subject: The financial complex and a market scene}
+        history: >-
+          The motmot swings its racket-tipped tail like a pendulum and is especially easy to see on Tobago. The
+          back adds women at a market to the bank's towers, which are named after the first prime minister, Eric
+          Williams.
+      - id: tt-1985-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '48'
+        estimates: {VF: 2, UNC: 5}
+        front: {subject: A cocrico, colors: [gray]}
+        back: {subject: The financial complex and a port}
+        history: >-
+          The cocrico, a noisy relative of the turkey, is the national bird of Tobago and is not found on Trinidad.
+          Cargo cranes on the back represent the islands' role as a shipping center for the southern Caribbean.
+      - id: tt-1985-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '49'
+        estimates: {VF: 3.5, UNC: 8}
+        front: {subject: A hummingbird, colors: [purple]}
+        back: {subject: The financial complex and steelpans}
+        history: >-
+          Trinidad is often called the land of the hummingbird. The steelpan on the back was invented in Port of
+          Spain, where young men hammered tuned notes into oil drums, and is now the national instrument.

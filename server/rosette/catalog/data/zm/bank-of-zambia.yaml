@@ -1,0 +1,192 @@
+id: zm-bank-of-zambia
+name: Bank of Zambia
+country: Zambia
+country_code: ZM
+region: Africa
+years: [1964, null]
+printed_names: [BANK OF ZAMBIA]
+languages: [en]
+currencies:
+  zmw: {code: ZMW, unit: Kwacha, plural: Kwacha, printed: [KWACHA]}
+  zmk: {code: ZMK, unit: Kwacha, plural: Kwacha, printed: [KWACHA, NGWEE]}
+history: >-
+  The kwacha, whose name means dawn, replaced the Zambian pound in 1968. Its value has followed the price of copper,
+  and three zeros were removed in 2013. The fish eagle appears on almost every note.
+series:
+  - id: zm-1980
+    name: Kaunda series
+    years: [1980, 1988]
+    calendar: none
+    material: cotton
+    rarity: common
+    currency: zmk
+    tender: withdrawn
+    printer: de-la-rue
+    serial: {masks: ['## @ ######', '# @ ######', '### @ ######']}
+    front: {subject: Kenneth Kaunda and a fish eagle, text: [BANK OF ZAMBIA, I promise to pay the bearer on demand]}
+    back: {text: [BANK OF ZAMBIA]}
+    features:
+      - {id: watermark, check: Kaunda's portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Kenneth Kaunda led Zambia from independence in 1964 until he accepted defeat at the polls in 1991. His portrait
+      faces the fish eagle of the national arms on these undated notes. A long slump in copper prices made the 1980s
+      a decade of debt and shortages, and the devalued notes were later sold to dealers in bulk, so they are easy
+      to find new.
+    types:
+      - id: zm-1980-1
+        value: 1
+        words: [ONE KWACHA]
+        pick: '23'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [brown]}
+        back: {subject: Workers picking cotton}
+        history: >-
+          Cotton pickers illustrate the government's effort to reduce the country's dependence on copper. One kwacha
+          was worth more than an American dollar when this note appeared, and had become a coin by the end of the
+          decade.
+      - id: zm-1980-2
+        value: 2
+        words: [TWO KWACHA]
+        pick: '24'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [olive, green]}
+        back: {subject: A teacher and pupil outside a school}
+        history: >-
+          Zambia had only about a hundred university graduates at independence, and Kaunda, a former teacher, made
+          building schools his first priority. The back shows a lesson in front of one of them.
+      - id: zm-1980-5
+        value: 5
+        words: [FIVE KWACHA]
+        pick: '25'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [brown]}
+        back: {subject: The Kariba Dam}
+        history: >-
+          The Kariba Dam was built in the 1950s to power the copper mines, and its lake displaced some 57,000 Tonga
+          people. It also appears on many notes of Zimbabwe, which shares it with Zambia.
+      - id: zm-1980-10
+        value: 10
+        words: [TEN KWACHA]
+        pick: '26'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {colors: [green]}
+        back: {subject: The Bank of Zambia building}
+        history: >-
+          The central bank's headquarters stands on Cairo Road, Lusaka's main street, named for Cecil Rhodes's dream
+          of a route from the Cape to Cairo. Several different governors signed this note, giving collectors varieties
+          to seek.
+      - id: zm-1980-20
+        value: 20
+        words: [TWENTY KWACHA]
+        pick: '27'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [green, olive]}
+        back: {subject: A woman with a basket}
+        history: >-
+          A farmer with her basket represents the village agriculture that fed most Zambians. The twenty was the
+          highest value until 1986, the year in which a rise in the price of maize meal set off riots.
+      - id: zm-1980-50
+        value: 50
+        words: [FIFTY KWACHA]
+        pick: '28'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [purple]}
+        back: {subject: The Freedom Statue in Lusaka}
+        years: [1986, 1988]
+        history: >-
+          The statue of a man breaking his chains was unveiled for the tenth anniversary of independence. It first
+          appeared on the money here and has been on the back of nearly every Zambian note since.
+  - id: zm-1992
+    name: Fish eagle series
+    years: [1992, 2012]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: zmk
+    tender: withdrawn
+    printer: de-la-rue-and-oberthur
+    serial: {masks: ['@@ ## #######', '@@ #######']}
+    front: {subject: A fish eagle and a tree, text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]}
+    back: {text: [BANK OF ZAMBIA]}
+    features:
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      After Kaunda's defeat in 1991, the new government decided that no president should appear on the money again.
+      The fish eagle took his place, with a different native tree on each front and an animal beside the Freedom
+      Statue on each back. Inflation pushed the top value to 50,000 before the currency was rebased in 2013 at a
+      thousand to one.
+    types:
+      - id: zm-1992-20
+        value: 20
+        words: [TWENTY KWACHA]
+        pick: '36'
+        estimates: {VF: 0.5, UNC: 2}
+        front: {colors: [green]}
+        back: {subject: A kudu and State House}
+        years: [1992, 1992]
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          A spiral-horned kudu shares the back with the president's residence in Lusaka. Inflation was near two
+          hundred percent when this note came out, so it was printed with only one date and soon disappeared.
+      - id: zm-1992-50
+        value: 50
+        words: [FIFTY KWACHA]
+        pick: '37'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front: {colors: [red]}
+        back: {subject: A zebra and a copper refinery}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          Workers pour molten copper, the metal that earns most of Zambia's foreign income. The note remained in
+          print for almost twenty years, by the end of which it was worth about one American cent.
+      - id: zm-1992-100
+        value: 100
+        words: [ONE HUNDRED KWACHA]
+        pick: '38'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front: {colors: [purple]}
+        back: {subject: A buffalo and Victoria Falls}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          Zambia shares Victoria Falls with Zimbabwe, and the town on its bank is still named Livingstone. Street
+          sellers there offer this obsolete note to visitors, together with the trillions from across the river.
+      - id: zm-1992-500
+        value: 500
+        words: [FIVE HUNDRED KWACHA]
+        pick: '43'
+        estimates: {VF: 0.7, UNC: 2}
+        front: {colors: [brown]}
+        back: {subject: An elephant and cotton pickers}
+        years: [2003, 2011]
+        material: polymer
+        printer: canadian-bank-note
+        features:
+          - {id: clear-window}
+        history: >-
+          In 2003 Zambia became the first African country to issue polymer notes. The ink and serial numbers rubbed
+          off the first batch, which had to be replaced, and collectors look for both printings.
+      - id: zm-1992-1000
+        value: 1000
+        words: [ONE THOUSAND KWACHA]
+        pick: '44'
+        estimates: {VF: 0.8, UNC: 2.5}
+        front: {colors: [red, orange]}
+        back: {subject: An aardvark and a tractor}
+        years: [2003, 2012]
+        material: polymer
+        printer: canadian-bank-note
+        features:
+          - {id: clear-window}
+        history: >-
+          The aardvark, a nocturnal digger of termite mounds, is rarely seen either in the wild or on banknotes.
+          This polymer thousand became a one-kwacha coin when three zeros were dropped in 2013.
