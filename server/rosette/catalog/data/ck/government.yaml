@@ -23,9 +23,8 @@ series:
     front: {subject: Ina riding a shark, text: [GOVERNMENT OF THE COOK ISLANDS, LEGAL TENDER]}
     back: {text: [COOK ISLANDS]}
     features:
-      - {id: security-thread}
-      - {id: raised-print}
       - {id: guilloche}
+      - {id: underprint}
     history: >-
       The first notes of the Cook Islands illustrate a Polynesian legend. Ina set out across the ocean to find her
       lover and was carried by a shark, on whose head she cracked a coconut, which is why sharks have a bump there.

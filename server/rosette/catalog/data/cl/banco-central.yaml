@@ -155,6 +155,7 @@ series:
         size: [120, 70]
         features:
           - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
+        printer: note-printing-australia
         history: >-
           Carrera Pinto lost his military cap in the new portrait. The back shows guanacos beneath the granite towers
           of Paine in Patagonia, and trekkers like to photograph the note against the real view.
@@ -169,6 +170,7 @@ series:
         size: [127, 70]
         features:
           - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
+        printer: note-printing-australia
         history: >-
           The guerrilla Manuel Rodríguez is paired with the volcanic country of the Nalcas reserve, where monkey
           puzzle trees grow. The bird is the choroy, a parakeet that is found only in southern Chile.
@@ -183,6 +185,7 @@ series:
         size: [134, 70]
         features:
           - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
+        printer: note-printing-australia
         history: >-
           Mistral's note launched the series in 2009, and her softer new likeness caused some debate. La Campana,
           which Charles Darwin climbed in 1834, protects one of the last forests of the Chilean wine palm.

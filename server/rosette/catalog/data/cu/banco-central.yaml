@@ -26,8 +26,6 @@ series:
     front: {text: [BANCO CENTRAL DE CUBA]}
     back: {text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA ILIMITADA]}
     features:
-      - {id: watermark}
-      - {id: security-thread}
       - {id: microprint}
       - {id: underprint}
     history: >-
@@ -66,6 +64,9 @@ series:
         estimates: {UNC: 2}
         front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [green]}
         back: {subject: The Protest of Baraguá, text: [PROTESTA DE BARAGUA]}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: >-
           Under the mango trees of Baraguá in 1878, Maceo told a Spanish general that he would accept no peace without
           independence and an end to slavery. Cubans still use the name as a byword for defiance.
@@ -76,6 +77,9 @@ series:
         estimates: {UNC: 2}
         front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [brown]}
         back: {subject: A people's militia, text: [GUERRA DE TODO EL PUEBLO]}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: >-
           Gómez taught Cuban rebels the machete charge. The back illustrates the War of All the People, the defense
           doctrine under which every citizen is expected to take up arms in the event of an invasion.
@@ -87,6 +91,9 @@ series:
         front: {subject: Camilo Cienfuegos, text: [CAMILO CIENFUEGOS], colors: [blue]}
         back: {subject: A banana harvest and field work, text: [DESARROLLO AGRICOLA]}
         years: [1998, null]
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: >-
           Every October schoolchildren throw flowers into the sea for Camilo Cienfuegos, whose plane was never found.
           The farm scenes on the back promote the drive to grow more food after Soviet aid ended.
@@ -98,6 +105,9 @@ series:
         front: {subject: Calixto García, text: [CALIXTO GARCIA], colors: [purple]}
         back: {subject: The genetic engineering center in Havana, text: [INGENIERIA GENETICA Y BIOTECNOLOGIA]}
         years: [1998, null]
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: >-
           Calixto García fought in all three wars against Spain and bore a scar on his forehead from shooting himself
           to avoid capture. The back shows the institute at the heart of Cuba's vaccine industry.
@@ -109,6 +119,9 @@ series:
         front: {subject: Carlos Manuel de Céspedes, text: [CARLOS MANUEL DE CESPEDES], colors: [red, purple]}
         back: {subject: The Anti-Imperialist Platform in Havana, text: [TRIBUNA ANTIMPERIALISTA]}
         years: [2000, null]
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: >-
           Céspedes freed his slaves and began the first war of independence in 1868. The rally ground on the back
           was built in 2000, facing the American diplomatic mission, during the custody dispute over Elián González.

@@ -75,7 +75,6 @@ series:
     material: cotton
     rarity: common
     tender: current
-    printer: de-la-rue-and-oberthur
     serial: {masks: ['@@ #######']}
     front: {subject: The Big Six and the Independence Arch, text: [BANK OF GHANA, THIS NOTE IS ISSUED ON STATUTORY
           AUTHORITY, FREEDOM AND JUSTICE]}
@@ -99,6 +98,7 @@ series:
         front: {colors: [red]}
         back: {subject: The Akosombo Dam, text: [AKOSOMBO DAM]}
         size: [137, 65]
+        printer: de-la-rue
         history: >-
           The Akosombo Dam was Nkrumah's greatest project, finished in 1965. It created Lake Volta, one of the largest
           artificial lakes on earth. The note is being replaced by a coin, since it wears out so quickly.
@@ -122,6 +122,7 @@ series:
         front: {colors: [blue]}
         back: {subject: The Balme Library of the University of Ghana, text: [BALME LIBRARY]}
         size: [141, 68]
+        printer: de-la-rue
         history: >-
           The white walls and tiled roofs of the Balme Library stand at the center of the university campus at Legon,
           near Accra. It was founded in 1948, the same year that the Big Six were detained.
@@ -133,6 +134,7 @@ series:
         front: {colors: [green, yellow]}
         back: {subject: The Bank of Ghana building}
         size: [145, 71]
+        printer: de-la-rue
         history: >-
           The central bank's old headquarters in Accra appears on the back. Notes dated from 2019 have a color-changing
           black star, the emblem of African freedom that also gives the national football team its name.
@@ -144,6 +146,7 @@ series:
         front: {colors: [purple, pink]}
         back: {subject: The Supreme Court building, text: [SUPREME COURT]}
         size: [149, 74]
+        printer: de-la-rue
         history: >-
           The Supreme Court in Accra has twice ruled on disputed presidential elections, with the hearings broadcast
           live. Edward Akufo-Addo, one of the six men on the front, served there as chief justice.
@@ -155,6 +158,7 @@ series:
         front: {colors: [brown]}
         back: {subject: Christiansborg Castle, text: [CHRISTIANSBORG CASTLE]}
         size: [153, 77]
+        printer: de-la-rue
         history: >-
           Danish traders built Christiansborg on the Accra shore in the seventeenth century and shipped gold and
           enslaved people from it. It later housed British governors and then Ghana's presidents, until the government

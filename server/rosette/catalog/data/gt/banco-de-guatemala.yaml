@@ -57,7 +57,7 @@ series:
         back: {subject: The Banco de Guatemala building}
         years: [2006, 2012]
         material: polymer
-        printer: de-la-rue-and-oberthur
+        printer: canadian-bank-note
         features:
           - {id: clear-window}
         history: >-

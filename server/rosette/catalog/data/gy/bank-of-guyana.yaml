@@ -77,7 +77,7 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [purple, brown]}
         back: {subject: Shipbuilding and the ferry Malali, text: [SHIP BUILDING, FERRY VESSEL MALALI]}
-        printer: de-la-rue-and-oberthur
+        printer: de-la-rue-and-canadian
         history: >-
           The twenty began as the highest value and is now the lowest. Ferries like the Malali, built in Georgetown,
           are essential in a country whose name is said to mean land of many waters.

@@ -26,7 +26,6 @@ series:
     back: {text: [BANCO CENTRAL DE HONDURAS]}
     features:
       - {id: raised-print, side: front}
-      - {id: security-thread}
       - {id: microprint}
       - {id: see-through-register}
     history: >-

@@ -29,7 +29,6 @@ series:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
       - {id: security-thread}
       - {id: see-through-register}
-      - {id: raised-print, side: front}
     history: >-
       This series presents the landscapes, wildlife and industries of an island where most species are found nowhere
       else. The notes are worded in Malagasy and carry no portraits or dates. They were the first to drop all mention

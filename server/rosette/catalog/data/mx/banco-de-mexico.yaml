@@ -9,7 +9,7 @@ languages: [es]
 currencies:
   mxn: {code: MXN, unit: Peso, plural: Pesos, printed: [PESO, PESOS]}
   mxp: {code: MXP, unit: Peso, plural: Pesos, printed: [PESO, PESOS], successor: {code: MXN, units: 1000}}
-  mxn-nuevo: {unit: Nuevo Peso, plural: Nuevos Pesos, printed: [NUEVOS PESOS]}
+  mxn-nuevo: {code: MXN, unit: Nuevo Peso, plural: Nuevos Pesos, printed: [NUEVOS PESOS]}
 history: >-
   Founded in 1925 to restore trust in paper money after the Revolution, Mexico's central bank bought its notes from
   New York until it opened its own works in 1969. Three zeros were removed from the peso in 1993.
@@ -340,7 +340,7 @@ series:
     material: cotton
     rarity: common
     currency: mxn-nuevo
-    tender: exchangeable
+    tender: current
     printer: banco-de-mexico
     serial: {masks: ['@ #######']}
     front: {text: [BANCO DE MEXICO, NUEVOS PESOS, 10 DIC 1992, PAGARA A LA VISTA AL PORTADOR]}

@@ -139,8 +139,8 @@ series:
     back: {text: [BANCO CENTRAL DE RESERVA DEL PERU, INTIS]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
-      - {id: security-thread}
       - {id: guilloche}
+      - {id: underprint}
     history: >-
       Named after the Inca sun god, the inti arrived in 1985 and lasted six years. President Alan García printed
       money to fund wage rises and subsidies while the Shining Path insurgency spread, and in 1990 prices rose more

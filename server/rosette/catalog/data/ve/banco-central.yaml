@@ -28,7 +28,6 @@ series:
     front: {text: [BANCO CENTRAL DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]}
     back: {text: [BANCO CENTRAL DE VENEZUELA]}
     features:
-      - {id: raised-print}
       - {id: guilloche}
       - {id: underprint}
     history: >-
@@ -81,6 +80,8 @@ series:
         front: {subject: Simón Bolívar and Antonio José de Sucre, colors: [purple]}
         back: {subject: The monument at Carabobo}
         years: [1986, 1995]
+        features:
+          - {id: raised-print}
         history: >-
           Bolívar is paired with Sucre, his ablest general and intended heir. The monument on the back stands on
           the field of Carabobo, where the victory of June 1821 secured Venezuela's independence from Spain.
@@ -93,6 +94,7 @@ series:
         back: {subject: The monument at Carabobo}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Páez.}
+          - {id: raised-print}
         history: >-
           José Antonio Páez led the lancers of the plains against Spain and became the first president after Venezuela
           broke from Gran Colombia. His cavalry charge decided the battle commemorated on the back.
@@ -106,6 +108,7 @@ series:
         years: [1985, 1998]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bello.}
+          - {id: raised-print}
         history: >-
           Andrés Bello tutored the young Bolívar, wrote a famous Spanish grammar and drafted Chile's civil code.
           He is one of the few people to have appeared on the notes of two different countries at once.
@@ -119,6 +122,7 @@ series:
         years: [1987, 1998]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bolívar.}
+          - {id: raised-print}
         history: >-
           The brown hundred was so well known that Venezuelans called it simply a marrón. Worth over twenty dollars
           in the oil boom, the denomination ended up as small change. The back shows the Capitol in Caracas.
@@ -132,6 +136,7 @@ series:
         years: [1981, 1998]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bolívar.}
+          - {id: raised-print}
         history: >-
           A spray of orchids makes this the most admired of the older notes, and gave it the nickname orquídea.
           The first date, September 1981, was worth more than a hundred dollars and is much the scarcest.
@@ -146,6 +151,7 @@ series:
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bolívar.}
           - {id: security-thread}
+          - {id: raised-print}
         history: >-
           The first thousand arrived in 1991, shortly before two failed coups and a banking collapse. The back reproduces
           Martín Tovar y Tovar's painting of the delegates who declared independence on 5 July 1811.

@@ -199,6 +199,7 @@ series:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird.}
       - {id: security-thread}
       - {id: guilloche}
+    size: [148, 74]
     history: >-
       When cash ran out in 2003, the Reserve Bank issued bearer cheques, which worked like notes but carried an
       expiry date. They were meant to last a few months. Instead the dates were extended again and again, and ever
@@ -336,6 +337,7 @@ series:
         front: {colors: [blue]}
         back: {subject: Women at work in a village}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           One new dollar stood for a thousand old ones. The village scene on the back was lifted from the five-dollar
           note of 1980, which saved the time and cost of preparing new artwork.
@@ -347,6 +349,7 @@ series:
         front: {colors: [green, brown]}
         back: {subject: The eternal flame and the Harare skyline}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           The flame of independence and the towers of Harare come from the first ten-dollar note. Like all the cheques
           of August 2006, this one was due to expire on 31 July of the next year.
@@ -358,6 +361,7 @@ series:
         front: {colors: [red]}
         back: {subject: Women at work in a village}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           The ten repeats the picture of women preparing grain from the one-dollar cheque, in a different color.
           People had only three weeks to swap their old money for these, under strict limits on the amount.
@@ -369,6 +373,7 @@ series:
         front: {colors: [orange]}
         back: {subject: Victoria Falls}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           Victoria Falls was the country's best earner of foreign currency, though the crisis drove most visitors
           to the Zambian bank. This cheque took the place of the 20,000 that had been everyday money.
@@ -380,6 +385,7 @@ series:
         front: {colors: [purple]}
         back: {subject: Victoria Falls}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           The fifty carried over the color and waterfall of the 50,000 cheque that it replaced, so that shoppers
           could recognize it. Prices rose more than tenfold over the following twelve months.
@@ -391,6 +397,7 @@ series:
         front: {colors: [green]}
         back: {subject: The terraced hills of Nyanga}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           Worth forty American cents at the official rate on its first day, the hundred equaled the very largest
           cheque of the old dollar. The highland scene on the back first appeared on the five of 1997.
@@ -402,6 +409,7 @@ series:
         front: {colors: [olive, green]}
         back: {subject: A tigerfish and the Kariba Dam}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           The leaping tigerfish and the Kariba Dam were copied from the two-dollar note of 1980. Counting the three
           zeros just removed, this cheque stood for a quarter of a million of those notes.
@@ -413,6 +421,7 @@ series:
         front: {colors: [brown]}
         back: {subject: The terraced hills of Nyanga}
         years: [2006, 2006]
+        size: [148, 74]
         history: >-
           A thousand new dollars was a million old ones, a sum that had made almost every Zimbabwean a millionaire.
           The cheque was useful for less than a year before it sank below the price of a bus ride.
@@ -424,6 +433,7 @@ series:
         front: {colors: [blue]}
         back: {subject: The Kariba Dam}
         years: [2007, 2007]
+        size: [148, 74]
         history: >-
           The first addition to the series came early in 2007, the year when monthly inflation passed fifty percent,
           the usual definition of hyperinflation. The back shows the curved wall of the Kariba Dam.
@@ -435,6 +445,7 @@ series:
         front: {colors: [red]}
         back: {subject: An elephant and Victoria Falls}
         years: [2007, 2007]
+        size: [148, 74]
         history: >-
           Only seven months after the zeros were cut, a 50,000 was needed again. That winter the government ordered
           shops to halve their prices, and the shelves were stripped bare within days.
@@ -446,6 +457,7 @@ series:
         front: {colors: [pink]}
         back: {subject: The Hwange power station}
         years: [2007, 2007]
+        size: [148, 74]
         history: >-
           Issued in mid-2007, this cheque was declared void that December to punish supposed cash hoarders, then
           reprieved because there was nothing to replace it. The power station comes from the 500-dollar note of
@@ -458,6 +470,7 @@ series:
         front: {colors: [green, olive]}
         back: {subject: Three elephants}
         years: [2007, 2007]
+        size: [148, 74]
         history: >-
           Half a million dollars arrived just before Christmas 2007, as people slept outside banks waiting for cash.
           The elephants on the back had earlier appeared on the thousand-dollar note of the first currency.
@@ -469,6 +482,7 @@ series:
         front: {colors: [purple, blue]}
         back: {subject: An elephant and Victoria Falls}
         years: [2007, 2007]
+        size: [148, 74]
         history: >-
           Hardly any other country has printed a denomination of 750,000. The odd value, printed on paper originally
           prepared for a thousand-dollar note, makes this the curiosity of the series and a favorite with collectors.
@@ -480,6 +494,7 @@ series:
         front: {colors: [red]}
         back: {subject: A tigerfish and the Kariba Dam}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           When it appeared in January 2008, this was reported as the highest denomination in use anywhere, though
           it was worth about four American dollars on the street. It held that record for under three months.
@@ -491,6 +506,7 @@ series:
         front: {colors: [purple]}
         back: {subject: Three elephants}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           This cheque came out in April 2008, while the country waited weeks for the result of a disputed presidential
           election. It bought about three loaves of bread, and was printed to expire that June.
@@ -502,6 +518,7 @@ series:
         front: {colors: [green]}
         back: {subject: Women at work in a village}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           By May 2008 the village scene from the one-dollar cheque was back with eight more zeros. Cash registers
           and bank computers could no longer hold the number of digits in everyday prices.
@@ -513,6 +530,7 @@ series:
         front: {colors: [blue]}
         back: {subject: An elephant and Victoria Falls}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           A quarter of a billion dollars is another value found almost nowhere else. It was the country's top denomination
           for just over a week in May 2008, before a cheque for twice as much appeared.
@@ -524,6 +542,7 @@ series:
         front: {colors: [red]}
         back: {subject: A tigerfish and the Kariba Dam}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           The last and largest of the ordinary bearer cheques was worth about two American dollars on release. Ten
           weeks later a second redenomination turned it into five cents of the third dollar.
@@ -544,6 +563,7 @@ series:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird.}
       - {id: guilloche}
       - {id: underprint}
+    size: [148, 74]
     history: >-
       Agro-cheques were introduced in May 2008 to pay farmers for their harvest, since ordinary cheques would have
       filled a truck. Prices rose so fast that everyone was soon using them. All four values share a design of giraffes
@@ -595,7 +615,6 @@ series:
     currency: zwr
     tender: withdrawn
     printer: fidelity-printers
-    size: [148, 74]
     serial: {masks: ['@@ #######'], replacement: ['ZA #######']}
     front: {subject: The Chiremba balancing rocks, text: [RESERVE BANK OF ZIMBABWE, I promise to pay the bearer
           on demand, for the Reserve Bank of Zimbabwe, HARARE], numerals: [top-left, bottom-right]}
@@ -717,6 +736,7 @@ series:
         front: {colors: [brown, olive]}
         back: {subject: Victoria Falls and the Kariba Dam}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           With proper banknote paper running out, this value was printed on whatever stock could be found, and people
           complained that it looked like a forgery. The back combines the Zambezi's great waterfall and its great
@@ -729,6 +749,7 @@ series:
         front: {colors: [green]}
         back: {subject: A tractor and a miner}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           The 50,000 appeared in October 2008, when shops had begun to price goods in American dollars and South
           African rand. It bought a couple of loaves at first and nothing at all a month later.
@@ -740,6 +761,7 @@ series:
         front: {colors: [purple, blue]}
         back: {subject: A buffalo and an elephant}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           A buffalo and an elephant share the back of this note from November 2008, the worst month of the crisis.
           Economists later estimated that month's inflation at nearly eighty billion percent.
@@ -751,6 +773,7 @@ series:
         front: {colors: [olive, green]}
         back: {subject: Palms and a dairy}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           Half a million was released on the same day as the 100,000 and the million, an admission that one new
           denomination at a time was no longer enough. Many bundles were never opened.
@@ -762,6 +785,7 @@ series:
         front: {colors: [blue]}
         back: {subject: The tower of Great Zimbabwe and cattle}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           Three months after the zeros were cut, Zimbabweans were millionaires for the third time. The round number
           makes this note a popular gift, since it is a real million-dollar bill from a real central bank.
@@ -773,6 +797,7 @@ series:
         front: {colors: [blue, purple]}
         back: {subject: 'Parliament, the Anglican cathedral and Great Zimbabwe'}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           This note came out in early December 2008, days after unpaid soldiers had rioted in Harare when the banks
           ran out of cash. The back shows the capital's parliament and cathedral beside ancient ruins.
@@ -784,6 +809,7 @@ series:
         front: {colors: [teal, green]}
         back: {subject: A buffalo and the tower of Great Zimbabwe}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           Fifty million of the third dollar equaled five hundred quintillion of the dollars of 1980. It was issued
           during a cholera epidemic, when the state could no longer pay for chemicals to treat its water.
@@ -795,6 +821,7 @@ series:
         front: {colors: [red]}
         back: {subject: A grain stockpile and silos}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           The hundred million was the country's top note for about a week in December 2008. Heaps of grain decorate
           the back, although around half of the population then depended on food aid.
@@ -806,6 +833,7 @@ series:
         front: {colors: [brown]}
         back: {subject: Parliament and the Tomb of the Unknown Soldier}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           The bronze fighters on the back stand at Heroes' Acre, the burial ground outside Harare for leaders of
           the liberation war. Traders raised their prices as soon as the new denomination was announced.
@@ -817,6 +845,7 @@ series:
         front: {colors: [purple]}
         back: {subject: A dairy and a miner}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           Half a billion dollars was worth roughly eight American dollars when it was announced in mid-December
           2008. Only a week later the bank brought out notes for one, five and ten billion.
@@ -828,6 +857,7 @@ series:
         front: {colors: [green]}
         back: {subject: Palms and an elephant}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           The billion arrived just before Christmas 2008, by which time most traders refused local money altogether.
           Its nine zeros and round value keep it in demand as a novelty and a teaching aid.
@@ -839,6 +869,7 @@ series:
         front: {colors: [pink, red]}
         back: {subject: A tractor and a dairy}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           This was Zimbabwe's second five billion of the year, following the agro-cheque of May. The two look nothing
           alike, and this one was nominally worth ten billion times as much as the first.
@@ -850,6 +881,7 @@ series:
         front: {colors: [blue, purple]}
         back: {subject: The Kariba Dam and a miner}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           Ten billion was exactly the factor by which the currency had been divided in August. Its arrival in December
           meant that all ten zeros had grown back in less than five months.
@@ -861,6 +893,7 @@ series:
         front: {colors: [olive, yellow]}
         back: {subject: The tower of Great Zimbabwe and palms}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           Though dated 2008, the twenty billion was released in January 2009. It was overtaken within the same week
           by the trillion notes, so a large part of the printing never reached the public.
@@ -872,6 +905,7 @@ series:
         front: {colors: [orange]}
         back: {subject: The tower of Great Zimbabwe and the Reserve Bank}
         years: [2008, 2008]
+        size: [148, 74]
         history: >-
           The last of the billions bought about two loaves of bread in January 2009. The bank then skipped the hundreds
           of billions entirely and jumped two hundredfold, straight to ten trillion.
@@ -885,6 +919,7 @@ series:
         years: [2008, 2008]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
+        size: [148, 74]
         history: >-
           The first of four trillion notes sets the bank's own headquarters beside the ancient conical tower that
           inspired its shape. It is the most affordable way to own a note with thirteen zeros.
@@ -898,6 +933,7 @@ series:
         years: [2008, 2008]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
+        size: [148, 74]
         history: >-
           The twenty trillion turns up less often than the ten or the fifty, and buyers need it to complete the
           set of four. A miner with a rock drill and a row of silos fill the back.
@@ -911,6 +947,7 @@ series:
         years: [2008, 2008]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
+        size: [148, 74]
         history: >-
           Water pours from the Kariba Dam on the second-highest note. It had barely been issued when foreign currencies
           were legalized at the end of January 2009, so nearly all surviving examples are uncirculated.
@@ -925,6 +962,7 @@ series:
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
           - {id: uv-ink}
+        size: [148, 74]
         history: >-
           Its fourteen zeros are the most ever printed in full on a circulating note. Worthless within weeks, it
           has become a famous collectible and is widely faked, including as gold foil souvenirs. Claims that it
