@@ -80,6 +80,7 @@ series:
     years: [2021, null]
     calendar: gregorian
     tender: current
+    printer: oumolat
     material: polymer
     rarity: common
     front: {text: [مصرف الإمارات العربية المتحدة المركزي]}

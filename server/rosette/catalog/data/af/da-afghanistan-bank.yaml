@@ -188,6 +188,7 @@ series:
         words: [100 AFGHANIS]
         pick: '58'
         years: [1979, 1991]
+        size: [142, 62]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: A farmer in a wheat field, colors: [red, pink]}
         back: {subject: A hydroelectric dam}

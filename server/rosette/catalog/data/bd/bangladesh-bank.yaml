@@ -131,6 +131,7 @@ series:
   - id: bd-monuments
     name: Mosques and monuments issues
     years: [1979, 2011]
+    calendar: gregorian
     tender: current
     material: cotton
     rarity: common
@@ -172,6 +173,7 @@ series:
         pick: '39'
         years: [2002, 2010]
         calendar: gregorian
+        printer: security-printing-bangladesh
         estimates: {VF: 0.5, UNC: 1}
         front: {subject: The Baitul Mukarram mosque, colors: [pink, red]}
         back: {subject: The National Parliament and the Martyrs' Memorial}
@@ -193,6 +195,7 @@ series:
         words: [FIFTY TAKA]
         pick: '41'
         years: [1999, 2010]
+        printer: security-printing-bangladesh
         estimates: {VF: 1, UNC: 3}
         front: {subject: The National Parliament, colors: [brown, orange]}
         back: {subject: The Bagha Mosque in Rajshahi}
@@ -216,6 +219,7 @@ series:
         pick: '49'
         years: [2001, 2010]
         calendar: gregorian
+        printer: security-printing-bangladesh
         estimates: {VF: 1.5, UNC: 4}
         front: {subject: The National Martyrs' Memorial, colors: [blue]}
         back: {subject: The Jamuna Bridge}
@@ -228,6 +232,7 @@ series:
         pick: '45'
         years: [2000, 2010]
         calendar: gregorian
+        printer: security-printing-bangladesh
         estimates: {VF: 5, UNC: 12}
         front: {subject: The Sat Gambuj Mosque and the Martyrs' Memorial, colors: [purple, blue]}
         back: {subject: The Supreme Court in Dhaka}
@@ -239,6 +244,7 @@ series:
         pick: '51'
         years: [2008, 2010]
         calendar: gregorian
+        printer: security-printing-bangladesh
         estimates: {VF: 10, UNC: 20}
         front: {subject: The Shaheed Minar, colors: [pink, red]}
         back: {subject: 'Curzon Hall, University of Dhaka'}

@@ -15,6 +15,7 @@ series:
   - id: bd-government
     name: Government notes
     years: [1979, 2024]
+    calendar: gregorian
     tender: current
     material: paper
     rarity: common
@@ -44,6 +45,7 @@ series:
         words: [TWO TAKA]
         pick: 6C
         years: [1988, 2010]
+        printer: security-printing-bangladesh
         size: [100, 60]
         estimates: {VF: 0.3, UNC: 1}
         front: {subject: The Shaheed Minar, colors: [orange, pink, green]}

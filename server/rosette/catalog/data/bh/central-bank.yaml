@@ -15,6 +15,7 @@ series:
   - id: bh-fourth
     name: Fourth issue
     years: [2006, null]
+    calendar: gregorian
     tender: current
     material: cotton
     size: [154, 74]

@@ -34,6 +34,7 @@ series:
         value: 1
         words: [ONE NGULTRUM]
         pick: '27'
+        printer: de-la-rue
         size: [120, 60]
         estimates: {UNC: 0.5}
         front: {subject: Two dragons and the royal emblem, colors: [blue]}

@@ -205,6 +205,7 @@ series:
     years: [1985, 2002]
     calendar: gregorian
     tender: current
+    printer: tai-po-works
     material: paper
     rarity: common
     front: {text: [The Hongkong and Shanghai Banking Corporation, 香港上海滙豐銀行, Promises to pay the bearer on demand at its Office here,

@@ -131,6 +131,7 @@ series:
     years: [1993, 2003]
     calendar: gregorian
     tender: current
+    printer: tai-po-works
     material: paper
     rarity: common
     front: {text: [Standard Chartered Bank, 香港渣打銀行, Promises to pay the bearer on demand at its Office here]}

@@ -7,7 +7,8 @@ years: [1953, null]
 printed_names: [BANK INDONESIA, NEGARA KESATUAN REPUBLIK INDONESIA]
 languages: [id]
 currencies:
-  idr: {code: IDR, unit: Rupiah, plural: Rupiah, printed: [RUPIAH]}
+  idr: {code: IDR, unit: Rupiah, plural: Rupiah, printed: [RUPIAH, SEN]}
+  old: {unit: Rupiah, plural: Rupiah, printed: [RUPIAH]}
 history: >-
   Bank Indonesia succeeded the colonial Javasche Bank in 1953. Inflation forced a new rupiah at 1,000 to one in 1965, and the Asian
   crisis of 1997 brought today's large numbers. Its notes picture national heroes and the regions' cultures.
@@ -200,17 +201,6 @@ series:
         back: {subject: The Betawi mask dance and Raja Ampat, text: [TARI TOPENG BETAWI, RAJA AMPAT]}
         history: The two founders of the republic have shared its highest note since 1999. A masked dancer from Jakarta is set against
           the limestone islets of Raja Ampat.
-      - id: id-2016-75000
-        value: 75000
-        words: [TUJUH PULUH LIMA RIBU RUPIAH]
-        pick: '161'
-        years: [2020, 2020]
-        commemorative: true
-        estimates: {UNC: 10}
-        front: {subject: 'Sukarno and Hatta, with the first flag raising', text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, green]}
-        back: {subject: Children in regional dress and a satellite}
-        history: For 75 years of independence the bank printed 75 million of these notes, at first allowing one per identity card. Almost
-          all were kept as souvenirs.
   - id: id-2000
     name: 2000 to 2014 issues
     years: [2000, 2016]
@@ -314,7 +304,7 @@ series:
           in the title is collected as a separate variety.
   - id: id-1992
     name: 1984 to 1999 issues
-    years: [1992, 2001]
+    years: [1984, 2005]
     calendar: gregorian
     tender: withdrawn
     printer: peruri
@@ -325,8 +315,8 @@ series:
     serial: {masks: ['@@@######'], side: back, copies: 2, replacement: [X@@######]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a national hero.}
-      - {id: security-thread}
       - {id: guilloche}
+      - {id: underprint}
     history: >-
       These notes span the boom of Suharto's later years and the crash of 1997, when the rupiah lost most of its value within months.
       Wildlife, volcanoes and regional customs made them some of Asia's most colorful money. They have all been withdrawn, and the ten-year
@@ -392,6 +382,7 @@ series:
         value: 5000
         words: [LIMA RIBU RUPIAH]
         pick: '130'
+        years: [1992, 2001]
         size: [148, 68]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A sasando and Rote weaving, text: [SASANDO ROTE, '1992'], colors: [brown]}
@@ -459,3 +450,337 @@ series:
         back: {subject: A flag raising, text: [PENGIBARAN BENDERA]}
         history: Soepratman composed the national anthem and first played it on his violin in 1928. His portrait was brought in quickly
           to replace that of the fallen Suharto.
+  - id: id-2020
+    name: Independence commemorative
+    years: [2020, 2020]
+    calendar: gregorian
+    tender: current
+    commemorative: true
+    printer: peruri
+    material: cotton
+    rarity: common
+    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA]}
+    back: {text: [BANK INDONESIA]}
+    serial: {masks: ['@@@######'], side: back, copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Sukarno and Hatta.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      Indonesia's seventy-fifth Independence Day fell in August 2020, during the pandemic, when public celebrations were cancelled.
+      Bank Indonesia marked it with a note whose value matches the anniversary, printing the 75 large and the zeros small. Buyers had
+      to book a time online to collect one. It is legal tender, though shopkeepers who have never seen it sometimes refuse it.
+    types:
+      - id: id-2020-75000
+        value: 75000
+        words: [TUJUH PULUH LIMA RIBU RUPIAH]
+        pick: '161'
+        years: [2020, 2020]
+        commemorative: true
+        estimates: {UNC: 10}
+        front: {subject: 'Sukarno and Hatta, with the first flag raising', text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, green]}
+        back: {subject: Children in regional dress and a satellite}
+        history: For 75 years of independence the bank printed 75 million of these notes, at first allowing one per identity card. Almost
+          all were kept as souvenirs.
+  - id: id-1975
+    name: Issues of 1975 to 1987
+    years: [1975, 1987]
+    calendar: gregorian
+    tender: withdrawn
+    printer: peruri
+    material: paper
+    rarity: common
+    front: {text: [BANK INDONESIA, DIREKSI, GUBERNUR]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, replacement: [X@@######]}
+    features:
+      - {id: watermark}
+      - {id: raised-print}
+      - {id: guilloche}
+    history: >-
+      Oil money and foreign investment steadied Indonesia under Suharto's New Order, though the rupiah was sharply devalued three times
+      in these years. The state printer produced a mixed run of notes showing wildlife, crafts and heroes, each dated with the year
+      of its design. They are the notes of many Indonesians' childhoods, and local demand has lifted the price of crisp examples.
+    types:
+      - id: id-1975-100
+        value: 100
+        words: [SERATUS RUPIAH]
+        pick: '116'
+        years: [1977, 1977]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: A Javan rhinoceros, text: ['1977'], colors: [red]}
+        back: {subject: A Javan rhinoceros in the forest}
+        history: The Javan rhinoceros survives only in Ujung Kulon, at the western tip of Java, where a few dozen remain. Appearing
+          on both sides, it makes this a classic wildlife note.
+      - id: id-1975-500
+        value: 500
+        words: [LIMA RATUS RUPIAH]
+        pick: '117'
+        years: [1977, 1977]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: A woman with orchids, text: ['1977'], colors: [green]}
+        back: {subject: The Bank Indonesia building in Jakarta}
+        history: The woman wears her hair in the formal Javanese bun, beside a spray of orchids. The note is harder to find unused than
+          the rhinoceros of the same year.
+      - id: id-1975-500-1982
+        value: 500
+        words: [LIMA RATUS RUPIAH]
+        pick: '121'
+        years: [1982, 1982]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: A man beside a giant corpse flower, text: ['1982'], colors: [green]}
+        back: {subject: The old Bank Indonesia building}
+        history: The titan arum of Sumatra grows taller than a person and smells of rotting flesh when it blooms. The small figure beside
+          it gives the scale, and botanists love the note.
+      - id: id-1975-1000
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '113'
+        years: [1975, 1975]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Prince Diponegoro, text: [DIPONEGORO, '1975'], colors: [blue, teal]}
+        back: {subject: A farmer plowing with buffalo}
+        history: Diponegoro led the Java War of 1825 to 1830 and was seized by the Dutch during truce talks. Higher values with his
+          portrait were printed but never issued.
+      - id: id-1975-1000-1980
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '119'
+        years: [1980, 1980]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: Dr. Soetomo, text: [SOETOMO, '1980'], colors: [blue]}
+        back: {subject: Sianok Canyon in Sumatra}
+        history: >-
+          Soetomo was a medical student when he helped to found Budi Utomo in 1908, the event from which Indonesians date their national
+          awakening. The note is common and inexpensive.
+      - id: id-1975-1000-1987
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '124'
+        years: [1987, 1987]
+        estimates: {F: 0.5, XF: 1.5, UNC: 3}
+        front: {subject: Sisingamangaraja XII, text: [SISINGAMANGARAJA XII, '1987'], colors: [blue, gray]}
+        back: {subject: The sultan's palace in Yogyakarta}
+        history: The last priest-king of the Batak fought the Dutch for thirty years and was killed in 1907. No photograph of him exists,
+          so the portrait follows a later painting.
+      - id: id-1975-5000
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '125'
+        years: [1986, 1986]
+        estimates: {F: 1, XF: 4, UNC: 9}
+        front: {subject: Teuku Umar, text: [TEUKU UMAR, '1986'], colors: [brown]}
+        back: {subject: The minaret of Kudus}
+        history: Teuku Umar pretended to join the Dutch in Aceh, then made off with their weapons. The brick minaret in Java, built
+          in 1549, looks just like a Hindu temple tower.
+      - id: id-1975-10000
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '126'
+        years: [1985, 1985]
+        estimates: {F: 2, XF: 6, UNC: 14}
+        front: {subject: Kartini and the Prambanan temple, text: [KARTINI, '1985'], colors: [purple]}
+        back: {subject: A woman graduate}
+        history: Kartini, a Javanese noblewoman who died at 25, argued in her letters for the education of girls. The graduate on the
+          back shows her hope fulfilled.
+  - id: id-1958
+    name: Sukarno-era issues
+    currency: old
+    years: [1958, 1964]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANK INDONESIA, GUBERNUR, DIREKTUR]}
+    serial: {masks: ['@@@######', '@@@#####', '@@######', '@@#####'], side: back, copies: 2}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+      - {id: letterpress-serial}
+    history: >-
+      Under Sukarno's Guided Democracy the government paid for armies and monuments by printing money, and by 1965 prices were rising
+      some 600 percent a year. A new rupiah then replaced the old at a thousand to one. The notes of these years, with their craftsmen,
+      flowers and birds, were left in huge numbers and are among the cheapest old notes of Asia.
+    types:
+      - id: id-1958-5-1958
+        value: 5
+        words: [LIMA RUPIAH]
+        pick: '55'
+        years: [1958, 1958]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: A woman making batik, colors: [green, brown]}
+        back: {subject: A Javanese house}
+        history: The woman draws on cloth with hot wax, the first step in making batik. The note opens the handicrafts series, in which
+          each value pairs a trade with a regional house.
+      - id: id-1958-25
+        value: 25
+        words: [DUA PULUH LIMA RUPIAH]
+        pick: '95'
+        years: [1964, 1964]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: A Batak woman weaving, text: ['1964'], colors: [green]}
+        back: {subject: A Batak house}
+        history: >-
+          The weaver is making ulos, the ceremonial cloth of the Batak of North Sumatra. The design first appeared in 1958 and was reissued
+          with a new date as inflation gathered pace.
+      - id: id-1958-50
+        value: 50
+        words: [LIMA PULUH RUPIAH]
+        pick: '96'
+        years: [1964, 1964]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: A woman spinning, text: ['1964'], colors: [green, brown]}
+        back: {subject: A traditional house of Timor}
+        history: The spinner and the thatched house represent the islands of the southeast. The note was nearly worthless within two
+          years of its date, and is common in new condition.
+      - id: id-1958-100
+        value: 100
+        words: [SERATUS RUPIAH]
+        pick: '97'
+        years: [1958, 1964]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: A rubber tapper, colors: [red, brown]}
+        back: {subject: A longhouse in Borneo}
+        history: Rubber was then Indonesia's chief export, much of it grown by smallholders. The design was printed in red and later
+          in blue, and collectors look for both colors.
+      - id: id-1958-1000
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '61'
+        years: [1958, 1958]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 1, XF: 2, UNC: 6}
+        front: {subject: A silversmith, text: ['1958'], colors: [purple, green, brown]}
+        back: {subject: A Minangkabau house}
+        history: >-
+          The horned roof belongs to the Minangkabau of West Sumatra, whose houses pass from mother to daughter. This note exists in
+          brown and in purple, with separate catalog numbers.
+      - id: id-1958-5-1959
+        value: 5
+        words: [LIMA RUPIAH]
+        pick: '65'
+        years: [1959, 1959]
+        printer: de-la-rue
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [blue, yellow]}
+        back: {subject: Sunbirds}
+        history: The flowers and birds series was engraved in London and is often called the most beautiful that Indonesia has had.
+          This lowest value is the easiest place to begin it.
+      - id: id-1958-10
+        value: 10
+        words: [SEPULUH RUPIAH]
+        pick: '66'
+        years: [1959, 1959]
+        printer: de-la-rue
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [green, purple, red]}
+        back: {subject: Salmon-crested cockatoos}
+        history: >-
+          The pink-crested cockatoo lives only on Seram and nearby islands in the Moluccas. Serials with one, two or three letters mark
+          successive printings, the first being scarcest.
+      - id: id-1958-100-1959
+        value: 100
+        words: [SERATUS RUPIAH]
+        pick: '69'
+        years: [1959, 1959]
+        printer: de-la-rue
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {subject: Rafflesia flowers, text: [1 DJANUARI 1959], colors: [brown, red]}
+        back: {subject: Rhinoceros hornbills}
+        history: Rafflesia was named for Stamford Raffles after its discovery in Sumatra in 1818. With hornbills on the back, the note
+          joins two of the rainforest's strangest sights.
+      - id: id-1958-1000-1959
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '71'
+        years: [1959, 1959]
+        printer: de-la-rue
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Jasmine flowers, text: [1 DJANUARI 1959], colors: [green, purple]}
+        back: {subject: A bird of paradise}
+        history: The bird of paradise belongs to western New Guinea, which Sukarno was then campaigning to take from the Dutch. This
+          is the top value of the flowers and birds set.
+  - id: id-sen
+    name: Volunteer sen notes
+    years: [1964, 1964]
+    calendar: gregorian
+    tender: withdrawn
+    printer: pertjetakan-kebajoran
+    material: paper
+    rarity: common
+    front: {text: [BANK INDONESIA, '1964']}
+    serial: {masks: ['@@@######'], side: back, copies: 1}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      These little notes are dated 1964, during Sukarno's armed confrontation with Malaysia, and picture the volunteers whom he called
+      up for it. They were released as small change for the new rupiah in December 1965. Inflation was so fast that they were useless
+      almost at once, and unopened bundles are still sold today. They were the last Indonesian notes in sen.
+    types:
+      - id: id-sen-0.01
+        value: 0.01
+        numeral: '1'
+        label: 1 Sen
+        words: [SATU SEN]
+        pick: '90'
+        size: [104, 52]
+        estimates: {VF: 0.2, UNC: 0.5}
+        front: {subject: A farmer in a straw hat, colors: [green, blue, brown]}
+        back: {subject: An ornamental pattern}
+        history: >-
+          The peasant stands for the ordinary people whom Sukarno claimed as his following. A hundredth of a rupiah, this is often cited
+          as one of the least valuable notes ever made.
+      - id: id-sen-0.05
+        value: 0.05
+        numeral: '5'
+        label: 5 Sen
+        words: [LIMA SEN]
+        pick: '91'
+        size: [104, 52]
+        estimates: {VF: 0.2, UNC: 0.5}
+        front: {subject: A woman volunteer in uniform, colors: [purple, brown]}
+        back: {subject: An ornamental pattern}
+        history: >-
+          Women enlisted in the volunteer corps in large numbers and drilled in the streets of Jakarta. Replacement notes, whose serials
+          begin with X, are an inexpensive extra for specialists.
+      - id: id-sen-0.1
+        value: 0.1
+        numeral: '10'
+        label: 10 Sen
+        words: [SEPULUH SEN]
+        pick: '92'
+        size: [104, 52]
+        estimates: {VF: 0.2, UNC: 0.5}
+        front: {subject: A woman volunteer in uniform, colors: [blue, green]}
+        back: {subject: An ornamental pattern}
+        history: The ten repeats the portrait of the five in a different color. By the time that it reached the public, the army was
+          taking power and the campaign was ending.
+      - id: id-sen-0.25
+        value: 0.25
+        numeral: '25'
+        label: 25 Sen
+        words: [DUA PULUH LIMA SEN]
+        pick: '93'
+        size: [112, 56]
+        estimates: {VF: 0.2, UNC: 0.6}
+        front: {subject: A male volunteer in uniform, colors: [red]}
+        back: {subject: An ornamental pattern}
+        history: Volunteers like this one were sent on raids across the border in Borneo, against British and Commonwealth troops. Few
+          of the notes ever passed through a shop.
+      - id: id-sen-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Sen
+        words: [LIMA PULUH SEN]
+        pick: '94'
+        size: [112, 56]
+        estimates: {VF: 0.2, UNC: 0.6}
+        front: {subject: A male volunteer in uniform, colors: [purple]}
+        back: {subject: An ornamental pattern}
+        history: The highest of the five sen notes completes a set that dealers have long used to fill packets of world money. Worn
+          examples are actually harder to find than new ones.

@@ -149,6 +149,7 @@ series:
     years: [1978, 1984]
     calendar: gregorian
     tender: withdrawn
+    printer: enschede
     material: paper
     size: [138, 76]
     rarity: common
@@ -339,3 +340,64 @@ series:
         back: {subject: The Lions' Gate}
         history: Szold, from Baltimore, founded the Hadassah medical organization and ran the rescue of Jewish children from Nazi Europe.
           Her note was soon replaced by a coin.
+  - id: il-series-a
+    name: First new shekel series
+    years: [1985, 1995]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    size: [138, 76]
+    rarity: common
+    front: {text: [בנק ישראל]}
+    back: {text: [BANK OF ISRAEL, بنك إسرائيل]}
+    serial: {masks: ['##########'], side: back, copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      The new shekel replaced the old at a thousand to one in 1985, as part of the plan that finally broke Israel's inflation. To ease
+      the change, the first notes repeated the last old shekel designs with three zeros removed. Higher values honoring a writer and
+      early leaders followed. The currency has held its value since, and this series was replaced from 1999.
+    types:
+      - id: il-series-a-1
+        value: 1
+        words: [שקל חדש, 1 NEW SHEQEL]
+        pick: 51A
+        years: [1986, 1986]
+        estimates: {F: 1, XF: 3, UNC: 6}
+        front: {subject: Maimonides, colors: [green]}
+        back: {subject: Tiberias}
+        history: Religious Israelis kept this note for its portrait of the great rabbi. A coin replaced it, and it remains a popular
+          gift and keepsake.
+      - id: il-series-a-5
+        value: 5
+        words: [חמישה שקלים חדשים, 5 NEW SHEQALIM]
+        pick: '52'
+        years: [1985, 1987]
+        estimates: {F: 3, XF: 8, UNC: 18}
+        front: {subject: Levi Eshkol, colors: [blue]}
+        back: {subject: A water pipe crossing dry land}
+        history: The pipe is the National Water Carrier, which brought water from the Sea of Galilee to the Negev in 1964. The note
+          lasted only five years before a coin succeeded it.
+      - id: il-series-a-10
+        value: 10
+        words: [עשרה שקלים חדשים, 10 NEW SHEQALIM]
+        pick: '53'
+        years: [1985, 1992]
+        estimates: {F: 4, XF: 10, UNC: 22}
+        front: {subject: Golda Meir, colors: [orange]}
+        back: {subject: A crowd outside the Moscow synagogue}
+        history: Meir, raised in Milwaukee, was prime minister during the war of 1973. The words Let my people go on the back refer
+          to the campaign for Soviet Jews.
+      - id: il-series-a-20
+        value: 20
+        words: [עשרים שקלים חדשים, 20 NEW SHEQALIM]
+        pick: '54'
+        years: [1987, 1993]
+        estimates: {F: 6, XF: 14, UNC: 30}
+        front: {subject: Moshe Sharett, colors: [gray]}
+        back: {subject: The Herzliya high school in Tel Aviv}
+        history: Sharett was in the first graduating class of the first Hebrew high school, since demolished for an office tower. The
+          twenty was added two years after the reform.

@@ -64,3 +64,32 @@ series:
         back: {subject: The Sagar Samrat oil rig}
         history: The note was revived in 2015 after two decades, keeping its oil rig. Few reached shop tills, since dealers and gift
           givers bought whole packs above face value.
+  - id: in-george-vi-rupee
+    name: George VI one rupee
+    years: [1940, 1940]
+    calendar: gregorian
+    tender: withdrawn
+    printer: india-security-press
+    material: paper
+    rarity: common
+    front: {text: [GOVERNMENT OF INDIA]}
+    back: {text: [GOVERNMENT OF INDIA, '1940']}
+    serial: {masks: ['@/## ######', '@## ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+      - {id: guilloche}
+      - {id: letterpress-serial}
+    history: >-
+      When the Second World War began, Indians rushed to turn paper into silver, and the mints could not keep up. The government answered
+      in 1940 with a one rupee note that pictured the coin that it replaced. It was printed with the same date until after independence,
+      and began the line of government rupee notes that continues to this day.
+    types:
+      - id: in-george-vi-rupee-1
+        value: 1
+        words: [ONE RUPEE]
+        pick: '25'
+        estimates: {F: 3, XF: 10, UNC: 28}
+        front: {subject: A rupee coin with the head of George VI, text: [GEORGE VI KING EMPEROR], colors: [blue, gray, green]}
+        back: {subject: The dated side of the coin and a language panel}
+        history: This is the most affordable note of British India, and a common find among veterans' papers. Serial numbers are black
+          or green, and a red kind is scarce.

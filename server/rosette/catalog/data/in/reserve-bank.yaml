@@ -319,7 +319,7 @@ series:
         value: 10
         words: [TEN RUPEES]
         pick: '81'
-        years: [1975, 1992]
+        years: [1970, 1992]
         size: [137, 63]
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The lion capital, colors: [brown, purple]}
@@ -352,7 +352,7 @@ series:
         value: 20
         words: [TWENTY RUPEES]
         pick: '82'
-        years: [1975, 2002]
+        years: [1970, 2002]
         size: [147, 63]
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The lion capital, colors: [red, orange, purple]}
@@ -384,3 +384,64 @@ series:
         back: {subject: 'Tea picking, a tractor and a dam'}
         history: Farm work and irrigation fill the back of what was India's largest note from 1978 until 1987. Clean examples with only
           small staple holes are the ones to keep.
+  - id: in-george-vi
+    name: George VI issues
+    years: [1937, 1947]
+    calendar: none
+    tender: withdrawn
+    printer: india-security-press
+    material: paper
+    rarity: common
+    front: {text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, AT
+          ANY OFFICE OF ISSUE]}
+    serial: {masks: ['@/## ######', '@## ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+      - {id: guilloche}
+      - {id: letterpress-serial}
+    history: >-
+      The Reserve Bank's first notes appeared in 1938 and show George VI, the last Emperor of India. When Japan forged them during the
+      war, they were redesigned with a full-face portrait and India's first security thread. They served on after independence, in Pakistan
+      with an overprint. Strong demand from Indian collectors has raised prices and attracted many modern copies.
+    types:
+      - id: in-george-vi-2
+        value: 2
+        words: [TWO RUPEES]
+        pick: '17'
+        years: [1943, 1947]
+        estimates: {F: 12, XF: 45, UNC: 130}
+        front: {subject: King George VI in profile, colors: [pink, black]}
+        back: {subject: A language panel and the bank's seal}
+        history: The two rupee note was introduced in 1943 to save silver. Black serial numbers are usual, while a late printing with
+          red ones is a considerable rarity.
+      - id: in-george-vi-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '18'
+        years: [1938, 1943]
+        estimates: {F: 15, XF: 55, UNC: 160}
+        front: {subject: King George VI in profile, colors: [brown, green]}
+        back: {subject: The bank's seal of a tiger and palm}
+        history: This was the first note that the Reserve Bank issued, in January 1938. It is signed by Sir James Taylor or by C. D.
+          Deshmukh, the first Indian governor.
+      - id: in-george-vi-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '19'
+        years: [1938, 1943]
+        estimates: {F: 15, XF: 55, UNC: 160}
+        front: {subject: King George VI in profile, colors: [blue, purple]}
+        back: {subject: Elephants}
+        history: Ten rupees was about a month's wage for a laborer. This was the note that Japanese forgers copied, which led to its
+          replacement in the middle of the war.
+      - id: in-george-vi-10-1944
+        value: 10
+        words: [TEN RUPEES]
+        pick: '24'
+        years: [1944, 1947]
+        estimates: {F: 10, XF: 35, UNC: 100}
+        front: {subject: King George VI facing forward, colors: [purple]}
+        back: {subject: A dhow under sail}
+        history: >-
+          The redesigned ten introduced the sailing boat that stayed on Indian notes for decades. Many went home with British and American
+          servicemen, and nearly all have staple holes.

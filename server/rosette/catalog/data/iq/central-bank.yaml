@@ -17,6 +17,7 @@ series:
     years: [2003, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue-and-successors
     material: cotton
     rarity: common
     front: {text: [البنك المركزي العراقي]}
@@ -195,6 +196,7 @@ series:
         words: [Fifty Dinars, خمسون ديناراً]
         pick: '83'
         years: [1994, 1994]
+        size: [175, 80]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein and an ancient chariot, colors: [brown, blue]}
         back: {subject: The Saddam Bridge in Baghdad}

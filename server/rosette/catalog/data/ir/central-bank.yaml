@@ -17,6 +17,7 @@ series:
     years: [1992, 2019]
     calendar: none
     tender: current
+    printer: takab
     material: cotton
     rarity: common
     front: {text: [بانک مرکزی جمهوری اسلامی ایران, جمهوری اسلامی ایران]}

@@ -66,6 +66,7 @@ series:
   - id: kg-portraits
     name: Portrait issues
     years: [1994, null]
+    calendar: none
     tender: current
     material: cotton
     rarity: common

@@ -83,6 +83,7 @@ series:
         value: 1000
         pick: '58'
         years: [2005, 2014]
+        size: [140, 65]
         estimates: {UNC: 1}
         front: {subject: A face tower of the Bayon, colors: [brown, purple]}
         back: {subject: The port of Sihanoukville}
@@ -147,6 +148,7 @@ series:
         value: 1
         words: [UN RIEL]
         pick: '4'
+        size: [128, 64]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Ships in the port of Phnom Penh, colors: [green]}
         back: {subject: The throne hall of the Royal Palace}
@@ -157,6 +159,7 @@ series:
         words: [CINQ RIELS]
         pick: '10'
         years: [1962, 1975]
+        size: [134, 67]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A face tower of the Bayon, colors: [red]}
         back: {subject: The Chanchhaya Pavilion}

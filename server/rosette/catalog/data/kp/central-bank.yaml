@@ -17,6 +17,7 @@ series:
     years: [2002, 2013]
     calendar: gregorian
     tender: current
+    printer: pyongsong
     material: paper
     size: [145, 65]
     rarity: common
@@ -138,6 +139,7 @@ series:
     years: [1992, 2007]
     calendar: gregorian
     tender: withdrawn
+    printer: pyongsong
     material: paper
     rarity: common
     front: {text: [조선민주주의인민공화국 중앙은행]}

@@ -161,3 +161,83 @@ series:
         back: {subject: The Hyeonchungsa shrine}
         history: Yi Sun-sin defeated the Japanese fleets of the 1590s with armored turtle ships. A coin replaced the note from 1982,
           and it is now a nostalgic favorite in Korea.
+  - id: kr-1962
+    name: Early won issues
+    years: [1962, 1969]
+    calendar: none
+    tender: exchangeable
+    printer: komsco
+    material: paper
+    rarity: common
+    front: {text: [한국은행]}
+    back: {text: [THE BANK OF KOREA]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The military government of Park Chung-hee replaced the hwan with the won overnight in June 1962, at ten to one. The first notes
+      had been printed secretly in England, and Korean-made ones soon followed. South Korea was then one of the poorest countries in
+      Asia, and these small values were real money. American soldiers stationed there brought many of them home.
+    types:
+      - id: kr-1962-0.1
+        value: 0.1
+        numeral: '10'
+        label: 10 Jeon
+        words: [십전, 10 JEON]
+        pick: '28'
+        years: [1962, 1962]
+        calendar: gregorian
+        size: [90, 50]
+        estimates: {VF: 0.5, UNC: 2}
+        front: {subject: The value in an ornament, colors: [blue]}
+        back: {subject: An ornamental pattern}
+        history: The jeon notes were needed only to settle odd sums left by the conversion from hwan. They hardly circulated, and are
+          the smallest notes that the bank has issued.
+      - id: kr-1962-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Jeon
+        words: [오십전, 50 JEON]
+        pick: '29'
+        years: [1962, 1962]
+        calendar: gregorian
+        size: [90, 50]
+        estimates: {VF: 0.5, UNC: 2}
+        front: {subject: The value in an ornament, colors: [brown]}
+        back: {subject: An ornamental pattern}
+        history: Half a won bought next to nothing even in 1962. The note has a block number but no serial, and is usually sold together
+          with the ten jeon.
+      - id: kr-1962-1
+        value: 1
+        words: [일원, 1 WON]
+        pick: '30'
+        years: [1962, 1962]
+        printer: de-la-rue
+        size: [94, 50]
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: The bank's emblem, colors: [purple, pink]}
+        back: {subject: An ornamental pattern}
+        history: This is one of the notes shipped from England in crates marked as machinery, to keep the reform secret. A brass coin
+          took its place in 1966.
+      - id: kr-1962-10
+        value: 10
+        words: [십원, 10 WON]
+        pick: '33'
+        years: [1962, 1965]
+        size: [140, 63]
+        estimates: {VF: 2, UNC: 10}
+        front: {subject: The Cheomseongdae observatory, colors: [purple, brown, green]}
+        back: {subject: A turtle ship}
+        history: The bottle-shaped stone tower at Gyeongju, built in the seventh century, is the oldest surviving observatory in Asia.
+          The armored ship is Admiral Yi Sun-sin's.
+      - id: kr-1962-100
+        value: 100
+        words: [백원, 100 WON]
+        pick: '38'
+        years: [1965, 1969]
+        size: [156, 66]
+        estimates: {VF: 4, UNC: 20}
+        front: {subject: King Sejong, colors: [green]}
+        back: {subject: The Bank of Korea}
+        history: Sejong, creator of the Korean alphabet, appears with the bank's stone headquarters of 1912, now a money museum. This
+          was the first engraved won note made in Korea.

@@ -148,3 +148,54 @@ series:
         history: >-
           The sailing boom carried dates and timber between Kuwait, India and East Africa. Once worth over thirty dollars, the note
           cannot be redeemed, though it is sometimes passed on the unwary.
+  - id: kw-fifth
+    name: Fifth issue
+    years: [1994, 2014]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [بنك الكويت المركزي]}
+    back: {text: [Central Bank of Kuwait]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a falcon's head.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      Kuwait rushed out a recolored series after the liberation of 1991, then replaced it in 1994 with this fully new and more secure
+      one. It served for twenty years. The notes mix the country's modern towers and oil plants with dhows, children's games and household
+      objects from the days before oil. They cite the currency law of 1968, which is not their date.
+    types:
+      - id: kw-fifth-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [Quarter Dinar, ربع دينار]
+        pick: '23'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: 'The state emblem, a dhow and a chest', colors: [brown, orange]}
+        back: {subject: Girls playing a traditional game}
+        history: The brass-studded chest is of the kind in which a bride kept her dowry. American troops passing through Kuwait to Iraq
+          after 2003 took many of these notes home.
+      - id: kw-fifth-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '24'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: 'The state emblem, a coffee pot and money changers'' stalls', colors: [green]}
+        back: {subject: Boys playing marbles}
+        history: The long-spouted coffee pot is the emblem of hospitality throughout the Gulf. The note is undated, and collectors sort
+          it by the signatures of ministers and governors.
+      - id: kw-fifth-1
+        value: 1
+        words: [One Dinar, دينار واحد]
+        pick: '25'
+        estimates: {VF: 3, UNC: 8}
+        front: {subject: The state emblem and the Kuwait Towers, colors: [blue, purple, gray]}
+        back: {subject: The port of Shuwaikh}
+        history: >-
+          The towers were damaged by Iraqi troops and restored as a symbol of recovery. Two polymer souvenir dinars of the same era,
+          marking the liberation, were never legal tender.

@@ -12,3 +12,91 @@ currencies:
 history: >-
   The Kingdom of Laos issued its kip from 1955 until the communist victory of 1975. Its notes, in Lao and French, show kings, temples
   and the three-headed elephant of the royal arms. Unused stocks make many of them cheap.
+series:
+  - id: la-kingdom
+    name: Kingdom of Laos issues
+    years: [1957, 1975]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    back: {text: [BANQUE NATIONALE DU LAOS]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+      - {id: letterpress-serial}
+    history: >-
+      The royal government's notes were paid for largely by American aid, during a civil war in which Laos became the most heavily bombed
+      country on earth for its size. They show none of that, only kings, temples and river life in gentle colors. The monarchy was abolished
+      in December 1975, and the remaining stocks found their way to collectors abroad.
+    types:
+      - id: la-kingdom-1
+        value: 1
+        words: [UN KIP]
+        pick: '8'
+        years: [1962, 1962]
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: A stylized figure, colors: [brown, yellow]}
+        back: {subject: The three-headed elephant of the royal arms}
+        history: The three-headed elephant under a parasol stood for the old kingdom of a million elephants. This small note was worth
+          about a US cent when issued and is very common.
+      - id: la-kingdom-5
+        value: 5
+        words: [CINQ KIP]
+        pick: '9'
+        years: [1962, 1962]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: King Sisavang Vong, colors: [green]}
+        back: {subject: An elephant and That Luang}
+        history: Sisavang Vong reigned for 55 years, nearly all of them under French protection, and had died before this note appeared.
+          The stupa is the country's holiest monument.
+      - id: la-kingdom-10
+        value: 10
+        words: [DIX KIP]
+        pick: '10'
+        years: [1962, 1962]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: A Lao woman in traditional dress, colors: [brown, yellow]}
+        back: {subject: A sunburst ornament}
+        history: The woman wears her hair in the high side knot of Luang Prabang. The soft shading is typical of the French school of
+          banknote design, which collectors admire.
+      - id: la-kingdom-20
+        value: 20
+        words: [VINGT KIP]
+        pick: '11'
+        years: [1963, 1963]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: King Savang Vatthana, colors: [brown, olive]}
+        back: {subject: A temple}
+        history: Savang Vatthana was the last king of Laos. He abdicated in 1975 and died in a communist prison camp, at a date that
+          has never been confirmed.
+      - id: la-kingdom-50
+        value: 50
+        words: [CINQUANTE KIP]
+        pick: '12'
+        years: [1963, 1963]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: King Savang Vatthana and a temple, colors: [purple]}
+        back: {subject: A building and monument}
+        history: The king put off his coronation until peace should come, and so was never crowned. This note was printed in great numbers
+          and is easy to find unused.
+      - id: la-kingdom-200
+        value: 200
+        words: [DEUX CENTS KIP]
+        pick: '13'
+        years: [1963, 1963]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: King Savang Vatthana and That Luang, colors: [blue, green]}
+        back: {subject: The Khone Phapheng falls}
+        history: The falls near the Cambodian border are the widest in Asia, and ended French hopes of sailing up the Mekong to China.
+          The note is a favorite for its scenery.
+      - id: la-kingdom-500
+        value: 500
+        words: [CINQ CENTS KIP]
+        pick: '17'
+        years: [1974, 1974]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: King Savang Vatthana, colors: [red, brown]}
+        back: {subject: The Nam Ngum dam}
+        history: The dam was finished in 1971 with money from a dozen Western countries. This note appeared under the last coalition
+          government, a year before the kingdom fell.

@@ -102,7 +102,6 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [Central Bank of Sri Lanka]}
     back: {is_vertical: true}
     serial: {masks: ['@/### ######', '@/## ######'], copies: 2}
     features:
@@ -151,3 +150,57 @@ series:
         history: >-
           Tamil women have picked the island's tea since British planters brought their ancestors from India. The first printing's colors
           were soon adjusted, which gives specialists a variety.
+  - id: lk-fauna
+    name: Ceylon fauna and flora series
+    years: [1979, 1979]
+    calendar: gregorian
+    tender: current
+    printer: bradbury-wilkinson
+    material: paper
+    rarity: common
+    back: {is_vertical: true}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      In 1979 Ceylon's central bank issued a series with no leader, emblem or building, only plants and animals found nowhere else.
+      The artist Laki Senanayake drew them with a naturalist's care, with upright backs like pages from a field guide. The notes were
+      replaced within three years, and are now regarded as among the most beautiful ever printed, with prices to match.
+    types:
+      - id: lk-fauna-2
+        value: 2
+        words: [Two Rupees]
+        pick: '83'
+        estimates: {F: 2, XF: 5, UNC: 10}
+        front: {subject: A black ruby barb, colors: [red, pink]}
+        back: {subject: A skink and a butterfly}
+        history: The little fish lives in the forest streams of the island's wet zone and is known to aquarium keepers everywhere. This
+          was the last two rupee note.
+      - id: lk-fauna-5
+        value: 5
+        words: [Five Rupees]
+        pick: '84'
+        estimates: {F: 3, XF: 8, UNC: 18}
+        front: {subject: A butterfly and a lizard, colors: [gray]}
+        back: {subject: A flying squirrel and a bird}
+        history: The muted gray sets off some of the finest drawing in the series. Like its companions, the note is dated 26 March 1979
+          and no other day.
+      - id: lk-fauna-10
+        value: 10
+        words: [Ten Rupees]
+        pick: '85'
+        estimates: {F: 4, XF: 10, UNC: 25}
+        front: {subject: A Sri Lanka grey hornbill, colors: [green]}
+        back: {subject: 'A tree frog, a bird and flowers'}
+        history: The grey hornbill seals its mate into a tree hollow while she nests. Bird collectors and collectors of Sri Lanka compete
+          for this note in top condition.
+      - id: lk-fauna-20
+        value: 20
+        words: [Twenty Rupees]
+        pick: '86'
+        estimates: {F: 6, XF: 18, UNC: 45}
+        front: {subject: A wood pigeon and a purple-faced langur, colors: [brown, green]}
+        back: {subject: A bird and a lizard among plants}
+        history: The shaggy langur is now endangered by the loss of the island's forests. This was the country's first twenty rupee
+          note, and it is much scarcer than the lower values.

@@ -60,7 +60,6 @@ series:
         words: [FIVE KYATS]
         pick: '70'
         years: [1995, 1997]
-        size: [130, 60]
         estimates: {UNC: 0.5}
         front: {subject: A chinthe, colors: [brown, green, blue]}
         back: {subject: Men playing chinlone}

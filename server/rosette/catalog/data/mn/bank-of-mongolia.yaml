@@ -14,6 +14,7 @@ series:
   - id: mn-1993
     name: Democratic-era series
     years: [1993, null]
+    calendar: gregorian
     tender: current
     material: cotton
     rarity: common
@@ -70,6 +71,7 @@ series:
       - id: mn-1993-1
         value: 1
         pick: '52'
+        printer: de-la-rue
         size: [115, 57]
         estimates: {UNC: 0.5}
         front: {subject: A guardian lion, colors: [brown, yellow, olive]}
@@ -91,6 +93,7 @@ series:
       - id: mn-1993-10
         value: 10
         pick: '62'
+        printer: de-la-rue
         size: [125, 61]
         estimates: {UNC: 0.5}
         front: {subject: Damdin Sükhbaatar, colors: [green]}
@@ -103,6 +106,7 @@ series:
       - id: mn-1993-20
         value: 20
         pick: '63'
+        printer: de-la-rue
         size: [130, 64]
         estimates: {UNC: 0.5}
         front: {subject: Damdin Sükhbaatar, colors: [red, purple]}
@@ -115,6 +119,7 @@ series:
       - id: mn-1993-50
         value: 50
         pick: '64'
+        printer: de-la-rue
         size: [135, 66]
         estimates: {UNC: 0.6}
         front: {subject: Damdin Sükhbaatar, colors: [brown, yellow]}
@@ -127,6 +132,7 @@ series:
       - id: mn-1993-100
         value: 100
         pick: '65'
+        printer: de-la-rue
         size: [140, 68]
         estimates: {UNC: 0.7}
         front: {subject: Damdin Sükhbaatar, colors: [purple]}

@@ -144,7 +144,7 @@ series:
         value: 1
         words: [SATU RINGGIT]
         pick: '39'
-        years: [2000, 2011]
+        years: [1998, 2011]
         size: [120, 65]
         estimates: {UNC: 1}
         front: {subject: Tuanku Abdul Rahman, colors: [blue]}
@@ -200,6 +200,7 @@ series:
     years: [1982, 1998]
     calendar: none
     tender: current
+    printer: malaysia-contractors
     material: paper
     rarity: common
     front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENUR]}

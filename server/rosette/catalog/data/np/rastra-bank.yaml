@@ -156,7 +156,7 @@ series:
         value: 5
         words: [RUPEES FIVE]
         pick: '30'
-        years: [1987, 2001]
+        years: [1985, 2001]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: King Birendra and the Taleju temple, colors: [red, brown]}
         back: {subject: Two yaks below Everest}

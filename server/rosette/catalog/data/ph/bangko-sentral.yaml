@@ -270,7 +270,7 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, ANG BAGONG LIPUNAN, Pangulo ng Pilipinas]}
+    front: {text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, Pangulo ng Pilipinas]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
@@ -297,7 +297,7 @@ series:
         pick: '159'
         years: [1973, 1985]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: José Rizal, text: [RIZAL], colors: [blue]}
+        front: {subject: José Rizal, text: [RIZAL, ANG BAGONG LIPUNAN], colors: [blue]}
         back: {subject: The declaration of independence in 1898}
         history: Rizal moved to the two when the one peso note was dropped. A version overprinted for Pope John Paul II's visit in 1981
           is a popular and cheap commemorative.
@@ -305,8 +305,9 @@ series:
         value: 5
         words: [LIMANG PISO]
         pick: '160'
+        years: [1973, 1985]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: Andrés Bonifacio, text: [BONIFACIO], colors: [green]}
+        front: {subject: Andrés Bonifacio, text: [BONIFACIO, ANG BAGONG LIPUNAN], colors: [green]}
         back: {subject: Members of the Katipunan signing in blood}
         history: Bonifacio, a warehouse clerk, began the revolution of 1896. Recruits to his secret society signed their oath in their
           own blood, as the back of the note shows.
@@ -314,8 +315,9 @@ series:
         value: 10
         words: [SAMPUNG PISO]
         pick: '161'
+        years: [1973, 1985]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Apolinario Mabini, text: [MABINI], colors: [brown]}
+        front: {subject: Apolinario Mabini, text: [MABINI, ANG BAGONG LIPUNAN], colors: [brown]}
         back: {subject: Barasoain Church}
         history: Mabini drafted the decrees of the first republic, whose congress met in this church at Malolos. An overprint of 1981
           marks Marcos's inauguration and adds his portrait.
@@ -323,8 +325,9 @@ series:
         value: 20
         words: [DALAWAMPUNG PISO]
         pick: '162'
+        years: [1973, 1985]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Manuel Quezon, text: [QUEZON], colors: [orange]}
+        front: {subject: Manuel Quezon, text: [QUEZON, ANG BAGONG LIPUNAN], colors: [orange]}
         back: {subject: Malacañang Palace}
         history: Quezon led the Commonwealth from 1935 and died in wartime exile in New York State. The palace on the back was the Marcos
           family's home throughout this note's life.
@@ -332,15 +335,16 @@ series:
         value: 50
         words: [LIMAMPUNG PISO]
         pick: '163'
+        years: [1973, 1985]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Sergio Osmeña, text: [OSMEÑA], colors: [red]}
+        front: {subject: Sergio Osmeña, text: [OSMEÑA, ANG BAGONG LIPUNAN], colors: [red]}
         back: {subject: The Legislative Building}
         history: >-
           Osmeña restored civil government after the liberation. The legislature pictured here was padlocked under martial law. An overprint
           of 1978 honors the centenary of his birth.
   - id: ph-english
     name: English series
-    years: [1951, 1969]
+    years: [1949, 1969]
     calendar: none
     tender: withdrawn
     printer: de-la-rue

@@ -34,7 +34,6 @@ series:
         words: [ONE RUPEE]
         pick: '27'
         years: [1981, 2001]
-        size: [95, 66]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The state emblem, colors: [brown, purple]}
         back: {subject: The tomb of Muhammad Iqbal in Lahore}

@@ -17,6 +17,7 @@ series:
     years: [2020, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue
     material: cotton
     rarity: common
     front: {text: [مصرف قطر المركزي]}

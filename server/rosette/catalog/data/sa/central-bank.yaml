@@ -172,7 +172,7 @@ series:
   - id: sa-fourth
     name: Fourth issue
     years: [1984, 2006]
-    calendar: hijri
+    calendar: none
     tender: exchangeable
     material: paper
     rarity: common

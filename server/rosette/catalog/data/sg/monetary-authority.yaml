@@ -99,6 +99,7 @@ series:
     years: [1984, 1999]
     calendar: none
     tender: current
+    printer: de-la-rue-and-harrison
     material: paper
     rarity: common
     front: {text: [SINGAPORE, THIS NOTE IS LEGAL TENDER FOR, MINISTER FOR FINANCE]}
@@ -167,6 +168,7 @@ series:
         words: [FIFTY DOLLARS]
         pick: '22'
         years: [1987, 1997]
+        printer: de-la-rue
         size: [156, 74]
         estimates: {VF: 42, UNC: 65}
         front: {subject: The coaster Perak, text: [PERAK], colors: [blue]}

@@ -36,6 +36,7 @@ series:
         value: 50
         words: [FIFTY SYRIAN POUNDS, خمسون ليرة سورية]
         pick: '112'
+        printer: oebs
         size: [135, 65]
         estimates: {UNC: 0.7}
         front: {subject: Clay tablets from Ebla and the Ugarit alphabet, colors: [blue]}
@@ -46,6 +47,7 @@ series:
         value: 100
         words: [ONE HUNDRED SYRIAN POUNDS, مئة ليرة سورية]
         pick: '113'
+        printer: oebs
         size: [140, 65]
         estimates: {UNC: 0.8}
         front: {subject: The Roman theater and gate at Bosra, colors: [red, pink]}
@@ -56,6 +58,7 @@ series:
         value: 200
         words: [TWO HUNDRED SYRIAN POUNDS, مئتا ليرة سورية]
         pick: '114'
+        printer: oebs
         size: [145, 65]
         estimates: {UNC: 1}
         front: {subject: The waterwheels of Hama, colors: [orange, yellow]}

@@ -96,7 +96,7 @@ series:
           on the king's birthday, 28 July 2018.
   - id: th-series-16
     name: Series 16
-    years: [2012, 2017]
+    years: [2010, 2017]
     calendar: none
     tender: current
     printer: thai-note-printing
@@ -131,6 +131,7 @@ series:
         value: 50
         words: [ห้าสิบบาท]
         pick: '119'
+        years: [2012, 2016]
         size: [144, 72]
         estimates: {UNC: 3}
         front: {subject: King Bhumibol, colors: [blue]}
@@ -141,13 +142,13 @@ series:
         value: 100
         words: [หนึ่งร้อยบาท]
         pick: '120'
-        years: [2015, 2016]
+        years: [2010, 2016]
         size: [150, 72]
         estimates: {UNC: 6}
         front: {subject: King Bhumibol, colors: [red]}
         back: {subject: King Taksin, text: [สมเด็จพระเจ้าตากสินมหาราช]}
-        history: Taksin reunited the country after the sack of Ayutthaya in 1767 and ruled from Thonburi. Issued late in the reign,
-          this note had an unusually short run.
+        history: Taksin reunited the country after the sack of Ayutthaya in 1767 and ruled from Thonburi. Released only in 2015, late
+          in the reign, this note had a short life.
       - id: th-series-16-500
         value: 500
         words: [ห้าร้อยบาท]
@@ -385,3 +386,67 @@ series:
         back: {subject: The royal family meeting the people}
         history: This square note marked the king's sixtieth birthday, the completion of five twelve-year cycles. It was sold as a keepsake,
           and its shape makes it a favorite oddity.
+  - id: th-series-9
+    name: Series 9
+    years: [1948, 1969]
+    calendar: none
+    tender: current
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [รัฐบาลไทย, THOMAS DE LA RUE & COMPANY LIMITED]}
+    serial: {masks: ['@/### ######', '@### ######', '@## ######']}
+    features:
+      - {id: watermark, check: 'Hold the note up to a light. The watermark shows the constitution on its ceremonial tray, or the king.'}
+      - {id: guilloche}
+      - {id: raised-print}
+    history: >-
+      Series 9 was the first to show King Bhumibol, who came to the throne at eighteen, and it stayed in use for over twenty years.
+      It was engraved in London, with a temple on each front and the marble throne hall on every back. Its colors for each value have
+      been kept ever since. Changes of portrait, watermark and signature give dozens of varieties.
+    types:
+      - id: th-series-9-1
+        value: 1
+        words: [หนึ่งบาท]
+        pick: '74'
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The young King Bhumibol, colors: [blue, gray]}
+        back: {subject: The Ananta Samakhom Throne Hall}
+        history: This was Thailand's last one baht note. Early printings have red serial numbers and a boyish portrait, and are worth
+          several times as much as the later ones in black.
+      - id: th-series-9-5
+        value: 5
+        words: [ห้าบาท]
+        pick: '75'
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: The young King Bhumibol, colors: [purple, green]}
+        back: {subject: The Ananta Samakhom Throne Hall}
+        history: The Italian-designed hall, finished in 1915, housed parliament after the end of absolute monarchy. The five is found
+          with a long run of finance ministers' signatures.
+      - id: th-series-9-10
+        value: 10
+        words: [สิบบาท]
+        pick: '76'
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: The young King Bhumibol, colors: [brown]}
+        back: {subject: The Ananta Samakhom Throne Hall}
+        history: Ten baht was about half a US dollar through most of this note's life. Many examples in America came home with airmen
+          stationed in Thailand during the 1960s.
+      - id: th-series-9-20
+        value: 20
+        words: [ยี่สิบบาท]
+        pick: '77'
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: The young King Bhumibol, colors: [green, olive]}
+        back: {subject: The Ananta Samakhom Throne Hall}
+        history: The green twenty, worth about one US dollar, was the everyday large note of the postwar years. Thai collectors pay
+          well for rare signature pairs in new condition.
+      - id: th-series-9-100
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '78'
+        estimates: {F: 5, XF: 12, UNC: 30}
+        front: {subject: The young King Bhumibol, colors: [red]}
+        back: {subject: The Ananta Samakhom Throne Hall}
+        history: The top value was so well known by its color that Thais still call a hundred baht a red note. Widespread forgery led
+          to its replacement in 1968.

@@ -120,6 +120,7 @@ series:
         words: [ЯК ДИРАМ, ONE DIRAM]
         pick: '10'
         years: [1999, 1999]
+        printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.4}
         front: {subject: The Ayni Opera and Ballet Theater, colors: [brown, red]}
@@ -133,6 +134,7 @@ series:
         words: [ПАНҶ ДИРАМ, FIVE DIRAMS]
         pick: '11'
         years: [1999, 1999]
+        printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.4}
         front: {subject: The Arbob Palace, colors: [blue]}
@@ -146,6 +148,7 @@ series:
         words: [БИСТ ДИРАМ, TWENTY DIRAMS]
         pick: '12'
         years: [1999, 1999]
+        printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.5}
         front: {subject: A meeting hall, colors: [green]}
@@ -159,6 +162,7 @@ series:
         words: [ПАНҶОҲ ДИРАМ, FIFTY DIRAMS]
         pick: '13'
         years: [1999, 1999]
+        printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.6}
         front: {subject: Ismail Samani on horseback, colors: [purple]}

@@ -17,6 +17,7 @@ series:
     name: First manat
     currency: tmm
     years: [1993, 2005]
+    calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
     material: cotton

@@ -114,6 +114,7 @@ series:
         words: [ИККИ ЮЗ СЎМ]
         pick: '80'
         years: [1997, 1997]
+        printer: davlat-belgisi
         size: [144, 78]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [green, blue]}
@@ -125,6 +126,7 @@ series:
         words: [БЕШ ЮЗ СЎМ]
         pick: '81'
         years: [1999, 1999]
+        printer: davlat-belgisi
         size: [144, 78]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The state emblem, colors: [red, green]}
@@ -136,6 +138,7 @@ series:
         words: [МИНГ СЎМ]
         pick: '82'
         years: [2001, 2001]
+        printer: davlat-belgisi
         size: [144, 78]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The state emblem, colors: [gray, purple]}
@@ -230,3 +233,77 @@ series:
         history: >-
           The sixteenth-century college stands beside the capital's Chorsu bazaar. Shashtepa is counted as the oldest settlement within
           the city, and gives Tashkent its claim to great age.
+  - id: uz-coupons
+    name: Sum coupons
+    currency: coupon
+    years: [1992, 1992]
+    calendar: gregorian
+    tender: withdrawn
+    printer: harrison
+    material: paper
+    rarity: common
+    front: {text: [ЎЗБЕКИСТОН ДАВЛАТ БАНКИ, '1992']}
+    serial: {masks: ['@@########']}
+    features:
+      - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a repeating pattern.}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      Uzbekistan had these notes printed in England in 1992 and held them in reserve until Russia pushed it out of the ruble zone in
+      November 1993. They were a stopgap, equal to the ruble and all of one design, with the Sher-Dor Madrasa of Samarkand on the back.
+      Prices rose so fast that they were replaced at a thousand to one within eight months.
+    types:
+      - id: uz-coupons-1
+        value: 1
+        words: [БИР СЎМ]
+        pick: '61'
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [blue, gray]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: The emblem, adopted in 1992, keeps the Soviet wreath of cotton and wheat but sets a mythical bird at its center. This
+          value was too small to use from the first day.
+      - id: uz-coupons-3
+        value: 3
+        words: [УЧ СЎМ]
+        pick: '62'
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [green]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: The three is green, like the Soviet three ruble note that it replaced. The college on the back was built in the 1620s
+          and is named for the tigers on its portal.
+      - id: uz-coupons-5
+        value: 5
+        words: [БЕШ СЎМ]
+        pick: '63'
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [purple]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: The text is in Uzbek alone, with no Russian, a pointed choice for the new state. Most of the low values went from the
+          vault to dealers without circulating.
+      - id: uz-coupons-10
+        value: 10
+        words: [ЎН СЎМ]
+        pick: '64'
+        estimates: {F: 0.3, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [red]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: Red was the traditional color of ten rubles, and the coupon follows it. Collectors usually buy the low values together
+          as a set, at very little cost.
+      - id: uz-coupons-25
+        value: 25
+        words: [ЙИГИРМА БЕШ СЎМ]
+        pick: '65'
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [green, teal]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: The 25 belongs to the old Russian scale of values, which Uzbekistan kept for one more series. A loaf of bread soon
+          cost many of these notes.
+      - id: uz-coupons-100
+        value: 100
+        words: [ЮЗ СЎМ]
+        pick: '67'
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: The state emblem, colors: [blue]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: A hundred had been a month's wage in Soviet times and was small change by 1994. The series had to be extended to 10,000
+          before the permanent sum arrived.

@@ -12,3 +12,45 @@ currencies:
 history: >-
   This private Paris bank issued the piastre of Vietnam, Cambodia and Laos for three quarters of a century. Its notes, lettered in French,
   Chinese, Vietnamese and Khmer, are prized for their soft colors and local scenes.
+series:
+  - id: vn-indochine
+    name: Piastre issues
+    years: [1921, 1949]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANQUE DE L'INDOCHINE]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a head.}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The piastre was the money of France's richest Asian colony, founded on rice and rubber. Its notes give their value in French,
+      Chinese, Vietnamese and Khmer, and threaten forgers with hard labor for life. Those printed in Paris have the soft watercolor
+      look of French money, on thin, crackling paper. Pinholes are usual, since banks pinned notes together in tens.
+    types:
+      - id: vn-indochine-1
+        value: 1
+        words: [UNE PIASTRE]
+        pick: '48'
+        years: [1921, 1931]
+        printer: banque-de-france
+        estimates: {F: 4, XF: 15, UNC: 45}
+        front: {subject: A helmeted woman representing France, colors: [brown, blue]}
+        back: {subject: A large dollar sign and Chinese text}
+        history: >-
+          The piastre descended from the Mexican silver dollar, which explains the sign on the back. This note was issued to replace
+          the heavy coin, which people preferred to hoard.
+      - id: vn-indochine-1-1932
+        value: 1
+        words: [UNE PIASTRE]
+        pick: '54'
+        years: [1932, 1949]
+        printer: banque-de-france
+        estimates: {F: 2, XF: 6, UNC: 18}
+        front: {subject: A Vietnamese woman in a turban, colors: [brown, red, blue]}
+        back: {subject: A man carrying baskets of fruit}
+        history: >-
+          The young woman wears the wrapped headdress of the north. Reprinted after the Second World War, this is the note that French
+          soldiers most often brought back from Indochina.

@@ -8,6 +8,7 @@ printed_names: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM, NGÂN HÀNG NHÀ 
 languages: [vi]
 currencies:
   vnd: {code: VND, unit: Dong, plural: Dong, printed: [ĐỒNG, HÀO]}
+  old: {unit: Dong, plural: Dong, printed: [ĐỒNG]}
 history: >-
   Founded in 1951 during the war against France, the bank served North Vietnam and, from 1976, the reunited country. The dong was revalued
   in 1985, and the inflation that followed produced today's large numbers.
@@ -214,3 +215,64 @@ series:
         history: >-
           The production line stands for the export industries that the reforms were meant to build. The note was withdrawn in 2013,
           some years after its polymer successor appeared.
+  - id: vn-1976
+    name: Reunification and 1985 issues
+    currency: old
+    years: [1976, 1985]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    serial: {masks: ['@@######', '@@#######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+      - {id: letterpress-serial}
+    history: >-
+      North and South Vietnam kept separate currencies until 1978, when notes dated 1976 replaced both. They picture the collective
+      farms and heavy industry on which the victors meant to build socialism. A second exchange in 1985, at ten to one, was meant to
+      end inflation and instead made it far worse. Both issues were soon worthless and survive in quantity.
+    types:
+      - id: vn-1976-1
+        value: 1
+        words: [MỘT ĐỒNG]
+        pick: '80'
+        years: [1976, 1976]
+        size: [113, 57]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The national emblem, text: ['1976'], colors: [brown]}
+        back: {subject: A steelworks}
+        history: >-
+          The ironworks at Thai Nguyen, built with Chinese aid and bombed by the Americans, was the showpiece of northern industry.
+          This was the first dong valid in the whole country.
+      - id: vn-1976-5
+        value: 5
+        words: [NĂM ĐỒNG]
+        pick: '81'
+        years: [1976, 1976]
+        size: [123, 62]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: The national emblem, text: ['1976'], colors: [blue, gray]}
+        back: {subject: Women with the catch at a fishing harbor}
+        history: Fishing boats like these carried hundreds of thousands of refugees out of the country in the years when this note circulated.
+          Serial styles divide it into two varieties.
+      - id: vn-1976-10
+        value: 10
+        words: [MƯỜI ĐỒNG]
+        pick: '82'
+        years: [1976, 1976]
+        estimates: {F: 0.5, XF: 2, UNC: 4}
+        front: {subject: The national emblem, text: ['1976'], colors: [purple, brown]}
+        back: {subject: Elephants hauling logs}
+        history: The Central Highlands were being opened to settlers in new economic zones, often against their will. The logging elephants
+          make this the best-liked note of the issue.
+      - id: vn-1976-30
+        value: 30
+        words: [BA MƯƠI ĐỒNG]
+        pick: '95'
+        years: [1981, 1985]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Ho Chi Minh, colors: [blue, purple, pink]}
+        back: {subject: A view of Ho Chi Minh City}
+        history: Vietnam is one of very few countries to have issued a note for thirty, and it did so twice, in 1981 and 1985. Collectors
+          of odd values seek both.

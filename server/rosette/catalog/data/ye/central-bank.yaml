@@ -15,6 +15,7 @@ series:
   - id: ye-1990
     name: Issues since unification
     years: [1990, null]
+    calendar: none
     tender: current
     material: cotton
     rarity: common
