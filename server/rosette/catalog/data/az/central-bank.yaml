@@ -1,0 +1,85 @@
+id: az-central-bank
+name: Central Bank of Azerbaijan
+country: Azerbaijan
+country_code: AZ
+region: Asia
+years: [1992, null]
+printed_names: [AZƏRBAYCAN MƏRKƏZİ BANKI, AZƏRBAYCAN MİLLİ BANKI, AZƏRBAYCAN RESPUBLİKASININ MƏRKƏZİ BANKI]
+languages: [az]
+currencies:
+  azn: {code: AZN, unit: Manat, plural: Manat, printed: [MANAT]}
+  azm: {code: AZM, unit: Manat, plural: Manat, printed: [MANAT]}
+history: Azerbaijan introduced the manat in 1992 and replaced it in 2006 with a new manat worth 5,000 of the old. Its bank
+  of issue was called the National Bank until 2009, and both names are found on notes.
+series:
+  - id: az-2005
+    name: New manat
+    years: [2005, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    material: cotton
+    front: {text: [AZƏRBAYCAN MİLLİ BANKI, AZƏRBAYCAN MƏRKƏZİ BANKI]}
+    serial: {masks: ['@ ########'], side: back}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: The new manat arrived in 2006, as oil revenue began to transform the country. Its notes were drawn by Robert
+      Kalina, designer of the euro, and have a clear family likeness. Each takes a theme instead of a portrait, and the backs
+      show a map of Azerbaijan among carpet patterns, with a small one of Europe. Refreshed designs on the same themes began
+      to appear in 2020.
+    types:
+      - id: az-2005-1
+        value: 1
+        words: [BİR MANAT]
+        pick: '24'
+        years: [2005, 2017]
+        size: [120, 70]
+        estimates: {UNC: 2}
+        front: {subject: Folk instruments, colors: [gray]}
+        back: {subject: A map of Azerbaijan and carpet patterns}
+        varieties:
+          - {year: 2005, pick: '24'}
+          - {year: 2009, pick: '31'}
+        history: Culture is the theme, represented by the tar, the kamancha and the frame drum that accompany mugham, the
+          country's classical song. Printings from 2009 name the Central Bank instead of the National Bank.
+      - id: az-2005-5
+        value: 5
+        words: [BEŞ MANAT]
+        pick: '26'
+        years: [2005, 2017]
+        size: [127, 70]
+        estimates: {UNC: 6}
+        front: {subject: Books and statues of writers, colors: [orange]}
+        back: {subject: A map of Azerbaijan and rock drawings}
+        varieties:
+          - {year: 2005, pick: '26'}
+          - {year: 2009, pick: '32'}
+        history: This note celebrates writing and literature, with lines from the national anthem and letters of the modern
+          alphabet. Azerbaijani changed script three times in the twentieth century. The rock drawings on the back are from
+          Gobustan.
+      - id: az-2005-10
+        value: 10
+        words: [ON MANAT]
+        pick: '27'
+        years: [2005, 2018]
+        size: [134, 70]
+        estimates: {UNC: 11}
+        front: {subject: The old city of Baku, colors: [teal]}
+        back: {subject: A map of Azerbaijan and carpet patterns}
+        history: History is represented by the walled heart of Baku, with the Maiden Tower and the Palace of the Shirvanshahs.
+          The quarter is a World Heritage Site, and its tower was on the country's first notes too.
+      - id: az-2005-20
+        value: 20
+        words: [İYİRMİ MANAT]
+        pick: '28'
+        years: [2005, 2021]
+        size: [141, 70]
+        estimates: {UNC: 19}
+        front: {subject: 'A sword, helmet and shield', colors: [green]}
+        back: {subject: A map of Azerbaijan and carpet patterns}
+        history: The theme is Karabakh, the region over which Azerbaijan and Armenia fought for three decades. Old weapons
+          appear with the khari bulbul, an orchid of that area which Azerbaijanis treat as its emblem.

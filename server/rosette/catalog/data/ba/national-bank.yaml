@@ -1,0 +1,59 @@
+id: ba-national-bank
+name: National Bank of Bosnia and Herzegovina
+country: Bosnia and Herzegovina
+country_code: BA
+region: Europe
+years: [1992, 1997]
+defunct: true
+printed_names: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ]
+languages: [bs, sr]
+currencies:
+  bad: {code: BAD, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
+history: The government in Sarajevo issued its own dinar during the war of 1992 to 1995. Inflation and the siege forced it
+  to overprint notes with extra zeros, and most real trade was done in Deutsche Marks.
+series:
+  - id: ba-1992
+    name: 1992 dinar
+    years: [1992, 1992]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    front: {text: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ, 1. JULI 1992]}
+    back: {text: [REPUBLIKA BOSNA I HERCEGOVINA]}
+    serial: {masks: ['@@ ########']}
+    features:
+      - {id: pattern-watermark}
+      - {id: guilloche}
+    history: Bosnia's first notes are dated 1 July 1992, three months into the war. They were printed in Slovenia and were
+      hard to bring into the besieged towns, many of which made do with local coupons. The simple designs use both Latin and
+      Cyrillic letters, as a sign of a shared state. Much of the printing never circulated and reached collectors in new condition.
+    types:
+      - id: ba-1992-10
+        value: 10
+        words: [DESET DINARA]
+        pick: '10'
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: The value in an ornament, colors: [purple, pink]}
+        back: {subject: The Old Bridge at Mostar}
+        history: The back shows the Ottoman bridge at Mostar, built in 1566. It was shelled until it collapsed in November
+          1993, while the note was still current, and has since been rebuilt stone by stone.
+      - id: ba-1992-50
+        value: 50
+        words: [PEDESET DINARA]
+        pick: '12'
+        size: [145, 73]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The value in an ornament, colors: [red, gray]}
+        back: {subject: The Old Bridge at Mostar}
+        history: Mostar's single stone arch was chosen as an emblem of the links between Bosnia's peoples. Notes of this series
+          were later overprinted with three or more extra zeros, and those versions are collected separately.
+      - id: ba-1992-500
+        value: 500
+        words: [PET STOTINA DINARA]
+        pick: '14'
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: The value in an ornament, colors: [purple, pink]}
+        back: {subject: The arms with fleurs-de-lis}
+        history: The higher values show the shield with golden lilies, taken from the medieval Bosnian kings, that was the
+          republic's emblem during the war. It was replaced in 1998 by a neutral design.

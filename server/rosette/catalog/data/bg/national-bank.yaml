@@ -1,0 +1,267 @@
+id: bg-national-bank
+name: Bulgarian National Bank
+country: Bulgaria
+country_code: BG
+region: Europe
+years: [1879, 2025]
+printed_names: [БЪЛГАРСКА НАРОДНА БАНКА, НАРОДНА РЕПУБЛИКА БЪЛГАРИЯ]
+languages: [bg]
+currencies:
+  bgn: {code: BGN, unit: Lev, plural: Leva, printed: [ЛЕВА, ЛЕВ], successor: {code: EUR, units: 1.95583}}
+  bgl: {code: BGL, unit: Lev, plural: Leva, printed: [ЛЕВА, ЛЕВ]}
+history: The Bulgarian National Bank was founded in 1879, a year after liberation from Ottoman rule. The lev lost three zeros
+  in 1999 and was then pegged to the euro, which replaced it on 1 January 2026.
+series:
+  - id: bg-1999
+    name: Last lev series
+    years: [1999, 2020]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: bulgarian-national-bank
+    material: cotton
+    front: {is_vertical: true, text: [БЪЛГАРСКА НАРОДНА БАНКА]}
+    back: {text: [ЗА ПОДПРАВКА ВИНОВНИТЕ СЕ НАКАЗВАТ СЪГЛАСНО ЗАКОНА]}
+    serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: After a banking collapse and hyperinflation in 1997, Bulgaria tied its currency to the Deutsche Mark, and in
+      1999 removed three zeros so that the two were equal. The notes honor figures of faith, learning and the arts, with upright
+      portraits. The peg held unchanged until the euro arrived in January 2026, and the national bank exchanges these notes
+      without time limit.
+    types:
+      - id: bg-1999-1
+        value: 1
+        words: [ЕДИН ЛЕВ]
+        pick: '114'
+        years: [1999, 1999]
+        size: [112, 60]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Saint John of Rila, colors: [red, yellow]}
+        back: {subject: The church of Rila Monastery}
+        history: The tenth-century hermit John of Rila, Bulgaria's patron saint, is shown from an icon. The monastery that
+          grew up near his cave is on the back. A coin replaced the note after only a few years.
+      - id: bg-1999-2
+        value: 2
+        words: [ДВА ЛЕВА]
+        pick: '115'
+        years: [1999, 2005]
+        size: [116, 64]
+        estimates: {VF: 1.5, UNC: 4}
+        front: {subject: Paisius of Hilendar, text: [ПАИСИЙ ХИЛЕНДАРСКИ], colors: [purple, blue]}
+        back: {subject: Seals of medieval Bulgarian rulers}
+        history: The monk Paisius wrote a history of the Bulgarians on Mount Athos in 1762, which began the national revival.
+          His note was gradually replaced by a coin from 2015, and has only two dates.
+      - id: bg-1999-5
+        value: 5
+        words: [ПЕТ ЛЕВА]
+        pick: '116'
+        size: [121, 67]
+        estimates: {VF: 4, UNC: 7}
+        front: {subject: Ivan Milev, text: [ИВАН МИЛЕВ], colors: [red]}
+        back: {subject: Details of his paintings}
+        features:
+          - {id: holographic-stripe, side: front}
+        history: Ivan Milev blended folk art and icon painting with Art Nouveau before dying of influenza at twenty-nine.
+          Figures from his pictures fill the back. As the smallest note at the changeover, it was widely kept as a souvenir.
+      - id: bg-1999-10
+        value: 10
+        words: [ДЕСЕТ ЛЕВА]
+        pick: '117'
+        size: [126, 70]
+        estimates: {VF: 7, UNC: 12}
+        front: {subject: Petar Beron, text: [ПЕТЪР БЕРОН], colors: [olive, green]}
+        back: {subject: His astronomical drawings and a telescope}
+        features:
+          - {id: holographic-stripe, side: front}
+        history: Petar Beron wrote the first modern Bulgarian schoolbook in 1824, known as the Fish Primer for the whale pictured
+          in it. The design was carried over from the 10,000 leva of the inflation years.
+      - id: bg-1999-20
+        value: 20
+        words: [ДВАДЕСЕТ ЛЕВА]
+        pick: '118'
+        size: [131, 73]
+        estimates: {VF: 13, UNC: 21}
+        front: {subject: Stefan Stambolov, text: [СТЕФАН СТАМБОЛОВ], colors: [blue]}
+        back: {subject: The Eagles' and Lions' bridges in Sofia}
+        features:
+          - {id: holographic-stripe, side: front}
+        history: Stefan Stambolov, a revolutionary turned forceful prime minister, modernized the young state and was cut
+          down by assassins in 1895. The back shows ornaments from two Sofia bridges built while he governed.
+      - id: bg-1999-50
+        value: 50
+        words: [ПЕТДЕСЕТ ЛЕВА]
+        pick: '119'
+        size: [136, 76]
+        estimates: {VF: 32, UNC: 48}
+        front: {subject: Pencho Slaveykov, text: [ПЕНЧО СЛАВЕЙКОВ], colors: [brown, yellow]}
+        back: {subject: Illustrations from his poems}
+        features:
+          - {id: holographic-stripe, side: front}
+        history: Pencho Slaveykov brought European modernism to Bulgarian poetry and directed the national theater and library.
+          He was proposed for the Nobel Prize shortly before his death in 1912. This was the usual note of cash machines.
+  - id: bg-1974
+    name: People's republic notes
+    years: [1962, 1990]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    currency: bgl
+    front: {text: [БЪЛГАРСКА НАРОДНА БАНКА, НАРОДНА РЕПУБЛИКА БЪЛГАРИЯ]}
+    serial: {masks: ['[А-Я][А-Я] ######', '[А-Я][А-Я] #######'], copies: 2}
+    features:
+      - {id: pattern-watermark}
+      - {id: guilloche}
+    history: Communist Bulgaria revalued the lev in 1962 and issued small notes on the Soviet pattern. They were reissued
+      with the date 1974 after a change to the state arms, and served until the regime fell. The low values show landmarks
+      and the high ones the party's founding hero. Visitors to the Black Sea resorts were forbidden to take them home, but
+      many did.
+    types:
+      - id: bg-1974-1
+        value: 1
+        words: [ЕДИН ЛЕВ]
+        pick: '93'
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: The state arms, colors: [brown]}
+        back: {subject: The monument at Shipka Pass}
+        varieties:
+          - {year: 1962, pick: '88'}
+          - {year: 1974, pick: '93'}
+        history: The stone tower on the back marks the pass where Bulgarian volunteers and Russian troops held off an Ottoman
+          army in 1877. The subject suited a government that stressed its friendship with Moscow.
+      - id: bg-1974-2
+        value: 2
+        words: [ДВА ЛЕВА]
+        pick: '94'
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: The state arms, colors: [green]}
+        back: {subject: A woman picking grapes}
+        varieties:
+          - {year: 1962, pick: '89'}
+          - {year: 1974, pick: '94'}
+        history: A young woman gathers grapes, for Bulgaria supplied much of the Eastern bloc's wine and fruit. The note dated
+          1962 is somewhat scarcer than the nearly identical one of 1974.
+      - id: bg-1974-5
+        value: 5
+        words: [ПЕТ ЛЕВА]
+        pick: '95'
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: The state arms, colors: [red, brown]}
+        back: {subject: A Black Sea resort}
+        varieties:
+          - {year: 1962, pick: '90'}
+          - {year: 1974, pick: '95'}
+        history: The coastal view on the back advertises the beach resorts that the state built to earn hard currency. They
+          became the favorite holiday destination of East Germans, Czechs and Poles.
+      - id: bg-1974-10
+        value: 10
+        words: [ДЕСЕТ ЛЕВА]
+        pick: '96'
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Georgi Dimitrov, colors: [blue]}
+        back: {subject: A factory}
+        varieties:
+          - {year: 1962, pick: '91'}
+          - {year: 1974, pick: '96'}
+        history: Georgi Dimitrov won fame by defying Göring at the Reichstag fire trial in 1933, and became Bulgaria's first
+          communist leader. His embalmed body lay in a Sofia mausoleum for as long as this note circulated.
+      - id: bg-1974-20
+        value: 20
+        words: [ДВАДЕСЕТ ЛЕВА]
+        pick: '97'
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Georgi Dimitrov, colors: [brown, purple]}
+        back: {subject: A factory}
+        varieties:
+          - {year: 1962, pick: '92'}
+          - {year: 1974, pick: '97'}
+        history: The highest value in ordinary use repeats Dimitrov's portrait, with heavy industry on the back. It represented
+          several days' pay until prices were freed in 1991, when savings in such notes melted away.
+  - id: bg-1951
+    name: 1951 issue
+    years: [1951, 1951]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: goznak
+    material: paper
+    currency: bgl
+    front: {text: [НАРОДНА РЕПУБЛИКА БЪЛГАРИЯ, '1951']}
+    serial: {masks: ['[А-Я][А-Я] ######'], copies: 2}
+    features:
+      - {id: pattern-watermark}
+      - {id: guilloche}
+    history: These notes were printed in the Soviet Union for the confiscatory currency reform of May 1952, and look much
+      like Stalin's rubles. They picture the collective farms and building projects of the first five-year plan. The series
+      was replaced in 1962, and the unissued reserves were later sold off by the crate, so that perfect examples are far more
+      common than used ones.
+    types:
+      - id: bg-1951-3
+        value: 3
+        words: [ТРИ ЛЕВА]
+        pick: '81'
+        estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
+        front: {subject: The state arms, colors: [green]}
+        back: {subject: Hands holding a hammer and sickle, is_vertical: true}
+        history: The three leva borrowed a Russian denomination and its traditional green color. Two hands raise a hammer
+          and sickle on the back. It is one of the cheapest notes of its age from any country.
+      - id: bg-1951-5
+        value: 5
+        words: [ПЕТ ЛЕВА]
+        pick: '82'
+        estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
+        front: {subject: The state arms, colors: [blue]}
+        back: {subject: Hands holding a hammer and sickle, is_vertical: true}
+        history: Like the one and the three, this small blue note was issued in the name of the state treasury rather than
+          the bank. It usually comes to collectors in a complete set, fresh from the bundle.
+      - id: bg-1951-10
+        value: 10
+        words: [ДЕСЕТ ЛЕВА]
+        pick: '83'
+        size: [135, 70]
+        estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
+        front: {subject: Georgi Dimitrov, colors: [brown, red]}
+        back: {subject: A farm tractor}
+        history: Georgi Dimitrov, who had died in 1949, takes the place that Lenin held on Soviet notes. The tractor on the
+          back promotes the collective farms into which Bulgaria's smallholders were then being forced.
+      - id: bg-1951-25
+        value: 25
+        words: [ДВАДЕСЕТ И ПЕТ ЛЕВА]
+        pick: '84'
+        estimates: {F: 0.2, XF: 0.6, UNC: 1.5}
+        front: {subject: Georgi Dimitrov, colors: [blue, gray]}
+        back: {subject: Workers laying a railway}
+        history: The back shows one of the youth brigades that built railways and dams by hand, unpaid, in the late 1940s.
+          The scene makes this inexpensive note a regular in railway collections.
+      - id: bg-1951-50
+        value: 50
+        words: [ПЕТДЕСЕТ ЛЕВА]
+        pick: '85'
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: Georgi Dimitrov, colors: [brown]}
+        back: {subject: A woman with baskets of roses}
+        history: A smiling woman carries blooms from the Valley of Roses, which supplies much of the world's rose oil for
+          perfume. It is the most cheerful picture in an otherwise stern series.
+      - id: bg-1951-100
+        value: 100
+        words: [СТО ЛЕВА]
+        pick: '86'
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: Georgi Dimitrov, colors: [green]}
+        back: {subject: A woman with grapes}
+        history: A vineyard worker shows off the harvest on the back of this large green note. In the reform of 1952 it took
+          as many as ten thousand old leva in cash to obtain one.
+      - id: bg-1951-200
+        value: 200
+        words: [ДВЕСТА ЛЕВА]
+        pick: '87'
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: Georgi Dimitrov, colors: [gray, black]}
+        back: {subject: Women harvesting tobacco}
+        history: Tobacco, shown being picked on the back, was Bulgaria's most valuable export. This was the highest value
+          to circulate, since a note of 500 leva was printed but never released.

@@ -1,0 +1,144 @@
+id: cs-state-bank
+name: State Bank of Czechoslovakia
+country: Czechoslovakia
+country_code: CS
+region: Europe
+years: [1919, 1993]
+defunct: true
+printed_names: [STÁTNÍ BANKY ČESKOSLOVENSKÉ, ŠTÁTNEJ BANKY ČESKOSLOVENSKEJ, REPUBLIKA ČESKOSLOVENSKÁ, NÁRODNÍ BANKA ČESKOSLOVENSKÁ,
+  ČESKOSLOVENSKÁ SOCIALISTICKÁ REPUBLIKA]
+languages: [cs, sk]
+currencies:
+  csk: {code: CSK, unit: Koruna, plural: Korun, printed: [KORUN ČESKOSLOVENSKÝCH, KORÚN ČESKOSLOVENSKÝCH, KORUN, KORUNY]}
+history: Czechoslovakia issued korunas from 1919, at first with designs by Alfons Mucha. Under communism the State Bank alternated
+  Czech and Slovak on its notes. The currency was divided in February 1993, weeks after the country itself.
+series:
+  - id: cs-1960
+    name: Socialist republic notes
+    years: [1960, 1989]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: stc-prague
+    material: paper
+    serial: {masks: ['@## ######', '@@ ######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: Czechoslovakia declared itself a socialist republic in 1960, and its notes show the new arms, with a star in
+      place of the lion's crown. The earlier designs celebrate industry and labor. In the 1980s the Slovak illustrator Albín
+      Brunovský began replacing them with intricate, dreamlike portraits of national figures. Czech and Slovak wording alternates
+      from one value to the next. All were withdrawn by 1993.
+    types:
+      - id: cs-1960-3
+        value: 3
+        words: [TŘI KORUNY ČESKOSLOVENSKÉ]
+        pick: '81'
+        years: [1961, 1961]
+        size: [113, 56]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The value in ornaments, text: ['1961'], colors: [blue]}
+        back: {subject: The socialist arms}
+        history: The three-koruna note copied a Soviet denomination that had no tradition in the country. It was a state note
+          rather than a bank note, and gave way to an equally unloved coin a few years later.
+      - id: cs-1960-10-1960
+        value: 10
+        words: [DESAŤ KORÚN ČESKOSLOVENSKÝCH]
+        pick: '88'
+        years: [1960, 1960]
+        size: [133, 65]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Two girls with flowers, text: ['1960'], colors: [brown]}
+        back: {subject: The Orava dam}
+        features:
+          - {id: pattern-watermark}
+        history: Two Young Pioneers arrange flowers on this Slovak-language note, and the back shows a hydroelectric dam in
+          northern Slovakia. It served for more than a quarter of a century, and is fondly remembered in both countries.
+      - id: cs-1960-20-1970
+        value: 20
+        words: [DVACET KORUN ČESKOSLOVENSKÝCH]
+        pick: '92'
+        years: [1970, 1970]
+        size: [132, 58]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Jan Žižka, text: ['1970'], colors: [blue]}
+        back: {subject: A Hussite army on the march}
+        history: The one-eyed general Jan Žižka never lost a battle in the Hussite wars of the fifteenth century. The communists
+          presented his followers as early revolutionaries. The marching column comes from a medieval manuscript.
+      - id: cs-1960-50-1964
+        value: 50
+        words: [PÄŤDESIAT KORÚN ČESKOSLOVENSKÝCH]
+        pick: '90'
+        years: [1964, 1964]
+        estimates: {F: 1, XF: 3, UNC: 9}
+        front: {subject: A Soviet soldier and a partisan, text: ['1964'], colors: [red, brown]}
+        back: {subject: The Slovnaft refinery in Bratislava}
+        features:
+          - {id: pattern-watermark}
+        history: A Red Army soldier stands with a Slovak partisan, twenty years after the national uprising of 1944. Four
+          years later Soviet troops returned as invaders, and the note stayed in use for two more decades.
+      - id: cs-1960-100-1961
+        value: 100
+        words: [STO KORUN ČESKOSLOVENSKÝCH]
+        pick: '91'
+        years: [1961, 1961]
+        size: [165, 81]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: A worker and a farm woman before factories, text: ['1961'], colors: [green]}
+        back: {subject: The Charles Bridge and Prague Castle}
+        features:
+          - {id: pattern-watermark}
+        history: The big green hundred, with smoking chimneys on one side and old Prague on the other, was the country's main
+          note for thirty years. It even outlived the design meant to replace it in 1989.
+      - id: cs-1960-10-1986
+        value: 10
+        words: [DESAŤ KORÚN ČESKOSLOVENSKÝCH]
+        pick: '94'
+        years: [1986, 1986]
+        size: [133, 67]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: Pavol Országh Hviezdoslav, text: [HVIEZDOSLAV, '1986'], colors: [brown]}
+        back: {subject: 'Trees, birds and mountains of Orava'}
+        features:
+          - {id: pattern-watermark}
+        history: Hviezdoslav, the foremost Slovak poet of his age, is backed by a fantastic landscape of his native Orava.
+          Brunovský's minutely detailed drawing rewards a magnifying glass, and the note is inexpensive in new condition.
+      - id: cs-1960-20-1988
+        value: 20
+        words: [DVACET KORUN ČESKOSLOVENSKÝCH]
+        pick: '95'
+        years: [1988, 1988]
+        size: [138, 67]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: John Amos Comenius, text: [KOMENSKÝ, '1988'], colors: [blue]}
+        back: {subject: A tree of knowledge growing from a book}
+        features:
+          - {id: pattern-watermark}
+        history: The educator Comenius appears with an allegory of learning, in which a young couple stands beside a tree
+          that springs from an open book. The note was issued a year before the Velvet Revolution.
+      - id: cs-1960-50-1987
+        value: 50
+        words: [PÄŤDESIAT KORÚN ČESKOSLOVENSKÝCH]
+        pick: '96'
+        years: [1987, 1987]
+        size: [143, 67]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Ľudovít Štúr, text: [ŠTÚR, '1987'], colors: [red]}
+        back: {subject: Bratislava and its castle}
+        features:
+          - {id: pattern-watermark}
+        history: Ľudovít Štúr created the standard Slovak language in the 1840s. The back shows Bratislava with its castle
+          and its modern bridge over the Danube. In 1993 Slovakia stamped these notes to make its first money.
+      - id: cs-1960-100-1989
+        value: 100
+        words: [STO KORUN ČESKOSLOVENSKÝCH]
+        pick: '97'
+        years: [1989, 1989]
+        size: [148, 67]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Klement Gottwald, text: [KLEMENT GOTTWALD, '1989'], colors: [green]}
+        back: {subject: Prague Castle}
+        features:
+          - {id: pattern-watermark}
+        history: Putting the Stalinist leader Gottwald on a note in October 1989 was a spectacular misjudgment. People defaced
+          his portrait in protest, the regime fell within weeks, and the note was withdrawn the following year.

@@ -1,0 +1,145 @@
+id: dk-nationalbank
+name: Danmarks Nationalbank
+country: Denmark
+country_code: DK
+region: Europe
+years: [1818, null]
+printed_names: [DANMARKS NATIONALBANK]
+languages: [da]
+currencies:
+  dkk: {code: DKK, unit: Krone, plural: Kroner, printed: [KRONER]}
+history: Denmark's central bank was founded in 1818, after a state bankruptcy, and has issued kroner since 1875. The krone
+  is pegged to the euro. Notes older than the bridges series, and the 1,000 kroner, ceased to be legal tender in May 2025.
+series:
+  - id: dk-2009
+    name: Bridges and ancient finds
+    years: [2009, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    material: cotton
+    front: {text: [DANMARKS NATIONALBANK]}
+    back: {text: [DANMARKS NATIONALBANK]}
+    features:
+      - {id: watermark, check: Hold it up to a light. The watermark shows a Viking ship and the value.}
+      - {id: motion-thread, check: Tilt the note. A wave pattern moves along the thread.}
+      - {id: hologram, side: front}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: The artist Karin Birgitte Lund gave each of these notes a Danish bridge on the front and, on the back, a prehistoric
+      treasure found near it, as links across both water and time. There are no portraits. The notes were issued from 2009
+      to 2011 and upgraded from 2020. Since May 2025 they have been the only Danish notes that can be spent.
+    types:
+      - id: dk-2009-50
+        value: 50
+        words: [HALVTREDS KRONER]
+        pick: '65'
+        size: [125, 72]
+        estimates: {UNC: 12}
+        front: {subject: The Sallingsund Bridge, colors: [purple]}
+        back: {subject: The Skarpsalling pot}
+        history: The clay vessel on the back was made more than five thousand years ago and is considered the finest of Stone
+          Age Denmark. This note spells fifty in the everyday Danish way, as halvtreds, unlike its predecessors.
+      - id: dk-2009-100
+        value: 100
+        words: [HUNDREDE KRONER]
+        pick: '66'
+        size: [135, 72]
+        estimates: {UNC: 22}
+        front: {subject: The old Little Belt Bridge, colors: [orange, yellow]}
+        back: {subject: The Hindsgavl dagger}
+        history: The steel bridge of 1935 first joined Jutland to the island of Funen. The flint dagger, found on an islet
+          nearby, was chipped nearly four thousand years ago to imitate the new weapons of bronze.
+      - id: dk-2009-200
+        value: 200
+        words: [TO HUNDREDE KRONER]
+        pick: '67'
+        size: [145, 72]
+        estimates: {UNC: 41}
+        front: {subject: Knippelsbro in Copenhagen, colors: [green]}
+        back: {subject: The Langstrup belt plate}
+        history: Knippelsbro, with its copper-clad control towers, lifts to let ships through Copenhagen's harbor. The bronze
+          disc on the back, covered in spirals, was worn at a woman's waist about 1400 BC and found in a bog.
+      - id: dk-2009-500
+        value: 500
+        words: [FEM HUNDREDE KRONER]
+        pick: '68'
+        size: [155, 72]
+        estimates: {UNC: 95}
+        front: {subject: The Queen Alexandrine Bridge, colors: [blue]}
+        back: {subject: The Keldby bronze pail}
+        history: The arched bridge leads to the island of Møn, where a farmer plowed up the Greek-made bronze pail shown on
+          the back. This has been Denmark's highest value since the 1,000 kroner was withdrawn.
+  - id: dk-1997
+    name: Artists and scientists
+    years: [1997, 2008]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: danmarks-nationalbank
+    material: cotton
+    front: {text: [DANMARKS NATIONALBANK]}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+    history: This series portrays Danes who shaped twentieth-century art and science, and backs each with a stone carving
+      from a medieval village church. Holograms and fluorescent inks were added from 2002. Denmark had long kept all its postwar
+      notes valid, but it recalled these in May 2025 and ended redemption a year later, so they are now worth only what collectors
+      will pay.
+    types:
+      - id: dk-1997-50
+        value: 50
+        words: [FEMTI KRONER]
+        pick: '60'
+        years: [1999, 2008]
+        size: [125, 72]
+        estimates: {VF: 5, UNC: 14}
+        front: {subject: Karen Blixen, colors: [purple]}
+        back: {subject: A centaur from Landet Church}
+        varieties:
+          - {year: 1999, pick: '55'}
+          - {year: 2004, pick: '60'}
+        history: Karen Blixen, who also wrote as Isak Dinesen, told of her years on a Kenyan coffee farm in Out of Africa.
+          The flowers beside her recall her love of arranging them, and a carved centaur is on the back.
+      - id: dk-1997-100
+        value: 100
+        words: [HUNDREDE KRONER]
+        pick: '61'
+        years: [1999, 2008]
+        size: [135, 72]
+        estimates: {VF: 9, UNC: 24}
+        front: {subject: Carl Nielsen, colors: [orange]}
+        back: {subject: A basilisk from Tømmerby Church}
+        varieties:
+          - {year: 1999, pick: '56'}
+          - {year: 2002, pick: '61'}
+        history: Carl Nielsen rose from a poor childhood on Funen to become Denmark's greatest composer, known for six symphonies
+          and many popular songs. The monster on the back is carved on a church in northern Jutland.
+      - id: dk-1997-200
+        value: 200
+        words: [TO HUNDREDE KRONER]
+        pick: '62'
+        size: [145, 72]
+        estimates: {VF: 17, UNC: 42}
+        front: {subject: Johanne Luise Heiberg, colors: [green]}
+        back: {subject: A lion from Viborg Cathedral}
+        varieties:
+          - {year: 1997, pick: '57'}
+          - {year: 2003, pick: '62'}
+        history: Johanne Luise Heiberg was the leading actress of Copenhagen's Royal Theatre in the nineteenth century. Her
+          note introduced the 200-kroner value in 1997, and was the first of the series to appear.
+      - id: dk-1997-500
+        value: 500
+        words: [FEM HUNDREDE KRONER]
+        pick: '63'
+        size: [155, 72]
+        estimates: {VF: 40, UNC: 95}
+        front: {subject: Niels Bohr, colors: [blue]}
+        back: {subject: 'A knight fighting a dragon, from Lihme Church'}
+        varieties:
+          - {year: 1997, pick: '58'}
+          - {year: 2003, pick: '63'}
+        history: Niels Bohr, shown with his pipe, explained the structure of the atom and won the Nobel Prize in 1922. Physicists
+          seek out the note, though its high face value meant that few were saved.

@@ -1,0 +1,114 @@
+id: ee-bank-of-estonia
+name: Bank of Estonia
+country: Estonia
+country_code: EE
+region: Europe
+years: [1919, 2010]
+printed_names: [EESTI PANK, EESTI VABARIIK]
+languages: [et]
+currencies:
+  eek: {code: EEK, unit: Kroon, plural: Krooni, printed: [KROONI, KROON], successor: {code: EUR, units: 15.6466}}
+history: Eesti Pank was founded in 1919, abolished under Soviet rule and restored in 1990. In June 1992 Estonia became the
+  first former Soviet republic to leave the ruble. The euro replaced its kroon in 2011.
+series:
+  - id: ee-1991
+    name: Restored kroon
+    years: [1991, 2008]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    material: cotton
+    size: [140, 69]
+    front: {text: [EESTI PANK]}
+    back: {text: [EESTI PANK]}
+    serial: {masks: ['@@ ######'], copies: 2, replacement: ['Z@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+    history: Estonia brought back the kroon in June 1992 and fixed it at eight to the Deutsche Mark, a rate that never changed.
+      The notes, all of one size, honor the writers and scholars of the national awakening, with landscapes and landmarks
+      on the backs. They became a cherished symbol of independence. The euro replaced them in 2011, and they can be exchanged
+      without time limit.
+    types:
+      - id: ee-1991-1
+        value: 1
+        words: [ÜKS KROON]
+        pick: '69'
+        years: [1992, 1992]
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: Kristjan Raud, text: [K. RAUD], colors: [brown, orange]}
+        back: {subject: Toompea Castle in Tallinn}
+        history: Kristjan Raud illustrated the national epic, Kalevipoeg. The back shows the castle where parliament sits
+          and the tower from which the Estonian flag was raised again in 1989. A coin soon replaced this note.
+      - id: ee-1991-2
+        value: 2
+        words: [KAKS KROONI]
+        pick: '70'
+        years: [1992, 2007]
+        estimates: {VF: 0.6, UNC: 2}
+        front: {subject: Karl Ernst von Baer, text: [K. E. von BAER], colors: [gray, blue]}
+        back: {subject: The University of Tartu}
+        varieties:
+          - {year: 1992, pick: '70'}
+          - {year: 2006, pick: '85'}
+          - {year: 2007, pick: '85'}
+        history: Karl Ernst von Baer, a Baltic German born in Estonia, discovered the mammalian egg cell and founded embryology.
+          He studied at the university on the back. This was the smallest note in daily use.
+      - id: ee-1991-5
+        value: 5
+        words: [VIIS KROONI]
+        pick: '76'
+        years: [1991, 1994]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Paul Keres, text: [P. KERES], colors: [orange, brown]}
+        back: {subject: The castles of Narva and Ivangorod}
+        varieties:
+          - {year: 1991, pick: '71'}
+          - {year: 1994, pick: '76'}
+        history: Paul Keres was among the world's best chess players for thirty years without ever playing for the title.
+          The two fortresses on the back face each other across the Russian border. Chess players everywhere collect the note.
+      - id: ee-1991-10
+        value: 10
+        words: [KÜMME KROONI]
+        pick: '77'
+        years: [1991, 2007]
+        estimates: {VF: 1.5, UNC: 4}
+        front: {subject: Jakob Hurt, text: [J. HURT], colors: [red, pink]}
+        back: {subject: The Tamme-Lauri oak}
+        varieties:
+          - {year: 1991, pick: '72'}
+          - {year: 1994, pick: '77'}
+          - {year: 2006, pick: '86'}
+        history: Jakob Hurt, a pastor, organized more than a thousand volunteers to write down Estonia's folk songs and tales.
+          The oak on the back is the oldest and thickest tree in the country.
+      - id: ee-1991-25
+        value: 25
+        words: [KAKSKÜMMEND VIIS KROONI]
+        pick: '84'
+        years: [1991, 2007]
+        estimates: {VF: 3, UNC: 7}
+        front: {subject: Anton Hansen Tammsaare, text: [TAMMSAARE], colors: [green]}
+        back: {subject: His family's farm at Vargamäe}
+        varieties:
+          - {year: 1991, pick: '73'}
+          - {year: 2002, pick: '84'}
+          - {year: 2007, pick: '87'}
+        history: Tammsaare's five-volume novel Truth and Justice begins on a boggy farm modelled on his birthplace, which
+          is shown on the back. The note was redrawn with a holographic strip in 2002.
+      - id: ee-1991-100
+        value: 100
+        words: [SADA KROONI]
+        pick: '82'
+        years: [1991, 2007]
+        estimates: {VF: 9, UNC: 19}
+        front: {subject: Lydia Koidula, text: [L. KOIDULA], colors: [blue]}
+        back: {subject: The limestone cliffs of the north coast}
+        varieties:
+          - {year: 1991, pick: '74'}
+          - {year: 1994, pick: '79'}
+          - {year: 1999, pick: '82'}
+          - {year: 2007, pick: '88'}
+        history: Lydia Koidula's poem My Fatherland Is My Love became an unofficial anthem at the song festivals of the Soviet
+          years. She appears with a nightingale, and waves break on the Baltic cliffs on the back.

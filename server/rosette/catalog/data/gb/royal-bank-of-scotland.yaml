@@ -1,0 +1,119 @@
+id: gb-royal-bank-of-scotland
+name: The Royal Bank of Scotland
+country: Scotland
+country_code: GB
+region: Europe
+years: [1727, null]
+printed_names: [The Royal Bank of Scotland plc, The Royal Bank of Scotland]
+languages: [en]
+currencies:
+  gbp: {code: GBP, unit: Pound, plural: Pounds, printed: [POUNDS STERLING, POUNDS, POUND]}
+history: Chartered in Edinburgh in 1727, the Royal Bank is credited with inventing the overdraft. It was the last Scottish
+  bank to print one-pound notes, and has issued many commemoratives. Its notes are backed by sterling at the Bank of England.
+series:
+  - id: gb-rbs-polymer
+    name: Fabric of nature
+    years: [2016, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    printer: de-la-rue
+    material: polymer
+    front: {text: [The Royal Bank of Scotland, promise to pay the bearer on demand]}
+    back: {text: [Royal Bank of Scotland]}
+    serial: {masks: ['@@ ######']}
+    features:
+      - {id: clear-window}
+      - {id: raised-print, side: front}
+      - {id: color-shift-ink}
+      - {id: microprint}
+      - {id: uv-ink}
+    history: The Royal Bank's polymer series was shaped by workshops with the Scottish public and made by a team of Scottish
+      designers. Each note puts a notable woman on the front and a pair of native animals on the back, with a tweed pattern,
+      a dye plant and lines of poetry. A midge is hidden in every one. The series is widely admired by collectors.
+    types:
+      - id: gb-rbs-polymer-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '370'
+        size: [125, 65]
+        estimates: {UNC: 11}
+        front: {subject: Nan Shepherd and the Cairngorms, text: [Nan Shepherd], colors: [blue]}
+        back: {subject: Two mackerel}
+        history: Nan Shepherd's book The Living Mountain, about walking in the Cairngorms, lay in a drawer for thirty years
+          before it became a classic. The mackerel on the back swim beside lines by the Gaelic poet Sorley MacLean.
+      - id: gb-rbs-polymer-10
+        value: 10
+        words: [TEN POUNDS]
+        pick: '371'
+        size: [132, 69]
+        estimates: {UNC: 21}
+        front: {subject: Mary Somerville and Burntisland beach, text: [Mary Somerville], colors: [brown]}
+        back: {subject: Two otters}
+        history: Mary Somerville taught herself mathematics and became the foremost science writer of her day. She won her
+          place on the note in a public vote. The playing otters on the back have made it a favorite.
+      - id: gb-rbs-polymer-20
+        value: 20
+        words: [TWENTY POUNDS]
+        pick: '372'
+        years: [2019, null]
+        size: [139, 73]
+        estimates: {UNC: 39}
+        front: {subject: Kate Cranston, text: [Kate Cranston], colors: [purple]}
+        back: {subject: Two red squirrels}
+        history: Kate Cranston built up a chain of Glasgow tea rooms and hired the young Charles Rennie Mackintosh to design
+          them. Red squirrels, which survive in Britain mainly in Scotland, climb across the back.
+  - id: gb-rbs-ilay
+    name: Ilay series
+    years: [1987, 2016]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: de-la-rue
+    material: cotton
+    front: {text: [The Royal Bank of Scotland plc, PROMISE TO PAY THE BEARER ON DEMAND, AT THEIR HEAD OFFICE HERE IN EDINBURGH,
+        BY ORDER OF THE BOARD]}
+    back: {text: [The Royal Bank of Scotland plc]}
+    serial: {masks: ['@## ######', '@# ######'], copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Lord Ilay.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: For almost thirty years the Royal Bank's notes carried Lord Ilay, its first governor, from a portrait by Allan
+      Ramsay, with a Scottish castle on each back. The star-shaped pattern behind him comes from the ceiling of the Edinburgh
+      banking hall. Paper notes of five pounds and more have now been withdrawn from shops, but the bank still honors all
+      of them at face value.
+    types:
+      - id: gb-rbs-ilay-1
+        value: 1
+        words: [ONE POUND STERLING]
+        pick: '351'
+        years: [1987, 2001]
+        size: [128, 65]
+        estimates: {VF: 2.5, UNC: 6}
+        front: {subject: Lord Ilay, text: [LORD ILAY], colors: [green]}
+        back: {subject: Edinburgh Castle, text: [EDINBURGH CASTLE]}
+        tender: current
+        history: The Royal Bank went on printing this note long after England had changed to a coin, and visitors loved to
+          take one home. Several commemorative versions replace the castle with famous Scots and events.
+      - id: gb-rbs-ilay-5
+        value: 5
+        words: [FIVE POUNDS STERLING]
+        pick: '352'
+        years: [1987, 2010]
+        size: [135, 70]
+        estimates: {VF: 8, UNC: 18}
+        front: {subject: Lord Ilay, text: [LORD ILAY], colors: [blue]}
+        back: {subject: Culzean Castle, text: [CULZEAN CASTLE]}
+        history: Culzean Castle was built by Robert Adam on a cliff in Ayrshire, and its top floor was given to General Eisenhower
+          in thanks for the war. The first printings of 1987 are slightly larger.
+      - id: gb-rbs-ilay-10
+        value: 10
+        words: [TEN POUNDS STERLING]
+        pick: '353'
+        size: [142, 75]
+        estimates: {VF: 15, UNC: 32}
+        front: {subject: Lord Ilay, text: [LORD ILAY], colors: [brown]}
+        back: {subject: Glamis Castle, text: [GLAMIS CASTLE]}
+        history: Glamis Castle was the childhood home of Queen Elizabeth the Queen Mother, and is linked by Shakespeare with
+          Macbeth. Collectors follow the note through a long run of dates and chief executives' signatures.

@@ -1,0 +1,89 @@
+id: is-central-bank
+name: Central Bank of Iceland
+country: Iceland
+country_code: IS
+region: Europe
+years: [1961, null]
+printed_names: [SEÐLABANKI ÍSLANDS, LANDSBANKI ÍSLANDS]
+languages: [is]
+currencies:
+  isk: {code: ISK, unit: Króna, plural: Krónur, printed: [KRÓNUR, KRÓNA]}
+history: Iceland's central bank was separated from the commercial Landsbanki in 1961. After years of high inflation, a new
+  króna replaced a hundred old ones in 1981. Its notes are dated by the law that authorizes them, not by year of printing.
+series:
+  - id: is-1981
+    name: New króna
+    years: [1961, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    material: cotton
+    front: {text: [SEÐLABANKI ÍSLANDS, SAMKVÆMT LÖGUM]}
+    back: {text: [SEÐLABANKI ÍSLANDS]}
+    serial: {masks: ['@########']}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Jón Sigurðsson.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: Iceland removed two zeros from its currency in 1981 and issued notes by Kristín Þorkelsdóttir and Stephen Fairbairn
+      that celebrate the island's scholars and its books. Each draws its lettering and ornament from the period of its subject.
+      The printed date is that of a central bank law of 1961, 1986 or 2001. The lowest values have been replaced by coins.
+    types:
+      - id: is-1981-10
+        value: 10
+        words: [TÍU KRÓNUR]
+        pick: '48'
+        years: [1961, 1984]
+        size: [130, 70]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Arngrímur Jónsson, text: [Arngrímur Jónsson], colors: [blue]}
+        back: {subject: A household scene in old Iceland}
+        tender: withdrawn
+        printer: bradbury-wilkinson
+        history: Arngrímur the Learned wrote in Latin around 1600 to correct foreigners' wild tales about Iceland. The back
+          shows a family at work in a farmhouse. The note lasted only a few years before a coin replaced it.
+      - id: is-1981-100
+        value: 100
+        words: [EITT HUNDRAÐ KRÓNUR]
+        pick: '50'
+        years: [1961, 1995]
+        size: [140, 70]
+        estimates: {VF: 2, UNC: 6}
+        front: {subject: Árni Magnússon, text: [Árni Magnússon], colors: [green]}
+        back: {subject: A monk copying a manuscript}
+        tender: withdrawn
+        history: Árni Magnússon spent his life gathering Iceland's medieval manuscripts, and saved most of them from the great
+          fire of Copenhagen in 1728. The scribe on the back recalls how the sagas were preserved.
+      - id: is-1981-500
+        value: 500
+        words: [FIMM HUNDRUÐ KRÓNUR]
+        pick: '58'
+        years: [1961, null]
+        size: [145, 70]
+        estimates: {UNC: 8}
+        front: {subject: Jón Sigurðsson, text: [Jón Sigurðsson], colors: [red]}
+        back: {subject: Jón Sigurðsson at his desk}
+        history: Jón Sigurðsson led the peaceful campaign for self-government from his study in Copenhagen, and his birthday
+          is Iceland's national day. This is the smallest note still in use, and the one that visitors most often keep.
+      - id: is-1981-1000
+        value: 1000
+        words: [EITT ÞÚSUND KRÓNUR]
+        pick: '59'
+        years: [1961, null]
+        size: [150, 70]
+        estimates: {UNC: 14}
+        front: {subject: Bishop Brynjólfur Sveinsson, text: [Brynjólfur Sveinsson], colors: [purple]}
+        back: {subject: His church at Skálholt}
+        history: The seventeenth-century bishop Brynjólfur rescued the only manuscript of the Poetic Edda, the main source
+          of Norse myth. The back shows the timber cathedral that he built at Skálholt, with a section through its frame.
+      - id: is-1981-5000
+        value: 5000
+        words: [FIMM ÞÚSUND KRÓNUR]
+        pick: '60'
+        years: [1961, null]
+        size: [155, 70]
+        estimates: {UNC: 58}
+        front: {subject: Ragnheiður Jónsdóttir, text: [Ragnheiður Jónsdóttir], colors: [blue, teal]}
+        back: {subject: Ragnheiður teaching embroidery}
+        history: Ragnheiður Jónsdóttir, the wife of two bishops, was a celebrated needlewoman of the seventeenth century.
+          She appears in a tall hat, and the note's patterns and lettering are taken from embroidery and her own pattern book.

@@ -1,0 +1,75 @@
+id: lv-bank-of-latvia
+name: Bank of Latvia
+country: Latvia
+country_code: LV
+region: Europe
+years: [1922, 2013]
+printed_names: [LATVIJAS BANKA, LATVIJAS BANKAS NAUDAS ZĪME]
+languages: [lv]
+currencies:
+  lvl: {code: LVL, unit: Lats, plural: Lati, printed: [LATI, LATU], successor: {code: EUR, units: 0.702804}}
+  lvr: {code: LVR, unit: Rublis, plural: Rubļi, printed: [RUBĻI, RUBĻU, RUBLIS]}
+history: The Bank of Latvia issued the lats from 1922 until the Soviet occupation. After independence it used a temporary
+  Latvian ruble and then restored the lats in 1993. The euro replaced it in 2014.
+series:
+  - id: lv-1992
+    name: Restored lats
+    years: [1992, 2009]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: giesecke-devrient
+    material: cotton
+    size: [130, 65]
+    front: {text: [LATVIJAS BANKAS NAUDAS ZĪME]}
+    serial: {masks: ['@ ####### @'], side: back, copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows a young woman in folk costume.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+    history: The restored lats was one of the world's highest-valued units, worth more than the pound or the dollar. Its notes
+      draw on the countryside and folk tradition, and a woven band from the Lielvārde belt runs down each one. The girl in
+      the watermark comes from a much-loved prewar silver coin. The euro replaced the series in 2014, and it remains exchangeable
+      without time limit.
+    types:
+      - id: lv-1992-5
+        value: 5
+        words: [PIECI LATI]
+        pick: '53'
+        estimates: {VF: 10, UNC: 20}
+        front: {subject: An oak tree, colors: [green]}
+        back: {subject: A sun carved on a distaff}
+        varieties:
+          - {year: 1992, pick: '43'}
+          - {year: 1996, pick: '49'}
+          - {year: 2006, pick: '53'}
+        history: The oak stands for strength in Latvian folk songs, and the carving on the back is an ancient sign of the
+          sun. Even this smallest note was worth seven euros, so fewer were kept than in neighboring countries.
+      - id: lv-1992-10
+        value: 10
+        words: [DESMIT LATU]
+        pick: '54'
+        years: [1992, 2008]
+        estimates: {VF: 19, UNC: 36}
+        front: {subject: The Daugava River, colors: [purple]}
+        back: {subject: A traditional brooch}
+        varieties:
+          - {year: 1992, pick: '44'}
+          - {year: 2000, pick: '50'}
+          - {year: 2008, pick: '54'}
+        history: The Daugava, which Latvians call their river of destiny, winds across the front. The back shows a bronze
+          brooch of the kind found in ancient graves. First printings dated 1992 are the ones that collectors prefer.
+      - id: lv-1992-20
+        value: 20
+        words: [DIVDESMIT LATU]
+        pick: '55'
+        estimates: {VF: 36, UNC: 62}
+        front: {subject: A traditional farmhouse, colors: [brown]}
+        back: {subject: Woven linen}
+        varieties:
+          - {year: 1992, pick: '45'}
+          - {year: 2004, pick: '51'}
+          - {year: 2007, pick: '55'}
+        history: A thatched homestead represents the scattered family farms that Soviet collectivization swept away. The pattern
+          on the back is taken from handwoven cloth. This was the note most used for wages and shopping.

@@ -1,0 +1,266 @@
+id: ro-national-bank
+name: National Bank of Romania
+country: Romania
+country_code: RO
+region: Europe
+years: [1880, null]
+printed_names: [BANCA NAȚIONALĂ A ROMÂNIEI, BANCA NAȚIONALĂ A REPUBLICII SOCIALISTE ROMÂNIA, REPUBLICA POPULARĂ ROMÂNĂ]
+languages: [ro]
+currencies:
+  ron: {code: RON, unit: Leu, plural: Lei, printed: [LEI, LEU]}
+  rol: {code: ROL, unit: Leu, plural: Lei, printed: [LEI, LEU]}
+history: Romania's national bank was founded in 1880. The leu, meaning lion, has been reformed several times, most recently
+  in 2005, when four zeros were removed. Romania was the first European country to print all its notes on polymer.
+series:
+  - id: ro-2005
+    name: New leu
+    years: [2005, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    printer: national-bank-of-romania
+    material: polymer
+    front: {is_vertical: true, text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL]}
+    back: {text: [BANCA NAȚIONALĂ A ROMÂNIEI, FALSIFICAREA ACESTOR BILETE SE PEDEPSEȘTE CONFORM LEGILOR]}
+    serial: {masks: ['###@#######'], side: back, copies: 2}
+    features:
+      - {id: clear-window}
+      - {id: shadow-image}
+      - {id: see-through-register}
+      - {id: microprint}
+      - {id: uv-ink}
+    history: On 1 July 2005 one new leu replaced 10,000 old lei. The polymer notes kept the faces and colors of those that
+      they succeeded, and were cut to the sizes of euro notes so that machines would not need changing later. Each has a flower
+      and a shaped window. From 2018 the eagle in the arms wears a crown, and the serial's first digits give the year.
+    types:
+      - id: ro-2005-1
+        value: 1
+        words: [UN LEU]
+        pick: '117'
+        size: [120, 62]
+        estimates: {UNC: 1}
+        front: {subject: Nicolae Iorga and a gentian, text: [NICOLAE IORGA], colors: [green]}
+        back: {subject: The cathedral of Curtea de Argeș}
+        history: Nicolae Iorga was an immensely prolific historian and briefly prime minister, murdered by fascists in 1940.
+          The cathedral on the back is the burial place of Romania's kings. This is one of the cheapest polymer notes to collect.
+      - id: ro-2005-5
+        value: 5
+        words: [CINCI LEI]
+        pick: '118'
+        size: [127, 67]
+        estimates: {UNC: 2.5}
+        front: {subject: George Enescu and a carnation, text: [GEORGE ENESCU], colors: [purple]}
+        back: {subject: The Romanian Athenaeum and a piano}
+        history: The composer and violinist George Enescu appears with the domed concert hall of Bucharest and a passage from
+          his opera Oedipe. The window is shaped like a musical note, a touch that pleases thematic collectors.
+      - id: ro-2005-10
+        value: 10
+        words: [ZECE LEI]
+        pick: '119'
+        size: [133, 72]
+        estimates: {UNC: 4}
+        front: {subject: Nicolae Grigorescu and a marsh mallow, text: [NICOLAE GRIGORESCU], colors: [pink, red]}
+        back: {subject: 'A woman with a water jar, and a village house'}
+        history: Nicolae Grigorescu founded modern Romanian painting with his sunlit scenes of peasant life, one of which
+          is on the back. The window takes the form of a palette. The note was revised in 2008 to make it cheaper to print.
+      - id: ro-2005-20
+        value: 20
+        words: [DOUĂZECI LEI]
+        years: [2021, null]
+        size: [136, 77]
+        estimates: {UNC: 8}
+        front: {subject: Ecaterina Teodoroiu and a crocus, text: [ECATERINA TEODOROIU], colors: [olive, green]}
+        back: {subject: The mausoleum at Mărășești}
+        history: Ecaterina Teodoroiu began the First World War as a nurse and died leading an infantry platoon in 1917. She
+          is the first named woman on a regular Romanian note, in a value that was added in 2021.
+      - id: ro-2005-50
+        value: 50
+        words: [CINCIZECI LEI]
+        pick: '120'
+        size: [140, 77]
+        estimates: {UNC: 16}
+        front: {subject: Aurel Vlaicu and an edelweiss, text: [AUREL VLAICU], colors: [yellow]}
+        back: {subject: His airplane and an eagle's head}
+        history: Aurel Vlaicu built and flew his own airplanes, and died in 1913 trying to be the first to cross the Carpathians
+          by air. The back shows one of his machines and a drawing of its engine.
+      - id: ro-2005-100
+        value: 100
+        words: [UNA SUTĂ LEI]
+        pick: '121'
+        size: [147, 82]
+        estimates: {UNC: 30}
+        front: {subject: Ion Luca Caragiale and a violet, text: [ION LUCA CARAGIALE], colors: [blue]}
+        back: {subject: The old National Theater in Bucharest}
+        history: Caragiale's comedies of vain and corrupt politicians are still quoted daily in Romania. Theater masks form
+          the window, and the back shows his statue with the old National Theater, which was bombed in 1944.
+      - id: ro-2005-200
+        value: 200
+        words: [DOUĂ SUTE LEI]
+        pick: '122'
+        years: [2006, null]
+        size: [150, 82]
+        estimates: {UNC: 57}
+        front: {subject: Lucian Blaga and poppies, text: [LUCIAN BLAGA], colors: [orange, brown]}
+        back: {subject: A water mill and the Thinker of Hamangia}
+        history: Lucian Blaga was a poet and philosopher of the Romanian village, silenced under communism. The seated clay
+          figure on the back is about seven thousand years old. This value had no counterpart in the old currency.
+  - id: ro-1996
+    name: Inflation-era lei
+    years: [1998, 2004]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: national-bank-of-romania
+    material: cotton
+    currency: rol
+    front: {is_vertical: true, text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL]}
+    back: {text: [BANCA NAȚIONALĂ A ROMÂNIEI]}
+    serial: {masks: ['###@#######'], side: back}
+    features:
+      - {id: see-through-register}
+      - {id: microprint}
+      - {id: uv-ink}
+    history: Romania's slow passage from communism brought more than a decade of high inflation, and notes that eventually
+      reached a million lei. The series begun in the late 1990s introduced the pairing of a cultural figure with a flower,
+      and moved from paper to polymer along the way. It was replaced in 2005. So little value remains in the smaller notes
+      that only collectors want them.
+    types:
+      - id: ro-1996-1000
+        value: 1000
+        words: [UNA MIE LEI]
+        pick: '106'
+        years: [1998, 1998]
+        size: [140, 61]
+        estimates: {F: 0.4, XF: 1, UNC: 2.5}
+        front: {subject: Mihai Eminescu, text: [MIHAI EMINESCU], colors: [blue, green]}
+        back: {subject: Lime blossom and the ruins of Histria}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        tender: exchangeable
+        history: Mihai Eminescu, the national poet, appears with the lime flowers that recur in his verse. The ruins are those
+          of a Greek colony on the Black Sea. He was promoted to the 500 lei in the new currency.
+      - id: ro-1996-2000
+        value: 2000
+        words: [DOUĂ MII LEI]
+        pick: '111'
+        years: [1999, 1999]
+        size: [143, 63]
+        estimates: {F: 1, XF: 2, UNC: 4}
+        front: {subject: The solar system, text: [ECLIPSA TOTALĂ DE SOARE], colors: [blue, yellow]}
+        back: {subject: A map of Romania with the path of the eclipse}
+        material: polymer
+        commemorative: true
+        features:
+          - {id: clear-window}
+        tender: exchangeable
+        printer: note-printing-australia
+        history: Issued for the total solar eclipse of 11 August 1999, which was at its longest over Romania, this was the
+          country's first polymer note. Its bright colors and low price have made it a worldwide favorite.
+      - id: ro-1996-5000
+        value: 5000
+        words: [CINCI MII LEI]
+        pick: '107'
+        years: [1998, 1998]
+        size: [145, 64]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: Lucian Blaga and a daffodil, text: [LUCIAN BLAGA], colors: [purple]}
+        back: {subject: A vine leaf and a roadside cross}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        tender: exchangeable
+        history: The poet and philosopher Blaga is paired with a carved wayside cross from the countryside that he wrote about.
+          This paper note was replaced by a coin after only about three years of use.
+      - id: ro-1996-10000
+        value: 10000
+        words: [ZECE MII LEI]
+        pick: '112'
+        years: [2000, 2001]
+        size: [150, 67]
+        estimates: {F: 0.7, XF: 1.5, UNC: 4}
+        front: {subject: Nicolae Iorga and a gentian, text: [NICOLAE IORGA], colors: [green]}
+        back: {subject: The cathedral of Curtea de Argeș}
+        material: polymer
+        features:
+          - {id: clear-window}
+        tender: exchangeable
+        history: The historian Iorga first appeared on paper in 1999, and on this polymer version a year later. It became
+          exactly one leu in 2005, with a nearly identical design, so collectors like to show the pair.
+      - id: ro-1996-50000
+        value: 50000
+        words: [CINCIZECI MII LEI]
+        pick: '113'
+        years: [2001, 2004]
+        size: [155, 70]
+        estimates: {F: 1.5, XF: 3, UNC: 8}
+        front: {subject: George Enescu and a carnation, text: [GEORGE ENESCU], colors: [purple]}
+        back: {subject: A piano and the Romanian Athenaeum}
+        material: polymer
+        features:
+          - {id: clear-window}
+        tender: exchangeable
+        history: The composer Enescu, who taught the violinist Yehudi Menuhin, appears on the polymer forerunner of today's
+          five lei. It was worth under two dollars when new, and was the everyday note of its time.
+  - id: ro-1966
+    name: Socialist republic notes
+    years: [1966, 1966]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: national-bank-of-romania
+    material: paper
+    currency: rol
+    front: {text: [REPUBLICII SOCIALISTE ROMÂNIA]}
+    back: {text: ['1966']}
+    serial: {masks: ['@#### ######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: Romania renamed itself a socialist republic in 1965, the year that Nicolae Ceaușescu came to power, and issued
+      these notes to match. They kept the date 1966 throughout his rule and for a little while after his fall in 1989. The
+      arms show an oil derrick among forests and mountains. With little to buy in the shops, people accumulated cash, and
+      plenty survives.
+    types:
+      - id: ro-1966-10
+        value: 10
+        words: [ZECE LEI]
+        pick: '94'
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The socialist arms, colors: [purple]}
+        back: {subject: A harvest scene}
+        history: The back shows the grain harvest of a country that exported its food to pay foreign debts while bread was
+          rationed at home. The note has no portrait, only the state arms in a frame of lathe work.
+      - id: ro-1966-25
+        value: 25
+        words: [DOUĂZECI ȘI CINCI LEI]
+        pick: '95'
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {subject: Tudor Vladimirescu, colors: [green]}
+        back: {subject: An oil refinery}
+        features:
+          - {id: pattern-watermark}
+        history: Tudor Vladimirescu led a revolt in Wallachia in 1821, and the communists claimed him as a champion of the
+          peasants. The refinery on the back stands for the oil industry, the oldest in Europe.
+      - id: ro-1966-50
+        value: 50
+        words: [CINCIZECI LEI]
+        pick: '96'
+        estimates: {F: 1, XF: 2.5, UNC: 7}
+        front: {subject: Alexandru Ioan Cuza, colors: [teal, green]}
+        back: {subject: The Palace of Culture in Iași}
+        features:
+          - {id: pattern-watermark}
+        history: Cuza united Moldavia and Wallachia in 1859 by being elected prince of both, which created modern Romania.
+          The neo-Gothic palace on the back stands in Iași, the old Moldavian capital.
+      - id: ro-1966-100
+        value: 100
+        words: [UNA SUTĂ LEI]
+        pick: '97'
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {subject: Nicolae Bălcescu, colors: [blue]}
+        back: {subject: The Romanian Athenaeum}
+        features:
+          - {id: pattern-watermark}
+        history: The historian Bălcescu was a leader of the revolution of 1848. His blue hundred was the highest note for
+          the whole Ceaușescu era, when a month's wage came to twenty or thirty of them.

@@ -1,0 +1,210 @@
+id: se-riksbank
+name: Sveriges Riksbank
+country: Sweden
+country_code: SE
+region: Europe
+years: [1668, null]
+printed_names: [SVERIGES RIKSBANK]
+languages: [sv]
+currencies:
+  sek: {code: SEK, unit: Krona, plural: Kronor, printed: [KRONOR]}
+history: Founded in 1668, the Riksbank is the world's oldest central bank, and its predecessor issued Europe's first banknotes.
+  Sweden now uses very little cash. The bank redeems invalid notes on application, for a fee and at its discretion.
+series:
+  - id: se-2015
+    name: Cultural journey
+    years: [2015, null]
+    calendar: none
+    tender: current
+    rarity: common
+    printer: crane-and-de-la-rue
+    material: cotton
+    front: {text: [SVERIGES RIKSBANK]}
+    serial: {masks: ['@#########'], side: back}
+    features:
+      - {id: watermark, side: front, check: 'Hold it up to a light. The watermark shows the same person as the portrait, and
+          the value.'}
+      - {id: rolling-ink, side: front, check: Tilt the note. The picture beside the portrait shifts between gold and green.}
+      - {id: see-through-register}
+      - {id: raised-print, side: front}
+      - {id: uv-ink}
+    history: Göran Österlund's series, issued in 2015 and 2016, pairs twentieth-century figures of Swedish culture with the
+      landscapes that they came from or loved. All the notes are the same height and grow longer with value. They arrived
+      just as Swedes were giving up cash for cards and phones, so many people have hardly handled them, and used examples
+      tend to be in good condition.
+    types:
+      - id: se-2015-20
+        value: 20
+        words: [TJUGO KRONOR]
+        pick: '69'
+        size: [120, 66]
+        estimates: {UNC: 4}
+        front: {subject: Astrid Lindgren and Pippi Longstocking, text: [Astrid Lindgren], colors: [purple]}
+        back: {subject: A country road in Småland, text: [SMÅLAND]}
+        history: Astrid Lindgren appears with her best-known creation, Pippi Longstocking, and the back shows the stony farmland
+          of her childhood in Småland. Readers of her books around the world have made it the most collected note of the series.
+      - id: se-2015-50
+        value: 50
+        words: [FEMTIO KRONOR]
+        pick: '70'
+        size: [126, 66]
+        estimates: {UNC: 8}
+        front: {subject: Evert Taube, text: [Evert Taube], colors: [orange, yellow]}
+        back: {subject: The coast of Bohuslän, text: [BOHUSLÄN]}
+        history: Evert Taube was a sailor turned troubadour whose songs of the sea and summer are known to every Swede. The
+          back shows the rocky west coast where he grew up, with one of its Bronze Age ship carvings.
+      - id: se-2015-100
+        value: 100
+        words: [ETT HUNDRA KRONOR]
+        pick: '71'
+        years: [2016, null]
+        size: [133, 66]
+        estimates: {UNC: 15}
+        front: {subject: Greta Garbo, text: [Greta Garbo], colors: [blue]}
+        back: {subject: Stockholm, text: [STOCKHOLM]}
+        features:
+          - {id: motion-thread, side: front}
+        history: Greta Garbo left a poor district of Stockholm to become one of Hollywood's greatest stars, then retired at
+          thirty-six. Her home city is on the back. Film lovers buy the note as a small portrait.
+      - id: se-2015-200
+        value: 200
+        words: [TVÅ HUNDRA KRONOR]
+        pick: '72'
+        size: [140, 66]
+        estimates: {UNC: 28}
+        front: {subject: Ingmar Bergman, text: [Ingmar Bergman], colors: [green]}
+        back: {subject: Sea stacks on Gotland, text: [GOTLAND]}
+        features:
+          - {id: motion-thread, side: front}
+        history: The director Ingmar Bergman is shown with a scene from the making of The Seventh Seal. The limestone stacks
+          on the back stand on Fårö, the island where he lived. This value was new to Sweden.
+      - id: se-2015-500
+        value: 500
+        words: [FEM HUNDRA KRONOR]
+        pick: '73'
+        years: [2016, null]
+        size: [147, 66]
+        estimates: {UNC: 65}
+        front: {subject: Birgit Nilsson, text: [Birgit Nilsson], colors: [red]}
+        back: {subject: The Öresund Bridge, text: [SKÅNE]}
+        features:
+          - {id: motion-thread, side: front}
+        history: The soprano Birgit Nilsson, a farmer's daughter from Skåne, is seen singing Wagner's Brünnhilde. The back
+          shows the bridge that has joined her home province to Denmark since 2000, with an oxeye daisy.
+      - id: se-2015-1000
+        value: 1000
+        words: [ETT TUSEN KRONOR]
+        pick: '74'
+        size: [154, 66]
+        estimates: {UNC: 125}
+        front: {subject: Dag Hammarskjöld, text: [Dag Hammarskjöld], colors: [brown, gray]}
+        back: {subject: The mountains of Lapland, text: [LAPPLAND]}
+        features:
+          - {id: motion-thread, side: front}
+        history: Dag Hammarskjöld led the United Nations until he died in an air crash in Africa in 1961, and had earlier
+          chaired the Riksbank's board. He loved walking in the northern mountains shown on the back.
+  - id: se-1985
+    name: 1985-2014 series
+    years: [1985, 2014]
+    calendar: none
+    tender: exchangeable
+    rarity: common
+    printer: tumba-bruk
+    material: cotton
+    front: {text: [SVERIGES RIKSBANK]}
+    serial: {masks: ['##########']}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+    history: These notes served Sweden for about thirty years, and brought writers, scientists and singers onto money that
+      had mostly shown kings. They carry no full date; the first digit of the serial gives the last digit of the year of printing.
+      They became invalid in 2016 and 2017. The Riksbank may still redeem them for a fee, which exceeds the value of the small
+      ones.
+    types:
+      - id: se-1985-20
+        value: 20
+        words: [TJUGO KRONOR]
+        pick: '63'
+        years: [1991, 2008]
+        size: [120, 67]
+        estimates: {VF: 2.5, UNC: 6}
+        front: {subject: Selma Lagerlöf, text: [Selma Lagerlöf], colors: [purple]}
+        back: {subject: Nils Holgersson flying on a goose}
+        history: Selma Lagerlöf was the first woman to win the Nobel Prize for Literature. On the back her tiny hero Nils
+          rides a goose over the fields of Skåne. The first version, before 1997, is slightly larger.
+      - id: se-1985-50
+        value: 50
+        words: [FEMTIO KRONOR]
+        pick: '64'
+        years: [1996, 2011]
+        size: [120, 77]
+        estimates: {VF: 6, UNC: 13}
+        front: {subject: Jenny Lind, text: [Jenny Lind], colors: [yellow, orange]}
+        back: {subject: A keyed fiddle}
+        history: Jenny Lind, the Swedish Nightingale, was the most famous singer of the nineteenth century and toured America
+          with P. T. Barnum. The back shows a nyckelharpa, the keyed fiddle of Swedish folk music.
+      - id: se-1985-100
+        value: 100
+        words: [ETT HUNDRA KRONOR]
+        pick: '65'
+        years: [1986, 2014]
+        size: [140, 72]
+        estimates: {VF: 11, UNC: 22}
+        front: {subject: Carl Linnaeus, text: [Carl von Linné], colors: [blue, green]}
+        back: {subject: A bee pollinating a flower}
+        varieties:
+          - {name: Without foil strip, pick: '57'}
+          - {name: With foil strip, pick: '65'}
+        history: Linnaeus devised the two-part Latin names by which all living things are still known. He appears with his
+          garden in Uppsala, and a greatly magnified bee fills the back. A foil strip was added in 2001.
+      - id: se-1985-500
+        value: 500
+        words: [FEM HUNDRA KRONOR]
+        pick: '66'
+        size: [150, 82]
+        estimates: {VF: 55, UNC: 90}
+        front: {subject: King Charles XI, colors: [red, gray]}
+        back: {subject: Christopher Polhem and the Falun copper mine}
+        history: The Riksbank was founded in the reign of Charles XI. The back honors Christopher Polhem, the engineer who
+          mechanized Sweden's mines. The first version was gray-blue, and was changed to red to avoid confusion with the hundred.
+  - id: se-1963
+    name: 1963-90 series
+    years: [1963, 1990]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: tumba-bruk
+    material: paper
+    front: {text: [SVERIGES RIKSBANK]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: raised-print, side: front}
+    history: Sweden's notes of the 1960s pair traditional royal portraits with strikingly modern backs, drawn from nature
+      and folk art in stylized line. They belong to the high years of the Swedish welfare state. Each carries its year of
+      printing, so collectors assemble long runs of dates and look for the replacements marked with a star. The two lowest
+      values were eventually replaced by coins.
+    types:
+      - id: se-1963-5
+        value: 5
+        words: [FEM KRONOR]
+        pick: '51'
+        years: [1965, 1981]
+        size: [110, 68]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: King Gustav Vasa, colors: [purple]}
+        back: {subject: A stylized capercaillie and spruce}
+        history: Gustav Vasa broke Sweden away from Danish rule in 1523 and founded its hereditary monarchy. The back has
+          a displaying capercaillie in a pattern of fine lines. This last five-kronor note is very common.
+      - id: se-1963-10
+        value: 10
+        words: [TIO KRONOR]
+        pick: '52'
+        size: [120, 68]
+        estimates: {VF: 1.5, UNC: 4}
+        front: {subject: King Gustaf VI Adolf, colors: [green, blue]}
+        back: {subject: Northern lights and snowflakes}
+        history: Gustaf VI Adolf, a keen archaeologist, was the last reigning monarch to be shown on Swedish notes, and stayed
+          on this one long after his death in 1973. Snow crystals and the aurora decorate the back.

@@ -1,0 +1,66 @@
+id: sk-national-bank
+name: National Bank of Slovakia
+country: Slovakia
+country_code: SK
+region: Europe
+years: [1993, 2008]
+printed_names: [NÁRODNÁ BANKA SLOVENSKA, SLOVENSKÁ NÁRODNÁ BANKA]
+languages: [sk]
+currencies:
+  skk: {code: SKK, unit: Koruna, plural: Korún, printed: [KORÚN SLOVENSKÝCH, SLOVENSKÝCH KORÚN], successor: {code: EUR, units: 30.126}}
+history: Slovakia's central bank was founded when Czechoslovakia divided in 1993. Its koruna lasted sixteen years, until the
+  country adopted the euro on 1 January 2009. The notes can be exchanged without time limit.
+series:
+  - id: sk-1993
+    name: Slovak koruna
+    years: [1993, 2007]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    material: cotton
+    front: {text: [NÁRODNÁ BANKA SLOVENSKA]}
+    serial: {masks: ['@########'], side: back, copies: 2}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same subject as the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: latent-image, side: front}
+    history: Jozef Bubák designed independent Slovakia's only series in a matter of months in 1993. It traces the nation's
+      story from a ninth-century prince to the twentieth century, with a related town or monument on each back. The notes
+      were printed abroad by several firms. A set with a silver overprint was issued for the millennium, and all remain exchangeable
+      for euros.
+    types:
+      - id: sk-1993-20
+        value: 20
+        words: [DVADSAŤ SLOVENSKÝCH KORÚN]
+        pick: '20'
+        years: [1993, 2006]
+        size: [128, 65]
+        estimates: {VF: 1.5, UNC: 4}
+        front: {subject: Prince Pribina, text: [PRIBINA], colors: [green]}
+        back: {subject: Nitra Castle, text: [NITRA]}
+        history: Pribina, the first known ruler on Slovak territory, had a church consecrated at Nitra around the year 828.
+          The back shows that city's castle and beads from a necklace of his time. It is the commonest Slovak note.
+      - id: sk-1993-50
+        value: 50
+        words: [PÄŤDESIAT SLOVENSKÝCH KORÚN]
+        pick: '21'
+        years: [1993, 2005]
+        size: [134, 68]
+        estimates: {VF: 2.5, UNC: 6}
+        front: {subject: Saints Cyril and Methodius, text: [CYRIL, METOD], colors: [blue]}
+        back: {subject: Two hands with Glagolitic letters}
+        history: The brothers Cyril and Methodius came from Byzantium in 863 and devised the first Slavic alphabet. Its opening
+          letters appear between two hands on the back, with the little Romanesque church of Dražovce.
+      - id: sk-1993-100
+        value: 100
+        words: [STO SLOVENSKÝCH KORÚN]
+        pick: '25'
+        years: [1993, 2004]
+        size: [140, 71]
+        estimates: {VF: 5, UNC: 11}
+        front: {subject: The Madonna of Master Paul of Levoča, text: [MADONA], colors: [red, orange]}
+        back: {subject: The church and town hall of Levoča, text: [LEVOČA]}
+        history: The Madonna is from the towering Gothic altar that Master Paul carved for Levoča in the early sixteenth century.
+          The back shows the church in which it stands. The first printing of 1993 is the most collected.
