@@ -36,6 +36,7 @@ series:
       - id: ae-paper-5
         value: 5
         words: [Five Dirhams, خمسة دراهم]
+        size: [143, 60]
         estimates: {UNC: 3}
         front: {subject: The Central Souk in Sharjah, colors: [brown, orange]}
         back: {subject: A bay and mosque at Khor Fakkan}
@@ -54,6 +55,7 @@ series:
         value: 20
         words: [Twenty Dirhams, عشرون درهماً]
         years: [1997, 2018]
+        size: [149, 63]
         estimates: {UNC: 9}
         front: {subject: The Dubai Creek Golf and Yacht Club, colors: [blue, teal]}
         back: {subject: A dhow under sail}
@@ -62,6 +64,7 @@ series:
       - id: ae-paper-50
         value: 50
         words: [Fifty Dirhams, خمسون درهماً]
+        size: [151, 64]
         estimates: {UNC: 20}
         front: {subject: An Arabian oryx, colors: [purple, brown]}
         back: {subject: Al Jahili Fort in Al Ain}
@@ -70,6 +73,7 @@ series:
       - id: ae-paper-100
         value: 100
         words: [One Hundred Dirhams, مائة درهم]
+        size: [155, 66]
         estimates: {UNC: 37}
         front: {subject: Al Fahidi Fort in Dubai, colors: [red, pink]}
         back: {subject: The Dubai World Trade Centre}

@@ -47,6 +47,7 @@ series:
         words: [TEN TAKA]
         pick: '54'
         years: [2012, 2024]
+        size: [123, 60]
         estimates: {UNC: 0.7}
         front: {subject: Sheikh Mujibur Rahman, colors: [pink, red]}
         back: {subject: The Baitul Mukarram mosque}
@@ -57,6 +58,7 @@ series:
         words: [TWENTY TAKA]
         pick: 55A
         years: [2012, 2024]
+        size: [127, 60]
         estimates: {UNC: 1}
         front: {subject: Sheikh Mujibur Rahman, colors: [green]}
         back: {subject: The Sixty Dome Mosque at Bagerhat}

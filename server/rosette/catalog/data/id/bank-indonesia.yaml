@@ -383,7 +383,6 @@ series:
         words: [LIMA RIBU RUPIAH]
         pick: '130'
         years: [1992, 2001]
-        size: [148, 68]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A sasando and Rote weaving, text: [SASANDO ROTE, '1992'], colors: [brown]}
         back: {subject: The crater lakes of Kelimutu, text: [DANAU KELIMUTU]}
