@@ -20,7 +20,7 @@ export const FAKE_API_MODES = ['success', 'fail', 'timeout', 'quota'] as const;
 export type FakeApiMode = (typeof FAKE_API_MODES)[number];
 
 const RESPONSE_DELAY_MS = 150;
-export const ANALYSIS_DELAY_MS = 2500;
+const ANALYSIS_DELAY_MS = 2500;
 
 /** Answers the requests of `http` from memory. Returns the services that replace its other transports. */
 export function installFakeApi(
@@ -96,12 +96,6 @@ export function installFakeApi(
   server
     .onPost(/^\/scans\/.+\/retry$/)
     .reply(({ url }) => acceptScan(getScanId(url)));
-  server
-    .onGet('/scans')
-    .reply(() => [
-      200,
-      { items: [...scans.values()].filter(scan => scan.status !== 'done') },
-    ]);
   server
     .onGet(/^\/scans\/.+/)
     .reply(({ url }) => [

@@ -6,6 +6,7 @@ import type {
   Note,
   NotePage,
   NoteQuery,
+  NoteSort,
   Schemas,
 } from '../types';
 import { api } from './api';
@@ -16,12 +17,9 @@ const COLLECTION_QUERY_OPTIONS = {
   providesTags: ['Collection'],
 } as const;
 
-export const {
-  useGetAlbumQuery,
-  useGetFacetsQuery,
-  useGetInsightsQuery,
-  useListNotesInfiniteQuery,
-} = api.injectEndpoints({
+export const DEFAULT_NOTE_SORT: NoteSort = 'newest';
+
+const albumApi = api.injectEndpoints({
   endpoints: build => ({
     getAlbum: build.query<Album, void>({
       ...COLLECTION_QUERY_OPTIONS,
@@ -48,6 +46,21 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetAlbumQuery,
+  useGetFacetsQuery,
+  useGetInsightsQuery,
+  useListNotesInfiniteQuery,
+} = albumApi;
+
+/** Fetches a category's first page, so that its list opens at once and offline. */
+export function prefetchCategory(category: Category) {
+  return albumApi.endpoints.listNotes.initiate(
+    { category, sort: DEFAULT_NOTE_SORT },
+    { subscribe: false, forceRefetch: true },
+  );
+}
 
 /** Deletes a note on the server, and its images and cached responses on the phone. */
 export function deleteNote(noteId: string): AppThunk {

@@ -8,7 +8,7 @@ export const insights = {
   belowOnePercent: '<1%',
   notesByDecade: 'Notes by decade',
   notesByCountry: 'Notes by country',
-  showAllCountries: 'Show all {{count}} countries',
+  showAllCountries: 'Show all',
   showFewerCountries: 'Show fewer',
   mostValuable: 'Most valuable',
   purchases: {

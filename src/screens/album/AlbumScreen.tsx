@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,6 +11,7 @@ import { ScrollContent, TabScreen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useRefreshCollection } from '../../hooks/useRefreshCollection';
 import { useGetAlbumQuery } from '../../store/albumApi';
+import { CATEGORIES } from '../../utils/categories';
 import { PendingScans, usePendingScans, useStartScan } from '../scan';
 import { CategoryTiles } from './CategoryTiles';
 import { RecentNotes } from './RecentNotes';
@@ -20,7 +22,11 @@ import { TotalsCard } from './TotalsCard';
 const skeleton = (
   <>
     <Skeleton className="h-36" />
-    <Skeleton className="h-52" />
+    <View className="flex-row flex-wrap gap-1.5">
+      {CATEGORIES.map(category => (
+        <Skeleton key={category} className="h-12 grow basis-2/5" />
+      ))}
+    </View>
     <NoteRowsSkeleton rowCount={3} />
   </>
 );

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { IconBadge } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { prefetchCategory } from '../../store/albumApi';
+import { useAppDispatch } from '../../store/hooks';
 import type { Album, Category } from '../../types';
 import { CATEGORIES, CATEGORY_ICONS } from '../../utils/categories';
 import { formatCount } from '../../utils/money';
@@ -20,8 +23,16 @@ interface TileProps {
 function CategoryTile({ category, noteCount, isFullWidth }: TileProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const name = t(`categories.${category}`);
   const widthClass = isFullWidth ? 'basis-full' : 'basis-2/5';
+
+  useEffect(() => {
+    if (noteCount > 0) {
+      dispatch(prefetchCategory(category));
+    }
+  }, [dispatch, category, noteCount]);
+
   return (
     <Pressable
       role="button"

@@ -5,7 +5,10 @@ import { Button } from '../../components/Button';
 import { ListCard, Section } from '../../components/Card';
 import { NoteRow, NoteRowsSkeleton } from '../../components/NoteRow';
 import { QueryContent } from '../../components/QueryContent';
-import { useListNotesInfiniteQuery } from '../../store/albumApi';
+import {
+  DEFAULT_NOTE_SORT,
+  useListNotesInfiniteQuery,
+} from '../../store/albumApi';
 
 const RECENT_NOTE_COUNT = 8;
 
@@ -13,7 +16,7 @@ export function RecentNotes() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // The same query as All notes, which therefore opens at once and offline.
-  const notesQuery = useListNotesInfiniteQuery({ sort: 'newest' });
+  const notesQuery = useListNotesInfiniteQuery({ sort: DEFAULT_NOTE_SORT });
   return (
     <Section
       title={t('album.recentScans')}

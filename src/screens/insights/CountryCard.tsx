@@ -51,7 +51,7 @@ export function CountryCard({ countries }: Pick<Insights, 'countries'>) {
             label={
               isExpanded
                 ? t('insights.showFewerCountries')
-                : t('insights.showAllCountries', { count: countries.length })
+                : t('insights.showAllCountries')
             }
             onPress={() => setIsExpanded(!isExpanded)}
           />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
@@ -12,6 +13,7 @@ const MAX_BAR_HEIGHT = 88;
 export function DecadeCard({ decades }: Pick<Insights, 'decades'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const scrollRef = useRef<ScrollView>(null);
   const maxNoteCount = Math.max(...decades.map(({ noteCount }) => noteCount));
 
   if (decades.length === 0) {
@@ -19,7 +21,14 @@ export function DecadeCard({ decades }: Pick<Insights, 'decades'>) {
   }
   return (
     <Card title={t('insights.notesByDecade')}>
-      <ScrollView horizontal contentContainerClassName="grow justify-center">
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={() =>
+          scrollRef.current?.scrollToEnd({ animated: false })
+        }
+        horizontal
+        contentContainerClassName="grow justify-center"
+      >
         {decades.map(({ decade, noteCount }) => {
           const label = t('album.list.decade', { decade });
           return (

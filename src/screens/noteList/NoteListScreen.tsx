@@ -11,8 +11,11 @@ import { SearchField } from '../../components/TextField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisplayCurrency } from '../../hooks/useDisplayCurrency';
 import type { ScreenProps } from '../../navigation/types';
-import { useListNotesInfiniteQuery } from '../../store/albumApi';
-import type { Category, NoteSort } from '../../types';
+import {
+  DEFAULT_NOTE_SORT,
+  useListNotesInfiniteQuery,
+} from '../../store/albumApi';
+import type { Category } from '../../types';
 import { useStartScan } from '../scan';
 import { FilterChips } from './FilterChips';
 import { createNoteQuery, type NoteFilters } from './noteFilters';
@@ -64,7 +67,7 @@ export function NoteListScreen({ route }: ScreenProps<'NoteList'>) {
   const [filters, setFilters] = useState<NoteFilters>(initialFilters);
   const [isSearchVisible, setIsSearchVisible] = useState(isSearching);
   const [search, setSearch] = useState('');
-  const [sort, setSort] = useState<NoteSort>('newest');
+  const [sort, setSort] = useState(DEFAULT_NOTE_SORT);
   const query = createNoteQuery(filters, useDebouncedValue(search), sort);
   const firstPage = useListNotesInfiniteQuery(query).data?.pages[0];
   const { category } = filters;
@@ -86,7 +89,7 @@ export function NoteListScreen({ route }: ScreenProps<'NoteList'>) {
       title={t(category ? `categories.${category}` : 'album.allNotes')}
       actions={
         <IconButton
-          icon={isSearchVisible ? 'search-off' : 'search'}
+          icon={isSearchVisible ? 'close' : 'search'}
           color="on-brand"
           accessibilityLabel={t(
             isSearchVisible ? 'album.list.closeSearch' : 'album.search',
