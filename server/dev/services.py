@@ -1,12 +1,17 @@
 """Creates and checks the databases that development, tests and benchmarks use."""
 
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
+from tempfile import TemporaryDirectory
+
 from flask import Flask
 from flask_migrate import upgrade
 from redis import Redis, RedisError
 from sqlalchemy import URL, Engine, NullPool, create_engine, make_url, text
 from sqlalchemy.exc import DBAPIError
 
-from rosette.config import REDIS_TIMEOUTS
+from rosette.config import REDIS_TIMEOUTS, load_config
 
 
 def prepare_services(app: Flask) -> None:
@@ -26,6 +31,34 @@ def prepare_services(app: Flask) -> None:
         raise SystemExit(f"Cannot reach Redis at REDIS_URL: {error}") from None
     with app.app_context():
         upgrade()
+
+
+@contextmanager
+def create_temporary_environment() -> Iterator[dict[str, str]]:
+    """Yield the settings of an empty database, Redis namespace and image directory."""
+    config = load_config({})
+    name = f"rosette_temporary_{secrets.token_hex(4)}"
+    database_url = make_url(config["SQLALCHEMY_DATABASE_URI"]).set(database=name)
+    create_database(database_url)
+    try:
+        with TemporaryDirectory() as image_directory:
+            yield {
+                "SECRET_KEY": secrets.token_hex(32),
+                "DATABASE_URL": database_url.render_as_string(hide_password=False),
+                "REDIS_URL": config["REDIS_URL"],
+                "REDIS_NAMESPACE": name,
+                "STORAGE_URL": image_directory,
+                "LOG_LEVEL": "WARNING",
+            }
+    finally:
+        drop_database(database_url)
+        delete_redis_keys(config["REDIS_URL"], f"*{name}*")
+
+
+def delete_redis_keys(redis_url: str, pattern: str) -> None:
+    with Redis.from_url(redis_url) as client:
+        for key in client.scan_iter(pattern):
+            client.delete(key)
 
 
 def create_database(url: URL) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from datetime import timedelta
 from functools import cache
 
-from celery.signals import worker_process_init
+from celery.signals import beat_init, worker_process_init
 from flask import Flask
 
 from rosette.accounts.tasks import delete_expired_credentials
@@ -12,7 +12,7 @@ from rosette.images.tasks import purge_images
 from rosette.notes.tasks import refresh_exchange_rates, refresh_stale_notes
 from rosette.scans.processing import PhotoAnalyzer
 from rosette.scans.tasks import delete_failed_scans, recover_stale_scans
-from rosette.task_queue import celery
+from rosette.task_queue import celery, enqueue
 
 SCHEDULE = {
     recover_stale_scans: timedelta(seconds=15),
@@ -46,3 +46,10 @@ def configure_worker(
     def load_analyzer(**_signal_arguments: object) -> None:
         """Load the models before the first scan arrives."""
         get_analyzer()
+
+
+@beat_init.connect
+def enqueue_scheduled_tasks(**_signal_arguments: object) -> None:
+    """Run each job at start too, so that a new catalog or feed takes effect at once."""
+    for task in SCHEDULE:
+        enqueue(task)

@@ -14,7 +14,10 @@ from rosette.extensions import db, jwt, limiter
 
 @jwt.user_lookup_loader
 def find_session(_header: dict[str, Any], claims: dict[str, Any]) -> Session | None:
-    return db.session.get(Session, claims["sub"])
+    session = db.session.get(Session, claims["sub"])
+    # Return the connection to the pool: a phone may take minutes to send the request's body.
+    db.session.commit()
+    return session
 
 
 @jwt.expired_token_loader

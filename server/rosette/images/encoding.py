@@ -63,8 +63,9 @@ def encode_image(
     image: Image.Image, side: Side, kind: ImageKind, guide_frame: Box | None = None
 ) -> EncodedImage:
     if kind is ImageKind.THUMBNAIL:
-        image = image.copy()
-        image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
+        scale = min(1, THUMBNAIL_EDGE_PX / max(image.size))
+        width, height = (max(1, round(edge * scale)) for edge in image.size)
+        image = image.resize((width, height), reducing_gap=2)
     buffer = BytesIO()
     image.save(buffer, "JPEG", quality=JPEG_QUALITY[kind])
     return EncodedImage(side, kind, image.width, image.height, buffer.getvalue(), guide_frame)

@@ -41,6 +41,7 @@ def parse_price(text: str, currency: str, decimal_mark: str | None) -> float:
 
 @lru_cache(maxsize=4096)
 def parse_date(text: str, order: DateOrder | None) -> date:
+    """`order` applies to dates that start with two numbers; with dots, the day comes first."""
     if re.match(r"\d{4}", text):
         order = DateOrder.MONTH_FIRST
     elif order is None and re.match(r"\d\d?\.\d\d?\.", text):
@@ -48,7 +49,13 @@ def parse_date(text: str, order: DateOrder | None) -> date:
     dates = {_parse_full_date(text, candidate) for candidate in ([order] if order else DateOrder)}
     if len(dates) > 1:
         raise ValueError("is ambiguous; pass --date-order dmy or --date-order mdy")
-    return dates.pop()
+    parsed_date = dates.pop()
+    # The parser swaps day and month when the requested order gives no date.
+    numbers = re.match(r"(?:\d{4}\D)?(\d\d?)\D(\d\d?)(?!\d)", text)
+    month_group = 2 if order is DateOrder.DAY_FIRST else 1
+    if order and numbers and int(numbers[month_group]) != parsed_date.month:
+        raise ValueError(f"has no month {numbers[month_group]}; check it and --date-order")
+    return parsed_date
 
 
 def parse_grade(text: str) -> Grade | None:
