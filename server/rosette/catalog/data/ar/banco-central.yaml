@@ -16,6 +16,86 @@ history: >-
   Founded in 1935, Argentina's central bank has lived with high inflation for most of its history. Four currency
   reforms between 1970 and 1992 removed thirteen zeros, leaving a great variety of inexpensive notes.
 series:
+  - id: ar-moneda-nacional
+    name: Peso moneda nacional
+    years: [1942, 1969]
+    calendar: none
+    material: cotton
+    rarity: common
+    currency: moneda-nacional
+    tender: withdrawn
+    printer: casa-de-moneda-argentina
+    serial: {masks: ['######## @']}
+    front: {text: [EL BANCO CENTRAL DE LA REPUBLICA ARGENTINA, PAGARA AL PORTADOR Y A LA VISTA, MONEDA NACIONAL]}
+    back: {text: [REPUBLICA ARGENTINA]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The peso moneda nacional served Argentina from 1881 to 1969, far longer than any currency since. Its last
+      notes show José de San Martín in uniform, with scenes from the struggle for independence on the backs. Inflation
+      took hold in the Perón years and never left. The final printings were overprinted with new values when two
+      zeros were dropped in 1970.
+    types:
+      - id: ar-moneda-nacional-1
+        value: 1
+        words: [UN PESO]
+        pick: '263'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: A figure of Justice, text: [UNA NACION SOCIALMENTE JUSTA], colors: [blue, purple]}
+        back: {subject: The house of independence in Tucumán}
+        years: [1947, 1956]
+        history: >-
+          This peso celebrates Perón's declaration of economic independence in 1947, made in the same Tucumán house
+          where political independence had been proclaimed. Justice is shown without her blindfold, which caused
+          much comment.
+      - id: ar-moneda-nacional-5
+        value: 5
+        words: [CINCO PESOS]
+        pick: '275'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: José de San Martín, colors: [brown, yellow]}
+        back: {subject: The crowd outside the Cabildo in May 1810}
+        years: [1960, 1962]
+        history: >-
+          The back shows citizens gathered before the town hall of Buenos Aires in May 1810, demanding to know what
+          was being decided inside. The note appeared around the 150th anniversary of that revolution.
+      - id: ar-moneda-nacional-10
+        value: 10
+        words: [DIEZ PESOS]
+        pick: '270'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: José de San Martín, colors: [red]}
+        back: {subject: The declaration of independence at Tucumán}
+        years: [1942, 1963]
+        history: >-
+          Deputies swear to the independence of the United Provinces on 9 July 1816, a step that San Martín had
+          urged on them. The red ten was in use for two decades and has many signature varieties.
+      - id: ar-moneda-nacional-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        pick: '271'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: José de San Martín, colors: [green]}
+        back: {subject: The crossing of the Andes, text: [EL PASO DE LOS ANDES]}
+        history: >-
+          San Martín took some five thousand men over passes four thousand meters high to surprise the Spanish in
+          Chile. The green fifty was a respectable sum in the 1940s and small change by the late 1960s.
+      - id: ar-moneda-nacional-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '272'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: José de San Martín, colors: [brown, red]}
+        back: {subject: The founding of Buenos Aires}
+        years: [1943, 1969]
+        varieties:
+          - {name: Plain, pick: '272'}
+          - {name: Overprinted 1 peso, pick: '282', estimates: {VF: 3, UNC: 10}}
+        history: >-
+          Juan de Garay raises his sword at the founding of Buenos Aires in 1580. A hundred of these pesos became
+          one peso ley in 1970, and some notes carry the new value printed over the watermark.
   - id: ar-ley
     name: Peso ley
     years: [1970, 1983]

@@ -12,6 +12,88 @@ history: >-
   The Bank of Canada opened in 1935 and gradually replaced the notes of the Dominion government and the chartered
   banks. Its notes have been bilingual since 1937, and it still redeems every one at face value.
 series:
+  - id: ca-1937
+    name: Bilingual series
+    years: [1937, 1937]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: canadian-and-british-american
+    size: [152, 73]
+    serial: {masks: ['@@ #######']}
+    front: {subject: George VI, text: [BANK OF CANADA, BANQUE DU CANADA, WILL PAY TO THE BEARER ON DEMAND, PAIERA
+          AU PORTEUR SUR DEMANDE, OTTAWA 2ND JAN 1937], numerals: [top-left, top-right]}
+    back: {text: [BANK OF CANADA, BANQUE DU CANADA]}
+    features:
+      - {id: raised-print}
+      - {id: engraving, side: front, at: [0.5, 0.5]}
+      - {id: planchettes}
+      - {id: guilloche}
+    history: >-
+      The Bank's first notes of 1935 came in separate English and French versions. A new law required both languages
+      on every note, and the abdication of Edward VIII called for a new portrait, so this series followed in just
+      two years. It set the colors that Canadians still use. Notes signed by Osborne are much scarcer than those
+      signed by Gordon or Coyne.
+    types:
+      - id: ca-1937-1
+        value: 1
+        words: [ONE DOLLAR, UN DOLLAR]
+        pick: '58'
+        estimates: {F: 9, XF: 25, UNC: 70}
+        front: {colors: [green, black]}
+        back: {subject: An allegory of agriculture}
+        tender: exchangeable
+        printer: canadian-bank-note
+        history: >-
+          George VI appears in an admiral's uniform, and a seated woman surrounded by produce stands for agriculture.
+          The dollar served through the war years, and specialists distinguish narrow and wide versions of its signature
+          panel.
+      - id: ca-1937-2
+        value: 2
+        words: [TWO DOLLARS, DEUX DOLLARS]
+        pick: '59'
+        estimates: {F: 18, XF: 60, UNC: 190}
+        front: {colors: [brown, red, black]}
+        back: {subject: An allegory of the harvest}
+        tender: exchangeable
+        printer: british-american-bank-note
+        history: >-
+          The two changed from blue to terra cotta in this series, because people had confused it with the green
+          dollar. A woman with the fruits of the harvest sits on the back, and bright examples are uncommon.
+      - id: ca-1937-5
+        value: 5
+        words: [FIVE DOLLARS, CINQ DOLLARS]
+        pick: '60'
+        estimates: {F: 17, XF: 55, UNC: 200}
+        front: {colors: [blue, black]}
+        back: {subject: An allegory of electric power}
+        printer: british-american-bank-note
+        history: >-
+          A muscular figure with a dam and lightning represents hydroelectric power, then transforming Quebec and
+          Ontario. The five has been blue ever since this note, and the Osborne signature is a real rarity on it.
+      - id: ca-1937-10
+        value: 10
+        words: [TEN DOLLARS, DIX DOLLARS]
+        pick: '61'
+        estimates: {F: 14, XF: 35, UNC: 110}
+        front: {colors: [purple, black]}
+        back: {subject: 'Mercury with ships, trains and an airplane'}
+        printer: british-american-bank-note
+        history: >-
+          Mercury, the god of commerce, stands among the means of transport that held a vast country together. Tens
+          were hoarded in quantity during the war, which makes this value surprisingly affordable in high grades.
+      - id: ca-1937-20
+        value: 20
+        words: [TWENTY DOLLARS, VINGT DOLLARS]
+        pick: '62'
+        estimates: {F: 24, XF: 50, UNC: 170}
+        front: {colors: [olive, black]}
+        back: {subject: An allegory of fertility}
+        printer: canadian-bank-note
+        history: >-
+          The olive twenty took its seated figure from the 500-dollar note of 1935, a value that was not continued.
+          Twenty dollars was about a week's wage for a factory worker when it was first issued.
   - id: ca-1954
     name: Canadian Landscape series
     years: [1954, 1954]

@@ -14,6 +14,128 @@ history: >-
   Chile's central bank was founded in 1925. Inflation led it to replace the peso with the escudo in 1960 and the
   escudo with a new peso in 1975, each time at a thousand to one.
 series:
+  - id: cl-escudo
+    name: Escudo
+    years: [1962, 1975]
+    calendar: none
+    material: cotton
+    rarity: common
+    currency: escudo
+    tender: withdrawn
+    printer: casa-de-moneda-chile
+    size: [145, 70]
+    serial: {masks: ['#######', '######']}
+    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL]}
+    back: {text: [BANCO CENTRAL DE CHILE]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a portrait.}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The escudo replaced a thousand pesos in 1960 and began at about one to the dollar. Its undated notes reproduce
+      well-known paintings of Chilean history. Inflation was chronic, then exploded past 500 percent in 1973, the
+      year in which Salvador Allende was overthrown. The military government replaced the currency in 1975, leaving
+      plenty of unused notes for collectors.
+    types:
+      - id: cl-escudo-0.5
+        value: 0.5
+        words: [MEDIO ESCUDO]
+        pick: 134A
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Bernardo O'Higgins, colors: [blue]}
+        back: {subject: The arrival of Diego de Almagro}
+        numeral: ½
+        label: ½ Escudo
+        history: >-
+          Bernardo O'Higgins, son of an Irish-born viceroy, led Chile to independence. The back shows the first
+          Spanish expedition reaching the country in 1536 after a terrible crossing of the Andes. Half-unit notes
+          are unusual.
+      - id: cl-escudo-1
+        value: 1
+        words: [UN ESCUDO]
+        pick: '136'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Arturo Prat, colors: [brown, purple]}
+        back: {subject: The founding of Santiago}
+        history: >-
+          Pedro de Valdivia founds Santiago at the foot of the Santa Lucía hill in 1541. The naval hero Arturo Prat,
+          on the front, has appeared on Chilean money under three successive currencies.
+      - id: cl-escudo-5
+        value: 5
+        words: [CINCO ESCUDOS]
+        pick: '138'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Manuel Bulnes, colors: [brown, red]}
+        back: {subject: The battle of Rancagua}
+        history: >-
+          General Manuel Bulnes, president in the 1840s, claimed the Strait of Magellan for Chile. The back shows
+          O'Higgins cutting his way out of besieged Rancagua in 1814, a defeat remembered for its heroism.
+      - id: cl-escudo-10
+        value: 10
+        words: [DIEZ ESCUDOS]
+        pick: '143'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: José Manuel Balmaceda, colors: [brown, gray]}
+        back: {subject: The embrace of Maipú}
+        history: >-
+          President Balmaceda lost a civil war against Congress in 1891 and shot himself. On the back San Martín
+          greets the wounded O'Higgins on the field of Maipú, where Chile's independence was secured.
+      - id: cl-escudo-50
+        value: 50
+        words: [CINCUENTA ESCUDOS]
+        pick: '140'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Arturo Alessandri, colors: [green]}
+        back: {subject: The central bank building}
+        history: >-
+          Arturo Alessandri, the Lion of Tarapacá, gave Chile its constitution of 1925 and founded the central bank
+          shown on the back. His son Jorge was president when this note was first issued.
+      - id: cl-escudo-100
+        value: 100
+        words: [CIEN ESCUDOS]
+        pick: '141'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Manuel Rengifo, colors: [blue, gray]}
+        back: {subject: The liberating fleet}
+        history: >-
+          Manuel Rengifo was the finance minister who balanced the young republic's budget in the 1830s. The sailing
+          ships on the back are the first national squadron, which won control of the Pacific coast from Spain.
+      - id: cl-escudo-500
+        value: 500
+        words: [QUINIENTOS ESCUDOS]
+        pick: '145'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: A copper miner, colors: [red, brown]}
+        back: {subject: The Chuquicamata mine, text: [NACIONALIZACION DEL COBRE]}
+        years: [1971, 1971]
+        commemorative: true
+        calendar: gregorian
+        history: >-
+          Allende's government issued this note to celebrate the nationalization of the copper mines in 1971. A
+          helmeted worker takes the place of the usual statesman, which makes it the most sought-after design of
+          the series.
+      - id: cl-escudo-1000
+        value: 1000
+        words: [MIL ESCUDOS]
+        pick: '146'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: José Miguel Carrera, colors: [purple]}
+        back: {subject: The Carrera family house}
+        years: [1971, 1975]
+        history: >-
+          José Miguel Carrera, a dashing hussar, headed Chile's first independent government and became the bitter
+          rival of O'Higgins. His thousand dates from the years of queues and black markets around the coup of 1973.
+      - id: cl-escudo-10000
+        value: 10000
+        words: [DIEZ MIL ESCUDOS]
+        pick: '148'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Bernardo O'Higgins, colors: [brown, orange]}
+        back: {subject: The battle of Rancagua}
+        years: [1974, 1975]
+        history: >-
+          The highest escudo note had barely appeared when the currency was abolished. Its design was reused with
+          little change for the ten-peso note of 1975, which was worth exactly the same amount.
   - id: cl-1975
     name: Peso series of 1975
     years: [1975, 2009]

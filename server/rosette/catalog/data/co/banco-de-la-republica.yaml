@@ -144,6 +144,62 @@ series:
         history: >-
           Santander, known as the Man of Laws, ran the republic while Bolívar was away at war. The back shows the
           colonial mint in Bogotá, which now houses the bank's collection of coins and notes.
+  - id: co-1982
+    name: High-value pesos oro
+    years: [1982, 1995]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: exchangeable
+    size: [140, 70]
+    serial: {masks: ['########', '#########']}
+    front: {text: [EL BANCO DE LA REPUBLICA]}
+    back: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Prices in Colombia rose by twenty to thirty percent in almost every year of the 1980s, and a steady supply
+      of higher values was needed. These notes circulated in the violent heyday of the drug cartels. After the robbery
+      of the bank's Valledupar branch in 1994, lists of stolen serial numbers were published and the top values
+      were withdrawn early.
+    types:
+      - id: co-1982-1000
+        value: 1000
+        words: [MIL PESOS ORO, MIL PESOS]
+        pick: '432'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Simón Bolívar, colors: [blue, teal]}
+        back: {subject: The monument to the lancers of Vargas Swamp}
+        printer: imprenta-de-billetes-colombia
+        history: >-
+          The huge bronze on the back honors fourteen lancers whose charge saved Bolívar's exhausted army in July
+          1819. The last printings, from 1994, drop the word oro and the promise to pay the bearer.
+      - id: co-1982-2000
+        value: 2000
+        words: [DOS MIL PESOS ORO, DOS MIL PESOS]
+        pick: '433'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Simón Bolívar, colors: [brown]}
+        back: {subject: The army crossing the Pisba moor, text: [PASO DEL EJERCITO LIBERTADOR]}
+        years: [1983, 1994]
+        history: >-
+          Bolívar led barefoot plainsmen over the freezing Pisba pass in 1819 to take the Spanish by surprise, losing
+          many men and nearly all his horses. The note was first issued for the bicentenary of his birth.
+      - id: co-1982-10000
+        value: 10000
+        words: [DIEZ MIL PESOS ORO, DIEZ MIL PESOS]
+        pick: '437'
+        estimates: {VF: 15, UNC: 55}
+        front: {subject: An Emberá woman, colors: [brown]}
+        back: {subject: Colombian birds and a map of 1507}
+        years: [1992, 1994]
+        commemorative: true
+        rarity: scarce
+        history: >-
+          Issued five hundred years after Columbus's voyage, this note shows an Emberá woman and a flock of native
+          birds around the first map to use the name America. Its beauty and short life make it highly prized.
   - id: co-1995
     name: Series of 1995 to 2001
     years: [1995, 2016]

@@ -12,6 +12,84 @@ history: >-
   Cuba's first central bank opened in 1950 and was headed by Che Guevara after the revolution. It issued the peso
   and several kinds of exchange certificate until the Banco Central took over in 1997.
 series:
+  - id: cu-1949
+    name: Republic series
+    years: [1949, 1960]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: withdrawn
+    printer: american-bank-note
+    size: [156, 66]
+    serial: {masks: ['@ ###### @']}
+    front: {text: [BANCO NACIONAL DE CUBA]}
+    back: {subject: The coat of arms, text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA
+          ILIMITADA]}
+    features:
+      - {id: raised-print}
+      - {id: engraving, side: front, at: [0.5, 0.5]}
+      - {id: guilloche}
+      - {id: seal, side: front}
+    history: >-
+      Before the revolution the peso equaled the dollar, and its notes matched American ones in size and style.
+      Those dated 1960 were signed by Che Guevara as president of the bank, with nothing but his nickname, and bring
+      a premium. All were voided in the surprise exchange of August 1961, so many survive among the families who
+      had carried them into exile.
+    types:
+      - id: cu-1949-1
+        value: 1
+        words: [UN PESO]
+        pick: '77'
+        estimates: {F: 2, XF: 6, UNC: 18}
+        front: {subject: José Martí, text: [JOSE MARTI], colors: [black, blue]}
+        back: {colors: [blue]}
+        history: >-
+          José Martí organized the war of 1895 from New York, raising money among the cigar workers of Florida.
+          He is claimed as an inspiration both by the government in Havana and by its opponents in Miami.
+      - id: cu-1949-5
+        value: 5
+        words: [CINCO PESOS]
+        pick: '78'
+        estimates: {F: 2, XF: 7, UNC: 22}
+        front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [black, orange]}
+        back: {colors: [orange]}
+        varieties:
+          - {name: 1949 and 1950, pick: '78'}
+          - {name: '1960, signed Che', pick: '92'}
+        history: >-
+          Máximo Gómez was nearly sixty when he landed with Martí to command the final war against Spain. The 1960
+          printing of his five is one of the cheapest ways to own Guevara's printed signature.
+      - id: cu-1949-10
+        value: 10
+        words: [DIEZ PESOS]
+        pick: '79'
+        estimates: {F: 2, XF: 7, UNC: 22}
+        front: {subject: Carlos Manuel de Céspedes, text: [CARLOS MANUEL DE CESPEDES], colors: [black, brown]}
+        back: {colors: [brown]}
+        history: >-
+          Céspedes rang the bell of his sugar mill in October 1868, freed his slaves and asked them to join him
+          in fighting Spain. Cubans call him the Father of the Homeland.
+      - id: cu-1949-20
+        value: 20
+        words: [VEINTE PESOS]
+        pick: '80'
+        estimates: {F: 2, XF: 8, UNC: 25}
+        front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [black, olive]}
+        back: {colors: [olive]}
+        history: >-
+          Antonio Maceo rose from private to second in command of the rebel army and survived more than twenty wounds
+          before he was killed in 1896. Twenties dated 1958 and 1960 are the most often seen.
+      - id: cu-1949-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '82'
+        estimates: {F: 4, XF: 12, UNC: 35}
+        front: {subject: Francisco Vicente Aguilera, text: [AGUILERA], colors: [black, purple]}
+        years: [1950, 1958]
+        back: {colors: [purple]}
+        history: >-
+          Francisco Vicente Aguilera was the richest planter in eastern Cuba, gave his fortune to the cause of independence
+          and died poor in New York. Exiles often left with savings in these hundreds, which proved worthless.
   - id: cu-1961
     name: Revolutionary series
     years: [1961, 1990]

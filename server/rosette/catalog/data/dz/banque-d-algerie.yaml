@@ -42,6 +42,7 @@ series:
         front: {subject: Charging horsemen, colors: [blue]}
         back: {subject: A galley and a battle scene}
         years: [1992, 1992]
+        size: [130, 72]
         history: >-
           The horsemen and galley recall the centuries when Algiers was a naval power and beat off repeated Spanish
           attacks. The note was little printed, since a coin of the same value appeared at about the same time.
@@ -53,6 +54,7 @@ series:
         front: {subject: A Koranic school, colors: [brown, red]}
         back: {subject: A mosque with olive and fig branches}
         years: [1992, 1992]
+        size: [140, 72]
         history: >-
           Pupils with their writing boards represent the coming of Islam and Arabic learning. This note was notorious
           for circulating in tatters, held together with tape, and a crisp one is a pleasant surprise.
@@ -64,6 +66,7 @@ series:
         front: {subject: Numidian troops and elephants in battle, colors: [purple, pink]}
         back: {subject: An ancient royal tomb}
         years: [1992, 1998]
+        size: [150, 72]
         history: >-
           War elephants charge in a scene from the age of Numidia, the Berber kingdom that fought alongside and
           against both Carthage and Rome. The tomb on the back is attributed to its great king Masinissa.
@@ -75,6 +78,7 @@ series:
         front: {subject: A buffalo and rock art of the Tassili, colors: [red, brown]}
         back: {subject: Rock paintings of the Hoggar}
         years: [1992, 1998]
+        size: [160, 72]
         history: >-
           The cattle and antelopes come from rock art thousands of years old, made when the Sahara was green. The
           Tassili plateau holds some fifteen thousand such pictures and is a World Heritage Site.

@@ -40,6 +40,7 @@ series:
         front: {subject: A smiling boy and longhorn cattle, colors: [gray, green]}
         back: {subject: Birds and the Blue Nile Falls}
         tender: current
+        size: [135, 60]
         history: >-
           A laughing herd boy makes this one of the most cheerful notes in any collection. The back shows the falls
           of the Blue Nile, which Ethiopians call Tis Isat, the smoke of fire.
@@ -51,6 +52,7 @@ series:
         front: {subject: A coffee picker, colors: [blue]}
         back: {subject: A kudu and a caracal}
         tender: current
+        size: [140, 65]
         history: >-
           Coffee comes from the forests of southwestern Ethiopia and is still the country's main export. A kudu
           and a wild cat stand before the Simien Mountains on the back. The five was left out of the 2020 exchange.
@@ -61,6 +63,7 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: A woman weaving a basket, colors: [brown, red]}
         back: {subject: A tractor plowing}
+        size: [142, 67]
         history: >-
           The weaver is making one of the colorful coiled baskets from which Ethiopians eat their flat injera bread.
           The tractor on the back expressed the revolution's hopes for a countryside that still plowed with oxen.
@@ -74,6 +77,7 @@ series:
         years: [1997, 2017]
         features:
           - {id: watermark}
+        size: [145, 70]
         history: >-
           The castles of Gondar were built by seventeenth-century emperors and have earned the city the nickname
           of Africa's Camelot. Holders had three months to exchange this note in 2020, after which it became void.
@@ -87,6 +91,7 @@ series:
         years: [1997, 2017]
         features:
           - {id: watermark}
+        size: [147, 72]
         history: >-
           A plowman and a scientist represent the country's present and its hoped-for future. This was the highest
           value for more than forty years, and so the main target of the currency exchange of 2020.

@@ -12,6 +12,124 @@ history: >-
   Kenya's central bank replaced the East African Currency Board in 1966. Its notes showed presidents Kenyatta and
   Moi until a new constitution banned portraits of individuals from the currency.
 series:
+  - id: ke-1974
+    name: Kenyatta series of the 1970s
+    years: [1974, 1978]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: withdrawn
+    printer: de-la-rue-and-bradbury
+    serial: {masks: ['@ ## ######', '@ # ######']}
+    front: {subject: Jomo Kenyatta, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, LEGAL TENDER FOR]}
+    back: {text: [CENTRAL BANK OF KENYA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Jomo Kenyatta governed Kenya from independence in 1963 until his death in 1978, and was known simply as Mzee,
+      the old man. These notes date from the coffee boom of the mid-1970s and the start of mass safari tourism.
+      Taking shillings out of the country was forbidden, yet many came home with visitors. The last date, July 1978,
+      is by far the commonest.
+    types:
+      - id: ke-1974-5
+        value: 5
+        words: [FIVE SHILLINGS, SHILINGI TANO]
+        pick: '15'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {colors: [brown, orange]}
+        back: {subject: A woman picking coffee below Mount Kenya}
+        history: >-
+          A picker works among coffee bushes with Mount Kenya behind her. Africans had been barred from growing
+          the crop for much of the colonial period, so the scene was a statement of what independence meant.
+      - id: ke-1974-10
+        value: 10
+        words: [TEN SHILLINGS, SHILINGI KUMI]
+        pick: '16'
+        estimates: {VF: 2, UNC: 6}
+        front: {colors: [green]}
+        back: {subject: Dairy cattle below Mount Kenya}
+        history: >-
+          Cattle graze in the highlands, on the kind of land that was bought from departing British settlers and
+          divided among Kenyan families. Those smallholders built one of the largest dairy industries in Africa.
+      - id: ke-1974-20
+        value: 20
+        words: [TWENTY SHILLINGS, SHILINGI ISHIRINI]
+        pick: '17'
+        estimates: {VF: 2.5, UNC: 9}
+        front: {colors: [blue]}
+        back: {subject: A family of lions}
+        history: >-
+          A pride of lions rests on the back, which makes this the favorite of the series. Kenya banned big game
+          hunting in 1977, while the note was in use, and staked its future on photographic safaris.
+      - id: ke-1974-100
+        value: 100
+        words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
+        pick: '18'
+        estimates: {VF: 4, UNC: 15}
+        front: {colors: [purple]}
+        back: {subject: The Kenyatta conference center and statue}
+        history: >-
+          The conference center had just been finished, in time for Nairobi to host the World Bank's annual meeting
+          in 1973. The same tower is on the front of every Kenyan note issued today.
+  - id: ke-1995
+    name: Moi series
+    years: [1994, 2002]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: de-la-rue
+    serial: {masks: ['@@ #######']}
+    front: {subject: Daniel arap Moi, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, DANIEL TOROITICH ARAP MOI]}
+    back: {text: [CENTRAL BANK OF KENYA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      Daniel arap Moi, a former schoolteacher, ruled Kenya from 1978 to 2002 and put his name on airports, schools
+      and stadiums as well as his face on the money. This last series followed the Goldenberg scandal, in which
+      the central bank paid out fortunes for fictitious gold exports. The notes were printed at a new De La Rue
+      factory in Nairobi.
+    types:
+      - id: ke-1995-20
+        value: 20
+        words: [TWENTY SHILLINGS, SHILINGI ISHIRINI]
+        pick: '35'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [blue]}
+        back: {subject: The Moi sports complex and a runner}
+        years: [1995, 1998]
+        history: >-
+          The stadium at Kasarani was built with Chinese aid for the All-Africa Games of 1987. The baton on the
+          back is the president's ivory staff, which he carried everywhere. A coin replaced this note in 1998.
+      - id: ke-1995-50
+        value: 50
+        words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
+        pick: '36'
+        estimates: {VF: 1.2, UNC: 4}
+        front: {colors: [brown, purple]}
+        back: {subject: A camel caravan and the Mombasa tusks}
+        years: [1996, 2002]
+        size: [138, 72]
+        history: >-
+          Herders lead their camels across the arid north, which covers more than half of Kenya. The design outlived
+          Moi's presidency, continuing after 2003 with Kenyatta's portrait in place of his own.
+      - id: ke-1995-100
+        value: 100
+        words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
+        pick: '37'
+        estimates: {VF: 2, UNC: 6}
+        front: {colors: [purple]}
+        back: {subject: The monument to twenty-five years of independence}
+        years: [1996, 2002]
+        size: [141, 74]
+        history: >-
+          The monument on the back was raised in Nairobi in 1988 to mark twenty-five years of independence and ten
+          of Moi's rule. It was dropped from the note as soon as he left office.
   - id: ke-2003
     name: Kenyatta series
     years: [2003, 2010]

@@ -42,6 +42,7 @@ series:
         front: {colors: [purple, pink]}
         back: {subject: A lute and a tiled column}
         years: [1987, 1987]
+        size: [143, 70]
         history: >-
           The lute on the back evokes the Andalusian music brought to Morocco by refugees from Spain. The first
           printing was a reddish brown that people confused with the hundred, so it was reissued in violet.
@@ -53,6 +54,7 @@ series:
         front: {subject: King Hassan II and his mosque in Casablanca, colors: [brown, red]}
         back: {subject: A fountain of the Hassan II Mosque}
         years: [1996, 1996]
+        size: [130, 68]
         history: >-
           The Hassan II Mosque, finished in 1993, stands partly over the Atlantic with a minaret 210 meters tall.
           It was paid for by a national subscription. One of its mosaic fountains fills the back.
@@ -64,6 +66,7 @@ series:
         front: {colors: [green]}
         back: {subject: Horsemen in a fantasia charge}
         years: [1987, 1987]
+        size: [148, 70]
         history: >-
           In the fantasia, or tbourida, a line of riders gallops abreast and fires its muskets as a single shot.
           The spectacle is the highlight of country festivals and makes this the liveliest note of the series.
@@ -75,6 +78,7 @@ series:
         front: {colors: [brown]}
         back: {subject: The Green March}
         years: [1987, 1987]
+        size: [153, 75]
         history: >-
           The back commemorates the Green March of 1975, when the king sent 350,000 civilians carrying flags and
           Korans into Spanish Sahara. The status of that territory has been in dispute ever since.
@@ -86,9 +90,68 @@ series:
         front: {colors: [blue]}
         back: {subject: 'A conch, coral and a sailing boat'}
         years: [1987, 1987]
+        size: [158, 75]
         history: >-
           Morocco's first 200 celebrates the sea, fitting for a country with both Atlantic and Mediterranean coasts.
           The mausoleum of the king's father, Mohammed V, appears on the front. Few were saved in new condition.
+  - id: ma-2002
+    name: Three kings series
+    years: [2002, 2005]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: dar-as-sikkah
+    serial: {masks: ['## ######', '######']}
+    front: {text: [بنك المغرب]}
+    back: {text: [BANK AL-MAGHRIB]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Mohammed VI.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      The first notes of Mohammed VI, who came to the throne in 1999, stress the continuity of a dynasty that has
+      ruled Morocco since the seventeenth century. On the higher values he is shown together with his father or
+      grandfather. The series accompanied a boom in budget flights to Marrakesh, so it is the one most often left
+      over from holidays of that time.
+    types:
+      - id: ma-2002-20
+        value: 20
+        words: [VINGT DIRHAMS, عشرون درهما]
+        pick: '68'
+        estimates: {VF: 3, UNC: 6}
+        front: {subject: Mohammed VI and the gate of Chellah, colors: [purple]}
+        back: {subject: The Kasbah of the Udayas}
+        years: [2005, 2005]
+        size: [140, 70]
+        history: >-
+          Both sides show Rabat. Chellah is a walled royal cemetery built over a Roman town, where storks nest on
+          the minaret, and the Kasbah of the Udayas guards the mouth of the river.
+      - id: ma-2002-50
+        value: 50
+        words: [CINQUANTE DIRHAMS, خمسون درهما]
+        pick: '69'
+        estimates: {VF: 6, UNC: 12}
+        front: {subject: Mohammed VI and a dam, colors: [green]}
+        back: {subject: Earthen fortified houses}
+        years: [2002, 2002]
+        size: [147, 70]
+        history: >-
+          A dam on the front recalls the royal policy of storing every possible drop of water for farming. The towers
+          of rammed earth on the back are typical of the oasis valleys south of the Atlas.
+      - id: ma-2002-100
+        value: 100
+        words: [CENT DIRHAMS, مائة درهم]
+        pick: '70'
+        estimates: {VF: 12, UNC: 22}
+        front: {subject: 'Mohammed VI, Hassan II and Mohammed V', colors: [brown]}
+        back: {subject: The Green March}
+        years: [2002, 2002]
+        size: [150, 78]
+        history: >-
+          Three generations of kings appear in a row: Mohammed V, who won independence from France, his son Hassan
+          II and the present monarch. The back again commemorates the march into Western Sahara in 1975.
   - id: ma-2012
     name: Mohammed VI series of 2012
     years: [2012, 2022]

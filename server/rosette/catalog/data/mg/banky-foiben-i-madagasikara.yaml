@@ -42,6 +42,7 @@ series:
         estimates: {UNC: 1}
         front: {subject: The Ambozontany cathedral in Fianarantsoa, colors: [blue]}
         back: {subject: A mantella frog}
+        size: [114, 60]
         history: >-
           The brick cathedral overlooks the old town of Fianarantsoa in the southern highlands. The tiny, brightly
           colored mantella on the back is poisonous, and evolved its warning colors independently of the dart frogs
@@ -53,6 +54,7 @@ series:
         estimates: {UNC: 1.2}
         front: {subject: A waterfall on Amber Mountain, colors: [green]}
         back: {subject: A coastal rock formation}
+        size: [119, 62]
         history: >-
           Amber Mountain is an island of rainforest in the dry far north, known for its waterfalls and for chameleons
           small enough to stand on a fingertip. The note is worth only a few cents.
@@ -63,6 +65,7 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: The royal hill of Ambohimanga, colors: [pink, purple]}
         back: {subject: The stone pinnacles of the tsingy}
+        size: [124, 64]
         history: >-
           Ambohimanga was the sacred seat of the Merina kings who united the island. The tsingy on the back are
           eroded rock spires, whose name is said to mean a place where one cannot walk barefoot.
@@ -73,6 +76,7 @@ series:
         estimates: {UNC: 2}
         front: {subject: The Kamoro bridge, colors: [purple, brown]}
         back: {subject: The rock called the Queen of Isalo}
+        size: [129, 66]
         history: >-
           The Kamoro suspension bridge carries the main road from the capital to the northwest coast. The sandstone
           figure on the back, weathered into the shape of a seated queen, is a landmark of Isalo National Park.
@@ -83,6 +87,7 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: A lemur, colors: [green, yellow]}
         back: {subject: A pitcher plant}
+        size: [134, 68]
         history: >-
           Lemurs live wild only on Madagascar and nearby islands, where around a hundred kinds have evolved. Their
           presence makes this the note of the series that visitors most often keep as a souvenir.

@@ -403,6 +403,49 @@ series:
         history: >-
           Nezahualcóyotl ruled Texcoco in the fifteenth century and is remembered as a poet and engineer. Xochipilli,
           god of flowers and song, sits on the back. Few were saved, since the note was worth some thirty dollars.
+  - id: mx-b
+    name: Family B, nuevos pesos
+    years: [1992, 1992]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: mxn-nuevo
+    tender: current
+    printer: banco-de-mexico
+    size: [157, 67]
+    serial: {masks: ['@ #######']}
+    front: {text: [BANCO DE MEXICO, NUEVOS PESOS, 31 JUL 1992]}
+    back: {text: [BANCO DE MEXICO]}
+    features:
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      To ease the removal of three zeros in January 1993, the bank first reissued its four highest notes with the
+      same portraits and colors, changing only the value. Old and new circulated side by side while shops displayed
+      both prices. This transitional family has a single date and was replaced within two years, so it is scarcer
+      than the old pesos that it copies.
+    types:
+      - id: mx-b-10
+        value: 10
+        words: [DIEZ NUEVOS PESOS]
+        pick: '95'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Lázaro Cárdenas and an oil refinery, text: [LAZARO CARDENAS], colors: [green, blue]}
+        back: {subject: The Coyolxauhqui stone}
+        history: >-
+          The 10,000 pesos became ten. Lázaro Cárdenas, who gave land to peasants and refuge to Spanish Republicans,
+          remains the most admired of Mexico's modern presidents, and this was his last appearance on a note.
+      - id: mx-b-20
+        value: 20
+        words: [VEINTE NUEVOS PESOS]
+        pick: '96'
+        estimates: {VF: 6, UNC: 25}
+        front: {subject: Andrés Quintana Roo and Tulum, text: [QUINTANA ROO], colors: [blue]}
+        back: {subject: Maya art from Bonampak and Yaxchilán}
+        history: >-
+          Quintana Roo presided over the congress that declared independence in 1813, and his wife Leona Vicario
+          financed the rebels. The clifftop temple of Tulum stands beside him, as it did on the 20,000 pesos.
   - id: mx-d
     name: Families D and D1
     years: [1994, 2009]

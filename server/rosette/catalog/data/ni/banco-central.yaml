@@ -13,6 +13,71 @@ history: >-
   The córdoba is named after the Spanish founder of Granada and León. War and hyperinflation in the 1980s led to
   hastily overprinted notes and two reforms, and the present unit dates from 1991.
 series:
+  - id: ni-1991
+    name: Centavo notes
+    years: [1991, 1991]
+    calendar: none
+    material: cotton
+    rarity: common
+    tender: withdrawn
+    printer: harrison
+    size: [120, 53]
+    serial: {masks: ['@ @ #######']}
+    front: {subject: Francisco Hernández de Córdoba, text: [BANCO CENTRAL DE NICARAGUA, CORDOBA]}
+    back: {subject: The coat of arms and a frangipani flower, text: [BANCO CENTRAL DE NICARAGUA]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      After inflation of over 10,000 percent, Nicaragua launched the gold córdoba at par with the dollar, exchanging
+      it for five million of the old. There was no money to mint coins, so small change was printed as these miniature
+      notes. They were unpopular and soon replaced, and the leftovers now turn up in almost every beginner's packet
+      of world paper money.
+    types:
+      - id: ni-1991-0.01
+        value: 0.01
+        words: [UN CENTAVO]
+        pick: '167'
+        estimates: {VF: 0.3, UNC: 1}
+        front: {colors: [purple]}
+        numeral: '1'
+        label: 1 Centavo
+        history: >-
+          One centavo was the equal of fifty thousand old córdobas, yet it could buy nothing at all. The portrait
+          is of the Spanish captain who founded Granada and León and was beheaded by his own governor.
+      - id: ni-1991-0.05
+        value: 0.05
+        words: [CINCO CENTAVOS]
+        pick: '168'
+        estimates: {VF: 0.3, UNC: 1}
+        front: {colors: [red, pink]}
+        numeral: '5'
+        label: 5 Centavos
+        history: >-
+          The flower on the back is the sacuanjoche, a frangipani that is Nicaragua's national emblem. A devaluation
+          in March 1991 cut the worth of this note from five American cents to one overnight.
+      - id: ni-1991-0.1
+        value: 0.1
+        words: [DIEZ CENTAVOS]
+        pick: '169'
+        estimates: {VF: 0.3, UNC: 1}
+        front: {colors: [olive, green]}
+        numeral: '10'
+        label: 10 Centavos
+        history: >-
+          The triangle in the national arms encloses five volcanoes, one for each member of the old Central American
+          federation. These slips were so small and flimsy that few survived more than some weeks in use.
+      - id: ni-1991-0.25
+        value: 0.25
+        words: [VEINTICINCO CENTAVOS]
+        pick: '170'
+        estimates: {VF: 0.3, UNC: 1}
+        front: {colors: [blue, gray]}
+        numeral: '25'
+        label: 25 Centavos
+        history: >-
+          The largest of the four miniature notes shares its design with the rest and differs only in color. Steel
+          coins took over in 1994, and collectors usually buy the set of four together.
   - id: ni-2014
     name: Polymer series of 2014
     years: [2014, null]

@@ -13,6 +13,50 @@ history: >-
   The Reserve Bank replaced the notes of six trading banks in 1934 and introduced the dollar in 1967. Native birds
   have appeared on its money from the start, and it still pays face value for every issue.
 series:
+  - id: nz-1940
+    name: Captain Cook pounds
+    years: [1940, 1967]
+    calendar: none
+    material: cotton
+    rarity: common
+    currency: pound
+    tender: exchangeable
+    printer: de-la-rue
+    serial: {masks: ['### ######', '## ######', '@ ## ######', '# @ ######']}
+    front: {subject: Captain James Cook, text: [THE RESERVE BANK OF NEW ZEALAND, CHIEF CASHIER, PROMISES TO PAY]}
+    back: {text: [NEW ZEALAND]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the head of the Māori king Tāwhiao.}
+      - {id: raised-print}
+      - {id: guilloche}
+    history: >-
+      The Reserve Bank's first permanent notes appeared in 1940, the centenary of the Treaty of Waitangi, and lasted
+      until decimal currency. Captain Cook replaced the Māori king Tāwhiao as the portrait, and the king moved to
+      the watermark. The notes have no dates, so they are sorted by the chief cashier's signature: Hanna, Wilson
+      or Fleming.
+    types:
+      - id: nz-1940-0.5
+        value: 0.5
+        words: [TEN SHILLINGS]
+        pick: '158'
+        estimates: {F: 9, XF: 35, UNC: 110}
+        front: {colors: [brown]}
+        back: {subject: A kiwi and the signing of the Treaty of Waitangi}
+        numeral: '10'
+        label: 10 Shillings
+        history: >-
+          The back shows Māori chiefs signing the treaty of 1840 with the British Crown, the country's founding
+          document, beside a kiwi. Ten shillings was the sum chosen to become one dollar in 1967.
+      - id: nz-1940-1
+        value: 1
+        words: [ONE POUND]
+        pick: '159'
+        estimates: {F: 8, XF: 28, UNC: 85}
+        front: {colors: [purple]}
+        back: {subject: Cook's ship Endeavour}
+        history: >-
+          The Endeavour, a converted coal ship, carried Cook around both main islands in 1769 and 1770 as he charted
+          them. The last printings, signed by Fleming and with a security thread, are the easiest to find.
   - id: nz-1967
     name: Queen and birds series
     years: [1967, 1992]
@@ -107,6 +151,50 @@ series:
         history: >-
           The plump kererū, or New Zealand pigeon, is the only common bird big enough to swallow and spread the
           seeds of trees such as the miro. Uncirculated twenties with the first portrait are hard to find.
+  - id: nz-1992
+    name: Paper series of 1992
+    years: [1992, 1999]
+    calendar: none
+    material: cotton
+    rarity: common
+    tender: current
+    printer: de-la-rue
+    serial: {masks: ['@@ ######']}
+    front: {text: [RESERVE BANK OF NEW ZEALAND, THIS NOTE IS LEGAL TENDER FOR, GOVERNOR]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Elizabeth II.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      New Zealand's first complete redesign since decimal currency followed wide public consultation and put notable
+      New Zealanders on the money. The notes were printed on paper for only seven years before the same designs
+      moved to polymer. They can be told from the later version by the absence of clear windows, and all of them
+      bear the signature of Governor Don Brash.
+    types:
+      - id: nz-1992-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '177'
+        estimates: {VF: 5, UNC: 14}
+        front: {subject: Edmund Hillary and Aoraki Mount Cook, text: [SIR EDMUND HILLARY], colors: [orange, brown]}
+        back: {subject: A yellow-eyed penguin, text: [HOIHO]}
+        size: [135, 66]
+        history: >-
+          Hillary was the first living New Zealander on a banknote. The small tractor beside him recalls the farm
+          machines that he drove to the South Pole in 1958, five years after climbing Everest.
+      - id: nz-1992-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '178'
+        estimates: {VF: 8, UNC: 22}
+        front: {subject: Kate Sheppard and a white camellia, text: [KATE SHEPPARD], colors: [blue]}
+        back: {subject: A pair of blue ducks, text: [WHIO]}
+        size: [140, 68]
+        years: [1993, 1999]
+        history: >-
+          Kate Sheppard's note appeared in 1993, the centenary of the vote that she won for women. The bank soon
+          strengthened its blue, because people were confusing the first printing with the green twenty.
   - id: nz-1999
     name: First polymer series
     years: [1999, 2014]

@@ -14,6 +14,56 @@ history: >-
   Peru's central bank issued the sol de oro until 1985 and the inti until hyperinflation destroyed it in 1991. The
   nuevo sol, simply the sol since 2015, has been among Latin America's most stable currencies.
 series:
+  - id: pe-1956
+    name: Seated Liberty soles
+    years: [1956, 1968]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: peh
+    tender: withdrawn
+    printer: de-la-rue
+    serial: {masks: ['@## ######', '@### ######', '@# ######']}
+    front: {subject: Liberty seated with a shield and staff, text: [BANCO CENTRAL DE RESERVA DEL PERU, PAGARA AL
+          PORTADOR, SOLES DE ORO]}
+    back: {subject: The coat of arms, text: [BANCO CENTRAL DE RESERVA DEL PERU]}
+    features:
+      - {id: raised-print}
+      - {id: engraving, side: front, at: [0.5, 0.5]}
+      - {id: guilloche}
+    history: >-
+      For decades Peru's notes all looked alike, with the seated figure of Liberty from its silver coins on the
+      front and the national arms on the back. The arms show a vicuña, a cinchona tree and a horn spilling gold,
+      for the country's animal, plant and mineral wealth. These were years of export-led growth that ended with
+      a sharp devaluation in 1967.
+    types:
+      - id: pe-1956-5
+        value: 5
+        words: [CINCO SOLES DE ORO]
+        pick: '83'
+        estimates: {F: 1, XF: 2, UNC: 6}
+        front: {colors: [green]}
+        history: >-
+          The green five was the smallest note of the series and bought a simple lunch in Lima. It carries a full
+          date, and collectors can assemble a run of them from the 1960s at little cost.
+      - id: pe-1956-10
+        value: 10
+        words: [DIEZ SOLES DE ORO]
+        pick: '84'
+        estimates: {F: 1, XF: 2.5, UNC: 7}
+        front: {colors: [orange]}
+        history: >-
+          Peruvians called ten soles a libra, remembering the gold pound that it had replaced in 1930. The orange
+          note was supplied at different times by printers in London, Munich and New York, with small differences.
+      - id: pe-1956-50
+        value: 50
+        words: [CINCUENTA SOLES DE ORO]
+        pick: '85'
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {colors: [blue]}
+        history: >-
+          Fifty soles was worth nearly two dollars until the devaluation of 1967. The blue color was kept when Túpac
+          Amaru replaced Liberty the next year, so that people who could not read would still know the note.
   - id: pe-1968
     name: Soles de oro
     years: [1968, 1985]

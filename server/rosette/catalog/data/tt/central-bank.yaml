@@ -77,3 +77,65 @@ series:
         history: >-
           Trinidad is often called the land of the hummingbird. The steelpan on the back was invented in Port of
           Spain, where young men hammered tuned notes into oil drums, and is now the national instrument.
+  - id: tt-2020
+    name: Polymer series
+    years: [2019, null]
+    calendar: gregorian
+    material: polymer
+    rarity: common
+    tender: current
+    printer: de-la-rue
+    size: [156, 66]
+    serial: {masks: ['@@ ######']}
+    front: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO, THIS NOTE IS LEGAL TENDER FOR]}
+    back: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO]}
+    features:
+      - {id: clear-window}
+      - {id: tactile-marks, side: front}
+      - {id: raised-print, side: front}
+      - {id: uv-ink}
+    history: >-
+      In December 2019 the government gave people about three weeks to swap their paper hundreds for polymer ones,
+      hoping to expose criminal hoards. The lower values followed in 2020 and 2021. They keep the familiar birds
+      and colors, with the national flag added, a clear window and a different pattern of raised dots on each value
+      for blind users.
+    types:
+      - id: tt-2020-1
+        value: 1
+        words: [ONE DOLLAR]
+        estimates: {UNC: 1.5}
+        front: {subject: A scarlet ibis, colors: [red]}
+        back: {subject: The financial complex and the energy industry}
+        years: [2020, null]
+        history: >-
+          The scarlet ibis survived the change to plastic on a note worth about fifteen American cents. Oil and
+          natural gas, represented on the back, have made these islands one of the richest countries in the Caribbean.
+      - id: tt-2020-5
+        value: 5
+        words: [FIVE DOLLARS]
+        estimates: {UNC: 2.5}
+        front: {subject: A motmot, colors: [green]}
+        back: {subject: The financial complex and a market scene}
+        years: [2020, null]
+        history: >-
+          The Trinidad motmot was recognized as a species of its own only recently, and lives nowhere but these
+          two islands. It nests in tunnels that it digs in earth banks along forest roads.
+      - id: tt-2020-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        estimates: {UNC: 6}
+        front: {subject: A hummingbird, colors: [purple]}
+        back: {subject: The financial complex and steelpans}
+        years: [2020, null]
+        history: >-
+          Nearly twenty kinds of hummingbird have been recorded on the islands, and the bird appears on the national
+          arms. The steelpans on the back are played by orchestras of a hundred or more at Carnival.
+      - id: tt-2020-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        estimates: {UNC: 24}
+        front: {subject: A greater bird of paradise, colors: [blue]}
+        back: {subject: The financial complex and an offshore platform}
+        history: >-
+          The bird of paradise is not a native. A British newspaper owner released a flock from New Guinea on Little
+          Tobago in 1909 to save them from the feather trade, and they survived there for decades.

@@ -14,6 +14,75 @@ history: >-
   Uruguay's central bank took over note issue from the Banco de la República in 1967. Three zeros were removed in
   1975, creating the nuevo peso, and three more in 1993, creating the peso uruguayo.
 series:
+  - id: uy-1967
+    name: Artigas pesos
+    years: [1967, 1974]
+    calendar: none
+    material: cotton
+    rarity: common
+    currency: old-peso
+    tender: withdrawn
+    printer: de-la-rue
+    size: [155, 69]
+    serial: {masks: ['########', '#######']}
+    front: {subject: José Artigas, text: [BANCO CENTRAL DEL URUGUAY, REPUBLICA ORIENTAL DEL URUGUAY, MONEDA NACIONAL]}
+    back: {text: [BANCO CENTRAL DEL URUGUAY]}
+    features:
+      - {id: raised-print}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      The new central bank's first notes all show José Artigas, the gaucho general who fought Spain, Portugal and
+      Buenos Aires and died in exile in Paraguay. Uruguay had been called the Switzerland of America, but prices
+      more than doubled in 1967 alone, and unrest led to a dictatorship in 1973. Two years later a thousand pesos
+      became one nuevo peso.
+    types:
+      - id: uy-1967-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        pick: '46'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [blue]}
+        back: {subject: The Thirty-Three patriots}
+        history: >-
+          The back shows the Thirty-Three Orientals, the band of exiles who crossed the Uruguay River in 1825 and
+          swore to free their country from Brazil. Large stocks of this note were never used.
+      - id: uy-1967-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '47'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [red]}
+        back: {subject: A meeting of the independence era}
+        history: >-
+          Artigas told the congress of 1813 that his authority came from the delegates and ceased in their presence,
+          words that every Uruguayan child learns. The red hundred is among the commonest notes of the country.
+      - id: uy-1967-500
+        value: 500
+        words: [QUINIENTOS PESOS]
+        pick: '48'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [green, blue]}
+        back: {subject: A hydroelectric dam}
+        varieties:
+          - {name: Plain, pick: '48'}
+          - {name: Overprinted 0.50 nuevos pesos, pick: '54'}
+        history: >-
+          Uruguay has no coal or oil, and dams on the Río Negro have long supplied much of its power. In 1975 this
+          note was overprinted with a round stamp that turned it into half a nuevo peso.
+      - id: uy-1967-1000
+        value: 1000
+        words: [MIL PESOS]
+        pick: '49'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {colors: [purple, blue]}
+        back: {subject: The Legislative Palace}
+        varieties:
+          - {name: Plain, pick: '49'}
+          - {name: Overprinted 1 nuevo peso, pick: '55'}
+        history: >-
+          The marble Legislative Palace in Montevideo was opened in 1925 as a monument to Uruguayan democracy. The
+          military shut it in 1973, while this note that pictures it was still in everyday use.
   - id: uy-1994
     name: Pesos uruguayos
     years: [1994, null]

@@ -155,6 +155,84 @@ series:
         history: >-
           The first thousand arrived in 1991, shortly before two failed coups and a banking collapse. The back reproduces
           Martín Tovar y Tovar's painting of the delegates who declared independence on 5 July 1811.
+  - id: ve-1998
+    name: Last old bolívares
+    years: [1998, 2006]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: veb
+    tender: withdrawn
+    printer: venezuela-contractors
+    size: [156, 69]
+    serial: {masks: ['@ ########']}
+    front: {text: [BANCO CENTRAL DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]}
+    back: {text: [BANCO CENTRAL DE VENEZUELA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      This family was designed in 1998, the year Hugo Chávez was first elected, as Venezuela prepared to print its
+      own money at Maracay. Later printings add the word Bolivariana to the name of the republic, following the
+      constitution of 1999. With values reaching 50,000, it was replaced in 2008 by the bolívar fuerte at a thousand
+      to one.
+    types:
+      - id: ve-1998-1000
+        value: 1000
+        words: [MIL BOLÍVARES]
+        pick: '79'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Simón Bolívar, colors: [purple, pink]}
+        back: {subject: 'The National Pantheon, orchids and mountains'}
+        years: [1998, 1998]
+        history: >-
+          The National Pantheon in Caracas was a parish church until it was turned into a resting place for Bolívar
+          and other heroes in the 1870s. This thousand has a single date and soon gave way to a coin.
+      - id: ve-1998-2000
+        value: 2000
+        words: [DOS MIL BOLÍVARES]
+        pick: '80'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Andrés Bello, text: [ANDRÉS BELLO], colors: [olive, green]}
+        back: {subject: Pico Bolívar and frailejón plants}
+        years: [1998, 1998]
+        history: >-
+          The scholar Andrés Bello is paired with Venezuela's highest peak, whose last glaciers have since melted.
+          The woolly frailejones in the foreground grow only in the high moorlands of the northern Andes.
+      - id: ve-1998-5000
+        value: 5000
+        words: [CINCO MIL BOLÍVARES]
+        pick: '84'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Francisco de Miranda, text: [FRANCISCO DE MIRANDA], colors: [blue, green]}
+        back: {subject: Angelfish and the Guri Dam}
+        years: [2000, 2004]
+        history: >-
+          The Guri Dam on the Caroní River supplies most of Venezuela's electricity, and failures on its power lines
+          have blacked out the entire country. Miranda, forerunner of independence, appears on the front.
+      - id: ve-1998-10000
+        value: 10000
+        words: [DIEZ MIL BOLÍVARES]
+        pick: '85'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Antonio José de Sucre, text: [SUCRE], colors: [brown]}
+        back: {subject: The Supreme Court building}
+        years: [2000, 2006]
+        history: >-
+          Sucre, born in Cumaná, has a capital city, a Venezuelan state and Ecuador's former currency named after
+          him. His note was worth about fifteen dollars in 2000 and became ten strong bolívares in 2008.
+      - id: ve-1998-20000
+        value: 20000
+        words: [VEINTE MIL BOLÍVARES]
+        pick: '86'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Simón Rodríguez, text: [SIMÓN RODRÍGUEZ], colors: [green]}
+        back: {subject: A macaw and Angel Falls}
+        history: >-
+          Angel Falls, the highest waterfall in the world, drops nearly a kilometer from the flat top of Auyán-tepui.
+          Together with the macaw, it makes this the most attractive and collected note of the family.
   - id: ve-2007
     name: Bolívar fuerte
     years: [2007, 2017]

@@ -95,6 +95,7 @@ series:
         front: {colors: [purple]}
         back: {subject: The Freedom Statue in Lusaka}
         years: [1986, 1988]
+        size: [153, 75]
         history: >-
           The statue of a man breaking his chains was unveiled for the tenth anniversary of independence. It first
           appeared on the money here and has been on the back of nearly every Zambian note since.
@@ -114,6 +115,7 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: microprint}
+    size: [140, 70]
     history: >-
       After Kaunda's defeat in 1991, the new government decided that no president should appear on the money again.
       The fish eagle took his place, with a different native tree on each front and an animal beside the Freedom
@@ -190,3 +192,56 @@ series:
         history: >-
           The aardvark, a nocturnal digger of termite mounds, is rarely seen either in the wild or on banknotes.
           This polymer thousand became a one-kwacha coin when three zeros were dropped in 2013.
+  - id: zm-2012
+    name: Rebased kwacha
+    years: [2012, 2024]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: exchangeable
+    printer: giesecke-devrient-and-oberthur
+    size: [145, 70]
+    serial: {masks: ['@@ ## #######']}
+    front: {subject: A fish eagle and a tree, text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]}
+    back: {text: [BANK OF ZAMBIA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the head of a fish eagle.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      Zambia removed three zeros on 1 January 2013, at the height of a copper boom, and kept the familiar pictures
+      so that people could match new notes to old. The fish eagle and a native tree fill each front, and the Freedom
+      Statue stands on every back. A completely new family, the Heritage series, began to replace them in March
+      2025.
+    types:
+      - id: zm-2012-2
+        value: 2
+        words: [TWO KWACHA]
+        pick: '49'
+        estimates: {UNC: 1.5}
+        front: {colors: [gray, green]}
+        back: {subject: A roan antelope and market traders}
+        history: >-
+          The two was a new value, created for the reform. It shows a roan antelope, one of the largest in Africa,
+          and women trading at a market. Printings from 2015 add raised lines for blind users.
+      - id: zm-2012-5
+        value: 5
+        words: [FIVE KWACHA]
+        pick: '50'
+        estimates: {UNC: 2}
+        front: {colors: [purple]}
+        back: {subject: A lion and a cassava plant}
+        history: >-
+          The lion and the cassava plant were carried over from the old 5,000 kwacha. Cassava resists drought far
+          better than maize and is the staple food of the country's northern provinces.
+      - id: zm-2012-10
+        value: 10
+        words: [TEN KWACHA]
+        pick: '51'
+        estimates: {UNC: 2.5}
+        front: {colors: [green]}
+        back: {subject: A porcupine and farmers at harvest}
+        history: >-
+          A porcupine, seldom seen on money, shares the back with farmers bringing in a crop. The note was worth
+          nearly two American dollars at the reform and lost three quarters of that within a decade.

@@ -169,3 +169,62 @@ series:
         history: >-
           The opposition prime minister declared this note illegal, and traders refused it. When Mobutu paid the
           army with it in January 1993, soldiers rioted and hundreds of people died, among them the French ambassador.
+  - id: zr-1993
+    name: New zaïre
+    years: [1993, 1996]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: zrn
+    tender: withdrawn
+    printer: giesecke-devrient-and-kinshasa
+    serial: {masks: ['@ ####### @']}
+    front: {subject: Mobutu Sese Seko and a leopard, text: [BANQUE DU ZAÏRE, LE GOUVERNEUR]}
+    back: {text: [BANQUE DU ZAÏRE]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      In October 1993 one new zaïre replaced three million old ones, an awkward rate that nobody could calculate.
+      The diamond provinces of Kasai refused the new money and went on using the old for five years. Everywhere
+      else inflation approached 10,000 percent, made worse by duplicate notes printed for Mobutu's associates, and
+      the currency vanished with his regime.
+    types:
+      - id: zr-1993-0.01
+        value: 0.01
+        words: [UN NOUVEAU LIKUTA]
+        pick: '47'
+        estimates: {VF: 0.5, UNC: 2}
+        front: {colors: [brown]}
+        back: {subject: The independence monument in Kinshasa}
+        years: [1993, 1993]
+        numeral: '1'
+        label: 1 New Likuta
+        printer: giesecke-devrient
+        history: >-
+          The likuta, plural makuta, was a hundredth of a zaïre and took its name from an old currency of woven
+          raffia cloth. This smallest note of the reform was worthless almost before it had been unpacked.
+      - id: zr-1993-1
+        value: 1
+        words: [UN NOUVEAU ZAÏRE]
+        pick: '52'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {colors: [purple]}
+        back: {subject: The Banque du Zaïre building}
+        years: [1993, 1993]
+        printer: giesecke-devrient
+        history: >-
+          One new zaïre was officially worth a third of an American dollar on its first day. Within four years a
+          dollar cost well over a hundred thousand, and rebels were marching on Kinshasa.
+      - id: zr-1993-5
+        value: 5
+        words: [CINQ NOUVEAUX ZAÏRES]
+        pick: '53'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {colors: [brown]}
+        back: {subject: The domed Palace of the Nation}
+        years: [1993, 1993]
+        printer: giesecke-devrient
+        history: >-
+          To save time, the five took over a design from the old currency with a new value. Mobutu had by then withdrawn
+          from the capital shown on the back to his palace in the northern forest.

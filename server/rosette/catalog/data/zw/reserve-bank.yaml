@@ -546,66 +546,6 @@ series:
         history: >-
           The last and largest of the ordinary bearer cheques was worth about two American dollars on release. Ten
           weeks later a second redenomination turned it into five cents of the third dollar.
-  - id: zw-agro
-    name: Special agro-cheques
-    years: [2008, 2008]
-    calendar: gregorian
-    material: cotton
-    rarity: common
-    currency: zwn
-    tender: withdrawn
-    printer: fidelity-printers
-    serial: {masks: ['@@ #######']}
-    front: {subject: Giraffes and the Reserve Bank's seal, text: [RESERVE BANK OF ZIMBABWE, SPECIAL AGRO-CHEQUE,
-        Pay the bearer on demand, on or before 31st December 2008]}
-    back: {subject: Grain silos and giraffes}
-    features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird.}
-      - {id: guilloche}
-      - {id: underprint}
-    size: [148, 74]
-    history: >-
-      Agro-cheques were introduced in May 2008 to pay farmers for their harvest, since ordinary cheques would have
-      filled a truck. Prices rose so fast that everyone was soon using them. All four values share a design of giraffes
-      and grain silos, at a time when the real silos stood nearly empty. Official annual inflation reached 231 million
-      percent that July.
-    types:
-      - id: zw-agro-5000000000
-        value: 5000000000
-        words: [FIVE BILLION DOLLARS]
-        pick: '61'
-        estimates: {VF: 3, UNC: 10}
-        front: {colors: [purple]}
-        history: >-
-          The smallest agro-cheque was Zimbabwe's first money counted in billions. It was ten times the largest
-          bearer cheque, issued in the same month, and became fifty cents when ten zeros were dropped in August.
-      - id: zw-agro-25000000000
-        value: 25000000000
-        words: [TWENTY FIVE BILLION DOLLARS]
-        pick: '62'
-        estimates: {VF: 3, UNC: 10}
-        front: {colors: [green]}
-        history: >-
-          Twenty-five billion is a value that no other country has put on paper. Farmers who were paid with it had
-          to spend it the same day, since a week's delay could halve what it bought.
-      - id: zw-agro-50000000000
-        value: 50000000000
-        words: [FIFTY BILLION DOLLARS]
-        pick: '63'
-        estimates: {VF: 3, UNC: 12}
-        front: {colors: [brown, orange]}
-        history: >-
-          For two months this was the largest denomination in the land. It is often confused with the fifty billion
-          of the third dollar, which shows the balancing rocks and was worth ten billion times as much.
-      - id: zw-agro-100000000000
-        value: 100000000000
-        words: [ONE HUNDRED BILLION DOLLARS]
-        pick: '64'
-        estimates: {VF: 5, UNC: 18}
-        front: {colors: [blue]}
-        history: >-
-          Famously worth about three eggs when it came out in July 2008, the hundred billion made headlines worldwide.
-          It closed the second dollar and is the most sought-after of the four agro-cheques.
   - id: zw-2007
     name: Third dollar
     years: [2007, 2008]
@@ -967,6 +907,66 @@ series:
           Its fourteen zeros are the most ever printed in full on a circulating note. Worthless within weeks, it
           has become a famous collectible and is widely faked, including as gold foil souvenirs. Claims that it
           will be revalued are a scam.
+  - id: zw-agro
+    name: Special agro-cheques
+    years: [2008, 2008]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    currency: zwn
+    tender: withdrawn
+    printer: fidelity-printers
+    serial: {masks: ['@@ #######']}
+    front: {subject: Giraffes and the Reserve Bank's seal, text: [RESERVE BANK OF ZIMBABWE, SPECIAL AGRO-CHEQUE,
+        Pay the bearer on demand, on or before 31st December 2008]}
+    back: {subject: Grain silos and giraffes}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird.}
+      - {id: guilloche}
+      - {id: underprint}
+    size: [148, 74]
+    history: >-
+      Agro-cheques were introduced in May 2008 to pay farmers for their harvest, since ordinary cheques would have
+      filled a truck. Prices rose so fast that everyone was soon using them. All four values share a design of giraffes
+      and grain silos, at a time when the real silos stood nearly empty. Official annual inflation reached 231 million
+      percent that July.
+    types:
+      - id: zw-agro-5000000000
+        value: 5000000000
+        words: [FIVE BILLION DOLLARS]
+        pick: '61'
+        estimates: {VF: 3, UNC: 10}
+        front: {colors: [purple]}
+        history: >-
+          The smallest agro-cheque was Zimbabwe's first money counted in billions. It was ten times the largest
+          bearer cheque, issued in the same month, and became fifty cents when ten zeros were dropped in August.
+      - id: zw-agro-25000000000
+        value: 25000000000
+        words: [TWENTY FIVE BILLION DOLLARS]
+        pick: '62'
+        estimates: {VF: 3, UNC: 10}
+        front: {colors: [green]}
+        history: >-
+          Twenty-five billion is a value that no other country has put on paper. Farmers who were paid with it had
+          to spend it the same day, since a week's delay could halve what it bought.
+      - id: zw-agro-50000000000
+        value: 50000000000
+        words: [FIFTY BILLION DOLLARS]
+        pick: '63'
+        estimates: {VF: 3, UNC: 12}
+        front: {colors: [brown, orange]}
+        history: >-
+          For two months this was the largest denomination in the land. It is often confused with the fifty billion
+          of the third dollar, which shows the balancing rocks and was worth ten billion times as much.
+      - id: zw-agro-100000000000
+        value: 100000000000
+        words: [ONE HUNDRED BILLION DOLLARS]
+        pick: '64'
+        estimates: {VF: 5, UNC: 18}
+        front: {colors: [blue]}
+        history: >-
+          Famously worth about three eggs when it came out in July 2008, the hundred billion made headlines worldwide.
+          It closed the second dollar and is the most sought-after of the four agro-cheques.
   - id: zw-2009
     name: Fourth dollar
     years: [2009, 2009]
