@@ -136,7 +136,7 @@ series:
         years: [1918, 1922]
         size: [192, 128]
         estimates: {F: 2, XF: 6, UNC: 16}
-        front: {subject: A young woman with flowers, text: ['WIEN, 2. NOVEMBER 1918'], colors: [purple]}
+        front: {subject: A woman's portrait and the arms, text: ['WIEN, 2. NOVEMBER 1918'], colors: [purple]}
         back: {subject: A woman's portrait in ornaments}
         history: The empire's highest note is dated the day before its army signed the armistice. It served the republic through
           the inflation that followed, and in 1925 was exchanged for exactly one schilling.

@@ -83,3 +83,53 @@ series:
         back: {subject: A map of Azerbaijan and carpet patterns}
         history: The theme is Karabakh, the region over which Azerbaijan and Armenia fought for three decades. Old weapons
           appear with the khari bulbul, an orchid of that area which Azerbaijanis treat as its emblem.
+  - id: az-1993
+    name: First manat
+    years: [1993, 2001]
+    calendar: none
+    tender: withdrawn
+    rarity: common
+    material: paper
+    size: [125, 63]
+    currency: azm
+    front: {text: [AZƏRBAYCAN MİLLİ BANKI]}
+    back: {text: [AZƏRBAYCAN MİLLİ BANKI]}
+    serial: {masks: ['@@ ########', '@# ########']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+    history: Azerbaijan's first manat was introduced in 1992 at ten Soviet rubles, and became the sole currency in 1994, amid
+      war over Karabakh and inflation of more than a thousand percent. The notes were among the first official documents in
+      the new Latin alphabet. Most are undated and show medieval monuments. They were replaced in 2006 at five thousand to
+      one.
+    types:
+      - id: az-1993-1
+        value: 1
+        words: [BİR MANAT]
+        pick: '14'
+        years: [1993, 1993]
+        estimates: {F: 0.5, XF: 1.5, UNC: 3}
+        front: {subject: The Maiden Tower in Baku, colors: [blue, yellow]}
+        back: {subject: The value in ornaments}
+        history: The Maiden Tower, a massive stone cylinder with a buttress, has stood by the Caspian shore since at least
+          the twelfth century. Nobody is sure what it was for. The note was soon too small in value to use.
+      - id: az-1993-5
+        value: 5
+        words: [BEŞ MANAT]
+        pick: '15'
+        years: [1993, 1993]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {subject: The Maiden Tower in Baku, colors: [brown, purple]}
+        back: {subject: The value in ornaments}
+        history: Baku's most famous landmark appears on all the low values, with only the color changed. The serial's prefix
+          is written as a fraction on the first printings, a detail that specialists look for.
+      - id: az-1993-500
+        value: 500
+        words: [BEŞ YÜZ MANAT]
+        pick: '19'
+        years: [1993, 1999]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The poet Nizami, text: [NİZAMİ GƏNCƏVİ], colors: [brown, blue]}
+        back: {subject: The value in ornaments}
+        history: Nizami of Ganja wrote the great Persian romances of the twelfth century, including Layla and Majnun. The
+          note was known simply as a nizami, and became ten qəpik in the new currency.

@@ -18,6 +18,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     rarity: common
+    printer: cetis
     material: paper
     front: {text: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ, 1. JULI 1992]}
     back: {text: [REPUBLIKA BOSNA I HERCEGOVINA]}

@@ -265,3 +265,61 @@ series:
         back: {subject: Women harvesting tobacco}
         history: Tobacco, shown being picked on the back, was Bulgaria's most valuable export. This was the highest value
           to circulate, since a note of 500 leva was printed but never released.
+  - id: bg-1991
+    name: Transition-era leva
+    years: [1991, 1997]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: cotton
+    currency: bgl
+    front: {text: [БЪЛГАРСКА НАРОДНА БАНКА]}
+    serial: {masks: ['[А-Я][А-Я] #######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: After the fall of communism, Bulgaria replaced party heroes and factories with artists, builders and figures
+      from its medieval past. The notes were handsome but the economy was not. A wave of bank failures led to hyperinflation
+      in early 1997, when monthly wages fell to a few dollars. In 1999 a thousand of these leva became one new lev.
+    types:
+      - id: bg-1991-20
+        value: 20
+        words: [ДВАДЕСЕТ ЛЕВА]
+        pick: '100'
+        years: [1991, 1991]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: 'Desislava, from a fresco at Boyana', colors: [blue, green]}
+        back: {subject: The Boyana Church}
+        history: The noblewoman Desislava was painted in 1259 on the wall of the little Boyana Church near Sofia, in a lifelike
+          style that anticipates the Renaissance. Hers was the first Bulgarian note without communist emblems.
+      - id: bg-1991-50
+        value: 50
+        words: [ПЕТДЕСЕТ ЛЕВА]
+        pick: '101'
+        years: [1992, 1992]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: Hristo G. Danov, colors: [purple]}
+        back: {subject: A printing press}
+        history: Hristo Danov founded Bulgarian book publishing while the country was still under Ottoman rule, selling schoolbooks
+          from town to town. The old press on the back makes the note a favorite with collectors of printing history.
+      - id: bg-1991-100
+        value: 100
+        words: [СТО ЛЕВА]
+        pick: '102'
+        years: [1991, 1993]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: Zahari Zograf, colors: [brown, red]}
+        back: {subject: His fresco of the Wheel of Life}
+        history: Zahari Zograf painted the walls of Bulgaria's great monasteries in the nineteenth century, and boldly included
+          his own portrait. His Wheel of Life, showing the rise and fall of human fortunes, proved an apt choice.
+      - id: bg-1991-200
+        value: 200
+        words: [ДВЕСТА ЛЕВА]
+        pick: '103'
+        years: [1992, 1992]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Ivan Vazov, colors: [brown, orange]}
+        back: {subject: A lyre and lines of his verse}
+        history: Ivan Vazov wrote Under the Yoke, the national novel of the rising against the Ottomans. Worth about eight
+          dollars when it appeared, his note would not pay for a tram ticket five years later.

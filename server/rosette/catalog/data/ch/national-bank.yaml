@@ -263,3 +263,44 @@ series:
         back: {subject: The church of Sant'Ivo alla Sapienza}
         history: Born beside Lake Lugano, Borromini became the most daring architect of baroque Rome. The back shows the spiral
           lantern and floor plan of Sant'Ivo. This note opened the series in 1976.
+  - id: ch-5
+    name: Fifth series
+    years: [1954, 1977]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: orell-fussli
+    material: paper
+    front: {text: [SCHWEIZERISCHE NATIONALBANK, BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+    serial: {masks: ['##@ ######', '#@ ######'], side: back}
+    features:
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+      - {id: colored-fibers}
+    history: Switzerland's fifth series came out in 1956 and 1957, and was the first in which the portrait and the picture
+      on the back formed a single theme. It also introduced a ten-franc note. These were the francs of the postwar boom, when
+      Swiss banks became a byword for safety. They were recalled in 1980 and, unlike later series, lost all exchange value
+      in 2000.
+    types:
+      - id: ch-5-10
+        value: 10
+        words: [ZEHN FRANKEN, DIX FRANCS, DIECI FRANCHI]
+        pick: '45'
+        years: [1955, 1977]
+        size: [137, 75]
+        estimates: {F: 3, XF: 8, UNC: 18}
+        front: {subject: Gottfried Keller, colors: [red, brown]}
+        back: {subject: Avens flowers}
+        history: Gottfried Keller, author of the novel Green Henry, was also chief clerk of the canton of Zurich. The wild
+          flowers on the back are drawn with botanical care. This is the old Swiss note that tourists most often kept.
+      - id: ch-5-20
+        value: 20
+        words: [ZWANZIG FRANKEN, VINGT FRANCS, VENTI FRANCHI]
+        pick: '46'
+        years: [1954, 1976]
+        size: [155, 85]
+        estimates: {F: 6, XF: 15, UNC: 32}
+        front: {subject: General Guillaume-Henri Dufour, colors: [blue]}
+        back: {subject: A silver thistle}
+        history: General Dufour won the brief civil war of 1847 with very few casualties, mapped the whole country and helped
+          to found the Red Cross. The silver thistle of the Alpine pastures fills the back.

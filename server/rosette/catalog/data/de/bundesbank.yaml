@@ -232,3 +232,46 @@ series:
           - {year: 1980, pick: '34'}
         history: Sebastian Münster wrote a best-selling description of the world in 1544, and is shown as Christoph Amberger
           painted him. The blue hundred with its eagle was trusted as savings far beyond Germany, above all in the Balkans.
+  - id: de-1948
+    name: Currency reform notes
+    years: [1948, 1949]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: american-bank-note
+    material: paper
+    front: {text: [BANKNOTE, SERIE 1948]}
+    features:
+      - {id: engraving}
+      - {id: guilloche}
+    history: The first Deutsche Marks were printed secretly in the United States and shipped to Frankfurt in thousands of
+      crates. On 20 June 1948 each West German received forty of them, and goods reappeared in the shops overnight. The notes
+      look American and name no bank or country. The reform prompted the Soviet blockade of Berlin, and is remembered as the
+      start of the economic miracle.
+    types:
+      - id: de-1948-1
+        value: 1
+        words: [EINE DEUTSCHE MARK]
+        pick: '2'
+        years: [1948, 1948]
+        size: [112, 67]
+        estimates: {F: 5, XF: 20, UNC: 55}
+        front: {subject: The value in an ornate frame, colors: [blue, green]}
+        back: {subject: The value in ornaments}
+        printer: forbes
+        features:
+          - {id: underprint}
+        history: This small note stood in for a coin until the new federal republic could mint one in 1950. Examples stamped
+          or perforated with a B were issued in West Berlin and are worth more.
+      - id: de-1948-10
+        value: 10
+        words: [ZEHN DEUTSCHE MARK]
+        pick: '5'
+        years: [1948, 1948]
+        size: [141, 67]
+        estimates: {F: 20, XF: 70, UNC: 180}
+        front: {subject: Allegorical figures, colors: [blue]}
+        back: {subject: The value in ornaments}
+        rarity: scarce
+        history: The allegorical group was taken from the stock of engravings that the printer kept for American share certificates.
+          Notes like this made up the first forty marks that families queued for, and few could afford to save one.

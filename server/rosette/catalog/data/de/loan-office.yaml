@@ -91,9 +91,9 @@ series:
         years: [1914, 1918]
         size: [140, 90]
         estimates: {F: 1.5, XF: 5, UNC: 16}
-        front: {subject: Heads of Minerva and Mercury, text: [Darlehenskassenschein, 'Berlin, den 5. August 1914'], colors: [
+        front: {subject: The value and the imperial arms, text: [Darlehenskassenschein, 'Berlin, den 5. August 1914'], colors: [
             brown, purple]}
-        back: {subject: Two imperial eagles}
+        back: {subject: Heads of Minerva and Mercury}
         history: Minerva and Mercury, for the arts and for trade, decorate a note that took the place of the twenty-mark gold
           piece. Citizens were urged to hand in their gold for paper like this as a patriotic duty.
       - id: de-loan-20-1918

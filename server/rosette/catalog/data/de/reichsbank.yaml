@@ -476,7 +476,7 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: Albrecht Thaer, text: ['Berlin, den 22. Januar 1929', Ausgegeben auf Grund des Bankgesetzes vom 30.
               August 1924], colors: [green]}
-        back: {subject: 'A farm woman with a sickle, between children'}
+        back: {subject: 'A farm woman, between allegorical figures'}
         features:
           - {id: watermark}
         history: Albrecht Thaer, a physician who founded scientific agriculture in Germany, represents farming. Although dated
@@ -490,7 +490,7 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: Werner von Siemens, text: ['Berlin, den 22. Januar 1929', Ausgegeben auf Grund des Bankgesetzes vom
               30. August 1924], colors: [brown]}
-        back: {subject: 'A worker with a hammer, between children'}
+        back: {subject: 'A worker, between allegorical figures'}
         features:
           - {id: watermark}
         history: Werner von Siemens, pioneer of the telegraph and dynamo, stands for industry, and a workman with a hammer
@@ -517,7 +517,7 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: David Hansemann, text: ['Berlin, den 30. März 1933', Ausgegeben auf Grund des Bankgesetzes vom 30.
               August 1924], colors: [green]}
-        back: {subject: 'Mercury, between children'}
+        back: {subject: 'Mercury, between allegorical figures'}
         features:
           - {id: watermark}
         history: David Hansemann, a Rhineland merchant, banker and liberal minister of 1848, represents commerce, with Mercury

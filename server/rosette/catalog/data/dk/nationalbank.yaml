@@ -17,6 +17,7 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
+    printer: nationalbank-and-oberthur
     material: cotton
     front: {text: [DANMARKS NATIONALBANK]}
     back: {text: [DANMARKS NATIONALBANK]}

@@ -17,6 +17,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     rarity: common
+    printer: estonia-contractors
     material: cotton
     size: [140, 69]
     front: {text: [EESTI PANK]}

@@ -117,3 +117,33 @@ series:
         back: {subject: Glamis Castle, text: [GLAMIS CASTLE]}
         history: Glamis Castle was the childhood home of Queen Elizabeth the Queen Mother, and is linked by Shakespeare with
           Macbeth. Collectors follow the note through a long run of dates and chief executives' signatures.
+  - id: gb-rbs-nicklaus
+    name: Jack Nicklaus commemorative
+    years: [2005, 2005]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: de-la-rue
+    material: cotton
+    size: [135, 70]
+    commemorative: true
+    front: {text: [The Royal Bank of Scotland plc, PROMISE TO PAY THE BEARER ON DEMAND]}
+    serial: {masks: ['JWN #######']}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Lord Ilay.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: The Royal Bank of Scotland pioneered commemorative notes in Britain, beginning in 1992, and has marked anniversaries
+      of writers, inventors and institutions by changing the back of a regular design. As a long-standing patron of the Open
+      Championship it has turned to golf more than once. Such notes were issued at face value, and most went straight into
+      frames and albums.
+    types:
+      - id: gb-rbs-nicklaus-5
+        value: 5
+        words: [FIVE POUNDS STERLING]
+        pick: '365'
+        estimates: {UNC: 30}
+        front: {subject: Lord Ilay, colors: [blue]}
+        back: {subject: Jack Nicklaus with the Open trophy, text: [Jack Nicklaus]}
+        history: Two million of these notes were issued in July 2005, when Jack Nicklaus played his last Open at St Andrews.
+          He was the first living person outside the royal family on a Scottish note, and golfers everywhere seek it.

@@ -52,3 +52,33 @@ series:
         back: {subject: A farmer plowing with horses}
         history: The ten pounds celebrates growing things, with the lakeland of Fermanagh, the native Irish hare and a horse-drawn
           plow. Its upright layout and soft colors drew attention from collectors well beyond Ireland.
+  - id: gb-ulster-best
+    name: George Best commemorative
+    years: [2006, 2006]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: de-la-rue
+    material: cotton
+    size: [135, 70]
+    commemorative: true
+    front: {text: [Ulster Bank Limited, promise to pay the bearer on demand]}
+    serial: {masks: ['GB ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: Northern Ireland's commercial banks are free to choose their own designs, and have sometimes used that freedom
+      to honor local heroes. Ulster Bank issued one million of these notes in November 2006, a year after the death of the
+      Belfast-born footballer George Best. People queued outside branches and the whole printing was gone within days, so
+      that almost none was ever spent.
+    types:
+      - id: gb-ulster-best-5
+        value: 5
+        words: [Five Pounds]
+        pick: '339'
+        estimates: {UNC: 28}
+        front: {subject: George Best in his playing days, text: [George Best], colors: [purple, green]}
+        back: {subject: Best in action}
+        history: Best won the European Cup with Manchester United in 1968 and was named Europe's player of the year. The note
+          shows him in the colors of both club and country, and football supporters keep its price well above face value.

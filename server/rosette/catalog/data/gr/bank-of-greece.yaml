@@ -159,7 +159,7 @@ series:
         size: [158, 67]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: Democritus and an atom, text: [ΔΗΜΟΚΡΙΤΟΣ], colors: [red]}
-        back: {subject: The Academy of Athens}
+        back: {subject: A neoclassical building in Athens}
         history: Democritus taught that everything is made of atoms, and is shown beside a modern diagram of one. Notes dated
           1966 bear a different governor's signature and are scarcer than those of 1967.
       - id: gr-1964-500
@@ -170,9 +170,9 @@ series:
         size: [158, 74]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: The great relief from Eleusis, text: ['1968'], colors: [olive, green]}
-        back: {subject: Minoan art}
+        back: {subject: Aegean Bronze Age art}
         history: In the marble relief on the front, the goddess Demeter gives the first grain to the young Triptolemus. The
-          back draws on the Bronze Age art of Crete. The note was issued under the colonels' regime.
+          back draws on the art of the Aegean Bronze Age. The note was issued under the colonels' regime.
       - id: gr-1964-1000
         value: 1000
         words: [ΔΡΑΧΜΑΙ ΧΙΛΙΑΙ]

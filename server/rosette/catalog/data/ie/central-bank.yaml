@@ -129,3 +129,45 @@ series:
         back: {subject: A map of the Blasket Islands}
         history: The poet Yeats, who chaired the committee that chose Ireland's first coins, appears with the emblem of his
           Abbey Theatre. The back maps the Blasket Islands, famous for their storytellers. Crisp examples are scarce.
+  - id: ie-a
+    name: Series A, Lady Lavery
+    years: [1943, 1977]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    material: paper
+    front: {text: [THE CENTRAL BANK OF IRELAND, BANC CEANNAIS NA hÉIREANN, LEGAL TENDER NOTE, NÓTA DLÍ-THAIRGTHE]}
+    serial: {masks: ['##@ ######']}
+    features:
+      - {id: watermark, check: Hold it up to a light. The watermark shows the head of Erin.}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: For half a century Irish notes showed Hazel Lavery, the American wife of the painter John Lavery, posed in a
+      shawl as the personification of Ireland. The backs carry river gods carved on Dublin's Custom House. The design dates
+      from 1928, and until about 1960 promised payment in London. Each note bears an exact date, and early or wartime ones
+      are worth far more than the last.
+    types:
+      - id: ie-a-0.5
+        value: 0.5
+        words: [TEN SHILLINGS]
+        pick: '63'
+        years: [1943, 1968]
+        size: [138, 78]
+        estimates: {F: 6, XF: 18, UNC: 40}
+        front: {subject: Lady Lavery, colors: [orange]}
+        back: {subject: A river god's mask}
+        numeral: '10'
+        label: 10 Shillings
+        history: The orange ten shillings shows only Lady Lavery's head and shoulders, with the spirit of the Blackwater on
+          the back. It disappeared with decimalization, and its final date, 6 June 1968, was saved in quantity.
+      - id: ie-a-1
+        value: 1
+        words: [ONE POUND]
+        pick: '64'
+        years: [1943, 1976]
+        size: [151, 84]
+        estimates: {F: 4, XF: 12, UNC: 28}
+        front: {subject: Lady Lavery, colors: [green]}
+        back: {subject: A river god's mask}
+        history: The green pound, with the mask of the river Lee, was the everyday note of Ireland for two generations. Emigrants
+          carried many abroad, and examples from the 1970s are still easy to find.

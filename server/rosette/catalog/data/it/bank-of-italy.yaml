@@ -178,7 +178,7 @@ series:
         size: [126, 61]
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: 'A man''s portrait, after Antonello da Messina', colors: [green, brown]}
-        back: {subject: Renaissance architecture and a statue}
+        back: {subject: Renaissance architecture}
         history: The bank chose anonymous faces from Renaissance paintings for a time, instead of famous people. This one
           is by the Sicilian master Antonello da Messina. The small note was replaced after only six years.
       - id: it-1962-10000-michelangelo

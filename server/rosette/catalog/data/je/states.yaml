@@ -7,7 +7,7 @@ years: [1941, null]
 printed_names: [STATES OF JERSEY, ÉTATS DE JERSEY]
 languages: [en, fr]
 currencies:
-  jep: {code: JEP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, SHILLINGS, LIVRES]}
+  gbp: {code: GBP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, SHILLINGS, LIVRES]}
 history: Jersey's government issued emergency notes under German occupation and has had a regular series since 1963. Its pound
   equals sterling, though it is not accepted in British shops. The island still uses a one-pound note.
 series:

@@ -81,3 +81,57 @@ series:
           - {year: 2007, pick: '69'}
         history: Maironis, a priest, was the leading poet of the national revival. The Liberty statue on the back was torn
           down under Stalin and raised again in 1989, as the independence movement gathered strength.
+  - id: lt-talonas
+    name: Talonas coupons
+    years: [1991, 1993]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    currency: ltt
+    front: {text: [LIETUVOS RESPUBLIKA]}
+    serial: {masks: ['@@ ######']}
+    features:
+      - {id: pattern-watermark}
+      - {id: underprint}
+    history: Lithuania introduced the talonas in 1991 as a coupon that had to accompany rubles when buying scarce goods, and
+      made it the sole currency in October 1992. The notes show native plants on one side and wild animals on the other, so
+      people called them zoo tickets. The litas replaced them in 1993 at a hundred to one, and many were recycled into toilet
+      paper.
+    types:
+      - id: lt-talonas-1-1991
+        value: 1
+        pick: '32'
+        years: [1991, 1991]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: The value and a plant, text: ['1991'], colors: [yellow, brown]}
+        back: {subject: Two lizards}
+        history: Two sand lizards decorate the first of the animal coupons. Part of each wage was paid in these notes, which
+          were nicknamed vagnorkės after Gediminas Vagnorius, the prime minister who introduced them.
+      - id: lt-talonas-3
+        value: 3
+        pick: '33'
+        years: [1991, 1991]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: The value and a juniper branch, text: ['1991'], colors: [green, gray]}
+        back: {subject: Two gray herons}
+        history: A pair of herons stands on the back of this coupon, whose value of three matched the Soviet note that it
+          accompanied. Its bird subject gives it a following well beyond collectors of the Baltic states.
+      - id: lt-talonas-5
+        value: 5
+        pick: '34'
+        years: [1991, 1991]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: The value and a plant, text: ['1991'], colors: [purple, gray]}
+        back: {subject: A bird of prey}
+        history: This coupon appeared in August 1991, the month in which the failed coup in Moscow finally secured Lithuania's
+          independence. Some printings add a line warning against forgery, and collectors seek both kinds.
+      - id: lt-talonas-1-1992
+        value: 1
+        pick: '39'
+        years: [1992, 1992]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The value and a clover plant, text: ['1992'], colors: [orange, brown]}
+        back: {subject: Two lapwings}
+        history: The smaller coupons of 1992 were real money rather than ration tickets, issued because Moscow was no longer
+          sending enough rubles. A pair of lapwings, familiar birds of Lithuanian meadows, is on the back.

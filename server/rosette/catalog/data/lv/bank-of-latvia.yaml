@@ -73,3 +73,48 @@ series:
           - {year: 2007, pick: '55'}
         history: A thatched homestead represents the scattered family farms that Soviet collectivization swept away. The pattern
           on the back is taken from handwoven cloth. This was the note most used for wages and shopping.
+  - id: lv-rublis
+    name: Latvian ruble
+    years: [1992, 1992]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    currency: lvr
+    front: {text: [LATVIJAS BANKA, '1992']}
+    serial: {masks: ['@@ ######']}
+    features:
+      - {id: pattern-watermark}
+      - {id: guilloche}
+    history: Latvia issued its own ruble in May 1992, when Russia could no longer supply enough cash to pay wages. The plain
+      notes, made in a hurry, were nicknamed repšiki after Einars Repše, the young physicist who headed the central bank and
+      signed them. His tight policy made the stopgap surprisingly strong, and in 1993 it gave way to the lats at two hundred
+      to one.
+    types:
+      - id: lv-rublis-1
+        value: 1
+        words: [VIENS LATVIJAS RUBLIS]
+        pick: '35'
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: The value in a rosette, colors: [yellow, green]}
+        back: {subject: The value in a rosette}
+        history: The first money of restored Latvia has no picture at all, only lathe work and lettering. It was equal to
+          a Soviet ruble when issued, and worth half a santīms when it was withdrawn.
+      - id: lv-rublis-2
+        value: 2
+        words: [DIVI LATVIJAS RUBĻI]
+        pick: '36'
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The value in a rosette, colors: [purple, brown]}
+        back: {subject: The value in a rosette}
+        history: Latvia chose a value of two in place of the Soviet three, a small sign of its turn toward the West. The note
+          circulated for little more than a year and is common in new condition.
+      - id: lv-rublis-5
+        value: 5
+        words: [PIECI LATVIJAS RUBĻI]
+        pick: '37'
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: The value in a rosette, colors: [blue]}
+        back: {subject: The value in a rosette}
+        history: Blue like the Soviet five beside which it first circulated, this simple note became part of the country's
+          only legal money in July 1992. It is usually collected in a set with the other low values.

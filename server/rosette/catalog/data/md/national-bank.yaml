@@ -43,6 +43,7 @@ series:
         varieties:
           - {year: 1994, pick: '8'}
           - {year: 2015, pick: '21'}
+        printer: banque-de-france
         history: Căpriana, in the forests near Chișinău, is one of the country's oldest monasteries and enjoyed Stephen's
           patronage. Worth about five cents, this tiny note is found in nearly every packet of world paper money.
       - id: md-1992-5

@@ -32,7 +32,6 @@ series:
     types:
       - id: md-transnistria-1994-1
         value: 1
-        words: [ОДИН РУБЛЬ]
         pick: '16'
         years: [1994, 1994]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
@@ -42,7 +41,6 @@ series:
           is the cheapest way to own money from a state that appears on no official map.
       - id: md-transnistria-1994-5
         value: 5
-        words: [ПЯТЬ РУБЛЕЙ]
         pick: '17'
         years: [1994, 1994]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
@@ -52,7 +50,6 @@ series:
           before the building on the back. The note was later reissued as 50,000 rubles.
       - id: md-transnistria-1994-10
         value: 10
-        words: [ДЕСЯТЬ РУБЛЕЙ]
         pick: '18'
         years: [1994, 1994]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}

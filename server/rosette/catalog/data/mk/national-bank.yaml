@@ -40,6 +40,7 @@ series:
         back: {subject: A peacock mosaic from Stobi}
         features:
           - {id: watermark}
+        tender: exchangeable
         history: The torso of the Egyptian goddess Isis was found at Ohrid. The peacock on the back comes from the floor of
           an early Christian baptistery in the ruined city of Stobi, and has become a national emblem.
       - id: mk-1996-10-polymer
@@ -65,6 +66,7 @@ series:
         back: {subject: 'The Archangel Gabriel, from a fresco at Kurbinovo'}
         features:
           - {id: watermark}
+        tender: exchangeable
         history: The angel in swirling robes was painted in 1191 in the little church of St George at Kurbinovo, above Lake
           Prespa. It is regarded as one of the masterpieces of Byzantine wall painting.
       - id: mk-1996-100
@@ -73,11 +75,11 @@ series:
         pick: '16'
         estimates: {UNC: 4}
         front: {subject: A carved ceiling rosette, colors: [purple, brown]}
-        back: {subject: Skopje in a sixteenth-century engraving}
+        back: {subject: Skopje in an old engraving}
         features:
           - {id: watermark}
         history: The rosette comes from the wooden ceiling of a house in Debar, a town famous for its carvers. On the back,
-          Ottoman Skopje is seen through a window frame, after a Dutch engraving of 1594.
+          Ottoman Skopje is seen through a window frame, after an old Dutch engraving.
       - id: mk-1996-500
         value: 500
         words: [ПЕТСТОТИНИ ДЕНАРИ]

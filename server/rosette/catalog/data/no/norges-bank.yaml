@@ -91,6 +91,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     rarity: common
+    printer: norges-bank-and-contractors
     material: cotton
     front: {text: [NORGES BANK]}
     serial: {masks: ['##########', '@#########'], side: back}

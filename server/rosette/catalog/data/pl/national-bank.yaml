@@ -278,3 +278,117 @@ series:
           - {year: 1993, pick: '160'}
         history: Moniuszko, composer of Halka and father of Polish opera, is shown with the theater where he conducted. The
           note was worth ten new złotych after the redenomination, so most were handed in.
+  - id: pl-1948
+    name: 1948 series
+    years: [1948, 1965]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: pwpw
+    material: paper
+    currency: plz
+    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, 1 LIPCA 1948, PREZES, NACZELNY DYREKTOR, SKARBNIK]}
+    back: {text: [NARODOWY BANK POLSKI]}
+    serial: {masks: ['@ #######', '@@ #######', '@ ######', '@@ ######']}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+    history: These notes were prepared in secret and sprung on the country in October 1950, in a reform that converted cash
+      at a third of the rate given to wages and prices. Wacław Borowski's designs show the model workers of a socialist Poland,
+      under an eagle that has lost its crown. They served until the late 1970s. Early printings with one-letter prefixes are
+      valuable, and late ones common.
+    types:
+      - id: pl-1948-20
+        value: 20
+        words: [DWADZIEŚCIA ZŁOTYCH]
+        pick: '137'
+        years: [1948, 1948]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: A woman in a headscarf, colors: [blue]}
+        back: {subject: The Cloth Hall in Kraków}
+        history: A village woman in a kerchief is paired with Kraków's Cloth Hall, the only historic building in a series
+          otherwise given over to labor. It was the lowest value to last into the 1970s.
+      - id: pl-1948-50
+        value: 50
+        words: [PIĘĆDZIESIĄT ZŁOTYCH]
+        pick: '138'
+        years: [1948, 1948]
+        estimates: {F: 1, XF: 3, UNC: 9}
+        front: {subject: A fisherman, colors: [green]}
+        back: {subject: Cranes and ships in a port}
+        history: The fisherman and the busy docks celebrate the long Baltic coast that Poland gained in 1945. The shipyards
+          of that coast would later give birth to Solidarity, the movement that ended communist rule.
+      - id: pl-1948-100
+        value: 100
+        words: [STO ZŁOTYCH]
+        pick: '139'
+        years: [1948, 1948]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: A worker, colors: [red]}
+        back: {subject: A factory}
+        history: A worker in a cap faces a landscape of chimneys, the very image of the Six-Year Plan for heavy industry.
+          The red hundred was the standard note of Polish pay packets for a quarter of a century.
+      - id: pl-1948-500
+        value: 500
+        words: [PIĘĆSET ZŁOTYCH]
+        pick: '140'
+        years: [1948, 1948]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: A miner, colors: [brown, black]}
+        back: {subject: Miners at the coal face}
+        history: Coal was Poland's chief export, and miners were the best-paid and most celebrated of its workers. This large
+          note was the highest value until a thousand with Copernicus was added in 1966.
+  - id: pl-commemorative
+    name: Collector notes
+    years: [2006, 2021]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    printer: pwpw
+    material: cotton
+    commemorative: true
+    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK]}
+    serial: {masks: ['@@ #######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print}
+      - {id: microprint}
+      - {id: uv-ink}
+    history: Since 2006 the National Bank of Poland has issued a collector note in most years, to mark an anniversary and
+      to show off what the state printing works can do. They are legal tender, but are sold above face value in folders and
+      never seen in shops. The first ones were printed in large numbers, and the later ones in only tens of thousands.
+    types:
+      - id: pl-commemorative-50-john-paul
+        value: 50
+        words: [PIĘĆDZIESIĄT ZŁOTYCH]
+        pick: '178'
+        years: [2006, 2006]
+        size: [144, 72]
+        estimates: {UNC: 32}
+        front: {subject: Pope John Paul II, text: [JAN PAWEŁ II], colors: [blue, yellow]}
+        back: {subject: The pope embracing Cardinal Wyszyński}
+        history: Poland's first collector note honors the Polish pope, a year after his death. The back recalls the moment
+          at his inauguration when he rose to embrace the country's primate. Two million were printed, and many families keep
+          one.
+      - id: pl-commemorative-10-independence
+        value: 10
+        words: [DZIESIĘĆ ZŁOTYCH]
+        pick: '179'
+        years: [2008, 2008]
+        size: [138, 69]
+        estimates: {UNC: 22}
+        front: {subject: Józef Piłsudski and the Belweder Palace, colors: [red, gray]}
+        back: {subject: The Polish eagle and a monument to the Legions}
+        history: Issued for the ninetieth anniversary of independence, the note shows Marshal Piłsudski, who took command
+          of the reborn state in November 1918, with his Warsaw residence. Its small printing was quickly taken up by collectors.
+      - id: pl-commemorative-20-chopin
+        value: 20
+        words: [DWADZIEŚCIA ZŁOTYCH]
+        pick: '181'
+        years: [2009, 2010]
+        size: [138, 69]
+        estimates: {UNC: 28}
+        front: {subject: Frédéric Chopin and his birthplace, text: [FRYDERYK CHOPIN], colors: [gray, blue]}
+        back: {subject: Willows and a page of his music}
+        history: This note marks two hundred years since Chopin's birth at Żelazowa Wola, whose manor house is beside his
+          portrait. The pollarded willows are typical of the Mazovian countryside, whose dances he turned into mazurkas.

@@ -51,16 +51,18 @@ series:
         estimates: {F: 4, XF: 9, UNC: 18}
         front: {subject: Pedro Álvares Cabral, text: [PEDRO ÁLVARES CABRAL], colors: [purple, brown]}
         back: {subject: A ship among the plants and birds of Brazil}
+        printer: british-american-bank-note
         history: Cabral was bound for India in 1500 when his fleet swung far to the west and reached Brazil. His ship is surrounded
           by parrots and tropical forest, which makes this the most colorful note of the set.
       - id: pt-1995-2000
         value: 2000
         words: [DOIS MIL ESCUDOS]
         pick: '189'
-        size: [139, 68]
+        size: [140, 68]
         estimates: {F: 7, XF: 16, UNC: 32}
         front: {subject: Bartolomeu Dias, text: [BARTOLOMEU DIAS], colors: [blue, teal]}
         back: {subject: A caravel and a chart}
+        printer: giesecke-devrient
         history: Bartolomeu Dias rounded the Cape of Good Hope in 1488, proving that the Indian Ocean could be reached by
           sea. A caravel under sail is on the back. He later drowned near the same cape.
       - id: pt-1995-5000

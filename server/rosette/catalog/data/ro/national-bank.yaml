@@ -8,7 +8,7 @@ printed_names: [BANCA NAȚIONALĂ A ROMÂNIEI, BANCA NAȚIONALĂ A REPUBLICII SO
 languages: [ro]
 currencies:
   ron: {code: RON, unit: Leu, plural: Lei, printed: [LEI, LEU]}
-  rol: {code: ROL, unit: Leu, plural: Lei, printed: [LEI, LEU]}
+  rol: {code: ROL, unit: Leu, plural: Lei, printed: [LEI, LEU], successor: {code: RON, units: 10000}}
 history: Romania's national bank was founded in 1880. The leu, meaning lion, has been reformed several times, most recently
   in 2005, when four zeros were removed. Romania was the first European country to print all its notes on polymer.
 series:
@@ -122,8 +122,8 @@ series:
       - {id: uv-ink}
     history: Romania's slow passage from communism brought more than a decade of high inflation, and notes that eventually
       reached a million lei. The series begun in the late 1990s introduced the pairing of a cultural figure with a flower,
-      and moved from paper to polymer along the way. It was replaced in 2005. So little value remains in the smaller notes
-      that only collectors want them.
+      and moved from paper to polymer along the way. It was replaced in 2005. The national bank still exchanges the polymer
+      notes that were current then.
     types:
       - id: ro-1996-1000
         value: 1000
@@ -137,7 +137,6 @@ series:
         features:
           - {id: watermark}
           - {id: security-thread}
-        tender: exchangeable
         history: Mihai Eminescu, the national poet, appears with the lime flowers that recur in his verse. The ruins are those
           of a Greek colony on the Black Sea. He was promoted to the 500 lei in the new currency.
       - id: ro-1996-2000
@@ -153,7 +152,6 @@ series:
         commemorative: true
         features:
           - {id: clear-window}
-        tender: exchangeable
         printer: note-printing-australia
         history: Issued for the total solar eclipse of 11 August 1999, which was at its longest over Romania, this was the
           country's first polymer note. Its bright colors and low price have made it a worldwide favorite.
@@ -169,7 +167,6 @@ series:
         features:
           - {id: watermark}
           - {id: security-thread}
-        tender: exchangeable
         history: The poet and philosopher Blaga is paired with a carved wayside cross from the countryside that he wrote about.
           This paper note was replaced by a coin after only about three years of use.
       - id: ro-1996-10000
@@ -241,7 +238,7 @@ series:
         features:
           - {id: pattern-watermark}
         history: Tudor Vladimirescu led a revolt in Wallachia in 1821, and the communists claimed him as a champion of the
-          peasants. The refinery on the back stands for the oil industry, the oldest in Europe.
+          peasants. The refinery on the back stands for the oil industry, a mainstay of the economy.
       - id: ro-1966-50
         value: 50
         words: [CINCIZECI LEI]
@@ -264,3 +261,56 @@ series:
           - {id: pattern-watermark}
         history: The historian Bălcescu was a leader of the revolution of 1848. His blue hundred was the highest note for
           the whole Ceaușescu era, when a month's wage came to twenty or thirty of them.
+  - id: ro-1991
+    name: Post-revolution lei
+    years: [1991, 1994]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: national-bank-of-romania
+    material: paper
+    currency: rol
+    front: {text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL]}
+    serial: {masks: ['@#### ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: Romania's first notes after the revolution of December 1989 turned from workers and refineries to artists, poets
+      and nature. Prices were freed in stages from 1990 and roughly tripled in each of the next three years, so that higher
+      values followed quickly and the first ones were soon replaced by coins. They were all withdrawn by 2000 and are inexpensive
+      today.
+    types:
+      - id: ro-1991-200
+        value: 200
+        words: [DOUĂ SUTE LEI]
+        pick: '100'
+        years: [1992, 1992]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: 'Grigore Antipa, with a steamer and a lighthouse', colors: [brown, blue]}
+        back: {subject: Birds and fish of the Danube Delta}
+        history: The biologist Grigore Antipa studied the Danube Delta and pioneered the museum diorama. The back is crowded
+          with the delta's herons and fish around a map, which makes the note popular with wildlife collectors.
+      - id: ro-1991-500
+        value: 500
+        words: [CINCI SUTE LEI]
+        pick: '101'
+        years: [1992, 1992]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Constantin Brâncuși, colors: [green, purple]}
+        back: {subject: His sculptures}
+        history: Brâncuși walked much of the way from Romania to Paris and became a founder of modern sculpture. Several of
+          his smooth, simplified works are gathered on the back. The note is found with different watermarks.
+      - id: ro-1991-1000
+        value: 1000
+        words: [UNA MIE LEI]
+        pick: 101A
+        years: [1991, 1993]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Mihai Eminescu, colors: [blue, brown]}
+        back: {subject: Putna Monastery}
+        varieties:
+          - {year: 1991, pick: 101A}
+          - {year: 1993, pick: '102'}
+        history: The national poet Eminescu is paired with Putna, the burial place of Stephen the Great, where he helped to
+          organize a patriotic gathering as a student. The 1993 version has the new coat of arms.

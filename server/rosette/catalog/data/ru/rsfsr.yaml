@@ -103,3 +103,79 @@ series:
         back: {subject: The uncrowned eagle}
         history: This was the top value when the series first appeared, though notes of five and ten thousand soon followed.
           In the redenomination of 1922 it became worth a tenth of one new ruble.
+  - id: ru-1919
+    name: 1919 accounting tokens
+    years: [1919, 1922]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: goznak
+    material: paper
+    front: {text: [РАСЧЕТНЫЙ ЗНАК, ОБЕСПЕЧИВАЕТСЯ ВСЕМ ДОСТОЯНИЕМ РЕСПУБЛИКИ, Главный Комиссар Народного Банка]}
+    back: {text: ['ПРОЛЕТАРИИ ВСЕХ СТРАН, СОЕДИНЯЙТЕСЬ', 'WORKERS OF THE WORLD, UNITE', 'PROLETARIER ALLER LÄNDER, VEREINIGT
+          EUCH']}
+    serial: {masks: ['[А-Я][А-Я] ###']}
+    features:
+      - {id: pattern-watermark}
+      - {id: guilloche}
+    history: The first notes of truly Soviet design avoid the word money and call themselves accounting tokens. Around the
+      hammer and sickle they print the slogan 'Workers of the world, unite!' in seven languages, including Chinese and Arabic
+      script, which earned them the nickname of Babylonians. The government paid for the civil war by printing them, and by
+      1921 prices had risen many thousandfold.
+    types:
+      - id: ru-1919-100
+        value: 100
+        words: [СТО РУБЛЕЙ]
+        pick: '101'
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The value in ornaments, text: ['1919'], colors: [brown, orange]}
+        back: {subject: The Soviet arms and a slogan in seven languages}
+        history: The smallest of the multilingual notes was designed when the Bolsheviks expected revolution to spread across
+          Europe within months. It reached the public in 1920, when a hundred rubles would barely buy a box of matches.
+      - id: ru-1919-250
+        value: 250
+        words: [ДВЕСТИ ПЯТЬДЕСЯТ РУБЛЕЙ]
+        pick: '102'
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The value in ornaments, text: ['1919'], colors: [purple, brown]}
+        back: {subject: The Soviet arms and a slogan in seven languages}
+        history: This note uses the simplified spelling that the Soviet government had just decreed, unlike the credit notes
+          of the year before. It is signed by Nikolai Krestinsky, the finance commissar, who was shot in 1938.
+      - id: ru-1919-500
+        value: 500
+        words: [ПЯТЬСОТ РУБЛЕЙ]
+        pick: '103'
+        estimates: {F: 1, XF: 3, UNC: 9}
+        front: {subject: The value in ornaments, text: ['1919'], colors: [olive, green]}
+        back: {subject: The Soviet arms and a slogan in seven languages}
+        history: Workers were paid mostly in rations when this note was current, and trams and rents had been made free. Collectors
+          hold it to the light, since it exists on papers with different watermarks.
+      - id: ru-1919-1000
+        value: 1000
+        words: [ТЫСЯЧА РУБЛЕЙ]
+        pick: '104'
+        estimates: {F: 1, XF: 3, UNC: 9}
+        front: {subject: The value in ornaments, text: ['1919'], colors: [green]}
+        back: {subject: The Soviet arms and a slogan in seven languages}
+        history: Printing money was said to be the only industry that flourished in these years, and it employed more than
+          ten thousand people. The green thousand is among its commonest products, and an affordable relic of the revolution.
+      - id: ru-1919-5000
+        value: 5000
+        words: [ПЯТЬ ТЫСЯЧ РУБЛЕЙ]
+        pick: '105'
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: The value in ornaments, text: ['1919'], colors: [blue]}
+        back: {subject: The Soviet arms and a slogan in seven languages}
+        serial: {masks: ['[А-Я][А-Я] ######']}
+        history: The two highest values are larger and more richly ornamented than the rest. This blue one was current during
+          the Volga famine of 1921, when it would not have paid for a pound of bread.
+      - id: ru-1919-10000
+        value: 10000
+        words: [ДЕСЯТЬ ТЫСЯЧ РУБЛЕЙ]
+        pick: '106'
+        estimates: {F: 2, XF: 6, UNC: 18}
+        front: {subject: The value in ornaments, text: ['1919'], colors: [red]}
+        back: {subject: The Soviet arms and a slogan in seven languages}
+        serial: {masks: ['[А-Я][А-Я] ######']}
+        history: The red ten thousand was exchanged for exactly one new ruble in 1922, in the first of three redenominations.
+          Its swirling ornament and revolutionary slogans make it the most striking note of the set.

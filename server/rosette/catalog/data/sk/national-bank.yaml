@@ -40,6 +40,7 @@ series:
         estimates: {VF: 1.5, UNC: 4}
         front: {subject: Prince Pribina, text: [PRIBINA], colors: [green]}
         back: {subject: Nitra Castle, text: [NITRA]}
+        printer: british-american-bank-note
         history: Pribina, the first known ruler on Slovak territory, had a church consecrated at Nitra around the year 828.
           The back shows that city's castle and beads from a necklace of his time. It is the commonest Slovak note.
       - id: sk-1993-50
@@ -51,6 +52,7 @@ series:
         estimates: {VF: 2.5, UNC: 6}
         front: {subject: Saints Cyril and Methodius, text: [CYRIL, METOD], colors: [blue]}
         back: {subject: Two hands with Glagolitic letters}
+        printer: british-american-bank-note
         history: The brothers Cyril and Methodius came from Byzantium in 863 and devised the first Slavic alphabet. Its opening
           letters appear between two hands on the back, with the little Romanesque church of Dražovce.
       - id: sk-1993-100
@@ -62,5 +64,6 @@ series:
         estimates: {VF: 5, UNC: 11}
         front: {subject: The Madonna of Master Paul of Levoča, text: [MADONA], colors: [red, orange]}
         back: {subject: The church and town hall of Levoča, text: [LEVOČA]}
+        printer: de-la-rue
         history: The Madonna is from the towering Gothic altar that Master Paul carved for Levoča in the early sixteenth century.
           The back shows the church in which it stands. The first printing of 1993 is the most collected.

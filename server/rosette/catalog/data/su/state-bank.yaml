@@ -279,7 +279,7 @@ series:
         varieties:
           - {year: 1991, pick: '246', estimates: {F: 3, XF: 12, UNC: 35}}
           - {year: 1992, pick: '250'}
-        history: The highest value of the series and the last to show Lenin reached the public only in 1992. The back looks
+        history: The highest value of the series, and the last to show Lenin, reached the public only in 1992. The back looks
           up toward St Basil's on Red Square. Notes dated 1991 are the scarcer.
   - id: su-1947
     name: 1947 issue

@@ -388,73 +388,72 @@ series:
     types:
       - id: ua-coupons-1
         value: 1
-        words: [КАРБОВАНЕЦЬ]
         pick: '81'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [brown]}
         back: {subject: St Sophia Cathedral}
+        printer: french-banknote-printer
         history: The woman with outstretched arms is Lybid, legendary sister of the three brothers who founded Kyiv, as she
           stands on their riverside monument. Printed in France, this was the first money of independent Ukraine.
       - id: ua-coupons-3
         value: 3
-        words: [КАРБОВАНЦІ]
         pick: '82'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [gray, green]}
         back: {subject: St Sophia Cathedral}
+        printer: french-banknote-printer
         history: The value of three was inherited from the Soviet ruble, beside which the coupons first circulated. Lybid
           stands at the prow of her boat, and the domes of Kyiv's oldest cathedral fill the back.
       - id: ua-coupons-5
         value: 5
-        words: [КАРБОВАНЦІВ]
         pick: '83'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [blue]}
         back: {subject: St Sophia Cathedral}
+        printer: french-banknote-printer
         history: Blue like the Soviet five that it replaced, this small coupon with the figure of Lybid has neither signature
           nor number. It was worthless within two years, and is usually sold in sets with its companions.
       - id: ua-coupons-10
         value: 10
-        words: [КАРБОВАНЦІВ]
         pick: '84'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [pink, red]}
         back: {subject: St Sophia Cathedral}
+        printer: french-banknote-printer
         history: At first, state shops accepted only coupons like this for food, which briefly made them more desirable than
           rubles. Its pink color follows the Soviet ten, and its figure comes from Kyiv's monument to the city's founders.
       - id: ua-coupons-25
         value: 25
-        words: [КАРБОВАНЦІВ]
         pick: '85'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.5, XF: 2, UNC: 6}
         front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [purple]}
         back: {subject: St Sophia Cathedral}
+        printer: french-banknote-printer
         history: This violet coupon is Ukraine's last note of twenty-five, another Soviet habit. Fewer were left over in bundles
           than of the lowest values, so it is one of the harder 1991 coupons to find new.
       - id: ua-coupons-50
         value: 50
-        words: [КАРБОВАНЦІВ]
         pick: '86'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.4, XF: 1.5, UNC: 4}
         front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [teal, green]}
         back: {subject: St Sophia Cathedral}
+        printer: french-banknote-printer
         history: With little more than a patterned watermark for protection, the higher 1991 coupons were soon being copied.
           This one shares the figure of Lybid and the view of St Sophia with the rest of the set.
       - id: ua-coupons-100
         value: 100
-        words: [КАРБОВАНЦІВ]
         pick: '88'
         years: [1992, 1992]
         size: [105, 53]
@@ -465,7 +464,6 @@ series:
           their sister. Serial numbers were now added, with an unusual prefix in the form of a fraction.
       - id: ua-coupons-200
         value: 200
-        words: [КАРБОВАНЦІВ]
         pick: '89'
         years: [1992, 1992]
         size: [105, 53]
@@ -476,7 +474,6 @@ series:
           Its value had no place in the older Soviet range, and was a first sign of the inflation to come.
       - id: ua-coupons-500
         value: 500
-        words: [КАРБОВАНЦІВ]
         pick: '90'
         years: [1992, 1992]
         size: [105, 53]
@@ -487,7 +484,6 @@ series:
           The note lost nearly all its purchasing power within a year of its issue.
       - id: ua-coupons-1000
         value: 1000
-        words: [КАРБОВАНЦІВ]
         pick: '91'
         years: [1992, 1992]
         size: [105, 53]
@@ -498,7 +494,6 @@ series:
           a year later. It shows Kyiv's founders and remains plentiful in new condition.
       - id: ua-coupons-2000
         value: 2000
-        words: [КАРБОВАНЦІВ]
         pick: '92'
         years: [1993, 1993]
         size: [105, 53]
@@ -509,7 +504,6 @@ series:
           founders. This value was printed for a single year, the worst of the inflation.
       - id: ua-coupons-5000
         value: 5000
-        words: [КАРБОВАНЦІВ]
         pick: '93'
         years: [1993, 1995]
         size: [105, 53]
@@ -520,7 +514,6 @@ series:
           of the 1996 reform it was worth five kopiykas, and few people troubled to exchange it.
       - id: ua-coupons-10000
         value: 10000
-        words: [КАРБОВАНЦІВ]
         pick: '94'
         years: [1993, 1996]
         size: [125, 56]
@@ -531,7 +524,6 @@ series:
           the National Bank's ornate Kyiv headquarters. The design was reprinted until the final year of the coupons.
       - id: ua-coupons-20000
         value: 20000
-        words: [КАРБОВАНЦІВ]
         pick: '95'
         years: [1993, 1996]
         size: [125, 56]
@@ -542,7 +534,6 @@ series:
           with four dates, and was worth twenty kopiykas when the hryvnia finally arrived.
       - id: ua-coupons-50000
         value: 50000
-        words: [КАРБОВАНЦІВ]
         pick: '96'
         years: [1993, 1995]
         size: [125, 56]
@@ -553,7 +544,6 @@ series:
           Kyivan Rus with the central bank's building, and early printings have a fractional serial prefix.
       - id: ua-coupons-100000
         value: 100000
-        words: [КАРБОВАНЦІВ]
         pick: '97'
         years: [1993, 1994]
         size: [125, 56]
@@ -562,3 +552,49 @@ series:
         back: {subject: The National Bank building}
         history: This coupon with the statue of Saint Volodymyr became exactly one hryvnia in September 1996. Collectors often
           display the two together, as a neat illustration of what five years of inflation had done.
+  - id: ua-high-coupons
+    name: Last karbovanets coupons
+    years: [1994, 1995]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    size: [125, 56]
+    currency: uak
+    front: {text: [КУПОН, УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    serial: {masks: ['[А-Я][А-Я] #######']}
+    features:
+      - {id: pattern-watermark}
+      - {id: underprint}
+    history: By 1994 Ukraine's temporary coupons had lost nearly all their value, and everyone in the country was a millionaire
+      on paper. A stabilization program begun that autumn slowly brought inflation down, and these three highest values served
+      until it was safe to launch the hryvnia in September 1996. Since they were still worth exchanging, fewer survive than
+      of the small coupons.
+    types:
+      - id: ua-high-coupons-200000
+        value: 200000
+        pick: '98'
+        years: [1994, 1994]
+        estimates: {F: 1, XF: 3, UNC: 9}
+        front: {subject: The Saint Volodymyr monument, colors: [brown]}
+        back: {subject: The Kyiv Opera House}
+        history: The statue of Saint Volodymyr remains on the front, while the back changes to Kyiv's opera house. The coupon
+          became two hryvnias in the reform, and was worth a little over a dollar.
+      - id: ua-high-coupons-500000
+        value: 500000
+        pick: '99'
+        years: [1994, 1994]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: The Saint Volodymyr monument, colors: [blue, purple]}
+        back: {subject: The Kyiv Opera House}
+        history: Half a million karbovantsiv was a week or two of a pension when this blue coupon appeared. It shows the national
+          opera, which is named after the poet Taras Shevchenko, and was exchanged for five hryvnias.
+      - id: ua-high-coupons-1000000
+        value: 1000000
+        pick: '100'
+        years: [1995, 1995]
+        estimates: {F: 4, XF: 10, UNC: 25}
+        front: {subject: The Taras Shevchenko monument, colors: [brown, orange]}
+        back: {subject: Kyiv University}
+        history: The only million in Ukraine's history shows the statue of Shevchenko and the university that it faces in
+          Kyiv. It was worth ten hryvnias at the reform, and is the key note for anyone completing the coupons.

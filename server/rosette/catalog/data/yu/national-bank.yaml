@@ -717,3 +717,126 @@ series:
         serial: {masks: ['@@ #######']}
         history: The geographer Cvijić appears on the last full design of the hyperinflation. When the new dinar arrived days
           later, it took about two dozen of these notes to buy a single one.
+  - id: yu-1955
+    name: 1955 and 1963 series
+    years: [1955, 1963]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: zin-belgrade
+    material: paper
+    front: {text: [NARODNA BANKA, НАРОДНА БАНКА]}
+    back: {text: [FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU]}
+    serial: {masks: ['@@ ######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: After breaking with Stalin in 1948, Yugoslavia went its own way, with factories run by workers' councils and
+      borders open to tourists. These notes show the ordinary people whom that system claimed to serve. The designs of 1955
+      were reissued in 1963, when the country renamed itself a socialist federal republic and added a sixth torch to its arms.
+      Two zeros were removed in 1966.
+    types:
+      - id: yu-1955-100
+        value: 100
+        words: [STO DINARA]
+        pick: '69'
+        size: [127, 60]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: A woman in the costume of Konavle, colors: [red]}
+        back: {subject: Dubrovnik}
+        varieties:
+          - {year: 1955, pick: '69'}
+          - {year: 1963, pick: '73'}
+        history: The woman wears the starched headdress of Konavle, the valley south of Dubrovnik, whose walled harbor is
+          on the back. The note was a natural souvenir for the first wave of Western visitors to the Adriatic.
+      - id: yu-1955-500
+        value: 500
+        words: [PET STOTINA DINARA]
+        pick: '70'
+        size: [135, 64]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: A farm woman with a sickle, colors: [green]}
+        back: {subject: A combine harvester}
+        varieties:
+          - {year: 1955, pick: '70'}
+          - {year: 1963, pick: '74'}
+        history: The young harvester with her sickle is set against a modern combine on the back, to show the progress of
+          farming. Her portrait was kept for the five new dinara that replaced this note.
+      - id: yu-1955-1000
+        value: 1000
+        words: [HILJADU DINARA]
+        pick: '71'
+        size: [143, 68]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: A steelworker, colors: [brown]}
+        back: {subject: A steelworks}
+        varieties:
+          - {year: 1955, pick: '71'}
+          - {year: 1963, pick: '75'}
+        history: This is the first appearance of Arif Heralić, the grinning Bosnian furnace worker, with his plant at Zenica
+          on the back. People went on counting in these old thousands for decades after they had become tens.
+  - id: yu-2000
+    name: Last Yugoslav series
+    years: [2000, 2002]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: zin-belgrade
+    material: cotton
+    currency: yum
+    back: {is_vertical: true, text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA]}
+    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE]}
+    serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######']}
+    features:
+      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - {id: security-thread}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: The last notes to bear the name of Yugoslavia appeared in December 2000, weeks after the fall of Slobodan Milošević.
+      By then they were used only in Serbia, since Montenegro and Kosovo had adopted the Deutsche Mark. The country was renamed
+      in 2003, and Serbia kept the designs almost unchanged, so the bank's name and the coat of arms are what identify these.
+    types:
+      - id: yu-2000-10
+        value: 10
+        words: [ДЕСЕТ ДИНАРА, DESET DINARA]
+        pick: '153'
+        years: [2000, 2000]
+        size: [131, 62]
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: Vuk Karadžić, colors: [yellow, brown]}
+        back: {subject: Karadžić and delegates to the Slavic Congress}
+        history: The language reformer Vuk Karadžić appears with his writing set and the letters that he added to the alphabet.
+          Collectors pair this note with its Serbian twin of 2006 to mark the end of Yugoslavia.
+      - id: yu-2000-20
+        value: 20
+        words: [ДВАДЕСЕТ ДИНАРА, DVADESET DINARA]
+        pick: '154'
+        years: [2000, 2000]
+        size: [135, 64]
+        estimates: {F: 0.4, XF: 1, UNC: 2.5}
+        front: {subject: Petar II Petrović-Njegoš, colors: [green]}
+        back: {subject: His statue on Mount Lovćen}
+        history: The prince-bishop Njegoš represented Montenegro on a currency that his homeland had already stopped using.
+          The back shows Ivan Meštrović's granite statue of him, in his mausoleum on a mountain top.
+      - id: yu-2000-50
+        value: 50
+        words: [ПЕДЕСЕТ ДИНАРА, PEDESET DINARA]
+        pick: '155'
+        years: [2000, 2000]
+        size: [139, 66]
+        estimates: {F: 0.6, XF: 1.5, UNC: 4}
+        front: {subject: Stevan Mokranjac and a violin, colors: [purple]}
+        back: {subject: 'Mokranjac standing, with a medieval illumination'}
+        history: Stevan Mokranjac founded Serbia's first music school and led its foremost choir. He was new to the country's
+          money in 2000, unlike most of his companions, who had appeared during the hyperinflation.
+      - id: yu-2000-100
+        value: 100
+        words: [СТО ДИНАРА, STO DINARA]
+        pick: '156'
+        years: [2000, 2000]
+        size: [143, 68]
+        estimates: {F: 1, XF: 2.5, UNC: 6}
+        front: {subject: Nikola Tesla, colors: [blue]}
+        back: {subject: 'Tesla, a dove and his induction motor'}
+        history: This is the last of Tesla's many appearances on Yugoslav money, a run that began in 1970. The photograph
+          on the back shows him holding a lamp that glows without any wires.
