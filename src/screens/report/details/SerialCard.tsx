@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useToast } from '../../../components/Toast';
+import { useServices } from '../../../services/ServicesContext';
+import type { Note, Schemas } from '../../../types';
+import { formatStars, getMissingSide } from '../noteFacts';
+import { TextLink } from '../TextLink';
+import { useErrorToast } from '../useErrorToast';
+
+function LetterRow({ letter, label, meaning }: Schemas['SerialLetter']) {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <View className="min-w-7 items-center rounded-md bg-inset px-1.5 py-1">
+        <Text variant="label">{letter}</Text>
+      </View>
+      <Text variant="small" color="secondary" className="flex-1">
+        {label} · <Text variant="smallMedium">{meaning}</Text>
+      </Text>
+    </View>
+  );
+}
+
+function getAbsenceReason(note: Note) {
+  if (note.corrections.serial === '') {
+    return 'none';
+  }
+  return getMissingSide(note) ? 'unread' : 'unreadOnBothSides';
+}
+
+export function SerialCard({ note }: { note: Note }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clipboard, haptics } = useServices();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const { serial } = note;
+
+  if (serial === null) {
+    return (
+      <Card title={t('report.serial.title')}>
+        <Text variant="small" color="secondary">
+          {t(`report.serial.${getAbsenceReason(note)}`)}
+        </Text>
+        <TextLink
+          icon="edit"
+          label={t('report.serial.enter')}
+          onPress={() =>
+            navigation.navigate('CorrectDetails', { noteId: note.id })
+          }
+        />
+      </Card>
+    );
+  }
+
+  function copyText(text: string) {
+    clipboard.setText(text).then(() => {
+      haptics.trigger('success');
+      showToast(t('report.serial.copied'));
+    }, showError);
+  }
+
+  return (
+    <Card title={t('report.serial.title')}>
+      <Pressable
+        role="button"
+        aria-label={t('report.serial.copy', { serial })}
+        onPress={() => copyText(serial)}
+        className="min-h-14 flex-row items-center gap-2 rounded-button border border-gold bg-highlight px-3.5 py-2 active:opacity-70"
+      >
+        <Text variant="serial" className="flex-1">
+          {formatStars(note.formattedSerial ?? serial)}
+        </Text>
+        <Icon name="content-copy" size={22} />
+      </Pressable>
+      {note.serialLetters.map(letter => (
+        <LetterRow key={letter.label} {...letter} />
+      ))}
+      {Boolean(note.corrections.serial) && (
+        <Text variant="caption" color="secondary">
+          {t('report.serial.corrected')}
+        </Text>
+      )}
+    </Card>
+  );
+}
