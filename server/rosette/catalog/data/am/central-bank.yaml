@@ -4,7 +4,10 @@ country: Armenia
 country_code: AM
 region: Asia
 years: [1993, null]
-printed_names: [CENTRAL BANK OF THE REPUBLIC OF ARMENIA, CENTRAL BANK OF ARMENIA, ՀԱՅԱՍՏԱՆԻ ՀԱՆՐԱՊԵՏՈՒԹՅԱՆ ԿԵՆՏՐՈՆԱԿԱՆ ԲԱՆԿ]
+printed_names:
+  - CENTRAL BANK OF THE REPUBLIC OF ARMENIA
+  - CENTRAL BANK OF ARMENIA
+  - ՀԱՅԱՍՏԱՆԻ ՀԱՆՐԱՊԵՏՈՒԹՅԱՆ ԿԵՆՏՐՈՆԱԿԱՆ ԲԱՆԿ
 languages: [hy, en]
 currencies:
   amd: {code: AMD, unit: Dram, plural: Drams, printed: [DRAMS, DRAM, ԴՐԱՄ]}
@@ -22,7 +25,9 @@ series:
     material: hybrid
     front: {text: [ՀԱՅԱՍՏԱՆԻ ՀԱՆՐԱՊԵՏՈՒԹՅԱՆ ԿԵՆՏՐՈՆԱԿԱՆ ԲԱՆԿ]}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
@@ -82,7 +87,8 @@ series:
     serial: {masks: ['########']}
     features:
       - {id: watermark}
-      - {id: security-thread}
+      - {id: guilloche}
+      - {id: underprint}
     history: Armenia's first drams appeared in November 1993, in the depths of war, blockade and winters without power, at
       one for 200 rubles. The notes show monuments from three thousand years of history rather than people. Inflation reduced
       the small values to nothing within a year, and the whole series had been withdrawn by 2005, leaving plenty of unused

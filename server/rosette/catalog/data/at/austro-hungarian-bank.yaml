@@ -20,8 +20,13 @@ series:
     rarity: common
     printer: oebs
     material: paper
-    front: {text: [OESTERREICHISCH-UNGARISCHE BANK, GENERALRAT, GOUVERNEUR, GENERALSEKRETÄR, DIE NACHMACHUNG DER BANKNOTEN
-          WIRD GESETZLICH BESTRAFT]}
+    front:
+      text:
+        - OESTERREICHISCH-UNGARISCHE BANK
+        - GENERALRAT
+        - GOUVERNEUR
+        - GENERALSEKRETÄR
+        - DIE NACHMACHUNG DER BANKNOTEN WIRD GESETZLICH BESTRAFT
     serial: {masks: ['######']}
     features:
       - {id: guilloche}
@@ -80,7 +85,10 @@ series:
         years: [1913, 1922]
         size: [150, 90]
         estimates: {F: 0.7, XF: 2, UNC: 7}
-        front: {subject: A woman's head and the Austrian eagle, text: ['WIEN, 2. JÄNNER 1913'], colors: [blue, green]}
+        front:
+          subject: A woman's head and the Austrian eagle
+          text: ['WIEN, 2. JÄNNER 1913']
+          colors: [blue, green]
         back: {subject: A woman's head and the Hungarian arms, text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '13'}
@@ -122,7 +130,10 @@ series:
         years: [1902, 1922]
         size: [192, 128]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: 'A young woman with flowers, and the imperial eagle', text: ['WIEN, 2. JÄNNER 1902'], colors: [blue]}
+        front:
+          subject: A young woman with flowers, and the imperial eagle
+          text: ['WIEN, 2. JÄNNER 1902']
+          colors: [blue]
         back: {subject: A woman's portrait in ornaments}
         varieties:
           - {name: Without overprint, pick: '8', estimates: {F: 4, XF: 12, UNC: 30}}
@@ -148,7 +159,8 @@ series:
     rarity: common
     printer: oebs
     material: paper
-    front: {text: [OESTERREICHISCH-UNGARISCHE BANK, 'WIEN, 2. JÄNNER 1922', ÖSTERREICHISCHE GESCHÄFTSFÜHRUNG]}
+    front:
+      text: [OESTERREICHISCH-UNGARISCHE BANK, 'WIEN, 2. JÄNNER 1922', ÖSTERREICHISCHE GESCHÄFTSFÜHRUNG]
     features:
       - {id: guilloche}
       - {id: underprint}

@@ -7,7 +7,12 @@ years: [1923, 2001]
 printed_names: [OESTERREICHISCHE NATIONALBANK]
 languages: [de]
 currencies:
-  ats: {code: ATS, unit: Schilling, plural: Schilling, printed: [SCHILLING], successor: {code: EUR, units: 13.7603}}
+  ats:
+    code: ATS
+    unit: Schilling
+    plural: Schilling
+    printed: [SCHILLING]
+    successor: {code: EUR, units: 13.7603}
 history: Austria's central bank opened in 1923 and introduced the schilling two years later. The currency was abolished under
   German rule and restored in 1945. The bank still exchanges the last schilling notes for euros without time limit.
 series:

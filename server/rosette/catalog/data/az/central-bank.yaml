@@ -97,7 +97,8 @@ series:
     serial: {masks: ['@@ ########', '@# ########']}
     features:
       - {id: watermark}
-      - {id: security-thread}
+      - {id: guilloche}
+      - {id: underprint}
     history: Azerbaijan's first manat was introduced in 1992 at ten Soviet rubles, and became the sole currency in 1994, amid
       war over Karabakh and inflation of more than a thousand percent. The notes were among the first official documents in
       the new Latin alphabet. Most are undated and show medieval monuments. They were replaced in 2006 at five thousand to

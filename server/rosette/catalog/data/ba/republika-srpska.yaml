@@ -5,7 +5,10 @@ country_code: BA
 region: Europe
 years: [1992, 1994]
 defunct: true
-printed_names: [НАРОДНА БАНКА РЕПУБЛИКЕ СРПСКЕ, NARODNA BANKA REPUBLIKE SRPSKE, НАРОДНА БАНКА СРПСКЕ РЕПУБЛИКЕ БОСНЕ И ХЕРЦЕГОВИНЕ]
+printed_names:
+  - НАРОДНА БАНКА РЕПУБЛИКЕ СРПСКЕ
+  - NARODNA BANKA REPUBLIKE SRPSKE
+  - НАРОДНА БАНКА СРПСКЕ РЕПУБЛИКЕ БОСНЕ И ХЕРЦЕГОВИНЕ
 languages: [sr, sr_Latn]
 currencies:
   dinar: {unit: Dinar, plural: Dinara, printed: [ДИНАРА, DINARA]}

@@ -7,7 +7,12 @@ years: [1850, 2001]
 printed_names: [BANQUE NATIONALE DE BELGIQUE, NATIONALE BANK VAN BELGIE, BELGISCHE NATIONALBANK]
 languages: [fr_BE, nl, de]
 currencies:
-  bef: {code: BEF, unit: Franc, plural: Francs, printed: [FRANCS, FRANK, FRANKEN], successor: {code: EUR, units: 40.3399}}
+  bef:
+    code: BEF
+    unit: Franc
+    plural: Francs
+    printed: [FRANCS, FRANK, FRANKEN]
+    successor: {code: EUR, units: 40.3399}
 history: The National Bank of Belgium was founded in 1850. Its notes gave equal weight to French and Dutch, one on each side,
   and later added German. Those of 100 francs and more issued since 1944 can still be exchanged for euros.
 series:
@@ -21,7 +26,9 @@ series:
     material: cotton
     serial: {masks: ['###########'], side: back}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

@@ -7,7 +7,12 @@ years: [1879, 2025]
 printed_names: [БЪЛГАРСКА НАРОДНА БАНКА, НАРОДНА РЕПУБЛИКА БЪЛГАРИЯ]
 languages: [bg]
 currencies:
-  bgn: {code: BGN, unit: Lev, plural: Leva, printed: [ЛЕВА, ЛЕВ], successor: {code: EUR, units: 1.95583}}
+  bgn:
+    code: BGN
+    unit: Lev
+    plural: Leva
+    printed: [ЛЕВА, ЛЕВ]
+    successor: {code: EUR, units: 1.95583}
   bgl: {code: BGL, unit: Lev, plural: Leva, printed: [ЛЕВА, ЛЕВ]}
 history: The Bulgarian National Bank was founded in 1879, a year after liberation from Ottoman rule. The lev lost three zeros
   in 1999 and was then pegged to the euro, which replaced it on 1 January 2026.
@@ -277,8 +282,8 @@ series:
     serial: {masks: ['[А-Я][А-Я] #######']}
     features:
       - {id: watermark}
-      - {id: security-thread}
-      - {id: raised-print, side: front}
+      - {id: guilloche}
+      - {id: underprint}
     history: After the fall of communism, Bulgaria replaced party heroes and factories with artists, builders and figures
       from its medieval past. The notes were handsome but the economy was not. A wave of bank failures led to hyperinflation
       in early 1997, when monthly wages fell to a few dollars. In 1999 a thousand of these leva became one new lev.

@@ -24,7 +24,9 @@ series:
     front: {text: [БІЛЕТ НАЦЫЯНАЛЬНАГА БАНКА РЭСПУБЛІКІ БЕЛАРУСЬ]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows part of the building on the front.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows part of the building on the front.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

@@ -4,7 +4,11 @@ country: Switzerland
 country_code: CH
 region: Europe
 years: [1907, null]
-printed_names: [SCHWEIZERISCHE NATIONALBANK, BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA, BANCA NAZIUNALA SVIZRA]
+printed_names:
+  - SCHWEIZERISCHE NATIONALBANK
+  - BANQUE NATIONALE SUISSE
+  - BANCA NAZIONALE SVIZZERA
+  - BANCA NAZIUNALA SVIZRA
 languages: [de_CH, fr_CH, it]
 currencies:
   chf: {code: CHF, unit: Franc, plural: Francs, printed: [FRANKEN, FRANCS, FRANCHI]}
@@ -25,9 +29,12 @@ series:
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
       - {id: rolling-ink, side: front, check: Tilt the note. A golden arc sweeps across the globe.}
-      - {id: clear-window, side: front, check: Hold the note up to a light. The transparent Swiss cross becomes a Swiss flag.}
-      - {id: holographic-stripe, side: front, check: Tilt the note. Red and green numbers move in opposite directions along
-          the strip.}
+      - id: clear-window
+        side: front
+        check: Hold the note up to a light. The transparent Swiss cross becomes a Swiss flag.
+      - id: holographic-stripe
+        side: front
+        check: Tilt the note. Red and green numbers move in opposite directions along the strip.
       - {id: microperforation}
       - {id: raised-print, side: front}
       - {id: tactile-marks, side: front}
@@ -109,8 +116,12 @@ series:
     back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
-      - {id: hologram, side: front, check: Tilt the note. The value in the silver foil appears to move.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
+      - id: hologram
+        side: front
+        check: Tilt the note. The value in the silver foil appears to move.
       - {id: color-shift-ink, side: front}
       - {id: windowed-thread, side: back}
       - {id: raised-print, side: front}
@@ -211,7 +222,9 @@ series:
     front: {text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

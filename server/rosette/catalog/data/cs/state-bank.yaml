@@ -5,11 +5,19 @@ country_code: CS
 region: Europe
 years: [1919, 1993]
 defunct: true
-printed_names: [STÁTNÍ BANKY ČESKOSLOVENSKÉ, ŠTÁTNEJ BANKY ČESKOSLOVENSKEJ, REPUBLIKA ČESKOSLOVENSKÁ, NÁRODNÍ BANKA ČESKOSLOVENSKÁ,
-  ČESKOSLOVENSKÁ SOCIALISTICKÁ REPUBLIKA]
+printed_names:
+  - STÁTNÍ BANKY ČESKOSLOVENSKÉ
+  - ŠTÁTNEJ BANKY ČESKOSLOVENSKEJ
+  - REPUBLIKA ČESKOSLOVENSKÁ
+  - NÁRODNÍ BANKA ČESKOSLOVENSKÁ
+  - ČESKOSLOVENSKÁ SOCIALISTICKÁ REPUBLIKA
 languages: [cs, sk]
 currencies:
-  csk: {code: CSK, unit: Koruna, plural: Korun, printed: [KORUN ČESKOSLOVENSKÝCH, KORÚN ČESKOSLOVENSKÝCH, KORUN, KORUNY]}
+  csk:
+    code: CSK
+    unit: Koruna
+    plural: Korun
+    printed: [KORUN ČESKOSLOVENSKÝCH, KORÚN ČESKOSLOVENSKÝCH, KORUN, KORUNY]
 history: Czechoslovakia issued korunas from 1919, at first with designs by Alfons Mucha. Under communism the State Bank alternated
   Czech and Slovak on its notes. The currency was divided in February 1993, weeks after the country itself.
 series:

@@ -7,7 +7,11 @@ years: [1963, 2007]
 printed_names: [CENTRAL BANK OF CYPRUS, ΚΕΝΤΡΙΚΗ ΤΡΑΠΕΖΑ ΤΗΣ ΚΥΠΡΟΥ, KIBRIS MERKEZ BANKASI]
 languages: [en, el, tr]
 currencies:
-  cyp: {code: CYP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, ΛΙΡΕΣ, ΛΙΡΑ, MILS]}
+  cyp:
+    code: CYP
+    unit: Pound
+    plural: Pounds
+    printed: [POUNDS, POUND, ΛΙΡΕΣ, ΛΙΡΑ, MILS]
 history: The Central Bank of Cyprus was founded in 1963, three years after independence from Britain. Its pound notes were
   written in Greek, Turkish and English. The euro replaced them in 2008, and exchange ended in 2017.
 series:
@@ -22,7 +26,9 @@ series:
     back: {text: [CENTRAL BANK OF CYPRUS]}
     serial: {masks: ['@ ######', '@@ ######'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows a bust of Aphrodite.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows a bust of Aphrodite.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

@@ -5,8 +5,11 @@ country_code: CZ
 region: Europe
 years: [1939, 1945]
 defunct: true
-printed_names: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA, NATIONALBANK FÜR BÖHMEN UND MÄHREN, NÁRODNÍ BANKA
-    PRO ČECHY A MORAVU]
+printed_names:
+  - PROTEKTORAT BÖHMEN UND MÄHREN
+  - PROTEKTORÁT ČECHY A MORAVA
+  - NATIONALBANK FÜR BÖHMEN UND MÄHREN
+  - NÁRODNÍ BANKA PRO ČECHY A MORAVU
 languages: [de, cs]
 currencies:
   koruna: {unit: Koruna, plural: Korun, printed: [KRONEN, KRONE, KORUN, KORUNA]}
@@ -34,7 +37,10 @@ series:
         pick: '3'
         years: [1940, 1940]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A girl's head, text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA], colors: [brown]}
+        front:
+          subject: A girl's head
+          text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA]
+          colors: [brown]
         back: {subject: The Bohemian lion}
         calendar: none
         history: This tiny undated note with a girl's portrait replaced a coin whose metal was wanted for the war. It has
@@ -45,7 +51,10 @@ series:
         pick: '4'
         years: [1940, 1940]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: A woman's head, text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA], colors: [green]}
+        front:
+          subject: A woman's head
+          text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA]
+          colors: [green]
         back: {subject: The Bohemian lion}
         calendar: none
         history: The five korun was issued by the protectorate's government rather than its bank. Bohemia's two-tailed lion
@@ -56,8 +65,10 @@ series:
         pick: '8'
         years: [1942, 1942]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: A girl's portrait, text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA], colors: [brown,
-            orange]}
+        front:
+          subject: A girl's portrait
+          text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA]
+          colors: [brown, orange]
         back: {subject: The value in ornaments}
         history: A young girl looks out from a note dated July 1942, weeks after the assassination of Reinhard Heydrich and
           the destruction of Lidice in reprisal. It was worth exactly one Reichsmark.
@@ -67,7 +78,10 @@ series:
         pick: '9'
         years: [1944, 1944]
         estimates: {F: 1.5, XF: 4, UNC: 12}
-        front: {subject: A boy's portrait, text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA], colors: [green]}
+        front:
+          subject: A boy's portrait
+          text: [PROTEKTORAT BÖHMEN UND MÄHREN, PROTEKTORÁT ČECHY A MORAVA]
+          colors: [green]
         back: {subject: The value in ornaments}
         history: The boy on this note makes a pair with the girl on the ten. It was one of the last issues of the occupation,
           and stayed in use until the currency reform of November 1945.

@@ -22,8 +22,10 @@ series:
     front: {text: [ČESKÁ NÁRODNÍ BANKA]}
     serial: {masks: ['@## ######'], copies: 2}
     features:
-      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold it up to a light. The watermark shows the same person as
-          the portrait.}
+      - id: watermark
+        side: front
+        at: [0.12, 0.5]
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

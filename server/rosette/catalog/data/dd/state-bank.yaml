@@ -5,10 +5,18 @@ country_code: DD
 region: Europe
 years: [1948, 1990]
 defunct: true
-printed_names: [STAATSBANK DER DDR, DEUTSCHE NOTENBANK, DEUTSCHEN NOTENBANK, DEUTSCHE DEMOKRATISCHE REPUBLIK]
+printed_names:
+  - STAATSBANK DER DDR
+  - DEUTSCHE NOTENBANK
+  - DEUTSCHEN NOTENBANK
+  - DEUTSCHE DEMOKRATISCHE REPUBLIK
 languages: [de]
 currencies:
-  ddm: {code: DDM, unit: Mark, plural: Mark, printed: [MARK, MARK DER DEUTSCHEN DEMOKRATISCHEN REPUBLIK]}
+  ddm:
+    code: DDM
+    unit: Mark
+    plural: Mark
+    printed: [MARK, MARK DER DEUTSCHEN DEMOKRATISCHEN REPUBLIK]
 history: East Germany's bank of issue began in 1948 as the Deutsche Notenbank and became the Staatsbank in 1968. Its mark
   could not be freely exchanged or taken abroad, and was replaced by the Deutsche Mark in July 1990.
 series:
@@ -24,7 +32,9 @@ series:
     back: {text: [WER BANKNOTEN NACHMACHT ODER VERFÄLSCHT]}
     serial: {masks: ['@@ ######', '@@ #######'], copies: 2, replacement: ['[YZ]@ ######', '[YZ]@ #######']}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: guilloche}
     history: East Germany's last notes pair heroes of the socialist canon with scenes of work and daily life. They were small,
@@ -60,7 +70,10 @@ series:
         years: [1975, 1990]
         size: [128, 56]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Johann Wolfgang von Goethe, text: [JOHANN WOLFGANG V. GOETHE, '1975'], colors: [green]}
+        front:
+          subject: Johann Wolfgang von Goethe
+          text: [JOHANN WOLFGANG V. GOETHE, '1975']
+          colors: [green]
         back: {subject: Children leaving a school}
         history: Goethe lived and worked in Weimar, which lay in East Germany, and the state presented itself as his true
           heir. The back shows pupils outside a modern school. Two styles of serial number are collected.

@@ -25,7 +25,8 @@ series:
     front: {text: [ALLIIERTE MILITÄRBEHÖRDE, SERIE 1944, IN UMLAUF GESETZT IN DEUTSCHLAND]}
     serial: {masks: ['#########', '########']}
     features:
-      - {id: pattern-watermark, check: Hold it up to a light. The watermark shows the words Allied Military Authority.}
+      - id: pattern-watermark
+        check: Hold it up to a light. The watermark shows the words Allied Military Authority.
       - {id: underprint}
     history: These notes went into Germany with the invading armies. Washington gave duplicate plates to the Soviet Union,
       which printed vast amounts, and American soldiers converted so many into dollars that the US Army lost heavily. Notes

@@ -7,7 +7,12 @@ years: [1948, 2001]
 printed_names: [DEUTSCHE BUNDESBANK, BANK DEUTSCHER LÄNDER]
 languages: [de]
 currencies:
-  dem: {code: DEM, unit: Deutsche Mark, plural: Deutsche Mark, printed: [DEUTSCHE MARK], successor: {code: EUR, units: 1.95583}}
+  dem:
+    code: DEM
+    unit: Deutsche Mark
+    plural: Deutsche Mark
+    printed: [DEUTSCHE MARK]
+    successor: {code: EUR, units: 1.95583}
 history: The Deutsche Mark was introduced in West Germany in 1948, and the Bundesbank took charge of it in 1957. It became
   a byword for stability. The Bundesbank exchanges its notes for euros without charge or time limit.
 series:
@@ -23,10 +28,13 @@ series:
     back: {text: [Deutsche Bundesbank, Frankfurt am Main]}
     serial: {masks: ['@@#######@#'], copies: 2, replacement: ['[YZ]@#######@#']}
     features:
-      - {id: watermark, side: front, at: [0.13, 0.5], check: Hold it up to a light. The watermark shows the same person as
-          the portrait.}
+      - id: watermark
+        side: front
+        at: [0.13, 0.5]
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: windowed-thread, side: front}
-      - {id: see-through-register, check: Hold it up to a light. The marks on the two sides join into a letter D.}
+      - id: see-through-register
+        check: Hold it up to a light. The marks on the two sides join into a letter D.
       - {id: raised-print, side: front}
       - {id: microprint}
     history: The last Deutsche Mark notes came out from 1990, just as Germany was reunited. Reinhold Gerstetter's designs
@@ -51,7 +59,10 @@ series:
         pick: '38'
         size: [130, 65]
         estimates: {UNC: 14}
-        front: {subject: Carl Friedrich Gauss and the bell curve, text: [Carl Friedr. Gauß], colors: [blue, purple]}
+        front:
+          subject: Carl Friedrich Gauss and the bell curve
+          text: [Carl Friedr. Gauß]
+          colors: [blue, purple]
         back: {subject: A sextant and a survey map}
         history: Gauss appears with the curve and formula of the normal distribution, in front of Göttingen. The back shows
           the instrument and triangles of his survey of Hanover. Mathematicians and statisticians the world over keep one.
@@ -62,7 +73,10 @@ series:
         years: [1991, 1993]
         size: [138, 68]
         estimates: {UNC: 26}
-        front: {subject: Annette von Droste-Hülshoff, text: [Annette von Droste-Hülshoff], colors: [green, teal]}
+        front:
+          subject: Annette von Droste-Hülshoff
+          text: [Annette von Droste-Hülshoff]
+          colors: [green, teal]
         back: {subject: A quill and a beech tree}
         history: The poet Annette von Droste-Hülshoff is shown with Meersburg on Lake Constance, where she spent her last
           years. The tree on the back refers to her novella The Jew's Beech. Only two dates were printed.
@@ -149,7 +163,9 @@ series:
     back: {text: [WER BANKNOTEN NACHMACHT ODER VERFÄLSCHT]}
     serial: {masks: ['@ ####### @', '@@ ####### @'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same head as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same head as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: guilloche}
@@ -238,7 +254,6 @@ series:
     calendar: gregorian
     tender: exchangeable
     rarity: common
-    printer: american-bank-note
     material: paper
     front: {text: [BANKNOTE, SERIE 1948]}
     features:

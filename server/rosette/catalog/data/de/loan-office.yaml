@@ -36,8 +36,10 @@ series:
         years: [1914, 1920]
         size: [95, 60]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: 'The value, with a red seal', text: [Darlehenskassenschein, 'Berlin, den 12. August 1914'], colors: [
-            green, pink]}
+        front:
+          subject: The value, with a red seal
+          text: [Darlehenskassenschein, 'Berlin, den 12. August 1914']
+          colors: [green, pink]
         back: {subject: The imperial eagle}
         serial: {masks: ['### ######', '## ######']}
         features:
@@ -51,8 +53,10 @@ series:
         years: [1914, 1920]
         size: [110, 70]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: 'The value, with a red seal', text: [Darlehenskassenschein, 'Berlin, den 12. August 1914'], colors: [
-            red, pink]}
+        front:
+          subject: The value, with a red seal
+          text: [Darlehenskassenschein, 'Berlin, den 12. August 1914']
+          colors: [red, pink]
         back: {subject: The imperial eagle}
         serial: {masks: ['### ######', '## ######']}
         features:
@@ -66,8 +70,10 @@ series:
         years: [1914, 1917]
         size: [125, 80]
         estimates: {F: 1.5, XF: 5, UNC: 15}
-        front: {subject: The value in Gothic lettering, text: [Darlehenskassenschein, 'Berlin, den 5. August 1914'], colors: [
-            blue, gray]}
+        front:
+          subject: The value in Gothic lettering
+          text: [Darlehenskassenschein, 'Berlin, den 5. August 1914']
+          colors: [blue, gray]
         back: {subject: Two heads of Germania}
         history: This note bears the date of the day after Britain declared war, and had been prepared in advance for mobilization.
           Crowned heads of Germania face each other on the back. Most examples are heavily worn.
@@ -78,8 +84,10 @@ series:
         years: [1917, 1922]
         size: [125, 80]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A young woman with a wreath of grain, text: [Darlehenskassenschein, 'Berlin, den 1. August 1917'],
-          colors: [purple, blue]}
+        front:
+          subject: A young woman with a wreath of grain
+          text: [Darlehenskassenschein, 'Berlin, den 1. August 1917']
+          colors: [purple, blue]
         back: {subject: The imperial crown in oak leaves}
         serial: {masks: ['@ ########', '@ #######'], side: back}
         history: A girl with ears of grain and flowers in her hair appears on a note issued after the hungry turnip winter
@@ -91,8 +99,10 @@ series:
         years: [1914, 1918]
         size: [140, 90]
         estimates: {F: 1.5, XF: 5, UNC: 16}
-        front: {subject: The value and the imperial arms, text: [Darlehenskassenschein, 'Berlin, den 5. August 1914'], colors: [
-            brown, purple]}
+        front:
+          subject: The value and the imperial arms
+          text: [Darlehenskassenschein, 'Berlin, den 5. August 1914']
+          colors: [brown, purple]
         back: {subject: Heads of Minerva and Mercury}
         history: Minerva and Mercury, for the arts and for trade, decorate a note that took the place of the twenty-mark gold
           piece. Citizens were urged to hand in their gold for paper like this as a patriotic duty.
@@ -103,8 +113,10 @@ series:
         years: [1918, 1922]
         size: [140, 90]
         estimates: {F: 1, XF: 4, UNC: 12}
-        front: {subject: Heads of Minerva and Mercury, text: [Darlehnskassenschein, 'Berlin, den 20. Februar 1918'], colors: [
-            brown, red]}
+        front:
+          subject: Heads of Minerva and Mercury
+          text: [Darlehnskassenschein, 'Berlin, den 20. Februar 1918']
+          colors: [brown, red]
         back: {subject: An armored knight and a figure of peace}
         history: The back sets a knight in armor against a woman who stands for peace. The note is dated as Germany was dictating
           terms to Russia and preparing its last offensive, nine months before its own defeat.
@@ -115,8 +127,10 @@ series:
         years: [1920, 1922]
         size: [90, 60]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: The value in lathe work, text: [Darlehnskassenschein, 'Berlin, den 1. März 1920'], colors: [brown,
-            green]}
+        front:
+          subject: The value in lathe work
+          text: [Darlehnskassenschein, 'Berlin, den 1. März 1920']
+          colors: [brown, green]
         back: {subject: The value in lathe work}
         serial: {masks: ['### ######', '## ######']}
         history: The republic's version of the one-mark note drops the imperial crown for plain ornament. It was printed in
@@ -128,8 +142,10 @@ series:
         years: [1920, 1922]
         size: [100, 65]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The value in lathe work, text: [Darlehnskassenschein, 'Berlin, den 1. März 1920'], colors: [red,
-            brown]}
+        front:
+          subject: The value in lathe work
+          text: [Darlehnskassenschein, 'Berlin, den 1. März 1920']
+          colors: [red, brown]
         back: {subject: The value in lathe work}
         serial: {masks: ['### ######', '## ######']}
         history: This small note was dated less than two weeks before the Kapp Putsch tried to overthrow the republic. It

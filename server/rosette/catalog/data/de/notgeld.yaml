@@ -5,7 +5,13 @@ country_code: DE
 region: Europe
 years: [1914, 1924]
 defunct: true
-printed_names: [Notgeld, Notgeld der Stadt, Gutschein der Stadt, Der Magistrat, Stadtgemeinde, Kriegsnotgeld]
+printed_names:
+  - Notgeld
+  - Notgeld der Stadt
+  - Gutschein der Stadt
+  - Der Magistrat
+  - Stadtgemeinde
+  - Kriegsnotgeld
 languages: [de]
 currencies:
   mark: {unit: Mark, plural: Mark, printed: [Mark, Pfennig, Pfg, Goldmark]}
@@ -31,7 +37,10 @@ series:
         value: 0.5
         years: [1920, 1920]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: The town arms, text: [Naumburg, Notgeld, Der Magistrat], colors: [black, yellow]}
+        front:
+          subject: The town arms
+          text: [Naumburg, Notgeld, Der Magistrat]
+          colors: [black, yellow]
         back: {subject: A silhouette from the legend of the Hussite siege}
         numeral: '50'
         label: 50 Pfennig
@@ -42,8 +51,10 @@ series:
         value: 0.5
         years: [1921, 1921]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: An inscription for the Luther anniversary, text: [Erfurt, Notgeld der Stadt Erfurt, Luther], colors: [
-            black, yellow]}
+        front:
+          subject: An inscription for the Luther anniversary
+          text: [Erfurt, Notgeld der Stadt Erfurt, Luther]
+          colors: [black, yellow]
         back: {subject: A scene from the life of Martin Luther}
         numeral: '50'
         label: 50 Pfennig

@@ -22,8 +22,11 @@ series:
     printer: reichsdruckerei
     material: paper
     military: true
-    front: {text: [Reichskreditkassenschein, Hauptverwaltung der Reichskreditkassen, Ausgegeben auf Grund der Verordnung über
-          Reichskreditkassen]}
+    front:
+      text:
+        - Reichskreditkassenschein
+        - Hauptverwaltung der Reichskreditkassen
+        - Ausgegeben auf Grund der Verordnung über Reichskreditkassen
     features:
       - {id: pattern-watermark}
       - {id: underprint}

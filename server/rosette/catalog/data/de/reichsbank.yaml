@@ -21,11 +21,15 @@ series:
     rarity: common
     printer: reichsdruckerei
     material: paper
-    front: {text: [Reichsbanknote, zahlt die Reichsbankhauptkasse in Berlin ohne Legitimationsprüfung dem Einlieferer dieser
-          Banknote, Reichsbankdirektorium]}
+    front:
+      text:
+        - Reichsbanknote
+        - zahlt die Reichsbankhauptkasse in Berlin ohne Legitimationsprüfung dem Einlieferer dieser Banknote
+        - Reichsbankdirektorium
     serial: {masks: ['#######@', '@ #######'], side: back}
     features:
-      - {id: colored-fibers, check: Look for a band of colored fibers pressed into the paper near one edge.}
+      - id: colored-fibers
+        check: Look for a band of colored fibers pressed into the paper near one edge.
       - {id: seal, side: front}
       - {id: engraving}
       - {id: guilloche}
@@ -79,8 +83,10 @@ series:
         years: [1908, 1910]
         size: [207, 102]
         estimates: {F: 1.5, XF: 5, UNC: 15}
-        front: {subject: The imperial crown between heads of Mercury and Ceres, text: ['Berlin, den 21. April 1910'], colors: [
-            blue, gray]}
+        front:
+          subject: The imperial crown between heads of Mercury and Ceres
+          text: ['Berlin, den 21. April 1910']
+          colors: [blue, gray]
         back: {subject: 'Germania under an oak, watching battleships'}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Kaiser Wilhelm I.}
@@ -96,7 +102,10 @@ series:
         years: [1903, 1910]
         size: [187, 110]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: The value in ornate lettering, text: ['Berlin, den 21. April 1910'], colors: [brown]}
+        front:
+          subject: The value in ornate lettering
+          text: ['Berlin, den 21. April 1910']
+          colors: [brown]
         back: {subject: The imperial arms between Navigation and Agriculture}
         varieties:
           - {name: Red seal, pick: '44'}
@@ -129,7 +138,10 @@ series:
         years: [1920, 1920]
         size: [126, 84]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 6. Februar 1920'], colors: [green, olive]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 6. Februar 1920']
+          colors: [green, olive]
         back: {subject: Lathe-work ornaments}
         history: The Reichsbank's first ten-mark note took the place of the small gold coin that had vanished in the war.
           It has no picture, only lettering and ornament, and is collected by the letter hidden in its background.
@@ -140,7 +152,10 @@ series:
         years: [1919, 1919]
         size: [153, 102]
         estimates: {F: 1, XF: 3, UNC: 9}
-        front: {subject: A woman's head against a starry ground, text: ['Berlin, den 24. Juni 1919'], colors: [green]}
+        front:
+          subject: A woman's head against a starry ground
+          text: ['Berlin, den 24. Juni 1919']
+          colors: [green]
         back: {subject: The value in ornaments, text: [Reichsbanknote]}
         history: Dated four days before the Treaty of Versailles was signed, this note was designed in Vienna and looks more
           Austrian than German. It replaced emergency fifties that had been forged on a large scale.
@@ -151,7 +166,10 @@ series:
         years: [1920, 1920]
         size: [150, 100]
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: A young woman with flowers and fruit, text: ['Berlin, den 23. Juli 1920'], colors: [green]}
+        front:
+          subject: A young woman with flowers and fruit
+          text: ['Berlin, den 23. Juli 1920']
+          colors: [green]
         back: {subject: A farmer and an industrial worker}
         history: The painter Arthur Kampf gave this note a hopeful theme of harvest and labor, with a farmer and a workman
           on the back. It is among the more attractive notes of the period and a little scarcer than most.
@@ -162,7 +180,10 @@ series:
         years: [1920, 1920]
         size: [162, 108]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Two heads of the Bamberg Horseman, text: ['Berlin, den 1. November 1920'], colors: [brown, blue]}
+        front:
+          subject: Two heads of the Bamberg Horseman
+          text: ['Berlin, den 1. November 1920']
+          colors: [brown, blue]
         back: {subject: The value in lathe work}
         history: The head that appears twice is the Bamberg Horseman, a thirteenth-century statue in Bamberg Cathedral that
           was regarded as an ideal of German chivalry. The note was printed in large numbers and is easy to find crisp.
@@ -173,8 +194,10 @@ series:
         years: [1922, 1922]
         size: [174, 90]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 7. Juli 1922', Vom 1. Januar 1923 ab kann diese
-              Banknote aufgerufen], colors: [black, gray]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 7. Juli 1922', Vom 1. Januar 1923 ab kann diese Banknote aufgerufen]
+          colors: [black, gray]
         back: {subject: Blank}
         printer: reichsdruckerei-and-contractors
         history: Printed in black on one side only, this emergency note marks the moment when inflation outran the engravers.
@@ -186,7 +209,10 @@ series:
         years: [1922, 1922]
         size: [160, 85]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 15. September 1922'], colors: [green, olive]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 15. September 1922']
+          colors: [green, olive]
         back: {subject: The value in lathe work}
         printer: reichsdruckerei-and-contractors
         history: Many private firms printed this plain note on whatever security paper they could get. Specialists collect
@@ -199,8 +225,10 @@ series:
         years: [1922, 1922]
         size: [130, 90]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: 'The merchant Hans Imhoff, after Dürer', text: ['Berlin, den 2. Dezember 1922'], colors: [brown,
-            green]}
+        front:
+          subject: The merchant Hans Imhoff, after Dürer
+          text: ['Berlin, den 2. Dezember 1922']
+          colors: [brown, green]
         back: {subject: The value in lathe work}
         history: The man in the broad hat comes from a portrait by Albrecht Dürer, traditionally identified as a Nuremberg
           merchant. The small format saved paper at a time when the Reichsbank could hardly obtain enough.
@@ -211,7 +239,10 @@ series:
         years: [1922, 1922]
         size: [210, 124]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: 'A young man, after Dürer', text: ['Berlin, den 19. Januar 1922'], colors: [teal, olive]}
+        front:
+          subject: A young man, after Dürer
+          text: ['Berlin, den 19. Januar 1922']
+          colors: [teal, olive]
         back: {subject: An eagle in ornaments}
         history: This huge sheet is nicknamed the vampire note. Turned on its side, the shading of the man's neck is said
           to show a hooded figure sucking his blood, which Germans took to be France collecting reparations.
@@ -222,7 +253,10 @@ series:
         years: [1922, 1922]
         size: [180, 100]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: 'A young man, after Dürer', text: ['Berlin, den 19. Januar 1922'], colors: [teal, olive]}
+        front:
+          subject: A young man, after Dürer
+          text: ['Berlin, den 19. Januar 1922']
+          colors: [teal, olive]
         back: {subject: An eagle in ornaments}
         history: The Dürer portrait of the so-called vampire note was reissued in this smaller size to save paper, with the
           date unchanged. The highest value in Germany when first designed, it would not buy a loaf by mid-1923.
@@ -233,7 +267,10 @@ series:
         years: [1922, 1922]
         size: [190, 110]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Burgomaster Arnold von Brauweiler, text: ['Berlin, den 19. November 1922'], colors: [green, brown]}
+        front:
+          subject: Burgomaster Arnold von Brauweiler
+          text: ['Berlin, den 19. November 1922']
+          colors: [green, brown]
         back: {subject: The value in lathe work}
         history: The stern face is that of a sixteenth-century mayor of Cologne, from a painting by Barthel Bruyn. One of
           the last large, finely made notes of the inflation, it is found with and without a green tint behind the portrait.
@@ -245,7 +282,11 @@ series:
     rarity: common
     printer: reichsdruckerei-and-contractors
     material: paper
-    front: {text: [Reichsbanknote, zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer, Reichsbankdirektorium]}
+    front:
+      text:
+        - Reichsbanknote
+        - zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer
+        - Reichsbankdirektorium
     features:
       - {id: pattern-watermark}
       - {id: underprint}
@@ -260,7 +301,10 @@ series:
         pick: '85'
         size: [160, 95]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 20. Februar 1923'], colors: [blue, pink]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 20. Februar 1923']
+          colors: [blue, pink]
         back: {subject: The value in lathe work}
         history: Worth about one US dollar on the day that it was dated, this note came from many contract printers. Collectors
           hold it to the light to sort half a dozen different watermarks, some much scarcer than others.
@@ -270,8 +314,10 @@ series:
         pick: '83'
         size: [190, 115]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: 'The merchant Georg Gisze, after Holbein', text: ['Berlin, den 1. Februar 1923'], colors: [brown,
-            purple]}
+        front:
+          subject: The merchant Georg Gisze, after Holbein
+          text: ['Berlin, den 1. Februar 1923']
+          colors: [brown, purple]
         back: {subject: The value in lathe work}
         history: The portrait is from Holbein's painting of Georg Gisze, a young Danzig merchant working in London. Large
           and handsome, the note is among the last to have been designed with any leisure.
@@ -281,7 +327,10 @@ series:
         pick: '100'
         size: [115, 70]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 9. August 1923'], colors: [gray, black]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 9. August 1923']
+          colors: [gray, black]
         back: {subject: Blank}
         history: This small slip has no serial number and nothing on the back. It was issued as change, for by August 1923
           two hundred thousand marks was worth only a few American cents.
@@ -291,7 +340,10 @@ series:
         pick: '88'
         size: [170, 95]
         estimates: {F: 0.7, XF: 2, UNC: 7}
-        front: {subject: Two heads of a man in a cap, text: ['Berlin, den 1. Mai 1923'], colors: [green, purple]}
+        front:
+          subject: Two heads of a man in a cap
+          text: ['Berlin, den 1. Mai 1923']
+          colors: [green, purple]
         back: {subject: The value in lathe work}
         history: A man's head in a close-fitting cap appears at each side of the text. The note was dated just after the Reichsbank's
           attempt to hold the exchange rate had failed, and the final slide began.
@@ -301,7 +353,10 @@ series:
         pick: '86'
         size: [160, 110]
         estimates: {F: 1, XF: 3, UNC: 9}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 20. Februar 1923'], colors: [brown, green]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 20. Februar 1923']
+          colors: [brown, green]
         back: {subject: The value in lathe work}
         history: Germany's first million-mark note was still printed on both sides, with proper ornament. It was a large sum
           when dated in February, but by the end of July was worth about a dollar.
@@ -310,7 +365,10 @@ series:
         words: [Eine Million Mark]
         pick: '102'
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 9. August 1923'], colors: [black, green]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 9. August 1923']
+          colors: [black, green]
         back: {subject: Blank}
         history: The August million is a bare piece of typesetting with a tinted panel at the right. It was rushed out in
           a week when cash shortages were provoking strikes, and survives in several watermark varieties.
@@ -320,7 +378,10 @@ series:
         pick: '104'
         size: [125, 80]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 9. August 1923'], colors: [black, pink]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 9. August 1923']
+          colors: [black, pink]
         back: {subject: Blank}
         history: Two different notes of two million marks share this date, a sign of how many presses were at work. Both are
           one-sided and were made so quickly that a printer's code often stands in for a serial number.
@@ -330,7 +391,10 @@ series:
         pick: '105'
         size: [128, 80]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 20. August 1923'], colors: [gray, pink]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 20. August 1923']
+          colors: [gray, pink]
         back: {subject: Blank}
         history: Five million marks was roughly one dollar on the date printed here, and a small fraction of a cent six weeks
           later. The note's text warns that it could be called in almost at once.
@@ -340,7 +404,10 @@ series:
         pick: '106'
         size: [125, 80]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 22. August 1923'], colors: [olive, gray]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 22. August 1923']
+          colors: [olive, gray]
         back: {subject: Blank}
         history: One of the most often seen inflation notes, it would have bought a loaf of bread in late September 1923.
           Its blank back made it handy as notepaper once it was worthless.
@@ -350,7 +417,10 @@ series:
         pick: '108'
         size: [125, 82]
         estimates: {F: 0.5, XF: 1.5, UNC: 5}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 1. September 1923'], colors: [blue, brown]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 1. September 1923']
+          colors: [blue, brown]
         back: {subject: Blank}
         history: By September employers were collecting wages from the bank in baskets and paying them out daily. This one-sided
           note belongs to that month, and comes with a range of watermarks that specialists try to complete.
@@ -360,7 +430,10 @@ series:
         pick: '109'
         size: [124, 84]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 1. September 1923'], colors: [gray, purple]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 1. September 1923']
+          colors: [gray, purple]
         back: {subject: Blank}
         history: Worth about five dollars on its date, this note could not pay for a tram ride by late October. So many were
           left unspent that crisp examples still cost less than many modern notes.
@@ -370,7 +443,10 @@ series:
         pick: '107'
         size: [150, 85]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 22. August 1923'], colors: [gray, teal]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 22. August 1923']
+          colors: [gray, teal]
         back: {subject: Blank}
         history: The Reichsbank prepared this value in August, knowing that it would be needed within weeks. The round figure
           has always made it a popular souvenir, and tourists were buying them as curiosities by 1924.
@@ -380,7 +456,10 @@ series:
         pick: '110'
         size: [155, 85]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 1. September 1923'], colors: [brown, pink]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 1. September 1923']
+          colors: [brown, pink]
         back: {subject: Blank}
         history: Half a billion marks was the last step before notes were counted in Milliarden, or thousands of millions.
           Most come from private printers, whose code letters appear with the number. It was useful for only a few weeks.
@@ -391,8 +470,10 @@ series:
         years: [1922, 1923]
         size: [140, 90]
         estimates: {F: 2, XF: 5, UNC: 12}
-        front: {subject: 'A 1,000-mark note overprinted in red', text: ['Berlin, den 15. Dezember 1922', Tausend Mark], colors: [
-            brown, red]}
+        front:
+          subject: A 1,000-mark note overprinted in red
+          text: ['Berlin, den 15. Dezember 1922', Tausend Mark]
+          colors: [brown, red]
         back: {subject: The same overprint on lathe work, text: [Eine Milliarde Mark]}
         numeral: '1000'
         label: 1 Billion Mark
@@ -405,7 +486,10 @@ series:
         pick: '115'
         size: [165, 85]
         estimates: {F: 3, XF: 8, UNC: 22}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 10. September 1923'], colors: [olive, brown]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 10. September 1923']
+          colors: [olive, brown]
         back: {subject: Blank}
         numeral: '5'
         label: 5 Billion Mark
@@ -417,7 +501,10 @@ series:
         pick: '117'
         size: [160, 105]
         estimates: {F: 3, XF: 8, UNC: 22}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 1. Oktober 1923'], colors: [gray, green]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 1. Oktober 1923']
+          colors: [gray, green]
         back: {subject: Blank}
         numeral: '10'
         label: 10 Billion Mark
@@ -429,7 +516,10 @@ series:
         pick: '118'
         size: [140, 90]
         estimates: {F: 3, XF: 9, UNC: 25}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 1. Oktober 1923'], colors: [green]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 1. Oktober 1923']
+          colors: [green]
         back: {subject: Blank}
         numeral: '20'
         label: 20 Billion Mark
@@ -447,9 +537,8 @@ series:
     front: {text: [Reichsbanknote]}
     serial: {masks: ['@ #######', '@ ########'], copies: 2}
     features:
-      - {id: raised-print, side: front}
-      - {id: embossing, side: front}
       - {id: guilloche}
+      - {id: underprint}
     history: The Reichsmark replaced the ruined paper mark in 1924. The notes designed from 1929 honor Germans of farming,
       industry, commerce, science and building, and were printed with unchanged dates until 1945; late wartime printings are
       simpler. Price controls hid the inflation of the war years, and afterward cigarettes served better as money. The currency
@@ -474,8 +563,10 @@ series:
         pick: '180'
         size: [150, 75]
         estimates: {F: 1.5, XF: 4, UNC: 12}
-        front: {subject: Albrecht Thaer, text: ['Berlin, den 22. Januar 1929', Ausgegeben auf Grund des Bankgesetzes vom 30.
-              August 1924], colors: [green]}
+        front:
+          subject: Albrecht Thaer
+          text: ['Berlin, den 22. Januar 1929', Ausgegeben auf Grund des Bankgesetzes vom 30. August 1924]
+          colors: [green]
         back: {subject: 'A farm woman, between allegorical figures'}
         features:
           - {id: watermark}
@@ -488,8 +579,10 @@ series:
         pick: '181'
         size: [160, 80]
         estimates: {F: 1.5, XF: 4, UNC: 12}
-        front: {subject: Werner von Siemens, text: ['Berlin, den 22. Januar 1929', Ausgegeben auf Grund des Bankgesetzes vom
-              30. August 1924], colors: [brown]}
+        front:
+          subject: Werner von Siemens
+          text: ['Berlin, den 22. Januar 1929', Ausgegeben auf Grund des Bankgesetzes vom 30. August 1924]
+          colors: [brown]
         back: {subject: 'A worker, between allegorical figures'}
         features:
           - {id: watermark}
@@ -502,7 +595,10 @@ series:
         years: [1939, 1945]
         size: [160, 80]
         estimates: {F: 3, XF: 8, UNC: 20}
-        front: {subject: A young woman holding edelweiss, text: ['Berlin, den 16. Juni 1939'], colors: [brown]}
+        front:
+          subject: A young woman holding edelweiss
+          text: ['Berlin, den 16. Juni 1939']
+          colors: [brown]
         back: {subject: The Gosausee and the Dachstein mountains}
         features:
           - {id: watermark}
@@ -515,8 +611,10 @@ series:
         years: [1933, 1945]
         size: [170, 85]
         estimates: {F: 1.5, XF: 4, UNC: 12}
-        front: {subject: David Hansemann, text: ['Berlin, den 30. März 1933', Ausgegeben auf Grund des Bankgesetzes vom 30.
-              August 1924], colors: [green]}
+        front:
+          subject: David Hansemann
+          text: ['Berlin, den 30. März 1933', Ausgegeben auf Grund des Bankgesetzes vom 30. August 1924]
+          colors: [green]
         back: {subject: 'Mercury, between allegorical figures'}
         features:
           - {id: watermark}
@@ -529,8 +627,10 @@ series:
         years: [1935, 1945]
         size: [180, 90]
         estimates: {F: 2, XF: 5, UNC: 14}
-        front: {subject: Justus von Liebig, text: ['Berlin, den 24. Juni 1935', Ausgegeben auf Grund des Bankgesetzes vom
-              30. August 1924], colors: [blue]}
+        front:
+          subject: Justus von Liebig
+          text: ['Berlin, den 24. Juni 1935', Ausgegeben auf Grund des Bankgesetzes vom 30. August 1924]
+          colors: [blue]
         back: {subject: An allegory of science}
         features:
           - {id: watermark}
@@ -543,8 +643,10 @@ series:
         years: [1936, 1945]
         size: [190, 95]
         estimates: {F: 20, XF: 45, UNC: 90}
-        front: {subject: Karl Friedrich Schinkel, text: ['Berlin, den 22. Februar 1936', Ausgegeben auf Grund des Bankgesetzes
-              vom 30. August 1924], colors: [brown, olive]}
+        front:
+          subject: Karl Friedrich Schinkel
+          text: ['Berlin, den 22. Februar 1936', Ausgegeben auf Grund des Bankgesetzes vom 30. August 1924]
+          colors: [brown, olive]
         back: {subject: An allegory of architecture}
         features:
           - {id: watermark}

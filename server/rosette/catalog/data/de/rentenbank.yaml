@@ -37,7 +37,10 @@ series:
         years: [1937, 1948]
         size: [120, 65]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 30. Januar 1937'], colors: [olive, yellow]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 30. Januar 1937']
+          colors: [olive, yellow]
         back: {subject: A sheaf of grain}
         history: Although dated 1937, this note was held back until the first days of the war, when it replaced the nickel
           mark. In 1948 the Soviet zone reused it with a coupon stuck on the front.
@@ -48,7 +51,10 @@ series:
         years: [1937, 1948]
         size: [125, 70]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The value in Gothic lettering, text: ['Berlin, den 30. Januar 1937'], colors: [brown]}
+        front:
+          subject: The value in Gothic lettering
+          text: ['Berlin, den 30. Januar 1937']
+          colors: [brown]
         back: {subject: A sheaf of grain}
         history: The brown two Rentenmark was everyday change in wartime Germany and a common soldier's souvenir afterward.
           Notes with seven-digit serials are the earlier printing and are worth more than those with eight.
@@ -58,7 +64,10 @@ series:
         pick: '169'
         years: [1926, 1948]
         estimates: {F: 1.5, XF: 6, UNC: 18}
-        front: {subject: A farm girl with a sheaf, text: ['Berlin, den 2. Januar 1926'], colors: [green, brown]}
+        front:
+          subject: A farm girl with a sheaf
+          text: ['Berlin, den 2. Januar 1926']
+          colors: [green, brown]
         back: {subject: A sheaf of grain}
         history: A young woman carrying grain personifies the land on which the currency rested. The note was in use for more
           than twenty years under three regimes, and so is usually found well worn.

@@ -81,7 +81,9 @@ series:
     material: cotton
     front: {text: [DANMARKS NATIONALBANK]}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: microprint}

@@ -7,7 +7,12 @@ years: [1919, 2010]
 printed_names: [EESTI PANK, EESTI VABARIIK]
 languages: [et]
 currencies:
-  eek: {code: EEK, unit: Kroon, plural: Krooni, printed: [KROONI, KROON], successor: {code: EUR, units: 15.6466}}
+  eek:
+    code: EEK
+    unit: Kroon
+    plural: Krooni
+    printed: [KROONI, KROON]
+    successor: {code: EUR, units: 15.6466}
 history: Eesti Pank was founded in 1919, abolished under Soviet rule and restored in 1990. In June 1992 Estonia became the
   first former Soviet republic to leave the ruble. The euro replaced its kroon in 2011.
 series:

@@ -20,7 +20,13 @@ series:
     printer: fnmt
     material: cotton
     back: {is_vertical: true, text: [BANCO DE ESPAÑA]}
-    front: {text: [BANCO DE ESPAÑA, 'Madrid, 12 de octubre de 1992', EL GOBERNADOR, EL INTERVENTOR, EL CAJERO]}
+    front:
+      text:
+        - BANCO DE ESPAÑA
+        - Madrid, 12 de octubre de 1992
+        - EL GOBERNADOR
+        - EL INTERVENTOR
+        - EL CAJERO
     serial: {masks: ['@#######', '#@#######', '#######']}
     features:
       - {id: watermark, side: front}
@@ -88,7 +94,9 @@ series:
     back: {text: [BANCO DE ESPAÑA]}
     serial: {masks: ['@#######', '#@#######', '#######']}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: The first full series of democratic Spain was designed by José María Cruz Novillo, who gave it clean modern lines,
@@ -102,7 +110,10 @@ series:
         years: [1980, 1992]
         size: [120, 65]
         estimates: {F: 2, XF: 5, UNC: 12}
-        front: {subject: 'Leopoldo Alas, known as Clarín', text: [CLARIN, 16 de septiembre de 1980], colors: [orange, brown]}
+        front:
+          subject: Leopoldo Alas, known as Clarín
+          text: [CLARIN, 16 de septiembre de 1980]
+          colors: [orange, brown]
         back: {subject: A tree and lines of his writing}
         history: Clarín wrote La Regenta, the great novel of provincial life in Oviedo. His note introduced an unfamiliar
           value and was soon replaced by a coin, so many were put away new as curiosities.
@@ -112,7 +123,10 @@ series:
         pick: '157'
         size: [129, 70]
         estimates: {F: 2, XF: 6, UNC: 15}
-        front: {subject: Rosalía de Castro, text: [ROSALIA DE CASTRO, 23 de octubre de 1979], colors: [blue]}
+        front:
+          subject: Rosalía de Castro
+          text: [ROSALIA DE CASTRO, 23 de octubre de 1979]
+          colors: [blue]
         back: {subject: Her house at Padrón and lines of her verse}
         history: Rosalía de Castro revived Galician as a language of poetry. The lines on the back are in Galician, a notable
           gesture so soon after Franco's regime had suppressed Spain's regional languages.
@@ -122,7 +136,10 @@ series:
         pick: '158'
         size: [138, 75]
         estimates: {F: 3, XF: 7, UNC: 16}
-        front: {subject: Benito Pérez Galdós, text: [BENITO PEREZ GALDOS, 23 de octubre de 1979], colors: [green]}
+        front:
+          subject: Benito Pérez Galdós
+          text: [BENITO PEREZ GALDOS, 23 de octubre de 1979]
+          colors: [green]
         back: {subject: Mount Teide and a map of the Canary Islands}
         history: Galdós, the chronicler of nineteenth-century Madrid, is shown after Sorolla's portrait. The volcano and map
           on the back recall his birth in the Canaries. This green note was the staple of the 1980s.
@@ -133,7 +150,10 @@ series:
         years: [1980, 1992]
         size: [147, 80]
         estimates: {F: 7, XF: 16, UNC: 35}
-        front: {subject: Juan Ramón Jiménez, text: [JUAN RAMON JIMENEZ, 22 de julio de 1980], colors: [red]}
+        front:
+          subject: Juan Ramón Jiménez
+          text: [JUAN RAMON JIMENEZ, 22 de julio de 1980]
+          colors: [red]
         back: {subject: The town hall of Moguer}
         history: The poet Juan Ramón Jiménez, author of Platero and I, won the Nobel Prize in 1956 while in exile. The back
           shows his Andalusian home town. It was Spain's first note of this value.
@@ -228,7 +248,10 @@ series:
         years: [1970, 1978]
         size: [134, 77]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Manuel de Falla, text: [MANUEL DE FALLA, 17 de Noviembre de 1970], colors: [brown]}
+        front:
+          subject: Manuel de Falla
+          text: [MANUEL DE FALLA, 17 de Noviembre de 1970]
+          colors: [brown]
         back: {subject: The Generalife gardens in Granada}
         features:
           - {id: watermark}
@@ -240,7 +263,10 @@ series:
         pick: '153'
         years: [1971, 1978]
         estimates: {F: 3, XF: 9, UNC: 22}
-        front: {subject: Jacint Verdaguer, text: [JACINTO VERDAGUER, 23 de Julio de 1971], colors: [blue, gray]}
+        front:
+          subject: Jacint Verdaguer
+          text: [JACINTO VERDAGUER, 23 de Julio de 1971]
+          colors: [blue, gray]
         back: {subject: Mount Canigó}
         features:
           - {id: watermark}
@@ -252,7 +278,10 @@ series:
         pick: '154'
         years: [1971, 1978]
         estimates: {F: 4, XF: 10, UNC: 25}
-        front: {subject: José Echegaray, text: [JOSE ECHEGARAY, 17 de Septiembre de 1971], colors: [green]}
+        front:
+          subject: José Echegaray
+          text: [JOSE ECHEGARAY, 17 de Septiembre de 1971]
+          colors: [green]
         back: {subject: The Bank of Spain in Madrid}
         features:
           - {id: watermark}
@@ -269,9 +298,9 @@ series:
     front: {text: [EL BANCO DE ESPAÑA, pagará al portador, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO]}
     serial: {masks: ['@#######', '#######']}
     features:
-      - {id: watermark}
       - {id: engraving}
       - {id: guilloche}
+      - {id: underprint}
     history: In the last years of Alfonso XIII, the Bank of Spain ordered its notes from Bradbury Wilkinson in England. They
       are lavishly engraved, with a figure from the Golden Age on the front and a history painting on the back. The Republic
       went on using them through the civil war. Franco refused to honor the later printings, which ruined many families and
@@ -283,7 +312,10 @@ series:
         pick: '74'
         years: [1928, 1936]
         estimates: {F: 2, XF: 6, UNC: 16}
-        front: {subject: The monument to Calderón de la Barca, text: [15 de Agosto de 1928], colors: [blue]}
+        front:
+          subject: The monument to Calderón de la Barca
+          text: [15 de Agosto de 1928]
+          colors: [blue]
         back: {subject: A scene from one of his plays}
         history: The dramatist Calderón, author of Life Is a Dream, is shown by his monument in Madrid. The back has a duel
           from one of his plays. Notes without a serial letter are the earliest and the most valued.
@@ -312,7 +344,10 @@ series:
         pick: '76'
         years: [1928, 1936]
         estimates: {F: 2, XF: 6, UNC: 16}
-        front: {subject: Cervantes and his monument in Madrid, text: [15 de Agosto de 1928], colors: [purple]}
+        front:
+          subject: Cervantes and his monument in Madrid
+          text: [15 de Agosto de 1928]
+          colors: [purple]
         back: {subject: A scene from Don Quixote}
         history: Cervantes appears beside the monument then being built for him in Madrid's Plaza de España. The back shows
           an episode from Don Quixote. Bundles of these notes were hidden during the civil war and never redeemed.

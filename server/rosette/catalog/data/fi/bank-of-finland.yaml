@@ -23,7 +23,9 @@ series:
     front: {text: [SUOMEN PANKKI, FINLANDS BANK]}
     serial: {masks: ['##########'], side: back}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: latent-image}

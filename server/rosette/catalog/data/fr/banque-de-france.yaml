@@ -24,7 +24,9 @@ series:
     back: {text: [BANQUE DE FRANCE, LA CONTREFAÇON OU LA FALSIFICATION DES BILLETS DE BANQUE]}
     serial: {masks: ['@ #########'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: foil, side: front, check: Tilt the note. A broken metallic band flashes like a mirror.}
       - {id: security-thread}
       - {id: see-through-register}
@@ -42,7 +44,10 @@ series:
         years: [1992, 1999]
         size: [123, 80]
         estimates: {F: 4, XF: 9, UNC: 20}
-        front: {subject: Antoine de Saint-Exupéry and the Little Prince, text: [Antoine de Saint-Exupéry], colors: [blue]}
+        front:
+          subject: Antoine de Saint-Exupéry and the Little Prince
+          text: [Antoine de Saint-Exupéry]
+          colors: [blue]
         back: {subject: A biplane over the desert}
         features:
           - {id: color-shift-ink, side: front}
@@ -69,7 +74,10 @@ series:
         years: [1995, 1999]
         size: [143, 80]
         estimates: {F: 9, XF: 22, UNC: 45}
-        front: {subject: Gustave Eiffel and the Garabit viaduct, text: [Gustave Eiffel], colors: [red, pink]}
+        front:
+          subject: Gustave Eiffel and the Garabit viaduct
+          text: [Gustave Eiffel]
+          colors: [red, pink]
         back: {subject: The base of the Eiffel Tower in 1889}
         history: The engineer Gustave Eiffel appears with his railway viaduct at Garabit, and the back looks through the legs
           of his tower at the 1889 world's fair. The subject gives the note steady demand outside France.
@@ -96,7 +104,8 @@ series:
     back: {text: [BANQUE DE FRANCE, L'ARTICLE 139 DU CODE PÉNAL PUNIT]}
     serial: {masks: ['##########']}
     features:
-      - {id: watermark, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: underprint}
     history: For three decades after the new franc of 1960, French notes were a gallery of national culture, printed in soft
       colors on paper so thin that it rustles. The portrait appears on both sides, in mirror image, so that the two coincide

@@ -9,7 +9,11 @@ military: true
 printed_names: [BRITISH ARMED FORCES, SPECIAL VOUCHER, BRITISH MILITARY AUTHORITY]
 languages: [en]
 currencies:
-  gbp: {code: GBP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, SHILLINGS, SHILLING, PENCE, NEW PENCE]}
+  gbp:
+    code: GBP
+    unit: Pound
+    plural: Pounds
+    printed: [POUNDS, POUND, SHILLINGS, SHILLING, PENCE, NEW PENCE]
 history: From 1946 British troops abroad were paid partly in special vouchers, valid only in service canteens, to keep sterling
   out of local black markets. Unused stocks were later sold to dealers, so several series are very common.
 series:

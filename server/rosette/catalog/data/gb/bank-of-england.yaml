@@ -19,19 +19,31 @@ series:
     rarity: common
     printer: de-la-rue
     material: polymer
-    front: {text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, FOR THE GOVERNOR AND
-          COMPANY OF THE BANK OF ENGLAND], numerals: [top-left, top-right]}
+    front:
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+      numerals: [top-left, top-right]
     back: {text: [BANK OF ENGLAND]}
     serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [left, bottom-right]}
     features:
-      - {id: clear-window, side: front, at: [0.2, 0.45], check: Look through the large window. It holds a small portrait of
-          the Queen and has no seam at its edge.}
-      - {id: hologram, side: front, at: [0.2, 0.8], check: Tilt the note. The word in the foil patch below the window switches
-          between the value and Pounds.}
-      - {id: raised-print, side: front, at: [0.5, 0.1], check: Feel the words Bank of England. The ink stands up from the
-          surface.}
-      - {id: microprint, side: front, check: Magnify the area beneath the Queen's portrait. Tiny letters and numbers give
-          the value.}
+      - id: clear-window
+        side: front
+        at: [0.27, 0.45]
+        check: Look through the large window. It holds a small portrait of the Queen and has no seam at its edge.
+      - id: hologram
+        side: front
+        at: [0.27, 0.8]
+        check: Tilt the note. The word in the foil patch below the window switches between the value and Pounds.
+      - id: raised-print
+        side: front
+        at: [0.5, 0.1]
+        check: Feel the words Bank of England. The ink stands up from the surface.
+      - id: microprint
+        side: front
+        check: Magnify the area beneath the Queen's portrait. Tiny letters and numbers give the value.
       - {id: uv-ink, side: front, check: Under a UV lamp the value appears in bright red and green.}
     history: The Bank of England moved to polymer between 2016 and 2021, ending more than three centuries of paper money.
       The new notes are smaller, last at least twice as long and carry clear windows with foil pictures. These are the last
@@ -45,8 +57,9 @@ series:
         size: [125, 65]
         estimates: {UNC: 10}
         front: {subject: Elizabeth II and the Bank of England, colors: [teal, blue]}
-        back: {subject: Winston Churchill and the Palace of Westminster, text: ['I have nothing to offer but blood, toil,
-              tears and sweat', Winston Churchill]}
+        back:
+          subject: Winston Churchill and the Palace of Westminster
+          text: ['I have nothing to offer but blood, toil, tears and sweat', Winston Churchill]
         history: Churchill's portrait follows Yousuf Karsh's 1941 photograph, and the clock behind him stands at three, about
           the hour of his first speech as prime minister. Notes with the first prefix, AA01, sell well above face value.
       - id: gb-g-10
@@ -57,8 +70,9 @@ series:
         size: [132, 69]
         estimates: {UNC: 19}
         front: {subject: 'Elizabeth II, with Winchester Cathedral in the window', colors: [orange, brown]}
-        back: {subject: Jane Austen and Godmersham Park, text: [I declare after all there is no enjoyment like reading!, Jane
-              Austen]}
+        back:
+          subject: Jane Austen and Godmersham Park
+          text: [I declare after all there is no enjoyment like reading!, Jane Austen]
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
         history: Issued in 2017, two hundred years after Jane Austen died, it shows her brother's house at Godmersham and
@@ -71,8 +85,9 @@ series:
         size: [139, 73]
         estimates: {UNC: 36}
         front: {subject: 'Elizabeth II, with Margate lighthouse in the window', colors: [purple]}
-        back: {subject: J. M. W. Turner and The Fighting Temeraire, text: [Light is therefore colour, Joseph Mallord William
-              Turner]}
+        back:
+          subject: J. M. W. Turner and The Fighting Temeraire
+          text: [Light is therefore colour, Joseph Mallord William Turner]
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
         history: Turner's youthful self-portrait stands before his painting of an old warship being towed to the breakers.
@@ -85,8 +100,11 @@ series:
         size: [146, 77]
         estimates: {UNC: 85}
         front: {subject: 'Elizabeth II, with a microchip in the window', colors: [red, pink]}
-        back: {subject: Alan Turing and the ACE Pilot computer, text: [This is only a foretaste of what is to come and only
-              the shadow of what is going to be, Alan Turing]}
+        back:
+          subject: Alan Turing and the ACE Pilot computer
+          text:
+            - This is only a foretaste of what is to come and only the shadow of what is going to be
+            - Alan Turing
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
         history: The mathematician and codebreaker Alan Turing appears with drawings for the wartime Bombe and his birth date
@@ -99,15 +117,25 @@ series:
     rarity: common
     printer: de-la-rue
     material: polymer
-    front: {text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, FOR THE GOVERNOR AND
-          COMPANY OF THE BANK OF ENGLAND, CIIIR], numerals: [top-left, top-right]}
+    front:
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+        - CIIIR
+      numerals: [top-left, top-right]
     back: {text: [BANK OF ENGLAND]}
     serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [left, bottom-right]}
     features:
-      - {id: clear-window, side: front, at: [0.2, 0.45], check: Look through the large window. It holds a small portrait of
-          the King and has no seam at its edge.}
-      - {id: hologram, side: front, at: [0.2, 0.8], check: Tilt the note. The word in the foil patch below the window switches
-          between the value and Pounds.}
+      - id: clear-window
+        side: front
+        at: [0.27, 0.45]
+        check: Look through the large window. It holds a small portrait of the King and has no seam at its edge.
+      - id: hologram
+        side: front
+        at: [0.27, 0.8]
+        check: Tilt the note. The word in the foil patch below the window switches between the value and Pounds.
       - {id: raised-print, side: front, at: [0.5, 0.1]}
       - {id: microprint, side: front}
       - {id: uv-ink, side: front, check: Under a UV lamp the value appears in bright red and green.}
@@ -122,8 +150,9 @@ series:
         size: [125, 65]
         estimates: {UNC: 10}
         front: {subject: Charles III and the Bank of England, colors: [teal, blue]}
-        back: {subject: Winston Churchill and the Palace of Westminster, text: ['I have nothing to offer but blood, toil,
-              tears and sweat', Winston Churchill]}
+        back:
+          subject: Winston Churchill and the Palace of Westminster
+          text: ['I have nothing to offer but blood, toil, tears and sweat', Winston Churchill]
         history: The King appears without a crown, unlike his mother, while Churchill and the gold foil Elizabeth Tower carry
           over. Low serial numbers from the first printing were auctioned for charity and are keenly collected.
       - id: gb-g-charles-10
@@ -133,8 +162,9 @@ series:
         size: [132, 69]
         estimates: {UNC: 19}
         front: {subject: 'Charles III, with Winchester Cathedral in the window', colors: [orange, brown]}
-        back: {subject: Jane Austen and Godmersham Park, text: [I declare after all there is no enjoyment like reading!, Jane
-              Austen]}
+        back:
+          subject: Jane Austen and Godmersham Park
+          text: [I declare after all there is no enjoyment like reading!, Jane Austen]
         history: Jane Austen remains on the back, and the window shows Winchester Cathedral, where she is buried. Collectors
           look for the earliest prefixes of the new reign, which sold for large sums at charity auctions.
       - id: gb-g-charles-20
@@ -144,8 +174,9 @@ series:
         size: [139, 73]
         estimates: {UNC: 36}
         front: {subject: 'Charles III, with Margate lighthouse in the window', colors: [purple]}
-        back: {subject: J. M. W. Turner and The Fighting Temeraire, text: [Light is therefore colour, Joseph Mallord William
-              Turner]}
+        back:
+          subject: J. M. W. Turner and The Fighting Temeraire
+          text: [Light is therefore colour, Joseph Mallord William Turner]
         history: Britain's most used denomination keeps the painter Turner, with a signature taken from the will that left
           his work to the nation. The foil lighthouse recalls Margate, whose skies he often painted.
       - id: gb-g-charles-50
@@ -155,8 +186,11 @@ series:
         size: [146, 77]
         estimates: {UNC: 85}
         front: {subject: 'Charles III, with a microchip in the window', colors: [red, pink]}
-        back: {subject: Alan Turing and the ACE Pilot computer, text: [This is only a foretaste of what is to come and only
-              the shadow of what is going to be, Alan Turing]}
+        back:
+          subject: Alan Turing and the ACE Pilot computer
+          text:
+            - This is only a foretaste of what is to come and only the shadow of what is going to be
+            - Alan Turing
         history: The highest value in everyday use pairs the King with Alan Turing, whose 1936 paper laid the ground for computer
           science. Fifties seldom turn up in change, so collectors usually buy them new.
   - id: gb-f
@@ -167,12 +201,16 @@ series:
     rarity: common
     printer: de-la-rue
     material: cotton
-    front: {text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER], numerals: [top-left,
-        top-right]}
+    front:
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER]
+      numerals: [top-left, top-right]
     serial: {masks: ['@@## ######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the Queen's portrait.}
-      - {id: electrotype, check: Hold it up to a light. A bright value shows beside the Queen's portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the Queen's portrait.
+      - id: electrotype
+        check: Hold it up to a light. A bright value shows beside the Queen's portrait.
       - {id: raised-print, side: front, at: [0.5, 0.1]}
       - {id: see-through-register}
       - {id: microprint}
@@ -189,10 +227,16 @@ series:
         size: [149, 80]
         estimates: {UNC: 45}
         front: {subject: Elizabeth II and the Bank of England, colors: [purple]}
-        back: {subject: Adam Smith and a pin factory, text: [ADAM SMITH, The division of labour in pin manufacturing, and
-              the great increase in the quantity of work that results]}
+        back:
+          subject: Adam Smith and a pin factory
+          text:
+            - ADAM SMITH
+            - The division of labour in pin manufacturing
+            - and the great increase in the quantity of work that results
         features:
-          - {id: holographic-stripe, side: front, check: Tilt the note. The foil patches switch between a pound sign and 20.}
+          - id: holographic-stripe
+            side: front
+            check: Tilt the note. The foil patches switch between a pound sign and 20.
         history: Adam Smith, the first Scot on a Bank of England note, looks toward the pin factory that he described in The
           Wealth of Nations. Collectors sort these notes by their three chief cashiers.
       - id: gb-f-50
@@ -203,10 +247,17 @@ series:
         size: [156, 85]
         estimates: {UNC: 100}
         front: {subject: Elizabeth II and the Bank of England, colors: [red, pink]}
-        back: {subject: 'Matthew Boulton, James Watt and a steam engine', text: ['I sell here, Sir, what all the world desires
-              to have - POWER', I can think of nothing else but this machine, Matthew Boulton, James Watt]}
+        back:
+          subject: Matthew Boulton, James Watt and a steam engine
+          text:
+            - I sell here, Sir, what all the world desires to have - POWER
+            - I can think of nothing else but this machine
+            - Matthew Boulton
+            - James Watt
         features:
-          - {id: motion-thread, side: front, check: Tilt the note. The pound sign and 50 slide along the green thread.}
+          - id: motion-thread
+            side: front
+            check: Tilt the note. The pound sign and 50 slide along the green thread.
         history: The manufacturer Boulton and the engineer Watt, partners in building steam engines, share the Bank's first
           note with two portraits on the back. It was also its only note with a moving-image thread.
   - id: gb-e2
@@ -217,13 +268,22 @@ series:
     rarity: common
     printer: bank-of-england
     material: cotton
-    front: {text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, THE GOVERNOR AND COMPANY
-          OF THE BANK OF ENGLAND], numerals: [top-left, top-right]}
+    front:
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+      numerals: [top-left, top-right]
     serial: {masks: ['@@## ######'], copies: 2, regions: [left, bottom-right]}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the Queen's portrait.}
-      - {id: hologram, side: front, at: [0.17, 0.5], check: Tilt the note. The foil patch switches between Britannia and the
-          value.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the Queen's portrait.
+      - id: hologram
+        side: front
+        at: [0.17, 0.5]
+        check: Tilt the note. The foil patch switches between Britannia and the value.
       - {id: windowed-thread, side: back}
       - {id: raised-print, side: front, at: [0.5, 0.1]}
       - {id: microprint, side: front}
@@ -273,10 +333,14 @@ series:
     rarity: common
     printer: bank-of-england
     material: cotton
-    front: {text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER], numerals: [top-left]}
+    front:
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER]
+      numerals: [top-left]
     serial: {masks: ['@## ######', '@@## ######'], copies: 2, regions: [left, bottom-right]}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the Queen's portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the Queen's portrait.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: ascending-serial, side: front}
@@ -307,7 +371,9 @@ series:
         size: [142, 75]
         estimates: {VF: 18, UNC: 40}
         front: {subject: Elizabeth II, colors: [orange, brown]}
-        back: {subject: Charles Dickens and a cricket match, text: [CHARLES DICKENS, 1812-1870, The Cricket Match]}
+        back:
+          subject: Charles Dickens and a cricket match
+          text: [CHARLES DICKENS, 1812-1870, The Cricket Match]
         varieties:
           - {year: 1992, pick: '383'}
           - {year: 1993, pick: '386'}
@@ -321,7 +387,9 @@ series:
         size: [149, 80]
         estimates: {VF: 35, UNC: 85}
         front: {subject: Elizabeth II, colors: [purple]}
-        back: {subject: Michael Faraday lecturing at the Royal Institution, text: [MICHAEL FARADAY, 1791-1867]}
+        back:
+          subject: Michael Faraday lecturing at the Royal Institution
+          text: [MICHAEL FARADAY, 1791-1867]
         varieties:
           - {year: 1991, pick: '384'}
           - {year: 1993, pick: '387'}
@@ -348,8 +416,12 @@ series:
     rarity: common
     printer: bank-of-england
     material: cotton
-    front: {text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, FOR THE GOV. AND COMP. OF THE BANK OF
-          ENGLAND, CHIEF CASHIER]}
+    front:
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - FOR THE GOV. AND COMP. OF THE BANK OF ENGLAND
+        - CHIEF CASHIER
     back: {text: [BANK OF ENGLAND]}
     serial: {masks: ['@## ######', '@@## ######', '##@ ######', '@##@ ######']}
     features:
@@ -432,10 +504,18 @@ series:
     rarity: common
     printer: bank-of-england
     material: cotton
-    front: {text: [BANK OF ENGLAND, I Promise to pay the Bearer on Demand the sum of, LONDON, For the Gov. and Comp. of the
-          Bank of England, Chief Cashier]}
+    front:
+      text:
+        - BANK OF ENGLAND
+        - I Promise to pay the Bearer on Demand the sum of
+        - LONDON
+        - For the Gov. and Comp. of the Bank of England
+        - Chief Cashier
     back: {text: [BANK OF ENGLAND]}
-    serial: {masks: ['@## ######', '##@ ######', '@##@ ######'], copies: 2, regions: [top-left, bottom-right]}
+    serial:
+      masks: ['@## ######', '##@ ######', '@##@ ######']
+      copies: 2
+      regions: [top-left, bottom-right]
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -499,8 +579,12 @@ series:
     rarity: common
     printer: bank-of-england
     material: cotton
-    front: {text: [BANK OF ENGLAND, Promise to pay the Bearer on Demand the sum of, For the Gov. and Comp. of the Bank of
-          England, Chief Cashier]}
+    front:
+      text:
+        - BANK OF ENGLAND
+        - Promise to pay the Bearer on Demand the sum of
+        - For the Gov. and Comp. of the Bank of England
+        - Chief Cashier
     serial: {masks: ['@## ######', '##@ ######', '@##@ ######'], copies: 2}
     features:
       - {id: watermark, check: Hold it up to a light. The watermark shows Britannia's helmeted head.}

@@ -71,8 +71,12 @@ series:
     rarity: common
     printer: de-la-rue
     material: cotton
-    front: {text: [The Royal Bank of Scotland plc, PROMISE TO PAY THE BEARER ON DEMAND, AT THEIR HEAD OFFICE HERE IN EDINBURGH,
-        BY ORDER OF THE BOARD]}
+    front:
+      text:
+        - The Royal Bank of Scotland plc
+        - PROMISE TO PAY THE BEARER ON DEMAND
+        - AT THEIR HEAD OFFICE HERE IN EDINBURGH
+        - BY ORDER OF THE BOARD
     back: {text: [The Royal Bank of Scotland plc]}
     serial: {masks: ['@## ######', '@# ######'], copies: 2}
     features:

@@ -4,7 +4,10 @@ country: United Kingdom
 country_code: GB
 region: Europe
 years: [1914, 1928]
-printed_names: [UNITED KINGDOM OF GREAT BRITAIN AND IRELAND, CURRENCY NOTES ARE LEGAL TENDER, SECRETARY TO THE TREASURY]
+printed_names:
+  - UNITED KINGDOM OF GREAT BRITAIN AND IRELAND
+  - CURRENCY NOTES ARE LEGAL TENDER
+  - SECRETARY TO THE TREASURY
 languages: [en]
 currencies:
   pound: {unit: Pound, plural: Pounds, printed: [POUND, SHILLINGS]}

@@ -21,7 +21,9 @@ series:
     front: {text: [საქართველოს ეროვნული ბანკი]}
     back: {text: [NATIONAL BANK OF GEORGIA]}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

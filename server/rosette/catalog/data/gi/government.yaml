@@ -7,7 +7,11 @@ years: [1914, null]
 printed_names: [GOVERNMENT OF GIBRALTAR]
 languages: [en]
 currencies:
-  gip: {code: GIP, unit: Pound, plural: Pounds, printed: [POUNDS STERLING, POUNDS, POUND, SHILLINGS]}
+  gip:
+    code: GIP
+    unit: Pound
+    plural: Pounds
+    printed: [POUNDS STERLING, POUNDS, POUND, SHILLINGS]
 history: Gibraltar issued its first notes as an emergency measure in August 1914. Its pound equals sterling, and the two circulate
   together in the territory. The notes show the monarch, the Rock and scenes from its many sieges.
 series:
@@ -22,7 +26,9 @@ series:
     front: {text: [GOVERNMENT OF GIBRALTAR]}
     serial: {masks: ['@@@ ######'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Elizabeth II.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows Elizabeth II.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

@@ -47,7 +47,10 @@ series:
         pick: '200'
         size: [158, 67]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Athena and the University of Athens, text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978], colors: [red, brown]}
+        front:
+          subject: Athena and the University of Athens
+          text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978]
+          colors: [red, brown]
         back: {subject: Adamantios Korais and Arkadi Monastery}
         history: The helmeted Athena is a bronze that was dug up in Piraeus in 1959. On the back is Korais, the scholar who
           shaped the modern written language. It is the drachma note most often found in old wallets.
@@ -117,7 +120,10 @@ series:
         years: [1995, 2001]
         size: [153, 77]
         estimates: {F: 12, XF: 28, UNC: 60}
-        front: {subject: Georgios Papanikolaou and a microscope, text: [ΠΑΠΑΝΙΚΟΛΑΟΥ, '1995'], colors: [purple]}
+        front:
+          subject: Georgios Papanikolaou and a microscope
+          text: [ΠΑΠΑΝΙΚΟΛΑΟΥ, '1995']
+          colors: [purple]
         back: {subject: Asclepius}
         features:
           - {id: security-thread}
@@ -228,7 +234,10 @@ series:
         pick: '119'
         years: [1942, 1942]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: 'The Victory of Samothrace, between workers and fishermen', text: ['1942'], colors: [gray, blue]}
+        front:
+          subject: The Victory of Samothrace, between workers and fishermen
+          text: ['1942']
+          colors: [gray, blue]
         back: {subject: Farmers sowing and plowing}
         history: The winged Victory stands between scenes of industry and the sea, with farmers at work on the back. Its picture
           of plenty was far from the truth in a country whose harvests were being requisitioned.
@@ -278,7 +287,10 @@ series:
         pick: '125'
         years: [1944, 1944]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: An Athenian silver coin with Athena and her owl, text: ['1944'], colors: [brown, blue]}
+        front:
+          subject: An Athenian silver coin with Athena and her owl
+          text: ['1944']
+          colors: [brown, blue]
         back: {subject: The Temple of Aphaia on Aegina}
         history: Both sides of the ancient Athenian four-drachma coin are shown, the most trusted money of the classical world.
           The contrast with this note, which lost its value in weeks, is part of its appeal.

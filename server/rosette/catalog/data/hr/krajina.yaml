@@ -5,7 +5,10 @@ country_code: HR
 region: Europe
 years: [1992, 1994]
 defunct: true
-printed_names: [НАРОДНА БАНКА РЕПУБЛИКЕ СРПСКЕ КРАЈИНЕ, NARODNA BANKA REPUBLIKE SRPSKE KRAJINE, РЕПУБЛИКА СРПСКА КРАЈИНА]
+printed_names:
+  - НАРОДНА БАНКА РЕПУБЛИКЕ СРПСКЕ КРАЈИНЕ
+  - NARODNA BANKA REPUBLIKE SRPSKE KRAJINE
+  - РЕПУБЛИКА СРПСКА КРАЈИНА
 languages: [sr, sr_Latn]
 currencies:
   dinar: {unit: Dinar, plural: Dinara, printed: [ДИНАРА, DINARA]}

@@ -7,7 +7,12 @@ years: [1991, 2022]
 printed_names: [HRVATSKA NARODNA BANKA, NARODNA BANKA HRVATSKE, REPUBLIKA HRVATSKA]
 languages: [hr]
 currencies:
-  hrk: {code: HRK, unit: Kuna, plural: Kuna, printed: [KUNA], successor: {code: EUR, units: 7.5345}}
+  hrk:
+    code: HRK
+    unit: Kuna
+    plural: Kuna
+    printed: [KUNA]
+    successor: {code: EUR, units: 7.5345}
   hrd: {code: HRD, unit: Dinar, plural: Dinara, printed: [HRVATSKIH DINARA, HRVATSKI DINAR]}
 history: Croatia issued a temporary dinar on leaving Yugoslavia in 1991 and replaced it in 1994 with the kuna, named after
   the marten pelts of medieval trade. The euro took over on 1 January 2023.
@@ -24,11 +29,15 @@ series:
     back: {text: [GUVERNER]}
     serial: {masks: ['@ ####### @'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
-      - {id: microprint, side: front, check: Magnify the square beside the arms. It holds the words of the national anthem.}
+      - id: microprint
+        side: front
+        check: Magnify the square beside the arms. It holds the words of the national anthem.
     history: The kuna was introduced in May 1994, while part of Croatia was still occupied. Its notes resemble the last Deutsche
       Marks, the currency in which Croatians kept their savings. Each has a national figure on the front and a historic town
       on the back, and prints the anthem in microscopic letters. The euro replaced them in 2023, and they can be exchanged
@@ -41,7 +50,10 @@ series:
         years: [1993, 2001]
         size: [122, 61]
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: Petar Zrinski and Fran Krsto Frankopan, text: [PETAR ZRINSKI, FRAN KRSTO FRANKOPAN], colors: [green]}
+        front:
+          subject: Petar Zrinski and Fran Krsto Frankopan
+          text: [PETAR ZRINSKI, FRAN KRSTO FRANKOPAN]
+          colors: [green]
         back: {subject: The old fortress of Varaždin}
         varieties:
           - {year: 1993, pick: '28'}
@@ -100,7 +112,10 @@ series:
         years: [1993, 2012]
         size: [138, 69]
         estimates: {VF: 16, UNC: 27}
-        front: {subject: Ivan Mažuranić and the Baška tablet, text: [IVAN MAŽURANIĆ], colors: [brown, orange]}
+        front:
+          subject: Ivan Mažuranić and the Baška tablet
+          text: [IVAN MAŽURANIĆ]
+          colors: [brown, orange]
         back: {subject: The church of St Vitus in Rijeka}
         history: Ivan Mažuranić was a poet and the first commoner to govern Croatia. Beside him is a stone tablet of about
           1100, carved in Glagolitic letters, which is one of the oldest texts in the Croatian language.

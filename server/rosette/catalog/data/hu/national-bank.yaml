@@ -26,8 +26,10 @@ series:
     front: {text: [MAGYAR NEMZETI BANK, BUDAPEST]}
     serial: {masks: ['@@ #######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold it up to a light. The watermark shows the same person as
-          the portrait.}
+      - id: watermark
+        side: front
+        at: [0.12, 0.5]
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: holographic-stripe, side: front}
       - {id: color-shift-ink, side: front}
       - {id: security-thread}
@@ -110,8 +112,10 @@ series:
     front: {text: [MAGYAR NEMZETI BANK, BUDAPEST]}
     serial: {masks: ['@@ #######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold it up to a light. The watermark shows the same person as
-          the portrait.}
+      - id: watermark
+        side: front
+        at: [0.12, 0.5]
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}
@@ -348,7 +352,10 @@ series:
         pick: '118'
         years: [1945, 1945]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A woman with flowers in her hair, text: [1945. ÉVI JÚLIUS HÓ 15-ÉN], colors: [green, red]}
+        front:
+          subject: A woman with flowers in her hair
+          text: [1945. ÉVI JÚLIUS HÓ 15-ÉN]
+          colors: [green, red]
         back: {subject: The value in ornaments}
         serial: {masks: ['@ ### ######']}
         history: In December 1945 the government decreed that notes like this would keep their value only with an adhesive
@@ -371,7 +378,10 @@ series:
         years: [1945, 1945]
         size: [179, 81]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A young woman in folk costume, text: [1945. ÉVI OKTÓBER HÓ 23-ÁN], colors: [brown]}
+        front:
+          subject: A young woman in folk costume
+          text: [1945. ÉVI OKTÓBER HÓ 23-ÁN]
+          colors: [brown]
         back: {subject: The Hungarian arms}
         serial: {masks: ['@ ### ######']}
         history: The young woman in village dress was drawn by Endre Horváth. The note was first printed in blue and then
@@ -407,7 +417,10 @@ series:
         years: [1946, 1946]
         size: [159, 79]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: A woman in a headscarf, text: [1946. ÉVI MÁRCIUS HÓ 18-ÁN], colors: [brown, green]}
+        front:
+          subject: A woman in a headscarf
+          text: [1946. ÉVI MÁRCIUS HÓ 18-ÁN]
+          colors: [brown, green]
         back: {subject: The Parliament building}
         serial: {masks: ['@ ### ######']}
         history: Budapest's riverside Parliament appears weeks after Hungary was declared a republic. This design was to be
@@ -442,7 +455,10 @@ series:
         years: [1946, 1946]
         size: [179, 81]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: A young woman in folk costume, text: [1946. ÉVI ÁPRILIS HÓ 29-ÉN], colors: [green]}
+        front:
+          subject: A young woman in folk costume
+          text: [1946. ÉVI ÁPRILIS HÓ 29-ÉN]
+          colors: [green]
         back: {subject: The Hungarian arms}
         currency: milpengo
         history: The village girl of the previous autumn now stands for a hundred billion pengő. People had stopped reading
@@ -513,7 +529,10 @@ series:
         years: [1946, 1946]
         size: [179, 81]
         estimates: {F: 2, XF: 5, UNC: 12}
-        front: {subject: A young woman in folk costume, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [red, brown]}
+        front:
+          subject: A young woman in folk costume
+          text: [1946. ÉVI JÚNIUS HÓ 3-ÁN]
+          colors: [red, brown]
         back: {subject: The Hungarian arms}
         currency: b-pengo
         history: This is the final use of the girl in folk dress, for a hundred quadrillion pengő. Real business was by then

@@ -7,7 +7,12 @@ years: [1943, 2001]
 printed_names: [CENTRAL BANK OF IRELAND, BANC CEANNAIS NA hÉIREANN]
 languages: [en, ga]
 currencies:
-  iep: {code: IEP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, PUNT, PHUNT], successor: {code: EUR, units: 0.787564}}
+  iep:
+    code: IEP
+    unit: Pound
+    plural: Pounds
+    printed: [POUNDS, POUND, PUNT, PHUNT]
+    successor: {code: EUR, units: 0.787564}
 history: The Central Bank of Ireland succeeded the Currency Commission in 1943. The Irish pound, or punt, was equal to sterling
   until 1979 and gave way to the euro in 2002. Its notes can still be exchanged without time limit.
 series:
@@ -23,7 +28,9 @@ series:
     back: {text: [CENTRAL BANK OF IRELAND]}
     serial: {masks: ['@@@ ######'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Lady Lavery and the value.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows Lady Lavery and the value.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}
@@ -136,7 +143,12 @@ series:
     tender: exchangeable
     rarity: common
     material: paper
-    front: {text: [THE CENTRAL BANK OF IRELAND, BANC CEANNAIS NA hÉIREANN, LEGAL TENDER NOTE, NÓTA DLÍ-THAIRGTHE]}
+    front:
+      text:
+        - THE CENTRAL BANK OF IRELAND
+        - BANC CEANNAIS NA hÉIREANN
+        - LEGAL TENDER NOTE
+        - NÓTA DLÍ-THAIRGTHE
     serial: {masks: ['##@ ######']}
     features:
       - {id: watermark, check: Hold it up to a light. The watermark shows the head of Erin.}

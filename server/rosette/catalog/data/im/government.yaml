@@ -7,7 +7,11 @@ years: [1961, null]
 printed_names: [ISLE OF MAN GOVERNMENT]
 languages: [en]
 currencies:
-  gbp: {code: GBP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, SHILLINGS, NEW PENCE]}
+  gbp:
+    code: GBP
+    unit: Pound
+    plural: Pounds
+    printed: [POUNDS, POUND, SHILLINGS, NEW PENCE]
 history: The Manx government took over the island's note issue from private banks in 1961. Its pounds equal sterling and carry
   the three-legged emblem of Man. In 1983 it tried one of the world's first plastic notes.
 series:
@@ -23,7 +27,9 @@ series:
     back: {text: [ISLE OF MAN GOVERNMENT]}
     serial: {masks: ['@ ######', '@@ ######'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the three legs of Man.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the three legs of Man.
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: The Isle of Man governs itself through Tynwald, a parliament founded by Vikings, and issues its own pounds at

@@ -22,7 +22,9 @@ series:
     back: {text: [SEÐLABANKI ÍSLANDS]}
     serial: {masks: ['@########']}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Jón Sigurðsson.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows Jón Sigurðsson.
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: Iceland removed two zeros from its currency in 1981 and issued notes by Kristín Þorkelsdóttir and Stephen Fairbairn

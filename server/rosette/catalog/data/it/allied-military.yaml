@@ -23,7 +23,13 @@ series:
     material: paper
     military: true
     front: {text: [ALLIED MILITARY CURRENCY, ISSUED IN ITALY, SERIES 1943]}
-    back: {text: [ALLIED MILITARY CURRENCY, FREEDOM OF SPEECH, FREEDOM OF RELIGION, FREEDOM FROM WANT, FREEDOM FROM FEAR]}
+    back:
+      text:
+        - ALLIED MILITARY CURRENCY
+        - FREEDOM OF SPEECH
+        - FREEDOM OF RELIGION
+        - FREEDOM FROM WANT
+        - FREEDOM FROM FEAR
     serial: {masks: ['@ ######## @'], replacement: ['* ######## @']}
     features:
       - {id: pattern-watermark}

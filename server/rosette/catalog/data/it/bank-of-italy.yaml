@@ -23,7 +23,9 @@ series:
     back: {text: [LA LEGGE PUNISCE I FABBRICATORI E GLI SPACCIATORI DI BIGLIETTI FALSI]}
     serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @']}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: guilloche}
@@ -94,7 +96,10 @@ series:
         years: [1984, 1999]
         size: [149, 70]
         estimates: {F: 7, XF: 18, UNC: 40}
-        front: {subject: Gian Lorenzo Bernini and the Triton Fountain, text: [G.L. BERNINI], colors: [red, purple]}
+        front:
+          subject: Gian Lorenzo Bernini and the Triton Fountain
+          text: [G.L. BERNINI]
+          colors: [red, purple]
         back: {subject: His equestrian statue of Constantine}
         varieties:
           - {year: 1984, pick: '113'}

@@ -19,11 +19,16 @@ series:
     rarity: common
     printer: italian-state-printer
     material: paper
-    front: {text: [REPUBBLICA ITALIANA, BIGLIETTO DI STATO A CORSO LEGALE, IL DIRETTORE GENERALE DEL TESORO, IL CASSIERE SPECIALE]}
+    front:
+      text:
+        - REPUBBLICA ITALIANA
+        - BIGLIETTO DI STATO A CORSO LEGALE
+        - IL DIRETTORE GENERALE DEL TESORO
+        - IL CASSIERE SPECIALE
     serial: {masks: ['@## ######']}
     features:
-      - {id: watermark}
       - {id: guilloche}
+      - {id: underprint}
     history: Italy's handsome silver 500-lire coin vanished into hoards in the 1960s, and the treasury replaced it with paper.
       These small notes were issued by the state rather than the Bank of Italy, and so carry the name of the republic. They
       wore out quickly during the coin shortage of the 1970s, and were retired after a bimetallic coin appeared in 1982.
@@ -61,8 +66,8 @@ series:
     front: {text: [BIGLIETTO DI STATO A CORSO LEGALE]}
     serial: {masks: ['### ######', '#### ######']}
     features:
-      - {id: watermark}
       - {id: guilloche}
+      - {id: underprint}
     history: Mussolini's government began calling in silver and nickel coins in the mid-1930s, as it armed for war in Ethiopia
       and then in Europe. Small state notes took their place, decorated with the king and with Roman emperors to flatter the
       regime's imperial claims. Some give the year of the Fascist era in Roman numerals. Allied soldiers brought them home

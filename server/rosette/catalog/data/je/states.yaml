@@ -7,7 +7,11 @@ years: [1941, null]
 printed_names: [STATES OF JERSEY, ÉTATS DE JERSEY]
 languages: [en, fr]
 currencies:
-  gbp: {code: GBP, unit: Pound, plural: Pounds, printed: [POUNDS, POUND, SHILLINGS, LIVRES]}
+  gbp:
+    code: GBP
+    unit: Pound
+    plural: Pounds
+    printed: [POUNDS, POUND, SHILLINGS, LIVRES]
 history: Jersey's government issued emergency notes under German occupation and has had a regular series since 1963. Its pound
   equals sterling, though it is not accepted in British shops. The island still uses a one-pound note.
 series:
@@ -23,7 +27,9 @@ series:
     back: {text: [États de Jersey]}
     serial: {masks: ['@@ ######'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows a Jersey cow.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows a Jersey cow.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

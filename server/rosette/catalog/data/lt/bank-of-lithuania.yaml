@@ -7,7 +7,12 @@ years: [1922, 2014]
 printed_names: [LIETUVOS BANKAS, LIETUVOS RESPUBLIKA]
 languages: [lt]
 currencies:
-  ltl: {code: LTL, unit: Litas, plural: Litai, printed: [LITŲ, LITAI, LITAS], successor: {code: EUR, units: 3.4528}}
+  ltl:
+    code: LTL
+    unit: Litas
+    plural: Litai
+    printed: [LITŲ, LITAI, LITAS]
+    successor: {code: EUR, units: 3.4528}
   ltt: {code: LTT, unit: Talonas, plural: Talonai, printed: [TALONAS, TALONŲ, TALONAI]}
 history: Lithuania's central bank issued the litas between the wars and again from 1993, after two years of temporary coupons
   called talonas, which pictured native animals. The euro replaced the litas in 2015, and its notes remain exchangeable.
@@ -58,7 +63,10 @@ series:
         words: [DEŠIMT LITŲ]
         pick: '68'
         estimates: {VF: 4, UNC: 9}
-        front: {subject: The pilots Darius and Girėnas, text: [STEPONAS DARIUS, STASYS GIRĖNAS], colors: [purple, blue]}
+        front:
+          subject: The pilots Darius and Girėnas
+          text: [STEPONAS DARIUS, STASYS GIRĖNAS]
+          colors: [purple, blue]
         back: {subject: Their airplane Lituanica over the Atlantic}
         varieties:
           - {year: 1993, pick: '56'}

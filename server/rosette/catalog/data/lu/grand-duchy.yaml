@@ -4,7 +4,10 @@ country: Luxembourg
 country_code: LU
 region: Europe
 years: [1856, 2001]
-printed_names: [GRAND-DUCHÉ DE LUXEMBOURG, INSTITUT MONÉTAIRE LUXEMBOURGEOIS, BANQUE INTERNATIONALE A LUXEMBOURG]
+printed_names:
+  - GRAND-DUCHÉ DE LUXEMBOURG
+  - INSTITUT MONÉTAIRE LUXEMBOURGEOIS
+  - BANQUE INTERNATIONALE A LUXEMBOURG
 languages: [fr, lb]
 currencies:
   luf: {code: LUF, unit: Franc, plural: Francs, printed: [FRANCS, FRANG]}
@@ -21,8 +24,8 @@ series:
     front: {text: [GRAND-DUCHÉ DE LUXEMBOURG]}
     serial: {masks: ['@ ######']}
     features:
-      - {id: watermark}
       - {id: guilloche}
+      - {id: underprint}
     history: Luxembourg shared a currency with Belgium from the 1920s, and was allowed to issue only a limited amount of its
       own notes, mostly in small values. Those of Grand Duke Jean, who reigned from 1964 to 2000, show the vineyards, steelworks
       and bridges of a very small country. Belgian shops were reluctant to take them, so travelers were often left with a

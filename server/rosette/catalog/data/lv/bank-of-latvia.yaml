@@ -7,7 +7,12 @@ years: [1922, 2013]
 printed_names: [LATVIJAS BANKA, LATVIJAS BANKAS NAUDAS ZĪME]
 languages: [lv]
 currencies:
-  lvl: {code: LVL, unit: Lats, plural: Lati, printed: [LATI, LATU], successor: {code: EUR, units: 0.702804}}
+  lvl:
+    code: LVL
+    unit: Lats
+    plural: Lati
+    printed: [LATI, LATU]
+    successor: {code: EUR, units: 0.702804}
   lvr: {code: LVR, unit: Rublis, plural: Rubļi, printed: [RUBĻI, RUBĻU, RUBLIS]}
 history: The Bank of Latvia issued the lats from 1922 until the Soviet occupation. After independence it used a temporary
   Latvian ruble and then restored the lats in 1993. The euro replaced it in 2014.
@@ -24,7 +29,9 @@ series:
     front: {text: [LATVIJAS BANKAS NAUDAS ZĪME]}
     serial: {masks: ['@ ####### @'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows a young woman in folk costume.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows a young woman in folk costume.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}

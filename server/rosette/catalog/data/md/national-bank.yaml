@@ -23,7 +23,9 @@ series:
     back: {text: [BANCA NAȚIONALĂ A MOLDOVEI]}
     serial: {masks: ['@#### ######'], side: back}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Stephen the Great.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows Stephen the Great.
       - {id: security-thread}
       - {id: see-through-register}
       - {id: microprint}

@@ -4,7 +4,11 @@ country: Transnistria
 country_code: MD
 region: Europe
 years: [1994, null]
-printed_names: [ПРИДНЕСТРОВСКИЙ РЕСПУБЛИКАНСКИЙ БАНК, БАНКА НИСТРЯНЭ, ПРИДНЕСТРОВСКИЙ БАНК, ПРИДНІСТРОВСЬКИЙ БАНК]
+printed_names:
+  - ПРИДНЕСТРОВСКИЙ РЕСПУБЛИКАНСКИЙ БАНК
+  - БАНКА НИСТРЯНЭ
+  - ПРИДНЕСТРОВСКИЙ БАНК
+  - ПРИДНІСТРОВСЬКИЙ БАНК
 languages: [ru]
 currencies:
   ruble: {unit: Ruble, plural: Rubles, printed: [РУБЛЕЙ, РУБЛЬ]}

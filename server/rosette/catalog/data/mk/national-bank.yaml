@@ -4,7 +4,10 @@ country: North Macedonia
 country_code: MK
 region: Europe
 years: [1992, null]
-printed_names: [НАРОДНА БАНКА НА РЕПУБЛИКА МАКЕДОНИЈА, НАРОДНА БАНКА НА РЕПУБЛИКА СЕВЕРНА МАКЕДОНИЈА, НАРОДНА БАНКА НА МАКЕДОНИЈА]
+printed_names:
+  - НАРОДНА БАНКА НА РЕПУБЛИКА МАКЕДОНИЈА
+  - НАРОДНА БАНКА НА РЕПУБЛИКА СЕВЕРНА МАКЕДОНИЈА
+  - НАРОДНА БАНКА НА МАКЕДОНИЈА
 languages: [mk]
 currencies:
   mkd: {code: MKD, unit: Denar, plural: Denari, printed: [ДЕНАРИ]}

@@ -7,7 +7,11 @@ years: [1968, 2007]
 printed_names: [BANK ĊENTRALI TA' MALTA, CENTRAL BANK OF MALTA, GOVERNMENT OF MALTA]
 languages: [mt, en]
 currencies:
-  mtl: {code: MTL, unit: Lira, plural: Liri, printed: [LIRI, LIRA, POUNDS, POUND, SHILLINGS]}
+  mtl:
+    code: MTL
+    unit: Lira
+    plural: Liri
+    printed: [LIRI, LIRA, POUNDS, POUND, SHILLINGS]
 history: Malta's central bank opened in 1968, and its notes all cite the founding act of 1967, whatever their real date. The
   lira was one of the world's highest-valued units. The euro replaced it in 2008, and exchange ended in 2018.
 series:
@@ -23,7 +27,9 @@ series:
     back: {text: [CENTRAL BANK OF MALTA]}
     serial: {masks: ['@## ######'], copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows a woman's head with a mural crown.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows a woman's head with a mural crown.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

@@ -7,7 +7,12 @@ years: [1814, 2001]
 printed_names: [DE NEDERLANDSCHE BANK]
 languages: [nl]
 currencies:
-  nlg: {code: NLG, unit: Guilder, plural: Guilders, printed: [GULDEN], successor: {code: EUR, units: 2.20371}}
+  nlg:
+    code: NLG
+    unit: Guilder
+    plural: Guilders
+    printed: [GULDEN]
+    successor: {code: EUR, units: 2.20371}
 history: King William I founded the Dutch central bank in 1814. Its late guilder notes, in bold colors and abstract patterns,
   are landmarks of graphic design. Most of them can be exchanged for euros until 1 January 2032.
 series:
@@ -103,7 +108,10 @@ series:
         years: [1973, 1985]
         size: [136, 76]
         estimates: {VF: 3, UNC: 10}
-        front: {subject: Joost van den Vondel, text: [JOOST VAN DEN VONDEL, 28 MAART 1973], colors: [green]}
+        front:
+          subject: Joost van den Vondel
+          text: [JOOST VAN DEN VONDEL, 28 MAART 1973]
+          colors: [green]
         back: {subject: A stylized theater}
         tender: withdrawn
         history: The second Vondel note reduces the poet to bold lines against bright green, matching the rest of the series.

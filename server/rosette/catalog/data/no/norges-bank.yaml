@@ -22,9 +22,12 @@ series:
     front: {text: [NORGES BANK, NOREGS BANK]}
     serial: {masks: ['##########'], side: back}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the head of a puffin and the value.}
-      - {id: rolling-ink, side: front, check: Tilt the note. A ring floats in the rectangle at lower left.}
-      - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the head of a puffin and the value.
+      - id: rolling-ink
+        side: front
+        check: Tilt the note. A ring floats in the rectangle at lower left.
       - {id: raised-print, side: front}
       - {id: tactile-marks, side: front}
     history: Norway's eighth series, issued from 2017 to 2019, drops portraits to tell the story of the sea. The fronts are
@@ -51,6 +54,8 @@ series:
         estimates: {UNC: 15}
         front: {subject: The Gokstad Viking ship, colors: [red]}
         back: {subject: A pixel pattern of a cargo ship}
+        features:
+          - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
         history: The ninth-century Gokstad ship, dug from a burial mound in 1880, represents the sea that carries Norwegians
           out into the world. A modern container ship can just be made out in the blocks on the back.
       - id: no-8-200
@@ -61,6 +66,8 @@ series:
         estimates: {UNC: 29}
         front: {subject: A cod, colors: [blue]}
         back: {subject: A pixel pattern of a fishing boat}
+        features:
+          - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
         history: A large cod, with herring and a net behind it, stands for the sea as a source of food. The bank launched
           the note with a comic music video, which made the fish briefly famous abroad.
       - id: no-8-500
@@ -72,6 +79,8 @@ series:
         estimates: {UNC: 68}
         front: {subject: The rescue vessel Stavanger, colors: [orange]}
         back: {subject: A pixel pattern of an oil platform}
+        features:
+          - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
         history: The sailing lifeboat was built by Colin Archer in 1901 to stand by the fishing fleets. The back hints at
           the offshore platforms and pipelines that made Norway rich, with a fossil ammonite among them.
       - id: no-8-1000
@@ -83,6 +92,8 @@ series:
         estimates: {UNC: 130}
         front: {subject: A wave in the open sea, colors: [purple]}
         back: {subject: A pixel pattern of the horizon}
+        features:
+          - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
         history: The top value shows nothing but a breaking wave, for the sea that carries the country forward. On the back
           the pixels are drawn out into long streaks by a gale. It completed the series in November 2019.
   - id: no-7
@@ -96,7 +107,9 @@ series:
     front: {text: [NORGES BANK]}
     serial: {masks: ['##########', '@#########'], side: back}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows a row of portraits.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows a row of portraits.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

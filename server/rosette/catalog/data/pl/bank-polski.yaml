@@ -38,7 +38,10 @@ series:
         pick: '77'
         years: [1936, 1939]
         estimates: {F: 2, XF: 7, UNC: 22}
-        front: {subject: 'Emilia Plater, and a woman with children', text: [11 LISTOPADA 1936], colors: [blue]}
+        front:
+          subject: Emilia Plater, and a woman with children
+          text: [11 LISTOPADA 1936]
+          colors: [blue]
         back: {subject: Wawel Castle in Kraków}
         history: Countess Emilia Plater raised her own unit in the uprising of 1831 and died that year, aged twenty-five.
           The back shows the royal castle in Kraków. This was among the last notes issued before the war.

@@ -19,7 +19,11 @@ series:
     tender: withdrawn
     rarity: common
     material: paper
-    front: {text: [POLSKA KRAJOWA KASA POŻYCZKOWA, Warszawa dnia 23 sierpnia 1919 roku, DYREKCJA POLSKIEJ KRAJOWEJ KASY POŻYCZKOWEJ]}
+    front:
+      text:
+        - POLSKA KRAJOWA KASA POŻYCZKOWA
+        - Warszawa dnia 23 sierpnia 1919 roku
+        - DYREKCJA POLSKIEJ KRAJOWEJ KASY POŻYCZKOWEJ
     serial: {masks: ['######']}
     features:
       - {id: guilloche}

@@ -21,14 +21,20 @@ series:
     printer: de-la-rue-and-pwpw
     material: cotton
     front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK], numerals: [top-left]}
-    back: {text: [NARODOWY BANK POLSKI, BANKNOTY EMITOWANE PRZEZ NARODOWY BANK POLSKI SĄ PRAWNYM ŚRODKIEM PŁATNICZYM W POLSCE]}
+    back:
+      text:
+        - NARODOWY BANK POLSKI
+        - BANKNOTY EMITOWANE PRZEZ NARODOWY BANK POLSKI SĄ PRAWNYM ŚRODKIEM PŁATNICZYM W POLSCE
     serial: {masks: ['@@ #######'], copies: 2, replacement: ['[YZ]@ #######']}
     features:
-      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold it up to a light. The watermark shows the same ruler as
-          the portrait.}
+      - id: watermark
+        side: front
+        at: [0.12, 0.5]
+        check: Hold it up to a light. The watermark shows the same ruler as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
-      - {id: see-through-register, check: Hold it up to a light. The marks on the two sides join into a crown.}
+      - id: see-through-register
+        check: Hold it up to a light. The marks on the two sides join into a crown.
       - {id: microprint}
     history: Poland removed four zeros from its currency on 1 January 1995 and introduced these notes by Andrzej Heidrich,
       which show its rulers in historical order. The originals are dated 25 March 1994. Versions dated 2012 or later have
@@ -147,7 +153,10 @@ series:
         pick: '148'
         years: [1982, 1982]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Józef Bem, text: [JÓZEF BEM, POLSKA RZECZPOSPOLITA LUDOWA], colors: [teal, green]}
+        front:
+          subject: Józef Bem
+          text: [JÓZEF BEM, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [teal, green]
         back: {subject: The value in an ornament}
         history: General Józef Bem fought for Poland in 1831 and for Hungary in 1848. His note was issued under martial law
           as a cheap substitute for a coin, and bears only one date.
@@ -157,7 +166,10 @@ series:
         pick: '149'
         years: [1982, 1982]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Romuald Traugutt, text: [ROMUALD TRAUGUTT, POLSKA RZECZPOSPOLITA LUDOWA], colors: [brown, purple]}
+        front:
+          subject: Romuald Traugutt
+          text: [ROMUALD TRAUGUTT, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [brown, purple]
         back: {subject: The value in an ornament}
         history: Romuald Traugutt led the January Uprising against Russia and was hanged in Warsaw in 1864. Like the ten,
           this simple note stood in for coins during the economic crisis of 1982.
@@ -167,7 +179,10 @@ series:
         pick: '142'
         years: [1975, 1988]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: Karol Świerczewski, text: [KAROL ŚWIERCZEWSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [green]}
+        front:
+          subject: Karol Świerczewski
+          text: [KAROL ŚWIERCZEWSKI, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [green]
         back: {subject: The Order of the Cross of Grunwald}
         history: Karol Świerczewski, the General Walter of the Spanish Civil War, was a hero of communist propaganda after
           his death in an ambush in 1947. The 1988 date is among the commonest European notes.
@@ -177,7 +192,10 @@ series:
         pick: '143'
         years: [1975, 1988]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: Ludwik Waryński, text: [LUDWIK WARYŃSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [red]}
+        front:
+          subject: Ludwik Waryński
+          text: [LUDWIK WARYŃSKI, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [red]
         back: {subject: The masthead of a socialist newspaper, text: [PROLETARYAT]}
         history: Ludwik Waryński founded Poland's first workers' party and died in a tsarist prison. The back reproduces the
           title of its underground paper. For many Poles this red note sums up the People's Republic.
@@ -187,7 +205,10 @@ series:
         pick: '144'
         years: [1976, 1988]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Jarosław Dąbrowski, text: [JAROSŁAW DĄBROWSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [purple]}
+        front:
+          subject: Jarosław Dąbrowski
+          text: [JAROSŁAW DĄBROWSKI, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [purple]
         back: {subject: The memorial to the Paris Communards, text: [ZA WASZĄ WOLNOŚĆ I NASZĄ]}
         history: Jarosław Dąbrowski escaped Russian captivity and died commanding the forces of the Paris Commune in 1871.
           The back shows a Paris memorial and the old Polish motto, For your freedom and ours.
@@ -197,7 +218,10 @@ series:
         pick: '145'
         years: [1974, 1982]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: Tadeusz Kościuszko, text: [TADEUSZ KOŚCIUSZKO, POLSKA RZECZPOSPOLITA LUDOWA], colors: [brown]}
+        front:
+          subject: Tadeusz Kościuszko
+          text: [TADEUSZ KOŚCIUSZKO, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [brown]
         back: {subject: The banner of the 1794 insurgents, text: [ŻYWIĄ Y BRONIĄ]}
         history: Kościuszko fought for American independence and then led Poland's rising of 1794. The back shows the banner
           of his peasant scythemen. This was the first of the series, and the 1974 date is sought after.
@@ -207,7 +231,10 @@ series:
         pick: '146'
         years: [1975, 1982]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: Nicolaus Copernicus, text: [MIKOŁAJ KOPERNIK, POLSKA RZECZPOSPOLITA LUDOWA], colors: [blue]}
+        front:
+          subject: Nicolaus Copernicus
+          text: [MIKOŁAJ KOPERNIK, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [blue]
         back: {subject: The sun-centered solar system}
         history: Copernicus appears with his model of the planets circling the sun. He also wrote a treatise on money, observing
           that bad coin drives out good. The note is popular with astronomy collectors.
@@ -217,7 +244,10 @@ series:
         pick: '147'
         years: [1977, 1982]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
-        front: {subject: Duke Mieszko I, text: [MIESZKO I, POLSKA RZECZPOSPOLITA LUDOWA], colors: [brown, olive]}
+        front:
+          subject: Duke Mieszko I
+          text: [MIESZKO I, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [brown, olive]
         back: {subject: King Bolesław the Brave, text: [BOLESŁAW CHROBRY]}
         history: Poland's first Christian ruler is on one side and his son, its first king, on the other. It is the only note
           of the series with two portraits, and anticipates today's royal designs.
@@ -227,7 +257,10 @@ series:
         pick: '150'
         years: [1982, 1988]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: Frédéric Chopin, text: [FRYDERYK CHOPIN, POLSKA RZECZPOSPOLITA LUDOWA], colors: [green]}
+        front:
+          subject: Frédéric Chopin
+          text: [FRYDERYK CHOPIN, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [green]
         back: {subject: Bars of a polonaise}
         history: Chopin's portrait is paired with the opening bars of one of his polonaises. The note was introduced after
           the steep price rises of 1982, and has a steady following among music lovers.
@@ -237,11 +270,13 @@ series:
         pick: '151'
         years: [1987, 1988]
         estimates: {F: 1, XF: 4, UNC: 10}
-        front: {subject: Stanisław Wyspiański, text: [STANISŁAW WYSPIAŃSKI, POLSKA RZECZPOSPOLITA LUDOWA], colors: [teal,
-            purple]}
+        front:
+          subject: Stanisław Wyspiański
+          text: [STANISŁAW WYSPIAŃSKI, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [teal, purple]
         back: {subject: His painting of the Planty park in Kraków}
         history: The Kraków painter and playwright Wyspiański appears with his view of the park below Wawel at dawn. It was
-          the last new design to name the Polish People's Republic.
+          the country's highest value for two years, until inflation swept past it.
       - id: pl-1975-20000
         value: 20000
         words: [DWADZIEŚCIA TYSIĘCY ZŁOTYCH]
@@ -287,12 +322,13 @@ series:
     printer: pwpw
     material: paper
     currency: plz
-    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, 1 LIPCA 1948, PREZES, NACZELNY DYREKTOR, SKARBNIK]}
+    front:
+      text: [NARODOWY BANK POLSKI, WARSZAWA, 1 LIPCA 1948, PREZES, NACZELNY DYREKTOR, SKARBNIK]
     back: {text: [NARODOWY BANK POLSKI]}
     serial: {masks: ['@ #######', '@@ #######', '@ ######', '@@ ######']}
     features:
-      - {id: watermark}
       - {id: guilloche}
+      - {id: underprint}
     history: These notes were prepared in secret and sprung on the country in October 1950, in a reform that converted cash
       at a third of the rate given to wages and prices. Wacław Borowski's designs show the model workers of a socialist Poland,
       under an eagle that has lost its crown. They served until the late 1970s. Early printings with one-letter prefixes are
@@ -326,6 +362,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: A worker, colors: [red]}
         back: {subject: A factory}
+        features:
+          - {id: watermark}
         history: A worker in a cap faces a landscape of chimneys, the very image of the Six-Year Plan for heavy industry.
           The red hundred was the standard note of Polish pay packets for a quarter of a century.
       - id: pl-1948-500
@@ -336,6 +374,8 @@ series:
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: A miner, colors: [brown, black]}
         back: {subject: Miners at the coal face}
+        features:
+          - {id: watermark}
         history: Coal was Poland's chief export, and miners were the best-paid and most celebrated of its workers. This large
           note was the highest value until a thousand with Copernicus was added in 1966.
   - id: pl-commemorative
@@ -388,7 +428,10 @@ series:
         years: [2009, 2010]
         size: [138, 69]
         estimates: {UNC: 28}
-        front: {subject: Frédéric Chopin and his birthplace, text: [FRYDERYK CHOPIN], colors: [gray, blue]}
+        front:
+          subject: Frédéric Chopin and his birthplace
+          text: [FRYDERYK CHOPIN]
+          colors: [gray, blue]
         back: {subject: Willows and a page of his music}
         history: This note marks two hundred years since Chopin's birth at Żelazowa Wola, whose manor house is beside his
           portrait. The pollarded willows are typical of the Mazovian countryside, whose dances he turned into mazurkas.

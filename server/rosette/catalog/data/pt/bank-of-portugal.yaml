@@ -21,7 +21,9 @@ series:
     front: {text: [BANCO DE PORTUGAL, LISBOA, O GOVERNADOR]}
     back: {text: [BANCO DE PORTUGAL]}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
@@ -87,7 +89,8 @@ series:
     back: {text: [BANCO DE PORTUGAL]}
     serial: {masks: ['@@@ #####', '@@ #####', '@@@ ######', '@@ ######'], copies: 2}
     features:
-      - {id: watermark, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: raised-print, side: front}
       - {id: guilloche}
     history: These notes span the end of Portugal's long dictatorship, the Carnation Revolution of 1974 and the inflation
@@ -101,7 +104,10 @@ series:
         pick: '167'
         years: [1964, 1977]
         estimates: {F: 1, XF: 2.5, UNC: 6}
-        front: {subject: Saint Anthony, text: [SANTO ANTÓNIO, 26 DE MAIO DE 1964], colors: [olive, green]}
+        front:
+          subject: Saint Anthony
+          text: [SANTO ANTÓNIO, 26 DE MAIO DE 1964]
+          colors: [olive, green]
         back: {subject: The church of Saint Anthony in Lisbon}
         history: Known elsewhere as Anthony of Padua, the saint was born in Lisbon, on the spot where the church on the back
           now stands. People tucked this note into wallets and prayer books for luck.

@@ -4,11 +4,19 @@ country: Romania
 country_code: RO
 region: Europe
 years: [1880, null]
-printed_names: [BANCA NAȚIONALĂ A ROMÂNIEI, BANCA NAȚIONALĂ A REPUBLICII SOCIALISTE ROMÂNIA, REPUBLICA POPULARĂ ROMÂNĂ]
+printed_names:
+  - BANCA NAȚIONALĂ A ROMÂNIEI
+  - BANCA NAȚIONALĂ A REPUBLICII SOCIALISTE ROMÂNIA
+  - REPUBLICA POPULARĂ ROMÂNĂ
 languages: [ro]
 currencies:
   ron: {code: RON, unit: Leu, plural: Lei, printed: [LEI, LEU]}
-  rol: {code: ROL, unit: Leu, plural: Lei, printed: [LEI, LEU], successor: {code: RON, units: 10000}}
+  rol:
+    code: ROL
+    unit: Leu
+    plural: Lei
+    printed: [LEI, LEU]
+    successor: {code: RON, units: 10000}
 history: Romania's national bank was founded in 1880. The leu, meaning lion, has been reformed several times, most recently
   in 2005, when four zeros were removed. Romania was the first European country to print all its notes on polymer.
 series:
@@ -59,7 +67,10 @@ series:
         pick: '119'
         size: [133, 72]
         estimates: {UNC: 4}
-        front: {subject: Nicolae Grigorescu and a marsh mallow, text: [NICOLAE GRIGORESCU], colors: [pink, red]}
+        front:
+          subject: Nicolae Grigorescu and a marsh mallow
+          text: [NICOLAE GRIGORESCU]
+          colors: [pink, red]
         back: {subject: 'A woman with a water jar, and a village house'}
         history: Nicolae Grigorescu founded modern Romanian painting with his sunlit scenes of peasant life, one of which
           is on the back. The window takes the form of a palette. The note was revised in 2008 to make it cheaper to print.
@@ -69,7 +80,10 @@ series:
         years: [2021, null]
         size: [136, 77]
         estimates: {UNC: 8}
-        front: {subject: Ecaterina Teodoroiu and a crocus, text: [ECATERINA TEODOROIU], colors: [olive, green]}
+        front:
+          subject: Ecaterina Teodoroiu and a crocus
+          text: [ECATERINA TEODOROIU]
+          colors: [olive, green]
         back: {subject: The mausoleum at Mărășești}
         history: Ecaterina Teodoroiu began the First World War as a nurse and died leading an infantry platoon in 1917. She
           is the first named woman on a regular Romanian note, in a value that was added in 2021.

@@ -23,7 +23,9 @@ series:
     front: {text: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE]}
     serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######']}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: see-through-register}
       - {id: microprint}
@@ -67,7 +69,10 @@ series:
         years: [2005, null]
         size: [139, 66]
         estimates: {UNC: 1.5}
-        front: {subject: Stevan Mokranjac and a violin, text: [СТЕВАН СТОЈАНОВИЋ МОКРАЊАЦ], colors: [purple]}
+        front:
+          subject: Stevan Mokranjac and a violin
+          text: [СТЕВАН СТОЈАНОВИЋ МОКРАЊАЦ]
+          colors: [purple]
         back: {subject: 'Mokranjac standing, with a medieval illumination'}
         varieties:
           - {year: 2005, pick: '40'}

@@ -28,7 +28,9 @@ series:
       - {id: raised-print, side: front, at: [0.75, 0.08]}
       - {id: microprint, side: back}
       - {id: uv-fibers}
-      - {id: latent-image, side: front, check: Tilt the note. The letters PP appear in the ornamental band.}
+      - id: latent-image
+        side: front
+        check: Tilt the note. The letters PP appear in the ornamental band.
     history: On 1 January 1998 Russia struck three zeros from the ruble and reissued its city designs with the new values.
       Every note is dated 1997, whenever it was printed. Security was upgraded in 2001, 2004 and 2010, and the year of the
       modification stands in tiny type on the front. Unmodified and 2001 notes are the ones that collectors seek.
@@ -39,10 +41,16 @@ series:
         pick: '267'
         size: [137, 61]
         estimates: {UNC: 2}
-        front: {subject: The Millennium of Russia monument and St Sophia Cathedral, text: [НОВГОРОД], colors: [green]}
+        front:
+          subject: The Millennium of Russia monument and St Sophia Cathedral
+          text: [НОВГОРОД]
+          colors: [green]
         back: {subject: The walls of the Novgorod kremlin}
         features:
-          - {id: watermark, side: front, at: [0.88, 0.5], check: Hold it up to a light. The watermark shows St Sophia Cathedral.}
+          - id: watermark
+            side: front
+            at: [0.88, 0.5]
+            check: Hold it up to a light. The watermark shows St Sophia Cathedral.
           - {id: security-thread}
         history: Novgorod, one of Russia's oldest cities, is represented by its cathedral and the 1862 monument to a thousand
           years of statehood. Coins soon displaced the note, but printing unexpectedly resumed in 2022.
@@ -51,10 +59,16 @@ series:
         words: [ДЕСЯТЬ РУБЛЕЙ]
         pick: '268'
         estimates: {UNC: 1.5}
-        front: {subject: The Paraskeva Chapel and a bridge over the Yenisei, text: [КРАСНОЯРСК], colors: [olive, green]}
+        front:
+          subject: The Paraskeva Chapel and a bridge over the Yenisei
+          text: [КРАСНОЯРСК]
+          colors: [olive, green]
         back: {subject: The Krasnoyarsk hydroelectric dam}
         features:
-          - {id: watermark, side: front, at: [0.88, 0.5], check: Hold it up to a light. The watermark shows the chapel.}
+          - id: watermark
+            side: front
+            at: [0.88, 0.5]
+            check: Hold it up to a light. The watermark shows the chapel.
           - {id: security-thread}
         history: Siberia's Krasnoyarsk supplies the hilltop chapel, the bridge and the great dam on the Yenisei. A coin largely
           replaced the note after 2009, and it is a favorite first purchase of new collectors.
@@ -63,11 +77,16 @@ series:
         words: [ПЯТЬДЕСЯТ РУБЛЕЙ]
         pick: '269'
         estimates: {UNC: 2}
-        front: {subject: The Neva statue and the Peter and Paul Fortress, text: [САНКТ-ПЕТЕРБУРГ], colors: [blue]}
+        front:
+          subject: The Neva statue and the Peter and Paul Fortress
+          text: [САНКТ-ПЕТЕРБУРГ]
+          colors: [blue]
         back: {subject: The old Stock Exchange and a Rostral Column}
         features:
-          - {id: watermark, side: front, at: [0.88, 0.5], check: Hold it up to a light. The watermark shows the Peter and
-              Paul Cathedral.}
+          - id: watermark
+            side: front
+            at: [0.88, 0.5]
+            check: Hold it up to a light. The watermark shows the Peter and Paul Cathedral.
           - {id: security-thread}
         history: The seated figure at the foot of a Rostral Column is said to represent the river Neva. The back shows the
           tip of Vasilyevsky Island, once the port of imperial St Petersburg.
@@ -79,7 +98,10 @@ series:
         front: {subject: Apollo's chariot on the Bolshoi Theatre, text: [МОСКВА], colors: [brown, pink]}
         back: {subject: The Bolshoi Theatre}
         features:
-          - {id: watermark, side: front, at: [0.88, 0.5], check: Hold it up to a light. The watermark shows the Bolshoi Theatre.}
+          - id: watermark
+            side: front
+            at: [0.88, 0.5]
+            check: Hold it up to a light. The watermark shows the Bolshoi Theatre.
           - {id: security-thread}
         history: Apollo drives his four bronze horses above the portico of Moscow's Bolshoi Theatre. Collectors hunt for certain
           prefixes, such as those beginning with У, which marked trials of varnishes and papers.
@@ -88,10 +110,16 @@ series:
         words: [ПЯТЬСОТ РУБЛЕЙ]
         pick: '271'
         estimates: {UNC: 11}
-        front: {subject: The Peter the Great monument and a sailing ship, text: [АРХАНГЕЛЬСК], colors: [purple, pink]}
+        front:
+          subject: The Peter the Great monument and a sailing ship
+          text: [АРХАНГЕЛЬСК]
+          colors: [purple, pink]
         back: {subject: The Solovetsky Monastery}
         features:
-          - {id: watermark, side: front, at: [0.88, 0.5], check: Hold it up to a light. The watermark shows Peter the Great.}
+          - id: watermark
+            side: front
+            at: [0.88, 0.5]
+            check: Hold it up to a light. The watermark shows Peter the Great.
           - {id: security-thread}
         history: Peter the Great stands in Arkhangelsk, Russia's first seaport. Early versions show the Solovetsky Monastery
           without its domes, as in its years as a prison camp; the 2010 modification restored them.
@@ -101,10 +129,16 @@ series:
         pick: '272'
         size: [157, 69]
         estimates: {UNC: 20}
-        front: {subject: The Yaroslav the Wise monument and a chapel, text: [ЯРОСЛАВЛЬ], colors: [teal, green]}
+        front:
+          subject: The Yaroslav the Wise monument and a chapel
+          text: [ЯРОСЛАВЛЬ]
+          colors: [teal, green]
         back: {subject: The Church of St John the Baptist}
         features:
-          - {id: watermark, side: front, at: [0.88, 0.5], check: Hold it up to a light. The watermark shows Yaroslav the Wise.}
+          - id: watermark
+            side: front
+            at: [0.88, 0.5]
+            check: Hold it up to a light. The watermark shows Yaroslav the Wise.
           - {id: security-thread}
         history: Prince Yaroslav the Wise holds a model of the Volga city that he founded, whose emblem is a bear with an
           axe. First issued in 2001, the note was twice redesigned against forgers.
@@ -117,7 +151,10 @@ series:
         front: {subject: The Muravyov-Amursky monument, text: [ХАБАРОВСК], colors: [orange, red]}
         back: {subject: The bridge over the Amur}
         features:
-          - {id: watermark, side: front, at: [0.88, 0.5], check: Hold it up to a light. The watermark shows the head of Muravyov-Amursky.}
+          - id: watermark
+            side: front
+            at: [0.88, 0.5]
+            check: Hold it up to a light. The watermark shows the head of Muravyov-Amursky.
           - {id: microperforation}
           - {id: windowed-thread}
         history: Nikolay Muravyov-Amursky, the governor who brought the Amur region into the empire, overlooks the river at
@@ -150,7 +187,10 @@ series:
         years: [2022, null]
         size: [150, 65]
         estimates: {UNC: 4}
-        front: {subject: The Spasskaya Tower and Moscow landmarks, text: [МОСКВА], colors: [olive, orange]}
+        front:
+          subject: The Spasskaya Tower and Moscow landmarks
+          text: [МОСКВА]
+          colors: [olive, orange]
         back: {subject: The Rzhev Memorial to the Soviet Soldier}
         history: The Central Federal District is represented by the Kremlin's clock tower and the Rzhev memorial, whose soldier
           dissolves into a flock of cranes. It spread slowly because cash machines needed updating.
@@ -212,7 +252,10 @@ series:
         pick: '274'
         years: [2014, 2014]
         estimates: {UNC: 6}
-        front: {subject: A snowboarder above the Olympic Park, text: [СОЧИ, sochi.ru 2014], colors: [blue]}
+        front:
+          subject: A snowboarder above the Olympic Park
+          text: [СОЧИ, sochi.ru 2014]
+          colors: [blue]
         back: {subject: The Fisht stadium and a firebird}
         features:
           - {id: watermark}
@@ -275,7 +318,10 @@ series:
         pick: '261'
         size: [137, 61]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Vladivostok's harbor and a rostral column, text: [ВЛАДИВОСТОК], colors: [brown, green]}
+        front:
+          subject: Vladivostok's harbor and a rostral column
+          text: [ВЛАДИВОСТОК]
+          colors: [brown, green]
         back: {subject: Rudnaya Bay and its sea stacks}
         history: The Pacific port of Vladivostok is the only city of this series that vanished in the redenomination, since
           one new ruble became a coin. That makes the design a favorite with collectors.
@@ -285,7 +331,10 @@ series:
         pick: '262'
         size: [137, 61]
         estimates: {F: 2, XF: 5, UNC: 14}
-        front: {subject: The Millennium of Russia monument and St Sophia Cathedral, text: [НОВГОРОД], colors: [green]}
+        front:
+          subject: The Millennium of Russia monument and St Sophia Cathedral
+          text: [НОВГОРОД]
+          colors: [green]
         back: {subject: The walls of the Novgorod kremlin}
         history: Novgorod's eleventh-century cathedral stands behind the bell-shaped monument to Russia's first thousand years.
           Worth about a dollar when new, the note was reborn almost unchanged as the five rubles of 1998.
@@ -294,7 +343,10 @@ series:
         words: [ДЕСЯТЬ ТЫСЯЧ РУБЛЕЙ]
         pick: '263'
         estimates: {F: 2, XF: 7, UNC: 20}
-        front: {subject: The Paraskeva Chapel and a bridge over the Yenisei, text: [КРАСНОЯРСК], colors: [olive, green]}
+        front:
+          subject: The Paraskeva Chapel and a bridge over the Yenisei
+          text: [КРАСНОЯРСК]
+          colors: [olive, green]
         back: {subject: The Krasnoyarsk hydroelectric dam}
         history: This note made the little chapel above Krasnoyarsk known across the country. It saw hard daily use before
           becoming the ten rubles, so crisp examples are much less common than worn ones.
@@ -303,7 +355,10 @@ series:
         words: [ПЯТЬДЕСЯТ ТЫСЯЧ РУБЛЕЙ]
         pick: '264'
         estimates: {F: 7, XF: 25, UNC: 60}
-        front: {subject: The Neva statue and the Peter and Paul Fortress, text: [САНКТ-ПЕТЕРБУРГ], colors: [blue]}
+        front:
+          subject: The Neva statue and the Peter and Paul Fortress
+          text: [САНКТ-ПЕТЕРБУРГ]
+          colors: [blue]
         back: {subject: The old Stock Exchange and a Rostral Column}
         history: St Petersburg's river front appears on the note that replaced the much-forged 50,000 of 1993. Most were handed
           in during the long exchange period, which leaves relatively few for collectors.
@@ -384,7 +439,8 @@ series:
         front: {subject: The flag over the Kremlin Senate, colors: [teal, green]}
         back: {subject: A view of the Kremlin}
         features:
-          - {id: watermark, check: Hold it up to a light. The watermark shows the flag over the Senate dome.}
+          - id: watermark
+            check: Hold it up to a light. The watermark shows the flag over the Senate dome.
         history: Worth roughly a dollar in the summer of 1993, this was the first of the larger and better-protected notes
           of the series. It circulated heavily, so new examples command a clear premium.
       - id: ru-1993-5000
@@ -396,7 +452,8 @@ series:
         front: {subject: The flag over the Kremlin Senate, colors: [red, brown]}
         back: {subject: A view of the Kremlin}
         features:
-          - {id: watermark, check: Hold it up to a light. The watermark shows the flag over the Senate dome.}
+          - id: watermark
+            check: Hold it up to a light. The watermark shows the flag over the Senate dome.
         history: This value exists in the original version and in a revised one marked as the issue of 1994. Most were exchanged
           for the cities series, and both are now hard to find uncirculated.
       - id: ru-1993-10000
@@ -408,7 +465,8 @@ series:
         front: {subject: The flag over the Kremlin Senate, colors: [purple, blue]}
         back: {subject: A view of the Kremlin}
         features:
-          - {id: watermark, check: Hold it up to a light. The watermark shows the flag over the Senate dome.}
+          - id: watermark
+            check: Hold it up to a light. The watermark shows the flag over the Senate dome.
         history: A substantial note at the time of the reform, it lost much of its worth by the ruble's crash on Black Tuesday
           in October 1994. Collectors separate the original from the 1994 revision.
   - id: ru-1992

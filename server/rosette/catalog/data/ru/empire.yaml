@@ -20,8 +20,12 @@ series:
     rarity: common
     printer: goznak
     material: paper
-    front: {text: [ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ, Государственный Банкъ размѣниваетъ кредитные билеты на золотую монету
-          безъ ограниченія суммы, Управляющій, Кассиръ]}
+    front:
+      text:
+        - ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ
+        - Государственный Банкъ размѣниваетъ кредитные билеты на золотую монету безъ ограниченія суммы
+        - Управляющій
+        - Кассиръ
     serial: {masks: ['[А-Я][А-Я] ######'], copies: 2}
     features:
       - {id: watermark}
@@ -38,7 +42,10 @@ series:
         pick: '15'
         size: [150, 88]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: The imperial arms and monogram between columns, text: ['1898'], colors: [brown, blue]}
+        front:
+          subject: The imperial arms and monogram between columns
+          text: ['1898']
+          colors: [brown, blue]
         back: {subject: The double-headed eagle}
         serial: {masks: ['[А-Я][А-Я] ######', '[А-Я][А-Я] ###']}
         varieties:
@@ -64,7 +71,11 @@ series:
         years: [1909, 1922]
         size: [99, 158]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: The imperial eagle above the value, text: ['1909'], colors: [blue, pink], is_vertical: true}
+        front:
+          subject: The imperial eagle above the value
+          text: ['1909']
+          colors: [blue, pink]
+          is_vertical: true
         back: {subject: The imperial arms, is_vertical: true}
         serial: {masks: ['[А-Я][А-Я] ######', '[А-Я][А-Я] ###']}
         varieties:
@@ -79,7 +90,11 @@ series:
         years: [1909, 1922]
         size: [105, 175]
         estimates: {F: 0.7, XF: 2, UNC: 7}
-        front: {subject: 'The imperial eagle, with garlands of fruit', text: ['1909'], colors: [red, green], is_vertical: true}
+        front:
+          subject: The imperial eagle, with garlands of fruit
+          text: ['1909']
+          colors: [red, green]
+          is_vertical: true
         back: {subject: The value in ornaments, is_vertical: true}
         history: This tall red note could once be changed for a gold coin of the same value. Peasants trusted it above any
           revolutionary money and hid it by the jarful, which explains how common it is today.
@@ -149,8 +164,10 @@ series:
         pick: '38'
         size: [60, 48]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The uncrowned eagle, text: [КАЗНАЧЕЙСКІЙ ЗНАКЪ, ОБЯЗАТЕЛЕНЪ КЪ ОБРАЩЕНІЮ НАРАВНѢ СЪ КРЕДИТНЫМИ БИЛЕТАМИ],
-          colors: [brown, red]}
+        front:
+          subject: The uncrowned eagle
+          text: [КАЗНАЧЕЙСКІЙ ЗНАКЪ, ОБЯЗАТЕЛЕНЪ КЪ ОБРАЩЕНІЮ НАРАВНѢ СЪ КРЕДИТНЫМИ БИЛЕТАМИ]
+          colors: [brown, red]
         back: {subject: The value in ornaments}
         calendar: none
         history: Nicknamed kerenki after the government's leader, Alexander Kerensky, these stamp-like notes had no number,
@@ -161,8 +178,10 @@ series:
         pick: '39'
         size: [60, 48]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The uncrowned eagle, text: [КАЗНАЧЕЙСКІЙ ЗНАКЪ, ОБЯЗАТЕЛЕНЪ КЪ ОБРАЩЕНІЮ НАРАВНѢ СЪ КРЕДИТНЫМИ БИЛЕТАМИ],
-          colors: [red, green]}
+        front:
+          subject: The uncrowned eagle
+          text: [КАЗНАЧЕЙСКІЙ ЗНАКЪ, ОБЯЗАТЕЛЕНЪ КЪ ОБРАЩЕНІЮ НАРАВНѢ СЪ КРЕДИТНЫМИ БИЛЕТАМИ]
+          colors: [red, green]
         back: {subject: The value in ornaments}
         calendar: none
         history: The odd value of forty rubles was adapted from the design of a consular fee stamp. So easy to forge that
@@ -172,7 +191,10 @@ series:
         words: [ДВѢСТИ ПЯТЬДЕСЯТЪ РУБЛЕЙ]
         pick: '36'
         estimates: {F: 1.5, XF: 5, UNC: 14}
-        front: {subject: The value in ornaments, text: [ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ, '1917'], colors: [green, purple]}
+        front:
+          subject: The value in ornaments
+          text: [ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ, '1917']
+          colors: [green, purple]
         back: {subject: The uncrowned eagle}
         serial: {masks: ['[А-Я][А-Я] ###']}
         history: The crownless eagle was drawn by the illustrator Ivan Bilibin. Behind it lies a swastika, then simply a fashionable
@@ -182,7 +204,10 @@ series:
         words: [ТЫСЯЧА РУБЛЕЙ]
         pick: '37'
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: The value in ornaments, text: [ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ, '1917'], colors: [green, brown]}
+        front:
+          subject: The value in ornaments
+          text: [ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ, '1917']
+          colors: [green, brown]
         back: {subject: The Tauride Palace in Petrograd, text: [ГОСУДАРСТВЕННАЯ ДУМА]}
         serial: {masks: ['[А-Я][А-Я] ######']}
         history: The back shows the palace where the Duma met, and the note was nicknamed the dumka. It put a parliament where

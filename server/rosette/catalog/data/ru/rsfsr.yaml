@@ -111,9 +111,13 @@ series:
     rarity: common
     printer: goznak
     material: paper
-    front: {text: [РАСЧЕТНЫЙ ЗНАК, ОБЕСПЕЧИВАЕТСЯ ВСЕМ ДОСТОЯНИЕМ РЕСПУБЛИКИ, Главный Комиссар Народного Банка]}
-    back: {text: ['ПРОЛЕТАРИИ ВСЕХ СТРАН, СОЕДИНЯЙТЕСЬ', 'WORKERS OF THE WORLD, UNITE', 'PROLETARIER ALLER LÄNDER, VEREINIGT
-          EUCH']}
+    front:
+      text: [РАСЧЕТНЫЙ ЗНАК, ОБЕСПЕЧИВАЕТСЯ ВСЕМ ДОСТОЯНИЕМ РЕСПУБЛИКИ, Главный Комиссар Народного Банка]
+    back:
+      text:
+        - ПРОЛЕТАРИИ ВСЕХ СТРАН, СОЕДИНЯЙТЕСЬ
+        - WORKERS OF THE WORLD, UNITE
+        - PROLETARIER ALLER LÄNDER, VEREINIGT EUCH
     serial: {masks: ['[А-Я][А-Я] ###']}
     features:
       - {id: pattern-watermark}

@@ -5,7 +5,9 @@ country_code: RU
 region: Europe
 years: [1918, 1920]
 defunct: true
-printed_names: [ГЛАВНОЕ КОМАНДОВАНІЕ ВООРУЖЕННЫМИ СИЛАМИ НА ЮГѢ РОССІИ, РОСТОВСКОЙ НА ДОНУ КОНТОРОЙ ГОСУДАРСТВЕННАГО БАНКА]
+printed_names:
+  - ГЛАВНОЕ КОМАНДОВАНІЕ ВООРУЖЕННЫМИ СИЛАМИ НА ЮГѢ РОССІИ
+  - РОСТОВСКОЙ НА ДОНУ КОНТОРОЙ ГОСУДАРСТВЕННАГО БАНКА
 languages: [ru]
 currencies:
   ruble: {unit: Ruble, plural: Rubles, printed: [РУБЛЕЙ, РУБЛЯ]}

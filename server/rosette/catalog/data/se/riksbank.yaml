@@ -22,9 +22,12 @@ series:
     front: {text: [SVERIGES RIKSBANK]}
     serial: {masks: ['@#########'], side: back}
     features:
-      - {id: watermark, side: front, check: 'Hold it up to a light. The watermark shows the same person as the portrait, and
-          the value.'}
-      - {id: rolling-ink, side: front, check: Tilt the note. The picture beside the portrait shifts between gold and green.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait, and the value.
+      - id: rolling-ink
+        side: front
+        check: Tilt the note. The picture beside the portrait shifts between gold and green.
       - {id: see-through-register}
       - {id: raised-print, side: front}
       - {id: uv-ink}
@@ -114,7 +117,9 @@ series:
     front: {text: [SVERIGES RIKSBANK]}
     serial: {masks: ['##########']}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}

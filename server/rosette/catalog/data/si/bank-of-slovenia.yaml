@@ -7,7 +7,12 @@ years: [1991, 2006]
 printed_names: [BANKA SLOVENIJE, REPUBLIKA SLOVENIJA]
 languages: [sl]
 currencies:
-  sit: {code: SIT, unit: Tolar, plural: Tolarjev, printed: [TOLARJEV], successor: {code: EUR, units: 239.64}}
+  sit:
+    code: SIT
+    unit: Tolar
+    plural: Tolarjev
+    printed: [TOLARJEV]
+    successor: {code: EUR, units: 239.64}
 history: Slovenia introduced the tolar in October 1991, at first as secretly printed vouchers that named no currency. In 2007
   it became the first former communist country to adopt the euro. Tolar notes can be exchanged without time limit.
 series:
@@ -23,7 +28,9 @@ series:
     back: {text: [BANKA SLOVENIJE, GUVERNER, ČLAN SVETA BANKE]}
     serial: {masks: ['@@ ######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}

@@ -7,7 +7,12 @@ years: [1993, 2008]
 printed_names: [NÁRODNÁ BANKA SLOVENSKA, SLOVENSKÁ NÁRODNÁ BANKA]
 languages: [sk]
 currencies:
-  skk: {code: SKK, unit: Koruna, plural: Korún, printed: [KORÚN SLOVENSKÝCH, SLOVENSKÝCH KORÚN], successor: {code: EUR, units: 30.126}}
+  skk:
+    code: SKK
+    unit: Koruna
+    plural: Korún
+    printed: [KORÚN SLOVENSKÝCH, SLOVENSKÝCH KORÚN]
+    successor: {code: EUR, units: 30.126}
 history: Slovakia's central bank was founded when Czechoslovakia divided in 1993. Its koruna lasted sixteen years, until the
   country adopted the euro on 1 January 2009. The notes can be exchanged without time limit.
 series:
@@ -21,7 +26,9 @@ series:
     front: {text: [NÁRODNÁ BANKA SLOVENSKA]}
     serial: {masks: ['@########'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same subject as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same subject as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}

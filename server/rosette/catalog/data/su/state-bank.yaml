@@ -5,8 +5,11 @@ country_code: SU
 region: Europe
 years: [1922, 1992]
 defunct: true
-printed_names: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, СССР, БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА
-    СОЮЗА ССР]
+printed_names:
+  - БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР
+  - ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ
+  - СССР
+  - БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СОЮЗА ССР
 languages: [ru]
 currencies:
   sur: {code: SUR, unit: Ruble, plural: Rubles, printed: [РУБЛЕЙ, РУБЛЯ, РУБЛЬ]}
@@ -39,8 +42,10 @@ series:
         pick: '222'
         size: [105, 53]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: The Soviet arms, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА
-              ССР], colors: [olive, yellow]}
+        front:
+          subject: The Soviet arms
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
+          colors: [olive, yellow]
         back: {subject: The value in fifteen languages, colors: [red, yellow]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
@@ -53,8 +58,10 @@ series:
         pick: '223'
         size: [114, 57]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: The Moscow Kremlin, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА
-              ССР], colors: [green]}
+        front:
+          subject: The Moscow Kremlin
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
+          colors: [green]
         back: {subject: The value in fifteen languages}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
@@ -67,8 +74,10 @@ series:
         pick: '224'
         size: [114, 57]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The Spasskaya Tower, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА
-              ССР], colors: [blue]}
+        front:
+          subject: The Spasskaya Tower
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
+          colors: [blue]
         back: {subject: The value in fifteen languages}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
@@ -81,8 +90,10 @@ series:
         pick: '233'
         size: [122, 61]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: Lenin in profile, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ],
-          colors: [red, pink]}
+        front:
+          subject: Lenin in profile
+          text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
+          colors: [red, pink]
         back: {subject: The value in fifteen languages}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
@@ -94,8 +105,10 @@ series:
         pick: '234'
         size: [124, 62]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Lenin in profile, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ],
-          colors: [purple]}
+        front:
+          subject: Lenin in profile
+          text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
+          colors: [purple]
         back: {subject: The value in fifteen languages}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
@@ -107,8 +120,10 @@ series:
         pick: '235'
         size: [140, 70]
         estimates: {F: 1, XF: 3, UNC: 9}
-        front: {subject: Lenin in profile, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ],
-          colors: [green]}
+        front:
+          subject: Lenin in profile
+          text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
+          colors: [green]
         back: {subject: The Grand Kremlin Palace}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
@@ -120,8 +135,10 @@ series:
         pick: '236'
         size: [140, 70]
         estimates: {F: 1, XF: 3, UNC: 10}
-        front: {subject: Lenin in profile, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ],
-          colors: [brown]}
+        front:
+          subject: Lenin in profile
+          text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
+          colors: [brown]
         back: {subject: The Vodovzvodnaya Tower of the Kremlin}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
@@ -304,7 +321,11 @@ series:
         pick: '216'
         size: [82, 124]
         estimates: {F: 2, XF: 6, UNC: 15}
-        front: {subject: The Soviet arms, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР], colors: [yellow, black], is_vertical: true}
+        front:
+          subject: The Soviet arms
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР]
+          colors: [yellow, black]
+          is_vertical: true
         back: {subject: The value in an ornament, is_vertical: true}
         varieties:
           - {name: 16 ribbons, pick: '216'}
@@ -317,7 +338,11 @@ series:
         pick: '218'
         size: [85, 135]
         estimates: {F: 3, XF: 10, UNC: 25}
-        front: {subject: The Soviet arms, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР], colors: [green], is_vertical: true}
+        front:
+          subject: The Soviet arms
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР]
+          colors: [green]
+          is_vertical: true
         back: {subject: The value in an ornament, is_vertical: true}
         varieties:
           - {name: 16 ribbons, pick: '218'}
@@ -329,7 +354,11 @@ series:
         words: [ПЯТЬ РУБЛЕЙ]
         pick: '220'
         estimates: {F: 4, XF: 12, UNC: 35}
-        front: {subject: The Soviet arms, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР], colors: [blue], is_vertical: true}
+        front:
+          subject: The Soviet arms
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР]
+          colors: [blue]
+          is_vertical: true
         back: {subject: The value in an ornament, is_vertical: true}
         varieties:
           - {name: 16 ribbons, pick: '220'}
@@ -413,8 +442,10 @@ series:
         years: [1938, 1947]
         size: [125, 60]
         estimates: {F: 1.5, XF: 5, UNC: 12}
-        front: {subject: A miner with a pneumatic drill, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938'], colors: [brown,
-            yellow]}
+        front:
+          subject: A miner with a pneumatic drill
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938']
+          colors: [brown, yellow]
         back: {subject: The value in eleven languages}
         history: A coal miner shoulders his drill, recalling the Stakhanovite drive to break production records. The note
           is an inexpensive piece of socialist realism, and was often carried home by foreign soldiers.
@@ -424,7 +455,10 @@ series:
         pick: '214'
         years: [1938, 1947]
         estimates: {F: 2, XF: 7, UNC: 18}
-        front: {subject: Red Army soldiers, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938'], colors: [green]}
+        front:
+          subject: Red Army soldiers
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938']
+          colors: [green]
         back: {subject: The value in eleven languages}
         history: Helmeted Red Army soldiers appear on a note designed as war approached. It paid troops through the fighting
           that followed, and appeals to collectors of military history as much as of money.
@@ -434,7 +468,10 @@ series:
         pick: '215'
         years: [1938, 1947]
         estimates: {F: 2, XF: 7, UNC: 20}
-        front: {subject: An airman and his plane, text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938'], colors: [blue]}
+        front:
+          subject: An airman and his plane
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938']
+          colors: [blue]
         back: {subject: The value in eleven languages}
         history: A flier wearing a parachute stands before his aircraft, at a time when record-setting polar pilots were national
           heroes. The subject makes this the most popular of the three treasury notes.
@@ -443,7 +480,10 @@ series:
         words: [ОДИН ЧЕРВОНЕЦ]
         pick: '202'
         estimates: {F: 4, XF: 15, UNC: 45}
-        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СОЮЗА ССР, '1937'], colors: [gray, black]}
+        front:
+          subject: Lenin
+          text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СОЮЗА ССР, '1937']
+          colors: [gray, black]
         back: {subject: The value in eleven languages}
         currency: chervonets
         history: The chervonets was created in 1922 as a stable, gold-backed unit. This last version introduced Lenin, thirteen
@@ -463,7 +503,10 @@ series:
         words: [ПЯТЬ ЧЕРВОНЦЕВ]
         pick: '204'
         estimates: {F: 6, XF: 25, UNC: 75}
-        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СОЮЗА ССР, '1937'], colors: [olive, green]}
+        front:
+          subject: Lenin
+          text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СОЮЗА ССР, '1937']
+          colors: [olive, green]
         back: {subject: The value in eleven languages}
         currency: chervonets
         history: This fifty-ruble value shares its portrait of Lenin with the rest of the set. It turns up less often than
@@ -473,7 +516,10 @@ series:
         words: [ДЕСЯТЬ ЧЕРВОНЦЕВ]
         pick: '205'
         estimates: {F: 5, XF: 22, UNC: 70}
-        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СОЮЗА ССР, '1937'], colors: [gray, blue]}
+        front:
+          subject: Lenin
+          text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СОЮЗА ССР, '1937']
+          colors: [gray, blue]
         back: {subject: The value in eleven languages}
         currency: chervonets
         history: The top value of its day equalled a hundred rubles. Many were hoarded during the war and then lost nine tenths

@@ -21,12 +21,18 @@ series:
     rarity: common
     printer: turkish-banknote-plant
     material: cotton
-    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR, BAŞKAN
-          YARDIMCISI]}
+    front:
+      text:
+        - TÜRKİYE CUMHURİYET MERKEZ BANKASI
+        - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
+        - BAŞKAN YARDIMCISI
     back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, BANKNOT MATBAASI 2009]}
     serial: {masks: ['@### ######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, at: [0.13, 0.5], check: Hold it up to a light. The watermark shows Atatürk and the value.}
+      - id: watermark
+        side: front
+        at: [0.13, 0.5]
+        check: Hold it up to a light. The watermark shows Atatürk and the value.
       - {id: holographic-stripe, side: front}
       - {id: security-thread}
       - {id: raised-print, side: front}
@@ -117,12 +123,18 @@ series:
     printer: turkish-banknote-plant
     material: cotton
     currency: new-lira
-    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR, YENİ TÜRK
-          LİRASI]}
+    front:
+      text:
+        - TÜRKİYE CUMHURİYET MERKEZ BANKASI
+        - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
+        - YENİ TÜRK LİRASI
     back: {text: [YENİ TÜRK LİRASI, '2005']}
     serial: {masks: ['@## ######'], copies: 2}
     features:
-      - {id: watermark, side: front, at: [0.13, 0.5], check: Hold it up to a light. The watermark shows Atatürk.}
+      - id: watermark
+        side: front
+        at: [0.13, 0.5]
+        check: Hold it up to a light. The watermark shows Atatürk.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
@@ -205,12 +217,18 @@ series:
     printer: turkish-banknote-plant
     material: cotton
     currency: trl
-    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR, BAŞKAN
-          YARDIMCISI]}
+    front:
+      text:
+        - TÜRKİYE CUMHURİYET MERKEZ BANKASI
+        - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
+        - BAŞKAN YARDIMCISI
     back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]}
     serial: {masks: ['@## ######'], copies: 2}
     features:
-      - {id: watermark, side: front, at: [0.13, 0.5], check: Hold it up to a light. The watermark shows Atatürk.}
+      - id: watermark
+        side: front
+        at: [0.13, 0.5]
+        check: Hold it up to a light. The watermark shows Atatürk.
       - {id: guilloche}
       - {id: uv-fibers}
     history: The seventh emission spans a quarter century of chronic inflation, climbing from ten lira to twenty million and

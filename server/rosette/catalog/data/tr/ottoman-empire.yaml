@@ -8,6 +8,9 @@ defunct: true
 printed_names: [دولت عليه عثمانيه, BANQUE IMPÉRIALE OTTOMANE, DETTE PUBLIQUE OTTOMANE]
 languages: [fr]
 currencies:
-  lira: {unit: Lira, plural: Lira, printed: [LIVRE TURQUE, LIVRES TURQUES, PIASTRES, ليرا, غروش]}
+  lira:
+    unit: Lira
+    plural: Lira
+    printed: [LIVRE TURQUE, LIVRES TURQUES, PIASTRES, ليرا, غروش]
 history: The Ottoman treasury first issued paper money in 1840, and in great quantity during the First World War. The notes
   are written in Turkish in Arabic script, beneath the sultan's calligraphic monogram, and have no portraits.

@@ -8,7 +8,11 @@ printed_names: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, УКРАЇНА
 languages: [uk]
 currencies:
   uah: {code: UAH, unit: Hryvnia, plural: Hryvnias, printed: [ГРИВЕНЬ, ГРИВНІ, ГРИВНЯ]}
-  uak: {code: UAK, unit: Karbovanets, plural: Karbovantsiv, printed: [КАРБОВАНЦІВ, КАРБОВАНЦІ, КАРБОВАНЕЦЬ]}
+  uak:
+    code: UAK
+    unit: Karbovanets
+    plural: Karbovantsiv
+    printed: [КАРБОВАНЦІВ, КАРБОВАНЦІ, КАРБОВАНЕЦЬ]
 history: Ukraine's central bank was founded in 1991, the year of independence. Its temporary karbovanets coupons were consumed
   by hyperinflation, and in September 1996 it introduced the hryvnia, named after the silver ingots of Kyivan Rus.
 series:
@@ -24,7 +28,9 @@ series:
     back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: electrotype}
       - {id: raised-print, side: front}
       - {id: see-through-register}
@@ -66,7 +72,10 @@ series:
         pick: '126'
         size: [142, 75]
         estimates: {UNC: 4.5}
-        front: {subject: 'Taras Shevchenko, with a palette', text: [ТАРАС ШЕВЧЕНКО], colors: [olive, yellow]}
+        front:
+          subject: Taras Shevchenko, with a palette
+          text: [ТАРАС ШЕВЧЕНКО]
+          colors: [olive, yellow]
         back: {subject: Kyiv University}
         features:
           - {id: rolling-ink, side: front}
@@ -128,7 +137,9 @@ series:
     back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
@@ -270,7 +281,8 @@ series:
     back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back}
     features:
-      - {id: watermark, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}

@@ -5,15 +5,28 @@ country_code: YU
 region: Europe
 years: [1920, 2003]
 defunct: true
-printed_names: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, JUGOSLAVIJA, ЈУГОСЛАВИЈА, НАРОДНА БАНКА КРАЉЕВИНЕ ЈУГОСЛАВИЈЕ]
+printed_names:
+  - NARODNA BANKA JUGOSLAVIJE
+  - НАРОДНА БАНКА ЈУГОСЛАВИЈЕ
+  - JUGOSLAVIJA
+  - ЈУГОСЛАВИЈА
+  - НАРОДНА БАНКА КРАЉЕВИНЕ ЈУГОСЛАВИЈЕ
 languages: [sr, sr_Latn, hr]
 currencies:
-  yud: {code: YUD, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА, DINARJEV, ДИНАРИ]}
+  yud:
+    code: YUD
+    unit: Dinar
+    plural: Dinara
+    printed: [DINARA, ДИНАРА, DINARJEV, ДИНАРИ]
   yun: {code: YUN, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
   yur: {code: YUR, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
   yuo: {code: YUO, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
   yug: {code: YUG, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
-  yum: {code: YUM, unit: New Dinar, plural: New Dinara, printed: [NOVIH DINARA, НОВИХ ДИНАРА]}
+  yum:
+    code: YUM
+    unit: New Dinar
+    plural: New Dinara
+    printed: [NOVIH DINARA, НОВИХ ДИНАРА]
 history: Yugoslavia's central bank served a kingdom, a socialist federation and finally a rump state of Serbia and Montenegro.
   Its notes use both Latin and Cyrillic letters. The dinar was redenominated five times between 1990 and 1994, during one
   of history's worst inflations.
@@ -27,8 +40,12 @@ series:
     printer: zin-belgrade
     material: paper
     front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, НАРОДНА БАНКА НА ЈУГОСЛАВИЈА]}
-    back: {text: [SOCIJALISTIČKA FEDERATIVNA REPUBLIKA JUGOSLAVIJA, FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU, PONAREJANJE SE KAZNUJE
-          PO ZAKONU], numerals: [center]}
+    back:
+      text:
+        - SOCIJALISTIČKA FEDERATIVNA REPUBLIKA JUGOSLAVIJA
+        - FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU
+        - PONAREJANJE SE KAZNUJE PO ZAKONU
+      numerals: [center]
     serial: {masks: ['@@ ######', '@@ #######'], replacement: ['Z@ ######', 'Z@ #######']}
     features:
       - {id: guilloche}
@@ -234,7 +251,8 @@ series:
     front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ]}
     serial: {masks: ['@@ #######'], replacement: ['Z@ #######']}
     features:
-      - {id: watermark, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: guilloche}
     history: Prime Minister Ante Marković launched the convertible dinar in 1990 at seven to the Deutsche Mark, and for some
@@ -788,7 +806,9 @@ series:
     front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE]}
     serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######']}
     features:
-      - {id: watermark, side: front, check: Hold it up to a light. The watermark shows the same person as the portrait.}
+      - id: watermark
+        side: front
+        check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: see-through-register}
       - {id: microprint}
