@@ -373,6 +373,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΔΥΟ ΧΙΛΙΑΔΕΣ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '133'
         years: [1944, 1944]
+        size: [139, 61]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Horsemen from the Parthenon frieze, text: ['1944'], colors: [green, gray]}
         back: {subject: The value in ornaments}

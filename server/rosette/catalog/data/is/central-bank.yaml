@@ -17,6 +17,7 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
+    printer: bradbury-and-de-la-rue
     material: cotton
     front: {text: [SEÐLABANKI ÍSLANDS, SAMKVÆMT LÖGUM]}
     back: {text: [SEÐLABANKI ÍSLANDS]}

@@ -20,8 +20,14 @@ series:
     rarity: common
     printer: goznak
     material: paper
-    front: {text: [ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ, Управляющій, Кассиръ]}
-    back: {text: ['1918']}
+    front:
+      text:
+        - ГОСУДАРСТВЕННЫЙ КРЕДИТНЫЙ БИЛЕТЪ
+        - Кредитные билеты размѣниваются Государственнымъ Банкомъ на золотую монету
+        - Управляющій
+        - Кассиръ
+        - '1918'
+    back: {text: [ПОДДѢЛКА КРЕДИТНЫХЪ БИЛЕТОВЪ ПРЕСЛѢДУЕТСЯ ПО ЗАКОНУ]}
     serial: {masks: ['[А-Я][А-Я] ###']}
     features:
       - {id: pattern-watermark}
@@ -35,6 +41,7 @@ series:
         value: 1
         words: [ОДИНЪ РУБЛЬ]
         pick: '86'
+        size: [112, 66]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: The value in ornaments, colors: [brown]}
         back: {subject: The uncrowned eagle}
