@@ -99,7 +99,8 @@ series:
     front: {subject: José Eduardo dos Santos and Agostinho Neto, text: [BANCO NACIONAL DE ANGOLA, OUTUBRO 2012]}
     back: {text: [BANCO NACIONAL DE ANGOLA]}
     features:
-      - {id: watermark}
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the Chokwe carving known as the
+          Thinker.}
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
@@ -149,3 +150,33 @@ series:
         history: >-
           The Binga Falls on the Keve River are a favorite outing from the coastal town of Sumbe. This note was
           worth one American dollar when it was printed, a rate that held until oil prices crashed in 2014.
+      - id: ao-2012-200
+        value: 200
+        words: [DUZENTOS KWANZAS]
+        pick: '154'
+        estimates: {UNC: 2.5}
+        front: {colors: [purple]}
+        back: {subject: The Tchiumbue Falls}
+        history: >-
+          The Tchiumbue River flows north through the diamond country of Lunda toward the Congo. Its falls at Dala
+          decorate a note that was replaced in 2020 by a polymer version showing Agostinho Neto alone.
+      - id: ao-2012-500
+        value: 500
+        words: [QUINHENTOS KWANZAS]
+        pick: '155'
+        estimates: {UNC: 4}
+        front: {colors: [orange, brown]}
+        back: {subject: The Andulo Falls, text: [ANDULO]}
+        history: >-
+          Andulo, on the central plateau, was a headquarters of the UNITA rebels until 1999. Choosing its waterfall
+          was part of an effort to show every region of the reunited country on the money.
+      - id: ao-2012-1000
+        value: 1000
+        words: [MIL KWANZAS]
+        pick: '156'
+        estimates: {UNC: 6}
+        front: {colors: [pink, red]}
+        back: {subject: The Kalandula Falls, text: [KALANDULA]}
+        history: >-
+          The Kalandula Falls drop about a hundred meters in a broad horseshoe and are among the largest in Africa
+          by volume. They are Angola's best-known natural sight, and make this the favorite note of the series.

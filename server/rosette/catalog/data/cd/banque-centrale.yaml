@@ -109,3 +109,25 @@ series:
         history: >-
           The okapi, a forest relative of the giraffe with striped legs, lives only in this country and was unknown
           to science until 1901. Although dated 2005, the note was held back until 2012.
+      - id: cd-1997-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        pick: '102'
+        estimates: {UNC: 6}
+        front: {subject: Zebras and a Hemba statuette, colors: [brown, orange]}
+        back: {subject: Congo peafowl and cassava}
+        years: [2005, null]
+        history: >-
+          The Congo peafowl, the only peacock native to Africa, was discovered in 1936 after a scientist noticed
+          an odd feather in a headdress. The Hemba carving on the front portrays an ancestor.
+      - id: cd-1997-20000
+        value: 20000
+        words: [VINGT MILLE FRANCS]
+        pick: '104'
+        estimates: {UNC: 17}
+        front: {subject: Giraffes and a carved head, colors: [yellow, brown]}
+        back: {subject: Crowned cranes and palms}
+        years: [2006, null]
+        history: >-
+          The country's highest note was released in 2012 and is worth less than ten dollars. Its giraffes survive
+          in the Congo only in Garamba National Park, where a few dozen are under constant guard.

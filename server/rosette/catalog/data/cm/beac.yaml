@@ -19,7 +19,7 @@ series:
     material: cotton
     rarity: common
     tender: current
-    printer: banque-de-france
+    printer: banque-de-france-and-oberthur
     serial: {masks: ['#########', '@ #########']}
     front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
     back: {text: [LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON]}
@@ -79,3 +79,42 @@ series:
         history: >-
           The bank's tower in Yaoundé appears on the highest value, with transport and communications on the back.
           A new series dated 2020 began to replace these notes at the end of 2022.
+  - id: cm-2020
+    name: Series of 2020
+    years: [2020, null]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    printer: banque-de-france-and-oberthur
+    front: {subject: The bank's headquarters in Yaoundé, text: [BANQUE DES ÉTATS DE L'AFRIQUE CENTRALE]}
+    back: {text: [BANK OF CENTRAL AFRICAN STATES, BANCO DE LOS ESTADOS DE AFRICA CENTRAL]}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      Released on 15 December 2022 for the bank's fiftieth anniversary, these smaller notes all show its tower in
+      Yaoundé on the front and a regional goal on the back. They are the first to use all four official languages
+      of the six member states: French, English, Spanish and Arabic. The design runs to the very edge, without the
+      old white border.
+    types:
+      - id: cm-2020-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        estimates: {UNC: 2.5}
+        front: {colors: [brown, orange]}
+        back: {subject: A tractor and modern farming}
+        history: >-
+          Modern agriculture is the theme of the lowest value. Most people in the six countries live by farming,
+          yet the region imports much of its food, because investment has long gone to oil instead.
+      - id: cm-2020-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        estimates: {UNC: 4}
+        front: {colors: [blue]}
+        back: {subject: Medical staff and a patient}
+        history: >-
+          The blue thousand is dedicated to health, with two women treating a patient in a modern hospital. Like
+          the rest of the series it is dated 2020, two years before it actually reached the public.

@@ -124,3 +124,17 @@ series:
         history: >-
           José Figueres won the civil war of 1948 and then abolished the army, striking the barracks wall with a
           sledgehammer. The sloth on the back is such an attraction that it became a national symbol in 2021.
+      - id: cr-2009-20000
+        value: 20000
+        words: [VEINTE MIL COLONES]
+        estimates: {UNC: 62}
+        front: {subject: Carmen Lyra, text: [MARÍA ISABEL CARVAJAL], colors: [orange]}
+        back: {subject: A hummingbird in the páramo, text: [PÁRAMO]}
+        size: [153, 67]
+        numeral: '20'
+        years: [2018, null]
+        features:
+          - {id: clear-window}
+        history: >-
+          María Isabel Carvajal, who wrote as Carmen Lyra, is loved for her children's tales and died in exile for
+          her communist politics. The volcano hummingbird lives above the tree line on the country's highest peaks.

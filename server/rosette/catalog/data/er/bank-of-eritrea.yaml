@@ -10,7 +10,7 @@ currencies:
   ern: {code: ERN, unit: Nakfa, plural: Nakfa, printed: [NAKFA]}
 history: >-
   The nakfa, introduced in 1997, is named after a town that held out through the war of independence from Ethiopia.
-  Each note shows three ordinary Eritreans, in designs by the American engraver Clarence Holbert.
+  Each note shows three ordinary Eritreans, in designs by the American banknote designer Clarence Holbert.
 series:
   - id: er-1997
     name: First nakfa

@@ -95,3 +95,66 @@ series:
         history: >-
           A plowman and a scientist represent the country's present and its hoped-for future. This was the highest
           value for more than forty years, and so the main target of the currency exchange of 2020.
+  - id: et-2020
+    name: Series of 2020
+    years: [2020, null]
+    calendar: gregorian
+    material: cotton
+    rarity: common
+    tender: current
+    serial: {masks: ['@@ #######']}
+    front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, '2012', '2020']}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      In September 2020 Abiy Ahmed's government replaced Ethiopia's higher notes without warning, to draw hoarded
+      and illicit cash into the banks. Millions of people opened their first account in order to make the exchange.
+      The notes are dated both 2020 and 2012, the matching year of the Ethiopian calendar. The birr was floated
+      in 2024 and quickly lost more than half its value.
+    types:
+      - id: et-2020-10
+        value: 10
+        words: [TEN BIRR]
+        pick: '55'
+        estimates: {UNC: 1.5}
+        front: {subject: A camel and a coffee harvest, colors: [green]}
+        back: {subject: Two couples}
+        size: [142, 67]
+        history: >-
+          A camel for the lowlands and coffee for the highlands sum up the country's two ways of life. The couples
+          on the back represent a federation of more than eighty peoples and languages.
+      - id: et-2020-50
+        value: 50
+        words: [FIFTY BIRR]
+        pick: '56'
+        estimates: {UNC: 2.5}
+        front: {subject: A tractor, colors: [red]}
+        back: {subject: A factory}
+        size: [145, 70]
+        history: >-
+          The ox plow of the old fifty has given way to a tractor and a factory, expressing the government's ambition
+          to industrialize. The color changed too, so that old notes could be spotted at a glance.
+      - id: et-2020-100
+        value: 100
+        words: [ONE HUNDRED BIRR]
+        pick: '57'
+        estimates: {UNC: 3.5}
+        front: {subject: A castle at Gondar, colors: [blue]}
+        back: {subject: The Sof Omar caves and a gate of Harar}
+        size: [147, 72]
+        history: >-
+          Three historic places balance the country's regions and faiths: the Christian emperors' castles at Gondar,
+          the sacred Sof Omar caves in Oromia and a gate of the walled Muslim city of Harar.
+      - id: et-2020-200
+        value: 200
+        words: [TWO HUNDRED BIRR]
+        pick: '58'
+        estimates: {UNC: 5}
+        front: {subject: A dove, colors: [purple]}
+        back: {subject: A walia ibex}
+        history: >-
+          Ethiopia's first 200 shows a dove of peace, though war broke out in Tigray two months after its release.
+          The walia ibex lives only on the cliffs of the Simien Mountains.

@@ -77,6 +77,34 @@ series:
         history: >-
           The Fiji petrel was known from a single specimen of 1855 until one was found on the island of Gau in 1984.
           Fewer than fifty may survive. The back surveys the country's main industries.
+      - id: fj-2012-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        pick: '118'
+        estimates: {UNC: 36}
+        front: {subject: The tagimoucia flower, text: [TAGIMOUCIA], colors: [red, orange]}
+        back: {subject: The presentation of a whale's tooth}
+        size: [151, 67]
+        features:
+          - {id: watermark}
+          - {id: windowed-thread}
+        history: >-
+          The crimson tagimoucia grows only around a crater lake on Taveuni, and legend says that it sprang from
+          a girl's tears. On the back a tabua, or whale's tooth, is offered in Fiji's most solemn ceremony.
+      - id: fj-2012-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '119'
+        estimates: {UNC: 68}
+        front: {subject: The nanai cicada, text: [NANAI], colors: [yellow]}
+        back: {subject: A map of Fiji and scenes of tourism}
+        size: [156, 67]
+        features:
+          - {id: watermark}
+          - {id: windowed-thread}
+        history: >-
+          The nanai is a cicada that emerges only once in eight years, when villagers in the highlands of Viti Levu
+          gather it as a delicacy. Few countries have put an insect on their highest note.
       - id: fj-2012-7
         value: 7
         words: [SEVEN DOLLARS]

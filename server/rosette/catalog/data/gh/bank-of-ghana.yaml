@@ -163,3 +163,25 @@ series:
           Danish traders built Christiansborg on the Accra shore in the seventeenth century and shipped gold and
           enslaved people from it. It later housed British governors and then Ghana's presidents, until the government
           moved out in 2013.
+      - id: gh-2007-100
+        value: 100
+        words: [ONE HUNDRED GHANA CEDIS]
+        pick: '50'
+        estimates: {UNC: 16}
+        front: {colors: [teal, green]}
+        back: {subject: The chamber of Parliament}
+        years: [2019, null]
+        history: >-
+          Twelve years of inflation after the reform called for higher values, and the hundred appeared in November
+          2019. The back looks into the debating chamber of one of the most stable democracies in Africa.
+      - id: gh-2007-200
+        value: 200
+        words: [TWO HUNDRED GHANA CEDIS]
+        pick: '51'
+        estimates: {UNC: 30}
+        front: {colors: [orange, yellow]}
+        back: {subject: Jubilee House, text: [JUBILEE HOUSE]}
+        years: [2019, null]
+        history: >-
+          Jubilee House, the presidential palace in Accra, is shaped like the sacred stool of an Akan chief. Ghana's
+          highest note equals two million of the cedis that were in use before 2007.

@@ -125,3 +125,18 @@ series:
         history: >-
           Francisco Marroquín, Guatemala's first bishop, learned the K'iche' language and left money for a college.
           It grew into the University of San Carlos, whose arcaded courtyard in Antigua appears on the back.
+      - id: gt-1972-200
+        value: 200
+        words: [DOSCIENTOS QUETZALES]
+        pick: '120'
+        estimates: {UNC: 42}
+        front: {subject: Three marimba composers, text: [SEBASTIAN HURTADO, MARIANO VALVERDE, GERMAN ALCANTARA],
+          colors: [teal]}
+        back: {subject: A marimba and a musical score}
+        years: [2009, null]
+        features:
+          - {id: watermark}
+          - {id: windowed-thread}
+        history: >-
+          The highest note honors Sebastián Hurtado, Mariano Valverde and Germán Alcántara, masters of the marimba.
+          Hurtado built the first chromatic model of what is now Guatemala's national instrument, shown on the back.

@@ -92,3 +92,28 @@ series:
         history: >-
           St. George's in Georgetown, completed in the 1890s, is one of the tallest wooden churches in the world.
           The map on the front includes the Essequibo region, which neighboring Venezuela has long claimed.
+      - id: gy-1966-500
+        value: 500
+        words: [FIVE HUNDRED DOLLARS]
+        pick: '37'
+        estimates: {VF: 3, UNC: 7}
+        front: {subject: A map of Guyana, colors: [purple, pink]}
+        back: {subject: The Parliament building, text: [PARLIAMENT BUILDING]}
+        years: [1992, null]
+        printer: de-la-rue-and-giesecke
+        history: >-
+          The domed Parliament building in Georgetown was completed in 1834, the year that slavery was abolished,
+          on a foundation of greenheart logs. This value was introduced after the steep devaluations of the early
+          1990s.
+      - id: gy-1966-1000
+        value: 1000
+        words: [ONE THOUSAND DOLLARS]
+        pick: '38'
+        estimates: {VF: 6, UNC: 12}
+        front: {subject: A map of Guyana and the coat of arms, colors: [red]}
+        back: {subject: The Bank of Guyana building}
+        years: [1996, null]
+        history: >-
+          The central bank's headquarters appears on what was the highest note until 2013. Worth about five American
+          dollars, it has held its value since offshore oil made Guyana one of the fastest-growing economies on
+          earth.

@@ -87,3 +87,43 @@ series:
         history: >-
           Dionisio de Herrera became the first head of state of Honduras in 1824 and later governed Nicaragua too.
           The turreted palace on the back housed the country's presidents for about seventy years.
+      - id: hn-1974-50
+        value: 50
+        words: [CINCUENTA LEMPIRAS]
+        pick: '101'
+        estimates: {UNC: 5}
+        front: {subject: Juan Manuel Gálvez, text: [JUAN MANUEL GALVEZ], colors: [blue]}
+        back: {subject: The central bank building}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          President Juan Manuel Gálvez founded the central bank in 1950. Until then American money had dominated
+          the banana coast, and two commercial banks had issued the only notes in lempiras that most people saw.
+      - id: hn-1974-100
+        value: 100
+        words: [CIEN LEMPIRAS]
+        pick: '102'
+        estimates: {UNC: 8}
+        front: {subject: José Cecilio del Valle, text: [JOSE CECILIO DEL VALLE], colors: [orange, yellow]}
+        back: {subject: Valle's birthplace in Choluteca}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          José Cecilio del Valle, called the Wise, drafted Central America's declaration of independence in 1821.
+          He was elected president of the federation in 1834 but died before he could take office.
+      - id: hn-1974-500
+        value: 500
+        words: [QUINIENTOS LEMPIRAS]
+        pick: '103'
+        estimates: {UNC: 30}
+        front: {subject: Ramón Rosa, text: [RAMON ROSA], colors: [purple, pink]}
+        back: {subject: The Rosario mine at San Juancito}
+        years: [1995, null]
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          Ramón Rosa was the minister behind the liberal reforms of the 1870s. The American-owned silver mine on
+          the back was once so important that it had electricity before the capital did.

@@ -114,7 +114,7 @@ series:
     printer: de-la-rue
     size: [145, 68]
     serial: {masks: ['@@ ######', '@@ #######']}
-    front: {text: [BANK OF JAMAICA, JAMAICA 60]}
+    front: {text: [BANK OF JAMAICA, '2022']}
     back: {text: [BANK OF JAMAICA]}
     features:
       - {id: clear-window}
@@ -171,3 +171,24 @@ series:
           Bustamante and Norman Manley were cousins who founded the two parties that have governed Jamaica ever
           since. One was a flamboyant union boss, the other a Rhodes scholar and barrister, and together they won
           independence.
+      - id: jm-2022-2000
+        value: 2000
+        words: [TWO THOUSAND DOLLARS]
+        pick: '100'
+        estimates: {UNC: 22}
+        front: {subject: Edward Seaga and Michael Manley, text: [EDWARD SEAGA, MICHAEL MANLEY], colors: [gray, blue]}
+        back: {subject: A group of schoolchildren}
+        history: >-
+          This new value pairs two prime ministers whose rivalry brought the country close to civil war in the 1970s.
+          The government meant it as a gesture of unity, and it set off a lively argument.
+      - id: jm-2022-5000
+        value: 5000
+        words: [FIVE THOUSAND DOLLARS]
+        pick: '101'
+        estimates: {UNC: 48}
+        front: {subject: Donald Sangster and Hugh Shearer, text: [DONALD SANGSTER, HUGH, SHEARER], colors: [orange,
+            brown]}
+        back: {subject: Highway 2000}
+        history: >-
+          Donald Sangster and Hugh Shearer were the second and third prime ministers, and Shearer began as a trade
+          unionist. The toll highway on the back greatly shortened the drive across the mountainous island.

@@ -68,6 +68,27 @@ series:
         history: >-
           Montserrat's Government House had to be abandoned with the rest of the capital after the volcano erupted
           in 1995. The nutmeg represents Grenada, which grows so much of the spice that it appears on the flag.
+      - id: kn-1993-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        pick: '50'
+        estimates: {VF: 21, UNC: 40}
+        front: {colors: [orange]}
+        back: {subject: Brimstone Hill in Saint Kitts and the Pitons of Saint Lucia, text: [BRIMSTONE HILL, LES
+              PITONS]}
+        history: >-
+          Brimstone Hill, a fortress built by enslaved Africans for the British, was called the Gibraltar of the
+          West Indies. It shares the back with Saint Lucia's twin volcanic spires, and both are World Heritage Sites.
+      - id: kn-1993-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '51'
+        estimates: {VF: 41, UNC: 75}
+        front: {colors: [gray, brown]}
+        back: {subject: Arthur Lewis and the central bank, text: [SIR ARTHUR LEWIS]}
+        history: >-
+          Arthur Lewis of Saint Lucia won the Nobel Prize in economics in 1979 for his work on developing countries.
+          He is the only local figure portrayed in this series, beside the bank's headquarters.
   - id: kn-2019
     name: Polymer series
     years: [2019, null]
@@ -123,3 +144,23 @@ series:
         history: >-
           Nutmeg, shown split open to reveal its red lace of mace, was brought to Grenada in 1843. It shares the
           back with the gabled residence of Montserrat's governors, now inside the volcano's exclusion zone.
+      - id: kn-2019-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        pick: '59'
+        estimates: {UNC: 30}
+        front: {colors: [orange]}
+        back: {subject: Dwight Venner and Brimstone Hill, text: [DWIGHT VENNER, BRIMSTONE HILL]}
+        history: >-
+          The fifty opened the polymer series and added Dwight Venner, who governed the central bank for twenty-six
+          years and died in 2016. He appears with the hilltop fortress of Saint Kitts, the bank's home island.
+      - id: kn-2019-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '60'
+        estimates: {UNC: 56}
+        front: {colors: [gray, green]}
+        back: {subject: Arthur Lewis and the Pitons, text: [SIR ARTHUR LEWIS]}
+        history: >-
+          The economist Arthur Lewis is now shown with the Pitons of his native Saint Lucia. That small island has
+          produced two Nobel laureates, Lewis and the poet Derek Walcott, who shared a birthday.

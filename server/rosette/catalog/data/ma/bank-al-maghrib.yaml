@@ -152,6 +152,18 @@ series:
         history: >-
           Three generations of kings appear in a row: Mohammed V, who won independence from France, his son Hassan
           II and the present monarch. The back again commemorates the march into Western Sahara in 1975.
+      - id: ma-2002-200
+        value: 200
+        words: [DEUX CENTS DIRHAMS, مائتا درهم]
+        pick: '71'
+        estimates: {VF: 23, UNC: 40}
+        front: {subject: 'Mohammed VI and Hassan II, with the Hassan II Mosque', colors: [blue]}
+        back: {subject: A window and a lighthouse}
+        years: [2002, 2002]
+        size: [158, 78]
+        history: >-
+          Father and son appear beside the great mosque of Casablanca, and the back continues the maritime theme
+          of the earlier 200. Moroccans call this note the zarqa, the blue one, as slang for serious money.
   - id: ma-2012
     name: Mohammed VI series of 2012
     years: [2012, 2022]

@@ -91,3 +91,25 @@ series:
         history: >-
           Lemurs live wild only on Madagascar and nearby islands, where around a hundred kinds have evolved. Their
           presence makes this the note of the series that visitors most often keep as a souvenir.
+      - id: mg-2017-5000
+        value: 5000
+        words: [DIMY ARIVO ARIARY]
+        pick: '102'
+        estimates: {UNC: 4.5}
+        front: {subject: A rainforest waterfall, colors: [orange, pink]}
+        back: {subject: A humpback whale}
+        size: [139, 70]
+        history: >-
+          Humpback whales come from Antarctica every southern winter to calve off the island of Sainte-Marie, once
+          a haunt of pirates. The waterfall on the front represents the rainforests of the eastern escarpment.
+      - id: mg-2017-10000
+        value: 10000
+        words: [IRAY ALINA ARIARY]
+        pick: '103'
+        estimates: {UNC: 7}
+        front: {subject: The port of Ehoala, colors: [brown, yellow]}
+        back: {subject: Woodcarving and a valiha zither}
+        size: [144, 72]
+        history: >-
+          The deepwater port near Tôlanaro was built to export titanium ore. The valiha, a zither made from a tube
+          of bamboo, reflects the Southeast Asian origin of the island's first settlers.

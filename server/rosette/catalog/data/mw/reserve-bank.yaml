@@ -79,3 +79,25 @@ series:
         history: >-
           Rose Chibambo organized women against colonial rule and was jailed in 1959 with her newborn baby. She
           later spent thirty years in exile after falling out with Banda, and lived to see herself on this note.
+      - id: mw-2012-500
+        value: 500
+        words: [FIVE HUNDRED KWACHA]
+        pick: '66'
+        estimates: {UNC: 2.5}
+        front: {subject: John Chilembwe, text: [JOHN CHILEMBWE], colors: [brown, orange]}
+        back: {subject: The Mulunguzi Dam at Zomba, text: [MULUNGUZI DAM]}
+        size: [132, 66]
+        history: >-
+          John Chilembwe, a Baptist minister educated in Virginia, led a rising against British rule in 1915 and
+          was killed within two weeks. The dam and water tap on the back stand for clean drinking water.
+      - id: mw-2012-1000
+        value: 1000
+        words: [ONE THOUSAND KWACHA]
+        pick: '67'
+        estimates: {UNC: 3.5}
+        front: {subject: Hastings Kamuzu Banda, text: [KAMUZU BANDA], colors: [green]}
+        back: {subject: The maize silos at Mzuzu, text: [MZUZU MAIZE SILOS]}
+        size: [132, 66]
+        history: >-
+          Hastings Banda, a doctor who had practiced in Britain, led Malawi to independence and ruled it as president
+          for life until 1994. His return to the money after eighteen years marked a partial rehabilitation.

@@ -160,3 +160,23 @@ series:
         history: >-
           Lions appear on the lowest value that remained on paper. Mozambique's largest population of them lives
           in the Niassa reserve in the far north, a wilderness about the size of Switzerland.
+      - id: mz-2006-500
+        value: 500
+        words: [QUINHENTOS METICAIS]
+        pick: '153'
+        estimates: {UNC: 14}
+        front: {colors: [purple, pink]}
+        back: {subject: Buffalo}
+        history: >-
+          The buffalo herds of the Zambezi delta fell from tens of thousands to about a thousand during the civil
+          war and have since recovered. This note replaced one for half a million old meticais.
+      - id: mz-2006-1000
+        value: 1000
+        words: [MIL METICAIS]
+        pick: '154'
+        estimates: {UNC: 26}
+        front: {colors: [green]}
+        back: {subject: Elephants}
+        history: >-
+          The elephant note was the top value of the reform and equaled a million old meticais, twice as much as
+          any earlier note. It was worth about forty American dollars when it first appeared.

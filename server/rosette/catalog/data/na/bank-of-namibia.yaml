@@ -79,3 +79,14 @@ series:
         history: >-
           The oryx, or gemsbok, is the national animal and supports the coat of arms. It endures desert heat by
           letting its body temperature rise while cooling the blood that flows to its brain.
+      - id: na-2012-200
+        value: 200
+        words: [TWO HUNDRED NAMIBIA DOLLARS]
+        pick: '15'
+        estimates: {UNC: 21}
+        front: {subject: Hendrik Witbooi, text: [HENDRIK WITBOOI], colors: [purple]}
+        back: {subject: Roan antelope}
+        size: [152, 70]
+        history: >-
+          Witbooi's followers tied white cloths over their hats, as he does in the portrait. The roan antelope on
+          the back of the highest value is a rare animal of the wetter woodlands in the northeast.

@@ -145,3 +145,27 @@ series:
         history: >-
           Granada was founded in 1524 by the man for whom the córdoba is named. Its yellow cathedral was rebuilt
           after the American adventurer William Walker burned the city, and horse carriages still wait outside it.
+      - id: ni-2014-200
+        value: 200
+        words: [DOSCIENTOS CÓRDOBAS]
+        pick: '213'
+        estimates: {UNC: 10}
+        front: {subject: The Rubén Darío National Theater, text: [TEATRO NACIONAL RUBÉN DARÍO], colors: [brown]}
+        back: {subject: Masked dancers of El Güegüense, text: [EL GÜEGÜENSE]}
+        size: [151, 67]
+        history: >-
+          The national theater was one of the few buildings in central Managua to survive the earthquake of 1972.
+          El Güegüense is a colonial comedy, still danced in masks, in which a wily trader outwits the Spanish governor.
+      - id: ni-2014-500
+        value: 500
+        words: [QUINIENTOS CÓRDOBAS]
+        pick: '217'
+        estimates: {UNC: 22}
+        front: {subject: The cathedral of León, text: [CATEDRAL DE LEÓN], colors: [red]}
+        back: {subject: The Momotombo volcano, text: [MOMOTOMBO]}
+        size: [156, 67]
+        years: [2017, null]
+        history: >-
+          León's cathedral, the largest in Central America, holds the tomb of the poet Rubén Darío. The perfect
+          cone of Momotombo rises above Lake Managua. This value was first printed on paper and moved to polymer
+          in 2019.

@@ -19,7 +19,7 @@ series:
     material: cotton
     rarity: common
     tender: current
-    printer: banque-de-france
+    printer: banque-de-france-and-oberthur
     serial: {masks: ['###########', '########### @']}
     front: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST, FRANCS CFA]}
     back: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST]}

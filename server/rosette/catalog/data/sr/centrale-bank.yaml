@@ -97,3 +97,13 @@ series:
         history: >-
           The royal flycatcher is a plain brown bird until it spreads its fan of scarlet and blue, as it does here.
           This thousand became exactly one Surinamese dollar in the reform of January 2004.
+      - id: sr-2000-5000
+        value: 5000
+        words: [VIJFDUIZEND GULDEN]
+        pick: '152'
+        estimates: {VF: 5, UNC: 16}
+        front: {subject: A sun parakeet, text: [Aratinga solstitialis], colors: [yellow, green]}
+        back: {subject: An orchid}
+        history: >-
+          The golden sun parakeet is common as a pet but endangered in the wild, where trappers have emptied the
+          savannas of the Guiana border. The higher values of the series are much harder to find.

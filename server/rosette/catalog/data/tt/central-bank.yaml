@@ -77,6 +77,16 @@ series:
         history: >-
           Trinidad is often called the land of the hummingbird. The steelpan on the back was invented in Port of
           Spain, where young men hammered tuned notes into oil drums, and is now the national instrument.
+      - id: tt-1985-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '51'
+        estimates: {VF: 16, UNC: 30}
+        front: {subject: A greater bird of paradise, colors: [blue]}
+        back: {subject: The financial complex and an oil rig}
+        history: >-
+          Trinidadians call the hundred a blue note. This paper version ceased to be legal tender on the last day
+          of 2019, after a few weeks of long queues in which some people arrived with suitcases full.
   - id: tt-2020
     name: Polymer series
     years: [2019, null]

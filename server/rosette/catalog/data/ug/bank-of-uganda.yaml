@@ -26,10 +26,10 @@ series:
     back: {text: [BANK OF UGANDA]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the head of a crested crane.}
-      - {id: windowed-thread}
+      - {id: color-shift-thread, check: Tilt the note. The dashes of the thread change from red to green.}
       - {id: raised-print, side: front}
       - {id: color-shift-ink, side: front}
-      - {id: see-through-register}
+      - {id: iridescent-band}
     history: >-
       Ugandan artists helped design this series, which draws its patterns from woven mats and baskets. Each note
       combines a landscape, a public monument and a native animal or crop, along with a map showing the equator.

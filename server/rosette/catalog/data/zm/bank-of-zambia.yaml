@@ -198,7 +198,7 @@ series:
     calendar: gregorian
     material: cotton
     rarity: common
-    tender: exchangeable
+    tender: withdrawn
     printer: giesecke-devrient-and-oberthur
     size: [145, 70]
     serial: {masks: ['@@ ## #######']}
@@ -212,8 +212,8 @@ series:
     history: >-
       Zambia removed three zeros on 1 January 2013, at the height of a copper boom, and kept the familiar pictures
       so that people could match new notes to old. The fish eagle and a native tree fill each front, and the Freedom
-      Statue stands on every back. A completely new family, the Heritage series, began to replace them in March
-      2025.
+      Statue stands on every back. A completely new family, the Heritage series, replaced them, and they ceased
+      to be legal tender after March 2026.
     types:
       - id: zm-2012-2
         value: 2
@@ -245,3 +245,33 @@ series:
         history: >-
           A porcupine, seldom seen on money, shares the back with farmers bringing in a crop. The note was worth
           nearly two American dollars at the reform and lost three quarters of that within a decade.
+      - id: zm-2012-20
+        value: 20
+        words: [TWENTY KWACHA]
+        pick: '52'
+        estimates: {UNC: 3.5}
+        front: {colors: [blue]}
+        back: {subject: A black lechwe and miners}
+        history: >-
+          The black lechwe is a marsh antelope found only in the Bangweulu wetlands of northern Zambia. Miners drill
+          beside it, representing the Copperbelt, on which the value of the kwacha has always depended.
+      - id: zm-2012-50
+        value: 50
+        words: [FIFTY KWACHA]
+        pick: '53'
+        estimates: {UNC: 6}
+        front: {colors: [purple, blue]}
+        back: {subject: A leopard and the Bank of Zambia}
+        history: >-
+          The leopard came over from the old 50,000, the highest note before the reform. Zambia's South Luangwa
+          valley is known as one of the best places in Africa to see the cat in the wild.
+      - id: zm-2012-100
+        value: 100
+        words: [ONE HUNDRED KWACHA]
+        pick: '54'
+        estimates: {UNC: 10}
+        front: {colors: [brown, orange]}
+        back: {subject: A buffalo and the National Assembly}
+        history: >-
+          The hundred was a new top value, worth nearly twenty American dollars in 2013. The National Assembly building
+          on the back is sheathed in copper, the metal that made the country's fortune.
