@@ -337,6 +337,17 @@ series:
         history: >-
           This hundred took the place of the million-peso note. Its view of Ushuaia was topical, since Argentina
           and Chile had nearly gone to war over the Beagle Channel and settled the dispute only in 1984.
+      - id: ar-1983-500
+        value: 500
+        words: [QUINIENTOS PESOS ARGENTINOS]
+        pick: '316'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [purple]}
+        back: {subject: The open council of 22 May 1810}
+        years: [1984, 1984]
+        history: >-
+          The back shows the open town meeting at which the leading citizens of Buenos Aires voted to remove the
+          Spanish viceroy. The note itself was in use for little more than a year.
       - id: ar-1983-1000
         value: 1000
         words: [MIL PESOS ARGENTINOS]
@@ -350,6 +361,35 @@ series:
         history: >-
           San Martín's army crosses the Andes in 1817, a march often compared with Hannibal's. In June 1985 stocks
           of this note were overprinted to serve as the first one-austral notes.
+      - id: ar-1983-5000
+        value: 5000
+        words: [CINCO MIL PESOS ARGENTINOS]
+        pick: '318'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Juan Bautista Alberdi, text: [ALBERDI], colors: [red, brown]}
+        back: {subject: The constitutional convention of 1853}
+        years: [1984, 1985]
+        varieties:
+          - {name: Plain, pick: '318'}
+          - {name: Stamped 5 australes, pick: '321'}
+        history: >-
+          The restored democracy broke San Martín's monopoly with Alberdi, the thinker behind the constitution,
+          whose delegates are shown at work on the back. Many were overprinted as five australes within months of
+          issue.
+      - id: ar-1983-10000
+        value: 10000
+        words: [DIEZ MIL PESOS ARGENTINOS]
+        pick: '319'
+        estimates: {VF: 4, UNC: 16}
+        front: {subject: Manuel Belgrano, text: [BELGRANO], colors: [blue, purple]}
+        back: {subject: The creation of the national flag}
+        years: [1985, 1985]
+        varieties:
+          - {name: Plain, pick: '319'}
+          - {name: Stamped 10 australes, pick: '322'}
+        history: >-
+          Belgrano presents the new flag to his troops on the last and highest peso argentino. It came out only
+          weeks before the currency was abolished, and equaled ten billion of the pesos used until 1969.
   - id: ar-austral
     name: Austral
     years: [1985, 1991]
@@ -638,6 +678,18 @@ series:
         history: >-
           The guerrilla commander Juana Azurduy rides with Belgrano, who presented her with his own saber for her
           courage in what is now Bolivia. The note came out only a year or so before a ten-peso coin.
+      - id: ar-2012-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '358'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Eva Perón, text: [MARIA EVA DUARTE DE PERON, COMO MUJER SIENTO EN EL ALMA], colors: [purple]}
+        back: {subject: A relief from the Ara Pacis in Rome}
+        features:
+          - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color.}
+        history: >-
+          The portrait of Evita comes from a note designed after her death in 1952 and hidden when her husband was
+          overthrown. It was finally issued sixty years later, making her the first real woman on Argentine money.
       - id: ar-2012-50
         value: 50
         words: [CINCUENTA PESOS]
@@ -651,18 +703,6 @@ series:
           This note asserts Argentina's claim to the British-ruled Falklands, which it calls the Malvinas. The back
           shows a gaucho rebel of 1833, the war cemetery and the cruiser sunk in 1982. Its politics attract collectors
           in both countries.
-      - id: ar-2012-100
-        value: 100
-        words: [CIEN PESOS]
-        pick: '358'
-        estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Eva Perón, text: [MARIA EVA DUARTE DE PERON, COMO MUJER SIENTO EN EL ALMA], colors: [purple]}
-        back: {subject: A relief from the Ara Pacis in Rome}
-        features:
-          - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color.}
-        history: >-
-          The portrait of Evita comes from a note designed after her death in 1952 and hidden when her husband was
-          overthrown. It was finally issued sixty years later, making her the first real woman on Argentine money.
   - id: ar-2016
     name: Native animals series
     years: [2016, 2023]
@@ -731,8 +771,9 @@ series:
           - {id: rolling-ink, side: front, check: Tilt the note. A bright band moves across the shell as its color
               changes.}
         history: >-
-          Southern right whales come every winter to calve in the sheltered bays of the Valdés Peninsula. Critics
-          joked that the whale had been drawn upside down, and the bank had to explain that it was leaping.
+          Southern right whales come every winter to calve in the sheltered bays of the Valdés Peninsula. Hunted
+          nearly to extinction, they are now protected by law as a national natural monument and draw crowds of
+          visitors.
       - id: ar-2016-500
         value: 500
         words: [QUINIENTOS PESOS]
@@ -793,19 +834,6 @@ series:
         history: >-
           San Martín had vanished from the currency when the five-peso note was withdrawn in 2020. He came back
           here at two hundred times the value, with his army's crossing of the Andes on the back.
-      - id: ar-2023-2000
-        value: 2000
-        words: [DOS MIL PESOS]
-        pick: '368'
-        estimates: {UNC: 3.5}
-        front: {subject: Cecilia Grierson and Ramón Carrillo, text: [CECILIA GRIERSON, RAMÓN CARRILLO], colors: [
-            gray, pink, red]}
-        back: {subject: The Malbrán Institute, text: [INSTITUTO NACIONAL DE MICROBIOLOGÍA]}
-        commemorative: true
-        history: >-
-          A tribute to public health after the pandemic, this note pairs Cecilia Grierson, the country's first woman
-          doctor, with Ramón Carrillo, its first health minister. The Malbrán laboratory on the back ran the first
-          COVID tests.
       - id: ar-2023-10000
         value: 10000
         words: [DIEZ MIL PESOS]
@@ -830,3 +858,16 @@ series:
         history: >-
           Juan Bautista Alberdi's writings shaped the liberal constitution of 1853, and he is a hero of President
           Milei. He had appeared once before, on a 5,000 of 1984 that inflation destroyed within a year.
+      - id: ar-2023-2000
+        value: 2000
+        words: [DOS MIL PESOS]
+        pick: '368'
+        estimates: {UNC: 3.5}
+        front: {subject: Cecilia Grierson and Ramón Carrillo, text: [CECILIA GRIERSON, RAMÓN CARRILLO], colors: [
+            gray, pink, red]}
+        back: {subject: The Malbrán Institute, text: [INSTITUTO NACIONAL DE MICROBIOLOGÍA]}
+        commemorative: true
+        history: >-
+          A tribute to public health after the pandemic, this note pairs Cecilia Grierson, the country's first woman
+          doctor, with Ramón Carrillo, its first health minister. The Malbrán laboratory on the back ran the first
+          COVID tests.

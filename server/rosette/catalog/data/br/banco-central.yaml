@@ -410,20 +410,6 @@ series:
         history: >-
           Cecília Meireles was a poet, teacher and student of folklore who founded Rio's first children's library.
           Her own verses accompany the portrait, and the back evokes the imagination of a child with a book.
-      - id: br-1989-200
-        value: 200
-        words: [DUZENTOS CRUZADOS NOVOS]
-        pick: '221'
-        estimates: {VF: 0.8, UNC: 3}
-        front: {subject: The head of the Republic and its founders, colors: [blue, black]}
-        back: {subject: A family sewing the national flag}
-        commemorative: true
-        varieties:
-          - {name: Plain, pick: '221'}
-          - {name: Stamped 200 cruzeiros, pick: '225'}
-        history: >-
-          This note marks the centenary of the republic proclaimed in 1889. The back reproduces Pedro Bruno's painting
-          Pátria, in which women sew the new flag while a child hugs its folds.
       - id: br-1989-500
         value: 500
         words: [QUINHENTOS CRUZADOS NOVOS]
@@ -439,6 +425,20 @@ series:
           The naturalist Augusto Ruschi spent his life studying hummingbirds and defending the Atlantic forest.
           His note arrived just weeks before the currency was renamed, so unstamped examples are the harder ones
           to find.
+      - id: br-1989-200
+        value: 200
+        words: [DUZENTOS CRUZADOS NOVOS]
+        pick: '221'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: The head of the Republic and its founders, colors: [blue, black]}
+        back: {subject: A family sewing the national flag}
+        commemorative: true
+        varieties:
+          - {name: Plain, pick: '221'}
+          - {name: Stamped 200 cruzeiros, pick: '225'}
+        history: >-
+          This note marks the centenary of the republic proclaimed in 1889. The back reproduces Pedro Bruno's painting
+          Pátria, in which women sew the new flag while a child hugs its folds.
   - id: br-1990
     name: Third cruzeiro
     years: [1990, 1993]
@@ -525,6 +525,18 @@ series:
         history: >-
           Carlos Gomes conquered La Scala in 1870 with Il Guarany, an opera set among the Indigenous people of Brazil.
           Its overture is still familiar to Brazilians as the theme of the government's nightly radio bulletin.
+      - id: br-1990-5000-provisional
+        value: 5000
+        words: [CINCO MIL CRUZEIROS]
+        pick: '227'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: The head of the Republic, colors: [olive, brown]}
+        back: {subject: The national arms}
+        years: [1990, 1990]
+        history: >-
+          This plain emergency note was put together in 1990 from existing engravings, because a higher value was
+          needed before the Carlos Gomes design was ready. Its old-fashioned look sets it apart from the rest of
+          the series.
       - id: br-1990-10000
         value: 10000
         words: [DEZ MIL CRUZEIROS]

@@ -112,6 +112,26 @@ series:
         history: >-
           Pedro II read a dozen languages, took up photography early and tried Bell's telephone at the Philadelphia
           exhibition of 1876. An allegory of culture is a fitting companion for the white-bearded emperor.
+      - id: br-1943-200
+        value: 200
+        words: [DUZENTOS CRUZEIROS]
+        pick: '171'
+        estimates: {VF: 2, UNC: 10}
+        front: {subject: Emperor Pedro I, text: [D. PEDRO I], colors: [blue, olive]}
+        back: {subject: The cry of Ipiranga, text: [GRITO DO IPIRANGA], colors: [olive, green]}
+        history: >-
+          On the bank of the Ipiranga stream in September 1822, Prince Pedro drew his sword and cried "Independence
+          or death". The back follows Pedro Américo's huge painting of the moment, made more than sixty years later.
+      - id: br-1943-500
+        value: 500
+        words: [QUINHENTOS CRUZEIROS]
+        pick: '172'
+        estimates: {VF: 3, UNC: 14}
+        front: {subject: King João VI, text: [D. JOÃO VI], colors: [blue, olive]}
+        back: {subject: An allegory of the opening of the ports, text: [ABERTURA DOS PORTOS], colors: [blue, gray]}
+        history: >-
+          João VI fled Napoleon in 1807 and moved the whole Portuguese court to Rio de Janeiro. His first act there
+          was to open Brazil's ports to foreign ships, and he went on to found its first bank.
       - id: br-1943-1000
         value: 1000
         words: [MIL CRUZEIROS]

@@ -219,6 +219,22 @@ series:
         history: >-
           The view looks along Okanagan Lake in the orchard country of British Columbia. Hundreds were mostly stored
           and seldom spent, so they often survive with only a few folds, yet truly uncirculated ones bring a premium.
+      - id: ca-1954-1000
+        value: 1000
+        words: [ONE THOUSAND DOLLARS, MILLE DOLLARS]
+        pick: '83'
+        estimates: {F: 1500, XF: 2600, UNC: 5000}
+        front: {colors: [pink, black]}
+        back: {subject: 'The covered bridge at L''Anse-Saint-Jean, Quebec'}
+        tender: exchangeable
+        printer: canadian-bank-note
+        rarity: rare
+        varieties:
+          - {name: Modified hair, pick: '83'}
+          - {name: Devil's Face, pick: '73', estimates: {F: 5000, XF: 12000, UNC: 25000}}
+        history: >-
+          A covered bridge in a village on the Saguenay Fjord decorates the rose-colored thousand. It moved mostly
+          between banks and was never common, and the Devil's Face version is the great prize of the series.
   - id: ca-1967
     name: Centennial dollar
     years: [1967, 1967]
@@ -723,6 +739,21 @@ series:
       money, which drew more than 26,000 nominations, and turned the design upright for the first time in the country's
       history.
     types:
+      - id: ca-2017-10-desmond
+        value: 10
+        words: [Ten, Dix]
+        pick: '113'
+        estimates: {UNC: 12}
+        front: {subject: Viola Desmond and a map of Halifax, text: [Viola Desmond], colors: [purple], is_vertical: true}
+        back: {subject: The Canadian Museum for Human Rights, text: [Canadian Museum for Human Rights, Musée canadien
+              pour les droits de la personne], is_vertical: true}
+        years: [2018, null]
+        features:
+          - {id: rolling-ink, side: back, check: Tilt the note. A bright band moves across the eagle feather as
+              its color changes.}
+        history: >-
+          Viola Desmond, a Black businesswoman from Halifax, was jailed in 1946 for refusing to leave the whites-only
+          floor of a cinema. Her note won the International Bank Note Society's award for 2018.
       - id: ca-2017-10-150
         value: 10
         words: [Ten, Dix]
@@ -739,18 +770,3 @@ series:
         history: >-
           Two fathers of Confederation stand with Agnes Macphail, the first woman in the House of Commons, and James
           Gladstone, the first First Nations senator. Kenojuak Ashevak's Owl's Bouquet shines in the window.
-      - id: ca-2017-10-desmond
-        value: 10
-        words: [Ten, Dix]
-        pick: '113'
-        estimates: {UNC: 12}
-        front: {subject: Viola Desmond and a map of Halifax, text: [Viola Desmond], colors: [purple], is_vertical: true}
-        back: {subject: The Canadian Museum for Human Rights, text: [Canadian Museum for Human Rights, Musée canadien
-              pour les droits de la personne], is_vertical: true}
-        years: [2018, null]
-        features:
-          - {id: rolling-ink, side: back, check: Tilt the note. A bright band moves across the eagle feather as
-              its color changes.}
-        history: >-
-          Viola Desmond, a Black businesswoman from Halifax, was jailed in 1946 for refusing to leave the whites-only
-          floor of a cinema. Her note won the International Bank Note Society's award for 2018.

@@ -100,20 +100,6 @@ series:
         history: >-
           Manuel Rengifo was the finance minister who balanced the young republic's budget in the 1830s. The sailing
           ships on the back are the first national squadron, which won control of the Pacific coast from Spain.
-      - id: cl-escudo-500
-        value: 500
-        words: [QUINIENTOS ESCUDOS]
-        pick: '145'
-        estimates: {VF: 2, UNC: 8}
-        front: {subject: A copper miner, colors: [red, brown]}
-        back: {subject: The Chuquicamata mine, text: [NACIONALIZACION DEL COBRE]}
-        years: [1971, 1971]
-        commemorative: true
-        calendar: gregorian
-        history: >-
-          Allende's government issued this note to celebrate the nationalization of the copper mines in 1971. A
-          helmeted worker takes the place of the usual statesman, which makes it the most sought-after design of
-          the series.
       - id: cl-escudo-1000
         value: 1000
         words: [MIL ESCUDOS]
@@ -136,6 +122,20 @@ series:
         history: >-
           The highest escudo note had barely appeared when the currency was abolished. Its design was reused with
           little change for the ten-peso note of 1975, which was worth exactly the same amount.
+      - id: cl-escudo-500
+        value: 500
+        words: [QUINIENTOS ESCUDOS]
+        pick: '145'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: A copper miner, colors: [red, brown]}
+        back: {subject: The Chuquicamata mine, text: [NACIONALIZACION DEL COBRE]}
+        years: [1971, 1971]
+        commemorative: true
+        calendar: gregorian
+        history: >-
+          Allende's government issued this note to celebrate the nationalization of the copper mines in 1971. A
+          helmeted worker takes the place of the usual statesman, which makes it the most sought-after design of
+          the series.
   - id: cl-1975
     name: Peso series of 1975
     years: [1975, 2009]

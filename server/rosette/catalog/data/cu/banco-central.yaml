@@ -125,6 +125,35 @@ series:
         history: >-
           Céspedes freed his slaves and began the first war of independence in 1868. The rally ground on the back
           was built in 2000, facing the American diplomatic mission, during the custody dispute over Elián González.
+      - id: cu-1997-200
+        value: 200
+        words: [DOSCIENTOS PESOS]
+        pick: '130'
+        estimates: {UNC: 10}
+        front: {subject: Frank País, text: [FRANK PAIS], colors: [brown, orange]}
+        back: {subject: The former Moncada barracks}
+        years: [2010, null]
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          Frank País, a young teacher, ran the urban underground that supplied Castro's guerrillas until police
+          shot him in 1957. The barracks that the rebels attacked in 1953 was turned into a school after their victory.
+      - id: cu-1997-1000
+        value: 1000
+        words: [MIL PESOS]
+        pick: '132'
+        estimates: {UNC: 44}
+        front: {subject: Julio Antonio Mella, text: [JULIO ANTONIO MELLA], colors: [orange, brown]}
+        back: {subject: The University of Havana, text: [UNIVERSIDAD DE LA HABANA]}
+        years: [2010, null]
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          Julio Antonio Mella founded Cuba's student federation and its first Communist party, and was assassinated
+          in Mexico at twenty-five. The great stairway of his university is on the back of this note, released in
+          2015.
   - id: cu-cuc
     name: Convertible peso
     years: [2006, 2019]

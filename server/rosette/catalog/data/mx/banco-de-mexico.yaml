@@ -232,7 +232,7 @@ series:
           - {name: '1985', pick: '85'}
         history: >-
           The seventeenth-century nun and poet Sor Juana is captioned with her birth name, Juana de Asbaje. This
-          was her first appearance on Mexican money, and she has featured in every family of notes since then.
+          was her first appearance on Mexican money, and she has returned on several later families of notes.
   - id: mx-a
     name: Family A
     years: [1980, 1991]
@@ -403,6 +403,34 @@ series:
         history: >-
           Nezahualcóyotl ruled Texcoco in the fifteenth century and is remembered as a poet and engineer. Xochipilli,
           god of flowers and song, sits on the back. Few were saved, since the note was worth some thirty dollars.
+      - id: mx-c-200
+        value: 200
+        words: [DOSCIENTOS NUEVOS PESOS]
+        pick: '103'
+        estimates: {VF: 28, UNC: 90}
+        front: {subject: Sor Juana Inés de la Cruz with her books, text: [JUANA DE ASBAJE], colors: [green, olive]}
+        back: {subject: The church of San Jerónimo}
+        size: [155, 66]
+        rarity: scarce
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Sor Juana.}
+        history: >-
+          Two hundred nuevos pesos was twice the largest old note, and brought the poet nun Sor Juana back to the
+          currency. It was too much money to set aside in a crisis, so few were kept.
+      - id: mx-c-500
+        value: 500
+        words: [QUINIENTOS NUEVOS PESOS]
+        pick: '104'
+        estimates: {VF: 65, UNC: 200}
+        front: {subject: Ignacio Zaragoza and the Battle of Puebla, text: [IGNACIO ZARAGOZA], colors: [brown, red]}
+        back: {subject: Puebla Cathedral}
+        size: [155, 66]
+        rarity: scarce
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Zaragoza.}
+        history: >-
+          Ignacio Zaragoza, victor of the Cinco de Mayo, was born in what is now Texas. His note was worth about
+          150 dollars before the devaluation of December 1994 and is the key to the family.
   - id: mx-b
     name: Family B, nuevos pesos
     years: [1992, 1992]
@@ -586,6 +614,22 @@ series:
         history: >-
           The bespectacled general Ignacio Zaragoza defeated a French army at Puebla on 5 May 1862, the victory
           celebrated as Cinco de Mayo. He died of typhoid four months later, aged only thirty-three.
+      - id: mx-d-1000
+        value: 1000
+        words: [MIL PESOS]
+        pick: '121'
+        estimates: {VF: 70, UNC: 130}
+        front: {subject: Miguel Hidalgo and the bell of Dolores, text: [MIGUEL HIDALGO], colors: [purple, blue]}
+        back: {subject: The University of Guanajuato}
+        years: [2002, 2002]
+        size: [155, 66]
+        rarity: scarce
+        features:
+          - {id: security-thread}
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Hidalgo.}
+        history: >-
+          Dated 2002 but released in late 2004, the first thousand of the new peso equaled a million of the old.
+          It was replaced by a redesigned note after less than four years, and few people saved one.
   - id: mx-f
     name: Family F
     years: [2004, 2019]
@@ -744,22 +788,6 @@ series:
         history: >-
           Troop trains carried the Revolution across Mexico. The tiny lettering garbles Madero's slogan, reading
           "sufragio electivo" for "sufragio efectivo". Every note has the mistake, so it adds a story but no rarity.
-      - id: mx-centenary-200
-        value: 200
-        words: [Doscientos Pesos]
-        pick: '129'
-        estimates: {VF: 15, UNC: 28}
-        front: {subject: Hidalgo carrying the banner of Guadalupe, text: [Bicentenario de la Independencia], colors: [
-            green, olive], is_vertical: true}
-        back: {subject: The Angel of Independence, is_vertical: true}
-        years: [2008, 2008]
-        size: [141, 66]
-        features:
-          - {id: watermark}
-          - {id: raised-print}
-        history: >-
-          Mexico's first vertical note shows Hidalgo striding forward with the image of the Virgin of Guadalupe
-          that served as his army's flag. The winged victory from the capital's Independence Column fills the back.
       - id: mx-centenary-100-constitution
         value: 100
         words: [Cien Pesos]
@@ -776,6 +804,22 @@ series:
         history: >-
           Carranza stands with Luis Manuel Rojas, who chaired the congress at Querétaro. The charter that its deputies
           swear to on the back was the first in the world to guarantee social rights such as the eight-hour day.
+      - id: mx-centenary-200
+        value: 200
+        words: [Doscientos Pesos]
+        pick: '129'
+        estimates: {VF: 15, UNC: 28}
+        front: {subject: Hidalgo carrying the banner of Guadalupe, text: [Bicentenario de la Independencia], colors: [
+            green, olive], is_vertical: true}
+        back: {subject: The Angel of Independence, is_vertical: true}
+        years: [2008, 2008]
+        size: [141, 66]
+        features:
+          - {id: watermark}
+          - {id: raised-print}
+        history: >-
+          Mexico's first vertical note shows Hidalgo striding forward with the image of the Virgin of Guadalupe
+          that served as his army's flag. The winged victory from the capital's Independence Column fills the back.
   - id: mx-g
     name: Family G
     years: [2017, null]
@@ -799,23 +843,6 @@ series:
       won the International Bank Note Society's annual award in successive years, and the variety of signatures
       on each date keeps local collectors busy.
     types:
-      - id: mx-g-20
-        value: 20
-        words: [VEINTE PESOS]
-        pick: '132'
-        estimates: {UNC: 3}
-        front: {subject: The Army of the Three Guarantees entering Mexico City, text: [BICENTENARIO DE LA INDEPENDENCIA
-              NACIONAL], colors: [green, red]}
-        back: {subject: A crocodile and mangroves at Sian Ka'an, text: [ECOSISTEMA DE MANGLARES, SIAN KA'AN], is_vertical: true}
-        years: [2021, null]
-        size: [120, 65]
-        material: polymer
-        commemorative: true
-        features:
-          - {id: clear-window}
-        history: >-
-          The front marks two hundred years since the victorious army marched into the capital on 27 September 1821.
-          A crocodile and a roseate spoonbill inhabit the Caribbean mangroves on the vertical back.
       - id: mx-g-50
         value: 50
         words: [CINCUENTA PESOS]
@@ -894,3 +921,20 @@ series:
         history: >-
           Madero is joined by two women of the Revolution, the suffragist Hermila Galindo and Carmen Serdán, who
           fought in its first shootout at Puebla. A jaguar prowls the rainforest around the Maya city of Calakmul.
+      - id: mx-g-20
+        value: 20
+        words: [VEINTE PESOS]
+        pick: '132'
+        estimates: {UNC: 3}
+        front: {subject: The Army of the Three Guarantees entering Mexico City, text: [BICENTENARIO DE LA INDEPENDENCIA
+              NACIONAL], colors: [green, red]}
+        back: {subject: A crocodile and mangroves at Sian Ka'an, text: [ECOSISTEMA DE MANGLARES, SIAN KA'AN], is_vertical: true}
+        years: [2021, null]
+        size: [120, 65]
+        material: polymer
+        commemorative: true
+        features:
+          - {id: clear-window}
+        history: >-
+          The front marks two hundred years since the victorious army marched into the capital on 27 September 1821.
+          A crocodile and a roseate spoonbill inhabit the Caribbean mangroves on the vertical back.

@@ -98,20 +98,6 @@ series:
           Obafemi Awolowo brought free education to western Nigeria and is credited with naming the naira. The first
           printing placed Zuma Rock in the federal capital, though it stands in Niger State, and the caption was
           corrected.
-      - id: ng-1984-100-centenary
-        value: 100
-        words: [ONE HUNDRED NAIRA]
-        pick: '41'
-        estimates: {UNC: 2}
-        front: {subject: Obafemi Awolowo, text: [OBAFEMI AWOLOWO], colors: [red, purple]}
-        back: {subject: Dancers and a QR code, text: [ONE NIGERIA, GREAT PROMISE, '1914', '2014']}
-        years: [2014, null]
-        commemorative: true
-        features:
-          - {id: rolling-ink, side: front}
-        history: >-
-          This note marks a century since Britain joined its northern and southern protectorates into one Nigeria.
-          It was among the first banknotes to carry a QR code, which linked to a history of the country.
       - id: ng-1984-200
         value: 200
         words: [TWO HUNDRED NAIRA]
@@ -153,6 +139,20 @@ series:
         history: >-
           Unusually, the highest note honors two central bankers, the first Nigerians to govern the bank. It was
           due to be voided in early 2023, but the Supreme Court kept it valid after a severe cash shortage.
+      - id: ng-1984-100-centenary
+        value: 100
+        words: [ONE HUNDRED NAIRA]
+        pick: '41'
+        estimates: {UNC: 2}
+        front: {subject: Obafemi Awolowo, text: [OBAFEMI AWOLOWO], colors: [red, purple]}
+        back: {subject: Dancers and a QR code, text: [ONE NIGERIA, GREAT PROMISE, '1914', '2014']}
+        years: [2014, null]
+        commemorative: true
+        features:
+          - {id: rolling-ink, side: front}
+        history: >-
+          This note marks a century since Britain joined its northern and southern protectorates into one Nigeria.
+          It was among the first banknotes to carry a QR code, which linked to a history of the country.
   - id: ng-polymer
     name: Polymer naira
     years: [2006, null]

@@ -151,6 +151,37 @@ series:
         history: >-
           The plump kererū, or New Zealand pigeon, is the only common bird big enough to swallow and spread the
           seeds of trees such as the miro. Uncirculated twenties with the first portrait are hard to find.
+      - id: nz-1967-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        pick: '174'
+        estimates: {VF: 55, UNC: 200}
+        front: {colors: [orange, yellow]}
+        back: {subject: A morepork owl and pōhutukawa}
+        years: [1983, 1992]
+        size: [160, 80]
+        tender: current
+        rarity: scarce
+        printer: bradbury-wilkinson
+        history: >-
+          The fifty was added in 1983. The morepork, named for its call, is the country's only surviving native
+          owl, and perches on the red-flowered pōhutukawa, known as the New Zealand Christmas tree.
+      - id: nz-1967-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '175'
+        estimates: {VF: 130, UNC: 500}
+        front: {colors: [red]}
+        back: {subject: A takahē and mountain daisies}
+        size: [160, 80]
+        tender: current
+        rarity: scarce
+        varieties:
+          - {name: Later portrait, pick: '175'}
+          - {name: First portrait, pick: '168', estimates: {VF: 300, UNC: 1400}}
+        history: >-
+          The flightless takahē was thought extinct until it was found in a remote Fiordland valley in 1948. A hundred
+          dollars was several weeks' pay in 1967, so the first version is the rarity of the series.
   - id: nz-1992
     name: Paper series of 1992
     years: [1992, 1999]

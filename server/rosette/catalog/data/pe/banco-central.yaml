@@ -382,6 +382,17 @@ series:
         history: >-
           The air force hero José Quiñones is paired with Machu Picchu, added for the centenary of Hiram Bingham's
           visit in 1911. Travelers often hold the note up in front of the ruins for a photograph.
+      - id: pe-1991-10-biplane
+        value: 10
+        words: [DIEZ NUEVOS SOLES]
+        pick: '166'
+        estimates: {VF: 4, UNC: 11}
+        front: {subject: José Quiñones and a fighter plane, text: [JOSE ABELARDO QUIÑONES], colors: [green]}
+        back: {subject: A biplane flying upside down}
+        years: [1991, 2006]
+        history: >-
+          The biplane on the back is not a printing error. Quiñones was famous for flying upside down just above
+          the ground, a stunt that he performed on the day he graduated in 1939.
       - id: pe-1991-20
         value: 20
         words: [VEINTE NUEVOS SOLES, VEINTE SOLES]
@@ -396,6 +407,18 @@ series:
         history: >-
           Raúl Porras Barrenechea was a historian of the conquest, a foreign minister and a mentor to the novelist
           Mario Vargas Llosa. The back shows molded adobe friezes from the Chimú capital on the northern coast.
+      - id: pe-1991-20-torre-tagle
+        value: 20
+        words: [VEINTE NUEVOS SOLES]
+        pick: '176'
+        estimates: {VF: 8, UNC: 20}
+        front: {subject: Raúl Porras Barrenechea and a university courtyard, text: [RAUL PORRAS BARRENECHEA], colors: [
+            orange, brown]}
+        back: {subject: The Torre Tagle Palace, text: [TORRE TAGLE]}
+        years: [1991, 2006]
+        history: >-
+          The two sides reflect the two careers of Porras: the University of San Marcos, where he taught, and the
+          Torre Tagle Palace, with its carved wooden balconies, where he served as foreign minister.
       - id: pe-1991-50
         value: 50
         words: [CINCUENTA NUEVOS SOLES, CINCUENTA SOLES]
@@ -430,29 +453,6 @@ series:
         history: >-
           Rose of Lima was the first person born in the Americas to be made a saint. Caral, about five thousand
           years old, is the oldest known city of the hemisphere. The note is seldom seen in daily use.
-      - id: pe-1991-10-biplane
-        value: 10
-        words: [DIEZ NUEVOS SOLES]
-        pick: '166'
-        estimates: {VF: 4, UNC: 11}
-        front: {subject: José Quiñones and a fighter plane, text: [JOSE ABELARDO QUIÑONES], colors: [green]}
-        back: {subject: A biplane flying upside down}
-        years: [1991, 2006]
-        history: >-
-          The biplane on the back is not a printing error. Quiñones was famous for flying upside down just above
-          the ground, a stunt that he performed on the day he graduated in 1939.
-      - id: pe-1991-20-torre-tagle
-        value: 20
-        words: [VEINTE NUEVOS SOLES]
-        pick: '176'
-        estimates: {VF: 8, UNC: 20}
-        front: {subject: Raúl Porras Barrenechea and a university courtyard, text: [RAUL PORRAS BARRENECHEA], colors: [
-            orange, brown]}
-        back: {subject: The Torre Tagle Palace, text: [TORRE TAGLE]}
-        years: [1991, 2006]
-        history: >-
-          The two sides reflect the two careers of Porras: the University of San Marcos, where he taught, and the
-          Torre Tagle Palace, with its carved wooden balconies, where he served as foreign minister.
   - id: pe-2021
     name: Bicentennial series
     years: [2019, null]

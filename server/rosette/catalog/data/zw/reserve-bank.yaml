@@ -437,6 +437,18 @@ series:
         history: >-
           The first addition to the series came early in 2007, the year when monthly inflation passed fifty percent,
           the usual definition of hyperinflation. The back shows the curved wall of the Kariba Dam.
+      - id: zw-bearer-2006-10000
+        value: 10000
+        words: [TEN THOUSAND DOLLARS]
+        pick: '46'
+        estimates: {VF: 4, UNC: 15}
+        front: {colors: [purple]}
+        back: {subject: The ruins of Great Zimbabwe}
+        years: [2006, 2006]
+        size: [148, 74]
+        history: >-
+          This cheque exists with its value printed in two ways, with and without a space before the zeros. The
+          version without the space is scarce, so it repays a close look at the large numeral.
       - id: zw-bearer-2006-50000
         value: 50000
         words: [FIFTY THOUSAND DOLLARS]
@@ -449,6 +461,18 @@ series:
         history: >-
           Only seven months after the zeros were cut, a 50,000 was needed again. That winter the government ordered
           shops to halve their prices, and the shelves were stripped bare within days.
+      - id: zw-bearer-2006-100000
+        value: 100000
+        words: [ONE HUNDRED THOUSAND DOLLARS]
+        pick: '48'
+        estimates: {VF: 4, UNC: 15}
+        front: {colors: [teal, green]}
+        back: {subject: The ruins of Great Zimbabwe}
+        years: [2006, 2006]
+        size: [148, 74]
+        history: >-
+          The top value of August 2006 was worth four hundred American dollars at the official rate, though far
+          less on the street. Few people could afford to keep one, and it is scarcer than many later millions.
       - id: zw-bearer-2006-200000
         value: 200000
         words: [TWO HUNDRED THOUSAND DOLLARS]
@@ -462,6 +486,18 @@ series:
           Issued in mid-2007, this cheque was declared void that December to punish supposed cash hoarders, then
           reprieved because there was nothing to replace it. The power station comes from the 500-dollar note of
           2001.
+      - id: zw-bearer-2006-250000
+        value: 250000
+        words: [TWO HUNDRED AND FIFTY THOUSAND DOLLARS]
+        pick: '50'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {colors: [olive, brown]}
+        back: {subject: The ruins of Great Zimbabwe}
+        years: [2007, 2007]
+        size: [148, 74]
+        history: >-
+          The quarter million was one of three cheques rushed out in December 2007, in an operation called Sunrise
+          II. The governor blamed the shortage of money on cash barons, whom he accused of hoarding it.
       - id: zw-bearer-2006-500000
         value: 500000
         words: [FIVE HUNDRED THOUSAND DOLLARS]
@@ -486,6 +522,30 @@ series:
         history: >-
           Hardly any other country has printed a denomination of 750,000. The odd value, printed on paper originally
           prepared for a thousand-dollar note, makes this the curiosity of the series and a favorite with collectors.
+      - id: zw-bearer-2006-1000000
+        value: 1000000
+        words: [ONE MILLION DOLLARS]
+        pick: '53'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {colors: [brown]}
+        back: {subject: Women at work in a village}
+        years: [2008, 2008]
+        size: [148, 74]
+        history: >-
+          Zimbabwe's first million came out in January 2008 and would not buy a hamburger in Harare. It stood for
+          a billion of the dollars that had been in use only eighteen months before.
+      - id: zw-bearer-2006-5000000
+        value: 5000000
+        words: [FIVE MILLION DOLLARS]
+        pick: '54'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {colors: [blue, purple]}
+        back: {subject: The terraced hills of Nyanga}
+        years: [2008, 2008]
+        size: [148, 74]
+        history: >-
+          Five million was issued on the same day as the one and ten million. By then the statistics office was
+          finding it hard to measure inflation, because the shops had so few goods to price.
       - id: zw-bearer-2006-10000000
         value: 10000000
         words: [TEN MILLION DOLLARS]
@@ -498,6 +558,18 @@ series:
         history: >-
           When it appeared in January 2008, this was reported as the highest denomination in use anywhere, though
           it was worth about four American dollars on the street. It held that record for under three months.
+      - id: zw-bearer-2006-25000000
+        value: 25000000
+        words: [TWENTY FIVE MILLION DOLLARS]
+        pick: '56'
+        estimates: {VF: 2, UNC: 8}
+        front: {colors: [green, teal]}
+        back: {subject: The eternal flame and the Harare skyline}
+        years: [2008, 2008]
+        size: [148, 74]
+        history: >-
+          This cheque appeared in April 2008 with an expiry date less than three months away. It was overtaken so
+          fast by larger values that it turns up less often than its neighbors in the series.
       - id: zw-bearer-2006-50000000
         value: 50000000
         words: [FIFTY MILLION DOLLARS]
@@ -902,6 +974,10 @@ series:
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
           - {id: uv-ink}
+          - {id: see-through-register, check: Hold the note up to a light. Two columns of broken marks join to spell
+              out the value.}
+          - {id: iridescent-band, side: front, check: Tilt the note. A stripe to the left of the rocks shines gold
+              with the letters RBZ.}
         size: [148, 74]
         history: >-
           Its fourteen zeros are the most ever printed in full on a circulating note. Worthless within weeks, it
@@ -1072,10 +1148,12 @@ series:
     front: {subject: The Chiremba balancing rocks, text: [RESERVE BANK OF ZIMBABWE, HARARE]}
     back: {text: [RESERVE BANK OF ZIMBABWE]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird.}
-      - {id: windowed-thread}
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird and the letters
+          RBZ.}
+      - {id: security-thread}
       - {id: see-through-register}
-      - {id: raised-print}
+      - {id: latent-image, side: front}
+      - {id: color-shift-ink, side: front, check: Tilt the note. The ink changes from gold to green.}
     history: >-
       After seven years on foreign money, Zimbabwe ran short of American bills and in 2016 issued bond notes, declared
       equal to them. The public was skeptical, and rightly so. Parity was abandoned in 2019, the same designs were
