@@ -75,6 +75,9 @@ class NoteSideSchema(ResponseSchema):
         fields.Nested(BoxSchema),
         metadata=describe("Every place on `image` that may hold a serial."),
     )
+    is_serial_located = fields.Boolean(
+        metadata=describe("Whether `coverBoxes` are known to hold every serial on this side.")
+    )
 
 
 class ExplainedFactSchema(ResponseSchema):

@@ -1,21 +1,17 @@
 """Assembles what `NoteSchema` dumps: the report as this user may see it."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from typing import Any
 
 from msgspec.structs import asdict
 from sqlalchemy import select
 
 from rosette.accounts.models import User
-from rosette.analysis.findings import Box, Findings
 from rosette.analysis.report import Report
 from rosette.billing.entitlements import has_premium
 from rosette.catalog import get_catalog
-from rosette.catalog.entries import Side
 from rosette.catalog_api.views import build_type_view
 from rosette.extensions import db
-from rosette.images.models import ImageKind, StoredImage
 from rosette.market.models import Sale
 from rosette.market.pricing import PricePoint, compute_trend, remove_outliers
 from rosette.market.rates import UnitsPerUsd, convert_to_usd, get_units_per_usd
@@ -23,22 +19,11 @@ from rosette.market.sales import find_similar_sales
 from rosette.notes.locking import list_locked_sections, lock_report
 from rosette.notes.models import Note, NoteValueBasis, OwnSale
 from rosette.notes.refresh import build_note_report
+from rosette.notes.sides import list_sides
 from rosette.notes.valuation import list_price_points
-from rosette.scans.models import Scan
 
 MAX_LISTING_COUNT = 10
 MAX_DUPLICATE_COUNT = 10
-WHOLE_IMAGE = Box(0, 0, 1, 1)
-
-
-@dataclass(frozen=True)
-class NoteSide:
-    side: Side
-    image: StoredImage
-    original: StoredImage
-    thumbnail: StoredImage
-    serial_boxes: Sequence[Box]
-    cover_boxes: Sequence[Box]
 
 
 def build_note_view(user: User, note: Note) -> dict[str, Any]:
@@ -54,7 +39,7 @@ def build_note_view(user: User, note: Note) -> dict[str, Any]:
         "note": note,
         "locked_sections": [] if is_premium else list_locked_sections(full_report, report),
         "category_overridden": note.category_override is not None,
-        "sides": _list_sides(note.scan, note.findings),
+        "sides": list_sides(note.scan, note.findings),
         "alternatives": [
             build_type_view(get_catalog().types[type_id], is_premium=is_premium)
             for type_id in report.alternative_type_ids
@@ -64,24 +49,6 @@ def build_note_view(user: User, note: Note) -> dict[str, Any]:
         "sold_listings": _list_listings([*note.own_sales, *visible_records], units_per_usd),
         "duplicate_note_ids": _find_duplicate_ids(note),
     }
-
-
-def _list_sides(scan: Scan, findings: Findings | None) -> list[NoteSide]:
-    images = {(image.side, image.kind): image for image in scan.images}
-    serial_copies = findings.serial_copies if findings else ()
-    cover_boxes = {side.side: side.cover_boxes for side in findings.sides} if findings else {}
-    return [
-        NoteSide(
-            side=original.side,
-            image=images.get((original.side, ImageKind.RECTIFIED), original),
-            original=original,
-            thumbnail=images[original.side, ImageKind.THUMBNAIL],
-            serial_boxes=[copy.box for copy in serial_copies if copy.side == original.side],
-            # In a photo that was never analyzed, the serial may be anywhere.
-            cover_boxes=cover_boxes.get(original.side, [WHOLE_IMAGE]),
-        )
-        for original in scan.list_images(ImageKind.ORIGINAL)
-    ]
 
 
 def _describe_value(

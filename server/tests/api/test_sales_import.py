@@ -48,10 +48,14 @@ def test_spreadsheet_encoding_is_read(import_text, list_sales, encoding):
         CLEAN_FILE.replace("\n", "\r\n"),
         f"Sales of March\n\n{HEADER}\n,,,,,\n{ROW}\n\n",
         f"{HEADER},Comment,\n{ROW},unsold at first,\n",
-        "Catalog Type ID;Title;Price;Currency;Sold Date;Source Name\n"
-        f"{OLD_DOLLAR_TYPE_ID};Twenty, Zürich sale;1.250,50 €;eur;15.03.2024;Müller Auktionen",
-        "title\tcatalogTypeId\tprice\tcurrency\tsoldDate\tsourceName\n"
-        f"Twenty, Zürich sale\t{OLD_DOLLAR_TYPE_ID}\t1,250.50\tEUR\t3/15/24\t Müller Auktionen ",
+        (
+            "Catalog Type ID;Title;Price;Currency;Sold Date;Source Name\n"
+            f"{OLD_DOLLAR_TYPE_ID};Twenty, Zürich sale;1.250,50 €;eur;15.03.2024;Müller Auktionen"
+        ),
+        (
+            "title\tcatalogTypeId\tprice\tcurrency\tsoldDate\tsourceName\n"
+            f"Twenty, Zürich sale\t{OLD_DOLLAR_TYPE_ID}\t1,250.50\tEUR\t3/15/24\t Müller Auktionen "
+        ),
     ],
     ids=["crlf", "title and empty rows", "extra columns", "european", "tabs"],
 )

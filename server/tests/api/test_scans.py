@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from rosette.analysis.findings import MatchLevel
 from rosette.clock import get_now
 from rosette.scans.tasks import delete_failed_scans
 from tests.api.support import EURO_TYPE_ID, MANUAL_ENTRY, SERIAL, create_jpeg
@@ -51,6 +52,23 @@ def test_serial_boxes_belong_to_their_side(scan_note):
     front, back = scan_note(back=create_jpeg())["sides"]
 
     assert (len(front["serialBoxes"]), len(back["serialBoxes"])) == (2, 0)
+
+
+def test_serial_of_a_known_type_is_located_even_when_unread(scan_note, analyzer):
+    analyzer.serial = None
+
+    sides = scan_note(back=create_jpeg())["sides"]
+
+    assert [side["isSerialLocated"] for side in sides] == [True, True]
+
+
+@pytest.mark.parametrize(("serial", "is_located"), [(SERIAL, True), (None, False)])
+def test_serial_of_an_unknown_type_is_located_by_two_copies(
+    scan_note, analyzer, serial, is_located
+):
+    analyzer.match_level, analyzer.serial = MatchLevel.PARTIAL, serial
+
+    assert scan_note()["sides"][0]["isSerialLocated"] is is_located
 
 
 @pytest.mark.parametrize("code", ["not_banknote", "unreadable_photo", "unidentified"])
