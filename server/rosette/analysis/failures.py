@@ -19,7 +19,7 @@ MIN_OUTLINE_SCORE = 0.8
 
 
 def is_too_small(photo: Photo) -> bool:
-    return min(photo.pixels.shape[:2]) < MIN_PHOTO_EDGE
+    return int(min(photo.pixels.shape[:2])) < MIN_PHOTO_EDGE
 
 
 def has_note_shape(survey: Survey) -> bool:

@@ -7,8 +7,8 @@ from numpy.typing import NDArray
 
 from rosette.analysis.findings import Box, Findings
 
-Pixels = NDArray[np.uint8]
-"""Height x width x 3, in RGB order."""
+Pixels = NDArray[np.integer | np.floating]
+"""Height x width x 3 bytes, in RGB order. The type is as wide as OpenCV's return type."""
 
 Floats = NDArray[np.float32]
 

@@ -68,18 +68,18 @@ class Entry(Struct, frozen=True, kw_only=True, forbid_unknown_fields=True):
     """Base of every catalog entry."""
 
 
-class Material(Entry, kw_only=True):
+class Material(Entry, frozen=True, kw_only=True):
     name: str
     description: str
 
 
-class Printer(Entry, kw_only=True):
+class Printer(Entry, frozen=True, kw_only=True):
     name: str
     description: str
     imprints: tuple[str, ...] = ()
 
 
-class FeatureDefinition(Entry, kw_only=True):
+class FeatureDefinition(Entry, frozen=True, kw_only=True):
     """A security feature shared by many notes. `is_key` marks those that are hard to copy."""
 
     name: str
@@ -89,7 +89,7 @@ class FeatureDefinition(Entry, kw_only=True):
     is_key: bool = False
 
 
-class FeatureUse(Entry, kw_only=True):
+class FeatureUse(Entry, frozen=True, kw_only=True):
     """A shared feature on a particular note; `at` is its center on the upright `side`."""
 
     id: Identifier
@@ -99,14 +99,14 @@ class FeatureUse(Entry, kw_only=True):
     at: tuple[Fraction, Fraction] | None = None
 
 
-class Successor(Entry, kw_only=True):
+class Successor(Entry, frozen=True, kw_only=True):
     """The currency that redeemable notes are paid out in, at `units` old units for one new."""
 
     code: str
     units: float
 
 
-class Currency(Entry, kw_only=True):
+class Currency(Entry, frozen=True, kw_only=True):
     """`code` is absent for currencies that predate ISO 4217."""
 
     unit: str
@@ -116,7 +116,7 @@ class Currency(Entry, kw_only=True):
     successor: Successor | None = None
 
 
-class SerialLetter(Entry, kw_only=True):
+class SerialLetter(Entry, frozen=True, kw_only=True):
     """The meaning of the serial's character at `index`."""
 
     index: int
@@ -124,7 +124,7 @@ class SerialLetter(Entry, kw_only=True):
     meanings: dict[str, str]
 
 
-class SerialFormat(Entry, kw_only=True):
+class SerialFormat(Entry, frozen=True, kw_only=True):
     """`masks` and `replacement` use the syntax described in `rosette.catalog.masks`."""
 
     masks: tuple[str, ...]
@@ -136,7 +136,7 @@ class SerialFormat(Entry, kw_only=True):
     letters: tuple[SerialLetter, ...] = ()
 
 
-class Face(Entry, kw_only=True):
+class Face(Entry, frozen=True, kw_only=True):
     """One side of a design. A type's `text` adds to its series'; its other fields override."""
 
     subject: str | None = None
@@ -148,7 +148,7 @@ class Face(Entry, kw_only=True):
     is_vertical: bool | None = None
 
 
-class Variety(Entry, kw_only=True):
+class Variety(Entry, frozen=True, kw_only=True):
     """`estimates` are in USD by grade; `serial_prefix` is set where it implies this variety."""
 
     year: Year | None = None
@@ -161,7 +161,7 @@ class Variety(Entry, kw_only=True):
     estimates: dict[Grade, float] = field(default_factory=dict)
 
 
-class InheritedFields(Entry, kw_only=True):
+class InheritedFields(Entry, frozen=True, kw_only=True):
     """Fields that a series gives its types and that a type may override."""
 
     currency: str | None = None
@@ -182,7 +182,7 @@ class InheritedFields(Entry, kw_only=True):
     features: tuple[FeatureUse, ...] = ()
 
 
-class TypeEntry(InheritedFields, kw_only=True):
+class TypeEntry(InheritedFields, frozen=True, kw_only=True):
     """`value` is in major units. `numeral` and `label` are set where they do not follow from it."""
 
     id: Identifier
@@ -196,14 +196,14 @@ class TypeEntry(InheritedFields, kw_only=True):
     varieties: tuple[Variety, ...] = ()
 
 
-class SeriesEntry(InheritedFields, kw_only=True):
+class SeriesEntry(InheritedFields, frozen=True, kw_only=True):
     id: Identifier
     name: str
     history: str
     types: tuple[TypeEntry, ...]
 
 
-class IssuerEntry(Entry, kw_only=True):
+class IssuerEntry(Entry, frozen=True, kw_only=True):
     """One YAML file. The first of `currencies` is the default of its series."""
 
     id: Identifier

@@ -15,7 +15,7 @@ from rosette.analysis.geometry import (
     order_clockwise,
     shrink_image,
 )
-from rosette.analysis.images import Floats, Photo, Points
+from rosette.analysis.images import Floats, Photo, Pixels, Points
 from rosette.analysis.location.edges import BORDER_COUNT, Edges, find_edges
 
 WORKING_LONG_EDGE = 400
@@ -68,7 +68,7 @@ def find_outlines(photo: Photo) -> list[Outline]:
     return sorted(outlines, key=lambda outline: -outline.score)
 
 
-def _create_whole_photo_outline(photo: Photo, lab: NDArray[np.uint8]) -> Outline:
+def _create_whole_photo_outline(photo: Photo, lab: Pixels) -> Outline:
     """A cropped scan's border is the note's own margin, so it has the color of the paper."""
     corners = order_clockwise(get_image_corners(photo.pixels))
     prior = np.interp(get_aspect_ratio(corners), *CROPPED_ASPECT_RATIO_PRIOR)
@@ -97,8 +97,7 @@ def _intersect_sides(edges: Edges, sides: Indexes) -> Floats:
     crossings = np.cross(lines[:, np.newaxis], lines[np.newaxis])
     with np.errstate(divide="ignore", invalid="ignore"):
         points = crossings[..., :2] / crossings[..., 2:]
-    corners: Floats = points[np.roll(sides, 1, axis=1), sides]
-    return corners
+    return points[np.roll(sides, 1, axis=1), sides].astype(np.float32)
 
 
 def _measure_side_lengths(corners: Floats) -> Floats:
@@ -136,8 +135,10 @@ def _score_sides(edges: Edges, sides: Indexes, corners: Floats) -> Floats:
     overshoot = get_mean_support(start - 6 - OVERSHOOT_LENGTH, start - 6)
     overshoot += get_mean_support(stop + 6, stop + 6 + OVERSHOOT_LENGTH)
     overshoot = np.where(is_border, 0.4, overshoot / 2)
-    scores: Floats = 0.6 * support.mean(axis=1) + 0.3 * support.min(axis=1)
-    return scores - 0.35 * overshoot.mean(axis=1)
+    scores: Floats = (
+        0.6 * support.mean(axis=1) + 0.3 * support.min(axis=1) - 0.35 * overshoot.mean(axis=1)
+    )
+    return scores
 
 
 def _score_shapes(corners: Floats, center: Points) -> Floats:
@@ -150,7 +151,7 @@ def _score_shapes(corners: Floats, center: Points) -> Floats:
     return scores
 
 
-def _estimate_foreground(lab: NDArray[np.uint8]) -> Floats:
+def _estimate_foreground(lab: Pixels) -> Floats:
     """Return, at a quarter of the size, how unlike the photo's border each pixel's color is."""
     pixels = np.ascontiguousarray(lab[::4, ::4])
     is_border = np.ones(pixels.shape[:2], dtype=bool)

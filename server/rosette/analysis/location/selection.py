@@ -45,7 +45,9 @@ def select_outline(
         score = outline.score - 1.2 * math.sqrt(outside_share)
         if len(note_lines) > 1:
             score += np.interp(np.ptp(fractions, axis=0).max(), *SCORE_BY_TEXT_SPAN)
-        angle = math.degrees(math.acos(min(1, abs(get_direction(outline.corners) @ upright))))
+        angle = math.degrees(
+            math.acos(min(1, abs(float(get_direction(outline.corners) @ upright))))
+        )
         score += np.interp(min(angle, 90 - angle), *SCORE_BY_TEXT_ANGLE)
         if aspect_ratio:
             deviation = abs(math.log(get_aspect_ratio(outline.corners) / aspect_ratio))

@@ -25,6 +25,7 @@ def build_identification(
 ) -> Identification:
     issuer, note_type = match.best.issuer, match.best.note_type
     printed_years = {year for side in evidence for year in side.printed_years}
+    currency_key: str | None
     if note_type:
         currency_key = next(k for k, c in issuer.currencies.items() if c is note_type.currency)
         year = _select_type_year(printed_years, note_type)
