@@ -16,7 +16,7 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 MIN_PHRASE_SIMILARITY = 87
 MIN_PHRASE_CONFIDENCE = 0.6
 MIN_WORD_CONFIDENCE = 0.85
-MIN_OVERPRINT_HEIGHT = 0.07
+MIN_OVERPRINT_SIZE = 0.1
 
 
 class Wording(msgspec.Struct, frozen=True, forbid_unknown_fields=True):
@@ -59,7 +59,8 @@ def find_replica_phrases(lines: Sequence[TextLine]) -> list[str]:
 
 def has_specimen_overprint(sides: Sequence[SideFindings]) -> bool:
     words = _load_wording().specimen_words
-    return any(_find_whole_lines(side.lines, words) for side in sides)
+    lines = [line for side in sides for line in side.lines]
+    return bool(_find_whole_lines(lines, words) or _find_overprints(lines, words))
 
 
 def is_replica_serial(serial: str, country_code: str | None, face_value: float | None) -> bool:
@@ -84,9 +85,21 @@ def _find_denials(lines: Sequence[TextLine]) -> list[str]:
 def _find_replica_words(lines: Sequence[TextLine]) -> list[str]:
     """Beside a legal clause, a small word may be a piece of it; only a large overprint counts."""
     wording = _load_wording()
-    if _find_substrings(lines, wording.clause_stems, MIN_PHRASE_CONFIDENCE):
-        lines = [line for line in lines if line.box.h >= MIN_OVERPRINT_HEIGHT]
-    return _find_whole_lines(lines, wording.replica_words)
+    has_clause = _find_substrings(lines, wording.clause_stems, MIN_PHRASE_CONFIDENCE)
+    small_matches = [] if has_clause else _find_whole_lines(lines, wording.replica_words)
+    return small_matches + _find_overprints(lines, wording.replica_words)
+
+
+def _find_overprints(lines: Sequence[TextLine], words: Iterable[str]) -> list[str]:
+    """An overprint is large, and is often read as one line with the print that it covers."""
+    tokens = {
+        _compact(token)
+        for line in lines
+        if line.confidence >= MIN_PHRASE_CONFIDENCE
+        and min(line.box.h, line.box.w) >= MIN_OVERPRINT_SIZE
+        for token in (line.text, *line.text.split())
+    }
+    return [word for word in words if _compact(word) in tokens]
 
 
 def _find_substrings(

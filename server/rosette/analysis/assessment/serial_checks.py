@@ -137,8 +137,9 @@ def find_mismatched_copies(evidence: Evidence) -> tuple[SerialCopy, SerialCopy] 
 
 
 def _is_serial_certain(evidence: Evidence) -> bool:
-    certain_texts = {copy.text for copy in list_certain_copies(evidence)}
-    return evidence.is_serial_corrected or evidence.identity.serial in certain_texts
+    """A letter under a stamp or a smudge can be misread with confidence, but rarely twice."""
+    certain_texts = [copy.text for copy in list_certain_copies(evidence)]
+    return evidence.is_serial_corrected or certain_texts.count(evidence.identity.serial or "") >= 2
 
 
 def _list_district_marks(evidence: Evidence) -> set[str]:

@@ -72,6 +72,12 @@ def test_word_beside_a_legal_clause_counts_only_as_a_large_overprint(height, exp
     assert make_report(make_findings_with_text(*lines)).category is expected
 
 
+def test_overprint_is_found_in_a_line_with_the_print_that_it_covers():
+    findings = make_findings_with_text(make_line("COPY TWENTY", confidence=0.8, height=0.2))
+
+    assert make_report(findings).category is Category.REPLICA
+
+
 def test_wording_that_the_real_note_carries_is_ignored():
     findings = make_findings_with_text(make_line("NO CASH VALUE"), type_id="classic-20")
 
@@ -156,6 +162,12 @@ def test_district_letter_is_compared_with_the_district_mark(mark, height, expect
     report = make_report(make_findings_with_text(make_line(mark, height=height)))
 
     assert get_outcome(report, "district_letter") is expected
+
+
+def test_district_letter_that_was_read_once_is_not_held_against_the_note():
+    findings = make_findings_with_text(make_line("B2"), copies=[make_copy(SERIAL)])
+
+    assert get_outcome(make_report(findings), "district_letter") is CheckOutcome.NOT_CHECKED
 
 
 def test_monochrome_image_of_a_colored_note_is_suspicious():

@@ -67,10 +67,11 @@ def _trace_edge(strip: Pixels) -> Edge | None:
     background = np.median(colors[:BACKGROUND_DEPTH, ::4], axis=(0, 1))
     distances = np.linalg.norm(colors - background, axis=2)
     contrast = np.percentile(distances[OUTSET + 3 : OUTSET + 10, OUTSET:-OUTSET], 25)
-    is_paper = distances > contrast / 2
-    plain_share = 1 - is_paper[:BACKGROUND_DEPTH].any(axis=0).mean()
+    plain_share = (distances[:BACKGROUND_DEPTH].max(axis=0) < contrast / 2).mean()
     if contrast < MIN_CONTRAST or plain_share < MIN_PLAIN_BACKGROUND_SHARE:
         return None
+    # The low threshold keeps dark print that reaches the edge from counting as a nick.
+    is_paper = distances > contrast / 3
     is_paper[:BACKGROUND_DEPTH] = False
     is_paper[-1] = True
     depths = is_paper.argmax(axis=0).astype(np.float64)
