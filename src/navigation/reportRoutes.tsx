@@ -1,6 +1,14 @@
+import { AlternativesScreen } from '../screens/noteEditing/AlternativesScreen';
+import { CatalogSearchScreen } from '../screens/noteEditing/CatalogSearchScreen';
+import { CorrectDetailsScreen } from '../screens/noteEditing/CorrectDetailsScreen';
+import { EditNotesScreen } from '../screens/noteEditing/EditNotesScreen';
+import { ManualEntryScreen } from '../screens/noteEditing/ManualEntryScreen';
+import { OwnValueScreen } from '../screens/noteEditing/OwnValueScreen';
+import { RecordSaleScreen } from '../screens/noteEditing/RecordSaleScreen';
 import type { Side } from '../screens/report/noteFacts';
 import { PhotoViewerScreen } from '../screens/report/photos/PhotoViewerScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
+import { ShareCardScreen } from '../screens/share/ShareCardScreen';
 import { Stack } from './Stack';
 
 type NoteParams = { noteId: string };
@@ -29,5 +37,13 @@ export const reportScreens = (
       component={PhotoViewerScreen}
       options={{ animation: 'fade' }}
     />
+    <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+    <Stack.Screen name="EditNotes" component={EditNotesScreen} />
+    <Stack.Screen name="CorrectDetails" component={CorrectDetailsScreen} />
+    <Stack.Screen name="OwnValue" component={OwnValueScreen} />
+    <Stack.Screen name="RecordSale" component={RecordSaleScreen} />
+    <Stack.Screen name="Alternatives" component={AlternativesScreen} />
+    <Stack.Screen name="CatalogSearch" component={CatalogSearchScreen} />
+    <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
   </>
 );
