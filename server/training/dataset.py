@@ -15,7 +15,7 @@ from numpy.typing import NDArray
 
 from rosette.analysis.images import Pixels
 from rosette.analysis.reading.recognizer import Recognizer
-from training.fonts import find_fonts
+from training.fonts import Font, find_fonts
 from training.rendering import render_line
 from training.scripts import Script, load_scripts
 from training.texts import convert_to_label, generate_text, sample_inscription
@@ -59,7 +59,7 @@ def render_shard(shard: Shard) -> Iterator[tuple[Script, str, Pixels]]:
     is_catalog = shard.source == "catalog"
     scripts = [script for script in load_scripts() if script.languages or not is_catalog]
     for script in random.choices(scripts, [item.weight for item in scripts], k=LINES_PER_SHARD):
-        fonts = []
+        fonts: list[Font] = []
         while not fonts:
             text = (sample_inscription if is_catalog else generate_text)(script, random)
             fonts = find_fonts(script, text, is_held_out=shard.source == "held_out")

@@ -48,7 +48,7 @@ def _draw_glyphs(text: str, font_path: Path, has_shaping: bool, rng: Generator) 
     stretch = float(np.exp(rng.uniform(-0.45, 0.35)))
     width = max(8, round(glyphs.shape[1] * GLYPH_HEIGHT / glyphs.shape[0] * stretch))
     resized = cv2.resize(glyphs, (width, GLYPH_HEIGHT), interpolation=cv2.INTER_AREA)
-    return resized.astype(np.float32) / 255
+    return resized.astype(np.float32) / np.float32(255)
 
 
 def _add_margins(glyphs: Mask, rng: Generator) -> Mask:
