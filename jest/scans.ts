@@ -1,3 +1,6 @@
+import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
 import { createPendingScanStore } from '../src/services/scans/pendingScanStore';
 import type { PendingScan, ScanState } from '../src/services/scans/pendingScan';
 import { getPhotoPath, type ScanPhoto } from '../src/services/scans/scanPhoto';
@@ -75,4 +78,11 @@ export function acceptUploads({ server }: TestServices) {
       202,
       buildServerScan({ id: String(readForm(request).id) }),
     ]);
+}
+
+/** Sets the mocked AppState and notifies its subscribers. */
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener(state)));
 }

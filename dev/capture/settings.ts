@@ -24,7 +24,7 @@ declare global {
 
 const STORAGE_KEY = 'captureSettings';
 const DEFAULTS: CaptureSettings = {
-  subject: 'SUBJECT',
+  subject: 'euro',
   side: 'front',
   rotation: 0,
   cameraAccess: 'granted',

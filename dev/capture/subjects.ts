@@ -1,10 +1,10 @@
 /// <reference types="vite/types/importMeta.d.ts" />
 import type { Side } from '../../src/services/scans/scanPhoto';
 
-/** Image URLs by path; a file is named `<id>-<side>.jpg`. */
+/** Data URLs by path, so that the camera works offline. A file is named `<id>-<side>.jpg`. */
 const imageUrls = import.meta.glob<string>('../sampleNotes/*.jpg', {
   eager: true,
-  query: '?url',
+  query: '?inline',
   import: 'default',
 });
 

@@ -44,12 +44,9 @@ export function centerInRect(size: Size, rect: Rect): Rect {
   };
 }
 
-/** Returns the bounds of `content` when scaled to cover a view of `viewSize`, centered. */
-export function coverView(content: Size, viewSize: Size): Rect {
-  const scale = Math.max(
-    viewSize.width / content.width,
-    viewSize.height / content.height,
-  );
+/** Returns the bounds of `content` when scaled to cover a view of the given size, centered. */
+export function coverView(content: Size, { width, height }: Size): Rect {
+  const scale = Math.max(width / content.width, height / content.height);
   const size = { width: content.width * scale, height: content.height * scale };
-  return centerInRect(size, { x: 0, y: 0, ...viewSize });
+  return centerInRect(size, { x: 0, y: 0, width, height });
 }

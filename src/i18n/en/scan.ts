@@ -127,6 +127,7 @@ export const scan = {
     enterManually: 'Enter it myself',
     discard: 'Discard',
     discardScan: 'Discard scan',
+    discardConfirm: 'Discard photos',
     discardTitle: 'Discard this scan?',
     discardMessage: 'Its photos will be deleted. This can’t be undone.',
     ready_one: 'Your report is ready',

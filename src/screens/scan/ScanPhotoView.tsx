@@ -24,6 +24,7 @@ export function ScanPhotoView({ photo }: { photo: ScanPhoto }) {
 
   const { x, y, w, h } = photo.guideFrame ?? WHOLE_PHOTO;
   const cropStyle = {
+    position: 'absolute',
     left: `${(-100 * x) / w}%`,
     top: `${(-100 * y) / h}%`,
     width: `${100 / w}%`,
@@ -34,7 +35,7 @@ export function ScanPhotoView({ photo }: { photo: ScanPhoto }) {
       {uri !== null && (
         <Image
           source={{ uri }}
-          resizeMode="cover"
+          resizeMode={photo.guideFrame ? 'cover' : 'contain'}
           fadeDuration={0}
           style={cropStyle}
         />

@@ -1,4 +1,9 @@
-import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  type PropsWithChildren,
+} from 'react';
 
 import { createScanQueue } from '../../services/scans/scanQueue';
 import { useServices } from '../../services/ServicesContext';
@@ -18,12 +23,15 @@ export function ScanQueueProvider({ children }: PropsWithChildren) {
   const isAppInForeground = useIsAppInForeground();
   const scansLeft = useGetAccountQuery().data?.usage.scansLeft ?? 0;
   const queue = useMemo(() => createScanQueue(services), [services]);
-  const presentResult = useScanResults(queue);
+  const results = useScanResults(queue);
+  const presentResult = useEffectEvent(results.presentResult);
+  const presentQuotaExceeded = useEffectEvent(results.presentQuotaExceeded);
 
   useEffect(() => {
     if (sessionToken !== undefined) {
       return queue.start(sessionToken, {
-        onScanFinished: presentResult,
+        onScanFinished: scan => presentResult(scan),
+        onQuotaExceeded: () => presentQuotaExceeded(),
         onServerDataChanged(noteId) {
           const noteTags =
             noteId === null
@@ -33,7 +41,7 @@ export function ScanQueueProvider({ children }: PropsWithChildren) {
         },
       });
     }
-  }, [queue, sessionToken, presentResult, dispatch]);
+  }, [queue, sessionToken, dispatch]);
 
   useEffect(
     () => queue.setInForeground(isAppInForeground),

@@ -28,8 +28,8 @@ export function SideSlot({
 }: Props) {
   const { t } = useTranslation();
   const filledClasses = isSelected
-    ? 'border-2 border-primary'
-    : 'border-2 border-transparent';
+    ? 'border-2 border-primary bg-inset'
+    : 'border-2 border-transparent bg-inset';
   return (
     <View className="flex-1">
       <Pressable
@@ -56,7 +56,7 @@ export function SideSlot({
           />
         </View>
       )}
-      <View className="min-h-11 flex-row flex-wrap items-center gap-x-1 px-0.5">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-1 px-0.5">
         {photo && <Icon name="check-circle" size={16} color="success" />}
         <Text variant="small" color="secondary" className="grow">
           {t(`scan.sides.${side}.name`)}

@@ -104,6 +104,7 @@ export function Viewfinder({
 
   return (
     <View
+      testID="viewfinder"
       className="absolute inset-0"
       onLayout={event => setPreviewSize(event.nativeEvent.layout)}
     >

@@ -2,14 +2,14 @@ import {
   NavigationContainerRefContext,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import { useCallback, useContext, useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RootRoutes, TabRoutes } from '../../navigation/types';
 import type { PendingScan } from '../../services/scans/pendingScan';
 import type { ScanQueue } from '../../services/scans/scanQueue';
 import { useServices } from '../../services/ServicesContext';
-import { useAppStore } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectPreferences } from '../../store/preferencesSlice';
 import {
   createScanNotification,
@@ -17,6 +17,7 @@ import {
   getReportNotificationId,
 } from './scanNotifications';
 import { isAppInForeground } from './useIsAppInForeground';
+import { useShowDailyLimit } from './useShowDailyLimit';
 
 /** After this long the user may be doing something else, and a report must not open over it. */
 export const AUTO_OPEN_TIMEOUT_MS = 20_000;
@@ -24,13 +25,14 @@ export const AUTO_OPEN_TIMEOUT_MS = 20_000;
 type RootNavigation = NavigationContainerRef<RootRoutes & TabRoutes>;
 
 /**
- * Opens a report when its notification is pressed, and returns the function
- * that presents a finished scan: at once to a waiting user, else by notification.
+ * Opens a report when its notification is pressed, and returns the functions that
+ * present the queue's outcomes: at once to a user waiting on the Album, else by notification.
  */
-export function useScanResults(queue: ScanQueue): (scan: PendingScan) => void {
+export function useScanResults(queue: ScanQueue) {
   const { t } = useTranslation();
   const { notifications, crashReports } = useServices();
-  const store = useAppStore();
+  const { areNotificationsEnabled } = useAppSelector(selectPreferences);
+  const showDailyLimit = useShowDailyLimit();
   const navigation = useContext(
     NavigationContainerRefContext,
   ) as unknown as RootNavigation;
@@ -65,38 +67,41 @@ export function useScanResults(queue: ScanQueue): (scan: PendingScan) => void {
     [navigation, queue, notifications, crashReports],
   );
 
-  return useCallback(
-    scan => {
-      const isAlbumVisible =
-        isAppInForeground() && navigation.getCurrentRoute()?.name === 'Album';
-      const isRecent =
-        Date.now() - Date.parse(scan.createdAt) < AUTO_OPEN_TIMEOUT_MS;
-      const isLatest = queue.getScans().at(-1)?.id === scan.id;
+  function isAlbumVisible(): boolean {
+    return (
+      isAppInForeground() && navigation.getCurrentRoute()?.name === 'Album'
+    );
+  }
 
-      if (
-        scan.state.status === 'done' &&
-        isAlbumVisible &&
-        isRecent &&
-        isLatest
-      ) {
-        navigation.navigate('Report', { noteId: scan.state.noteId });
-        return;
-      }
-      const notification = createScanNotification(scan, t);
-      const isFailureVisible = scan.state.status === 'failed' && isAlbumVisible;
-      if (
-        notification &&
-        !isFailureVisible &&
-        selectPreferences(store.getState()).areNotificationsEnabled
-      ) {
-        notifications
-          .isPermitted()
-          .then(isPermitted =>
-            isPermitted ? notifications.show(notification) : undefined,
-          )
-          .catch(crashReports.reportError);
+  async function notify(scan: PendingScan) {
+    const notification = createScanNotification(scan, t);
+    if (
+      notification &&
+      areNotificationsEnabled &&
+      (await notifications.isPermitted())
+    ) {
+      await notifications.show(notification);
+    }
+  }
+
+  return {
+    presentResult(scan: PendingScan) {
+      const { id, state, createdAt } = scan;
+      const isRecent =
+        Date.now() - Date.parse(createdAt) < AUTO_OPEN_TIMEOUT_MS;
+      const isLatest = queue.getScans().at(-1)?.id === id;
+
+      if (state.status === 'done' && isAlbumVisible() && isRecent && isLatest) {
+        navigation.navigate('Report', { noteId: state.noteId });
+      } else if (state.status === 'done' || !isAlbumVisible()) {
+        notify(scan).catch(crashReports.reportError);
       }
     },
-    [navigation, queue, notifications, crashReports, store, t],
-  );
+
+    presentQuotaExceeded() {
+      if (isAlbumVisible()) {
+        showDailyLimit();
+      }
+    },
+  };
 }

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '../../components/Dialog';
 import type { ScanParams } from '../../navigation/scanRoutes';
 import {
   isAwaitingUpload,
@@ -9,8 +7,8 @@ import {
 } from '../../services/scans/pendingScan';
 import { useGetAccountQuery } from '../../store/accountApi';
 import type { Schemas } from '../../types';
-import { formatTime } from '../../utils/dates';
 import { usePendingScans } from './ScanQueueContext';
+import { useShowDailyLimit } from './useShowDailyLimit';
 
 /** Subtracts the scans that the server has not yet counted. `usage` may be cached from before the reset. */
 export function countScansLeft(
@@ -33,34 +31,18 @@ export function useScansLeft(): number | null {
   return account ? countScansLeft(account.usage, scans, Date.now()) : null;
 }
 
-/** Returns a function that opens the Scan screen or, at the daily limit, the Paywall or the reset time. */
+/** Returns a function that opens the Scan screen or, at the daily limit, explains the limit. */
 export function useStartScan(): (params?: ScanParams) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const showDialog = useDialog();
+  const showDailyLimit = useShowDailyLimit();
   const { data: account } = useGetAccountQuery();
   const { scans } = usePendingScans();
 
   return params => {
-    if (
-      account === undefined ||
-      countScansLeft(account.usage, scans, Date.now()) > 0
-    ) {
-      navigation.navigate('Scan', params);
-    } else if (account.entitlement.isPremium) {
-      const { dailyLimit, resetsAt } = account.usage;
-      showDialog({
-        icon: 'schedule',
-        title: t('scan.limit.title'),
-        message: t('scan.limit.message', {
-          limit: dailyLimit,
-          time: formatTime(resetsAt),
-        }),
-        confirmLabel: t('common.ok'),
-        cancelLabel: null,
-      });
+    if (account && countScansLeft(account.usage, scans, Date.now()) === 0) {
+      showDailyLimit();
     } else {
-      navigation.navigate('Paywall');
+      navigation.navigate('Scan', params);
     }
   };
 }

@@ -16,7 +16,11 @@ const ANALYZING = { status: 'analyzing' } as const;
 const NOT_BANKNOTE = { status: 'failed', errorCode: 'not_banknote' } as const;
 
 let services: TestServices;
-const listener = { onServerDataChanged: jest.fn(), onScanFinished: jest.fn() };
+const listener = {
+  onServerDataChanged: jest.fn(),
+  onScanFinished: jest.fn(),
+  onQuotaExceeded: jest.fn(),
+};
 
 function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);

@@ -20,6 +20,8 @@ export interface ScanQueueListener {
   onServerDataChanged(noteId: string | null): void;
   /** Called once each time that a scan's analysis ends, with its state `done` or `failed`. */
   onScanFinished(scan: PendingScan): void;
+  /** The server refused an upload, which now awaits the daily reset. */
+  onQuotaExceeded(): void;
 }
 
 export type ScanQueue = ReturnType<typeof createScanQueue>;
@@ -34,7 +36,10 @@ export function createScanQueue(services: Services) {
   const uploader = createScanUploader({
     store,
     requests,
-    onQuotaExceeded: () => listener?.onServerDataChanged(null),
+    onQuotaExceeded() {
+      listener?.onServerDataChanged(null);
+      listener?.onQuotaExceeded();
+    },
     onAccepted(scan, serverScan) {
       if (scan.noteId === null) {
         applyServerScan(serverScan);

@@ -4,6 +4,9 @@ import type { PendingScanStore } from './pendingScanStore';
 import { getStateAfterUploadError } from './retryPolicy';
 import type { ScanRequests, ServerScan } from './scanRequests';
 
+/** A longer timer would drift from the wall clock while the device sleeps. */
+const MAX_TIMER_MS = 60_000;
+
 interface Dependencies {
   store: PendingScanStore;
   requests: ScanRequests;
@@ -89,7 +92,10 @@ export function createScanUploader({
         schedule();
       });
     } else if (nextDueTimeMs !== Infinity) {
-      timer = setTimeout(schedule, nextDueTimeMs - Date.now());
+      timer = setTimeout(
+        schedule,
+        Math.min(nextDueTimeMs - Date.now(), MAX_TIMER_MS),
+      );
     }
   }
 

@@ -11,6 +11,7 @@ import {
 } from '../../../services/scans/pendingScan';
 import { useScanQueue } from '../ScanQueueContext';
 import { useStartScan } from '../useStartScan';
+import { useDiscardScan } from './useDiscardScan';
 
 type Action = 'retry' | 'retake' | 'findInCatalog' | 'enterManually';
 
@@ -35,6 +36,7 @@ export function FailureAdvice({
   const navigation = useNavigation();
   const queue = useScanQueue();
   const startScan = useStartScan();
+  const discardScan = useDiscardScan();
   const { id: scanId, noteId } = scan;
 
   const handlers: Record<Action, () => void> = {
@@ -64,6 +66,14 @@ export function FailureAdvice({
             onPress={handlers[action]}
           />
         ))}
+        <Button
+          label={t('scan.pending.discard')}
+          accessibilityLabel={t('scan.pending.discardScan')}
+          variant="text"
+          isCompact
+          className="grow basis-[45%]"
+          onPress={() => discardScan(scanId)}
+        />
       </View>
     </>
   );

@@ -11,6 +11,7 @@ import type { PendingScan } from '../../../services/scans/pendingScan';
 import { selectIsOnline } from '../../../store/connectionSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { formatTime } from '../../../utils/dates';
+import { NOTE_ASPECT_RATIO } from '../guideFrameGeometry';
 import { ScanPhotoView } from '../ScanPhotoView';
 import { FailureAdvice } from './FailureAdvice';
 import { ScanningSweep } from './ScanningSweep';
@@ -92,8 +93,8 @@ export function PendingScanRow({ scan }: { scan: PendingScan }) {
   const { state } = scan;
   const { title, ...chipProps } = describeStatus(scan, isOnline, t);
   const photo = scan.front ?? scan.back;
-  const canDiscard =
-    state.status !== 'uploading' && state.status !== 'analyzing';
+  const isWaiting =
+    state.status === 'queued' || state.status === 'awaitingQuota';
 
   return (
     <View testID="pending-scan" className="gap-2.5 p-3">
@@ -120,7 +121,7 @@ export function PendingScanRow({ scan }: { scan: PendingScan }) {
             )}
           </View>
         </View>
-        {canDiscard && (
+        {isWaiting && (
           <IconButton
             icon="delete-outline"
             color="secondary"
@@ -137,4 +138,6 @@ export function PendingScanRow({ scan }: { scan: PendingScan }) {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 84, height: 42 } });
+const styles = StyleSheet.create({
+  thumbnail: { width: 84, height: 84 / NOTE_ASPECT_RATIO },
+});

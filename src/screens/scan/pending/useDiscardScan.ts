@@ -14,7 +14,7 @@ export function useDiscardScan(): (scanId: string) => Promise<void> {
       icon: 'delete-outline',
       title: t('scan.pending.discardTitle'),
       message: t('scan.pending.discardMessage'),
-      confirmLabel: t('scan.pending.discard'),
+      confirmLabel: t('scan.pending.discardConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
