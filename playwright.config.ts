@@ -48,6 +48,11 @@ export default defineConfig({
       testMatch: '*.screens.ts',
       use: { deviceScaleFactor: 2 },
     },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+    },
   ],
   webServer: PREVIEW_URL
     ? undefined
