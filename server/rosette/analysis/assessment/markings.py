@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable, Sequence
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 import msgspec
@@ -120,6 +120,7 @@ def _list_texts(lines: Sequence[TextLine], min_confidence: float) -> list[str]:
     return [text for text in texts if text]
 
 
+@lru_cache(maxsize=2048)
 def _compact(text: str) -> str:
     """Return the letters and digits of `text` in upper case, without accents."""
     return re.sub(r"[\W_]", "", unicodedata.normalize("NFKD", text)).upper()
