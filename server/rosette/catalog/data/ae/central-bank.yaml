@@ -4,8 +4,8 @@ country: United Arab Emirates
 country_code: AE
 region: Asia
 years: [1973, null]
-printed_names: [UNITED ARAB EMIRATES CENTRAL BANK, CENTRAL BANK OF THE U.A.E., UNITED ARAB EMIRATES CURRENCY BOARD, مصرف الإمارات العربية
-    المتحدة المركزي]
+printed_names: [UNITED ARAB EMIRATES CENTRAL BANK, CENTRAL BANK OF THE U.A.E., UNITED ARAB EMIRATES CURRENCY BOARD, مصرف الإمارات
+      العربية المتحدة المركزي, CENTRAL BANK OF THE UNITED ARAB EMIRATES]
 languages: [ar, en]
 currencies:
   aed: {code: AED, unit: Dirham, plural: Dirhams, printed: [DIRHAMS, DIRHAM, درهم, دراهم, درهماً]}
@@ -20,11 +20,13 @@ series:
     tender: current
     material: cotton
     rarity: common
-    front: {text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون]}
-    back: {text: [UNITED ARAB EMIRATES CENTRAL BANK]}
-    serial: {masks: ['#########'], copies: 2}
+    front: {text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون], name_at: [top], numerals: [
+            top-right, bottom-left, bottom-right]}
+    back: {text: [UNITED ARAB EMIRATES CENTRAL BANK], name_at: [top], numerals: [top-left, top-right, bottom-right], words_at: [
+            bottom]}
+    serial: {masks: ['#########'], copies: 2, regions: [left, bottom-right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a falcon's head.}
+      - {id: watermark, side: front, at: [0.17, 0.45], check: Hold the note up to a light. The watermark shows a falcon's head.}
       - {id: security-thread}
       - {id: raised-print}
       - {id: see-through-register}
@@ -40,8 +42,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: The Central Souk in Sharjah, colors: [brown, orange]}
         back: {subject: A bay and mosque at Khor Fakkan}
-        history: The barrel-vaulted Blue Souk, with its wind towers, opened in the late 1970s. Travelers changing planes in Dubai make
-          this one of the most scattered notes in the world.
+        history: The barrel-vaulted Blue Souk, with its wind towers, opened in the late 1970s. Travelers changing planes in Dubai
+          make this one of the most scattered notes in the world.
       - id: ae-paper-10
         value: 10
         words: [Ten Dirhams, عشرة دراهم]
@@ -49,8 +51,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: A khanjar dagger, colors: [green]}
         back: {subject: A farm with date palms}
-        history: The curved silver khanjar is worn on ceremonial occasions in southeastern Arabia. The irrigated farm reflects Sheikh
-          Zayed's ambition to turn the desert green.
+        history: The curved silver khanjar is worn on ceremonial occasions in southeastern Arabia. The irrigated farm reflects
+          Sheikh Zayed's ambition to turn the desert green.
       - id: ae-paper-20
         value: 20
         words: [Twenty Dirhams, عشرون درهماً]
@@ -59,8 +61,8 @@ series:
         estimates: {UNC: 9}
         front: {subject: The Dubai Creek Golf and Yacht Club, colors: [blue, teal]}
         back: {subject: A dhow under sail}
-        history: The clubhouse roof imitates the sails of a dhow like the one on the back. The twenty was added in 1997, and is among
-          the very few notes to picture a golf club.
+        history: The clubhouse roof imitates the sails of a dhow like the one on the back. The twenty was added in 1997, and is
+          among the very few notes to picture a golf club.
       - id: ae-paper-50
         value: 50
         words: [Fifty Dirhams, خمسون درهماً]
@@ -68,8 +70,8 @@ series:
         estimates: {UNC: 20}
         front: {subject: An Arabian oryx, colors: [purple, brown]}
         back: {subject: Al Jahili Fort in Al Ain}
-        history: The oryx died out in the wild in 1972 and was restored from captive herds, including Abu Dhabi's. The mud-brick fort
-          was built in the 1890s to guard the oasis.
+        history: The oryx died out in the wild in 1972 and was restored from captive herds, including Abu Dhabi's. The mud-brick
+          fort was built in the 1890s to guard the oasis.
       - id: ae-paper-100
         value: 100
         words: [One Hundred Dirhams, مائة درهم]
@@ -77,8 +79,8 @@ series:
         estimates: {UNC: 37}
         front: {subject: Al Fahidi Fort in Dubai, colors: [red, pink]}
         back: {subject: The Dubai World Trade Centre}
-        history: The fort is the oldest building in Dubai, and the trade center of 1979 was its first skyscraper. Early dates without
-          foil are the ones that bring a premium.
+        history: The fort is the oldest building in Dubai, and the trade center of 1979 was its first skyscraper. Early dates
+          without foil are the ones that bring a premium.
   - id: ae-polymer
     name: Polymer series
     years: [2021, null]
@@ -87,10 +89,14 @@ series:
     printer: oumolat
     material: polymer
     rarity: common
-    front: {text: [مصرف الإمارات العربية المتحدة المركزي]}
-    back: {text: [CENTRAL BANK OF THE U.A.E.]}
+    front: {text: [مصرف الإمارات العربية المتحدة المركزي], numerals: [top-left, bottom-right], name_at: [top, top-right], words_at: [
+        bottom]}
+    back: {text: [CENTRAL BANK OF THE UNITED ARAB EMIRATES], numerals: [bottom-left, top-right], name_at: [top-left, top],
+        words_at: [bottom]}
+    serial: {masks: ['#########'], copies: 2, regions: [left, top-right]}
     features:
-      - {id: clear-window}
+      - {id: clear-window, side: front, at: [0.88, 0.55], check: 'Look through the window. It holds a portrait of Sheikh Zayed, and
+          you feel no seam at its edge.'}
       - {id: raised-print}
       - {id: tactile-marks}
       - {id: microprint}
@@ -102,31 +108,28 @@ series:
       - id: ae-polymer-5
         value: 5
         words: [Five Dirhams, خمسة دراهم]
-        pick: '36'
         years: [2022, null]
         size: [143, 66]
         estimates: {UNC: 3}
         front: {subject: Ajman Fort, colors: [brown, orange]}
         back: {subject: Dhayah Fort in Ras Al Khaimah}
-        history: Two of the smaller emirates are represented by their forts. Hilltop Dhayah was the last stronghold to fall to a British
-          expedition against the coast in 1819.
+        history: Two of the smaller emirates are represented by their forts. Hilltop Dhayah was the last stronghold to fall to a
+          British expedition against the coast in 1819.
       - id: ae-polymer-10
         value: 10
         words: [Ten Dirhams, عشرة دراهم]
-        pick: '37'
         years: [2022, null]
         size: [147, 66]
         estimates: {UNC: 5}
         front: {subject: The Sheikh Zayed Grand Mosque, colors: [green]}
         back: {subject: The Khor Fakkan amphitheater}
-        history: Abu Dhabi's white marble mosque, with its 82 domes, is the country's largest. The Roman-style theater on the east coast
-          had opened only in 2020.
+        history: Abu Dhabi's white marble mosque, with its 82 domes, is the country's largest. The Roman-style theater on the east
+          coast had opened only in 2020.
       - id: ae-polymer-50
         value: 50
         words: [Fifty Dirhams, خمسون درهماً]
-        pick: '35'
         estimates: {UNC: 20}
         front: {subject: Sheikh Zayed and the founding rulers, colors: [purple, blue]}
         back: {subject: 'Sheikh Zayed signing the union, and the Etihad Museum'}
-        history: The country's first polymer note shows the rulers beneath the new flag in 1971. It was issued for the golden jubilee,
-          with a value to match the occasion.
+        history: The country's first polymer note shows the rulers beneath the new flag in 1971. It was issued for the golden
+          jubilee, with a value to match the occasion.

@@ -20,9 +20,9 @@ series:
     tender: current
     material: cotton
     rarity: common
-    front: {text: [د افغانستان بانک]}
-    back: {text: [Da Afghanistan Bank]}
-    serial: {masks: ['#######'], copies: 2}
+    front: {text: [د افغانستان بانک], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
+    back: {text: [Da Afghanistan Bank], numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [top]}
+    serial: {masks: ['#######'], copies: 2, side: back, regions: [top-left, bottom-right]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -42,8 +42,8 @@ series:
         estimates: {UNC: 0.8}
         front: {subject: The bank's seal, colors: [pink, purple]}
         back: {subject: The Blue Mosque at Mazar-i-Sharif}
-        history: Many Afghans believe that the shrine holds the tomb of Ali, the Prophet's son-in-law. A coin replaced this note in
-          2005, and the remaining stock went to collectors.
+        history: Many Afghans believe that the shrine holds the tomb of Ali, the Prophet's son-in-law. A coin replaced this note
+          in 2005, and the remaining stock went to collectors.
       - id: af-2002-2
         value: 2
         words: [Two Afghanis]
@@ -54,8 +54,8 @@ series:
         estimates: {UNC: 0.8}
         front: {subject: The bank's seal, colors: [blue, gray]}
         back: {subject: The victory arch at Paghman}
-        history: King Amanullah built the arch in European style to celebrate independence from Britain in 1919. The note had a short
-          life before a coin took its place.
+        history: King Amanullah built the arch in European style to celebrate independence from Britain in 1919. The note had a
+          short life before a coin took its place.
       - id: af-2002-5
         value: 5
         words: [Five Afghanis]
@@ -76,8 +76,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: The tomb of Ahmad Shah Durrani in Kandahar, colors: [green, olive, brown]}
         back: {subject: The victory arch at Paghman}
-        history: Ahmad Shah was chosen king by a tribal council in 1747 and is regarded as the founder of the country. This is the smallest
-          note still in daily use.
+        history: Ahmad Shah was chosen king by a tribal council in 1747 and is regarded as the founder of the country. This is the
+          smallest note still in daily use.
       - id: af-2002-20
         value: 20
         words: [Twenty Afghanis]
@@ -86,8 +86,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: A domed tomb, colors: [brown, orange]}
         back: {subject: The presidential palace in Kabul}
-        history: The palace, called the Arg, has been the seat of nearly every Afghan ruler since the 1880s, and few left it peacefully.
-          Circulated examples are usually badly worn.
+        history: The palace, called the Arg, has been the seat of nearly every Afghan ruler since the 1880s, and few left it
+          peacefully. Circulated examples are usually badly worn.
       - id: af-2002-50
         value: 50
         words: [Fifty Afghanis]
@@ -96,8 +96,8 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: The Shah-Do Shamshira Mosque in Kabul, colors: [brown, green]}
         back: {subject: The Salang Pass}
-        history: The yellow mosque beside the Kabul River looks more like an Italian villa. The Salang road and tunnel, built by the
-          Soviet Union, cross the Hindu Kush.
+        history: The yellow mosque beside the Kabul River looks more like an Italian villa. The Salang road and tunnel, built by
+          the Soviet Union, cross the Hindu Kush.
       - id: af-2002-100
         value: 100
         words: [One Hundred Afghanis]
@@ -108,8 +108,8 @@ series:
         back: {subject: The arch of Qala-e-Bost}
         features:
           - {id: raised-print}
-        history: The blue-domed mosque is the largest in old Kabul. The eleventh-century arch stands in Helmand, where the Ghaznavid
-          sultans had their winter capital.
+        history: The blue-domed mosque is the largest in old Kabul. The eleventh-century arch stands in Helmand, where the
+          Ghaznavid sultans had their winter capital.
       - id: af-2002-500
         value: 500
         words: [Five Hundred Afghanis]
@@ -120,8 +120,8 @@ series:
         back: {subject: The control tower of Kandahar airport}
         features:
           - {id: raised-print}
-        history: Herat's mosque was founded in 1200 and is covered in tile. The airport was built with American aid around 1960, and
-          became a huge military base forty years later.
+        history: Herat's mosque was founded in 1200 and is covered in tile. The airport was built with American aid around 1960,
+          and became a huge military base forty years later.
       - id: af-2002-1000
         value: 1000
         words: [One Thousand Afghanis]
@@ -132,8 +132,8 @@ series:
         back: {subject: The tomb of Ahmad Shah Durrani}
         features:
           - {id: raised-print}
-        history: The highest value balances the great shrine of the north with the royal tomb of the south. Foil and color-shifting
-          features were added in later printings against forgery.
+        history: The highest value balances the great shrine of the north with the royal tomb of the south. Foil and
+          color-shifting features were added in later printings against forgery.
   - id: af-1979
     name: 1979 to 1993 issues
     currency: afa
@@ -142,8 +142,9 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [د افغانستان بانک]}
-    back: {text: [DA AFGHANISTAN BANK]}
+    front: {text: [د افغانستان بانک], numerals: [top-left, top-right, bottom-right]}
+    back: {text: [DA AFGHANISTAN BANK], name_at: [top], numerals: [top-left, top-right, bottom-right]}
+    serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
     features:
       - {id: guilloche}
       - {id: underprint}
@@ -161,8 +162,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The bank's seal, colors: [green, blue]}
         back: {subject: A mountain road}
-        history: Roads through the gorges were the country's proudest modern works, and soon became the scene of ambushes on Soviet
-          convoys. The note is dated 1358 in the Afghan calendar.
+        history: Roads through the gorges were the country's proudest modern works, and soon became the scene of ambushes on
+          Soviet convoys. The note is dated 1358 in the Afghan calendar.
       - id: af-1979-20
         value: 20
         words: [20 AFGHANIS]
@@ -171,8 +172,8 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The bank's seal, colors: [purple, brown]}
         back: {subject: A lake and mountains}
-        history: The peaceful mountain view recalls the Afghanistan that travelers on the overland trail knew until 1979. Inflation
-          put the note out of use within a few years.
+        history: The peaceful mountain view recalls the Afghanistan that travelers on the overland trail knew until 1979.
+          Inflation put the note out of use within a few years.
       - id: af-1979-50
         value: 50
         words: [50 AFGHANIS]
@@ -181,8 +182,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The bank's seal, colors: [teal, green]}
         back: {subject: The Darul Aman Palace}
-        history: King Amanullah built the palace in the 1920s for a parliament that never sat there. It was shelled to a ruin in the
-          1990s and restored in 2019.
+        history: King Amanullah built the palace in the 1920s for a parliament that never sat there. It was shelled to a ruin in
+          the 1990s and restored in 2019.
       - id: af-1979-100
         value: 100
         words: [100 AFGHANIS]
@@ -192,18 +193,18 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: A farmer in a wheat field, colors: [red, pink]}
         back: {subject: A hydroelectric dam}
-        history: The turbaned farmer represents the peasants whom the communists' land reform was meant to win over, and largely drove
-          to revolt. Later dates are very common.
+        history: The turbaned farmer represents the peasants whom the communists' land reform was meant to win over, and largely
+          drove to revolt. Later dates are very common.
       - id: af-1979-500
         value: 500
         words: [500 AFGHANIS]
         pick: '60'
         years: [1979, 1991]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Horsemen playing buzkashi, colors: [red, green, brown]}
-        back: {subject: The Bala Hissar fortress}
-        history: In buzkashi, the national sport, riders fight for a goat's carcass. The lively scene makes this the most popular Afghan
-          note; an earlier printing in blue is scarcer.
+        front: {subject: Horsemen playing buzkashi, colors: [brown, green]}
+        back: {subject: The Bala Hissar fortress, colors: [green, olive]}
+        history: In buzkashi, the national sport, riders fight for a goat's carcass. The lively scene makes this the most popular
+          Afghan note; an earlier printing in blue is scarcer.
       - id: af-1979-1000
         value: 1000
         words: [1000 AFGHANIS]
@@ -213,25 +214,27 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The Blue Mosque at Mazar-i-Sharif, colors: [brown, purple]}
         back: {subject: The victory arch at Paghman}
-        history: Even an atheist government kept the country's holiest shrine on its highest note. By the mid-1990s it took a bundle
-          of these to buy a meal.
+        history: Even an atheist government kept the country's holiest shrine on its highest note. By the mid-1990s it took a
+          bundle of these to buy a meal.
       - id: af-1979-5000
         value: 5000
         words: [5000 AFGHANIS]
         pick: '62'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: The Pul-e Khishti Mosque in Kabul, colors: [purple, gray]}
-        back: {subject: The tomb of Ahmad Shah Durrani}
-        history: The mujahideen government added this value while its factions were shelling one another across Kabul. It was worth
-          five new afghanis in the reform of 2002.
+        front: {subject: The Pul-e Khishti Mosque in Kabul, colors: [purple, gray], numerals: [top-left, bottom-left, bottom-right]}
+        back: {subject: The tomb of Ahmad Shah Durrani, numerals: [top-left, left, bottom-right]}
+        serial: {masks: ['#######'], copies: 2, regions: [bottom-left, bottom]}
+        history: The mujahideen government added this value while its factions were shelling one another across Kabul. It was
+          worth five new afghanis in the reform of 2002.
       - id: af-1979-10000
         value: 10000
         words: [10000 AFGHANIS]
         pick: '63'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: The Great Mosque of Herat, colors: [teal, blue, green]}
-        back: {subject: The arch of Qala-e-Bost}
-        history: The highest note in Afghan history was the everyday money of the first Taliban period, worth about twenty US cents.
-          Soldiers arriving in 2001 took many home.
+        front: {subject: The Great Mosque of Herat, colors: [teal, blue, green], numerals: [top-left, bottom-left, bottom-right]}
+        back: {subject: The arch of Qala-e-Bost, numerals: [top-left, left, bottom-right]}
+        serial: {masks: ['#######'], copies: 2, regions: [bottom-left, bottom]}
+        history: The highest note in Afghan history was the everyday money of the first Taliban period, worth about twenty US
+          cents. Soldiers arriving in 2001 took many home.

@@ -20,12 +20,14 @@ series:
     printer: security-printing-bangladesh
     material: cotton
     rarity: common
-    back: {text: [BANGLADESH BANK]}
-    serial: {masks: ['#######'], copies: 2}
+    front: {numerals: [top-left, top-right, bottom-right], text: [BANGLADESH BANK], name_at: [left]}
+    back: {text: [BANGLADESH BANK], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
+    serial: {masks: ['#######'], copies: 2, regions: [[0.66, 0.2, 0.32, 0.16], bottom-left]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows Sheikh Mujibur Rahman.}
+      - {id: watermark, side: front, at: [0.84, 0.55], check: Hold the note up to a light. The watermark shows Sheikh Mujibur
+          Rahman's portrait.}
       - {id: electrotype}
-      - {id: security-thread}
+      - {id: security-thread, side: front, at: [0.1, 0.5]}
       - {id: microprint}
     history: >-
       From 2011 every Bangladeshi note carried Sheikh Mujibur Rahman, who led the country to independence and was assassinated in 1975,
@@ -37,11 +39,12 @@ series:
         words: [FIVE TAKA]
         pick: '53'
         years: [2011, 2015]
+        size: [110, 65]
         estimates: {UNC: 0.7}
         front: {subject: Sheikh Mujibur Rahman, colors: [brown, purple]}
         back: {subject: The Kusumba Mosque}
-        history: The stone-faced Kusumba Mosque in Naogaon dates from 1558. This was the last five taka note issued in the bank's name
-          before the value passed to the government.
+        history: The stone-faced Kusumba Mosque in Naogaon dates from 1558. This was the last five taka note issued in the bank's
+          name before the value passed to the government.
       - id: bd-mujib-10
         value: 10
         words: [TEN TAKA]
@@ -51,8 +54,8 @@ series:
         estimates: {UNC: 0.7}
         front: {subject: Sheikh Mujibur Rahman, colors: [pink, red]}
         back: {subject: The Baitul Mukarram mosque}
-        history: Baitul Mukarram in Dhaka, the national mosque, was built in the 1960s as a great cube that recalls the Kaaba. The note
-          is collected by year and governor's signature.
+        history: Baitul Mukarram in Dhaka, the national mosque, was built in the 1960s as a great cube that recalls the Kaaba. The
+          note is collected by year and governor's signature.
       - id: bd-mujib-20
         value: 20
         words: [TWENTY TAKA]
@@ -73,8 +76,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Sheikh Mujibur Rahman, colors: [pink, orange, brown]}
         back: {subject: Zainul Abedin's painting of plowing}
-        history: The back reproduces a work by Zainul Abedin, the father of Bangladeshi modern art. A first batch misspelled his name
-          and was recalled, which made it a collector's item.
+        history: The back reproduces a work by Zainul Abedin, the father of Bangladeshi modern art. A first batch misspelled his
+          name and was recalled, which made it a collector's item.
       - id: bd-mujib-100
         value: 100
         words: [ONE HUNDRED TAKA]
@@ -85,9 +88,9 @@ series:
         back: {subject: The Star Mosque in Dhaka}
         features:
           - {id: raised-print}
-          - {id: color-shift-ink}
-        history: The Star Mosque in Old Dhaka is covered with mosaic made of broken china. It has appeared on taka notes since the 1970s,
-          and gives collectors a theme of its own.
+          - {id: color-shift-ink, side: front, at: [0.87, 0.1]}
+        history: The Star Mosque in Old Dhaka is covered with mosaic made of broken china. It has appeared on taka notes since the
+          1970s, and gives collectors a theme of its own.
       - id: bd-mujib-500
         value: 500
         words: [FIVE HUNDRED TAKA]
@@ -98,9 +101,9 @@ series:
         back: {subject: Farming beside a river}
         features:
           - {id: raised-print}
-          - {id: color-shift-ink}
-        history: Fields and boats show the delta country where most Bangladeshis live and work. Heavy use in a humid climate means that
-          crisp examples usually come straight from a bank.
+          - {id: color-shift-ink, side: front, at: [0.87, 0.1]}
+        history: Fields and boats show the delta country where most Bangladeshis live and work. Heavy use in a humid climate means
+          that crisp examples usually come straight from a bank.
       - id: bd-mujib-1000
         value: 1000
         words: [ONE THOUSAND TAKA]
@@ -111,14 +114,13 @@ series:
         back: {subject: The National Parliament House}
         features:
           - {id: raised-print}
-          - {id: color-shift-ink}
+          - {id: color-shift-ink, side: front, at: [0.87, 0.1]}
         history: >-
           Louis Kahn's concrete parliament in Dhaka, finished in 1982, is a landmark of modern architecture. This is the country's highest
           value, and the one that forgers copy most.
       - id: bd-mujib-200
         value: 200
         words: [TWO HUNDRED TAKA]
-        pick: '67'
         years: [2020, 2024]
         size: [146, 63]
         estimates: {UNC: 4}
@@ -126,7 +128,7 @@ series:
         back: {subject: Sheikh Mujibur Rahman and river boats}
         features:
           - {id: raised-print}
-          - {id: color-shift-ink}
+          - {id: color-shift-ink, side: front, at: [0.87, 0.1]}
         history: >-
           The country's first 200 taka note appeared in March 2020 for the centenary of Mujib's birth. The first printing carries a
           centenary inscription and is the one that collectors prefer.
@@ -138,6 +140,7 @@ series:
     material: cotton
     rarity: common
     back: {text: [BANGLADESH BANK]}
+    serial: {masks: ['#######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a Bengal tiger's head.}
       - {id: security-thread}
@@ -153,8 +156,13 @@ series:
         pick: '25'
         years: [1981, 2009]
         estimates: {VF: 0.5, UNC: 1}
-        front: {subject: The mihrab of the Kusumba Mosque, colors: [brown]}
-        back: {subject: A riverside factory}
+        front: {subject: The mihrab of the Kusumba Mosque, colors: [brown], numerals: [top-left, top-right, bottom-left,
+                bottom-right]}
+        back: {subject: A riverside factory, numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [top], words_at: [
+            bottom-right]}
+        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
+        features:
+          - {id: watermark, side: front, at: [0.18, 0.55], check: Hold the note up to a light. The watermark shows a tiger's head.}
         history: >-
           The carved stone prayer niche belongs to a sixteenth-century mosque in Naogaon. The design ran for nearly thirty years, first
           undated and later with a year, and is very cheap.
@@ -165,10 +173,13 @@ series:
         years: [1982, 1996]
         calendar: none
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: The Atia Mosque in Tangail, colors: [purple, red]}
-        back: {subject: The spillway of the Kaptai Dam}
-        history: The terracotta Atia Mosque was built in 1609 and became famous through this note. Kaptai, in the Chittagong hills,
-          is the country's only large hydroelectric dam.
+        front: {subject: The Atia Mosque in Tangail, colors: [purple, red], numerals: [top-left, top-right, bottom-right]}
+        back: {subject: The spillway of the Kaptai Dam, numerals: [top, top-right, bottom-right], name_at: [bottom]}
+        serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
+        features:
+          - {id: watermark, side: front, at: [0.16, 0.5], check: Hold the note up to a light. The watermark shows a tiger's head.}
+        history: The terracotta Atia Mosque was built in 1609 and became famous through this note. Kaptai, in the Chittagong
+          hills, is the country's only large hydroelectric dam.
       - id: bd-monuments-10-2002
         value: 10
         words: [TEN TAKA]
@@ -177,8 +188,10 @@ series:
         calendar: gregorian
         printer: security-printing-bangladesh
         estimates: {VF: 0.5, UNC: 1}
-        front: {subject: The Baitul Mukarram mosque, colors: [pink, red]}
-        back: {subject: The National Parliament and the Martyrs' Memorial}
+        front: {subject: The Baitul Mukarram mosque, colors: [pink, red], numerals: [top-left, bottom-right]}
+        back: {subject: The National Parliament and the Martyrs' Memorial, numerals: [top-left, bottom-right], name_at: [top],
+            words_at: [bottom]}
+        serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
         history: >-
           This paper ten replaced an unpopular polymer note after a change of government, and put the national mosque where a portrait
           had been. Small changes of thread make several varieties.
@@ -188,10 +201,14 @@ series:
         pick: '27'
         years: [1979, 2011]
         estimates: {VF: 0.7, UNC: 2}
-        front: {subject: The Choto Sona Mosque, colors: [green]}
-        back: {subject: Workers washing jute}
-        history: The Small Golden Mosque at Gaur once had gilded domes. On the back men rinse jute, the golden fiber that was long the
-          country's chief export.
+        front: {subject: The Choto Sona Mosque, colors: [olive, green, yellow], numerals: [top-left, top-right, bottom-left,
+                bottom-right]}
+        back: {subject: Workers washing jute, numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [bottom]}
+        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
+        features:
+          - {id: watermark, side: front, at: [0.19, 0.53], check: Hold the note up to a light. The watermark shows a tiger's head.}
+        history: The Small Golden Mosque at Gaur once had gilded domes. On the back men rinse jute, the golden fiber that was long
+          the country's chief export.
       - id: bd-monuments-50
         value: 50
         words: [FIFTY TAKA]
@@ -213,8 +230,8 @@ series:
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: The Star Mosque in Dhaka, colors: [blue, purple, brown]}
         back: {subject: A gate of Lalbagh Fort}
-        history: The Mughal fort at Lalbagh was begun in 1678 and never finished. This large note served for two decades, and is collected
-          by the signatures of successive governors.
+        history: The Mughal fort at Lalbagh was begun in 1678 and never finished. This large note served for two decades, and is
+          collected by the signatures of successive governors.
       - id: bd-monuments-100-2001
         value: 100
         words: [ONE HUNDRED TAKA]
@@ -223,8 +240,9 @@ series:
         calendar: gregorian
         printer: security-printing-bangladesh
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: The National Martyrs' Memorial, colors: [blue]}
-        back: {subject: The Jamuna Bridge}
+        front: {subject: The National Martyrs' Memorial, colors: [blue], numerals: [top-left, bottom-left]}
+        back: {subject: The Jamuna Bridge, numerals: [top-left, bottom-right], name_at: [top-right], words_at: [bottom]}
+        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
         history: >-
           The bridge over the Jamuna, almost five kilometers long, joined the east and northwest of the country in 1998. Portrait and
           mosque versions of the front followed changes of government.
@@ -236,10 +254,12 @@ series:
         calendar: gregorian
         printer: security-printing-bangladesh
         estimates: {VF: 5, UNC: 12}
-        front: {subject: The Sat Gambuj Mosque and the Martyrs' Memorial, colors: [purple, blue]}
-        back: {subject: The Supreme Court in Dhaka}
-        history: The seven-domed mosque is a Mughal building of the seventeenth century in Dhaka. This was the highest value until 2008,
-          so few people could afford to keep one unused.
+        front: {subject: The National Martyrs' Memorial and the Sat Gambuj Mosque, colors: [purple, pink, orange], numerals: [
+                top-left, bottom-left, bottom-right]}
+        back: {subject: The Supreme Court in Dhaka, numerals: [top-right, bottom-left], name_at: [bottom]}
+        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
+        history: The seven-domed mosque is a Mughal building of the seventeenth century in Dhaka. This was the highest value until
+          2008, so few people could afford to keep one unused.
       - id: bd-monuments-1000
         value: 1000
         words: [ONE THOUSAND TAKA]
@@ -279,8 +299,8 @@ series:
         estimates: {VF: 1, UNC: 3}
         front: {subject: Sheikh Mujibur Rahman and the Baitul Mukarram mosque, colors: [pink, brown]}
         back: {subject: The National Parliament}
-        history: Bangladesh's one trial of polymer was printed in Australia. The public disliked it and no more were ordered, so it
-          is needed for every collection of plastic notes.
+        history: Bangladesh's one trial of polymer was printed in Australia. The public disliked it and no more were ordered, so
+          it is needed for every collection of plastic notes.
   - id: bd-commemorative
     name: Commemorative notes
     years: [2011, 2018]
@@ -308,8 +328,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: Sheikh Mujibur Rahman and the Martyrs' Memorial, colors: [red, orange, green]}
         back: {subject: Armed freedom fighters}
-        history: Forty taka stands for forty years since the victory of 16 December 1971. The back shows guerrillas of the Mukti Bahini,
-          the force that fought the Pakistani army.
+        history: Forty taka stands for forty years since the victory of 16 December 1971. The back shows guerrillas of the Mukti
+          Bahini, the force that fought the Pakistani army.
       - id: bd-commemorative-60
         value: 60
         words: [SIXTY TAKA]
@@ -319,8 +339,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: The Shaheed Minar, colors: [orange, brown]}
         back: {subject: Five martyrs of the language movement}
-        history: Sixty years after police fired on marchers for the Bengali language on 21 February 1952, this note pictured the dead.
-          The date is now International Mother Language Day.
+        history: Sixty years after police fired on marchers for the Bengali language on 21 February 1952, this note pictured the
+          dead. The date is now International Mother Language Day.
       - id: bd-commemorative-25
         value: 25
         words: [TWENTY FIVE TAKA]

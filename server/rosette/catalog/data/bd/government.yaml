@@ -19,6 +19,7 @@ series:
     tender: current
     material: paper
     rarity: common
+    serial: {masks: ['#######'], copies: 1}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -38,8 +39,8 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: The national emblem, colors: [purple, orange]}
         back: {subject: Three spotted deer}
-        history: The chital deer of the Sundarbans mangroves gave this note its nickname, the deer taka. A coin replaced it, and Bangladeshis
-          now keep it out of nostalgia.
+        history: The chital deer of the Sundarbans mangroves gave this note its nickname, the deer taka. A coin replaced it, and
+          Bangladeshis now keep it out of nostalgia.
       - id: bd-government-2
         value: 2
         words: [TWO TAKA]
@@ -48,8 +49,11 @@ series:
         printer: security-printing-bangladesh
         size: [100, 60]
         estimates: {VF: 0.3, UNC: 1}
-        front: {subject: The Shaheed Minar, colors: [orange, pink, green]}
-        back: {subject: A magpie-robin on a branch}
+        front: {subject: The Shaheed Minar, colors: [orange, pink, green], numerals: [top-right, bottom-left]}
+        back: {subject: A magpie-robin on a branch, numerals: [top-left, bottom-right]}
+        serial: {masks: ['#######'], copies: 1, regions: [top-right]}
+        features:
+          - {id: watermark, side: front, at: [0.18, 0.52], check: Hold the note up to a light. The watermark shows a tiger's head.}
         history: >-
           The doel, or magpie-robin, is the national bird, and the monument honors the language martyrs of 1952. Its delicate design
           has made this the best-known Bangladeshi note abroad.
@@ -62,8 +66,9 @@ series:
         printer: security-printing-bangladesh
         size: [100, 60]
         estimates: {UNC: 0.5}
-        front: {subject: Sheikh Mujibur Rahman, colors: [olive, yellow, green]}
-        back: {subject: The Shaheed Minar}
+        front: {subject: Sheikh Mujibur Rahman, colors: [olive, yellow, green], numerals: [top-right, bottom-right]}
+        back: {subject: The Shaheed Minar, numerals: [top-right, bottom-left], colors: [green, orange]}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.56, 0.28, 0.38, 0.14]]}
         history: >-
           The founder's portrait pushed the language memorial to the back and displaced the much-loved bird. Collectors follow the note
           by year and by finance secretary's signature.
@@ -77,5 +82,5 @@ series:
         estimates: {UNC: 0.6}
         front: {subject: Sheikh Mujibur Rahman, colors: [gray, brown]}
         back: {subject: The Kusumba Mosque}
-        history: In 2016 the five taka became a government note, with a new title and signer but the same sixteenth-century mosque.
-          It pairs naturally with the bank's earlier version.
+        history: In 2016 the five taka became a government note, with a new title and signer but the same sixteenth-century
+          mosque. It pairs naturally with the bank's earlier version.

@@ -20,12 +20,12 @@ series:
     material: cotton
     size: [154, 74]
     rarity: common
-    front: {text: [مصرف البحرين المركزي]}
-    back: {text: [CENTRAL BANK OF BAHRAIN]}
+    front: {text: [مصرف البحرين المركزي], name_at: [top], words_at: [bottom]}
+    back: {text: [CENTRAL BANK OF BAHRAIN], name_at: [top], words_at: [bottom], numerals: [top-left, top-right, bottom-right]}
     serial: {masks: ['######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows King Hamad.}
-      - {id: security-thread}
+      - {id: security-thread, side: back, at: [0.14, 0.5]}
       - {id: raised-print}
       - {id: see-through-register}
     history: >-
@@ -42,8 +42,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: The old Bahrain court, colors: [orange, brown]}
         back: {subject: The Bahrain International Circuit}
-        history: The desert track at Sakhir held the Middle East's first Formula One race in 2004. Motor racing fans seek this note,
-          which is also the cheapest of the series.
+        history: The desert track at Sakhir held the Middle East's first Formula One race in 2004. Motor racing fans seek this
+          note, which is also the cheapest of the series.
       - id: bh-fourth-1
         value: 1
         words: [ONE DINAR, دينار واحد]
@@ -51,8 +51,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: Al Hedaya Al Khalifiya School, colors: [red]}
         back: {subject: Arabian horses and the Sail and Pearl monument}
-        history: The school opened at Muharraq in 1919 as the country's first modern one. The galloping horses recall the ruling family's
-          stud, which keeps old Arabian bloodlines.
+        history: The school opened at Muharraq in 1919 as the country's first modern one. The galloping horses recall the ruling
+          family's stud, which keeps old Arabian bloodlines.
       - id: bh-fourth-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
@@ -60,8 +60,8 @@ series:
         estimates: {UNC: 19}
         front: {subject: Sheikh Isa's house and Riffa Fort, colors: [blue]}
         back: {subject: The first oil well and an aluminum smelter}
-        history: Oil was struck in Bahrain in 1932, before anywhere else on the Arab side of the Gulf. The smelter stands for the industries
-          built as the wells declined.
+        history: Oil was struck in Bahrain in 1932, before anywhere else on the Arab side of the Gulf. The smelter stands for the
+          industries built as the wells declined.
       - id: bh-fourth-10
         value: 10
         words: [TEN DINARS, عشرة دنانير]
@@ -69,8 +69,8 @@ series:
         estimates: {UNC: 36}
         front: {subject: King Hamad, colors: [green]}
         back: {subject: The Sheikh Isa bin Salman Causeway}
-        history: Hamad became emir in 1999 and took the title of king in 2002. The causeway, named for his father, links Manama with
-          the island of Muharraq.
+        history: Hamad became emir in 1999 and took the title of king in 2002. The causeway, named for his father, links Manama
+          with the island of Muharraq.
       - id: bh-fourth-20
         value: 20
         words: [TWENTY DINARS, عشرون ديناراً]

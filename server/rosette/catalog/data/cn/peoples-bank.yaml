@@ -21,12 +21,15 @@ series:
     printer: china-banknote
     material: cotton
     rarity: common
-    front: {numerals: [center, top-right, bottom-left], text: [中国人民银行, 毛泽东, '1893-1976']}
-    back: {numerals: [top-left, bottom-right], text: [ZHONGGUO RENMIN YINHANG]}
-    serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####']}
+    front: {numerals: [[0.27, 0.27, 0.23, 0.24], top-right, bottom-left], text: [中国人民银行, 毛泽东, '1893-1976'], name_at: [[0.15, 0.03,
+                0.45, 0.16]], words_at: [[0.28, 0.5, 0.22, 0.18]]}
+    back: {numerals: [top-left, top-right, [0.03, 0.72, 0.33, 0.24]], text: [ZHONGGUO RENMIN YINHANG], name_at: [[0.42, 0.04, 0.48,
+            0.12]]}
+    serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####'], regions: [[0.02, 0.66, 0.28, 0.2],
+            right]}
     features:
       - {id: raised-print, side: front, at: [0.75, 0.5]}
-      - {id: tactile-marks, side: front}
+      - {id: tactile-marks, side: front, at: [0.92, 0.88]}
       - {id: microprint}
     history: >-
       The fifth series appeared on 1 October 1999, the fiftieth anniversary of the People's Republic. It put Liu Wenxi's portrait of
@@ -45,8 +48,8 @@ series:
         varieties:
           - {name: '1999', pick: '895', year: 1999}
           - {name: '2019', pick: '912', year: 2019}
-        history: Three stone lanterns stand in Hangzhou's West Lake, where candles are lit in them at the Mid-Autumn Festival. Collectors
-          hunt this cheap note for lucky serial numbers.
+        history: Three stone lanterns stand in Hangzhou's West Lake, where candles are lit in them at the Mid-Autumn Festival.
+          Collectors hunt this cheap note for lucky serial numbers.
       - id: cn-fifth-5
         value: 5
         words: [伍圆, 5 YUAN]
@@ -60,8 +63,8 @@ series:
           - {name: '1999', pick: '897', estimates: {UNC: 5}, year: 1999}
           - {name: '2005', pick: '903', year: 2005}
           - {name: '2020', pick: '913', year: 2020}
-        history: Mount Tai in Shandong is the foremost of China's five sacred mountains, where emperors sacrificed to heaven. The 1999
-          date had a short run and brings a premium.
+        history: Mount Tai in Shandong is the foremost of China's five sacred mountains, where emperors sacrificed to heaven. The
+          1999 date had a short run and brings a premium.
       - id: cn-fifth-10
         value: 10
         words: [拾圆, 10 YUAN]
@@ -76,8 +79,8 @@ series:
           - {name: '1999', pick: '898', estimates: {UNC: 7}, year: 1999}
           - {name: '2005', pick: '904', year: 2005}
           - {name: '2019', pick: '914', year: 2019}
-        history: The cliffs of Kuimen mark the entrance to the Three Gorges of the Yangtze. Notes dated 1999 lack the word YUAN after
-          the back's large numeral and are scarcer.
+        history: The cliffs of Kuimen mark the entrance to the Three Gorges of the Yangtze. Notes dated 1999 lack the word YUAN
+          after the back's large numeral and are scarcer.
       - id: cn-fifth-20
         value: 20
         words: [贰拾圆, 20 YUAN]
@@ -92,8 +95,8 @@ series:
           - {name: '1999', pick: '899', estimates: {UNC: 15}, year: 1999}
           - {name: '2005', pick: '905', year: 2005}
           - {name: '2019', pick: '915', year: 2019}
-        history: This was the renminbi's first twenty. Visitors queue at Xingping on the Li River to photograph the note against the
-          limestone peaks that it pictures.
+        history: This was the renminbi's first twenty. Visitors queue at Xingping on the Li River to photograph the note against
+          the limestone peaks that it pictures.
       - id: cn-fifth-50
         value: 50
         words: [伍拾圆, 50 YUAN]
@@ -108,8 +111,8 @@ series:
           - {name: '1999', pick: '900', estimates: {UNC: 35}, year: 1999}
           - {name: '2005', pick: '906', year: 2005}
           - {name: '2019', pick: '916', year: 2019}
-        history: The Potala was the winter palace of the Dalai Lamas. The 1999 printing was replaced after only four years in use and
-          is the key note of the series.
+        history: The Potala was the winter palace of the Dalai Lamas. The 1999 printing was replaced after only four years in use
+          and is the key note of the series.
       - id: cn-fifth-100
         value: 100
         words: [壹佰圆, 100 YUAN]
@@ -121,7 +124,9 @@ series:
         features:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
           - {id: security-thread}
-          - {id: color-shift-ink, side: front, at: [0.13, 0.87], check: Tilt the note. The 100 at lower left turns from green to blue.}
+          - {id: color-shift-ink, side: front, at: [0.13, 0.87], check: Tilt the note. The 100 at lower left turns from green to
+              blue.}
+          - {id: see-through-register, side: front, at: [0.23, 0.55]}
         varieties:
           - {name: '1999', pick: '901', estimates: {UNC: 35}, year: 1999}
           - {name: '2005', pick: '907', year: 2005}
@@ -137,12 +142,15 @@ series:
         estimates: {UNC: 20}
         front: {subject: Mao Zedong and a gold 100, colors: [red, pink]}
         back: {subject: The Great Hall of the People, text: [2015年]}
+        serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####'], regions: [[0.02, 0.66, 0.28, 0.2],
+                right], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
-          - {id: rolling-ink, side: front, at: [0.45, 0.45], check: Tilt the note. The central 100 turns from gold to green.}
-          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from magenta to green.}
-        history: The 2015 revision is nicknamed the tycoon gold note for its gleaming central numeral. It also added a vertical serial
-          at the right edge, which tells it apart at once.
+          - {id: rolling-ink, side: front, at: [0.38, 0.38], check: Tilt the note. The central 100 turns from gold to green.}
+          - {id: color-shift-thread, side: front, at: [0.87, 0.5], check: Tilt the note. The thread changes from magenta to green.}
+          - {id: see-through-register, side: front, at: [0.07, 0.88]}
+        history: The 2015 revision is nicknamed the tycoon gold note for its gleaming central numeral. It also added a vertical
+          serial at the right edge, which tells it apart at once.
   - id: cn-fourth
     name: Fourth series renminbi
     years: [1980, 1996]
@@ -172,10 +180,12 @@ series:
         tender: current
         size: [115, 52]
         estimates: {UNC: 0.5}
-        front: {subject: A Gaoshan man and a Manchu man, colors: [brown]}
-        back: {subject: The national emblem, text: ['1980']}
-        history: The two men represent the Gaoshan of Taiwan and the Manchu of the northeast. Worth a tenth of a yuan, the note is still
-          valid and sold by the bundle.
+        front: {subject: A Gaoshan man and a Manchu man, colors: [brown], numerals: [bottom-left, bottom-right], name_at: [
+                top-right], words_at: [right]}
+        back: {subject: The national emblem, text: ['1980'], name_at: [top], numerals: [left, top-right], colors: [brown, purple]}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [bottom]}
+        history: The two men represent the Gaoshan of Taiwan and the Manchu of the northeast. Worth a tenth of a yuan, the note is
+          still valid and sold by the bundle.
       - id: cn-fourth-0.2
         value: 0.2
         numeral: '2'
@@ -185,10 +195,12 @@ series:
         years: [1980, 1980]
         size: [120, 55]
         estimates: {UNC: 1}
-        front: {subject: A Buyei woman and a Korean woman, colors: [green, teal]}
-        back: {subject: The national emblem, text: ['1980']}
-        history: A Buyei woman from Guizhou appears beside one of China's Korean minority. The value was dropped from later series,
-          making this the last two jiao note.
+        front: {subject: A Buyei woman and a Korean woman, colors: [green, teal], numerals: [bottom-left, bottom-right], name_at: [
+            top-right], words_at: [right]}
+        back: {subject: The national emblem, text: ['1980'], name_at: [top]}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [bottom]}
+        history: A Buyei woman from Guizhou appears beside one of China's Korean minority. The value was dropped from later
+          series, making this the last two jiao note.
       - id: cn-fourth-0.5
         value: 0.5
         numeral: '5'
@@ -199,10 +211,12 @@ series:
         tender: current
         size: [125, 58]
         estimates: {UNC: 0.6}
-        front: {subject: A Miao woman and a Zhuang woman, colors: [purple, red]}
-        back: {subject: The national emblem, text: ['1980']}
-        history: The Miao and the Zhuang, China's largest minority, live in the southern hills. Specialists sort this still valid note
-          by the way its inks glow under ultraviolet light.
+        front: {subject: A Miao woman and a Zhuang woman, colors: [purple, red], numerals: [bottom-left, bottom-right], name_at: [
+                top-right], words_at: [right]}
+        back: {subject: The national emblem, text: ['1980'], name_at: [top]}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [bottom]}
+        history: The Miao and the Zhuang, China's largest minority, live in the southern hills. Specialists sort this still valid
+          note by the way its inks glow under ultraviolet light.
       - id: cn-fourth-1
         value: 1
         words: [壹圆, YI YUAN]
@@ -214,8 +228,8 @@ series:
         features:
           - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of ancient coins.}
           - {id: raised-print}
-        history: Dong and Yao women in festival dress face the Great Wall on the back. It comes dated 1980, 1990 and 1996, and the first
-          date is the most sought.
+        history: Dong and Yao women in festival dress face the Great Wall on the back. It comes dated 1980, 1990 and 1996, and the
+          first date is the most sought.
       - id: cn-fourth-2
         value: 2
         words: [贰圆, ER YUAN]
@@ -228,8 +242,8 @@ series:
         features:
           - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of ancient coins.}
           - {id: raised-print}
-        history: The sea rock stands near Sanya on Hainan island. No two yuan note followed this one, and a bright green fluorescent
-          printing of 1990 has its own following.
+        history: The sea rock stands near Sanya on Hainan island. No two yuan note followed this one, and a bright green
+          fluorescent printing of 1990 has its own following.
       - id: cn-fourth-5
         value: 5
         words: [伍圆, WU YUAN]
@@ -242,8 +256,8 @@ series:
         features:
           - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of ancient coins.}
           - {id: raised-print}
-        history: A Tibetan woman and an elderly Hui Muslim appear with cranes and pine. The gorge is shown as it was before the Three
-          Gorges Dam raised the river.
+        history: A Tibetan woman and an elderly Hui Muslim appear with cranes and pine. The gorge is shown as it was before the
+          Three Gorges Dam raised the river.
       - id: cn-fourth-10
         value: 10
         words: [拾圆, SHI YUAN]
@@ -256,8 +270,8 @@ series:
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a farmer's head.}
           - {id: raised-print}
-        history: An older Han man and a young Mongol face a phoenix among peonies, with Everest on the back. The note exists with only
-          one date, 1980.
+        history: An older Han man and a young Mongol face a phoenix among peonies, with Everest on the back. The note exists with
+          only one date, 1980.
       - id: cn-fourth-50
         value: 50
         words: [伍拾圆, WU SHI YUAN]
@@ -324,8 +338,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Students going to work in the fields, colors: [brown, purple]}
         back: {subject: The national emblem and chrysanthemums, text: ['1962']}
-        history: Students march out to farm, illustrating education combined with labor. An early printing with a green back was soon
-          withdrawn and is worth hundreds of times more.
+        history: Students march out to farm, illustrating education combined with labor. An early printing with a green back was
+          soon withdrawn and is worth hundreds of times more.
       - id: cn-third-0.2
         value: 0.2
         numeral: '2'
@@ -337,8 +351,8 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The Yangtze bridge at Wuhan, colors: [green]}
         back: {subject: The national emblem and peonies, text: ['1962']}
-        history: The double-deck bridge at Wuhan, opened in 1957, first joined the railways of north and south China. Engraved printings
-          are scarcer than the later lithographed ones.
+        history: The double-deck bridge at Wuhan, opened in 1957, first joined the railways of north and south China. Engraved
+          printings are scarcer than the later lithographed ones.
       - id: cn-third-0.5
         value: 0.5
         numeral: '5'
@@ -350,8 +364,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Women in a textile mill, colors: [purple, pink]}
         back: {subject: 'The national emblem, cotton and plum blossom', text: ['1972']}
-        history: The last design of the series shows women tending spinning frames. Collectors distinguish printings with and without
-          a star watermark, and pay most for the engraved kind.
+        history: The last design of the series shows women tending spinning frames. Collectors distinguish printings with and
+          without a star watermark, and pay most for the engraved kind.
       - id: cn-third-1
         value: 1
         words: [壹圆, YI YUAN]
@@ -378,8 +392,8 @@ series:
         back: {subject: An open-pit mine, text: ['1960']}
         features:
           - {id: pattern-watermark, check: 'Hold the note up to a light. The paper shows stars, or stars and ancient coins.'}
-        history: The lathe worker note was largely pulled from use before people thought of saving it. It is now the best-known prize
-          of the series, and copies abound.
+        history: The lathe worker note was largely pulled from use before people thought of saving it. It is now the best-known
+          prize of the series, and copies abound.
       - id: cn-third-5
         value: 5
         words: [伍圆, WU YUAN]
@@ -392,8 +406,8 @@ series:
         features:
           - {id: pattern-watermark, check: Hold the note up to a light. The paper shows stars.}
           - {id: engraving}
-        history: A furnaceman thrusts his rod forward in an image from the drive for steel. The hand engraving is widely thought the
-          finest on any renminbi note.
+        history: A furnaceman thrusts his rod forward in an image from the drive for steel. The hand engraving is widely thought
+          the finest on any renminbi note.
       - id: cn-third-10
         value: 10
         words: [拾圆, SHI YUAN]
@@ -405,8 +419,8 @@ series:
         back: {subject: Tiananmen, text: ['1965']}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Tiananmen with rays of light.}
-        history: Known as the Great Unity note for its crowd of delegates of many nationalities, this was China's largest value for
-          two decades, and a good part of a month's wage.
+        history: Known as the Great Unity note for its crowd of delegates of many nationalities, this was China's largest value
+          for two decades, and a good part of a month's wage.
   - id: cn-fen
     name: Fen notes of 1953
     years: [1953, 1953]
@@ -434,8 +448,8 @@ series:
         estimates: {VF: 0.1, UNC: 0.5}
         front: {subject: A truck, colors: [yellow, brown]}
         back: {subject: The national emblem}
-        history: Worth a hundredth of a yuan, the yellow truck note is among the cheapest in the world. Many were folded into paper
-          pineapples and boats as household ornaments.
+        history: Worth a hundredth of a yuan, the yellow truck note is among the cheapest in the world. Many were folded into
+          paper pineapples and boats as household ornaments.
       - id: cn-fen-0.02
         value: 0.02
         numeral: '2'
@@ -459,8 +473,8 @@ series:
         estimates: {VF: 0.3, UNC: 1}
         front: {subject: A cargo steamer, colors: [green]}
         back: {subject: The national emblem}
-        history: The steamer is the Hailiao, whose crew defected from the Nationalists and sailed to Dalian in 1949. The numbered first
-          printing is the scarcest of the three fen notes.
+        history: The steamer is the Hailiao, whose crew defected from the Nationalists and sailed to Dalian in 1949. The numbered
+          first printing is the scarcest of the three fen notes.
   - id: cn-commemorative
     name: Commemorative renminbi
     years: [1999, null]
@@ -489,8 +503,8 @@ series:
         estimates: {UNC: 25}
         front: {subject: Mao Zedong proclaiming the People's Republic, text: [庆祝中华人民共和国成立50周年], colors: [red]}
         back: {subject: 'Doves, stone lions and a globe'}
-        history: Mao stands at the microphones on Tiananmen on 1 October 1949. Issued for the fiftieth anniversary of that day, this
-          was the first commemorative renminbi note.
+        history: Mao stands at the microphones on Tiananmen on 1 October 1949. Issued for the fiftieth anniversary of that day,
+          this was the first commemorative renminbi note.
       - id: cn-commemorative-2000-100
         value: 100
         words: [壹佰圆]
@@ -502,8 +516,8 @@ series:
         estimates: {UNC: 250}
         front: {subject: A dragon from the Nine-Dragon Wall, text: [迎接新世纪纪念钞], colors: [orange, yellow]}
         back: {subject: The China Millennium Monument}
-        history: China's first polymer note welcomed the new century in a year of the dragon. Only ten million were made, and souvenir
-          copies far outnumber the real ones.
+        history: China's first polymer note welcomed the new century in a year of the dragon. Only ten million were made, and
+          souvenir copies far outnumber the real ones.
       - id: cn-commemorative-2008-10
         value: 10
         words: [拾圆]
@@ -515,8 +529,8 @@ series:
         estimates: {UNC: 350}
         front: {subject: The National Stadium in Beijing, text: [第29届奥林匹克运动会纪念钞], colors: [blue, teal]}
         back: {subject: The Discobolus and athletes}
-        history: The Bird's Nest stadium took Mao's place for the Beijing Olympics. Six million notes were snapped up within hours,
-          making it the costliest modern Chinese commemorative.
+        history: The Bird's Nest stadium took Mao's place for the Beijing Olympics. Six million notes were snapped up within
+          hours, making it the costliest modern Chinese commemorative.
       - id: cn-commemorative-2015-100
         value: 100
         words: [壹佰圆]
@@ -527,17 +541,16 @@ series:
         estimates: {UNC: 22}
         front: {subject: A Shenzhou craft docking with Tiangong-1, text: [中国航天纪念钞], colors: [blue]}
         back: {subject: 'Flying machines, from a bird to a space station'}
-        history: The spaceflight note climbs from a seabird through early aircraft to an orbiting station. Three hundred million were
-          printed, so it sells for little over face value.
+        history: The spaceflight note climbs from a seabird through early aircraft to an orbiting station. Three hundred million
+          were printed, so it sells for little over face value.
       - id: cn-commemorative-2018-50
         value: 50
         words: [伍拾圆]
-        pick: '911'
         years: [2018, 2018]
         material: cotton
         size: [150, 70]
         estimates: {UNC: 14}
         front: {subject: Tree rings and details of earlier notes, text: [人民币发行70周年纪念钞], colors: [yellow, brown]}
         back: {subject: The bank's buildings and earlier designs}
-        history: Issued for the renminbi's seventieth birthday, the note arranges scenes from all five series around the growth rings
-          of a tree, a subject made for collectors.
+        history: Issued for the renminbi's seventieth birthday, the note arranges scenes from all five series around the growth
+          rings of a tree, a subject made for collectors.

@@ -8,8 +8,8 @@ printed_names: [BANK OF CHINA (HONG KONG), 中國銀行(香港), BANK OF CHINA]
 languages: [en, zh_Hant]
 currencies:
   hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [HONG KONG DOLLARS, 港幣, 圓]}
-history: The Bank of China became Hong Kong's third note issuer in May 1994, three years before the handover. Its notes show its angular
-  tower in Central, designed by I. M. Pei.
+history: The Bank of China became Hong Kong's third note issuer in May 1994, three years before the handover. Its notes show its
+  angular tower in Central, designed by I. M. Pei.
 series:
   - id: hk-boc-2010
     name: Bank of China 2010 series
@@ -19,14 +19,19 @@ series:
     printer: hong-kong-note-printing
     material: cotton
     rarity: common
-    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE]}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
+            ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, [0.42, 0.5, 0.2, 0.3]], name_at: [top], words_at: [center]}
+    back: {numerals: [top-left, bottom-right], name_at: [top-right], text: [BANK OF CHINA (HONG KONG) LIMITED]}
+    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
-      - {id: rolling-ink, check: Tilt the note. The pattern shifts between gold and green.}
-      - {id: color-shift-thread, check: Tilt the note. The thread changes from magenta to green.}
+      - {id: watermark, side: front, at: [0.8, 0.52], check: Hold the note up to a light. The watermark shows a bauhinia flower
+          and the value.}
+      - {id: rolling-ink, side: front, at: [0.87, 0.17], check: Tilt the note. The motif at upper right turns from gold to green
+          as a bar rolls across it.}
+      - {id: color-shift-thread, side: back, at: [0.35, 0.5], check: Tilt the note. The thread changes from magenta to green.}
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.12, 0.93]}
+      - {id: see-through-register, side: front, at: [0.87, 0.87]}
     history: >-
       The Bank of China's third Hong Kong series shows its glass tower, whose triangular frame I. M. Pei likened to growing bamboo.
       The backs turn away from the city to the coasts and hills around it. The notes share their colors, sizes and security features
@@ -40,8 +45,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: The Bank of China Tower, colors: [blue]}
         back: {subject: Repulse Bay}
-        history: The curved beach on the south side of Hong Kong Island has been a resort since the 1920s. Mainland collectors give
-          the bank's first prefixes a strong market.
+        history: The curved beach on the south side of Hong Kong Island has been a resort since the 1920s. Mainland collectors
+          give the bank's first prefixes a strong market.
       - id: hk-boc-2010-50
         value: 50
         words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
@@ -50,8 +55,8 @@ series:
         estimates: {UNC: 10}
         front: {subject: The Bank of China Tower, colors: [green]}
         back: {subject: The shore of Tung Ping Chau}
-        history: The remote island in the far northeast is known for its layered shale, the youngest rock in the territory. The fifty
-          is the least handled of the lower values.
+        history: The remote island in the far northeast is known for its layered shale, the youngest rock in the territory. The
+          fifty is the least handled of the lower values.
       - id: hk-boc-2010-100
         value: 100
         words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
@@ -60,8 +65,8 @@ series:
         estimates: {UNC: 19}
         front: {subject: The Bank of China Tower, colors: [red]}
         back: {subject: Lion Rock}
-        history: Lion Rock rises over Kowloon, and a television series of the 1970s made it a symbol of getting ahead through hard work.
-          It is the most meaningful view in the set.
+        history: Lion Rock rises over Kowloon, and a television series of the 1970s made it a symbol of getting ahead through hard
+          work. It is the most meaningful view in the set.
       - id: hk-boc-2010-500
         value: 500
         words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰圓]
@@ -70,8 +75,8 @@ series:
         estimates: {UNC: 82}
         front: {subject: The Bank of China Tower, colors: [brown]}
         back: {subject: High Island Reservoir}
-        history: The reservoir was made in the 1970s by damming a sea channel, after years of water rationing. The works exposed the
-          volcanic columns that are now a geopark.
+        history: The reservoir was made in the 1970s by damming a sea channel, after years of water rationing. The works exposed
+          the volcanic columns that are now a geopark.
   - id: hk-boc-2018
     name: Bank of China 2018 series
     years: [2018, null]
@@ -80,15 +85,19 @@ series:
     printer: hong-kong-note-printing
     material: cotton
     rarity: common
-    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
-    back: {is_vertical: true}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
+            ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, top-right, bottom-right], name_at: [top], words_at: [left]}
+    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [BANK OF CHINA (HONG KONG) LIMITED]}
+    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
-      - {id: rolling-ink, check: Tilt the note. A shimmering ring moves within the pattern.}
-      - {id: windowed-thread}
+      - {id: watermark, side: front, at: [0.78, 0.55], check: Hold the note up to a light. The watermark shows a bauhinia flower
+          and the value.}
+      - {id: rolling-ink, side: front, at: [0.81, 0.2], check: Tilt the note. A shimmering ring moves across the motif at upper
+          right.}
+      - {id: windowed-thread, side: front, at: [0.62, 0.5]}
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.12, 0.93]}
+      - {id: see-through-register, side: front, at: [0.82, 0.86]}
     history: >-
       The Bank of China's 2018 notes pair its tower with a bauhinia, the flower on Hong Kong's flag. Their vertical backs take up the
       subjects shared by all three issuing banks, from tea drinking to finance. The same bank also issues notes in Macau, and its Hong
@@ -97,17 +106,15 @@ series:
       - id: hk-boc-2018-20
         value: 20
         words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
-        pick: '348'
         size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [blue]}
         back: {subject: A teapot and cups}
-        history: Where the other two banks show people at table, this one treats the tea theme as a still life. It was released in time
-          for the lunar new year of 2020.
+        history: Where the other two banks show people at table, this one treats the tea theme as a still life. It was released in
+          time for the lunar new year of 2020.
       - id: hk-boc-2018-50
         value: 50
         words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
-        pick: '349'
         size: [148, 74]
         estimates: {UNC: 10}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [green]}
@@ -118,10 +125,9 @@ series:
       - id: hk-boc-2018-100
         value: 100
         words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
-        pick: '350'
         size: [153, 77]
         estimates: {UNC: 18}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [red]}
         back: {subject: A Cantonese opera heroine}
-        history: The leading lady wears the jeweled headdress and rouge of the Cantonese stage. Her portrait is often judged the most
-          beautiful of the fifteen designs of 2018.
+        history: The leading lady wears the jeweled headdress and rouge of the Cantonese stage. Her portrait is often judged the
+          most beautiful of the fifteen designs of 2018.

@@ -19,8 +19,10 @@ series:
     tender: current
     size: [134, 66]
     rarity: common
-    front: {text: [香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION, 香港法定貨幣, LEGAL TENDER IN HONG KONG]}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION, 香港法定貨幣, LEGAL TENDER IN HONG KONG], numerals: [top-left],
+        name_at: [top, top-right], words_at: [bottom-right]}
+    back: {numerals: [bottom-right], words_at: [top-left]}
+    serial: {masks: ['@@######'], copies: 2, regions: [top-left, right]}
     history: >-
       Hong Kong replaced its ten dollar notes with a coin in the 1990s, but people still wanted paper for the red envelopes given at
       the lunar new year. In 2002 the government answered with a note of its own, the only one in circulation not issued by a bank.
@@ -37,12 +39,14 @@ series:
         front: {subject: Geometric patterns, colors: [purple, blue, pink]}
         back: {subject: Geometric patterns}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower.}
+          - {id: watermark, side: front, at: [0.2, 0.6], check: Hold the note up to a light. The watermark shows a bauhinia
+              flower.}
           - {id: security-thread}
-          - {id: see-through-register}
+          - {id: see-through-register, side: front, at: [0.49, 0.15], check: Hold the note up to a light. The parts of the horse
+              join exactly.}
           - {id: iridescent-band}
-        history: The paper version was printed for only three years. With no portrait or building, its design divided opinion, and it
-          has become scarcer since plastic replaced it.
+        history: The paper version was printed for only three years. With no portrait or building, its design divided opinion, and
+          it has become scarcer since plastic replaced it.
       - id: hk-government-ten-polymer
         value: 10
         words: [TEN DOLLARS, 港幣拾圓]
@@ -53,11 +57,12 @@ series:
         front: {subject: Geometric patterns and a clear window, colors: [purple, blue, pink]}
         back: {subject: Geometric patterns}
         features:
-          - {id: clear-window}
+          - {id: clear-window, side: front, at: [0.2, 0.58]}
           - {id: shadow-image}
-          - {id: see-through-register}
-        history: Hong Kong's only polymer note began as a trial in 2007, ten years after the handover. It looks like the paper one,
-          but has a window and a slicker feel.
+          - {id: see-through-register, side: front, at: [0.49, 0.15], check: Hold the note up to a light. The parts of the horse
+              join exactly.}
+        history: Hong Kong's only polymer note began as a trial in 2007, ten years after the handover. It looks like the paper
+          one, but has a window and a slicker feel.
   - id: hk-government-colonial
     name: Colonial small notes
     years: [1952, 1995]

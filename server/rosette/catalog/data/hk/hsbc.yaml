@@ -20,16 +20,21 @@ series:
     printer: hong-kong-note-printing
     material: cotton
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at its
-          Office here, By order of the Board of Directors]}
-    back: {is_vertical: true}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
+            its Office here, By order of the Board of Directors], numerals: [top-left, top-right, bottom-right], name_at: [top],
+        words_at: [left]}
+    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [The Hongkong and Shanghai Banking
+            Corporation Limited, 香港上海滙豐銀行有限公司]}
+    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
-      - {id: rolling-ink, check: Tilt the note. A shimmering ring moves within the pattern.}
-      - {id: windowed-thread}
+      - {id: watermark, side: front, at: [0.78, 0.55], check: Hold the note up to a light. The watermark shows a bauhinia flower
+          and the value.}
+      - {id: rolling-ink, side: front, at: [0.81, 0.2], check: Tilt the note. A shimmering ring moves across the motif at upper
+          right.}
+      - {id: windowed-thread, side: front, at: [0.62, 0.5]}
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.12, 0.93]}
+      - {id: see-through-register, side: front, at: [0.82, 0.86]}
     history: >-
       For the 2018 series Hong Kong's three issuing banks agreed for the first time on one theme for each value, and each interpreted
       it in its own way. The backs are laid out vertically. HSBC's fronts keep the head of Stephen, one of the pair of bronze lions
@@ -38,53 +43,48 @@ series:
       - id: hk-hsbc-2018-20
         value: 20
         words: [TWENTY HONG KONG DOLLARS, 港幣貳拾元]
-        pick: '218'
         size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: The HSBC lion, colors: [blue]}
         back: {subject: A family at tea}
-        history: Yum cha, the meal of tea and dim sum, is the weekly gathering of Hong Kong families. New twenties are ordered by the
-          bundle for red envelopes at the lunar new year.
+        history: Yum cha, the meal of tea and dim sum, is the weekly gathering of Hong Kong families. New twenties are ordered by
+          the bundle for red envelopes at the lunar new year.
       - id: hk-hsbc-2018-50
         value: 50
         words: [FIFTY HONG KONG DOLLARS, 港幣伍拾元]
-        pick: '219'
         size: [148, 74]
         estimates: {UNC: 10}
         front: {subject: The HSBC lion, colors: [green]}
         back: {subject: A butterfly among flowers}
-        history: More than two hundred kinds of butterfly live in Hong Kong, much of which is country park. Collectors like to set the
-          three banks' butterfly notes side by side.
+        history: More than two hundred kinds of butterfly live in Hong Kong, much of which is country park. Collectors like to set
+          the three banks' butterfly notes side by side.
       - id: hk-hsbc-2018-100
         value: 100
         words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰元]
-        pick: '220'
         size: [153, 77]
         estimates: {UNC: 18}
         front: {subject: The HSBC lion, colors: [red]}
         back: {subject: Cantonese opera performers}
-        history: Cantonese opera, still staged in bamboo theaters at festivals, is on UNESCO's list of intangible heritage. The red
-          hundred is the territory's everyday note.
+        history: Cantonese opera, still staged in bamboo theaters at festivals, is on UNESCO's list of intangible heritage. The
+          red hundred is the territory's everyday note.
       - id: hk-hsbc-2018-500
         value: 500
         words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰元]
-        pick: '221'
         size: [158, 79]
         estimates: {UNC: 80}
         front: {subject: The HSBC lion, colors: [brown]}
         back: {subject: Hexagonal rock columns}
-        history: The columns in the Hong Kong Geopark formed from volcanic ash about 140 million years ago. At this face value, only
-          special serial numbers carry much of a premium.
+        history: The columns in the Hong Kong Geopark formed from volcanic ash about 140 million years ago. At this face value,
+          only special serial numbers carry much of a premium.
       - id: hk-hsbc-2018-1000
         value: 1000
         words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟元]
-        pick: '222'
         size: [163, 82]
         estimates: {UNC: 155}
         front: {subject: The HSBC lion, colors: [yellow, orange]}
         back: {subject: Hong Kong as a financial center}
-        history: The top value, known locally as the gold ox, celebrates the city's place in world finance. Small shops often refuse
-          it, remembering forgeries of earlier series.
+        history: The top value, known locally as the gold ox, celebrates the city's place in world finance. Small shops often
+          refuse it, remembering forgeries of earlier series.
   - id: hk-hsbc-2010
     name: HSBC 2010 series
     years: [2010, 2016]
@@ -93,15 +93,21 @@ series:
     printer: hong-kong-note-printing
     material: cotton
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at its
-          Office here, By order of the Board of Directors]}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
+            its Office here, By order of the Board of Directors], numerals: [top-left, [0.42, 0.5, 0.2, 0.3]], name_at: [top],
+        words_at: [center]}
+    back: {numerals: [top-left, bottom-right], name_at: [top-right], text: [The Hongkong and Shanghai Banking Corporation Limited,
+            香港上海滙豐銀行有限公司]}
+    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
-      - {id: rolling-ink, check: Tilt the note. The pattern shifts between gold and green.}
-      - {id: color-shift-thread, check: Tilt the note. The thread changes from magenta to green.}
+      - {id: watermark, side: front, at: [0.8, 0.52], check: Hold the note up to a light. The watermark shows a bauhinia flower
+          and the value.}
+      - {id: rolling-ink, side: front, at: [0.87, 0.17], check: Tilt the note. The motif at upper right turns from gold to green
+          as a bar rolls across it.}
+      - {id: color-shift-thread, side: back, at: [0.35, 0.5], check: Tilt the note. The thread changes from magenta to green.}
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.12, 0.93]}
+      - {id: see-through-register, side: front, at: [0.87, 0.87]}
     history: >-
       HSBC's 2010 series sets its bronze lion beside Norman Foster's steel headquarters in Central, and gives the backs to the festivals
       of the Hong Kong year. It was the first to carry Braille and raised lines for blind users. All three issuing banks placed their
@@ -114,7 +120,7 @@ series:
         size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: The HSBC lion and headquarters, colors: [blue]}
-        back: {subject: The Mid-Autumn Festival}
+        back: {subject: The Mid-Autumn Festival, text: [Mid-Autumn Festival]}
         history: >-
           Children carry lanterns under the full moon at the autumn harvest festival, when families share mooncakes. This is the Hong
           Kong note that visitors most often have left over.
@@ -125,9 +131,9 @@ series:
         size: [148, 74]
         estimates: {UNC: 10}
         front: {subject: The HSBC lion and headquarters, colors: [green]}
-        back: {subject: The Spring Lantern Festival}
-        history: The lantern festival closes the new year season and is the traditional day for courting. The fifty is printed in smaller
-          numbers than the values on either side.
+        back: {subject: The Spring Lantern Festival, text: [Spring Lantern Festival]}
+        history: The lantern festival closes the new year season and is the traditional day for courting. The fifty is printed in
+          smaller numbers than the values on either side.
       - id: hk-hsbc-2010-100
         value: 100
         words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰元]
@@ -135,9 +141,9 @@ series:
         size: [153, 77]
         estimates: {UNC: 19}
         front: {subject: The HSBC lion and headquarters, colors: [red]}
-        back: {subject: The Establishment Day parade}
-        history: The parade marks 1 July, the anniversary of the handover to China in 1997. It is the one political occasion in a series
-          otherwise given to old customs.
+        back: {subject: The Establishment Day parade, text: [HKSAR Establishment Day]}
+        history: The parade marks 1 July, the anniversary of the handover to China in 1997. It is the one political occasion in a
+          series otherwise given to old customs.
       - id: hk-hsbc-2010-500
         value: 500
         words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰元]
@@ -145,9 +151,9 @@ series:
         size: [158, 79]
         estimates: {UNC: 82}
         front: {subject: The HSBC lion and headquarters, colors: [brown]}
-        back: {subject: The lunar new year}
-        history: The new year is the high point of the calendar, when banks supply hundreds of millions of clean notes for gifts. Serials
-          rich in eights sell for a premium.
+        back: {subject: The lunar new year, text: [Lunar New Year]}
+        history: The new year is the high point of the calendar, when banks supply hundreds of millions of clean notes for gifts.
+          Serials rich in eights sell for a premium.
   - id: hk-hsbc-2003
     name: HSBC 2003 series
     years: [2003, 2009]
@@ -156,13 +162,15 @@ series:
     printer: hong-kong-note-printing
     material: cotton
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at its
-          Office here]}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
+            its Office here, By order of the Board of Directors], numerals: [top-left, top-right], name_at: [[0.02, 0.22, 0.96,
+                0.12]], words_at: [center]}
+    back: {numerals: [bottom-right]}
+    serial: {masks: ['@@######'], copies: 2, regions: [left, top-right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower.}
+      - {id: watermark, side: front, at: [0.8, 0.58], check: Hold the note up to a light. The watermark shows a bauhinia flower.}
       - {id: color-shift-ink, check: Tilt the note. The value shifts between gold and green.}
-      - {id: windowed-thread}
+      - {id: windowed-thread, side: back, at: [0.66, 0.5]}
       - {id: iridescent-band}
       - {id: raised-print}
     history: >-
@@ -178,8 +186,8 @@ series:
         estimates: {UNC: 6}
         front: {subject: The HSBC lion, colors: [blue]}
         back: {subject: The Peak Tram and Victoria Peak}
-        history: The funicular has climbed Victoria Peak since 1888, and remains the classic way to see the harbor. The note is collected
-          by date and is popular with railway enthusiasts.
+        history: The funicular has climbed Victoria Peak since 1888, and remains the classic way to see the harbor. The note is
+          collected by date and is popular with railway enthusiasts.
       - id: hk-hsbc-2003-50
         value: 50
         words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
@@ -188,8 +196,8 @@ series:
         estimates: {UNC: 12}
         front: {subject: The HSBC lion, colors: [green]}
         back: {subject: Po Lin Monastery}
-        history: The Buddhist monastery stands high on Lantau Island, beside a giant bronze Buddha finished in 1993. This was the bank's
-          first green fifty after years of purple ones.
+        history: The Buddhist monastery stands high on Lantau Island, beside a giant bronze Buddha finished in 1993. This was the
+          bank's first green fifty after years of purple ones.
       - id: hk-hsbc-2003-100
         value: 100
         words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
@@ -198,8 +206,8 @@ series:
         estimates: {UNC: 21}
         front: {subject: The HSBC lion, colors: [red]}
         back: {subject: The Tsing Ma Bridge}
-        history: The suspension bridge opened in 1997 to carry both road and railway to the new airport. Most of these notes have been
-          replaced, so crisp ones earn a small premium.
+        history: The suspension bridge opened in 1997 to carry both road and railway to the new airport. Most of these notes have
+          been replaced, so crisp ones earn a small premium.
   - id: hk-hsbc-1985
     name: HSBC issues of 1985 to 2002
     years: [1985, 2002]
@@ -208,8 +216,8 @@ series:
     printer: tai-po-works
     material: paper
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation, 香港上海滙豐銀行, Promises to pay the bearer on demand at its Office here,
-        By order of the Board of Directors]}
+    front: {text: [The Hongkong and Shanghai Banking Corporation, 香港上海滙豐銀行, Promises to pay the bearer on demand at its Office
+            here, By order of the Board of Directors]}
     serial: {masks: ['@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
@@ -230,8 +238,8 @@ series:
         estimates: {VF: 2, UNC: 6}
         front: {subject: The bank's coat of arms, colors: [green]}
         back: {subject: 'The headquarters, its lions, a sampan and a ship'}
-        history: The green ten was the traditional note for new year envelopes until a coin replaced it in the 1990s. Families kept
-          so many that it is still common unused.
+        history: The green ten was the traditional note for new year envelopes until a coin replaced it in the 1990s. Families
+          kept so many that it is still common unused.
       - id: hk-hsbc-1985-20
         value: 20
         words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
@@ -241,8 +249,8 @@ series:
         estimates: {VF: 3, UNC: 8}
         front: {subject: A lion's head and the skyline, colors: [gray, blue]}
         back: {subject: The headquarters and the Kowloon clock tower}
-        history: The clock tower is all that remains of the terminus from which trains once left for Canton. Dates on either side of
-          the 1997 handover are collected as a pair.
+        history: The clock tower is all that remains of the terminus from which trains once left for Canton. Dates on either side
+          of the 1997 handover are collected as a pair.
       - id: hk-hsbc-1985-100
         value: 100
         words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
@@ -252,5 +260,5 @@ series:
         estimates: {VF: 14, UNC: 28}
         front: {subject: A lion's head and the skyline, colors: [red]}
         back: {subject: The headquarters and a pagoda at Sha Tin}
-        history: The pagoda belongs to the Ten Thousand Buddhas Monastery in the New Territories. Notes dated 1 July 1997, the day of
-          the handover, are the most sought.
+        history: The pagoda belongs to the Ten Thousand Buddhas Monastery in the New Territories. Notes dated 1 July 1997, the day
+          of the handover, are the most sought.

@@ -20,14 +20,20 @@ series:
     printer: hong-kong-note-printing
     material: cotton
     rarity: common
-    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司, Promises to pay the bearer on demand at its Office here]}
-    serial: {masks: ['@@######', '@######'], copies: 2}
+    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司, Promises to pay the bearer on demand at its Office
+            here], numerals: [top-left, top-right], name_at: [top], words_at: [center]}
+    back: {numerals: [top-left, bottom-right], name_at: [top, top-right], text: [Standard Chartered Bank, 渣打銀行(香港)有限公司, HERITAGE
+            AND TECHNOLOGY]}
+    serial: {masks: ['@@######', '@######'], copies: 2, regions: [bottom-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
-      - {id: rolling-ink, check: Tilt the note. The pattern shifts between gold and green.}
-      - {id: color-shift-thread, check: Tilt the note. The thread changes from magenta to green.}
+      - {id: watermark, side: front, at: [0.8, 0.52], check: Hold the note up to a light. The watermark shows a bauhinia flower
+          and the value.}
+      - {id: rolling-ink, side: front, at: [0.87, 0.17], check: Tilt the note. The motif at upper right turns from gold to green
+          as a bar rolls across it.}
+      - {id: color-shift-thread, side: back, at: [0.35, 0.5], check: Tilt the note. The thread changes from magenta to green.}
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.12, 0.93]}
+      - {id: see-through-register, side: front, at: [0.87, 0.87]}
     history: >-
       Standard Chartered's notes, designed by Henry Steiner, rank creatures of Chinese myth from a humble fish up to the imperial dragon.
       In the 2010 series each back sets an old Chinese invention beside its modern descendant. The bank has the smallest share of Hong
@@ -41,8 +47,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: A dragon carp, colors: [blue]}
         back: {subject: An abacus and binary code}
-        history: In legend a carp that leaps the rapids becomes a dragon, an emblem of success through effort. The abacus, still used
-          by some old shopkeepers, is paired with the computer.
+        history: In legend a carp that leaps the rapids becomes a dragon, an emblem of success through effort. The abacus, still
+          used by some old shopkeepers, is paired with the computer.
       - id: hk-chartered-2010-50
         value: 50
         words: [Fifty Hong Kong Dollars, 港幣伍拾圓]
@@ -51,8 +57,8 @@ series:
         estimates: {UNC: 11}
         front: {subject: A dragon tortoise, colors: [green]}
         back: {subject: A Chinese combination lock and a bank vault}
-        history: The tortoise with a dragon's head stands for long life and steadiness. An antique lock and a vault door make the theme
-          of security, a natural one for a bank.
+        history: The tortoise with a dragon's head stands for long life and steadiness. An antique lock and a vault door make the
+          theme of security, a natural one for a bank.
       - id: hk-chartered-2010-100
         value: 100
         words: [One Hundred Hong Kong Dollars, 港幣壹佰圓]
@@ -61,8 +67,8 @@ series:
         estimates: {UNC: 19}
         front: {subject: A qilin, colors: [red]}
         back: {subject: A Chinese seal and a printed circuit}
-        history: The hoofed, scaly qilin is said to appear only in times of good government. The back likens the strokes of an old seal
-          to the tracks of a circuit board.
+        history: The hoofed, scaly qilin is said to appear only in times of good government. The back likens the strokes of an old
+          seal to the tracks of a circuit board.
       - id: hk-chartered-2010-500
         value: 500
         words: [Five Hundred Hong Kong Dollars, 港幣伍佰圓]
@@ -71,8 +77,8 @@ series:
         estimates: {UNC: 82}
         front: {subject: A phoenix, colors: [brown]}
         back: {subject: A face-reading chart and biometric recognition}
-        history: The Chinese phoenix, emblem of the empress, ranks just below the dragon. A fortune teller's map of the face is wittily
-          matched with modern facial recognition.
+        history: The Chinese phoenix, emblem of the empress, ranks just below the dragon. A fortune teller's map of the face is
+          wittily matched with modern facial recognition.
   - id: hk-chartered-2018
     name: Standard Chartered 2018 series
     years: [2018, null]
@@ -81,15 +87,19 @@ series:
     printer: hong-kong-note-printing
     material: cotton
     rarity: common
-    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司]}
-    back: {is_vertical: true}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司, Promises to pay the bearer on demand at its Office
+            here], numerals: [top-left, top-right, bottom-right], name_at: [top], words_at: [left]}
+    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [Standard Chartered Bank, 渣打銀行(香港)]}
+    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a bauhinia flower and the value.}
-      - {id: rolling-ink, check: Tilt the note. A shimmering ring moves within the pattern.}
-      - {id: windowed-thread}
+      - {id: watermark, side: front, at: [0.78, 0.55], check: Hold the note up to a light. The watermark shows a bauhinia flower
+          and the value.}
+      - {id: rolling-ink, side: front, at: [0.81, 0.2], check: Tilt the note. A shimmering ring moves across the motif at upper
+          right.}
+      - {id: windowed-thread, side: front, at: [0.62, 0.5]}
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.12, 0.93]}
+      - {id: see-through-register, side: front, at: [0.82, 0.86]}
     history: >-
       In 2018 Standard Chartered moved its stepped headquarters tower to the front of its notes and took up the themes agreed among
       Hong Kong's three issuers. The backs are vertical. When the five values are laid side by side, their backgrounds join to form
@@ -98,27 +108,24 @@ series:
       - id: hk-chartered-2018-20
         value: 20
         words: [Twenty Hong Kong Dollars, 港幣貳拾圓]
-        pick: '302'
         size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: The bank's headquarters, colors: [blue]}
         back: {subject: A family sharing tea and dim sum}
-        history: Tea is poured for a family around a table of bamboo steamers, in the city's favorite ritual. This is the cheapest way
-          into the series for a new collector.
+        history: Tea is poured for a family around a table of bamboo steamers, in the city's favorite ritual. This is the cheapest
+          way into the series for a new collector.
       - id: hk-chartered-2018-50
         value: 50
         words: [Fifty Hong Kong Dollars, 港幣伍拾圓]
-        pick: '303'
         size: [148, 74]
         estimates: {UNC: 10}
         front: {subject: The bank's headquarters, colors: [green]}
         back: {subject: A butterfly on a flower}
-        history: The butterfly stands for the wild hills and valleys that make up most of the territory's land. The twenties and fifties
-          were the last of the series to appear, in 2020.
+        history: The butterfly stands for the wild hills and valleys that make up most of the territory's land. The twenties and
+          fifties were the last of the series to appear, in 2020.
       - id: hk-chartered-2018-100
         value: 100
         words: [One Hundred Hong Kong Dollars, 港幣壹佰圓]
-        pick: '304'
         size: [153, 77]
         estimates: {UNC: 18}
         front: {subject: The bank's headquarters, colors: [red]}
@@ -155,8 +162,8 @@ series:
         estimates: {VF: 2, UNC: 5}
         front: {subject: A dragon carp, colors: [green]}
         back: {subject: A bauhinia flower}
-        history: This was the last ten dollar note of any Hong Kong bank, printed for only three years before the value passed to the
-          government. Many were saved from new year envelopes.
+        history: This was the last ten dollar note of any Hong Kong bank, printed for only three years before the value passed to
+          the government. Many were saved from new year envelopes.
       - id: hk-chartered-1993-20
         value: 20
         words: [Twenty Dollars, 港幣貳拾圓]
@@ -166,8 +173,8 @@ series:
         estimates: {VF: 3, UNC: 8}
         front: {subject: A dragon tortoise, colors: [gray, olive]}
         back: {subject: A bauhinia flower}
-        history: The dragon tortoise carries stone tablets on its back at Chinese temples and tombs. It moved up to the fifty in 2003,
-          when the end of the ten reshuffled the animals.
+        history: The dragon tortoise carries stone tablets on its back at Chinese temples and tombs. It moved up to the fifty in
+          2003, when the end of the ten reshuffled the animals.
       - id: hk-chartered-1993-20-2003
         value: 20
         words: [Twenty Hong Kong Dollars, 港幣貳拾圓]
@@ -176,7 +183,8 @@ series:
         printer: hong-kong-note-printing
         size: [143, 72]
         estimates: {VF: 3, UNC: 7}
-        front: {subject: A dragon carp, colors: [blue]}
-        back: {subject: Hong Kong harbor around 1850}
-        history: The view shows the young colony as a row of warehouses beneath a bare peak. Higher values of the 2003 set follow the
-          same harbor up to the present day.
+        front: {subject: A dragon carp, colors: [blue], numerals: [top-left, top-right], name_at: [top]}
+        back: {subject: Hong Kong harbor around 1850, numerals: [top-left, bottom-right], name_at: [top, top-right]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [left, top]}
+        history: The view shows the young colony as a row of warehouses beneath a bare peak. Higher values of the 2003 set follow
+          the same harbor up to the present day.

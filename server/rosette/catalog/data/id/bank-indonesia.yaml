@@ -21,8 +21,10 @@ series:
     printer: peruri
     material: cotton
     rarity: common
-    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2022]}
-    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI]}
+    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2022], numerals: [top-left, bottom-right],
+      words_at: [top-left]}
+    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI], numerals: [
+            top-left, bottom-right], words_at: [bottom-left]}
     serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the hero in the portrait.}
@@ -38,7 +40,6 @@ series:
       - id: id-2022-1000
         value: 1000
         words: [SERIBU RUPIAH]
-        pick: '162'
         size: [121, 65]
         estimates: {UNC: 0.7}
         front: {subject: Tjut Meutia, text: [TJUT MEUTIA], colors: [olive, green]}
@@ -49,57 +50,51 @@ series:
       - id: id-2022-2000
         value: 2000
         words: [DUA RIBU RUPIAH]
-        pick: '163'
         size: [126, 65]
         estimates: {UNC: 0.8}
         front: {subject: Mohammad Hoesni Thamrin, text: [MOHAMMAD HOESNI THAMRIN], colors: [gray]}
         back: {subject: The plate dance and Sianok Canyon, text: [TARI PIRING, NGARAI SIANOK]}
-        history: Thamrin spoke for Jakarta's poor in the colonial People's Council. The plate dance and the canyon both belong to West
-          Sumatra, home of the Minangkabau people.
+        history: Thamrin spoke for Jakarta's poor in the colonial People's Council. The plate dance and the canyon both belong to
+          West Sumatra, home of the Minangkabau people.
       - id: id-2022-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
-        pick: '164'
         size: [131, 65]
         estimates: {UNC: 1}
         front: {subject: Idham Chalid, text: [IDHAM CHALID], colors: [brown, orange]}
         back: {subject: The Gambyong dance and Mount Bromo, text: [TARI GAMBYONG, GUNUNG BROMO]}
-        history: Idham Chalid chaired the Muslim organization Nahdlatul Ulama for 28 years. A Javanese dance of welcome shares the back
-          with the smoking crater of Bromo.
+        history: Idham Chalid chaired the Muslim organization Nahdlatul Ulama for 28 years. A Javanese dance of welcome shares the
+          back with the smoking crater of Bromo.
       - id: id-2022-10000
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
-        pick: '165'
         size: [136, 65]
         estimates: {UNC: 2}
         front: {subject: Frans Kaisiepo, text: [FRANS KAISIEPO], colors: [purple]}
         back: {subject: The Pakarena dance and Wakatobi, text: [TARI PAKARENA, TAMAN NASIONAL WAKATOBI]}
-        history: Kaisiepo, born on Biak, campaigned for Papua to join Indonesia and became its governor. The fan dance and the coral
-          reefs on the back are from Sulawesi.
+        history: Kaisiepo, born on Biak, campaigned for Papua to join Indonesia and became its governor. The fan dance and the
+          coral reefs on the back are from Sulawesi.
       - id: id-2022-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
-        pick: '166'
         size: [141, 65]
         estimates: {UNC: 3}
         front: {subject: Sam Ratulangi, text: [RATULANGI], colors: [green]}
         back: {subject: The Gong dance and Derawan, text: [TARI GONG, DERAWAN]}
-        history: Ratulangi, a mathematician and journalist, was the republic's first governor of Sulawesi. A Dayak dancer and the Derawan
-          Islands represent East Kalimantan on the back.
+        history: Ratulangi, a mathematician and journalist, was the republic's first governor of Sulawesi. A Dayak dancer and the
+          Derawan Islands represent East Kalimantan on the back.
       - id: id-2022-50000
         value: 50000
         words: [LIMA PULUH RIBU RUPIAH]
-        pick: '167'
         size: [146, 65]
         estimates: {UNC: 6}
         front: {subject: Djuanda Kartawidjaja, text: [DJUANDA KARTAWIDJAJA], colors: [blue]}
         back: {subject: The Legong dance and Komodo, text: [TARI LEGONG, TAMAN NASIONAL KOMODO]}
-        history: Prime Minister Djuanda declared in 1957 that the seas between the islands were Indonesian. The Balinese dancer makes
-          this a note that many tourists take home.
+        history: Prime Minister Djuanda declared in 1957 that the seas between the islands were Indonesian. The Balinese dancer
+          makes this a note that many tourists take home.
       - id: id-2022-100000
         value: 100000
         words: [SERATUS RIBU RUPIAH]
-        pick: '168'
         size: [151, 65]
         estimates: {UNC: 10}
         front: {subject: Sukarno and Mohammad Hatta, text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
@@ -115,14 +110,17 @@ series:
     printer: peruri
     material: cotton
     rarity: common
-    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2016]}
-    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI]}
-    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2016], numerals: [top-left, bottom-right],
+      name_at: [right], words_at: [top-left]}
+    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI], numerals: [
+            top-left, bottom-right], name_at: [[0.7, 0.68, 0.29, 0.12]], words_at: [bottom-left]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.03, 0.62, 0.3, 0.14], top-right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a national hero.}
+      - {id: watermark, side: front, at: [0.88, 0.35], check: Hold the note up to a light. The watermark shows a national hero.}
       - {id: security-thread}
-      - {id: see-through-register}
-      - {id: tactile-marks}
+      - {id: see-through-register, side: front, at: [0.08, 0.42], check: Hold the note up to a light. The fragments join into the
+          bank's BI logo.}
+      - {id: tactile-marks, side: front, at: [0.02, 0.7], check: Feel the pairs of raised lines at the left and right edges.}
       - {id: latent-image}
     history: >-
       In December 2016 Indonesia replaced all seven notes at once for the first time. A currency law of 2011 required the name of the
@@ -137,8 +135,8 @@ series:
         estimates: {UNC: 0.7}
         front: {subject: Tjut Meutia, text: [TJUT MEUTIA], colors: [olive, gray]}
         back: {subject: The Tifa dance and Banda Neira, text: [TARI TIFA, BANDA NEIRA]}
-        history: Tjut Meutia took command of her husband's fighters in Aceh's war against the Dutch. The drum dance comes from eastern
-          Indonesia, as does the spice island with its fort.
+        history: Tjut Meutia took command of her husband's fighters in Aceh's war against the Dutch. The drum dance comes from
+          eastern Indonesia, as does the spice island with its fort.
       - id: id-2016-2000
         value: 2000
         words: [DUA RIBU RUPIAH]
@@ -147,8 +145,8 @@ series:
         estimates: {UNC: 0.8}
         front: {subject: Mohammad Hoesni Thamrin, text: [MOHAMMAD HOESNI THAMRIN], colors: [gray]}
         back: {subject: The plate dance and Sianok Canyon, text: [TARI PIRING, NGARAI SIANOK]}
-        history: Jakarta's main avenue is named for Thamrin, a Betawi politician who died under house arrest in 1941. People complained
-          that this note looked too like the 20,000.
+        history: Jakarta's main avenue is named for Thamrin, a Betawi politician who died under house arrest in 1941. People
+          complained that this note looked too like the 20,000.
       - id: id-2016-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
@@ -168,8 +166,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: Frans Kaisiepo, text: [FRANS KAISIEPO], colors: [purple]}
         back: {subject: The Pakarena dance and Wakatobi, text: [TARI PAKARENA, TAMAN NASIONAL WAKATOBI]}
-        history: Kaisiepo was the first Papuan hero to be pictured on the rupiah. Wakatobi, off southeast Sulawesi, is a marine park
-          that protects some of the richest reefs on earth.
+        history: Kaisiepo was the first Papuan hero to be pictured on the rupiah. Wakatobi, off southeast Sulawesi, is a marine
+          park that protects some of the richest reefs on earth.
       - id: id-2016-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
@@ -189,8 +187,11 @@ series:
         estimates: {UNC: 6}
         front: {subject: Djuanda Kartawidjaja, text: [DJUANDA KARTAWIDJAJA], colors: [blue]}
         back: {subject: The Legong dance and Komodo, text: [TARI LEGONG, TAMAN NASIONAL KOMODO]}
-        history: Djuanda, an engineer, was Indonesia's last prime minister. The islands on the back shelter the Komodo dragon, and the
-          dancer performs the Legong of Bali's courts.
+        features:
+          - {id: windowed-thread, side: front, at: [0.7, 0.5]}
+          - {id: color-shift-ink, side: front, at: [0.12, 0.8]}
+        history: Djuanda, an engineer, was Indonesia's last prime minister. The islands on the back shelter the Komodo dragon, and
+          the dancer performs the Legong of Bali's courts.
       - id: id-2016-100000
         value: 100000
         words: [SERATUS RIBU RUPIAH]
@@ -199,8 +200,11 @@ series:
         estimates: {UNC: 10}
         front: {subject: Sukarno and Mohammad Hatta, text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
         back: {subject: The Betawi mask dance and Raja Ampat, text: [TARI TOPENG BETAWI, RAJA AMPAT]}
-        history: The two founders of the republic have shared its highest note since 1999. A masked dancer from Jakarta is set against
-          the limestone islets of Raja Ampat.
+        features:
+          - {id: windowed-thread, side: front, at: [0.7, 0.5]}
+          - {id: color-shift-ink, side: front, at: [0.12, 0.8]}
+        history: The two founders of the republic have shared its highest note since 1999. A masked dancer from Jakarta is set
+          against the limestone islets of Raja Ampat.
   - id: id-2000
     name: 2000 to 2014 issues
     years: [2000, 2016]
@@ -209,14 +213,16 @@ series:
     printer: peruri
     material: cotton
     rarity: common
-    front: {text: [BANK INDONESIA, DEWAN GUBERNUR, DEPUTI GUBERNUR]}
-    back: {text: [DENGAN RAHMAT TUHAN YANG MAHA ESA, BANK INDONESIA MENGELUARKAN UANG SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI]}
+    front: {text: [BANK INDONESIA, DEWAN GUBERNUR, DEPUTI GUBERNUR], numerals: [top-left, right], name_at: [bottom-left], words_at: [
+        bottom-left]}
+    back: {text: [DENGAN RAHMAT TUHAN YANG MAHA ESA, BANK INDONESIA MENGELUARKAN UANG SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN
+            NILAI, BANK INDONESIA], numerals: [top-left, bottom-right], name_at: [top-right], words_at: [bottom]}
     serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right], replacement: [X@@######]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a national hero.}
+      - {id: watermark, side: front, at: [0.78, 0.5], check: Hold the note up to a light. The watermark shows a national hero.}
       - {id: security-thread}
-      - {id: raised-print}
-      - {id: see-through-register}
+      - {id: raised-print, side: front, at: [0.45, 0.5]}
+      - {id: see-through-register, side: front, at: [0.06, 0.47]}
       - {id: microprint}
     history: >-
       After the Asian financial crisis and the fall of Suharto, Bank Indonesia rebuilt its notes one value at a time. Each pictures
@@ -231,8 +237,8 @@ series:
         estimates: {UNC: 0.7}
         front: {subject: Kapitan Pattimura, text: [KAPITAN PATTIMURA], colors: [blue, green, purple]}
         back: {subject: Maitara and Tidore islands, text: [PULAU MAITARA DAN TIDORE]}
-        history: Pattimura, shown with his machete, led a Moluccan revolt in 1817 and was hanged for it. This is probably the Indonesian
-          note most often found in beginners' collections.
+        history: Pattimura, shown with his machete, led a Moluccan revolt in 1817 and was hanged for it. This is probably the
+          Indonesian note most often found in beginners' collections.
       - id: id-2000-2000
         value: 2000
         words: [DUA RIBU RUPIAH]
@@ -242,8 +248,8 @@ series:
         estimates: {UNC: 0.8}
         front: {subject: Prince Antasari, text: [PANGERAN ANTASARI], colors: [gray]}
         back: {subject: Dayak dancers, text: [TARIAN ADAT DAYAK]}
-        history: Antasari led the Banjar War against the Dutch in southern Borneo until smallpox killed him in 1862. His was the first
-          2,000 rupiah note.
+        history: Antasari led the Banjar War against the Dutch in southern Borneo until smallpox killed him in 1862. His was the
+          first 2,000 rupiah note.
       - id: id-2000-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
@@ -253,8 +259,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Tuanku Imam Bonjol, text: [TUANKU IMAM BONJOL], colors: [brown, olive]}
         back: {subject: A weaver of Pandai Sikek, text: [PENGRAJIN TENUN, PANDAI SIKEK]}
-        history: Imam Bonjol led the Padri movement in West Sumatra and died in exile. The weaver is making songket, a cloth patterned
-          with gold thread, in the same province.
+        history: Imam Bonjol led the Padri movement in West Sumatra and died in exile. The weaver is making songket, a cloth
+          patterned with gold thread, in the same province.
       - id: id-2000-10000
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
@@ -266,8 +272,8 @@ series:
         varieties:
           - {name: Red-purple, pick: '143'}
           - {name: Blue-purple, pick: '150'}
-        history: The sultan of Palembang fought both the British and the Dutch. The first, reddish version was mistaken for the 100,000,
-          so it turned bluish purple in 2010.
+        history: The sultan of Palembang fought both the British and the Dutch. The first, reddish version was mistaken for the
+          100,000, so it turned bluish purple in 2010.
       - id: id-2000-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
@@ -277,8 +283,8 @@ series:
         estimates: {UNC: 4}
         front: {subject: Oto Iskandar di Nata, text: [OTO ISKANDAR DI NATA], colors: [green]}
         back: {subject: Tea pickers, text: [PEMETIK TEH]}
-        history: Oto Iskandar di Nata, a Sundanese nationalist and minister in the first cabinet, was abducted and killed in 1945. The
-          tea gardens are those of his native West Java.
+        history: Oto Iskandar di Nata, a Sundanese nationalist and minister in the first cabinet, was abducted and killed in 1945.
+          The tea gardens are those of his native West Java.
       - id: id-2000-50000
         value: 50000
         words: [LIMA PULUH RIBU RUPIAH]
@@ -288,8 +294,8 @@ series:
         estimates: {UNC: 7}
         front: {subject: I Gusti Ngurah Rai, text: [I GUSTI NGURAH RAI], colors: [blue]}
         back: {subject: 'The temple on Lake Beratan, Bali', text: [DANAU BERATAN, BEDUGUL]}
-        history: Ngurah Rai died with all his men in a last stand against the Dutch in 1946. Bali's airport bears his name, and the
-          lake temple is a much photographed sight.
+        history: Ngurah Rai died with all his men in a last stand against the Dutch in 1946. Bali's airport bears his name, and
+          the lake temple is a much photographed sight.
       - id: id-2000-100000
         value: 100000
         words: [SERATUS RIBU RUPIAH]
@@ -327,13 +333,14 @@ series:
         words: [SERATUS RUPIAH]
         pick: '122'
         years: [1984, 1984]
+        size: [136, 68]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: A Victoria crowned pigeon, text: ['1984', GOURA VICTORIA], colors: [red]}
         back: {subject: The Tangga dam on the Asahan River, text: [BENDUNGAN TANGGA ASAHAN]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the Garuda emblem.}
-        history: The crowned pigeon of New Guinea is the largest pigeon alive. The dam in North Sumatra was built to power an aluminum
-          smelter. Bird collectors keep the note popular.
+        history: The crowned pigeon of New Guinea is the largest pigeon alive. The dam in North Sumatra was built to power an
+          aluminum smelter. Bird collectors keep the note popular.
       - id: id-1992-500-1988
         value: 500
         words: [LIMA RATUS RUPIAH]
@@ -343,8 +350,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A Javan rusa stag, text: ['1988', RUSA TIMOR], colors: [green]}
         back: {subject: The Bank Indonesia branch in Cirebon, text: [CIREBON]}
-        history: The rusa deer is native to Java, Bali and Timor. The domed bank building at Cirebon was put up for the colonial Javasche
-          Bank. The note lasted only four years.
+        history: The rusa deer is native to Java, Bali and Timor. The domed bank building at Cirebon was put up for the colonial
+          Javasche Bank. The note lasted only four years.
       - id: id-1992-100
         value: 100
         words: [SERATUS RUPIAH]
@@ -354,8 +361,8 @@ series:
         estimates: {F: 0.2, XF: 0.5, UNC: 1}
         front: {subject: A pinisi schooner, text: [PERAHU PINISI, '1992'], colors: [red, orange]}
         back: {subject: Anak Krakatau, text: [ANAK GUNUNG KRAKATAU]}
-        history: The pinisi is the wooden trading ship of South Sulawesi. Online rumors of rare versions worth fortunes are unfounded;
-          this last 100 rupiah note is extremely common.
+        history: The pinisi is the wooden trading ship of South Sulawesi. Online rumors of rare versions worth fortunes are
+          unfounded; this last 100 rupiah note is extremely common.
       - id: id-1992-500
         value: 500
         words: [LIMA RATUS RUPIAH]
@@ -365,8 +372,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
         front: {subject: An orangutan, text: [ORANG UTAN, '1992'], colors: [green]}
         back: {subject: A traditional house of East Kalimantan, text: [RUMAH ADAT KALIMANTAN TIMUR]}
-        history: The lounging orangutan made this the best-loved Indonesian note, and the butt of countless playground jokes. It is
-          a staple of wildlife collections and remains plentiful.
+        history: The lounging orangutan made this the best-loved Indonesian note, and the butt of countless playground jokes. It
+          is a staple of wildlife collections and remains plentiful.
       - id: id-1992-1000
         value: 1000
         words: [SERIBU RUPIAH]
@@ -376,63 +383,70 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Lake Toba, text: [DANAU TOBA, '1992'], colors: [blue]}
         back: {subject: Stone jumping on Nias, text: [LOMPAT BATU PULAU NIAS]}
-        history: Lake Toba fills the crater of a supervolcano in Sumatra. On the island of Nias, young men prove themselves by leaping
-          a stone pillar two meters high.
+        history: Lake Toba fills the crater of a supervolcano in Sumatra. On the island of Nias, young men prove themselves by
+          leaping a stone pillar two meters high.
       - id: id-1992-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
         pick: '130'
         years: [1992, 2001]
+        size: [144, 72]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A sasando and Rote weaving, text: [SASANDO ROTE, '1992'], colors: [brown]}
         back: {subject: The crater lakes of Kelimutu, text: [DANAU KELIMUTU]}
-        history: The sasando is a tube zither from Rote with a resonator of palm leaf. Kelimutu, on Flores, has three crater lakes that
-          change color independently of each other.
+        history: The sasando is a tube zither from Rote with a resonator of palm leaf. Kelimutu, on Flores, has three crater lakes
+          that change color independently of each other.
       - id: id-1992-10000
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
         pick: '131'
         years: [1992, 1998]
+        size: [148, 72]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Sultan Hamengkubuwono IX and a scout camp, text: [HAMENGKU BUWONO IX, '1992'], colors: [purple, pink]}
         back: {subject: Borobudur, text: [CANDI BOROBUDUR]}
-        history: The sultan of Yogyakarta backed the revolution, served as vice president and led the scout movement. Borobudur, built
-          around 800, is the world's largest Buddhist temple.
+        history: The sultan of Yogyakarta backed the revolution, served as vice president and led the scout movement. Borobudur,
+          built around 800, is the world's largest Buddhist temple.
       - id: id-1992-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
         pick: '132'
         years: [1992, 1998]
+        size: [152, 72]
         estimates: {F: 2, XF: 6, UNC: 15}
         front: {subject: A red bird of paradise, text: [CENDRAWASIH MERAH], colors: [green, olive]}
         back: {subject: Cloves and a map of Indonesia, text: [CENGKEH]}
-        history: The first 20,000 rupiah note pairs a bird of paradise with the spice that drew Europeans to the islands. A 1995 version
-          has a revised security thread.
+        history: The first 20,000 rupiah note pairs a bird of paradise with the spice that drew Europeans to the islands. A 1995
+          version has a revised security thread.
       - id: id-1992-50000
         value: 50000
         words: [LIMA PULUH RIBU RUPIAH]
         pick: '133'
         years: [1993, 1998]
+        size: [152, 76]
         estimates: {F: 3, XF: 8, UNC: 18}
-        front: {subject: Suharto among scenes of development, text: [BAPAK PEMBANGUNAN INDONESIA, SOEHARTO], colors: [blue, green, gray]}
+        front: {subject: Suharto among scenes of development, text: [BAPAK PEMBANGUNAN INDONESIA, SOEHARTO], colors: [blue, green,
+                gray]}
         back: {subject: Soekarno-Hatta airport}
-        history: Suharto had himself pictured as the Father of Development after 25 years in power. The note was called in soon after
-          his fall; a polymer version was sold in folders.
+        history: Suharto had himself pictured as the Father of Development after 25 years in power. The note was called in soon
+          after his fall; a polymer version was sold in folders.
       - id: id-1992-10000-1998
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
         pick: '137'
         years: [1998, 2005]
+        size: [148, 72]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Tjut Njak Dhien, text: [TJUT NJAK DHIEN, '1998'], colors: [brown, purple]}
         back: {subject: Lake Segara Anak on Lombok, text: [SEGARA ANAK]}
-        history: Tjut Njak Dhien fought on in Aceh's forests after her husband's death, until she was old and nearly blind. The lake
-          lies in the crater of Mount Rinjani.
+        history: Tjut Njak Dhien fought on in Aceh's forests after her husband's death, until she was old and nearly blind. The
+          lake lies in the crater of Mount Rinjani.
       - id: id-1992-20000-1998
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
         pick: '138'
         years: [1998, 2004]
+        size: [152, 72]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Ki Hadjar Dewantara, text: [KI HADJAR DEWANTARA, '1998'], colors: [green]}
         back: {subject: A classroom, text: [KEGIATAN BELAJAR]}
@@ -444,11 +458,12 @@ series:
         words: [LIMA PULUH RIBU RUPIAH]
         pick: '139'
         years: [1999, 2005]
+        size: [152, 72]
         estimates: {F: 2, XF: 5, UNC: 12}
         front: {subject: Wage Rudolf Soepratman, text: [WAGE RUDOLF SOEPRATMAN, '1999'], colors: [gray, purple, green]}
         back: {subject: A flag raising, text: [PENGIBARAN BENDERA]}
-        history: Soepratman composed the national anthem and first played it on his violin in 1928. His portrait was brought in quickly
-          to replace that of the fallen Suharto.
+        history: Soepratman composed the national anthem and first played it on his violin in 1928. His portrait was brought in
+          quickly to replace that of the fallen Suharto.
   - id: id-2020
     name: Independence commemorative
     years: [2020, 2020]
@@ -474,14 +489,14 @@ series:
       - id: id-2020-75000
         value: 75000
         words: [TUJUH PULUH LIMA RIBU RUPIAH]
-        pick: '161'
         years: [2020, 2020]
+        size: [151, 65]
         commemorative: true
         estimates: {UNC: 10}
         front: {subject: 'Sukarno and Hatta, with the first flag raising', text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, green]}
         back: {subject: Children in regional dress and a satellite}
-        history: For 75 years of independence the bank printed 75 million of these notes, at first allowing one per identity card. Almost
-          all were kept as souvenirs.
+        history: For 75 years of independence the bank printed 75 million of these notes, at first allowing one per identity card.
+          Almost all were kept as souvenirs.
   - id: id-1975
     name: Issues of 1975 to 1987
     years: [1975, 1987]
@@ -509,8 +524,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A Javan rhinoceros, text: ['1977'], colors: [red]}
         back: {subject: A Javan rhinoceros in the forest}
-        history: The Javan rhinoceros survives only in Ujung Kulon, at the western tip of Java, where a few dozen remain. Appearing
-          on both sides, it makes this a classic wildlife note.
+        history: The Javan rhinoceros survives only in Ujung Kulon, at the western tip of Java, where a few dozen remain.
+          Appearing on both sides, it makes this a classic wildlife note.
       - id: id-1975-500
         value: 500
         words: [LIMA RATUS RUPIAH]
@@ -519,18 +534,19 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: A woman with orchids, text: ['1977'], colors: [green]}
         back: {subject: The Bank Indonesia building in Jakarta}
-        history: The woman wears her hair in the formal Javanese bun, beside a spray of orchids. The note is harder to find unused than
-          the rhinoceros of the same year.
+        history: The woman wears her hair in the formal Javanese bun, beside a spray of orchids. The note is harder to find unused
+          than the rhinoceros of the same year.
       - id: id-1975-500-1982
         value: 500
         words: [LIMA RATUS RUPIAH]
         pick: '121'
         years: [1982, 1982]
+        size: [140, 68]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A man beside a giant corpse flower, text: ['1982'], colors: [green]}
         back: {subject: The old Bank Indonesia building}
-        history: The titan arum of Sumatra grows taller than a person and smells of rotting flesh when it blooms. The small figure beside
-          it gives the scale, and botanists love the note.
+        history: The titan arum of Sumatra grows taller than a person and smells of rotting flesh when it blooms. The small figure
+          beside it gives the scale, and botanists love the note.
       - id: id-1975-1000
         value: 1000
         words: [SERIBU RUPIAH]
@@ -539,8 +555,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: Prince Diponegoro, text: [DIPONEGORO, '1975'], colors: [blue, teal]}
         back: {subject: A farmer plowing with buffalo}
-        history: Diponegoro led the Java War of 1825 to 1830 and was seized by the Dutch during truce talks. Higher values with his
-          portrait were printed but never issued.
+        history: Diponegoro led the Java War of 1825 to 1830 and was seized by the Dutch during truce talks. Higher values with
+          his portrait were printed but never issued.
       - id: id-1975-1000-1980
         value: 1000
         words: [SERIBU RUPIAH]
@@ -557,31 +573,34 @@ series:
         words: [SERIBU RUPIAH]
         pick: '124'
         years: [1987, 1987]
+        size: [144, 68]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
         front: {subject: Sisingamangaraja XII, text: [SISINGAMANGARAJA XII, '1987'], colors: [blue, gray]}
         back: {subject: The sultan's palace in Yogyakarta}
-        history: The last priest-king of the Batak fought the Dutch for thirty years and was killed in 1907. No photograph of him exists,
-          so the portrait follows a later painting.
+        history: The last priest-king of the Batak fought the Dutch for thirty years and was killed in 1907. No photograph of him
+          exists, so the portrait follows a later painting.
       - id: id-1975-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
         pick: '125'
         years: [1986, 1986]
+        size: [144, 72]
         estimates: {F: 1, XF: 4, UNC: 9}
         front: {subject: Teuku Umar, text: [TEUKU UMAR, '1986'], colors: [brown]}
         back: {subject: The minaret of Kudus}
-        history: Teuku Umar pretended to join the Dutch in Aceh, then made off with their weapons. The brick minaret in Java, built
-          in 1549, looks just like a Hindu temple tower.
+        history: Teuku Umar pretended to join the Dutch in Aceh, then made off with their weapons. The brick minaret in Java,
+          built in 1549, looks just like a Hindu temple tower.
       - id: id-1975-10000
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
         pick: '126'
         years: [1985, 1985]
+        size: [148, 72]
         estimates: {F: 2, XF: 6, UNC: 14}
         front: {subject: Kartini and the Prambanan temple, text: [KARTINI, '1985'], colors: [purple]}
         back: {subject: A woman graduate}
-        history: Kartini, a Javanese noblewoman who died at 25, argued in her letters for the education of girls. The graduate on the
-          back shows her hope fulfilled.
+        history: Kartini, a Javanese noblewoman who died at 25, argued in her letters for the education of girls. The graduate on
+          the back shows her hope fulfilled.
   - id: id-1958
     name: Sukarno-era issues
     currency: old
@@ -610,8 +629,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A woman making batik, colors: [green, brown]}
         back: {subject: A Javanese house}
-        history: The woman draws on cloth with hot wax, the first step in making batik. The note opens the handicrafts series, in which
-          each value pairs a trade with a regional house.
+        history: The woman draws on cloth with hot wax, the first step in making batik. The note opens the handicrafts series, in
+          which each value pairs a trade with a regional house.
       - id: id-1958-25
         value: 25
         words: [DUA PULUH LIMA RUPIAH]
@@ -633,8 +652,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 3}
         front: {subject: A woman spinning, text: ['1964'], colors: [green, brown]}
         back: {subject: A traditional house of Timor}
-        history: The spinner and the thatched house represent the islands of the southeast. The note was nearly worthless within two
-          years of its date, and is common in new condition.
+        history: The spinner and the thatched house represent the islands of the southeast. The note was nearly worthless within
+          two years of its date, and is common in new condition.
       - id: id-1958-100
         value: 100
         words: [SERATUS RUPIAH]
@@ -644,8 +663,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A rubber tapper, colors: [red, brown]}
         back: {subject: A longhouse in Borneo}
-        history: Rubber was then Indonesia's chief export, much of it grown by smallholders. The design was printed in red and later
-          in blue, and collectors look for both colors.
+        history: Rubber was then Indonesia's chief export, much of it grown by smallholders. The design was printed in red and
+          later in blue, and collectors look for both colors.
       - id: id-1958-1000
         value: 1000
         words: [SERIBU RUPIAH]
@@ -667,8 +686,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [blue, yellow]}
         back: {subject: Sunbirds}
-        history: The flowers and birds series was engraved in London and is often called the most beautiful that Indonesia has had.
-          This lowest value is the easiest place to begin it.
+        history: The flowers and birds series was engraved in London and is often called the most beautiful that Indonesia has
+          had. This lowest value is the easiest place to begin it.
       - id: id-1958-10
         value: 10
         words: [SEPULUH RUPIAH]
@@ -690,8 +709,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Rafflesia flowers, text: [1 DJANUARI 1959], colors: [brown, red]}
         back: {subject: Rhinoceros hornbills}
-        history: Rafflesia was named for Stamford Raffles after its discovery in Sumatra in 1818. With hornbills on the back, the note
-          joins two of the rainforest's strangest sights.
+        history: Rafflesia was named for Stamford Raffles after its discovery in Sumatra in 1818. With hornbills on the back, the
+          note joins two of the rainforest's strangest sights.
       - id: id-1958-1000-1959
         value: 1000
         words: [SERIBU RUPIAH]
@@ -701,8 +720,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: Jasmine flowers, text: [1 DJANUARI 1959], colors: [green, purple]}
         back: {subject: A bird of paradise}
-        history: The bird of paradise belongs to western New Guinea, which Sukarno was then campaigning to take from the Dutch. This
-          is the top value of the flowers and birds set.
+        history: The bird of paradise belongs to western New Guinea, which Sukarno was then campaigning to take from the Dutch.
+          This is the top value of the flowers and birds set.
   - id: id-sen
     name: Volunteer sen notes
     years: [1964, 1964]
@@ -711,7 +730,7 @@ series:
     printer: pertjetakan-kebajoran
     material: paper
     rarity: common
-    front: {text: [BANK INDONESIA, '1964']}
+    front: {text: [BANK INDONESIA, '1964'], name_at: [top-left], words_at: [bottom-left]}
     serial: {masks: ['@@@######'], side: back, copies: 1}
     features:
       - {id: guilloche}
@@ -742,8 +761,10 @@ series:
         pick: '91'
         size: [104, 52]
         estimates: {VF: 0.2, UNC: 0.5}
-        front: {subject: A woman volunteer in uniform, colors: [purple, brown]}
-        back: {subject: An ornamental pattern}
+        front: {subject: A woman volunteer in uniform, colors: [purple, brown], numerals: [left, top-right], text: [GUBERNUR,
+                DIREKTUR]}
+        back: {subject: An ornamental pattern, numerals: [top-left, bottom-left, right]}
+        serial: {masks: ['@@@######'], side: back, copies: 1, regions: [top]}
         history: >-
           Women enlisted in the volunteer corps in large numbers and drilled in the streets of Jakarta. Replacement notes, whose serials
           begin with X, are an inexpensive extra for specialists.
@@ -755,10 +776,12 @@ series:
         pick: '92'
         size: [104, 52]
         estimates: {VF: 0.2, UNC: 0.5}
-        front: {subject: A woman volunteer in uniform, colors: [blue, green]}
-        back: {subject: An ornamental pattern}
-        history: The ten repeats the portrait of the five in a different color. By the time that it reached the public, the army was
-          taking power and the campaign was ending.
+        front: {subject: A woman volunteer in uniform, colors: [blue, green], numerals: [left, top-right], text: [GUBERNUR,
+                DIREKTUR]}
+        back: {subject: An ornamental pattern, numerals: [top-left, bottom-left, right]}
+        serial: {masks: ['@@@######'], side: back, copies: 1, regions: [top]}
+        history: The ten repeats the portrait of the five in a different color. By the time that it reached the public, the army
+          was taking power and the campaign was ending.
       - id: id-sen-0.25
         value: 0.25
         numeral: '25'
@@ -769,8 +792,8 @@ series:
         estimates: {VF: 0.2, UNC: 0.6}
         front: {subject: A male volunteer in uniform, colors: [red]}
         back: {subject: An ornamental pattern}
-        history: Volunteers like this one were sent on raids across the border in Borneo, against British and Commonwealth troops. Few
-          of the notes ever passed through a shop.
+        history: Volunteers like this one were sent on raids across the border in Borneo, against British and Commonwealth troops.
+          Few of the notes ever passed through a shop.
       - id: id-sen-0.5
         value: 0.5
         numeral: '50'
@@ -781,5 +804,5 @@ series:
         estimates: {VF: 0.2, UNC: 0.6}
         front: {subject: A male volunteer in uniform, colors: [purple]}
         back: {subject: An ornamental pattern}
-        history: The highest of the five sen notes completes a set that dealers have long used to fill packets of world money. Worn
-          examples are actually harder to find than new ones.
+        history: The highest of the five sen notes completes a set that dealers have long used to fill packets of world money.
+          Worn examples are actually harder to find than new ones.

@@ -21,15 +21,18 @@ series:
     tender: current
     material: cotton
     rarity: common
-    front: {text: [בנק ישראל]}
-    back: {text: [BANK OF ISRAEL, بنك إسرائيل]}
-    serial: {masks: ['##########'], side: back, copies: 2}
+    front: {text: [בנק ישראל], numerals: [[0.08, 0.58, 0.34, 0.38], top-right], name_at: [[0.38, 0.58, 0.14, 0.38]]}
+    back: {text: [BANK OF ISRAEL, بنك إسرائيل], numerals: [[0.6, 0.6, 0.24, 0.36], top-left, left], name_at: [[0.52, 0.58, 0.14,
+                0.38], top-left]}
+    serial: {masks: ['##########'], side: back, copies: 2, regions: [top-right, bottom-left]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the poet's portrait and the value.}
-      - {id: rolling-ink, check: Tilt the note. The open book turns from gold to green.}
-      - {id: holographic-stripe, side: front}
+      - {id: watermark, side: front, at: [0.22, 0.45], check: Hold the note up to a light. The watermark shows the poet's portrait
+          and the value.}
+      - {id: rolling-ink, side: front, at: [0.24, 0.24], check: 'Tilt the note. The open book turns from gold to green, and a bar rolls
+          across it.'}
+      - {id: holographic-stripe, side: front, at: [0.95, 0.5]}
       - {id: microperforation}
-      - {id: windowed-thread}
+      - {id: windowed-thread, side: back, at: [0.44, 0.5]}
       - {id: tactile-marks}
     history: >-
       The third series of the new shekel honors four Hebrew poets, two women and two men, with lines of their verse in tiny print. Each
@@ -68,8 +71,8 @@ series:
         estimates: {UNC: 43}
         front: {subject: Leah Goldberg and almond blossom, text: [לאה גולדברג], colors: [orange]}
         back: {subject: Gazelles}
-        history: Goldberg was a poet, translator and professor whose children's books every Israeli knows. The gazelles come from her
-          poem that asks what the does do at night.
+        history: Goldberg was a poet, translator and professor whose children's books every Israeli knows. The gazelles come from
+          her poem that asks what the does do at night.
       - id: il-series-c-200
         value: 200
         words: [מאתיים שקלים חדשים, 200 NEW SHEKELS]
@@ -111,8 +114,8 @@ series:
         estimates: {UNC: 11}
         front: {subject: Moshe Sharett, text: [משה שרת], colors: [green]}
         back: {subject: Jewish Brigade volunteers and a watchtower}
-        history: Sharett, the second prime minister, is shown with the raising of Israel's flag at the United Nations in 1949. The design
-          also appeared on polymer in 2008.
+        history: Sharett, the second prime minister, is shown with the raising of Israel's flag at the United Nations in 1949. The
+          design also appeared on polymer in 2008.
       - id: il-series-b-50
         value: 50
         words: [חמישים שקלים חדשים, 50 NEW SHEQALIM]
@@ -120,8 +123,8 @@ series:
         estimates: {UNC: 25}
         front: {subject: Shmuel Yosef Agnon, text: [שמואל יוסף עגנון], colors: [purple]}
         back: {subject: 'Agnon''s lectern, pen and glasses'}
-        history: Agnon won the Nobel Prize in Literature in 1966, and the note quotes his acceptance speech. The back lists the titles
-          of his books beside the stand at which he wrote.
+        history: Agnon won the Nobel Prize in Literature in 1966, and the note quotes his acceptance speech. The back lists the
+          titles of his books beside the stand at which he wrote.
       - id: il-series-b-100
         value: 100
         words: [מאה שקלים חדשים, 100 NEW SHEQALIM]
@@ -198,8 +201,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Theodor Herzl, colors: [blue]}
         back: {subject: The Zion Gate}
-        history: Herzl, a Viennese journalist, founded political Zionism in 1897, and the entrance to his burial place is shown. The
-          gate on the back still bears bullet scars from 1948.
+        history: Herzl, a Viennese journalist, founded political Zionism in 1897, and the entrance to his burial place is shown.
+          The gate on the back still bears bullet scars from 1948.
       - id: il-old-shekel-50
         value: 50
         words: [חמישים שקלים]
@@ -209,8 +212,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: David Ben-Gurion, colors: [brown, yellow]}
         back: {subject: The Golden Gate}
-        history: The first prime minister appears with the library at Sde Boker, his desert kibbutz. The note is common, but printings
-          with small colored bars on the back are scarce.
+        history: The first prime minister appears with the library at Sde Boker, his desert kibbutz. The note is common, but
+          printings with small colored bars on the back are scarce.
       - id: il-old-shekel-100
         value: 100
         words: [מאה שקלים]
@@ -220,8 +223,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Ze'ev Jabotinsky, colors: [orange, brown]}
         back: {subject: Herod's Gate}
-        history: Jabotinsky founded the Revisionist movement, whose heirs came to power in 1977 and put him on the currency. His was
-          the last of the notes showing Jerusalem's gates.
+        history: Jabotinsky founded the Revisionist movement, whose heirs came to power in 1977 and put him on the currency. His
+          was the last of the notes showing Jerusalem's gates.
       - id: il-old-shekel-500
         value: 500
         words: [חמש מאות שקלים, 500 SHEQALIM]
@@ -230,8 +233,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Edmond de Rothschild and farm workers, colors: [red]}
         back: {subject: A bunch of grapes}
-        history: Rothschild financed the early farming settlements and their wineries. The names of the villages that he supported are
-          printed in tiny letters around the grapes.
+        history: Rothschild financed the early farming settlements and their wineries. The names of the villages that he supported
+          are printed in tiny letters around the grapes.
       - id: il-old-shekel-1000
         value: 1000
         words: [אלף שקלים, 1000 SHEQALIM]
@@ -251,8 +254,8 @@ series:
         estimates: {F: 2, XF: 6, UNC: 15}
         front: {subject: Levi Eshkol, colors: [blue]}
         back: {subject: A water pipe crossing dry land}
-        history: Eshkol, prime minister during the Six-Day War, had earlier founded the national water company. His note lost most of
-          its value within a year of issue.
+        history: Eshkol, prime minister during the Six-Day War, had earlier founded the national water company. His note lost most
+          of its value within a year of issue.
       - id: il-old-shekel-10000
         value: 10000
         words: [עשרת אלפים שקלים, 10000 SHEQALIM]
@@ -261,8 +264,8 @@ series:
         estimates: {F: 3, XF: 8, UNC: 20}
         front: {subject: Golda Meir, colors: [orange, brown]}
         back: {subject: A crowd outside the Moscow synagogue}
-        history: Soviet Jews mobbed Meir when she arrived as envoy in 1948. This was the highest value that Israel ever issued, and
-          became ten new shekels the following year.
+        history: Soviet Jews mobbed Meir when she arrived as envoy in 1948. This was the highest value that Israel ever issued,
+          and became ten new shekels the following year.
   - id: il-lira
     name: Last lira issues
     currency: ilp
@@ -305,8 +308,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A fisherman with net and anchor, colors: [blue]}
         back: {subject: A mosaic from an ancient synagogue}
-        history: The fisherman is one of five types chosen to portray a working nation. Black, red and brown serial numbers mark different
-          printings, all of them inexpensive.
+        history: The fisherman is one of five types chosen to portray a working nation. Black, red and brown serial numbers mark
+          different printings, all of them inexpensive.
       - id: il-lira-5
         value: 5
         words: [חמש לירות ישראליות]
@@ -316,8 +319,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 14}
         front: {subject: Albert Einstein, colors: [green, teal]}
         back: {subject: The Soreq nuclear reactor}
-        history: Einstein helped to found the Hebrew University and declined the presidency of Israel in 1952. His portrait makes this
-          the Israeli note most wanted by collectors abroad.
+        history: Einstein helped to found the Hebrew University and declined the presidency of Israel in 1952. His portrait makes
+          this the Israeli note most wanted by collectors abroad.
       - id: il-lira-10
         value: 10
         words: [עשר לירות ישראליות]
@@ -327,8 +330,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: Chaim Nachman Bialik, colors: [purple, yellow]}
         back: {subject: Bialik's house in Tel Aviv}
-        history: Bialik, born in Ukraine, is regarded as the national poet, although he died before the state was founded. His domed
-          house is now a museum.
+        history: Bialik, born in Ukraine, is regarded as the national poet, although he died before the state was founded. His
+          domed house is now a museum.
       - id: il-lira-5-1973
         value: 5
         words: [חמש לירות ישראליות]
@@ -338,8 +341,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Henrietta Szold, colors: [brown]}
         back: {subject: The Lions' Gate}
-        history: Szold, from Baltimore, founded the Hadassah medical organization and ran the rescue of Jewish children from Nazi Europe.
-          Her note was soon replaced by a coin.
+        history: Szold, from Baltimore, founded the Hadassah medical organization and ran the rescue of Jewish children from Nazi
+          Europe. Her note was soon replaced by a coin.
   - id: il-series-a
     name: First new shekel series
     years: [1985, 1995]
@@ -369,8 +372,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 6}
         front: {subject: Maimonides, colors: [green]}
         back: {subject: Tiberias}
-        history: Religious Israelis kept this note for its portrait of the great rabbi. A coin replaced it, and it remains a popular
-          gift and keepsake.
+        history: Religious Israelis kept this note for its portrait of the great rabbi. A coin replaced it, and it remains a
+          popular gift and keepsake.
       - id: il-series-a-5
         value: 5
         words: [חמישה שקלים חדשים, 5 NEW SHEQALIM]
@@ -379,8 +382,8 @@ series:
         estimates: {F: 3, XF: 8, UNC: 18}
         front: {subject: Levi Eshkol, colors: [blue]}
         back: {subject: A water pipe crossing dry land}
-        history: The pipe is the National Water Carrier, which brought water from the Sea of Galilee to the Negev in 1964. The note
-          lasted only five years before a coin succeeded it.
+        history: The pipe is the National Water Carrier, which brought water from the Sea of Galilee to the Negev in 1964. The
+          note lasted only five years before a coin succeeded it.
       - id: il-series-a-10
         value: 10
         words: [עשרה שקלים חדשים, 10 NEW SHEQALIM]
@@ -389,8 +392,8 @@ series:
         estimates: {F: 4, XF: 10, UNC: 22}
         front: {subject: Golda Meir, colors: [orange]}
         back: {subject: A crowd outside the Moscow synagogue}
-        history: Meir, raised in Milwaukee, was prime minister during the war of 1973. The words Let my people go on the back refer
-          to the campaign for Soviet Jews.
+        history: Meir, raised in Milwaukee, was prime minister during the war of 1973. The words Let my people go on the back
+          refer to the campaign for Soviet Jews.
       - id: il-series-a-20
         value: 20
         words: [עשרים שקלים חדשים, 20 NEW SHEQALIM]
@@ -399,5 +402,5 @@ series:
         estimates: {F: 6, XF: 14, UNC: 30}
         front: {subject: Moshe Sharett, colors: [gray]}
         back: {subject: The Herzliya high school in Tel Aviv}
-        history: Sharett was in the first graduating class of the first Hebrew high school, since demolished for an office tower. The
-          twenty was added two years after the reform.
+        history: Sharett was in the first graduating class of the first Hebrew high school, since demolished for an office tower.
+          The twenty was added two years after the reform.

@@ -21,11 +21,12 @@ series:
     material: paper
     size: [97, 63]
     rarity: common
-    front: {text: [GOVERNMENT OF INDIA, SECRETARY, MINISTRY OF FINANCE]}
-    back: {text: [GOVERNMENT OF INDIA]}
+    front: {text: [GOVERNMENT OF INDIA, SECRETARY, MINISTRY OF FINANCE], name_at: [top], words_at: [bottom-left]}
+    back: {text: [GOVERNMENT OF INDIA], name_at: [top]}
     serial: {masks: ['##@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the lion capital of Ashoka.}
+      - {id: watermark, side: front, at: [0.17, 0.52], check: Hold the note up to a light. The watermark shows the lion capital of
+          Ashoka.}
       - {id: guilloche}
       - {id: letterpress-serial}
     history: >-
@@ -41,8 +42,8 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The rupee coin with the lion capital, colors: [purple, gray, brown]}
         back: {subject: The dated side of the coin and a language panel}
-        history: The coin on the back shows the year between ears of wheat. Collectors build date runs, in which a few signatures and
-          inset letters are much scarcer than the rest.
+        history: The coin on the back shows the year between ears of wheat. Collectors build date runs, in which a few signatures
+          and inset letters are much scarcer than the rest.
       - id: in-one-rupee-1981
         value: 1
         words: [ONE RUPEE]
@@ -51,8 +52,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
         front: {subject: The rupee coin with the lion capital, colors: [blue, purple]}
         back: {subject: The Sagar Samrat oil rig}
-        history: Sagar Samrat drilled the first well in the Bombay High offshore field in 1974. Printing stopped in 1994, when the note
-          cost more to make than it was worth.
+        history: Sagar Samrat drilled the first well in the Bombay High offshore field in 1974. Printing stopped in 1994, when the
+          note cost more to make than it was worth.
       - id: in-one-rupee-2015
         value: 1
         words: [ONE RUPEE]
@@ -60,10 +61,10 @@ series:
         years: [2015, 2020]
         material: cotton
         estimates: {UNC: 1}
-        front: {subject: The rupee coin with the rupee sign, colors: [pink, green, blue]}
-        back: {subject: The Sagar Samrat oil rig}
-        history: The note was revived in 2015 after two decades, keeping its oil rig. Few reached shop tills, since dealers and gift
-          givers bought whole packs above face value.
+        front: {subject: The rupee coin with the rupee sign, colors: [pink, green, blue], numerals: [top-left]}
+        back: {subject: The Sagar Samrat oil rig, numerals: [top-right], words_at: [bottom-right]}
+        history: The note was revived in 2015 after two decades, keeping its oil rig. Few reached shop tills, since dealers and
+          gift givers bought whole packs above face value.
   - id: in-george-vi-rupee
     name: George VI one rupee
     years: [1940, 1940]
@@ -88,8 +89,9 @@ series:
         value: 1
         words: [ONE RUPEE]
         pick: '25'
+        size: [101, 63]
         estimates: {F: 3, XF: 10, UNC: 28}
         front: {subject: A rupee coin with the head of George VI, text: [GEORGE VI KING EMPEROR], colors: [blue, gray, green]}
         back: {subject: The dated side of the coin and a language panel}
-        history: This is the most affordable note of British India, and a common find among veterans' papers. Serial numbers are black
-          or green, and a red kind is scarce.
+        history: This is the most affordable note of British India, and a common find among veterans' papers. Serial numbers are
+          black or green, and a red kind is scarce.

@@ -20,15 +20,17 @@ series:
     printer: india-presses
     material: cotton
     rarity: common
-    front: {numerals: [bottom-right, left], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE
-          BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]}
-    back: {numerals: [top-right, bottom-left]}
-    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-left, bottom-right], replacement: [
-        '#@@ * ######', '##@ * ######']}
+    front: {numerals: [[0.66, 0.64, 0.22, 0.22], left], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I
+            PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR], name_at: [[0.55, 0.03, 0.36, 0.14]]}
+    back: {numerals: [top-left, top-right, bottom-right], name_at: [[0.16, 0.03, 0.38, 0.14]], words_at: [[0.48, 0.03, 0.34, 0.14]],
+      text: [RESERVE BANK OF INDIA]}
+    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-left, bottom-right],
+        replacement: ['#@@ * ######', '##@ * ######']}
     features:
-      - {id: watermark, side: front, at: [0.8, 0.45], check: Hold the note up to a light. The watermark shows Gandhi's portrait and
-          the value.}
-      - {id: see-through-register, side: front}
+      - {id: watermark, side: front, at: [0.78, 0.42], check: Hold the note up to a light. The watermark shows Gandhi's portrait
+          and the value.}
+      - {id: see-through-register, side: front, at: [0.07, 0.5], check: Hold the note up to a light. The marks at the left edge
+          join into the value.}
       - {id: ascending-serial, side: front, at: [0.75, 0.88]}
       - {id: microprint}
     history: >-
@@ -46,22 +48,21 @@ series:
         front: {subject: Mahatma Gandhi, colors: [brown]}
         back: {subject: The wheel of the Sun Temple at Konark, text: [SUN TEMPLE, KONARK]}
         features:
-          - {id: security-thread}
-        history: The stone wheel is one of 24 carved on the thirteenth-century Sun Temple in Odisha, built as the sun god's chariot.
-          Collectors search bundles for star replacements.
+          - {id: security-thread, side: front, at: [0.58, 0.5]}
+        history: The stone wheel is one of 24 carved on the thirteenth-century Sun Temple in Odisha, built as the sun god's
+          chariot. Collectors search bundles for star replacements.
       - id: in-new-series-20
         value: 20
         words: [TWENTY RUPEES]
-        pick: '110'
         years: [2019, null]
         size: [129, 63]
         estimates: {UNC: 1}
         front: {subject: Mahatma Gandhi, colors: [yellow, olive]}
         back: {subject: The Ellora Caves, text: [ELLORA CAVES]}
         features:
-          - {id: security-thread}
-        history: The last value to join the series shows Ellora in Maharashtra, where Buddhist, Hindu and Jain temples were cut from
-          one basalt cliff. First-year notes are the ones saved.
+          - {id: security-thread, side: front, at: [0.58, 0.5]}
+        history: The last value to join the series shows Ellora in Maharashtra, where Buddhist, Hindu and Jain temples were cut
+          from one basalt cliff. First-year notes are the ones saved.
       - id: in-new-series-50
         value: 50
         words: [FIFTY RUPEES]
@@ -72,9 +73,9 @@ series:
         front: {subject: Mahatma Gandhi, colors: [blue, teal]}
         back: {subject: The stone chariot at Hampi, text: [HAMPI]}
         features:
-          - {id: security-thread}
-        history: The granite chariot is a shrine to Garuda in the Vittala temple at Hampi, capital of the Vijayanagara empire. The fluorescent
-          blue makes this an easy favorite.
+          - {id: security-thread, side: front, at: [0.58, 0.5]}
+        history: The granite chariot is a shrine to Garuda in the Vittala temple at Hampi, capital of the Vijayanagara empire. The
+          fluorescent blue makes this an easy favorite.
       - id: in-new-series-100
         value: 100
         words: [ONE HUNDRED RUPEES]
@@ -85,11 +86,11 @@ series:
         front: {subject: Mahatma Gandhi, colors: [purple, blue]}
         back: {subject: The Rani ki Vav stepwell, text: [RANI KI VAV]}
         features:
-          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
+          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
           - {id: raised-print}
-          - {id: tactile-marks}
-        history: Rani ki Vav, at Patan in Gujarat, is an eleventh-century stepwell lined with sculpture and long buried in silt. Fancy
-          serial numbers bring the only real premiums.
+          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
+        history: Rani ki Vav, at Patan in Gujarat, is an eleventh-century stepwell lined with sculpture and long buried in silt.
+          Fancy serial numbers bring the only real premiums.
       - id: in-new-series-200
         value: 200
         words: [TWO HUNDRED RUPEES]
@@ -100,11 +101,12 @@ series:
         front: {subject: Mahatma Gandhi, colors: [orange, yellow]}
         back: {subject: The Great Stupa at Sanchi, text: [SANCHI STUPA]}
         features:
-          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
-          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to blue.}
-          - {id: tactile-marks}
-        history: India's first 200 rupee note filled the gap between 100 and 500. It shows the Buddhist stupa begun by the emperor Ashoka
-          at Sanchi in Madhya Pradesh.
+          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
+          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to
+              blue.}
+          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
+        history: India's first 200 rupee note filled the gap between 100 and 500. It shows the Buddhist stupa begun by the emperor
+          Ashoka at Sanchi in Madhya Pradesh.
       - id: in-new-series-500
         value: 500
         words: [FIVE HUNDRED RUPEES]
@@ -114,9 +116,10 @@ series:
         front: {subject: Mahatma Gandhi, colors: [gray, olive]}
         back: {subject: The Red Fort in Delhi, text: [RED FORT]}
         features:
-          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
-          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to blue.}
-          - {id: tactile-marks}
+          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
+          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to
+              blue.}
+          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
         history: >-
           The prime minister speaks each Independence Day from Shah Jahan's Red Fort. Hurried early printings produced alignment errors
           that specialists seek; this is also India's most forged note.
@@ -131,11 +134,12 @@ series:
         front: {subject: Mahatma Gandhi, colors: [pink, purple]}
         back: {subject: The Mangalyaan Mars orbiter, text: [MANGALYAAN]}
         features:
-          - {id: color-shift-thread, side: front, check: Tilt the note. The thread changes from green to blue.}
-          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to blue.}
-          - {id: tactile-marks}
-        history: Mangalyaan reached Mars in 2014, on India's first attempt. The note was called in from May 2023; it remains legal tender,
-          but only Reserve Bank offices exchange it.
+          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
+          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to
+              blue.}
+          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
+        history: Mangalyaan reached Mars in 2014, on India's first attempt. The note was called in from May 2023; it remains legal
+          tender, but only Reserve Bank offices exchange it.
   - id: in-gandhi
     name: Mahatma Gandhi series
     years: [1996, 2018]
@@ -144,13 +148,14 @@ series:
     printer: india-presses
     material: cotton
     rarity: common
-    front: {numerals: [center, top-left, top-right], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO
-          PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]}
-    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-right, bottom-left], replacement: [
-        '#@@ * ######', '##@ * ######']}
+    front: {numerals: [[0.4, 0.32, 0.2, 0.24], top-left, top-right], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL
+            GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR], name_at: [[0.28, 0.04, 0.42, 0.2]]}
+    back: {numerals: [top-left, top-right, bottom-left], words_at: [bottom-right]}
+    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-right, bottom-left],
+        replacement: ['#@@ * ######', '##@ * ######']}
     features:
       - {id: watermark, side: front, at: [0.15, 0.5], check: Hold the note up to a light. The watermark shows Gandhi's portrait.}
-      - {id: security-thread}
+      - {id: security-thread, side: front, at: [0.6, 0.5]}
       - {id: microprint}
       - {id: uv-fibers}
     history: >-
@@ -167,11 +172,13 @@ series:
         estimates: {UNC: 1}
         front: {subject: Mahatma Gandhi, colors: [green, orange]}
         back: {subject: A farmer on a tractor}
+        serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 1, regions: [bottom-right],
+            replacement: ['#@@ * ######', '##@ * ######']}
         varieties:
           - {name: Undated, pick: 88A}
           - {name: Dated on the back, pick: 94A}
-        history: The tractor and rising sun, carried over from the 1970s, celebrate the Green Revolution. Coins took over this value,
-          so the note had a short and intermittent run.
+        history: The tractor and rising sun, carried over from the 1970s, celebrate the Green Revolution. Coins took over this
+          value, so the note had a short and intermittent run.
       - id: in-gandhi-10
         value: 10
         words: [TEN RUPEES]
@@ -198,8 +205,8 @@ series:
           - {name: Undated, pick: 89A}
           - {name: 'Dated, without rupee sign', pick: '96'}
           - {name: With rupee sign, pick: '103'}
-        history: The view is of North Bay and its lighthouse, near Port Blair in the Andamans. Travelers still hold the note up at the
-          spot to compare the two.
+        history: The view is of North Bay and its lighthouse, near Port Blair in the Andamans. Travelers still hold the note up at
+          the spot to compare the two.
       - id: in-gandhi-50
         value: 50
         words: [FIFTY RUPEES]
@@ -212,8 +219,8 @@ series:
           - {name: Undated, pick: '90'}
           - {name: 'Dated, without rupee sign', pick: '97'}
           - {name: With rupee sign, pick: '104'}
-        history: The circular Parliament House by Edwin Lutyens and Herbert Baker opened in 1927 and served until 2023. Early undated
-          printings are harder to find crisp than later ones.
+        history: The circular Parliament House by Edwin Lutyens and Herbert Baker opened in 1927 and served until 2023. Early
+          undated printings are harder to find crisp than later ones.
       - id: in-gandhi-100
         value: 100
         words: [ONE HUNDRED RUPEES]
@@ -221,12 +228,16 @@ series:
         estimates: {UNC: 4}
         front: {subject: Mahatma Gandhi, colors: [blue, green, purple]}
         back: {subject: Kangchenjunga in the Himalayas}
+        features:
+          - {id: raised-print, side: front, at: [0.78, 0.5]}
+          - {id: latent-image, side: front, at: [0.94, 0.55], check: Hold the note flat at eye level. The value appears in the
+              band to the right of the portrait.}
         varieties:
           - {name: Undated, pick: '91'}
           - {name: 'Dated, without rupee sign', pick: '98'}
           - {name: With rupee sign, pick: '105'}
-        history: Kangchenjunga, on Sikkim's border with Nepal, is India's highest mountain. For weeks in late 2016 this was the largest
-          older note still valid, and people queued for it.
+        history: Kangchenjunga, on Sikkim's border with Nepal, is India's highest mountain. For weeks in late 2016 this was the
+          largest older note still valid, and people queued for it.
       - id: in-gandhi-500
         value: 500
         words: [FIVE HUNDRED RUPEES]
@@ -236,13 +247,17 @@ series:
         estimates: {F: 2, XF: 5, UNC: 12}
         front: {subject: Mahatma Gandhi, colors: [olive, yellow, orange]}
         back: {subject: Gandhi leading the Salt March}
+        features:
+          - {id: raised-print, side: front, at: [0.78, 0.5]}
+          - {id: latent-image, side: front, at: [0.94, 0.55], check: Hold the note flat at eye level. The value appears in the
+              band to the right of the portrait.}
         varieties:
           - {name: 'Undated, first colors', pick: '92', estimates: {F: 4, XF: 10, UNC: 25}}
           - {name: 'Undated, revised colors', pick: '93'}
           - {name: 'Dated, without rupee sign', pick: '99'}
           - {name: With rupee sign, pick: '106'}
-        history: The back reproduces a Delhi sculpture of the 1930 march against the British salt tax. Cancelled overnight in 2016,
-          the note survives mostly in travelers' drawers.
+        history: The back reproduces a Delhi sculpture of the 1930 march against the British salt tax. Cancelled overnight in
+          2016, the note survives mostly in travelers' drawers.
       - id: in-gandhi-1000
         value: 1000
         words: [ONE THOUSAND RUPEES]
@@ -254,12 +269,15 @@ series:
         back: {subject: 'An oil rig, a satellite, a harvester and a computer user'}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note. The central value turns from green to blue.}
+          - {id: raised-print, side: front, at: [0.78, 0.5]}
+          - {id: latent-image, side: front, at: [0.94, 0.55], check: Hold the note flat at eye level. The value appears in the
+              band to the right of the portrait.}
         varieties:
           - {name: Undated, pick: '94'}
           - {name: 'Dated, without rupee sign', pick: '100'}
           - {name: With rupee sign, pick: '107'}
-        history: This value returned in 2000 after a 22-year absence, with a collage of the modern economy. It was demonetized again
-          in 2016, and is collected as a relic of that night.
+        history: This value returned in 2000 after a 22-year absence, with a collage of the modern economy. It was demonetized
+          again in 2016, and is collected as a relic of that night.
   - id: in-ashoka
     name: Lion Capital series
     years: [1970, 1997]
@@ -268,10 +286,12 @@ series:
     printer: india-security-press
     material: paper
     rarity: common
-    front: {text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, GOVERNOR]}
+    front: {text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, GOVERNOR],
+        name_at: [top]}
     serial: {masks: ['##@ ######', '#@@ ######', '@## ######']}
     features:
-      - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the lion capital of Ashoka.}
+      - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the lion capital of
+          Ashoka.}
       - {id: security-thread}
       - {id: guilloche}
     history: >-
@@ -324,8 +344,8 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The lion capital, colors: [brown, purple]}
         back: {subject: 'Peacocks in a tree, with deer and horses'}
-        history: Two peacocks, the national bird, sit in a roundel of branches with animals around them. Indian collectors know it as
-          the peacock ten and prize its decorative back.
+        history: Two peacocks, the national bird, sit in a roundel of branches with animals around them. Indian collectors know it
+          as the peacock ten and prize its decorative back.
       - id: in-ashoka-10-dhow
         value: 10
         words: [TEN RUPEES]
@@ -335,8 +355,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: The lion capital, colors: [black, brown, gray]}
         back: {subject: A dhow under sail}
-        history: A sailing dhow appeared on the ten rupee note from colonial days, recalling the Arabian Sea trade. Collectors call
-          it the boat note and sort it by signature.
+        history: A sailing dhow appeared on the ten rupee note from colonial days, recalling the Arabian Sea trade. Collectors
+          call it the boat note and sort it by signature.
       - id: in-ashoka-10-shalimar
         value: 10
         words: [TEN RUPEES]
@@ -346,8 +366,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The lion capital, colors: [purple, brown]}
         back: {subject: The Shalimar Garden in Srinagar}
-        history: The Mughal emperor Jahangir laid out the Shalimar Garden in Kashmir in 1619. This design lasted only about four years
-          before the Gandhi ten replaced it.
+        history: The Mughal emperor Jahangir laid out the Shalimar Garden in Kashmir in 1619. This design lasted only about four
+          years before the Gandhi ten replaced it.
       - id: in-ashoka-20
         value: 20
         words: [TWENTY RUPEES]
@@ -357,8 +377,8 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The lion capital, colors: [red, orange, purple]}
         back: {subject: The wheel of the Sun Temple at Konark}
-        history: The twenty was introduced in the 1970s to reduce the number of tens needed. Its carved chariot wheel from Konark returned
-          on the ten rupee note of 2018.
+        history: The twenty was introduced in the 1970s to reduce the number of tens needed. Its carved chariot wheel from Konark
+          returned on the ten rupee note of 2018.
       - id: in-ashoka-50
         value: 50
         words: [FIFTY RUPEES]
@@ -371,8 +391,8 @@ series:
         varieties:
           - {name: Without flag, pick: '83', estimates: {F: 3, XF: 8, UNC: 20}}
           - {name: With flag, pick: '84'}
-        history: The first printings showed Parliament House with a bare flagpole. The national flag was soon added, and collectors
-          pay more for the earlier version without it.
+        history: The first printings showed Parliament House with a bare flagpole. The national flag was soon added, and
+          collectors pay more for the earlier version without it.
       - id: in-ashoka-100
         value: 100
         words: [ONE HUNDRED RUPEES]
@@ -382,8 +402,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 10}
         front: {subject: The lion capital, colors: [brown, blue, purple]}
         back: {subject: 'Tea picking, a tractor and a dam'}
-        history: Farm work and irrigation fill the back of what was India's largest note from 1978 until 1987. Clean examples with only
-          small staple holes are the ones to keep.
+        history: Farm work and irrigation fill the back of what was India's largest note from 1978 until 1987. Clean examples with
+          only small staple holes are the ones to keep.
   - id: in-george-vi
     name: George VI issues
     years: [1937, 1947]
@@ -392,8 +412,9 @@ series:
     printer: india-security-press
     material: paper
     rarity: common
-    front: {text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, AT
-          ANY OFFICE OF ISSUE]}
+    front: {text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF,
+            AT ANY OFFICE OF ISSUE], name_at: [top]}
+    back: {text: [RESERVE BANK OF INDIA]}
     serial: {masks: ['@/## ######', '@## ######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
@@ -409,36 +430,40 @@ series:
         words: [TWO RUPEES]
         pick: '17'
         years: [1943, 1947]
+        size: [114, 63]
         estimates: {F: 12, XF: 45, UNC: 130}
         front: {subject: King George VI in profile, colors: [pink, black]}
         back: {subject: A language panel and the bank's seal}
-        history: The two rupee note was introduced in 1943 to save silver. Black serial numbers are usual, while a late printing with
-          red ones is a considerable rarity.
+        history: The two rupee note was introduced in 1943 to save silver. Black serial numbers are usual, while a late printing
+          with red ones is a considerable rarity.
       - id: in-george-vi-5
         value: 5
         words: [FIVE RUPEES]
         pick: '18'
         years: [1938, 1943]
+        size: [127, 73]
         estimates: {F: 15, XF: 55, UNC: 160}
         front: {subject: King George VI in profile, colors: [brown, green]}
         back: {subject: The bank's seal of a tiger and palm}
-        history: This was the first note that the Reserve Bank issued, in January 1938. It is signed by Sir James Taylor or by C. D.
-          Deshmukh, the first Indian governor.
+        history: This was the first note that the Reserve Bank issued, in January 1938. It is signed by Sir James Taylor or by C.
+          D. Deshmukh, the first Indian governor.
       - id: in-george-vi-10
         value: 10
         words: [TEN RUPEES]
         pick: '19'
         years: [1938, 1943]
+        size: [146, 83]
         estimates: {F: 15, XF: 55, UNC: 160}
         front: {subject: King George VI in profile, colors: [blue, purple]}
         back: {subject: Elephants}
-        history: Ten rupees was about a month's wage for a laborer. This was the note that Japanese forgers copied, which led to its
-          replacement in the middle of the war.
+        history: Ten rupees was about a month's wage for a laborer. This was the note that Japanese forgers copied, which led to
+          its replacement in the middle of the war.
       - id: in-george-vi-10-1944
         value: 10
         words: [TEN RUPEES]
         pick: '24'
         years: [1944, 1947]
+        size: [146, 83]
         estimates: {F: 10, XF: 35, UNC: 100}
         front: {subject: King George VI facing forward, colors: [purple]}
         back: {subject: A dhow under sail}

@@ -20,13 +20,13 @@ series:
     printer: takab
     material: cotton
     rarity: common
-    front: {text: [بانک مرکزی جمهوری اسلامی ایران, جمهوری اسلامی ایران]}
-    back: {text: [CENTRAL BANK OF THE ISLAMIC REPUBLIC OF IRAN]}
+    front: {text: [بانک مرکزی جمهوری اسلامی ایران, جمهوری اسلامی ایران], numerals: [top-left, bottom-right]}
+    back: {text: [CENTRAL BANK OF THE ISLAMIC REPUBLIC OF IRAN], numerals: [top-right, bottom-left], name_at: [top-left, top]}
     serial: {masks: ['######'], copies: 2}
     features:
       - {id: watermark}
       - {id: security-thread}
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.72, 0.45]}
     history: >-
       Ayatollah Khomeini, leader of the revolution of 1979, did not appear on the currency until three years after his death. His portrait
       then went on every value from 1,000 rials upward. Sanctions and inflation have since reduced even the highest of these notes to
@@ -41,6 +41,7 @@ series:
         estimates: {UNC: 0.7}
         front: {subject: Ruhollah Khomeini, colors: [brown, green]}
         back: {subject: The Dome of the Rock}
+        serial: {masks: ['######'], copies: 2, regions: [top-right, bottom-left]}
         history: >-
           The shrine in Jerusalem proclaims the Islamic Republic's support for the Palestinian cause. Printed for over twenty years,
           the note has many signature and watermark varieties.
@@ -53,8 +54,9 @@ series:
         estimates: {UNC: 0.7}
         front: {subject: Ruhollah Khomeini, colors: [purple]}
         back: {subject: The Kaaba in Mecca}
-        history: The pilgrims' view of the Kaaba was kept from the previous 2,000, whose front showed soldiers. Iranians call this note
-          two hundred tomans, and it no longer buys anything.
+        serial: {masks: ['######'], copies: 2, regions: [top-right, bottom-left]}
+        history: The pilgrims' view of the Kaaba was kept from the previous 2,000, whose front showed soldiers. Iranians call this
+          note two hundred tomans, and it no longer buys anything.
       - id: ir-khomeini-5000
         value: 5000
         words: [FIVE THOUSAND RIALS, پنج هزار ریال]
@@ -64,8 +66,9 @@ series:
         estimates: {UNC: 1}
         front: {subject: Ruhollah Khomeini, colors: [brown, olive]}
         back: {subject: Flowers and birds}
-        history: Birds among flowers are a classic subject of Persian painting, and a gentle one for this series. Later printings replaced
-          them with a satellite, and then with pottery.
+        serial: {masks: ['######'], copies: 2, regions: [top-right, bottom-left]}
+        history: Birds among flowers are a classic subject of Persian painting, and a gentle one for this series. Later printings
+          replaced them with a satellite, and then with pottery.
       - id: ir-khomeini-5000-pottery
         value: 5000
         words: [FIVE THOUSAND RIALS, پنج هزار ریال]
@@ -75,8 +78,9 @@ series:
         estimates: {UNC: 0.8}
         front: {subject: Ruhollah Khomeini, colors: [brown, orange]}
         back: {subject: Ancient pottery from Zabol}
-        history: The painted pots come from the southeast, near the Bronze Age Burnt City. They replaced a short-lived back that celebrated
-          the launch of Iran's first satellite.
+        serial: {masks: ['######'], copies: 2, regions: [top-right, bottom-left]}
+        history: The painted pots come from the southeast, near the Bronze Age Burnt City. They replaced a short-lived back that
+          celebrated the launch of Iran's first satellite.
       - id: ir-khomeini-10000
         value: 10000
         words: [TEN THOUSAND RIALS, ده هزار ریال]
@@ -86,8 +90,9 @@ series:
         estimates: {UNC: 1}
         front: {subject: Ruhollah Khomeini, colors: [green, blue]}
         back: {subject: Mount Damavand}
-        history: Damavand, a volcano of 5,610 meters, is Iran's highest peak and the prison of a tyrant in Persian myth. This green
-          note was the top value for twelve years.
+        serial: {masks: ['######'], copies: 2, regions: [top-right, bottom-left]}
+        history: Damavand, a volcano of 5,610 meters, is Iran's highest peak and the prison of a tyrant in Persian myth. This
+          green note was the top value for twelve years.
       - id: ir-khomeini-20000
         value: 20000
         words: [TWENTY THOUSAND RIALS, بیست هزار ریال]
@@ -97,8 +102,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Ruhollah Khomeini, colors: [blue]}
         back: {subject: Naqsh-e Jahan Square in Isfahan on the first printings}
-        history: Shah Abbas laid out the great square at Isfahan around 1600. Later printings show Al-Aqsa Mosque or the wind towers
-          of a desert mansion, giving collectors three backs.
+        history: Shah Abbas laid out the great square at Isfahan around 1600. Later printings show Al-Aqsa Mosque or the wind
+          towers of a desert mansion, giving collectors three backs.
       - id: ir-khomeini-50000
         value: 50000
         words: [FIFTY THOUSAND RIALS, پنجاه هزار ریال]
@@ -108,6 +113,9 @@ series:
         estimates: {UNC: 2}
         front: {subject: Ruhollah Khomeini, colors: [orange, yellow]}
         back: {subject: A map of Iran with an atomic symbol, text: [PERSIAN GULF]}
+        serial: {masks: ['######'], copies: 2, regions: [top-left, bottom, bottom-right]}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
           The electron orbits appeared at the height of the dispute over Iran's nuclear program, and made news around the world. A later
           version shows the gates of Tehran University instead.
@@ -119,9 +127,12 @@ series:
         size: [166, 79]
         estimates: {UNC: 2.5}
         front: {subject: Ruhollah Khomeini, colors: [green, olive]}
-        back: {subject: The tomb of Saadi in Shiraz}
-        history: The back quotes the poet Saadi's lines that all human beings are members of one body, with an English translation.
-          It was worth ten dollars when first issued.
+        back: {subject: The tomb of Saadi in Shiraz, text: [Human beings are members of a whole]}
+        serial: {masks: ['######'], copies: 2, regions: [top-left, bottom, bottom-right]}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: The back quotes the poet Saadi's lines that all human beings are members of one body, with an English
+          translation. It was worth ten dollars when first issued.
   - id: ir-revolution
     name: Islamic Republic issues of the 1980s
     years: [1982, 2005]
@@ -172,8 +183,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: A crowd at Friday prayers, colors: [gray, olive]}
         back: {subject: The gates of Tehran University}
-        history: After the revolution the capital's Friday prayers were held on the university campus, which links the two sides. Later
-          printings have a boy soldier as their watermark.
+        history: After the revolution the capital's Friday prayers were held on the university campus, which links the two sides.
+          Later printings have a boy soldier as their watermark.
       - id: ir-revolution-5000
         value: 5000
         words: [FIVE THOUSAND RIALS, پنج هزار ریال]
@@ -182,8 +193,8 @@ series:
         estimates: {VF: 2, UNC: 6}
         front: {subject: Marchers carrying Khomeini's picture, colors: [red]}
         back: {subject: The shrine of Fatima Masumeh in Qom}
-        history: The demonstration scene let Khomeini appear on a placard while he was alive, without being the note's portrait. Qom,
-          the city of seminaries, is where his movement began.
+        history: The demonstration scene let Khomeini appear on a placard while he was alive, without being the note's portrait.
+          Qom, the city of seminaries, is where his movement began.
   - id: ir-pahlavi
     name: Mohammad Reza Shah issues
     years: [1971, 1979]
@@ -211,8 +222,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Mohammad Reza Shah, colors: [brown, orange]}
         back: {subject: The Amir Kabir Dam}
-        history: The dam on the Karaj River, finished in 1961, supplies Tehran with water and power. This smallest note is the usual
-          first purchase for collectors of imperial Iran.
+        history: The dam on the Karaj River, finished in 1961, supplies Tehran with water and power. This smallest note is the
+          usual first purchase for collectors of imperial Iran.
       - id: ir-pahlavi-50
         value: 50
         words: [پنجاه ریال, 50 RIALS]
@@ -221,8 +232,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Mohammad Reza Shah, colors: [green]}
         back: {subject: The tomb of Cyrus the Great}
-        history: At this tomb in 1971 the Shah opened his lavish celebration of 2,500 years of monarchy, telling Cyrus to sleep in peace.
-          The dynasty fell eight years later.
+        history: At this tomb in 1971 the Shah opened his lavish celebration of 2,500 years of monarchy, telling Cyrus to sleep in
+          peace. The dynasty fell eight years later.
       - id: ir-pahlavi-100
         value: 100
         words: [یکصد ریال, 100 RIALS]
@@ -231,8 +242,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: Mohammad Reza Shah, colors: [purple, red]}
         back: {subject: The Marble Palace in Tehran}
-        history: The palace was built for the Shah's father and later made a museum of the dynasty. Many examples were brought out by
-          Americans who worked in Iran before the revolution.
+        history: The palace was built for the Shah's father and later made a museum of the dynasty. Many examples were brought out
+          by Americans who worked in Iran before the revolution.
       - id: ir-pahlavi-200
         value: 200
         words: [دویست ریال, 200 RIALS]
@@ -252,5 +263,5 @@ series:
         estimates: {F: 4, XF: 12, UNC: 30}
         front: {subject: Mohammad Reza Shah, colors: [brown]}
         back: {subject: The tomb of Hafez in Shiraz}
-        history: Iranians visit the pavilion over Hafez's grave to open his poems at random and read their fortunes. The back was kept
-          on the first notes of the Islamic Republic.
+        history: Iranians visit the pavilion over Hafez's grave to open his poems at random and read their fortunes. The back was
+          kept on the first notes of the Islamic Republic.

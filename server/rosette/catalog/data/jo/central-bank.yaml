@@ -40,8 +40,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: Sharif Hussein bin Ali, colors: [green]}
         back: {subject: Camel riders of the Great Arab Revolt, text: [GREAT ARAB REVOLT]}
-        history: Sharif Hussein of Mecca launched the revolt of 1916 in which Lawrence of Arabia served. Visitors to Petra bring this
-          note home more often than any other.
+        history: Sharif Hussein of Mecca launched the revolt of 1916 in which Lawrence of Arabia served. Visitors to Petra bring
+          this note home more often than any other.
       - id: jo-fourth-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
@@ -50,8 +50,8 @@ series:
         estimates: {UNC: 11}
         front: {subject: King Abdullah I, colors: [orange, brown]}
         back: {subject: The Ma'an Palace}
-        history: Abdullah made a railway building at Ma'an his headquarters in 1920, on the way to founding Transjordan. He was assassinated
-          in Jerusalem in 1951.
+        history: Abdullah made a railway building at Ma'an his headquarters in 1920, on the way to founding Transjordan. He was
+          assassinated in Jerusalem in 1951.
       - id: jo-fourth-10
         value: 10
         words: [TEN DINARS, عشرة دنانير]
@@ -60,8 +60,8 @@ series:
         estimates: {UNC: 20}
         front: {subject: King Talal, colors: [blue]}
         back: {subject: The first parliament building}
-        history: Talal reigned for barely a year before illness forced him to abdicate, but gave Jordan its constitution of 1952. This
-          was his first appearance on a banknote.
+        history: Talal reigned for barely a year before illness forced him to abdicate, but gave Jordan its constitution of 1952.
+          This was his first appearance on a banknote.
       - id: jo-fourth-20
         value: 20
         words: [TWENTY DINARS, عشرون ديناراً]
@@ -70,8 +70,8 @@ series:
         estimates: {UNC: 38}
         front: {subject: King Hussein, colors: [teal, green]}
         back: {subject: The Dome of the Rock}
-        history: Hussein ruled for 46 years and sold a house in London to pay for regilding the dome. The Hashemites remain custodians
-          of Jerusalem's Muslim holy places.
+        history: Hussein ruled for 46 years and sold a house in London to pay for regilding the dome. The Hashemites remain
+          custodians of Jerusalem's Muslim holy places.
       - id: jo-fourth-50
         value: 50
         words: [FIFTY DINARS, خمسون ديناراً]
@@ -80,8 +80,8 @@ series:
         estimates: {UNC: 88}
         front: {subject: King Abdullah II, colors: [brown, purple]}
         back: {subject: Raghadan Palace}
-        history: Raghadan, built in Amman in the 1920s, was the dynasty's first palace and holds the throne room. This was the country's
-          first fifty dinar note.
+        history: Raghadan, built in Amman in the 1920s, was the dynasty's first palace and holds the throne room. This was the
+          country's first fifty dinar note.
   - id: jo-fifth
     name: Fifth issue
     years: [2022, null]
@@ -104,7 +104,6 @@ series:
       - id: jo-fifth-1
         value: 1
         words: [ONE DINAR, دينار واحد]
-        pick: '39'
         estimates: {UNC: 3}
         front: {subject: Sharif Hussein bin Ali, colors: [green]}
         back: {subject: A Sinai rosefinch}
@@ -114,9 +113,8 @@ series:
       - id: jo-fifth-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
-        pick: '40'
         estimates: {UNC: 11}
         front: {subject: King Abdullah I, colors: [red, orange]}
         back: {subject: The rock-cut façades of Petra}
-        history: The Nabataeans carved their capital at Petra into rose-colored cliffs some two thousand years ago. The kingdom's founder
-          shares the note with its most famous sight.
+        history: The Nabataeans carved their capital at Petra into rose-colored cliffs some two thousand years ago. The kingdom's
+          founder shares the note with its most famous sight.

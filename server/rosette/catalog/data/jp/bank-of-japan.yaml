@@ -21,13 +21,14 @@ series:
     printer: japan-printing-bureau
     material: mitsumata
     rarity: common
-    front: {text: [日本銀行券, 日本銀行, BANK OF JAPAN, 国立印刷局製造]}
-    back: {text: [NIPPON GINKO]}
-    serial: {masks: ['@@######@@'], copies: 2}
+    front: {text: [日本銀行券, 日本銀行, BANK OF JAPAN, 国立印刷局製造], numerals: [[0.1, 0.3, 0.4, 0.32], bottom-right]}
+    back: {text: [NIPPON GINKO], numerals: [[0.6, 0.04, 0.39, 0.32], bottom-left], name_at: [[0.15, 0.03, 0.4, 0.14]]}
+    serial: {masks: ['@@######@@'], copies: 2, regions: [top-left, bottom-right]}
     features:
-      - {id: watermark, check: 'Hold the note up to a light. The watermark shows the same portrait, against fine patterns.'}
+      - {id: watermark, side: front, at: [0.5, 0.5], check: 'Hold the note up to a light. The watermark shows the same portrait, against
+          fine patterns.'}
       - {id: hologram, side: front, check: Tilt the note. The three-dimensional portrait in the hologram turns its head.}
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.72, 0.5]}
       - {id: tactile-marks}
       - {id: latent-image}
       - {id: microprint}
@@ -41,19 +42,25 @@ series:
         words: [千円]
         size: [150, 76]
         estimates: {UNC: 10}
-        front: {subject: Kitasato Shibasaburo, text: [北里柴三郎], colors: [blue]}
+        front: {subject: Kitasato Shibasaburo, text: [北里柴三郎], colors: [blue], numerals: [[0.08, 0.3, 0.27, 0.26], bottom-right]}
         back: {subject: Hokusai's Great Wave off Kanagawa}
-        history: Kitasato grew the tetanus bacillus in pure culture and developed a serum against it. Hokusai's wave on the back has
-          made the note a popular souvenir abroad.
+        features:
+          - {id: hologram, side: front, at: [0.17, 0.8], check: Tilt the note. The portrait in the patch turns its head.}
+        history: Kitasato grew the tetanus bacillus in pure culture and developed a serum against it. Hokusai's wave on the back
+          has made the note a popular souvenir abroad.
       - id: jp-series-f-5000
         value: 5000
         words: [五千円]
         size: [156, 76]
         estimates: {UNC: 42}
-        front: {subject: Tsuda Umeko, text: [津田梅子], colors: [purple]}
+        front: {subject: Tsuda Umeko, text: [津田梅子], colors: [purple], numerals: [[0.38, 0.32, 0.26, 0.3], bottom-right]}
         back: {subject: Wisteria}
-        history: Tsuda was sent to study in the United States at six and founded a women's college in Tokyo in 1900. Serials that begin
-          and end with AA are sought.
+        features:
+          - {id: watermark, side: front, at: [0.16, 0.55], check: 'Hold the note up to a light. The watermark shows the same portrait,
+              against fine patterns.'}
+          - {id: hologram, side: front, at: [0.33, 0.5], check: Tilt the note. The portrait in the stripe turns its head.}
+        history: Tsuda was sent to study in the United States at six and founded a women's college in Tokyo in 1900. Serials that
+          begin and end with AA are sought.
       - id: jp-series-f-10000
         value: 10000
         words: [壱万円]
@@ -61,8 +68,12 @@ series:
         estimates: {UNC: 80}
         front: {subject: Shibusawa Eiichi, text: [渋沢栄一], colors: [brown]}
         back: {subject: Tokyo Station}
-        history: Shibusawa helped to found some 500 companies, including Japan's first modern bank. He ended Fukuzawa's forty years
-          on this value; the red-brick station dates from 1914.
+        features:
+          - {id: watermark, side: front, at: [0.54, 0.5], check: 'Hold the note up to a light. The watermark shows the same portrait,
+              against fine patterns.'}
+          - {id: hologram, side: front, at: [0.12, 0.5], check: Tilt the note. The portrait in the stripe turns its head.}
+        history: Shibusawa helped to found some 500 companies, including Japan's first modern bank. He ended Fukuzawa's forty
+          years on this value; the red-brick station dates from 1914.
   - id: jp-series-e
     name: Series E
     years: [2004, 2024]
@@ -71,12 +82,12 @@ series:
     printer: japan-printing-bureau
     material: mitsumata
     rarity: common
-    front: {numerals: [top-left, top-right], text: [日本銀行券, 日本銀行, 国立印刷局製造]}
-    back: {text: [NIPPON GINKO]}
+    front: {numerals: [top-left, top-right], text: [日本銀行券, 日本銀行, 国立印刷局製造], name_at: [left], words_at: [left]}
+    back: {text: [NIPPON GINKO], numerals: [top-right, bottom-left], name_at: [top]}
     serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [top-left, bottom-right]}
     features:
       - {id: watermark, side: front, at: [0.5, 0.5], check: Hold the note up to a light. The watermark shows the same portrait.}
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.76, 0.5]}
       - {id: latent-image}
       - {id: iridescent-band}
       - {id: microprint}
@@ -93,8 +104,8 @@ series:
         estimates: {UNC: 10}
         front: {subject: Noguchi Hideyo, text: [野口英世], colors: [blue]}
         back: {subject: 'Mount Fuji, Lake Motosu and cherry blossom'}
-        history: Noguchi, a farmer's son with a badly burned hand, became a bacteriologist in New York and died studying yellow fever
-          in Accra. Serials come in black, brown and navy.
+        history: Noguchi, a farmer's son with a badly burned hand, became a bacteriologist in New York and died studying yellow
+          fever in Accra. Serials come in black, brown and navy.
       - id: jp-series-e-5000
         value: 5000
         words: [五千円, 5000 YEN]
@@ -102,11 +113,11 @@ series:
         size: [156, 76]
         estimates: {UNC: 42}
         front: {subject: Higuchi Ichiyo, text: [樋口一葉], colors: [purple]}
-        back: {subject: Ogata Korin's Irises}
+        back: {subject: Ogata Korin's Irises, numerals: [top-left, top-right]}
         features:
-          - {id: hologram, side: front}
-        history: Higuchi wrote her stories of Tokyo's poor before dying of tuberculosis at 24. The irises come from a gilded folding
-          screen painted in the early 1700s.
+          - {id: hologram, side: front, at: [0.11, 0.82]}
+        history: Higuchi wrote her stories of Tokyo's poor before dying of tuberculosis at 24. The irises come from a gilded
+          folding screen painted in the early 1700s.
       - id: jp-series-e-10000
         value: 10000
         words: [壱万円, 10000 YEN]
@@ -114,11 +125,11 @@ series:
         size: [160, 76]
         estimates: {UNC: 80}
         front: {subject: Fukuzawa Yukichi, text: [福沢諭吉], colors: [brown]}
-        back: {subject: The phoenix of Byodo-in temple}
+        back: {subject: The phoenix of Byodo-in temple, colors: [brown, olive]}
         features:
-          - {id: hologram, side: front}
-        history: Fukuzawa, founder of Keio University, was the only figure kept from the previous series. The bronze phoenix comes from
-          the roof of an eleventh-century hall at Uji.
+          - {id: hologram, side: front, at: [0.11, 0.82]}
+        history: Fukuzawa, founder of Keio University, was the only figure kept from the previous series. The bronze phoenix comes
+          from the roof of an eleventh-century hall at Uji.
   - id: jp-series-d
     name: Series D
     years: [1984, 2004]
@@ -127,11 +138,12 @@ series:
     printer: japan-printing-bureau
     material: mitsumata
     rarity: common
-    front: {text: [日本銀行券, 日本銀行, 大蔵省印刷局製造]}
-    back: {text: [NIPPON GINKO]}
-    serial: {masks: ['@######@', '@@######@'], copies: 2}
+    front: {text: [日本銀行券, 日本銀行, 大蔵省印刷局製造], numerals: [top-left, top-right], name_at: [left], words_at: [left]}
+    back: {text: [NIPPON GINKO], name_at: [top]}
+    serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [top-left, bottom-right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the main subject of the front.}
+      - {id: watermark, side: front, at: [0.5, 0.5], check: Hold the note up to a light. The watermark shows the main subject of
+          the front.}
       - {id: raised-print}
       - {id: tactile-marks}
     history: >-
@@ -150,8 +162,8 @@ series:
         varieties:
           - {name: Without microprinting, pick: '97'}
           - {name: With microprinting, pick: '100'}
-        history: Soseki wrote I Am a Cat and Kokoro. Collectors seek his note with serials in four colors, black, blue, brown and green,
-          and with three successive printer's imprints.
+        history: Soseki wrote I Am a Cat and Kokoro. Collectors seek his note with serials in four colors, black, blue, brown and
+          green, and with three successive printer's imprints.
       - id: jp-series-d-2000
         value: 2000
         words: [弐千円, 2000 YEN]
@@ -161,12 +173,14 @@ series:
         size: [154, 76]
         estimates: {UNC: 20}
         front: {subject: The Shureimon gate in Okinawa, text: [守礼門], colors: [green, gray]}
-        back: {subject: A scene from The Tale of Genji and Murasaki Shikibu, text: [源氏物語, 紫式部]}
+        back: {subject: A scene from The Tale of Genji and Murasaki Shikibu, text: [源氏物語, 紫式部], numerals: [top-right, bottom-left,
+                bottom]}
         features:
-          - {id: color-shift-ink, side: front, check: Tilt the note. The 2000 at upper right turns from blue-green to purple.}
+          - {id: color-shift-ink, side: front, at: [0.92, 0.1], check: Tilt the note. The value at upper right turns from
+              blue-green to purple.}
           - {id: latent-image}
-        history: Issued for the year 2000 and the Okinawa G8 summit, this value never caught on except in Okinawa itself. Visitors often
-          keep one as a curiosity.
+        history: Issued for the year 2000 and the Okinawa G8 summit, this value never caught on except in Okinawa itself. Visitors
+          often keep one as a curiosity.
       - id: jp-series-d-5000
         value: 5000
         words: [五千円, 5000 YEN]
@@ -178,8 +192,8 @@ series:
         varieties:
           - {name: Without microprinting, pick: '98'}
           - {name: With microprinting, pick: '101'}
-        history: Nitobe wrote Bushido in English and served as an under-secretary-general of the League of Nations. The globe beside
-          him shows the Pacific, which he hoped to bridge.
+        history: Nitobe wrote Bushido in English and served as an under-secretary-general of the League of Nations. The globe
+          beside him shows the Pacific, which he hoped to bridge.
       - id: jp-series-d-10000
         value: 10000
         words: [壱万円, 10000 YEN]
@@ -191,8 +205,8 @@ series:
         varieties:
           - {name: Without microprinting, pick: '99'}
           - {name: With microprinting, pick: '102'}
-        history: Fukuzawa urged Meiji Japan to learn from the West, and his name became slang for this note. The pheasants, Japan's
-          national bird, distinguish it from its 2004 successor.
+        history: Fukuzawa urged Meiji Japan to learn from the West, and his name became slang for this note. The pheasants,
+          Japan's national bird, distinguish it from its 2004 successor.
   - id: jp-series-c
     name: Series C
     years: [1957, 1994]
@@ -222,8 +236,8 @@ series:
         estimates: {VF: 4, UNC: 8}
         front: {subject: Iwakura Tomomi, text: [岩倉具視], colors: [blue]}
         back: {subject: Mount Fuji}
-        history: Iwakura led the mission that toured America and Europe from 1871 to study their institutions. A coin introduced in
-          1982 made this the last 500 yen note.
+        history: Iwakura led the mission that toured America and Europe from 1871 to study their institutions. A coin introduced
+          in 1982 made this the last 500 yen note.
       - id: jp-series-c-1000
         value: 1000
         words: [千円, 1000 YEN]
@@ -233,8 +247,8 @@ series:
         estimates: {VF: 7, UNC: 15}
         front: {subject: Ito Hirobumi, text: [伊藤博文], colors: [olive, brown]}
         back: {subject: The Bank of Japan}
-        history: Ito was Japan's first prime minister. His note was introduced after a run of skilled forgeries that was never solved;
-          black serials are earlier than blue ones.
+        history: Ito was Japan's first prime minister. His note was introduced after a run of skilled forgeries that was never
+          solved; black serials are earlier than blue ones.
       - id: jp-series-c-5000
         value: 5000
         words: [五千円, 5000 YEN]
@@ -244,8 +258,8 @@ series:
         estimates: {VF: 34, UNC: 60}
         front: {subject: Prince Shotoku, text: [聖徳太子], colors: [green, olive]}
         back: {subject: The Bank of Japan}
-        history: Prince Shotoku, the regent who promoted Buddhism around the year 600, is placed at the center, unusually for a Japanese
-          note. Single-letter prefixes are the early ones.
+        history: Prince Shotoku, the regent who promoted Buddhism around the year 600, is placed at the center, unusually for a
+          Japanese note. Single-letter prefixes are the early ones.
       - id: jp-series-c-10000
         value: 10000
         words: [壱万円, 10000 YEN]
@@ -255,8 +269,8 @@ series:
         estimates: {VF: 66, UNC: 100}
         front: {subject: Prince Shotoku, text: [聖徳太子], colors: [brown, olive]}
         back: {subject: Phoenixes in an ornamental frame}
-        history: When it appeared, this note was close to a graduate's monthly starting pay. Its watermark shows the Hall of Dreams
-          at Horyu-ji, the temple that the prince founded.
+        history: When it appeared, this note was close to a graduate's monthly starting pay. Its watermark shows the Hall of
+          Dreams at Horyu-ji, the temple that the prince founded.
   - id: jp-postwar
     name: Series A and B
     years: [1946, 1974]
@@ -285,8 +299,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Plum blossom, colors: [gray, yellow]}
         back: {subject: An ornamental frame}
-        history: The smallest note that the bank has issued was nearly worthless on arrival. It lost its value at the end of 1953, when
-          fractions of a yen were abolished.
+        history: The smallest note that the bank has issued was nearly worthless on arrival. It lost its value at the end of 1953,
+          when fractions of a yen were abolished.
       - id: jp-postwar-0.1
         value: 0.1
         numeral: '10'
@@ -299,8 +313,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Doves, colors: [gray, blue]}
         back: {subject: The Diet Building, colors: [red]}
-        history: Doves of peace and the parliament building announced the new Japan in the year that its constitution took effect. The
-          note was demonetized with the sen in 1953.
+        history: Doves of peace and the parliament building announced the new Japan in the year that its constitution took effect.
+          The note was demonetized with the sen in 1953.
       - id: jp-postwar-1
         value: 1
         words: [壹圓, 1 YEN]
@@ -310,8 +324,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Ninomiya Sontoku and a cockerel, colors: [brown, black]}
         back: {subject: An ornamental frame, colors: [blue]}
-        history: Ninomiya was a self-taught farmer and reformer, held up to schoolchildren as a model of thrift. The last two digits
-          of the block number identify the printing plant.
+        history: Ninomiya was a self-taught farmer and reformer, held up to schoolchildren as a model of thrift. The last two
+          digits of the block number identify the printing plant.
       - id: jp-postwar-5
         value: 5
         words: [五圓]
@@ -321,8 +335,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A guilloché pattern, colors: [green, brown]}
         back: {subject: An ornamental frame}
-        history: With no portrait or scene at all, this plain design shows the haste of the 1946 exchange. It is met less often than
-          the one and ten yen notes.
+        history: With no portrait or scene at all, this plain design shows the haste of the 1946 exchange. It is met less often
+          than the one and ten yen notes.
       - id: jp-postwar-10
         value: 10
         words: [拾圓]
@@ -332,8 +346,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: The Diet Building, colors: [gray, black]}
         back: {subject: Ornamental rosettes, colors: [green]}
-        history: Designed by the private printer Toppan, this note drew rumors that its layout spelled out the characters for America.
-          The story still helps it to sell.
+        history: Designed by the private printer Toppan, this note drew rumors that its layout spelled out the characters for
+          America. The story still helps it to sell.
       - id: jp-postwar-100-shotoku
         value: 100
         words: [百圓]
@@ -343,8 +357,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 15}
         front: {subject: Prince Shotoku and the Hall of Dreams, colors: [black, purple, brown]}
         back: {subject: Horyu-ji temple}
-        history: To save time the bank reused a prewar design, adding a red ornament to mark it as new yen. Prince Shotoku was acceptable
-          to the occupiers as a man of peace.
+        history: To save time the bank reused a prewar design, adding a red ornament to mark it as new yen. Prince Shotoku was
+          acceptable to the occupiers as a man of peace.
       - id: jp-postwar-100
         value: 100
         words: [百円, 100 YEN]
@@ -372,8 +386,8 @@ series:
         front: {subject: Iwakura Tomomi, text: [岩倉具視], colors: [blue]}
         back: {subject: Mount Fuji, text: [NIPPON GINKO]}
         serial: {masks: ['@######@', '@@######@']}
-        history: The courtier Iwakura helped to bring about the Meiji Restoration. This first version has a darker, fuller frame than
-          the 1969 note with the same portrait and mountain.
+        history: The courtier Iwakura helped to bring about the Meiji Restoration. This first version has a darker, fuller frame
+          than the 1969 note with the same portrait and mountain.
       - id: jp-postwar-1000
         value: 1000
         words: [千円, 1000 YEN]
@@ -386,8 +400,8 @@ series:
         front: {subject: Prince Shotoku, text: [聖徳太子], colors: [gray, green]}
         back: {subject: The Hall of Dreams at Horyu-ji, text: [NIPPON GINKO]}
         serial: {masks: ['@######@', '@@######@']}
-        history: Inflation made this high value necessary in 1950. It became the target of Japan's most famous counterfeiting case,
-          which forced a new design in 1963.
+        history: Inflation made this high value necessary in 1950. It became the target of Japan's most famous counterfeiting
+          case, which forced a new design in 1963.
   - id: jp-wartime
     name: Wartime issues
     years: [1930, 1946]
@@ -416,8 +430,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 4}
         front: {subject: The statue of Kusunoki Masashige, text: [日本銀行券], colors: [black, yellow]}
         back: {subject: An ornamental frame}
-        history: The mounted samurai, whose statue stands outside the Imperial Palace, died for his emperor in 1336. The note was issued
-          when even tin for coins ran out.
+        history: The mounted samurai, whose statue stands outside the Imperial Palace, died for his emperor in 1336. The note was
+          issued when even tin for coins ran out.
       - id: jp-wartime-0.1
         value: 0.1
         numeral: '10'
@@ -429,8 +443,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 4}
         front: {subject: The Hakko Ichiu tower in Miyazaki, text: [日本銀行券], colors: [black, purple]}
         back: {subject: An ornamental frame}
-        history: The tower was built in 1940 to proclaim the whole world under one imperial roof. It still stands, renamed the Peace
-          Tower, and the note remains a common war souvenir.
+        history: The tower was built in 1940 to proclaim the whole world under one imperial roof. It still stands, renamed the
+          Peace Tower, and the note remains a common war souvenir.
       - id: jp-wartime-1
         value: 1
         words: [壹圓]
@@ -440,8 +454,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: Takenouchi no Sukune, text: [日本銀行券], colors: [black, blue]}
         back: {subject: Ube Shrine}
-        history: The legendary minister was said to have served five emperors. The first printing has serial numbers, while the commoner
-          later one has only a block number in braces.
+        history: The legendary minister was said to have served five emperors. The first printing has serial numbers, while the
+          commoner later one has only a block number in braces.
       - id: jp-wartime-10
         value: 10
         words: [拾圓]

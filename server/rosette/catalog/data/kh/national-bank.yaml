@@ -37,8 +37,8 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: Banteay Srei temple, colors: [brown, orange]}
         back: {subject: A dam}
-        history: The tenth-century temple is famed for fine carving in pink sandstone. Worth little more than one US cent, the note
-          was hardly used, and most went straight to collectors.
+        history: The tenth-century temple is famed for fine carving in pink sandstone. Worth little more than one US cent, the
+          note was hardly used, and most went straight to collectors.
       - id: kh-kingdom-100
         value: 100
         pick: '53'
@@ -47,18 +47,20 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: The Independence Monument, colors: [purple, brown, green]}
         back: {subject: A school and pupils}
-        history: The lotus-shaped tower in Phnom Penh was designed by Vann Molyvann to mark freedom from France. The school stands for
-          an education system rebuilt from nothing after 1979.
+        history: The lotus-shaped tower in Phnom Penh was designed by Vann Molyvann to mark freedom from France. The school stands
+          for an education system rebuilt from nothing after 1979.
       - id: kh-kingdom-100-2014
         value: 100
         pick: '65'
         years: [2014, 2014]
-        size: [138, 64]
+        size: [140, 65]
         estimates: {UNC: 0.5}
-        front: {subject: 'The young Norodom Sihanouk as a monk, and a Buddha', colors: [orange, brown]}
-        back: {subject: The Silver Pagoda}
-        history: Like most Cambodian men, King Sihanouk spent a period as a monk. Notes of this smallest value are tucked into shrines
-          and given as alms by the handful.
+        front: {subject: 'The young Norodom Sihanouk as a monk, and a Buddha', colors: [orange, brown], numerals: [top-left,
+                bottom-right]}
+        back: {subject: The Silver Pagoda, text: [NATIONAL BANK OF CAMBODIA], numerals: [top-right, bottom-left, bottom-right],
+            name_at: [top-left]}
+        history: Like most Cambodian men, King Sihanouk spent a period as a monk. Notes of this smallest value are tucked into
+          shrines and given as alms by the handful.
       - id: kh-kingdom-500
         value: 500
         pick: '54'
@@ -67,28 +69,30 @@ series:
         estimates: {UNC: 0.8}
         front: {subject: Angkor Wat, colors: [red, purple, pink]}
         back: {subject: The Kizuna Bridge over the Mekong}
-        history: Angkor Wat, built in the twelfth century, is the largest religious monument in the world. The bridge, a gift of Japan,
-          was the first across the Mekong in Cambodia.
+        history: Angkor Wat, built in the twelfth century, is the largest religious monument in the world. The bridge, a gift of
+          Japan, was the first across the Mekong in Cambodia.
       - id: kh-kingdom-500-2014
         value: 500
         pick: '66'
         years: [2014, 2014]
-        size: [138, 64]
+        size: [140, 65]
         estimates: {UNC: 0.7}
         front: {subject: King Norodom Sihamoni, colors: [pink, gray]}
-        back: {subject: Bridges over the Mekong}
-        history: Sihamoni taught ballet in Paris before becoming king in 2004. The back thanks Japan for two bridges by showing its
-          flag, a rare sight on another country's money.
+        back: {subject: Bridges over the Mekong, text: [NATIONAL BANK OF CAMBODIA]}
+        history: Sihamoni taught ballet in Paris before becoming king in 2004. The back thanks Japan for two bridges by showing
+          its flag, a rare sight on another country's money.
       - id: kh-kingdom-1000
         value: 1000
         pick: '58'
         years: [2005, 2014]
         size: [140, 65]
         estimates: {UNC: 1}
-        front: {subject: A face tower of the Bayon, colors: [brown, purple]}
-        back: {subject: The port of Sihanoukville}
-        history: The serene stone faces date from the reign of Jayavarman VII, around 1200. At about a quarter of a dollar, this has
-          been the usual change for greenbacks.
+        front: {subject: A face tower of the Bayon, colors: [brown, purple], numerals: [top-left, bottom-right]}
+        back: {subject: The port of Sihanoukville, text: [NATIONAL BANK OF CAMBODIA], numerals: [top-left, bottom-left,
+                bottom-right], name_at: [top-right], colors: [blue, purple]}
+        serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
+        history: The serene stone faces date from the reign of Jayavarman VII, around 1200. At about a quarter of a dollar, this
+          has been the usual change for greenbacks.
       - id: kh-kingdom-1000-2016
         value: 1000
         pick: '67'
@@ -96,25 +100,25 @@ series:
         size: [142, 68]
         estimates: {UNC: 1}
         front: {subject: King Norodom Sihanouk, colors: [purple, blue]}
-        back: {subject: The throne hall of the Royal Palace}
-        history: Sihanouk won independence, ruled as king and as prince, and was twice exiled before his death in 2012. He is honored
-          here under his last title, King Father.
+        back: {subject: The throne hall of the Royal Palace, text: [NATIONAL BANK OF CAMBODIA]}
+        history: Sihanouk won independence, ruled as king and as prince, and was twice exiled before his death in 2012. He is
+          honored here under his last title, King Father.
       - id: kh-kingdom-2000
         value: 2000
         pick: '59'
         years: [2007, 2015]
         estimates: {UNC: 1.5}
         front: {subject: Preah Vihear temple, colors: [green]}
-        back: {subject: Angkor Wat and a rice harvest}
-        history: Preah Vihear stands on a cliff at the Thai border and was awarded to Cambodia by the World Court. Fighting broke out
-          there in 2008, as this note entered use.
+        back: {subject: Angkor Wat and a rice harvest, text: [NATIONAL BANK OF CAMBODIA]}
+        history: Preah Vihear stands on a cliff at the Thai border and was awarded to Cambodia by the World Court. Fighting broke
+          out there in 2008, as this note entered use.
       - id: kh-kingdom-5000
         value: 5000
         pick: '68'
         years: [2015, 2015]
         estimates: {UNC: 3}
         front: {subject: King Norodom Sihanouk in a beret, colors: [purple, brown]}
-        back: {subject: The ancient bridge at Kampong Kdei}
+        back: {subject: The ancient bridge at Kampong Kdei, text: [NATIONAL BANK OF CAMBODIA]}
         history: >-
           The laterite bridge with its serpent balustrades was built about eight hundred years ago and carried highway traffic until
           recently. The note is worth a little over a dollar.
@@ -124,9 +128,9 @@ series:
         years: [2015, 2015]
         estimates: {UNC: 5}
         front: {subject: King Norodom Sihamoni, colors: [blue]}
-        back: {subject: The Neak Pean temple}
-        history: Neak Pean is an island shrine at Angkor whose waters were thought to cure illness. The note was released for the king's
-          sixty-second birthday in May 2015.
+        back: {subject: The Neak Pean temple, text: [NATIONAL BANK OF CAMBODIA]}
+        history: Neak Pean is an island shrine at Angkor whose waters were thought to cure illness. The note was released for the
+          king's sixty-second birthday in May 2015.
   - id: kh-republic
     name: Last notes before the Khmer Rouge
     years: [1956, 1975]
@@ -135,6 +139,7 @@ series:
     material: paper
     rarity: common
     back: {text: [BANQUE NATIONALE DU CAMBODGE]}
+    serial: {masks: ['######'], copies: 2}
     features:
       - {id: watermark}
       - {id: guilloche}
@@ -152,8 +157,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Ships in the port of Phnom Penh, colors: [green]}
         back: {subject: The throne hall of the Royal Palace}
-        history: Seagoing ships reached the capital by sailing up the Mekong through Vietnam. The note was printed for nearly twenty
-          years, and early signatures are the scarce ones.
+        history: Seagoing ships reached the capital by sailing up the Mekong through Vietnam. The note was printed for nearly
+          twenty years, and early signatures are the scarce ones.
       - id: kh-republic-5
         value: 5
         words: [CINQ RIELS]
@@ -163,8 +168,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A face tower of the Bayon, colors: [red]}
         back: {subject: The Chanchhaya Pavilion}
-        history: The smiling faces of the Bayon may portray the king who built it. The Moonlight Pavilion on the palace wall was the
-          stage for the royal dancers.
+        history: The smiling faces of the Bayon may portray the king who built it. The Moonlight Pavilion on the palace wall was
+          the stage for the royal dancers.
       - id: kh-republic-100
         value: 100
         words: [CENT RIELS]
@@ -199,5 +204,5 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Children at their school desks, colors: [green]}
         back: {subject: A stone face at Ta Som temple}
-        history: The schoolchildren belong to the generation that was about to be sent to the labor camps. That knowledge gives this
-          large, common note its hold on collectors.
+        history: The schoolchildren belong to the generation that was about to be sent to the labor camps. That knowledge gives
+          this large, common note its hold on collectors.

@@ -39,8 +39,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: Al-Farabi, text: [ӘЛ-ФАРАБИ], colors: [blue]}
         back: {subject: Geometric drawings of a mausoleum}
-        history: The tenth-century philosopher, called the second teacher after Aristotle, is believed to have been born at Otrar. He
-          went on to appear on every high value until 2006.
+        history: The tenth-century philosopher, called the second teacher after Aristotle, is believed to have been born at Otrar.
+          He went on to appear on every high value until 2006.
       - id: kz-1993-3
         value: 3
         words: [ҮШ ТЕҢГЕ]
@@ -49,8 +49,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: Suyunbai Aronuly, text: [СҮЙІНБАЙ], colors: [green]}
         back: {subject: The Alatau mountains}
-        history: Suyunbai was a master of aitys, the contest of improvised sung verse. The value of three was a habit inherited from
-          the ruble and was never repeated.
+        history: Suyunbai was a master of aitys, the contest of improvised sung verse. The value of three was a habit inherited
+          from the ruble and was never repeated.
       - id: kz-1993-5
         value: 5
         words: [БЕС ТЕҢГЕ]
@@ -70,8 +70,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Shoqan Walikhanov, text: [ШОҚАН УӘЛИХАНОВ], colors: [green]}
         back: {subject: The Okzhetpes rock}
-        history: Walikhanov, a khan's descendant and Russian officer, explored Kashgar in disguise and befriended Dostoevsky before
-          dying at 29. The rock stands over Lake Burabay.
+        history: Walikhanov, a khan's descendant and Russian officer, explored Kashgar in disguise and befriended Dostoevsky
+          before dying at 29. The rock stands over Lake Burabay.
       - id: kz-1993-20
         value: 20
         words: [ЖИЫРМА ТЕҢГЕ]
@@ -80,8 +80,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Abai Qunanbaiuly, text: [АБАЙ], colors: [brown, red]}
         back: {subject: A rider with a golden eagle}
-        history: Abai is the founder of written Kazakh literature. The hunter with his eagle, an image from one of his poems, makes
-          this the most attractive note of the set.
+        history: Abai is the founder of written Kazakh literature. The hunter with his eagle, an image from one of his poems,
+          makes this the most attractive note of the set.
       - id: kz-1993-50
         value: 50
         words: [ЕЛУ ТЕҢГЕ]
@@ -90,8 +90,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Abulkhair Khan, text: [ӘБІЛҚАЙЫР ХАН], colors: [brown, red]}
         back: {subject: Rock drawings of Mangystau}
-        history: Abulkhair led the Kazakhs against the Dzungars and accepted Russian protection in 1731. This value circulated harder
-          than the lower ones and is less common unused.
+        history: Abulkhair led the Kazakhs against the Dzungars and accepted Russian protection in 1731. This value circulated
+          harder than the lower ones and is less common unused.
       - id: kz-1993-100
         value: 100
         words: [ЖҮЗ ТЕҢГЕ]
@@ -100,8 +100,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 9}
         front: {subject: Abylai Khan, text: [АБЫЛАЙ ХАН], colors: [purple, blue]}
         back: {subject: The mausoleum of Khoja Ahmed Yasawi}
-        history: Abylai kept the Kazakhs independent by balancing Russia against China. He is buried in the great shrine at Turkistan,
-          built by Timur and shown on the back.
+        history: Abylai kept the Kazakhs independent by balancing Russia against China. He is buried in the great shrine at
+          Turkistan, built by Timur and shown on the back.
   - id: kz-2006
     name: Baiterek series
     years: [2006, 2017]
@@ -133,8 +133,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: The Baiterek tower and an open palm, colors: [orange, green]}
         back: {subject: A winged snow leopard and a ministry building}
-        history: The tower represents the tree in which a mythical bird laid its golden egg. A coin took over this value in 2020, leaving
-          the note as an inexpensive collector's item.
+        history: The tower represents the tree in which a mythical bird laid its golden egg. A coin took over this value in 2020,
+          leaving the note as an inexpensive collector's item.
       - id: kz-2006-500
         value: 500
         words: [БЕС ЖҮЗ ТЕҢГЕ, ПЯТЬСОТ ТЕНГЕ]
@@ -143,8 +143,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: The Baiterek tower and an open palm, colors: [blue, gray]}
         back: {subject: The finance ministry and gulls over the sea}
-        history: Gulls over the Caspian represent the oil-rich west. The open hand is often linked to the gilded print of President
-          Nazarbayev's palm at the top of the tower.
+        history: Gulls over the Caspian represent the oil-rich west. The open hand is often linked to the gilded print of
+          President Nazarbayev's palm at the top of the tower.
       - id: kz-2006-1000
         value: 1000
         words: [БІР МЫҢ ТЕҢГЕ, ОДНА ТЫСЯЧА ТЕНГЕ]
@@ -153,8 +153,8 @@ series:
         estimates: {UNC: 6}
         front: {subject: The Baiterek tower and an open palm, colors: [yellow, brown]}
         back: {subject: The Presidential Cultural Center and desert cliffs}
-        history: The blue-domed cultural center was one of the first landmarks of the new capital. Several prize-winning commemoratives
-          of this value followed, and are collected with it.
+        history: The blue-domed cultural center was one of the first landmarks of the new capital. Several prize-winning
+          commemoratives of this value followed, and are collected with it.
   - id: kz-2011
     name: Kazakh Eli series
     years: [2011, null]
@@ -185,8 +185,8 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: The Kazakh Eli monument, colors: [blue]}
         back: {subject: Gulls over the Caspian Sea}
-        history: The last value of the series made news when a Swiss photographer said that its gull had been copied from his picture.
-          That story gives it a small fame among collectors.
+        history: The last value of the series made news when a Swiss photographer said that its gull had been copied from his
+          picture. That story gives it a small fame among collectors.
       - id: kz-2011-1000
         value: 1000
         words: [БІР МЫҢ ТЕҢГЕ]
@@ -196,8 +196,9 @@ series:
         estimates: {UNC: 4.5}
         front: {subject: The Kazakh Eli monument, colors: [yellow, brown]}
         back: {subject: The Ustyurt Plateau}
-        history: The chalk cliffs of Ustyurt rise from the desert between the Caspian and Aral seas. Printings with and without the
-          governor's signature make two easily told varieties.
+        serial: {masks: ['[А-Я][А-Я] #######', '@@ #######'], copies: 2}
+        history: The chalk cliffs of Ustyurt rise from the desert between the Caspian and Aral seas. Printings with and without
+          the governor's signature make two easily told varieties.
       - id: kz-2011-2000
         value: 2000
         words: [ЕКІ МЫҢ ТЕҢГЕ]
@@ -207,8 +208,8 @@ series:
         estimates: {UNC: 8}
         front: {subject: The Kazakh Eli monument and the Khan Shatyr, colors: [green]}
         back: {subject: The Irtysh River}
-        history: The Khan Shatyr is a giant transparent tent by Norman Foster, with a beach inside. The Irtysh flows from China across
-          eastern Kazakhstan into Siberia.
+        history: The Khan Shatyr is a giant transparent tent by Norman Foster, with a beach inside. The Irtysh flows from China
+          across eastern Kazakhstan into Siberia.
       - id: kz-2011-5000
         value: 5000
         words: [БЕС МЫҢ ТЕҢГЕ]
@@ -217,5 +218,5 @@ series:
         estimates: {UNC: 17}
         front: {subject: The Kazakh Eli monument, colors: [red, orange]}
         back: {subject: The Independence Monument in Almaty and the Alatau}
-        history: The Golden Man on Almaty's column is a Scythian warrior found in a burial mound nearby. This design was voted Bank
-          Note of the Year for 2012.
+        history: The Golden Man on Almaty's column is a Scythian warrior found in a burial mound nearby. This design was voted
+          Bank Note of the Year for 2012.

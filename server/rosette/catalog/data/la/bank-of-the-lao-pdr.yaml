@@ -37,8 +37,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: A militia unit on the march, colors: [olive, green]}
         back: {subject: A classroom}
-        history: Village militia and a literacy class show the two duties of the new citizen. This is among the least valuable notes
-          in the world at face, and very common.
+        history: Village militia and a literacy class show the two duties of the new citizen. This is among the least valuable
+          notes in the world at face, and very common.
       - id: la-1979-5
         value: 5
         words: [ຫ້າກີບ]
@@ -48,8 +48,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: Shoppers at a state store, colors: [green]}
         back: {subject: Elephants hauling logs}
-        history: Laos was once called the Land of a Million Elephants, and they still worked in its forests. The well-stocked shop was
-          more a hope than a fact in 1979.
+        history: Laos was once called the Land of a Million Elephants, and they still worked in its forests. The well-stocked shop
+          was more a hope than a fact in 1979.
       - id: la-1979-10
         value: 10
         words: [ສິບກີບ]
@@ -59,8 +59,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: A sawmill, colors: [brown, red]}
         back: {subject: A hospital scene}
-        history: Timber was one of the country's few exports. The back shows medical care reaching the people, and earns the note a
-          place in collections on the theme of medicine.
+        history: Timber was one of the country's few exports. The back shows medical care reaching the people, and earns the note
+          a place in collections on the theme of medicine.
       - id: la-1979-20
         value: 20
         words: [ຊາວກີບ]
@@ -69,8 +69,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: 'A tank, soldiers and a river patrol boat', colors: [brown, red]}
         back: {subject: A textile mill}
-        history: The armor and gunboat reflect tense years on the Mekong border with Thailand. Military collectors like this note as
-          one of the few to put a tank on the front.
+        history: The armor and gunboat reflect tense years on the Mekong border with Thailand. Military collectors like this note
+          as one of the few to put a tank on the front.
       - id: la-1979-50
         value: 50
         words: [ຫ້າສິບກີບ]
@@ -79,8 +79,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: Rice planting, colors: [red, brown]}
         back: {subject: The Nam Ngum dam}
-        history: The dam north of Vientiane sold power to Thailand even while the two governments were enemies. It began the country's
-          career as an exporter of electricity.
+        history: The dam north of Vientiane sold power to Thailand even while the two governments were enemies. It began the
+          country's career as an exporter of electricity.
       - id: la-1979-100
         value: 100
         words: [ຮ້ອຍກີບ]
@@ -90,19 +90,21 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: Harvesting grain, colors: [blue, teal]}
         back: {subject: 'A bridge, storage tanks and a soldier'}
-        history: The highest value of the reform shows farm, industry and army together. Tourists are sometimes sold it as a souvenir
-          for hundreds of times its face value.
+        history: The highest value of the reform shows farm, industry and army together. Tourists are sometimes sold it as a
+          souvenir for hundreds of times its face value.
       - id: la-1979-500
         value: 500
         words: [ຫ້າຮ້ອຍກີບ]
         pick: '31'
         years: [1988, 2015]
         calendar: gregorian
+        size: [150, 69]
         estimates: {UNC: 0.5}
-        front: {subject: Irrigation works and pylons, colors: [brown, red]}
-        back: {subject: Women picking coffee}
-        history: Coffee has been grown on the Bolaven Plateau since French times. Added in 1988 as market reforms began, this remained
-          the smallest note in real use for many years.
+        front: {subject: Irrigation works and pylons, colors: [brown, blue, yellow], numerals: [left, right]}
+        back: {subject: Women picking coffee, numerals: [top-left, top-right]}
+        serial: {masks: ['@@#######'], copies: 1, regions: [bottom]}
+        history: Coffee has been grown on the Bolaven Plateau since French times. Added in 1988 as market reforms began, this
+          remained the smallest note in real use for many years.
   - id: la-1992
     name: Modern kip
     years: [1992, null]
@@ -137,20 +139,22 @@ series:
         years: [1997, null]
         size: [141, 65]
         estimates: {UNC: 0.7}
-        front: {subject: Kaysone Phomvihane and a temple, colors: [blue, gray]}
-        back: {subject: A hydroelectric plant}
-        history: Kaysone directed the revolution from caves near the Vietnamese border during years of American bombing. The note was
-          redrawn in 2011, and both versions are inexpensive.
+        front: {subject: Kaysone Phomvihane and a temple, colors: [blue, gray], numerals: [top-left, bottom-right]}
+        back: {subject: A hydroelectric plant, numerals: [top-left, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom]}
+        history: Kaysone directed the revolution from caves near the Vietnamese border during years of American bombing. The note
+          was redrawn in 2011, and both versions are inexpensive.
       - id: la-1992-5000
         value: 5000
         words: [ຫ້າພັນກີບ]
         pick: '34'
         years: [1997, null]
+        size: [152, 68]
         estimates: {UNC: 1}
         front: {subject: Kaysone Phomvihane and That Luang, colors: [brown, red]}
         back: {subject: The cement works at Vang Vieng}
-        history: That Luang, rebuilt in 1566, is said to hold a relic of the Buddha. The country's first cement plant was thought worthy
-          of the other side.
+        history: That Luang, rebuilt in 1566, is said to hold a relic of the Buddha. The country's first cement plant was thought
+          worthy of the other side.
       - id: la-1992-10000
         value: 10000
         words: [ສິບພັນກີບ]
@@ -159,8 +163,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, green]}
         back: {subject: The bridge over the Mekong at Pakse}
-        history: The long bridge at Pakse was built with Japanese aid and opened in 2000. Visitors often confuse this note with others,
-          since the Lao numerals are unfamiliar.
+        history: The long bridge at Pakse was built with Japanese aid and opened in 2000. Visitors often confuse this note with
+          others, since the Lao numerals are unfamiliar.
       - id: la-1992-20000
         value: 20000
         words: [ຊາວພັນກີບ]
@@ -169,8 +173,8 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: Kaysone Phomvihane and Haw Phra Kaew, colors: [red, orange, pink]}
         back: {subject: The Theun-Hinboun power plant}
-        history: The temple in Vientiane once housed the Emerald Buddha, now in Bangkok. The power plant belongs to the plan to make
-          Laos the battery of Southeast Asia.
+        history: The temple in Vientiane once housed the Emerald Buddha, now in Bangkok. The power plant belongs to the plan to
+          make Laos the battery of Southeast Asia.
       - id: la-1992-50000
         value: 50000
         words: [ຫ້າສິບພັນກີບ]

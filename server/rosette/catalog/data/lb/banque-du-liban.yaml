@@ -39,8 +39,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: The columns of the Temple of Jupiter at Baalbek, colors: [brown, blue]}
         back: {subject: The Jeita Grotto}
-        history: Six columns remain of the largest temple in the Roman world. The limestone caves of Jeita supply Beirut's drinking
-          water. Dates from the 1960s are much scarcer than 1980.
+        history: Six columns remain of the largest temple in the Roman world. The limestone caves of Jeita supply Beirut's
+          drinking water. Dates from the 1960s are much scarcer than 1980.
       - id: lb-1964-5
         value: 5
         words: [CINQ LIVRES, خمس ليرات]
@@ -49,8 +49,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The National Museum in Beirut, colors: [green]}
         back: {subject: A bridge over the Dog River}
-        history: The museum stood on the front line in the civil war, its treasures sealed in concrete. Armies since Ramesses II have
-          carved inscriptions beside the river on the back.
+        history: The museum stood on the front line in the civil war, its treasures sealed in concrete. Armies since Ramesses II
+          have carved inscriptions beside the river on the back.
       - id: lb-1964-10
         value: 10
         words: [DIX LIVRES, عشر ليرات]
@@ -59,8 +59,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The ruins of Anjar, colors: [purple]}
         back: {subject: The Pigeon Rocks at Raouché}
-        history: Anjar was a palace city of the Umayyad caliphs in the Bekaa Valley. The sea arch off Beirut's corniche is the capital's
-          best-known natural sight.
+        history: Anjar was a palace city of the Umayyad caliphs in the Bekaa Valley. The sea arch off Beirut's corniche is the
+          capital's best-known natural sight.
       - id: lb-1964-25
         value: 25
         words: [VINGT-CINQ LIVRES, خمس وعشرون ليرة]
@@ -69,8 +69,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: The Sea Castle at Sidon, colors: [brown]}
         back: {subject: Mseilha Fort}
-        history: Crusaders built the castle on an islet in the harbor of Sidon in 1228. Mseilha perches on a rock beside the road to
-          Tripoli. Most unused examples are dated 1983.
+        history: Crusaders built the castle on an islet in the harbor of Sidon in 1228. Mseilha perches on a rock beside the road
+          to Tripoli. Most unused examples are dated 1983.
       - id: lb-1964-50
         value: 50
         words: [CINQUANTE LIVRES, خمسون ليرة]
@@ -79,8 +79,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The Temple of Bacchus at Baalbek, colors: [green, teal]}
         back: {subject: The citadel of Tripoli}
-        history: The Temple of Bacchus is among the best preserved of all Roman temples. The citadel bears the name of the crusader
-          Raymond de Saint-Gilles. The 1988 date is very common.
+        history: The Temple of Bacchus is among the best preserved of all Roman temples. The citadel bears the name of the
+          crusader Raymond de Saint-Gilles. The 1988 date is very common.
       - id: lb-1964-100
         value: 100
         words: [CENT LIVRES, مئة ليرة]
@@ -89,8 +89,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The Beiteddine Palace, colors: [blue]}
         back: {subject: Cedars in the snow}
-        history: Emir Bashir built the palace in the Chouf mountains in the early 1800s. The cedars, felled since the days of the pharaohs,
-          are the national emblem.
+        history: Emir Bashir built the palace in the Chouf mountains in the early 1800s. The cedars, felled since the days of the
+          pharaohs, are the national emblem.
       - id: lb-1964-250
         value: 250
         words: [DEUX CENT CINQUANTE LIVRES, مئتان وخمسون ليرة]
@@ -110,8 +110,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A view of Beirut, colors: [brown, olive]}
         back: {subject: Columns and carvings at Baalbek}
-        history: Issued as the pound went into free fall, the note shows an untroubled Beirut that was then divided and in ruins. It
-          has a single date and was soon replaced by a coin.
+        history: Issued as the pound went into free fall, the note shows an untroubled Beirut that was then divided and in ruins.
+          It has a single date and was soon replaced by a coin.
       - id: lb-1964-1000
         value: 1000
         words: [MILLE LIVRES, ألف ليرة]
@@ -120,8 +120,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A map of Lebanon, colors: [blue, green]}
         back: {subject: Ancient columns and the central bank}
-        history: A map of the whole country made a statement at a time when militias and foreign armies had carved it up. This was the
-          top value when the war ended.
+        history: A map of the whole country made a statement at a time when militias and foreign armies had carved it up. This was
+          the top value when the war ended.
   - id: lb-2011
     name: Reduced-size series
     years: [2004, null]
@@ -147,10 +147,15 @@ series:
         pick: '90'
         size: [115, 60]
         estimates: {UNC: 0.7}
-        front: {subject: Letters of the alphabet and a cedar, colors: [green, teal]}
-        back: {subject: The development of the alphabet}
-        history: The design traces letters from their Phoenician forms, first written on this coast, to Arabic and Latin. Once the price
-          of a snack, the note is now worth about one cent.
+        front: {subject: Letters of the alphabet and a cedar, colors: [green, teal], numerals: [top-left, center, bottom-right],
+            name_at: [top]}
+        back: {subject: The development of the alphabet, numerals: [top-left, top-right, center, bottom-left, bottom-right],
+            name_at: [top], words_at: [bottom]}
+        serial: {masks: ['#######'], side: back, copies: 2, regions: [top-left, bottom-right]}
+        features:
+          - {id: watermark, side: front, at: [0.13, 0.4], check: Hold the note up to a light. The watermark shows a cedar.}
+        history: The design traces letters from their Phoenician forms, first written on this coast, to Arabic and Latin. Once the
+          price of a snack, the note is now worth about one cent.
       - id: lb-2011-5000
         value: 5000
         words: [CINQ MILLE LIVRES, خمسة آلاف ليرة]
@@ -159,8 +164,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Geometric patterns, colors: [pink, purple]}
         back: {subject: Geometric patterns and a cedar}
-        history: The pink 5,000 is pure pattern, with a bar code along its lower edge. It dropped out of use after the crash, and new
-          bundles went to dealers abroad.
+        history: The pink 5,000 is pure pattern, with a bar code along its lower edge. It dropped out of use after the crash, and
+          new bundles went to dealers abroad.
       - id: lb-2011-10000
         value: 10000
         words: [DIX MILLE LIVRES, عشرة آلاف ليرة]
@@ -168,8 +173,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Geometric patterns, colors: [yellow, orange]}
         back: {subject: The Martyrs' Monument in Beirut}
-        history: The bronze group honors nationalists hanged by the Ottomans in 1916 and is riddled with civil war bullet holes. Its
-          square was the center of the protests of 2019.
+        history: The bronze group honors nationalists hanged by the Ottomans in 1916 and is riddled with civil war bullet holes.
+          Its square was the center of the protests of 2019.
       - id: lb-2011-20000
         value: 20000
         words: [VINGT MILLE LIVRES, عشرون ألف ليرة]
@@ -188,8 +193,8 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: Geometric patterns and a cedar, colors: [blue]}
         back: {subject: Stylized boats}
-        history: The boats allude to the Phoenician traders from whom many Lebanese claim descent. Three polymer commemoratives of the
-          same value appeared between 2013 and 2015.
+        history: The boats allude to the Phoenician traders from whom many Lebanese claim descent. Three polymer commemoratives of
+          the same value appeared between 2013 and 2015.
       - id: lb-2011-100000
         value: 100000
         words: [CENT MILLE LIVRES, مئة ألف ليرة]
@@ -198,5 +203,5 @@ series:
         estimates: {UNC: 4}
         front: {subject: Geometric patterns and a cedar, colors: [green]}
         back: {subject: Grapes and ears of grain}
-        history: The highest value fell from about 66 dollars to little more than one, so that a restaurant bill came to need a thick
-          wad. The fruit stands for the Bekaa's farms.
+        history: The highest value fell from about 66 dollars to little more than one, so that a restaurant bill came to need a
+          thick wad. The fruit stands for the Bekaa's farms.

@@ -20,8 +20,8 @@ series:
     printer: wazi
     material: paper
     rarity: common
-    back: {text: [CENTRAL BANK OF MYANMAR]}
-    serial: {masks: ['@@#######']}
+    back: {text: [CENTRAL BANK OF MYANMAR], name_at: [top], words_at: [bottom]}
+    serial: {masks: ['@@#######'], copies: 2}
     features:
       - {id: watermark}
       - {id: guilloche}
@@ -42,8 +42,8 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: A Burmese harp, colors: [purple, orange]}
         back: {subject: An ornamental rosette}
-        history: The saung, an arched harp with silk strings, has been played in Burma for over a thousand years. Worth half a kyat,
-          this note bought almost nothing even when new.
+        history: The saung, an arched harp with silk strings, has been played in Burma for over a thousand years. Worth half a
+          kyat, this note bought almost nothing even when new.
       - id: mm-chinthe-1
         value: 1
         words: [ONE KYAT]
@@ -53,18 +53,20 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: A chinthe, colors: [blue, purple]}
         back: {subject: A boat race on Kandawgyi Lake}
-        history: Rowers race before the Karaweik, a hall built in the form of a royal barge in Yangon. This was the last one kyat note,
-          and is a staple of beginners' packets.
+        history: Rowers race before the Karaweik, a hall built in the form of a royal barge in Yangon. This was the last one kyat
+          note, and is a staple of beginners' packets.
       - id: mm-chinthe-5
         value: 5
         words: [FIVE KYATS]
         pick: '70'
         years: [1995, 1997]
+        size: [110, 55]
         estimates: {UNC: 0.5}
-        front: {subject: A chinthe, colors: [brown, green, blue]}
-        back: {subject: Men playing chinlone}
-        history: In chinlone, the national game, a circle of players keeps a rattan ball aloft with feet and knees, and nobody wins.
-          Collectors of sports themes look for this note.
+        front: {subject: A chinthe, colors: [brown, green, blue], numerals: [top-left, top-right, bottom-left]}
+        back: {subject: Men playing chinlone, numerals: [top-left, top-right, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        history: In chinlone, the national game, a circle of players keeps a rattan ball aloft with feet and knees, and nobody
+          wins. Collectors of sports themes look for this note.
       - id: mm-chinthe-10
         value: 10
         words: [TEN KYATS]
@@ -73,9 +75,10 @@ series:
         size: [130, 60]
         estimates: {UNC: 0.5}
         front: {subject: A chinthe, colors: [purple]}
-        back: {subject: A karaweik royal barge}
-        history: The gilded barge takes the form of the karaweik, a mythical bird with a sweet song. Printings differ in their watermark
-          and thread, which gives specialists two varieties.
+        back: {subject: A karaweik royal barge, numerals: [top-left, top-right, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        history: The gilded barge takes the form of the karaweik, a mythical bird with a sweet song. Printings differ in their
+          watermark and thread, which gives specialists two varieties.
       - id: mm-chinthe-20
         value: 20
         words: [TWENTY KYATS]
@@ -84,9 +87,10 @@ series:
         size: [145, 70]
         estimates: {UNC: 0.6}
         front: {subject: A chinthe, colors: [green]}
-        back: {subject: 'The elephant fountain in People''s Park, Yangon'}
-        history: The fountain of white elephants stands in a park below the Shwedagon Pagoda. This note marked a return to ordinary
-          values after Ne Win's 15s, 45s and 90s.
+        back: {subject: 'The elephant fountain in People''s Park, Yangon', numerals: [top-left, top-right, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        history: The fountain of white elephants stands in a park below the Shwedagon Pagoda. This note marked a return to
+          ordinary values after Ne Win's 15s, 45s and 90s.
       - id: mm-chinthe-50
         value: 50
         words: [FIFTY KYATS]
@@ -95,9 +99,10 @@ series:
         size: [145, 70]
         estimates: {UNC: 0.6}
         front: {subject: A chinthe, colors: [brown, orange, red]}
-        back: {subject: A lacquerware craftsman}
-        history: Lacquerware, built up in many coats over woven bamboo, is the traditional craft of Bagan. The fifty is about the smallest
-          note that has been seen in recent daily use.
+        back: {subject: A lacquerware craftsman, numerals: [top-left, top-right, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        history: Lacquerware, built up in many coats over woven bamboo, is the traditional craft of Bagan. The fifty is about the
+          smallest note that has been seen in recent daily use.
       - id: mm-chinthe-100
         value: 100
         words: [ONE HUNDRED KYATS]
@@ -105,8 +110,9 @@ series:
         years: [1994, 1996]
         size: [145, 70]
         estimates: {UNC: 0.7}
-        front: {subject: A chinthe, colors: [blue, green, pink]}
-        back: {subject: Craftsmen restoring a temple}
+        front: {subject: A chinthe, colors: [blue, green, pink], numerals: [top-left, top-right, bottom-left]}
+        back: {subject: Craftsmen restoring a temple, numerals: [top-left, top-right, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
         history: >-
           Workers repair the ornament of a temple, an act of merit that the generals liked to be seen sponsoring. Circulated examples
           are usually limp and taped, so collectors insist on new ones.
@@ -116,12 +122,13 @@ series:
         pick: '78'
         size: [150, 70]
         estimates: {UNC: 1}
-        front: {subject: A chinthe, colors: [teal, green, blue]}
-        back: {subject: An elephant hauling teak}
+        front: {subject: A chinthe, colors: [teal, green, blue], numerals: [top-right, bottom-left, bottom-right]}
+        back: {subject: An elephant hauling teak, numerals: [top-left, bottom-left, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, top-right]}
         features:
           - {id: security-thread}
-        history: Trained elephants still drag teak from Myanmar's forests where machines cannot go. The note was first issued in a larger
-          format and cut down in 2004.
+        history: Trained elephants still drag teak from Myanmar's forests where machines cannot go. The note was first issued in a
+          larger format and cut down in 2004.
       - id: mm-chinthe-500
         value: 500
         words: [FIVE HUNDRED KYATS]
@@ -129,12 +136,13 @@ series:
         years: [1994, 2019]
         size: [150, 70]
         estimates: {UNC: 1.5}
-        front: {subject: A chinthe, colors: [brown, purple, orange]}
-        back: {subject: A craftsman painting a statue of Maha Bandula}
+        front: {subject: A chinthe, colors: [brown, purple, orange], numerals: [top-right, bottom-left, bottom-right]}
+        back: {subject: A craftsman painting a statue of Maha Bandula, numerals: [top-left, bottom-left, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, top-right]}
         features:
           - {id: security-thread}
-        history: General Maha Bandula commanded the Burmese army against the British and fell in 1825. The larger first version of this
-          note is scarcer than the reduced one of 2004.
+        history: General Maha Bandula commanded the Burmese army against the British and fell in 1825. The larger first version of
+          this note is scarcer than the reduced one of 2004.
       - id: mm-chinthe-1000
         value: 1000
         words: [ONE THOUSAND KYATS]
@@ -142,12 +150,13 @@ series:
         years: [1998, 2019]
         size: [150, 70]
         estimates: {UNC: 2}
-        front: {subject: A chinthe, colors: [green, purple]}
-        back: {subject: A government finance building}
+        front: {subject: A chinthe, colors: [green, purple], numerals: [top-right, bottom-left, bottom-right]}
+        back: {subject: A government finance building, numerals: [top-left, bottom-left, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, top-right]}
         features:
           - {id: security-thread}
-        history: This was the country's largest note until 2009, when big purchases meant carrying sacks of them. Like the 200 and 500,
-          it exists in a large and a reduced size.
+        history: This was the country's largest note until 2009, when big purchases meant carrying sacks of them. Like the 200 and
+          500, it exists in a large and a reduced size.
   - id: mm-2009
     name: High values and Aung San issues
     years: [2009, null]
@@ -157,8 +166,8 @@ series:
     material: paper
     size: [150, 70]
     rarity: common
-    back: {text: [CENTRAL BANK OF MYANMAR]}
-    serial: {masks: ['@@#######']}
+    back: {text: [CENTRAL BANK OF MYANMAR], name_at: [top]}
+    serial: {masks: ['@@#######'], copies: 2}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -184,27 +193,29 @@ series:
         pick: '84'
         years: [2012, null]
         estimates: {UNC: 9}
-        front: {subject: The state seal and lotus flowers, colors: [blue, purple, green]}
-        back: {subject: The moat and walls of Mandalay Palace}
-        history: Mandalay Palace was the seat of Burma's last two kings. The note was introduced during the economic opening of 2012
-          and revised three years later against forgery.
+        front: {subject: The state seal and lotus flowers, colors: [blue, purple, green], numerals: [top-left, top-right,
+                bottom-right]}
+        back: {subject: The moat and walls of Mandalay Palace, numerals: [top-left, top-right, bottom-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom-left]}
+        features:
+          - {id: watermark, side: front, at: [0.22, 0.45]}
+        history: Mandalay Palace was the seat of Burma's last two kings. The note was introduced during the economic opening of
+          2012 and revised three years later against forgery.
       - id: mm-2009-1000
         value: 1000
         words: [ONE THOUSAND KYATS]
-        pick: '86'
         years: [2019, null]
         estimates: {UNC: 2}
         front: {subject: General Aung San, colors: [blue]}
         back: {subject: The parliament complex in Naypyidaw}
-        history: Aung San negotiated independence from Britain and was assassinated in 1947, months before it came. His return on this
-          note in January 2020 drew queues at the banks.
+        history: Aung San negotiated independence from Britain and was assassinated in 1947, months before it came. His return on
+          this note in January 2020 drew queues at the banks.
       - id: mm-2009-500
         value: 500
         words: [FIVE HUNDRED KYATS]
-        pick: '85'
         years: [2020, null]
         estimates: {UNC: 1.5}
         front: {subject: General Aung San, colors: [red, brown, pink]}
         back: {subject: The central bank in Naypyidaw}
-        history: The second Aung San note was released on Martyrs' Day, 19 July 2020, the anniversary of his death. It was the last
-          new design of the civilian government.
+        history: The second Aung San note was released on Martyrs' Day, 19 July 2020, the anniversary of his death. It was the
+          last new design of the civilian government.

@@ -22,7 +22,7 @@ series:
     material: paper
     rarity: common
     back: {text: [UNION OF BURMA BANK]}
-    serial: {masks: ['@@#######']}
+    serial: {masks: ['@@#######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows Aung San.}
       - {id: guilloche}
@@ -65,8 +65,8 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: General Aung San, colors: [red, purple]}
         back: {subject: A ceremonial offering vessel}
-        history: The tall lidded vessel is of the kind used to carry food to monks. After 1987 this was briefly among the largest valid
-          notes, and purchases took thick stacks of them.
+        history: The tall lidded vessel is of the kind used to carry food to monks. After 1987 this was briefly among the largest
+          valid notes, and purchases took thick stacks of them.
       - id: mm-1972-25
         value: 25
         words: [TWENTY FIVE KYATS]
@@ -99,7 +99,7 @@ series:
     material: paper
     rarity: common
     back: {text: [UNION OF BURMA BANK]}
-    serial: {masks: ['@@#######']}
+    serial: {masks: ['@@#######'], copies: 2}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -130,8 +130,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: General Aung San, colors: [purple, brown]}
         back: {subject: A carved figure of a dancing spirit}
-        history: A nat, one of the spirits of Burmese folk religion, dances on the back. The note was valid for only thirteen months,
-          so a great many survive in new condition.
+        history: A nat, one of the spirits of Burmese folk religion, dances on the back. The note was valid for only thirteen
+          months, so a great many survive in new condition.
       - id: mm-1985-75
         value: 75
         words: [SEVENTY FIVE KYATS]
@@ -153,8 +153,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Thakin Po Hla Gyi, colors: [blue, teal]}
         back: {subject: Oil workers and derricks}
-        history: Po Hla Gyi led the oilfield workers' strike and march on Rangoon in 1938. Both of the 1987 values are multiples of
-          nine, Ne Win's lucky number.
+        history: Po Hla Gyi led the oilfield workers' strike and march on Rangoon in 1938. Both of the 1987 values are multiples
+          of nine, Ne Win's lucky number.
       - id: mm-1985-90
         value: 90
         words: [NINETY KYATS]
@@ -164,5 +164,5 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Saya San, colors: [green, brown]}
         back: {subject: A farmer plowing with oxen}
-        history: Saya San, a former monk, led a peasant rebellion against the British and was hanged in 1931. His is the highest of
-          the odd values and the hardest to find crisp.
+        history: Saya San, a former monk, led a peasant rebellion against the British and was hanged in 1931. His is the highest
+          of the odd values and the hardest to find crisp.

@@ -39,8 +39,8 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: Archers, is_vertical: true, colors: [pink, red]}
         back: {subject: Archers, is_vertical: true}
-        history: Archery is one of the three manly games of the Naadam festival. This tiny upright note was worthless from the day of
-          issue, and almost all went to collectors.
+        history: Archery is one of the three manly games of the Naadam festival. This tiny upright note was worthless from the day
+          of issue, and almost all went to collectors.
       - id: mn-1993-0.2
         value: 0.2
         numeral: '20'
@@ -66,8 +66,8 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: Horse riders, is_vertical: true, colors: [green, teal]}
         back: {subject: Horse riders, is_vertical: true}
-        history: Naadam horse races are run over many kilometers of open steppe, with children as jockeys. The note completes the set
-          of the three national sports.
+        history: Naadam horse races are run over many kilometers of open steppe, with children as jockeys. The note completes the
+          set of the three national sports.
       - id: mn-1993-1
         value: 1
         pick: '52'
@@ -76,72 +76,82 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: A guardian lion, colors: [brown, yellow, olive]}
         back: {subject: The Soyombo emblem}
-        history: The Soyombo, a column of fire, sun, moon and fish, was devised by a seventeenth-century lama and stands on the flag.
-          The note has no practical value and is very common.
+        history: The Soyombo, a column of fire, sun, moon and fish, was devised by a seventeenth-century lama and stands on the
+          flag. The note has no practical value and is very common.
       - id: mn-1993-5
         value: 5
         pick: '53'
         size: [120, 60]
         estimates: {UNC: 0.5}
-        front: {subject: Damdin Sükhbaatar, colors: [orange, red]}
-        back: {subject: Horses grazing below mountains}
+        front: {subject: Damdin Sükhbaatar, colors: [orange, red], numerals: [top-left, top-right, bottom-left]}
+        back: {subject: Horses grazing below mountains, text: [МОНГОЛ УЛС, МОНГОЛБАНК], numerals: [top-left, top-right,
+                bottom-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
+          - {id: watermark, side: front, at: [0.87, 0.6], check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
-        history: Sükhbaatar led the revolution of 1921 that ended Chinese rule, and died two years later at thirty. The capital's name,
-          Red Hero, is often linked with him.
+        history: Sükhbaatar led the revolution of 1921 that ended Chinese rule, and died two years later at thirty. The capital's
+          name, Red Hero, is often linked with him.
       - id: mn-1993-10
         value: 10
         pick: '62'
         printer: de-la-rue
         size: [125, 61]
         estimates: {UNC: 0.5}
-        front: {subject: Damdin Sükhbaatar, colors: [green]}
-        back: {subject: Horses grazing below mountains}
+        front: {subject: Damdin Sükhbaatar, colors: [green], numerals: [top-left, top-right, bottom-left]}
+        back: {subject: Horses grazing below mountains, text: [МОНГОЛ УЛС, МОНГОЛБАНК], numerals: [top-left, top-right,
+                bottom-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
+          - {id: watermark, side: front, at: [0.87, 0.6], check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
-        history: Mongolia has more horses than people, and the same pair grazes on all the lower values. This is the smallest note that
-          shops still occasionally hand over.
+        history: Mongolia has more horses than people, and the same pair grazes on all the lower values. This is the smallest note
+          that shops still occasionally hand over.
       - id: mn-1993-20
         value: 20
         pick: '63'
         printer: de-la-rue
         size: [130, 64]
         estimates: {UNC: 0.5}
-        front: {subject: Damdin Sükhbaatar, colors: [red, purple]}
-        back: {subject: Horses grazing below mountains}
+        front: {subject: Damdin Sükhbaatar, colors: [red, purple], numerals: [top-left, top-right, bottom-left]}
+        back: {subject: Horses grazing below mountains, text: [МОНГОЛ УЛС, МОНГОЛБАНК], numerals: [top-left, top-right,
+                bottom-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
+          - {id: watermark, side: front, at: [0.87, 0.6], check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
-        history: The hero wears the traditional deel and a peaked hat. Small notes like this one are left as offerings on the stone
-          cairns that mark mountain passes.
+        history: The hero wears the traditional deel and a peaked hat. Small notes like this one are left as offerings on the
+          stone cairns that mark mountain passes.
       - id: mn-1993-50
         value: 50
         pick: '64'
         printer: de-la-rue
         size: [135, 66]
         estimates: {UNC: 0.6}
-        front: {subject: Damdin Sükhbaatar, colors: [brown, yellow]}
-        back: {subject: Horses grazing below mountains}
+        front: {subject: Damdin Sükhbaatar, colors: [brown, yellow], numerals: [top-left, top-right, bottom-left]}
+        back: {subject: Horses grazing below mountains, text: [МОНГОЛ УЛС, МОНГОЛБАНК], numerals: [top-left, top-right,
+                bottom-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
+          - {id: watermark, side: front, at: [0.87, 0.6], check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
-        history: Beside the portrait is a paiza, the tablet that gave safe passage to envoys of the Mongol Empire. Collectors follow
-          the note through its many years of printing.
+        history: Beside the portrait is a paiza, the tablet that gave safe passage to envoys of the Mongol Empire. Collectors
+          follow the note through its many years of printing.
       - id: mn-1993-100
         value: 100
         pick: '65'
         printer: de-la-rue
         size: [140, 68]
         estimates: {UNC: 0.7}
-        front: {subject: Damdin Sükhbaatar, colors: [purple]}
-        back: {subject: Horses grazing below mountains}
+        front: {subject: Damdin Sükhbaatar, colors: [purple], numerals: [top-left, top-right, bottom-left]}
+        back: {subject: Horses grazing below mountains, text: [МОНГОЛ УЛС, МОНГОЛБАНК], numerals: [top-left, top-right,
+                bottom-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
+          - {id: watermark, side: front, at: [0.87, 0.6], check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
-        history: This is the highest value to show Sükhbaatar, who had appeared on every note of the communist era. It was the top denomination
-          until 1993 and now buys a sweet.
+        history: This is the highest value to show Sükhbaatar, who had appeared on every note of the communist era. It was the top
+          denomination until 1993 and now buys a sweet.
       - id: mn-1993-500
         value: 500
         pick: '66'
@@ -153,8 +163,8 @@ series:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
           - {id: raised-print}
-        history: The portrait follows a painting made for the khan's descendants in China. Medieval travelers described royal tents
-          drawn across the steppe by teams of twenty-two oxen.
+        history: The portrait follows a painting made for the khan's descendants in China. Medieval travelers described royal
+          tents drawn across the steppe by teams of twenty-two oxen.
       - id: mn-1993-1000
         value: 1000
         pick: '67'
@@ -166,8 +176,8 @@ series:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
           - {id: raised-print}
-        history: Genghis united the tribes in 1206 and founded the largest land empire in history. His name sells this note to many
-          people who collect nothing else from Asia.
+        history: Genghis united the tribes in 1206 and founded the largest land empire in history. His name sells this note to
+          many people who collect nothing else from Asia.
       - id: mn-1993-5000
         value: 5000
         pick: '68'
@@ -180,8 +190,8 @@ series:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
           - {id: raised-print}
-        history: A captured Parisian goldsmith built the tree for the khan's palace, where it poured wine and mare's milk for guests.
-          It is known only from a friar's description.
+        history: A captured Parisian goldsmith built the tree for the khan's palace, where it poured wine and mare's milk for
+          guests. It is known only from a friar's description.
       - id: mn-1993-10000
         value: 10000
         pick: '69'

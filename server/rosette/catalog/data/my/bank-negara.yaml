@@ -18,11 +18,13 @@ series:
     calendar: none
     tender: current
     rarity: common
-    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR]}
-    serial: {masks: ['@@#######'], side: back, copies: 2, replacement: [Z@#######]}
+    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR], numerals: [[0.48, 0.56, 0.16,
+                0.26], top-right], name_at: [[0.28, 0.02, 0.36, 0.1]]}
+    back: {numerals: [bottom]}
+    serial: {masks: ['@@#######'], side: back, copies: 2, replacement: [Z@#######], regions: [top, left]}
     features:
-      - {id: raised-print}
-      - {id: see-through-register}
+      - {id: raised-print, side: front, at: [0.77, 0.45]}
+      - {id: see-through-register, side: front, at: [0.2, 0.12]}
       - {id: tactile-marks}
       - {id: microprint}
     history: >-
@@ -42,9 +44,9 @@ series:
         front: {subject: Tuanku Abdul Rahman, colors: [blue]}
         back: {subject: A wau bulan kite}
         features:
-          - {id: clear-window, check: Look through the clear window. It holds a crescent and star.}
-        history: The moon kite of Kelantan, named for its crescent tail, was flown over the fields after the rice harvest. This is among
-          the most widely collected polymer notes.
+          - {id: clear-window, side: front, at: [0.13, 0.48], check: Look through the clear window. It holds a crescent and star.}
+        history: The moon kite of Kelantan, named for its crescent tail, was flown over the fields after the rice harvest. This is
+          among the most widely collected polymer notes.
       - id: my-fourth-5
         value: 5
         words: [LIMA RINGGIT]
@@ -56,9 +58,9 @@ series:
         front: {subject: Tuanku Abdul Rahman, colors: [green]}
         back: {subject: Rhinoceros hornbills}
         features:
-          - {id: clear-window}
-        history: The rhinoceros hornbill is the state bird of Sarawak and is revered by the Iban people. A pair of them makes this a
-          favorite among collectors of birds on notes.
+          - {id: clear-window, side: front, at: [0.13, 0.48]}
+        history: The rhinoceros hornbill is the state bird of Sarawak and is revered by the Iban people. A pair of them makes this
+          a favorite among collectors of birds on notes.
       - id: my-fourth-10
         value: 10
         words: [SEPULUH RINGGIT]
@@ -70,7 +72,8 @@ series:
         front: {subject: Tuanku Abdul Rahman, colors: [red]}
         back: {subject: A rafflesia flower}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the king's
+              portrait.}
           - {id: security-thread}
         history: >-
           Rafflesia, a leafless parasite of rainforest vines, bears the world's largest flowers and smells of rotting meat. The species
@@ -86,10 +89,11 @@ series:
         front: {subject: Tuanku Abdul Rahman, colors: [orange]}
         back: {subject: Hawksbill and leatherback turtles}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the king's
+              portrait.}
           - {id: security-thread}
-        history: The twenty returned after a gap of more than fifteen years. Leatherbacks once nested by the thousand on the beaches
-          of Terengganu and have all but disappeared from them.
+        history: The twenty returned after a gap of more than fifteen years. Leatherbacks once nested by the thousand on the
+          beaches of Terengganu and have all but disappeared from them.
       - id: my-fourth-50
         value: 50
         words: [LIMA PULUH RINGGIT]
@@ -99,12 +103,14 @@ series:
         estimates: {UNC: 17}
         front: {subject: Tuanku Abdul Rahman, colors: [teal, blue, green]}
         back: {subject: 'Tunku Abdul Rahman declaring independence, and oil palms'}
+        serial: {masks: ['@@#######'], side: back, copies: 2, replacement: ['Z@#######'], regions: [top-left, right]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the king's
+              portrait.}
           - {id: security-thread}
-          - {id: holographic-stripe, side: front}
-        history: The first prime minister, not to be confused with the king on the front, raises his hand to cry Merdeka in 1957. An
-          early printing with an anniversary logo brings more.
+          - {id: holographic-stripe, side: front, at: [0.9, 0.5]}
+        history: The first prime minister, not to be confused with the king on the front, raises his hand to cry Merdeka in 1957.
+          An early printing with an anniversary logo brings more.
       - id: my-fourth-100
         value: 100
         words: [SERATUS RINGGIT]
@@ -116,7 +122,8 @@ series:
         front: {subject: Tuanku Abdul Rahman, colors: [purple]}
         back: {subject: Mount Kinabalu and the Mulu pinnacles}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+          - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the king's
+              portrait.}
           - {id: security-thread}
         history: 'Both sights are World Heritage Sites in Borneo: the country''s highest mountain, and the limestone blades of Gunung
           Api. This has been the top value since 1999.'
@@ -127,12 +134,14 @@ series:
     tender: current
     material: paper
     rarity: common
-    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR]}
-    serial: {masks: ['@@#######', '@@@#######'], side: back, copies: 2, replacement: [Z@#######]}
+    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR], numerals: [[0.3, 0.68, 0.2, 0.3],
+        top-right], name_at: [left], words_at: [right]}
+    back: {numerals: [bottom, top-right]}
+    serial: {masks: ['@@#######', '@@@#######'], side: back, copies: 2, replacement: [Z@#######], regions: [top-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+      - {id: watermark, side: front, at: [0.17, 0.5], check: Hold the note up to a light. The watermark shows the king's portrait.}
       - {id: security-thread}
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.7, 0.5]}
       - {id: latent-image}
       - {id: see-through-register}
     history: >-
@@ -149,8 +158,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Tuanku Abdul Rahman, colors: [blue]}
         back: {subject: 'Mount Kinabalu, the Mulu pinnacles and a kite'}
-        history: The one ringgit note was revived in 2000 after the coin that replaced it was widely forged. Its theme is tourism, and
-          nearly all examples bear Governor Zeti's signature.
+        history: The one ringgit note was revived in 2000 after the coin that replaced it was widely forged. Its theme is tourism,
+          and nearly all examples bear Governor Zeti's signature.
       - id: my-third-2
         value: 2
         words: [DUA RINGGIT]
@@ -160,8 +169,8 @@ series:
         estimates: {VF: 1, UNC: 3}
         front: {subject: Tuanku Abdul Rahman, colors: [purple]}
         back: {subject: Kuala Lumpur Tower and the MEASAT satellite}
-        history: Malaysia's only two ringgit note marked the opening of the tower and the launch of the first national satellite in
-          1996. It was soon dropped, and many people kept one.
+        history: Malaysia's only two ringgit note marked the opening of the tower and the launch of the first national satellite
+          in 1996. It was soon dropped, and many people kept one.
       - id: my-third-5
         value: 5
         words: [LIMA RINGGIT]
@@ -171,8 +180,8 @@ series:
         estimates: {VF: 2, UNC: 5}
         front: {subject: Tuanku Abdul Rahman, colors: [green]}
         back: {subject: The Petronas Towers and Kuala Lumpur airport}
-        history: The twin towers were the tallest buildings in the world when this note appeared. The same design was reissued on polymer
-          in 2004, with a clear window.
+        history: The twin towers were the tallest buildings in the world when this note appeared. The same design was reissued on
+          polymer in 2004, with a clear window.
       - id: my-third-10
         value: 10
         words: [SEPULUH RINGGIT]
@@ -182,8 +191,8 @@ series:
         estimates: {VF: 3, UNC: 6}
         front: {subject: Tuanku Abdul Rahman, colors: [red]}
         back: {subject: 'A light rail train, an airliner and a ship'}
-        history: Three kinds of transport stand for the infrastructure boom of the 1990s. A foil stripe was added in 2004 after forgeries
-          spread, which divides the note into two types.
+        history: Three kinds of transport stand for the infrastructure boom of the 1990s. A foil stripe was added in 2004 after
+          forgeries spread, which divides the note into two types.
       - id: my-third-50
         value: 50
         words: [LIMA PULUH RINGGIT]
@@ -193,8 +202,8 @@ series:
         estimates: {VF: 13, UNC: 22}
         front: {subject: Tuanku Abdul Rahman, colors: [teal, green, gray]}
         back: {subject: An offshore oil platform}
-        history: Oil and gas from the South China Sea paid for many of the era's great projects. The note was the first of its series
-          to be replaced, in 2007.
+        history: Oil and gas from the South China Sea paid for many of the era's great projects. The note was the first of its
+          series to be replaced, in 2007.
   - id: my-second
     name: Second series
     years: [1982, 1998]
@@ -222,8 +231,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Tuanku Abdul Rahman, colors: [blue]}
         back: {subject: The National Monument}
-        history: The bronze soldiers, by the sculptor of the Iwo Jima memorial, honor those killed in the world wars and the communist
-          insurgency. A coin replaced this note in 1989.
+        history: The bronze soldiers, by the sculptor of the Iwo Jima memorial, honor those killed in the world wars and the
+          communist insurgency. A coin replaced this note in 1989.
       - id: my-second-5
         value: 5
         words: [LIMA RINGGIT]
@@ -231,8 +240,8 @@ series:
         estimates: {F: 1.5, XF: 3, UNC: 8}
         front: {subject: Tuanku Abdul Rahman, colors: [green]}
         back: {subject: The old National Palace}
-        history: The palace was built as a Chinese tin millionaire's mansion. On early printings the flagpole has a crossbar, which
-          was removed after complaints that it resembled a cross.
+        history: The palace was built as a Chinese tin millionaire's mansion. On early printings the flagpole has a crossbar,
+          which was removed after complaints that it resembled a cross.
       - id: my-second-10
         value: 10
         words: [SEPULUH RINGGIT]
@@ -240,5 +249,5 @@ series:
         estimates: {F: 3, XF: 5, UNC: 12}
         front: {subject: Tuanku Abdul Rahman, colors: [red, brown]}
         back: {subject: Kuala Lumpur railway station}
-        history: The station of 1910, with its domes and arches in Mughal style, was designed by a British government architect. Four
-          different printers' names can be found on this note.
+        history: The station of 1910, with its domes and arches in Mughal style, was designed by a British government architect.
+          Four different printers' names can be found on this note.

@@ -19,8 +19,9 @@ series:
     tender: current
     material: cotton
     rarity: common
-    front: {text: [البنك المركزي العماني]}
-    back: {text: [CENTRAL BANK OF OMAN]}
+    front: {text: [البنك المركزي العماني], numerals: [top-right, bottom-left], name_at: [top]}
+    back: {text: [CENTRAL BANK OF OMAN], numerals: [top-right, bottom-left], name_at: [top-left, top], words_at: [bottom-right]}
+    serial: {masks: ['#######'], copies: 2, regions: [top-left, right]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -36,7 +37,6 @@ series:
         numeral: '100'
         label: 100 Baisa
         words: [ONE HUNDRED BAISA, مائة بيسة]
-        pick: '50'
         estimates: {UNC: 1}
         front: {subject: The terraces of Jabal Akhdar, colors: [brown, orange]}
         back: {subject: Coconut palms and a falaj channel}
@@ -48,7 +48,6 @@ series:
         numeral: 1/2
         label: ½ Rial
         words: [HALF RIAL, نصف ريال]
-        pick: '51'
         estimates: {UNC: 3}
         front: {subject: A frankincense tree and a spring in Dhofar, colors: [green]}
         back: {subject: An Arabian leopard and a sooty falcon}
@@ -58,12 +57,12 @@ series:
       - id: om-2020-1
         value: 1
         words: [ONE RIAL, ريال واحد]
-        pick: '52'
+        size: [156, 75]
         estimates: {UNC: 5}
         front: {subject: The Oman Across Ages Museum, colors: [red, pink]}
         back: {subject: Khasab Castle and a khanjar}
-        history: The angular museum near Nizwa appeared on the note before it opened in 2023. Khasab guards the Musandam peninsula,
-          on the Strait of Hormuz.
+        history: The angular museum near Nizwa appeared on the note before it opened in 2023. Khasab guards the Musandam
+          peninsula, on the Strait of Hormuz.
   - id: om-1995
     name: 1995 issue
     years: [1995, 2019]
@@ -71,10 +70,11 @@ series:
     tender: withdrawn
     material: cotton
     rarity: common
-    front: {text: [البنك المركزي العماني]}
-    back: {text: [CENTRAL BANK OF OMAN, '1995']}
+    front: {text: [البنك المركزي العماني], name_at: [top]}
+    back: {text: [CENTRAL BANK OF OMAN, '1995'], name_at: [top], numerals: [top-right, left]}
+    serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows Sultan Qaboos.}
+      - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows Sultan Qaboos.}
       - {id: security-thread}
       - {id: raised-print}
     history: >-
@@ -88,11 +88,12 @@ series:
         label: 100 Baisa
         words: [ONE HUNDRED BAISA, مائة بيسة]
         pick: '31'
+        size: [140, 72]
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Sultan Qaboos and an irrigation channel, colors: [green]}
         back: {subject: 'An eagle, oryx and other wildlife'}
-        history: The back shows animals that the sultan protected, including the oryx returned to the wild in 1982. Expatriate workers
-          carried this small green note all over South Asia.
+        history: The back shows animals that the sultan protected, including the oryx returned to the wild in 1982. Expatriate
+          workers carried this small green note all over South Asia.
       - id: om-1995-0.2
         value: 0.2
         numeral: '200'
@@ -102,8 +103,8 @@ series:
         estimates: {VF: 1, UNC: 3}
         front: {subject: Sultan Qaboos and airport terminals, colors: [blue]}
         back: {subject: A port and a marine science center}
-        history: Airports and harbors stand for the opening of a country that had been closed to most outsiders. The value was dropped
-          from later series, so this is the last of its kind.
+        history: Airports and harbors stand for the opening of a country that had been closed to most outsiders. The value was
+          dropped from later series, so this is the last of its kind.
       - id: om-1995-0.5
         value: 0.5
         numeral: 1/2
@@ -113,8 +114,8 @@ series:
         estimates: {VF: 1.5, UNC: 4}
         front: {subject: Sultan Qaboos and Bahla Fort, colors: [brown, purple]}
         back: {subject: The forts of Al Hazm and Nakhal}
-        history: Mud-brick Bahla was Oman's first World Heritage Site. With three of the country's hundreds of forts on one note, this
-          is a natural choice for collectors of castles.
+        history: Mud-brick Bahla was Oman's first World Heritage Site. With three of the country's hundreds of forts on one note,
+          this is a natural choice for collectors of castles.
       - id: om-1995-1
         value: 1
         words: [ONE RIAL, ريال واحد]
@@ -122,5 +123,5 @@ series:
         estimates: {VF: 2.5, UNC: 7}
         front: {subject: Sultan Qaboos and a sports complex, colors: [purple]}
         back: {subject: 'A khanjar, silver jewelry and dhows'}
-        history: The khanjar, a curved dagger in a silver sheath, is the national emblem and part of formal dress. Commemorative rials
-          of 2005 and 2015 later circulated beside this one.
+        history: The khanjar, a curved dagger in a silver sheath, is the national emblem and part of formal dress. Commemorative
+          rials of 2005 and 2015 later circulated beside this one.

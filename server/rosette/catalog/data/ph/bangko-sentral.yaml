@@ -21,15 +21,18 @@ series:
     material: cotton-abaca
     size: [160, 66]
     rarity: common
-    front: {numerals: [top-left, bottom-right], text: [REPUBLIKA NG PILIPINAS, ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL, PINAGPALA
-          ANG BAYAN NA ANG DIYOS AY ANG PANGINOON, Pangulo ng Pilipinas]}
+    front: {numerals: [top-left, bottom-right], text: [REPUBLIKA NG PILIPINAS, ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL,
+            PINAGPALA ANG BAYAN NA ANG DIYOS AY ANG PANGINOON, Pangulo ng Pilipinas], name_at: [[0.4, 0.02, 0.4, 0.12]], words_at: [
+        bottom]}
+    back: {numerals: [top-left, right], words_at: [bottom]}
     serial: {masks: ['@######', '@@######', '@#######', '@@#######'], copies: 2, regions: [bottom-left, top-right]}
     features:
-      - {id: watermark, side: front, at: [0.85, 0.5], check: Hold the note up to a light. The watermark shows the portrait and the value.}
-      - {id: see-through-register, side: front, check: Hold the note up to a light. The marks join to spell Pilipino in the old Baybayin
-          script.}
-      - {id: ascending-serial}
-      - {id: raised-print}
+      - {id: watermark, side: front, at: [0.85, 0.5], check: Hold the note up to a light. The watermark shows the portrait and the
+          value.}
+      - {id: see-through-register, side: front, check: Hold the note up to a light. The marks join to spell Pilipino in the old
+          Baybayin script.}
+      - {id: ascending-serial, side: front, at: [0.87, 0.14]}
+      - {id: raised-print, side: front, at: [0.3, 0.5]}
       - {id: latent-image}
     history: >-
       Launched in December 2010, this series pairs national leaders with the islands' natural wonders, native animals and woven patterns.
@@ -53,8 +56,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: Sergio Osmeña, text: [SERGIO OSMEÑA], colors: [red, pink]}
         back: {subject: Taal Lake and a giant trevally, text: [TAAL LAKE]}
-        history: Osmeña waded ashore at Leyte with MacArthur in 1944, a scene shown beside him. Taal is a volcano within a lake, home
-          to a prized freshwater trevally.
+        history: Osmeña waded ashore at Leyte with MacArthur in 1944, a scene shown beside him. Taal is a volcano within a lake,
+          home to a prized freshwater trevally.
       - id: ph-new-generation-100
         value: 100
         words: [SANDAANG PISO]
@@ -76,8 +79,8 @@ series:
         back: {subject: The Chocolate Hills and a tarsier, text: [CHOCOLATE HILLS]}
         features:
           - {id: color-shift-thread}
-        history: Macapagal moved Independence Day to 12 June. The hills and the tiny, huge-eyed tarsier are both sights of Bohol. This
-          is the least used value of the series.
+        history: Macapagal moved Independence Day to 12 June. The hills and the tiny, huge-eyed tarsier are both sights of Bohol.
+          This is the least used value of the series.
       - id: ph-new-generation-500
         value: 500
         words: [LIMANDAANG PISO]
@@ -87,22 +90,22 @@ series:
         back: {subject: The Puerto Princesa underground river and a parrot, text: [SUBTERRANEAN RIVER]}
         features:
           - {id: color-shift-thread}
-          - {id: hologram, side: front}
-        history: Benigno Aquino's murder in 1983 led to the revolution that made his widow president. The first printings were signed
-          by their son, putting three Aquinos on one note.
+          - {id: hologram, side: front, at: [0.1, 0.55]}
+        history: Benigno Aquino's murder in 1983 led to the revolution that made his widow president. The first printings were
+          signed by their son, putting three Aquinos on one note.
       - id: ph-new-generation-1000
         value: 1000
         words: [SANLIBONG PISO]
         pick: '211'
         estimates: {UNC: 24}
-        front: {subject: 'José Abad Santos, Vicente Lim and Josefa Llanes Escoda', text: [JOSE ABAD SANTOS, VICENTE LIM, JOSEFA LLANES
-              ESCODA], colors: [blue]}
+        front: {subject: 'José Abad Santos, Vicente Lim and Josefa Llanes Escoda', text: [JOSE ABAD SANTOS, VICENTE LIM, JOSEFA
+                LLANES ESCODA], colors: [blue]}
         back: {subject: Tubbataha Reefs and a South Sea pearl, text: [TUBBATAHA REEFS NATURAL PARK]}
         features:
           - {id: color-shift-thread}
-          - {id: hologram, side: front}
-        history: A chief justice, a general and the founder of the Girl Scouts were all killed by the Japanese occupiers. Their removal
-          from the polymer version caused a public outcry.
+          - {id: hologram, side: front, at: [0.1, 0.55]}
+        history: A chief justice, a general and the founder of the Girl Scouts were all killed by the Japanese occupiers. Their
+          removal from the polymer version caused a public outcry.
   - id: ph-polymer
     name: First Philippine Polymer series
     years: [2022, null]
@@ -128,8 +131,8 @@ series:
         estimates: {UNC: 24}
         front: {subject: A Philippine eagle and a sampaguita flower, text: [PHILIPPINE EAGLE], colors: [blue]}
         back: {subject: Tubbataha Reefs and a South Sea pearl, text: [TUBBATAHA REEFS NATURAL PARK]}
-        history: The critically endangered Philippine eagle is among the largest in the world. The design was voted Bank Note of the
-          Year for 2022 by the International Bank Note Society.
+        history: The critically endangered Philippine eagle is among the largest in the world. The design was voted Bank Note of
+          the Year for 2022 by the International Bank Note Society.
       - id: ph-polymer-500
         value: 500
         words: [LIMANDAANG PISO]
@@ -137,8 +140,8 @@ series:
         estimates: {UNC: 13}
         front: {subject: A Visayan spotted deer, text: [VISAYAN SPOTTED DEER], colors: [yellow]}
         back: {subject: The Puerto Princesa underground river and a parrot}
-        history: The spotted deer survives only in the forests of Panay and Negros. It replaced the Aquinos under a president named
-          Marcos, a change that did not go unremarked.
+        history: The spotted deer survives only in the forests of Panay and Negros. It replaced the Aquinos under a president
+          named Marcos, a change that did not go unremarked.
       - id: ph-polymer-100
         value: 100
         words: [SANDAANG PISO]
@@ -156,8 +159,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: A Visayan leopard cat, text: [VISAYAN LEOPARD CAT], colors: [red, pink]}
         back: {subject: Taal Lake and a giant trevally}
-        history: The small leopard cat hunts rats in the sugarcane fields of the central islands. As the cheapest of the polymer set,
-          this is the one most often kept as a souvenir.
+        history: The small leopard cat hunts rats in the sugarcane fields of the central islands. As the cheapest of the polymer
+          set, this is the one most often kept as a souvenir.
   - id: ph-new-design
     name: New Design series
     years: [1985, 2013]
@@ -167,8 +170,8 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [REPUBLIKA NG PILIPINAS, ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL AT PINANANAGUTAN NG REPUBLIKA NG PILIPINAS,
-        Pangulo ng Pilipinas]}
+    front: {text: [REPUBLIKA NG PILIPINAS, ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL AT PINANANAGUTAN NG REPUBLIKA NG
+            PILIPINAS, Pangulo ng Pilipinas]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
@@ -189,8 +192,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Emilio Aguinaldo, text: [EMILIO AGUINALDO], colors: [green]}
         back: {subject: The declaration of independence at Kawit}
-        history: Aguinaldo proclaimed independence from Spain at his house in Kawit on 12 June 1898. This last five peso note comes
-          with several commemorative overprints, all inexpensive.
+        history: Aguinaldo proclaimed independence from Spain at his house in Kawit on 12 June 1898. This last five peso note
+          comes with several commemorative overprints, all inexpensive.
       - id: ph-new-design-10
         value: 10
         words: [SAMPUNG PISO]
@@ -200,8 +203,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: Apolinario Mabini, text: [APOLINARIO MABINI], colors: [brown]}
         back: {subject: Barasoain Church, text: [BARASOAIN]}
-        history: Mabini, paralyzed by polio, was the chief thinker of the revolution and its first prime minister. The congress that
-          wrote the constitution of 1899 met in the church.
+        history: Mabini, paralyzed by polio, was the chief thinker of the revolution and its first prime minister. The congress
+          that wrote the constitution of 1899 met in the church.
       - id: ph-new-design-10-1997
         value: 10
         words: [SAMPUNG PISO]
@@ -210,8 +213,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: Apolinario Mabini and Andrés Bonifacio, text: [APOLINARIO MABINI, ANDRES BONIFACIO], colors: [brown]}
         back: {subject: Barasoain Church and a Katipunan blood compact}
-        history: Bonifacio, founder of the secret Katipunan society, joined Mabini on the ten for the centenary of the revolution. A
-          coin with both men replaced it four years later.
+        history: Bonifacio, founder of the secret Katipunan society, joined Mabini on the ten for the centenary of the revolution.
+          A coin with both men replaced it four years later.
       - id: ph-new-design-20
         value: 20
         words: [DALAWAMPUNG PISO]
@@ -220,8 +223,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: Manuel Quezon, text: [MANUEL L. QUEZON, WIKANG PAMBANSA], colors: [orange]}
         back: {subject: Malacañang Palace, text: [MALAKANYANG]}
-        history: Quezon was the first Filipino to live in Malacañang, the riverside palace of the Spanish and American governors. The
-          note is collected by its long run of dates.
+        history: Quezon was the first Filipino to live in Malacañang, the riverside palace of the Spanish and American governors.
+          The note is collected by its long run of dates.
       - id: ph-new-design-50
         value: 50
         words: [LIMAMPUNG PISO]
@@ -230,8 +233,8 @@ series:
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
         front: {subject: Sergio Osmeña, text: [SERGIO OSMEÑA], colors: [red, pink]}
         back: {subject: The old Legislative Building}
-        history: Osmeña was the first speaker of the Philippine Assembly in 1907. The building became the National Museum, and the caption
-          on later printings was changed to say so.
+        history: Osmeña was the first speaker of the Philippine Assembly in 1907. The building became the National Museum, and the
+          caption on later printings was changed to say so.
       - id: ph-new-design-100
         value: 100
         words: [SANDAANG PISO]
@@ -240,8 +243,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 6}
         front: {subject: Manuel Roxas, text: [MANUEL A. ROXAS], colors: [purple]}
         back: {subject: The central bank complex in Manila}
-        history: The American flag comes down beside Roxas as the Philippine flag rises in 1946. A 2005 printing that misspelled President
-          Arroyo's name as Arrovo is a sought-after error.
+        history: The American flag comes down beside Roxas as the Philippine flag rises in 1946. A 2005 printing that misspelled
+          President Arroyo's name as Arrovo is a sought-after error.
       - id: ph-new-design-200
         value: 200
         words: [DALAWANDAANG PISO]
@@ -250,8 +253,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 10}
         front: {subject: Diosdado Macapagal, text: [DIOSDADO], colors: [green]}
         back: {subject: Gloria Macapagal Arroyo taking her oath}
-        history: The note shows a former president on the front and his daughter, the sitting one, on the back, sworn in during the
-          protests of 2001. It was always little used.
+        history: The note shows a former president on the front and his daughter, the sitting one, on the back, sworn in during
+          the protests of 2001. It was always little used.
       - id: ph-new-design-500
         value: 500
         words: [LIMANDAANG PISO]
@@ -260,8 +263,8 @@ series:
         estimates: {F: 4, XF: 9, UNC: 20}
         front: {subject: Benigno Aquino Jr., text: [BENIGNO S. AQUINO, THE FILIPINO IS WORTH DYING FOR], colors: [yellow, black]}
         back: {subject: Scenes from Aquino's life}
-        history: A 500 with Marcos's portrait was ready when he fell in 1986. It was scrapped for this one of his murdered rival, in
-          the yellow of the protest movement.
+        history: A 500 with Marcos's portrait was ready when he fell in 1986. It was scrapped for this one of his murdered rival,
+          in the yellow of the protest movement.
   - id: ph-bagong-lipunan
     name: Pilipino and Bagong Lipunan series
     years: [1969, 1985]
@@ -289,8 +292,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: José Rizal, text: [RIZAL], colors: [blue]}
         back: {subject: The declaration of independence in 1898}
-        history: Rizal's novels awakened Filipino nationalism, and Spain executed him in 1896. This was the last one peso note, replaced
-          by a coin before the New Society slogan appeared.
+        history: Rizal's novels awakened Filipino nationalism, and Spain executed him in 1896. This was the last one peso note,
+          replaced by a coin before the New Society slogan appeared.
       - id: ph-bagong-lipunan-2
         value: 2
         words: [DALAWANG PISO]
@@ -299,8 +302,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: José Rizal, text: [RIZAL, ANG BAGONG LIPUNAN], colors: [blue]}
         back: {subject: The declaration of independence in 1898}
-        history: Rizal moved to the two when the one peso note was dropped. A version overprinted for Pope John Paul II's visit in 1981
-          is a popular and cheap commemorative.
+        history: Rizal moved to the two when the one peso note was dropped. A version overprinted for Pope John Paul II's visit in
+          1981 is a popular and cheap commemorative.
       - id: ph-bagong-lipunan-5
         value: 5
         words: [LIMANG PISO]
@@ -309,8 +312,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: Andrés Bonifacio, text: [BONIFACIO, ANG BAGONG LIPUNAN], colors: [green]}
         back: {subject: Members of the Katipunan signing in blood}
-        history: Bonifacio, a warehouse clerk, began the revolution of 1896. Recruits to his secret society signed their oath in their
-          own blood, as the back of the note shows.
+        history: Bonifacio, a warehouse clerk, began the revolution of 1896. Recruits to his secret society signed their oath in
+          their own blood, as the back of the note shows.
       - id: ph-bagong-lipunan-10
         value: 10
         words: [SAMPUNG PISO]
@@ -319,8 +322,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Apolinario Mabini, text: [MABINI, ANG BAGONG LIPUNAN], colors: [brown]}
         back: {subject: Barasoain Church}
-        history: Mabini drafted the decrees of the first republic, whose congress met in this church at Malolos. An overprint of 1981
-          marks Marcos's inauguration and adds his portrait.
+        history: Mabini drafted the decrees of the first republic, whose congress met in this church at Malolos. An overprint of
+          1981 marks Marcos's inauguration and adds his portrait.
       - id: ph-bagong-lipunan-20
         value: 20
         words: [DALAWAMPUNG PISO]
@@ -329,8 +332,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Manuel Quezon, text: [QUEZON, ANG BAGONG LIPUNAN], colors: [orange]}
         back: {subject: Malacañang Palace}
-        history: Quezon led the Commonwealth from 1935 and died in wartime exile in New York State. The palace on the back was the Marcos
-          family's home throughout this note's life.
+        history: Quezon led the Commonwealth from 1935 and died in wartime exile in New York State. The palace on the back was the
+          Marcos family's home throughout this note's life.
       - id: ph-bagong-lipunan-50
         value: 50
         words: [LIMAMPUNG PISO]
@@ -351,8 +354,8 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [CENTRAL BANK OF THE PHILIPPINES, THIS NOTE IS A LIABILITY OF THE CENTRAL BANK, FULLY GUARANTEED BY THE GOVERNMENT
-          OF THE REPUBLIC OF THE PHILIPPINES]}
+    front: {text: [CENTRAL BANK OF THE PHILIPPINES, THIS NOTE IS A LIABILITY OF THE CENTRAL BANK, FULLY GUARANTEED BY THE
+            GOVERNMENT OF THE REPUBLIC OF THE PHILIPPINES]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: engraving}
@@ -390,8 +393,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Marcelo del Pilar and Graciano López Jaena, text: [DEL PILAR, LOPEZ JAENA], colors: [black, yellow]}
         back: {subject: The newspaper La Solidaridad, text: [LA SOLIDARIDAD]}
-        history: The two journalists edited La Solidaridad in Spain, campaigning for reform in the colony, and both died there in poverty
-          in 1896. Few notes anywhere picture a newspaper.
+        history: The two journalists edited La Solidaridad in Spain, campaigning for reform in the colony, and both died there in
+          poverty in 1896. Few notes anywhere picture a newspaper.
       - id: ph-english-10
         value: 10
         words: [TEN PESOS]
@@ -399,8 +402,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: 'Fathers Gómez, Burgos and Zamora', text: [BURGOS, GOMEZ, ZAMORA], colors: [black, brown]}
         back: {subject: The Urdaneta and Legazpi monument}
-        history: The three priests were garroted in 1872 on a false charge of mutiny, and Rizal dedicated a novel to them. The triple
-          portrait is the most striking of the series.
+        history: The three priests were garroted in 1872 on a false charge of mutiny, and Rizal dedicated a novel to them. The
+          triple portrait is the most striking of the series.
       - id: ph-english-20
         value: 20
         words: [TWENTY PESOS]
@@ -408,5 +411,5 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Andrés Bonifacio and Emilio Jacinto, text: [BONIFACIO, JACINTO], colors: [black, orange, yellow]}
         back: {subject: The Katipunan's code and the Balintawak monument}
-        history: Bonifacio founded the Katipunan and the young Jacinto wrote its code of conduct. With the higher values withdrawn in
-          the late 1950s, this became a mainstay of trade.
+        history: Bonifacio founded the Katipunan and the young Jacinto wrote its code of conduct. With the higher values withdrawn
+          in the late 1950s, this became a mainstay of trade.

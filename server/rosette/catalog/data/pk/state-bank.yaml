@@ -20,14 +20,17 @@ series:
     printer: pakistan-security-printing
     material: cotton
     rarity: common
-    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا]}
-    back: {numerals: [top-left, bottom-right], text: [STATE BANK OF PAKISTAN]}
-    serial: {masks: ['@#######', '@@#######', '@@@#######'], copies: 2}
+    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا], numerals: [[0.74,
+                0.72, 0.24, 0.24], top-right], name_at: [[0.18, 0.03, 0.38, 0.16]]}
+    back: {numerals: [[0.48, 0.15, 0.26, 0.24], bottom-right, bottom-left], text: [STATE BANK OF PAKISTAN], name_at: [top],
+        words_at: [bottom]}
+    serial: {masks: ['@#######', '@@#######', '@@@#######'], copies: 2, regions: [top-right, bottom-left]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows Jinnah's portrait.}
-      - {id: electrotype}
-      - {id: security-thread}
-      - {id: see-through-register}
+      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows Jinnah's portrait.}
+      - {id: electrotype, side: front}
+      - {id: security-thread, side: front, at: [0.3, 0.5]}
+      - {id: see-through-register, side: front, at: [0.1, 0.18], check: Hold the note up to a light. The fragments at upper left
+          join into the value in Urdu numerals.}
       - {id: microprint}
     history: >-
       Between 2005 and 2008 Pakistan replaced all its notes with smaller ones of a single height, adding 20 and 5,000 rupee values.
@@ -56,8 +59,8 @@ series:
         estimates: {UNC: 0.6}
         front: {subject: Muhammad Ali Jinnah, colors: [olive, green, pink]}
         back: {subject: The Bab-e-Khyber gate, text: [KHYBER PASS, PESHAWAR]}
-        history: The turreted gate stands at the mouth of the Khyber Pass, the old road to Afghanistan. New bundles of this note are
-          in demand every Eid as gifts for children.
+        history: The turreted gate stands at the mouth of the Khyber Pass, the old road to Afghanistan. New bundles of this note
+          are in demand every Eid as gifts for children.
       - id: pk-2005-20
         value: 20
         words: [TWENTY RUPEES]
@@ -69,8 +72,8 @@ series:
         varieties:
           - {name: Brown, pick: '46', estimates: {UNC: 2}}
           - {name: Orange and green, pick: '55'}
-        history: Mohenjo-daro was a planned brick city of the Indus civilization 4,500 years ago. The first, brown twenty was mistaken
-          for the 5,000, and its colors were changed.
+        history: Mohenjo-daro was a planned brick city of the Indus civilization 4,500 years ago. The first, brown twenty was
+          mistaken for the 5,000, and its colors were changed.
       - id: pk-2005-50
         value: 50
         words: [FIFTY RUPEES]
@@ -80,8 +83,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Muhammad Ali Jinnah, colors: [purple]}
         back: {subject: K2 in the Karakoram, text: [KARAKORAM]}
-        history: K2, at 8,611 meters, is the second highest mountain on earth and among the most dangerous to climb. Its picture draws
-          mountaineers and thematic collectors to this note.
+        history: K2, at 8,611 meters, is the second highest mountain on earth and among the most dangerous to climb. Its picture
+          draws mountaineers and thematic collectors to this note.
       - id: pk-2005-100
         value: 100
         words: [ONE HUNDRED RUPEES]
@@ -91,8 +94,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Muhammad Ali Jinnah, colors: [red, pink]}
         back: {subject: The Quaid-e-Azam Residency at Ziarat, text: [QUAID-E-AZAM RESIDENCY, ZIARAT]}
-        history: Jinnah spent his last weeks in 1948 at this timber lodge among the junipers of Balochistan. Militants burned it in
-          2013, and it was rebuilt the following year.
+        history: Jinnah spent his last weeks in 1948 at this timber lodge among the junipers of Balochistan. Militants burned it
+          in 2013, and it was rebuilt the following year.
       - id: pk-2005-500
         value: 500
         words: [FIVE HUNDRED RUPEES]
@@ -117,8 +120,8 @@ series:
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note. The flag changes color.}
           - {id: raised-print}
-        history: Islamia College was founded in 1913, and Jinnah remembered it in his will. This is the workhorse of Pakistani cash
-          and a frequent target of forgers.
+        history: Islamia College was founded in 1913, and Jinnah remembered it in his will. This is the workhorse of Pakistani
+          cash and a frequent target of forgers.
       - id: pk-2005-5000
         value: 5000
         words: [FIVE THOUSAND RUPEES]
@@ -131,12 +134,11 @@ series:
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note. The flag changes color.}
           - {id: raised-print}
-        history: The mosque, shaped like a Bedouin tent, was a gift of Saudi Arabia. Proposals to abolish this highest value as a tool
-          of tax evasion come up regularly.
+        history: The mosque, shaped like a Bedouin tent, was a gift of Saudi Arabia. Proposals to abolish this highest value as a
+          tool of tax evasion come up regularly.
       - id: pk-2005-75
         value: 75
         words: [SEVENTY FIVE RUPEES]
-        pick: '56'
         years: [2022, 2022]
         commemorative: true
         size: [147, 65]
@@ -187,8 +189,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Muhammad Ali Jinnah, colors: [green, olive]}
         back: {subject: The ruins of Mohenjo-daro}
-        history: The mound at Mohenjo-daro in Sindh is crowned by a much later Buddhist stupa. Versions without the Urdu motto on the
-          back are the earlier and scarcer ones.
+        history: The mound at Mohenjo-daro in Sindh is crowned by a much later Buddhist stupa. Versions without the Urdu motto on
+          the back are the earlier and scarcer ones.
       - id: pk-1976-50
         value: 50
         words: [FIFTY RUPEES]
@@ -198,8 +200,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Muhammad Ali Jinnah, colors: [purple]}
         back: {subject: The Alamgiri Gate of Lahore Fort}
-        history: Aurangzeb built this gate with its fluted bastions in the 1670s, facing his great mosque. The note is collected by
-          the signatures of a long line of governors.
+        history: Aurangzeb built this gate with its fluted bastions in the 1670s, facing his great mosque. The note is collected
+          by the signatures of a long line of governors.
       - id: pk-1976-100
         value: 100
         words: [ONE HUNDRED RUPEES]
@@ -208,8 +210,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Muhammad Ali Jinnah, colors: [red, orange]}
         back: {subject: Islamia College in Peshawar}
-        history: For a decade this was the country's largest note. A version in the same design, marked for Haj pilgrims' use in Saudi
-          Arabia, is worth a good deal more.
+        history: For a decade this was the country's largest note. A version in the same design, marked for Haj pilgrims' use in
+          Saudi Arabia, is worth a good deal more.
       - id: pk-1976-500
         value: 500
         words: [FIVE HUNDRED RUPEES]
@@ -231,5 +233,5 @@ series:
         estimates: {F: 5, XF: 12, UNC: 28}
         front: {subject: Muhammad Ali Jinnah, colors: [blue]}
         back: {subject: The tomb of Jahangir in Lahore}
-        history: Pakistan's first 1,000 rupee note shows the Mughal emperor's garden tomb with its four minarets. It was a large sum
-          when new, and few were put aside by collectors.
+        history: Pakistan's first 1,000 rupee note shows the Mughal emperor's garden tomb with its four minarets. It was a large
+          sum when new, and few were put aside by collectors.

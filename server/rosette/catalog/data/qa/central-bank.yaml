@@ -36,48 +36,43 @@ series:
       - id: qa-fifth-1
         value: 1
         words: [ONE RIYAL, ريال واحد]
-        pick: '32'
         estimates: {UNC: 1}
         front: {subject: The flag and a gateway, colors: [green]}
         back: {subject: A dhow and the Pearl Monument}
-        history: Pearl diving was Qatar's living until cultured pearls ruined the trade in the 1930s. The giant oyster stands on Doha's
-          waterfront. Many World Cup visitors kept this note.
+        history: Pearl diving was Qatar's living until cultured pearls ruined the trade in the 1930s. The giant oyster stands on
+          Doha's waterfront. Many World Cup visitors kept this note.
       - id: qa-fifth-5
         value: 5
         words: [FIVE RIYALS, خمسة ريالات]
-        pick: '33'
         estimates: {UNC: 3}
         front: {subject: The flag and a gateway, colors: [brown, yellow]}
         back: {subject: 'Horses, a camel, oryx and a tent'}
-        history: The desert scene gathers the animals that Qataris prize, among them the Arabian horse and the oryx, the national animal.
-          It appeals to collectors of wildlife themes.
+        history: The desert scene gathers the animals that Qataris prize, among them the Arabian horse and the oryx, the national
+          animal. It appeals to collectors of wildlife themes.
       - id: qa-fifth-10
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
-        pick: '34'
         estimates: {UNC: 5}
         front: {subject: The flag and a gateway, colors: [blue]}
         back: {subject: 'Lusail Stadium, the Torch tower and Education City'}
-        history: Lusail Stadium appeared on this note before it staged the World Cup final of 2022. That link has made the ten a favorite
-          with football fans.
+        history: Lusail Stadium appeared on this note before it staged the World Cup final of 2022. That link has made the ten a
+          favorite with football fans.
       - id: qa-fifth-50
         value: 50
         words: [FIFTY RIYALS, خمسون ريالاً]
-        pick: '35'
         estimates: {UNC: 19}
         front: {subject: The flag and a gateway, colors: [red, pink]}
         back: {subject: The central bank and the finance ministry}
-        history: The two institutions that manage the country's gas wealth share the back. The riyal has been fixed at 3.64 to the US
-          dollar for decades, so the note holds its value.
+        history: The two institutions that manage the country's gas wealth share the back. The riyal has been fixed at 3.64 to the
+          US dollar for decades, so the note holds its value.
       - id: qa-fifth-100
         value: 100
         words: [ONE HUNDRED RIYALS, مائة ريال]
-        pick: '36'
         estimates: {UNC: 36}
         front: {subject: The flag and a gateway, colors: [teal, green]}
         back: {subject: The Abu Al Qubaib Mosque}
-        history: The mosque, roofed with rows of small domes, follows the plain style of old Doha. Printings dated 2022 carry a redrawn
-          state emblem, making a second variety.
+        history: The mosque, roofed with rows of small domes, follows the plain style of old Doha. Printings dated 2022 carry a
+          redrawn state emblem, making a second variety.
   - id: qa-fourth
     name: Fourth series
     years: [2003, 2019]
@@ -103,8 +98,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: The state emblem, colors: [purple, blue, gray]}
         back: {subject: Three native birds}
-        history: A crested lark, a bee-eater and a plover make this one of the cheapest attractive bird notes. The printings of 2003
-          and 2008 differ in their security features.
+        history: A crested lark, a bee-eater and a plover make this one of the cheapest attractive bird notes. The printings of
+          2003 and 2008 differ in their security features.
       - id: qa-fourth-5
         value: 5
         words: [FIVE RIYALS, خمسة ريالات]
@@ -112,8 +107,8 @@ series:
         estimates: {UNC: 3.5}
         front: {subject: The state emblem, colors: [green]}
         back: {subject: 'The National Museum, a camel and oryx'}
-        history: The old museum occupied a former ruler's palace, now enclosed by a new building shaped like a desert rose. Migrant
-          workers carried many of these notes home to South Asia.
+        history: The old museum occupied a former ruler's palace, now enclosed by a new building shaped like a desert rose.
+          Migrant workers carried many of these notes home to South Asia.
       - id: qa-fourth-10
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
@@ -121,5 +116,5 @@ series:
         estimates: {UNC: 6}
         front: {subject: The state emblem, colors: [orange, brown]}
         back: {subject: A dhow and the dunes of Khor Al Adaid}
-        history: At Khor Al Adaid, the Inland Sea, desert dunes run straight down into tidal water. The note is undated, so collectors
-          distinguish printings by signature.
+        history: At Khor Al Adaid, the Inland Sea, desert dunes run straight down into tidal water. The note is undated, so
+          collectors distinguish printings by signature.

@@ -4,8 +4,8 @@ country: Saudi Arabia
 country_code: SA
 region: Asia
 years: [1952, null]
-printed_names: [SAUDI ARABIAN MONETARY AGENCY, SAUDI ARABIAN MONETARY AUTHORITY, SAUDI CENTRAL BANK, مؤسسة النقد العربي السعودي, البنك
-    المركزي السعودي]
+printed_names: [SAUDI ARABIAN MONETARY AGENCY, SAUDI ARABIAN MONETARY AUTHORITY, SAUDI CENTRAL BANK, مؤسسة النقد العربي السعودي,
+      البنك المركزي السعودي]
 languages: [ar, en]
 currencies:
   sar: {code: SAR, unit: Riyal, plural: Riyals, printed: [RIYALS, RIYAL, ريال, ريالات]}
@@ -43,8 +43,8 @@ series:
         varieties:
           - {name: Paper, pick: '38'}
           - {name: Polymer, pick: '43'}
-        history: Shaybah lies among the giant dunes of the Empty Quarter. In 2020 this became the kingdom's first polymer note, with
-          the same design, and collectors keep both.
+        history: Shaybah lies among the giant dunes of the Empty Quarter. In 2020 this became the kingdom's first polymer note,
+          with the same design, and collectors keep both.
       - id: sa-sixth-10
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
@@ -84,8 +84,8 @@ series:
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows King Salman.}
           - {id: security-thread}
-        history: The Green Dome rises over the tomb of the Prophet Muhammad. Pilgrims often keep this note as a memento of Medina, so
-          it turns up far from Arabia.
+        history: The Green Dome rises over the tomb of the Prophet Muhammad. Pilgrims often keep this note as a memento of Medina,
+          so it turns up far from Arabia.
       - id: sa-sixth-500
         value: 500
         words: [FIVE HUNDRED RIYALS, خمسمائة ريال]
@@ -97,8 +97,8 @@ series:
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows King Abdulaziz.}
           - {id: security-thread}
-        history: The highest value is reserved for the founder of the kingdom, Ibn Saud, and for the shrine toward which Muslims pray.
-          Its face value leaves little room for a premium.
+        history: The highest value is reserved for the founder of the kingdom, Ibn Saud, and for the shrine toward which Muslims
+          pray. Its face value leaves little room for a premium.
   - id: sa-fifth
     name: Fifth issue
     years: [2007, 2016]
@@ -106,13 +106,13 @@ series:
     tender: current
     material: cotton
     rarity: common
-    front: {text: [مؤسسة النقد العربي السعودي]}
-    back: {text: [SAUDI ARABIAN MONETARY AGENCY]}
-    serial: {masks: ['###/######', '####/######'], copies: 2}
+    front: {text: [مؤسسة النقد العربي السعودي], name_at: [top], numerals: [top-right, left], words_at: [bottom]}
+    back: {text: [SAUDI ARABIAN MONETARY AGENCY], name_at: [top], numerals: [top-left, bottom-right], words_at: [bottom-right]}
+    serial: {masks: ['###/######', '####/######'], copies: 2, regions: [top-left, right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
+      - {id: watermark, side: front, at: [0.14, 0.55], check: Hold the note up to a light. The watermark shows King Abdullah.}
       - {id: security-thread}
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.76, 0.45]}
       - {id: see-through-register}
     history: >-
       The fifth issue was released in 2007, two years after King Abdullah came to the throne, and circulated through a decade of high
@@ -127,8 +127,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: King Abdullah and an early gold dinar, colors: [green, olive]}
         back: {subject: The Monetary Agency's headquarters}
-        history: The coin is one of the first Islamic dinars, struck at the end of the seventh century. This was the last one riyal
-          note, and is the commonest Saudi note in collections.
+        history: The coin is one of the first Islamic dinars, struck at the end of the seventh century. This was the last one
+          riyal note, and is the commonest Saudi note in collections.
       - id: sa-fifth-5
         value: 5
         words: [FIVE RIYALS, خمسة ريالات]
@@ -137,8 +137,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: King Abdullah and the Ras Tanura refinery, colors: [purple]}
         back: {subject: A tanker loading at Ras Tanura}
-        history: Ras Tanura on the Gulf shipped the kingdom's first tanker of crude in 1939 and became one of the world's great oil
-          ports. The note comes with three dates.
+        history: Ras Tanura on the Gulf shipped the kingdom's first tanker of crude in 1939 and became one of the world's great
+          oil ports. The note comes with three dates.
       - id: sa-fifth-10
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
@@ -147,8 +147,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: King Abdullah and King Abdulaziz's palace, colors: [brown, gray]}
         back: {subject: The King Abdulaziz Historical Center}
-        history: The historical quarter of Riyadh was restored in 1999, a hundred Islamic years after Ibn Saud captured the city. Crisp
-          examples cost only a little over face value.
+        history: The historical quarter of Riyadh was restored in 1999, a hundred Islamic years after Ibn Saud captured the city.
+          Crisp examples cost only a little over face value.
       - id: sa-fifth-50
         value: 50
         words: [FIFTY RIYALS, خمسون ريالاً]
@@ -157,8 +157,8 @@ series:
         estimates: {UNC: 20}
         front: {subject: King Abdullah and the Dome of the Rock, colors: [green]}
         back: {subject: Al-Aqsa Mosque}
-        history: The Dome of the Rock in Jerusalem, finished around 691, is the oldest great monument of Islamic architecture. The first
-          date, 2007, is the one that collectors prefer.
+        history: The Dome of the Rock in Jerusalem, finished around 691, is the oldest great monument of Islamic architecture. The
+          first date, 2007, is the one that collectors prefer.
       - id: sa-fifth-100
         value: 100
         words: [ONE HUNDRED RIYALS, مائة ريال]
@@ -167,8 +167,8 @@ series:
         estimates: {UNC: 38}
         front: {subject: King Abdullah and the Green Dome, colors: [red]}
         back: {subject: The Prophet's Mosque in Medina}
-        history: The mosque in Medina has been enlarged many times by the Saudi kings, who style themselves its custodians. Most of
-          these notes were exchanged when King Salman's appeared.
+        history: The mosque in Medina has been enlarged many times by the Saudi kings, who style themselves its custodians. Most
+          of these notes were exchanged when King Salman's appeared.
   - id: sa-fourth
     name: Fourth issue
     years: [1984, 2006]
@@ -196,8 +196,8 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: King Fahd and an early gold dinar, colors: [brown]}
         back: {subject: A desert landscape in flower}
-        history: Fahd ruled from 1982 to 2005 and adopted the title Custodian of the Two Holy Mosques. This small note, showing the
-          desert after rain, is a common Gulf War souvenir.
+        history: Fahd ruled from 1982 to 2005 and adopted the title Custodian of the Two Holy Mosques. This small note, showing
+          the desert after rain, is a common Gulf War souvenir.
       - id: sa-fourth-5
         value: 5
         words: [FIVE RIYALS, خمسة ريالات]
@@ -205,8 +205,8 @@ series:
         estimates: {VF: 2, UNC: 4}
         front: {subject: King Fahd and sailing dhows, colors: [purple]}
         back: {subject: An oil refinery}
-        history: Dhows on the front and a refinery on the back sum up the change in the Gulf coast's livelihood within one lifetime.
-          Four signature pairs can be collected.
+        history: Dhows on the front and a refinery on the back sum up the change in the Gulf coast's livelihood within one
+          lifetime. Four signature pairs can be collected.
       - id: sa-fourth-10
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
@@ -214,5 +214,5 @@ series:
         estimates: {VF: 3, UNC: 7}
         front: {subject: King Fahd and the Murabba Palace, colors: [brown, gray]}
         back: {subject: A palm grove}
-        history: Date palms were the wealth of Arabia's oases long before oil, and one stands in the national emblem. The palace was
-          built for Fahd's father in the 1930s.
+        history: Date palms were the wealth of Arabia's oases long before oil, and one stands in the national emblem. The palace
+          was built for Fahd's father in the 1930s.

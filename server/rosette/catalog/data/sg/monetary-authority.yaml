@@ -18,14 +18,16 @@ series:
     calendar: none
     tender: current
     rarity: common
-    front: {text: [SINGAPORE, SINGAPURA, 新加坡, YUSOF BIN ISHAK, THIS NOTE IS LEGAL TENDER]}
-    serial: {masks: ['#@@######'], copies: 2}
+    front: {text: [SINGAPORE, SINGAPURA, 新加坡, YUSOF BIN ISHAK, THIS NOTE IS LEGAL TENDER], numerals: [[0.22, 0.12, 0.36, 0.3]],
+        name_at: [[0.22, 0.82, 0.36, 0.14]], words_at: [[0.22, 0.5, 0.24, 0.2]]}
+    back: {numerals: [top-left, bottom], name_at: [top], text: [SINGAPORE]}
+    serial: {masks: ['#@@######'], copies: 2, regions: [bottom-left, right]}
     features:
-      - {id: raised-print}
-      - {id: ascending-serial}
+      - {id: raised-print, side: front, at: [0.7, 0.5]}
+      - {id: ascending-serial, side: front, at: [0.14, 0.88]}
       - {id: microprint}
       - {id: see-through-register}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.95, 0.06]}
     history: >-
       Singapore's fourth series, launched in September 1999, shows Yusof bin Ishak, a journalist who became the first president. The
       background is made of cowries, an early form of money, and the country's name appears in its four official languages. The low
@@ -40,8 +42,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: Yusof bin Ishak, colors: [purple]}
         back: {subject: Pupils and schools, text: [EDUCATION]}
-        history: The back shows a class with three of Singapore's old schools, two of which the president attended. New twos are in
-          heavy demand for red envelopes at the lunar new year.
+        history: The back shows a class with three of Singapore's old schools, two of which the president attended. New twos are
+          in heavy demand for red envelopes at the lunar new year.
       - id: sg-portrait-5
         value: 5
         words: [FIVE DOLLARS]
@@ -51,8 +53,8 @@ series:
         estimates: {UNC: 6}
         front: {subject: Yusof bin Ishak, colors: [green]}
         back: {subject: A tembusu tree, text: [GARDEN CITY]}
-        history: The tembusu with its long, low branch still grows in the Botanic Gardens and is thought to be older than they are.
-          Its fame from this note led to a protective fence.
+        history: The tembusu with its long, low branch still grows in the Botanic Gardens and is thought to be older than they
+          are. Its fame from this note led to a protective fence.
       - id: sg-portrait-10
         value: 10
         words: [TEN DOLLARS]
@@ -62,8 +64,8 @@ series:
         estimates: {UNC: 12}
         front: {subject: Yusof bin Ishak, colors: [red]}
         back: {subject: Athletes, text: [SPORTS]}
-        history: A runner, a swimmer and players of other popular sports fill the back. This was the first value tried in polymer, and
-          that 2004 printing is the one that collectors seek.
+        history: A runner, a swimmer and players of other popular sports fill the back. This was the first value tried in polymer,
+          and that 2004 printing is the one that collectors seek.
       - id: sg-portrait-50
         value: 50
         words: [FIFTY DOLLARS]
@@ -74,7 +76,7 @@ series:
         front: {subject: Yusof bin Ishak, colors: [blue]}
         back: {subject: Paintings and musical instruments, text: [ARTS]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
+          - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
           - {id: hologram, side: front}
         history: >-
           Chinese, Malay, Indian and Western instruments appear with works by two pioneer painters, including Chen Wen Hsi's gibbons.
@@ -89,7 +91,7 @@ series:
         front: {subject: Yusof bin Ishak, colors: [orange]}
         back: {subject: Young people in uniformed groups, text: [YOUTH]}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
+          - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
           - {id: hologram, side: front}
         history: >-
           Scouts, first aiders, police cadets and a national service officer represent the young. Since the 1,000 stopped being issued
@@ -103,6 +105,7 @@ series:
     material: paper
     rarity: common
     front: {text: [SINGAPORE, THIS NOTE IS LEGAL TENDER FOR, MINISTER FOR FINANCE]}
+    back: {text: [SINGAPORE]}
     serial: {masks: ['@/## ######', '@/# ######', '@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
@@ -124,8 +127,8 @@ series:
         estimates: {VF: 1.2, UNC: 3}
         front: {subject: A sha chuan junk, text: [SHA CHUAN], colors: [blue]}
         back: {subject: The satellite earth station on Sentosa}
-        history: The flat-bottomed sha chuan carried cargo from northern China. This was Singapore's last one dollar note, issued in
-          the same year as the coin that replaced it.
+        history: The flat-bottomed sha chuan carried cargo from northern China. This was Singapore's last one dollar note, issued
+          in the same year as the coin that replaced it.
       - id: sg-ship-2
         value: 2
         words: [TWO DOLLARS]
@@ -133,13 +136,15 @@ series:
         years: [1990, 1998]
         size: [133, 63]
         estimates: {VF: 2, UNC: 4}
-        front: {subject: A tongkang, text: [TONGKANG], colors: [purple]}
-        back: {subject: The Chingay procession}
+        front: {subject: A tongkang, text: [TONGKANG], colors: [purple], numerals: [top-right], name_at: [top], words_at: [
+                bottom-left]}
+        back: {subject: The Chingay procession, numerals: [top-left], name_at: [top-right]}
+        serial: {masks: ['@/## ######', '@/# ######', '@@######'], copies: 2, regions: [top-left, [0.55, 0.68, 0.25, 0.14]]}
         varieties:
           - {name: Orange, pick: '27', estimates: {VF: 2.5, UNC: 6}}
           - {name: Purple, pick: '28'}
-        history: The tongkang was a heavy timber carrier. The first two dollar note was orange, and was changed to purple within a year
-          because people took it for the ten.
+        history: The tongkang was a heavy timber carrier. The first two dollar note was orange, and was changed to purple within a
+          year because people took it for the ten.
       - id: sg-ship-5
         value: 5
         words: [FIVE DOLLARS]
@@ -149,8 +154,8 @@ series:
         estimates: {VF: 5, UNC: 9}
         front: {subject: Twakow lighters, text: [TWAKOW], colors: [green]}
         back: {subject: The container terminal}
-        history: Twakows, with eyes painted on their bows, ferried goods up the Singapore River until the 1980s. The container cranes
-          on the back are what put them out of work.
+        history: Twakows, with eyes painted on their bows, ferried goods up the Singapore River until the 1980s. The container
+          cranes on the back are what put them out of work.
       - id: sg-ship-10
         value: 10
         words: [TEN DOLLARS]
@@ -161,8 +166,8 @@ series:
         estimates: {VF: 9, UNC: 16}
         front: {subject: A palari trading schooner, text: [PALARI], colors: [red, orange]}
         back: {subject: Public housing blocks}
-        history: Bugis traders from Sulawesi sailed palari to Singapore with each monsoon. The apartment blocks are of the kind in which
-          about four in five Singaporeans live.
+        history: Bugis traders from Sulawesi sailed palari to Singapore with each monsoon. The apartment blocks are of the kind in
+          which about four in five Singaporeans live.
       - id: sg-ship-50
         value: 50
         words: [FIFTY DOLLARS]
@@ -215,8 +220,8 @@ series:
         estimates: {VF: 5, UNC: 15}
         front: {subject: A red-whiskered bulbul, colors: [green]}
         back: {subject: Cable cars over the harbor}
-        history: The bulbul is a favorite cage bird, entered in Sunday singing contests. The cable car to Sentosa had opened in 1974
-          and was the city's newest attraction.
+        history: The bulbul is a favorite cage bird, entered in Sunday singing contests. The cable car to Sentosa had opened in
+          1974 and was the city's newest attraction.
       - id: sg-bird-10
         value: 10
         words: [TEN DOLLARS]
@@ -226,8 +231,8 @@ series:
         estimates: {VF: 9, UNC: 22}
         front: {subject: A collared kingfisher, colors: [red]}
         back: {subject: Housing blocks in the garden city}
-        history: The noisy blue and white kingfisher is common in the island's parks and mangroves. Printings with a solid and a segmented
-          security thread are collected separately.
+        history: The noisy blue and white kingfisher is common in the island's parks and mangroves. Printings with a solid and a
+          segmented security thread are collected separately.
       - id: sg-bird-20
         value: 20
         words: [TWENTY DOLLARS]
@@ -238,8 +243,8 @@ series:
         estimates: {VF: 20, UNC: 50}
         front: {subject: A yellow-breasted sunbird, colors: [brown, yellow]}
         back: {subject: Concorde over Changi Airport}
-        history: Concorde briefly flew from London to Singapore in the colors of two airlines. Aviation collectors compete for this
-          note, the only twenty in a regular Singapore series.
+        history: Concorde briefly flew from London to Singapore in the colors of two airlines. Aviation collectors compete for
+          this note, the only twenty in a regular Singapore series.
   - id: sg-orchid
     name: Orchid series
     years: [1967, 1973]
@@ -279,8 +284,8 @@ series:
         estimates: {F: 8, XF: 25, UNC: 70}
         front: {subject: The orchid Vanda T.M.A., colors: [green]}
         back: {subject: Boats on the Singapore River}
-        history: Lighters crowd the river in front of the warehouses, a scene that vanished with the cleanup of the 1980s. The five
-          is harder to find new than the one or ten.
+        history: Lighters crowd the river in front of the warehouses, a scene that vanished with the cleanup of the 1980s. The
+          five is harder to find new than the one or ten.
       - id: sg-orchid-10
         value: 10
         words: [TEN DOLLARS]

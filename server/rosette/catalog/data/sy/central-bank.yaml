@@ -41,8 +41,8 @@ series:
         estimates: {UNC: 0.7}
         front: {subject: Clay tablets from Ebla and the Ugarit alphabet, colors: [blue]}
         back: {subject: The national library and a statue of Hafez al-Assad}
-        history: The little tablet from Ugarit lists one of the first alphabets, from the fourteenth century BC. The library in Damascus
-          continues the theme of writing across the ages.
+        history: The little tablet from Ugarit lists one of the first alphabets, from the fourteenth century BC. The library in
+          Damascus continues the theme of writing across the ages.
       - id: sy-2009-100
         value: 100
         words: [ONE HUNDRED SYRIAN POUNDS, مئة ليرة سورية]
@@ -52,8 +52,8 @@ series:
         estimates: {UNC: 0.8}
         front: {subject: The Roman theater and gate at Bosra, colors: [red, pink]}
         back: {subject: The central bank and the Umayyad Mosque's treasury}
-        history: Bosra's black basalt theater seats thousands and survived inside a medieval fortress. The domed treasury on columns
-          once held the public funds of Damascus.
+        history: Bosra's black basalt theater seats thousands and survived inside a medieval fortress. The domed treasury on
+          columns once held the public funds of Damascus.
       - id: sy-2009-200
         value: 200
         words: [TWO HUNDRED SYRIAN POUNDS, مئتا ليرة سورية]
@@ -63,8 +63,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: The waterwheels of Hama, colors: [orange, yellow]}
         back: {subject: A ceiling from the Temple of Bel at Palmyra}
-        history: Hama's great wooden wheels have lifted water from the Orontes for centuries. The temple at Palmyra was blown up in
-          2015, which gives the note a sad documentary value.
+        history: Hama's great wooden wheels have lifted water from the Orontes for centuries. The temple at Palmyra was blown up
+          in 2015, which gives the note a sad documentary value.
       - id: sy-2009-500
         value: 500
         words: [FIVE HUNDRED SYRIAN POUNDS, خمسمئة ليرة سورية]
@@ -75,8 +75,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: The Damascus Opera House, colors: [blue, gray]}
         back: {subject: A mosaic of musicians and an ancient hymn}
-        history: The tablet from Ugarit carries the oldest known written melody. This note devoted to music was released in the middle
-          of the war, in 2014.
+        history: The tablet from Ugarit carries the oldest known written melody. This note devoted to music was released in the
+          middle of the war, in 2014.
       - id: sy-2009-1000
         value: 1000
         words: [ONE THOUSAND SYRIAN POUNDS, ألف ليرة سورية]
@@ -87,8 +87,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: The Roman theater at Bosra, colors: [green]}
         back: {subject: A Roman mosaic of the grape harvest}
-        history: This design dropped Hafez al-Assad from the 1,000, which angered loyalists. By the time of its release in 2015, rebels
-          held the theater that it pictures.
+        history: This design dropped Hafez al-Assad from the 1,000, which angered loyalists. By the time of its release in 2015,
+          rebels held the theater that it pictures.
       - id: sy-2009-2000
         value: 2000
         words: [TWO THOUSAND SYRIAN POUNDS, ألفا ليرة سورية]
@@ -98,18 +98,17 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: Bashar al-Assad and the Umayyad Mosque, colors: [purple, blue]}
         back: {subject: The chamber of parliament}
-        history: The only note to show Bashar al-Assad was released in 2017, as the war turned in his favor. Collectors' interest rose
-          sharply when he fled in December 2024.
+        history: The only note to show Bashar al-Assad was released in 2017, as the war turned in his favor. Collectors' interest
+          rose sharply when he fled in December 2024.
       - id: sy-2009-5000
         value: 5000
         words: [FIVE THOUSAND SYRIAN POUNDS, خمسة آلاف ليرة سورية]
-        pick: '118'
         years: [2019, 2021]
         estimates: {UNC: 3}
         front: {subject: A soldier saluting the flag, colors: [brown, olive]}
         back: {subject: An eagle carved at Palmyra}
-        history: The last and highest note of the Assad era was worth under two dollars when it appeared in 2021. Syrians were soon
-          carrying it in bags for ordinary shopping.
+        history: The last and highest note of the Assad era was worth under two dollars when it appeared in 2021. Syrians were
+          soon carrying it in bags for ordinary shopping.
   - id: sy-1977
     name: 1977 to 1998 issues
     years: [1977, 1998]
@@ -136,8 +135,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: The theater at Bosra and a statue of a woman warrior, colors: [green]}
         back: {subject: Cotton picking and a spinning frame}
-        history: Cotton, called white gold, was Syria's chief export before oil. The note was replaced by a coin in the 1990s, and its
-          last dates are common in new condition.
+        history: Cotton, called white gold, was Syria's chief export before oil. The note was replaced by a coin in the 1990s, and
+          its last dates are common in new condition.
       - id: sy-1977-10
         value: 10
         words: [TEN SYRIAN POUNDS, عشر ليرات سورية]
@@ -146,8 +145,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: The Azm Palace and a dancer, colors: [purple]}
         back: {subject: A water treatment plant}
-        history: The Azm Palace, with its striped stone and courtyard fountains, was built for an Ottoman governor of Damascus in 1749.
-          The dancer wears traditional Syrian dress.
+        history: The Azm Palace, with its striped stone and courtyard fountains, was built for an Ottoman governor of Damascus in
+          1749. The dancer wears traditional Syrian dress.
       - id: sy-1977-25
         value: 25
         words: [TWENTY FIVE SYRIAN POUNDS, خمس وعشرون ليرة سورية]
@@ -167,18 +166,18 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Queen Zenobia and the ruins of Palmyra, colors: [blue]}
         back: {subject: Grain silos at Latakia}
-        history: Zenobia led Palmyra in revolt against Rome and briefly ruled Egypt in the third century. The monumental arch beside
-          her was destroyed by Islamic State in 2015.
+        history: Zenobia led Palmyra in revolt against Rome and briefly ruled Egypt in the third century. The monumental arch
+          beside her was destroyed by Islamic State in 2015.
       - id: sy-1977-50-1998
         value: 50
         words: [FIFTY SYRIAN POUNDS, خمسون ليرة سورية]
         pick: '107'
         years: [1998, 1998]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: The citadel of Aleppo and waterwheels, colors: [brown, olive]}
-        back: {subject: 'The national library, a stadium and students'}
-        history: Aleppo's citadel crowns a mound that has been fortified for thousands of years, and it saw fighting again from 2012.
-          The note has just one date and is very common.
+        front: {subject: The citadel of Aleppo and waterwheels, colors: [brown, olive], name_at: [top]}
+        back: {subject: 'The national library, a stadium and students', name_at: [top-left, top], words_at: [bottom]}
+        history: Aleppo's citadel crowns a mound that has been fortified for thousands of years, and it saw fighting again from
+          2012. The note has just one date and is very common.
       - id: sy-1977-200
         value: 200
         words: [TWO HUNDRED SYRIAN POUNDS, مئتا ليرة سورية]
@@ -186,17 +185,17 @@ series:
         years: [1997, 1997]
         size: [160, 75]
         estimates: {F: 0.7, XF: 1.5, UNC: 3}
-        front: {subject: Saladin's statue and the Unknown Soldier monument, colors: [orange, red]}
-        back: {subject: Cotton weaving and a power plant}
-        history: The mounted Saladin outside the citadel of Damascus was unveiled in 1993, eight centuries after his death. This was
-          the first Syrian note of its value.
+        front: {subject: Saladin's statue and the Unknown Soldier monument, colors: [orange, red], name_at: [top]}
+        back: {subject: Cotton weaving and a power plant, name_at: [top-left, top], words_at: [bottom]}
+        history: The mounted Saladin outside the citadel of Damascus was unveiled in 1993, eight centuries after his death. This
+          was the first Syrian note of its value.
       - id: sy-1977-1000
         value: 1000
         words: [ONE THOUSAND SYRIAN POUNDS, ألف ليرة سورية]
         pick: '111'
         years: [1997, 1997]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Hafez al-Assad and the Umayyad Mosque, colors: [green]}
-        back: {subject: 'Oil workers, a harvester and a fishing boat'}
-        history: The president appeared on a note only in the last years of his life. Printings with and without a small map on the
-          back are collected separately.
+        front: {subject: Hafez al-Assad and the Umayyad Mosque, colors: [green], name_at: [top]}
+        back: {subject: 'Oil workers, a harvester and a fishing boat', name_at: [top-left, top], words_at: [bottom]}
+        history: The president appeared on a note only in the last years of his life. Printings with and without a small map on
+          the back are collected separately.

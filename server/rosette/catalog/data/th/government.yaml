@@ -20,11 +20,13 @@ series:
     printer: thai-note-printing
     material: cotton
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
-    serial: {masks: ['#@#######'], copies: 2}
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.02, 0.73, 0.25, 0.22], bottom-right], name_at: [
+         [0.3, 0.42, 0.22, 0.16]], words_at: [[0.3, 0.55, 0.22, 0.14]]}
+    back: {numerals: [top-left, [0.03, 0.74, 0.28, 0.22]]}
+    serial: {masks: ['#@#######'], copies: 2, regions: [top, right]}
     features:
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front, at: [0.97, 0.45]}
       - {id: microprint}
       - {id: uv-ink}
     history: >-
@@ -40,11 +42,13 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: King Vajiralongkorn, colors: [green]}
         back: {subject: Kings Rama I and Rama II}
+        features:
+          - {id: windowed-thread, side: front, at: [0.27, 0.5]}
         varieties:
           - {name: Paper, pick: '135'}
           - {name: Polymer, pick: '142'}
-        history: Rama I founded Bangkok and the dynasty, and his son was a gifted poet. The note changed from paper to polymer in 2022,
-          and collectors keep one of each.
+        history: Rama I founded Bangkok and the dynasty, and his son was a gifted poet. The note changed from paper to polymer in
+          2022, and collectors keep one of each.
       - id: th-series-17-50
         value: 50
         words: [ห้าสิบบาท]
@@ -53,8 +57,10 @@ series:
         estimates: {UNC: 3}
         front: {subject: King Vajiralongkorn, colors: [blue]}
         back: {subject: Kings Rama III and Rama IV}
-        history: Rama III grew rich on the junk trade with China. Rama IV, King Mongkut, was a monk for 27 years and an astronomer who
-          predicted the eclipse of 1868.
+        features:
+          - {id: windowed-thread, side: front, at: [0.27, 0.5]}
+        history: Rama III grew rich on the junk trade with China. Rama IV, King Mongkut, was a monk for 27 years and an astronomer
+          who predicted the eclipse of 1868.
       - id: th-series-17-100
         value: 100
         words: [หนึ่งร้อยบาท]
@@ -63,6 +69,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: King Vajiralongkorn, colors: [red]}
         back: {subject: Kings Rama V and Rama VI}
+        features:
+          - {id: windowed-thread, side: front, at: [0.27, 0.5]}
         history: >-
           Rama V, Chulalongkorn, abolished slavery and kept Siam independent; his son founded the Thai scouts. The captions on the back
           were revised early on, creating two varieties.
@@ -75,11 +83,12 @@ series:
         front: {subject: King Vajiralongkorn, colors: [purple]}
         back: {subject: Kings Rama VII and Rama VIII}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows King Vajiralongkorn.}
-          - {id: rolling-ink}
-          - {id: color-shift-thread}
-        history: Rama VII granted the first constitution in 1932, and Rama VIII died of a gunshot at twenty. This value is used less
-          than its neighbors and is easy to find crisp.
+          - {id: watermark, side: front, at: [0.12, 0.45], check: Hold the note up to a light. The watermark shows King
+              Vajiralongkorn.}
+          - {id: rolling-ink, side: front, at: [0.83, 0.38]}
+          - {id: color-shift-thread, side: front, at: [0.28, 0.5]}
+        history: Rama VII granted the first constitution in 1932, and Rama VIII died of a gunshot at twenty. This value is used
+          less than its neighbors and is easy to find crisp.
       - id: th-series-17-1000
         value: 1000
         words: [หนึ่งพันบาท]
@@ -89,11 +98,12 @@ series:
         front: {subject: King Vajiralongkorn, colors: [brown, gray]}
         back: {subject: Kings Rama IX and Rama X}
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows King Vajiralongkorn.}
-          - {id: rolling-ink}
-          - {id: color-shift-thread}
-        history: The highest value sets the present king beside his father, Bhumibol, who reigned for seventy years. It was released
-          on the king's birthday, 28 July 2018.
+          - {id: watermark, side: front, at: [0.12, 0.45], check: Hold the note up to a light. The watermark shows King
+              Vajiralongkorn.}
+          - {id: rolling-ink, side: front, at: [0.83, 0.38]}
+          - {id: color-shift-thread, side: front, at: [0.28, 0.5]}
+        history: The highest value sets the present king beside his father, Bhumibol, who reigned for seventy years. It was
+          released on the king's birthday, 28 July 2018.
   - id: th-series-16
     name: Series 16
     years: [2010, 2017]
@@ -102,14 +112,16 @@ series:
     printer: thai-note-printing
     material: cotton
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
-    serial: {masks: ['#@#######'], copies: 2}
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.26, 0.36, 0.24, 0.26], top-right], name_at: [[
+                0.26, 0.18, 0.22, 0.16]]}
+    back: {numerals: [top-right, [0.02, 0.72, 0.26, 0.24]]}
+    serial: {masks: ['#@#######'], copies: 2, regions: [top-left, bottom-right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows King Bhumibol.}
-      - {id: security-thread}
+      - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows King Bhumibol.}
+      - {id: security-thread, side: back, at: [0.68, 0.5]}
       - {id: raised-print}
-      - {id: see-through-register}
-      - {id: tactile-marks}
+      - {id: see-through-register, side: front, at: [0.03, 0.12]}
+      - {id: tactile-marks, side: front, at: [0.92, 0.68]}
     history: >-
       The last regular series of King Bhumibol's seventy-year reign shows him in the gown of the royal house. Each back honors a great
       king of one of the Thai capitals, from Sukhothai through Ayutthaya and Thonburi to Bangkok. After his death in October 2016 many
@@ -136,8 +148,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: King Bhumibol, colors: [blue]}
         back: {subject: King Naresuan, text: [สมเด็จพระนเรศวรมหาราช]}
-        history: Naresuan freed Ayutthaya from Burmese overlordship and is famed for a duel on elephant back in 1593. His note opened
-          the series in January 2012.
+        history: Naresuan freed Ayutthaya from Burmese overlordship and is famed for a duel on elephant back in 1593. His note
+          opened the series in January 2012.
       - id: th-series-16-100
         value: 100
         words: [หนึ่งร้อยบาท]
@@ -147,8 +159,8 @@ series:
         estimates: {UNC: 6}
         front: {subject: King Bhumibol, colors: [red]}
         back: {subject: King Taksin, text: [สมเด็จพระเจ้าตากสินมหาราช]}
-        history: Taksin reunited the country after the sack of Ayutthaya in 1767 and ruled from Thonburi. Released only in 2015, late
-          in the reign, this note had a short life.
+        history: Taksin reunited the country after the sack of Ayutthaya in 1767 and ruled from Thonburi. Released only in 2015,
+          late in the reign, this note had a short life.
       - id: th-series-16-500
         value: 500
         words: [ห้าร้อยบาท]
@@ -158,8 +170,8 @@ series:
         estimates: {UNC: 24}
         front: {subject: King Bhumibol, colors: [purple]}
         back: {subject: King Rama I, text: [พระบาทสมเด็จพระพุทธยอดฟ้าจุฬาโลกมหาราช]}
-        history: Rama I moved the capital across the river to Bangkok in 1782 and restored Wat Pho, shown with his monument. Replacement
-          notes, with an S in the prefix, bring more.
+        history: Rama I moved the capital across the river to Bangkok in 1782 and restored Wat Pho, shown with his monument.
+          Replacement notes, with an S in the prefix, bring more.
       - id: th-series-16-1000
         value: 1000
         words: [หนึ่งพันบาท]
@@ -169,8 +181,8 @@ series:
         estimates: {UNC: 45}
         front: {subject: King Bhumibol, colors: [brown, gray]}
         back: {subject: King Chulalongkorn, text: [พระบาทสมเด็จพระจุลจอมเกล้าเจ้าอยู่หัว]}
-        history: Chulalongkorn appears with his equestrian statue and a scene of the ending of slavery. The note was in production for
-          barely two years before the reign ended.
+        history: Chulalongkorn appears with his equestrian statue and a scene of the ending of slavery. The note was in production
+          for barely two years before the reign ended.
   - id: th-series-15
     name: Series 15
     years: [2001, 2015]
@@ -179,10 +191,12 @@ series:
     printer: thai-note-printing
     material: cotton
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
-    serial: {masks: ['#@#######'], copies: 2}
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.15, 0.74, 0.28, 0.24], top-right], name_at: [
+            left], words_at: [left]}
+    back: {numerals: [top-left, [0.18, 0.74, 0.3, 0.24]]}
+    serial: {masks: ['#@#######'], copies: 2, regions: [[0.12, 0.03, 0.3, 0.12], [0.72, 0.62, 0.26, 0.18]]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows King Bhumibol.}
+      - {id: watermark, side: front, at: [0.86, 0.45], check: Hold the note up to a light. The watermark shows King Bhumibol.}
       - {id: security-thread}
       - {id: raised-print}
       - {id: see-through-register}
@@ -212,8 +226,8 @@ series:
         estimates: {UNC: 4}
         front: {subject: King Bhumibol, colors: [blue]}
         back: {subject: King Mongkut with a telescope and globe}
-        history: King Mongkut is honored as the father of Thai science. This paper note replaced a polymer one of nearly the same design,
-          a rare step back from plastic.
+        history: King Mongkut is honored as the father of Thai science. This paper note replaced a polymer one of nearly the same
+          design, a rare step back from plastic.
       - id: th-series-15-100
         value: 100
         words: [หนึ่งร้อยบาท]
@@ -224,9 +238,9 @@ series:
         front: {subject: King Bhumibol, colors: [red]}
         back: {subject: King Chulalongkorn freeing the slaves}
         features:
-          - {id: holographic-stripe, side: front}
-        history: Chulalongkorn, in naval uniform, ended slavery by stages and without bloodshed. The note was issued in 2005, a century
-          after the final act of abolition.
+          - {id: holographic-stripe, side: front, at: [0.07, 0.5]}
+        history: Chulalongkorn, in naval uniform, ended slavery by stages and without bloodshed. The note was issued in 2005, a
+          century after the final act of abolition.
       - id: th-series-15-500
         value: 500
         words: [ห้าร้อยบาท]
@@ -236,7 +250,7 @@ series:
         front: {subject: King Bhumibol, colors: [purple]}
         back: {subject: 'King Rama III, the Loha Prasat and a junk'}
         features:
-          - {id: holographic-stripe, side: front}
+          - {id: holographic-stripe, side: front, at: [0.07, 0.5]}
         history: >-
           Rama III built the many-spired Metal Castle in Bangkok and filled the treasury by trade with China. Early signatures of this
           long-running note are the ones that bring a premium.
@@ -250,9 +264,9 @@ series:
         front: {subject: King Bhumibol, colors: [brown, gray]}
         back: {subject: 'King Bhumibol with a camera, and the Pa Sak dam'}
         features:
-          - {id: holographic-stripe, side: front}
-        history: The king appears as Thais knew him, touring the countryside with camera and map. The dam and farm plots illustrate
-          his projects for water and self-sufficiency.
+          - {id: holographic-stripe, side: front, at: [0.07, 0.5]}
+        history: The king appears as Thais knew him, touring the countryside with camera and map. The dam and farm plots
+          illustrate his projects for water and self-sufficiency.
   - id: th-1969
     name: Series 11 to 14
     years: [1969, 2004]
@@ -293,8 +307,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: King Bhumibol in royal robes, colors: [brown]}
         back: {subject: Wat Benchamabophit}
-        history: Bangkok's Marble Temple was built for King Chulalongkorn in stone from Carrara. The note is among the first made at
-          the new Thai printing works.
+        history: Bangkok's Marble Temple was built for King Chulalongkorn in stone from Carrara. The note is among the first made
+          at the new Thai printing works.
       - id: th-1969-20
         value: 20
         words: [ยี่สิบบาท]
@@ -304,8 +318,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: King Bhumibol in royal robes, colors: [green]}
         back: {subject: The royal barge Anantanakkharat}
-        history: The barge, with a seven-headed serpent at its prow, is rowed down the Chao Phraya only on great occasions. Collectors
-          of ships on notes count this a favorite.
+        history: The barge, with a seven-headed serpent at its prow, is rowed down the Chao Phraya only on great occasions.
+          Collectors of ships on notes count this a favorite.
       - id: th-1969-100
         value: 100
         words: [หนึ่งร้อยบาท]
@@ -315,8 +329,8 @@ series:
         estimates: {F: 4, XF: 8, UNC: 16}
         front: {subject: King Bhumibol in royal robes, colors: [red]}
         back: {subject: The Temple of the Emerald Buddha}
-        history: The temple within the Grand Palace houses the kingdom's most sacred image. This was the highest value until 1975, and
-          was familiar to soldiers on leave from Vietnam.
+        history: The temple within the Grand Palace houses the kingdom's most sacred image. This was the highest value until 1975,
+          and was familiar to soldiers on leave from Vietnam.
       - id: th-1969-10-1980
         value: 10
         words: [สิบบาท]
@@ -326,8 +340,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: King Bhumibol in uniform, colors: [brown]}
         back: {subject: The equestrian statue of King Chulalongkorn}
-        history: The statue was cast in Paris and unveiled in 1908, and people still leave offerings before it. A bimetallic coin ended
-          the ten baht note, and many were saved.
+        history: The statue was cast in Paris and unveiled in 1908, and people still leave offerings before it. A bimetallic coin
+          ended the ten baht note, and many were saved.
       - id: th-1969-20-1981
         value: 20
         words: [ยี่สิบบาท]
@@ -349,8 +363,8 @@ series:
         estimates: {F: 3.5, XF: 5, UNC: 10}
         front: {subject: King Bhumibol in uniform, colors: [red]}
         back: {subject: King Naresuan on a war elephant}
-        history: The monument at Don Chedi marks the field where Naresuan is said to have killed the Burmese crown prince in single
-          combat. The note spans Thailand's boom years.
+        history: The monument at Don Chedi marks the field where Naresuan is said to have killed the Burmese crown prince in
+          single combat. The note spans Thailand's boom years.
       - id: th-1969-50
         value: 50
         words: [ห้าสิบบาท]
@@ -372,8 +386,8 @@ series:
         estimates: {F: 3.5, XF: 5, UNC: 8}
         front: {subject: King Bhumibol, colors: [red]}
         back: {subject: 'Kings Chulalongkorn and Vajiravudh, with schoolchildren'}
-        history: Father and son are honored for founding modern schooling, which moved lessons from the temple to the classroom. Both
-          kinds of teaching are pictured beside their statue.
+        history: Father and son are honored for founding modern schooling, which moved lessons from the temple to the classroom.
+          Both kinds of teaching are pictured beside their statue.
       - id: th-1969-60
         value: 60
         words: [หกสิบบาท]
@@ -384,8 +398,8 @@ series:
         estimates: {VF: 5, UNC: 10}
         front: {subject: King Bhumibol enthroned, colors: [brown, yellow]}
         back: {subject: The royal family meeting the people}
-        history: This square note marked the king's sixtieth birthday, the completion of five twelve-year cycles. It was sold as a keepsake,
-          and its shape makes it a favorite oddity.
+        history: This square note marked the king's sixtieth birthday, the completion of five twelve-year cycles. It was sold as a
+          keepsake, and its shape makes it a favorite oddity.
   - id: th-series-9
     name: Series 9
     years: [1948, 1969]
@@ -412,8 +426,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The young King Bhumibol, colors: [blue, gray]}
         back: {subject: The Ananta Samakhom Throne Hall}
-        history: This was Thailand's last one baht note. Early printings have red serial numbers and a boyish portrait, and are worth
-          several times as much as the later ones in black.
+        history: This was Thailand's last one baht note. Early printings have red serial numbers and a boyish portrait, and are
+          worth several times as much as the later ones in black.
       - id: th-series-9-5
         value: 5
         words: [ห้าบาท]
@@ -421,8 +435,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: The young King Bhumibol, colors: [purple, green]}
         back: {subject: The Ananta Samakhom Throne Hall}
-        history: The Italian-designed hall, finished in 1915, housed parliament after the end of absolute monarchy. The five is found
-          with a long run of finance ministers' signatures.
+        history: The Italian-designed hall, finished in 1915, housed parliament after the end of absolute monarchy. The five is
+          found with a long run of finance ministers' signatures.
       - id: th-series-9-10
         value: 10
         words: [สิบบาท]
@@ -430,8 +444,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: The young King Bhumibol, colors: [brown]}
         back: {subject: The Ananta Samakhom Throne Hall}
-        history: Ten baht was about half a US dollar through most of this note's life. Many examples in America came home with airmen
-          stationed in Thailand during the 1960s.
+        history: Ten baht was about half a US dollar through most of this note's life. Many examples in America came home with
+          airmen stationed in Thailand during the 1960s.
       - id: th-series-9-20
         value: 20
         words: [ยี่สิบบาท]
@@ -439,8 +453,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 12}
         front: {subject: The young King Bhumibol, colors: [green, olive]}
         back: {subject: The Ananta Samakhom Throne Hall}
-        history: The green twenty, worth about one US dollar, was the everyday large note of the postwar years. Thai collectors pay
-          well for rare signature pairs in new condition.
+        history: The green twenty, worth about one US dollar, was the everyday large note of the postwar years. Thai collectors
+          pay well for rare signature pairs in new condition.
       - id: th-series-9-100
         value: 100
         words: [หนึ่งร้อยบาท]
@@ -448,5 +462,5 @@ series:
         estimates: {F: 5, XF: 12, UNC: 30}
         front: {subject: The young King Bhumibol, colors: [red]}
         back: {subject: The Ananta Samakhom Throne Hall}
-        history: The top value was so well known by its color that Thais still call a hundred baht a red note. Widespread forgery led
-          to its replacement in 1968.
+        history: The top value was so well known by its color that Thais still call a hundred baht a red note. Widespread forgery
+          led to its replacement in 1968.

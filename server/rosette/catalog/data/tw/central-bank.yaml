@@ -21,14 +21,17 @@ series:
     printer: central-engraving-taiwan
     material: cotton
     rarity: common
-    front: {text: [中華民國, 中央銀行]}
-    back: {text: [中央印製廠]}
-    serial: {masks: ['@@######@@'], copies: 2}
+    front: {text: [中華民國, 中央銀行, 中央印製廠], numerals: [top-left, bottom-left], name_at: [[0.34, 0.04, 0.3, 0.3]], words_at: [
+            bottom-right]}
+    back: {text: [中華民國, 製版], numerals: [top-left], words_at: [bottom-right]}
+    serial: {masks: ['@@######@@'], copies: 2, regions: [[0.04, 0.26, 0.26, 0.14], top-right]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a flower or plant and the value.}
+      - {id: watermark, side: front, at: [0.15, 0.6], check: Hold the note up to a light. The watermark shows a flower or plant
+          and the value.}
       - {id: windowed-thread}
       - {id: raised-print}
-      - {id: see-through-register}
+      - {id: see-through-register, side: front, at: [0.22, 0.44], check: Hold the note up to a light. The plum blossom's parts on
+          the two sides join exactly.}
       - {id: latent-image}
     history: >-
       Issued from 2000, the year of Taiwan's first change of ruling party, this series broke with a tradition of showing only Sun Yat-sen
@@ -44,8 +47,10 @@ series:
         estimates: {UNC: 5}
         front: {subject: Sun Yat-sen, colors: [red, pink]}
         back: {subject: The Chung-Shan Building at Yangmingshan}
-        history: Sun founded the Republic of China, and the hall named for him housed its National Assembly. A version of 2011 adds
-          a line marking the republic's centenary.
+        features:
+          - {id: windowed-thread, side: front, at: [0.31, 0.5]}
+        history: Sun founded the Republic of China, and the hall named for him housed its National Assembly. A version of 2011
+          adds a line marking the republic's centenary.
       - id: tw-2000-200
         value: 200
         words: [貳佰圓]
@@ -55,8 +60,8 @@ series:
         estimates: {UNC: 10}
         front: {subject: Chiang Kai-shek, colors: [green]}
         back: {subject: The Presidential Office Building}
-        history: Scenes of land reform and schooling appear behind Chiang. The value never caught on, and many Taiwanese have hardly
-          seen one, which makes it a curiosity to keep.
+        history: Scenes of land reform and schooling appear behind Chiang. The value never caught on, and many Taiwanese have
+          hardly seen one, which makes it a curiosity to keep.
       - id: tw-2000-500
         value: 500
         words: [伍佰圓]
@@ -66,8 +71,8 @@ series:
         estimates: {UNC: 22}
         front: {subject: A youth baseball team, colors: [brown]}
         back: {subject: Sika deer and Mount Dabajian}
-        history: The boys throwing their caps in the air are from a school team in Taitung. The first version, without a foil stripe,
-          was called in and replaced from 2005.
+        history: The boys throwing their caps in the air are from a school team in Taitung. The first version, without a foil
+          stripe, was called in and replaced from 2005.
       - id: tw-2000-1000
         value: 1000
         words: [壹仟圓]
@@ -88,5 +93,5 @@ series:
         estimates: {UNC: 82}
         front: {subject: Dish antennas and a satellite, colors: [purple]}
         back: {subject: Formosan landlocked salmon and Mount Nanhu}
-        history: The salmon, stranded since the ice age, survives in a few mountain streams. The note is nearly as elusive, since cash
-          machines seldom stock it.
+        history: The salmon, stranded since the ice age, survives in a few mountain streams. The note is nearly as elusive, since
+          cash machines seldom stock it.

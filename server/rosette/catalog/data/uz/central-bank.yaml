@@ -41,8 +41,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The state emblem, colors: [green]}
         back: {subject: The Navoi Theater in Tashkent}
-        history: Japanese prisoners of war helped to build the opera house, which came through the earthquake of 1966 unharmed. The
-          note soon lost all value and survives in bundles.
+        history: Japanese prisoners of war helped to build the opera house, which came through the earthquake of 1966 unharmed.
+          The note soon lost all value and survives in bundles.
       - id: uz-1994-3
         value: 3
         words: [УЧ СЎМ]
@@ -52,8 +52,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
         front: {subject: The state emblem, colors: [red, pink]}
         back: {subject: The Chashma Ayub mausoleum in Bukhara}
-        history: The shrine covers a spring that the prophet Job is said to have struck from the ground. The value of three is a holdover
-          from Soviet money.
+        history: The shrine covers a spring that the prophet Job is said to have struck from the ground. The value of three is a
+          holdover from Soviet money.
       - id: uz-1994-5
         value: 5
         words: [БЕШ СЎМ]
@@ -63,8 +63,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
         front: {subject: The state emblem, colors: [blue, orange]}
         back: {subject: The Alisher Navoi monument in Tashkent}
-        history: Navoi, a fifteenth-century statesman in Herat, proved that great poetry could be written in a Turkic language. His
-          statue stands under a blue dome in the capital.
+        history: Navoi, a fifteenth-century statesman in Herat, proved that great poetry could be written in a Turkic language.
+          His statue stands under a blue dome in the capital.
       - id: uz-1994-10
         value: 10
         words: [ЎН СЎМ]
@@ -74,8 +74,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
         front: {subject: The state emblem, colors: [purple, blue]}
         back: {subject: The Gur-e-Amir in Samarkand}
-        history: Timur lies beneath the ribbed turquoise dome, under a slab of dark jade. The building was a model for the Mughal tombs
-          raised by his descendants in India.
+        history: Timur lies beneath the ribbed turquoise dome, under a slab of dark jade. The building was a model for the Mughal
+          tombs raised by his descendants in India.
       - id: uz-1994-25
         value: 25
         words: [ЙИГИРМА БЕШ СЎМ]
@@ -85,8 +85,8 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [blue, pink]}
         back: {subject: The Shah-i-Zinda necropolis in Samarkand}
-        history: The avenue of tiled tombs grew up around the grave of a cousin of the Prophet. Like the three, the 25 follows the old
-          ruble scale of values.
+        history: The avenue of tiled tombs grew up around the grave of a cousin of the Prophet. Like the three, the 25 follows the
+          old ruble scale of values.
       - id: uz-1994-50
         value: 50
         words: [ЭЛЛИК СЎМ]
@@ -96,8 +96,8 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [brown, orange]}
         back: {subject: The Registan in Samarkand}
-        history: Three great colleges face one another across the Registan, the most famous square in Central Asia. Tourists often buy
-          this note there, in sets, from souvenir sellers.
+        history: Three great colleges face one another across the Registan, the most famous square in Central Asia. Tourists often
+          buy this note there, in sets, from souvenir sellers.
       - id: uz-1994-100
         value: 100
         words: [ЮЗ СЎМ]
@@ -107,8 +107,8 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [purple, pink]}
         back: {subject: The Palace of Friendship of Peoples in Tashkent}
-        history: The concert hall of 1981 dresses Soviet concrete in the patterns of traditional window screens. This was the highest
-          value when the currency was launched.
+        history: The concert hall of 1981 dresses Soviet concrete in the patterns of traditional window screens. This was the
+          highest value when the currency was launched.
       - id: uz-1994-200
         value: 200
         words: [ИККИ ЮЗ СЎМ]
@@ -119,8 +119,8 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [green, blue]}
         back: {subject: A tiger and sun from the Sher-Dor Madrasa, text: ['1997']}
-        history: The mosaic of a tiger with a human-faced sun on its back defies the usual Islamic ban on living images. It makes this
-          the most recognizable Uzbek note.
+        history: The mosaic of a tiger with a human-faced sun on its back defies the usual Islamic ban on living images. It makes
+          this the most recognizable Uzbek note.
       - id: uz-1994-500
         value: 500
         words: [БЕШ ЮЗ СЎМ]
@@ -131,8 +131,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The state emblem, colors: [red, green]}
         back: {subject: The statue of Timur in Tashkent, text: ['1999']}
-        history: Independent Uzbekistan adopted the conqueror Timur as its national hero, and put his statue where Karl Marx had stood.
-          The note is common in new condition.
+        history: Independent Uzbekistan adopted the conqueror Timur as its national hero, and put his statue where Karl Marx had
+          stood. The note is common in new condition.
       - id: uz-1994-1000
         value: 1000
         words: [МИНГ СЎМ]
@@ -143,8 +143,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The state emblem, colors: [gray, purple]}
         back: {subject: The Amir Timur Museum in Tashkent, text: ['2001']}
-        history: For twelve years this was the largest note, though it sank to about a third of a dollar. Travelers' photographs of
-          brick-sized wads of it became a cliché.
+        history: For twelve years this was the largest note, though it sank to about a third of a dollar. Travelers' photographs
+          of brick-sized wads of it became a cliché.
   - id: uz-2013
     name: Latin-script issues
     years: [2013, null]
@@ -174,8 +174,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: The state emblem, colors: [green]}
         back: {subject: The parliament building in Tashkent, text: ['2013']}
-        history: The first note in Latin letters was five times the previous top value, yet worth only about two dollars. The domed
-          Oliy Majlis was built in the 1990s.
+        history: The first note in Latin letters was five times the previous top value, yet worth only about two dollars. The
+          domed Oliy Majlis was built in the 1990s.
       - id: uz-2013-10000
         value: 10000
         words: [O'N MING SO'M]
@@ -197,34 +197,31 @@ series:
         estimates: {UNC: 8}
         front: {subject: Storks on the Ezgulik arch, colors: [purple]}
         back: {subject: The Palace of Forums in Tashkent, text: ['2017']}
-        history: Storks, a sign of peace, fly over the arch at the entrance to Independence Square. The note came out just before the
-          sum's official value was halved.
+        history: Storks, a sign of peace, fly over the arch at the entrance to Independence Square. The note came out just before
+          the sum's official value was halved.
       - id: uz-2013-2000-2021
         value: 2000
         words: [IKKI MING SO'M]
-        pick: '87'
         years: [2021, null]
         size: [142, 69]
         estimates: {UNC: 1}
         front: {subject: The Ark of Bukhara, colors: [red, pink]}
         back: {subject: 'The ruins of Paykend, with a camel'}
-        history: The Ark was the fortress of Bukhara's emirs until 1920. Paykend was a merchant city on the caravan road. This is the
-          cheapest note of the Silk Road set.
+        history: The Ark was the fortress of Bukhara's emirs until 1920. Paykend was a merchant city on the caravan road. This is
+          the cheapest note of the Silk Road set.
       - id: uz-2013-5000-2021
         value: 5000
         words: [BESH MING SO'M]
-        pick: '88'
         years: [2021, null]
         size: [142, 69]
         estimates: {UNC: 1.5}
         front: {subject: The Sher-Dor Madrasa in Samarkand, colors: [green]}
         back: {subject: The site of Afrasiab and its pottery}
-        history: Afrasiab is the mound of old Samarkand, destroyed by Genghis Khan in 1220. The tiled college on the front was built
-          four centuries later in the new city.
+        history: Afrasiab is the mound of old Samarkand, destroyed by Genghis Khan in 1220. The tiled college on the front was
+          built four centuries later in the new city.
       - id: uz-2013-10000-2021
         value: 10000
         words: [O'N MING SO'M]
-        pick: '89'
         years: [2021, null]
         size: [147, 69]
         estimates: {UNC: 2.5}
@@ -260,8 +257,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The state emblem, colors: [blue, gray]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        history: The emblem, adopted in 1992, keeps the Soviet wreath of cotton and wheat but sets a mythical bird at its center. This
-          value was too small to use from the first day.
+        history: The emblem, adopted in 1992, keeps the Soviet wreath of cotton and wheat but sets a mythical bird at its center.
+          This value was too small to use from the first day.
       - id: uz-coupons-3
         value: 3
         words: [УЧ СЎМ]
@@ -269,8 +266,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The state emblem, colors: [green]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        history: The three is green, like the Soviet three ruble note that it replaced. The college on the back was built in the 1620s
-          and is named for the tigers on its portal.
+        history: The three is green, like the Soviet three ruble note that it replaced. The college on the back was built in the
+          1620s and is named for the tigers on its portal.
       - id: uz-coupons-5
         value: 5
         words: [БЕШ СЎМ]
@@ -278,8 +275,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The state emblem, colors: [purple]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        history: The text is in Uzbek alone, with no Russian, a pointed choice for the new state. Most of the low values went from the
-          vault to dealers without circulating.
+        history: The text is in Uzbek alone, with no Russian, a pointed choice for the new state. Most of the low values went from
+          the vault to dealers without circulating.
       - id: uz-coupons-10
         value: 10
         words: [ЎН СЎМ]
@@ -287,8 +284,8 @@ series:
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The state emblem, colors: [red]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        history: Red was the traditional color of ten rubles, and the coupon follows it. Collectors usually buy the low values together
-          as a set, at very little cost.
+        history: Red was the traditional color of ten rubles, and the coupon follows it. Collectors usually buy the low values
+          together as a set, at very little cost.
       - id: uz-coupons-25
         value: 25
         words: [ЙИГИРМА БЕШ СЎМ]
@@ -296,8 +293,8 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [green, teal]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        history: The 25 belongs to the old Russian scale of values, which Uzbekistan kept for one more series. A loaf of bread soon
-          cost many of these notes.
+        history: The 25 belongs to the old Russian scale of values, which Uzbekistan kept for one more series. A loaf of bread
+          soon cost many of these notes.
       - id: uz-coupons-100
         value: 100
         words: [ЮЗ СЎМ]
@@ -305,5 +302,5 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The state emblem, colors: [blue]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        history: A hundred had been a month's wage in Soviet times and was small change by 1994. The series had to be extended to 10,000
-          before the permanent sum arrived.
+        history: A hundred had been a month's wage in Soviet times and was small change by 1994. The series had to be extended to
+          10,000 before the permanent sum arrived.

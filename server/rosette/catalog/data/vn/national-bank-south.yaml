@@ -21,7 +21,9 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [NGÂN-HÀNG QUỐC-GIA VIỆT-NAM]}
+    front: {text: [NGÂN-HÀNG QUỐC-GIA VIỆT-NAM], name_at: [top]}
+    back: {name_at: [top], text: [NGÂN-HÀNG QUỐC-GIA VIỆT-NAM]}
+    serial: {masks: ['@# ######', '@## ######', '######'], copies: 2}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -40,8 +42,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Independence Palace, colors: [blue, gray]}
         back: {subject: Three horses}
-        history: Three galloping horses give the lowest value the liveliest back of the series. The palace had been rebuilt in the 1960s
-          after two rebel pilots bombed the old one.
+        history: Three galloping horses give the lowest value the liveliest back of the series. The palace had been rebuilt in the
+          1960s after two rebel pilots bombed the old one.
       - id: vn-south-1972-100
         value: 100
         words: [MỘT TRĂM ĐỒNG]
@@ -50,8 +52,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: Independence Palace, colors: [green]}
         back: {subject: A farmer with water buffalo}
-        history: The buffalo drew the plows of the Mekong Delta, where a land reform had just given tenants their fields. The note is
-          common worn and not hard to find new.
+        history: The buffalo drew the plows of the Mekong Delta, where a land reform had just given tenants their fields. The note
+          is common worn and not hard to find new.
       - id: vn-south-1972-200
         value: 200
         words: [HAI TRĂM ĐỒNG]
@@ -60,18 +62,18 @@ series:
         estimates: {F: 1, XF: 4, UNC: 12}
         front: {subject: Independence Palace, colors: [red, pink]}
         back: {subject: Three deer}
-        history: Deer from the highland forests, by then heavily damaged by war, fill the back. Collectors completing the animal set
-          usually find this value the hardest in new condition.
+        history: Deer from the highland forests, by then heavily damaged by war, fill the back. Collectors completing the animal
+          set usually find this value the hardest in new condition.
       - id: vn-south-1972-500
         value: 500
         words: [NĂM TRĂM ĐỒNG]
         pick: '33'
         size: [152, 76]
         estimates: {F: 1, XF: 2, UNC: 6}
-        front: {subject: Independence Palace, colors: [orange]}
-        back: {subject: A tiger}
-        history: The snarling orange tiger is the best-known image on any South Vietnamese note. Large unissued stocks survived the
-          war, so it is affordable even in perfect condition.
+        front: {subject: Independence Palace, colors: [orange, olive], numerals: [top-right, bottom-left, bottom-right]}
+        back: {subject: A tiger, numerals: [top-right, bottom-left]}
+        history: The snarling orange tiger is the best-known image on any South Vietnamese note. Large unissued stocks survived
+          the war, so it is affordable even in perfect condition.
       - id: vn-south-1972-1000
         value: 1000
         words: [MỘT NGÀN ĐỒNG]
@@ -91,6 +93,8 @@ series:
     material: paper
     rarity: common
     front: {text: [NGÂN-HÀNG QUỐC-GIA VIỆT-NAM]}
+    back: {name_at: [top], text: [NGÂN-HÀNG QUỐC-GIA VIỆT-NAM]}
+    serial: {masks: ['@# ######', '@## ######', '######'], copies: 2}
     features:
       - {id: guilloche}
       - {id: raised-print}
@@ -107,8 +111,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 12}
         front: {subject: Le Van Duyet, colors: [red]}
         back: {subject: The gate of his tomb in Saigon}
-        history: Marshal Le Van Duyet governed the south in the early 1800s, and his tomb is still a busy shrine. The watermark is either
-          a dragon's head or his portrait.
+        history: Marshal Le Van Duyet governed the south in the early 1800s, and his tomb is still a busy shrine. The watermark is
+          either a dragon's head or his portrait.
       - id: vn-south-1966-200-1966
         value: 200
         words: [HAI TRĂM ĐỒNG]
@@ -117,8 +121,8 @@ series:
         estimates: {F: 2, XF: 6, UNC: 18}
         front: {subject: Nguyen Hue, colors: [brown, purple]}
         back: {subject: Nguyen Hue leading his army}
-        history: Nguyen Hue, the emperor Quang Trung, routed a Chinese army at the lunar new year of 1789. Both Vietnams claimed him
-          as a hero. Crisp examples are uncommon.
+        history: Nguyen Hue, the emperor Quang Trung, routed a Chinese army at the lunar new year of 1789. Both Vietnams claimed
+          him as a hero. Crisp examples are uncommon.
       - id: vn-south-1966-500-1966
         value: 500
         words: [NĂM TRĂM ĐỒNG]
@@ -126,10 +130,11 @@ series:
         years: [1966, 1966]
         size: [150, 74]
         estimates: {F: 1, XF: 5, UNC: 15}
-        front: {subject: Tran Hung Dao, colors: [blue]}
-        back: {subject: A war junk on the Bach Dang River}
-        history: Tran Hung Dao destroyed a Mongol fleet in 1288 by luring it onto stakes hidden by the tide. He was the patron of the
-          southern navy.
+        front: {subject: Tran Hung Dao, colors: [blue], numerals: [top-left, center, bottom-right], name_at: [bottom-right],
+            words_at: [top]}
+        back: {subject: A war junk on the Bach Dang River, numerals: [bottom-left, bottom-right]}
+        history: Tran Hung Dao destroyed a Mongol fleet in 1288 by luring it onto stakes hidden by the tide. He was the patron of
+          the southern navy.
       - id: vn-south-1966-20
         value: 20
         words: [HAI MƯƠI ĐỒNG]
@@ -138,10 +143,10 @@ series:
         printer: de-la-rue
         size: [141, 70]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The National Bank in Saigon, colors: [red]}
+        front: {subject: The National Bank in Saigon, colors: [red], name_at: [top]}
         back: {subject: Ornamental scrollwork}
-        history: The granite headquarters was built for the French Banque de l'Indochine around 1930 and still houses the State Bank.
-          Inflation soon made this lowest value nearly useless.
+        history: The granite headquarters was built for the French Banque de l'Indochine around 1930 and still houses the State
+          Bank. Inflation soon made this lowest value nearly useless.
       - id: vn-south-1966-50
         value: 50
         words: [NĂM MƯƠI ĐỒNG]
@@ -150,7 +155,7 @@ series:
         printer: de-la-rue
         size: [142, 70]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The National Bank in Saigon, colors: [teal, green]}
+        front: {subject: The National Bank in Saigon, colors: [teal, green], name_at: [top]}
         back: {subject: Ornamental scrollwork}
         history: >-
           Issued in the year that American withdrawals began, this note relies on rich lathe work instead of pictures. It is often found
@@ -163,10 +168,10 @@ series:
         printer: de-la-rue
         size: [146, 73]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: The National Bank in Saigon, colors: [green]}
+        front: {subject: The National Bank in Saigon, colors: [green], name_at: [top]}
         back: {subject: Ornamental scrollwork}
-        history: At the official rate this was worth a little under a dollar, and far less on the street. It was replaced within two
-          years by the buffalo note.
+        history: At the official rate this was worth a little under a dollar, and far less on the street. It was replaced within
+          two years by the buffalo note.
       - id: vn-south-1966-500
         value: 500
         words: [NĂM TRĂM ĐỒNG]
@@ -175,7 +180,7 @@ series:
         printer: de-la-rue
         size: [150, 75]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: The National Bank in Saigon, colors: [orange, brown]}
+        front: {subject: The National Bank in Saigon, colors: [orange, brown], name_at: [top]}
         back: {subject: Ornamental scrollwork}
-        history: The bank's riverside vaults held the sixteen tons of gold that the victors found there in 1975. Plenty of these orange
-          notes survive in nearly new condition.
+        history: The bank's riverside vaults held the sixteen tons of gold that the victors found there in 1975. Plenty of these
+          orange notes survive in nearly new condition.

@@ -21,13 +21,15 @@ series:
     printer: vietnam-banknote-plant
     material: polymer
     rarity: common
-    front: {text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM]}
-    back: {text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM]}
-    serial: {masks: ['@@########'], copies: 2}
+    front: {text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], numerals: [[0.15, 0.68, 0.38, 0.24], top-right], name_at: [[0.14, 0.02,
+                0.42, 0.16]], words_at: [[0.18, 0.5, 0.3, 0.2]]}
+    back: {text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], numerals: [top-left, [0.62, 0.74, 0.36, 0.22]], name_at: [top], words_at: [
+            bottom-left]}
+    serial: {masks: ['@@########'], copies: 2, regions: [left, bottom-right]}
     features:
-      - {id: clear-window, check: 'Look through the clear window. It holds the value, embossed in the film.'}
+      - {id: clear-window, side: front, at: [0.89, 0.6], check: 'Look through the large window at right. The value is embossed in it.'}
       - {id: shadow-image}
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.67, 0.45]}
       - {id: see-through-register}
       - {id: microprint}
     history: >-
@@ -44,8 +46,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Ho Chi Minh, colors: [yellow, brown, olive]}
         back: {subject: Offshore oil platforms}
-        history: The platforms work the White Tiger field off Vung Tau, developed with Soviet help. This is one of the cheapest polymer
-          notes in the world, and a common souvenir.
+        history: The platforms work the White Tiger field off Vung Tau, developed with Soviet help. This is one of the cheapest
+          polymer notes in the world, and a common souvenir.
       - id: vn-polymer-20000
         value: 20000
         words: [HAI MƯƠI NGHÌN ĐỒNG]
@@ -55,8 +57,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: Ho Chi Minh, colors: [blue]}
         back: {subject: The Japanese Covered Bridge at Hoi An}
-        history: Japanese merchants built the bridge around 1600, when Hoi An was a great port. Visitors often confuse this note with
-          the 500,000, which is a similar color.
+        history: Japanese merchants built the bridge around 1600, when Hoi An was a great port. Visitors often confuse this note
+          with the 500,000, which is a similar color.
       - id: vn-polymer-50000
         value: 50000
         words: [NĂM MƯƠI NGHÌN ĐỒNG]
@@ -65,8 +67,8 @@ series:
         estimates: {UNC: 4}
         front: {subject: Ho Chi Minh, colors: [pink, purple]}
         back: {subject: Riverside pavilions at Hue}
-        history: The Nghenh Luong and Phu Van pavilions stand between the Perfume River and the imperial citadel. This was one of the
-          first two polymer values, released in December 2003.
+        history: The Nghenh Luong and Phu Van pavilions stand between the Perfume River and the imperial citadel. This was one of
+          the first two polymer values, released in December 2003.
       - id: vn-polymer-100000
         value: 100000
         words: [MỘT TRĂM NGHÌN ĐỒNG]
@@ -88,8 +90,8 @@ series:
         estimates: {UNC: 12}
         front: {subject: Ho Chi Minh, colors: [red, brown, orange]}
         back: {subject: An islet in Ha Long Bay}
-        history: The rock is the Incense Burner islet, one of some two thousand limestone towers in the bay. Tour guides point it out
-          with the note in hand.
+        history: The rock is the Incense Burner islet, one of some two thousand limestone towers in the bay. Tour guides point it
+          out with the note in hand.
       - id: vn-polymer-500000
         value: 500000
         words: [NĂM TRĂM NGHÌN ĐỒNG]
@@ -108,8 +110,8 @@ series:
     tender: current
     material: paper
     rarity: common
-    front: {text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM]}
-    back: {text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM]}
+    front: {text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], name_at: [top]}
+    back: {text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], name_at: [top]}
     serial: {masks: ['@@#######']}
     features:
       - {id: guilloche}
@@ -129,8 +131,8 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: The national emblem, colors: [brown, olive]}
         back: {subject: The Pho Minh pagoda tower, text: ['1991']}
-        history: The brick tower in Nam Dinh has stood since 1305. Worth less than half a US cent, the note is still valid but has vanished
-          from use.
+        history: The brick tower in Nam Dinh has stood since 1305. Worth less than half a US cent, the note is still valid but has
+          vanished from use.
       - id: vn-1987-200
         value: 200
         words: [HAI TRĂM ĐỒNG]
@@ -138,10 +140,11 @@ series:
         years: [1987, 1987]
         size: [130, 65]
         estimates: {UNC: 0.5}
-        front: {subject: Ho Chi Minh, colors: [orange, brown, red]}
-        back: {subject: Farm workers and a tractor, text: ['1987']}
-        history: The harvest scene dates from the last year of collective farming, after which Vietnam became a leading rice exporter.
-          Large and small serial digits make two varieties.
+        front: {subject: Ho Chi Minh, colors: [orange, brown, red], numerals: [top-left, bottom-right]}
+        back: {subject: Farm workers and a tractor, text: ['1987'], numerals: [top-right, bottom-left]}
+        serial: {masks: ['@@#######'], copies: 1, regions: [top]}
+        history: The harvest scene dates from the last year of collective farming, after which Vietnam became a leading rice
+          exporter. Large and small serial digits make two varieties.
       - id: vn-1987-500
         value: 500
         words: [NĂM TRĂM ĐỒNG]
@@ -149,10 +152,12 @@ series:
         years: [1988, 1988]
         size: [130, 65]
         estimates: {UNC: 0.5}
-        front: {subject: Ho Chi Minh, colors: [red, pink]}
-        back: {subject: Ships in the port of Haiphong, text: ['1988']}
-        history: Haiphong is the chief port of the north. The note's lucky red color keeps it in demand at the lunar new year, though
-          it buys almost nothing.
+        front: {subject: Ho Chi Minh, colors: [red, pink], numerals: [top-left, top-right, [0.34, 0.72, 0.32, 0.24]]}
+        back: {subject: Ships in the port of Haiphong, text: ['1988'], numerals: [top-left, top-right, bottom-left], words_at: [
+                bottom-right]}
+        serial: {masks: ['@@#######'], copies: 1, regions: [left]}
+        history: Haiphong is the chief port of the north. The note's lucky red color keeps it in demand at the lunar new year,
+          though it buys almost nothing.
       - id: vn-1987-1000
         value: 1000
         words: [MỘT NGHÌN ĐỒNG]
@@ -160,10 +165,13 @@ series:
         years: [1988, 1988]
         size: [134, 65]
         estimates: {UNC: 0.5}
-        front: {subject: Ho Chi Minh, colors: [purple, gray, green]}
-        back: {subject: An elephant hauling timber, text: ['1988']}
-        history: The working elephant belongs to the forests of the Central Highlands. Still printed with its 1988 date, this is the
-          smallest note that shops commonly give in change.
+        front: {subject: Ho Chi Minh, colors: [green, gray, yellow], numerals: [[0.1, 0.5, 0.36, 0.26], top-right, bottom-left],
+            words_at: [bottom]}
+        back: {subject: An elephant hauling timber, text: ['1988'], numerals: [top-right, bottom-left], colors: [purple, gray],
+            words_at: [bottom-right]}
+        serial: {masks: ['@@#######'], copies: 1, regions: [left]}
+        history: The working elephant belongs to the forests of the Central Highlands. Still printed with its 1988 date, this is
+          the smallest note that shops commonly give in change.
       - id: vn-1987-2000
         value: 2000
         words: [HAI NGHÌN ĐỒNG]
@@ -171,10 +179,11 @@ series:
         years: [1988, 1988]
         size: [134, 65]
         estimates: {UNC: 0.6}
-        front: {subject: Ho Chi Minh, colors: [brown, gray]}
-        back: {subject: Women in a textile mill, text: ['1988']}
-        history: The women work at the Nam Dinh mill, founded under French rule and once the largest in Indochina. The note is a fixture
-          of world starter collections.
+        front: {subject: Ho Chi Minh, colors: [brown, gray], numerals: [top-right, bottom-left], words_at: [center]}
+        back: {subject: Women in a textile mill, text: ['1988'], numerals: [top-right, bottom-left], words_at: [bottom]}
+        serial: {masks: ['@@#######'], copies: 1, regions: [[0.35, 0.26, 0.3, 0.14]]}
+        history: The women work at the Nam Dinh mill, founded under French rule and once the largest in Indochina. The note is a
+          fixture of world starter collections.
       - id: vn-1987-5000
         value: 5000
         words: [NĂM NGHÌN ĐỒNG]
@@ -182,10 +191,11 @@ series:
         years: [1991, 1991]
         size: [134, 65]
         estimates: {UNC: 0.8}
-        front: {subject: Ho Chi Minh, colors: [blue]}
-        back: {subject: The Tri An hydroelectric plant, text: ['1991']}
-        history: The Soviet-aided dam at Tri An had just begun to supply Ho Chi Minh City. This is the highest paper value still in
-          use since the change to polymer.
+        front: {subject: Ho Chi Minh, colors: [blue], numerals: [center, top-right, bottom-left], words_at: [bottom]}
+        back: {subject: The Tri An hydroelectric plant, text: ['1991'], numerals: [top-left, top-right, bottom-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top, left]}
+        history: The Soviet-aided dam at Tri An had just begun to supply Ho Chi Minh City. This is the highest paper value still
+          in use since the change to polymer.
       - id: vn-1987-10000
         value: 10000
         words: [MƯỜI NGHÌN ĐỒNG]
@@ -198,8 +208,8 @@ series:
         back: {subject: Junks in Ha Long Bay}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Ho Chi Minh.}
-        history: Red stands for luck, and this note was a favorite for new year envelopes until its withdrawal in 2013. Vietnamese buyers
-          now pay well over face for crisp ones.
+        history: Red stands for luck, and this note was a favorite for new year envelopes until its withdrawal in 2013. Vietnamese
+          buyers now pay well over face for crisp ones.
       - id: vn-1987-20000
         value: 20000
         words: [HAI MƯƠI NGHÌN ĐỒNG]
@@ -223,6 +233,8 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
+    front: {words_at: [bottom]}
+    back: {words_at: [bottom]}
     serial: {masks: ['@@######', '@@#######']}
     features:
       - {id: guilloche}
@@ -240,7 +252,7 @@ series:
         years: [1976, 1976]
         size: [113, 57]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: The national emblem, text: ['1976'], colors: [brown]}
+        front: {subject: The national emblem, text: ['1976', NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], colors: [brown], name_at: [top]}
         back: {subject: A steelworks}
         history: >-
           The ironworks at Thai Nguyen, built with Chinese aid and bombed by the Americans, was the showpiece of northern industry.
@@ -252,27 +264,32 @@ series:
         years: [1976, 1976]
         size: [123, 62]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: The national emblem, text: ['1976'], colors: [blue, gray]}
-        back: {subject: Women with the catch at a fishing harbor}
-        history: Fishing boats like these carried hundreds of thousands of refugees out of the country in the years when this note circulated.
-          Serial styles divide it into two varieties.
+        front: {subject: The national emblem, text: ['1976', NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], colors: [blue, gray], name_at: [top],
+            numerals: [left, top-right]}
+        back: {subject: Women with the catch at a fishing harbor, colors: [olive, green]}
+        serial: {masks: ['@@######', '@@#######'], copies: 1, regions: [right]}
+        history: Fishing boats like these carried hundreds of thousands of refugees out of the country in the years when this note
+          circulated. Serial styles divide it into two varieties.
       - id: vn-1976-10
         value: 10
         words: [MƯỜI ĐỒNG]
         pick: '82'
         years: [1976, 1976]
         estimates: {F: 0.5, XF: 2, UNC: 4}
-        front: {subject: The national emblem, text: ['1976'], colors: [purple, brown]}
+        front: {subject: The national emblem, text: ['1976', NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], colors: [purple, brown], name_at: [top]}
         back: {subject: Elephants hauling logs}
-        history: The Central Highlands were being opened to settlers in new economic zones, often against their will. The logging elephants
-          make this the best-liked note of the issue.
+        history: The Central Highlands were being opened to settlers in new economic zones, often against their will. The logging
+          elephants make this the best-liked note of the issue.
       - id: vn-1976-30
         value: 30
         words: [BA MƯƠI ĐỒNG]
         pick: '95'
         years: [1981, 1985]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Ho Chi Minh, colors: [blue, purple, pink]}
-        back: {subject: A view of Ho Chi Minh City}
-        history: Vietnam is one of very few countries to have issued a note for thirty, and it did so twice, in 1981 and 1985. Collectors
-          of odd values seek both.
+        front: {subject: Ho Chi Minh, colors: [blue, purple, pink], text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], numerals: [
+                top-left, top-right, bottom-left, bottom-right]}
+        back: {subject: A view of Ho Chi Minh City, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], numerals: [top-left, top-right,
+                bottom-left, bottom-right]}
+        serial: {masks: ['@@######', '@@#######'], copies: 2, regions: [top-left, bottom]}
+        history: Vietnam is one of very few countries to have issued a note for thirty, and it did so twice, in 1981 and 1985.
+          Collectors of odd values seek both.
