@@ -65,9 +65,10 @@ test('a revoked session returns to Sign-in', async ({
   openApp,
 }) => {
   await openApp();
+  await page.goto('about:blank');
   await user.callApi('DELETE', '/account');
 
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByText(/You were signed out/)).toBeVisible();
 });

@@ -52,3 +52,8 @@ body > div:not(#root) > div {
   margin: 0 auto;
   transform: translateZ(0);
 }
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

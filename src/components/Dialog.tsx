@@ -46,7 +46,7 @@ export function Dialog({
       className="justify-center p-6"
     >
       <SlideIn distance={16}>
-        <View className="w-full max-w-96 shrink self-center rounded-3xl bg-card">
+        <View className="w-full max-w-96 shrink self-center rounded-3xl border border-divider bg-card">
           <ScrollView>
             <View className="items-center gap-2 px-5 pb-5 pt-6">
               {icon && (
@@ -63,7 +63,11 @@ export function Dialog({
               >
                 {title}
               </Text>
-              <Text variant="small" color="secondary" className="text-center">
+              <Text
+                variant="small"
+                color="secondary"
+                className="self-stretch text-center"
+              >
                 {message}
               </Text>
             </View>

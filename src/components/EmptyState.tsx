@@ -20,7 +20,11 @@ export function EmptyState({ title, message, icon, children }: Props) {
       <Text role="heading" variant="subtitle" className="mt-1 text-center">
         {title}
       </Text>
-      <Text variant="small" color="secondary" className="text-center">
+      <Text
+        variant="small"
+        color="secondary"
+        className="self-stretch text-center"
+      >
         {message}
       </Text>
       {children && <View className="mt-2 gap-1 self-stretch">{children}</View>}

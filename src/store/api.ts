@@ -6,6 +6,7 @@ import {
   toApiError,
   type ApiError,
 } from '../services/apiError';
+import { selectSession, type StateWithSession } from './sessionSlice';
 import type { ThunkExtra } from './thunk';
 
 interface RequestOptions {
@@ -18,15 +19,16 @@ const sendRequest: BaseQueryFn<
   unknown,
   ApiError,
   RequestOptions
-> = async (request, { extra, signal }, options) => {
+> = async (request, { extra, signal, getState }, options) => {
   const { http, responseCache, crashReports } = extra as ThunkExtra;
   const cacheKey = options?.isAvailableOffline ? http.getUri(request) : null;
   try {
     const { data } = await http.request({ ...request, signal });
-    if (cacheKey) {
+    // A response that arrives after sign-out must not be stored.
+    if (cacheKey && selectSession(getState() as StateWithSession)) {
       responseCache.write(cacheKey, data).catch(crashReports.reportError);
     }
-    return { data };
+    return { data: data ?? null };
   } catch (error) {
     const apiError = toApiError(error);
     const data =

@@ -14,6 +14,10 @@ interface SessionState {
   hasExpired: boolean;
 }
 
+export interface StateWithSession {
+  session: SessionState;
+}
+
 const initialState: SessionState = { current: null, hasExpired: false };
 
 export const sessionSlice = createSlice({

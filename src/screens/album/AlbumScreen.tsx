@@ -68,6 +68,7 @@ export function AlbumScreen() {
           >
             <Button
               icon="photo-camera"
+              className="min-w-[60%] self-center"
               label={t('common.scan')}
               onPress={startScan}
             />

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { IconBadge } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { prefetchCategory } from '../../store/albumApi';
 import { useAppDispatch } from '../../store/hooks';
 import type { Album, Category } from '../../types';
 import { CATEGORIES, CATEGORY_ICONS } from '../../utils/categories';
 import { formatCount } from '../../utils/money';
-
-/** The screen width, at a font scale of 1, at which "Commemorative" fits half a row. */
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 interface TileProps {
   category: Category;
@@ -62,8 +60,7 @@ function CategoryTile({ category, noteCount, isFullWidth }: TileProps) {
 }
 
 export function CategoryTiles({ totals }: { totals: Album['categories'] }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleColumn = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {CATEGORIES.map(category => (
@@ -73,7 +70,7 @@ export function CategoryTiles({ totals }: { totals: Album['categories'] }) {
           noteCount={
             totals.find(total => total.category === category)?.noteCount ?? 0
           }
-          isFullWidth={isSingleColumn}
+          isFullWidth={isNarrow}
         />
       ))}
     </View>

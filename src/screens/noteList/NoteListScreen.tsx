@@ -115,7 +115,12 @@ export function NoteListScreen({ route }: ScreenProps<'NoteList'>) {
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1.5">
           {!isEmpty && (
             <>
-              <Text isNumeric variant="small" color="secondary">
+              <Text
+                isNumeric
+                variant="small"
+                color="secondary"
+                className="py-1"
+              >
                 {firstPage &&
                   `${t('common.noteCount', {
                     count: firstPage.totalCount,

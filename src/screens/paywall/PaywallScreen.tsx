@@ -47,14 +47,17 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: bottom }}>
       <FocusedStatusBar isOnDark />
-      <ScrollView bounces={false}>
-        <View className="overflow-hidden" style={{ paddingTop: top }}>
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <View
+          className="grow justify-between overflow-hidden"
+          style={{ paddingTop: top }}
+        >
           <BrandGradient isVertical from="accent" to="brand-deep" />
           <Rosette
-            size={340}
+            size={400}
             color="on-brand"
             opacity={0.2}
-            className="absolute -right-24 -top-14"
+            className="absolute -right-28 -top-16"
           />
           <View className="flex-row justify-between p-3">
             <IconButton
@@ -72,7 +75,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
               onPress={restore}
             />
           </View>
-          <View className="px-5 pb-5 pt-10">
+          <View className="px-5 pb-5 pt-2">
             <Text role="heading" variant="display" color="on-brand">
               {t('paywall.title')}
             </Text>
@@ -102,7 +105,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           </QueryContent>
         </View>
       </ScrollView>
-      <View className="gap-2.5 px-4 py-3">
+      <View className="gap-2.5 border-t border-divider px-4 py-3">
         {feedback && <Notice {...feedback} />}
         {offerQuery.data && selectedPlan && (
           <PurchaseButton

@@ -34,22 +34,22 @@ function PlanOption({ plan, offer, isSelected, onPress }: OptionProps) {
         name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
         color={isSelected ? 'primary' : 'secondary'}
       />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="strong">{t(`paywall.plans.${plan.id}`)}</Text>
+          <Text variant="label">{formatPlanPrice(plan)}</Text>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="caption" color="secondary" className="shrink">
+            {details.join(' · ')}
+          </Text>
           {savingPercent > 0 && (
             <Chip
               tone="success"
               label={t('paywall.saving', { percent: savingPercent })}
             />
           )}
-          <Text variant="label" className="grow text-right">
-            {formatPlanPrice(plan)}
-          </Text>
         </View>
-        <Text variant="caption" color="secondary">
-          {details.join(' · ')}
-        </Text>
       </View>
     </Pressable>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipButton } from '../../components/Chip';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -33,13 +34,7 @@ export function PlanCard({
             </Text>
           )}
         </View>
-        {entitlement.isPremium ? (
-          <ChipButton
-            tone="primary"
-            label={t('settings.plan.manage')}
-            onPress={() => navigation.navigate('Plan')}
-          />
-        ) : (
+        {!entitlement.isPremium && (
           <ChipButton
             tone="filled"
             label={t('settings.plan.upgrade')}
@@ -59,6 +54,14 @@ export function PlanCard({
           {t('settings.plan.resetTime', { time: formatTime(usage.resetsAt) })}
         </Text>
       </View>
+      {entitlement.isPremium && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('settings.plan.manage')}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      )}
     </Card>
   );
 }
