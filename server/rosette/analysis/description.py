@@ -45,7 +45,7 @@ def describe_side(
     serial_copies: Sequence[Vote],
 ) -> SideFindings:
     phrases = note_type.get_face(side).text if note_type else ()
-    colors = (note_type.get_face(side).colors or note_type.front.colors) if note_type else ()
+    colors = note_type.get_face(side).colors if note_type else ()
     found = tuple(
         phrase
         for phrase in phrases

@@ -41,5 +41,5 @@ def classify_failure(survey: Survey, evidence: SideEvidence, *, has_issuer: bool
     sharpness = cv2.Laplacian(gray, cv2.CV_32F).std() / max(gray.std(), 1)
     if max(get_quad_size(survey.outline.corners)) < MIN_NOTE_EDGE or sharpness < MIN_SHARPNESS:
         return FailureCode.UNREADABLE_PHOTO
-    has_number = bool(evidence.serial_lines) or max(evidence.numerals.values(), default=0) > 0.5
+    has_number = bool(evidence.serial_lines) or max(evidence.numerals[""].values(), default=0) > 0.5
     return FailureCode.UNIDENTIFIED if has_issuer or has_number else FailureCode.NOT_BANKNOTE

@@ -170,7 +170,7 @@ class Survey:
 
 
 def _is_clear_number(line: Line) -> bool:
-    is_round = any(digits.endswith("0") and p > 0.8 for digits, p in line.numerals.items())
+    is_round = any(digits.endswith("0") and p > 0.8 for digits, p in line.western_numerals.items())
     return line.best_reading.confidence > 0.85 and (is_round or may_be_serial(line))
 
 

@@ -217,6 +217,7 @@ class IssuerEntry(Entry, frozen=True, kw_only=True):
     history: str
     defunct: bool = False
     military: bool = False
+    widely_held: bool = False
     languages: tuple[str, ...] = ()
     number_words: dict[str, float] = field(default_factory=dict)
     all_denominations: tuple[float, ...] = ()

@@ -104,6 +104,8 @@ def _resolve_type(
     currency_key = entry.currency or next(iter(issuer.currencies))
     currency = _get_reference(issuer.currencies, currency_key, "currency")
     printer, material = entry.printer, entry.material
+    front = _merge_faces(series.front, own_entry.front)
+    back = _merge_faces(series.back, own_entry.back)
     feature_uses = {use.id: use for use in (*series.features, *own_entry.features)}
     return NoteType(
         id=entry.id,
@@ -121,8 +123,8 @@ def _resolve_type(
         size_mm=(max(entry.size), min(entry.size)) if entry.size else None,
         tender=entry.tender,
         serial=entry.serial,
-        front=_merge_faces(series.front, own_entry.front),
-        back=_merge_faces(series.back, own_entry.back),
+        front=front,
+        back=replace(back, colors=back.colors or front.colors),
         features=tuple(_resolve_feature(use, shared) for use in feature_uses.values()),
         pick_number=entry.pick,
         varieties=tuple(_resolve_variety(entry, item) for item in entry.varieties or [Variety()]),

@@ -54,7 +54,12 @@ def select_outline(
             score += np.interp(deviation, *SCORE_BY_ASPECT_DEVIATION)
         return float(score)
 
-    return max(candidates, key=score_outline)
+    best, best_score = candidates[0], -math.inf
+    for outline in candidates:
+        # Text only lowers a score, so an outline that starts below the best cannot win.
+        if outline.score > best_score and (score := score_outline(outline)) > best_score:
+            best, best_score = outline, score
+    return best
 
 
 def turn_upright(outline: Outline, lines: Sequence[Line], *, is_vertical: bool | None) -> Outline:

@@ -1,6 +1,7 @@
 """A note's colors, in the catalog's palette."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
+from functools import cache
 
 import cv2
 import numpy as np
@@ -48,7 +49,7 @@ def measure_color_shares(pixels: Pixels) -> dict[str, float]:
     }
 
 
-def measure_color_agreement(shares: Mapping[str, float], colors: Sequence[Color]) -> float | None:
+def measure_color_agreement(shares: Mapping[str, float], colors: tuple[Color, ...]) -> float | None:
     """Return 0 to 1, or null when the catalog gives no colors."""
     if not colors:
         return None
@@ -62,7 +63,8 @@ def measure_color_agreement(shares: Mapping[str, float], colors: Sequence[Color]
     return trust * hue_agreement + (1 - trust) * neutral_agreement
 
 
-def _measure_affinity(hue: float, colors: Sequence[Color]) -> float:
+@cache
+def _measure_affinity(hue: float, colors: tuple[Color, ...]) -> float:
     affinities = [0.0]
     for color, weight in zip(colors, _RANK_WEIGHTS, strict=False):
         # Gray and black print leaves the paper's own cream as the main hue.

@@ -52,20 +52,23 @@ def convert_years(printed_years: set[int], calendar: Calendar | None) -> set[int
         return gregorian
     factor, offset = _CONVERSIONS[calendar]
     converted = {int(year * factor + offset) for year in printed_years if year}
-    converted &= set(PLAUSIBLE_YEARS)
+    converted = {year for year in converted if year in PLAUSIBLE_YEARS}
     # These calendars' own years look Gregorian, so they are never taken as such.
     return converted if calendar in ("vikram", "ethiopian") else gregorian or converted
 
 
 def list_issue_years(printed_years: set[int], note_type: NoteType) -> set[int]:
     """Return the years read that could date the note, whether or not they fit the type."""
-    first_year, last_year = note_type.years
-    fixed_text = fold_text(" ".join((*note_type.front.text, *note_type.back.text))).split()
+    years = convert_years(printed_years - {int(note_type.face_value)}, note_type.calendar)
     return {
         year
-        for year in convert_years(printed_years - {int(note_type.face_value)}, note_type.calendar)
-        if first_year <= year <= (last_year or year) or str(year) not in fixed_text
+        for year in years
+        if is_within_years(year, note_type) or not _is_part_of_design(year, note_type)
     }
+
+
+def _is_part_of_design(year: int, note_type: NoteType) -> bool:
+    return any(str(year) in phrase for phrase in (*note_type.front.text, *note_type.back.text))
 
 
 def is_within_years(year: int, note_type: NoteType) -> bool:

@@ -18,11 +18,11 @@ from rosette.catalog.text import get_script
 
 @dataclass(frozen=True, eq=False)
 class SideEvidence:
-    """`digit_scripts` gives the legible digit count of each script other than the Western."""
+    """`numerals` is keyed by script; `digit_scripts` counts the legible non-Western digits."""
 
     lines: Sequence[Line]
     word_hits: WordHits
-    numerals: dict[str, float]
+    numerals: dict[str, dict[str, float]]
     passages: Sequence[Reading]
     printed_years: set[int]
     serial_lines: Sequence[Line]
@@ -48,10 +48,14 @@ def collect_evidence(
         for line in lines
         if not any(do_lines_overlap(line, serial_line) for serial_line in serial_lines)
     ]
+    scripts = {"", *(script for line in other_lines for script in line.numerals)}
     return SideEvidence(
         lines=lines,
         word_hits=vocabulary.find_words(lines),
-        numerals=weigh_numerals(other_lines, min(get_quad_size(corners))),
+        numerals={
+            script: weigh_numerals(other_lines, min(get_quad_size(corners)), script)
+            for script in scripts
+        },
         passages=list_passages(lines),
         printed_years=find_printed_years(other_lines),
         serial_lines=serial_lines,

@@ -60,7 +60,7 @@ class Layout:
                 [
                     line
                     for line in self._large_lines
-                    if line.numerals.get(numeral, 0) >= MIN_NUMERAL_PROBABILITY
+                    if line.western_numerals.get(numeral, 0) >= MIN_NUMERAL_PROBABILITY
                 ]
             )
         return self._numerals[numeral]

@@ -14,7 +14,8 @@ from rosette.catalog import Catalog, NoteType
 from rosette.catalog.entries import IssuerEntry, Rarity, Tender
 
 MAX_ISSUER_COUNT = 12
-ISSUER_SCORE_WINDOW = 9
+ISSUER_SCORE_WINDOW = 8
+WIDELY_HELD_PRIOR = 0.7
 UNCATALOGUED_PRIOR = -2.2
 _RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
 
@@ -121,8 +122,14 @@ class Matcher:
         text_score = max(
             name_score, 0, *(sum(s.text + s.missing_text for s in item.sides) for item in typed)
         )
-        for value, (numeral, words) in _list_read_values(evidence, scorers).items():
-            score = text_score + numeral + words + UNCATALOGUED_PRIOR
+        for value, (numeral, words) in _list_read_values(scorers).items():
+            score = (
+                text_score
+                + numeral
+                + words
+                + UNCATALOGUED_PRIOR
+                + WIDELY_HELD_PRIOR * issuer.widely_held
+            )
             yield Candidate(issuer, value, None, (), score, name_score + words / 2, numeral + words)
 
 
@@ -152,23 +159,22 @@ def _get_prior(note_type: NoteType) -> float:
     )
     is_in_print = note_type.years[1] is None
     circulation = 0.3 * is_in_print + 0.3 * (note_type.tender == Tender.CURRENT)
+    circulation += WIDELY_HELD_PRIOR * note_type.issuer.widely_held
     return rarity + circulation - 1.2 * note_type.is_commemorative - 3 * note_type.is_replica
 
 
-def _list_read_values(
-    evidence: Sequence[SideEvidence], scorers: Sequence[IssuerScorer]
-) -> dict[float, tuple[float, float]]:
+def _list_read_values(scorers: Sequence[IssuerScorer]) -> dict[float, tuple[float, float]]:
     """Return the evidence from numerals and from words for each value that was read."""
     values: set[float] = {value for scorer in scorers for value in scorer.number_words}
     values.update(
         int(digits)
-        for side in evidence
-        for digits in side.numerals
+        for scorer in scorers
+        for digits in scorer.numerals
         if int(digits) in STANDARD_VALUES and digits[0] != "0"
     )
     return {
         value: (
-            sum(side.numerals.get(f"{value:.15g}", 0) for side in evidence),
+            sum(scorer.numerals.get(f"{value:.15g}", 0) for scorer in scorers),
             sum(scorer.number_words.get(value, 0) for scorer in scorers),
         )
         for value in sorted(values)

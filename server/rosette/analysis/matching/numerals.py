@@ -7,24 +7,28 @@ from collections.abc import Mapping, Sequence
 import numpy as np
 
 from rosette.analysis.reading.lines import Line
-from rosette.catalog.text import fold_text
+from rosette.catalog.text import fold_text, get_script
 
 # A numeral's weight by its height, as a fraction of the note's short edge.
 WEIGHT_BY_HEIGHT = ((0.03, 0.07, 0.12, 0.22), (0.5, 1.3, 3, 4.5))
 WINDOW_WEIGHT = 2.5
+# Many ornaments look like a lone Arabic-Indic or Thai digit.
+SINGLE_NATIVE_DIGIT_FACTOR = 0.7
 MAX_EVIDENCE = 9
 _NUMBER_PATTERN = re.compile(r"(?<!\d)\d{1,3}(?:[.,' ]\d{3})+(?!\d)|\d+")
 
 
-def weigh_numerals(lines: Sequence[Line], short_edge: float) -> dict[str, float]:
+def weigh_numerals(lines: Sequence[Line], short_edge: float, script: str) -> dict[str, float]:
     """Return the evidence for each digit string. A small bare digit is often a plate number."""
     weights: dict[str, list[tuple[float, Line]]] = defaultdict(list)
     for line in lines:
         size_weight = float(np.interp(line.height / short_edge, *WEIGHT_BY_HEIGHT))
         if line.is_window:
             size_weight = WINDOW_WEIGHT
-        for digits, probability in _list_numerals(line).items():
+        for digits, probability in _list_numerals(line, script).items():
             length_factor = min(0.55 + 0.2 * len(digits), 1.3)
+            if script and len(digits) == 1:
+                length_factor *= SINGLE_NATIVE_DIGIT_FACTOR
             weights[digits].append((size_weight * length_factor * probability**0.8, line))
     totals = {digits: _combine_distinct(found) for digits, found in weights.items()}
     return {digits: _discount_fragment(digits, totals) for digits in totals}
@@ -51,7 +55,7 @@ def _discount_fragment(digits: str, totals: Mapping[str, float]) -> float:
     return max(totals[digits] - 0.5 * max(longer, default=0), 0.3 * totals[digits])
 
 
-def _list_numerals(line: Line) -> dict[str, float]:
+def _list_numerals(line: Line, script: str) -> dict[str, float]:
     reading = line.best_reading
     letter_count = sum(
         confidence
@@ -59,11 +63,15 @@ def _list_numerals(line: Line) -> dict[str, float]:
         if character.isalpha()
     )
     # In a line of words, a stray O or S has some probability of being a digit.
-    numerals = {d: p * (1 if letter_count < 2 else p * 0.7) for d, p in line.numerals.items()}
+    numerals = {
+        d: p * (1 if letter_count < 2 else p * 0.7)
+        for d, p in line.numerals.get(script, {}).items()
+    }
     for match in _NUMBER_PATTERN.finditer(reading.text):
-        digits = fold_text(match[0]).replace(" ", "")
-        probability = min(reading.confidences[slice(*match.span())])
-        numerals[digits] = max(numerals.get(digits, 0), probability * 0.8)
+        if get_script(match[0][0]) == script:
+            digits = fold_text(match[0]).replace(" ", "")
+            probability = min(reading.confidences[slice(*match.span())])
+            numerals[digits] = max(numerals.get(digits, 0), probability**2 * 0.8)
     return numerals
 
 

@@ -1,8 +1,10 @@
 """Scores one issuer's types against one photo. Scores add up like log-likelihood ratios."""
 
 import math
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import cache
 
 import numpy as np
 
@@ -13,12 +15,14 @@ from rosette.analysis.matching.number_words import Lexicon
 from rosette.analysis.matching.numerals import get_numeral_evidence
 from rosette.analysis.matching.serial_shapes import score_serial_format
 from rosette.analysis.matching.vocabulary import Vocabulary, list_imprints
-from rosette.catalog.entries import SIDES, IssuerEntry, SerialFormat, Side
+from rosette.catalog.entries import SIDES, Color, IssuerEntry, SerialFormat, Side
 from rosette.catalog.models import NoteType
 from rosette.catalog.text import get_script
 
 OTHER_SIDE_FACTOR = 0.7
-UNIT_FACTOR = 0.7
+LEGIBLE_CREDIT = 15
+UNIT_FACTOR = 0.8
+OTHER_UNIT_FACTOR = 0.3
 ISSUER_NAME_FACTOR = 0.85
 COLOR_SCORE_BY_AGREEMENT = ((0.05, 0.4, 0.8), (-1.8, 0, 1))
 ASPECT_SCORE_BY_DEVIATION = ((0.03, 0.09, 0.2), (0.4, 0, -1))
@@ -69,6 +73,12 @@ class IssuerScorer:
             if name_credits[word] > 1
             for line in evidence.word_hits[word].lines
         ]
+        self.numerals = _select_numerals(issuer, evidence)
+        # The less of the issuer's text was read, the less a missing phrase says.
+        all_credits = vocabulary.credit_words(
+            vocabulary.phrases_by_issuer[issuer.id], evidence.word_hits
+        )
+        self._legibility = min(1, sum(all_credits.values()) / LEGIBLE_CREDIT)
         self.script_score = score_digit_scripts(issuer, evidence)
         self.number_words = lexicon.weigh_values(evidence.passages)
 
@@ -77,10 +87,14 @@ class IssuerScorer:
         front, back = (self._credit_words(note_type.get_face(side).text) for side in SIDES)
         value_words = self._credit_words(note_type.words)
         own_units = {word: value_words[word] for word in value_words.keys() & self._lexicon.units}
+        is_subunit = note_type.face_value < 1
         shared = _merge_credits(
             (1, own_units),
             (1, self._credit_words(list_imprints(note_type))),
-            (UNIT_FACTOR, self._credit_words(note_type.currency.printed)),
+            (
+                OTHER_UNIT_FACTOR if is_subunit else UNIT_FACTOR,
+                self._credit_words(note_type.currency.printed),
+            ),
             (ISSUER_NAME_FACTOR, self._credit_words(note_type.issuer.printed_names)),
         )
         as_front = _merge_credits((1, shared), (1, front), (OTHER_SIDE_FACTOR, back))
@@ -99,22 +113,18 @@ class IssuerScorer:
         self, note_type: NoteType, side: Side, word_credits: dict[str, float]
     ) -> SideScore:
         evidence = self._evidence
-        colors = note_type.get_face(side).colors or note_type.front.colors
-        agreement = measure_color_agreement(evidence.color_shares, colors)
         return SideScore(
             side=side,
             word_credits=word_credits,
             text=sum(word_credits.values()) + self.script_score,
-            numeral=get_numeral_evidence(note_type.numeral, evidence.numerals),
+            numeral=get_numeral_evidence(note_type.numeral, self.numerals),
             words=max(
                 self.number_words.get(value, 0)
                 for value in self._lexicon.spelled_values[note_type.id]
             ),
             serial=self._score_serial(note_type.serial, side),
             year=_score_year(evidence.printed_years, note_type),
-            color=0
-            if agreement is None
-            else float(np.interp(agreement, *COLOR_SCORE_BY_AGREEMENT)),
+            color=self._score_colors(note_type.get_face(side).colors),
             aspect=_score_aspect_ratio(evidence.aspect_ratio, note_type),
             layout=evidence.layout.score_design(note_type, side, self._name_lines)
             if evidence.layout
@@ -122,10 +132,14 @@ class IssuerScorer:
             missing_text=self._score_missing_text(note_type.get_face(side).text),
         )
 
+    def _score_colors(self, colors: tuple[Color, ...]) -> float:
+        agreement = measure_color_agreement(self._evidence.color_shares, colors)
+        return 0 if agreement is None else float(np.interp(agreement, *COLOR_SCORE_BY_AGREEMENT))
+
     def _score_missing_text(self, phrases: tuple[str, ...]) -> float:
         """Small print often goes unread, so a missing phrase costs less than a found one earns."""
         weights = self._vocabulary.weigh_missing_phrases(phrases, self._evidence.word_hits)
-        return -min(sum(min(0.08 * weight, 0.6) for weight in weights), 1.5)
+        return -min(sum(min(0.08 * weight, 0.6) for weight in weights), 1.5) * self._legibility
 
     def _score_serial(self, serial_format: SerialFormat | None, side: Side) -> float:
         if serial_format is None:
@@ -142,8 +156,23 @@ def score_digit_scripts(issuer: IssuerEntry, evidence: SideEvidence) -> float:
     """Bengali or Thai digits point to an issuer that prints its name in that script."""
     if not evidence.digit_scripts:
         return 0
-    scripts = {get_script(name[0]) for name in issuer.printed_names}
-    return min(5, 0.9 * sum(evidence.digit_scripts.get(script, 0) for script in scripts))
+    return min(
+        5, 0.9 * sum(evidence.digit_scripts.get(s, 0) for s in _list_scripts(issuer.printed_names))
+    )
+
+
+@cache
+def _list_scripts(printed_names: tuple[str, ...]) -> set[str]:
+    return set(map(get_script, "".join(printed_names)))
+
+
+def _select_numerals(issuer: IssuerEntry, evidence: SideEvidence) -> dict[str, float]:
+    """Add up the numerals in Western digits and in the issuer's own scripts."""
+    totals: dict[str, float] = defaultdict(float)
+    for script in sorted({"", *_list_scripts(issuer.printed_names)}):
+        for digits, weight in evidence.numerals.get(script, {}).items():
+            totals[digits] += weight
+    return totals
 
 
 def _merge_credits(*weighted_credits: tuple[float, dict[str, float]]) -> dict[str, float]:
@@ -156,6 +185,8 @@ def _merge_credits(*weighted_credits: tuple[float, dict[str, float]]) -> dict[st
 
 def _score_year(printed_years: set[int], note_type: NoteType) -> float:
     """A year before the type's may be a law's or a founder's; a later one cannot be explained."""
+    if not printed_years:
+        return 0
     years = list_issue_years(printed_years, note_type)
     first_year, last_year = note_type.years
     if last_year and any(last_year + 1 < year <= datetime.now(UTC).year for year in years):

@@ -59,6 +59,7 @@ def score_serial_format(serial_format: SerialFormat, serial_lines: Sequence[Line
         _exceeds_masks(line.best_reading, masks)
         for line in serial_lines
         if line.best_reading.confidence > CLEAR_READING_CONFIDENCE
+        and len(set(line.best_reading.text)) > 3
     )
     return MISFIT_SCORE if is_too_long and best_score < 1 else best_score
 

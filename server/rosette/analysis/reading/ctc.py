@@ -9,6 +9,7 @@ import numpy as np
 
 from rosette.analysis.images import Floats
 from rosette.analysis.reading.lines import Reading
+from rosette.catalog.text import get_script
 
 BEAM_WIDTH = 8
 MIN_DIGIT_PROBABILITY = 0.02
@@ -25,13 +26,13 @@ def decode_greedy(probabilities: Floats, symbols: Sequence[str]) -> Reading:
 
 
 class NumeralDecoder:
-    """Finds the likely digit strings of a line, treating every other symbol as a blank."""
+    """Finds the likely digit strings in one script, treating every other symbol as a blank."""
 
-    def __init__(self, symbols: Sequence[str]) -> None:
+    def __init__(self, symbols: Sequence[str], script: str = "") -> None:
         digits = {
             index: unicodedata.decimal(symbol)
             for index, symbol in enumerate(symbols)
-            if symbol.isdecimal()
+            if symbol.isdecimal() and get_script(symbol) == script
         }
         self._indexes = list(digits)
         self._digit_matrix = np.eye(10, dtype=np.float32)[list(digits.values())]

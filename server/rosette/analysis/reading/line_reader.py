@@ -6,8 +6,10 @@ from rosette.analysis.reading.ctc import NumeralDecoder, decode_greedy
 from rosette.analysis.reading.lines import Line
 from rosette.analysis.reading.recognizer import Recognizer
 from rosette.analysis.reading.script_head import ScriptHead
+from rosette.catalog.text import get_script
 
 MAX_NUMERAL_FRAME_COUNT = 48
+SCRIPT_HEAD_FACTOR = 0.7
 
 
 class LineReader:
@@ -15,7 +17,11 @@ class LineReader:
         self._recognizer = Recognizer(thread_count)
         self._script_head = ScriptHead(thread_count)
         self._stock_numerals = NumeralDecoder(self._recognizer.symbols)
-        self._script_numerals = NumeralDecoder(self._script_head.symbols)
+        symbols = self._script_head.symbols
+        self._script_numerals = {
+            script: NumeralDecoder(symbols, script)
+            for script in sorted({get_script(symbol) for symbol in symbols if symbol.isdecimal()})
+        }
 
     def read_line(self, pixels: Pixels, corners: Points, *, is_window: bool = False) -> Line:
         stock, features = self._recognizer.run_line(warp_quad(pixels, corners))
@@ -24,9 +30,17 @@ class LineReader:
             decode_greedy(stock, self._recognizer.symbols),
             self._script_head.decode_reading(other),
         )
-        numerals: dict[str, float] = {}
-        if len(stock) <= MAX_NUMERAL_FRAME_COUNT:
-            numerals = self._stock_numerals.decode_numerals(stock)
-            for digits, probability in self._script_numerals.decode_numerals(other).items():
-                numerals[digits] = max(numerals.get(digits, 0), probability)
-        return Line(corners, readings, numerals, is_window)
+        if len(stock) > MAX_NUMERAL_FRAME_COUNT:
+            return Line(corners, readings, is_window=is_window)
+        numerals = {
+            script: decoder.decode_numerals(other)
+            for script, decoder in self._script_numerals.items()
+        }
+        # The second head has seen outlined digits that the stock head misses, but is less exact.
+        western = {digits: p**2 * SCRIPT_HEAD_FACTOR for digits, p in numerals[""].items()}
+        for digits, probability in self._stock_numerals.decode_numerals(stock).items():
+            western[digits] = max(western.get(digits, 0), probability)
+        numerals[""] = western
+        return Line(
+            corners, readings, {s: found for s, found in numerals.items() if found}, is_window
+        )

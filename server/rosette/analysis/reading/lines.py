@@ -7,6 +7,9 @@ from rosette.analysis.geometry import get_quad_size
 from rosette.analysis.images import Points
 from rosette.catalog.text import fold_inscription
 
+# The second head is more often sure of noise than the stock head is.
+SCRIPT_HEAD_LEGIBILITY_FACTOR = 0.7
+
 
 @dataclass(frozen=True)
 class Reading:
@@ -29,18 +32,23 @@ class Reading:
 class Line:
     """`corners` are in the photo, and start at the text's top-left.
 
-    `numerals` gives the probability of each digit string that the line may hold, letters aside.
+    `numerals` gives, by script, the probability of each digit string that the line may hold,
+    letters aside. The script of Western digits is "".
     `is_window` marks a region that the catalog named and the detector did not find.
     """
 
     corners: Points
     readings: tuple[Reading, ...]
-    numerals: dict[str, float] = field(default_factory=dict)
+    numerals: dict[str, dict[str, float]] = field(default_factory=dict)
     is_window: bool = False
 
     @cached_property
     def best_reading(self) -> Reading:
         return max(self.readings, key=measure_legibility)
+
+    @property
+    def western_numerals(self) -> dict[str, float]:
+        return self.numerals.get("", {})
 
     @cached_property
     def height(self) -> float:
@@ -49,7 +57,8 @@ class Line:
 
 def measure_legibility(reading: Reading) -> float:
     """Return roughly the number of characters that were read with confidence."""
-    return sum(
+    factor = SCRIPT_HEAD_LEGIBILITY_FACTOR if reading.script else 1
+    return factor * sum(
         confidence**3
         for character, confidence in zip(reading.text, reading.confidences, strict=True)
         if character.isalnum()

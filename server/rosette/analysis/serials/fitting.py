@@ -4,7 +4,7 @@ import re
 import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 
 from rosette.analysis.reading.lines import Line, Reading
 from rosette.catalog.masks import SerialMask
@@ -43,12 +43,15 @@ def count_longest_digit_run(reading: Reading) -> int:
 
 
 def may_be_serial(line: Line) -> bool:
-    """True for a short line that is mostly digits, other than a round number."""
+    """True for a short line that is mostly digits, other than a round or a repeated number."""
     for reading in line.readings:
         digits = [unicodedata.decimal(c) for c in reading.text if c.isdecimal()]
         letter_count = sum(map(str.isalpha, reading.text))
         is_round = not any(digits[2:]) and any(digits[:2])
-        if MIN_DIGIT_COUNT < len(digits) > letter_count and not is_round:
+        is_microprint = (
+            len(digits) > 3 and " " in reading.text and len(set(reading.text.split())) == 1
+        )
+        if MIN_DIGIT_COUNT < len(digits) > letter_count and not is_round and not is_microprint:
             return True
     return False
 
@@ -93,6 +96,7 @@ def _weigh_head(reading: Reading, mask: SerialMask, allowed: str) -> float:
     return 0.45 if "".join(mask.positions).isascii() else 0.9
 
 
+@lru_cache(maxsize=256)
 def _list_characters(reading: Reading) -> list[_Character]:
     characters: list[_Character] = []
     starts_group = True

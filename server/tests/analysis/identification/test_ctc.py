@@ -23,4 +23,4 @@ def test_numeral_keeps_the_probability_of_a_digit_that_lost_to_a_letter():
 
 
 def test_digits_of_other_scripts_give_western_numerals():
-    assert NumeralDecoder(SYMBOLS).decode_numerals(create_frames({"๕": 1})) == {"5": 1}
+    assert NumeralDecoder(SYMBOLS, "THAI").decode_numerals(create_frames({"๕": 1})) == {"5": 1}

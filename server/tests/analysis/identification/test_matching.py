@@ -116,6 +116,6 @@ def test_value_outside_the_catalog_gives_a_partial_match():
 
 
 def test_color_agrees_more_with_its_own_name():
-    green, red = (measure_color_agreement(GREEN_SHARES, [color]) for color in ("green", "red"))
+    green, red = (measure_color_agreement(GREEN_SHARES, (color,)) for color in ("green", "red"))
 
     assert green > 0.8 > 0.2 > red
