@@ -18,6 +18,7 @@ series:
     years: [1982, 2018]
     calendar: gregorian
     tender: current
+    printer: uae-contractors
     material: cotton
     rarity: common
     front: {text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون], name_at: [top], numerals: [
@@ -128,6 +129,7 @@ series:
       - id: ae-polymer-50
         value: 50
         words: [Fifty Dirhams, خمسون درهماً]
+        size: [151, 66]
         estimates: {UNC: 20}
         front: {subject: Sheikh Zayed and the founding rulers, colors: [purple, blue]}
         back: {subject: 'Sheikh Zayed signing the union, and the Etihad Museum'}

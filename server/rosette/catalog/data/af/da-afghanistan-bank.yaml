@@ -18,6 +18,7 @@ series:
     years: [2002, null]
     calendar: solar_hijri
     tender: current
+    printer: afghanistan-contractors
     material: cotton
     rarity: common
     front: {text: [د افغانستان بانک], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
@@ -140,6 +141,7 @@ series:
     years: [1979, 1993]
     calendar: solar_hijri
     tender: withdrawn
+    printer: goznak
     material: paper
     rarity: common
     front: {text: [د افغانستان بانک], numerals: [top-left, top-right, bottom-right]}

@@ -239,6 +239,7 @@ series:
         years: [2001, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
+        size: [140, 62]
         estimates: {VF: 1.5, UNC: 4}
         front: {subject: The National Martyrs' Memorial, colors: [blue], numerals: [top-left, bottom-left]}
         back: {subject: The Jamuna Bridge, numerals: [top-left, bottom-right], name_at: [top-right], words_at: [bottom]}
@@ -253,6 +254,7 @@ series:
         years: [2000, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
+        size: [152, 65]
         estimates: {VF: 5, UNC: 12}
         front: {subject: The National Martyrs' Memorial and the Sat Gambuj Mosque, colors: [purple, pink, orange], numerals: [
                 top-left, bottom-left, bottom-right]}
@@ -267,6 +269,7 @@ series:
         years: [2008, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
+        size: [160, 72]
         estimates: {VF: 10, UNC: 20}
         front: {subject: The Shaheed Minar, colors: [pink, red]}
         back: {subject: 'Curzon Hall, University of Dhaka'}

@@ -79,6 +79,7 @@ series:
         years: [2016, 2022]
         calendar: gregorian
         printer: security-printing-bangladesh
+        size: [117, 60]
         estimates: {UNC: 0.6}
         front: {subject: Sheikh Mujibur Rahman, colors: [gray, brown]}
         back: {subject: The Kusumba Mosque}

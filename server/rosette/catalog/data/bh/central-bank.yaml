@@ -17,6 +17,7 @@ series:
     years: [2006, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue-and-successors
     material: cotton
     size: [154, 74]
     rarity: common

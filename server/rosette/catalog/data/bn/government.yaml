@@ -17,6 +17,7 @@ series:
     years: [1996, null]
     calendar: gregorian
     tender: current
+    printer: note-printing-australia
     material: polymer
     rarity: common
     back: {text: [NEGARA BRUNEI DARUSSALAM]}
@@ -41,8 +42,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: Sultan Hassanal Bolkiah and a riverside simpur, colors: [blue]}
         back: {subject: A rainforest waterfall}
-        history: The yellow simpur is the national flower, and most of the country is still covered in forest. This early polymer note
-          is a standard item in collections of plastic money.
+        history: The yellow simpur is the national flower, and most of the country is still covered in forest. This early polymer
+          note is a standard item in collections of plastic money.
       - id: bn-polymer-1
         value: 1
         words: [SATU RINGGIT]
@@ -52,8 +53,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: Sultan Hassanal Bolkiah, colors: [blue]}
         back: {subject: The Omar Ali Saifuddien Mosque and a ceremonial barge}
-        history: The gold-domed mosque, named for the sultan's father, stands in a lagoon beside a replica of a royal barge. Raised
-          dots were added to this series for blind users.
+        history: The gold-domed mosque, named for the sultan's father, stands in a lagoon beside a replica of a royal barge.
+          Raised dots were added to this series for blind users.
       - id: bn-polymer-5
         value: 5
         words: [LIMA RINGGIT]
@@ -63,8 +64,8 @@ series:
         estimates: {UNC: 7}
         front: {subject: Sultan Hassanal Bolkiah, colors: [green, yellow]}
         back: {subject: The Lapau ceremonial hall}
-        history: The Lapau is the hall in which the sultan was crowned in 1968. The note is accepted at face value in Singapore, where
-          travelers sometimes receive it in change.
+        history: The Lapau is the hall in which the sultan was crowned in 1968. The note is accepted at face value in Singapore,
+          where travelers sometimes receive it in change.
       - id: bn-polymer-10
         value: 10
         words: [SEPULUH RINGGIT]

@@ -43,8 +43,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A dragon, text: [大日本帝國政府], colors: [brown, purple]}
         back: {subject: A notice in Chinese}
-        history: The dragon was chosen to look familiar to Chinese users. This smallest value has no serial number, only a block number,
-          and was widely kept as a souvenir.
+        history: The dragon was chosen to look familiar to Chinese users. This smallest value has no serial number, only a block
+          number, and was widely kept as a souvenir.
       - id: cn-military-yen-0.1
         value: 0.1
         numeral: '10'
@@ -55,8 +55,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A dragon, text: [大日本帝國政府], colors: [yellow, black]}
         back: {subject: A notice in Chinese}
-        history: The notice on the back claims that the note can be changed for Japanese money, and threatens forgers with heavy punishment.
-          Only the second statement was true.
+        history: The notice on the back claims that the note can be changed for Japanese money, and threatens forgers with heavy
+          punishment. Only the second statement was true.
       - id: cn-military-yen-0.5
         value: 0.5
         numeral: '50'
@@ -89,8 +89,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A dragon, text: [大日本帝國政府], colors: [blue, black]}
         back: {subject: A notice in Chinese}
-        history: In Hong Kong one military yen was first set at two dollars and then at four, a confiscation by exchange rate. This
-          dragon ten was the common large note there.
+        history: In Hong Kong one military yen was first set at two dollars and then at four, a confiscation by exchange rate.
+          This dragon ten was the common large note there.
       - id: cn-military-yen-10-overprint
         value: 10
         words: [拾圓]
@@ -99,15 +99,16 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: 'Wake no Kiyomaro, with a red overprint', text: [軍用手票], colors: [black, brown, red]}
         back: {subject: Goo Shrine and a notice in Chinese}
-        history: This is the home ten yen design, with four large red characters marking it as a military note. Owners often mistake
-          it for ordinary Japanese money.
+        history: This is the home ten yen design, with four large red characters marking it as a military note. Owners often
+          mistake it for ordinary Japanese money.
       - id: cn-military-yen-100
         value: 100
         words: [百圓]
         pick: M30
         years: [1945, 1945]
+        size: [162, 93]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: 'Prince Shotoku, with a red overprint', text: [軍用手票], colors: [black, green, red]}
         back: {subject: Horyu-ji temple and a notice in Chinese}
-        history: The hundred was printed in haste in the last year of the war, chiefly for Hong Kong, as prices ran away. Great numbers
-          were left in the hands of the public.
+        history: The hundred was printed in haste in the last year of the war, chiefly for Hong Kong, as prices ran away. Great
+          numbers were left in the hands of the public.

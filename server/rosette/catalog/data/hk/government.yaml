@@ -52,6 +52,7 @@ series:
         words: [TEN DOLLARS, 港幣拾圓]
         pick: '401'
         years: [2007, null]
+        printer: note-printing-australia
         material: polymer
         estimates: {UNC: 3}
         front: {subject: Geometric patterns and a clear window, colors: [purple, blue, pink]}

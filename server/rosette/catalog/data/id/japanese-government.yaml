@@ -39,71 +39,78 @@ series:
         label: 1 Cent
         words: [EEN CENT]
         pick: '119'
+        size: [95, 45]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornamental frame, colors: [green]}
         back: {subject: An ornamental pattern}
-        history: This slip of paper replaced a bronze coin with a hole in it. Collectors pursue the long series of block letters, a
-          few of which are scarce.
+        history: This slip of paper replaced a bronze coin with a hole in it. Collectors pursue the long series of block letters,
+          a few of which are scarce.
       - id: id-japanese-1942-0.05
         value: 0.05
         numeral: '5'
         label: 5 Cents
         words: [VIJF CENT]
         pick: '120'
+        size: [100, 48]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornamental frame, colors: [blue]}
         back: {subject: An ornamental pattern}
-        history: Five cents was a useful sum in a Javanese market in 1942. The Dutch wording remained even after the occupiers had banned
-          the language from schools and signs.
+        history: Five cents was a useful sum in a Javanese market in 1942. The Dutch wording remained even after the occupiers had
+          banned the language from schools and signs.
       - id: id-japanese-1942-0.1
         value: 0.1
         numeral: '10'
         label: 10 Cents
         words: [TIEN CENT]
         pick: '121'
+        size: [106, 51]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornamental frame, colors: [purple, yellow]}
         back: {subject: An ornamental pattern}
-        history: The note took the place of the tiny silver dubbeltje, which people hid away. Like the other small values, it is common
-          in new condition and cheap.
+        history: The note took the place of the tiny silver dubbeltje, which people hid away. Like the other small values, it is
+          common in new condition and cheap.
       - id: id-japanese-1942-0.5
         value: 0.5
         numeral: 1/2
         label: ½ Gulden
         words: [HALF GULDEN]
         pick: '122'
+        size: [120, 58]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: A fan palm, text: [BETAALT AAN TOONDER], colors: [blue, pink]}
+        front: {subject: A fan palm, text: [BETAALT AAN TOONDER, SM], colors: [blue, pink]}
         back: {subject: An ornamental pattern}
-        history: The fan palm also appears on the Malayan fifty cents. The promise to pay the bearer was empty, since nothing stood
-          behind the notes but the army.
+        history: The fan palm also appears on the Malayan fifty cents. The promise to pay the bearer was empty, since nothing
+          stood behind the notes but the army.
       - id: id-japanese-1942-1
         value: 1
         words: [EEN GULDEN]
         pick: '123'
+        size: [140, 67]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A breadfruit tree, text: [BETAALT AAN TOONDER], colors: [brown, green]}
         back: {subject: An ornamental pattern}
-        history: The occupation gulden was declared equal to that of the Javasche Bank, whose notes people hoarded instead. The earliest
-          printing carries a serial number and is scarce.
+        history: The occupation gulden was declared equal to that of the Javasche Bank, whose notes people hoarded instead. The
+          earliest printing carries a serial number and is scarce.
       - id: id-japanese-1942-5
         value: 5
         words: [VIJF GULDEN]
         pick: '124'
+        size: [150, 72]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Coconut and papaya trees, text: [BETAALT AAN TOONDER], colors: [green, yellow]}
+        front: {subject: Coconut and papaya trees, text: [BETAALT AAN TOONDER, SG], colors: [green, yellow]}
         back: {subject: An ornamental pattern}
-        history: After the surrender, both the returning Dutch and the new republic went on using these notes for want of others. Most
-          examples show the wear of those years.
+        history: After the surrender, both the returning Dutch and the new republic went on using these notes for want of others.
+          Most examples show the wear of those years.
       - id: id-japanese-1942-10
         value: 10
         words: [TIEN GULDEN]
         pick: '125'
+        size: [160, 77]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A banana tree and other fruit, text: [BETAALT AAN TOONDER], colors: [purple, yellow]}
         back: {subject: Palms by the sea}
-        history: This is the Dutch-language twin of Malaya's banana note, and was the highest value of the invasion issue. It is the
-          one most often found in Dutch attics.
+        history: This is the Dutch-language twin of Malaya's banana note, and was the highest value of the invasion issue. It is
+          the one most often found in Dutch attics.
   - id: id-japanese-1944
     name: Japanese occupation roepiah
     currency: roepiah
@@ -111,6 +118,7 @@ series:
     calendar: none
     tender: withdrawn
     military: true
+    printer: djakarta-insatsu-kojo
     material: paper
     rarity: common
     front: {text: [DAI NIPPON TEIKOKU SEIHU]}
@@ -129,8 +137,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Farmers planting rice, colors: [green]}
         back: {subject: A banyan tree}
-        history: Java's farmers were forced to deliver their rice to the army, and famine followed in 1944. The banyan later became
-          a symbol of unity in Indonesia's coat of arms.
+        history: Java's farmers were forced to deliver their rice to the army, and famine followed in 1944. The banyan later
+          became a symbol of unity in Indonesia's coat of arms.
       - id: id-japanese-1944-5
         value: 5
         words: [LIMA ROEPIAH]
@@ -138,8 +146,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A Sumatran house, colors: [olive, green]}
         back: {subject: A woman in Sumatran dress}
-        history: The house with its sweeping roof and the woman's headdress represent Sumatra, which was run by a separate Japanese
-          army. The note stayed in use into 1946.
+        history: The house with its sweeping roof and the woman's headdress represent Sumatra, which was run by a separate
+          Japanese army. The note stayed in use into 1946.
       - id: id-japanese-1944-10
         value: 10
         words: [SEPOELOEH ROEPIAH]
@@ -147,5 +155,5 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A Javanese dancer, colors: [brown]}
         back: {subject: Buddhas and a stupa at Borobudur}
-        history: The dancer plays Gatotkaca, the flying warrior of Javanese theater. With Borobudur on the back, this is the best-liked
-          design of the series, and still inexpensive.
+        history: The dancer plays Gatotkaca, the flying warrior of Javanese theater. With Borobudur on the back, this is the
+          best-liked design of the series, and still inexpensive.

@@ -19,6 +19,7 @@ series:
     years: [2014, null]
     calendar: gregorian
     tender: current
+    printer: orell-fussli
     material: cotton
     rarity: common
     front: {text: [בנק ישראל], numerals: [[0.08, 0.58, 0.34, 0.38], top-right], name_at: [[0.38, 0.58, 0.14, 0.38]]}
@@ -90,6 +91,7 @@ series:
     years: [1998, 2014]
     calendar: gregorian
     tender: current
+    printer: orell-fussli-and-contractors
     material: cotton
     size: [138, 71]
     rarity: common
@@ -175,8 +177,12 @@ series:
         years: [1978, 1978]
         size: [135, 76]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Moses Montefiore and his windmill, colors: [purple, pink]}
+        front: {subject: Moses Montefiore and his windmill, colors: [purple, pink], numerals: [top-left, top-right], name_at: [
+                bottom-left, bottom]}
         back: {subject: The Jaffa Gate}
+        features:
+          - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
+              in profile.}
         history: >-
           Montefiore, a London financier, paid for the first Jewish quarter outside Jerusalem's walls and for its windmill. The note
           was secretly printed two years before its release.
@@ -187,8 +193,11 @@ series:
         years: [1978, 1978]
         size: [141, 76]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Chaim Weizmann, colors: [green]}
+        front: {subject: Chaim Weizmann, colors: [green], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
         back: {subject: The Damascus Gate}
+        features:
+          - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
+              in profile.}
         history: >-
           Weizmann, a chemist, won the Balfour Declaration and became the first president. The library of his institute stands behind
           him. Collectors assemble the set of Jerusalem's gates.
@@ -199,8 +208,11 @@ series:
         years: [1978, 1978]
         size: [147, 76]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Theodor Herzl, colors: [blue]}
+        front: {subject: Theodor Herzl, colors: [blue], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
         back: {subject: The Zion Gate}
+        features:
+          - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
+              in profile.}
         history: Herzl, a Viennese journalist, founded political Zionism in 1897, and the entrance to his burial place is shown.
           The gate on the back still bears bullet scars from 1948.
       - id: il-old-shekel-50
@@ -210,8 +222,11 @@ series:
         years: [1978, 1978]
         size: [153, 76]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: David Ben-Gurion, colors: [brown, yellow]}
+        front: {subject: David Ben-Gurion, colors: [brown, yellow], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
         back: {subject: The Golden Gate}
+        features:
+          - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
+              in profile.}
         history: The first prime minister appears with the library at Sde Boker, his desert kibbutz. The note is common, but
           printings with small colored bars on the back are scarce.
       - id: il-old-shekel-100
@@ -221,8 +236,11 @@ series:
         years: [1979, 1979]
         size: [159, 76]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: Ze'ev Jabotinsky, colors: [orange, brown]}
+        front: {subject: Ze'ev Jabotinsky, colors: [orange, brown], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
         back: {subject: Herod's Gate}
+        features:
+          - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
+              in profile.}
         history: Jabotinsky founded the Revisionist movement, whose heirs came to power in 1977 and put him on the currency. His
           was the last of the notes showing Jerusalem's gates.
       - id: il-old-shekel-500
@@ -292,6 +310,7 @@ series:
         words: [חצי לירה ישראלית]
         pick: '29'
         years: [1958, 1958]
+        printer: de-la-rue
         size: [130, 72]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: A woman soldier with a basket of oranges, colors: [green]}
@@ -304,6 +323,7 @@ series:
         words: [לירה ישראלית אחת]
         pick: '30'
         years: [1958, 1958]
+        printer: de-la-rue
         size: [135, 75]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A fisherman with net and anchor, colors: [blue]}
@@ -315,6 +335,7 @@ series:
         words: [חמש לירות ישראליות]
         pick: '34'
         years: [1968, 1968]
+        printer: enschede
         size: [150, 75]
         estimates: {F: 2, XF: 5, UNC: 14}
         front: {subject: Albert Einstein, colors: [green, teal]}
@@ -326,6 +347,7 @@ series:
         words: [עשר לירות ישראליות]
         pick: '35'
         years: [1968, 1968]
+        printer: enschede
         size: [160, 82]
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: Chaim Nachman Bialik, colors: [purple, yellow]}
@@ -337,6 +359,7 @@ series:
         words: [חמש לירות ישראליות]
         pick: '38'
         years: [1973, 1973]
+        printer: enschede
         size: [128, 76]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Henrietta Szold, colors: [brown]}
@@ -348,6 +371,7 @@ series:
     years: [1985, 1995]
     calendar: gregorian
     tender: withdrawn
+    printer: enschede
     material: paper
     size: [138, 76]
     rarity: common

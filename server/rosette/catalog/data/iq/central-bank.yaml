@@ -20,7 +20,7 @@ series:
     printer: de-la-rue-and-successors
     material: cotton
     rarity: common
-    front: {text: [البنك المركزي العراقي]}
+    front: {text: [البنك المركزي العراقي], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -42,8 +42,8 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Grain silos at Basra, colors: [purple]}
         back: {subject: Date palms}
-        history: Iraq was once the world's leading exporter of dates. This lowest value was so little used that it was withdrawn in
-          2015, and it was never revised with Kurdish text.
+        history: Iraq was once the world's leading exporter of dates. This lowest value was so little used that it was withdrawn
+          in 2015, and it was never revised with Kurdish text.
       - id: iq-2003-250
         value: 250
         words: [Two Hundred and Fifty Dinars, مائتان وخمسون ديناراً]
@@ -51,8 +51,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: An astrolabe, colors: [blue]}
         back: {subject: The spiral minaret of Samarra}
-        history: The astrolabe recalls the astronomers of Abbasid Baghdad, and the minaret with its outside ramp dates from about 850.
-          In daily use this note is usually worn to rags.
+        history: The astrolabe recalls the astronomers of Abbasid Baghdad, and the minaret with its outside ramp dates from about
+          850. In daily use this note is usually worn to rags.
       - id: iq-2003-500
         value: 500
         words: [Five Hundred Dinars, خمسمائة دينار]
@@ -61,8 +61,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: The Dukan Dam, colors: [teal, green]}
         back: {subject: An Assyrian winged bull}
-        history: The dam is on the Little Zab in Kurdistan. Human-headed bulls guarded the palace gates of Assyrian kings. The value
-          was added a year after the rest.
+        history: The dam is on the Little Zab in Kurdistan. Human-headed bulls guarded the palace gates of Assyrian kings. The
+          value was added a year after the rest.
       - id: iq-2003-1000
         value: 1000
         words: [One Thousand Dinars, ألف دينار]
@@ -82,8 +82,8 @@ series:
         back: {subject: The fortress of Al-Ukhaidir}
         features:
           - {id: raised-print}
-        history: The waterfall is a summer resort in the Kurdish mountains, and the fortress an eighth-century palace in the desert
-          near Karbala. Both came from the old five dinar note.
+        history: The waterfall is a summer resort in the Kurdish mountains, and the fortress an eighth-century palace in the
+          desert near Karbala. Both came from the old five dinar note.
       - id: iq-2003-10000
         value: 10000
         words: [Ten Thousand Dinars, عشرة آلاف دينار]
@@ -94,8 +94,8 @@ series:
         features:
           - {id: raised-print}
           - {id: color-shift-ink}
-        history: Ibn al-Haytham of Basra founded the science of optics. The minaret, called the Hunchback, was blown up by Islamic State
-          in 2017 while still pictured on this note.
+        history: Ibn al-Haytham of Basra founded the science of optics. The minaret, called the Hunchback, was blown up by Islamic
+          State in 2017 while still pictured on this note.
       - id: iq-2003-25000
         value: 25000
         words: [Twenty Five Thousand Dinars, خمسة وعشرون ألف دينار]
@@ -106,21 +106,22 @@ series:
         features:
           - {id: raised-print}
           - {id: color-shift-ink}
-        history: The relief tops the Babylonian king's law code of about 1750 BC. This is the note most often sold to speculators, and
-          it is worth only its exchange rate.
+        history: The relief tops the Babylonian king's law code of about 1750 BC. This is the note most often sold to speculators,
+          and it is worth only its exchange rate.
       - id: iq-2003-50000
         value: 50000
         words: [Fifty Thousand Dinars, خمسون ألف دينار]
         pick: '103'
         years: [2015, null]
+        size: [156, 65]
         estimates: {UNC: 52}
         front: {subject: A waterwheel on the Euphrates, colors: [brown]}
         back: {subject: 'The marshes, a reed house and a map'}
         features:
           - {id: raised-print}
           - {id: rolling-ink}
-        history: The highest value shows the southern marshes, drained by Saddam to punish rebels and partly reflooded since. It was
-          the first wholly new design after 2003.
+        history: The highest value shows the southern marshes, drained by Saddam to punish rebels and partly reflooded since. It
+          was the first wholly new design after 2003.
   - id: iq-saddam
     name: Sanctions-era issues
     years: [1990, 2002]
@@ -129,7 +130,7 @@ series:
     printer: iraq-state-press
     material: plain-paper
     rarity: common
-    front: {text: [البنك المركزي العراقي]}
+    front: {text: [البنك المركزي العراقي], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -149,8 +150,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Three Arabian horses, colors: [green, gray]}
         back: {subject: The Abbasid Palace in Baghdad}
-        history: This emergency copy of the engraved horses note was rushed out around the Gulf War. It is flat to the touch and has
-          no true watermark, and shades vary widely.
+        history: This emergency copy of the engraved horses note was rushed out around the Gulf War. It is flat to the touch and
+          has no true watermark, and shades vary widely.
       - id: iq-saddam-50
         value: 50
         words: [Fifty Dinars, خمسون ديناراً]
@@ -159,8 +160,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein, colors: [pink, green]}
         back: {subject: The spiral minaret of Samarra}
-        history: Iraq's first fifty dinar note was printed in the year of defeat in Kuwait. The quality was so low that forgeries were
-          sometimes better made than the originals.
+        history: Iraq's first fifty dinar note was printed in the year of defeat in Kuwait. The quality was so low that forgeries
+          were sometimes better made than the originals.
       - id: iq-saddam-100
         value: 100
         words: [One Hundred Dinars, مائة دينار]
@@ -169,8 +170,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Saddam Hussein, colors: [green, purple]}
         back: {subject: The Victory Arch in Baghdad}
-        history: The crossed swords of the arch are held by fists modeled on Saddam's own, and celebrate the war with Iran. Before 1990
-          this sum would have been over 300 dollars.
+        history: The crossed swords of the arch are held by fists modeled on Saddam's own, and celebrate the war with Iran. Before
+          1990 this sum would have been over 300 dollars.
       - id: iq-saddam-5
         value: 5
         words: [Five Dinars, خمسة دنانير]
@@ -179,8 +180,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein, colors: [red, brown]}
         back: {subject: The Unknown Soldier monument and Hammurabi}
-        history: Saddam liked to be linked with the rulers of ancient Babylon, and Hammurabi duly appears on the back. Inflation made
-          the note useless almost as soon as it was issued.
+        history: Saddam liked to be linked with the rulers of ancient Babylon, and Hammurabi duly appears on the back. Inflation
+          made the note useless almost as soon as it was issued.
       - id: iq-saddam-10
         value: 10
         words: [Ten Dinars, عشرة دنانير]
@@ -189,8 +190,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein and the Ishtar Gate, colors: [purple, green]}
         back: {subject: An Assyrian winged bull}
-        history: The blue-tiled gate of Babylon was rebuilt in replica under Saddam, who had his name stamped into new bricks at the
-          site. Unused bundles of this note are common.
+        history: The blue-tiled gate of Babylon was rebuilt in replica under Saddam, who had his name stamped into new bricks at
+          the site. Unused bundles of this note are common.
       - id: iq-saddam-50-1994
         value: 50
         words: [Fifty Dinars, خمسون ديناراً]
@@ -200,8 +201,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein and an ancient chariot, colors: [brown, blue]}
         back: {subject: The Saddam Bridge in Baghdad}
-        history: The double-deck bridge over the Tigris was built after the bombing of 1991 and advertised as proof of recovery under
-          sanctions. The note bought very little by then.
+        history: The double-deck bridge over the Tigris was built after the bombing of 1991 and advertised as proof of recovery
+          under sanctions. The note bought very little by then.
       - id: iq-saddam-100-1994
         value: 100
         words: [One Hundred Dinars, مائة دينار]
@@ -210,8 +211,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein and Al-Ukhaidir fortress, colors: [blue]}
         back: {subject: The Baghdad Clock}
-        history: The clock tower was completed in 1994 above a museum of gifts to the president. Paper that does or does not glow under
-          ultraviolet light makes two varieties.
+        history: The clock tower was completed in 1994 above a museum of gifts to the president. Paper that does or does not glow
+          under ultraviolet light makes two varieties.
       - id: iq-saddam-250
         value: 250
         words: [Two Hundred and Fifty Dinars, مائتان وخمسون ديناراً]
@@ -220,8 +221,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein and a hydroelectric dam, colors: [purple, blue]}
         back: {subject: The frieze of the Freedom Monument}
-        history: For seven years this was the largest note, and shopkeepers weighed bundles instead of counting them. It is the Saddam
-          note that soldiers most often brought home.
+        history: For seven years this was the largest note, and shopkeepers weighed bundles instead of counting them. It is the
+          Saddam note that soldiers most often brought home.
       - id: iq-saddam-25-2001
         value: 25
         words: [Twenty Five Dinars, خمسة وعشرون ديناراً]
@@ -230,8 +231,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Saddam Hussein, colors: [green]}
         back: {subject: The Ishtar Gate and the Lion of Babylon}
-        history: Worth about one US cent when issued, this small note saw little use. The basalt lion standing over a fallen man is
-          one of Iraq's oldest national symbols.
+        history: Worth about one US cent when issued, this small note saw little use. The basalt lion standing over a fallen man
+          is one of Iraq's oldest national symbols.
       - id: iq-saddam-100-2002
         value: 100
         words: [One Hundred Dinars, مائة دينار]
@@ -240,13 +241,14 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Saddam Hussein, colors: [blue]}
         back: {subject: Old houses of Baghdad}
-        history: The houses have shanasheel, the projecting wooden balconies of the old city. Issued a year before the invasion, most
-          of the printing never left its wrappers.
+        history: The houses have shanasheel, the projecting wooden balconies of the old city. Issued a year before the invasion,
+          most of the printing never left its wrappers.
       - id: iq-saddam-250-2002
         value: 250
         words: [Two Hundred and Fifty Dinars, مائتان وخمسون ديناراً]
         pick: '88'
         years: [2002, 2002]
+        size: [158, 68]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Saddam Hussein, colors: [purple, pink]}
         back: {subject: The Dome of the Rock}
@@ -261,16 +263,17 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Saddam Hussein and the Unknown Soldier monument, colors: [purple, brown, pink]}
         back: {subject: The Mustansiriya school and an astrolabe}
-        history: The last and highest Saddam note was looted from banks in such numbers in 2003 that traders took it only at a discount.
-          It is the best made of the series.
+        history: The last and highest Saddam note was looted from banks in such numbers in 2003 that traders took it only at a
+          discount. It is the best made of the series.
   - id: iq-swiss
     name: Swiss dinar issues
     years: [1979, 1986]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [البنك المركزي العراقي]}
+    front: {text: [البنك المركزي العراقي], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -292,8 +295,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Date palms, colors: [green]}
         back: {subject: A gateway building}
-        history: Tens of millions of palms lined the Shatt al-Arab before the war with Iran destroyed most of them. A crude lithographed
-          version of this note followed in 1993.
+        history: Tens of millions of palms lined the Shatt al-Arab before the war with Iran destroyed most of them. A crude
+          lithographed version of this note followed in 1993.
       - id: iq-swiss-0.5
         value: 0.5
         numeral: 1/2
@@ -304,8 +307,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: An astrolabe, colors: [brown]}
         back: {subject: The spiral minaret of Samarra}
-        history: Samarra was the caliphs' capital in the ninth century, and its mosque the largest in the world. Both sides of this
-          design were reused for the 250 dinars of 2003.
+        history: Samarra was the caliphs' capital in the ninth century, and its mosque the largest in the world. Both sides of
+          this design were reused for the 250 dinars of 2003.
       - id: iq-swiss-1
         value: 1
         words: [One Dinar, دينار واحد]
@@ -314,8 +317,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A gold dinar coin, colors: [olive, green, blue]}
         back: {subject: The Mustansiriya school in Baghdad}
-        history: The coin is of the kind that gave the currency its name. When new, this note was worth over three US dollars; its design
-          returned on the 1,000 of 2003.
+        history: The coin is of the kind that gave the currency its name. When new, this note was worth over three US dollars; its
+          design returned on the 1,000 of 2003.
       - id: iq-swiss-5
         value: 5
         words: [Five Dinars, خمسة دنانير]
@@ -324,8 +327,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The Gali Ali Beg waterfall, colors: [brown, purple]}
         back: {subject: The fortress of Al-Ukhaidir}
-        history: The waterfall lies in a gorge in Kurdistan, where these notes stayed in use until they were patched with tape. Clean
-          ones come from stocks left in the south.
+        history: The waterfall lies in a gorge in Kurdistan, where these notes stayed in use until they were patched with tape.
+          Clean ones come from stocks left in the south.
       - id: iq-swiss-10
         value: 10
         words: [Ten Dinars, عشرة دنانير]
@@ -334,8 +337,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Ibn al-Haytham, colors: [blue, purple]}
         back: {subject: The leaning minaret of Mosul}
-        history: Ibn al-Haytham, known in Europe as Alhazen, showed around the year 1020 that we see by light entering the eye. Collectors
-          of scientists on notes seek this portrait.
+        history: Ibn al-Haytham, known in Europe as Alhazen, showed around the year 1020 that we see by light entering the eye.
+          Collectors of scientists on notes seek this portrait.
       - id: iq-swiss-25-horses
         value: 25
         words: [Twenty Five Dinars, خمسة وعشرون ديناراً]
@@ -345,8 +348,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Three Arabian horses, colors: [green, brown]}
         back: {subject: The Abbasid Palace in Baghdad}
-        history: The three galloping horses are among the most admired engravings on any Arab note. Raised ink and a watermark tell
-          this original from the flat copy made in 1990.
+        history: The three galloping horses are among the most admired engravings on any Arab note. Raised ink and a watermark
+          tell this original from the flat copy made in 1990.
       - id: iq-swiss-25
         value: 25
         words: [Twenty Five Dinars, خمسة وعشرون ديناراً]
@@ -358,5 +361,5 @@ series:
         back: {subject: The Martyr's Monument in Baghdad}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Saddam Hussein.}
-        history: Saddam's first appearance on a note sets him before the Arab horsemen who defeated Persia in 636, a pointed choice
-          during his own war with Iran.
+        history: Saddam's first appearance on a note sets him before the Arab horsemen who defeated Persia in 636, a pointed
+          choice during his own war with Iran.

@@ -138,6 +138,7 @@ series:
     years: [1982, 2005]
     calendar: none
     tender: current
+    printer: de-la-rue-and-takab
     material: paper
     rarity: common
     front: {text: [جمهوری اسلامی ایران]}
@@ -200,6 +201,7 @@ series:
     years: [1971, 1979]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [بانک مرکزی ایران]}

@@ -17,15 +17,16 @@ series:
     years: [2002, 2021]
     calendar: gregorian
     tender: current
+    printer: de-la-rue-and-successors
     material: cotton
     rarity: common
-    front: {text: [البنك المركزي الأردني, المملكة الأردنية الهاشمية]}
+    front: {text: [البنك المركزي الأردني, المملكة الأردنية الهاشمية], name_at: [top], numerals: [top-left, top-right]}
     back: {text: [CENTRAL BANK OF JORDAN, THE HASHEMITE KINGDOM OF JORDAN]}
     serial: {masks: ['######'], copies: 2}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the ruler in the portrait.}
+      - {id: watermark, side: front, at: [0.14, 0.45], check: Hold the note up to a light. The watermark repeats the portrait.}
       - {id: security-thread}
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.75, 0.5]}
       - {id: see-through-register}
     history: >-
       Three years after King Abdullah II succeeded his father, Jordan issued a series that serves as a family tree. The five values
@@ -92,10 +93,10 @@ series:
     front: {text: [البنك المركزي الأردني]}
     back: {text: [CENTRAL BANK OF JORDAN]}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the ruler in the portrait.}
-      - {id: security-thread}
+      - {id: watermark, check: 'Hold the note up to a light. The watermark repeats the portrait, with the value beside it.'}
+      - {id: security-thread, side: back}
       - {id: raised-print}
-      - {id: tactile-marks}
+      - {id: tactile-marks, side: front}
     history: >-
       Jordan's fifth issue began with the one dinar note in December 2022, shortly after the state's centenary. It keeps the five Hashemite
       rulers on the same values as before, but turns from palaces and battles to the landscapes and ancient sites that draw visitors.
@@ -104,6 +105,7 @@ series:
       - id: jo-fifth-1
         value: 1
         words: [ONE DINAR, دينار واحد]
+        size: [133, 74]
         estimates: {UNC: 3}
         front: {subject: Sharif Hussein bin Ali, colors: [green]}
         back: {subject: A Sinai rosefinch}
@@ -113,6 +115,7 @@ series:
       - id: jo-fifth-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
+        size: [137, 74]
         estimates: {UNC: 11}
         front: {subject: King Abdullah I, colors: [red, orange]}
         back: {subject: The rock-cut façades of Petra}

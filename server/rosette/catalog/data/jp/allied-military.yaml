@@ -20,6 +20,7 @@ series:
     calendar: none
     tender: withdrawn
     military: true
+    printer: stecher-traung
     material: paper
     rarity: common
     front: {text: [MILITARY CURRENCY, SERIES 100, 軍票]}
@@ -44,8 +45,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The value over a large letter B, colors: [black, blue]}
         back: {subject: An ornamental frame, colors: [brown]}
-        history: At fifteen yen to the dollar, this nearly square note was worth less than a cent. It was of so little use that many
-          came home in new condition.
+        history: At fifteen yen to the dollar, this nearly square note was worth less than a cent. It was of so little use that
+          many came home in new condition.
       - id: jp-allied-0.5
         value: 0.5
         numeral: '50'
@@ -56,8 +57,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The value over a large letter B, colors: [black, blue]}
         back: {subject: An ornamental frame, colors: [brown]}
-        history: The format copies the Allied lire, francs and marks used in Europe. A serial beginning with H marks a replacement note,
-          which is worth many times more.
+        history: The format copies the Allied lire, francs and marks used in Europe. A serial beginning with H marks a replacement
+          note, which is worth many times more.
       - id: jp-allied-1
         value: 1
         words: [ONE YEN, 壹圓]
@@ -66,8 +67,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: The value over a large letter B, colors: [black, blue]}
         back: {subject: An ornamental frame, colors: [brown]}
-        history: The one yen was reprinted for Okinawa in the 1950s, and the letters around the serial identify each printing. It is
-          the value most often found in veterans' albums.
+        history: The one yen was reprinted for Okinawa in the 1950s, and the letters around the serial identify each printing. It
+          is the value most often found in veterans' albums.
       - id: jp-allied-5
         value: 5
         words: [FIVE YEN, 五圓]
@@ -76,8 +77,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 14}
         front: {subject: The value over a large letter B, colors: [black, blue]}
         back: {subject: An ornamental frame, colors: [brown]}
-        history: The middle values are wider than the small change but just as plain. Japan's government pressed the occupiers to stop
-          using them, fearing that they would feed inflation.
+        history: The middle values are wider than the small change but just as plain. Japan's government pressed the occupiers to
+          stop using them, fearing that they would feed inflation.
       - id: jp-allied-10
         value: 10
         words: [TEN YEN, 拾圓]
@@ -86,8 +87,8 @@ series:
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: The value over a large letter B, colors: [black, blue]}
         back: {subject: An ornamental frame, colors: [brown]}
-        history: Soldiers drew their pay in these notes until Military Payment Certificates arrived in 1946. Examples taped into strips
-          and signed by comrades are known as short snorters.
+        history: Soldiers drew their pay in these notes until Military Payment Certificates arrived in 1946. Examples taped into
+          strips and signed by comrades are known as short snorters.
       - id: jp-allied-20
         value: 20
         words: [TWENTY YEN, 貳拾圓]
@@ -96,8 +97,8 @@ series:
         estimates: {F: 3, XF: 10, UNC: 28}
         front: {subject: The value over a large letter B, colors: [black, blue]}
         back: {subject: An ornamental frame, colors: [brown]}
-        history: The twenty is the size of a US dollar bill, and was worth a little more than one at first. Fewer were kept as souvenirs
-          than of the low values.
+        history: The twenty is the size of a US dollar bill, and was worth a little more than one at first. Fewer were kept as
+          souvenirs than of the low values.
       - id: jp-allied-100
         value: 100
         words: [ONE HUNDRED YEN, 百圓]
@@ -106,5 +107,5 @@ series:
         estimates: {F: 6, XF: 20, UNC: 55}
         front: {subject: The value over a large letter B, colors: [black, blue]}
         back: {subject: An ornamental frame, colors: [brown]}
-        history: On Okinawa, where the B yen was fixed at 120 to the dollar, this was the main note of daily life. Nearly all were exchanged
-          in 1958.
+        history: On Okinawa, where the B yen was fixed at 120 to the dollar, this was the main note of daily life. Nearly all were
+          exchanged in 1958.

@@ -295,6 +295,7 @@ series:
         pick: '83'
         years: [1948, 1953]
         tender: withdrawn
+        printer: japan-printing-bureau-and-contractors
         size: [94, 48]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Plum blossom, colors: [gray, yellow]}
@@ -309,6 +310,7 @@ series:
         pick: '84'
         years: [1947, 1953]
         tender: withdrawn
+        printer: japan-printing-bureau-and-contractors
         size: [100, 52]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Doves, colors: [gray, blue]}
@@ -320,6 +322,7 @@ series:
         words: [壹圓, 1 YEN]
         pick: '85'
         years: [1946, 1958]
+        printer: japan-printing-bureau-and-contractors
         size: [124, 68]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Ninomiya Sontoku and a cockerel, colors: [brown, black]}
@@ -331,6 +334,7 @@ series:
         words: [五圓]
         pick: '86'
         years: [1946, 1955]
+        printer: japan-printing-bureau-and-contractors
         size: [132, 68]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A guilloché pattern, colors: [green, brown]}
@@ -342,6 +346,7 @@ series:
         words: [拾圓]
         pick: '87'
         years: [1946, 1955]
+        printer: japan-printing-bureau-and-contractors
         size: [140, 76]
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: The Diet Building, colors: [gray, black]}
@@ -353,6 +358,7 @@ series:
         words: [百圓]
         pick: '89'
         years: [1946, 1956]
+        printer: japan-printing-bureau-and-contractors
         size: [162, 93]
         estimates: {F: 2, XF: 5, UNC: 15}
         front: {subject: Prince Shotoku and the Hall of Dreams, colors: [black, purple, brown]}
@@ -368,9 +374,10 @@ series:
         material: mitsumata
         size: [148, 76]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Itagaki Taisuke, text: [板垣退助, 大蔵省印刷局製造], colors: [brown, purple]}
+        front: {subject: Itagaki Taisuke, text: [板垣退助, 大蔵省印刷局製造], colors: [brown, purple], numerals: [top-left, top-right,
+                bottom-left, bottom-right, left], name_at: [top], words_at: [center]}
         back: {subject: The Diet Building, text: [NIPPON GINKO]}
-        serial: {masks: ['@######@', '@@######@']}
+        serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [top-left, bottom-right]}
         history: >-
           The long-bearded Itagaki led the movement for popular rights and founded an early political party. Country districts preferred
           his note to coins, and whole bundles survive unused.

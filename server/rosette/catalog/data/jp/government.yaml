@@ -39,8 +39,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: 'Mount Fuji, the sun and cherry blossom', text: [大日本帝國政府紙幣], colors: [green, yellow, black]}
         back: {subject: An ornamental pattern}
-        history: Fuji, the rising sun and cherry blossom gather three national symbols on one small note. It is dated both by the emperor's
-          reign and as year 2598 of the mythical empire.
+        history: Fuji, the rising sun and cherry blossom gather three national symbols on one small note. It is dated both by the
+          emperor's reign and as year 2598 of the mythical empire.
       - id: jp-government-yasukuni
         value: 0.5
         numeral: '50'
@@ -48,6 +48,7 @@ series:
         words: [五拾錢]
         pick: '59'
         years: [1942, 1945]
+        printer: japan-printing-bureau-and-contractors
         size: [105, 65]
         estimates: {F: 0.5, XF: 1, UNC: 4}
         front: {subject: The gate of Yasukuni Shrine, text: [大日本帝國政府紙幣], colors: [green, brown, black]}
@@ -62,6 +63,7 @@ series:
         words: [五拾銭]
         pick: '61'
         years: [1948, 1948]
+        printer: japan-printing-bureau-and-contractors
         size: [108, 60]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Itagaki Taisuke, text: [日本政府紙幣], colors: [black, brown]}

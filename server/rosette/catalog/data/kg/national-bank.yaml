@@ -17,6 +17,7 @@ series:
     years: [1993, 1993]
     calendar: none
     tender: current
+    printer: de-la-rue
     material: paper
     size: [90, 70]
     rarity: common
@@ -39,8 +40,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: An eagle, colors: [brown, pink, red]}
         back: {subject: A national ornament}
-        history: The word tyiyn once meant a squirrel skin, used as small change in the fur trade. At a hundredth of a som, this is
-          among the least valuable notes ever issued.
+        history: The word tyiyn once meant a squirrel skin, used as small change in the fur trade. At a hundredth of a som, this
+          is among the least valuable notes ever issued.
       - id: kg-1993-0.1
         value: 0.1
         numeral: '10'
@@ -50,8 +51,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: An eagle, colors: [green]}
         back: {subject: A national ornament}
-        history: Kyrgyz hunters still train golden eagles to take foxes in the mountains. The green ten differs from its two companions
-          only in color and value.
+        history: Kyrgyz hunters still train golden eagles to take foxes in the mountains. The green ten differs from its two
+          companions only in color and value.
       - id: kg-1993-0.5
         value: 0.5
         numeral: '50'
@@ -61,8 +62,8 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: An eagle, colors: [blue, gray]}
         back: {subject: A national ornament}
-        history: The fifty was the only tyiyn note to see much real use, on buses and in bread shops. It completes a set that is nearly
-          always sold together.
+        history: The fifty was the only tyiyn note to see much real use, on buses and in bread shops. It completes a set that is
+          nearly always sold together.
   - id: kg-portraits
     name: Portrait issues
     years: [1994, null]
@@ -85,6 +86,7 @@ series:
         words: [БИР СОМ]
         pick: '15'
         years: [1994, 1999]
+        size: [120, 60]
         estimates: {UNC: 0.6}
         front: {subject: Abdylas Maldybaev, colors: [brown, yellow]}
         back: {subject: 'A komuz, a fiddle and the Philharmonic hall'}
@@ -96,6 +98,7 @@ series:
         words: [БЕШ СОМ]
         pick: '13'
         years: [1994, 1997]
+        size: [135, 65]
         estimates: {UNC: 0.8}
         front: {subject: Bubusara Beishenalieva, colors: [blue]}
         back: {subject: The opera house in Bishkek}
@@ -107,44 +110,48 @@ series:
         words: [ОН СОМ]
         pick: '14'
         years: [1994, 1997]
+        size: [135, 65]
         estimates: {UNC: 1}
         front: {subject: Kasym Tynystanov, colors: [green]}
         back: {subject: The Jeti-Ögüz rocks}
-        history: Tynystanov devised a Latin alphabet for Kyrgyz and was shot in Stalin's purges in 1938. The red cliffs near Lake Issyk-Kul
-          are called the Seven Bulls.
+        history: Tynystanov devised a Latin alphabet for Kyrgyz and was shot in Stalin's purges in 1938. The red cliffs near Lake
+          Issyk-Kul are called the Seven Bulls.
       - id: kg-portraits-20
         value: 20
         words: [ЖЫЙЫРМА СОМ]
         pick: '24'
         years: [2009, null]
         calendar: gregorian
+        printer: de-la-rue-and-successors
         size: [120, 58]
         estimates: {UNC: 1}
         front: {subject: Togolok Moldo, colors: [red]}
         back: {subject: The Tash Rabat caravanserai}
-        history: Togolok Moldo was a poet who wrote down parts of the Manas epic. The stone inn stands over three thousand meters up,
-          on the old road to Kashgar.
+        history: Togolok Moldo was a poet who wrote down parts of the Manas epic. The stone inn stands over three thousand meters
+          up, on the old road to Kashgar.
       - id: kg-portraits-50
         value: 50
         words: [ЭЛҮҮ СОМ]
         pick: '25'
         years: [2009, null]
         calendar: gregorian
+        printer: de-la-rue-and-successors
         size: [126, 61]
         estimates: {UNC: 1.5}
         front: {subject: Kurmanjan Datka, colors: [orange]}
         back: {subject: The minaret and mausoleums of Uzgen}
-        history: Kurmanjan ruled the Kyrgyz of the Alai in her own right and made peace with the advancing Russians in 1876. The brick
-          monuments at Uzgen are some nine centuries old.
+        history: Kurmanjan ruled the Kyrgyz of the Alai in her own right and made peace with the advancing Russians in 1876. The
+          brick monuments at Uzgen are some nine centuries old.
       - id: kg-portraits-100
         value: 100
         words: [ЖҮЗ СОМ]
         pick: '26'
         years: [2009, null]
         calendar: gregorian
+        printer: de-la-rue-and-successors
         size: [132, 63]
         estimates: {UNC: 3}
         front: {subject: Toktogul Satylganov, colors: [blue]}
         back: {subject: The Toktogul dam}
-        history: Toktogul, an improvising singer, was exiled to Siberia under the tsar and made his way home. The dam named for him
-          supplies much of the country's electricity.
+        history: Toktogul, an improvising singer, was exiled to Siberia under the tsar and made his way home. The dam named for
+          him supplies much of the country's electricity.

@@ -33,6 +33,7 @@ series:
         value: 50
         pick: '52'
         years: [2002, 2002]
+        printer: de-la-rue
         size: [130, 60]
         estimates: {UNC: 0.5}
         front: {subject: Banteay Srei temple, colors: [brown, orange]}
@@ -43,6 +44,7 @@ series:
         value: 100
         pick: '53'
         years: [2001, 2001]
+        printer: de-la-rue
         size: [130, 60]
         estimates: {UNC: 0.5}
         front: {subject: The Independence Monument, colors: [purple, brown, green]}
@@ -107,9 +109,12 @@ series:
         value: 2000
         pick: '59'
         years: [2007, 2015]
+        size: [146, 68]
         estimates: {UNC: 1.5}
         front: {subject: Preah Vihear temple, colors: [green]}
         back: {subject: Angkor Wat and a rice harvest, text: [NATIONAL BANK OF CAMBODIA]}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows a stone face of the Bayon.}
         history: Preah Vihear stands on a cliff at the Thai border and was awarded to Cambodia by the World Court. Fighting broke
           out there in 2008, as this note entered use.
       - id: kh-kingdom-5000
@@ -126,6 +131,7 @@ series:
         value: 10000
         pick: '69'
         years: [2015, 2015]
+        size: [155, 72]
         estimates: {UNC: 5}
         front: {subject: King Norodom Sihamoni, colors: [blue]}
         back: {subject: The Neak Pean temple, text: [NATIONAL BANK OF CAMBODIA]}
@@ -153,6 +159,7 @@ series:
         value: 1
         words: [UN RIEL]
         pick: '4'
+        printer: bradbury-wilkinson
         size: [128, 64]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Ships in the port of Phnom Penh, colors: [green]}
@@ -164,6 +171,7 @@ series:
         words: [CINQ RIELS]
         pick: '10'
         years: [1962, 1975]
+        printer: bradbury-wilkinson
         size: [134, 67]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A face tower of the Bayon, colors: [red]}
@@ -175,6 +183,7 @@ series:
         words: [CENT RIELS]
         pick: '15'
         years: [1973, 1975]
+        printer: de-la-rue
         size: [172, 77]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A woman weaving a carpet, colors: [purple]}
@@ -187,6 +196,7 @@ series:
         words: [CINQ CENTS RIELS]
         pick: '16'
         years: [1973, 1975]
+        printer: de-la-rue
         size: [183, 86]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A girl with a water jar on her head, colors: [green]}

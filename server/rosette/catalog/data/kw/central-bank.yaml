@@ -22,8 +22,9 @@ series:
     rarity: common
     front: {text: [بنك الكويت المركزي]}
     back: {text: [Central Bank of Kuwait]}
+    serial: {masks: ['######'], copies: 2}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows a falcon's head.}
+      - {id: watermark, check: 'Hold the note up to a light. The watermark shows a falcon, with the value brighter beside it.'}
       - {id: rolling-ink}
       - {id: color-shift-thread}
       - {id: tactile-marks}
@@ -56,8 +57,8 @@ series:
         estimates: {UNC: 3.5}
         front: {subject: The Kuwait Towers and a dhow, colors: [green]}
         back: {subject: A hawksbill turtle and a silver pomfret}
-        history: The spheres of the Kuwait Towers hold water and a restaurant, and have been the national symbol since 1979. The pomfret,
-          called zubaidi, is the favorite local fish.
+        history: The spheres of the Kuwait Towers hold water and a restaurant, and have been the national symbol since 1979. The
+          pomfret, called zubaidi, is the favorite local fish.
       - id: kw-sixth-1
         value: 1
         words: [One Dinar, دينار واحد]
@@ -77,8 +78,8 @@ series:
         estimates: {UNC: 23}
         front: {subject: The central bank's tower, colors: [purple]}
         back: {subject: An oil refinery and a tanker}
-        history: The bank's new headquarters, a sliced pyramid of stone and glass, was still being finished when it appeared here. Oil
-          provides about nine tenths of the state's income.
+        history: The bank's new headquarters, a sliced pyramid of stone and glass, was still being finished when it appeared here.
+          Oil provides about nine tenths of the state's income.
       - id: kw-sixth-10
         value: 10
         words: [Ten Dinars, عشرة دنانير]
@@ -87,8 +88,8 @@ series:
         estimates: {UNC: 43}
         front: {subject: The National Assembly, colors: [pink, red]}
         back: {subject: A falcon and a saddled camel}
-        history: The parliament, with a roof like a billowing tent, is by Jørn Utzon, architect of the Sydney Opera House. Falcon and
-          camel recall the Bedouin side of Kuwait's past.
+        history: The parliament, with a roof like a billowing tent, is by Jørn Utzon, architect of the Sydney Opera House. Falcon
+          and camel recall the Bedouin side of Kuwait's past.
       - id: kw-sixth-20
         value: 20
         words: [Twenty Dinars, عشرون ديناراً]
@@ -97,17 +98,19 @@ series:
         estimates: {UNC: 82}
         front: {subject: Seif Palace, colors: [blue]}
         back: {subject: A pearl diver and a dhow}
-        history: The emir's palace is known for its gilded clock tower. Before oil, hundreds of Kuwaiti boats sailed each summer to
-          the pearl banks. This is the country's highest value.
+        history: The emir's palace is known for its gilded clock tower. Before oil, hundreds of Kuwaiti boats sailed each summer
+          to the pearl banks. This is the country's highest value.
   - id: kw-third
     name: Third issue
     years: [1980, 1991]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [بنك الكويت المركزي]}
     back: {text: [Central Bank of Kuwait]}
+    serial: {masks: ['######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a dhow.}
       - {id: security-thread}
@@ -136,8 +139,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: The state emblem and a telecommunications center, colors: [red, purple]}
         back: {subject: The Red Fort at Jahra}
-        history: At the Red Fort in 1920 Kuwaitis held off a Wahhabi army, a founding episode for the nation. Most examples on the market
-          come from the looted stock.
+        history: At the Red Fort in 1920 Kuwaitis held off a Wahhabi army, a founding episode for the nation. Most examples on the
+          market come from the looted stock.
       - id: kw-third-10
         value: 10
         words: [Ten Dinars, عشرة دنانير]
@@ -153,10 +156,12 @@ series:
     years: [1994, 2014]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [بنك الكويت المركزي]}
     back: {text: [Central Bank of Kuwait]}
+    serial: {masks: ['######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a falcon's head.}
       - {id: security-thread}
@@ -173,26 +178,29 @@ series:
         label: ¼ Dinar
         words: [Quarter Dinar, ربع دينار]
         pick: '23'
+        size: [110, 68]
         estimates: {VF: 1, UNC: 3}
         front: {subject: 'The state emblem, a dhow and a chest', colors: [brown, orange]}
         back: {subject: Girls playing a traditional game}
-        history: The brass-studded chest is of the kind in which a bride kept her dowry. American troops passing through Kuwait to Iraq
-          after 2003 took many of these notes home.
+        history: The brass-studded chest is of the kind in which a bride kept her dowry. American troops passing through Kuwait to
+          Iraq after 2003 took many of these notes home.
       - id: kw-fifth-0.5
         value: 0.5
         numeral: 1/2
         label: ½ Dinar
         words: [Half Dinar, نصف دينار]
         pick: '24'
+        size: [120, 68]
         estimates: {VF: 1.5, UNC: 5}
         front: {subject: 'The state emblem, a coffee pot and money changers'' stalls', colors: [green]}
         back: {subject: Boys playing marbles}
-        history: The long-spouted coffee pot is the emblem of hospitality throughout the Gulf. The note is undated, and collectors sort
-          it by the signatures of ministers and governors.
+        history: The long-spouted coffee pot is the emblem of hospitality throughout the Gulf. The note is undated, and collectors
+          sort it by the signatures of ministers and governors.
       - id: kw-fifth-1
         value: 1
         words: [One Dinar, دينار واحد]
         pick: '25'
+        size: [130, 68]
         estimates: {VF: 3, UNC: 8}
         front: {subject: The state emblem and the Kuwait Towers, colors: [blue, purple, gray]}
         back: {subject: The port of Shuwaikh}

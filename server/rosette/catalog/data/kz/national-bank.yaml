@@ -203,7 +203,8 @@ series:
         value: 2000
         words: [ЕКІ МЫҢ ТЕҢГЕ]
         pick: '41'
-        years: [2012, null]
+        years: [2012, 2024]
+        tender: exchangeable
         size: [139, 73]
         estimates: {UNC: 8}
         front: {subject: The Kazakh Eli monument and the Khan Shatyr, colors: [green]}
@@ -214,6 +215,8 @@ series:
         value: 5000
         words: [БЕС МЫҢ ТЕҢГЕ]
         pick: '38'
+        years: [2011, 2023]
+        tender: exchangeable
         size: [144, 76]
         estimates: {UNC: 17}
         front: {subject: The Kazakh Eli monument, colors: [red, orange]}

@@ -35,8 +35,9 @@ series:
         pick: '25'
         years: [1979, 1979]
         estimates: {UNC: 0.4}
-        front: {subject: A militia unit on the march, colors: [olive, green]}
+        front: {subject: A militia unit on the march, colors: [gray, green], numerals: [top-left, top-right]}
         back: {subject: A classroom}
+        serial: {masks: ['@@#######'], copies: 1, regions: [bottom-right]}
         history: Village militia and a literacy class show the two duties of the new citizen. This is among the least valuable
           notes in the world at face, and very common.
       - id: la-1979-5
@@ -126,6 +127,7 @@ series:
         value: 1000
         words: [ຫນຶ່ງພັນກີບ]
         pick: '39'
+        size: [144, 66]
         estimates: {UNC: 0.6}
         front: {subject: Three women and That Luang, colors: [green, blue]}
         back: {subject: Cattle grazing}
@@ -160,6 +162,7 @@ series:
         words: [ສິບພັນກີບ]
         pick: '35'
         years: [2002, null]
+        size: [152, 68]
         estimates: {UNC: 1.5}
         front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, green]}
         back: {subject: The bridge over the Mekong at Pakse}
@@ -170,6 +173,7 @@ series:
         words: [ຊາວພັນກີບ]
         pick: '36'
         years: [2002, null]
+        size: [152, 68]
         estimates: {UNC: 2.5}
         front: {subject: Kaysone Phomvihane and Haw Phra Kaew, colors: [red, orange, pink]}
         back: {subject: The Theun-Hinboun power plant}
@@ -180,6 +184,7 @@ series:
         words: [ຫ້າສິບພັນກີບ]
         pick: '38'
         years: [2004, null]
+        size: [152, 68]
         estimates: {UNC: 5}
         front: {subject: Kaysone Phomvihane and That Luang, colors: [orange, red, brown]}
         back: {subject: The Presidential Palace}

@@ -127,10 +127,12 @@ series:
     years: [2004, null]
     calendar: gregorian
     tender: current
+    printer: lebanon-contractors
     material: cotton
     rarity: common
-    front: {text: [مصرف لبنان]}
+    front: {text: [مصرف لبنان], name_at: [top]}
     back: {text: [BANQUE DU LIBAN]}
+    serial: {masks: ['#######'], side: back, copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a cedar.}
       - {id: security-thread}
@@ -170,6 +172,7 @@ series:
         value: 10000
         words: [DIX MILLE LIVRES, عشرة آلاف ليرة]
         pick: '92'
+        size: [127, 66]
         estimates: {UNC: 1.5}
         front: {subject: Geometric patterns, colors: [yellow, orange]}
         back: {subject: The Martyrs' Monument in Beirut}
@@ -179,6 +182,7 @@ series:
         value: 20000
         words: [VINGT MILLE LIVRES, عشرون ألف ليرة]
         pick: '93'
+        size: [130, 72]
         estimates: {UNC: 2}
         front: {subject: Geometric patterns, colors: [red, orange]}
         back: {subject: Geometric patterns and a cedar}

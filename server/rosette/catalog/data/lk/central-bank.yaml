@@ -20,11 +20,11 @@ series:
     printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [CENTRAL BANK OF SRI LANKA]}
+    front: {text: [CENTRAL BANK OF SRI LANKA], numerals: [top-left, bottom-right], name_at: [top], words_at: [bottom]}
     back: {is_vertical: true}
     serial: {masks: ['@/### ######', '@/## ######', '@/# ######'], copies: 2, replacement: ['Z/## ######', 'Z/# ######']}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the bird on the note and the value.}
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the bird that is printed on the front.}
       - {id: security-thread}
       - {id: see-through-register}
       - {id: tactile-marks}
@@ -42,8 +42,8 @@ series:
         estimates: {UNC: 0.7}
         front: {subject: The port of Colombo and a Serendib scops owl, colors: [red, purple]}
         back: {subject: A Ves dancer and drummer}
-        history: The little owl was discovered only in 2001, the island's first new bird in over a century. The Ves dance of Kandy is
-          performed in a silver headdress.
+        history: The little owl was discovered only in 2001, the island's first new bird in over a century. The Ves dance of Kandy
+          is performed in a silver headdress.
       - id: lk-2010-50
         value: 50
         words: [FIFTY RUPEES]
@@ -52,8 +52,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: The Manampitiya bridges and a dull-blue flycatcher, colors: [blue]}
         back: {subject: A Vadiga Patuna dancer and drummer}
-        history: Old and new bridges cross the Mahaweli, the island's longest river. The dance comes from the low country of the south,
-          and portrays Brahmins arriving from India.
+        history: Old and new bridges cross the Mahaweli, the island's longest river. The dance comes from the low country of the
+          south, and portrays Brahmins arriving from India.
       - id: lk-2010-100
         value: 100
         words: [ONE HUNDRED RUPEES]
@@ -62,8 +62,8 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: The Norochcholai power station and an orange-billed babbler, colors: [orange]}
         back: {subject: A Bharatanatyam dancer and drummer}
-        history: The classical dance on the back represents the Tamil community, a gesture of inclusion after the war. The coal plant
-          was built with Chinese loans.
+        history: The classical dance on the back represents the Tamil community, a gesture of inclusion after the war. The coal
+          plant was built with Chinese loans.
       - id: lk-2010-500
         value: 500
         words: [FIVE HUNDRED RUPEES]
@@ -72,8 +72,8 @@ series:
         estimates: {UNC: 4}
         front: {subject: Colombo's World Trade Center and a Layard's parakeet, colors: [purple]}
         back: {subject: A Thelme dancer and drummer}
-        history: Colombo's twin towers are paired with the fourteenth-century Lankatilaka temple. A version of 2013 carries the emblem
-          of the Commonwealth summit held in the city.
+        history: Colombo's twin towers are paired with the fourteenth-century Lankatilaka temple. A version of 2013 carries the
+          emblem of the Commonwealth summit held in the city.
       - id: lk-2010-1000
         value: 1000
         words: [ONE THOUSAND RUPEES]
@@ -82,8 +82,8 @@ series:
         estimates: {UNC: 6}
         front: {subject: The Ramboda tunnel and a hanging parrot, colors: [green]}
         back: {subject: A Malpadaya dancer and drummer}
-        history: The road tunnel climbs toward the tea country of Nuwara Eliya. A commemorative of 2018 replaces it with a temple, a
-          mosque, a kovil and a church.
+        history: The road tunnel climbs toward the tea country of Nuwara Eliya. A commemorative of 2018 replaces it with a temple,
+          a mosque, a kovil and a church.
       - id: lk-2010-5000
         value: 5000
         words: [FIVE THOUSAND RUPEES]
@@ -92,8 +92,8 @@ series:
         estimates: {UNC: 24}
         front: {subject: The Weheragala dam and a yellow-eared bulbul, colors: [yellow, olive]}
         back: {subject: Nagaraksha and Guruluraksha mask dancers}
-        history: The dancers wear the carved masks of the cobra demon and the bird that hunts it. The country's highest note lost almost
-          half its value in the debt crisis of 2022.
+        history: The dancers wear the carved masks of the cobra demon and the bird that hunts it. The country's highest note lost
+          almost half its value in the debt crisis of 2022.
   - id: lk-heritage
     name: Heritage series
     years: [1991, 2006]
@@ -120,8 +120,8 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: A stone lion from Yapahuwa, colors: [green]}
         back: {subject: The Presidential Secretariat and a painted stork}
-        history: The lion guards the stairway of a thirteenth-century rock fortress. The colonnaded building was the island's first
-          parliament. This was the last ten rupee note.
+        history: The lion guards the stairway of a thirteenth-century rock fortress. The colonnaded building was the island's
+          first parliament. This was the last ten rupee note.
       - id: lk-heritage-20
         value: 20
         words: [Twenty Rupees]
@@ -129,8 +129,8 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: A bird demon mask, colors: [purple]}
         back: {subject: Stilt fishermen}
-        history: Fishermen on the south coast perch on poles driven into the reef, a sight that became an emblem of the island. The
-          mask is carved at Ambalangoda for ritual dances.
+        history: Fishermen on the south coast perch on poles driven into the reef, a sight that became an emblem of the island.
+          The mask is carved at Ambalangoda for ritual dances.
       - id: lk-heritage-50
         value: 50
         words: [Fifty Rupees]
@@ -138,8 +138,8 @@ series:
         estimates: {VF: 1, UNC: 3}
         front: {subject: A Kandyan dancer's headdress, colors: [blue, brown]}
         back: {subject: 'Butterflies, ruins and a ceremonial sword hilt'}
-        history: The silver headdress is given to a Kandyan dancer at a ceremony that ends years of training. The early dates of this
-          note are harder to find than those after 2000.
+        history: The silver headdress is given to a Kandyan dancer at a ceremony that ends years of training. The early dates of
+          this note are harder to find than those after 2000.
       - id: lk-heritage-100
         value: 100
         words: [One Hundred Rupees]
@@ -158,7 +158,9 @@ series:
     printer: bradbury-wilkinson
     material: paper
     rarity: common
+    front: {text: [CENTRAL BANK OF CEYLON, '1979-03-26']}
     back: {is_vertical: true}
+    serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [top-right, bottom-left]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lion.}
       - {id: security-thread}
@@ -175,17 +177,18 @@ series:
         estimates: {F: 2, XF: 5, UNC: 10}
         front: {subject: A black ruby barb, colors: [red, pink]}
         back: {subject: A skink and a butterfly}
-        history: The little fish lives in the forest streams of the island's wet zone and is known to aquarium keepers everywhere. This
-          was the last two rupee note.
+        history: The little fish lives in the forest streams of the island's wet zone and is known to aquarium keepers everywhere.
+          This was the last two rupee note.
       - id: lk-fauna-5
         value: 5
         words: [Five Rupees]
         pick: '84'
+        size: [117, 63]
         estimates: {F: 3, XF: 8, UNC: 18}
         front: {subject: A butterfly and a lizard, colors: [gray]}
         back: {subject: A flying squirrel and a bird}
-        history: The muted gray sets off some of the finest drawing in the series. Like its companions, the note is dated 26 March 1979
-          and no other day.
+        history: The muted gray sets off some of the finest drawing in the series. Like its companions, the note is dated 26 March
+          1979 and no other day.
       - id: lk-fauna-10
         value: 10
         words: [Ten Rupees]
@@ -193,14 +196,16 @@ series:
         estimates: {F: 4, XF: 10, UNC: 25}
         front: {subject: A Sri Lanka grey hornbill, colors: [green]}
         back: {subject: 'A tree frog, a bird and flowers'}
-        history: The grey hornbill seals its mate into a tree hollow while she nests. Bird collectors and collectors of Sri Lanka compete
-          for this note in top condition.
+        history: The grey hornbill seals its mate into a tree hollow while she nests. Bird collectors and collectors of Sri Lanka
+          compete for this note in top condition.
       - id: lk-fauna-20
         value: 20
         words: [Twenty Rupees]
         pick: '86'
+        size: [137, 70]
         estimates: {F: 6, XF: 18, UNC: 45}
-        front: {subject: A wood pigeon and a purple-faced langur, colors: [brown, green]}
+        front: {subject: A wood pigeon and a purple-faced langur, colors: [brown, green], numerals: [top-left, top-right,
+                bottom-left, bottom-right]}
         back: {subject: A bird and a lizard among plants}
-        history: The shaggy langur is now endangered by the loss of the island's forests. This was the country's first twenty rupee
-          note, and it is much scarcer than the lower values.
+        history: The shaggy langur is now endangered by the loss of the island's forests. This was the country's first twenty
+          rupee note, and it is much scarcer than the lower values.

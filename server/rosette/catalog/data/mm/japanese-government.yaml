@@ -36,11 +36,13 @@ series:
         value: 0.25
         numeral: 1/4
         label: ¼ Rupee
-        words: [QUARTER RUPEE]
+        words: [QUARTER RUPEE, '1/4 RUPEE']
         pick: '12'
         years: [1942, 1942]
+        size: [106, 51]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The value in an ornamental frame, colors: [brown]}
+        front: {subject: The value in an ornamental frame, colors: [blue, pink], numerals: [top-left, top-right, bottom-left,
+                bottom-right, center], name_at: [top]}
         back: {subject: An ornamental pattern}
         history: >-
           The quarter rupee matched the four anna coin that the Burmese were used to, unlike the cents issued with it. Its fractional
@@ -53,35 +55,40 @@ series:
         pick: '13'
         years: [1942, 1942]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The Ananda Temple at Bagan, colors: [olive, green]}
-        back: {subject: An ornamental pattern}
-        history: The temple, finished about 1105, is the most revered of the thousands on the plain of Bagan. Japan presented itself
-          to the Burmese as a fellow Buddhist nation.
+        front: {subject: The Ananda Temple at Bagan, colors: [olive, green], text: [BD], numerals: [top-left, top-right,
+                bottom-left, bottom-right]}
+        back: {subject: An ornamental pattern, numerals: [left, right], colors: [olive, brown]}
+        history: The temple, finished about 1105, is the most revered of the thousands on the plain of Bagan. Japan presented
+          itself to the Burmese as a fellow Buddhist nation.
       - id: mm-japanese-1
         value: 1
         words: [ONE RUPEE]
         pick: '14'
         years: [1942, 1942]
+        size: [140, 67]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The Ananda Temple at Bagan, colors: [green, pink]}
-        back: {subject: An ornamental pattern}
-        history: The occupation rupee was set equal to the Indian one that it displaced. British special forces had copies made in India
-          for use behind the lines.
+        front: {subject: The Ananda Temple at Bagan, colors: [green, pink], text: [BD], numerals: [left, bottom-left, bottom-right],
+          name_at: [top]}
+        back: {subject: An ornamental pattern, numerals: [left, center, right], colors: [green]}
+        history: The occupation rupee was set equal to the Indian one that it displaced. British special forces had copies made in
+          India for use behind the lines.
       - id: mm-japanese-5
         value: 5
         words: [FIVE RUPEES]
         pick: '15'
+        size: [150, 72]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: The Ananda Temple at Bagan, colors: [purple, yellow]}
+        front: {subject: The Ananda Temple at Bagan, colors: [purple, yellow], text: [BB]}
         back: {subject: An ornamental pattern}
-        history: Notes like this paid the laborers of the railway from Thailand, when they were paid at all. Almost every example has
-          the block letters BB, in narrow or wide spacing.
+        history: Notes like this paid the laborers of the railway from Thailand, when they were paid at all. Almost every example
+          has the block letters BB, in narrow or wide spacing.
       - id: mm-japanese-10
         value: 10
         words: [TEN RUPEES]
         pick: '16'
+        size: [160, 77]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: The Ananda Temple at Bagan, colors: [red, pink]}
+        front: {subject: The Ananda Temple at Bagan, colors: [red, pink], text: [BA]}
         back: {subject: An ornamental pattern}
         history: >-
           The ten was the largest value until 1944 and the commonest in soldiers' kit bags. Early printings are watermarked, while later
@@ -92,7 +99,7 @@ series:
         pick: '17'
         years: [1944, 1944]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The Ananda Temple at Bagan, colors: [green, gray, purple]}
+        front: {subject: The Ananda Temple at Bagan, colors: [green, gray, purple], text: [BA]}
         back: {subject: An ornamental pattern}
-        history: Inflation called for this value in 1944, the year of Japan's defeat at Imphal. Retreating troops left crates of it
-          behind in Rangoon, so it is common unused.
+        history: Inflation called for this value in 1944, the year of Japan's defeat at Imphal. Retreating troops left crates of
+          it behind in Rangoon, so it is common unused.

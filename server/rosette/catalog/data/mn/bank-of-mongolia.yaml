@@ -81,6 +81,7 @@ series:
       - id: mn-1993-5
         value: 5
         pick: '53'
+        printer: de-la-rue
         size: [120, 60]
         estimates: {UNC: 0.5}
         front: {subject: Damdin Sükhbaatar, colors: [orange, red], numerals: [top-left, top-right, bottom-left]}
@@ -155,10 +156,11 @@ series:
       - id: mn-1993-500
         value: 500
         pick: '66'
+        printer: giesecke-devrient
         size: [145, 70]
         estimates: {UNC: 1}
         front: {subject: Genghis Khan, colors: [green, yellow]}
-        back: {subject: Oxen pulling a great yurt on wheels}
+        back: {subject: Oxen pulling a great yurt on wheels, text: [МОНГОЛ УЛС]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
@@ -168,10 +170,11 @@ series:
       - id: mn-1993-1000
         value: 1000
         pick: '67'
+        printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 1.5}
         front: {subject: Genghis Khan, colors: [blue, gray]}
-        back: {subject: Oxen pulling a great yurt on wheels}
+        back: {subject: Oxen pulling a great yurt on wheels, text: [МОНГОЛ УЛС]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
@@ -182,10 +185,11 @@ series:
         value: 5000
         pick: '68'
         years: [1994, null]
+        printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 4}
         front: {subject: Genghis Khan, colors: [purple, pink]}
-        back: {subject: The Silver Tree fountain at Karakorum}
+        back: {subject: The Silver Tree fountain at Karakorum, text: [МОНГОЛ УЛС]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
@@ -196,10 +200,11 @@ series:
         value: 10000
         pick: '69'
         years: [1995, null]
+        printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 7}
         front: {subject: Genghis Khan, colors: [orange, green]}
-        back: {subject: The Silver Tree fountain at Karakorum}
+        back: {subject: The Silver Tree fountain at Karakorum, text: [МОНГОЛ УЛС]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}

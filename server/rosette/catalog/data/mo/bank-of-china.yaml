@@ -17,6 +17,7 @@ series:
     years: [2008, 2017]
     calendar: gregorian
     tender: current
+    printer: hong-kong-note-printing
     material: cotton
     rarity: common
     front: {text: [BANCO DA CHINA, 中國銀行, 澳門]}
@@ -39,8 +40,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: The A-Ma Temple, colors: [red, orange]}
         back: {subject: The Bank of China building}
-        history: The temple to the sea goddess was already standing when the Portuguese landed in the 1550s, and gave the place its
-          European name. This is the cheapest note of the set.
+        history: The temple to the sea goddess was already standing when the Portuguese landed in the 1550s, and gave the place
+          its European name. This is the cheapest note of the set.
       - id: mo-boc-2008-20
         value: 20
         words: [VINTE PATACAS, 貳拾圓]
@@ -49,8 +50,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: The ruins of Saint Paul's, colors: [purple]}
         back: {subject: The Bank of China building}
-        history: Only the carved façade of the Jesuit church survived a fire in 1835. It is the emblem of Macau, which makes this the
-          note that tourists most like to keep.
+        history: Only the carved façade of the Jesuit church survived a fire in 1835. It is the emblem of Macau, which makes this
+          the note that tourists most like to keep.
       - id: mo-boc-2008-100
         value: 100
         words: [CEM PATACAS, 壹佰圓]
@@ -59,5 +60,5 @@ series:
         estimates: {UNC: 19}
         front: {subject: The Guia lighthouse, colors: [blue]}
         back: {subject: The Bank of China building}
-        history: The lighthouse of 1865, inside a hilltop fort, was the first modern one on the China coast. Local campaigners have
-          fought to keep new towers from hiding it.
+        history: The lighthouse of 1865, inside a hilltop fort, was the first modern one on the China coast. Local campaigners
+          have fought to keep new towers from hiding it.

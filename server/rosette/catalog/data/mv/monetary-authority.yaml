@@ -40,10 +40,12 @@ series:
         pick: A26
         years: [2017, null]
         estimates: {UNC: 1.5}
-        front: {subject: Footballers, colors: [gray, red]}
+        front: {subject: Footballers, colors: [gray, red], numerals: [top-left, top-right]}
         back: {subject: A conch shell}
-        history: Football is the islands' passion, played on sand wherever there is room. This value was meant to become a coin, and
-          was added to the series two years late.
+        features:
+          - {id: clear-window, side: front, at: [0.2, 0.55]}
+        history: Football is the islands' passion, played on sand wherever there is room. This value was meant to become a coin,
+          and was added to the series two years late.
       - id: mv-2015-10
         value: 10
         words: [TEN RUFIYAA]
@@ -51,8 +53,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: Drummers and a toddy tapper, colors: [yellow, brown]}
         back: {subject: An ancient drum}
-        history: The boduberu, or big drum, leads the islands' dance music, which is thought to have come from East Africa. The drum
-          on the back is kept in the national museum.
+        history: The boduberu, or big drum, leads the islands' dance music, which is thought to have come from East Africa. The
+          drum on the back is kept in the national museum.
       - id: mv-2015-20
         value: 20
         words: [TWENTY RUFIYAA]
@@ -60,8 +62,8 @@ series:
         estimates: {UNC: 3.5}
         front: {subject: 'A fisherman with tuna, and an airliner', colors: [purple, pink]}
         back: {subject: A sailing dhoni}
-        history: Tuna caught by pole and line and tourists arriving by air are the two supports of the economy. A cowrie shell recalls
-          the export that came before both.
+        history: Tuna caught by pole and line and tourists arriving by air are the two supports of the economy. A cowrie shell
+          recalls the export that came before both.
       - id: mv-2015-50
         value: 50
         words: [FIFTY RUFIYAA]
@@ -69,8 +71,8 @@ series:
         estimates: {UNC: 7}
         front: {subject: 'Men hauling a boat, and a boy reading the Quran', colors: [green]}
         back: {subject: The minaret of the Friday Mosque in Malé}
-        history: The whole village turns out to pull a boat ashore, an image of working together. The drum-shaped minaret dates from
-          1675 and stands beside a mosque of carved coral.
+        history: The whole village turns out to pull a boat ashore, an image of working together. The drum-shaped minaret dates
+          from 1675 and stands beside a mosque of carved coral.
       - id: mv-2015-100
         value: 100
         words: [ONE HUNDRED RUFIYAA]
@@ -78,5 +80,5 @@ series:
         estimates: {UNC: 12}
         front: {subject: People in traditional dress, colors: [red]}
         back: {subject: An early Dhivehi inscription}
-        history: A woman embroiders the collar of a traditional dress. The back shows copper plates of the twelfth century, among the
-          oldest writing in the Maldivian language.
+        history: A woman embroiders the collar of a traditional dress. The back shows copper plates of the twelfth century, among
+          the oldest writing in the Maldivian language.

@@ -17,6 +17,7 @@ series:
     years: [2009, null]
     calendar: none
     tender: current
+    printer: malaysia-tender-printers
     rarity: common
     front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR], numerals: [[0.48, 0.56, 0.16,
                 0.26], top-right], name_at: [[0.28, 0.02, 0.36, 0.1]]}
@@ -132,6 +133,7 @@ series:
     years: [1996, 2011]
     calendar: none
     tender: current
+    printer: malaysia-tender-printers
     material: paper
     rarity: common
     front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR], numerals: [[0.3, 0.68, 0.2, 0.3],

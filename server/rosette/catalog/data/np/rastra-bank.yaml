@@ -17,6 +17,7 @@ series:
     years: [2007, null]
     calendar: gregorian
     tender: current
+    printer: nepal-contractors
     material: cotton
     rarity: common
     front: {numerals: [top-left, top-right]}
@@ -111,11 +112,13 @@ series:
     years: [1974, 2001]
     calendar: none
     tender: current
+    printer: de-la-rue
     material: paper
     rarity: common
+    front: {name_at: [top]}
     serial: {masks: ['######']}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the plumed crown.}
+      - {id: watermark, side: front, at: [0.82, 0.5], check: Hold the note up to a light. The watermark shows the plumed crown.}
       - {id: guilloche}
       - {id: raised-print}
     history: >-
@@ -128,6 +131,7 @@ series:
         words: [RUPEE ONE]
         pick: '22'
         years: [1974, 1991]
+        size: [107, 70]
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: 'King Birendra in uniform, and a temple', colors: [blue, purple]}
         back: {subject: Two musk deer and Ama Dablam}
@@ -138,6 +142,7 @@ series:
         words: [RUPEE ONE]
         pick: '37'
         years: [1991, 2001]
+        size: [107, 70]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: King Birendra in the plumed crown, colors: [purple, blue]}
         back: {subject: Two musk deer and Ama Dablam}
@@ -148,6 +153,7 @@ series:
         words: [RUPEES TWO]
         pick: '29'
         years: [1981, 2001]
+        size: [114, 70]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: King Birendra and the Bajrayogini temple, colors: [green, blue]}
         back: {subject: A leopard}
@@ -158,6 +164,7 @@ series:
         words: [RUPEES FIVE]
         pick: '30'
         years: [1985, 2001]
+        size: [120, 70]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: King Birendra and the Taleju temple, colors: [red, brown]}
         back: {subject: Two yaks below Everest}

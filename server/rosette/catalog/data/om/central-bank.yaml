@@ -17,6 +17,7 @@ series:
     years: [2020, null]
     calendar: gregorian
     tender: current
+    printer: giesecke-devrient-and-oberthur
     material: cotton
     rarity: common
     front: {text: [البنك المركزي العماني], numerals: [top-right, bottom-left], name_at: [top]}

@@ -111,10 +111,12 @@ series:
     years: [2022, null]
     calendar: gregorian
     tender: current
+    printer: note-printing-australia
     material: polymer
     size: [160, 66]
     rarity: common
     front: {text: [REPUBLIKA NG PILIPINAS]}
+    serial: {masks: ['@@#######', '@#######'], copies: 2}
     features:
       - {id: clear-window}
       - {id: ascending-serial}
@@ -270,6 +272,7 @@ series:
     years: [1969, 1985]
     calendar: none
     tender: withdrawn
+    printer: bsp-security-plant
     material: paper
     size: [160, 66]
     rarity: common
@@ -289,6 +292,7 @@ series:
         words: [ISANG PISO]
         pick: '142'
         years: [1969, 1973]
+        printer: de-la-rue-and-giesecke
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: José Rizal, text: [RIZAL], colors: [blue]}
         back: {subject: The declaration of independence in 1898}

@@ -38,41 +38,45 @@ series:
         label: 1 Centavo
         words: [ONE CENTAVO]
         pick: '102'
+        size: [95, 45]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornamental frame, colors: [green, black]}
         back: {subject: An ornamental pattern}
-        history: Tiny notes took the place of coins, which vanished into hoards or were shipped away as scrap. Collectors seek the different
-          block letters, some printed as a fraction.
+        history: Tiny notes took the place of coins, which vanished into hoards or were shipped away as scrap. Collectors seek the
+          different block letters, some printed as a fraction.
       - id: ph-japanese-1942-0.05
         value: 0.05
         numeral: '5'
         label: 5 Centavos
         words: [FIVE CENTAVOS]
         pick: '103'
+        size: [100, 48]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornamental frame, colors: [blue, black]}
         back: {subject: An ornamental pattern}
-        history: The same plain frame served for small change in Malaya and Burma, with only the unit and letters altered. Rising prices
-          made this note useless within about a year.
+        history: The same plain frame served for small change in Malaya and Burma, with only the unit and letters altered. Rising
+          prices made this note useless within about a year.
       - id: ph-japanese-1942-0.1
         value: 0.1
         numeral: '10'
         label: 10 Centavos
         words: [TEN CENTAVOS]
         pick: '104'
+        size: [106, 51]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornamental frame, colors: [brown, black]}
         back: {subject: An ornamental pattern}
-        history: Ten centavos would buy a simple meal when the occupation began. American soldiers picked these up by the handful in
-          1945 and mailed them home in letters.
+        history: Ten centavos would buy a simple meal when the occupation began. American soldiers picked these up by the handful
+          in 1945 and mailed them home in letters.
       - id: ph-japanese-1942-0.5
         value: 0.5
         numeral: '50'
         label: 50 Centavos
         words: [FIFTY CENTAVOS]
         pick: '105'
+        size: [120, 58]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: A plantation, colors: [purple]}
+        front: {subject: A plantation, colors: [purple], text: [PI]}
         back: {subject: An ornamental pattern}
         history: >-
           The grove of broad-leaved plants is usually identified as abaca, the source of Manila hemp. Wartime American forgeries of
@@ -81,17 +85,19 @@ series:
         value: 1
         words: [ONE PESO]
         pick: '106'
+        size: [160, 68]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: A plantation, colors: [green, black, pink]}
+        front: {subject: A plantation, colors: [green, black, pink], text: [PH]}
         back: {subject: An ornamental pattern}
-        history: The occupation peso was declared equal to the prewar one, and refusing it was punished. Notes with block letters PH
-          include copies made in Australia for Allied agents.
+        history: The occupation peso was declared equal to the prewar one, and refusing it was punished. Notes with block letters
+          PH include copies made in Australia for Allied agents.
       - id: ph-japanese-1942-5
         value: 5
         words: [FIVE PESOS]
         pick: '107'
+        size: [160, 68]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A plantation, colors: [blue, black, orange]}
+        front: {subject: A plantation, colors: [blue, black, orange], text: [PD]}
         back: {subject: An ornamental pattern}
         history: >-
           Many examples bear the oval stamp of an association that collected them in the 1950s, hoping to win compensation from Japan.
@@ -100,11 +106,12 @@ series:
         value: 10
         words: [TEN PESOS]
         pick: '108'
+        size: [160, 68]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: A plantation, colors: [blue, black]}
+        front: {subject: A plantation, colors: [blue, black], text: [PD]}
         back: {subject: An ornamental pattern}
-        history: This was the highest value of the invasion issue, and was printed in enormous numbers. It is among the commonest of
-          all souvenirs of the Pacific War.
+        history: This was the highest value of the invasion issue, and was printed in enormous numbers. It is among the commonest
+          of all souvenirs of the Pacific War.
   - id: ph-japanese-1943
     name: Japanese occupation, Rizal Monument issue
     years: [1943, 1945]
@@ -127,6 +134,8 @@ series:
         words: [ONE PESO]
         pick: '109'
         years: [1943, 1943]
+        printer: japan-printing-bureau
+        size: [160, 68]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: The Rizal Monument, colors: [green, pink, black]}
         back: {subject: An ornamental pattern}
@@ -139,43 +148,50 @@ series:
         words: [FIVE PESOS]
         pick: '110'
         years: [1943, 1943]
+        printer: japan-printing-bureau
+        size: [160, 68]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: The Rizal Monument, colors: [green, yellow, black]}
         back: {subject: An ornamental pattern}
-        history: Five pesos was a good day's pay in 1943 and would not buy an egg by the end of 1944. The note carries block letters
-          and no serial number.
+        history: Five pesos was a good day's pay in 1943 and would not buy an egg by the end of 1944. The note carries block
+          letters and no serial number.
       - id: ph-japanese-1943-10
         value: 10
         words: [TEN PESOS]
         pick: '111'
         years: [1943, 1943]
+        printer: japan-printing-bureau
+        size: [160, 68]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: The Rizal Monument, colors: [green, blue, black]}
         back: {subject: An ornamental pattern}
         serial: {masks: ['#######'], copies: 2}
-        history: The ten was the everyday note of the middle of the occupation. Unlike the first issue it is numbered, and it is often
-          found stamped by postwar claimants' associations.
+        history: The ten was the everyday note of the middle of the occupation. Unlike the first issue it is numbered, and it is
+          often found stamped by postwar claimants' associations.
       - id: ph-japanese-1943-100
         value: 100
         words: [ONE HUNDRED PESOS]
         pick: '112'
         years: [1944, 1944]
+        printer: japan-printing-bureau
+        size: [160, 68]
         estimates: {F: 0.3, XF: 1, UNC: 3}
         front: {subject: The Rizal Monument, colors: [purple, blue, black]}
         back: {subject: An ornamental pattern}
         serial: {masks: ['#######'], copies: 2}
-        history: This value was added in 1944 as food ran short in Manila and prices doubled month by month. Whole bundles were abandoned
-          unused, so it is common in high grade.
+        history: This value was added in 1944 as food ran short in Manila and prices doubled month by month. Whole bundles were
+          abandoned unused, so it is common in high grade.
       - id: ph-japanese-1943-500
         value: 500
         words: [FIVE HUNDRED PESOS]
         pick: '114'
         years: [1944, 1945]
+        size: [160, 68]
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The Rizal Monument, colors: [purple, black]}
         back: {subject: An ornamental pattern}
-        history: The 500 appeared around the time of MacArthur's landing on Leyte, when a box of matches could cost a hundred pesos.
-          Printings differ in paper and watermark.
+        history: The 500 appeared around the time of MacArthur's landing on Leyte, when a box of matches could cost a hundred
+          pesos. Printings differ in paper and watermark.
       - id: ph-japanese-1943-1000
         value: 1000
         words: [ONE THOUSAND PESOS]
@@ -184,5 +200,5 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The Rizal Monument, colors: [purple, blue, olive]}
         back: {subject: An ornamental pattern}
-        history: The last note was run off in the islands on a small sheet as the army retreated to the mountains. Its ink often bleeds
-          through the paper, which is normal.
+        history: The last note was run off in the islands on a small sheet as the army retreated to the mountains. Its ink often
+          bleeds through the paper, which is normal.

@@ -22,12 +22,13 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [TREASURY CERTIFICATE, VICTORY SERIES NO. 66, IN SILVER PESOS OR IN LEGAL TENDER CURRENCY OF THE UNITED STATES]}
+    front: {text: [TREASURY CERTIFICATE, VICTORY SERIES NO. 66, IN SILVER PESOS OR IN LEGAL TENDER CURRENCY OF THE UNITED STATES,
+            PHILIPPINES], name_at: [top, bottom]}
     back: {text: [VICTORY, PHILIPPINES]}
-    serial: {masks: [F########], copies: 2}
+    serial: {masks: [F########], copies: 2, regions: [right, top-right, bottom-left, bottom]}
     features:
       - {id: engraving}
-      - {id: seal}
+      - {id: seal, side: front, at: [0.84, 0.5]}
       - {id: colored-fibers}
     history: >-
       These treasury certificates were printed in Washington for the liberation and came ashore with MacArthur at Leyte in October 1944.
@@ -61,8 +62,8 @@ series:
         estimates: {F: 8, XF: 30, UNC: 90}
         front: {subject: William McKinley and George Dewey, text: [McKINLEY, DEWEY], colors: [black, yellow]}
         back: {subject: An ornamental frame with the VICTORY overprint, colors: [yellow]}
-        history: The president who annexed the islands appears with the admiral who sank the Spanish fleet in Manila Bay. The note stayed
-          in use for years after independence in 1946.
+        history: The president who annexed the islands appears with the admiral who sank the Spanish fleet in Manila Bay. The note
+          stayed in use for years after independence in 1946.
       - id: ph-victory-10
         value: 10
         words: [TEN PESOS]
@@ -70,5 +71,5 @@ series:
         estimates: {F: 12, XF: 45, UNC: 140}
         front: {subject: George Washington, text: [WASHINGTON], colors: [black, brown]}
         back: {subject: An ornamental frame with the VICTORY overprint, colors: [brown]}
-        history: Washington's portrait makes the note easy to mistake for American money. At five dollars it was too much for most soldiers
-          to keep, so it is scarcer than the low values.
+        history: Washington's portrait makes the note easy to mistake for American money. At five dollars it was too much for most
+          soldiers to keep, so it is scarcer than the low values.

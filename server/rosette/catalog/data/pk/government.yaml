@@ -34,11 +34,14 @@ series:
         words: [ONE RUPEE]
         pick: '27'
         years: [1981, 2001]
+        size: [95, 60]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [brown, purple]}
+        front: {subject: The state emblem, colors: [brown, purple], text: [حکومت پاکستان], numerals: [top-left, top-right],
+            name_at: [top]}
         back: {subject: The tomb of Muhammad Iqbal in Lahore}
-        history: The poet Iqbal called for a Muslim state in 1930 and died nine years before it came. His sandstone tomb stands beside
-          the Badshahi Mosque. The note is very common.
+        serial: {masks: ['#######'], copies: 1, regions: [bottom-right]}
+        history: The poet Iqbal called for a Muslim state in 1930 and died nine years before it came. His sandstone tomb stands
+          beside the Badshahi Mosque. The note is very common.
       - id: pk-one-rupee-1-minar
         value: 1
         words: [ONE RUPEE]

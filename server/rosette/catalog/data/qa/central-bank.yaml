@@ -20,10 +20,11 @@ series:
     printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [مصرف قطر المركزي]}
+    front: {text: [مصرف قطر المركزي], name_at: [top]}
     back: {text: [QATAR CENTRAL BANK]}
+    serial: {masks: ['######'], copies: 2}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the state emblem.}
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the state emblem and the value.}
       - {id: security-thread}
       - {id: raised-print}
       - {id: tactile-marks}
@@ -78,10 +79,12 @@ series:
     years: [2003, 2019]
     calendar: none
     tender: exchangeable
+    printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [مصرف قطر المركزي]}
+    front: {text: [مصرف قطر المركزي], name_at: [top], numerals: [top-left, top-right, bottom-left, bottom-right]}
     back: {text: [QATAR CENTRAL BANK]}
+    serial: {masks: ['######'], copies: 2, regions: [left, bottom-right]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a falcon's head.}
       - {id: security-thread}
@@ -95,6 +98,7 @@ series:
         value: 1
         words: [ONE RIYAL, ريال واحد]
         pick: '28'
+        size: [134, 66]
         estimates: {UNC: 1.5}
         front: {subject: The state emblem, colors: [purple, blue, gray]}
         back: {subject: Three native birds}
@@ -104,6 +108,7 @@ series:
         value: 5
         words: [FIVE RIYALS, خمسة ريالات]
         pick: '29'
+        size: [140, 67]
         estimates: {UNC: 3.5}
         front: {subject: The state emblem, colors: [green]}
         back: {subject: 'The National Museum, a camel and oryx'}
@@ -113,6 +118,7 @@ series:
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
         pick: '30'
+        size: [146, 69]
         estimates: {UNC: 6}
         front: {subject: The state emblem, colors: [orange, brown]}
         back: {subject: A dhow and the dunes of Khor Al Adaid}

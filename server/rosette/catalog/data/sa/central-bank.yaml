@@ -18,9 +18,10 @@ series:
     years: [2016, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [المملكة العربية السعودية]}
+    front: {text: [المملكة العربية السعودية], name_at: [top]}
     serial: {masks: ['@#########']}
     features:
       - {id: raised-print}
@@ -104,6 +105,7 @@ series:
     years: [2007, 2016]
     calendar: gregorian
     tender: current
+    printer: de-la-rue
     material: cotton
     rarity: common
     front: {text: [مؤسسة النقد العربي السعودي], name_at: [top], numerals: [top-right, left], words_at: [bottom]}
@@ -174,9 +176,10 @@ series:
     years: [1984, 2006]
     calendar: none
     tender: exchangeable
+    printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مؤسسة النقد العربي السعودي]}
+    front: {text: [مؤسسة النقد العربي السعودي], name_at: [top]}
     back: {text: [SAUDI ARABIAN MONETARY AGENCY]}
     serial: {masks: ['###/######', '####/######'], copies: 2}
     features:
@@ -202,6 +205,7 @@ series:
         value: 5
         words: [FIVE RIYALS, خمسة ريالات]
         pick: '22'
+        size: [145, 66]
         estimates: {VF: 2, UNC: 4}
         front: {subject: King Fahd and sailing dhows, colors: [purple]}
         back: {subject: An oil refinery}
@@ -211,6 +215,7 @@ series:
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
         pick: '23'
+        size: [150, 68]
         estimates: {VF: 3, UNC: 7}
         front: {subject: King Fahd and the Murabba Palace, colors: [brown, gray]}
         back: {subject: A palm grove}

@@ -17,6 +17,7 @@ series:
     years: [1999, null]
     calendar: none
     tender: current
+    printer: singapore-contractors
     rarity: common
     front: {text: [SINGAPORE, SINGAPURA, 新加坡, YUSOF BIN ISHAK, THIS NOTE IS LEGAL TENDER], numerals: [[0.22, 0.12, 0.36, 0.3]],
         name_at: [[0.22, 0.82, 0.36, 0.14]], words_at: [[0.22, 0.5, 0.24, 0.2]]}

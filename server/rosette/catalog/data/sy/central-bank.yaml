@@ -30,7 +30,7 @@ series:
     history: >-
       This series began in 2010 with modern designs by Robert Kalina, who drew the first euro notes. War broke out the next year, European
       sanctions closed the Austrian printer to Syria, and later values were made in Russia. The pound fell from 47 to the dollar to
-      well over 10,000. After the Assad government's fall, a new currency was announced to replace these notes.
+      well over 10,000. A new pound, worth 100 of these, began to replace them in January 2026.
     types:
       - id: sy-2009-50
         value: 50
@@ -39,8 +39,10 @@ series:
         printer: oebs
         size: [135, 65]
         estimates: {UNC: 0.7}
-        front: {subject: Clay tablets from Ebla and the Ugarit alphabet, colors: [blue]}
+        front: {subject: Clay tablets from Ebla and the Ugarit alphabet, colors: [blue], numerals: [top-right, bottom-left],
+            name_at: [top]}
         back: {subject: The national library and a statue of Hafez al-Assad}
+        serial: {masks: ['@#######', '@########', '@/## #######'], copies: 2, regions: [top-left, right]}
         history: The little tablet from Ugarit lists one of the first alphabets, from the fourteenth century BC. The library in
           Damascus continues the theme of writing across the ages.
       - id: sy-2009-100
@@ -50,8 +52,10 @@ series:
         printer: oebs
         size: [140, 65]
         estimates: {UNC: 0.8}
-        front: {subject: The Roman theater and gate at Bosra, colors: [red, pink]}
+        front: {subject: The Roman theater and gate at Bosra, colors: [red, pink], numerals: [top-right, bottom-left], name_at: [
+                top]}
         back: {subject: The central bank and the Umayyad Mosque's treasury}
+        serial: {masks: ['@#######', '@########', '@/## #######'], copies: 2, regions: [top-left, right]}
         history: Bosra's black basalt theater seats thousands and survived inside a medieval fortress. The domed treasury on
           columns once held the public funds of Damascus.
       - id: sy-2009-200
@@ -61,8 +65,9 @@ series:
         printer: oebs
         size: [145, 65]
         estimates: {UNC: 1}
-        front: {subject: The waterwheels of Hama, colors: [orange, yellow]}
+        front: {subject: The waterwheels of Hama, colors: [orange, yellow], numerals: [top-right, bottom-left], name_at: [top]}
         back: {subject: A ceiling from the Temple of Bel at Palmyra}
+        serial: {masks: ['@#######', '@########', '@/## #######'], copies: 2, regions: [top-left, right]}
         history: Hama's great wooden wheels have lifted water from the Orontes for centuries. The temple at Palmyra was blown up
           in 2015, which gives the note a sad documentary value.
       - id: sy-2009-500
@@ -104,6 +109,7 @@ series:
         value: 5000
         words: [FIVE THOUSAND SYRIAN POUNDS, خمسة آلاف ليرة سورية]
         years: [2019, 2021]
+        printer: goznak
         estimates: {UNC: 3}
         front: {subject: A soldier saluting the flag, colors: [brown, olive]}
         back: {subject: An eagle carved at Palmyra}

@@ -338,8 +338,11 @@ series:
         years: [1980, 1995]
         size: [132, 69]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: King Bhumibol in uniform, colors: [brown]}
+        front: {subject: King Bhumibol in uniform, colors: [brown], name_at: [top], numerals: [top-right]}
         back: {subject: The equestrian statue of King Chulalongkorn}
+        serial: {masks: ['#@#######', '@######', '#@######', '##@######'], copies: 2, regions: [top, bottom-right]}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows King Bhumibol.}
         history: The statue was cast in Paris and unveiled in 1908, and people still leave offerings before it. A bimetallic coin
           ended the ten baht note, and many were saved.
       - id: th-1969-20-1981
@@ -423,6 +426,7 @@ series:
         value: 1
         words: [หนึ่งบาท]
         pick: '74'
+        size: [110, 66]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The young King Bhumibol, colors: [blue, gray]}
         back: {subject: The Ananta Samakhom Throne Hall}
@@ -432,6 +436,7 @@ series:
         value: 5
         words: [ห้าบาท]
         pick: '75'
+        size: [126, 76]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: The young King Bhumibol, colors: [purple, green]}
         back: {subject: The Ananta Samakhom Throne Hall}
@@ -441,6 +446,7 @@ series:
         value: 10
         words: [สิบบาท]
         pick: '76'
+        size: [136, 86]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: The young King Bhumibol, colors: [brown]}
         back: {subject: The Ananta Samakhom Throne Hall}
@@ -450,6 +456,7 @@ series:
         value: 20
         words: [ยี่สิบบาท]
         pick: '77'
+        size: [146, 87]
         estimates: {F: 2, XF: 5, UNC: 12}
         front: {subject: The young King Bhumibol, colors: [green, olive]}
         back: {subject: The Ananta Samakhom Throne Hall}
@@ -459,6 +466,7 @@ series:
         value: 100
         words: [หนึ่งร้อยบาท]
         pick: '78'
+        size: [145, 86]
         estimates: {F: 5, XF: 12, UNC: 30}
         front: {subject: The young King Bhumibol, colors: [red]}
         back: {subject: The Ananta Samakhom Throne Hall}

@@ -23,8 +23,8 @@ series:
     printer: goznak
     material: paper
     rarity: common
-    front: {text: [БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, '1994']}
-    serial: {masks: ['[А-Я][А-Я] #######'], copies: 1}
+    front: {text: [БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, '1994'], name_at: [top]}
+    serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [right]}
     features:
       - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of stars.}
       - {id: guilloche}
@@ -40,50 +40,50 @@ series:
         pick: '1'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [brown]}
+        front: {subject: The state emblem, colors: [brown], numerals: [top-right, bottom-left, bottom-right]}
         back: {subject: The parliament building}
-        history: The emblem shows a crown and seven stars above the sun rising over mountains. The note copies the tan of the old Soviet
-          ruble, so that people would know it.
+        history: The emblem shows a crown and seven stars above the sun rising over mountains. The note copies the tan of the old
+          Soviet ruble, so that people would know it.
       - id: tj-ruble-5
         value: 5
         words: [ПАНҶ РУБЛ]
         pick: '2'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [blue]}
+        front: {subject: The state emblem, colors: [blue], numerals: [top-right, bottom-left, bottom-right]}
         back: {subject: The parliament building}
-        history: Blue had been the color of five rubles since tsarist times, and Tajikistan kept the habit. Inflation made this note
-          useless within a year or two.
+        history: Blue had been the color of five rubles since tsarist times, and Tajikistan kept the habit. Inflation made this
+          note useless within a year or two.
       - id: tj-ruble-10
         value: 10
         words: [ДАҲ РУБЛ]
         pick: '3'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [red, pink]}
+        front: {subject: The state emblem, colors: [red, pink], numerals: [top-right, bottom-left, bottom-right]}
         back: {subject: The parliament building}
-        history: The red ten lacks only Lenin to pass for its Soviet ancestor at a glance. Unused bundles were sold off after 2000,
-          and remain very cheap.
+        history: The red ten lacks only Lenin to pass for its Soviet ancestor at a glance. Unused bundles were sold off after
+          2000, and remain very cheap.
       - id: tj-ruble-20
         value: 20
         words: [БИСТ РУБЛ]
         pick: '4'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [purple]}
+        front: {subject: The state emblem, colors: [purple], numerals: [top-right, bottom-left, bottom-right]}
         back: {subject: The parliament building}
-        history: The twenty took over the violet of the Soviet 25. The square before the parliament was the scene of the rival demonstrations
-          that led to war in 1992.
+        history: The twenty took over the violet of the Soviet 25. The square before the parliament was the scene of the rival
+          demonstrations that led to war in 1992.
       - id: tj-ruble-50
         value: 50
         words: [ПАНҶОҲ РУБЛ]
         pick: '5'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [green, olive]}
+        front: {subject: The state emblem, colors: [green, olive], numerals: [top-right, bottom-left, bottom-right]}
         back: {subject: The parliament building}
-        history: At its introduction this note was officially worth about one US dollar. By the time of the somoni reform it was worth
-          two or three cents.
+        history: At its introduction this note was officially worth about one US dollar. By the time of the somoni reform it was
+          worth two or three cents.
       - id: tj-ruble-100
         value: 100
         words: [САД РУБЛ]
@@ -92,13 +92,14 @@ series:
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [brown]}
         back: {subject: The parliament building}
-        history: The higher values are slightly larger but repeat the same design. The text is in Tajik, a form of Persian written in
-          Cyrillic with a few added letters.
+        history: The higher values are slightly larger but repeat the same design. The text is in Tajik, a form of Persian written
+          in Cyrillic with a few added letters.
   - id: tj-somoni
     name: Somoni series
     years: [1999, null]
     calendar: gregorian
     tender: current
+    printer: giesecke-devrient
     material: cotton
     rarity: common
     front: {text: [БОНКИ МИЛЛИИ ТОҶИКИСТОН]}
@@ -125,8 +126,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: The Ayni Opera and Ballet Theater, colors: [brown, red]}
         back: {subject: The Pamir mountains}
-        history: The Pamirs, called the Roof of the World, cover nearly half of the country. Worth about a tenth of a US cent, the note
-          exists mainly in collectors' packets.
+        history: The Pamirs, called the Roof of the World, cover nearly half of the country. Worth about a tenth of a US cent, the
+          note exists mainly in collectors' packets.
       - id: tj-somoni-0.05
         value: 0.05
         numeral: '5'
@@ -139,8 +140,8 @@ series:
         estimates: {UNC: 0.4}
         front: {subject: The Arbob Palace, colors: [blue]}
         back: {subject: The tomb of Mirzo Tursunzoda}
-        history: The palace near Khujand was built by a collective farm in imitation of the tsars' Peterhof. Parliament met there in
-          1992 and chose the leader who has ruled since.
+        history: The palace near Khujand was built by a collective farm in imitation of the tsars' Peterhof. Parliament met there
+          in 1992 and chose the leader who has ruled since.
       - id: tj-somoni-0.2
         value: 0.2
         numeral: '20'
@@ -153,8 +154,8 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: A meeting hall, colors: [green]}
         back: {subject: A mountain road}
-        history: High passes link the country's regions and were closed by snow for half the year until tunnels were dug. The diram's
-          name descends from the Greek drachma.
+        history: High passes link the country's regions and were closed by snow for half the year until tunnels were dug. The
+          diram's name descends from the Greek drachma.
       - id: tj-somoni-0.5
         value: 0.5
         numeral: '50'
@@ -167,8 +168,8 @@ series:
         estimates: {UNC: 0.6}
         front: {subject: Ismail Samani on horseback, colors: [purple]}
         back: {subject: A mountain valley}
-        history: Samani ruled from Bukhara over an empire in which Persian literature was reborn. This is the highest of the four small
-          notes that are usually sold as a set.
+        history: Samani ruled from Bukhara over an empire in which Persian literature was reborn. This is the highest of the four
+          small notes that are usually sold as a set.
       - id: tj-somoni-1
         value: 1
         words: [ЯК СОМОНӢ, ONE SOMONI]
@@ -177,8 +178,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Mirzo Tursunzoda, colors: [green]}
         back: {subject: The National Bank}
-        history: Tursunzoda was the leading poet of Soviet Tajikistan, and a town bears his name. The globe beside him recalls his work
-          as an envoy to writers in Asia and Africa.
+        history: Tursunzoda was the leading poet of Soviet Tajikistan, and a town bears his name. The globe beside him recalls his
+          work as an envoy to writers in Asia and Africa.
       - id: tj-somoni-5
         value: 5
         words: [ПАНҶ СОМОНӢ, FIVE SOMONI]
@@ -187,5 +188,5 @@ series:
         estimates: {UNC: 2}
         front: {subject: Sadriddin Ayni, colors: [blue]}
         back: {subject: The tomb of Rudaki}
-        history: Ayni, flogged by the emir of Bukhara as a reformer, wrote the first Tajik novels. Rudaki, who died in 941, is called
-          the father of Persian poetry.
+        history: Ayni, flogged by the emir of Bukhara as a reformer, wrote the first Tajik novels. Rudaki, who died in 941, is
+          called the father of Persian poetry.

@@ -42,8 +42,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: The Academy of Sciences, colors: [orange, brown]}
         back: {subject: The mausoleum of Il Arslan}
-        history: The twelfth-century tomb with its tent-shaped roof stands at Konye-Urgench, once capital of Khwarezm. Niyazov later
-          closed the academy that is shown on the front.
+        history: The twelfth-century tomb with its tent-shaped roof stands at Konye-Urgench, once capital of Khwarezm. Niyazov
+          later closed the academy that is shown on the front.
       - id: tm-1993-5
         value: 5
         words: [BÄŞ MANAT]
@@ -54,8 +54,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: A music school and a drinking horn, colors: [blue]}
         back: {subject: The mausoleum of Abu Said}
-        history: The ivory drinking horn is one of a hoard found at Nisa, the Parthian royal city near Ashgabat. This is one of only
-          two values without the president.
+        history: The ivory drinking horn is one of a hoard found at Nisa, the Parthian royal city near Ashgabat. This is one of
+          only two values without the president.
       - id: tm-1993-10
         value: 10
         words: [ON MANAT]
@@ -66,8 +66,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Saparmurat Niyazov, colors: [brown]}
         back: {subject: The mausoleum of Tekesh}
-        history: Niyazov, an orphan who rose to lead the local Communist Party, makes his first appearance on this value. The tomb is
-          that of a shah of Khwarezm who died in 1200.
+        history: Niyazov, an orphan who rose to lead the local Communist Party, makes his first appearance on this value. The tomb
+          is that of a shah of Khwarezm who died in 1200.
       - id: tm-1993-20
         value: 20
         words: [ÝIGRIMI MANAT]
@@ -89,8 +89,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Saparmurat Niyazov and a war memorial, colors: [orange, brown]}
         back: {subject: The mosque at Anau}
-        history: The fifteenth-century mosque, famous for the dragons on its portal, fell in the earthquake of 1948 that also killed
-          Niyazov's mother and brothers.
+        history: The fifteenth-century mosque, famous for the dragons on its portal, fell in the earthquake of 1948 that also
+          killed Niyazov's mother and brothers.
       - id: tm-1993-100
         value: 100
         words: [ÝÜZ MANAT]
@@ -100,8 +100,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
         front: {subject: Saparmurat Niyazov and the presidential palace, colors: [blue, gray]}
         back: {subject: The mausoleum of Sultan Sanjar}
-        history: Sanjar's domed tomb is the chief survivor of Merv, one of the world's largest cities until the Mongols came. At the
-          launch rate this note was worth fifty dollars.
+        history: Sanjar's domed tomb is the chief survivor of Merv, one of the world's largest cities until the Mongols came. At
+          the launch rate this note was worth fifty dollars.
       - id: tm-1993-500
         value: 500
         words: [BÄŞ ÝÜZ MANAT]
@@ -111,8 +111,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Saparmurat Niyazov and a theater, colors: [red, orange]}
         back: {subject: The mausoleum of Turabek Khanum}
-        history: The tomb at Konye-Urgench has a mosaic dome that is read as a calendar. This was the top value at the launch, and the
-          undated printing is the scarcer.
+        history: The tomb at Konye-Urgench has a mosaic dome that is read as a calendar. This was the top value at the launch, and
+          the undated printing is the scarcer.
       - id: tm-1993-10000
         value: 10000
         words: [ON MÜŇ MANAT]
@@ -123,8 +123,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Saparmurat Niyazov and his palace, colors: [blue, brown]}
         back: {subject: 'The state emblem, or monuments of Ashgabat on later notes'}
-        history: The highest value was redesigned repeatedly to show the president's new marble monuments and his medals. It was worth
-          about forty US cents on the black market.
+        history: The highest value was redesigned repeatedly to show the president's new marble monuments and his medals. It was
+          worth about forty US cents on the black market.
   - id: tm-2009
     name: New manat
     years: [2009, null]
@@ -133,8 +133,8 @@ series:
     printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [TÜRKMENISTANYŇ MERKEZI BANKY]}
-    serial: {masks: ['@@#######']}
+    front: {text: [TÜRKMENISTANYŇ MERKEZI BANKY], numerals: [top-left], name_at: [bottom, bottom-left], words_at: [top]}
+    serial: {masks: ['@@#######'], copies: 2, regions: [bottom-left, right]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
       - {id: security-thread}
@@ -164,8 +164,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: Sultan Sanjar, text: [SOLTAN SANJAR TÜRKMEN], colors: [brown, gray]}
         back: {subject: The Independence and Neutrality monuments}
-        history: Sanjar, the last great Seljuk, ruled from Merv for forty years. The three-legged Neutrality arch was topped by a golden
-          statue of Niyazov that turned to face the sun.
+        history: Sanjar, the last great Seljuk, ruled from Merv for forty years. The three-legged Neutrality arch was topped by a
+          golden statue of Niyazov that turned to face the sun.
       - id: tm-2009-10
         value: 10
         words: [ON MANAT]

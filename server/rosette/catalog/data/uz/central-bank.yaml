@@ -59,6 +59,7 @@ series:
         words: [БЕШ СЎМ]
         pick: '75'
         years: [1994, 1994]
+        printer: giesecke-devrient
         size: [142, 69]
         estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
         front: {subject: The state emblem, colors: [blue, orange]}
@@ -239,7 +240,7 @@ series:
     printer: harrison
     material: paper
     rarity: common
-    front: {text: [ЎЗБЕКИСТОН ДАВЛАТ БАНКИ, '1992']}
+    front: {text: [ЎЗБЕКИСТОН ДАВЛАТ БАНКИ, '1992', ЎЗБЕКИСТОН]}
     serial: {masks: ['@@########']}
     features:
       - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a repeating pattern.}
@@ -254,51 +255,62 @@ series:
         value: 1
         words: [БИР СЎМ]
         pick: '61'
+        size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [blue, gray]}
+        front: {subject: The state emblem, colors: [blue, gray], numerals: [right, center]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
         history: The emblem, adopted in 1992, keeps the Soviet wreath of cotton and wheat but sets a mythical bird at its center.
           This value was too small to use from the first day.
       - id: uz-coupons-3
         value: 3
         words: [УЧ СЎМ]
         pick: '62'
+        size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [green]}
+        front: {subject: The state emblem, colors: [green], numerals: [right, center]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
         history: The three is green, like the Soviet three ruble note that it replaced. The college on the back was built in the
           1620s and is named for the tigers on its portal.
       - id: uz-coupons-5
         value: 5
         words: [БЕШ СЎМ]
         pick: '63'
+        size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [purple]}
+        front: {subject: The state emblem, colors: [purple], numerals: [right, center]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
         history: The text is in Uzbek alone, with no Russian, a pointed choice for the new state. Most of the low values went from
           the vault to dealers without circulating.
       - id: uz-coupons-10
         value: 10
         words: [ЎН СЎМ]
         pick: '64'
+        size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [red]}
+        front: {subject: The state emblem, colors: [red], numerals: [right, center]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
         history: Red was the traditional color of ten rubles, and the coupon follows it. Collectors usually buy the low values
           together as a set, at very little cost.
       - id: uz-coupons-25
         value: 25
         words: [ЙИГИРМА БЕШ СЎМ]
         pick: '65'
+        size: [120, 61]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [green, teal]}
+        front: {subject: The state emblem, colors: [green, teal], numerals: [right, center]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
         history: The 25 belongs to the old Russian scale of values, which Uzbekistan kept for one more series. A loaf of bread
           soon cost many of these notes.
       - id: uz-coupons-100
         value: 100
         words: [ЮЗ СЎМ]
         pick: '67'
+        size: [144, 69]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The state emblem, colors: [blue]}
         back: {subject: The Sher-Dor Madrasa in Samarkand}

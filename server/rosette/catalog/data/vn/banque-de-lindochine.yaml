@@ -48,6 +48,7 @@ series:
         pick: '54'
         years: [1932, 1949]
         printer: banque-de-france
+        size: [127, 80]
         estimates: {F: 2, XF: 6, UNC: 18}
         front: {subject: A Vietnamese woman in a turban, colors: [brown, red, blue]}
         back: {subject: A man carrying baskets of fruit}

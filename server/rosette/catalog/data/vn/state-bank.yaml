@@ -150,6 +150,7 @@ series:
         words: [NĂM TRĂM ĐỒNG]
         pick: '101'
         years: [1988, 1988]
+        printer: vietnam-banknote-plant
         size: [130, 65]
         estimates: {UNC: 0.5}
         front: {subject: Ho Chi Minh, colors: [red, pink], numerals: [top-left, top-right, [0.34, 0.72, 0.32, 0.24]]}
@@ -163,6 +164,7 @@ series:
         words: [MỘT NGHÌN ĐỒNG]
         pick: '106'
         years: [1988, 1988]
+        printer: vietnam-banknote-plant
         size: [134, 65]
         estimates: {UNC: 0.5}
         front: {subject: Ho Chi Minh, colors: [green, gray, yellow], numerals: [[0.1, 0.5, 0.36, 0.26], top-right, bottom-left],
@@ -177,6 +179,7 @@ series:
         words: [HAI NGHÌN ĐỒNG]
         pick: '107'
         years: [1988, 1988]
+        printer: vietnam-banknote-plant
         size: [134, 65]
         estimates: {UNC: 0.6}
         front: {subject: Ho Chi Minh, colors: [brown, gray], numerals: [top-right, bottom-left], words_at: [center]}
@@ -189,6 +192,7 @@ series:
         words: [NĂM NGHÌN ĐỒNG]
         pick: '108'
         years: [1991, 1991]
+        printer: vietnam-banknote-plant
         size: [134, 65]
         estimates: {UNC: 0.8}
         front: {subject: Ho Chi Minh, colors: [blue], numerals: [center, top-right, bottom-left], words_at: [bottom]}
@@ -202,6 +206,7 @@ series:
         pick: '115'
         years: [1990, 1993]
         tender: withdrawn
+        printer: vietnam-banknote-plant
         size: [140, 68]
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
         front: {subject: Ho Chi Minh, colors: [red]}
@@ -216,6 +221,7 @@ series:
         pick: '110'
         years: [1991, 1991]
         tender: withdrawn
+        printer: vietnam-banknote-plant
         size: [140, 68]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Ho Chi Minh, colors: [blue]}
@@ -285,6 +291,7 @@ series:
         words: [BA MƯƠI ĐỒNG]
         pick: '95'
         years: [1981, 1985]
+        size: [139, 70]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Ho Chi Minh, colors: [blue, purple, pink], text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], numerals: [
                 top-left, top-right, bottom-left, bottom-right]}

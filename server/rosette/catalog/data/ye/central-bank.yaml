@@ -17,9 +17,10 @@ series:
     years: [1990, null]
     calendar: none
     tender: current
+    printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [البنك المركزي اليمني]}
+    front: {text: [البنك المركزي اليمني], name_at: [top]}
     back: {text: [CENTRAL BANK OF YEMEN]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the state emblem.}
@@ -39,8 +40,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: The Bakiriyya Mosque in Sanaa, colors: [blue, black]}
         back: {subject: The Marib dam}
-        history: The Ottoman mosque dates from 1597. The modern dam stands near the ruins of the one that watered the kingdom of Sheba.
-          A caption added to the back makes a second variety.
+        history: The Ottoman mosque dates from 1597. The modern dam stands near the ruins of the one that watered the kingdom of
+          Sheba. A caption added to the back makes a second variety.
       - id: ye-1990-20
         value: 20
         words: [TWENTY RIALS, عشرون ريالاً]
@@ -50,8 +51,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: An ancient sculpture with grapes, colors: [brown]}
         back: {subject: A dhow off Aden}
-        history: The carving of a god among vines shows how far Greek art traveled along the incense routes. Aden, the former southern
-          capital, was added to the design after unification.
+        history: The carving of a god among vines shows how far Greek art traveled along the incense routes. Aden, the former
+          southern capital, was added to the design after unification.
       - id: ye-1990-50
         value: 50
         words: [FIFTY RIALS, خمسون ريالاً]
@@ -61,8 +62,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: An ancient bronze statue, colors: [olive, brown]}
         back: {subject: The city of Shibam}
-        history: Shibam's mud-brick towers, up to eleven stories high, have earned it the name Manhattan of the desert. The bronze figure
-          comes from a Sabaean temple at Marib.
+        history: Shibam's mud-brick towers, up to eleven stories high, have earned it the name Manhattan of the desert. The bronze
+          figure comes from a Sabaean temple at Marib.
       - id: ye-1990-100
         value: 100
         words: [ONE HUNDRED RIALS, مائة ريال]
@@ -72,5 +73,5 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: The cisterns of Aden, colors: [purple, red]}
         back: {subject: The old city of Sanaa}
-        history: The ancient tanks catch the rare rain that falls in Aden's volcanic crater. With Sanaa's patterned houses on the back,
-          the note joins the two former capitals.
+        history: The ancient tanks catch the rare rain that falls in Aden's volcanic crater. With Sanaa's patterned houses on the
+          back, the note joins the two former capitals.
