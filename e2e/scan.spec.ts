@@ -28,11 +28,11 @@ test('acceptance check: a scan of front and back becomes a filed report', async 
   await expect(page.getByRole('heading', { name: '50 Euros' })).toBeVisible();
   await expect(
     page
-      .getByText(/Eurozone/)
+      .getByText(/European Union/)
       .filter({ visible: true })
       .first(),
   ).toBeVisible();
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').first().click();
   await expect(getButton(page, /^World Banknotes, 1 note/)).toBeVisible();
 });
 
@@ -84,4 +84,26 @@ test('a notification opens the report of a scan that finished on another screen'
   });
 
   await expect(page.getByRole('heading', { name: '50 Euros' })).toBeVisible();
+});
+
+test('a back added from the report supplies the serial and uses no scan', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await openApp();
+  await scanWithCamera(page);
+  await waitForReport(page);
+
+  await setDevice(page, { side: 'back' });
+  await getButton(page, 'Add back').first().click();
+  await getButton(page, 'Capture back').click();
+  await getButton(page, 'Add to report').click();
+
+  await expect(getButton(page, /Copy serial number UB2718281837/)).toBeVisible({
+    timeout: ANALYSIS_TIMEOUT_MS,
+  });
+  expect(await user.callApi('GET', '/account')).toMatchObject({
+    usage: { scansUsed: 1 },
+  });
 });

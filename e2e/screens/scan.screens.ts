@@ -8,6 +8,7 @@ import {
   pickFromLibrary,
   scanWithCamera,
   setDevice,
+  waitForReport,
 } from '../support/scanning';
 import { test } from '../support/screenshots';
 
@@ -77,6 +78,18 @@ test('library', async ({ page, capture }) => {
   ]);
   await expect(getButton(page, 'Swap sides')).toBeVisible();
   await capture('scan-review-library');
+});
+
+test('add back', async ({ page, capture }) => {
+  await scanWithCamera(page);
+  await waitForReport(page);
+  await setDevice(page, { side: 'back' });
+  await getButton(page, 'Add back').first().click();
+  await capture('scan-add-back');
+
+  await getButton(page, 'Capture back').click();
+  await expect(getButton(page, 'Add to report')).toBeVisible();
+  await capture('scan-add-back-review');
 });
 
 test('problems', async ({ page, capture }) => {
