@@ -9,8 +9,8 @@ printed_names: [OESTERREICHISCH-UNGARISCHE BANK, OSZTRÁK-MAGYAR BANK, DEUTSCHÖ
 languages: [de, hu]
 currencies:
   krone: {unit: Krone, plural: Kronen, printed: [KRONEN, KRONE, KORONA]}
-history: The joint bank of the Habsburg monarchy printed its notes in German on one side and Hungarian on the other. After
-  the empire fell in 1918, each successor state stamped the notes in its territory to claim them as its own.
+history: The joint bank of the Habsburg monarchy printed its notes in German on one side and Hungarian on the other. After the
+  empire fell in 1918, each successor state stamped the notes in its territory to claim them as its own.
 series:
   - id: at-kronen
     name: Imperial kronen
@@ -32,9 +32,9 @@ series:
       - {id: guilloche}
       - {id: underprint}
     history: The krone served fifty million people, and its notes state their value in ten languages of the empire. Their
-      idealized women and rich ornament come from the Vienna of Art Nouveau. The First World War was paid for by printing
-      them. In 1919 the new Austrian republic stamped its share with the word Deutschösterreich, and notes are common both
-      with and without that overprint.
+      idealized women and rich ornament come from the Vienna of Art Nouveau. The First World War was paid for by printing them. In
+      1919 the new Austrian republic stamped its share with the word Deutschösterreich, and notes are common both with and without
+      that overprint.
     types:
       - id: at-kronen-1
         value: 1
@@ -48,8 +48,8 @@ series:
         varieties:
           - {name: Without overprint, pick: '20'}
           - {name: Deutschösterreich overprint, pick: '49'}
-        history: This little note replaced the silver krone in the middle of the war. It is dated ten days after the death
-          of Emperor Franz Joseph, who had reigned for sixty-eight years.
+        history: This little note replaced the silver krone in the middle of the war. It is dated ten days after the death of
+          Emperor Franz Joseph, who had reigned for sixty-eight years.
       - id: at-kronen-2
         value: 2
         words: [ZWEI KRONEN, KÉT KORONA]
@@ -62,8 +62,8 @@ series:
         varieties:
           - {name: Without overprint, pick: '21'}
           - {name: Deutschösterreich overprint, pick: '50'}
-        history: Small change had all but vanished when this note was issued, and people sometimes cut two-kronen notes in
-          half to make ones. Series numbers above 7000 were printed in Budapest by the short-lived Hungarian Soviet Republic.
+        history: Small change had all but vanished when this note was issued, and people sometimes cut two-kronen notes in half to
+          make ones. Series numbers above 7000 were printed in Budapest by the short-lived Hungarian Soviet Republic.
       - id: at-kronen-10
         value: 10
         words: [ZEHN KRONEN, TIZ KORONA]
@@ -71,13 +71,13 @@ series:
         years: [1915, 1922]
         size: [150, 80]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: A boy's head, text: ['WIEN, 2. JÄNNER 1915'], colors: [blue, green]}
+        front: {subject: A boy's head, text: ['WIEN, 2. JÄNNER 1915'], colors: [blue, green], numerals: [top-right, top]}
         back: {subject: 'The same boy, with Hungarian text', text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '19'}
           - {name: Deutschösterreich overprint, pick: '51'}
-        history: A curly-haired boy appears on both the Austrian and the Hungarian side. The note was a soldier's money on
-          fronts from Galicia to the Alps, and can be found with stamps of several successor states.
+        history: A curly-haired boy appears on both the Austrian and the Hungarian side. The note was a soldier's money on fronts
+          from Galicia to the Alps, and can be found with stamps of several successor states.
       - id: at-kronen-20
         value: 20
         words: [ZWANZIG KRONEN, HUSZ KORONA]
@@ -89,12 +89,13 @@ series:
           subject: A woman's head and the Austrian eagle
           text: ['WIEN, 2. JÄNNER 1913']
           colors: [blue, green]
+          numerals: [top-left, top]
         back: {subject: A woman's head and the Hungarian arms, text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '13'}
           - {name: Deutschösterreich overprint, pick: '52'}
-        history: Designed in the last full year of peace, this note sets a woman's portrait in geometric ornament typical
-          of the Vienna Secession. A wartime reprint is marked as the second issue in the margin.
+        history: Designed in the last full year of peace, this note sets a woman's portrait in geometric ornament typical of the
+          Vienna Secession. A wartime reprint is marked as the second issue in the margin.
       - id: at-kronen-50
         value: 50
         words: [FÜNFZIG KRONEN, ÖTVEN KORONA]
@@ -102,13 +103,13 @@ series:
         years: [1914, 1922]
         size: [162, 100]
         estimates: {F: 1, XF: 3, UNC: 9}
-        front: {subject: A woman's head, text: ['WIEN, 2. JÄNNER 1914'], colors: [blue, green]}
+        front: {subject: A woman's head, text: ['WIEN, 2. JÄNNER 1914'], colors: [blue, green], numerals: [top-right]}
         back: {subject: 'A woman''s head, with Hungarian text', text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '15'}
           - {name: Deutschösterreich overprint, pick: '54'}
-        history: The note is dated six months before the assassination at Sarajevo, when fifty kronen could still be thought
-          of as gold. Its portrait and patterned frame are among the most modern designs that the empire produced.
+        history: The note is dated six months before the assassination at Sarajevo, when fifty kronen could still be thought of as
+          gold. Its portrait and patterned frame are among the most modern designs that the empire produced.
       - id: at-kronen-100
         value: 100
         words: [HUNDERT KRONEN, SZÁZ KORONA]
@@ -116,13 +117,13 @@ series:
         years: [1912, 1922]
         size: [163, 108]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A woman's head, text: ['WIEN, 2. JÄNNER 1912'], colors: [green]}
+        front: {subject: A woman's head, text: ['WIEN, 2. JÄNNER 1912'], colors: [green], numerals: [top, top-right]}
         back: {subject: 'A woman''s head, with Hungarian text', text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '12'}
           - {name: Deutschösterreich overprint, pick: '55'}
-        history: A hundred kronen was about a month's pay for a skilled worker in 1912. After the war Austria reprinted the
-          note with German on both sides, so collectors check the back to tell the versions apart.
+        history: A hundred kronen was about a month's pay for a skilled worker in 1912. After the war Austria reprinted the note
+          with German on both sides, so collectors check the back to tell the versions apart.
       - id: at-kronen-1000
         value: 1000
         words: [TAUSEND KRONEN]
@@ -134,12 +135,13 @@ series:
           subject: A young woman with flowers, and the imperial eagle
           text: ['WIEN, 2. JÄNNER 1902']
           colors: [blue]
+          numerals: [top-right, top-left, bottom-left]
         back: {subject: A woman's portrait in ornaments}
         varieties:
           - {name: Without overprint, pick: '8', estimates: {F: 4, XF: 12, UNC: 30}}
           - {name: Deutschösterreich overprint, pick: '59'}
-        history: This big blue note was a small fortune in 1902 and would hardly buy a bread roll twenty years later. Nearly
-          all survivors are postwar printings with the red overprint, which still bear the original date.
+        history: This big blue note was a small fortune in 1902 and would hardly buy a bread roll twenty years later. Nearly all
+          survivors are postwar printings with the red overprint, which still bear the original date.
       - id: at-kronen-10000
         value: 10000
         words: [ZEHNTAUSEND KRONEN]
@@ -166,8 +168,8 @@ series:
       - {id: underprint}
     history: Shorn of its empire, Austria covered its deficits with new money until prices stood some 14,000 times above their
       prewar level. The Austrian management of the old joint bank issued this last series, in German only and in small, economical
-      formats with ornament in the style of the Vienna Workshops. A League of Nations loan halted the inflation in the autumn
-      of 1922.
+      formats with ornament in the style of the Vienna Workshops. A League of Nations loan halted the inflation in the autumn of
+      1922.
     types:
       - id: at-1922-1
         value: 1
@@ -205,5 +207,5 @@ series:
         front: {subject: A girl's head, colors: [green]}
         back: {subject: The value in ornaments}
         serial: {masks: ['######']}
-        history: The hundred is a fraction of the size of its imperial predecessor, just as it had a fraction of the value.
-          When the schilling arrived in 1925, it was worth a single groschen.
+        history: The hundred is a fraction of the size of its imperial predecessor, just as it had a fraction of the value. When
+          the schilling arrived in 1925, it was worth a single groschen.

@@ -9,8 +9,8 @@ languages: [az]
 currencies:
   azn: {code: AZN, unit: Manat, plural: Manat, printed: [MANAT]}
   azm: {code: AZM, unit: Manat, plural: Manat, printed: [MANAT]}
-history: Azerbaijan introduced the manat in 1992 and replaced it in 2006 with a new manat worth 5,000 of the old. Its bank
-  of issue was called the National Bank until 2009, and both names are found on notes.
+history: Azerbaijan introduced the manat in 1992 and replaced it in 2006 with a new manat worth 5,000 of the old. Its bank of
+  issue was called the National Bank until 2009, and both names are found on notes.
 series:
   - id: az-2005
     name: New manat
@@ -19,18 +19,19 @@ series:
     tender: current
     rarity: common
     material: cotton
-    front: {text: [AZƏRBAYCAN MİLLİ BANKI, AZƏRBAYCAN MƏRKƏZİ BANKI]}
-    serial: {masks: ['@ ########'], side: back}
+    front: {text: [AZƏRBAYCAN MİLLİ BANKI, AZƏRBAYCAN MƏRKƏZİ BANKI], numerals: [top-right, bottom-left], name_at: [top-left, top]}
+    back: {numerals: [top-left, bottom-right]}
+    serial: {masks: ['@ ########'], side: back, copies: 2, regions: [left, top-right]}
     features:
       - {id: watermark}
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: microprint}
-    history: The new manat arrived in 2006, as oil revenue began to transform the country. Its notes were drawn by Robert
-      Kalina, designer of the euro, and have a clear family likeness. Each takes a theme instead of a portrait, and the backs
-      show a map of Azerbaijan among carpet patterns, with a small one of Europe. Refreshed designs on the same themes began
-      to appear in 2020.
+    history: The new manat arrived in 2006, as oil revenue began to transform the country. Its notes were drawn by Robert Kalina,
+      designer of the euro, and have a clear family likeness. Each takes a theme instead of a portrait, and the backs show a map
+      of Azerbaijan among carpet patterns, with a small one of Europe. Refreshed designs on the same themes began to appear in
+      2020.
     types:
       - id: az-2005-1
         value: 1
@@ -70,8 +71,8 @@ series:
         estimates: {UNC: 11}
         front: {subject: The old city of Baku, colors: [teal]}
         back: {subject: A map of Azerbaijan and carpet patterns}
-        history: History is represented by the walled heart of Baku, with the Maiden Tower and the Palace of the Shirvanshahs.
-          The quarter is a World Heritage Site, and its tower was on the country's first notes too.
+        history: History is represented by the walled heart of Baku, with the Maiden Tower and the Palace of the Shirvanshahs. The
+          quarter is a World Heritage Site, and its tower was on the country's first notes too.
       - id: az-2005-20
         value: 20
         words: [İYİRMİ MANAT]
@@ -81,8 +82,8 @@ series:
         estimates: {UNC: 19}
         front: {subject: 'A sword, helmet and shield', colors: [green]}
         back: {subject: A map of Azerbaijan and carpet patterns}
-        history: The theme is Karabakh, the region over which Azerbaijan and Armenia fought for three decades. Old weapons
-          appear with the khari bulbul, an orchid of that area which Azerbaijanis treat as its emblem.
+        history: The theme is Karabakh, the region over which Azerbaijan and Armenia fought for three decades. Old weapons appear
+          with the khari bulbul, an orchid of that area which Azerbaijanis treat as its emblem.
   - id: az-1993
     name: First manat
     years: [1993, 2001]
@@ -99,10 +100,9 @@ series:
       - {id: watermark}
       - {id: guilloche}
       - {id: underprint}
-    history: Azerbaijan's first manat was introduced in 1992 at ten Soviet rubles, and became the sole currency in 1994, amid
-      war over Karabakh and inflation of more than a thousand percent. The notes were among the first official documents in
-      the new Latin alphabet. Most are undated and show medieval monuments. They were replaced in 2006 at five thousand to
-      one.
+    history: Azerbaijan's first manat was introduced in 1992 at ten Soviet rubles, and became the sole currency in 1994, amid war
+      over Karabakh and inflation of more than a thousand percent. The notes were among the first official documents in the new
+      Latin alphabet. Most are undated and show medieval monuments. They were replaced in 2006 at five thousand to one.
     types:
       - id: az-1993-1
         value: 1
@@ -112,8 +112,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
         front: {subject: The Maiden Tower in Baku, colors: [blue, yellow]}
         back: {subject: The value in ornaments}
-        history: The Maiden Tower, a massive stone cylinder with a buttress, has stood by the Caspian shore since at least
-          the twelfth century. Nobody is sure what it was for. The note was soon too small in value to use.
+        history: The Maiden Tower, a massive stone cylinder with a buttress, has stood by the Caspian shore since at least the
+          twelfth century. Nobody is sure what it was for. The note was soon too small in value to use.
       - id: az-1993-5
         value: 5
         words: [BEŞ MANAT]
@@ -122,8 +122,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: The Maiden Tower in Baku, colors: [brown, purple]}
         back: {subject: The value in ornaments}
-        history: Baku's most famous landmark appears on all the low values, with only the color changed. The serial's prefix
-          is written as a fraction on the first printings, a detail that specialists look for.
+        history: Baku's most famous landmark appears on all the low values, with only the color changed. The serial's prefix is
+          written as a fraction on the first printings, a detail that specialists look for.
       - id: az-1993-500
         value: 500
         words: [BEŞ YÜZ MANAT]
@@ -132,5 +132,5 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The poet Nizami, text: [NİZAMİ GƏNCƏVİ], colors: [brown, blue]}
         back: {subject: The value in ornaments}
-        history: Nizami of Ganja wrote the great Persian romances of the twelfth century, including Layla and Majnun. The
-          note was known simply as a nizami, and became ten qəpik in the new currency.
+        history: Nizami of Ganja wrote the great Persian romances of the twelfth century, including Layla and Majnun. The note was
+          known simply as a nizami, and became ten qəpik in the new currency.

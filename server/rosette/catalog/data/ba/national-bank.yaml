@@ -9,8 +9,8 @@ printed_names: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА Б�
 languages: [bs, sr]
 currencies:
   bad: {code: BAD, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
-history: The government in Sarajevo issued its own dinar during the war of 1992 to 1995. Inflation and the siege forced it
-  to overprint notes with extra zeros, and most real trade was done in Deutsche Marks.
+history: The government in Sarajevo issued its own dinar during the war of 1992 to 1995. Inflation and the siege forced it to
+  overprint notes with extra zeros, and most real trade was done in Deutsche Marks.
 series:
   - id: ba-1992
     name: 1992 dinar
@@ -20,15 +20,16 @@ series:
     rarity: common
     printer: cetis
     material: paper
-    front: {text: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ, 1. JULI 1992]}
-    back: {text: [REPUBLIKA BOSNA I HERCEGOVINA]}
-    serial: {masks: ['@@ ########']}
+    front: {text: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ, 1. JULI 1992], numerals: [[0.22, 0.3,
+                0.28, 0.36], bottom-right], name_at: [top-right]}
+    back: {text: [REPUBLIKA BOSNA I HERCEGOVINA], numerals: [bottom-left], name_at: [top-left]}
+    serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [left, bottom-left]}
     features:
       - {id: pattern-watermark}
       - {id: guilloche}
-    history: Bosnia's first notes are dated 1 July 1992, three months into the war. They were printed in Slovenia and were
-      hard to bring into the besieged towns, many of which made do with local coupons. The simple designs use both Latin and
-      Cyrillic letters, as a sign of a shared state. Much of the printing never circulated and reached collectors in new condition.
+    history: Bosnia's first notes are dated 1 July 1992, three months into the war. They were printed in Slovenia and were hard to
+      bring into the besieged towns, many of which made do with local coupons. The simple designs use both Latin and Cyrillic
+      letters, as a sign of a shared state. Much of the printing never circulated and reached collectors in new condition.
     types:
       - id: ba-1992-10
         value: 10
@@ -37,8 +38,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornament, colors: [purple, pink]}
         back: {subject: The Old Bridge at Mostar}
-        history: The back shows the Ottoman bridge at Mostar, built in 1566. It was shelled until it collapsed in November
-          1993, while the note was still current, and has since been rebuilt stone by stone.
+        history: The back shows the Ottoman bridge at Mostar, built in 1566. It was shelled until it collapsed in November 1993,
+          while the note was still current, and has since been rebuilt stone by stone.
       - id: ba-1992-50
         value: 50
         words: [PEDESET DINARA]

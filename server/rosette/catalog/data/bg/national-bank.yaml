@@ -14,8 +14,8 @@ currencies:
     printed: [ЛЕВА, ЛЕВ]
     successor: {code: EUR, units: 1.95583}
   bgl: {code: BGL, unit: Lev, plural: Leva, printed: [ЛЕВА, ЛЕВ]}
-history: The Bulgarian National Bank was founded in 1879, a year after liberation from Ottoman rule. The lev lost three zeros
-  in 1999 and was then pegged to the euro, which replaced it on 1 January 2026.
+history: The Bulgarian National Bank was founded in 1879, a year after liberation from Ottoman rule. The lev lost three zeros in
+  1999 and was then pegged to the euro, which replaced it on 1 January 2026.
 series:
   - id: bg-1999
     name: Last lev series
@@ -34,8 +34,8 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: microprint}
-    history: After a banking collapse and hyperinflation in 1997, Bulgaria tied its currency to the Deutsche Mark, and in
-      1999 removed three zeros so that the two were equal. The notes honor figures of faith, learning and the arts, with upright
+    history: After a banking collapse and hyperinflation in 1997, Bulgaria tied its currency to the Deutsche Mark, and in 1999
+      removed three zeros so that the two were equal. The notes honor figures of faith, learning and the arts, with upright
       portraits. The peg held unchanged until the euro arrived in January 2026, and the national bank exchanges these notes
       without time limit.
     types:
@@ -48,8 +48,8 @@ series:
         estimates: {VF: 1, UNC: 3}
         front: {subject: Saint John of Rila, colors: [red, yellow]}
         back: {subject: The church of Rila Monastery}
-        history: The tenth-century hermit John of Rila, Bulgaria's patron saint, is shown from an icon. The monastery that
-          grew up near his cave is on the back. A coin replaced the note after only a few years.
+        history: The tenth-century hermit John of Rila, Bulgaria's patron saint, is shown from an icon. The monastery that grew up
+          near his cave is on the back. A coin replaced the note after only a few years.
       - id: bg-1999-2
         value: 2
         words: [ДВА ЛЕВА]
@@ -59,8 +59,8 @@ series:
         estimates: {VF: 1.5, UNC: 4}
         front: {subject: Paisius of Hilendar, text: [ПАИСИЙ ХИЛЕНДАРСКИ], colors: [purple, blue]}
         back: {subject: Seals of medieval Bulgarian rulers}
-        history: The monk Paisius wrote a history of the Bulgarians on Mount Athos in 1762, which began the national revival.
-          His note was gradually replaced by a coin from 2015, and has only two dates.
+        history: The monk Paisius wrote a history of the Bulgarians on Mount Athos in 1762, which began the national revival. His
+          note was gradually replaced by a coin from 2015, and has only two dates.
       - id: bg-1999-5
         value: 5
         words: [ПЕТ ЛЕВА]
@@ -71,8 +71,8 @@ series:
         back: {subject: Details of his paintings}
         features:
           - {id: holographic-stripe, side: front}
-        history: Ivan Milev blended folk art and icon painting with Art Nouveau before dying of influenza at twenty-nine.
-          Figures from his pictures fill the back. As the smallest note at the changeover, it was widely kept as a souvenir.
+        history: Ivan Milev blended folk art and icon painting with Art Nouveau before dying of influenza at twenty-nine. Figures
+          from his pictures fill the back. As the smallest note at the changeover, it was widely kept as a souvenir.
       - id: bg-1999-10
         value: 10
         words: [ДЕСЕТ ЛЕВА]
@@ -95,8 +95,8 @@ series:
         back: {subject: The Eagles' and Lions' bridges in Sofia}
         features:
           - {id: holographic-stripe, side: front}
-        history: Stefan Stambolov, a revolutionary turned forceful prime minister, modernized the young state and was cut
-          down by assassins in 1895. The back shows ornaments from two Sofia bridges built while he governed.
+        history: Stefan Stambolov, a revolutionary turned forceful prime minister, modernized the young state and was cut down by
+          assassins in 1895. The back shows ornaments from two Sofia bridges built while he governed.
       - id: bg-1999-50
         value: 50
         words: [ПЕТДЕСЕТ ЛЕВА]
@@ -107,8 +107,8 @@ series:
         back: {subject: Illustrations from his poems}
         features:
           - {id: holographic-stripe, side: front}
-        history: Pencho Slaveykov brought European modernism to Bulgarian poetry and directed the national theater and library.
-          He was proposed for the Nobel Prize shortly before his death in 1912. This was the usual note of cash machines.
+        history: Pencho Slaveykov brought European modernism to Bulgarian poetry and directed the national theater and library. He
+          was proposed for the Nobel Prize shortly before his death in 1912. This was the usual note of cash machines.
   - id: bg-1974
     name: People's republic notes
     years: [1962, 1990]
@@ -122,10 +122,9 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: guilloche}
-    history: Communist Bulgaria revalued the lev in 1962 and issued small notes on the Soviet pattern. They were reissued
-      with the date 1974 after a change to the state arms, and served until the regime fell. The low values show landmarks
-      and the high ones the party's founding hero. Visitors to the Black Sea resorts were forbidden to take them home, but
-      many did.
+    history: Communist Bulgaria revalued the lev in 1962 and issued small notes on the Soviet pattern. They were reissued with the
+      date 1974 after a change to the state arms, and served until the regime fell. The low values show landmarks and the high
+      ones the party's founding hero. Visitors to the Black Sea resorts were forbidden to take them home, but many did.
     types:
       - id: bg-1974-1
         value: 1
@@ -137,8 +136,8 @@ series:
         varieties:
           - {year: 1962, pick: '88'}
           - {year: 1974, pick: '93'}
-        history: The stone tower on the back marks the pass where Bulgarian volunteers and Russian troops held off an Ottoman
-          army in 1877. The subject suited a government that stressed its friendship with Moscow.
+        history: The stone tower on the back marks the pass where Bulgarian volunteers and Russian troops held off an Ottoman army
+          in 1877. The subject suited a government that stressed its friendship with Moscow.
       - id: bg-1974-2
         value: 2
         words: [ДВА ЛЕВА]
@@ -161,8 +160,8 @@ series:
         varieties:
           - {year: 1962, pick: '90'}
           - {year: 1974, pick: '95'}
-        history: The coastal view on the back advertises the beach resorts that the state built to earn hard currency. They
-          became the favorite holiday destination of East Germans, Czechs and Poles.
+        history: The coastal view on the back advertises the beach resorts that the state built to earn hard currency. They became
+          the favorite holiday destination of East Germans, Czechs and Poles.
       - id: bg-1974-10
         value: 10
         words: [ДЕСЕТ ЛЕВА]
@@ -201,10 +200,10 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: guilloche}
-    history: These notes were printed in the Soviet Union for the confiscatory currency reform of May 1952, and look much
-      like Stalin's rubles. They picture the collective farms and building projects of the first five-year plan. The series
-      was replaced in 1962, and the unissued reserves were later sold off by the crate, so that perfect examples are far more
-      common than used ones.
+    history: These notes were printed in the Soviet Union for the confiscatory currency reform of May 1952, and look much like
+      Stalin's rubles. They picture the collective farms and building projects of the first five-year plan. The series was
+      replaced in 1962, and the unissued reserves were later sold off by the crate, so that perfect examples are far more common
+      than used ones.
     types:
       - id: bg-1951-3
         value: 3
@@ -213,8 +212,8 @@ series:
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front: {subject: The state arms, colors: [green]}
         back: {subject: Hands holding a hammer and sickle, is_vertical: true}
-        history: The three leva borrowed a Russian denomination and its traditional green color. Two hands raise a hammer
-          and sickle on the back. It is one of the cheapest notes of its age from any country.
+        history: The three leva borrowed a Russian denomination and its traditional green color. Two hands raise a hammer and
+          sickle on the back. It is one of the cheapest notes of its age from any country.
       - id: bg-1951-5
         value: 5
         words: [ПЕТ ЛЕВА]
@@ -222,8 +221,8 @@ series:
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front: {subject: The state arms, colors: [blue]}
         back: {subject: Hands holding a hammer and sickle, is_vertical: true}
-        history: Like the one and the three, this small blue note was issued in the name of the state treasury rather than
-          the bank. It usually comes to collectors in a complete set, fresh from the bundle.
+        history: Like the one and the three, this small blue note was issued in the name of the state treasury rather than the
+          bank. It usually comes to collectors in a complete set, fresh from the bundle.
       - id: bg-1951-10
         value: 10
         words: [ДЕСЕТ ЛЕВА]
@@ -232,8 +231,8 @@ series:
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front: {subject: Georgi Dimitrov, colors: [brown, red]}
         back: {subject: A farm tractor}
-        history: Georgi Dimitrov, who had died in 1949, takes the place that Lenin held on Soviet notes. The tractor on the
-          back promotes the collective farms into which Bulgaria's smallholders were then being forced.
+        history: Georgi Dimitrov, who had died in 1949, takes the place that Lenin held on Soviet notes. The tractor on the back
+          promotes the collective farms into which Bulgaria's smallholders were then being forced.
       - id: bg-1951-25
         value: 25
         words: [ДВАДЕСЕТ И ПЕТ ЛЕВА]
@@ -241,8 +240,8 @@ series:
         estimates: {F: 0.2, XF: 0.6, UNC: 1.5}
         front: {subject: Georgi Dimitrov, colors: [blue, gray]}
         back: {subject: Workers laying a railway}
-        history: The back shows one of the youth brigades that built railways and dams by hand, unpaid, in the late 1940s.
-          The scene makes this inexpensive note a regular in railway collections.
+        history: The back shows one of the youth brigades that built railways and dams by hand, unpaid, in the late 1940s. The
+          scene makes this inexpensive note a regular in railway collections.
       - id: bg-1951-50
         value: 50
         words: [ПЕТДЕСЕТ ЛЕВА]
@@ -250,8 +249,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Georgi Dimitrov, colors: [brown]}
         back: {subject: A woman with baskets of roses}
-        history: A smiling woman carries blooms from the Valley of Roses, which supplies much of the world's rose oil for
-          perfume. It is the most cheerful picture in an otherwise stern series.
+        history: A smiling woman carries blooms from the Valley of Roses, which supplies much of the world's rose oil for perfume.
+          It is the most cheerful picture in an otherwise stern series.
       - id: bg-1951-100
         value: 100
         words: [СТО ЛЕВА]
@@ -259,8 +258,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Georgi Dimitrov, colors: [green]}
         back: {subject: A woman with grapes}
-        history: A vineyard worker shows off the harvest on the back of this large green note. In the reform of 1952 it took
-          as many as ten thousand old leva in cash to obtain one.
+        history: A vineyard worker shows off the harvest on the back of this large green note. In the reform of 1952 it took as
+          many as ten thousand old leva in cash to obtain one.
       - id: bg-1951-200
         value: 200
         words: [ДВЕСТА ЛЕВА]
@@ -268,8 +267,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Georgi Dimitrov, colors: [gray, black]}
         back: {subject: Women harvesting tobacco}
-        history: Tobacco, shown being picked on the back, was Bulgaria's most valuable export. This was the highest value
-          to circulate, since a note of 500 leva was printed but never released.
+        history: Tobacco, shown being picked on the back, was Bulgaria's most valuable export. This was the highest value to
+          circulate, since a note of 500 leva was printed but never released.
   - id: bg-1991
     name: Transition-era leva
     years: [1991, 1997]
@@ -284,9 +283,9 @@ series:
       - {id: watermark}
       - {id: guilloche}
       - {id: underprint}
-    history: After the fall of communism, Bulgaria replaced party heroes and factories with artists, builders and figures
-      from its medieval past. The notes were handsome but the economy was not. A wave of bank failures led to hyperinflation
-      in early 1997, when monthly wages fell to a few dollars. In 1999 a thousand of these leva became one new lev.
+    history: After the fall of communism, Bulgaria replaced party heroes and factories with artists, builders and figures from its
+      medieval past. The notes were handsome but the economy was not. A wave of bank failures led to hyperinflation in early 1997,
+      when monthly wages fell to a few dollars. In 1999 a thousand of these leva became one new lev.
     types:
       - id: bg-1991-20
         value: 20
@@ -294,8 +293,10 @@ series:
         pick: '100'
         years: [1991, 1991]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: 'Desislava, from a fresco at Boyana', colors: [blue, green]}
-        back: {subject: The Boyana Church}
+        front: {subject: 'Desislava, from a fresco at Boyana', colors: [blue, green], numerals: [top-left, [0.73, 0.48, 0.24, 0.32]],
+          name_at: [right, center]}
+        back: {subject: The Boyana Church, numerals: [top, top-right, [0.02, 0.5, 0.22, 0.32]], name_at: [left]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [left, bottom-right]}
         history: The noblewoman Desislava was painted in 1259 on the wall of the little Boyana Church near Sofia, in a lifelike
           style that anticipates the Renaissance. Hers was the first Bulgarian note without communist emblems.
       - id: bg-1991-50
@@ -306,8 +307,8 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Hristo G. Danov, colors: [purple]}
         back: {subject: A printing press}
-        history: Hristo Danov founded Bulgarian book publishing while the country was still under Ottoman rule, selling schoolbooks
-          from town to town. The old press on the back makes the note a favorite with collectors of printing history.
+        history: Hristo Danov founded Bulgarian book publishing while the country was still under Ottoman rule, selling
+          schoolbooks from town to town. The old press on the back makes the note a favorite with collectors of printing history.
       - id: bg-1991-100
         value: 100
         words: [СТО ЛЕВА]
@@ -326,5 +327,5 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Ivan Vazov, colors: [brown, orange]}
         back: {subject: A lyre and lines of his verse}
-        history: Ivan Vazov wrote Under the Yoke, the national novel of the rising against the Ottomans. Worth about eight
-          dollars when it appeared, his note would not pay for a tram ticket five years later.
+        history: Ivan Vazov wrote Under the Yoke, the national novel of the rising against the Ottomans. Worth about eight dollars
+          when it appeared, his note would not pay for a tram ticket five years later.

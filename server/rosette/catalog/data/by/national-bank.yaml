@@ -10,8 +10,8 @@ currencies:
   byn: {code: BYN, unit: Ruble, plural: Rubles, printed: [РУБЛЁЎ]}
   byr: {code: BYR, unit: Ruble, plural: Rubles, printed: [РУБЛЁЎ, РУБЕЛЬ]}
   byb: {code: BYB, unit: Ruble, plural: Rubles, printed: [РУБЛЁЎ, РУБЛІ, РУБЕЛЬ, КАПЕЕК]}
-history: Belarus has issued its own ruble since 1992, and has removed eight zeros from it in three redenominations. It had
-  no coins at all until 2016. Its notes show animals and buildings, and never people.
+history: Belarus has issued its own ruble since 1992, and has removed eight zeros from it in three redenominations. It had no
+  coins at all until 2016. Its notes show animals and buildings, and never people.
 series:
   - id: by-2009
     name: My country, Belarus
@@ -44,8 +44,8 @@ series:
         estimates: {UNC: 4}
         front: {subject: The tower of Kamyanyets, colors: [orange, brown]}
         back: {subject: Finds from the early Slavic town of Brest}
-        history: The Brest region is represented by a round brick watchtower of the thirteenth century. The back gathers a
-          leather belt, a wooden wheel and other finds from the first Slavic settlements. It is the usual sample of the series.
+        history: The Brest region is represented by a round brick watchtower of the thirteenth century. The back gathers a leather
+          belt, a wooden wheel and other finds from the first Slavic settlements. It is the usual sample of the series.
       - id: by-2009-10
         value: 10
         words: [ДЗЕСЯЦЬ РУБЛЁЎ]
@@ -54,8 +54,8 @@ series:
         estimates: {UNC: 7}
         front: {subject: The Transfiguration Church in Polotsk, colors: [blue]}
         back: {subject: Books and the cross of Saint Euphrosyne}
-        history: The Vitebsk region's note shows a twelfth-century church founded by Saint Euphrosyne. Her jewelled cross,
-          lost in the Second World War, is on the back with the emblem of the pioneer printer Francysk Skaryna.
+        history: The Vitebsk region's note shows a twelfth-century church founded by Saint Euphrosyne. Her jewelled cross, lost in
+          the Second World War, is on the back with the emblem of the pioneer printer Francysk Skaryna.
       - id: by-2009-20
         value: 20
         words: [ДВАЦЦАЦЬ РУБЛЁЎ]
@@ -64,8 +64,8 @@ series:
         estimates: {UNC: 12}
         front: {subject: The Rumyantsev-Paskevich Palace in Gomel, colors: [yellow]}
         back: {subject: A bell and the Turov Gospel}
-        history: The neoclassical palace in Gomel belonged in turn to the families of two Russian field marshals. The back
-          takes spiritual life as its theme, with the oldest surviving book of Belarus and a view of ancient Turov.
+        history: The neoclassical palace in Gomel belonged in turn to the families of two Russian field marshals. The back takes
+          spiritual life as its theme, with the oldest surviving book of Belarus and a view of ancient Turov.
       - id: by-2009-50
         value: 50
         words: [ПЯЦЬДЗЯСЯТ РУБЛЁЎ]
@@ -74,8 +74,8 @@ series:
         estimates: {UNC: 26}
         front: {subject: Mir Castle, colors: [green]}
         back: {subject: 'A lyre, a quill and a score'}
-        history: Mir Castle, a World Heritage Site in the Grodno region, mixes Gothic towers with a Renaissance palace. The
-          back celebrates the arts, with bars of the polonaise by Michał Ogiński known as Farewell to the Homeland.
+        history: Mir Castle, a World Heritage Site in the Grodno region, mixes Gothic towers with a Renaissance palace. The back
+          celebrates the arts, with bars of the polonaise by Michał Ogiński known as Farewell to the Homeland.
   - id: by-2000
     name: 2000 series
     years: [2000, 2011]
@@ -93,9 +93,9 @@ series:
       - {id: microprint}
       - {id: uv-fibers}
     history: Belarus removed three zeros on 1 January 2000, and reissued many of its existing designs with the shorter values.
-      Inflation continued, and since there were no coins, shoppers carried thick wads of notes worth fractions of a cent.
-      All are dated 2000, whenever they were printed. They were replaced in 2016 and are now among the cheapest uncirculated
-      notes in the world.
+      Inflation continued, and since there were no coins, shoppers carried thick wads of notes worth fractions of a cent. All are
+      dated 2000, whenever they were printed. They were replaced in 2016 and are now among the cheapest uncirculated notes in the
+      world.
     types:
       - id: by-2000-1
         value: 1
@@ -106,8 +106,8 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: The value in an ornament, colors: [green]}
         back: {subject: The National Academy of Sciences}
-        history: The colonnade of the Academy of Sciences in Minsk had appeared on the 1,000 rubles that this note replaced.
-          Worth a fraction of a cent from the start, it was withdrawn after only three years.
+        history: The colonnade of the Academy of Sciences in Minsk had appeared on the 1,000 rubles that this note replaced. Worth
+          a fraction of a cent from the start, it was withdrawn after only three years.
       - id: by-2000-5
         value: 5
         words: [ПЯЦЬ РУБЛЁЎ]
@@ -128,8 +128,8 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: The value in an ornament, colors: [purple, blue]}
         back: {subject: The old National Library}
-        history: The building is the constructivist library of 1932, which the national collection left in 2006 for a giant
-          glass polyhedron. This was the last of the three small-format notes to remain in use.
+        history: The building is the constructivist library of 1932, which the national collection left in 2006 for a giant glass
+          polyhedron. This was the last of the three small-format notes to remain in use.
       - id: by-2000-20
         value: 20
         words: [ДВАЦЦАЦЬ РУБЛЁЎ]
@@ -141,54 +141,61 @@ series:
         back: {subject: The interior of the bank}
         features:
           - {id: security-thread}
-        history: The national bank shows its own headquarters on Minsk's main avenue, outside and in. A version with a foil
-          emblem was issued for the bank's tenth anniversary and is much scarcer than this one.
+        history: The national bank shows its own headquarters on Minsk's main avenue, outside and in. A version with a foil emblem
+          was issued for the bank's tenth anniversary and is much scarcer than this one.
       - id: by-2000-50
         value: 50
         words: [ПЯЦЬДЗЯСЯТ РУБЛЁЎ]
         pick: '25'
         size: [150, 69]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The Kholm Gate of Brest Fortress, colors: [orange, brown]}
-        back: {subject: The star-shaped entrance to the memorial}
+        front: {subject: The Kholm Gate of Brest Fortress, colors: [orange, brown], numerals: [top-left, top], name_at: [top,
+                top-left]}
+        back: {subject: The star-shaped entrance to the memorial, numerals: [bottom]}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
         features:
           - {id: security-thread}
-        history: The garrison of Brest Fortress held out for days after the German invasion of June 1941, and its scarred
-          gate is a national shrine. A spelling reform changed one letter of the value in 2010, creating two varieties.
+        history: The garrison of Brest Fortress held out for days after the German invasion of June 1941, and its scarred gate is
+          a national shrine. A spelling reform changed one letter of the value in 2010, creating two varieties.
       - id: by-2000-100
         value: 100
         words: [СТО РУБЛЁЎ]
         pick: '26'
         size: [150, 69]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The Opera and Ballet Theater in Minsk, colors: [green]}
-        back: {subject: A scene from a ballet}
-        history: The dancers on the back are performing a ballet by the Belarusian composer Yevgeny Glebov. That graceful
-          scene has made this nearly worthless note a favorite in gift packs and beginners' collections.
+        front: {subject: The Opera and Ballet Theater in Minsk, colors: [green], numerals: [top-left, top], name_at: [top,
+                top-left]}
+        back: {subject: A scene from a ballet, numerals: [bottom]}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+        history: The dancers on the back are performing a ballet by the Belarusian composer Yevgeny Glebov. That graceful scene
+          has made this nearly worthless note a favorite in gift packs and beginners' collections.
       - id: by-2000-500
         value: 500
         words: [ПЯЦЬСОТ РУБЛЁЎ]
         pick: '27'
         size: [150, 74]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: The Trade Unions' Palace of Culture, colors: [brown, orange]}
-        back: {subject: The sculptures of its pediment}
+        front: {subject: The Trade Unions' Palace of Culture, colors: [brown, orange], numerals: [top-left, top], name_at: [top,
+                top-left]}
+        back: {subject: The sculptures of its pediment, numerals: [bottom]}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
         features:
           - {id: security-thread}
-        history: This columned palace in central Minsk was built in the 1950s, with statues of workers and artists where a
-          temple would have gods. The same design had served for the 500,000 rubles of 1998.
+        history: This columned palace in central Minsk was built in the 1950s, with statues of workers and artists where a temple
+          would have gods. The same design had served for the 500,000 rubles of 1998.
       - id: by-2000-1000
         value: 1000
         words: [АДНА ТЫСЯЧА РУБЛЁЎ]
         pick: '28'
         size: [150, 74]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: The National Art Museum, colors: [blue]}
-        back: {subject: A still life of flowers and fruit}
+        front: {subject: The National Art Museum, colors: [blue], numerals: [top-left, top], name_at: [top, top-left]}
+        back: {subject: A still life of flowers and fruit, numerals: [bottom]}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
         features:
           - {id: security-thread}
-        history: The back reproduces part of a painting by Ivan Khrutsky, a nineteenth-century master of still life, from
-          the museum shown on the front. In 2016 the note was exchanged for ten kopecks.
+        history: The back reproduces part of a painting by Ivan Khrutsky, a nineteenth-century master of still life, from the
+          museum shown on the front. In 2016 the note was exchanged for ten kopecks.
   - id: by-1992
     name: Animal notes
     years: [1992, 1992]
@@ -206,9 +213,9 @@ series:
       - {id: pattern-watermark}
       - {id: underprint}
     history: Belarus issued these small payment notes in May 1992 to supplement scarce Soviet rubles. Their pictures of forest
-      animals were adapted from illustrated books, and the hare on the one ruble gave the whole currency its nickname. Each
-      was officially worth ten times its printed value, to general confusion. They also show the mounted knight that was the
-      state emblem until 1995.
+      animals were adapted from illustrated books, and the hare on the one ruble gave the whole currency its nickname. Each was
+      officially worth ten times its printed value, to general confusion. They also show the mounted knight that was the state
+      emblem until 1995.
     types:
       - id: by-1992-0.5
         value: 0.5
@@ -219,8 +226,8 @@ series:
         back: {subject: The mounted knight of the state arms}
         numeral: '50'
         label: 50 Kopecks
-        history: A red squirrel sits on the only Belarusian note valued in kopecks. It was useless almost at once, and is
-          now a favorite with children and with collectors of animal subjects.
+        history: A red squirrel sits on the only Belarusian note valued in kopecks. It was useless almost at once, and is now a
+          favorite with children and with collectors of animal subjects.
       - id: by-1992-1
         value: 1
         words: [АДЗІН РУБЕЛЬ]
@@ -228,8 +235,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: A running hare, colors: [blue, green]}
         back: {subject: The mounted knight of the state arms}
-        history: This is the famous zaichik, or little hare. Belarusians went on calling their money bunnies for decades after
-          the note itself had gone, and it is the one that every collector of the series wants.
+        history: This is the famous zaichik, or little hare. Belarusians went on calling their money bunnies for decades after the
+          note itself had gone, and it is the one that every collector of the series wants.
       - id: by-1992-3
         value: 3
         words: [ТРЫ РУБЛІ]
@@ -237,8 +244,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Two beavers, colors: [green, orange]}
         back: {subject: The mounted knight of the state arms}
-        history: A pair of beavers represents the rivers and marshes that cover much of Belarus. The value of three was a
-          Soviet inheritance that was never repeated, and the note is a little scarcer than its neighbors.
+        history: A pair of beavers represents the rivers and marshes that cover much of Belarus. The value of three was a Soviet
+          inheritance that was never repeated, and the note is a little scarcer than its neighbors.
       - id: by-1992-5
         value: 5
         words: [ПЯЦЬ РУБЛЁЎ]
@@ -264,8 +271,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: A moose, colors: [orange, brown]}
         back: {subject: The mounted knight of the state arms}
-        history: The moose, the tallest animal of the country's forests, is on the only Belarusian note of this value. Like
-          the rest, it was printed in Russia, since Belarus had no banknote works of its own.
+        history: The moose, the tallest animal of the country's forests, is on the only Belarusian note of this value. Like the
+          rest, it was printed in Russia, since Belarus had no banknote works of its own.
       - id: by-1992-50
         value: 50
         words: [ПЯЦЬДЗЯСЯТ РУБЛЁЎ]
@@ -273,8 +280,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: A bear, colors: [purple]}
         back: {subject: The mounted knight of the state arms}
-        history: A bear pads across the fifty rubles. The note was a useful sum in the summer of 1992, but inflation of around
-          two thousand percent a year soon reduced it to a plaything.
+        history: A bear pads across the fifty rubles. The note was a useful sum in the summer of 1992, but inflation of around two
+          thousand percent a year soon reduced it to a plaything.
       - id: by-1992-100
         value: 100
         words: [СТО РУБЛЁЎ]
@@ -282,5 +289,5 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: A European bison, colors: [olive, brown]}
         back: {subject: The mounted knight of the state arms}
-        history: The European bison, saved from extinction in the Białowieża Forest on the Polish border, is the national
-          animal. It closes the wildlife series, since the higher values that followed all show buildings.
+        history: The European bison, saved from extinction in the Białowieża Forest on the Polish border, is the national animal.
+          It closes the wildlife series, since the higher values that followed all show buildings.

@@ -12,9 +12,8 @@ printed_names:
 languages: [de_CH, fr_CH, it]
 currencies:
   chf: {code: CHF, unit: Franc, plural: Francs, printed: [FRANKEN, FRANCS, FRANCHI]}
-history: The Swiss National Bank opened in 1907, taking over from dozens of cantonal and private issuers. Its notes are written
-  in the national languages and known for advanced security. Those from the sixth series onward can be exchanged without time
-  limit.
+history: The Swiss National Bank opened in 1907, taking over from dozens of cantonal and private issuers. Its notes are written in
+  the national languages and known for advanced security. Those from the sixth series onward can be exchanged without time limit.
 series:
   - id: ch-9
     name: Ninth series
@@ -24,8 +23,8 @@ series:
     rarity: common
     printer: orell-fussli
     material: hybrid
-    front: {is_vertical: true, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
-    back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+    front: {is_vertical: true, numerals: [bottom-left], name_at: [bottom]}
+    back: {is_vertical: true, numerals: [top-left], name_at: [left, bottom-left]}
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
       - {id: rolling-ink, side: front, check: Tilt the note. A golden arc sweeps across the globe.}
@@ -38,10 +37,9 @@ series:
       - {id: microperforation}
       - {id: raised-print, side: front}
       - {id: tactile-marks, side: front}
-    history: Manuela Pfrunder's series, issued from 2016 to 2019, broke with portraits to show the many sides of Switzerland.
-      Each upright note has a theme, a pair of hands or a single hand, and a globe that turns a little further from one value
-      to the next. They are printed on a three-layer sandwich of paper and polymer. The serial's first two digits give the
-      year.
+    history: Manuela Pfrunder's series, issued from 2016 to 2019, broke with portraits to show the many sides of Switzerland. Each
+      upright note has a theme, a pair of hands or a single hand, and a globe that turns a little further from one value to the
+      next. They are printed on a three-layer sandwich of paper and polymer. The serial's first two digits give the year.
     types:
       - id: ch-9-10
         value: 10
@@ -50,28 +48,29 @@ series:
         years: [2016, null]
         size: [70, 123]
         estimates: {UNC: 17}
-        front: {subject: 'Hands conducting with a baton, and time zones', colors: [yellow]}
-        back: {subject: A watch movement and railway lines}
-        history: 'Time is the theme, standing for Swiss organization: a conductor''s hands, a watch movement and the railway
-          network. The International Bank Note Society named it the best note of 2017.'
+        front: {subject: 'Hands conducting with a baton, and time zones', colors: [yellow], text: [SCHWEIZERISCHE NATIONALBANK,
+                BANCA NAZIUNALA SVIZRA]}
+        back: {subject: A watch movement and railway lines, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        history: 'Time is the theme, standing for Swiss organization: a conductor''s hands, a watch movement and the railway network.
+          The International Bank Note Society named it the best note of 2017.'
       - id: ch-9-20
         value: 20
         words: [Zwanzig Franken, Ventg Francs, Vingt Francs, Venti Franchi]
         pick: '76'
         size: [70, 130]
         estimates: {UNC: 32}
-        front: {subject: A hand holding a prism, colors: [red]}
-        back: {subject: The Locarno film festival and butterflies}
-        history: Light stands for creativity here. A prism splits a beam on the front, and the back shows a film projected
-          onto the open-air screen in Locarno's Piazza Grande.
+        front: {subject: A hand holding a prism, colors: [red], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        back: {subject: The Locarno film festival and butterflies, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        history: Light stands for creativity here. A prism splits a beam on the front, and the back shows a film projected onto
+          the open-air screen in Locarno's Piazza Grande.
       - id: ch-9-50
         value: 50
         words: [Fünfzig Franken, Tschuncanta Francs, Cinquante Francs, Cinquanta Franchi]
         pick: '77'
         size: [70, 137]
         estimates: {UNC: 75}
-        front: {subject: A hand holding a dandelion, colors: [green]}
-        back: {subject: A paraglider over the Alps}
+        front: {subject: A hand holding a dandelion, colors: [green], text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        back: {subject: A paraglider over the Alps, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
         history: The first of the series takes wind as its subject, scattering dandelion seeds and carrying a paraglider over
           glaciated peaks. Collectors voted it the best banknote of 2016.
       - id: ch-9-100
@@ -80,8 +79,8 @@ series:
         years: [2017, null]
         size: [70, 144]
         estimates: {UNC: 145}
-        front: {subject: Cupped hands holding water, colors: [blue]}
-        back: {subject: An irrigation channel on a cliff in Valais}
+        front: {subject: Cupped hands holding water, colors: [blue], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        back: {subject: An irrigation channel on a cliff in Valais, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
         history: Water represents the country's humanitarian tradition. The back shows one of the old channels that carry
           meltwater along cliff faces in Valais. Issued in September 2019, it completed the series.
       - id: ch-9-200
@@ -90,18 +89,19 @@ series:
         years: [2016, null]
         size: [70, 151]
         estimates: {UNC: 280}
-        front: {subject: A hand pointing along three axes, colors: [brown]}
-        back: {subject: A particle collision in a detector}
-        history: Matter and science are the theme, with a particle collision like those recorded at CERN near Geneva. The
-          globe shows the continents as they lay in the age of the dinosaurs.
+        front: {subject: A hand pointing along three axes, colors: [brown], text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA
+                SVIZRA]}
+        back: {subject: A particle collision in a detector, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        history: Matter and science are the theme, with a particle collision like those recorded at CERN near Geneva. The globe
+          shows the continents as they lay in the age of the dinosaurs.
       - id: ch-9-1000
         value: 1000
         words: [Tausend Franken, Milli Francs, Mille Francs, Mille Franchi]
         years: [2017, null]
         size: [70, 158]
         estimates: {UNC: 1320}
-        front: {subject: A handshake, colors: [purple]}
-        back: {subject: The Federal Assembly in Bern}
+        front: {subject: A handshake, colors: [purple], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        back: {subject: The Federal Assembly in Bern, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
         history: One of the world's most valuable circulating notes is devoted to language, with a handshake and the multilingual
           parliament. It is mostly used for saving, and collectors pay little above face value.
   - id: ch-8
@@ -112,8 +112,8 @@ series:
     rarity: common
     printer: orell-fussli
     material: cotton
-    front: {is_vertical: true, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
-    back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+    front: {is_vertical: true, numerals: [top-left, left, top-right], name_at: [right, bottom-right]}
+    back: {is_vertical: true}
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
       - id: watermark
@@ -126,10 +126,10 @@ series:
       - {id: windowed-thread, side: back}
       - {id: raised-print, side: front}
       - {id: see-through-register}
-    history: Jörg Zintzmeyer designed these upright notes on a computer, with portraits of twentieth-century Swiss artists
-      and a column of numerals, each made by a different security technique. All are the same width and grow longer with value.
-      The serial's first two digits give the year of printing. They were recalled in April 2021 and can be exchanged at the
-      National Bank indefinitely.
+    history: Jörg Zintzmeyer designed these upright notes on a computer, with portraits of twentieth-century Swiss artists and a
+      column of numerals, each made by a different security technique. All are the same width and grow longer with value. The
+      serial's first two digits give the year of printing. They were recalled in April 2021 and can be exchanged at the National
+      Bank indefinitely.
     types:
       - id: ch-8-10
         value: 10
@@ -143,8 +143,8 @@ series:
         varieties:
           - {year: 1995, pick: '66'}
           - {year: 2000, pick: '67'}
-        history: The architect Le Corbusier lifts his round spectacles. The back shows his government buildings at Chandigarh
-          in India and the Modulor, his scale of proportions based on the human body.
+        history: The architect Le Corbusier lifts his round spectacles. The back shows his government buildings at Chandigarh in
+          India and the Modulor, his scale of proportions based on the human body.
       - id: ch-8-20
         value: 20
         words: [Zwanzig Franken, Ventg Francs, Vingt Francs, Venti Franchi]
@@ -156,8 +156,8 @@ series:
         varieties:
           - {year: 1994, pick: '68'}
           - {year: 2000, pick: '69'}
-        history: The composer Arthur Honegger loved steam engines, and the back combines a driving wheel with the score of
-          his Pacific 231. The earliest printings lack the perforated numeral added later.
+        history: The composer Arthur Honegger loved steam engines, and the back combines a driving wheel with the score of his
+          Pacific 231. The earliest printings lack the perforated numeral added later.
       - id: ch-8-50
         value: 50
         words: [Fünfzig Franken, Tschuncanta Francs, Cinquante Francs, Cinquanta Franchi]
@@ -229,8 +229,8 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
     history: Ernst and Ursula Hiestand's series was the first to be printed entirely in Switzerland and the first to include
-      Romansh, the fourth national language. It honors scientists and an architect, with their work shown upright on the back.
-      The notes were recalled in 2000 and were due to become worthless in 2020, until a change in the law made them exchangeable
+      Romansh, the fourth national language. It honors scientists and an architect, with their work shown upright on the back. The
+      notes were recalled in 2000 and were due to become worthless in 2020, until a change in the law made them exchangeable
       indefinitely.
     types:
       - id: ch-6-10
@@ -242,8 +242,8 @@ series:
         estimates: {UNC: 22}
         front: {subject: Leonhard Euler, text: [Leonhard Euler], colors: [red, orange]}
         back: {subject: A water turbine and the solar system}
-        history: The Basel-born mathematician Leonhard Euler appears with diagrams from his work on turbines, optics and astronomy.
-          Mathematicians buy the note as a keepsake, which supports its price in new condition.
+        history: The Basel-born mathematician Leonhard Euler appears with diagrams from his work on turbines, optics and
+          astronomy. Mathematicians buy the note as a keepsake, which supports its price in new condition.
       - id: ch-6-20
         value: 20
         words: [Zwanzig Franken, Vingt Francs, Venti Franchi]
@@ -264,8 +264,8 @@ series:
         estimates: {UNC: 95}
         front: {subject: Konrad Gessner, text: [Konrad Gessner], colors: [green]}
         back: {subject: 'An eagle owl, a primula and stars'}
-        history: Konrad Gessner, a sixteenth-century Zurich physician, tried to describe every known animal and plant. The
-          eagle owl from his History of Animals makes this a favorite with collectors of bird notes.
+        history: Konrad Gessner, a sixteenth-century Zurich physician, tried to describe every known animal and plant. The eagle
+          owl from his History of Animals makes this a favorite with collectors of bird notes.
       - id: ch-6-100
         value: 100
         words: [Hundert Franken, Cent Francs, Cento Franchi]
@@ -290,10 +290,9 @@ series:
       - {id: raised-print, side: front}
       - {id: guilloche}
       - {id: colored-fibers}
-    history: Switzerland's fifth series came out in 1956 and 1957, and was the first in which the portrait and the picture
-      on the back formed a single theme. It also introduced a ten-franc note. These were the francs of the postwar boom, when
-      Swiss banks became a byword for safety. They were recalled in 1980 and, unlike later series, lost all exchange value
-      in 2000.
+    history: Switzerland's fifth series came out in 1956 and 1957, and was the first in which the portrait and the picture on the
+      back formed a single theme. It also introduced a ten-franc note. These were the francs of the postwar boom, when Swiss banks
+      became a byword for safety. They were recalled in 1980 and, unlike later series, lost all exchange value in 2000.
     types:
       - id: ch-5-10
         value: 10
@@ -304,8 +303,8 @@ series:
         estimates: {F: 3, XF: 8, UNC: 18}
         front: {subject: Gottfried Keller, colors: [red, brown]}
         back: {subject: Avens flowers}
-        history: Gottfried Keller, author of the novel Green Henry, was also chief clerk of the canton of Zurich. The wild
-          flowers on the back are drawn with botanical care. This is the old Swiss note that tourists most often kept.
+        history: Gottfried Keller, author of the novel Green Henry, was also chief clerk of the canton of Zurich. The wild flowers
+          on the back are drawn with botanical care. This is the old Swiss note that tourists most often kept.
       - id: ch-5-20
         value: 20
         words: [ZWANZIG FRANKEN, VINGT FRANCS, VENTI FRANCHI]
@@ -315,5 +314,5 @@ series:
         estimates: {F: 6, XF: 15, UNC: 32}
         front: {subject: General Guillaume-Henri Dufour, colors: [blue]}
         back: {subject: A silver thistle}
-        history: General Dufour won the brief civil war of 1847 with very few casualties, mapped the whole country and helped
-          to found the Red Cross. The silver thistle of the Alpine pastures fills the back.
+        history: General Dufour won the brief civil war of 1847 with very few casualties, mapped the whole country and helped to
+          found the Red Cross. The silver thistle of the Alpine pastures fills the back.

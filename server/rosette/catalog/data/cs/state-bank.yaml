@@ -33,10 +33,10 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: Czechoslovakia declared itself a socialist republic in 1960, and its notes show the new arms, with a star in
-      place of the lion's crown. The earlier designs celebrate industry and labor. In the 1980s the Slovak illustrator Albín
-      Brunovský began replacing them with intricate, dreamlike portraits of national figures. Czech and Slovak wording alternates
-      from one value to the next. All were withdrawn by 1993.
+    history: Czechoslovakia declared itself a socialist republic in 1960, and its notes show the new arms, with a star in place of
+      the lion's crown. The earlier designs celebrate industry and labor. In the 1980s the Slovak illustrator Albín Brunovský
+      began replacing them with intricate, dreamlike portraits of national figures. Czech and Slovak wording alternates from one
+      value to the next. All were withdrawn by 1993.
     types:
       - id: cs-1960-3
         value: 3
@@ -83,8 +83,8 @@ series:
         back: {subject: The Slovnaft refinery in Bratislava}
         features:
           - {id: pattern-watermark}
-        history: A Red Army soldier stands with a Slovak partisan, twenty years after the national uprising of 1944. Four
-          years later Soviet troops returned as invaders, and the note stayed in use for two more decades.
+        history: A Red Army soldier stands with a Slovak partisan, twenty years after the national uprising of 1944. Four years
+          later Soviet troops returned as invaders, and the note stayed in use for two more decades.
       - id: cs-1960-100-1961
         value: 100
         words: [STO KORUN ČESKOSLOVENSKÝCH]
@@ -96,8 +96,8 @@ series:
         back: {subject: The Charles Bridge and Prague Castle}
         features:
           - {id: pattern-watermark}
-        history: The big green hundred, with smoking chimneys on one side and old Prague on the other, was the country's main
-          note for thirty years. It even outlived the design meant to replace it in 1989.
+        history: The big green hundred, with smoking chimneys on one side and old Prague on the other, was the country's main note
+          for thirty years. It even outlived the design meant to replace it in 1989.
       - id: cs-1960-10-1986
         value: 10
         words: [DESAŤ KORÚN ČESKOSLOVENSKÝCH]
@@ -105,7 +105,8 @@ series:
         years: [1986, 1986]
         size: [133, 67]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Pavol Országh Hviezdoslav, text: [HVIEZDOSLAV, '1986'], colors: [brown]}
+        front: {subject: Pavol Országh Hviezdoslav, text: [HVIEZDOSLAV, '1986'], colors: [brown], numerals: [top-left, left,
+                bottom-right]}
         back: {subject: 'Trees, birds and mountains of Orava'}
         features:
           - {id: pattern-watermark}
@@ -118,12 +119,12 @@ series:
         years: [1988, 1988]
         size: [138, 67]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: John Amos Comenius, text: [KOMENSKÝ, '1988'], colors: [blue]}
+        front: {subject: John Amos Comenius, text: [KOMENSKÝ, '1988'], colors: [blue], numerals: [top-left, left, bottom-right]}
         back: {subject: A tree of knowledge growing from a book}
         features:
           - {id: pattern-watermark}
-        history: The educator Comenius appears with an allegory of learning, in which a young couple stands beside a tree
-          that springs from an open book. The note was issued a year before the Velvet Revolution.
+        history: The educator Comenius appears with an allegory of learning, in which a young couple stands beside a tree that
+          springs from an open book. The note was issued a year before the Velvet Revolution.
       - id: cs-1960-50-1987
         value: 50
         words: [PÄŤDESIAT KORÚN ČESKOSLOVENSKÝCH]
@@ -135,8 +136,8 @@ series:
         back: {subject: Bratislava and its castle}
         features:
           - {id: pattern-watermark}
-        history: Ľudovít Štúr created the standard Slovak language in the 1840s. The back shows Bratislava with its castle
-          and its modern bridge over the Danube. In 1993 Slovakia stamped these notes to make its first money.
+        history: Ľudovít Štúr created the standard Slovak language in the 1840s. The back shows Bratislava with its castle and its
+          modern bridge over the Danube. In 1993 Slovakia stamped these notes to make its first money.
       - id: cs-1960-100-1989
         value: 100
         words: [STO KORUN ČESKOSLOVENSKÝCH]
@@ -148,5 +149,5 @@ series:
         back: {subject: Prague Castle}
         features:
           - {id: pattern-watermark}
-        history: Putting the Stalinist leader Gottwald on a note in October 1989 was a spectacular misjudgment. People defaced
-          his portrait in protest, the regime fell within weeks, and the note was withdrawn the following year.
+        history: Putting the Stalinist leader Gottwald on a note in October 1989 was a spectacular misjudgment. People defaced his
+          portrait in protest, the regime fell within weeks, and the note was withdrawn the following year.

@@ -10,8 +10,8 @@ languages: [de]
 currencies:
   mark: {unit: Mark, plural: Mark, printed: [Mark]}
   reichsmark: {unit: Reichsmark, plural: Reichsmark, printed: [Reichsmark]}
-history: The Reichsbank was Germany's central bank from 1876 until 1945. It abandoned gold in 1914, presided over the hyperinflation
-  of 1923, and then issued the Reichsmark through the Weimar and Nazi years. None of its notes can be redeemed.
+history: The Reichsbank was Germany's central bank from 1876 until 1945. It abandoned gold in 1914, presided over the
+  hyperinflation of 1923, and then issued the Reichsmark through the Weimar and Nazi years. None of its notes can be redeemed.
 series:
   - id: de-imperial
     name: Imperial issues
@@ -33,9 +33,9 @@ series:
       - {id: seal, side: front}
       - {id: engraving}
       - {id: guilloche}
-    history: The notes of the Kaiser's Germany could be changed for gold until the summer of 1914. They went on being printed
-      with their old dates into the 1920s, with green seals in place of red on postwar printings. Many families hoarded them
-      in the vain hope that the promise of gold would one day be honored, which is why such grand notes are so common.
+    history: The notes of the Kaiser's Germany could be changed for gold until the summer of 1914. They went on being printed with
+      their old dates into the 1920s, with green seals in place of red on postwar printings. Many families hoarded them in the
+      vain hope that the promise of gold would one day be honored, which is why such grand notes are so common.
     types:
       - id: de-imperial-20
         value: 20
@@ -49,8 +49,8 @@ series:
         varieties:
           - {year: 1910, pick: '40'}
           - {year: 1914, pick: '46'}
-        history: This compact blue note stood in for the twenty-mark gold coin, which the Reichsbank wanted to keep in its
-          own vaults as war approached. It has several dates, of which 1910 and 1914 are the ones usually found.
+        history: This compact blue note stood in for the twenty-mark gold coin, which the Reichsbank wanted to keep in its own
+          vaults as war approached. It has several dates, of which 1910 and 1914 are the ones usually found.
       - id: de-imperial-50
         value: 50
         words: [Fünfzig Mark]
@@ -60,8 +60,8 @@ series:
         estimates: {F: 2, XF: 7, UNC: 20}
         front: {subject: Two heads of Germania, colors: [green, pink]}
         back: {subject: Lathe-work ornaments}
-        history: Crowned heads of Germania look in from the upper corners. Before 1906 the Reichsbank could issue nothing
-          below a hundred marks, so this note helped accustom ordinary Germans to paper instead of gold.
+        history: Crowned heads of Germania look in from the upper corners. Before 1906 the Reichsbank could issue nothing below a
+          hundred marks, so this note helped accustom ordinary Germans to paper instead of gold.
       - id: de-imperial-100-1908
         value: 100
         words: [Ein Hundert Mark]
@@ -69,7 +69,8 @@ series:
         years: [1903, 1908]
         size: [160, 105]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: The imperial eagle, text: ['Berlin, den 7. Februar 1908'], colors: [blue]}
+        front: {subject: The imperial eagle, text: ['Berlin, den 7. Februar 1908'], colors: [blue], numerals: [[0.08, 0.52, 0.3,
+                    0.3]], name_at: [top]}
         back: {subject: Two women holding a medallion of Germania}
         varieties:
           - {name: Red seal, pick: '33'}
@@ -93,8 +94,8 @@ series:
         varieties:
           - {name: Red seal, pick: '42'}
           - {name: Green seal, pick: '43'}
-        history: The long hundred shows Germania with sword and shield as warships steam past, a plain statement of the naval
-          race with Britain. Its great width and its portrait watermark make it a favorite first antique note.
+        history: The long hundred shows Germania with sword and shield as warships steam past, a plain statement of the naval race
+          with Britain. Its great width and its portrait watermark make it a favorite first antique note.
       - id: de-imperial-1000
         value: 1000
         words: [Ein Tausend Mark]
@@ -106,12 +107,14 @@ series:
           subject: The value in ornate lettering
           text: ['Berlin, den 21. April 1910']
           colors: [brown]
+          numerals: [[0.32, 0.5, 0.34, 0.22]]
+          name_at: [top]
         back: {subject: The imperial arms between Navigation and Agriculture}
         varieties:
           - {name: Red seal, pick: '44'}
           - {name: Green seal, pick: '45'}
-        history: The brown thousand was close to a worker's yearly wage in 1910. Holders went to court after the inflation
-          to demand gold for their red-sealed notes, and lost. Bundles of them still come out of attics.
+        history: The brown thousand was close to a worker's yearly wage in 1910. Holders went to court after the inflation to
+          demand gold for their red-sealed notes, and lost. Bundles of them still come out of attics.
   - id: de-weimar
     name: Early Weimar issues
     years: [1919, 1922]
@@ -126,10 +129,9 @@ series:
       - {id: pattern-watermark}
       - {id: guilloche}
       - {id: seal}
-    history: Germany came out of the First World War with vast debts, a reparations bill and a mark that was no longer tied
-      to gold. The young republic dropped imperial symbols and turned to German art, especially Renaissance portraits, for
-      its notes. They were still carefully made, but prices began to gallop in mid-1922, and within a year all of them were
-      waste paper.
+    history: Germany came out of the First World War with vast debts, a reparations bill and a mark that was no longer tied to
+      gold. The young republic dropped imperial symbols and turned to German art, especially Renaissance portraits, for its notes.
+      They were still carefully made, but prices began to gallop in mid-1922, and within a year all of them were waste paper.
     types:
       - id: de-weimar-10
         value: 10
@@ -140,11 +142,11 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 6}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 6. Februar 1920']
+          text: ['Berlin, den 6. Februar 1920', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [green, olive]
         back: {subject: Lathe-work ornaments}
-        history: The Reichsbank's first ten-mark note took the place of the small gold coin that had vanished in the war.
-          It has no picture, only lettering and ornament, and is collected by the letter hidden in its background.
+        history: The Reichsbank's first ten-mark note took the place of the small gold coin that had vanished in the war. It has
+          no picture, only lettering and ornament, and is collected by the letter hidden in its background.
       - id: de-weimar-50-1919
         value: 50
         words: [Fünfzig Mark]
@@ -168,11 +170,11 @@ series:
         estimates: {F: 2, XF: 6, UNC: 18}
         front:
           subject: A young woman with flowers and fruit
-          text: ['Berlin, den 23. Juli 1920']
+          text: ['Berlin, den 23. Juli 1920', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [green]
         back: {subject: A farmer and an industrial worker}
-        history: The painter Arthur Kampf gave this note a hopeful theme of harvest and labor, with a farmer and a workman
-          on the back. It is among the more attractive notes of the period and a little scarcer than most.
+        history: The painter Arthur Kampf gave this note a hopeful theme of harvest and labor, with a farmer and a workman on the
+          back. It is among the more attractive notes of the period and a little scarcer than most.
       - id: de-weimar-100
         value: 100
         words: [Hundert Mark]
@@ -182,11 +184,11 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front:
           subject: Two heads of the Bamberg Horseman
-          text: ['Berlin, den 1. November 1920']
+          text: ['Berlin, den 1. November 1920', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [brown, blue]
         back: {subject: The value in lathe work}
-        history: The head that appears twice is the Bamberg Horseman, a thirteenth-century statue in Bamberg Cathedral that
-          was regarded as an ideal of German chivalry. The note was printed in large numbers and is easy to find crisp.
+        history: The head that appears twice is the Bamberg Horseman, a thirteenth-century statue in Bamberg Cathedral that was
+          regarded as an ideal of German chivalry. The note was printed in large numbers and is easy to find crisp.
       - id: de-weimar-500
         value: 500
         words: [Fünfhundert Mark]
@@ -196,12 +198,14 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 7. Juli 1922', Vom 1. Januar 1923 ab kann diese Banknote aufgerufen]
+          text: ['Berlin, den 7. Juli 1922', Vom 1. Januar 1923 ab kann diese Banknote aufgerufen, zahlt die Reichsbankhauptkasse
+                in Berlin gegen diese Banknote dem Einlieferer, unter Umtausch gegen andere gesetzliche Zahlungsmittel eingezogen
+                werden]
           colors: [black, gray]
         back: {subject: Blank}
         printer: reichsdruckerei-and-contractors
-        history: Printed in black on one side only, this emergency note marks the moment when inflation outran the engravers.
-          It appeared just after the murder of the foreign minister Walther Rathenau sent the mark tumbling.
+        history: Printed in black on one side only, this emergency note marks the moment when inflation outran the engravers. It
+          appeared just after the murder of the foreign minister Walther Rathenau sent the mark tumbling.
       - id: de-weimar-1000
         value: 1000
         words: [Tausend Mark]
@@ -211,13 +215,12 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 15. September 1922']
+          text: ['Berlin, den 15. September 1922', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [green, olive]
         back: {subject: The value in lathe work}
         printer: reichsdruckerei-and-contractors
-        history: Many private firms printed this plain note on whatever security paper they could get. Specialists collect
-          it by its numerous watermarks and the printers' letters, while ordinary examples are among the commonest of all
-          German notes.
+        history: Many private firms printed this plain note on whatever security paper they could get. Specialists collect it by
+          its numerous watermarks and the printers' letters, while ordinary examples are among the commonest of all German notes.
       - id: de-weimar-5000
         value: 5000
         words: [Fünftausend Mark]
@@ -227,7 +230,7 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 5}
         front:
           subject: The merchant Hans Imhoff, after Dürer
-          text: ['Berlin, den 2. Dezember 1922']
+          text: ['Berlin, den 2. Dezember 1922', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [brown, green]
         back: {subject: The value in lathe work}
         history: The man in the broad hat comes from a portrait by Albrecht Dürer, traditionally identified as a Nuremberg
@@ -241,11 +244,11 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front:
           subject: A young man, after Dürer
-          text: ['Berlin, den 19. Januar 1922']
+          text: ['Berlin, den 19. Januar 1922', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [teal, olive]
         back: {subject: An eagle in ornaments}
-        history: This huge sheet is nicknamed the vampire note. Turned on its side, the shading of the man's neck is said
-          to show a hooded figure sucking his blood, which Germans took to be France collecting reparations.
+        history: This huge sheet is nicknamed the vampire note. Turned on its side, the shading of the man's neck is said to show
+          a hooded figure sucking his blood, which Germans took to be France collecting reparations.
       - id: de-weimar-10000-small
         value: 10000
         words: [Zehntausend Mark]
@@ -255,11 +258,11 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front:
           subject: A young man, after Dürer
-          text: ['Berlin, den 19. Januar 1922']
+          text: ['Berlin, den 19. Januar 1922', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [teal, olive]
         back: {subject: An eagle in ornaments}
-        history: The Dürer portrait of the so-called vampire note was reissued in this smaller size to save paper, with the
-          date unchanged. The highest value in Germany when first designed, it would not buy a loaf by mid-1923.
+        history: The Dürer portrait of the so-called vampire note was reissued in this smaller size to save paper, with the date
+          unchanged. The highest value in Germany when first designed, it would not buy a loaf by mid-1923.
       - id: de-weimar-50000
         value: 50000
         words: [Fünfzigtausend Mark]
@@ -269,11 +272,13 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front:
           subject: Burgomaster Arnold von Brauweiler
-          text: ['Berlin, den 19. November 1922']
+          text: ['Berlin, den 19. November 1922', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [green, brown]
+          numerals: [[0.06, 0.6, 0.26, 0.16]]
         back: {subject: The value in lathe work}
-        history: The stern face is that of a sixteenth-century mayor of Cologne, from a painting by Barthel Bruyn. One of
-          the last large, finely made notes of the inflation, it is found with and without a green tint behind the portrait.
+        serial: {masks: ['@ #######', '@ ######', '@ ########', '#@ ######', '@@ ######'], copies: 1, regions: [bottom-left]}
+        history: The stern face is that of a sixteenth-century mayor of Cologne, from a painting by Barthel Bruyn. One of the last
+          large, finely made notes of the inflation, it is found with and without a green tint behind the portrait.
   - id: de-1923
     name: Hyperinflation issues
     years: [1923, 1923]
@@ -290,10 +295,10 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: underprint}
-    history: In 1923 the government printed money to support strikers in the French-occupied Ruhr, and the mark collapsed.
-      By autumn prices doubled every few days, and wages were spent within the hour. Notes became simple typeset slips, often
-      blank on the back. When the Rentenmark ended the crisis in November, a US dollar cost 4.2 trillion marks. Most values
-      remain plentiful and cheap.
+    history: In 1923 the government printed money to support strikers in the French-occupied Ruhr, and the mark collapsed. By
+      autumn prices doubled every few days, and wages were spent within the hour. Notes became simple typeset slips, often blank
+      on the back. When the Rentenmark ended the crisis in November, a US dollar cost 4.2 trillion marks. Most values remain
+      plentiful and cheap.
     types:
       - id: de-1923-20000
         value: 20000
@@ -318,9 +323,11 @@ series:
           subject: The merchant Georg Gisze, after Holbein
           text: ['Berlin, den 1. Februar 1923']
           colors: [brown, purple]
+          numerals: [bottom]
         back: {subject: The value in lathe work}
-        history: The portrait is from Holbein's painting of Georg Gisze, a young Danzig merchant working in London. Large
-          and handsome, the note is among the last to have been designed with any leisure.
+        serial: {masks: ['@ ########', '#@ ######', '##@ ######'], copies: 1, regions: [bottom-left]}
+        history: The portrait is from Holbein's painting of Georg Gisze, a young Danzig merchant working in London. Large and
+          handsome, the note is among the last to have been designed with any leisure.
       - id: de-1923-200000
         value: 200000
         words: [Zweihunderttausend Mark]
@@ -329,11 +336,11 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 9. August 1923']
+          text: ['Berlin, den 9. August 1923', Wer Banknoten nachmacht oder verfälscht]
           colors: [gray, black]
         back: {subject: Blank}
-        history: This small slip has no serial number and nothing on the back. It was issued as change, for by August 1923
-          two hundred thousand marks was worth only a few American cents.
+        history: This small slip has no serial number and nothing on the back. It was issued as change, for by August 1923 two
+          hundred thousand marks was worth only a few American cents.
       - id: de-1923-500000
         value: 500000
         words: [Fünfhunderttausend Mark]
@@ -345,8 +352,9 @@ series:
           text: ['Berlin, den 1. Mai 1923']
           colors: [green, purple]
         back: {subject: The value in lathe work}
-        history: A man's head in a close-fitting cap appears at each side of the text. The note was dated just after the Reichsbank's
-          attempt to hold the exchange rate had failed, and the final slide began.
+        serial: {masks: ['@ ########', '#@ ######', '##@ ######'], regions: [left, right]}
+        history: A man's head in a close-fitting cap appears at each side of the text. The note was dated just after the
+          Reichsbank's attempt to hold the exchange rate had failed, and the final slide began.
       - id: de-1923-1000000-february
         value: 1000000
         words: [Eine Million Mark]
@@ -358,8 +366,8 @@ series:
           text: ['Berlin, den 20. Februar 1923']
           colors: [brown, green]
         back: {subject: The value in lathe work}
-        history: Germany's first million-mark note was still printed on both sides, with proper ornament. It was a large sum
-          when dated in February, but by the end of July was worth about a dollar.
+        history: Germany's first million-mark note was still printed on both sides, with proper ornament. It was a large sum when
+          dated in February, but by the end of July was worth about a dollar.
       - id: de-1923-1000000-august
         value: 1000000
         words: [Eine Million Mark]
@@ -367,11 +375,12 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 9. August 1923']
+          text: ['Berlin, den 9. August 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [black, green]
         back: {subject: Blank}
-        history: The August million is a bare piece of typesetting with a tinted panel at the right. It was rushed out in
-          a week when cash shortages were provoking strikes, and survives in several watermark varieties.
+        history: The August million is a bare piece of typesetting with a tinted panel at the right. It was rushed out in a week
+          when cash shortages were provoking strikes, and survives in several watermark varieties.
       - id: de-1923-2000000
         value: 2000000
         words: [Zwei Millionen Mark]
@@ -380,7 +389,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 9. August 1923']
+          text: ['Berlin, den 9. August 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [black, pink]
         back: {subject: Blank}
         history: Two different notes of two million marks share this date, a sign of how many presses were at work. Both are
@@ -393,7 +403,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 20. August 1923']
+          text: ['Berlin, den 20. August 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [gray, pink]
         back: {subject: Blank}
         history: Five million marks was roughly one dollar on the date printed here, and a small fraction of a cent six weeks
@@ -406,11 +417,12 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 22. August 1923']
+          text: ['Berlin, den 22. August 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [olive, gray]
         back: {subject: Blank}
-        history: One of the most often seen inflation notes, it would have bought a loaf of bread in late September 1923.
-          Its blank back made it handy as notepaper once it was worthless.
+        history: One of the most often seen inflation notes, it would have bought a loaf of bread in late September 1923. Its
+          blank back made it handy as notepaper once it was worthless.
       - id: de-1923-20000000
         value: 20000000
         words: [Zwanzig Millionen Mark]
@@ -419,7 +431,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 5}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 1. September 1923']
+          text: ['Berlin, den 1. September 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [blue, brown]
         back: {subject: Blank}
         history: By September employers were collecting wages from the bank in baskets and paying them out daily. This one-sided
@@ -432,11 +445,12 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 1. September 1923']
+          text: ['Berlin, den 1. September 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [gray, purple]
         back: {subject: Blank}
-        history: Worth about five dollars on its date, this note could not pay for a tram ride by late October. So many were
-          left unspent that crisp examples still cost less than many modern notes.
+        history: Worth about five dollars on its date, this note could not pay for a tram ride by late October. So many were left
+          unspent that crisp examples still cost less than many modern notes.
       - id: de-1923-100000000
         value: 100000000
         words: [Einhundert Millionen Mark]
@@ -445,11 +459,12 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 22. August 1923']
+          text: ['Berlin, den 22. August 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [gray, teal]
         back: {subject: Blank}
-        history: The Reichsbank prepared this value in August, knowing that it would be needed within weeks. The round figure
-          has always made it a popular souvenir, and tourists were buying them as curiosities by 1924.
+        history: The Reichsbank prepared this value in August, knowing that it would be needed within weeks. The round figure has
+          always made it a popular souvenir, and tourists were buying them as curiosities by 1924.
       - id: de-1923-500000000
         value: 500000000
         words: [Fünfhundert Millionen Mark]
@@ -458,11 +473,12 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 1. September 1923']
+          text: ['Berlin, den 1. September 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [brown, pink]
         back: {subject: Blank}
-        history: Half a billion marks was the last step before notes were counted in Milliarden, or thousands of millions.
-          Most come from private printers, whose code letters appear with the number. It was useful for only a few weeks.
+        history: Half a billion marks was the last step before notes were counted in Milliarden, or thousands of millions. Most
+          come from private printers, whose code letters appear with the number. It was useful for only a few weeks.
       - id: de-1923-1000000000
         value: 1000000000
         words: [Eine Milliarde Mark]
@@ -478,8 +494,8 @@ series:
         numeral: '1000'
         label: 1 Billion Mark
         printer: reichsdruckerei
-        history: A stock of thousand-mark notes had become useless before it could be issued, so the Reichsbank overprinted
-          it in red at a million times the value. No other note shows the speed of the collapse so clearly.
+        history: A stock of thousand-mark notes had become useless before it could be issued, so the Reichsbank overprinted it in
+          red at a million times the value. No other note shows the speed of the collapse so clearly.
       - id: de-1923-5000000000
         value: 5000000000
         words: [Fünf Milliarden Mark]
@@ -488,13 +504,14 @@ series:
         estimates: {F: 3, XF: 8, UNC: 22}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 10. September 1923']
+          text: ['Berlin, den 10. September 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [olive, brown]
         back: {subject: Blank}
         numeral: '5'
         label: 5 Billion Mark
-        history: A German Milliarde is an English billion. This note reached the public in October, as the dollar passed that
-          mark and farmers began refusing to sell food for paper. It is scarcer than the millions.
+        history: A German Milliarde is an English billion. This note reached the public in October, as the dollar passed that mark
+          and farmers began refusing to sell food for paper. It is scarcer than the millions.
       - id: de-1923-10000000000
         value: 10000000000
         words: [Zehn Milliarden Mark]
@@ -503,13 +520,14 @@ series:
         estimates: {F: 3, XF: 8, UNC: 22}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 1. Oktober 1923']
+          text: ['Berlin, den 1. Oktober 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [gray, green]
         back: {subject: Blank}
         numeral: '10'
         label: 10 Billion Mark
-        history: Ten billion marks came to exactly one pfennig when the currency was stabilized seven weeks after this date.
-          Notes from these last weeks were printed in smaller numbers and bring more than the earlier ones.
+        history: Ten billion marks came to exactly one pfennig when the currency was stabilized seven weeks after this date. Notes
+          from these last weeks were printed in smaller numbers and bring more than the earlier ones.
       - id: de-1923-20000000000
         value: 20000000000
         words: [Zwanzig Milliarden Mark]
@@ -518,13 +536,14 @@ series:
         estimates: {F: 3, XF: 9, UNC: 25}
         front:
           subject: The value in Gothic lettering
-          text: ['Berlin, den 1. Oktober 1923']
+          text: ['Berlin, den 1. Oktober 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
           colors: [green]
         back: {subject: Blank}
         numeral: '20'
         label: 20 Billion Mark
-        history: This one-sided note was current in late October 1923, when hunger riots and an uprising in Hamburg shook
-          the republic. Within a fortnight it took several of them to buy a single loaf.
+        history: This one-sided note was current in late October 1923, when hunger riots and an uprising in Hamburg shook the
+          republic. Within a fortnight it took several of them to buy a single loaf.
   - id: de-reichsmark
     name: Reichsmark issues
     years: [1929, 1945]
@@ -555,8 +574,8 @@ series:
         back: {subject: 'Brunswick Cathedral and its lion, between a farm woman and a carpenter'}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows the numeral 5.}
-        history: Issued to replace silver coins, this wartime note shows an idealized youth of the kind favored by Nazi propaganda.
-          The back has the bronze lion and cathedral of Brunswick. Allied soldiers brought many home as souvenirs.
+        history: Issued to replace silver coins, this wartime note shows an idealized youth of the kind favored by Nazi
+          propaganda. The back has the bronze lion and cathedral of Brunswick. Allied soldiers brought many home as souvenirs.
       - id: de-reichsmark-10
         value: 10
         words: [Zehn Reichsmark]
@@ -586,8 +605,8 @@ series:
         back: {subject: 'A worker, between allegorical figures'}
         features:
           - {id: watermark}
-        history: Werner von Siemens, pioneer of the telegraph and dynamo, stands for industry, and a workman with a hammer
-          fills the medallion on the back. The note is dated nine months before the Wall Street crash.
+        history: Werner von Siemens, pioneer of the telegraph and dynamo, stands for industry, and a workman with a hammer fills
+          the medallion on the back. The note is dated nine months before the Wall Street crash.
       - id: de-reichsmark-20-1939
         value: 20
         words: [Zwanzig Reichsmark]
@@ -599,11 +618,13 @@ series:
           subject: A young woman holding edelweiss
           text: ['Berlin, den 16. Juni 1939']
           colors: [brown]
+          numerals: [bottom-left]
         back: {subject: The Gosausee and the Dachstein mountains}
+        serial: {masks: ['@ #######', '@ ########'], copies: 2, regions: [top-left, bottom-right]}
         features:
           - {id: watermark}
-        history: This design was adapted from an Austrian note left unissued after the annexation of 1938. Held in reserve,
-          it was released only in February 1945. Its Alpine scenery makes it the most admired note of the period.
+        history: This design was adapted from an Austrian note left unissued after the annexation of 1938. Held in reserve, it was
+          released only in February 1945. Its Alpine scenery makes it the most admired note of the period.
       - id: de-reichsmark-50
         value: 50
         words: [Fünfzig Reichsmark]
@@ -618,8 +639,8 @@ series:
         back: {subject: 'Mercury, between allegorical figures'}
         features:
           - {id: watermark}
-        history: David Hansemann, a Rhineland merchant, banker and liberal minister of 1848, represents commerce, with Mercury
-          on the back. The note is dated two months after Hitler took power but still has the look of the republic.
+        history: David Hansemann, a Rhineland merchant, banker and liberal minister of 1848, represents commerce, with Mercury on
+          the back. The note is dated two months after Hitler took power but still has the look of the republic.
       - id: de-reichsmark-100
         value: 100
         words: [Hundert Reichsmark]
@@ -634,8 +655,8 @@ series:
         back: {subject: An allegory of science}
         features:
           - {id: watermark}
-        history: The chemist Justus von Liebig developed artificial fertilizer and beef extract. A swastika was worked into
-          the background at the center, the first on a Reichsbank note. Large wartime hoards keep it inexpensive.
+        history: The chemist Justus von Liebig developed artificial fertilizer and beef extract. A swastika was worked into the
+          background at the center, the first on a Reichsbank note. Large wartime hoards keep it inexpensive.
       - id: de-reichsmark-1000
         value: 1000
         words: [Tausend Reichsmark]
@@ -651,5 +672,5 @@ series:
         features:
           - {id: watermark}
         rarity: scarce
-        history: Schinkel, the architect of neoclassical Berlin, appears on the highest value. Although dated 1936, it was
-          not put into circulation until late in the war, and it is by far the scarcest note of the set.
+        history: Schinkel, the architect of neoclassical Berlin, appears on the highest value. Although dated 1936, it was not put
+          into circulation until late in the war, and it is by far the scarcest note of the set.

@@ -8,8 +8,8 @@ printed_names: [BANCO DE ESPAÑA, EL BANCO DE ESPAÑA]
 languages: [es]
 currencies:
   esp: {code: ESP, unit: Peseta, plural: Pesetas, printed: [PESETAS, PESETA]}
-history: The Bank of Spain has been the country's sole bank of issue since 1874. Both sides in the civil war issued notes
-  in its name. The euro replaced the peseta in 2002, and exchange ended in June 2021.
+history: The Bank of Spain has been the country's sole bank of issue since 1874. Both sides in the civil war issued notes in its
+  name. The euro replaced the peseta in 2002, and exchange ended in June 2021.
 series:
   - id: es-1992
     name: Discovery of America series
@@ -27,6 +27,8 @@ series:
         - EL GOBERNADOR
         - EL INTERVENTOR
         - EL CAJERO
+      name_at: [left]
+      numerals: [top-right, bottom-left, bottom]
     serial: {masks: ['@#######', '#@#######', '#######']}
     features:
       - {id: watermark, side: front}
@@ -34,10 +36,10 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: microprint}
-    history: Spain's last peseta notes mark five hundred years since Columbus reached the Americas, and portray Spaniards
-      who explored, conquered or studied the New World. They were designed with Reinhold Gerstetter, who also drew the last
-      German marks, and have upright backs. The euro replaced them at 166.386 pesetas, and the Bank of Spain stopped exchanging
-      them in June 2021.
+    history: Spain's last peseta notes mark five hundred years since Columbus reached the Americas, and portray Spaniards who
+      explored, conquered or studied the New World. They were designed with Reinhold Gerstetter, who also drew the last German
+      marks, and have upright backs. The euro replaced them at 166.386 pesetas, and the Bank of Spain stopped exchanging them in
+      June 2021.
     types:
       - id: es-1992-1000
         value: 1000
@@ -70,8 +72,8 @@ series:
         estimates: {F: 14, XF: 30, UNC: 55}
         front: {subject: Christopher Columbus, text: [CRISTÓBAL COLÓN], colors: [brown, purple]}
         back: {subject: An armillary sphere}
-        history: Columbus appears on a note dated five centuries to the day after his landfall in the Bahamas. The back shows
-          an instrument of the navigators' astronomy. Notes without a serial letter are the first printed and bring more.
+        history: Columbus appears on a note dated five centuries to the day after his landfall in the Bahamas. The back shows an
+          instrument of the navigators' astronomy. Notes without a serial letter are the first printed and bring more.
       - id: es-1992-10000
         value: 10000
         words: [DIEZ MIL PESETAS]
@@ -80,8 +82,8 @@ series:
         estimates: {F: 30, XF: 60, UNC: 100}
         front: {subject: King Juan Carlos I, colors: [blue, gray]}
         back: {subject: Jorge Juan, text: [JORGE JUAN]}
-        history: King Juan Carlos is paired with Jorge Juan, a naval scientist who helped to measure the shape of the Earth
-          in the Andes. Worth sixty euros, it was the highest peseta note and was seldom saved.
+        history: King Juan Carlos is paired with Jorge Juan, a naval scientist who helped to measure the shape of the Earth in the
+          Andes. Worth sixty euros, it was the highest peseta note and was seldom saved.
   - id: es-1979
     name: Writers series
     years: [1979, 1992]
@@ -99,9 +101,9 @@ series:
         check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
-    history: The first full series of democratic Spain was designed by José María Cruz Novillo, who gave it clean modern lines,
-      a strong color for each value and sizes that rise in even steps. It honors writers from different regions, with lines
-      in their own handwriting. The notes were withdrawn in the 1990s and have had no exchange value since June 2021.
+    history: The first full series of democratic Spain was designed by José María Cruz Novillo, who gave it clean modern lines, a
+      strong color for each value and sizes that rise in even steps. It honors writers from different regions, with lines in their
+      own handwriting. The notes were withdrawn in the 1990s and have had no exchange value since June 2021.
     types:
       - id: es-1979-200
         value: 200
@@ -114,9 +116,12 @@ series:
           subject: Leopoldo Alas, known as Clarín
           text: [CLARIN, 16 de septiembre de 1980]
           colors: [orange, brown]
+          numerals: [bottom-left, bottom-right]
+          name_at: [top, center]
         back: {subject: A tree and lines of his writing}
-        history: Clarín wrote La Regenta, the great novel of provincial life in Oviedo. His note introduced an unfamiliar
-          value and was soon replaced by a coin, so many were put away new as curiosities.
+        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, bottom-right]}
+        history: Clarín wrote La Regenta, the great novel of provincial life in Oviedo. His note introduced an unfamiliar value
+          and was soon replaced by a coin, so many were put away new as curiosities.
       - id: es-1979-500
         value: 500
         words: [QUINIENTAS PESETAS]
@@ -141,8 +146,8 @@ series:
           text: [BENITO PEREZ GALDOS, 23 de octubre de 1979]
           colors: [green]
         back: {subject: Mount Teide and a map of the Canary Islands}
-        history: Galdós, the chronicler of nineteenth-century Madrid, is shown after Sorolla's portrait. The volcano and map
-          on the back recall his birth in the Canaries. This green note was the staple of the 1980s.
+        history: Galdós, the chronicler of nineteenth-century Madrid, is shown after Sorolla's portrait. The volcano and map on
+          the back recall his birth in the Canaries. This green note was the staple of the 1980s.
       - id: es-1979-2000
         value: 2000
         words: [DOS MIL PESETAS]
@@ -155,8 +160,8 @@ series:
           text: [JUAN RAMON JIMENEZ, 22 de julio de 1980]
           colors: [red]
         back: {subject: The town hall of Moguer}
-        history: The poet Juan Ramón Jiménez, author of Platero and I, won the Nobel Prize in 1956 while in exile. The back
-          shows his Andalusian home town. It was Spain's first note of this value.
+        history: The poet Juan Ramón Jiménez, author of Platero and I, won the Nobel Prize in 1956 while in exile. The back shows
+          his Andalusian home town. It was Spain's first note of this value.
       - id: es-1979-5000
         value: 5000
         words: [CINCO MIL PESETAS]
@@ -165,8 +170,8 @@ series:
         estimates: {F: 14, XF: 32, UNC: 65}
         front: {subject: King Juan Carlos I, text: [23 de octubre de 1979], colors: [brown]}
         back: {subject: The Royal Palace in Madrid}
-        history: Juan Carlos was the first living head of state on a new Spanish note for half a century, since Franco had
-          kept to the coins. The back carries words of the king's beside the royal palace.
+        history: Juan Carlos was the first living head of state on a new Spanish note for half a century, since Franco had kept to
+          the coins. The back carries words of the king's beside the royal palace.
   - id: es-1951
     name: Franco-era notes
     years: [1951, 1978]
@@ -175,15 +180,15 @@ series:
     rarity: common
     printer: fnmt
     material: paper
-    front: {text: [EL BANCO DE ESPAÑA, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO]}
+    front: {text: [EL BANCO DE ESPAÑA, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO], name_at: [top, top-left]}
     serial: {masks: ['@#######', '#@#######', '#######']}
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: Under Franco, Spain began printing its own notes at the national mint, whose engravers became some of the best
-      in Europe. The dictator's portrait stayed on the coins, while the notes showed painters, writers and musicians. They
-      circulated for many years after their printed dates, through the tourist boom on the Mediterranean coast, and so turn
-      up in drawers all over northern Europe.
+    history: Under Franco, Spain began printing its own notes at the national mint, whose engravers became some of the best in
+      Europe. The dictator's portrait stayed on the coins, while the notes showed painters, writers and musicians. They circulated
+      for many years after their printed dates, through the tourist boom on the Mediterranean coast, and so turn up in drawers all
+      over northern Europe.
     types:
       - id: es-1951-1-1951
         value: 1
@@ -192,10 +197,11 @@ series:
         years: [1951, 1951]
         size: [75, 52]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Don Quixote, text: [19 de Noviembre de 1951], colors: [brown]}
+        front: {subject: Don Quixote, text: [19 de Noviembre de 1951], colors: [brown], numerals: [top-right, bottom-left,
+                bottom-right]}
         back: {subject: 'His shield, lance and helmet'}
-        history: Cervantes's knight appears on a note hardly larger than a matchbox, issued because there was too little metal
-          for coins. The subject makes it a popular and inexpensive souvenir of Spain.
+        history: Cervantes's knight appears on a note hardly larger than a matchbox, issued because there was too little metal for
+          coins. The subject makes it a popular and inexpensive souvenir of Spain.
       - id: es-1951-1-1953
         value: 1
         words: [UNA PESETA]
@@ -203,10 +209,11 @@ series:
         years: [1953, 1953]
         size: [75, 52]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The Marquis of Santa Cruz, text: [22 de Julio de 1953], colors: [brown, black]}
+        front: {subject: The Marquis of Santa Cruz, text: [22 de Julio de 1953], colors: [brown, black], numerals: [top-right,
+                bottom-left, bottom-right]}
         back: {subject: A sixteenth-century ship}
-        history: Álvaro de Bazán, Marquis of Santa Cruz, fought at Lepanto and planned the Armada, but died before it sailed.
-          His was the last one-peseta note, and many were saved in new condition.
+        history: Álvaro de Bazán, Marquis of Santa Cruz, fought at Lepanto and planned the Armada, but died before it sailed. His
+          was the last one-peseta note, and many were saved in new condition.
       - id: es-1951-5
         value: 5
         words: [CINCO PESETAS]
@@ -227,20 +234,22 @@ series:
         back: {subject: A young woman from his painting Fuensanta}
         features:
           - {id: watermark}
-        history: The Córdoba painter Romero de Torres is on the front, but the note is remembered for the dark-haired woman
-          with a water jar on the back. She became one of the best-known faces in Spain.
+        history: The Córdoba painter Romero de Torres is on the front, but the note is remembered for the dark-haired woman with a
+          water jar on the back. She became one of the best-known faces in Spain.
       - id: es-1951-100-1965
         value: 100
         words: [CIEN PESETAS]
         pick: '150'
         years: [1965, 1974]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Gustavo Adolfo Bécquer, text: [19 de Noviembre de 1965], colors: [brown]}
+        front: {subject: Gustavo Adolfo Bécquer, text: [19 de Noviembre de 1965], colors: [brown], numerals: [top-right,
+                bottom-left, bottom-right]}
         back: {subject: 'A woman with a parasol, and Seville Cathedral'}
+        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, right]}
         features:
           - {id: watermark}
-        history: The Romantic poet Bécquer is shown from a portrait by his brother. A lady with a parasol and the cathedral
-          of his native Seville fill the back. It was the holiday money of the first package tourists.
+        history: The Romantic poet Bécquer is shown from a portrait by his brother. A lady with a parasol and the cathedral of his
+          native Seville fill the back. It was the holiday money of the first package tourists.
       - id: es-1951-100-1970
         value: 100
         words: [CIEN PESETAS]
@@ -252,11 +261,13 @@ series:
           subject: Manuel de Falla
           text: [MANUEL DE FALLA, 17 de Noviembre de 1970]
           colors: [brown]
+          numerals: [top-left, top-right, bottom-left, bottom-right]
         back: {subject: The Generalife gardens in Granada}
+        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, bottom]}
         features:
           - {id: watermark}
-        history: The composer Falla appears with the gardens that inspired his Nights in the Gardens of Spain. This was the
-          last hundred-peseta note, and is probably the commonest of all Spanish notes today.
+        history: The composer Falla appears with the gardens that inspired his Nights in the Gardens of Spain. This was the last
+          hundred-peseta note, and is probably the commonest of all Spanish notes today.
       - id: es-1951-500
         value: 500
         words: [QUINIENTAS PESETAS]
@@ -282,11 +293,13 @@ series:
           subject: José Echegaray
           text: [JOSE ECHEGARAY, 17 de Septiembre de 1971]
           colors: [green]
+          numerals: [top-left, top-right, bottom-left]
         back: {subject: The Bank of Spain in Madrid}
+        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, bottom-right]}
         features:
           - {id: watermark}
-        history: Echegaray was an engineer, a Nobel-winning playwright and the finance minister who gave the Bank of Spain
-          its monopoly in 1874. The note was released for the centenary of that decision.
+        history: Echegaray was an engineer, a Nobel-winning playwright and the finance minister who gave the Bank of Spain its
+          monopoly in 1874. The note was released for the centenary of that decision.
   - id: es-1925
     name: London-printed notes
     years: [1925, 1936]
@@ -295,16 +308,16 @@ series:
     rarity: common
     printer: bradbury-wilkinson
     material: paper
-    front: {text: [EL BANCO DE ESPAÑA, pagará al portador, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO]}
+    front: {text: [EL BANCO DE ESPAÑA, pagará al portador, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO], name_at: [top]}
     serial: {masks: ['@#######', '#######']}
     features:
       - {id: engraving}
       - {id: guilloche}
       - {id: underprint}
-    history: In the last years of Alfonso XIII, the Bank of Spain ordered its notes from Bradbury Wilkinson in England. They
-      are lavishly engraved, with a figure from the Golden Age on the front and a history painting on the back. The Republic
-      went on using them through the civil war. Franco refused to honor the later printings, which ruined many families and
-      left the notes common.
+    history: In the last years of Alfonso XIII, the Bank of Spain ordered its notes from Bradbury Wilkinson in England. They are
+      lavishly engraved, with a figure from the Golden Age on the front and a history painting on the back. The Republic went on
+      using them through the civil war. Franco refused to honor the later printings, which ruined many families and left the notes
+      common.
     types:
       - id: es-1925-25
         value: 25
@@ -316,9 +329,10 @@ series:
           subject: The monument to Calderón de la Barca
           text: [15 de Agosto de 1928]
           colors: [blue]
+          numerals: [top-left, top-right]
         back: {subject: A scene from one of his plays}
-        history: The dramatist Calderón, author of Life Is a Dream, is shown by his monument in Madrid. The back has a duel
-          from one of his plays. Notes without a serial letter are the earliest and the most valued.
+        history: The dramatist Calderón, author of Life Is a Dream, is shown by his monument in Madrid. The back has a duel from
+          one of his plays. Notes without a serial letter are the earliest and the most valued.
       - id: es-1925-50
         value: 50
         words: [CINCUENTA PESETAS]
@@ -327,17 +341,18 @@ series:
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: Velázquez and the Prado Museum, text: [15 de Agosto de 1928], colors: [purple]}
         back: {subject: The Surrender of Breda}
-        history: Velázquez appears with the museum that holds most of his work, and the back engraves his Surrender of Breda,
-          with its forest of lances. It is often named among the most beautiful notes that cost so little.
+        history: Velázquez appears with the museum that holds most of his work, and the back engraves his Surrender of Breda, with
+          its forest of lances. It is often named among the most beautiful notes that cost so little.
       - id: es-1925-100-1925
         value: 100
         words: [CIEN PESETAS]
         pick: '69'
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: Philip II and the Escorial, text: [1º de Julio de 1925], colors: [blue, green]}
+        front: {subject: Philip II and the Escorial, text: [1º de Julio de 1925], colors: [blue, green], numerals: [top-left,
+                top-right, bottom-left, bottom-right]}
         back: {subject: The king watching the building of the Escorial}
-        history: Philip II is shown with the vast monastery-palace from which he ruled his empire. On the back he watches
-          its construction from a seat cut in the rock. Most examples were printed in 1936 with the old date.
+        history: Philip II is shown with the vast monastery-palace from which he ruled his empire. On the back he watches its
+          construction from a seat cut in the rock. Most examples were printed in 1936 with the old date.
       - id: es-1925-100-1928
         value: 100
         words: [CIEN PESETAS]
@@ -348,6 +363,7 @@ series:
           subject: Cervantes and his monument in Madrid
           text: [15 de Agosto de 1928]
           colors: [purple]
+          numerals: [top-left, top-right]
         back: {subject: A scene from Don Quixote}
-        history: Cervantes appears beside the monument then being built for him in Madrid's Plaza de España. The back shows
-          an episode from Don Quixote. Bundles of these notes were hidden during the civil war and never redeemed.
+        history: Cervantes appears beside the monument then being built for him in Madrid's Plaza de España. The back shows an
+          episode from Don Quixote. Bundles of these notes were hidden during the civil war and never redeemed.

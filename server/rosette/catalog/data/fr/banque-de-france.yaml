@@ -20,9 +20,10 @@ series:
     rarity: common
     printer: banque-de-france
     material: cotton
-    front: {text: [BANQUE DE FRANCE, LE CONTRÔLEUR GÉNÉRAL, LE CAISSIER GÉNÉRAL, LE SECRÉTAIRE GÉNÉRAL]}
-    back: {text: [BANQUE DE FRANCE, LA CONTREFAÇON OU LA FALSIFICATION DES BILLETS DE BANQUE]}
-    serial: {masks: ['@ #########'], copies: 2}
+    front: {text: [BANQUE DE FRANCE], numerals: [[0.62, 0.64, 0.36, 0.32], bottom-left], name_at: [[0.88, 0.03, 0.1, 0.68]]}
+    back: {text: [BANQUE DE FRANCE, LA CONTREFAÇON OU LA FALSIFICATION DES BILLETS DE BANQUE, LE CONTRÔLEUR GÉNÉRAL, LE CAISSIER
+            GÉNÉRAL, LE SECRÉTAIRE GÉNÉRAL], numerals: [[0.03, 0.04, 0.32, 0.3], top-right], name_at: [left, bottom-left]}
+    serial: {masks: ['@ #########'], copies: 1, regions: [bottom-left]}
     features:
       - id: watermark
         side: front
@@ -33,9 +34,9 @@ series:
       - {id: raised-print, side: front}
       - {id: microprint}
     history: Roger Pfund's bright, collage-like notes were the last French francs. They honor creative figures of the nineteenth
-      and twentieth centuries and replaced the bank's soft traditional style with modern protection, including a reflective
-      band designed to defeat color copiers. All are the same height. The euro replaced them in 2002, and they lost their
-      exchange value in February 2012.
+      and twentieth centuries and replaced the bank's soft traditional style with modern protection, including a reflective band
+      designed to defeat color copiers. All are the same height. The euro replaced them in 2002, and they lost their exchange
+      value in February 2012.
     types:
       - id: fr-1992-50
         value: 50
@@ -65,8 +66,8 @@ series:
         estimates: {F: 6, XF: 14, UNC: 30}
         front: {subject: Paul Cézanne, text: [Paul Cézanne], colors: [orange, red]}
         back: {subject: His still life of apples and biscuits}
-        history: Paul Cézanne is shown with his card players and the landscape of Provence, and one of his still lifes fills
-          the back. It was the last franc note to be introduced, and circulated for just over four years.
+        history: Paul Cézanne is shown with his card players and the landscape of Provence, and one of his still lifes fills the
+          back. It was the last franc note to be introduced, and circulated for just over four years.
       - id: fr-1992-200
         value: 200
         words: [Deux Cents Francs]
@@ -79,8 +80,8 @@ series:
           text: [Gustave Eiffel]
           colors: [red, pink]
         back: {subject: The base of the Eiffel Tower in 1889}
-        history: The engineer Gustave Eiffel appears with his railway viaduct at Garabit, and the back looks through the legs
-          of his tower at the 1889 world's fair. The subject gives the note steady demand outside France.
+        history: The engineer Gustave Eiffel appears with his railway viaduct at Garabit, and the back looks through the legs of
+          his tower at the 1889 world's fair. The subject gives the note steady demand outside France.
       - id: fr-1992-500
         value: 500
         words: [Cinq Cents Francs]
@@ -90,8 +91,8 @@ series:
         estimates: {F: 22, XF: 50, UNC: 100}
         front: {subject: Marie and Pierre Curie, text: [Pierre et Marie Curie], colors: [green]}
         back: {subject: Their laboratory equipment}
-        history: Marie and Pierre Curie discovered radium in a Paris shed and shared a Nobel Prize in 1903. Their note was
-          worth about 76 euros at the changeover, so few people kept one as a souvenir.
+        history: Marie and Pierre Curie discovered radium in a Paris shed and shared a Nobel Prize in 1903. Their note was worth
+          about 76 euros at the changeover, so few people kept one as a souvenir.
   - id: fr-1962
     name: Writers, artists and musicians
     years: [1962, 1997]
@@ -109,8 +110,8 @@ series:
       - {id: underprint}
     history: For three decades after the new franc of 1960, French notes were a gallery of national culture, printed in soft
       colors on paper so thin that it rustles. The portrait appears on both sides, in mirror image, so that the two coincide
-      against the light. Banks pinned notes together in tens, and collectors accept a few pinholes as normal but pay more
-      for none.
+      against the light. Banks pinned notes together in tens, and collectors accept a few pinholes as normal but pay more for
+      none.
     types:
       - id: fr-1962-5
         value: 5
@@ -121,8 +122,8 @@ series:
         estimates: {F: 4, XF: 15, UNC: 45}
         front: {subject: Louis Pasteur and the Pasteur Institute, colors: [brown, purple]}
         back: {subject: 'Pasteur, with laboratory instruments'}
-        history: Louis Pasteur appears with his Paris institute and a statue of a shepherd boy fighting a rabid dog, recalling
-          his most famous vaccine. This was France's last five-franc note, soon replaced by a coin.
+        history: Louis Pasteur appears with his Paris institute and a statue of a shepherd boy fighting a rabid dog, recalling his
+          most famous vaccine. This was France's last five-franc note, soon replaced by a coin.
       - id: fr-1962-10-voltaire
         value: 10
         words: [DIX FRANCS]
@@ -132,8 +133,8 @@ series:
         estimates: {F: 2, XF: 8, UNC: 25}
         front: {subject: Voltaire and the Tuileries Palace, colors: [red, yellow]}
         back: {subject: Voltaire and the château of Cirey}
-        history: Voltaire holds his quill in front of the Tuileries, and the back shows Cirey, where he lived and studied
-          with the scientist Émilie du Châtelet. The note has dozens of dates, which specialists collect one by one.
+        history: Voltaire holds his quill in front of the Tuileries, and the back shows Cirey, where he lived and studied with the
+          scientist Émilie du Châtelet. The note has dozens of dates, which specialists collect one by one.
       - id: fr-1962-10-berlioz
         value: 10
         words: [DIX FRANCS]
@@ -141,10 +142,10 @@ series:
         years: [1972, 1978]
         size: [140, 75]
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: Hector Berlioz conducting, colors: [brown, red]}
+        front: {subject: Hector Berlioz conducting, colors: [brown, red], numerals: [top-right], name_at: [bottom-left, bottom]}
         back: {subject: 'Berlioz with a guitar, and the Villa Medici'}
-        history: Berlioz conducts in the chapel of the Invalides, where his Requiem was first heard. On the back he holds
-          a guitar in Rome, where he lived as a prize-winning student. It was the last ten-franc note.
+        history: Berlioz conducts in the chapel of the Invalides, where his Requiem was first heard. On the back he holds a guitar
+          in Rome, where he lived as a prize-winning student. It was the last ten-franc note.
       - id: fr-1962-20
         value: 20
         words: [VINGT FRANCS]
@@ -152,10 +153,10 @@ series:
         years: [1980, 1997]
         size: [140, 75]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: Claude Debussy and the sea, colors: [purple, brown]}
-        back: {subject: Debussy and a stage set for Pelléas et Mélisande}
-        history: The waves behind Debussy allude to his orchestral work La Mer. The note gained a security thread in 1990
-          and lasted until the euro, making it the most affordable example of the classic French style.
+        front: {subject: Claude Debussy and the sea, colors: [purple, brown], numerals: [top-right], name_at: [top-left]}
+        back: {subject: Debussy and a stage set for Pelléas et Mélisande, numerals: [top-right], name_at: [bottom-left]}
+        history: The waves behind Debussy allude to his orchestral work La Mer. The note gained a security thread in 1990 and
+          lasted until the euro, making it the most affordable example of the classic French style.
       - id: fr-1962-50-racine
         value: 50
         words: [CINQUANTE FRANCS]
@@ -163,10 +164,10 @@ series:
         years: [1962, 1976]
         size: [160, 85]
         estimates: {F: 5, XF: 20, UNC: 55}
-        front: {subject: Jean Racine and the abbey of Port-Royal, colors: [brown, blue]}
+        front: {subject: Jean Racine and the abbey of Port-Royal, colors: [brown, blue], numerals: [top-right], name_at: [top]}
         back: {subject: Racine and La Ferté-Milon}
-        history: The tragedian Racine is shown with the austere abbey where he was educated, and on the back with the town
-          of his birth. The large, delicate note rarely survived without folds or pinholes.
+        history: The tragedian Racine is shown with the austere abbey where he was educated, and on the back with the town of his
+          birth. The large, delicate note rarely survived without folds or pinholes.
       - id: fr-1962-50-quentin
         value: 50
         words: [CINQUANTE FRANCS]
@@ -176,8 +177,8 @@ series:
         estimates: {F: 2, XF: 7, UNC: 18}
         front: {subject: Maurice Quentin de La Tour and Versailles, colors: [blue, gray]}
         back: {subject: The artist and the town hall of Saint-Quentin}
-        history: Quentin de La Tour drew the court of Louis XV in pastel, and the note imitates that powdery blue medium.
-          His self-portrait stands before Versailles on one side and his home town on the other.
+        history: Quentin de La Tour drew the court of Louis XV in pastel, and the note imitates that powdery blue medium. His
+          self-portrait stands before Versailles on one side and his home town on the other.
       - id: fr-1962-100-corneille
         value: 100
         words: [CENT FRANCS]
@@ -187,8 +188,8 @@ series:
         estimates: {F: 5, XF: 18, UNC: 50}
         front: {subject: Pierre Corneille in the theater at Versailles, colors: [red, brown]}
         back: {subject: Corneille and views of Rouen}
-        history: The author of Le Cid stands among trophies of arms in a royal theater, with his native Rouen on the back.
-          Its rich, stage-like design is often ranked among the finest of the bank's later notes.
+        history: The author of Le Cid stands among trophies of arms in a royal theater, with his native Rouen on the back. Its
+          rich, stage-like design is often ranked among the finest of the bank's later notes.
       - id: fr-1962-100-delacroix
         value: 100
         words: [CENT FRANCS]
@@ -196,7 +197,8 @@ series:
         years: [1978, 1995]
         size: [160, 85]
         estimates: {F: 3, XF: 9, UNC: 22}
-        front: {subject: Eugène Delacroix and Liberty Leading the People, colors: [brown, orange]}
+        front: {subject: Eugène Delacroix and Liberty Leading the People, colors: [brown, orange], numerals: [top-right], name_at: [
+            bottom]}
         back: {subject: Delacroix writing his journal}
         history: Delacroix appears with the bare-breasted Liberty from his painting of the 1830 revolution. For nearly twenty
           years this was the everyday note of France, and it remains the one that people remember best.
@@ -207,10 +209,10 @@ series:
         years: [1981, 1994]
         size: [172, 92]
         estimates: {F: 5, XF: 14, UNC: 35}
-        front: {subject: Montesquieu, text: [L'ESPRIT DES LOIS], colors: [green]}
+        front: {subject: Montesquieu, text: [L'ESPRIT DES LOIS], colors: [green], numerals: [top-right], name_at: [top-left]}
         back: {subject: Montesquieu and the château of La Brède}
-        history: Montesquieu argued for the separation of powers in The Spirit of the Laws. The back shows his moated home
-          near Bordeaux. The value was new in 1982, filling the gap between the hundred and the five hundred.
+        history: Montesquieu argued for the separation of powers in The Spirit of the Laws. The back shows his moated home near
+          Bordeaux. The value was new in 1982, filling the gap between the hundred and the five hundred.
       - id: fr-1962-500
         value: 500
         words: [CINQ CENTS FRANCS]
@@ -220,8 +222,8 @@ series:
         estimates: {F: 12, XF: 30, UNC: 70}
         front: {subject: Blaise Pascal and the Tour Saint-Jacques, colors: [yellow, brown]}
         back: {subject: Pascal and the abbey of Port-Royal}
-        history: The mathematician and religious thinker Pascal rests his head on his hand. His note was France's highest
-          for a quarter of a century, and so well known that a pascal became slang for five hundred francs.
+        history: The mathematician and religious thinker Pascal rests his head on his hand. His note was France's highest for a
+          quarter of a century, and so well known that a pascal became slang for five hundred francs.
   - id: fr-1941
     name: Wartime and postwar francs
     years: [1941, 1954]
@@ -237,10 +239,10 @@ series:
     features:
       - {id: watermark}
       - {id: underprint}
-    history: The notes that France used under German occupation and in the lean years afterward celebrate its regions and
-      working people. They were painted by established artists and printed in several colors without black outlines, a style
-      meant to defeat photography. Allied soldiers carried many home in 1944 and 1945. Inflation turned the small values into
-      coins, and the new franc of 1960 ended the rest.
+    history: The notes that France used under German occupation and in the lean years afterward celebrate its regions and working
+      people. They were painted by established artists and printed in several colors without black outlines, a style meant to
+      defeat photography. Allied soldiers carried many home in 1944 and 1945. Inflation turned the small values into coins, and
+      the new franc of 1960 ended the rest.
     types:
       - id: fr-1941-5
         value: 5
@@ -250,8 +252,8 @@ series:
         estimates: {F: 1.5, XF: 5, UNC: 14}
         front: {subject: A Pyrenean shepherd, colors: [blue, green]}
         back: {subject: A woman of Agen among flowers}
-        history: A shepherd in his cape stands before a Pyrenean village, and a woman in regional dress is framed by flowers
-          on the back. This small note was everyday change at the time of the Normandy landings.
+        history: A shepherd in his cape stands before a Pyrenean village, and a woman in regional dress is framed by flowers on
+          the back. This small note was everyday change at the time of the Normandy landings.
       - id: fr-1941-10
         value: 10
         words: [DIX FRANCS]
@@ -270,8 +272,8 @@ series:
         estimates: {F: 2, XF: 7, UNC: 20}
         front: {subject: A Breton fisherman, colors: [red, blue]}
         back: {subject: Breton women and a calvary}
-        history: A fisherman hauls on a rope in a Breton harbor, and women in lace headdresses fill the back. Resisters are
-          said to have pasted Hitler's head from a postage stamp into the rope, so that he appeared to be strangled.
+        history: A fisherman hauls on a rope in a Breton harbor, and women in lace headdresses fill the back. Resisters are said
+          to have pasted Hitler's head from a postage stamp into the rope, so that he appeared to be strangled.
       - id: fr-1941-50
         value: 50
         words: [CINQUANTE FRANCS]
@@ -280,8 +282,8 @@ series:
         estimates: {F: 3, XF: 12, UNC: 35}
         front: {subject: Urbain Le Verrier, colors: [red, blue]}
         back: {subject: Neptune with his trident}
-        history: The astronomer Le Verrier predicted the position of Neptune by calculation alone in 1846. The note was issued
-          for the centenary, and shows the sea god himself on the back. It was the last fifty in old francs.
+        history: The astronomer Le Verrier predicted the position of Neptune by calculation alone in 1846. The note was issued for
+          the centenary, and shows the sea god himself on the back. It was the last fifty in old francs.
       - id: fr-1941-100
         value: 100
         words: [CENT FRANCS]
@@ -290,5 +292,5 @@ series:
         estimates: {F: 2, XF: 9, UNC: 28}
         front: {subject: A young farmer with two oxen, colors: [brown, red]}
         back: {subject: A family at a harbor}
-        history: A fair-haired farmer with his oxen and a docker's family by the sea express the hopes of reconstruction.
-          The note lost most of its worth to postwar inflation and was replaced by a coin in 1954.
+        history: A fair-haired farmer with his oxen and a docker's family by the sea express the hopes of reconstruction. The note
+          lost most of its worth to postwar inflation and was replaced by a coin in 1954.

@@ -31,9 +31,9 @@ series:
       - {id: guilloche}
       - {id: underprint}
     history: British servicemen in occupied Germany made fortunes by selling cigarettes for local money and changing it into
-      sterling. These canteen vouchers were introduced to stop them, and a series could be cancelled overnight and replaced
-      by the next. They are undated and identified by series number. The Ministry of Defence sold millions of remainders in
-      1991, which is why most are found in perfect condition.
+      sterling. These canteen vouchers were introduced to stop them, and a series could be cancelled overnight and replaced by the
+      next. They are undated and identified by series number. The Ministry of Defence sold millions of remainders in 1991, which
+      is why most are found in perfect condition.
     types:
       - id: gb-baf-1-second
         value: 1
@@ -41,14 +41,15 @@ series:
         pick: M22
         years: [1948, 1971]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: The value in lathe work, text: [2nd SERIES], colors: [purple, red]}
+        front: {subject: The value in lathe work, text: [2nd SERIES], colors: [purple, red], numerals: [left, bottom-right],
+            name_at: [top]}
         back: {subject: The conditions of use}
         printer: de-la-rue
-        serial: {masks: ['@@# ######', '@@## ######']}
+        serial: {masks: ['@@# ######', '@@## ######'], copies: 2, regions: [right, bottom-left]}
         features:
           - {id: security-thread}
-        history: The second series replaced the first without warning in 1948, and served in Germany and at other stations
-          for many years. Used examples with real service behind them are scarcer than the crisp remainders.
+        history: The second series replaced the first without warning in 1948, and served in Germany and at other stations for
+          many years. Used examples with real service behind them are scarcer than the crisp remainders.
       - id: gb-baf-5-second
         value: 5
         words: [FIVE POUNDS]
@@ -61,8 +62,8 @@ series:
         serial: {masks: ['@@# ######']}
         features:
           - {id: security-thread}
-        history: The only five-pound voucher was added to the second series in 1958, when it represented about a week's pay
-          for a private. It is the largest and most elaborate of the vouchers, and still inexpensive.
+        history: The only five-pound voucher was added to the second series in 1958, when it represented about a week's pay for a
+          private. It is the largest and most elaborate of the vouchers, and still inexpensive.
       - id: gb-baf-1-third
         value: 1
         words: [ONE POUND]
@@ -84,8 +85,8 @@ series:
         front: {subject: The value in lathe work, text: [4th SERIES], colors: [purple, green]}
         back: {subject: The conditions of use}
         serial: {masks: ['@# ######']}
-        history: The fourth series was printed in 1962 as a reserve and never issued. Its pound survives by the million, and
-          is probably the commonest piece of military money in the world.
+        history: The fourth series was printed in 1962 as a reserve and never issued. Its pound survives by the million, and is
+          probably the commonest piece of military money in the world.
       - id: gb-baf-0.05-sixth
         value: 0.05
         words: [FIVE NEW PENCE]
@@ -99,8 +100,8 @@ series:
         varieties:
           - {name: De La Rue, pick: M44}
           - {name: Bradbury Wilkinson, pick: M47}
-        history: Britain's change to decimal money called for a sixth series, which was used by the garrison in Berlin. Two
-          firms printed it, and collectors read the imprint to tell De La Rue's from Bradbury Wilkinson's.
+        history: Britain's change to decimal money called for a sixth series, which was used by the garrison in Berlin. Two firms
+          printed it, and collectors read the imprint to tell De La Rue's from Bradbury Wilkinson's.
       - id: gb-baf-0.1-sixth
         value: 0.1
         words: [TEN NEW PENCE]
@@ -114,8 +115,8 @@ series:
         varieties:
           - {name: De La Rue, pick: M45}
           - {name: Bradbury Wilkinson, pick: M48}
-        history: Ten new pence was the decimal equivalent of two shillings, and about the price of a canteen tea and bun.
-          The voucher is usually sold with its two companions as a complete set of the last series.
+        history: Ten new pence was the decimal equivalent of two shillings, and about the price of a canteen tea and bun. The
+          voucher is usually sold with its two companions as a complete set of the last series.
       - id: gb-baf-0.5-sixth
         value: 0.5
         words: [FIFTY NEW PENCE]

@@ -20,14 +20,12 @@ series:
     printer: de-la-rue
     material: polymer
     front:
-      text:
-        - BANK OF ENGLAND
-        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
-        - CHIEF CASHIER
-        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
-      numerals: [top-left, top-right]
-    back: {text: [BANK OF ENGLAND]}
-    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [left, bottom-right]}
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, FOR THE GOVERNOR AND COMPANY OF THE
+            BANK OF ENGLAND, LONDON]
+      numerals: [top-left, top-right, bottom-right]
+      name_at: [[0.33, 0.04, 0.45, 0.2]]
+    back: {text: [BANK OF ENGLAND], numerals: [top-right], name_at: [top-left]}
+    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [[0.02, 0.12, 0.08, 0.5], bottom-right]}
     features:
       - id: clear-window
         side: front
@@ -45,9 +43,9 @@ series:
         side: front
         check: Magnify the area beneath the Queen's portrait. Tiny letters and numbers give the value.
       - {id: uv-ink, side: front, check: Under a UV lamp the value appears in bright red and green.}
-    history: The Bank of England moved to polymer between 2016 and 2021, ending more than three centuries of paper money.
-      The new notes are smaller, last at least twice as long and carry clear windows with foil pictures. These are the last
-      to show Elizabeth II, and they remain legal tender beside the matching notes of Charles III.
+    history: The Bank of England moved to polymer between 2016 and 2021, ending more than three centuries of paper money. The new
+      notes are smaller, last at least twice as long and carry clear windows with foil pictures. These are the last to show
+      Elizabeth II, and they remain legal tender beside the matching notes of Charles III.
     types:
       - id: gb-g-5
         value: 5
@@ -60,8 +58,8 @@ series:
         back:
           subject: Winston Churchill and the Palace of Westminster
           text: ['I have nothing to offer but blood, toil, tears and sweat', Winston Churchill]
-        history: Churchill's portrait follows Yousuf Karsh's 1941 photograph, and the clock behind him stands at three, about
-          the hour of his first speech as prime minister. Notes with the first prefix, AA01, sell well above face value.
+        history: Churchill's portrait follows Yousuf Karsh's 1941 photograph, and the clock behind him stands at three, about the
+          hour of his first speech as prime minister. Notes with the first prefix, AA01, sell well above face value.
       - id: gb-g-10
         value: 10
         words: [Ten Pounds]
@@ -75,8 +73,8 @@ series:
           text: [I declare after all there is no enjoyment like reading!, Jane Austen]
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
-        history: Issued in 2017, two hundred years after Jane Austen died, it shows her brother's house at Godmersham and
-          quotes Pride and Prejudice. It was the Bank's first note with raised dots for blind users.
+        history: Issued in 2017, two hundred years after Jane Austen died, it shows her brother's house at Godmersham and quotes
+          Pride and Prejudice. It was the Bank's first note with raised dots for blind users.
       - id: gb-g-20
         value: 20
         words: [Twenty Pounds]
@@ -90,8 +88,8 @@ series:
           text: [Light is therefore colour, Joseph Mallord William Turner]
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
-        history: Turner's youthful self-portrait stands before his painting of an old warship being towed to the breakers.
-          Issued in February 2020, this was the first Bank of England note with two windows.
+        history: Turner's youthful self-portrait stands before his painting of an old warship being towed to the breakers. Issued
+          in February 2020, this was the first Bank of England note with two windows.
       - id: gb-g-50
         value: 50
         words: [Fifty Pounds]
@@ -107,8 +105,8 @@ series:
             - Alan Turing
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
-        history: The mathematician and codebreaker Alan Turing appears with drawings for the wartime Bombe and his birth date
-          in binary. The note came out on his birthday in 2021, only fifteen months before the Queen died.
+        history: The mathematician and codebreaker Alan Turing appears with drawings for the wartime Bombe and his birth date in
+          binary. The note came out on his birthday in 2021, only fifteen months before the Queen died.
   - id: gb-g-charles
     name: Series G polymer, Charles III
     years: [2022, null]
@@ -118,15 +116,12 @@ series:
     printer: de-la-rue
     material: polymer
     front:
-      text:
-        - BANK OF ENGLAND
-        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
-        - CHIEF CASHIER
-        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
-        - CIIIR
-      numerals: [top-left, top-right]
-    back: {text: [BANK OF ENGLAND]}
-    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [left, bottom-right]}
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, FOR THE GOVERNOR AND COMPANY OF THE
+            BANK OF ENGLAND, CIIIR, LONDON]
+      numerals: [top-left, top-right, bottom-right]
+      name_at: [[0.33, 0.04, 0.45, 0.2]]
+    back: {text: [BANK OF ENGLAND], numerals: [top-right], name_at: [top-left]}
+    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [[0.02, 0.12, 0.08, 0.5], bottom-right]}
     features:
       - id: clear-window
         side: front
@@ -139,9 +134,9 @@ series:
       - {id: raised-print, side: front, at: [0.5, 0.1]}
       - {id: microprint, side: front}
       - {id: uv-ink, side: front, check: Under a UV lamp the value appears in bright red and green.}
-    history: Notes showing Charles III entered circulation on 5 June 2024, the first time that the Bank of England had changed
-      the monarch on its money. The backs and security features are those of the earlier polymer notes. To avoid waste they
-      are printed only to replace worn notes and meet demand, so they have spread slowly.
+    history: Notes showing Charles III entered circulation on 5 June 2024, the first time that the Bank of England had changed the
+      monarch on its money. The backs and security features are those of the earlier polymer notes. To avoid waste they are
+      printed only to replace worn notes and meet demand, so they have spread slowly.
     types:
       - id: gb-g-charles-5
         value: 5
@@ -165,8 +160,8 @@ series:
         back:
           subject: Jane Austen and Godmersham Park
           text: [I declare after all there is no enjoyment like reading!, Jane Austen]
-        history: Jane Austen remains on the back, and the window shows Winchester Cathedral, where she is buried. Collectors
-          look for the earliest prefixes of the new reign, which sold for large sums at charity auctions.
+        history: Jane Austen remains on the back, and the window shows Winchester Cathedral, where she is buried. Collectors look
+          for the earliest prefixes of the new reign, which sold for large sums at charity auctions.
       - id: gb-g-charles-20
         value: 20
         words: [Twenty Pounds]
@@ -177,8 +172,8 @@ series:
         back:
           subject: J. M. W. Turner and The Fighting Temeraire
           text: [Light is therefore colour, Joseph Mallord William Turner]
-        history: Britain's most used denomination keeps the painter Turner, with a signature taken from the will that left
-          his work to the nation. The foil lighthouse recalls Margate, whose skies he often painted.
+        history: Britain's most used denomination keeps the painter Turner, with a signature taken from the will that left his
+          work to the nation. The foil lighthouse recalls Margate, whose skies he often painted.
       - id: gb-g-charles-50
         value: 50
         words: [Fifty Pounds]
@@ -202,8 +197,11 @@ series:
     printer: de-la-rue
     material: cotton
     front:
-      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER]
-      numerals: [top-left, top-right]
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, LONDON, FOR THE GOVERNOR AND
+            COMPANY OF THE BANK OF ENGLAND]
+      numerals: [top-left, top, top-right]
+      name_at: [top, top-left]
+    back: {text: [BANK OF ENGLAND]}
     serial: {masks: ['@@## ######'], side: back, copies: 2}
     features:
       - id: watermark
@@ -258,8 +256,8 @@ series:
           - id: motion-thread
             side: front
             check: Tilt the note. The pound sign and 50 slide along the green thread.
-        history: The manufacturer Boulton and the engineer Watt, partners in building steam engines, share the Bank's first
-          note with two portraits on the back. It was also its only note with a moving-image thread.
+        history: The manufacturer Boulton and the engineer Watt, partners in building steam engines, share the Bank's first note
+          with two portraits on the back. It was also its only note with a moving-image thread.
   - id: gb-e2
     name: Series E, second designs
     years: [1999, 2016]
@@ -269,13 +267,12 @@ series:
     printer: bank-of-england
     material: cotton
     front:
-      text:
-        - BANK OF ENGLAND
-        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
-        - CHIEF CASHIER
-        - THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, THE GOVERNOR AND COMPANY OF THE
+            BANK OF ENGLAND, LONDON]
       numerals: [top-left, top-right]
-    serial: {masks: ['@@## ######'], copies: 2, regions: [left, bottom-right]}
+      name_at: [[0.17, 0.05, 0.45, 0.2]]
+    back: {text: [BANK OF ENGLAND]}
+    serial: {masks: ['@@## ######'], copies: 2, regions: [[0.03, 0.28, 0.28, 0.14], right]}
     features:
       - id: watermark
         side: front
@@ -288,8 +285,8 @@ series:
       - {id: raised-print, side: front, at: [0.5, 0.1]}
       - {id: microprint, side: front}
       - {id: uv-ink, side: front, check: Under a UV lamp the value appears in red and green.}
-    history: Between 1999 and 2002 the Bank of England reworked its three everyday notes to answer the threat of color copiers
-      and home scanners. The sizes and Roger Withington's portrait of the Queen stayed, while each gained a hologram, a fluorescent
+    history: Between 1999 and 2002 the Bank of England reworked its three everyday notes to answer the threat of color copiers and
+      home scanners. The sizes and Roger Withington's portrait of the Queen stayed, while each gained a hologram, a fluorescent
       numeral and a new historical figure. All have been withdrawn, but the Bank still exchanges them at face value.
     types:
       - id: gb-e2-5
@@ -301,8 +298,8 @@ series:
         estimates: {UNC: 16}
         front: {subject: Elizabeth II, colors: [teal, green]}
         back: {subject: Elizabeth Fry reading to prisoners at Newgate, text: [ELIZABETH FRY, 1780-1845]}
-        history: The Quaker reformer Elizabeth Fry reads to women in Newgate prison. Issue was briefly halted in 2002 because
-          the serial numbers could be rubbed off, and those early notes are collected. It was the last paper fiver.
+        history: The Quaker reformer Elizabeth Fry reads to women in Newgate prison. Issue was briefly halted in 2002 because the
+          serial numbers could be rubbed off, and those early notes are collected. It was the last paper fiver.
       - id: gb-e2-10
         value: 10
         words: [TEN Pounds]
@@ -312,8 +309,8 @@ series:
         estimates: {UNC: 28}
         front: {subject: Elizabeth II, colors: [orange, brown]}
         back: {subject: 'Charles Darwin, a hummingbird and HMS Beagle', text: [CHARLES DARWIN, 1809-1882]}
-        history: Darwin appears with his magnifying lens, a hummingbird and the ship that took him around the world. Some
-          early notes read 'and Company' rather than 'and the Company' in the copyright line, a variety that specialists separate.
+        history: Darwin appears with his magnifying lens, a hummingbird and the ship that took him around the world. Some early
+          notes read 'and Company' rather than 'and the Company' in the copyright line, a variety that specialists separate.
       - id: gb-e2-20
         value: 20
         words: [TWENTY Pounds]
@@ -323,8 +320,8 @@ series:
         estimates: {UNC: 60}
         front: {subject: Elizabeth II, colors: [purple]}
         back: {subject: Edward Elgar and Worcester Cathedral, text: [SIR EDWARD ELGAR, 1857-1934]}
-        history: The composer of the Enigma Variations is shown with Worcester Cathedral, in the city where he grew up, and
-          Saint Cecilia, patron of music. Withdrawn in 2010, it was seldom saved in new condition.
+        history: The composer of the Enigma Variations is shown with Worcester Cathedral, in the city where he grew up, and Saint
+          Cecilia, patron of music. Withdrawn in 2010, it was seldom saved in new condition.
   - id: gb-e
     name: Series E
     years: [1990, 2011]
@@ -334,8 +331,11 @@ series:
     printer: bank-of-england
     material: cotton
     front:
-      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER]
-      numerals: [top-left]
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, LONDON, FOR THE GOVERNOR AND
+            COMPANY OF THE BANK OF ENGLAND]
+      numerals: [top-left, top-right]
+      name_at: [[0.17, 0.05, 0.45, 0.2]]
+    back: {text: [BANK OF ENGLAND]}
     serial: {masks: ['@## ######', '@@## ######'], copies: 2, regions: [left, bottom-right]}
     features:
       - id: watermark
@@ -344,10 +344,9 @@ series:
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: ascending-serial, side: front}
-    history: Series E arrived in 1990 with smaller notes and an older likeness of the Queen, drawn by Roger Withington. Each
-      value carried a colored shape to help people with poor sight. After complaints that the notes were easily confused,
-      the numerals were strengthened in 1993, which gives collectors two versions of the lower values. The Bank still exchanges
-      them all.
+    history: Series E arrived in 1990 with smaller notes and an older likeness of the Queen, drawn by Roger Withington. Each value
+      carried a colored shape to help people with poor sight. After complaints that the notes were easily confused, the numerals
+      were strengthened in 1993, which gives collectors two versions of the lower values. The Bank still exchanges them all.
     types:
       - id: gb-e-5
         value: 5
@@ -377,8 +376,8 @@ series:
         varieties:
           - {year: 1992, pick: '383'}
           - {year: 1993, pick: '386'}
-        history: Dickens shares the back with the match between Dingley Dell and All Muggleton from The Pickwick Papers. The
-          first version, with a crown at upper right, was printed for less than two years.
+        history: Dickens shares the back with the match between Dingley Dell and All Muggleton from The Pickwick Papers. The first
+          version, with a crown at upper right, was printed for less than two years.
       - id: gb-e-20
         value: 20
         words: [TWENTY Pounds]
@@ -393,8 +392,8 @@ series:
         varieties:
           - {year: 1991, pick: '384'}
           - {year: 1993, pick: '387'}
-        history: Issued two centuries after his birth, the note shows Michael Faraday giving one of the Christmas lectures
-          that he founded. Heavy counterfeiting made it the first of the series to be replaced.
+        history: Issued two centuries after his birth, the note shows Michael Faraday giving one of the Christmas lectures that he
+          founded. Heavy counterfeiting made it the first of the series to be replaced.
       - id: gb-e-50
         value: 50
         words: [FIFTY Pounds]
@@ -406,8 +405,8 @@ series:
         back: {subject: Sir John Houblon and his house, text: [SIR JOHN HOUBLON, 1632-1712]}
         features:
           - {id: foil, side: front}
-        history: For its three hundredth year the Bank chose its first governor, Sir John Houblon, whose house stood on part
-          of its present site. It was the first English note with a foil patch.
+        history: For its three hundredth year the Bank chose its first governor, Sir John Houblon, whose house stood on part of
+          its present site. It was the first English note with a foil patch.
   - id: gb-d
     name: Series D, pictorial
     years: [1970, 1994]
@@ -417,19 +416,17 @@ series:
     printer: bank-of-england
     material: cotton
     front:
-      text:
-        - BANK OF ENGLAND
-        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
-        - FOR THE GOV. AND COMP. OF THE BANK OF ENGLAND
-        - CHIEF CASHIER
+      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, FOR THE GOV. AND COMP. OF THE BANK OF ENGLAND,
+            CHIEF CASHIER, LONDON]
+      name_at: [top, top-left]
     back: {text: [BANK OF ENGLAND]}
     serial: {masks: ['@## ######', '@@## ######', '##@ ######', '@##@ ######']}
     features:
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: Designed by Harry Eccleston, Series D was the first to put figures from British history on Bank of England notes,
-      each beside a scene from their life. The Queen appears in robes of state. The notes are undated, so collectors tell
-      them apart by the chief cashier's signature and the serial prefix. The Bank still exchanges them at face value.
+      each beside a scene from their life. The Queen appears in robes of state. The notes are undated, so collectors tell them
+      apart by the chief cashier's signature and the serial prefix. The Bank still exchanges them at face value.
     types:
       - id: gb-d-1
         value: 1
@@ -455,8 +452,8 @@ series:
         back: {subject: The Duke of Wellington and a battle scene, text: [DUKE OF WELLINGTON, 1769-1852]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows the Duke of Wellington.}
-        history: Wellington, victor of Waterloo and later prime minister, stands beside a battle of the Peninsular War. The
-          note was printed for nearly twenty years, and examples that left the works without a signature are prized errors.
+        history: Wellington, victor of Waterloo and later prime minister, stands beside a battle of the Peninsular War. The note
+          was printed for nearly twenty years, and examples that left the works without a signature are prized errors.
       - id: gb-d-10
         value: 10
         words: [TEN POUNDS]
@@ -468,8 +465,8 @@ series:
         back: {subject: Florence Nightingale at Scutari, text: [FLORENCE NIGHTINGALE, 1820-1910]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Florence Nightingale.}
-        history: Florence Nightingale, shown with her lamp in the army hospital at Scutari, was the first woman other than
-          the Queen portrayed on the Bank's notes. Later printings gained a windowed thread.
+        history: Florence Nightingale, shown with her lamp in the army hospital at Scutari, was the first woman other than the
+          Queen portrayed on the Bank's notes. Later printings gained a windowed thread.
       - id: gb-d-20
         value: 20
         words: [TWENTY POUNDS]
@@ -481,8 +478,8 @@ series:
         back: {subject: William Shakespeare and Romeo and Juliet, text: [WILLIAM SHAKESPEARE, 1564-1616]}
         features:
           - {id: watermark}
-        history: The first note of the series shows Shakespeare's memorial in Westminster Abbey and the balcony scene from
-          Romeo and Juliet. The brief 1970 printing signed by John Fforde is worth several times the others.
+        history: The first note of the series shows Shakespeare's memorial in Westminster Abbey and the balcony scene from Romeo
+          and Juliet. The brief 1970 printing signed by John Fforde is worth several times the others.
       - id: gb-d-50
         value: 50
         words: [FIFTY POUNDS]
@@ -494,8 +491,8 @@ series:
         back: {subject: Christopher Wren and St Paul's Cathedral, text: [SIR CHRISTOPHER WREN, 1632-1723]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows the Queen's portrait.}
-        history: Britain's first fifty since the Second World War shows Christopher Wren with St Paul's, which he rebuilt
-          after the Great Fire. It was a large sum in 1981, so few were kept uncirculated.
+        history: Britain's first fifty since the Second World War shows Christopher Wren with St Paul's, which he rebuilt after
+          the Great Fire. It was a large sum in 1981, so few were kept uncirculated.
   - id: gb-c
     name: Series C, portrait
     years: [1960, 1978]
@@ -511,6 +508,7 @@ series:
         - LONDON
         - For the Gov. and Comp. of the Bank of England
         - Chief Cashier
+      name_at: [top]
     back: {text: [BANK OF ENGLAND]}
     serial:
       masks: ['@## ######', '##@ ######', '@##@ ######']
@@ -522,8 +520,8 @@ series:
       - {id: raised-print, side: front}
       - {id: guilloche}
     history: In 1960 Elizabeth II became the first monarch to appear on a Bank of England note. Robert Austin drew the portrait
-      for the two lower values and Reynolds Stone for the higher ones. The series spans the change to decimal money in 1971.
-      Being undated, the notes are collected by chief cashier and prefix, and replacements beginning with M earn a premium.
+      for the two lower values and Reynolds Stone for the higher ones. The series spans the change to decimal money in 1971. Being
+      undated, the notes are collected by chief cashier and prefix, and replacements beginning with M earn a premium.
     types:
       - id: gb-c-0.5
         value: 0.5
@@ -536,8 +534,8 @@ series:
         back: {subject: Britannia seated}
         numeral: '10'
         label: 10 Shillings
-        history: The ten-bob note, worth half a pound, wore out in about five months and gave way to the fifty-pence coin
-          in 1969. Many families kept one as a memento of the old money.
+        history: The ten-bob note, worth half a pound, wore out in about five months and gave way to the fifty-pence coin in 1969.
+          Many families kept one as a memento of the old money.
       - id: gb-c-1
         value: 1
         words: [ONE POUND]
@@ -545,10 +543,10 @@ series:
         years: [1960, 1978]
         size: [151, 72]
         estimates: {F: 2, XF: 4, UNC: 7}
-        front: {subject: Elizabeth II, colors: [green]}
+        front: {subject: Elizabeth II, colors: [green], numerals: [[0.81, 0.08, 0.15, 0.3], [0.04, 0.58, 0.14, 0.3]]}
         back: {subject: Britannia seated}
-        history: The first note to show the Queen served for eighteen years under four chief cashiers. A tiny R on the back
-          marks a trial on an experimental press, and is worth far more.
+        history: The first note to show the Queen served for eighteen years under four chief cashiers. A tiny R on the back marks
+          a trial on an experimental press, and is worth far more.
       - id: gb-c-5
         value: 5
         words: [FIVE POUNDS]
@@ -569,8 +567,8 @@ series:
         estimates: {F: 18, XF: 35, UNC: 60}
         front: {subject: Elizabeth II, colors: [brown]}
         back: {subject: A lion holding a key}
-        history: This note restored a value that had been dropped during the war because of German forgeries. A lion holds
-          a key on the back. Ten pounds was most of a week's wage for many workers.
+        history: This note restored a value that had been dropped during the war because of German forgeries. A lion holds a key
+          on the back. Ten pounds was most of a week's wage for many workers.
   - id: gb-a
     name: Series A, Britannia
     years: [1928, 1962]
@@ -580,20 +578,17 @@ series:
     printer: bank-of-england
     material: cotton
     front:
-      text:
-        - BANK OF ENGLAND
-        - Promise to pay the Bearer on Demand the sum of
-        - For the Gov. and Comp. of the Bank of England
-        - Chief Cashier
+      text: [BANK OF ENGLAND, Promise to pay the Bearer on Demand the sum of, For the Gov. and Comp. of the Bank of England, Chief
+            Cashier, LONDON]
+      name_at: [top]
     serial: {masks: ['@## ######', '##@ ######', '@##@ ######'], copies: 2}
     features:
       - {id: watermark, check: Hold it up to a light. The watermark shows Britannia's helmeted head.}
       - {id: guilloche}
       - {id: raised-print, side: front}
     history: In 1928 the Bank of England took over small notes from the Treasury and issued its first colored, two-sided designs.
-      Britannia sits at upper left, and no monarch appears. During the Second World War the colors were changed and a metal
-      thread added to frustrate German forgers. The signature and serial pattern date a note, and the earliest are the most
-      valuable.
+      Britannia sits at upper left, and no monarch appears. During the Second World War the colors were changed and a metal thread
+      added to frustrate German forgers. The signature and serial pattern date a note, and the earliest are the most valuable.
     types:
       - id: gb-a-0.5
         value: 0.5
@@ -606,8 +601,8 @@ series:
         back: {subject: Acanthus scrolls}
         numeral: '10'
         label: 10 Shillings
-        history: The red-brown ten shillings returned after the war in its original color, now with a thread. Notes of the
-          same design signed by Mahon or Catterns are prewar and considerably scarcer.
+        history: The red-brown ten shillings returned after the war in its original color, now with a thread. Notes of the same
+          design signed by Mahon or Catterns are prewar and considerably scarcer.
       - id: gb-a-1
         value: 1
         words: [One Pound]
@@ -617,8 +612,8 @@ series:
         estimates: {F: 3, XF: 6, UNC: 12}
         front: {subject: Britannia seated, colors: [green]}
         back: {subject: 'The Bank of England, with Saint George and the dragon'}
-        history: The back shows the Bank's old Threadneedle Street front and the Saint George of the gold sovereign, which
-          paper had displaced. Postwar notes signed by Beale and O'Brien are the easiest to find.
+        history: The back shows the Bank's old Threadneedle Street front and the Saint George of the gold sovereign, which paper
+          had displaced. Postwar notes signed by Beale and O'Brien are the easiest to find.
       - id: gb-a-1-wartime
         value: 1
         words: [One Pound]

@@ -8,8 +8,8 @@ printed_names: [Clydesdale Bank, Clydesdale Bank PLC]
 languages: [en]
 currencies:
   gbp: {code: GBP, unit: Pound, plural: Pounds, printed: [POUNDS STERLING, POUNDS, POUND]}
-history: Founded in Glasgow in 1838, the Clydesdale is the youngest of Scotland's three issuing banks. Its notes show famous
-  Scots and World Heritage Sites, and in 2015 it issued the first fully polymer note in Great Britain.
+history: Founded in Glasgow in 1838, the Clydesdale is the youngest of Scotland's three issuing banks. Its notes show famous Scots
+  and World Heritage Sites, and in 2015 it issued the first fully polymer note in Great Britain.
 series:
   - id: gb-clydesdale-polymer
     name: Polymer series
@@ -27,9 +27,9 @@ series:
       - {id: raised-print, side: front}
       - {id: color-shift-ink}
       - {id: microprint}
-    history: The Clydesdale Bank put polymer notes into circulation in March 2015, a year and a half ahead of the Bank of
-      England. The series continues the theme of its last paper notes, with a famous Scot on the front and one of Scotland's
-      World Heritage Sites on the back. The bank's branches now trade under another name, but its notes keep the old one.
+    history: The Clydesdale Bank put polymer notes into circulation in March 2015, a year and a half ahead of the Bank of England.
+      The series continues the theme of its last paper notes, with a famous Scot on the front and one of Scotland's World Heritage
+      Sites on the back. The bank's branches now trade under another name, but its notes keep the old one.
     types:
       - id: gb-clydesdale-polymer-5
         value: 5
@@ -37,13 +37,15 @@ series:
         pick: 229N
         size: [125, 65]
         estimates: {UNC: 13}
-        front: {subject: Sir William Arrol, text: [Sir William Arrol], colors: [blue]}
-        back: {subject: The Forth Bridge, text: [The Forth Bridge]}
+        front: {subject: Sir William Arrol, text: [Sir William Arrol], colors: [blue], numerals: [center, bottom-left, top-right,
+                bottom-right], name_at: [top-left, top]}
+        back: {subject: The Forth Bridge, text: [The Forth Bridge], numerals: [bottom-left, top-right, bottom-right], name_at: [
+                top-left, top]}
         varieties:
           - {year: 2015, pick: 229N, estimates: {UNC: 18}}
           - {year: 2016, pick: 229O}
-        history: William Arrol's firm built both the Forth Bridge and London's Tower Bridge. The note was first issued for
-          the 125th anniversary of the former, and that printing of two million is the one that collectors seek.
+        history: William Arrol's firm built both the Forth Bridge and London's Tower Bridge. The note was first issued for the
+          125th anniversary of the former, and that printing of two million is the one that collectors seek.
       - id: gb-clydesdale-polymer-10
         value: 10
         words: [Ten Pounds Sterling]
@@ -53,5 +55,5 @@ series:
         estimates: {UNC: 22}
         front: {subject: Robert Burns, text: [Robert Burns], colors: [brown, yellow]}
         back: {subject: The Old and New Towns of Edinburgh}
-        history: Robert Burns, Scotland's national poet, once wrote a verse on the back of a banknote, blaming the lack of
-          money for his troubles. The back shows Edinburgh, where he was lionized in 1786.
+        history: Robert Burns, Scotland's national poet, once wrote a verse on the back of a banknote, blaming the lack of money
+          for his troubles. The back shows Edinburgh, where he was lionized in 1786.

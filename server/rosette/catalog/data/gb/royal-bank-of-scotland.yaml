@@ -8,8 +8,8 @@ printed_names: [The Royal Bank of Scotland plc, The Royal Bank of Scotland]
 languages: [en]
 currencies:
   gbp: {code: GBP, unit: Pound, plural: Pounds, printed: [POUNDS STERLING, POUNDS, POUND]}
-history: Chartered in Edinburgh in 1727, the Royal Bank is credited with inventing the overdraft. It was the last Scottish
-  bank to print one-pound notes, and has issued many commemoratives. Its notes are backed by sterling at the Bank of England.
+history: Chartered in Edinburgh in 1727, the Royal Bank is credited with inventing the overdraft. It was the last Scottish bank to
+  print one-pound notes, and has issued many commemoratives. Its notes are backed by sterling at the Bank of England.
 series:
   - id: gb-rbs-polymer
     name: Fabric of nature
@@ -29,8 +29,8 @@ series:
       - {id: microprint}
       - {id: uv-ink}
     history: The Royal Bank's polymer series was shaped by workshops with the Scottish public and made by a team of Scottish
-      designers. Each note puts a notable woman on the front and a pair of native animals on the back, with a tweed pattern,
-      a dye plant and lines of poetry. A midge is hidden in every one. The series is widely admired by collectors.
+      designers. Each note puts a notable woman on the front and a pair of native animals on the back, with a tweed pattern, a dye
+      plant and lines of poetry. A midge is hidden in every one. The series is widely admired by collectors.
     types:
       - id: gb-rbs-polymer-5
         value: 5
@@ -40,8 +40,8 @@ series:
         estimates: {UNC: 11}
         front: {subject: Nan Shepherd and the Cairngorms, text: [Nan Shepherd], colors: [blue]}
         back: {subject: Two mackerel}
-        history: Nan Shepherd's book The Living Mountain, about walking in the Cairngorms, lay in a drawer for thirty years
-          before it became a classic. The mackerel on the back swim beside lines by the Gaelic poet Sorley MacLean.
+        history: Nan Shepherd's book The Living Mountain, about walking in the Cairngorms, lay in a drawer for thirty years before
+          it became a classic. The mackerel on the back swim beside lines by the Gaelic poet Sorley MacLean.
       - id: gb-rbs-polymer-10
         value: 10
         words: [TEN POUNDS]
@@ -50,8 +50,8 @@ series:
         estimates: {UNC: 21}
         front: {subject: Mary Somerville and Burntisland beach, text: [Mary Somerville], colors: [brown]}
         back: {subject: Two otters}
-        history: Mary Somerville taught herself mathematics and became the foremost science writer of her day. She won her
-          place on the note in a public vote. The playing otters on the back have made it a favorite.
+        history: Mary Somerville taught herself mathematics and became the foremost science writer of her day. She won her place
+          on the note in a public vote. The playing otters on the back have made it a favorite.
       - id: gb-rbs-polymer-20
         value: 20
         words: [TWENTY POUNDS]
@@ -61,8 +61,8 @@ series:
         estimates: {UNC: 39}
         front: {subject: Kate Cranston, text: [Kate Cranston], colors: [purple]}
         back: {subject: Two red squirrels}
-        history: Kate Cranston built up a chain of Glasgow tea rooms and hired the young Charles Rennie Mackintosh to design
-          them. Red squirrels, which survive in Britain mainly in Scotland, climb across the back.
+        history: Kate Cranston built up a chain of Glasgow tea rooms and hired the young Charles Rennie Mackintosh to design them.
+          Red squirrels, which survive in Britain mainly in Scotland, climb across the back.
   - id: gb-rbs-ilay
     name: Ilay series
     years: [1987, 2016]
@@ -77,16 +77,18 @@ series:
         - PROMISE TO PAY THE BEARER ON DEMAND
         - AT THEIR HEAD OFFICE HERE IN EDINBURGH
         - BY ORDER OF THE BOARD
-    back: {text: [The Royal Bank of Scotland plc]}
-    serial: {masks: ['@## ######', '@# ######'], copies: 2}
+      numerals: [top-right, bottom-left]
+      name_at: [[0.25, 0.18, 0.45, 0.28]]
+    back: {text: [The Royal Bank of Scotland plc], numerals: [bottom-left, bottom-right], name_at: [top-right]}
+    serial: {masks: ['@## ######', '@# ######'], copies: 2, regions: [top-left, top]}
     features:
       - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Lord Ilay.}
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: For almost thirty years the Royal Bank's notes carried Lord Ilay, its first governor, from a portrait by Allan
       Ramsay, with a Scottish castle on each back. The star-shaped pattern behind him comes from the ceiling of the Edinburgh
-      banking hall. Paper notes of five pounds and more have now been withdrawn from shops, but the bank still honors all
-      of them at face value.
+      banking hall. Paper notes of five pounds and more have now been withdrawn from shops, but the bank still honors all of them
+      at face value.
     types:
       - id: gb-rbs-ilay-1
         value: 1
@@ -98,8 +100,8 @@ series:
         front: {subject: Lord Ilay, text: [LORD ILAY], colors: [green]}
         back: {subject: Edinburgh Castle, text: [EDINBURGH CASTLE]}
         tender: current
-        history: The Royal Bank went on printing this note long after England had changed to a coin, and visitors loved to
-          take one home. Several commemorative versions replace the castle with famous Scots and events.
+        history: The Royal Bank went on printing this note long after England had changed to a coin, and visitors loved to take
+          one home. Several commemorative versions replace the castle with famous Scots and events.
       - id: gb-rbs-ilay-5
         value: 5
         words: [FIVE POUNDS STERLING]
@@ -139,8 +141,8 @@ series:
       - {id: raised-print, side: front}
     history: The Royal Bank of Scotland pioneered commemorative notes in Britain, beginning in 1992, and has marked anniversaries
       of writers, inventors and institutions by changing the back of a regular design. As a long-standing patron of the Open
-      Championship it has turned to golf more than once. Such notes were issued at face value, and most went straight into
-      frames and albums.
+      Championship it has turned to golf more than once. Such notes were issued at face value, and most went straight into frames
+      and albums.
     types:
       - id: gb-rbs-nicklaus-5
         value: 5
@@ -149,5 +151,5 @@ series:
         estimates: {UNC: 30}
         front: {subject: Lord Ilay, colors: [blue]}
         back: {subject: Jack Nicklaus with the Open trophy, text: [Jack Nicklaus]}
-        history: Two million of these notes were issued in July 2005, when Jack Nicklaus played his last Open at St Andrews.
-          He was the first living person outside the royal family on a Scottish note, and golfers everywhere seek it.
+        history: Two million of these notes were issued in July 2005, when Jack Nicklaus played his last Open at St Andrews. He
+          was the first living person outside the royal family on a Scottish note, and golfers everywhere seek it.

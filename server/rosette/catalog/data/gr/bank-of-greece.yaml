@@ -20,16 +20,16 @@ series:
     rarity: common
     printer: bank-of-greece
     material: cotton
-    front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, Ο ΔΙΟΙΚΗΤΗΣ, Ο ΔΙΕΥΘΥΝΤΗΣ]}
-    serial: {masks: ['##[Α-Ω] ######'], copies: 2}
+    front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, Ο ΔΙΟΙΚΗΤΗΣ, Ο ΔΙΕΥΘΥΝΤΗΣ], name_at: [top]}
+    serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [top-right, bottom-left]}
     features:
       - {id: watermark, side: front}
       - {id: raised-print, side: front}
       - {id: guilloche}
-    history: The final drachma notes mix the gods of antiquity with the scholars and fighters of modern Greek independence.
-      Their wording shifts from formal to everyday Greek, which became official in 1976. Generations of holidaymakers brought
-      them home from the islands. The euro replaced them in 2002 at 340.75 drachmas, and the Bank of Greece stopped exchanging
-      them in March 2012.
+    history: The final drachma notes mix the gods of antiquity with the scholars and fighters of modern Greek independence. Their
+      wording shifts from formal to everyday Greek, which became official in 1976. Generations of holidaymakers brought them home
+      from the islands. The euro replaced them in 2002 at 340.75 drachmas, and the Bank of Greece stopped exchanging them in March
+      2012.
     types:
       - id: gr-1978-50
         value: 50
@@ -37,10 +37,11 @@ series:
         pick: '199'
         size: [144, 64]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Poseidon, text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978], colors: [blue]}
+        front: {subject: Poseidon, text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978], colors: [blue], numerals: [top-right, center, bottom-left,
+                bottom-right]}
         back: {subject: Laskarina Bouboulina directing a naval attack}
-        history: The sea god Poseidon is paired with Laskarina Bouboulina, a shipowner who commanded her own vessels in the
-          war of independence. She is shown bombarding the fortress of Nafplio. A coin soon took the note's place.
+        history: The sea god Poseidon is paired with Laskarina Bouboulina, a shipowner who commanded her own vessels in the war of
+          independence. She is shown bombarding the fortress of Nafplio. A coin soon took the note's place.
       - id: gr-1978-100
         value: 100
         words: [ΔΡΑΧΜΑΙ ΕΚΑΤΟΝ]
@@ -52,8 +53,8 @@ series:
           text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978]
           colors: [red, brown]
         back: {subject: Adamantios Korais and Arkadi Monastery}
-        history: The helmeted Athena is a bronze that was dug up in Piraeus in 1959. On the back is Korais, the scholar who
-          shaped the modern written language. It is the drachma note most often found in old wallets.
+        history: The helmeted Athena is a bronze that was dug up in Piraeus in 1959. On the back is Korais, the scholar who shaped
+          the modern written language. It is the drachma note most often found in old wallets.
       - id: gr-1978-200
         value: 200
         words: [ΔΙΑΚΟΣΙΕΣ ΔΡΑΧΜΕΣ]
@@ -61,8 +62,9 @@ series:
         years: [1996, 2001]
         size: [129, 65]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: Rigas Feraios, text: [ΡΗΓΑΣ ΒΕΛΕΣΤΙΝΛΗΣ, '1996'], colors: [orange]}
-        back: {subject: 'The Secret School, after Nikolaos Gyzis'}
+        front: {subject: Rigas Feraios, text: [ΡΗΓΑΣ ΒΕΛΕΣΤΙΝΛΗΣ, '1996'], colors: [orange], numerals: [top-left, bottom-left,
+                bottom-right]}
+        back: {subject: 'The Secret School, after Nikolaos Gyzis', numerals: [top-left, top-right, bottom-left], name_at: [top]}
         features:
           - {id: security-thread}
         history: Rigas Feraios wrote revolutionary songs and was put to death by the Ottomans in 1798. The back shows a priest
@@ -98,8 +100,8 @@ series:
         estimates: {F: 4, XF: 12, UNC: 30}
         front: {subject: Theodoros Kolokotronis, text: [ΚΟΛΟΚΟΤΡΩΝΗΣ, '1984'], colors: [blue]}
         back: {subject: The town of Karytaina}
-        history: Kolokotronis, the old bandit chief who became the leading general of the war of independence, is shown with
-          his mountain stronghold in the Peloponnese. This large first version was replaced by a smaller one in 1997.
+        history: Kolokotronis, the old bandit chief who became the leading general of the war of independence, is shown with his
+          mountain stronghold in the Peloponnese. This large first version was replaced by a smaller one in 1997.
       - id: gr-1978-5000-1997
         value: 5000
         words: [ΠΕΝΤΕ ΧΙΛΙΑΔΕΣ ΔΡΑΧΜΕΣ]
@@ -111,8 +113,8 @@ series:
         back: {subject: The town of Karytaina}
         features:
           - {id: security-thread}
-        history: The reduced Kolokotronis note was the last drachma design to be issued, and served for under five years.
-          It was worth almost fifteen euros at the changeover, so most were exchanged rather than kept.
+        history: The reduced Kolokotronis note was the last drachma design to be issued, and served for under five years. It was
+          worth almost fifteen euros at the changeover, so most were exchanged rather than kept.
       - id: gr-1978-10000
         value: 10000
         words: [ΔΕΚΑ ΧΙΛΙΑΔΕΣ ΔΡΑΧΜΕΣ]
@@ -127,8 +129,8 @@ series:
         back: {subject: Asclepius}
         features:
           - {id: security-thread}
-        history: Georgios Papanikolaou invented the Pap test, which has saved millions of women from cervical cancer. The
-          ancient god of healing is on the back. The highest modern drachma note is also the hardest to find.
+        history: Georgios Papanikolaou invented the Pap test, which has saved millions of women from cervical cancer. The ancient
+          god of healing is on the back. The highest modern drachma note is also the hardest to find.
   - id: gr-1964
     name: 1964-70 series
     years: [1964, 1987]
@@ -137,8 +139,8 @@ series:
     rarity: common
     printer: bank-of-greece
     material: paper
-    front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΕΝ ΑΘΗΝΑΙΣ]}
-    serial: {masks: ['##[Α-Ω] ######'], copies: 2}
+    front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΕΝ ΑΘΗΝΑΙΣ], name_at: [top]}
+    serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [top-right, bottom-left]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -153,10 +155,10 @@ series:
         pick: '195'
         size: [143, 64]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The nymph Arethusa, text: ['1964'], colors: [blue]}
+        front: {subject: The nymph Arethusa, text: ['1964'], colors: [blue], numerals: [top-left, top-right, center]}
         back: {subject: 'Shipbuilding, old and new'}
-        history: The head of Arethusa, circled by dolphins, is taken from a silver coin of ancient Syracuse. The shipyard
-          on the back reflects the years in which Greek owners built up the world's largest merchant fleet.
+        history: The head of Arethusa, circled by dolphins, is taken from a silver coin of ancient Syracuse. The shipyard on the
+          back reflects the years in which Greek owners built up the world's largest merchant fleet.
       - id: gr-1964-100
         value: 100
         words: [ΔΡΑΧΜΑΙ ΕΚΑΤΟΝ]
@@ -166,8 +168,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: Democritus and an atom, text: [ΔΗΜΟΚΡΙΤΟΣ], colors: [red]}
         back: {subject: A neoclassical building in Athens}
-        history: Democritus taught that everything is made of atoms, and is shown beside a modern diagram of one. Notes dated
-          1966 bear a different governor's signature and are scarcer than those of 1967.
+        history: Democritus taught that everything is made of atoms, and is shown beside a modern diagram of one. Notes dated 1966
+          bear a different governor's signature and are scarcer than those of 1967.
       - id: gr-1964-500
         value: 500
         words: [ΔΡΑΧΜΑΙ ΠΕΝΤΑΚΟΣΙΑΙ]
@@ -177,8 +179,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: The great relief from Eleusis, text: ['1968'], colors: [olive, green]}
         back: {subject: Aegean Bronze Age art}
-        history: In the marble relief on the front, the goddess Demeter gives the first grain to the young Triptolemus. The
-          back draws on the art of the Aegean Bronze Age. The note was issued under the colonels' regime.
+        history: In the marble relief on the front, the goddess Demeter gives the first grain to the young Triptolemus. The back
+          draws on the art of the Aegean Bronze Age. The note was issued under the colonels' regime.
       - id: gr-1964-1000
         value: 1000
         words: [ΔΡΑΧΜΑΙ ΧΙΛΙΑΙ]
@@ -186,10 +188,11 @@ series:
         years: [1970, 1987]
         size: [158, 80]
         estimates: {F: 1, XF: 3, UNC: 9}
-        front: {subject: Zeus and the theater of Epidaurus, text: ['1970'], colors: [brown]}
+        front: {subject: Zeus and the theater of Epidaurus, text: ['1970'], colors: [brown], numerals: [top-right, bottom-left,
+                bottom-right]}
         back: {subject: A woman of Hydra and the island's harbor}
-        history: Zeus appears above the best-preserved theater of ancient Greece, and the back shows the port of Hydra. The
-          first printing has a watermark of Aphrodite and is worth much more than the usual one.
+        history: Zeus appears above the best-preserved theater of ancient Greece, and the back shows the port of Hydra. The first
+          printing has a watermark of Aphrodite and is worth much more than the usual one.
   - id: gr-1941
     name: Occupation inflation
     years: [1941, 1944]
@@ -205,8 +208,8 @@ series:
       - {id: underprint}
     history: Germany and Italy made occupied Greece pay for their armies, and the Bank of Greece printed the money. Famine
       followed, and then one of history's worst inflations. The notes, run off by commercial printers in Athens, are decorated
-      with ancient sculpture and coins. In November 1944, a month after liberation, fifty billion old drachmas became one
-      new. Most values survive in quantity.
+      with ancient sculpture and coins. In November 1944, a month after liberation, fifty billion old drachmas became one new.
+      Most values survive in quantity.
     types:
       - id: gr-1941-1000-1941
         value: 1000
@@ -216,8 +219,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: A coin of Alexander the Great, text: ['1941'], colors: [blue, brown]}
         back: {subject: The waterfalls at Edessa}
-        history: Alexander the Great is shown as he appears on ancient silver coins. The note is dated at the start of the
-          first winter of occupation, when tens of thousands starved in Athens.
+        history: Alexander the Great is shown as he appears on ancient silver coins. The note is dated at the start of the first
+          winter of occupation, when tens of thousands starved in Athens.
       - id: gr-1941-1000-1942
         value: 1000
         words: [ΔΡΑΧΜΑΙ ΧΙΛΙΑΙ]
@@ -249,8 +252,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: A young farming couple, text: ['1942'], colors: [brown]}
         back: {subject: The Treasury of the Athenians at Delphi}
-        history: A country couple in traditional dress is paired with the little marble treasury that Athens built at Delphi.
-          The note closed the year 1942, when people had begun to keep their savings in gold sovereigns.
+        history: A country couple in traditional dress is paired with the little marble treasury that Athens built at Delphi. The
+          note closed the year 1942, when people had begun to keep their savings in gold sovereigns.
       - id: gr-1941-5000-1943
         value: 5000
         words: [ΔΡΑΧΜΑΙ ΠΕΝΤΕ ΧΙΛΙΑΔΕΣ]
@@ -269,8 +272,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: The nymph Deidamia, text: ['1943'], colors: [brown, green]}
         back: {subject: The ruins of a temple}
-        history: The woman's head is from the battle of Lapiths and centaurs carved on the Temple of Zeus at Olympia. The
-          serial letters may stand before or after the number, which gives collectors two varieties.
+        history: The woman's head is from the battle of Lapiths and centaurs carved on the Temple of Zeus at Olympia. The serial
+          letters may stand before or after the number, which gives collectors two varieties.
       - id: gr-1941-50000
         value: 50000
         words: [ΔΡΑΧΜΑΙ ΠΕΝΤΗΚΟΝΤΑ ΧΙΛΙΑΔΕΣ]
@@ -333,30 +336,34 @@ series:
         front: {subject: The value in an ornate frame, text: ['1944'], colors: [brown]}
         back: {subject: The value in ornaments}
         numeral: '10'
-        history: This note does without any picture, a sign of the haste of July 1944. Only nine days separate its date from
-          that of the five million, and it is among the plainest of all Greek notes.
+        history: This note does without any picture, a sign of the haste of July 1944. Only nine days separate its date from that
+          of the five million, and it is among the plainest of all Greek notes.
       - id: gr-1941-25000000
         value: 25000000
         words: [ΔΡΑΧΜΑΙ ΕΙΚΟΣΙ ΠΕΝΤΕ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '130'
         years: [1944, 1944]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: An ancient coin of Epirus, text: ['1944'], colors: [green]}
+        front: {subject: An ancient coin of Epirus, text: ['1944'], colors: [green, olive], numerals: [[0.38, 0.34, 0.24, 0.34]],
+            name_at: [top]}
         back: {subject: The value in ornaments}
         numeral: '25'
-        history: The two faces of an ancient coin flank the value, which is now given in millions to save space. It was dated
-          in August 1944, two months before the German army left Athens.
+        serial: {masks: ['[Α-Ω][Α-Ω] ######', '###### [Α-Ω][Α-Ω]'], copies: 1, regions: [top]}
+        history: The two faces of an ancient coin flank the value, which is now given in millions to save space. It was dated in
+          August 1944, two months before the German army left Athens.
       - id: gr-1941-200000000
         value: 200000000
         words: [ΔΡΑΧΜΑΙ ΔΙΑΚΟΣΙΑ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '131'
         years: [1944, 1944]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Horsemen from the Parthenon frieze, text: ['1944'], colors: [brown, red]}
+        front: {subject: Horsemen from the Parthenon frieze, text: ['1944'], colors: [brown, red], numerals: [top-left, top-right,
+                bottom-left, bottom-right]}
         back: {subject: The value in ornaments}
         numeral: '200'
-        history: Riders from the Parthenon's procession cross this small note of September 1944. Provincial branches that
-          could not be supplied from Athens were by then printing emergency money of their own.
+        serial: {masks: ['[Α-Ω][Α-Ω] ######', '###### [Α-Ω][Α-Ω]'], copies: 1, regions: [top-right]}
+        history: Riders from the Parthenon's procession cross this small note of September 1944. Provincial branches that could
+          not be supplied from Athens were by then printing emergency money of their own.
       - id: gr-1941-500000000
         value: 500000000
         words: [ΔΡΑΧΜΑΙ ΠΕΝΤΑΚΟΣΙΑ ΕΚΑΤΟΜΜΥΡΙΑ]
@@ -366,8 +373,8 @@ series:
         front: {subject: Apollo of Olympia, text: ['1944'], colors: [teal, green]}
         back: {subject: An ancient relief}
         numeral: '500'
-        history: Apollo, from the pediment at Olympia, appears on a note dated eleven days before the liberation of Athens.
-          The same head returned in calmer times on the 1,000 drachmas of 1987.
+        history: Apollo, from the pediment at Olympia, appears on a note dated eleven days before the liberation of Athens. The
+          same head returned in calmer times on the 1,000 drachmas of 1987.
       - id: gr-1941-2000000000
         value: 2000000000
         words: [ΔΡΑΧΜΑΙ ΔΥΟ ΧΙΛΙΑΔΕΣ ΕΚΑΤΟΜΜΥΡΙΑ]
@@ -378,8 +385,8 @@ series:
         front: {subject: Horsemen from the Parthenon frieze, text: ['1944'], colors: [green, gray]}
         back: {subject: The value in ornaments}
         numeral: '2000'
-        history: The value is written as two thousand millions. The note bears the date of the day before the Germans left
-          Athens, and British troops who arrived that week picked up handfuls as souvenirs.
+        history: The value is written as two thousand millions. The note bears the date of the day before the Germans left Athens,
+          and British troops who arrived that week picked up handfuls as souvenirs.
       - id: gr-1941-10000000000
         value: 10000000000
         words: [ΔΡΑΧΜΑΙ ΔΕΚΑ ΔΙΣΕΚΑΤΟΜΜΥΡΙΑ]
@@ -389,8 +396,8 @@ series:
         front: {subject: 'Arethusa, from a coin of Syracuse', text: ['1944'], colors: [blue, gray]}
         back: {subject: The value in ornaments}
         numeral: '10'
-        history: Liberation did not stop the presses, and this ten billion was issued under the returning government. Three
-          weeks later it was worth one fifth of a new drachma. It reuses the coin portrait of the five million.
+        history: Liberation did not stop the presses, and this ten billion was issued under the returning government. Three weeks
+          later it was worth one fifth of a new drachma. It reuses the coin portrait of the five million.
       - id: gr-1941-100000000000
         value: 100000000000
         words: [ΔΡΑΧΜΑΙ ΕΚΑΤΟΝ ΔΙΣΕΚΑΤΟΜΜΥΡΙΑ]

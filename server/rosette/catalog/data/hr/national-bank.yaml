@@ -14,8 +14,8 @@ currencies:
     printed: [KUNA]
     successor: {code: EUR, units: 7.5345}
   hrd: {code: HRD, unit: Dinar, plural: Dinara, printed: [HRVATSKIH DINARA, HRVATSKI DINAR]}
-history: Croatia issued a temporary dinar on leaving Yugoslavia in 1991 and replaced it in 1994 with the kuna, named after
-  the marten pelts of medieval trade. The euro took over on 1 January 2023.
+history: Croatia issued a temporary dinar on leaving Yugoslavia in 1991 and replaced it in 1994 with the kuna, named after the
+  marten pelts of medieval trade. The euro took over on 1 January 2023.
 series:
   - id: hr-kuna
     name: Kuna
@@ -39,9 +39,9 @@ series:
         side: front
         check: Magnify the square beside the arms. It holds the words of the national anthem.
     history: The kuna was introduced in May 1994, while part of Croatia was still occupied. Its notes resemble the last Deutsche
-      Marks, the currency in which Croatians kept their savings. Each has a national figure on the front and a historic town
-      on the back, and prints the anthem in microscopic letters. The euro replaced them in 2023, and they can be exchanged
-      without time limit.
+      Marks, the currency in which Croatians kept their savings. Each has a national figure on the front and a historic town on
+      the back, and prints the anthem in microscopic letters. The euro replaced them in 2023, and they can be exchanged without
+      time limit.
     types:
       - id: hr-kuna-5
         value: 5
@@ -58,8 +58,8 @@ series:
         varieties:
           - {year: 1993, pick: '28'}
           - {year: 2001, pick: '37'}
-        history: These two noblemen plotted against Habsburg rule and were beheaded together in 1671. The note was seldom
-          seen in later years, because a coin of the same value was preferred, and many survive unused.
+        history: These two noblemen plotted against Habsburg rule and were beheaded together in 1671. The note was seldom seen in
+          later years, because a coin of the same value was preferred, and many survive unused.
       - id: hr-kuna-10
         value: 10
         words: [DESET KUNA]
@@ -88,8 +88,8 @@ series:
           - {year: 1993, pick: '30'}
           - {year: 2001, pick: '39'}
           - {year: 2012, pick: '39'}
-        history: Ban Jelačić abolished serfdom in Croatia in 1848. The back shows a manor in Vukovar, a town that lay in ruins
-          and outside government control when the note was designed, with a prehistoric bird-shaped vessel found nearby.
+        history: Ban Jelačić abolished serfdom in Croatia in 1848. The back shows a manor in Vukovar, a town that lay in ruins and
+          outside government control when the note was designed, with a prehistoric bird-shaped vessel found nearby.
       - id: hr-kuna-50
         value: 50
         words: [PEDESET KUNA]
@@ -103,8 +103,8 @@ series:
           - {year: 1993, pick: '31'}
           - {year: 2002, pick: '40'}
           - {year: 2012, pick: '40'}
-        history: Ivan Gundulić was the baroque poet of the Republic of Dubrovnik, and wrote its famous hymn to liberty. The
-          walled city and its Rector's Palace are on the back, which makes the note a natural tourist souvenir.
+        history: Ivan Gundulić was the baroque poet of the Republic of Dubrovnik, and wrote its famous hymn to liberty. The walled
+          city and its Rector's Palace are on the back, which makes the note a natural tourist souvenir.
       - id: hr-kuna-100
         value: 100
         words: [STO KUNA]
@@ -117,8 +117,8 @@ series:
           text: [IVAN MAŽURANIĆ]
           colors: [brown, orange]
         back: {subject: The church of St Vitus in Rijeka}
-        history: Ivan Mažuranić was a poet and the first commoner to govern Croatia. Beside him is a stone tablet of about
-          1100, carved in Glagolitic letters, which is one of the oldest texts in the Croatian language.
+        history: Ivan Mažuranić was a poet and the first commoner to govern Croatia. Beside him is a stone tablet of about 1100,
+          carved in Glagolitic letters, which is one of the oldest texts in the Croatian language.
       - id: hr-kuna-200
         value: 200
         words: [DVJESTO KUNA]
@@ -128,8 +128,8 @@ series:
         estimates: {VF: 31, UNC: 50}
         front: {subject: Stjepan Radić, text: [STJEPAN RADIĆ], colors: [brown]}
         back: {subject: The old army headquarters in Osijek}
-        history: Stjepan Radić led the Croatian Peasant Party and was fatally shot in the Belgrade parliament in 1928. The
-          back shows a baroque building in the fortress of Osijek, with a plan of its ramparts.
+        history: Stjepan Radić led the Croatian Peasant Party and was fatally shot in the Belgrade parliament in 1928. The back
+          shows a baroque building in the fortress of Osijek, with a plan of its ramparts.
   - id: hr-dinar
     name: Croatian dinar
     years: [1991, 1993]
@@ -144,10 +144,10 @@ series:
     features:
       - {id: underprint}
       - {id: uv-ink}
-    history: Croatia's first money was a stopgap, issued by the finance ministry in December 1991 in the middle of the war
-      of independence. Every value shows Ruđer Bošković, an eighteenth-century Jesuit scientist from Dubrovnik, with his geometric
-      diagrams. Wartime inflation took the notes from one dinar to 100,000 in two years. The kuna replaced them in 1994 at
-      a thousand to one.
+    history: Croatia's first money was a stopgap, issued by the finance ministry in December 1991 in the middle of the war of
+      independence. Every value shows Ruđer Bošković, an eighteenth-century Jesuit scientist from Dubrovnik, with his geometric
+      diagrams. Wartime inflation took the notes from one dinar to 100,000 in two years. The kuna replaced them in 1994 at a
+      thousand to one.
     types:
       - id: hr-dinar-1
         value: 1
@@ -159,8 +159,8 @@ series:
         front: {subject: Ruđer Bošković, colors: [orange, brown]}
         back: {subject: Zagreb Cathedral}
         printer: tumba-bruk
-        history: The first note of independent Croatia is hardly bigger than a tram ticket. It is dated 8 October 1991, the
-          day on which parliament cut its last ties with Yugoslavia, and shows the twin spires of Zagreb's cathedral.
+        history: The first note of independent Croatia is hardly bigger than a tram ticket. It is dated 8 October 1991, the day on
+          which parliament cut its last ties with Yugoslavia, and shows the twin spires of Zagreb's cathedral.
       - id: hr-dinar-5
         value: 5
         words: [PET HRVATSKIH DINARA]
@@ -171,8 +171,8 @@ series:
         front: {subject: Ruđer Bošković, colors: [purple]}
         back: {subject: Zagreb Cathedral}
         printer: tumba-bruk
-        history: Bošković proposed that matter consists of points held apart by forces, an ancestor of atomic theory. His
-          small violet note was printed in Sweden, since Yugoslavia's only banknote works was in Belgrade.
+        history: Bošković proposed that matter consists of points held apart by forces, an ancestor of atomic theory. His small
+          violet note was printed in Sweden, since Yugoslavia's only banknote works was in Belgrade.
       - id: hr-dinar-10
         value: 10
         words: [DESET HRVATSKIH DINARA]
@@ -183,8 +183,8 @@ series:
         front: {subject: Ruđer Bošković, colors: [red, pink]}
         back: {subject: Zagreb Cathedral}
         printer: tumba-bruk
-        history: The ten dinara was exchanged at par for the Yugoslav note of the same value. No coins were ever struck for
-          this currency, so little notes like it served as change until inflation made them useless.
+        history: The ten dinara was exchanged at par for the Yugoslav note of the same value. No coins were ever struck for this
+          currency, so little notes like it served as change until inflation made them useless.
       - id: hr-dinar-25
         value: 25
         words: [DVADESET PET HRVATSKIH DINARA]
@@ -195,8 +195,8 @@ series:
         front: {subject: Ruđer Bošković, colors: [purple, brown]}
         back: {subject: Zagreb Cathedral}
         printer: tumba-bruk
-        history: Twenty-five was an unusual value, which the kuna notes did not repeat. The diagrams beside the portrait come
-          from Bošković's own scientific works. It is the last of the four smallest notes and is usually sold with them.
+        history: Twenty-five was an unusual value, which the kuna notes did not repeat. The diagrams beside the portrait come from
+          Bošković's own scientific works. It is the last of the four smallest notes and is usually sold with them.
       - id: hr-dinar-100
         value: 100
         words: [STO HRVATSKIH DINARA]
@@ -207,28 +207,32 @@ series:
         back: {subject: Zagreb Cathedral}
         features:
           - {id: pattern-watermark}
-        history: Worth nearly two Deutsche Marks at issue, this green note had become small change within a year. The cathedral
-          on its back was rebuilt in Gothic style after the Zagreb earthquake of 1880.
+        history: Worth nearly two Deutsche Marks at issue, this green note had become small change within a year. The cathedral on
+          its back was rebuilt in Gothic style after the Zagreb earthquake of 1880.
       - id: hr-dinar-50000
         value: 50000
         words: [PEDESET TISUĆA HRVATSKIH DINARA]
         pick: '26'
         years: [1993, 1993]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Ruđer Bošković, colors: [red]}
-        back: {subject: Meštrović's statue History of the Croats}
+        front: {subject: Ruđer Bošković, colors: [red], numerals: [top-left, bottom-right], name_at: [left]}
+        back: {subject: Meštrović's statue History of the Croats, is_vertical: false, numerals: [top-left, bottom-right], name_at: [
+            right]}
+        serial: {masks: ['@#######'], copies: 1, regions: [top, top-right]}
         features:
           - {id: pattern-watermark}
-        history: The later notes replace the cathedral with Ivan Meštrović's seated woman holding a stone book. This value
-          dates from May 1993, when prices were rising by more than a quarter every month.
+        history: The later notes replace the cathedral with Ivan Meštrović's seated woman holding a stone book. This value dates
+          from May 1993, when prices were rising by more than a quarter every month.
       - id: hr-dinar-100000
         value: 100000
         words: [STO TISUĆA HRVATSKIH DINARA]
         pick: '27'
         years: [1993, 1993]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Ruđer Bošković, colors: [green, teal]}
-        back: {subject: Meštrović's statue History of the Croats}
+        front: {subject: Ruđer Bošković, colors: [green, teal], numerals: [top-left, bottom-right], name_at: [left]}
+        back: {subject: Meštrović's statue History of the Croats, is_vertical: false, numerals: [top-left, bottom-right], name_at: [
+            right]}
+        serial: {masks: ['@#######'], copies: 1, regions: [top, top-right]}
         features:
           - {id: pattern-watermark}
         history: The highest Croatian dinar note became a hundred kuna in 1994, after a stabilization plan had stopped the

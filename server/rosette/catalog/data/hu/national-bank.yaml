@@ -11,8 +11,8 @@ currencies:
   pengo: {unit: Pengő, plural: Pengő, printed: [PENGŐ]}
   milpengo: {unit: Milpengő, plural: Milpengő, printed: [MILPENGŐ]}
   b-pengo: {unit: B.-pengő, plural: B.-pengő, printed: [B.-PENGŐ]}
-history: Hungary's central bank opened in 1924 and introduced the pengő three years later. In 1945 and 1946 that currency
-  suffered the worst inflation ever recorded. The forint replaced it in August 1946 and is still in use.
+history: Hungary's central bank opened in 1924 and introduced the pengő three years later. In 1945 and 1946 that currency suffered
+  the worst inflation ever recorded. The forint replaced it in August 1946 and is still in use.
 series:
   - id: hu-2014
     name: Renewed forint series
@@ -23,8 +23,8 @@ series:
     printer: hungarian-banknote-printing
     material: cotton
     size: [154, 70]
-    front: {text: [MAGYAR NEMZETI BANK, BUDAPEST]}
-    serial: {masks: ['@@ #######'], side: back, copies: 2}
+    front: {text: [MAGYAR NEMZETI BANK, BUDAPEST], numerals: [top-left, bottom-right], name_at: [bottom]}
+    serial: {masks: ['@@ #######'], copies: 2, regions: [bottom-left, right, top-right]}
     features:
       - id: watermark
         side: front
@@ -35,10 +35,9 @@ series:
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: uv-ink}
-    history: Between 2014 and 2019 Hungary renewed its notes one value at a time. They keep the kings, princes and statesmen
-      that Károly Vagyóczky engraved in the 1990s, with fresher color, a wider holographic stripe and color-shifting ink.
-      All six are the same size, which is unusual among modern currencies. The earlier versions look similar but can no longer
-      be spent.
+    history: Between 2014 and 2019 Hungary renewed its notes one value at a time. They keep the kings, princes and statesmen that
+      Károly Vagyóczky engraved in the 1990s, with fresher color, a wider holographic stripe and color-shifting ink. All six are
+      the same size, which is unusual among modern currencies. The earlier versions look similar but can no longer be spent.
     types:
       - id: hu-2014-500
         value: 500
@@ -48,8 +47,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: Ferenc Rákóczi II, text: [II. RÁKÓCZI FERENC], colors: [red, orange]}
         back: {subject: Sárospatak Castle, text: [SÁROSPATAK]}
-        history: Prince Ferenc Rákóczi led an eight-year war of independence against the Habsburgs from 1703 and died in exile
-          in Turkey. His family's castle is on the back. This smallest note was the last to be renewed.
+        history: Prince Ferenc Rákóczi led an eight-year war of independence against the Habsburgs from 1703 and died in exile in
+          Turkey. His family's castle is on the back. This smallest note was the last to be renewed.
       - id: hu-2014-1000
         value: 1000
         words: [EZER FORINT]
@@ -58,8 +57,8 @@ series:
         estimates: {UNC: 6}
         front: {subject: King Matthias Corvinus, text: [MÁTYÁS KIRÁLY], colors: [blue]}
         back: {subject: The Hercules Fountain at Visegrád, text: [VISEGRÁD]}
-        history: Matthias Corvinus, the just king of Hungarian folk tales, brought the Italian Renaissance north of the Alps.
-          The red marble fountain on the back stood in his summer palace above the Danube, and is said to have run with wine.
+        history: Matthias Corvinus, the just king of Hungarian folk tales, brought the Italian Renaissance north of the Alps. The
+          red marble fountain on the back stood in his summer palace above the Danube, and is said to have run with wine.
       - id: hu-2014-2000
         value: 2000
         words: [KÉTEZER FORINT]
@@ -69,8 +68,8 @@ series:
         front: {subject: Gábor Bethlen, text: [BETHLEN GÁBOR], colors: [brown]}
         back: {subject: Bethlen among his scholars, text: [BETHLEN GÁBOR TUDÓSAI KÖZÖTT]}
         history: Gábor Bethlen ruled Transylvania in its golden age, in the early seventeenth century, and was a patron of
-          Protestant learning. The back reproduces a painting by Viktor Madarász that shows the prince in discussion with
-          his scholars.
+          Protestant learning. The back reproduces a painting by Viktor Madarász that shows the prince in discussion with his
+          scholars.
       - id: hu-2014-5000
         value: 5000
         words: [ÖTEZER FORINT]
@@ -79,8 +78,8 @@ series:
         estimates: {UNC: 23}
         front: {subject: Count István Széchenyi, text: [SZÉCHENYI ISTVÁN], colors: [yellow, olive]}
         back: {subject: The Széchenyi mansion at Nagycenk, text: [NAGYCENK]}
-        history: Count Széchenyi, called the greatest Hungarian, gave a year's income to found the Academy of Sciences and
-          built the first permanent bridge between Buda and Pest. His country house near the Austrian border is on the back.
+        history: Count Széchenyi, called the greatest Hungarian, gave a year's income to found the Academy of Sciences and built
+          the first permanent bridge between Buda and Pest. His country house near the Austrian border is on the back.
       - id: hu-2014-10000
         value: 10000
         words: [TÍZEZER FORINT]
@@ -88,8 +87,8 @@ series:
         estimates: {UNC: 43}
         front: {subject: King Stephen I, text: [SZENT ISTVÁN KIRÁLY], colors: [purple]}
         back: {subject: A view of Esztergom, text: [ESZTERGOM]}
-        history: Saint Stephen was crowned Hungary's first king around the year 1000. The back shows Esztergom, his birthplace
-          and the seat of the Hungarian church. This note opened the renewed series, so its 2014 date is the most collected.
+        history: Saint Stephen was crowned Hungary's first king around the year 1000. The back shows Esztergom, his birthplace and
+          the seat of the Hungarian church. This note opened the renewed series, so its 2014 date is the most collected.
       - id: hu-2014-20000
         value: 20000
         words: [HÚSZEZER FORINT]
@@ -98,8 +97,8 @@ series:
         estimates: {UNC: 80}
         front: {subject: Ferenc Deák, text: [DEÁK FERENC], colors: [green, teal]}
         back: {subject: The old House of Representatives in Pest}
-        history: Ferenc Deák negotiated the Compromise of 1867 that created Austria-Hungary, and is remembered as the wise
-          man of the nation. The building on the back housed parliament before the great one beside the Danube was finished.
+        history: Ferenc Deák negotiated the Compromise of 1867 that created Austria-Hungary, and is remembered as the wise man of
+          the nation. The building on the back housed parliament before the great one beside the Danube was finished.
   - id: hu-1997
     name: 1997 forint series
     years: [1997, 2015]
@@ -109,8 +108,8 @@ series:
     printer: hungarian-banknote-printing
     material: cotton
     size: [154, 70]
-    front: {text: [MAGYAR NEMZETI BANK, BUDAPEST]}
-    serial: {masks: ['@@ #######'], side: back, copies: 2}
+    front: {text: [MAGYAR NEMZETI BANK, BUDAPEST], name_at: [bottom]}
+    serial: {masks: ['@@ #######'], copies: 2}
     features:
       - id: watermark
         side: front
@@ -120,10 +119,10 @@ series:
       - {id: raised-print, side: front}
       - {id: microprint}
       - {id: uv-fibers}
-    history: Hungary went on using its communist-era designs for several years after 1989, and replaced them only from 1997.
-      The new series, engraved by Károly Vagyóczky, turned to rulers and reformers from a thousand years of statehood, with
-      a place from each one's life on the back. The notes have since been withdrawn, and the national bank exchanges each
-      for twenty years afterward.
+    history: Hungary went on using its communist-era designs for several years after 1989, and replaced them only from 1997. The
+      new series, engraved by Károly Vagyóczky, turned to rulers and reformers from a thousand years of statehood, with a place
+      from each one's life on the back. The notes have since been withdrawn, and the national bank exchanges each for twenty years
+      afterward.
     types:
       - id: hu-1997-200
         value: 200
@@ -136,8 +135,8 @@ series:
         varieties:
           - {year: 1998, pick: '178'}
           - {year: 2001, pick: '187'}
-        history: Charles Robert of Anjou struck Hungary's first gold florins in 1325, from which the forint takes its name.
-          The note was replaced by a coin in 2009 and is the only value that was never renewed.
+        history: Charles Robert of Anjou struck Hungary's first gold florins in 1325, from which the forint takes its name. The
+          note was replaced by a coin in 2009 and is the only value that was never renewed.
       - id: hu-1997-500
         value: 500
         words: [ÖTSZÁZ FORINT]
@@ -150,8 +149,8 @@ series:
           - {year: 1998, pick: '179'}
           - {year: 2001, pick: '188'}
           - {year: 2007, pick: '196'}
-        history: The rebel prince Rákóczi is shown in his fur cap, after the portrait by his court painter Ádám Mányoki. He
-          has been on Hungarian money almost continuously since the 1950s, previously on the fifty forint.
+        history: The rebel prince Rákóczi is shown in his fur cap, after the portrait by his court painter Ádám Mányoki. He has
+          been on Hungarian money almost continuously since the 1950s, previously on the fifty forint.
       - id: hu-1997-1000
         value: 1000
         words: [EZER FORINT]
@@ -164,8 +163,8 @@ series:
           - {year: 1998, pick: '180'}
           - {year: 2005, pick: '195'}
           - {year: 2009, pick: '197'}
-        history: King Matthias assembled one of the greatest libraries of fifteenth-century Europe. His note was the most
-          often forged of the series and gained a foil stripe in 2006; a millennium printing of 2000 is a favorite with collectors.
+        history: King Matthias assembled one of the greatest libraries of fifteenth-century Europe. His note was the most often
+          forged of the series and gained a foil stripe in 2006; a millennium printing of 2000 is a favorite with collectors.
   - id: hu-1947
     name: Classic forint series
     years: [1947, 1996]
@@ -177,14 +176,14 @@ series:
     size: [166, 72]
     front: {text: [MAGYAR NEMZETI BANK, BUDAPEST]}
     back: {text: [A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI]}
-    serial: {masks: ['@ ### ######'], copies: 2}
+    serial: {masks: ['@ ### ######'], copies: 2, side: back}
     features:
       - {id: raised-print, side: front}
       - {id: engraving}
       - {id: guilloche}
-    history: Endre Horváth's forint notes appeared in 1947 and were printed for nearly half a century, each with a national
-      hero on the front and a work of Hungarian art on the back. Only the coat of arms changed, with each turn in politics,
-      and collectors use it to sort the issues. Early dates are scarce, while those from the 1960s onward are plentiful.
+    history: Endre Horváth's forint notes appeared in 1947 and were printed for nearly half a century, each with a national hero
+      on the front and a work of Hungarian art on the back. Only the coat of arms changed, with each turn in politics, and
+      collectors use it to sort the issues. Early dates are scarce, while those from the 1960s onward are plentiful.
     types:
       - id: hu-1947-10
         value: 10
@@ -202,10 +201,11 @@ series:
         pick: '169'
         years: [1947, 1980]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: György Dózsa, text: [DÓZSA GYÖRGY], colors: [blue]}
+        front: {subject: György Dózsa, text: [DÓZSA GYÖRGY], colors: [blue], numerals: [[0.08, 0.33, 0.17, 0.34], top, bottom],
+            name_at: [center]}
         back: {subject: A nude athlete with a hammer and wheat}
-        history: György Dózsa led a great peasant revolt in 1514 and was executed on a red-hot throne. The reclining figure
-          on the back, posed by the pentathlete István Hegedűs, makes this one of the few notes with a male nude.
+        history: György Dózsa led a great peasant revolt in 1514 and was executed on a red-hot throne. The reclining figure on the
+          back, posed by the pentathlete István Hegedűs, makes this one of the few notes with a male nude.
       - id: hu-1947-50
         value: 50
         words: [ÖTVEN FORINT]
@@ -214,9 +214,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: Ferenc Rákóczi II, text: [II. RÁKÓCZI FERENC], colors: [brown]}
         back: {subject: Horsemen in battle}
-        history: Prince Rákóczi's war against the Habsburgs made him acceptable to communists and patriots alike. The back
-          shows his kuruc horsemen clashing with imperial cavalry. The first date, 1951, carries the Stalinist arms and is
-          much scarcer.
+        history: Prince Rákóczi's war against the Habsburgs made him acceptable to communists and patriots alike. The back shows
+          his kuruc horsemen clashing with imperial cavalry. The first date, 1951, carries the Stalinist arms and is much scarcer.
       - id: hu-1947-100
         value: 100
         words: [SZÁZ FORINT]
@@ -228,8 +227,8 @@ series:
         varieties:
           - {year: 1957, pick: '171'}
           - {year: 1992, pick: '174'}
-        history: Lajos Kossuth governed Hungary during the revolution of 1848 and 1849. The galloping team on the back is
-          from a painting by Károly Lotz. The last printings, from 1992, restore the crowned coat of arms.
+        history: Lajos Kossuth governed Hungary during the revolution of 1848 and 1849. The galloping team on the back is from a
+          painting by Károly Lotz. The last printings, from 1992, restore the crowned coat of arms.
       - id: hu-1947-500
         value: 500
         words: [ÖTSZÁZ FORINT]
@@ -253,8 +252,8 @@ series:
         varieties:
           - {year: 1983, pick: '173'}
           - {year: 1992, pick: '176'}
-        history: The composer Béla Bartók recorded thousands of village songs and built a new music on them. The back shows
-          a sculpture by Ferenc Medgyessy. The note is sought by collectors of musical subjects.
+        history: The composer Béla Bartók recorded thousands of village songs and built a new music on them. The back shows a
+          sculpture by Ferenc Medgyessy. The note is sought by collectors of musical subjects.
   - id: hu-pengo
     name: Prewar and wartime pengő
     years: [1930, 1945]
@@ -270,10 +269,10 @@ series:
       - {id: engraving}
       - {id: guilloche}
       - {id: underprint}
-    history: The pengő, whose name suggests the ring of good coin, was introduced in 1927 after the inflation that followed
-      the First World War. Its finely engraved notes show national heroes, village people and works of art, and give their
-      value in the languages of Hungary's minorities too. The Second World War destroyed the currency, and great quantities
-      were left in people's hands.
+    history: The pengő, whose name suggests the ring of good coin, was introduced in 1927 after the inflation that followed the
+      First World War. Its finely engraved notes show national heroes, village people and works of art, and give their value in
+      the languages of Hungary's minorities too. The Second World War destroyed the currency, and great quantities were left in
+      people's hands.
     types:
       - id: hu-pengo-10
         value: 10
@@ -304,8 +303,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Sándor Petőfi, text: ['1932'], colors: [red, brown]}
         back: {subject: Herdsmen and horses on the plain}
-        history: The revolutionary poet Petőfi is paired with a painting of horse herders on the Hortobágy, the great plain
-          that he celebrated in verse. The note was printed for many years without any change of date.
+        history: The revolutionary poet Petőfi is paired with a painting of horse herders on the Hortobágy, the great plain that
+          he celebrated in verse. The note was printed for many years without any change of date.
       - id: hu-pengo-100
         value: 100
         words: [SZÁZ PENGŐ]
@@ -314,8 +313,8 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: King Matthias Corvinus, text: ['1930'], colors: [purple]}
         back: {subject: The Royal Palace in Buda}
-        history: King Matthias appears with the palace above the Danube as it looked before it was gutted in the siege of
-          1945. A hundred pengő was a good part of a monthly salary in the 1930s.
+        history: King Matthias appears with the palace above the Danube as it looked before it was gutted in the siege of 1945. A
+          hundred pengő was a good part of a monthly salary in the 1930s.
   - id: hu-1945
     name: Hyperinflation pengő
     years: [1945, 1946]
@@ -331,9 +330,9 @@ series:
       - {id: guilloche}
       - {id: underprint}
     history: Ruined by war and burdened with reparations, Hungary suffered the worst inflation on record. In July 1946 prices
-      doubled about every fifteen hours. To save zeros, notes were counted in milpengő, or millions, and then in b.-pengő,
-      or trillions, and the same few designs were reused in new colors. When the forint arrived on 1 August, pengő notes were
-      swept into the gutters.
+      doubled about every fifteen hours. To save zeros, notes were counted in milpengő, or millions, and then in b.-pengő, or
+      trillions, and the same few designs were reused in new colors. When the forint arrived on 1 August, pengő notes were swept
+      into the gutters.
     types:
       - id: hu-1945-500
         value: 500
@@ -358,8 +357,8 @@ series:
           colors: [green, red]
         back: {subject: The value in ornaments}
         serial: {masks: ['@ ### ######']}
-        history: In December 1945 the government decreed that notes like this would keep their value only with an adhesive
-          stamp, which cost three times as much as the note. Examples are found both with and without it.
+        history: In December 1945 the government decreed that notes like this would keep their value only with an adhesive stamp,
+          which cost three times as much as the note. Examples are found both with and without it.
       - id: hu-1945-10000
         value: 10000
         words: [TÍZEZER PENGŐ]
@@ -384,8 +383,8 @@ series:
           colors: [brown]
         back: {subject: The Hungarian arms}
         serial: {masks: ['@ ### ######']}
-        history: The young woman in village dress was drawn by Endre Horváth. The note was first printed in blue and then
-          reissued in brown during the capital levy of December 1945, so collectors seek both colors.
+        history: The young woman in village dress was drawn by Endre Horváth. The note was first printed in blue and then reissued
+          in brown during the capital levy of December 1945, so collectors seek both colors.
       - id: hu-1945-1000000
         value: 1000000
         words: [EGYMILLIÓ PENGŐ]
@@ -408,8 +407,8 @@ series:
         front: {subject: Count István Széchenyi, text: [1945. ÉVI NOVEMBER HÓ 16-ÁN], colors: [green]}
         back: {subject: A dove with an olive branch}
         serial: {masks: ['@ ### ######']}
-        history: The reformer Széchenyi, whose best-known book was titled Credit, looks out from a note that had almost none.
-          The dove of peace on the back marks the first year after the war.
+        history: The reformer Széchenyi, whose best-known book was titled Credit, looks out from a note that had almost none. The
+          dove of peace on the back marks the first year after the war.
       - id: hu-1945-100000000
         value: 100000000
         words: [SZÁZMILLIÓ PENGŐ]
@@ -423,8 +422,8 @@ series:
           colors: [brown, green]
         back: {subject: The Parliament building}
         serial: {masks: ['@ ### ######']}
-        history: Budapest's riverside Parliament appears weeks after Hungary was declared a republic. This design was to be
-          used twice more, finally for the highest denomination that has ever circulated anywhere.
+        history: Budapest's riverside Parliament appears weeks after Hungary was declared a republic. This design was to be used
+          twice more, finally for the highest denomination that has ever circulated anywhere.
       - id: hu-1945-1000000000
         value: 1000000000
         words: [EGYMILLIÁRD PENGŐ]
@@ -446,8 +445,8 @@ series:
         front: {subject: A woman's portrait, text: [1946. ÉVI ÁPRILIS HÓ 29-ÉN], colors: [blue, gray]}
         back: {subject: The value in ornaments}
         currency: milpengo
-        history: The first note in milpengő is worth ten billion pengő. Reusing the plates of the 10,000 pengő with a new
-          color and three extra letters saved time, and kept the sums short enough to say.
+        history: The first note in milpengő is worth ten billion pengő. Reusing the plates of the 10,000 pengő with a new color
+          and three extra letters saved time, and kept the sums short enough to say.
       - id: hu-1945-100000-milpengo
         value: 100000
         words: [SZÁZEZER MILPENGŐ]
@@ -461,8 +460,8 @@ series:
           colors: [green]
         back: {subject: The Hungarian arms}
         currency: milpengo
-        history: The village girl of the previous autumn now stands for a hundred billion pengő. People had stopped reading
-          the figures by this stage, and quoted prices by the color of the notes.
+        history: The village girl of the previous autumn now stands for a hundred billion pengő. People had stopped reading the
+          figures by this stage, and quoted prices by the color of the notes.
       - id: hu-1945-1000000-milpengo
         value: 1000000
         words: [EGYMILLIÓ MILPENGŐ]
@@ -485,8 +484,8 @@ series:
         front: {subject: Count István Széchenyi, text: [1946. ÉVI MÁJUS HÓ 24-ÉN], colors: [brown]}
         back: {subject: A dove with an olive branch}
         currency: milpengo
-        history: Széchenyi and the dove return on a note of ten trillion pengő. Serial numbers had been abandoned by now,
-          since no forger could have worked fast enough to make a profit.
+        history: Széchenyi and the dove return on a note of ten trillion pengő. Serial numbers had been abandoned by now, since no
+          forger could have worked fast enough to make a profit.
       - id: hu-1945-100000000-milpengo
         value: 100000000
         words: [SZÁZMILLIÓ MILPENGŐ]
@@ -497,8 +496,8 @@ series:
         front: {subject: A woman in a headscarf, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [green, teal]}
         back: {subject: The Parliament building}
         currency: milpengo
-        history: At a hundred trillion pengő, this note matches the figure on Zimbabwe's famous record note of 2008, but sells
-          for a small fraction of the price because it does not print the zeros.
+        history: At a hundred trillion pengő, this note matches the figure on Zimbabwe's famous record note of 2008, but sells for
+          a small fraction of the price because it does not print the zeros.
       - id: hu-1945-1000000000-milpengo
         value: 1000000000
         words: [EGYMILLIÁRD MILPENGŐ]
@@ -509,8 +508,8 @@ series:
         front: {subject: A young woman, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [blue]}
         back: {subject: The value in ornaments}
         currency: milpengo
-        history: The last of the milpengő notes represents a one followed by fifteen zeros. It was issued in late June 1946,
-          and within days the national bank had to invent yet another unit.
+        history: The last of the milpengő notes represents a one followed by fifteen zeros. It was issued in late June 1946, and
+          within days the national bank had to invent yet another unit.
       - id: hu-1945-10000-b-pengo
         value: 10000
         words: [TÍZEZER B.-PENGŐ]
@@ -520,8 +519,8 @@ series:
         front: {subject: A woman's portrait, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [brown, purple]}
         back: {subject: The value in ornaments}
         currency: b-pengo
-        history: The letter B stands for billió, the Hungarian trillion, so this note is worth ten quadrillion pengő. It came
-          out at the start of July 1946, the worst month of inflation ever measured.
+        history: The letter B stands for billió, the Hungarian trillion, so this note is worth ten quadrillion pengő. It came out
+          at the start of July 1946, the worst month of inflation ever measured.
       - id: hu-1945-100000-b-pengo
         value: 100000
         words: [SZÁZEZER B.-PENGŐ]
@@ -535,8 +534,8 @@ series:
           colors: [red, brown]
         back: {subject: The Hungarian arms}
         currency: b-pengo
-        history: This is the final use of the girl in folk dress, for a hundred quadrillion pengő. Real business was by then
-          done in dollars, gold or an indexed unit called the tax pengő.
+        history: This is the final use of the girl in folk dress, for a hundred quadrillion pengő. Real business was by then done
+          in dollars, gold or an indexed unit called the tax pengő.
       - id: hu-1945-1000000-b-pengo
         value: 1000000
         words: [EGYMILLIÓ B.-PENGŐ]
@@ -547,8 +546,8 @@ series:
         front: {subject: Lajos Kossuth, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [brown]}
         back: {subject: A painting of the shore of Lake Balaton}
         currency: b-pengo
-        history: Kossuth appears for the third time in eight months, now on one quintillion pengő, a one with eighteen zeros.
-          The note was useful for only a few days in July 1946.
+        history: Kossuth appears for the third time in eight months, now on one quintillion pengő, a one with eighteen zeros. The
+          note was useful for only a few days in July 1946.
       - id: hu-1945-10000000-b-pengo
         value: 10000000
         words: [TÍZMILLIÓ B.-PENGŐ]
@@ -559,8 +558,8 @@ series:
         front: {subject: Count István Széchenyi, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [purple]}
         back: {subject: A dove with an olive branch}
         currency: b-pengo
-        history: Ten quintillion pengő is the second-highest denomination that ever circulated. Collectors who cannot find
-          the record holder often settle for this Széchenyi note, which was issued only days before it.
+        history: Ten quintillion pengő is the second-highest denomination that ever circulated. Collectors who cannot find the
+          record holder often settle for this Széchenyi note, which was issued only days before it.
       - id: hu-1945-100000000-b-pengo
         value: 100000000
         words: [SZÁZMILLIÓ B.-PENGŐ]
@@ -572,5 +571,5 @@ series:
         back: {subject: The Parliament building}
         currency: b-pengo
         rarity: scarce
-        history: 'This is the highest denomination ever put into circulation: a hundred quintillion pengő, or a one with twenty
-          zeros. It was worth some twenty US cents at issue. A note ten times larger was printed but never released.'
+        history: 'This is the highest denomination ever put into circulation: a hundred quintillion pengő, or a one with twenty zeros.
+          It was worth some twenty US cents at issue. A note ten times larger was printed but never released.'

@@ -35,10 +35,9 @@ series:
       - {id: raised-print, side: front}
       - {id: microprint}
       - {id: see-through-register}
-    history: The artist Robert Ballagh designed Ireland's last pounds, which show people who shaped the modern nation. The
-      fronts are in Irish and the backs in English. Lady Lavery, the face of the first Irish notes, lives on in the watermark.
-      The series lasted less than ten years, through the boom known as the Celtic Tiger, and is still exchangeable at the
-      central bank.
+    history: The artist Robert Ballagh designed Ireland's last pounds, which show people who shaped the modern nation. The fronts
+      are in Irish and the backs in English. Lady Lavery, the face of the first Irish notes, lives on in the watermark. The series
+      lasted less than ten years, through the boom known as the Celtic Tiger, and is still exchangeable at the central bank.
     types:
       - id: ie-c-5
         value: 5
@@ -47,10 +46,12 @@ series:
         years: [1994, 1999]
         size: [120, 64]
         estimates: {VF: 10, UNC: 25}
-        front: {subject: Catherine McAuley and the Mater hospital, colors: [brown, blue]}
-        back: {subject: Children in a classroom}
-        history: Catherine McAuley spent her inheritance on a house for poor women in Dublin and founded the Sisters of Mercy.
-          The blackboard on the back carries a well-known poem in Irish by the blind poet Raftery.
+        front: {subject: Catherine McAuley and the Mater hospital, colors: [brown, blue], numerals: [top-right], name_at: [top,
+                top-left]}
+        back: {subject: Children in a classroom, numerals: [bottom-right], name_at: [right]}
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [bottom-left, right]}
+        history: Catherine McAuley spent her inheritance on a house for poor women in Dublin and founded the Sisters of Mercy. The
+          blackboard on the back carries a well-known poem in Irish by the blind poet Raftery.
       - id: ie-c-10
         value: 10
         words: [DEICH bPUNT, TEN POUNDS]
@@ -60,8 +61,8 @@ series:
         estimates: {VF: 20, UNC: 45}
         front: {subject: James Joyce and Dublin Bay, colors: [green]}
         back: {subject: A river mask and the opening of Finnegans Wake, text: ['riverrun, past Eve and Adam''s']}
-        history: A smiling James Joyce appears before the bay of the city that he left but never stopped writing about. The
-          back quotes the first sentence of Finnegans Wake. His readers keep this note in constant demand.
+        history: A smiling James Joyce appears before the bay of the city that he left but never stopped writing about. The back
+          quotes the first sentence of Finnegans Wake. His readers keep this note in constant demand.
       - id: ie-c-20
         value: 20
         words: [FICHE PUNT, TWENTY POUNDS]
@@ -71,8 +72,8 @@ series:
         estimates: {VF: 36, UNC: 80}
         front: {subject: Daniel O'Connell and Derrynane House, colors: [purple]}
         back: {subject: The Four Courts and a pledge of 1845}
-        history: Daniel O'Connell, called the Liberator, won Catholics the right to sit in Parliament in 1829. His home in
-          Kerry is behind him. This note opened the series, replacing a twenty that had been widely forged.
+        history: Daniel O'Connell, called the Liberator, won Catholics the right to sit in Parliament in 1829. His home in Kerry
+          is behind him. This note opened the series, replacing a twenty that had been widely forged.
   - id: ie-b
     name: Series B
     years: [1976, 1993]
@@ -88,10 +89,10 @@ series:
       - {id: watermark, side: front, check: Hold it up to a light. The watermark shows Lady Lavery.}
       - {id: security-thread}
       - {id: raised-print, side: front}
-    history: Series B was the first to be designed and printed in Ireland. It moves through the country's literary history,
-      from legend to the twentieth century, against backgrounds taken from old manuscripts and maps. The notes were in use
-      when the Irish pound broke its link with sterling in 1979. Each bears an exact date, and replacement notes have three
-      identical prefix letters.
+    history: Series B was the first to be designed and printed in Ireland. It moves through the country's literary history, from
+      legend to the twentieth century, against backgrounds taken from old manuscripts and maps. The notes were in use when the
+      Irish pound broke its link with sterling in 1979. Each bears an exact date, and replacement notes have three identical
+      prefix letters.
     types:
       - id: ie-b-1
         value: 1
@@ -102,8 +103,8 @@ series:
         estimates: {VF: 3, UNC: 12}
         front: {subject: Queen Medb, colors: [green, olive]}
         back: {subject: A page from the Book of the Dun Cow}
-        history: Medb, the warrior queen of Connacht, launches the great cattle raid in Ireland's oldest epic. The text behind
-          her is from a medieval manuscript of the tale. A coin replaced this last pound note in 1990.
+        history: Medb, the warrior queen of Connacht, launches the great cattle raid in Ireland's oldest epic. The text behind her
+          is from a medieval manuscript of the tale. A coin replaced this last pound note in 1990.
       - id: ie-b-5
         value: 5
         words: [CÚIG PHUNT, FIVE POUNDS]
@@ -112,8 +113,8 @@ series:
         estimates: {VF: 12, UNC: 35}
         front: {subject: John Scotus Eriugena, colors: [orange, brown]}
         back: {subject: Animals and script from the Book of Kells}
-        history: Eriugena was a ninth-century Irish philosopher at the court of the Frankish king, and one of the few in the
-          West who could read Greek. The ornament is drawn from Ireland's illuminated gospel books.
+        history: Eriugena was a ninth-century Irish philosopher at the court of the Frankish king, and one of the few in the West
+          who could read Greek. The ornament is drawn from Ireland's illuminated gospel books.
       - id: ie-b-10
         value: 10
         words: [DEICH bPUNT, TEN POUNDS]
@@ -134,8 +135,8 @@ series:
         estimates: {VF: 48, UNC: 140}
         front: {subject: W. B. Yeats, colors: [blue]}
         back: {subject: A map of the Blasket Islands}
-        history: The poet Yeats, who chaired the committee that chose Ireland's first coins, appears with the emblem of his
-          Abbey Theatre. The back maps the Blasket Islands, famous for their storytellers. Crisp examples are scarce.
+        history: The poet Yeats, who chaired the committee that chose Ireland's first coins, appears with the emblem of his Abbey
+          Theatre. The back maps the Blasket Islands, famous for their storytellers. Crisp examples are scarce.
   - id: ie-a
     name: Series A, Lady Lavery
     years: [1943, 1977]
@@ -154,10 +155,10 @@ series:
       - {id: watermark, check: Hold it up to a light. The watermark shows the head of Erin.}
       - {id: raised-print, side: front}
       - {id: guilloche}
-    history: For half a century Irish notes showed Hazel Lavery, the American wife of the painter John Lavery, posed in a
-      shawl as the personification of Ireland. The backs carry river gods carved on Dublin's Custom House. The design dates
-      from 1928, and until about 1960 promised payment in London. Each note bears an exact date, and early or wartime ones
-      are worth far more than the last.
+    history: For half a century Irish notes showed Hazel Lavery, the American wife of the painter John Lavery, posed in a shawl as
+      the personification of Ireland. The backs carry river gods carved on Dublin's Custom House. The design dates from 1928, and
+      until about 1960 promised payment in London. Each note bears an exact date, and early or wartime ones are worth far more
+      than the last.
     types:
       - id: ie-a-0.5
         value: 0.5
@@ -170,8 +171,8 @@ series:
         back: {subject: A river god's mask}
         numeral: '10'
         label: 10 Shillings
-        history: The orange ten shillings shows only Lady Lavery's head and shoulders, with the spirit of the Blackwater on
-          the back. It disappeared with decimalization, and its final date, 6 June 1968, was saved in quantity.
+        history: The orange ten shillings shows only Lady Lavery's head and shoulders, with the spirit of the Blackwater on the
+          back. It disappeared with decimalization, and its final date, 6 June 1968, was saved in quantity.
       - id: ie-a-1
         value: 1
         words: [ONE POUND]

@@ -8,8 +8,8 @@ printed_names: [SEÐLABANKI ÍSLANDS, LANDSBANKI ÍSLANDS]
 languages: [is]
 currencies:
   isk: {code: ISK, unit: Króna, plural: Krónur, printed: [KRÓNUR, KRÓNA]}
-history: Iceland's central bank was separated from the commercial Landsbanki in 1961. After years of high inflation, a new
-  króna replaced a hundred old ones in 1981. Its notes are dated by the law that authorizes them, not by year of printing.
+history: Iceland's central bank was separated from the commercial Landsbanki in 1961. After years of high inflation, a new króna
+  replaced a hundred old ones in 1981. Its notes are dated by the law that authorizes them, not by year of printing.
 series:
   - id: is-1981
     name: New króna
@@ -39,12 +39,14 @@ series:
         years: [1961, 1984]
         size: [130, 70]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Arngrímur Jónsson, text: [Arngrímur Jónsson], colors: [blue]}
+        front: {subject: Arngrímur Jónsson, text: [Arngrímur Jónsson], colors: [blue], numerals: [top-left, top-right], name_at: [
+                bottom-left]}
         back: {subject: A household scene in old Iceland}
         tender: withdrawn
         printer: bradbury-wilkinson
-        history: Arngrímur the Learned wrote in Latin around 1600 to correct foreigners' wild tales about Iceland. The back
-          shows a family at work in a farmhouse. The note lasted only a few years before a coin replaced it.
+        serial: {masks: ['@########'], copies: 2, regions: [top-left, bottom-right]}
+        history: Arngrímur the Learned wrote in Latin around 1600 to correct foreigners' wild tales about Iceland. The back shows
+          a family at work in a farmhouse. The note lasted only a few years before a coin replaced it.
       - id: is-1981-100
         value: 100
         words: [EITT HUNDRAÐ KRÓNUR]
@@ -66,8 +68,8 @@ series:
         estimates: {UNC: 8}
         front: {subject: Jón Sigurðsson, text: [Jón Sigurðsson], colors: [red]}
         back: {subject: Jón Sigurðsson at his desk}
-        history: Jón Sigurðsson led the peaceful campaign for self-government from his study in Copenhagen, and his birthday
-          is Iceland's national day. This is the smallest note still in use, and the one that visitors most often keep.
+        history: Jón Sigurðsson led the peaceful campaign for self-government from his study in Copenhagen, and his birthday is
+          Iceland's national day. This is the smallest note still in use, and the one that visitors most often keep.
       - id: is-1981-1000
         value: 1000
         words: [EITT ÞÚSUND KRÓNUR]
@@ -77,8 +79,8 @@ series:
         estimates: {UNC: 14}
         front: {subject: Bishop Brynjólfur Sveinsson, text: [Brynjólfur Sveinsson], colors: [purple]}
         back: {subject: His church at Skálholt}
-        history: The seventeenth-century bishop Brynjólfur rescued the only manuscript of the Poetic Edda, the main source
-          of Norse myth. The back shows the timber cathedral that he built at Skálholt, with a section through its frame.
+        history: The seventeenth-century bishop Brynjólfur rescued the only manuscript of the Poetic Edda, the main source of
+          Norse myth. The back shows the timber cathedral that he built at Skálholt, with a section through its frame.
       - id: is-1981-5000
         value: 5000
         words: [FIMM ÞÚSUND KRÓNUR]
@@ -88,5 +90,5 @@ series:
         estimates: {UNC: 58}
         front: {subject: Ragnheiður Jónsdóttir, text: [Ragnheiður Jónsdóttir], colors: [blue, teal]}
         back: {subject: Ragnheiður teaching embroidery}
-        history: Ragnheiður Jónsdóttir, the wife of two bishops, was a celebrated needlewoman of the seventeenth century.
-          She appears in a tall hat, and the note's patterns and lettering are taken from embroidery and her own pattern book.
+        history: Ragnheiður Jónsdóttir, the wife of two bishops, was a celebrated needlewoman of the seventeenth century. She
+          appears in a tall hat, and the note's patterns and lettering are taken from embroidery and her own pattern book.

@@ -29,10 +29,9 @@ series:
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: guilloche}
-    history: Italy's last lira notes honor its artists, inventors and teachers in finely engraved portraits. Plans to remove
-      three zeros were often discussed and never carried out, so that a coffee cost well over a thousand lire. The dates in
-      the margin are those of the authorizing decrees. The euro took over at 1,936.27 lire, and the notes can no longer be
-      exchanged.
+    history: Italy's last lira notes honor its artists, inventors and teachers in finely engraved portraits. Plans to remove three
+      zeros were often discussed and never carried out, so that a coffee cost well over a thousand lire. The dates in the margin
+      are those of the authorizing decrees. The euro took over at 1,936.27 lire, and the notes can no longer be exchanged.
     types:
       - id: it-1982-1000-polo
         value: 1000
@@ -41,10 +40,10 @@ series:
         years: [1982, 1990]
         size: [112, 62]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Marco Polo, text: [MARCO POLO], colors: [green, brown]}
+        front: {subject: Marco Polo, text: [MARCO POLO], colors: [green, brown], numerals: [bottom-left, bottom], name_at: [bottom]}
         back: {subject: The Doge's Palace in Venice, is_vertical: true}
-        history: The Venetian traveler Marco Polo gave Europe its first account of Chinese paper money, which makes him an
-          apt subject for a banknote. The Doge's Palace is printed upright on the back.
+        history: The Venetian traveler Marco Polo gave Europe its first account of Chinese paper money, which makes him an apt
+          subject for a banknote. The Doge's Palace is printed upright on the back.
       - id: it-1982-1000-montessori
         value: 1000
         words: [LIRE MILLE]
@@ -52,10 +51,11 @@ series:
         years: [1990, 1998]
         size: [112, 62]
         estimates: {F: 0.5, XF: 1.2, UNC: 3}
-        front: {subject: Maria Montessori, text: [MARIA MONTESSORI], colors: [purple, red]}
-        back: {subject: Two children at their lessons}
-        history: Maria Montessori, a physician who created a new way of teaching young children, is the only real woman honored
-          on a lira note. Worth about half a euro, it was kept by millions as a souvenir.
+        front: {subject: Maria Montessori, text: [MARIA MONTESSORI], colors: [purple, red], numerals: [top-left], name_at: [bottom]}
+        back: {subject: Two children at their lessons, numerals: [top-right]}
+        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
+        history: Maria Montessori, a physician who created a new way of teaching young children, is the only real woman honored on
+          a lira note. Worth about half a euro, it was kept by millions as a souvenir.
       - id: it-1982-2000
         value: 2000
         words: [LIRE DUEMILA]
@@ -63,10 +63,11 @@ series:
         years: [1990, 1997]
         size: [118, 61]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Guglielmo Marconi, text: [G. MARCONI], colors: [brown, orange]}
+        front: {subject: Guglielmo Marconi, text: [G. MARCONI], colors: [brown, orange], numerals: [top-left], name_at: [bottom]}
         back: {subject: 'His yacht Elettra, radio masts and a receiver'}
-        history: Marconi sent the first radio signal across the Atlantic in 1901. The back shows his floating laboratory,
-          the yacht Elettra, and his aerials in Nova Scotia. The value was never popular, so crisp notes are common.
+        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
+        history: Marconi sent the first radio signal across the Atlantic in 1901. The back shows his floating laboratory, the
+          yacht Elettra, and his aerials in Nova Scotia. The value was never popular, so crisp notes are common.
       - id: it-1982-5000
         value: 5000
         words: [LIRE CINQUEMILA]
@@ -74,8 +75,9 @@ series:
         years: [1985, 1996]
         size: [126, 70]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Vincenzo Bellini, text: [V. BELLINI], colors: [green, olive]}
+        front: {subject: Vincenzo Bellini, text: [V. BELLINI], colors: [green, olive], numerals: [top-left], name_at: [bottom]}
         back: {subject: A scene from Norma}
+        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
         history: The composer Bellini, who died at thirty-three, appears with the opera house of his native Catania. The back
           shows the druid priestess of his masterpiece, Norma. Replacement notes, whose serials start with X, bring more.
       - id: it-1982-10000
@@ -85,10 +87,12 @@ series:
         years: [1984, 1998]
         size: [133, 70]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: Alessandro Volta and his battery, text: [A. VOLTA], colors: [blue]}
+        front: {subject: Alessandro Volta and his battery, text: [A. VOLTA], colors: [blue], numerals: [top-left], name_at: [
+                bottom]}
         back: {subject: The Volta Temple in Como}
-        history: Alessandro Volta is shown with the pile of metal discs that was the first electric battery. The museum built
-          in his honor beside Lake Como is on the back. This was the workhorse note of the lira's last years.
+        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
+        history: Alessandro Volta is shown with the pile of metal discs that was the first electric battery. The museum built in
+          his honor beside Lake Como is on the back. This was the workhorse note of the lira's last years.
       - id: it-1982-50000
         value: 50000
         words: [LIRE CINQUANTAMILA]
@@ -100,12 +104,14 @@ series:
           subject: Gian Lorenzo Bernini and the Triton Fountain
           text: [G.L. BERNINI]
           colors: [red, purple]
+          numerals: [top-left]
         back: {subject: His equestrian statue of Constantine}
+        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
         varieties:
           - {year: 1984, pick: '113'}
           - {year: 1992, pick: '116'}
-        history: Bernini shaped baroque Rome with his fountains and colonnades. The note was heavily forged, and a second
-          version of 1992 added color-shifting ink and more green; collectors treat the two as separate types.
+        history: Bernini shaped baroque Rome with his fountains and colonnades. The note was heavily forged, and a second version
+          of 1992 added color-shifting ink and more green; collectors treat the two as separate types.
       - id: it-1982-100000
         value: 100000
         words: [LIRE CENTOMILA]
@@ -113,8 +119,9 @@ series:
         years: [1983, 1998]
         size: [156, 70]
         estimates: {F: 14, XF: 32, UNC: 70}
-        front: {subject: Caravaggio and The Fortune Teller, text: [CARAVAGGIO], colors: [brown, gray]}
+        front: {subject: Caravaggio and The Fortune Teller, text: [CARAVAGGIO], colors: [brown, gray], numerals: [top-left]}
         back: {subject: His Basket of Fruit}
+        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
         varieties:
           - {year: 1983, pick: '110'}
           - {year: 1994, pick: '117'}
@@ -135,10 +142,10 @@ series:
       - {id: watermark}
       - {id: raised-print, side: front}
       - {id: guilloche}
-    history: In the 1960s, at the height of its economic miracle, Italy exchanged its enormous postwar notes for smaller ones
-      with portraits of great Italians. The oil crises then brought years of double-digit inflation, and coins grew so scarce
-      that shops gave sweets as change. These notes were worked hard as a result, and are common in worn condition but less
-      so when crisp.
+    history: In the 1960s, at the height of its economic miracle, Italy exchanged its enormous postwar notes for smaller ones with
+      portraits of great Italians. The oil crises then brought years of double-digit inflation, and coins grew so scarce that
+      shops gave sweets as change. These notes were worked hard as a result, and are common in worn condition but less so when
+      crisp.
     types:
       - id: it-1962-1000-1962
         value: 1000
@@ -149,8 +156,8 @@ series:
         estimates: {F: 2, XF: 10, UNC: 35}
         front: {subject: Giuseppe Verdi, colors: [blue, brown]}
         back: {subject: The value in ornaments}
-        history: The first Verdi note shows the composer in old age, with plain ornament on the back. It was easy to forge
-          and lasted only seven years, so it is much scarcer than the version that followed.
+        history: The first Verdi note shows the composer in old age, with plain ornament on the back. It was easy to forge and
+          lasted only seven years, so it is much scarcer than the version that followed.
       - id: it-1962-1000-1969
         value: 1000
         words: [LIRE MILLE]
@@ -158,8 +165,9 @@ series:
         years: [1969, 1981]
         size: [125, 62]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Giuseppe Verdi and a harp, text: [G. VERDI], colors: [blue, purple]}
+        front: {subject: Giuseppe Verdi and a harp, text: [G. VERDI], colors: [blue, purple], name_at: [top]}
         back: {subject: La Scala opera house in Milan}
+        serial: {masks: ['@@ ###### @', '@ ## ######', '@ #### ######'], copies: 2, regions: [top-left, top-right]}
         features:
           - {id: security-thread}
         history: Verdi, whose choruses became anthems of Italian unification, appears with La Scala, where his first and last
@@ -171,10 +179,11 @@ series:
         years: [1973, 1983]
         size: [133, 65]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Galileo and the monuments of Pisa, text: [GALILEO], colors: [brown, green]}
+        front: {subject: Galileo and the monuments of Pisa, text: [GALILEO], colors: [brown, green], name_at: [top-right]}
         back: {subject: The Arcetri observatory}
-        history: Galileo is shown with the cathedral and leaning tower of Pisa, where he was born. The observatory on the
-          back stands near the villa in which he spent his last years under house arrest.
+        serial: {masks: ['@@ ###### @', '@ ## ######', '@ #### ######'], copies: 2, regions: [top-right, bottom-left]}
+        history: Galileo is shown with the cathedral and leaning tower of Pisa, where he was born. The observatory on the back
+          stands near the villa in which he spent his last years under house arrest.
       - id: it-1962-5000
         value: 5000
         words: [LIRE CINQUEMILA]
@@ -184,8 +193,8 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: 'A man''s portrait, after Antonello da Messina', colors: [green, brown]}
         back: {subject: Renaissance architecture}
-        history: The bank chose anonymous faces from Renaissance paintings for a time, instead of famous people. This one
-          is by the Sicilian master Antonello da Messina. The small note was replaced after only six years.
+        history: The bank chose anonymous faces from Renaissance paintings for a time, instead of famous people. This one is by
+          the Sicilian master Antonello da Messina. The small note was replaced after only six years.
       - id: it-1962-10000-michelangelo
         value: 10000
         words: [LIRE DIECIMILA]
@@ -204,7 +213,8 @@ series:
         years: [1976, 1984]
         size: [133, 70]
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: 'A man''s portrait, after Andrea del Castagno', colors: [gray, purple]}
+        front: {subject: 'A man''s portrait, after Andrea del Castagno', colors: [gray, purple], numerals: [top-right], name_at: [
+                center]}
         back: {subject: Architectural details from Naples}
-        history: The sharp-eyed man comes from a fifteenth-century Florentine portrait, and is often wrongly taken for Machiavelli.
-          The note circulated through the years of highest inflation, and was succeeded by the Volta design.
+        history: The sharp-eyed man comes from a fifteenth-century Florentine portrait, and is often wrongly taken for
+          Machiavelli. The note circulated through the years of highest inflation, and was succeeded by the Volta design.

@@ -8,8 +8,8 @@ printed_names: [BIGLIETTO DI STATO, REPUBBLICA ITALIANA, REGNO D'ITALIA]
 languages: [it]
 currencies:
   itl: {code: ITL, unit: Lira, plural: Lire, printed: [LIRE, LIRA]}
-history: The Italian treasury issued small state notes, called biglietti di stato, whenever coins were scarce, under both
-  the kingdom and the republic. The last of them, for 500 lire, gave way to a bimetallic coin in the 1980s.
+history: The Italian treasury issued small state notes, called biglietti di stato, whenever coins were scarce, under both the
+  kingdom and the republic. The last of them, for 500 lire, gave way to a bimetallic coin in the 1980s.
 series:
   - id: it-state
     name: State notes of the republic
@@ -25,13 +25,14 @@ series:
         - BIGLIETTO DI STATO A CORSO LEGALE
         - IL DIRETTORE GENERALE DEL TESORO
         - IL CASSIERE SPECIALE
-    serial: {masks: ['@## ######']}
+      name_at: [top, bottom]
+    serial: {masks: ['@## ######'], regions: [top-left, top-right]}
     features:
       - {id: guilloche}
       - {id: underprint}
     history: Italy's handsome silver 500-lire coin vanished into hoards in the 1960s, and the treasury replaced it with paper.
-      These small notes were issued by the state rather than the Bank of Italy, and so carry the name of the republic. They
-      wore out quickly during the coin shortage of the 1970s, and were retired after a bimetallic coin appeared in 1982.
+      These small notes were issued by the state rather than the Bank of Italy, and so carry the name of the republic. They wore
+      out quickly during the coin shortage of the 1970s, and were retired after a bimetallic coin appeared in 1982.
     types:
       - id: it-state-500-arethusa
         value: 500
@@ -40,8 +41,9 @@ series:
         years: [1966, 1975]
         size: [110, 55]
         estimates: {F: 1, XF: 4, UNC: 14}
-        front: {subject: 'Arethusa, with an eagle and a snake', colors: [gray, blue]}
-        back: {subject: The value in ornaments}
+        front: {subject: 'Arethusa, with an eagle and a snake', colors: [gray, blue], numerals: [[0.38, 0.18, 0.25, 0.25]], text: [
+            REPVBBLICA ITALIANA]}
+        back: {subject: The value in ornaments, numerals: [center, top-left, top-right]}
         history: The nymph Arethusa, with dolphins in her hair, comes from the coins of Greek Sicily. Of the note's four decree
           dates, the last, from 1975, had a small printing and is worth many times the others.
       - id: it-state-500-mercury
@@ -51,7 +53,8 @@ series:
         years: [1974, 1979]
         size: [115, 58]
         estimates: {F: 0.5, XF: 1.5, UNC: 5}
-        front: {subject: The winged head of Mercury, colors: [teal, blue]}
+        front: {subject: The winged head of Mercury, colors: [teal, blue], numerals: [[0.37, 0.5, 0.26, 0.22], bottom-left], text: [
+            REPVBBLICA ITALIANA]}
         back: {subject: Allegorical figures}
         history: Mercury, god of merchants, appears in his winged cap on the last state note that Italy issued. It was the
           smallest paper money that tourists met in the 1970s, and a great many were taken home.
@@ -68,10 +71,10 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: Mussolini's government began calling in silver and nickel coins in the mid-1930s, as it armed for war in Ethiopia
-      and then in Europe. Small state notes took their place, decorated with the king and with Roman emperors to flatter the
-      regime's imperial claims. Some give the year of the Fascist era in Roman numerals. Allied soldiers brought them home
-      by the pocketful.
+    history: Mussolini's government began calling in silver and nickel coins in the mid-1930s, as it armed for war in Ethiopia and
+      then in Europe. Small state notes took their place, decorated with the king and with Roman emperors to flatter the regime's
+      imperial claims. Some give the year of the Fascist era in Roman numerals. Allied soldiers brought them home by the
+      pocketful.
     types:
       - id: it-kingdom-1
         value: 1

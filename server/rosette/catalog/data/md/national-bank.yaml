@@ -19,9 +19,9 @@ series:
     rarity: common
     material: cotton
     size: [114, 58]
-    front: {text: [REPUBLICA MOLDOVA, ȘTEFAN CEL MARE]}
-    back: {text: [BANCA NAȚIONALĂ A MOLDOVEI]}
-    serial: {masks: ['@#### ######'], side: back}
+    front: {text: [REPUBLICA MOLDOVA, ȘTEFAN CEL MARE], name_at: [top]}
+    back: {text: [BANCA NAȚIONALĂ A MOLDOVEI], name_at: [top]}
+    serial: {masks: ['@#### ######'], regions: [bottom-left, bottom-right]}
     features:
       - id: watermark
         side: front
@@ -29,10 +29,10 @@ series:
       - {id: security-thread}
       - {id: see-through-register}
       - {id: microprint}
-    history: Moldova's notes are among the smallest in the world, and all carry the same portrait of Stephen the Great, who
-      ruled the principality for forty-seven years and held off the Ottomans. Only the color and the building on the back
-      change with the value. The designs have been kept since the early 1990s, with improved security from 2015. Coins are
-      replacing the lowest values.
+    history: Moldova's notes are among the smallest in the world, and all carry the same portrait of Stephen the Great, who ruled
+      the principality for forty-seven years and held off the Ottomans. Only the color and the building on the back change with
+      the value. The designs have been kept since the early 1990s, with improved security from 2015. Coins are replacing the
+      lowest values.
     types:
       - id: md-1992-1
         value: 1
@@ -40,8 +40,8 @@ series:
         pick: '8'
         years: [1994, 2015]
         estimates: {UNC: 0.6}
-        front: {subject: Stephen the Great, colors: [yellow, brown]}
-        back: {subject: Căpriana Monastery, text: [MĂNĂSTIREA CĂPRIANA]}
+        front: {subject: Stephen the Great, colors: [yellow, brown], numerals: [center, top-left, bottom-left, bottom-right]}
+        back: {subject: Căpriana Monastery, text: [MĂNĂSTIREA CĂPRIANA], numerals: [right, top-right, bottom-right]}
         varieties:
           - {year: 1994, pick: '8'}
           - {year: 2015, pick: '21'}
@@ -56,8 +56,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Stephen the Great, colors: [blue, teal]}
         back: {subject: The church of St Dumitru in Orhei, text: [ORHEI]}
-        history: The fortress-like church at Orhei was built in the 1630s by Prince Vasile Lupu. The note has been printed
-          with many dates, and the first, 1994, is the only one that is hard to find.
+        history: The fortress-like church at Orhei was built in the 1630s by Prince Vasile Lupu. The note has been printed with
+          many dates, and the first, 1994, is the only one that is hard to find.
       - id: md-1992-10
         value: 10
         words: [ZECE LEI]
@@ -69,8 +69,8 @@ series:
         varieties:
           - {year: 1994, pick: '10'}
           - {year: 2015, pick: '22'}
-        history: Hîrjauca Monastery was turned into a sanatorium in Soviet times and reopened in the 1990s. The circle on
-          the front of the note holds a line from Miorița, the best-known Romanian folk ballad.
+        history: Hîrjauca Monastery was turned into a sanatorium in Soviet times and reopened in the 1990s. The circle on the
+          front of the note holds a line from Miorița, the best-known Romanian folk ballad.
       - id: md-1992-20
         value: 20
         words: [DOUĂZECI LEI]
@@ -95,5 +95,5 @@ series:
         varieties:
           - {year: 1992, pick: '14'}
           - {year: 2015, pick: '24'}
-        history: Hîrbovăț Monastery is known for an icon of the Virgin that is believed to work miracles. The first notes
-          of this value are dated 1992, although the leu itself was not introduced until the next year.
+        history: Hîrbovăț Monastery is known for an icon of the Virgin that is believed to work miracles. The first notes of this
+          value are dated 1992, although the leu itself was not introduced until the next year.

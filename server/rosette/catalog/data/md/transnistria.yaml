@@ -12,8 +12,8 @@ printed_names:
 languages: [ru]
 currencies:
   ruble: {unit: Ruble, plural: Rubles, printed: [РУБЛЕЙ, РУБЛЬ]}
-history: Transnistria, a strip of Moldova that broke away in 1990, is recognized by no United Nations member. Its first money
-  was Soviet notes with a stamp of General Suvorov stuck on. Its ruble cannot be exchanged abroad.
+history: Transnistria, a strip of Moldova that broke away in 1990, is recognized by no United Nations member. Its first money was
+  Soviet notes with a stamp of General Suvorov stuck on. Its ruble cannot be exchanged abroad.
 series:
   - id: md-transnistria-1994
     name: Suvorov coupons
@@ -30,9 +30,9 @@ series:
       - {id: pattern-watermark}
       - {id: underprint}
     history: The breakaway region of Transnistria replaced its stamped Soviet notes with these coupons in 1994. The low values
-      show Alexander Suvorov, the Russian general who founded Tiraspol, with the local parliament on the back. Inflation was
-      so fast that leftover stocks were soon overprinted with four or five extra zeros. The unaltered notes reached dealers
-      in bulk and are very common.
+      show Alexander Suvorov, the Russian general who founded Tiraspol, with the local parliament on the back. Inflation was so
+      fast that leftover stocks were soon overprinted with four or five extra zeros. The unaltered notes reached dealers in bulk
+      and are very common.
     types:
       - id: md-transnistria-1994-1
         value: 1
@@ -41,15 +41,16 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: Alexander Suvorov, colors: [green]}
         back: {subject: The parliament building in Tiraspol}
-        history: Suvorov, who is said never to have lost a battle, built a fort on the Dniester in 1792. This green coupon
-          is the cheapest way to own money from a state that appears on no official map.
+        history: Suvorov, who is said never to have lost a battle, built a fort on the Dniester in 1792. This green coupon is the
+          cheapest way to own money from a state that appears on no official map.
       - id: md-transnistria-1994-5
         value: 5
         pick: '17'
         years: [1994, 1994]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: Alexander Suvorov, colors: [blue]}
-        back: {subject: The parliament building in Tiraspol}
+        front: {subject: Alexander Suvorov, colors: [blue], numerals: [center]}
+        back: {subject: The parliament building in Tiraspol, numerals: [left, bottom-right]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [left, bottom-left]}
         history: The blue five follows the color scheme of the Soviet ruble that it replaced. A statue of Lenin still stands
           before the building on the back. The note was later reissued as 50,000 rubles.
       - id: md-transnistria-1994-10

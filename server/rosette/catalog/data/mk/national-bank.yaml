@@ -11,8 +11,8 @@ printed_names:
 languages: [mk]
 currencies:
   mkd: {code: MKD, unit: Denar, plural: Denari, printed: [ДЕНАРИ]}
-history: The national bank introduced the denar in April 1992, at first as vouchers, and revalued it a hundredfold the next
-  year. Notes issued since the country changed its name in 2019 add the word North to the bank's title.
+history: The national bank introduced the denar in April 1992, at first as vouchers, and revalued it a hundredfold the next year.
+  Notes issued since the country changed its name in 2019 add the word North to the bank's title.
 series:
   - id: mk-1996
     name: Heritage series
@@ -28,10 +28,9 @@ series:
       - {id: security-thread}
       - {id: see-through-register}
       - {id: microprint}
-    history: The denar notes of 1996, designed by Biljana Unkovska, show no politicians or national heroes. They draw instead
-      on the archaeology and church art of a land that has been Greek, Roman, Byzantine and Ottoman, and are noted for their
-      rich color. The two lowest values were reissued on polymer in 2018. They are inexpensive, and often chosen for their
-      looks alone.
+    history: The denar notes of 1996, designed by Biljana Unkovska, show no politicians or national heroes. They draw instead on
+      the archaeology and church art of a land that has been Greek, Roman, Byzantine and Ottoman, and are noted for their rich
+      color. The two lowest values were reissued on polymer in 2018. They are inexpensive, and often chosen for their looks alone.
     types:
       - id: mk-1996-10
         value: 10
@@ -44,17 +43,19 @@ series:
         features:
           - {id: watermark}
         tender: exchangeable
-        history: The torso of the Egyptian goddess Isis was found at Ohrid. The peacock on the back comes from the floor of
-          an early Christian baptistery in the ruined city of Stobi, and has become a national emblem.
+        history: The torso of the Egyptian goddess Isis was found at Ohrid. The peacock on the back comes from the floor of an
+          early Christian baptistery in the ruined city of Stobi, and has become a national emblem.
       - id: mk-1996-10-polymer
         value: 10
         words: [ДЕСЕТ ДЕНАРИ]
         pick: '25'
         years: [2018, null]
         estimates: {UNC: 1}
-        front: {subject: A statue of the goddess Isis, colors: [purple, green]}
-        back: {subject: A peacock mosaic from Stobi}
+        front: {subject: A statue of the goddess Isis, colors: [purple, green], numerals: [top-left, bottom-right, bottom],
+            name_at: [top]}
+        back: {subject: A peacock mosaic from Stobi, numerals: [top-left, bottom-right], name_at: [bottom]}
         material: polymer
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [left, bottom-right]}
         features:
           - {id: clear-window}
         history: The country's first polymer note keeps the Isis and peacock of the paper version and adds a clear window.
@@ -95,5 +96,5 @@ series:
         varieties:
           - {year: 1996, pick: '17'}
           - {year: 2003, pick: '21'}
-        history: The gold mask was buried with a chieftain near Lake Ohrid in the sixth century BC. The poppy on the back
-          was long an important crop in the region, and is part of the national arms.
+        history: The gold mask was buried with a chieftain near Lake Ohrid in the sixth century BC. The poppy on the back was long
+          an important crop in the region, and is part of the national arms.

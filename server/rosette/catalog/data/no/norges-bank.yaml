@@ -8,8 +8,8 @@ printed_names: [NORGES BANK, NOREGS BANK]
 languages: ['no', nn]
 currencies:
   nok: {code: NOK, unit: Krone, plural: Kroner, printed: [KRONER, KRONE]}
-history: Norges Bank was founded in 1816, two years after Norway's separation from Denmark, and has issued kroner since 1875.
-  Its notes use both written forms of Norwegian. The current series, devoted to the sea, has no portraits.
+history: Norges Bank was founded in 1816, two years after Norway's separation from Denmark, and has issued kroner since 1875. Its
+  notes use both written forms of Norwegian. The current series, devoted to the sea, has no portraits.
 series:
   - id: no-8
     name: The sea
@@ -19,8 +19,9 @@ series:
     rarity: common
     printer: oberthur
     material: cotton
-    front: {text: [NORGES BANK, NOREGS BANK]}
-    serial: {masks: ['##########'], side: back}
+    front: {text: [NORGES BANK], numerals: [[0.02, 0.04, 0.25, 0.28], bottom-right], name_at: [bottom-left]}
+    back: {text: [NOREGS BANK], numerals: [[0.68, 0.04, 0.29, 0.28], bottom-left], name_at: [bottom-right]}
+    serial: {masks: ['##########'], side: back, copies: 1, regions: [left, top-left]}
     features:
       - id: watermark
         side: front
@@ -44,8 +45,8 @@ series:
         estimates: {UNC: 8}
         front: {subject: Utvær lighthouse, colors: [green]}
         back: {subject: A pixel pattern of a lighthouse beam}
-        history: Utvær is Norway's westernmost lighthouse, and stands for the sea lanes that bind the country together. The
-          short, square blocks on the back represent a light wind. As the cheapest note, it is the usual sample of the series.
+        history: Utvær is Norway's westernmost lighthouse, and stands for the sea lanes that bind the country together. The short,
+          square blocks on the back represent a light wind. As the cheapest note, it is the usual sample of the series.
       - id: no-8-100
         value: 100
         words: [HUNDRE KRONER]
@@ -56,8 +57,8 @@ series:
         back: {subject: A pixel pattern of a cargo ship}
         features:
           - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
-        history: The ninth-century Gokstad ship, dug from a burial mound in 1880, represents the sea that carries Norwegians
-          out into the world. A modern container ship can just be made out in the blocks on the back.
+        history: The ninth-century Gokstad ship, dug from a burial mound in 1880, represents the sea that carries Norwegians out
+          into the world. A modern container ship can just be made out in the blocks on the back.
       - id: no-8-200
         value: 200
         words: [TO HUNDRE KRONER]
@@ -68,8 +69,8 @@ series:
         back: {subject: A pixel pattern of a fishing boat}
         features:
           - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
-        history: A large cod, with herring and a net behind it, stands for the sea as a source of food. The bank launched
-          the note with a comic music video, which made the fish briefly famous abroad.
+        history: A large cod, with herring and a net behind it, stands for the sea as a source of food. The bank launched the note
+          with a comic music video, which made the fish briefly famous abroad.
       - id: no-8-500
         value: 500
         words: [FEM HUNDRE KRONER]
@@ -81,8 +82,8 @@ series:
         back: {subject: A pixel pattern of an oil platform}
         features:
           - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
-        history: The sailing lifeboat was built by Colin Archer in 1901 to stand by the fishing fleets. The back hints at
-          the offshore platforms and pipelines that made Norway rich, with a fossil ammonite among them.
+        history: The sailing lifeboat was built by Colin Archer in 1901 to stand by the fishing fleets. The back hints at the
+          offshore platforms and pipelines that made Norway rich, with a fossil ammonite among them.
       - id: no-8-1000
         value: 1000
         words: [TUSEN KRONER]
@@ -94,8 +95,8 @@ series:
         back: {subject: A pixel pattern of the horizon}
         features:
           - {id: motion-thread, check: Tilt the note. An anchor chain appears to slide along the thread.}
-        history: The top value shows nothing but a breaking wave, for the sea that carries the country forward. On the back
-          the pixels are drawn out into long streaks by a gale. It completed the series in November 2019.
+        history: The top value shows nothing but a breaking wave, for the sea that carries the country forward. On the back the
+          pixels are drawn out into long streaks by a gale. It completed the series in November 2019.
   - id: no-7
     name: Seventh series
     years: [1994, 2015]
@@ -104,8 +105,8 @@ series:
     rarity: common
     printer: norges-bank-and-contractors
     material: cotton
-    front: {text: [NORGES BANK]}
-    serial: {masks: ['##########', '@#########'], side: back}
+    front: {text: [NORGES BANK], name_at: [left]}
+    serial: {masks: ['##########', '@#########']}
     features:
       - id: watermark
         side: front
@@ -126,10 +127,11 @@ series:
         years: [1996, 2015]
         size: [128, 60]
         estimates: {VF: 6, UNC: 13}
-        front: {subject: Peter Christen Asbjørnsen, colors: [green]}
-        back: {subject: Water lilies and a dragonfly}
-        history: Asbjørnsen, a forester by profession, collected Norway's folk tales with his friend Jørgen Moe. The forest
-          pool on the back comes from his story of a summer night in the woods near Oslo.
+        front: {subject: Peter Christen Asbjørnsen, colors: [green], numerals: [bottom-left, top-right]}
+        back: {subject: Water lilies and a dragonfly, numerals: [bottom-left, top-right], name_at: [left], text: [NOREGS BANK]}
+        serial: {masks: ['##########', '@#########'], copies: 1, regions: [top-left]}
+        history: Asbjørnsen, a forester by profession, collected Norway's folk tales with his friend Jørgen Moe. The forest pool
+          on the back comes from his story of a summer night in the woods near Oslo.
       - id: no-7-100
         value: 100
         words: [HUNDRE KRONER]
@@ -142,8 +144,8 @@ series:
         varieties:
           - {year: 1995, pick: '47'}
           - {year: 2003, pick: '49'}
-        history: Kirsten Flagstad was the leading Wagnerian soprano of her time and the first director of the Norwegian Opera.
-          The back shows its original auditorium as seen from above. Printings from 2003 have a holographic strip.
+        history: Kirsten Flagstad was the leading Wagnerian soprano of her time and the first director of the Norwegian Opera. The
+          back shows its original auditorium as seen from above. Printings from 2003 have a holographic strip.
       - id: no-7-200
         value: 200
         words: [TO HUNDRE KRONER]
@@ -169,5 +171,5 @@ series:
         back: {subject: A wreath of wheat and roses}
         features:
           - {id: holographic-stripe, side: front}
-        history: Sigrid Undset won the Nobel Prize in 1928 for her novels of medieval Norway. The wreath on the back refers
-          to the first volume of Kristin Lavransdatter. Only uncirculated examples bring much above face value.
+        history: Sigrid Undset won the Nobel Prize in 1928 for her novels of medieval Norway. The wreath on the back refers to the
+          first volume of Kristin Lavransdatter. Only uncirculated examples bring much above face value.

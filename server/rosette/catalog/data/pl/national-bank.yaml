@@ -20,12 +20,16 @@ series:
     rarity: common
     printer: de-la-rue-and-pwpw
     material: cotton
-    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK], numerals: [top-left]}
+    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK], numerals: [[0.01, 0.04, 0.13, 0.42], top-right],
+        name_at: [[0.22, 0.03, 0.3, 0.28]]}
     back:
       text:
         - NARODOWY BANK POLSKI
         - BANKNOTY EMITOWANE PRZEZ NARODOWY BANK POLSKI SĄ PRAWNYM ŚRODKIEM PŁATNICZYM W POLSCE
-    serial: {masks: ['@@ #######'], copies: 2, replacement: ['[YZ]@ #######']}
+      numerals: [top-right, bottom-left]
+      name_at: [top, top-left]
+    serial: {masks: ['@@ #######'], copies: 2, replacement: ['[YZ]@ #######'], regions: [[0.22, 0.84, 0.3, 0.14], right,
+            bottom-right]}
     features:
       - id: watermark
         side: front
@@ -36,10 +40,10 @@ series:
       - id: see-through-register
         check: Hold it up to a light. The marks on the two sides join into a crown.
       - {id: microprint}
-    history: Poland removed four zeros from its currency on 1 January 1995 and introduced these notes by Andrzej Heidrich,
-      which show its rulers in historical order. The originals are dated 25 March 1994. Versions dated 2012 or later have
-      a clear watermark field and stronger security, and both remain valid. Collectors pay most for the first prefix, AA,
-      and for replacement notes.
+    history: Poland removed four zeros from its currency on 1 January 1995 and introduced these notes by Andrzej Heidrich, which
+      show its rulers in historical order. The originals are dated 25 March 1994. Versions dated 2012 or later have a clear
+      watermark field and stronger security, and both remain valid. Collectors pay most for the first prefix, AA, and for
+      replacement notes.
     types:
       - id: pl-1994-10
         value: 10
@@ -53,8 +57,8 @@ series:
           - {year: 1994, pick: '173', estimates: {UNC: 9}}
           - {year: 2012, pick: '183'}
           - {year: 2016, pick: '183'}
-        history: Mieszko I, whose baptism in 966 is counted as the beginning of the Polish state, appears with rosettes from
-          the floor of Gniezno Cathedral. The back shows an early silver coin.
+        history: Mieszko I, whose baptism in 966 is counted as the beginning of the Polish state, appears with rosettes from the
+          floor of Gniezno Cathedral. The back shows an early silver coin.
       - id: pl-1994-20
         value: 20
         words: [DWADZIEŚCIA ZŁOTYCH]
@@ -81,8 +85,8 @@ series:
           - {year: 1994, pick: '175', estimates: {UNC: 28}}
           - {year: 2012, pick: '185'}
           - {year: 2017, pick: '185'}
-        history: Casimir the Great, said to have found Poland built of wood and left it built of stone, founded the university
-          in Kraków. The back shows his seal's eagle with the orb and scepter.
+        history: Casimir the Great, said to have found Poland built of wood and left it built of stone, founded the university in
+          Kraków. The back shows his seal's eagle with the orb and scepter.
       - id: pl-1994-100
         value: 100
         words: [STO ZŁOTYCH]
@@ -95,8 +99,8 @@ series:
           - {year: 1994, pick: '176', estimates: {UNC: 48}}
           - {year: 2012, pick: '186'}
           - {year: 2018, pick: '186'}
-        history: Jagiełło united Poland with Lithuania and defeated the Teutonic Knights at Grunwald in 1410. The two swords
-          that they sent him as a challenge lie on the back, beside their castle.
+        history: Jagiełło united Poland with Lithuania and defeated the Teutonic Knights at Grunwald in 1410. The two swords that
+          they sent him as a challenge lie on the back, beside their castle.
       - id: pl-1994-200
         value: 200
         words: [DWIEŚCIE ZŁOTYCH]
@@ -109,8 +113,8 @@ series:
           - {year: 1994, pick: '177', estimates: {UNC: 85}}
           - {year: 2015, pick: '189'}
           - {year: 2021, pick: '189'}
-        history: Sigismund the Old presided over Poland's Renaissance. The eagle entwined with his initial comes from his
-          chapel at Wawel. This was the highest value for more than twenty years.
+        history: Sigismund the Old presided over Poland's Renaissance. The eagle entwined with his initial comes from his chapel
+          at Wawel. This was the highest value for more than twenty years.
       - id: pl-1994-500
         value: 500
         words: [PIĘĆSET ZŁOTYCH]
@@ -123,8 +127,8 @@ series:
         printer: pwpw
         features:
           - {id: rolling-ink, side: front}
-        history: John Sobieski, who relieved the siege of Vienna in 1683, appears with his palace at Wilanów. Added to the
-          series in 2017, the note is rarely seen in shops.
+        history: John Sobieski, who relieved the siege of Vienna in 1683, appears with his palace at Wilanów. Added to the series
+          in 2017, the note is rarely seen in shops.
   - id: pl-1975
     name: Great Poles
     years: [1974, 1993]
@@ -135,17 +139,17 @@ series:
     material: paper
     size: [138, 63]
     currency: plz
-    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK]}
-    back: {text: [NARODOWY BANK POLSKI]}
-    serial: {masks: ['@ #######', '@@ #######'], copies: 2}
+    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK], name_at: [top, top-left]}
+    back: {text: [NARODOWY BANK POLSKI, BANKNOTY EMITOWANE PRZEZ NARODOWY BANK POLSKI SĄ PRAWNYM ŚRODKIEM PŁATNICZYM W POLSCE]}
+    serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [top-left, bottom, bottom-right]}
     features:
       - {id: watermark, check: Hold it up to a light. The watermark shows the Polish eagle.}
       - {id: guilloche}
       - {id: uv-ink}
-    history: Andrzej Heidrich's gallery of famous Poles began in the 1970s and outlasted communism. Every note is the same
-      size, and new values were added as inflation took hold, until the set ran from ten złotych to two million. Late printings
-      survive in unopened bundles and cost little, whereas first dates with a single-letter prefix can be valuable. Exchange
-      ended in 2010.
+    history: Andrzej Heidrich's gallery of famous Poles began in the 1970s and outlasted communism. Every note is the same size,
+      and new values were added as inflation took hold, until the set ran from ten złotych to two million. Late printings survive
+      in unopened bundles and cost little, whereas first dates with a single-letter prefix can be valuable. Exchange ended in
+      2010.
     types:
       - id: pl-1975-10
         value: 10
@@ -158,8 +162,8 @@ series:
           text: [JÓZEF BEM, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [teal, green]
         back: {subject: The value in an ornament}
-        history: General Józef Bem fought for Poland in 1831 and for Hungary in 1848. His note was issued under martial law
-          as a cheap substitute for a coin, and bears only one date.
+        history: General Józef Bem fought for Poland in 1831 and for Hungary in 1848. His note was issued under martial law as a
+          cheap substitute for a coin, and bears only one date.
       - id: pl-1975-20
         value: 20
         words: [DWADZIEŚCIA ZŁOTYCH]
@@ -170,9 +174,10 @@ series:
           subject: Romuald Traugutt
           text: [ROMUALD TRAUGUTT, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [brown, purple]
+          numerals: [[0.57, 0.22, 0.3, 0.35], bottom-left]
         back: {subject: The value in an ornament}
-        history: Romuald Traugutt led the January Uprising against Russia and was hanged in Warsaw in 1864. Like the ten,
-          this simple note stood in for coins during the economic crisis of 1982.
+        history: Romuald Traugutt led the January Uprising against Russia and was hanged in Warsaw in 1864. Like the ten, this
+          simple note stood in for coins during the economic crisis of 1982.
       - id: pl-1975-50
         value: 50
         words: [PIĘĆDZIESIĄT ZŁOTYCH]
@@ -183,9 +188,11 @@ series:
           subject: Karol Świerczewski
           text: [KAROL ŚWIERCZEWSKI, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [green]
+          numerals: [[0.68, 0.18, 0.2, 0.22], bottom-left]
+          name_at: [top-left, top-right]
         back: {subject: The Order of the Cross of Grunwald}
-        history: Karol Świerczewski, the General Walter of the Spanish Civil War, was a hero of communist propaganda after
-          his death in an ambush in 1947. The 1988 date is among the commonest European notes.
+        history: Karol Świerczewski, the General Walter of the Spanish Civil War, was a hero of communist propaganda after his
+          death in an ambush in 1947. The 1988 date is among the commonest European notes.
       - id: pl-1975-100
         value: 100
         words: [STO ZŁOTYCH]
@@ -196,9 +203,10 @@ series:
           subject: Ludwik Waryński
           text: [LUDWIK WARYŃSKI, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [red]
+          numerals: [[0.39, 0.18, 0.24, 0.2], bottom-left]
         back: {subject: The masthead of a socialist newspaper, text: [PROLETARYAT]}
-        history: Ludwik Waryński founded Poland's first workers' party and died in a tsarist prison. The back reproduces the
-          title of its underground paper. For many Poles this red note sums up the People's Republic.
+        history: Ludwik Waryński founded Poland's first workers' party and died in a tsarist prison. The back reproduces the title
+          of its underground paper. For many Poles this red note sums up the People's Republic.
       - id: pl-1975-200
         value: 200
         words: [DWIEŚCIE ZŁOTYCH]
@@ -210,8 +218,8 @@ series:
           text: [JAROSŁAW DĄBROWSKI, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [purple]
         back: {subject: The memorial to the Paris Communards, text: [ZA WASZĄ WOLNOŚĆ I NASZĄ]}
-        history: Jarosław Dąbrowski escaped Russian captivity and died commanding the forces of the Paris Commune in 1871.
-          The back shows a Paris memorial and the old Polish motto, For your freedom and ours.
+        history: Jarosław Dąbrowski escaped Russian captivity and died commanding the forces of the Paris Commune in 1871. The
+          back shows a Paris memorial and the old Polish motto, For your freedom and ours.
       - id: pl-1975-500
         value: 500
         words: [PIĘĆSET ZŁOTYCH]
@@ -222,9 +230,10 @@ series:
           subject: Tadeusz Kościuszko
           text: [TADEUSZ KOŚCIUSZKO, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [brown]
+          numerals: [top, center, bottom-left]
         back: {subject: The banner of the 1794 insurgents, text: [ŻYWIĄ Y BRONIĄ]}
-        history: Kościuszko fought for American independence and then led Poland's rising of 1794. The back shows the banner
-          of his peasant scythemen. This was the first of the series, and the 1974 date is sought after.
+        history: Kościuszko fought for American independence and then led Poland's rising of 1794. The back shows the banner of
+          his peasant scythemen. This was the first of the series, and the 1974 date is sought after.
       - id: pl-1975-1000
         value: 1000
         words: [TYSIĄC ZŁOTYCH]
@@ -235,6 +244,7 @@ series:
           subject: Nicolaus Copernicus
           text: [MIKOŁAJ KOPERNIK, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [blue]
+          numerals: [[0.35, 0.18, 0.3, 0.22], bottom-left]
         back: {subject: The sun-centered solar system}
         history: Copernicus appears with his model of the planets circling the sun. He also wrote a treatise on money, observing
           that bad coin drives out good. The note is popular with astronomy collectors.
@@ -249,8 +259,8 @@ series:
           text: [MIESZKO I, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [brown, olive]
         back: {subject: King Bolesław the Brave, text: [BOLESŁAW CHROBRY]}
-        history: Poland's first Christian ruler is on one side and his son, its first king, on the other. It is the only note
-          of the series with two portraits, and anticipates today's royal designs.
+        history: Poland's first Christian ruler is on one side and his son, its first king, on the other. It is the only note of
+          the series with two portraits, and anticipates today's royal designs.
       - id: pl-1975-5000
         value: 5000
         words: [PIĘĆ TYSIĘCY ZŁOTYCH]
@@ -261,9 +271,10 @@ series:
           subject: Frédéric Chopin
           text: [FRYDERYK CHOPIN, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [green]
+          numerals: [top, center, bottom-left]
         back: {subject: Bars of a polonaise}
-        history: Chopin's portrait is paired with the opening bars of one of his polonaises. The note was introduced after
-          the steep price rises of 1982, and has a steady following among music lovers.
+        history: Chopin's portrait is paired with the opening bars of one of his polonaises. The note was introduced after the
+          steep price rises of 1982, and has a steady following among music lovers.
       - id: pl-1975-10000
         value: 10000
         words: [DZIESIĘĆ TYSIĘCY ZŁOTYCH]
@@ -274,26 +285,28 @@ series:
           subject: Stanisław Wyspiański
           text: [STANISŁAW WYSPIAŃSKI, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [teal, purple]
+          numerals: [top, center, bottom-left]
         back: {subject: His painting of the Planty park in Kraków}
-        history: The Kraków painter and playwright Wyspiański appears with his view of the park below Wawel at dawn. It was
-          the country's highest value for two years, until inflation swept past it.
+        history: The Kraków painter and playwright Wyspiański appears with his view of the park below Wawel at dawn. It was the
+          country's highest value for two years, until inflation swept past it.
       - id: pl-1975-20000
         value: 20000
         words: [DWADZIEŚCIA TYSIĘCY ZŁOTYCH]
         pick: '152'
         years: [1989, 1989]
         estimates: {F: 2, XF: 8, UNC: 20}
-        front: {subject: Marie Skłodowska-Curie, text: [MARIA SKŁODOWSKA-CURIE], colors: [brown, orange]}
+        front: {subject: Marie Skłodowska-Curie, text: [MARIA SKŁODOWSKA-CURIE], colors: [brown, orange], numerals: [top, center,
+                bottom-left]}
         back: {subject: The Ewa research reactor}
-        history: Warsaw-born Marie Curie won Nobel Prizes in both physics and chemistry, and named polonium for her homeland.
-          The back shows Poland's first nuclear reactor. Her fame keeps the note in demand.
+        history: Warsaw-born Marie Curie won Nobel Prizes in both physics and chemistry, and named polonium for her homeland. The
+          back shows Poland's first nuclear reactor. Her fame keeps the note in demand.
       - id: pl-1975-50000
         value: 50000
         words: [PIĘĆDZIESIĄT TYSIĘCY ZŁOTYCH]
         pick: '153'
         years: [1989, 1993]
         estimates: {F: 2, XF: 8, UNC: 22}
-        front: {subject: Stanisław Staszic, text: [STANISŁAW STASZIC], colors: [brown, green]}
+        front: {subject: Stanisław Staszic, text: [STANISŁAW STASZIC], colors: [brown, green], numerals: [top, center, bottom-left]}
         back: {subject: The Staszic Palace in Warsaw}
         varieties:
           - {year: 1989, pick: '153'}
@@ -306,13 +319,14 @@ series:
         pick: '154'
         years: [1990, 1993]
         estimates: {F: 3, XF: 10, UNC: 28}
-        front: {subject: Stanisław Moniuszko, text: [STANISŁAW MONIUSZKO], colors: [blue, gray]}
+        front: {subject: Stanisław Moniuszko, text: [STANISŁAW MONIUSZKO], colors: [blue, gray], numerals: [top, center,
+                bottom-left]}
         back: {subject: The Grand Theatre in Warsaw}
         varieties:
           - {year: 1990, pick: '154'}
           - {year: 1993, pick: '160'}
-        history: Moniuszko, composer of Halka and father of Polish opera, is shown with the theater where he conducted. The
-          note was worth ten new złotych after the redenomination, so most were handed in.
+        history: Moniuszko, composer of Halka and father of Polish opera, is shown with the theater where he conducted. The note
+          was worth ten new złotych after the redenomination, so most were handed in.
   - id: pl-1948
     name: 1948 series
     years: [1948, 1965]
@@ -329,10 +343,10 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: These notes were prepared in secret and sprung on the country in October 1950, in a reform that converted cash
-      at a third of the rate given to wages and prices. Wacław Borowski's designs show the model workers of a socialist Poland,
-      under an eagle that has lost its crown. They served until the late 1970s. Early printings with one-letter prefixes are
-      valuable, and late ones common.
+    history: These notes were prepared in secret and sprung on the country in October 1950, in a reform that converted cash at a
+      third of the rate given to wages and prices. Wacław Borowski's designs show the model workers of a socialist Poland, under
+      an eagle that has lost its crown. They served until the late 1970s. Early printings with one-letter prefixes are valuable,
+      and late ones common.
     types:
       - id: pl-1948-20
         value: 20
@@ -352,8 +366,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: A fisherman, colors: [green]}
         back: {subject: Cranes and ships in a port}
-        history: The fisherman and the busy docks celebrate the long Baltic coast that Poland gained in 1945. The shipyards
-          of that coast would later give birth to Solidarity, the movement that ended communist rule.
+        history: The fisherman and the busy docks celebrate the long Baltic coast that Poland gained in 1945. The shipyards of
+          that coast would later give birth to Solidarity, the movement that ended communist rule.
       - id: pl-1948-100
         value: 100
         words: [STO ZŁOTYCH]
@@ -364,8 +378,8 @@ series:
         back: {subject: A factory}
         features:
           - {id: watermark}
-        history: A worker in a cap faces a landscape of chimneys, the very image of the Six-Year Plan for heavy industry.
-          The red hundred was the standard note of Polish pay packets for a quarter of a century.
+        history: A worker in a cap faces a landscape of chimneys, the very image of the Six-Year Plan for heavy industry. The red
+          hundred was the standard note of Polish pay packets for a quarter of a century.
       - id: pl-1948-500
         value: 500
         words: [PIĘĆSET ZŁOTYCH]
@@ -376,8 +390,8 @@ series:
         back: {subject: Miners at the coal face}
         features:
           - {id: watermark}
-        history: Coal was Poland's chief export, and miners were the best-paid and most celebrated of its workers. This large
-          note was the highest value until a thousand with Copernicus was added in 1966.
+        history: Coal was Poland's chief export, and miners were the best-paid and most celebrated of its workers. This large note
+          was the highest value until a thousand with Copernicus was added in 1966.
   - id: pl-commemorative
     name: Collector notes
     years: [2006, 2021]
@@ -394,9 +408,9 @@ series:
       - {id: raised-print}
       - {id: microprint}
       - {id: uv-ink}
-    history: Since 2006 the National Bank of Poland has issued a collector note in most years, to mark an anniversary and
-      to show off what the state printing works can do. They are legal tender, but are sold above face value in folders and
-      never seen in shops. The first ones were printed in large numbers, and the later ones in only tens of thousands.
+    history: Since 2006 the National Bank of Poland has issued a collector note in most years, to mark an anniversary and to show
+      off what the state printing works can do. They are legal tender, but are sold above face value in folders and never seen in
+      shops. The first ones were printed in large numbers, and the later ones in only tens of thousands.
     types:
       - id: pl-commemorative-50-john-paul
         value: 50
@@ -407,9 +421,8 @@ series:
         estimates: {UNC: 32}
         front: {subject: Pope John Paul II, text: [JAN PAWEŁ II], colors: [blue, yellow]}
         back: {subject: The pope embracing Cardinal Wyszyński}
-        history: Poland's first collector note honors the Polish pope, a year after his death. The back recalls the moment
-          at his inauguration when he rose to embrace the country's primate. Two million were printed, and many families keep
-          one.
+        history: Poland's first collector note honors the Polish pope, a year after his death. The back recalls the moment at his
+          inauguration when he rose to embrace the country's primate. Two million were printed, and many families keep one.
       - id: pl-commemorative-10-independence
         value: 10
         words: [DZIESIĘĆ ZŁOTYCH]
@@ -419,8 +432,8 @@ series:
         estimates: {UNC: 22}
         front: {subject: Józef Piłsudski and the Belweder Palace, colors: [red, gray]}
         back: {subject: The Polish eagle and a monument to the Legions}
-        history: Issued for the ninetieth anniversary of independence, the note shows Marshal Piłsudski, who took command
-          of the reborn state in November 1918, with his Warsaw residence. Its small printing was quickly taken up by collectors.
+        history: Issued for the ninetieth anniversary of independence, the note shows Marshal Piłsudski, who took command of the
+          reborn state in November 1918, with his Warsaw residence. Its small printing was quickly taken up by collectors.
       - id: pl-commemorative-20-chopin
         value: 20
         words: [DWADZIEŚCIA ZŁOTYCH]

@@ -17,8 +17,8 @@ currencies:
     plural: Lei
     printed: [LEI, LEU]
     successor: {code: RON, units: 10000}
-history: Romania's national bank was founded in 1880. The leu, meaning lion, has been reformed several times, most recently
-  in 2005, when four zeros were removed. Romania was the first European country to print all its notes on polymer.
+history: Romania's national bank was founded in 1880. The leu, meaning lion, has been reformed several times, most recently in
+  2005, when four zeros were removed. Romania was the first European country to print all its notes on polymer.
 series:
   - id: ro-2005
     name: New leu
@@ -28,18 +28,20 @@ series:
     rarity: common
     printer: national-bank-of-romania
     material: polymer
-    front: {is_vertical: true, text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL]}
-    back: {text: [BANCA NAȚIONALĂ A ROMÂNIEI, FALSIFICAREA ACESTOR BILETE SE PEDEPSEȘTE CONFORM LEGILOR]}
-    serial: {masks: ['###@#######'], side: back, copies: 2}
+    front: {is_vertical: false, text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL], numerals: [bottom-left, top-right],
+      name_at: [[0.12, 0.03, 0.5, 0.13]]}
+    back: {text: [BANCA NAȚIONALĂ A ROMÂNIEI, FALSIFICAREA ACESTOR BILETE SE PEDEPSEȘTE CONFORM LEGILOR], numerals: [bottom-right,
+            top-left], name_at: [top, top-right]}
+    serial: {masks: ['###@#######'], side: back, copies: 2, regions: [left, top-left, right]}
     features:
       - {id: clear-window}
       - {id: shadow-image}
       - {id: see-through-register}
       - {id: microprint}
       - {id: uv-ink}
-    history: On 1 July 2005 one new leu replaced 10,000 old lei. The polymer notes kept the faces and colors of those that
-      they succeeded, and were cut to the sizes of euro notes so that machines would not need changing later. Each has a flower
-      and a shaped window. From 2018 the eagle in the arms wears a crown, and the serial's first digits give the year.
+    history: On 1 July 2005 one new leu replaced 10,000 old lei. The polymer notes kept the faces and colors of those that they
+      succeeded, and were cut to the sizes of euro notes so that machines would not need changing later. Each has a flower and a
+      shaped window. From 2018 the eagle in the arms wears a crown, and the serial's first digits give the year.
     types:
       - id: ro-2005-1
         value: 1
@@ -49,8 +51,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Nicolae Iorga and a gentian, text: [NICOLAE IORGA], colors: [green]}
         back: {subject: The cathedral of Curtea de Argeș}
-        history: Nicolae Iorga was an immensely prolific historian and briefly prime minister, murdered by fascists in 1940.
-          The cathedral on the back is the burial place of Romania's kings. This is one of the cheapest polymer notes to collect.
+        history: Nicolae Iorga was an immensely prolific historian and briefly prime minister, murdered by fascists in 1940. The
+          cathedral on the back is the burial place of Romania's kings. This is one of the cheapest polymer notes to collect.
       - id: ro-2005-5
         value: 5
         words: [CINCI LEI]
@@ -59,8 +61,8 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: George Enescu and a carnation, text: [GEORGE ENESCU], colors: [purple]}
         back: {subject: The Romanian Athenaeum and a piano}
-        history: The composer and violinist George Enescu appears with the domed concert hall of Bucharest and a passage from
-          his opera Oedipe. The window is shaped like a musical note, a touch that pleases thematic collectors.
+        history: The composer and violinist George Enescu appears with the domed concert hall of Bucharest and a passage from his
+          opera Oedipe. The window is shaped like a musical note, a touch that pleases thematic collectors.
       - id: ro-2005-10
         value: 10
         words: [ZECE LEI]
@@ -72,8 +74,8 @@ series:
           text: [NICOLAE GRIGORESCU]
           colors: [pink, red]
         back: {subject: 'A woman with a water jar, and a village house'}
-        history: Nicolae Grigorescu founded modern Romanian painting with his sunlit scenes of peasant life, one of which
-          is on the back. The window takes the form of a palette. The note was revised in 2008 to make it cheaper to print.
+        history: Nicolae Grigorescu founded modern Romanian painting with his sunlit scenes of peasant life, one of which is on
+          the back. The window takes the form of a palette. The note was revised in 2008 to make it cheaper to print.
       - id: ro-2005-20
         value: 20
         words: [DOUĂZECI LEI]
@@ -85,8 +87,8 @@ series:
           text: [ECATERINA TEODOROIU]
           colors: [olive, green]
         back: {subject: The mausoleum at Mărășești}
-        history: Ecaterina Teodoroiu began the First World War as a nurse and died leading an infantry platoon in 1917. She
-          is the first named woman on a regular Romanian note, in a value that was added in 2021.
+        history: Ecaterina Teodoroiu began the First World War as a nurse and died leading an infantry platoon in 1917. She is the
+          first named woman on a regular Romanian note, in a value that was added in 2021.
       - id: ro-2005-50
         value: 50
         words: [CINCIZECI LEI]
@@ -105,8 +107,8 @@ series:
         estimates: {UNC: 30}
         front: {subject: Ion Luca Caragiale and a violet, text: [ION LUCA CARAGIALE], colors: [blue]}
         back: {subject: The old National Theater in Bucharest}
-        history: Caragiale's comedies of vain and corrupt politicians are still quoted daily in Romania. Theater masks form
-          the window, and the back shows his statue with the old National Theater, which was bombed in 1944.
+        history: Caragiale's comedies of vain and corrupt politicians are still quoted daily in Romania. Theater masks form the
+          window, and the back shows his statue with the old National Theater, which was bombed in 1944.
       - id: ro-2005-200
         value: 200
         words: [DOUĂ SUTE LEI]
@@ -116,8 +118,8 @@ series:
         estimates: {UNC: 57}
         front: {subject: Lucian Blaga and poppies, text: [LUCIAN BLAGA], colors: [orange, brown]}
         back: {subject: A water mill and the Thinker of Hamangia}
-        history: Lucian Blaga was a poet and philosopher of the Romanian village, silenced under communism. The seated clay
-          figure on the back is about seven thousand years old. This value had no counterpart in the old currency.
+        history: Lucian Blaga was a poet and philosopher of the Romanian village, silenced under communism. The seated clay figure
+          on the back is about seven thousand years old. This value had no counterpart in the old currency.
   - id: ro-1996
     name: Inflation-era lei
     years: [1998, 2004]
@@ -127,17 +129,18 @@ series:
     printer: national-bank-of-romania
     material: cotton
     currency: rol
-    front: {is_vertical: true, text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL]}
-    back: {text: [BANCA NAȚIONALĂ A ROMÂNIEI]}
-    serial: {masks: ['###@#######'], side: back}
+    front: {is_vertical: false, text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL], numerals: [bottom-left, top-right],
+      name_at: [[0.12, 0.03, 0.5, 0.13]]}
+    back: {text: [BANCA NAȚIONALĂ A ROMÂNIEI], numerals: [bottom-right, top-left], name_at: [top, top-right]}
+    serial: {masks: ['###@#######'], side: back, copies: 2, regions: [left, top-left, right]}
     features:
       - {id: see-through-register}
       - {id: microprint}
       - {id: uv-ink}
-    history: Romania's slow passage from communism brought more than a decade of high inflation, and notes that eventually
-      reached a million lei. The series begun in the late 1990s introduced the pairing of a cultural figure with a flower,
-      and moved from paper to polymer along the way. It was replaced in 2005. The national bank still exchanges the polymer
-      notes that were current then.
+    history: Romania's slow passage from communism brought more than a decade of high inflation, and notes that eventually reached
+      a million lei. The series begun in the late 1990s introduced the pairing of a cultural figure with a flower, and moved from
+      paper to polymer along the way. It was replaced in 2005. The national bank still exchanges the polymer notes that were
+      current then.
     types:
       - id: ro-1996-1000
         value: 1000
@@ -151,8 +154,8 @@ series:
         features:
           - {id: watermark}
           - {id: security-thread}
-        history: Mihai Eminescu, the national poet, appears with the lime flowers that recur in his verse. The ruins are those
-          of a Greek colony on the Black Sea. He was promoted to the 500 lei in the new currency.
+        history: Mihai Eminescu, the national poet, appears with the lime flowers that recur in his verse. The ruins are those of
+          a Greek colony on the Black Sea. He was promoted to the 500 lei in the new currency.
       - id: ro-1996-2000
         value: 2000
         words: [DOUĂ MII LEI]
@@ -196,8 +199,8 @@ series:
         features:
           - {id: clear-window}
         tender: exchangeable
-        history: The historian Iorga first appeared on paper in 1999, and on this polymer version a year later. It became
-          exactly one leu in 2005, with a nearly identical design, so collectors like to show the pair.
+        history: The historian Iorga first appeared on paper in 1999, and on this polymer version a year later. It became exactly
+          one leu in 2005, with a nearly identical design, so collectors like to show the pair.
       - id: ro-1996-50000
         value: 50000
         words: [CINCIZECI MII LEI]
@@ -211,8 +214,8 @@ series:
         features:
           - {id: clear-window}
         tender: exchangeable
-        history: The composer Enescu, who taught the violinist Yehudi Menuhin, appears on the polymer forerunner of today's
-          five lei. It was worth under two dollars when new, and was the everyday note of its time.
+        history: The composer Enescu, who taught the violinist Yehudi Menuhin, appears on the polymer forerunner of today's five
+          lei. It was worth under two dollars when new, and was the everyday note of its time.
   - id: ro-1966
     name: Socialist republic notes
     years: [1966, 1966]
@@ -228,10 +231,9 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: Romania renamed itself a socialist republic in 1965, the year that Nicolae Ceaușescu came to power, and issued
-      these notes to match. They kept the date 1966 throughout his rule and for a little while after his fall in 1989. The
-      arms show an oil derrick among forests and mountains. With little to buy in the shops, people accumulated cash, and
-      plenty survives.
+    history: Romania renamed itself a socialist republic in 1965, the year that Nicolae Ceaușescu came to power, and issued these
+      notes to match. They kept the date 1966 throughout his rule and for a little while after his fall in 1989. The arms show an
+      oil derrick among forests and mountains. With little to buy in the shops, people accumulated cash, and plenty survives.
     types:
       - id: ro-1966-10
         value: 10
@@ -262,19 +264,20 @@ series:
         back: {subject: The Palace of Culture in Iași}
         features:
           - {id: pattern-watermark}
-        history: Cuza united Moldavia and Wallachia in 1859 by being elected prince of both, which created modern Romania.
-          The neo-Gothic palace on the back stands in Iași, the old Moldavian capital.
+        history: Cuza united Moldavia and Wallachia in 1859 by being elected prince of both, which created modern Romania. The
+          neo-Gothic palace on the back stands in Iași, the old Moldavian capital.
       - id: ro-1966-100
         value: 100
         words: [UNA SUTĂ LEI]
         pick: '97'
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Nicolae Bălcescu, colors: [blue]}
+        front: {subject: Nicolae Bălcescu, colors: [blue], numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [
+                top]}
         back: {subject: The Romanian Athenaeum}
         features:
           - {id: pattern-watermark}
-        history: The historian Bălcescu was a leader of the revolution of 1848. His blue hundred was the highest note for
-          the whole Ceaușescu era, when a month's wage came to twenty or thirty of them.
+        history: The historian Bălcescu was a leader of the revolution of 1848. His blue hundred was the highest note for the
+          whole Ceaușescu era, when a month's wage came to twenty or thirty of them.
   - id: ro-1991
     name: Post-revolution lei
     years: [1991, 1994]
@@ -284,16 +287,15 @@ series:
     printer: national-bank-of-romania
     material: paper
     currency: rol
-    front: {text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL]}
-    serial: {masks: ['@#### ######']}
+    front: {text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL], name_at: [left]}
+    serial: {masks: ['@#### ######'], regions: [left, top]}
     features:
       - {id: watermark}
       - {id: security-thread}
       - {id: guilloche}
-    history: Romania's first notes after the revolution of December 1989 turned from workers and refineries to artists, poets
-      and nature. Prices were freed in stages from 1990 and roughly tripled in each of the next three years, so that higher
-      values followed quickly and the first ones were soon replaced by coins. They were all withdrawn by 2000 and are inexpensive
-      today.
+    history: Romania's first notes after the revolution of December 1989 turned from workers and refineries to artists, poets and
+      nature. Prices were freed in stages from 1990 and roughly tripled in each of the next three years, so that higher values
+      followed quickly and the first ones were soon replaced by coins. They were all withdrawn by 2000 and are inexpensive today.
     types:
       - id: ro-1991-200
         value: 200
@@ -301,27 +303,28 @@ series:
         pick: '100'
         years: [1992, 1992]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: 'Grigore Antipa, with a steamer and a lighthouse', colors: [brown, blue]}
+        front: {subject: 'Grigore Antipa, with a steamer and a lighthouse', colors: [brown, blue], numerals: [top-right,
+                bottom-left, bottom-right]}
         back: {subject: Birds and fish of the Danube Delta}
-        history: The biologist Grigore Antipa studied the Danube Delta and pioneered the museum diorama. The back is crowded
-          with the delta's herons and fish around a map, which makes the note popular with wildlife collectors.
+        history: The biologist Grigore Antipa studied the Danube Delta and pioneered the museum diorama. The back is crowded with
+          the delta's herons and fish around a map, which makes the note popular with wildlife collectors.
       - id: ro-1991-500
         value: 500
         words: [CINCI SUTE LEI]
         pick: '101'
         years: [1992, 1992]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Constantin Brâncuși, colors: [green, purple]}
+        front: {subject: Constantin Brâncuși, colors: [green, purple], numerals: [top, bottom-left, bottom-right]}
         back: {subject: His sculptures}
-        history: Brâncuși walked much of the way from Romania to Paris and became a founder of modern sculpture. Several of
-          his smooth, simplified works are gathered on the back. The note is found with different watermarks.
+        history: Brâncuși walked much of the way from Romania to Paris and became a founder of modern sculpture. Several of his
+          smooth, simplified works are gathered on the back. The note is found with different watermarks.
       - id: ro-1991-1000
         value: 1000
         words: [UNA MIE LEI]
         pick: 101A
         years: [1991, 1993]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Mihai Eminescu, colors: [blue, brown]}
+        front: {subject: Mihai Eminescu, colors: [blue, brown], numerals: [top, bottom-left]}
         back: {subject: Putna Monastery}
         varieties:
           - {year: 1991, pick: 101A}

@@ -8,8 +8,8 @@ printed_names: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE, С
 languages: [sr, sr_Latn]
 currencies:
   rsd: {code: RSD, unit: Dinar, plural: Dinara, printed: [ДИНАРА, DINARA]}
-history: Serbia's national bank dates from 1884, became the bank of Yugoslavia after the First World War and took back its
-  name in 2003. Its notes continue the designs of the last Yugoslav series, in Cyrillic and Latin letters.
+history: Serbia's national bank dates from 1884, became the bank of Yugoslavia after the First World War and took back its name in
+  2003. Its notes continue the designs of the last Yugoslav series, in Cyrillic and Latin letters.
 series:
   - id: rs-2003
     name: Serbian dinar
@@ -19,9 +19,9 @@ series:
     rarity: common
     printer: zin-belgrade
     material: cotton
-    back: {is_vertical: true, text: [НАРОДНА БАНКА СРБИЈЕ, БЕОГРАД, ГУВЕРНЕР]}
-    front: {text: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE]}
-    serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######']}
+    back: {is_vertical: true, text: [НАРОДНА БАНКА СРБИЈЕ, БЕОГРАД, ГУВЕРНЕР], numerals: [top-right, bottom-left]}
+    front: {text: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE], numerals: [top, bottom-right], name_at: [left, right]}
+    serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######'], copies: 2, regions: [top, bottom-right]}
     features:
       - id: watermark
         side: front
@@ -31,8 +31,8 @@ series:
       - {id: microprint}
       - {id: uv-fibers}
     history: Serbia's notes continue a series that Yugoslavia began in 2000, with only the bank's name and the coat of arms
-      changed. Each shows a figure of science or the arts twice, in a portrait on the front and at full length or at work
-      on the upright back. The arms were redrawn in 2011. Replacement notes, whose serials begin with Z, are widely collected.
+      changed. Each shows a figure of science or the arts twice, in a portrait on the front and at full length or at work on the
+      upright back. The arms were redrawn in 2011. Replacement notes, whose serials begin with Z, are widely collected.
     types:
       - id: rs-2003-10
         value: 10
@@ -46,8 +46,8 @@ series:
         varieties:
           - {year: 2006, pick: '46'}
           - {year: 2011, pick: '54'}
-        history: Vuk Karadžić told Serbs to write as they speak, and gave them an alphabet to do it with. The letters that
-          he introduced are shown on the note. Worth about ten cents, it is a fixture of beginners' collections.
+        history: Vuk Karadžić told Serbs to write as they speak, and gave them an alphabet to do it with. The letters that he
+          introduced are shown on the note. Worth about ten cents, it is a fixture of beginners' collections.
       - id: rs-2003-20
         value: 20
         words: [ДВАДЕСЕТ ДИНАРА, DVADESET DINARA]
@@ -60,8 +60,8 @@ series:
         varieties:
           - {year: 2006, pick: '47'}
           - {year: 2011, pick: '55'}
-        history: Njegoš ruled Montenegro as prince-bishop and wrote the most famous poem in the Serbian language. He has stayed
-          on Serbia's money although Montenegro became independent in 2006, the year of this note's first date.
+        history: Njegoš ruled Montenegro as prince-bishop and wrote the most famous poem in the Serbian language. He has stayed on
+          Serbia's money although Montenegro became independent in 2006, the year of this note's first date.
       - id: rs-2003-50
         value: 50
         words: [ПЕДЕСЕТ ДИНАРА, PEDESET DINARA]
@@ -77,9 +77,8 @@ series:
         varieties:
           - {year: 2005, pick: '40'}
           - {year: 2011, pick: '56'}
-        history: The composer Stevan Mokranjac wove village songs into choral suites that he called Garlands, and set the
-          Orthodox liturgy to music. A keyboard and one of his scores appear beside him, which attracts collectors of musical
-          notes.
+        history: The composer Stevan Mokranjac wove village songs into choral suites that he called Garlands, and set the Orthodox
+          liturgy to music. A keyboard and one of his scores appear beside him, which attracts collectors of musical notes.
       - id: rs-2003-100
         value: 100
         words: [СТО ДИНАРА, STO DINARA]
@@ -92,8 +91,8 @@ series:
           - {year: 2003, pick: '41'}
           - {year: 2006, pick: '49'}
           - {year: 2012, pick: '57'}
-        history: Tesla appears with the formula for the unit of magnetic flux density that bears his name. The dove on the
-          back recalls his love of pigeons. His worldwide following makes this the best-selling Serbian note.
+        history: Tesla appears with the formula for the unit of magnetic flux density that bears his name. The dove on the back
+          recalls his love of pigeons. His worldwide following makes this the best-selling Serbian note.
       - id: rs-2003-200
         value: 200
         words: [ДВЕСТА ДИНАРА, DVESTA DINARA]
@@ -106,8 +105,8 @@ series:
         varieties:
           - {year: 2005, pick: '42'}
           - {year: 2011, pick: '58'}
-        history: Nadežda Petrović brought the fierce color of modern French painting to Serbia. She volunteered as an army
-          nurse and died of typhus in 1915. She is the only woman in the series.
+        history: Nadežda Petrović brought the fierce color of modern French painting to Serbia. She volunteered as an army nurse
+          and died of typhus in 1915. She is the only woman in the series.
       - id: rs-2003-500
         value: 500
         words: [ПЕТСТО ДИНАРА, PETSTO DINARA]
@@ -139,8 +138,8 @@ series:
           - {year: 2003, pick: '44'}
           - {year: 2006, pick: '52'}
           - {year: 2011, pick: '60'}
-        history: Đorđe Vajfert was a brewer and mine owner who governed the national bank for twenty-six years. His brewery
-          is on the front and the bank's interior on the back. He was also a great collector of coins.
+        history: Đorđe Vajfert was a brewer and mine owner who governed the national bank for twenty-six years. His brewery is on
+          the front and the bank's interior on the back. He was also a great collector of coins.
       - id: rs-2003-2000
         value: 2000
         words: [ДВЕ ХИЉАДЕ ДИНАРА, DVE HILJADE DINARA]
@@ -152,5 +151,5 @@ series:
         back: {subject: 'Milanković as a student, and the sun''s disc'}
         features:
           - {id: hologram, side: front}
-        history: Milutin Milanković calculated how slow changes in the Earth's orbit bring on the ice ages, cycles that are
-          now named after him. Diagrams from his work surround him on this value, which was added in 2011.
+        history: Milutin Milanković calculated how slow changes in the Earth's orbit bring on the ice ages, cycles that are now
+          named after him. Diagrams from his work surround him on this value, which was added in 2011.

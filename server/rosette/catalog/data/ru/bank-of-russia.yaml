@@ -21,8 +21,8 @@ series:
     printer: goznak
     material: cotton
     size: [150, 65]
-    front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [bottom-left, bottom-right]}
-    back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '1997']}
+    front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [top-left, bottom-left, bottom-right], name_at: [[0.5, 0.02, 0.48, 0.16]]}
+    back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '1997'], numerals: [top-left, top-right, bottom-right]}
     serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [left, top-right]}
     features:
       - {id: raised-print, side: front, at: [0.75, 0.08]}
@@ -31,9 +31,9 @@ series:
       - id: latent-image
         side: front
         check: Tilt the note. The letters PP appear in the ornamental band.
-    history: On 1 January 1998 Russia struck three zeros from the ruble and reissued its city designs with the new values.
-      Every note is dated 1997, whenever it was printed. Security was upgraded in 2001, 2004 and 2010, and the year of the
-      modification stands in tiny type on the front. Unmodified and 2001 notes are the ones that collectors seek.
+    history: On 1 January 1998 Russia struck three zeros from the ruble and reissued its city designs with the new values. Every
+      note is dated 1997, whenever it was printed. Security was upgraded in 2001, 2004 and 2010, and the year of the modification
+      stands in tiny type on the front. Unmodified and 2001 notes are the ones that collectors seek.
     types:
       - id: ru-1997-5
         value: 5
@@ -45,7 +45,8 @@ series:
           subject: The Millennium of Russia monument and St Sophia Cathedral
           text: [НОВГОРОД]
           colors: [green]
-        back: {subject: The walls of the Novgorod kremlin}
+          numerals: [[0.21, 0.03, 0.2, 0.22], bottom-left, bottom-right]
+        back: {subject: The walls of the Novgorod kremlin, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
         features:
           - id: watermark
             side: front
@@ -63,7 +64,8 @@ series:
           subject: The Paraskeva Chapel and a bridge over the Yenisei
           text: [КРАСНОЯРСК]
           colors: [olive, green]
-        back: {subject: The Krasnoyarsk hydroelectric dam}
+          numerals: [[0.21, 0.03, 0.2, 0.22], bottom-left, bottom-right]
+        back: {subject: The Krasnoyarsk hydroelectric dam, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
         features:
           - id: watermark
             side: front
@@ -81,22 +83,24 @@ series:
           subject: The Neva statue and the Peter and Paul Fortress
           text: [САНКТ-ПЕТЕРБУРГ]
           colors: [blue]
-        back: {subject: The old Stock Exchange and a Rostral Column}
+          numerals: [[0.21, 0.03, 0.2, 0.22], bottom-left, bottom-right]
+        back: {subject: The old Stock Exchange and a Rostral Column, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
         features:
           - id: watermark
             side: front
             at: [0.88, 0.5]
             check: Hold it up to a light. The watermark shows the Peter and Paul Cathedral.
           - {id: security-thread}
-        history: The seated figure at the foot of a Rostral Column is said to represent the river Neva. The back shows the
-          tip of Vasilyevsky Island, once the port of imperial St Petersburg.
+        history: The seated figure at the foot of a Rostral Column is said to represent the river Neva. The back shows the tip of
+          Vasilyevsky Island, once the port of imperial St Petersburg.
       - id: ru-1997-100
         value: 100
         words: [СТО РУБЛЕЙ]
         pick: '270'
         estimates: {UNC: 3}
-        front: {subject: Apollo's chariot on the Bolshoi Theatre, text: [МОСКВА], colors: [brown, pink]}
-        back: {subject: The Bolshoi Theatre}
+        front: {subject: Apollo's chariot on the Bolshoi Theatre, text: [МОСКВА], colors: [brown, pink], numerals: [[0.21, 0.03,
+                    0.2, 0.22], bottom-left, bottom-right]}
+        back: {subject: The Bolshoi Theatre, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
         features:
           - id: watermark
             side: front
@@ -140,8 +144,8 @@ series:
             at: [0.88, 0.5]
             check: Hold it up to a light. The watermark shows Yaroslav the Wise.
           - {id: security-thread}
-        history: Prince Yaroslav the Wise holds a model of the Volga city that he founded, whose emblem is a bear with an
-          axe. First issued in 2001, the note was twice redesigned against forgers.
+        history: Prince Yaroslav the Wise holds a model of the Volga city that he founded, whose emblem is a bear with an axe.
+          First issued in 2001, the note was twice redesigned against forgers.
       - id: ru-1997-5000
         value: 5000
         words: [ПЯТЬ ТЫСЯЧ РУБЛЕЙ]
@@ -168,7 +172,8 @@ series:
     printer: goznak
     material: cotton
     size: [157, 69]
-    front: {text: [БИЛЕТ БАНКА РОССИИ]}
+    front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [top-right, bottom-left]}
+    back: {numerals: [top-left, bottom-right]}
     serial: {masks: ['[А-Я][А-Я] #########'], side: back, copies: 2}
     features:
       - {id: watermark, side: front}
@@ -177,9 +182,9 @@ series:
       - {id: tactile-marks, side: front}
       - {id: microprint}
       - {id: windowed-thread, side: front}
-    history: Russia's newest notes began in 2017 with two new values whose subjects were picked by public vote. From 2022
-      the older denominations were redrawn in the same brighter style, each devoted to a federal district. They carry the
-      state coat of arms instead of the bank's own eagle, and a QR code that leads to a description of their security features.
+    history: Russia's newest notes began in 2017 with two new values whose subjects were picked by public vote. From 2022 the
+      older denominations were redrawn in the same brighter style, each devoted to a federal district. They carry the state coat
+      of arms instead of the bank's own eagle, and a QR code that leads to a description of their security features.
     types:
       - id: ru-2017-100
         value: 100
@@ -191,7 +196,9 @@ series:
           subject: The Spasskaya Tower and Moscow landmarks
           text: [МОСКВА]
           colors: [olive, orange]
+          name_at: [top-left, top]
         back: {subject: The Rzhev Memorial to the Soviet Soldier}
+        serial: {masks: ['[А-Я][А-Я] #########'], side: back, copies: 2, regions: [left, top-right]}
         history: The Central Federal District is represented by the Kremlin's clock tower and the Rzhev memorial, whose soldier
           dissolves into a flock of cranes. It spread slowly because cash machines needed updating.
       - id: ru-2017-200
@@ -242,9 +249,9 @@ series:
       - {id: raised-print}
       - {id: microprint}
       - {id: uv-ink}
-    history: The Bank of Russia issued its first commemorative note for the 2014 Winter Olympics and followed it with two
-      more of the same value. Each has an upright design and was printed in about twenty million copies. They are legal tender,
-      but nearly all went straight into albums and gift folders, so used examples are harder to find than new ones.
+    history: The Bank of Russia issued its first commemorative note for the 2014 Winter Olympics and followed it with two more of
+      the same value. Each has an upright design and was printed in about twenty million copies. They are legal tender, but nearly
+      all went straight into albums and gift folders, so used examples are harder to find than new ones.
     types:
       - id: ru-commemorative-100-sochi
         value: 100
@@ -281,13 +288,14 @@ series:
         pick: '280'
         years: [2018, 2018]
         estimates: {UNC: 6}
-        front: {subject: A boy watching the goalkeeper Lev Yashin, colors: [blue, green]}
-        back: {subject: A football bearing a map of Russia, text: [FIFA, '2018']}
+        front: {subject: A boy watching the goalkeeper Lev Yashin, colors: [blue, green], numerals: [top-right, bottom-right],
+            name_at: [top]}
+        back: {subject: A football bearing a map of Russia, text: [FIFA, '2018'], numerals: [top-left, bottom-left]}
         material: polymer
         features:
           - {id: clear-window}
           - {id: hologram}
-        serial: {masks: ['[А-Я][А-Я] #########'], side: back}
+        serial: {masks: ['[А-Я][А-Я] #########'], side: back, copies: 2}
         history: Russia's first polymer note celebrates the 2018 World Cup. A boy with a ball watches Lev Yashin, the only
           goalkeeper to win the Ballon d'Or, and the back lists the host cities.
   - id: ru-1995
@@ -300,16 +308,16 @@ series:
     material: cotton
     size: [150, 65]
     currency: rur
-    front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [bottom-left, bottom-right]}
-    back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '1995']}
+    front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [top-left, bottom-left, bottom-right], name_at: [[0.5, 0.02, 0.48, 0.16]]}
+    back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '1995'], numerals: [top-left, top-right, bottom-right]}
     serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [left, top-right]}
     features:
       - {id: watermark, side: front, at: [0.88, 0.5]}
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: uv-fibers}
-    history: By 1995 prices had risen more than a thousandfold since the end of the Soviet Union, and Russia's smallest new
-      note was 1,000 rubles. This series introduced the theme of historic cities, free of political symbols. Most of its designs
+    history: By 1995 prices had risen more than a thousandfold since the end of the Soviet Union, and Russia's smallest new note
+      was 1,000 rubles. This series introduced the theme of historic cities, free of political symbols. Most of its designs
       returned in 1998 with three fewer zeros, so the notes look familiar, but they ceased to be exchangeable after 2002.
     types:
       - id: ru-1995-1000
@@ -323,8 +331,8 @@ series:
           text: [ВЛАДИВОСТОК]
           colors: [brown, green]
         back: {subject: Rudnaya Bay and its sea stacks}
-        history: The Pacific port of Vladivostok is the only city of this series that vanished in the redenomination, since
-          one new ruble became a coin. That makes the design a favorite with collectors.
+        history: The Pacific port of Vladivostok is the only city of this series that vanished in the redenomination, since one
+          new ruble became a coin. That makes the design a favorite with collectors.
       - id: ru-1995-5000
         value: 5000
         words: [ПЯТЬ ТЫСЯЧ РУБЛЕЙ]
@@ -360,8 +368,8 @@ series:
           text: [САНКТ-ПЕТЕРБУРГ]
           colors: [blue]
         back: {subject: The old Stock Exchange and a Rostral Column}
-        history: St Petersburg's river front appears on the note that replaced the much-forged 50,000 of 1993. Most were handed
-          in during the long exchange period, which leaves relatively few for collectors.
+        history: St Petersburg's river front appears on the note that replaced the much-forged 50,000 of 1993. Most were handed in
+          during the long exchange period, which leaves relatively few for collectors.
       - id: ru-1995-100000
         value: 100000
         words: [СТО ТЫСЯЧ РУБЛЕЙ]
@@ -388,10 +396,9 @@ series:
     features:
       - {id: guilloche}
       - {id: uv-fibers}
-    history: In July 1993 Russia abruptly cancelled all Soviet and 1992 notes, giving people only days to change limited sums.
-      The reform ended the common ruble zone and forced the neighboring republics to launch their own currencies. The notes
-      that remained show the Russian tricolor over the Kremlin's Senate dome, with different towers of the fortress on each
-      back.
+    history: In July 1993 Russia abruptly cancelled all Soviet and 1992 notes, giving people only days to change limited sums. The
+      reform ended the common ruble zone and forced the neighboring republics to launch their own currencies. The notes that
+      remained show the Russian tricolor over the Kremlin's Senate dome, with different towers of the fortress on each back.
     types:
       - id: ru-1993-100
         value: 100
@@ -403,8 +410,8 @@ series:
         back: {subject: The Spasskaya Tower and the Kremlin}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars and waves.}
-        history: The smallest value of the reform shows the Kremlin's clock tower on the back. Worth about ten cents when
-          it appeared, it was soon useless, and many were simply left in drawers.
+        history: The smallest value of the reform shows the Kremlin's clock tower on the back. Worth about ten cents when it
+          appeared, it was soon useless, and many were simply left in drawers.
       - id: ru-1993-200
         value: 200
         words: [ДВЕСТИ РУБЛЕЙ]
@@ -415,8 +422,8 @@ series:
         back: {subject: The Trinity and Kutafya towers}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars and waves.}
-        history: The back shows the visitors' gate of the Kremlin, reached across a bridge from the low Kutafya Tower. Russia
-          did not issue another note of this value until 2017.
+        history: The back shows the visitors' gate of the Kremlin, reached across a bridge from the low Kutafya Tower. Russia did
+          not issue another note of this value until 2017.
       - id: ru-1993-500
         value: 500
         words: [ПЯТЬСОТ РУБЛЕЙ]
@@ -427,8 +434,8 @@ series:
         back: {subject: A view of the Kremlin}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars and waves.}
-        history: Plainly printed for a short working life, this green note served as small change until the redenomination
-          of 1998 made it worth fifty kopecks. Collectors usually buy it with the two lower values.
+        history: Plainly printed for a short working life, this green note served as small change until the redenomination of 1998
+          made it worth fifty kopecks. Collectors usually buy it with the two lower values.
       - id: ru-1993-1000
         value: 1000
         words: [ТЫСЯЧА РУБЛЕЙ]
@@ -441,8 +448,8 @@ series:
         features:
           - id: watermark
             check: Hold it up to a light. The watermark shows the flag over the Senate dome.
-        history: Worth roughly a dollar in the summer of 1993, this was the first of the larger and better-protected notes
-          of the series. It circulated heavily, so new examples command a clear premium.
+        history: Worth roughly a dollar in the summer of 1993, this was the first of the larger and better-protected notes of the
+          series. It circulated heavily, so new examples command a clear premium.
       - id: ru-1993-5000
         value: 5000
         words: [ПЯТЬ ТЫСЯЧ РУБЛЕЙ]
@@ -467,8 +474,8 @@ series:
         features:
           - id: watermark
             check: Hold it up to a light. The watermark shows the flag over the Senate dome.
-        history: A substantial note at the time of the reform, it lost much of its worth by the ruble's crash on Black Tuesday
-          in October 1994. Collectors separate the original from the 1994 revision.
+        history: A substantial note at the time of the reform, it lost much of its worth by the ruble's crash on Black Tuesday in
+          October 1994. Collectors separate the original from the 1994 revision.
   - id: ru-1992
     name: 1992 issue
     years: [1992, 1992]
@@ -485,9 +492,9 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: When Russia freed prices in January 1992, they rose some twenty-five times within the year and cash ran so short
-      that wages went unpaid. The first notes in the Bank of Russia's own name were rushed out in values far above any Soviet
-      note, without Lenin or the hammer and sickle. They were cancelled in July 1993, leaving large quantities behind.
+    history: When Russia freed prices in January 1992, they rose some twenty-five times within the year and cash ran so short that
+      wages went unpaid. The first notes in the Bank of Russia's own name were rushed out in values far above any Soviet note,
+      without Lenin or the hammer and sickle. They were cancelled in July 1993, leaving large quantities behind.
     types:
       - id: ru-1992-5000
         value: 5000
@@ -498,8 +505,8 @@ series:
         back: {subject: A view of Moscow}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
-        history: The first note of post-Soviet Russia appeared in July 1992 with views of central Moscow. It circulated for
-          barely a year, and unopened bundles still reach the market, which keeps it cheap.
+        history: The first note of post-Soviet Russia appeared in July 1992 with views of central Moscow. It circulated for barely
+          a year, and unopened bundles still reach the market, which keeps it cheap.
       - id: ru-1992-10000
         value: 10000
         words: [ДЕСЯТЬ ТЫСЯЧ РУБЛЕЙ]

@@ -19,8 +19,9 @@ series:
     rarity: common
     printer: crane-and-de-la-rue
     material: cotton
-    front: {text: [SVERIGES RIKSBANK]}
-    serial: {masks: ['@#########'], side: back}
+    front: {text: [SVERIGES RIKSBANK], numerals: [[0.02, 0.04, 0.26, 0.28], [0.7, 0.68, 0.26, 0.26]], name_at: [bottom-left]}
+    back: {numerals: [top-right, bottom-left]}
+    serial: {masks: ['@#########'], side: back, copies: 1, regions: [left, top-left]}
     features:
       - id: watermark
         side: front
@@ -32,9 +33,9 @@ series:
       - {id: raised-print, side: front}
       - {id: uv-ink}
     history: Göran Österlund's series, issued in 2015 and 2016, pairs twentieth-century figures of Swedish culture with the
-      landscapes that they came from or loved. All the notes are the same height and grow longer with value. They arrived
-      just as Swedes were giving up cash for cards and phones, so many people have hardly handled them, and used examples
-      tend to be in good condition.
+      landscapes that they came from or loved. All the notes are the same height and grow longer with value. They arrived just as
+      Swedes were giving up cash for cards and phones, so many people have hardly handled them, and used examples tend to be in
+      good condition.
     types:
       - id: se-2015-20
         value: 20
@@ -54,8 +55,8 @@ series:
         estimates: {UNC: 8}
         front: {subject: Evert Taube, text: [Evert Taube], colors: [orange, yellow]}
         back: {subject: The coast of Bohuslän, text: [BOHUSLÄN]}
-        history: Evert Taube was a sailor turned troubadour whose songs of the sea and summer are known to every Swede. The
-          back shows the rocky west coast where he grew up, with one of its Bronze Age ship carvings.
+        history: Evert Taube was a sailor turned troubadour whose songs of the sea and summer are known to every Swede. The back
+          shows the rocky west coast where he grew up, with one of its Bronze Age ship carvings.
       - id: se-2015-100
         value: 100
         words: [ETT HUNDRA KRONOR]
@@ -79,8 +80,8 @@ series:
         back: {subject: Sea stacks on Gotland, text: [GOTLAND]}
         features:
           - {id: motion-thread, side: front}
-        history: The director Ingmar Bergman is shown with a scene from the making of The Seventh Seal. The limestone stacks
-          on the back stand on Fårö, the island where he lived. This value was new to Sweden.
+        history: The director Ingmar Bergman is shown with a scene from the making of The Seventh Seal. The limestone stacks on
+          the back stand on Fårö, the island where he lived. This value was new to Sweden.
       - id: se-2015-500
         value: 500
         words: [FEM HUNDRA KRONOR]
@@ -92,8 +93,8 @@ series:
         back: {subject: The Öresund Bridge, text: [SKÅNE]}
         features:
           - {id: motion-thread, side: front}
-        history: The soprano Birgit Nilsson, a farmer's daughter from Skåne, is seen singing Wagner's Brünnhilde. The back
-          shows the bridge that has joined her home province to Denmark since 2000, with an oxeye daisy.
+        history: The soprano Birgit Nilsson, a farmer's daughter from Skåne, is seen singing Wagner's Brünnhilde. The back shows
+          the bridge that has joined her home province to Denmark since 2000, with an oxeye daisy.
       - id: se-2015-1000
         value: 1000
         words: [ETT TUSEN KRONOR]
@@ -104,8 +105,8 @@ series:
         back: {subject: The mountains of Lapland, text: [LAPPLAND]}
         features:
           - {id: motion-thread, side: front}
-        history: Dag Hammarskjöld led the United Nations until he died in an air crash in Africa in 1961, and had earlier
-          chaired the Riksbank's board. He loved walking in the northern mountains shown on the back.
+        history: Dag Hammarskjöld led the United Nations until he died in an air crash in Africa in 1961, and had earlier chaired
+          the Riksbank's board. He loved walking in the northern mountains shown on the back.
   - id: se-1985
     name: 1985-2014 series
     years: [1985, 2014]
@@ -123,8 +124,8 @@ series:
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}
-    history: These notes served Sweden for about thirty years, and brought writers, scientists and singers onto money that
-      had mostly shown kings. They carry no full date; the first digit of the serial gives the last digit of the year of printing.
+    history: These notes served Sweden for about thirty years, and brought writers, scientists and singers onto money that had
+      mostly shown kings. They carry no full date; the first digit of the serial gives the last digit of the year of printing.
       They became invalid in 2016 and 2017. The Riksbank may still redeem them for a fee, which exceeds the value of the small
       ones.
     types:
@@ -137,8 +138,8 @@ series:
         estimates: {VF: 2.5, UNC: 6}
         front: {subject: Selma Lagerlöf, text: [Selma Lagerlöf], colors: [purple]}
         back: {subject: Nils Holgersson flying on a goose}
-        history: Selma Lagerlöf was the first woman to win the Nobel Prize for Literature. On the back her tiny hero Nils
-          rides a goose over the fields of Skåne. The first version, before 1997, is slightly larger.
+        history: Selma Lagerlöf was the first woman to win the Nobel Prize for Literature. On the back her tiny hero Nils rides a
+          goose over the fields of Skåne. The first version, before 1997, is slightly larger.
       - id: se-1985-50
         value: 50
         words: [FEMTIO KRONOR]
@@ -148,8 +149,8 @@ series:
         estimates: {VF: 6, UNC: 13}
         front: {subject: Jenny Lind, text: [Jenny Lind], colors: [yellow, orange]}
         back: {subject: A keyed fiddle}
-        history: Jenny Lind, the Swedish Nightingale, was the most famous singer of the nineteenth century and toured America
-          with P. T. Barnum. The back shows a nyckelharpa, the keyed fiddle of Swedish folk music.
+        history: Jenny Lind, the Swedish Nightingale, was the most famous singer of the nineteenth century and toured America with
+          P. T. Barnum. The back shows a nyckelharpa, the keyed fiddle of Swedish folk music.
       - id: se-1985-100
         value: 100
         words: [ETT HUNDRA KRONOR]
@@ -162,8 +163,8 @@ series:
         varieties:
           - {name: Without foil strip, pick: '57'}
           - {name: With foil strip, pick: '65'}
-        history: Linnaeus devised the two-part Latin names by which all living things are still known. He appears with his
-          garden in Uppsala, and a greatly magnified bee fills the back. A foil strip was added in 2001.
+        history: Linnaeus devised the two-part Latin names by which all living things are still known. He appears with his garden
+          in Uppsala, and a greatly magnified bee fills the back. A foil strip was added in 2001.
       - id: se-1985-500
         value: 500
         words: [FEM HUNDRA KRONOR]
@@ -187,10 +188,10 @@ series:
       - {id: watermark}
       - {id: guilloche}
       - {id: raised-print, side: front}
-    history: Sweden's notes of the 1960s pair traditional royal portraits with strikingly modern backs, drawn from nature
-      and folk art in stylized line. They belong to the high years of the Swedish welfare state. Each carries its year of
-      printing, so collectors assemble long runs of dates and look for the replacements marked with a star. The two lowest
-      values were eventually replaced by coins.
+    history: Sweden's notes of the 1960s pair traditional royal portraits with strikingly modern backs, drawn from nature and folk
+      art in stylized line. They belong to the high years of the Swedish welfare state. Each carries its year of printing, so
+      collectors assemble long runs of dates and look for the replacements marked with a star. The two lowest values were
+      eventually replaced by coins.
     types:
       - id: se-1963-5
         value: 5
@@ -201,8 +202,8 @@ series:
         estimates: {VF: 1, UNC: 3}
         front: {subject: King Gustav Vasa, colors: [purple]}
         back: {subject: A stylized capercaillie and spruce}
-        history: Gustav Vasa broke Sweden away from Danish rule in 1523 and founded its hereditary monarchy. The back has
-          a displaying capercaillie in a pattern of fine lines. This last five-kronor note is very common.
+        history: Gustav Vasa broke Sweden away from Danish rule in 1523 and founded its hereditary monarchy. The back has a
+          displaying capercaillie in a pattern of fine lines. This last five-kronor note is very common.
       - id: se-1963-10
         value: 10
         words: [TIO KRONOR]
@@ -211,5 +212,5 @@ series:
         estimates: {VF: 1.5, UNC: 4}
         front: {subject: King Gustaf VI Adolf, colors: [green, blue]}
         back: {subject: Northern lights and snowflakes}
-        history: Gustaf VI Adolf, a keen archaeologist, was the last reigning monarch to be shown on Swedish notes, and stayed
-          on this one long after his death in 1973. Snow crystals and the aurora decorate the back.
+        history: Gustaf VI Adolf, a keen archaeologist, was the last reigning monarch to be shown on Swedish notes, and stayed on
+          this one long after his death in 1973. Snow crystals and the aurora decorate the back.

@@ -14,8 +14,8 @@ languages: [ru]
 currencies:
   sur: {code: SUR, unit: Ruble, plural: Rubles, printed: [РУБЛЕЙ, РУБЛЯ, РУБЛЬ]}
   chervonets: {unit: Chervonets, plural: Chervontsy, printed: [ЧЕРВОНЕЦ, ЧЕРВОНЦА, ЧЕРВОНЦЕВ]}
-history: Gosbank was the Soviet Union's central bank and very nearly its only bank. Small values were nominally treasury notes
-  and larger ones bank notes. They gave their value in the language of every republic and could not legally be taken abroad.
+history: Gosbank was the Soviet Union's central bank and very nearly its only bank. Small values were nominally treasury notes and
+  larger ones bank notes. They gave their value in the language of every republic and could not legally be taken abroad.
 series:
   - id: su-1961
     name: 1961 issue
@@ -25,16 +25,16 @@ series:
     rarity: common
     printer: goznak
     material: cotton
-    front: {text: ['1961']}
-    back: {text: [ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
-    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2}
+    front: {text: ['1961'], name_at: [top, top-left]}
+    back: {text: [ПОДДЕЛКА, ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
+    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back}
     features:
       - {id: guilloche}
       - {id: underprint}
     history: Khrushchev's reform of 1961 exchanged ten old rubles for one new and replaced Stalin's huge notes with unusually
       small ones. They stayed in use for thirty years, always dated 1961, and give their value in the languages of all fifteen
-      republics. Savings stranded by the Soviet collapse left millions in homes, so only crisp notes and early printings earn
-      a premium.
+      republics. Savings stranded by the Soviet collapse left millions in homes, so only crisp notes and early printings earn a
+      premium.
     types:
       - id: su-1961-1
         value: 1
@@ -46,12 +46,14 @@ series:
           subject: The Soviet arms
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [olive, yellow]
-        back: {subject: The value in fifteen languages, colors: [red, yellow]}
+          numerals: [center, top-right]
+        back: {subject: The value in fifteen languages, colors: [red, yellow], numerals: [bottom-left, [0.28, 0.15, 0.18, 0.42],
+                top-right], text: [ОДИН КАРБОВАНЕЦЬ, АДЗІН РУБЕЛЬ, VIENAS RUBLIS, VIENS RUBLIS, ÜKS RUBLA]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
-        history: One ruble bought a canteen lunch or twenty rides on the Moscow metro. The little note keeps the yellowish
-          color that Russians had associated with this value since the time of the tsars.
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [right]}
+        history: One ruble bought a canteen lunch or twenty rides on the Moscow metro. The little note keeps the yellowish color
+          that Russians had associated with this value since the time of the tsars.
       - id: su-1961-3
         value: 3
         words: [ТРИ РУБЛЯ, ТРИ КАРБОВАНЦІ]
@@ -62,10 +64,12 @@ series:
           subject: The Moscow Kremlin
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [green]
-        back: {subject: The value in fifteen languages}
+          numerals: [[0.62, 0.18, 0.14, 0.3], bottom-right]
+        back: {subject: The value in fifteen languages, numerals: [bottom-left, [0.68, 0.2, 0.16, 0.32]], text: [ТРИ КАРБОВАНЦІ,
+                ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI, KOLM RUBLA]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.64, 0.6, 0.33, 0.16]]}
         history: The Vodovzvodnaya Tower and Grand Kremlin Palace are seen from across the river. Three rubles, a traditional
           Russian denomination, was roughly the price of a bottle of vodka in the 1960s.
       - id: su-1961-5
@@ -78,12 +82,14 @@ series:
           subject: The Spasskaya Tower
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [blue]
-        back: {subject: The value in fifteen languages}
+          numerals: [center, top-right, bottom-left, bottom-right]
+        back: {subject: The value in fifteen languages, numerals: [bottom-left, [0.23, 0.15, 0.14, 0.3], [0.78, 0.15, 0.14, 0.3]],
+            text: [П'ЯТЬ КАРБОВАНЦІВ, ПЯЦЬ РУБЛЁЎ, PENKI RUBLIAI, PIECI RUBĻI, VIIS RUBLA]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
-        history: The Kremlin's clock tower, whose chimes opened the Soviet radio day, stands on the highest of the treasury
-          notes. Specialists sort it by paper and by the capital and small letters of its prefix.
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 1, regions: [bottom-left]}
+        history: The Kremlin's clock tower, whose chimes opened the Soviet radio day, stands on the highest of the treasury notes.
+          Specialists sort it by paper and by the capital and small letters of its prefix.
       - id: su-1961-10
         value: 10
         words: [ДЕСЯТЬ РУБЛЕЙ, ДЕСЯТЬ КАРБОВАНЦІВ]
@@ -94,11 +100,14 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [red, pink]
-        back: {subject: The value in fifteen languages}
+          numerals: [left, center, bottom-right]
+        back: {subject: The value in fifteen languages, numerals: [[0.28, 0.18, 0.17, 0.3], top-right, bottom-left], text: [ДЕСЯТЬ
+                КАРБОВАНЦІВ, ДЗЕСЯЦЬ РУБЛЁЎ, DEŠIMT RUBLIŲ, DESMIT RUBĻI, KÜMME RUBLA]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top, left]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
-        history: The red ten, still called a chervonets, was the staple of Soviet pay packets. It bears a sculpted profile
-          of Lenin and a claim of gold backing that no citizen could put to the test.
+        history: The red ten, still called a chervonets, was the staple of Soviet pay packets. It bears a sculpted profile of
+          Lenin and a claim of gold backing that no citizen could put to the test.
       - id: su-1961-25
         value: 25
         words: [ДВАДЦАТЬ ПЯТЬ РУБЛЕЙ]
@@ -109,11 +118,14 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [purple]
-        back: {subject: The value in fifteen languages}
+          numerals: [top-left, top-right, bottom, bottom-right]
+        back: {subject: The value in fifteen languages, numerals: [bottom-left, bottom, top-left], text: [ДВАДЦЯТЬ П'ЯТЬ
+                КАРБОВАНЦІВ, ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ, DIVDESMIT PIECI RUBĻI, KAKSKÜMMEND VIIS RUBLA]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top, bottom-right]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
-        history: The violet Lenin note was the largest that most people handled regularly and a common way to keep savings
-          at home. It is the only 1961 value that received no successor in 1991.
+        history: The violet Lenin note was the largest that most people handled regularly and a common way to keep savings at
+          home. It is the only 1961 value that received no successor in 1991.
       - id: su-1961-50
         value: 50
         words: [ПЯТЬДЕСЯТ РУБЛЕЙ]
@@ -124,11 +136,14 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [green]
-        back: {subject: The Grand Kremlin Palace}
+          numerals: [center, bottom-right]
+          name_at: [center]
+        back: {subject: The Grand Kremlin Palace, numerals: [center, bottom-left], text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ,
+            PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
-        history: The back shows the palace where the Supreme Soviet met. In January 1991 Prime Minister Pavlov cancelled this
-          note with three days to exchange it, setting off long queues across the country.
+        history: The back shows the palace where the Supreme Soviet met. In January 1991 Prime Minister Pavlov cancelled this note
+          with three days to exchange it, setting off long queues across the country.
       - id: su-1961-100
         value: 100
         words: [СТО РУБЛЕЙ]
@@ -139,11 +154,12 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [brown]
-        back: {subject: The Vodovzvodnaya Tower of the Kremlin}
+        back: {subject: The Vodovzvodnaya Tower of the Kremlin, text: [СТО КАРБОВАНЦІВ, СТО РУБЛЁЎ, ŠIMTAS RUBLIŲ, SIMTS RUBĻU,
+                SADA RUBLA]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
-        history: About a month's wage when it first appeared, this was the highest Soviet value for three decades. It was
-          annulled in the surprise reform of January 1991, which wiped out many people's cash savings.
+        history: About a month's wage when it first appeared, this was the highest Soviet value for three decades. It was annulled
+          in the surprise reform of January 1991, which wiped out many people's cash savings.
   - id: su-1991
     name: 1991-92 issue
     years: [1991, 1992]
@@ -154,14 +170,14 @@ series:
     material: cotton
     front: {text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР]}
     back: {text: [ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
-    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2}
+    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back}
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: The last Soviet notes began with the confiscatory reform of January 1991 and went on being printed after the
-      country itself had dissolved that December. They resemble the 1961 designs with added color, but most drop the languages
-      of the republics. Inflation quickly demanded values up to 1,000 rubles. Russia cancelled them all in July 1993, and
-      they remain plentiful.
+    history: The last Soviet notes began with the confiscatory reform of January 1991 and went on being printed after the country
+      itself had dissolved that December. They resemble the 1961 designs with added color, but most drop the languages of the
+      republics. Inflation quickly demanded values up to 1,000 rubles. Russia cancelled them all in July 1993, and they remain
+      plentiful.
     types:
       - id: su-1991-1
         value: 1
@@ -175,8 +191,8 @@ series:
         features:
           - {id: pattern-watermark}
         serial: {masks: ['[А-Я][А-Я] #######'], side: back}
-        history: The last Soviet ruble is labelled a State Bank note rather than a treasury note. Prices were freed months
-          after it appeared, so whole bundles were never used and survive in new condition.
+        history: The last Soviet ruble is labelled a State Bank note rather than a treasury note. Prices were freed months after
+          it appeared, so whole bundles were never used and survive in new condition.
       - id: su-1991-3
         value: 3
         words: [ТРИ РУБЛЯ]
@@ -203,8 +219,8 @@ series:
         features:
           - {id: pattern-watermark}
         serial: {masks: ['[А-Я][А-Я] #######'], side: back}
-        history: The Spasskaya Tower is carried over from 1961, with extra color in the background. The note circulated beside
-          its predecessor for two years, by the end of which it bought almost nothing.
+        history: The Spasskaya Tower is carried over from 1961, with extra color in the background. The note circulated beside its
+          predecessor for two years, by the end of which it bought almost nothing.
       - id: su-1991-10
         value: 10
         words: [ДЕСЯТЬ РУБЛЕЙ]
@@ -216,8 +232,8 @@ series:
         back: {subject: The value in an ornament}
         features:
           - {id: pattern-watermark}
-        history: The last red ten with Lenin gives its value in Russian alone, as the union was coming apart. Transnistria
-          later stuck stamps on leftover notes to make its first currency.
+        history: The last red ten with Lenin gives its value in Russian alone, as the union was coming apart. Transnistria later
+          stuck stamps on leftover notes to make its first currency.
       - id: su-1991-50
         value: 50
         words: [ПЯТЬДЕСЯТ РУБЛЕЙ]
@@ -225,15 +241,17 @@ series:
         years: [1991, 1992]
         size: [140, 70]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: Lenin in profile, colors: [green, yellow]}
-        back: {subject: The Grand Kremlin Palace}
+        front: {subject: Lenin in profile, colors: [green, yellow], numerals: [center, bottom-right], name_at: [center]}
+        back: {subject: The Grand Kremlin Palace, numerals: [center, bottom-left], text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ,
+            PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [left, right]}
         features:
           - {id: watermark}
         varieties:
           - {year: 1991, pick: '241'}
           - {year: 1992, pick: '247', estimates: {F: 0.4, XF: 1, UNC: 3}}
-        history: This note replaced the cancelled 1961 fifty almost overnight. A simplified version dated 1992 still shows
-          Lenin and the Soviet arms, although it was printed for a state that no longer existed.
+        history: This note replaced the cancelled 1961 fifty almost overnight. A simplified version dated 1992 still shows Lenin
+          and the Soviet arms, although it was printed for a state that no longer existed.
       - id: su-1991-100
         value: 100
         words: [СТО РУБЛЕЙ]
@@ -241,15 +259,17 @@ series:
         years: [1991, 1991]
         size: [140, 70]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: Lenin in profile, text: ['1991'], colors: [brown, blue]}
-        back: {subject: The Vodovzvodnaya Tower of the Kremlin}
+        front: {subject: Lenin in profile, text: ['1991'], colors: [brown, blue], numerals: [bottom, bottom-right, top-right,
+                bottom-left], name_at: [top]}
+        back: {subject: The Vodovzvodnaya Tower of the Kremlin, numerals: [center, top, top-right, top-left, bottom-left]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top-right, bottom-left]}
         features:
           - {id: watermark}
         varieties:
           - {name: Lenin watermark, pick: '242'}
           - {name: Star watermark, pick: '243'}
-        history: Two versions appeared in a single year. The first has a Lenin watermark in a plain margin; the second has
-          a star watermark and extra ornaments. Collectors generally want one of each.
+        history: Two versions appeared in a single year. The first has a Lenin watermark in a plain margin; the second has a star
+          watermark and extra ornaments. Collectors generally want one of each.
       - id: su-1991-200
         value: 200
         words: [ДВЕСТИ РУБЛЕЙ]
@@ -264,8 +284,8 @@ series:
         varieties:
           - {year: 1991, pick: '244', estimates: {F: 2, XF: 10, UNC: 30}}
           - {year: 1992, pick: '248'}
-        history: A new denomination forced by rising prices, it shows the modern hall built inside the Kremlin for party congresses.
-          The 1991 date is distinctly scarcer than the one printed in 1992.
+        history: A new denomination forced by rising prices, it shows the modern hall built inside the Kremlin for party
+          congresses. The 1991 date is distinctly scarcer than the one printed in 1992.
       - id: su-1991-500
         value: 500
         words: [ПЯТЬСОТ РУБЛЕЙ]
@@ -280,8 +300,8 @@ series:
         varieties:
           - {year: 1991, pick: '245', estimates: {F: 3, XF: 12, UNC: 35}}
           - {year: 1992, pick: '249'}
-        history: First released in the week that the Soviet flag came down over the Kremlin, this note is usually found with
-          the date 1992. The original, with a Lenin watermark, is worth several times more.
+        history: First released in the week that the Soviet flag came down over the Kremlin, this note is usually found with the
+          date 1992. The original, with a Lenin watermark, is worth several times more.
       - id: su-1991-1000
         value: 1000
         words: [ОДНА ТЫСЯЧА РУБЛЕЙ]
@@ -289,15 +309,17 @@ series:
         years: [1991, 1992]
         size: [144, 71]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Lenin in profile, colors: [blue, brown]}
-        back: {subject: St Basil's Cathedral and the Spasskaya Tower}
+        front: {subject: Lenin in profile, colors: [blue, brown], numerals: [center, top-left, bottom-left, bottom-right], name_at: [
+            top]}
+        back: {subject: St Basil's Cathedral and the Spasskaya Tower, numerals: [right, bottom-left]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top-left, bottom-right]}
         features:
           - {id: watermark}
         varieties:
           - {year: 1991, pick: '246', estimates: {F: 3, XF: 12, UNC: 35}}
           - {year: 1992, pick: '250'}
-        history: The highest value of the series, and the last to show Lenin, reached the public only in 1992. The back looks
-          up toward St Basil's on Red Square. Notes dated 1991 are the scarcer.
+        history: The highest value of the series, and the last to show Lenin, reached the public only in 1992. The back looks up
+          toward St Basil's on Red Square. Notes dated 1991 are the scarcer.
   - id: su-1947
     name: 1947 issue
     years: [1947, 1957]
@@ -311,9 +333,9 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: Stalin's reform of December 1947 swept away wartime cash at ten old rubles for one, on the day that rationing
-      ended. The new notes looked back to tsarist money in their size and ornament. The state arms carry sixteen ribbon turns,
-      one for each republic; a 1957 reprint, still dated 1947, has fifteen, and collectors count them to tell the two apart.
+    history: Stalin's reform of December 1947 swept away wartime cash at ten old rubles for one, on the day that rationing ended.
+      The new notes looked back to tsarist money in their size and ornament. The state arms carry sixteen ribbon turns, one for
+      each republic; a 1957 reprint, still dated 1947, has fifteen, and collectors count them to tell the two apart.
     types:
       - id: su-1947-1
         value: 1
@@ -330,8 +352,8 @@ series:
         varieties:
           - {name: 16 ribbons, pick: '216'}
           - {name: 15 ribbons, pick: '217'}
-        history: The upright ruble gives its value in the languages of the union republics beneath the arms. It was everyday
-          money through the years of postwar rebuilding, and most survivors are well worn.
+        history: The upright ruble gives its value in the languages of the union republics beneath the arms. It was everyday money
+          through the years of postwar rebuilding, and most survivors are well worn.
       - id: su-1947-3
         value: 3
         words: [ТРИ РУБЛЯ]
@@ -343,7 +365,9 @@ series:
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР]
           colors: [green]
           is_vertical: true
+          numerals: [top-left, top-right, bottom]
         back: {subject: The value in an ornament, is_vertical: true}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [bottom-left, bottom-right]}
         varieties:
           - {name: 16 ribbons, pick: '218'}
           - {name: 15 ribbons, pick: '219'}
@@ -363,8 +387,8 @@ series:
         varieties:
           - {name: 16 ribbons, pick: '220'}
           - {name: 15 ribbons, pick: '221'}
-        history: The largest of the three upright treasury notes echoes the blue five rubles of 1909. Its height meant that
-          it was nearly always folded, so flat, crisp examples bring good prices.
+        history: The largest of the three upright treasury notes echoes the blue five rubles of 1909. Its height meant that it was
+          nearly always folded, so flat, crisp examples bring good prices.
       - id: su-1947-10
         value: 10
         words: [ДЕСЯТЬ РУБЛЕЙ]
@@ -375,8 +399,8 @@ series:
         varieties:
           - {name: 16 ribbons, pick: '225'}
           - {name: 15 ribbons, pick: '226'}
-        history: With this note the State Bank gave up the chervonets and counted in rubles again. An engraved Lenin appears
-          on it, since Stalin never put his own portrait on Soviet money.
+        history: With this note the State Bank gave up the chervonets and counted in rubles again. An engraved Lenin appears on
+          it, since Stalin never put his own portrait on Soviet money.
       - id: su-1947-25
         value: 25
         words: [ДВАДЦАТЬ ПЯТЬ РУБЛЕЙ]
@@ -401,8 +425,8 @@ series:
         varieties:
           - {name: 16 ribbons, pick: '229'}
           - {name: 15 ribbons, pick: '230'}
-        history: This broad note repeats Lenin's portrait as a watermark in its wide margin. It was too large for most wallets,
-          so nearly every example that survives has been folded at least twice.
+        history: This broad note repeats Lenin's portrait as a watermark in its wide margin. It was too large for most wallets, so
+          nearly every example that survives has been folded at least twice.
       - id: su-1947-100
         value: 100
         words: [СТО РУБЛЕЙ]
@@ -416,8 +440,8 @@ series:
         varieties:
           - {name: 16 ribbons, pick: '231'}
           - {name: 15 ribbons, pick: '232'}
-        history: The biggest Soviet note carries a finely engraved panorama of the Kremlin from the Moskva River. Its size
-          and workmanship recall the imperial hundred, and make it the showpiece of the series.
+        history: The biggest Soviet note carries a finely engraved panorama of the Kremlin from the Moskva River. Its size and
+          workmanship recall the imperial hundred, and make it the showpiece of the series.
   - id: su-1937
     name: 1937-38 issue
     years: [1937, 1947]
@@ -430,10 +454,9 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: These notes appeared at the height of Stalin's purges and served throughout the Second World War. They carry
-      no signatures, unlike earlier Soviet money. The bank notes, counted in chervontsy of ten rubles, were the first to show
-      Lenin, while the small treasury notes honor a miner, soldiers and an airman. All were replaced in the reform of December
-      1947.
+    history: These notes appeared at the height of Stalin's purges and served throughout the Second World War. They carry no
+      signatures, unlike earlier Soviet money. The bank notes, counted in chervontsy of ten rubles, were the first to show Lenin,
+      while the small treasury notes honor a miner, soldiers and an airman. All were replaced in the reform of December 1947.
     types:
       - id: su-1937-1-ruble
         value: 1
@@ -447,8 +470,8 @@ series:
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938']
           colors: [brown, yellow]
         back: {subject: The value in eleven languages}
-        history: A coal miner shoulders his drill, recalling the Stakhanovite drive to break production records. The note
-          is an inexpensive piece of socialist realism, and was often carried home by foreign soldiers.
+        history: A coal miner shoulders his drill, recalling the Stakhanovite drive to break production records. The note is an
+          inexpensive piece of socialist realism, and was often carried home by foreign soldiers.
       - id: su-1937-3-rubles
         value: 3
         words: [ТРИ РУБЛЯ]
@@ -460,8 +483,8 @@ series:
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938']
           colors: [green]
         back: {subject: The value in eleven languages}
-        history: Helmeted Red Army soldiers appear on a note designed as war approached. It paid troops through the fighting
-          that followed, and appeals to collectors of military history as much as of money.
+        history: Helmeted Red Army soldiers appear on a note designed as war approached. It paid troops through the fighting that
+          followed, and appeals to collectors of military history as much as of money.
       - id: su-1937-5-rubles
         value: 5
         words: [ПЯТЬ РУБЛЕЙ]
@@ -509,8 +532,8 @@ series:
           colors: [olive, green]
         back: {subject: The value in eleven languages}
         currency: chervonets
-        history: This fifty-ruble value shares its portrait of Lenin with the rest of the set. It turns up less often than
-          the others, and is usually the last that a collector finds in good condition.
+        history: This fifty-ruble value shares its portrait of Lenin with the rest of the set. It turns up less often than the
+          others, and is usually the last that a collector finds in good condition.
       - id: su-1937-10
         value: 10
         words: [ДЕСЯТЬ ЧЕРВОНЦЕВ]
@@ -522,5 +545,5 @@ series:
           colors: [gray, blue]
         back: {subject: The value in eleven languages}
         currency: chervonets
-        history: The top value of its day equalled a hundred rubles. Many were hoarded during the war and then lost nine tenths
-          of their worth in 1947, which is why so many survive.
+        history: The top value of its day equalled a hundred rubles. Many were hoarded during the war and then lost nine tenths of
+          their worth in 1947, which is why so many survive.

@@ -26,8 +26,11 @@ series:
         - TÜRKİYE CUMHURİYET MERKEZ BANKASI
         - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
         - BAŞKAN YARDIMCISI
-    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, BANKNOT MATBAASI 2009]}
-    serial: {masks: ['@### ######'], side: back, copies: 2}
+      numerals: [bottom-left, [0.34, 0.26, 0.2, 0.22], top-right]
+      name_at: [[0.03, 0.03, 0.6, 0.12]]
+    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, BANKNOT MATBAASI 2009], numerals: [bottom-left, bottom-right, top-right],
+        name_at: [[0.03, 0.03, 0.6, 0.12]]}
+    serial: {masks: ['@### ######'], side: back, copies: 2, regions: [top-right, [0.15, 0.82, 0.28, 0.13]]}
     features:
       - id: watermark
         side: front
@@ -38,10 +41,9 @@ series:
       - {id: raised-print, side: front}
       - {id: iridescent-band, side: back}
       - {id: see-through-register}
-    history: The ninth emission arrived on 1 January 2009, when the currency dropped the word 'new' and became simply the
-      Turkish lira again. Atatürk turns further toward the viewer as the values rise, and the backs honor figures of science
-      and the arts. Every note is dated 2009; the serial's first letter shows the printing. Inflation has since eroded most
-      of their value.
+    history: The ninth emission arrived on 1 January 2009, when the currency dropped the word 'new' and became simply the Turkish
+      lira again. Atatürk turns further toward the viewer as the values rise, and the backs honor figures of science and the arts.
+      Every note is dated 2009; the serial's first letter shows the printing. Inflation has since eroded most of their value.
     types:
       - id: tr-e9-5
         value: 5
@@ -52,8 +54,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: Atatürk, colors: [brown]}
         back: {subject: 'Aydın Sayılı, with an atom and DNA', text: [AYDIN SAYILI]}
-        history: Aydın Sayılı, a pioneering historian of science, appears with an atom, a strand of DNA and the solar system.
-          This first brown version was too easily confused with the fifty and was recolored.
+        history: Aydın Sayılı, a pioneering historian of science, appears with an atom, a strand of DNA and the solar system. This
+          first brown version was too easily confused with the fifty and was recolored.
       - id: tr-e9-5-purple
         value: 5
         words: [BEŞ TÜRK LİRASI]
@@ -72,8 +74,8 @@ series:
         estimates: {UNC: 1}
         front: {subject: Atatürk, colors: [red]}
         back: {subject: Cahit Arf and his formula, text: [CAHİT ARF]}
-        history: The mathematician Cahit Arf is shown with the formula for the invariant that bears his name, an abacus and
-          binary digits. Few banknotes print a real equation, which draws collectors of science themes.
+        history: The mathematician Cahit Arf is shown with the formula for the invariant that bears his name, an abacus and binary
+          digits. Few banknotes print a real equation, which draws collectors of science themes.
       - id: tr-e9-20
         value: 20
         words: [YİRMİ TÜRK LİRASI]
@@ -92,8 +94,8 @@ series:
         estimates: {UNC: 3}
         front: {subject: Atatürk, colors: [orange]}
         back: {subject: 'Fatma Aliye, with books and a pen', text: [FATMA ALİYE]}
-        history: Fatma Aliye, among the first women novelists of the Ottoman Empire, wrote about marriage, work and education.
-          She is the only woman in the series and appears with her books and inkwell.
+        history: Fatma Aliye, among the first women novelists of the Ottoman Empire, wrote about marriage, work and education. She
+          is the only woman in the series and appears with her books and inkwell.
       - id: tr-e9-100
         value: 100
         words: [YÜZ TÜRK LİRASI]
@@ -102,8 +104,8 @@ series:
         estimates: {UNC: 5}
         front: {subject: Atatürk, colors: [blue]}
         back: {subject: 'The composer Itri, with instruments', text: [ITRİ, BUHURİZADE MUSTAFA EFENDİ]}
-        history: Itri was a master of Ottoman classical music around 1700. Drums, a lute and a seated dervish playing the
-          reed flute surround him. The first printing, with prefix A, is the most collected.
+        history: Itri was a master of Ottoman classical music around 1700. Drums, a lute and a seated dervish playing the reed
+          flute surround him. The first printing, with prefix A, is the most collected.
       - id: tr-e9-200
         value: 200
         words: [İKİ YÜZ TÜRK LİRASI]
@@ -112,8 +114,8 @@ series:
         estimates: {UNC: 8}
         front: {subject: Atatürk, colors: [pink, purple]}
         back: {subject: 'Yunus Emre, with roses and doves', text: [YUNUS EMRE, SEVELİM SEVİLELİM]}
-        history: The medieval Sufi poet Yunus Emre appears with his tomb and his line 'Let us love, let us be loved'. Worth
-          about 130 dollars in 2009, the top value now buys a small fraction of that.
+        history: The medieval Sufi poet Yunus Emre appears with his tomb and his line 'Let us love, let us be loved'. Worth about
+          130 dollars in 2009, the top value now buys a small fraction of that.
   - id: tr-e8
     name: Eighth emission, new lira
     years: [2005, 2008]
@@ -129,7 +131,7 @@ series:
         - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
         - YENİ TÜRK LİRASI
     back: {text: [YENİ TÜRK LİRASI, '2005']}
-    serial: {masks: ['@## ######'], copies: 2}
+    serial: {masks: ['@## ######'], copies: 2, regions: [top-left, bottom-right]}
     features:
       - id: watermark
         side: front
@@ -139,9 +141,9 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: uv-fibers}
-    history: On 1 January 2005 Türkiye removed six zeros from its money and called the result the new Turkish lira. To ease
-      the change, the four lower values kept the look of the million-lira notes that they replaced. The series circulated
-      for only five years and could be exchanged until the end of 2019, so it now has value only to collectors.
+    history: On 1 January 2005 Türkiye removed six zeros from its money and called the result the new Turkish lira. To ease the
+      change, the four lower values kept the look of the million-lira notes that they replaced. The series circulated for only
+      five years and could be exchanged until the end of 2019, so it now has value only to collectors.
     types:
       - id: tr-e8-1
         value: 1
@@ -161,8 +163,8 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front: {subject: Atatürk, colors: [brown, yellow]}
         back: {subject: Atatürk's mausoleum in Ankara, text: [ANITKABİR]}
-        history: The back shows Anıtkabir, the colonnaded hilltop tomb of the republic's founder. Collectors like to pair
-          the note with the nearly identical five million lira to show the lost zeros.
+        history: The back shows Anıtkabir, the colonnaded hilltop tomb of the republic's founder. Collectors like to pair the note
+          with the nearly identical five million lira to show the lost zeros.
       - id: tr-e8-10
         value: 10
         words: [ON YENİ TÜRK LİRASI]
@@ -181,8 +183,8 @@ series:
         estimates: {F: 3, XF: 10, UNC: 28}
         front: {subject: Atatürk, colors: [green]}
         back: {subject: The ruins of Ephesus}
-        history: The ruins of Ephesus, a great Greek and Roman city near the Aegean coast, fill the back. Many of these notes
-          went home with tourists and missed the deadline for exchange.
+        history: The ruins of Ephesus, a great Greek and Roman city near the Aegean coast, fill the back. Many of these notes went
+          home with tourists and missed the deadline for exchange.
       - id: tr-e8-50
         value: 50
         words: [ELLİ YENİ TÜRK LİRASI]
@@ -193,8 +195,8 @@ series:
         back: {subject: The rock formations of Cappadocia}
         features:
           - {id: hologram, side: front}
-        history: Cappadocia's cone-shaped rocks appear on a value that had no equivalent in the old currency. Its wider format
-          and foil patch were new, and few people put aside so large a sum.
+        history: Cappadocia's cone-shaped rocks appear on a value that had no equivalent in the old currency. Its wider format and
+          foil patch were new, and few people put aside so large a sum.
       - id: tr-e8-100
         value: 100
         words: [YÜZ YENİ TÜRK LİRASI]
@@ -206,8 +208,8 @@ series:
         features:
           - {id: hologram, side: front}
         rarity: scarce
-        history: The Ishak Pasha Palace stands on a mountainside near Ararat. Worth five times the largest old note, this
-          is the hardest value of the series to find in uncirculated condition.
+        history: The Ishak Pasha Palace stands on a mountainside near Ararat. Worth five times the largest old note, this is the
+          hardest value of the series to find in uncirculated condition.
   - id: tr-e7
     name: Seventh emission
     years: [1979, 2004]
@@ -222,8 +224,9 @@ series:
         - TÜRKİYE CUMHURİYET MERKEZ BANKASI
         - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
         - BAŞKAN YARDIMCISI
-    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]}
-    serial: {masks: ['@## ######'], copies: 2}
+      name_at: [top, top-left]
+    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI], name_at: [top]}
+    serial: {masks: ['@## ######'], copies: 2, regions: [top-left, left, bottom-right]}
     features:
       - id: watermark
         side: front
@@ -232,8 +235,8 @@ series:
       - {id: guilloche}
       - {id: uv-fibers}
     history: The seventh emission spans a quarter century of chronic inflation, climbing from ten lira to twenty million and
-      making every tourist a millionaire. All its notes cite the central bank law of 14 January 1970, which is often mistaken
-      for their date. They were replaced in 2005 at a million to one, and the last of them ceased to be exchangeable in 2016.
+      making every tourist a millionaire. All its notes cite the central bank law of 14 January 1970, which is often mistaken for
+      their date. They were replaced in 2005 at a million to one, and the last of them ceased to be exchangeable in 2016.
     types:
       - id: tr-e7-10
         value: 10
@@ -242,10 +245,10 @@ series:
         years: [1979, 1987]
         size: [122, 55]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Atatürk, colors: [green, gray]}
+        front: {subject: Atatürk, colors: [green, gray], numerals: [bottom-left, top-right]}
         back: {subject: Children giving flowers to Atatürk}
-        history: Schoolchildren present flowers to Atatürk, who dedicated a national holiday to children. The smallest note
-          of the series was soon overtaken by coins, and is easy to find in new condition.
+        history: Schoolchildren present flowers to Atatürk, who dedicated a national holiday to children. The smallest note of the
+          series was soon overtaken by coins, and is easy to find in new condition.
       - id: tr-e7-100
         value: 100
         words: [YÜZ TÜRK LİRASI]
@@ -253,10 +256,10 @@ series:
         years: [1983, 1989]
         size: [131, 63]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Atatürk, colors: [purple, brown]}
+        front: {subject: Atatürk, colors: [purple, brown], numerals: [center, bottom-left, bottom-right]}
         back: {subject: Mehmet Akif Ersoy and the national anthem, text: [MEHMET AKİF ERSOY]}
-        history: Mehmet Akif Ersoy wrote the words of the national anthem in 1921. Its opening verses appear with his Ankara
-          house and the citadel. Specialists distinguish two sizes of the watermark.
+        history: Mehmet Akif Ersoy wrote the words of the national anthem in 1921. Its opening verses appear with his Ankara house
+          and the citadel. Specialists distinguish two sizes of the watermark.
       - id: tr-e7-500
         value: 500
         words: [BEŞ YÜZ TÜRK LİRASI]
@@ -293,8 +296,8 @@ series:
         back: {subject: The Afşin-Elbistan power station}
         features:
           - {id: security-thread}
-        history: This value went through several versions. Earlier ones honor the poet Rumi, while this last one shows a coal-fired
-          power station in the southeast, a showpiece of state industry.
+        history: This value went through several versions. Earlier ones honor the poet Rumi, while this last one shows a
+          coal-fired power station in the southeast, a showpiece of state industry.
       - id: tr-e7-10000
         value: 10000
         words: [ON BİN TÜRK LİRASI]
@@ -306,8 +309,8 @@ series:
         back: {subject: The architect Sinan and the Selimiye Mosque, text: [MİMAR SİNAN]}
         features:
           - {id: security-thread}
-        history: Sinan, chief architect to Süleyman the Magnificent, stands beside the mosque at Edirne that he considered
-          his masterpiece. The first printings, from when this was the top value, are the scarcer ones.
+        history: Sinan, chief architect to Süleyman the Magnificent, stands beside the mosque at Edirne that he considered his
+          masterpiece. The first printings, from when this was the top value, are the scarcer ones.
       - id: tr-e7-20000
         value: 20000
         words: [YİRMİ BİN TÜRK LİRASI]
@@ -315,7 +318,7 @@ series:
         years: [1988, 1997]
         size: [152, 76]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Atatürk, colors: [red, brown]}
+        front: {subject: Atatürk, colors: [red, brown], numerals: [top-left, bottom-left, center, top-right]}
         back: {subject: The central bank's building in Ankara}
         features:
           - {id: security-thread}
@@ -328,12 +331,12 @@ series:
         years: [1989, 1999]
         size: [152, 76]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Atatürk, colors: [green, teal]}
+        front: {subject: Atatürk, colors: [green, teal], numerals: [top-left, bottom-left, center, top-right]}
         back: {subject: The parliament building in Ankara}
         features:
           - {id: security-thread}
-        history: The Grand National Assembly, designed by the Austrian architect Clemens Holzmeister, fills the back. Worth
-          more than twenty dollars when it appeared, the note bought a few cents' worth a decade later.
+        history: The Grand National Assembly, designed by the Austrian architect Clemens Holzmeister, fills the back. Worth more
+          than twenty dollars when it appeared, the note bought a few cents' worth a decade later.
       - id: tr-e7-100000
         value: 100000
         words: [YÜZ BİN TÜRK LİRASI]
@@ -341,7 +344,7 @@ series:
         years: [1991, 2001]
         size: [158, 76]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Atatürk and an equestrian monument, colors: [brown]}
+        front: {subject: Atatürk and an equestrian monument, colors: [brown], numerals: [top-left, bottom-left, center, top-right]}
         back: {subject: Children giving flowers to Atatürk}
         features:
           - {id: security-thread}
@@ -354,12 +357,12 @@ series:
         years: [1992, 2004]
         size: [158, 76]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Atatürk, colors: [blue]}
+        front: {subject: Atatürk, colors: [blue], numerals: [bottom-left, [0.3, 0.26, 0.27, 0.17]]}
         back: {subject: The Red Tower at Alanya}
         features:
           - {id: security-thread}
-        history: The octagonal Red Tower has guarded the Seljuk shipyard at Alanya since the thirteenth century. By the time
-          of the redenomination this quarter-million note was worth less than twenty US cents.
+        history: The octagonal Red Tower has guarded the Seljuk shipyard at Alanya since the thirteenth century. By the time of
+          the redenomination this quarter-million note was worth less than twenty US cents.
       - id: tr-e7-500000
         value: 500000
         words: [BEŞ YÜZ BİN TÜRK LİRASI]
@@ -367,12 +370,12 @@ series:
         years: [1993, 2004]
         size: [160, 76]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Atatürk, colors: [purple]}
-        back: {subject: The Çanakkale Martyrs' Memorial}
+        front: {subject: Atatürk, colors: [purple], numerals: [top-left, bottom-left, center]}
+        back: {subject: The Çanakkale Martyrs' Memorial, numerals: [top-right, bottom-left]}
         features:
           - {id: security-thread}
-        history: The four-pillared memorial above the Dardanelles honors the Ottoman dead of Gallipoli, the campaign that
-          made Atatürk's name. Visitors often confused this note with the five million, to their cost.
+        history: The four-pillared memorial above the Dardanelles honors the Ottoman dead of Gallipoli, the campaign that made
+          Atatürk's name. Visitors often confused this note with the five million, to their cost.
       - id: tr-e7-1000000
         value: 1000000
         words: [BİR MİLYON TÜRK LİRASI]
@@ -380,12 +383,12 @@ series:
         years: [1995, 2004]
         size: [160, 76]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: Atatürk, colors: [red, blue]}
-        back: {subject: The Atatürk Dam}
+        front: {subject: Atatürk, colors: [red, blue], numerals: [top-right, bottom-left, left, center]}
+        back: {subject: The Atatürk Dam, numerals: [top-left, bottom-left, bottom-right], name_at: [top, top-right]}
         features:
           - {id: security-thread}
-        history: Türkiye's first million-lira note shows the huge dam on the Euphrates, completed a few years earlier. It
-          became exactly one new lira in 2005 and is still a popular novelty gift.
+        history: Türkiye's first million-lira note shows the huge dam on the Euphrates, completed a few years earlier. It became
+          exactly one new lira in 2005 and is still a popular novelty gift.
       - id: tr-e7-5000000
         value: 5000000
         words: [BEŞ MİLYON TÜRK LİRASI]
@@ -397,8 +400,8 @@ series:
         back: {subject: Atatürk's mausoleum in Ankara, text: [ANITKABİR]}
         features:
           - {id: security-thread}
-        history: Anıtkabir, where Atatürk was laid to rest in 1953, appears on the back. The note was the country's highest
-          value for nearly three years, until prices caught up with it as well.
+        history: Anıtkabir, where Atatürk was laid to rest in 1953, appears on the back. The note was the country's highest value
+          for nearly three years, until prices caught up with it as well.
       - id: tr-e7-10000000
         value: 10000000
         words: [ON MİLYON TÜRK LİRASI]
@@ -410,8 +413,8 @@ series:
         back: {subject: The Piri Reis map and a ship}
         features:
           - {id: security-thread}
-        history: The back reproduces the 1513 map by the admiral Piri Reis, rediscovered in Topkapı Palace in 1929. The note
-          lost half its dollar value during the banking crisis of 2001.
+        history: The back reproduces the 1513 map by the admiral Piri Reis, rediscovered in Topkapı Palace in 1929. The note lost
+          half its dollar value during the banking crisis of 2001.
       - id: tr-e7-20000000
         value: 20000000
         words: [YİRMİ MİLYON TÜRK LİRASI]
@@ -423,5 +426,5 @@ series:
         back: {subject: The ruins of Ephesus}
         features:
           - {id: security-thread}
-        history: The highest denomination in Turkish history shows ancient Ephesus. For a time it had the largest number on
-          any circulating note in the world, yet it was worth only about fifteen dollars.
+        history: The highest denomination in Turkish history shows ancient Ephesus. For a time it had the largest number on any
+          circulating note in the world, yet it was worth only about fifteen dollars.

@@ -13,8 +13,8 @@ currencies:
     unit: Karbovanets
     plural: Karbovantsiv
     printed: [КАРБОВАНЦІВ, КАРБОВАНЦІ, КАРБОВАНЕЦЬ]
-history: Ukraine's central bank was founded in 1991, the year of independence. Its temporary karbovanets coupons were consumed
-  by hyperinflation, and in September 1996 it introduced the hryvnia, named after the silver ingots of Kyivan Rus.
+history: Ukraine's central bank was founded in 1991, the year of independence. Its temporary karbovanets coupons were consumed by
+  hyperinflation, and in September 1996 it introduced the hryvnia, named after the silver ingots of Kyivan Rus.
 series:
   - id: ua-2014
     name: Fourth hryvnia series
@@ -35,9 +35,9 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: microprint}
-    history: Ukraine began upgrading its notes in 2015, keeping the people and colors of the previous series but redrawing
-      them with bolder layouts and modern optical features. A new top value followed in 2019. The series has served throughout
-      the war with Russia, and printings from 2024 add the salute 'Glory to Ukraine! Glory to the heroes!' to the back.
+    history: Ukraine began upgrading its notes in 2015, keeping the people and colors of the previous series but redrawing them
+      with bolder layouts and modern optical features. A new top value followed in 2019. The series has served throughout the war
+      with Russia, and printings from 2024 add the salute 'Glory to Ukraine! Glory to the heroes!' to the back.
     types:
       - id: ua-2014-20
         value: 20
@@ -50,9 +50,9 @@ series:
         back: {subject: The Lviv Opera House}
         features:
           - {id: color-shift-ink, side: front}
-        history: Ivan Franko was a poet, novelist and political activist in Austrian-ruled Galicia. The back shows the opera
-          house in Lviv, his adopted city. A 2021 version with an emblem for thirty years of independence is the one that
-          collectors look for.
+        history: Ivan Franko was a poet, novelist and political activist in Austrian-ruled Galicia. The back shows the opera house
+          in Lviv, his adopted city. A 2021 version with an emblem for thirty years of independence is the one that collectors
+          look for.
       - id: ua-2014-50
         value: 50
         words: [П'ЯТДЕСЯТ ГРИВЕНЬ]
@@ -63,9 +63,9 @@ series:
         back: {subject: The Central Rada building in Kyiv}
         features:
           - {id: color-shift-ink, side: front}
-        history: The historian Mykhailo Hrushevsky headed the Central Rada, the parliament that declared Ukraine independent
-          in 1918. Its domed meeting place in Kyiv is on the back. The note entered circulation in December 2019 and is easy
-          to find new.
+        history: The historian Mykhailo Hrushevsky headed the Central Rada, the parliament that declared Ukraine independent in
+          1918. Its domed meeting place in Kyiv is on the back. The note entered circulation in December 2019 and is easy to find
+          new.
       - id: ua-2014-100
         value: 100
         words: [СТО ГРИВЕНЬ]
@@ -79,9 +79,8 @@ series:
         back: {subject: Kyiv University}
         features:
           - {id: rolling-ink, side: front}
-        history: Born a serf, Taras Shevchenko became Ukraine's national poet and a gifted painter, as the palette recalls.
-          The back shows the Kyiv university named after him. Dated in his bicentenary year, this was the first note of the
-          series.
+        history: Born a serf, Taras Shevchenko became Ukraine's national poet and a gifted painter, as the palette recalls. The
+          back shows the Kyiv university named after him. Dated in his bicentenary year, this was the first note of the series.
       - id: ua-2014-200
         value: 200
         words: [ДВІСТІ ГРИВЕНЬ]
@@ -108,8 +107,8 @@ series:
         features:
           - {id: rolling-ink, side: front}
           - {id: motion-thread, side: back}
-        history: The eighteenth-century philosopher Skovoroda gave up teaching to wander the country on foot. His drawing
-          of a fountain that fills unequal vessels equally is beside him, and the academy where he studied is on the back.
+        history: The eighteenth-century philosopher Skovoroda gave up teaching to wander the country on foot. His drawing of a
+          fountain that fills unequal vessels equally is beside him, and the academy where he studied is on the back.
       - id: ua-2014-1000
         value: 1000
         words: [ОДНА ТИСЯЧА ГРИВЕНЬ]
@@ -133,9 +132,9 @@ series:
     rarity: common
     printer: ukraine-banknote-works
     material: cotton
-    front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
-    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
-    serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
+    front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-left, top-right, bottom-right], name_at: [top-left]}
+    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-right, left, top-left]}
+    serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
     features:
       - id: watermark
         side: front
@@ -144,10 +143,9 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: microprint}
-    history: Introduced from 2003, the third hryvnia series gave each value its own size and a brighter color, and redrew
-      the princes, hetmans and writers of the earlier notes. Collectors arrange it by year and by the signatures of a rapid
-      succession of bank governors. The values up to ten hryvnias have been replaced by coins, and the rest are gradually
-      being retired.
+    history: Introduced from 2003, the third hryvnia series gave each value its own size and a brighter color, and redrew the
+      princes, hetmans and writers of the earlier notes. Collectors arrange it by year and by the signatures of a rapid succession
+      of bank governors. The values up to ten hryvnias have been replaced by coins, and the rest are gradually being retired.
     types:
       - id: ua-2003-1-green
         value: 1
@@ -159,8 +157,8 @@ series:
         front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [olive, gray]}
         back: {subject: Volodymyr's walled town in Kyiv}
         tender: exchangeable
-        history: Prince Volodymyr brought Christianity to Kyivan Rus in 988, and the back reconstructs his citadel. This gray-green
-          version was printed for only two years before the colors were changed, so it is the less common of the pair.
+        history: Prince Volodymyr brought Christianity to Kyivan Rus in 988, and the back reconstructs his citadel. This
+          gray-green version was printed for only two years before the colors were changed, so it is the less common of the pair.
       - id: ua-2003-1
         value: 1
         words: [ОДНА ГРИВНЯ]
@@ -171,6 +169,7 @@ series:
         front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [blue, yellow]}
         back: {subject: Volodymyr's walled town in Kyiv}
         tender: exchangeable
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
         history: In 2006 the one hryvnia took on the blue and yellow of the national flag. Volodymyr the Great, whose trident
           emblem became Ukraine's coat of arms, remains on the front. It is a staple of beginners' world collections.
       - id: ua-2003-2
@@ -183,8 +182,9 @@ series:
         front: {subject: Yaroslav the Wise, text: [ЯРОСЛАВ МУДРИЙ], colors: [orange, brown]}
         back: {subject: St Sophia Cathedral in Kyiv}
         tender: exchangeable
-        history: Yaroslav the Wise gave Kyivan Rus its first written law code and married his daughters to European kings.
-          The back shows St Sophia as it looked in his day, with the law book and objects of the period.
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
+        history: Yaroslav the Wise gave Kyivan Rus its first written law code and married his daughters to European kings. The
+          back shows St Sophia as it looked in his day, with the law book and objects of the period.
       - id: ua-2003-5
         value: 5
         words: [П'ЯТЬ ГРИВЕНЬ]
@@ -195,8 +195,8 @@ series:
         front: {subject: Bohdan Khmelnytsky, text: [БОГДАН ХМЕЛЬНИЦЬКИЙ], colors: [blue]}
         back: {subject: St Elias Church at Subotiv}
         tender: exchangeable
-        history: Hetman Bohdan Khmelnytsky led the Cossack uprising against Poland in 1648 and founded a Cossack state. He
-          built the church on the back at his family estate, and was buried there. A coin began replacing the note in 2019.
+        history: Hetman Bohdan Khmelnytsky led the Cossack uprising against Poland in 1648 and founded a Cossack state. He built
+          the church on the back at his family estate, and was buried there. A coin began replacing the note in 2019.
       - id: ua-2003-10
         value: 10
         words: [ДЕСЯТЬ ГРИВЕНЬ]
@@ -221,8 +221,8 @@ series:
         estimates: {UNC: 2}
         front: {subject: Ivan Franko, text: [ІВАН ФРАНКО], colors: [green]}
         back: {subject: The Lviv Opera House}
-        history: The first note of the series shows the writer Ivan Franko with lines of his verse in his own hand. On the
-          back is the Lviv Opera and the winged figure of Glory that crowns its roof.
+        history: The first note of the series shows the writer Ivan Franko with lines of his verse in his own hand. On the back is
+          the Lviv Opera and the winged figure of Glory that crowns its roof.
       - id: ua-2003-50
         value: 50
         words: [П'ЯТДЕСЯТ ГРИВЕНЬ]
@@ -232,9 +232,8 @@ series:
         estimates: {UNC: 4}
         front: {subject: Mykhailo Hrushevsky, text: [МИХАЙЛО ГРУШЕВСЬКИЙ], colors: [purple]}
         back: {subject: The Central Rada building in Kyiv}
-        history: Hrushevsky wrote a ten-volume history of Ukraine before leading its short-lived republic of 1917 and 1918.
-          The peasant woman and worker on the back are borrowed from that republic's own banknotes, a detail that collectors
-          enjoy.
+        history: Hrushevsky wrote a ten-volume history of Ukraine before leading its short-lived republic of 1917 and 1918. The
+          peasant woman and worker on the back are borrowed from that republic's own banknotes, a detail that collectors enjoy.
       - id: ua-2003-100
         value: 100
         words: [СТО ГРИВЕНЬ]
@@ -244,8 +243,8 @@ series:
         estimates: {UNC: 7}
         front: {subject: Taras Shevchenko, text: [ТАРАС ШЕВЧЕНКО], colors: [olive, yellow]}
         back: {subject: A blind minstrel and his guide above the Dnipro}
-        history: A young Shevchenko, after his self-portrait of 1840, replaces the familiar old man with a moustache. The
-          back shows a kobzar, the wandering minstrel who gave his name to the poet's most famous book.
+        history: A young Shevchenko, after his self-portrait of 1840, replaces the familiar old man with a moustache. The back
+          shows a kobzar, the wandering minstrel who gave his name to the poet's most famous book.
       - id: ua-2003-200
         value: 200
         words: [ДВІСТІ ГРИВЕНЬ]
@@ -256,8 +255,8 @@ series:
         front: {subject: Lesya Ukrainka, text: [ЛЕСЯ УКРАЇНКА], colors: [pink]}
         back: {subject: The gate tower of Lutsk Castle}
         history: Lesya Ukrainka, author of the verse play The Forest Song, wrote through a lifelong struggle with tuberculosis.
-          The tower on the back guards the medieval castle of Lutsk, in her native Volhynia. This value completed the series
-          in 2007.
+          The tower on the back guards the medieval castle of Lutsk, in her native Volhynia. This value completed the series in
+          2007.
       - id: ua-2003-500
         value: 500
         words: [П'ЯТСОТ ГРИВЕНЬ]
@@ -267,8 +266,8 @@ series:
         estimates: {UNC: 22}
         front: {subject: Hryhorii Skovoroda, text: [ГРИГОРІЙ СКОВОРОДА], colors: [brown, orange]}
         back: {subject: The Kyiv-Mohyla Academy}
-        history: Ukraine's first 500-hryvnia note honors the wandering philosopher Skovoroda, with symbols taken from his
-          own drawings. It was worth about a hundred dollars when issued, and was forged often enough to prompt an early redesign.
+        history: Ukraine's first 500-hryvnia note honors the wandering philosopher Skovoroda, with symbols taken from his own
+          drawings. It was worth about a hundred dollars when issued, and was forged often enough to prompt an early redesign.
   - id: ua-1994
     name: Second hryvnia series
     years: [1994, 2001]
@@ -286,10 +285,10 @@ series:
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: microprint}
-    history: The second hryvnia series came into use in 1997, only a year after the currency itself. It has the same people
-      and places as the Canadian-printed first series, in new engravings with a portrait watermark and a security thread.
-      Every value is the same size. Notes older than 2003 stopped being legal tender in October 2020 but can be exchanged
-      at the National Bank.
+    history: The second hryvnia series came into use in 1997, only a year after the currency itself. It has the same people and
+      places as the Canadian-printed first series, in new engravings with a portrait watermark and a security thread. Every value
+      is the same size. Notes older than 2003 stopped being legal tender in October 2020 but can be exchanged at the National
+      Bank.
     types:
       - id: ua-1994-1
         value: 1
@@ -331,8 +330,8 @@ series:
         estimates: {VF: 3, UNC: 13}
         front: {subject: Ivan Mazepa, text: [ІВАН МАЗЕПА], colors: [brown, orange]}
         back: {subject: The Kyiv Caves Monastery}
-        history: Putting Mazepa on money was a statement of independence, since Russian and Soviet history had branded him
-          a traitor. The back gives a panorama of the Caves Monastery, whose churches and walls he paid to rebuild.
+        history: Putting Mazepa on money was a statement of independence, since Russian and Soviet history had branded him a
+          traitor. The back gives a panorama of the Caves Monastery, whose churches and walls he paid to rebuild.
   - id: ua-1992
     name: First hryvnia series
     years: [1992, 1992]
@@ -349,10 +348,10 @@ series:
       - {id: pattern-watermark, check: Hold it up to a light. The watermark shows repeated tridents.}
       - {id: raised-print, side: front}
       - {id: guilloche}
-    history: The first hryvnias were ordered from Canada in 1991, shipped across the Atlantic in secret and stored for four
-      years while inflation raged. They were finally released in September 1996, at one for 100,000 karbovantsiv. All are
-      dated 1992, but they carry the signatures of three different bank governors. They left circulation in 2020 and remain
-      exchangeable at the National Bank.
+    history: The first hryvnias were ordered from Canada in 1991, shipped across the Atlantic in secret and stored for four years
+      while inflation raged. They were finally released in September 1996, at one for 100,000 karbovantsiv. All are dated 1992,
+      but they carry the signatures of three different bank governors. They left circulation in 2020 and remain exchangeable at
+      the National Bank.
     types:
       - id: ua-1992-1
         value: 1
@@ -361,8 +360,8 @@ series:
         estimates: {VF: 1.5, UNC: 5}
         front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [olive, green]}
         back: {subject: The ruins of Chersonesus}
-        history: The first note of the new currency shows the prince whose silver coins bore the trident a thousand years
-          earlier. Many Ukrainians kept one as a souvenir of the reform, so good examples are not hard to find.
+        history: The first note of the new currency shows the prince whose silver coins bore the trident a thousand years earlier.
+          Many Ukrainians kept one as a souvenir of the reform, so good examples are not hard to find.
       - id: ua-1992-2
         value: 2
         words: [ДВІ ГРИВНІ]
@@ -370,8 +369,8 @@ series:
         estimates: {VF: 2, UNC: 7}
         front: {subject: Yaroslav the Wise, text: [ЯРОСЛАВ МУДРИЙ], colors: [brown, orange]}
         back: {subject: St Sophia Cathedral in Kyiv}
-        history: Yaroslav ruled Kyiv at the height of its power in the eleventh century, and founded the cathedral on the
-          back. A two-hryvnia value was chosen instead of a three, breaking with Russian and Soviet custom.
+        history: Yaroslav ruled Kyiv at the height of its power in the eleventh century, and founded the cathedral on the back. A
+          two-hryvnia value was chosen instead of a three, breaking with Russian and Soviet custom.
       - id: ua-1992-5
         value: 5
         words: [П'ЯТЬ ГРИВЕНЬ]
@@ -379,8 +378,8 @@ series:
         estimates: {VF: 3, UNC: 12}
         front: {subject: Bohdan Khmelnytsky, text: [БОГДАН ХМЕЛЬНИЦЬКИЙ], colors: [blue]}
         back: {subject: St Elias Church at Subotiv}
-        history: Khmelnytsky, founder of the Cossack Hetmanate, is shown with the church at his estate of Subotiv. The design
-          was replaced within a year of its release, which makes clean examples scarcer than the two lower values.
+        history: Khmelnytsky, founder of the Cossack Hetmanate, is shown with the church at his estate of Subotiv. The design was
+          replaced within a year of its release, which makes clean examples scarcer than the two lower values.
   - id: ua-coupons
     name: Karbovanets coupons
     years: [1991, 1996]
@@ -393,10 +392,9 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: underprint}
-    history: Ukraine introduced these coupons in January 1992 as a stopgap meant to last a few months. They stayed for nearly
-      five years, through inflation that passed 10,000 percent in 1993, and climbed from one karbovanets to a million. The
-      first were so simple that they had no serial numbers. The hryvnia replaced them in 1996, and huge quantities were never
-      handed in.
+    history: Ukraine introduced these coupons in January 1992 as a stopgap meant to last a few months. They stayed for nearly five
+      years, through inflation that passed 10,000 percent in 1993, and climbed from one karbovanets to a million. The first were
+      so simple that they had no serial numbers. The hryvnia replaced them in 1996, and huge quantities were never handed in.
     types:
       - id: ua-coupons-1
         value: 1
@@ -404,40 +402,44 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [brown]}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [brown], numerals: [[0.58, 0.38, 0.24, 0.32]],
+          name_at: [top-right, top, bottom-right, bottom]}
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
-        history: The woman with outstretched arms is Lybid, legendary sister of the three brothers who founded Kyiv, as she
-          stands on their riverside monument. Printed in France, this was the first money of independent Ukraine.
+        history: The woman with outstretched arms is Lybid, legendary sister of the three brothers who founded Kyiv, as she stands
+          on their riverside monument. Printed in France, this was the first money of independent Ukraine.
       - id: ua-coupons-3
         value: 3
         pick: '82'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [gray, green]}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [gray, green], numerals: [[0.58, 0.38, 0.24,
+                    0.32]], name_at: [top-right, top, bottom-right, bottom]}
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
-        history: The value of three was inherited from the Soviet ruble, beside which the coupons first circulated. Lybid
-          stands at the prow of her boat, and the domes of Kyiv's oldest cathedral fill the back.
+        history: The value of three was inherited from the Soviet ruble, beside which the coupons first circulated. Lybid stands
+          at the prow of her boat, and the domes of Kyiv's oldest cathedral fill the back.
       - id: ua-coupons-5
         value: 5
         pick: '83'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [blue]}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [blue], numerals: [[0.58, 0.38, 0.24, 0.32]],
+          name_at: [top-right, top, bottom-right, bottom]}
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
-        history: Blue like the Soviet five that it replaced, this small coupon with the figure of Lybid has neither signature
-          nor number. It was worthless within two years, and is usually sold in sets with its companions.
+        history: Blue like the Soviet five that it replaced, this small coupon with the figure of Lybid has neither signature nor
+          number. It was worthless within two years, and is usually sold in sets with its companions.
       - id: ua-coupons-10
         value: 10
         pick: '84'
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [pink, red]}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [pink, red], numerals: [[0.58, 0.38, 0.24,
+                    0.32]], name_at: [top-right, top, bottom-right, bottom]}
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: At first, state shops accepted only coupons like this for food, which briefly made them more desirable than
@@ -448,7 +450,8 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [purple]}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [purple], numerals: [[0.58, 0.38, 0.24, 0.32]],
+          name_at: [top-right, top, bottom-right, bottom]}
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: This violet coupon is Ukraine's last note of twenty-five, another Soviet habit. Fewer were left over in bundles
@@ -459,11 +462,12 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.4, XF: 1.5, UNC: 4}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [teal, green]}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [teal, green], numerals: [[0.58, 0.38, 0.24,
+                    0.32]], name_at: [top-right, top, bottom-right, bottom]}
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
-        history: With little more than a patterned watermark for protection, the higher 1991 coupons were soon being copied.
-          This one shares the figure of Lybid and the view of St Sophia with the rest of the set.
+        history: With little more than a patterned watermark for protection, the higher 1991 coupons were soon being copied. This
+          one shares the figure of Lybid and the view of St Sophia with the rest of the set.
       - id: ua-coupons-100
         value: 100
         pick: '88'
@@ -482,8 +486,8 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 4}
         front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [brown]}
         back: {subject: St Sophia Cathedral}
-        history: Issued in the year that Ukraine left the ruble zone, this coupon shows the four legendary founders of Kyiv.
-          Its value had no place in the older Soviet range, and was a first sign of the inflation to come.
+        history: Issued in the year that Ukraine left the ruble zone, this coupon shows the four legendary founders of Kyiv. Its
+          value had no place in the older Soviet range, and was a first sign of the inflation to come.
       - id: ua-coupons-500
         value: 500
         pick: '90'
@@ -492,8 +496,8 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 4}
         front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [blue, teal]}
         back: {subject: St Sophia Cathedral}
-        history: The boat monument on this coupon was put up beside the Dnipro in 1982, for Kyiv's official 1,500th birthday.
-          The note lost nearly all its purchasing power within a year of its issue.
+        history: The boat monument on this coupon was put up beside the Dnipro in 1982, for Kyiv's official 1,500th birthday. The
+          note lost nearly all its purchasing power within a year of its issue.
       - id: ua-coupons-1000
         value: 1000
         pick: '91'
@@ -502,8 +506,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 3}
         front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [red, purple]}
         back: {subject: St Sophia Cathedral}
-        history: The highest coupon dated 1992 was worth about a dollar and a half at the end of that year and three cents
-          a year later. It shows Kyiv's founders and remains plentiful in new condition.
+        history: The highest coupon dated 1992 was worth about a dollar and a half at the end of that year and three cents a year
+          later. It shows Kyiv's founders and remains plentiful in new condition.
       - id: ua-coupons-2000
         value: 2000
         pick: '92'
@@ -522,8 +526,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The founders of Kyiv and the trident, colors: [red, pink]}
         back: {subject: St Sophia Cathedral}
-        history: The last of the pocket-sized coupons shows the founders of Kyiv beside the national trident. By the time
-          of the 1996 reform it was worth five kopiykas, and few people troubled to exchange it.
+        history: The last of the pocket-sized coupons shows the founders of Kyiv beside the national trident. By the time of the
+          1996 reform it was worth five kopiykas, and few people troubled to exchange it.
       - id: ua-coupons-10000
         value: 10000
         pick: '94'
@@ -532,8 +536,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
         front: {subject: The Saint Volodymyr monument, colors: [green]}
         back: {subject: The National Bank building}
-        history: A larger format begins here, with the statue of Volodymyr holding his cross above the Dnipro. The back shows
-          the National Bank's ornate Kyiv headquarters. The design was reprinted until the final year of the coupons.
+        history: A larger format begins here, with the statue of Volodymyr holding his cross above the Dnipro. The back shows the
+          National Bank's ornate Kyiv headquarters. The design was reprinted until the final year of the coupons.
       - id: ua-coupons-20000
         value: 20000
         pick: '95'
@@ -552,8 +556,8 @@ series:
         estimates: {F: 0.4, XF: 1.5, UNC: 4}
         front: {subject: The Saint Volodymyr monument, colors: [orange, yellow]}
         back: {subject: The National Bank building}
-        history: When this value appeared in 1993, prices were rising by about half every month. It pairs the baptizer of
-          Kyivan Rus with the central bank's building, and early printings have a fractional serial prefix.
+        history: When this value appeared in 1993, prices were rising by about half every month. It pairs the baptizer of Kyivan
+          Rus with the central bank's building, and early printings have a fractional serial prefix.
       - id: ua-coupons-100000
         value: 100000
         pick: '97'
@@ -578,10 +582,10 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: underprint}
-    history: By 1994 Ukraine's temporary coupons had lost nearly all their value, and everyone in the country was a millionaire
-      on paper. A stabilization program begun that autumn slowly brought inflation down, and these three highest values served
-      until it was safe to launch the hryvnia in September 1996. Since they were still worth exchanging, fewer survive than
-      of the small coupons.
+    history: By 1994 Ukraine's temporary coupons had lost nearly all their value, and everyone in the country was a millionaire on
+      paper. A stabilization program begun that autumn slowly brought inflation down, and these three highest values served until
+      it was safe to launch the hryvnia in September 1996. Since they were still worth exchanging, fewer survive than of the small
+      coupons.
     types:
       - id: ua-high-coupons-200000
         value: 200000
@@ -608,5 +612,5 @@ series:
         estimates: {F: 4, XF: 10, UNC: 25}
         front: {subject: The Taras Shevchenko monument, colors: [brown, orange]}
         back: {subject: Kyiv University}
-        history: The only million in Ukraine's history shows the statue of Shevchenko and the university that it faces in
-          Kyiv. It was worth ten hryvnias at the reform, and is the key note for anyone completing the coupons.
+        history: The only million in Ukraine's history shows the statue of Shevchenko and the university that it faces in Kyiv. It
+          was worth ten hryvnias at the reform, and is the key note for anyone completing the coupons.

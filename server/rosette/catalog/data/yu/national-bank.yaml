@@ -27,9 +27,9 @@ currencies:
     unit: New Dinar
     plural: New Dinara
     printed: [NOVIH DINARA, НОВИХ ДИНАРА]
-history: Yugoslavia's central bank served a kingdom, a socialist federation and finally a rump state of Serbia and Montenegro.
-  Its notes use both Latin and Cyrillic letters. The dinar was redenominated five times between 1990 and 1994, during one
-  of history's worst inflations.
+history: Yugoslavia's central bank served a kingdom, a socialist federation and finally a rump state of Serbia and Montenegro. Its
+  notes use both Latin and Cyrillic letters. The dinar was redenominated five times between 1990 and 1994, during one of history's
+  worst inflations.
 series:
   - id: yu-1965
     name: Workers and monuments
@@ -39,21 +39,22 @@ series:
     rarity: common
     printer: zin-belgrade
     material: paper
-    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, НАРОДНА БАНКА НА ЈУГОСЛАВИЈА]}
+    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, НАРОДНА БАНКА НА ЈУГОСЛАВИЈА], name_at: [top, top-right],
+        numerals: [center, right]}
     back:
       text:
         - SOCIJALISTIČKA FEDERATIVNA REPUBLIKA JUGOSLAVIJA
         - FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU
         - PONAREJANJE SE KAZNUJE PO ZAKONU
       numerals: [center]
-    serial: {masks: ['@@ ######', '@@ #######'], replacement: ['Z@ ######', 'Z@ #######']}
+    serial: {masks: ['@@ ######', '@@ #######'], replacement: ['Z@ ######', 'Z@ #######'], regions: [bottom, bottom-right]}
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: These were the notes of Tito's Yugoslavia in its most prosperous years, introduced after two zeros were dropped
-      in 1966. They show workers and public sculpture rather than leaders, and carry the federation's languages in both alphabets.
-      Millions of tourists took them home from the Adriatic coast. Inflation in the 1980s left huge unused stocks, so late
-      dates cost very little.
+    history: These were the notes of Tito's Yugoslavia in its most prosperous years, introduced after two zeros were dropped in
+      1966. They show workers and public sculpture rather than leaders, and carry the federation's languages in both alphabets.
+      Millions of tourists took them home from the Adriatic coast. Inflation in the 1980s left huge unused stocks, so late dates
+      cost very little.
     types:
       - id: yu-1965-5
         value: 5
@@ -62,10 +63,11 @@ series:
         years: [1968, 1968]
         size: [123, 59]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: A farm woman with a sickle, colors: [green]}
+        front: {subject: A farm woman with a sickle, colors: [green], numerals: [[0.58, 0.38, 0.15, 0.27], top-left, top-right,
+                bottom-left, bottom-right]}
         back: {subject: The value in an ornament}
-        history: A young woman in a headscarf holds a sickle, a design carried over from the 500 dinara of 1955. This was
-          the first value to give way to a coin, and the small note has only one date.
+        history: A young woman in a headscarf holds a sickle, a design carried over from the 500 dinara of 1955. This was the
+          first value to give way to a coin, and the small note has only one date.
       - id: yu-1965-10
         value: 10
         words: [DESET DINARA, ДЕСЕТ ДИНАРА]
@@ -94,8 +96,8 @@ series:
           - {year: 1974, pick: '85'}
           - {year: 1978, pick: '88'}
           - {year: 1981, pick: '88'}
-        history: A freighter lies beneath dockside cranes, for Yugoslavia was then among the world's leading shipbuilders.
-          The value was added to the series in 1974, and turns up in almost every beginner's packet of world notes.
+        history: A freighter lies beneath dockside cranes, for Yugoslavia was then among the world's leading shipbuilders. The
+          value was added to the series in 1974, and turns up in almost every beginner's packet of world notes.
       - id: yu-1965-50
         value: 50
         words: [PEDESET DINARA, ПЕДЕСЕТ ДИНАРА]
@@ -109,8 +111,8 @@ series:
           - {year: 1968, pick: '83'}
           - {year: 1978, pick: '89'}
           - {year: 1981, pick: '89'}
-        history: The figures come from a marble relief by Ivan Meštrović, the Croatian sculptor who championed South Slav
-          unity early in the century. The same image had appeared on the old 5,000 dinara.
+        history: The figures come from a marble relief by Ivan Meštrović, the Croatian sculptor who championed South Slav unity
+          early in the century. The same image had appeared on the old 5,000 dinara.
       - id: yu-1965-100
         value: 100
         words: [STO DINARA, СТО ДИНАРА]
@@ -124,8 +126,8 @@ series:
           - {year: 1978, pick: '90'}
           - {year: 1981, pick: '90'}
           - {year: 1986, pick: '90'}
-        history: The woman on horseback is Antun Augustinčić's Peace, Yugoslavia's gift to the United Nations in New York.
-          Printed for more than twenty years, the red hundred is the note that former Yugoslavs remember best.
+        history: The woman on horseback is Antun Augustinčić's Peace, Yugoslavia's gift to the United Nations in New York. Printed
+          for more than twenty years, the red hundred is the note that former Yugoslavs remember best.
       - id: yu-1965-500
         value: 500
         words: [PETSTO DINARA, ПЕТСТО ДИНАРА]
@@ -155,8 +157,8 @@ series:
           - {year: 1974, pick: '86'}
           - {year: 1978, pick: '92'}
           - {year: 1981, pick: '92'}
-        history: A woman surrounded by fruit and grain represents the country's farms on the largest note of the series. Specialists
-          look for a 1978 printing in which the title of the governor is misspelled.
+        history: A woman surrounded by fruit and grain represents the country's farms on the largest note of the series.
+          Specialists look for a 1978 printing in which the title of the governor is misspelled.
   - id: yu-1985
     name: 1985-89 inflation issues
     years: [1985, 1989]
@@ -165,7 +167,7 @@ series:
     rarity: common
     printer: zin-belgrade
     material: paper
-    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ]}
+    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, НАРОДНА БАНКА НА ЈУГОСЛАВИЈА]}
     back: {text: [SFR JUGOSLAVIJA, СФР ЈУГОСЛАВИЈА]}
     serial: {masks: ['@@ #######'], replacement: ['Z@ #######']}
     features:
@@ -173,9 +175,8 @@ series:
       - {id: guilloche}
       - {id: underprint}
     history: After Tito's death in 1980, foreign debt and quarrels among the republics pushed Yugoslavia into ever faster
-      inflation. The highest note rose from 1,000 dinara to two million in four years, and prices were climbing by half each
-      month at the end of 1989. On 1 January 1990 four zeros were removed and the dinar was briefly pegged to the Deutsche
-      Mark.
+      inflation. The highest note rose from 1,000 dinara to two million in four years, and prices were climbing by half each month
+      at the end of 1989. On 1 January 1990 four zeros were removed and the dinar was briefly pegged to the Deutsche Mark.
     types:
       - id: yu-1985-5000
         value: 5000
@@ -194,8 +195,10 @@ series:
         pick: '95'
         years: [1987, 1987]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: A miner, colors: [brown]}
+        front: {subject: A miner, colors: [brown], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left], name_at: [
+                top]}
         back: {subject: Mining machinery}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 2, regions: [bottom-right, bottom-left]}
         history: The helmeted miner is popularly identified with Alija Sirotanović, a Bosnian celebrated for breaking coal-digging
           records. By the time that the note appeared, strikes over shrinking wages were spreading across the country.
       - id: yu-1985-50000
@@ -204,20 +207,24 @@ series:
         pick: '96'
         years: [1988, 1988]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A young woman, colors: [green, blue]}
+        front: {subject: A young woman, colors: [green, blue], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left],
+            name_at: [top]}
         back: {subject: Dubrovnik}
-        history: The back gives a view of the walled harbor of Dubrovnik, the jewel of Yugoslav tourism. Only three years
-          after the note was dated, the city was shelled by the federation's own army.
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 2, regions: [bottom-right, bottom-left]}
+        history: The back gives a view of the walled harbor of Dubrovnik, the jewel of Yugoslav tourism. Only three years after
+          the note was dated, the city was shelled by the federation's own army.
       - id: yu-1985-100000
         value: 100000
         words: [STO HILJADA DINARA]
         pick: '97'
         years: [1989, 1989]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A girl, colors: [red, purple]}
+        front: {subject: A girl, colors: [red, purple], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left], name_at: [
+            top]}
         back: {subject: 'An eye, letters and digits'}
-        history: A schoolgirl's portrait is backed by an abstract composition on the theme of learning and computers. The
-          design was reused in other colors for several later notes, including one of a billion dinara.
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 2, regions: [bottom-right, bottom-left]}
+        history: A schoolgirl's portrait is backed by an abstract composition on the theme of learning and computers. The design
+          was reused in other colors for several later notes, including one of a billion dinara.
       - id: yu-1985-500000
         value: 500000
         words: [PETSTO HILJADA DINARA]
@@ -248,17 +255,19 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yun
-    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ]}
-    serial: {masks: ['@@ #######'], replacement: ['Z@ #######']}
+    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, НАРОДНА БАНКА НА ЈУГОСЛАВИЈА], numerals: [center,
+            top-right, bottom-left, left], name_at: [top]}
+    back: {numerals: [right, bottom-right, top-left], name_at: [top, top-right]}
+    serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [bottom-right]}
     features:
       - id: watermark
         check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: guilloche}
     history: Prime Minister Ante Marković launched the convertible dinar in 1990 at seven to the Deutsche Mark, and for some
-      months inflation stopped. Then the federation broke apart. When Slovenia and Croatia left in 1991, Belgrade reissued
-      the same designs in new colors, so that stocks of notes in the departing republics could not be spent. These were the
-      last notes of socialist Yugoslavia.
+      months inflation stopped. Then the federation broke apart. When Slovenia and Croatia left in 1991, Belgrade reissued the
+      same designs in new colors, so that stocks of notes in the departing republics could not be spent. These were the last notes
+      of socialist Yugoslavia.
     types:
       - id: yu-1990-10
         value: 10
@@ -269,8 +278,8 @@ series:
         estimates: {F: 0.2, XF: 0.6, UNC: 1.5}
         front: {subject: A girl, text: ['1990'], colors: [red, purple]}
         back: {subject: 'An eye, letters and digits'}
-        history: The girl from the 100,000 dinara of the year before returns with four zeros fewer, which helped people to
-          learn the new unit. It is the smallest value of the series and very common in new condition.
+        history: The girl from the 100,000 dinara of the year before returns with four zeros fewer, which helped people to learn
+          the new unit. It is the smallest value of the series and very common in new condition.
       - id: yu-1990-50
         value: 50
         words: [PEDESET DINARA]
@@ -280,8 +289,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: A boy, text: ['1990'], colors: [purple]}
         back: {subject: Roses}
-        history: An unnamed boy and a spray of roses were safe subjects in a country whose peoples no longer agreed on heroes.
-          His solemn face came back on several notes of the hyperinflation that followed.
+        history: An unnamed boy and a spray of roses were safe subjects in a country whose peoples no longer agreed on heroes. His
+          solemn face came back on several notes of the hyperinflation that followed.
       - id: yu-1990-100-1990
         value: 100
         words: [STO DINARA]
@@ -291,8 +300,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2.5}
         front: {subject: A young woman in a headscarf, text: ['1990'], colors: [olive, yellow]}
         back: {subject: An ear of wheat}
-        history: Worth about fourteen Deutsche Mark when issued, this note belongs to the one year in which Yugoslavs could
-          freely buy hard currency at the bank. Its design is adapted from the million dinara of 1989.
+        history: Worth about fourteen Deutsche Mark when issued, this note belongs to the one year in which Yugoslavs could freely
+          buy hard currency at the bank. Its design is adapted from the million dinara of 1989.
       - id: yu-1990-500-1990
         value: 500
         words: [PETSTO DINARA]
@@ -302,8 +311,8 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: A young man, text: ['1990'], colors: [blue]}
         back: {subject: A mountain}
-        history: A young man's portrait is backed by a stylized mountain peak. The blue version lasted less than two years
-          before a brown one replaced it, as the government tried to cut off the seceding republics.
+        history: A young man's portrait is backed by a stylized mountain peak. The blue version lasted less than two years before
+          a brown one replaced it, as the government tried to cut off the seceding republics.
       - id: yu-1990-1000-1990
         value: 1000
         words: [HILJADU DINARA]
@@ -335,8 +344,8 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 3}
         front: {subject: A young man, text: ['1991'], colors: [brown, orange]}
         back: {subject: A mountain}
-        history: The young man and mountain of 1990 were reprinted in brown for the emergency exchange at the end of 1991.
-          The note still carries the socialist arms, with six torches for the six republics.
+        history: The young man and mountain of 1990 were reprinted in brown for the emergency exchange at the end of 1991. The
+          note still carries the socialist arms, with six torches for the six republics.
       - id: yu-1990-1000-1991
         value: 1000
         words: [HILJADU DINARA]
@@ -346,8 +355,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Nikola Tesla, text: [NIKOLA TESLA, '1991'], colors: [blue]}
         back: {subject: A Tesla coil}
-        history: Tesla's note changed from brown to blue in 1991. That same year the fighting reached Lika, the region of
-          Croatia where he was born. Collectors usually display the two colors side by side.
+        history: Tesla's note changed from brown to blue in 1991. That same year the fighting reached Lika, the region of Croatia
+          where he was born. Collectors usually display the two colors side by side.
       - id: yu-1990-5000
         value: 5000
         words: [PET HILJADA DINARA]
@@ -357,8 +366,8 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 5}
         front: {subject: Ivo Andrić, text: [IVO ANDRIĆ, '1991'], colors: [purple, red]}
         back: {subject: The bridge at Višegrad}
-        history: Ivo Andrić won the Nobel Prize for Literature in 1961, and the back shows the Ottoman bridge of his novel
-          The Bridge on the Drina. The new value signalled that inflation had returned.
+        history: Ivo Andrić won the Nobel Prize for Literature in 1961, and the back shows the Ottoman bridge of his novel The
+          Bridge on the Drina. The new value signalled that inflation had returned.
   - id: yu-1992
     name: Reformed dinar
     years: [1992, 1993]
@@ -368,16 +377,18 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yur
-    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ]}
-    back: {text: [JUGOSLAVIJA, ЈУГОСЛАВИЈА]}
-    serial: {masks: ['@@ #######'], replacement: ['Z@ #######']}
+    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ], numerals: [center, top-right, bottom-left, left],
+        name_at: [top]}
+    back: {text: [JUGOSLAVIJA, ЈУГОСЛАВИЈА, БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER], numerals: [right, bottom-right, top-left],
+        name_at: [top, top-right]}
+    serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [bottom-right]}
     features:
       - {id: watermark}
       - {id: underprint}
-    history: In July 1992 the remaining Yugoslavia of Serbia and Montenegro dropped one zero and replaced the socialist arms
-      with the national bank's monogram. Under United Nations sanctions and paying for wars in Croatia and Bosnia, the government
-      simply printed what it needed. In fifteen months the notes went from 100 dinara to ten billion, mostly by recoloring
-      old designs.
+    history: In July 1992 the remaining Yugoslavia of Serbia and Montenegro dropped one zero and replaced the socialist arms with
+      the national bank's monogram. Under United Nations sanctions and paying for wars in Croatia and Bosnia, the government
+      simply printed what it needed. In fifteen months the notes went from 100 dinara to ten billion, mostly by recoloring old
+      designs.
     types:
       - id: yu-1992-100
         value: 100
@@ -385,8 +396,8 @@ series:
         pick: '112'
         years: [1992, 1992]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: A young woman in a headscarf, text: ['1992'], colors: [blue]}
-        back: {subject: An ear of wheat}
+        front: {subject: A young woman in a headscarf, colors: [blue]}
+        back: {subject: An ear of wheat, text: ['1992']}
         history: The woman in the headscarf makes her fourth appearance, now in blue. The Slovene and Macedonian wording of
           earlier notes has gone, along with the republics that spoke those languages.
       - id: yu-1992-500
@@ -395,68 +406,68 @@ series:
         pick: '113'
         years: [1992, 1992]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A young man, text: ['1992'], colors: [purple, pink]}
-        back: {subject: A mountain}
-        history: This is the third color in three years for the young man and the mountain. The note was a useful sum in July
-          1992 and would not buy a newspaper by the following spring.
+        front: {subject: A young man, colors: [purple, pink]}
+        back: {subject: A mountain, text: ['1992']}
+        history: This is the third color in three years for the young man and the mountain. The note was a useful sum in July 1992
+          and would not buy a newspaper by the following spring.
       - id: yu-1992-1000
         value: 1000
         words: [HILJADU DINARA]
         pick: '114'
         years: [1992, 1992]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Nikola Tesla, text: [NIKOLA TESLA, '1992'], colors: [red, orange]}
-        back: {subject: A Tesla coil}
-        history: Tesla and his coil appear in red, completing a trio with the brown and blue notes of the two previous years.
-          Each belonged to a different stage in the breakup of the country.
+        front: {subject: Nikola Tesla, text: [NIKOLA TESLA], colors: [red, orange]}
+        back: {subject: A Tesla coil, text: ['1992']}
+        history: Tesla and his coil appear in red, completing a trio with the brown and blue notes of the two previous years. Each
+          belonged to a different stage in the breakup of the country.
       - id: yu-1992-5000
         value: 5000
         words: [PET HILJADA DINARA]
         pick: '115'
         years: [1992, 1992]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Ivo Andrić, text: [IVO ANDRIĆ, '1992'], colors: [green, teal]}
-        back: {subject: The bridge at Višegrad}
-        history: The novelist Andrić is shown with the bridge that he made a symbol of Bosnia's mingled peoples. In the year
-          of this note, Višegrad was the scene of massacres of its Muslim inhabitants.
+        front: {subject: Ivo Andrić, text: [IVO ANDRIĆ], colors: [green, teal]}
+        back: {subject: The bridge at Višegrad, text: ['1992']}
+        history: The novelist Andrić is shown with the bridge that he made a symbol of Bosnia's mingled peoples. In the year of
+          this note, Višegrad was the scene of massacres of its Muslim inhabitants.
       - id: yu-1992-10000
         value: 10000
         words: [DESET HILJADA DINARA]
         pick: '116'
         years: [1992, 1992]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: A girl, text: ['1992'], colors: [brown, pink]}
-        back: {subject: 'An eye, letters and digits'}
-        history: The girl first seen in 1989 returns on the first extra value that the reformed dinar needed. It was printed
-          in such quantity that it is now among the cheapest of all Yugoslav notes.
+        front: {subject: A girl, colors: [brown, pink]}
+        back: {subject: 'An eye, letters and digits', text: ['1992']}
+        history: The girl first seen in 1989 returns on the first extra value that the reformed dinar needed. It was printed in
+          such quantity that it is now among the cheapest of all Yugoslav notes.
       - id: yu-1992-50000
         value: 50000
         words: [PEDESET HILJADA DINARA]
         pick: '117'
         years: [1992, 1992]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: A boy, text: ['1992'], colors: [purple, green]}
-        back: {subject: Roses}
-        history: The last note dated 1992 reuses the boy and roses of the fifty dinara, at a thousand times the figure. By
-          then shops were setting their real prices in Deutsche Mark.
+        front: {subject: A boy, colors: [purple, green]}
+        back: {subject: Roses, text: ['1992']}
+        history: The last note dated 1992 reuses the boy and roses of the fifty dinara, at a thousand times the figure. By then
+          shops were setting their real prices in Deutsche Mark.
       - id: yu-1992-100000
         value: 100000
         words: [STO HILJADA DINARA]
         pick: '118'
         years: [1993, 1993]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A young woman in a headscarf, text: ['1993'], colors: [olive, orange]}
-        back: {subject: Sunflowers}
-        history: Sunflowers, a main crop of the Vojvodina plain, replace the wheat behind the familiar farm woman. The note
-          opened 1993, a year in which the national bank issued more than twenty new designs.
+        front: {subject: A young woman in a headscarf, colors: [olive, orange]}
+        back: {subject: Sunflowers, text: ['1993']}
+        history: Sunflowers, a main crop of the Vojvodina plain, replace the wheat behind the familiar farm woman. The note opened
+          1993, a year in which the national bank issued more than twenty new designs.
       - id: yu-1992-500000
         value: 500000
         words: [PETSTO HILJADA DINARA]
         pick: '119'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: A young man, text: ['1993'], colors: [blue, orange]}
-        back: {subject: The Kopaonik mountains}
+        front: {subject: A young man, colors: [blue, orange]}
+        back: {subject: The Kopaonik mountains, text: ['1993']}
         history: The back shows Kopaonik, Serbia's largest mountain range and its main ski resort. The note came out as pyramid
           banks that had promised huge monthly interest collapsed with people's savings.
       - id: yu-1992-1000000
@@ -465,78 +476,80 @@ series:
         pick: '120'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: A boy, text: ['1993'], colors: [blue, purple]}
-        back: {subject: Irises}
-        history: Yugoslavia reached a million dinara for the second time in four years with this note. The boy of earlier
-          issues now has irises on the back. It was worth a few dollars at most, and only briefly.
+        front: {subject: A boy, colors: [blue, purple]}
+        back: {subject: Irises, text: ['1993']}
+        history: Yugoslavia reached a million dinara for the second time in four years with this note. The boy of earlier issues
+          now has irises on the back. It was worth a few dollars at most, and only briefly.
       - id: yu-1992-5000000
         value: 5000000
         words: [PET MILIONA DINARA]
         pick: '121'
         years: [1993, 1993]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Nikola Tesla, text: ['1993'], colors: [red, teal]}
-        back: {subject: A Tesla coil and a hydroelectric dam}
-        history: Tesla is paired with the Iron Gates power station on the Danube, which generates the alternating current
-          that he pioneered. The printing works was by now running around the clock.
+        front: {subject: Nikola Tesla, colors: [red, teal], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left],
+            text: [НИКОЛА ТЕСЛА]}
+        back: {subject: A Tesla coil and a hydroelectric dam, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        history: Tesla is paired with the Iron Gates power station on the Danube, which generates the alternating current that he
+          pioneered. The printing works was by now running around the clock.
       - id: yu-1992-10000000
         value: 10000000
         words: [DESET MILIONA DINARA]
         pick: '122'
         years: [1993, 1993]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Ivo Andrić, text: ['1993'], colors: [gray, green]}
-        back: {subject: The National Library in Belgrade}
-        history: Andrić appears with Serbia's National Library, built to replace the one destroyed by German bombs in 1941.
-          In the summer of this note, prices were multiplying about fivefold every month.
+        front: {subject: Ivo Andrić, colors: [gray, green], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
+        back: {subject: The National Library in Belgrade, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        history: Andrić appears with Serbia's National Library, built to replace the one destroyed by German bombs in 1941. In the
+          summer of this note, prices were multiplying about fivefold every month.
       - id: yu-1992-50000000
         value: 50000000
         words: [PEDESET MILIONA DINARA]
         pick: '123'
         years: [1993, 1993]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A girl, text: ['1993'], colors: [gray, pink]}
-        back: {subject: Captain Miša's Mansion in Belgrade}
-        history: The building on the back was a salt merchant's gift to the nation and is the seat of Belgrade University.
-          The girl's portrait was reused yet again, since there was no time to engrave another.
+        front: {subject: A girl, colors: [gray, pink], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
+        back: {subject: Captain Miša's Mansion in Belgrade, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        history: The building on the back was a salt merchant's gift to the nation and is the seat of Belgrade University. The
+          girl's portrait was reused yet again, since there was no time to engrave another.
       - id: yu-1992-100000000
         value: 100000000
         words: [STO MILIONA DINARA]
         pick: '124'
         years: [1993, 1993]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A young man, text: ['1993'], colors: [blue, gray]}
-        back: {subject: The Serbian Academy of Sciences and Arts}
-        history: The Academy's building on Belgrade's main pedestrian street backs the familiar young man. Pensioners queued
-          from dawn for notes like this, which lost much of their value before the day was out.
+        front: {subject: A young man, colors: [blue, gray], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
+        back: {subject: The Serbian Academy of Sciences and Arts, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        history: The Academy's building on Belgrade's main pedestrian street backs the familiar young man. Pensioners queued from
+          dawn for notes like this, which lost much of their value before the day was out.
       - id: yu-1992-500000000
         value: 500000000
         words: [PETSTO MILIONA DINARA]
         pick: '125'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A young woman in a headscarf, text: ['1993'], colors: [purple, gray]}
-        back: {subject: The Faculty of Agriculture in Belgrade}
-        history: The farm woman is suitably matched with the university's agricultural faculty at Zemun. Half a billion dinara
-          was a few dollars in August 1993, when many town dwellers depended on relatives in the country for food.
+        front: {subject: A young woman in a headscarf, colors: [purple, gray], numerals: [[0.3, 0.49, 0.45, 0.24], top-right,
+                bottom-left, left]}
+        back: {subject: The Faculty of Agriculture in Belgrade, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        history: The farm woman is suitably matched with the university's agricultural faculty at Zemun. Half a billion dinara was
+          a few dollars in August 1993, when many town dwellers depended on relatives in the country for food.
       - id: yu-1992-1000000000
         value: 1000000000
         words: [MILIJARDA DINARA]
         pick: '126'
         years: [1993, 1993]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: A girl, text: ['1993'], colors: [pink, red]}
-        back: {subject: The Federal Assembly in Belgrade}
-        history: Yugoslavia's first billion shows the domed federal parliament. Its row of nine zeros made it a souvenir almost
-          at once, and street vendors in Belgrade still sell it to visitors.
+        front: {subject: A girl, colors: [pink, red], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
+        back: {subject: The Federal Assembly in Belgrade, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        history: Yugoslavia's first billion shows the domed federal parliament. Its row of nine zeros made it a souvenir almost at
+          once, and street vendors in Belgrade still sell it to visitors.
       - id: yu-1992-10000000000
         value: 10000000000
         words: [DESET MILIJARDI DINARA]
         pick: '127'
         years: [1993, 1993]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Nikola Tesla, text: ['1993'], colors: [gray, red]}
-        back: {subject: A Tesla coil}
+        front: {subject: Nikola Tesla, colors: [gray, red], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
+        back: {subject: A Tesla coil, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
         history: The last note of the reformed dinar appeared in September 1993, days before six zeros were struck off. The
           combination of Tesla and an eleven-digit number makes it one of the most wanted of the series.
   - id: yu-1993
@@ -548,15 +561,17 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yuo
-    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE]}
-    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1993']}
-    serial: {masks: ['@@ #######'], replacement: ['Z@ #######']}
+    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE], numerals: [center, top-right, bottom-left, left],
+        name_at: [top]}
+    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1993', БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER], numerals: [right, bottom-right,
+            top-left], name_at: [top, top-right]}
+    serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [bottom-right]}
     features:
       - {id: pattern-watermark}
       - {id: underprint}
-    history: On 1 October 1993 a million dinara became one. The new unit lasted exactly three months, in which the notes ran
-      from 5,000 to 500 billion. They portray figures from Serbian and Montenegrin history, each used twice because new designs
-      could not be prepared fast enough. At the peak in January 1994, prices doubled about every day and a half.
+    history: On 1 October 1993 a million dinara became one. The new unit lasted exactly three months, in which the notes ran from
+      5,000 to 500 billion. They portray figures from Serbian and Montenegrin history, each used twice because new designs could
+      not be prepared fast enough. At the peak in January 1994, prices doubled about every day and a half.
     types:
       - id: yu-1993-5000
         value: 5000
@@ -565,23 +580,23 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [brown, orange]}
         back: {subject: The Tesla Museum in Belgrade}
-        history: The lowest value of the October dinar equalled five billion of the week before. The back shows the Belgrade
-          villa that holds Tesla's papers and the urn with his ashes.
+        history: The lowest value of the October dinar equalled five billion of the week before. The back shows the Belgrade villa
+          that holds Tesla's papers and the urn with his ashes.
       - id: yu-1993-10000
         value: 10000
         words: [ДЕСЕТ ХИЉАДА ДИНАРА, DESET HILJADA DINARA]
         pick: '129'
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Vuk Karadžić, colors: [red, olive]}
+        front: {subject: Vuk Karadžić, colors: [red, olive], text: [ВУК СТЕФАНОВИЋ КАРАЏИЋ]}
         back: {subject: The church at Tršić and Tronoša Monastery}
-        history: Vuk Karadžić reformed the Serbian alphabet so that each letter has one sound, and collected the folk songs
-          of his people. The back shows his home village and the monastery where he was schooled.
+        history: Vuk Karadžić reformed the Serbian alphabet so that each letter has one sound, and collected the folk songs of his
+          people. The back shows his home village and the monastery where he was schooled.
       - id: yu-1993-50000
         value: 50000
         words: [ПЕДЕСЕТ ХИЉАДА ДИНАРА, PEDESET HILJADA DINARA]
         pick: '130'
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Petar II Petrović-Njegoš, colors: [blue, pink]}
+        front: {subject: Petar II Petrović-Njegoš, colors: [blue, pink], text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]}
         back: {subject: Cetinje Monastery}
         history: Njegoš was Montenegro's prince-bishop and its greatest poet, and ruled from the monastery at Cetinje. His
           presence acknowledged the smaller partner in the federation, which would later abandon the dinar altogether.
@@ -590,17 +605,18 @@ series:
         words: [ПЕТСТО ХИЉАДА ДИНАРА, PETSTO HILJADA DINARA]
         pick: '131'
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Dositej Obradović, colors: [green, yellow]}
+        front: {subject: Dositej Obradović, colors: [green, yellow], text: [ДОСИТЕЈ ОБРАДОВИЋ]}
         back: {subject: Hopovo Monastery}
-        history: Dositej Obradović left the monastery on the back to travel Europe, and returned as Serbia's first minister
-          of education. The note was needed within a month of the redenomination.
+        history: Dositej Obradović left the monastery on the back to travel Europe, and returned as Serbia's first minister of
+          education. The note was needed within a month of the redenomination.
       - id: yu-1993-5000000
         value: 5000000
         words: [ПЕТ МИЛИОНА ДИНАРА, PET MILIONA DINARA]
         pick: '132'
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Karađorđe, colors: [brown, teal]}
-        back: {subject: His church and mansion at Topola}
+        front: {subject: Karađorđe, colors: [brown, teal], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
+            text: [КАРАЂОРЂЕ ПЕТРОВИЋ]}
+        back: {subject: His church and mansion at Topola, numerals: [[0.5, 0.52, 0.48, 0.24], top-left]}
         history: Karađorđe, or Black George, led the first Serbian uprising against the Ottomans in 1804 and founded a royal
           dynasty. His stronghold at Topola is on the back of this note from November 1993.
       - id: yu-1993-50000000
@@ -608,18 +624,21 @@ series:
         words: [ПЕДЕСЕТ МИЛИОНА ДИНАРА, PEDESET MILIONA DINARA]
         pick: '133'
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Mihajlo Pupin, colors: [red, purple]}
-        back: {subject: The old telephone exchange in Belgrade}
-        history: Mihajlo Pupin emigrated to New York with a few cents and became a Columbia professor whose coils made long-distance
-          telephone calls practical. The back fittingly shows Belgrade's old telephone exchange.
+        front: {subject: Mihajlo Pupin, colors: [red, purple], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
+            text: [МИХАЈЛО ПУПИН]}
+        back: {subject: The old telephone exchange in Belgrade, numerals: [[0.5, 0.52, 0.48, 0.24], top-left]}
+        history: Mihajlo Pupin emigrated to New York with a few cents and became a Columbia professor whose coils made
+          long-distance telephone calls practical. The back fittingly shows Belgrade's old telephone exchange.
       - id: yu-1993-500000000
         value: 500000000
         words: [ПЕТСТО МИЛИОНА ДИНАРА, PETSTO MILIONA DINARA]
         pick: '134'
         size: [139, 66]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Jovan Cvijić, colors: [purple, blue]}
-        back: {subject: Captain Miša's Mansion in Belgrade}
+        front: {subject: Jovan Cvijić, colors: [purple, blue], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
+            text: [ЈОВАН ЦВИЈИЋ]}
+        back: {subject: Captain Miša's Mansion in Belgrade, numerals: [[0.5, 0.52, 0.48, 0.24], top-left], text: [Капетан Мишино
+                здање]}
         history: The geographer Jovan Cvijić pioneered the study of limestone landscapes and was rector of Belgrade University,
           whose seat is on the back. The note was overtaken by prices within about a week.
       - id: yu-1993-5000000000
@@ -627,30 +646,33 @@ series:
         words: [ПЕТ МИЛИЈАРДИ ДИНАРА, PET MILIJARDI DINARA]
         pick: '135'
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: Đura Jakšić, colors: [olive, brown]}
-        back: {subject: Vraćevšnica Monastery}
-        history: Đura Jakšić was a Romantic poet and painter who spent his life in debt. His note came out in December 1993,
-          when shop shelves were bare because no price could be kept up to date.
+        front: {subject: Đura Jakšić, colors: [olive, brown], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
+            text: [ЂУРА ЈАКШИЋ]}
+        back: {subject: Vraćevšnica Monastery, numerals: [[0.5, 0.52, 0.48, 0.24], top-left], text: [Манастир Враћевшница]}
+        history: Đura Jakšić was a Romantic poet and painter who spent his life in debt. His note came out in December 1993, when
+          shop shelves were bare because no price could be kept up to date.
       - id: yu-1993-50000000000
         value: 50000000000
         words: [ПЕДЕСЕТ МИЛИЈАРДИ ДИНАРА, PEDESET MILIJARDI DINARA]
         pick: '136'
         estimates: {F: 1, XF: 2.5, UNC: 6}
-        front: {subject: Prince Miloš Obrenović, colors: [blue, orange]}
-        back: {subject: His residence in Belgrade}
-        history: Miloš Obrenović led the second uprising against the Ottomans and won Serbia's autonomy. This fifty billion
-          was the country's highest note for barely more than a week, and is the usual companion to the record holder.
+        front: {subject: Prince Miloš Obrenović, colors: [blue, orange], numerals: [[0.29, 0.49, 0.47, 0.24], top-right,
+                bottom-left, left], text: [МИЛОШ ОБРЕНОВИЋ]}
+        back: {subject: His residence in Belgrade, numerals: [[0.5, 0.52, 0.48, 0.24], top-left], text: [Конак кнеза Милоша]}
+        history: Miloš Obrenović led the second uprising against the Ottomans and won Serbia's autonomy. This fifty billion was
+          the country's highest note for barely more than a week, and is the usual companion to the record holder.
       - id: yu-1993-500000000000
         value: 500000000000
         words: [ПЕТСТО МИЛИЈАРДИ ДИНАРА, PETSTO MILIJARDI DINARA]
         pick: '137'
         size: [151, 72]
         estimates: {F: 3, XF: 7, UNC: 15}
-        front: {subject: Jovan Jovanović Zmaj, colors: [red, purple]}
-        back: {subject: The National Library in Belgrade}
+        front: {subject: Jovan Jovanović Zmaj, colors: [red, purple], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left,
+                left], text: [ЈОВАН ЈОВАНОВИЋ ЗМАЈ]}
+        back: {subject: The National Library in Belgrade, numerals: [[0.5, 0.52, 0.48, 0.24], top-left]}
         history: With eleven zeros, this is the highest denomination that Yugoslavia printed. It shows Zmaj, a much-loved
-          children's poet, and was worth a few dollars on 23 December 1993. It is among the best-known inflation notes, and
-          modern copies exist.
+          children's poet, and was worth a few dollars on 23 December 1993. It is among the best-known inflation notes, and modern
+          copies exist.
   - id: yu-1994
     name: January 1994 dinar
     years: [1993, 1994]
@@ -660,15 +682,17 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yug
-    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE]}
-    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1994']}
+    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE], numerals: [center, top-right, bottom-left, left],
+        name_at: [top]}
+    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1994', БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER], numerals: [right, bottom-right,
+            top-left], name_at: [top, top-right]}
     features:
       - {id: pattern-watermark}
       - {id: underprint}
-    history: On New Year's Day 1994 nine more zeros were removed, but the resulting dinar lasted less than a month, one of
-      the shortest lives of any currency. Monthly inflation reached about 313 million percent. On 24 January the economist
-      Dragoslav Avramović introduced a new dinar tied to the Deutsche Mark, and the hyperinflation stopped almost overnight,
-      leaving these notes unspent.
+    history: On New Year's Day 1994 nine more zeros were removed, but the resulting dinar lasted less than a month, one of the
+      shortest lives of any currency. Monthly inflation reached about 313 million percent. On 24 January the economist Dragoslav
+      Avramović introduced a new dinar tied to the Deutsche Mark, and the hyperinflation stopped almost overnight, leaving these
+      notes unspent.
     types:
       - id: yu-1994-10
         value: 10
@@ -677,10 +701,10 @@ series:
         years: [1994, 1994]
         size: [116, 55]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Josif Pančić, colors: [brown, green]}
+        front: {subject: Josif Pančić, colors: [brown, green], text: [ЈОСИФ ПАНЧИЋ]}
         back: {subject: The Kopaonik mountains and a spruce}
-        history: The botanist Josif Pančić discovered the Serbian spruce, and is buried on the summit of Kopaonik. His small
-          note was issued without a serial number, since it was almost worthless from the first day.
+        history: The botanist Josif Pančić discovered the Serbian spruce, and is buried on the summit of Kopaonik. His small note
+          was issued without a serial number, since it was almost worthless from the first day.
       - id: yu-1994-100
         value: 100
         words: [СТО ДИНАРА, STO DINARA]
@@ -689,8 +713,8 @@ series:
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [blue, pink]}
         back: {subject: The Tesla Museum in Belgrade}
-        history: This note repeats the Tesla design of three months earlier, and equalled a hundred billion of those dinars.
-          Like the ten, it was printed without serial numbers to save time.
+        history: This note repeats the Tesla design of three months earlier, and equalled a hundred billion of those dinars. Like
+          the ten, it was printed without serial numbers to save time.
       - id: yu-1994-1000
         value: 1000
         words: [ХИЉАДУ ДИНАРА, HILJADU DINARA]
@@ -700,8 +724,8 @@ series:
         front: {subject: Petar II Petrović-Njegoš, colors: [purple, red]}
         back: {subject: Cetinje Monastery}
         serial: {masks: ['@@ #######']}
-        history: The Montenegrin ruler and poet Njegoš, author of The Mountain Wreath, returns in new colors. The note was
-          worth two of the previous week's 500 billions, and was useless by the middle of January.
+        history: The Montenegrin ruler and poet Njegoš, author of The Mountain Wreath, returns in new colors. The note was worth
+          two of the previous week's 500 billions, and was useless by the middle of January.
       - id: yu-1994-5000
         value: 5000
         words: [ПЕТ ХИЉАДА ДИНАРА, PET HILJADA DINARA]
@@ -722,8 +746,8 @@ series:
         front: {subject: Karađorđe, colors: [red, purple]}
         back: {subject: His church and mansion at Topola}
         serial: {masks: ['@@ #######']}
-        history: The rebel leader Karađorđe was reused from the five million of the previous autumn. This value arrived in
-          the second week of January, when prices were rising by more than half every day.
+        history: The rebel leader Karađorđe was reused from the five million of the previous autumn. This value arrived in the
+          second week of January, when prices were rising by more than half every day.
       - id: yu-1994-500000
         value: 500000
         words: [ПЕТСТО ХИЉАДА ДИНАРА, PETSTO HILJADA DINARA]
@@ -749,10 +773,10 @@ series:
     features:
       - {id: guilloche}
       - {id: underprint}
-    history: After breaking with Stalin in 1948, Yugoslavia went its own way, with factories run by workers' councils and
-      borders open to tourists. These notes show the ordinary people whom that system claimed to serve. The designs of 1955
-      were reissued in 1963, when the country renamed itself a socialist federal republic and added a sixth torch to its arms.
-      Two zeros were removed in 1966.
+    history: After breaking with Stalin in 1948, Yugoslavia went its own way, with factories run by workers' councils and borders
+      open to tourists. These notes show the ordinary people whom that system claimed to serve. The designs of 1955 were reissued
+      in 1963, when the country renamed itself a socialist federal republic and added a sixth torch to its arms. Two zeros were
+      removed in 1966.
     types:
       - id: yu-1955-100
         value: 100
@@ -765,8 +789,8 @@ series:
         varieties:
           - {year: 1955, pick: '69'}
           - {year: 1963, pick: '73'}
-        history: The woman wears the starched headdress of Konavle, the valley south of Dubrovnik, whose walled harbor is
-          on the back. The note was a natural souvenir for the first wave of Western visitors to the Adriatic.
+        history: The woman wears the starched headdress of Konavle, the valley south of Dubrovnik, whose walled harbor is on the
+          back. The note was a natural souvenir for the first wave of Western visitors to the Adriatic.
       - id: yu-1955-500
         value: 500
         words: [PET STOTINA DINARA]
@@ -778,8 +802,8 @@ series:
         varieties:
           - {year: 1955, pick: '70'}
           - {year: 1963, pick: '74'}
-        history: The young harvester with her sickle is set against a modern combine on the back, to show the progress of
-          farming. Her portrait was kept for the five new dinara that replaced this note.
+        history: The young harvester with her sickle is set against a modern combine on the back, to show the progress of farming.
+          Her portrait was kept for the five new dinara that replaced this note.
       - id: yu-1955-1000
         value: 1000
         words: [HILJADU DINARA]
@@ -791,8 +815,8 @@ series:
         varieties:
           - {year: 1955, pick: '71'}
           - {year: 1963, pick: '75'}
-        history: This is the first appearance of Arif Heralić, the grinning Bosnian furnace worker, with his plant at Zenica
-          on the back. People went on counting in these old thousands for decades after they had become tens.
+        history: This is the first appearance of Arif Heralić, the grinning Bosnian furnace worker, with his plant at Zenica on
+          the back. People went on counting in these old thousands for decades after they had become tens.
   - id: yu-2000
     name: Last Yugoslav series
     years: [2000, 2002]
@@ -802,9 +826,9 @@ series:
     printer: zin-belgrade
     material: cotton
     currency: yum
-    back: {is_vertical: true, text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA]}
-    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE]}
-    serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######']}
+    back: {is_vertical: true, text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA], numerals: [top-right, bottom-left]}
+    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE], numerals: [top, bottom-right], name_at: [left, right]}
+    serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######'], copies: 2, regions: [top, bottom-right]}
     features:
       - id: watermark
         side: front
@@ -813,8 +837,8 @@ series:
       - {id: see-through-register}
       - {id: microprint}
     history: The last notes to bear the name of Yugoslavia appeared in December 2000, weeks after the fall of Slobodan Milošević.
-      By then they were used only in Serbia, since Montenegro and Kosovo had adopted the Deutsche Mark. The country was renamed
-      in 2003, and Serbia kept the designs almost unchanged, so the bank's name and the coat of arms are what identify these.
+      By then they were used only in Serbia, since Montenegro and Kosovo had adopted the Deutsche Mark. The country was renamed in
+      2003, and Serbia kept the designs almost unchanged, so the bank's name and the coat of arms are what identify these.
     types:
       - id: yu-2000-10
         value: 10
@@ -836,8 +860,8 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 2.5}
         front: {subject: Petar II Petrović-Njegoš, colors: [green]}
         back: {subject: His statue on Mount Lovćen}
-        history: The prince-bishop Njegoš represented Montenegro on a currency that his homeland had already stopped using.
-          The back shows Ivan Meštrović's granite statue of him, in his mausoleum on a mountain top.
+        history: The prince-bishop Njegoš represented Montenegro on a currency that his homeland had already stopped using. The
+          back shows Ivan Meštrović's granite statue of him, in his mausoleum on a mountain top.
       - id: yu-2000-50
         value: 50
         words: [ПЕДЕСЕТ ДИНАРА, PEDESET DINARA]
@@ -858,5 +882,5 @@ series:
         estimates: {F: 1, XF: 2.5, UNC: 6}
         front: {subject: Nikola Tesla, colors: [blue]}
         back: {subject: 'Tesla, a dove and his induction motor'}
-        history: This is the last of Tesla's many appearances on Yugoslav money, a run that began in 1970. The photograph
-          on the back shows him holding a lamp that glows without any wires.
+        history: This is the last of Tesla's many appearances on Yugoslav money, a run that began in 1970. The photograph on the
+          back shows him holding a lamp that glows without any wires.
