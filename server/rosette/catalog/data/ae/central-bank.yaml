@@ -82,6 +82,35 @@ series:
         back: {subject: The Dubai World Trade Centre}
         history: The fort is the oldest building in Dubai, and the trade center of 1979 was its first skyscraper. Early dates
           without foil are the ones that bring a premium.
+      - id: ae-paper-200
+        value: 200
+        words: [Two Hundred Dirhams, مائتا درهم]
+        years: [1989, 2018]
+        size: [157, 67]
+        estimates: {UNC: 70}
+        front: {subject: Zayed Sports City and the Sharia court, colors: [brown, orange]}
+        back: {subject: The central bank in Abu Dhabi}
+        history: This value arrived in 1989, later than its companions, and has been printed only occasionally. Travelers meet it
+          less often than the 100 or 500, and collectors seek the first date.
+      - id: ae-paper-500
+        value: 500
+        words: [Five Hundred Dirhams, خمسمائة درهم]
+        size: [159, 68]
+        estimates: {UNC: 165}
+        front: {subject: A saker falcon, colors: [blue]}
+        back: {subject: The Jumeirah Mosque in Dubai}
+        history: Falconry fed Bedouin families through the winter and remains the national sport. The mosque on the back is built
+          in the medieval Fatimid style. Only early dates bring much above face value.
+      - id: ae-paper-1000
+        value: 1000
+        words: [One Thousand Dirhams, ألف درهم]
+        years: [1998, 2018]
+        size: [163, 70]
+        estimates: {UNC: 320}
+        front: {subject: Qasr Al Hosn in Abu Dhabi, colors: [brown, green]}
+        back: {subject: The Abu Dhabi waterfront}
+        history: The white fort began as a watchtower over the island's fresh water and became the ruler's palace. The towers on
+          the back show what oil built around it within a single lifetime.
   - id: ae-polymer
     name: Polymer series
     years: [2021, null]

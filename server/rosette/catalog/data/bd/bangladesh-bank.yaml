@@ -3,6 +3,7 @@ name: Bangladesh Bank
 country: Bangladesh
 country_code: BD
 region: Asia
+widely_held: true
 years: [1972, null]
 printed_names: [BANGLADESH BANK, বাংলাদেশ ব্যাংক]
 languages: [en_IN]
@@ -356,3 +357,75 @@ series:
         history: >-
           The state printer celebrated its own silver jubilee with a note that pictures its products and its factory. Notes that show
           other notes are a collecting theme of their own.
+  - id: bd-2025
+    name: Historic architecture series
+    years: [2025, null]
+    calendar: gregorian
+    tender: current
+    printer: security-printing-bangladesh
+    material: cotton
+    rarity: common
+    back: {text: [BANGLADESH BANK]}
+    serial: {masks: ['#######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the face of a Bengal tiger.}
+      - {id: electrotype, check: Hold the note up to a light. The value and the bank's monogram shine beside the tiger.}
+      - {id: security-thread}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      A student-led uprising ended Sheikh Hasina's government in August 2024, and the central bank stopped issuing notes with the portrait
+      of her father, Sheikh Mujibur Rahman. Their replacements began to appear in June 2025. They show no portraits, only monuments
+      of the country's Muslim, Hindu and Buddhist past, with water lilies in the background.
+    types:
+      - id: bd-2025-20
+        value: 20
+        words: [TWENTY TAKA]
+        size: [127, 60]
+        estimates: {UNC: 1}
+        front: {subject: The Kantaji Temple in Dinajpur, colors: [green]}
+        back: {subject: The Buddhist monastery at Paharpur}
+        history: The eighteenth-century Hindu temple is covered in terracotta scenes, while Paharpur was among the greatest
+          monasteries of ancient Bengal. First printings were snapped up as Eid gifts.
+      - id: bd-2025-50
+        value: 50
+        words: [FIFTY TAKA]
+        size: [130, 60]
+        estimates: {UNC: 1.5}
+        front: {subject: Ahsan Manzil in Dhaka, colors: [brown]}
+        back: {subject: 'Zainul Abedin''s painting The Struggle'}
+        history: The pink palace on the Buriganga was the seat of the nawabs of Dhaka. On the back, a man and his oxen strain to
+          free a cart from the mud.
+      - id: bd-2025-100
+        value: 100
+        words: [ONE HUNDRED TAKA]
+        size: [140, 62]
+        estimates: {UNC: 2.5}
+        front: {subject: The Sixty Dome Mosque at Bagerhat, colors: [blue]}
+        back: {subject: The Sundarbans}
+        history: Two World Heritage Sites share this note, a fifteenth-century brick mosque and the largest mangrove forest on
+          earth. It followed the first three values in August 2025.
+      - id: bd-2025-500
+        value: 500
+        words: [FIVE HUNDRED TAKA]
+        size: [152, 65]
+        estimates: {UNC: 8}
+        front: {subject: The Shaheed Minar, colors: [green]}
+        back: {subject: The Supreme Court in Dhaka}
+        features:
+          - {id: color-shift-ink, side: front, check: Tilt the note. The value at right turns from green to blue.}
+          - {id: color-shift-thread, side: front, check: Tilt the note. The thread turns from red to green.}
+        history: The Shaheed Minar honors the students shot in 1952 while demanding official status for the Bengali language.
+          Issued in December 2025, the note is saved mostly for its first date.
+      - id: bd-2025-1000
+        value: 1000
+        words: [ONE THOUSAND TAKA]
+        size: [160, 70]
+        estimates: {UNC: 14}
+        front: {subject: 'The National Martyrs'' Memorial at Savar', colors: [purple]}
+        back: {subject: The National Parliament House}
+        features:
+          - {id: color-shift-thread, side: front, check: Tilt the note. The thread turns from red to green.}
+          - {id: raised-print}
+        history: The seven spires at Savar commemorate the dead of the 1971 war, and the parliament is Louis Kahn's last great
+          work. This top value opened the series in June 2025.

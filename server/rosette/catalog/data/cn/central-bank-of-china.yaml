@@ -10,6 +10,7 @@ languages: [en, zh_Hant]
 currencies:
   yuan: {unit: Yuan, plural: Yuan, printed: [YUAN, DOLLARS, 圓, CENTS]}
   customs: {unit: Customs Gold Unit, plural: Customs Gold Units, printed: [CUSTOMS GOLD UNITS, CUSTOMS GOLD UNIT, 關金]}
+  gold: {unit: Gold Yuan, plural: Gold Yuan, printed: [GOLD YUAN, YUAN, 金圓, 圓]}
 history: >-
   The Nationalist government founded its central bank in Shanghai in 1928. War with Japan and then with the Communists drove it into
   one of history's worst inflations, through three currencies, before it retreated to Taiwan in 1949.
@@ -17,7 +18,7 @@ number_words: {壹: 1, 伍: 5, 拾: 10, 貳拾: 20, 伍拾: 50, 壹佰: 100, 伍
 series:
   - id: cn-central-1936
     name: National currency
-    years: [1936, 1945]
+    years: [1936, 1947]
     calendar: gregorian
     tender: withdrawn
     material: paper
@@ -43,8 +44,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Sun Yat-sen and an ancient bronze vessel, colors: [orange, black]}
         back: {subject: A gateway and trees at Qufu, text: ['1936']}
-        history: Sun led the movement that overthrew the last emperor in 1912. Several different one yuan notes bear the date 1936,
-          and the printer's name in the margin tells them apart.
+        history: Sun led the movement that overthrew the last emperor in 1912. Several different one yuan notes bear the date
+          1936, and the printer's name in the margin tells them apart.
       - id: cn-central-1936-5
         value: 5
         words: [伍圓, FIVE YUAN]
@@ -54,8 +55,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Sun Yat-sen and an ancient bronze vessel, colors: [green]}
         back: {subject: A gateway and trees at Qufu, text: ['1936']}
-        history: The back shows the approach to the tomb of Confucius, whose teachings the Nationalists were promoting. Five yuan was
-          then worth about one and a half US dollars.
+        history: The back shows the approach to the tomb of Confucius, whose teachings the Nationalists were promoting. Five yuan
+          was then worth about one and a half US dollars.
       - id: cn-central-1936-10
         value: 10
         words: [拾圓, TEN YUAN]
@@ -65,8 +66,8 @@ series:
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: Sun Yat-sen, colors: [green, blue]}
         back: {subject: A palace hall in Beijing, text: ['1936']}
-        history: Waterlow and De La Rue both supplied tens dated 1936, and they went on being issued well into the war. This is one
-          of the commonest notes of republican China.
+        history: Waterlow and De La Rue both supplied tens dated 1936, and they went on being issued well into the war. This is
+          one of the commonest notes of republican China.
       - id: cn-central-1936-10-1942
         value: 10
         words: [拾圓, TEN YUAN]
@@ -76,8 +77,18 @@ series:
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: Sun Yat-sen, colors: [blue]}
         back: {subject: A bugler on the Great Wall, text: ['1942']}
-        history: The soldier sounding his bugle on the Great Wall is a call to resist Japan. With the coast occupied, foreign-printed
-          notes had to be flown in over the Himalayas.
+        history: The soldier sounding his bugle on the Great Wall is a call to resist Japan. With the coast occupied,
+          foreign-printed notes had to be flown in over the Himalayas.
+      - id: cn-central-1936-10000
+        value: 10000
+        words: [TEN THOUSAND YUAN, 壹萬圓]
+        pick: '318'
+        years: [1947, 1947]
+        estimates: {F: 1, XF: 3, UNC: 10}
+        front: {subject: Sun Yat-sen, colors: [blue, gray]}
+        back: {subject: An ornamental pattern, text: ['1947'], colors: [blue, gray]}
+        history: The civil war was paid for with the printing press, and this value caused a fresh leap in prices when it appeared
+          in 1947. A year later it took 300 of them to buy one gold yuan.
   - id: cn-customs-gold
     name: Customs Gold Units
     currency: customs
@@ -107,8 +118,8 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: Sun Yat-sen, colors: [brown]}
         back: {subject: The Shanghai Custom House}
-        history: The Custom House, with its clock tower modeled on Big Ben, had opened on the Bund in 1927. One unit was defined as
-          about forty US cents in gold.
+        history: The Custom House, with its clock tower modeled on Big Ben, had opened on the Bund in 1927. One unit was defined
+          as about forty US cents in gold.
       - id: cn-customs-gold-5
         value: 5
         words: [伍圓, FIVE CUSTOMS GOLD UNITS]
@@ -139,8 +150,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 14}
         front: {subject: Sun Yat-sen, colors: [green]}
         back: {subject: The Shanghai Custom House}
-        history: Worth 400 ordinary yuan, this note let the government issue high values without admitting how far prices had risen.
-          It reached the public during the war years.
+        history: Worth 400 ordinary yuan, this note let the government issue high values without admitting how far prices had
+          risen. It reached the public during the war years.
       - id: cn-customs-gold-50
         value: 50
         words: [伍拾圓, FIFTY CUSTOMS GOLD UNITS]
@@ -149,8 +160,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 14}
         front: {subject: Sun Yat-sen, colors: [purple]}
         back: {subject: The Shanghai Custom House}
-        history: Although it names Shanghai, the note was issued from Chongqing while that city was in Japanese hands. Swindlers still
-          offer bundles as a claim on hidden Nationalist gold.
+        history: Although it names Shanghai, the note was issued from Chongqing while that city was in Japanese hands. Swindlers
+          still offer bundles as a claim on hidden Nationalist gold.
       - id: cn-customs-gold-100
         value: 100
         words: [壹佰圓, ONE HUNDRED CUSTOMS GOLD UNITS]
@@ -159,5 +170,84 @@ series:
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: Sun Yat-sen, colors: [red]}
         back: {subject: The Shanghai Custom House}
-        history: The red hundred was a fortune when ordered and small change by 1947. Later printings in the same style climbed to 250,000
-          units before the system was scrapped.
+        history: The red hundred was a fortune when ordered and small change by 1947. Later printings in the same style climbed to
+          250,000 units before the system was scrapped.
+  - id: cn-gold-yuan
+    name: Gold yuan
+    currency: gold
+    years: [1945, 1949]
+    calendar: gregorian
+    tender: withdrawn
+    printer: central-engraving-and-contractors
+    material: paper
+    rarity: common
+    front: {text: [中央銀行]}
+    back: {text: [THE CENTRAL BANK OF CHINA]}
+    serial: {masks: ['######', '@######', '@@######', '#@######', '##@######']}
+    features:
+      - {id: guilloche}
+      - {id: seal}
+      - {id: letterpress-serial}
+    history: >-
+      In August 1948 the Nationalists replaced their ruined currency with the gold yuan, at one for three million, and ordered citizens
+      to hand in their gold and foreign money. Price controls collapsed within three months. By May 1949 notes ran to five million yuan,
+      and the loss of their savings had turned many city dwellers against the government.
+    types:
+      - id: cn-gold-yuan-1
+        value: 1
+        words: [ONE YUAN, 壹圓]
+        pick: '387'
+        years: [1945, 1945]
+        printer: american-bank-note
+        estimates: {F: 1, XF: 4, UNC: 12}
+        front: {subject: Chiang Kai-shek, colors: [blue]}
+        back: {text: ['1945']}
+        history: Engraved in New York and dated 1945, this note lay in store until the reform needed it. For a few weeks it was
+          officially worth a quarter of a US dollar.
+      - id: cn-gold-yuan-10
+        value: 10
+        words: [TEN YUAN, 拾圓]
+        pick: '390'
+        years: [1945, 1945]
+        printer: american-bank-note
+        estimates: {F: 1, XF: 4, UNC: 12}
+        front: {subject: Chiang Kai-shek, colors: [green]}
+        back: {text: ['1945']}
+        history: Chiang's son Ching-kuo enforced the new currency in Shanghai by arresting hoarders and speculators. Collectors
+          like these American printings for engraving far finer than that of the later values.
+      - id: cn-gold-yuan-1000
+        value: 1000
+        words: [ONE THOUSAND GOLD YUAN, 壹仟圓]
+        years: [1949, 1949]
+        estimates: {F: 1, XF: 3, UNC: 9}
+        front: {subject: Chiang Kai-shek, text: [金圓券], colors: [brown]}
+        back: {text: ['1949']}
+        history: The law had promised that no note would exceed 100 gold yuan, a limit abandoned within months. Several printers
+          made this value, and specialists sort it by the imprint in the margin.
+      - id: cn-gold-yuan-10000
+        value: 10000
+        words: [TEN THOUSAND GOLD YUAN, 壹萬圓]
+        years: [1949, 1949]
+        estimates: {F: 1, XF: 4, UNC: 12}
+        front: {subject: Chiang Kai-shek, text: [金圓券], colors: [blue]}
+        back: {text: ['1949']}
+        history: This value appeared in the spring of 1949, as Communist armies massed along the Yangtze. Prices rose by the hour,
+          and workers ran to change their wages into rice or silver.
+      - id: cn-gold-yuan-50000
+        value: 50000
+        words: [FIFTY THOUSAND GOLD YUAN, 伍萬圓]
+        years: [1949, 1949]
+        estimates: {F: 2, XF: 6, UNC: 18}
+        front: {subject: Chiang Kai-shek, text: [金圓券], colors: [red]}
+        back: {text: ['1949']}
+        history: Nanjing, the capital, fell in April 1949, about when this note reached the public. It bought almost nothing by
+          then, and it is a staple of hyperinflation collections today.
+      - id: cn-gold-yuan-100000
+        value: 100000
+        words: [ONE HUNDRED THOUSAND GOLD YUAN, 拾萬圓]
+        years: [1949, 1949]
+        estimates: {F: 2, XF: 7, UNC: 20}
+        front: {subject: Chiang Kai-shek, text: [金圓券], colors: [green]}
+        back: {text: ['1949']}
+        history: After taking Shanghai, the Communists exchanged gold yuan at 100,000 for one renminbi, the value of this note.
+          Many people did not trouble to queue, so plenty survive.

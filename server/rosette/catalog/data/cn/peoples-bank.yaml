@@ -3,6 +3,7 @@ name: People's Bank of China
 country: China
 country_code: CN
 region: Asia
+widely_held: true
 years: [1948, null]
 printed_names: [中国人民银行, 中國人民銀行, ZHONGGUO RENMIN YINHANG]
 languages: [zh, zh_Hant]
@@ -47,7 +48,7 @@ series:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows an orchid.}
         varieties:
           - {name: '1999', pick: '895', year: 1999}
-          - {name: '2019', pick: '912', year: 2019}
+          - {name: '2019', year: 2019}
         history: Three stone lanterns stand in Hangzhou's West Lake, where candles are lit in them at the Mid-Autumn Festival.
           Collectors hunt this cheap note for lucky serial numbers.
       - id: cn-fifth-5
@@ -62,7 +63,7 @@ series:
         varieties:
           - {name: '1999', pick: '897', estimates: {UNC: 5}, year: 1999}
           - {name: '2005', pick: '903', year: 2005}
-          - {name: '2020', pick: '913', year: 2020}
+          - {name: '2020', year: 2020}
         history: Mount Tai in Shandong is the foremost of China's five sacred mountains, where emperors sacrificed to heaven. The
           1999 date had a short run and brings a premium.
       - id: cn-fifth-10
@@ -78,7 +79,7 @@ series:
         varieties:
           - {name: '1999', pick: '898', estimates: {UNC: 7}, year: 1999}
           - {name: '2005', pick: '904', year: 2005}
-          - {name: '2019', pick: '914', year: 2019}
+          - {name: '2019', year: 2019}
         history: The cliffs of Kuimen mark the entrance to the Three Gorges of the Yangtze. Notes dated 1999 lack the word YUAN
           after the back's large numeral and are scarcer.
       - id: cn-fifth-20
@@ -94,7 +95,7 @@ series:
         varieties:
           - {name: '1999', pick: '899', estimates: {UNC: 15}, year: 1999}
           - {name: '2005', pick: '905', year: 2005}
-          - {name: '2019', pick: '915', year: 2019}
+          - {name: '2019', year: 2019}
         history: This was the renminbi's first twenty. Visitors queue at Xingping on the Li River to photograph the note against
           the limestone peaks that it pictures.
       - id: cn-fifth-50
@@ -110,7 +111,7 @@ series:
         varieties:
           - {name: '1999', pick: '900', estimates: {UNC: 35}, year: 1999}
           - {name: '2005', pick: '906', year: 2005}
-          - {name: '2019', pick: '916', year: 2019}
+          - {name: '2019', year: 2019}
         history: The Potala was the winter palace of the Dalai Lamas. The 1999 printing was replaced after only four years in use
           and is the key note of the series.
       - id: cn-fifth-100
@@ -554,3 +555,83 @@ series:
         back: {subject: The bank's buildings and earlier designs}
         history: Issued for the renminbi's seventieth birthday, the note arranges scenes from all five series around the growth
           rings of a tree, a subject made for collectors.
+      - id: cn-commemorative-2022-ice
+        value: 20
+        words: [贰拾圆, '20 YUAN']
+        years: [2022, 2022]
+        material: polymer
+        size: [145, 70]
+        estimates: {UNC: 5}
+        front: {subject: A pair of figure skaters, text: [第24届冬季奥林匹克运动会纪念钞], colors: [blue], is_vertical: true, numerals: [right],
+            name_at: [top]}
+        back: {subject: The National Aquatics Center, text: [ZHONGGUO RENMIN YINHANG], is_vertical: true, name_at: [top]}
+        serial: {masks: ['J#########'], copies: 1, regions: [bottom]}
+        features:
+          - {id: clear-window, side: front, at: [0.5, 0.8]}
+        history: Beijing became the first city to host both the summer and winter Olympics in 2022. This polymer note for the ice
+          sports was sold in a pair with a paper one for snow.
+      - id: cn-commemorative-2022-snow
+        value: 20
+        words: [贰拾圆, '20 YUAN']
+        years: [2022, 2022]
+        material: paper
+        size: [145, 70]
+        estimates: {UNC: 5}
+        front: {subject: A freestyle skier, text: [第24届冬季奥林匹克运动会纪念钞], colors: [blue, teal], is_vertical: true, numerals: [right],
+            name_at: [top]}
+        back: {subject: The National Ski Jumping Center and the Great Wall, text: [ZHONGGUO RENMIN YINHANG], is_vertical: true,
+            name_at: [top]}
+        serial: {masks: ['J#########'], copies: 1, regions: [bottom]}
+        history: The ski jump at Zhangjiakou is shaped like a ruyi, a scepter of good fortune. Two hundred million pairs were
+          issued for the Games, so they sell for little over face value.
+  - id: cn-zodiac
+    name: Lunar new year notes
+    years: [2024, null]
+    calendar: gregorian
+    tender: current
+    printer: china-banknote
+    material: polymer
+    size: [145, 70]
+    rarity: common
+    commemorative: true
+    front: {is_vertical: true, text: [中国人民银行], numerals: [right], name_at: [top]}
+    back: {is_vertical: true, text: [ZHONGGUO RENMIN YINHANG], numerals: [top-right, bottom-left], name_at: [bottom]}
+    serial: {masks: ['J#########'], copies: 1, regions: [bottom]}
+    features:
+      - {id: clear-window, side: front, at: [0.5, 0.77]}
+      - {id: rolling-ink, side: front}
+      - {id: raised-print}
+      - {id: tactile-marks, side: front}
+    history: >-
+      In 2024 the People's Bank began to greet each lunar new year with a polymer note for the animal of the zodiac. About 100 million
+      of each are offered at face value through online reservations, which fill within minutes. They are legal tender, but nearly all
+      go
+      straight into albums and red gift envelopes.
+    types:
+      - id: cn-zodiac-dragon
+        value: 20
+        words: [贰拾圆, '20 YUAN']
+        years: [2024, 2024]
+        estimates: {UNC: 8}
+        front: {subject: A dragon, colors: [orange, yellow, red]}
+        back: {subject: Children dancing with a dragon lantern, text: ['2024年']}
+        history: The dragon is the most auspicious of the twelve signs, and this was the first note of the cycle. It traded at
+          several times its face value as soon as it appeared.
+      - id: cn-zodiac-snake
+        value: 20
+        words: [贰拾圆, '20 YUAN']
+        years: [2024, 2025]
+        estimates: {UNC: 5}
+        front: {subject: A coiled snake, colors: [pink, red]}
+        back: {subject: Children hanging new year couplets, text: ['2025年']}
+        history: The snake, politely called the little dragon, is drawn as a folk ornament rather than a predator. Collectors who
+          began with the dragon buy it to keep their run complete.
+      - id: cn-zodiac-horse
+        value: 20
+        words: [贰拾圆, '20 YUAN']
+        years: [2025, 2026]
+        estimates: {UNC: 5}
+        front: {subject: A prancing horse, colors: [pink, yellow]}
+        back: {subject: Children at play, text: ['2026年']}
+        history: In Chinese greetings the horse stands for swift success, which makes this a popular gift. Serial numbers without
+          a four, an unlucky digit, sell for a little more.

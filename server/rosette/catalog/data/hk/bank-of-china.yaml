@@ -77,6 +77,16 @@ series:
         back: {subject: High Island Reservoir}
         history: The reservoir was made in the 1970s by damming a sea channel, after years of water rationing. The works exposed
           the volcanic columns that are now a geopark.
+      - id: hk-boc-2010-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟圓]
+        pick: '345'
+        size: [163, 82]
+        estimates: {UNC: 155}
+        front: {subject: The Bank of China Tower, colors: [yellow, orange]}
+        back: {subject: Victoria Harbour}
+        history: The deep, sheltered water between Hong Kong Island and Kowloon is the reason that the city exists. Collectors
+          seek this value mainly with the first prefix or a lucky number.
   - id: hk-boc-2018
     name: Bank of China 2018 series
     years: [2018, null]
@@ -131,3 +141,86 @@ series:
         back: {subject: A Cantonese opera heroine}
         history: The leading lady wears the jeweled headdress and rouge of the Cantonese stage. Her portrait is often judged the
           most beautiful of the fifteen designs of 2018.
+      - id: hk-boc-2018-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰圓]
+        size: [158, 79]
+        estimates: {UNC: 80}
+        front: {subject: The Bank of China Tower and a bauhinia, colors: [brown]}
+        back: {subject: Hexagonal rock columns}
+        history: The columns of Hong Kong's geopark formed as volcanic ash cooled some 140 million years ago. All three banks drew
+          them for this value, and collectors line the versions up.
+      - id: hk-boc-2018-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟圓]
+        size: [163, 82]
+        estimates: {UNC: 150}
+        front: {subject: The Bank of China Tower and a bauhinia, colors: [yellow, orange]}
+        back: {subject: 'A head in profile, formed of digits'}
+        history: The top value, known locally as the gold bull, presents Hong Kong as a center of digital finance. It was the
+          first of the series to appear, in December 2018.
+  - id: hk-boc-2003
+    name: 2003 series
+    years: [2003, 2009]
+    calendar: gregorian
+    tender: current
+    printer: hong-kong-note-printing
+    material: cotton
+    rarity: common
+    front:
+      text: [BANK OF CHINA (HONG KONG) LIMITED, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY ORDER OF THE BOARD OF
+            DIRECTORS]
+      numerals: [top-left, [0.34, 0.54, 0.24, 0.26], bottom-right]
+      name_at: [top]
+    back: {text: [BANK OF CHINA (HONG KONG) LIMITED], numerals: [top-right, bottom-left, bottom-right], name_at: [top-left]}
+    serial: {masks: ['@@######'], copies: 2, regions: [left, top]}
+    features:
+      - {id: watermark, side: front, at: [0.82, 0.45], check: Hold the note up to a light. The watermark shows a bauhinia flower.}
+      - {id: windowed-thread, side: back, at: [0.6, 0.5]}
+      - {id: iridescent-band}
+      - {id: raised-print}
+    history: >-
+      The Bank of China became Hong Kong's third note issuer in 1994, ahead of the handover. In 2003 the three banks agreed on one color
+      for each value and one set of security features. This bank put I. M. Pei's faceted tower on every front and a landmark of the
+      modern city on every back.
+    types:
+      - id: hk-boc-2003-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        pick: '335'
+        size: [143, 72]
+        estimates: {UNC: 6}
+        front: {subject: The Bank of China Tower, colors: [blue]}
+        back: {subject: The Peak Tower}
+        history: The bowl-shaped Peak Tower stands at the top of the tram line above the city. This is the cheapest note of the
+          set, and the one that visitors most often took home.
+      - id: hk-boc-2003-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        pick: '336'
+        size: [148, 74]
+        estimates: {UNC: 13}
+        front: {subject: The Bank of China Tower, colors: [green]}
+        back: {subject: The Cultural Centre in Kowloon}
+        history: The windowless Cultural Centre sweeps along the Kowloon waterfront beside the old railway clock tower. Fifties
+          were printed in smaller numbers than the values on either side of them.
+      - id: hk-boc-2003-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        pick: '337'
+        size: [153, 77]
+        estimates: {UNC: 22}
+        front: {subject: The Bank of China Tower, colors: [red]}
+        back: {subject: The Tsing Ma Bridge}
+        history: The suspension bridge opened in 1997 to carry both road and railway toward the new airport. Red hundreds are
+          favorites for new year gifts, which preserved many in crisp condition.
+      - id: hk-boc-2003-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰圓]
+        pick: '338'
+        size: [158, 79]
+        estimates: {UNC: 90}
+        front: {subject: The Bank of China Tower, colors: [brown]}
+        back: {subject: Hong Kong International Airport}
+        history: Norman Foster's terminal at Chek Lap Kok replaced the cramped city airport of Kai Tak in 1998. The note is still
+          spendable, so its price stays close to its face value.

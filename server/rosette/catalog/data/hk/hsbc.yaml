@@ -154,6 +154,16 @@ series:
         back: {subject: The lunar new year, text: [Lunar New Year]}
         history: The new year is the high point of the calendar, when banks supply hundreds of millions of clean notes for gifts.
           Serials rich in eights sell for a premium.
+      - id: hk-hsbc-2010-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟元]
+        pick: '216'
+        size: [163, 82]
+        estimates: {UNC: 155}
+        front: {subject: The HSBC lion and headquarters, colors: [yellow, orange]}
+        back: {subject: The Dragon Boat Festival, text: [Dragon Boat Festival]}
+        history: Crews race dragon boats each summer in memory of the poet Qu Yuan. This value led the series into circulation,
+          since forgers had made shops wary of the older thousands.
   - id: hk-hsbc-2003
     name: HSBC 2003 series
     years: [2003, 2009]
@@ -208,6 +218,26 @@ series:
         back: {subject: The Tsing Ma Bridge}
         history: The suspension bridge opened in 1997 to carry both road and railway to the new airport. Most of these notes have
           been replaced, so crisp ones earn a small premium.
+      - id: hk-hsbc-2003-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰元]
+        pick: '210'
+        size: [158, 79]
+        estimates: {UNC: 90}
+        front: {subject: The HSBC lion, colors: [brown]}
+        back: {subject: Hong Kong International Airport}
+        history: The airport at Chek Lap Kok opened in 1998 on land leveled from two islands. Most of these notes were worn out in
+          daily use, so crisp ones carry a modest premium.
+      - id: hk-hsbc-2003-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟元]
+        pick: '211'
+        size: [163, 82]
+        estimates: {UNC: 170}
+        front: {subject: The HSBC lion, colors: [yellow, orange]}
+        back: {subject: The Convention and Exhibition Centre}
+        history: The handover ceremony of 1997 took place under this winged roof on the harbor. The design was heavily forged, so
+          many shops refuse it and buyers should check it with care.
   - id: hk-hsbc-1985
     name: HSBC issues of 1985 to 2002
     years: [1985, 2002]

@@ -79,6 +79,16 @@ series:
         back: {subject: A face-reading chart and biometric recognition}
         history: The Chinese phoenix, emblem of the empress, ranks just below the dragon. A fortune teller's map of the face is
           wittily matched with modern facial recognition.
+      - id: hk-chartered-2010-1000
+        value: 1000
+        words: [One Thousand Hong Kong Dollars, 港幣壹仟圓]
+        pick: '301'
+        size: [163, 82]
+        estimates: {UNC: 155}
+        front: {subject: A dragon, colors: [yellow, orange]}
+        back: {subject: A Tang dynasty coin and a smart chip}
+        history: The dragon ranks highest among the bank's mythical beasts, and so takes the highest value. The back pairs an
+          ancient cash coin with the chip of a modern payment card.
   - id: hk-chartered-2018
     name: Standard Chartered 2018 series
     years: [2018, null]
@@ -133,6 +143,24 @@ series:
         history: >-
           Performers in embroidered robes and painted faces represent an art that flourished in postwar Hong Kong. The note was launched
           in 2019, soon after a new opera house opened.
+      - id: hk-chartered-2018-500
+        value: 500
+        words: [Five Hundred Hong Kong Dollars, 港幣伍佰圓]
+        size: [158, 79]
+        estimates: {UNC: 80}
+        front: {subject: 'The bank''s headquarters', colors: [brown]}
+        back: {subject: Hexagonal rock columns by the sea}
+        history: Waves break below the volcanic columns of the Sai Kung coast, part of a UNESCO geopark. Its high face value means
+          that few are saved, apart from lucky serial numbers.
+      - id: hk-chartered-2018-1000
+        value: 1000
+        words: [One Thousand Hong Kong Dollars, 港幣壹仟圓]
+        size: [163, 82]
+        estimates: {UNC: 150}
+        front: {subject: 'The bank''s headquarters', colors: [yellow, orange]}
+        back: {subject: Hong Kong as a financial center}
+        history: The bank has issued notes in Hong Kong since the 1860s, longer than either rival. Laid side by side, the fronts
+          of its five values join into the outline of Lion Rock.
   - id: hk-chartered-1993
     name: Standard Chartered issues of 1993 to 2003
     years: [1993, 2003]
@@ -188,3 +216,29 @@ series:
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [left, top]}
         history: The view shows the young colony as a row of warehouses beneath a bare peak. Higher values of the 2003 set follow
           the same harbor up to the present day.
+      - id: hk-chartered-1993-50-2003
+        value: 50
+        words: [Fifty Hong Kong Dollars, 港幣伍拾圓]
+        pick: '292'
+        years: [2003, 2003]
+        printer: hong-kong-note-printing
+        size: [148, 74]
+        estimates: {UNC: 14}
+        front: {subject: A dragon tortoise, colors: [green], numerals: [top-left, top-right], name_at: [top]}
+        back: {subject: Hong Kong harbor around 1890, numerals: [top-left, bottom-right], name_at: [top, top-right]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [left, top]}
+        history: The dragon tortoise stands for long life. The backs of the 2003 notes follow the harbor through time, and this
+          one shows a young colonial port below a nearly bare hillside.
+      - id: hk-chartered-1993-100-2003
+        value: 100
+        words: [One Hundred Hong Kong Dollars, 港幣壹佰圓]
+        pick: '293'
+        years: [2003, 2003]
+        printer: hong-kong-note-printing
+        size: [153, 77]
+        estimates: {UNC: 24}
+        front: {subject: A qilin, colors: [red], numerals: [top-left, top-right], name_at: [top]}
+        back: {subject: Hong Kong harbor around 1930, numerals: [top-left, bottom-right], name_at: [top, top-right]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [left, top]}
+        history: The qilin, a hoofed beast of good omen, faces a view of the waterfront between the wars. The design carries only
+          one date, which makes a complete set easy to assemble.

@@ -3,6 +3,7 @@ name: Bank Indonesia
 country: Indonesia
 country_code: ID
 region: Asia
+widely_held: true
 years: [1953, null]
 printed_names: [BANK INDONESIA, NEGARA KESATUAN REPUBLIK INDONESIA]
 languages: [id]

@@ -3,6 +3,7 @@ name: Reserve Bank of India
 country: India
 country_code: IN
 region: Asia
+widely_held: true
 years: [1935, null]
 printed_names: [RESERVE BANK OF INDIA, भारतीय रिज़र्व बैंक]
 languages: [en_IN, hi]
@@ -404,6 +405,18 @@ series:
         back: {subject: 'Tea picking, a tractor and a dam'}
         history: Farm work and irrigation fill the back of what was India's largest note from 1978 until 1987. Clean examples with
           only small staple holes are the ones to keep.
+      - id: in-ashoka-500
+        value: 500
+        words: [FIVE HUNDRED RUPEES]
+        pick: '87'
+        years: [1987, 1996]
+        tender: withdrawn
+        size: [167, 73]
+        estimates: {F: 10, XF: 25, UNC: 60}
+        front: {subject: Mahatma Gandhi, colors: [gray, blue, olive]}
+        back: {subject: Gandhi leading the Salt March}
+        history: This was the first regular Indian note to carry Gandhi's portrait, though its watermark still shows the lion
+          capital. Few people could afford to save one, so crisp examples are in demand.
   - id: in-george-vi
     name: George VI issues
     years: [1937, 1947]

@@ -133,6 +133,16 @@ series:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: The back quotes the poet Saadi's lines that all human beings are members of one body, with an English
           translation. It was worth ten dollars when first issued.
+      - id: ir-khomeini-10000-hafez
+        value: 10000
+        words: [TEN THOUSAND RIALS, ده هزار ریال]
+        pick: '159'
+        years: [2017, 2019]
+        estimates: {UNC: 1}
+        front: {subject: Ruhollah Khomeini, colors: [green]}
+        back: {subject: The tomb of Hafez in Shiraz}
+        history: Iranians visit the tomb of the fourteenth-century poet to open his verses at random and read their fortunes. The
+          note was worth only cents when issued, and is sold abroad by the bundle.
   - id: ir-revolution
     name: Islamic Republic issues of the 1980s
     years: [1982, 2005]
@@ -267,3 +277,44 @@ series:
         back: {subject: The tomb of Hafez in Shiraz}
         history: Iranians visit the pavilion over Hafez's grave to open his poems at random and read their fortunes. The back was
           kept on the first notes of the Islamic Republic.
+  - id: ir-cheques
+    name: Iran Cheques
+    years: [2008, null]
+    calendar: none
+    tender: current
+    printer: takab
+    material: cotton
+    rarity: common
+    front: {text: [بانک مرکزی جمهوری اسلامی ایران, ایران چک], name_at: [top-left, top]}
+    back: {text: [CENTRAL BANK OF THE ISLAMIC REPUBLIC OF IRAN, IRAN CHEQUE], name_at: [top-left]}
+    serial: {masks: ['####/######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print}
+    history: >-
+      Inflation left Iran's largest banknote worth only a few dollars, and commercial banks filled the gap with bearer checks. In 2008
+      the central bank took these over. Its Iran Cheques are legally traveler's checks, but they pass from hand to hand like any other
+      note and now make up most of the cash in use.
+    types:
+      - id: ir-cheques-500000
+        value: 500000
+        words: [FIVE HUNDRED THOUSAND RIALS, پانصد هزار ریال]
+        pick: '154'
+        years: [2014, 2018]
+        size: [142, 71]
+        estimates: {UNC: 4}
+        front: {subject: The shrine of Imam Reza in Mashhad, colors: [purple, blue, gray]}
+        back: {subject: A fountain pavilion in the shrine}
+        history: The tomb of the eighth Shia imam draws millions of pilgrims to Mashhad each year. The back still has lines for
+          the bearer's name and signature, though nobody fills them in.
+      - id: ir-cheques-500000-2018
+        value: 500000
+        words: [FIVE HUNDRED THOUSAND RIALS, پانصد هزار ریال]
+        years: [2018, null]
+        size: [156, 71]
+        estimates: {UNC: 3}
+        front: {subject: The shrine of Imam Reza in Mashhad, colors: [pink, red, orange]}
+        back: {subject: Mount Damavand}
+        history: The last four zeros are printed faintly and a bold 50 stands in the corner, preparing Iranians for a new unit.
+          Collectors of inflation notes enjoy this half-finished redenomination.

@@ -121,3 +121,30 @@ series:
         back: {subject: The rock-cut façades of Petra}
         history: The Nabataeans carved their capital at Petra into rose-colored cliffs some two thousand years ago. The kingdom's
           founder shares the note with its most famous sight.
+      - id: jo-fifth-10
+        value: 10
+        words: [TEN DINARS, عشرة دنانير]
+        size: [141, 74]
+        estimates: {UNC: 20}
+        front: {subject: King Talal and Qusayr Amra, colors: [blue]}
+        back: {subject: The Roman theater in Amman}
+        history: Talal reigned for only a year, but gave Jordan its constitution of 1952. Beside him is an eighth-century desert
+          bathhouse famous for its frescoes. The note was released in 2023.
+      - id: jo-fifth-20
+        value: 20
+        words: [TWENTY DINARS, عشرون ديناراً]
+        size: [145, 74]
+        estimates: {UNC: 38}
+        front: {subject: King Hussein and the mosque named for him, colors: [teal, green]}
+        back: {subject: Wadi Mujib}
+        history: Hussein ruled for 46 years and made peace with Israel in 1994. The canyon on the back, the biblical Arnon, falls
+          to the Dead Sea through the world's lowest nature reserve.
+      - id: jo-fifth-50
+        value: 50
+        words: [FIFTY DINARS, خمسون ديناراً]
+        size: [149, 74]
+        estimates: {UNC: 90}
+        front: {subject: King Abdullah II and the Dome of the Rock, colors: [purple, brown]}
+        back: {subject: Wadi Rum}
+        history: The Hashemite kings are custodians of Jerusalem's Muslim shrines, which stand behind the reigning monarch here.
+          Its high face value keeps this note out of most collections.

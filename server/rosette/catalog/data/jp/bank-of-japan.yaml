@@ -3,6 +3,7 @@ name: Bank of Japan
 country: Japan
 country_code: JP
 region: Asia
+widely_held: true
 years: [1882, null]
 printed_names: [日本銀行券, 日本銀行, NIPPON GINKO, 日本銀行兌換券]
 languages: [ja]
@@ -475,3 +476,14 @@ series:
         history: >-
           Kiyomaro stopped a monk from taking the throne in the eighth century. His portrait served on four successive ten yen issues,
           which collectors separate by title and numbering.
+      - id: jp-wartime-5
+        value: 5
+        words: [五圓]
+        pick: '39'
+        years: [1930, 1946]
+        size: [132, 76]
+        estimates: {F: 3, XF: 10, UNC: 35}
+        front: {subject: Sugawara no Michizane and Kitano Shrine, colors: [black, green, yellow]}
+        back: {subject: An ornamental frame}
+        history: Michizane, a ninth-century scholar who died in exile, is worshipped at Kitano in Kyoto as the god of learning.
+          The note promised gold on demand, a pledge suspended in 1931.

@@ -216,3 +216,63 @@ series:
         back: {subject: A stone face at Ta Som temple}
         history: The schoolchildren belong to the generation that was about to be sent to the labor camps. That knowledge gives
           this large, common note its hold on collectors.
+  - id: kh-1979
+    name: People's Republic issue
+    years: [1979, 1979]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: ['1979']}
+    serial: {masks: ['#######'], copies: 1}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+      - {id: letterpress-serial}
+    history: >-
+      The Khmer Rouge abolished money in 1975 and blew up the central bank. After Vietnam drove them from Phnom Penh, Cambodians traded
+      in rice and gold until these notes, dated 1979, were issued in March 1980. With nothing to exchange them for, the government put
+      them into circulation as wages. They show a country going back to work.
+    types:
+      - id: kh-1979-0.1
+        value: 0.1
+        pick: '25'
+        numeral: '0.1'
+        label: 1 Kak
+        size: [100, 50]
+        estimates: {F: 0.2, XF: 0.4, UNC: 1}
+        front: {subject: The state emblem, colors: [olive, green, teal]}
+        back: {subject: Water buffalo}
+        history: A kak was a tenth of a riel, which was first valued at a kilogram of rice. Unused bundles later reached dealers,
+          making this one of the cheapest notes in the world.
+      - id: kh-1979-0.2
+        value: 0.2
+        pick: '26'
+        numeral: '0.2'
+        label: 2 Kak
+        size: [107, 53]
+        estimates: {F: 0.2, XF: 0.4, UNC: 1}
+        front: {subject: The state emblem, colors: [green, brown]}
+        back: {subject: Planting rice}
+        history: Replanting the rice fields was the most urgent task after the famine of 1979. The value is written as a decimal,
+          an oddity that attracts collectors of unusual denominations.
+      - id: kh-1979-0.5
+        value: 0.5
+        pick: '27'
+        numeral: '0.5'
+        label: 5 Kak
+        size: [114, 57]
+        estimates: {F: 0.2, XF: 0.4, UNC: 1}
+        front: {subject: A passenger train, colors: [red, orange]}
+        back: {subject: Fishing on the Tonle Sap}
+        history: The great lake swells several times over each monsoon and supplies much of Cambodia's food. The train on the
+          front earns this note a place in railway collections.
+      - id: kh-1979-1
+        value: 1
+        pick: '28'
+        size: [124, 62]
+        estimates: {F: 0.2, XF: 0.5, UNC: 1}
+        front: {subject: The state emblem, colors: [brown, yellow]}
+        back: {subject: The rice harvest}
+        history: The emblem shows the five towers of Angkor Wat, which every Cambodian government has claimed as its symbol.
+          Inflation in the late 1980s ended the note's useful life.

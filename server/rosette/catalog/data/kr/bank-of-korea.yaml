@@ -3,6 +3,7 @@ name: Bank of Korea
 country: South Korea
 country_code: KR
 region: Asia
+widely_held: true
 years: [1950, null]
 printed_names: [한국은행, THE BANK OF KOREA, BANK OF KOREA, 韓國銀行]
 languages: [ko]

@@ -155,6 +155,26 @@ series:
         back: {subject: The Presidential Cultural Center and desert cliffs}
         history: The blue-domed cultural center was one of the first landmarks of the new capital. Several prize-winning
           commemoratives of this value followed, and are collected with it.
+      - id: kz-2006-2000
+        value: 2000
+        words: [ЕКІ МЫҢ ТЕҢГЕ]
+        pick: '31'
+        size: [139, 73]
+        estimates: {UNC: 14}
+        front: {subject: The Baiterek tower and an open hand, colors: [green, blue]}
+        back: {subject: The Abai Opera House in Almaty}
+        history: The opera house opened in 1941 and is named for the national poet. Some printings misspelled the word for bank
+          with the wrong Kazakh letter, and collectors look for them.
+      - id: kz-2006-5000
+        value: 5000
+        words: [БЕС МЫҢ ТЕҢГЕ]
+        pick: '32'
+        size: [144, 76]
+        estimates: {UNC: 28}
+        front: {subject: The Baiterek tower and an open hand, colors: [red, brown]}
+        back: {subject: The Independence Monument in Almaty}
+        history: A Saka warrior stands on a winged snow leopard atop the column in Almaty. The note left circulation in 2016, but
+          branches of the National Bank still exchange it.
   - id: kz-2011
     name: Kazakh Eli series
     years: [2011, null]
@@ -223,3 +243,72 @@ series:
         back: {subject: The Independence Monument in Almaty and the Alatau}
         history: The Golden Man on Almaty's column is a Scythian warrior found in a burial mound nearby. This design was voted
           Bank Note of the Year for 2012.
+      - id: kz-2011-10000
+        value: 10000
+        words: [ОН МЫҢ ТЕҢГЕ]
+        pick: '43'
+        years: [2012, 2023]
+        tender: exchangeable
+        size: [149, 79]
+        estimates: {UNC: 32}
+        front: {subject: The Kazakh Eli monument, colors: [purple, blue]}
+        back: {subject: The Ak Orda presidential palace}
+        history: The blue-domed Ak Orda has been the president's workplace in Astana since 2004. The design follows an
+          award-winning commemorative of 2011, and the National Bank still redeems it without time limit.
+  - id: kz-saka
+    name: Saka style series
+    years: [2023, null]
+    calendar: gregorian
+    tender: current
+    printer: kazakhstan-banknote-factory
+    material: paper
+    rarity: common
+    front: {is_vertical: true, text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ]}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front, check: Run a fingernail over the golden state emblem. It stands out in high relief.}
+      - {id: tactile-marks, side: front}
+    history: >-
+      This series was unveiled in November 2023 for the thirtieth anniversary of the tenge. It draws on the gold work of the Saka,
+      horsemen who ruled the steppe in the first millennium BC. Each front shows a tree of life from the headdress of the Golden Man
+      of
+      Issyk, and each value is devoted to one native animal.
+    types:
+      - id: kz-saka-1000
+        value: 1000
+        words: [БІР МЫҢ ТЕҢГЕ]
+        years: [2025, null]
+        size: [130, 70]
+        estimates: {UNC: 4}
+        front: {subject: A tree of life and a Saka ornament of a coiled predator, colors: [brown, yellow]}
+        history: The coiled beast was a harness fitting, and stood for strength of spirit. Released in March 2025, this was the
+          fourth value of the series and is the cheapest to collect.
+      - id: kz-saka-2000
+        value: 2000
+        words: [ЕКІ МЫҢ ТЕҢГЕ]
+        years: [2024, null]
+        size: [135, 70]
+        estimates: {UNC: 7}
+        front: {subject: A tree of life and a Saka ornament, colors: [teal, green]}
+        back: {subject: A saiga antelope}
+        history: The bulb-nosed saiga came close to extinction in the early 2000s and has since recovered to millions on the
+          Kazakh steppe. Collectors of wildlife themes seek the note for it.
+      - id: kz-saka-5000
+        value: 5000
+        words: [БЕС МЫҢ ТЕҢГЕ]
+        size: [140, 70]
+        estimates: {UNC: 16}
+        front: {subject: A tree of life and a gold eagle ornament, colors: [red, pink]}
+        back: {subject: A golden eagle and Charyn Canyon}
+        history: Kazakh hunters have flown golden eagles for centuries, and the bird also appears on the flag. This value opened
+          the series in December 2023, so its first prefixes are saved.
+      - id: kz-saka-10000
+        value: 10000
+        words: [ОН МЫҢ ТЕҢГЕ]
+        size: [145, 70]
+        estimates: {UNC: 30}
+        front: {subject: A tree of life and a Saka ornament, colors: [purple, blue]}
+        back: {subject: A snow leopard}
+        history: The snow leopard of the Tian Shan is paired with a carved head found in the frozen burial mounds of Berel. The
+          note entered circulation in June 2024.

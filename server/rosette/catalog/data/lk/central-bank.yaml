@@ -150,6 +150,24 @@ series:
         history: >-
           Tamil women have picked the island's tea since British planters brought their ancestors from India. The first printing's colors
           were soon adjusted, which gives specialists a variety.
+      - id: lk-heritage-500
+        value: 500
+        words: [Five Hundred Rupees]
+        pick: '119'
+        estimates: {UNC: 10}
+        front: {subject: Kandyan dancers and drummers, colors: [orange, purple]}
+        back: {subject: The Abhayagiri stupa and orchids}
+        history: The brick stupa at Anuradhapura was among the tallest buildings of the ancient world. Collectors like the
+          vertical back, a habit of Sri Lankan design since the notes of 1979.
+      - id: lk-heritage-1000
+        value: 1000
+        words: [One Thousand Rupees]
+        pick: '120'
+        estimates: {UNC: 18}
+        front: {subject: An elephant and its keeper, colors: [green]}
+        back: {subject: Peacocks and the Temple of the Tooth}
+        history: A tusker carries the casket of the Buddha's tooth through Kandy in the great procession each summer. This was the
+          largest regular value of its day, and few were put aside.
   - id: lk-fauna
     name: Ceylon fauna and flora series
     years: [1979, 1979]

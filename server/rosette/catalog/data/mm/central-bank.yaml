@@ -157,6 +157,18 @@ series:
           - {id: security-thread}
         history: This was the country's largest note until 2009, when big purchases meant carrying sacks of them. Like the 200 and
           500, it exists in a large and a reduced size.
+      - id: mm-chinthe-1-1990
+        value: 1
+        words: [ONE KYAT]
+        pick: '67'
+        years: [1990, 1990]
+        size: [131, 62]
+        estimates: {UNC: 0.5}
+        front: {subject: General Aung San, colors: [orange, brown]}
+        back: {subject: A carving of two dragons}
+        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        history: The new central bank's first note shows the independence hero, father of Aung San Suu Kyi. The generals soon
+          dropped his portrait, and collectors enjoy the story that it was softened to resemble her.
   - id: mm-2009
     name: High values and Aung San issues
     years: [2009, null]

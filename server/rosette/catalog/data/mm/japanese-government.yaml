@@ -42,7 +42,7 @@ series:
         size: [106, 51]
         estimates: {F: 0.3, XF: 1, UNC: 3}
         front: {subject: The value in an ornamental frame, colors: [blue, pink], numerals: [top-left, top-right, bottom-left,
-                bottom-right, center], name_at: [top]}
+                bottom-right, center], name_at: [top], words_at: [center]}
         back: {subject: An ornamental pattern}
         history: >-
           The quarter rupee matched the four anna coin that the Burmese were used to, unlike the cents issued with it. Its fractional
@@ -103,3 +103,45 @@ series:
         back: {subject: An ornamental pattern}
         history: Inflation called for this value in 1944, the year of Japan's defeat at Imphal. Retreating troops left crates of
           it behind in Rangoon, so it is common unused.
+      - id: mm-japanese-0.01
+        value: 0.01
+        words: [ONE CENT]
+        pick: '9'
+        numeral: '1'
+        label: 1 Cent
+        years: [1942, 1942]
+        size: [95, 45]
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: The value in an ornamental frame, colors: [red, pink], numerals: [top-left, top-right, bottom-left,
+                bottom-right], name_at: [top], words_at: [center]}
+        back: {subject: An ornamental pattern}
+        history: Burma had counted in annas, so the cent was a stranger there. The note is nearly the twin of Malaya's, and
+          collectors tell them apart by its red ink and block letter B.
+      - id: mm-japanese-0.05
+        value: 0.05
+        words: [FIVE CENTS]
+        pick: '10'
+        numeral: '5'
+        label: 5 Cents
+        years: [1942, 1942]
+        size: [100, 48]
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: The value in an ornamental frame, colors: [purple], numerals: [top-left, top-right, bottom-left,
+                bottom-right], name_at: [top]}
+        back: {subject: An ornamental pattern}
+        history: When the two-letter blocks ran out, the printers set the B above a second pair of letters like a fraction.
+          Specialists try to gather every block of this small violet note.
+      - id: mm-japanese-0.1
+        value: 0.1
+        words: [TEN CENTS]
+        pick: '11'
+        numeral: '10'
+        label: 10 Cents
+        years: [1942, 1942]
+        size: [106, 51]
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: The value in an ornamental frame, colors: [brown, red], numerals: [top-left, top-right, bottom-left,
+                bottom-right], name_at: [top], words_at: [center]}
+        back: {subject: An ornamental pattern}
+        history: Small paper values stood in for coins, whose metal Japan needed for the war. Rising prices soon made them
+          useless, so many bundles were never opened and survive crisp.

@@ -5,7 +5,7 @@ country_code: MM
 region: Asia
 years: [1965, 1972]
 defunct: true
-printed_names: [PEOPLES BANK OF BURMA]
+printed_names: [PEOPLES BANK OF BURMA, ပြည်ထောင်စုမြန်မာနိုင်ငံပြည်သူ့ဘဏ်]
 languages: [en, my]
 currencies:
   buk: {code: BUK, unit: Kyat, plural: Kyats, printed: [KYAT, KYATS, ကျပ်]}
@@ -37,8 +37,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: General Aung San, colors: [purple, gray]}
         back: {subject: A fisherman on Inle Lake}
-        history: The fishermen of Inle Lake work with tall conical traps from narrow boats. This is the commonest note of the set and
-          often a collector's first from Burma.
+        history: The fishermen of Inle Lake work with tall conical traps from narrow boats. This is the commonest note of the set
+          and often a collector's first from Burma.
       - id: mm-1965-5
         value: 5
         words: [FIVE KYATS]
@@ -46,8 +46,8 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: General Aung San, colors: [green]}
         back: {subject: A farmer with an ox}
-        history: The farmer stands for the peasantry in whose name the generals claimed to rule. Burma had been the world's leading
-          rice exporter, a place it lost in these years.
+        history: The farmer stands for the peasantry in whose name the generals claimed to rule. Burma had been the world's
+          leading rice exporter, a place it lost in these years.
       - id: mm-1965-10
         value: 10
         words: [TEN KYATS]
@@ -55,8 +55,8 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: General Aung San, colors: [red, brown]}
         back: {subject: A woman picking cotton}
-        history: Cotton from the dry zone around Mandalay supplied the new state textile mills. The note circulated until the 1970s,
-          and unused examples are still easy to buy.
+        history: Cotton from the dry zone around Mandalay supplied the new state textile mills. The note circulated until the
+          1970s, and unused examples are still easy to buy.
       - id: mm-1965-20
         value: 20
         words: [TWENTY KYATS]
@@ -64,5 +64,5 @@ series:
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: General Aung San, colors: [brown]}
         back: {subject: A farmer on a tractor}
-        history: A tractor promises the mechanized farming that the regime planned and largely failed to deliver. As the top value of
-          the set, it is a little scarcer than the others.
+        history: A tractor promises the mechanized farming that the regime planned and largely failed to deliver. As the top value
+          of the set, it is a little scarcer than the others.

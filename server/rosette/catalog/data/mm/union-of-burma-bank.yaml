@@ -5,7 +5,7 @@ country_code: MM
 region: Asia
 years: [1972, 1990]
 defunct: true
-printed_names: [UNION OF BURMA BANK]
+printed_names: [UNION OF BURMA BANK, ပြည်ထောင်စုမြန်မာနိုင်ငံဘဏ်]
 languages: [en, my]
 currencies:
   buk: {code: BUK, unit: Kyat, plural: Kyats, printed: [KYAT, KYATS, ကျပ်]}

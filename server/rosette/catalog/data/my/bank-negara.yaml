@@ -206,6 +206,17 @@ series:
         back: {subject: An offshore oil platform}
         history: Oil and gas from the South China Sea paid for many of the era's great projects. The note was the first of its
           series to be replaced, in 2007.
+      - id: my-third-100
+        value: 100
+        words: [SERATUS RINGGIT]
+        pick: '44'
+        years: [1998, 2011]
+        size: [150, 69]
+        estimates: {UNC: 45}
+        front: {subject: Tuanku Abdul Rahman, colors: [purple]}
+        back: {subject: A Proton car assembly line}
+        history: Proton, the national carmaker, was the emblem of Mahathir Mohamad's drive to industrialize. This became the top
+          value when the 500 and 1,000 were withdrawn after the Asian financial crisis.
   - id: my-second
     name: Second series
     years: [1982, 1998]

@@ -3,6 +3,7 @@ name: Bangko Sentral ng Pilipinas
 country: Philippines
 country_code: PH
 region: Asia
+widely_held: true
 years: [1949, null]
 printed_names: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, CENTRAL BANK OF THE PHILIPPINES]
 languages: [fil, en]
@@ -267,6 +268,16 @@ series:
         back: {subject: Scenes from Aquino's life}
         history: A 500 with Marcos's portrait was ready when he fell in 1986. It was scrapped for this one of his murdered rival,
           in the yellow of the protest movement.
+      - id: ph-new-design-1000
+        value: 1000
+        words: [SANLIBONG PISO]
+        pick: '197'
+        years: [1991, 2012]
+        estimates: {F: 8, XF: 15, UNC: 35}
+        front: {subject: 'José Abad Santos, Vicente Lim and Josefa Llanes Escoda', colors: [blue]}
+        back: {subject: The Banaue rice terraces and the Manunggul jar}
+        history: A chief justice, a general and the founder of the Girl Scouts were all killed for resisting the Japanese
+          occupation. Most of these notes were turned in before demonetization, leaving few for collectors.
   - id: ph-bagong-lipunan
     name: Pilipino and Bagong Lipunan series
     years: [1969, 1985]

@@ -3,6 +3,7 @@ name: State Bank of Pakistan
 country: Pakistan
 country_code: PK
 region: Asia
+widely_held: true
 years: [1948, null]
 printed_names: [STATE BANK OF PAKISTAN, بینک دولت پاکستان]
 languages: [en_IN]
@@ -235,3 +236,13 @@ series:
         back: {subject: The tomb of Jahangir in Lahore}
         history: Pakistan's first 1,000 rupee note shows the Mughal emperor's garden tomb with its four minarets. It was a large
           sum when new, and few were put aside by collectors.
+      - id: pk-1976-2
+        value: 2
+        words: [TWO RUPEES]
+        pick: '37'
+        years: [1985, 1999]
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: The crescent and star, colors: [purple]}
+        back: {subject: The Badshahi Mosque in Lahore}
+        history: The Mughal emperor Aurangzeb completed Lahore's great mosque in 1673. This small note without a portrait gave way
+          to a coin, and collectors arrange it by the governors' signatures.

@@ -74,6 +74,14 @@ series:
         back: {subject: The Abu Al Qubaib Mosque}
         history: The mosque, roofed with rows of small domes, follows the plain style of old Doha. Printings dated 2022 carry a
           redrawn state emblem, making a second variety.
+      - id: qa-fifth-200
+        value: 200
+        words: [TWO HUNDRED RIYALS, مائتا ريال]
+        estimates: {UNC: 68}
+        front: {subject: The flag and a gateway, colors: [orange]}
+        back: {subject: 'The old palace, the National Museum and the Museum of Islamic Art'}
+        history: Qatar had never issued a 200 riyal note before 2020. It sets the restored palace of Sheikh Abdullah bin Jassim
+          beside museums by Jean Nouvel and I. M. Pei.
   - id: qa-fourth
     name: Fourth series
     years: [2003, 2019]

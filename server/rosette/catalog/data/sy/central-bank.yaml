@@ -8,6 +8,7 @@ printed_names: [CENTRAL BANK OF SYRIA, مصرف سورية المركزي, BANQU
 languages: [ar, en]
 currencies:
   syp: {code: SYP, unit: Pound, plural: Pounds, printed: [SYRIAN POUNDS, SYRIAN POUND, ليرة سورية, ليرات سورية]}
+  new: {unit: Pound, plural: Pounds, printed: [SYRIAN POUNDS, ليرة سورية, ليرات سورية]}
 history: >-
   The Central Bank of Syria opened in 1956, replacing a French-owned bank of issue. Its notes long pictured the country's ancient sites.
   The civil war that began in 2011 destroyed nearly all of the pound's value.
@@ -205,3 +206,65 @@ series:
         back: {subject: 'Oil workers, a harvester and a fishing boat', name_at: [top-left, top], words_at: [bottom]}
         history: The president appeared on a note only in the last years of his life. Printings with and without a small map on
           the back are collected separately.
+  - id: sy-2025
+    name: New pound series
+    currency: new
+    years: [2025, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [مصرف سورية المركزي]}
+    back: {text: [CENTRAL BANK OF SYRIA]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: tactile-marks}
+    history: >-
+      A year after the fall of Bashar al-Assad, Syria's new government struck two zeros from the pound. The notes entered circulation
+      on
+      1 January 2026, at one new pound for 100 old. They deliberately show no rulers or monuments. Each value instead pictures a crop
+      and a creature from one part of the country.
+    types:
+      - id: sy-2025-10
+        value: 10
+        words: [TEN SYRIAN POUNDS, عشر ليرات سورية]
+        estimates: {UNC: 1.5}
+        front: {subject: A Damask rose and a butterfly, colors: [red, pink]}
+        history: The Damask rose, grown for its oil in villages near the capital, stands for Damascus. This smallest value
+          replaced the old 1,000 pound note and is the cheapest souvenir of the reform.
+      - id: sy-2025-25
+        value: 25
+        words: [TWENTY FIVE SYRIAN POUNDS, خمس وعشرون ليرة سورية]
+        estimates: {UNC: 2}
+        front: {subject: Mulberries, colors: [blue]}
+        history: Mulberry trees once fed Syria's silk industry, and their juice is still sold in the streets. The value revives
+          one that the old pound had lost to inflation decades earlier.
+      - id: sy-2025-50
+        value: 50
+        words: [FIFTY SYRIAN POUNDS, خمسون ليرة سورية]
+        estimates: {UNC: 2.5}
+        front: {subject: Oranges and a seashell, colors: [orange]}
+        history: Citrus groves and a shell represent the Mediterranean coast around Latakia and Tartus. One of these equals the
+          5,000 pound note, the largest that the old government ever printed.
+      - id: sy-2025-100
+        value: 100
+        words: [ONE HUNDRED SYRIAN POUNDS, مئة ليرة سورية]
+        estimates: {UNC: 4}
+        front: {subject: Cotton and a gazelle, colors: [purple]}
+        history: Cotton from the Euphrates valley was among Syria's chief exports before the war. Collectors buy the note in
+          first-year sets, as a record of the change of government.
+      - id: sy-2025-200
+        value: 200
+        words: [TWO HUNDRED SYRIAN POUNDS, مئتا ليرة سورية]
+        estimates: {UNC: 6}
+        front: {subject: Olives and a horse, colors: [green]}
+        history: Olive trees and the Arabian horse stand for northern Syria, where groves cover the hills around Idlib and Afrin.
+          Banks were short of the new notes in their first months.
+      - id: sy-2025-500
+        value: 500
+        words: [FIVE HUNDRED SYRIAN POUNDS, خمسمئة ليرة سورية]
+        estimates: {UNC: 11}
+        front: {subject: Wheat and a sparrow, colors: [yellow, brown]}
+        history: Wheat represents the northeast, the country's granary and one of the places where farming began. Worth 50,000 old
+          pounds, the note spared shoppers from carrying cash by the bag.

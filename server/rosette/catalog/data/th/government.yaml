@@ -3,6 +3,7 @@ name: Bank of Thailand
 country: Thailand
 country_code: TH
 region: Asia
+widely_held: true
 years: [1902, null]
 printed_names: [รัฐบาลไทย, รัฐบาลสยาม, THAILAND, GOVERNMENT OF SIAM]
 languages: [th]
@@ -183,6 +184,30 @@ series:
         back: {subject: King Chulalongkorn, text: [พระบาทสมเด็จพระจุลจอมเกล้าเจ้าอยู่หัว]}
         history: Chulalongkorn appears with his equestrian statue and a scene of the ending of slavery. The note was in production
           for barely two years before the reign ended.
+      - id: th-series-16-20-2017
+        value: 20
+        words: [ยี่สิบบาท]
+        pick: '130'
+        years: [2017, 2017]
+        commemorative: true
+        size: [138, 72]
+        estimates: {UNC: 2}
+        front: {subject: King Bhumibol, colors: [green]}
+        back: {subject: King Bhumibol as a child and young man}
+        history: After King Bhumibol died in October 2016, each value was given a new back from one stage of his life. This one
+          recalls his childhood, and Thais saved it by the million.
+      - id: th-series-16-100-2017
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '132'
+        years: [2017, 2017]
+        commemorative: true
+        size: [150, 72]
+        estimates: {UNC: 6}
+        front: {subject: King Bhumibol, colors: [red]}
+        back: {subject: King Bhumibol visiting his people}
+        history: This memorial note appeared a month before the royal cremation of October 2017. Its front is unchanged from the
+          regular issue, so only the back shows which one you have.
   - id: th-series-15
     name: Series 15
     years: [2001, 2015]

@@ -3,6 +3,7 @@ name: State Bank of Vietnam
 country: Vietnam
 country_code: VN
 region: Asia
+widely_held: true
 years: [1951, null]
 printed_names: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM, NGÂN HÀNG NHÀ NƯỚC VIỆT NAM, VIỆT NAM DÂN CHỦ CỘNG HÒA]
 languages: [vi]
@@ -300,3 +301,41 @@ series:
         serial: {masks: ['@@######', '@@#######'], copies: 2, regions: [top-left, bottom]}
         history: Vietnam is one of very few countries to have issued a note for thirty, and it did so twice, in 1981 and 1985.
           Collectors of odd values seek both.
+      - id: vn-1976-5-1985
+        value: 5
+        words: [NĂM ĐỒNG]
+        pick: '92'
+        years: [1985, 1985]
+        currency: vnd
+        size: [127, 63]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: The Flag Tower of Hanoi, text: ['1985', CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], colors: [green], name_at: [
+                top], words_at: [bottom-right]}
+        back: {subject: Sampans on a river, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], name_at: [top]}
+        history: The reform of September 1985 struck a zero from the dong, only for prices to rise about sevenfold the next year.
+          The Flag Tower of 1812 appears on all its small notes.
+      - id: vn-1976-10-1985
+        value: 10
+        words: [MƯỜI ĐỒNG]
+        pick: '93'
+        years: [1985, 1985]
+        currency: vnd
+        size: [125, 64]
+        estimates: {F: 1, XF: 2, UNC: 6}
+        front: {subject: The Flag Tower of Hanoi, text: ['1985', CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], colors: [brown, red],
+            name_at: [top], words_at: [bottom-right]}
+        back: {subject: Hoan Kiem Lake in Hanoi, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], name_at: [top]}
+        history: Legend says that a golden turtle reclaimed an emperor's sword in this lake at the heart of Hanoi. Inflation made
+          the note useless within three years, and most survivors are well worn.
+      - id: vn-1976-100-1985
+        value: 100
+        words: [MỘT TRĂM ĐỒNG]
+        pick: '98'
+        years: [1985, 1985]
+        currency: vnd
+        size: [158, 78]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Ho Chi Minh, text: ['1985', CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], colors: [brown, yellow], name_at: [top]}
+        back: {subject: Rice planting, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], name_at: [top]}
+        history: This was a large sum when it appeared and small change two years later. The failure of the 1985 reform pushed
+          Vietnam into the market reforms known as Doi Moi.
