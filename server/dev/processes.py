@@ -1,6 +1,7 @@
 """Runs the server's real processes, for tests and benchmarks."""
 
 import os
+import secrets
 import signal
 import socket
 import subprocess
@@ -62,7 +63,8 @@ def run_api(settings: Mapping[str, str], process_count: int = 1) -> Iterator[str
 
 @contextmanager
 def run_worker(entry_module: str, settings: Mapping[str, str]) -> Iterator[int]:
-    options = ["--concurrency=1", "--without-mingle", "--without-gossip"]
+    node_name = f"{secrets.token_hex(4)}@%h"
+    options = [f"--hostname={node_name}", "--concurrency=1", "--without-mingle", "--without-gossip"]
     with run_module(["celery", "-q", "-A", entry_module, "worker", *options], settings) as group_id:
         yield group_id
 

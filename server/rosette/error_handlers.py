@@ -2,9 +2,7 @@
 
 import logging
 import math
-from collections.abc import Iterator
 from datetime import UTC, datetime
-from typing import Any
 
 from flask import Flask, Response, jsonify
 from flask_limiter import RateLimitExceeded
@@ -15,7 +13,7 @@ from werkzeug.exceptions import HTTPException, MethodNotAllowed, UnprocessableEn
 from rosette.clock import get_now
 from rosette.errors import STATUS_BY_CODE, ApiError, ErrorCode
 from rosette.extensions import limiter
-from rosette.schemas import ApiErrorSchema
+from rosette.schemas import ApiErrorSchema, flatten_messages
 
 logger = logging.getLogger(__name__)
 
@@ -54,17 +52,9 @@ def _handle_http_exception(error: HTTPException) -> Response:
 
 def _handle_validation_failure(error: UnprocessableEntity) -> Response:
     (messages,) = error.data["messages"].values()  # type: ignore[attr-defined]
-    field_errors = dict(_flatten_messages(messages))
+    field_errors = dict(flatten_messages(messages))
     summary = "; ".join(f"{name}: {' '.join(texts)}" for name, texts in field_errors.items())
     return render_error(ApiError(ErrorCode.VALIDATION_FAILED, summary, field_errors=field_errors))
-
-
-def _flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, list[str]]]:
-    if isinstance(messages, dict):
-        for name, nested_messages in messages.items():
-            yield from _flatten_messages(nested_messages, (*path, str(name)))
-    else:
-        yield ".".join(path), messages
 
 
 def _handle_rate_limit(error: RateLimitExceeded) -> Response:

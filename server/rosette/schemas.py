@@ -1,6 +1,7 @@
 """Base schemas, and the fields that several resources share."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any, Generic, TypeVar
@@ -37,6 +38,15 @@ def describe(description: str) -> dict[str, str]:
 def match_pattern(pattern: str) -> validate.Regexp:
     """Return a full-match validator. The lookahead stops `$` from allowing a final newline."""
     return validate.Regexp(rf"^{pattern}$(?!\n)", error="Must match {regex}.")
+
+
+def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, list[str]]]:
+    """Yield each dotted field name of a nested `ValidationError.messages` with its messages."""
+    if isinstance(messages, dict):
+        for name, nested_messages in messages.items():
+            yield from flatten_messages(nested_messages, (*path, str(name)))
+    else:
+        yield ".".join(path), messages
 
 
 def _reject_unstorable_text(text: str) -> None:

@@ -33,6 +33,7 @@ def init_task_queue(app: Flask) -> None:
         broker_transport_options={**REDIS_TIMEOUTS, "max_retries": 0},
         task_publish_retry=False,
         task_default_queue=app.config["REDIS_NAMESPACE"],
+        control_exchange=app.config["REDIS_NAMESPACE"],
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         # A pool process loads the recognition models before it reports that it is alive.

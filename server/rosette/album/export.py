@@ -21,7 +21,8 @@ from rosette.storage import get_storage
 
 logger = logging.getLogger(__name__)
 
-BATCH_SIZE = 200
+# Small, because a process serves no other request while it builds the reports of a batch.
+BATCH_SIZE = 50
 # Excel reads a CSV file as UTF-8 only when it starts with this mark.
 BYTE_ORDER_MARK = "\ufeff".encode()
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")

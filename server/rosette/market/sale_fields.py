@@ -24,6 +24,8 @@ class DateOrder(StrEnum):
 
 
 def parse_price(text: str, currency: str, decimal_mark: str | None) -> float:
+    if re.fullmatch(r"\d(\.\d+)?[Ee][+-]\d+", text):
+        return float(text)
     match = PRICE_PATTERN.fullmatch(text)
     if match is None:
         raise ValueError("is not a positive amount")

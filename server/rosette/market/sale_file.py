@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from itertools import islice
 from pathlib import Path
 from typing import Any, TypeVar
+from unicodedata import normalize
 
 from charset_normalizer import from_bytes
 from marshmallow import ValidationError
@@ -16,6 +17,7 @@ from rosette.catalog import get_catalog
 from rosette.market import sale_fields
 from rosette.market.rates import load_snapshot
 from rosette.market.schemas import SaleRequestSchema
+from rosette.schemas import flatten_messages
 
 T = TypeVar("T")
 
@@ -101,7 +103,7 @@ def _name_cells(cells: list[str], header: Header) -> dict[str, str]:
     if any(cell.strip() for cell in cells[len(header.columns) :]):
         raise ValueError(f"has {len(cells)} cells, but the header has {len(header.columns)}")
     named_cells = zip(header.columns, cells, strict=False)
-    return {name: " ".join(cell.split()) for name, cell in named_cells if name}
+    return {name: normalize("NFC", " ".join(cell.split())) for name, cell in named_cells if name}
 
 
 def _parse_row(
@@ -130,7 +132,11 @@ def _parse_row(
     try:
         values: dict[str, Any] = schema.load(listing)
     except ValidationError as error:
-        raise ValueError(str(error.messages)) from error
+        problems = (
+            f"{COLUMN_BY_HEADING[name.partition('.')[0].lower()]}: {' '.join(messages)}"
+            for name, messages in flatten_messages(error.messages)
+        )
+        raise ValueError(" ".join(problems)) from error
     del values["price"]
     return values | {
         "id": hashlib.sha256(repr((type_id, listing)).encode()).hexdigest()[:32],

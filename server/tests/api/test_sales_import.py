@@ -46,6 +46,7 @@ def test_spreadsheet_encoding_is_read(import_text, list_sales, encoding):
     "text",
     [
         CLEAN_FILE.replace("\n", "\r\n"),
+        CLEAN_FILE.replace("ü", "u\N{COMBINING DIAERESIS}"),
         f"Sales of March\n\n{HEADER}\n,,,,,\n{ROW}\n\n",
         f"{HEADER},Comment,\n{ROW},unsold at first,\n",
         (
@@ -57,7 +58,7 @@ def test_spreadsheet_encoding_is_read(import_text, list_sales, encoding):
             f"Twenty, Zürich sale\t{OLD_DOLLAR_TYPE_ID}\t1,250.50\tEUR\t3/15/24\t Müller Auktionen "
         ),
     ],
-    ids=["crlf", "title and empty rows", "extra columns", "european", "tabs"],
+    ids=["crlf", "decomposed accents", "title and empty rows", "extra columns", "european", "tabs"],
 )
 def test_spreadsheet_layout_is_read(import_text, list_sales, text):
     import_text(text)

@@ -17,9 +17,10 @@ def test_price_is_read_as_each_locale_writes_it(cent_count, locale):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_price"), [("$12", 12), ("12 usd", 12), ("1,234,567", 1_234_567), (".5", 0.5)]
+    ("text", "expected_price"),
+    [("$12", 12), ("12 usd", 12), ("1,234,567", 1_234_567), (".5", 0.5), ("1.25E+04", 12_500)],
 )
-def test_price_is_read_without_cents(text, expected_price):
+def test_other_price_notation_is_read(text, expected_price):
     assert parse_price(text, "USD", decimal_mark=None) == expected_price
 
 
