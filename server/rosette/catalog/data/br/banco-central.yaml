@@ -4,6 +4,7 @@ country: Brazil
 country_code: BR
 region: Americas
 years: [1965, null]
+widely_held: true
 printed_names: [BANCO CENTRAL DO BRASIL, REPÚBLICA FEDERATIVA DO BRASIL]
 languages: [pt]
 currencies:
@@ -14,41 +15,44 @@ currencies:
   bre: {code: BRE, unit: Cruzeiro, plural: Cruzeiros, printed: [CRUZEIRO, CRUZEIROS]}
   brr: {code: BRR, unit: Cruzeiro Real, plural: Cruzeiros Reais, printed: [CRUZEIRO REAL, CRUZEIROS REAIS]}
 history: >-
-  Brazil's central bank began work in 1965 and ran through six currencies before the real ended chronic inflation
-  in 1994. Old notes were often stamped with a new value while fresh designs were prepared.
+  Brazil's central bank began work in 1965 and ran through six currencies before the real ended chronic inflation in
+  1994. Old notes were often stamped with a new value while fresh designs were prepared.
 series:
   - id: br-1970
     name: Medallion series
+    currency: brb
     years: [1970, 1981]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: brb
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    serial: {masks: ['@ ##### ######', '######']}
-    front: {text: [BANCO CENTRAL DO BRASIL, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL]}
+    material: cotton
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DO BRASIL, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL]
+      numerals: [[0.04, 0.38, 0.14, 0.28], top-right]
+      name_at: [[0.38, 0.04, 0.47, 0.13]]
     back: {text: [BANCO CENTRAL DO BRASIL, CASA DA MOEDA DO BRASIL]}
+    serial: {masks: ['@ ##### ######', '######', '@ #####'], regions: [top-left, bottom-right], copies: 2}
     features:
-      - {id: watermark}
-      - {id: raised-print}
+      - {id: watermark, side: front, at: [0.28, 0.5]}
+      - {id: raised-print, side: front, at: [0.74, 0.5]}
       - {id: guilloche}
     history: >-
-      The graphic designer Aloísio Magalhães won a competition to create the first full family of notes made in
-      Brazil. He set portraits in coin-like medallions against shimmering moiré patterns that were hard to photograph,
-      and made each value a little larger than the last. They circulated through the military government's boom
-      years, until inflation overtook them in the 1980s.
+      The graphic designer Aloísio Magalhães won a competition to create the first full family of notes made in Brazil.
+      He set portraits in coin-like medallions against shimmering moiré patterns that were hard to photograph, and made
+      each value a little larger than the last. They circulated through the military government's boom years, until
+      inflation overtook them in the 1980s.
     types:
       - id: br-1970-1
         value: 1
         words: [UM CRUZEIRO]
-        pick: 191A
+        size: [147, 66]
+        pick: '191A'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: The head of the Republic, colors: [green]}
         back: {subject: The former central bank building in Rio de Janeiro}
-        size: [147, 66]
         varieties:
-          - {name: Green medallion, pick: 191A}
+          - {name: Green medallion, pick: '191A'}
           - {name: Brown medallion, pick: '191', estimates: {VF: 1, UNC: 4}}
         history: >-
           The Republic is personified as a woman, in the French manner. The columned building on the back, on Rio's
@@ -56,113 +60,119 @@ series:
       - id: br-1970-5
         value: 5
         words: [CINCO CRUZEIROS]
+        size: [152, 70]
         pick: '192'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Emperor Pedro I, colors: [blue]}
         back: {subject: Rio's palace square in colonial times}
-        size: [152, 70]
         history: >-
-          Pedro I, son of the Portuguese king, declared Brazil independent in 1822 and became its first emperor.
-          The back shows the waterfront square in Rio de Janeiro where his family held court.
+          Pedro I, son of the Portuguese king, declared Brazil independent in 1822 and became its first emperor. The
+          back shows the waterfront square in Rio de Janeiro where his family held court.
       - id: br-1970-10
         value: 10
         words: [DEZ CRUZEIROS]
+        size: [157, 73]
         pick: '193'
         estimates: {VF: 0.7, UNC: 3}
         front: {subject: Emperor Pedro II, colors: [brown, purple]}
         back: {subject: 'The prophet Daniel, by Aleijadinho'}
-        size: [157, 73]
         history: >-
-          The scholarly Pedro II reigned for fifty-eight years. On the back is one of the twelve soapstone prophets
-          that the disabled sculptor Aleijadinho carved for the sanctuary at Congonhas in Minas Gerais.
+          The scholarly Pedro II reigned for fifty-eight years. On the back is one of the twelve soapstone prophets that
+          the disabled sculptor Aleijadinho carved for the sanctuary at Congonhas in Minas Gerais.
       - id: br-1970-50
         value: 50
         words: [CINQUENTA CRUZEIROS]
+        size: [162, 76]
         pick: '194'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Deodoro da Fonseca, colors: [purple, black]}
         back: {subject: 'Coffee being loaded, after Portinari'}
-        size: [162, 76]
         history: >-
           Marshal Deodoro da Fonseca overthrew the monarchy in 1889 and became the first president. Laborers shoulder
           sacks of coffee on the back, in a scene taken from the painter Candido Portinari.
       - id: br-1970-100
         value: 100
         words: [CEM CRUZEIROS]
+        size: [167, 79]
         pick: '195'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Floriano Peixoto, colors: [red, purple]}
         back: {subject: The National Congress in Brasília}
-        size: [167, 79]
         history: >-
           Floriano Peixoto, the Iron Marshal, held the young republic together through two revolts. Oscar Niemeyer's
           Congress building, with its twin towers, dome and bowl, was only ten years old when this note appeared.
       - id: br-1970-500
         value: 500
         words: [QUINHENTOS CRUZEIROS]
-        pick: '196'
-        estimates: {VF: 8, UNC: 35}
-        front: {subject: Five faces of the Brazilian people, colors: [olive, green, purple]}
-        back: {subject: Five historical maps of Brazil}
         years: [1972, 1980]
         size: [171, 79]
+        pick: '196'
+        estimates: {VF: 8, UNC: 35}
         commemorative: true
+        front: {subject: Five faces of the Brazilian people, colors: [olive, green, purple]}
+        back: {subject: Five historical maps of Brazil}
         history: >-
           Issued for 150 years of independence, this large note sets a row of faces from Brazil's mixed population
           against a sequence of maps from discovery onward. It is the most valued design of the series.
   - id: br-1981
     name: Playing card series
+    currency: brb
     years: [1978, 1986]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: brb
     tender: withdrawn
     printer: casa-da-moeda-brasil
+    material: cotton
     size: [154, 74]
-    serial: {masks: ['@ ########## @']}
-    front: {text: [BANCO CENTRAL DO BRASIL]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DO BRASIL]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      name_at: [[0.14, 0.05, 0.54, 0.12], [0.32, 0.83, 0.54, 0.12]]
     back: {text: [BANCO CENTRAL DO BRASIL]}
+    serial: {masks: ['@ ########## @'], side: back}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
-      - {id: raised-print}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the portrait.
+        side: front
+        at: [0.12, 0.5]
+      - {id: raised-print, side: front, at: [0.5, 0.5]}
       - {id: see-through-register}
     history: >-
       Aloísio Magalhães reasoned that people handle money without caring which way is up, so he mirrored each design
-      like the king on a playing card. Portraits, values and lettering all appear twice, once upside down. The idea
-      has hardly been tried anywhere else. Inflation passed 200 percent a year while these notes circulated, and
-      unused bundles are still plentiful.
+      like the king on a playing card. Portraits, values and lettering all appear twice, once upside down. The idea has
+      hardly been tried anywhere else. Inflation passed 200 percent a year while these notes circulated, and unused
+      bundles are still plentiful.
     types:
       - id: br-1981-100
         value: 100
         words: [CEM CRUZEIROS]
+        years: [1981, 1984]
         pick: '198'
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: 'The Duke of Caxias, mirrored', text: [DUQUE DE CAXIAS], colors: [red, purple]}
         back: {subject: 'A battle scene and sword, mirrored'}
-        years: [1981, 1984]
         history: >-
           The Duke of Caxias put down a string of provincial revolts and commanded the allied forces against Paraguay.
           He is the patron of the Brazilian army, whose Soldier's Day falls on his birthday.
       - id: br-1981-200
         value: 200
         words: [DUZENTOS CRUZEIROS]
+        years: [1981, 1984]
         pick: '199'
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: 'Princess Isabel, mirrored', text: [PRINCESA ISABEL], colors: [green, purple]}
         back: {subject: 'Women cooking outdoors, mirrored'}
-        years: [1981, 1984]
         history: >-
           As regent for her father, Princess Isabel signed the Golden Law of 1888, which ended slavery in the last
           country of the Americas to permit it. The monarchy fell the following year.
       - id: br-1981-500
         value: 500
         words: [QUINHENTOS CRUZEIROS]
+        years: [1981, 1985]
         pick: '200'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: 'Deodoro da Fonseca, mirrored', text: [DEODORO DA FONSECA], colors: [blue, brown]}
         back: {subject: 'Legislators of the first republic, mirrored'}
-        years: [1981, 1985]
         history: >-
           Deodoro da Fonseca proclaimed the republic in November 1889 but resigned the presidency after two turbulent
           years. The back recalls the politicians who gave the new state its first constitution in 1891.
@@ -177,76 +187,93 @@ series:
           - {name: 'First printing, 1978', pick: '197', estimates: {VF: 2, UNC: 8}}
           - {name: From 1981, pick: '201'}
         history: >-
-          The Baron of Rio Branco settled Brazil's borders by negotiation, which explains the surveyor's instrument
-          on the back. His note was so well known that barão became slang for a thousand of any currency.
+          The Baron of Rio Branco settled Brazil's borders by negotiation, which explains the surveyor's instrument on
+          the back. His note was so well known that barão became slang for a thousand of any currency.
       - id: br-1981-5000
         value: 5000
         words: [CINCO MIL CRUZEIROS]
+        years: [1981, 1985]
         pick: '202'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: 'Castello Branco, mirrored', text: [CASTELLO BRANCO], colors: [purple, brown]}
         back: {subject: 'A dam and communications antennas, mirrored'}
-        years: [1981, 1985]
         history: >-
-          Humberto Castello Branco was the first president of the military regime that seized power in 1964, and
-          the central bank was created under him. Hydroelectric power and telecommunications on the back advertise
-          the regime's building program.
+          Humberto Castello Branco was the first president of the military regime that seized power in 1964, and the
+          central bank was created under him. Hydroelectric power and telecommunications on the back advertise the
+          regime's building program.
   - id: br-1984
     name: High-value cruzeiros
+    currency: brb
     years: [1984, 1986]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: brb
     tender: withdrawn
     printer: casa-da-moeda-brasil
+    material: cotton
     size: [154, 74]
-    serial: {masks: ['@ ########## @']}
-    front: {text: [BANCO CENTRAL DO BRASIL, MINISTRO DA FAZENDA]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DO BRASIL, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL DO BRASIL]
+      name_at: [[0.02, 0.02, 0.6, 0.13]]
+    serial: {masks: ['@ ########## @'], regions: [[0.06, 0.14, 0.28, 0.14], [0.64, 0.82, 0.34, 0.14]], copies: 2}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
-      - {id: raised-print}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the portrait.
+        side: front
+        at: [0.12, 0.5]
+      - {id: raised-print, side: front, at: [0.66, 0.45]}
       - {id: see-through-register}
     history: >-
-      As military rule ended, prices were tripling every year and the cruzeiro needed three new denominations in
-      quick succession. The designers gave up the mirrored layout and chose civilians, each surrounded by the tools
-      of his work. In February 1986 the Cruzado Plan removed three zeros, and remaining stocks were stamped with
-      a round seal giving their new value.
+      As military rule ended, prices were tripling every year and the cruzeiro needed three new denominations in quick
+      succession. The designers gave up the mirrored layout and chose civilians, each surrounded by the tools of his
+      work. In February 1986 the Cruzado Plan removed three zeros, and remaining stocks were stamped with a round seal
+      giving their new value.
     types:
       - id: br-1984-10000
         value: 10000
         words: [DEZ MIL CRUZEIROS]
         pick: '203'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Rui Barbosa and his desk, text: [RUI BARBOSA], colors: [brown, gray]}
+        front:
+          subject: Rui Barbosa and his desk
+          text: [RUI BARBOSA]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [brown, gray]
         back: {subject: Barbosa addressing the Hague conference}
         varieties:
           - {name: Plain, pick: '203'}
           - {name: Stamped 10 cruzados, pick: '206', estimates: {VF: 0.6, UNC: 2}}
         history: >-
-          The jurist Rui Barbosa argued for the equality of small and large nations at the Hague peace conference
-          of 1907. As finance minister he had earlier set off one of Brazil's first paper money booms.
+          The jurist Rui Barbosa argued for the equality of small and large nations at the Hague peace conference of
+          1907. As finance minister he had earlier set off one of Brazil's first paper money booms.
       - id: br-1984-50000
         value: 50000
         words: [CINQUENTA MIL CRUZEIROS]
         pick: '204'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: Oswaldo Cruz and a microscope, text: [OSWALDO CRUZ], colors: [purple]}
+        front:
+          subject: Oswaldo Cruz and a microscope
+          text: [OSWALDO CRUZ]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [purple]
         back: {subject: The Oswaldo Cruz Institute}
         varieties:
           - {name: Plain, pick: '204'}
           - {name: Stamped 50 cruzados, pick: '207', estimates: {VF: 1, UNC: 3}}
         history: >-
-          Oswaldo Cruz rid Rio de Janeiro of yellow fever and pressed on with smallpox vaccination despite riots
-          in 1904. His institute, built like a Moorish castle, still makes vaccines for the country.
+          Oswaldo Cruz rid Rio de Janeiro of yellow fever and pressed on with smallpox vaccination despite riots in
+          1904. His institute, built like a Moorish castle, still makes vaccines for the country.
       - id: br-1984-100000
         value: 100000
         words: [CEM MIL CRUZEIROS]
+        years: [1985, 1986]
         pick: '205'
         estimates: {VF: 2, UNC: 8}
-        front: {subject: Juscelino Kubitschek, text: [JUSCELINO KUBITSCHEK], colors: [blue, gray]}
+        front:
+          subject: Juscelino Kubitschek
+          text: [JUSCELINO KUBITSCHEK]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [blue, gray]
         back: {subject: The government buildings of Brasília}
-        years: [1985, 1986]
         varieties:
           - {name: Plain, pick: '205'}
           - {name: Stamped 100 cruzados, pick: '208', estimates: {VF: 1, UNC: 4}}
@@ -255,93 +282,118 @@ series:
           him of his political rights, so putting him on the money in 1985 signaled the return of democracy.
   - id: br-1986
     name: Cruzado
+    currency: brc
     years: [1986, 1990]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: brc
     tender: withdrawn
     printer: casa-da-moeda-brasil
+    material: cotton
     size: [154, 74]
-    serial: {masks: ['@ ########## @']}
-    front: {text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL DO BRASIL]
+      name_at: [[0.02, 0.02, 0.6, 0.13]]
+    serial: {masks: ['@ ########## @'], regions: [[0.06, 0.14, 0.28, 0.14], [0.64, 0.82, 0.34, 0.14]], copies: 2}
     features:
-      - {id: watermark}
-      - {id: raised-print}
+      - {id: watermark, side: front, at: [0.12, 0.5]}
+      - {id: raised-print, side: front, at: [0.66, 0.45]}
       - {id: see-through-register}
     history: >-
       President José Sarney launched the cruzado in 1986 with a price freeze that shoppers were urged to police
-      themselves. Shelves emptied, the freeze collapsed, and the currency lasted under three years. Sarney also
-      added the words Deus seja louvado, God be praised, which remain on Brazilian notes. The highest values were
-      stamped with a triangle to serve as cruzados novos in 1989.
+      themselves. Shelves emptied, the freeze collapsed, and the currency lasted under three years. Sarney also added
+      the words Deus seja louvado, God be praised, which remain on Brazilian notes. The highest values were stamped with
+      a triangle to serve as cruzados novos in 1989.
     types:
       - id: br-1986-10
         value: 10
         words: [DEZ CRUZADOS]
+        years: [1986, 1987]
         pick: '209'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: Rui Barbosa and his desk, text: [RUI BARBOSA], colors: [brown, gray]}
+        front:
+          subject: Rui Barbosa and his desk
+          text: [RUI BARBOSA]
+          numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
+          colors: [brown, gray]
         back: {subject: Barbosa addressing the Hague conference}
-        years: [1986, 1987]
         history: >-
           To save time, the mint reused the design of the 10,000 cruzeiros with three zeros removed. Rui Barbosa,
           nicknamed the Eagle of The Hague for his oratory, drafted much of the republic's first constitution.
       - id: br-1986-50
         value: 50
         words: [CINQUENTA CRUZADOS]
+        years: [1986, 1988]
         pick: '210'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: Oswaldo Cruz and a microscope, text: [OSWALDO CRUZ], colors: [purple]}
+        front:
+          subject: Oswaldo Cruz and a microscope
+          text: [OSWALDO CRUZ]
+          numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
+          colors: [purple]
         back: {subject: The Oswaldo Cruz Institute}
-        years: [1986, 1988]
         history: >-
           The public health pioneer Oswaldo Cruz trained at the Pasteur Institute before taking on plague and yellow
           fever at home. Collectors like to display this note beside its twin, the earlier 50,000 cruzeiros.
       - id: br-1986-100
         value: 100
         words: [CEM CRUZADOS]
+        years: [1986, 1988]
         pick: '211'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Juscelino Kubitschek, text: [JUSCELINO KUBITSCHEK], colors: [blue, gray]}
+        front:
+          subject: Juscelino Kubitschek
+          text: [JUSCELINO KUBITSCHEK]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [blue, gray]
         back: {subject: The government buildings of Brasília}
-        years: [1986, 1988]
         history: >-
-          Power lines and roads beside Kubitschek recall his drive to open the interior. The back gathers landmarks
-          of his new capital, including the Congress and the Alvorada Palace, both designed by Oscar Niemeyer.
+          Power lines and roads beside Kubitschek recall his drive to open the interior. The back gathers landmarks of
+          his new capital, including the Congress and the Alvorada Palace, both designed by Oscar Niemeyer.
       - id: br-1986-500
         value: 500
         words: [QUINHENTOS CRUZADOS]
+        years: [1986, 1988]
         pick: '212'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Heitor Villa-Lobos and water lilies, text: [VILLA-LOBOS], colors: [green, teal]}
+        front:
+          subject: Heitor Villa-Lobos and water lilies
+          text: [VILLA-LOBOS]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [green, teal]
         back: {subject: Villa-Lobos conducting before the forest}
-        years: [1986, 1988]
         history: >-
-          Issued for the centenary of Heitor Villa-Lobos, the note surrounds the composer with giant Amazon water
-          lilies and rainforest. He blended Bach with Brazilian folk song, and collectors of musical themes seek
-          it out.
+          Issued for the centenary of Heitor Villa-Lobos, the note surrounds the composer with giant Amazon water lilies
+          and rainforest. He blended Bach with Brazilian folk song, and collectors of musical themes seek it out.
       - id: br-1986-1000
         value: 1000
         words: [MIL CRUZADOS]
+        years: [1987, 1989]
         pick: '213'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Machado de Assis, text: [MACHADO DE ASSIS], colors: [purple, brown]}
+        front:
+          subject: Machado de Assis
+          text: [MACHADO DE ASSIS]
+          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          colors: [purple, brown]
         back: {subject: A street in old Rio de Janeiro}
-        years: [1987, 1989]
         varieties:
           - {name: Plain, pick: '213'}
           - {name: Stamped 1 cruzado novo, pick: '216'}
         history: >-
-          Machado de Assis, the grandson of freed slaves, became Brazil's greatest novelist and first president
-          of its Academy of Letters. The back shows the Rua Primeiro de Março in the Rio of his stories.
+          Machado de Assis, the grandson of freed slaves, became Brazil's greatest novelist and first president of its
+          Academy of Letters. The back shows the Rua Primeiro de Março in the Rio of his stories.
       - id: br-1986-5000
         value: 5000
         words: [CINCO MIL CRUZADOS]
+        years: [1988, 1989]
         pick: '214'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Candido Portinari, text: [PORTINARI], colors: [blue]}
+        front:
+          subject: Candido Portinari
+          text: [PORTINARI]
+          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          colors: [blue]
         back: {subject: Portinari at work on a painting}
-        years: [1988, 1989]
         varieties:
           - {name: Plain, pick: '214'}
           - {name: Stamped 5 cruzados novos, pick: '217'}
@@ -351,46 +403,65 @@ series:
       - id: br-1986-10000
         value: 10000
         words: [DEZ MIL CRUZADOS]
+        years: [1988, 1990]
         pick: '215'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: Carlos Chagas, text: [CARLOS CHAGAS], colors: [red, brown]}
+        front:
+          subject: Carlos Chagas
+          text: [CARLOS CHAGAS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [red, brown]
         back: {subject: Chagas in his laboratory}
-        years: [1988, 1990]
         varieties:
           - {name: Plain, pick: '215'}
           - {name: Stamped 10 cruzados novos, pick: '218', estimates: {VF: 0.8, UNC: 3}}
         history: >-
-          Carlos Chagas identified the parasite, the insect carrier and the symptoms of the disease that bears his
-          name. The cycle of infection is drawn beside him, a most unusual subject for a banknote.
+          Carlos Chagas identified the parasite, the insect carrier and the symptoms of the disease that bears his name.
+          The cycle of infection is drawn beside him, a most unusual subject for a banknote.
   - id: br-1989
     name: Cruzado novo
+    currency: brn
     years: [1989, 1990]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: brn
     tender: withdrawn
     printer: casa-da-moeda-brasil
+    material: cotton
     size: [140, 65]
-    serial: {masks: ['@ ########## @']}
-    front: {text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, CRUZADOS NOVOS]}
+    rarity: common
+    front:
+      text:
+        - BANCO CENTRAL DO BRASIL
+        - DEUS SEJA LOUVADO
+        - CRUZADOS NOVOS
+        - MINISTRO DA FAZENDA
+        - PRESIDENTE DO BANCO CENTRAL DO BRASIL
+      name_at: [[0.02, 0.02, 0.6, 0.13]]
+    serial: {masks: ['@ ########## @'], regions: [[0.06, 0.14, 0.28, 0.14], [0.64, 0.82, 0.34, 0.14]], copies: 2}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the head of the Republic.}
-      - {id: raised-print}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the head of the Republic.
+        side: front
+        at: [0.12, 0.5]
+      - {id: raised-print, side: front, at: [0.66, 0.45]}
       - {id: see-through-register}
     history: >-
-      The Summer Plan of January 1989 cut another three zeros and shrank the notes to a cheaper size. It failed
-      even faster than its predecessor, and by March 1990 prices were rising about eighty percent a month. After
-      only fourteen months the unit was renamed the cruzeiro, and these notes were stamped with the new name in
-      a rectangle.
+      The Summer Plan of January 1989 cut another three zeros and shrank the notes to a cheaper size. It failed even
+      faster than its predecessor, and by March 1990 prices were rising about eighty percent a month. After only
+      fourteen months the unit was renamed the cruzeiro, and these notes were stamped with the new name in a rectangle.
     types:
       - id: br-1989-50
         value: 50
         words: [CINQUENTA CRUZADOS NOVOS]
         pick: '219'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: Carlos Drummond de Andrade, text: [CARLOS DRUMMOND DE ANDRADE], colors: [brown, black]}
-        back: {subject: 'The poet writing, with one of his poems'}
+        front:
+          subject: Carlos Drummond de Andrade
+          text: [CARLOS DRUMMOND DE ANDRADE]
+          numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
+          colors: [brown, black]
+        back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
+        features:
+          - {id: see-through-register, side: front, at: [0.94, 0.32]}
         varieties:
           - {name: Plain, pick: '219'}
           - {name: Stamped 50 cruzeiros, pick: '223'}
@@ -402,37 +473,47 @@ series:
         words: [CEM CRUZADOS NOVOS]
         pick: '220'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Cecília Meireles, text: [CECÍLIA MEIRELES], colors: [orange, purple]}
+        front:
+          subject: Cecília Meireles
+          text: [CECÍLIA MEIRELES]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [orange, purple]
         back: {subject: 'A child reading, and folk dancers'}
         varieties:
           - {name: Plain, pick: '220'}
           - {name: Stamped 100 cruzeiros, pick: '224'}
         history: >-
-          Cecília Meireles was a poet, teacher and student of folklore who founded Rio's first children's library.
-          Her own verses accompany the portrait, and the back evokes the imagination of a child with a book.
+          Cecília Meireles was a poet, teacher and student of folklore who founded Rio's first children's library. Her
+          own verses accompany the portrait, and the back evokes the imagination of a child with a book.
       - id: br-1989-500
         value: 500
         words: [QUINHENTOS CRUZADOS NOVOS]
+        years: [1990, 1990]
         pick: '222'
         estimates: {VF: 2, UNC: 8}
-        front: {subject: Augusto Ruschi and orchids, text: [AUGUSTO RUSCHI], colors: [green, purple]}
+        front:
+          subject: Augusto Ruschi and orchids
+          text: [AUGUSTO RUSCHI]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [green, purple]
         back: {subject: Ruschi with a hummingbird}
-        years: [1990, 1990]
         varieties:
           - {name: Plain, pick: '222'}
           - {name: Stamped 500 cruzeiros, pick: '226', estimates: {VF: 0.7, UNC: 2.5}}
         history: >-
-          The naturalist Augusto Ruschi spent his life studying hummingbirds and defending the Atlantic forest.
-          His note arrived just weeks before the currency was renamed, so unstamped examples are the harder ones
-          to find.
+          The naturalist Augusto Ruschi spent his life studying hummingbirds and defending the Atlantic forest. His note
+          arrived just weeks before the currency was renamed, so unstamped examples are the harder ones to find.
       - id: br-1989-200
         value: 200
         words: [DUZENTOS CRUZADOS NOVOS]
         pick: '221'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: The head of the Republic and its founders, colors: [blue, black]}
-        back: {subject: A family sewing the national flag}
         commemorative: true
+        front:
+          subject: The head of the Republic and its founders
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [blue, black]
+        back: {subject: A family sewing the national flag}
         varieties:
           - {name: Plain, pick: '221'}
           - {name: Stamped 200 cruzeiros, pick: '225'}
@@ -441,125 +522,153 @@ series:
           Pátria, in which women sew the new flag while a child hugs its folds.
   - id: br-1990
     name: Third cruzeiro
+    currency: bre
     years: [1990, 1993]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: bre
     tender: withdrawn
     printer: casa-da-moeda-brasil
+    material: cotton
     size: [140, 65]
-    serial: {masks: ['@ ########## @']}
-    front: {text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, PRESIDENTE DO BANCO CENTRAL DO BRASIL]
+      name_at: [[0.02, 0.02, 0.6, 0.13]]
+    serial: {masks: ['@ ########## @'], regions: [[0.06, 0.14, 0.28, 0.14], [0.64, 0.82, 0.34, 0.14]], copies: 2}
     features:
-      - {id: raised-print}
+      - {id: raised-print, side: front, at: [0.66, 0.45]}
       - {id: see-through-register}
       - {id: underprint}
     history: >-
-      Fernando Collor revived the name cruzeiro on taking office in March 1990, and stunned the country by freezing
-      most bank deposits. Inflation soon returned, and within three years the top note went from 500 to 500,000.
-      The designs, devoted to scientists, writers and musicians, are among Brazil's most attractive. The three highest
-      were later stamped as cruzeiros reais.
+      Fernando Collor revived the name cruzeiro on taking office in March 1990, and stunned the country by freezing most
+      bank deposits. Inflation soon returned, and within three years the top note went from 500 to 500,000. The designs,
+      devoted to scientists, writers and musicians, are among Brazil's most attractive. The three highest were later
+      stamped as cruzeiros reais.
     types:
       - id: br-1990-100
         value: 100
         words: [CEM CRUZEIROS]
+        years: [1990, 1990]
         pick: '228'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Cecília Meireles, text: [CECÍLIA MEIRELES], colors: [orange, purple]}
+        front:
+          subject: Cecília Meireles
+          text: [CECÍLIA MEIRELES]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [orange, purple]
         back: {subject: 'A child reading, and folk dancers'}
-        years: [1990, 1990]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
           The poet Cecília Meireles kept her place when the currency changed its name, with only the wording altered.
           Her Romanceiro da Inconfidência retells in ballads the first plot for Brazilian independence.
       - id: br-1990-200
         value: 200
         words: [DUZENTOS CRUZEIROS]
+        years: [1990, 1990]
         pick: '229'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: The head of the Republic and its founders, colors: [blue, black]}
+        front:
+          subject: The head of the Republic and its founders
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [blue, black]
         back: {subject: A family sewing the national flag}
-        years: [1990, 1990]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
           The republic's centenary design was reissued with the new unit. The same sculpted head of the Republic,
           wearing a cap of liberty and a laurel wreath, would return on every note of the real.
       - id: br-1990-500
         value: 500
         words: [QUINHENTOS CRUZEIROS]
+        years: [1990, 1990]
         pick: '230'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Augusto Ruschi and orchids, text: [AUGUSTO RUSCHI], colors: [green, purple]}
+        front:
+          subject: Augusto Ruschi and orchids
+          text: [AUGUSTO RUSCHI]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          colors: [green, purple]
         back: {subject: Ruschi with a hummingbird}
-        years: [1990, 1990]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
           Augusto Ruschi, honored as Brazil's patron of ecology, examines a hummingbird among the orchids of Espírito
           Santo. This is the third form of his note in one year, after the original and the stamped version.
       - id: br-1990-1000
         value: 1000
         words: [MIL CRUZEIROS]
+        years: [1990, 1991]
         pick: '231'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: Cândido Rondon, text: [CÂNDIDO RONDON], colors: [brown, purple]}
+        front:
+          subject: Cândido Rondon
+          text: [CÂNDIDO RONDON]
+          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          colors: [brown, purple]
         back: {subject: Two Karajá people}
-        years: [1990, 1991]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
-          Marshal Cândido Rondon strung telegraph lines across the Amazon and founded the service that protected
-          its Indigenous peoples. His rule for his men was to die if need be, but never to kill.
+          Marshal Cândido Rondon strung telegraph lines across the Amazon and founded the service that protected its
+          Indigenous peoples. His rule for his men was to die if need be, but never to kill.
       - id: br-1990-5000
         value: 5000
         words: [CINCO MIL CRUZEIROS]
         pick: '232'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Carlos Gomes, text: [CARLOS GOMES], colors: [blue, purple]}
+        front:
+          subject: Carlos Gomes
+          text: [CARLOS GOMES]
+          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          colors: [blue, purple]
         back: {subject: A grand piano and the composer's monument}
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
           Carlos Gomes conquered La Scala in 1870 with Il Guarany, an opera set among the Indigenous people of Brazil.
           Its overture is still familiar to Brazilians as the theme of the government's nightly radio bulletin.
       - id: br-1990-5000-provisional
         value: 5000
         words: [CINCO MIL CRUZEIROS]
+        years: [1990, 1990]
         pick: '227'
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: The head of the Republic, colors: [olive, brown]}
         back: {subject: The national arms}
-        years: [1990, 1990]
         history: >-
-          This plain emergency note was put together in 1990 from existing engravings, because a higher value was
-          needed before the Carlos Gomes design was ready. Its old-fashioned look sets it apart from the rest of
-          the series.
+          This plain emergency note was put together in 1990 from existing engravings, because a higher value was needed
+          before the Carlos Gomes design was ready. Its old-fashioned look sets it apart from the rest of the series.
       - id: br-1990-10000
         value: 10000
         words: [DEZ MIL CRUZEIROS]
+        years: [1991, 1993]
         pick: '233'
         estimates: {VF: 0.7, UNC: 3}
-        front: {subject: Vital Brazil and a snake being milked, text: [VITAL BRAZIL], colors: [gray, brown]}
+        front:
+          subject: Vital Brazil and a snake being milked
+          text: [VITAL BRAZIL]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [gray, brown]
         back: {subject: One snake swallowing another}
-        years: [1991, 1993]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
-          Vital Brazil showed that each kind of snake venom needs its own serum, and founded the Butantan Institute
-          in São Paulo. On the back a harmless mussurana devours a deadly pit viper.
+          Vital Brazil showed that each kind of snake venom needs its own serum, and founded the Butantan Institute in
+          São Paulo. On the back a harmless mussurana devours a deadly pit viper.
       - id: br-1990-50000
         value: 50000
         words: [CINQUENTA MIL CRUZEIROS]
+        years: [1991, 1993]
         pick: '234'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Câmara Cascudo and fishing rafts, text: [CÂMARA CASCUDO], colors: [blue, teal]}
+        front:
+          subject: Câmara Cascudo and fishing rafts
+          text: [CÂMARA CASCUDO]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [blue, teal]
         back: {subject: The bumba-meu-boi folk dance}
-        years: [1991, 1993]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         varieties:
           - {name: Plain, pick: '234'}
           - {name: Stamped 50 cruzeiros reais, pick: '237'}
@@ -569,29 +678,36 @@ series:
       - id: br-1990-100000
         value: 100000
         words: [CEM MIL CRUZEIROS]
+        years: [1992, 1993]
         pick: '235'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: A hummingbird feeding its chicks, colors: [brown, green]}
+        front:
+          subject: A hummingbird feeding its chicks
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [brown, green]
         back: {subject: Iguaçu Falls}
-        years: [1992, 1993]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         varieties:
           - {name: Plain, pick: '235'}
           - {name: Stamped 100 cruzeiros reais, pick: '238'}
         history: >-
-          Issued in the year of the Rio Earth Summit, this note trades famous people for nature. Its hummingbird
-          at the nest was reused two years later on the back of the first one-real note.
+          Issued in the year of the Rio Earth Summit, this note trades famous people for nature. Its hummingbird at the
+          nest was reused two years later on the back of the first one-real note.
       - id: br-1990-500000
         value: 500000
         words: [QUINHENTOS MIL CRUZEIROS]
+        years: [1993, 1993]
         pick: '236'
         estimates: {VF: 2, UNC: 9}
-        front: {subject: Mário de Andrade, text: [MÁRIO DE ANDRADE], colors: [red, purple, brown]}
+        front:
+          subject: Mário de Andrade
+          text: [MÁRIO DE ANDRADE]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          colors: [red, purple, brown]
         back: {subject: The writer with children and São Paulo buildings}
-        years: [1993, 1993]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
         varieties:
           - {name: Plain, pick: '236'}
           - {name: Stamped 500 cruzeiros reais, pick: '239', estimates: {VF: 1, UNC: 4}}
@@ -600,114 +716,129 @@ series:
           modernists and author of Macunaíma. Within months it was being stamped down to 500 cruzeiros reais.
   - id: br-1993
     name: Cruzeiro real
+    currency: brr
     years: [1993, 1994]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: brr
     tender: withdrawn
     printer: casa-da-moeda-brasil
+    material: cotton
     size: [140, 65]
-    serial: {masks: ['@ ########## @']}
-    front: {text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, CRUZEIROS REAIS]}
+    rarity: common
+    front:
+      text:
+        - BANCO CENTRAL DO BRASIL
+        - DEUS SEJA LOUVADO
+        - CRUZEIROS REAIS
+        - MINISTRO DA FAZENDA
+        - PRESIDENTE DO BANCO CENTRAL DO BRASIL
+      name_at: [[0.02, 0.02, 0.6, 0.13]]
+    serial: {masks: ['@ ########## @'], regions: [[0.06, 0.14, 0.28, 0.14], [0.64, 0.82, 0.34, 0.14]], copies: 2}
     features:
-      - {id: watermark}
-      - {id: raised-print}
+      - {id: watermark, side: front, at: [0.12, 0.5]}
+      - {id: raised-print, side: front, at: [0.66, 0.45]}
       - {id: see-through-register}
     history: >-
-      The shortest-lived of Brazil's currencies lasted eleven months, from August 1993, while annual inflation ran
-      above 2,000 percent. Notes were needed so often that the bank turned from famous people to regional folk types.
-      On 1 July 1994 the real replaced it at 2,750 to one, and only three new designs had reached the public.
+      The shortest-lived of Brazil's currencies lasted eleven months, from August 1993, while annual inflation ran above
+      2,000 percent. Notes were needed so often that the bank turned from famous people to regional folk types. On 1
+      July 1994 the real replaced it at 2,750 to one, and only three new designs had reached the public.
     types:
       - id: br-1993-1000
         value: 1000
         words: [MIL CRUZEIROS REAIS]
+        years: [1993, 1993]
         pick: '240'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Anísio Teixeira, text: [ANÍSIO TEIXEIRA], colors: [blue, purple]}
+        front:
+          subject: Anísio Teixeira
+          text: [ANÍSIO TEIXEIRA]
+          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          colors: [blue, purple]
         back: {subject: Children at school}
-        years: [1993, 1993]
         history: >-
-          Anísio Teixeira campaigned for free, secular, full-day public schooling and helped found the University
-          of Brasília. The back shows pupils at work, recalling the model school that he opened for poor children
-          in Salvador.
+          Anísio Teixeira campaigned for free, secular, full-day public schooling and helped found the University of
+          Brasília. The back shows pupils at work, recalling the model school that he opened for poor children in
+          Salvador.
       - id: br-1993-5000
         value: 5000
         words: [CINCO MIL CRUZEIROS REAIS]
+        years: [1993, 1993]
         pick: '241'
         estimates: {VF: 4, UNC: 18}
         front: {subject: A gaucho and a Jesuit mission ruin, text: [GAÚCHO], colors: [brown, purple]}
         back: {subject: A gaucho on horseback, is_vertical: true}
-        years: [1993, 1993]
         history: >-
-          The cattleman of the southern grasslands is shown with the ruined mission of São Miguel and the gourd
-          for his mate tea. With its upright back and brief life, it is among the more sought-after inflation notes.
+          The cattleman of the southern grasslands is shown with the ruined mission of São Miguel and the gourd for his
+          mate tea. With its upright back and brief life, it is among the more sought-after inflation notes.
       - id: br-1993-50000
         value: 50000
         words: [CINQUENTA MIL CRUZEIROS REAIS]
+        years: [1994, 1994]
         pick: '242'
+        rarity: scarce
         estimates: {VF: 20, UNC: 70}
         front: {subject: A woman of Bahia, text: [BAIANA], colors: [purple, red]}
         back: {subject: A street vendor preparing acarajé, is_vertical: true}
-        years: [1994, 1994]
-        rarity: scarce
         history: >-
-          The Baiana, in turban and beads, sells bean fritters in the streets of Salvador. Her note circulated for
-          only a few months and was too valuable to keep, so it is the key to Brazil's inflation series.
+          The Baiana, in turban and beads, sells bean fritters in the streets of Salvador. Her note circulated for only
+          a few months and was too valuable to keep, so it is the key to Brazil's inflation series.
   - id: br-1994
     name: First family of the real
     years: [1994, 2010]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: casa-da-moeda-brasil
+    material: cotton
     size: [140, 65]
-    serial: {masks: ['@ ########## @']}
-    front: {subject: The head of the Republic, text: [REPÚBLICA FEDERATIVA DO BRASIL, BANCO CENTRAL DO BRASIL, DEUS
-          SEJA LOUVADO, MINISTRO DA FAZENDA], numerals: [bottom-left, top-right]}
-    back: {text: [BANCO CENTRAL DO BRASIL], is_vertical: true}
+    rarity: common
+    front:
+      subject: The head of the Republic
+      text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL DO BRASIL]
+      name_at: [[0.02, 0.03, 0.54, 0.13]]
+    back: {is_vertical: true}
+    serial: {masks: ['@ ########## @'], regions: [[0.7, 0.86, 0.28, 0.12]], copies: 1}
     features:
-      - {id: watermark, side: front, at: [0.15, 0.45]}
-      - {id: raised-print, side: front}
-      - {id: see-through-register, check: Hold the note up to a light. The national arms on the two sides line up
-          exactly.}
+      - {id: watermark, side: front, at: [0.12, 0.45]}
+      - {id: raised-print, side: front, at: [0.6, 0.45]}
+      - id: see-through-register
+        check: Hold the note up to a light. The national arms on the two sides line up exactly.
+        side: front
+        at: [0.9, 0.54]
       - {id: microprint}
-      - {id: latent-image, side: front}
+      - {id: latent-image, side: front, at: [0.13, 0.85]}
     history: >-
-      The Real Plan of 1994 finally broke Brazil's inflation. With only months to replace all the country's cash,
-      the mint used one head of the Republic for every front and native animals for the upright backs. Some early
-      batches were printed in Germany, Britain and France, and these, along with replacement notes marked by an
-      asterisk, bring high prices. The bank began retiring the family in 2024.
+      The Real Plan of 1994 finally broke Brazil's inflation. With only months to replace all the country's cash, the
+      mint used one head of the Republic for every front and native animals for the upright backs. Some early batches
+      were printed in Germany, Britain and France, and these, along with replacement notes marked by an asterisk, bring
+      high prices. The bank began retiring the family in 2024.
     types:
       - id: br-1994-1
         value: 1
         words: [UM REAL]
+        years: [1994, 2005]
         pick: '243'
         estimates: {VF: 1.5, UNC: 6}
-        front: {colors: [green]}
+        front: {text: [REPÚBLICA FEDERATIVA DO BRASIL], numerals: [[0.26, 0.2, 0.17, 0.52], top-right], colors: [green]}
         back: {subject: A hummingbird feeding its chicks, text: [Beija-Flor]}
-        years: [1994, 2005]
         history: >-
           The hummingbird note gave way to a coin and has not been printed since 2005. Brazilians keep it in their
           wallets for luck, and nostalgia has lifted clean examples to many times their face value.
       - id: br-1994-2
         value: 2
         words: [DOIS REAIS]
+        years: [2001, 2010]
         pick: '249'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [blue, gray]}
+        front: {numerals: [[0.26, 0.2, 0.17, 0.52], top-right], colors: [blue, gray]}
         back: {subject: A hawksbill turtle, text: [Tartaruga de Pente]}
-        years: [2001, 2010]
         history: >-
-          The two was added in 2001 to ease a shortage of change. The public chose its animal in a poll, picking
-          the hawksbill turtle, which nests on the beaches of Bahia and was once hunted for its shell.
+          The two was added in 2001 to ease a shortage of change. The public chose its animal in a poll, picking the
+          hawksbill turtle, which nests on the beaches of Bahia and was once hunted for its shell.
       - id: br-1994-5
         value: 5
         words: [CINCO REAIS]
         pick: '244'
         estimates: {VF: 2, UNC: 5}
-        front: {colors: [purple]}
+        front: {numerals: [[0.26, 0.2, 0.17, 0.52], top-right], colors: [purple]}
         back: {subject: A great egret, text: [Garça]}
         history: >-
           A great egret, common in wetlands throughout Brazil, wades across the violet back. Fives changed hands
@@ -717,19 +848,19 @@ series:
         words: [DEZ REAIS]
         pick: '245'
         estimates: {VF: 3, UNC: 8}
-        front: {colors: [red, pink]}
+        front: {numerals: [[0.2, 0.2, 0.25, 0.52], top-right], colors: [red, pink]}
         back: {subject: A green-winged macaw, text: [Arara]}
         history: >-
-          The macaw stands for the birds of the Amazon. In 1994 this note was worth more than ten United States
-          dollars, and its loss of buying power is a favorite measure of how prices have crept up since.
+          The macaw stands for the birds of the Amazon. In 1994 this note was worth more than ten United States dollars,
+          and its loss of buying power is a favorite measure of how prices have crept up since.
       - id: br-1994-20
         value: 20
         words: [VINTE REAIS]
+        years: [2002, 2010]
         pick: '250'
         estimates: {VF: 5, UNC: 12}
-        front: {colors: [yellow, orange]}
+        front: {numerals: [[0.2, 0.2, 0.25, 0.52], top-right], colors: [yellow, orange]}
         back: {subject: A golden lion tamarin, text: [Mico-Leão-Dourado]}
-        years: [2002, 2010]
         features:
           - {id: holographic-stripe, side: front}
         history: >-
@@ -740,7 +871,7 @@ series:
         words: [CINQUENTA REAIS]
         pick: '246'
         estimates: {VF: 11, UNC: 25}
-        front: {colors: [brown]}
+        front: {numerals: [[0.2, 0.2, 0.25, 0.52], top-right], colors: [brown]}
         back: {subject: A jaguar, text: [Onça Pintada]}
         history: >-
           The jaguar, largest cat of the Americas, rests on a branch. Specialists check the signatures on this note,
@@ -750,20 +881,20 @@ series:
         words: [CEM REAIS]
         pick: '247'
         estimates: {VF: 22, UNC: 45}
-        front: {colors: [blue, teal]}
+        front: {numerals: [[0.16, 0.2, 0.32, 0.52], top-right], colors: [blue, teal]}
         back: {subject: A dusky grouper, text: [Garoupa]}
         history: >-
-          The dusky grouper is a prized fish of the southern coast. So many hundreds were printed in 1994 that few
-          more were needed for years, and the first ones lack the motto Deus seja louvado.
+          The dusky grouper is a prized fish of the southern coast. So many hundreds were printed in 1994 that few more
+          were needed for years, and the first ones lack the motto Deus seja louvado.
   - id: br-2000
     name: Five hundred years of Brazil
     years: [2000, 2000]
     calendar: none
-    material: polymer
-    rarity: common
     tender: current
     printer: casa-da-moeda-brasil
+    material: polymer
     size: [140, 65]
+    rarity: common
     commemorative: true
     serial: {masks: ['@ ########## @']}
     features:
@@ -773,17 +904,27 @@ series:
       - {id: microprint}
     history: >-
       Brazil's only polymer note was issued in April 2000, five centuries after a Portuguese fleet bound for India
-      sighted the coast of Bahia. It doubled as a trial of plastic money in a tropical climate. The bank decided
-      to stay with paper, and most of the 250 million printed have since been withdrawn.
+      sighted the coast of Bahia. It doubled as a trial of plastic money in a tropical climate. The bank decided to stay
+      with paper, and most of the 250 million printed have since been withdrawn.
     types:
       - id: br-2000-10
         value: 10
         words: [DEZ REAIS]
         pick: '248'
         estimates: {VF: 5, UNC: 18}
-        front: {subject: Pedro Álvares Cabral and an early map, text: [REPÚBLICA FEDERATIVA DO BRASIL, DEUS SEJA
-              LOUVADO, CABRAL], colors: [blue, orange]}
-        back: {subject: A map made of Brazilian faces, text: [BANCO CENTRAL DO BRASIL]}
+        front:
+          subject: Pedro Álvares Cabral and an early map
+          text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, PEDRO ÁLVARES CABRAL]
+          numerals: [[0.82, 0.26, 0.15, 0.31]]
+          name_at: [[0.33, 0.06, 0.49, 0.11]]
+          colors: [blue, orange]
+        back: {subject: A map made of Brazilian faces}
+        serial: {masks: ['@ ########## @'], regions: [bottom-right], copies: 1}
+        features:
+          - id: clear-window
+            check: Look through the window, which holds a red filter. Its edge has no seam.
+            side: front
+            at: [0.16, 0.5]
         history: >-
           Cabral appears with one of the first maps of the land and a passage from the letter reporting its discovery.
           The first printing abbreviates his name and the second spells it out, giving two varieties to collect.
@@ -791,123 +932,149 @@ series:
     name: Second family of the real
     years: [2010, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: casa-da-moeda-brasil
-    serial: {masks: ['@@ #########'], side: back, copies: 2, regions: [top-right, bottom-left]}
-    front: {subject: The head of the Republic, text: [REPÚBLICA FEDERATIVA DO BRASIL, DEUS SEJA LOUVADO], numerals: [
-        top-left, bottom-right]}
-    back: {text: [BANCO CENTRAL DO BRASIL]}
+    material: cotton
+    rarity: common
+    front:
+      subject: The head of the Republic
+      text: [REPÚBLICA FEDERATIVA DO BRASIL, DEUS SEJA LOUVADO, '2010']
+      name_at: [[0.12, 0.04, 0.51, 0.11]]
+    back:
+      text: [BANCO CENTRAL DO BRASIL, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL DO BRASIL]
+      name_at: [[0.02, 0.03, 0.42, 0.11]]
+    serial:
+      masks: ['@@ #########']
+      side: back
+      copies: 2
+      regions: [[0.58, 0.04, 0.32, 0.14], [0.01, 0.85, 0.3, 0.12]]
     features:
-      - {id: watermark, side: front, at: [0.25, 0.5], check: Hold the note up to a light. The watermark shows the
-          animal from the back and the value.}
-      - {id: raised-print, side: front}
-      - {id: latent-image, side: front}
-      - {id: see-through-register}
-      - {id: tactile-marks, side: front}
+      - id: watermark
+        side: front
+        at: [0.38, 0.52]
+        check: Hold the note up to a light. The watermark shows the animal from the back and the value.
+      - {id: raised-print, side: front, at: [0.64, 0.45]}
+      - {id: latent-image, side: front, at: [0.89, 0.5]}
+      - {id: see-through-register, side: front, at: [0.22, 0.25]}
+      - {id: tactile-marks, side: front, at: [0.89, 0.87]}
       - {id: uv-ink}
     history: >-
-      The second family kept the head of the Republic and the much-loved animals but turned the backs horizontal
-      and made the notes grow with their value. New presses allowed far stronger security features. The high values
-      came first, in December 2010, because they were the most forged. The printed year is that of the design, so
-      signatures are the only guide to a note's age.
+      The second family kept the head of the Republic and the much-loved animals but turned the backs horizontal and
+      made the notes grow with their value. New presses allowed far stronger security features. The high values came
+      first, in December 2010, because they were the most forged. The printed year is that of the design, so signatures
+      are the only guide to a note's age.
     types:
       - id: br-2010-2
         value: 2
         words: [DOIS REAIS]
+        size: [121, 65]
         pick: '252'
         estimates: {UNC: 1.2}
-        front: {colors: [blue, gray]}
-        back: {subject: A hawksbill turtle, text: [TARTARUGA MARINHA]}
-        size: [121, 65]
+        front: {numerals: [[0.88, 0.05, 0.1, 0.27], [0.14, 0.67, 0.09, 0.2]], colors: [blue, gray]}
+        back:
+          subject: A hawksbill turtle
+          text: [TARTARUGA MARINHA]
+          numerals: [[0.02, 0.12, 0.1, 0.27], [0.89, 0.04, 0.1, 0.14]]
         varieties:
           - {name: Casa da Moeda, pick: '252'}
-          - {name: Printed by Crane in Sweden, pick: 252A}
+          - {name: Printed by Crane in Sweden, pick: '252A'}
         history: >-
           A sea turtle swims across the smallest note. In 2016 the mint fell behind and a hundred million were ordered
           from Crane in Sweden; collectors find them by the prefix DZ and the Swedish imprint.
       - id: br-2010-5
         value: 5
         words: [CINCO REAIS]
+        size: [128, 65]
         pick: '253'
         estimates: {UNC: 2.5}
-        front: {colors: [purple]}
-        back: {subject: A great egret, text: [GARÇA]}
-        size: [128, 65]
+        front: {numerals: [[0.88, 0.05, 0.1, 0.27], [0.14, 0.67, 0.09, 0.2]], colors: [purple]}
+        back: {subject: A great egret, text: [GARÇA], numerals: [[0.02, 0.12, 0.1, 0.27], [0.89, 0.04, 0.1, 0.14]]}
         history: >-
           The egret returns in close-up among marsh plants. Released in 2013 with the two, the five is coated with
           varnish, because low values in Brazil pass through so many hands that they last little more than a year.
       - id: br-2010-10
         value: 10
         words: [DEZ REAIS]
+        size: [135, 65]
         pick: '254'
         estimates: {UNC: 4}
-        front: {colors: [red, pink]}
-        back: {subject: A green-winged macaw, text: [ARARA]}
-        size: [135, 65]
+        front: {numerals: [[0.8, 0.05, 0.18, 0.27], [0.11, 0.67, 0.15, 0.2]], colors: [red, pink]}
+        back:
+          subject: A green-winged macaw
+          text: [ARARA]
+          numerals: [[0.02, 0.12, 0.17, 0.27], [0.89, 0.04, 0.1, 0.14]]
         features:
-          - {id: rolling-ink, side: front, at: [0.88, 0.15], check: Tilt the note. A bright band moves across the
-              value at the upper right as its color changes.}
+          - id: rolling-ink
+            side: front
+            at: [0.88, 0.18]
+            check: Tilt the note. A bright band moves across the value at the upper right as its color changes.
         history: >-
-          The green-winged macaw ranges from the Amazon to the Pantanal and mates for life. This ten reached the
-          public in 2012, with a numeral that changes from blue to green as a bright bar rolls over it.
+          The green-winged macaw ranges from the Amazon to the Pantanal and mates for life. This ten reached the public
+          in 2012, with a numeral that changes from blue to green as a bright bar rolls over it.
       - id: br-2010-20
         value: 20
         words: [VINTE REAIS]
+        size: [142, 65]
         pick: '255'
         estimates: {UNC: 7}
-        front: {colors: [yellow, orange]}
-        back: {subject: A golden lion tamarin, text: [MICO-LEÃO-DOURADO]}
-        size: [142, 65]
+        front: {numerals: [[0.8, 0.05, 0.18, 0.27], [0.11, 0.67, 0.15, 0.2]], colors: [yellow, orange]}
+        back:
+          subject: A golden lion tamarin
+          text: [MICO-LEÃO-DOURADO]
+          numerals: [[0.02, 0.12, 0.17, 0.27], [0.89, 0.04, 0.1, 0.14]]
         features:
-          - {id: rolling-ink, side: front, at: [0.88, 0.15], check: Tilt the note. A bright band moves across the
-              value at the upper right as its color changes.}
+          - id: rolling-ink
+            side: front
+            at: [0.88, 0.18]
+            check: Tilt the note. A bright band moves across the value at the upper right as its color changes.
           - {id: security-thread}
         history: >-
           Only about two hundred golden lion tamarins were left in the wild in the 1970s. Zoo breeding and replanted
-          forest have raised that to several thousand, making the monkey on this note an emblem of Brazilian conservation.
+          forest have raised that to several thousand, making the monkey on this note an emblem of Brazilian
+          conservation.
       - id: br-2010-50
         value: 50
         words: [CINQUENTA REAIS]
+        size: [149, 70]
         pick: '256'
         estimates: {UNC: 15}
-        front: {colors: [brown, orange]}
-        back: {subject: A jaguar, text: [ONÇA-PINTADA]}
-        size: [149, 70]
+        front: {numerals: [[0.8, 0.05, 0.18, 0.27], [0.11, 0.67, 0.15, 0.2]], colors: [brown, orange]}
+        back: {subject: A jaguar, text: [ONÇA-PINTADA], numerals: [[0.02, 0.12, 0.17, 0.27], [0.89, 0.04, 0.1, 0.14]]}
         features:
-          - {id: holographic-stripe, side: front, at: [0.08, 0.5]}
+          - {id: holographic-stripe, side: front, at: [0.06, 0.5]}
           - {id: security-thread}
         history: >-
-          Brazil is home to about half of the world's jaguars, and Brazilians simply call this note the onça. It
-          is the staple of cash machines and a favorite of forgers, so its holographic stripe deserves a close look.
+          Brazil is home to about half of the world's jaguars, and Brazilians simply call this note the onça. It is the
+          staple of cash machines and a favorite of forgers, so its holographic stripe deserves a close look.
       - id: br-2010-100
         value: 100
         words: [CEM REAIS]
+        size: [156, 70]
         pick: '257'
         estimates: {UNC: 28}
-        front: {colors: [blue, teal]}
-        back: {subject: A dusky grouper, text: [GAROUPA]}
-        size: [156, 70]
+        front: {numerals: [[0.72, 0.05, 0.26, 0.27], [0.08, 0.67, 0.21, 0.2]], colors: [blue, teal]}
+        back: {subject: A dusky grouper, text: [GAROUPA], numerals: [[0.02, 0.12, 0.24, 0.27], [0.89, 0.04, 0.1, 0.14]]}
         features:
-          - {id: holographic-stripe, side: front, at: [0.08, 0.5]}
+          - {id: holographic-stripe, side: front, at: [0.06, 0.5]}
           - {id: security-thread}
         history: >-
-          The grouper swims among corals on the largest note of the family by size. It was the top denomination
-          for twenty-six years, and the first AA prefixes of 2010 attract a premium from Brazilian collectors.
+          The grouper swims among corals on the largest note of the family by size. It was the top denomination for
+          twenty-six years, and the first AA prefixes of 2010 attract a premium from Brazilian collectors.
       - id: br-2010-200
         value: 200
         words: [DUZENTOS REAIS]
-        pick: '258'
-        estimates: {UNC: 52}
-        front: {colors: [gray, brown]}
-        back: {subject: A maned wolf, text: [LOBO-GUARÁ]}
         years: [2020, null]
         size: [142, 65]
+        pick: '258'
+        estimates: {UNC: 52}
+        front: {numerals: [[0.72, 0.05, 0.26, 0.27], [0.08, 0.67, 0.21, 0.2]], colors: [gray, brown]}
+        back: {subject: A maned wolf, text: [LOBO-GUARÁ], numerals: [[0.02, 0.12, 0.24, 0.27], [0.89, 0.04, 0.1, 0.14]]}
         features:
-          - {id: rolling-ink, side: front, at: [0.88, 0.15], check: Tilt the note. A bright band moves across the
-              value at the upper right as its color changes.}
+          - id: rolling-ink
+            side: front
+            at: [0.88, 0.18]
+            check: Tilt the note. A bright band moves across the value at the upper right as its color changes.
           - {id: security-thread}
         history: >-
-          Rushed out in September 2020, when pandemic relief payments drained the supply of cash, the 200 borrowed
-          the size of the twenty. The long-legged maned wolf of the savanna is still rarely seen in everyday change.
+          Rushed out in September 2020, when pandemic relief payments drained the supply of cash, the 200 borrowed the
+          size of the twenty. The long-legged maned wolf of the savanna is still rarely seen in everyday change.

@@ -11,64 +11,73 @@ currencies:
   brz: {code: BRZ, unit: Cruzeiro, plural: Cruzeiros, printed: [CRUZEIRO, CRUZEIROS]}
   reis: {unit: Real, plural: Réis, printed: [RÉIS, MIL REIS]}
 history: >-
-  The National Treasury issued Brazil's paper money under the empire and the republic, first in mil-réis and from
-  1942 in cruzeiros. Most was engraved in New York or London, and some was signed by hand.
+  The National Treasury issued Brazil's paper money under the empire and the republic, first in mil-réis and from 1942
+  in cruzeiros. Most was engraved in New York or London, and some was signed by hand.
 series:
   - id: br-1943
     name: First cruzeiro
     years: [1943, 1967]
     calendar: none
-    material: cotton
-    rarity: common
     tender: withdrawn
     printer: american-bank-note-and-de-la-rue
+    material: cotton
     size: [157, 67]
-    serial: {masks: ['######']}
-    front: {text: [REPÚBLICA DOS ESTADOS UNIDOS DO BRASIL, VALOR RECEBIDO, VALOR LEGAL, ESTAMPA, SÉRIE], numerals: [
-        left, right]}
+    rarity: common
+    front:
+      text:
+        - REPÚBLICA DOS ESTADOS UNIDOS DO BRASIL
+        - VALOR RECEBIDO
+        - VALOR LEGAL
+        - ESTAMPA
+        - SÉRIE
+        - NO TESOURO NACIONAL SE PAGARÁ AO PORTADOR DESTA A QUANTIA DE
+        - MINISTRO DA FAZENDA
+      numerals: [top-left, top-right, bottom-left, bottom-right, [0.26, 0.36, 0.1, 0.28], [0.64, 0.36, 0.1, 0.28]]
+      name_at: [[0.12, 0.06, 0.76, 0.13]]
     back: {text: [REPÚBLICA DOS ESTADOS UNIDOS DO BRASIL]}
+    serial: {masks: ['######'], regions: [[0.07, 0.64, 0.2, 0.15], [0.71, 0.26, 0.2, 0.16]], copies: 2}
     features:
       - {id: raised-print}
       - {id: engraving, side: front, at: [0.5, 0.5]}
       - {id: guilloche}
     history: >-
       Getúlio Vargas replaced the unwieldy mil-réis with the cruzeiro, named for the Southern Cross, in 1942. Each
-      design came in two versions: the first estampa from New York, with blue fronts, and the second from London,
-      in varied colors. Early notes were signed by hand across the face, which is not damage. In 1967 many were
-      stamped with a value a thousand times smaller.
+      design came in two versions: the first estampa from New York, with blue fronts, and the second from London, in
+      varied colors. Early notes were signed by hand across the face, which is not damage. In 1967 many were stamped
+      with a value a thousand times smaller.
     types:
       - id: br-1943-1
         value: 1
         words: [UM CRUZEIRO]
+        years: [1944, 1958]
+        printer: american-bank-note
         pick: '150'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: The Marquis of Tamandaré, text: [MARQUÊS DE TAMANDARÉ], colors: [blue]}
         back: {subject: The Naval School in Rio de Janeiro, text: [ESCOLA NAVAL]}
-        printer: american-bank-note
-        years: [1944, 1958]
         history: >-
           The Marquis of Tamandaré went to sea as a boy in the war of independence and became the patron of the
           Brazilian navy. The back shows its academy on Villegagnon Island in Guanabara Bay.
       - id: br-1943-2
         value: 2
         words: [DOIS CRUZEIROS]
+        years: [1944, 1958]
         pick: '151'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: The Duke of Caxias, text: [DUQUE DE CAXIAS], colors: [blue, teal]}
         back: {subject: The military academy at Resende, text: [ESCOLA MILITAR DE REZENDE], colors: [orange, yellow]}
-        years: [1944, 1958]
         history: >-
-          The army's answer to the naval one-cruzeiro note shows the Duke of Caxias, the empire's foremost general,
-          and the officers' academy opened at Resende in 1944. Its orange back makes it easy to recognize.
+          The army's answer to the naval one-cruzeiro note shows the Duke of Caxias, the empire's foremost general, and
+          the officers' academy opened at Resende in 1944. Its orange back makes it easy to recognize.
       - id: br-1943-5
         value: 5
         words: [CINCO CRUZEIROS]
+        years: [1950, 1964]
+        printer: de-la-rue
         pick: '176'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: The Baron of Rio Branco, text: [BARÃO DO RIO BRANCO], colors: [brown, olive]}
         back: {subject: The conquest of the Amazon}
-        printer: de-la-rue
-        years: [1950, 1964]
         history: >-
           As foreign minister from 1902 to 1912, Rio Branco gained Acre and fixed frontiers with nearly every neighbor
           without a war. The back shows Antônio Parreiras's painting of the Portuguese claiming the Amazon.
@@ -90,8 +99,8 @@ series:
         front: {subject: Deodoro da Fonseca, text: [DEODORO DA FONSECA], colors: [blue, red]}
         back: {subject: An allegory of the Republic, text: [PROCLAMAÇÃO DA REPÚBLICA], colors: [red, pink]}
         history: >-
-          Marshal Deodoro da Fonseca, a friend of the emperor, was persuaded to lead the bloodless coup that ended
-          the monarchy in 1889. A seated figure on the back stands for the republic that he proclaimed.
+          Marshal Deodoro da Fonseca, a friend of the emperor, was persuaded to lead the bloodless coup that ended the
+          monarchy in 1889. A seated figure on the back stands for the republic that he proclaimed.
       - id: br-1943-50
         value: 50
         words: [CINQUENTA CRUZEIROS]
@@ -100,8 +109,8 @@ series:
         front: {subject: Princess Isabel, text: [PRINCESA ISABEL], colors: [blue, purple]}
         back: {subject: An allegory of the Golden Law, text: [LEI ÁUREA], colors: [purple]}
         history: >-
-          Princess Isabel abolished slavery in 1888 with a law of just two articles, commemorated by the figure
-          on the back. Many of these notes carry a round stamp revaluing them at five centavos.
+          Princess Isabel abolished slavery in 1888 with a law of just two articles, commemorated by the figure on the
+          back. Many of these notes carry a round stamp revaluing them at five centavos.
       - id: br-1943-100
         value: 100
         words: [CEM CRUZEIROS]
@@ -120,8 +129,8 @@ series:
         front: {subject: Emperor Pedro I, text: [D. PEDRO I], colors: [blue, olive]}
         back: {subject: The cry of Ipiranga, text: [GRITO DO IPIRANGA], colors: [olive, green]}
         history: >-
-          On the bank of the Ipiranga stream in September 1822, Prince Pedro drew his sword and cried "Independence
-          or death". The back follows Pedro Américo's huge painting of the moment, made more than sixty years later.
+          On the bank of the Ipiranga stream in September 1822, Prince Pedro drew his sword and cried "Independence or
+          death". The back follows Pedro Américo's huge painting of the moment, made more than sixty years later.
       - id: br-1943-500
         value: 500
         words: [QUINHENTOS CRUZEIROS]
@@ -130,8 +139,8 @@ series:
         front: {subject: King João VI, text: [D. JOÃO VI], colors: [blue, olive]}
         back: {subject: An allegory of the opening of the ports, text: [ABERTURA DOS PORTOS], colors: [blue, gray]}
         history: >-
-          João VI fled Napoleon in 1807 and moved the whole Portuguese court to Rio de Janeiro. His first act there
-          was to open Brazil's ports to foreign ships, and he went on to found its first bank.
+          João VI fled Napoleon in 1807 and moved the whole Portuguese court to Rio de Janeiro. His first act there was
+          to open Brazil's ports to foreign ships, and he went on to found its first bank.
       - id: br-1943-1000
         value: 1000
         words: [MIL CRUZEIROS]
@@ -140,5 +149,5 @@ series:
         front: {subject: Pedro Álvares Cabral, text: [PEDRO ÁLVARES CABRAL], colors: [blue, orange]}
         back: {subject: The first Mass in Brazil, text: [PRIMEIRA MISSA], colors: [orange]}
         history: >-
-          Cabral claimed Brazil for Portugal in 1500, and the back follows Victor Meirelles's painting of the first
-          Mass said there. The orange London printing was affectionately known as the abobrinha, or little squash.
+          Cabral claimed Brazil for Portugal in 1500, and the back follows Victor Meirelles's painting of the first Mass
+          said there. The orange London printing was affectionately known as the abobrinha, or little squash.

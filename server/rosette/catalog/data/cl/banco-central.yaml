@@ -11,45 +11,47 @@ currencies:
   escudo: {unit: Escudo, plural: Escudos, printed: [ESCUDO, ESCUDOS, CENTESIMOS]}
   old-peso: {unit: Peso, plural: Pesos, printed: [PESOS, CONDORES]}
 history: >-
-  Chile's central bank was founded in 1925. Inflation led it to replace the peso with the escudo in 1960 and the
-  escudo with a new peso in 1975, each time at a thousand to one.
+  Chile's central bank was founded in 1925. Inflation led it to replace the peso with the escudo in 1960 and the escudo
+  with a new peso in 1975, each time at a thousand to one.
 series:
   - id: cl-escudo
     name: Escudo
+    currency: escudo
     years: [1962, 1975]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: escudo
     tender: withdrawn
     printer: casa-de-moneda-chile
+    material: cotton
     size: [145, 70]
-    serial: {masks: ['#######', '######']}
-    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL, CASA DE MONEDA DE CHILE]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      name_at: [[0.14, 0.05, 0.72, 0.21]]
     back: {text: [BANCO CENTRAL DE CHILE]}
+    serial: {masks: ['#######', '######'], regions: [[0.04, 0.22, 0.28, 0.38], [0.66, 0.06, 0.31, 0.54]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a portrait.}
       - {id: guilloche}
       - {id: underprint}
     history: >-
       The escudo replaced a thousand pesos in 1960 and began at about one to the dollar. Its undated notes reproduce
-      well-known paintings of Chilean history. Inflation was chronic, then exploded past 500 percent in 1973, the
-      year in which Salvador Allende was overthrown. The military government replaced the currency in 1975, leaving
-      plenty of unused notes for collectors.
+      well-known paintings of Chilean history. Inflation was chronic, then exploded past 500 percent in 1973, the year
+      in which Salvador Allende was overthrown. The military government replaced the currency in 1975, leaving plenty of
+      unused notes for collectors.
     types:
       - id: cl-escudo-0.5
         value: 0.5
+        numeral: ½
+        label: ½ Escudo
         words: [MEDIO ESCUDO]
-        pick: 134A
+        pick: '134A'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Bernardo O'Higgins, colors: [blue]}
         back: {subject: The arrival of Diego de Almagro}
-        numeral: ½
-        label: ½ Escudo
         history: >-
-          Bernardo O'Higgins, son of an Irish-born viceroy, led Chile to independence. The back shows the first
-          Spanish expedition reaching the country in 1536 after a terrible crossing of the Andes. Half-unit notes
-          are unusual.
+          Bernardo O'Higgins, son of an Irish-born viceroy, led Chile to independence. The back shows the first Spanish
+          expedition reaching the country in 1536 after a terrible crossing of the Andes. Half-unit notes are unusual.
       - id: cl-escudo-1
         value: 1
         words: [UN ESCUDO]
@@ -58,14 +60,14 @@ series:
         front: {subject: Arturo Prat, colors: [brown, purple]}
         back: {subject: The founding of Santiago}
         history: >-
-          Pedro de Valdivia founds Santiago at the foot of the Santa Lucía hill in 1541. The naval hero Arturo Prat,
-          on the front, has appeared on Chilean money under three successive currencies.
+          Pedro de Valdivia founds Santiago at the foot of the Santa Lucía hill in 1541. The naval hero Arturo Prat, on
+          the front, has appeared on Chilean money under three successive currencies.
       - id: cl-escudo-5
         value: 5
         words: [CINCO ESCUDOS]
         pick: '138'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Manuel Bulnes, colors: [brown, red]}
+        front: {subject: Manuel Bulnes, colors: [red, yellow]}
         back: {subject: The battle of Rancagua}
         history: >-
           General Manuel Bulnes, president in the 1840s, claimed the Strait of Magellan for Chile. The back shows
@@ -78,8 +80,8 @@ series:
         front: {subject: José Manuel Balmaceda, colors: [brown, gray]}
         back: {subject: The embrace of Maipú}
         history: >-
-          President Balmaceda lost a civil war against Congress in 1891 and shot himself. On the back San Martín
-          greets the wounded O'Higgins on the field of Maipú, where Chile's independence was secured.
+          President Balmaceda lost a civil war against Congress in 1891 and shot himself. On the back San Martín greets
+          the wounded O'Higgins on the field of Maipú, where Chile's independence was secured.
       - id: cl-escudo-50
         value: 50
         words: [CINCUENTA ESCUDOS]
@@ -103,142 +105,175 @@ series:
       - id: cl-escudo-1000
         value: 1000
         words: [MIL ESCUDOS]
+        years: [1971, 1975]
         pick: '146'
         estimates: {VF: 1, UNC: 4}
         front: {subject: José Miguel Carrera, colors: [purple]}
         back: {subject: The Carrera family house}
-        years: [1971, 1975]
         history: >-
-          José Miguel Carrera, a dashing hussar, headed Chile's first independent government and became the bitter
-          rival of O'Higgins. His thousand dates from the years of queues and black markets around the coup of 1973.
+          José Miguel Carrera, a dashing hussar, headed Chile's first independent government and became the bitter rival
+          of O'Higgins. His thousand dates from the years of queues and black markets around the coup of 1973.
       - id: cl-escudo-10000
         value: 10000
         words: [DIEZ MIL ESCUDOS]
+        years: [1974, 1975]
         pick: '148'
         estimates: {VF: 2, UNC: 8}
         front: {subject: Bernardo O'Higgins, colors: [brown, orange]}
         back: {subject: The battle of Rancagua}
-        years: [1974, 1975]
         history: >-
-          The highest escudo note had barely appeared when the currency was abolished. Its design was reused with
-          little change for the ten-peso note of 1975, which was worth exactly the same amount.
+          The highest escudo note had barely appeared when the currency was abolished. Its design was reused with little
+          change for the ten-peso note of 1975, which was worth exactly the same amount.
       - id: cl-escudo-500
         value: 500
         words: [QUINIENTOS ESCUDOS]
+        years: [1971, 1971]
+        calendar: gregorian
         pick: '145'
         estimates: {VF: 2, UNC: 8}
+        commemorative: true
         front: {subject: A copper miner, colors: [red, brown]}
         back: {subject: The Chuquicamata mine, text: [NACIONALIZACION DEL COBRE]}
-        years: [1971, 1971]
-        commemorative: true
-        calendar: gregorian
         history: >-
-          Allende's government issued this note to celebrate the nationalization of the copper mines in 1971. A
-          helmeted worker takes the place of the usual statesman, which makes it the most sought-after design of
-          the series.
+          Allende's government issued this note to celebrate the nationalization of the copper mines in 1971. A helmeted
+          worker takes the place of the usual statesman, which makes it the most sought-after design of the series.
   - id: cl-1975
     name: Peso series of 1975
     years: [1975, 2009]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: casa-de-moneda-chile
+    material: cotton
     size: [145, 70]
-    serial: {masks: ['@@ #######', '@ #######', '#######']}
-    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL]}
+    rarity: common
+    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL, CASA DE MONEDA DE CHILE]}
     back: {text: [BANCO CENTRAL DE CHILE]}
+    serial: {masks: ['@@ #######', '@ #######', '#######']}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the portrait.
+        side: front
+        at: [0.13, 0.48]
       - {id: raised-print, side: front}
       - {id: guilloche}
     history: >-
-      The Pinochet government brought back the peso in 1975, after inflation of several hundred percent had ruined
-      the escudo. The notes, engraved at the national mint, favor soldiers and founders of the state. They outlasted
-      the dictatorship by twenty years, with higher values added as needed. Each shows its year of printing, and
-      the earliest dates are much the hardest to find.
+      The Pinochet government brought back the peso in 1975, after inflation of several hundred percent had ruined the
+      escudo. The notes, engraved at the national mint, favor soldiers and founders of the state. They outlasted the
+      dictatorship by twenty years, with higher values added as needed. Each shows its year of printing, and the
+      earliest dates are much the hardest to find.
     types:
       - id: cl-1975-50
         value: 50
         words: [CINCUENTA PESOS]
+        years: [1975, 1981]
+        tender: exchangeable
         pick: '151'
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: Arturo Prat, colors: [blue, teal]}
         back: {subject: The liberating fleet of 1820}
-        years: [1975, 1981]
-        tender: exchangeable
         history: >-
-          Captain Arturo Prat, Chile's great naval hero, began on the fifty and was later promoted to the 10,000.
-          The ships on the back are the squadron that O'Higgins sent north to help free Peru.
+          Captain Arturo Prat, Chile's great naval hero, began on the fifty and was later promoted to the 10,000. The
+          ships on the back are the squadron that O'Higgins sent north to help free Peru.
       - id: cl-1975-100
         value: 100
         words: [CIEN PESOS]
+        years: [1976, 1984]
+        tender: exchangeable
         pick: '152'
         estimates: {VF: 1.5, UNC: 7}
         front: {subject: Diego Portales, colors: [purple, red]}
         back: {subject: A meeting of notables in 1837}
-        years: [1976, 1984]
-        tender: exchangeable
         history: >-
-          Diego Portales, a merchant who never became president, built Chile's strong central government in the
-          1830s and was shot by mutinous soldiers. The military regime of the 1970s claimed him as its model.
+          Diego Portales, a merchant who never became president, built Chile's strong central government in the 1830s
+          and was shot by mutinous soldiers. The military regime of the 1970s claimed him as its model.
       - id: cl-1975-500
         value: 500
         words: [QUINIENTOS PESOS]
+        years: [1977, 2000]
         pick: '153'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: Pedro de Valdivia, colors: [purple, brown]}
+        front:
+          subject: Pedro de Valdivia
+          numerals: [top-right, bottom-left]
+          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          colors: [purple, brown]
         back: {subject: The founding of Santiago}
-        years: [1977, 2000]
+        serial:
+          masks: ['@@ #######', '@ #######', '#######']
+          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          copies: 2
         history: >-
           The conquistador Pedro de Valdivia founded Santiago in 1541, a scene shown on the back after Pedro Lira's
           painting. He was later captured and killed by the Mapuche. A coin replaced the note in 2000.
       - id: cl-1975-1000
         value: 1000
         words: [MIL PESOS]
+        years: [1978, 2009]
         pick: '154'
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Ignacio Carrera Pinto, text: [IGNACIO CARRERA PINTO], colors: [green]}
+        front:
+          subject: Ignacio Carrera Pinto
+          text: [IGNACIO CARRERA PINTO]
+          numerals: [top-right, bottom-left]
+          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          colors: [green]
         back: {subject: The monument to the heroes of La Concepción}
-        years: [1978, 2009]
+        serial:
+          masks: ['@@ #######', '@ #######', '#######']
+          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          copies: 2
         history: >-
-          Captain Ignacio Carrera Pinto died with all his seventy-six men at La Concepción in Peru in 1882, refusing
-          to surrender. Chileans call a thousand pesos a luca, and this was the everyday luca for thirty years.
+          Captain Ignacio Carrera Pinto died with all his seventy-six men at La Concepción in Peru in 1882, refusing to
+          surrender. Chileans call a thousand pesos a luca, and this was the everyday luca for thirty years.
       - id: cl-1975-2000
         value: 2000
         words: [DOS MIL PESOS]
+        years: [2004, 2008]
+        printer: note-printing-australia
+        material: polymer
         pick: '160'
         estimates: {VF: 3, UNC: 9}
-        front: {subject: Manuel Rodríguez, text: [MANUEL RODRIGUEZ], colors: [purple]}
+        front:
+          subject: Manuel Rodríguez
+          text: [MANUEL RODRIGUEZ]
+          numerals: [top-right, bottom-left]
+          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          colors: [purple]
         back: {subject: 'The church of Los Dominicos, Santiago'}
-        years: [2004, 2008]
-        material: polymer
-        printer: note-printing-australia
+        serial:
+          masks: ['@@ #######', '@ #######', '#######']
+          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          copies: 2
         features:
           - {id: clear-window}
           - {id: shadow-image, check: Hold the note up to a light. A faint image of the portrait appears.}
         history: >-
-          Manuel Rodríguez was a guerrilla and master of disguise in the war of independence, said to have hidden
-          at the church on the back. This was Chile's first polymer note, following a paper version of 1997.
+          Manuel Rodríguez was a guerrilla and master of disguise in the war of independence, said to have hidden at the
+          church on the back. This was Chile's first polymer note, following a paper version of 1997.
       - id: cl-1975-5000
         value: 5000
         words: [CINCO MIL PESOS]
+        years: [1981, 2008]
         pick: '155'
         estimates: {VF: 7, UNC: 18}
-        front: {subject: Gabriela Mistral, text: [GABRIELA MISTRAL], colors: [red, pink]}
+        front:
+          subject: Gabriela Mistral
+          text: [GABRIELA MISTRAL]
+          numerals: [[0.27, 0.08, 0.28, 0.2], bottom-right]
+          name_at: [[0.01, 0.04, 0.08, 0.92]]
+          colors: [red, pink]
         back: {subject: Allegorical figures from the Nobel medal}
-        years: [1981, 2008]
         history: >-
-          Gabriela Mistral, a country schoolteacher, became the first Latin American to win the Nobel Prize in Literature,
-          in 1945. The back borrows the muse and poet from her medal, and the note is nicknamed a gabriela.
+          Gabriela Mistral, a country schoolteacher, became the first Latin American to win the Nobel Prize in
+          Literature, in 1945. The back borrows the muse and poet from her medal, and the note is nicknamed a gabriela.
       - id: cl-1975-10000
         value: 10000
         words: [DIEZ MIL PESOS]
+        years: [1989, 2008]
         pick: '157'
         estimates: {VF: 13, UNC: 30}
         front: {subject: Arturo Prat, text: [ARTURO PRAT], colors: [blue]}
         back: {subject: The hacienda where Prat was born}
-        years: [1989, 2008]
         features:
           - {id: security-thread}
         history: >-
@@ -248,96 +283,131 @@ series:
     name: Bicentennial series
     years: [2009, null]
     calendar: gregorian
+    tender: current
     material: cotton
     rarity: common
-    tender: current
-    serial: {masks: ['@@ ########'], side: back}
-    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL]}
+    front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL], name_at: [[0.13, 0.84, 0.6, 0.12]]}
     back: {text: [BANCO CENTRAL DE CHILE]}
+    serial: {masks: ['@@ ########'], side: back}
     features:
-      - {id: raised-print, side: front}
+      - {id: raised-print, side: front, at: [0.62, 0.48]}
       - {id: see-through-register}
       - {id: microprint}
-      - {id: tactile-marks, side: front}
+      - {id: tactile-marks, side: front, at: [0.05, 0.86]}
     history: >-
       Issued from 2009 to 2011 for the two hundredth anniversary of self-government, this family gave the familiar
-      heroes fresh portraits and put national parks on the backs. Each front carries the antú, the Mapuche symbol
-      of the sun, and a cross-section of the copihue, the national flower. The three lower values are polymer and
-      the two higher are cotton paper.
+      heroes fresh portraits and put national parks on the backs. Each front carries the antú, the Mapuche symbol of the
+      sun, and a cross-section of the copihue, the national flower. The three lower values are polymer and the two
+      higher are cotton paper.
     types:
       - id: cl-2009-1000
         value: 1000
         words: [MIL PESOS]
-        pick: '161'
-        estimates: {UNC: 2.5}
-        front: {subject: Ignacio Carrera Pinto, text: [IGNACIO CARRERA PINTO], colors: [green]}
-        back: {subject: Guanacos at Torres del Paine, text: [TORRES DEL PAINE]}
         years: [2010, null]
+        printer: note-printing-australia
         material: polymer
         size: [120, 70]
+        pick: '161'
+        estimates: {UNC: 2.5}
+        front:
+          subject: Ignacio Carrera Pinto
+          text: [IGNACIO CARRERA PINTO]
+          numerals: [[0.05, 0.03, 0.28, 0.21], [0.73, 0.78, 0.25, 0.19]]
+          colors: [green]
+        back: {subject: Guanacos at Torres del Paine, text: [TORRES DEL PAINE]}
         features:
-          - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
-        printer: note-printing-australia
+          - id: clear-window
+            check: Look through the window, which holds the portrait. Its edge has no seam.
+            side: front
+            at: [0.89, 0.5]
         history: >-
-          Carrera Pinto lost his military cap in the new portrait. The back shows guanacos beneath the granite towers
-          of Paine in Patagonia, and trekkers like to photograph the note against the real view.
+          Carrera Pinto lost his military cap in the new portrait. The back shows guanacos beneath the granite towers of
+          Paine in Patagonia, and trekkers like to photograph the note against the real view.
       - id: cl-2009-2000
         value: 2000
         words: [DOS MIL PESOS]
-        pick: '162'
-        estimates: {UNC: 4.5}
-        front: {subject: Manuel Rodríguez, text: [MANUEL RODRÍGUEZ], colors: [purple]}
-        back: {subject: The Nalcas reserve and a slender-billed parakeet, text: [RESERVA NACIONAL NALCAS]}
+        printer: note-printing-australia
         material: polymer
         size: [127, 70]
+        pick: '162'
+        estimates: {UNC: 4.5}
+        front:
+          subject: Manuel Rodríguez
+          text: [MANUEL RODRÍGUEZ]
+          numerals: [[0.05, 0.03, 0.28, 0.21], [0.73, 0.78, 0.25, 0.19]]
+          colors: [purple]
+        back: {subject: The Nalcas reserve and a slender-billed parakeet, text: [RESERVA NACIONAL NALCAS]}
         features:
-          - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
-        printer: note-printing-australia
+          - id: clear-window
+            check: Look through the window, which holds the portrait. Its edge has no seam.
+            side: front
+            at: [0.89, 0.5]
         history: >-
-          The guerrilla Manuel Rodríguez is paired with the volcanic country of the Nalcas reserve, where monkey
-          puzzle trees grow. The bird is the choroy, a parakeet that is found only in southern Chile.
+          The guerrilla Manuel Rodríguez is paired with the volcanic country of the Nalcas reserve, where monkey puzzle
+          trees grow. The bird is the choroy, a parakeet that is found only in southern Chile.
       - id: cl-2009-5000
         value: 5000
         words: [CINCO MIL PESOS]
-        pick: '163'
-        estimates: {UNC: 9}
-        front: {subject: Gabriela Mistral, text: [GABRIELA MISTRAL], colors: [red, pink]}
-        back: {subject: Chilean palms and an owl at La Campana, text: [LA CAMPANA]}
+        printer: note-printing-australia
         material: polymer
         size: [134, 70]
+        pick: '163'
+        estimates: {UNC: 9}
+        front:
+          subject: Gabriela Mistral
+          text: [GABRIELA MISTRAL]
+          numerals: [[0.05, 0.03, 0.28, 0.21], [0.73, 0.78, 0.25, 0.19]]
+          colors: [red, pink]
+        back: {subject: Chilean palms and an owl at La Campana, text: [LA CAMPANA]}
         features:
-          - {id: clear-window, check: 'Look through the window, which holds the portrait. Its edge has no seam.'}
-        printer: note-printing-australia
+          - id: clear-window
+            check: Look through the window, which holds the portrait. Its edge has no seam.
+            side: front
+            at: [0.89, 0.5]
         history: >-
-          Mistral's note launched the series in 2009, and her softer new likeness caused some debate. La Campana,
-          which Charles Darwin climbed in 1834, protects one of the last forests of the Chilean wine palm.
+          Mistral's note launched the series in 2009, and her softer new likeness caused some debate. La Campana, which
+          Charles Darwin climbed in 1834, protects one of the last forests of the Chilean wine palm.
       - id: cl-2009-10000
         value: 10000
         words: [DIEZ MIL PESOS]
+        printer: crane
+        size: [141, 70]
         pick: '164'
         estimates: {UNC: 17}
-        front: {subject: Arturo Prat, text: [ARTURO PRAT], colors: [blue]}
+        front:
+          subject: Arturo Prat
+          text: [ARTURO PRAT]
+          numerals: [[0.05, 0.03, 0.35, 0.21], [0.67, 0.78, 0.31, 0.19]]
+          colors: [blue]
         back: {subject: A condor over Alberto de Agostini park, text: [ALBERTO DE AGOSTINI]}
-        size: [141, 70]
-        printer: crane
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Prat.}
-          - {id: motion-thread, side: front}
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait of Prat.
+            side: front
+            at: [0.88, 0.5]
+          - {id: motion-thread, side: front, at: [0.15, 0.5]}
         history: >-
-          Prat was a lawyer as well as a naval officer, and nearly every Chilean town has a street named after him.
-          The condor soars over the glaciers and fjords of Tierra del Fuego.
+          Prat was a lawyer as well as a naval officer, and nearly every Chilean town has a street named after him. The
+          condor soars over the glaciers and fjords of Tierra del Fuego.
       - id: cl-2009-20000
         value: 20000
         words: [VEINTE MIL PESOS]
+        printer: crane
+        size: [148, 70]
         pick: '165'
         estimates: {UNC: 32}
-        front: {subject: Andrés Bello, text: [ANDRÉS BELLO], colors: [orange]}
+        front:
+          subject: Andrés Bello
+          text: [ANDRÉS BELLO]
+          numerals: [[0.05, 0.03, 0.35, 0.21], [0.67, 0.78, 0.31, 0.19]]
+          colors: [orange]
         back: {subject: Flamingos on the Surire salt flat, text: [SALAR DE SURIRE]}
-        size: [148, 70]
-        printer: crane
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bello.}
-          - {id: motion-thread, side: front}
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait of Bello.
+            side: front
+            at: [0.88, 0.5]
+          - {id: motion-thread, side: front, at: [0.15, 0.5]}
         history: >-
           Born in Caracas, Andrés Bello founded the University of Chile and wrote the country's civil code. Three
           species of flamingo feed at Surire, a salt lake more than four thousand meters up in the far north.

@@ -9,21 +9,23 @@ languages: [es]
 currencies:
   cop: {code: COP, unit: Peso, plural: Pesos, printed: [PESO, PESOS, PESOS ORO]}
 history: >-
-  Colombia's central bank was founded in 1923 on the advice of the American economist Edwin Kemmerer. Its notes
-  were labeled pesos oro until 1993, and the currency has never been redenominated.
+  Colombia's central bank was founded in 1923 on the advice of the American economist Edwin Kemmerer. Its notes were
+  labeled pesos oro until 1993, and the currency has never been redenominated.
 series:
   - id: co-oro
     name: Pesos oro
     years: [1959, 1992]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: exchangeable
     printer: imprenta-de-billetes-colombia
+    material: cotton
     size: [140, 70]
-    serial: {masks: ['########', '#########', '##########']}
-    front: {text: [EL BANCO DE LA REPUBLICA, PAGARA AL PORTADOR, PESOS ORO]}
+    rarity: common
+    front:
+      text: [EL BANCO DE LA REPUBLICA, PAGARA AL PORTADOR, PESOS ORO, 'BOGOTA, COLOMBIA', GERENTE]
+      name_at: [[0.2, 0.03, 0.58, 0.15]]
     back: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA]}
+    serial: {masks: ['########', '#########', '##########']}
     features:
       - {id: raised-print, side: front}
       - {id: guilloche}
@@ -31,113 +33,166 @@ series:
     history: >-
       For most of the twentieth century Colombian notes promised to pay in gold pesos, decades after they had stopped
       being convertible. The phrase was dropped in 1993 following a court challenge. Inflation was steady but never
-      wild, so the low values gave way to coins one by one. Most are dated on patriotic anniversaries, such as 20
-      July and 7 August.
+      wild, so the low values gave way to coins one by one. Most are dated on patriotic anniversaries, such as 20 July
+      and 7 August.
     types:
       - id: co-oro-1
         value: 1
         words: [UN PESO ORO]
+        years: [1959, 1977]
         pick: '404'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Simón Bolívar and Francisco de Paula Santander, colors: [blue]}
-        back: {subject: A condor and Tequendama Falls}
-        years: [1959, 1977]
+        front:
+          subject: Simón Bolívar and Francisco de Paula Santander
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.45, 0.48, 0.1, 0.22]]
+          colors: [blue]
+        back: {subject: A condor and Tequendama Falls, numerals: [left, right]}
+        serial:
+          masks: ['########', '#########', '##########']
+          regions: [[0.72, 0.08, 0.2, 0.12], [0.11, 0.86, 0.23, 0.11]]
+          copies: 2
         history: >-
-          Bolívar and Santander, allies in war and rivals in peace, share the first note made at the bank's own
-          printing works. An Andean condor spreads its wings on the back, near the falls of Tequendama.
+          Bolívar and Santander, allies in war and rivals in peace, share the first note made at the bank's own printing
+          works. An Andean condor spreads its wings on the back, near the falls of Tequendama.
       - id: co-oro-2
         value: 2
         words: [DOS PESOS ORO]
+        years: [1972, 1977]
         pick: '413'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Policarpa Salavarrieta, colors: [purple]}
-        back: {subject: The golden Muisca raft, text: [MUSEO DEL ORO]}
-        years: [1972, 1977]
+        front:
+          subject: Policarpa Salavarrieta
+          numerals: [top-left, top-right, bottom-left, bottom-right, center]
+          colors: [purple]
+        back:
+          subject: The golden Muisca raft
+          text: [MUSEO DEL ORO]
+          numerals: [top-left, bottom-right]
+          colors: [brown]
+        serial:
+          masks: ['########', '#########', '##########']
+          regions: [[0.68, 0.13, 0.22, 0.12], [0.36, 0.58, 0.22, 0.13]]
+          copies: 2
         history: >-
-          The golden raft on the back, found in a cave in 1969, depicts the Muisca ceremony behind the legend of
-          El Dorado. It is the greatest treasure of the central bank's own Gold Museum in Bogotá.
+          The golden raft on the back, found in a cave in 1969, depicts the Muisca ceremony behind the legend of El
+          Dorado. It is the greatest treasure of the central bank's own Gold Museum in Bogotá.
       - id: co-oro-5
         value: 5
         words: [CINCO PESOS ORO]
+        years: [1961, 1981]
         pick: '406'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: José María Córdova and a condor, colors: [green]}
+        front:
+          subject: José María Córdova and a condor
+          numerals: [top-right, bottom-left, bottom-right]
+          colors: [green]
         back: {subject: 'The fortress of San Felipe, Cartagena'}
-        years: [1961, 1981]
+        serial:
+          masks: ['########', '#########', '##########']
+          regions: [[0.03, 0.23, 0.24, 0.12], [0.45, 0.46, 0.23, 0.12]]
+          copies: 2
         history: >-
           José María Córdova led the decisive charge at Ayacucho when he was twenty-five. The back shows the massive
           Spanish fortress that guards Cartagena, built to keep out pirates and the British navy.
       - id: co-oro-10
         value: 10
         words: [DIEZ PESOS ORO]
+        years: [1963, 1980]
         pick: '407'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Antonio Nariño and a condor, colors: [purple, green]}
-        back: {subject: Statues at San Agustín, colors: [red, brown]}
-        years: [1963, 1980]
+        front:
+          subject: Antonio Nariño and a condor
+          numerals: [top-left, top-right, [0.77, 0.62, 0.15, 0.24]]
+          colors: [purple, green]
+        back: {subject: Statues at San Agustín, numerals: [left, right], colors: [blue, red]}
+        serial:
+          masks: ['########', '#########', '##########']
+          regions: [[0.71, 0.19, 0.23, 0.13], [0.31, 0.56, 0.22, 0.12]]
+          copies: 2
         history: >-
-          Antonio Nariño was imprisoned for translating and printing the French Declaration of the Rights of Man.
-          The stone figures on the back guard the tombs of a vanished culture near the source of the Magdalena.
+          Antonio Nariño was imprisoned for translating and printing the French Declaration of the Rights of Man. The
+          stone figures on the back guard the tombs of a vanished culture near the source of the Magdalena.
       - id: co-oro-20
         value: 20
         words: [VEINTE PESOS ORO]
+        years: [1966, 1983]
         pick: '409'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Francisco José de Caldas and a globe, colors: [brown]}
-        back: {subject: Gold objects from the Gold Museum, text: [MUSEO DEL ORO], colors: [green, brown]}
-        years: [1966, 1983]
+        front:
+          subject: Francisco José de Caldas and a globe
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.3, 0.36, 0.14, 0.27]]
+          colors: [brown, gray]
+        back:
+          subject: Gold objects from the Gold Museum
+          text: [MUSEO DEL ORO]
+          numerals: [[0.01, 0.52, 0.15, 0.28], [0.82, 0.2, 0.15, 0.3], bottom]
+          colors: [green, brown]
+        serial:
+          masks: ['########', '#########', '##########']
+          regions: [[0.1, 0.24, 0.22, 0.13], [0.62, 0.83, 0.22, 0.13]]
+          copies: 2
         history: >-
-          Francisco José de Caldas, a self-taught astronomer, worked out how to measure altitude from the boiling
-          point of water. Spanish forces shot him in 1816. Pre-Hispanic gold work is displayed on the back.
+          Francisco José de Caldas, a self-taught astronomer, worked out how to measure altitude from the boiling point
+          of water. Spanish forces shot him in 1816. Pre-Hispanic gold work is displayed on the back.
       - id: co-oro-50
         value: 50
         words: [CINCUENTA PESOS ORO]
+        years: [1969, 1986]
         pick: '425'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Camilo Torres, colors: [purple]}
+        front:
+          subject: Camilo Torres
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.38, 0.25, 0.12, 0.16]]
+          colors: [purple]
         back: {subject: Colombian orchids}
-        years: [1969, 1986]
+        serial:
+          masks: ['########', '#########', '##########']
+          regions: [[0.5, 0.18, 0.22, 0.12], [0.11, 0.68, 0.21, 0.12]]
+          copies: 2
         features:
-          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.2, 0.45]
         history: >-
-          The lawyer Camilo Torres wrote the Memorial of Grievances of 1809, which demanded equality for Spaniards
-          born in America. The orchids on the back include the national flower, and make the note a favorite of
-          flower collectors.
+          The lawyer Camilo Torres wrote the Memorial of Grievances of 1809, which demanded equality for Spaniards born
+          in America. The orchids on the back include the national flower, and make the note a favorite of flower
+          collectors.
       - id: co-oro-100
         value: 100
         words: [CIEN PESOS ORO]
+        years: [1983, 1991]
         pick: '426'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Antonio Nariño, colors: [purple, orange]}
         back: {subject: Villa de Leyva and a printing press}
-        years: [1983, 1991]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
         history: >-
-          Nariño is shown with the kind of hand press that got him arrested in 1794. He died in the whitewashed
-          colonial town of Villa de Leyva, which appears on the back of Colombia's last hundred-peso note.
+          Nariño is shown with the kind of hand press that got him arrested in 1794. He died in the whitewashed colonial
+          town of Villa de Leyva, which appears on the back of Colombia's last hundred-peso note.
       - id: co-oro-200
         value: 200
         words: [DOSCIENTOS PESOS ORO]
+        years: [1983, 1992]
         pick: '429'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: José Celestino Mutis and the Bogotá observatory, colors: [green]}
         back: {subject: The cloister of the Colegio del Rosario}
-        years: [1983, 1992]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
         history: >-
-          The priest and physician José Celestino Mutis led the Royal Botanical Expedition, which began in 1783
-          and produced thousands of plant paintings. The note marked its bicentenary. He also appeared on Spain's
-          2,000 pesetas.
+          The priest and physician José Celestino Mutis led the Royal Botanical Expedition, which began in 1783 and
+          produced thousands of plant paintings. The note marked its bicentenary. He also appeared on Spain's 2,000
+          pesetas.
       - id: co-oro-500
         value: 500
         words: [QUINIENTOS PESOS ORO]
+        years: [1981, 1993]
         pick: '431'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Francisco de Paula Santander, colors: [brown, green]}
         back: {subject: The Bogotá mint and a coin press}
-        years: [1981, 1993]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
           - {id: security-thread}
@@ -148,70 +203,81 @@ series:
     name: High-value pesos oro
     years: [1982, 1995]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: exchangeable
+    material: cotton
     size: [140, 70]
-    serial: {masks: ['########', '#########']}
-    front: {text: [EL BANCO DE LA REPUBLICA]}
+    rarity: common
+    front: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA, GERENTE]}
     back: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA]}
+    serial: {masks: ['########', '#########', '######## *'], replacement: ['######## *']}
     features:
       - {id: watermark}
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: >-
-      Prices in Colombia rose by twenty to thirty percent in almost every year of the 1980s, and a steady supply
-      of higher values was needed. These notes circulated in the violent heyday of the drug cartels. After the robbery
-      of the bank's Valledupar branch in 1994, lists of stolen serial numbers were published and the top values
-      were withdrawn early.
+      Prices in Colombia rose by twenty to thirty percent in almost every year of the 1980s, and a steady supply of
+      higher values was needed. These notes circulated in the violent heyday of the drug cartels. After the robbery of
+      the bank's Valledupar branch in 1994, lists of stolen serial numbers were published and the top values were
+      withdrawn early.
     types:
       - id: co-1982-1000
         value: 1000
         words: [MIL PESOS ORO, MIL PESOS]
+        printer: imprenta-de-billetes-colombia
         pick: '432'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: Simón Bolívar, colors: [blue, teal]}
+        front:
+          subject: Simón Bolívar
+          numerals: [top-left, bottom-left, bottom-right]
+          name_at: [[0.36, 0.05, 0.4, 0.19]]
+          colors: [blue, teal]
         back: {subject: The monument to the lancers of Vargas Swamp}
-        printer: imprenta-de-billetes-colombia
+        serial:
+          masks: ['########', '#########', '######## *']
+          replacement: ['######## *']
+          regions: [[0.7, 0.23, 0.22, 0.12], [0.2, 0.86, 0.24, 0.12]]
+          copies: 2
+        features:
+          - {id: watermark, side: front, at: [0.77, 0.56]}
         history: >-
-          The huge bronze on the back honors fourteen lancers whose charge saved Bolívar's exhausted army in July
-          1819. The last printings, from 1994, drop the word oro and the promise to pay the bearer.
+          The huge bronze on the back honors fourteen lancers whose charge saved Bolívar's exhausted army in July 1819.
+          The last printings, from 1994, drop the word oro and the promise to pay the bearer.
       - id: co-1982-2000
         value: 2000
         words: [DOS MIL PESOS ORO, DOS MIL PESOS]
+        years: [1983, 1994]
         pick: '433'
         estimates: {VF: 2, UNC: 8}
         front: {subject: Simón Bolívar, colors: [brown]}
         back: {subject: The army crossing the Pisba moor, text: [PASO DEL EJERCITO LIBERTADOR]}
-        years: [1983, 1994]
         history: >-
           Bolívar led barefoot plainsmen over the freezing Pisba pass in 1819 to take the Spanish by surprise, losing
           many men and nearly all his horses. The note was first issued for the bicentenary of his birth.
       - id: co-1982-10000
         value: 10000
         words: [DIEZ MIL PESOS ORO, DIEZ MIL PESOS]
+        years: [1992, 1994]
         pick: '437'
+        rarity: scarce
         estimates: {VF: 15, UNC: 55}
+        commemorative: true
         front: {subject: An Emberá woman, colors: [brown]}
         back: {subject: Colombian birds and a map of 1507}
-        years: [1992, 1994]
-        commemorative: true
-        rarity: scarce
         history: >-
-          Issued five hundred years after Columbus's voyage, this note shows an Emberá woman and a flock of native
-          birds around the first map to use the name America. Its beauty and short life make it highly prized.
+          Issued five hundred years after Columbus's voyage, this note shows an Emberá woman and a flock of native birds
+          around the first map to use the name America. Its beauty and short life make it highly prized.
   - id: co-1995
     name: Series of 1995 to 2001
     years: [1995, 2016]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: imprenta-de-billetes-colombia
+    material: cotton
     size: [140, 70]
-    serial: {masks: ['########']}
+    rarity: common
     front: {text: [BANCO DE LA REPÚBLICA, COLOMBIA, GERENTE GENERAL, GERENTE EJECUTIVO]}
     back: {text: [BANCO DE LA REPÚBLICA]}
+    serial: {masks: ['########']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
       - {id: security-thread}
@@ -219,49 +285,78 @@ series:
       - {id: see-through-register}
       - {id: microprint}
     history: >-
-      In October 1994 thieves cut into the central bank's vault at Valledupar and took some 24 billion pesos, much
-      of it in unissued notes. The bank hurried out a whole new family to replace them. Colombian artists designed
-      it, filling the notes with poems and tiny details. Each printing carries an exact date, so there are hundreds
-      of varieties to collect.
+      In October 1994 thieves cut into the central bank's vault at Valledupar and took some 24 billion pesos, much of it
+      in unissued notes. The bank hurried out a whole new family to replace them. Colombian artists designed it, filling
+      the notes with poems and tiny details. Each printing carries an exact date, so there are hundreds of varieties to
+      collect.
     types:
       - id: co-1995-1000
         value: 1000
         words: [MIL PESOS]
-        pick: '456'
-        estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Jorge Eliécer Gaitán and a crowd, text: [JORGE ELIÉCER GAITÁN], colors: [orange]}
-        back: {subject: Gaitán saluting his followers, text: ['YO NO SOY UN HOMBRE, SOY UN PUEBLO', EL PUEBLO ES
-              SUPERIOR A SUS DIRIGENTES]}
         years: [2001, 2016]
         size: [130, 65]
+        pick: '456'
+        estimates: {VF: 0.6, UNC: 2}
+        front:
+          subject: Jorge Eliécer Gaitán and a crowd
+          text: [JORGE ELIÉCER GAITÁN, MIL PESOS]
+          numerals: [[0.03, 0.05, 0.21, 0.21], bottom-right]
+          colors: [orange]
+        back:
+          subject: Gaitán saluting his followers
+          text: [COLOMBIA, 'YO NO SOY UN HOMBRE, SOY UN PUEBLO', EL PUEBLO ES SUPERIOR A SUS DIRIGENTES]
+          numerals: [[0.03, 0.05, 0.22, 0.2], bottom-right]
+        serial: {masks: ['########'], regions: [[0.62, 0.03, 0.23, 0.13], [0.07, 0.7, 0.21, 0.12]], copies: 2}
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.13, 0.55]
+          - {id: see-through-register, side: front, at: [0.27, 0.66]}
         varieties:
           - {name: Reduced size, pick: '456'}
           - {name: 'Large size, to 2005', pick: '450'}
         history: >-
-          The murder of the Liberal leader Gaitán in 1948 set off riots that wrecked Bogotá. Look closely at the
-          crowd: the artist included a figure resembling the young Fidel Castro, who was in the city that day.
+          The murder of the Liberal leader Gaitán in 1948 set off riots that wrecked Bogotá. Look closely at the crowd:
+          the artist included a figure resembling the young Fidel Castro, who was in the city that day.
       - id: co-1995-2000
         value: 2000
         words: [DOS MIL PESOS]
-        pick: '457'
-        estimates: {VF: 1, UNC: 3}
-        front: {subject: Francisco de Paula Santander, text: [FRANCISCO DE PAULA SANTANDER], colors: [green, brown]}
-        back: {subject: The doorway of the Bogotá mint, text: [CASA DE MONEDA]}
         years: [1996, 2014]
         size: [130, 65]
+        pick: '457'
+        estimates: {VF: 1, UNC: 3}
+        front:
+          subject: Francisco de Paula Santander
+          text: [FRANCISCO DE PAULA SANTANDER]
+          numerals: [[0.2, 0.04, 0.26, 0.22], bottom-right]
+          colors: [green, brown]
+        back: {subject: The doorway of the Bogotá mint, text: [CASA DE MONEDA], numerals: [bottom-left, top-right]}
+        serial: {masks: ['########'], side: back, regions: [top-left, [0.52, 0.66, 0.28, 0.16]], copies: 2}
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.18, 0.55]
         varieties:
           - {name: Reduced size, pick: '457'}
           - {name: 'Large size, to 2005', pick: '451'}
         history: >-
-          Santander told Colombians that arms had given them independence but laws would give them freedom. The
-          stone doorway of the old mint fills the back. The note was made smaller in 2006 to cut costs.
+          Santander told Colombians that arms had given them independence but laws would give them freedom. The stone
+          doorway of the old mint fills the back. The note was made smaller in 2006 to cut costs.
       - id: co-1995-5000
         value: 5000
         words: [CINCO MIL PESOS]
         pick: '452'
         estimates: {VF: 2, UNC: 5}
-        front: {subject: José Asunción Silva, text: [JOSÉ ASUNCIÓN SILVA], colors: [green]}
+        front:
+          subject: José Asunción Silva
+          text: [JOSÉ ASUNCIÓN SILVA]
+          numerals: [top-left, [0.56, 0.76, 0.24, 0.21]]
+          name_at: [[0.24, 0.02, 0.66, 0.13]]
+          colors: [green]
         back: {subject: A woman on a moonlit avenue and an urn}
+        serial: {masks: ['########'], regions: [[0.76, 0.11, 0.22, 0.11], [0.28, 0.54, 0.2, 0.12]], copies: 2}
         history: >-
           The poet José Asunción Silva shot himself at thirty. The woman walking under the moon evokes his Nocturno,
           written after his sister's death, and the poem is engraved on the urn in microscopic letters.
@@ -270,143 +365,211 @@ series:
         words: [DIEZ MIL PESOS]
         pick: '453'
         estimates: {VF: 4, UNC: 9}
-        front: {subject: Policarpa Salavarrieta, text: [POLICARPA SALAVARRIETA], colors: [brown, red]}
+        front:
+          subject: Policarpa Salavarrieta
+          text: [POLICARPA SALAVARRIETA]
+          numerals: [[0.22, 0.02, 0.08, 0.34], bottom-right]
+          colors: [brown, red]
         back: {subject: The town square of Guaduas, text: [GUADUAS]}
+        serial: {masks: ['########'], regions: [[0.77, 0.11, 0.19, 0.12], [0.31, 0.68, 0.23, 0.12]], copies: 2}
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.17, 0.52]
         history: >-
           Policarpa Salavarrieta, known as La Pola, spied for the patriots while working as a seamstress and was
           executed in 1817. The back shows her home town, after a watercolor by the British diplomat Edward Mark.
       - id: co-1995-20000
         value: 20000
         words: [VEINTE MIL PESOS]
+        years: [1996, 2014]
         pick: '454'
         estimates: {VF: 7, UNC: 15}
-        front: {subject: Julio Garavito and the Moon, text: [JULIO GARAVITO], colors: [blue]}
+        front:
+          subject: Julio Garavito and the Moon
+          text: [JULIO GARAVITO]
+          numerals: [[0.02, 0.76, 0.32, 0.18], bottom-right]
+          name_at: [[0.02, 0.04, 0.62, 0.13]]
+          colors: [blue]
         back: {subject: The Earth seen from the Moon}
-        years: [1996, 2014]
+        serial: {masks: ['########'], regions: [[0.05, 0.15, 0.22, 0.12], [0.58, 0.84, 0.19, 0.11]], copies: 2}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the hexagon change color.}
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.12, 0.5]
         history: >-
           The astronomer Julio Garavito studied the motion of the Moon, and a crater on its far side bears his name.
           People leave blue flowers at his Bogotá grave, hoping that he will send them more of his notes.
       - id: co-1995-50000
         value: 50000
         words: [CINCUENTA MIL PESOS]
+        years: [2000, 2014]
         pick: '455'
         estimates: {VF: 17, UNC: 32}
-        front: {subject: Jorge Isaacs and his heroine María, text: [JORGE ISAACS], colors: [purple, green], is_vertical: true}
+        front:
+          subject: Jorge Isaacs and his heroine María
+          text: [JORGE ISAACS]
+          numerals: [top-right]
+          colors: [purple, green]
+          is_vertical: true
         back: {subject: A rain tree and the El Paraíso estate, is_vertical: true}
-        years: [2000, 2014]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color.}
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.5, 0.13]
         history: >-
-          Jorge Isaacs wrote María, the great romantic novel of Latin America, set on his family's estate in the
-          Cauca Valley. A passage from the book is printed on the back of this upright note.
+          Jorge Isaacs wrote María, the great romantic novel of Latin America, set on his family's estate in the Cauca
+          Valley. A passage from the book is printed on the back of this upright note.
   - id: co-2016
     name: New family
     years: [2014, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: imprenta-de-billetes-colombia
-    serial: {masks: ['@@ ########'], side: back}
-    front: {text: [BANCO DE LA REPÚBLICA, COLOMBIA, MIL PESOS]}
-    back: {text: [BANCO DE LA REPÚBLICA]}
+    material: cotton
+    rarity: common
+    front: {text: [BANCO DE LA REPÚBLICA, COLOMBIA, MIL PESOS], name_at: [[0.03, 0.8, 0.3, 0.17]]}
+    back: {text: [BANCO DE LA REPÚBLICA, MIL PESOS]}
+    serial: {masks: ['@@ ########'], regions: [[0.08, 0.16, 0.34, 0.14], [0.64, 0.81, 0.3, 0.14]], copies: 2}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait and the value.}
-      - {id: color-shift-thread}
-      - {id: raised-print, side: front}
-      - {id: see-through-register}
-      - {id: tactile-marks, side: front}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the portrait and the value.
+        side: front
+        at: [0.16, 0.52]
+      - {id: color-shift-thread, side: back, at: [0.37, 0.5]}
+      - {id: raised-print, side: front, at: [0.76, 0.45]}
+      - {id: see-through-register, side: front, at: [0.05, 0.38]}
+      - {id: tactile-marks, side: front, at: [0.02, 0.86]}
     history: >-
-      The family released in 2016 honors twentieth-century artists, scholars and presidents, with the country's
-      varied landscapes on the backs. The three final zeros are replaced by the word mil, in preparation for a redenomination
+      The family released in 2016 honors twentieth-century artists, scholars and presidents, with the country's varied
+      landscapes on the backs. The three final zeros are replaced by the word mil, in preparation for a redenomination
       that Congress has never approved. Each value is five millimeters longer than the one below, and each person
       appears twice, in close-up and at full length.
     types:
       - id: co-2016-2000
         value: 2000
+        numeral: '2'
         words: [DOS MIL PESOS]
+        years: [2015, null]
+        size: [128, 66]
         pick: '458'
         estimates: {UNC: 1.5}
-        front: {subject: The painter Débora Arango, text: [DÉBORA ARANGO], colors: [blue]}
-        back: {subject: The Caño Cristales river, text: [CAÑO CRISTALES]}
-        size: [128, 66]
-        numeral: '2'
-        years: [2015, null]
+        front:
+          subject: The painter Débora Arango
+          text: [DÉBORA ARANGO]
+          numerals: [[0.02, 0.03, 0.07, 0.23]]
+          colors: [blue]
+        back: {subject: The Caño Cristales river, text: [CAÑO CRISTALES], numerals: [[0.02, 0.03, 0.07, 0.23]]}
         history: >-
           Débora Arango's nudes and political satires scandalized Medellín and were kept out of galleries for decades.
           Caño Cristales, on the back, turns brilliant red each year when a rare water plant blooms on its bed.
       - id: co-2016-5000
         value: 5000
+        numeral: '5'
         words: [CINCO MIL PESOS]
+        years: [2015, null]
+        size: [133, 66]
         pick: '459'
         estimates: {UNC: 3}
-        front: {subject: The poet José Asunción Silva, text: [JOSÉ ASUNCIÓN SILVA], colors: [brown]}
-        back: {subject: The high moorland of the páramo, text: [PÁRAMOS]}
-        size: [133, 66]
-        numeral: '5'
-        years: [2015, null]
+        front:
+          subject: The poet José Asunción Silva
+          text: [JOSÉ ASUNCIÓN SILVA]
+          numerals: [[0.02, 0.03, 0.07, 0.23]]
+          colors: [brown]
+        back: {subject: The high moorland of the páramo, text: [PÁRAMOS], numerals: [[0.02, 0.03, 0.07, 0.23]]}
         history: >-
-          Silva is the only figure carried over from the previous series, this time with his poem Melancolía. The
-          back shows the misty páramo, home of the spectacled bear and source of most of Colombia's drinking water.
+          Silva is the only figure carried over from the previous series, this time with his poem Melancolía. The back
+          shows the misty páramo, home of the spectacled bear and source of most of Colombia's drinking water.
       - id: co-2016-10000
         value: 10000
+        numeral: '10'
         words: [DIEZ MIL PESOS]
+        years: [2015, null]
+        size: [138, 66]
         pick: '460'
         estimates: {UNC: 6}
-        front: {subject: The anthropologist Virginia Gutiérrez, text: [VIRGINIA GUTIÉRREZ], colors: [red, pink]}
-        back: {subject: The Amazon rainforest, text: [AMAZONIA]}
-        size: [138, 66]
-        numeral: '10'
-        years: [2015, null]
+        front:
+          subject: The anthropologist Virginia Gutiérrez
+          text: [VIRGINIA GUTIÉRREZ]
+          numerals: [[0.02, 0.03, 0.12, 0.23]]
+          colors: [red, pink]
+        back: {subject: The Amazon rainforest, text: [AMAZONIA], numerals: [[0.02, 0.03, 0.12, 0.23]]}
         history: >-
           Virginia Gutiérrez de Pineda pioneered the study of the Colombian family and showed how greatly it differs
           from region to region. A canoe and river creatures on the back represent the Amazon, a third of the country.
       - id: co-2016-20000
         value: 20000
+        numeral: '20'
         words: [VEINTE MIL PESOS]
+        years: [2015, null]
+        size: [143, 66]
         pick: '461'
         estimates: {UNC: 10}
-        front: {subject: Alfonso López Michelsen, text: [ALFONSO LÓPEZ MICHELSEN], colors: [orange]}
-        back: {subject: Zenú canals and a vueltiao hat, text: [CANALES DE LA MOJANA]}
-        size: [143, 66]
-        numeral: '20'
-        years: [2015, null]
+        front:
+          subject: Alfonso López Michelsen
+          text: [ALFONSO LÓPEZ MICHELSEN]
+          numerals: [[0.02, 0.03, 0.12, 0.23]]
+          colors: [orange]
+        back:
+          subject: Zenú canals and a vueltiao hat
+          text: [CANALES DE LA MOJANA]
+          numerals: [[0.02, 0.03, 0.12, 0.23]]
         features:
-          - {id: rolling-ink, side: front, check: Tilt the note. A bright band moves across the fruit as its color
-              changes.}
+          - id: rolling-ink
+            side: front
+            check: Tilt the note. A bright band moves across the fruit as its color changes.
+            at: [0.31, 0.49]
         history: >-
           Alfonso López Michelsen, president from 1974 to 1978, helped found the vallenato music festival. The back
           shows ancient flood canals dug by the Zenú people and their woven hat, now a national symbol.
       - id: co-2016-50000
         value: 50000
+        numeral: '50'
         words: [CINCUENTA MIL PESOS]
+        years: [2015, null]
+        size: [148, 66]
         pick: '462'
         estimates: {UNC: 23}
-        front: {subject: Gabriel García Márquez with butterflies, text: [GABRIEL GARCÍA MÁRQUEZ], colors: [purple]}
-        back: {subject: The Lost City of the Sierra Nevada, text: [CIUDAD PERDIDA]}
-        size: [148, 66]
-        numeral: '50'
-        years: [2015, null]
+        front:
+          subject: Gabriel García Márquez with butterflies
+          text: [GABRIEL GARCÍA MÁRQUEZ]
+          numerals: [[0.02, 0.03, 0.12, 0.23]]
+          colors: [purple]
+        back:
+          subject: The Lost City of the Sierra Nevada
+          text: [CIUDAD PERDIDA]
+          numerals: [[0.02, 0.03, 0.12, 0.23]]
         features:
-          - {id: rolling-ink, side: front, check: Tilt the note. A bright band moves across the hummingbird as its
-              color changes.}
+          - id: rolling-ink
+            side: front
+            check: Tilt the note. A bright band moves across the hummingbird as its color changes.
+            at: [0.31, 0.49]
         history: >-
           The Nobel laureate stands among the butterflies of One Hundred Years of Solitude, and lines from his Stockholm
           speech are on the back. Readers around the world buy this note as a literary souvenir.
       - id: co-2016-100000
         value: 100000
+        numeral: '100'
         words: [CIEN MIL PESOS]
+        size: [153, 66]
         pick: '463'
         estimates: {UNC: 44}
-        front: {subject: Carlos Lleras Restrepo, text: [CARLOS LLERAS RESTREPO], colors: [green]}
-        back: {subject: Wax palms in the Cocora Valley, text: [VALLE DE COCORA]}
-        size: [153, 66]
-        numeral: '100'
+        front:
+          subject: Carlos Lleras Restrepo
+          text: [CARLOS LLERAS RESTREPO]
+          numerals: [[0.02, 0.03, 0.17, 0.23]]
+          colors: [green]
+        back: {subject: Wax palms in the Cocora Valley, text: [VALLE DE COCORA], numerals: [[0.02, 0.03, 0.17, 0.23]]}
         features:
-          - {id: rolling-ink, side: front, check: Tilt the note. A bright band moves across the flower as its color
-              changes.}
+          - id: rolling-ink
+            side: front
+            check: Tilt the note. A bright band moves across the flower as its color changes.
+            at: [0.31, 0.49]
         history: >-
-          Carlos Lleras Restrepo, president in the late 1960s, was an economist who pressed for land reform. The
-          wax palms of Cocora are the tallest palms in the world and Colombia's national tree.
+          Carlos Lleras Restrepo, president in the late 1960s, was an economist who pressed for land reform. The wax
+          palms of Cocora are the tallest palms in the world and Colombia's national tree.

@@ -10,53 +10,58 @@ currencies:
   cup: {code: CUP, unit: Peso, plural: Pesos, printed: [PESO, PESOS]}
   cuc: {code: CUC, unit: Convertible Peso, plural: Convertible Pesos, printed: [PESO CONVERTIBLE, PESOS CONVERTIBLES]}
 history: >-
-  Created in 1997, Cuba's central bank managed two currencies at once: the ordinary peso for wages and rations,
-  and a convertible peso tied to the dollar, which was abolished in 2021.
+  Created in 1997, Cuba's central bank managed two currencies at once: the ordinary peso for wages and rations, and a
+  convertible peso tied to the dollar, which was abolished in 2021.
 series:
   - id: cu-1997
     name: National peso
     years: [1997, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: impresos-de-seguridad
+    material: cotton
     size: [150, 70]
-    serial: {masks: ['@@ ## ######']}
-    front: {text: [BANCO CENTRAL DE CUBA]}
-    back: {text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA ILIMITADA]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DE CUBA, PRESIDENTE DEL BANCO]
+      numerals: [top-right, bottom-left, [0.4, 0.36, 0.16, 0.32]]
+      name_at: [[0.02, 0.05, 0.64, 0.13]]
+    back:
+      text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA ILIMITADA]
+      numerals: [top-left, bottom-left, bottom-right]
+      name_at: [[0.2, 0.06, 0.68, 0.14]]
+    serial: {masks: ['@@ ## ######', '######'], regions: [[0.04, 0.18, 0.18, 0.14], [0.4, 0.18, 0.24, 0.66]], copies: 2}
     features:
       - {id: microprint}
       - {id: underprint}
     history: >-
       Cubans call these notes moneda nacional, to distinguish them from the hard currencies that have circulated
-      alongside since the Soviet collapse. They show fighters of the independence wars and the revolution. Three
-      high values were added in 2015. Since the monetary reform of 2021, inflation has left the peso trading on
-      the street at a small fraction of its old official rate.
+      alongside since the Soviet collapse. They show fighters of the independence wars and the revolution. Three high
+      values were added in 2015. Since the monetary reform of 2021, inflation has left the peso trading on the street at
+      a small fraction of its old official rate.
     types:
       - id: cu-1997-1
         value: 1
         words: [UN PESO]
+        years: [2001, null]
         pick: '128'
         estimates: {UNC: 1.5}
         front: {subject: José Martí, text: [JOSE MARTI], colors: [olive, gray]}
         back: {subject: Castro's rebels entering Havana, text: [8 DE ENERO DE 1959]}
-        years: [2001, null]
         history: >-
-          Martí spent most of his life in exile and was killed in his first battle, in 1895. His verses supplied
-          the words of Guantanamera. The triumphal entry into Havana has been on this value since 1961.
+          Martí spent most of his life in exile and was killed in his first battle, in 1895. His verses supplied the
+          words of Guantanamera. The triumphal entry into Havana has been on this value since 1961.
       - id: cu-1997-3
         value: 3
         words: [TRES PESOS]
+        years: [2004, 2006]
         pick: '127'
         estimates: {VF: 1.5, UNC: 5}
         front: {subject: Che Guevara, text: [ERNESTO GUEVARA], colors: [red, brown]}
         back: {subject: Guevara cutting sugar cane, text: [TRABAJO VOLUNTARIO]}
-        years: [2004, 2006]
         history: >-
-          The portrait follows Alberto Korda's photograph of 1960, one of the most reproduced images ever made.
-          Guevara once ran the national bank himself and scandalized bankers by signing its notes with just his
-          nickname.
+          The portrait follows Alberto Korda's photograph of 1960, one of the most reproduced images ever made. Guevara
+          once ran the national bank himself and scandalized bankers by signing its notes with just his nickname.
       - id: cu-1997-5
         value: 5
         words: [CINCO PESOS]
@@ -65,7 +70,7 @@ series:
         front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [green]}
         back: {subject: The Protest of Baraguá, text: [PROTESTA DE BARAGUA]}
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
         history: >-
           Under the mango trees of Baraguá in 1878, Maceo told a Spanish general that he would accept no peace without
@@ -78,7 +83,7 @@ series:
         front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [brown]}
         back: {subject: A people's militia, text: [GUERRA DE TODO EL PUEBLO]}
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
         history: >-
           Gómez taught Cuban rebels the machete charge. The back illustrates the War of All the People, the defense
@@ -86,13 +91,13 @@ series:
       - id: cu-1997-20
         value: 20
         words: [VEINTE PESOS]
+        years: [1998, null]
         pick: '122'
         estimates: {UNC: 2.5}
         front: {subject: Camilo Cienfuegos, text: [CAMILO CIENFUEGOS], colors: [blue]}
         back: {subject: A banana harvest and field work, text: [DESARROLLO AGRICOLA]}
-        years: [1998, null]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
         history: >-
           Every October schoolchildren throw flowers into the sea for Camilo Cienfuegos, whose plane was never found.
@@ -100,82 +105,81 @@ series:
       - id: cu-1997-50
         value: 50
         words: [CINCUENTA PESOS]
+        years: [1998, null]
         pick: '123'
         estimates: {UNC: 4}
         front: {subject: Calixto García, text: [CALIXTO GARCIA], colors: [purple]}
         back: {subject: The genetic engineering center in Havana, text: [INGENIERIA GENETICA Y BIOTECNOLOGIA]}
-        years: [1998, null]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
         history: >-
-          Calixto García fought in all three wars against Spain and bore a scar on his forehead from shooting himself
-          to avoid capture. The back shows the institute at the heart of Cuba's vaccine industry.
+          Calixto García fought in all three wars against Spain and bore a scar on his forehead from shooting himself to
+          avoid capture. The back shows the institute at the heart of Cuba's vaccine industry.
       - id: cu-1997-100
         value: 100
         words: [CIEN PESOS]
+        years: [2000, null]
         pick: '129'
         estimates: {UNC: 6}
         front: {subject: Carlos Manuel de Céspedes, text: [CARLOS MANUEL DE CESPEDES], colors: [red, purple]}
         back: {subject: The Anti-Imperialist Platform in Havana, text: [TRIBUNA ANTIMPERIALISTA]}
-        years: [2000, null]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
         history: >-
-          Céspedes freed his slaves and began the first war of independence in 1868. The rally ground on the back
-          was built in 2000, facing the American diplomatic mission, during the custody dispute over Elián González.
+          Céspedes freed his slaves and began the first war of independence in 1868. The rally ground on the back was
+          built in 2000, facing the American diplomatic mission, during the custody dispute over Elián González.
       - id: cu-1997-200
         value: 200
         words: [DOSCIENTOS PESOS]
+        years: [2010, null]
         pick: '130'
         estimates: {UNC: 10}
         front: {subject: Frank País, text: [FRANK PAIS], colors: [brown, orange]}
         back: {subject: The former Moncada barracks}
-        years: [2010, null]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
         history: >-
-          Frank País, a young teacher, ran the urban underground that supplied Castro's guerrillas until police
-          shot him in 1957. The barracks that the rebels attacked in 1953 was turned into a school after their victory.
+          Frank País, a young teacher, ran the urban underground that supplied Castro's guerrillas until police shot him
+          in 1957. The barracks that the rebels attacked in 1953 was turned into a school after their victory.
       - id: cu-1997-1000
         value: 1000
         words: [MIL PESOS]
+        years: [2010, null]
         pick: '132'
         estimates: {UNC: 44}
         front: {subject: Julio Antonio Mella, text: [JULIO ANTONIO MELLA], colors: [orange, brown]}
         back: {subject: The University of Havana, text: [UNIVERSIDAD DE LA HABANA]}
-        years: [2010, null]
         features:
-          - {id: watermark}
+          - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
         history: >-
-          Julio Antonio Mella founded Cuba's student federation and its first Communist party, and was assassinated
-          in Mexico at twenty-five. The great stairway of his university is on the back of this note, released in
-          2015.
+          Julio Antonio Mella founded Cuba's student federation and its first Communist party, and was assassinated in
+          Mexico at twenty-five. The great stairway of his university is on the back of this note, released in 2015.
   - id: cu-cuc
     name: Convertible peso
+    currency: cuc
     years: [2006, 2019]
     calendar: gregorian
-    material: cotton
-    rarity: common
-    currency: cuc
     tender: withdrawn
     printer: impresos-de-seguridad
+    material: cotton
     size: [150, 70]
-    serial: {masks: ['@@ ## ######']}
+    rarity: common
     front: {text: [BANCO CENTRAL DE CUBA, PESOS CONVERTIBLES]}
     back: {text: [GARANTIZADO INTEGRAMENTE POR VALORES INTERNACIONALES DE LIBRE CONVERTIBILIDAD]}
+    serial: {masks: ['@@ ## ######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of José Martí.}
       - {id: security-thread}
       - {id: microprint}
     history: >-
       The convertible peso, or CUC, was the money of tourists and hard-currency shops, equal to one dollar or about
-      twenty-four ordinary pesos. Visitors learned a simple rule to avoid being shortchanged: convertible notes
-      show monuments, while ordinary ones show faces. The currency was abolished in 2021, and notes brought home
-      from a holiday can no longer be exchanged.
+      twenty-four ordinary pesos. Visitors learned a simple rule to avoid being shortchanged: convertible notes show
+      monuments, while ordinary ones show faces. The currency was abolished in 2021, and notes brought home from a
+      holiday can no longer be exchanged.
     types:
       - id: cu-cuc-1
         value: 1
@@ -185,8 +189,8 @@ series:
         front: {subject: The José Martí Memorial in Havana, colors: [green, olive]}
         back: {subject: Martí's death at Dos Ríos}
         history: >-
-          The marble tower and statue of Martí overlook Havana's Plaza de la Revolución. This was the standard tip
-          in hotels and restaurants, so it is the convertible note that travelers most often brought home.
+          The marble tower and statue of Martí overlook Havana's Plaza de la Revolución. This was the standard tip in
+          hotels and restaurants, so it is the convertible note that travelers most often brought home.
       - id: cu-cuc-3
         value: 3
         words: [TRES PESOS CONVERTIBLES]
@@ -195,8 +199,8 @@ series:
         front: {subject: The Che Guevara monument in Santa Clara, colors: [red]}
         back: {subject: The battle of Santa Clara}
         history: >-
-          Guevara's statue stands over his tomb in Santa Clara, where his men derailed an armored train in December
-          1958 and sealed Batista's defeat. His fame makes this the most collected of the convertible notes.
+          Guevara's statue stands over his tomb in Santa Clara, where his men derailed an armored train in December 1958
+          and sealed Batista's defeat. His fame makes this the most collected of the convertible notes.
       - id: cu-cuc-5
         value: 5
         words: [CINCO PESOS CONVERTIBLES]
@@ -205,8 +209,8 @@ series:
         front: {subject: The Antonio Maceo monument in Havana, colors: [green, yellow]}
         back: {subject: The Protest of Baraguá}
         history: >-
-          Maceo's bronze horse rears above the Malecón, the Havana seafront. Five convertible pesos was about a
-          week's state salary, a gap that led doctors and engineers to take jobs driving taxis.
+          Maceo's bronze horse rears above the Malecón, the Havana seafront. Five convertible pesos was about a week's
+          state salary, a gap that led doctors and engineers to take jobs driving taxis.
       - id: cu-cuc-10
         value: 10
         words: [DIEZ PESOS CONVERTIBLES]
@@ -215,5 +219,5 @@ series:
         front: {subject: The Máximo Gómez monument in Havana, colors: [brown]}
         back: {subject: A power plant and line workers, text: [REVOLUCION ENERGETICA]}
         history: >-
-          The monument to Gómez stands at the entrance to Havana harbor. The back promotes the Energy Revolution
-          of 2006, when the state swapped millions of old light bulbs and refrigerators in an effort to end blackouts.
+          The monument to Gómez stands at the entrance to Havana harbor. The back promotes the Energy Revolution of
+          2006, when the state swapped millions of old light bulbs and refrigerators in an effort to end blackouts.

@@ -9,32 +9,36 @@ languages: [es]
 currencies:
   cup: {code: CUP, unit: Peso, plural: Pesos, printed: [PESO, PESOS]}
 history: >-
-  Cuba's first central bank opened in 1950 and was headed by Che Guevara after the revolution. It issued the peso
-  and several kinds of exchange certificate until the Banco Central took over in 1997.
+  Cuba's first central bank opened in 1950 and was headed by Che Guevara after the revolution. It issued the peso and
+  several kinds of exchange certificate until the Banco Central took over in 1997.
 series:
   - id: cu-1949
     name: Republic series
     years: [1949, 1960]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: withdrawn
     printer: american-bank-note
+    material: cotton
     size: [156, 66]
-    serial: {masks: ['@ ###### @']}
-    front: {text: [BANCO NACIONAL DE CUBA]}
-    back: {subject: The coat of arms, text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA
-          ILIMITADA]}
+    rarity: common
+    front:
+      text: [BANCO NACIONAL DE CUBA, AMERICAN BANK NOTE COMPANY]
+      numerals: [top-left, top-right, bottom-left, bottom-right, right]
+      name_at: [[0.18, 0.08, 0.64, 0.16]]
+    back:
+      subject: The coat of arms
+      text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA ILIMITADA]
+    serial: {masks: ['@ ###### @'], regions: [[0.64, 0.27, 0.21, 0.13], [0.15, 0.6, 0.21, 0.13]], copies: 2}
     features:
       - {id: raised-print}
       - {id: engraving, side: front, at: [0.5, 0.5]}
       - {id: guilloche}
       - {id: seal, side: front}
     history: >-
-      Before the revolution the peso equaled the dollar, and its notes matched American ones in size and style.
-      Those dated 1960 were signed by Che Guevara as president of the bank, with nothing but his nickname, and bring
-      a premium. All were voided in the surprise exchange of August 1961, so many survive among the families who
-      had carried them into exile.
+      Before the revolution the peso equaled the dollar, and its notes matched American ones in size and style. Those
+      dated 1960 were signed by Che Guevara as president of the bank, with nothing but his nickname, and bring a
+      premium. All were voided in the surprise exchange of August 1961, so many survive among the families who had
+      carried them into exile.
     types:
       - id: cu-1949-1
         value: 1
@@ -44,8 +48,8 @@ series:
         front: {subject: José Martí, text: [JOSE MARTI], colors: [black, blue]}
         back: {colors: [blue]}
         history: >-
-          José Martí organized the war of 1895 from New York, raising money among the cigar workers of Florida.
-          He is claimed as an inspiration both by the government in Havana and by its opponents in Miami.
+          José Martí organized the war of 1895 from New York, raising money among the cigar workers of Florida. He is
+          claimed as an inspiration both by the government in Havana and by its opponents in Miami.
       - id: cu-1949-5
         value: 5
         words: [CINCO PESOS]
@@ -67,8 +71,8 @@ series:
         front: {subject: Carlos Manuel de Céspedes, text: [CARLOS MANUEL DE CESPEDES], colors: [black, brown]}
         back: {colors: [brown]}
         history: >-
-          Céspedes rang the bell of his sugar mill in October 1868, freed his slaves and asked them to join him
-          in fighting Spain. Cubans call him the Father of the Homeland.
+          Céspedes rang the bell of his sugar mill in October 1868, freed his slaves and asked them to join him in
+          fighting Spain. Cubans call him the Father of the Homeland.
       - id: cu-1949-20
         value: 20
         words: [VEINTE PESOS]
@@ -82,35 +86,36 @@ series:
       - id: cu-1949-100
         value: 100
         words: [CIEN PESOS]
+        years: [1950, 1958]
         pick: '82'
         estimates: {F: 4, XF: 12, UNC: 35}
         front: {subject: Francisco Vicente Aguilera, text: [AGUILERA], colors: [black, purple]}
-        years: [1950, 1958]
         back: {colors: [purple]}
         history: >-
-          Francisco Vicente Aguilera was the richest planter in eastern Cuba, gave his fortune to the cause of independence
-          and died poor in New York. Exiles often left with savings in these hundreds, which proved worthless.
+          Francisco Vicente Aguilera was the richest planter in eastern Cuba, gave his fortune to the cause of
+          independence and died poor in New York. Exiles often left with savings in these hundreds, which proved
+          worthless.
   - id: cu-1961
     name: Revolutionary series
     years: [1961, 1990]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: withdrawn
     printer: stc-prague
+    material: cotton
     size: [150, 70]
-    serial: {masks: ['@@ ## ######', '@ ## ######', '######']}
-    front: {text: [BANCO NACIONAL DE CUBA, GARANTIZADO INTEGRAMENTE CON EL ORO]}
+    rarity: common
+    front: {text: [BANCO NACIONAL DE CUBA, GARANTIZADO INTEGRAMENTE CON EL ORO, PRESIDENTE DEL BANCO]}
     back: {text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA ILIMITADA]}
+    serial: {masks: ['@@ ## ######', '@ ## ######', '######']}
     features:
       - {id: raised-print}
       - {id: guilloche}
       - {id: underprint}
     history: >-
-      Over one weekend in August 1961, Cuba replaced all its money with notes secretly printed in Czechoslovakia,
-      wiping out the cash held by exiles and the wealthy. Heroes of the wars against Spain stayed on the fronts,
-      while the backs told the story of Fidel Castro's revolution. The designs hardly changed for thirty years,
-      and the first date is the most collected.
+      Over one weekend in August 1961, Cuba replaced all its money with notes secretly printed in Czechoslovakia, wiping
+      out the cash held by exiles and the wealthy. Heroes of the wars against Spain stayed on the fronts, while the
+      backs told the story of Fidel Castro's revolution. The designs hardly changed for thirty years, and the first date
+      is the most collected.
     types:
       - id: cu-1961-1
         value: 1
@@ -128,14 +133,14 @@ series:
       - id: cu-1961-3
         value: 3
         words: [TRES PESOS]
+        years: [1983, 1989]
         pick: '107'
         estimates: {VF: 3, UNC: 10}
         front: {subject: Che Guevara, text: [ERNESTO GUEVARA], colors: [red]}
         back: {subject: Guevara cutting sugar cane, text: [TRABAJO VOLUNTARIO]}
-        years: [1983, 1989]
         history: >-
-          Three is an unusual denomination, and Che Guevara's face has made this the most famous Cuban note. The
-          back shows him cutting cane as a volunteer. Street sellers offer it to tourists at many times face value.
+          Three is an unusual denomination, and Che Guevara's face has made this the most famous Cuban note. The back
+          shows him cutting cane as a volunteer. Street sellers offer it to tourists at many times face value.
       - id: cu-1961-5
         value: 5
         words: [CINCO PESOS]
@@ -154,8 +159,8 @@ series:
         front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [brown]}
         back: {subject: Castro addressing a crowd, text: [DECLARACION DE LA HABANA]}
         history: >-
-          Máximo Gómez, a Dominican, commanded Cuba's army of liberation and declined the presidency afterward.
-          On the back Castro speaks to a sea of people in September 1960, answering the condemnation of other American
+          Máximo Gómez, a Dominican, commanded Cuba's army of liberation and declined the presidency afterward. On the
+          back Castro speaks to a sea of people in September 1960, answering the condemnation of other American
           governments.
       - id: cu-1961-20
         value: 20

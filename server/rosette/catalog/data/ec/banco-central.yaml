@@ -9,145 +9,151 @@ languages: [es]
 currencies:
   ecs: {code: ECS, unit: Sucre, plural: Sucres, printed: [SUCRE, SUCRES]}
 history: >-
-  Ecuador's central bank issued the sucre, named after the independence general, until a banking collapse in 1999.
-  The country adopted the American dollar the next year at 25,000 sucres to one.
+  Ecuador's central bank issued the sucre, named after the independence general, until a banking collapse in 1999. The
+  country adopted the American dollar the next year at 25,000 sucres to one.
 series:
   - id: ec-1957
     name: Last sucres
     years: [1957, 1999]
     calendar: gregorian
+    tender: withdrawn
     material: cotton
     rarity: common
-    tender: withdrawn
-    serial: {masks: ['########']}
     front: {text: [BANCO CENTRAL DEL ECUADOR]}
     back: {text: [BANCO CENTRAL DEL ECUADOR]}
+    serial: {masks: ['########']}
     features:
       - {id: raised-print, side: front}
       - {id: guilloche}
       - {id: underprint}
     history: >-
-      The sucre served Ecuador for 116 years, and most of its notes show the national arms, with a condor above
-      the volcano Chimborazo. Falling oil prices, El Niño floods and bank failures destroyed two thirds of its value
-      in 1999. The government adopted the American dollar in January 2000, and the remaining notes became keepsakes
-      that are still sold in Quito's markets.
+      The sucre served Ecuador for 116 years, and most of its notes show the national arms, with a condor above the
+      volcano Chimborazo. Falling oil prices, El Niño floods and bank failures destroyed two thirds of its value in
+      1999. The government adopted the American dollar in January 2000, and the remaining notes became keepsakes that
+      are still sold in Quito's markets.
     types:
       - id: ec-1957-5
         value: 5
         words: [CINCO SUCRES]
+        years: [1958, 1988]
         pick: '113'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Antonio José de Sucre, colors: [black, gray]}
         back: {subject: The coat of arms, colors: [red]}
-        years: [1958, 1988]
         history: >-
-          Marshal Sucre freed Quito by winning the battle of Pichincha on the slopes above the city in 1822. He
-          married a local noblewoman and is buried in the cathedral, and the currency took his name in 1884.
+          Marshal Sucre freed Quito by winning the battle of Pichincha on the slopes above the city in 1822. He married
+          a local noblewoman and is buried in the cathedral, and the currency took his name in 1884.
       - id: ec-1957-10
         value: 10
         words: [DIEZ SUCRES]
+        years: [1957, 1988]
         pick: '121'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Sebastián de Benalcázar, colors: [black, gray]}
         back: {subject: The coat of arms, colors: [blue]}
-        years: [1957, 1988]
         history: >-
-          The armored conquistador Sebastián de Benalcázar founded Spanish Quito in 1534 on the ashes of the Inca
-          city. His opponent Rumiñahui was later given a note worth a hundred times as much.
+          The armored conquistador Sebastián de Benalcázar founded Spanish Quito in 1534 on the ashes of the Inca city.
+          His opponent Rumiñahui was later given a note worth a hundred times as much.
       - id: ec-1957-20
         value: 20
         words: [VEINTE SUCRES]
-        pick: 121A
+        years: [1957, 1988]
+        pick: '121A'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: The church of La Compañía in Quito, colors: [black, gray]}
         back: {subject: The coat of arms, colors: [brown]}
-        years: [1957, 1988]
         history: >-
-          The Jesuit church of La Compañía took 160 years to build and is lined with gold leaf. Its carved facade
-          of volcanic stone stands just across the street from the central bank's old headquarters.
+          The Jesuit church of La Compañía took 160 years to build and is lined with gold leaf. Its carved facade of
+          volcanic stone stands just across the street from the central bank's old headquarters.
       - id: ec-1957-50
         value: 50
         words: [CINCUENTA SUCRES]
+        years: [1957, 1988]
         pick: '122'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: The monument to the heroes of Guayaquil, colors: [black, gray]}
         back: {subject: The coat of arms, colors: [green]}
-        years: [1957, 1988]
         history: >-
-          The column honors the leaders who declared the port of Guayaquil independent on 9 October 1820. Fifty
-          sucres was worth two dollars during the oil boom of the 1970s and a fifth of a cent at the end.
+          The column honors the leaders who declared the port of Guayaquil independent on 9 October 1820. Fifty sucres
+          was worth two dollars during the oil boom of the 1970s and a fifth of a cent at the end.
       - id: ec-1957-100
         value: 100
         words: [CIEN SUCRES]
+        years: [1957, 1997]
+        size: [156, 67]
         pick: '123'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Simón Bolívar, colors: [black, gray]}
-        back: {subject: The coat of arms, colors: [purple]}
-        years: [1957, 1997]
+        front:
+          subject: Simón Bolívar
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.19, 0.38, 0.13, 0.22], [0.68, 0.38, 0.13, 0.22]]
+          name_at: [[0.18, 0.07, 0.64, 0.12]]
+          colors: [black, gray]
+        back: {subject: The coat of arms, numerals: [left, right], colors: [purple]}
+        serial: {masks: ['########'], regions: [[0.15, 0.18, 0.19, 0.12], [0.66, 0.18, 0.19, 0.12]], copies: 2}
         history: >-
           Bolívar joined Ecuador to his republic of Gran Colombia, and it was in Guayaquil that he held his famous
           private meeting with San Martín in 1822. The hundred was printed until shortly before dollarization.
       - id: ec-1957-1000
         value: 1000
         words: [MIL SUCRES]
+        years: [1976, 1988]
         pick: '125'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Rumiñahui, text: [RUMIÑAHUI], colors: [green, brown]}
         back: {subject: The coat of arms}
-        years: [1976, 1988]
         history: >-
-          The Inca general Rumiñahui burned Quito rather than surrender it. According to legend he hid the gold
-          meant for Atahualpa's ransom in the mountains, and died under torture without revealing the place.
+          The Inca general Rumiñahui burned Quito rather than surrender it. According to legend he hid the gold meant
+          for Atahualpa's ransom in the mountains, and died under torture without revealing the place.
       - id: ec-1957-5000
         value: 5000
         words: [CINCO MIL SUCRES]
+        years: [1987, 1999]
         pick: '128'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Juan Montalvo, text: [JUAN MONTALVO], colors: [purple, brown]}
         back: {subject: 'A Galápagos tortoise, penguin and cormorant', text: [GALAPAGOS]}
-        years: [1987, 1999]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
           - {id: security-thread}
         history: >-
-          The essayist Juan Montalvo boasted that his pen had killed the dictator García Moreno. The animals of
-          the Galápagos on the back have made this the most collected of all the later sucre notes.
+          The essayist Juan Montalvo boasted that his pen had killed the dictator García Moreno. The animals of the
+          Galápagos on the back have made this the most collected of all the later sucre notes.
       - id: ec-1957-10000
         value: 10000
         words: [DIEZ MIL SUCRES]
+        years: [1988, 1999]
         pick: '127'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Vicente Rocafuerte, text: [VICENTE ROCAFUERTE], colors: [brown]}
         back: {subject: The independence monument in Quito}
-        years: [1988, 1999]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
           - {id: security-thread}
         history: >-
-          Vicente Rocafuerte, the second president, founded schools and put the young republic's finances in order.
-          His note was worth forty American cents at the final rate, and many were never handed in.
+          Vicente Rocafuerte, the second president, founded schools and put the young republic's finances in order. His
+          note was worth forty American cents at the final rate, and many were never handed in.
       - id: ec-1957-20000
         value: 20000
         words: [VEINTE MIL SUCRES]
+        years: [1995, 1999]
         pick: '129'
         estimates: {VF: 2, UNC: 7}
         front: {subject: Gabriel García Moreno, text: [GARCIA MORENO], colors: [blue, brown]}
         back: {subject: The coat of arms}
-        years: [1995, 1999]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
           - {id: security-thread}
         history: >-
-          Gabriel García Moreno built roads and schools, dedicated the nation to the Sacred Heart and was hacked
-          to death on the palace steps in 1875. The note's last dates fall in the crisis year of 1999.
+          Gabriel García Moreno built roads and schools, dedicated the nation to the Sacred Heart and was hacked to
+          death on the palace steps in 1875. The note's last dates fall in the crisis year of 1999.
       - id: ec-1957-50000
         value: 50000
         words: [CINCUENTA MIL SUCRES]
+        years: [1995, 1999]
         pick: '130'
         estimates: {VF: 3, UNC: 10}
         front: {subject: Eloy Alfaro, text: [ELOY ALFARO], colors: [gray, red]}
         back: {subject: The coat of arms}
-        years: [1995, 1999]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
           - {id: security-thread}

@@ -9,225 +9,241 @@ languages: [ar, fr]
 currencies:
   mad: {code: MAD, unit: Dirham, plural: Dirhams, printed: [DIRHAMS, درهما, درهم, دراهم]}
 history: >-
-  Morocco's central bank was founded in 1959 as the Banque du Maroc, when the dirham replaced the franc. It took
-  its Arabic name in all languages in 1987 and prints its own notes at Salé.
+  Morocco's central bank was founded in 1959 as the Banque du Maroc, when the dirham replaced the franc. It took its
+  Arabic name in all languages in 1987 and prints its own notes at Salé.
 series:
   - id: ma-1987
     name: Hassan II series
     years: [1987, 1996]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: exchangeable
     printer: dar-as-sikkah
-    serial: {masks: ['## ######', '######']}
+    material: cotton
+    rarity: common
     front: {subject: King Hassan II, text: [بنك المغرب]}
     back: {text: [BANK AL-MAGHRIB]}
+    serial: {masks: ['## ######', '######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
     history: >-
-      Hassan II ruled Morocco from 1961 to 1999, surviving two attempted coups. This series was the first to be
-      made at the kingdom's own printing works, and is filled with the geometric patterns of Moroccan tile and plaster.
-      The fronts are in Arabic and the backs partly in French. Each is dated by both the Islamic and the Western
-      calendar.
+      Hassan II ruled Morocco from 1961 to 1999, surviving two attempted coups. This series was the first to be made at
+      the kingdom's own printing works, and is filled with the geometric patterns of Moroccan tile and plaster. The
+      fronts are in Arabic and the backs partly in French. Each is dated by both the Islamic and the Western calendar.
     types:
       - id: ma-1987-10
         value: 10
         words: [DIX DIRHAMS, عشرة دراهم]
+        years: [1987, 1987]
+        size: [143, 70]
         pick: '63'
         estimates: {VF: 2, UNC: 6}
         front: {colors: [purple, pink]}
         back: {subject: A lute and a tiled column}
-        years: [1987, 1987]
-        size: [143, 70]
         history: >-
-          The lute on the back evokes the Andalusian music brought to Morocco by refugees from Spain. The first
-          printing was a reddish brown that people confused with the hundred, so it was reissued in violet.
+          The lute on the back evokes the Andalusian music brought to Morocco by refugees from Spain. The first printing
+          was a reddish brown that people confused with the hundred, so it was reissued in violet.
       - id: ma-1987-20
         value: 20
         words: [VINGT DIRHAMS, عشرون درهما]
+        years: [1996, 1996]
+        size: [130, 68]
         pick: '67'
         estimates: {VF: 2.5, UNC: 7}
         front: {subject: King Hassan II and his mosque in Casablanca, colors: [brown, red]}
         back: {subject: A fountain of the Hassan II Mosque}
-        years: [1996, 1996]
-        size: [130, 68]
         history: >-
-          The Hassan II Mosque, finished in 1993, stands partly over the Atlantic with a minaret 210 meters tall.
-          It was paid for by a national subscription. One of its mosaic fountains fills the back.
+          The Hassan II Mosque, finished in 1993, stands partly over the Atlantic with a minaret 210 meters tall. It was
+          paid for by a national subscription. One of its mosaic fountains fills the back.
       - id: ma-1987-50
         value: 50
         words: [CINQUANTE DIRHAMS, خمسون درهما]
+        years: [1987, 1987]
+        size: [148, 70]
         pick: '64'
         estimates: {VF: 6, UNC: 16}
         front: {colors: [green]}
         back: {subject: Horsemen in a fantasia charge}
-        years: [1987, 1987]
-        size: [148, 70]
         history: >-
-          In the fantasia, or tbourida, a line of riders gallops abreast and fires its muskets as a single shot.
-          The spectacle is the highlight of country festivals and makes this the liveliest note of the series.
+          In the fantasia, or tbourida, a line of riders gallops abreast and fires its muskets as a single shot. The
+          spectacle is the highlight of country festivals and makes this the liveliest note of the series.
       - id: ma-1987-100
         value: 100
         words: [CENT DIRHAMS, مائة درهم]
+        years: [1987, 1987]
+        size: [153, 75]
         pick: '65'
         estimates: {VF: 11, UNC: 26}
         front: {colors: [brown]}
         back: {subject: The Green March}
-        years: [1987, 1987]
-        size: [153, 75]
         history: >-
-          The back commemorates the Green March of 1975, when the king sent 350,000 civilians carrying flags and
-          Korans into Spanish Sahara. The status of that territory has been in dispute ever since.
+          The back commemorates the Green March of 1975, when the king sent 350,000 civilians carrying flags and Korans
+          into Spanish Sahara. The status of that territory has been in dispute ever since.
       - id: ma-1987-200
         value: 200
         words: [DEUX CENTS DIRHAMS, مائتا درهم]
+        years: [1987, 1987]
+        size: [158, 75]
         pick: '66'
         estimates: {VF: 22, UNC: 45}
         front: {colors: [blue]}
         back: {subject: 'A conch, coral and a sailing boat'}
-        years: [1987, 1987]
-        size: [158, 75]
         history: >-
-          Morocco's first 200 celebrates the sea, fitting for a country with both Atlantic and Mediterranean coasts.
-          The mausoleum of the king's father, Mohammed V, appears on the front. Few were saved in new condition.
+          Morocco's first 200 celebrates the sea, fitting for a country with both Atlantic and Mediterranean coasts. The
+          mausoleum of the king's father, Mohammed V, appears on the front. Few were saved in new condition.
   - id: ma-2002
     name: Three kings series
     years: [2002, 2005]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: dar-as-sikkah
-    serial: {masks: ['## ######', '######']}
+    material: cotton
+    rarity: common
     front: {text: [بنك المغرب]}
     back: {text: [BANK AL-MAGHRIB]}
+    serial: {masks: ['## ######', '######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Mohammed VI.}
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
     history: >-
-      The first notes of Mohammed VI, who came to the throne in 1999, stress the continuity of a dynasty that has
-      ruled Morocco since the seventeenth century. On the higher values he is shown together with his father or
-      grandfather. The series accompanied a boom in budget flights to Marrakesh, so it is the one most often left
-      over from holidays of that time.
+      The first notes of Mohammed VI, who came to the throne in 1999, stress the continuity of a dynasty that has ruled
+      Morocco since the seventeenth century. On the higher values he is shown together with his father or grandfather.
+      The series accompanied a boom in budget flights to Marrakesh, so it is the one most often left over from holidays
+      of that time.
     types:
       - id: ma-2002-20
         value: 20
         words: [VINGT DIRHAMS, عشرون درهما]
+        years: [2005, 2005]
+        size: [140, 70]
         pick: '68'
         estimates: {VF: 3, UNC: 6}
         front: {subject: Mohammed VI and the gate of Chellah, colors: [purple]}
         back: {subject: The Kasbah of the Udayas}
-        years: [2005, 2005]
-        size: [140, 70]
         history: >-
-          Both sides show Rabat. Chellah is a walled royal cemetery built over a Roman town, where storks nest on
-          the minaret, and the Kasbah of the Udayas guards the mouth of the river.
+          Both sides show Rabat. Chellah is a walled royal cemetery built over a Roman town, where storks nest on the
+          minaret, and the Kasbah of the Udayas guards the mouth of the river.
       - id: ma-2002-50
         value: 50
         words: [CINQUANTE DIRHAMS, خمسون درهما]
+        years: [2002, 2002]
+        size: [147, 70]
         pick: '69'
         estimates: {VF: 6, UNC: 12}
         front: {subject: Mohammed VI and a dam, colors: [green]}
         back: {subject: Earthen fortified houses}
-        years: [2002, 2002]
-        size: [147, 70]
         history: >-
-          A dam on the front recalls the royal policy of storing every possible drop of water for farming. The towers
-          of rammed earth on the back are typical of the oasis valleys south of the Atlas.
+          A dam on the front recalls the royal policy of storing every possible drop of water for farming. The towers of
+          rammed earth on the back are typical of the oasis valleys south of the Atlas.
       - id: ma-2002-100
         value: 100
         words: [CENT DIRHAMS, مائة درهم]
-        pick: '70'
-        estimates: {VF: 12, UNC: 22}
-        front: {subject: 'Mohammed VI, Hassan II and Mohammed V', colors: [brown]}
-        back: {subject: The Green March}
         years: [2002, 2002]
         size: [150, 78]
+        pick: '70'
+        estimates: {VF: 12, UNC: 22}
+        front:
+          subject: Mohammed VI, Hassan II and Mohammed V
+          numerals: [[0.55, 0.73, 0.17, 0.22], top-left, right]
+          name_at: [[0.44, 0.03, 0.28, 0.14]]
+          colors: [brown]
+        back: {subject: The Green March}
+        serial: {masks: ['## ######', '######'], regions: [top-left, bottom-right], copies: 2}
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait of Mohammed VI.
+            side: front
+            at: [0.84, 0.5]
+          - {id: windowed-thread, side: front, at: [0.66, 0.5]}
         history: >-
-          Three generations of kings appear in a row: Mohammed V, who won independence from France, his son Hassan
-          II and the present monarch. The back again commemorates the march into Western Sahara in 1975.
+          Three generations of kings appear in a row: Mohammed V, who won independence from France, his son Hassan II
+          and the present monarch. The back again commemorates the march into Western Sahara in 1975.
       - id: ma-2002-200
         value: 200
         words: [DEUX CENTS DIRHAMS, مائتا درهم]
+        years: [2002, 2002]
+        size: [158, 78]
         pick: '71'
         estimates: {VF: 23, UNC: 40}
         front: {subject: 'Mohammed VI and Hassan II, with the Hassan II Mosque', colors: [blue]}
         back: {subject: A window and a lighthouse}
-        years: [2002, 2002]
-        size: [158, 78]
         history: >-
-          Father and son appear beside the great mosque of Casablanca, and the back continues the maritime theme
-          of the earlier 200. Moroccans call this note the zarqa, the blue one, as slang for serious money.
+          Father and son appear beside the great mosque of Casablanca, and the back continues the maritime theme of the
+          earlier 200. Moroccans call this note the zarqa, the blue one, as slang for serious money.
   - id: ma-2012
     name: Mohammed VI series of 2012
     years: [2012, 2022]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: dar-as-sikkah
-    serial: {masks: ['## ######', '######']}
-    front: {subject: 'King Mohammed VI, the royal crown and a gateway', text: [بنك المغرب]}
+    material: cotton
+    rarity: common
+    front:
+      subject: King Mohammed VI, the royal crown and a gateway
+      text: [بنك المغرب]
+      name_at: [[0.2, 0.07, 0.26, 0.12]]
     back: {text: [BANK AL-MAGHRIB, '2012']}
+    serial: {masks: ['## ######', '######'], side: back}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the king's portrait.}
-      - {id: windowed-thread}
-      - {id: raised-print, side: front}
-      - {id: see-through-register}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the king's portrait.
+        side: front
+        at: [0.12, 0.52]
+      - {id: windowed-thread, side: front, at: [0.31, 0.5]}
+      - {id: raised-print, side: front, at: [0.6, 0.5]}
+      - {id: see-through-register, side: front, at: [0.15, 0.87]}
       - {id: color-shift-ink, side: front}
     history: >-
-      The second series of Mohammed VI's reign pairs his portrait with the ornamental gates of Moroccan cities.
-      The backs advertise the kingdom's modern ambitions in transport, farming, energy and trade. All are dated
-      2012, or 1433 in the Islamic calendar, whatever their real year of printing. The dirham may not be freely
-      exported, but travelers often find a few left in their wallets.
+      The second series of Mohammed VI's reign pairs his portrait with the ornamental gates of Moroccan cities. The
+      backs advertise the kingdom's modern ambitions in transport, farming, energy and trade. All are dated 2012, or
+      1433 in the Islamic calendar, whatever their real year of printing. The dirham may not be freely exported, but
+      travelers often find a few left in their wallets.
     types:
       - id: ma-2012-20
         value: 20
         words: [VINGT DIRHAMS, عشرون درهما]
+        size: [130, 70]
         pick: '74'
         estimates: {UNC: 4.5}
-        front: {colors: [purple, orange]}
+        front: {numerals: [[0.04, 0.05, 0.16, 0.25], bottom-right], colors: [purple, orange]}
         back: {subject: 'A train crossing the Hassan II Bridge, and Casablanca'}
-        size: [130, 70]
         history: >-
-          A train crosses the Bou Regreg between Rabat and Salé, with the great mosque and skyline of Casablanca
-          beyond. Morocco went on to open the first high-speed railway in Africa in 2018.
+          A train crosses the Bou Regreg between Rabat and Salé, with the great mosque and skyline of Casablanca beyond.
+          Morocco went on to open the first high-speed railway in Africa in 2018.
       - id: ma-2012-50
         value: 50
         words: [CINQUANTE DIRHAMS, خمسون درهما]
+        size: [137, 70]
         pick: '75'
         estimates: {UNC: 9}
-        front: {colors: [green]}
+        front: {numerals: [[0.04, 0.05, 0.16, 0.25], bottom-right], colors: [green]}
         back: {subject: The Ouzoud Falls and an argan tree}
-        size: [137, 70]
         history: >-
           The Ouzoud Falls drop a hundred meters in the Atlas Mountains. Beside them grows an argan, a thorny tree
           native to southwestern Morocco, whose nuts yield an oil prized in cooking and cosmetics.
       - id: ma-2012-100
         value: 100
         words: [CENT DIRHAMS, مائة درهم]
+        size: [144, 70]
         pick: '76'
         estimates: {UNC: 17}
-        front: {colors: [brown]}
+        front: {numerals: [[0.01, 0.05, 0.22, 0.25], bottom-right], colors: [brown]}
         back: {subject: 'A desert festival with camels, and wind turbines'}
-        size: [144, 70]
         history: >-
-          Camel riders and a tent evoke the annual gathering of Saharan nomads at Tan-Tan. Wind turbines behind
-          them point to the country's heavy investment in renewable power along its windy southern coast.
+          Camel riders and a tent evoke the annual gathering of Saharan nomads at Tan-Tan. Wind turbines behind them
+          point to the country's heavy investment in renewable power along its windy southern coast.
       - id: ma-2012-200
         value: 200
         words: [DEUX CENTS DIRHAMS, مائتا درهم]
+        size: [151, 70]
         pick: '77'
         estimates: {UNC: 32}
-        front: {colors: [blue]}
+        front: {numerals: [[0.01, 0.05, 0.22, 0.25], bottom-right], colors: [blue]}
         back: {subject: The port of Tangier and the Cape Spartel lighthouse}
-        size: [151, 70]
         history: >-
-          Container cranes represent Tanger Med, which has grown into the busiest port in Africa since it opened
-          in 2007. The lighthouse at Cape Spartel marks the Atlantic entrance to the Strait of Gibraltar.
+          Container cranes represent Tanger Med, which has grown into the busiest port in Africa since it opened in
+          2007. The lighthouse at Cape Spartel marks the Atlantic entrance to the Strait of Gibraltar.

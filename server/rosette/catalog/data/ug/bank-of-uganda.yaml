@@ -10,31 +10,38 @@ currencies:
   ugx: {code: UGX, unit: Shilling, plural: Shillings, printed: [SHILLINGS, SHILINGI]}
   ugs: {code: UGS, unit: Shilling, plural: Shillings, printed: [SHILLINGS, SHILINGI]}
 history: >-
-  The Bank of Uganda opened in 1966. Its notes carried the portraits of Idi Amin and Milton Obote before a reform
-  in 1987 removed two zeros, and have shown no politician since.
+  The Bank of Uganda opened in 1966. Its notes carried the portraits of Idi Amin and Milton Obote before a reform in
+  1987 removed two zeros, and have shown no politician since.
 series:
   - id: ug-2010
     name: Gifted by Nature series
     years: [2010, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: de-la-rue-and-oberthur
-    serial: {masks: ['@@ #######']}
-    front: {text: [BANK OF UGANDA, LEGAL TENDER FOR, FOR BANK OF UGANDA, GOVERNOR, SECRETARY]}
+    material: cotton
+    rarity: common
+    front:
+      text: [BANK OF UGANDA, LEGAL TENDER FOR, FOR BANK OF UGANDA, GOVERNOR, SECRETARY]
+      numerals: [top-right, bottom-left]
+      name_at: [[0.02, 0.03, 0.42, 0.12]]
     back: {text: [BANK OF UGANDA]}
+    serial: {masks: ['@@ #######'], regions: [[0.04, 0.17, 0.26, 0.1], [0.76, 0.24, 0.08, 0.66]], copies: 2}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the head of a crested crane.}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the head of a crested crane.
+        side: front
+        at: [0.9, 0.55]
       - {id: color-shift-thread, check: Tilt the note. The dashes of the thread change from red to green.}
       - {id: raised-print, side: front}
       - {id: color-shift-ink, side: front}
       - {id: iridescent-band}
+      - {id: see-through-register, side: front, at: [0.85, 0.2]}
     history: >-
       Ugandan artists helped design this series, which draws its patterns from woven mats and baskets. Each note
-      combines a landscape, a public monument and a native animal or crop, along with a map showing the equator.
-      No politicians appear, a deliberate break with the years when Idi Amin and Milton Obote put their own faces
-      on the money.
+      combines a landscape, a public monument and a native animal or crop, along with a map showing the equator. No
+      politicians appear, a deliberate break with the years when Idi Amin and Milton Obote put their own faces on the
+      money.
     types:
       - id: ug-2010-1000
         value: 1000
@@ -42,10 +49,10 @@ series:
         pick: '49'
         estimates: {UNC: 1.5}
         front: {subject: The Nyero rock paintings, colors: [brown]}
-        back: {subject: Antelopes}
+        back: {subject: Antelopes, numerals: [top-right, bottom-left], name_at: [[0.56, 0.04, 0.28, 0.11]]}
         history: >-
-          The concentric circles on the front were painted on granite shelters at Nyero, in the east, by hunter-gatherers
-          many centuries ago. Antelopes of the savanna parks cross the back of the lowest note.
+          The concentric circles on the front were painted on granite shelters at Nyero, in the east, by
+          hunter-gatherers many centuries ago. Antelopes of the savanna parks cross the back of the lowest note.
       - id: ug-2010-2000
         value: 2000
         words: [TWO THOUSAND SHILLINGS, SHILINGI ELFU MBILI]
@@ -54,8 +61,8 @@ series:
         front: {subject: The monument at the source of the Nile, colors: [blue]}
         back: {subject: Tilapia}
         history: >-
-          The obelisk near Jinja marks where John Hanning Speke saw the Nile flow out of Lake Victoria in 1862.
-          The fish are tilapia, a staple food all around Africa's largest lake.
+          The obelisk near Jinja marks where John Hanning Speke saw the Nile flow out of Lake Victoria in 1862. The fish
+          are tilapia, a staple food all around Africa's largest lake.
       - id: ug-2010-5000
         value: 5000
         words: [FIVE THOUSAND SHILLINGS, SHILINGI ELFU TANO]
@@ -64,8 +71,8 @@ series:
         front: {subject: The war memorial in Kampala, colors: [green]}
         back: {subject: Weaver birds and their nest}
         history: >-
-          The memorial honors Ugandans who died in the world wars, in which tens of thousands served. Weaver birds
-          hang at their nest on the back, representing a country with over a thousand species of birds.
+          The memorial honors Ugandans who died in the world wars, in which tens of thousands served. Weaver birds hang
+          at their nest on the back, representing a country with over a thousand species of birds.
       - id: ug-2010-10000
         value: 10000
         words: [TEN THOUSAND SHILLINGS, SHILINGI ELFU KUMI]
@@ -94,5 +101,5 @@ series:
         front: {subject: The Stride monument and rainforest, colors: [yellow, brown]}
         back: {subject: Mountain gorillas}
         history: >-
-          About half of the world's mountain gorillas live in Uganda's Bwindi forest. Their golden note was named
-          Bank Note of the Year for 2010 by the International Bank Note Society, a first for Africa.
+          About half of the world's mountain gorillas live in Uganda's Bwindi forest. Their golden note was named Bank
+          Note of the Year for 2010 by the International Bank Note Society, a first for Africa.

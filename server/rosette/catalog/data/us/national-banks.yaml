@@ -22,35 +22,49 @@ series:
     material: cotton-linen
     size: [156, 66]
     rarity: common
+    front:
+      text:
+        - NATIONAL CURRENCY
+        - THE UNITED STATES OF AMERICA
+        - SECURED BY UNITED STATES BONDS DEPOSITED WITH THE TREASURER OF
+        - NATIONAL BANK
+        - REDEEMABLE IN LAWFUL MONEY OF THE UNITED STATES
+        - WILL PAY TO THE BEARER ON DEMAND
+        - SERIES OF 1929
+        - CASHIER
+        - Register of the Treasury
+        - Treasurer of the United States
+        - PRESIDENT
+      colors: [gray, brown]
+    back: {text: [THE UNITED STATES OF AMERICA], colors: [green, gray]}
+    serial: {masks: ['[A-F] ###### A', '[A-F] ######'], copies: 2}
+    features:
+      - id: raised-print
+        side: front
+        at: [0.5, 0.6]
+        check: Run a fingernail across the portrait and the lettering. The ink feels rough.
+      - id: colored-fibers
+        check: Look closely at a blank area. Tiny red and blue fibers lie in the paper, not printed on it.
+      - id: engraving
+        side: front
+        at: [0.5, 0.45]
+        check: Magnify the portrait. The face stands out from a background of fine, unbroken lines.
+      - id: seal
+        name: Treasury seal
+        side: front
+        at: [0.72, 0.54]
+        check: Magnify the brown Treasury seal. Its sawtooth points are sharp and even.
     history: >-
       Thousands of local banks issued these notes against government bonds, each with its own name, town and charter
       number printed on a standard design. They were the last of their kind, ending in 1935. Value depends above all on
       the bank: big-city notes are common, while a small-town survivor can be worth many times more.
-    front:
-      text: [NATIONAL CURRENCY, THE UNITED STATES OF AMERICA, SECURED BY UNITED STATES BONDS DEPOSITED WITH THE TREASURER OF, NATIONAL BANK, REDEEMABLE IN LAWFUL MONEY OF THE UNITED STATES, WILL PAY TO THE BEARER ON DEMAND, SERIES OF 1929, CASHIER]
-      colors: [gray, brown]
-    back:
-      text: [THE UNITED STATES OF AMERICA]
-      colors: [green, gray]
-    serial:
-      masks: ['[A-F] ###### A', '[A-F] ######']
-      copies: 2
-    features:
-      - {id: raised-print, side: front, at: [0.5, 0.6], check: Run a fingernail across the portrait and the lettering. The ink feels rough.}
-      - {id: colored-fibers, check: 'Look closely at a blank area. Tiny red and blue fibers lie in the paper, not printed on it.'}
-      - {id: engraving, side: front, at: [0.5, 0.45], check: 'Magnify the portrait. The face stands out from a background of fine, unbroken lines.'}
-      - {id: seal, name: Treasury seal, side: front, at: [0.72, 0.54], check: Magnify the brown Treasury seal. Its sawtooth points are sharp and even.}
     types:
       - id: us-national-1929-5
         value: 5
         words: [FIVE DOLLARS]
         pick: '395'
         estimates: {F: 45, XF: 100, UNC: 240}
-        front:
-          subject: Abraham Lincoln
-          text: [LINCOLN]
-          numerals: [top-left, top-right]
-          words_at: [bottom]
+        front: {subject: Abraham Lincoln, text: [LINCOLN], numerals: [top-left, top-right], words_at: [bottom]}
         back:
           subject: The Lincoln Memorial
           text: [LINCOLN MEMORIAL]
@@ -69,12 +83,16 @@ series:
         front:
           subject: Alexander Hamilton
           text: [HAMILTON]
-          numerals: [top-left, top-right]
+          numerals: [top-left, top-right, [0.03, 0.76, 0.09, 0.19], [0.88, 0.76, 0.09, 0.19]]
           words_at: [bottom]
         back:
           subject: The Treasury Building
           text: [U.S. TREASURY]
-          numerals: [[0.05, 0.11, 0.11, 0.22], [0.84, 0.11, 0.11, 0.22]]
+          numerals:
+            - [0.04, 0.11, 0.11, 0.26]
+            - [0.85, 0.11, 0.11, 0.26]
+            - [0.04, 0.66, 0.11, 0.26]
+            - [0.85, 0.66, 0.11, 0.26]
           words_at: [[0.26, 0.81, 0.48, 0.12]]
         varieties:
           - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
@@ -86,15 +104,11 @@ series:
         words: [TWENTY DOLLARS]
         pick: '397'
         estimates: {F: 60, XF: 120, UNC: 280}
-        front:
-          subject: Andrew Jackson
-          text: [JACKSON]
-          numerals: [top-left, top-right]
-          words_at: [bottom]
+        front: {subject: Andrew Jackson, text: [JACKSON], numerals: [top-left, top-right], words_at: [bottom]}
         back:
           subject: The White House
           text: [WHITE HOUSE]
-          numerals: [[0.045, 0.1, 0.12, 0.23], [0.835, 0.1, 0.12, 0.23], [0.045, 0.69, 0.11, 0.21], [0.845, 0.69, 0.11, 0.21]]
+          numerals: [[0.07, 0.13, 0.1, 0.16], [0.83, 0.13, 0.1, 0.16], [0.07, 0.7, 0.1, 0.17], [0.83, 0.7, 0.1, 0.17]]
           words_at: [[0.24, 0.81, 0.52, 0.12]]
         varieties:
           - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
@@ -106,15 +120,15 @@ series:
         words: [FIFTY DOLLARS]
         pick: '398'
         estimates: {F: 130, XF: 240, UNC: 550}
-        front:
-          subject: Ulysses S. Grant
-          text: [GRANT]
-          numerals: [top-left, top-right]
-          words_at: [bottom]
+        front: {subject: Ulysses S. Grant, text: [GRANT], numerals: [top-left, top-right], words_at: [bottom]}
         back:
           subject: The United States Capitol
           text: [U.S. CAPITOL]
-          numerals: [[0.045, 0.1, 0.12, 0.23], [0.835, 0.1, 0.12, 0.23], [0.045, 0.69, 0.11, 0.21], [0.845, 0.69, 0.11, 0.21]]
+          numerals:
+            - [0.045, 0.1, 0.12, 0.23]
+            - [0.835, 0.1, 0.12, 0.23]
+            - [0.045, 0.69, 0.11, 0.21]
+            - [0.845, 0.69, 0.11, 0.21]
           words_at: [[0.24, 0.81, 0.52, 0.12]]
         varieties:
           - {name: '1929', year: 1929, signatures: [E. E. Jones, Walter O. Woods], seal: Brown}
@@ -126,11 +140,7 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '399'
         estimates: {F: 200, XF: 320, UNC: 700}
-        front:
-          subject: Benjamin Franklin
-          text: [FRANKLIN]
-          numerals: [top-left, top-right]
-          words_at: [bottom]
+        front: {subject: Benjamin Franklin, text: [FRANKLIN], numerals: [top-left, top-right], words_at: [bottom]}
         back:
           subject: Independence Hall
           text: [INDEPENDENCE HALL]

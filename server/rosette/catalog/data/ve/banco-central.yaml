@@ -17,74 +17,94 @@ history: >-
 series:
   - id: ve-1981
     name: Bolívares of the 1980s and 1990s
+    currency: veb
     years: [1974, 1998]
     calendar: gregorian
-    material: cotton
-    rarity: common
-    currency: veb
     tender: withdrawn
+    material: cotton
     size: [156, 69]
-    serial: {masks: ['@ ########', '@ #######']}
-    front: {text: [BANCO CENTRAL DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]
+      name_at: [[0.14, 0.04, 0.72, 0.18]]
     back: {text: [BANCO CENTRAL DE VENEZUELA]}
+    serial: {masks: ['@ ########', '@ #######']}
     features:
       - {id: guilloche}
       - {id: underprint}
     history: >-
-      For two decades the bolívar stood at 4.30 to the dollar, and Venezuelans were famous shoppers in Miami. That
-      ended on Black Friday in February 1983, when falling oil prices forced a devaluation. The same classic designs
-      were reordered from many foreign printers as their value ebbed, and each carries a full date, which gives
-      collectors a long run of cheap varieties.
+      For two decades the bolívar stood at 4.30 to the dollar, and Venezuelans were famous shoppers in Miami. That ended
+      on Black Friday in February 1983, when falling oil prices forced a devaluation. The same classic designs were
+      reordered from many foreign printers as their value ebbed, and each carries a full date, which gives collectors a
+      long run of cheap varieties.
     types:
       - id: ve-1981-1
         value: 1
         words: [UN BOLÍVAR]
-        pick: '68'
-        estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: A coin with the head of Simón Bolívar, colors: [purple]}
-        back: {subject: The coat of arms}
         years: [1989, 1989]
         size: [115, 55]
+        pick: '68'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front:
+          subject: A coin with the head of Simón Bolívar
+          numerals: [[0.13, 0.22, 0.15, 0.54]]
+          colors: [blue, purple]
+        back: {subject: The coat of arms}
+        serial: {masks: ['@ ########', '@ #######'], regions: [[0.09, 0.76, 0.25, 0.14]], copies: 1}
         history: >-
-          When the nickel in coins became worth more than their face value, they vanished, and this tiny note filled
-          the gap. Venezuelans called it the tinoquito, after the bank's president, Pedro Tinoco.
+          When the nickel in coins became worth more than their face value, they vanished, and this tiny note filled the
+          gap. Venezuelans called it the tinoquito, after the bank's president, Pedro Tinoco.
       - id: ve-1981-2
         value: 2
         words: [DOS BOLÍVARES]
+        years: [1989, 1989]
+        size: [115, 55]
         pick: '69'
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Simón Bolívar, colors: [blue, black]}
         back: {subject: The coat of arms}
-        years: [1989, 1989]
-        size: [115, 55]
         serial: {masks: ['@@ #######']}
         history: >-
-          The second emergency note of 1989 came out in the year of the Caracazo, the riots set off by a rise in
-          fuel prices and bus fares. It was cheaply made and soon replaced by steel coins.
+          The second emergency note of 1989 came out in the year of the Caracazo, the riots set off by a rise in fuel
+          prices and bus fares. It was cheaply made and soon replaced by steel coins.
       - id: ve-1981-5
         value: 5
         words: [CINCO BOLÍVARES]
+        years: [1989, 1989]
         pick: '70'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Simón Bolívar and Francisco de Miranda, colors: [red]}
+        front:
+          subject: Simón Bolívar and Francisco de Miranda
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          colors: [red]
         back: {subject: The National Pantheon}
-        years: [1989, 1989]
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.08, 0.72, 0.24, 0.13], [0.7, 0.72, 0.24, 0.13]]
+          copies: 2
         history: >-
           Bolívar and Miranda face each other, although Bolívar handed the older man to the Spanish in 1812. The
           Pantheon holds Bolívar's remains and an open, empty tomb for Miranda, who died in a Cádiz prison.
       - id: ve-1981-10
         value: 10
         words: [DIEZ BOLÍVARES]
+        years: [1986, 1995]
         pick: '61'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Simón Bolívar and Antonio José de Sucre, colors: [purple]}
+        front:
+          subject: Simón Bolívar and Antonio José de Sucre
+          numerals: [[0.42, 0.38, 0.16, 0.24]]
+          colors: [purple]
         back: {subject: The monument at Carabobo}
-        years: [1986, 1995]
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.22, 0.2, 0.22, 0.12], [0.55, 0.2, 0.23, 0.12]]
+          copies: 2
         features:
           - {id: raised-print}
         history: >-
-          Bolívar is paired with Sucre, his ablest general and intended heir. The monument on the back stands on
-          the field of Carabobo, where the victory of June 1821 secured Venezuela's independence from Spain.
+          Bolívar is paired with Sucre, his ablest general and intended heir. The monument on the back stands on the
+          field of Carabobo, where the victory of June 1821 secured Venezuela's independence from Spain.
       - id: ve-1981-20
         value: 20
         words: [VEINTE BOLÍVARES]
@@ -101,128 +121,127 @@ series:
       - id: ve-1981-50
         value: 50
         words: [CINCUENTA BOLÍVARES]
+        years: [1985, 1998]
         pick: '65'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Andrés Bello and the Palace of the Academies, colors: [purple, orange]}
         back: {subject: The central bank building, colors: [orange]}
-        years: [1985, 1998]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bello.}
           - {id: raised-print}
         history: >-
-          Andrés Bello tutored the young Bolívar, wrote a famous Spanish grammar and drafted Chile's civil code.
-          He is one of the few people to have appeared on the notes of two different countries at once.
+          Andrés Bello tutored the young Bolívar, wrote a famous Spanish grammar and drafted Chile's civil code. He is
+          one of the few people to have appeared on the notes of two different countries at once.
       - id: ve-1981-100
         value: 100
         words: [CIEN BOLÍVARES]
+        years: [1987, 1998]
         pick: '66'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Simón Bolívar, colors: [brown]}
         back: {subject: The National Capitol}
-        years: [1987, 1998]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bolívar.}
           - {id: raised-print}
         history: >-
-          The brown hundred was so well known that Venezuelans called it simply a marrón. Worth over twenty dollars
-          in the oil boom, the denomination ended up as small change. The back shows the Capitol in Caracas.
+          The brown hundred was so well known that Venezuelans called it simply a marrón. Worth over twenty dollars in
+          the oil boom, the denomination ended up as small change. The back shows the Capitol in Caracas.
       - id: ve-1981-500
         value: 500
         words: [QUINIENTOS BOLÍVARES]
+        years: [1981, 1998]
         pick: '67'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Simón Bolívar, colors: [purple, blue]}
         back: {subject: Orchids}
-        years: [1981, 1998]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bolívar.}
           - {id: raised-print}
         history: >-
-          A spray of orchids makes this the most admired of the older notes, and gave it the nickname orquídea.
-          The first date, September 1981, was worth more than a hundred dollars and is much the scarcest.
+          A spray of orchids makes this the most admired of the older notes, and gave it the nickname orquídea. The
+          first date, September 1981, was worth more than a hundred dollars and is much the scarcest.
       - id: ve-1981-1000
         value: 1000
         words: [MIL BOLÍVARES]
+        years: [1991, 1998]
         pick: '76'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Simón Bolívar, colors: [red, purple]}
         back: {subject: The signing of the declaration of independence}
-        years: [1991, 1998]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bolívar.}
           - {id: security-thread}
           - {id: raised-print}
         history: >-
-          The first thousand arrived in 1991, shortly before two failed coups and a banking collapse. The back reproduces
-          Martín Tovar y Tovar's painting of the delegates who declared independence on 5 July 1811.
+          The first thousand arrived in 1991, shortly before two failed coups and a banking collapse. The back
+          reproduces Martín Tovar y Tovar's painting of the delegates who declared independence on 5 July 1811.
   - id: ve-1998
     name: Last old bolívares
+    currency: veb
     years: [1998, 2006]
     calendar: gregorian
-    material: cotton
-    rarity: common
-    currency: veb
     tender: withdrawn
     printer: venezuela-contractors
+    material: cotton
     size: [156, 69]
-    serial: {masks: ['@ ########']}
+    rarity: common
     front: {text: [BANCO CENTRAL DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]}
     back: {text: [BANCO CENTRAL DE VENEZUELA]}
+    serial: {masks: ['@ ########']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
     history: >-
-      This family was designed in 1998, the year Hugo Chávez was first elected, as Venezuela prepared to print its
-      own money at Maracay. Later printings add the word Bolivariana to the name of the republic, following the
-      constitution of 1999. With values reaching 50,000, it was replaced in 2008 by the bolívar fuerte at a thousand
-      to one.
+      This family was designed in 1998, the year Hugo Chávez was first elected, as Venezuela prepared to print its own
+      money at Maracay. Later printings add the word Bolivariana to the name of the republic, following the constitution
+      of 1999. With values reaching 50,000, it was replaced in 2008 by the bolívar fuerte at a thousand to one.
     types:
       - id: ve-1998-1000
         value: 1000
         words: [MIL BOLÍVARES]
+        years: [1998, 1998]
         pick: '79'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Simón Bolívar, colors: [purple, pink]}
         back: {subject: 'The National Pantheon, orchids and mountains'}
-        years: [1998, 1998]
         history: >-
-          The National Pantheon in Caracas was a parish church until it was turned into a resting place for Bolívar
-          and other heroes in the 1870s. This thousand has a single date and soon gave way to a coin.
+          The National Pantheon in Caracas was a parish church until it was turned into a resting place for Bolívar and
+          other heroes in the 1870s. This thousand has a single date and soon gave way to a coin.
       - id: ve-1998-2000
         value: 2000
         words: [DOS MIL BOLÍVARES]
+        years: [1998, 1998]
         pick: '80'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Andrés Bello, text: [ANDRÉS BELLO], colors: [olive, green]}
         back: {subject: Pico Bolívar and frailejón plants}
-        years: [1998, 1998]
         history: >-
-          The scholar Andrés Bello is paired with Venezuela's highest peak, whose last glaciers have since melted.
-          The woolly frailejones in the foreground grow only in the high moorlands of the northern Andes.
+          The scholar Andrés Bello is paired with Venezuela's highest peak, whose last glaciers have since melted. The
+          woolly frailejones in the foreground grow only in the high moorlands of the northern Andes.
       - id: ve-1998-5000
         value: 5000
         words: [CINCO MIL BOLÍVARES]
+        years: [2000, 2004]
         pick: '84'
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: Francisco de Miranda, text: [FRANCISCO DE MIRANDA], colors: [blue, green]}
         back: {subject: Angelfish and the Guri Dam}
-        years: [2000, 2004]
         history: >-
           The Guri Dam on the Caroní River supplies most of Venezuela's electricity, and failures on its power lines
           have blacked out the entire country. Miranda, forerunner of independence, appears on the front.
       - id: ve-1998-10000
         value: 10000
         words: [DIEZ MIL BOLÍVARES]
+        years: [2000, 2006]
         pick: '85'
         estimates: {VF: 2, UNC: 8}
         front: {subject: Antonio José de Sucre, text: [SUCRE], colors: [brown]}
         back: {subject: The Supreme Court building}
-        years: [2000, 2006]
         history: >-
-          Sucre, born in Cumaná, has a capital city, a Venezuelan state and Ecuador's former currency named after
-          him. His note was worth about fifteen dollars in 2000 and became ten strong bolívares in 2008.
+          Sucre, born in Cumaná, has a capital city, a Venezuelan state and Ecuador's former currency named after him.
+          His note was worth about fifteen dollars in 2000 and became ten strong bolívares in 2008.
       - id: ve-1998-20000
         value: 20000
         words: [VEINTE MIL BOLÍVARES]
@@ -235,372 +254,412 @@ series:
           Together with the macaw, it makes this the most attractive and collected note of the family.
   - id: ve-2007
     name: Bolívar fuerte
+    currency: vef
     years: [2007, 2017]
     calendar: gregorian
-    material: cotton
-    rarity: common
-    currency: vef
     tender: withdrawn
     printer: venezuela-contractors
+    material: cotton
     size: [156, 69]
-    serial: {masks: ['@ ########', '@@ ########'], replacement: ['Z ########']}
-    front: {is_vertical: true, text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS
-          DEL BANCO]}
-    back: {text: [BANCO CENTRAL DE VENEZUELA]}
+    rarity: common
+    front:
+      text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]
+      numerals: [[0.03, 0.11, 0.42, 0.12], bottom-right]
+      name_at: [[0.05, 0.03, 0.9, 0.11]]
+      is_vertical: true
+    back: {text: [BANCO CENTRAL DE VENEZUELA], numerals: [[0.72, 0.56, 0.2, 0.22]], name_at: [[0.02, 0.05, 0.48, 0.14]]}
+    serial:
+      masks: ['@ ########', '@@ ########']
+      replacement: ['Z ########']
+      regions: [[0.83, 0.06, 0.13, 0.22], [0.05, 0.68, 0.13, 0.24]]
+      copies: 2
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the portrait.
+        side: front
+        at: [0.5, 0.25]
       - {id: security-thread}
-      - {id: raised-print, side: front}
+      - {id: raised-print, side: front, at: [0.5, 0.66]}
       - {id: see-through-register}
       - {id: microprint}
     history: >-
-      Hugo Chávez cut three zeros in 2008 and named the result the strong bolívar. Its bright notes have upright
-      fronts with heroes of independence, and backs with endangered animals in national parks. When oil prices fell,
-      money printing led to hyperinflation, and the same six designs were reissued in new colors at far higher values.
-      Street vendors ended up weaving them into handbags.
+      Hugo Chávez cut three zeros in 2008 and named the result the strong bolívar. Its bright notes have upright fronts
+      with heroes of independence, and backs with endangered animals in national parks. When oil prices fell, money
+      printing led to hyperinflation, and the same six designs were reissued in new colors at far higher values. Street
+      vendors ended up weaving them into handbags.
     types:
       - id: ve-2007-2
         value: 2
         words: [DOS BOLÍVARES]
+        years: [2007, 2014]
         pick: '88'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Francisco de Miranda, text: [FRANCISCO DE MIRANDA], colors: [blue]}
         back: {subject: Orinoco river dolphins and the Coro dunes, text: [Tonina, Médanos de Coro]}
-        years: [2007, 2014]
         history: >-
-          Francisco de Miranda fought in the American and French revolutions before trying to free his homeland,
-          and designed its flag. River dolphins of the Orinoco swim in front of the coastal sand dunes of Coro.
+          Francisco de Miranda fought in the American and French revolutions before trying to free his homeland, and
+          designed its flag. River dolphins of the Orinoco swim in front of the coastal sand dunes of Coro.
       - id: ve-2007-5
         value: 5
         words: [CINCO BOLÍVARES]
+        years: [2007, 2014]
         pick: '89'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Pedro Camejo, text: [NEGRO PRIMERO, PEDRO CAMEJO], colors: [orange]}
         back: {subject: Giant armadillos on the plains, text: [Cuspón]}
-        years: [2007, 2014]
         history: >-
-          Pedro Camejo, born into slavery, was called Negro Primero because he always rode first into battle. He
-          died at Carabobo in 1821. The giant armadillo on the back lives on the plains where he fought.
+          Pedro Camejo, born into slavery, was called Negro Primero because he always rode first into battle. He died at
+          Carabobo in 1821. The giant armadillo on the back lives on the plains where he fought.
       - id: ve-2007-10
         value: 10
         words: [DIEZ BOLÍVARES]
+        years: [2007, 2014]
         pick: '90'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Chief Guaicaipuro, text: [GUAICAIPURO], colors: [brown, red]}
         back: {subject: A harpy eagle and the tablelands of Canaima, text: [Águila Arpía, Canaima]}
-        years: [2007, 2014]
         history: >-
-          Guaicaipuro united the peoples of the Caracas valley against the Spanish in the 1560s. The harpy eagle,
-          strong enough to snatch monkeys from the treetops, is shown before the flat-topped mountains of Canaima.
+          Guaicaipuro united the peoples of the Caracas valley against the Spanish in the 1560s. The harpy eagle, strong
+          enough to snatch monkeys from the treetops, is shown before the flat-topped mountains of Canaima.
       - id: ve-2007-20
         value: 20
         words: [VEINTE BOLÍVARES]
+        years: [2007, 2014]
         pick: '91'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Luisa Cáceres de Arismendi, text: [LUISA CÁCERES DE ARISMENDI], colors: [pink]}
         back: {subject: Hawksbill turtles and the Macanao mountains, text: [Tortuga Carey, Macanao]}
-        years: [2007, 2014]
         history: >-
-          Luisa Cáceres was imprisoned at sixteen, while pregnant, to force her rebel husband to surrender, and
-          refused to renounce him. The turtles and mountains belong to Margarita, the island where she was held.
+          Luisa Cáceres was imprisoned at sixteen, while pregnant, to force her rebel husband to surrender, and refused
+          to renounce him. The turtles and mountains belong to Margarita, the island where she was held.
       - id: ve-2007-50
         value: 50
         words: [CINCUENTA BOLÍVARES]
+        years: [2007, 2015]
         pick: '92'
         estimates: {VF: 0.4, UNC: 1.5}
         front: {subject: Simón Rodríguez, text: [SIMÓN RODRÍGUEZ], colors: [green]}
         back: {subject: A spectacled bear and an Andean lake, text: [Oso Frontino, Sierra Nevada]}
-        years: [2007, 2015]
         history: >-
           The bespectacled philosopher Simón Rodríguez, a follower of Rousseau, was Bolívar's unconventional teacher.
           The spectacled bear on the back is the only bear native to South America.
       - id: ve-2007-100
         value: 100
         words: [CIEN BOLÍVARES]
+        years: [2007, 2015]
         pick: '93'
         estimates: {VF: 0.4, UNC: 1.5}
         front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [brown]}
         back: {subject: Red siskins and Mount Ávila, text: [Cardenalito, Parque Nacional]}
-        years: [2007, 2015]
         history: >-
-          Worth 46 dollars at the official rate in 2008, the hundred had sunk to about two cents by December 2016.
-          The government then gave people 72 hours to hand it in, and backed down after riots.
+          Worth 46 dollars at the official rate in 2008, the hundred had sunk to about two cents by December 2016. The
+          government then gave people 72 hours to hand it in, and backed down after riots.
       - id: ve-2007-500
         value: 500
         words: [QUINIENTOS BOLÍVARES]
+        years: [2016, 2017]
         pick: '94'
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Francisco de Miranda, text: [FRANCISCO DE MIRANDA], colors: [blue, teal]}
         back: {subject: Orinoco river dolphins and the Coro dunes, text: [Tonina, Médanos de Coro]}
-        years: [2016, 2017]
         history: >-
-          Miranda and the dolphins were promoted from two bolívares to 500. The new notes were due in December 2016,
-          but the planes carrying them arrived late, leaving the country almost without cash at Christmas.
+          Miranda and the dolphins were promoted from two bolívares to 500. The new notes were due in December 2016, but
+          the planes carrying them arrived late, leaving the country almost without cash at Christmas.
       - id: ve-2007-1000
         value: 1000
         words: [MIL BOLÍVARES]
+        years: [2016, 2017]
         pick: '95'
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Pedro Camejo, text: [NEGRO PRIMERO, PEDRO CAMEJO], colors: [purple]}
         back: {subject: Giant armadillos on the plains, text: [Cuspón]}
-        years: [2016, 2017]
         history: >-
           The lancer Pedro Camejo returns in violet. By tradition he rode up to his general at Carabobo, mortally
           wounded, to say that he had come to take his leave because he was dead.
       - id: ve-2007-2000
         value: 2000
         words: [DOS MIL BOLÍVARES]
+        years: [2016, 2016]
         pick: '96'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: Chief Guaicaipuro, text: [GUAICAIPURO], colors: [brown, purple]}
         back: {subject: A harpy eagle and the tablelands of Canaima, text: [Águila Arpía, Canaima]}
-        years: [2016, 2016]
         history: >-
-          The Indigenous leader Guaicaipuro was given a symbolic place in the National Pantheon in 2001. His 2,000
-          is known with a single date and was printed in smaller numbers than its neighbors in the set.
+          The Indigenous leader Guaicaipuro was given a symbolic place in the National Pantheon in 2001. His 2,000 is
+          known with a single date and was printed in smaller numbers than its neighbors in the set.
       - id: ve-2007-5000
         value: 5000
         words: [CINCO MIL BOLÍVARES]
+        years: [2016, 2017]
         pick: '97'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: Luisa Cáceres de Arismendi, text: [LUISA CÁCERES DE ARISMENDI], colors: [green, teal]}
         back: {subject: Hawksbill turtles and the Macanao mountains, text: [Tortuga Carey, Macanao]}
-        years: [2016, 2017]
         history: >-
           Luisa Cáceres was the first woman buried in the National Pantheon. Her portrait and the sea turtles were
           recolored for this value, which was worth little more than a dollar on the street when it appeared.
       - id: ve-2007-10000
         value: 10000
         words: [DIEZ MIL BOLÍVARES]
+        years: [2016, 2017]
         pick: '98'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: Simón Rodríguez, text: [SIMÓN RODRÍGUEZ], colors: [blue]}
         back: {subject: A spectacled bear and an Andean lake, text: [Oso Frontino, Sierra Nevada]}
-        years: [2016, 2017]
         history: >-
-          Simón Rodríguez told the new republics that they must either invent or fail. Cash was so scarce in 2017
-          that notes like this one were sold for more than their face value in bank transfers.
+          Simón Rodríguez told the new republics that they must either invent or fail. Cash was so scarce in 2017 that
+          notes like this one were sold for more than their face value in bank transfers.
       - id: ve-2007-20000
         value: 20000
         words: [VEINTE MIL BOLÍVARES]
+        years: [2016, 2017]
         pick: '99'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [red, orange]}
         back: {subject: Red siskins and Mount Ávila, text: [Cardenalito, Parque Nacional]}
-        years: [2016, 2017]
         history: >-
-          The 20,000 was two hundred times the previous top note. The red siskins on its back were trapped almost
-          to extinction by breeders, who crossed them with canaries to produce red birds.
+          The 20,000 was two hundred times the previous top note. The red siskins on its back were trapped almost to
+          extinction by breeders, who crossed them with canaries to produce red birds.
       - id: ve-2007-100000
         value: 100000
+        numeral: '100'
         words: [CIEN MIL BOLÍVARES]
+        years: [2017, 2017]
         pick: '100'
         estimates: {VF: 0.7, UNC: 2.5}
         front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [yellow, olive]}
         back: {subject: Red siskins and Mount Ávila, text: [Cardenalito, Parque Nacional]}
-        years: [2017, 2017]
-        numeral: '100'
         history: >-
-          The numeral on this note reads only 100, and the word mil in the written value supplies the thousands.
-          It is easily confused with the brown hundred, and that oddity makes it a favorite of inflation collectors.
+          The numeral on this note reads only 100, and the word mil in the written value supplies the thousands. It is
+          easily confused with the brown hundred, and that oddity makes it a favorite of inflation collectors.
   - id: ve-2018
     name: Bolívar soberano
+    currency: ves
     years: [2018, 2020]
     calendar: gregorian
-    material: cotton
-    rarity: common
-    currency: ves
     tender: withdrawn
     printer: venezuela-contractors
+    material: cotton
     size: [156, 69]
-    serial: {masks: ['@ ########', '@@ ########'], replacement: ['Z ########']}
-    front: {is_vertical: true, text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS
-          DEL BANCO]}
-    back: {text: [BANCO CENTRAL DE VENEZUELA]}
+    rarity: common
+    front:
+      text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]
+      numerals: [[0.03, 0.11, 0.42, 0.12], bottom-right]
+      name_at: [[0.05, 0.03, 0.9, 0.11]]
+      is_vertical: true
+    back: {text: [BANCO CENTRAL DE VENEZUELA], numerals: [[0.72, 0.56, 0.2, 0.22]], name_at: [[0.02, 0.05, 0.48, 0.14]]}
+    serial:
+      masks: ['@ ########', '@@ ########']
+      replacement: ['Z ########']
+      regions: [[0.83, 0.06, 0.13, 0.22], [0.05, 0.68, 0.13, 0.24]]
+      copies: 2
     features:
-      - {id: watermark}
+      - {id: watermark, side: front, at: [0.5, 0.25]}
       - {id: security-thread}
       - {id: see-through-register}
       - {id: microprint}
     history: >-
-      The sovereign bolívar replaced the strong one in August 2018 at 100,000 to one, in a year when the central
-      bank itself put inflation at 130,000 percent. The first eight notes were nearly worthless within months. Later
-      values all reused one portrait of Bolívar, while Venezuelans turned to dollars and bank cards. Huge quantities
-      went straight from the vaults to the collector market.
+      The sovereign bolívar replaced the strong one in August 2018 at 100,000 to one, in a year when the central bank
+      itself put inflation at 130,000 percent. The first eight notes were nearly worthless within months. Later values
+      all reused one portrait of Bolívar, while Venezuelans turned to dollars and bank cards. Huge quantities went
+      straight from the vaults to the collector market.
     types:
       - id: ve-2018-2
         value: 2
         words: [DOS BOLÍVARES]
+        years: [2018, 2018]
         pick: '101'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Josefa Camejo, text: [JOSEFA CAMEJO], colors: [purple, blue]}
         back: {subject: A yellow-crowned parrot and Morrocoy, text: [Morrocoy]}
-        years: [2018, 2018]
         history: >-
-          Josefa Camejo led an armed rising that won the province of Coro for the patriots in 1821. The parrot on
-          the back is set among the islands and mangroves of Morrocoy, in her home state.
+          Josefa Camejo led an armed rising that won the province of Coro for the patriots in 1821. The parrot on the
+          back is set among the islands and mangroves of Morrocoy, in her home state.
       - id: ve-2018-5
         value: 5
         words: [CINCO BOLÍVARES]
+        years: [2018, 2018]
         pick: '102'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: José Félix Ribas, text: [JOSÉ FÉLIX RIBAS], colors: [orange, brown]}
         back: {subject: A harlequin toad and cloud forest, text: [Henri Pittier]}
-        years: [2018, 2018]
         history: >-
           José Félix Ribas, in his cap of liberty, defended La Victoria in 1814 with an army of students. The endangered
           toad on the back comes from Henri Pittier, the country's oldest national park.
       - id: ve-2018-10
         value: 10
         words: [DIEZ BOLÍVARES]
+        years: [2018, 2018]
         pick: '103'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Rafael Urdaneta, text: [RAFAEL URDANETA], colors: [purple, blue]}
         back: {subject: A giant anteater and the Catatumbo lightning, text: [Catatumbo]}
-        years: [2018, 2018]
         history: >-
           Rafael Urdaneta of Maracaibo was Bolívar's most loyal general. Behind the giant anteater flashes the Catatumbo
           lightning, a storm that forms over Lake Maracaibo on more nights than any other place on earth.
       - id: ve-2018-20
         value: 20
         words: [VEINTE BOLÍVARES]
+        years: [2018, 2018]
         pick: '104'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Simón Rodríguez, text: [SIMÓN RODRÍGUEZ], colors: [orange, pink]}
         back: {subject: A jaguar and Mount Ávila, text: [Waraira Repano]}
-        years: [2018, 2018]
         history: >-
-          The teacher Simón Rodríguez witnessed Bolívar's youthful oath in Rome to free his country. A jaguar is
-          shown with the mountain above Caracas, captioned with its restored Indigenous name, Waraira Repano.
+          The teacher Simón Rodríguez witnessed Bolívar's youthful oath in Rome to free his country. A jaguar is shown
+          with the mountain above Caracas, captioned with its restored Indigenous name, Waraira Repano.
       - id: ve-2018-50
         value: 50
         words: [CINCUENTA BOLÍVARES]
+        years: [2018, 2018]
         pick: '105'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Antonio José de Sucre, text: [ANTONIO JOSÉ DE SUCRE], colors: [yellow, orange]}
         back: {subject: An ocelot and the Paria Peninsula, text: [Cunaguaro, Península de Paria]}
-        years: [2018, 2018]
         history: >-
           Sucre won the battle of Ayacucho, which ended Spanish rule in South America, and was murdered at thirty-five.
           The spotted cat and forested peninsula belong to the eastern state that bears his name.
       - id: ve-2018-100
         value: 100
         words: [CIEN BOLÍVARES]
+        years: [2018, 2018]
         pick: '106'
         estimates: {VF: 0.4, UNC: 1.5}
         front: {subject: Ezequiel Zamora, text: [EZEQUIEL ZAMORA], colors: [purple, pink]}
         back: {subject: A spider monkey and Guatopo forest, text: [Guatopo]}
-        years: [2018, 2018]
         history: >-
-          Ezequiel Zamora led the peasant armies of the Federal War under the cry of land and free men, and was
-          a hero of Hugo Chávez. A spider monkey of the coastal rainforest appears on the back.
+          Ezequiel Zamora led the peasant armies of the Federal War under the cry of land and free men, and was a hero
+          of Hugo Chávez. A spider monkey of the coastal rainforest appears on the back.
       - id: ve-2018-200
         value: 200
         words: [DOSCIENTOS BOLÍVARES]
+        years: [2018, 2018]
         pick: '107'
         estimates: {VF: 0.4, UNC: 1.5}
         front: {subject: Francisco de Miranda, text: [FRANCISCO DE MIRANDA], colors: [green, olive]}
         back: {subject: A military macaw and Mount Ávila, text: [Guacamaya, Waraira Repano]}
-        years: [2018, 2018]
         history: >-
           Miranda, whose name is carved on the Arc de Triomphe in Paris, here stands for twenty million of the previous
           bolívares. The green macaw on the back is threatened by trapping for the pet trade.
       - id: ve-2018-500
         value: 500
         words: [QUINIENTOS BOLÍVARES]
+        years: [2018, 2018]
         pick: '108'
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [brown, orange]}
         back: {subject: A troupial and Macarao park, text: [Turpial, Macarao]}
-        years: [2018, 2018]
         history: >-
-          The top note of the launch was worth about eight dollars on its first day and a few cents half a year
-          later. The orange and black troupial on the back is the national bird.
+          The top note of the launch was worth about eight dollars on its first day and a few cents half a year later.
+          The orange and black troupial on the back is the national bird.
       - id: ve-2018-10000
         value: 10000
+        numeral: '10'
         words: [DIEZ MIL BOLÍVARES]
+        years: [2019, 2019]
         pick: '109'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [blue, purple]}
-        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo]}
-        years: [2019, 2019]
-        numeral: '10'
+        front:
+          subject: Simón Bolívar
+          text: [SIMÓN BOLÍVAR]
+          numerals: [top-left, top, top-right, bottom-right]
+          colors: [blue, purple]
+        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo], numerals: [right, bottom-right]}
         history: >-
-          The notes of June 2019 abandoned wildlife for Bolívar's new mausoleum, a sweeping white sail behind the
-          old Pantheon. They spell out the thousands with the word mil instead of printing the zeros.
+          The notes of June 2019 abandoned wildlife for Bolívar's new mausoleum, a sweeping white sail behind the old
+          Pantheon. They spell out the thousands with the word mil instead of printing the zeros.
       - id: ve-2018-20000
         value: 20000
+        numeral: '20'
         words: [VEINTE MIL BOLÍVARES]
+        years: [2019, 2019]
         pick: '110'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [green, olive]}
-        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo]}
-        years: [2019, 2019]
-        numeral: '20'
+        front:
+          subject: Simón Bolívar
+          text: [SIMÓN BOLÍVAR]
+          numerals: [top-left, top, top-right, bottom-right]
+          colors: [green, olive]
+        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo], numerals: [right, bottom-right]}
         history: >-
           This face of Bolívar follows a digital reconstruction made after Chávez had his skeleton exhumed in 2010.
           Collectors distinguish printings of the note by the width of the security thread.
       - id: ve-2018-50000
         value: 50000
+        numeral: '50'
         words: [CINCUENTA MIL BOLÍVARES]
+        years: [2019, 2019]
         pick: '111'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [orange, brown]}
-        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo]}
-        years: [2019, 2019]
-        numeral: '50'
+        front:
+          subject: Simón Bolívar
+          text: [SIMÓN BOLÍVAR]
+          numerals: [top-left, top, top-right, bottom-right]
+          colors: [orange, brown]
+        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo], numerals: [right, bottom-right]}
         history: >-
-          Worth around eight dollars when it was released, the 50,000 remained the largest note for almost two years.
-          By the end of that time it took several to pay a single bus fare in Caracas.
+          Worth around eight dollars when it was released, the 50,000 remained the largest note for almost two years. By
+          the end of that time it took several to pay a single bus fare in Caracas.
       - id: ve-2018-200000
         value: 200000
+        numeral: '200'
         words: [DOSCIENTOS MIL BOLÍVARES]
+        years: [2020, 2020]
         pick: '112'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [gray, brown]}
-        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo]}
-        years: [2020, 2020]
-        numeral: '200'
+        front:
+          subject: Simón Bolívar
+          text: [SIMÓN BOLÍVAR]
+          numerals: [top-left, top, top-right, bottom-right]
+          colors: [gray, brown]
+        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo], numerals: [right, bottom-right]}
         history: >-
           Dated September 2020 but held back until March 2021, this note was worth about ten American cents on arrival.
           By then most purchases in Venezuelan cities were already being made in dollars.
       - id: ve-2018-500000
         value: 500000
+        numeral: '500'
         words: [QUINIENTOS MIL BOLÍVARES]
+        years: [2020, 2020]
         pick: '113'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [purple]}
-        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo]}
-        years: [2020, 2020]
-        numeral: '500'
+        front:
+          subject: Simón Bolívar
+          text: [SIMÓN BOLÍVAR]
+          numerals: [top-left, top, top-right, bottom-right]
+          colors: [purple]
+        back: {subject: The Mausoleum of the Liberator, text: [Mausoleo], numerals: [right, bottom-right]}
         history: >-
-          Half a million sovereign bolívares equaled fifty trillion of those used before 2008. The note served mainly
-          as bus fare, and became worth fifty céntimos when six more zeros were dropped in October 2021.
+          Half a million sovereign bolívares equaled fifty trillion of those used before 2008. The note served mainly as
+          bus fare, and became worth fifty céntimos when six more zeros were dropped in October 2021.
       - id: ve-2018-1000000
         value: 1000000
+        numeral: '1'
         words: [UN MILLÓN DE BOLÍVARES]
+        years: [2020, 2020]
         pick: '114'
         estimates: {VF: 1.2, UNC: 4}
-        front: {subject: Simón Bolívar, text: [SIMÓN BOLÍVAR], colors: [gray, purple]}
-        back: {subject: The monument at Carabobo, text: [Carabobo]}
-        years: [2020, 2020]
-        numeral: '1'
+        front:
+          subject: Simón Bolívar
+          text: [SIMÓN BOLÍVAR]
+          numerals: [top-left, top, top-right, bottom-right]
+          colors: [gray, purple]
+        back: {subject: The monument at Carabobo, text: [Carabobo], numerals: [right, bottom-right]}
         history: >-
-          The highest denomination in Venezuelan history was worth about fifty American cents when it appeared in
-          March 2021. Its back marks the bicentenary of the battle of Carabobo, and it is the centerpiece of inflation
-          sets.
+          The highest denomination in Venezuelan history was worth about fifty American cents when it appeared in March
+          2021. Its back marks the bicentenary of the battle of Carabobo, and it is the centerpiece of inflation sets.
   - id: ve-2021
     name: Bolívar digital
     years: [2021, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: venezuela-contractors
+    material: cotton
     size: [156, 69]
-    serial: {masks: ['@ ########']}
+    rarity: common
     front: {subject: Simón Bolívar, text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, SIMÓN BOLÍVAR]}
     back: {text: [BANCO CENTRAL DE VENEZUELA]}
+    serial: {masks: ['@ ########']}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -608,9 +667,8 @@ series:
       - {id: microprint}
     history: >-
       A third reform in October 2021 removed six more zeros, making fourteen in all since 2008. The government called
-      the new unit the digital bolívar, since nearly all payments in it are electronic, but it printed notes too.
-      They reuse the design of the million, and renewed depreciation has since reduced even the largest to small
-      change.
+      the new unit the digital bolívar, since nearly all payments in it are electronic, but it printed notes too. They
+      reuse the design of the million, and renewed depreciation has since reduced even the largest to small change.
     types:
       - id: ve-2021-5
         value: 5
@@ -620,8 +678,8 @@ series:
         front: {colors: [brown, yellow], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
         history: >-
-          Five new bolívares stood for five million old ones and was worth a little over a dollar at launch. The
-          back celebrates two centuries since the battle that decided the war of independence.
+          Five new bolívares stood for five million old ones and was worth a little over a dollar at launch. The back
+          celebrates two centuries since the battle that decided the war of independence.
       - id: ve-2021-10
         value: 10
         words: [DIEZ BOLÍVARES]
@@ -630,8 +688,8 @@ series:
         front: {colors: [purple, blue], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
         history: >-
-          The ten was one of only two values that people actually saw in the first months of the reform. Counting
-          all three redenominations, it equals a quadrillion of the bolívares that were used until 2007.
+          The ten was one of only two values that people actually saw in the first months of the reform. Counting all
+          three redenominations, it equals a quadrillion of the bolívares that were used until 2007.
       - id: ve-2021-20
         value: 20
         words: [VEINTE BOLÍVARES]
@@ -640,8 +698,8 @@ series:
         front: {colors: [orange, yellow], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
         history: >-
-          The twenty differs from its neighbors only in color and value. The arch on the back was raised on the
-          Carabobo battlefield in 1921, and shelters the tomb of an unknown soldier of independence.
+          The twenty differs from its neighbors only in color and value. The arch on the back was raised on the Carabobo
+          battlefield in 1921, and shelters the tomb of an unknown soldier of independence.
       - id: ve-2021-50
         value: 50
         words: [CINCUENTA BOLÍVARES]
@@ -650,8 +708,8 @@ series:
         front: {colors: [green], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
         history: >-
-          Announced with the reform but released only later, the fifty had lost much of its value by the time it
-          reached the streets. It was originally meant to be worth about twelve American dollars.
+          Announced with the reform but released only later, the fifty had lost much of its value by the time it reached
+          the streets. It was originally meant to be worth about twelve American dollars.
       - id: ve-2021-100
         value: 100
         words: [CIEN BOLÍVARES]
@@ -660,5 +718,5 @@ series:
         front: {colors: [pink, purple], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
         history: >-
-          The hundred topped the original set at a nominal twenty-four dollars. It was overtaken in 2024 by notes
-          of 200 and 500, and is now bought mainly by collectors completing the run of Venezuelan inflation issues.
+          The hundred topped the original set at a nominal twenty-four dollars. It was overtaken in 2024 by notes of 200
+          and 500, and is now bought mainly by collectors completing the run of Venezuelan inflation issues.

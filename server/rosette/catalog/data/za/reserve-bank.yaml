@@ -4,36 +4,50 @@ country: South Africa
 country_code: ZA
 region: Africa
 years: [1921, null]
-printed_names: [SOUTH AFRICAN RESERVE BANK, SUID-AFRIKAANSE RESERWEBANK]
+widely_held: true
+printed_names:
+  - SOUTH AFRICAN RESERVE BANK
+  - SUID-AFRIKAANSE RESERWEBANK
+  - LIBHANGESILULU LENINGIZIMU AFRIKA
+  - BANKAKGOLO YA AFORIKABORWA
+  - IBHANGENGODLA YASENINGIZIMU AFRIKA
 languages: [en, af]
 currencies:
   zar: {code: ZAR, unit: Rand, plural: Rand, printed: [RAND]}
-  pound: {unit: Pound, plural: Pounds, printed: [POUND, POUNDS, POND, SHILLINGS, SJIELINGS], successor: {code: ZAR,
-      units: 0.5}}
+  pound:
+    unit: Pound
+    plural: Pounds
+    printed: [POUND, POUNDS, POND, SHILLINGS, SJIELINGS]
+    successor: {code: ZAR, units: 0.5}
 history: >-
-  Africa's oldest central bank opened in 1921. The rand, named after the gold-bearing Witwatersrand, replaced the
-  pound in 1961, and its notes now use all of the country's eleven spoken official languages between them.
+  Africa's oldest central bank opened in 1921. The rand, named after the gold-bearing Witwatersrand, replaced the pound
+  in 1961, and its notes now use all of the country's eleven spoken official languages between them.
 series:
   - id: za-1966
     name: Van Riebeeck series of 1966
     years: [1966, 1976]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: south-african-bank-note
+    material: cotton
+    rarity: common
+    front:
+      subject: Jan van Riebeeck
+      text:
+        - SOUTH AFRICAN RESERVE BANK
+        - SUID-AFRIKAANSE RESERWEBANK
+        - I PROMISE TO PAY THE BEARER ON DEMAND AT PRETORIA
+        - EK BELOOF OM OP AANVRAAG AAN TOONDER TE BETAAL
     serial: {masks: ['@### ######', '@## ######', '@# ######']}
-    front: {subject: Jan van Riebeeck, text: [SOUTH AFRICAN RESERVE BANK, SUID-AFRIKAANSE RESERWEBANK, I PROMISE
-          TO PAY THE BEARER ON DEMAND AT PRETORIA, EK BELOOF OM OP AANVRAAG AAN TOONDER TE BETAAL]}
     features:
       - {id: watermark}
       - {id: raised-print}
       - {id: guilloche}
     history: >-
       Apartheid-era notes all carried Jan van Riebeeck, who founded the Dutch post at the Cape in 1652, though the
-      portrait is now thought to show another man entirely. Each was printed in two versions, one with English first
-      and one with Afrikaans first. They are undated, so collectors go by the governor's signature and the watermark,
-      a springbok on the earlier printings.
+      portrait is now thought to show another man entirely. Each was printed in two versions, one with English first and
+      one with Afrikaans first. They are undated, so collectors go by the governor's signature and the watermark, a
+      springbok on the earlier printings.
     types:
       - id: za-1966-1
         value: 1
@@ -47,19 +61,19 @@ series:
           - {name: 'Larger size, Afrikaans first', pick: '110'}
           - {name: 'Smaller size, from 1973', pick: '116'}
         history: >-
-          Merino rams and a plow represent farming. The rand was worth 1.40 American dollars when this note was
-          new. It was made slightly smaller in 1973 and then replaced altogether by a nickel coin.
+          Merino rams and a plow represent farming. The rand was worth 1.40 American dollars when this note was new. It
+          was made slightly smaller in 1973 and then replaced altogether by a nickel coin.
       - id: za-1966-2
         value: 2
         words: [TWO RAND, TWEE RAND]
+        years: [1974, 1976]
         pick: '117'
         estimates: {VF: 2, UNC: 9}
         front: {colors: [blue]}
         back: {subject: The Gariep Dam}
-        years: [1974, 1976]
         history: >-
-          The back shows the country's largest dam, finished on the Orange River in 1971. It was then named after
-          the prime minister Hendrik Verwoerd and has been called the Gariep Dam since the end of apartheid.
+          The back shows the country's largest dam, finished on the Orange River in 1971. It was then named after the
+          prime minister Hendrik Verwoerd and has been called the Gariep Dam since the end of apartheid.
       - id: za-1966-5
         value: 5
         words: [FIVE RAND, VYF RAND]
@@ -68,9 +82,8 @@ series:
         front: {colors: [purple]}
         back: {subject: Mining and industry}
         history: >-
-          An ox wagon and the Voortrekker Monument accompany the portrait, emblems of Afrikaner nationalism. The
-          back turns to the mines and factories that paid for the state. Crisp examples are much scarcer than worn
-          ones.
+          An ox wagon and the Voortrekker Monument accompany the portrait, emblems of Afrikaner nationalism. The back
+          turns to the mines and factories that paid for the state. Crisp examples are much scarcer than worn ones.
       - id: za-1966-10
         value: 10
         words: [TEN RAND, TIEN RAND]
@@ -85,113 +98,119 @@ series:
     name: Van Riebeeck series of 1978
     years: [1978, 1993]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: south-african-bank-note
+    material: cotton
+    rarity: common
+    front:
+      subject: Jan van Riebeeck
+      text: [SOUTH AFRICAN RESERVE BANK, SUID-AFRIKAANSE RESERWEBANK, GOVERNOR, PRESIDENT]
     serial: {masks: ['@@ ####### @', '@### ######', '@## ######']}
-    front: {subject: Jan van Riebeeck, text: [SOUTH AFRICAN RESERVE BANK, SUID-AFRIKAANSE RESERWEBANK, GOVERNOR,
-        PRESIDENT]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Van Riebeeck.}
       - {id: security-thread}
       - {id: raised-print}
     history: >-
-      The last series of white minority rule has a cleaner look and drops the old promise to pay the bearer. English
-      and Afrikaans take the lead on alternate denominations. The rand peaked with the gold price in 1980, then
-      tumbled amid sanctions and the debt standstill of 1985. Three governors signed these notes: T. W. de Jongh,
-      Gerhard de Kock and Chris Stals.
+      The last series of white minority rule has a cleaner look and drops the old promise to pay the bearer. English and
+      Afrikaans take the lead on alternate denominations. The rand peaked with the gold price in 1980, then tumbled amid
+      sanctions and the debt standstill of 1985. Three governors signed these notes: T. W. de Jongh, Gerhard de Kock and
+      Chris Stals.
     types:
       - id: za-1978-2
         value: 2
         words: [TWO RAND, TWEE RAND]
+        years: [1978, 1990]
+        size: [120, 57]
         pick: '118'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Van Riebeeck and a power pylon, colors: [blue]}
         back: {subject: A Sasol refinery}
-        years: [1978, 1990]
-        size: [120, 57]
         history: >-
-          The plant on the back turned coal into fuel, a technology that South Africa relied on to withstand the
-          oil embargo. A coin replaced this small note in 1989, so those signed by Stals are scarce.
+          The plant on the back turned coal into fuel, a technology that South Africa relied on to withstand the oil
+          embargo. A coin replaced this small note in 1989, so those signed by Stals are scarce.
       - id: za-1978-5
         value: 5
         words: [FIVE RAND, VYF RAND]
+        years: [1978, 1994]
+        size: [127, 63]
         pick: '119'
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: Van Riebeeck and diamonds, colors: [purple]}
         back: {subject: A mine and the Johannesburg skyline}
-        years: [1978, 1994]
-        size: [127, 63]
         history: >-
           Cut diamonds sparkle on the front, and the back shows a mine with the city that gold built. This was South
           Africa's last five-rand note, giving way to a coin in 1994.
       - id: za-1978-10
         value: 10
         words: [TEN RAND, TIEN RAND]
+        size: [134, 70]
         pick: '120'
         estimates: {VF: 2, UNC: 8}
         front: {subject: Van Riebeeck and a king protea, colors: [green]}
         back: {subject: A bull and a ram}
-        size: [134, 70]
         history: >-
-          The king protea, the national flower, blooms beside the portrait. A humped bull and a merino ram stand
-          for livestock farming, a theme that the ten kept when the wildlife series replaced it.
+          The king protea, the national flower, blooms beside the portrait. A humped bull and a merino ram stand for
+          livestock farming, a theme that the ten kept when the wildlife series replaced it.
       - id: za-1978-20
         value: 20
         words: [TWENTY RAND, TWINTIG RAND]
+        years: [1984, 1993]
+        size: [140, 77]
         pick: '121'
         estimates: {VF: 3, UNC: 14}
         front: {subject: Van Riebeeck and a Cape Dutch house, colors: [brown]}
         back: {subject: Sailing ships and the coat of arms}
-        years: [1984, 1993]
-        size: [140, 77]
         history: >-
           The twenty returned in 1984 after a long absence. It shows the gabled manor of Groot Constantia, the Cape's
           oldest wine estate, with the three ships of the first Dutch settlers on the back.
       - id: za-1978-50
         value: 50
         words: [FIFTY RAND, VYFTIG RAND]
+        years: [1984, 1990]
+        size: [147, 83]
         pick: '122'
         estimates: {VF: 7, UNC: 30}
         front: {subject: Van Riebeeck and a lion, colors: [red]}
         back: {subject: Wildlife of the bushveld}
-        years: [1984, 1990]
-        size: [147, 83]
         history: >-
-          The first fifty was a large sum in 1984 and few were put aside, so it is the hardest of the series to
-          find new. Its lion and red color were both carried over to later fifties.
+          The first fifty was a large sum in 1984 and few were put aside, so it is the hardest of the series to find
+          new. Its lion and red color were both carried over to later fifties.
   - id: za-1992
     name: Big Five series
     years: [1992, 2011]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: south-african-bank-note
-    serial: {masks: ['@@ ####### @'], side: back}
-    front: {text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR]}
+    material: cotton
+    rarity: common
+    front:
+      text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR, SUID-AFRIKAANSE RESERWEBANK]
+      name_at: [[0.28, 0.03, 0.5, 0.11], [0.28, 0.86, 0.44, 0.11]]
+    serial: {masks: ['@@ ####### @'], regions: [], copies: 2, side: back}
     features:
-      - {id: watermark, check: Hold the note up to a light. The watermark shows the animal on the front.}
-      - {id: windowed-thread}
+      - id: watermark
+        check: Hold the note up to a light. The watermark shows the animal on the front.
+        side: front
+        at: [0.16, 0.4]
+      - {id: windowed-thread, side: front, at: [0.61, 0.5]}
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: microprint}
     history: >-
-      As apartheid was being negotiated away, the bank needed images that every South African could accept, and
-      chose the five great animals of the safari. The backs show branches of the economy. The first version used
-      only English and Afrikaans. An upgrade in 2005 added the new coat of arms, color-shifting ink and the other
-      nine official languages, spread across the denominations.
+      As apartheid was being negotiated away, the bank needed images that every South African could accept, and chose
+      the five great animals of the safari. The backs show branches of the economy. The first version used only English
+      and Afrikaans. An upgrade in 2005 added the new coat of arms, color-shifting ink and the other nine official
+      languages, spread across the denominations.
     types:
       - id: za-1992-10
         value: 10
         words: [TEN RAND]
+        years: [1993, 2011]
+        size: [128, 70]
         pick: '123'
         estimates: {VF: 1, UNC: 4}
         front: {subject: A white rhinoceros, colors: [green]}
         back: {subject: A ram and cattle}
-        years: [1993, 2011]
-        size: [128, 70]
         varieties:
           - {name: First version, pick: '123'}
           - {name: 2005 upgrade, pick: '128'}
@@ -201,12 +220,12 @@ series:
       - id: za-1992-20
         value: 20
         words: [TWENTY RAND]
+        years: [1993, 2011]
+        size: [134, 70]
         pick: '124'
         estimates: {VF: 2, UNC: 6}
         front: {subject: An elephant, colors: [brown]}
         back: {subject: An open-pit mine}
-        years: [1993, 2011]
-        size: [134, 70]
         varieties:
           - {name: First version, pick: '124'}
           - {name: 2005 upgrade, pick: '129'}
@@ -216,26 +235,26 @@ series:
       - id: za-1992-50
         value: 50
         words: [FIFTY RAND]
+        size: [140, 70]
         pick: '125'
         estimates: {VF: 4, UNC: 11}
         front: {subject: A lion, colors: [red, pink]}
         back: {subject: A Sasol refinery}
-        size: [140, 70]
         varieties:
           - {name: First version, pick: '125'}
           - {name: 2005 upgrade, pick: '130'}
         history: >-
-          The lion was among the first of the Big Five to appear, in 1992. Behind the maned male, other lions drink
-          at a waterhole, and the back represents manufacturing with a synthetic fuel plant.
+          The lion was among the first of the Big Five to appear, in 1992. Behind the maned male, other lions drink at a
+          waterhole, and the back represents manufacturing with a synthetic fuel plant.
       - id: za-1992-100
         value: 100
         words: [ONE HUNDRED RAND]
+        years: [1994, 2011]
+        size: [146, 70]
         pick: '126'
         estimates: {VF: 7, UNC: 18}
         front: {subject: A Cape buffalo, colors: [blue]}
         back: {subject: Zebras}
-        years: [1994, 2011]
-        size: [146, 70]
         varieties:
           - {name: First version, pick: '126'}
           - {name: 2005 upgrade, pick: '131'}
@@ -245,200 +264,216 @@ series:
       - id: za-1992-200
         value: 200
         words: [TWO HUNDRED RAND]
+        years: [1994, 2011]
+        tender: exchangeable
+        size: [152, 70]
         pick: '127'
         estimates: {VF: 14, UNC: 35}
         front: {subject: A leopard, colors: [orange]}
         back: {subject: A dish antenna and the Bloukrans Bridge}
-        years: [1994, 2011]
-        size: [152, 70]
-        tender: exchangeable
         varieties:
           - {name: First version, pick: '127'}
           - {name: 2005 upgrade, pick: '132'}
         history: >-
-          Transport and communications share the back of the leopard note. The first version was forged so well
-          that the bank called it in during 2010, and many shops still refuse any 200 without Mandela's portrait.
+          Transport and communications share the back of the leopard note. The first version was forged so well that the
+          bank called it in during 2010, and many shops still refuse any 200 without Mandela's portrait.
   - id: za-2012
     name: Mandela series
     years: [2012, 2022]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: south-african-bank-note
-    serial: {masks: ['@@ ####### @'], side: back}
-    front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR], numerals: [bottom-left, top-right]}
+    material: cotton
+    rarity: common
+    front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR], name_at: [[0.12, 0.06, 0.61, 0.11]]}
+    serial:
+      masks: ['@@ ####### @']
+      side: back
+      regions: [[0.7, 0.14, 0.24, 0.13], [0.03, 0.36, 0.08, 0.48]]
+      copies: 2
     features:
-      - {id: watermark, side: front, at: [0.15, 0.5], check: Mandela's portrait and the value.}
-      - {id: color-shift-thread}
-      - {id: color-shift-ink, side: front, check: Tilt the note and watch the value at the lower right change color.}
-      - {id: raised-print, side: front}
-      - {id: see-through-register}
-      - {id: tactile-marks, side: front}
+      - {id: watermark, side: front, at: [0.14, 0.45], check: Mandela's portrait and the value.}
+      - {id: color-shift-thread, side: front, at: [0.41, 0.5]}
+      - id: color-shift-ink
+        side: front
+        check: Tilt the note and watch the value at the lower right change color.
+        at: [0.88, 0.76]
+      - {id: raised-print, side: front, at: [0.64, 0.5]}
+      - {id: see-through-register, side: front, at: [0.1, 0.77]}
+      - {id: tactile-marks, side: front, at: [0.03, 0.82]}
     history: >-
       Nelson Mandela's portrait went onto all five notes in November 2012, a year before his death, and they were
-      quickly nicknamed randelas. The Big Five moved to the backs, accompanied by figures from San rock art. The
-      bank's name appears in English on the front and in two other official languages on each back. Printings from
-      2013 add a scatter of tiny anti-copying rings.
+      quickly nicknamed randelas. The Big Five moved to the backs, accompanied by figures from San rock art. The bank's
+      name appears in English on the front and in two other official languages on each back. Printings from 2013 add a
+      scatter of tiny anti-copying rings.
     types:
       - id: za-2012-10
         value: 10
         words: [TEN RAND]
+        size: [128, 70]
         pick: '133'
         estimates: {UNC: 2}
-        front: {colors: [green]}
-        back: {subject: A white rhinoceros}
-        size: [128, 70]
+        front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [green]}
+        back:
+          subject: A white rhinoceros
+          text: [SUID-AFRIKAANSE RESERWEBANK, LIBHANGESILULU LENINGIZIMU AFRIKA]
+          numerals: [[0.52, 0.62, 0.14, 0.24], top-left]
         varieties:
           - {name: '2012', pick: '133'}
           - {name: With anti-copying rings, pick: '138'}
         history: >-
-          The cheapest note with Mandela's face is a popular keepsake around the world. Its rhino took on new meaning
-          in these years, when poachers were killing more than a thousand of the animals annually.
+          The cheapest note with Mandela's face is a popular keepsake around the world. Its rhino took on new meaning in
+          these years, when poachers were killing more than a thousand of the animals annually.
       - id: za-2012-20
         value: 20
         words: [TWENTY RAND]
+        size: [134, 70]
         pick: '134'
         estimates: {UNC: 3}
-        front: {colors: [brown]}
-        back: {subject: An elephant}
-        size: [134, 70]
+        front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [brown]}
+        back: {subject: An elephant, numerals: [[0.52, 0.62, 0.14, 0.24], top-left]}
         varieties:
           - {name: '2012', pick: '134'}
           - {name: With anti-copying rings, pick: '139'}
         history: >-
-          An African elephant fills the back of the brown twenty. The first printing was signed by Gill Marcus,
-          the only woman to have governed the bank, and later ones by her successor Lesetja Kganyago.
+          An African elephant fills the back of the brown twenty. The first printing was signed by Gill Marcus, the only
+          woman to have governed the bank, and later ones by her successor Lesetja Kganyago.
       - id: za-2012-50
         value: 50
         words: [FIFTY RAND]
+        size: [140, 70]
         pick: '135'
         estimates: {UNC: 6}
-        front: {colors: [red, pink]}
-        back: {subject: A lion}
-        size: [140, 70]
+        front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [red, pink]}
+        back: {subject: A lion, numerals: [[0.52, 0.62, 0.14, 0.24], top-left]}
         varieties:
           - {name: '2012', pick: '135'}
           - {name: With anti-copying rings, pick: '140'}
         history: >-
-          The lion has been on every South African fifty since the value was introduced in 1984. Three raised lines
-          on the front let blind users recognize the note, one for each step up from the ten.
+          The lion has been on every South African fifty since the value was introduced in 1984. Three raised lines on
+          the front let blind users recognize the note, one for each step up from the ten.
       - id: za-2012-100
         value: 100
         words: [ONE HUNDRED RAND]
+        size: [146, 70]
         pick: '136'
         estimates: {UNC: 11}
-        front: {colors: [blue]}
-        back: {subject: A Cape buffalo}
-        size: [146, 70]
+        front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [blue]}
+        back: {subject: A Cape buffalo, numerals: [[0.49, 0.62, 0.2, 0.24], top-left]}
         varieties:
           - {name: '2012', pick: '136'}
           - {name: With anti-copying rings, pick: '141'}
         history: >-
-          The blue buffalo is the note that cash machines give out most, and also a frequent target of forgers.
-          It circulates freely in Namibia, Lesotho and Eswatini, whose own currencies are tied to the rand.
+          The blue buffalo is the note that cash machines give out most, and also a frequent target of forgers. It
+          circulates freely in Namibia, Lesotho and Eswatini, whose own currencies are tied to the rand.
       - id: za-2012-200
         value: 200
         words: [TWO HUNDRED RAND]
+        size: [152, 70]
         pick: '137'
         estimates: {UNC: 20}
-        front: {colors: [orange]}
-        back: {subject: A leopard}
-        size: [152, 70]
+        front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [orange]}
+        back: {subject: A leopard, numerals: [[0.49, 0.62, 0.2, 0.24], top-left]}
         varieties:
           - {name: '2012', pick: '137'}
           - {name: With anti-copying rings, pick: '142'}
         history: >-
-          The leopard, most elusive of the Big Five, guards the highest denomination. This design restored public
-          trust in the 200 after the counterfeiting scare of 2010, and first-prefix examples carry a small premium.
+          The leopard, most elusive of the Big Five, guards the highest denomination. This design restored public trust
+          in the 200 after the counterfeiting scare of 2010, and first-prefix examples carry a small premium.
   - id: za-2018
     name: Mandela centenary series
     years: [2018, 2018]
     calendar: none
+    tender: current
+    printer: south-african-bank-note
     material: cotton
     rarity: common
-    tender: current
     commemorative: true
-    printer: south-african-bank-note
-    serial: {masks: ['@@ ####### @'], side: back}
-    front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, 1918-2018]}
+    front:
+      subject: Nelson Mandela
+      text: [SOUTH AFRICAN RESERVE BANK, '1918-2018', GOVERNOR]
+      name_at: [[0.12, 0.06, 0.61, 0.11]]
+    serial: {masks: ['@@ ####### @'], side: back, regions: [], copies: 2}
     features:
-      - {id: watermark, side: front, at: [0.15, 0.5], check: Mandela's portrait and the value.}
-      - {id: color-shift-thread}
-      - {id: rolling-ink, side: front, check: Tilt the note. A bright band moves across the value as its color changes.}
-      - {id: raised-print, side: front}
-      - {id: see-through-register}
+      - {id: watermark, side: front, at: [0.14, 0.45], check: Mandela's portrait and the value.}
+      - {id: color-shift-thread, side: front, at: [0.41, 0.5]}
+      - id: rolling-ink
+        side: front
+        check: Tilt the note. A bright band moves across the value as its color changes.
+        at: [0.88, 0.76]
+      - {id: raised-print, side: front, at: [0.64, 0.5]}
+      - {id: see-through-register, side: front, at: [0.1, 0.77]}
     history: >-
-      South Africa's first commemorative notes were issued in July 2018, a hundred years after Nelson Mandela's
-      birth. The fronts keep the familiar portrait, while the backs replace the animals with a younger Mandela and
-      five places that trace his life. About 400 million were printed and mixed with ordinary notes, so only uncirculated
-      sets are worth more than face value.
+      South Africa's first commemorative notes were issued in July 2018, a hundred years after Nelson Mandela's birth.
+      The fronts keep the familiar portrait, while the backs replace the animals with a younger Mandela and five places
+      that trace his life. About 400 million were printed and mixed with ordinary notes, so only uncirculated sets are
+      worth more than face value.
     types:
       - id: za-2018-10
         value: 10
         words: [TEN RAND]
+        size: [128, 70]
         pick: '143'
         estimates: {UNC: 2.5}
-        front: {colors: [green]}
+        front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [green]}
         back: {subject: 'The young Mandela and his birthplace, Mvezo', text: [MVEZO]}
-        size: [128, 70]
         history: >-
-          The story starts among the round huts and rolling hills of Mvezo in the Eastern Cape. Mandela was born
-          there into the Thembu royal house and named Rolihlahla, which colloquially means troublemaker.
+          The story starts among the round huts and rolling hills of Mvezo in the Eastern Cape. Mandela was born there
+          into the Thembu royal house and named Rolihlahla, which colloquially means troublemaker.
       - id: za-2018-20
         value: 20
         words: [TWENTY RAND]
+        size: [134, 70]
         pick: '144'
         estimates: {UNC: 4}
-        front: {colors: [brown]}
+        front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [brown]}
         back: {subject: The young Mandela and his home in Soweto, text: [SOWETO]}
-        size: [134, 70]
         history: >-
-          Mandela moved into a small brick house on Vilakazi Street in Soweto in 1946, during his years as a law
-          student and rising activist. The house is now a much-visited museum.
+          Mandela moved into a small brick house on Vilakazi Street in Soweto in 1946, during his years as a law student
+          and rising activist. The house is now a much-visited museum.
       - id: za-2018-50
         value: 50
         words: [FIFTY RAND]
+        size: [140, 70]
         pick: '145'
         estimates: {UNC: 7}
-        front: {colors: [red, pink]}
+        front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [red, pink]}
         back: {subject: Mandela and the site of his capture near Howick, text: [HOWICK]}
-        size: [140, 70]
         history: >-
-          Police stopped Mandela near Howick on 5 August 1962, while he was posing as a chauffeur. A sculpture of
-          fifty steel columns that line up to form his face now marks the spot.
+          Police stopped Mandela near Howick on 5 August 1962, while he was posing as a chauffeur. A sculpture of fifty
+          steel columns that line up to form his face now marks the spot.
       - id: za-2018-100
         value: 100
         words: [ONE HUNDRED RAND]
+        size: [146, 70]
         pick: '146'
         estimates: {UNC: 12}
-        front: {colors: [blue]}
+        front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [blue]}
         back: {subject: Mandela and Robben Island, text: [ROBBEN ISLAND]}
-        size: [146, 70]
         history: >-
-          Mandela spent eighteen of his twenty-seven years in prison on Robben Island, off Cape Town, breaking stone
-          in a lime quarry. His prisoner number, 46664, later became the name of his campaign against AIDS.
+          Mandela spent eighteen of his twenty-seven years in prison on Robben Island, off Cape Town, breaking stone in
+          a lime quarry. His prisoner number, 46664, later became the name of his campaign against AIDS.
       - id: za-2018-200
         value: 200
         words: [TWO HUNDRED RAND]
+        size: [152, 70]
         pick: '147'
         estimates: {UNC: 22}
-        front: {colors: [orange]}
+        front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [orange]}
         back: {subject: Mandela and his statue at the Union Buildings, text: [UNION BUILDINGS]}
-        size: [152, 70]
         history: >-
-          The set ends at the Union Buildings in Pretoria, where Mandela was sworn in as president in May 1994.
-          The nine-meter statue with open arms was unveiled there the day after his funeral.
+          The set ends at the Union Buildings in Pretoria, where Mandela was sworn in as president in May 1994. The
+          nine-meter statue with open arms was unveiled there the day after his funeral.
   - id: za-2023
     name: Upgraded Mandela series
     years: [2023, null]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: south-african-bank-note
-    serial: {masks: ['@@ ####### @', '@@ ######## @'], side: back}
+    material: cotton
+    rarity: common
     front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR]}
+    serial: {masks: ['@@ ####### @', '@@ ######## @'], side: back}
     features:
       - {id: watermark, check: Mandela's portrait.}
       - {id: color-shift-thread}
@@ -447,63 +482,63 @@ series:
       - {id: see-through-register}
       - {id: tactile-marks, side: front}
     history: >-
-      The notes released in May 2023 keep Mandela on the front, in deeper colors and with a ring of ink that seems
-      to spin when tilted. On the backs the Big Five are now shown as families, each adult with its young. The preamble
-      to the constitution is written in microscopic letters around the national flag. All earlier series remain
-      legal tender beside them.
+      The notes released in May 2023 keep Mandela on the front, in deeper colors and with a ring of ink that seems to
+      spin when tilted. On the backs the Big Five are now shown as families, each adult with its young. The preamble to
+      the constitution is written in microscopic letters around the national flag. All earlier series remain legal
+      tender beside them.
     types:
       - id: za-2023-10
         value: 10
         words: [TEN RAND]
+        size: [128, 70]
         pick: '148'
         estimates: {UNC: 1.5}
         front: {colors: [green]}
         back: {subject: A white rhinoceros and calf}
-        size: [128, 70]
         history: >-
           A rhino cow stands with her calf, which will stay at her side for two or three years. South Africa shelters
           most of the world's remaining white rhinos, many of them on private land.
       - id: za-2023-20
         value: 20
         words: [TWENTY RAND]
+        size: [134, 70]
         pick: '149'
         estimates: {UNC: 3}
         front: {colors: [brown]}
         back: {subject: An elephant and calf}
-        size: [134, 70]
         history: >-
-          The elephant is now accompanied by a calf, a nod to the herds led by old females that roam Kruger and
-          Addo. Collectors look for the first AA prefixes from the launch in 2023.
+          The elephant is now accompanied by a calf, a nod to the herds led by old females that roam Kruger and Addo.
+          Collectors look for the first AA prefixes from the launch in 2023.
       - id: za-2023-50
         value: 50
         words: [FIFTY RAND]
+        size: [140, 70]
         pick: '150'
         estimates: {UNC: 6}
         front: {colors: [purple, pink]}
         back: {subject: A lioness and cub}
-        size: [140, 70]
         history: >-
-          The fifty changed most, moving from red toward purple so that it would no longer be confused with the
-          orange 200. The lone male lion of earlier notes gives way to a family scene.
+          The fifty changed most, moving from red toward purple so that it would no longer be confused with the orange
+          200. The lone male lion of earlier notes gives way to a family scene.
       - id: za-2023-100
         value: 100
         words: [ONE HUNDRED RAND]
+        size: [146, 70]
         pick: '151'
         estimates: {UNC: 10}
         front: {colors: [blue]}
         back: {subject: A Cape buffalo and calf}
-        size: [146, 70]
         history: >-
-          A buffalo and its calf appear on the most used note. Its launch drew debate over a changed spelling in
-          the bank's Xitsonga name, which the national language board defended as correct.
+          A buffalo and its calf appear on the most used note. Its launch drew debate over a changed spelling in the
+          bank's Xitsonga name, which the national language board defended as correct.
       - id: za-2023-200
         value: 200
         words: [TWO HUNDRED RAND]
+        size: [152, 70]
         pick: '152'
         estimates: {UNC: 19}
         front: {colors: [orange]}
         back: {subject: A leopard and cub}
-        size: [152, 70]
         history: >-
-          A leopard and her cub complete the set of animal families. The 200 has been South Africa's highest denomination
-          since 1994, although it now buys only a fraction of what it did then.
+          A leopard and her cub complete the set of animal families. The 200 has been South Africa's highest
+          denomination since 1994, although it now buys only a fraction of what it did then.
