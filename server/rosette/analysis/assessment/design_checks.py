@@ -13,13 +13,16 @@ MIN_WRONG_PROPORTION_ERROR = 0.2
 MIN_MATCHING_COLOR_AGREEMENT = 0.5
 MAX_WRONG_COLOR_AGREEMENT = 0.05
 MAX_MONOCHROME_SPREAD = 2.5
+FANTASY_REGION = "None"
 NEUTRAL_COLORS = {"gray", "black"}
 
 
 def check_catalog_status(evidence: Evidence) -> CheckResult | None:
-    note_type = evidence.identity.note_type
+    note_type, issuer = evidence.identity.note_type, evidence.identity.issuer
     if note_type and note_type.is_replica:
         return CheckOutcome.FAILED, "This design is a known novelty and was never issued as money."
+    if issuer and issuer.region == FANTASY_REGION:
+        return CheckOutcome.FAILED, "The name on this note belongs to a novelty, not to a bank."
     return None
 
 

@@ -96,6 +96,10 @@ def test_known_prop_serial_marks_a_replica():
     assert report.category is Category.REPLICA
 
 
+def test_partial_match_to_a_fantasy_issuer_marks_a_replica():
+    assert make_report(make_findings(None, issuer_id="toys")).category is Category.REPLICA
+
+
 def test_denomination_that_was_never_printed_marks_a_replica():
     assert make_report(make_findings(None, face_value=1_000_000)).category is Category.REPLICA
 

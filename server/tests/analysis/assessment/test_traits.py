@@ -30,6 +30,12 @@ def test_star_before_the_serial_counts_on_a_note_outside_the_catalog():
     assert make_report(make_findings(None, serial="*02955091A")).traits.star
 
 
+def test_star_on_both_copies_counts_although_the_serial_is_withheld():
+    copies = [make_copy("PF00853557*", confidence=0.6)] * 2
+
+    assert make_report(make_findings(serial=None, copies=copies)).traits.star
+
+
 def test_star_that_every_serial_carries_is_no_trait():
     assert make_report(make_findings("classic-20", serial="482913*")).traits == Traits()
 
