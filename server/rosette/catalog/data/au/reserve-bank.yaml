@@ -416,7 +416,6 @@ series:
         words: [TWENTY DOLLARS]
         years: [2019, null]
         size: [144, 65]
-        pick: '64'
         estimates: {UNC: 21}
         front:
           subject: Mary Reibey and a kookaburra
@@ -432,7 +431,6 @@ series:
         words: [FIFTY DOLLARS]
         years: [2018, null]
         size: [151, 65]
-        pick: '65'
         estimates: {UNC: 48}
         front:
           subject: David Unaipon and a black swan
@@ -448,7 +446,6 @@ series:
         words: [ONE HUNDRED DOLLARS]
         years: [2019, null]
         size: [158, 65]
-        pick: '66'
         estimates: {UNC: 92}
         front:
           subject: Nellie Melba and a masked owl

@@ -15,33 +15,34 @@ history: >-
 series:
   - id: bo-1962
     name: Pesos bolivianos
+    currency: bop
     years: [1962, 1985]
     calendar: gregorian
+    tender: withdrawn
     material: cotton
     rarity: common
-    currency: bop
-    tender: withdrawn
-    serial: {masks: ['@ #######', '@ ########', '@# ######', '@# #######']}
     front: {text: [BANCO CENTRAL DE BOLIVIA, PESOS BOLIVIANOS]}
     back: {text: [BANCO CENTRAL DE BOLIVIA]}
+    serial: {masks: ['@ #######', '@ ########', '@# ######', '@# #######']}
     features:
       - {id: guilloche}
       - {id: underprint}
     history: >-
-      The peso boliviano was stable for years, until foreign credit dried up in the early 1980s and the government
-      paid its bills with new money. By 1985 prices were rising at more than 20,000 percent a year. Banknotes, flown
-      in from Europe and Brazil, became one of the country's largest imports. The date on a note is that of the
-      law or decree behind it.
+      The peso boliviano was stable for years, until foreign credit dried up in the early 1980s and the government paid
+      its bills with new money. By 1985 prices were rising at more than 20,000 percent a year. Banknotes, flown in from
+      Europe and Brazil, became one of the country's largest imports. The date on a note is that of the law or decree
+      behind it.
     types:
       - id: bo-1962-10
         value: 10
         words: [DIEZ PESOS BOLIVIANOS]
+        years: [1962, 1962]
+        printer: de-la-rue
+        size: [156, 66]
         pick: '154'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Germán Busch, text: [LEY DE 13 DE JULIO DE 1962], colors: [olive, green]}
         back: {subject: The Cerro Rico of Potosí}
-        years: [1962, 1962]
-        printer: de-la-rue
         features:
           - {id: raised-print}
         history: >-
@@ -50,38 +51,48 @@ series:
       - id: bo-1962-100
         value: 100
         words: [CIEN PESOS BOLIVIANOS]
+        years: [1962, 1983]
+        size: [156, 66]
         pick: '164'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Simón Bolívar, text: [LEY DE 13 DE JULIO DE 1962], colors: [red]}
         back: {subject: The declaration of independence}
-        years: [1962, 1983]
         history: >-
-          Bolivia is named after Bolívar, who wrote its first constitution. The hundred was the largest note for
-          almost twenty years, and late printings were made by a cheaper flat process as its value disappeared.
+          Bolivia is named after Bolívar, who wrote its first constitution. The hundred was the largest note for almost
+          twenty years, and late printings were made by a cheaper flat process as its value disappeared.
       - id: bo-1962-1000
         value: 1000
         words: [MIL PESOS BOLIVIANOS]
-        pick: '167'
-        estimates: {VF: 0.6, UNC: 2.5}
-        front: {subject: Juana Azurduy de Padilla, colors: [black, gray]}
-        back: {subject: The House of Liberty in Sucre, text: [CASA DE LA LIBERTAD]}
         years: [1982, 1982]
         printer: de-la-rue
+        size: [156, 66]
+        pick: '167'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front:
+          subject: Juana Azurduy de Padilla
+          numerals: [top-left, bottom-left, bottom-right]
+          name_at: [[0.28, 0.08, 0.46, 0.12]]
+          colors: [black, gray]
+        back: {subject: The House of Liberty in Sucre, text: [CASA DE LA LIBERTAD]}
+        serial:
+          masks: ['@ #######', '@ ########', '@# ######', '@# #######']
+          regions: [[0.12, 0.26, 0.28, 0.12], [0.5, 0.6, 0.26, 0.12]]
+          copies: 2
         features:
           - {id: watermark}
           - {id: raised-print}
         history: >-
-          Juana Azurduy led mounted guerrillas against Spain and lost her husband and four children in the war.
-          At the height of the inflation, it cost more to print this note than it would buy.
+          Juana Azurduy led mounted guerrillas against Spain and lost her husband and four children in the war. At the
+          height of the inflation, it cost more to print this note than it would buy.
       - id: bo-1962-10000
         value: 10000
         words: [DIEZ MIL PESOS BOLIVIANOS]
+        years: [1984, 1984]
+        printer: bundesdruckerei
         pick: '169'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Andrés de Santa Cruz, colors: [purple, black]}
         back: {subject: The Legislative Palace in La Paz}
-        years: [1984, 1984]
-        printer: bundesdruckerei
         features:
           - {id: watermark}
           - {id: raised-print}
@@ -89,59 +100,65 @@ series:
           - {name: Plain, pick: '169'}
           - {name: Stamped 1 centavo, pick: '195'}
         history: >-
-          Marshal Andrés de Santa Cruz briefly united Bolivia and Peru in the 1830s. In 1987 leftover stock of his
-          note was overprinted on the back to serve as one centavo of the new boliviano.
+          Marshal Andrés de Santa Cruz briefly united Bolivia and Peru in the 1830s. In 1987 leftover stock of his note
+          was overprinted on the back to serve as one centavo of the new boliviano.
       - id: bo-1962-50000
         value: 50000
         words: [CINCUENTA MIL PESOS BOLIVIANOS]
+        years: [1984, 1984]
         pick: '170'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Gualberto Villarroel, colors: [green]}
         back: {subject: An oil refinery}
-        years: [1984, 1984]
         features:
           - {id: raised-print}
         varieties:
           - {name: Plain, pick: '170'}
           - {name: Stamped 5 centavos, pick: '196'}
         history: >-
-          President Gualberto Villarroel was killed by a mob and hanged from a lamppost in 1946. His portrait was
-          taken from the old fifty-peso note and given three more zeros, since there was no time for new designs.
+          President Gualberto Villarroel was killed by a mob and hanged from a lamppost in 1946. His portrait was taken
+          from the old fifty-peso note and given three more zeros, since there was no time for new designs.
       - id: bo-1962-100000
         value: 100000
         words: [CIEN MIL PESOS BOLIVIANOS]
+        years: [1984, 1984]
         pick: '171'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: A highland farmer in a knitted cap, colors: [brown, purple]}
         back: {subject: Farm work after the land reform}
-        years: [1984, 1984]
         features:
           - {id: raised-print}
         history: >-
-          The farmer first appeared on the one-peso note of 1962, as a tribute to the land reform. His return at
-          a hundred thousand times the value sums up the collapse. Higher values were issued only as bank checks.
+          The farmer first appeared on the one-peso note of 1962, as a tribute to the land reform. His return at a
+          hundred thousand times the value sums up the collapse. Higher values were issued only as bank checks.
   - id: bo-1986
     name: Boliviano of 1986
     years: [1986, 2016]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: de-la-rue-and-oberthur
+    material: cotton
     size: [140, 70]
-    serial: {masks: ['######## @', '######### @']}
-    front: {text: [BANCO CENTRAL DE BOLIVIA, LEY 901 DE 28 DE NOVIEMBRE DE 1986]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DE BOLIVIA, LEY 901 DE 28 DE NOVIEMBRE DE 1986]
+      numerals: [top-left, bottom-left, bottom-right]
+      name_at: [[0.22, 0.04, 0.4, 0.2]]
     back: {text: [BANCO CENTRAL DE BOLIVIA]}
+    serial:
+      masks: ['######## @', '######### @']
+      regions: [[0.22, 0.22, 0.3, 0.13], [0.58, 0.68, 0.28, 0.14]]
+      copies: 2
     features:
-      - {id: watermark}
+      - {id: watermark, side: front, at: [0.12, 0.48]}
       - {id: security-thread}
-      - {id: raised-print, side: front}
+      - {id: raised-print, side: front, at: [0.78, 0.45]}
       - {id: see-through-register}
     history: >-
       The boliviano followed the drastic stabilization of 1985, which stopped hyperinflation within weeks. Its notes
       honor painters, writers and jurists instead of generals. All bear the date of the 1986 law that created the
-      currency, so their real age is shown by the series letter, from A to J. The last two series name the country
-      as the Plurinational State.
+      currency, so their real age is shown by the series letter, from A to J. The last two series name the country as
+      the Plurinational State.
     types:
       - id: bo-1986-10
         value: 10
@@ -151,8 +168,8 @@ series:
         front: {subject: Cecilio Guzmán de Rojas, text: [CECILIO GUZMAN DE ROJAS], colors: [blue]}
         back: {subject: The monument to the heroines of Cochabamba, text: [HEROINAS DE LA CORONILLA]}
         history: >-
-          Cecilio Guzmán de Rojas made Indigenous people the subject of Bolivian painting. The hilltop monument
-          on the back honors the women of Cochabamba who took up arms against a royalist army in 1812.
+          Cecilio Guzmán de Rojas made Indigenous people the subject of Bolivian painting. The hilltop monument on the
+          back honors the women of Cochabamba who took up arms against a royalist army in 1812.
       - id: bo-1986-20
         value: 20
         words: [VEINTE BOLIVIANOS]
@@ -171,8 +188,8 @@ series:
         front: {subject: Melchor Pérez de Holguín, text: [MELCHOR PEREZ DE HOLGUIN], colors: [purple]}
         back: {subject: The tower of the Jesuit church in Potosí, text: [TORRE DE LA COMPAÑIA]}
         history: >-
-          Melchor Pérez de Holguín was the leading baroque painter of Potosí when its silver made it one of the
-          world's richest cities. The carved bell tower on the back was finished in his lifetime.
+          Melchor Pérez de Holguín was the leading baroque painter of Potosí when its silver made it one of the world's
+          richest cities. The carved bell tower on the back was finished in his lifetime.
       - id: bo-1986-100
         value: 100
         words: [CIEN BOLIVIANOS]
@@ -192,20 +209,22 @@ series:
         front: {subject: Franz Tamayo, text: [FRANZ TAMAYO], colors: [brown]}
         back: {subject: The ruins of Tiwanaku}
         history: >-
-          The poet Franz Tamayo, proud of his Aymara ancestry, won the presidential election of 1934 but was kept
-          from office by a coup. The back shows Tiwanaku, a city that flourished long before the Incas.
+          The poet Franz Tamayo, proud of his Aymara ancestry, won the presidential election of 1934 but was kept from
+          office by a coup. The back shows Tiwanaku, a city that flourished long before the Incas.
   - id: bo-2018
     name: First family of the Plurinational State
     years: [2018, null]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: oberthur
+    material: cotton
     size: [140, 70]
-    serial: {masks: ['######### @']}
-    front: {text: [ESTADO PLURINACIONAL DE BOLIVIA, BANCO CENTRAL DE BOLIVIA, LEY 901]}
-    back: {text: [ESTADO PLURINACIONAL DE BOLIVIA]}
+    rarity: common
+    front:
+      text: [ESTADO PLURINACIONAL DE BOLIVIA, BANCO CENTRAL DE BOLIVIA, LEY 901]
+      name_at: [[0.24, 0.07, 0.5, 0.15]]
+    back: {text: [ESTADO PLURINACIONAL DE BOLIVIA], name_at: [[0.24, 0.06, 0.52, 0.14]]}
+    serial: {masks: ['######### @'], regions: [[0.68, 0.02, 0.24, 0.12], [0.14, 0.9, 0.26, 0.09]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows one of the portraits and the value.}
       - {id: windowed-thread}
@@ -214,40 +233,58 @@ series:
       - {id: latent-image, side: front}
     history: >-
       Introduced in 2018 and 2019 under Evo Morales, this family reflects the constitution of 2009, which recognized
-      thirty-six Indigenous nations. Every note has three portraits, many of them of Indigenous rebels and women
-      left out of older histories, and the backs show landscapes and wildlife from all nine departments. The notes
-      still cite the law of 1986 that created the boliviano.
+      thirty-six Indigenous nations. Every note has three portraits, many of them of Indigenous rebels and women left
+      out of older histories, and the backs show landscapes and wildlife from all nine departments. The notes still cite
+      the law of 1986 that created the boliviano.
     types:
       - id: bo-2018-10
         value: 10
         words: [DIEZ BOLIVIANOS]
         pick: '248'
         estimates: {UNC: 2.5}
-        front: {subject: 'José Santos Vargas, Apiaguaiki Tumpa and Eustaquio Méndez', text: [APIAGUAIKI, EUSTAQUIO
-              MÉNDEZ], colors: [blue]}
-        back: {subject: A giant hummingbird and the Uyuni salt flat, text: [SALAR DE UYUNI]}
+        front:
+          subject: José Santos Vargas, Apiaguaiki Tumpa and Eustaquio Méndez
+          text: [APIAGUAIKI, EUSTAQUIO MÉNDEZ]
+          numerals: [top-left, [0.7, 0.66, 0.16, 0.26]]
+          colors: [blue]
+        back:
+          subject: A giant hummingbird and the Uyuni salt flat
+          text: [SALAR DE UYUNI]
+          numerals: [[0.22, 0.62, 0.2, 0.26], top-right]
         history: >-
-          The trio are a drummer who kept a diary of the independence war, a Guaraní leader executed in 1892 and
-          a one-handed guerrilla from Tarija. Uyuni, on the back, is the largest salt flat on earth.
+          The trio are a drummer who kept a diary of the independence war, a Guaraní leader executed in 1892 and a
+          one-handed guerrilla from Tarija. Uyuni, on the back, is the largest salt flat on earth.
       - id: bo-2018-20
         value: 20
         words: [VEINTE BOLIVIANOS]
         pick: '249'
         estimates: {UNC: 4.5}
-        front: {subject: 'Genoveva Ríos, Tomás Katari and Pedro Ignacio Muiba', text: [GENOVEVA RÍOS, TOMÁS KATARI],
-          colors: [orange]}
-        back: {subject: A black caiman and Laguna Bay, text: [LAGUNA BAY]}
+        front:
+          subject: Genoveva Ríos, Tomás Katari and Pedro Ignacio Muiba
+          text: [GENOVEVA RÍOS, TOMÁS KATARI]
+          numerals: [top-left, [0.7, 0.66, 0.16, 0.26]]
+          colors: [orange]
+        back:
+          subject: A black caiman and Laguna Bay
+          text: [LAGUNA BAY]
+          numerals: [[0.22, 0.62, 0.2, 0.26], top-right]
         history: >-
-          Genoveva Ríos was a girl of fourteen when she saved the Bolivian flag from Chilean troops at Antofagasta
-          in 1879. She appears with two Indigenous rebels, and the back visits the Amazon lowlands of Pando.
+          Genoveva Ríos was a girl of fourteen when she saved the Bolivian flag from Chilean troops at Antofagasta in
+          1879. She appears with two Indigenous rebels, and the back visits the Amazon lowlands of Pando.
       - id: bo-2018-50
         value: 50
         words: [CINCUENTA BOLIVIANOS]
         pick: '250'
         estimates: {UNC: 10}
-        front: {subject: 'José Manuel Baca, Bruno Racua and Pablo Zárate Willka', text: [BRUNO RACUA, PABLO ZÁRATE
-              WILLKA], colors: [purple]}
-        back: {subject: An Andean flamingo and Mount Sajama, text: [NEVADO SAJAMA]}
+        front:
+          subject: José Manuel Baca, Bruno Racua and Pablo Zárate Willka
+          text: [BRUNO RACUA, PABLO ZÁRATE WILLKA]
+          numerals: [top-left, [0.7, 0.66, 0.16, 0.26]]
+          colors: [purple]
+        back:
+          subject: An Andean flamingo and Mount Sajama
+          text: [NEVADO SAJAMA]
+          numerals: [[0.22, 0.62, 0.2, 0.26], top-right]
         history: >-
           Bruno Racua was a Tacana archer in the Acre War, and Zárate Willka led an Aymara army in 1899. The snow-capped
           volcano Sajama, behind the flamingo, is the highest mountain in Bolivia.
@@ -256,21 +293,29 @@ series:
         words: [CIEN BOLIVIANOS]
         pick: '251'
         estimates: {UNC: 19}
-        front: {subject: 'Juana Azurduy, Alejo Calatayud and Antonio José de Sucre', text: [JUANA AZURDUY, ALEJO
-              CALATAYUD], colors: [red]}
-        back: {subject: A hyacinth macaw and the Arco Iris falls, text: [ARCO IRIS]}
+        front:
+          subject: Juana Azurduy, Alejo Calatayud and Antonio José de Sucre
+          text: [JUANA AZURDUY, ALEJO CALATAYUD]
+          numerals: [top-left, [0.67, 0.66, 0.22, 0.26]]
+          colors: [red]
+        back:
+          subject: A hyacinth macaw and the Arco Iris falls
+          text: [ARCO IRIS]
+          numerals: [[0.18, 0.62, 0.28, 0.26], top-right]
         history: >-
           The guerrilla leader Juana Azurduy joins a rebel silversmith from Cochabamba and the marshal who became
-          Bolivia's second president. The Potosí mint appears beside them, and a rainforest waterfall fills the
-          back.
+          Bolivia's second president. The Potosí mint appears beside them, and a rainforest waterfall fills the back.
       - id: bo-2018-200
         value: 200
         words: [DOSCIENTOS BOLIVIANOS]
         pick: '252'
         estimates: {UNC: 36}
-        front: {subject: 'Túpac Katari, Bartolina Sisa and Simón Bolívar', text: [BARTOLINA SISA, SIMÓN BOLÍVAR],
-          colors: [brown]}
-        back: {subject: An Andean cat and Tiwanaku, text: [TIWANAKU]}
+        front:
+          subject: Túpac Katari, Bartolina Sisa and Simón Bolívar
+          text: [BARTOLINA SISA, SIMÓN BOLÍVAR]
+          numerals: [top-left, [0.67, 0.66, 0.22, 0.26]]
+          colors: [brown]
+        back: {subject: An Andean cat and Tiwanaku, text: [TIWANAKU], numerals: [[0.18, 0.62, 0.28, 0.26], top-right]}
         history: >-
           Túpac Katari and his wife Bartolina Sisa besieged La Paz for months in 1781, and here they rank alongside
           Bolívar. The Andean cat on the back is among the rarest wild cats in the world.

@@ -9,50 +9,78 @@ languages: [fr]
 currencies:
   cdf: {code: CDF, unit: Franc, plural: Francs, printed: [FRANC, FRANCS, CENTIME, CENTIMES]}
 history: >-
-  After Mobutu's fall in 1997, Zaire became the Democratic Republic of the Congo, and the franc replaced the new
-  zaïre the next year. American dollars are still used for most large payments.
+  After Mobutu's fall in 1997, Zaire became the Democratic Republic of the Congo, and the franc replaced the new zaïre
+  the next year. American dollars are still used for most large payments.
 series:
   - id: cd-1997
     name: Congolese franc
     years: [1997, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: congo-contractors
+    material: cotton
     size: [150, 70]
-    serial: {masks: ['@ ####### @', '@@ ####### @']}
+    rarity: common
     front: {text: [BANQUE CENTRALE DU CONGO, LE GOUVERNEUR]}
     back: {text: [CENTRAL BANK OF CONGO, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]}
+    serial: {masks: ['@ ####### @', '@@ ####### @']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows an okapi's head.}
       - {id: security-thread}
       - {id: guilloche}
     history: >-
       The franc was launched in June 1998, weeks before a war that drew in half a dozen neighboring countries. After
-      three decades of Mobutu's face, the notes show no rulers at all, only wildlife, carvings and working people.
-      The backs include Swahili and English. The low values quickly lost their worth and are now sold to collectors
-      by the bundle for their colorful designs.
+      three decades of Mobutu's face, the notes show no rulers at all, only wildlife, carvings and working people. The
+      backs include Swahili and English. The low values quickly lost their worth and are now sold to collectors by the
+      bundle for their colorful designs.
     types:
       - id: cd-1997-10
         value: 10
         words: [DIX FRANCS]
+        years: [1997, 2003]
         pick: '93'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: A Luba carving of two figures, colors: [olive, brown]}
+        front:
+          subject: A Luba carving of two figures
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          colors: [olive, brown]
         back: {subject: A Luba carving}
-        years: [1997, 2003]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
+          copies: 2
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows an okapi's head.
+            side: front
+            at: [0.85, 0.45]
+          - {id: see-through-register, side: front, at: [0.66, 0.26]}
         history: >-
           Two figures face each other in a headrest carved by the Luba people of the southeast. Such rests protected
           elaborate hairstyles during sleep, and the finest are among the most admired works of African art.
       - id: cd-1997-20
         value: 20
         words: [VINGT FRANCS]
+        years: [1997, 2003]
         pick: '94'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: A lion's head, colors: [orange, brown]}
+        front:
+          subject: A lion's head
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          colors: [orange, brown]
         back: {subject: A lioness and cubs in Kundelungu park, text: [KUNDELUNGU]}
-        years: [1997, 2003]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
+          copies: 2
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows an okapi's head.
+            side: front
+            at: [0.85, 0.45]
+          - {id: see-through-register, side: front, at: [0.66, 0.26]}
         history: >-
           Lions from the Kundelungu plateau in Katanga appear on both sides. The note was worth about fourteen dollars
           at the launch and mere cents five years later, when a cheaper printing was made in Kinshasa.
@@ -61,73 +89,152 @@ series:
         words: [CINQUANTE FRANCS]
         pick: '97'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: A Chokwe mask, text: [MWANA PWO], colors: [pink, purple]}
-        back: {subject: A fishing village on the Congo River}
+        front:
+          subject: A Chokwe mask
+          text: [MWANA PWO]
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          colors: [pink, purple]
+        back:
+          subject: A fishing village on the Congo River
+          numerals: [top-left, top-right, bottom-right]
+          name_at: [[0.34, 0.04, 0.48, 0.12]]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
+          copies: 2
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows an okapi's head.
+            side: front
+            at: [0.85, 0.45]
+          - {id: see-through-register, side: front, at: [0.66, 0.26]}
         history: >-
-          The Mwana Pwo mask represents an ideal young woman and is danced by Chokwe men to honor their female ancestors.
-          The back shows canoes and huts along the river that is the country's main highway.
+          The Mwana Pwo mask represents an ideal young woman and is danced by Chokwe men to honor their female
+          ancestors. The back shows canoes and huts along the river that is the country's main highway.
       - id: cd-1997-100
         value: 100
         words: [CENT FRANCS]
         pick: '98'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: An elephant in Virunga park, text: [VIRUNGA], colors: [blue, gray]}
+        front:
+          subject: An elephant in Virunga park
+          text: [VIRUNGA]
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          colors: [blue, gray]
         back: {subject: The Inga II dam, text: [INGA]}
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
+          copies: 2
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows an okapi's head.
+            side: front
+            at: [0.85, 0.45]
+          - {id: see-through-register, side: front, at: [0.66, 0.26]}
         history: >-
-          The elephant stands for Virunga, founded in 1925 as the first national park in Africa. The Inga site on
-          the back could in theory generate more power than any other dam on earth.
+          The elephant stands for Virunga, founded in 1925 as the first national park in Africa. The Inga site on the
+          back could in theory generate more power than any other dam on earth.
       - id: cd-1997-200
         value: 200
         words: [DEUX CENTS FRANCS]
+        years: [2000, null]
         pick: '99'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Farmers working a field, colors: [purple, olive]}
+        front:
+          subject: Farmers working a field
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          colors: [purple, olive]
         back: {subject: Drummers with a slit drum}
-        years: [2000, null]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
+          copies: 2
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows an okapi's head.
+            side: front
+            at: [0.85, 0.45]
+          - {id: see-through-register, side: front, at: [0.66, 0.26]}
         history: >-
-          The hollowed log on the back is a talking drum, which imitates the tones of speech and can carry a message
-          for kilometers along a river. Farmers hoe their field on the front.
+          The hollowed log on the back is a talking drum, which imitates the tones of speech and can carry a message for
+          kilometers along a river. Farmers hoe their field on the front.
       - id: cd-1997-500
         value: 500
         words: [CINQ CENTS FRANCS]
+        years: [2002, null]
         pick: '96'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: Diamond diggers and a cut stone, colors: [blue]}
+        front:
+          subject: Diamond diggers and a cut stone
+          numerals: [top-left, bottom-right]
+          name_at: [[0.3, 0.84, 0.42, 0.12]]
+          colors: [blue]
         back: {subject: Diggers in a narrow valley}
-        years: [2002, null]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.02, 0.84, 0.24, 0.12], [0.89, 0.04, 0.08, 0.62]]
+          copies: 2
         history: >-
-          Diggers wash gravel for diamonds, as hundreds of thousands of Congolese do by hand in the Kasai region.
-          This was the highest note for about a decade, even when it was worth only half a dollar.
+          Diggers wash gravel for diamonds, as hundreds of thousands of Congolese do by hand in the Kasai region. This
+          was the highest note for about a decade, even when it was worth only half a dollar.
       - id: cd-1997-1000
         value: 1000
         words: [MILLE FRANCS]
+        years: [2005, null]
         pick: '101'
         estimates: {UNC: 3}
-        front: {subject: Okapis and a Kanioka box, colors: [green, olive]}
+        front:
+          subject: Okapis and a Kanioka box
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.34, 0.05, 0.28, 0.2]]
+          colors: [green, olive]
         back: {subject: A gray parrot and corn}
-        years: [2005, null]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.1, 0.85, 0.26, 0.12], [0.78, 0.08, 0.08, 0.62]]
+          copies: 2
         history: >-
-          The okapi, a forest relative of the giraffe with striped legs, lives only in this country and was unknown
-          to science until 1901. Although dated 2005, the note was held back until 2012.
+          The okapi, a forest relative of the giraffe with striped legs, lives only in this country and was unknown to
+          science until 1901. Although dated 2005, the note was held back until 2012.
       - id: cd-1997-5000
         value: 5000
         words: [CINQ MILLE FRANCS]
+        years: [2005, null]
         pick: '102'
         estimates: {UNC: 6}
-        front: {subject: Zebras and a Hemba statuette, colors: [brown, orange]}
+        front:
+          subject: Zebras and a Hemba statuette
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.34, 0.05, 0.28, 0.2]]
+          colors: [brown, orange]
         back: {subject: Congo peafowl and cassava}
-        years: [2005, null]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.1, 0.85, 0.26, 0.12], [0.78, 0.08, 0.08, 0.62]]
+          copies: 2
         history: >-
-          The Congo peafowl, the only peacock native to Africa, was discovered in 1936 after a scientist noticed
-          an odd feather in a headdress. The Hemba carving on the front portrays an ancestor.
+          The Congo peafowl, the only peacock native to Africa, was discovered in 1936 after a scientist noticed an odd
+          feather in a headdress. The Hemba carving on the front portrays an ancestor.
       - id: cd-1997-20000
         value: 20000
         words: [VINGT MILLE FRANCS]
+        years: [2006, null]
         pick: '104'
         estimates: {UNC: 17}
-        front: {subject: Giraffes and a carved head, colors: [yellow, brown]}
+        front:
+          subject: Giraffes and a carved head
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [[0.34, 0.05, 0.28, 0.2]]
+          colors: [yellow, brown]
         back: {subject: Crowned cranes and palms}
-        years: [2006, null]
+        serial:
+          masks: ['@ ####### @', '@@ ####### @']
+          regions: [[0.1, 0.85, 0.26, 0.12], [0.78, 0.08, 0.08, 0.62]]
+          copies: 2
         history: >-
-          The country's highest note was released in 2012 and is worth less than ten dollars. Its giraffes survive
-          in the Congo only in Garamba National Park, where a few dozen are under constant guard.
+          The country's highest note was released in 2012 and is worth less than ten dollars. Its giraffes survive in
+          the Congo only in Garamba National Park, where a few dozen are under constant guard.

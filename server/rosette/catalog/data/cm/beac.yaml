@@ -9,30 +9,30 @@ languages: [fr]
 currencies:
   xaf: {code: XAF, unit: CFA Franc, plural: CFA Francs, printed: [FRANCS, FRANCS CFA]}
 history: >-
-  Cameroon, the Central African Republic, Chad, Congo, Equatorial Guinea and Gabon share this CFA franc, issued
-  from Yaoundé. It equals the West African franc in value, but the two are not interchangeable.
+  Cameroon, the Central African Republic, Chad, Congo, Equatorial Guinea and Gabon share this CFA franc, issued from
+  Yaoundé. It equals the West African franc in value, but the two are not interchangeable.
 series:
   - id: cm-2002
     name: Series of 2002
     years: [2002, 2019]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: banque-de-france-and-oberthur
-    serial: {masks: ['#########', '@ #########']}
+    material: cotton
+    rarity: common
     front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
     back: {text: [LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON]}
+    serial: {masks: ['#########', '@ #########']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows three antelope heads.}
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: see-through-register}
     history: >-
-      Six countries used these notes, which show anonymous citizens and scenes of development so as to favor none
-      of them. A capital letter marks the issuing state: A for Gabon, C Chad, F Equatorial Guinea, M the Central
-      African Republic, T Congo and U Cameroon. All are dated 2002, and collectors use the letter and signatures
-      to tell dozens of varieties apart.
+      Six countries used these notes, which show anonymous citizens and scenes of development so as to favor none of
+      them. A capital letter marks the issuing state: A for Gabon, C Chad, F Equatorial Guinea, M the Central African
+      Republic, T Congo and U Cameroon. All are dated 2002, and collectors use the letter and signatures to tell dozens
+      of varieties apart.
     types:
       - id: cm-2002-500
         value: 500
@@ -41,8 +41,8 @@ series:
         front: {subject: A child and a classroom, colors: [brown]}
         back: {subject: A woman and village huts}
         history: >-
-          Education is the subject of the smallest note, with pupils at a blackboard on the front. It passed through
-          so many hands in markets and shared taxis that examples from circulation are usually very worn.
+          Education is the subject of the smallest note, with pupils at a blackboard on the front. It passed through so
+          many hands in markets and shared taxis that examples from circulation are usually very worn.
       - id: cm-2002-1000
         value: 1000
         words: [MILLE FRANCS]
@@ -59,8 +59,8 @@ series:
         front: {subject: A woman and a hydroelectric dam, colors: [red, pink]}
         back: {subject: An open-pit mine}
         history: >-
-          A dam and a mine represent energy and minerals. Gabon is one of the world's leading sources of manganese,
-          and the rivers of Cameroon give it some of the greatest hydroelectric potential in Africa.
+          A dam and a mine represent energy and minerals. Gabon is one of the world's leading sources of manganese, and
+          the rivers of Cameroon give it some of the greatest hydroelectric potential in Africa.
       - id: cm-2002-5000
         value: 5000
         words: [CINQ MILLE FRANCS]
@@ -77,16 +77,16 @@ series:
         front: {subject: A woman and the bank's headquarters, colors: [purple]}
         back: {subject: 'An airplane, a train and a satellite dish'}
         history: >-
-          The bank's tower in Yaoundé appears on the highest value, with transport and communications on the back.
-          A new series dated 2020 began to replace these notes at the end of 2022.
+          The bank's tower in Yaoundé appears on the highest value, with transport and communications on the back. A new
+          series dated 2020 began to replace these notes at the end of 2022.
   - id: cm-2020
     name: Series of 2020
     years: [2020, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: banque-de-france-and-oberthur
+    material: cotton
+    rarity: common
     front: {subject: The bank's headquarters in Yaoundé, text: [BANQUE DES ÉTATS DE L'AFRIQUE CENTRALE]}
     back: {text: [BANK OF CENTRAL AFRICAN STATES, BANCO DE LOS ESTADOS DE AFRICA CENTRAL]}
     features:
@@ -96,25 +96,27 @@ series:
       - {id: see-through-register}
     history: >-
       Released on 15 December 2022 for the bank's fiftieth anniversary, these smaller notes all show its tower in
-      Yaoundé on the front and a regional goal on the back. They are the first to use all four official languages
-      of the six member states: French, English, Spanish and Arabic. The design runs to the very edge, without the
-      old white border.
+      Yaoundé on the front and a regional goal on the back. They are the first to use all four official languages of the
+      six member states: French, English, Spanish and Arabic. The design runs to the very edge, without the old white
+      border.
     types:
       - id: cm-2020-500
         value: 500
         words: [CINQ CENTS FRANCS]
+        size: [125, 65]
         estimates: {UNC: 2.5}
         front: {colors: [brown, orange]}
         back: {subject: A tractor and modern farming}
         history: >-
-          Modern agriculture is the theme of the lowest value. Most people in the six countries live by farming,
-          yet the region imports much of its food, because investment has long gone to oil instead.
+          Modern agriculture is the theme of the lowest value. Most people in the six countries live by farming, yet the
+          region imports much of its food, because investment has long gone to oil instead.
       - id: cm-2020-1000
         value: 1000
         words: [MILLE FRANCS]
+        size: [130, 65]
         estimates: {UNC: 4}
         front: {colors: [blue]}
         back: {subject: Medical staff and a patient}
         history: >-
-          The blue thousand is dedicated to health, with two women treating a patient in a modern hospital. Like
-          the rest of the series it is dated 2020, two years before it actually reached the public.
+          The blue thousand is dedicated to health, with two women treating a patient in a modern hospital. Like the
+          rest of the series it is dated 2020, two years before it actually reached the public.

@@ -36,6 +36,8 @@ series:
         value: 5
         words: [CINCO SUCRES]
         years: [1958, 1988]
+        printer: de-la-rue
+        size: [156, 67]
         pick: '113'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Antonio José de Sucre, colors: [black, gray]}
@@ -47,6 +49,7 @@ series:
         value: 10
         words: [DIEZ SUCRES]
         years: [1957, 1988]
+        size: [156, 67]
         pick: '121'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Sebastián de Benalcázar, colors: [black, gray]}
@@ -58,6 +61,7 @@ series:
         value: 20
         words: [VEINTE SUCRES]
         years: [1957, 1988]
+        size: [156, 67]
         pick: '121A'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: The church of La Compañía in Quito, colors: [black, gray]}
@@ -69,6 +73,7 @@ series:
         value: 50
         words: [CINCUENTA SUCRES]
         years: [1957, 1988]
+        size: [156, 67]
         pick: '122'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: The monument to the heroes of Guayaquil, colors: [black, gray]}
@@ -97,6 +102,7 @@ series:
         value: 1000
         words: [MIL SUCRES]
         years: [1976, 1988]
+        size: [156, 67]
         pick: '125'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Rumiñahui, text: [RUMIÑAHUI], colors: [green, brown]}
@@ -122,6 +128,7 @@ series:
         value: 10000
         words: [DIEZ MIL SUCRES]
         years: [1988, 1999]
+        size: [140, 65]
         pick: '127'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Vicente Rocafuerte, text: [VICENTE ROCAFUERTE], colors: [brown]}
@@ -136,6 +143,7 @@ series:
         value: 20000
         words: [VEINTE MIL SUCRES]
         years: [1995, 1999]
+        size: [140, 65]
         pick: '129'
         estimates: {VF: 2, UNC: 7}
         front: {subject: Gabriel García Moreno, text: [GARCIA MORENO], colors: [blue, brown]}
@@ -150,6 +158,7 @@ series:
         value: 50000
         words: [CINCUENTA MIL SUCRES]
         years: [1995, 1999]
+        size: [140, 65]
         pick: '130'
         estimates: {VF: 3, UNC: 10}
         front: {subject: Eloy Alfaro, text: [ELOY ALFARO], colors: [gray, red]}

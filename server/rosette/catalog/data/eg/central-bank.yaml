@@ -90,8 +90,11 @@ series:
         size: [145, 70]
         pick: '63'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: The mosque of Ibn Tulun, colors: [green, teal]}
-        back: {subject: A relief of the Nile god offering the river's bounty}
+        front: {subject: The mosque of Ibn Tulun, numerals: [top-right, bottom-left], colors: [green, teal]}
+        back:
+          subject: A relief of the Nile god offering the river's bounty
+          numerals: [top-right, bottom-left]
+          name_at: [[0.12, 0.1, 0.4, 0.12]]
         history: >-
           The ninth-century mosque of Ibn Tulun is the oldest in Cairo to survive in its original form, with a staircase
           winding around the outside of its minaret. The back celebrates the gifts of the Nile.
@@ -115,8 +118,11 @@ series:
         size: [155, 70]
         pick: '65'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: The mosque of Muhammad Ali, colors: [green]}
-        back: {subject: A war chariot and a relief from the chapel of Senusret I}
+        front: {subject: The mosque of Muhammad Ali, numerals: [top-right, bottom-left], colors: [green]}
+        back:
+          subject: A war chariot and a relief from the chapel of Senusret I
+          numerals: [top-right, bottom-left]
+          name_at: [[0.02, 0.09, 0.38, 0.13]]
         varieties:
           - {name: From 2001, pick: '65'}
           - {name: Earlier printing, pick: '52', estimates: {VF: 3, UNC: 10}}
@@ -130,8 +136,8 @@ series:
         size: [160, 70]
         pick: '66'
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: The Abu Hurayba mosque, colors: [brown, red, purple]}
-        back: {subject: The temple of Edfu}
+        front: {subject: The Abu Hurayba mosque, numerals: [bottom-left, bottom-right], colors: [brown, red, purple]}
+        back: {subject: The temple of Edfu, numerals: [bottom-left, bottom-right], name_at: [[0.5, 0.04, 0.44, 0.12]]}
         history: >-
           The small Mamluk mosque on the front was built for an emir around 1480. The temple of the falcon god Horus at
           Edfu lay buried in sand for centuries and is the best preserved in Egypt.
@@ -142,8 +148,13 @@ series:
         size: [165, 70]
         pick: '67'
         estimates: {VF: 3, UNC: 6}
-        front: {subject: The mosque of Sultan Hassan, colors: [purple, green]}
-        back: {subject: The Great Sphinx}
+        front: {subject: The mosque of Sultan Hassan, numerals: [top-right], colors: [purple, green]}
+        back:
+          subject: The Great Sphinx
+          numerals: [[0.68, 0.04, 0.18, 0.24], bottom-left, [0.08, 0.32, 0.24, 0.34]]
+          name_at: [[0.03, 0.18, 0.41, 0.12]]
+        features:
+          - {id: watermark, side: front, at: [0.88, 0.55]}
         history: >-
           Sultan Hassan's vast mosque and college were raised in the years after the Black Death. The head of the Sphinx
           of Giza makes this the note that visitors most like to keep, despite its higher value.
@@ -197,7 +208,6 @@ series:
         value: 10
         words: [TEN POUNDS, عشرة جنيهات]
         size: [132, 69]
-        pick: '81'
         estimates: {UNC: 1.5}
         front: {subject: The Al-Fattah Al-Aleem mosque, colors: [orange]}
         back: {subject: A statue of Hatshepsut}

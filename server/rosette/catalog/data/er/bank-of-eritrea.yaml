@@ -9,31 +9,36 @@ languages: [en]
 currencies:
   ern: {code: ERN, unit: Nakfa, plural: Nakfa, printed: [NAKFA]}
 history: >-
-  The nakfa, introduced in 1997, is named after a town that held out through the war of independence from Ethiopia.
-  Each note shows three ordinary Eritreans, in designs by the American banknote designer Clarence Holbert.
+  The nakfa, introduced in 1997, is named after a town that held out through the war of independence from Ethiopia. Each
+  note shows three ordinary Eritreans, in designs by the American banknote designer Clarence Holbert.
 series:
   - id: er-1997
     name: First nakfa
     years: [1997, 1997]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: withdrawn
     printer: giesecke-devrient
+    material: cotton
     size: [140, 70]
-    serial: {masks: ['@@ #######']}
-    front: {text: [STATE OF ERITREA, BANK OF ERITREA, 24.5.1997]}
-    back: {text: [BANK OF ERITREA]}
+    rarity: common
+    front:
+      text: [STATE OF ERITREA, BANK OF ERITREA, '24.5.1997']
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      name_at: [[0.26, 0.05, 0.5, 0.13]]
+    back:
+      text: [BANK OF ERITREA]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      name_at: [[0.26, 0.05, 0.5, 0.13]]
+    serial: {masks: ['@@ #######'], regions: [[0.1, 0.22, 0.2, 0.11], [0.68, 0.22, 0.2, 0.11]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a camel's head.}
       - {id: security-thread}
       - {id: foil, side: front}
       - {id: raised-print, side: front}
     history: >-
-      Eritrea replaced the Ethiopian birr with its own currency in 1997, a step that helped to provoke a border
-      war the next year. Each note shows three unnamed people from the country's nine ethnic groups and fighters
-      raising the flag. The date, 24 May, is Independence Day. All were called in during a six-week exchange at
-      the end of 2015.
+      Eritrea replaced the Ethiopian birr with its own currency in 1997, a step that helped to provoke a border war the
+      next year. Each note shows three unnamed people from the country's nine ethnic groups and fighters raising the
+      flag. The date, 24 May, is Independence Day. All were called in during a six-week exchange at the end of 2015.
     types:
       - id: er-1997-1
         value: 1
@@ -43,8 +48,8 @@ series:
         front: {subject: Three girls, colors: [brown, gray]}
         back: {subject: Children at an outdoor school}
         history: >-
-          The children on the back study in the open air, as they did in the schools that the independence fighters
-          ran in the mountains. The portraits were drawn from photographs of ordinary Eritreans.
+          The children on the back study in the open air, as they did in the schools that the independence fighters ran
+          in the mountains. The portraits were drawn from photographs of ordinary Eritreans.
       - id: er-1997-5
         value: 5
         words: [FIVE NAKFA]
@@ -53,8 +58,8 @@ series:
         front: {subject: A boy and two men, colors: [brown, green]}
         back: {subject: A great spreading tree}
         history: >-
-          Three generations share the front. The huge tree on the back is of the kind under which village elders
-          have always met to settle disputes, and it has become a national landmark through this note.
+          Three generations share the front. The huge tree on the back is of the kind under which village elders have
+          always met to settle disputes, and it has become a national landmark through this note.
       - id: er-1997-10
         value: 10
         words: [TEN NAKFA]

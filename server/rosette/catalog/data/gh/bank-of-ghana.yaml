@@ -187,7 +187,6 @@ series:
         value: 200
         words: [TWO HUNDRED GHANA CEDIS]
         years: [2019, null]
-        pick: '51'
         estimates: {UNC: 30}
         front: {colors: [orange, yellow]}
         back: {subject: Jubilee House, text: [JUBILEE HOUSE]}

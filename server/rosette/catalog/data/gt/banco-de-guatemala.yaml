@@ -16,63 +16,75 @@ series:
     name: Quetzal series
     years: [1972, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: de-la-rue-and-oberthur
+    material: cotton
     size: [156, 67]
-    serial: {masks: ['@ ######## @', '@ ####### @']}
+    rarity: common
     front: {text: [BANCO DE GUATEMALA, 'GUATEMALA, CENTRO AMERICA']}
     back: {text: [BANCO DE GUATEMALA]}
+    serial: {masks: ['@ ######## @', '@ ####### @']}
     features:
       - {id: raised-print, side: front}
       - {id: microprint}
       - {id: see-through-register}
       - {id: uv-ink}
     history: >-
-      A resplendent quetzal flies across every Guatemalan note, trailing its long green tail, and the value appears
-      in a corner in the bars and dots of Maya arithmetic. The designs date from the early 1970s and have been reordered
-      from many printers with gradual changes. The two lowest values have also been issued on polymer, and each
-      printing carries its own date.
+      A resplendent quetzal flies across every Guatemalan note, trailing its long green tail, and the value appears in a
+      corner in the bars and dots of Maya arithmetic. The designs date from the early 1970s and have been reordered from
+      many printers with gradual changes. The two lowest values have also been issued on polymer, and each printing
+      carries its own date.
     types:
       - id: gt-1972-0.5
         value: 0.5
-        words: [CINCUENTA CENTAVOS DE QUETZAL]
-        pick: '98'
-        estimates: {VF: 1, UNC: 3}
-        front: {subject: Tecún Umán, text: [TECUN UMAN], colors: [brown]}
-        back: {subject: Temple I at Tikal, text: [TIKAL]}
-        years: [1972, 1998]
         numeral: '0.50'
         label: ½ Quetzal
+        words: [CINCUENTA CENTAVOS DE QUETZAL]
+        years: [1972, 1998]
+        pick: '98'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Tecún Umán, text: [TECUN UMAN], name_at: [[0.18, 0.05, 0.54, 0.13]], colors: [brown]}
+        back: {subject: Temple I at Tikal, text: [TIKAL]}
+        serial:
+          masks: ['@ ######## @', '@ ####### @']
+          regions: [[0.18, 0.32, 0.24, 0.12], [0.54, 0.82, 0.28, 0.13]]
+          copies: 2
         history: >-
-          Tecún Umán, a K'iche' Maya commander, died fighting the Spanish in 1524, and legend says that a quetzal
-          dipped its breast in his blood. The pyramid of Tikal makes this half quetzal a popular souvenir.
+          Tecún Umán, a K'iche' Maya commander, died fighting the Spanish in 1524, and legend says that a quetzal dipped
+          its breast in his blood. The pyramid of Tikal makes this half quetzal a popular souvenir.
       - id: gt-1972-1
         value: 1
         words: [UN QUETZAL]
+        years: [2006, 2012]
+        printer: canadian-bank-note
+        material: polymer
         pick: '109'
         estimates: {UNC: 1.5}
         front: {subject: José María Orellana, text: [ORELLANA], colors: [green]}
         back: {subject: The Banco de Guatemala building}
-        years: [2006, 2012]
-        material: polymer
-        printer: canadian-bank-note
         features:
           - {id: clear-window}
         history: >-
-          President José María Orellana created the quetzal in 1924 to replace a ruined peso. This was Guatemala's
-          first polymer note. The bank's tower on the back is covered with giant reliefs inspired by Maya carving.
+          President José María Orellana created the quetzal in 1924 to replace a ruined peso. This was Guatemala's first
+          polymer note. The bank's tower on the back is covered with giant reliefs inspired by Maya carving.
       - id: gt-1972-5
         value: 5
         words: [CINCO QUETZALES]
         pick: '122'
         estimates: {UNC: 2.5}
-        front: {subject: Justo Rufino Barrios, text: [JUSTO RUFINO BARRIOS], colors: [purple]}
+        front:
+          subject: Justo Rufino Barrios
+          text: [JUSTO RUFINO BARRIOS]
+          name_at: [[0.18, 0.05, 0.54, 0.13]]
+          colors: [purple]
         back: {subject: A classroom}
+        serial:
+          masks: ['@ ######## @', '@ ####### @']
+          regions: [[0.18, 0.32, 0.24, 0.12], [0.54, 0.82, 0.28, 0.13]]
+          copies: 2
         history: >-
-          Justo Rufino Barrios, the Reformer, took schooling away from the church and made it free and compulsory,
-          as the classroom recalls. He died in battle in 1885, trying to reunite Central America by force.
+          Justo Rufino Barrios, the Reformer, took schooling away from the church and made it free and compulsory, as
+          the classroom recalls. He died in battle in 1885, trying to reunite Central America by force.
       - id: gt-1972-10
         value: 10
         words: [DIEZ QUETZALES]
@@ -110,8 +122,8 @@ series:
           - {id: watermark, check: Tecún Umán.}
           - {id: security-thread}
         history: >-
-          Carlos Zachrisson was the finance minister who carried out the currency reform of the 1920s. The pickers
-          on the back gather coffee, which was the country's main export for more than a hundred years.
+          Carlos Zachrisson was the finance minister who carried out the currency reform of the 1920s. The pickers on
+          the back gather coffee, which was the country's main export for more than a hundred years.
       - id: gt-1972-100
         value: 100
         words: [CIEN QUETZALES]
@@ -123,17 +135,19 @@ series:
           - {id: watermark, check: Tecún Umán.}
           - {id: security-thread}
         history: >-
-          Francisco Marroquín, Guatemala's first bishop, learned the K'iche' language and left money for a college.
-          It grew into the University of San Carlos, whose arcaded courtyard in Antigua appears on the back.
+          Francisco Marroquín, Guatemala's first bishop, learned the K'iche' language and left money for a college. It
+          grew into the University of San Carlos, whose arcaded courtyard in Antigua appears on the back.
       - id: gt-1972-200
         value: 200
         words: [DOSCIENTOS QUETZALES]
+        years: [2009, null]
         pick: '120'
         estimates: {UNC: 42}
-        front: {subject: Three marimba composers, text: [SEBASTIAN HURTADO, MARIANO VALVERDE, GERMAN ALCANTARA],
-          colors: [teal]}
+        front:
+          subject: Three marimba composers
+          text: [SEBASTIAN HURTADO, MARIANO VALVERDE, GERMAN ALCANTARA]
+          colors: [teal]
         back: {subject: A marimba and a musical score}
-        years: [2009, null]
         features:
           - {id: watermark}
           - {id: windowed-thread}

@@ -16,104 +16,142 @@ series:
     name: Kaieteur and map series
     years: [1966, null]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: de-la-rue
+    material: cotton
     size: [156, 65]
-    serial: {masks: ['@ ## ######', '@ # ######']}
+    rarity: common
     front: {text: [BANK OF GUYANA, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT, MINISTER OF FINANCE]}
     back: {text: [BANK OF GUYANA]}
+    serial: {masks: ['@ ## ######', '@ # ######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a macaw's head.}
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: >-
-      Guyana's first notes all showed Kaieteur Falls, where the Potaro River drops 226 meters in a single plunge,
-      with the country's industries on the backs. Higher values with a map were added after the dollar collapsed
-      in the late 1980s. None carries a date, so collectors rely on the signatures of the governor and the finance
-      minister to place them.
+      Guyana's first notes all showed Kaieteur Falls, where the Potaro River drops 226 meters in a single plunge, with
+      the country's industries on the backs. Higher values with a map were added after the dollar collapsed in the late
+      1980s. None carries a date, so collectors rely on the signatures of the governor and the finance minister to place
+      them.
     types:
       - id: gy-1966-1
         value: 1
         words: [ONE DOLLAR]
-        pick: '21'
-        estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [red]}
-        back: {subject: Black Bush Polder and a rice harvest, text: [BLACK BUSH POLDER, RICE HARVESTING]}
         years: [1966, 1992]
         tender: withdrawn
+        pick: '21'
+        estimates: {VF: 0.6, UNC: 2}
+        front:
+          subject: Kaieteur Falls
+          text: [KAIETEUR FALLS]
+          numerals: [top-left, bottom-right]
+          name_at: [[0.22, 0.08, 0.4, 0.14]]
+          colors: [red]
+        back: {subject: Black Bush Polder and a rice harvest, text: [BLACK BUSH POLDER, RICE HARVESTING]}
+        serial:
+          masks: ['@ ## ######', '@ # ######']
+          regions: [[0.7, 0.08, 0.25, 0.14], [0.02, 0.76, 0.22, 0.16]]
+          copies: 2
         history: >-
           Much of Guyana's coast lies below high tide, behind dikes first built by the Dutch. The back shows rice
           farming on that reclaimed land. Large stocks of the last printing survive, so the note is very cheap.
       - id: gy-1966-5
         value: 5
         words: [FIVE DOLLARS]
-        pick: '22'
-        estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [green]}
-        back: {subject: Cane cutting and a conveyor, text: [SUGAR CANE]}
         years: [1966, 1992]
         tender: withdrawn
+        pick: '22'
+        estimates: {VF: 0.6, UNC: 2}
+        front:
+          subject: Kaieteur Falls
+          text: [KAIETEUR FALLS]
+          numerals: [top-left, bottom-right]
+          name_at: [[0.22, 0.08, 0.4, 0.14]]
+          colors: [green]
+        back: {subject: Cane cutting and a conveyor, text: [SUGAR CANE]}
+        serial:
+          masks: ['@ ## ######', '@ # ######']
+          regions: [[0.7, 0.08, 0.25, 0.14], [0.02, 0.76, 0.22, 0.16]]
+          copies: 2
         history: >-
           Sugar shaped Guyana, bringing enslaved Africans and then indentured laborers from India to its plantations.
           Demerara sugar takes its name from one of the country's rivers. A coin replaced this note in 1996.
       - id: gy-1966-10
         value: 10
         words: [TEN DOLLARS]
-        pick: '23'
-        estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [brown]}
-        back: {subject: Bauxite mining and an alumina plant, text: [BAUXITE MINING, ALUMINA PLANT]}
         years: [1966, 1992]
         tender: withdrawn
+        pick: '23'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front:
+          subject: Kaieteur Falls
+          text: [KAIETEUR FALLS]
+          numerals: [top-left, bottom-right]
+          name_at: [[0.22, 0.08, 0.4, 0.14]]
+          colors: [brown]
+        back: {subject: Bauxite mining and an alumina plant, text: [BAUXITE MINING, ALUMINA PLANT]}
+        serial:
+          masks: ['@ ## ######', '@ # ######']
+          regions: [[0.7, 0.08, 0.25, 0.14], [0.02, 0.76, 0.22, 0.16]]
+          copies: 2
         history: >-
-          Bauxite from the mines at Linden supplied much of the aluminum for Allied aircraft in the Second World
-          War. The industry was nationalized in 1971, and the alumina plant on the back closed about ten years later.
+          Bauxite from the mines at Linden supplied much of the aluminum for Allied aircraft in the Second World War.
+          The industry was nationalized in 1971, and the alumina plant on the back closed about ten years later.
       - id: gy-1966-20
         value: 20
         words: [TWENTY DOLLARS]
+        printer: de-la-rue-and-canadian
         pick: '30'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: Kaieteur Falls, text: [KAIETEUR FALLS], colors: [purple, brown]}
-        back: {subject: Shipbuilding and the ferry Malali, text: [SHIP BUILDING, FERRY VESSEL MALALI]}
-        printer: de-la-rue-and-canadian
+        front:
+          subject: Kaieteur Falls
+          text: [KAIETEUR FALLS]
+          numerals: [top-left, top-right]
+          name_at: [[0.18, 0.1, 0.44, 0.14]]
+          colors: [purple, brown]
+        back:
+          subject: Shipbuilding and the ferry Malali
+          text: [SHIP BUILDING, FERRY VESSEL MALALI]
+          numerals: [top-right, bottom-left]
+          name_at: [[0.18, 0.08, 0.37, 0.14]]
+        serial:
+          masks: ['@ ## ######', '@ # ######']
+          regions: [[0.62, 0.14, 0.22, 0.14], [0.08, 0.72, 0.22, 0.15]]
+          copies: 2
         history: >-
-          The twenty began as the highest value and is now the lowest. Ferries like the Malali, built in Georgetown,
-          are essential in a country whose name is said to mean land of many waters.
+          The twenty began as the highest value and is now the lowest. Ferries like the Malali, built in Georgetown, are
+          essential in a country whose name is said to mean land of many waters.
       - id: gy-1966-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
+        years: [1989, null]
         pick: '36'
         estimates: {VF: 1, UNC: 2.5}
         front: {subject: A map of Guyana, colors: [blue]}
         back: {subject: St. George's Cathedral, text: [ST. GEORGE'S CATHEDRAL]}
-        years: [1989, null]
         history: >-
-          St. George's in Georgetown, completed in the 1890s, is one of the tallest wooden churches in the world.
-          The map on the front includes the Essequibo region, which neighboring Venezuela has long claimed.
+          St. George's in Georgetown, completed in the 1890s, is one of the tallest wooden churches in the world. The
+          map on the front includes the Essequibo region, which neighboring Venezuela has long claimed.
       - id: gy-1966-500
         value: 500
         words: [FIVE HUNDRED DOLLARS]
+        years: [1992, null]
+        printer: de-la-rue-and-giesecke
         pick: '37'
         estimates: {VF: 3, UNC: 7}
         front: {subject: A map of Guyana, colors: [purple, pink]}
         back: {subject: The Parliament building, text: [PARLIAMENT BUILDING]}
-        years: [1992, null]
-        printer: de-la-rue-and-giesecke
         history: >-
-          The domed Parliament building in Georgetown was completed in 1834, the year that slavery was abolished,
-          on a foundation of greenheart logs. This value was introduced after the steep devaluations of the early
-          1990s.
+          The domed Parliament building in Georgetown was completed in 1834, the year that slavery was abolished, on a
+          foundation of greenheart logs. This value was introduced after the steep devaluations of the early 1990s.
       - id: gy-1966-1000
         value: 1000
         words: [ONE THOUSAND DOLLARS]
+        years: [1996, null]
         pick: '38'
         estimates: {VF: 6, UNC: 12}
         front: {subject: A map of Guyana and the coat of arms, colors: [red]}
         back: {subject: The Bank of Guyana building}
-        years: [1996, null]
         history: >-
           The central bank's headquarters appears on what was the highest note until 2013. Worth about five American
-          dollars, it has held its value since offshore oil made Guyana one of the fastest-growing economies on
-          earth.
+          dollars, it has held its value since offshore oil made Guyana one of the fastest-growing economies on earth.

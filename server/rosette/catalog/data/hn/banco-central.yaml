@@ -9,52 +9,64 @@ languages: [es]
 currencies:
   hnl: {code: HNL, unit: Lempira, plural: Lempiras, printed: [LEMPIRA, LEMPIRAS]}
 history: >-
-  The lempira, named after a Lenca leader who resisted the Spanish, was introduced in 1931 and held at two to the
-  dollar until 1990. The central bank has issued it since 1950.
+  The lempira, named after a Lenca leader who resisted the Spanish, was introduced in 1931 and held at two to the dollar
+  until 1990. The central bank has issued it since 1950.
 series:
   - id: hn-1974
     name: Lempira series
     years: [1974, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: de-la-rue-and-oberthur
+    material: cotton
     size: [156, 67]
-    serial: {masks: ['@@ #######', '@ #######']}
+    rarity: common
     front: {text: [BANCO CENTRAL DE HONDURAS, PRESIDENTE, GERENTE]}
     back: {text: [BANCO CENTRAL DE HONDURAS]}
+    serial: {masks: ['@@ #######', '@ #######']}
     features:
       - {id: raised-print, side: front}
       - {id: microprint}
       - {id: see-through-register}
     history: >-
-      Honduran notes have kept the same portraits and colors since the 1970s, and the same size as the American
-      dollar. Honduras still uses paper for values worth only a few cents, so the low notes are printed in great
-      numbers by a changing list of foreign firms. Each has a full date, and recent printings add raised marks for
-      blind users.
+      Honduran notes have kept the same portraits and colors since the 1970s, and the same size as the American dollar.
+      Honduras still uses paper for values worth only a few cents, so the low notes are printed in great numbers by a
+      changing list of foreign firms. Each has a full date, and recent printings add raised marks for blind users.
     types:
       - id: hn-1974-1
         value: 1
         words: [UN LEMPIRA]
         pick: '96'
         estimates: {UNC: 1.2}
-        front: {subject: The Lenca leader Lempira, text: [LEMPIRA], colors: [red]}
-        back: {subject: The ball court and a stela at Copán, text: [RUINAS DE COPAN]}
+        front:
+          subject: The Lenca leader Lempira
+          text: [LEMPIRA]
+          numerals: [top-left, top-right, bottom-left]
+          name_at: [[0.22, 0.04, 0.48, 0.16]]
+          colors: [red]
+        back:
+          subject: The ball court and a stela at Copán
+          text: [RUINAS DE COPAN]
+          numerals: [top-right, bottom-left]
+          name_at: [[0.18, 0.06, 0.54, 0.12]]
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.22, 0.19, 0.26, 0.12], [0.72, 0.76, 0.24, 0.14]]
+          copies: 2
         history: >-
-          Lempira held a mountain fortress against the Spanish until he was killed in 1537. The back shows the Maya
-          city of Copán, known for its carved stelae and its stairway of more than two thousand glyphs.
+          Lempira held a mountain fortress against the Spanish until he was killed in 1537. The back shows the Maya city
+          of Copán, known for its carved stelae and its stairway of more than two thousand glyphs.
       - id: hn-1974-2
         value: 2
         words: [DOS LEMPIRAS]
+        years: [1976, null]
         pick: '97'
         estimates: {UNC: 1.2}
         front: {subject: Marco Aurelio Soto, text: [MARCO AURELIO SOTO], colors: [purple]}
         back: {subject: The island and port of Amapala, text: [AMAPALA]}
-        years: [1976, null]
         history: >-
-          Marco Aurelio Soto began his reforming presidency in 1876 at Amapala, the Pacific port on the volcanic
-          island shown on the back. This note was first issued for the centenary of that event.
+          Marco Aurelio Soto began his reforming presidency in 1876 at Amapala, the Pacific port on the volcanic island
+          shown on the back. This note was first issued for the centenary of that event.
       - id: hn-1974-5
         value: 5
         words: [CINCO LEMPIRAS]
@@ -63,8 +75,8 @@ series:
         front: {subject: Francisco Morazán, text: [MORAZAN], colors: [gray, brown]}
         back: {subject: The battle of La Trinidad, text: [BATALLA DE LA TRINIDAD]}
         history: >-
-          Francisco Morazán was president of the Federal Republic of Central America and was shot in 1842 while
-          trying to restore it. His rise began with the victory at La Trinidad in 1827, shown on the back.
+          Francisco Morazán was president of the Federal Republic of Central America and was shot in 1842 while trying
+          to restore it. His rise began with the victory at La Trinidad in 1827, shown on the back.
       - id: hn-1974-10
         value: 10
         words: [DIEZ LEMPIRAS]
@@ -73,8 +85,8 @@ series:
         front: {subject: José Trinidad Cabañas, text: [CABAÑAS], colors: [brown]}
         back: {subject: The national university campus, text: [CIUDAD UNIVERSITARIA]}
         history: >-
-          General Cabañas, a follower of Morazán who became president in the 1850s, is remembered as the knight
-          without fear or blemish. The back shows the campus of the national university in Tegucigalpa.
+          General Cabañas, a follower of Morazán who became president in the 1850s, is remembered as the knight without
+          fear or blemish. The back shows the campus of the national university in Tegucigalpa.
       - id: hn-1974-20
         value: 20
         words: [VEINTE LEMPIRAS]
@@ -85,8 +97,8 @@ series:
         features:
           - {id: watermark}
         history: >-
-          Dionisio de Herrera became the first head of state of Honduras in 1824 and later governed Nicaragua too.
-          The turreted palace on the back housed the country's presidents for about seventy years.
+          Dionisio de Herrera became the first head of state of Honduras in 1824 and later governed Nicaragua too. The
+          turreted palace on the back housed the country's presidents for about seventy years.
       - id: hn-1974-50
         value: 50
         words: [CINCUENTA LEMPIRAS]
@@ -98,8 +110,8 @@ series:
           - {id: watermark}
           - {id: security-thread}
         history: >-
-          President Juan Manuel Gálvez founded the central bank in 1950. Until then American money had dominated
-          the banana coast, and two commercial banks had issued the only notes in lempiras that most people saw.
+          President Juan Manuel Gálvez founded the central bank in 1950. Until then American money had dominated the
+          banana coast, and two commercial banks had issued the only notes in lempiras that most people saw.
       - id: hn-1974-100
         value: 100
         words: [CIEN LEMPIRAS]
@@ -111,19 +123,19 @@ series:
           - {id: watermark}
           - {id: security-thread}
         history: >-
-          José Cecilio del Valle, called the Wise, drafted Central America's declaration of independence in 1821.
-          He was elected president of the federation in 1834 but died before he could take office.
+          José Cecilio del Valle, called the Wise, drafted Central America's declaration of independence in 1821. He was
+          elected president of the federation in 1834 but died before he could take office.
       - id: hn-1974-500
         value: 500
         words: [QUINIENTOS LEMPIRAS]
+        years: [1995, null]
         pick: '103'
         estimates: {UNC: 30}
         front: {subject: Ramón Rosa, text: [RAMON ROSA], colors: [purple, pink]}
         back: {subject: The Rosario mine at San Juancito}
-        years: [1995, null]
         features:
           - {id: watermark}
           - {id: security-thread}
         history: >-
-          Ramón Rosa was the minister behind the liberal reforms of the 1870s. The American-owned silver mine on
-          the back was once so important that it had electricity before the capital did.
+          Ramón Rosa was the minister behind the liberal reforms of the 1870s. The American-owned silver mine on the
+          back was once so important that it had electricity before the capital did.

@@ -10,130 +10,131 @@ currencies:
   jmd: {code: JMD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS]}
   pound: {unit: Pound, plural: Pounds, printed: [POUND, POUNDS, SHILLINGS]}
 history: >-
-  The Bank of Jamaica opened in 1961, the year before independence. The dollar replaced the pound in 1969, when
-  national heroes took the Queen's place on the notes.
+  The Bank of Jamaica opened in 1961, the year before independence. The dollar replaced the pound in 1969, when national
+  heroes took the Queen's place on the notes.
 series:
   - id: jm-1985
     name: National heroes series
     years: [1985, 2021]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: exchangeable
     printer: de-la-rue
+    material: cotton
     size: [145, 68]
-    serial: {masks: ['@@ ######']}
+    rarity: common
     front: {text: [BANK OF JAMAICA, ISSUED UNDER THE BANK OF JAMAICA ACT, 'OUT OF MANY, ONE PEOPLE']}
     back: {text: [BANK OF JAMAICA]}
+    serial: {masks: ['@@ ######']}
     features:
       - {id: watermark}
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: >-
       Jamaica's paper notes honor rebels against slavery and colonial rule alongside the prime ministers of the
-      independent state, with island scenes on the backs. The dollar was worth more than the American one until
-      the late 1970s, and its long decline turned the low values into coins. The remaining paper notes stopped being
-      legal tender in July 2025, but the bank still redeems them.
+      independent state, with island scenes on the backs. The dollar was worth more than the American one until the late
+      1970s, and its long decline turned the low values into coins. The remaining paper notes stopped being legal tender
+      in July 2025, but the bank still redeems them.
     types:
       - id: jm-1985-1
         value: 1
         words: [ONE DOLLAR]
-        pick: 68A
+        years: [1985, 1990]
+        pick: '68A'
         estimates: {VF: 0.7, UNC: 2.5}
         front: {subject: Alexander Bustamante, text: [SIR ALEXANDER BUSTAMANTE], colors: [purple]}
         back: {subject: A tropical harbor}
-        years: [1985, 1990]
         history: >-
-          Alexander Bustamante rose to fame leading the strikes of 1938 and became the first prime minister in 1962.
-          His portrait moved to the dollar coin when this note was discontinued in 1990.
+          Alexander Bustamante rose to fame leading the strikes of 1938 and became the first prime minister in 1962. His
+          portrait moved to the dollar coin when this note was discontinued in 1990.
       - id: jm-1985-2
         value: 2
         words: [TWO DOLLARS]
+        years: [1985, 1993]
         pick: '69'
         estimates: {VF: 0.7, UNC: 2.5}
         front: {subject: Paul Bogle and a streamertail hummingbird, text: [PAUL BOGLE], colors: [green, red]}
         back: {subject: A group of schoolchildren}
-        years: [1985, 1993]
         history: >-
-          The Baptist deacon Paul Bogle led the Morant Bay rebellion of 1865 and was hanged for it. The children
-          on the back, pupils of a Kingston school, illustrate the motto Out of Many, One People.
+          The Baptist deacon Paul Bogle led the Morant Bay rebellion of 1865 and was hanged for it. The children on the
+          back, pupils of a Kingston school, illustrate the motto Out of Many, One People.
       - id: jm-1985-50
         value: 50
         words: [FIFTY DOLLARS]
+        years: [1988, 2020]
+        printer: de-la-rue-and-giesecke
         pick: '83'
         estimates: {VF: 1, UNC: 3}
         front: {subject: Samuel Sharpe, text: [SAMUEL SHARPE], colors: [purple, brown]}
         back: {subject: 'Doctor''s Cave Beach, Montego Bay', text: [DOCTOR'S CAVE BEACH]}
-        years: [1988, 2020]
-        printer: de-la-rue-and-giesecke
         history: >-
           Samuel Sharpe, an enslaved preacher, organized the Christmas strike of 1831 that became the island's greatest
           slave revolt and hastened abolition. The beach on the back is in Montego Bay, where he was executed.
       - id: jm-1985-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
+        years: [1986, 2020]
+        printer: de-la-rue-and-giesecke
         pick: '84'
         estimates: {VF: 1.2, UNC: 4}
         front: {subject: Donald Sangster, text: [SIR DONALD SANGSTER], colors: [purple, gray]}
         back: {subject: Dunn's River Falls, text: [DUNN'S RIVER FALLS]}
-        years: [1986, 2020]
-        printer: de-la-rue-and-giesecke
         history: >-
-          Donald Sangster died after only seven weeks as prime minister in 1967. Tourists climb the terraces of
-          Dunn's River Falls hand in hand, and many bring home this note as a picture of the place.
+          Donald Sangster died after only seven weeks as prime minister in 1967. Tourists climb the terraces of Dunn's
+          River Falls hand in hand, and many bring home this note as a picture of the place.
       - id: jm-1985-500
         value: 500
         words: [FIVE HUNDRED DOLLARS]
+        years: [1994, 2020]
         pick: '85'
         estimates: {VF: 4, UNC: 10}
         front: {subject: Nanny of the Maroons, text: [NANNY OF THE MAROONS], colors: [purple, red]}
         back: {subject: An old map and Port Royal, text: [PORT ROYAL]}
-        years: [1994, 2020]
         history: >-
           Nanny led communities of escaped slaves who fought the British to a treaty in the Blue Mountains, and
-          Jamaicans call this note a Nanny. Port Royal was the buccaneers' capital until an earthquake sank it in
-          1692.
+          Jamaicans call this note a Nanny. Port Royal was the buccaneers' capital until an earthquake sank it in 1692.
       - id: jm-1985-1000
         value: 1000
         words: [ONE THOUSAND DOLLARS]
+        years: [2000, 2021]
         pick: '86'
         estimates: {VF: 7, UNC: 16}
         front: {subject: Michael Manley, text: [MICHAEL MANLEY], colors: [blue, purple]}
         back: {subject: Jamaica House, text: [JAMAICA HOUSE]}
-        years: [2000, 2021]
         history: >-
-          Michael Manley was the charismatic socialist prime minister of the 1970s, who returned to office as a
-          moderate in 1989. Jamaica House, on the back, holds the offices of the head of government.
+          Michael Manley was the charismatic socialist prime minister of the 1970s, who returned to office as a moderate
+          in 1989. Jamaica House, on the back, holds the offices of the head of government.
   - id: jm-2022
     name: Polymer series
     years: [2022, null]
     calendar: gregorian
-    material: polymer
-    rarity: common
     tender: current
     printer: de-la-rue
+    material: polymer
     size: [145, 68]
-    serial: {masks: ['@@ ######', '@@ #######']}
+    rarity: common
     front: {text: [BANK OF JAMAICA, '2022']}
-    back: {text: [BANK OF JAMAICA]}
+    back: {text: [BANK OF JAMAICA], numerals: [top-right]}
+    serial: {masks: ['@@ ######', '@@ #######']}
     features:
-      - {id: clear-window}
+      - {id: clear-window, side: front, at: [0.8, 0.6]}
       - {id: raised-print, side: front}
       - {id: tactile-marks, side: front}
       - {id: uv-ink}
     history: >-
-      Designed for the sixtieth anniversary of independence and released in June 2023, Jamaica's polymer notes bring
-      all seven national heroes back onto the money, together with four late prime ministers. To fit everyone in,
-      most values carry two portraits. The colors were made more distinct, because people had often confused the
-      old 500 with the 5,000 in poor light.
+      Designed for the sixtieth anniversary of independence and released in June 2023, Jamaica's polymer notes bring all
+      seven national heroes back onto the money, together with four late prime ministers. To fit everyone in, most
+      values carry two portraits. The colors were made more distinct, because people had often confused the old 500 with
+      the 5,000 in poor light.
     types:
       - id: jm-2022-50
         value: 50
         words: [FIFTY DOLLARS]
-        pick: '96'
         estimates: {UNC: 2}
-        front: {subject: Paul Bogle and George William Gordon, text: [PAUL BOGLE, GEORGE WILLIAM GORDON], colors: [
-            red, purple]}
+        front:
+          subject: Paul Bogle and George William Gordon
+          text: [PAUL BOGLE, GEORGE WILLIAM GORDON]
+          numerals: [[0.48, 0.74, 0.14, 0.23], top-left]
+          colors: [red, purple]
         back: {subject: Doctor's Cave Beach}
         history: >-
           Bogle and Gordon were both hanged after the Morant Bay rising of 1865, although Gordon, a member of the
@@ -141,9 +142,12 @@ series:
       - id: jm-2022-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
-        pick: '97'
         estimates: {UNC: 2.5}
-        front: {subject: Marcus Garvey, text: [MARCUS, GARVEY], colors: [gray, black]}
+        front:
+          subject: Marcus Garvey
+          text: [MARCUS, GARVEY]
+          numerals: [[0.42, 0.74, 0.2, 0.23], top-left]
+          colors: [gray, black]
         back: {subject: Dunn's River Falls}
         history: >-
           Marcus Garvey built a worldwide movement for Black pride from Harlem and was named Jamaica's first national
@@ -151,32 +155,38 @@ series:
       - id: jm-2022-500
         value: 500
         words: [FIVE HUNDRED DOLLARS]
-        pick: '98'
         estimates: {UNC: 7}
-        front: {subject: Nanny of the Maroons and Samuel Sharpe, text: [NANNY OF THE MAROONS, SAMUEL SHARPE], colors: [
-            purple, red]}
+        front:
+          subject: Nanny of the Maroons and Samuel Sharpe
+          text: [NANNY OF THE MAROONS, SAMUEL SHARPE]
+          numerals: [[0.42, 0.74, 0.2, 0.23], top-left]
+          colors: [purple, red]
         back: {subject: Port Royal}
         history: >-
-          The two great leaders of resistance to slavery are brought together, though they lived a century apart.
-          No likeness of either was made in life, so both portraits are the work of later artists' imagination.
+          The two great leaders of resistance to slavery are brought together, though they lived a century apart. No
+          likeness of either was made in life, so both portraits are the work of later artists' imagination.
       - id: jm-2022-1000
         value: 1000
         words: [ONE THOUSAND DOLLARS]
-        pick: '99'
         estimates: {UNC: 12}
-        front: {subject: Alexander Bustamante and Norman Manley, text: [ALEXANDER BUSTAMANTE, NORMAN, MANLEY], colors: [
-            blue]}
+        front:
+          subject: Alexander Bustamante and Norman Manley
+          text: [ALEXANDER BUSTAMANTE, NORMAN, MANLEY]
+          numerals: [[0.36, 0.74, 0.26, 0.23], top-left]
+          colors: [blue]
         back: {subject: Jamaica House}
         history: >-
-          Bustamante and Norman Manley were cousins who founded the two parties that have governed Jamaica ever
-          since. One was a flamboyant union boss, the other a Rhodes scholar and barrister, and together they won
-          independence.
+          Bustamante and Norman Manley were cousins who founded the two parties that have governed Jamaica ever since.
+          One was a flamboyant union boss, the other a Rhodes scholar and barrister, and together they won independence.
       - id: jm-2022-2000
         value: 2000
         words: [TWO THOUSAND DOLLARS]
-        pick: '100'
         estimates: {UNC: 22}
-        front: {subject: Edward Seaga and Michael Manley, text: [EDWARD SEAGA, MICHAEL MANLEY], colors: [gray, blue]}
+        front:
+          subject: Edward Seaga and Michael Manley
+          text: [EDWARD SEAGA, MICHAEL MANLEY]
+          numerals: [[0.36, 0.74, 0.26, 0.23], top-left]
+          colors: [gray, blue]
         back: {subject: A group of schoolchildren}
         history: >-
           This new value pairs two prime ministers whose rivalry brought the country close to civil war in the 1970s.
@@ -184,10 +194,12 @@ series:
       - id: jm-2022-5000
         value: 5000
         words: [FIVE THOUSAND DOLLARS]
-        pick: '101'
         estimates: {UNC: 48}
-        front: {subject: Donald Sangster and Hugh Shearer, text: [DONALD SANGSTER, HUGH, SHEARER], colors: [orange,
-            brown]}
+        front:
+          subject: Donald Sangster and Hugh Shearer
+          text: [DONALD SANGSTER, HUGH, SHEARER]
+          numerals: [[0.36, 0.74, 0.26, 0.23], top-left]
+          colors: [orange, brown]
         back: {subject: Highway 2000}
         history: >-
           Donald Sangster and Hugh Shearer were the second and third prime ministers, and Shearer began as a trade

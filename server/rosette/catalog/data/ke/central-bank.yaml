@@ -241,7 +241,6 @@ series:
         value: 50
         words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
         size: [123, 62]
-        pick: '52'
         estimates: {UNC: 1.5}
         front: {numerals: [[0.76, 0.57, 0.22, 0.38], top-left], colors: [red, pink]}
         back:
@@ -255,7 +254,6 @@ series:
         value: 100
         words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
         size: [128, 64]
-        pick: '53'
         estimates: {UNC: 2.5}
         front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [purple]}
         back:
@@ -269,7 +267,6 @@ series:
         value: 200
         words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
         size: [133, 67]
-        pick: '54'
         estimates: {UNC: 4}
         front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [blue]}
         back:
@@ -283,7 +280,6 @@ series:
         value: 500
         words: [FIVE HUNDRED SHILLINGS, SHILINGI MIA TANO]
         size: [138, 68]
-        pick: '55'
         estimates: {UNC: 8}
         front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [green]}
         back:
@@ -297,7 +293,6 @@ series:
         value: 1000
         words: [ONE THOUSAND SHILLINGS, SHILINGI ELFU MOJA]
         size: [143, 70]
-        pick: '56'
         estimates: {UNC: 14}
         front: {numerals: [[0.57, 0.57, 0.41, 0.38], top-left], colors: [brown]}
         back: {subject: The Parliament buildings, text: [GOVERNANCE], numerals: [[0.03, 0.62, 0.32, 0.26], top-right]}

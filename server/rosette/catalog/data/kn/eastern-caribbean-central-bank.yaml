@@ -9,33 +9,37 @@ languages: [en]
 currencies:
   xcd: {code: XCD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS]}
 history: >-
-  Eight island states and territories, from Anguilla to Grenada, share the East Caribbean dollar. Their central
-  bank, based in Saint Kitts, succeeded a currency authority in 1983 and has kept the rate at 2.70 to the American
-  dollar.
+  Eight island states and territories, from Anguilla to Grenada, share the East Caribbean dollar. Their central bank,
+  based in Saint Kitts, succeeded a currency authority in 1983 and has kept the rate at 2.70 to the American dollar.
 series:
   - id: kn-1993
     name: Paper series
     years: [1993, 2016]
     calendar: none
-    material: cotton
-    rarity: common
     tender: current
     printer: de-la-rue
+    material: cotton
     size: [145, 69]
-    serial: {masks: ['@@ ######', '@ ###### @']}
-    front: {subject: 'Elizabeth II, a turtle and the bank''s headquarters', text: [EASTERN CARIBBEAN CENTRAL BANK,
-        THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]}
+    rarity: common
+    front:
+      subject: Elizabeth II, a turtle and the bank's headquarters
+      text: [EASTERN CARIBBEAN CENTRAL BANK, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
+      numerals: [top-left, bottom-right]
+      name_at: [[0.2, 0.03, 0.48, 0.19]]
     back: {text: [EASTERN CARIBBEAN CENTRAL BANK]}
+    serial:
+      masks: ['@@ ######', '@ ###### @']
+      regions: [[0.77, 0.54, 0.2, 0.12], [0.07, 0.28, 0.07, 0.54]]
+      copies: 2
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the Queen's portrait.}
       - {id: windowed-thread}
-      - {id: raised-print, side: front}
+      - {id: raised-print, side: front, at: [0.7, 0.45]}
       - {id: see-through-register}
     history: >-
-      One currency serves eight small members, so each back combines landmarks from two islands with a map of the
-      chain. Turtles and reef fish swim around the Queen on the front. Until 2008 a letter after the serial showed
-      which island had issued the note, and collectors try to find all eight; those of Anguilla and Montserrat are
-      the scarcest.
+      One currency serves eight small members, so each back combines landmarks from two islands with a map of the chain.
+      Turtles and reef fish swim around the Queen on the front. Until 2008 a letter after the serial showed which island
+      had issued the note, and collectors try to find all eight; those of Anguilla and Montserrat are the scarcest.
     types:
       - id: kn-1993-5
         value: 5
@@ -43,11 +47,12 @@ series:
         pick: '47'
         estimates: {VF: 2.5, UNC: 6}
         front: {colors: [green]}
-        back: {subject: Admiral's House in Antigua and Trafalgar Falls in Dominica, text: [ADMIRAL'S HOUSE, TRAFALGAR
-              FALLS]}
+        back:
+          subject: Admiral's House in Antigua and Trafalgar Falls in Dominica
+          text: [ADMIRAL'S HOUSE, TRAFALGAR FALLS]
         history: >-
-          The Admiral's House stands in Nelson's Dockyard, the Georgian naval base on Antigua. The twin Trafalgar
-          Falls tumble out of the rainforest of Dominica, the most mountainous of the eight member islands.
+          The Admiral's House stands in Nelson's Dockyard, the Georgian naval base on Antigua. The twin Trafalgar Falls
+          tumble out of the rainforest of Dominica, the most mountainous of the eight member islands.
       - id: kn-1993-10
         value: 10
         words: [TEN DOLLARS]
@@ -66,19 +71,18 @@ series:
         front: {colors: [purple]}
         back: {subject: Government House in Montserrat and nutmeg from Grenada, text: [GOVERNMENT HOUSE, NUTMEG]}
         history: >-
-          Montserrat's Government House had to be abandoned with the rest of the capital after the volcano erupted
-          in 1995. The nutmeg represents Grenada, which grows so much of the spice that it appears on the flag.
+          Montserrat's Government House had to be abandoned with the rest of the capital after the volcano erupted in
+          1995. The nutmeg represents Grenada, which grows so much of the spice that it appears on the flag.
       - id: kn-1993-50
         value: 50
         words: [FIFTY DOLLARS]
         pick: '50'
         estimates: {VF: 21, UNC: 40}
         front: {colors: [orange]}
-        back: {subject: Brimstone Hill in Saint Kitts and the Pitons of Saint Lucia, text: [BRIMSTONE HILL, LES
-              PITONS]}
+        back: {subject: Brimstone Hill in Saint Kitts and the Pitons of Saint Lucia, text: [BRIMSTONE HILL, LES PITONS]}
         history: >-
-          Brimstone Hill, a fortress built by enslaved Africans for the British, was called the Gibraltar of the
-          West Indies. It shares the back with Saint Lucia's twin volcanic spires, and both are World Heritage Sites.
+          Brimstone Hill, a fortress built by enslaved Africans for the British, was called the Gibraltar of the West
+          Indies. It shares the back with Saint Lucia's twin volcanic spires, and both are World Heritage Sites.
       - id: kn-1993-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
@@ -87,46 +91,44 @@ series:
         front: {colors: [gray, brown]}
         back: {subject: Arthur Lewis and the central bank, text: [SIR ARTHUR LEWIS]}
         history: >-
-          Arthur Lewis of Saint Lucia won the Nobel Prize in economics in 1979 for his work on developing countries.
-          He is the only local figure portrayed in this series, beside the bank's headquarters.
+          Arthur Lewis of Saint Lucia won the Nobel Prize in economics in 1979 for his work on developing countries. He
+          is the only local figure portrayed in this series, beside the bank's headquarters.
   - id: kn-2019
     name: Polymer series
     years: [2019, null]
     calendar: none
-    material: polymer
-    rarity: common
     tender: current
     printer: de-la-rue
+    material: polymer
     size: [145, 69]
+    rarity: common
+    front: {subject: Elizabeth II, text: [EASTERN CARIBBEAN CENTRAL BANK], is_vertical: true}
+    back: {text: [EASTERN CARIBBEAN CENTRAL BANK], is_vertical: true}
     serial: {masks: ['@@ ######']}
-    front: {is_vertical: true, subject: Elizabeth II, text: [EASTERN CARIBBEAN CENTRAL BANK]}
-    back: {is_vertical: true, text: [EASTERN CARIBBEAN CENTRAL BANK]}
     features:
       - {id: clear-window}
       - {id: tactile-marks, side: front}
       - {id: raised-print, side: front}
       - {id: microprint}
     history: >-
-      The islands changed to polymer from 2019 and turned the designs upright, keeping the familiar colors and landmarks.
-      Each value has a different shape of raised dots for blind users. These are among the last notes designed with
-      Elizabeth II, and the bank has since decided that regional figures will replace the monarch, which has increased
-      collectors' interest in them.
+      The islands changed to polymer from 2019 and turned the designs upright, keeping the familiar colors and
+      landmarks. Each value has a different shape of raised dots for blind users. These are among the last notes
+      designed with Elizabeth II, and the bank has since decided that regional figures will replace the monarch, which
+      has increased collectors' interest in them.
     types:
       - id: kn-2019-5
         value: 5
         words: [FIVE DOLLARS]
-        pick: '56'
+        years: [2020, null]
         estimates: {UNC: 4.5}
         front: {colors: [green]}
         back: {subject: Trafalgar Falls and Admiral's House, text: [TRAFALGAR FALLS]}
-        years: [2020, null]
         history: >-
           The five was the last value to move to polymer. It keeps Dominica's waterfalls and Antigua's naval dockyard,
           where Horatio Nelson served as a young captain and which is now a World Heritage Site.
       - id: kn-2019-10
         value: 10
         words: [TEN DOLLARS]
-        pick: '57'
         estimates: {UNC: 8}
         front: {colors: [blue]}
         back: {subject: Admiralty Bay and the schooner Warspite, text: [ADMIRALTY BAY]}
@@ -137,17 +139,15 @@ series:
       - id: kn-2019-20
         value: 20
         words: [TWENTY DOLLARS]
-        pick: '58'
         estimates: {UNC: 14}
         front: {colors: [purple]}
         back: {subject: Government House in Montserrat and nutmeg, text: [GOVERNMENT HOUSE]}
         history: >-
-          Nutmeg, shown split open to reveal its red lace of mace, was brought to Grenada in 1843. It shares the
-          back with the gabled residence of Montserrat's governors, now inside the volcano's exclusion zone.
+          Nutmeg, shown split open to reveal its red lace of mace, was brought to Grenada in 1843. It shares the back
+          with the gabled residence of Montserrat's governors, now inside the volcano's exclusion zone.
       - id: kn-2019-50
         value: 50
         words: [FIFTY DOLLARS]
-        pick: '59'
         estimates: {UNC: 30}
         front: {colors: [orange]}
         back: {subject: Dwight Venner and Brimstone Hill, text: [DWIGHT VENNER, BRIMSTONE HILL]}
@@ -157,7 +157,6 @@ series:
       - id: kn-2019-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
-        pick: '60'
         estimates: {UNC: 56}
         front: {colors: [gray, green]}
         back: {subject: Arthur Lewis and the Pitons, text: [SIR ARTHUR LEWIS]}

@@ -961,7 +961,6 @@ series:
         years: [2021, null]
         material: polymer
         size: [125, 65]
-        pick: '133'
         estimates: {UNC: 6}
         front:
           subject: The eagle on a cactus and the city of Tenochtitlan
@@ -1022,7 +1021,6 @@ series:
         words: [DOSCIENTOS PESOS]
         years: [2018, null]
         size: [139, 65]
-        pick: '135'
         estimates: {UNC: 17}
         front:
           subject: Miguel Hidalgo and José María Morelos
@@ -1039,7 +1037,6 @@ series:
         value: 500
         words: [QUINIENTOS PESOS]
         size: [146, 65]
-        pick: '136'
         estimates: {UNC: 40}
         front: {subject: Benito Juárez and his entry into Mexico City, text: [BENITO JUÁREZ], colors: [blue]}
         back:

@@ -22,9 +22,13 @@ series:
     material: cotton
     size: [120, 53]
     rarity: common
-    front: {subject: Francisco Hernández de Córdoba, text: [BANCO CENTRAL DE NICARAGUA, CORDOBA]}
+    front:
+      subject: Francisco Hernández de Córdoba
+      text: [BANCO CENTRAL DE NICARAGUA, CORDOBA]
+      numerals: [top-left, top-right, bottom-left, bottom-right, [0.39, 0.42, 0.17, 0.25]]
+      name_at: [[0.24, 0.06, 0.52, 0.13]]
     back: {subject: The coat of arms and a frangipani flower, text: [BANCO CENTRAL DE NICARAGUA]}
-    serial: {masks: ['@ @ #######']}
+    serial: {masks: ['@ @ #######'], regions: [[0.6, 0.83, 0.26, 0.14]], copies: 1}
     features:
       - {id: guilloche}
       - {id: underprint}
@@ -191,7 +195,6 @@ series:
         words: [QUINIENTOS CÓRDOBAS]
         years: [2017, null]
         size: [156, 67]
-        pick: '217'
         estimates: {UNC: 22}
         front:
           subject: The cathedral of León

@@ -557,7 +557,6 @@ series:
       - id: pe-2021-10
         value: 10
         words: [DIEZ SOLES]
-        pick: '196'
         estimates: {UNC: 5}
         front: {subject: Chabuca Granda, text: [CHABUCA GRANDA], colors: [green]}
         back: {subject: A vicuña and an amancaes flower, text: [VICUÑA]}
@@ -587,7 +586,6 @@ series:
       - id: pe-2021-100
         value: 100
         words: [CIEN SOLES]
-        pick: '199'
         estimates: {UNC: 43}
         front: {subject: Pedro Paulet, text: [PEDRO PAULET], colors: [blue]}
         back: {subject: A spatuletail hummingbird and an orchid, text: [COLIBRÍ COLA DE ESPÁTULA]}

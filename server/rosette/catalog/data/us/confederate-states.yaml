@@ -88,6 +88,7 @@ series:
         value: 5
         words: [FIVE DOLLARS]
         printer: keatinge-ball
+        size: [180, 80]
         pick: '67'
         estimates: {F: 30, XF: 55, UNC: 95}
         front:
@@ -106,6 +107,7 @@ series:
         value: 10
         words: [TEN DOLLARS]
         printer: keatinge-ball
+        size: [178, 76]
         pick: '68'
         estimates: {F: 28, XF: 48, UNC: 85}
         front:

@@ -1482,6 +1482,7 @@ series:
         numeral: '5'
         label: 5 Cents
         words: [FIVE CENTS]
+        size: [65, 44]
         pick: '97'
         estimates: {F: 20, XF: 45, UNC: 110}
         front: {subject: A five-cent Jefferson stamp, colors: [brown, yellow]}
@@ -1494,6 +1495,7 @@ series:
         numeral: '10'
         label: 10 Cents
         words: [TEN CENTS]
+        size: [65, 44]
         pick: '98'
         estimates: {F: 20, XF: 50, UNC: 120}
         front: {subject: A ten-cent Washington stamp, colors: [green]}
@@ -1516,6 +1518,7 @@ series:
         value: 0.5
         numeral: '50'
         label: 50 Cents
+        size: [78, 48]
         pick: '100'
         estimates: {F: 30, XF: 80, UNC: 220}
         front: {subject: Five ten-cent Washington stamps, colors: [green]}
@@ -1530,6 +1533,7 @@ series:
     tender: exchangeable
     printer: bep
     material: paper
+    size: [66, 47]
     rarity: common
     front:
       text:
@@ -1619,6 +1623,7 @@ series:
         numeral: '3'
         label: 3 Cents
         words: [THREE CENTS]
+        size: [66, 41]
         pick: '105'
         estimates: {F: 40, XF: 75, UNC: 150}
         front: {subject: George Washington}
@@ -1632,6 +1637,7 @@ series:
         numeral: '5'
         label: 5 Cents
         words: [FIVE CENTS]
+        size: [64, 46]
         pick: '107'
         estimates: {F: 22, XF: 50, UNC: 110}
         front: {subject: Spencer M. Clark}
@@ -1643,6 +1649,7 @@ series:
         value: 0.1
         numeral: '10'
         label: 10 Cents
+        size: [81, 47]
         pick: '108'
         estimates: {F: 20, XF: 45, UNC: 100}
         front: {subject: George Washington}
@@ -1655,6 +1662,7 @@ series:
         numeral: '25'
         label: 25 Cents
         words: [TWENTY FIVE CENTS]
+        size: [96, 47]
         pick: '109'
         estimates: {F: 22, XF: 55, UNC: 130}
         front: {subject: William P. Fessenden}
@@ -1687,6 +1695,7 @@ series:
         label: 10 Cents
         words: [TEN CENTS]
         years: [1863, 1875]
+        size: [79, 46]
         pick: '115'
         estimates: {F: 16, XF: 35, UNC: 80}
         front: {subject: A bust of Liberty}
@@ -1717,6 +1726,7 @@ series:
         label: 25 Cents
         words: [TWENTY FIVE CENTS]
         years: [1863, 1875]
+        size: [96, 46]
         pick: '118'
         estimates: {F: 18, XF: 40, UNC: 100}
         front: {subject: George Washington}
@@ -1730,6 +1740,7 @@ series:
         label: 50 Cents
         words: [FIFTY CENTS]
         years: [1863, 1870]
+        size: [106, 47]
         pick: '119'
         rarity: scarce
         estimates: {F: 70, XF: 170, UNC: 400}
@@ -1745,6 +1756,7 @@ series:
         label: 50 Cents
         words: [FIFTY CENTS]
         years: [1863, 1873]
+        size: [103, 46]
         pick: '120'
         estimates: {F: 30, XF: 75, UNC: 180}
         front: {subject: Edwin M. Stanton}
@@ -1758,6 +1770,7 @@ series:
         label: 10 Cents
         words: [TEN CENTS]
         years: [1874, 1876]
+        size: [81, 51]
         pick: '122'
         estimates: {F: 14, XF: 28, UNC: 55}
         front: {subject: William M. Meredith, text: [SERIES OF 1874], numerals: [top-left, [0.57, 0.22, 0.23, 0.23]]}
@@ -1772,6 +1785,7 @@ series:
         label: 25 Cents
         words: [TWENTY FIVE CENTS]
         years: [1874, 1876]
+        size: [88, 52]
         pick: '123'
         estimates: {F: 14, XF: 28, UNC: 55}
         front: {subject: Robert J. Walker, text: [SERIES OF 1874]}
@@ -1785,6 +1799,7 @@ series:
         label: 50 Cents
         words: [FIFTY CENTS]
         years: [1875, 1876]
+        size: [110, 54]
         pick: '124'
         estimates: {F: 20, XF: 40, UNC: 85}
         front:

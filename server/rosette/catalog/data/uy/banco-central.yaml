@@ -11,31 +11,35 @@ currencies:
   uyn: {code: UYN, unit: Nuevo Peso, plural: Nuevos Pesos, printed: [NUEVOS PESOS]}
   old-peso: {unit: Peso, plural: Pesos, printed: [PESO, PESOS]}
 history: >-
-  Uruguay's central bank took over note issue from the Banco de la República in 1967. Three zeros were removed in
-  1975, creating the nuevo peso, and three more in 1993, creating the peso uruguayo.
+  Uruguay's central bank took over note issue from the Banco de la República in 1967. Three zeros were removed in 1975,
+  creating the nuevo peso, and three more in 1993, creating the peso uruguayo.
 series:
   - id: uy-1967
     name: Artigas pesos
+    currency: old-peso
     years: [1967, 1974]
     calendar: none
-    material: cotton
-    rarity: common
-    currency: old-peso
     tender: withdrawn
     printer: de-la-rue
+    material: cotton
     size: [155, 69]
-    serial: {masks: ['########', '#######']}
-    front: {subject: José Artigas, text: [BANCO CENTRAL DEL URUGUAY, REPUBLICA ORIENTAL DEL URUGUAY, MONEDA NACIONAL]}
+    rarity: common
+    front:
+      subject: José Artigas
+      text: [BANCO CENTRAL DEL URUGUAY, REPUBLICA ORIENTAL DEL URUGUAY, MONEDA NACIONAL]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      name_at: [[0.22, 0.04, 0.58, 0.14]]
     back: {text: [BANCO CENTRAL DEL URUGUAY]}
+    serial: {masks: ['########', '#######'], regions: [[0.68, 0.23, 0.22, 0.13], [0.1, 0.66, 0.22, 0.14]], copies: 2}
     features:
       - {id: raised-print}
       - {id: security-thread}
       - {id: guilloche}
     history: >-
-      The new central bank's first notes all show José Artigas, the gaucho general who fought Spain, Portugal and
-      Buenos Aires and died in exile in Paraguay. Uruguay had been called the Switzerland of America, but prices
-      more than doubled in 1967 alone, and unrest led to a dictatorship in 1973. Two years later a thousand pesos
-      became one nuevo peso.
+      The new central bank's first notes all show José Artigas, the gaucho general who fought Spain, Portugal and Buenos
+      Aires and died in exile in Paraguay. Uruguay had been called the Switzerland of America, but prices more than
+      doubled in 1967 alone, and unrest led to a dictatorship in 1973. Two years later a thousand pesos became one nuevo
+      peso.
     types:
       - id: uy-1967-50
         value: 50
@@ -45,8 +49,8 @@ series:
         front: {colors: [blue]}
         back: {subject: The Thirty-Three patriots}
         history: >-
-          The back shows the Thirty-Three Orientals, the band of exiles who crossed the Uruguay River in 1825 and
-          swore to free their country from Brazil. Large stocks of this note were never used.
+          The back shows the Thirty-Three Orientals, the band of exiles who crossed the Uruguay River in 1825 and swore
+          to free their country from Brazil. Large stocks of this note were never used.
       - id: uy-1967-100
         value: 100
         words: [CIEN PESOS]
@@ -68,8 +72,8 @@ series:
           - {name: Plain, pick: '48'}
           - {name: Overprinted 0.50 nuevos pesos, pick: '54'}
         history: >-
-          Uruguay has no coal or oil, and dams on the Río Negro have long supplied much of its power. In 1975 this
-          note was overprinted with a round stamp that turned it into half a nuevo peso.
+          Uruguay has no coal or oil, and dams on the Río Negro have long supplied much of its power. In 1975 this note
+          was overprinted with a round stamp that turned it into half a nuevo peso.
       - id: uy-1967-1000
         value: 1000
         words: [MIL PESOS]
@@ -87,47 +91,50 @@ series:
     name: Pesos uruguayos
     years: [1994, null]
     calendar: gregorian
-    material: cotton
-    rarity: common
     tender: current
     printer: de-la-rue-and-oberthur
+    material: cotton
     size: [159, 74]
-    serial: {masks: ['########']}
-    front: {text: [BANCO CENTRAL DEL URUGUAY, PESOS URUGUAYOS, MONEDA NACIONAL]}
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DEL URUGUAY, PESOS URUGUAYOS, MONEDA NACIONAL]
+      numerals: [top-right, bottom-left, bottom-right]
+      name_at: [[0.26, 0.05, 0.32, 0.27]]
     back: {text: [URUGUAY]}
+    serial: {masks: ['########'], regions: [[0.76, 0.6, 0.21, 0.14], [0.02, 0.06, 0.07, 0.48]], copies: 2}
     features:
-      - {id: watermark}
+      - {id: watermark, side: front, at: [0.12, 0.48]}
       - {id: security-thread}
-      - {id: raised-print, side: front}
+      - {id: raised-print, side: front, at: [0.63, 0.45]}
       - {id: see-through-register}
     history: >-
       For decades nearly every Uruguayan note showed the national hero José Artigas. The peso uruguayo of 1993 turned
       instead to poets, painters, musicians and teachers, with an example of each one's work on the back. The designs
-      have been kept through many printings and several security upgrades. A series letter and year identify each
-      order, and the two lowest values moved to polymer in 2020.
+      have been kept through many printings and several security upgrades. A series letter and year identify each order,
+      and the two lowest values moved to polymer in 2020.
     types:
       - id: uy-1994-20
         value: 20
         words: [VEINTE PESOS URUGUAYOS]
+        years: [1994, 2018]
         pick: '86'
         estimates: {VF: 1, UNC: 3}
         front: {subject: Juan Zorrilla de San Martín, text: [JUAN ZORRILLA DE SAN MARTIN], colors: [green]}
         back: {subject: An allegory of his poem La leyenda patria, text: [LA LEYENDA PATRIA]}
-        years: [1994, 2018]
         history: >-
-          Juan Zorrilla de San Martín, called the poet of the fatherland, wrote the epic Tabaré about the last of
-          the Charrúa people. The back illustrates the patriotic ode that made him famous in 1879.
+          Juan Zorrilla de San Martín, called the poet of the fatherland, wrote the epic Tabaré about the last of the
+          Charrúa people. The back illustrates the patriotic ode that made him famous in 1879.
       - id: uy-1994-50
         value: 50
         words: [CINCUENTA PESOS URUGUAYOS]
+        years: [1994, 2015]
         pick: '87'
         estimates: {VF: 2, UNC: 5}
         front: {subject: José Pedro Varela, text: [JOSE PEDRO VARELA], colors: [red, pink]}
         back: {subject: The Varela monument in Montevideo}
-        years: [1994, 2015]
         history: >-
-          José Pedro Varela made Uruguayan schooling free and compulsory in 1877 and died two years later, at thirty-four.
-          His portrait hangs in classrooms across the country, and his monument is on the back.
+          José Pedro Varela made Uruguayan schooling free and compulsory in 1877 and died two years later, at
+          thirty-four. His portrait hangs in classrooms across the country, and his monument is on the back.
       - id: uy-1994-100
         value: 100
         words: [CIEN PESOS URUGUAYOS]
@@ -136,19 +143,19 @@ series:
         front: {subject: Eduardo Fabini, text: [EDUARDO FABINI], colors: [purple, brown]}
         back: {subject: The god Pan playing his pipes}
         history: >-
-          The violinist and composer Eduardo Fabini brought the sounds of the countryside into the concert hall
-          with his tone poem Campo. The figure of Pan on the back stands for music drawn from nature.
+          The violinist and composer Eduardo Fabini brought the sounds of the countryside into the concert hall with his
+          tone poem Campo. The figure of Pan on the back stands for music drawn from nature.
       - id: uy-1994-200
         value: 200
         words: [DOSCIENTOS PESOS URUGUAYOS]
+        years: [1995, null]
         pick: '89'
         estimates: {VF: 6, UNC: 12}
         front: {subject: Pedro Figari, text: [PEDRO FIGARI], colors: [gray, brown]}
         back: {subject: Figari's painting Baile antiguo, text: [BAILE ANTIGUO]}
-        years: [1995, null]
         history: >-
-          Pedro Figari was a lawyer who helped abolish the death penalty, and he took up painting seriously only
-          at sixty. He worked from memories of old Montevideo, like the drawing-room dance reproduced here.
+          Pedro Figari was a lawyer who helped abolish the death penalty, and he took up painting seriously only at
+          sixty. He worked from memories of old Montevideo, like the drawing-room dance reproduced here.
       - id: uy-1994-500
         value: 500
         words: [QUINIENTOS PESOS URUGUAYOS]
@@ -162,22 +169,22 @@ series:
       - id: uy-1994-1000
         value: 1000
         words: [MIL PESOS URUGUAYOS]
+        years: [1995, null]
         pick: '91'
         estimates: {VF: 27, UNC: 48}
         front: {subject: Juana de Ibarbourou, text: [JUANA DE IBARBOUROU], colors: [green, olive]}
         back: {subject: A palm tree and books}
-        years: [1995, null]
         history: >-
-          Juana de Ibarbourou's poems of love and nature were so popular that she was proclaimed Juana of America
-          in 1929. The palm on the back was planted in her honor near the Montevideo waterfront.
+          Juana de Ibarbourou's poems of love and nature were so popular that she was proclaimed Juana of America in
+          1929. The palm on the back was planted in her honor near the Montevideo waterfront.
       - id: uy-1994-2000
         value: 2000
         words: [DOS MIL PESOS URUGUAYOS]
+        years: [2003, null]
         pick: '92'
         estimates: {VF: 55, UNC: 90}
         front: {subject: Dámaso Antonio Larrañaga, text: [LARRAÑAGA], colors: [gray, olive]}
         back: {subject: The National Library, text: [BIBLIOTECA NACIONAL]}
-        years: [2003, null]
         history: >-
           The priest and naturalist Dámaso Antonio Larrañaga founded Montevideo's public library in 1816, with the
           backing of Artigas. His note was added after the banking crisis of 2002 and remains the highest value.

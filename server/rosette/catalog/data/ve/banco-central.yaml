@@ -557,7 +557,6 @@ series:
         numeral: '10'
         words: [DIEZ MIL BOLÍVARES]
         years: [2019, 2019]
-        pick: '109'
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Simón Bolívar
@@ -573,7 +572,6 @@ series:
         numeral: '20'
         words: [VEINTE MIL BOLÍVARES]
         years: [2019, 2019]
-        pick: '110'
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Simón Bolívar
@@ -589,7 +587,6 @@ series:
         numeral: '50'
         words: [CINCUENTA MIL BOLÍVARES]
         years: [2019, 2019]
-        pick: '111'
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Simón Bolívar
@@ -605,7 +602,6 @@ series:
         numeral: '200'
         words: [DOSCIENTOS MIL BOLÍVARES]
         years: [2020, 2020]
-        pick: '112'
         estimates: {VF: 0.7, UNC: 2.5}
         front:
           subject: Simón Bolívar
@@ -621,7 +617,6 @@ series:
         numeral: '500'
         words: [QUINIENTOS MIL BOLÍVARES]
         years: [2020, 2020]
-        pick: '113'
         estimates: {VF: 0.8, UNC: 3}
         front:
           subject: Simón Bolívar
@@ -637,7 +632,6 @@ series:
         numeral: '1'
         words: [UN MILLÓN DE BOLÍVARES]
         years: [2020, 2020]
-        pick: '114'
         estimates: {VF: 1.2, UNC: 4}
         front:
           subject: Simón Bolívar
@@ -673,7 +667,6 @@ series:
       - id: ve-2021-5
         value: 5
         words: [CINCO BOLÍVARES]
-        pick: '115'
         estimates: {UNC: 1.5}
         front: {colors: [brown, yellow], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
@@ -683,7 +676,6 @@ series:
       - id: ve-2021-10
         value: 10
         words: [DIEZ BOLÍVARES]
-        pick: '116'
         estimates: {UNC: 1.5}
         front: {colors: [purple, blue], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
@@ -693,7 +685,6 @@ series:
       - id: ve-2021-20
         value: 20
         words: [VEINTE BOLÍVARES]
-        pick: '117'
         estimates: {UNC: 2}
         front: {colors: [orange, yellow], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
@@ -703,7 +694,6 @@ series:
       - id: ve-2021-50
         value: 50
         words: [CINCUENTA BOLÍVARES]
-        pick: '118'
         estimates: {UNC: 2}
         front: {colors: [green], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}
@@ -713,7 +703,6 @@ series:
       - id: ve-2021-100
         value: 100
         words: [CIEN BOLÍVARES]
-        pick: '119'
         estimates: {UNC: 2.5}
         front: {colors: [pink, purple], is_vertical: true}
         back: {subject: The monument at Carabobo, text: [Carabobo]}

@@ -491,7 +491,6 @@ series:
         value: 10
         words: [TEN RAND]
         size: [128, 70]
-        pick: '148'
         estimates: {UNC: 1.5}
         front: {colors: [green]}
         back: {subject: A white rhinoceros and calf}
@@ -502,7 +501,6 @@ series:
         value: 20
         words: [TWENTY RAND]
         size: [134, 70]
-        pick: '149'
         estimates: {UNC: 3}
         front: {colors: [brown]}
         back: {subject: An elephant and calf}
@@ -513,7 +511,6 @@ series:
         value: 50
         words: [FIFTY RAND]
         size: [140, 70]
-        pick: '150'
         estimates: {UNC: 6}
         front: {colors: [purple, pink]}
         back: {subject: A lioness and cub}
@@ -524,7 +521,6 @@ series:
         value: 100
         words: [ONE HUNDRED RAND]
         size: [146, 70]
-        pick: '151'
         estimates: {UNC: 10}
         front: {colors: [blue]}
         back: {subject: A Cape buffalo and calf}
@@ -535,7 +531,6 @@ series:
         value: 200
         words: [TWO HUNDRED RAND]
         size: [152, 70]
-        pick: '152'
         estimates: {UNC: 19}
         front: {colors: [orange]}
         back: {subject: A leopard and cub}

@@ -115,8 +115,12 @@ series:
     material: cotton
     size: [140, 70]
     rarity: common
-    front: {subject: A fish eagle and a tree, text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]}
-    back: {text: [BANK OF ZAMBIA]}
+    front:
+      subject: A fish eagle and a tree
+      text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]
+      numerals: [top-left, bottom-right]
+      name_at: [[0.26, 0.02, 0.52, 0.16]]
+    back: {text: [BANK OF ZAMBIA], numerals: [top-left, top-right, bottom-right], name_at: [[0.26, 0.02, 0.52, 0.16]]}
     serial: {masks: ['@@ ## #######', '@@ #######']}
     features:
       - {id: raised-print, side: front}

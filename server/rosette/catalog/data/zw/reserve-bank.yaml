@@ -128,6 +128,8 @@ series:
         value: 5
         words: [FIVE DOLLARS]
         years: [1997, 1997]
+        printer: fidelity-printers
+        size: [140, 68]
         pick: '5'
         estimates: {VF: 1, UNC: 3}
         front: {colors: [pink, brown]}
@@ -139,6 +141,7 @@ series:
         value: 10
         words: [TEN DOLLARS]
         years: [1997, 1997]
+        printer: fidelity-printers
         pick: '6'
         estimates: {VF: 1, UNC: 3}
         front: {colors: [green, teal]}
@@ -150,6 +153,8 @@ series:
         value: 20
         words: [TWENTY DOLLARS]
         years: [1997, 1997]
+        printer: fidelity-printers
+        size: [145, 72]
         pick: '7'
         estimates: {VF: 1, UNC: 3}
         front: {colors: [blue]}
@@ -183,6 +188,7 @@ series:
         value: 500
         words: [FIVE HUNDRED DOLLARS]
         years: [2001, 2004]
+        printer: fidelity-printers
         pick: '11'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [brown, red]}
@@ -197,6 +203,7 @@ series:
         value: 1000
         words: [ONE THOUSAND DOLLARS]
         years: [2003, 2003]
+        printer: fidelity-printers
         pick: '12'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [purple, blue]}
@@ -308,6 +315,7 @@ series:
         label: 1 Cent
         words: [ONE CENT]
         years: [2006, 2006]
+        size: [154, 78]
         pick: '33'
         estimates: {VF: 0.6, UNC: 2}
         front: {colors: [red]}
@@ -320,6 +328,7 @@ series:
         label: 5 Cents
         words: [FIVE CENTS]
         years: [2006, 2006]
+        size: [154, 78]
         pick: '34'
         estimates: {VF: 0.6, UNC: 2}
         front: {colors: [green]}
@@ -332,6 +341,7 @@ series:
         label: 10 Cents
         words: [TEN CENTS]
         years: [2006, 2006]
+        size: [154, 78]
         pick: '35'
         estimates: {VF: 0.6, UNC: 2}
         front: {colors: [brown]}
@@ -344,6 +354,7 @@ series:
         label: 50 Cents
         words: [FIFTY CENTS]
         years: [2006, 2006]
+        size: [154, 78]
         pick: '36'
         estimates: {VF: 0.6, UNC: 2}
         front: {colors: [gray]}
@@ -732,6 +743,7 @@ series:
         value: 100
         words: [ONE HUNDRED DOLLARS]
         years: [2007, 2007]
+        size: [149, 73]
         pick: '69'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [blue]}
@@ -746,6 +758,7 @@ series:
         value: 500
         words: [FIVE HUNDRED DOLLARS]
         years: [2007, 2007]
+        size: [150, 75]
         pick: '70'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [purple]}
@@ -760,6 +773,7 @@ series:
         value: 1000
         words: [ONE THOUSAND DOLLARS]
         years: [2007, 2007]
+        size: [153, 76]
         pick: '71'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [orange, brown]}
@@ -1237,10 +1251,13 @@ series:
         value: 10
         words: [TEN DOLLARS]
         years: [2020, 2020]
+        size: [155, 66]
         pick: '103'
         estimates: {VF: 0.6, UNC: 2}
         front: {colors: [red]}
-        back: {subject: The Reserve Bank tower and buffalo}
+        back: {subject: The Reserve Bank tower and four buffaloes}
+        features:
+          - {id: color-shift-ink, side: front, check: Tilt the note. The ink shifts from magenta to green.}
         history: >-
           Issued in May 2020, when annual inflation was again above seven hundred percent, the ten was worth only cents
           from the start. Buffalo stand beside the bank's Harare headquarters on the back.
@@ -1248,10 +1265,13 @@ series:
         value: 20
         words: [TWENTY DOLLARS]
         years: [2020, 2020]
+        size: [155, 66]
         pick: '104'
         estimates: {VF: 0.6, UNC: 2}
         front: {colors: [blue]}
         back: {subject: An elephant and Victoria Falls}
+        features:
+          - {id: color-shift-ink, side: front, check: Tilt the note. The ink shifts from green to azure.}
         history: >-
           The elephant and waterfall deliberately echo the twenty of 1980, when the currency was strong. By 2020 most
           payments were made by mobile phone, and paper money served mainly for bus fares.
@@ -1259,6 +1279,7 @@ series:
         value: 50
         words: [FIFTY DOLLARS]
         years: [2020, 2020]
+        size: [155, 66]
         pick: '105'
         estimates: {VF: 0.8, UNC: 3}
         front: {colors: [brown, orange]}
@@ -1270,7 +1291,7 @@ series:
         value: 100
         words: [ONE HUNDRED DOLLARS]
         years: [2020, 2020]
-        pick: '106'
+        size: [155, 66]
         estimates: {VF: 1, UNC: 4}
         front: {colors: [yellow, brown]}
         back: {subject: A baobab and Great Zimbabwe}
