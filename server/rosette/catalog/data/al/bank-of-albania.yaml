@@ -25,15 +25,15 @@ series:
       - {id: raised-print, side: front}
       - {id: microprint}
       - {id: uv-ink}
-    history: Albania began renewing its notes in 2019, keeping the national figures of the 1990s series in brighter, more
-      compact designs. The lowest value moved to polymer, and a new top value was added. Many Albanians still quote prices
-      in old lekë, ten times the printed figure, although that revaluation took place in 1965, a habit that regularly confuses
-      visitors.
+    history: Albania began renewing its notes in 2019, keeping the national figures of the 1990s series in brighter, more compact
+      designs. The lowest value moved to polymer, and a new top value was added. Many Albanians still quote prices in old lekë,
+      ten times the printed figure, although that revaluation took place in 1965, a habit that regularly confuses visitors.
     types:
       - id: al-2017-200
         value: 200
         words: [DYQIND LEKË]
         pick: '76'
+        printer: de-la-rue
         size: [125, 65]
         estimates: {UNC: 5}
         front: {subject: Naim Frashëri, text: [NAIM FRASHËRI], colors: [brown, orange]}
@@ -55,8 +55,8 @@ series:
         features:
           - {id: watermark}
           - {id: security-thread}
-        history: Ismail Qemali proclaimed Albania's independence at Vlorë on 28 November 1912 and led its first government.
-          The back shows the room where that government met, with the telegraph that sent out the news.
+        history: Ismail Qemali proclaimed Albania's independence at Vlorë on 28 November 1912 and led its first government. The
+          back shows the room where that government met, with the telegraph that sent out the news.
       - id: al-2017-1000
         value: 1000
         words: [NJË MIJË LEKË]
@@ -69,8 +69,8 @@ series:
         features:
           - {id: watermark}
           - {id: security-thread}
-        history: Archbishop Pjetër Bogdani published the first major prose work written in Albanian in 1685, with diagrams
-          of the heavens. The medieval church on the back was blown up in the communist campaign against religion.
+        history: Archbishop Pjetër Bogdani published the first major prose work written in Albanian in 1685, with diagrams of the
+          heavens. The medieval church on the back was blown up in the communist campaign against religion.
   - id: al-1976
     name: People's socialist republic notes
     years: [1964, 1976]
@@ -84,10 +84,10 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: guilloche}
-    history: Enver Hoxha's Albania was the most isolated country in Europe, having broken with Yugoslavia, the Soviet Union
-      and finally China. Its notes show an idealized land of peasants, workers and soldiers. The designs of 1964 were reissued
-      in 1976, when the state added the word socialist to its name. Almost unobtainable abroad at the time, they came onto
-      the market in bulk after 1991.
+    history: Enver Hoxha's Albania was the most isolated country in Europe, having broken with Yugoslavia, the Soviet Union and
+      finally China. Its notes show an idealized land of peasants, workers and soldiers. The designs of 1964 were reissued in
+      1976, when the state added the word socialist to its name. Almost unobtainable abroad at the time, they came onto the market
+      in bulk after 1991.
     types:
       - id: al-1976-1
         value: 1
@@ -111,8 +111,8 @@ series:
         varieties:
           - {year: 1964, pick: '34'}
           - {year: 1976, pick: '41'}
-        history: The value of three was borrowed from Soviet practice. The back shows Sarandë, within sight of Corfu, on a
-          coast that was swept by searchlights every night to stop people from swimming to Greece.
+        history: The value of three was borrowed from Soviet practice. The back shows Sarandë, within sight of Corfu, on a coast
+          that was swept by searchlights every night to stop people from swimming to Greece.
       - id: al-1976-5
         value: 5
         words: [PESË LEKË]

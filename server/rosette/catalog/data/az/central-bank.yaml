@@ -17,6 +17,7 @@ series:
     years: [2005, null]
     calendar: gregorian
     tender: current
+    printer: oebs-and-successors
     rarity: common
     material: cotton
     front: {text: [AZƏRBAYCAN MİLLİ BANKI, AZƏRBAYCAN MƏRKƏZİ BANKI], numerals: [top-right, bottom-left], name_at: [top-left, top]}

@@ -89,7 +89,7 @@ series:
     back: {text: ['2000']}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
-      - {id: watermark}
+      - {id: watermark, side: front, at: [0.86, 0.5]}
       - {id: microprint}
       - {id: uv-fibers}
     history: Belarus removed three zeros on 1 January 2000, and reissued many of its existing designs with the shorter values.

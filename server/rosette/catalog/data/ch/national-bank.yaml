@@ -4,6 +4,7 @@ country: Switzerland
 country_code: CH
 region: Europe
 years: [1907, null]
+widely_held: true
 printed_names:
   - SCHWEIZERISCHE NATIONALBANK
   - BANQUE NATIONALE SUISSE
@@ -27,7 +28,7 @@ series:
     back: {is_vertical: true, numerals: [top-left], name_at: [left, bottom-left]}
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
-      - {id: rolling-ink, side: front, check: Tilt the note. A golden arc sweeps across the globe.}
+      - {id: rolling-ink, side: front, at: [0.68, 0.52], check: Tilt the note. A golden arc sweeps across the globe.}
       - id: clear-window
         side: front
         check: Hold the note up to a light. The transparent Swiss cross becomes a Swiss flag.

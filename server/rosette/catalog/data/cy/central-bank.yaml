@@ -12,14 +12,15 @@ currencies:
     unit: Pound
     plural: Pounds
     printed: [POUNDS, POUND, ΛΙΡΕΣ, ΛΙΡΑ, MILS]
-history: The Central Bank of Cyprus was founded in 1963, three years after independence from Britain. Its pound notes were
-  written in Greek, Turkish and English. The euro replaced them in 2008, and exchange ended in 2017.
+history: The Central Bank of Cyprus was founded in 1963, three years after independence from Britain. Its pound notes were written
+  in Greek, Turkish and English. The euro replaced them in 2008, and exchange ended in 2017.
 series:
   - id: cy-1997
     name: Last pound series
     years: [1997, 2005]
     calendar: gregorian
     tender: withdrawn
+    printer: oberthur
     rarity: common
     material: cotton
     front: {text: [ΚΕΝΤΡΙΚΗ ΤΡΑΠΕΖΑ ΤΗΣ ΚΥΠΡΟΥ, KIBRIS MERKEZ BANKASI]}
@@ -33,24 +34,26 @@ series:
       - {id: raised-print, side: front}
       - {id: see-through-register}
     history: The last Cyprus pounds draw on the island's ancient sculpture, village life and wildlife. They kept Turkish beside
-      Greek on the front, although the north had used the Turkish lira since the division of 1974. The pound was worth more
-      than its British namesake. The euro replaced it in 2008, and the notes lost their exchange value at the end of 2017.
+      Greek on the front, although the north had used the Turkish lira since the division of 1974. The pound was worth more than
+      its British namesake. The euro replaced it in 2008, and the notes lost their exchange value at the end of 2017.
     types:
       - id: cy-1997-1
         value: 1
         words: [ΜΙΑ ΛΙΡΑ, ONE POUND]
         pick: '60'
         years: [1997, 2004]
+        size: [140, 68]
         estimates: {F: 2, XF: 4, UNC: 10}
         front: {subject: A Cypriot girl in traditional dress, colors: [brown]}
         back: {subject: 'The village of Kato Drys, with pottery and lace'}
-        history: The back shows a hill village with the pottery and lace for which its district is known. Because Cyprus had
-          no one-pound coin, holidaymakers brought this note home in great numbers.
+        history: The back shows a hill village with the pottery and lace for which its district is known. Because Cyprus had no
+          one-pound coin, holidaymakers brought this note home in great numbers.
       - id: cy-1997-5
         value: 5
         words: [ΠΕΝΤΕ ΛΙΡΕΣ, FIVE POUNDS]
         pick: '61'
         years: [1997, 2003]
+        size: [148, 72]
         estimates: {F: 6, XF: 14, UNC: 28}
         front: {subject: An ancient limestone head, colors: [purple]}
         back: {subject: The church and mosque of Peristerona}
@@ -60,8 +63,9 @@ series:
         value: 10
         words: [ΔΕΚΑ ΛΙΡΕΣ, TEN POUNDS]
         pick: '62'
+        size: [156, 76]
         estimates: {F: 12, XF: 26, UNC: 50}
         front: {subject: A marble head of Artemis, colors: [green]}
         back: {subject: 'A warbler, a turtle, a mouflon and wild flowers'}
-        history: The goddess Artemis was found at Paphos. The back gathers the island's own wildlife, including the mouflon
-          of the Troodos mountains and the green turtle, which makes the note popular with nature collectors.
+        history: The goddess Artemis was found at Paphos. The back gathers the island's own wildlife, including the mouflon of the
+          Troodos mountains and the green turtle, which makes the note popular with nature collectors.

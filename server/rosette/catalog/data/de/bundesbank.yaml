@@ -13,8 +13,8 @@ currencies:
     plural: Deutsche Mark
     printed: [DEUTSCHE MARK]
     successor: {code: EUR, units: 1.95583}
-history: The Deutsche Mark was introduced in West Germany in 1948, and the Bundesbank took charge of it in 1957. It became
-  a byword for stability. The Bundesbank exchanges its notes for euros without charge or time limit.
+history: The Deutsche Mark was introduced in West Germany in 1948, and the Bundesbank took charge of it in 1957. It became a
+  byword for stability. The Bundesbank exchanges its notes for euros without charge or time limit.
 series:
   - id: de-1989
     name: Personalities series
@@ -38,9 +38,9 @@ series:
       - {id: raised-print, side: front}
       - {id: microprint}
     history: The last Deutsche Mark notes came out from 1990, just as Germany was reunited. Reinhold Gerstetter's designs
-      alternate women and men of the arts and sciences, each in front of buildings from a city in their life. Foil patches
-      were added to three values in 1997. The euro replaced them in 2002, but billions of marks are still unreturned and can
-      be exchanged.
+      alternate women and men of the arts and sciences, each in front of buildings from a city in their life. Foil patches were
+      added to three values in 1997. The euro replaced them in 2002, but billions of marks are still unreturned and can be
+      exchanged.
     types:
       - id: de-1989-5
         value: 5
@@ -64,8 +64,8 @@ series:
           text: [Carl Friedr. Gauß]
           colors: [blue, purple]
         back: {subject: A sextant and a survey map}
-        history: Gauss appears with the curve and formula of the normal distribution, in front of Göttingen. The back shows
-          the instrument and triangles of his survey of Hanover. Mathematicians and statisticians the world over keep one.
+        history: Gauss appears with the curve and formula of the normal distribution, in front of Göttingen. The back shows the
+          instrument and triangles of his survey of Hanover. Mathematicians and statisticians the world over keep one.
       - id: de-1989-20
         value: 20
         words: [ZWANZIG DEUTSCHE MARK]
@@ -78,8 +78,8 @@ series:
           text: [Annette von Droste-Hülshoff]
           colors: [green, teal]
         back: {subject: A quill and a beech tree}
-        history: The poet Annette von Droste-Hülshoff is shown with Meersburg on Lake Constance, where she spent her last
-          years. The tree on the back refers to her novella The Jew's Beech. Only two dates were printed.
+        history: The poet Annette von Droste-Hülshoff is shown with Meersburg on Lake Constance, where she spent her last years.
+          The tree on the back refers to her novella The Jew's Beech. Only two dates were printed.
       - id: de-1989-50
         value: 50
         words: [FÜNFZIG DEUTSCHE MARK]
@@ -110,9 +110,8 @@ series:
           - {year: 1991, pick: '41'}
           - {year: 1993, pick: '41'}
           - {year: 1996, pick: '46'}
-        history: Clara Schumann was among the great pianists of the nineteenth century and a composer herself. Her native
-          Leipzig is behind her, and the Frankfurt conservatory where she taught is on the back. It was the most used note
-          of the series.
+        history: Clara Schumann was among the great pianists of the nineteenth century and a composer herself. Her native Leipzig
+          is behind her, and the Frankfurt conservatory where she taught is on the back. It was the most used note of the series.
       - id: de-1989-200
         value: 200
         words: [ZWEIHUNDERT DEUTSCHE MARK]
@@ -137,8 +136,8 @@ series:
         front: {subject: Maria Sibylla Merian, text: [Maria Sibylla Merian], colors: [red, purple]}
         back: {subject: A dandelion with a caterpillar and moth}
         rarity: scarce
-        history: Maria Sibylla Merian painted the life cycles of insects and sailed to Suriname in 1699 to study them. The
-          back reproduces one of her plates. Most of these notes were held as savings and later exchanged.
+        history: Maria Sibylla Merian painted the life cycles of insects and sailed to Suriname in 1699 to study them. The back
+          reproduces one of her plates. Most of these notes were held as savings and later exchanged.
       - id: de-1989-1000
         value: 1000
         words: [TAUSEND DEUTSCHE MARK]
@@ -170,9 +169,9 @@ series:
       - {id: raised-print, side: front}
       - {id: guilloche}
     history: The Bundesbank's first series served West Germany for thirty years of prosperity. Its portraits come from paintings
-      by German old masters, chosen to avoid any political meaning. These were also the notes that East Germans received at
-      the monetary union of July 1990. There are four dates, from 1960 to 1980, of which the first is the most valuable. All
-      can still be exchanged.
+      by German old masters, chosen to avoid any political meaning. These were also the notes that East Germans received at the
+      monetary union of July 1990. There are four dates, from 1960 to 1980, of which the first is the most valuable. All can still
+      be exchanged.
     types:
       - id: de-1960-5
         value: 5
@@ -186,8 +185,8 @@ series:
           - {year: 1960, pick: '18', estimates: {VF: 8, UNC: 35}}
           - {year: 1970, pick: '30'}
           - {year: 1980, pick: '30'}
-        history: The portrait is Dürer's young Venetian woman of 1505, and the oak sprig on the back stands for German nature.
-          The note was always less common than the coin of the same value.
+        history: The portrait is Dürer's young Venetian woman of 1505, and the oak sprig on the back stands for German nature. The
+          note was always less common than the coin of the same value.
       - id: de-1960-10
         value: 10
         words: [ZEHN DEUTSCHE MARK]
@@ -201,8 +200,8 @@ series:
           - {year: 1970, pick: '31'}
           - {year: 1977, pick: '31'}
           - {year: 1980, pick: '31'}
-        history: A long-haired young man from a painting of Dürer's time is on the front. The navy's training barque on the
-          back was meant to express openness to the world, and attracts collectors of ship notes.
+        history: A long-haired young man from a painting of Dürer's time is on the front. The navy's training barque on the back
+          was meant to express openness to the world, and attracts collectors of ship notes.
       - id: de-1960-20
         value: 20
         words: [ZWANZIG DEUTSCHE MARK]
@@ -231,8 +230,8 @@ series:
           - {year: 1970, pick: '33'}
           - {year: 1977, pick: '33'}
           - {year: 1980, pick: '33'}
-        history: The twin-towered Holsten Gate, built when Lübeck led the Hanseatic League, represents civic pride. The man
-          on the front comes from a portrait of about 1525. Uncirculated examples are scarce because few people saved so much.
+        history: The twin-towered Holsten Gate, built when Lübeck led the Hanseatic League, represents civic pride. The man on the
+          front comes from a portrait of about 1525. Uncirculated examples are scarce because few people saved so much.
       - id: de-1960-100
         value: 100
         words: [HUNDERT DEUTSCHE MARK]
@@ -259,10 +258,10 @@ series:
     features:
       - {id: engraving}
       - {id: guilloche}
-    history: The first Deutsche Marks were printed secretly in the United States and shipped to Frankfurt in thousands of
-      crates. On 20 June 1948 each West German received forty of them, and goods reappeared in the shops overnight. The notes
-      look American and name no bank or country. The reform prompted the Soviet blockade of Berlin, and is remembered as the
-      start of the economic miracle.
+    history: The first Deutsche Marks were printed secretly in the United States and shipped to Frankfurt in thousands of crates.
+      On 20 June 1948 each West German received forty of them, and goods reappeared in the shops overnight. The notes look
+      American and name no bank or country. The reform prompted the Soviet blockade of Berlin, and is remembered as the start of
+      the economic miracle.
     types:
       - id: de-1948-1
         value: 1
@@ -276,17 +275,18 @@ series:
         printer: forbes
         features:
           - {id: underprint}
-        history: This small note stood in for a coin until the new federal republic could mint one in 1950. Examples stamped
-          or perforated with a B were issued in West Berlin and are worth more.
+        history: This small note stood in for a coin until the new federal republic could mint one in 1950. Examples stamped or
+          perforated with a B were issued in West Berlin and are worth more.
       - id: de-1948-10
         value: 10
         words: [ZEHN DEUTSCHE MARK]
         pick: '5'
         years: [1948, 1948]
+        printer: american-bank-note
         size: [141, 67]
         estimates: {F: 20, XF: 70, UNC: 180}
         front: {subject: Allegorical figures, colors: [blue]}
         back: {subject: The value in ornaments}
         rarity: scarce
-        history: The allegorical group was taken from the stock of engravings that the printer kept for American share certificates.
-          Notes like this made up the first forty marks that families queued for, and few could afford to save one.
+        history: The allegorical group was taken from the stock of engravings that the printer kept for American share
+          certificates. Notes like this made up the first forty marks that families queued for, and few could afford to save one.

@@ -30,15 +30,15 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: underprint}
-    history: German troops carried these undated notes into Poland, Scandinavia, France, the Balkans and the Soviet Union.
-      Local shops and banks had to accept them at rates that favored the occupier, and the local central bank then had to
-      redeem them. They were not legal tender in Germany itself. Large stocks were captured in 1944 and 1945, and they remain
-      easy to find.
+    history: German troops carried these undated notes into Poland, Scandinavia, France, the Balkans and the Soviet Union. Local
+      shops and banks had to accept them at rates that favored the occupier, and the local central bank then had to redeem them.
+      They were not legal tender in Germany itself. Large stocks were captured in 1944 and 1945, and they remain easy to find.
     types:
       - id: de-occupation-1
         value: 1
         words: [Eine Reichsmark]
         pick: R136
+        size: [120, 65]
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: The value in Gothic lettering, colors: [brown, olive]}
         back: {subject: The value in lathe work}
@@ -48,15 +48,17 @@ series:
         value: 5
         words: [Fünf Reichsmark]
         pick: R138
+        size: [125, 70]
         estimates: {F: 2, XF: 5, UNC: 15}
         front: {subject: A farmer and a worker, colors: [blue, gray]}
         back: {subject: The Neue Wache in Berlin}
-        history: Heads of a farmer and a laborer flank the text, and the back shows Schinkel's guardhouse in Berlin, then
-          a memorial to the war dead. In occupied France the note was worth a hundred francs.
+        history: Heads of a farmer and a laborer flank the text, and the back shows Schinkel's guardhouse in Berlin, then a
+          memorial to the war dead. In occupied France the note was worth a hundred francs.
       - id: de-occupation-20
         value: 20
         words: [Zwanzig Reichsmark]
         pick: R139
+        size: [155, 80]
         estimates: {F: 2, XF: 7, UNC: 20}
         front: {subject: 'The Architect, after Dürer', colors: [brown]}
         back: {subject: The Brandenburg Gate}
@@ -66,6 +68,7 @@ series:
         value: 50
         words: [Fünfzig Reichsmark]
         pick: R140
+        size: [170, 85]
         estimates: {F: 3, XF: 8, UNC: 22}
         front: {subject: A woman in a headscarf, colors: [blue]}
         back: {subject: Marienburg Castle}

@@ -372,6 +372,7 @@ series:
         value: 1000000
         words: [Eine Million Mark]
         pick: '102'
+        size: [120, 80]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: The value in Gothic lettering

@@ -219,6 +219,7 @@ series:
         words: [CINCO PESETAS]
         pick: '146'
         years: [1954, 1954]
+        size: [109, 59]
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: King Alfonso X, text: [22 de Julio de 1954], colors: [green]}
         back: {subject: The National Library in Madrid}
@@ -241,6 +242,7 @@ series:
         words: [CIEN PESETAS]
         pick: '150'
         years: [1965, 1974]
+        size: [138, 88]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Gustavo Adolfo Bécquer, text: [19 de Noviembre de 1965], colors: [brown], numerals: [top-right,
                 bottom-left, bottom-right]}

@@ -4,6 +4,7 @@ country: European Union
 country_code: EU
 region: Europe
 years: [2002, null]
+widely_held: true
 printed_names: [BCE ECB EZB EKT EKP, BCE ECB ЕЦБ EZB EKP EKT EKB BĊE EBC, BCE ECB ЕЦБ EZB EKP EKT ESB EKB BĊE EBC]
 currencies:
   eur: {code: EUR, unit: Euro, plural: Euros, printed: [EURO, ΕΥΡΩ, ЕВРО]}

@@ -27,6 +27,7 @@ series:
     features:
       - id: watermark
         side: front
+        at: [0.18, 0.5]
         check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: foil, side: front, check: Tilt the note. A broken metallic band flashes like a mirror.}
       - {id: security-thread}
@@ -249,6 +250,7 @@ series:
         words: [CINQ FRANCS]
         pick: '98'
         years: [1943, 1947]
+        size: [99, 63]
         estimates: {F: 1.5, XF: 5, UNC: 14}
         front: {subject: A Pyrenean shepherd, colors: [blue, green]}
         back: {subject: A woman of Agen among flowers}
@@ -259,6 +261,7 @@ series:
         words: [DIX FRANCS]
         pick: '99'
         years: [1941, 1949]
+        size: [118, 75]
         estimates: {F: 1.5, XF: 5, UNC: 14}
         front: {subject: A miner, colors: [brown, blue]}
         back: {subject: A farm woman with a child}
@@ -269,6 +272,7 @@ series:
         words: [VINGT FRANCS]
         pick: '100'
         years: [1942, 1950]
+        size: [138, 90]
         estimates: {F: 2, XF: 7, UNC: 20}
         front: {subject: A Breton fisherman, colors: [red, blue]}
         back: {subject: Breton women and a calvary}
@@ -279,6 +283,7 @@ series:
         words: [CINQUANTE FRANCS]
         pick: '127'
         years: [1946, 1951]
+        size: [120, 76]
         estimates: {F: 3, XF: 12, UNC: 35}
         front: {subject: Urbain Le Verrier, colors: [red, blue]}
         back: {subject: Neptune with his trident}
@@ -289,6 +294,7 @@ series:
         words: [CENT FRANCS]
         pick: '128'
         years: [1945, 1954]
+        size: [130, 85]
         estimates: {F: 2, XF: 9, UNC: 28}
         front: {subject: A young farmer with two oxen, colors: [brown, red]}
         back: {subject: A family at a harbor}

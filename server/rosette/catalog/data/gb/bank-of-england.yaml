@@ -4,6 +4,7 @@ country: United Kingdom
 country_code: GB
 region: Europe
 years: [1694, null]
+widely_held: true
 printed_names: [BANK OF ENGLAND]
 languages: [en]
 currencies:
@@ -29,7 +30,7 @@ series:
     features:
       - id: clear-window
         side: front
-        at: [0.27, 0.45]
+        at: [0.24, 0.55]
         check: Look through the large window. It holds a small portrait of the Queen and has no seam at its edge.
       - id: hologram
         side: front
@@ -125,7 +126,7 @@ series:
     features:
       - id: clear-window
         side: front
-        at: [0.27, 0.45]
+        at: [0.24, 0.55]
         check: Look through the large window. It holds a small portrait of the King and has no seam at its edge.
       - id: hologram
         side: front

@@ -198,6 +198,7 @@ series:
     years: [1941, 1944]
     calendar: gregorian
     tender: withdrawn
+    printer: athens-commercial-printers
     rarity: common
     material: paper
     currency: first-drachma
@@ -269,6 +270,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΕΙΚΟΣΙ ΠΕΝΤΕ ΧΙΛΙΑΔΕΣ]
         pick: '123'
         years: [1943, 1943]
+        size: [140, 69]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: The nymph Deidamia, text: ['1943'], colors: [brown, green]}
         back: {subject: The ruins of a temple}
@@ -322,6 +324,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΠΕΝΤΕ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '128'
         years: [1944, 1944]
+        size: [140, 62]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: 'Arethusa, from a coin of Syracuse', text: ['1944'], colors: [brown]}
         back: {subject: The value in ornaments}
@@ -332,6 +335,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΔΕΚΑ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '129'
         years: [1944, 1944]
+        size: [140, 62]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The value in an ornate frame, text: ['1944'], colors: [brown]}
         back: {subject: The value in ornaments}
@@ -343,6 +347,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΕΙΚΟΣΙ ΠΕΝΤΕ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '130'
         years: [1944, 1944]
+        size: [140, 62]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: An ancient coin of Epirus, text: ['1944'], colors: [green, olive], numerals: [[0.38, 0.34, 0.24, 0.34]],
             name_at: [top]}
@@ -356,6 +361,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΔΙΑΚΟΣΙΑ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '131'
         years: [1944, 1944]
+        size: [140, 62]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Horsemen from the Parthenon frieze, text: ['1944'], colors: [brown, red], numerals: [top-left, top-right,
                 bottom-left, bottom-right]}
@@ -369,6 +375,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΠΕΝΤΑΚΟΣΙΑ ΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '132'
         years: [1944, 1944]
+        size: [140, 62]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Apollo of Olympia, text: ['1944'], colors: [teal, green]}
         back: {subject: An ancient relief}
@@ -392,6 +399,7 @@ series:
         words: [ΔΡΑΧΜΑΙ ΔΕΚΑ ΔΙΣΕΚΑΤΟΜΜΥΡΙΑ]
         pick: '134'
         years: [1944, 1944]
+        size: [140, 62]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: 'Arethusa, from a coin of Syracuse', text: ['1944'], colors: [blue, gray]}
         back: {subject: The value in ornaments}

@@ -135,6 +135,7 @@ series:
     years: [1991, 1993]
     calendar: gregorian
     tender: withdrawn
+    printer: tumba-and-zrinski
     rarity: common
     material: paper
     currency: hrd
@@ -158,7 +159,6 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: Ruđer Bošković, colors: [orange, brown]}
         back: {subject: Zagreb Cathedral}
-        printer: tumba-bruk
         history: The first note of independent Croatia is hardly bigger than a tram ticket. It is dated 8 October 1991, the day on
           which parliament cut its last ties with Yugoslavia, and shows the twin spires of Zagreb's cathedral.
       - id: hr-dinar-5
@@ -170,7 +170,6 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: Ruđer Bošković, colors: [purple]}
         back: {subject: Zagreb Cathedral}
-        printer: tumba-bruk
         history: Bošković proposed that matter consists of points held apart by forces, an ancestor of atomic theory. His small
           violet note was printed in Sweden, since Yugoslavia's only banknote works was in Belgrade.
       - id: hr-dinar-10
@@ -182,7 +181,6 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: Ruđer Bošković, colors: [red, pink]}
         back: {subject: Zagreb Cathedral}
-        printer: tumba-bruk
         history: The ten dinara was exchanged at par for the Yugoslav note of the same value. No coins were ever struck for this
           currency, so little notes like it served as change until inflation made them useless.
       - id: hr-dinar-25
@@ -194,7 +192,6 @@ series:
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front: {subject: Ruđer Bošković, colors: [purple, brown]}
         back: {subject: Zagreb Cathedral}
-        printer: tumba-bruk
         history: Twenty-five was an unusual value, which the kuna notes did not repeat. The diagrams beside the portrait come from
           Bošković's own scientific works. It is the last of the four smallest notes and is usually sold with them.
       - id: hr-dinar-100
@@ -214,6 +211,7 @@ series:
         words: [PEDESET TISUĆA HRVATSKIH DINARA]
         pick: '26'
         years: [1993, 1993]
+        size: [130, 67]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Ruđer Bošković, colors: [red], numerals: [top-left, bottom-right], name_at: [left]}
         back: {subject: Meštrović's statue History of the Croats, is_vertical: false, numerals: [top-left, bottom-right], name_at: [
@@ -228,6 +226,7 @@ series:
         words: [STO TISUĆA HRVATSKIH DINARA]
         pick: '27'
         years: [1993, 1993]
+        size: [130, 67]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Ruđer Bošković, colors: [green, teal], numerals: [top-left, bottom-right], name_at: [left]}
         back: {subject: Meštrović's statue History of the Croats, is_vertical: false, numerals: [top-left, bottom-right], name_at: [

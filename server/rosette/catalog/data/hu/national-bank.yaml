@@ -28,9 +28,9 @@ series:
     features:
       - id: watermark
         side: front
-        at: [0.12, 0.5]
+        at: [0.2, 0.5]
         check: Hold it up to a light. The watermark shows the same person as the portrait.
-      - {id: holographic-stripe, side: front}
+      - {id: holographic-stripe, side: front, at: [0.05, 0.5]}
       - {id: color-shift-ink, side: front}
       - {id: security-thread}
       - {id: raised-print, side: front}

@@ -19,7 +19,8 @@ series:
     rarity: common
     material: cotton
     size: [114, 58]
-    front: {text: [REPUBLICA MOLDOVA, ȘTEFAN CEL MARE], name_at: [top]}
+    front: {text: [REPUBLICA MOLDOVA, ȘTEFAN CEL MARE, 'PE-UN PICIOR DE PLAI, PE-O GURĂ DE RAI', FALSIFICAREA ACESTOR BILETE SE
+            PEDEPSEȘTE CONFORM LEGILOR], name_at: [top]}
     back: {text: [BANCA NAȚIONALĂ A MOLDOVEI], name_at: [top]}
     serial: {masks: ['@#### ######'], regions: [bottom-left, bottom-right]}
     features:

@@ -20,6 +20,7 @@ series:
     years: [1993, 1994]
     calendar: gregorian
     tender: withdrawn
+    printer: goznak
     rarity: common
     material: paper
     size: [125, 57]

@@ -37,6 +37,7 @@ series:
         words: [ДЕСЕТ ДЕНАРИ]
         pick: '14'
         years: [1996, 2011]
+        printer: de-la-rue-and-successors
         estimates: {UNC: 1}
         front: {subject: A statue of the goddess Isis, colors: [purple, green]}
         back: {subject: A peacock mosaic from Stobi}
@@ -65,6 +66,7 @@ series:
         words: [ПЕДЕСЕТ ДЕНАРИ]
         pick: '15'
         years: [1996, 2007]
+        printer: de-la-rue-and-successors
         estimates: {UNC: 2.5}
         front: {subject: A Byzantine coin and a carved arch, colors: [blue]}
         back: {subject: 'The Archangel Gabriel, from a fresco at Kurbinovo'}
@@ -77,6 +79,7 @@ series:
         value: 100
         words: [СТО ДЕНАРИ]
         pick: '16'
+        printer: de-la-rue-and-successors
         estimates: {UNC: 4}
         front: {subject: A carved ceiling rosette, colors: [purple, brown]}
         back: {subject: Skopje in an old engraving}
@@ -88,6 +91,7 @@ series:
         value: 500
         words: [ПЕТСТОТИНИ ДЕНАРИ]
         pick: '21'
+        printer: de-la-rue-and-successors
         estimates: {UNC: 15}
         front: {subject: A gold funeral mask from Trebeništa, colors: [red, yellow]}
         back: {subject: A poppy}

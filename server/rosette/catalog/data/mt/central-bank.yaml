@@ -12,8 +12,8 @@ currencies:
     unit: Lira
     plural: Liri
     printed: [LIRI, LIRA, POUNDS, POUND, SHILLINGS]
-history: Malta's central bank opened in 1968, and its notes all cite the founding act of 1967, whatever their real date. The
-  lira was one of the world's highest-valued units. The euro replaced it in 2008, and exchange ended in 2018.
+history: Malta's central bank opened in 1968, and its notes all cite the founding act of 1967, whatever their real date. The lira
+  was one of the world's highest-valued units. The euro replaced it in 2008, and exchange ended in 2018.
 series:
   - id: mt-1989
     name: Fifth series
@@ -42,6 +42,7 @@ series:
         value: 2
         words: [ŻEWĠ LIRI, TWO LIRI]
         pick: '45'
+        size: [138, 66.5]
         estimates: {F: 5, XF: 11, UNC: 22}
         front: {subject: Malta holding a rudder, colors: [purple]}
         back: {subject: The old council buildings of Mdina and Gozo}
@@ -54,11 +55,12 @@ series:
         value: 5
         words: [ĦAMES LIRI, FIVE LIRI]
         pick: '46'
+        size: [145, 69]
         estimates: {F: 11, XF: 24, UNC: 48}
         front: {subject: Malta holding a rudder, colors: [blue]}
         back: {subject: The Tower of the Standard in Mdina}
         varieties:
           - {year: 1989, pick: '42'}
           - {year: 1994, pick: '46'}
-        history: The back shows a tower inside the gate of the old capital, with an extract from the declaration of rights
-          that Maltese leaders drew up in 1802 after driving out the French.
+        history: The back shows a tower inside the gate of the old capital, with an extract from the declaration of rights that
+          Maltese leaders drew up in 1802 after driving out the French.

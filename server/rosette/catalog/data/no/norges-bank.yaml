@@ -28,6 +28,7 @@ series:
         check: Hold it up to a light. The watermark shows the head of a puffin and the value.
       - id: rolling-ink
         side: front
+        at: [0.13, 0.72]
         check: Tilt the note. A ring floats in the rectangle at lower left.
       - {id: raised-print, side: front}
       - {id: tactile-marks, side: front}

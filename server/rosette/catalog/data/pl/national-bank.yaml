@@ -4,6 +4,7 @@ country: Poland
 country_code: PL
 region: Europe
 years: [1945, null]
+widely_held: true
 printed_names: [NARODOWY BANK POLSKI, POLSKA RZECZPOSPOLITA LUDOWA, RZECZPOSPOLITA POLSKA]
 languages: [pl]
 currencies:
@@ -33,7 +34,7 @@ series:
     features:
       - id: watermark
         side: front
-        at: [0.12, 0.5]
+        at: [0.1, 0.55]
         check: Hold it up to a light. The watermark shows the same ruler as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
@@ -353,6 +354,7 @@ series:
         words: [DWADZIEŚCIA ZŁOTYCH]
         pick: '137'
         years: [1948, 1948]
+        size: [160, 76]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A woman in a headscarf, colors: [blue]}
         back: {subject: The Cloth Hall in Kraków}
@@ -363,6 +365,7 @@ series:
         words: [PIĘĆDZIESIĄT ZŁOTYCH]
         pick: '138'
         years: [1948, 1948]
+        size: [164, 78]
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: A fisherman, colors: [green]}
         back: {subject: Cranes and ships in a port}
@@ -373,6 +376,7 @@ series:
         words: [STO ZŁOTYCH]
         pick: '139'
         years: [1948, 1948]
+        size: [172, 82]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: A worker, colors: [red]}
         back: {subject: A factory}
@@ -385,6 +389,7 @@ series:
         words: [PIĘĆSET ZŁOTYCH]
         pick: '140'
         years: [1948, 1948]
+        size: [178, 94]
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: A miner, colors: [brown, black]}
         back: {subject: Miners at the coal face}

@@ -8,8 +8,8 @@ printed_names: [BANCO DE PORTUGAL]
 languages: [pt_PT]
 currencies:
   pte: {code: PTE, unit: Escudo, plural: Escudos, printed: [ESCUDOS]}
-history: Founded in 1846, the Bank of Portugal issued escudo notes from the early years of the republic until the euro arrived
-  in 2002. Each design is identified by a plate number, marked Ch. for chapa. Exchange of the last notes ended in 2022.
+history: Founded in 1846, the Bank of Portugal issued escudo notes from the early years of the republic until the euro arrived in
+  2002. Each design is identified by a plate number, marked Ch. for chapa. Exchange of the last notes ended in 2022.
 series:
   - id: pt-1995
     name: Discoveries series
@@ -29,9 +29,8 @@ series:
       - {id: see-through-register}
       - {id: microprint}
     history: The last escudo notes came out as Portugal was marking five centuries since its great voyages, celebrations that
-      ended with the Lisbon world's fair of 1998. Each shows a navigator or chronicler of that age, with ships, charts and
-      spices around him. The euro replaced them in 2002 at 200.482 escudos, and the bank stopped exchanging them in February
-      2022.
+      ended with the Lisbon world's fair of 1998. Each shows a navigator or chronicler of that age, with ships, charts and spices
+      around him. The euro replaced them in 2002 at 200.482 escudos, and the bank stopped exchanging them in February 2022.
     types:
       - id: pt-1995-500
         value: 500
@@ -42,8 +41,8 @@ series:
         estimates: {F: 2, XF: 5, UNC: 12}
         front: {subject: João de Barros, text: [JOÃO DE BARROS], colors: [red, purple]}
         back: {subject: Figures from the age of the voyages}
-        history: João de Barros managed the crown's trade with India and wrote the first great history of the Portuguese in
-          Asia. His was the smallest note at the changeover, and the one most often kept.
+        history: João de Barros managed the crown's trade with India and wrote the first great history of the Portuguese in Asia.
+          His was the smallest note at the changeover, and the one most often kept.
       - id: pt-1995-1000
         value: 1000
         words: [MIL ESCUDOS]
@@ -54,8 +53,8 @@ series:
         front: {subject: Pedro Álvares Cabral, text: [PEDRO ÁLVARES CABRAL], colors: [purple, brown]}
         back: {subject: A ship among the plants and birds of Brazil}
         printer: british-american-bank-note
-        history: Cabral was bound for India in 1500 when his fleet swung far to the west and reached Brazil. His ship is surrounded
-          by parrots and tropical forest, which makes this the most colorful note of the set.
+        history: Cabral was bound for India in 1500 when his fleet swung far to the west and reached Brazil. His ship is
+          surrounded by parrots and tropical forest, which makes this the most colorful note of the set.
       - id: pt-1995-2000
         value: 2000
         words: [DOIS MIL ESCUDOS]
@@ -65,8 +64,8 @@ series:
         front: {subject: Bartolomeu Dias, text: [BARTOLOMEU DIAS], colors: [blue, teal]}
         back: {subject: A caravel and a chart}
         printer: giesecke-devrient
-        history: Bartolomeu Dias rounded the Cape of Good Hope in 1488, proving that the Indian Ocean could be reached by
-          sea. A caravel under sail is on the back. He later drowned near the same cape.
+        history: Bartolomeu Dias rounded the Cape of Good Hope in 1488, proving that the Indian Ocean could be reached by sea. A
+          caravel under sail is on the back. He later drowned near the same cape.
       - id: pt-1995-5000
         value: 5000
         words: [CINCO MIL ESCUDOS]
@@ -93,39 +92,44 @@ series:
         check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: raised-print, side: front}
       - {id: guilloche}
-    history: These notes span the end of Portugal's long dictatorship, the Carnation Revolution of 1974 and the inflation
-      that followed. They honor saints, queens, scientists and poets, and for years still described the escudo as gold, long
-      after that had ceased to mean anything. Each date comes with many pairs of signatures, which Portuguese collectors pursue.
-      None can be exchanged any longer.
+    history: These notes span the end of Portugal's long dictatorship, the Carnation Revolution of 1974 and the inflation that
+      followed. They honor saints, queens, scientists and poets, and for years still described the escudo as gold, long after that
+      had ceased to mean anything. Each date comes with many pairs of signatures, which Portuguese collectors pursue. None can be
+      exchanged any longer.
     types:
       - id: pt-1964-20-1964
         value: 20
         words: [VINTE ESCUDOS]
         pick: '167'
         years: [1964, 1977]
+        printer: bradbury-wilkinson
+        size: [135, 66]
         estimates: {F: 1, XF: 2.5, UNC: 6}
         front:
           subject: Saint Anthony
           text: [SANTO ANTÓNIO, 26 DE MAIO DE 1964]
           colors: [olive, green]
         back: {subject: The church of Saint Anthony in Lisbon}
-        history: Known elsewhere as Anthony of Padua, the saint was born in Lisbon, on the spot where the church on the back
-          now stands. People tucked this note into wallets and prayer books for luck.
+        history: Known elsewhere as Anthony of Padua, the saint was born in Lisbon, on the spot where the church on the back now
+          stands. People tucked this note into wallets and prayer books for luck.
       - id: pt-1964-20-1971
         value: 20
         words: [VINTE ESCUDOS]
         pick: '173'
         years: [1971, 1978]
+        size: [135, 66]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: Garcia de Orta, text: [GARCIA DE ORTA, 27 DE JULHO DE 1971], colors: [green]}
         back: {subject: A market in sixteenth-century Goa}
-        history: Garcia de Orta, a physician of Jewish descent, wrote the first European treatise on the medicinal plants
-          of India. The back shows the market of Goa, where he lived. Large stocks survive uncirculated.
+        history: Garcia de Orta, a physician of Jewish descent, wrote the first European treatise on the medicinal plants of
+          India. The back shows the market of Goa, where he lived. Large stocks survive uncirculated.
       - id: pt-1964-20-1978
         value: 20
         words: [VINTE ESCUDOS]
         pick: '176'
         years: [1978, 1986]
+        printer: de-la-rue
+        size: [135, 66]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: Admiral Gago Coutinho, text: [GAGO COUTINHO], colors: [green]}
         back: {subject: His seaplane and the Belém Tower}
@@ -146,11 +150,13 @@ series:
         words: [CEM ESCUDOS]
         pick: '169'
         years: [1965, 1978]
+        printer: enschede
+        size: [149, 74]
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: Camilo Castelo Branco, text: [CAMILO CASTELO BRANCO], colors: [blue]}
         back: {subject: Porto in the nineteenth century}
-        history: The novelist Camilo Castelo Branco wrote his most famous book, Doomed Love, while jailed for adultery in
-          Porto, the city shown on the back. This was the everyday note at the time of the revolution.
+        history: The novelist Camilo Castelo Branco wrote his most famous book, Doomed Love, while jailed for adultery in Porto,
+          the city shown on the back. This was the everyday note at the time of the revolution.
       - id: pt-1964-100-1980
         value: 100
         words: [CEM ESCUDOS]
@@ -159,8 +165,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: The poet Bocage, text: [BOCAGE], colors: [blue]}
         back: {subject: The Rossio square in Lisbon}
-        history: Bocage was a satirical and often scandalous poet of the late eighteenth century. The back shows the Lisbon
-          square whose cafés he frequented. Inflation of over twenty percent a year soon wore down the note's value.
+        history: Bocage was a satirical and often scandalous poet of the late eighteenth century. The back shows the Lisbon square
+          whose cafés he frequented. Inflation of over twenty percent a year soon wore down the note's value.
       - id: pt-1964-100-1986
         value: 100
         words: [CEM ESCUDOS]
@@ -169,5 +175,5 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Fernando Pessoa, text: [FERNANDO PESSOA], colors: [blue, purple]}
         back: {subject: A rose}
-        history: Fernando Pessoa, who wrote under dozens of invented identities, appears in his hat and spectacles. Issued
-          as Portugal joined the European Community, this last hundred-escudo note is bought by his readers around the world.
+        history: Fernando Pessoa, who wrote under dozens of invented identities, appears in his hat and spectacles. Issued as
+          Portugal joined the European Community, this last hundred-escudo note is bought by his readers around the world.

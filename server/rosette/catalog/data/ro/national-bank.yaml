@@ -34,7 +34,7 @@ series:
             top-left], name_at: [top, top-right]}
     serial: {masks: ['###@#######'], side: back, copies: 2, regions: [left, top-left, right]}
     features:
-      - {id: clear-window}
+      - {id: clear-window, side: front, at: [0.14, 0.55]}
       - {id: shadow-image}
       - {id: see-through-register}
       - {id: microprint}

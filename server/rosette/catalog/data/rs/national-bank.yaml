@@ -25,6 +25,7 @@ series:
     features:
       - id: watermark
         side: front
+        at: [0.85, 0.5]
         check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: see-through-register}

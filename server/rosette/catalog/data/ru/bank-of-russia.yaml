@@ -4,6 +4,7 @@ country: Russia
 country_code: RU
 region: Europe
 years: [1992, null]
+widely_held: true
 printed_names: [БАНК РОССИИ, БИЛЕТ БАНКА РОССИИ]
 languages: [ru]
 currencies:

@@ -26,7 +26,7 @@ series:
     printer: goznak
     material: cotton
     front: {text: ['1961'], name_at: [top, top-left]}
-    back: {text: [ПОДДЕЛКА, ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
+    back: {}
     serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back}
     features:
       - {id: guilloche}
@@ -48,7 +48,8 @@ series:
           colors: [olive, yellow]
           numerals: [center, top-right]
         back: {subject: The value in fifteen languages, colors: [red, yellow], numerals: [bottom-left, [0.28, 0.15, 0.18, 0.42],
-                top-right], text: [ОДИН КАРБОВАНЕЦЬ, АДЗІН РУБЕЛЬ, VIENAS RUBLIS, VIENS RUBLIS, ÜKS RUBLA]}
+                top-right], text: [ОДИН КАРБОВАНЕЦЬ, АДЗІН РУБЕЛЬ, VIENAS RUBLIS, VIENS RUBLIS, ÜKS RUBLA, ПОДДЕЛКА
+                ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, СССР]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [right]}
@@ -66,7 +67,8 @@ series:
           colors: [green]
           numerals: [[0.62, 0.18, 0.14, 0.3], bottom-right]
         back: {subject: The value in fifteen languages, numerals: [bottom-left, [0.68, 0.2, 0.16, 0.32]], text: [ТРИ КАРБОВАНЦІ,
-                ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI, KOLM RUBLA]}
+                ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI, KOLM RUBLA, ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО
+                ЗАКОНУ, СССР]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.64, 0.6, 0.33, 0.16]]}
@@ -84,7 +86,8 @@ series:
           colors: [blue]
           numerals: [center, top-right, bottom-left, bottom-right]
         back: {subject: The value in fifteen languages, numerals: [bottom-left, [0.23, 0.15, 0.14, 0.3], [0.78, 0.15, 0.14, 0.3]],
-            text: [П'ЯТЬ КАРБОВАНЦІВ, ПЯЦЬ РУБЛЁЎ, PENKI RUBLIAI, PIECI RUBĻI, VIIS RUBLA]}
+            text: [П'ЯТЬ КАРБОВАНЦІВ, ПЯЦЬ РУБЛЁЎ, PENKI RUBLIAI, PIECI RUBĻI, VIIS RUBLA, ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ
+                БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, СССР]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
         serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 1, regions: [bottom-left]}
@@ -102,7 +105,8 @@ series:
           colors: [red, pink]
           numerals: [left, center, bottom-right]
         back: {subject: The value in fifteen languages, numerals: [[0.28, 0.18, 0.17, 0.3], top-right, bottom-left], text: [ДЕСЯТЬ
-                КАРБОВАНЦІВ, ДЗЕСЯЦЬ РУБЛЁЎ, DEŠIMT RUBLIŲ, DESMIT RUBĻI, KÜMME RUBLA]}
+                КАРБОВАНЦІВ, ДЗЕСЯЦЬ РУБЛЁЎ, DEŠIMT RUBLIŲ, DESMIT RUBĻI, KÜMME RUBLA, ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА
+                СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top, left]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
@@ -120,7 +124,8 @@ series:
           colors: [purple]
           numerals: [top-left, top-right, bottom, bottom-right]
         back: {subject: The value in fifteen languages, numerals: [bottom-left, bottom, top-left], text: [ДВАДЦЯТЬ П'ЯТЬ
-                КАРБОВАНЦІВ, ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ, DIVDESMIT PIECI RUBĻI, KAKSKÜMMEND VIIS RUBLA]}
+                КАРБОВАНЦІВ, ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ, DIVDESMIT PIECI RUBĻI, KAKSKÜMMEND VIIS RUBLA, ПОДДЕЛКА БИЛЕТОВ
+                ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top, bottom-right]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
@@ -139,7 +144,7 @@ series:
           numerals: [center, bottom-right]
           name_at: [center]
         back: {subject: The Grand Kremlin Palace, numerals: [center, bottom-left], text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ,
-            PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]}
+            PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA, ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
         history: The back shows the palace where the Supreme Soviet met. In January 1991 Prime Minister Pavlov cancelled this note
@@ -155,7 +160,7 @@ series:
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [brown]
         back: {subject: The Vodovzvodnaya Tower of the Kremlin, text: [СТО КАРБОВАНЦІВ, СТО РУБЛЁЎ, ŠIMTAS RUBLIŲ, SIMTS RUBĻU,
-                SADA RUBLA]}
+                SADA RUBLA, ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
         history: About a month's wage when it first appeared, this was the highest Soviet value for three decades. It was annulled
@@ -186,8 +191,9 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The Soviet arms, text: ['1991'], colors: [olive, yellow]}
-        back: {subject: The value in an ornament, colors: [red, yellow]}
+        front: {subject: The Soviet arms, text: ['1991'], colors: [olive, yellow], numerals: [center, top-right], name_at: [top,
+                top-left]}
+        back: {subject: The value in an ornament, colors: [red, yellow], numerals: [bottom-left, left, top-left, top-right]}
         features:
           - {id: pattern-watermark}
         serial: {masks: ['[А-Я][А-Я] #######'], side: back}
@@ -200,7 +206,8 @@ series:
         years: [1991, 1991]
         size: [114, 57]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: The Moscow Kremlin, text: ['1991'], colors: [green]}
+        front: {subject: The Moscow Kremlin, text: ['1991'], colors: [green], numerals: [top-right, bottom-right], name_at: [top,
+                top-left]}
         back: {subject: The value in an ornament}
         features:
           - {id: pattern-watermark}
@@ -214,8 +221,9 @@ series:
         years: [1991, 1991]
         size: [114, 57]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: The Spasskaya Tower, text: ['1991'], colors: [blue]}
-        back: {subject: The value in an ornament}
+        front: {subject: The Spasskaya Tower, text: ['1991'], colors: [blue], numerals: [center, top-right, bottom-left,
+                bottom-right], name_at: [top, top-left]}
+        back: {subject: The value in an ornament, numerals: [bottom-left, top-left, top-right]}
         features:
           - {id: pattern-watermark}
         serial: {masks: ['[А-Я][А-Я] #######'], side: back}
@@ -228,7 +236,8 @@ series:
         years: [1991, 1991]
         size: [122, 61]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: Lenin in profile, text: ['1991'], colors: [red, pink]}
+        front: {subject: Lenin in profile, text: ['1991', БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ], colors: [red, pink], numerals: [
+            left, center, bottom-right], name_at: [top, top-left]}
         back: {subject: The value in an ornament}
         features:
           - {id: pattern-watermark}
@@ -241,7 +250,8 @@ series:
         years: [1991, 1992]
         size: [140, 70]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: Lenin in profile, colors: [green, yellow], numerals: [center, bottom-right], name_at: [center]}
+        front: {subject: Lenin in profile, colors: [green, yellow], numerals: [center, bottom-right], name_at: [center], text: [
+                БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ, '1991']}
         back: {subject: The Grand Kremlin Palace, numerals: [center, bottom-left], text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ,
             PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [left, right]}
@@ -259,8 +269,8 @@ series:
         years: [1991, 1991]
         size: [140, 70]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: Lenin in profile, text: ['1991'], colors: [brown, blue], numerals: [bottom, bottom-right, top-right,
-                bottom-left], name_at: [top]}
+        front: {subject: Lenin in profile, text: ['1991', БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ], colors: [brown, blue],
+            numerals: [bottom, bottom-right, top-right, bottom-left], name_at: [top]}
         back: {subject: The Vodovzvodnaya Tower of the Kremlin, numerals: [center, top, top-right, top-left, bottom-left]}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top-right, bottom-left]}
         features:
@@ -417,6 +427,7 @@ series:
         value: 50
         words: [ПЯТЬДЕСЯТ РУБЛЕЙ]
         pick: '229'
+        size: [218, 103]
         estimates: {F: 5, XF: 20, UNC: 55}
         front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР], colors: [green, olive]}
         back: {subject: The value in an ornament}
@@ -477,6 +488,7 @@ series:
         words: [ТРИ РУБЛЯ]
         pick: '214'
         years: [1938, 1947]
+        size: [135, 70]
         estimates: {F: 2, XF: 7, UNC: 18}
         front:
           subject: Red Army soldiers
@@ -490,6 +502,7 @@ series:
         words: [ПЯТЬ РУБЛЕЙ]
         pick: '215'
         years: [1938, 1947]
+        size: [145, 70]
         estimates: {F: 2, XF: 7, UNC: 20}
         front:
           subject: An airman and his plane
@@ -502,6 +515,7 @@ series:
         value: 1
         words: [ОДИН ЧЕРВОНЕЦ]
         pick: '202'
+        size: [160, 80]
         estimates: {F: 4, XF: 15, UNC: 45}
         front:
           subject: Lenin

@@ -4,6 +4,7 @@ country: Türkiye
 country_code: TR
 region: Europe
 years: [1931, null]
+widely_held: true
 printed_names: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]
 languages: [tr]
 currencies:
@@ -34,9 +35,9 @@ series:
     features:
       - id: watermark
         side: front
-        at: [0.13, 0.5]
+        at: [0.12, 0.45]
         check: Hold it up to a light. The watermark shows Atatürk and the value.
-      - {id: holographic-stripe, side: front}
+      - {id: holographic-stripe, side: front, at: [0.95, 0.5]}
       - {id: security-thread}
       - {id: raised-print, side: front}
       - {id: iridescent-band, side: back}

@@ -138,10 +138,11 @@ series:
     features:
       - id: watermark
         side: front
+        at: [0.13, 0.48]
         check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: raised-print, side: front}
-      - {id: see-through-register}
+      - {id: see-through-register, side: front, at: [0.3, 0.87]}
       - {id: microprint}
     history: Introduced from 2003, the third hryvnia series gave each value its own size and a brighter color, and redrew the
       princes, hetmans and writers of the earlier notes. Collectors arrange it by year and by the signatures of a rapid succession
@@ -327,6 +328,7 @@ series:
         words: [ДЕСЯТЬ ГРИВЕНЬ]
         pick: '111'
         years: [1994, 2000]
+        printer: de-la-rue-and-kyiv
         estimates: {VF: 3, UNC: 13}
         front: {subject: Ivan Mazepa, text: [ІВАН МАЗЕПА], colors: [brown, orange]}
         back: {subject: The Kyiv Caves Monastery}
@@ -472,46 +474,63 @@ series:
         value: 100
         pick: '88'
         years: [1992, 1992]
+        printer: de-la-rue
         size: [105, 53]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [orange]}
         back: {subject: St Sophia Cathedral}
+        serial: {masks: ['###/# ######', '###/## ######']}
+        features:
+          - {id: see-through-register}
         history: The second group of coupons shows the whole monument, with the brothers Kyi, Shchek and Khoryv standing behind
           their sister. Serial numbers were now added, with an unusual prefix in the form of a fraction.
       - id: ua-coupons-200
         value: 200
         pick: '89'
         years: [1992, 1992]
+        printer: de-la-rue
         size: [105, 53]
         estimates: {F: 0.4, XF: 1, UNC: 4}
         front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [brown]}
         back: {subject: St Sophia Cathedral}
+        serial: {masks: ['###/# ######', '###/## ######']}
+        features:
+          - {id: see-through-register}
         history: Issued in the year that Ukraine left the ruble zone, this coupon shows the four legendary founders of Kyiv. Its
           value had no place in the older Soviet range, and was a first sign of the inflation to come.
       - id: ua-coupons-500
         value: 500
         pick: '90'
         years: [1992, 1992]
+        printer: de-la-rue
         size: [105, 53]
         estimates: {F: 0.4, XF: 1, UNC: 4}
         front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [blue, teal]}
         back: {subject: St Sophia Cathedral}
+        serial: {masks: ['###/# ######', '###/## ######']}
+        features:
+          - {id: see-through-register}
         history: The boat monument on this coupon was put up beside the Dnipro in 1982, for Kyiv's official 1,500th birthday. The
           note lost nearly all its purchasing power within a year of its issue.
       - id: ua-coupons-1000
         value: 1000
         pick: '91'
         years: [1992, 1992]
+        printer: de-la-rue
         size: [105, 53]
         estimates: {F: 0.3, XF: 1, UNC: 3}
         front: {subject: The founders of Kyiv in their boat, text: ['1992'], colors: [red, purple]}
         back: {subject: St Sophia Cathedral}
+        serial: {masks: ['###/# ######', '###/## ######']}
+        features:
+          - {id: see-through-register}
         history: The highest coupon dated 1992 was worth about a dollar and a half at the end of that year and three cents a year
           later. It shows Kyiv's founders and remains plentiful in new condition.
       - id: ua-coupons-2000
         value: 2000
         pick: '92'
         years: [1993, 1993]
+        printer: de-la-rue-and-kyiv
         size: [105, 53]
         estimates: {F: 0.3, XF: 1, UNC: 3}
         front: {subject: The founders of Kyiv and the trident, text: ['1993'], colors: [blue, olive]}
@@ -522,6 +541,7 @@ series:
         value: 5000
         pick: '93'
         years: [1993, 1995]
+        printer: de-la-rue-and-kyiv
         size: [105, 53]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The founders of Kyiv and the trident, colors: [red, pink]}
@@ -532,6 +552,7 @@ series:
         value: 10000
         pick: '94'
         years: [1993, 1996]
+        printer: de-la-rue-and-kyiv
         size: [125, 56]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
         front: {subject: The Saint Volodymyr monument, colors: [green]}
@@ -542,6 +563,7 @@ series:
         value: 20000
         pick: '95'
         years: [1993, 1996]
+        printer: de-la-rue-and-kyiv
         size: [125, 56]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: The Saint Volodymyr monument, colors: [purple]}
@@ -552,6 +574,7 @@ series:
         value: 50000
         pick: '96'
         years: [1993, 1995]
+        printer: de-la-rue-and-kyiv
         size: [125, 56]
         estimates: {F: 0.4, XF: 1.5, UNC: 4}
         front: {subject: The Saint Volodymyr monument, colors: [orange, yellow]}
@@ -562,6 +585,7 @@ series:
         value: 100000
         pick: '97'
         years: [1993, 1994]
+        printer: de-la-rue-and-kyiv
         size: [125, 56]
         estimates: {F: 0.5, XF: 2, UNC: 6}
         front: {subject: The Saint Volodymyr monument, colors: [gray, green]}
@@ -573,6 +597,7 @@ series:
     years: [1994, 1995]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue-and-kyiv
     rarity: common
     material: paper
     size: [125, 56]

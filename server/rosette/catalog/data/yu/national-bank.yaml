@@ -261,6 +261,8 @@ series:
     serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [bottom-right]}
     features:
       - id: watermark
+        side: front
+        at: [0.86, 0.5]
         check: Hold it up to a light. The watermark shows the same person as the portrait.
       - {id: security-thread}
       - {id: guilloche}
@@ -383,7 +385,7 @@ series:
         name_at: [top, top-right]}
     serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [bottom-right]}
     features:
-      - {id: watermark}
+      - {id: watermark, side: front, at: [0.86, 0.5]}
       - {id: underprint}
     history: In July 1992 the remaining Yugoslavia of Serbia and Montenegro dropped one zero and replaced the socialist arms with
       the national bank's monogram. Under United Nations sanctions and paying for wars in Croatia and Bosnia, the government
@@ -395,6 +397,7 @@ series:
         words: [STO DINARA]
         pick: '112'
         years: [1992, 1992]
+        size: [151, 72]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: A young woman in a headscarf, colors: [blue]}
         back: {subject: An ear of wheat, text: ['1992']}
@@ -405,6 +408,7 @@ series:
         words: [PETSTO DINARA]
         pick: '113'
         years: [1992, 1992]
+        size: [159, 76]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: A young man, colors: [purple, pink]}
         back: {subject: A mountain, text: ['1992']}
@@ -415,6 +419,7 @@ series:
         words: [HILJADU DINARA]
         pick: '114'
         years: [1992, 1992]
+        size: [163, 78]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Nikola Tesla, text: [NIKOLA TESLA], colors: [red, orange]}
         back: {subject: A Tesla coil, text: ['1992']}
@@ -425,6 +430,7 @@ series:
         words: [PET HILJADA DINARA]
         pick: '115'
         years: [1992, 1992]
+        size: [167, 80]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Ivo Andrić, text: [IVO ANDRIĆ], colors: [green, teal]}
         back: {subject: The bridge at Višegrad, text: ['1992']}
@@ -435,6 +441,7 @@ series:
         words: [DESET HILJADA DINARA]
         pick: '116'
         years: [1992, 1992]
+        size: [139, 66]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: A girl, colors: [brown, pink]}
         back: {subject: 'An eye, letters and digits', text: ['1992']}
@@ -445,6 +452,7 @@ series:
         words: [PEDESET HILJADA DINARA]
         pick: '117'
         years: [1992, 1992]
+        size: [147, 70]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
         front: {subject: A boy, colors: [purple, green]}
         back: {subject: Roses, text: ['1992']}
@@ -455,6 +463,7 @@ series:
         words: [STO HILJADA DINARA]
         pick: '118'
         years: [1993, 1993]
+        size: [151, 72]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: A young woman in a headscarf, colors: [olive, orange]}
         back: {subject: Sunflowers, text: ['1993']}
@@ -465,6 +474,7 @@ series:
         words: [PETSTO HILJADA DINARA]
         pick: '119'
         years: [1993, 1993]
+        size: [159, 76]
         estimates: {F: 0.5, XF: 2, UNC: 5}
         front: {subject: A young man, colors: [blue, orange]}
         back: {subject: The Kopaonik mountains, text: ['1993']}
@@ -475,6 +485,7 @@ series:
         words: [MILION DINARA]
         pick: '120'
         years: [1993, 1993]
+        size: [147, 70]
         estimates: {F: 0.5, XF: 2, UNC: 5}
         front: {subject: A boy, colors: [blue, purple]}
         back: {subject: Irises, text: ['1993']}
@@ -485,6 +496,7 @@ series:
         words: [PET MILIONA DINARA]
         pick: '121'
         years: [1993, 1993]
+        size: [163, 78]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Nikola Tesla, colors: [red, teal], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left],
             text: [НИКОЛА ТЕСЛА]}
@@ -496,6 +508,7 @@ series:
         words: [DESET MILIONA DINARA]
         pick: '122'
         years: [1993, 1993]
+        size: [167, 80]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Ivo Andrić, colors: [gray, green], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
         back: {subject: The National Library in Belgrade, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
@@ -506,6 +519,7 @@ series:
         words: [PEDESET MILIONA DINARA]
         pick: '123'
         years: [1993, 1993]
+        size: [139, 66]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: A girl, colors: [gray, pink], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
         back: {subject: Captain Miša's Mansion in Belgrade, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
@@ -516,6 +530,7 @@ series:
         words: [STO MILIONA DINARA]
         pick: '124'
         years: [1993, 1993]
+        size: [159, 76]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: A young man, colors: [blue, gray], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
         back: {subject: The Serbian Academy of Sciences and Arts, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
@@ -526,6 +541,7 @@ series:
         words: [PETSTO MILIONA DINARA]
         pick: '125'
         years: [1993, 1993]
+        size: [151, 72]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A young woman in a headscarf, colors: [purple, gray], numerals: [[0.3, 0.49, 0.45, 0.24], top-right,
                 bottom-left, left]}
@@ -537,6 +553,7 @@ series:
         words: [MILIJARDA DINARA]
         pick: '126'
         years: [1993, 1993]
+        size: [139, 66]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A girl, colors: [pink, red], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
         back: {subject: The Federal Assembly in Belgrade, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
@@ -547,6 +564,7 @@ series:
         words: [DESET MILIJARDI DINARA]
         pick: '127'
         years: [1993, 1993]
+        size: [163, 78]
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Nikola Tesla, colors: [gray, red], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
         back: {subject: A Tesla coil, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
@@ -595,6 +613,7 @@ series:
         value: 50000
         words: [ПЕДЕСЕТ ХИЉАДА ДИНАРА, PEDESET HILJADA DINARA]
         pick: '130'
+        size: [139, 66]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Petar II Petrović-Njegoš, colors: [blue, pink], text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]}
         back: {subject: Cetinje Monastery}
@@ -604,6 +623,7 @@ series:
         value: 500000
         words: [ПЕТСТО ХИЉАДА ДИНАРА, PETSTO HILJADA DINARA]
         pick: '131'
+        size: [143, 68]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Dositej Obradović, colors: [green, yellow], text: [ДОСИТЕЈ ОБРАДОВИЋ]}
         back: {subject: Hopovo Monastery}
@@ -613,6 +633,7 @@ series:
         value: 5000000
         words: [ПЕТ МИЛИОНА ДИНАРА, PET MILIONA DINARA]
         pick: '132'
+        size: [147, 70]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Karađorđe, colors: [brown, teal], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
             text: [КАРАЂОРЂЕ ПЕТРОВИЋ]}
@@ -623,6 +644,7 @@ series:
         value: 50000000
         words: [ПЕДЕСЕТ МИЛИОНА ДИНАРА, PEDESET MILIONA DINARA]
         pick: '133'
+        size: [151, 72]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Mihajlo Pupin, colors: [red, purple], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
             text: [МИХАЈЛО ПУПИН]}
@@ -645,6 +667,7 @@ series:
         value: 5000000000
         words: [ПЕТ МИЛИЈАРДИ ДИНАРА, PET MILIJARDI DINARA]
         pick: '135'
+        size: [143, 68]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: Đura Jakšić, colors: [olive, brown], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
             text: [ЂУРА ЈАКШИЋ]}
@@ -655,6 +678,7 @@ series:
         value: 50000000000
         words: [ПЕДЕСЕТ МИЛИЈАРДИ ДИНАРА, PEDESET MILIJARDI DINARA]
         pick: '136'
+        size: [147, 70]
         estimates: {F: 1, XF: 2.5, UNC: 6}
         front: {subject: Prince Miloš Obrenović, colors: [blue, orange], numerals: [[0.29, 0.49, 0.47, 0.24], top-right,
                 bottom-left, left], text: [МИЛОШ ОБРЕНОВИЋ]}
@@ -710,6 +734,7 @@ series:
         words: [СТО ДИНАРА, STO DINARA]
         pick: '139'
         years: [1994, 1994]
+        size: [135, 64]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [blue, pink]}
         back: {subject: The Tesla Museum in Belgrade}
@@ -720,6 +745,7 @@ series:
         words: [ХИЉАДУ ДИНАРА, HILJADU DINARA]
         pick: '140'
         years: [1994, 1994]
+        size: [139, 66]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Petar II Petrović-Njegoš, colors: [purple, red]}
         back: {subject: Cetinje Monastery}
@@ -731,6 +757,7 @@ series:
         words: [ПЕТ ХИЉАДА ДИНАРА, PET HILJADA DINARA]
         pick: '141'
         years: [1994, 1994]
+        size: [143, 68]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Dositej Obradović, colors: [blue, purple]}
         back: {subject: Hopovo Monastery}
@@ -742,6 +769,7 @@ series:
         words: [ПЕДЕСЕТ ХИЉАДА ДИНАРА, PEDESET HILJADA DINARA]
         pick: '142'
         years: [1994, 1994]
+        size: [147, 70]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Karađorđe, colors: [red, purple]}
         back: {subject: His church and mansion at Topola}
@@ -753,6 +781,7 @@ series:
         words: [ПЕТСТО ХИЉАДА ДИНАРА, PETSTO HILJADA DINARA]
         pick: '143'
         years: [1994, 1994]
+        size: [139, 66]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Jovan Cvijić, colors: [olive, orange]}
         back: {subject: Captain Miša's Mansion in Belgrade}
