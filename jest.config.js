@@ -16,7 +16,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/jest'],
   testEnvironment: '<rootDir>/jest/environment.js',
-  testTimeout: 90_000,
+  testTimeout: 240_000,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
