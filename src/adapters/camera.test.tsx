@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import {
   createRef,
   useImperativeHandle as mockUseImperativeHandle,
@@ -69,6 +69,7 @@ function renderPreview(overrides: Partial<CameraPreviewProps> = {}) {
   const ref = createRef<CameraHandle>();
   const handlers = {
     onStarted: jest.fn(),
+    onStopped: jest.fn(),
     onRotationChange: jest.fn(),
     onError: jest.fn(),
   };
@@ -82,6 +83,7 @@ function renderPreview(overrides: Partial<CameraPreviewProps> = {}) {
       {...overrides}
     />,
   );
+  act(() => mockViewProps.onStarted?.());
   return { handle: ref.current!, ...handlers };
 }
 
@@ -193,9 +195,8 @@ describe('controls', () => {
 
   it('reports the maximum zoom relative to the wide-angle lens', () => {
     mockDevice = DUAL_LENS_DEVICE;
-    const { onStarted } = renderPreview();
 
-    mockViewProps.onStarted?.();
+    const { onStarted } = renderPreview();
 
     expect(onStarted).toHaveBeenCalledWith({
       hasTorch: true,
@@ -208,6 +209,18 @@ describe('controls', () => {
     renderPreview({ isTorchOn: true });
 
     expect(mockViewProps.torchMode).toBe('on');
+  });
+
+  it('withholds torch and zoom from a stopped Android camera, which resets both', () => {
+    Platform.OS = 'android';
+    renderPreview({ isTorchOn: true, zoom: 2 });
+
+    act(() => mockViewProps.onStopped?.());
+
+    expect(mockViewProps).toMatchObject({
+      torchMode: undefined,
+      zoom: undefined,
+    });
   });
 
   it('sets no torch mode on a device without a torch', () => {

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera as VisionCameraView,
@@ -80,6 +80,7 @@ function Preview({
   isTorchOn,
   zoom,
   onStarted,
+  onStopped,
   onRotationChange,
   onError,
 }: CameraPreviewProps) {
@@ -88,6 +89,7 @@ function Preview({
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   const cameraRef = useRef<CameraRef>(null);
   const rotation = useRotation();
+  const [isRunning, setIsRunning] = useState(false);
 
   useEffect(() => {
     if (rotation !== undefined) {
@@ -113,6 +115,9 @@ function Preview({
   }
 
   const wideAngleZoom = getWideAngleZoom(device);
+  // A stopped camera loses its torch and, on Android, its zoom. Withholding a prop meanwhile reapplies it at the next start.
+  const canSetZoom = isRunning || Platform.OS === 'ios';
+  const canSetTorch = isRunning && device.hasTorch;
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <VisionCameraView
@@ -124,15 +129,22 @@ function Preview({
       resizeMode="cover"
       // The photo stays aligned with the screen, and is rotated later by the guide frame's rotation.
       orientationSource="interface"
-      zoom={Math.min(zoom * wideAngleZoom, device.maxZoom)}
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
-      onStarted={() =>
+      zoom={
+        canSetZoom ? Math.min(zoom * wideAngleZoom, device.maxZoom) : undefined
+      }
+      torchMode={canSetTorch ? torchMode : undefined}
+      onStarted={() => {
+        setIsRunning(true);
         onStarted({
           hasTorch: device.hasTorch,
           canFocus: device.supportsFocusMetering,
           maxZoom: device.maxZoom / wideAngleZoom,
-        })
-      }
+        });
+      }}
+      onStopped={() => {
+        setIsRunning(false);
+        onStopped();
+      }}
       onError={error => !isSuperseded(error) && onError(error)}
     />
   );

@@ -31,7 +31,9 @@ export interface CameraPreviewProps {
   isActive: boolean;
   isTorchOn: boolean;
   zoom: number;
+  /** A photo can be captured only between `onStarted` and `onStopped`. */
   onStarted(capabilities: CameraCapabilities): void;
+  onStopped(): void;
   /** Not called while the device lies flat or is upside down. */
   onRotationChange(rotation: Rotation): void;
   onError(error: Error): void;

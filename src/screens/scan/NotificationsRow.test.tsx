@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderElement } from '../../../jest/render';
 import { createTestServices } from '../../../jest/services';
@@ -19,7 +19,7 @@ function renderWithoutPermission() {
 it('stores that the user turned notifications off', async () => {
   const { store } = renderElement(<NotificationsRow />);
 
-  fireEvent(getSwitch(), 'valueChange', false);
+  await act(async () => fireEvent(getSwitch(), 'valueChange', false));
 
   await waitFor(() =>
     expect(selectPreferences(store.getState()).areNotificationsEnabled).toBe(

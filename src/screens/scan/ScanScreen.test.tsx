@@ -10,12 +10,14 @@ import { createAccount } from '../../../dev/fixtures/account';
 import { pressButton, renderScreen } from '../../../jest/render';
 import {
   acceptUploads,
+  createStoredPhoto,
   readForm,
   setAppState,
   storeScan,
 } from '../../../jest/scans';
 import { createTestServices, type TestServices } from '../../../jest/services';
 import type { ScanParams } from '../../navigation/scanRoutes';
+import { PHOTO_DIRECTORY } from '../../services/scans/scanPhoto';
 import { ScanScreen } from './ScanScreen';
 
 const PREVIEW_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
@@ -143,6 +145,21 @@ describe('flow', () => {
     expect([wasClosedBeforeAnswer, isClosed()]).toEqual([false, true]);
   });
 
+  it("removes a discarded draft's photo, and no other draft's", async () => {
+    await renderCamera();
+    await pressButton('Capture front');
+    await createStoredPhoto(services, 'other-draft.jpg');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await waitFor(async () =>
+      expect(await services.files.list(PHOTO_DIRECTORY)).toMatchObject([
+        { path: `${PHOTO_DIRECTORY}/other-draft.jpg` },
+      ]),
+    );
+  });
+
   it("sends only a back to the note in the Report's Add back mode", async () => {
     await renderCamera({ noteId: 'note-1' });
 
@@ -236,6 +253,25 @@ describe('camera controls', () => {
     await waitFor(() =>
       expect(services.camera.getPreviewProps().isActive).toBe(false),
     );
+  });
+
+  it('stops the camera while the library is open', async () => {
+    services.photoLibrary.pickPhotos.mockReturnValue(new Promise(() => {}));
+    await renderCamera();
+
+    await pressButton('Library');
+
+    expect(services.camera.getPreviewProps().isActive).toBe(false);
+  });
+
+  it('disables the shutter while the camera is stopped', async () => {
+    await renderCamera();
+
+    act(() => services.camera.getPreviewProps().onStopped());
+
+    expect(
+      screen.getByRole('button', { name: 'Capture front' }),
+    ).toBeDisabled();
   });
 
   it('stops the camera in the background', async () => {

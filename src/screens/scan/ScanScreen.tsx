@@ -25,6 +25,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
     draft,
     dispatch,
     isBusy,
+    isLibraryOpen,
     isSubmitted,
     capturePhoto,
     pickPhotos,
@@ -74,6 +75,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         <Viewfinder
           side={draft.side}
           isCovered={isReviewing}
+          isPaused={isLibraryOpen}
           isBusy={isBusy}
           topBarProps={topBarProps}
           onCapture={capturePhoto}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState, type ComponentProps } from 'react';
+import { useCallback, useRef, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -30,8 +30,10 @@ const CLOSE_UP_ZOOM = 2;
 
 interface Props {
   side: Side;
-  /** While true the camera is stopped, and keeps its torch, zoom and rotation. */
+  /** Stops the camera and hides the controls. Torch, zoom and rotation are kept. */
   isCovered: boolean;
+  /** Stops the camera only. */
+  isPaused: boolean;
   isBusy: boolean;
   topBarProps: ComponentProps<typeof ScanTopBar>;
   onCapture: (camera: CameraHandle, framing: Framing) => void;
@@ -43,6 +45,7 @@ interface Props {
 export function Viewfinder({
   side,
   isCovered,
+  isPaused,
   isBusy,
   topBarProps,
   onCapture,
@@ -58,6 +61,7 @@ export function Viewfinder({
   const [capabilities, setCapabilities] = useState<CameraCapabilities | null>(
     null,
   );
+  const [isRunning, setIsRunning] = useState(false);
   const [previewSize, setPreviewSize] = useState<Size | null>(null);
   const [area, setArea] = useState<Rect | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -70,6 +74,12 @@ export function Viewfinder({
   const frame = area && layOutGuideFrame(area, rotation);
   const maxZoom = Math.min(capabilities?.maxZoom ?? 1, MAX_ZOOM);
   const zoomLabel = t('scan.zoomFactor', { factor: Number(zoom.toFixed(1)) });
+
+  const handleStarted = useCallback((startedWith: CameraCapabilities) => {
+    setCapabilities(startedWith);
+    setIsRunning(true);
+  }, []);
+  const handleStopped = useCallback(() => setIsRunning(false), []);
 
   function capturePhoto() {
     if (cameraRef.current && frame && previewSize) {
@@ -110,10 +120,11 @@ export function Viewfinder({
     >
       <camera.Preview
         ref={cameraRef}
-        isActive={isFocused && isAppInForeground && !isCovered}
+        isActive={isFocused && isAppInForeground && !isCovered && !isPaused}
         isTorchOn={isTorchOn}
         zoom={zoom}
-        onStarted={setCapabilities}
+        onStarted={handleStarted}
+        onStopped={handleStopped}
         onRotationChange={setDeviceRotation}
         onError={onError}
       />
@@ -169,7 +180,7 @@ export function Viewfinder({
           <CaptureControls
             side={side}
             rotation={rotation}
-            isCameraReady={capabilities !== null && frame !== null}
+            isCameraReady={isRunning && frame !== null}
             isBusy={isBusy}
             onPickPhotos={onPickPhotos}
             onCapture={capturePhoto}

@@ -40,11 +40,18 @@ export function useScanDraft(noteId: string | null, replacedScanId?: string) {
     createDraft,
   );
   const [isBusy, setIsBusy] = useState(false);
+  const [isLibraryOpen, setIsLibraryOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   // State alone would let a double tap through before the next render.
   const isRunning = useRef(false);
+  const storedPhotos = useRef<ScanPhoto[]>([]);
 
-  useEffect(() => () => queue.removeUnreferencedPhotos(), [queue]);
+  useEffect(() => () => queue.releasePhotos(storedPhotos.current), [queue]);
+
+  function addPhotos(photos: ScanPhoto[]) {
+    storedPhotos.current.push(...photos);
+    dispatch({ type: 'photosAdded', photos });
+  }
 
   async function showProblem(likelyProblem: Problem) {
     const freeBytes = await services.temporaryFiles
@@ -102,18 +109,17 @@ export function useScanDraft(noteId: string | null, replacedScanId?: string) {
         await camera.capturePhoto(),
         framing.rotation,
       );
-      dispatch({
-        type: 'photosAdded',
-        photos: [{ ...photo, guideFrame: mapFrameToPhoto(framing, photo) }],
-      });
+      addPhotos([{ ...photo, guideFrame: mapFrameToPhoto(framing, photo) }]);
     });
   }
 
   function pickPhotos() {
     return runExclusively('unreadableImage', async () => {
-      const result = await services.photoLibrary.pickPhotos(
-        noteId === null && !hasPhoto(draft) ? 2 : 1,
-      );
+      const maxCount = noteId === null && !hasPhoto(draft) ? 2 : 1;
+      setIsLibraryOpen(true);
+      const result = await services.photoLibrary
+        .pickPhotos(maxCount)
+        .finally(() => setIsLibraryOpen(false));
       if (result.status === 'denied') {
         offerLibrarySettings();
       } else if (result.status === 'picked') {
@@ -125,7 +131,7 @@ export function useScanDraft(noteId: string | null, replacedScanId?: string) {
             guideFrame: null,
           });
         }
-        dispatch({ type: 'photosAdded', photos });
+        addPhotos(photos);
       }
     });
   }
@@ -153,6 +159,7 @@ export function useScanDraft(noteId: string | null, replacedScanId?: string) {
     draft,
     dispatch,
     isBusy: isBusy || isSubmitted,
+    isLibraryOpen,
     isSubmitted,
     capturePhoto,
     pickPhotos,

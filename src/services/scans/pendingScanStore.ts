@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Services } from '..';
 import { USER_KEY_PREFIX } from '../device';
+import type { FilePath } from '../files';
 import { createStoredValue } from '../storedValue';
 import {
   QUEUED,
@@ -9,11 +10,15 @@ import {
   type PendingScan,
   type ScanState,
 } from './pendingScan';
-import { PHOTO_DIRECTORY, getPhotoPath } from './scanPhoto';
+import { PHOTO_DIRECTORY, getPhotoPath, type ScanPhoto } from './scanPhoto';
 
 type ScanChanges = { state: ScanState; isRetry?: boolean };
 
 export type PendingScanStore = ReturnType<typeof createPendingScanStore>;
+
+function listPhotos({ front, back }: PendingScan): ScanPhoto[] {
+  return [front, back].filter(photo => photo !== null);
+}
 
 /** The observable, persisted list of pending scans, oldest first. */
 export function createPendingScanStore({
@@ -56,27 +61,20 @@ export function createPendingScanStore({
     runInBackground(() => storedScans.write(scans));
   }
 
-  function removePhotos({ front, back }: PendingScan) {
-    const paths = [front, back].flatMap(photo =>
-      photo ? getPhotoPath(photo) : [],
+  async function removeUnreferencedFiles(paths: FilePath[]) {
+    const referencedPaths = new Set(
+      scans.flatMap(listPhotos).map(getPhotoPath),
     );
-    runInBackground(() => Promise.all(paths.map(path => files.remove(path))));
+    await Promise.all(
+      paths
+        .filter(path => !referencedPaths.has(path))
+        .map(path => files.remove(path)),
+    );
   }
 
-  /** Removes the photos of retakes and abandoned drafts. Call only while no draft is open. */
-  function removeUnreferencedPhotos() {
-    runInBackground(async () => {
-      const photos = scans.flatMap(({ front, back }) =>
-        [front ?? [], back ?? []].flat(),
-      );
-      const referencedPaths = new Set(photos.map(getPhotoPath));
-      const entries = await files.list(PHOTO_DIRECTORY);
-      await Promise.all(
-        entries
-          .filter(({ path }) => !referencedPaths.has(path))
-          .map(({ path }) => files.remove(path)),
-      );
-    });
+  /** Removes those of `photos` that belong to no pending scan. */
+  function releasePhotos(photos: ScanPhoto[]) {
+    runInBackground(() => removeUnreferencedFiles(photos.map(getPhotoPath)));
   }
 
   function get(id: string): PendingScan | undefined {
@@ -85,7 +83,7 @@ export function createPendingScanStore({
 
   return {
     get,
-    removeUnreferencedPhotos,
+    releasePhotos,
     getAll: () => scans,
 
     subscribe(listener: () => void): () => void {
@@ -106,7 +104,11 @@ export function createPendingScanStore({
           ),
         );
       });
-      removeUnreferencedPhotos();
+      // A draft that was open when the app exited has left its photos behind.
+      runInBackground(async () => {
+        const entries = await files.list(PHOTO_DIRECTORY);
+        await removeUnreferencedFiles(entries.map(entry => entry.path));
+      });
     },
 
     /** Stops all writes, so that a late response cannot restore data that sign-out has cleared. */
@@ -144,7 +146,7 @@ export function createPendingScanStore({
         save();
       }
       if (isDone) {
-        removePhotos(scan);
+        releasePhotos(listPhotos(scan));
       }
     },
 
@@ -153,7 +155,7 @@ export function createPendingScanStore({
       if (scan) {
         publish(scans.filter(other => other !== scan));
         save();
-        removePhotos(scan);
+        releasePhotos(listPhotos(scan));
       }
     },
   };

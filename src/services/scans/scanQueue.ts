@@ -120,7 +120,7 @@ export function createScanQueue(services: Services) {
   return {
     getScans: store.getAll,
     subscribe: store.subscribe,
-    removeUnreferencedPhotos: store.removeUnreferencedPhotos,
+    releasePhotos: store.releasePhotos,
     refresh,
 
     /** Loads the stored scans and processes them. Returns the function that stops the queue. */
