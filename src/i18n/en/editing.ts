@@ -104,8 +104,6 @@ export const editing = {
     noMatchMessage:
       'Try fewer words, such as just the country and value. Or enter the note yourself.',
     confirmTitle: 'Is this your note?',
-    front: 'Front: {{subject}}',
-    back: 'Back: {{subject}}',
     confirm: 'Yes, this is it',
     chosen: 'Filed as {{name}}',
     colors: {

@@ -28,12 +28,14 @@ export const report = {
       name: 'Front',
       add: 'Add front',
       description: 'Front of the note',
+      show: 'Show the front',
       enlarge: 'Enlarge the front',
     },
     back: {
       name: 'Back',
       add: 'Add back',
       description: 'Back of the note',
+      show: 'Show the back',
       enlarge: 'Enlarge the back',
     },
     original: 'Original photo',
@@ -85,6 +87,7 @@ export const report = {
   },
   identity: {
     title: 'Identity',
+    country: 'Country',
     issuer: 'Issuer',
     series: 'Series',
     pickNumber: 'Pick number',
@@ -278,6 +281,11 @@ export const report = {
         title: 'Looks consistent',
         message:
           'A photo can’t prove a note is real, so it scores 70 at most. Checks by hand can raise that.',
+      },
+      partly_checked: {
+        title: 'Good so far',
+        message:
+          'What you found fits this design. Finish the checks for a surer result.',
       },
       checked_by_hand: {
         title: 'Passes your checks',

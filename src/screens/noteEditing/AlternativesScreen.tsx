@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,9 +11,11 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { ScreenProps } from '../../navigation/types';
+import type { Schemas } from '../../types';
 import { isRectified } from '../report/noteFacts';
 import { NoteLoader, type NoteScreenProps } from '../report/NoteLoader';
 import { CatalogTypeRow } from './CatalogTypeRow';
+import { CatalogTypeSheet } from './CatalogTypeSheet';
 import { useIdentityTarget } from './useIdentityTarget';
 
 function Alternatives({ note, title }: NoteScreenProps) {
@@ -20,8 +23,8 @@ function Alternatives({ note, title }: NoteScreenProps) {
   const navigation = useNavigation();
   const confirmAction = useConfirmedAction();
   const target = { noteId: note.id };
-  const { saveIdentity, openReport, confirmCatalogType } =
-    useIdentityTarget(target);
+  const { saveIdentity, openReport } = useIdentityTarget(target);
+  const [selectedType, setSelectedType] = useState<Schemas['CatalogType']>();
   // A note filed from a failed scan has no rectified image, and no match to return to.
   const canRestoreMatch =
     note.matchLevel === null && note.sides.some(isRectified);
@@ -61,7 +64,7 @@ function Alternatives({ note, title }: NoteScreenProps) {
                 <CatalogTypeRow
                   key={type.id}
                   type={type}
-                  onPress={() => confirmCatalogType(type)}
+                  onPress={() => setSelectedType(type)}
                 />
               ))}
             </ListCard>
@@ -99,6 +102,13 @@ function Alternatives({ note, title }: NoteScreenProps) {
           </ListCard>
         </Section>
       </ScrollContent>
+      {selectedType && (
+        <CatalogTypeSheet
+          type={selectedType}
+          target={target}
+          onClose={() => setSelectedType(undefined)}
+        />
+      )}
     </Screen>
   );
 }

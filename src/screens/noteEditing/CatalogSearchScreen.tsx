@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ChipButton } from '../../components/Chip';
@@ -9,8 +9,9 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { SearchField } from '../../components/TextField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
+import type { Schemas } from '../../types';
 import { CatalogResults } from './CatalogResults';
-import { useIdentityTarget } from './useIdentityTarget';
+import { CatalogTypeSheet } from './CatalogTypeSheet';
 import { useTargetNote } from './useTargetNote';
 
 const SEARCH_DELAY_MS = 250;
@@ -42,7 +43,7 @@ export function CatalogSearchScreen({
 }: ScreenProps<'CatalogSearch'>) {
   const { t } = useTranslation();
   const note = useTargetNote(target);
-  const { confirmCatalogType } = useIdentityTarget(target);
+  const [selectedType, setSelectedType] = useState<Schemas['CatalogType']>();
   const [text, setText] = useState(
     note ? `${note.denomination} ${note.country}` : '',
   );
@@ -73,7 +74,20 @@ export function CatalogSearchScreen({
           <SearchExamples onSelect={setText} />
         </ScrollContent>
       ) : (
-        <CatalogResults query={query} onSelect={confirmCatalogType} />
+        <CatalogResults
+          query={query}
+          onSelect={type => {
+            Keyboard.dismiss();
+            setSelectedType(type);
+          }}
+        />
+      )}
+      {selectedType && (
+        <CatalogTypeSheet
+          type={selectedType}
+          target={target}
+          onClose={() => setSelectedType(undefined)}
+        />
       )}
     </Screen>
   );

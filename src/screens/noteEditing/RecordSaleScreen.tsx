@@ -10,7 +10,6 @@ import { useDisplayCurrency } from '../../hooks/useDisplayCurrency';
 import { i18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useAddSaleMutation } from '../../store/noteApi';
-import { formatNoteOrigin } from '../../utils/noteText';
 import { NoteLoader, type NoteScreenProps } from '../report/NoteLoader';
 import { DateField } from './DateField';
 import {
@@ -44,7 +43,9 @@ function SaleForm({ note, title }: NoteScreenProps) {
     resolver: zodResolver(saleSchema),
     defaultValues: {
       ...getMoneyDefaults(null, displayCurrency),
-      title: `${note.denomination}, ${formatNoteOrigin(note)}`,
+      title: [note.denomination, note.country, note.year]
+        .filter(Boolean)
+        .join(', '),
       date: '',
       sourceName: '',
       url: '',

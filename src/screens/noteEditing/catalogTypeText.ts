@@ -1,17 +1,12 @@
 import { i18n } from '../../i18n';
 import type { Schemas } from '../../types';
-import { formatNoteOrigin, type NoteOriginFields } from '../../utils/noteText';
+import type { NoteOriginFields } from '../../utils/noteText';
 
 type CatalogType = Schemas['CatalogType'];
 
 export function getTypeOrigin(type: CatalogType): NoteOriginFields {
   const { country, countryCode, years } = type;
   return { country, countryCode, year: null, typeYears: years };
-}
-
-/** "Mexico · 2006–2019" */
-export function formatTypeOrigin(type: CatalogType): string {
-  return formatNoteOrigin(getTypeOrigin(type));
 }
 
 /** "Benito Juárez · blue, pink" */

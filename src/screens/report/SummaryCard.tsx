@@ -91,7 +91,11 @@ export function SummaryCard({
       </View>
       <View className="flex-row flex-wrap gap-2">
         <FigureTile
-          label={t(`report.value.basis.${value?.basis ?? 'estimate'}`)}
+          label={
+            value
+              ? t(`report.value.basis.${value.basis}`)
+              : t('report.value.title')
+          }
           figure={value ? formatValue(value) : t('common.noValue')}
           color={value ? 'foreground' : 'secondary'}
           onPress={onValuePress}

@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import type { Note } from '../../types';
 import type { DisplayCurrency } from '../../utils/displayCurrency';
 import type { Region } from '../../utils/geometry';
-import { formatNoteOrigin } from '../../utils/noteText';
+import { formatNoteYear } from '../../utils/noteText';
 import { formatStars, listTraits, type NoteSide } from '../report/noteFacts';
 import { formatGradeRange } from '../report/value/grades';
 
@@ -18,7 +18,8 @@ export interface CardFact {
 /** Everything that the card shows. While the serial is hidden, no field holds it. */
 export interface CardContent {
   title: string;
-  origin: string;
+  /** The country, then the year if it is known. */
+  origin: string[];
   details: string;
   badge: string | null;
   facts: CardFact[];
@@ -79,7 +80,7 @@ export function createCardContent(
   }
   return {
     title: note.denomination,
-    origin: formatNoteOrigin(note),
+    origin: [note.country, formatNoteYear(note)].filter(part => part !== null),
     details: [
       note.issuer,
       pickNumber && i18n.t('report.identity.pickValue', { number: pickNumber }),
@@ -98,7 +99,7 @@ export function describeCard(content: CardContent): string {
   const { title, origin, details, badge, facts } = content;
   return [
     title,
-    origin,
+    ...origin,
     details,
     badge,
     ...facts.map(({ label, text }) => `${label} ${text}`),

@@ -15,7 +15,11 @@ import type { ColorName } from '../../theme/tokens';
 import type { Point } from '../../utils/geometry';
 import { createRosettePath } from '../../utils/rosettePath';
 import type { CardContent } from './cardContent';
-import { createTextLayout, type LayOutText } from './cardText';
+import {
+  createTextLayout,
+  type CardTextStyle,
+  type LayOutText,
+} from './cardText';
 import { drawPhoto } from './drawPhoto';
 import { createPaint, getCardColor } from './paint';
 
@@ -23,11 +27,18 @@ export const CARD_SIZE = { width: 360, height: 450 };
 const EXPORT_SCALE = 3;
 const MARGIN = 22;
 const GAP = 16;
+const LINE_GAP = 3;
 const CONTENT_WIDTH = CARD_SIZE.width - 2 * MARGIN;
 const LOGO_SIZE = 28;
 const BODY_TOP = MARGIN + LOGO_SIZE + GAP;
 /** The width of a vertical note's photo, which has the text beside it. */
 const VERTICAL_PHOTO_WIDTH = 150;
+
+const CAPTION_STYLE: CardTextStyle = {
+  font: 'regular',
+  size: 11,
+  color: 'on-brand-muted',
+};
 
 interface PlacedText extends Point {
   paragraph: SkParagraph;
@@ -102,42 +113,24 @@ function layOutSummary(
   width: number,
 ) {
   const isNarrow = width < CONTENT_WIDTH;
-  const maxLines = isNarrow ? 4 : 2;
   const texts: PlacedText[] = [];
   function placeText(paragraph: SkParagraph, x: number, y: number): number {
     texts.push({ paragraph, x, y });
     return y + paragraph.getHeight();
   }
 
-  let height = placeText(
-    layOutText(content.title, width, {
-      font: 'display',
-      size: 30,
-      maxLines: isNarrow ? 2 : 1,
-    }),
-    0,
-    0,
-  );
-  height = placeText(
-    layOutText(content.origin, width, {
-      font: 'medium',
-      size: 15,
-      maxLines: 2,
-    }),
-    0,
-    height + 1,
-  );
-  if (content.details) {
-    height = placeText(
-      layOutText(content.details, width, {
-        font: 'regular',
-        size: 11,
-        color: 'on-brand-muted',
-        maxLines,
-      }),
-      0,
-      height + 4,
-    );
+  const extraLineCount = isNarrow ? 2 : 0;
+  const headings: [string, CardTextStyle][] = [
+    [content.title, { font: 'display', size: 30, maxLines: isNarrow ? 2 : 1 }],
+    [
+      content.origin.join(isNarrow ? '\n' : ' · '),
+      { font: 'medium', size: 15, maxLines: 2 + extraLineCount },
+    ],
+    [content.details, { ...CAPTION_STYLE, maxLines: 2 + extraLineCount }],
+  ];
+  let height = 0;
+  for (const [text, style] of headings) {
+    height = placeText(layOutText(text, width, style), 0, height) + LINE_GAP;
   }
 
   const factsTop = height;
@@ -145,13 +138,9 @@ function layOutSummary(
   content.facts.forEach(({ label, text, isSerial }, index) => {
     const x = isNarrow ? 0 : index * (factWidth + GAP);
     const labelBottom = placeText(
-      layOutText(label, factWidth, {
-        font: 'regular',
-        size: 11,
-        color: 'on-brand-muted',
-      }),
+      layOutText(label, factWidth, CAPTION_STYLE),
       x,
-      (isNarrow ? height : factsTop) + GAP,
+      (isNarrow ? height : factsTop) + GAP - LINE_GAP,
     );
     const figure = layOutText(text, factWidth, {
       font: isSerial ? 'mono' : 'display',
@@ -177,9 +166,8 @@ function drawCard(
   drawHeader(canvas, layOutText, content.badge);
 
   const disclaimer = layOutText(i18n.t('common.disclaimer'), CONTENT_WIDTH, {
-    font: 'regular',
+    ...CAPTION_STYLE,
     size: 9,
-    color: 'on-brand-muted',
     maxLines: 2,
   });
   const disclaimerTop = CARD_SIZE.height - MARGIN - disclaimer.getHeight();

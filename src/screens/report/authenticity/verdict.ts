@@ -10,6 +10,7 @@ const VERDICT_COLORS = {
   discrepancy: 'warning',
   inconclusive: 'primary',
   consistent: 'primary',
+  partly_checked: 'success',
   checked_by_hand: 'success',
   unscored: 'secondary',
 } as const satisfies Record<string, ColorName>;
@@ -22,6 +23,12 @@ function getVerdictName({
 }: Authenticity): keyof typeof VERDICT_COLORS {
   if (score === null) {
     return 'unscored';
+  }
+  if (
+    verdict === 'checked_by_hand' &&
+    checklist.some(({ isSeen }) => isSeen === null)
+  ) {
+    return 'partly_checked';
   }
   const hasDiscrepancy =
     photoChecks.some(({ outcome }) => outcome === 'failed') ||

@@ -37,10 +37,17 @@ export function IdentityCard({ note }: { note: Note }) {
         </Text>
       )}
       <View className="gap-1.5">
-        <KeyValueRow
-          label={t('report.identity.issuer')}
-          value={note.issuer ?? note.country}
-        />
+        {note.issuer === null ? (
+          <KeyValueRow
+            label={t('report.identity.country')}
+            value={note.country}
+          />
+        ) : (
+          <KeyValueRow
+            label={t('report.identity.issuer')}
+            value={note.issuer}
+          />
+        )}
         <KeyValueRow label={t('report.identity.series')} value={note.series} />
         <KeyValueRow
           label={pickLabel}

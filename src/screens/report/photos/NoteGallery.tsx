@@ -106,6 +106,7 @@ export function NoteGallery({ note }: { note: Note }) {
           <PhotoPill
             key={side}
             label={t(`report.photos.${side}.name`)}
+            accessibilityLabel={t(`report.photos.${side}.show`)}
             isSelected={index === pageIndex}
             onPress={() =>
               scrollRef.current?.scrollTo({

@@ -6,18 +6,25 @@ import { Text } from '../../../components/Text';
 interface Props {
   label: string;
   onPress: () => void;
+  accessibilityLabel?: string;
   icon?: IconName;
   isSelected?: boolean;
 }
 
 /** A toggle or action on the dark surface around a photo. */
-export function PhotoPill({ label, onPress, icon, isSelected }: Props) {
+export function PhotoPill({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  icon,
+  isSelected,
+}: Props) {
   const color = isSelected ? 'brand-deep' : 'on-brand';
   const backgroundClass = isSelected ? 'bg-on-brand' : 'bg-on-brand-tint';
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
       className="min-h-11 justify-center active:opacity-70"

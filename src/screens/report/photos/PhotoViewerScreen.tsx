@@ -118,6 +118,7 @@ export function PhotoViewerScreen({
             <PhotoPill
               key={name}
               label={t(`report.photos.${name}.name`)}
+              accessibilityLabel={t(`report.photos.${name}.show`)}
               isSelected={name === route.params.side}
               onPress={() => navigation.setParams({ side: name })}
             />

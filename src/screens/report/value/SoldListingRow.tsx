@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, Pressable, View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
@@ -53,14 +52,21 @@ export function SoldListingRow({ noteId, listing }: Props) {
         role={hasLink ? 'link' : undefined}
         disabled={!hasLink}
         onPress={openListing}
-        className="flex-1 flex-row items-center gap-2 py-2.5 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 py-2.5 active:opacity-60"
       >
         <View className="flex-1">
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" color="secondary">
-            {listing.sourceName} · {formatDate(listing.soldDate)}
+            <Text
+              variant={hasLink ? 'captionMedium' : 'caption'}
+              color={hasLink ? 'primary' : 'secondary'}
+            >
+              {listing.sourceName}
+              {hasLink && ' ↗\ufe0e'}
+            </Text>{' '}
+            · {formatDate(listing.soldDate)}
             {isOwn && ` · ${t('report.sales.own')}`}
           </Text>
         </View>
@@ -69,7 +75,6 @@ export function SoldListingRow({ noteId, listing }: Props) {
             ? formatMoney(price.amount, currency)
             : formatUsd(listing.priceUsd)}
         </Text>
-        {hasLink && <Icon name="open-in-new" size={16} />}
       </Pressable>
       {isOwn && (
         <IconButton

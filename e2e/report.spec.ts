@@ -1,0 +1,226 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Note } from '../src/types';
+import { expect, getButton, test } from './support/fixtures';
+import { swipeHorizontally } from './support/gestures';
+import {
+  analyzePhotos,
+  chooseReportAction,
+  downloadShareCard,
+  getHeading,
+  getSamplePath,
+  getShareCard,
+  openReport,
+} from './support/reports';
+import {
+  ANALYSIS_TIMEOUT_MS,
+  openScanScreen,
+  pickFromLibrary,
+  waitForReport,
+} from './support/scanning';
+
+const STAR_FRONT = getSamplePath('star-dollar-front');
+const STAR_SERIAL = '*04172958A';
+
+test('acceptance check: copying the serial shows a toast and fills the clipboard', async ({
+  page,
+  request,
+  user,
+  openApp,
+}) => {
+  await analyzePhotos(request, user, STAR_FRONT);
+  await openApp();
+  await openReport(page, /5 Dollars/);
+
+  await getButton(page, /^Copy serial number/).click();
+
+  await expect(page.getByText('Serial number copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    STAR_SERIAL,
+  );
+});
+
+test('acceptance check: a star note gets the star chip and is filed in Error & Star Notes', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await openScanScreen(page);
+
+  await pickFromLibrary(page, STAR_FRONT);
+  await getButton(page, 'Skip').click();
+  await waitForReport(page);
+
+  await expect(getButton(page, 'Star note')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Error & Star Notes/).click();
+  await expect(getHeading(page, 'Error & Star Notes')).toBeVisible();
+  await expect(getButton(page, /5 Dollars/)).toBeVisible();
+});
+
+test('acceptance check: a note moved to Commemorative stays there after a new analysis', async ({
+  page,
+  request,
+  user,
+  openApp,
+}) => {
+  const scan = await analyzePhotos(request, user, getSamplePath('euro-front'));
+  await openApp();
+  await openReport(page, /50 Euros/);
+  await getButton(page, /^Category: World Banknotes/).click();
+  await page.getByRole('radio', { name: 'Commemorative' }).click();
+  await expect(getButton(page, /^Category: Commemorative/)).toBeVisible();
+
+  await chooseReportAction(page, /Analyze again/);
+
+  await expect(page.getByText('Report updated')).toBeVisible({
+    timeout: ANALYSIS_TIMEOUT_MS,
+  });
+  await expect(getButton(page, /^Category: Commemorative/)).toBeVisible();
+  expect(
+    await user.callApi<Note>('GET', `/notes/${scan.noteId}`),
+  ).toMatchObject({
+    category: 'commemorative',
+    scan: { status: 'done', isReanalysis: true },
+  });
+});
+
+test('acceptance check: the share card masks the serial until Show serial is on', async ({
+  page,
+  request,
+  user,
+  openApp,
+}) => {
+  await analyzePhotos(request, user, STAR_FRONT);
+  await openApp();
+  await openReport(page, /5 Dollars/);
+  await getButton(page, 'Share').click();
+  await expect(getShareCard(page)).toHaveAccessibleName(/Serial •{8}8A/);
+  const maskedCard = await readFile(
+    await (await downloadShareCard(page)).path(),
+  );
+
+  await page.getByRole('switch', { name: 'Show serial' }).click();
+
+  await expect(getShareCard(page)).toHaveAccessibleName(/Serial ★04172958A/);
+  const revealedCard = await readFile(
+    await (await downloadShareCard(page)).path(),
+  );
+  expect(revealedCard.equals(maskedCard)).toBe(false);
+});
+
+test('acceptance check: a free user finds sold listings and the grade locked', async ({
+  page,
+  request,
+  user,
+  openApp,
+}) => {
+  await analyzePhotos(request, user, STAR_FRONT);
+  await openApp();
+
+  await openReport(page, /5 Dollars/);
+
+  await expect(getButton(page, 'Unlock Recent sold prices')).toBeVisible();
+  await expect(page.getByText('UNC', { exact: true })).toBeHidden();
+  await getButton(page, 'Unlock Grade and rarity').click();
+  await expect(getHeading(page, 'Rosette Premium')).toBeVisible();
+});
+
+test('a missing key feature drops the score under 40 and says what to do', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.setPlan('annual');
+  await user.seedNotes({ catalogTypeId: 'eu-europa-50' });
+  await openApp();
+  await openReport(page, /50 Euros/);
+
+  await getButton(page, 'Not there: Portrait watermark').click();
+
+  await expect(
+    page.getByText(/Don’t spend or sell this note/).first(),
+  ).toBeVisible();
+  const score = await page.getByRole('meter').getAttribute('aria-valuenow');
+  expect(Number(score)).toBeLessThan(40);
+});
+
+test('swiping the photo shows the back', async ({ page, user, openApp }) => {
+  await user.seedNotes({ catalogTypeId: 'eu-europa-50' });
+  await openApp();
+  await openReport(page, /50 Euros/);
+
+  await swipeHorizontally(getButton(page, 'Enlarge the front'), -190);
+
+  await expect(getButton(page, 'Enlarge the back')).toBeInViewport({
+    ratio: 0.9,
+  });
+});
+
+test('a double tap zooms the enlarged photo', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.seedNotes({ catalogTypeId: 'eu-europa-50' });
+  await openApp();
+  await openReport(page, /50 Euros/);
+  await getButton(page, 'Enlarge the front').click();
+  const photo = page.getByLabel('Front of the note');
+
+  // A busy machine may deliver the two taps too far apart.
+  await expect(async () => {
+    await photo.dblclick();
+    await expect
+      .poll(async () => (await photo.boundingBox())?.width, { timeout: 5000 })
+      .toBeGreaterThan(2 * page.viewportSize()!.width);
+  }).toPass();
+});
+
+test('choosing another note in the catalog updates the report', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.seedNotes({ catalogTypeId: 'eu-europa-50' });
+  await openApp();
+  await openReport(page, /50 Euros/);
+  await getButton(page, 'Not your note?').click();
+  await getButton(page, /^Search the catalog/).click();
+
+  await page.getByRole('searchbox').fill('20 pesos mexico');
+  await getButton(page, /^20 Pesos/)
+    .first()
+    .click();
+  await getButton(page, 'Yes, this is it').click();
+
+  await expect(getHeading(page, '20 Pesos')).toBeVisible();
+  await expect(page.getByText('Identified by you')).toBeVisible();
+});
+
+test('a failed scan can be filed by hand', async ({
+  page,
+  request,
+  user,
+  openApp,
+}) => {
+  await analyzePhotos(request, user, getSamplePath('desk'));
+  // Every sample note is identified, and the app offers no filing for a photo without a note.
+  await page.route('**/api/scans', async route => {
+    const body = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'application/json',
+      body: body.replace('not_banknote', 'unidentified'),
+    });
+  });
+  await openApp();
+  await getButton(page, 'Enter it myself').click();
+
+  await page.getByLabel('Country', { exact: true }).fill('Mexico');
+  await page.getByLabel('Denomination').fill('5 Pesos');
+  await getButton(page, 'Save').click();
+
+  await expect(getHeading(page, '5 Pesos')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /5 Pesos/)).toBeVisible();
+});
