@@ -21,7 +21,7 @@ series:
     printer: uae-contractors
     material: cotton
     rarity: common
-    front: {text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون], name_at: [top], numerals: [
+    front: {text: [الإمارات العربية المتحدة, المصرف المركزي, ورقة نقدية مضمونة القيمة بموجب القانون], name_at: [top], numerals: [
             top-right, bottom-left, bottom-right]}
     back: {text: [UNITED ARAB EMIRATES CENTRAL BANK], name_at: [top], numerals: [top-left, top-right, bottom-right], words_at: [
             bottom]}
@@ -119,8 +119,8 @@ series:
     printer: oumolat
     material: polymer
     rarity: common
-    front: {text: [مصرف الإمارات العربية المتحدة المركزي], numerals: [top-left, bottom-right], name_at: [top, top-right], words_at: [
-        bottom]}
+    front: {text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون], numerals: [top-left,
+            bottom-right], name_at: [top, top-right], words_at: [bottom]}
     back: {text: [CENTRAL BANK OF THE UNITED ARAB EMIRATES], numerals: [bottom-left, top-right], name_at: [top-left, top],
         words_at: [bottom]}
     serial: {masks: ['#########'], copies: 2, regions: [left, top-right]}

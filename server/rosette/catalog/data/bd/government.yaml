@@ -66,7 +66,7 @@ series:
         printer: security-printing-bangladesh
         size: [100, 60]
         estimates: {UNC: 0.5}
-        front: {subject: Sheikh Mujibur Rahman, colors: [olive, yellow, green], numerals: [top-right, bottom-right]}
+        front: {subject: Sheikh Mujibur Rahman, colors: [brown, yellow, green], numerals: [top-right, bottom-right]}
         back: {subject: The Shaheed Minar, numerals: [top-right, bottom-left], colors: [green, orange]}
         serial: {masks: ['#######'], copies: 1, regions: [[0.56, 0.28, 0.38, 0.14]]}
         history: >-

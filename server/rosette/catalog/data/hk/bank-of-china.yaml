@@ -4,7 +4,7 @@ country: Hong Kong
 country_code: HK
 region: Asia
 years: [1994, null]
-printed_names: [BANK OF CHINA (HONG KONG), 中國銀行(香港), BANK OF CHINA]
+printed_names: [BANK OF CHINA (HONG KONG), 中國銀行(香港), BANK OF CHINA, 中国银行(香港)]
 languages: [en, zh_Hant]
 currencies:
   hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [HONG KONG DOLLARS, 港幣, 圓]}
@@ -21,7 +21,7 @@ series:
     rarity: common
     front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
             ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, [0.42, 0.5, 0.2, 0.3]], name_at: [top], words_at: [center]}
-    back: {numerals: [top-left, bottom-right], name_at: [top-right], text: [BANK OF CHINA (HONG KONG) LIMITED]}
+    back: {numerals: [top-left, bottom-right], name_at: [top-right], text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
     serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
     features:
       - {id: watermark, side: front, at: [0.8, 0.52], check: Hold the note up to a light. The watermark shows a bauhinia flower
@@ -97,7 +97,8 @@ series:
     rarity: common
     front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
             ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, top-right, bottom-right], name_at: [top], words_at: [left]}
-    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [BANK OF CHINA (HONG KONG) LIMITED]}
+    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [BANK OF CHINA (HONG KONG) LIMITED,
+            中國銀行(香港)有限公司]}
     serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
     features:
       - {id: watermark, side: front, at: [0.78, 0.55], check: Hold the note up to a light. The watermark shows a bauhinia flower
@@ -169,10 +170,11 @@ series:
     rarity: common
     front:
       text: [BANK OF CHINA (HONG KONG) LIMITED, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY ORDER OF THE BOARD OF
-            DIRECTORS]
+            DIRECTORS, 中國銀行(香港)有限公司]
       numerals: [top-left, [0.34, 0.54, 0.24, 0.26], bottom-right]
       name_at: [top]
-    back: {text: [BANK OF CHINA (HONG KONG) LIMITED], numerals: [top-right, bottom-left, bottom-right], name_at: [top-left]}
+    back: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司], numerals: [top-right, bottom-left, bottom-right], name_at: [
+            top-left]}
     serial: {masks: ['@@######'], copies: 2, regions: [left, top]}
     features:
       - {id: watermark, side: front, at: [0.82, 0.45], check: Hold the note up to a light. The watermark shows a bauhinia flower.}

@@ -164,7 +164,7 @@ series:
         pick: '91'
         size: [120, 62]
         estimates: {UNC: 1}
-        front: {subject: Geometric patterns, colors: [pink, purple]}
+        front: {subject: Geometric patterns, colors: [pink, purple], numerals: [top-left, center, bottom-right]}
         back: {subject: Geometric patterns and a cedar}
         history: The pink 5,000 is pure pattern, with a bar code along its lower edge. It dropped out of use after the crash, and
           new bundles went to dealers abroad.

@@ -19,9 +19,9 @@ series:
     tender: current
     printer: malaysia-tender-printers
     rarity: common
-    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR], numerals: [[0.48, 0.56, 0.16,
-                0.26], top-right], name_at: [[0.28, 0.02, 0.36, 0.1]]}
-    back: {numerals: [bottom]}
+    front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR, RINGGIT MALAYSIA], numerals: [[
+                0.48, 0.56, 0.16, 0.26], top-right], name_at: [[0.28, 0.02, 0.36, 0.1]]}
+    back: {numerals: [bottom], text: [بڠک نݢارا مليسيا, ريڠݢيت مليسيا]}
     serial: {masks: ['@@#######'], side: back, copies: 2, replacement: [Z@#######], regions: [top, left]}
     features:
       - {id: raised-print, side: front, at: [0.77, 0.45]}
@@ -138,7 +138,7 @@ series:
     rarity: common
     front: {text: [BANK NEGARA MALAYSIA, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, GABENOR], numerals: [[0.3, 0.68, 0.2, 0.3],
         top-right], name_at: [left], words_at: [right]}
-    back: {numerals: [bottom, top-right]}
+    back: {numerals: [bottom, top-right], text: [بڠک نݢارا مليسيا]}
     serial: {masks: ['@@#######', '@@@#######'], side: back, copies: 2, replacement: [Z@#######], regions: [top-left, right]}
     features:
       - {id: watermark, side: front, at: [0.17, 0.5], check: Hold the note up to a light. The watermark shows the king's portrait.}
