@@ -161,7 +161,7 @@ series:
         history: The top value, known locally as the gold bull, presents Hong Kong as a center of digital finance. It was the
           first of the series to appear, in December 2018.
   - id: hk-boc-2003
-    name: 2003 series
+    name: Bank of China 2003 series
     years: [2003, 2009]
     calendar: gregorian
     tender: current
