@@ -135,3 +135,49 @@ series:
         back: {subject: The value in ornaments}
         history: Nizami of Ganja wrote the great Persian romances of the twelfth century, including Layla and Majnun. The note was
           known simply as a nizami, and became ten qəpik in the new currency.
+  - id: az-2020
+    name: Renewed manat
+    years: [2020, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    material: cotton
+    front: {text: [AZƏRBAYCAN MƏRKƏZİ BANKI], numerals: [bottom-left, top-right], name_at: [top-left, top]}
+    back: {is_vertical: true, numerals: [bottom-left, top-right]}
+    serial: {masks: ['@ ########'], side: back, copies: 2, regions: [top-left, bottom-right]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: From January 2021 Azerbaijan renewed its notes, keeping the themes, sizes and colors that the Austrian designer
+      Robert Kalina had given them in 2005. The drawings are new, the protection is stronger, and the backs have turned upright
+      around a map of the country. As before, no person is portrayed. The older notes remain legal tender alongside them.
+    types:
+      - id: az-2020-1
+        value: 1
+        words: [BİR MANAT]
+        size: [120, 70]
+        estimates: {UNC: 1.5}
+        front: {subject: Folk instruments, colors: [gray, yellow]}
+        back: {subject: A map of Azerbaijan}
+        history: Culture is the theme of the smallest note, with the lute, spike fiddle and frame drum that accompany mugham
+          singing. Its low face value makes it the usual souvenir of a visit to Baku.
+      - id: az-2020-5
+        value: 5
+        words: [BEŞ MANAT]
+        size: [127, 70]
+        estimates: {UNC: 5}
+        front: {subject: 'Books, a quill and lines of the national anthem', colors: [orange]}
+        back: {subject: A map of Azerbaijan and the Gobustan rock drawings}
+        history: The five is devoted to writing and literature. It sets the modern Latin alphabet against old Turkic script and
+          the prehistoric rock drawings of Gobustan, a World Heritage Site south of Baku.
+      - id: az-2020-10
+        value: 10
+        words: [ON MANAT]
+        years: [2021, null]
+        size: [134, 70]
+        estimates: {UNC: 9}
+        front: {subject: The old city of Baku, colors: [teal]}
+        back: {subject: A map of Azerbaijan}
+        history: The ten stands for history, and shows the walled inner city of Baku with the Maiden Tower and the palace of the
+          Shirvanshahs. It followed the first renewed values a year later.

@@ -35,6 +35,7 @@ series:
         value: 10
         words: [DESET DINARA]
         pick: '10'
+        size: [145, 73]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornament, colors: [purple, pink]}
         back: {subject: The Old Bridge at Mostar}
@@ -54,8 +55,39 @@ series:
         value: 500
         words: [PET STOTINA DINARA]
         pick: '14'
+        size: [145, 73]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: The value in an ornament, colors: [purple, pink]}
         back: {subject: The arms with fleurs-de-lis}
         history: The higher values show the shield with golden lilies, taken from the medieval Bosnian kings, that was the
           republic's emblem during the war. It was replaced in 1998 by a neutral design.
+      - id: ba-1992-25
+        value: 25
+        words: [DVADESET PET DINARA]
+        pick: '11'
+        size: [145, 73]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The value in an ornament, colors: [blue, gray]}
+        back: {subject: A crowned shield}
+        history: The twenty-five is an unusual value, inherited from no Yugoslav series of the time. It circulated only in areas
+          held by the Sarajevo government, and unissued bundles make it cheap today.
+      - id: ba-1992-100
+        value: 100
+        words: [STO DINARA]
+        pick: '13'
+        size: [145, 73]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The value in an ornament, colors: [gray, olive]}
+        back: {subject: A crowned shield}
+        history: The hundred names its value in both the Latin and the Cyrillic alphabet, a gesture to a shared state that the war
+          was already destroying. Some were later stamped with higher values in besieged Sarajevo.
+      - id: ba-1992-1000
+        value: 1000
+        words: [HILJADU DINARA]
+        pick: '15'
+        size: [145, 73]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The value in an ornament, colors: [purple, gray]}
+        back: {subject: The Old Bridge at Mostar}
+        history: The top value of the set shows the Ottoman bridge at Mostar, which was shelled into the river in November 1993
+          and rebuilt in 2004. That story gives the note its appeal.

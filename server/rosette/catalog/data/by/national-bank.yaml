@@ -76,6 +76,16 @@ series:
         back: {subject: 'A lyre, a quill and a score'}
         history: Mir Castle, a World Heritage Site in the Grodno region, mixes Gothic towers with a Renaissance palace. The back
           celebrates the arts, with bars of the polonaise by Michał Ogiński known as Farewell to the Homeland.
+      - id: by-2009-100
+        value: 100
+        words: [СТО РУБЛЁЎ]
+        pick: '41'
+        size: [151, 72]
+        estimates: {UNC: 50}
+        front: {subject: Nesvizh Castle, colors: [teal, green]}
+        back: {subject: 'Musical instruments, Slutsk sashes and a puppet theater'}
+        history: The Minsk region is represented by the Radziwiłł castle at Nesvizh. The back is devoted to theater and folk
+          festivals, with a fiddle, a tambourine and the woven silk sashes of Slutsk.
   - id: by-2000
     name: 2000 series
     years: [2000, 2011]
@@ -196,6 +206,57 @@ series:
           - {id: security-thread}
         history: The back reproduces part of a painting by Ivan Khrutsky, a nineteenth-century master of still life, from the
           museum shown on the front. In 2016 the note was exchanged for ten kopecks.
+      - id: by-2000-5000
+        value: 5000
+        words: [ПЯЦЬ ТЫСЯЧ РУБЛЁЎ]
+        pick: '29'
+        size: [150, 74]
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: The Palace of Sports in Minsk, colors: [purple]}
+        back: {subject: The Raubichi winter sports complex}
+        history: Sport is the theme, with Minsk's indoor arena on the front and the ski jumps of Raubichi on the back. The note
+          became worth fifty kopecks in the redenomination of 2016.
+      - id: by-2000-10000
+        value: 10000
+        words: [ДЗЕСЯЦЬ ТЫСЯЧ РУБЛЁЎ]
+        pick: '30'
+        size: [150, 74]
+        estimates: {F: 0.4, XF: 1, UNC: 3}
+        front: {subject: A view of Vitebsk, colors: [orange, blue]}
+        back: {subject: The summer amphitheater in Vitebsk}
+        history: Vitebsk, the home town of Marc Chagall, fills both sides. Its open-air amphitheater hosts the Slavianski Bazaar
+          music festival. One new ruble replaced this note in July 2016.
+      - id: by-2000-20000
+        value: 20000
+        words: [ДВАЦЦАЦЬ ТЫСЯЧ РУБЛЁЎ]
+        pick: '31'
+        size: [150, 74]
+        estimates: {F: 0.5, XF: 2, UNC: 4}
+        front: {subject: The palace at Gomel, colors: [olive, brown]}
+        back: {subject: A nineteenth-century view of the palace}
+        history: The Rumyantsev and Paskevich families built and enlarged this palace above the Sozh River at Gomel. The back
+          reproduces an old painting of it. Later printings have a wider security thread.
+      - id: by-2000-50000
+        value: 50000
+        words: [ПЯЦЬДЗЕСЯТ ТЫСЯЧ РУБЛЁЎ]
+        pick: '32'
+        size: [150, 74]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Mir Castle, colors: [blue, gray]}
+        back: {subject: Architectural details of Mir Castle}
+        history: Mir Castle, begun in the early sixteenth century and long held by the Radziwiłł family, became a World Heritage
+          Site in 2000. It appears again on the fifty of the current series.
+      - id: by-2000-100000
+        value: 100000
+        words: [СТО ТЫСЯЧ РУБЛЁЎ]
+        pick: '34'
+        years: [2000, 2016]
+        size: [150, 74]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Nesvizh Castle, colors: [orange, brown]}
+        back: {subject: A view of the castle by Napoleon Orda}
+        history: Issued in 2005 although dated 2000, this note shows the seat of the Radziwiłł princes at Nesvizh. Collectors
+          distinguish printings with crosses on the towers from later ones with eagles.
   - id: by-1992
     name: Animal notes
     years: [1992, 1992]
@@ -291,3 +352,30 @@ series:
         back: {subject: The mounted knight of the state arms}
         history: The European bison, saved from extinction in the Białowieża Forest on the Polish border, is the national animal.
           It closes the wildlife series, since the higher values that followed all show buildings.
+      - id: by-1992-200
+        value: 200
+        words: [ДЗВЕСЦЕ РУБЛЁЎ]
+        pick: '9'
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: Station Square in Minsk, colors: [green]}
+        back: {subject: The mounted knight of the state arms}
+        history: Above one hundred rubles the animals give way to buildings. This note shows the twin towers that face Minsk's
+          railway station, built after the war and known as the gates of the city.
+      - id: by-1992-500
+        value: 500
+        words: [ПЯЦЬСОТ РУБЛЁЎ]
+        pick: '10'
+        estimates: {F: 0.3, XF: 1, UNC: 4}
+        front: {subject: Victory Square in Minsk, colors: [purple, pink]}
+        back: {subject: The mounted knight of the state arms}
+        history: Victory Square and its obelisk commemorate the war in which Belarus lost about a quarter of its people. The note
+          also carries the mounted knight that was dropped as the state arms in 1995.
+      - id: by-1992-1000
+        value: 1000
+        words: [ТЫСЯЧА РУБЛЁЎ]
+        pick: '11'
+        estimates: {F: 0.3, XF: 1, UNC: 2}
+        front: {subject: The Academy of Sciences in Minsk, colors: [blue, green]}
+        back: {subject: The mounted knight of the state arms}
+        history: The curved colonnade belongs to the Academy of Sciences, one of few large buildings in Minsk to survive the war.
+          The design returned in 1998 with a numeral in place of the horseman.

@@ -279,6 +279,16 @@ series:
         serial: {masks: ['@ #######', '@ ######', '@ ########', '#@ ######', '@@ ######'], copies: 1, regions: [bottom-left]}
         history: The stern face is that of a sixteenth-century mayor of Cologne, from a painting by Barthel Bruyn. One of the last
           large, finely made notes of the inflation, it is found with and without a green tint behind the portrait.
+      - id: de-weimar-100-1922
+        value: 100
+        words: [Hundert Mark]
+        pick: '75'
+        years: [1922, 1922]
+        size: [162, 90]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {text: ['Berlin, den 4. August 1922'], colors: [blue, black]}
+        history: This plain hundred was prepared as inflation gathered speed in the summer of 1922. It was nearly worthless by the
+          time it reached the public, and is less common than the 1920 design.
   - id: de-1923
     name: Hyperinflation issues
     years: [1923, 1923]
@@ -377,7 +387,7 @@ series:
         front:
           subject: The value in Gothic lettering
           text: ['Berlin, den 9. August 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
-                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht, Vom 1. September 1923 ab]
           colors: [black, green]
         back: {subject: Blank}
         history: The August million is a bare piece of typesetting with a tinted panel at the right. It was rushed out in a week
@@ -391,7 +401,7 @@ series:
         front:
           subject: The value in Gothic lettering
           text: ['Berlin, den 9. August 1923', kann diese Banknote aufgerufen und unter Umtausch gegen andere gesetzliche
-                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht]
+                Zahlungsmittel eingezogen werden, Wer Banknoten nachmacht oder verfälscht, Vom 1. September 1923 ab]
           colors: [black, pink]
         back: {subject: Blank}
         history: Two different notes of two million marks share this date, a sign of how many presses were at work. Both are
@@ -489,9 +499,9 @@ series:
         estimates: {F: 2, XF: 5, UNC: 12}
         front:
           subject: A 1,000-mark note overprinted in red
-          text: ['Berlin, den 15. Dezember 1922', Tausend Mark]
+          text: ['Berlin, den 15. Dezember 1922', Eintausend Mark]
           colors: [brown, red]
-        back: {subject: The same overprint on lathe work, text: [Eine Milliarde Mark]}
+        back: {subject: The same overprint on lathe work, text: [Eine Milliarde Mark, Wer Banknoten nachmacht oder verfälscht]}
         numeral: '1000'
         label: 1 Billion Mark
         printer: reichsdruckerei
@@ -545,6 +555,72 @@ series:
         label: 20 Billion Mark
         history: This one-sided note was current in late October 1923, when hunger riots and an uprising in Hamburg shook the
           republic. Within a fortnight it took several of them to buy a single loaf.
+      - id: de-1923-1000000000-october
+        value: 1000000000
+        words: [Eine Milliarde Mark]
+        pick: '122'
+        numeral: '1'
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {text: ['Berlin, den 20. Oktober 1923', Wer Banknoten nachmacht oder verfälscht], colors: [blue, black]}
+        history: The first thousand-million note had been an overprint on unused stock. This small, one-sided successor was
+          designed for the value, which by late October 1923 was about the price of a loaf of bread.
+      - id: de-1923-2000000-july
+        value: 2000000
+        words: [Zwei Millionen Mark]
+        pick: '89'
+        size: [162, 87]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: 'The merchant Georg Gisze, after Holbein', text: ['Berlin, den 23. Juli 1923', Wer Banknoten nachmacht
+                oder verfälscht], colors: [pink, green]}
+        history: Holbein's portrait of the Hanseatic merchant Georg Gisze appears twice on this note. Specialists watch for a
+          printing in which the word Mark is misspelled in the small print, which sells for much more.
+      - id: de-1923-5000000-june
+        value: 5000000
+        words: [Fünf Millionen Mark]
+        pick: '90'
+        size: [170, 95]
+        estimates: {F: 2, XF: 6, UNC: 18}
+        front: {subject: 'A woman''s head from the Constitution medal', text: ['Berlin, den 1. Juni 1923'], colors: [brown, green]}
+        history: This was one of the last inflation notes with a proper portrait and a printed back. The higher values that
+          followed within weeks were simple one-sided sheets that any commercial press could produce.
+      - id: de-1923-20000000-july
+        value: 20000000
+        words: [Zwanzig Millionen Mark]
+        pick: '97'
+        size: [195, 83]
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {text: ['Berlin, den 25. Juli 1923', Wer Banknoten nachmacht oder verfälscht], colors: [black, blue]}
+        history: Long, narrow and printed on one side, this note belongs to the emergency issue dated 25 July 1923. Private firms
+          shared the work, and collectors sort it by their marks and numbering styles.
+      - id: de-1923-50000000-july
+        value: 50000000
+        words: [Fünfzig Millionen Mark]
+        pick: '98'
+        size: [195, 86]
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {text: ['Berlin, den 25. Juli 1923', Wer Banknoten nachmacht oder verfälscht], colors: [black, purple]}
+        history: The highest value dated July 1923 reached the public early in September, when it was worth a few dollars. A month
+          later it would not buy a loaf, and a smaller version had replaced it.
+      - id: de-1923-50000000000
+        value: 50000000000
+        words: [Fünfzig Milliarden Mark]
+        pick: '120'
+        size: [176, 86]
+        numeral: '50'
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {text: ['Berlin, den 10. Oktober 1923', Wer Banknoten nachmacht oder verfälscht], colors: [black, orange]}
+        history: A German Milliarde is a thousand million. This one-sided note was dated in October 1923, when prices doubled
+          about every four days. After the reform in November it was worth five pfennigs.
+      - id: de-1923-100000000000
+        value: 100000000000
+        words: [Hundert Milliarden Mark]
+        pick: '126'
+        size: [135, 65]
+        numeral: '100'
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {text: ['Berlin, den 26. Oktober 1923', Wer Banknoten nachmacht oder verfälscht], colors: [blue, gray]}
+        history: By late October the notes were being made smaller to save paper. This one came out in the final weeks of the
+          inflation, and was exchanged for ten pfennigs of the new Rentenmark.
   - id: de-reichsmark
     name: Reichsmark issues
     years: [1929, 1945]

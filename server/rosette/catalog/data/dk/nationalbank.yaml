@@ -8,8 +8,8 @@ printed_names: [DANMARKS NATIONALBANK]
 languages: [da]
 currencies:
   dkk: {code: DKK, unit: Krone, plural: Kroner, printed: [KRONER]}
-history: Denmark's central bank was founded in 1818, after a state bankruptcy, and has issued kroner since 1875. The krone
-  is pegged to the euro. Notes older than the bridges series, and the 1,000 kroner, ceased to be legal tender in May 2025.
+history: Denmark's central bank was founded in 1818, after a state bankruptcy, and has issued kroner since 1875. The krone is
+  pegged to the euro. Notes older than the bridges series, and the 1,000 kroner, ceased to be legal tender in May 2025.
 series:
   - id: dk-2009
     name: Bridges and ancient finds
@@ -28,8 +28,8 @@ series:
       - {id: security-thread}
       - {id: raised-print, side: front}
     history: The artist Karin Birgitte Lund gave each of these notes a Danish bridge on the front and, on the back, a prehistoric
-      treasure found near it, as links across both water and time. There are no portraits. The notes were issued from 2009
-      to 2011 and upgraded from 2020. Since May 2025 they have been the only Danish notes that can be spent.
+      treasure found near it, as links across both water and time. There are no portraits. The notes were issued from 2009 to 2011
+      and upgraded from 2020. Since May 2025 they have been the only Danish notes that can be spent.
     types:
       - id: dk-2009-50
         value: 50
@@ -39,8 +39,8 @@ series:
         estimates: {UNC: 12}
         front: {subject: The Sallingsund Bridge, colors: [purple]}
         back: {subject: The Skarpsalling pot}
-        history: The clay vessel on the back was made more than five thousand years ago and is considered the finest of Stone
-          Age Denmark. This note spells fifty in the everyday Danish way, as halvtreds, unlike its predecessors.
+        history: The clay vessel on the back was made more than five thousand years ago and is considered the finest of Stone Age
+          Denmark. This note spells fifty in the everyday Danish way, as halvtreds, unlike its predecessors.
       - id: dk-2009-100
         value: 100
         words: [HUNDREDE KRONER]
@@ -49,8 +49,8 @@ series:
         estimates: {UNC: 22}
         front: {subject: The old Little Belt Bridge, colors: [orange, yellow]}
         back: {subject: The Hindsgavl dagger}
-        history: The steel bridge of 1935 first joined Jutland to the island of Funen. The flint dagger, found on an islet
-          nearby, was chipped nearly four thousand years ago to imitate the new weapons of bronze.
+        history: The steel bridge of 1935 first joined Jutland to the island of Funen. The flint dagger, found on an islet nearby,
+          was chipped nearly four thousand years ago to imitate the new weapons of bronze.
       - id: dk-2009-200
         value: 200
         words: [TO HUNDREDE KRONER]
@@ -59,8 +59,8 @@ series:
         estimates: {UNC: 41}
         front: {subject: Knippelsbro in Copenhagen, colors: [green]}
         back: {subject: The Langstrup belt plate}
-        history: Knippelsbro, with its copper-clad control towers, lifts to let ships through Copenhagen's harbor. The bronze
-          disc on the back, covered in spirals, was worn at a woman's waist about 1400 BC and found in a bog.
+        history: Knippelsbro, with its copper-clad control towers, lifts to let ships through Copenhagen's harbor. The bronze disc
+          on the back, covered in spirals, was worn at a woman's waist about 1400 BC and found in a bog.
       - id: dk-2009-500
         value: 500
         words: [FEM HUNDREDE KRONER]
@@ -69,8 +69,20 @@ series:
         estimates: {UNC: 95}
         front: {subject: The Queen Alexandrine Bridge, colors: [blue]}
         back: {subject: The Keldby bronze pail}
-        history: The arched bridge leads to the island of Møn, where a farmer plowed up the Greek-made bronze pail shown on
-          the back. This has been Denmark's highest value since the 1,000 kroner was withdrawn.
+        history: The arched bridge leads to the island of Møn, where a farmer plowed up the Greek-made bronze pail shown on the
+          back. This has been Denmark's highest value since the 1,000 kroner was withdrawn.
+      - id: dk-2009-1000
+        value: 1000
+        words: [TUSIND KRONER]
+        pick: '69'
+        years: [2011, 2020]
+        size: [165, 72]
+        tender: withdrawn
+        estimates: {UNC: 190}
+        front: {subject: The Great Belt Bridge, colors: [red]}
+        back: {subject: The Trundholm sun chariot}
+        history: The Great Belt suspension bridge is paired with a Bronze Age model of a horse drawing the sun. Denmark abolished
+          the value in May 2025, and the deadline for redeeming it passed a year later.
   - id: dk-1997
     name: Artists and scientists
     years: [1997, 2008]
@@ -87,10 +99,10 @@ series:
       - {id: windowed-thread}
       - {id: raised-print, side: front}
       - {id: microprint}
-    history: This series portrays Danes who shaped twentieth-century art and science, and backs each with a stone carving
-      from a medieval village church. Holograms and fluorescent inks were added from 2002. Denmark had long kept all its postwar
-      notes valid, but it recalled these in May 2025 and ended redemption a year later, so they are now worth only what collectors
-      will pay.
+    history: This series portrays Danes who shaped twentieth-century art and science, and backs each with a stone carving from a
+      medieval village church. Holograms and fluorescent inks were added from 2002. Denmark had long kept all its postwar notes
+      valid, but it recalled these in May 2025 and ended redemption a year later, so they are now worth only what collectors will
+      pay.
     types:
       - id: dk-1997-50
         value: 50
@@ -104,8 +116,8 @@ series:
         varieties:
           - {year: 1999, pick: '55'}
           - {year: 2004, pick: '60'}
-        history: Karen Blixen, who also wrote as Isak Dinesen, told of her years on a Kenyan coffee farm in Out of Africa.
-          The flowers beside her recall her love of arranging them, and a carved centaur is on the back.
+        history: Karen Blixen, who also wrote as Isak Dinesen, told of her years on a Kenyan coffee farm in Out of Africa. The
+          flowers beside her recall her love of arranging them, and a carved centaur is on the back.
       - id: dk-1997-100
         value: 100
         words: [HUNDREDE KRONER]
@@ -131,8 +143,8 @@ series:
         varieties:
           - {year: 1997, pick: '57'}
           - {year: 2003, pick: '62'}
-        history: Johanne Luise Heiberg was the leading actress of Copenhagen's Royal Theatre in the nineteenth century. Her
-          note introduced the 200-kroner value in 1997, and was the first of the series to appear.
+        history: Johanne Luise Heiberg was the leading actress of Copenhagen's Royal Theatre in the nineteenth century. Her note
+          introduced the 200-kroner value in 1997, and was the first of the series to appear.
       - id: dk-1997-500
         value: 500
         words: [FEM HUNDREDE KRONER]
@@ -146,3 +158,62 @@ series:
           - {year: 2003, pick: '63'}
         history: Niels Bohr, shown with his pipe, explained the structure of the atom and won the Nobel Prize in 1922. Physicists
           seek out the note, though its high face value meant that few were saved.
+  - id: dk-1972
+    name: Series 1972
+    years: [1972, 1998]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: danmarks-nationalbank
+    material: cotton
+    front: {text: [DANMARKS NATIONALBANK, SERIE 1972]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: Every portrait in this series comes from a painting by Jens Juel, the leading Danish portraitist of the late
+      eighteenth century, and every back shows an animal drawn by Ib Andersen. The notes came out between 1975 and 1980 and served
+      until the end of the century. They stayed legal tender until May 2025, when Denmark recalled all its older series.
+    types:
+      - id: dk-1972-10
+        value: 10
+        words: [TI KRONER]
+        pick: '48'
+        years: [1972, 1978]
+        size: [125, 67]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Cathrine Sophie Kirchhoff, colors: [olive, yellow]}
+        back: {subject: A female eider}
+        history: Denmark's last ten-krone note shows the wife of a state councillor and, on the back, an eider duck. A coin
+          replaced it in 1979, and many were put away as keepsakes.
+      - id: dk-1972-20
+        value: 20
+        words: [TYVE KRONER]
+        pick: '49'
+        years: [1972, 1988]
+        size: [125, 72]
+        estimates: {F: 2, XF: 5, UNC: 10}
+        front: {subject: Pauline Tutein, colors: [blue, brown]}
+        back: {subject: Two house sparrows}
+        history: The only twenty-krone note that Denmark ever issued pairs a young woman in a feathered hat with two house
+          sparrows. It lasted only a decade before a coin took over the value.
+      - id: dk-1972-50
+        value: 50
+        words: [HALVTREDS KRONER]
+        pick: '50'
+        size: [139, 72]
+        estimates: {F: 5, XF: 10, UNC: 20}
+        front: {subject: Engelke Charlotte Ryberg, colors: [blue, gray]}
+        back: {subject: A crucian carp}
+        history: Engelke Charlotte Ryberg married into a wealthy Copenhagen merchant family. The back shows a crucian carp, a fish
+          of village ponds. The long print run gives collectors many dates and signatures to find.
+      - id: dk-1972-100
+        value: 100
+        words: [HUNDREDE KRONER]
+        pick: '51'
+        size: [150, 78]
+        estimates: {F: 9, XF: 17, UNC: 32}
+        front: {subject: A self-portrait by Jens Juel, colors: [red, black]}
+        back: {subject: A red underwing moth}
+        history: The painter himself appears on the hundred, the note that Danes handled most. A red underwing moth spreads its
+          wings on the back. A version with stronger security features followed in 1995.

@@ -302,6 +302,16 @@ series:
           - {id: watermark}
         history: Echegaray was an engineer, a Nobel-winning playwright and the finance minister who gave the Bank of Spain its
           monopoly in 1874. The note was released for the centenary of that decision.
+      - id: es-1951-5-1951
+        value: 5
+        words: [CINCO PESETAS]
+        pick: '140'
+        years: [1951, 1951]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: Jaime Balmes, text: ['16 de Agosto de 1951', DE CURSO LEGAL], colors: [green, black]}
+        back: {subject: The cloister of Vic Cathedral}
+        history: Jaime Balmes was a Catalan priest and philosopher who sought to reconcile the two sides of the Carlist wars. He
+          is buried in the cloister at Vic, his home town, shown on the back.
   - id: es-1925
     name: London-printed notes
     years: [1925, 1936]

@@ -1,7 +1,7 @@
 id: fantasy-antarctica
 name: Antarctica Overseas Exchange Office
 country: Antarctica
-country_code: null
+country_code:
 region: None
 years: [1996, null]
 printed_names: [ANTARCTICA OVERSEAS EXCHANGE OFFICE]
@@ -35,7 +35,7 @@ series:
         words: [ONE DOLLAR]
         estimates: {UNC: 5}
         front:
-          subject: An Antarctic scene
+          subject: Penguins
         history: >-
           The dollar, known for its penguins, is the note most often met in dealers' stocks. It has appeared in more
           than one version, and is bought mainly to add a seventh continent to a collection.

@@ -1,7 +1,7 @@
 id: fantasy-euro-souvenir
 name: Euro Souvenir
 country: Souvenir
-country_code: null
+country_code:
 region: None
 years: [2015, null]
 printed_names: [EURO SOUVENIR, EUROSOUVENIR]
@@ -28,11 +28,14 @@ series:
     front:
       text: [EURO SOUVENIR]
       colors: [purple, pink]
+      numerals: [[0.2, 0.1, 0.16, 0.42]]
+      name_at: [bottom, bottom-left]
     back:
       text: [EURO SOUVENIR]
     serial:
       masks: ['@@@@ ######']
       copies: 1
+      regions: [bottom-right]
     features:
       - {id: watermark}
       - {id: hologram}

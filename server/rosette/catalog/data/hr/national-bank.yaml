@@ -199,6 +199,7 @@ series:
         words: [STO HRVATSKIH DINARA]
         pick: '20'
         years: [1991, 1991]
+        size: [105, 55]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Ruđer Bošković, colors: [green]}
         back: {subject: Zagreb Cathedral}
@@ -236,3 +237,58 @@ series:
           - {id: pattern-watermark}
         history: The highest Croatian dinar note became a hundred kuna in 1994, after a stabilization plan had stopped the
           inflation. Unissued stocks were sold to dealers, so it is very common in perfect condition.
+      - id: hr-dinar-500
+        value: 500
+        words: [PET STOTINA HRVATSKIH DINARA]
+        pick: '21'
+        years: [1991, 1991]
+        size: [130, 67]
+        estimates: {F: 0.5, XF: 2, UNC: 6}
+        front: {subject: Ruđer Bošković, colors: [purple, pink]}
+        back: {subject: Zagreb Cathedral}
+        history: The five hundred pairs the Dubrovnik-born astronomer and physicist with the twin spires of Zagreb Cathedral. It
+          saw heavier use than the small values, so crisp examples are somewhat harder to find.
+      - id: hr-dinar-1000
+        value: 1000
+        words: [TISUĆU HRVATSKIH DINARA]
+        pick: '22'
+        years: [1991, 1991]
+        size: [130, 67]
+        estimates: {F: 0.5, XF: 2, UNC: 7}
+        front: {subject: Ruđer Bošković, colors: [blue, pink]}
+        back: {subject: Zagreb Cathedral}
+        history: This was the highest value when Croatia left the Yugoslav dinar in December 1991. Inflation called for larger
+          notes within weeks, and it is the last of the set to show the cathedral.
+      - id: hr-dinar-2000
+        value: 2000
+        words: [DVIJE TISUĆE HRVATSKIH DINARA]
+        pick: '23'
+        years: [1992, 1992]
+        size: [130, 67]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: Ruđer Bošković, colors: [brown]}
+        back: {subject: 'Meštrović''s sculpture History of the Croats'}
+        history: 'Dated January 1992, this note introduced a new back: Ivan Meštrović''s seated woman, who holds a stone tablet in Glagolitic
+          script on her knees. It opens the inflationary half of the series.'
+      - id: hr-dinar-5000
+        value: 5000
+        words: [PET TISUĆA HRVATSKIH DINARA]
+        pick: '24'
+        years: [1992, 1992]
+        size: [130, 67]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: Ruđer Bošković, colors: [gray]}
+        back: {subject: 'Meštrović''s sculpture History of the Croats'}
+        history: The gray five thousand was worth five kuna when the currency was replaced in 1994. Like the rest it is signed by
+          the finance minister, because the ministry and not the central bank issued it.
+      - id: hr-dinar-10000
+        value: 10000
+        words: [DESET TISUĆA HRVATSKIH DINARA]
+        pick: '25'
+        years: [1992, 1992]
+        size: [130, 67]
+        estimates: {F: 0.5, XF: 2, UNC: 6}
+        front: {subject: Ruđer Bošković, colors: [olive, green]}
+        back: {subject: 'Meštrović''s sculpture History of the Croats'}
+        history: For about a year this was Croatia's largest note, until the 50,000 and 100,000 arrived in May 1993. Collectors
+          need it to complete the set of twelve values, all with the same portrait.

@@ -165,6 +165,36 @@ series:
           - {year: 2009, pick: '197'}
         history: King Matthias assembled one of the greatest libraries of fifteenth-century Europe. His note was the most often
           forged of the series and gained a foil stripe in 2006; a millennium printing of 2000 is a favorite with collectors.
+      - id: hu-1997-2000
+        value: 2000
+        words: [KÉTEZER FORINT]
+        pick: '181'
+        years: [1998, 2013]
+        estimates: {UNC: 10}
+        front: {subject: Prince Gábor Bethlen, text: [BETHLEN GÁBOR], colors: [brown]}
+        back: {subject: Bethlen among his scholars, text: [BETHLEN GÁBOR TUDÓSAI KÖZÖTT]}
+        history: Gábor Bethlen ruled Transylvania in its seventeenth-century golden age. The back copies Viktor Madarász's
+          painting of the prince among his scholars. A more colorful version replaced this one in 2017.
+      - id: hu-1997-5000
+        value: 5000
+        words: [ÖTEZER FORINT]
+        pick: '182'
+        years: [1999, 2010]
+        estimates: {UNC: 24}
+        front: {subject: Count István Széchenyi, text: [SZÉCHENYI ISTVÁN], colors: [purple, green]}
+        back: {subject: The Széchenyi mansion at Nagycenk, text: [NAGYCENK]}
+        history: Count István Széchenyi founded the Academy of Sciences and promoted the Chain Bridge between Buda and Pest. His
+          family seat appears on the back. Shops stopped taking this version in 2017.
+      - id: hu-1997-10000
+        value: 10000
+        words: [TÍZEZER FORINT]
+        pick: '183'
+        years: [1997, 2012]
+        estimates: {UNC: 45}
+        front: {subject: King Stephen I, text: [SZENT ISTVÁN KIRÁLY], colors: [purple, red]}
+        back: {subject: A view of Esztergom, text: [ESZTERGOM]}
+        history: The first note of the series shows Saint Stephen, crowned as Hungary's first king around the year 1000, and
+          Esztergom, his royal seat. It also brought the holographic stripe to the forint.
   - id: hu-1947
     name: Classic forint series
     years: [1947, 1996]

@@ -92,3 +92,15 @@ series:
         back: {subject: Ragnheiður teaching embroidery}
         history: Ragnheiður Jónsdóttir, the wife of two bishops, was a celebrated needlewoman of the seventeenth century. She
           appears in a tall hat, and the note's patterns and lettering are taken from embroidery and her own pattern book.
+      - id: is-1981-10000
+        value: 10000
+        words: [TÍU ÞÚSUND KRÓNUR]
+        pick: '61'
+        years: [2001, null]
+        size: [162, 70]
+        printer: de-la-rue
+        estimates: {UNC: 105}
+        front: {subject: Jónas Hallgrímsson, text: [Jónas Hallgrímsson], colors: [blue]}
+        back: {subject: A golden plover and the mountain Skjaldbreiður}
+        history: Issued in 2013, Iceland's largest note honors the poet and naturalist Jónas Hallgrímsson, who coined many words
+          of the modern language. The golden plover on the back is the traditional herald of spring.

@@ -32,9 +32,9 @@ series:
       - {id: security-thread}
       - {id: microprint}
     history: Lithuania restored its prewar litas in June 1993. The first printing was so poorly protected that it had to be
-      replaced almost at once, and the designs were upgraded several times afterward. They portray the writers and activists
-      who kept the language alive under the tsars, and two national heroes of aviation. The euro arrived in 2015, and the
-      notes remain exchangeable without time limit.
+      replaced almost at once, and the designs were upgraded several times afterward. They portray the writers and activists who
+      kept the language alive under the tsars, and two national heroes of aviation. The euro arrived in 2015, and the notes remain
+      exchangeable without time limit.
     types:
       - id: lt-litas-1
         value: 1
@@ -56,8 +56,8 @@ series:
         front: {subject: Bishop Motiejus Valančius, text: [MOTIEJUS VALANČIUS], colors: [green]}
         back: {subject: Trakai Island Castle}
         printer: de-la-rue
-        history: Bishop Valančius organized the smuggling of Lithuanian books when the tsar banned printing them in Latin
-          letters. The red-brick castle on the back stands in a lake near Vilnius and was a seat of the grand dukes.
+        history: Bishop Valančius organized the smuggling of Lithuanian books when the tsar banned printing them in Latin letters.
+          The red-brick castle on the back stands in a lake near Vilnius and was a seat of the grand dukes.
       - id: lt-litas-10
         value: 10
         words: [DEŠIMT LITŲ]
@@ -73,8 +73,8 @@ series:
           - {year: 1997, pick: '59'}
           - {year: 2001, pick: '65'}
           - {year: 2007, pick: '68'}
-        history: Darius and Girėnas flew the Atlantic from New York in 1933 and crashed a few hours short of Kaunas, where
-          a crowd was waiting. Their story and their airplane make this the most collected Lithuanian note.
+        history: Darius and Girėnas flew the Atlantic from New York in 1933 and crashed a few hours short of Kaunas, where a crowd
+          was waiting. Their story and their airplane make this the most collected Lithuanian note.
       - id: lt-litas-20
         value: 20
         words: [DVIDEŠIMT LITŲ]
@@ -87,13 +87,14 @@ series:
           - {year: 1997, pick: '60'}
           - {year: 2001, pick: '66'}
           - {year: 2007, pick: '69'}
-        history: Maironis, a priest, was the leading poet of the national revival. The Liberty statue on the back was torn
-          down under Stalin and raised again in 1989, as the independence movement gathered strength.
+        history: Maironis, a priest, was the leading poet of the national revival. The Liberty statue on the back was torn down
+          under Stalin and raised again in 1989, as the independence movement gathered strength.
   - id: lt-talonas
     name: Talonas coupons
     years: [1991, 1993]
     calendar: gregorian
     tender: withdrawn
+    printer: spindulys
     rarity: common
     material: paper
     currency: ltt
@@ -102,10 +103,9 @@ series:
     features:
       - {id: pattern-watermark}
       - {id: underprint}
-    history: Lithuania introduced the talonas in 1991 as a coupon that had to accompany rubles when buying scarce goods, and
-      made it the sole currency in October 1992. The notes show native plants on one side and wild animals on the other, so
-      people called them zoo tickets. The litas replaced them in 1993 at a hundred to one, and many were recycled into toilet
-      paper.
+    history: Lithuania introduced the talonas in 1991 as a coupon that had to accompany rubles when buying scarce goods, and made
+      it the sole currency in October 1992. The notes show native plants on one side and wild animals on the other, so people
+      called them zoo tickets. The litas replaced them in 1993 at a hundred to one, and many were recycled into toilet paper.
     types:
       - id: lt-talonas-1-1991
         value: 1
@@ -114,8 +114,8 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: The value and a plant, text: ['1991'], colors: [yellow, brown]}
         back: {subject: Two lizards}
-        history: Two sand lizards decorate the first of the animal coupons. Part of each wage was paid in these notes, which
-          were nicknamed vagnorkės after Gediminas Vagnorius, the prime minister who introduced them.
+        history: Two sand lizards decorate the first of the animal coupons. Part of each wage was paid in these notes, which were
+          nicknamed vagnorkės after Gediminas Vagnorius, the prime minister who introduced them.
       - id: lt-talonas-3
         value: 3
         pick: '33'

@@ -98,3 +98,13 @@ series:
           - {year: 2015, pick: '24'}
         history: Hîrbovăț Monastery is known for an icon of the Virgin that is believed to work miracles. The first notes of this
           value are dated 1992, although the leu itself was not introduced until the next year.
+      - id: md-1992-100
+        value: 100
+        words: [O SUTĂ LEI]
+        pick: '15'
+        size: [121, 61]
+        estimates: {UNC: 8}
+        front: {subject: Stephen the Great, colors: [orange]}
+        back: {subject: Tighina Fortress}
+        history: The hundred shows the fortress of Tighina, or Bender, on the Dniester. The town has been controlled by breakaway
+          Transnistria since 1992, which gives the choice of picture a political edge.

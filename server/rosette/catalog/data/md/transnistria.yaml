@@ -12,6 +12,7 @@ printed_names:
 languages: [ru]
 currencies:
   ruble: {unit: Ruble, plural: Rubles, printed: [РУБЛЕЙ, РУБЛЬ]}
+  new-ruble: {unit: Ruble, plural: Rubles, printed: [РУБЛЕЙ, РУБЛЬ]}
 history: Transnistria, a strip of Moldova that broke away in 1990, is recognized by no United Nations member. Its first money was
   Soviet notes with a stamp of General Suvorov stuck on. Its ruble cannot be exchanged abroad.
 series:
@@ -63,3 +64,50 @@ series:
         back: {subject: The parliament building in Tiraspol}
         history: Like its companions, the red ten names the bank in Russian, Ukrainian and Moldovan written in Cyrillic letters,
           the region's three official languages. It was nearly worthless on the day that it was issued.
+  - id: md-transnistria-2007
+    name: Series 2007
+    years: [2007, null]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    material: paper
+    currency: new-ruble
+    size: [129, 56]
+    front: {text: [ПРИДНЕСТРОВЬЕ, ПРИДНЕСТРОВСКИЙ РЕСПУБЛИКАНСКИЙ БАНК, '2007'], numerals: [center], name_at: [top]}
+    back: {numerals: [top-left, bottom-right]}
+    serial: {masks: ['[А-Я][А-Я] #######'], side: back, regions: [top-right]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: microprint}
+    history: Transnistria, a strip of land along the Dniester that broke from Moldova in 1990, is recognized by no member of the
+      United Nations, and its ruble cannot be exchanged abroad. This series names the bank in Russian, Ukrainian and Moldovan, all
+      in Cyrillic. The low values show Alexander Suvorov, the Russian general who founded the capital, Tiraspol, in 1792.
+    types:
+      - id: md-transnistria-2007-1
+        value: 1
+        words: [ОДИН РУБЛЬ]
+        pick: '42'
+        estimates: {UNC: 1}
+        front: {subject: Alexander Suvorov, colors: [brown, orange]}
+        back: {subject: The Kitskany bridgehead memorial}
+        history: The obelisk on the back marks the bridgehead from which Soviet troops attacked in August 1944. The note is often
+          sold with commemorative overprints, which the bank issues for collectors.
+      - id: md-transnistria-2007-5
+        value: 5
+        words: [ПЯТЬ РУБЛЕЙ]
+        pick: '43'
+        estimates: {UNC: 1.5}
+        front: {subject: Alexander Suvorov, colors: [blue]}
+        back: {subject: The Kvint distillery in Tiraspol}
+        history: Few countries put a brandy factory on their money. The Kvint distillery, founded in 1897, is the territory's
+          best-known business, and the picture makes this note a favorite with visitors.
+      - id: md-transnistria-2007-10
+        value: 10
+        words: [ДЕСЯТЬ РУБЛЕЙ]
+        pick: '44'
+        estimates: {UNC: 2}
+        front: {subject: Alexander Suvorov, colors: [green]}
+        back: {subject: The Noul Neamț Monastery}
+        history: The monastery at Chițcani was founded in the 1860s by monks from Neamț in Romania, closed in Soviet times and
+          reopened in 1989. A revision of 2012 strengthened the note's protection.

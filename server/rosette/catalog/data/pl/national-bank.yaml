@@ -328,6 +328,46 @@ series:
           - {year: 1993, pick: '160'}
         history: Moniuszko, composer of Halka and father of Polish opera, is shown with the theater where he conducted. The note
           was worth ten new złotych after the redenomination, so most were handed in.
+      - id: pl-1975-200000
+        value: 200000
+        words: [DWIEŚCIE TYSIĘCY ZŁOTYCH]
+        pick: '155'
+        years: [1989, 1989]
+        estimates: {F: 8, XF: 25, UNC: 60}
+        front: {subject: The arms and the value, text: ['1 GRUDNIA 1989'], colors: [brown, purple]}
+        back: {subject: A view of Warsaw}
+        history: Designed in haste as prices soared, this is the only note of the series without a portrait. Its weak protection
+          invited forgers, and it was withdrawn in 1991, which makes it scarcer than its neighbors.
+      - id: pl-1975-500000
+        value: 500000
+        words: [PIĘĆSET TYSIĘCY ZŁOTYCH]
+        pick: '156'
+        years: [1990, 1993]
+        estimates: {F: 6, XF: 20, UNC: 55}
+        front: {subject: Henryk Sienkiewicz, text: [HENRYK SIENKIEWICZ], colors: [blue, green]}
+        back: {subject: Banners and a shield from his Trilogy}
+        history: Henryk Sienkiewicz, author of Quo Vadis, won the Nobel Prize for literature in 1905. The back recalls his three
+          novels of seventeenth-century war. The note became fifty new złoty in 1995.
+      - id: pl-1975-1000000
+        value: 1000000
+        words: [MILION ZŁOTYCH]
+        pick: '157'
+        years: [1991, 1993]
+        estimates: {F: 12, XF: 35, UNC: 90}
+        front: {subject: Władysław Reymont, text: [WŁADYSŁAW REYMONT], colors: [brown, red]}
+        back: {subject: A rural landscape with a tree}
+        history: Poland's first million shows Władysław Reymont, whose novel The Peasants won him the Nobel Prize in 1924. It made
+          most wage earners millionaires, and nostalgia keeps demand for it strong at home.
+      - id: pl-1975-2000000
+        value: 2000000
+        words: [DWA MILIONY ZŁOTYCH]
+        pick: '158'
+        years: [1992, 1993]
+        estimates: {F: 25, XF: 70, UNC: 160}
+        front: {subject: Ignacy Jan Paderewski, text: [IGNACY JAN PADEREWSKI], colors: [red, gray]}
+        back: {subject: The Polish eagle of 1919}
+        history: The pianist and prime minister Ignacy Jan Paderewski appears on the highest value of the old złoty. The first
+          printing misspells a word on the back, and collectors pay well for that error.
   - id: pl-1948
     name: 1948 series
     years: [1948, 1965]

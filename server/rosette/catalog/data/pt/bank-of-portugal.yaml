@@ -140,6 +140,8 @@ series:
         words: [CINQUENTA ESCUDOS]
         pick: '174'
         years: [1968, 1980]
+        printer: de-la-rue
+        size: [142, 70]
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: The Infanta Maria, text: [INFANTA D. MARIA], colors: [brown]}
         back: {subject: Sintra in 1507}

@@ -120,6 +120,16 @@ series:
         back: {subject: A water mill and the Thinker of Hamangia}
         history: Lucian Blaga was a poet and philosopher of the Romanian village, silenced under communism. The seated clay figure
           on the back is about seven thousand years old. This value had no counterpart in the old currency.
+      - id: ro-2005-500
+        value: 500
+        words: [CINCI SUTE LEI]
+        pick: '123'
+        size: [168, 82]
+        estimates: {UNC: 135}
+        front: {subject: 'Mihai Eminescu, lime blossom and an inkwell', text: [MIHAI EMINESCU], colors: [blue, purple]}
+        back: {subject: The university library at Iași and the newspaper Timpul}
+        history: Romania's largest note honors its national poet, Mihai Eminescu, with the lime blossom that recurs in his verse.
+          The back shows the library in Iași that he once directed and the newspaper that he edited.
   - id: ro-1996
     name: Inflation-era lei
     years: [1998, 2004]
@@ -216,6 +226,31 @@ series:
         tender: exchangeable
         history: The composer Enescu, who taught the violinist Yehudi Menuhin, appears on the polymer forerunner of today's five
           lei. It was worth under two dollars when new, and was the everyday note of its time.
+      - id: ro-1996-100000
+        value: 100000
+        words: [UNA SUTĂ MII LEI]
+        pick: '110'
+        years: [1998, 1998]
+        size: [163, 73]
+        estimates: {F: 1, XF: 4, UNC: 12}
+        front: {subject: 'Nicolae Grigorescu, a mallow and a paintbrush', text: [NICOLAE GRIGORESCU], colors: [red, orange]}
+        back: {subject: A peasant girl with a jug and a village house}
+        history: Nicolae Grigorescu, a founder of modern Romanian painting, is known for ox carts and village girls. The design
+          appeared on paper in 1998 and on polymer in 2001, and lives on as today's ten lei.
+      - id: ro-1996-1000000
+        value: 1000000
+        words: [UN MILION LEI]
+        pick: '116'
+        years: [2003, 2004]
+        size: [168, 78]
+        material: polymer
+        tender: exchangeable
+        features: [id: clear-window]
+        estimates: {F: 25, XF: 35, UNC: 60}
+        front: {subject: 'Ion Luca Caragiale, a violet and the mask of comedy', text: [ION LUCA CARAGIALE], colors: [blue]}
+        back: {subject: The old National Theater in Bucharest}
+        history: The playwright Ion Luca Caragiale appears on a polymer note for a full million. It circulated only from December
+          2003 until the reform that turned it into the nearly identical hundred lei.
   - id: ro-1966
     name: Socialist republic notes
     years: [1966, 1966]

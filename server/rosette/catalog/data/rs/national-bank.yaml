@@ -154,3 +154,12 @@ series:
           - {id: hologram, side: front}
         history: Milutin Milanković calculated how slow changes in the Earth's orbit bring on the ice ages, cycles that are now
           named after him. Diagrams from his work surround him on this value, which was added in 2011.
+      - id: rs-2003-5000
+        value: 5000
+        words: [ПЕТ ХИЉАДА ДИНАРА, PET HILJADA DINARA]
+        size: [159, 76]
+        estimates: {UNC: 62}
+        front: {subject: Slobodan Jovanović, text: [СЛОБОДАН ЈОВАНОВИЋ], colors: [green, purple]}
+        back: {subject: Jovanović and the parliament building}
+        history: Slobodan Jovanović was a jurist and historian who led the Yugoslav government in exile during the Second World
+          War. Serbia's highest value is seldom met in daily shopping, and few collectors put it aside.

@@ -381,6 +381,16 @@ series:
         rarity: scarce
         history: The Bolshoi Theatre and its bronze chariot first reached Russian money on this note, worth about twenty dollars
           at issue. Few people could afford to leave one unexchanged, so it is fairly scarce.
+      - id: ru-1995-500000
+        value: 500000
+        words: [ПЯТЬСОТ ТЫСЯЧ РУБЛЕЙ]
+        pick: '266'
+        rarity: scarce
+        estimates: {F: 120, XF: 300, UNC: 600}
+        front: {subject: The monument to Peter the Great in Arkhangelsk, text: [АРХАНГЕЛЬСК], colors: [purple]}
+        back: {subject: The Solovetsky Monastery}
+        history: Modern Russia's highest denomination was issued in March 1997, less than a year before three zeros were struck
+          off. Nearly all were exchanged for the matching 500, leaving the original scarce and costly.
   - id: ru-1993
     name: 1993 Kremlin series
     years: [1993, 1994]
@@ -477,6 +487,16 @@ series:
             check: Hold it up to a light. The watermark shows the flag over the Senate dome.
         history: A substantial note at the time of the reform, it lost much of its worth by the ruble's crash on Black Tuesday in
           October 1994. Collectors separate the original from the 1994 revision.
+      - id: ru-1993-50000
+        value: 50000
+        words: [ПЯТЬДЕСЯТ ТЫСЯЧ РУБЛЕЙ]
+        pick: '260'
+        size: [152, 67]
+        estimates: {F: 10, XF: 35, UNC: 90}
+        front: {subject: The Russian flag over the Kremlin Senate, colors: [olive, brown]}
+        back: {subject: The Spasskaya Tower and the Kremlin}
+        history: The top value of 1993 was a large sum when it appeared and was heavily counterfeited. Few people could afford to
+          keep one, so it is the hardest note of the series to find crisp.
   - id: ru-1992
     name: 1992 issue
     years: [1992, 1992]

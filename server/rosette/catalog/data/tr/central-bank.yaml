@@ -429,3 +429,64 @@ series:
           - {id: security-thread}
         history: The highest denomination in Turkish history shows ancient Ephesus. For a time it had the largest number on any
           circulating note in the world, yet it was worth only about fifteen dollars.
+  - id: tr-e6
+    name: Sixth emission
+    years: [1966, 1983]
+    calendar: none
+    tender: withdrawn
+    rarity: common
+    printer: turkish-banknote-plant
+    material: paper
+    currency: trl
+    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, KANUNA GÖRE ÇIKARILMIŞTIR, BAŞKAN YARDIMCISI], name_at: [top]}
+    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]}
+    serial: {masks: ['@## ######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. Atatürk's head appears in the blank area.}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: The sixth emission came out from 1966, when Türkiye had begun to print its own notes in Ankara. Every value shows
+      Mustafa Kemal Atatürk, with a landscape or monument on the back. The year on the front, 1930 or 1970, is that of the banking
+      law and not of printing. Inflation in the late 1970s turned the low values into small change.
+    types:
+      - id: tr-e6-5
+        value: 5
+        words: [BEŞ TÜRK LİRASI]
+        pick: '185'
+        size: [135, 60]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Mustafa Kemal Atatürk, colors: [purple, gray]}
+        back: {subject: The Manavgat waterfall}
+        history: The broad, low falls of the Manavgat River near Antalya fill the back. This was the last five-lira note before
+          the currency reform of 2005, and many were kept unspent.
+      - id: tr-e6-10
+        value: 10
+        words: [ON TÜRK LİRASI]
+        pick: '186'
+        size: [140, 65]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: Mustafa Kemal Atatürk, colors: [green]}
+        back: {subject: 'The Maiden''s Tower in Istanbul'}
+        history: The Maiden's Tower stands on an islet at the mouth of the Bosporus, and has served as a toll post and lighthouse.
+          The note is a common souvenir of travel to Istanbul in the 1970s.
+      - id: tr-e6-20
+        value: 20
+        words: [YİRMİ TÜRK LİRASI]
+        pick: '187'
+        size: [143, 65]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Mustafa Kemal Atatürk, colors: [brown, red]}
+        back: {subject: 'Anıtkabir, Atatürk''s mausoleum'}
+        history: The back shows Anıtkabir, the colonnaded tomb in Ankara to which Atatürk's body was moved in 1953. Collectors
+          separate printings by the color of the signatures and the series letter.
+      - id: tr-e6-50
+        value: 50
+        words: [ELLİ TÜRK LİRASI]
+        pick: '188'
+        years: [1970, 1987]
+        size: [160, 71]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: Mustafa Kemal Atatürk, colors: [brown]}
+        back: {subject: A marble fountain in Topkapı Palace}
+        history: A marble fountain from the sultans' palace in Istanbul decorates this note, issued in 1976. It stayed in use well
+          into the next decade, and the last printings are plentiful in new condition.

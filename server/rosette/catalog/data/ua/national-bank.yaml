@@ -382,6 +382,24 @@ series:
         back: {subject: St Elias Church at Subotiv}
         history: Khmelnytsky, founder of the Cossack Hetmanate, is shown with the church at his estate of Subotiv. The design was
           replaced within a year of its release, which makes clean examples scarcer than the two lower values.
+      - id: ua-1992-10
+        value: 10
+        words: [ДЕСЯТЬ ГРИВЕНЬ]
+        pick: '106'
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Ivan Mazepa, text: [ІВАН МАЗЕПА], colors: [purple, pink]}
+        back: {subject: The Kyiv Monastery of the Caves}
+        history: Hetman Ivan Mazepa, who sided with Sweden against Peter the Great, paid for much of the monastery shown on the
+          back. Honoring a man whom Russian histories call a traitor was a statement of independence.
+      - id: ua-1992-20
+        value: 20
+        words: [ДВАДЦЯТЬ ГРИВЕНЬ]
+        pick: '107'
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {subject: Ivan Franko, text: [ІВАН ФРАНКО], colors: [brown]}
+        back: {subject: The Lviv Opera}
+        history: The poet and scholar Ivan Franko spent most of his life in Lviv, whose opera house is on the back. This was the
+          highest of the Canadian-printed notes to reach circulation.
   - id: ua-coupons
     name: Karbovanets coupons
     years: [1991, 1996]

@@ -788,6 +788,17 @@ series:
         serial: {masks: ['@@ #######']}
         history: The geographer Cvijić appears on the last full design of the hyperinflation. When the new dinar arrived days
           later, it took about two dozen of these notes to buy a single one.
+      - id: yu-1994-10000000
+        value: 10000000
+        words: [DESET MILIONA DINARA]
+        pick: '144'
+        years: [1994, 1994]
+        size: [167, 80]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: 'Ivo Andrić, with a red 1994 overprint', text: ['1994'], colors: [green, gray]}
+        back: {subject: The National Library in Belgrade}
+        history: With no time left to prepare a new design, the bank took its ten million of 1993 and overprinted the year 1994 in
+          red. It was the last note of the hyperinflation.
   - id: yu-1955
     name: 1955 and 1963 series
     years: [1955, 1963]
@@ -913,3 +924,87 @@ series:
         back: {subject: 'Tesla, a dove and his induction motor'}
         history: This is the last of Tesla's many appearances on Yugoslav money, a run that began in 1970. The photograph on the
           back shows him holding a lamp that glows without any wires.
+      - id: yu-2000-200
+        value: 200
+        words: [ДВЕСТА ДИНАРА, DVESTA DINARA]
+        pick: '157'
+        years: [2001, 2001]
+        size: [147, 70]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Nadežda Petrović, text: [НАДЕЖДА ПЕТРОВИЋ], colors: [brown, blue]}
+        back: {subject: 'Petrović as a nurse, and Gračanica Monastery'}
+        history: Nadežda Petrović brought bold modern color to Serbian painting, and died of typhus in 1915 while serving as an
+          army nurse. Serbia kept the design with its own bank's name after 2003.
+      - id: yu-2000-1000
+        value: 1000
+        words: [ХИЉАДУ ДИНАРА, HILJADU DINARA]
+        pick: '158'
+        years: [2001, 2001]
+        size: [151, 72]
+        estimates: {F: 4, XF: 12, UNC: 28}
+        front: {subject: Đorđe Vajfert, text: [ЂОРЂЕ ВАЈФЕРТ], colors: [red]}
+        back: {subject: Vajfert and the hall of the National Bank}
+        history: Đorđe Vajfert was a brewer and mine owner who governed the national bank for more than twenty-five years. This
+          was among the last notes to bear the name Yugoslavia, and most were spent.
+  - id: yu-novi-dinar
+    name: New dinar
+    years: [1994, 1999]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: zin-belgrade
+    material: paper
+    currency: yum
+    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE]}
+    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER]}
+    serial: {masks: ['@@ #######'], replacement: ['Z@ #######']}
+    features:
+      - {id: pattern-watermark}
+      - {id: underprint}
+    history: On 24 January 1994 the economist Dragoslav Avramović ended the hyperinflation by introducing a new dinar at par with
+      the Deutsche Mark. Prices stopped rising almost overnight, and the public called it the super dinar. The notes reuse
+      portraits from the inflation issues with modest values. The peg slipped within two years, and a new series followed in 2000.
+    types:
+      - id: yu-novi-dinar-1
+        value: 1
+        words: [ЈЕДАН НОВИ ДИНАР, JEDAN NOVI DINAR]
+        pick: '145'
+        years: [1994, 1994]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Josif Pančić, text: [ЈОСИФ ПАНЧИЋ], colors: [blue, brown]}
+        back: {subject: Mountains and Serbian spruce, text: ['1994']}
+        history: The botanist Josif Pančić discovered the Serbian spruce, shown on the back. After years of billions, a note for a
+          single dinar was itself a sign of change. A coin soon replaced it.
+      - id: yu-novi-dinar-5
+        value: 5
+        words: [ПЕТ НОВИХ ДИНАРА, PET NOVIH DINARA]
+        pick: '148'
+        years: [1994, 1994]
+        size: [131, 62]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [purple]}
+        back: {subject: The Tesla Museum in Belgrade, text: ['1994']}
+        history: Nikola Tesla appeared on Yugoslav notes of many values, from five dinars to ten billion. This second version,
+          dated March 1994, carries the federal double-headed eagle in place of the bank's monogram.
+      - id: yu-novi-dinar-10
+        value: 10
+        words: [ДЕСЕТ НОВИХ ДИНАРА, DESET NOVIH DINARA]
+        pick: '149'
+        years: [1994, 1994]
+        size: [135, 64]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: Petar II Petrović-Njegoš, text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ], colors: [brown, purple]}
+        back: {subject: Cetinje Monastery, text: ['1994']}
+        history: Njegoš, the prince-bishop and poet who wrote The Mountain Wreath, stands for Montenegro, the smaller partner in
+          the federation. He ruled from the monastery at Cetinje that appears on the back.
+      - id: yu-novi-dinar-20
+        value: 20
+        words: [ДВАДЕСЕТ НОВИХ ДИНАРА, DVADESET NOVIH DINARA]
+        pick: '150'
+        years: [1994, 1994]
+        size: [139, 66]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Đura Jakšić, text: [ЂУРА ЈАКШИЋ], colors: [green, brown]}
+        back: {subject: Vraćevšnica Monastery, text: ['1994']}
+        history: The Romantic poet and painter Đura Jakšić had appeared on five billion dinars only months before. Because this
+          note held its value, far fewer were left over for collectors than of that one.

@@ -1,0 +1,3 @@
+name: R. Borkmann
+description: >-
+  A Weimar printer that made emergency notes for its own town.

@@ -1,0 +1,3 @@
+name: Louis Koch
+description: >-
+  A Halberstadt printer that supplied collectors' emergency notes to small German towns.

@@ -1,0 +1,3 @@
+name: Wiedemannsche Druckerei
+description: >-
+  A long-established printing house in Saalfeld that made emergency money for many German towns.
