@@ -186,3 +186,86 @@ series:
         history: >-
           The Kalandula Falls drop about a hundred meters in a broad horseshoe and are among the largest in Africa by
           volume. They are Angola's best-known natural sight, and make this the favorite note of the series.
+  - id: ao-2020
+    name: Series of 2020
+    years: [2020, null]
+    calendar: gregorian
+    tender: current
+    material: polymer
+    rarity: common
+    front: {subject: Agostinho Neto, text: [BANCO NACIONAL DE ANGOLA, DR. ANTÓNIO AGOSTINHO NETO]}
+    features:
+      - {id: raised-print, side: front}
+      - {id: tactile-marks}
+      - {id: microprint, check: Use a magnifier. The tiny lettering gives the words of the national anthem.}
+    history: >-
+      The notes of 2020 dropped the portrait of José Eduardo dos Santos, who had left office in 2017 after thirty-eight
+      years, and show only Agostinho Neto, the poet and doctor who was Angola's first president. The backs tour the
+      country's natural wonders. The four lower values were the first Angolan notes to be printed on polymer.
+    types:
+      - id: ao-2020-200
+        value: 200
+        words: [DUZENTOS KWANZAS]
+        size: [120, 66]
+        pick: '160'
+        estimates: {UNC: 1.5}
+        front: {colors: [blue]}
+        back: {subject: The Black Rocks of Pungo Andongo, text: [PEDRAS NEGRAS]}
+        features:
+          - {id: clear-window}
+        history: >-
+          The Black Rocks rise abruptly from the savanna of Malanje and once sheltered the last capital of the kingdom
+          of Ndongo. This note opened the series in July 2020 and is popular with polymer collectors.
+      - id: ao-2020-500
+        value: 500
+        words: [QUINHENTOS KWANZAS]
+        size: [126, 66]
+        pick: '161'
+        estimates: {UNC: 2.5}
+        front: {colors: [brown]}
+        back: {subject: The Tundavala gap, text: [TUNDAVALA]}
+        features:
+          - {id: clear-window}
+        history: >-
+          At Tundavala, near Lubango, the Huíla plateau ends in a cleft and a cliff about a thousand meters high. The
+          viewpoint is among the most visited places in the south of the country.
+      - id: ao-2020-1000
+        value: 1000
+        words: [MIL KWANZAS]
+        size: [132, 66]
+        pick: '162'
+        estimates: {UNC: 4}
+        front: {colors: [pink]}
+        back: {subject: Luvili peak in Huambo}
+        features:
+          - {id: clear-window}
+        history: >-
+          Luvili is a lone rock peak on the central plateau of Huambo, the farming heartland that suffered some of the
+          worst fighting of the civil war. The pink thousand was released in October 2020.
+      - id: ao-2020-2000
+        value: 2000
+        words: [DOIS MIL KWANZAS]
+        size: [138, 66]
+        pick: '163'
+        estimates: {UNC: 7}
+        front: {colors: [green]}
+        back: {subject: The Serra da Leba, text: [SERRA DA LEBA]}
+        features:
+          - {id: clear-window}
+        history: >-
+          The road over the Serra da Leba drops from the highlands to the Namibe desert in a famous stack of hairpin
+          bends. This is the highest Angolan value to be printed on polymer.
+      - id: ao-2020-5000
+        value: 5000
+        words: [CINCO MIL KWANZAS]
+        material: cotton
+        size: [144, 66]
+        pick: '164'
+        estimates: {UNC: 14}
+        front: {colors: [purple]}
+        back: {subject: The ruined cathedral of Mbanza Kongo}
+        features:
+          - {id: watermark}
+        history: >-
+          Kulumbimbi, the ruined cathedral of Mbanza Kongo, stands in the capital of the old Kongo kingdom and is among
+          the oldest churches south of the Sahara. Unlike the lower values, this note is cotton paper.

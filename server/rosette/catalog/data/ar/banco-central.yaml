@@ -553,6 +553,16 @@ series:
         history: >-
           Luis Sáenz Peña was an elderly judge put forward in 1892 to block the candidacy of his own reforming son.
           Because his note could be changed for five new pesos, few were left in drawers.
+      - id: ar-austral-100000
+        value: 100000
+        words: [CIEN MIL AUSTRALES]
+        years: [1990, 1991]
+        pick: '336'
+        estimates: {VF: 5, UNC: 25}
+        front: {subject: José Evaristo Uriburu, text: [URIBURU], colors: [brown]}
+        history: >-
+          José Evaristo Uriburu became president in 1895, when Luis Sáenz Peña resigned. His note belongs to the last
+          months of the austral, and was worth ten pesos when the convertible currency arrived in 1992.
       - id: ar-austral-500000
         value: 500000
         words: [QUINIENTOS MIL AUSTRALES]
@@ -976,3 +986,41 @@ series:
           A tribute to public health after the pandemic, this note pairs Cecilia Grierson, the country's first woman
           doctor, with Ramón Carrillo, its first health minister. The Malbrán laboratory on the back ran the first COVID
           tests.
+  - id: ar-1992
+    name: First convertible peso series
+    years: [1992, 1997]
+    calendar: none
+    tender: withdrawn
+    printer: casa-de-moneda-argentina
+    material: cotton
+    size: [155, 65]
+    rarity: common
+    front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, CONVERTIBLES DE CURSO LEGAL]}
+    back: {text: [REPUBLICA ARGENTINA]}
+    serial: {masks: ['######## @'], regions: [top-right, bottom-left], copies: 2}
+    features:
+      - {id: watermark, side: front, at: [0.14, 0.5]}
+      - {id: raised-print, side: front}
+      - {id: security-thread}
+    history: >-
+      On the first day of 1992 the peso replaced ten thousand australes and was fixed by law at one United States
+      dollar. The peg ended hyperinflation almost at once, and held until the crisis of 2001. These first notes state
+      that they are convertible. A redrawn series with the same heroes succeeded them from 1997.
+    types:
+      - id: ar-1992-1
+        value: 1
+        words: [UN PESO]
+        years: [1992, 1994]
+        pick: '339'
+        estimates: {VF: 2, UNC: 7}
+        front:
+          subject: Carlos Pellegrini
+          text: [CARLOS PELLEGRINI]
+          numerals: [[0.37, 0.2, 0.11, 0.32]]
+          name_at: [[0.02, 0.05, 0.66, 0.13]]
+          colors: [blue, purple]
+        back: {subject: The National Congress}
+        history: >-
+          Carlos Pellegrini steered Argentina out of the crash of 1890 and founded the Banco de la Nación. He had
+          appeared on the ten thousand australes that this note equaled. A coin soon replaced it, making it a popular
+          keepsake.

@@ -372,7 +372,7 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Machado de Assis
-          text: [MACHADO DE ASSIS]
+          text: [MACHADO DE ASSIS, MIL CRUZADOS]
           numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
           colors: [purple, brown]
         back: {subject: A street in old Rio de Janeiro}
@@ -390,7 +390,7 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front:
           subject: Candido Portinari
-          text: [PORTINARI]
+          text: [PORTINARI, CINCO MIL CRUZADOS]
           numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
           colors: [blue]
         back: {subject: Portinari at work on a painting}
@@ -408,7 +408,7 @@ series:
         estimates: {VF: 1.5, UNC: 6}
         front:
           subject: Carlos Chagas
-          text: [CARLOS CHAGAS]
+          text: [CARLOS CHAGAS, DEZ MIL CRUZADOS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [red, brown]
         back: {subject: Chagas in his laboratory}
@@ -449,6 +449,53 @@ series:
       faster than its predecessor, and by March 1990 prices were rising about eighty percent a month. After only
       fourteen months the unit was renamed the cruzeiro, and these notes were stamped with the new name in a rectangle.
     types:
+      - id: br-1989-1
+        value: 1
+        words: [1 CRUZADO NOVO]
+        years: [1989, 1989]
+        size: [154, 74]
+        pick: '216'
+        estimates: {VF: 0.5, UNC: 2}
+        front:
+          subject: Machado de Assis
+          text: [MACHADO DE ASSIS, MIL CRUZADOS]
+          numerals: [[0.02, 0.72, 0.36, 0.26], top-right, center]
+          colors: [purple, brown]
+        back: {subject: A street in old Rio de Janeiro}
+        history: >-
+          A triangular stamp turned the thousand cruzados into one new cruzado in January 1989. The novelist Machado de
+          Assis stayed on the front. Stamped notes filled the gap until new designs were ready, and remain cheap.
+      - id: br-1989-5
+        value: 5
+        words: [5 CRUZADOS NOVOS]
+        years: [1989, 1989]
+        size: [154, 74]
+        pick: '217'
+        estimates: {VF: 0.5, UNC: 2}
+        front:
+          subject: Candido Portinari
+          text: [PORTINARI, CINCO MIL CRUZADOS]
+          numerals: [[0.02, 0.72, 0.36, 0.26], top-right, center]
+          colors: [blue]
+        back: {subject: Portinari at work on a painting}
+        history: >-
+          The painter Candido Portinari had been on the five thousand for only months when a black triangle struck three
+          zeros from it. Collectors usually keep the stamped note beside the plain one to show the reform.
+      - id: br-1989-10
+        value: 10
+        words: [10 CRUZADOS NOVOS]
+        size: [154, 74]
+        pick: '218'
+        estimates: {VF: 0.5, UNC: 2.5}
+        front:
+          subject: Carlos Chagas
+          text: [CARLOS CHAGAS, DEZ MIL CRUZADOS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          colors: [red, brown]
+        back: {subject: Chagas in his laboratory}
+        history: >-
+          This is the highest of the three stamped values. It honors Carlos Chagas, who in 1909 described the parasite,
+          the insect carrier and the symptoms of the disease that bears his name.
       - id: br-1989-50
         value: 50
         words: [CINQUENTA CRUZADOS NOVOS]
@@ -456,7 +503,7 @@ series:
         estimates: {VF: 0.7, UNC: 2.5}
         front:
           subject: Carlos Drummond de Andrade
-          text: [CARLOS DRUMMOND DE ANDRADE]
+          text: [CARLOS DRUMMOND DE ANDRADE, CINQÜENTA CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
           colors: [brown, black]
         back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
@@ -475,7 +522,7 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front:
           subject: Cecília Meireles
-          text: [CECÍLIA MEIRELES]
+          text: [CECÍLIA MEIRELES, CEM CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
           colors: [orange, purple]
         back: {subject: 'A child reading, and folk dancers'}
@@ -493,7 +540,7 @@ series:
         estimates: {VF: 2, UNC: 8}
         front:
           subject: Augusto Ruschi and orchids
-          text: [AUGUSTO RUSCHI]
+          text: [AUGUSTO RUSCHI, QUINHENTOS CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
           colors: [green, purple]
         back: {subject: Ruschi with a hummingbird}
@@ -511,6 +558,7 @@ series:
         commemorative: true
         front:
           subject: The head of the Republic and its founders
+          text: [DUZENTOS CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
           colors: [blue, black]
         back: {subject: A family sewing the national flag}
@@ -531,7 +579,7 @@ series:
     size: [140, 65]
     rarity: common
     front:
-      text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, PRESIDENTE DO BANCO CENTRAL DO BRASIL]
+      text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, PRESIDENTE DO BANCO CENTRAL DO BRASIL, MINISTRO]
       name_at: [[0.02, 0.02, 0.6, 0.13]]
     serial: {masks: ['@ ########## @'], regions: [[0.06, 0.14, 0.28, 0.14], [0.64, 0.82, 0.34, 0.14]], copies: 2}
     features:
@@ -544,6 +592,24 @@ series:
       devoted to scientists, writers and musicians, are among Brazil's most attractive. The three highest were later
       stamped as cruzeiros reais.
     types:
+      - id: br-1990-50-stamped
+        value: 50
+        words: [50 CRUZEIROS]
+        years: [1990, 1990]
+        pick: '223'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front:
+          subject: Carlos Drummond de Andrade
+          text: [CARLOS DRUMMOND DE ANDRADE, CINQÜENTA CRUZADOS NOVOS, CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.2, 0.26], top-right, center]
+          colors: [brown, black]
+        back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
+        features:
+          - {id: see-through-register, side: front, at: [0.94, 0.32]}
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: >-
+          When the cruzeiro returned in March 1990, at par, a rectangular stamp changed only the name of the unit. The
+          poet Carlos Drummond de Andrade never received an unstamped cruzeiro note, because a coin took over the value.
       - id: br-1990-100
         value: 100
         words: [CEM CRUZEIROS]
@@ -561,6 +627,23 @@ series:
         history: >-
           The poet Cecília Meireles kept her place when the currency changed its name, with only the wording altered.
           Her Romanceiro da Inconfidência retells in ballads the first plot for Brazilian independence.
+      - id: br-1990-100-stamped
+        value: 100
+        words: [100 CRUZEIROS]
+        years: [1990, 1990]
+        pick: '224'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front:
+          subject: Cecília Meireles
+          text: [CECÍLIA MEIRELES, CEM CRUZADOS NOVOS, CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right, center]
+          colors: [orange, purple]
+        back: {subject: 'A child reading, and folk dancers'}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: >-
+          The poet and teacher Cecília Meireles appears on three hundreds within two years: in new cruzados, with this
+          rectangular stamp, and finally in cruzeiros. The trio makes an inexpensive record of Brazil's inflation.
       - id: br-1990-200
         value: 200
         words: [DUZENTOS CRUZEIROS]
@@ -577,6 +660,23 @@ series:
         history: >-
           The republic's centenary design was reissued with the new unit. The same sculpted head of the Republic,
           wearing a cap of liberty and a laurel wreath, would return on every note of the real.
+      - id: br-1990-200-stamped
+        value: 200
+        words: [200 CRUZEIROS]
+        years: [1990, 1990]
+        pick: '225'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front:
+          subject: The head of the Republic and its founders
+          text: [DUZENTOS CRUZADOS NOVOS, CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right, center]
+          colors: [blue, black]
+        back: {subject: A family sewing the national flag}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: >-
+          Designed for the centenary of the Republic in November 1989, this note was stamped with a new unit only months
+          later, when the Collor government froze savings accounts and renamed the currency.
       - id: br-1990-500
         value: 500
         words: [QUINHENTOS CRUZEIROS]
@@ -594,6 +694,23 @@ series:
         history: >-
           Augusto Ruschi, honored as Brazil's patron of ecology, examines a hummingbird among the orchids of Espírito
           Santo. This is the third form of his note in one year, after the original and the stamped version.
+      - id: br-1990-500-stamped
+        value: 500
+        words: [500 CRUZEIROS]
+        years: [1990, 1990]
+        pick: '226'
+        estimates: {VF: 0.5, UNC: 1.5}
+        front:
+          subject: Augusto Ruschi and orchids
+          text: [AUGUSTO RUSCHI, QUINHENTOS CRUZADOS NOVOS, CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.28, 0.26], top-right, [0.38, 0.34, 0.2, 0.18]]
+          colors: [green, purple]
+        back: {subject: Ruschi with a hummingbird}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: >-
+          The naturalist Augusto Ruschi studied the hummingbirds and orchids of the Atlantic forest. His note had been
+          out for only weeks when the unit changed, so the stamped version is the one most often found.
       - id: br-1990-1000
         value: 1000
         words: [MIL CRUZEIROS]
@@ -663,7 +780,7 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: Câmara Cascudo and fishing rafts
-          text: [CÂMARA CASCUDO]
+          text: [CÂMARA CASCUDO, CINQÜENTA MIL CRUZEIROS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [blue, teal]
         back: {subject: The bumba-meu-boi folk dance}
@@ -683,6 +800,7 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: A hummingbird feeding its chicks
+          text: [CEM MIL CRUZEIROS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [brown, green]
         back: {subject: Iguaçu Falls}
@@ -702,7 +820,7 @@ series:
         estimates: {VF: 2, UNC: 9}
         front:
           subject: Mário de Andrade
-          text: [MÁRIO DE ANDRADE]
+          text: [MÁRIO DE ANDRADE, QUINHENTOS MIL CRUZEIROS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [red, purple, brown]
         back: {subject: The writer with children and São Paulo buildings}
@@ -742,6 +860,57 @@ series:
       2,000 percent. Notes were needed so often that the bank turned from famous people to regional folk types. On 1
       July 1994 the real replaced it at 2,750 to one, and only three new designs had reached the public.
     types:
+      - id: br-1993-50
+        value: 50
+        words: [50 CRUZEIROS REAIS]
+        years: [1993, 1993]
+        pick: '237'
+        estimates: {VF: 0.5, UNC: 2}
+        front:
+          subject: Câmara Cascudo and fishing rafts
+          text: [CÂMARA CASCUDO, CINQÜENTA MIL CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          colors: [blue, teal]
+        back: {subject: The bumba-meu-boi folk dance}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: >-
+          A round stamp made fifty thousand cruzeiros into fifty cruzeiros reais in August 1993. The portrait is of
+          Câmara Cascudo, who spent his life recording the folklore of the Brazilian northeast.
+      - id: br-1993-100
+        value: 100
+        words: [100 CRUZEIROS REAIS]
+        years: [1993, 1993]
+        pick: '238'
+        estimates: {VF: 0.5, UNC: 2}
+        front:
+          subject: A hummingbird feeding its chicks
+          text: [CEM MIL CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          colors: [brown, green]
+        back: {subject: Iguaçu Falls}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: >-
+          The hummingbird note lost three zeros to a round stamp and was gone within about a year. Its bird survived,
+          however, and returned in 1994 on the back of the first one real note.
+      - id: br-1993-500
+        value: 500
+        words: [500 CRUZEIROS REAIS]
+        years: [1993, 1993]
+        pick: '239'
+        estimates: {VF: 1, UNC: 3}
+        front:
+          subject: Mário de Andrade
+          text: [MÁRIO DE ANDRADE, QUINHENTOS MIL CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          colors: [red, purple, brown]
+        back: {subject: The writer with children and São Paulo buildings}
+        features:
+          - {id: watermark, side: front, at: [0.12, 0.5]}
+        history: >-
+          Half a million cruzeiros was the highest face value that Brazil printed in that unit, and this stamp reduced
+          it to five hundred. It shows Mário de Andrade, author of the modernist novel Macunaíma.
       - id: br-1993-1000
         value: 1000
         words: [MIL CRUZEIROS REAIS]

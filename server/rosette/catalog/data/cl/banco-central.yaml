@@ -162,6 +162,40 @@ series:
       dictatorship by twenty years, with higher values added as needed. Each shows its year of printing, and the
       earliest dates are much the hardest to find.
     types:
+      - id: cl-1975-5
+        value: 5
+        words: [CINCO PESOS]
+        years: [1975, 1976]
+        tender: withdrawn
+        pick: '149'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: José Miguel Carrera, numerals: [top-left, top-right, bottom-left], colors: [green, gray]}
+        back: {subject: The Carrera family house}
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.27, 0.48]
+        history: >-
+          José Miguel Carrera headed one of Chile's first independent governments and gave it a flag and a printing
+          press. This note reuses the design of the five thousand escudos that it replaced at par.
+      - id: cl-1975-10
+        value: 10
+        words: [DIEZ PESOS]
+        years: [1975, 1976]
+        tender: withdrawn
+        pick: '150'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Bernardo O'Higgins, numerals: [top-left, top-right, bottom-left], colors: [red, orange]}
+        back: {subject: The battle of Rancagua}
+        features:
+          - id: watermark
+            check: Hold the note up to a light. The watermark shows the portrait.
+            side: front
+            at: [0.26, 0.48]
+        history: >-
+          The back shows O'Higgins breaking out of the siege of Rancagua in 1814, a defeat remembered for its courage.
+          The note carries only two dates, because a coin of the same value quickly followed.
       - id: cl-1975-50
         value: 50
         words: [CINCUENTA PESOS]
@@ -411,3 +445,71 @@ series:
         history: >-
           Born in Caracas, Andrés Bello founded the University of Chile and wrote the country's civil code. Three
           species of flamingo feed at Surire, a salt lake more than four thousand meters up in the far north.
+  - id: cl-1947
+    name: Pesos and condores
+    currency: old-peso
+    years: [1947, 1961]
+    calendar: none
+    tender: withdrawn
+    printer: casa-de-moneda-chile
+    material: cotton
+    size: [145, 70]
+    rarity: common
+    front:
+      text: [BANCO CENTRAL DE CHILE, CONVERTIBLES EN ORO CONFORME A LA LEY, PRESIDENTE, GERENTE GENERAL]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      name_at: [[0.2, 0.06, 0.6, 0.3]]
+    back: {subject: The bank's seal, text: [BANCO CENTRAL DE CHILE]}
+    serial: {masks: ['######'], regions: [left, right], copies: 2}
+    features:
+      - {id: watermark, side: front, at: [0.25, 0.5]}
+      - {id: guilloche}
+    history: >-
+      These notes give their value twice, in pesos and in condores of ten pesos each, and still promise gold long after
+      Chile had stopped paying it. Inflation ran high through the 1950s. When the escudo arrived in 1960, at a thousand
+      pesos, remaining stocks were overprinted on the back with their value in centésimos.
+    types:
+      - id: cl-1947-5
+        value: 5
+        words: [CINCO PESOS]
+        pick: '119'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Bernardo O'Higgins, text: [MEDIO CONDOR], colors: [blue]}
+        history: >-
+          Bernardo O'Higgins, son of an Irish-born viceroy of Peru, led Chile to independence and governed it until
+          1823. His blue half condor bought almost nothing by the end, and unused bundles survive in quantity.
+      - id: cl-1947-10
+        value: 10
+        words: [DIEZ PESOS]
+        pick: '120'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Manuel Bulnes, text: [UN CONDOR], colors: [brown, red]}
+        history: >-
+          General Manuel Bulnes won the battle of Yungay in 1839 and then served ten years as president, during which
+          the University of Chile was founded. His note equals exactly one condor.
+      - id: cl-1947-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        pick: '121'
+        estimates: {VF: 1, UNC: 4}
+        front:
+          subject: Aníbal Pinto
+          text: [CINCO CONDORES]
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.42, 0.38, 0.17, 0.27]]
+          colors: [green]
+        history: >-
+          Aníbal Pinto was president when the War of the Pacific began in 1879. His green fifty is often found with a
+          red overprint on the back that revalued it as five centésimos.
+      - id: cl-1947-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '122'
+        estimates: {VF: 1, UNC: 4}
+        front:
+          subject: Arturo Prat
+          text: [DIEZ CONDORES]
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.4, 0.38, 0.19, 0.27]]
+          colors: [red]
+        history: >-
+          Captain Arturo Prat died boarding the Peruvian ironclad Huáscar at Iquique in 1879. He has appeared on Chilean
+          notes in three successive currencies, and this bright red hundred is among the cheapest of them.

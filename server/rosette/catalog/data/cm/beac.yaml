@@ -105,7 +105,7 @@ series:
         words: [CINQ CENTS FRANCS]
         size: [125, 65]
         estimates: {UNC: 2.5}
-        front: {colors: [brown, orange]}
+        front: {colors: [gray, brown]}
         back: {subject: A tractor and modern farming}
         history: >-
           Modern agriculture is the theme of the lowest value. Most people in the six countries live by farming, yet the
@@ -120,3 +120,39 @@ series:
         history: >-
           The blue thousand is dedicated to health, with two women treating a patient in a modern hospital. Like the
           rest of the series it is dated 2020, two years before it actually reached the public.
+      - id: cm-2020-2000
+        value: 2000
+        words: [DEUX MILLE FRANCS]
+        size: [135, 70]
+        estimates: {UNC: 7}
+        front: {colors: [pink, red]}
+        back: {subject: Protection of the forest}
+        features:
+          - {id: tactile-marks, side: front, check: Feel the lower left corner for three raised lines.}
+        history: >-
+          The pink two thousand is dedicated to protecting plant life. The member states hold a large part of the Congo
+          Basin rainforest, the second largest on Earth after that of the Amazon.
+      - id: cm-2020-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        size: [140, 74]
+        estimates: {UNC: 15}
+        front: {colors: [green]}
+        back: {subject: Protection of wildlife}
+        features:
+          - {id: tactile-marks, side: front, check: Feel the lower left corner for four raised lines.}
+        history: >-
+          Wildlife is the theme of the green five thousand. The region shelters most of the remaining forest elephants,
+          and the giant eland of its northern savannas was the bank's first emblem.
+      - id: cm-2020-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        size: [145, 74]
+        estimates: {UNC: 28}
+        front: {colors: [purple]}
+        back: {subject: Education}
+        features:
+          - {id: tactile-marks, side: front, check: Feel the lower left corner for five raised lines.}
+        history: >-
+          The highest value is given to education, a pressing matter in countries where about half of the people are
+          children or teenagers. At the fixed rate it equals a little over fifteen euros.

@@ -14,7 +14,7 @@ history: >-
 series:
   - id: co-oro
     name: Pesos oro
-    years: [1959, 1992]
+    years: [1959, 1993]
     calendar: gregorian
     tender: exchangeable
     printer: imprenta-de-billetes-colombia
@@ -171,6 +171,23 @@ series:
         history: >-
           Nariño is shown with the kind of hand press that got him arrested in 1794. He died in the whitewashed colonial
           town of Villa de Leyva, which appears on the back of Colombia's last hundred-peso note.
+      - id: co-oro-100-santander
+        value: 100
+        words: [CIEN PESOS ORO]
+        years: [1977, 1980]
+        printer: de-la-rue
+        pick: '418'
+        estimates: {VF: 2, UNC: 8}
+        front:
+          subject: Francisco de Paula Santander
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.32, 0.17, 0.18, 0.21]]
+          colors: [purple]
+        back: {subject: The National Capitol in Bogotá, numerals: [top-left, bottom-right]}
+        features:
+          - {id: watermark}
+        history: >-
+          Santander, called the Man of Laws, is paired with the Capitol, where Congress sits. The building took nearly
+          eighty years to finish. This London printing was soon replaced by a hundred made in Bogotá.
       - id: co-oro-200
         value: 200
         words: [DOSCIENTOS PESOS ORO]
@@ -185,6 +202,31 @@ series:
           The priest and physician José Celestino Mutis led the Royal Botanical Expedition, which began in 1783 and
           produced thousands of plant paintings. The note marked its bicentenary. He also appeared on Spain's 2,000
           pesetas.
+      - id: co-oro-200-bolivar
+        value: 200
+        words: [DOSCIENTOS PESOS ORO]
+        years: [1974, 1982]
+        printer: de-la-rue
+        pick: '419'
+        estimates: {VF: 3, UNC: 12}
+        front:
+          subject: Simón Bolívar and a church
+          numerals: [top-right, bottom-left, bottom-right, [0.31, 0.17, 0.19, 0.15]]
+          colors: [green, gray]
+        back: {subject: A coffee picker}
+        serial:
+          masks: ['########', '#########', '##########']
+          regions: [[0.72, 0.22, 0.2, 0.12], [0.1, 0.6, 0.23, 0.12]]
+          copies: 2
+        features:
+          - {id: watermark}
+        varieties:
+          - {name: 1974 to 1975, pick: '417'}
+          - {name: 1978 to 1980, pick: '419'}
+          - {name: '1982', year: 1982, pick: '427'}
+        history: >-
+          Collectors call this note the cafetero after the coffee picker on its back. It circulated during the coffee
+          boom of the late 1970s, when frost in Brazil sent the price of Colombia's main export soaring.
       - id: co-oro-500
         value: 500
         words: [QUINIENTOS PESOS ORO]
@@ -199,6 +241,41 @@ series:
         history: >-
           Santander, known as the Man of Laws, ran the republic while Bolívar was away at war. The back shows the
           colonial mint in Bogotá, which now houses the bank's collection of coins and notes.
+      - id: co-oro-500-salt
+        value: 500
+        words: [QUINIENTOS PESOS ORO]
+        years: [1977, 1979]
+        printer: american-bank-note
+        pick: '420'
+        estimates: {VF: 5, UNC: 20}
+        front:
+          subject: Francisco de Paula Santander
+          numerals: [top-left, top-right, bottom-right, center]
+          colors: [olive, blue]
+        back: {subject: The salt cathedral of Zipaquirá, numerals: [bottom-left, bottom-right], colors: [gray]}
+        features:
+          - {id: watermark}
+        history: >-
+          The back looks into the church carved inside the salt mine of Zipaquirá, north of Bogotá. That first cathedral
+          later closed as unsafe and was replaced by a deeper one, so the note records a lost interior.
+      - id: co-oro-1000
+        value: 1000
+        words: [MIL PESOS ORO]
+        years: [1979, 1979]
+        printer: american-bank-note
+        pick: '421'
+        estimates: {VF: 6, UNC: 25}
+        front:
+          subject: José Antonio Galán
+          numerals: [top-right, bottom-left]
+          name_at: [[0.04, 0.04, 0.38, 0.22]]
+          colors: [gray, green]
+        back: {subject: The Nariño Palace in Bogotá, numerals: [top-right, bottom-left]}
+        features:
+          - {id: watermark}
+        history: >-
+          José Antonio Galán led the Comuneros, who rose against Spanish taxes in 1781, and was executed the next year.
+          The back shows the presidential palace. Issued with a single date, the note is a favorite one-year type.
   - id: co-1982
     name: High-value pesos oro
     years: [1982, 1995]
@@ -253,6 +330,33 @@ series:
         history: >-
           Bolívar led barefoot plainsmen over the freezing Pisba pass in 1819 to take the Spanish by surprise, losing
           many men and nearly all his horses. The note was first issued for the bicentenary of his birth.
+      - id: co-1982-5000
+        value: 5000
+        words: [CINCO MIL PESOS ORO, CINCO MIL PESOS]
+        years: [1990, 1995]
+        printer: imprenta-de-billetes-colombia
+        pick: '436'
+        estimates: {VF: 4, UNC: 14}
+        front:
+          subject: Rafael Núñez
+          numerals: [[0.03, 0.68, 0.26, 0.22], top-left, bottom-right]
+          name_at: [[0.34, 0.06, 0.38, 0.18]]
+          colors: [purple, brown]
+        back: {subject: A statue of Miguel Antonio Caro, numerals: [top-left, bottom-left, bottom-right]}
+        serial:
+          masks: ['########', '#########', '######## *']
+          replacement: ['######## *']
+          regions: [[0.73, 0.12, 0.19, 0.12], [0.24, 0.88, 0.22, 0.11]]
+          copies: 2
+        features:
+          - {id: watermark, side: front, at: [0.82, 0.52]}
+        varieties:
+          - {name: '1990', year: 1990, pick: '436'}
+          - {name: 1992 to 1993, pick: '436A'}
+          - {name: Without the word oro, pick: '440'}
+        history: >-
+          Rafael Núñez and Miguel Antonio Caro were the authors of the constitution of 1886, whose centenary this design
+          first marked. Núñez also wrote the words of the national anthem. The last printings drop the word oro.
       - id: co-1982-10000
         value: 10000
         words: [DIEZ MIL PESOS ORO, DIEZ MIL PESOS]
@@ -573,3 +677,69 @@ series:
         history: >-
           Carlos Lleras Restrepo, president in the late 1960s, was an economist who pressed for land reform. The wax
           palms of Cocora are the tallest palms in the world and Colombia's national tree.
+  - id: co-1929
+    name: American Bank Note Company series
+    years: [1929, 1963]
+    calendar: gregorian
+    tender: exchangeable
+    printer: american-bank-note
+    material: cotton
+    size: [140, 70]
+    rarity: common
+    front:
+      text: [EL BANCO DE LA REPUBLICA, PAGARA AL PORTADOR, 'BOGOTA, COLOMBIA', SERIE, AMERICAN BANK NOTE COMPANY]
+      name_at: [[0.2, 0.05, 0.7, 0.17]]
+    back: {subject: The head of Liberty, text: [BANCO DE LA REPUBLICA, BOGOTA COLOMBIA, AMERICAN BANK NOTE COMPANY]}
+    serial: {masks: ['########', '#######']}
+    features:
+      - {id: raised-print, side: front}
+      - {id: engraving, side: front}
+      - {id: guilloche, side: back}
+    history: >-
+      Colombia founded its central bank in 1923 on the advice of the American economist Edwin Kemmerer, and ordered its
+      notes from New York for decades. They are payable in pesos oro, although conversion into gold stopped in 1931.
+      Most carry a patriotic anniversary as their date, and the back shows the head of Liberty from the bank's seal.
+    types:
+      - id: co-1929-1
+        value: 1
+        words: [UN PESO ORO]
+        years: [1929, 1954]
+        pick: '380'
+        estimates: {F: 4, XF: 15, UNC: 40}
+        front:
+          subject: Francisco de Paula Santander, an allegorical figure and a bust of Simón Bolívar
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.56, 0.36, 0.1, 0.28]]
+          colors: [blue, orange]
+        back: {numerals: [top-left, top-right, bottom-left, bottom-right, left, right], colors: [blue]}
+        history: >-
+          Santander, who organized the republic, shares the note with Bolívar, who won its independence. The design
+          lasted a quarter of a century. Dates from the 1950s are easy to find, while those of 1929 bring more.
+      - id: co-1929-2
+        value: 2
+        words: [DOS PESOS ORO]
+        years: [1942, 1955]
+        pick: '390'
+        estimates: {F: 6, XF: 20, UNC: 55}
+        front:
+          subject: Camilo Torres
+          numerals: [top-left, top-right, bottom-left, bottom-right, [0.16, 0.36, 0.13, 0.27], [0.71, 0.36, 0.13, 0.27]]
+          colors: [olive, pink]
+        back: {numerals: [top-left, top-right, bottom-left, bottom-right, left, right], colors: [purple]}
+        history: >-
+          Camilo Torres was the lawyer whose Memorial of Grievances argued in 1809 that Americans deserved equality with
+          Spaniards. Royalists executed him in 1816. The two was printed less often than the one, and crisp examples are
+          sought.
+      - id: co-1929-10
+        value: 10
+        words: [DIEZ PESOS ORO]
+        years: [1941, 1963]
+        pick: '389'
+        estimates: {F: 8, XF: 30, UNC: 90}
+        front:
+          subject: Antonio Nariño
+          numerals: [top-left, top-right, bottom-left, bottom-right, center]
+          colors: [black, orange]
+        back: {numerals: [top-left, top-right, bottom-left, bottom-right, left, right], colors: [green]}
+        history: >-
+          Antonio Nariño translated the French Declaration of the Rights of Man and printed it in Bogotá, which cost him
+          years in Spanish prisons. Collectors look for the wartime dates with their bright underprint still fresh.

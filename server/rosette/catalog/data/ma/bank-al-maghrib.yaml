@@ -247,3 +247,68 @@ series:
         history: >-
           Container cranes represent Tanger Med, which has grown into the busiest port in Africa since it opened in
           2007. The lighthouse at Cape Spartel marks the Atlantic entrance to the Strait of Gibraltar.
+  - id: ma-2023
+    name: Series of 2023
+    years: [2023, null]
+    calendar: gregorian
+    tender: current
+    printer: dar-as-sikkah
+    material: cotton
+    rarity: common
+    front: {text: [بنك المغرب]}
+    back: {text: [BANK AL-MAGHRIB, '2023']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows King Mohammed VI and the value.}
+      - {id: color-shift-thread}
+      - {id: raised-print, side: front}
+      - {id: tactile-marks, side: front}
+      - {id: ascending-serial}
+    history: >-
+      Morocco renews its notes about once a decade, and this family was designed and printed entirely at the bank's own
+      works. It reached the public between November 2023 and August 2024. The colors are unchanged, to avoid confusion.
+      King Mohammed VI appears beside a motif taken from Moroccan doorways, and the backs show the large projects of his
+      reign.
+    types:
+      - id: ma-2023-20
+        value: 20
+        words: [VINGT DIRHAMS, عشرون درهما]
+        size: [130, 70]
+        estimates: {UNC: 4}
+        front: {subject: King Mohammed VI and Al Quaraouiyine university, colors: [purple, orange]}
+        back: {subject: The Grand Theatre of Rabat and the kasbah of Aït Benhaddou}
+        history: >-
+          Culture is the theme of the last note to be released. It joins the ninth-century university of Fez and the
+          earthen fortress of Aït Benhaddou with Rabat's new theater, designed by Zaha Hadid.
+      - id: ma-2023-50
+        value: 50
+        words: [CINQUANTE DIRHAMS, خمسون درهما]
+        size: [137, 70]
+        estimates: {UNC: 9}
+        front: {subject: King Mohammed VI and the Ouzoud Falls, colors: [green]}
+        back: {subject: The Noor solar station and the Ouirgane dam}
+        history: >-
+          Issued for the twenty-fifth anniversary of the king's accession, the fifty is devoted to water and energy. It
+          shows the Noor solar complex at Ouarzazate, a mountain dam and the desalination plant at Agadir.
+      - id: ma-2023-100
+        value: 100
+        words: [CENT DIRHAMS, مائة درهم]
+        size: [144, 70]
+        estimates: {UNC: 16}
+        front: {subject: King Mohammed VI and arcades of the Hassan II Mosque, colors: [brown, yellow]}
+        back: {subject: Mechouar square in Laayoune and the Tan-Tan festival}
+        features:
+          - {id: color-shift-thread, check: Tilt the note. The thread changes from gold to green.}
+        history: >-
+          The first note of the family takes the Sahara as its theme. It shows the nomads' festival of Tan-Tan, the
+          expressway from Tiznit to Dakhla, and a square in Laayoune, in disputed Western Sahara.
+      - id: ma-2023-200
+        value: 200
+        words: [DEUX CENTS DIRHAMS, مائتا درهم]
+        size: [151, 70]
+        estimates: {UNC: 30}
+        front: {subject: King Mohammed VI and the Mohammed VI Bridge, colors: [blue, teal]}
+        back: {subject: The Mohammed VI Tower and Marrakesh airport}
+        history: >-
+          The highest value appeared in January 2024 and celebrates engineering. A cable-stayed bridge of 950 meters
+          carries Rabat's bypass over the Bouregreg, and the back shows the skyscraper that stands beside the same
+          river.

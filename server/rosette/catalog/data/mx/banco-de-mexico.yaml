@@ -525,6 +525,35 @@ series:
         history: >-
           Quintana Roo presided over the congress that declared independence in 1813, and his wife Leona Vicario
           financed the rebels. The clifftop temple of Tulum stands beside him, as it did on the 20,000 pesos.
+      - id: mx-b-50
+        value: 50
+        words: [CINCUENTA NUEVOS PESOS]
+        pick: '97'
+        estimates: {VF: 8, UNC: 35}
+        front: {subject: Cuauhtémoc, text: [CUAUHTEMOC], colors: [purple, pink]}
+        back: {subject: An Aztec warrior and a Spanish knight in combat}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the head of Cuauhtémoc.}
+          - {id: security-thread}
+        history: >-
+          Cuauhtémoc, the last Aztec ruler, kept his place when the fifty thousand lost three zeros. Printed with a
+          single date and replaced within two years, the note is much scarcer than the one that it copies.
+      - id: mx-b-100
+        value: 100
+        words: [CIEN NUEVOS PESOS]
+        pick: '98'
+        estimates: {VF: 15, UNC: 60}
+        front:
+          subject: Plutarco Elías Calles and the Banco de México
+          text: [PLUTARCO ELIAS CALLES]
+          colors: [gray, black, red]
+        back: {subject: A deer and desert cactus}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Calles.}
+          - {id: security-thread}
+        history: >-
+          Plutarco Elías Calles founded the Bank of Mexico in 1925. His note was the top value of the transition, too
+          much money for most people to put aside, and is the hardest of the four to find.
   - id: mx-d
     name: Families D and D1
     years: [1994, 2009]

@@ -225,6 +225,39 @@ series:
         history: >-
           Kate Sheppard's note appeared in 1993, the centenary of the vote that she won for women. The bank soon
           strengthened its blue, because people were confusing the first printing with the green twenty.
+      - id: nz-1992-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        size: [145, 70]
+        pick: '179'
+        estimates: {VF: 15, UNC: 45}
+        front: {subject: Elizabeth II and the Parliament buildings, colors: [green]}
+        back: {subject: A New Zealand falcon, text: [KAREAREA]}
+        history: >-
+          The Queen appears with the Parliament buildings in Wellington, and the back shows the kārearea, the native
+          falcon. The green of the back was changed early on, so collectors seek two versions of this paper note.
+      - id: nz-1992-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        size: [150, 72]
+        pick: '180'
+        estimates: {VF: 40, UNC: 110}
+        front: {subject: Āpirana Ngata and the Porourangi meeting house, text: [SIR APIRANA NGATA], colors: [purple]}
+        back: {subject: A kōkako, text: [KOKAKO]}
+        history: >-
+          Sir Āpirana Ngata, the first Māori to graduate from a New Zealand university, sat in Parliament for
+          thirty-eight years. Few people saved this paper fifty before polymer replaced it, and crisp ones are scarce.
+      - id: nz-1992-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        size: [155, 74]
+        pick: '181'
+        estimates: {VF: 75, UNC: 190}
+        front: {subject: Ernest Rutherford and his Nobel medal, text: [LORD RUTHERFORD OF NELSON], colors: [red]}
+        back: {subject: A yellowhead in a beech forest, text: [MOHUA]}
+        history: >-
+          Ernest Rutherford, born near Nelson, discovered the atomic nucleus and is shown with his Nobel medal. The
+          paper hundred lasted only seven years, and its high face value kept it out of most collections.
   - id: nz-1999
     name: First polymer series
     years: [1999, 2014]

@@ -188,3 +188,81 @@ series:
         history: >-
           The priest and naturalist Dámaso Antonio Larrañaga founded Montevideo's public library in 1816, with the
           backing of Artigas. His note was added after the banking crisis of 2002 and remains the highest value.
+  - id: uy-1975
+    name: Nuevos pesos
+    currency: uyn
+    years: [1975, 1992]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: cotton
+    size: [159, 74]
+    rarity: common
+    front:
+      subject: José Artigas and the coat of arms
+      text: [BANCO CENTRAL DEL URUGUAY, NUEVOS PESOS, MONEDA NACIONAL, ARTIGAS]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      name_at: [[0.2, 0.04, 0.58, 0.13]]
+    back: {subject: The Estévez Palace in Montevideo}
+    serial: {masks: ['########'], regions: [[0.08, 0.18, 0.22, 0.13], [0.68, 0.82, 0.24, 0.14]], copies: 2}
+    features:
+      - {id: watermark, side: front, at: [0.14, 0.52]}
+      - {id: raised-print, side: front, at: [0.72, 0.48]}
+      - {id: security-thread}
+    history: >-
+      The new peso replaced a thousand old ones in 1975, under military rule. Its main notes share one design, with the
+      profile of José Artigas, father of the nation, and the old seat of government on Independence Square. Inflation
+      continued after democracy returned, and in 1993 the peso uruguayo removed three more zeros.
+    types:
+      - id: uy-1975-50
+        value: 50
+        words: [CINCUENTA NUEVOS PESOS]
+        years: [1975, 1989]
+        pick: '61A'
+        estimates: {VF: 0.5, UNC: 2}
+        front: {colors: [blue]}
+        varieties:
+          - {name: Earlier printings, pick: '61'}
+          - {name: Last printings, pick: '61A'}
+        history: >-
+          The blue fifty began as a large sum and ended as small change. Its last printings, from the late 1980s, were
+          barely used, and they are the ones that turn up in beginners' packets.
+      - id: uy-1975-100
+        value: 100
+        words: [CIEN NUEVOS PESOS]
+        years: [1975, 1987]
+        pick: '62A'
+        estimates: {VF: 0.5, UNC: 2}
+        front: {colors: [olive, green]}
+        varieties:
+          - {name: Earlier printings, pick: '62'}
+          - {name: Last printings, pick: '62A'}
+        history: >-
+          The olive hundred was the highest new design of 1975. A series letter, not a date, tells the printings apart,
+          and collectors pay more for series A than for the plentiful later letters.
+      - id: uy-1975-500
+        value: 500
+        words: [QUINIENTOS NUEVOS PESOS]
+        years: [1978, 1991]
+        pick: '63A'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [red]}
+        varieties:
+          - {name: Earlier printings, pick: '63'}
+          - {name: Last printings, pick: '63A'}
+        history: >-
+          The red five hundred was added in 1978, the year that the government began announcing exchange rates in
+          advance. That scheme collapsed in 1982, and the note lost much of its worth within weeks.
+      - id: uy-1975-1000
+        value: 1000
+        words: [MIL NUEVOS PESOS]
+        years: [1978, 1992]
+        pick: '64A'
+        estimates: {VF: 0.7, UNC: 3}
+        front: {colors: [purple]}
+        varieties:
+          - {name: Earlier printings, pick: '64'}
+          - {name: Last printings, pick: '64A'}
+        history: >-
+          The purple thousand was printed until the very end of the currency, when it became exactly one peso uruguayo.
+          Artigas, who died in exile in Paraguay, now lies beneath the square that the back shows.

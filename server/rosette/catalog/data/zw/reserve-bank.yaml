@@ -781,6 +781,18 @@ series:
         history: >-
           Added in September 2008, the thousand was the first sign that the reform had failed. The back shows central
           Harare, including the Reserve Bank's glass tower, the tallest building in the country.
+      - id: zw-2007-10000
+        value: 10000
+        words: [TEN THOUSAND DOLLARS]
+        years: [2008, 2008]
+        size: [148, 74]
+        pick: '72'
+        estimates: {VF: 8, UNC: 25}
+        front: {colors: [brown, purple]}
+        back: {subject: A combine harvester and a tractor}
+        history: >-
+          Released at the end of September 2008, two months after ten zeros had been removed, this note was overtaken
+          within days. It was printed only briefly, and is one of the harder values in a hyperinflation set.
       - id: zw-2007-20000
         value: 20000
         words: [TWENTY THOUSAND DOLLARS]
