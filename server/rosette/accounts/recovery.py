@@ -2,11 +2,12 @@
 
 import hashlib
 import hmac
+from collections.abc import Sequence
 from enum import StrEnum
 
 from flask import current_app
 from kombu.exceptions import OperationalError
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, func, or_, select
 
 from rosette.accounts.auth import lock_user
 from rosette.accounts.codes import CODE_LIFETIME, MAX_ATTEMPT_COUNT, derive_code
@@ -44,8 +45,7 @@ def request_code(user: User, email: str) -> None:
 
 def verify_code(user: User, email: str, code: str) -> RecoveryOutcome:
     """Make `email` the user's recovery email, merging in the account that had it before."""
-    both_users = select(User).where(or_(User.id == user.id, User.recovery_email == email))
-    locked_users = db.session.scalars(both_users.order_by(User.id).with_for_update()).all()
+    locked_users = _lock_both_accounts(user, email)
     _consume_challenge(user, email, code)
     previous_owner = next((other for other in locked_users if other.id != user.id), None)
     if previous_owner:
@@ -59,6 +59,18 @@ def remove_recovery_email(user: User) -> None:
     lock_user(user)
     user.recovery_email = None
     db.session.commit()
+
+
+def _lock_both_accounts(user: User, email: str) -> Sequence[User]:
+    """Lock the address too, since two accounts may claim it before any row has it."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(email))))
+    return db.session.scalars(
+        select(User)
+        .where(or_(User.id == user.id, User.recovery_email == email))
+        .order_by(User.id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    ).all()
 
 
 def _consume_challenge(user: User, email: str, code: str) -> None:

@@ -35,11 +35,6 @@ def get_note(user: User, note_id: str, *, for_update: bool = False) -> Note:
     return note
 
 
-def lock_note(user: User, note_id: str) -> Note:
-    lock_user(user)
-    return get_note(user, note_id, for_update=True)
-
-
 def create_note(scan: Scan, findings: Findings | None, corrections: Corrections) -> Note:
     """The caller commits."""
     note = Note(user_id=scan.user_id, scan_id=scan.id, findings=findings, corrections=corrections)
@@ -57,7 +52,7 @@ def replace_findings(note: Note, findings: Findings) -> None:
 
 def update_note(user: User, note_id: str, changes: dict[str, Any]) -> Note:
     """Apply the fields in `changes`; a null value removes the owner's input for that field."""
-    note = lock_note(user, note_id)
+    note = _lock_note(user, note_id)
     _apply_corrections(note, changes.pop("corrections", {}))
     if answers := changes.pop("checklist_answers", None):
         _apply_checklist_answers(note, answers)
@@ -70,14 +65,14 @@ def update_note(user: User, note_id: str, changes: dict[str, Any]) -> Note:
 
 def delete_note(user: User, note_id: str) -> None:
     """Deleting the scan deletes the note and its sales, and detaches its images."""
-    note = lock_note(user, note_id)
+    note = _lock_note(user, note_id)
     db.session.execute(delete(Scan).filter_by(id=note.scan_id))
     db.session.commit()
     enqueue(purge_images)
 
 
 def add_own_sale(user: User, note_id: str, price: Money, sale_values: dict[str, Any]) -> Note:
-    note = lock_note(user, note_id)
+    note = _lock_note(user, note_id)
     if len(note.own_sales) >= MAX_OWN_SALE_COUNT:
         message = f"A note holds at most {MAX_OWN_SALE_COUNT} recorded sales"
         raise ApiError(ErrorCode.CONFLICT, message)
@@ -95,7 +90,7 @@ def add_own_sale(user: User, note_id: str, price: Money, sale_values: dict[str, 
 
 
 def remove_own_sale(user: User, note_id: str, sale_id: str) -> Note:
-    note = lock_note(user, note_id)
+    note = _lock_note(user, note_id)
     sale = next((sale for sale in note.own_sales if sale.id == sale_id), None)
     if sale is None:
         raise NotFoundError("Sale", sale_id)
@@ -103,6 +98,11 @@ def remove_own_sale(user: User, note_id: str, sale_id: str) -> Note:
     _record_change(note)
     db.session.commit()
     return note
+
+
+def _lock_note(user: User, note_id: str) -> Note:
+    lock_user(user)
+    return get_note(user, note_id, for_update=True)
 
 
 def _record_change(note: Note) -> None:

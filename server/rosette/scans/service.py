@@ -21,7 +21,7 @@ from rosette.images.models import ImageKind
 from rosette.images.service import attach_images, store_images
 from rosette.images.tasks import purge_images
 from rosette.notes.models import Note
-from rosette.notes.service import create_note, get_note, lock_note
+from rosette.notes.service import create_note, get_note
 from rosette.scans.models import Scan, ScanStatus
 from rosette.scans.tasks import analyze_scan
 from rosette.task_queue import enqueue
@@ -36,13 +36,15 @@ class PhotoUpload:
     guide_frame: Box | None
 
 
-def find_scan(user: User, scan_id: str) -> Scan | None:
+def find_scan(user: User, scan_id: str, *, for_update: bool = False) -> Scan | None:
     query = select(Scan).filter_by(id=scan_id, user_id=user.id)
-    return db.session.scalar(query.execution_options(populate_existing=True))
+    if for_update:
+        query = query.with_for_update().execution_options(populate_existing=True)
+    return db.session.scalar(query)
 
 
-def get_scan(user: User, scan_id: str) -> Scan:
-    scan = find_scan(user, scan_id)
+def get_scan(user: User, scan_id: str, *, for_update: bool = False) -> Scan:
+    scan = find_scan(user, scan_id, for_update=for_update)
     if scan is None:
         raise NotFoundError("Scan", scan_id)
     return scan
@@ -117,7 +119,7 @@ def file_scan(user: User, scan_id: str, corrections: Corrections) -> Note:
 
 
 def reanalyze_note(user: User, note_id: str) -> Scan:
-    scan = lock_note(user, note_id).scan
+    scan = _lock_scan(user, get_note(user, note_id).scan_id)
     if not scan.is_pending:
         scan.is_reanalysis = True
         _queue_analysis(scan)
@@ -125,10 +127,11 @@ def reanalyze_note(user: User, note_id: str) -> Scan:
 
 
 def add_missing_side(user: User, note_id: str, upload: PhotoUpload) -> Scan:
-    side = _get_missing_side(get_note(user, note_id).scan)
+    scan = get_note(user, note_id).scan
+    side = _get_missing_side(scan)
     photo = decode_upload(upload.stream, upload.field_name)
     with store_images([encode_image(photo, side, ImageKind.ADDED, upload.guide_frame)]) as images:
-        scan = _lock_scan(user, lock_note(user, note_id).scan_id)
+        scan = _lock_scan(user, scan.id)
         images[0].side = _get_missing_side(scan)
         attach_images(images, scan.id)
         scan.is_reanalysis = True
@@ -137,9 +140,8 @@ def add_missing_side(user: User, note_id: str, upload: PhotoUpload) -> Scan:
 
 
 def _lock_scan(user: User, scan_id: str) -> Scan:
-    """The lock on the owner covers their scans; the worker takes it too."""
     lock_user(user)
-    return get_scan(user, scan_id)
+    return get_scan(user, scan_id, for_update=True)
 
 
 def _queue_analysis(scan: Scan) -> None:

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -138,6 +139,15 @@ def test_scan_pending_during_a_restore_is_refunded_to_the_merged_account(
 
     assert user.get("/scans").json[0]["status"] == "failed"
     assert user.get_scans_used() == 0
+
+
+def test_two_accounts_that_verify_one_address_at_once_are_merged(user, other_user):
+    codes = {account: account.request_code(EMAIL) for account in (user, other_user)}
+
+    with ThreadPoolExecutor(2) as executor:
+        responses = executor.map(lambda account: account.verify_email(EMAIL, codes[account]), codes)
+
+    assert {response.json["outcome"] for response in responses} == {"linked", "restored"}
 
 
 def test_both_phones_reach_the_merged_account(user, lost_phone):
