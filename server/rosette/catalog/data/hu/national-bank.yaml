@@ -345,6 +345,17 @@ series:
         back: {subject: The Royal Palace in Buda}
         history: King Matthias appears with the palace above the Danube as it looked before it was gutted in the siege of 1945. A
           hundred pengő was a good part of a monthly salary in the 1930s.
+      - id: hu-pengo-1000
+        value: 1000
+        words: [EZER PENGŐ]
+        pick: '116'
+        years: [1943, 1943]
+        size: [183, 100]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The head of Hungaria, text: ['1943'], colors: [brown]}
+        back: {subject: A view of Buda and the Danube}
+        history: Prepared in 1943 as war spending swelled the money supply, this large note shows the head of Hungaria from the
+          martyrs' monument at Arad. Inflation soon made it worthless, and many survive unused.
   - id: hu-1945
     name: Hyperinflation pengő
     years: [1945, 1946]
@@ -603,3 +614,15 @@ series:
         rarity: scarce
         history: 'This is the highest denomination ever put into circulation: a hundred quintillion pengő, or a one with twenty zeros.
           It was worth some twenty US cents at issue. A note ten times larger was printed but never released.'
+      - id: hu-1945-100
+        value: 100
+        words: [SZÁZ PENGŐ]
+        pick: '111'
+        years: [1945, 1945]
+        size: [182, 98]
+        serial: {masks: ['@ ### ######']}
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: King Matthias Corvinus, text: ['1945. ÉVI ÁPRILIS HÓ 5-ÉN'], colors: [purple]}
+        back: {subject: Buda Castle and the Danube}
+        history: Dated as the fighting in Hungary ended, this note revives the 1926 design with the Renaissance king Matthias. It
+          shows Buda Castle intact, although the siege had just left it in ruins.

@@ -195,7 +195,7 @@ series:
         estimates: {UNC: 4}
         front:
           subject: The Spasskaya Tower and Moscow landmarks
-          text: [МОСКВА]
+          text: [МОСКВА, ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
           colors: [olive, orange]
           name_at: [top-left, top]
         back: {subject: The Rzhev Memorial to the Soviet Soldier}

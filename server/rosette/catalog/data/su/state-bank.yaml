@@ -355,10 +355,11 @@ series:
         estimates: {F: 2, XF: 6, UNC: 15}
         front:
           subject: The Soviet arms
-          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР]
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [yellow, black]
           is_vertical: true
-        back: {subject: The value in an ornament, is_vertical: true}
+        back: {subject: The value in an ornament, is_vertical: true, text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ
+                ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, ОДИН КАРБОВАНЕЦЬ, АДЗІН РУБЕЛЬ, VIENAS RUBLIS, VIENS RUBLIS, ÜKS RUBLA]}
         varieties:
           - {name: 16 ribbons, pick: '216'}
           - {name: 15 ribbons, pick: '217'}
@@ -372,11 +373,12 @@ series:
         estimates: {F: 3, XF: 10, UNC: 25}
         front:
           subject: The Soviet arms
-          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР]
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [green]
           is_vertical: true
           numerals: [top-left, top-right, bottom]
-        back: {subject: The value in an ornament, is_vertical: true}
+        back: {subject: The value in an ornament, is_vertical: true, text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ
+                ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, ТРИ КАРБОВАНЦІ, ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI, KOLM RUBLA]}
         serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [bottom-left, bottom-right]}
         varieties:
           - {name: 16 ribbons, pick: '218'}
@@ -390,10 +392,11 @@ series:
         estimates: {F: 4, XF: 12, UNC: 35}
         front:
           subject: The Soviet arms
-          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР]
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [blue]
           is_vertical: true
-        back: {subject: The value in an ornament, is_vertical: true}
+        back: {subject: The value in an ornament, is_vertical: true, text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ
+                ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, П'ЯТЬ КАРБОВАНЦІВ, ПЯЦЬ РУБЛЁЎ, PENKI RUBLIAI, PIECI RUBĻI, VIIS RUBLA]}
         varieties:
           - {name: 16 ribbons, pick: '220'}
           - {name: 15 ribbons, pick: '221'}
@@ -404,8 +407,10 @@ series:
         words: [ДЕСЯТЬ РУБЛЕЙ]
         pick: '225'
         estimates: {F: 3, XF: 12, UNC: 35}
-        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР], colors: [gray, blue]}
-        back: {subject: The value in an ornament}
+        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ], colors: [gray,
+            blue]}
+        back: {subject: The value in an ornament, text: [ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ,
+                ДЕСЯТЬ КАРБОВАНЦІВ, ДЗЕСЯЦЬ РУБЛЁЎ, DEŠIMT RUBLIŲ, DESMIT RUBĻI, KÜMME RUBLA]}
         varieties:
           - {name: 16 ribbons, pick: '225'}
           - {name: 15 ribbons, pick: '226'}
@@ -416,8 +421,10 @@ series:
         words: [ДВАДЦАТЬ ПЯТЬ РУБЛЕЙ]
         pick: '227'
         estimates: {F: 3, XF: 12, UNC: 35}
-        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР], colors: [blue, green]}
-        back: {subject: The value in an ornament}
+        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ], colors: [blue,
+            green]}
+        back: {subject: The value in an ornament, text: [ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ,
+                ДВАДЦЯТЬ П'ЯТЬ КАРБОВАНЦІВ, ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ, DIVDESMIT PIECI RUBĻI, KAKSKÜMMEND VIIS RUBLA]}
         varieties:
           - {name: 16 ribbons, pick: '227'}
           - {name: 15 ribbons, pick: '228'}
@@ -429,8 +436,10 @@ series:
         pick: '229'
         size: [218, 103]
         estimates: {F: 5, XF: 20, UNC: 55}
-        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР], colors: [green, olive]}
-        back: {subject: The value in an ornament}
+        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ], colors: [
+                green, olive]}
+        back: {subject: The value in an ornament, text: [ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ,
+                П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ, PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
         varieties:
@@ -444,8 +453,10 @@ series:
         pick: '231'
         size: [230, 115]
         estimates: {F: 6, XF: 22, UNC: 60}
-        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР], colors: [gray, brown]}
-        back: {subject: A panorama of the Kremlin}
+        front: {subject: Lenin, text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ], colors: [gray,
+            brown]}
+        back: {subject: A panorama of the Kremlin, text: [ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, СТО
+                КАРБОВАНЦІВ, СТО РУБЛЁЎ, ŠIMTAS RUBLIŲ, SIMTS RUBĻU, SADA RUBLA]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
         varieties:
