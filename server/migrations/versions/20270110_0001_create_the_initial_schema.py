@@ -371,11 +371,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
         sa.UniqueConstraint("scan_id", name=op.f("uq_notes_scan_id")),
     )
+    op.create_index(
+        "ix_notes_by_country", "notes", ["user_id", "country", "filter_year", "id"], unique=False
+    )
+    op.create_index("ix_notes_by_date", "notes", ["user_id", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_notes_by_high_value",
+        "notes",
+        ["user_id", sa.literal_column("value_midpoint_usd DESC NULLS LAST"), "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notes_by_low_value", "notes", ["user_id", "value_midpoint_usd", "id"], unique=False
+    )
     op.create_index(op.f("ix_notes_catalog_type_id"), "notes", ["catalog_type_id"], unique=False)
     op.create_index(op.f("ix_notes_user_id"), "notes", ["user_id"], unique=False)
-    op.create_index(
-        op.f("ix_notes_user_id_created_at"), "notes", ["user_id", "created_at"], unique=False
-    )
     op.create_index(op.f("ix_notes_user_id_serial"), "notes", ["user_id", "serial"], unique=False)
     op.create_table(
         "sessions",
@@ -415,9 +425,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_auth_subject"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_notes_user_id_serial"), table_name="notes")
-    op.drop_index(op.f("ix_notes_user_id_created_at"), table_name="notes")
     op.drop_index(op.f("ix_notes_user_id"), table_name="notes")
     op.drop_index(op.f("ix_notes_catalog_type_id"), table_name="notes")
+    op.drop_index("ix_notes_by_low_value", table_name="notes")
+    op.drop_index("ix_notes_by_high_value", table_name="notes")
+    op.drop_index("ix_notes_by_date", table_name="notes")
+    op.drop_index("ix_notes_by_country", table_name="notes")
     op.drop_table("notes")
     op.drop_index(op.f("ix_images_scan_id"), table_name="images")
     op.drop_table("images")

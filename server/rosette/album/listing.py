@@ -5,14 +5,13 @@ from enum import StrEnum
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, UnaryExpression, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import selectinload
 
 from rosette.accounts.models import User
 from rosette.analysis.report import Category
 from rosette.extensions import db
 from rosette.notes.models import Note
 from rosette.notes.refresh import normalize_search_text
-from rosette.scans.models import Scan
 from rosette.schemas import Page
 
 MAX_WHOLE_NUMBER_LENGTH = 3
@@ -28,11 +27,11 @@ class NoteSort(StrEnum):
 
 
 SORT_KEYS: dict[NoteSort, tuple[UnaryExpression[Any], ...]] = {
-    NoteSort.NEWEST: (Note.created_at.desc(),),
-    NoteSort.OLDEST: (Note.created_at.asc(),),
-    NoteSort.HIGHEST_VALUE: (Note.value_midpoint_usd.desc().nulls_last(), Note.created_at.desc()),
-    NoteSort.LOWEST_VALUE: (Note.value_midpoint_usd.asc().nulls_last(), Note.created_at.desc()),
-    NoteSort.COUNTRY: (Note.country.asc(), Note.filter_year.asc(), Note.created_at.desc()),
+    NoteSort.NEWEST: (Note.created_at.desc(), Note.id.desc()),
+    NoteSort.OLDEST: (Note.created_at.asc(), Note.id.asc()),
+    NoteSort.HIGHEST_VALUE: (Note.value_midpoint_usd.desc().nulls_last(), Note.id.asc()),
+    NoteSort.LOWEST_VALUE: (Note.value_midpoint_usd.asc().nulls_last(), Note.id.asc()),
+    NoteSort.COUNTRY: (Note.country.asc(), Note.filter_year.asc(), Note.id.asc()),
 }
 
 
@@ -62,10 +61,9 @@ def list_notes(
 
 def load_notes(id_query: Select[str], sort: NoteSort) -> list[Note]:
     """Load notes with their thumbnails. Sorting ids alone keeps the wide rows out of the sort."""
-    order = (*SORT_KEYS[sort], Note.id)
+    order = SORT_KEYS[sort]
     query = select(Note).where(Note.id.in_(id_query.order_by(*order))).order_by(*order)
-    with_images = joinedload(Note.scan, innerjoin=True).selectinload(Scan.images)
-    return list(db.session.scalars(query.options(with_images)))
+    return list(db.session.scalars(query.options(selectinload(Note.thumbnails))))
 
 
 def _build_conditions(note_filter: NoteFilter) -> list[ColumnElement[bool]]:

@@ -3,13 +3,14 @@ from datetime import date
 from enum import StrEnum
 
 import msgspec
-from sqlalchemy import Computed, Double, ForeignKey, Index, Text
-from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
+from sqlalchemy import Computed, Double, ForeignKey, Index, Text, text
+from sqlalchemy.orm import Mapped, composite, foreign, mapped_column, relationship
 
 from rosette.analysis.findings import Findings, MatchLevel
 from rosette.analysis.report import Category, Corrections, PrintingError, Traits
-from rosette.catalog.entries import YearRange
+from rosette.catalog.entries import SIDES, YearRange
 from rosette.database import Base, GeneratedId, JsonObject, OwnerId, Timestamp
+from rosette.images.models import ImageKind, StoredImage
 from rosette.market.models import Money, Sale
 from rosette.scans.models import Scan
 
@@ -57,7 +58,16 @@ class OwnSale(Sale):
 
 class Note(Base):
     __tablename__ = "notes"
-    __table_args__ = (Index(None, "user_id", "created_at"), Index(None, "user_id", "serial"))
+    __table_args__ = (
+        Index(None, "user_id", "serial"),
+        # One for each sort of the album, so that a late page needs no sorting.
+        Index("ix_notes_by_date", "user_id", "created_at", "id"),
+        Index("ix_notes_by_country", "user_id", "country", "filter_year", "id"),
+        Index("ix_notes_by_low_value", "user_id", "value_midpoint_usd", "id"),
+        Index(
+            "ix_notes_by_high_value", "user_id", text("value_midpoint_usd DESC NULLS LAST"), "id"
+        ),
+    )
 
     id: Mapped[GeneratedId]
     user_id: Mapped[OwnerId]
@@ -113,6 +123,13 @@ class Note(Base):
     refreshed_at: Mapped[Timestamp]
 
     scan: Mapped[Scan] = relationship(viewonly=True)
+    thumbnails: Mapped[list[StoredImage]] = relationship(
+        primaryjoin=lambda: (
+            (foreign(StoredImage.scan_id) == Note.scan_id)
+            & (StoredImage.kind == ImageKind.THUMBNAIL)
+        ),
+        viewonly=True,
+    )
     own_sales: Mapped[list[OwnSale]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=OwnSale.id
     )
@@ -132,6 +149,10 @@ class Note(Base):
     @corrections.setter
     def corrections(self, corrections: Corrections) -> None:
         self.corrections_json = msgspec.to_builtins(corrections)
+
+    @property
+    def thumbnail(self) -> StoredImage:
+        return min(self.thumbnails, key=lambda image: SIDES.index(image.side))
 
     @property
     def type_years(self) -> YearRange | None:

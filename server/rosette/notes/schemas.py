@@ -59,7 +59,7 @@ class NoteSummarySchema(NoteHeadingFields):
     scan_id = fields.String()
     category = create_enum_field(Category)
     value = fields.Nested(ValueRangeSchema, allow_none=True)
-    thumbnail = fields.Nested(ImageSchema, attribute="scan.thumbnail")
+    thumbnail = fields.Nested(ImageSchema)
     created_at = fields.DateTime()
 
 
