@@ -14,7 +14,7 @@ import { createStore } from '../src/store';
 import { sessionStarted } from '../src/store/sessionSlice';
 import { createTestServices, type TestServices } from './services';
 
-export const TEST_SESSION = { token: 'test-token', userId: 'user-1' };
+const TEST_SESSION = { token: 'test-token', userId: 'user-1' };
 
 const Stack = createNativeStackNavigator();
 

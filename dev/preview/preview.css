@@ -57,3 +57,9 @@ body > div:not(#root) > div {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
 }
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}

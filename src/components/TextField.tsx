@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const INPUT_CLASSES = 'font-regular text-base text-foreground outline-none';
+const INPUT_CLASSES = 'font-regular text-base text-foreground';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

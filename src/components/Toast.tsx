@@ -40,7 +40,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (toast) {
-      const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+      const timer = setTimeout(
+        () => setToast(current => (current === toast ? null : current)),
+        TOAST_DURATION_MS,
+      );
       return () => clearTimeout(timer);
     }
   }, [toast]);
