@@ -25,7 +25,13 @@ series:
     printer: casa-de-moneda-argentina
     material: cotton
     rarity: common
-    front: {text: [EL BANCO CENTRAL DE LA REPUBLICA ARGENTINA, PAGARA AL PORTADOR Y A LA VISTA, MONEDA NACIONAL]}
+    front:
+      text:
+        - EL BANCO CENTRAL DE LA REPUBLICA ARGENTINA
+        - PAGARA AL PORTADOR Y A LA VISTA
+        - MONEDA NACIONAL
+        - GERENTE GENERAL
+        - PRESIDENTE
     back: {text: [REPUBLICA ARGENTINA]}
     serial: {masks: ['######## @']}
     features:
@@ -408,7 +414,9 @@ series:
     material: cotton
     size: [155, 65]
     rarity: common
-    front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA], name_at: [[0.01, 0.04, 0.12, 0.92]]}
+    front:
+      text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, GERENTE GENERAL, PRESIDENTE]
+      name_at: [[0.01, 0.04, 0.12, 0.92]]
     back: {subject: A seated figure of Progress holding a torch, text: [REPUBLICA ARGENTINA]}
     serial: {masks: ['######## @'], regions: [[0.7, 0.04, 0.26, 0.13], [0.1, 0.82, 0.26, 0.14]], copies: 2}
     features:
@@ -585,7 +593,7 @@ series:
     rarity: common
     front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA], name_at: [[0.34, 0.05, 0.26, 0.16]]}
     back:
-      text: [REPUBLICA ARGENTINA, en unión y libertad]
+      text: [REPUBLICA ARGENTINA, en unión y libertad, PRESIDENTE]
       numerals: [top-left, bottom-right]
       name_at: [[0.68, 0.05, 0.25, 0.1]]
     serial: {masks: ['######## @'], regions: [[0.7, 0.05, 0.26, 0.14], [0.02, 0.32, 0.07, 0.62]], copies: 2}
@@ -721,7 +729,7 @@ series:
     size: [155, 65]
     rarity: common
     front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA], name_at: [[0.23, 0.05, 0.27, 0.16]]}
-    back: {text: [REPUBLICA ARGENTINA, en unión y libertad]}
+    back: {text: [REPUBLICA ARGENTINA, en unión y libertad, PRESIDENTE]}
     serial:
       masks: ['######## @', '######## @@']
       regions: [[0.7, 0.03, 0.26, 0.13], [0.02, 0.32, 0.07, 0.62]]
@@ -815,11 +823,11 @@ series:
     size: [155, 65]
     rarity: common
     front:
-      text: [BANCO CENTRAL DE LA REPÚBLICA ARGENTINA]
+      text: [BANCO CENTRAL DE LA REPÚBLICA ARGENTINA, PRESIDENTE]
       numerals: [[0.48, 0.13, 0.48, 0.13], bottom-right]
       name_at: [[0.8, 0.46, 0.18, 0.32]]
       is_vertical: true
-    back: {text: [REPÚBLICA ARGENTINA]}
+    back: {text: [REPÚBLICA ARGENTINA, en unión y libertad]}
     serial: {masks: ['######## @', '######## @@'], side: back}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the animal and the value.}
@@ -920,7 +928,7 @@ series:
       text: [BANCO CENTRAL DE LA REPÚBLICA ARGENTINA]
       numerals: [[0.02, 0.04, 0.28, 0.21]]
       name_at: [[0.02, 0.24, 0.26, 0.14]]
-    back: {text: [REPÚBLICA ARGENTINA]}
+    back: {text: [REPÚBLICA ARGENTINA, en unión y libertad]}
     serial: {masks: ['######## @', '######## @@'], side: back}
     features:
       - {id: watermark, side: front, at: [0.16, 0.58]}

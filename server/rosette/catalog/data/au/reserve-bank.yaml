@@ -23,7 +23,13 @@ series:
     material: cotton
     rarity: common
     front:
-      text: [AUSTRALIA, LEGAL TENDER THROUGHOUT, SECRETARY TO THE TREASURY, RESERVE BANK OF AUSTRALIA]
+      text:
+        - AUSTRALIA
+        - LEGAL TENDER THROUGHOUT AUSTRALIA
+        - SECRETARY TO THE TREASURY
+        - GOVERNOR, RESERVE BANK OF AUSTRALIA
+        - THIS AUSTRALIAN NOTE
+        - AND ITS TERRITORIES
       numerals: [top-left, top-right]
     back: {text: [AUSTRALIA]}
     serial: {masks: ['@@@ ######'], regions: [bottom-left, bottom-right], copies: 2}
@@ -171,7 +177,13 @@ series:
         estimates: {VF: 13, UNC: 32}
         front:
           subject: The ship Supply at Sydney Cove and a line of settlers
-          text: [AUSTRALIA, LEGAL TENDER THROUGHOUT]
+          text:
+            - AUSTRALIA
+            - LEGAL TENDER THROUGHOUT AUSTRALIA
+            - SECRETARY TO THE TREASURY
+            - GOVERNOR, RESERVE BANK OF AUSTRALIA
+            - THIS AUSTRALIAN NOTE
+            - AND ITS TERRITORIES
           numerals: [[0.84, 0.06, 0.14, 0.2], [0.02, 0.78, 0.1, 0.16]]
           colors: [green, blue, orange]
         back:
@@ -199,9 +211,11 @@ series:
     front:
       text:
         - AUSTRALIA
-        - LEGAL TENDER THROUGHOUT AUSTRALIA AND ITS TERRITORIES
+        - LEGAL TENDER THROUGHOUT AUSTRALIA
         - SECRETARY TO THE TREASURY
-        - RESERVE BANK OF AUSTRALIA
+        - GOVERNOR, RESERVE BANK OF AUSTRALIA
+        - THIS AUSTRALIAN NOTE
+        - AND ITS TERRITORIES
     back: {text: [AUSTRALIA]}
     serial: {masks: ['@@ ########'], side: back, regions: [[0.05, 0.04, 0.35, 0.11], bottom-right], copies: 2}
     features:
@@ -247,7 +261,7 @@ series:
         estimates: {UNC: 14}
         front:
           subject: Banjo Paterson and wild horses
-          text: [Waltzing Matilda]
+          text: [Waltzing Matilda, BANJO PATERSON]
           numerals: [[0.79, 0.07, 0.19, 0.32]]
           colors: [blue, green]
         back: {subject: Mary Gilmore and a bullock team, text: [MARY GILMORE], numerals: [[0.79, 0.07, 0.19, 0.32]]}
@@ -359,7 +373,11 @@ series:
     material: polymer
     rarity: common
     front:
-      text: [AUSTRALIA, LEGAL TENDER THROUGHOUT AUSTRALIA AND ITS TERRITORIES, RESERVE BANK OF AUSTRALIA]
+      text:
+        - AUSTRALIA
+        - LEGAL TENDER THROUGHOUT AUSTRALIA
+        - SECRETARY TO THE TREASURY
+        - GOVERNOR, RESERVE BANK OF AUSTRALIA
       name_at: [[0.01, 0.86, 0.26, 0.12], [0.01, 0.55, 0.23, 0.29]]
     back: {text: [AUSTRALIA], name_at: [[0.01, 0.02, 0.26, 0.11]]}
     serial: {masks: ['@@ #########'], side: back, regions: [[0.01, 0.18, 0.07, 0.5]], copies: 1}

@@ -128,7 +128,7 @@ series:
       text: [BANCO CENTRAL DO BRASIL]
       numerals: [top-left, top-right, bottom-left, bottom-right]
       name_at: [[0.14, 0.05, 0.54, 0.12], [0.32, 0.83, 0.54, 0.12]]
-    back: {text: [BANCO CENTRAL DO BRASIL]}
+    back: {text: [BANCO CENTRAL DO BRASIL, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL]}
     serial: {masks: ['@ ########## @'], side: back}
     features:
       - id: watermark
@@ -372,7 +372,7 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Machado de Assis
-          text: [MACHADO DE ASSIS, MIL CRUZADOS]
+          text: [MACHADO DE ASSIS]
           numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
           colors: [purple, brown]
         back: {subject: A street in old Rio de Janeiro}
@@ -390,7 +390,7 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front:
           subject: Candido Portinari
-          text: [PORTINARI, CINCO MIL CRUZADOS]
+          text: [PORTINARI]
           numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
           colors: [blue]
         back: {subject: Portinari at work on a painting}
@@ -408,7 +408,7 @@ series:
         estimates: {VF: 1.5, UNC: 6}
         front:
           subject: Carlos Chagas
-          text: [CARLOS CHAGAS, DEZ MIL CRUZADOS]
+          text: [CARLOS CHAGAS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [red, brown]
         back: {subject: Chagas in his laboratory}
@@ -458,7 +458,7 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Machado de Assis
-          text: [MACHADO DE ASSIS, MIL CRUZADOS]
+          text: [MACHADO DE ASSIS]
           numerals: [[0.02, 0.72, 0.36, 0.26], top-right, center]
           colors: [purple, brown]
         back: {subject: A street in old Rio de Janeiro}
@@ -474,7 +474,7 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Candido Portinari
-          text: [PORTINARI, CINCO MIL CRUZADOS]
+          text: [PORTINARI]
           numerals: [[0.02, 0.72, 0.36, 0.26], top-right, center]
           colors: [blue]
         back: {subject: Portinari at work on a painting}
@@ -489,7 +489,7 @@ series:
         estimates: {VF: 0.5, UNC: 2.5}
         front:
           subject: Carlos Chagas
-          text: [CARLOS CHAGAS, DEZ MIL CRUZADOS]
+          text: [CARLOS CHAGAS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
           colors: [red, brown]
         back: {subject: Chagas in his laboratory}
@@ -503,7 +503,7 @@ series:
         estimates: {VF: 0.7, UNC: 2.5}
         front:
           subject: Carlos Drummond de Andrade
-          text: [CARLOS DRUMMOND DE ANDRADE, CINQÜENTA CRUZADOS NOVOS]
+          text: [CARLOS DRUMMOND DE ANDRADE]
           numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
           colors: [brown, black]
         back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
@@ -522,7 +522,7 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front:
           subject: Cecília Meireles
-          text: [CECÍLIA MEIRELES, CEM CRUZADOS NOVOS]
+          text: [CECÍLIA MEIRELES]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
           colors: [orange, purple]
         back: {subject: 'A child reading, and folk dancers'}
@@ -540,7 +540,7 @@ series:
         estimates: {VF: 2, UNC: 8}
         front:
           subject: Augusto Ruschi and orchids
-          text: [AUGUSTO RUSCHI, QUINHENTOS CRUZADOS NOVOS]
+          text: [AUGUSTO RUSCHI]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
           colors: [green, purple]
         back: {subject: Ruschi with a hummingbird}
@@ -558,7 +558,6 @@ series:
         commemorative: true
         front:
           subject: The head of the Republic and its founders
-          text: [DUZENTOS CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
           colors: [blue, black]
         back: {subject: A family sewing the national flag}
@@ -600,7 +599,7 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front:
           subject: Carlos Drummond de Andrade
-          text: [CARLOS DRUMMOND DE ANDRADE, CINQÜENTA CRUZADOS NOVOS, CRUZEIROS]
+          text: [CARLOS DRUMMOND DE ANDRADE, CRUZEIROS, CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.2, 0.26], top-right, center]
           colors: [brown, black]
         back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
@@ -635,7 +634,7 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front:
           subject: Cecília Meireles
-          text: [CECÍLIA MEIRELES, CEM CRUZADOS NOVOS, CRUZEIROS]
+          text: [CECÍLIA MEIRELES, CRUZEIROS, CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right, center]
           colors: [orange, purple]
         back: {subject: 'A child reading, and folk dancers'}
@@ -668,7 +667,7 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front:
           subject: The head of the Republic and its founders
-          text: [DUZENTOS CRUZADOS NOVOS, CRUZEIROS]
+          text: [CRUZEIROS, CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right, center]
           colors: [blue, black]
         back: {subject: A family sewing the national flag}
@@ -702,7 +701,7 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front:
           subject: Augusto Ruschi and orchids
-          text: [AUGUSTO RUSCHI, QUINHENTOS CRUZADOS NOVOS, CRUZEIROS]
+          text: [AUGUSTO RUSCHI, CRUZEIROS, CRUZADOS NOVOS]
           numerals: [[0.02, 0.72, 0.28, 0.26], top-right, [0.38, 0.34, 0.2, 0.18]]
           colors: [green, purple]
         back: {subject: Ruschi with a hummingbird}
@@ -780,7 +779,7 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: Câmara Cascudo and fishing rafts
-          text: [CÂMARA CASCUDO, CINQÜENTA MIL CRUZEIROS]
+          text: [CÂMARA CASCUDO]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [blue, teal]
         back: {subject: The bumba-meu-boi folk dance}
@@ -800,7 +799,6 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: A hummingbird feeding its chicks
-          text: [CEM MIL CRUZEIROS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [brown, green]
         back: {subject: Iguaçu Falls}
@@ -820,7 +818,7 @@ series:
         estimates: {VF: 2, UNC: 9}
         front:
           subject: Mário de Andrade
-          text: [MÁRIO DE ANDRADE, QUINHENTOS MIL CRUZEIROS]
+          text: [MÁRIO DE ANDRADE]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
           colors: [red, purple, brown]
         back: {subject: The writer with children and São Paulo buildings}
@@ -868,7 +866,7 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Câmara Cascudo and fishing rafts
-          text: [CÂMARA CASCUDO, CINQÜENTA MIL CRUZEIROS]
+          text: [CÂMARA CASCUDO]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
           colors: [blue, teal]
         back: {subject: The bumba-meu-boi folk dance}
@@ -885,7 +883,6 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: A hummingbird feeding its chicks
-          text: [CEM MIL CRUZEIROS]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
           colors: [brown, green]
         back: {subject: Iguaçu Falls}
@@ -902,7 +899,7 @@ series:
         estimates: {VF: 1, UNC: 3}
         front:
           subject: Mário de Andrade
-          text: [MÁRIO DE ANDRADE, QUINHENTOS MIL CRUZEIROS]
+          text: [MÁRIO DE ANDRADE]
           numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
           colors: [red, purple, brown]
         back: {subject: The writer with children and São Paulo buildings}
@@ -1083,7 +1080,12 @@ series:
         estimates: {VF: 5, UNC: 18}
         front:
           subject: Pedro Álvares Cabral and an early map
-          text: [BANCO CENTRAL DO BRASIL, DEUS SEJA LOUVADO, PEDRO ÁLVARES CABRAL]
+          text:
+            - BANCO CENTRAL DO BRASIL
+            - DEUS SEJA LOUVADO
+            - PEDRO ÁLVARES CABRAL
+            - MINISTRO DA FAZENDA
+            - PRESIDENTE DO BANCO CENTRAL DO BRASIL
           numerals: [[0.82, 0.26, 0.15, 0.31]]
           name_at: [[0.33, 0.06, 0.49, 0.11]]
           colors: [blue, orange]

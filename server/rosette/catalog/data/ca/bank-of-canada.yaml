@@ -30,6 +30,8 @@ series:
         - WILL PAY TO THE BEARER ON DEMAND
         - PAIERA AU PORTEUR SUR DEMANDE
         - OTTAWA 2ND JAN 1937
+        - DEPUTY GOVERNOR
+        - SOUS-GOUVERNEUR
       numerals: [top-left, top-right]
     back: {text: [BANK OF CANADA, BANQUE DU CANADA]}
     serial: {masks: ['@@ #######']}
@@ -340,7 +342,14 @@ series:
     size: [152, 70]
     rarity: common
     front:
-      text: [CANADA, THIS NOTE IS LEGAL TENDER, CE BILLET A COURS LÉGAL, BANK OF CANADA, BANQUE DU CANADA]
+      text:
+        - CANADA
+        - THIS NOTE IS LEGAL TENDER
+        - CE BILLET A COURS LÉGAL
+        - BANK OF CANADA
+        - BANQUE DU CANADA
+        - DEPUTY GOVERNOR
+        - SOUS-GOUVERNEUR
       numerals: [top-left, top-right, bottom-left, bottom-right, [0.42, 0.2, 0.11, 0.24]]
       name_at: [[0.15, 0.04, 0.65, 0.11], [0.28, 0.48, 0.4, 0.2]]
     back:
@@ -481,7 +490,15 @@ series:
     material: cotton
     size: [152, 70]
     rarity: common
-    front: {text: [BANK OF CANADA, BANQUE DU CANADA, THIS NOTE IS LEGAL TENDER, CE BILLET A COURS LÉGAL, CANADA]}
+    front:
+      text:
+        - BANK OF CANADA
+        - BANQUE DU CANADA
+        - THIS NOTE IS LEGAL TENDER
+        - CE BILLET A COURS LÉGAL
+        - CANADA
+        - DEPUTY GOVERNOR
+        - SOUS-GOUVERNEUR
     back: {text: [CANADA]}
     serial:
       masks: ['@@@ #######']
@@ -614,7 +631,16 @@ series:
     size: [152, 70]
     rarity: common
     front:
-      text: [BANK OF CANADA, BANQUE DU CANADA, THIS NOTE IS LEGAL TENDER, CE BILLET A COURS LÉGAL, CANADA]
+      text:
+        - BANK OF CANADA
+        - BANQUE DU CANADA
+        - THIS NOTE IS LEGAL TENDER
+        - CE BILLET A COURS LÉGAL
+        - CANADA
+        - DEPUTY GOVERNOR
+        - SOUS-GOUVERNEUR
+        - OTTAWA
+        - ISSUE OF
       name_at: [[0.43, 0.04, 0.28, 0.14], [0.01, 0.05, 0.06, 0.9]]
     back: {text: [CANADA], name_at: [[0.68, 0.03, 0.3, 0.13]]}
     serial: {masks: ['@@@ #######'], side: back, regions: [[0.3, 0.83, 0.2, 0.12], [0.62, 0.83, 0.21, 0.12]], copies: 2}
@@ -636,6 +662,7 @@ series:
         estimates: {UNC: 9}
         front:
           subject: Wilfrid Laurier and the West Block
+          text: [SIR WILFRID LAURIER, PRIME MINISTER, PREMIER MINISTRE, THE WEST BLOCK OF PARLIAMENT]
           numerals: [[0.87, 0.47, 0.11, 0.37], [0.04, 0.04, 0.13, 0.18]]
           colors: [blue]
         back:
@@ -656,6 +683,12 @@ series:
         estimates: {UNC: 16}
         front:
           subject: John A. Macdonald and the Library of Parliament
+          text:
+            - SIR JOHN A. MACDONALD
+            - PRIME MINISTER
+            - PREMIER MINISTRE
+            - THE LIBRARY OF PARLIAMENT
+            - LA BIBLIOTHÈQUE DU PARLEMENT
           numerals: [[0.78, 0.47, 0.2, 0.37], [0.04, 0.04, 0.13, 0.18]]
           colors: [purple]
         back:
@@ -700,6 +733,7 @@ series:
         estimates: {UNC: 60}
         front:
           subject: William Lyon Mackenzie King and the Peace Tower
+          text: [MACKENZIE KING, PRIME MINISTER, PREMIER MINISTRE]
           numerals: [[0.78, 0.47, 0.2, 0.37], [0.04, 0.04, 0.13, 0.18]]
           colors: [red]
         back:
@@ -724,6 +758,7 @@ series:
         estimates: {UNC: 115}
         front:
           subject: Robert Borden and the East Block
+          text: [SIR ROBERT L. BORDEN, PRIME MINISTER, PREMIER MINISTRE]
           numerals: [[0.69, 0.47, 0.29, 0.37], [0.04, 0.04, 0.13, 0.18]]
           colors: [brown]
         back:
@@ -750,7 +785,15 @@ series:
     size: [152, 70]
     rarity: common
     front:
-      text: [Canada, BANK OF CANADA, BANQUE DU CANADA, This note is legal tender, Ce billet a cours légal]
+      text:
+        - Canada
+        - BANK OF CANADA
+        - BANQUE DU CANADA
+        - This note is legal tender
+        - Ce billet a cours légal
+        - DEPUTY GOVERNOR
+        - SOUS-GOUVERNEUR
+        - OTTAWA
       name_at: [[0.06, 0.03, 0.24, 0.14], [0.56, 0.1, 0.11, 0.48], [0.84, 0.45, 0.11, 0.53]]
     back: {text: [Canada], name_at: [[0.72, 0.05, 0.23, 0.14]]}
     serial: {masks: ['@@@ #######'], side: back, regions: [[0.37, 0.83, 0.2, 0.11], [0.7, 0.83, 0.21, 0.11]], copies: 2}
@@ -781,6 +824,7 @@ series:
         estimates: {UNC: 6}
         front:
           subject: Wilfrid Laurier
+          text: [SIR WILFRID LAURIER, PRIME MINISTER, PREMIER MINISTRE]
           numerals: [[0.07, 0.49, 0.12, 0.32], [0.86, 0.04, 0.11, 0.15]]
           colors: [blue]
         back:
@@ -798,6 +842,7 @@ series:
         estimates: {UNC: 12}
         front:
           subject: John A. Macdonald
+          text: [SIR JOHN A. MACDONALD, PRIME MINISTER, PREMIER MINISTRE]
           numerals: [[0.07, 0.49, 0.21, 0.32], [0.86, 0.04, 0.11, 0.15]]
           colors: [purple]
         back:
@@ -829,6 +874,7 @@ series:
         estimates: {UNC: 48}
         front:
           subject: William Lyon Mackenzie King
+          text: [MACKENZIE KING, PRIME MINISTER, PREMIER MINISTRE]
           numerals: [[0.07, 0.49, 0.21, 0.32], [0.86, 0.04, 0.11, 0.15]]
           colors: [red]
         back:
@@ -845,6 +891,7 @@ series:
         estimates: {UNC: 92}
         front:
           subject: Robert Borden
+          text: [SIR ROBERT L. BORDEN, PRIME MINISTER, PREMIER MINISTRE]
           numerals: [[0.07, 0.49, 0.3, 0.32], [0.86, 0.04, 0.11, 0.15]]
           colors: [brown, yellow]
         back:
@@ -882,7 +929,16 @@ series:
     material: polymer
     size: [152, 70]
     rarity: common
-    front: {text: [Canada, BANK OF CANADA, BANQUE DU CANADA]}
+    front:
+      text:
+        - Canada
+        - BANK OF CANADA
+        - BANQUE DU CANADA
+        - DEPUTY GOVERNOR
+        - SOUS-GOUVERNEUR
+        - OTTAWA
+        - This note is legal tender
+        - Ce billet a cours légal
     serial: {masks: ['@@@ #######'], side: back}
     features:
       - {id: clear-window}
@@ -929,7 +985,7 @@ series:
         commemorative: true
         front:
           subject: Macdonald, Cartier, Agnes Macphail and James Gladstone
-          text: ['150', '1867', '2017', Agnes Macphail, James Gladstone]
+          text: ['150', '1867', '2017', Agnes Macphail, James Gladstone, MACDONALD]
           numerals: [[0.02, 0.62, 0.17, 0.33], [0.89, 0.05, 0.09, 0.17]]
           name_at: [[0.31, 0.05, 0.26, 0.16], [0.9, 0.5, 0.08, 0.48]]
           colors: [purple]

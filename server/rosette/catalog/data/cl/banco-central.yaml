@@ -44,7 +44,7 @@ series:
         value: 0.5
         numeral: ½
         label: ½ Escudo
-        words: [MEDIO ESCUDO]
+        words: [MEDIO ESCUDO, CINCUENTA CENTESIMOS DE ESCUDO]
         pick: '134A'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Bernardo O'Higgins, colors: [blue]}
@@ -284,6 +284,29 @@ series:
         history: >-
           Manuel Rodríguez was a guerrilla and master of disguise in the war of independence, said to have hidden at the
           church on the back. This was Chile's first polymer note, following a paper version of 1997.
+      - id: cl-1975-2000-paper
+        value: 2000
+        words: [DOS MIL PESOS]
+        years: [1997, 2003]
+        pick: '158'
+        estimates: {VF: 4, UNC: 12}
+        front:
+          subject: Manuel Rodríguez
+          text: [MANUEL RODRIGUEZ]
+          numerals: [top-right, bottom-left]
+          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          colors: [purple]
+        back: {subject: 'The church of Los Dominicos, Santiago'}
+        serial:
+          masks: ['@@ #######', '@ #######', '#######']
+          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          copies: 2
+        features:
+          - {id: security-thread, side: front, at: [0.53, 0.5]}
+        history: >-
+          Manuel Rodríguez was the guerrilla leader whose disguises and raids harassed the Spanish before the Army of
+          the Andes arrived. This paper version lasted only six years before a polymer note of the same design replaced
+          it.
       - id: cl-1975-5000
         value: 5000
         words: [CINCO MIL PESOS]

@@ -284,7 +284,7 @@ series:
     material: cotton
     size: [140, 70]
     rarity: common
-    front: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA, GERENTE]}
+    front: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA, GERENTE, BOGOTA]}
     back: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA]}
     serial: {masks: ['########', '#########', '######## *'], replacement: ['######## *']}
     features:
@@ -537,7 +537,9 @@ series:
     printer: imprenta-de-billetes-colombia
     material: cotton
     rarity: common
-    front: {text: [BANCO DE LA REPÚBLICA, COLOMBIA, MIL PESOS], name_at: [[0.03, 0.8, 0.3, 0.17]]}
+    front:
+      text: [BANCO DE LA REPÚBLICA, COLOMBIA, MIL PESOS, GERENTE GENERAL, GERENTE EJECUTIVO]
+      name_at: [[0.03, 0.8, 0.3, 0.17]]
     back: {text: [BANCO DE LA REPÚBLICA, MIL PESOS]}
     serial: {masks: ['@@ ########'], regions: [[0.08, 0.16, 0.34, 0.14], [0.64, 0.81, 0.3, 0.14]], copies: 2}
     features:
@@ -687,7 +689,13 @@ series:
     size: [140, 70]
     rarity: common
     front:
-      text: [EL BANCO DE LA REPUBLICA, PAGARA AL PORTADOR, 'BOGOTA, COLOMBIA', SERIE, AMERICAN BANK NOTE COMPANY]
+      text:
+        - EL BANCO DE LA REPUBLICA
+        - PAGARA AL PORTADOR
+        - BOGOTA, COLOMBIA
+        - SERIE
+        - AMERICAN BANK NOTE COMPANY
+        - GERENTE
       name_at: [[0.2, 0.05, 0.7, 0.17]]
     back: {subject: The head of Liberty, text: [BANCO DE LA REPUBLICA, BOGOTA COLOMBIA, AMERICAN BANK NOTE COMPANY]}
     serial: {masks: ['########', '#######']}

@@ -168,7 +168,7 @@ series:
     material: cotton
     size: [150, 70]
     rarity: common
-    front: {text: [BANCO CENTRAL DE CUBA, PESOS CONVERTIBLES]}
+    front: {text: [BANCO CENTRAL DE CUBA, PESOS CONVERTIBLES, PRESIDENTE DEL BANCO]}
     back: {text: [GARANTIZADO INTEGRAMENTE POR VALORES INTERNACIONALES DE LIBRE CONVERTIBILIDAD]}
     serial: {masks: ['@@ ## ######']}
     features:

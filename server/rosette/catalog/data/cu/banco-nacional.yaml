@@ -22,7 +22,7 @@ series:
     size: [156, 66]
     rarity: common
     front:
-      text: [BANCO NACIONAL DE CUBA, AMERICAN BANK NOTE COMPANY]
+      text: [BANCO NACIONAL DE CUBA, AMERICAN BANK NOTE COMPANY, PRESIDENTE DEL BANCO]
       numerals: [top-left, top-right, bottom-left, bottom-right, right]
       name_at: [[0.18, 0.08, 0.64, 0.16]]
     back:

@@ -26,6 +26,7 @@ series:
       text:
         - BANK OF GHANA
         - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
     back: {text: [BANK OF GHANA]}
     serial: {masks: ['@@ #######', '@ ## #######', '@ # #######']}
     features:
@@ -79,7 +80,11 @@ series:
     rarity: common
     front:
       subject: The Big Six and the Independence Arch
-      text: [BANK OF GHANA, THIS NOTE IS ISSUED ON STATUTORY AUTHORITY, FREEDOM AND JUSTICE, GOVERNOR]
+      text:
+        - BANK OF GHANA
+        - FREEDOM AND JUSTICE
+        - GOVERNOR
+        - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
       numerals: [[0.07, 0.06, 0.19, 0.26], bottom-right]
       name_at: [[0.4, 0.05, 0.22, 0.18]]
     back: {text: [BANK OF GHANA], numerals: [[0.08, 0.62, 0.24, 0.33], top-right], name_at: [[0.59, 0.76, 0.31, 0.19]]}

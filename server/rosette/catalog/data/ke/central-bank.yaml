@@ -81,7 +81,9 @@ series:
     printer: de-la-rue
     material: cotton
     rarity: common
-    front: {subject: Daniel arap Moi, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, DANIEL TOROITICH ARAP MOI]}
+    front:
+      subject: Daniel arap Moi
+      text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, DANIEL TOROITICH ARAP MOI, LEGAL TENDER FOR]
     back: {text: [CENTRAL BANK OF KENYA]}
     serial: {masks: ['@@ #######']}
     features:
@@ -137,7 +139,9 @@ series:
     printer: de-la-rue
     material: cotton
     rarity: common
-    front: {subject: Jomo Kenyatta, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, MZEE JOMO KENYATTA]}
+    front:
+      subject: Jomo Kenyatta
+      text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, MZEE JOMO KENYATTA, LEGAL TENDER FOR]
     back: {text: [CENTRAL BANK OF KENYA]}
     serial: {masks: ['@@ #######']}
     features:

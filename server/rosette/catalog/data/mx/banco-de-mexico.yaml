@@ -259,7 +259,7 @@ series:
     material: cotton
     size: [157, 67]
     rarity: common
-    front: {text: [BANCO DE MEXICO, CAJERO, SERIE]}
+    front: {text: [BANCO DE MEXICO, CAJERO, SERIE, CONSEJERO]}
     back: {text: [BANCO DE MEXICO]}
     serial: {masks: ['@ #######', '@ ######', '@@ ######']}
     features:
@@ -492,7 +492,7 @@ series:
     material: cotton
     size: [157, 67]
     rarity: common
-    front: {text: [BANCO DE MEXICO, NUEVOS PESOS, 31 JUL 1992]}
+    front: {text: [BANCO DE MEXICO, NUEVOS PESOS, 31 JUL 1992, CAJERO, SERIE]}
     back: {text: [BANCO DE MEXICO]}
     serial: {masks: ['@ #######']}
     features:
@@ -893,7 +893,7 @@ series:
     material: cotton
     rarity: common
     commemorative: true
-    front: {text: [Banco de México]}
+    front: {text: [Banco de México, JUNTA DE GOBIERNO, CAJERO PRINCIPAL, SERIE]}
     back: {text: [Banco de México]}
     serial: {masks: ['@ #######']}
     features:
@@ -969,7 +969,7 @@ series:
     printer: banco-de-mexico
     material: cotton
     rarity: common
-    front: {text: [BANCO DE MÉXICO, JUNTA DE GOBIERNO]}
+    front: {text: [BANCO DE MÉXICO, JUNTA DE GOBIERNO, CAJERO PRINCIPAL]}
     back: {text: [BANCO DE MÉXICO]}
     serial: {masks: ['@@ #######']}
     features:

@@ -64,7 +64,9 @@ series:
     printer: de-la-rue-and-bradbury
     material: cotton
     rarity: common
-    front: {subject: Elizabeth II, text: [RESERVE BANK OF NEW ZEALAND, THIS NOTE IS LEGAL TENDER FOR, CHIEF CASHIER]}
+    front:
+      subject: Elizabeth II
+      text: [RESERVE BANK OF NEW ZEALAND, THIS NOTE IS LEGAL TENDER FOR, CHIEF CASHIER, GOVERNOR]
     back: {text: [NEW ZEALAND]}
     serial: {masks: ['@@@ ######', '#@ ######', '@# ######', '### ######', '##@ ######']}
     features:

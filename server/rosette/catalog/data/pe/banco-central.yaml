@@ -25,7 +25,7 @@ series:
     rarity: common
     front:
       subject: Liberty seated with a shield and staff
-      text: [BANCO CENTRAL DE RESERVA DEL PERU, PAGARA AL PORTADOR, SOLES DE ORO]
+      text: [BANCO CENTRAL DE RESERVA DEL PERU, PAGARA AL PORTADOR, SOLES DE ORO, PRESIDENTE, DIRECTOR, GERENTE GENERAL]
     back: {subject: The coat of arms, text: [BANCO CENTRAL DE RESERVA DEL PERU]}
     serial: {masks: ['@## ######', '@### ######', '@# ######']}
     features:
@@ -74,7 +74,7 @@ series:
     printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [BANCO CENTRAL DE RESERVA DEL PERU, SOLES DE ORO]}
+    front: {text: [BANCO CENTRAL DE RESERVA DEL PERU, SOLES DE ORO, PRESIDENTE, DIRECTOR, GERENTE GENERAL]}
     back: {text: [BANCO CENTRAL DE RESERVA DEL PERU]}
     serial: {masks: ['@### ######', '@## ######', '@ ####### @']}
     features:
@@ -186,7 +186,7 @@ series:
     size: [150, 75]
     rarity: common
     front:
-      text: [BANCO CENTRAL DE RESERVA DEL PERU, INTIS, GERENTE GENERAL, PRESIDENTE]
+      text: [BANCO CENTRAL DE RESERVA DEL PERU, INTIS, GERENTE GENERAL, PRESIDENTE, DIRECTOR]
       numerals: [[0.02, 0.7, 0.24, 0.25], top-right, bottom-right]
       name_at: [[0.02, 0.02, 0.68, 0.22]]
     back: {text: [BANCO CENTRAL DE RESERVA DEL PERU, INTIS]}

@@ -113,6 +113,18 @@ series:
       have been kept through many printings and several security upgrades. A series letter and year identify each order,
       and the two lowest values moved to polymer in 2020.
     types:
+      - id: uy-1994-10
+        value: 10
+        words: [DIEZ PESOS URUGUAYOS]
+        years: [1998, 1998]
+        tender: withdrawn
+        pick: '81'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Eduardo Acevedo Vásquez, colors: [red, pink]}
+        back: {subject: The Faculty of Agronomy in Montevideo}
+        history: >-
+          Eduardo Acevedo was a historian and university rector who founded the schools of agronomy and veterinary
+          science. His note was printed with a single date before a bimetallic coin took its place.
       - id: uy-1994-20
         value: 20
         words: [VEINTE PESOS URUGUAYOS]

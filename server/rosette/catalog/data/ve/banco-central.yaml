@@ -651,7 +651,9 @@ series:
     material: cotton
     size: [156, 69]
     rarity: common
-    front: {subject: Simón Bolívar, text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, SIMÓN BOLÍVAR]}
+    front:
+      subject: Simón Bolívar
+      text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, SIMÓN BOLÍVAR, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]
     back: {text: [BANCO CENTRAL DE VENEZUELA]}
     serial: {masks: ['@ ########']}
     features:

@@ -38,6 +38,8 @@ series:
         - SUID-AFRIKAANSE RESERWEBANK
         - I PROMISE TO PAY THE BEARER ON DEMAND AT PRETORIA
         - EK BELOOF OM OP AANVRAAG AAN TOONDER TE BETAAL
+        - GOVERNOR
+        - PRESIDENT
     serial: {masks: ['@### ######', '@## ######', '@# ######']}
     features:
       - {id: watermark}
@@ -184,7 +186,7 @@ series:
     material: cotton
     rarity: common
     front:
-      text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR, SUID-AFRIKAANSE RESERWEBANK]
+      text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR, SUID-AFRIKAANSE RESERWEBANK, PRESIDENT]
       name_at: [[0.28, 0.03, 0.5, 0.11], [0.28, 0.86, 0.44, 0.11]]
     serial: {masks: ['@@ ####### @'], regions: [], copies: 2, side: back}
     features:

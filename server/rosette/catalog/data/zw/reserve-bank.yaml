@@ -222,7 +222,7 @@ series:
     rarity: common
     front:
       subject: The Reserve Bank's seal
-      text: [RESERVE BANK OF ZIMBABWE, BEARER CHEQUE, Pay the bearer on demand, on or before]
+      text: [RESERVE BANK OF ZIMBABWE, BEARER CHEQUE, Pay the bearer on demand, on or before, Governor]
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird.}
@@ -297,7 +297,7 @@ series:
     rarity: common
     front:
       subject: The Reserve Bank's seal
-      text: [RESERVE BANK OF ZIMBABWE, BEARER CHEQUE, Pay the bearer on demand, on or before]
+      text: [RESERVE BANK OF ZIMBABWE, BEARER CHEQUE, Pay the bearer on demand, on or before, Governor]
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the Zimbabwe Bird.}
@@ -1048,7 +1048,12 @@ series:
     rarity: common
     front:
       subject: Giraffes and the Reserve Bank's seal
-      text: [RESERVE BANK OF ZIMBABWE, SPECIAL AGRO-CHEQUE, Pay the bearer on demand, on or before 31st December 2008]
+      text:
+        - RESERVE BANK OF ZIMBABWE
+        - SPECIAL AGRO-CHEQUE
+        - Pay the bearer on demand
+        - on or before 31st December 2008
+        - Governor
     back: {subject: Grain silos and giraffes}
     serial: {masks: ['@@ #######']}
     features:
@@ -1208,7 +1213,12 @@ series:
     rarity: common
     front:
       subject: The Chiremba balancing rocks
-      text: [RESERVE BANK OF ZIMBABWE, HARARE, I PROMISE TO PAY THE BEARER ON DEMAND, FOR THE RESERVE BANK OF ZIMBABWE]
+      text:
+        - RESERVE BANK OF ZIMBABWE
+        - HARARE
+        - I PROMISE TO PAY THE BEARER ON DEMAND
+        - FOR THE RESERVE BANK OF ZIMBABWE
+        - Governor
       numerals: [top-left, bottom-right, [0.21, 0.56, 0.11, 0.2]]
       name_at: [[0.19, 0.07, 0.33, 0.22]]
     back: {text: [RESERVE BANK OF ZIMBABWE]}
@@ -1319,7 +1329,9 @@ series:
     material: cotton
     size: [155, 65]
     rarity: common
-    front: {subject: The Chiremba balancing rocks and a QR code, text: [RESERVE BANK OF ZIMBABWE, HARARE 2024, ZiG]}
+    front:
+      subject: The Chiremba balancing rocks and a QR code
+      text: [RESERVE BANK OF ZIMBABWE, HARARE 2024, ZiG, Governor, I promise to pay the bearer on demand]
     back: {subject: 'Molten gold being poured, and gold bars', text: [RESERVE BANK OF ZIMBABWE, ZiG]}
     serial: {masks: ['@@ #######']}
     features:
