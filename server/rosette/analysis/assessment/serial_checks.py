@@ -3,6 +3,8 @@
 import re
 from itertools import combinations
 
+from rapidfuzz.distance import Hamming
+
 from rosette.analysis.assessment.evidence import CheckResult, Evidence
 from rosette.analysis.assessment.identity import has_serial_prefix
 from rosette.analysis.assessment.markings import is_replica_serial
@@ -128,12 +130,18 @@ def find_mismatched_copies(evidence: Evidence) -> tuple[SerialCopy, SerialCopy] 
         for copy in list_certain_copies(evidence)
         if find_serial_mask(serial_format.masks, copy.text)
     ]
-    for first, second in combinations(copies, 2):
-        first_digits, second_digits = (re.sub(r"\D", "", copy.text) for copy in (first, second))
-        is_comparable = first.side == second.side and len(first_digits) == len(second_digits)
-        if is_comparable and first_digits != second_digits:
-            return first, second
-    return None
+    return next((pair for pair in combinations(copies, 2) if _is_mismatch(*pair)), None)
+
+
+def _is_mismatch(first: SerialCopy, second: SerialCopy) -> bool:
+    """Other print can fit the mask by chance; a true copy shares its letters or most digits."""
+    first_digits, second_digits = (re.sub(r"\D", "", copy.text) for copy in (first, second))
+    first_letters, second_letters = (re.sub(r"\d", "", copy.text) for copy in (first, second))
+    if first.side != second.side or len(first_digits) != len(second_digits):
+        return False
+    changed_count = Hamming.distance(first_digits, second_digits)
+    has_same_letters = first_letters != "" and first_letters == second_letters
+    return changed_count > 0 and (has_same_letters or 2 * changed_count <= len(first_digits))
 
 
 def _is_serial_certain(evidence: Evidence) -> bool:

@@ -21,6 +21,9 @@ HIGHER_GRADE_FACTOR = 1.3
 MARKET_SPREAD = 1.5
 """Prices for one note in one grade commonly differ from the estimate by this factor."""
 
+MIN_UPWARD_SPREAD_USD = 1.5
+"""Cheap notes sell singly for a dollar or two, however little they cost in bulk."""
+
 MIN_REPLACEMENT_PREMIUM_USD = 3
 FANCY_PREMIUMS_USD = {
     FancySerial.SOLID: 400,
@@ -161,8 +164,10 @@ def _get_collector_price(variety: Variety, grade: Grade, face: float | None) -> 
 
 
 def _add_spread(price: float, face: float | None) -> float:
-    """Only the premium over `face` is uncertain."""
-    return price + (MARKET_SPREAD - 1) * max(price - (face or 0), 0)
+    """Only the premium over `face` is uncertain; a `price` of 0 stands for no premium."""
+    if not price:
+        return 0
+    return price + max((MARKET_SPREAD - 1) * (price - (face or 0)), MIN_UPWARD_SPREAD_USD)
 
 
 def _round_price(price: float) -> float:

@@ -78,6 +78,12 @@ def test_doubtful_copy_is_no_printing_error():
     assert make_report(make_findings(copies=copies)).traits.error is None
 
 
+def test_unrelated_print_that_fits_the_mask_is_no_printing_error():
+    copies = [make_copy(SERIAL), make_copy("AA20202020A")]
+
+    assert make_report(make_findings(copies=copies)).traits.error is None
+
+
 def test_likely_match_reports_no_printing_error():
     findings = make_findings(copies=MISMATCHED_COPIES, match_level=MatchLevel.LIKELY)
 
