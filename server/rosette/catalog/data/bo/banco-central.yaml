@@ -221,7 +221,7 @@ series:
     size: [140, 70]
     rarity: common
     front:
-      text: [ESTADO PLURINACIONAL DE BOLIVIA, BANCO CENTRAL DE BOLIVIA, LEY 901]
+      text: [ESTADO PLURINACIONAL DE BOLIVIA, BANCO CENTRAL DE BOLIVIA, LEY 901 DE 28 DE NOVIEMBRE DE 1986]
       name_at: [[0.24, 0.07, 0.5, 0.15]]
     back: {text: [ESTADO PLURINACIONAL DE BOLIVIA], name_at: [[0.24, 0.06, 0.52, 0.14]]}
     serial: {masks: ['######### @'], regions: [[0.68, 0.02, 0.24, 0.12], [0.14, 0.9, 0.26, 0.09]], copies: 2}

@@ -87,7 +87,7 @@ series:
     printer: banque-de-france-and-oberthur
     material: cotton
     rarity: common
-    front: {subject: The bank's headquarters in Yaoundé, text: [BANQUE DES ÉTATS DE L'AFRIQUE CENTRALE]}
+    front: {subject: The bank's headquarters in Yaoundé, text: [BANQUE DES ÉTATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR]}
     back: {text: [BANK OF CENTRAL AFRICAN STATES, BANCO DE LOS ESTADOS DE AFRICA CENTRAL]}
     features:
       - {id: watermark}

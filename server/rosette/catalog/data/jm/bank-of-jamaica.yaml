@@ -112,7 +112,7 @@ series:
     material: polymer
     size: [145, 68]
     rarity: common
-    front: {text: [BANK OF JAMAICA, '2022']}
+    front: {text: [BANK OF JAMAICA, '2022', 'OUT OF MANY, ONE PEOPLE']}
     back: {text: [BANK OF JAMAICA], numerals: [top-right]}
     serial: {masks: ['@@ ######', '@@ #######']}
     features:

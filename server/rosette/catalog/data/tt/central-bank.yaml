@@ -99,7 +99,8 @@ series:
     material: polymer
     size: [156, 66]
     rarity: common
-    front: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO, THIS NOTE IS LEGAL TENDER FOR]}
+    front:
+      text: [CENTRAL BANK OF TRINIDAD AND TOBAGO, THIS NOTE IS LEGAL TENDER FOR, TOGETHER WE ASPIRE TOGETHER WE ACHIEVE]
     back: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO]}
     serial: {masks: ['@@ ######']}
     features:

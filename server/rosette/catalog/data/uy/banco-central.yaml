@@ -120,7 +120,7 @@ series:
         tender: withdrawn
         pick: '81'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Eduardo Acevedo Vásquez, colors: [red, pink]}
+        front: {subject: Eduardo Acevedo Vázquez, colors: [red, pink]}
         back: {subject: The Faculty of Agronomy in Montevideo}
         history: >-
           Eduardo Acevedo was a historian and university rector who founded the schools of agronomy and veterinary

@@ -188,7 +188,7 @@ series:
     front:
       text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR, SUID-AFRIKAANSE RESERWEBANK, PRESIDENT]
       name_at: [[0.28, 0.03, 0.5, 0.11], [0.28, 0.86, 0.44, 0.11]]
-    serial: {masks: ['@@ ####### @'], regions: [], copies: 2, side: back}
+    serial: {masks: ['@@ ####### @'], side: back, copies: 2}
     features:
       - id: watermark
         check: Hold the note up to a light. The watermark shows the animal on the front.
@@ -395,7 +395,7 @@ series:
       subject: Nelson Mandela
       text: [SOUTH AFRICAN RESERVE BANK, '1918-2018', GOVERNOR]
       name_at: [[0.12, 0.06, 0.61, 0.11]]
-    serial: {masks: ['@@ ####### @'], side: back, regions: [], copies: 2}
+    serial: {masks: ['@@ ####### @'], side: back, copies: 2}
     features:
       - {id: watermark, side: front, at: [0.14, 0.45], check: Mandela's portrait and the value.}
       - {id: color-shift-thread, side: front, at: [0.41, 0.5]}
