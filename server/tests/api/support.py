@@ -4,10 +4,11 @@ import secrets
 from io import BytesIO
 
 import numpy as np
+from msgspec.structs import replace
 from PIL import Image
 
 from dev.sample_findings import create_findings
-from rosette.analysis.findings import AnalysisFailedError, FailureCode, MatchLevel
+from rosette.analysis.findings import AnalysisFailedError, Box, FailureCode, MatchLevel, TextLine
 from rosette.analysis.images import Analysis, RectifiedSide
 from rosette.catalog import get_catalog
 
@@ -51,6 +52,7 @@ class StubAnalyzer:
         self.serial = SERIAL
         self.match_level = MatchLevel.STRONG
         self.sides = ("front", "back")
+        self.printed_text = ()
         self.failure_code = None
         self.on_analyze = lambda: None
         self.calls = []
@@ -68,6 +70,10 @@ class StubAnalyzer:
             serial=self.serial,
             match_level=self.match_level,
             sides=self.sides[: len(photos)],
+        )
+        lines = tuple(TextLine(text, 0.99, Box(0.2, 0.4, 0.6, 0.2)) for text in self.printed_text)
+        findings = replace(
+            findings, sides=tuple(replace(side, lines=lines) for side in findings.sides)
         )
         corners = np.zeros((4, 2), np.float32)
         sides = (RectifiedSide(photo.pixels[:100, :200], photo, corners, True) for photo in photos)

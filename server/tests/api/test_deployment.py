@@ -1,6 +1,7 @@
 """The production API under gunicorn and a real worker, behind proxies that can cut a service."""
 
 import os
+import secrets
 import signal
 from contextlib import ExitStack, closing
 from urllib.parse import urlsplit
@@ -44,6 +45,7 @@ def settings(app, environment, database_proxy, redis_proxy):
     credentials, separator, _ = redis_url.netloc.rpartition("@")
     redis_address = f"{credentials}{separator}{LOOPBACK_HOST}:{redis_proxy.port}"
     return environment | {
+        "ACCOUNT_RATE_LIMIT": "1/hour",
         "DATABASE_URL": database_url.render_as_string(hide_password=False),
         "REDIS_URL": redis_url._replace(netloc=redis_address).geturl(),
     }
@@ -154,6 +156,19 @@ def test_production_has_no_development_routes(api_url, user):
     response = requests.put(f"{api_url}/dev/plan", json={"tier": "annual"}, headers=user.headers)
 
     assert response.status_code == 404
+
+
+def test_forwarded_address_is_ignored_without_a_proxy(api_url):
+    responses = [
+        requests.post(
+            f"{api_url}/auth/session",
+            json={"deviceSecret": secrets.token_hex(32)},
+            headers={"X-Forwarded-For": address},
+        )
+        for address in ("192.0.2.1", "192.0.2.2")
+    ]
+
+    assert [response.status_code for response in responses] == [201, 429]
 
 
 def test_scan_survives_a_worker_killed_during_the_analysis(

@@ -5,6 +5,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from rosette.analysis.findings import Box
+from rosette.extensions import db
 from tests.api.support import create_file_parts, create_jpeg, create_scan_id
 
 STORED_AS = {
@@ -134,3 +135,19 @@ def test_guide_frame_reaches_the_analysis_with_its_photo(scan_note, analyzer):
 @pytest.mark.parametrize("guide_frame", ["0,0,1", "0,0,2,1", "0,0,0,1", "nan,0,1,1", "a,b,c,d"])
 def test_malformed_guide_frame_is_refused(user, guide_frame):
     assert list(user.upload(frontGuideFrame=guide_frame).json["fieldErrors"]) == ["frontGuideFrame"]
+
+
+def test_slow_upload_holds_no_database_connection(app, user):
+    with app.app_context():
+        pool = db.engine.pool
+    connection_counts = set()
+
+    class ObservedBody(BytesIO):
+        def readinto(self, buffer):
+            connection_counts.add(pool.checkedout())
+            return super().readinto(buffer)
+
+    content_type = "multipart/form-data; boundary=part"
+    user.post("/scans", input_stream=ObservedBody(b"--part--"), content_type=content_type)
+
+    assert connection_counts == {0}

@@ -143,6 +143,17 @@ def test_error_note_does_not_take_the_sales_of_ordinary_notes(user, note, add_sa
     assert user.update_note(note, corrections={"traits": ERROR_TRAITS}).json["soldListings"] == []
 
 
+def test_replica_does_not_take_the_sales_of_the_real_note(
+    subscriber, analyzer, scan_note, add_sale_records
+):
+    add_sale_records([60, 70, 80])
+    analyzer.type_id, analyzer.printed_text = OLD_DOLLAR_TYPE_ID, ["FOR MOTION PICTURE USE ONLY"]
+
+    note = scan_note()
+
+    assert (note["category"], note["soldListings"], note["value"]) == ("replica", [], None)
+
+
 def test_value_returns_to_the_estimate_when_sales_grow_old(
     app, note, add_sale_records, time_machine
 ):
