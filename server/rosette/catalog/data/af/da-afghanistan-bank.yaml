@@ -19,7 +19,7 @@ series:
     calendar: solar_hijri
     tender: current
     printer: afghanistan-contractors
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [د افغانستان بانک], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
     back: {text: [Da Afghanistan Bank], numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [top]}
@@ -141,7 +141,6 @@ series:
     years: [1979, 1993]
     calendar: solar_hijri
     tender: withdrawn
-    printer: goznak
     material: paper
     rarity: common
     front: {text: [د افغانستان بانک], numerals: [top-left, top-right, bottom-right]}
@@ -205,8 +204,8 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Horsemen playing buzkashi, colors: [brown, green]}
         back: {subject: The Bala Hissar fortress, colors: [green, olive]}
-        history: In buzkashi, the national sport, riders fight for a goat's carcass. The lively scene makes this the most popular
-          Afghan note; an earlier printing in blue is scarcer.
+        history: >-
+          In buzkashi, the national sport, riders fight for a goat's carcass. An earlier printing in blue is scarcer.
       - id: af-1979-1000
         value: 1000
         words: [1000 AFGHANIS]

@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
-    material: cotton
+    material: paper
     front: {text: [BANKA E SHQIPËRISË]}
     back: {text: [BANKA E SHQIPËRISË]}
     serial: {masks: ['@@ ######', '@@ #######']}
@@ -49,6 +49,7 @@ series:
         pick: '77'
         years: [2020, null]
         size: [132, 69]
+        printer: de-la-rue
         estimates: {UNC: 10}
         front: {subject: Ismail Qemali, text: [ISMAIL QEMALI], colors: [blue]}
         back: {subject: The room in Vlorë where independence was declared}
@@ -123,8 +124,9 @@ series:
         varieties:
           - {year: 1964, pick: '35'}
           - {year: 1976, pick: '42'}
-        history: Road, rail and sea transport share this note, from a country where private cars were forbidden and the railways
-          were built by student volunteers. The steam train makes it popular with thematic collectors.
+        history: >-
+          Road, rail and sea transport share this note, from a country where private cars were forbidden and the
+          railways were built by student volunteers.
       - id: al-1976-10
         value: 10
         words: [DHJETË LEKË]

@@ -20,7 +20,7 @@ series:
     years: [1995, 1995]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: José Eduardo dos Santos and Agostinho Neto
@@ -94,7 +94,7 @@ series:
     calendar: gregorian
     tender: current
     printer: goznak
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: José Eduardo dos Santos and Agostinho Neto
@@ -185,7 +185,7 @@ series:
         back: {subject: The Kalandula Falls, text: [KALANDULA]}
         history: >-
           The Kalandula Falls drop about a hundred meters in a broad horseshoe and are among the largest in Africa by
-          volume. They are Angola's best-known natural sight, and make this the favorite note of the series.
+          volume. They are Angola's best-known natural sight.
   - id: ao-2020
     name: Series of 2020
     years: [2020, null]
@@ -215,7 +215,7 @@ series:
           - {id: clear-window}
         history: >-
           The Black Rocks rise abruptly from the savanna of Malanje and once sheltered the last capital of the kingdom
-          of Ndongo. This note opened the series in July 2020 and is popular with polymer collectors.
+          of Ndongo. This note opened the series in July 2020.
       - id: ao-2020-500
         value: 500
         words: [QUINHENTOS KWANZAS]
@@ -258,7 +258,7 @@ series:
       - id: ao-2020-5000
         value: 5000
         words: [CINCO MIL KWANZAS]
-        material: cotton
+        material: paper
         size: [144, 66]
         pick: '164'
         estimates: {UNC: 14}

@@ -23,7 +23,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-de-moneda-argentina
-    material: cotton
+    material: paper
     rarity: common
     front:
       text:
@@ -57,8 +57,7 @@ series:
           - {id: watermark, side: front, at: [0.81, 0.43]}
         history: >-
           This peso celebrates Perón's declaration of economic independence in 1947, made in the same Tucumán house
-          where political independence had been proclaimed. Justice is shown without her blindfold, which caused much
-          comment.
+          where political independence had been proclaimed. Justice is shown without her blindfold.
       - id: ar-moneda-nacional-5
         value: 5
         words: [CINCO PESOS]
@@ -112,7 +111,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-de-moneda-argentina
-    material: cotton
+    material: paper
     size: [155, 75]
     rarity: common
     front:
@@ -283,7 +282,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-de-moneda-argentina
-    material: cotton
+    material: paper
     size: [155, 75]
     rarity: common
     front:
@@ -411,7 +410,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-de-moneda-argentina
-    material: cotton
+    material: paper
     size: [155, 65]
     rarity: common
     front:
@@ -588,7 +587,7 @@ series:
     calendar: none
     tender: current
     printer: casa-de-moneda-argentina
-    material: cotton
+    material: paper
     size: [155, 65]
     rarity: common
     front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA], name_at: [[0.34, 0.05, 0.26, 0.16]]}
@@ -725,7 +724,7 @@ series:
     calendar: none
     tender: current
     printer: casa-de-moneda-argentina
-    material: cotton
+    material: paper
     size: [155, 65]
     rarity: common
     front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA], name_at: [[0.23, 0.05, 0.27, 0.16]]}
@@ -921,7 +920,7 @@ series:
     calendar: none
     tender: current
     printer: argentina-contractors
-    material: cotton
+    material: paper
     size: [155, 65]
     rarity: common
     front:
@@ -1000,7 +999,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-de-moneda-argentina
-    material: cotton
+    material: paper
     size: [155, 65]
     rarity: common
     front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, CONVERTIBLES DE CURSO LEGAL]}

@@ -23,7 +23,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: oebs
-    material: cotton
+    material: paper
     front: {text: [OESTERREICHISCHE NATIONALBANK, PRÄSIDENT, GENERALRAT, GENERALDIREKTOR]}
     serial: {masks: ['@ ###### @', '@@ ###### @'], side: back}
     features:
@@ -126,8 +126,9 @@ series:
         estimates: {F: 1, XF: 2.5, UNC: 6}
         front: {subject: Carl Ritter von Ghega, text: [CARL RITTER v. GHEGA], colors: [brown]}
         back: {subject: A viaduct of the Semmering railway}
-        history: Ghega built the Semmering line, the first railway across high mountains, which opened in 1854. One of its
-          two-tiered viaducts is on the back. The note is a favorite with collectors of railway subjects.
+        history: >-
+          Ghega built the Semmering line, the first railway across high mountains, which opened in 1854. One of its
+          two-tiered viaducts is on the back.
       - id: at-1966-50
         value: 50
         words: [FÜNFZIG SCHILLING]

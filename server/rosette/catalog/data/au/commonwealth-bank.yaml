@@ -18,7 +18,7 @@ series:
     calendar: none
     tender: current
     printer: note-printing-australia
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [COMMONWEALTH OF AUSTRALIA, LEGAL TENDER, SECRETARY TO THE TREASURY, GOVERNOR]}
     back: {text: [COMMONWEALTH OF AUSTRALIA]}

@@ -20,7 +20,7 @@ series:
     calendar: none
     tender: current
     printer: note-printing-australia
-    material: cotton
+    material: paper
     rarity: common
     front:
       text:

@@ -19,7 +19,7 @@ series:
     tender: current
     printer: oebs-and-successors
     rarity: common
-    material: cotton
+    material: paper
     front: {text: [AZƏRBAYCAN MİLLİ BANKI, AZƏRBAYCAN MƏRKƏZİ BANKI], numerals: [top-right, bottom-left], name_at: [top-left, top]}
     back: {numerals: [top-left, bottom-right]}
     serial: {masks: ['@ ########'], side: back, copies: 2, regions: [left, top-right]}
@@ -141,7 +141,7 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
-    material: cotton
+    material: paper
     front: {text: [AZƏRBAYCAN MƏRKƏZİ BANKI], numerals: [bottom-left, top-right], name_at: [top-left, top]}
     back: {is_vertical: true, numerals: [bottom-left, top-right]}
     serial: {masks: ['@ ########'], side: back, copies: 2, regions: [top-left, bottom-right]}

@@ -22,7 +22,7 @@ series:
     tender: current
     rarity: common
     printer: oberthur
-    material: cotton
+    material: paper
     front: {text: [CENTRALNA BANKA BOSNE I HERCEGOVINE, ЦЕНТРАЛНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ]}
     back: {text: [CENTRALNA BANKA BOSNE I HERCEGOVINE, ЦЕНТРАЛНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ]}
     features:

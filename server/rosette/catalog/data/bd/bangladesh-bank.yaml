@@ -19,7 +19,7 @@ series:
     calendar: gregorian
     tender: current
     printer: security-printing-bangladesh
-    material: cotton
+    material: paper
     rarity: common
     front: {numerals: [top-left, top-right, bottom-right], text: [BANGLADESH BANK], name_at: [left]}
     back: {text: [BANGLADESH BANK], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
@@ -138,7 +138,7 @@ series:
     years: [1979, 2011]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     back: {text: [BANGLADESH BANK]}
     serial: {masks: ['#######'], copies: 2}
@@ -312,7 +312,7 @@ series:
     tender: withdrawn
     commemorative: true
     printer: security-printing-bangladesh
-    material: cotton
+    material: paper
     rarity: common
     features:
       - {id: watermark}
@@ -363,7 +363,7 @@ series:
     calendar: gregorian
     tender: current
     printer: security-printing-bangladesh
-    material: cotton
+    material: paper
     rarity: common
     back: {text: [BANGLADESH BANK]}
     serial: {masks: ['#######'], copies: 2}

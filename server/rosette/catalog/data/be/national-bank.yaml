@@ -23,7 +23,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: national-bank-of-belgium
-    material: cotton
+    material: paper
     serial: {masks: ['###########'], side: back}
     features:
       - id: watermark

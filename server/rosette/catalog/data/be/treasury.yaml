@@ -43,6 +43,7 @@ series:
         words: [CINQUANTE FRANCS, VIJFTIG FRANK]
         pick: '139'
         years: [1966, 1987]
+        size: [127, 64]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: King Baudouin and Queen Fabiola, text: [16.05.66], colors: [brown, orange]}
         back: {subject: The parliament building in Brussels}

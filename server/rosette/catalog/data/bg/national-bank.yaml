@@ -24,7 +24,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: bulgarian-national-bank
-    material: cotton
+    material: paper
     front: {is_vertical: true, text: [БЪЛГАРСКА НАРОДНА БАНКА]}
     back: {text: [ЗА ПОДПРАВКА ВИНОВНИТЕ СЕ НАКАЗВАТ СЪГЛАСНО ЗАКОНА]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
@@ -275,7 +275,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     rarity: common
-    material: cotton
+    material: paper
     currency: bgl
     front: {text: [БЪЛГАРСКА НАРОДНА БАНКА]}
     serial: {masks: ['[А-Я][А-Я] #######']}
@@ -307,8 +307,9 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: Hristo G. Danov, colors: [purple]}
         back: {subject: A printing press}
-        history: Hristo Danov founded Bulgarian book publishing while the country was still under Ottoman rule, selling
-          schoolbooks from town to town. The old press on the back makes the note a favorite with collectors of printing history.
+        history: >-
+          Hristo Danov founded Bulgarian book publishing while the country was still under Ottoman rule, selling
+          schoolbooks from town to town. The back shows an old press.
       - id: bg-1991-100
         value: 100
         words: [СТО ЛЕВА]

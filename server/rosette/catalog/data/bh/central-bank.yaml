@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-successors
-    material: cotton
+    material: paper
     size: [154, 74]
     rarity: common
     front: {text: [مصرف البحرين المركزي], name_at: [top], words_at: [bottom]}

@@ -16,7 +16,7 @@ series:
     name: Small francs
     years: [1977, 2011]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: exchangeable
     serial: {masks: ['@@ ######']}

@@ -17,7 +17,7 @@ series:
     name: Vertical series
     years: [2009, null]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: de-la-rue

@@ -19,7 +19,7 @@ series:
     years: [1962, 1985]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DE BOLIVIA, PESOS BOLIVIANOS]}
     back: {text: [BANCO CENTRAL DE BOLIVIA]}

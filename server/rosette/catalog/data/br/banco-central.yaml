@@ -25,7 +25,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [BANCO CENTRAL DO BRASIL, MINISTRO DA FAZENDA, PRESIDENTE DO BANCO CENTRAL]
@@ -121,7 +121,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     size: [154, 74]
     rarity: common
     front:
@@ -208,7 +208,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     size: [154, 74]
     rarity: common
     front:
@@ -287,7 +287,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     size: [154, 74]
     rarity: common
     front:
@@ -425,7 +425,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     size: [140, 65]
     rarity: common
     front:
@@ -574,7 +574,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     size: [140, 65]
     rarity: common
     front:
@@ -837,7 +837,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     size: [140, 65]
     rarity: common
     front:
@@ -953,7 +953,7 @@ series:
     calendar: none
     tender: current
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     size: [140, 65]
     rarity: common
     front:
@@ -1105,7 +1105,7 @@ series:
     calendar: gregorian
     tender: current
     printer: casa-da-moeda-brasil
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: The head of the Republic
@@ -1137,6 +1137,7 @@ series:
     types:
       - id: br-2010-2
         value: 2
+        printer: casa-da-moeda-and-crane
         words: [DOIS REAIS]
         size: [121, 65]
         pick: '252'

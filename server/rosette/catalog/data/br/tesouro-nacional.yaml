@@ -20,7 +20,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: american-bank-note-and-de-la-rue
-    material: cotton
+    material: paper
     size: [157, 67]
     rarity: common
     front:

@@ -16,7 +16,7 @@ series:
     name: Modern Bahamian dollars
     years: [1984, null]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: de-la-rue-and-oberthur

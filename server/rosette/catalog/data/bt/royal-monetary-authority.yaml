@@ -17,7 +17,7 @@ series:
     years: [2006, null]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     back: {text: [ROYAL MONETARY AUTHORITY OF BHUTAN]}
     serial: {masks: ['@#######', '@########'], copies: 2, replacement: [Z#######, Z########]}

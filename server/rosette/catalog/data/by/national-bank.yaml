@@ -20,7 +20,7 @@ series:
     tender: current
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front: {text: [БІЛЕТ НАЦЫЯНАЛЬНАГА БАНКА РЭСПУБЛІКІ БЕЛАРУСЬ]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
@@ -177,8 +177,9 @@ series:
                 top-left]}
         back: {subject: A scene from a ballet, numerals: [bottom]}
         serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
-        history: The dancers on the back are performing a ballet by the Belarusian composer Yevgeny Glebov. That graceful scene
-          has made this nearly worthless note a favorite in gift packs and beginners' collections.
+        history: >-
+          The dancers on the back are performing a ballet by the Belarusian composer Yevgeny Glebov. The note costs
+          collectors very little.
       - id: by-2000-500
         value: 500
         words: [ПЯЦЬСОТ РУБЛЁЎ]
@@ -287,8 +288,8 @@ series:
         back: {subject: The mounted knight of the state arms}
         numeral: '50'
         label: 50 Kopecks
-        history: A red squirrel sits on the only Belarusian note valued in kopecks. It was useless almost at once, and is now a
-          favorite with children and with collectors of animal subjects.
+        history: >-
+          A red squirrel sits on the only Belarusian note valued in kopecks. It was useless almost at once.
       - id: by-1992-1
         value: 1
         words: [АДЗІН РУБЕЛЬ]

@@ -19,7 +19,7 @@ series:
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
-    material: cotton
+    material: paper
     size: [152, 73]
     rarity: common
     front:
@@ -110,7 +110,7 @@ series:
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
-    material: cotton
+    material: paper
     size: [152, 70]
     rarity: common
     front:
@@ -284,7 +284,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: canadian-and-british-american
-    material: cotton
+    material: paper
     size: [152, 70]
     rarity: common
     commemorative: true
@@ -338,7 +338,7 @@ series:
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
-    material: cotton
+    material: paper
     size: [152, 70]
     rarity: common
     front:
@@ -487,7 +487,7 @@ series:
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
-    material: cotton
+    material: paper
     size: [152, 70]
     rarity: common
     front:
@@ -627,7 +627,7 @@ series:
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
-    material: cotton
+    material: paper
     size: [152, 70]
     rarity: common
     front:

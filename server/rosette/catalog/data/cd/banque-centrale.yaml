@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: congo-contractors
-    material: cotton
+    material: paper
     size: [150, 70]
     rarity: common
     front: {text: [BANQUE CENTRALE DU CONGO, LE GOUVERNEUR]}

@@ -112,7 +112,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: orell-fussli
-    material: cotton
+    material: paper
     front: {is_vertical: true, numerals: [top-left, left, top-right], name_at: [right, bottom-right]}
     back: {is_vertical: true}
     serial: {masks: ['##@#######'], side: back, copies: 2}
@@ -218,7 +218,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: orell-fussli
-    material: cotton
+    material: paper
     back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
     front: {text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
     serial: {masks: ['##@#######'], side: back, copies: 2}
@@ -265,8 +265,9 @@ series:
         estimates: {UNC: 95}
         front: {subject: Konrad Gessner, text: [Konrad Gessner], colors: [green]}
         back: {subject: 'An eagle owl, a primula and stars'}
-        history: Konrad Gessner, a sixteenth-century Zurich physician, tried to describe every known animal and plant. The eagle
-          owl from his History of Animals makes this a favorite with collectors of bird notes.
+        history: >-
+          Konrad Gessner, a sixteenth-century Zurich physician, tried to describe every known animal and plant. The
+          eagle owl comes from his History of Animals.
       - id: ch-6-100
         value: 100
         words: [Hundert Franken, Cent Francs, Cento Franchi]

@@ -16,7 +16,7 @@ series:
     name: Ina and the shark
     years: [1987, 1992]
     calendar: none
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     serial: {masks: ['@@@ ######']}

@@ -21,7 +21,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-de-moneda-chile
-    material: cotton
+    material: paper
     size: [145, 70]
     rarity: common
     front:
@@ -143,7 +143,7 @@ series:
     calendar: gregorian
     tender: current
     printer: casa-de-moneda-chile
-    material: cotton
+    material: paper
     size: [145, 70]
     rarity: common
     front: {text: [BANCO CENTRAL DE CHILE, PRESIDENTE, GERENTE GENERAL, CASA DE MONEDA DE CHILE]}
@@ -475,7 +475,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: casa-de-moneda-chile
-    material: cotton
+    material: paper
     size: [145, 70]
     rarity: common
     front:

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banque-de-france-and-oberthur
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
     back: {text: [LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON]}
@@ -85,7 +85,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banque-de-france-and-oberthur
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: The bank's headquarters in Yaoundé, text: [BANQUE DES ÉTATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR]}
     back: {text: [BANK OF CENTRAL AFRICAN STATES, BANCO DE LOS ESTADOS DE AFRICA CENTRAL]}

@@ -20,7 +20,7 @@ series:
     calendar: gregorian
     tender: current
     printer: china-banknote
-    material: cotton
+    material: paper
     rarity: common
     front: {numerals: [[0.27, 0.27, 0.23, 0.24], top-right, bottom-left], text: [中国人民银行, 毛泽东, '1893-1976'], name_at: [[0.15, 0.03,
                 0.45, 0.16]], words_at: [[0.28, 0.5, 0.22, 0.18]]}
@@ -499,7 +499,7 @@ series:
         words: [伍拾圆]
         pick: '891'
         years: [1999, 1999]
-        material: cotton
+        material: paper
         size: [165, 80]
         estimates: {UNC: 25}
         front: {subject: Mao Zedong proclaiming the People's Republic, text: [庆祝中华人民共和国成立50周年], colors: [red]}
@@ -524,7 +524,7 @@ series:
         words: [拾圆]
         pick: '908'
         years: [2008, 2008]
-        material: cotton
+        material: paper
         size: [148.5, 72]
         rarity: scarce
         estimates: {UNC: 350}
@@ -537,7 +537,7 @@ series:
         words: [壹佰圆]
         pick: '910'
         years: [2015, 2015]
-        material: cotton
+        material: paper
         size: [155, 77]
         estimates: {UNC: 22}
         front: {subject: A Shenzhou craft docking with Tiangong-1, text: [中国航天纪念钞], colors: [blue]}
@@ -548,7 +548,7 @@ series:
         value: 50
         words: [伍拾圆]
         years: [2018, 2018]
-        material: cotton
+        material: paper
         size: [150, 70]
         estimates: {UNC: 14}
         front: {subject: Tree rings and details of earlier notes, text: [人民币发行70周年纪念钞], colors: [yellow, brown]}

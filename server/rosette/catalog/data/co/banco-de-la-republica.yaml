@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: imprenta-de-billetes-colombia
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front:
@@ -156,8 +156,7 @@ series:
             at: [0.2, 0.45]
         history: >-
           The lawyer Camilo Torres wrote the Memorial of Grievances of 1809, which demanded equality for Spaniards born
-          in America. The orchids on the back include the national flower, and make the note a favorite of flower
-          collectors.
+          in America. The orchids on the back include the national flower.
       - id: co-oro-100
         value: 100
         words: [CIEN PESOS ORO]
@@ -275,13 +274,13 @@ series:
           - {id: watermark}
         history: >-
           José Antonio Galán led the Comuneros, who rose against Spanish taxes in 1781, and was executed the next year.
-          The back shows the presidential palace. Issued with a single date, the note is a favorite one-year type.
+          The back shows the presidential palace. The note was issued with a single date.
   - id: co-1982
     name: High-value pesos oro
     years: [1982, 1995]
     calendar: gregorian
     tender: exchangeable
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front: {text: [EL BANCO DE LA REPUBLICA, COLOMBIA, GERENTE, BOGOTA]}
@@ -376,7 +375,7 @@ series:
     calendar: gregorian
     tender: current
     printer: imprenta-de-billetes-colombia
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front: {text: [BANCO DE LA REPÚBLICA, COLOMBIA, GERENTE GENERAL, GERENTE EJECUTIVO]}
@@ -685,7 +684,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: american-bank-note
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front:

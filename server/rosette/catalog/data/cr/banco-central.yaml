@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [156, 67]
     rarity: common
     serial: {masks: ['@ ########', '@ #######']}
@@ -106,8 +106,8 @@ series:
         features:
           - {id: clear-window}
         history: >-
-          Mauro Fernández built the public school system in the 1880s. Few banknotes anywhere show a shark, so the bull
-          shark cruising over a reef with a starfish has made this one a favorite with divers.
+          Mauro Fernández built the public school system in the 1880s. A bull shark, an unusual subject for a banknote,
+          cruises over a reef with a starfish.
       - id: cr-2009-5000
         value: 5000
         numeral: '5'

@@ -19,7 +19,7 @@ series:
     calendar: gregorian
     tender: current
     printer: impresos-de-seguridad
-    material: cotton
+    material: paper
     size: [150, 70]
     rarity: common
     front:
@@ -165,7 +165,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: impresos-de-seguridad
-    material: cotton
+    material: paper
     size: [150, 70]
     rarity: common
     front: {text: [BANCO CENTRAL DE CUBA, PESOS CONVERTIBLES, PRESIDENTE DEL BANCO]}

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: american-bank-note
-    material: cotton
+    material: paper
     size: [156, 66]
     rarity: common
     front:
@@ -101,7 +101,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: stc-prague
-    material: cotton
+    material: paper
     size: [150, 70]
     rarity: common
     front: {text: [BANCO NACIONAL DE CUBA, GARANTIZADO INTEGRAMENTE CON EL ORO, PRESIDENTE DEL BANCO]}

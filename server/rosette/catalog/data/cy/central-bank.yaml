@@ -22,7 +22,7 @@ series:
     tender: withdrawn
     printer: oberthur
     rarity: common
-    material: cotton
+    material: paper
     front: {text: [ΚΕΝΤΡΙΚΗ ΤΡΑΠΕΖΑ ΤΗΣ ΚΥΠΡΟΥ, KIBRIS MERKEZ BANKASI]}
     back: {text: [CENTRAL BANK OF CYPRUS]}
     serial: {masks: ['@ ######', '@@ ######'], copies: 2}
@@ -67,5 +67,6 @@ series:
         estimates: {F: 12, XF: 26, UNC: 50}
         front: {subject: A marble head of Artemis, colors: [green]}
         back: {subject: 'A warbler, a turtle, a mouflon and wild flowers'}
-        history: The goddess Artemis was found at Paphos. The back gathers the island's own wildlife, including the mouflon of the
-          Troodos mountains and the green turtle, which makes the note popular with nature collectors.
+        history: >-
+          The goddess Artemis was found at Paphos. The back gathers the island's own wildlife, including the mouflon of
+          the Troodos mountains and the green turtle.

@@ -18,7 +18,7 @@ series:
     tender: current
     rarity: common
     printer: stc-prague
-    material: cotton
+    material: paper
     front: {text: [ČESKÁ NÁRODNÍ BANKA]}
     serial: {masks: ['@## ######'], copies: 2}
     features:

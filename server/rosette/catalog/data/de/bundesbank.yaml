@@ -23,7 +23,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: giesecke-and-bundesdruckerei
-    material: cotton
+    material: paper
     front: {text: [DEUTSCHE BUNDESBANK, BANKNOTE]}
     back: {text: [Deutsche Bundesbank, Frankfurt am Main]}
     serial: {masks: ['@@#######@#'], copies: 2, replacement: ['[YZ]@#######@#']}
@@ -157,7 +157,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: giesecke-and-bundesdruckerei
-    material: cotton
+    material: paper
     front: {text: [DEUTSCHE BUNDESBANK, BANKNOTE, Frankfurt am Main]}
     back: {text: [WER BANKNOTEN NACHMACHT ODER VERFÄLSCHT]}
     serial: {masks: ['@ ####### @', '@@ ####### @'], copies: 2}

@@ -90,8 +90,9 @@ series:
           colors: [purple, blue]
         back: {subject: The imperial crown in oak leaves}
         serial: {masks: ['@ ########', '@ #######'], side: back}
-        history: A girl with ears of grain and flowers in her hair appears on a note issued after the hungry turnip winter
-          of the British blockade. Its gentle design makes it the most popular of the loan notes.
+        history: >-
+          A girl with ears of grain and flowers in her hair appears on a note issued after the hungry turnip winter of
+          the British blockade.
       - id: de-loan-20-1914
         value: 20
         words: [Zwanzig Mark]

@@ -18,7 +18,7 @@ series:
     tender: current
     rarity: common
     printer: nationalbank-and-oberthur
-    material: cotton
+    material: paper
     front: {text: [DANMARKS NATIONALBANK]}
     back: {text: [DANMARKS NATIONALBANK]}
     features:
@@ -90,7 +90,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: danmarks-nationalbank
-    material: cotton
+    material: paper
     front: {text: [DANMARKS NATIONALBANK]}
     features:
       - id: watermark
@@ -165,7 +165,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: danmarks-nationalbank
-    material: cotton
+    material: paper
     front: {text: [DANMARKS NATIONALBANK, SERIE 1972]}
     features:
       - {id: watermark}

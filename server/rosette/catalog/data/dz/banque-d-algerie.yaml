@@ -16,7 +16,7 @@ series:
     name: History of Algeria series
     years: [1992, 2018]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: banque-d-algerie

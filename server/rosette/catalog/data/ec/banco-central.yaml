@@ -17,7 +17,7 @@ series:
     years: [1957, 1999]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DEL ECUADOR]}
     back: {text: [BANCO CENTRAL DEL ECUADOR]}
@@ -115,6 +115,7 @@ series:
         words: [CINCO MIL SUCRES]
         years: [1987, 1999]
         pick: '128'
+        size: [156, 67]
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Juan Montalvo, text: [JUAN MONTALVO], colors: [purple, brown]}
         back: {subject: 'A Galápagos tortoise, penguin and cormorant', text: [GALAPAGOS]}

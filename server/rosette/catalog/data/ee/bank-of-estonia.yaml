@@ -23,7 +23,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: estonia-contractors
-    material: cotton
+    material: paper
     size: [140, 69]
     front: {text: [EESTI PANK]}
     back: {text: [EESTI PANK]}
@@ -43,6 +43,7 @@ series:
         words: [ÜKS KROON]
         pick: '69'
         years: [1992, 1992]
+        printer: american-bank-note
         estimates: {VF: 0.7, UNC: 2.5}
         front: {subject: Kristjan Raud, text: [K. RAUD], colors: [brown, orange]}
         back: {subject: Toompea Castle in Tallinn}
@@ -53,6 +54,7 @@ series:
         words: [KAKS KROONI]
         pick: '70'
         years: [1992, 2007]
+        printer: american-bank-note-and-giesecke
         estimates: {VF: 0.6, UNC: 2}
         front: {subject: Karl Ernst von Baer, text: [K. E. von BAER], colors: [gray, blue]}
         back: {subject: The University of Tartu}

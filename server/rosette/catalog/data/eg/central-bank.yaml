@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: central-bank-of-egypt
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [البنك المركزي المصري, المحافظ]}
     back: {text: [CENTRAL BANK OF EGYPT]}

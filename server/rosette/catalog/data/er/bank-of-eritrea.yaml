@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: giesecke-devrient
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front:

@@ -18,7 +18,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: fnmt
-    material: cotton
+    material: paper
     back: {is_vertical: true, text: [BANCO DE ESPAÑA]}
     front:
       text:
@@ -91,7 +91,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: fnmt
-    material: cotton
+    material: paper
     front: {text: [BANCO DE ESPAÑA, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO]}
     back: {text: [BANCO DE ESPAÑA]}
     serial: {masks: ['@#######', '#@#######', '#######']}

@@ -18,7 +18,7 @@ series:
     years: [1976, 2017]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND]}
     serial: {masks: ['@@ #######']}
@@ -100,7 +100,7 @@ series:
     years: [2020, null]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, '2012', '2020']

@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: oberthur
-    material: cotton
+    material: paper
     size: [135, 74]
     rarity: common
     replica: true

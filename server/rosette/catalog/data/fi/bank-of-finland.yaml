@@ -18,7 +18,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: setec
-    material: cotton
+    material: paper
     size: [142, 69]
     front: {text: [SUOMEN PANKKI, FINLANDS BANK]}
     serial: {masks: ['##########'], side: back}

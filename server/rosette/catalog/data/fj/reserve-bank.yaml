@@ -17,7 +17,7 @@ series:
     name: Flora and fauna series
     years: [2012, null]
     calendar: none
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: de-la-rue
@@ -109,6 +109,7 @@ series:
         value: 7
         words: [SEVEN DOLLARS]
         pick: '120'
+        size: [140, 67]
         estimates: {VF: 5, UNC: 11}
         front: {subject: Rugby sevens players and their coach, text: [RESERVE BANK OF FIJI], colors: [blue], is_vertical: true}
         back: {subject: The gold medal team, text: [RUGBY 7s GOLD OLYMPIANS]}
@@ -120,4 +121,4 @@ series:
           - {id: windowed-thread}
         history: >-
           Fiji won its first Olympic medal, gold in rugby sevens, at Rio in 2016, and celebrated with a seven-dollar
-          note. The unique value and the upright front have made it a favorite with collectors worldwide.
+          note. The unique value and the upright front set it apart in any collection.

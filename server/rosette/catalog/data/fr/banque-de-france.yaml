@@ -19,7 +19,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: banque-de-france
-    material: cotton
+    material: paper
     front: {text: [BANQUE DE FRANCE], numerals: [[0.62, 0.64, 0.36, 0.32], bottom-left], name_at: [[0.88, 0.03, 0.1, 0.68]]}
     back: {text: [BANQUE DE FRANCE, LA CONTREFAÇON OU LA FALSIFICATION DES BILLETS DE BANQUE, LE CONTRÔLEUR GÉNÉRAL, LE CAISSIER
             GÉNÉRAL, LE SECRÉTAIRE GÉNÉRAL], numerals: [[0.03, 0.04, 0.32, 0.3], top-right], name_at: [left, bottom-left]}

@@ -92,7 +92,7 @@ series:
         words: [FIVE NEW PENCE]
         pick: M47
         years: [1972, 1979]
-        printer: de-la-rue-then-bradbury
+        printer: de-la-rue-and-bradbury
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The value in lathe work, text: [6th SERIES], colors: [orange, brown]}
         back: {subject: The conditions of use}
@@ -108,7 +108,7 @@ series:
         words: [TEN NEW PENCE]
         pick: M48
         years: [1972, 1979]
-        printer: de-la-rue-then-bradbury
+        printer: de-la-rue-and-bradbury
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The value in lathe work, text: [6th SERIES], colors: [purple, green]}
         back: {subject: The conditions of use}
@@ -124,7 +124,7 @@ series:
         words: [FIFTY NEW PENCE]
         pick: M49
         years: [1972, 1979]
-        printer: de-la-rue-then-bradbury
+        printer: de-la-rue-and-bradbury
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The value in lathe work, text: [6th SERIES], colors: [green]}
         back: {subject: The conditions of use}

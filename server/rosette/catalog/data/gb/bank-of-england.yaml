@@ -196,7 +196,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front:
       text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, LONDON, FOR THE GOVERNOR AND
             COMPANY OF THE BANK OF ENGLAND]
@@ -266,7 +266,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: bank-of-england
-    material: cotton
+    material: paper
     front:
       text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, THE GOVERNOR AND COMPANY OF THE
             BANK OF ENGLAND, LONDON]
@@ -330,7 +330,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: bank-of-england
-    material: cotton
+    material: paper
     front:
       text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, LONDON, FOR THE GOVERNOR AND
             COMPANY OF THE BANK OF ENGLAND]
@@ -415,7 +415,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: bank-of-england
-    material: cotton
+    material: paper
     front:
       text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, FOR THE GOV. AND COMP. OF THE BANK OF ENGLAND,
             CHIEF CASHIER, LONDON]
@@ -501,7 +501,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: bank-of-england
-    material: cotton
+    material: paper
     front:
       text:
         - BANK OF ENGLAND
@@ -577,7 +577,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: bank-of-england
-    material: cotton
+    material: paper
     front:
       text: [BANK OF ENGLAND, Promise to pay the Bearer on Demand the sum of, For the Gov. and Comp. of the Bank of England, Chief
             Cashier, LONDON]

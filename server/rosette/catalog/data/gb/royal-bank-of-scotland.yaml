@@ -70,7 +70,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front:
       text:
         - The Royal Bank of Scotland plc
@@ -130,7 +130,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [135, 70]
     commemorative: true
     front: {text: [The Royal Bank of Scotland plc, PROMISE TO PAY THE BEARER ON DEMAND]}

@@ -59,7 +59,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [135, 70]
     commemorative: true
     front: {text: [Ulster Bank Limited, promise to pay the bearer on demand]}

@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
-    material: cotton
+    material: paper
     front: {text: [საქართველოს ეროვნული ბანკი], numerals: [bottom-left, top-right], name_at: [top]}
     back: {text: [NATIONAL BANK OF GEORGIA], numerals: [bottom-right]}
     serial: {masks: ['@@########'], copies: 2, regions: [top-left, right]}

@@ -18,7 +18,7 @@ series:
     tender: current
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front: {text: [THE STATES OF GUERNSEY]}
     back: {text: [THE STATES OF GUERNSEY]}
     serial: {masks: ['@ ######'], copies: 2, replacement: ['Z ######']}

@@ -20,7 +20,7 @@ series:
     years: [1991, 2006]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front:
       text:

@@ -22,7 +22,7 @@ series:
     tender: current
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front: {text: [GOVERNMENT OF GIBRALTAR]}
     serial: {masks: ['@@@ ######'], copies: 2}
     features:

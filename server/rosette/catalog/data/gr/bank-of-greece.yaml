@@ -19,7 +19,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: bank-of-greece
-    material: cotton
+    material: paper
     front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, Ο ΔΙΟΙΚΗΤΗΣ, Ο ΔΙΕΥΘΥΝΤΗΣ], name_at: [top]}
     serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [top-right, bottom-left]}
     features:
@@ -89,8 +89,9 @@ series:
         estimates: {F: 1.5, XF: 3, UNC: 8}
         front: {subject: Apollo of Olympia, text: [ΑΠΟΛΛΩΝ, '1987'], colors: [brown]}
         back: {subject: The Discus Thrower and the Temple of Hera}
-        history: The whole note is devoted to ancient Olympia, with Apollo from the Temple of Zeus and Myron's discus thrower
-          before the ruins. The theme makes it popular with collectors of Olympic material.
+        history: >-
+          The whole note is devoted to ancient Olympia, with Apollo from the Temple of Zeus and Myron's discus thrower
+          before the ruins.
       - id: gr-1978-5000-1984
         value: 5000
         words: [ΠΕΝΤΕ ΧΙΛΙΑΔΕΣ ΔΡΑΧΜΕΣ]

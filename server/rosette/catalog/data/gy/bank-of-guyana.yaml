@@ -18,7 +18,7 @@ series:
     calendar: none
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [156, 65]
     rarity: common
     front: {text: [BANK OF GUYANA, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT, MINISTER OF FINANCE]}

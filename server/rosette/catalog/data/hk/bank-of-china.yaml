@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
             ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, [0.42, 0.5, 0.2, 0.3]], name_at: [top], words_at: [center]}
@@ -93,7 +93,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
             ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, top-right, bottom-right], name_at: [top], words_at: [left]}
@@ -166,7 +166,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [BANK OF CHINA (HONG KONG) LIMITED, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY ORDER OF THE BOARD OF

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
             its Office here, By order of the Board of Directors], numerals: [top-left, top-right, bottom-right], name_at: [top],
@@ -91,7 +91,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
             its Office here, By order of the Board of Directors], numerals: [top-left, [0.42, 0.5, 0.2, 0.3]], name_at: [top],
@@ -170,7 +170,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
             its Office here, By order of the Board of Directors], numerals: [top-left, top-right], name_at: [[0.02, 0.22, 0.96,
@@ -196,8 +196,9 @@ series:
         estimates: {UNC: 6}
         front: {subject: The HSBC lion, colors: [blue]}
         back: {subject: The Peak Tram and Victoria Peak}
-        history: The funicular has climbed Victoria Peak since 1888, and remains the classic way to see the harbor. The note is
-          collected by date and is popular with railway enthusiasts.
+        history: >-
+          The funicular has climbed Victoria Peak since 1888, and remains the classic way to see the harbor. The note is
+          collected by date.
       - id: hk-hsbc-2003-50
         value: 50
         words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]

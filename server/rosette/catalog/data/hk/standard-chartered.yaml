@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司, Promises to pay the bearer on demand at its Office
             here], numerals: [top-left, top-right], name_at: [top], words_at: [center]}
@@ -95,7 +95,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司, Promises to pay the bearer on demand at its Office
             here], numerals: [top-left, top-right, bottom-right], name_at: [top], words_at: [left]}

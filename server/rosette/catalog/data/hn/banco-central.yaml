@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-oberthur
-    material: cotton
+    material: paper
     size: [156, 67]
     rarity: common
     front: {text: [BANCO CENTRAL DE HONDURAS, PRESIDENTE, GERENTE]}

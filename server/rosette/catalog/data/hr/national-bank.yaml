@@ -188,7 +188,7 @@ series:
         words: [DVADESET PET HRVATSKIH DINARA]
         pick: '19'
         years: [1991, 1991]
-        size: [105, 55]
+        size: [110, 62]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front: {subject: Ruđer Bošković, colors: [purple, brown]}
         back: {subject: Zagreb Cathedral}
@@ -199,7 +199,7 @@ series:
         words: [STO HRVATSKIH DINARA]
         pick: '20'
         years: [1991, 1991]
-        size: [105, 55]
+        size: [110, 62]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: Ruđer Bošković, colors: [green]}
         back: {subject: Zagreb Cathedral}

@@ -21,7 +21,7 @@ series:
     tender: current
     rarity: common
     printer: hungarian-banknote-printing
-    material: cotton
+    material: paper
     size: [154, 70]
     front: {text: [MAGYAR NEMZETI BANK, BUDAPEST], numerals: [top-left, bottom-right], name_at: [bottom]}
     serial: {masks: ['@@ #######'], copies: 2, regions: [bottom-left, right, top-right]}
@@ -106,7 +106,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: hungarian-banknote-printing
-    material: cotton
+    material: paper
     size: [154, 70]
     front: {text: [MAGYAR NEMZETI BANK, BUDAPEST], name_at: [bottom]}
     serial: {masks: ['@@ #######'], copies: 2}

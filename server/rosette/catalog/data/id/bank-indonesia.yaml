@@ -20,7 +20,7 @@ series:
     calendar: gregorian
     tender: current
     printer: peruri
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2022], numerals: [top-left, bottom-right],
       words_at: [top-left]}
@@ -109,7 +109,7 @@ series:
     calendar: gregorian
     tender: current
     printer: peruri
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2016], numerals: [top-left, bottom-right],
       name_at: [right], words_at: [top-left]}
@@ -212,7 +212,7 @@ series:
     calendar: gregorian
     tender: current
     printer: peruri
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANK INDONESIA, DEWAN GUBERNUR, DEPUTI GUBERNUR], numerals: [top-left, right], name_at: [bottom-left], words_at: [
         bottom-left]}
@@ -315,7 +315,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: peruri
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANK INDONESIA, DIREKSI]}
     back: {text: [BANK INDONESIA, BARANGSIAPA MENIRU MEMALSUKAN UANG KERTAS]}
@@ -472,7 +472,7 @@ series:
     tender: current
     commemorative: true
     printer: peruri
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA]}
     back: {text: [BANK INDONESIA]}
@@ -525,8 +525,9 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A Javan rhinoceros, text: ['1977'], colors: [red]}
         back: {subject: A Javan rhinoceros in the forest}
-        history: The Javan rhinoceros survives only in Ujung Kulon, at the western tip of Java, where a few dozen remain.
-          Appearing on both sides, it makes this a classic wildlife note.
+        history: >-
+          The Javan rhinoceros survives only in Ujung Kulon, at the western tip of Java, where a few dozen remain. It
+          appears on both sides of the note.
       - id: id-1975-500
         value: 500
         words: [LIMA RATUS RUPIAH]
@@ -546,8 +547,9 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A man beside a giant corpse flower, text: ['1982'], colors: [green]}
         back: {subject: The old Bank Indonesia building}
-        history: The titan arum of Sumatra grows taller than a person and smells of rotting flesh when it blooms. The small figure
-          beside it gives the scale, and botanists love the note.
+        history: >-
+          The titan arum of Sumatra grows taller than a person and smells of rotting flesh when it blooms. The small
+          figure beside it gives the scale.
       - id: id-1975-1000
         value: 1000
         words: [SERIBU RUPIAH]

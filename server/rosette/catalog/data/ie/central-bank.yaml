@@ -23,7 +23,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: central-bank-of-ireland
-    material: cotton
+    material: paper
     front: {text: [BANC CEANNAIS NA hÉIREANN]}
     back: {text: [CENTRAL BANK OF IRELAND]}
     serial: {masks: ['@@@ ######'], copies: 2}
@@ -81,7 +81,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: central-bank-of-ireland
-    material: cotton
+    material: paper
     front: {text: [BANC CEANNAIS NA hÉIREANN]}
     back: {text: [CENTRAL BANK OF IRELAND, LEGAL TENDER NOTE]}
     serial: {masks: ['@@@ ######'], copies: 2}

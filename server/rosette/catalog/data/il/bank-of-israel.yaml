@@ -20,7 +20,7 @@ series:
     calendar: gregorian
     tender: current
     printer: orell-fussli
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [בנק ישראל], numerals: [[0.08, 0.58, 0.34, 0.38], top-right], name_at: [[0.38, 0.58, 0.14, 0.38]]}
     back: {text: [BANK OF ISRAEL, بنك إسرائيل], numerals: [[0.6, 0.6, 0.24, 0.36], top-left, left], name_at: [[0.52, 0.58, 0.14,
@@ -92,7 +92,7 @@ series:
     calendar: gregorian
     tender: current
     printer: orell-fussli-and-contractors
-    material: cotton
+    material: paper
     size: [138, 71]
     rarity: common
     front: {is_vertical: true, text: [בנק ישראל]}

@@ -22,7 +22,7 @@ series:
     tender: current
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front: {text: [ISLE OF MAN GOVERNMENT, QUOCUNQUE JECERIS STABIT]}
     back: {text: [ISLE OF MAN GOVERNMENT]}
     serial: {masks: ['@ ######', '@@ ######'], copies: 2}

@@ -59,7 +59,7 @@ series:
         words: [ONE RUPEE]
         pick: '117'
         years: [2015, 2020]
-        material: cotton
+        material: paper
         estimates: {UNC: 1}
         front: {subject: The rupee coin with the rupee sign, colors: [pink, green, blue], numerals: [top-left]}
         back: {subject: The Sagar Samrat oil rig, numerals: [top-right], words_at: [bottom-right]}

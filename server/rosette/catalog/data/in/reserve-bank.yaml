@@ -475,7 +475,7 @@ series:
         value: 10
         words: [TEN RUPEES]
         pick: '24'
-        years: [1944, 1947]
+        years: [1943, 1947]
         size: [146, 83]
         estimates: {F: 10, XF: 35, UNC: 100}
         front: {subject: King George VI facing forward, colors: [purple]}

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-successors
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [البنك المركزي العراقي], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}

@@ -18,7 +18,7 @@ series:
     calendar: none
     tender: current
     printer: takab
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [بانک مرکزی جمهوری اسلامی ایران, جمهوری اسلامی ایران], numerals: [top-left, bottom-right]}
     back: {text: [CENTRAL BANK OF THE ISLAMIC REPUBLIC OF IRAN], numerals: [top-right, bottom-left], name_at: [top-left, top]}
@@ -38,6 +38,7 @@ series:
         pick: '143'
         years: [1992, 2014]
         size: [148, 73]
+        printer: de-la-rue-and-takab
         estimates: {UNC: 0.7}
         front: {subject: Ruhollah Khomeini, colors: [brown, green]}
         back: {subject: The Dome of the Rock}
@@ -125,6 +126,7 @@ series:
         pick: '151'
         years: [2010, 2019]
         size: [166, 79]
+        material: cotton
         estimates: {UNC: 2.5}
         front: {subject: Ruhollah Khomeini, colors: [green, olive]}
         back: {subject: The tomb of Saadi in Shiraz, text: [Human beings are members of a whole]}
@@ -138,6 +140,7 @@ series:
         words: [TEN THOUSAND RIALS, ده هزار ریال]
         pick: '159'
         years: [2017, 2019]
+        printer: de-la-rue-and-takab
         estimates: {UNC: 1}
         front: {subject: Ruhollah Khomeini, colors: [green]}
         back: {subject: The tomb of Hafez in Shiraz}
@@ -283,7 +286,7 @@ series:
     calendar: none
     tender: current
     printer: takab
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [بانک مرکزی جمهوری اسلامی ایران, ایران چک], name_at: [top-left, top]}
     back: {text: [CENTRAL BANK OF THE ISLAMIC REPUBLIC OF IRAN, IRAN CHEQUE], name_at: [top-left]}

@@ -17,8 +17,8 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
-    printer: bradbury-and-de-la-rue
-    material: cotton
+    printer: de-la-rue-and-bradbury
+    material: paper
     front: {text: [SEÐLABANKI ÍSLANDS, SAMKVÆMT LÖGUM]}
     back: {text: [SEÐLABANKI ÍSLANDS]}
     serial: {masks: ['@########']}

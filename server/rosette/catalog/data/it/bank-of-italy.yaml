@@ -18,7 +18,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: bank-of-italy
-    material: cotton
+    material: paper
     front: {text: [BANCA D'ITALIA, PAGABILI A VISTA AL PORTATORE, IL GOVERNATORE, IL CASSIERE]}
     back: {text: [LA LEGGE PUNISCE I FABBRICATORI E GLI SPACCIATORI DI BIGLIETTI FALSI]}
     serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @']}

@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     rarity: common
-    printer: italian-state-printer
+    printer: istituto-poligrafico
     material: paper
     front:
       text:
@@ -64,7 +64,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     rarity: common
-    printer: italian-state-printer
+    printer: istituto-poligrafico
     material: paper
     front: {text: [BIGLIETTO DI STATO A CORSO LEGALE]}
     serial: {masks: ['### ######', '#### ######']}

@@ -22,7 +22,7 @@ series:
     tender: current
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front: {text: [States of Jersey, Treasurer of the States]}
     back: {text: [États de Jersey]}
     serial: {masks: ['@@ ######'], copies: 2}

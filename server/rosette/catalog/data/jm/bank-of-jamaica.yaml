@@ -19,7 +19,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [145, 68]
     rarity: common
     front: {text: [BANK OF JAMAICA, ISSUED UNDER THE BANK OF JAMAICA ACT, 'OUT OF MANY, ONE PEOPLE']}

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-successors
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [البنك المركزي الأردني, المملكة الأردنية الهاشمية], name_at: [top], numerals: [top-left, top-right]}
     back: {text: [CENTRAL BANK OF JORDAN, THE HASHEMITE KINGDOM OF JORDAN]}
@@ -110,8 +110,8 @@ series:
         front: {subject: Sharif Hussein bin Ali, colors: [green]}
         back: {subject: A Sinai rosefinch}
         history: >-
-          The pink rosefinch of the southern sandstone deserts is Jordan's national bird. It replaced a scene of the Arab Revolt, and
-          made the note an instant favorite with bird collectors.
+          The pink rosefinch of the southern sandstone deserts is Jordan's national bird. It replaced a scene of the
+          Arab Revolt.
       - id: jo-fifth-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]

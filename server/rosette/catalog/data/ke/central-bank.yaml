@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue-and-bradbury
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: Jomo Kenyatta, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, LEGAL TENDER FOR]}
     back: {text: [CENTRAL BANK OF KENYA]}
@@ -79,7 +79,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: Daniel arap Moi
@@ -137,7 +137,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: Jomo Kenyatta
@@ -217,7 +217,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-giesecke
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: The Kenyatta conference center and statue

@@ -69,7 +69,7 @@ series:
     years: [1994, null]
     calendar: none
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     serial: {masks: ['@@#######']}
     features:

@@ -17,7 +17,7 @@ series:
     years: [2001, null]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     serial: {masks: ['#######']}
     features:

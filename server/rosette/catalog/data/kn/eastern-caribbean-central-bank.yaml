@@ -18,7 +18,7 @@ series:
     calendar: none
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [145, 69]
     rarity: common
     front:

@@ -20,7 +20,7 @@ series:
     calendar: none
     tender: current
     printer: komsco
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [한국은행, 한국은행 총재], numerals: [[0.01, 0.72, 0.36, 0.24], top-right], name_at: [[0.32, 0.03, 0.24, 0.13]], words_at: [
          [0.32, 0.16, 0.28, 0.2]]}
@@ -114,7 +114,7 @@ series:
     calendar: none
     tender: current
     printer: komsco
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [한국은행권, 한국은행, 총재, 한국조폐공사 제조]}
     back: {text: [THE BANK OF KOREA]}
@@ -167,8 +167,9 @@ series:
         estimates: {VF: 2, UNC: 6}
         front: {subject: Admiral Yi Sun-sin and a turtle ship, colors: [green, blue, pink]}
         back: {subject: The Hyeonchungsa shrine}
-        history: Yi Sun-sin defeated the Japanese fleets of the 1590s with armored turtle ships. A coin replaced the note from
-          1982, and it is now a nostalgic favorite in Korea.
+        history: >-
+          Yi Sun-sin defeated the Japanese fleets of the 1590s with armored turtle ships. A coin replaced the note from
+          1982.
   - id: kr-1962
     name: Early won issues
     years: [1962, 1969]

@@ -18,7 +18,7 @@ series:
     calendar: none
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [بنك الكويت المركزي]}
     back: {text: [Central Bank of Kuwait]}

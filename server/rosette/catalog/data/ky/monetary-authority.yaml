@@ -16,7 +16,7 @@ series:
     name: D series
     years: [2010, null]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: de-la-rue

@@ -108,7 +108,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: kazakhstan-banknote-factory
-    material: cotton
+    material: paper
     rarity: common
     front: {is_vertical: true, text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ]}
     back: {text: [НАЦИОНАЛЬНЫЙ БАНК КАЗАХСТАНА]}
@@ -181,7 +181,7 @@ series:
     calendar: gregorian
     tender: current
     printer: kazakhstan-banknote-factory
-    material: cotton
+    material: paper
     rarity: common
     front: {is_vertical: true, text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ]}
     serial: {masks: ['[А-Я][А-Я] #######', '@@ #######'], side: back, copies: 2}
@@ -307,6 +307,7 @@ series:
         value: 10000
         words: [ОН МЫҢ ТЕҢГЕ]
         size: [145, 70]
+        years: [2024, null]
         estimates: {UNC: 30}
         front: {subject: A tree of life and a Saka ornament, colors: [purple, blue]}
         back: {subject: A snow leopard}

@@ -111,7 +111,7 @@ series:
     years: [1992, null]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     serial: {masks: ['@@#######']}
     features:

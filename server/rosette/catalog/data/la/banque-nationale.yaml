@@ -88,8 +88,9 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: King Savang Vatthana and That Luang, colors: [blue, green]}
         back: {subject: The Khone Phapheng falls}
-        history: The falls near the Cambodian border are the widest in Asia, and ended French hopes of sailing up the Mekong to China.
-          The note is a favorite for its scenery.
+        history: >-
+          The falls near the Cambodian border are the widest in Asia, and ended French hopes of sailing up the Mekong to
+          China.
       - id: la-kingdom-500
         value: 500
         words: [CINQ CENTS KIP]

@@ -128,7 +128,7 @@ series:
     calendar: gregorian
     tender: current
     printer: lebanon-contractors
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [مصرف لبنان], name_at: [top]}
     back: {text: [BANQUE DU LIBAN]}

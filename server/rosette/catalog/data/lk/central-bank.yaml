@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [CENTRAL BANK OF SRI LANKA], numerals: [top-left, bottom-right], name_at: [top], words_at: [bottom]}
     back: {is_vertical: true}

@@ -23,7 +23,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     rarity: common
-    material: cotton
+    material: paper
     size: [135, 65]
     front: {text: [LIETUVOS BANKAS]}
     serial: {masks: ['@@ #######', '@@@ #######']}

@@ -24,7 +24,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: giesecke-devrient
-    material: cotton
+    material: paper
     size: [130, 65]
     front: {text: [LATVIJAS BANKAS NAUDAS ZĪME]}
     serial: {masks: ['@ ####### @'], side: back, copies: 2}

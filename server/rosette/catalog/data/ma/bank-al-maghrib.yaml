@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: dar-as-sikkah
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: King Hassan II, text: [بنك المغرب]}
     back: {text: [BANK AL-MAGHRIB]}
@@ -99,7 +99,7 @@ series:
     calendar: gregorian
     tender: current
     printer: dar-as-sikkah
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [بنك المغرب]}
     back: {text: [BANK AL-MAGHRIB]}
@@ -180,7 +180,7 @@ series:
     calendar: gregorian
     tender: current
     printer: dar-as-sikkah
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: King Mohammed VI, the royal crown and a gateway
@@ -253,7 +253,7 @@ series:
     calendar: gregorian
     tender: current
     printer: dar-as-sikkah
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [بنك المغرب]}
     back: {text: [BANK AL-MAGHRIB, '2023']}

@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
-    material: cotton
+    material: paper
     size: [114, 58]
     front: {text: [REPUBLICA MOLDOVA, ȘTEFAN CEL MARE, 'PE-UN PICIOR DE PLAI, PE-O GURĂ DE RAI', FALSIFICAREA ACESTOR BILETE SE
             PEDEPSEȘTE CONFORM LEGILOR], name_at: [top]}

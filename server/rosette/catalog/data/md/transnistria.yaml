@@ -100,8 +100,9 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Alexander Suvorov, colors: [blue]}
         back: {subject: The Kvint distillery in Tiraspol}
-        history: Few countries put a brandy factory on their money. The Kvint distillery, founded in 1897, is the territory's
-          best-known business, and the picture makes this note a favorite with visitors.
+        history: >-
+          Few countries put a brandy factory on their money. The Kvint distillery, founded in 1897, is the territory's
+          best-known business, and is pictured on this note.
       - id: md-transnistria-2007-10
         value: 10
         words: [ДЕСЯТЬ РУБЛЕЙ]

@@ -28,7 +28,7 @@ series:
     calendar: none
     tender: current
     printer: giesecke-devrient
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY]}
     back: {numerals: [bottom-left, top-right]}

@@ -20,7 +20,7 @@ series:
     calendar: gregorian
     tender: current
     rarity: common
-    material: cotton
+    material: paper
     size: [140, 70]
     front: {text: [НАРОДНА БАНКА НА РЕПУБЛИКА МАКЕДОНИЈА]}
     serial: {masks: ['[А-Я][А-Я] ######']}

@@ -16,7 +16,7 @@ series:
     years: [1993, null]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     serial: {masks: ['@@#######']}
     features:

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANCO DA CHINA, 中國銀行, 澳門]}
     serial: {masks: ['@@######'], copies: 2}

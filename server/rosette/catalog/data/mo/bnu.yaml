@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: current
     printer: hong-kong-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANCO NACIONAL ULTRAMARINO, 大西洋銀行, MACAU]}
     serial: {masks: ['@@######'], copies: 2}

@@ -22,7 +22,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front: {text: [BANK ĊENTRALI TA' MALTA, '1967']}
     back: {text: [CENTRAL BANK OF MALTA]}
     serial: {masks: ['@## ######'], copies: 2}

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [BANK OF MAURITIUS, GOVERNOR]

@@ -17,7 +17,7 @@ series:
     years: [2012, null]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [RESERVE BANK OF MALAWI, PROMISE TO PAY THE BEARER ON DEMAND], name_at: [[0.35, 0.08, 0.35, 0.19]]}
     back:

@@ -22,7 +22,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: american-bank-note
-    material: cotton
+    material: paper
     size: [157, 67]
     rarity: common
     front:
@@ -139,7 +139,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     size: [157, 67]
     rarity: common
     front: {text: [BANCO DE MEXICO, CONSEJERO, CAJERO, SERIE]}
@@ -256,7 +256,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     size: [157, 67]
     rarity: common
     front: {text: [BANCO DE MEXICO, CAJERO, SERIE, CONSEJERO]}
@@ -316,7 +316,7 @@ series:
         back: {subject: Maya art from Bonampak and Yaxchilán}
         history: >-
           Andrés Quintana Roo, a lawyer of the independence movement, gave his name to the Caribbean state where Tulum
-          stands. Maya murals and a carved lintel make the back a favorite with collectors of archaeological themes.
+          stands. Maya murals and a carved lintel fill the back.
       - id: mx-a-50000
         value: 50000
         words: [CINCUENTA MIL PESOS]
@@ -356,7 +356,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     rarity: common
     front:
       text:
@@ -489,7 +489,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     size: [157, 67]
     rarity: common
     front: {text: [BANCO DE MEXICO, NUEVOS PESOS, 31 JUL 1992, CAJERO, SERIE]}
@@ -560,7 +560,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANCO DE MEXICO, JUNTA DE GOBIERNO, CAJERO PRINCIPAL, SERIE], name_at: [[0.02, 0.07, 0.54, 0.14]]}
     back: {text: [BANCO DE MEXICO], name_at: [[0.03, 0.1, 0.23, 0.2]]}
@@ -751,7 +751,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [Banco de México, JUNTA DE GOBIERNO, CAJERO PRINCIPAL, SERIE]
@@ -890,7 +890,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     rarity: common
     commemorative: true
     front: {text: [Banco de México, JUNTA DE GOBIERNO, CAJERO PRINCIPAL, SERIE]}
@@ -967,7 +967,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banco-de-mexico
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANCO DE MÉXICO, JUNTA DE GOBIERNO, CAJERO PRINCIPAL]}
     back: {text: [BANCO DE MÉXICO]}

@@ -60,14 +60,15 @@ series:
         back: {subject: Rhinoceros hornbills}
         features:
           - {id: clear-window, side: front, at: [0.13, 0.48]}
-        history: The rhinoceros hornbill is the state bird of Sarawak and is revered by the Iban people. A pair of them makes this
-          a favorite among collectors of birds on notes.
+        history: >-
+          The rhinoceros hornbill is the state bird of Sarawak and is revered by the Iban people. A pair of them appears
+          on the note.
       - id: my-fourth-10
         value: 10
         words: [SEPULUH RINGGIT]
         pick: '53'
         years: [2012, null]
-        material: cotton
+        material: paper
         size: [140, 65]
         estimates: {UNC: 4.5}
         front: {subject: Tuanku Abdul Rahman, colors: [red]}
@@ -84,7 +85,7 @@ series:
         words: [DUA PULUH RINGGIT]
         pick: '54'
         years: [2012, null]
-        material: cotton
+        material: paper
         size: [145, 65]
         estimates: {UNC: 8}
         front: {subject: Tuanku Abdul Rahman, colors: [orange]}
@@ -99,7 +100,7 @@ series:
         value: 50
         words: [LIMA PULUH RINGGIT]
         pick: '50'
-        material: cotton
+        material: paper
         size: [145, 69]
         estimates: {UNC: 17}
         front: {subject: Tuanku Abdul Rahman, colors: [teal, blue, green]}
@@ -117,7 +118,7 @@ series:
         words: [SERATUS RINGGIT]
         pick: '55'
         years: [2012, null]
-        material: cotton
+        material: paper
         size: [150, 69]
         estimates: {UNC: 33}
         front: {subject: Tuanku Abdul Rahman, colors: [purple]}

@@ -18,7 +18,7 @@ series:
     name: Overprinted colonial escudos
     years: [1961, 1976]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     currency: mze
     tender: withdrawn
@@ -83,7 +83,7 @@ series:
     name: Samora Machel series
     years: [2006, 2017]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: de-la-rue

@@ -16,7 +16,7 @@ series:
     name: Series of 2012
     years: [2012, null]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: oberthur

@@ -19,7 +19,7 @@ series:
     calendar: gregorian
     tender: current
     printer: nigerian-security-printing
-    material: cotton
+    material: paper
     size: [151, 78]
     rarity: common
     front: {text: [CENTRAL BANK OF NIGERIA, GOVERNOR, DIRECTOR OF CURRENCY OPERATIONS]}
@@ -294,7 +294,7 @@ series:
     calendar: gregorian
     tender: current
     printer: nigerian-security-printing
-    material: cotton
+    material: paper
     size: [151, 78]
     rarity: common
     front: {text: [CENTRAL BANK OF NIGERIA, GOVERNOR, DIRECTOR OF CURRENCY OPERATIONS]}

@@ -19,7 +19,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: harrison
-    material: cotton
+    material: paper
     size: [120, 53]
     rarity: common
     front:
@@ -70,7 +70,7 @@ series:
         front: {colors: [olive, green]}
         history: >-
           The triangle in the national arms encloses five volcanoes, one for each member of the old Central American
-          federation. These slips were so small and flimsy that few survived more than some weeks in use.
+          federation. Coins began to replace these small notes in 1994.
       - id: ni-1991-0.25
         value: 0.25
         numeral: '25'

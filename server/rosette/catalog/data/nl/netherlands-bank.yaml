@@ -23,7 +23,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: enschede
-    material: cotton
+    material: paper
     front: {text: [DE NEDERLANDSCHE BANK]}
     serial: {masks: ['##########'], side: back}
     features:
@@ -76,7 +76,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: enschede
-    material: cotton
+    material: paper
     front: {text: [DE NEDERLANDSCHE BANK, AMSTERDAM]}
     serial: {masks: ['##########'], side: back}
     features:

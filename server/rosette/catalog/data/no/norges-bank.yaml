@@ -18,7 +18,7 @@ series:
     tender: current
     rarity: common
     printer: oberthur
-    material: cotton
+    material: paper
     front: {text: [NORGES BANK], numerals: [[0.02, 0.04, 0.25, 0.28], bottom-right], name_at: [bottom-left]}
     back: {text: [NOREGS BANK], numerals: [[0.68, 0.04, 0.29, 0.28], bottom-left], name_at: [bottom-right]}
     serial: {masks: ['##########'], side: back, copies: 1, regions: [left, top-left]}
@@ -105,7 +105,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: norges-bank-and-contractors
-    material: cotton
+    material: paper
     front: {text: [NORGES BANK], name_at: [left]}
     serial: {masks: ['##########', '@#########']}
     features:

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: nepal-contractors
-    material: cotton
+    material: paper
     rarity: common
     front: {numerals: [top-left, top-right]}
     back: {text: [NEPAL RASTRA BANK], numerals: [top-left, top-right], words_at: [bottom]}
@@ -73,8 +73,9 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Mount Everest and the Janaki temple, colors: [purple, green, blue]}
         back: {subject: 'A snow leopard, or a tahr on earlier notes'}
-        history: The temple at Janakpur marks the legendary birthplace of Sita. A snow leopard replaced the Himalayan tahr in
-          2015, and made this a favorite of wildlife collectors.
+        history: >-
+          The temple at Janakpur marks the legendary birthplace of Sita. A snow leopard replaced the Himalayan tahr in
+          2015.
       - id: np-everest-100
         value: 100
         words: [RUPEES ONE HUNDRED]

@@ -20,7 +20,7 @@ series:
     calendar: none
     tender: exchangeable
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: Captain James Cook, text: [THE RESERVE BANK OF NEW ZEALAND, CHIEF CASHIER, PROMISES TO PAY]}
     back: {text: [NEW ZEALAND]}
@@ -62,7 +62,7 @@ series:
     calendar: none
     tender: exchangeable
     printer: de-la-rue-and-bradbury
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: Elizabeth II
@@ -189,7 +189,7 @@ series:
     calendar: none
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [RESERVE BANK OF NEW ZEALAND, THIS NOTE IS LEGAL TENDER FOR, GOVERNOR]}
     serial: {masks: ['@@ ######']}

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: giesecke-devrient-and-oberthur
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [البنك المركزي العماني], numerals: [top-right, bottom-left], name_at: [top]}
     back: {text: [CENTRAL BANK OF OMAN], numerals: [top-right, bottom-left], name_at: [top-left, top], words_at: [bottom-right]}
@@ -69,7 +69,7 @@ series:
     years: [1995, 2019]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [البنك المركزي العماني], name_at: [top]}
     back: {text: [CENTRAL BANK OF OMAN, '1995'], name_at: [top], numerals: [top-right, left]}

@@ -21,7 +21,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: Liberty seated with a shield and staff
@@ -72,7 +72,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DE RESERVA DEL PERU, SOLES DE ORO, PRESIDENTE, DIRECTOR, GERENTE GENERAL]}
     back: {text: [BANCO CENTRAL DE RESERVA DEL PERU]}
@@ -151,7 +151,7 @@ series:
         value: 1000
         words: [MIL SOLES DE ORO]
         years: [1976, 1981]
-        printer: peru-contractors
+        printer: american-bank-note
         pick: '122'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Miguel Grau, colors: [green, black]}
@@ -165,7 +165,7 @@ series:
         value: 5000
         words: [CINCO MIL SOLES DE ORO]
         years: [1976, 1985]
-        printer: peru-contractors
+        printer: bundesdruckerei
         pick: '117'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Francisco Bolognesi, colors: [brown]}
@@ -182,7 +182,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: peru-contractors
-    material: cotton
+    material: paper
     size: [150, 75]
     rarity: common
     front:
@@ -223,6 +223,7 @@ series:
         words: [CINCUENTA INTIS]
         years: [1985, 1987]
         pick: '131'
+        printer: casa-da-moeda-brasil
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Nicolás de Piérola, text: [NICOLAS DE PIEROLA], colors: [orange, red]}
         back: {subject: An oil drilling rig}
@@ -248,6 +249,7 @@ series:
         words: [QUINIENTOS INTIS]
         years: [1985, 1987]
         pick: '134'
+        printer: bundesdruckerei
         estimates: {VF: 0.4, UNC: 1.5}
         front: {subject: Túpac Amaru II, text: [TUPAC AMARU II], colors: [brown, olive]}
         back: {subject: A climber on Huascarán, numerals: [top-left, bottom-right], name_at: [[0.32, 0.03, 0.66, 0.13]]}
@@ -286,6 +288,7 @@ series:
         words: [DIEZ MIL INTIS]
         years: [1988, 1988]
         pick: '140'
+        printer: istituto-poligrafico
         estimates: {VF: 0.6, UNC: 2}
         front: {subject: César Vallejo, text: [CESAR VALLEJO], colors: [blue, teal]}
         back: {subject: A street in Santiago de Chuco, text: [SANTIAGO DE CHUCO]}
@@ -297,6 +300,7 @@ series:
         words: [CINCUENTA MIL INTIS]
         years: [1988, 1988]
         pick: '142'
+        printer: istituto-poligrafico
         estimates: {VF: 1, UNC: 4}
         front: {subject: Víctor Raúl Haya de la Torre, text: [HAYA DE LA TORRE], colors: [red, purple]}
         back: {subject: The chamber of Congress}
@@ -308,6 +312,7 @@ series:
         words: [CIEN MIL INTIS]
         years: [1988, 1989]
         pick: '145'
+        printer: banco-de-mexico
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Francisco Bolognesi, text: [FRANCISCO BOLOGNESI], colors: [brown, black]}
         back: {subject: Reed boats on Lake Titicaca, text: [LAGO TITICACA]}
@@ -319,6 +324,7 @@ series:
         words: [QUINIENTOS MIL INTIS]
         years: [1988, 1989]
         pick: '147'
+        printer: banco-de-mexico
         estimates: {VF: 3, UNC: 12}
         front: {subject: Ricardo Palma, text: [RICARDO PALMA], colors: [blue, purple]}
         back: {subject: 'The church of La Caridad, seat of the first Congress'}
@@ -355,7 +361,7 @@ series:
     calendar: gregorian
     tender: current
     printer: peru-contractors
-    material: cotton
+    material: paper
     size: [140, 65]
     rarity: common
     front: {text: [BANCO CENTRAL DE RESERVA DEL PERÚ, PRESIDENTE, DIRECTOR, GERENTE GENERAL]}
@@ -536,7 +542,7 @@ series:
     calendar: gregorian
     tender: current
     printer: peru-contractors
-    material: cotton
+    material: paper
     size: [140, 65]
     rarity: common
     front: {text: [BANCO CENTRAL DE RESERVA DEL PERÚ, PRESIDENTE, DIRECTOR, GERENTE GENERAL]}

@@ -81,4 +81,4 @@ series:
           - {id: clear-window, side: front, at: [0.81, 0.58]}
         history: >-
           Pigs are the most important form of traditional wealth in the highlands, given by the hundred to settle
-          disputes and seal marriages. The boar's head makes this the most recognizable note of the series.
+          disputes and seal marriages. Recent printings are smaller, at 140 by 70 mm.

@@ -263,6 +263,7 @@ series:
         words: [LIMANDAANG PISO]
         pick: '196'
         years: [1987, 2013]
+        material: cotton-abaca
         estimates: {F: 4, XF: 9, UNC: 20}
         front: {subject: Benigno Aquino Jr., text: [BENIGNO S. AQUINO, THE FILIPINO IS WORTH DYING FOR], colors: [yellow, black]}
         back: {subject: Scenes from Aquino's life}

@@ -135,7 +135,7 @@ series:
         pick: '109'
         years: [1943, 1943]
         printer: japan-printing-bureau
-        size: [160, 68]
+        size: [142, 70]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: The Rizal Monument, colors: [green, pink, black]}
         back: {subject: An ornamental pattern}

@@ -19,7 +19,7 @@ series:
     calendar: gregorian
     tender: current
     printer: pakistan-security-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا], numerals: [[0.74,
                 0.72, 0.24, 0.24], top-right], name_at: [[0.18, 0.03, 0.38, 0.16]]}

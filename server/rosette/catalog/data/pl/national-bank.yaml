@@ -20,7 +20,7 @@ series:
     tender: current
     rarity: common
     printer: de-la-rue-and-pwpw
-    material: cotton
+    material: paper
     front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK], numerals: [[0.01, 0.04, 0.13, 0.42], top-right],
         name_at: [[0.22, 0.03, 0.3, 0.28]]}
     back:
@@ -247,8 +247,9 @@ series:
           colors: [blue]
           numerals: [[0.35, 0.18, 0.3, 0.22], bottom-left]
         back: {subject: The sun-centered solar system}
-        history: Copernicus appears with his model of the planets circling the sun. He also wrote a treatise on money, observing
-          that bad coin drives out good. The note is popular with astronomy collectors.
+        history: >-
+          Copernicus appears with his model of the planets circling the sun. He also wrote a treatise on money,
+          observing that bad coin drives out good.
       - id: pl-1975-2000
         value: 2000
         words: [DWA TYSIĄCE ZŁOTYCH]
@@ -406,6 +407,7 @@ series:
         pick: '138'
         years: [1948, 1948]
         size: [164, 78]
+        printer: pwpw-and-foreign-works
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: A fisherman, colors: [green]}
         back: {subject: Cranes and ships in a port}
@@ -429,7 +431,8 @@ series:
         words: [PIĘĆSET ZŁOTYCH]
         pick: '140'
         years: [1948, 1948]
-        size: [178, 94]
+        size: [178, 85]
+        printer: pwpw-and-foreign-works
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: A miner, colors: [brown, black]}
         back: {subject: Miners at the coal face}
@@ -444,7 +447,7 @@ series:
     tender: current
     rarity: common
     printer: pwpw
-    material: cotton
+    material: paper
     commemorative: true
     front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK]}
     serial: {masks: ['@@ #######']}

@@ -17,7 +17,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     rarity: common
-    material: cotton
+    material: paper
     front: {text: [BANCO DE PORTUGAL, LISBOA, O GOVERNADOR]}
     back: {text: [BANCO DE PORTUGAL]}
     features:

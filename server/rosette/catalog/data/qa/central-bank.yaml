@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [مصرف قطر المركزي], name_at: [top]}
     back: {text: [QATAR CENTRAL BANK]}
@@ -88,7 +88,7 @@ series:
     calendar: none
     tender: exchangeable
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [مصرف قطر المركزي], name_at: [top], numerals: [top-left, top-right, bottom-left, bottom-right]}
     back: {text: [QATAR CENTRAL BANK]}

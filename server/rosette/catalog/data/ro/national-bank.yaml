@@ -137,7 +137,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: national-bank-of-romania
-    material: cotton
+    material: paper
     currency: rol
     front: {is_vertical: false, text: [BANCA NAȚIONALĂ A ROMÂNIEI, GUVERNATOR, CASIER CENTRAL], numerals: [bottom-left, top-right],
       name_at: [[0.12, 0.03, 0.5, 0.13]]}
@@ -180,8 +180,9 @@ series:
         features:
           - {id: clear-window}
         printer: note-printing-australia
-        history: Issued for the total solar eclipse of 11 August 1999, which was at its longest over Romania, this was the
-          country's first polymer note. Its bright colors and low price have made it a worldwide favorite.
+        history: >-
+          Issued for the total solar eclipse of 11 August 1999, which was at its longest over Romania, this was the
+          country's first polymer note. A million, in series 001A, were sold in presentation folders.
       - id: ro-1996-5000
         value: 5000
         words: [CINCI MII LEI]
@@ -341,8 +342,9 @@ series:
         front: {subject: 'Grigore Antipa, with a steamer and a lighthouse', colors: [brown, blue], numerals: [top-right,
                 bottom-left, bottom-right]}
         back: {subject: Birds and fish of the Danube Delta}
-        history: The biologist Grigore Antipa studied the Danube Delta and pioneered the museum diorama. The back is crowded with
-          the delta's herons and fish around a map, which makes the note popular with wildlife collectors.
+        history: >-
+          The biologist Grigore Antipa studied the Danube Delta and pioneered the museum diorama. The back is crowded
+          with the delta's herons and fish around a map.
       - id: ro-1991-500
         value: 500
         words: [CINCI SUTE LEI]

@@ -18,7 +18,7 @@ series:
     tender: current
     rarity: common
     printer: zin-belgrade
-    material: cotton
+    material: paper
     back: {is_vertical: true, text: [НАРОДНА БАНКА СРБИЈЕ, БЕОГРАД, ГУВЕРНЕР], numerals: [top-right, bottom-left]}
     front: {text: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE], numerals: [top, bottom-right], name_at: [left, right]}
     serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######'], copies: 2, regions: [top, bottom-right]}
@@ -92,8 +92,9 @@ series:
           - {year: 2003, pick: '41'}
           - {year: 2006, pick: '49'}
           - {year: 2012, pick: '57'}
-        history: Tesla appears with the formula for the unit of magnetic flux density that bears his name. The dove on the back
-          recalls his love of pigeons. His worldwide following makes this the best-selling Serbian note.
+        history: >-
+          Tesla appears with the formula for the unit of magnetic flux density that bears his name. The dove on the back
+          recalls his love of pigeons.
       - id: rs-2003-200
         value: 200
         words: [ДВЕСТА ДИНАРА, DVESTA DINARA]

@@ -20,7 +20,7 @@ series:
     tender: current
     rarity: common
     printer: goznak
-    material: cotton
+    material: paper
     size: [150, 65]
     front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [top-left, bottom-left, bottom-right], name_at: [[0.5, 0.02, 0.48, 0.16]]}
     back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '1997'], numerals: [top-left, top-right, bottom-right]}
@@ -73,8 +73,9 @@ series:
             at: [0.88, 0.5]
             check: Hold it up to a light. The watermark shows the chapel.
           - {id: security-thread}
-        history: Siberia's Krasnoyarsk supplies the hilltop chapel, the bridge and the great dam on the Yenisei. A coin largely
-          replaced the note after 2009, and it is a favorite first purchase of new collectors.
+        history: >-
+          Siberia's Krasnoyarsk supplies the hilltop chapel, the bridge and the great dam on the Yenisei. A coin largely
+          replaced the note after 2009.
       - id: ru-1997-50
         value: 50
         words: [ПЯТЬДЕСЯТ РУБЛЕЙ]
@@ -241,7 +242,7 @@ series:
     tender: current
     rarity: common
     printer: goznak
-    material: cotton
+    material: paper
     size: [150, 65]
     commemorative: true
     front: {is_vertical: true, text: [БИЛЕТ БАНКА РОССИИ]}
@@ -306,7 +307,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: goznak
-    material: cotton
+    material: paper
     size: [150, 65]
     currency: rur
     front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [top-left, bottom-left, bottom-right], name_at: [[0.5, 0.02, 0.48, 0.16]]}
@@ -332,8 +333,9 @@ series:
           text: [ВЛАДИВОСТОК]
           colors: [brown, green]
         back: {subject: Rudnaya Bay and its sea stacks}
-        history: The Pacific port of Vladivostok is the only city of this series that vanished in the redenomination, since one
-          new ruble became a coin. That makes the design a favorite with collectors.
+        history: >-
+          The Pacific port of Vladivostok is the only city of this series that vanished in the redenomination, since one
+          new ruble became a coin.
       - id: ru-1995-5000
         value: 5000
         words: [ПЯТЬ ТЫСЯЧ РУБЛЕЙ]
@@ -398,7 +400,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: goznak
-    material: cotton
+    material: paper
     size: [130, 57]
     currency: rur
     front: {text: [БАНК РОССИИ]}
@@ -504,7 +506,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: goznak
-    material: cotton
+    material: paper
     size: [144, 71]
     currency: rur
     front: {text: [БАНК РОССИИ]}

@@ -106,7 +106,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [مؤسسة النقد العربي السعودي], name_at: [top], numerals: [top-right, left], words_at: [bottom]}
     back: {text: [SAUDI ARABIAN MONETARY AGENCY], name_at: [top], numerals: [top-left, bottom-right], words_at: [bottom-right]}

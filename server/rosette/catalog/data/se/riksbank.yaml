@@ -18,7 +18,7 @@ series:
     tender: current
     rarity: common
     printer: crane-and-de-la-rue
-    material: cotton
+    material: paper
     front: {text: [SVERIGES RIKSBANK], numerals: [[0.02, 0.04, 0.26, 0.28], [0.7, 0.68, 0.26, 0.26]], name_at: [bottom-left]}
     back: {numerals: [top-right, bottom-left]}
     serial: {masks: ['@#########'], side: back, copies: 1, regions: [left, top-left]}
@@ -114,7 +114,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: tumba-bruk
-    material: cotton
+    material: paper
     front: {text: [SVERIGES RIKSBANK]}
     serial: {masks: ['##########']}
     features:

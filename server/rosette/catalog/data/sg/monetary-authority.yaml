@@ -71,7 +71,7 @@ series:
         value: 50
         words: [FIFTY DOLLARS]
         pick: '49'
-        material: cotton
+        material: paper
         size: [156, 74]
         estimates: {UNC: 50}
         front: {subject: Yusof bin Ishak, colors: [blue]}
@@ -86,7 +86,7 @@ series:
         value: 100
         words: [ONE HUNDRED DOLLARS]
         pick: '50'
-        material: cotton
+        material: paper
         size: [162, 77]
         estimates: {UNC: 98}
         front: {subject: Yusof bin Ishak, colors: [orange]}

@@ -23,7 +23,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: de-la-rue
-    material: cotton
+    material: paper
     front: {text: [BANKA SLOVENIJE]}
     back: {text: [BANKA SLOVENIJE, GUVERNER, ČLAN SVETA BANKE]}
     serial: {masks: ['@@ ######'], side: back, copies: 2}

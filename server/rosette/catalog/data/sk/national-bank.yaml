@@ -22,7 +22,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     rarity: common
-    material: cotton
+    material: paper
     front: {text: [NÁRODNÁ BANKA SLOVENSKA]}
     serial: {masks: ['@########'], side: back, copies: 2}
     features:

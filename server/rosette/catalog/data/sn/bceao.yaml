@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: banque-de-france-and-oberthur
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST, FRANCS CFA]}
     back: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST]}

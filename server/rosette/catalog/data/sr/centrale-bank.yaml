@@ -20,7 +20,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front: {text: [CENTRALE BANK VAN SURINAME, 1 JANUARI 2000]}
@@ -34,8 +34,7 @@ series:
     history: >-
       The last gulden notes, all dated on the first day of 2000, form a small field guide to a country that is more than
       nine tenths rainforest. Each has a bird and a map of its range on the front and a flower on the back, labeled with
-      their scientific names. They lasted only four years and are among the most popular inexpensive notes with
-      collectors.
+      their scientific names. They lasted only four years.
     types:
       - id: sr-2000-5
         value: 5
@@ -113,7 +112,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-canadian
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front: {subject: The central bank in Paramaribo and a flower, text: [CENTRALE BANK VAN SURINAME]}

@@ -16,7 +16,7 @@ series:
     name: Garang series
     years: [2011, null]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: current
     printer: de-la-rue

@@ -24,7 +24,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: goznak
-    material: cotton
+    material: paper
     front: {text: ['1961'], name_at: [top, top-left]}
     back: {}
     serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back}
@@ -172,7 +172,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: goznak
-    material: cotton
+    material: paper
     front: {text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР]}
     back: {text: [ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
     serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back}
@@ -520,8 +520,9 @@ series:
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, '1938']
           colors: [blue]
         back: {subject: The value in eleven languages}
-        history: A flier wearing a parachute stands before his aircraft, at a time when record-setting polar pilots were national
-          heroes. The subject makes this the most popular of the three treasury notes.
+        history: >-
+          A flier wearing a parachute stands before his aircraft, at a time when record-setting polar pilots were
+          national heroes. It is one of three treasury notes.
       - id: su-1937-1
         value: 1
         words: [ОДИН ЧЕРВОНЕЦ]

@@ -18,7 +18,7 @@ series:
     years: [2009, 2021]
     calendar: gregorian
     tender: exchangeable
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [مصرف سورية المركزي]}
     back: {text: [CENTRAL BANK OF SYRIA]}

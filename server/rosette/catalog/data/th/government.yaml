@@ -19,7 +19,7 @@ series:
     calendar: none
     tender: current
     printer: thai-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.02, 0.73, 0.25, 0.22], bottom-right], name_at: [
          [0.3, 0.42, 0.22, 0.16]], words_at: [[0.3, 0.55, 0.22, 0.14]]}
@@ -111,7 +111,7 @@ series:
     calendar: none
     tender: current
     printer: thai-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.26, 0.36, 0.24, 0.26], top-right], name_at: [[
                 0.26, 0.18, 0.22, 0.16]]}
@@ -214,7 +214,7 @@ series:
     calendar: none
     tender: current
     printer: thai-note-printing
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.15, 0.74, 0.28, 0.24], top-right], name_at: [
             left], words_at: [left]}
@@ -343,8 +343,8 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: King Bhumibol in royal robes, colors: [green]}
         back: {subject: The royal barge Anantanakkharat}
-        history: The barge, with a seven-headed serpent at its prow, is rowed down the Chao Phraya only on great occasions.
-          Collectors of ships on notes count this a favorite.
+        history: >-
+          The barge, with a seven-headed serpent at its prow, is rowed down the Chao Phraya only on great occasions.
       - id: th-1969-100
         value: 100
         words: [หนึ่งร้อยบาท]

@@ -100,7 +100,7 @@ series:
     calendar: gregorian
     tender: current
     printer: giesecke-devrient
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [БОНКИ МИЛЛИИ ТОҶИКИСТОН]}
     back: {text: [NATIONAL BANK OF TAJIKISTAN]}

@@ -20,7 +20,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     serial: {masks: ['@@#######']}
     features:
@@ -119,7 +119,7 @@ series:
         pick: '10'
         years: [1996, 2005]
         calendar: gregorian
-        size: [156, 78]
+        size: [165, 78]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Saparmurat Niyazov and his palace, colors: [blue, brown]}
         back: {subject: 'The state emblem, or monuments of Ashgabat on later notes'}
@@ -131,7 +131,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [TÜRKMENISTANYŇ MERKEZI BANKY], numerals: [top-left], name_at: [bottom, bottom-left], words_at: [top]}
     serial: {masks: ['@@#######'], copies: 2, regions: [bottom-left, right]}

@@ -18,7 +18,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-oberthur
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [البنك المركزي التونسي]}
     back: {text: [BANQUE CENTRALE DE TUNISIE]}

@@ -124,7 +124,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: turkish-banknote-plant
-    material: cotton
+    material: paper
     currency: new-lira
     front:
       text:
@@ -174,8 +174,9 @@ series:
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: Atatürk and the flag, colors: [red]}
         back: {subject: The Piri Reis map and a ship}
-        history: The Ottoman admiral Piri Reis drew his world map in 1513, including one of the earliest outlines of South
-          America. That subject makes this the most popular note of the series.
+        history: >-
+          The Ottoman admiral Piri Reis drew his world map in 1513, including one of the earliest outlines of South
+          America.
       - id: tr-e8-20
         value: 20
         words: [YİRMİ YENİ TÜRK LİRASI]
@@ -218,7 +219,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: turkish-banknote-plant
-    material: cotton
+    material: paper
     currency: trl
     front:
       text:

@@ -19,7 +19,7 @@ series:
     calendar: minguo
     tender: current
     printer: central-engraving-taiwan
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [中華民國, 中央銀行, 中央印製廠], numerals: [top-left, bottom-left], name_at: [[0.34, 0.04, 0.3, 0.3]], words_at: [
             bottom-right]}

@@ -18,7 +18,7 @@ series:
     calendar: none
     tender: current
     printer: crane
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [BENKI KUU YA TANZANIA, FEDHA HALALI KWA MALIPO YA SHILINGI, WAZIRI WA FEDHA, GAVANA]

@@ -131,7 +131,7 @@ series:
     tender: current
     rarity: common
     printer: ukraine-banknote-works
-    material: cotton
+    material: paper
     front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-left, top-right, bottom-right], name_at: [top-left]}
     back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-right, left, top-left]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
@@ -275,7 +275,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     rarity: common
-    material: cotton
+    material: paper
     size: [133, 66]
     front: {text: [УКРАЇНА]}
     back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
@@ -341,7 +341,7 @@ series:
     tender: exchangeable
     rarity: common
     printer: canadian-bank-note
-    material: cotton
+    material: paper
     size: [135, 70]
     front: {text: [УКРАЇНА]}
     back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, '1992']}

@@ -19,7 +19,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-oberthur
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [BANK OF UGANDA, LEGAL TENDER FOR, FOR BANK OF UGANDA, GOVERNOR, SECRETARY]

@@ -398,8 +398,8 @@ series:
         front: {subject: An allegorical figure}
         back: {subject: The Great Seal of the United States}
         history: >-
-          The ten was the payday note of the Korean War and a favorite of black marketeers. Many of those that exist
-          today were stranded in local hands when the series was canceled.
+          The ten was the payday note of the Korean War. Many of those that exist today were stranded in local hands
+          when the series was canceled.
   - id: us-mpc-521
     name: Series 521
     years: [1954, 1958]

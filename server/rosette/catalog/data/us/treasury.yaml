@@ -433,8 +433,7 @@ series:
           - {name: '1928', year: 1928, signatures: [Walter O. Woods, William H. Woodin], seal: Red}
         history: >-
           The only small-size dollar with a red seal pairs Washington with the Funnyback reverse. Fewer than two million
-          were printed, and most were held until the late 1940s and then released in Puerto Rico. It is a favorite type
-          note.
+          were printed, and most were held until the late 1940s and then released in Puerto Rico.
       - id: us-legal-tender-1928-2
         value: 2
         words: [TWO DOLLARS]

@@ -21,7 +21,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [155, 69]
     rarity: common
     front:
@@ -93,7 +93,7 @@ series:
     calendar: gregorian
     tender: current
     printer: de-la-rue-and-oberthur
-    material: cotton
+    material: paper
     size: [159, 74]
     rarity: common
     front:
@@ -207,7 +207,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     size: [159, 74]
     rarity: common
     front:

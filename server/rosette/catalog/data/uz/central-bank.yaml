@@ -94,6 +94,7 @@ series:
         pick: '78'
         years: [1994, 1994]
         size: [142, 69]
+        printer: harrison
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: The state emblem, colors: [brown, orange]}
         back: {subject: The Registan in Samarkand}
@@ -152,7 +153,7 @@ series:
     calendar: gregorian
     tender: current
     printer: davlat-belgisi
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [O'ZBEKISTON RESPUBLIKASI MARKAZIY BANKI]}
     serial: {masks: ['@@#######']}

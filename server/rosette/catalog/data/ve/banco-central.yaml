@@ -21,7 +21,7 @@ series:
     years: [1974, 1998]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     size: [156, 69]
     rarity: common
     front:
@@ -182,7 +182,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: venezuela-contractors
-    material: cotton
+    material: paper
     size: [156, 69]
     rarity: common
     front: {text: [BANCO CENTRAL DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]}
@@ -259,7 +259,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: venezuela-contractors
-    material: cotton
+    material: paper
     size: [156, 69]
     rarity: common
     front:
@@ -431,7 +431,7 @@ series:
         back: {subject: Red siskins and Mount Ávila, text: [Cardenalito, Parque Nacional]}
         history: >-
           The numeral on this note reads only 100, and the word mil in the written value supplies the thousands. It is
-          easily confused with the brown hundred, and that oddity makes it a favorite of inflation collectors.
+          easily confused with the brown hundred.
   - id: ve-2018
     name: Bolívar soberano
     currency: ves
@@ -439,7 +439,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: venezuela-contractors
-    material: cotton
+    material: paper
     size: [156, 69]
     rarity: common
     front:
@@ -471,7 +471,7 @@ series:
         pick: '101'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Josefa Camejo, text: [JOSEFA CAMEJO], colors: [purple, blue]}
-        back: {subject: A yellow-crowned parrot and Morrocoy, text: [Morrocoy]}
+        back: {subject: A yellow-shouldered parrot and Morrocoy, text: [Morrocoy]}
         history: >-
           Josefa Camejo led an armed rising that won the province of Coro for the patriots in 1821. The parrot on the
           back is set among the islands and mangroves of Morrocoy, in her home state.
@@ -648,7 +648,7 @@ series:
     calendar: gregorian
     tender: current
     printer: venezuela-contractors
-    material: cotton
+    material: paper
     size: [156, 69]
     rarity: common
     front:

@@ -129,6 +129,7 @@ series:
         pick: '105'
         years: [1991, 1991]
         size: [120, 59]
+        material: cotton
         estimates: {UNC: 0.5}
         front: {subject: The national emblem, colors: [brown, olive]}
         back: {subject: The Pho Minh pagoda tower, text: ['1991']}
@@ -153,6 +154,7 @@ series:
         years: [1988, 1988]
         printer: vietnam-banknote-plant
         size: [130, 65]
+        material: cotton
         estimates: {UNC: 0.5}
         front: {subject: Ho Chi Minh, colors: [red, pink], numerals: [top-left, top-right, [0.34, 0.72, 0.32, 0.24]]}
         back: {subject: Ships in the port of Haiphong, text: ['1988'], numerals: [top-left, top-right, bottom-left], words_at: [
@@ -167,6 +169,7 @@ series:
         years: [1988, 1988]
         printer: vietnam-banknote-plant
         size: [134, 65]
+        material: cotton
         estimates: {UNC: 0.5}
         front: {subject: Ho Chi Minh, colors: [green, gray, yellow], numerals: [[0.1, 0.5, 0.36, 0.26], top-right, bottom-left],
             words_at: [bottom]}
@@ -182,6 +185,7 @@ series:
         years: [1988, 1988]
         printer: vietnam-banknote-plant
         size: [134, 65]
+        material: cotton
         estimates: {UNC: 0.6}
         front: {subject: Ho Chi Minh, colors: [brown, gray], numerals: [top-right, bottom-left], words_at: [center]}
         back: {subject: Women in a textile mill, text: ['1988'], numerals: [top-right, bottom-left], words_at: [bottom]}
@@ -195,6 +199,7 @@ series:
         years: [1991, 1991]
         printer: vietnam-banknote-plant
         size: [134, 65]
+        material: cotton
         estimates: {UNC: 0.8}
         front: {subject: Ho Chi Minh, colors: [blue], numerals: [center, top-right, bottom-left], words_at: [bottom]}
         back: {subject: The Tri An hydroelectric plant, text: ['1991'], numerals: [top-left, top-right, bottom-left]}
@@ -209,6 +214,7 @@ series:
         tender: withdrawn
         printer: vietnam-banknote-plant
         size: [140, 68]
+        material: cotton
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
         front: {subject: Ho Chi Minh, colors: [red]}
         back: {subject: Junks in Ha Long Bay}
@@ -224,6 +230,7 @@ series:
         tender: withdrawn
         printer: vietnam-banknote-plant
         size: [140, 68]
+        material: cotton
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Ho Chi Minh, colors: [blue]}
         back: {subject: A canning factory, text: ['1991']}

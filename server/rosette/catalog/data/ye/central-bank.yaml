@@ -18,7 +18,7 @@ series:
     calendar: none
     tender: current
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front: {text: [البنك المركزي اليمني], name_at: [top]}
     back: {text: [CENTRAL BANK OF YEMEN]}

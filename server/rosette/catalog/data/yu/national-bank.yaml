@@ -864,7 +864,7 @@ series:
     tender: withdrawn
     rarity: common
     printer: zin-belgrade
-    material: cotton
+    material: paper
     currency: yum
     back: {is_vertical: true, text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA], numerals: [top-right, bottom-left]}
     front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE], numerals: [top, bottom-right], name_at: [left, right]}

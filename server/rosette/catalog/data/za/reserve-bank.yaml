@@ -29,7 +29,7 @@ series:
     calendar: none
     tender: current
     printer: south-african-bank-note
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: Jan van Riebeeck
@@ -102,7 +102,7 @@ series:
     calendar: none
     tender: current
     printer: south-african-bank-note
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: Jan van Riebeeck
@@ -183,7 +183,7 @@ series:
     calendar: none
     tender: current
     printer: south-african-bank-note
-    material: cotton
+    material: paper
     rarity: common
     front:
       text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR, SUID-AFRIKAANSE RESERWEBANK, PRESIDENT]
@@ -285,7 +285,7 @@ series:
     calendar: none
     tender: current
     printer: south-african-bank-note
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR], name_at: [[0.12, 0.06, 0.61, 0.11]]}
     serial:
@@ -388,7 +388,7 @@ series:
     calendar: none
     tender: current
     printer: south-african-bank-note
-    material: cotton
+    material: paper
     rarity: common
     commemorative: true
     front:
@@ -472,7 +472,7 @@ series:
     calendar: none
     tender: current
     printer: south-african-bank-note
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR]}
     serial: {masks: ['@@ ####### @', '@@ ######## @'], side: back}

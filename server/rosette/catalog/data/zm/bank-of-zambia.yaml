@@ -20,7 +20,7 @@ series:
     calendar: none
     tender: withdrawn
     printer: de-la-rue
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: Kenneth Kaunda and a fish eagle
@@ -112,7 +112,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue-and-oberthur
-    material: cotton
+    material: paper
     size: [140, 70]
     rarity: common
     front:
@@ -207,7 +207,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: giesecke-devrient-and-oberthur
-    material: cotton
+    material: paper
     size: [145, 70]
     rarity: common
     front: {subject: A fish eagle and a tree, text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]}

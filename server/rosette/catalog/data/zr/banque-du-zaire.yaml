@@ -24,7 +24,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: giesecke-devrient-and-kinshasa
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: Mobutu Sese Seko and a leopard, text: [BANQUE DU ZAÏRE, LE GOUVERNEUR]}
     back: {text: [BANQUE DU ZAÏRE, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]}
@@ -125,8 +125,8 @@ series:
         front: {colors: [red, purple]}
         back: {subject: A family of gorillas}
         history: >-
-          Gorillas from the forests of the east make this the most popular of Zaire's inflation notes. The country is
-          home to three of the four kinds of gorilla, and shelters them in Africa's oldest national park.
+          The gorillas on this inflation note live in the forests of the east. The country is home to three of the four
+          kinds of gorilla, and shelters them in Africa's oldest national park.
       - id: zr-1979-100000
         value: 100000
         words: [CENT MILLE ZAÏRES]
@@ -179,7 +179,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: giesecke-devrient-and-kinshasa
-    material: cotton
+    material: paper
     rarity: common
     front: {subject: Mobutu Sese Seko and a leopard, text: [BANQUE DU ZAÏRE, LE GOUVERNEUR]}
     back: {text: [BANQUE DU ZAÏRE, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]}

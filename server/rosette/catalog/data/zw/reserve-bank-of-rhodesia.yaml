@@ -18,7 +18,7 @@ series:
     name: Rhodesian dollar
     years: [1970, 1979]
     calendar: gregorian
-    material: cotton
+    material: paper
     rarity: common
     tender: withdrawn
     serial: {masks: ['@ ## ######', '@ ### ######', '@ # ######']}

@@ -22,7 +22,7 @@ series:
     years: [1980, 1994]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: The Chiremba balancing rocks
@@ -93,7 +93,7 @@ series:
     years: [1994, 2004]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: The Chiremba balancing rocks
@@ -217,7 +217,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: fidelity-printers
-    material: cotton
+    material: paper
     size: [148, 74]
     rarity: common
     front:
@@ -293,7 +293,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: fidelity-printers
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: The Reserve Bank's seal
@@ -552,7 +552,7 @@ series:
         back: {subject: An elephant and Victoria Falls}
         history: >-
           Hardly any other country has printed a denomination of 750,000. The odd value, printed on paper originally
-          prepared for a thousand-dollar note, makes this the curiosity of the series and a favorite with collectors.
+          prepared for a thousand-dollar note, makes this the curiosity of the series.
       - id: zw-bearer-2006-1000000
         value: 1000000
         words: [ONE MILLION DOLLARS]
@@ -656,7 +656,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: fidelity-printers
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: The Chiremba balancing rocks
@@ -1043,7 +1043,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: fidelity-printers
-    material: cotton
+    material: paper
     size: [148, 74]
     rarity: common
     front:
@@ -1109,7 +1109,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: fidelity-printers
-    material: cotton
+    material: paper
     size: [148, 74]
     rarity: common
     front:
@@ -1209,7 +1209,7 @@ series:
     years: [2016, 2020]
     calendar: gregorian
     tender: withdrawn
-    material: cotton
+    material: paper
     rarity: common
     front:
       subject: The Chiremba balancing rocks
@@ -1326,7 +1326,7 @@ series:
     years: [2024, 2025]
     calendar: gregorian
     tender: current
-    material: cotton
+    material: paper
     size: [155, 65]
     rarity: common
     front:

@@ -1,3 +1,3 @@
 name: De La Rue and Takab
-description: >-
-  De La Rue printed the Islamic Republic's early designs, which Iran's own works, Takab, took over after it opened in the 1980s.
+description: De La Rue and Iran's own works, Takab, which opened in the 1980s, have both printed the Islamic Republic's
+  notes. Catalogs differ on which made a given issue.

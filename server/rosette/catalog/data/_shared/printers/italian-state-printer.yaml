@@ -1,2 +1,0 @@
-name: Istituto Poligrafico dello Stato
-description: Italy's state printing institute in Rome, which made the treasury's small notes.
