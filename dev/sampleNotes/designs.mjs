@@ -278,3 +278,12 @@ export function drawDesk(engraver) {
     engraver.fill(color);
   }
 }
+
+/** A note in so little light that none of its text can be read. */
+export function drawUnlitNote(engraver) {
+  engraver.fillBox(WHOLE_NOTE, '#0e0b07');
+  engraver.drawVignette([0.58, 0.55], 0.27, {
+    ink: '#060403',
+    paper: '#100c08',
+  });
+}

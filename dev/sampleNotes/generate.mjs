@@ -3,7 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 
 import initCanvasKit from 'canvaskit-wasm/bin/full/canvaskit.js';
 
-import { drawDesk, NOTE_DESIGNS } from './designs.mjs';
+import { drawDesk, drawUnlitNote, NOTE_DESIGNS } from './designs.mjs';
 import { Engraver } from './engraver.mjs';
 
 const LONG_EDGE_PX = 1600;
@@ -35,3 +35,4 @@ for (const { id, sizeMm, front, back } of NOTE_DESIGNS) {
   await writeJpeg(`${id}-back`, sizeMm, back);
 }
 await writeJpeg('desk', [4, 3], drawDesk);
+await writeJpeg('unlit', [140, 77], drawUnlitNote);

@@ -1,10 +1,13 @@
 import { PendingUploadsScreen } from '../screens/scan/pending/PendingUploadsScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
+import type { Side } from '../services/scans/scanPhoto';
 import { SLIDE_UP_OPTIONS, Stack } from './Stack';
 
 export interface ScanParams {
-  /** Captures only the back, for this note. */
+  /** Captures only the missing side, for this note. */
   noteId?: string;
+  /** The side that the camera asks for with `noteId`. Defaults to the back. */
+  missingSide?: Side;
   /** A failed scan that is discarded once the new one is submitted. */
   replacedScanId?: string;
 }

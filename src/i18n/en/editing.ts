@@ -56,6 +56,7 @@ export const editing = {
     resetTitle: 'Undo your corrections?',
     resetMessage:
       'The year, serial, grade and traits go back to what the photo showed.',
+    resetConfirm: 'Undo',
     resetDone: 'Corrections undone',
   },
   ownValue: {

@@ -121,7 +121,7 @@ export const report = {
       'No serial number could be read with certainty. It may be on the other side, or too faint in the photo.',
     unreadOnBothSides: 'No serial number could be read with certainty.',
     none: 'You marked this note as having no serial number.',
-    enter: 'Enter it myself',
+    enter: 'Enter the serial',
   },
   traits: {
     title: 'Special traits',
@@ -309,6 +309,9 @@ export const report = {
     seen: 'I see it',
     felt: 'I feel it',
     missing: 'Not there',
+    missingAdvice: 'Wear can hide this one. Try the other checks.',
+    keyMissingAdvice:
+      'This design always has it. Check once more, and if it’s still missing, have the note examined.',
     answerLabel: '{{answer}}: {{name}}',
     methods: {
       look: 'Look',

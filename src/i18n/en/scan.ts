@@ -108,7 +108,7 @@ export const scan = {
   },
   pending: {
     identifying: 'Identifying your note',
-    addingBack: 'Adding a back',
+    addingBack: 'Adding a photo',
     sending: 'Sending your photos',
     saved: 'Saved on this phone',
     analyzing: 'Analyzing',
@@ -134,7 +134,7 @@ export const scan = {
     ready_other: '{{count}} new reports are ready',
     view: 'View',
     viewReport: 'View report',
-    backQueued: 'Adding the back to your report',
+    backQueued: 'Adding the photo to your report',
   },
   failures: {
     not_banknote: {

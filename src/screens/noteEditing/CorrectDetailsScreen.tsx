@@ -55,7 +55,7 @@ function CorrectionsForm({ note, title }: NoteScreenProps) {
       icon: 'undo',
       title: t('editing.corrections.resetTitle'),
       message: t('editing.corrections.resetMessage'),
-      confirmLabel: t('editing.corrections.reset'),
+      confirmLabel: t('editing.corrections.resetConfirm'),
       successMessage: t('editing.corrections.resetDone'),
       action: async () =>
         form.reset(

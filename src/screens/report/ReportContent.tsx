@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import { useDeferredValue, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -29,6 +29,8 @@ export function ReportContent({ note }: { note: Note }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // The first frame holds only the cards that fit on screen; the others follow.
+  const areDetailsShown = useDeferredValue(true, false);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const valueRef = useRef<View>(null);
@@ -58,24 +60,28 @@ export function ReportContent({ note }: { note: Note }) {
           />
           <ReportNotices note={note} />
           <IdentityCard note={note} />
-          <MakingCard note={note} />
-          <SerialCard note={note} />
-          <TraitsCard note={note} />
-          <View ref={valueRef}>
-            <ValueCard note={note} />
-          </View>
-          {!isReplica(note) && <SoldListingsCard note={note} />}
-          <View ref={authenticityRef}>
-            <AuthenticityCard note={note} />
-          </View>
-          {note.history !== null && (
-            <Card title={t('report.history.title')}>
-              <Text selectable>{note.history}</Text>
-            </Card>
+          {areDetailsShown && (
+            <>
+              <MakingCard note={note} />
+              <SerialCard note={note} />
+              <TraitsCard note={note} />
+              <View ref={valueRef}>
+                <ValueCard note={note} />
+              </View>
+              {!isReplica(note) && <SoldListingsCard note={note} />}
+              <View ref={authenticityRef}>
+                <AuthenticityCard note={note} />
+              </View>
+              {note.history !== null && (
+                <Card title={t('report.history.title')}>
+                  <Text selectable>{note.history}</Text>
+                </Card>
+              )}
+              <OwnerCard note={note} />
+              <RateNotice />
+              <Disclaimer />
+            </>
           )}
-          <OwnerCard note={note} />
-          <RateNotice />
-          <Disclaimer />
         </View>
       </View>
     </ScrollView>

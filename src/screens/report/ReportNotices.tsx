@@ -66,7 +66,7 @@ function MatchAdvice({ note }: { note: Note }) {
             icon="add-a-photo"
             label={t(`report.photos.${missingSide}.add`)}
             className="grow"
-            onPress={() => navigation.navigate('Scan', { noteId })}
+            onPress={() => navigation.navigate('Scan', { noteId, missingSide })}
           />
         )}
         <Button

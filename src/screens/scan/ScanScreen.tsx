@@ -73,7 +73,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
       <FocusedStatusBar isOnDark />
       {camera.status === 'granted' && (
         <Viewfinder
-          side={draft.side}
+          side={route.params?.missingSide ?? draft.side}
           isCovered={isReviewing}
           isPaused={isLibraryOpen}
           isBusy={isBusy}

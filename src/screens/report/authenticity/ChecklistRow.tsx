@@ -78,6 +78,15 @@ export function ChecklistRow({ item, sides, onAnswer }: Props) {
             );
           })}
         </View>
+        {item.isSeen === false && (
+          <Text variant="small" color={item.isKey ? 'error' : 'warning'}>
+            {t(
+              `report.checklist.${
+                item.isKey ? 'keyMissingAdvice' : 'missingAdvice'
+              }`,
+            )}
+          </Text>
+        )}
       </View>
     </View>
   );

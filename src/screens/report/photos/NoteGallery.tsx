@@ -120,7 +120,7 @@ export function NoteGallery({ note }: { note: Note }) {
           <PhotoPill
             icon="add-a-photo"
             label={t(`report.photos.${missingSide}.add`)}
-            onPress={() => navigation.navigate('Scan', { noteId })}
+            onPress={() => navigation.navigate('Scan', { noteId, missingSide })}
           />
         )}
       </View>

@@ -1,0 +1,25 @@
+import {
+  findCountry,
+  suggestCountries,
+  suggestDenominations,
+} from './countrySuggestions';
+
+const turkey = { country: 'Türkiye', countryCode: 'TR', currencies: [] };
+const southAfrica = {
+  country: 'South Africa',
+  countryCode: 'ZA',
+  currencies: [{ unit: 'Pound', plural: 'Pounds', code: null }],
+};
+const countries = [turkey, southAfrica];
+
+test('finds a country regardless of case and accents', () => {
+  expect(findCountry(countries, ' turkiye')).toBe(turkey);
+});
+
+test('suggests a country by the start of any word', () => {
+  expect(suggestCountries(countries, 'afr')).toEqual(['South Africa']);
+});
+
+test('completes a number with the country’s units', () => {
+  expect(suggestDenominations(southAfrica, '5')).toEqual(['5 Pounds']);
+});
