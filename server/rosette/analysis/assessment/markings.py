@@ -13,6 +13,8 @@ from rosette.analysis.findings import SideFindings, TextLine
 from rosette.catalog.models import NoteType
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
+LINE_SEPARATOR = "||||"
+MAX_PHRASE_LENGTH = 40
 MIN_PHRASE_SIMILARITY = 87
 MIN_PHRASE_CONFIDENCE = 0.6
 MIN_WORD_CONFIDENCE = 0.85
@@ -49,11 +51,12 @@ def find_replica_wording(sides: Sequence[SideFindings], note_type: NoteType | No
 
 
 def find_replica_phrases(lines: Sequence[TextLine]) -> list[str]:
-    texts = _list_texts(lines, MIN_PHRASE_CONFIDENCE)
+    # The padding keeps a short text, such as "MONEY", from matching a phrase that contains it.
+    text = _join_texts(lines, MIN_PHRASE_CONFIDENCE).ljust(MAX_PHRASE_LENGTH, "|")
     return [
         phrase
         for phrase in _load_wording().replica_phrases
-        if any(_contains_phrase(text, _compact(phrase)) for text in texts)
+        if fuzz.partial_ratio(_compact(phrase), text, score_cutoff=MIN_PHRASE_SIMILARITY)
     ]
 
 
@@ -69,13 +72,6 @@ def is_replica_serial(serial: str, country_code: str | None, face_value: float |
         and entry.face_value in (None, face_value)
         for entry in _load_replica_serials()
     )
-
-
-def _contains_phrase(text: str, phrase: str) -> bool:
-    """The length test keeps a fragment, such as "MONEY", from matching a phrase that holds it."""
-    if len(text) < len(phrase):
-        return fuzz.ratio(phrase, text) >= MIN_PHRASE_SIMILARITY
-    return fuzz.partial_ratio(phrase, text, score_cutoff=MIN_PHRASE_SIMILARITY) > 0
 
 
 def _find_denials(lines: Sequence[TextLine]) -> list[str]:
@@ -105,14 +101,19 @@ def _find_overprints(lines: Sequence[TextLine], words: Iterable[str]) -> list[st
 def _find_substrings(
     lines: Sequence[TextLine], phrases: Iterable[str], min_confidence: float
 ) -> list[str]:
-    texts = _list_texts(lines, min_confidence)
-    return [phrase for phrase in phrases if any(_compact(phrase) in text for text in texts)]
+    text = _join_texts(lines, min_confidence)
+    return [phrase for phrase in phrases if _compact(phrase) in text]
 
 
 def _find_whole_lines(lines: Sequence[TextLine], words: Iterable[str]) -> list[str]:
     """Return the `words` that make up a line, once or repeated."""
     texts = _list_texts(lines, MIN_WORD_CONFIDENCE)
-    return [word for word in words if any(not text.replace(_compact(word), "") for text in texts)]
+    units = {re.sub(r"^(.+?)\1+$", r"\1", text) for text in texts}
+    return [word for word in words if _compact(word) in units]
+
+
+def _join_texts(lines: Sequence[TextLine], min_confidence: float) -> str:
+    return LINE_SEPARATOR.join(_list_texts(lines, min_confidence))
 
 
 def _list_texts(lines: Sequence[TextLine], min_confidence: float) -> list[str]:
