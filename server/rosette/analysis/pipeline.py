@@ -133,7 +133,8 @@ class Analyzer:
             )
             if is_matched:
                 serial_copies += [
-                    describe_serial_copy(vote, rectified, side) for vote in result.copies
+                    describe_serial_copy(vote, rectified, side_evidence, side)
+                    for vote in result.copies
                 ]
                 serials.append(result.serial)
 

@@ -1,5 +1,6 @@
 """Reads one photo in steps of rising cost, so that an easy photo stops early."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
@@ -25,7 +26,7 @@ from rosette.analysis.matching.colors import measure_color_shares
 from rosette.analysis.matching.evidence import SideEvidence, collect_evidence
 from rosette.analysis.matching.matcher import Candidate, Matcher
 from rosette.analysis.reading.line_reader import LineReader
-from rosette.analysis.reading.lines import Line
+from rosette.analysis.reading.lines import Line, measure_legibility
 from rosette.analysis.reading.region_reader import RegionReader
 from rosette.analysis.serials.fitting import may_be_serial
 
@@ -147,26 +148,27 @@ class Survey:
         self._all_lines += [read_line(self.pixels, quad, is_window=True) for quad in quads]
 
     def _credit_issuer(self) -> tuple[float, list[Line]]:
-        """Return the best issuer's credit, and the lines that earn it."""
+        """Return the best issuer's credit, and the lines that consist largely of its words."""
         hits = self._matcher.vocabulary.find_words(self._all_lines)
         word_credits = max(
             self._matcher.credit_issuers(hits).values(), key=lambda c: sum(c.values()), default={}
         )
+        letter_counts: dict[Line, int] = defaultdict(int)
+        for word in (word for word, credit in word_credits.items() if credit > 0.5):
+            for line in hits[word].lines:
+                letter_counts[line] += len(word)
         lines = [
             line
-            for word, credit in word_credits.items()
-            if credit > 0.8
-            for line in hits[word].lines
+            for line, count in letter_counts.items()
+            if count >= max(4, len(line.best_reading.text) / 3)
         ]
         return sum(word_credits.values()), lines
 
     def _list_note_lines(self) -> list[Line]:
         inscriptions = self._credit_issuer()[1]
-        return [
-            line
-            for line in self._all_lines
-            if not line.is_window and (line in inscriptions or _is_clear_number(line))
-        ]
+        detected = [line for line in self._all_lines if not line.is_window]
+        known = [line for line in detected if line in inscriptions or _is_clear_number(line)]
+        return known or [line for line in detected if measure_legibility(line.best_reading) > 2]
 
 
 def _is_clear_number(line: Line) -> bool:

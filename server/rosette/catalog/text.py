@@ -7,6 +7,8 @@ from functools import cache
 # Letters that NFKD leaves whole, and letters that differ only in typeface between languages.
 _VARIANTS = str.maketrans("△∧ŁØĐİЁЪѢЄЇيىےکڪةہھךםןףץ", "ΔΛLODIЕЬЕЕІیییككهههכמנפצ", "ـ'’")
 _LOOK_ALIKES = str.maketrans("АВЕКМНОРСТУХІЈЅΑΒΕΖΗΙΚΜΝΟΡΤΥΧΓΠΦ", "ABEKMHOPCTYXIJSABEZHIKMNOPTYXГПФ")
+# Calligraphy scatters the dots that tell these letters apart.
+_ARABIC_SKELETONS = str.maketrans("تثنیپٹجخچذڈزژڑشضظغقگ", "ببببببحححددرررسصطعفك")
 _TOKEN_PATTERN = re.compile(r"\d+|[^\W\d_]+")
 
 
@@ -26,7 +28,7 @@ def fold_look_alikes(text: str) -> str:
 
 
 def fold_inscription(text: str) -> str:
-    return fold_look_alikes(fold_text(text))
+    return fold_look_alikes(fold_text(text)).translate(_ARABIC_SKELETONS)
 
 
 @cache

@@ -19,7 +19,9 @@ from rosette.analysis.images import Floats, Photo, Pixels, Points
 from rosette.analysis.location.edges import BORDER_COUNT, Edges, find_edges
 
 WORKING_LONG_EDGE = 400
-MAX_OUTLINE_COUNT = 150
+MAX_OUTLINE_COUNT = 100
+BEST_OUTLINE_COUNT = 25
+DISTINCT_CELL_SIZE = 24
 MIN_SIDE_LENGTH = 20
 BORDER_SUPPORT = 0.55
 OVERSHOOT_LENGTH = 20
@@ -53,18 +55,20 @@ def find_outlines(photo: Photo) -> list[Outline]:
     center = get_image_corners(small)[2] / 2
     is_possible = _check_shapes(corners, center)
     sides, corners = sides[is_possible], corners[is_possible]
-    scores = _score_sides(edges, sides, corners) + _score_shapes(corners, center)
+    has_edges = (sides >= BORDER_COUNT).all(axis=1)
+    scores = _score_sides(edges, sides, corners) + _score_shapes(corners, center, has_edges)
 
     foreground = _estimate_foreground(lab)
     to_photo = get_image_corners(photo.pixels)[2] / (2 * center)
     outlines = [_create_whole_photo_outline(photo, lab)]
-    for index in np.argsort(-scores)[:MAX_OUTLINE_COUNT]:
+    for index in _select_distinct(corners, scores):
         quad = corners[index] + center
         score = scores[index] + _score_region(foreground, quad)
         if photo.guide_frame:
             score += 0.3 * _measure_overlap(quad / (2 * center), photo.guide_frame)
-        has_edges = bool((sides[index] >= BORDER_COUNT).all())
-        outlines.append(Outline(order_clockwise(quad * to_photo), float(score), has_edges))
+        outlines.append(
+            Outline(order_clockwise(quad * to_photo), float(score), bool(has_edges[index]))
+        )
     return sorted(outlines, key=lambda outline: -outline.score)
 
 
@@ -141,14 +145,26 @@ def _score_sides(edges: Edges, sides: Indexes, corners: Floats) -> Floats:
     return scores
 
 
-def _score_shapes(corners: Floats, center: Points) -> Floats:
+def _score_shapes(corners: Floats, center: Points, has_edges: NDArray[np.bool_]) -> Floats:
     lengths = _measure_side_lengths(corners)
     size = (lengths[:, :2] + lengths[:, 2:]) / 2
     area_share = size.prod(axis=1) / (4 * center.prod())
     aspect_scores = np.interp(size.max(axis=1) / size.min(axis=1), *ASPECT_RATIO_PRIOR)
     skew = (np.abs(lengths[:, :2] - lengths[:, 2:]) / size).sum(axis=1)
-    scores: Floats = aspect_scores + 0.07 * np.log(area_share) - 0.3 * skew
+    # A small shape against the border is more often a panel of a cropped note than a note.
+    is_panel = ~has_edges & (area_share < 0.55)
+    scores: Floats = aspect_scores + 0.07 * np.log(area_share) - 0.3 * skew - 0.25 * is_panel
     return scores
+
+
+def _select_distinct(corners: Floats, scores: Floats) -> Indexes:
+    """Return the best, then only those of another position or size, for variety."""
+    order = np.argsort(-scores)[: 30 * MAX_OUTLINE_COUNT]
+    extents = np.hstack([corners[order].min(axis=1), corners[order].max(axis=1)])
+    cells = (extents // DISTINCT_CELL_SIZE).astype(np.intp) @ (64**3, 64**2, 64, 1)
+    _, first_ranks = np.unique(cells, return_index=True)
+    ranks = np.union1d(first_ranks, np.arange(min(len(order), BEST_OUTLINE_COUNT)))
+    return order[ranks[:MAX_OUTLINE_COUNT]]
 
 
 def _estimate_foreground(lab: Pixels) -> Floats:

@@ -8,15 +8,19 @@ from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.matching.matcher import Candidate, Matcher
 
 MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
-MIN_ISSUER_EVIDENCE = 3.5
+MIN_ISSUER_EVIDENCE = 3.8
+MIN_UNSHAPED_ISSUER_EVIDENCE = 5
+CLEAR_VALUE_EVIDENCE = 2.5
 CONCLUSIVE_ISSUER_EVIDENCE = 14
+MIN_SCORE = 6
 MIN_COUNTRY_MARGIN = 0.5
 MIN_EXPLAINED_SHARE = 0.25
-MIN_VALUE_EVIDENCE = 0.8
+MIN_VALUE_EVIDENCE = 0.6
 MIN_PARTIAL_VALUE_EVIDENCE = 2
 STRONG_ISSUER_EVIDENCE = 4
 STRONG_EXPLAINED_SHARE = 0.35
 STRONG_IDENTITY_MARGIN = 2.5
+CONFLICT_SCORE_RANGE = 6
 STRONG_TYPE_MARGIN = 1.2
 STRONG_DESIGN_SCORE = 0.8
 
@@ -26,7 +30,8 @@ class Match:
     """The best candidate and how far it can be trusted.
 
     The margins are its lead over the best candidate of another country, of another country or
-    value, and of another type. `has_outline` is true when a photo shows a note's shape.
+    value, and of another type. `has_outline` is true when a photo shows a note's shape, and
+    `has_value_conflict` when another value was read nearly as well as the best one's.
     """
 
     best: Candidate
@@ -36,6 +41,7 @@ class Match:
     type_margin: float
     explained_share: float
     has_outline: bool
+    has_value_conflict: bool
 
     @property
     def level(self) -> MatchLevel | None:
@@ -48,6 +54,7 @@ class Match:
             self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
             and self.explained_share >= STRONG_EXPLAINED_SHARE
             and self.identity_margin >= STRONG_IDENTITY_MARGIN
+            and not self.has_value_conflict
             and self.type_margin >= STRONG_TYPE_MARGIN
             and sum(side.design for side in self.best.sides) >= STRONG_DESIGN_SCORE
         )
@@ -59,10 +66,20 @@ class Match:
         evidence = self.best.issuer_evidence
         if evidence >= CONCLUSIVE_ISSUER_EVIDENCE:
             return True
-        if self.explained_share < MIN_EXPLAINED_SHARE:
+        if self.best.score < MIN_SCORE:
             return False
-        is_supported = self.has_outline and self.country_margin >= MIN_COUNTRY_MARGIN
-        return evidence >= (MIN_SUPPORTED_ISSUER_EVIDENCE if is_supported else MIN_ISSUER_EVIDENCE)
+        is_clear_of_rivals = self.country_margin >= MIN_COUNTRY_MARGIN
+        if (
+            self.has_outline
+            and is_clear_of_rivals
+            and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
+        ):
+            return (
+                evidence >= MIN_SUPPORTED_ISSUER_EVIDENCE
+                and self.explained_share >= MIN_EXPLAINED_SHARE / 2
+            )
+        minimum = MIN_ISSUER_EVIDENCE if self.has_outline else MIN_UNSHAPED_ISSUER_EVIDENCE
+        return evidence >= minimum and self.explained_share >= MIN_EXPLAINED_SHARE
 
     @property
     def _has_value(self) -> bool:
@@ -92,6 +109,13 @@ def decide_match(matcher: Matcher, evidence: Sequence[SideEvidence]) -> Match | 
         country_margin=_measure_lead(best, foreign),
         identity_margin=_measure_lead(best, [c for c in rivals if not has_same_identity(c, best)]),
         type_margin=_measure_lead(best, catalogued),
+        has_value_conflict=any(
+            rival.issuer is best.issuer
+            and rival.face_value != best.face_value
+            and rival.value_evidence > max(CLEAR_VALUE_EVIDENCE, best.value_evidence - 1)
+            and rival.score > best.score - CONFLICT_SCORE_RANGE
+            for rival in rivals
+        ),
         explained_share=matcher.measure_explained_share(best.issuer, evidence),
         has_outline=any(side.aspect_ratio and 1.35 < side.aspect_ratio < 2.9 for side in evidence),
     )

@@ -15,6 +15,8 @@ from rosette.analysis.serials.fitting import may_be_serial
 from rosette.analysis.serials.voting import do_lines_overlap
 from rosette.catalog.text import get_script
 
+MAX_SERIAL_HEIGHT = 0.17
+
 
 @dataclass(frozen=True, eq=False)
 class SideEvidence:
@@ -41,21 +43,27 @@ def collect_evidence(
     has_outline: bool,
 ) -> SideEvidence:
     """`has_outline` is false when `corners` are only a guess."""
-    serial_lines = [line for line in lines if may_be_serial(line)]
+    short_edge = min(get_quad_size(corners))
+    serial_lines = [
+        line
+        for line in lines
+        if may_be_serial(line) and line.height < MAX_SERIAL_HEIGHT * short_edge
+    ]
     # A window or a second detection may cut a piece out of a serial, which is then no numeral.
     other_lines = [
         line
         for line in lines
-        if not any(do_lines_overlap(line, serial_line) for serial_line in serial_lines)
+        if not any(
+            do_lines_overlap(line, serial_line)
+            and (line.is_window or line.height < 1.6 * serial_line.height)
+            for serial_line in serial_lines
+        )
     ]
     scripts = {"", *(script for line in other_lines for script in line.numerals)}
     return SideEvidence(
         lines=lines,
         word_hits=vocabulary.find_words(lines),
-        numerals={
-            script: weigh_numerals(other_lines, min(get_quad_size(corners)), script)
-            for script in scripts
-        },
+        numerals={script: weigh_numerals(other_lines, short_edge, script) for script in scripts},
         passages=list_passages(lines),
         printed_years=find_printed_years(other_lines),
         serial_lines=serial_lines,

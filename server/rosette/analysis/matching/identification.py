@@ -16,7 +16,7 @@ from rosette.catalog import NoteType
 from rosette.catalog.entries import IssuerEntry
 
 MIN_UNIT_COVERAGE = 0.5
-ALTERNATIVE_SCORE_RANGE = 3.5
+ALTERNATIVE_SCORE_RANGE = 3
 MAX_ALTERNATIVE_COUNT = 4
 
 

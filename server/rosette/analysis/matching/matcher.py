@@ -1,8 +1,8 @@
 """Ranks the catalog's types, and each issuer's uncatalogued notes, against one or two photos."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 
 from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.matching.number_words import STANDARD_VALUES, Lexicon
@@ -16,6 +16,10 @@ from rosette.catalog.entries import IssuerEntry, Rarity, Tender
 MAX_ISSUER_COUNT = 12
 ISSUER_SCORE_WINDOW = 8
 WIDELY_HELD_PRIOR = 0.7
+FANTASY_PRIOR = -2
+MIN_NAME_LEAD = 2
+# Native digits narrow the issuer down to a region, and no further.
+SCRIPT_EVIDENCE_FACTOR = 0.5
 UNCATALOGUED_PRIOR = -2.2
 _RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
 
@@ -34,6 +38,13 @@ class Candidate:
     score: float
     issuer_evidence: float
     value_evidence: float
+
+
+@dataclass(frozen=True)
+class _IssuerResult:
+    candidates: list[Candidate]
+    name_score: float
+    text_score: float
 
 
 class Matcher:
@@ -64,10 +75,11 @@ class Matcher:
         }
 
     def rank_candidates(self, evidence: Sequence[SideEvidence]) -> list[Candidate]:
+        results = [
+            self._score_issuer(issuer, evidence) for issuer in self._select_issuers(evidence)
+        ]
         candidates = [
-            candidate
-            for issuer in self._select_issuers(evidence)
-            for candidate in self._score_issuer(issuer, evidence)
+            candidate for result in _favor_named_issuer(results) for candidate in result.candidates
         ]
         return sorted(candidates, key=lambda candidate: -candidate.score)
 
@@ -84,7 +96,9 @@ class Matcher:
                     letter_counts[line] += len(word) * credit / self.vocabulary.weights[word]
             for line in side.lines:
                 letter_count = sum(map(str.isalpha, line.best_reading.folded_text))
-                if line.best_reading.confidence > 0.9 and letter_count > 3:
+                reading = line.best_reading
+                is_clear = reading.confidence > 0.9 and reading.script in ("", "CYRILLIC")
+                if is_clear and letter_count > 3:
                     total += letter_count
                     explained += min(letter_counts[line], letter_count)
         # The constant keeps one stray word on a nearly wordless side from deciding the share.
@@ -103,34 +117,57 @@ class Matcher:
         floor = max(scores[ranked[0]] - ISSUER_SCORE_WINDOW, 0)
         return [self._issuers[issuer_id] for issuer_id in ranked if scores[issuer_id] > floor]
 
-    def _score_issuer(
-        self, issuer: IssuerEntry, evidence: Sequence[SideEvidence]
-    ) -> Iterator[Candidate]:
+    def _score_issuer(self, issuer: IssuerEntry, evidence: Sequence[SideEvidence]) -> _IssuerResult:
         scorers = [
             IssuerScorer(self.vocabulary, issuer, self._lexicons[issuer.id], side)
             for side in evidence
         ]
         typed = [_score_type(note_type, scorers) for note_type in self._types[issuer.id]]
-        yield from typed
 
         # An uncatalogued series is taken to share as much wording as the closest catalogued one.
-        name_score = sum(
-            sum(self.vocabulary.credit_words(list_issuer_phrases(issuer), side.word_hits).values())
-            + scorer.script_score
-            for side, scorer in zip(evidence, scorers, strict=True)
+        phrases = list_issuer_phrases(issuer)
+        issuer_score = sum(
+            sum(self.vocabulary.credit_words(phrases, side.word_hits).values()) for side in evidence
         )
-        text_score = max(
-            name_score, 0, *(sum(s.text + s.missing_text for s in item.sides) for item in typed)
-        )
-        for value, (numeral, words) in _list_read_values(scorers).items():
-            score = (
-                text_score
-                + numeral
-                + words
-                + UNCATALOGUED_PRIOR
-                + WIDELY_HELD_PRIOR * issuer.widely_held
+        script_score = sum(scorer.script_score for scorer in scorers)
+        typed_scores = (sum(side.text + side.missing_text for side in item.sides) for item in typed)
+        text_score = max(issuer_score, *typed_scores, 0)
+        prior = UNCATALOGUED_PRIOR + _get_issuer_prior(issuer)
+        uncatalogued = [
+            Candidate(
+                issuer=issuer,
+                face_value=value,
+                note_type=None,
+                sides=(),
+                score=text_score + script_score + numeral + words + prior,
+                issuer_evidence=issuer_score + SCRIPT_EVIDENCE_FACTOR * script_score + words / 2,
+                value_evidence=numeral + words,
             )
-            yield Candidate(issuer, value, None, (), score, name_score + words / 2, numeral + words)
+            for value, (numeral, words) in _list_read_values(scorers).items()
+        ]
+        name_score = sum(scorer.name_score for scorer in scorers)
+        return _IssuerResult(typed + uncatalogued, name_score, text_score)
+
+
+def _favor_named_issuer(results: Sequence[_IssuerResult]) -> list[_IssuerResult]:
+    """Credit the issuer whose name was read with the stock clauses that others list.
+
+    Otherwise "This note is legal tender" would outweigh the name of a sparsely catalogued issuer.
+    """
+    if len(results) < 2:
+        return list(results)
+    named, *others = sorted(results, key=lambda result: -result.name_score)
+    if named.name_score - others[0].name_score < MIN_NAME_LEAD:
+        return list(results)
+    clause_score = max(other.text_score - other.name_score for other in others)
+    bonus = max(0, 0.9 * clause_score - (named.text_score - named.name_score))
+    favored = [replace(item, score=item.score + bonus) for item in named.candidates]
+    return [replace(named, candidates=favored), *others]
+
+
+def _get_issuer_prior(issuer: IssuerEntry) -> float:
+    """A fantasy issuer, which has no region, needs its own wording as evidence."""
+    return WIDELY_HELD_PRIOR * issuer.widely_held + FANTASY_PRIOR * (issuer.region == "None")
 
 
 def _score_type(note_type: NoteType, scorers: Sequence[IssuerScorer]) -> Candidate:
@@ -146,21 +183,28 @@ def _score_type(note_type: NoteType, scorers: Sequence[IssuerScorer]) -> Candida
         note_type=note_type,
         sides=sides,
         score=sum(side.total for side in sides) + _get_prior(note_type),
-        issuer_evidence=sum(side.text + side.words / 2 + max(side.serial, 0) for side in sides),
+        issuer_evidence=sum(
+            side.text + side.words / 2 + SCRIPT_EVIDENCE_FACTOR * side.script + max(side.serial, 0)
+            for side in sides
+        ),
         value_evidence=sum(side.numeral + side.words for side in sides),
     )
 
 
 def _get_prior(note_type: NoteType) -> float:
-    """Notes that more people hold are likelier; a replica needs its own wording as evidence."""
+    """Notes that more people hold are likelier."""
     rarity = min(
         (_RARITY_PRIORS.get(item.rarity or Rarity.COMMON, 0) for item in note_type.varieties),
         key=abs,
     )
     is_in_print = note_type.years[1] is None
-    circulation = 0.3 * is_in_print + 0.3 * (note_type.tender == Tender.CURRENT)
-    circulation += WIDELY_HELD_PRIOR * note_type.issuer.widely_held
-    return rarity + circulation - 1.2 * note_type.is_commemorative - 3 * note_type.is_replica
+    circulation = 0.3 * is_in_print + 0.5 * (note_type.tender == Tender.CURRENT)
+    return (
+        rarity
+        + circulation
+        - 1.2 * note_type.is_commemorative
+        + _get_issuer_prior(note_type.issuer)
+    )
 
 
 def _list_read_values(scorers: Sequence[IssuerScorer]) -> dict[float, tuple[float, float]]:

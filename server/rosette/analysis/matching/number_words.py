@@ -1,7 +1,7 @@
 """Evidence for a face value from number words."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 from itertools import accumulate
@@ -19,6 +19,7 @@ from rosette.catalog.text import fold_inscription, get_script
 STANDARD_VALUES = frozenset(
     {3, 15, 30, 300} | {base * 10**power for base in (1, 2, 25, 5) for power in range(10)}
 )
+SCALES = frozenset({10**3, 10**6, 10**9, 10**12})
 MIN_SIMILARITY = 75
 MIN_LETTER_COUNT = 4
 MAX_EVIDENCE = 9
@@ -126,7 +127,30 @@ def _spell_standard_values(language: str) -> dict[str, float]:
         for value in sorted(STANDARD_VALUES)
         for text in engine.format_number(value).text_by_ruleset.values()
     }
+    for scale in SCALES:
+        # "five million" gives the bare word "million", which may stand beside a numeral.
+        words = fold_inscription(engine.format_number(5 * scale).text).split()
+        if len(words) == 2 and words[0] == fold_inscription(engine.format_number(5).text):
+            spellings.setdefault(words[1], scale)
     return {text: value for text, value in spellings.items() if text.isalpha()}
+
+
+def add_scaled_values(
+    words: Mapping[float, float], numerals: Mapping[str, float]
+) -> dict[float, float]:
+    """Add 50,000 where FIFTY or 50 was read in one place and THOUSAND in another."""
+    multipliers = [
+        (float(digits), weight) for digits, weight in numerals.items() if len(digits) < 4
+    ]
+    combined = dict(words)
+    for scale in words.keys() & SCALES:
+        for multiplier, weight in (*multipliers, *words.items()):
+            if multiplier in STANDARD_VALUES and 1 < multiplier < 1000 and weight >= 2.5:
+                evidence = 0.9 * weight + min(weight, words[scale])
+                combined[multiplier * scale] = max(
+                    combined.get(multiplier * scale, 0), min(evidence, MAX_EVIDENCE)
+                )
+    return combined
 
 
 def _drop_overlapped(occurrences: Iterable[_Occurrence]) -> list[_Occurrence]:

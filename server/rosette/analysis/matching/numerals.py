@@ -11,9 +11,10 @@ from rosette.catalog.text import fold_text, get_script
 
 # A numeral's weight by its height, as a fraction of the note's short edge.
 WEIGHT_BY_HEIGHT = ((0.03, 0.07, 0.12, 0.22), (0.5, 1.3, 3, 4.5))
-WINDOW_WEIGHT = 2.5
+WINDOW_WEIGHT = 2.8
 # Many ornaments look like a lone Arabic-Indic or Thai digit.
 SINGLE_NATIVE_DIGIT_FACTOR = 0.7
+SMALL_DIGIT_FACTOR = 0.6
 MAX_EVIDENCE = 9
 _NUMBER_PATTERN = re.compile(r"(?<!\d)\d{1,3}(?:[.,' ]\d{3})+(?!\d)|\d+")
 
@@ -27,6 +28,8 @@ def weigh_numerals(lines: Sequence[Line], short_edge: float, script: str) -> dic
             size_weight = WINDOW_WEIGHT
         for digits, probability in _list_numerals(line, script).items():
             length_factor = min(0.55 + 0.2 * len(digits), 1.3)
+            if len(digits) == 1 and not line.is_window and line.height < 0.11 * short_edge:
+                length_factor *= SMALL_DIGIT_FACTOR
             if script and len(digits) == 1:
                 length_factor *= SINGLE_NATIVE_DIGIT_FACTOR
             weights[digits].append((size_weight * length_factor * probability**0.8, line))
@@ -42,7 +45,9 @@ def get_numeral_evidence(numeral: str, numerals: Mapping[str, float]) -> float:
         for read, weight in numerals.items()
         if read != digits and len(read) >= max(2, len(digits) - 1) and read in digits
     )
-    return numerals.get(digits, 0) + max(fragments, default=0)
+    # In a long row of zeros, one too many is as easily read as one too few.
+    overrun = 0.5 * numerals.get(f"{digits}0", 0) if len(digits) >= 6 else 0
+    return numerals.get(digits, 0) + max(overrun, *fragments, 0)
 
 
 def _discount_fragment(digits: str, totals: Mapping[str, float]) -> float:

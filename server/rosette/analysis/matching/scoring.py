@@ -11,7 +11,7 @@ import numpy as np
 from rosette.analysis.matching.colors import measure_color_agreement
 from rosette.analysis.matching.dates import is_within_years, list_issue_years
 from rosette.analysis.matching.evidence import SideEvidence
-from rosette.analysis.matching.number_words import Lexicon
+from rosette.analysis.matching.number_words import Lexicon, add_scaled_values
 from rosette.analysis.matching.numerals import get_numeral_evidence
 from rosette.analysis.matching.serial_shapes import score_serial_format
 from rosette.analysis.matching.vocabulary import Vocabulary, list_imprints
@@ -21,6 +21,7 @@ from rosette.catalog.text import get_script
 
 OTHER_SIDE_FACTOR = 0.7
 LEGIBLE_CREDIT = 15
+VALUE_WORD_FACTOR = 0.4
 UNIT_FACTOR = 0.8
 OTHER_UNIT_FACTOR = 0.3
 ISSUER_NAME_FACTOR = 0.85
@@ -35,6 +36,7 @@ class SideScore:
     side: Side
     word_credits: dict[str, float]
     text: float
+    script: float
     numeral: float
     words: float
     serial: float
@@ -46,7 +48,7 @@ class SideScore:
 
     @property
     def total(self) -> float:
-        return self.text + self.missing_text + self.numeral + self.words + self.design
+        return self.text + self.script + self.missing_text + self.numeral + self.words + self.design
 
     @property
     def design(self) -> float:
@@ -66,6 +68,7 @@ class IssuerScorer:
         self._word_credits: dict[tuple[str, ...], dict[str, float]] = {}
         self._serial_scores: dict[tuple[str, ...], float] = {}
         name_credits = self._credit_words(issuer.printed_names)
+        self.name_score = sum(name_credits.values())
         name_words = sorted(name_credits, key=name_credits.__getitem__)[-1:]
         self._name_lines = [
             line
@@ -80,7 +83,9 @@ class IssuerScorer:
         )
         self._legibility = min(1, sum(all_credits.values()) / LEGIBLE_CREDIT)
         self.script_score = score_digit_scripts(issuer, evidence)
-        self.number_words = lexicon.weigh_values(evidence.passages)
+        self.number_words = add_scaled_values(
+            lexicon.weigh_values(evidence.passages), self.numerals
+        )
 
     def score_type(self, note_type: NoteType) -> tuple[SideScore, SideScore]:
         """Return the scores of the photo as the type's front and as its back."""
@@ -90,6 +95,7 @@ class IssuerScorer:
         is_subunit = note_type.face_value < 1
         shared = _merge_credits(
             (1, own_units),
+            (VALUE_WORD_FACTOR, value_words),
             (1, self._credit_words(list_imprints(note_type))),
             (
                 OTHER_UNIT_FACTOR if is_subunit else UNIT_FACTOR,
@@ -116,7 +122,8 @@ class IssuerScorer:
         return SideScore(
             side=side,
             word_credits=word_credits,
-            text=sum(word_credits.values()) + self.script_score,
+            text=sum(word_credits.values()),
+            script=self.script_score,
             numeral=get_numeral_evidence(note_type.numeral, self.numerals),
             words=max(
                 self.number_words.get(value, 0)

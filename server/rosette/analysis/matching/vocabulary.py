@@ -96,7 +96,7 @@ class Vocabulary:
     def find_words(self, lines: Sequence[Line]) -> WordHits:
         strengths: dict[str, dict[Line, float]] = defaultdict(dict)
         for line in lines:
-            for reading in line.readings:
+            for reading in filter(line.is_plausible, line.readings):
                 for word, strength in self._search_reading(reading).items():
                     strengths[word][line] = max(strengths[word].get(line, 0), strength)
         hits = {}
@@ -190,6 +190,8 @@ def _weigh_word(word: str, issuer_count: int) -> float:
     """Weigh a word by how unlikely it is to be read by chance, and by how few issuers use it."""
     if word.isdecimal():
         return 0.6
-    is_ideographic = get_script(word[0]) in IDEOGRAPHIC_SCRIPTS
-    length_factor = 0.6 if is_ideographic else WEIGHT_BY_LENGTH.get(len(word), 1)
+    script = get_script(word[0])
+    # Without their dots, Arabic letters have fewer shapes, so short words match by chance.
+    length = max(2, len(word) - 1) if script == "ARABIC" else len(word)
+    length_factor = 0.6 if script in IDEOGRAPHIC_SCRIPTS else WEIGHT_BY_LENGTH.get(length, 1)
     return length_factor * max(0.8, 4.5 - math.log(issuer_count))

@@ -40,6 +40,11 @@ class LineReader:
         western = {digits: p**2 * SCRIPT_HEAD_FACTOR for digits, p in numerals[""].items()}
         for digits, probability in self._stock_numerals.decode_numerals(stock).items():
             western[digits] = max(western.get(digits, 0), probability)
+        # A Western 20 also resembles the 20 of other scripts, and must not count twice.
+        numerals = {
+            script: {digits: p for digits, p in found.items() if western.get(digits, 0) < 0.8}
+            for script, found in numerals.items()
+        }
         numerals[""] = western
         return Line(
             corners, readings, {s: found for s, found in numerals.items() if found}, is_window

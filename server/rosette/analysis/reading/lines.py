@@ -46,6 +46,12 @@ class Line:
     def best_reading(self) -> Reading:
         return max(self.readings, key=measure_legibility)
 
+    def is_plausible(self, reading: Reading) -> bool:
+        """The second head reads any print as one of its scripts, Latin that is clear included."""
+        if reading.script in ("", "LATIN", "CYRILLIC") or reading is self.best_reading:
+            return True
+        return self.best_reading.confidence < 0.9 and reading.confidence > 0.55
+
     @property
     def western_numerals(self) -> dict[str, float]:
         return self.numerals.get("", {})

@@ -4,6 +4,8 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from rapidfuzz import fuzz
+
 from rosette.analysis.findings import Box
 from rosette.analysis.geometry import get_box_corners, get_quad_size, map_to_quad
 from rosette.analysis.images import Pixels, Points
@@ -19,6 +21,7 @@ from rosette.catalog.text import fold_text
 MIN_CONFIDENCE = 0.8
 MIN_CONFIDENCE_WITH_CHECKSUM = 0.4
 SETTLED_CONFIDENCE = 0.95
+MIN_COPY_SIMILARITY = 60
 MAX_REREAD_LINE_COUNT = 3
 # Margins to the left and right, in line heights: a prefix or a star often lies outside the box.
 REREAD_MARGINS = ((0.9, 0.9), (3.2, 0.5))
@@ -63,8 +66,21 @@ def extract_serial(
         serial_format = None
     if not fits:
         return SerialResult(None, ())
-    copies = tuple(map(vote_serial, group_by_copy(fits)))
-    return SerialResult(_choose_serial(fits, copies, serial_format), copies)
+    groups = _drop_noise(group_by_copy(fits))
+    copies = tuple(map(vote_serial, groups))
+    kept_fits = [fit for group in groups for fit in group]
+    return SerialResult(_choose_serial(kept_fits, copies, serial_format), copies)
+
+
+def _drop_noise(groups: list[list[SerialFit]]) -> list[list[SerialFit]]:
+    """An ornament can be read as a row of digits; it is both less sure and unlike the serial."""
+    votes = [vote_serial(group) for group in groups]
+    best = max(votes, key=lambda vote: vote.confidence)
+    return [
+        group
+        for group, vote in zip(groups, votes, strict=True)
+        if vote.confidence > 0.9 or fuzz.ratio(vote.text, best.text) >= MIN_COPY_SIMILARITY
+    ]
 
 
 def _is_settled(fits: Sequence[SerialFit], line: Line) -> bool:

@@ -12,8 +12,11 @@ from rosette.catalog.text import fold_look_alikes
 
 STARS = "★☆*✱✶✩"
 MIN_DIGIT_COUNT = 4
+MIN_SCRIPT_HEAD_CONFIDENCE = 0.75
 LOOK_ALIKE_FACTOR = 0.8
 _LOOK_ALIKE_GROUPS = ("0O", "0D", "0Q", "1I", "2Z", "5S", "6G", "8B", "3З", "6Б", "4Ч")  # fmt: skip
+# A round number, or a smaller one repeated as microprint.
+_FACE_VALUE_PATTERN = re.compile(r"\D?[1-9]\d?0{3,}|0*([125]0+)\1+[125]?0*")
 _DIGIT_RUN_PATTERN = re.compile(r"\d(?: ?\d)*")
 
 
@@ -44,16 +47,23 @@ def count_longest_digit_run(reading: Reading) -> int:
 
 def may_be_serial(line: Line) -> bool:
     """True for a short line that is mostly digits, other than a round or a repeated number."""
+    likely_numerals = (digits for digits, p in line.western_numerals.items() if p > 0.3)
+    texts = (line.best_reading.folded_text.replace(" ", ""), *likely_numerals)
+    if any(map(_FACE_VALUE_PATTERN.fullmatch, texts)) and not _has_prefix(line.best_reading):
+        return False
     for reading in line.readings:
-        digits = [unicodedata.decimal(c) for c in reading.text if c.isdecimal()]
+        if reading.script and reading.confidence < MIN_SCRIPT_HEAD_CONFIDENCE:
+            continue
+        digit_count = sum(map(str.isdecimal, reading.text))
         letter_count = sum(map(str.isalpha, reading.text))
-        is_round = not any(digits[2:]) and any(digits[:2])
-        is_microprint = (
-            len(digits) > 3 and " " in reading.text and len(set(reading.text.split())) == 1
-        )
-        if MIN_DIGIT_COUNT < len(digits) > letter_count and not is_round and not is_microprint:
+        if digit_count > max(MIN_DIGIT_COUNT, letter_count):
             return True
     return False
+
+
+def _has_prefix(reading: Reading) -> bool:
+    """A serial such as AB 5000000 is round too, but has letters."""
+    return reading.confidence > 0.9 and sum(map(str.isalpha, reading.text)) in (2, 3)
 
 
 def fit_line(line: Line, masks: Sequence[SerialMask]) -> list[SerialFit]:
