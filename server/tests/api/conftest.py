@@ -1,7 +1,6 @@
 """The application on a temporary database, with a worker that the test runs by hand."""
 
 import shutil
-from datetime import timedelta
 from pathlib import Path
 
 import pytest
@@ -9,9 +8,7 @@ from sqlalchemy import func, select
 
 from dev.app import create_development_app
 from dev.services import create_temporary_environment, delete_redis_keys, prepare_services
-from rosette.clock import get_now
 from rosette.extensions import db
-from rosette.scans.tasks import recover_stale_scans
 from rosette.task_queue import celery
 from tests.api.support import ApiUser, StubAnalyzer
 
@@ -96,15 +93,6 @@ def run_tasks(app):
                 celery.tasks[message.headers["task"]](*arguments, **keyword_arguments)
 
     return run_until_empty
-
-
-@pytest.fixture
-def recover_after_timeout(time_machine):
-    def shift_time_and_recover():
-        time_machine.move_to(get_now() + timedelta(minutes=2))
-        recover_stale_scans()
-
-    return shift_time_and_recover
 
 
 @pytest.fixture

@@ -32,6 +32,15 @@ def fill_disk(monkeypatch):
     return lambda: monkeypatch.setattr(ImageStorage, "write", write_partially)
 
 
+@pytest.fixture
+def recover_after_timeout(time_machine):
+    def shift_time_and_recover():
+        time_machine.move_to(get_now() + timedelta(minutes=2))
+        recover_stale_scans()
+
+    return shift_time_and_recover
+
+
 def upload_in_parallel(user, scan_ids):
     with ThreadPoolExecutor(len(scan_ids)) as executor:
         return Counter(response.status_code for response in executor.map(user.upload, scan_ids))
