@@ -18,6 +18,9 @@ const reducer = {
   session: sessionSlice.reducer,
 };
 
+/** Walking a large album's cache on every action would slow debug builds. */
+const DEVELOPMENT_CHECK_OPTIONS = { ignoredPaths: [api.reducerPath] };
+
 export function createStore(services: Services) {
   const download = createDownload(
     services,
@@ -32,7 +35,11 @@ export function createStore(services: Services) {
   const store = configureStore({
     reducer,
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument } }).concat(api.middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: DEVELOPMENT_CHECK_OPTIONS,
+        serializableCheck: DEVELOPMENT_CHECK_OPTIONS,
+      }).concat(api.middleware),
   });
   installInterceptors(services.http, store);
   return store;
