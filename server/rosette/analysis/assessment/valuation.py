@@ -1,14 +1,14 @@
 """A value range from the catalog's estimates, the grade and the traits. See docs/assessment.md."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from rosette.analysis.assessment.grading import GRADES
-from rosette.analysis.assessment.identity import Identity, select_most_common, select_varieties
+from rosette.analysis.assessment.identity import Identity, select_most_common
 from rosette.analysis.findings import MatchLevel
 from rosette.analysis.report import FancySerial, GradeRange, Traits, Value, ValueBasis
-from rosette.catalog.entries import Grade, Tender, Variety
+from rosette.catalog.entries import Grade, Rarity, Tender, Variety
 from rosette.catalog.models import NoteType
 
 ESTIMATE_DATE = date(2027, 1, 10)
@@ -23,6 +23,9 @@ MARKET_SPREAD = 1.5
 
 MIN_UPWARD_SPREAD_USD = 1.5
 """Cheap notes sell singly for a dollar or two, however little they cost in bulk."""
+
+MAX_ALTERNATIVE_FACTOR = 3
+"""How far an unconfirmed alternative may lift the top of the best match's range."""
 
 MIN_REPLACEMENT_PREMIUM_USD = 3
 FANCY_PREMIUMS_USD = {
@@ -58,13 +61,15 @@ def estimate_value(
     own = note_type and _price_type(note_type, identity.varieties, grades, units_per_usd)
     if not note_type or not own:
         return None
-    prices = _merge_ranges([own, *_price_alternatives(identity, grades, units_per_usd)])
+    full_range = _merge_ranges([own, *_price_alternatives(identity, grades, units_per_usd)])
+    prices = replace(full_range, high=min(full_range.high, MAX_ALTERNATIVE_FACTOR * own.high))
     replacement_premium = _get_replacement_premium(own) if traits.replacement or traits.star else 0
     fancy_premium = _get_fancy_premium(fancy_serials, identity.country_code)
     high = prices.high + replacement_premium + fancy_premium
     is_face = high == prices.low == prices.face
     remarks = {
-        "The range covers the other possible matches too.": prices != own,
+        "The range allows for the other possible matches.": prices != own,
+        "One of them would be worth more, so confirm the design.": prices != full_range,
         "Scarcer varieties of this design exist, so check its date and series.": (
             len(select_most_common(identity.varieties)) < len(identity.varieties)
         ),
@@ -114,8 +119,9 @@ def _price_alternatives(
     if identity.match_level is not MatchLevel.LIKELY:
         return []
     ranges = (
-        _price_type(item, select_varieties(item, None, None, None), grades, units_per_usd)
+        _price_type(item, item.varieties, grades, units_per_usd)
         for item in identity.alternatives
+        if any(variety.rarity in (None, Rarity.COMMON) for variety in item.varieties)
     )
     return [prices for prices in ranges if prices]
 

@@ -69,9 +69,24 @@ def test_confirmed_rare_variety_is_priced():
 
 
 def test_likely_match_spans_its_alternatives():
+    findings = make_findings(match_level=MatchLevel.LIKELY, alternative_type_ids=("jubilee-5",))
+
+    assert get_range(findings) == (5, 20)
+
+
+def test_costly_alternative_at_most_triples_the_top():
     findings = make_findings(match_level=MatchLevel.LIKELY, alternative_type_ids=("classic-20",))
 
-    assert get_range(findings) == (20, 65)
+    value = make_report(findings, grade=Grade.EXTREMELY_FINE).value
+
+    assert (value.low_usd, value.high_usd) == (20, 60)
+    assert "confirm the design" in value.explanation
+
+
+def test_rare_alternative_is_not_priced():
+    findings = make_findings(match_level=MatchLevel.LIKELY, alternative_type_ids=("classic-5",))
+
+    assert get_range(findings) == (20, 20)
 
 
 def test_strong_match_ignores_its_alternatives():

@@ -46,6 +46,7 @@ series:
     front: {colors: [black, gray], text: [NO CASH VALUE]}
     serial: {masks: ['###### *']}
     types:
+      - {id: classic-5, value: 5, rarity: rare, estimates: {F: 900}, history: The note.}
       - id: classic-20
         value: 20
         pick: '422'
