@@ -16,8 +16,8 @@ DIRECTORY_TYPE = click.Path(file_okay=False, path_type=Path)
 
 
 @click.command(help=__doc__, context_settings={"show_default": True})
-@click.option("--general-shards", default=40, help="Thousands of lines of generated text.")
-@click.option("--catalog-shards", default=0, help="Thousands of lines of catalog inscriptions.")
+@click.option("--general-shards", default=44, help="Thousands of lines of generated text.")
+@click.option("--catalog-shards", default=10, help="Thousands of lines of catalog inscriptions.")
 @click.option("--epochs", default=8)
 @click.option("--jobs", default=2, help="Processor cores to use.")
 @click.option(
