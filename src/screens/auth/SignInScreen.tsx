@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandGradient } from '../../components/BrandGradient';
 import { Button } from '../../components/Button';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { NoteArtwork } from '../../components/NoteArtwork';
 import { Notice } from '../../components/Notice';
 import { Rosette } from '../../components/Rosette';
 import { Text } from '../../components/Text';
@@ -12,7 +13,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signIn } from '../../store/session';
 import { selectHasSessionExpired } from '../../store/sessionSlice';
-import { NoteArtwork } from './NoteArtwork';
 
 const MAX_ARTWORK_WIDTH = 380;
 

@@ -18,6 +18,7 @@ import { useGetPlansQuery } from '../../store/billingApi';
 import type { PlanId } from '../../types';
 import { formatTime } from '../../utils/dates';
 import { Benefits } from './Benefits';
+import { HeroArtwork } from './HeroArtwork';
 import { PlanOptions } from './PlanOptions';
 import { PurchaseButton } from './PurchaseButton';
 import { usePaywallActions } from './usePaywallActions';
@@ -48,10 +49,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
     <View className="flex-1 bg-background" style={{ paddingBottom: bottom }}>
       <FocusedStatusBar isOnDark />
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View
-          className="grow justify-between overflow-hidden"
-          style={{ paddingTop: top }}
-        >
+        <View className="grow overflow-hidden" style={{ paddingTop: top }}>
           <BrandGradient isVertical from="accent" to="brand-deep" />
           <Rosette
             size={400}
@@ -75,6 +73,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
               onPress={restore}
             />
           </View>
+          <HeroArtwork />
           <View className="px-5 pb-5 pt-2">
             <Text role="heading" variant="display" color="on-brand">
               {t('paywall.title')}
@@ -104,19 +103,19 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             )}
           </QueryContent>
         </View>
+        <View className="gap-2.5 px-4 pb-3 pt-1">
+          {feedback && <Notice {...feedback} />}
+          {offerQuery.data && selectedPlan && (
+            <PurchaseButton
+              offer={offerQuery.data}
+              plan={selectedPlan}
+              entitlement={account?.entitlement}
+              isLoading={isPurchasing}
+              onPress={() => purchase(selectedPlan.id)}
+            />
+          )}
+        </View>
       </ScrollView>
-      <View className="gap-2.5 border-t border-divider px-4 py-3">
-        {feedback && <Notice {...feedback} />}
-        {offerQuery.data && selectedPlan && (
-          <PurchaseButton
-            offer={offerQuery.data}
-            plan={selectedPlan}
-            entitlement={account?.entitlement}
-            isLoading={isPurchasing}
-            onPress={() => purchase(selectedPlan.id)}
-          />
-        )}
-      </View>
     </View>
   );
 }

@@ -85,7 +85,7 @@ export function usePaywallActions() {
     setFeedback(null);
     const { data: entitlement, error } = await restorePurchase();
     if (!entitlement) {
-      setFeedback({ tone: 'error', message: getErrorMessage(error) });
+      showToast(getErrorMessage(error), 'error');
     } else if (entitlement.isPremium) {
       close(t('paywall.restored'));
     } else {

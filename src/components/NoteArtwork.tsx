@@ -1,7 +1,9 @@
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { fonts, useTheme } from '../../theme';
-import { createRosettePath } from '../../utils/rosettePath';
+import { fonts, useTheme } from '../theme';
+import { createRosettePath } from '../utils/rosettePath';
+
+export const NOTE_ARTWORK_ASPECT_RATIO = 340 / 238;
 
 const WIDTH = 280;
 const HEIGHT = 128;
@@ -120,7 +122,12 @@ function FictionalNote({
 export function NoteArtwork({ width }: { width: number }) {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={width} height={width * 0.7} viewBox="0 0 340 238">
+    <Svg
+      aria-hidden
+      width={width}
+      height={width / NOTE_ARTWORK_ASPECT_RATIO}
+      viewBox="0 0 340 238"
+    >
       <FictionalNote
         paper={colors['note-amber-paper']}
         ink={colors['note-amber-ink']}
