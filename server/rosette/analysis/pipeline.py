@@ -28,12 +28,11 @@ from rosette.analysis.reading.detector import TextDetector
 from rosette.analysis.reading.line_reader import LineReader
 from rosette.analysis.reading.region_reader import RegionReader
 from rosette.analysis.serials.extraction import SerialResult, extract_serial
-from rosette.analysis.survey import COARSE_PIXEL_COUNT, FINE_PIXEL_COUNT, Readers, Survey
+from rosette.analysis.survey import COARSE_DETECTION, FINE_DETECTION, Readers, Survey
 from rosette.catalog import Catalog, NoteType
 from rosette.catalog.entries import SIDES, Side
 
 WINDOW_SCORE_RANGE = 4
-SETTLED_IDENTITY_MARGIN = 4
 
 
 def _read_value_windows(survey: Survey, match: Match | None) -> None:
@@ -45,8 +44,8 @@ def _read_value_windows(survey: Survey, match: Match | None) -> None:
 READING_STEPS: tuple[Callable[[Survey, Match | None], None], ...] = (
     lambda survey, _: survey.read_text(),
     _read_value_windows,
-    lambda survey, _: survey.read_at_scale(COARSE_PIXEL_COUNT),
-    lambda survey, _: survey.read_at_scale(FINE_PIXEL_COUNT),
+    lambda survey, _: survey.read_at_scale(COARSE_DETECTION),
+    lambda survey, _: survey.read_at_scale(FINE_DETECTION),
     _read_value_windows,
 )
 
@@ -95,7 +94,7 @@ class Analyzer:
             step(survey, match)
             evidence = survey.collect_evidence()
             match = decide_match(self._matcher, [evidence])
-            if match and match.level and match.identity_margin >= SETTLED_IDENTITY_MARGIN:
+            if match and match.is_settled:
                 break
         return evidence, match
 

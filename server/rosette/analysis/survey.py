@@ -25,14 +25,15 @@ from rosette.analysis.location.selection import select_outline, turn_upright
 from rosette.analysis.matching.colors import measure_color_shares
 from rosette.analysis.matching.evidence import SideEvidence, collect_evidence
 from rosette.analysis.matching.matcher import Candidate, Matcher
+from rosette.analysis.reading.detector import Detection
 from rosette.analysis.reading.line_reader import LineReader
 from rosette.analysis.reading.lines import Line, measure_legibility
 from rosette.analysis.reading.region_reader import RegionReader
 from rosette.analysis.serials.fitting import may_be_serial
 
-NOTE_PIXEL_COUNT = 380_000
-COARSE_PIXEL_COUNT = 70_000
-FINE_PIXEL_COUNT = 800_000
+FIRST_DETECTION = Detection(pixel_count=380_000, threshold=0.2)
+COARSE_DETECTION = Detection(pixel_count=90_000, threshold=0.04)
+FINE_DETECTION = Detection(pixel_count=800_000, threshold=0.1)
 WHOLE_PHOTO_AREA_SHARE = 0.5
 MIN_ISSUER_CREDIT = 3
 MIN_OUTLINE_SCORE = 0.7
@@ -62,20 +63,20 @@ class Survey:
     def read_text(self) -> None:
         """Read the best outline; if it shows no issuer, look for the note in the whole photo."""
         region = self._get_search_region()
-        self._read_region(region, NOTE_PIXEL_COUNT)
+        self._read_region(region, FIRST_DETECTION)
         if self._credit_issuer()[0] < MIN_ISSUER_CREDIT and region is not self._whole_photo:
-            self._read_region(self._whole_photo, NOTE_PIXEL_COUNT)
+            self._read_region(self._whole_photo, FIRST_DETECTION)
         self.fit_outline()
         closer = self._get_search_region()
         shared_area, _ = cv2.intersectConvexConvex(region, self.outline.corners)
         is_much_smaller = cv2.contourArea(closer) < 0.45 * cv2.contourArea(region)
         if is_much_smaller or shared_area < 0.9 * cv2.contourArea(self.outline.corners):
-            self._read_region(closer, NOTE_PIXEL_COUNT)
+            self._read_region(closer, FIRST_DETECTION)
             self.fit_outline()
 
-    def read_at_scale(self, pixel_count: int) -> None:
+    def read_at_scale(self, detection: Detection) -> None:
         """Detect again: a coarse scale finds very large numerals, a fine one small print."""
-        self._read_region(expand_quad(self.outline.corners, 0.02, 0.04), pixel_count)
+        self._read_region(expand_quad(self.outline.corners, 0.02, 0.04), detection)
 
     def read_value_windows(self, candidates: Sequence[Candidate]) -> None:
         """Read where the candidates print their value, which the detector often skips."""
@@ -131,9 +132,9 @@ class Survey:
             return self._whole_photo
         return expand_quad(self.outline.corners, 0.07, 0.08)
 
-    def _read_region(self, region: Points, pixel_count: int) -> None:
+    def _read_region(self, region: Points, detection: Detection) -> None:
         reader = self._readers.region_reader
-        quads = reader.detect_quads(self.pixels, region, pixel_count)
+        quads = reader.detect_quads(self.pixels, region, detection)
         new_quads = [quad for quad in quads if not _is_known(quad, self._detected_quads)]
         self._detected_quads += new_quads
         self._all_lines += reader.read_quads(self.pixels, new_quads, region, self._all_lines)

@@ -55,7 +55,7 @@ def find_outlines(photo: Photo) -> list[Outline]:
     center = get_image_corners(small)[2] / 2
     is_possible = _check_shapes(corners, center)
     sides, corners = sides[is_possible], corners[is_possible]
-    has_edges = (sides >= BORDER_COUNT).all(axis=1)
+    has_edges = sides.min(axis=1) >= BORDER_COUNT
     scores = _score_sides(edges, sides, corners) + _score_shapes(corners, center, has_edges)
 
     foreground = _estimate_foreground(lab)

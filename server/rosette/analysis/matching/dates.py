@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 
 from rosette.analysis.reading.lines import Line
-from rosette.catalog.entries import Calendar
+from rosette.catalog.entries import Calendar, Side
 from rosette.catalog.models import NoteType
 from rosette.catalog.text import fold_text
 
@@ -65,6 +65,13 @@ def list_issue_years(printed_years: set[int], note_type: NoteType) -> set[int]:
         for year in years
         if is_within_years(year, note_type) or not _is_part_of_design(year, note_type)
     }
+
+
+def list_fixed_years(note_type: NoteType, side: Side) -> set[int]:
+    """Return the type's first year if every note of it bears that year on `side`."""
+    first_year = note_type.years[0]
+    is_printed = any(str(first_year) in phrase for phrase in note_type.get_face(side).text)
+    return {first_year} if is_printed else set()
 
 
 def _is_part_of_design(year: int, note_type: NoteType) -> bool:

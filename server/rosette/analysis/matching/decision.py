@@ -17,10 +17,11 @@ MIN_COUNTRY_MARGIN = 0.5
 MIN_EXPLAINED_SHARE = 0.25
 MIN_VALUE_EVIDENCE = 0.6
 MIN_PARTIAL_VALUE_EVIDENCE = 2
-STRONG_ISSUER_EVIDENCE = 4
-STRONG_EXPLAINED_SHARE = 0.35
+STRONG_ISSUER_EVIDENCE = 3
+STRONG_EXPLAINED_SHARE = 0.25
 STRONG_IDENTITY_MARGIN = 2.5
 CONFLICT_SCORE_RANGE = 6
+SETTLED_IDENTITY_MARGIN = 4
 STRONG_TYPE_MARGIN = 1.2
 STRONG_DESIGN_SCORE = 0.8
 
@@ -50,15 +51,32 @@ class Match:
             return None
         if self.best.note_type is None:
             return MatchLevel.PARTIAL
-        is_strong = (
+        return MatchLevel.STRONG if self._is_strong else MatchLevel.LIKELY
+
+    @property
+    def _is_strong(self) -> bool:
+        sides = self.best.sides
+        is_contradicted = any(
+            side.year < 0 or side.serial < 0 or side.color < -1.5 for side in sides
+        )
+        return (
             self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
+            and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
             and self.explained_share >= STRONG_EXPLAINED_SHARE
             and self.identity_margin >= STRONG_IDENTITY_MARGIN
-            and not self.has_value_conflict
             and self.type_margin >= STRONG_TYPE_MARGIN
-            and sum(side.design for side in self.best.sides) >= STRONG_DESIGN_SCORE
+            and sum(side.design for side in sides) >= STRONG_DESIGN_SCORE
+            and not self.has_value_conflict
+            and not is_contradicted
         )
-        return MatchLevel.STRONG if is_strong else MatchLevel.LIKELY
+
+    @property
+    def is_settled(self) -> bool:
+        """True when more reading is unlikely to change the country or the value."""
+        has_clear_value = self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
+        return (
+            bool(self.level) and has_clear_value and self.identity_margin >= SETTLED_IDENTITY_MARGIN
+        )
 
     @property
     def has_issuer(self) -> bool:
@@ -68,16 +86,10 @@ class Match:
             return True
         if self.best.score < MIN_SCORE:
             return False
-        is_clear_of_rivals = self.country_margin >= MIN_COUNTRY_MARGIN
-        if (
-            self.has_outline
-            and is_clear_of_rivals
-            and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
-        ):
-            return (
-                evidence >= MIN_SUPPORTED_ISSUER_EVIDENCE
-                and self.explained_share >= MIN_EXPLAINED_SHARE / 2
-            )
+        has_clear_numeral = sum(side.numeral for side in self.best.sides) >= CLEAR_VALUE_EVIDENCE
+        if self.has_outline and has_clear_numeral and self.country_margin >= MIN_COUNTRY_MARGIN:
+            is_explained = self.explained_share >= MIN_EXPLAINED_SHARE / 2
+            return evidence >= MIN_SUPPORTED_ISSUER_EVIDENCE and is_explained
         minimum = MIN_ISSUER_EVIDENCE if self.has_outline else MIN_UNSHAPED_ISSUER_EVIDENCE
         return evidence >= minimum and self.explained_share >= MIN_EXPLAINED_SHARE
 

@@ -17,6 +17,7 @@ MAX_ISSUER_COUNT = 12
 ISSUER_SCORE_WINDOW = 8
 WIDELY_HELD_PRIOR = 0.7
 FANTASY_PRIOR = -2
+WORDLESS_SCORE = -1.2
 MIN_NAME_LEAD = 2
 # Native digits narrow the issuer down to a region, and no further.
 SCRIPT_EVIDENCE_FACTOR = 0.5
@@ -177,12 +178,15 @@ def _score_type(note_type: NoteType, scorers: Sequence[IssuerScorer]) -> Candida
     swapped = tuple(option[1 - index] for index, option in enumerate(options))
     is_swapped = sum(side.total for side in swapped) > sum(side.total for side in in_order) + 0.2
     sides = swapped if is_swapped else in_order
+    text_score = sum(side.text + side.script + side.words for side in sides)
+    # A numeral and a color fit some note of nearly every country; a single word does not.
+    wordless_score = WORDLESS_SCORE * max(0, 1 - text_score / 1.5)
     return Candidate(
         issuer=note_type.issuer,
         face_value=note_type.face_value,
         note_type=note_type,
         sides=sides,
-        score=sum(side.total for side in sides) + _get_prior(note_type),
+        score=sum(side.total for side in sides) + wordless_score + _get_prior(note_type),
         issuer_evidence=sum(
             side.text + side.words / 2 + SCRIPT_EVIDENCE_FACTOR * side.script + max(side.serial, 0)
             for side in sides

@@ -10,7 +10,7 @@ from rapidfuzz import fuzz, process
 from rapidfuzz.distance import Levenshtein
 from unicode_rbnf import RbnfEngine
 
-from rosette.analysis.matching.vocabulary import IDEOGRAPHIC_SCRIPTS
+from rosette.analysis.matching.vocabulary import IDEOGRAPHIC_SCRIPTS, split_words
 from rosette.analysis.reading.lines import Reading
 from rosette.catalog.entries import IssuerEntry
 from rosette.catalog.models import NoteType
@@ -40,7 +40,7 @@ class Lexicon:
 
     def __init__(self, issuer: IssuerEntry, note_types: Sequence[NoteType]) -> None:
         printed_units = (unit for item in issuer.currencies.values() for unit in item.printed)
-        self.units = {word for unit in printed_units for word in fold_inscription(unit).split()}
+        self._units = {word for unit in printed_units for word in fold_inscription(unit).split()}
         self._values: dict[str, float] = {}
         for language in issuer.languages:
             self._values |= _spell_standard_values(language)
@@ -52,6 +52,8 @@ class Lexicon:
             phrases = filter(None, map(self._remove_units, note_type.words))
             values = {self._values.setdefault(phrase, note_type.face_value) for phrase in phrases}
             self.spelled_values[note_type.id] = values | {note_type.face_value}
+        self.subunit_words = _collect_words(item for item in note_types if item.face_value < 1)
+        self.subunit_words -= _collect_words(item for item in note_types if item.face_value >= 1)
         self._phrases = [phrase for phrase in self._values if phrase]
 
     def weigh_values(self, passages: Sequence[Reading]) -> dict[float, float]:
@@ -72,9 +74,9 @@ class Lexicon:
         return evidence
 
     def _remove_units(self, phrase: str) -> str:
-        words = [word for word in fold_inscription(phrase).split() if word not in self.units]
+        words = [word for word in fold_inscription(phrase).split() if word not in self._units]
         text = "".join(words)
-        for unit in self.units:
+        for unit in self._units:
             # These scripts join the unit to the number.
             if get_script(unit[0]) in (*IDEOGRAPHIC_SCRIPTS, "THAI", "HANGUL"):
                 text = text.removesuffix(unit)
@@ -110,7 +112,7 @@ class Lexicon:
         """A match counts for more when it is a whole word, and most when the unit follows it."""
         error_count = Levenshtein.distance(phrase, text[span.start : span.stop])
         has_unit = any(
-            fuzz.ratio(unit, text[span.stop : span.stop + len(unit)]) >= 70 for unit in self.units
+            fuzz.ratio(unit, text[span.stop : span.stop + len(unit)]) >= 70 for unit in self._units
         )
         if get_script(phrase[-1]) in IDEOGRAPHIC_SCRIPTS:
             return 0 if error_count else 2.5 * len(phrase) + 3 * has_unit
@@ -151,6 +153,10 @@ def add_scaled_values(
                     combined.get(multiplier * scale, 0), min(evidence, MAX_EVIDENCE)
                 )
     return combined
+
+
+def _collect_words(note_types: Iterable[NoteType]) -> set[str]:
+    return {word for item in note_types for phrase in item.words for word in split_words(phrase)}
 
 
 def _drop_overlapped(occurrences: Iterable[_Occurrence]) -> list[_Occurrence]:

@@ -9,7 +9,7 @@ from functools import cache
 import numpy as np
 
 from rosette.analysis.matching.colors import measure_color_agreement
-from rosette.analysis.matching.dates import is_within_years, list_issue_years
+from rosette.analysis.matching.dates import is_within_years, list_fixed_years, list_issue_years
 from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.matching.number_words import Lexicon, add_scaled_values
 from rosette.analysis.matching.numerals import get_numeral_evidence
@@ -21,8 +21,6 @@ from rosette.catalog.text import get_script
 
 OTHER_SIDE_FACTOR = 0.7
 LEGIBLE_CREDIT = 15
-VALUE_WORD_FACTOR = 0.4
-UNIT_FACTOR = 0.8
 OTHER_UNIT_FACTOR = 0.3
 ISSUER_NAME_FACTOR = 0.85
 COLOR_SCORE_BY_AGREEMENT = ((0.05, 0.4, 0.8), (-1.8, 0, 1))
@@ -76,13 +74,14 @@ class IssuerScorer:
             if name_credits[word] > 1
             for line in evidence.word_hits[word].lines
         ]
-        self.numerals = _select_numerals(issuer, evidence)
         # The less of the issuer's text was read, the less a missing phrase says.
         all_credits = vocabulary.credit_words(
             vocabulary.phrases_by_issuer[issuer.id], evidence.word_hits
         )
         self._legibility = min(1, sum(all_credits.values()) / LEGIBLE_CREDIT)
         self.script_score = score_digit_scripts(issuer, evidence)
+        is_script_seen = self.script_score > 0 or self._legibility > 0.1
+        self.numerals = _select_numerals(issuer, evidence, 1 if is_script_seen else 0.3)
         self.number_words = add_scaled_values(
             lexicon.weigh_values(evidence.passages), self.numerals
         )
@@ -90,17 +89,9 @@ class IssuerScorer:
     def score_type(self, note_type: NoteType) -> tuple[SideScore, SideScore]:
         """Return the scores of the photo as the type's front and as its back."""
         front, back = (self._credit_words(note_type.get_face(side).text) for side in SIDES)
-        value_words = self._credit_words(note_type.words)
-        own_units = {word: value_words[word] for word in value_words.keys() & self._lexicon.units}
-        is_subunit = note_type.face_value < 1
         shared = _merge_credits(
-            (1, own_units),
-            (VALUE_WORD_FACTOR, value_words),
+            (1, self._credit_units(note_type)),
             (1, self._credit_words(list_imprints(note_type))),
-            (
-                OTHER_UNIT_FACTOR if is_subunit else UNIT_FACTOR,
-                self._credit_words(note_type.currency.printed),
-            ),
             (ISSUER_NAME_FACTOR, self._credit_words(note_type.issuer.printed_names)),
         )
         as_front = _merge_credits((1, shared), (1, front), (OTHER_SIDE_FACTOR, back))
@@ -108,6 +99,20 @@ class IssuerScorer:
         return self._score_side(note_type, "front", as_front), self._score_side(
             note_type, "back", as_back
         )
+
+    def _credit_units(self, note_type: NoteType) -> dict[str, float]:
+        """CENTS counts only for notes below one unit, and DOLLARS mainly for the others."""
+        subunit_words = self._lexicon.subunit_words
+        printed = self._credit_words(note_type.currency.printed)
+        units = {word: credit for word, credit in printed.items() if word not in subunit_words}
+        if note_type.face_value >= 1:
+            return units
+        own_words = {
+            word: credit
+            for word, credit in self._credit_words(note_type.words).items()
+            if word in subunit_words
+        }
+        return _merge_credits((1, own_words), (OTHER_UNIT_FACTOR, units))
 
     def _credit_words(self, phrases: tuple[str, ...]) -> dict[str, float]:
         if phrases not in self._word_credits:
@@ -130,7 +135,7 @@ class IssuerScorer:
                 for value in self._lexicon.spelled_values[note_type.id]
             ),
             serial=self._score_serial(note_type.serial, side),
-            year=_score_year(evidence.printed_years, note_type),
+            year=_score_year(evidence.printed_years, note_type, side),
             color=self._score_colors(note_type.get_face(side).colors),
             aspect=_score_aspect_ratio(evidence.aspect_ratio, note_type),
             layout=evidence.layout.score_design(note_type, side, self._name_lines)
@@ -173,12 +178,14 @@ def _list_scripts(printed_names: tuple[str, ...]) -> set[str]:
     return set(map(get_script, "".join(printed_names)))
 
 
-def _select_numerals(issuer: IssuerEntry, evidence: SideEvidence) -> dict[str, float]:
+def _select_numerals(
+    issuer: IssuerEntry, evidence: SideEvidence, native_factor: float
+) -> dict[str, float]:
     """Add up the numerals in Western digits and in the issuer's own scripts."""
     totals: dict[str, float] = defaultdict(float)
     for script in sorted({"", *_list_scripts(issuer.printed_names)}):
         for digits, weight in evidence.numerals.get(script, {}).items():
-            totals[digits] += weight
+            totals[digits] += weight * (native_factor if script else 1)
     return totals
 
 
@@ -190,7 +197,7 @@ def _merge_credits(*weighted_credits: tuple[float, dict[str, float]]) -> dict[st
     return merged
 
 
-def _score_year(printed_years: set[int], note_type: NoteType) -> float:
+def _score_year(printed_years: set[int], note_type: NoteType, side: Side) -> float:
     """A year before the type's may be a law's or a founder's; a later one cannot be explained."""
     if not printed_years:
         return 0
@@ -199,6 +206,9 @@ def _score_year(printed_years: set[int], note_type: NoteType) -> float:
     if last_year and any(last_year + 1 < year <= datetime.now(UTC).year for year in years):
         return -4
     if any(is_within_years(year, note_type) for year in years):
+        fixed_years = list_fixed_years(note_type, side)
+        if fixed_years and not fixed_years & printed_years:
+            return -1
         return 0 if note_type.calendar == "none" else 2
     return -2.5 if any(first_year - 60 < year < first_year - 1 for year in years) else 0
 

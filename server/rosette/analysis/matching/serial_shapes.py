@@ -55,13 +55,20 @@ def score_serial_format(serial_format: SerialFormat, serial_lines: Sequence[Line
             score += CHECKSUM_SCORE
         scores.append(score * min(1, min(fit.weights) / 0.85) ** 2 * fit.mean_weight)
     best_score = max(scores, default=0)
-    is_too_long = any(
-        _exceeds_masks(line.best_reading, masks)
+    clear_readings = [
+        line.best_reading
         for line in serial_lines
         if line.best_reading.confidence > CLEAR_READING_CONFIDENCE
         and len(set(line.best_reading.text)) > 3
+    ]
+    texts = [reading.folded_text.replace(" ", "") for reading in clear_readings]
+    lengths = {len(mask.positions) for mask in masks}
+    has_other_letters = (
+        any(texts.count(text) > 1 and len(text) in lengths and text.isascii() for text in texts)
+        and not scores
     )
-    return MISFIT_SCORE if is_too_long and best_score < 1 else best_score
+    is_too_long = any(_exceeds_masks(reading, masks) for reading in clear_readings)
+    return MISFIT_SCORE if has_other_letters or (is_too_long and best_score < 1) else best_score
 
 
 def _exceeds_masks(reading: Reading, masks: Sequence[SerialMask]) -> bool:

@@ -17,7 +17,7 @@ from rosette.analysis.geometry import (
     warp_quad,
 )
 from rosette.analysis.images import Pixels, Points
-from rosette.analysis.reading.detector import TextDetector
+from rosette.analysis.reading.detector import Detection, TextDetector
 from rosette.analysis.reading.line_reader import LineReader
 from rosette.analysis.reading.lines import Line, measure_legibility
 
@@ -36,11 +36,11 @@ class RegionReader:
         self._detector = detector
         self._line_reader = line_reader
 
-    def detect_quads(self, pixels: Pixels, region: Points, pixel_count: int) -> list[Points]:
+    def detect_quads(self, pixels: Pixels, region: Points, detection: Detection) -> list[Points]:
         """Return the lines inside `region`, in the photo's coordinates, long edge first."""
         crop = warp_quad(pixels, region)
         size = get_image_corners(crop)[2]
-        quads = self._detector.detect_lines(crop, pixel_count)
+        quads = self._detector.detect_lines(crop, detection)
         return [order_clockwise(map_to_quad(quad / size, region)) for quad in quads]
 
     def read_quads(
