@@ -90,6 +90,18 @@ test('doubtful reports', async ({ page, user, openApp, capture }) => {
   await capture('not-your-note');
 });
 
+test('replica, also offline', async ({ page, user, openApp, capture }) => {
+  await user.setPlan('annual');
+  await user.seedNotes({ category: 'replica' });
+  await openApp();
+  await openReport(page, /No estimate|\$/);
+  await capture('report-replica', { height: 2800 });
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You’re offline/).last()).toBeVisible();
+  await capture('report-offline');
+});
+
 test('editing a note', async ({ page, user, openApp, capture }) => {
   await user.seedNotes({ catalogTypeId: 'eu-europa-50' });
   await openApp();
@@ -138,14 +150,23 @@ test('report while loading and after an error', async ({
   openApp,
   capture,
 }) => {
-  await user.seedNotes({ catalogTypeId: 'eu-europa-50' });
+  await user.seedNotes(
+    { catalogTypeId: 'eu-europa-50' },
+    { catalogTypeId: 'us-legal-tender-1963-5' },
+  );
   await openApp();
   await page.route('**/api/notes/*', route => route.fulfill({ status: 500 }));
   await getButton(page, /50 Euros/).click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await capture('report-error');
 
-  await page.route('**/api/notes/*', () => {});
+  await page.route('**/api/notes/*', route => route.fulfill({ status: 404 }));
   await getButton(page, 'Retry').click();
+  await expect(getHeading(page, 'This note is gone')).toBeVisible();
+  await capture('report-deleted');
+
+  await goBack(page);
+  await page.route('**/api/notes/*', () => {});
+  await getButton(page, /5 Dollars/).click();
   await capture('report-loading');
 });

@@ -51,6 +51,7 @@ export const report = {
     automatic: 'Automatic',
     automaticHint: 'Rosette picks the category from the report',
     moved: 'Moved to {{category}}',
+    ifMatchIsRight: '{{status}}, if the match is right',
     noScore: 'Not scored',
     score: '{{score}} of 100',
   },
@@ -275,7 +276,7 @@ export const report = {
       inconclusive: {
         title: 'Too little to go on',
         message:
-          'Few checks could be made, so the score stays near the middle. That is no sign of a fake.',
+          'Few checks could be made, so the score stays near the middle. That says nothing either way.',
       },
       consistent: {
         title: 'Looks consistent',

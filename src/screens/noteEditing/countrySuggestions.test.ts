@@ -23,3 +23,14 @@ test('suggests a country by the start of any word', () => {
 test('completes a number with the country’s units', () => {
   expect(suggestDenominations(southAfrica, '5')).toEqual(['5 Pounds']);
 });
+
+test('suggests a name that starts with the text first', () => {
+  const names = ['Soviet Union', 'United States'];
+
+  expect(
+    suggestCountries(
+      names.map(country => ({ ...turkey, country })),
+      'uni',
+    ),
+  ).toEqual(['United States', 'Soviet Union']);
+});

@@ -26,9 +26,12 @@ export function suggestCountries(countries: Country[], text: string): string[] {
   if (prefix === '' || findCountry(countries, text)) {
     return [];
   }
+  const findWordIndex = (name: string) =>
+    ` ${foldText(name)}`.indexOf(` ${prefix}`);
   return countries
     .map(({ country }) => country)
-    .filter(name => ` ${foldText(name)}`.includes(` ${prefix}`))
+    .filter(name => findWordIndex(name) !== -1)
+    .sort((first, second) => findWordIndex(first) - findWordIndex(second))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 

@@ -28,6 +28,14 @@ test('never says that a replica can be spent', async () => {
   expect(screen.queryByText('Can still be spent')).toBeNull();
 });
 
+test('qualifies the tender status of a likely match', async () => {
+  renderNoteScreen(ReportScreen, { matchLevel: 'likely' });
+
+  expect(
+    await screen.findByText('Can still be spent, if the match is right'),
+  ).toBeOnTheScreen();
+});
+
 test('explains the printer and the material', async () => {
   renderNoteScreen(ReportScreen);
 

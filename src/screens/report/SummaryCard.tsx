@@ -15,6 +15,8 @@ import { CategoryPicker } from './CategoryPicker';
 import { getTenderStatus } from './noteFacts';
 import { TextLink } from './TextLink';
 
+const MAX_SHORT_NAME_LENGTH = 22;
+
 const MATCH_CHIPS = {
   strong: { tone: 'success', icon: 'check' },
   likely: { tone: 'warning', icon: 'help-outline' },
@@ -30,6 +32,26 @@ const TENDER_ICONS = {
   replica: { name: 'money-off', color: 'error' },
   suspicious: { name: 'warning-amber', color: 'error' },
 } as const;
+
+function TenderStatus({ note }: { note: Note }) {
+  const { t } = useTranslation();
+  const tender = getTenderStatus(note);
+  if (tender === null) {
+    return null;
+  }
+  const status = t(`report.tender.${tender}`);
+  const dependsOnMatch = note.matchLevel === 'likely' && tender === note.tender;
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <Icon size={18} {...TENDER_ICONS[tender]} />
+      <Text variant="small" className="shrink">
+        {dependsOnMatch
+          ? t('report.summary.ifMatchIsRight', { status })
+          : status}
+      </Text>
+    </View>
+  );
+}
 
 interface FigureTileProps {
   label: string;
@@ -72,11 +94,17 @@ export function SummaryCard({
   const { value, authenticity } = note;
   const { score } = authenticity;
   const match = note.matchLevel ?? 'owner';
-  const tender = getTenderStatus(note);
   return (
     <Card>
       <View className="gap-0.5">
-        <Text role="heading" variant="display">
+        <Text
+          role="heading"
+          variant={
+            note.denomination.length > MAX_SHORT_NAME_LENGTH
+              ? 'subtitle'
+              : 'display'
+          }
+        >
           {note.denomination}
         </Text>
         <NoteOrigin isLarge note={note} />
@@ -112,14 +140,7 @@ export function SummaryCard({
         />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
-        {tender !== null && (
-          <View className="max-w-full flex-row items-center gap-1.5">
-            <Icon size={18} {...TENDER_ICONS[tender]} />
-            <Text variant="small" className="shrink">
-              {t(`report.tender.${tender}`)}
-            </Text>
-          </View>
-        )}
+        <TenderStatus note={note} />
         <TextLink
           label={t('report.summary.notYourNote')}
           onPress={() =>

@@ -124,7 +124,7 @@ function layOutSummary(
     [content.title, { font: 'display', size: 30, maxLines: isNarrow ? 2 : 1 }],
     [
       content.origin.join(isNarrow ? '\n' : ' · '),
-      { font: 'medium', size: 15, maxLines: 2 + extraLineCount },
+      { font: 'medium', size: 15, maxLines: 1 + extraLineCount },
     ],
     [content.details, { ...CAPTION_STYLE, maxLines: 2 + extraLineCount }],
   ];

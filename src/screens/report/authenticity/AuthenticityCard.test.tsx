@@ -132,3 +132,29 @@ test('puts no pin on a photo that is not cropped to the note', async () => {
 
   expect(screen.queryByTestId('pins-front')).toBeNull();
 });
+
+const MIXED_CHECKS: Schemas['PhotoCheck'][] = [
+  { id: 'wording', outcome: 'failed', summary: 'It says COPY.' },
+  { id: 'colors', outcome: 'passed', summary: 'The colors match.' },
+  { id: 'sides', outcome: 'not_checked', summary: 'No back.' },
+];
+
+test('counts only the checks that could be made', async () => {
+  renderNoteScreen(ReportScreen, {
+    authenticity: createAuthenticity({ photoChecks: MIXED_CHECKS }),
+  });
+
+  expect(await screen.findByText('1 of 2 passed')).toBeOnTheScreen();
+});
+
+test('lists no passed check for a replica', async () => {
+  renderNoteScreen(ReportScreen, {
+    authenticity: createAuthenticity({
+      verdict: 'replica',
+      photoChecks: MIXED_CHECKS,
+    }),
+  });
+  await screen.findByText('It says COPY.');
+
+  expect(screen.queryByText('The colors match.')).toBeNull();
+});

@@ -7,7 +7,7 @@ import { LockedSection } from '../../../components/LockedSection';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import type { Note, Schemas } from '../../../types';
-import { isLocked } from '../noteFacts';
+import { isLocked, isReplica } from '../noteFacts';
 import { Checklist } from './Checklist';
 import { ScoreGauge } from './ScoreGauge';
 import { Subheading } from './Subheading';
@@ -39,15 +39,45 @@ function PhotoCheckRow({ outcome, summary }: Schemas['PhotoCheck']) {
   );
 }
 
+function PhotoChecks({ note }: { note: Note }) {
+  const { t } = useTranslation();
+  const { photoChecks } = note.authenticity;
+  const [passed, failed] = (['passed', 'failed'] as const).map(outcome =>
+    photoChecks.filter(check => check.outcome === outcome),
+  );
+  // Passed checks would only suggest that a proven replica might be real.
+  const isFailuresOnly = isReplica(note) || isLocked(note, 'securityChecks');
+  const checks = isFailuresOnly ? failed : photoChecks;
+  const total = passed.length + failed.length;
+  if (checks.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Subheading
+        title={t('report.authenticity.photoChecks')}
+        count={
+          isFailuresOnly || total === 0
+            ? undefined
+            : t('report.authenticity.passedCount', {
+                passed: passed.length,
+                total,
+              })
+        }
+      />
+      <View className="gap-2">
+        {checks.map(check => (
+          <PhotoCheckRow key={check.id} {...check} />
+        ))}
+      </View>
+    </>
+  );
+}
+
 export function AuthenticityCard({ note }: { note: Note }) {
   const { t } = useTranslation();
-  const { score, photoChecks, checklist } = note.authenticity;
+  const { score, checklist } = note.authenticity;
   const verdict = getVerdict(note.authenticity);
-  const areChecksLocked = isLocked(note, 'securityChecks');
-  const passedCount = t('report.authenticity.passedCount', {
-    passed: photoChecks.filter(({ outcome }) => outcome === 'passed').length,
-    total: photoChecks.length,
-  });
   return (
     <Card title={t('report.authenticity.title')}>
       <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
@@ -64,20 +94,8 @@ export function AuthenticityCard({ note }: { note: Note }) {
       {verdict.name === 'suspicious' && (
         <Notice tone="error" message={t('report.authenticity.nextSteps')} />
       )}
-      {photoChecks.length > 0 && (
-        <>
-          <Subheading
-            title={t('report.authenticity.photoChecks')}
-            count={areChecksLocked ? undefined : passedCount}
-          />
-          <View className="gap-2">
-            {photoChecks.map(check => (
-              <PhotoCheckRow key={check.id} {...check} />
-            ))}
-          </View>
-        </>
-      )}
-      {areChecksLocked && (
+      <PhotoChecks note={note} />
+      {isLocked(note, 'securityChecks') && (
         <LockedSection rowCount={3} label={t('report.authenticity.locked')} />
       )}
       {checklist.length > 0 && <Checklist note={note} />}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -8,9 +8,40 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useServices } from '../../../services/ServicesContext';
 import type { Note, Schemas } from '../../../types';
+import { clamp } from '../../../utils/geometry';
 import { formatStars, getMissingSide } from '../noteFacts';
 import { TextLink } from '../TextLink';
 import { useErrorToast } from '../useErrorToast';
+import { CARD_INSET, useLayoutWidth } from '../useLayoutWidth';
+
+const MIN_FONT_SIZE = 15;
+const MAX_FONT_SIZE = 22;
+/** The advance of a monospaced character, in ems, with some slack. */
+const CHARACTER_WIDTH = 0.62;
+/** The serial box's padding and copy icon. */
+const BOX_INSET = 60;
+
+/** Follows the user's text size as far as the serial still fits on one line. */
+function SerialText({ text }: { text: string }) {
+  const { fontScale } = useWindowDimensions();
+  const [width, onLayout] = useLayoutWidth(CARD_INSET + BOX_INSET);
+  const fontSize = clamp(
+    width / (text.length * CHARACTER_WIDTH),
+    MIN_FONT_SIZE,
+    MAX_FONT_SIZE * fontScale,
+  );
+  return (
+    <View onLayout={onLayout} className="flex-1">
+      <Text
+        variant="serial"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 function LetterRow({ letter, label, meaning }: Schemas['SerialLetter']) {
   return (
@@ -72,9 +103,7 @@ export function SerialCard({ note }: { note: Note }) {
         onPress={() => copyText(serial)}
         className="min-h-14 flex-row items-center gap-2 rounded-button border border-gold bg-highlight px-3.5 py-2 active:opacity-70"
       >
-        <Text variant="serial" className="flex-1">
-          {formatStars(note.formattedSerial ?? serial)}
-        </Text>
+        <SerialText text={formatStars(note.formattedSerial ?? serial)} />
         <Icon name="content-copy" size={22} />
       </Pressable>
       {note.serialLetters.map(letter => (

@@ -69,7 +69,8 @@ export function SizeDiagram({ sizeMm, image }: Props) {
           variant="captionMedium"
           color="on-brand"
           numberOfLines={1}
-          maxFontSizeMultiplier={1}
+          allowFontScaling={false}
+          style={styles.cardLabel}
           className="absolute bottom-[8%] left-[10%]"
         >
           {t('report.making.bankCard')}
@@ -81,5 +82,6 @@ export function SizeDiagram({ sizeMm, image }: Props) {
 
 const styles = StyleSheet.create({
   stage: { gap: GAP, padding: PADDING },
+  cardLabel: { fontSize: 12, lineHeight: 16 },
   photo: { width: '100%', height: '100%' },
 });
