@@ -9,7 +9,7 @@ from rosette.analysis.matching.matcher import Candidate, Matcher
 
 MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
 MIN_ISSUER_EVIDENCE = 3.8
-MIN_UNSHAPED_ISSUER_EVIDENCE = 5
+MIN_UNSHAPED_ISSUER_EVIDENCE = 8
 CLEAR_VALUE_EVIDENCE = 2.5
 CONCLUSIVE_ISSUER_EVIDENCE = 14
 MIN_SCORE = 6
@@ -80,9 +80,9 @@ class Match:
 
     @property
     def has_issuer(self) -> bool:
-        """Something shaped like a note needs less text than something that might be a page."""
+        """Something shaped like a note needs less text than what might be a coin or a page."""
         evidence = self.best.issuer_evidence
-        if evidence >= CONCLUSIVE_ISSUER_EVIDENCE:
+        if evidence >= CONCLUSIVE_ISSUER_EVIDENCE * (0.7 if self.has_outline else 1):
             return True
         if self.best.score < MIN_SCORE:
             return False

@@ -19,6 +19,7 @@ WIDELY_HELD_PRIOR = 0.7
 FANTASY_PRIOR = -2
 WORDLESS_SCORE = -1.2
 MIN_NAME_LEAD = 2
+MAX_NAME_BONUS = 4
 # Native digits narrow the issuer down to a region, and no further.
 SCRIPT_EVIDENCE_FACTOR = 0.5
 UNCATALOGUED_PRIOR = -2.2
@@ -151,17 +152,19 @@ class Matcher:
 
 
 def _favor_named_issuer(results: Sequence[_IssuerResult]) -> list[_IssuerResult]:
-    """Credit the issuer whose name was read with the stock clauses that others list.
+    """Favor the issuer whose name was read, and credit it with the clauses that others list.
 
     Otherwise "This note is legal tender" would outweigh the name of a sparsely catalogued issuer.
     """
     if len(results) < 2:
         return list(results)
     named, *others = sorted(results, key=lambda result: -result.name_score)
-    if named.name_score - others[0].name_score < MIN_NAME_LEAD:
+    name_lead = named.name_score - others[0].name_score
+    if name_lead < MIN_NAME_LEAD:
         return list(results)
     clause_score = max(other.text_score - other.name_score for other in others)
-    bonus = max(0, 0.9 * clause_score - (named.text_score - named.name_score))
+    own_clause_score = named.text_score - named.name_score
+    bonus = min(name_lead, MAX_NAME_BONUS) + max(0, 0.9 * clause_score - own_clause_score)
     favored = [replace(item, score=item.score + bonus) for item in named.candidates]
     return [replace(named, candidates=favored), *others]
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from rapidfuzz import fuzz
+from rapidfuzz.distance import Hamming, Levenshtein
 
 from rosette.analysis.findings import Box
 from rosette.analysis.geometry import get_box_corners, get_quad_size, map_to_quad
@@ -79,8 +80,14 @@ def _drop_noise(groups: list[list[SerialFit]]) -> list[list[SerialFit]]:
     return [
         group
         for group, vote in zip(groups, votes, strict=True)
-        if vote.confidence > 0.9 or fuzz.ratio(vote.text, best.text) >= MIN_COPY_SIMILARITY
+        if not _is_shifted(vote.text, best.text)
+        and (vote.confidence > 0.9 or fuzz.ratio(vote.text, best.text) >= MIN_COPY_SIMILARITY)
     ]
+
+
+def _is_shifted(text: str, best_text: str) -> bool:
+    """A dropped character shifts the rest, which a numbering machine's error never does."""
+    return Levenshtein.distance(text, best_text) < Hamming.distance(text, best_text)
 
 
 def _is_settled(fits: Sequence[SerialFit], line: Line) -> bool:
