@@ -1,10 +1,11 @@
 """Exchange rates: the snapshot that ships, overlaid with the operator's feed."""
 
 import csv
+import logging
 import math
 import xml.etree.ElementTree as ET
-from collections.abc import Mapping
-from dataclasses import dataclass
+from collections.abc import Iterator, Mapping
+from dataclasses import asdict, dataclass
 from datetime import date, datetime, timedelta
 from functools import cache
 from pathlib import Path
@@ -17,11 +18,18 @@ from rosette.clock import get_now
 from rosette.extensions import db
 from rosette.market.models import FxRate, Money
 
+logger = logging.getLogger(__name__)
+
 SNAPSHOT_PATH = Path(__file__).parent / "data" / "fx_usd.csv"
 MAX_RATE_AGE = timedelta(hours=24)
 FEED_TIMEOUT_SECONDS = 20
 MAX_FEED_BYTE_COUNT = 2**20
 DISPLAY_LOCALE = "en"
+# Bounds of a new rate divided by the current one. A currency that drops zeros under the same
+# code falls below them, and would multiply the value of its old notes. A devaluation raises the
+# ratio, so the upper bound is wider.
+MIN_RATE_RATIO = 1 / 5
+MAX_RATE_RATIO = 50
 
 UnitsPerUsd = Mapping[str, float]
 
@@ -90,13 +98,26 @@ def refresh_rates(feed_url: str) -> None:
         return
     with urlopen(feed_url, timeout=FEED_TIMEOUT_SECONDS) as response:  # noqa: S310 (operator's URL)
         rates = parse_feed(response.read(MAX_FEED_BYTE_COUNT))
-    for rate in rates:
-        db.session.merge(
-            FxRate(
-                currency=rate.currency, per_usd=rate.per_usd, as_of=rate.as_of, fetched_at=get_now()
-            )
-        )
+    for rate in _select_acceptable_rates(rates):
+        db.session.merge(FxRate(**asdict(rate), fetched_at=get_now()))
     db.session.commit()
+
+
+def _select_acceptable_rates(feed_rates: list[Rate]) -> Iterator[Rate]:
+    """Skip unknown currencies, rates older than the current ones, and implausible changes."""
+    current_rates = {rate.currency: rate for rate in list_rates()}
+    for rate in feed_rates:
+        current_rate = current_rates.get(rate.currency)
+        if current_rate is None or rate.as_of < current_rate.as_of:
+            continue
+        ratio = rate.per_usd / current_rate.per_usd
+        if MIN_RATE_RATIO <= ratio <= MAX_RATE_RATIO:
+            yield rate
+        else:
+            logger.error(
+                "Implausible exchange rate refused",
+                extra={"currency": rate.currency, "per_usd": rate.per_usd, "ratio": ratio},
+            )
 
 
 def parse_feed(document: bytes) -> list[Rate]:

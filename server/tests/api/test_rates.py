@@ -29,6 +29,18 @@ def fetch_feed(tmp_path, set_config, run_tasks):
     return write_and_fetch
 
 
+@pytest.fixture
+def fetch_scaled_rate(fetch_feed):
+    """Fetch a feed in which one currency has `ratio` times its shipped rate."""
+
+    def scale_and_fetch(currency, ratio):
+        rate = ratio * load_snapshot()[currency].per_usd
+        template = FEED.replace('"JPY" rate="200"', f'"{currency}" rate="{rate}"')
+        fetch_feed(usd_per_euro=1, template=template)
+
+    return scale_and_fetch
+
+
 def get_rate(user, currency):
     return next(rate for rate in user.get("/fx").json["rates"] if rate["currency"] == currency)
 
@@ -67,6 +79,41 @@ def test_feed_older_than_the_snapshot_is_ignored(user, fetch_feed):
     fetch_feed(usd_per_euro=2, date="2001-01-01")
 
     assert get_rate(user, "EUR")["perUsd"] == load_snapshot()["EUR"].per_usd
+
+
+def test_feed_that_goes_back_in_time_is_ignored(user, fetch_feed, time_machine):
+    yesterday = get_today() - timedelta(days=1)
+    fetch_feed(usd_per_euro=2)
+    time_machine.move_to(get_now() + timedelta(hours=25))
+
+    fetch_feed(usd_per_euro=4, date=yesterday)
+
+    assert get_rate(user, "EUR")["perUsd"] == 0.5
+
+
+@pytest.mark.parametrize("ratio", [1 / 100, 1 / 10, 100])
+def test_implausible_jump_keeps_the_current_rate(user, fetch_scaled_rate, ratio):
+    fetch_scaled_rate("SYP", ratio)
+
+    assert get_rate(user, "SYP")["perUsd"] == load_snapshot()["SYP"].per_usd
+
+
+def test_implausible_jump_is_logged_with_its_currency(fetch_scaled_rate, caplog):
+    fetch_scaled_rate("SYP", 1 / 100)
+
+    assert [record.currency for record in caplog.records if record.levelname == "ERROR"] == ["SYP"]
+
+
+def test_implausible_jump_does_not_block_the_other_rates(user, fetch_scaled_rate):
+    fetch_scaled_rate("SYP", 1 / 100)
+
+    assert get_rate(user, "EUR")["perUsd"] == 1
+
+
+def test_steep_devaluation_is_accepted(user, fetch_scaled_rate):
+    fetch_scaled_rate("SYP", 10)
+
+    assert get_rate(user, "SYP")["perUsd"] == 10 * load_snapshot()["SYP"].per_usd
 
 
 @pytest.mark.parametrize(
