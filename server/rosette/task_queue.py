@@ -41,7 +41,7 @@ def init_task_queue(app: Flask) -> None:
     )
 
 
-def enqueue(task: "Task[Any, Any]", *args: str) -> None:
+def enqueue_task(task: "Task[Any, Any]", *args: str) -> None:
     """Publish a task whose work a scheduled job repeats, so that a broker outage loses nothing.
 
     Call it after the commit that the task depends on.

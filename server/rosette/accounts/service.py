@@ -12,13 +12,13 @@ from sqlalchemy.exc import IntegrityError
 from rosette.accounts.auth import lock_user
 from rosette.accounts.models import DEFAULT_CURRENCY, DeviceCredential, Session, User
 from rosette.billing import quota
-from rosette.billing.entitlements import PlanState, get_plan_state
+from rosette.billing.entitlements import PlanState, delete_extra_trials, get_plan_state
 from rosette.billing.models import Entitlement
 from rosette.extensions import db, limiter
 from rosette.images.tasks import purge_images
 from rosette.notes.models import Note
 from rosette.scans.models import Scan
-from rosette.task_queue import enqueue
+from rosette.task_queue import enqueue_task
 
 
 @dataclass(frozen=True)
@@ -91,13 +91,14 @@ def delete_account(user: User) -> None:
     """Foreign keys delete every row of the user and detach their images."""
     db.session.execute(delete(User).filter_by(id=user.id))
     db.session.commit()
-    enqueue(purge_images)
+    enqueue_task(purge_images)
 
 
 def merge_accounts(source: User, target: User) -> None:
     """Move everything of `source` to `target` and delete `source`. Both must be locked."""
     for model in (DeviceCredential, Entitlement, Scan, Note):
         db.session.execute(update(model).filter_by(user_id=source.id).values(user_id=target.id))
+    delete_extra_trials(target)
     quota.merge_usage(source, target)
     target.has_used_trial |= source.has_used_trial
     target.created_at = min(target.created_at, source.created_at)

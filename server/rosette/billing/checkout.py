@@ -51,9 +51,9 @@ def purchase_plan(user: User, plan_id: PlanId) -> Purchase:
 def _create_checkout_url(user: User, plan_id: PlanId) -> str:
     if not current_app.config["CHECKOUT_URL"]:
         raise ApiError(ErrorCode.CHECKOUT_UNAVAILABLE, "CHECKOUT_URL is not set")
-    unpaid = {"user_id": user.id, "source": EntitlementSource.CHECKOUT, "plan_id": plan_id}
-    entitlement = db.session.scalar(select(Entitlement).filter_by(**unpaid, expires_at=None))
-    entitlement = entitlement or Entitlement(**unpaid)
+    entitlement = _find_open_subscription(user) or Entitlement(
+        user_id=user.id, source=EntitlementSource.CHECKOUT, plan_id=plan_id
+    )
     db.session.add(entitlement)
     db.session.commit()
 
@@ -61,6 +61,17 @@ def _create_checkout_url(user: User, plan_id: PlanId) -> str:
     url = urlsplit(current_app.config["CHECKOUT_URL"])
     parameters = urlencode({"plan": plan_id, "reference": reference})
     return str(url._replace(query="&".join(filter(None, (url.query, parameters)))).geturl())
+
+
+def _find_open_subscription(user: User) -> Entitlement | None:
+    """Return a renewing or still unpaid one, so that a change of plan starts no second one."""
+    return db.session.scalar(
+        select(Entitlement)
+        .filter_by(user_id=user.id, source=EntitlementSource.CHECKOUT)
+        .where(Entitlement.will_renew | Entitlement.expires_at.is_(None))
+        .order_by(Entitlement.expires_at.desc().nulls_last())
+        .limit(1)
+    )
 
 
 def verify_signature(body: bytes, signature: str) -> None:

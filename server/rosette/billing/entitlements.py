@@ -5,7 +5,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from flask import current_app
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from rosette.accounts.models import User
 from rosette.billing.models import Entitlement, EntitlementSource
@@ -80,6 +80,17 @@ def add_entitlement(
         Entitlement(user_id=user.id, source=source, plan_id=plan_id, expires_at=expires_at)
     )
     db.session.commit()
+
+
+def delete_extra_trials(user: User) -> None:
+    """Keep the trial that ends first, so that a merge of accounts grants no second one."""
+    extra_trial_ids = (
+        select(Entitlement.id)
+        .filter_by(user_id=user.id, source=EntitlementSource.TRIAL)
+        .order_by(Entitlement.expires_at)
+        .offset(1)
+    )
+    db.session.execute(delete(Entitlement).where(Entitlement.id.in_(extra_trial_ids)))
 
 
 def end_entitlements(user: User) -> None:

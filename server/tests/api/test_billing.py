@@ -16,6 +16,14 @@ def purchase(user, plan_id="annual"):
     return user.post("/billing/purchase", json={"planId": plan_id})
 
 
+def open_checkout(user, plan_id="annual"):
+    """Return the subscription's reference."""
+    (reference,) = parse_qs(urlsplit(purchase(user, plan_id).json["checkoutUrl"]).query)[
+        "reference"
+    ]
+    return reference
+
+
 def create_event(event_type, days_ago, paid_days=None):
     event = {
         "id": f"{event_type}-{days_ago}",
@@ -38,7 +46,7 @@ REFUNDED = create_event("refunded", days_ago=2)
 def send_event(app, user):
     """Send an event for the checkout that `user` opened after their trial."""
     user.set_plan("monthly", "expired")
-    (reference,) = parse_qs(urlsplit(purchase(user).json["checkoutUrl"]).query)["reference"]
+    reference = open_checkout(user)
     event_secret = app.config["BILLING_EVENT_SECRET"]
 
     def sign_and_send(event, secret=event_secret):
@@ -137,6 +145,21 @@ def test_replayed_event_changes_nothing(user, send_event):
 
     assert send_event(RENEWED | {"occurredAt": NOW.isoformat()}).status_code == 204
     assert user.get_entitlement()["status"] == "expired"
+
+
+def test_change_of_plan_refers_to_the_running_subscription(user, send_event):
+    reference = open_checkout(user, "monthly")
+    send_event(RENEWED)
+
+    assert open_checkout(user, "annual") == reference
+
+
+def test_purchase_after_a_cancellation_is_a_new_subscription(user, send_event):
+    reference = open_checkout(user)
+    send_event(RENEWED)
+    send_event(CANCELED)
+
+    assert open_checkout(user) != reference
 
 
 def test_payment_follows_a_restored_account(user, other_user, send_event):

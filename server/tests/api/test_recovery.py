@@ -121,6 +121,20 @@ def test_restoring_keeps_the_trial_used(user, lost_phone):
     assert not user.verify_email(EMAIL).json["account"]["entitlement"]["isTrialAvailable"]
 
 
+def test_restoring_grants_no_second_trial(user, lost_phone, time_machine):
+    lost_phone.set_plan("monthly", "trial")
+    time_machine.move_to(get_now() + timedelta(days=4))
+    user.set_plan("annual", "trial")
+
+    assert not user.verify_email(EMAIL).json["account"]["entitlement"]["isPremium"]
+
+
+def test_restoring_keeps_a_first_trial(user, lost_phone):
+    user.set_plan("annual", "trial")
+
+    assert user.verify_email(EMAIL).json["account"]["entitlement"]["status"] == "trial"
+
+
 def test_restoring_adds_up_the_usage(user, lost_phone):
     lost_phone.set_usage(2)
     user.set_usage(1)
