@@ -22,7 +22,7 @@ from rosette.schemas import flatten_messages
 T = TypeVar("T")
 
 DELIMITERS = ",;\t|"
-SPREADSHEET_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+OTHER_SPREADSHEET_ENCODINGS = ["utf_16", "cp1252"]
 ENCODING_SAMPLE_BYTE_COUNT = 2**22
 MAX_PREAMBLE_LINE_COUNT = 20
 REQUIRED_COLUMNS = ("catalog_type_id", "title", "price", "sold_date", "source_name")
@@ -57,10 +57,12 @@ class Header:
 
 
 def detect_encoding(path: Path) -> str:
-    """Choose among the encodings that spreadsheets save in, by the start of the file."""
+    """Choose among the encodings that spreadsheets save in."""
+    if _is_utf8(path):
+        return "utf_8"
     with path.open("rb") as file:
         sample = file.read(ENCODING_SAMPLE_BYTE_COUNT)
-    match = from_bytes(sample, cp_isolation=SPREADSHEET_ENCODINGS).best()
+    match = from_bytes(sample, cp_isolation=OTHER_SPREADSHEET_ENCODINGS).best()
     if match is None:
         raise SaleFileError("The file is not UTF-8, UTF-16 or Windows-1252 text; pass --encoding")
     return match.encoding
@@ -83,6 +85,17 @@ def read_sales(
                 yield RowError(header.line_number + reader.line_num, str(error))
     except csv.Error as error:
         raise SaleFileError(f"Line {header.line_number + reader.line_num}: {error}") from error
+
+
+def _is_utf8(path: Path) -> bool:
+    """Decode the whole file, since a sample may end inside a character or hold only ASCII."""
+    try:
+        with path.open(encoding="utf_8") as file:
+            while file.read(ENCODING_SAMPLE_BYTE_COUNT):
+                pass
+    except UnicodeDecodeError:
+        return False
+    return True
 
 
 def _read_header(lines: Iterator[str]) -> Header:

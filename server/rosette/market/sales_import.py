@@ -13,7 +13,7 @@ from rosette.market.models import SaleRecord
 from rosette.market.sale_file import RowError
 from rosette.notes.models import Note
 from rosette.notes.tasks import refresh_stale_notes
-from rosette.task_queue import enqueue
+from rosette.task_queue import enqueue_task
 
 BATCH_SIZE = 1000
 
@@ -31,7 +31,6 @@ def import_sales(
 ) -> ImportResult:
     """Import all rows in one transaction, or none if any is bad. Every bad row is reported."""
     result = ImportResult()
-    statement = insert(SaleRecord).on_conflict_do_nothing().returning(SaleRecord.catalog_type_id)
     while batch := list(islice(rows, BATCH_SIZE)):
         result.row_count += len(batch)
         for row in batch:
@@ -40,9 +39,9 @@ def import_sales(
                 report_error(row)
         if result.error_count == 0:
             sales = [row for row in batch if isinstance(row, dict)]
-            added_type_ids = db.session.connection().scalars(statement, sales).all()
-            result.added_count += len(added_type_ids)
-            result.type_ids.update(added_type_ids)
+            if added_count := _insert_new_sales(sales):
+                result.added_count += added_count
+                result.type_ids.update(sale["catalog_type_id"] for sale in sales)
     if result.error_count:
         db.session.rollback()
     else:
@@ -59,9 +58,16 @@ def remove_sales(source_name: str) -> int:
     return len(type_ids)
 
 
+def _insert_new_sales(sales: list[dict[str, Any]]) -> int:
+    """Return the count of rows added. RETURNING would make the driver parse a huge statement."""
+    statement = insert(SaleRecord).on_conflict_do_nothing()
+    connection = db.session.connection()
+    return connection.execute(statement.execution_options(preserve_rowcount=True), sales).rowcount
+
+
 def _commit_and_refresh_notes(type_ids: Collection[str]) -> None:
     db.session.execute(
         update(Note).where(Note.catalog_type_id.in_(type_ids)).values(catalog_version=None)
     )
     db.session.commit()
-    enqueue(refresh_stale_notes)
+    enqueue_task(refresh_stale_notes)

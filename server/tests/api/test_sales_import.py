@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from rosette.clock import get_today
 from rosette.extensions import db
-from rosette.market import sales_import
+from rosette.market import sale_file, sales_import
 from rosette.market.models import SaleRecord
 from tests.api.support import OLD_DOLLAR_TYPE_ID
 
@@ -38,6 +38,16 @@ def list_sales(app):
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
 def test_spreadsheet_encoding_is_read(import_text, list_sales, encoding):
     import_text(CLEAN_FILE, encoding=encoding)
+
+    assert list_sales() == [EXPECTED_SALE]
+
+
+def test_utf8_is_detected_when_the_sample_ends_inside_a_character(
+    import_text, list_sales, monkeypatch
+):
+    monkeypatch.setattr(sale_file, "ENCODING_SAMPLE_BYTE_COUNT", CLEAN_FILE.index("ü") + 1)
+
+    import_text(CLEAN_FILE)
 
     assert list_sales() == [EXPECTED_SALE]
 
