@@ -67,8 +67,7 @@ def load_notes(id_query: Select[str], sort: NoteSort) -> list[Note]:
 
 
 def _build_conditions(note_filter: NoteFilter) -> list[ColumnElement[bool]]:
-    terms = normalize_search_text(note_filter.search).split()
-    conditions = [_match_term(term) for term in terms]
+    conditions = [_match_word(word) for word in note_filter.search.split()]
     if note_filter.category:
         conditions.append(Note.category == note_filter.category)
     if note_filter.country:
@@ -80,7 +79,8 @@ def _build_conditions(note_filter: NoteFilter) -> list[ColumnElement[bool]]:
     return conditions
 
 
-def _match_term(term: str) -> ColumnElement[bool]:
+def _match_word(word: str) -> ColumnElement[bool]:
     """A short number matches only as a whole, so that "20" does not find the year 2017."""
+    term = normalize_search_text(word)
     is_short_number = term.isdigit() and len(term) <= MAX_WHOLE_NUMBER_LENGTH
     return Note.search_text.contains(f" {term} " if is_short_number else term)

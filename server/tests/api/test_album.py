@@ -105,6 +105,7 @@ def test_note_without_a_value_sorts_last(user, list_names, sort):
         ({"search": "20"}, ["old", "dollar"]),
         ({"search": "2019"}, ["euro"]),
         ({"search": "qg 6048"}, ["dollar"]),
+        ({"search": "qg604"}, ["dollar"]),
         ({"search": SERIAL}, ["dollar"]),
         ({"search": "yen"}, []),
     ],
