@@ -20,7 +20,7 @@ from rosette.market.rates import get_units_per_usd
 from rosette.notes.models import Note, OwnSale
 from rosette.notes.refresh import build_note_report, refresh_note
 from rosette.scans.models import Scan
-from rosette.task_queue import enqueue
+from rosette.task_queue import enqueue_task
 
 MAX_OWN_SALE_COUNT = 50
 
@@ -53,7 +53,8 @@ def replace_findings(note: Note, findings: Findings) -> None:
 def update_note(user: User, note_id: str, changes: dict[str, Any]) -> Note:
     """Apply the fields in `changes`; a null value removes the owner's input for that field."""
     note = _lock_note(user, note_id)
-    _apply_corrections(note, changes.pop("corrections", {}))
+    if corrections := changes.pop("corrections", None):
+        _apply_corrections(note, corrections)
     if answers := changes.pop("checklist_answers", None):
         _apply_checklist_answers(note, answers)
     for attribute_name, value in changes.items():
@@ -68,7 +69,7 @@ def delete_note(user: User, note_id: str) -> None:
     note = _lock_note(user, note_id)
     db.session.execute(delete(Scan).filter_by(id=note.scan_id))
     db.session.commit()
-    enqueue(purge_images)
+    enqueue_task(purge_images)
 
 
 def add_own_sale(user: User, note_id: str, price: Money, sale_values: dict[str, Any]) -> Note:
@@ -114,13 +115,14 @@ def _apply_corrections(note: Note, changes: dict[str, Any]) -> None:
     corrections = note.corrections
     if changes.get("type_id") or changes.get("manual_entry"):
         corrections = replace(corrections, type_id=None, manual_entry=None)
-        if changes.get("type_id") != note.catalog_type_id:
-            corrections = replace(corrections, checklist_answers={})
     corrections = replace(corrections, **changes)
     if not (note.findings_json or corrections.type_id or corrections.manual_entry):
         message = "A note without an analysis needs catalogTypeId or manualEntry."
         raise FieldError("corrections", message)
     note.corrections = corrections
+    # The answers were about the features of the previous type.
+    if build_note_report(note, get_units_per_usd()).type_id != note.catalog_type_id:
+        note.corrections = replace(corrections, checklist_answers={})
 
 
 def _apply_checklist_answers(note: Note, changes: dict[str, bool | None]) -> None:

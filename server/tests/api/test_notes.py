@@ -180,6 +180,15 @@ def test_checklist_answers_last_only_while_the_type_does(user, note, type_id, is
     assert any(get_answers(updated)) is is_kept
 
 
+def test_checklist_answers_are_dropped_when_a_corrected_type_is_removed(user, note):
+    user.update_note(note, corrections={"catalogTypeId": EURO_TYPE_ID})
+    user.update_note(note, checklistAnswers={"watermark": True})
+
+    updated = user.update_note(note, corrections={"catalogTypeId": None}).json
+
+    assert not any(get_answers(updated))
+
+
 def test_same_serial_scanned_twice_is_noticed(user, note):
     assert user.seed_note(serial=SERIAL)["duplicateNoteIds"] == [note["id"]]
 
