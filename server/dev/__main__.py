@@ -8,8 +8,8 @@ import click
 
 from dev.app import create_development_app
 from dev.services import prepare_services
-from rosette.catalog import get_catalog
 from rosette.extensions import socketio
+from rosette.preloading import preload_process
 from rosette.task_queue import celery
 
 
@@ -19,7 +19,7 @@ def cli() -> None:
 
 
 @cli.command("prepare")
-def prepare() -> None:
+def prepare_database() -> None:
     """Create and migrate the database, and check that Redis is reachable."""
     prepare_services(create_development_app())
 
@@ -33,7 +33,7 @@ def run_api(host: str, port: int, uses_reloader: bool) -> None:
     logging.basicConfig(format="%(message)s")
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     app = create_development_app()
-    get_catalog()
+    preload_process()
     socketio.run(app, host, port, use_reloader=uses_reloader, allow_unsafe_werkzeug=True)
 
 

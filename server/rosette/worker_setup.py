@@ -10,9 +10,10 @@ from flask import Flask
 from rosette.accounts.tasks import delete_expired_credentials
 from rosette.images.tasks import purge_images
 from rosette.notes.tasks import refresh_exchange_rates, refresh_stale_notes
+from rosette.preloading import preload_process
 from rosette.scans.processing import PhotoAnalyzer
 from rosette.scans.tasks import delete_failed_scans, recover_stale_scans
-from rosette.task_queue import celery, enqueue
+from rosette.task_queue import celery, enqueue_task
 
 SCHEDULE = {
     recover_stale_scans: timedelta(seconds=15),
@@ -46,10 +47,11 @@ def configure_worker(
     def load_analyzer(**_signal_arguments: object) -> None:
         """Load the models before the first scan arrives."""
         get_analyzer()
+        preload_process()
 
 
 @beat_init.connect
 def enqueue_scheduled_tasks(**_signal_arguments: object) -> None:
     """Run each job at start too, so that a new catalog or feed takes effect at once."""
     for task in SCHEDULE:
-        enqueue(task)
+        enqueue_task(task)

@@ -385,6 +385,20 @@ def upgrade() -> None:
         "ix_notes_by_low_value", "notes", ["user_id", "value_midpoint_usd", "id"], unique=False
     )
     op.create_index(op.f("ix_notes_catalog_type_id"), "notes", ["catalog_type_id"], unique=False)
+    op.create_index(
+        "ix_notes_totals",
+        "notes",
+        ["user_id"],
+        unique=False,
+        postgresql_include=[
+            "category",
+            "country",
+            "country_code",
+            "filter_year",
+            "value_midpoint_usd",
+            "price_paid_usd",
+        ],
+    )
     op.create_index(op.f("ix_notes_user_id"), "notes", ["user_id"], unique=False)
     op.create_index(op.f("ix_notes_user_id_serial"), "notes", ["user_id", "serial"], unique=False)
     op.create_table(
@@ -426,6 +440,7 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_index(op.f("ix_notes_user_id_serial"), table_name="notes")
     op.drop_index(op.f("ix_notes_user_id"), table_name="notes")
+    op.drop_index("ix_notes_totals", table_name="notes")
     op.drop_index(op.f("ix_notes_catalog_type_id"), table_name="notes")
     op.drop_index("ix_notes_by_low_value", table_name="notes")
     op.drop_index("ix_notes_by_high_value", table_name="notes")

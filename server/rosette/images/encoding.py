@@ -47,7 +47,7 @@ def decode_upload(stream: IO[bytes], field_name: str) -> Image.Image:
         image = Image.open(BytesIO(data), formats=["JPEG"])
         if max(image.size) > MAX_EDGE_PX:
             raise oversize_error
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        ImageOps.exif_transpose(image, in_place=True)  # This also decodes the pixels.
     except Image.DecompressionBombError:
         raise oversize_error from None
     except UnidentifiedImageError:
@@ -55,8 +55,8 @@ def decode_upload(stream: IO[bytes], field_name: str) -> Image.Image:
     except (OSError, SyntaxError, ValueError) as error:
         message = "The JPEG data is truncated or corrupt."
         raise FieldError(field_name, message, ErrorCode.INVALID_IMAGE) from error
-    upright_image.info.clear()
-    return upright_image
+    image.info.clear()
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def encode_image(

@@ -60,6 +60,19 @@ class Note(Base):
     __tablename__ = "notes"
     __table_args__ = (
         Index(None, "user_id", "serial"),
+        # Holds every column that totals and insights read, so they need not read the table.
+        Index(
+            "ix_notes_totals",
+            "user_id",
+            postgresql_include=[
+                "category",
+                "country",
+                "country_code",
+                "filter_year",
+                "value_midpoint_usd",
+                "price_paid_usd",
+            ],
+        ),
         # One for each sort of the album, so that a late page needs no sorting.
         Index("ix_notes_by_date", "user_id", "created_at", "id"),
         Index("ix_notes_by_country", "user_id", "country", "filter_year", "id"),

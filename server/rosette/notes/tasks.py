@@ -11,11 +11,12 @@ from rosette.extensions import db
 from rosette.market.rates import get_last_fetch_time, get_units_per_usd, refresh_rates
 from rosette.notes.models import Note
 from rosette.notes.refresh import refresh_note
-from rosette.task_queue import celery, enqueue
+from rosette.task_queue import celery, enqueue_task
 
 logger = logging.getLogger(__name__)
 
-BATCH_SIZE = 200
+# Small, because a scan that arrives meanwhile waits for the batch.
+BATCH_SIZE = 25
 MAX_MARKET_VALUE_AGE = timedelta(days=1)
 
 
@@ -23,14 +24,14 @@ MAX_MARKET_VALUE_AGE = timedelta(days=1)
 def refresh_exchange_rates() -> None:
     if feed_url := current_app.config["FX_FEED_URL"]:
         refresh_rates(feed_url)
-        enqueue(refresh_stale_notes)
+        enqueue_task(refresh_stale_notes)
 
 
 @celery.task
 def refresh_stale_notes(after_id: str = "") -> None:
     """Refresh one batch and queue the next behind any waiting scans."""
     if last_id := _refresh_batch(after_id):
-        enqueue(refresh_stale_notes, last_id)
+        enqueue_task(refresh_stale_notes, last_id)
 
 
 def refresh_all_stale_notes() -> None:
