@@ -99,25 +99,27 @@ def connect_socket(api_url):
 
 @pytest.fixture
 def run_scheduler_until_finished(app, user):
-    """Skip the first timeout, then keep recovering: a dying connection may swallow a task."""
+    """Skip the timeout after which the scan counts as stale, and wait for its outcome."""
 
-    def recover_and_check(scan):
-        recover_stale_scans()
-        return user.get_scan(scan)["completedAt"]
-
-    def run(scan):
+    def expire_and_wait(scan):
         with app.app_context():
             db.session.execute(
                 update(Scan).values(status_changed_at=get_now() - timedelta(hours=1))
             )
             db.session.commit()
-        wait_until(lambda: recover_and_check(scan), RECOVERY_TIMEOUT_SECONDS)
+        wait_for_status(user, scan, "done", "failed")
 
-    return run
+    return expire_and_wait
 
 
-def wait_for_status(user, scan, status):
-    wait_until(lambda: user.get_scan(scan)["status"] == status)
+def wait_for_status(user, scan, *statuses):
+    """Recover as the scheduler does, since a slow or closing connection may drop a task."""
+
+    def recover_and_check():
+        recover_stale_scans()
+        return user.get_scan(scan)["status"] in statuses
+
+    wait_until(recover_and_check, RECOVERY_TIMEOUT_SECONDS)
 
 
 def assert_done_and_charged_once(user, scan, list_image_files):
