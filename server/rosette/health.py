@@ -8,14 +8,14 @@ from sqlalchemy import select
 from rosette.api import Blueprint
 from rosette.config import REDIS_TIMEOUTS
 from rosette.extensions import db
-from rosette.schemas import ResponseSchema, describe
+from rosette.schemas import ResponseSchema, describe_field
 
 blueprint = Blueprint("health", __name__)
 
 
 class HealthSchema(ResponseSchema):
     is_queue_reachable = fields.Boolean(
-        metadata=describe("While false, scans are accepted and analyzed once Redis returns.")
+        metadata=describe_field("While false, scans are accepted and analyzed once Redis returns.")
     )
 
 

@@ -30,7 +30,7 @@ def create_side_field(**options: Any) -> fields.String:
     return fields.String(validate=validate.OneOf(SIDES), **options)
 
 
-def describe(description: str) -> dict[str, str]:
+def describe_field(description: str) -> dict[str, str]:
     """Return the `metadata` that documents a field in the OpenAPI file."""
     return {"description": description}
 
@@ -73,9 +73,11 @@ class ResponseSchema(Schema):
 
 class ApiErrorSchema(ResponseSchema):
     code = create_enum_field(ErrorCode)
-    message = fields.String(metadata=describe("For developers; the app maps `code` to its text."))
+    message = fields.String(
+        metadata=describe_field("For developers; the app maps `code` to its text.")
+    )
     field_errors = fields.Dict(keys=fields.String(), values=fields.List(fields.String()))
-    retry_at = fields.DateTime(allow_none=True, metadata=describe("Set with status 429."))
+    retry_at = fields.DateTime(allow_none=True, metadata=describe_field("Set with status 429."))
 
 
 @dataclass(frozen=True)
@@ -110,4 +112,4 @@ class TupleSchema(ResponseSchema):
 
 class YearRangeSchema(TupleSchema):
     first = fields.Integer()
-    last = fields.Integer(allow_none=True, metadata=describe("Null while still issued."))
+    last = fields.Integer(allow_none=True, metadata=describe_field("Null while still issued."))

@@ -10,7 +10,7 @@ from rosette.schemas import (
     RequestSchema,
     ResponseSchema,
     create_enum_field,
-    describe,
+    describe_field,
     match_pattern,
 )
 
@@ -19,7 +19,7 @@ class SessionRequestSchema(RequestSchema):
     device_secret = fields.String(
         required=True,
         validate=match_pattern("[A-Za-z0-9_-]{43,128}"),
-        metadata=describe("At least 256 random bits, as hex or base64url."),
+        metadata=describe_field("At least 256 random bits, as hex or base64url."),
     )
 
 
@@ -60,6 +60,6 @@ class RecoveryVerificationSchema(RecoveryCodeRequestSchema):
 
 class RecoveryResultSchema(ResponseSchema):
     outcome = create_enum_field(
-        RecoveryOutcome, metadata=describe("`restored` when another account was merged in.")
+        RecoveryOutcome, metadata=describe_field("`restored` when another account was merged in.")
     )
     account = fields.Nested(AccountSchema)

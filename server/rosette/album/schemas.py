@@ -10,7 +10,7 @@ from rosette.schemas import (
     RequestSchema,
     ResponseSchema,
     create_enum_field,
-    describe,
+    describe_field,
 )
 
 
@@ -19,24 +19,26 @@ class FacetQuerySchema(RequestSchema):
 
 
 class NoteQuerySchema(FacetQuerySchema, PageQuerySchema):
-    country = fields.String(metadata=describe("A `country` from /album/facets."))
+    country = fields.String(metadata=describe_field("A `country` from /album/facets."))
     year_from = fields.Integer(validate=YEAR_RANGE)
     year_to = fields.Integer(validate=YEAR_RANGE)
     search = fields.String(
         validate=validate.Length(max=100),
-        metadata=describe("Words in the country, denomination, year, serial or the user's text."),
+        metadata=describe_field(
+            "Words in the country, denomination, year, serial or the user's text."
+        ),
     )
     sort = create_enum_field(NoteSort, load_default=NoteSort.NEWEST)
 
 
 class NotePageSchema(PageSchema):
     items = fields.List(fields.Nested(NoteSummarySchema))
-    total_value_usd = fields.Float(metadata=describe("Of all notes that pass the filter."))
+    total_value_usd = fields.Float(metadata=describe_field("Of all notes that pass the filter."))
 
 
 class GroupTotalFields(ResponseSchema):
     note_count = fields.Integer()
-    value_usd = fields.Float(metadata=describe("The sum of the midpoints."))
+    value_usd = fields.Float(metadata=describe_field("The sum of the midpoints."))
 
 
 class CategoryTotalSchema(GroupTotalFields):
@@ -49,25 +51,31 @@ class CountryTotalSchema(GroupTotalFields):
 
 
 class DecadeTotalSchema(GroupTotalFields):
-    decade = fields.Integer(metadata=describe("Its first year, such as 1920."))
+    decade = fields.Integer(metadata=describe_field("Its first year, such as 1920."))
 
 
 class AlbumSchema(ResponseSchema):
     note_count = fields.Integer()
     country_count = fields.Integer()
     total_value_usd = fields.Float()
-    categories = fields.List(fields.Nested(CategoryTotalSchema), metadata=describe("All seven."))
+    categories = fields.List(
+        fields.Nested(CategoryTotalSchema), metadata=describe_field("All seven.")
+    )
 
 
 class AlbumFacetsSchema(ResponseSchema):
     countries = fields.List(
-        fields.Nested(CountryTotalSchema), metadata=describe("Most notes first.")
+        fields.Nested(CountryTotalSchema), metadata=describe_field("Most notes first.")
     )
-    decades = fields.List(fields.Nested(DecadeTotalSchema), metadata=describe("Oldest first."))
+    decades = fields.List(
+        fields.Nested(DecadeTotalSchema), metadata=describe_field("Oldest first.")
+    )
 
 
 class PurchaseTotalSchema(ResponseSchema):
-    note_count = fields.Integer(metadata=describe("Notes with both a price paid and a value."))
+    note_count = fields.Integer(
+        metadata=describe_field("Notes with both a price paid and a value.")
+    )
     paid_usd = fields.Float()
     estimated_usd = fields.Float()
 

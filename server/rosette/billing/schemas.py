@@ -8,20 +8,23 @@ from rosette.billing.entitlements import EntitlementStatus
 from rosette.billing.models import BillingEventType
 from rosette.billing.plans import PlanId, Tier
 from rosette.market.schemas import MoneySchema
-from rosette.schemas import RequestSchema, ResponseSchema, create_enum_field, describe
+from rosette.schemas import RequestSchema, ResponseSchema, create_enum_field, describe_field
 
 PLAUSIBLE_TIMES = validate.Range(datetime(2000, 1, 1, tzinfo=UTC), datetime(2200, 1, 1, tzinfo=UTC))
 
 
 class EntitlementSchema(ResponseSchema):
-    tier = create_enum_field(Tier, metadata=describe("The tier in effect: `free` once expired."))
+    tier = create_enum_field(
+        Tier, metadata=describe_field("The tier in effect: `free` once expired.")
+    )
     status = create_enum_field(EntitlementStatus)
     expires_at = fields.DateTime(allow_none=True)
     will_renew = fields.Boolean()
     is_premium = fields.Boolean()
     is_trial_available = fields.Boolean()
     manage_url = fields.String(
-        allow_none=True, metadata=describe("Where a paid subscription is changed or canceled.")
+        allow_none=True,
+        metadata=describe_field("Where a paid subscription is changed or canceled."),
     )
 
 
@@ -43,7 +46,9 @@ class PlanOfferSchema(ResponseSchema):
     plans = fields.List(fields.Nested(PlanSchema))
     is_trial_available = fields.Boolean()
     is_checkout_available = fields.Boolean()
-    has_sale_records = fields.Boolean(metadata=describe("Promise sold prices only when true."))
+    has_sale_records = fields.Boolean(
+        metadata=describe_field("Promise sold prices only when true.")
+    )
 
 
 class PurchaseRequestSchema(RequestSchema):
@@ -60,12 +65,12 @@ class BillingEventSchema(RequestSchema):
     id = fields.String(required=True, validate=validate.Length(1, 200))
     type = create_enum_field(BillingEventType, required=True)
     reference = fields.String(
-        required=True, metadata=describe("The `reference` parameter of the checkout address.")
+        required=True, metadata=describe_field("The `reference` parameter of the checkout address.")
     )
     occurred_at = fields.AwareDateTime(required=True, validate=PLAUSIBLE_TIMES)
-    plan_id = create_enum_field(PlanId, metadata=describe("The plan that was paid for."))
+    plan_id = create_enum_field(PlanId, metadata=describe_field("The plan that was paid for."))
     expires_at = fields.AwareDateTime(
-        validate=PLAUSIBLE_TIMES, metadata=describe("The end of the paid period.")
+        validate=PLAUSIBLE_TIMES, metadata=describe_field("The end of the paid period.")
     )
 
     @validates_schema

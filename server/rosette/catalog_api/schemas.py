@@ -3,7 +3,13 @@ from typing import get_args
 from marshmallow import fields, validate
 
 from rosette.catalog.entries import Color
-from rosette.schemas import PageQuerySchema, PageSchema, ResponseSchema, YearRangeSchema, describe
+from rosette.schemas import (
+    PageQuerySchema,
+    PageSchema,
+    ResponseSchema,
+    YearRangeSchema,
+    describe_field,
+)
 
 
 class CatalogSearchSchema(PageQuerySchema):
@@ -19,11 +25,12 @@ class CatalogTypeSchema(ResponseSchema):
     series = fields.String()
     years = fields.Nested(YearRangeSchema)
     colors = fields.List(
-        fields.String(validate=validate.OneOf(get_args(Color))), metadata=describe("Of the front.")
+        fields.String(validate=validate.OneOf(get_args(Color))),
+        metadata=describe_field("Of the front."),
     )
     front_subject = fields.String(allow_none=True)
     back_subject = fields.String(allow_none=True)
-    pick_number = fields.String(allow_none=True, metadata=describe("Null for free users."))
+    pick_number = fields.String(allow_none=True, metadata=describe_field("Null for free users."))
 
 
 class CatalogTypePageSchema(PageSchema):

@@ -5,12 +5,12 @@ from marshmallow import ValidationError, fields
 from werkzeug.datastructures import FileStorage
 
 from rosette.analysis.findings import Box
-from rosette.schemas import ResponseSchema, describe
+from rosette.schemas import ResponseSchema, describe_field
 
 
 class ImageSchema(ResponseSchema):
     key = fields.String(
-        metadata=describe("Fetch it from /images/{key}; the content never changes.")
+        metadata=describe_field("Fetch it from /images/{key}; the content never changes.")
     )
     width = fields.Integer()
     height = fields.Integer()
@@ -26,12 +26,12 @@ class BoxSchema(ResponseSchema):
 
 
 def create_photo_field(**options: Any) -> Any:
-    metadata = describe("JPEG, at most 2400 px on the long edge and at most 4 MB.")
+    metadata = describe_field("JPEG, at most 2400 px on the long edge and at most 4 MB.")
     return Upload(validate=_require_file_part, metadata=metadata, **options)
 
 
 def create_guide_frame_field() -> fields.String:
-    metadata = describe("Where the camera asked for the note: `x,y,w,h`, each from 0 to 1.")
+    metadata = describe_field("Where the camera asked for the note: `x,y,w,h`, each from 0 to 1.")
     return fields.String(post_load=_parse_guide_frame, metadata=metadata)
 
 

@@ -14,7 +14,7 @@ from rosette.images.encoding import EncodedImage
 from rosette.images.models import StoredImage
 from rosette.images.tasks import purge_images
 from rosette.storage import get_storage
-from rosette.task_queue import enqueue
+from rosette.task_queue import enqueue_task
 
 RESERVATION_PERIOD = timedelta(minutes=15)
 
@@ -70,4 +70,4 @@ def _release_reservations(keys: list[str]) -> None:
         update(StoredImage).where(StoredImage.key.in_(keys)).values(reserved_until=None)
     )
     db.session.commit()
-    enqueue(purge_images)
+    enqueue_task(purge_images)

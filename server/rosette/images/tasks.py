@@ -4,7 +4,7 @@ from rosette.clock import get_now
 from rosette.extensions import db
 from rosette.images.models import StoredImage
 from rosette.storage import get_storage
-from rosette.task_queue import celery, enqueue
+from rosette.task_queue import celery, enqueue_task
 
 BATCH_SIZE = 500
 
@@ -26,4 +26,4 @@ def purge_images() -> None:
         db.session.delete(image)
     db.session.commit()
     if len(images) == BATCH_SIZE:
-        enqueue(purge_images)
+        enqueue_task(purge_images)

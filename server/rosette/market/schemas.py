@@ -6,7 +6,7 @@ from marshmallow import ValidationError, fields, post_load, validate
 from rosette.clock import get_today
 from rosette.market.models import Money
 from rosette.market.rates import load_snapshot
-from rosette.schemas import RequestSchema, ResponseSchema, describe
+from rosette.schemas import RequestSchema, ResponseSchema, describe_field
 
 MIN_PRICE = 0.01
 MAX_AMOUNT = 1e12
@@ -14,7 +14,7 @@ EARLIEST_DATE = date(1900, 1, 1)
 
 
 def create_currency_field(**options: Any) -> fields.String:
-    metadata = describe("An ISO 4217 code from /fx.")
+    metadata = describe_field("An ISO 4217 code from /fx.")
     return fields.String(validate=_require_known_currency, metadata=metadata, **options)
 
 

@@ -9,7 +9,7 @@ from rosette.catalog import get_catalog
 from rosette.catalog.entries import Grade
 from rosette.market.schemas import MoneySchema, require_past_date
 from rosette.notes.models import Certificate
-from rosette.schemas import RequestSchema, create_enum_field, describe, match_pattern
+from rosette.schemas import RequestSchema, create_enum_field, describe_field, match_pattern
 
 YEAR_RANGE = validate.Range(1600, 2100)
 
@@ -43,7 +43,7 @@ class ManualEntrySchema(RequestSchema):
         required=True,
         allow_none=True,
         validate=validate.Length(1, 20),
-        metadata=describe('Without the "P-" prefix.'),
+        metadata=describe_field('Without the "P-" prefix.'),
     )
 
     @post_load
@@ -85,7 +85,7 @@ class CorrectionsSchema(IdentityFields):
     serial = fields.String(
         allow_none=True,
         validate=validate.Length(max=30),
-        metadata=describe("An empty string says that the note has no serial."),
+        metadata=describe_field("An empty string says that the note has no serial."),
     )
     grade = create_enum_field(Grade, allow_none=True)
     traits = fields.Nested(TraitsSchema, allow_none=True)
@@ -96,16 +96,18 @@ class NoteUpdateSchema(RequestSchema):
         Category,
         attribute="category_override",
         allow_none=True,
-        metadata=describe("Null returns to the automatic category."),
+        metadata=describe_field("Null returns to the automatic category."),
     )
     user_notes = fields.String(validate=validate.Length(max=2000))
     corrections = fields.Nested(
-        CorrectionsSchema, metadata=describe("Merged into the stored ones; null removes one.")
+        CorrectionsSchema, metadata=describe_field("Merged into the stored ones; null removes one.")
     )
     checklist_answers = fields.Dict(
         keys=fields.String(),
         values=fields.Boolean(allow_none=True),
-        metadata=describe("By checklist item id: true if seen, false if not there, null to clear."),
+        metadata=describe_field(
+            "By checklist item id: true if seen, false if not there, null to clear."
+        ),
     )
     own_value = fields.Nested(MoneySchema, allow_none=True)
     certificate = fields.Nested(CertificateSchema, allow_none=True)

@@ -19,7 +19,7 @@ from rosette.schemas import (
     YearRangeSchema,
     create_enum_field,
     create_side_field,
-    describe,
+    describe_field,
 )
 
 
@@ -30,14 +30,20 @@ class ValueRangeSchema(ResponseSchema):
     exact = fields.Nested(
         MoneySchema,
         allow_none=True,
-        metadata=describe("The value in its own currency, when it is face or the owner's figure."),
+        metadata=describe_field(
+            "The value in its own currency, when it is face or the owner's figure."
+        ),
     )
 
 
 class NoteValueSchema(ValueRangeSchema):
-    explanation = fields.String(allow_none=True, metadata=describe("For `face` and `estimate`."))
-    as_of = fields.Date(allow_none=True, metadata=describe("Of the estimate or the latest sale."))
-    sale_count = fields.Integer(allow_none=True, metadata=describe("For `sales`."))
+    explanation = fields.String(
+        allow_none=True, metadata=describe_field("For `face` and `estimate`.")
+    )
+    as_of = fields.Date(
+        allow_none=True, metadata=describe_field("Of the estimate or the latest sale.")
+    )
+    sale_count = fields.Integer(allow_none=True, metadata=describe_field("For `sales`."))
 
 
 class NoteHeadingFields(ResponseSchema):
@@ -46,11 +52,13 @@ class NoteHeadingFields(ResponseSchema):
     denomination = fields.String()
     year = fields.Integer(allow_none=True)
     type_years = fields.Nested(
-        YearRangeSchema, allow_none=True, metadata=describe("Shown when `year` is null.")
+        YearRangeSchema, allow_none=True, metadata=describe_field("Shown when `year` is null.")
     )
     traits = fields.Nested(TraitsSchema)
     match_level = create_enum_field(
-        MatchLevel, allow_none=True, metadata=describe("Null when the owner identified the note.")
+        MatchLevel,
+        allow_none=True,
+        metadata=describe_field("Null when the owner identified the note."),
     )
 
 
@@ -66,17 +74,18 @@ class NoteSummarySchema(NoteHeadingFields):
 class NoteSideSchema(ResponseSchema):
     side = create_side_field()
     image = fields.Nested(
-        ImageSchema, metadata=describe("The rectified image, or the original if there is none.")
+        ImageSchema,
+        metadata=describe_field("The rectified image, or the original if there is none."),
     )
     original = fields.Nested(ImageSchema)
     thumbnail = fields.Nested(ImageSchema)
-    serial_boxes = fields.List(fields.Nested(BoxSchema), metadata=describe("On `image`."))
+    serial_boxes = fields.List(fields.Nested(BoxSchema), metadata=describe_field("On `image`."))
     cover_boxes = fields.List(
         fields.Nested(BoxSchema),
-        metadata=describe("Every place on `image` that may hold a serial."),
+        metadata=describe_field("Every place on `image` that may hold a serial."),
     )
     is_serial_located = fields.Boolean(
-        metadata=describe("Whether `coverBoxes` are known to hold every serial on this side.")
+        metadata=describe_field("Whether `coverBoxes` are known to hold every serial on this side.")
     )
 
 
@@ -90,7 +99,7 @@ class SecurityFeatureSchema(ExplainedFactSchema):
 
 
 class SizeSchema(TupleSchema):
-    w = fields.Float(metadata=describe("The long edge."))
+    w = fields.Float(metadata=describe_field("The long edge."))
     h = fields.Float()
 
 
@@ -121,7 +130,7 @@ class ChecklistItemSchema(ResponseSchema):
     id = fields.String(attribute="feature.id")
     name = fields.String(attribute="feature.name")
     method = create_enum_field(CheckMethod, attribute="feature.method")
-    check = fields.String(attribute="feature.check", metadata=describe("How to check it."))
+    check = fields.String(attribute="feature.check", metadata=describe_field("How to check it."))
     is_key = fields.Boolean(attribute="feature.is_key")
     side = create_side_field(attribute="feature.side", allow_none=True)
     position = fields.Nested(PointSchema, attribute="feature.position", allow_none=True)
@@ -132,7 +141,8 @@ class AuthenticitySchema(ResponseSchema):
     score = fields.Integer(allow_none=True)
     verdict = create_enum_field(Verdict)
     photo_checks = fields.List(
-        fields.Nested(PhotoCheckSchema), metadata=describe("Only the failed ones while locked.")
+        fields.Nested(PhotoCheckSchema),
+        metadata=describe_field("Only the failed ones while locked."),
     )
     checklist = fields.List(fields.Nested(ChecklistItemSchema))
 
@@ -145,7 +155,7 @@ class SoldListingSchema(ResponseSchema):
     sold_date = fields.Date()
     source_name = fields.String()
     url = fields.String(allow_none=True)
-    is_own = fields.Boolean(metadata=describe("Recorded by the owner, who may remove it."))
+    is_own = fields.Boolean(metadata=describe_field("Recorded by the owner, who may remove it."))
 
 
 class NoteSchema(NoteHeadingFields):
@@ -153,17 +163,20 @@ class NoteSchema(NoteHeadingFields):
 
     id = fields.String(attribute="note.id")
     scan = fields.Nested(
-        ScanSchema, attribute="note.scan", metadata=describe("The state of the latest analysis.")
+        ScanSchema,
+        attribute="note.scan",
+        metadata=describe_field("The state of the latest analysis."),
     )
     created_at = fields.DateTime(attribute="note.created_at")
     updated_at = fields.DateTime(attribute="note.updated_at")
     category = create_enum_field(Category, attribute="note.category")
     category_overridden = fields.Boolean()
     locked_sections = fields.List(
-        create_enum_field(LockedSection), metadata=describe("Their values are null or left out.")
+        create_enum_field(LockedSection),
+        metadata=describe_field("Their values are null or left out."),
     )
     sides = fields.List(
-        fields.Nested(NoteSideSchema), metadata=describe("One or two, front first.")
+        fields.Nested(NoteSideSchema), metadata=describe_field("One or two, front first.")
     )
     sides_agree = fields.Boolean(allow_none=True)
 
@@ -173,7 +186,9 @@ class NoteSchema(NoteHeadingFields):
     face_value = fields.Float(allow_none=True)
     currency_code = fields.String(allow_none=True)
     series = fields.String(allow_none=True)
-    pick_number = fields.String(allow_none=True, metadata=describe('Without the "P-" prefix.'))
+    pick_number = fields.String(
+        allow_none=True, metadata=describe_field('Without the "P-" prefix.')
+    )
     signatures = fields.List(fields.String())
     printer = fields.Nested(ExplainedFactSchema, allow_none=True)
     material = fields.Nested(ExplainedFactSchema, allow_none=True)
@@ -184,19 +199,21 @@ class NoteSchema(NoteHeadingFields):
     tender = create_enum_field(Tender, allow_none=True)
     history = fields.String(allow_none=True)
 
-    serial = fields.String(allow_none=True, metadata=describe("No spaces; `*` for a star."))
+    serial = fields.String(allow_none=True, metadata=describe_field("No spaces; `*` for a star."))
     formatted_serial = fields.String(allow_none=True)
     serial_letters = fields.List(fields.Nested(SerialLetterSchema))
     fancy_serials = fields.List(create_enum_field(FancySerial))
     is_specimen = fields.Boolean()
     duplicate_note_ids = fields.List(
-        fields.String(), metadata=describe("The user's other notes with the same serial.")
+        fields.String(), metadata=describe_field("The user's other notes with the same serial.")
     )
 
     grade = fields.Nested(GradeRangeSchema, allow_none=True)
     rarity = create_enum_field(Rarity, allow_none=True)
     value = fields.Nested(NoteValueSchema, allow_none=True)
-    trend = create_enum_field(Trend, allow_none=True, metadata=describe("Null with too few sales."))
+    trend = create_enum_field(
+        Trend, allow_none=True, metadata=describe_field("Null with too few sales.")
+    )
     sold_listings = fields.List(fields.Nested(SoldListingSchema))
     authenticity = fields.Nested(AuthenticitySchema)
 

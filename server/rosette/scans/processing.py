@@ -32,7 +32,7 @@ from rosette.notes.service import create_note, replace_findings
 from rosette.scans.events import publish_scan_finished
 from rosette.scans.models import Scan, ScanErrorCode, ScanStatus
 from rosette.storage import get_storage
-from rosette.task_queue import enqueue
+from rosette.task_queue import enqueue_task
 
 logger = logging.getLogger(__name__)
 
@@ -155,7 +155,7 @@ def _commit_outcome(scan: Scan) -> None:
     db.session.commit()
     db.session.expire(scan, ["images", "note"])
     publish_scan_finished(scan)
-    enqueue(purge_images)
+    enqueue_task(purge_images)
     logger.info(
         "Scan finished",
         extra={"scan_id": scan.id, "status": scan.status, "error_code": scan.error_code},

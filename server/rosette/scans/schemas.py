@@ -7,7 +7,7 @@ from rosette.schemas import (
     RequestSchema,
     ResponseSchema,
     create_enum_field,
-    describe,
+    describe_field,
     match_pattern,
 )
 
@@ -16,7 +16,7 @@ class ScanUploadSchema(RequestSchema):
     id = fields.String(
         required=True,
         validate=match_pattern(ID_PATTERN),
-        metadata=describe("A nanoid made by the client. Sending it again is a free replay."),
+        metadata=describe_field("A nanoid made by the client. Sending it again is a free replay."),
     )
     front = create_photo_field(required=True)
     back = create_photo_field()
@@ -35,7 +35,7 @@ class ScanSchema(ResponseSchema):
     error_code = create_enum_field(ScanErrorCode, allow_none=True)
     note_id = fields.String(attribute="note.id", dump_default=None, allow_none=True)
     is_reanalysis = fields.Boolean(
-        metadata=describe("True when the latest analysis was of an existing note.")
+        metadata=describe_field("True when the latest analysis was of an existing note.")
     )
     thumbnail = fields.Nested(ImageSchema, allow_none=True)
     created_at = fields.DateTime()

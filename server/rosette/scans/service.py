@@ -24,7 +24,7 @@ from rosette.notes.models import Note
 from rosette.notes.service import create_note, get_note
 from rosette.scans.models import Scan, ScanStatus
 from rosette.scans.tasks import analyze_scan
-from rosette.task_queue import enqueue
+from rosette.task_queue import enqueue_task
 
 MAX_LISTED_SCAN_COUNT = 200
 
@@ -80,7 +80,7 @@ def submit_scan(user: User, scan_id: str, uploads: Sequence[PhotoUpload]) -> Sca
             raise ApiError(ErrorCode.CONFLICT, f"The scan id {scan_id!r} is in use")
         attach_images(images, scan.id)
         db.session.commit()
-    enqueue(analyze_scan, scan.id)
+    enqueue_task(analyze_scan, scan.id)
     return scan
 
 
@@ -102,7 +102,7 @@ def discard_scan(user: User, scan_id: str) -> None:
         quota.refund_scan(user.id, scan.charged_on)
     db.session.execute(delete(Scan).filter_by(id=scan.id))
     db.session.commit()
-    enqueue(purge_images)
+    enqueue_task(purge_images)
 
 
 def file_scan(user: User, scan_id: str, corrections: Corrections) -> Note:
@@ -148,7 +148,7 @@ def _queue_analysis(scan: Scan) -> None:
     scan.set_status(ScanStatus.QUEUED)
     scan.attempt_count = 0
     db.session.commit()
-    enqueue(analyze_scan, scan.id)
+    enqueue_task(analyze_scan, scan.id)
 
 
 def _get_missing_side(scan: Scan) -> Side:

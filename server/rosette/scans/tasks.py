@@ -8,7 +8,7 @@ from rosette.extensions import db
 from rosette.images.tasks import purge_images
 from rosette.scans.models import Scan, ScanStatus
 from rosette.scans.processing import Claim, claim_scan, release_claim, run_analysis
-from rosette.task_queue import celery, enqueue
+from rosette.task_queue import celery, enqueue_task
 
 logger = logging.getLogger(__name__)
 
@@ -64,9 +64,9 @@ def delete_failed_scans() -> None:
         )
     )
     db.session.commit()
-    enqueue(purge_images)
+    enqueue_task(purge_images)
 
 
 def _requeue_or_fail(claim: Claim) -> None:
     if release_claim(claim):
-        enqueue(analyze_scan, claim.scan_id)
+        enqueue_task(analyze_scan, claim.scan_id)

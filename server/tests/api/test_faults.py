@@ -86,7 +86,7 @@ def test_duplicate_delivery_of_a_failed_scan_is_refunded_once(user, failed_scan)
 
 
 def test_task_is_queued_after_the_commit(user, monkeypatch):
-    monkeypatch.setattr(scan_service, "enqueue", lambda task, scan_id: task(scan_id))
+    monkeypatch.setattr(scan_service, "enqueue_task", lambda task, scan_id: task(scan_id))
 
     assert user.get_scan(user.upload().json)["status"] == "done"
 

@@ -46,7 +46,7 @@ def test_edit_made_during_the_analysis_is_kept(user, note, analyzer, reanalyze):
     assert reanalyze()["userNotes"] == "From Ada"
 
 
-def test_it_is_free_at_the_daily_limit(user, reanalyze):
+def test_reanalysis_is_free_at_the_daily_limit(user, reanalyze):
     user.set_usage(3)
 
     assert reanalyze()["scan"]["status"] == "done"
@@ -87,7 +87,7 @@ def test_failure_is_not_treated_as_a_failed_scan(user, analyzer, reanalyze, time
     assert user.get("/notes").json["totalCount"] == 1
 
 
-def test_it_is_rate_limited(user, note, set_config):
+def test_reanalysis_is_rate_limited(user, note, set_config):
     set_config(REANALYSIS_RATE_LIMIT="1/hour")
     user.post(f"/notes/{note['id']}/analysis")
 
