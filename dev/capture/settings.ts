@@ -1,5 +1,5 @@
 import type { CameraAccess, Rotation } from '../../src/services/camera';
-import type { Side } from '../../src/services/scans/scanPhoto';
+import type { Side } from '../../src/utils/sides';
 
 /** The state of the simulated device. The preview's panel and the end-to-end tests change it. */
 export interface CaptureSettings {

@@ -1,5 +1,6 @@
+import type { Side } from '../../src/utils/sides';
+
 /// <reference types="vite/types/importMeta.d.ts" />
-import type { Side } from '../../src/services/scans/scanPhoto';
 
 /** Data URLs by path, so that the camera works offline. A file is named `<id>-<side>.jpg`. */
 const imageUrls = import.meta.glob<string>('../sampleNotes/*.jpg', {

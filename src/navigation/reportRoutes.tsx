@@ -5,10 +5,10 @@ import { EditNotesScreen } from '../screens/noteEditing/EditNotesScreen';
 import { ManualEntryScreen } from '../screens/noteEditing/ManualEntryScreen';
 import { OwnValueScreen } from '../screens/noteEditing/OwnValueScreen';
 import { RecordSaleScreen } from '../screens/noteEditing/RecordSaleScreen';
-import type { Side } from '../screens/report/noteFacts';
 import { PhotoViewerScreen } from '../screens/report/photos/PhotoViewerScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { ShareCardScreen } from '../screens/share/ShareCardScreen';
+import type { Side } from '../utils/sides';
 import { Stack } from './Stack';
 
 type NoteParams = { noteId: string };
@@ -35,7 +35,8 @@ export const reportScreens = (
     <Stack.Screen
       name="PhotoViewer"
       component={PhotoViewerScreen}
-      options={{ animation: 'fade' }}
+      // From iOS 26 a drag anywhere pops the screen, which would interrupt panning.
+      options={{ animation: 'fade', fullScreenGestureEnabled: false }}
     />
     <Stack.Screen name="ShareCard" component={ShareCardScreen} />
     <Stack.Screen name="EditNotes" component={EditNotesScreen} />

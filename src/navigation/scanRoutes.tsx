@@ -1,6 +1,6 @@
 import { PendingUploadsScreen } from '../screens/scan/pending/PendingUploadsScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
-import type { Side } from '../services/scans/scanPhoto';
+import type { Side } from '../utils/sides';
 import { SLIDE_UP_OPTIONS, Stack } from './Stack';
 
 export interface ScanParams {

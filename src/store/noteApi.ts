@@ -25,6 +25,11 @@ const queryApi = api.injectEndpoints({
   }),
 });
 
+/** Fetches a note, so that its report opens at once and offline. */
+export function prefetchNote(noteId: string) {
+  return queryApi.util.prefetch('getNote', noteId, { force: true });
+}
+
 /** Shows the returned note at once. The invalidation also renews its offline copy. */
 const NOTE_MUTATION_OPTIONS = {
   invalidatesTags: (note: Note | undefined) =>

@@ -98,7 +98,7 @@ export const report = {
     missingDetails:
       'Printer, material, size and security features appear once the note is matched to a design in the catalog.',
   },
-  making: {
+  production: {
     title: 'How it’s made',
     replicaTitle: 'How the matched design is made',
     printer: 'Printer',

@@ -76,7 +76,7 @@ export const scan = {
       action: 'Try again',
     },
   },
-  problems: {
+  errors: {
     captureFailed: {
       title: 'That photo didn’t work',
       message: 'The camera couldn’t take the picture. Please try again.',

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, type RefObject } from 'react';
+import { memo, useDeferredValue, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import type { Note } from '../../types';
 import { AuthenticityCard } from './authenticity/AuthenticityCard';
 import { IdentityCard } from './details/IdentityCard';
-import { MakingCard } from './details/MakingCard';
+import { ProductionCard } from './details/ProductionCard';
 import { SerialCard } from './details/SerialCard';
 import { TraitsCard } from './details/TraitsCard';
 import { isReplica } from './noteFacts';
@@ -25,7 +25,7 @@ import { ValueCard } from './value/ValueCard';
 
 const SCROLL_MARGIN = 12;
 
-export function ReportContent({ note }: { note: Note }) {
+function ReportCards({ note }: { note: Note }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -62,7 +62,7 @@ export function ReportContent({ note }: { note: Note }) {
           <IdentityCard note={note} />
           {areDetailsShown && (
             <>
-              <MakingCard note={note} />
+              <ProductionCard note={note} />
               <SerialCard note={note} />
               <TraitsCard note={note} />
               <View ref={valueRef}>
@@ -87,3 +87,6 @@ export function ReportContent({ note }: { note: Note }) {
     </ScrollView>
   );
 }
+
+/** Memoized, because the screen renders again for each refetch and for its menu. */
+export const ReportContent = memo(ReportCards);

@@ -32,7 +32,7 @@ export function ReportMenu({ note, isVisible, onClose }: Props) {
     reanalyzeNote(note.id).unwrap().catch(showError);
   }
 
-  async function deleteAndLeave() {
+  async function deleteAndGoBack() {
     onClose();
     if (await confirmAndDelete(note)) {
       navigation.goBack();
@@ -75,7 +75,7 @@ export function ReportMenu({ note, isVisible, onClose }: Props) {
         icon="delete-outline"
         label={t('common.delete')}
         hasChevron={false}
-        onPress={deleteAndLeave}
+        onPress={deleteAndGoBack}
       />
     </Sheet>
   );

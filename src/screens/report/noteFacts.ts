@@ -1,9 +1,7 @@
 import type { Note, Schemas } from '../../types';
+import { SIDES, type Side } from '../../utils/sides';
 
 export type NoteSide = Schemas['NoteSide'];
-export type Side = NoteSide['side'];
-
-export const SIDES: Side[] = ['front', 'back'];
 
 export function getMissingSide({ sides }: Note): Side | undefined {
   return SIDES.find(name => !sides.some(({ side }) => side === name));

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/Icon';
 import type { Rotation } from '../../services/camera';
-import type { Side } from '../../services/scans/scanPhoto';
 import { useTheme } from '../../theme';
+import type { Side } from '../../utils/sides';
 import { CameraButton } from './CameraButton';
 
 interface Props {

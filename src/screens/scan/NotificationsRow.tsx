@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { useDialog } from '../../components/Dialog';
 import { SwitchRow } from '../../components/ListRow';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -12,13 +10,14 @@ import {
   selectPreferences,
 } from '../../store/preferencesSlice';
 import { useIsAppInForeground } from './useIsAppInForeground';
+import { useOfferSystemSettings } from './useOfferSystemSettings';
 
 /** The Settings switch. It is on only if both the user's preference and the system permit notifications. */
 export function NotificationsRow() {
   const { t } = useTranslation();
   const { notifications, crashReports } = useServices();
   const dispatch = useAppDispatch();
-  const showDialog = useDialog();
+  const offerSystemSettings = useOfferSystemSettings();
   const isFocused = useIsFocused();
   const isAppInForeground = useIsAppInForeground();
   const { areNotificationsEnabled } = useAppSelector(selectPreferences);
@@ -39,18 +38,12 @@ export function NotificationsRow() {
     }
     const isGranted = await notifications.requestPermission();
     setIsPermitted(isGranted);
-    if (isGranted) {
-      return;
-    }
-    const isConfirmed = await showDialog({
-      icon: 'notifications-off',
-      title: t('scan.notifications.deniedTitle'),
-      message: t('scan.notifications.deniedMessage'),
-      confirmLabel: t('scan.openSettings'),
-      cancelLabel: t('common.notNow'),
-    });
-    if (isConfirmed) {
-      await Linking.openSettings();
+    if (!isGranted) {
+      await offerSystemSettings({
+        icon: 'notifications-off',
+        title: t('scan.notifications.deniedTitle'),
+        message: t('scan.notifications.deniedMessage'),
+      });
     }
   }
 

@@ -8,6 +8,7 @@ import { SlideIn } from '../../components/SlideIn';
 import { Text } from '../../components/Text';
 import type { ScanPhoto } from '../../services/scans/scanPhoto';
 import { fitSize, type Size } from '../../utils/geometry';
+import { SIDES } from '../../utils/sides';
 import { FrameCorners } from './FrameCorners';
 import type { DraftAction, ScanDraft } from './scanDraft';
 import { ScanPhotoView, getVisibleAspectRatio } from './ScanPhotoView';
@@ -48,7 +49,7 @@ function NewScanActions({ draft, isBusy, dispatch, onSubmit }: Props) {
   return (
     <>
       <View className="flex-row gap-3">
-        {(['front', 'back'] as const).map(side => (
+        {SIDES.map(side => (
           <SideSlot
             key={side}
             side={side}

@@ -4,7 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import type { ScanPhoto, Side } from '../../services/scans/scanPhoto';
+import type { ScanPhoto } from '../../services/scans/scanPhoto';
+import type { Side } from '../../utils/sides';
 import { NOTE_ASPECT_RATIO } from './guideFrameGeometry';
 import { ScanPhotoView } from './ScanPhotoView';
 

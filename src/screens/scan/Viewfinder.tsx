@@ -11,10 +11,10 @@ import Animated, {
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { CameraCapabilities, CameraHandle } from '../../services/camera';
-import type { Side } from '../../services/scans/scanPhoto';
 import { useServices } from '../../services/ServicesContext';
 import { ANIMATION_DURATION_MS } from '../../theme';
 import { clamp, type Point, type Rect, type Size } from '../../utils/geometry';
+import type { Side } from '../../utils/sides';
 import { CameraButton } from './CameraButton';
 import { CameraGestures } from './CameraGestures';
 import { CaptureControls } from './CaptureControls';

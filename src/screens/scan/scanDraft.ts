@@ -1,4 +1,5 @@
-import type { ScanPhoto, Side } from '../../services/scans/scanPhoto';
+import type { ScanPhoto } from '../../services/scans/scanPhoto';
+import type { Side } from '../../utils/sides';
 
 /** The photos of a scan that has not been submitted. */
 export interface ScanDraft {

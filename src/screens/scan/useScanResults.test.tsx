@@ -70,6 +70,16 @@ beforeEach(async () => {
   await setAppState('active');
 });
 
+it("requests a finished scan's note before its report is opened", async () => {
+  await renderWithAnalyzingScan('Settings');
+
+  await finishScan();
+
+  expect(services.server.history.get.map(({ url }) => url)).toContain(
+    '/notes/note-1',
+  );
+});
+
 it('opens the report for a user who is waiting on the Album', async () => {
   const { navigation } = await renderWithAnalyzingScan('Album');
 

@@ -9,7 +9,8 @@ import type { RootRoutes, TabRoutes } from '../../navigation/types';
 import type { PendingScan } from '../../services/scans/pendingScan';
 import type { ScanQueue } from '../../services/scans/scanQueue';
 import { useServices } from '../../services/ServicesContext';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { prefetchNote } from '../../store/noteApi';
 import { selectPreferences } from '../../store/preferencesSlice';
 import {
   createScanNotification,
@@ -30,6 +31,7 @@ type RootNavigation = NavigationContainerRef<RootRoutes & TabRoutes>;
  */
 export function useScanResults(queue: ScanQueue) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { notifications, crashReports } = useServices();
   const { areNotificationsEnabled } = useAppSelector(selectPreferences);
   const showDailyLimit = useShowDailyLimit();
@@ -91,6 +93,10 @@ export function useScanResults(queue: ScanQueue) {
         Date.now() - Date.parse(createdAt) < AUTO_OPEN_TIMEOUT_MS;
       const isLatest = queue.getScans().at(-1)?.id === id;
 
+      if (state.status === 'done') {
+        // RTK Query delays invalidations while a request is pending, so the Album refetches after the note.
+        dispatch(prefetchNote(state.noteId));
+      }
       if (state.status === 'done' && isAlbumVisible() && isRecent && isLatest) {
         navigation.navigate('Report', { noteId: state.noteId });
       } else if (state.status === 'done' || !isAlbumVisible()) {

@@ -4,7 +4,8 @@ import {
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
-import { fonts, palettes, type ColorName } from '../../theme/tokens';
+import { fonts, type ColorName } from '../../theme/tokens';
+import { getCardColor } from './paint';
 
 const MIN_FONT_SCALE = 0.5;
 const FONT_SCALE_STEP = 0.05;
@@ -31,7 +32,7 @@ export function createTextLayout(provider: SkTypefaceFontProvider): LayOutText {
           // Inter supplies the currency signs and the star that the other fonts lack.
           fontFamilies: [fonts[font], fonts.semibold],
           fontSize,
-          color: Skia.Color(palettes.light[color]),
+          color: getCardColor(color),
         })
         .addText(text)
         .build();

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { scanPhotoSchema } from './scanPhoto';
 
 /** The last two arise on the phone; the others come from the analysis. */
-export const FAILURE_CODES = [
+const FAILURE_CODES = [
   'not_banknote',
   'unreadable_photo',
   'unidentified',
@@ -60,7 +60,7 @@ export function isAwaitingUpload({ state }: PendingScan): boolean {
   );
 }
 
-export function hasUploadFailed({ state }: PendingScan): boolean {
+function hasUploadFailed({ state }: PendingScan): boolean {
   return (
     state.status === 'failed' &&
     (state.errorCode === 'upload_failed' ||

@@ -4,7 +4,7 @@ import type { ScanState } from './pendingScan';
 /** The delay before each retry. A failure after the last one marks the scan failed. */
 export const RETRY_DELAYS_MS = [2000, 6000, 18_000];
 /** Prevents a request loop when the phone's clock is ahead of the server's. */
-export const MIN_THROTTLE_DELAY_MS = 10_000;
+const MIN_THROTTLE_DELAY_MS = 10_000;
 
 /** Returns the state of a scan whose upload ended with `error`, after `failureCount` earlier failures. */
 export function getStateAfterUploadError(

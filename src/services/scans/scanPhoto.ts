@@ -6,7 +6,7 @@ import type { Size } from '../../utils/geometry';
 import type { Rotation } from '../camera';
 import { USER_DOCUMENTS_DIRECTORY, type FilePath } from '../files';
 
-export const MAX_EDGE_PX = 2400;
+const MAX_EDGE_PX = 2400;
 export const MAX_PHOTO_BYTES = 4_000_000;
 /** Tried in order until the file fits MAX_PHOTO_BYTES. */
 const JPEG_QUALITIES = [88, 72, 50];
@@ -24,7 +24,6 @@ export const scanPhotoSchema = z.object({
 });
 
 export type ScanPhoto = z.infer<typeof scanPhotoSchema>;
-export type Side = 'front' | 'back';
 
 export function getPhotoPath({
   fileName,

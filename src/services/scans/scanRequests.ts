@@ -1,3 +1,4 @@
+import { SIDES } from '../../utils/sides';
 import type { Services } from '..';
 import type { Schemas } from '../../types';
 import { toApiError } from '../apiError';
@@ -37,7 +38,7 @@ export function createScanRequests({
     if (scan.noteId === null) {
       form.append('id', scan.id);
     }
-    for (const side of ['front', 'back'] as const) {
+    for (const side of SIDES) {
       const photo = scan[side];
       if (photo) {
         form.append(

@@ -20,7 +20,7 @@ export function FeatureGuide({ item, sides }: Props) {
   return (
     <>
       <Text role="heading" variant="label">
-        {t('report.making.howToCheck')}
+        {t('report.production.howToCheck')}
       </Text>
       <Notice icon={METHOD_ICONS[item.method]} message={item.check} />
       <PinnedPhotos items={[item]} sides={sides} />

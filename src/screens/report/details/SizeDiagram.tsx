@@ -48,7 +48,7 @@ export function SizeDiagram({ sizeMm, image }: Props) {
       aria-hidden
       onLayout={onLayout}
       className="flex-row items-end justify-center overflow-hidden rounded-lg bg-inset"
-      style={styles.stage}
+      style={styles.container}
     >
       <View
         className="overflow-hidden rounded-sm border border-outline bg-card"
@@ -73,7 +73,7 @@ export function SizeDiagram({ sizeMm, image }: Props) {
           style={styles.cardLabel}
           className="absolute bottom-[8%] left-[10%]"
         >
-          {t('report.making.bankCard')}
+          {t('report.production.bankCard')}
         </Text>
       </View>
     </View>
@@ -81,7 +81,7 @@ export function SizeDiagram({ sizeMm, image }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stage: { gap: GAP, padding: PADDING },
+  container: { gap: GAP, padding: PADDING },
   cardLabel: { fontSize: 12, lineHeight: 16 },
   photo: { width: '100%', height: '100%' },
 });

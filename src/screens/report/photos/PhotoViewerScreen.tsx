@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { IconButton } from '../../../components/IconButton';
-import { NoteImage } from '../../../components/NoteImage';
 import { Text } from '../../../components/Text';
 import { useCachedImage } from '../../../hooks/useCachedImage';
 import type { ScreenProps } from '../../../navigation/types';
 import { useGetNoteQuery } from '../../../store/noteApi';
+import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
 import { fitSize, transposeSize, type Size } from '../../../utils/geometry';
 import { getAspectRatio, isRectified } from '../noteFacts';
@@ -35,6 +35,7 @@ export function PhotoViewerScreen({
   navigation,
 }: ScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const sides = useGetNoteQuery(route.params.noteId).data?.sides ?? [];
   const zoomRef = useRef<ZoomControls>(null);
@@ -44,7 +45,7 @@ export function PhotoViewerScreen({
   const side = sides.find(({ side: name }) => name === route.params.side);
   const image = isOriginal ? side?.original : side?.image;
   const layout = image && layOutPhoto(image, viewport, quarterTurns);
-  const isUnavailable = useCachedImage(image?.key).status === 'failed';
+  const file = useCachedImage(image?.key);
 
   return (
     <View
@@ -87,23 +88,27 @@ export function PhotoViewerScreen({
           },
         }) => setViewport({ width, height })}
       >
-        {isUnavailable && (
+        {file.status === 'failed' && (
           <Text color="on-brand-muted" className="px-8 text-center">
             {t('report.photos.unavailable')}
           </Text>
         )}
-        {layout && !isUnavailable && (
+        {file.status === 'loading' && (
+          <ActivityIndicator color={colors['on-brand']} />
+        )}
+        {layout && file.status === 'loaded' && (
           <ZoomableView
             key={`${image.key}/${quarterTurns}`}
             ref={zoomRef}
             viewport={viewport}
             content={layout.rotatedSize}
           >
-            <NoteImage
-              imageKey={image.key}
-              accessibilityLabel={t(
-                `report.photos.${route.params.side}.description`,
-              )}
+            <Image
+              accessible
+              source={{ uri: file.uri }}
+              // By default Android decodes a local file at the view's size, which blurs when zoomed.
+              resizeMethod="none"
+              aria-label={t(`report.photos.${route.params.side}.description`)}
               style={[
                 layout.size,
                 { transform: [{ rotate: `${quarterTurns * 90}deg` }] },

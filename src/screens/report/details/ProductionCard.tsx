@@ -59,7 +59,7 @@ function listFeatures(note: Note): ExplainedItem[] {
 }
 
 /** The printer, material, size and security features, each explained. */
-export function MakingCard({ note }: { note: Note }) {
+export function ProductionCard({ note }: { note: Note }) {
   const { t } = useTranslation();
   const { printer, material, sizeMm } = note;
   const features = listFeatures(note);
@@ -68,20 +68,33 @@ export function MakingCard({ note }: { note: Note }) {
   }
   return (
     <Card
-      title={t(`report.making.${isReplica(note) ? 'replicaTitle' : 'title'}`)}
+      title={t(
+        `report.production.${isReplica(note) ? 'replicaTitle' : 'title'}`,
+      )}
     >
       {printer && (
-        <Fact icon="factory" label={t('report.making.printer')} {...printer} />
+        <Fact
+          icon="factory"
+          label={t('report.production.printer')}
+          {...printer}
+        />
       )}
       {material && (
-        <Fact icon="layers" label={t('report.making.material')} {...material} />
+        <Fact
+          icon="layers"
+          label={t('report.production.material')}
+          {...material}
+        />
       )}
       {sizeMm && (
         <Fact
           icon="straighten"
-          label={t('report.making.size')}
-          name={t('report.making.sizeMm', { long: sizeMm.w, short: sizeMm.h })}
-          description={t('report.making.sizeInches', {
+          label={t('report.production.size')}
+          name={t('report.production.sizeMm', {
+            long: sizeMm.w,
+            short: sizeMm.h,
+          })}
+          description={t('report.production.sizeInches', {
             long: formatInches(sizeMm.w),
             short: formatInches(sizeMm.h),
           })}
@@ -95,9 +108,9 @@ export function MakingCard({ note }: { note: Note }) {
       {features.length > 0 && (
         <Fact
           icon="shield"
-          label={t('report.making.features')}
-          name={t('report.making.featureCount', { count: features.length })}
-          description={t('report.making.featuresHint')}
+          label={t('report.production.features')}
+          name={t('report.production.featureCount', { count: features.length })}
+          description={t('report.production.featuresHint')}
         >
           <ExplainedChips tone="primary" items={features} />
         </Fact>

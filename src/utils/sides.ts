@@ -1,0 +1,3 @@
+export const SIDES = ['front', 'back'] as const;
+
+export type Side = (typeof SIDES)[number];
