@@ -27,6 +27,9 @@ MIN_UPWARD_SPREAD_USD = 1.5
 MAX_ALTERNATIVE_FACTOR = 3
 """How far an unconfirmed alternative may lift the top of the best match's range."""
 
+MAX_ORDINARY_PREMIUM_USD = 20
+"""A current note that sells for more than this and double its face value is not ordinary."""
+
 MIN_REPLACEMENT_PREMIUM_USD = 3
 FANCY_PREMIUMS_USD = {
     FancySerial.SOLID: 400,
@@ -136,7 +139,7 @@ def _price_type(
     ranges = []
     for variety in select_most_common(varieties):
         low, high = (_get_collector_price(variety, grade, face) for grade in grades)
-        if face and _is_ordinary_circulating_note(note_type, variety, grades):
+        if face and _is_ordinary_circulating_note(note_type, variety, grades, face):
             ranges.append(PriceRange(low=face, high=face, face=face))
         elif high or face:
             ranges.append(
@@ -150,15 +153,18 @@ def _price_type(
 
 
 def _is_ordinary_circulating_note(
-    note_type: NoteType, variety: Variety, grades: tuple[Grade, Grade]
+    note_type: NoteType, variety: Variety, grades: tuple[Grade, Grade], face: float
 ) -> bool:
-    """Whether the note is current, has a premium only when unworn, and may well be worn."""
+    """Whether the note is current, has a small premium only when unworn, and may well be worn."""
     low, high = grades
     may_be_worn = (
         GRADES.index(low) < GRADES.index(Grade.EXTREMELY_FINE) or high not in UNWORN_GRADES
     )
     is_current = note_type.tender is Tender.CURRENT
-    return is_current and may_be_worn and variety.estimates.keys() <= UNWORN_GRADES
+    has_small_premium = variety.estimates.keys() <= UNWORN_GRADES and all(
+        price <= face + max(face, MAX_ORDINARY_PREMIUM_USD) for price in variety.estimates.values()
+    )
+    return is_current and may_be_worn and has_small_premium
 
 
 def _get_collector_price(variety: Variety, grade: Grade, face: float | None) -> float:
