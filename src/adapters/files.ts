@@ -31,6 +31,25 @@ async function prepareDestination(path: FilePath): Promise<string> {
   return absolutePath;
 }
 
+/** Resolves to the HTTP status. */
+function downloadToFile(
+  fromUrl: string,
+  headers: Record<string, string>,
+  toFile: string,
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    RNFS.downloadFile({
+      fromUrl,
+      toFile,
+      headers,
+      readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
+      // On iOS, the promise of an interrupted download that could be resumed never settles.
+      resumable: () =>
+        reject(new Error(`The download of ${fromUrl} was interrupted.`)),
+    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
+}
+
 export const files: Files = {
   remove,
   exists: path => RNFS.exists(getAbsolutePath(path)),
@@ -51,12 +70,7 @@ export const files: Files = {
     const partialPath: FilePath = `${path}.partial`;
     try {
       const toFile = await prepareDestination(partialPath);
-      const { statusCode } = await RNFS.downloadFile({
-        fromUrl: url,
-        toFile,
-        headers,
-        readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
-      }).promise;
+      const statusCode = await downloadToFile(url, headers, toFile);
       if (statusCode === 200) {
         await RNFS.moveFile(toFile, await prepareDestination(path));
       }
