@@ -21,7 +21,12 @@ interface ScreenProps extends HeaderProps, PropsWithChildren {
 export function Screen({ title, actions, footer, children }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content already has as padding.
+      keyboardVerticalOffset={-bottom}
+      style={styles.fill}
+    >
       <View className="flex-1 bg-background" style={{ paddingBottom: bottom }}>
         <Header title={title} actions={actions} />
         <OfflineBanner className="mx-3 mt-3" />

@@ -7,7 +7,8 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const INPUT_CLASSES = 'font-regular text-base text-foreground';
+/** Without the line height of text-base, which moves an input's text off center on iOS. */
+const INPUT_CLASSES = 'font-regular text-[1rem] text-foreground';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

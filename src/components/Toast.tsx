@@ -53,13 +53,13 @@ export function ToastProvider({ children }: PropsWithChildren) {
       {children}
       {toast && (
         <View
-          className="pointer-events-none absolute inset-x-4 items-center"
+          className="pointer-events-none absolute inset-x-4"
           style={{ bottom: bottom + BOTTOM_OFFSET }}
         >
           <SlideIn key={toast.message} distance={16}>
             <View
               role="status"
-              className="flex-row items-center gap-2.5 rounded-card bg-toast px-4 py-3"
+              className="max-w-full flex-row items-center gap-2.5 self-center rounded-card bg-toast px-4 py-3"
             >
               <Icon
                 name={toast.tone === 'error' ? 'error-outline' : 'check-circle'}

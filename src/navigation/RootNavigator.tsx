@@ -42,7 +42,12 @@ export function RootNavigator() {
         <ScanQueueProvider>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="NoteList" component={NoteListScreen} />
+            <Stack.Screen
+              name="NoteList"
+              component={NoteListScreen}
+              // From iOS 26 a drag anywhere pops the screen, also one that closes a swiped row.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             {scanScreens}
             {reportScreens}
             {accountScreens}
