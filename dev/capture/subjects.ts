@@ -1,6 +1,5 @@
-import type { Side } from '../../src/utils/sides';
-
 /// <reference types="vite/types/importMeta.d.ts" />
+import type { Side } from '../../src/utils/sides';
 
 /** Data URLs by path, so that the camera works offline. A file is named `<id>-<side>.jpg`. */
 const imageUrls = import.meta.glob<string>('../sampleNotes/*.jpg', {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useTheme, type ColorName } from '../theme';
+import { clamp } from '../utils/geometry';
 
 interface Props {
   /** From 0 to 1; other values are clamped. */
@@ -11,7 +12,7 @@ interface Props {
 /** Decorative: the figure that it depicts must also be rendered as text. */
 export function ProgressBar({ fraction, color = 'accent' }: Props) {
   const { colors } = useTheme();
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  const percent = clamp(fraction, 0, 1) * 100;
   return (
     <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-inset">
       <View

@@ -16,6 +16,26 @@ interface Props extends PropsWithChildren {
   isList?: boolean;
 }
 
+export function SheetHeader({
+  title,
+  onClose,
+}: Pick<Props, 'title' | 'onClose'>) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center pl-card pr-1.5 pt-2">
+      <Text role="heading" variant="heading" className="flex-1 py-2">
+        {title}
+      </Text>
+      <IconButton
+        icon="close"
+        color="secondary"
+        accessibilityLabel={t('common.close')}
+        onPress={onClose}
+      />
+    </View>
+  );
+}
+
 /** A bottom sheet whose content scrolls and stays above the keyboard. */
 export function Sheet({
   isVisible,
@@ -24,7 +44,6 @@ export function Sheet({
   isList = false,
   children,
 }: Props) {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay
@@ -37,17 +56,7 @@ export function Sheet({
           className="shrink rounded-t-3xl bg-card"
           style={{ paddingBottom: bottom }}
         >
-          <View className="flex-row items-center pl-card pr-1.5 pt-2">
-            <Text role="heading" variant="heading" className="flex-1 py-2">
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              color="secondary"
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
+          <SheetHeader title={title} onClose={onClose} />
           <ScrollView keyboardShouldPersistTaps="handled">
             <View className={isList ? 'pb-3' : 'gap-3 px-card pb-card pt-1'}>
               {children}

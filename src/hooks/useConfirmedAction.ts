@@ -1,6 +1,6 @@
 import { useDialog, type DialogOptions } from '../components/Dialog';
 import { useToast } from '../components/Toast';
-import { getErrorMessage } from '../i18n/getErrorMessage';
+import { useErrorToast } from './useErrorToast';
 
 interface ConfirmedAction extends DialogOptions {
   action: () => Promise<unknown>;
@@ -16,6 +16,7 @@ export function useConfirmedAction(): (
 ) => Promise<boolean> {
   const showDialog = useDialog();
   const showToast = useToast();
+  const showError = useErrorToast();
   return async ({ action, successMessage, ...dialogOptions }) => {
     if (!(await showDialog(dialogOptions))) {
       return false;
@@ -23,7 +24,7 @@ export function useConfirmedAction(): (
     try {
       await action();
     } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+      showError(error);
       return false;
     }
     if (successMessage) {

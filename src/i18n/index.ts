@@ -8,12 +8,14 @@ import { account } from './en/account';
 import { album } from './en/album';
 import { auth } from './en/auth';
 import { categories, common } from './en/common';
+import { editing } from './en/editing';
 import { errors } from './en/errors';
 import { insights } from './en/insights';
 import { paywall } from './en/paywall';
-import { reportStrings } from './en/reportStrings';
+import { report } from './en/report';
 import { scan } from './en/scan';
 import { settings } from './en/settings';
+import { share } from './en/share';
 
 const translation = {
   account,
@@ -21,12 +23,14 @@ const translation = {
   auth,
   categories,
   common,
+  editing,
   errors,
   insights,
   paywall,
+  report,
   scan,
   settings,
-  ...reportStrings,
+  share,
 };
 
 declare module 'i18next' {

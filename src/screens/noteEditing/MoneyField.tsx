@@ -7,9 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { CurrencyList } from '../../components/CurrencyList';
 import { FormField } from '../../components/FormField';
-import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/Overlay';
-import { Text } from '../../components/Text';
+import { SheetHeader } from '../../components/Sheet';
 import { FieldWithAction } from './FieldWithAction';
 
 /** Edits the `amount` and `currency` fields of the enclosing FormScreen. */
@@ -49,17 +48,10 @@ export function MoneyField({ label }: { label: string }) {
           className="flex-1 rounded-t-3xl bg-background"
           style={{ paddingBottom: bottom }}
         >
-          <View className="-mb-2 flex-row items-center pl-card pr-1.5 pt-2">
-            <Text role="heading" variant="heading" className="flex-1">
-              {t('editing.fields.currency')}
-            </Text>
-            <IconButton
-              icon="close"
-              color="secondary"
-              accessibilityLabel={t('common.close')}
-              onPress={closePicker}
-            />
-          </View>
+          <SheetHeader
+            title={t('editing.fields.currency')}
+            onClose={closePicker}
+          />
           <CurrencyList
             selectedCurrency={field.value}
             onSelect={currency => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../components/Dialog';
 import { useToast } from '../../components/Toast';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { RootRoutes } from '../../navigation/types';
 import { useGetAccountQuery } from '../../store/accountApi';
@@ -24,6 +25,7 @@ export function usePaywallActions() {
   const navigation = useNavigation<NativeStackNavigationProp<RootRoutes>>();
   const showDialog = useDialog();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { data: account } = useGetAccountQuery();
   const [purchasePlan, { isLoading: isPurchasing }] = usePurchasePlanMutation();
   const [restorePurchase, { isLoading: isRestoring }] =
@@ -85,7 +87,7 @@ export function usePaywallActions() {
     setFeedback(null);
     const { data: entitlement, error } = await restorePurchase();
     if (!entitlement) {
-      showToast(getErrorMessage(error), 'error');
+      showError(error);
     } else if (entitlement.isPremium) {
       close(t('paywall.restored'));
     } else {

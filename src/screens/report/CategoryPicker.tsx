@@ -6,10 +6,10 @@ import { IconBadge } from '../../components/Icon';
 import { ListRow, RadioRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/Toast';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useUpdateNoteMutation } from '../../store/noteApi';
 import type { Category, Note } from '../../types';
 import { CATEGORIES, CATEGORY_ICONS } from '../../utils/categories';
-import { useErrorToast } from './useErrorToast';
 
 export function CategoryPicker({ note }: { note: Note }) {
   const { t } = useTranslation();

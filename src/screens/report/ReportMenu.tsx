@@ -5,9 +5,9 @@ import { Divider } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useDeleteNote } from '../../hooks/useDeleteNote';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useReanalyzeNoteMutation } from '../../store/noteApi';
 import type { Note } from '../../types';
-import { useErrorToast } from './useErrorToast';
 
 interface Props {
   note: Note;

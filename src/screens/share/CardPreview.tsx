@@ -7,8 +7,8 @@ import {
 import { useWindowDimensions, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { fitSize } from '../../utils/geometry';
-import { useLayoutWidth } from '../report/useLayoutWidth';
 import { CARD_SIZE } from './drawCard';
 
 /** The share of the window's height that leaves the switch in view. */

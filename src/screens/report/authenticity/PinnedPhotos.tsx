@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NoteImage } from '../../../components/NoteImage';
+import { CARD_INSET, useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { fitSize } from '../../../utils/geometry';
 import { getAspectRatio, isRectified, type NoteSide } from '../noteFacts';
-import { CARD_INSET, useLayoutWidth } from '../useLayoutWidth';
 import { PIN_SIZE, placePins, type ChecklistItem } from './checklistItems';
 import { Pin } from './Pin';
 

@@ -6,13 +6,13 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { CARD_INSET, useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { useServices } from '../../../services/ServicesContext';
 import type { Note, Schemas } from '../../../types';
 import { clamp } from '../../../utils/geometry';
 import { formatStars, getMissingSide } from '../noteFacts';
 import { TextLink } from '../TextLink';
-import { useErrorToast } from '../useErrorToast';
-import { CARD_INSET, useLayoutWidth } from '../useLayoutWidth';
 
 const MIN_FONT_SIZE = 15;
 const MAX_FONT_SIZE = 22;

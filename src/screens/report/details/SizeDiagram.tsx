@@ -4,9 +4,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import { BrandGradient } from '../../../components/BrandGradient';
 import { Text } from '../../../components/Text';
 import { useCachedImage } from '../../../hooks/useCachedImage';
+import { CARD_INSET, useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import type { Schemas } from '../../../types';
 import { transposeSize, type Size } from '../../../utils/geometry';
-import { CARD_INSET, useLayoutWidth } from '../useLayoutWidth';
 
 /** ISO/IEC 7810 ID-1. */
 const BANK_CARD_MM = { width: 85.6, height: 53.98 };

@@ -6,11 +6,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { BrandGradient } from '../../../components/BrandGradient';
 import { NoteImage } from '../../../components/NoteImage';
+import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { palettes } from '../../../theme';
 import type { Note } from '../../../types';
 import { fitSize, type Region, type Size } from '../../../utils/geometry';
 import { getAspectRatio, getMissingSide, type NoteSide } from '../noteFacts';
-import { useLayoutWidth } from '../useLayoutWidth';
 import { PhotoPill } from './PhotoPill';
 
 const MAX_PHOTO_HEIGHT = 300;
