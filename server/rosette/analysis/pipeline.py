@@ -1,6 +1,7 @@
 """The whole analysis: locate, read, match, extract the serial, measure."""
 
 from collections.abc import Callable, Sequence
+from dataclasses import dataclass
 
 import cv2
 import numpy as np
@@ -12,9 +13,10 @@ from rosette.analysis.findings import (
     Box,
     FailureCode,
     Findings,
-    Identification,
+    SerialCopy,
+    SideFindings,
 )
-from rosette.analysis.images import Analysis, Photo
+from rosette.analysis.images import Analysis, Photo, RectifiedSide
 from rosette.analysis.matching.decision import (
     STRONG_IDENTITY_MARGIN,
     Match,
@@ -37,7 +39,10 @@ WINDOW_SCORE_RANGE = 4
 
 def _read_value_windows(survey: Survey, match: Match | None) -> None:
     leaders = [match.best, *match.list_rivals(WINDOW_SCORE_RANGE)] if match else []
-    survey.fit_outline(match.best if match and match.has_issuer else None)
+    if match and match.has_issuer and match.best.note_type:
+        survey.fit_outline(match.best.note_type, match.best.sides[0].side)
+    else:
+        survey.fit_outline()
     survey.read_value_windows(leaders)
 
 
@@ -48,6 +53,14 @@ READING_STEPS: tuple[Callable[[Survey, Match | None], None], ...] = (
     lambda survey, _: survey.read_at_scale(FINE_DETECTION),
     _read_value_windows,
 )
+
+
+@dataclass(frozen=True)
+class _SideResult:
+    rectified: RectifiedSide
+    findings: SideFindings
+    serial: str | None
+    serial_copies: list[SerialCopy]
 
 
 class Analyzer:
@@ -71,21 +84,41 @@ class Analyzer:
         surveys = [Survey(photo, self._readers, self._matcher) for photo in photos]
         evidence, matches = zip(*map(self._survey_photo, surveys), strict=True)
         sides_agree = _compare_sides(matches)
-        match = matches[0]
+        match, matched_count = matches[0], 1
         if len(surveys) > 1 and sides_agree is not False:
-            match = decide_match(self._matcher, evidence)
+            joint_match = decide_match(self._matcher, evidence)
+            # A second photo of something else must not cost the first its match.
+            if joint_match and joint_match.level:
+                match, matched_count = joint_match, len(surveys)
         if match is None or match.level is None:
             has_issuer = match is not None and match.has_issuer
             raise AnalysisFailedError(
                 classify_failure(surveys[0], evidence[0], has_issuer=has_issuer)
             )
-        matched_evidence = evidence[:1] if sides_agree is False else evidence
         identification = build_identification(
-            match, match.level, matched_evidence, self._matcher.vocabulary
+            match, match.level, evidence[:matched_count], self._matcher.vocabulary
         )
-        return self._build_analysis(
-            surveys, evidence, match, identification, sides_agree=sides_agree
+
+        first_side = match.best.sides[0].side if match.best.sides else "front"
+        sides = SIDES if first_side == "front" else SIDES[::-1]
+        results = [
+            self._finish_side(
+                survey,
+                evidence[index],
+                sides[index],
+                match.best.note_type if index < matched_count else None,
+            )
+            for index, survey in enumerate(surveys)
+        ]
+        matched = results[:matched_count]
+        findings = Findings(
+            identification=identification,
+            sides=tuple(result.findings for result in results),
+            serial=max(filter(None, (result.serial for result in matched)), key=len, default=None),
+            serial_copies=tuple(copy for result in matched for copy in result.serial_copies),
+            sides_agree=sides_agree,
         )
+        return Analysis(findings, tuple(result.rectified for result in results))
 
     def _survey_photo(self, survey: Survey) -> tuple[SideEvidence, Match | None]:
         """Read until the country and the value are settled, or nothing is left to try."""
@@ -98,53 +131,22 @@ class Analyzer:
                 break
         return evidence, match
 
-    def _build_analysis(
-        self,
-        surveys: Sequence[Survey],
-        evidence: Sequence[SideEvidence],
-        match: Match,
-        identification: Identification,
-        *,
-        sides_agree: bool | None,
-    ) -> Analysis:
-        note_type = match.best.note_type
-        first_side = match.best.sides[0].side if match.best.sides else "front"
-        sides = SIDES if first_side == "front" else SIDES[::-1]
-        rectified_sides, side_findings, serial_copies, serials = [], [], [], []
-        for index, (survey, side_evidence, side) in enumerate(
-            zip(surveys, evidence, sides, strict=False)
-        ):
-            is_matched = index == 0 or sides_agree is not False
-            own_type = note_type if is_matched else None
-            survey.fit_outline(match.best if is_matched else None, index)
-            result = self._read_serial(survey, side_evidence, own_type, side)
-            rectified = rectify_side(survey)
-            rectified_sides.append(rectified)
-            side_findings.append(
-                describe_side(
-                    rectified,
-                    side_evidence,
-                    self._matcher.vocabulary,
-                    own_type,
-                    side,
-                    result.copies,
-                )
-            )
-            if is_matched:
-                serial_copies += [
-                    describe_serial_copy(vote, rectified, side_evidence, side)
-                    for vote in result.copies
-                ]
-                serials.append(result.serial)
-
-        findings = Findings(
-            identification=identification,
-            sides=tuple(side_findings),
-            serial=max(filter(None, serials), key=len, default=None),
-            serial_copies=tuple(serial_copies),
-            sides_agree=sides_agree,
+    def _finish_side(
+        self, survey: Survey, evidence: SideEvidence, side: Side, note_type: NoteType | None
+    ) -> _SideResult:
+        """`note_type` is null for a partial match, and for a photo of something else."""
+        survey.fit_outline(note_type, side)
+        result = self._read_serial(survey, evidence, note_type, side)
+        rectified = rectify_side(survey)
+        vocabulary = self._matcher.vocabulary
+        return _SideResult(
+            rectified=rectified,
+            findings=describe_side(rectified, evidence, vocabulary, note_type, side, result.copies),
+            serial=result.serial,
+            serial_copies=[
+                describe_serial_copy(vote, rectified, evidence, side) for vote in result.copies
+            ],
         )
-        return Analysis(findings, tuple(rectified_sides))
 
     def _read_serial(
         self, survey: Survey, evidence: SideEvidence, note_type: NoteType | None, side: Side

@@ -30,6 +30,8 @@ from rosette.analysis.reading.line_reader import LineReader
 from rosette.analysis.reading.lines import Line, measure_legibility
 from rosette.analysis.reading.region_reader import RegionReader
 from rosette.analysis.serials.fitting import may_be_serial
+from rosette.catalog import NoteType
+from rosette.catalog.entries import Side
 
 FIRST_DETECTION = Detection(pixel_count=380_000, threshold=0.2)
 COARSE_DETECTION = Detection(pixel_count=90_000, threshold=0.04)
@@ -90,15 +92,12 @@ class Survey:
                     boxes += list_numeral_boxes(region, len(note_type.numeral), width / height)
         self._read_windows(boxes)
 
-    def fit_outline(self, best: Candidate | None = None, photo_index: int = 0) -> None:
-        """Choose the outline again, with the proportions of the `best` type where it has them."""
-        note_type = best.note_type if best else None
+    def fit_outline(self, note_type: NoteType | None = None, side: Side = "front") -> None:
+        """Choose the outline again, with the proportions of `note_type` where it has them."""
         size = note_type.size_mm if note_type else None
         note_lines = self._list_note_lines()
         outline = select_outline(self._outlines, note_lines, size[0] / size[1] if size else None)
-        is_vertical = None
-        if best and note_type:
-            is_vertical = bool(note_type.get_face(best.sides[photo_index].side).is_vertical)
+        is_vertical = bool(note_type.get_face(side).is_vertical) if note_type else None
         self.outline = turn_upright(outline, note_lines or self._all_lines, is_vertical=is_vertical)
 
     def list_lines(self) -> list[Line]:

@@ -110,6 +110,14 @@ def test_back_that_shows_nothing_leaves_the_front_identified(analyzer):
     assert findings.identification.face_value == 20
 
 
+def test_second_photo_of_a_page_leaves_the_front_identified(analyzer):
+    page = draw_note(
+        [("Simmer gently with chopped parsley", 0.5, y / 10, 0.08) for y in range(1, 10)]
+    )
+
+    assert analyzer.analyze([FRONT, Photo(page)]).findings.identification.face_value == 20
+
+
 def test_empty_table_is_not_a_banknote(analyzer):
     assert get_failure_code(analyzer, draw_table()) is FailureCode.NOT_BANKNOTE
 
