@@ -31,6 +31,8 @@ def create_session(model: onnx.ModelProto, thread_count: int) -> onnxruntime.Inf
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = thread_count
     options.log_severity_level = 3
+    # Three sessions take turns, so an idle one that spins takes a core from the running one.
+    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     # Nearly every input has a new shape, so cached allocation patterns would only accumulate.
     options.enable_mem_pattern = False
     return onnxruntime.InferenceSession(
