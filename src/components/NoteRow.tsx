@@ -5,6 +5,7 @@ import { Pressable, View, type PressableProps } from 'react-native';
 import { useDisplayCurrency } from '../hooks/useDisplayCurrency';
 import type { NoteSummary } from '../types';
 import { formatNoteOrigin, type NoteOriginFields } from '../utils/noteText';
+import { getFlagCode } from '../utils/flags';
 import { Chip } from './Chip';
 import { Flag } from './Flag';
 import { NoteImage } from './NoteImage';
@@ -28,7 +29,10 @@ export function NoteOrigin({
 }) {
   return (
     <View className="shrink flex-row items-center gap-1.5">
-      <Flag countryCode={note.countryCode} width={isLarge ? 21 : 18} />
+      <Flag
+        countryCode={getFlagCode(note.country, note.countryCode)}
+        width={isLarge ? 21 : 18}
+      />
       <Text
         variant={isLarge ? 'body' : 'caption'}
         color={isLarge ? 'foreground' : 'secondary'}

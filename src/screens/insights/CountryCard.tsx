@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Flag } from '../../components/Flag';
 import type { Insights } from '../../types';
 import { formatCount } from '../../utils/money';
+import { getFlagCode } from '../../utils/flags';
 import { MeterRow } from './MeterRow';
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -33,7 +34,7 @@ export function CountryCard({ countries }: Pick<Insights, 'countries'>) {
             onPress={() => navigation.navigate('NoteList', { country })}
             className="min-h-11 flex-row items-center gap-3 py-1.5 active:opacity-60"
           >
-            <Flag countryCode={countryCode} width={27} />
+            <Flag countryCode={getFlagCode(country, countryCode)} width={27} />
             <View className="flex-1">
               <MeterRow
                 label={country}

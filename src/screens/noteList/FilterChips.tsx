@@ -7,6 +7,7 @@ import { Flag } from '../../components/Flag';
 import { RadioRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useGetFacetsQuery } from '../../store/albumApi';
+import { getFlagCode } from '../../utils/flags';
 import type { NoteFilters } from './noteFilters';
 
 interface FilterChipProps<Value> {
@@ -92,7 +93,9 @@ export function FilterChips({ filters, onChange }: Props) {
           value: country,
           label: country,
           noteCount,
-          leading: <Flag countryCode={countryCode} width={27} />,
+          leading: (
+            <Flag countryCode={getFlagCode(country, countryCode)} width={27} />
+          ),
         }))}
         value={filters.country}
         onChange={country => onChange({ ...filters, country })}
