@@ -7,23 +7,32 @@ from rosette.analysis.findings import MatchLevel
 from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.matching.matcher import Candidate, Matcher
 
-MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
-MIN_ISSUER_EVIDENCE = 3.8
+# What establishes the issuer. "Shaped" means that a photo shows the outline of a note.
+CONCLUSIVE_EVIDENCE = 14
+CONCLUSIVE_SHAPED_EVIDENCE = 9.8
 MIN_UNSHAPED_ISSUER_EVIDENCE = 8
-CLEAR_VALUE_EVIDENCE = 2.5
-CONCLUSIVE_ISSUER_EVIDENCE = 14
+MIN_ISSUER_EVIDENCE = 3.8
+MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
 MIN_SCORE = 6
 MIN_COUNTRY_MARGIN = 0.5
 MIN_EXPLAINED_SHARE = 0.25
+MIN_ASPECT_RATIO = 1.35
+MAX_ASPECT_RATIO = 2.9
+
+# What establishes the value.
 MIN_VALUE_EVIDENCE = 0.6
 MIN_PARTIAL_VALUE_EVIDENCE = 2
+CLEAR_VALUE_EVIDENCE = 2.5
+CONFLICT_SCORE_RANGE = 6
+SETTLED_IDENTITY_MARGIN = 4
+
+# What a strong match needs besides.
 STRONG_ISSUER_EVIDENCE = 3
 STRONG_EXPLAINED_SHARE = 0.25
 STRONG_IDENTITY_MARGIN = 2.5
-CONFLICT_SCORE_RANGE = 6
-SETTLED_IDENTITY_MARGIN = 4
 STRONG_TYPE_MARGIN = 1.2
 STRONG_DESIGN_SCORE = 0.8
+CONTRADICTING_COLOR_SCORE = -1.5
 
 
 @dataclass(frozen=True)
@@ -57,7 +66,8 @@ class Match:
     def _is_strong(self) -> bool:
         sides = self.best.sides
         is_contradicted = any(
-            side.year < 0 or side.serial < 0 or side.color < -1.5 for side in sides
+            side.year < 0 or side.serial < 0 or side.color < CONTRADICTING_COLOR_SCORE
+            for side in sides
         )
         return (
             self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
@@ -82,7 +92,7 @@ class Match:
     def has_issuer(self) -> bool:
         """Something shaped like a note needs less text than what might be a coin or a page."""
         evidence = self.best.issuer_evidence
-        if evidence >= CONCLUSIVE_ISSUER_EVIDENCE * (0.7 if self.has_outline else 1):
+        if evidence >= (CONCLUSIVE_SHAPED_EVIDENCE if self.has_outline else CONCLUSIVE_EVIDENCE):
             return True
         if self.best.score < MIN_SCORE:
             return False
@@ -129,7 +139,10 @@ def decide_match(matcher: Matcher, evidence: Sequence[SideEvidence]) -> Match | 
             for rival in rivals
         ),
         explained_share=matcher.measure_explained_share(best.issuer, evidence),
-        has_outline=any(side.aspect_ratio and 1.35 < side.aspect_ratio < 2.9 for side in evidence),
+        has_outline=any(
+            side.aspect_ratio and MIN_ASPECT_RATIO < side.aspect_ratio < MAX_ASPECT_RATIO
+            for side in evidence
+        ),
     )
 
 

@@ -42,6 +42,12 @@ def test_number_words_are_joined_across_lines():
     assert identify(ISSUER_LINE, *lines).face_value == 500
 
 
+def test_numeral_is_multiplied_by_a_scale_word_elsewhere():
+    lines = (create_line("50", 880, 420, height=110), create_line("THOUSAND CROWNS", 300, 250))
+
+    assert identify(ISSUER_LINE, *lines).face_value == 50_000
+
+
 def test_chinese_is_read_from_right_to_left():
     lines = (create_line("行銀源桃", y=50), create_line("圓佰伍", y=400))
 

@@ -1,6 +1,8 @@
 import json
+import socket
 import subprocess
 import sys
+from unittest.mock import Mock
 
 import cv2
 import numpy as np
@@ -143,6 +145,15 @@ def test_note_with_only_a_numeral_is_unidentified(analyzer):
     photo = photograph_note(draw_note([("50", 0.12, 0.2, 0.25), ("50", 0.88, 0.8, 0.25)]))
 
     assert get_failure_code(analyzer, photo.pixels) is FailureCode.UNIDENTIFIED
+
+
+def test_loading_and_analyzing_open_no_socket(monkeypatch):
+    create_socket = Mock()
+    monkeypatch.setattr(socket, "socket", create_socket)
+
+    Analyzer(get_catalog()).analyze([FRONT])
+
+    create_socket.assert_not_called()
 
 
 def test_telemetry_is_disabled_before_onnx_runtime_is_imported():

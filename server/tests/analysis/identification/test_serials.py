@@ -41,6 +41,12 @@ def test_copies_that_differ_are_both_kept():
     assert {copy.text for copy in copies} == {"B12345678A", "B12345878A"}
 
 
+def test_copy_that_lost_a_character_is_not_a_mismatch():
+    copies = extract(["B 12345678 A", "B 12456781 A"]).copies
+
+    assert len(copies) == 1
+
+
 def test_doubtful_reading_is_withheld():
     assert extract(["B 12345678 A"], confidence=0.6).serial is None
 
