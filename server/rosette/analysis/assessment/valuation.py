@@ -28,7 +28,7 @@ MAX_ALTERNATIVE_FACTOR = 3
 """How far an unconfirmed alternative may lift the top of the best match's range."""
 
 MAX_ORDINARY_PREMIUM_USD = 20
-"""A current note that sells for more than this and double its face value is not ordinary."""
+"""A commemorative whose premium exceeds both this and its face value is not ordinary."""
 
 MIN_REPLACEMENT_PREMIUM_USD = 3
 FANCY_PREMIUMS_USD = {
@@ -155,16 +155,17 @@ def _price_type(
 def _is_ordinary_circulating_note(
     note_type: NoteType, variety: Variety, grades: tuple[Grade, Grade], face: float
 ) -> bool:
-    """Whether the note is current, has a small premium only when unworn, and may well be worn."""
+    """Whether the note is current, has a premium only when unworn, and may well be worn."""
     low, high = grades
     may_be_worn = (
         GRADES.index(low) < GRADES.index(Grade.EXTREMELY_FINE) or high not in UNWORN_GRADES
     )
     is_current = note_type.tender is Tender.CURRENT
-    has_small_premium = variety.estimates.keys() <= UNWORN_GRADES and all(
-        price <= face + max(face, MAX_ORDINARY_PREMIUM_USD) for price in variety.estimates.values()
+    is_sought_after = note_type.is_commemorative and any(
+        price > face + max(face, MAX_ORDINARY_PREMIUM_USD) for price in variety.estimates.values()
     )
-    return is_current and may_be_worn and has_small_premium
+    has_worn_premium = not variety.estimates.keys() <= UNWORN_GRADES
+    return is_current and may_be_worn and not has_worn_premium and not is_sought_after
 
 
 def _get_collector_price(variety: Variety, grade: Grade, face: float | None) -> float:

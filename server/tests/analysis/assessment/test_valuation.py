@@ -30,8 +30,12 @@ def test_note_in_circulation_that_may_be_worn_is_worth_its_face_value():
     assert make_report(make_findings()).value.basis is ValueBasis.FACE
 
 
-def test_current_note_with_a_large_premium_is_not_valued_at_face():
+def test_commemorative_with_a_large_premium_is_not_valued_at_face():
     assert make_report(make_findings("jubilee-10")).value.basis is ValueBasis.ESTIMATE
+
+
+def test_regular_note_that_may_be_worn_stays_at_face_despite_a_large_unworn_premium():
+    assert make_report(make_findings("regular-10")).value.basis is ValueBasis.FACE
 
 
 def test_uncirculated_note_takes_the_dated_estimate():

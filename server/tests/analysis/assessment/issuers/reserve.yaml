@@ -36,6 +36,7 @@ series:
           - {name: 2017A, year: 2017, pick: '546', signatures: [Carranza, Mnuchin], serial_prefix: P}
       - {id: jubilee-5, value: 5, commemorative: true, history: The note.}
       - {id: jubilee-10, value: 10, commemorative: true, estimates: {UNC: 250}, history: The note.}
+      - {id: regular-10, value: 10, estimates: {UNC: 250}, history: The note.}
       - {id: military-1, value: 1, military: true, commemorative: true, history: The note.}
       - {id: novelty-1, value: 1, replica: true, tender: withdrawn, estimates: {UNC: 2}, history: The note.}
   - id: classic
