@@ -12,7 +12,6 @@ MIN_DIGIT_CONFIDENCE = 0.75
 PLAUSIBLE_YEARS = range(1750, 2041)
 # Gregorian year = factor * year + offset, to within the overlap of the two calendars' years.
 _CONVERSIONS: dict[Calendar, tuple[float, float]] = {
-    "gregorian": (1, 0),
     "hijri": (0.970229, 622.06),
     "solar_hijri": (1, 621),
     "buddhist": (1, -543),
@@ -48,7 +47,7 @@ def find_printed_years(lines: Sequence[Line]) -> set[int]:
 def convert_years(printed_years: set[int], calendar: Calendar | None) -> set[int]:
     """Return Gregorian years. Notes in other calendars often print the Gregorian year as well."""
     gregorian = {year for year in printed_years if year in PLAUSIBLE_YEARS}
-    if calendar not in _CONVERSIONS or calendar == "gregorian":
+    if calendar not in _CONVERSIONS:
         return gregorian
     factor, offset = _CONVERSIONS[calendar]
     converted = {int(year * factor + offset) for year in printed_years if year}

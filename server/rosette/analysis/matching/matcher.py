@@ -69,12 +69,7 @@ class Matcher:
             for issuer_id in self.vocabulary.issuer_ids_by_word[word]:
                 bounds[issuer_id] += self.vocabulary.weights[word] * hit.strength
         leaders = sorted(bounds, key=lambda key: (-bounds[key], key))[: 2 * MAX_ISSUER_COUNT]
-        return {
-            issuer_id: self.vocabulary.credit_words(
-                self.vocabulary.phrases_by_issuer[issuer_id], hits
-            )
-            for issuer_id in leaders
-        }
+        return {issuer_id: self.vocabulary.credit_issuer(issuer_id, hits) for issuer_id in leaders}
 
     def rank_candidates(self, evidence: Sequence[SideEvidence]) -> list[Candidate]:
         results = [
@@ -92,13 +87,12 @@ class Matcher:
         explained = total = 0.0
         for side in evidence:
             letter_counts: dict[Line, float] = defaultdict(float)
-            phrases = self.vocabulary.phrases_by_issuer[issuer.id]
-            for word, credit in self.vocabulary.credit_words(phrases, side.word_hits).items():
+            for word, credit in self.vocabulary.credit_issuer(issuer.id, side.word_hits).items():
                 for line in side.word_hits[word].lines:
                     letter_counts[line] += len(word) * credit / self.vocabulary.weights[word]
             for line in side.lines:
-                letter_count = sum(map(str.isalpha, line.best_reading.folded_text))
                 reading = line.best_reading
+                letter_count = sum(map(str.isalpha, reading.folded_text))
                 is_clear = reading.confidence > 0.9 and reading.script in ("", "CYRILLIC")
                 if is_clear and letter_count > 3:
                     total += letter_count

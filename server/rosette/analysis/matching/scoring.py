@@ -29,10 +29,9 @@ ASPECT_SCORE_BY_DEVIATION = ((0.03, 0.09, 0.2), (0.4, 0, -1))
 
 @dataclass(frozen=True)
 class SideScore:
-    """`word_credits` is each word's contribution to `text`."""
+    """The evidence that one photo shows `side` of one type, by kind."""
 
     side: Side
-    word_credits: dict[str, float]
     text: float
     script: float
     numeral: float
@@ -75,9 +74,7 @@ class IssuerScorer:
             for line in evidence.word_hits[word].lines
         ]
         # The less of the issuer's text was read, the less a missing phrase says.
-        all_credits = vocabulary.credit_words(
-            vocabulary.phrases_by_issuer[issuer.id], evidence.word_hits
-        )
+        all_credits = vocabulary.credit_issuer(issuer.id, evidence.word_hits)
         self._legibility = min(1, sum(all_credits.values()) / LEGIBLE_CREDIT)
         self.script_score = score_digit_scripts(issuer, evidence)
         is_script_seen = self.script_score > 0 or self._legibility > 0.1
@@ -126,7 +123,6 @@ class IssuerScorer:
         evidence = self._evidence
         return SideScore(
             side=side,
-            word_credits=word_credits,
             text=sum(word_credits.values()),
             script=self.script_score,
             numeral=get_numeral_evidence(note_type.numeral, self.numerals),

@@ -67,17 +67,17 @@ def list_imprints(note_type: NoteType) -> tuple[str, ...]:
 
 class Vocabulary:
     def __init__(self, catalog: Catalog) -> None:
-        self.phrases_by_issuer = {
+        self._phrases_by_issuer = {
             issuer.id: set(list_issuer_phrases(issuer)) for issuer in catalog.issuers.values()
         }
         for note_type in catalog.types.values():
-            self.phrases_by_issuer[note_type.issuer.id].update(
+            self._phrases_by_issuer[note_type.issuer.id].update(
                 note_type.words,
                 list_imprints(note_type),
                 *(note_type.get_face(side).text for side in SIDES),
             )
         self.issuer_ids_by_word: dict[str, set[str]] = defaultdict(set)
-        for issuer_id, phrases in self.phrases_by_issuer.items():
+        for issuer_id, phrases in self._phrases_by_issuer.items():
             for phrase in phrases:
                 for word in split_words(phrase):
                     self.issuer_ids_by_word[word].add(issuer_id)
@@ -121,6 +121,10 @@ class Vocabulary:
                         credit = self.weights[word] * hits[word].strength * coverage**0.7
                         word_credits[word] = max(word_credits.get(word, 0), credit)
         return word_credits
+
+    def credit_issuer(self, issuer_id: str, hits: WordHits) -> dict[str, float]:
+        """Credit the words of every phrase that the issuer prints."""
+        return self.credit_words(self._phrases_by_issuer[issuer_id], hits)
 
     def weigh_missing_phrases(self, phrases: Iterable[str], hits: WordHits) -> list[float]:
         """Return the weight of each phrase of which hardly anything was found."""
