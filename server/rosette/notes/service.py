@@ -10,6 +10,7 @@ from rosette.accounts.auth import lock_user
 from rosette.accounts.models import User
 from rosette.analysis.findings import Findings
 from rosette.analysis.report import Corrections
+from rosette.billing.quota import refund_scan
 from rosette.clock import get_now
 from rosette.database import generate_id
 from rosette.errors import ApiError, ErrorCode, FieldError, NotFoundError
@@ -67,7 +68,11 @@ def update_note(user: User, note_id: str, changes: dict[str, Any]) -> Note:
 def delete_note(user: User, note_id: str) -> None:
     """Deleting the scan deletes the note and its sales, and detaches its images."""
     note = _lock_note(user, note_id)
-    db.session.execute(delete(Scan).filter_by(id=note.scan_id))
+    charged_on = db.session.scalar(
+        delete(Scan).filter_by(id=note.scan_id).returning(Scan.charged_on)
+    )
+    if charged_on:
+        refund_scan(user.id, charged_on)
     db.session.commit()
     enqueue_task(purge_images)
 

@@ -74,7 +74,10 @@ def file_scan(scan_id: str, **identity: Any) -> dict[str, Any]:
 @limit_per_user("REANALYSIS_RATE_LIMIT")
 @blueprint.response(202, ScanSchema)
 def reanalyze_note(note_id: str) -> Scan:
-    """Analyze a note's photos again. It is free, and a failure leaves the note unchanged."""
+    """Analyze a note's photos again. A failure leaves the note unchanged.
+
+    It uses one scan of today's quota only if no analysis of the note has succeeded.
+    """
     return service.reanalyze_note(get_user(), note_id)
 
 
@@ -84,7 +87,10 @@ def reanalyze_note(note_id: str) -> Scan:
 @blueprint.arguments(BackUploadSchema, location="files")
 @blueprint.response(202, ScanSchema)
 def add_note_back(parts: dict[str, Any], note_id: str) -> Scan:
-    """Add the missing side and analyze both. It is free, and a failure drops the new photo."""
+    """Add the missing side and analyze both. A failure drops the new photo.
+
+    It uses one scan of today's quota only if no analysis of the note has succeeded.
+    """
     (upload,) = _list_uploads(parts)
     return service.add_missing_side(get_user(), note_id, upload)
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import IO
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import selectinload
 
@@ -121,8 +121,7 @@ def file_scan(user: User, scan_id: str, corrections: Corrections) -> Note:
 def reanalyze_note(user: User, note_id: str) -> Scan:
     scan = _lock_scan(user, get_note(user, note_id).scan_id)
     if not scan.is_pending:
-        scan.is_reanalysis = True
-        _queue_analysis(scan)
+        _queue_reanalysis(user, scan)
     return scan
 
 
@@ -134,14 +133,22 @@ def add_missing_side(user: User, note_id: str, upload: PhotoUpload) -> Scan:
         scan = _lock_scan(user, scan.id)
         images[0].side = _get_missing_side(scan)
         attach_images(images, scan.id)
-        scan.is_reanalysis = True
-        _queue_analysis(scan)
+        _queue_reanalysis(user, scan)
     return scan
 
 
 def _lock_scan(user: User, scan_id: str) -> Scan:
     lock_user(user)
     return get_scan(user, scan_id, for_update=True)
+
+
+def _queue_reanalysis(user: User, scan: Scan) -> None:
+    """Charge only if the note has no findings: its failed scan was refunded before it was filed."""
+    has_no_findings = exists().where(Note.scan_id == scan.id, Note.findings_json.is_(None))
+    if scan.charged_on is None and db.session.scalar(select(has_no_findings)):
+        scan.charged_on = quota.charge_scan(user)
+    scan.is_reanalysis = True
+    _queue_analysis(scan)
 
 
 def _queue_analysis(scan: Scan) -> None:

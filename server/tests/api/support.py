@@ -105,6 +105,9 @@ class ApiUser:
     def add_back(self, note):
         return self.post(f"/notes/{note['id']}/back", data=create_file_parts(back=create_jpeg()))
 
+    def reanalyze_note(self, note):
+        return self.post(f"/notes/{note['id']}/analysis")
+
     def get_scan(self, scan):
         return self.get(f"/scans/{scan['id']}").json
 

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.api.support import ApiUser, create_scan_id
+from tests.api.support import MANUAL_ENTRY, ApiUser, create_scan_id
 
 
 @pytest.mark.parametrize(
@@ -90,6 +90,75 @@ def test_deleting_a_note_refunds_nothing(user, scan_note):
     user.delete(f"/notes/{scan_note()['id']}")
 
     assert user.get_scans_used() == 1
+
+
+@pytest.fixture
+def filed_note(user, failed_scan):
+    return user.post(f"/scans/{failed_scan['id']}/note", json={"manualEntry": MANUAL_ENTRY}).json
+
+
+def test_filing_a_failed_scan_is_free(user, filed_note):
+    assert user.get_scans_used() == 0
+
+
+@pytest.mark.parametrize("request_analysis", [ApiUser.add_back, ApiUser.reanalyze_note])
+def test_first_analysis_of_a_filed_note_is_charged(user, filed_note, run_tasks, request_analysis):
+    request_analysis(user, filed_note)
+    run_tasks()
+
+    assert user.get_scans_used() == 1
+
+
+@pytest.mark.parametrize("request_analysis", [ApiUser.add_back, ApiUser.reanalyze_note])
+def test_first_analysis_of_a_filed_note_needs_quota(user, filed_note, request_analysis):
+    user.set_usage(3)
+
+    assert request_analysis(user, filed_note).json["code"] == "quota_exceeded"
+    assert user.get_note(filed_note) == filed_note
+
+
+def test_back_that_the_quota_refuses_is_not_stored(user, filed_note, run_tasks, list_image_files):
+    expected_files = list_image_files()
+    user.set_usage(3)
+
+    user.add_back(filed_note)
+    run_tasks()
+
+    assert list_image_files() == expected_files
+
+
+def test_failed_analysis_of_a_filed_note_is_refunded(user, filed_note, analyzer, run_tasks):
+    analyzer.fail_with("unidentified")
+
+    user.add_back(filed_note)
+    run_tasks()
+
+    assert user.get_scans_used() == 0
+
+
+def test_second_analysis_of_a_filed_note_is_free(user, filed_note, run_tasks):
+    user.reanalyze_note(filed_note)
+    run_tasks()
+
+    user.add_back(filed_note)
+
+    assert user.get_scans_used() == 1
+
+
+def test_back_added_during_a_charged_analysis_is_free(user, filed_note):
+    user.reanalyze_note(filed_note)
+
+    user.add_back(filed_note)
+
+    assert user.get_scans_used() == 1
+
+
+def test_deleting_a_note_refunds_its_pending_analysis(user, filed_note):
+    user.add_back(filed_note)
+
+    user.delete(f"/notes/{filed_note['id']}")
+
+    assert user.get_scans_used() == 0
 
 
 def test_refunded_uploads_are_rate_limited(user, set_config):

@@ -15,7 +15,7 @@ def note(scan_note):
 @pytest.fixture
 def reanalyze(user, note, run_tasks):
     def request_and_analyze():
-        user.post(f"/notes/{note['id']}/analysis")
+        user.reanalyze_note(note)
         run_tasks()
         return user.get_note(note)
 
@@ -89,7 +89,7 @@ def test_failure_is_not_treated_as_a_failed_scan(user, analyzer, reanalyze, time
 
 def test_reanalysis_is_rate_limited(user, note, set_config):
     set_config(REANALYSIS_RATE_LIMIT="1/hour")
-    user.post(f"/notes/{note['id']}/analysis")
+    user.reanalyze_note(note)
 
     assert user.add_back(note).json["code"] == "rate_limited"
 
