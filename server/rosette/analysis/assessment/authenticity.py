@@ -18,6 +18,7 @@ MIN_CONSISTENT_SCORE = 60
 MISSING_KEY_FEATURE_SCORE = 35
 MISSING_FEATURE_PENALTY = 10
 KEY_FEATURE_WEIGHT = 3
+OUTCOME_ORDER = (CheckOutcome.FAILED, CheckOutcome.PASSED, CheckOutcome.NOT_CHECKED)
 
 
 @dataclass(frozen=True)
@@ -72,13 +73,12 @@ def assess_authenticity(evidence: Evidence, answers: Mapping[str, bool]) -> Auth
 
 def _run_photo_checks(evidence: Evidence) -> tuple[PhotoCheck, ...]:
     """Return the checks that apply: failures first, then passes, then those not made."""
-    order = (CheckOutcome.FAILED, CheckOutcome.PASSED, CheckOutcome.NOT_CHECKED)
-    checks = (
-        PhotoCheck(id=check_id, outcome=result[0], summary=result[1])
-        for check_id, rule in RULES.items()
-        if (result := rule.check(evidence))
-    )
-    return tuple(sorted(checks, key=lambda check: order.index(check.outcome)))
+    checks = []
+    for check_id, rule in RULES.items():
+        if result := rule.check(evidence):
+            outcome, summary = result
+            checks.append(PhotoCheck(id=check_id, outcome=outcome, summary=summary))
+    return tuple(sorted(checks, key=lambda check: OUTCOME_ORDER.index(check.outcome)))
 
 
 def _list_rules(checks: Sequence[PhotoCheck], outcome: CheckOutcome) -> list[Rule]:
@@ -86,8 +86,11 @@ def _list_rules(checks: Sequence[PhotoCheck], outcome: CheckOutcome) -> list[Rul
 
 
 def _build_checklist(note_type: NoteType, answers: Mapping[str, bool]) -> tuple[ChecklistItem, ...]:
-    features = sorted(note_type.features, key=lambda item: list(CheckMethod).index(item.method))
-    return tuple(ChecklistItem(feature=item, is_seen=answers.get(item.id)) for item in features)
+    methods = list(CheckMethod)
+    features = sorted(note_type.features, key=lambda feature: methods.index(feature.method))
+    return tuple(
+        ChecklistItem(feature=feature, is_seen=answers.get(feature.id)) for feature in features
+    )
 
 
 def _compute_score(checks: Sequence[PhotoCheck], checklist: Sequence[ChecklistItem]) -> int:
@@ -96,19 +99,19 @@ def _compute_score(checks: Sequence[PhotoCheck], checklist: Sequence[ChecklistIt
     photo_score = min(NEUTRAL_SCORE + reward, MAX_PHOTO_SCORE)
     score = photo_score + round((MAX_SCORE - photo_score) * _get_seen_share(checklist))
     score -= sum(rule.penalty for rule in _list_rules(checks, CheckOutcome.FAILED))
-    missing = [item.feature for item in checklist if item.is_seen is False]
-    if missing:
-        has_missing_key = any(feature.is_key for feature in missing)
+    missing_features = [item.feature for item in checklist if item.is_seen is False]
+    if missing_features:
+        has_missing_key = any(feature.is_key for feature in missing_features)
         cap = MISSING_KEY_FEATURE_SCORE if has_missing_key else MAX_PHOTO_SCORE
         score = min(score - MISSING_FEATURE_PENALTY, cap)
-        score -= MISSING_FEATURE_PENALTY * (len(missing) - 1)
+        score -= MISSING_FEATURE_PENALTY * (len(missing_features) - 1)
     return max(score, REPLICA_SCORE)
 
 
 def _get_seen_share(checklist: Sequence[ChecklistItem]) -> float:
     weights = [KEY_FEATURE_WEIGHT if item.feature.is_key else 1 for item in checklist]
-    seen = (weight for weight, item in zip(weights, checklist, strict=True) if item.is_seen)
-    return sum(seen) / sum(weights) if checklist else 0
+    seen_weights = (weight for weight, item in zip(weights, checklist, strict=True) if item.is_seen)
+    return sum(seen_weights) / sum(weights) if checklist else 0
 
 
 def _choose_verdict(

@@ -50,11 +50,12 @@ def build_report(
         if corrections.grade
         else estimate_grade([side.measurements for side in evidence.sides])
     )
+    common_varieties = select_most_common(identity.varieties)
     value = estimate_value(identity, grade, traits, fancy_serials, units_per_usd)
     report = Report(
         match_level=identity.match_level,
         type_id=note_type.id if note_type else None,
-        alternative_type_ids=tuple(item.id for item in identity.alternatives),
+        alternative_type_ids=tuple(alternative.id for alternative in identity.alternatives),
         country=identity.country,
         country_code=identity.country_code,
         issuer=issuer.name if issuer else None,
@@ -65,7 +66,7 @@ def build_report(
         type_years=note_type.years if note_type else None,
         series=_describe_series(identity),
         pick_number=identity.pick_number,
-        signatures=get_shared_value(item.signatures for item in identity.varieties) or (),
+        signatures=get_shared_value(variety.signatures for variety in identity.varieties) or (),
         printer=note_type.printer if note_type else None,
         material=note_type.material if note_type else None,
         size_mm=note_type.size_mm if note_type else None,
@@ -75,15 +76,15 @@ def build_report(
         tender=note_type.tender if note_type else None,
         serial=serial,
         formatted_serial=format_serial(serial, evidence.serial_format) if serial else None,
-        serial_letters=explain_serial_letters(serial or "", evidence.serial_format),
+        serial_letters=explain_serial_letters(serial, evidence.serial_format),
         fancy_serials=fancy_serials,
         traits=traits,
         is_specimen=is_specimen,
         sides_agree=evidence.sides_agree,
         category=_choose_category(identity, traits, is_replica),
         grade=grade,
-        rarity=get_shared_value(item.rarity for item in select_most_common(identity.varieties)),
-        value=_qualify_value(value, authenticity.verdict),
+        rarity=get_shared_value(variety.rarity for variety in common_varieties),
+        value=_add_authenticity_caveat(value, authenticity.verdict),
         authenticity=authenticity,
         history=note_type.history if note_type else issuer.history if issuer else None,
     )
@@ -95,9 +96,9 @@ def build_report(
 def _collect_evidence(
     identity: Identity, findings: Findings | None, corrections: Corrections
 ) -> Evidence:
-    is_serial_corrected = corrections.serial is not None and (
-        findings is None or identity.serial != findings.serial
-    )
+    read_serial = findings.serial if findings else None
+    is_serial_confirmed = read_serial is not None and identity.serial == read_serial
+    is_serial_corrected = corrections.serial is not None and not is_serial_confirmed
     return Evidence(
         identity=identity,
         sides=findings.sides if findings else (),
@@ -131,7 +132,7 @@ def _choose_category(identity: Identity, traits: Traits, is_replica: bool) -> Ca
     return next((category for category, applies in conditions.items() if applies), Category.WORLD)
 
 
-def _qualify_value(value: Value | None, verdict: Verdict) -> Value | None:
+def _add_authenticity_caveat(value: Value | None, verdict: Verdict) -> Value | None:
     if value and verdict is Verdict.SUSPICIOUS:
         return replace(value, explanation=f"{value.explanation} This holds only if it is real.")
     return value

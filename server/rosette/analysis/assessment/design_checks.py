@@ -13,7 +13,7 @@ MIN_WRONG_PROPORTION_ERROR = 0.2
 MIN_MATCHING_COLOR_AGREEMENT = 0.5
 MAX_WRONG_COLOR_AGREEMENT = 0.05
 MAX_MONOCHROME_SPREAD = 2.5
-FANTASY_REGION = "None"
+NOVELTY_REGION = "None"
 NEUTRAL_COLORS = {"gray", "black"}
 
 
@@ -21,7 +21,7 @@ def check_catalog_status(evidence: Evidence) -> CheckResult | None:
     note_type, issuer = evidence.identity.note_type, evidence.identity.issuer
     if note_type and note_type.is_replica:
         return CheckOutcome.FAILED, "This design is a known novelty and was never issued as money."
-    if issuer and issuer.region == FANTASY_REGION:
+    if issuer and issuer.region == NOVELTY_REGION:
         return CheckOutcome.FAILED, "The name on this note belongs to a novelty, not to a bank."
     return None
 
@@ -49,14 +49,14 @@ def check_denomination(evidence: Evidence) -> CheckResult | None:
 def check_inscriptions(evidence: Evidence) -> CheckResult | None:
     if not evidence.identity.note_type:
         return None
-    sides = evidence.sides if evidence.identity.is_matched_type else ()
+    sides = evidence.matched_sides
     found_count = sum(len(side.found_inscriptions) for side in sides)
     expected_count = found_count + sum(len(side.missing_inscriptions) for side in sides)
     if found_count and found_count >= MIN_FOUND_INSCRIPTION_SHARE * expected_count:
         return CheckOutcome.PASSED, (
             f"The wording matches: {found_count} of {expected_count} known inscriptions were read."
         )
-    if any(map(_lacks_all_inscriptions, _list_decisive_sides(evidence))):
+    if any(map(_lacks_all_inscriptions, _list_conclusive_sides(evidence))):
         return CheckOutcome.FAILED, "The photo is clear, but this design's wording is not there."
     return CheckOutcome.NOT_CHECKED, "Too little of the wording could be read to compare it."
 
@@ -69,7 +69,7 @@ def check_proportions(evidence: Evidence) -> CheckResult | None:
     if any(error is not None and error <= MAX_MATCHING_PROPORTION_ERROR for error in errors):
         return CheckOutcome.PASSED, "The note's proportions are right."
     is_wrong = all(error is not None and error >= MIN_WRONG_PROPORTION_ERROR for error in errors)
-    if is_wrong and len(_list_decisive_sides(evidence)) == 2:
+    if is_wrong and _are_both_sides_conclusive(evidence):
         return CheckOutcome.FAILED, "The note's proportions are wrong in both photos."
     return CheckOutcome.NOT_CHECKED, "Proportions need a straight-on photo that shows all edges."
 
@@ -77,13 +77,13 @@ def check_proportions(evidence: Evidence) -> CheckResult | None:
 def check_colors(evidence: Evidence) -> CheckResult | None:
     if not evidence.identity.note_type:
         return None
-    sides = evidence.sides if evidence.identity.is_matched_type else ()
+    sides = evidence.matched_sides
     agreements = [side.color_agreement for side in sides if side.color_agreement is not None]
     is_colored = not any(map(_is_monochrome, sides))
     if agreements and is_colored and min(agreements) >= MIN_MATCHING_COLOR_AGREEMENT:
         return CheckOutcome.PASSED, "The colors match this design."
     is_wrong = len(agreements) == 2 and max(agreements) <= MAX_WRONG_COLOR_AGREEMENT
-    if is_wrong and is_colored and len(_list_decisive_sides(evidence)) == 2:
+    if is_wrong and is_colored and _are_both_sides_conclusive(evidence):
         return CheckOutcome.FAILED, "The colors of both sides differ from this design."
     return CheckOutcome.NOT_CHECKED, "The colors could not be confirmed in this light."
 
@@ -119,10 +119,14 @@ def get_proportion_error(side: SideFindings, note_type: NoteType) -> float | Non
     return abs(side.aspect_ratio * short_edge / long_edge - 1)
 
 
-def _list_decisive_sides(evidence: Evidence) -> list[SideFindings]:
+def _list_conclusive_sides(evidence: Evidence) -> list[SideFindings]:
     """A discrepancy counts only on a clear photo of a type that is not in doubt."""
     is_certain = evidence.identity.match_level is MatchLevel.STRONG
     return evidence.clear_sides if is_certain and evidence.sides_agree is not False else []
+
+
+def _are_both_sides_conclusive(evidence: Evidence) -> bool:
+    return len(_list_conclusive_sides(evidence)) == 2
 
 
 def _lacks_all_inscriptions(side: SideFindings) -> bool:

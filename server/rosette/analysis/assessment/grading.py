@@ -10,6 +10,7 @@ from rosette.catalog.entries import Grade
 
 GRADES = list(Grade)
 UNKNOWNS_PER_STEP = 3
+"""The bottom of the range drops one grade per this many missing measurements or sides."""
 
 
 @dataclass(frozen=True)
@@ -76,18 +77,18 @@ def estimate_grade(sides: Sequence[SideMeasurements]) -> GradeRange | None:
     if not sides:
         return None
     levels = {criterion.name: _find_wear_level(criterion, sides) for criterion in CRITERIA}
-    seen_levels = [level for level in levels.values() if level]
-    hidden_names = [name for name, level in levels.items() if not level]
-    best_grades = (level.best_grade for level in seen_levels)
+    measured_levels = [level for level in levels.values() if level]
+    unmeasured_names = [name for name, level in levels.items() if not level]
+    best_grades = (level.best_grade for level in measured_levels)
     high = min(best_grades, key=GRADES.index, default=Grade.UNCIRCULATED)
     has_one_side = len(sides) == 1
     # Light folds often escape a photo, so seeing no wear is weaker evidence than seeing some.
     step_count = 2 if high is Grade.UNCIRCULATED else 1
-    step_count += ceil((len(hidden_names) + has_one_side) / UNKNOWNS_PER_STEP)
+    step_count += ceil((len(unmeasured_names) + has_one_side) / UNKNOWNS_PER_STEP)
     return GradeRange(
         low=GRADES[max(GRADES.index(high) - step_count, 0)],
         high=high,
-        explanation=_explain_grade(seen_levels, hidden_names, has_one_side, high),
+        explanation=_explain_grade(measured_levels, unmeasured_names, has_one_side, high),
     )
 
 
@@ -103,15 +104,18 @@ def _find_wear_level(criterion: Criterion, sides: Sequence[SideMeasurements]) ->
 
 
 def _explain_grade(
-    seen_levels: Sequence[WearLevel], hidden_names: Sequence[str], has_one_side: bool, high: Grade
+    measured_levels: Sequence[WearLevel],
+    unmeasured_names: Sequence[str],
+    has_one_side: bool,
+    high: Grade,
 ) -> str:
     sentences = []
-    if seen_levels:
-        descriptions = _join_phrases([level.description for level in seen_levels])
+    if measured_levels:
+        descriptions = _join_phrases([level.description for level in measured_levels])
         sentences.append(f"The {'photo shows' if has_one_side else 'photos show'} {descriptions}.")
-    if hidden_names:
+    if unmeasured_names:
         sentences.append(
-            f"{_join_phrases(hidden_names).capitalize()} could not be judged, so the range is "
+            f"{_join_phrases(unmeasured_names).capitalize()} could not be judged, so the range is "
             "wider. A sharp photo on a plain, dark surface shows more."
         )
     if has_one_side:

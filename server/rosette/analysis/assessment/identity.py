@@ -71,17 +71,17 @@ def resolve_identity(
     return replace(identity, serial=serial)
 
 
-def select_varieties(
+def _select_varieties(
     note_type: NoteType, series_name: str | None, year: int | None, serial: str | None
 ) -> tuple[Variety, ...]:
-    """Narrow the varieties by each clue in turn, skipping a clue that would leave none."""
+    """Narrow the varieties by each filter in turn, skipping a filter that matches none."""
     varieties = note_type.varieties
     if series_name:
         varieties = tuple(item for item in varieties if item.name == series_name) or varieties
     if year:
         dated = tuple(item for item in varieties if item.year == year)
         undated = tuple(item for item in varieties if item.year is None)
-        varieties = dated or undated or (_describe_unlisted_variety(note_type),)
+        varieties = dated or undated or (_create_unlisted_variety(note_type),)
     if serial:
         prefixed = (item for item in varieties if has_serial_prefix(item, serial))
         varieties = tuple(prefixed) or varieties
@@ -100,14 +100,14 @@ def select_most_common(varieties: Sequence[Variety]) -> list[Variety]:
 
 def get_shared_value(values: Iterable[T]) -> T | None:
     """Return the value if all are equal, and None if they differ or there are none."""
-    distinct = set(values)
-    return distinct.pop() if len(distinct) == 1 else None
+    distinct_values = set(values)
+    return distinct_values.pop() if len(distinct_values) == 1 else None
 
 
-def _describe_unlisted_variety(note_type: NoteType) -> Variety:
+def _create_unlisted_variety(note_type: NoteType) -> Variety:
     """A year that the catalog does not list takes the type's Pick number and its common price."""
-    common = select_most_common(note_type.varieties)[0]
-    return Variety(pick=note_type.pick_number, rarity=common.rarity, estimates=common.estimates)
+    variety = select_most_common(note_type.varieties)[0]
+    return Variety(pick=note_type.pick_number, rarity=variety.rarity, estimates=variety.estimates)
 
 
 def _identify_match(
@@ -154,8 +154,9 @@ def _identify_type(
     if not is_matched_type and not _is_year_of_type(read_year, note_type):
         read_year = None
     year = corrected_year or read_year
-    series_name = identification.series_name if identification and year == read_year else None
-    varieties = select_varieties(note_type, series_name if is_matched_type else None, year, serial)
+    is_series_valid = is_matched_type and year == read_year
+    series_name = identification.series_name if identification and is_series_valid else None
+    varieties = _select_varieties(note_type, series_name, year, serial)
     is_narrowed = len(varieties) < len(note_type.varieties)
     return Identity(
         country=note_type.issuer.country,
@@ -169,7 +170,7 @@ def _identify_type(
         varieties=varieties,
         pick_number=get_shared_value(item.pick for item in varieties) or note_type.pick_number,
         year=year or (get_shared_value(item.year for item in varieties) if is_narrowed else None),
-        series_name=series_name if is_matched_type else None,
+        series_name=series_name,
     )
 
 

@@ -38,26 +38,17 @@ class ReplicaSerial(msgspec.Struct, frozen=True, forbid_unknown_fields=True):
 def find_replica_wording(sides: Sequence[SideFindings], note_type: NoteType | None) -> str | None:
     """Return the first replica marking on `sides` that the real `note_type` does not carry."""
     is_specimen = has_specimen_overprint(sides)
-    inscriptions = (*note_type.front.text, *note_type.back.text) if note_type else ()
-    printed_text = "" if note_type and note_type.is_replica else _compact(" ".join(inscriptions))
+    genuine_type = note_type if note_type and not note_type.is_replica else None
+    inscriptions = (*genuine_type.front.text, *genuine_type.back.text) if genuine_type else ()
+    genuine_text = _normalize_text(" ".join(inscriptions))
     for side in sides:
-        markings = find_replica_phrases(side.lines)
+        markings = _find_replica_phrases(side.lines)
         if not is_specimen:
             markings += _find_denials(side.lines) + _find_replica_words(side.lines)
         for marking in markings:
-            if _compact(marking) not in printed_text:
+            if _normalize_text(marking) not in genuine_text:
                 return marking
     return None
-
-
-def find_replica_phrases(lines: Sequence[TextLine]) -> list[str]:
-    # The padding keeps a short text, such as "MONEY", from matching a phrase that contains it.
-    text = _join_texts(lines, MIN_PHRASE_CONFIDENCE).ljust(MAX_PHRASE_LENGTH, "|")
-    return [
-        phrase
-        for phrase in _load_wording().replica_phrases
-        if fuzz.partial_ratio(_compact(phrase), text, score_cutoff=MIN_PHRASE_SIMILARITY)
-    ]
 
 
 def has_specimen_overprint(sides: Sequence[SideFindings]) -> bool:
@@ -72,6 +63,16 @@ def is_replica_serial(serial: str, country_code: str | None, face_value: float |
         and entry.face_value in (None, face_value)
         for entry in _load_replica_serials()
     )
+
+
+def _find_replica_phrases(lines: Sequence[TextLine]) -> list[str]:
+    # The padding keeps a short text, such as "MONEY", from matching a phrase that contains it.
+    text = _join_texts(lines, MIN_PHRASE_CONFIDENCE).ljust(MAX_PHRASE_LENGTH, "|")
+    return [
+        phrase
+        for phrase in _load_wording().replica_phrases
+        if fuzz.partial_ratio(_normalize_text(phrase), text, score_cutoff=MIN_PHRASE_SIMILARITY)
+    ]
 
 
 def _find_denials(lines: Sequence[TextLine]) -> list[str]:
@@ -89,27 +90,27 @@ def _find_replica_words(lines: Sequence[TextLine]) -> list[str]:
 def _find_overprints(lines: Sequence[TextLine], words: Iterable[str]) -> list[str]:
     """An overprint is large, and is often read as one line with the print that it covers."""
     tokens = {
-        _compact(token)
+        _normalize_text(token)
         for line in lines
         if line.confidence >= MIN_PHRASE_CONFIDENCE
         and min(line.box.h, line.box.w) >= MIN_OVERPRINT_SIZE
         for token in (line.text, *line.text.split())
     }
-    return [word for word in words if _compact(word) in tokens]
+    return [word for word in words if _normalize_text(word) in tokens]
 
 
 def _find_substrings(
     lines: Sequence[TextLine], phrases: Iterable[str], min_confidence: float
 ) -> list[str]:
     text = _join_texts(lines, min_confidence)
-    return [phrase for phrase in phrases if _compact(phrase) in text]
+    return [phrase for phrase in phrases if _normalize_text(phrase) in text]
 
 
 def _find_whole_lines(lines: Sequence[TextLine], words: Iterable[str]) -> list[str]:
     """Return the `words` that make up a line, once or repeated."""
     texts = _list_texts(lines, MIN_WORD_CONFIDENCE)
-    units = {re.sub(r"^(.+?)\1+$", r"\1", text) for text in texts}
-    return [word for word in words if _compact(word) in units]
+    unrepeated_texts = {re.sub(r"^(.+?)\1+$", r"\1", text) for text in texts}
+    return [word for word in words if _normalize_text(word) in unrepeated_texts]
 
 
 def _join_texts(lines: Sequence[TextLine], min_confidence: float) -> str:
@@ -117,12 +118,12 @@ def _join_texts(lines: Sequence[TextLine], min_confidence: float) -> str:
 
 
 def _list_texts(lines: Sequence[TextLine], min_confidence: float) -> list[str]:
-    texts = (_compact(line.text) for line in lines if line.confidence >= min_confidence)
+    texts = (_normalize_text(line.text) for line in lines if line.confidence >= min_confidence)
     return [text for text in texts if text]
 
 
 @lru_cache(maxsize=2048)
-def _compact(text: str) -> str:
+def _normalize_text(text: str) -> str:
     """Return the letters and digits of `text` in upper case, without accents."""
     return re.sub(r"[\W_]", "", unicodedata.normalize("NFKD", text)).upper()
 

@@ -29,7 +29,7 @@ def check_serial_format(evidence: Evidence) -> CheckResult | None:
         return CheckOutcome.PASSED, "The serial number has the right format for this series."
     if serial and evidence.is_serial_corrected:
         return CheckOutcome.FAILED, "The serial number you entered does not fit this series."
-    if serial_format.side not in {side.side for side in evidence.sides}:
+    if evidence.sides and serial_format.side not in {side.side for side in evidence.sides}:
         return CheckOutcome.NOT_CHECKED, f"The serial number is on the {serial_format.side}."
     return CheckOutcome.NOT_CHECKED, "The serial number could not be read with certainty."
 
@@ -52,8 +52,7 @@ def check_serial_checksum(evidence: Evidence) -> CheckResult | None:
 
 
 def check_serial_copies(evidence: Evidence) -> CheckResult | None:
-    serial_format = evidence.serial_format
-    if not serial_format or (serial_format.copies or 1) < 2:
+    if not evidence.expects_serial_copies:
         return None
     if mismatch := find_mismatched_copies(evidence):
         first, second = mismatch
@@ -61,8 +60,7 @@ def check_serial_copies(evidence: Evidence) -> CheckResult | None:
             f"The two serial numbers differ: {first.text} and {second.text}. That points to an "
             "altered note, a fake or a rare printing error."
         )
-    texts = [copy.text.upper() for copy in evidence.serial_copies]
-    if len(texts) >= 2 and len(set(texts)) == 1:
+    if evidence.unanimous_serial:
         return CheckOutcome.PASSED, "Both serial numbers match."
     return CheckOutcome.NOT_CHECKED, "Both serial numbers must be clearly read to compare them."
 
@@ -71,13 +69,13 @@ def check_series_letter(evidence: Evidence) -> CheckResult | None:
     """Series of one year count as one, since a suffix such as the A of 2017A is easily missed."""
     identity = evidence.identity
     varieties = identity.note_type.varieties if identity.note_type else ()
-    prefixed = [variety for variety in varieties if variety.serial_prefix]
-    if not prefixed:
+    prefixed_varieties = [variety for variety in varieties if variety.serial_prefix]
+    if not prefixed_varieties:
         return None
-    years = {variety.year for variety in prefixed if variety.name == identity.series_name}
+    years = {variety.year for variety in prefixed_varieties if variety.name == identity.series_name}
     if identity.serial and identity.series_name and years:
-        same_year = (variety for variety in prefixed if variety.year in years)
-        if any(has_serial_prefix(variety, identity.serial) for variety in same_year):
+        same_year_varieties = (variety for variety in prefixed_varieties if variety.year in years)
+        if any(has_serial_prefix(variety, identity.serial) for variety in same_year_varieties):
             return CheckOutcome.PASSED, "The serial's first letter fits the printed series."
         if _is_serial_certain(evidence):
             return CheckOutcome.FAILED, (
@@ -88,8 +86,8 @@ def check_series_letter(evidence: Evidence) -> CheckResult | None:
 
 def check_district_letter(evidence: Evidence) -> CheckResult | None:
     """Compare the serial's district letter with the mark beside it, such as "F6"."""
-    letters = explain_serial_letters(evidence.identity.serial or "", evidence.serial_format)
-    district = next((item for item in letters if item.label == DISTRICT_LABEL), None)
+    letters = explain_serial_letters(evidence.identity.serial, evidence.serial_format)
+    district = next((letter for letter in letters if letter.label == DISTRICT_LABEL), None)
     marked_letters = _list_district_marks(evidence)
     if not district or not marked_letters:
         return None
@@ -123,7 +121,7 @@ def list_certain_copies(evidence: Evidence) -> list[SerialCopy]:
 def find_mismatched_copies(evidence: Evidence) -> tuple[SerialCopy, SerialCopy] | None:
     """Return two well-formed copies on one side that differ in a digit."""
     serial_format = evidence.serial_format
-    if not serial_format or (serial_format.copies or 1) < 2:
+    if not serial_format or not evidence.expects_serial_copies:
         return None
     copies = [
         copy

@@ -36,9 +36,9 @@ def format_serial(serial: str, serial_format: SerialFormat | None) -> str:
 
 
 def explain_serial_letters(
-    serial: str, serial_format: SerialFormat | None
+    serial: str | None, serial_format: SerialFormat | None
 ) -> tuple[SerialLetterMeaning, ...]:
-    if not serial_format or not find_serial_mask(serial_format.masks, serial):
+    if not serial or not serial_format or not find_serial_mask(serial_format.masks, serial):
         return ()
     letters = dict(enumerate(serial.upper()))
     return tuple(
@@ -59,7 +59,7 @@ def find_fancy_patterns(serial: str) -> tuple[FancySerial, ...]:
     patterns = {
         FancySerial.LOW: is_low,
         FancySerial.RADAR: digits == digits[::-1],
-        FancySerial.REPEATER: digits in (digits * 2)[1:-1],
+        FancySerial.REPEATER: re.fullmatch(r"(\d+)\1+", digits) is not None,
         FancySerial.LADDER: any(digits in ladder for ladder in _LADDERS),
         FancySerial.BINARY: len(set(digits)) == 2 and not is_low,
     }

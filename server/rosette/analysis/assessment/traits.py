@@ -17,21 +17,18 @@ MIN_WIDE_MARGIN = 0.14
 
 def find_traits(evidence: Evidence) -> Traits:
     """A star that the series' regular masks include is an ornament, not a replacement marker."""
-    serial = evidence.identity.serial or _get_repeated_reading(evidence)
+    # A serial too uncertain to report still shows its marker if every copy reads the same.
+    serial = evidence.identity.serial or evidence.unanimous_serial or ""
     serial_format = evidence.serial_format
     is_replacement = bool(serial_format and find_serial_mask(serial_format.replacement, serial))
     is_regular = bool(serial_format and find_serial_mask(serial_format.masks, serial))
     is_star = "*" in serial and (is_replacement or not is_regular)
-    return Traits(star=is_star, replacement=is_star or is_replacement, error=_find_error(evidence))
+    return Traits(
+        star=is_star, replacement=is_star or is_replacement, error=_find_printing_error(evidence)
+    )
 
 
-def _get_repeated_reading(evidence: Evidence) -> str:
-    """A serial too doubtful to report still shows its marker if every copy reads the same."""
-    texts = [copy.text for copy in evidence.serial_copies]
-    return texts[0] if len(texts) >= 2 and len(set(texts)) == 1 else ""
-
-
-def _find_error(evidence: Evidence) -> PrintingError | None:
+def _find_printing_error(evidence: Evidence) -> PrintingError | None:
     note_type = evidence.identity.note_type
     if not note_type or evidence.identity.match_level is not MatchLevel.STRONG:
         return None

@@ -60,18 +60,22 @@ def estimate_value(
 ) -> Value | None:
     """Return None where the type has neither estimates nor a redeemable face value."""
     note_type = identity.note_type
-    grades = (grade.low, grade.high) if grade else UNGRADED_RANGE
-    own = note_type and _price_type(note_type, identity.varieties, grades, units_per_usd)
-    if not note_type or not own:
+    if note_type is None:
         return None
-    full_range = _merge_ranges([own, *_price_alternatives(identity, grades, units_per_usd)])
-    prices = replace(full_range, high=min(full_range.high, MAX_ALTERNATIVE_FACTOR * own.high))
-    replacement_premium = _get_replacement_premium(own) if traits.replacement or traits.star else 0
+    grades = (grade.low, grade.high) if grade else UNGRADED_RANGE
+    base_range = _price_type(note_type, identity.varieties, grades, units_per_usd)
+    if base_range is None:
+        return None
+    full_range = _merge_ranges([base_range, *_price_alternatives(identity, grades, units_per_usd)])
+    max_high = MAX_ALTERNATIVE_FACTOR * base_range.high
+    prices = replace(full_range, high=min(full_range.high, max_high))
+    is_replacement = traits.replacement or traits.star
+    replacement_premium = _get_replacement_premium(base_range) if is_replacement else 0
     fancy_premium = _get_fancy_premium(fancy_serials, identity.country_code)
     high = prices.high + replacement_premium + fancy_premium
     is_face = high == prices.low == prices.face
     remarks = {
-        "The range allows for the other possible matches.": prices != own,
+        "The range allows for the other possible matches.": prices != base_range,
         "One of them would be worth more, so confirm the design.": prices != full_range,
         "Scarcer varieties of this design exist, so check its date and series.": (
             len(select_most_common(identity.varieties)) < len(identity.varieties)
@@ -92,28 +96,18 @@ def estimate_value(
     )
 
 
-def get_face_usd(note_type: NoteType, units_per_usd: Mapping[str, float]) -> float | None:
-    """Return what a bank pays for the note, or None if it is withdrawn or no rate is known."""
-    if note_type.tender not in (Tender.CURRENT, Tender.EXCHANGEABLE):
-        return None
-    successor = note_type.currency.successor
-    code = successor.code if successor else note_type.currency.code
-    rate = 1 if code == "USD" else units_per_usd.get(code or "")
-    return note_type.face_value / (successor.units if successor else 1) / rate if rate else None
-
-
 def interpolate_price(estimates: Mapping[Grade, float], grade: Grade) -> float:
     """Interpolate geometrically between listed grades, and by fixed factors beyond them."""
     prices = {GRADES.index(listed): price for listed, price in estimates.items()}
     index = GRADES.index(grade)
-    below = max((listed for listed in prices if listed <= index), default=None)
-    above = min((listed for listed in prices if listed > index), default=None)
-    if below is None:
+    lower_index = max((listed for listed in prices if listed <= index), default=None)
+    upper_index = min((listed for listed in prices if listed > index), default=None)
+    if lower_index is None:
         return prices[min(prices)] * LOWER_GRADE_FACTOR ** (min(prices) - index)
-    if above is None:
-        return prices[below] * HIGHER_GRADE_FACTOR ** (index - below)
-    share = (index - below) / (above - below)
-    return float(prices[below] ** (1 - share) * prices[above] ** share)
+    if upper_index is None:
+        return prices[lower_index] * HIGHER_GRADE_FACTOR ** (index - lower_index)
+    share = (index - lower_index) / (upper_index - lower_index)
+    return float(prices[lower_index] ** (1 - share) * prices[upper_index] ** share)
 
 
 def _price_alternatives(
@@ -122,9 +116,9 @@ def _price_alternatives(
     if identity.match_level is not MatchLevel.LIKELY:
         return []
     ranges = (
-        _price_type(item, item.varieties, grades, units_per_usd)
-        for item in identity.alternatives
-        if any(variety.rarity in (None, Rarity.COMMON) for variety in item.varieties)
+        _price_type(alternative, alternative.varieties, grades, units_per_usd)
+        for alternative in identity.alternatives
+        if any(variety.rarity in (None, Rarity.COMMON) for variety in alternative.varieties)
     )
     return [prices for prices in ranges if prices]
 
@@ -135,7 +129,7 @@ def _price_type(
     grades: tuple[Grade, Grade],
     units_per_usd: Mapping[str, float],
 ) -> PriceRange | None:
-    face = get_face_usd(note_type, units_per_usd)
+    face = _get_face_usd(note_type, units_per_usd)
     ranges = []
     for variety in select_most_common(varieties):
         low, high = (_get_collector_price(variety, grade, face) for grade in grades)
@@ -152,6 +146,16 @@ def _price_type(
     return _merge_ranges(ranges) if ranges else None
 
 
+def _get_face_usd(note_type: NoteType, units_per_usd: Mapping[str, float]) -> float | None:
+    """Return what a bank pays for the note, or None if it is withdrawn or no rate is known."""
+    if note_type.tender not in (Tender.CURRENT, Tender.EXCHANGEABLE):
+        return None
+    successor = note_type.currency.successor
+    code = successor.code if successor else note_type.currency.code
+    rate = 1 if code == "USD" else units_per_usd.get(code or "")
+    return note_type.face_value / (successor.units if successor else 1) / rate if rate else None
+
+
 def _is_ordinary_circulating_note(
     note_type: NoteType, variety: Variety, grades: tuple[Grade, Grade], face: float
 ) -> bool:
@@ -161,11 +165,11 @@ def _is_ordinary_circulating_note(
         GRADES.index(low) < GRADES.index(Grade.EXTREMELY_FINE) or high not in UNWORN_GRADES
     )
     is_current = note_type.tender is Tender.CURRENT
-    is_sought_after = note_type.is_commemorative and any(
+    has_large_premium = note_type.is_commemorative and any(
         price > face + max(face, MAX_ORDINARY_PREMIUM_USD) for price in variety.estimates.values()
     )
     has_worn_premium = not variety.estimates.keys() <= UNWORN_GRADES
-    return is_current and may_be_worn and not has_worn_premium and not is_sought_after
+    return is_current and may_be_worn and not has_worn_premium and not has_large_premium
 
 
 def _get_collector_price(variety: Variety, grade: Grade, face: float | None) -> float:

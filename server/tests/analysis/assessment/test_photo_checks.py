@@ -124,6 +124,13 @@ def test_checksum_of_a_withheld_serial_is_checked_on_its_copy():
     assert get_outcome(make_report(findings), "serial_checksum") is CheckOutcome.FAILED
 
 
+def test_note_without_findings_is_not_told_that_its_serial_is_on_another_side():
+    checks = make_report(None, type_id="modern-20").authenticity.photo_checks
+
+    (check,) = (check for check in checks if check.id == "serial_format")
+    assert "could not be read" in check.summary
+
+
 def test_entered_serial_of_the_wrong_format_fails():
     report = make_report(make_findings(), serial="12345")
 

@@ -56,6 +56,12 @@ def test_empty_corrected_serial_clears_the_serial():
     assert make_report(make_findings(), serial="").serial is None
 
 
+def test_cleared_serial_overrules_the_star_on_uncertain_copies():
+    copies = [make_copy("PF00853557*", confidence=0.6)] * 2
+
+    assert not make_report(make_findings(serial=None, copies=copies), serial="").traits.star
+
+
 def test_corrected_traits_replace_the_detected_ones():
     assert make_report(make_findings(serial="PF00853557*"), traits=Traits()).traits == Traits()
 

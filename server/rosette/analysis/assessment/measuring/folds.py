@@ -29,8 +29,8 @@ def count_folds(pixels: Pixels) -> int:
 
 def _count_vertical_folds(pixels: Pixels, thresholds: dict[float, float]) -> int:
     width = ANALYSIS_SIZE[0]
-    small = cv2.resize(pixels, ANALYSIS_SIZE, interpolation=cv2.INTER_AREA)
-    paper = cv2.morphologyEx(small, cv2.MORPH_CLOSE, np.ones((INK_FILTER_HEIGHT, 1), np.uint8))
+    resized = cv2.resize(pixels, ANALYSIS_SIZE, interpolation=cv2.INTER_AREA)
+    paper = cv2.morphologyEx(resized, cv2.MORPH_CLOSE, np.ones((INK_FILTER_HEIGHT, 1), np.uint8))
     bands = cv2.resize(paper, (width, BAND_COUNT), interpolation=cv2.INTER_AREA)
     responses = _compute_shading_responses(np.log(bands.astype(np.float32) + 16))
     return sum(

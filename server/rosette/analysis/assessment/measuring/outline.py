@@ -41,9 +41,9 @@ def measure_outline(side: RectifiedSide) -> tuple[float | None, float | None]:
     image = _warp_with_background(side)
     edges = [_trace_edge(np.rot90(image, turns)[: OUTSET + INSET]) for turns in range(4)]
     corner_losses = [
-        _measure_corner(edge, following)
-        for edge, following in zip(edges, [*edges[1:], edges[0]], strict=True)
-        if edge and following
+        _measure_corner(edge, next_edge)
+        for edge, next_edge in zip(edges, [*edges[1:], edges[0]], strict=True)
+        if edge and next_edge
     ]
     edge_losses = [_measure_edge(edge) for edge in edges if edge]
     return _summarize_losses(corner_losses, fmean), _summarize_losses(edge_losses, max)
@@ -87,13 +87,15 @@ def _measure_edge(edge: Edge) -> float:
     return float(np.percentile(depths - local_depths, 99))
 
 
-def _measure_corner(edge: Edge, following: Edge) -> float:
+def _measure_corner(edge: Edge, next_edge: Edge) -> float:
     """Return the distance from the ideal corner, where the two edges meet, to the nearest paper."""
-    corner_column = len(edge.depths) - 1 - following.ideal_depths[OUTSET]
+    corner_column = len(edge.depths) - 1 - next_edge.ideal_depths[OUTSET]
     corner_depth = edge.ideal_depths[-OUTSET]
     column_gaps = np.maximum(corner_column - np.arange(len(edge.depths)), 0)
     return float(np.hypot(column_gaps, np.maximum(edge.depths - corner_depth, 0)).min())
 
 
-def _summarize_losses(losses: list[float], reduce: Callable[[list[float]], float]) -> float | None:
-    return round(reduce(losses) / SHORT_EDGE, 4) if len(losses) >= 2 else None
+def _summarize_losses(
+    losses: list[float], aggregate: Callable[[list[float]], float]
+) -> float | None:
+    return round(aggregate(losses) / SHORT_EDGE, 4) if len(losses) >= 2 else None

@@ -11,10 +11,7 @@ from rosette.analysis.assessment.measuring.quality import (
     measure_color_spread,
     measure_sharpness,
 )
-from rosette.analysis.assessment.measuring.surface import (
-    measure_margins,
-    measure_soiling,
-)
+from rosette.analysis.assessment.measuring.surface import measure_margins, measure_soiling
 from rosette.analysis.images import Pixels, RectifiedSide
 from rosette.analysis.measurements import SideMeasurements
 

@@ -42,9 +42,9 @@ def measure_soiling(pixels: Pixels, gray: Pixels) -> float | None:
         & (blue_loss > green_loss + MIN_EXTRA_BLUE_LOSS)
         & (blue_loss < green_loss * MAX_BLUE_TO_GREEN_LOSS_RATIO)
     )
-    specks = (is_bare & is_brown).astype(np.uint8)
-    stains = cv2.morphologyEx(specks, cv2.MORPH_OPEN, np.ones((3, 3), np.uint8))
-    return round(float(stains.sum() / is_bare.sum()), 3)
+    brown_mask = (is_bare & is_brown).astype(np.uint8)
+    stain_mask = cv2.morphologyEx(brown_mask, cv2.MORPH_OPEN, np.ones((3, 3), np.uint8))
+    return round(float(stain_mask.sum() / is_bare.sum()), 3)
 
 
 def measure_margins(gray: Pixels) -> tuple[float, float]:
