@@ -104,6 +104,50 @@ series:
         history: >-
           Juan de Garay raises his sword at the founding of Buenos Aires in 1580. A hundred of these pesos became one
           peso ley in 1970, and some notes carry the new value printed over the watermark.
+      - id: ar-moneda-nacional-500
+        value: 500
+        words: [QUINIENTOS PESOS]
+        years: [1944, 1969]
+        pick: '273'
+        estimates: {VF: 3, UNC: 18}
+        front: {subject: José de San Martín, colors: [blue]}
+        back: {subject: The central bank building or San Martín's house at Grand Bourg}
+        history: >-
+          The five hundred first showed the general in uniform, with the central bank on the back. From 1964 it showed
+          him in old age, with the house in France where he lived in exile.
+      - id: ar-moneda-nacional-1000
+        value: 1000
+        words: [MIL PESOS]
+        years: [1944, 1969]
+        pick: '274'
+        estimates: {VF: 3, UNC: 18}
+        front: {subject: José de San Martín, colors: [purple]}
+        back: {subject: The training ship Presidente Sarmiento}
+        history: >-
+          The frigate on the back trained naval cadets on voyages around the world and is now a museum in Buenos Aires.
+          Because of it, Argentines called a thousand pesos a fragata.
+      - id: ar-moneda-nacional-5000
+        value: 5000
+        words: [CINCO MIL PESOS]
+        years: [1962, 1969]
+        pick: '280'
+        estimates: {VF: 6, UNC: 40}
+        front: {subject: José de San Martín, colors: [brown, olive]}
+        back: {subject: The National Congress}
+        history: >-
+          Inflation made this value necessary in the early 1960s. It shows San Martín as an old man and the domed
+          Congress building, and it became fifty pesos in the reform of 1970.
+      - id: ar-moneda-nacional-10000
+        value: 10000
+        words: [DIEZ MIL PESOS]
+        years: [1961, 1969]
+        pick: '281'
+        estimates: {VF: 6, UNC: 40}
+        front: {subject: José de San Martín, colors: [red, brown]}
+        back: {subject: San Martín and O'Higgins meeting at Maipú}
+        history: >-
+          The largest note of the old peso shows the two liberators greeting each other after the victory of 1818 that
+          secured Chile's independence. Remaining stocks were overprinted as one hundred new pesos.
   - id: ar-ley
     name: Peso ley
     currency: arl
@@ -590,7 +634,9 @@ series:
     material: paper
     size: [155, 65]
     rarity: common
-    front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA], name_at: [[0.34, 0.05, 0.26, 0.16]]}
+    front:
+      text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, CONVERTIBLES DE CURSO LEGAL]
+      name_at: [[0.34, 0.05, 0.26, 0.16]]
     back:
       text: [REPUBLICA ARGENTINA, en unión y libertad, PRESIDENTE]
       numerals: [top-left, bottom-right]
@@ -1002,7 +1048,9 @@ series:
     material: paper
     size: [155, 65]
     rarity: common
-    front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, CONVERTIBLES DE CURSO LEGAL]}
+    front:
+      text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, CONVERTIBLES DE CURSO LEGAL]
+      name_at: [[0.02, 0.05, 0.66, 0.13]]
     back: {text: [REPUBLICA ARGENTINA]}
     serial: {masks: ['######## @'], regions: [top-right, bottom-left], copies: 2}
     features:
@@ -1031,3 +1079,89 @@ series:
           Carlos Pellegrini steered Argentina out of the crash of 1890 and founded the Banco de la Nación. He had
           appeared on the ten thousand australes that this note equaled. A coin soon replaced it, making it a popular
           keepsake.
+      - id: ar-1992-2
+        value: 2
+        words: [DOS PESOS]
+        pick: '340'
+        estimates: {VF: 3, UNC: 12}
+        front:
+          subject: Bartolomé Mitre
+          text: [BARTOLOME MITRE]
+          numerals: [[0.37, 0.2, 0.11, 0.32]]
+          colors: [blue, red]
+        back: {subject: The Mitre Museum, text: [MUSEO MITRE]}
+        history: >-
+          Mitre was the first president of the united republic, a historian and the founder of the newspaper La Nación.
+          His house in Buenos Aires, now a museum, is shown on the back.
+      - id: ar-1992-5
+        value: 5
+        words: [CINCO PESOS]
+        pick: '341'
+        estimates: {VF: 5, UNC: 22}
+        front:
+          subject: José de San Martín
+          text: [JOSE DE SAN MARTIN]
+          numerals: [[0.37, 0.2, 0.11, 0.32]]
+          colors: [green, red]
+        back: {subject: The monument on the Cerro de la Gloria, text: [CERRO DE LA GLORIA]}
+        history: >-
+          San Martín, who had appeared on almost every note of the 1970s, was given the five. The monument in Mendoza
+          honors the army that he led over the Andes in 1817.
+      - id: ar-1992-10
+        value: 10
+        words: [DIEZ PESOS]
+        pick: '342'
+        estimates: {VF: 8, UNC: 35}
+        front:
+          subject: Manuel Belgrano
+          text: [MANUEL BELGRANO]
+          numerals: [[0.34, 0.2, 0.17, 0.32]]
+          colors: [brown, green]
+        back: {subject: The Flag Monument at Rosario, text: [MONUMENTO A LA BANDERA]}
+        history: >-
+          Belgrano first raised the blue and white flag at Rosario in 1812, where the monument on the back now stands.
+          Worth ten dollars in its day, the note was spent rather than saved.
+      - id: ar-1992-20
+        value: 20
+        words: [VEINTE PESOS]
+        pick: '343'
+        estimates: {VF: 15, UNC: 65}
+        front:
+          subject: Juan Manuel de Rosas
+          text: [JUAN MANUEL DE ROSAS]
+          numerals: [[0.34, 0.2, 0.17, 0.32]]
+          colors: [red, blue]
+        back: {subject: The battle of Vuelta de Obligado, text: [VUELTA DE OBLIGADO]}
+        history: >-
+          The choice of Rosas, long condemned in schoolbooks as a tyrant, followed the return of his remains from
+          England in 1989. The back shows his stand against a British and French fleet.
+      - id: ar-1992-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        pick: '344'
+        rarity: scarce
+        estimates: {VF: 30, UNC: 130}
+        front:
+          subject: Domingo Faustino Sarmiento
+          text: [DOMINGO FAUSTINO SARMIENTO]
+          numerals: [[0.34, 0.2, 0.17, 0.32]]
+          colors: [gray, black, red]
+        back: {subject: The Casa Rosada and the Plaza de Mayo, text: [CASA DE GOBIERNO]}
+        history: >-
+          Sarmiento, the president who built the public school system, was Rosas's fiercest critic. Fifty pesos then
+          equaled fifty dollars, so few collectors could afford to put this note away when it was new.
+      - id: ar-1992-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '345'
+        rarity: scarce
+        estimates: {VF: 50, UNC: 220}
+        front:
+          subject: Julio Argentino Roca
+          text: [JULIO ARGENTINO ROCA]
+          numerals: [[0.31, 0.2, 0.23, 0.32]]
+          colors: [purple, green]
+        back: {subject: Roca's army on the Río Negro, text: [LA CONQUISTA DEL DESIERTO]}
+        history: >-
+          The back reproduces a painting of Roca's campaign of 1879, which seized the southern plains from their
+          Indigenous peoples. As the top value of a short series, it is the hardest to find.

@@ -14,6 +14,75 @@ history: >-
   The Reserve Bank took over note issue from the Commonwealth Bank in 1960 and replaced pounds with dollars in 1966.
   With the national science agency it invented the modern polymer note.
 series:
+  - id: au-1960
+    name: Reserve Bank pounds
+    currency: pound
+    years: [1960, 1966]
+    calendar: none
+    tender: current
+    printer: note-printing-australia
+    material: paper
+    rarity: common
+    front:
+      text: [COMMONWEALTH OF AUSTRALIA, LEGAL TENDER, SECRETARY TO THE TREASURY, 'GOVERNOR, RESERVE BANK OF AUSTRALIA']
+    back: {text: [COMMONWEALTH OF AUSTRALIA]}
+    serial: {masks: ['@@ ## ######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print}
+      - {id: guilloche}
+    history: >-
+      The Reserve Bank took over the note issue in January 1960 and kept the designs of the Commonwealth Bank. Only the
+      title under the signature of the governor, H. C. Coombs, was changed. These were the notes in people's wallets on
+      14 February 1966, when decimal currency arrived, and many were put away that week as keepsakes.
+    types:
+      - id: au-1960-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        years: [1961, 1966]
+        size: [137, 76]
+        pick: '33'
+        estimates: {F: 8, VF: 16, UNC: 110}
+        front: {subject: Matthew Flinders, text: [MATTHEW FLINDERS], colors: [brown]}
+        back: {subject: 'The old Parliament House, Canberra'}
+        history: >-
+          The last ten shillings shows the navigator who charted the continent's coast. It was exchanged for exactly one
+          dollar, and was the note that people could most easily afford to keep.
+      - id: au-1960-1
+        value: 1
+        words: [ONE POUND]
+        years: [1961, 1966]
+        size: [156, 81]
+        pick: '34'
+        estimates: {F: 7, VF: 14, UNC: 80}
+        front: {subject: Elizabeth II and the coat of arms, colors: [green]}
+        back: {subject: Charles Sturt and Hamilton Hume}
+        history: >-
+          Australia's last pound became the two-dollar note, which inherited its green color. Collectors separate the
+          printings with a dark green back from the later ones, whose back is a brighter emerald.
+      - id: au-1960-5
+        value: 5
+        words: [FIVE POUNDS]
+        size: [167, 79]
+        pick: '35'
+        estimates: {F: 20, VF: 40, UNC: 280}
+        front: {subject: John Franklin, text: [SIR JOHN FRANKLIN], colors: [blue]}
+        back: {subject: 'Cattle, sheep and Aboriginal artifacts'}
+        history: >-
+          The blue five pounds honors the Arctic explorer who had earlier governed Tasmania. It was replaced by a
+          ten-dollar note of the same color, to ease the change to decimal money.
+      - id: au-1960-10
+        value: 10
+        words: [TEN POUNDS]
+        pick: '36'
+        estimates: {F: 40, VF: 80, UNC: 600}
+        front: {subject: Arthur Phillip, text: [GOVERNOR PHILLIP], colors: [red, black]}
+        back: {subject: A woman with symbols of science and industry}
+        history: >-
+          The first governor of New South Wales appears on the highest value in use before decimal currency. Its red
+          color passed to the twenty-dollar note, which has kept it ever since.
   - id: au-1966
     name: Paper decimal series
     years: [1966, 1996]
@@ -284,11 +353,13 @@ series:
           subject: Mary Reibey and her schooner Mercury
           text: [MARY REIBEY]
           numerals: [[0.79, 0.07, 0.19, 0.32]]
+          name_at: [[0.27, 0.05, 0.1, 0.85]]
           colors: [red, orange]
         back:
           subject: John Flynn, an air ambulance and a camel
           text: [JOHN FLYNN]
           numerals: [[0.79, 0.07, 0.19, 0.32]]
+          name_at: [[0.41, 0.2, 0.1, 0.7]]
         features:
           - id: clear-window
             check: Look through the window, which holds a compass. Its edge has no seam.
@@ -308,11 +379,13 @@ series:
           subject: David Unaipon and the Raukkan church
           text: [DAVID UNAIPON]
           numerals: [[0.79, 0.07, 0.19, 0.32]]
+          name_at: [[0.02, 0.25, 0.08, 0.68]]
           colors: [yellow, green]
         back:
           subject: Edith Cowan and the Western Australian parliament
           text: [EDITH COWAN]
           numerals: [[0.79, 0.07, 0.19, 0.32]]
+          name_at: [[0.91, 0.42, 0.08, 0.55]]
         features:
           - id: clear-window
             check: Look through the window, which holds the Southern Cross. Its edge has no seam.
@@ -329,11 +402,17 @@ series:
         size: [158, 65]
         pick: '55'
         estimates: {UNC: 105}
-        front: {subject: Nellie Melba, text: [NELLIE MELBA], numerals: [[0.71, 0.07, 0.27, 0.32]], colors: [green]}
+        front:
+          subject: Nellie Melba
+          text: [NELLIE MELBA]
+          numerals: [[0.71, 0.07, 0.27, 0.32]]
+          name_at: [[0.56, 0.2, 0.09, 0.72]]
+          colors: [green]
         back:
           subject: John Monash with cavalry and artillery
           text: [JOHN MONASH]
           numerals: [[0.71, 0.07, 0.27, 0.32]]
+          name_at: [[0.31, 0.12, 0.09, 0.7]]
         features:
           - id: clear-window
             check: Look through the window, which holds a lyrebird. Its edge has no seam.

@@ -3,7 +3,7 @@ name: Banco Central do Brasil
 country: Brazil
 country_code: BR
 region: Americas
-years: [1965, null]
+years: [1970, null]
 widely_held: true
 printed_names: [BANCO CENTRAL DO BRASIL, REPÚBLICA FEDERATIVA DO BRASIL]
 languages: [pt]
@@ -319,6 +319,21 @@ series:
         history: >-
           To save time, the mint reused the design of the 10,000 cruzeiros with three zeros removed. Rui Barbosa,
           nicknamed the Eagle of The Hague for his oratory, drafted much of the republic's first constitution.
+      - id: br-1986-10-stamped
+        value: 10
+        words: [10 CRUZADOS]
+        years: [1986, 1986]
+        pick: '206'
+        estimates: {VF: 0.7, UNC: 3}
+        front:
+          subject: Rui Barbosa and his desk
+          text: [RUI BARBOSA, CRUZADOS, DEZ MIL CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          colors: [brown, gray]
+        back: {subject: Barbosa addressing the Hague conference}
+        history: >-
+          The Cruzado Plan was prepared in secret, so no new notes were ready. Stocks of the 10,000 cruzeiros were given
+          a round black stamp with the new value until the redrawn note arrived.
       - id: br-1986-50
         value: 50
         words: [CINQUENTA CRUZADOS]
@@ -334,6 +349,21 @@ series:
         history: >-
           The public health pioneer Oswaldo Cruz trained at the Pasteur Institute before taking on plague and yellow
           fever at home. Collectors like to display this note beside its twin, the earlier 50,000 cruzeiros.
+      - id: br-1986-50-stamped
+        value: 50
+        words: [50 CRUZADOS]
+        years: [1986, 1986]
+        pick: '207'
+        estimates: {VF: 0.8, UNC: 4}
+        front:
+          subject: Oswaldo Cruz and a microscope
+          text: [OSWALDO CRUZ, CRUZADOS, CINQUENTA MIL CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          colors: [purple]
+        back: {subject: The Oswaldo Cruz Institute}
+        history: >-
+          A round stamp turned the 50,000 cruzeiros into fifty cruzados in 1986. The note honors the physician who rid
+          Rio de Janeiro of yellow fever, and whose vaccination drive set off a riot.
       - id: br-1986-100
         value: 100
         words: [CEM CRUZADOS]
@@ -349,6 +379,21 @@ series:
         history: >-
           Power lines and roads beside Kubitschek recall his drive to open the interior. The back gathers landmarks of
           his new capital, including the Congress and the Alvorada Palace, both designed by Oscar Niemeyer.
+      - id: br-1986-100-stamped
+        value: 100
+        words: [100 CRUZADOS]
+        years: [1986, 1986]
+        pick: '208'
+        estimates: {VF: 1, UNC: 5}
+        front:
+          subject: Juscelino Kubitschek
+          text: [JUSCELINO KUBITSCHEK, CRUZADOS, CEM MIL CRUZEIROS]
+          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          colors: [blue, gray]
+        back: {subject: The government buildings of Brasília}
+        history: >-
+          The largest cruzeiro note had been out for only a few months when it was stamped as one hundred cruzados. It
+          shows the president who built Brasília, with the capital that he founded.
       - id: br-1986-500
         value: 500
         words: [QUINHENTOS CRUZADOS]

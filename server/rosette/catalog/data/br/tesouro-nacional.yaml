@@ -81,6 +81,18 @@ series:
         history: >-
           As foreign minister from 1902 to 1912, Rio Branco gained Acre and fixed frontiers with nearly every neighbor
           without a war. The back shows Antônio Parreiras's painting of the Portuguese claiming the Amazon.
+      - id: br-1943-5-jangada
+        value: 5
+        words: [CINCO CRUZEIROS]
+        years: [1961, 1962]
+        printer: casa-da-moeda-brasil
+        pick: '166'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: An Indigenous man and a sailing raft, colors: [brown]}
+        back: {subject: A giant water lily}
+        history: >-
+          Known as the Indian note, this was the mint's trial of a note designed and printed wholly in Brazil. Few
+          series were made, and many people kept one as a curiosity.
       - id: br-1943-10
         value: 10
         words: [DEZ CRUZEIROS]
@@ -151,3 +163,14 @@ series:
         history: >-
           Cabral claimed Brazil for Portugal in 1500, and the back follows Victor Meirelles's painting of the first Mass
           said there. The orange London printing was affectionately known as the abobrinha, or little squash.
+      - id: br-1943-5000
+        value: 5000
+        words: [CINCO MIL CRUZEIROS]
+        years: [1963, 1965]
+        pick: '182'
+        estimates: {VF: 4, UNC: 25}
+        front: {subject: Tiradentes, text: [TIRADENTES], colors: [blue, red]}
+        back: {subject: Tiradentes before his execution, colors: [red]}
+        history: >-
+          Tiradentes, a dentist and cavalry officer, was hanged in 1792 for plotting against Portuguese rule. Inflation
+          called for this value in 1963, and within four years it was stamped as five new cruzeiros.

@@ -15,7 +15,7 @@ history: >-
 series:
   - id: ca-1937
     name: Bilingual series
-    years: [1937, 1937]
+    years: [1937, 1954]
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
@@ -104,9 +104,33 @@ series:
         history: >-
           The olive twenty took its seated figure from the 500-dollar note of 1935, a value that was not continued.
           Twenty dollars was about a week's wage for a factory worker when it was first issued.
+      - id: ca-1937-50
+        value: 50
+        words: [FIFTY DOLLARS, CINQUANTE DOLLARS]
+        printer: canadian-bank-note
+        pick: '63'
+        rarity: scarce
+        estimates: {F: 110, VF: 170, UNC: 1100}
+        front: {colors: [orange, black]}
+        back: {subject: An allegory of modern inventions}
+        history: >-
+          The figure on the back sits beside a radio microphone, standing for the inventions of the age. Fifty dollars
+          was more than two weeks' pay for many Canadians, so few were put aside.
+      - id: ca-1937-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS, CENT DOLLARS]
+        printer: canadian-bank-note
+        pick: '64'
+        rarity: scarce
+        estimates: {F: 130, VF: 190, UNC: 800}
+        front: {subject: John A. Macdonald, colors: [brown, black]}
+        back: {subject: An allegory of commerce and industry}
+        history: >-
+          Canada's first prime minister takes the place of the King on the hundred. Macdonald later moved to the ten,
+          and the earliest signature, that of Osborne, is the one that collectors prize.
   - id: ca-1954
     name: Canadian Landscape series
-    years: [1954, 1954]
+    years: [1954, 1987]
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
@@ -148,6 +172,7 @@ series:
       - id: ca-1954-1
         value: 1
         words: [ONE DOLLAR, UN DOLLAR]
+        years: [1954, 1974]
         tender: exchangeable
         pick: '74'
         estimates: {F: 2, XF: 4, UNC: 12}
@@ -165,6 +190,7 @@ series:
       - id: ca-1954-2
         value: 2
         words: [TWO DOLLARS, DEUX DOLLARS]
+        years: [1954, 1974]
         tender: exchangeable
         printer: british-american-bank-note
         pick: '76'
@@ -182,6 +208,7 @@ series:
       - id: ca-1954-5
         value: 5
         words: [FIVE DOLLARS, CINQ DOLLARS]
+        years: [1954, 1972]
         pick: '77'
         estimates: {F: 7, XF: 16, UNC: 45}
         front:
@@ -197,6 +224,7 @@ series:
       - id: ca-1954-10
         value: 10
         words: [TEN DOLLARS, DIX DOLLARS]
+        years: [1954, 1971]
         printer: british-american-bank-note
         pick: '79'
         estimates: {F: 11, XF: 22, UNC: 60}
@@ -213,6 +241,7 @@ series:
       - id: ca-1954-20
         value: 20
         words: [TWENTY DOLLARS, VINGT DOLLARS]
+        years: [1954, 1970]
         printer: canadian-bank-note
         pick: '80'
         estimates: {F: 20, XF: 35, UNC: 95}
@@ -229,6 +258,7 @@ series:
       - id: ca-1954-50
         value: 50
         words: [FIFTY DOLLARS, CINQUANTE DOLLARS]
+        years: [1954, 1975]
         printer: canadian-bank-note
         pick: '81'
         rarity: scarce
@@ -246,6 +276,7 @@ series:
       - id: ca-1954-100
         value: 100
         words: [ONE HUNDRED DOLLARS, CENT DOLLARS]
+        years: [1954, 1975]
         printer: canadian-bank-note
         pick: '82'
         rarity: scarce
@@ -334,7 +365,7 @@ series:
           and 1967 in place of serial numbers; it is actually more often found uncirculated than the numbered kind.
   - id: ca-scenes
     name: Scenes of Canada series
-    years: [1969, 1979]
+    years: [1969, 1991]
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
@@ -375,7 +406,7 @@ series:
       - id: ca-scenes-1
         value: 1
         words: [ONE DOLLAR, UN DOLLAR]
-        years: [1973, 1973]
+        years: [1973, 1989]
         tender: exchangeable
         pick: '85'
         estimates: {VF: 1.5, UNC: 4}
@@ -387,7 +418,7 @@ series:
       - id: ca-scenes-2
         value: 2
         words: [TWO DOLLARS, DEUX DOLLARS]
-        years: [1974, 1974]
+        years: [1974, 1986]
         tender: exchangeable
         printer: british-american-bank-note
         pick: '86'
@@ -400,7 +431,7 @@ series:
       - id: ca-scenes-5
         value: 5
         words: [FIVE DOLLARS, CINQ DOLLARS]
-        years: [1972, 1972]
+        years: [1972, 1979]
         printer: canadian-bank-note
         pick: '87'
         estimates: {VF: 7, UNC: 30}
@@ -412,7 +443,7 @@ series:
       - id: ca-scenes-5-1979
         value: 5
         words: [FIVE DOLLARS, CINQ DOLLARS]
-        years: [1979, 1979]
+        years: [1979, 1986]
         printer: canadian-bank-note
         pick: '92'
         estimates: {VF: 7, UNC: 28}
@@ -425,7 +456,7 @@ series:
       - id: ca-scenes-10
         value: 10
         words: [TEN DOLLARS, DIX DOLLARS]
-        years: [1971, 1971]
+        years: [1971, 1989]
         printer: british-american-bank-note
         pick: '88'
         estimates: {VF: 11, UNC: 32}
@@ -437,7 +468,7 @@ series:
       - id: ca-scenes-20
         value: 20
         words: [TWENTY DOLLARS, VINGT DOLLARS]
-        years: [1969, 1969]
+        years: [1969, 1979]
         pick: '89'
         estimates: {VF: 22, UNC: 75}
         front: {subject: Elizabeth II, text: [OTTAWA 1969], colors: [olive, green]}
@@ -448,7 +479,7 @@ series:
       - id: ca-scenes-20-1979
         value: 20
         words: [TWENTY DOLLARS, VINGT DOLLARS]
-        years: [1979, 1979]
+        years: [1979, 1991]
         pick: '93'
         estimates: {VF: 20, UNC: 55}
         front: {subject: Elizabeth II, text: [OTTAWA 1979], colors: [olive, green, orange]}
@@ -460,7 +491,7 @@ series:
       - id: ca-scenes-50
         value: 50
         words: [FIFTY DOLLARS, CINQUANTE DOLLARS]
-        years: [1975, 1975]
+        years: [1975, 1988]
         printer: canadian-bank-note
         pick: '90'
         estimates: {VF: 55, UNC: 170}
@@ -472,7 +503,7 @@ series:
       - id: ca-scenes-100
         value: 100
         words: [ONE HUNDRED DOLLARS, CENT DOLLARS]
-        years: [1975, 1975]
+        years: [1975, 1988]
         printer: british-american-bank-note
         pick: '91'
         estimates: {VF: 90, UNC: 220}
@@ -483,7 +514,7 @@ series:
           province, the port that built the racing schooner Bluenose and is now a World Heritage Site.
   - id: ca-birds
     name: Birds of Canada series
-    years: [1986, 1991]
+    years: [1986, 2003]
     calendar: gregorian
     tender: current
     printer: canadian-and-british-american
@@ -520,7 +551,7 @@ series:
       - id: ca-birds-2
         value: 2
         words: [TWO DOLLARS, DEUX DOLLARS]
-        years: [1986, 1986]
+        years: [1986, 1995]
         tender: exchangeable
         pick: '94'
         estimates: {VF: 2, UNC: 5}
@@ -532,7 +563,7 @@ series:
       - id: ca-birds-5
         value: 5
         words: [FIVE DOLLARS, CINQ DOLLARS]
-        years: [1986, 1986]
+        years: [1986, 2001]
         pick: '95'
         estimates: {VF: 5, UNC: 13}
         front: {subject: Wilfrid Laurier and the Centre Block, text: [OTTAWA 1986], colors: [blue]}
@@ -543,7 +574,7 @@ series:
       - id: ca-birds-10
         value: 10
         words: [TEN DOLLARS, DIX DOLLARS]
-        years: [1989, 1989]
+        years: [1989, 2000]
         printer: british-american-bank-note
         pick: '96'
         estimates: {VF: 9, UNC: 22}
@@ -555,7 +586,7 @@ series:
       - id: ca-birds-20
         value: 20
         words: [TWENTY DOLLARS, VINGT DOLLARS]
-        years: [1991, 1991]
+        years: [1991, 2003]
         pick: '97'
         estimates: {VF: 17, UNC: 38}
         front: {subject: Elizabeth II and the Library of Parliament, text: [OTTAWA 1991], colors: [green, olive]}
@@ -571,7 +602,7 @@ series:
       - id: ca-birds-50
         value: 50
         words: [FIFTY DOLLARS, CINQUANTE DOLLARS]
-        years: [1988, 1988]
+        years: [1988, 2003]
         printer: canadian-bank-note
         pick: '98'
         estimates: {VF: 42, UNC: 95}
@@ -588,7 +619,7 @@ series:
       - id: ca-birds-100
         value: 100
         words: [ONE HUNDRED DOLLARS, CENT DOLLARS]
-        years: [1988, 1988]
+        years: [1988, 2003]
         printer: british-american-bank-note
         pick: '99'
         estimates: {VF: 80, UNC: 160}
@@ -605,7 +636,7 @@ series:
       - id: ca-birds-1000
         value: 1000
         words: [ONE THOUSAND DOLLARS, MILLE DOLLARS]
-        years: [1988, 1988]
+        years: [1988, 1999]
         tender: exchangeable
         printer: canadian-bank-note
         pick: '100'

@@ -113,6 +113,17 @@ series:
         history: >-
           José Miguel Carrera, a dashing hussar, headed Chile's first independent government and became the bitter rival
           of O'Higgins. His thousand dates from the years of queues and black markets around the coup of 1973.
+      - id: cl-escudo-5000
+        value: 5000
+        words: [CINCO MIL ESCUDOS]
+        years: [1973, 1975]
+        pick: '147'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: José Miguel Carrera, colors: [green]}
+        back: {subject: The Carrera family house}
+        history: >-
+          Inflation of several hundred percent a year called for this value, which borrowed the design of the thousand.
+          It became five pesos in 1975, and the same design served for that note too.
       - id: cl-escudo-10000
         value: 10000
         words: [DIEZ MIL ESCUDOS]
@@ -336,6 +347,17 @@ series:
         history: >-
           Arturo Prat died at Iquique in 1879, leaping from his wooden corvette onto the deck of a Peruvian ironclad.
           The back shows his birthplace, the hacienda of San Agustín de Puñual near Ninhue.
+      - id: cl-1975-20000
+        value: 20000
+        words: [VEINTE MIL PESOS]
+        years: [1998, 2008]
+        pick: '159'
+        estimates: {UNC: 55}
+        front: {subject: Andrés Bello, text: [ANDRES BELLO], colors: [green, brown]}
+        back: {subject: The University of Chile, text: [UNIVERSIDAD DE CHILE]}
+        history: >-
+          Andrés Bello, born in Caracas, drafted Chile's civil code and was the first rector of the university shown on
+          the back. His was the last and highest value added to this series.
   - id: cl-2009
     name: Bicentennial series
     years: [2009, null]

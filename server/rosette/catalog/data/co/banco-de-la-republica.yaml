@@ -187,6 +187,18 @@ series:
         history: >-
           Santander, called the Man of Laws, is paired with the Capitol, where Congress sits. The building took nearly
           eighty years to finish. This London printing was soon replaced by a hundred made in Bogotá.
+      - id: co-oro-100-1968
+        value: 100
+        words: [CIEN PESOS ORO]
+        years: [1968, 1974]
+        printer: de-la-rue
+        pick: '415'
+        estimates: {VF: 3, UNC: 14}
+        front: {subject: Francisco de Paula Santander, colors: [blue]}
+        back: {subject: The National Capitol in Bogotá}
+        history: >-
+          This blue hundred pairs Santander, the founder of Colombia's civil institutions, with the seat of Congress. A
+          purple note with the same subjects replaced it in 1977 and is much easier to find.
       - id: co-oro-200
         value: 200
         words: [DOSCIENTOS PESOS ORO]
@@ -257,6 +269,18 @@ series:
         history: >-
           The back looks into the church carved inside the salt mine of Zipaquirá, north of Bogotá. That first cathedral
           later closed as unsafe and was replaced by a deeper one, so the note records a lost interior.
+      - id: co-oro-500-bolivar
+        value: 500
+        words: [QUINIENTOS PESOS ORO]
+        years: [1968, 1973]
+        printer: american-bank-note
+        pick: '416'
+        estimates: {VF: 10, UNC: 50}
+        front: {subject: Simón Bolívar, colors: [green]}
+        back: {subject: The salt cathedral of Zipaquirá}
+        history: >-
+          The church on the back was carved inside a salt mine north of Bogotá. This was the highest value of its day,
+          and Santander took Bolívar's place on it in 1977.
       - id: co-oro-1000
         value: 1000
         words: [MIL PESOS ORO]
@@ -332,7 +356,7 @@ series:
       - id: co-1982-5000
         value: 5000
         words: [CINCO MIL PESOS ORO, CINCO MIL PESOS]
-        years: [1990, 1995]
+        years: [1986, 1995]
         printer: imprenta-de-billetes-colombia
         pick: '436'
         estimates: {VF: 4, UNC: 14}
@@ -680,7 +704,7 @@ series:
           palms of Cocora are the tallest palms in the world and Colombia's national tree.
   - id: co-1929
     name: American Bank Note Company series
-    years: [1929, 1963]
+    years: [1929, 1967]
     calendar: gregorian
     tender: exchangeable
     printer: american-bank-note
@@ -750,3 +774,33 @@ series:
         history: >-
           Antonio Nariño translated the French Declaration of the Rights of Man and printed it in Bogotá, which cost him
           years in Spanish prisons. Collectors look for the wartime dates with their bright underprint still fresh.
+      - id: co-1929-20
+        value: 20
+        words: [VEINTE PESOS ORO]
+        years: [1943, 1963]
+        pick: '392'
+        estimates: {F: 6, XF: 25, UNC: 70}
+        front: {subject: Francisco José de Caldas and Simón Bolívar, colors: [purple]}
+        history: >-
+          Caldas, an astronomer and naturalist, was shot by the Spanish army in 1816. He has been tied to the value of
+          twenty pesos ever since, and kept it on the series that followed this one.
+      - id: co-1929-50
+        value: 50
+        words: [CINCUENTA PESOS ORO]
+        years: [1944, 1967]
+        pick: '402'
+        estimates: {F: 7, XF: 28, UNC: 80}
+        front: {subject: Antonio José de Sucre}
+        history: >-
+          Sucre, Bolívar's ablest general, won the decisive battle of Ayacucho in 1824 and was murdered in southern
+          Colombia six years later. The dates of the 1960s are the ones most often found.
+      - id: co-1929-100
+        value: 100
+        words: [CIEN PESOS ORO]
+        years: [1958, 1967]
+        pick: '403'
+        estimates: {F: 7, XF: 28, UNC: 80}
+        front: {subject: Francisco de Paula Santander, colors: [gray]}
+        history: >-
+          Santander governed while Bolívar was away at war, and is remembered as the man of laws. A hundred pesos was a
+          large sum when this note was current, so few were kept unused.

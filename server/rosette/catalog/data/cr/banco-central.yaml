@@ -12,6 +12,59 @@ history: >-
   Costa Rica's central bank was founded in 1950, just after the country abolished its army. The colón is named after
   Columbus, and its notes are known for their color and their pictures of wildlife.
 series:
+  - id: cr-1951
+    name: Series of 1951
+    years: [1951, 1970]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DE COSTA RICA]}
+    back: {text: [BANCO CENTRAL DE COSTA RICA]}
+    serial: {masks: ['#######', '@ #######']}
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: guilloche}
+    history: >-
+      The new central bank began by overprinting the notes of its predecessor, and then ordered its own from London.
+      Waterlow engraved them, and De La Rue continued the designs after taking over that firm's banknote business in
+      1961. They honor writers, scientists and statesmen of a republic that had just chosen to spend on schools instead
+      of soldiers.
+    types:
+      - id: cr-1951-5
+        value: 5
+        words: [CINCO COLONES]
+        years: [1959, 1967]
+        pick: '228'
+        estimates: {VF: 6, UNC: 30}
+        front: {subject: Braulio Carrillo, colors: [green]}
+        back: {subject: A coffee worker}
+        history: >-
+          Braulio Carrillo, head of state around 1840, encouraged the coffee growing shown on the back. This modest
+          green note was succeeded in 1968 by the famous five with the National Theater's mural.
+      - id: cr-1951-10
+        value: 10
+        words: [DIEZ COLONES]
+        years: [1951, 1967]
+        pick: '229'
+        estimates: {VF: 8, UNC: 45}
+        front: {subject: Aquileo Echeverría, colors: [blue]}
+        back: {subject: An ox cart}
+        history: >-
+          Aquileo Echeverría wrote verse in the speech of country people and is regarded as the national poet. The ox
+          cart, which once hauled coffee to the ports, remains a symbol of Costa Rica.
+      - id: cr-1951-20
+        value: 20
+        words: [VEINTE COLONES]
+        years: [1952, 1970]
+        pick: '231'
+        estimates: {VF: 14, UNC: 70}
+        front: {subject: Clodomiro Picado}
+        back: {subject: The University of Costa Rica}
+        history: >-
+          Clodomiro Picado pioneered the study of snake venom, and the institute named after him supplies antivenom to
+          much of the tropics. He returned on the two thousand colones in the late 1990s.
   - id: cr-1968
     name: Series D five colones
     years: [1968, 1992]
@@ -47,6 +100,137 @@ series:
         history: >-
           The Italian painter Aleardo Villa never saw Costa Rica, so he put highland coffee beside the sea and had a man
           hold his bananas upside down. Vendors outside the theater still sell the note to visitors.
+  - id: cr-1972
+    name: Statesmen and scholars series
+    years: [1969, 2007]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue-and-oberthur
+    material: paper
+    size: [156, 67]
+    rarity: common
+    front: {text: [BANCO CENTRAL DE COSTA RICA]}
+    back: {text: [BANCO CENTRAL DE COSTA RICA]}
+    serial: {masks: ['@ ########', '@ #######']}
+    features:
+      - {id: raised-print}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      For forty years Costa Rica's notes kept one size and paired a public figure with an institution or, later, with
+      wildlife. A debt crisis in 1981 began a long slide of the colón, so that coins took over the low values as higher
+      ones were added. Each printing carries a full date and a series letter.
+    types:
+      - id: cr-1972-10
+        value: 10
+        words: [DIEZ COLONES]
+        years: [1972, 1987]
+        pick: '237'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Rodrigo Facio and the university, text: [RODRIGO FACIO BRENES], colors: [blue]}
+        back: {subject: The central bank building}
+        history: >-
+          Rodrigo Facio was an economist who helped to create the central bank and, as rector, built the campus that now
+          bears his name. His blue ten is among the commonest older notes.
+      - id: cr-1972-20
+        value: 20
+        words: [VEINTE COLONES]
+        years: [1972, 1983]
+        pick: '238'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Cleto González Víquez, text: [CLETO GONZALEZ VIQUEZ], colors: [brown]}
+        back: {subject: An allegory of justice}
+        history: >-
+          Cleto González Víquez, a lawyer and historian, was twice president in the early twentieth century. The front
+          also shows his home town of Barva, and the back has a painted allegory of justice.
+      - id: cr-1972-50-peralta
+        value: 50
+        words: [CINCUENTA COLONES]
+        years: [1972, 1977]
+        pick: '239'
+        estimates: {VF: 5, UNC: 25}
+        front: {subject: Manuel María de Peralta, text: [PERALTA], colors: [olive, green]}
+        back: {subject: The Casa Amarilla}
+        history: >-
+          Manuel María de Peralta represented Costa Rica in Europe for half a century. The Yellow House on the back,
+          built with a gift from Andrew Carnegie, is the seat of the foreign ministry.
+      - id: cr-1972-50
+        value: 50
+        words: [CINCUENTA COLONES]
+        years: [1978, 1993]
+        pick: '257'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Gaspar Ortuño, text: [GASPAR ORTUÑO], colors: [green, olive]}
+        back: {subject: The old Banco de Costa Rica building}
+        history: >-
+          This design began as a tribute to the centenary of the Banco de Costa Rica and one of its founders, Gaspar
+          Ortuño. It then stayed on as the regular fifty for fifteen years.
+      - id: cr-1972-100
+        value: 100
+        words: [CIEN COLONES]
+        years: [1969, 1993]
+        pick: '261'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: Ricardo Jiménez, text: [RICARDO JIMENEZ], colors: [black, gray]}
+        back: {subject: The Supreme Court, text: [CORTE SUPREMA DE JUSTICIA]}
+        history: >-
+          Ricardo Jiménez was elected president three times and also headed the Congress and the Supreme Court, whose
+          building is on the back. The notes of the 1990s are plentiful in new condition.
+      - id: cr-1972-500
+        value: 500
+        words: [QUINIENTOS COLONES]
+        years: [1979, 1994]
+        pick: '262'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Manuel María Gutiérrez, text: [MANUEL MARIA GUTIERREZ], colors: [purple, brown]}
+        back: {subject: The National Theater, text: [TEATRO NACIONAL]}
+        history: >-
+          Manuel María Gutiérrez, a military bandmaster, composed the national anthem in 1852. The theater on the back
+          opened in 1897 and is still the most admired building in the capital, San José.
+      - id: cr-1972-1000
+        value: 1000
+        words: [MIL COLONES]
+        years: [1975, 2005]
+        pick: '264'
+        estimates: {VF: 3, UNC: 9}
+        front: {subject: Tomás Soley Güell, text: [TOMAS SOLEY GUELL], colors: [red]}
+        back: {subject: The National Insurance Institute, text: [INSTITUTO NACIONAL DE SEGUROS]}
+        history: >-
+          Tomás Soley Güell, a finance minister of the 1920s, created the state insurer shown on the back. His note was
+          so familiar that Costa Ricans still call a thousand colones un rojo, a red.
+      - id: cr-1972-2000
+        value: 2000
+        words: [DOS MIL COLONES]
+        years: [1997, 2005]
+        pick: '265'
+        estimates: {VF: 5, UNC: 15}
+        front: {subject: Clodomiro Picado and Cocos Island, text: [CLODOMIRO PICADO], colors: [brown, orange]}
+        back: {subject: A hammerhead shark and a dolphin}
+        history: >-
+          The scientist Clodomiro Picado shares this note with Cocos Island, a national park far out in the Pacific. The
+          shark and dolphin on the back make it popular with collectors of animal themes.
+      - id: cr-1972-5000
+        value: 5000
+        words: [CINCO MIL COLONES]
+        years: [1991, 2005]
+        pick: 268A
+        estimates: {VF: 12, UNC: 35}
+        front: {subject: A pre-Columbian sculpture, colors: [blue, brown]}
+        back: {subject: 'A toucan, a jaguar and a stone sphere'}
+        history: >-
+          This note has no portrait, and is devoted to ancient art and the forest. The bird on the back gave it the
+          nickname tucán, which is still slang for five thousand colones.
+      - id: cr-1972-10000
+        value: 10000
+        words: [DIEZ MIL COLONES]
+        years: [1997, 2007]
+        pick: '267'
+        estimates: {VF: 22, UNC: 60}
+        front: {subject: Emma Gamboa and volcanoes, text: [EMMA GAMBOA], colors: [blue, green]}
+        back: {subject: A puma}
+        history: >-
+          Emma Gamboa was a teacher and dean whose primers taught generations of children to read. Her note was the
+          highest value until the ecosystem series, and few were kept after it was called in.
   - id: cr-2009
     name: Ecosystems series
     years: [2009, null]
@@ -163,3 +347,88 @@ series:
         history: >-
           María Isabel Carvajal, who wrote as Carmen Lyra, is loved for her children's tales and died in exile for her
           communist politics. The volcano hummingbird lives above the tree line on the country's highest peaks.
+  - id: cr-2009-cotton
+    name: Ecosystems series, cotton paper
+    years: [2009, 2015]
+    calendar: gregorian
+    tender: exchangeable
+    printer: oberthur
+    material: cotton
+    rarity: common
+    front: {text: [BANCO CENTRAL DE COSTA RICA, MIL COLONES], numerals: [bottom, top-left]}
+    back: {text: [BANCO CENTRAL DE COSTA RICA], numerals: [bottom-right, top-left], name_at: [[0.3, 0.03, 0.5, 0.12]]}
+    serial: {masks: ['@ #########'], side: back, copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: color-shift-ink}
+      - {id: see-through-register}
+    history: >-
+      The first printings of the ecosystem notes above one thousand colones were made on cotton paper and released from
+      2010 to 2012. Each value has its own length, to help blind users. They have a watermark where the later polymer
+      notes have a clear window, and they were taken out of everyday use once those had arrived.
+    types:
+      - id: cr-2009-cotton-2000
+        value: 2000
+        numeral: '2'
+        words: [DOS MIL COLONES]
+        size: [132, 67]
+        pick: '275'
+        estimates: {UNC: 9}
+        front: {subject: Mauro Fernández, text: [MAURO FERNÁNDEZ ACUÑA], colors: [blue]}
+        back: {subject: A bull shark on a coral reef, text: [ARRECIFE CORALINO]}
+        history: >-
+          Mauro Fernández reorganized the public schools in the 1880s. The shark and starfish on the back made this note
+          a favorite with visitors, and it is the easiest paper value to find.
+      - id: cr-2009-cotton-5000
+        value: 5000
+        numeral: '5'
+        words: [CINCO MIL COLONES]
+        size: [139, 67]
+        pick: '276'
+        estimates: {UNC: 20}
+        front: {subject: Alfredo González Flores, text: [ALFREDO GONZÁLEZ FLORES], colors: [yellow]}
+        back: {subject: A capuchin monkey in the mangroves, text: [MANGLAR]}
+        history: >-
+          President Alfredo González Flores founded the first state bank in 1914 and was overthrown after he proposed an
+          income tax. A white-faced monkey and a crab inhabit the mangrove on the back.
+      - id: cr-2009-cotton-10000
+        value: 10000
+        numeral: '10'
+        words: [DIEZ MIL COLONES]
+        size: [146, 67]
+        pick: '277'
+        estimates: {UNC: 38}
+        front: {subject: José Figueres, text: [JOSÉ FIGUERES FERRER], colors: [green]}
+        back: {subject: A three-toed sloth in the rainforest, text: [BOSQUE LLUVIOSO]}
+        history: >-
+          José Figueres won the civil war of 1948 and then abolished the army, an act recalled on the front. The sloth
+          on the back has since been made an official national symbol.
+      - id: cr-2009-cotton-20000
+        value: 20000
+        numeral: '20'
+        words: [VEINTE MIL COLONES]
+        years: [2009, 2012]
+        size: [153, 67]
+        pick: '278'
+        estimates: {UNC: 70}
+        front: {subject: Carmen Lyra, text: [MARÍA ISABEL CARVAJAL], colors: [orange]}
+        back: {subject: A hummingbird in the páramo, text: [PÁRAMO]}
+        history: >-
+          María Isabel Carvajal, who wrote as Carmen Lyra, retold folk tales that every Costa Rican child knows. Her
+          note was the first of the series to be released, in the latter part of 2010.
+      - id: cr-2009-cotton-50000
+        value: 50000
+        numeral: '50'
+        words: [CINCUENTA MIL COLONES]
+        years: [2009, 2009]
+        size: [160, 67]
+        pick: '279'
+        rarity: scarce
+        estimates: {UNC: 170}
+        front: {subject: Ricardo Jiménez, text: [RICARDO JIMÉNEZ OREAMUNO], colors: [purple]}
+        back: {subject: A morpho butterfly in the cloud forest, text: [BOSQUE NUBOSO]}
+        history: >-
+          The largest note that Costa Rica has issued was little used, since shops were reluctant to change it. It was
+          not reissued in polymer, which leaves this as the only version.

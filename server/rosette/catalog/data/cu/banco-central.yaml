@@ -144,6 +144,16 @@ series:
         history: >-
           Frank País, a young teacher, ran the urban underground that supplied Castro's guerrillas until police shot him
           in 1957. The barracks that the rebels attacked in 1953 was turned into a school after their victory.
+      - id: cu-1997-500
+        value: 500
+        words: [QUINIENTOS PESOS]
+        years: [2010, null]
+        estimates: {UNC: 14}
+        front: {subject: Ignacio Agramonte, text: [IGNACIO AGRAMONTE], colors: [green]}
+        back: {subject: The constituent assembly at Guáimaro}
+        history: >-
+          Ignacio Agramonte, a young lawyer from Camagüey, helped to write the rebel constitution of 1869 and died in
+          battle four years later. The note was released in 2015 with two other high values.
       - id: cu-1997-1000
         value: 1000
         words: [MIL PESOS]
@@ -221,3 +231,33 @@ series:
         history: >-
           The monument to Gómez stands at the entrance to Havana harbor. The back promotes the Energy Revolution of
           2006, when the state swapped millions of old light bulbs and refrigerators in an effort to end blackouts.
+      - id: cu-cuc-20
+        value: 20
+        words: [VEINTE PESOS CONVERTIBLES]
+        pick: FX50
+        estimates: {VF: 8, UNC: 30}
+        front: {subject: The Camilo Cienfuegos monument, colors: [blue]}
+        back: {subject: Eye surgeons and an airliner, text: [OPERACION MILAGRO]}
+        history: >-
+          The back celebrates Operation Miracle, which flew patients from across Latin America to Cuba for free eye
+          surgery. Twenty convertible pesos was about a month's state salary when the note first appeared.
+      - id: cu-cuc-50
+        value: 50
+        words: [CINCUENTA PESOS CONVERTIBLES]
+        pick: FX51
+        estimates: {VF: 18, UNC: 65}
+        front: {subject: The Calixto García monument in Havana, colors: [purple]}
+        back: {subject: Marchers with flags, text: [BATALLA DE IDEAS]}
+        history: >-
+          Calixto García fought in all three of Cuba's wars against Spain. Shops often asked for a passport before
+          accepting a note of this size, and most were exchanged before the currency was abolished.
+      - id: cu-cuc-100
+        value: 100
+        words: [CIEN PESOS CONVERTIBLES]
+        pick: FX52
+        estimates: {VF: 30, UNC: 120}
+        front: {subject: The Carlos Manuel de Céspedes monument, colors: [red, orange]}
+        back: {subject: 'A map of Latin America, readers and industry'}
+        history: >-
+          Céspedes freed his slaves and began the first war of independence in 1868. The highest convertible note was
+          worth a hundred dollars, so few visitors brought one home and it is the least common.

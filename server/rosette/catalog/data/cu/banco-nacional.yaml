@@ -8,6 +8,7 @@ printed_names: [BANCO NACIONAL DE CUBA, REPÚBLICA DE CUBA]
 languages: [es]
 currencies:
   cup: {code: CUP, unit: Peso, plural: Pesos, printed: [PESO, PESOS]}
+  cuc: {code: CUC, unit: Convertible Peso, plural: Convertible Pesos, printed: [PESO CONVERTIBLE, PESOS CONVERTIBLES]}
 history: >-
   Cuba's first central bank opened in 1950 and was headed by Che Guevara after the revolution. It issued the peso and
   several kinds of exchange certificate until the Banco Central took over in 1997.
@@ -172,3 +173,170 @@ series:
         history: >-
           Camilo Cienfuegos, in his broad hat, vanished on a flight over the sea in 1959. He was among the eighty-two
           rebels who waded ashore from the Granma. The CIA is reported to have forged the 1961 printing.
+      - id: cu-1961-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        years: [1961, 1961]
+        pick: '98'
+        rarity: scarce
+        estimates: {VF: 15, UNC: 70}
+        front: {subject: Calixto García, text: [CALIXTO GARCIA], colors: [purple]}
+        back: {subject: The nationalization of foreign companies, text: [NACIONALIZACION]}
+        history: >-
+          The back celebrates the seizure of American companies in 1960. The fifty was printed with one date only, and
+          carries the signature of Che Guevara, then head of the bank, who signed simply Che.
+      - id: cu-1961-100
+        value: 100
+        words: [CIEN PESOS]
+        years: [1961, 1961]
+        pick: '99'
+        rarity: scarce
+        estimates: {VF: 20, UNC: 100}
+        front: {subject: Carlos Manuel de Céspedes, text: [CARLOS MANUEL DE CESPEDES], colors: [red, orange]}
+        back: {subject: The attack on the Moncada barracks, text: [MONCADA]}
+        history: >-
+          Castro's failed assault on the Moncada barracks in July 1953 gave his movement its name. This top value exists
+          only with the date 1961 and Che Guevara's signature, which collectors seek out.
+  - id: cu-1991
+    name: Special Period series
+    years: [1990, 1995]
+    calendar: gregorian
+    material: paper
+    size: [150, 70]
+    rarity: common
+    front: {text: [BANCO NACIONAL DE CUBA, PRESIDENTE DEL BANCO]}
+    back: {text: [REPUBLICA DE CUBA, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA LIBERATORIA ILIMITADA]}
+    serial: {masks: ['@@ ## ######', '######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The collapse of the Soviet Union cost Cuba most of its trade and began the years of shortage that the government
+      named the Special Period. The peso fell to more than a hundred to the dollar on the street. These were the last
+      national pesos of the Banco Nacional, whose subjects the new central bank took over in 1997.
+    types:
+      - id: cu-1991-1
+        value: 1
+        words: [UN PESO]
+        years: [1995, 1995]
+        pick: '112'
+        estimates: {VF: 0.7, UNC: 3}
+        front: {subject: José Martí, text: [JOSE MARTI], colors: [olive, green]}
+        back: {subject: Castro's rebels entering Havana, text: [8 DE ENERO DE 1959]}
+        history: >-
+          Martí, the poet who organized the last war against Spain, keeps his traditional place on the one peso. This
+          version bears the single date 1995, the centenary of his death in battle.
+      - id: cu-1991-3
+        value: 3
+        words: [TRES PESOS]
+        years: [1995, 1995]
+        pick: '113'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Che Guevara, text: [ERNESTO GUEVARA], colors: [red, brown]}
+        back: {subject: Guevara cutting sugar cane, text: [TRABAJO VOLUNTARIO]}
+        history: >-
+          The three pesos with Che Guevara's portrait became a favorite souvenir as Cuba opened to tourism in the 1990s.
+          Street sellers offered it to visitors for many times its value in the shops.
+      - id: cu-1991-5
+        value: 5
+        words: [CINCO PESOS]
+        years: [1991, 1991]
+        pick: '108'
+        estimates: {VF: 1, UNC: 5}
+        front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [green]}
+        back: {subject: The Protest of Baraguá, text: [PROTESTA DE BARAGUA]}
+        history: >-
+          At Baraguá in 1878, General Antonio Maceo told the Spanish commander that he would accept no peace without
+          independence and an end to slavery. The scene first appeared on this note.
+      - id: cu-1991-10
+        value: 10
+        words: [DIEZ PESOS]
+        years: [1991, 1991]
+        pick: '109'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [brown]}
+        back: {subject: A people's militia, text: [GUERRA DE TODO EL PUEBLO]}
+        history: >-
+          Máximo Gómez, born in the Dominican Republic, commanded Cuba's army of liberation. The back illustrates the
+          defense doctrine of the 1980s, under which every citizen had a part to play against an invasion.
+      - id: cu-1991-20
+        value: 20
+        words: [VEINTE PESOS]
+        years: [1991, 1991]
+        pick: '110'
+        estimates: {VF: 2, UNC: 9}
+        front: {subject: Camilo Cienfuegos, text: [CAMILO CIENFUEGOS], colors: [blue]}
+        back: {subject: A banana harvest and field work}
+        history: >-
+          Camilo Cienfuegos, among the most popular rebel commanders, vanished on a flight in 1959. The harvest on the
+          back promoted the drive to grow more food as imports from the Soviet bloc dried up.
+      - id: cu-1991-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        years: [1990, 1990]
+        pick: '111'
+        estimates: {VF: 5, UNC: 20}
+        front: {subject: Calixto García, text: [CALIXTO GARCIA], colors: [purple]}
+        back: {subject: The genetic engineering center in Havana, text: [INGENIERIA GENETICA Y BIOTECNOLOGIA]}
+        history: >-
+          This was the first fifty since 1961. The research center on the back opened in 1986, when the government began
+          to invest heavily in vaccines and medicines that it could sell abroad.
+  - id: cu-1994
+    name: First convertible pesos
+    currency: cuc
+    years: [1994, 1994]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    size: [150, 70]
+    rarity: common
+    front: {text: [BANCO NACIONAL DE CUBA, PESOS CONVERTIBLES, '1994']}
+    back:
+      subject: The coat of arms
+      text: [GARANTIZADO INTEGRAMENTE POR VALORES INTERNACIONALES DE LIBRE CONVERTIBILIDAD]
+    serial: {masks: ['@@ ## ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      Cuba legalized the dollar in 1993 and a year later created a convertible peso to circulate beside it at par. Each
+      note shows the monument to the hero whose portrait is on the ordinary peso of the same value. The backs of this
+      first issue all carry the national arms, which pictorial scenes replaced in 2006.
+    types:
+      - id: cu-1994-1
+        value: 1
+        words: [UN PESO CONVERTIBLE]
+        pick: FX37
+        estimates: {VF: 2, UNC: 7}
+        front: {subject: The José Martí Memorial in Havana, colors: [green, olive]}
+        history: >-
+          The seated marble Martí looks over the Plaza de la Revolución, where the great rallies are held. Tourists
+          received this note in change for dollars, and many took one home as a keepsake.
+      - id: cu-1994-3
+        value: 3
+        words: [TRES PESOS CONVERTIBLES]
+        pick: FX38
+        estimates: {VF: 4, UNC: 14}
+        front: {subject: The Che Guevara monument in Santa Clara, colors: [red]}
+        history: >-
+          The bronze Guevara stands in Santa Clara, the city that he captured in the last days of 1958. The odd value
+          and the famous subject make this the most collected note of the set.
+      - id: cu-1994-5
+        value: 5
+        words: [CINCO PESOS CONVERTIBLES]
+        pick: FX39
+        estimates: {VF: 5, UNC: 18}
+        front: {subject: The Antonio Maceo monument in Havana, colors: [green, orange]}
+        history: >-
+          Maceo, called the Bronze Titan, rides above Havana's seafront in the monument shown here. Five convertible
+          pesos was more than many Cubans earned in a month at the time of issue.
+      - id: cu-1994-10
+        value: 10
+        words: [DIEZ PESOS CONVERTIBLES]
+        pick: FX40
+        estimates: {VF: 8, UNC: 30}
+        front: {subject: The Máximo Gómez monument in Havana, colors: [brown]}
+        history: >-
+          The equestrian monument to the commander of the liberation army stands at the mouth of Havana's harbor. Notes
+          of this value were nearly all spent or exchanged, so unused ones are not plentiful.

@@ -12,6 +12,291 @@ history: >-
   The Dominican central bank was created in 1947, when the peso replaced the American dollar at par. Its notes were
   labeled pesos oro until 2011 and are now labeled pesos dominicanos.
 series:
+  - id: do-1964
+    name: Liberty head series
+    years: [1964, 1978]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    size: [156, 67]
+    rarity: common
+    front: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA, ESTE BILLETE TIENE FUERZA LIBERATORIA]}
+    back: {subject: The head of Liberty and the coat of arms, text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA]}
+    serial: {masks: ['@ ###### @']}
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: guilloche}
+      - {id: seal}
+    history: >-
+      The peso oro replaced the United States dollar at par in 1947, and its notes copied the dollar's size and layout.
+      The designs were engraved afresh in London after the fall of the dictator Trujillo, and circulated through the
+      civil war of 1965. Printings before 1975 are undated, and are told apart by their signatures.
+    types:
+      - id: do-1964-1
+        value: 1
+        words: [UN PESO ORO]
+        pick: '99'
+        estimates: {F: 2, XF: 7, UNC: 18}
+        front: {subject: Juan Pablo Duarte, text: [DUARTE], colors: [black, gray]}
+        history: >-
+          Juan Pablo Duarte founded the secret society that won independence from Haiti in 1844. He died in exile in
+          Venezuela, and his portrait stayed on the peso until it became a coin.
+      - id: do-1964-5
+        value: 5
+        words: [CINCO PESOS ORO]
+        years: [1964, 1976]
+        pick: '100'
+        estimates: {F: 5, XF: 18, UNC: 45}
+        front: {subject: Francisco del Rosario Sánchez, text: [SANCHEZ], colors: [brown]}
+        history: >-
+          Sánchez led the rising of February 1844 while Duarte was in exile. He was shot in 1861 for resisting the
+          country's return to Spanish rule, and is honored as one of its three founders.
+      - id: do-1964-10
+        value: 10
+        words: [DIEZ PESOS ORO]
+        years: [1964, 1976]
+        pick: '101'
+        estimates: {F: 9, XF: 30, UNC: 80}
+        front: {subject: Matías Ramón Mella, text: [MELLA], colors: [green]}
+        history: >-
+          Mella fired the blunderbuss shot that began the revolt of 1844 when his companions hesitated. Ten pesos
+          equaled ten dollars in these years, so the note was seldom kept as a souvenir.
+  - id: do-1978
+    name: Series of 1978
+    years: [1977, 1998]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue-and-oberthur
+    material: paper
+    size: [156, 67]
+    rarity: common
+    front: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA, ESTE BILLETE TIENE FUERZA LIBERATORIA]}
+    back: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA]}
+    serial: {masks: ['@ ###### @']}
+    features:
+      - {id: raised-print}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      In the late 1970s the central bank dropped its dollar-like notes for colorful ones with industries and colonial
+      monuments. The peso was then still officially equal to the dollar, but it was floated in 1985 and lost most of its
+      value by 1990. The beach resorts opened in the same years, and many of these notes left in visitors' pockets.
+    types:
+      - id: do-1978-1
+        value: 1
+        words: [UN PESO ORO]
+        years: [1978, 1988]
+        printer: american-bank-note-and-de-la-rue
+        pick: '126'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Juan Pablo Duarte, text: [DUARTE], colors: [black, brown]}
+        back: {subject: A sugar mill}
+        history: >-
+          The last one-peso note pairs the founder of the republic with a sugar mill, the mainstay of the economy before
+          tourism. Duarte's portrait was redrawn in 1984, and a coin later took over.
+      - id: do-1978-5
+        value: 5
+        words: [CINCO PESOS ORO]
+        years: [1978, 1997]
+        pick: '118'
+        estimates: {VF: 1, UNC: 5}
+        front: {subject: Francisco del Rosario Sánchez, text: [SANCHEZ], colors: [red, brown]}
+        back: {subject: A hydroelectric dam}
+        history: >-
+          Sánchez raised the new flag over Santo Domingo in 1844. The dam on the back stands for the great public works
+          of the 1970s. A coin with his portrait replaced the note in 1997.
+      - id: do-1978-10
+        value: 10
+        words: [DIEZ PESOS ORO]
+        years: [1978, 1998]
+        pick: '119'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Matías Ramón Mella, text: [MELLA], colors: [green, black]}
+        back: {subject: Mining machinery at work}
+        history: >-
+          Mella, the soldier among the three founders, is matched with a mining scene, since nickel and gold had become
+          leading exports. Several printers supplied the note, and each imprint is collected separately.
+      - id: do-1978-20
+        value: 20
+        words: [VEINTE PESOS ORO]
+        years: [1978, 1998]
+        pick: '120'
+        estimates: {VF: 2, UNC: 9}
+        front: {subject: The Altar of the Fatherland, text: [ALTAR DE LA PATRIA], colors: [brown, olive]}
+        back: {subject: The Puerta del Conde, text: [PUERTA DEL CONDE]}
+        history: >-
+          The marble mausoleum on the front received the remains of the three founders in 1976. It stands just behind
+          the city gate on the back, where independence was proclaimed in February 1844.
+      - id: do-1978-50
+        value: 50
+        words: [CINCUENTA PESOS ORO]
+        years: [1978, 1998]
+        pick: '121'
+        estimates: {VF: 4, UNC: 18}
+        front: {subject: The basilica at Higüey, colors: [purple]}
+        back: {subject: The cathedral of Santo Domingo}
+        history: >-
+          The concrete arch of the basilica at Higüey shelters the country's most revered image of the Virgin. The note
+          sets this modern pilgrimage church against the oldest cathedral in the Americas.
+      - id: do-1978-100
+        value: 100
+        words: [CIEN PESOS ORO]
+        pick: '122'
+        estimates: {VF: 6, UNC: 28}
+        front: {subject: The doorway of the colonial mint, text: [CASA DE LA MONEDA], colors: [orange, purple]}
+        back: {subject: The central bank building}
+        history: >-
+          The sixteenth-century doorway on the front belongs to the house known as the first mint of Santo Domingo. The
+          back turns to the central bank's own tower, completed in the 1970s.
+      - id: do-1978-500
+        value: 500
+        words: [QUINIENTOS PESOS ORO]
+        years: [1978, 1998]
+        pick: '123'
+        rarity: scarce
+        estimates: {VF: 20, UNC: 80}
+        front: {subject: The National Theater, text: [TEATRO NACIONAL], colors: [blue, brown]}
+        back: {subject: The fortress of San Felipe at Puerto Plata}
+        history: >-
+          The National Theater opened in 1973, while the fort on the back has guarded Puerto Plata since the sixteenth
+          century. The early dates, from when this was five hundred dollars, are rare.
+      - id: do-1978-1000
+        value: 1000
+        words: [MIL PESOS ORO]
+        years: [1978, 1998]
+        pick: '124'
+        rarity: scarce
+        estimates: {VF: 35, UNC: 140}
+        front: {subject: The National Palace, text: [PALACIO NACIONAL], colors: [red, purple]}
+        back: {subject: The Alcázar de Colón, text: [ALCÁZAR]}
+        history: >-
+          The top value shows two seats of government: the domed palace of 1947, and the residence from which Columbus's
+          son Diego ruled the Indies. Later thousands have kept both of these buildings.
+  - id: do-2000
+    name: Series of 2000
+    years: [2000, 2013]
+    calendar: gregorian
+    printer: de-la-rue-and-oberthur
+    material: paper
+    size: [156, 67]
+    rarity: common
+    front: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA, ESTE BILLETE TIENE FUERZA LIBERATORIA]}
+    back: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA]}
+    serial: {masks: ['@@ ######', '@@ #######']}
+    features:
+      - {id: raised-print}
+      - {id: security-thread}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      The notes were redrawn for the millennium, with writers and national heroines joining the monuments. A bank fraud
+      in 2003 halved the peso's value and soon turned the lowest values into coins. The unit is printed as pesos oro
+      until 2010, when a new constitution dropped the reference to gold, and as pesos dominicanos from 2011.
+    types:
+      - id: do-2000-10
+        value: 10
+        words: [DIEZ PESOS ORO]
+        years: [2000, 2003]
+        pick: '168'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Matías Ramón Mella, text: [MELLA], colors: [green]}
+        back: {subject: The Altar of the Fatherland, text: [ALTAR DE LA PATRIA]}
+        history: >-
+          The last ten-peso note shows Mella and the mausoleum where he lies beside Duarte and Sánchez. It was printed
+          for only four years before a coin with his portrait replaced it.
+      - id: do-2000-20
+        value: 20
+        words: [VEINTE PESOS ORO]
+        years: [2000, 2004]
+        pick: '169'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Gregorio Luperón, text: [GREGORIO LUPERÓN], colors: [brown, orange]}
+        back: {subject: The National Pantheon, text: [PANTEÓN NACIONAL]}
+        history: >-
+          Gregorio Luperón led the war that restored independence from Spain in 1865. He is buried in the former Jesuit
+          church on the back, which now serves as the pantheon of national heroes.
+      - id: do-2000-20-polymer
+        value: 20
+        words: [VEINTE PESOS ORO]
+        years: [2009, 2009]
+        printer: oberthur
+        material: polymer
+        pick: '182'
+        estimates: {VF: 1, UNC: 3.5}
+        front: {subject: Gregorio Luperón, text: [GREGORIO LUPERÓN, '2009'], colors: [brown, orange]}
+        back: {subject: The National Pantheon, text: [PANTEÓN NACIONAL]}
+        features:
+          - {id: clear-window}
+        history: >-
+          Luperón's twenty returned in 2009 as the country's first polymer note, with a clear window. The trial was not
+          repeated, which makes it a standard piece in collections of polymer notes.
+      - id: do-2000-50
+        value: 50
+        words: [CINCUENTA PESOS ORO, CINCUENTA PESOS DOMINICANOS]
+        pick: '176'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: The cathedral of Santo Domingo, text: [CATEDRAL], colors: [purple]}
+        back: {subject: The basilica at Higüey, text: [NUESTRA SEÑORA DE LA ALTAGRACIA]}
+        history: >-
+          The two churches of the previous fifty changed sides in this design. The cathedral on the front, begun in the
+          early sixteenth century, long held the remains said to be those of Columbus.
+      - id: do-2000-100
+        value: 100
+        words: [CIEN PESOS ORO, CIEN PESOS DOMINICANOS]
+        pick: '177'
+        estimates: {VF: 2.5, UNC: 8}
+        front: {subject: 'Duarte, Sánchez and Mella', text: [DUARTE, SÁNCHEZ, MELLA], colors: [orange]}
+        back: {subject: The Puerta del Conde, text: [PUERTA DEL CONDE]}
+        history: >-
+          The three founders of the republic, who once had a low value each, appear together on the hundred. The gate on
+          the back is where they raised the flag in February 1844.
+      - id: do-2000-200
+        value: 200
+        words: [DOSCIENTOS PESOS ORO, DOSCIENTOS PESOS DOMINICANOS]
+        years: [2007, 2013]
+        pick: '178'
+        estimates: {UNC: 12}
+        front: {subject: The Mirabal sisters, text: [MIRABAL], colors: [pink, gray]}
+        back: {subject: The monument to the sisters}
+        history: >-
+          Patria, Minerva and María Teresa Mirabal were murdered by Trujillo's agents on 25 November 1960. The United
+          Nations marks that date as its day against violence toward women. This value was new in 2007.
+      - id: do-2000-500
+        value: 500
+        words: [QUINIENTOS PESOS ORO, QUINIENTOS PESOS DOMINICANOS]
+        pick: '179'
+        estimates: {UNC: 28}
+        front:
+          subject: Salomé Ureña and Pedro Henríquez Ureña
+          text: [SALOMÉ UREÑA, PEDRO HENRÍQUEZ UREÑA]
+          colors: [teal, green]
+        back: {subject: The central bank building}
+        history: >-
+          A mother and son share this note. Salomé Ureña was a poet who opened the country's first college for women,
+          and Pedro became one of the leading literary scholars of Latin America.
+      - id: do-2000-1000
+        value: 1000
+        words: [MIL PESOS ORO, MIL PESOS DOMINICANOS]
+        pick: '180'
+        estimates: {UNC: 50}
+        front: {subject: The National Palace, text: [PALACIO NACIONAL], colors: [red]}
+        back: {subject: The Alcázar de Colón, text: [ALCÁZAR]}
+        history: >-
+          The thousand kept the presidential palace and Diego Columbus's residence from the earlier series. It was worth
+          about sixty dollars when introduced, so the first dates are hard to find in new condition.
+      - id: do-2000-2000
+        value: 2000
+        words: [DOS MIL PESOS ORO, DOS MIL PESOS DOMINICANOS]
+        years: [2000, 2012]
+        pick: '181'
+        estimates: {UNC: 90}
+        front: {subject: Emilio Prud'Homme and José Reyes, text: [EMILIO PRUD, JOSÉ REYES], colors: [blue]}
+        back: {subject: The National Theater, text: [TEATRO NACIONAL]}
+        history: >-
+          The poet and the composer of the national anthem appear on a value created for the year 2000. Their song was
+          first performed in 1883, and officially adopted half a century later.
   - id: do-2014
     name: Series of 2014
     years: [2014, null]

@@ -121,6 +121,17 @@ series:
         history: >-
           Miguel Hidalgo, the parish priest whose call to arms began the war of independence, appears on the brown
           hundred. The printings of the early 1970s are plentiful, while those of the 1940s are much harder to find.
+      - id: mx-abnc-500
+        value: 500
+        words: [QUINIENTOS PESOS]
+        years: [1936, 1978]
+        pick: '51'
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {subject: José María Morelos, colors: [black, gray]}
+        back: {subject: The Palace of Mining in Mexico City, colors: [green]}
+        history: >-
+          Morelos, the priest who led the independence war after Hidalgo, faces the neoclassical school of mines
+          designed by Manuel Tolsá. The dates of the 1970s are the ones usually found uncirculated.
       - id: mx-abnc-1000
         value: 1000
         words: [MIL PESOS]
@@ -132,6 +143,18 @@ series:
         history: >-
           Cuauhtémoc, the last Aztec ruler, is paired with the great Maya pyramid at Chichén Itzá. Once worth eighty
           dollars, the thousand is now a favorite for the quality of its engraving.
+      - id: mx-abnc-10000
+        value: 10000
+        words: [DIEZ MIL PESOS]
+        years: [1943, 1978]
+        pick: '72'
+        rarity: scarce
+        estimates: {F: 15, XF: 45, UNC: 110}
+        front: {subject: Matías Romero, colors: [purple, black]}
+        back: {subject: The National Palace, colors: [green]}
+        history: >-
+          Matías Romero was Juárez's envoy in Washington and three times finance minister. The early printings were
+          worth a small fortune and are rare, so nearly every surviving note is dated 1978.
   - id: mx-aa
     name: Family AA
     currency: mxp
@@ -1054,6 +1077,8 @@ series:
         front:
           subject: Miguel Hidalgo and José María Morelos
           text: [MIGUEL HIDALGO, JOSÉ MARÍA MORELOS]
+          numerals: [top-right, bottom-left]
+          name_at: [top-left, top]
           colors: [green]
         back: {subject: A golden eagle over El Pinacate, text: [ECOSISTEMA DE DESIERTOS Y MATORRALES, EL PINACATE]}
         features:
@@ -1067,7 +1092,12 @@ series:
         words: [QUINIENTOS PESOS]
         size: [146, 65]
         estimates: {UNC: 40}
-        front: {subject: Benito Juárez and his entry into Mexico City, text: [BENITO JUÁREZ], colors: [blue]}
+        front:
+          subject: Benito Juárez and his entry into Mexico City
+          text: [BENITO JUÁREZ]
+          numerals: [top-right, bottom-left]
+          name_at: [top-left, top]
+          colors: [blue]
         back:
           subject: A gray whale and calf at El Vizcaíno
           text: ['ECOSISTEMA DE COSTAS, MARES E ISLAS', EL VIZCAÍNO]
@@ -1087,6 +1117,8 @@ series:
         front:
           subject: Francisco Madero, Hermila Galindo and Carmen Serdán
           text: [FRANCISCO I. MADERO, HERMILA GALINDO, CARMEN SERDÁN]
+          numerals: [top-right, bottom-left]
+          name_at: [top-left, top]
           colors: [gray, olive]
         back: {subject: A jaguar at Calakmul, text: [ECOSISTEMA DE SELVAS HÚMEDAS, CALAKMUL]}
         features:
@@ -1106,14 +1138,20 @@ series:
         commemorative: true
         front:
           subject: The Army of the Three Guarantees entering Mexico City
-          text: [BICENTENARIO DE LA INDEPENDENCIA NACIONAL]
+          text:
+            - BICENTENARIO DE LA INDEPENDENCIA NACIONAL
+            - Bicentenario de la Consumación
+            - Solemne y pacífica entrada del Ejército de las Tres Garantías
           numerals: [[0.84, 0.04, 0.15, 0.19], [0.07, 0.7, 0.16, 0.22]]
           name_at: [[0.2, 0.04, 0.44, 0.13]]
           colors: [green, red]
         back:
           subject: A crocodile and mangroves at Sian Ka'an
           text: [ECOSISTEMA DE MANGLARES, SIAN KA'AN]
+          numerals: [[0.55, 0.86, 0.3, 0.11], [0.07, 0.04, 0.12, 0.08]]
+          name_at: [[0.07, 0.13, 0.1, 0.38]]
           is_vertical: true
+        serial: {masks: ['@@ #######'], regions: [[0.03, 0.2, 0.05, 0.36]], copies: 1}
         features:
           - {id: clear-window, side: front, at: [0.74, 0.5]}
           - id: rolling-ink

@@ -56,6 +56,27 @@ series:
         history: >-
           The Endeavour, a converted coal ship, carried Cook around both main islands in 1769 and 1770 as he charted
           them. The last printings, signed by Fleming and with a security thread, are the easiest to find.
+      - id: nz-1940-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '160'
+        estimates: {F: 20, VF: 40, UNC: 220}
+        front: {colors: [blue]}
+        back: {subject: Lake Pukaki and Aoraki Mount Cook}
+        history: >-
+          The back looks across a glacial lake to the country's highest mountain. Notes signed by the last chief
+          cashier, Fleming, are the usual ones, and the earlier signatures bring more in high grades.
+      - id: nz-1940-10
+        value: 10
+        words: [TEN POUNDS]
+        pick: '161'
+        rarity: scarce
+        estimates: {F: 45, VF: 90, UNC: 450}
+        front: {colors: [green]}
+        back: {subject: A flock of sheep}
+        history: >-
+          Sheep, the source of most of the country's export income, fill the back of the ten pounds. It became twenty
+          dollars in 1967, too much for most people to keep as a souvenir.
   - id: nz-1967
     name: Queen and birds series
     years: [1967, 1992]

@@ -17,7 +17,7 @@ series:
   - id: pe-1956
     name: Seated Liberty soles
     currency: peh
-    years: [1956, 1968]
+    years: [1949, 1968]
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
@@ -41,6 +41,7 @@ series:
       - id: pe-1956-5
         value: 5
         words: [CINCO SOLES DE ORO]
+        years: [1952, 1968]
         pick: '83'
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {colors: [green]}
@@ -50,6 +51,7 @@ series:
       - id: pe-1956-10
         value: 10
         words: [DIEZ SOLES DE ORO]
+        years: [1951, 1968]
         pick: '84'
         estimates: {F: 1, XF: 2.5, UNC: 7}
         front: {colors: [orange]}
@@ -65,6 +67,27 @@ series:
         history: >-
           Fifty soles was worth nearly two dollars until the devaluation of 1967. The blue color was kept when Túpac
           Amaru replaced Liberty the next year, so that people who could not read would still know the note.
+      - id: pe-1956-100
+        value: 100
+        words: [CIEN SOLES DE ORO]
+        printer: american-bank-note-and-de-la-rue
+        pick: '86'
+        estimates: {VF: 3, UNC: 14}
+        front: {colors: [black, gray]}
+        history: >-
+          The black hundred was a substantial sum in the 1950s. It was printed mostly in London, with an order from New
+          York in the 1960s, and the imprint in the margin tells them apart.
+      - id: pe-1956-500
+        value: 500
+        words: [QUINIENTOS SOLES DE ORO]
+        years: [1956, 1968]
+        printer: american-bank-note-and-de-la-rue
+        pick: '87'
+        estimates: {VF: 7, UNC: 35}
+        front: {colors: [brown]}
+        history: >-
+          This was the highest value of the Liberty notes, worth nearly twenty dollars before the devaluation. Far fewer
+          were saved than of the small values, and the dates of the 1950s are the better ones.
   - id: pe-1968
     name: Soles de oro
     currency: peh
@@ -94,7 +117,7 @@ series:
         size: [155, 65]
         pick: '92'
         estimates: {VF: 0.7, UNC: 3}
-        front: {subject: The Inca Pachacútec, colors: [green]}
+        front: {subject: The Inca Pachacútec, text: [PACHACUTEC], colors: [green]}
         back: {subject: The fortress of Sacsayhuamán}
         history: >-
           Pachacútec turned the small kingdom of Cusco into the Inca Empire in the fifteenth century. The zigzag walls
@@ -106,8 +129,8 @@ series:
         size: [155, 65]
         pick: '93'
         estimates: {VF: 0.6, UNC: 2.5}
-        front: {subject: Inca Garcilaso de la Vega, colors: [red]}
-        back: {subject: Reed boats on Lake Titicaca}
+        front: {subject: Inca Garcilaso de la Vega, text: [GARCILASO INCA DE LA VEGA], colors: [red]}
+        back: {subject: Reed boats on Lake Titicaca, text: [LAGO TITICACA]}
         history: >-
           Garcilaso de la Vega, son of a conquistador and an Inca princess, wrote the classic history of his mother's
           people. His Cusco house appears beside him, and boats cross Lake Titicaca on the back.
@@ -118,7 +141,7 @@ series:
         size: [155, 65]
         pick: '94'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Túpac Amaru II, colors: [blue, gray]}
+        front: {subject: Túpac Amaru II, text: [TUPAC AMARU II], colors: [blue, gray]}
         back: {subject: The town of Tinta}
         history: >-
           Túpac Amaru II led the greatest Andean rising against Spain, beginning near Tinta in 1780. General Velasco's
@@ -130,16 +153,41 @@ series:
         printer: istituto-poligrafico
         pick: '114'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Túpac Amaru II, colors: [green]}
+        front: {subject: Túpac Amaru II, text: [TUPAC AMARU II], colors: [green]}
         back: {subject: Machu Picchu}
         history: >-
           The rebel leader is drawn in a bold, modern style quite unlike the engravings of earlier notes. Machu Picchu
           on the back makes this inexpensive single-year type a popular souvenir of Peru.
+      - id: pe-1968-100-unanue
+        value: 100
+        words: [CIEN SOLES DE ORO]
+        years: [1968, 1975]
+        size: [155, 65]
+        pick: '102'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: Hipólito Unanue, text: [HIPOLITO UNANUE], colors: [black, gray]}
+        back: {subject: The church where the first Congress met}
+        history: >-
+          Hipólito Unanue was a physician who founded Lima's medical school and became the first finance minister of
+          independent Peru. The back shows the church in which the first Congress met in 1822.
+      - id: pe-1968-200
+        value: 200
+        words: [DOSCIENTOS SOLES DE ORO]
+        years: [1968, 1974]
+        size: [155, 65]
+        pick: '103'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Ramón Castilla, text: [RAMON CASTILLA], colors: [purple]}
+        back: {subject: The frigate Amazonas}
+        history: >-
+          President Ramón Castilla abolished slavery in 1854 and spent the income from guano on a modern navy. His
+          frigate Amazonas was the first Peruvian warship to sail around the world.
       - id: pe-1968-500
         value: 500
         words: [QUINIENTOS SOLES DE ORO]
         years: [1976, 1982]
         printer: peru-contractors
+        size: [150, 75]
         pick: '115'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: José Quiñones, colors: [green, blue]}
@@ -147,34 +195,86 @@ series:
         history: >-
           The pilot José Quiñones crashed his burning plane into an enemy battery in the war with Ecuador in 1941. The
           back shows timber workers in the jungle, one of a set of scenes of Peruvian labor.
+      - id: pe-1968-500-pierola
+        value: 500
+        words: [QUINIENTOS SOLES DE ORO]
+        years: [1968, 1975]
+        size: [155, 65]
+        pick: '104'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Nicolás de Piérola, text: [NICOLAS DE PIEROLA], colors: [brown]}
+        back: {subject: The national mint in Lima}
+        history: >-
+          Nicolás de Piérola, twice president, put Peru on the gold standard in the 1890s. The back fittingly shows the
+          Lima mint, whose history of striking coins goes back to the sixteenth century.
       - id: pe-1968-1000
         value: 1000
         words: [MIL SOLES DE ORO]
         years: [1976, 1981]
         printer: american-bank-note
+        size: [150, 75]
         pick: '122'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Miguel Grau, colors: [green, black]}
+        front: {subject: Miguel Grau, text: [MIGUEL GRAU], colors: [green, black]}
         back: {subject: Fishermen hauling nets}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
         history: >-
           Admiral Miguel Grau held off the Chilean navy for six months in 1879 and was called the Gentleman of the Seas
           for rescuing his enemies. Peru's anchovy fishery, shown on the back, was once the world's largest.
+      - id: pe-1968-1000-heroes
+        value: 1000
+        words: [MIL SOLES DE ORO]
+        years: [1968, 1975]
+        size: [155, 65]
+        pick: '105'
+        estimates: {VF: 4, UNC: 18}
+        front: {subject: Miguel Grau and Francisco Bolognesi, text: [MIGUEL GRAU, BOLOGNESI], colors: [purple]}
+        back: {subject: Machu Picchu}
+        history: >-
+          The admiral and the colonel both died fighting Chile in the War of the Pacific. They share the highest note of
+          the 1968 issue, and each was later given a note of his own.
       - id: pe-1968-5000
         value: 5000
         words: [CINCO MIL SOLES DE ORO]
         years: [1976, 1985]
         printer: bundesdruckerei
+        size: [150, 75]
         pick: '117'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Francisco Bolognesi, colors: [brown]}
+        front: {subject: Francisco Bolognesi, text: [BOLOGNESI], colors: [brown]}
         back: {subject: Miners at the rock face}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
         history: >-
           Colonel Francisco Bolognesi vowed to defend Arica until the last cartridge was fired, and died there in 1880.
           Miners drill for the copper and silver that have always been the country's chief exports.
+      - id: pe-1968-10000
+        value: 10000
+        words: [DIEZ MIL SOLES DE ORO]
+        years: [1979, 1981]
+        printer: american-bank-note-and-de-la-rue
+        size: [150, 75]
+        pick: '124'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Inca Garcilaso de la Vega, text: [GARCILASO INCA DE LA VEGA], colors: [black, blue]}
+        back: {subject: A farmer with a foot plow and a woman picking cotton}
+        history: >-
+          The chronicler of the Incas moved from the ten to the ten thousand in little over a decade, a fair measure of
+          inflation. The farming scene was reused on the ten intis.
+      - id: pe-1968-50000
+        value: 50000
+        words: [CINCUENTA MIL SOLES DE ORO]
+        years: [1981, 1985]
+        printer: american-bank-note-and-de-la-rue
+        size: [150, 75]
+        pick: '125'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Nicolás de Piérola, text: [NICOLAS DE PIEROLA], colors: [orange, red]}
+        back: {subject: An oil drilling rig}
+        history: >-
+          This was the largest note of the old sol. When the inti replaced it at one to a thousand in 1985, the same
+          portrait and drilling rig were carried over to the fifty intis.
   - id: pe-inti
     name: Inti
     currency: pei
@@ -486,6 +586,17 @@ series:
           The dandy and storyteller Abraham Valdelomar, shown in his pince-nez, died after a fall at thirty-one. The
           temple at Chavín, with its underground galleries and stone heads, was a place of pilgrimage three thousand
           years ago.
+      - id: pe-1991-50-huacachina
+        value: 50
+        words: [CINCUENTA NUEVOS SOLES]
+        years: [1991, 2006]
+        pick: '180'
+        estimates: {UNC: 35}
+        front: {subject: Abraham Valdelomar, text: [ABRAHAM VALDELOMAR], colors: [brown, orange]}
+        back: {subject: The oasis of Huacachina, text: [HUACACHINA]}
+        history: >-
+          The writer Abraham Valdelomar, who died at thirty-one, grew up on the desert coast. The back shows the lagoon
+          among the dunes near Ica, his birthplace, which the later design replaced with Chavín.
       - id: pe-1991-100
         value: 100
         words: [CIEN NUEVOS SOLES, CIEN SOLES]
@@ -511,6 +622,17 @@ series:
         history: >-
           Jorge Basadre wrote the standard history of the republic and rebuilt the National Library after the fire of
           1943. Gran Pajatén, a Chachapoya site deep in the cloud forest, is closed to visitors.
+      - id: pe-1991-100-library
+        value: 100
+        words: [CIEN NUEVOS SOLES]
+        years: [1991, 2006]
+        pick: '181'
+        estimates: {UNC: 65}
+        front: {subject: Jorge Basadre, text: [JORGE BASADRE], colors: [blue, gray]}
+        back: {subject: The National Library in Lima, text: [BIBLIOTECA NACIONAL]}
+        history: >-
+          Jorge Basadre wrote the standard history of the republic and rebuilt the National Library after the fire of
+          1943. The library stands on the back of this first version of his note.
       - id: pe-1991-200
         value: 200
         words: [DOSCIENTOS NUEVOS SOLES]
@@ -536,6 +658,18 @@ series:
         history: >-
           Rose of Lima was the first person born in the Americas to be made a saint. Caral, about five thousand years
           old, is the oldest known city of the hemisphere. The note is seldom seen in daily use.
+      - id: pe-1991-200-convent
+        value: 200
+        words: [DOSCIENTOS NUEVOS SOLES]
+        years: [1995, 1995]
+        printer: istituto-poligrafico
+        pick: '162'
+        estimates: {UNC: 130}
+        front: {subject: Saint Rose of Lima, text: [SANTA ROSA DE LIMA], colors: [pink, gray]}
+        back: {subject: The convent of Santo Domingo in Lima, text: [SANTO DOMINGO]}
+        history: >-
+          Rose of Lima was the first person born in the Americas to be made a saint, and she is buried in the convent on
+          the back. This high value was seldom seen in shops.
   - id: pe-2021
     name: Bicentennial series
     years: [2019, null]

@@ -299,7 +299,7 @@ series:
           matters.
   - id: us-frn-1934
     name: Federal Reserve Notes, Series 1934
-    years: [1934, 1934]
+    years: [1934, 1950]
     calendar: gregorian
     tender: current
     printer: bep
@@ -351,7 +351,7 @@ series:
       - id: us-frn-1934-5
         value: 5
         words: [FIVE DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1950]
         pick: '429'
         estimates: {F: 9, XF: 20, UNC: 55}
         front:
@@ -381,7 +381,7 @@ series:
       - id: us-frn-1934-10
         value: 10
         words: [TEN DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1950]
         pick: '430'
         estimates: {F: 13, XF: 22, UNC: 50}
         front:
@@ -415,7 +415,7 @@ series:
       - id: us-frn-1934-20
         value: 20
         words: [TWENTY DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1950]
         pick: '431'
         estimates: {F: 24, XF: 35, UNC: 70}
         front:
@@ -444,7 +444,7 @@ series:
       - id: us-frn-1934-50
         value: 50
         words: [FIFTY DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1950]
         pick: '432'
         estimates: {F: 60, XF: 90, UNC: 200}
         front:
@@ -477,7 +477,7 @@ series:
       - id: us-frn-1934-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1950]
         pick: '433'
         estimates: {F: 120, XF: 160, UNC: 300}
         front:
@@ -507,7 +507,7 @@ series:
       - id: us-frn-1934-500
         value: 500
         words: [FIVE HUNDRED DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1945]
         pick: '434'
         rarity: scarce
         estimates: {F: 1300, XF: 1900, UNC: 3300}
@@ -534,7 +534,7 @@ series:
       - id: us-frn-1934-1000
         value: 1000
         words: [ONE THOUSAND DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1945]
         pick: '435'
         rarity: scarce
         estimates: {F: 2700, XF: 3800, UNC: 6000}
@@ -586,7 +586,7 @@ series:
           the genuine survivors.
   - id: us-frn-1950
     name: Federal Reserve Notes, Series 1950
-    years: [1950, 1950]
+    years: [1950, 1965]
     calendar: gregorian
     tender: current
     printer: bep
@@ -638,7 +638,7 @@ series:
       - id: us-frn-1950-5
         value: 5
         words: [FIVE DOLLARS]
-        years: [1950, 1950]
+        years: [1950, 1965]
         pick: '438'
         estimates: {F: 7, XF: 12, UNC: 28}
         front:
@@ -672,7 +672,7 @@ series:
       - id: us-frn-1950-10
         value: 10
         words: [TEN DOLLARS]
-        years: [1950, 1950]
+        years: [1950, 1965]
         pick: '439'
         estimates: {F: 12, XF: 18, UNC: 38}
         front:
@@ -710,7 +710,7 @@ series:
       - id: us-frn-1950-20
         value: 20
         words: [TWENTY DOLLARS]
-        years: [1950, 1950]
+        years: [1950, 1965]
         pick: '440'
         estimates: {F: 22, XF: 30, UNC: 60}
         front:
@@ -744,7 +744,7 @@ series:
       - id: us-frn-1950-50
         value: 50
         words: [FIFTY DOLLARS]
-        years: [1950, 1950]
+        years: [1950, 1965]
         pick: '441'
         estimates: {F: 55, XF: 75, UNC: 150}
         front:
@@ -782,7 +782,7 @@ series:
       - id: us-frn-1950-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
-        years: [1950, 1950]
+        years: [1950, 1965]
         pick: '442'
         estimates: {F: 110, XF: 140, UNC: 240}
         front:

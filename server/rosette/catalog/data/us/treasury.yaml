@@ -21,7 +21,7 @@ history: >-
 series:
   - id: us-silver-small
     name: Silver Certificates, small size
-    years: [1928, 1957]
+    years: [1928, 1963]
     calendar: gregorian
     tender: current
     printer: bep
@@ -136,7 +136,7 @@ series:
       - id: us-silver-1935-1
         value: 1
         words: [ONE DOLLAR]
-        years: [1935, 1935]
+        years: [1935, 1963]
         pick: '416'
         estimates: {F: 2.5, XF: 5, UNC: 14}
         front:
@@ -183,7 +183,7 @@ series:
       - id: us-silver-1957-1
         value: 1
         words: [ONE DOLLAR]
-        years: [1957, 1957]
+        years: [1957, 1963]
         pick: '419'
         estimates: {F: 2, XF: 4, UNC: 10}
         front:
@@ -220,7 +220,7 @@ series:
       - id: us-silver-1934-5
         value: 5
         words: [FIVE DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1953]
         pick: '414A'
         estimates: {F: 8, XF: 15, UNC: 40}
         front:
@@ -256,7 +256,7 @@ series:
       - id: us-silver-1953-5
         value: 5
         words: [FIVE DOLLARS]
-        years: [1953, 1953]
+        years: [1953, 1962]
         pick: '417'
         estimates: {F: 7, XF: 12, UNC: 28}
         front:
@@ -289,7 +289,7 @@ series:
       - id: us-silver-1934-10
         value: 10
         words: [TEN DOLLARS]
-        years: [1934, 1934]
+        years: [1934, 1953]
         pick: '415'
         estimates: {F: 22, XF: 50, UNC: 140}
         front:
@@ -333,7 +333,7 @@ series:
       - id: us-silver-1953-10
         value: 10
         words: [TEN DOLLARS]
-        years: [1953, 1953]
+        years: [1953, 1962]
         pick: '418'
         estimates: {F: 28, XF: 65, UNC: 170}
         front:
@@ -369,7 +369,7 @@ series:
           numbers and is noticeably scarcer than the one and five, especially well centered and uncirculated.
   - id: us-legal-tender-small
     name: United States Notes, small size
-    years: [1928, 1966]
+    years: [1928, 1971]
     calendar: gregorian
     tender: current
     printer: bep
@@ -437,7 +437,7 @@ series:
       - id: us-legal-tender-1928-2
         value: 2
         words: [TWO DOLLARS]
-        years: [1928, 1928]
+        years: [1928, 1953]
         pick: '378'
         estimates: {F: 10, XF: 22, UNC: 60}
         front:
@@ -476,7 +476,7 @@ series:
       - id: us-legal-tender-1953-2
         value: 2
         words: [TWO DOLLARS]
-        years: [1953, 1953]
+        years: [1953, 1963]
         pick: '380'
         estimates: {F: 4, XF: 8, UNC: 18}
         front:
@@ -501,7 +501,7 @@ series:
       - id: us-legal-tender-1963-2
         value: 2
         words: [TWO DOLLARS]
-        years: [1963, 1963]
+        years: [1963, 1965]
         pick: '382'
         estimates: {F: 4, XF: 8, UNC: 17}
         front:
@@ -524,7 +524,7 @@ series:
       - id: us-legal-tender-1928-5
         value: 5
         words: [FIVE DOLLARS]
-        years: [1928, 1928]
+        years: [1928, 1953]
         pick: '379'
         estimates: {F: 10, XF: 22, UNC: 60}
         front:
@@ -564,7 +564,7 @@ series:
       - id: us-legal-tender-1953-5
         value: 5
         words: [FIVE DOLLARS]
-        years: [1953, 1953]
+        years: [1953, 1963]
         pick: '381'
         estimates: {F: 7, XF: 13, UNC: 30}
         front:
@@ -594,7 +594,7 @@ series:
       - id: us-legal-tender-1963-5
         value: 5
         words: [FIVE DOLLARS]
-        years: [1963, 1963]
+        years: [1963, 1967]
         pick: '383'
         estimates: {F: 7, XF: 12, UNC: 26}
         front:
@@ -620,7 +620,7 @@ series:
       - id: us-legal-tender-1966-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
-        years: [1966, 1966]
+        years: [1966, 1971]
         pick: '384'
         rarity: scarce
         estimates: {F: 140, XF: 220, UNC: 480}

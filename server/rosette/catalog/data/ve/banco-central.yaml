@@ -15,10 +15,72 @@ history: >-
   Oil made the bolívar one of the world's steadiest currencies until 1983. A long slide then turned into hyperinflation,
   and the central bank removed fourteen zeros in three reforms between 2008 and 2021.
 series:
+  - id: ve-1960
+    name: Carabobo monument series
+    currency: veb
+    years: [1952, 1974]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    size: [156, 69]
+    rarity: common
+    front: {subject: Simón Bolívar, text: [BANCO CENTRAL DE VENEZUELA, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]}
+    back: {subject: The monument at Carabobo, text: [BANCO CENTRAL DE VENEZUELA]}
+    serial: {masks: ['@ #######', '@ ######']}
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: guilloche}
+    history: >-
+      Oil made the bolívar one of the strongest currencies in the world in the decades after the Second World War. Every
+      note of these years shows the Liberator, and the backs share the monument on the field of Carabobo, where he won
+      Venezuela's independence in 1821. They had real buying power, so few were saved in new condition.
+    types:
+      - id: ve-1960-10
+        value: 10
+        words: [DIEZ BOLÍVARES]
+        years: [1952, 1970]
+        pick: '45'
+        estimates: {VF: 5, UNC: 25}
+        front: {subject: Simón Bolívar and Antonio José de Sucre, colors: [purple]}
+        history: >-
+          Bolívar shares the ten with Sucre, his most trusted general. The pairing lasted on this value into the 1990s,
+          but these London printings are much scarcer than the later ones from other firms.
+      - id: ve-1960-20
+        value: 20
+        words: [VEINTE BOLÍVARES]
+        pick: '46'
+        estimates: {VF: 7, UNC: 35}
+        front: {colors: [green]}
+        history: >-
+          The green twenty was worth between four and six dollars throughout its life. In 1974 Bolívar gave up this
+          value to José Antonio Páez, who had led the cavalry at Carabobo.
+      - id: ve-1960-50
+        value: 50
+        words: [CINCUENTA BOLÍVARES]
+        years: [1953, 1972]
+        pick: '47'
+        estimates: {VF: 15, UNC: 80}
+        front: {colors: [black, gray]}
+        back: {colors: [orange]}
+        history: >-
+          The fifty was printed for nearly twenty years with many different dates, of which the first, 1953, is the
+          rarest. A design honoring the scholar Andrés Bello took its place in 1972.
+      - id: ve-1960-100
+        value: 100
+        words: [CIEN BOLÍVARES]
+        years: [1953, 1973]
+        pick: '48'
+        estimates: {VF: 20, UNC: 110}
+        front: {colors: [brown]}
+        history: >-
+          Venezuelans called the hundred a marrón, after its brown color, and the nickname passed to its successors.
+          Worth more than twenty dollars, it was the largest note that most people ever handled.
   - id: ve-1981
     name: Bolívares of the 1980s and 1990s
     currency: veb
-    years: [1974, 1998]
+    years: [1968, 1998]
     calendar: gregorian
     tender: withdrawn
     material: paper
@@ -70,7 +132,7 @@ series:
       - id: ve-1981-5
         value: 5
         words: [CINCO BOLÍVARES]
-        years: [1989, 1989]
+        years: [1968, 1989]
         pick: '70'
         estimates: {VF: 0.5, UNC: 2}
         front:
@@ -82,13 +144,16 @@ series:
           masks: ['@ ########', '@ #######']
           regions: [[0.08, 0.72, 0.24, 0.13], [0.7, 0.72, 0.24, 0.13]]
           copies: 2
+        varieties:
+          - {name: '1989', pick: '70'}
+          - {name: 1968 to 1974, pick: '50', estimates: {VF: 2, UNC: 8}}
         history: >-
           Bolívar and Miranda face each other, although Bolívar handed the older man to the Spanish in 1812. The
           Pantheon holds Bolívar's remains and an open, empty tomb for Miranda, who died in a Cádiz prison.
       - id: ve-1981-10
         value: 10
         words: [DIEZ BOLÍVARES]
-        years: [1986, 1995]
+        years: [1971, 1995]
         pick: '61'
         estimates: {VF: 0.5, UNC: 2}
         front:
@@ -102,12 +167,27 @@ series:
           copies: 2
         features:
           - {id: raised-print}
+        varieties:
+          - {name: 1986 to 1995, pick: '61'}
+          - {name: 1971 to 1979, pick: '51', estimates: {VF: 2, UNC: 9}}
         history: >-
           Bolívar is paired with Sucre, his ablest general and intended heir. The monument on the back stands on the
           field of Carabobo, where the victory of June 1821 secured Venezuela's independence from Spain.
+      - id: ve-1981-10-sucre
+        value: 10
+        words: [DIEZ BOLÍVARES]
+        years: [1980, 1981]
+        pick: '57'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Antonio José de Sucre, colors: [purple]}
+        back: {subject: The surrender at Ayacucho}
+        history: >-
+          This ten appeared in 1980, a century and a half after Sucre's death. The back is taken from a painting of
+          Ayacucho, the victory that ended Spanish rule in South America.
       - id: ve-1981-20
         value: 20
         words: [VEINTE BOLÍVARES]
+        years: [1974, 1998]
         pick: '63'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: José Antonio Páez, colors: [green]}
@@ -118,10 +198,22 @@ series:
         history: >-
           José Antonio Páez led the lancers of the plains against Spain and became the first president after Venezuela
           broke from Gran Colombia. His cavalry charge decided the battle commemorated on the back.
+      - id: ve-1981-20-urdaneta
+        value: 20
+        words: [VEINTE BOLÍVARES]
+        years: [1987, 1987]
+        pick: '71'
+        commemorative: true
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Rafael Urdaneta, text: [RAFAEL URDANETA], colors: [green]}
+        back: {subject: The battle of Lake Maracaibo}
+        history: >-
+          Issued for the bicentenary of General Rafael Urdaneta, this note shows the naval battle fought off his native
+          Maracaibo in July 1823, which finally secured the independence of Venezuela from Spain.
       - id: ve-1981-50
         value: 50
         words: [CINCUENTA BOLÍVARES]
-        years: [1985, 1998]
+        years: [1972, 1998]
         pick: '65'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Andrés Bello and the Palace of the Academies, colors: [purple, orange]}
@@ -129,13 +221,16 @@ series:
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bello.}
           - {id: raised-print}
+        varieties:
+          - {name: 1985 to 1998, pick: '65'}
+          - {name: 1972 to 1977, pick: '54', estimates: {VF: 5, UNC: 25}}
         history: >-
           Andrés Bello tutored the young Bolívar, wrote a famous Spanish grammar and drafted Chile's civil code. He is
           one of the few people to have appeared on the notes of two different countries at once.
       - id: ve-1981-100
         value: 100
         words: [CIEN BOLÍVARES]
-        years: [1987, 1998]
+        years: [1972, 1998]
         pick: '66'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Simón Bolívar, colors: [brown]}
@@ -143,6 +238,9 @@ series:
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Bolívar.}
           - {id: raised-print}
+        varieties:
+          - {name: 1987 to 1998, pick: '66'}
+          - {name: 1972 to 1981, pick: '55', estimates: {VF: 5, UNC: 25}}
         history: >-
           The brown hundred was so well known that Venezuelans called it simply a marrón. Worth over twenty dollars in
           the oil boom, the denomination ended up as small change. The back shows the Capitol in Caracas.
@@ -175,6 +273,28 @@ series:
         history: >-
           The first thousand arrived in 1991, shortly before two failed coups and a banking collapse. The back
           reproduces Martín Tovar y Tovar's painting of the delegates who declared independence on 5 July 1811.
+      - id: ve-1981-2000
+        value: 2000
+        words: [DOS MIL BOLÍVARES]
+        years: [1994, 1998]
+        pick: '77'
+        estimates: {VF: 2, UNC: 9}
+        front: {subject: Antonio José de Sucre, colors: [green, gray]}
+        back: {subject: A scene of the war of independence}
+        history: >-
+          A banking collapse in 1994 sent the bolívar tumbling and made larger notes necessary. This one honors Sucre,
+          the marshal of Ayacucho, and gave way after only four years to a new design.
+      - id: ve-1981-5000
+        value: 5000
+        words: [CINCO MIL BOLÍVARES]
+        years: [1994, 1998]
+        pick: '78'
+        estimates: {VF: 3, UNC: 15}
+        front: {subject: Simón Bolívar, colors: [brown]}
+        back: {subject: A scene of the independence movement}
+        history: >-
+          The five thousand was the highest value of this long series, introduced during the banking crisis of the
+          mid-1990s. It had a short life and is less often found than the small notes.
   - id: ve-1998
     name: Last old bolívares
     currency: veb
@@ -242,6 +362,17 @@ series:
         history: >-
           Sucre, born in Cumaná, has a capital city, a Venezuelan state and Ecuador's former currency named after him.
           His note was worth about fifteen dollars in 2000 and became ten strong bolívares in 2008.
+      - id: ve-1998-10000-bolivar
+        value: 10000
+        words: [DIEZ MIL BOLÍVARES]
+        years: [1998, 1998]
+        pick: '81'
+        estimates: {VF: 4, UNC: 20}
+        front: {subject: Simón Bolívar, colors: [red, olive]}
+        back: {subject: The Teresa Carreño Theater in Caracas}
+        history: >-
+          The first ten thousand bears a single date, 1998. The theater on the back is named for a Venezuelan pianist
+          who played for Abraham Lincoln as a child and later toured the world.
       - id: ve-1998-20000
         value: 20000
         words: [VEINTE MIL BOLÍVARES]
@@ -252,6 +383,17 @@ series:
         history: >-
           Angel Falls, the highest waterfall in the world, drops nearly a kilometer from the flat top of Auyán-tepui.
           Together with the macaw, it makes this the most attractive and collected note of the family.
+      - id: ve-1998-50000
+        value: 50000
+        words: [CINCUENTA MIL BOLÍVARES]
+        years: [1998, 2006]
+        pick: '87'
+        estimates: {VF: 5, UNC: 25}
+        front: {subject: José María Vargas, text: [VARGAS], colors: [orange]}
+        back: {subject: The Central University of Venezuela}
+        history: >-
+          José María Vargas was a surgeon, rector of the university in Caracas and the country's first civilian
+          president. His note was the highest of the old bolívar and became fifty bolívares fuertes in 2008.
   - id: ve-2007
     name: Bolívar fuerte
     currency: vef
@@ -382,7 +524,7 @@ series:
         years: [2016, 2016]
         pick: '96'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Chief Guaicaipuro, text: [GUAICAIPURO], colors: [brown, purple]}
+        front: {subject: Chief Guaicaipuro, text: [GUAICAIPURO], colors: [brown, yellow, olive]}
         back: {subject: A harpy eagle and the tablelands of Canaima, text: [Águila Arpía, Canaima]}
         history: >-
           The Indigenous leader Guaicaipuro was given a symbolic place in the National Pantheon in 2001. His 2,000 is
@@ -654,7 +796,9 @@ series:
     front:
       subject: Simón Bolívar
       text: [REPÚBLICA BOLIVARIANA DE VENEZUELA, SIMÓN BOLÍVAR, PAGADEROS AL PORTADOR EN LAS OFICINAS DEL BANCO]
-    back: {text: [BANCO CENTRAL DE VENEZUELA]}
+      numerals: [top-left, top, top-right, bottom-right]
+      name_at: [[0.05, 0.03, 0.9, 0.11]]
+    back: {text: [BANCO CENTRAL DE VENEZUELA], numerals: [right, bottom-right], name_at: [[0.02, 0.05, 0.48, 0.14]]}
     serial: {masks: ['@ ########']}
     features:
       - {id: watermark}
