@@ -12,6 +12,176 @@ history: >-
   Cameroon, the Central African Republic, Chad, Congo, Equatorial Guinea and Gabon share this CFA franc, issued from
   Yaoundé. It equals the West African franc in value, but the two are not interchangeable.
 series:
+  - id: cm-1974
+    name: National notes of the 1970s
+    years: [1974, 1984]
+    tender: withdrawn
+    printer: banque-de-france
+    material: paper
+    rarity: scarce
+    front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
+    features:
+      - {id: watermark}
+    history: >-
+      The Bank of Central African States took over from a colonial-era institution in 1973 and moved its headquarters
+      from Paris to Yaoundé four years later. Cameroon, the Central African Republic, Chad, Congo and Gabon each had
+      notes with their own name and pictures, valid in all five. This entry covers them together, and prices vary widely
+      by country, with Cameroon the most common.
+    types:
+      - id: cm-1974-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        estimates: {VF: 10, UNC: 40}
+        history: >-
+          The five hundred is the most affordable of these large, colorful notes in the French style. Cameroon's version
+          is lettered in English as well as French, since the country has two official languages.
+      - id: cm-1974-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        estimates: {VF: 15, UNC: 65}
+        history: >-
+          The thousand circulated during the oil boom that transformed Gabon, Congo and Cameroon. Those of the Central
+          African Republic briefly carried the name of the empire proclaimed by Jean-Bédel Bokassa, and bring far more.
+      - id: cm-1974-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        estimates: {VF: 70, UNC: 280}
+        history: >-
+          Five thousand CFA francs equaled one hundred French ones, and few were put aside. Notes from Chad, where civil
+          war shut down the banks for a time, are particularly hard to find.
+      - id: cm-1974-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        estimates: {VF: 80, UNC: 320}
+        history: >-
+          The highest value was more than a month's wage for most workers. Several countries put their president on it,
+          and collectors prize the large format and the delicate printing of the Banque de France.
+  - id: cm-1982
+    name: National notes of the 1980s
+    years: [1981, 1992]
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
+    features:
+      - {id: watermark}
+    history: >-
+      In the 1980s the member states moved to shared designs, each overprinted with the name of one country. Equatorial
+      Guinea joined in 1985 as the first member that had not been ruled by France, and its notes are lettered in
+      Spanish. A fall in the prices of oil and cocoa soon pushed the whole region into a long slump. This entry covers
+      all six countries.
+    types:
+      - id: cm-1982-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        years: [1985, 1991]
+        estimates: {VF: 4, UNC: 16}
+        front: {subject: A carving and a jug, colors: [brown, orange]}
+        back: {subject: A man carving a mask}
+        history: >-
+          Carvings and craftwork decorate the smallest note. The same design was issued for all six members, so
+          collectors try for a set in which only the country's name differs from note to note.
+      - id: cm-1982-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        years: [1982, 1992]
+        estimates: {VF: 7, UNC: 30}
+        front: {colors: [blue]}
+        back: {subject: An elephant and a carving}
+        history: >-
+          The first printing of this note had a map of the member states with the north of Chad left off, at a time when
+          Libya occupied it. It was quickly corrected.
+      - id: cm-1982-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        years: [1984, 1992]
+        estimates: {VF: 25, UNC: 90}
+        front: {subject: A woman with a bundle of fronds, colors: [brown]}
+        back: {subject: Farm machinery}
+        history: >-
+          Hand labor and machines share a note devoted to farming, which employed most people even in the oil states. It
+          was worth one hundred French francs, and most were redeemed rather than saved.
+      - id: cm-1982-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        estimates: {VF: 40, UNC: 140}
+        front: {subject: A woman and carved antelope heads, colors: [green, brown]}
+        back: {subject: Loading bananas}
+        history: >-
+          Bananas are loaded for market on the back of the highest value. Suitcases of these notes were carried to
+          Europe as fears of a devaluation grew, until France stopped buying them back in 1993.
+  - id: cm-1993
+    name: First common series
+    years: [1993, 2002]
+    calendar: none
+    tender: withdrawn
+    printer: banque-de-france
+    material: paper
+    rarity: common
+    front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
+    back: {text: [LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON]}
+    serial: {masks: ['##########']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      From 1993 the names of the six countries left the notes, and only a code letter shows where each was issued: C for
+      Congo, E for Cameroon, F for the Central African Republic, L for Gabon, N for Equatorial Guinea and P for Chad.
+      The franc was devalued by half in January 1994. The serial number begins with the year of printing.
+    types:
+      - id: cm-1993-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        pick: 201E
+        estimates: {VF: 2.5, UNC: 9}
+        front: {subject: A man and zebu cattle, colors: [brown]}
+        back: {subject: Antelopes}
+        history: >-
+          A herdsman and his zebus represent the savannas of Chad and northern Cameroon, from which cattle are driven
+          south to the cities. Antelopes on the back stand for the wildlife of the same plains.
+      - id: cm-1993-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        pick: 202E
+        estimates: {VF: 3.5, UNC: 13}
+        front: {subject: A man and a coffee harvest, colors: [green, brown]}
+        back: {subject: A raft of logs}
+        history: >-
+          Coffee and timber were among the region's main exports before oil. Logs of okoumé, used for plywood, were
+          floated down the rivers of Gabon and Congo in great rafts like the one shown.
+      - id: cm-1993-2000
+        value: 2000
+        words: [DEUX MILLE FRANCS]
+        pick: 203E
+        estimates: {VF: 6, UNC: 22}
+        front: {subject: A woman and tropical fruit, colors: [orange, brown]}
+        back: {subject: A harbor}
+        history: >-
+          The two thousand was a new value in this series. The harbor on the back stands for the Atlantic ports on which
+          the two landlocked members depend for nearly all their trade.
+      - id: cm-1993-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        years: [1994, 2002]
+        pick: 204E
+        estimates: {VF: 14, UNC: 45}
+        front: {subject: Workers on an oil rig, colors: [blue]}
+        back: {subject: A cotton harvest}
+        history: >-
+          Oil workers represent the industry that dominates most of the member economies. Equatorial Guinea struck oil
+          while this note was current, and went from the poorest of the six to the richest per person.
+      - id: cm-1993-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        years: [1994, 2002]
+        pick: 205E
+        estimates: {VF: 25, UNC: 80}
+        front: {subject: A woman and the bank's headquarters, colors: [blue, purple]}
+        back: {subject: Fishermen}
+        history: >-
+          The highest value was worth one hundred French francs after the devaluation, and about fifteen euros from
+          1999. Fishermen on the back represent the coast and the great rivers of the interior.
   - id: cm-2002
     name: Series of 2002
     years: [2002, 2019]

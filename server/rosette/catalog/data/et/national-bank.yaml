@@ -3,7 +3,7 @@ name: National Bank of Ethiopia
 country: Ethiopia
 country_code: ET
 region: Africa
-years: [1963, null]
+years: [1945, null]
 printed_names: [NATIONAL BANK OF ETHIOPIA, STATE BANK OF ETHIOPIA]
 languages: [en, am]
 currencies:
@@ -13,6 +13,177 @@ history: >-
   Ethiopia's central bank was founded in 1963 under Haile Selassie, whose portrait appeared until the revolution of
   1974. The birr, meaning silver, was called the Ethiopian dollar in English until 1976.
 series:
+  - id: et-1945
+    name: State Bank series of 1945
+    currency: dollar
+    years: [1945, 1960]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: scarce
+    front: {subject: Haile Selassie, text: [STATE BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND]}
+    back: {subject: The imperial arms}
+    features:
+      - {id: raised-print, side: front}
+      - {id: engraving}
+      - {id: guilloche}
+    history: >-
+      Four years after the Italians were driven out, Emperor Haile Selassie replaced the East African shilling and the
+      old silver thaler with a national currency. It was called the birr in Amharic and the dollar in English. The notes
+      were engraved in the United States, whose help he sought as a counterweight to Britain, and the first governors to
+      sign them were Americans.
+    types:
+      - id: et-1945-1
+        value: 1
+        words: [ONE ETHIOPIAN DOLLAR]
+        pick: '12'
+        estimates: {F: 8, VF: 25, UNC: 130}
+        front: {subject: Haile Selassie and a plowman, colors: [orange, black]}
+        history: >-
+          A farmer plows with a pair of oxen, as highlanders have done for thousands of years. Country people distrusted
+          paper, and it took years to persuade them to give up their silver.
+      - id: et-1945-5
+        value: 5
+        words: [FIVE ETHIOPIAN DOLLARS]
+        pick: '13'
+        estimates: {F: 20, VF: 70, UNC: 350}
+        front: {subject: Haile Selassie and an acacia, colors: [purple, orange]}
+        history: >-
+          An acacia tree stands beside the emperor's portrait. The Lion of Judah on the back expresses his dynasty's
+          claim to descend from King Solomon and the Queen of Sheba.
+      - id: et-1945-10
+        value: 10
+        words: [TEN ETHIOPIAN DOLLARS]
+        pick: '14'
+        estimates: {F: 35, VF: 120, UNC: 600}
+        front: {colors: [blue]}
+        history: >-
+          Ten Ethiopian dollars was worth about four American ones, a large sum in a country where few people earned
+          wages. The emperor's portrait draws Rastafarian buyers as well as banknote collectors.
+  - id: et-1961
+    name: State Bank series of 1961
+    currency: dollar
+    years: [1961, 1965]
+    calendar: none
+    tender: withdrawn
+    printer: bradbury-wilkinson
+    material: paper
+    rarity: scarce
+    front: {text: [STATE BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND]}
+    back: {subject: The imperial arms}
+    features:
+      - {id: raised-print, side: front}
+      - {id: engraving}
+      - {id: guilloche}
+    history: >-
+      These notes came out just after Haile Selassie had survived a revolt by his own bodyguard, and as Addis Ababa was
+      becoming the diplomatic capital of Africa. Each pairs his portrait with a monument or a sign of progress. The
+      State Bank was split into a central and a commercial bank in 1963, so the series had a short life.
+    types:
+      - id: et-1961-1
+        value: 1
+        words: [ONE ETHIOPIAN DOLLAR]
+        pick: '18'
+        estimates: {VF: 15, UNC: 70}
+        front: {subject: Haile Selassie and coffee bushes, colors: [green]}
+        history: >-
+          Coffee grows wild in the forests of southwestern Ethiopia, its original home, and has long been the country's
+          chief export. The one is the only note of this series that is easily found.
+      - id: et-1961-5
+        value: 5
+        words: [FIVE ETHIOPIAN DOLLARS]
+        pick: '19'
+        estimates: {VF: 40, UNC: 220}
+        front: {subject: Haile Selassie and the university, colors: [orange]}
+        history: >-
+          The emperor gave one of his palaces to house the national university in 1961. Its students became his fiercest
+          critics and helped to start the revolution that deposed him thirteen years later.
+      - id: et-1961-10
+        value: 10
+        words: [TEN ETHIOPIAN DOLLARS]
+        pick: '20'
+        estimates: {VF: 60, UNC: 320}
+        front: {subject: Haile Selassie and the port of Massawa, colors: [red]}
+        history: >-
+          Massawa on the Red Sea came under Ethiopian rule with the rest of Eritrea. The emperor annexed the territory
+          outright in 1962, feeding a war of independence that lasted thirty years.
+      - id: et-1961-20
+        value: 20
+        words: [TWENTY ETHIOPIAN DOLLARS]
+        pick: '21'
+        estimates: {VF: 120, UNC: 600}
+        front: {subject: Haile Selassie and a stele at Axum, colors: [brown]}
+        history: >-
+          The carved stelae of Axum mark the tombs of kings who ruled in the fourth century. This is the only Ethiopian
+          twenty of modern times, which makes it a sought-after type.
+  - id: et-1966
+    name: Last imperial series
+    currency: dollar
+    years: [1966, 1975]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: Haile Selassie, text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND]}
+    back: {subject: The imperial arms}
+    serial: {masks: ['@ ######', '@@ ######']}
+    features:
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      The first notes of the National Bank were the last of the empire. They show Haile Selassie in uniform, with ports,
+      dams and buildings meant to present a modern country. A famine that his government had concealed helped to bring
+      him down in 1974, after forty-four years on the throne. The officers who deposed him replaced the notes in 1976.
+    types:
+      - id: et-1966-1
+        value: 1
+        words: [ONE ETHIOPIAN DOLLAR]
+        pick: '25'
+        estimates: {VF: 5, UNC: 22}
+        front: {subject: Haile Selassie and the port of Massawa, colors: [green]}
+        history: >-
+          Ships lie in the harbor of Massawa, which Ethiopia lost when Eritrea became independent in 1993. This is the
+          commonest note with the emperor's portrait and a favorite souvenir among Rastafarians.
+      - id: et-1966-5
+        value: 5
+        words: [FIVE ETHIOPIAN DOLLARS]
+        pick: '26'
+        estimates: {VF: 12, UNC: 60}
+        front: {colors: [orange]}
+        history: >-
+          The five kept the orange of the earlier imperial notes, a help to the many users who could not read. Its value
+          is given in Ethiopic numerals as well as Western ones.
+      - id: et-1966-10
+        value: 10
+        words: [TEN ETHIOPIAN DOLLARS]
+        pick: '27'
+        estimates: {VF: 12, UNC: 60}
+        front: {colors: [red]}
+        history: >-
+          Ten dollars was worth about four American ones throughout the life of this note. The crowned lion on the back
+          disappeared from the money after the revolution, along with the monarchy itself.
+      - id: et-1966-50
+        value: 50
+        words: [FIFTY ETHIOPIAN DOLLARS]
+        rarity: scarce
+        pick: '28'
+        estimates: {VF: 35, UNC: 140}
+        front: {subject: Haile Selassie and the Koka Dam, colors: [blue]}
+        history: >-
+          The Koka Dam on the Awash River was finished in 1960 and paid for with Italian war reparations. It gave Addis
+          Ababa its first large and dependable supply of electricity.
+      - id: et-1966-100
+        value: 100
+        words: [ONE HUNDRED ETHIOPIAN DOLLARS]
+        rarity: scarce
+        pick: '29'
+        estimates: {VF: 35, UNC: 140}
+        front: {colors: [purple]}
+        history: >-
+          The highest value of the last imperial series was beyond the reach of most Ethiopians. Some were carried
+          abroad by families who fled the revolution, and were never exchanged for the new birr.
   - id: et-1976
     name: Working people series
     years: [1976, 2017]
@@ -20,7 +191,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND]}
+    front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, GOVERNOR]}
     serial: {masks: ['@@ #######']}
     features:
       - {id: security-thread}
@@ -81,6 +252,17 @@ series:
         history: >-
           The castles of Gondar were built by seventeenth-century emperors and have earned the city the nickname of
           Africa's Camelot. Holders had three months to exchange this note in 2020, after which it became void.
+      - id: et-1976-50-students
+        value: 50
+        words: [FIFTY BIRR]
+        years: [1976, 1996]
+        pick: '33'
+        estimates: {VF: 10, UNC: 45}
+        front: {subject: Science students, colors: [brown]}
+        back: {subject: The castle at Gondar}
+        history: >-
+          Students at work in a laboratory reflect the ideals of the revolution. The fifty was replaced in 1997, when
+          Eritrea introduced its own money and Ethiopia changed its high values in response.
       - id: et-1976-100
         value: 100
         words: [ONE HUNDRED BIRR]
@@ -95,6 +277,17 @@ series:
         history: >-
           A plowman and a scientist represent the country's present and its hoped-for future. This was the highest value
           for more than forty years, and so the main target of the currency exchange of 2020.
+      - id: et-1976-100-warrior
+        value: 100
+        words: [ONE HUNDRED BIRR]
+        years: [1976, 1996]
+        pick: '34'
+        estimates: {VF: 15, UNC: 65}
+        front: {subject: A warrior with a shield, colors: [purple]}
+        back: {subject: A man at a microscope}
+        history: >-
+          A warrior in traditional dress recalls the armies that defeated Italy at Adwa in 1896. The note outlasted the
+          Marxist government that issued it, and gave way to a green hundred in 1997.
   - id: et-2020
     name: Series of 2020
     years: [2020, null]
@@ -103,8 +296,10 @@ series:
     material: paper
     rarity: common
     front:
-      text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, '2012', '2020']
+      text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, '2012', '2020', GOVERNOR]
+      numerals: [bottom-left, bottom-right]
       name_at: [[0.3, 0.08, 0.42, 0.2]]
+    back: {numerals: [top-right, bottom-left]}
     serial: {masks: ['@@ #######'], regions: [[0.04, 0.28, 0.2, 0.12], [0.75, 0.63, 0.21, 0.13]], copies: 2}
     features:
       - {id: watermark}

@@ -3,7 +3,7 @@ name: Bank of Ghana
 country: Ghana
 country_code: GH
 region: Africa
-years: [1957, null]
+years: [1958, null]
 printed_names: [BANK OF GHANA]
 languages: [en]
 currencies:
@@ -14,6 +14,426 @@ history: >-
   The Bank of Ghana was founded two days before independence in 1957. The cedi, named after the cowrie shell once used
   as money, replaced the pound in 1965 and lost four zeros in 2007.
 series:
+  - id: gh-1958
+    name: Ghana pounds
+    currency: pound
+    years: [1958, 1963]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {subject: The Bank of Ghana building, text: [BANK OF GHANA]}
+    serial: {masks: ['@ # ######', '@ ## ######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      Ghana was the first of Britain's West African colonies to have its own money, introduced in July 1958 at par with
+      sterling. The country began independence with large reserves saved from cocoa, and spent them within a few years
+      on dams, factories and schools. The notes show the new central bank in Accra and were replaced by the cedi in
+      1965.
+    types:
+      - id: gh-1958-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        pick: '1'
+        estimates: {VF: 10, UNC: 50}
+        front: {colors: [green, brown]}
+        history: >-
+          The smallest of the first notes was worth half a pound. It took over from the ten shillings of the West
+          African Currency Board, which Ghana had shared with Nigeria, Sierra Leone and the Gambia.
+      - id: gh-1958-1
+        value: 1
+        words: [ONE POUND]
+        years: [1958, 1962]
+        pick: '2'
+        estimates: {VF: 6, UNC: 30}
+        front: {colors: [red, brown]}
+        back: {subject: Cocoa pods}
+        history: >-
+          Heaped cocoa pods show where the money came from, for Ghana then grew about a third of the world's crop. The
+          pound is the easiest note of the series to find today.
+      - id: gh-1958-5
+        value: 5
+        words: [FIVE POUNDS]
+        years: [1958, 1962]
+        rarity: scarce
+        pick: '3'
+        estimates: {VF: 30, UNC: 150}
+        front: {colors: [purple, orange]}
+        back: {subject: Cargo ships and logs}
+        history: >-
+          Logs wait to be loaded onto ships, representing the timber trade of the western forests. Five pounds was the
+          highest value in everyday use, and few were kept after the change of currency.
+  - id: gh-1965
+    name: Nkrumah cedis
+    currency: ghc
+    years: [1965, 1967]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {subject: Kwame Nkrumah, text: [BANK OF GHANA]}
+    serial: {masks: ['@ ######', '@ # ######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      The first cedi, worth eight shillings and fourpence, came out in July 1965 with President Kwame Nkrumah on every
+      ordinary note. Seven months later the army overthrew him while he was on his way to Hanoi. The new rulers wanted
+      his face off the money, and replaced the whole issue in February 1967 with a new cedi of a different value.
+    types:
+      - id: gh-1965-1
+        value: 1
+        words: [ONE CEDI]
+        pick: '5'
+        estimates: {VF: 4, UNC: 15}
+        front: {colors: [blue]}
+        back: {subject: The Bank of Ghana building}
+        history: >-
+          The cedi took its name from the Akan word for a cowrie shell. It was set at one hundred old pence, so that a
+          penny became exactly one pesewa and small prices needed no conversion.
+      - id: gh-1965-5
+        value: 5
+        words: [FIVE CEDIS]
+        pick: '6'
+        estimates: {VF: 6, UNC: 25}
+        front: {colors: [brown]}
+        back: {subject: Parliament House in Accra}
+        history: >-
+          The old Parliament House appears on the back, though by 1965 Nkrumah had made Ghana a one-party state. That
+          year's members were declared elected without any vote being held.
+      - id: gh-1965-10
+        value: 10
+        words: [TEN CEDIS]
+        pick: '7'
+        estimates: {VF: 10, UNC: 45}
+        front: {colors: [green]}
+        back: {subject: Independence Square}
+        history: >-
+          The vast parade ground on the Accra seafront, also called Black Star Square, was completed in 1961. It is
+          still the setting for the independence celebrations on the sixth of March.
+      - id: gh-1965-50
+        value: 50
+        words: [FIFTY CEDIS]
+        rarity: scarce
+        pick: '8'
+        estimates: {VF: 25, UNC: 100}
+        front: {colors: [red]}
+        back: {subject: An island off Axim}
+        history: >-
+          Palms line the shore near Axim in the far west, close to Nkrumah's home village of Nkroful. Fifty cedis was
+          more than twenty pounds, and the note saw little use.
+      - id: gh-1965-100
+        value: 100
+        words: [ONE HUNDRED CEDIS]
+        rarity: scarce
+        pick: '9'
+        estimates: {VF: 35, UNC: 140}
+        front: {colors: [purple]}
+        back: {subject: The hospital at Kumasi}
+        history: >-
+          The central hospital in Kumasi, capital of Ashanti, stands for the public services that Nkrumah expanded.
+          Ghana did not issue another hundred until inflation made one necessary in the 1980s.
+  - id: gh-1967
+    name: New cedi
+    currency: ghc
+    years: [1967, 1971]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front:
+      text:
+        - BANK OF GHANA
+        - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+    serial: {masks: ['@ # ######', '@ ## ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle's head and a star.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      The officers who deposed Nkrumah introduced a new cedi in February 1967, worth ten of the old shillings, and
+      devalued it within months. Its notes avoid portraits altogether in favor of cocoa and traditional art. They lasted
+      through the short Second Republic of Kofi Busia, whose own devaluation in December 1971 brought on the next coup.
+    types:
+      - id: gh-1967-1
+        value: 1
+        words: [ONE CEDI]
+        pick: '10'
+        estimates: {VF: 3, UNC: 14}
+        front: {subject: Cocoa pods, colors: [blue]}
+        back: {subject: A shield and sword}
+        history: >-
+          Cocoa pods take the place where Nkrumah's portrait had been. The crop earned well over half of Ghana's foreign
+          exchange, and every swing in its price was felt in the value of this note.
+      - id: gh-1967-5
+        value: 5
+        words: [FIVE CEDIS]
+        years: [1967, 1969]
+        pick: '11'
+        estimates: {VF: 12, UNC: 60}
+        front: {subject: A wood carving, colors: [brown]}
+        back: {subject: Carved animals}
+        history: >-
+          Carvings on both sides draw on the art of the Akan, in which each bird or animal stands for a proverb. The
+          five was printed with few dates and is hard to find new.
+      - id: gh-1967-10
+        value: 10
+        words: [TEN CEDIS]
+        years: [1967, 1970]
+        pick: '12'
+        estimates: {VF: 12, UNC: 60}
+        front: {subject: Ceremonial regalia, colors: [red]}
+        back: {subject: Statuettes}
+        history: >-
+          The regalia of a chief's court decorate the highest value. Nkrumah had curbed the traditional rulers, and the
+          governments that followed made a point of restoring their dignity and their lands.
+  - id: gh-1972
+    name: Portraits of the people, 1972
+    currency: ghc
+    years: [1972, 1978]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front:
+      text:
+        - BANK OF GHANA
+        - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+    serial: {masks: ['@ # ######', '@ ## ######', '@ # #######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle's head and a star.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Ordinary Ghanaians appear on the notes of Colonel Acheampong's military government, which urged the country to
+      feed itself. It also paid its bills by printing money, and inflation passed one hundred percent in 1977. The whole
+      series was called in at a discount in March 1979, and unexchanged bundles later made it a staple of beginners'
+      collections.
+    types:
+      - id: gh-1972-1
+        value: 1
+        words: [ONE CEDI]
+        years: [1973, 1978]
+        pick: '13'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: A boy with a slingshot, colors: [blue]}
+        back: {subject: A man cutting cocoa pods}
+        history: >-
+          A boy takes aim with a slingshot, one of the least solemn pictures on any banknote. The back shows the cocoa
+          harvest, much of which was by then smuggled abroad for better prices.
+      - id: gh-1972-2
+        value: 2
+        words: [TWO CEDIS]
+        pick: '14'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: A young farmer with a hoe, colors: [green]}
+        back: {subject: Workers in a field}
+        history: >-
+          The farmer and the field work illustrate Operation Feed Yourself, launched in 1972, under which even office
+          workers and schoolchildren were expected to grow food. This was Ghana's first note of two cedis.
+      - id: gh-1972-5
+        value: 5
+        words: [FIVE CEDIS]
+        years: [1973, 1978]
+        pick: '15'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: A woman in a broad hat, colors: [brown]}
+        back: {subject: The Larabanga mosque}
+        history: >-
+          The whitewashed mud mosque at Larabanga in the north, with timbers jutting from its buttresses, is held to be
+          the oldest in Ghana. The smiling woman on the front wears a market trader's hat.
+      - id: gh-1972-10
+        value: 10
+        words: [TEN CEDIS]
+        years: [1973, 1978]
+        pick: '16'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: An old man with a pipe, colors: [red, purple]}
+        back: {subject: The Akosombo Dam}
+        history: >-
+          An elder smokes his pipe on the front, and the back shows the dam that powers most of the country. Ten cedis
+          was the highest value, even as prices multiplied many times over.
+  - id: gh-1979
+    name: Portraits of the people, 1979
+    currency: ghc
+    years: [1979, 1982]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front:
+      text:
+        - BANK OF GHANA
+        - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+    serial: {masks: ['@@ #######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle's head and a star.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      These notes were sprung on the public in March 1979, when the borders were closed and old money was exchanged at
+      seven new cedis for ten, or less for large sums. Three months later Flight Lieutenant Jerry Rawlings seized power
+      for the first time. The series shows Ghanaians of all ages on the fronts and their trades on the backs.
+    types:
+      - id: gh-1979-1
+        value: 1
+        words: [ONE CEDI]
+        pick: '17'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: A young man, colors: [green]}
+        back: {subject: A basket weaver}
+        history: >-
+          A craftsman weaves a basket on the back of the last one-cedi note of the old currency. It bought very little
+          by 1982, and most of those in collections were never put into use.
+      - id: gh-1979-2
+        value: 2
+        words: [TWO CEDIS]
+        pick: '18'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: A schoolgirl, colors: [blue]}
+        back: {subject: Workers planting a field}
+        history: >-
+          A girl at her lessons represents education, in years when thousands of Ghanaian teachers were leaving for
+          better pay in Nigeria. They were among the million people expelled from there in 1983.
+      - id: gh-1979-5
+        value: 5
+        words: [FIVE CEDIS]
+        pick: '19'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: An old man, colors: [red]}
+        back: {subject: Men cutting a log}
+        history: >-
+          Loggers work on a forest giant on the back. Timber was the third export after cocoa and gold, but shortages of
+          fuel and spare parts had nearly stopped the trade by this time.
+      - id: gh-1979-10
+        value: 10
+        words: [TEN CEDIS]
+        pick: '20'
+        estimates: {VF: 1, UNC: 5}
+        front: {subject: A young woman, colors: [purple, green]}
+        back: {subject: Fishermen hauling a net}
+        history: >-
+          Teams of men draw in a seine from the beach, as they still do along the whole coast, singing to keep time.
+          Women traders buy the catch and smoke it for markets inland.
+      - id: gh-1979-20
+        value: 20
+        words: [TWENTY CEDIS]
+        pick: '21'
+        estimates: {VF: 2, UNC: 9}
+        front: {subject: A miner, colors: [green]}
+        back: {subject: A weaver at his loom}
+        history: >-
+          A gold miner in his helmet is paired with a weaver of kente, the patterned strip cloth of the Ashanti and Ewe.
+          The value was new in 1979 and reflects the inflation of the decade.
+      - id: gh-1979-50
+        value: 50
+        words: [FIFTY CEDIS]
+        years: [1979, 1980]
+        pick: '22'
+        estimates: {VF: 1, UNC: 5}
+        front: {subject: An old man, colors: [brown]}
+        back: {subject: Men splitting cocoa pods}
+        history: >-
+          Rawlings abruptly canceled the fifty in 1982 to strike at hoarders and smugglers. Holders were given receipts
+          and waited years for payment, an episode that damaged trust in banks for a generation.
+  - id: gh-1983
+    name: Recovery cedis
+    currency: ghc
+    years: [1983, 1994]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front:
+      text:
+        - BANK OF GHANA
+        - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
+    back: {text: [BANK OF GHANA]}
+    serial: {masks: ['@ # #######', '@ ## #######', '@@ #######', '@ # ########']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle's head and a star.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      In 1983, a year of drought, bush fires and hunger, the revolutionary government of Jerry Rawlings turned to the
+      International Monetary Fund. The cedi, officially 2.75 to the dollar, was devalued again and again, and larger
+      notes were needed at once. Their pictures of workers, soldiers and farmers keep the language of the revolution
+      while the economy was being opened.
+    types:
+      - id: gh-1983-10
+        value: 10
+        words: [TEN CEDIS]
+        years: [1984, 1984]
+        pick: '23'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: Three Ghanaians, colors: [purple]}
+        back: {subject: A rural bank}
+        history: >-
+          The back shows one of the small rural banks that were set up to bring savings accounts and credit to farmers.
+          The note carries a single date, since inflation soon made it pointless.
+      - id: gh-1983-20
+        value: 20
+        words: [TWENTY CEDIS]
+        years: [1984, 1986]
+        pick: '24'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Yaa Asantewaa, colors: [green, teal]}
+        back: {subject: 'Workers, a soldier and a student'}
+        history: >-
+          Yaa Asantewaa, queen mother of Ejisu, led the last Ashanti war against the British in 1900, after the governor
+          demanded to sit on the Golden Stool. She died in exile in the Seychelles.
+      - id: gh-1983-50
+        value: 50
+        words: [FIFTY CEDIS]
+        years: [1983, 1986]
+        pick: '25'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: A young man in a hat, colors: [brown, purple]}
+        back: {subject: Drying grain}
+        history: >-
+          Grain is spread out to dry on a note first dated in the hungriest year of Ghana's modern history. It replaced
+          the fifty that had been canceled without warning the year before.
+      - id: gh-1983-100
+        value: 100
+        words: [ONE HUNDRED CEDIS]
+        years: [1983, 1991]
+        pick: '26'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: A woman, colors: [purple]}
+        back: {subject: Loading produce onto a truck}
+        history: >-
+          Sacks are loaded for the journey to market. Students had been sent into the countryside to carry out cocoa
+          that was stranded for lack of trucks, and repairing transport became a first aim of the recovery.
+      - id: gh-1983-200
+        value: 200
+        words: [TWO HUNDRED CEDIS]
+        years: [1983, 1993]
+        pick: '27'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: An old man, colors: [orange, brown]}
+        back: {subject: A classroom}
+        history: >-
+          Children sit at their lessons on the back of what was briefly the highest note. At the old official rate it
+          would have been worth over seventy dollars, but by 1993 it bought about thirty cents.
+      - id: gh-1983-500
+        value: 500
+        words: [FIVE HUNDRED CEDIS]
+        years: [1986, 1994]
+        pick: '28'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: A raised fist and a star, colors: [purple, green]}
+        back: {subject: Cocoa and a miner}
+        history: >-
+          The clenched fist is the most openly revolutionary picture on any Ghanaian note. Cocoa and gold, the two
+          exports on which the recovery was built, share the back between them.
   - id: gh-1991
     name: Second cedi, later issues
     currency: ghc
@@ -71,6 +491,28 @@ series:
         history: >-
           Timber is floated out to a cargo ship, representing one of the country's leading exports. This was Ghana's
           largest note until 2002, by which time it was worth well under one American dollar.
+      - id: gh-1991-10000
+        value: 10000
+        words: [TEN THOUSAND CEDIS]
+        years: [2002, 2006]
+        pick: '35'
+        estimates: {VF: 2, UNC: 7}
+        front: {subject: The Big Six, colors: [purple, yellow]}
+        back: {subject: The Independence Arch}
+        history: >-
+          The six nationalist leaders who were detained by the British in 1948 first appeared together on this note. It
+          became exactly one Ghana cedi in 2007, and the group portrait passed to the new series.
+      - id: gh-1991-20000
+        value: 20000
+        words: [TWENTY THOUSAND CEDIS]
+        years: [2002, 2006]
+        pick: '36'
+        estimates: {VF: 3, UNC: 10}
+        front: {subject: Ephraim Amu, colors: [red, pink]}
+        back: {subject: The National Theatre in Accra}
+        history: >-
+          The composer Ephraim Amu lost his teaching post for preaching in African dress, and wrote a song that serves
+          as a second national anthem. His note was the highest of the old cedi.
   - id: gh-2007
     name: Ghana cedi
     years: [2007, null]
@@ -86,8 +528,13 @@ series:
         - GOVERNOR
         - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
       numerals: [[0.07, 0.06, 0.19, 0.26], bottom-right]
+      words_at: [[0.29, 0.85, 0.3, 0.11]]
       name_at: [[0.4, 0.05, 0.22, 0.18]]
-    back: {text: [BANK OF GHANA], numerals: [[0.08, 0.62, 0.24, 0.33], top-right], name_at: [[0.59, 0.76, 0.31, 0.19]]}
+    back:
+      text: [BANK OF GHANA]
+      numerals: [[0.08, 0.62, 0.24, 0.33], top-right]
+      words_at: [[0.03, 0.06, 0.06, 0.52]]
+      name_at: [[0.59, 0.76, 0.31, 0.19]]
     serial: {masks: ['@@ #######'], regions: [[0.07, 0.31, 0.23, 0.15], [0.9, 0.08, 0.08, 0.6]], copies: 2}
     features:
       - {id: watermark, check: Tetteh Quarshie and a cocoa pod., side: front, at: [0.14, 0.55]}
@@ -108,7 +555,7 @@ series:
         pick: '37'
         estimates: {UNC: 1.5}
         front: {colors: [red]}
-        back: {subject: The Akosombo Dam, text: [AKOSOMBO DAM]}
+        back: {subject: The Akosombo Dam}
         history: >-
           The Akosombo Dam was Nkrumah's greatest project, finished in 1965. It created Lake Volta, one of the largest
           artificial lakes on earth. The note is being replaced by a coin, since it wears out so quickly.
@@ -160,7 +607,7 @@ series:
         pick: '40'
         estimates: {UNC: 5}
         front: {colors: [purple, pink]}
-        back: {subject: The Supreme Court building, text: [SUPREME COURT]}
+        back: {subject: The Supreme Court building}
         history: >-
           The Supreme Court in Accra has twice ruled on disputed presidential elections, with the hearings broadcast
           live. Edward Akufo-Addo, one of the six men on the front, served there as chief justice.
@@ -192,9 +639,45 @@ series:
         value: 200
         words: [TWO HUNDRED GHANA CEDIS]
         years: [2019, null]
+        pick: '51'
         estimates: {UNC: 30}
         front: {colors: [orange, yellow]}
         back: {subject: Jubilee House, text: [JUBILEE HOUSE]}
         history: >-
           Jubilee House, the presidential palace in Accra, is shaped like the sacred stool of an Akan chief. Ghana's
           highest note equals two million of the cedis that were in use before 2007.
+  - id: gh-2017
+    name: Sixty years of the Bank of Ghana
+    years: [2017, 2017]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    commemorative: true
+    front:
+      text:
+        - BANK OF GHANA
+        - GOVERNOR
+        - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+    back: {text: [BANK OF GHANA]}
+    serial: {masks: ['@@ #######']}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: rolling-ink}
+    history: >-
+      The Bank of Ghana and the country itself both turned sixty in March 2017. The bank marked the occasion with a new
+      five that circulated beside the ordinary one, and then kept the design in a version without the anniversary
+      emblem. It looks ahead to the offshore oil that Ghana began to pump at the end of 2010.
+    types:
+      - id: gh-2017-5
+        value: 5
+        words: [FIVE CEDIS, FIVE GHANA CEDIS]
+        pick: '43'
+        estimates: {UNC: 3}
+        front: {subject: James Kwegyir Aggrey, text: [AGGREY], colors: [blue, green]}
+        back: {subject: An offshore oil production ship}
+        history: >-
+          The educator James Kwegyir Aggrey taught the young Nkrumah at Achimota. He is remembered for saying that to
+          educate a man is to educate an individual, but to educate a woman is to educate a nation.

@@ -12,6 +12,81 @@ history: >-
   Kenya's central bank replaced the East African Currency Board in 1966. Its notes showed presidents Kenyatta and Moi
   until a new constitution banned portraits of individuals from the currency.
 series:
+  - id: ke-1966
+    name: First Kenyatta series
+    years: [1966, 1974]
+    calendar: gregorian
+    tender: withdrawn
+    printer: bradbury-wilkinson
+    material: paper
+    rarity: common
+    front: {subject: Jomo Kenyatta, text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, LEGAL TENDER FOR]}
+    serial: {masks: ['@ ## ######', '@ # ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Kenya's own shilling replaced that of the East African Currency Board in September 1966, after plans for a shared
+      central bank with Uganda and Tanzania fell through. President Kenyatta is on every front, and the backs show
+      export crops. Notes dated up to 1968 also give the value in Arabic, and are worth more than the later ones without
+      it.
+    types:
+      - id: ke-1966-5
+        value: 5
+        words: [FIVE SHILLINGS, SHILINGI TANO]
+        years: [1966, 1973]
+        pick: '6'
+        estimates: {VF: 6, UNC: 35}
+        front: {colors: [brown]}
+        back: {subject: A woman picking coffee}
+        history: >-
+          Coffee was the young country's leading export, grown on the red volcanic soil between Nairobi and Mount Kenya.
+          The same subject was redrawn for the smaller five that followed in 1974.
+      - id: ke-1966-10
+        value: 10
+        words: [TEN SHILLINGS, SHILINGI KUMI]
+        pick: '7'
+        estimates: {VF: 8, UNC: 50}
+        front: {colors: [green]}
+        back: {subject: Tea pickers}
+        history: >-
+          Pickers move through a tea garden in the highlands. After independence a state agency helped tens of thousands
+          of smallholders to plant the crop, which had been kept for large European estates.
+      - id: ke-1966-20
+        value: 20
+        words: [TWENTY SHILLINGS, SHILINGI ISHIRINI]
+        years: [1966, 1973]
+        pick: '8'
+        estimates: {VF: 18, UNC: 120}
+        front: {colors: [blue]}
+        back: {subject: A train loaded with sisal}
+        history: >-
+          A plantation railway hauls sisal leaves to the mill, where they were stripped for rope fiber. Twenty shillings
+          was known as a pound, and the government still kept its accounts in that unit.
+      - id: ke-1966-50
+        value: 50
+        words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
+        years: [1966, 1971]
+        rarity: scarce
+        pick: '9'
+        estimates: {VF: 90, UNC: 500}
+        front: {colors: [brown]}
+        back: {subject: Cotton pickers}
+        history: >-
+          The cotton harvest appears on the scarcest note of the series. The fifty was discontinued in the early 1970s,
+          and Kenya did without the value until President Moi's notes appeared in 1980.
+      - id: ke-1966-100
+        value: 100
+        words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
+        years: [1966, 1973]
+        pick: '10'
+        estimates: {VF: 35, UNC: 220}
+        front: {colors: [purple]}
+        back: {subject: A pineapple harvest}
+        history: >-
+          Workers gather pineapples of the kind grown for canning around Thika. A hundred shillings was worth fourteen
+          American dollars, too much for most people to keep as a souvenir of independence.
   - id: ke-1974
     name: Kenyatta series of the 1970s
     years: [1974, 1978]
@@ -73,6 +148,188 @@ series:
         history: >-
           The conference center had just been finished, in time for Nairobi to host the World Bank's annual meeting in
           1973. The same tower is on the front of every Kenyan note issued today.
+  - id: ke-1980
+    name: First Moi series
+    years: [1980, 1988]
+    calendar: gregorian
+    material: paper
+    rarity: common
+    front:
+      subject: Daniel arap Moi
+      text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, DANIEL TOROITICH ARAP MOI, LEGAL TENDER FOR]
+    serial: {masks: ['@ ## ######', '@ # ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Daniel arap Moi succeeded Kenyatta in 1978 with the slogan nyayo, or footsteps, and took his place on the money
+      two years later. These notes cover the years in which Kenya became a one-party state by law and survived an
+      attempted air force coup. Their backs mix wildlife with the new president's favorite causes, schooling above all.
+    types:
+      - id: ke-1980-5
+        value: 5
+        words: [FIVE SHILLINGS, SHILINGI TANO]
+        years: [1981, 1984]
+        pick: '19'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {colors: [orange, brown]}
+        back: {subject: Rams and giraffes}
+        history: >-
+          Farm animals and giraffes share the back of Kenya's last five-shilling note. A seven-sided coin replaced it in
+          1985, so it exists with only a few dates and makes an easy set.
+      - id: ke-1980-10
+        value: 10
+        words: [TEN SHILLINGS, SHILINGI KUMI]
+        years: [1981, 1988]
+        pick: '20'
+        estimates: {VF: 1.5, UNC: 7}
+        front: {colors: [green, blue]}
+        back: {subject: Schoolchildren and cattle}
+        history: >-
+          Children and dairy cows advertise the free school milk that Moi introduced in 1979. A generation of Kenyans
+          remembers the little cartons, which were known as maziwa ya Nyayo, after his slogan.
+      - id: ke-1980-20
+        value: 20
+        words: [TWENTY SHILLINGS, SHILINGI ISHIRINI]
+        years: [1981, 1987]
+        pick: '21'
+        estimates: {VF: 2, UNC: 10}
+        front: {colors: [blue]}
+        back: {subject: Women reading}
+        history: >-
+          The group of women on the back recalls the national campaign for adult literacy that began in 1979. The twenty
+          kept the blue that it had worn since the first series.
+      - id: ke-1980-50
+        value: 50
+        words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
+        pick: '22'
+        estimates: {VF: 4, UNC: 18}
+        front: {colors: [red, brown]}
+        back: {subject: Jomo Kenyatta International Airport}
+        history: >-
+          The fifty returned after nearly a decade with a view of Nairobi's new airport terminal, opened in 1978. It was
+          renamed for Kenyatta after his death and became the main hub of East Africa.
+      - id: ke-1980-100
+        value: 100
+        words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
+        pick: '23'
+        estimates: {VF: 6, UNC: 28}
+        front: {colors: [purple]}
+        back: {subject: The Kenyatta conference center and statue}
+        history: >-
+          The first president's statue and the tower named after him stayed on the back of the hundred, while his
+          successor took over the front. It was the highest value until 1986.
+      - id: ke-1980-200
+        value: 200
+        words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
+        years: [1986, 1988]
+        pick: 23A
+        estimates: {VF: 12, UNC: 55}
+        front: {colors: [brown]}
+        back: {subject: A fountain in Nairobi}
+        history: >-
+          Kenya's first two hundred shows one of the monuments that Moi's government raised around the capital. It
+          carries only three dates, and is the hardest note of the series to find unused.
+  - id: ke-1989
+    name: Second Moi series
+    years: [1988, 1995]
+    calendar: gregorian
+    printer: de-la-rue-and-harrison
+    material: paper
+    rarity: common
+    front:
+      subject: Daniel arap Moi
+      text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, DANIEL TOROITICH ARAP MOI, LEGAL TENDER FOR]
+    serial: {masks: ['@@ #######', '@ ## ######', '@ # ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      A new portrait and brighter colors arrived as Kenya marked twenty-five years of independence and ten of Moi's
+      rule. The backs are a tour of buildings and monuments from his presidency. Foreign donors forced him to allow
+      other parties in 1991, and the money printed for the next year's election helped push inflation above forty
+      percent.
+    types:
+      - id: ke-1989-10
+        value: 10
+        words: [TEN SHILLINGS, SHILINGI KUMI]
+        years: [1989, 1994]
+        pick: '24'
+        estimates: {VF: 1, UNC: 4}
+        front:
+          numerals: [[0.04, 0.13, 0.1, 0.16], [0.85, 0.13, 0.1, 0.16], [0.04, 0.71, 0.1, 0.16], [0.85, 0.71, 0.1, 0.16]]
+          words_at: [[0.27, 0.87, 0.3, 0.08]]
+          name_at: [[0.18, 0.08, 0.34, 0.13]]
+          colors: [green, blue]
+        back:
+          subject: A school and graduates below Mount Kenya
+          numerals:
+            - [0.06, 0.11, 0.09, 0.14]
+            - [0.85, 0.11, 0.09, 0.14]
+            - [0.06, 0.75, 0.09, 0.14]
+            - [0.85, 0.75, 0.09, 0.14]
+          words_at: [[0.35, 0.13, 0.31, 0.08]]
+        serial: {masks: ['@@ #######'], regions: [[0.72, 0.42, 0.21, 0.08], [0.17, 0.24, 0.04, 0.53]], copies: 2}
+        history: >-
+          Graduates in gowns stand before a campus, for a president who had been a teacher and was chancellor of every
+          public university. This was the last ten-shilling note before a coin took over.
+      - id: ke-1989-20
+        value: 20
+        words: [TWENTY SHILLINGS, SHILINGI ISHIRINI]
+        years: [1988, 1994]
+        pick: '25'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {colors: [blue]}
+        back: {subject: The Moi sports complex}
+        history: >-
+          The stadium at Kasarani, outside Nairobi, was built for the All-Africa Games of 1987 and named after the
+          president. A revised version of the note with added colors came out in 1993.
+      - id: ke-1989-50
+        value: 50
+        words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
+        years: [1990, 1992]
+        pick: '26'
+        estimates: {VF: 3, UNC: 14}
+        front: {colors: [red, brown]}
+        back: {subject: Buildings in Nairobi}
+        history: >-
+          Modern Nairobi fills the back of this short-lived fifty. The capital had grown from a railway depot to a city
+          of well over a million people in less than a century.
+      - id: ke-1989-100
+        value: 100
+        words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
+        years: [1989, 1995]
+        pick: '27'
+        estimates: {VF: 4, UNC: 18}
+        front: {colors: [purple, green]}
+        back: {subject: The monument to twenty-five years of independence}
+        history: >-
+          The monument was unveiled in Nairobi for the silver jubilee of independence in December 1988. It stayed on the
+          hundred through the next redesign, until the end of Moi's time in office.
+      - id: ke-1989-200
+        value: 200
+        words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
+        years: [1989, 1994]
+        pick: '29'
+        estimates: {VF: 7, UNC: 32}
+        front: {colors: [brown]}
+        back: {subject: A fountain in Nairobi}
+        history: >-
+          The two hundred kept its fountain and its brown color from the note of 1986. The shilling lost about half of
+          its value against the dollar in 1993, while this note was in use.
+      - id: ke-1989-500
+        value: 500
+        words: [FIVE HUNDRED SHILLINGS, SHILINGI MIA TANO]
+        pick: '30'
+        estimates: {VF: 18, UNC: 80}
+        front: {colors: [green, black]}
+        back: {subject: The Parliament buildings}
+        history: >-
+          The first five hundred appeared in 1988. Kenyans nicknamed it the Jirongo, after a young campaign organizer
+          who was said to hand it out freely during the election of 1992.
   - id: ke-1995
     name: Moi series
     years: [1994, 2002]
@@ -131,6 +388,43 @@ series:
         history: >-
           The monument on the back was raised in Nairobi in 1988 to mark twenty-five years of independence and ten of
           Moi's rule. It was dropped from the note as soon as he left office.
+      - id: ke-1995-200
+        value: 200
+        words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
+        years: [1996, 2002]
+        size: [144, 76]
+        pick: '38'
+        estimates: {VF: 4, UNC: 14}
+        front: {colors: [blue]}
+        back: {subject: The Unity monument in Nairobi}
+        history: >-
+          The two hundred changed from brown to blue in 1996 and took over the color of the vanishing twenty. Its
+          monument gave way to a cotton harvest once Moi had left office.
+      - id: ke-1995-500
+        value: 500
+        words: [FIVE HUNDRED SHILLINGS, SHILINGI MIA TANO]
+        years: [1995, 2001]
+        size: [147, 78]
+        pick: '39'
+        estimates: {VF: 8, UNC: 30}
+        front: {colors: [green, black]}
+        back: {subject: The Parliament buildings}
+        history: >-
+          Parliament had a real opposition again when this note was issued, after a decade of one-party rule. The same
+          view was kept on the five hundred when Kenyatta's portrait returned in 2003.
+      - id: ke-1995-1000
+        value: 1000
+        words: [ONE THOUSAND SHILLINGS, SHILINGI ELFU MOJA]
+        years: [1994, 2002]
+        tender: withdrawn
+        size: [150, 80]
+        pick: '40'
+        estimates: {VF: 12, UNC: 45}
+        front: {colors: [brown]}
+        back: {subject: Elephants and a buffalo}
+        history: >-
+          Kenya's first thousand came out in December 1994. Its elephants recall the twelve tons of ivory that Moi had
+          burned in 1989 to win a world ban on the trade. It was demonetized in 2019.
   - id: ke-2003
     name: Kenyatta series
     years: [2003, 2010]
@@ -222,8 +516,12 @@ series:
     front:
       subject: The Kenyatta conference center and statue
       text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, LEGAL TENDER FOR]
+      words_at: [[0.36, 0.66, 0.4, 0.14]]
       name_at: [[0.36, 0.1, 0.4, 0.22]]
-    back: {text: [CENTRAL BANK OF KENYA, BANKI KUU YA KENYA], name_at: [[0.03, 0.08, 0.41, 0.2]]}
+    back:
+      text: [CENTRAL BANK OF KENYA, BANKI KUU YA KENYA]
+      words_at: [[0.29, 0.77, 0.27, 0.14]]
+      name_at: [[0.03, 0.08, 0.41, 0.2]]
     serial: {masks: ['@@ #######'], regions: [[0.72, 0.3, 0.24, 0.13], [0.24, 0.08, 0.07, 0.66]], copies: 2}
     features:
       - id: watermark
@@ -245,12 +543,10 @@ series:
         value: 50
         words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
         size: [123, 62]
+        pick: '52'
         estimates: {UNC: 1.5}
         front: {numerals: [[0.76, 0.57, 0.22, 0.38], top-left], colors: [red, pink]}
-        back:
-          subject: Wind, geothermal and solar power
-          text: [GREEN ENERGY]
-          numerals: [[0.03, 0.62, 0.17, 0.26], top-right]
+        back: {subject: 'Wind, geothermal and solar power', numerals: [[0.03, 0.62, 0.17, 0.26], top-right]}
         history: >-
           The theme of the smallest note is green energy. Kenya draws most of its electricity from renewable sources,
           above all the steam fields of the Rift Valley and the wind farm beside Lake Turkana.
@@ -258,12 +554,10 @@ series:
         value: 100
         words: [ONE HUNDRED SHILLINGS, SHILINGI MIA MOJA]
         size: [128, 64]
+        pick: '53'
         estimates: {UNC: 2.5}
         front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [purple]}
-        back:
-          subject: Maize, tea and livestock
-          text: [AGRICULTURE]
-          numerals: [[0.03, 0.62, 0.24, 0.26], top-right]
+        back: {subject: 'Maize, tea and livestock', numerals: [[0.03, 0.62, 0.24, 0.26], top-right]}
         history: >-
           Grain, tea and cattle represent agriculture, the base of the economy. Kenya is the world's leading exporter of
           black tea. Two raised bars at the edge let blind users tell this note from the fifty.
@@ -271,12 +565,10 @@ series:
         value: 200
         words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
         size: [133, 67]
+        pick: '54'
         estimates: {UNC: 4}
         front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [blue]}
-        back:
-          subject: Health care, schooling and athletics
-          text: [SOCIAL SERVICES]
-          numerals: [[0.03, 0.62, 0.24, 0.26], top-right]
+        back: {subject: 'Health care, schooling and athletics', numerals: [[0.03, 0.62, 0.24, 0.26], top-right]}
         history: >-
           A clinic, schoolchildren and runners share the back under the heading of social services. The athletes salute
           the distance runners of the Rift Valley highlands, who have won most of Kenya's Olympic medals.
@@ -284,12 +576,10 @@ series:
         value: 500
         words: [FIVE HUNDRED SHILLINGS, SHILINGI MIA TANO]
         size: [138, 68]
+        pick: '55'
         estimates: {UNC: 8}
         front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [green]}
-        back:
-          subject: A lion, a safari and the coast
-          text: [TOURISM]
-          numerals: [[0.03, 0.62, 0.24, 0.26], top-right]
+        back: {subject: 'A lion, a safari and the coast', numerals: [[0.03, 0.62, 0.24, 0.26], top-right]}
         history: >-
           Tourism is the subject of the green note, with the wildlife and Indian Ocean beaches that draw visitors. The
           word safari itself is simply Swahili for a journey, and entered English from East Africa.
@@ -297,9 +587,10 @@ series:
         value: 1000
         words: [ONE THOUSAND SHILLINGS, SHILINGI ELFU MOJA]
         size: [143, 70]
+        pick: '56'
         estimates: {UNC: 14}
         front: {numerals: [[0.57, 0.57, 0.41, 0.38], top-left], colors: [brown]}
-        back: {subject: The Parliament buildings, text: [GOVERNANCE], numerals: [[0.03, 0.62, 0.32, 0.26], top-right]}
+        back: {subject: The Parliament buildings, numerals: [[0.03, 0.62, 0.32, 0.26], top-right]}
         history: >-
           Parliament represents governance on the highest value. This note was rushed into use in June 2019, since
           everyone holding the old thousand had to exchange it by the end of September or lose it.

@@ -4,15 +4,340 @@ country: Nigeria
 country_code: NG
 region: Africa
 years: [1959, null]
-printed_names: [CENTRAL BANK OF NIGERIA]
+printed_names: [CENTRAL BANK OF NIGERIA, FEDERATION OF NIGERIA, FEDERAL REPUBLIC OF NIGERIA]
 languages: [en]
 currencies:
-  ngn: {code: NGN, unit: Naira, plural: Naira, printed: [NAIRA]}
+  ngn: {code: NGN, unit: Naira, plural: Naira, printed: [NAIRA, KOBO]}
   pound: {unit: Pound, plural: Pounds, printed: [POUND, POUNDS, SHILLINGS]}
 history: >-
   Nigeria's central bank opened in 1959, a year before independence. The naira replaced the pound in 1973 and was then
   worth more than a dollar; it has since lost over 99.9 percent of that value.
 series:
+  - id: ng-1958
+    name: Federation pounds
+    currency: pound
+    years: [1958, 1965]
+    calendar: gregorian
+    tender: withdrawn
+    printer: waterlow
+    material: paper
+    rarity: scarce
+    front:
+      subject: A river lined with palms
+      text: [FEDERATION OF NIGERIA, CENTRAL BANK OF NIGERIA, 15TH SEPTEMBER 1958]
+    serial: {masks: ['@ # ######', '@ ## ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      Nigeria's first notes of its own are dated September 1958 and went into use on 1 July 1959, the day that the
+      central bank opened. They replaced the money of the West African Currency Board a year ahead of independence. No
+      person is portrayed, and the backs show the farm produce that supported the country before oil. They were replaced
+      in 1965.
+    types:
+      - id: ng-1958-0.25
+        value: 0.25
+        numeral: '5'
+        label: 5 Shillings
+        words: [FIVE SHILLINGS]
+        pick: '2'
+        estimates: {F: 10, VF: 30, UNC: 180}
+        front: {colors: [purple]}
+        back: {subject: Palm trees}
+        history: >-
+          Palms stand for the oil and kernels that had drawn European traders to the Niger delta for a century. Five
+          shillings was a market note, and very few survived the climate in good condition.
+      - id: ng-1958-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        pick: '3'
+        estimates: {F: 15, VF: 40, UNC: 250}
+        front: {colors: [green]}
+        back: {subject: People at work}
+        history: >-
+          Ten shillings was worth exactly as much as the British note of the same name, since the Nigerian pound stood
+          at par with sterling. This sum later became the basis of the naira.
+      - id: ng-1958-1
+        value: 1
+        words: [ONE POUND]
+        pick: '4'
+        estimates: {F: 6, VF: 15, UNC: 70}
+        front: {colors: [red]}
+        back: {subject: A harvest}
+        history: >-
+          The red pound was the main note of the independence years, when Nigeria was among the world's leading
+          exporters of cocoa and groundnuts. It is the easiest of the first series to find.
+      - id: ng-1958-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '5'
+        estimates: {F: 30, VF: 80, UNC: 400}
+        front: {colors: [green, blue]}
+        back: {subject: Farm work}
+        history: >-
+          Five pounds was the highest value, and more than most farmers saw in a month. Nearly all were handed in when
+          the notes of the republic appeared, which makes this one hard to find.
+  - id: ng-1965
+    name: Republic pounds
+    currency: pound
+    years: [1965, 1968]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {subject: The central bank in Lagos, text: [FEDERAL REPUBLIC OF NIGERIA, CENTRAL BANK OF NIGERIA]}
+    serial: {masks: ['@ # ######', '@ ## ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      New notes followed Nigeria's change from a federation under the Queen to a republic, with the central bank's
+      building in Lagos on every front. When Biafra broke away in 1967 it seized the stocks held in the east. The
+      federal government answered in January 1968 by calling in the whole issue within weeks, leaving the rebels with
+      worthless paper.
+    types:
+      - id: ng-1965-0.25
+        value: 0.25
+        numeral: '5'
+        label: 5 Shillings
+        words: [FIVE SHILLINGS]
+        pick: '6'
+        estimates: {VF: 20, UNC: 120}
+        front: {colors: [purple]}
+        back: {subject: Logging}
+        history: >-
+          Timber from the rainforests of the south was a major export in the 1960s. The note was in use for less than
+          three years, and is much scarcer than the pound of the same series.
+      - id: ng-1965-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        rarity: scarce
+        pick: '7'
+        estimates: {VF: 30, UNC: 180}
+        front: {colors: [green]}
+        back: {subject: Stacking sacks of groundnuts}
+        history: >-
+          Laborers build one of the pyramids of groundnut sacks that stood beside the railway at Kano. The scene
+          outlived the pound and was used again on the first one-naira note in 1973.
+      - id: ng-1965-1
+        value: 1
+        words: [ONE POUND]
+        pick: '8'
+        estimates: {VF: 2, UNC: 6}
+        front: {colors: [red, brown]}
+        back: {subject: A palm harvest}
+        history: >-
+          Great quantities of this note were stranded in Biafra, or flown abroad in attempts to sell them before the
+          deadline. They later reached dealers in unused bundles, so it is by far the cheapest Nigerian pound.
+      - id: ng-1965-5
+        value: 5
+        words: [FIVE POUNDS]
+        rarity: scarce
+        pick: '9'
+        estimates: {VF: 40, UNC: 250}
+        front: {colors: [blue, gray]}
+        back: {subject: Preparing cocoa}
+        history: >-
+          The highest value shows work on cocoa, the crop that paid for the schools and roads of western Nigeria.
+          Holders had every reason to exchange it in time, and few were left for collectors.
+  - id: ng-1968-pound
+    name: Civil war pounds
+    currency: pound
+    years: [1968, 1972]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: scarce
+    front: {subject: The central bank in Lagos, text: [FEDERAL REPUBLIC OF NIGERIA, CENTRAL BANK OF NIGERIA]}
+    serial: {masks: ['@ # ######', '@ ## ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      These notes were a weapon in the civil war. Issued in January 1968, they repeat the previous designs in different
+      colors, so that the old money held by Biafra could be refused at a glance. After the surrender in 1970, easterners
+      received a flat twenty pounds whatever their savings had been. The naira replaced the series in 1973.
+    types:
+      - id: ng-1968-pound-0.25
+        value: 0.25
+        numeral: '5'
+        label: 5 Shillings
+        words: [FIVE SHILLINGS]
+        pick: '10'
+        estimates: {VF: 20, UNC: 120}
+        front: {colors: [green]}
+        back: {subject: Logging}
+        history: >-
+          The five shillings changed from purple to green and kept its logging scene. It became fifty kobo at
+          decimalization, and the note of that value carried the same picture through the 1980s.
+      - id: ng-1968-pound-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        pick: '11'
+        estimates: {VF: 30, UNC: 180}
+        front: {colors: [blue]}
+        back: {subject: Stacking sacks of groundnuts}
+        history: >-
+          Groundnuts from the north still earned much of the country's foreign exchange while the war disrupted the oil
+          fields. This note was exchanged for exactly one naira when the currency went decimal.
+      - id: ng-1968-pound-1
+        value: 1
+        words: [ONE POUND]
+        pick: '12'
+        estimates: {VF: 15, UNC: 90}
+        front: {colors: [olive, brown]}
+        back: {subject: A palm harvest}
+        history: >-
+          Unlike the red pound that it replaced, this one was never left over in bulk. Almost every example saw hard use
+          during the war and the reconstruction, and new ones are seldom offered.
+      - id: ng-1968-pound-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '13'
+        estimates: {VF: 50, UNC: 300}
+        front: {colors: [brown]}
+        back: {subject: Preparing cocoa}
+        history: >-
+          The last five-pound note circulated as oil began to overtake cocoa and every other export. Nigeria was among
+          the last countries in the world to count in pounds, shillings and pence.
+  - id: ng-1973
+    name: First naira
+    years: [1973, 1978]
+    calendar: none
+    tender: withdrawn
+    printer: nigerian-security-printing
+    material: paper
+    rarity: common
+    front: {subject: The central bank in Lagos, text: [CENTRAL BANK OF NIGERIA, GOVERNOR]}
+    back: {text: [CENTRAL BANK OF NIGERIA]}
+    serial: {masks: ['@@ ## ######', '@ ## ######', '@@ # ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      The naira of one hundred kobo replaced the pound on 1 January 1973, at two to one. Within a year the price of oil
+      had quadrupled, and the new unit was worth more than one and a half American dollars. The notes are undated and
+      keep the bank building and several farming scenes from the pounds, so collectors sort them by signature.
+    types:
+      - id: ng-1973-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Kobo
+        words: [FIFTY KOBO]
+        years: [1973, 1989]
+        pick: '14'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [blue, purple]}
+        back: {subject: Logging}
+        history: >-
+          Nigeria's only note in kobo shows men working on a giant log. It stayed in print long after the rest of the
+          series, until a coin took its place at the start of the 1990s.
+      - id: ng-1973-1
+        value: 1
+        words: [ONE NAIRA]
+        pick: '15'
+        estimates: {VF: 3, UNC: 15}
+        front: {colors: [red, brown]}
+        back: {subject: Stacking sacks of groundnuts}
+        history: >-
+          The groundnut pyramids of Kano were already vanishing when this note appeared, as drought, plant disease and
+          the lure of oil money emptied the farms. They remain a symbol of lost self-sufficiency.
+      - id: ng-1973-5
+        value: 5
+        words: [FIVE NAIRA]
+        pick: '16'
+        estimates: {VF: 10, UNC: 55}
+        front: {colors: [blue, gray]}
+        back: {subject: A palm harvest}
+        history: >-
+          The palm harvest on the back was carried over from the pound note. Five naira was a useful sum during the oil
+          boom, and far fewer were saved than of the two lower values.
+      - id: ng-1973-10
+        value: 10
+        words: [TEN NAIRA]
+        rarity: scarce
+        pick: '17'
+        estimates: {VF: 25, UNC: 140}
+        front: {colors: [red, blue]}
+        back: {subject: The Kainji Dam}
+        history: >-
+          The Kainji Dam on the Niger, finished in 1968, was the showpiece of the first national development plan. This
+          was the country's highest note until 1977 and is the hardest of the set to find.
+  - id: ng-1979
+    name: First portrait naira
+    years: [1977, 1984]
+    calendar: none
+    tender: withdrawn
+    printer: nigerian-security-printing
+    material: paper
+    size: [151, 78]
+    rarity: common
+    front: {text: [CENTRAL BANK OF NIGERIA, GOVERNOR]}
+    back: {text: [CENTRAL BANK OF NIGERIA]}
+    serial: {masks: ['@ ## ######', '@@ ## ######', '@ # ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Portraits came to the naira in 1977 with a memorial to Murtala Muhammed, and three more national figures followed
+      in 1979 as the army returned power to civilians. In April 1984 a new military government gave the public less than
+      two weeks to exchange the notes, with the borders closed. Their replacements have the same pictures, so only color
+      tells them apart.
+    types:
+      - id: ng-1979-1
+        value: 1
+        words: [ONE NAIRA]
+        years: [1979, 1984]
+        pick: '19'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Herbert Macaulay, text: [HERBERT MACAULAY], colors: [red]}
+        back: {subject: A mask}
+        history: >-
+          Herbert Macaulay, a Lagos surveyor and newspaper owner, founded Nigeria's first political party in 1923 and is
+          called the father of its nationalism. His portrait later moved to the one-naira coin.
+      - id: ng-1979-5
+        value: 5
+        words: [FIVE NAIRA]
+        years: [1979, 1984]
+        pick: '20'
+        estimates: {VF: 4, UNC: 20}
+        front: {subject: Abubakar Tafawa Balewa, text: [TAFAWA BALEWA], colors: [green]}
+        back: {subject: Nkpokiti dancers}
+        history: >-
+          The first five with the portrait of Prime Minister Tafawa Balewa is green. It circulated for only five years,
+          and is much scarcer than the pinkish version that followed for two decades.
+      - id: ng-1979-10
+        value: 10
+        words: [TEN NAIRA]
+        years: [1979, 1984]
+        pick: '21'
+        estimates: {VF: 8, UNC: 40}
+        front: {subject: Alvan Ikoku, text: [ALVAN IKOKU], colors: [brown, purple]}
+        back: {subject: Fulani women carrying calabashes}
+        history: >-
+          The educator Alvan Ikoku first appeared on this brown ten. It was worth about seventeen American dollars when
+          new, so few people kept one back from the sudden exchange of 1984.
+      - id: ng-1979-20
+        value: 20
+        words: [TWENTY NAIRA]
+        pick: '18'
+        estimates: {VF: 15, UNC: 80}
+        front: {subject: Murtala Muhammed, text: [MURTALA, MUHAMMED], colors: [yellow, green]}
+        back: {subject: The coat of arms}
+        history: >-
+          This note was issued in February 1977, on the first anniversary of the general's assassination. It was the
+          first twenty, made necessary by the flood of cash that came with the oil boom.
   - id: ng-1984
     name: Paper naira
     years: [1984, null]
@@ -36,6 +361,19 @@ series:
       values followed between 1999 and 2005 as the naira weakened. Notes are tossed over dancers at weddings and get
       hard use, so clean ones are prized.
     types:
+      - id: ng-1984-1
+        value: 1
+        words: [ONE NAIRA]
+        years: [1984, 1989]
+        calendar: none
+        tender: withdrawn
+        pick: '23'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Herbert Macaulay, text: [HERBERT MACAULAY], colors: [red, green]}
+        back: {subject: A mask}
+        history: >-
+          The last one-naira note keeps the nationalist Herbert Macaulay, with altered colors. Devaluation after 1986
+          left it worth only a few American cents, and a coin replaced it in 1991.
       - id: ng-1984-5
         value: 5
         words: [FIVE NAIRA]
@@ -288,6 +626,72 @@ series:
         history: >-
           Three men and a woman represent national unity, and the back shows fishermen with a large catch. A version of
           2010 adds an emblem for fifty years of independence and is collected separately.
+  - id: ng-2006
+    name: Small paper naira
+    years: [2006, 2009]
+    calendar: gregorian
+    tender: current
+    printer: nigerian-security-printing
+    material: paper
+    size: [130, 72]
+    rarity: common
+    front:
+      text: [CENTRAL BANK OF NIGERIA, GOVERNOR, DIRECTOR OF CURRENCY OPERATIONS]
+      name_at: [[0.38, 0.05, 0.26, 0.18]]
+    back: {text: [CENTRAL BANK OF NIGERIA], name_at: [[0.27, 0.04, 0.49, 0.12]]}
+    serial: {masks: ['@@ #######', '@@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      When the low values were made smaller in February 2007, only the twenty was printed on plastic. The other three
+      spent less than three years on paper before they too changed to polymer with the same designs. The value is given
+      in Hausa, Igbo and Yoruba on the back, and a watermark stands where the later notes have a clear window.
+    types:
+      - id: ng-2006-5
+        value: 5
+        words: [FIVE NAIRA]
+        years: [2006, 2008]
+        pick: '32'
+        estimates: {UNC: 1.5}
+        front:
+          subject: Abubakar Tafawa Balewa
+          text: [TAFAWA BALEWA]
+          numerals: [[0.86, 0.05, 0.11, 0.27], bottom-left]
+          colors: [pink, purple]
+        back: {subject: Nkpokiti dancers, text: [NAIRA BIYAR, NAIRA ISE, NAIRA MARUN]}
+        history: >-
+          Tafawa Balewa, the only prime minister that Nigeria has had, appears in a redrawn portrait. The paper wore out
+          within months in the markets, which was the bank's argument for moving to polymer.
+      - id: ng-2006-10
+        value: 10
+        words: [TEN NAIRA]
+        pick: '33'
+        estimates: {UNC: 1.5}
+        front:
+          subject: Alvan Ikoku
+          text: [ALVAN IKOKU]
+          numerals: [[0.78, 0.05, 0.19, 0.27], bottom-left]
+          colors: [red, orange]
+        back: {subject: Fulani women carrying calabashes, text: [NAIRA GOMA, NAIRA IRI, NAIRA MEWAA]}
+        history: >-
+          The teacher Alvan Ikoku and the two milk sellers were kept from the large ten of 1979. Collectors like to pair
+          this short-lived paper note with its almost identical successor in plastic.
+      - id: ng-2006-50
+        value: 50
+        words: [FIFTY NAIRA]
+        years: [2006, 2008]
+        pick: '35'
+        estimates: {UNC: 2.5}
+        front:
+          subject: Four Nigerians of different peoples
+          numerals: [[0.78, 0.05, 0.19, 0.27], bottom-left]
+          colors: [blue]
+        back: {subject: Fishermen with their catch, text: [NAIRA HAMSIN]}
+        history: >-
+          Fishermen took the place of farmers on the back of the smaller fifty. The four faces on the front still stand
+          for unity in a country of more than two hundred and fifty peoples.
   - id: ng-2022
     name: Recolored naira
     years: [2022, null]

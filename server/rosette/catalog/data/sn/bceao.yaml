@@ -12,6 +12,210 @@ history: >-
   Eight West African countries share this CFA franc, issued from Dakar and pegged first to the French franc and now to
   the euro. A letter beside the serial shows which member issued each note.
 series:
+  - id: sn-1959
+    name: First series
+    years: [1959, 1980]
+    tender: withdrawn
+    printer: banque-de-france
+    material: paper
+    rarity: common
+    front: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST, LE PRESIDENT, LE DIRECTEUR GENERAL]}
+    back: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST]}
+    features:
+      - {id: watermark}
+    history: >-
+      The central bank was set up in 1959, and most of France's West African colonies kept its franc when they became
+      independent the next year. Its first notes were designed and printed in France, in the soft, painterly colors of
+      French money. A letter beside the serial number shows the country of issue, such as A for Ivory Coast or K for
+      Senegal, and affects the price.
+    types:
+      - id: sn-1959-50
+        value: 50
+        words: [CINQUANTE FRANCS]
+        years: [1959, 1965]
+        pick: '1'
+        estimates: {VF: 20, UNC: 80}
+        front: {colors: [brown, yellow]}
+        history: >-
+          The fifty was the smallest note of the new bank and the first to be dropped. It carries no country letter,
+          having been designed before the member states had become independent.
+      - id: sn-1959-100
+        value: 100
+        words: [CENT FRANCS]
+        years: [1959, 1965]
+        pick: 101A
+        estimates: {VF: 10, UNC: 40}
+        front: {subject: A woman and a Baule mask, colors: [brown, yellow]}
+        history: >-
+          A carved mask of the Baule people of Ivory Coast appears with the portrait. The hundred was the everyday note
+          of the 1960s, until a coin replaced it toward the end of the decade.
+      - id: sn-1959-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        pick: 102A
+        estimates: {VF: 25, UNC: 110}
+        history: >-
+          Five hundred CFA francs was worth ten French ones at the fixed rate. The design ran for about twenty years
+          with many changes of signature, and the early dated printings are the scarcest.
+      - id: sn-1959-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        pick: 103A
+        estimates: {VF: 20, UNC: 90}
+        history: >-
+          The thousand served the long boom in Ivorian cocoa and coffee, which drew workers from all over the region.
+          Notes with the letters of the smaller and poorer members are the hardest to find.
+      - id: sn-1959-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        years: [1959, 1977]
+        rarity: scarce
+        pick: 104A
+        estimates: {VF: 60, UNC: 250}
+        front: {subject: A man and a palm oil factory}
+        back: {subject: A woman making palm oil}
+        history: >-
+          The two sides contrast a modern oil mill with the traditional way of pressing palm fruit. This very large note
+          was the highest value until 1977 and is much admired for its colors.
+  - id: sn-1977
+    name: Second series
+    years: [1977, 1992]
+    calendar: gregorian
+    tender: withdrawn
+    printer: banque-de-france-and-oberthur
+    material: paper
+    rarity: common
+    front:
+      text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST, LE GOUVERNEUR, LE PRESIDENT DU CONSEIL DES MINISTRES]
+    back: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST]}
+    features:
+      - {id: watermark}
+    history: >-
+      These notes accompanied the bank's move from Paris to Dakar and the appointment of its first African governor,
+      Abdoulaye Fadiga. They combine portraits and carvings with scenes of herding, mining, fishing and industry. The
+      franc was still fixed at fifty to the French franc, and Mali rejoined the union in 1984. A letter on each note
+      identifies the issuing country.
+    types:
+      - id: sn-1977-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        years: [1979, 1990]
+        pick: 706K
+        estimates: {VF: 4, UNC: 16}
+        front: {subject: A man and zebu cattle}
+        back: {subject: A farm and a palm}
+        history: >-
+          Humped zebu cattle stand for the herders of the Sahel, who had lost much of their stock in the great drought
+          of the early 1970s. The back turns to the farms farther south.
+      - id: sn-1977-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        years: [1981, 1990]
+        pick: 707K
+        estimates: {VF: 5, UNC: 22}
+        front: {subject: A woman and a mine, colors: [brown]}
+        back: {subject: A woodcarver}
+        history: >-
+          Mining machinery represents the phosphates of Togo and Senegal and the uranium of Niger, all booming when the
+          note was designed. A carver at work on the back balances industry with tradition.
+      - id: sn-1977-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        pick: 708K
+        estimates: {VF: 20, UNC: 75}
+        front: {subject: A woman and fishing boats}
+        back: {subject: Fishermen and a carved head}
+        history: >-
+          The painted canoes of the Atlantic coast land most of the region's fish, and women control the trade ashore.
+          The note was printed for fifteen years, with many combinations of date and letter.
+      - id: sn-1977-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        calendar: none
+        pick: 709K
+        estimates: {VF: 35, UNC: 130}
+        front: {subject: A girl and a spinning device}
+        back: {subject: A spinning mill}
+        history: >-
+          The union's first ten thousand is devoted to cotton, the main export of Burkina Faso, Mali and Benin. It was
+          worth two hundred French francs and, unlike the other values, is undated.
+  - id: sn-1991
+    name: Third series
+    years: [1991, 2003]
+    calendar: none
+    tender: withdrawn
+    printer: banque-de-france-and-oberthur
+    material: paper
+    rarity: common
+    front:
+      text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST, LE GOUVERNEUR, LE PRESIDENT DU CONSEIL DES MINISTRES]
+    back: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST]}
+    serial: {masks: ['###########', '##########']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      This series was in people's pockets in January 1994, when the CFA franc was cut to half its value overnight after
+      forty-five years at one rate. Guinea-Bissau became the eighth member three years later. The first two digits of
+      the serial number give the year of printing, and a letter gives the country. The notes were withdrawn in a great
+      exchange in 2004.
+    types:
+      - id: sn-1991-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        years: [1991, 2002]
+        pick: 710K
+        estimates: {VF: 2.5, UNC: 9}
+        front: {subject: A man and a dam, colors: [brown, green]}
+        back: {subject: A farmer on a garden tractor}
+        history: >-
+          A dam for flood control and a small tractor show the hope of irrigated farming in a region of uncertain rain.
+          A coin replaced this note, but a paper five hundred returned in 2012.
+      - id: sn-1991-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        pick: 711K
+        estimates: {VF: 3.5, UNC: 12}
+        front: {subject: A woman and workers hauling peanuts, colors: [brown, yellow]}
+        back: {subject: Women and granaries by a river}
+        history: >-
+          Peanuts were the foundation of Senegal's economy from colonial times, and were piled in great heaps at the
+          railheads. The back shows the traditional granaries in which villages keep their millet.
+      - id: sn-1991-2500
+        value: 2500
+        words: [DEUX MILLE CINQ CENTS FRANCS]
+        years: [1992, 1994]
+        rarity: scarce
+        pick: 712K
+        estimates: {VF: 15, UNC: 55}
+        front: {subject: A woman and a hydroelectric dam, colors: [purple]}
+        back: {subject: Spraying crops}
+        history: >-
+          This unusual value was printed for only three years and never repeated, since the next series chose two
+          thousand instead. It is the note that collectors most often lack from the set.
+      - id: sn-1991-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        years: [1992, 2003]
+        pick: 713K
+        estimates: {VF: 13, UNC: 40}
+        front: {subject: A woman and a smelting plant, colors: [blue, brown]}
+        back: {subject: Women at a market}
+        history: >-
+          Heavy industry on the front is paired with the women who carry on most of the region's everyday trade. The
+          note was worth one hundred French francs before the devaluation and fifty after it.
+      - id: sn-1991-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        years: [1992, 2001]
+        pick: 714K
+        estimates: {VF: 24, UNC: 70}
+        front: {subject: A man and the bank's headquarters, colors: [brown]}
+        back: {subject: A woman on a vine bridge}
+        history: >-
+          The bank's tower in Dakar appears on the front. The bridge on the back is woven from living vines, of a kind
+          still built in the forested mountains of western Ivory Coast.
   - id: sn-2003
     name: Sawfish series
     years: [2003, null]

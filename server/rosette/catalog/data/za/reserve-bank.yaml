@@ -23,6 +23,200 @@ history: >-
   Africa's oldest central bank opened in 1921. The rand, named after the gold-bearing Witwatersrand, replaced the pound
   in 1961, and its notes now use all of the country's eleven spoken official languages between them.
 series:
+  - id: za-1928
+    name: Sailing ship pounds
+    currency: pound
+    years: [1928, 1947]
+    calendar: gregorian
+    material: paper
+    rarity: scarce
+    front:
+      subject: A sailing ship
+      text:
+        - SOUTH AFRICAN RESERVE BANK
+        - SUID-AFRIKAANSE RESERWEBANK
+        - I PROMISE TO PAY THE BEARER ON DEMAND AT PRETORIA
+        - EK BELOOF OM OP AANVRAAG AAN TOONDER TE BETAAL
+        - GOVERNOR
+        - PRESIDENT
+    back: {subject: The coat of arms}
+    serial: {masks: ['@### ######', '@## ######', '@# ######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      These bilingual notes served the Union of South Africa through the Depression and the Second World War. They could
+      be exchanged for gold until December 1932, when a flight of capital forced the country off the gold standard. Each
+      carries a full date and the signature of the governor, and collectors pay most for the earliest, signed by W. H.
+      Clegg.
+    types:
+      - id: za-1928-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS, TIEN SJIELINGS]
+        pick: '82'
+        estimates: {F: 10, VF: 25, UNC: 150}
+        front: {subject: Ornamental panels, colors: [brown]}
+        history: >-
+          Ten shillings was half a pound, and the smallest sum that the bank issued on paper. The note passed through
+          many hands in shops and pay packets, so most survivors are limp and stained.
+      - id: za-1928-1
+        value: 1
+        words: [ONE POUND, EEN POND]
+        pick: '84'
+        estimates: {F: 10, VF: 25, UNC: 140}
+        history: >-
+          The pound, with its ship under full sail, was the everyday note of the Union. Wartime dates signed by Johannes
+          Postmus are the easiest to find, since many went home with servicemen who stopped at the Cape.
+      - id: za-1928-5
+        value: 5
+        words: [FIVE POUNDS, VYF POND]
+        years: [1929, 1947]
+        pick: '86'
+        estimates: {F: 25, VF: 60, UNC: 300}
+        history: >-
+          Five pounds was more than many workers earned in a month, and few people could afford to put one aside. Bank
+          stamps and tellers' pencil marks are common and lower the price.
+  - id: za-1948
+    name: Van Riebeeck pounds
+    currency: pound
+    years: [1948, 1959]
+    calendar: gregorian
+    material: paper
+    rarity: common
+    front:
+      subject: Jan van Riebeeck
+      text:
+        - SOUTH AFRICAN RESERVE BANK
+        - SUID-AFRIKAANSE RESERWEBANK
+        - I PROMISE TO PAY THE BEARER ON DEMAND AT PRETORIA
+        - EK BELOOF OM OP AANVRAAG AAN TOONDER TE BETAAL
+        - GOVERNOR
+        - PRESIDENT
+    serial: {masks: ['@### ######', '@## ######', '@# ######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      The portrait known as Jan van Riebeeck first appeared in 1948, the year that the National Party came to power, and
+      stayed on the money for forty-five years. Each value was printed with English first and with Afrikaans first, and
+      all were signed by Governor M. H. de Kock. They were the last South African pounds before decimalization in 1961.
+    types:
+      - id: za-1948-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS, TIEN SJIELINGS]
+        pick: '90'
+        estimates: {F: 5, VF: 12, UNC: 60}
+        front: {colors: [brown]}
+        back: {subject: A lion}
+        history: >-
+          The ten-shilling note became the basis of the decimal system, since one rand was defined as exactly this sum.
+          Its color and its lion passed straight to the first one-rand note.
+      - id: za-1948-1
+        value: 1
+        words: [ONE POUND, EEN POND]
+        pick: '92'
+        estimates: {F: 5, VF: 12, UNC: 60}
+        front: {colors: [blue]}
+        back: {subject: A lion}
+        history: >-
+          The blue pound was printed with a long run of individual dates, which specialists try to complete in both
+          languages. It turned into two rand on Decimal Day, 14 February 1961.
+      - id: za-1948-5
+        value: 5
+        words: [FIVE POUNDS, VYF POND]
+        pick: '96'
+        estimates: {F: 12, VF: 30, UNC: 130}
+        front: {colors: [green]}
+        back: {subject: A sailing ship}
+        history: >-
+          The ship recalls the Dutch fleet that reached Table Bay in 1652, an arrival celebrated with a national
+          festival while this note was new. Its green later became the color of the ten rand.
+      - id: za-1948-10
+        value: 10
+        words: [TEN POUNDS, TIEN POND]
+        years: [1952, 1958]
+        rarity: scarce
+        pick: '98'
+        estimates: {F: 60, VF: 130, UNC: 500}
+        front: {colors: [purple, brown]}
+        back: {subject: A gold mine}
+        history: >-
+          Mine workings fill the back, at a time when the new goldfields of the Orange Free State were coming into
+          production. Ten pounds was a large sum and the note was printed in small numbers.
+  - id: za-1961
+    name: First rand series
+    years: [1961, 1965]
+    calendar: none
+    tender: current
+    material: paper
+    rarity: common
+    front:
+      subject: Jan van Riebeeck
+      text:
+        - SOUTH AFRICAN RESERVE BANK
+        - SUID-AFRIKAANSE RESERWEBANK
+        - I PROMISE TO PAY THE BEARER ON DEMAND AT PRETORIA
+        - EK BELOOF OM OP AANVRAAG AAN TOONDER TE BETAAL
+        - GOVERNOR
+        - PRESIDENT
+    serial: {masks: ['@### ######', '@## ######', '@# ######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      The rand replaced the pound at two to one in February 1961, three months before South Africa became a republic and
+      left the Commonwealth. To ease the change, the new notes copied the colors and pictures of the pounds of equal
+      worth. They are undated, and come with English or Afrikaans first and the signature of M. H. de Kock or Gerard
+      Rissik.
+    types:
+      - id: za-1961-1
+        value: 1
+        words: [ONE RAND, EEN RAND]
+        pick: '102'
+        estimates: {VF: 4, UNC: 20}
+        front: {colors: [brown]}
+        back: {subject: A lion}
+        history: >-
+          The first one-rand note is the old ten shillings under a new name. It is larger than the brown rand that
+          followed in 1966, and has a lion on the back in place of rams.
+      - id: za-1961-2
+        value: 2
+        words: [TWO RAND, TWEE RAND]
+        pick: '104'
+        estimates: {VF: 5, UNC: 25}
+        front: {colors: [blue]}
+        back: {subject: A lion}
+        history: >-
+          Two rand equaled the old blue pound, and people went on calling it one for years. The value was dropped from
+          the next series and did not return until the middle of the 1970s.
+      - id: za-1961-10
+        value: 10
+        words: [TEN RAND, TIEN RAND]
+        pick: '106'
+        estimates: {VF: 12, UNC: 60}
+        front: {colors: [green]}
+        back: {subject: A sailing ship}
+        history: >-
+          This large green note took the place of five pounds, and was worth fourteen American dollars. Its size meant
+          that it was nearly always folded, so flat examples bring a good premium.
+      - id: za-1961-20
+        value: 20
+        words: [TWENTY RAND, TWINTIG RAND]
+        rarity: scarce
+        pick: '108'
+        estimates: {VF: 35, UNC: 160}
+        front: {colors: [purple, brown]}
+        back: {subject: A gold mine}
+        history: >-
+          The highest of the first rand notes shows the gold mining that gave the currency its name. It was little used,
+          and South Africa issued no new twenty after it until 1984.
   - id: za-1966
     name: Van Riebeeck series of 1966
     years: [1966, 1976]
@@ -287,7 +481,12 @@ series:
     printer: south-african-bank-note
     material: paper
     rarity: common
-    front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR], name_at: [[0.12, 0.06, 0.61, 0.11]]}
+    front:
+      subject: Nelson Mandela
+      text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR]
+      words_at: [[0.9, 0.08, 0.04, 0.26]]
+      name_at: [[0.12, 0.06, 0.61, 0.11]]
+    back: {words_at: [[0.95, 0.06, 0.03, 0.21]]}
     serial:
       masks: ['@@ ####### @']
       side: back
@@ -333,7 +532,10 @@ series:
         pick: '134'
         estimates: {UNC: 3}
         front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [brown]}
-        back: {subject: An elephant, numerals: [[0.52, 0.62, 0.14, 0.24], top-left]}
+        back:
+          subject: An elephant
+          text: [BANKAKGOLO YA AFORIKABORWA, IBULUNGELO-MALI ELIKHULU LESEWULA AFRIKA]
+          numerals: [[0.52, 0.62, 0.14, 0.24], top-left]
         varieties:
           - {name: '2012', pick: '134'}
           - {name: With anti-copying rings, pick: '139'}
@@ -347,7 +549,10 @@ series:
         pick: '135'
         estimates: {UNC: 6}
         front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [red, pink]}
-        back: {subject: A lion, numerals: [[0.52, 0.62, 0.14, 0.24], top-left]}
+        back:
+          subject: A lion
+          text: [IBHANKI ENGUVIMBA YOMZANTSI AFRIKA, BANNGA YA VHUKATI YA AFRIKA TSHIPEMBE]
+          numerals: [[0.52, 0.62, 0.14, 0.24], top-left]
         varieties:
           - {name: '2012', pick: '135'}
           - {name: With anti-copying rings, pick: '140'}
@@ -361,7 +566,10 @@ series:
         pick: '136'
         estimates: {UNC: 11}
         front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [blue]}
-        back: {subject: A Cape buffalo, numerals: [[0.49, 0.62, 0.2, 0.24], top-left]}
+        back:
+          subject: A Cape buffalo
+          text: [PANKA YA RESEFE YA AFRIKA BORWA, BANGINKULU YA AFRIKA-DZONGA]
+          numerals: [[0.49, 0.62, 0.2, 0.24], top-left]
         varieties:
           - {name: '2012', pick: '136'}
           - {name: With anti-copying rings, pick: '141'}
@@ -375,7 +583,10 @@ series:
         pick: '137'
         estimates: {UNC: 20}
         front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [orange]}
-        back: {subject: A leopard, numerals: [[0.49, 0.62, 0.2, 0.24], top-left]}
+        back:
+          subject: A leopard
+          text: [IBHANGE LOMBUSO LASENINGIZIMU AFRIKA, BANKA YA RISEFE YA AFRIKA BORWA]
+          numerals: [[0.49, 0.62, 0.2, 0.24], top-left]
         varieties:
           - {name: '2012', pick: '137'}
           - {name: With anti-copying rings, pick: '142'}
@@ -393,7 +604,8 @@ series:
     commemorative: true
     front:
       subject: Nelson Mandela
-      text: [SOUTH AFRICAN RESERVE BANK, '1918-2018', GOVERNOR]
+      text: [SOUTH AFRICAN RESERVE BANK, 1918-2018, GOVERNOR]
+      words_at: [[0.9, 0.08, 0.04, 0.26]]
       name_at: [[0.12, 0.06, 0.61, 0.11]]
     serial: {masks: ['@@ ####### @'], side: back, copies: 2}
     features:
@@ -418,7 +630,9 @@ series:
         pick: '143'
         estimates: {UNC: 2.5}
         front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [green]}
-        back: {subject: 'The young Mandela and his birthplace, Mvezo', text: [MVEZO]}
+        back:
+          subject: The young Mandela and his birthplace, Mvezo
+          text: [MVEZO, SUID-AFRIKAANSE RESERWEBANK, LIBHANGESILULU LENINGIZIMU AFRIKA]
         history: >-
           The story starts among the round huts and rolling hills of Mvezo in the Eastern Cape. Mandela was born there
           into the Thembu royal house and named Rolihlahla, which colloquially means troublemaker.
@@ -429,7 +643,9 @@ series:
         pick: '144'
         estimates: {UNC: 4}
         front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [brown]}
-        back: {subject: The young Mandela and his home in Soweto, text: [SOWETO]}
+        back:
+          subject: The young Mandela and his home in Soweto
+          text: [SOWETO, BANKAKGOLO YA AFORIKABORWA, IBULUNGELO-MALI ELIKHULU LESEWULA AFRIKA]
         history: >-
           Mandela moved into a small brick house on Vilakazi Street in Soweto in 1946, during his years as a law student
           and rising activist. The house is now a much-visited museum.
@@ -440,7 +656,9 @@ series:
         pick: '145'
         estimates: {UNC: 7}
         front: {numerals: [[0.2, 0.63, 0.16, 0.25], [0.82, 0.65, 0.14, 0.23]], colors: [red, pink]}
-        back: {subject: Mandela and the site of his capture near Howick, text: [HOWICK]}
+        back:
+          subject: Mandela and the site of his capture near Howick
+          text: [HOWICK, IBHANKI ENGUVIMBA YOMZANTSI AFRIKA, BANNGA YA VHUKATI YA AFRIKA TSHIPEMBE]
         history: >-
           Police stopped Mandela near Howick on 5 August 1962, while he was posing as a chauffeur. A sculpture of fifty
           steel columns that line up to form his face now marks the spot.
@@ -451,7 +669,9 @@ series:
         pick: '146'
         estimates: {UNC: 12}
         front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [blue]}
-        back: {subject: Mandela and Robben Island, text: [ROBBEN ISLAND]}
+        back:
+          subject: Mandela and Robben Island
+          text: [ROBBEN ISLAND, PANKA YA RESEFE YA AFRIKA BORWA, BANGINKULU YA AFRIKA-DZONGA]
         history: >-
           Mandela spent eighteen of his twenty-seven years in prison on Robben Island, off Cape Town, breaking stone in
           a lime quarry. His prisoner number, 46664, later became the name of his campaign against AIDS.
@@ -462,7 +682,9 @@ series:
         pick: '147'
         estimates: {UNC: 22}
         front: {numerals: [[0.13, 0.63, 0.23, 0.25], [0.76, 0.65, 0.2, 0.23]], colors: [orange]}
-        back: {subject: Mandela and his statue at the Union Buildings, text: [UNION BUILDINGS]}
+        back:
+          subject: Mandela and his statue at the Union Buildings
+          text: [UNION BUILDINGS, IBHANGE LOMBUSO LASENINGIZIMU AFRIKA, BANKA YA RISEFE YA AFRIKA BORWA]
         history: >-
           The set ends at the Union Buildings in Pretoria, where Mandela was sworn in as president in May 1994. The
           nine-meter statue with open arms was unveiled there the day after his funeral.
@@ -472,17 +694,20 @@ series:
     calendar: none
     tender: current
     printer: south-african-bank-note
-    material: paper
+    material: cotton
     rarity: common
     front: {subject: Nelson Mandela, text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR]}
     serial: {masks: ['@@ ####### @', '@@ ######## @'], side: back}
     features:
-      - {id: watermark, check: Mandela's portrait.}
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the note's animal and the value.}
       - {id: color-shift-thread}
-      - {id: rolling-ink}
+      - id: rolling-ink
+        side: front
+        check: Tilt the note. The animal at the lower right changes color and seems to spin.
       - {id: raised-print, side: front}
       - {id: see-through-register}
       - {id: tactile-marks, side: front}
+      - {id: microprint, side: front}
     history: >-
       The notes released in May 2023 keep Mandela on the front, in deeper colors and with a ring of ink that seems to
       spin when tilted. On the backs the Big Five are now shown as families, each adult with its young. The preamble to
@@ -495,7 +720,9 @@ series:
         size: [128, 70]
         estimates: {UNC: 1.5}
         front: {colors: [green]}
-        back: {subject: A white rhinoceros and calf}
+        back:
+          subject: A white rhinoceros and calf
+          text: [SUID-AFRIKAANSE RESERWEBANK, LIBHANGESILULU LENINGIZIMU AFRIKA]
         history: >-
           A rhino cow stands with her calf, which will stay at her side for two or three years. South Africa shelters
           most of the world's remaining white rhinos, many of them on private land.
@@ -505,7 +732,9 @@ series:
         size: [134, 70]
         estimates: {UNC: 3}
         front: {colors: [brown]}
-        back: {subject: An elephant and calf}
+        back:
+          subject: An elephant and calf
+          text: [BANKAKGOLO YA AFORIKABORWA, IBULUNGELO-MALI ELIKHULU LESEWULA AFRIKA]
         history: >-
           The elephant is now accompanied by a calf, a nod to the herds led by old females that roam Kruger and Addo.
           Collectors look for the first AA prefixes from the launch in 2023.
@@ -515,7 +744,9 @@ series:
         size: [140, 70]
         estimates: {UNC: 6}
         front: {colors: [purple, pink]}
-        back: {subject: A lioness and cub}
+        back:
+          subject: A lioness and cub
+          text: [IBHANKI ENGUVIMBA YOMZANTSI AFRIKA, BANNGA YA VHUKATI YA AFRIKA TSHIPEMBE]
         history: >-
           The fifty changed most, moving from red toward purple so that it would no longer be confused with the orange
           200. The lone male lion of earlier notes gives way to a family scene.
@@ -525,7 +756,7 @@ series:
         size: [146, 70]
         estimates: {UNC: 10}
         front: {colors: [blue]}
-        back: {subject: A Cape buffalo and calf}
+        back: {subject: A Cape buffalo and calf, text: [PANKA YA RESEFE YA AFRIKA BORWA, BANGIKULU YA AFRIKA-DZONGA]}
         history: >-
           A buffalo and its calf appear on the most used note. Its launch drew debate over a changed spelling in the
           bank's Xitsonga name, which the national language board defended as correct.
@@ -535,7 +766,9 @@ series:
         size: [152, 70]
         estimates: {UNC: 19}
         front: {colors: [orange]}
-        back: {subject: A leopard and cub}
+        back:
+          subject: A leopard and cub
+          text: [IBHANGE LOMBUSO LASENINGIZIMU AFRIKA, BANKA YA RISEFE YA AFRIKA BORWA]
         history: >-
           A leopard and her cub complete the set of animal families. The 200 has been South Africa's highest
           denomination since 1994, although it now buys only a fraction of what it did then.

@@ -8,11 +8,157 @@ printed_names: [BANK OF ZAMBIA]
 languages: [en]
 currencies:
   zmw: {code: ZMW, unit: Kwacha, plural: Kwacha, printed: [KWACHA]}
+  pound: {unit: Pound, plural: Pounds, printed: [POUND, POUNDS, SHILLINGS]}
   zmk: {code: ZMK, unit: Kwacha, plural: Kwacha, printed: [KWACHA, NGWEE]}
 history: >-
   The kwacha, whose name means dawn, replaced the Zambian pound in 1968. Its value has followed the price of copper, and
   three zeros were removed in 2013. The fish eagle appears on almost every note.
 series:
+  - id: zm-1964
+    name: Zambian pounds
+    currency: pound
+    years: [1964, 1967]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: scarce
+    front: {text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]}
+    back: {text: [BANK OF ZAMBIA]}
+    features:
+      - {id: watermark}
+      - {id: raised-print, side: front}
+      - {id: guilloche}
+    history: >-
+      Northern Rhodesia became Zambia in October 1964, and its first notes replaced those of the dissolved federation
+      with Southern Rhodesia and Nyasaland. They show birds and animals where the Queen had been. The pound lasted only
+      until January 1968, when it was exchanged for two kwacha, and the short life and handsome engraving have made the
+      set expensive.
+    types:
+      - id: zm-1964-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        pick: '1'
+        estimates: {F: 40, VF: 110, UNC: 500}
+        front: {subject: A Chaplin's barbet, colors: [brown]}
+        back: {subject: Farmers plowing}
+        history: >-
+          Chaplin's barbet, a small white bird of fig trees, lives nowhere but in Zambia. Ten shillings became one
+          kwacha, and the farming scene on the back passed to the new note.
+      - id: zm-1964-1
+        value: 1
+        words: [ONE POUND]
+        pick: '2'
+        estimates: {F: 60, VF: 180, UNC: 900}
+        front: {subject: A black-cheeked lovebird, colors: [green]}
+        back: {subject: A mine}
+        history: >-
+          The black-cheeked lovebird is confined to a small area of southwestern Zambia. The mine on the back stands for
+          copper, which made the country one of the richest in Africa at independence.
+      - id: zm-1964-5
+        value: 5
+        words: [FIVE POUNDS]
+        rarity: rare
+        pick: '3'
+        estimates: {F: 200, VF: 600, UNC: 2500}
+        front: {subject: A wildebeest, colors: [blue]}
+        back: {subject: Victoria Falls}
+        history: >-
+          Five pounds was the highest value and very few were kept. The back shows the falls that local people call
+          Mosi-oa-Tunya, the smoke that thunders, on the border with Rhodesia.
+  - id: zm-1968
+    name: First kwacha series
+    currency: zmk
+    years: [1968, 1979]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: Kenneth Kaunda, text: [BANK OF ZAMBIA, I promise to pay the bearer on demand]}
+    back: {text: [BANK OF ZAMBIA]}
+    serial: {masks: ['## @ ######', '# @ ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Kenneth Kaunda.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Kwacha means dawn, and had been the rallying cry of the independence movement. The new unit arrived in January
+      1968 with the portrait of President Kenneth Kaunda and was worth 1.40 American dollars. The good years ended when
+      the price of copper collapsed in the mid-1970s. The notes are undated and were revised several times, with the
+      earliest versions worth the most.
+    types:
+      - id: zm-1968-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Ngwee
+        words: [FIFTY NGWEE]
+        years: [1968, 1974]
+        pick: '14'
+        estimates: {VF: 3, UNC: 10}
+        front: {colors: [purple, gray]}
+        back: {subject: 'Antelopes, or miners from 1973'}
+        varieties:
+          - {name: 'With antelopes, 1968', pick: '4', estimates: {VF: 15, UNC: 80}}
+          - {name: 'With miners, 1973', pick: '14'}
+        history: >-
+          Ngwee means bright, continuing the idea of daybreak in the currency's name. This was the only note below one
+          kwacha, and it was redesigned in 1973 shortly before a coin took over.
+      - id: zm-1968-1
+        value: 1
+        words: [ONE KWACHA]
+        pick: '19'
+        estimates: {VF: 4, UNC: 18}
+        front: {colors: [brown]}
+        back: {subject: Farmers plowing}
+        history: >-
+          The farming scene was carried over from the ten-shilling note of equal worth. Kaunda urged his people to go
+          back to the land, but Zambia remained one of the most urban countries in Africa.
+      - id: zm-1968-2
+        value: 2
+        words: [TWO KWACHA]
+        pick: '20'
+        estimates: {VF: 6, UNC: 30}
+        front: {colors: [green]}
+        back: {subject: A mine}
+        history: >-
+          A mine on the Copperbelt fills the back. The government took a majority share in the copper companies in 1969
+          and 1970, when the metal earned more than nine tenths of export income.
+      - id: zm-1968-5
+        value: 5
+        words: [FIVE KWACHA]
+        years: [1973, 1979]
+        pick: '21'
+        estimates: {VF: 15, UNC: 80}
+        front: {colors: [brown, red]}
+        back: {subject: Children at their studies}
+        history: >-
+          The five was added in 1973 and honors education. Zambia had only about a hundred university graduates at
+          independence, and building schools and a university was among the new government's first tasks.
+      - id: zm-1968-10
+        value: 10
+        words: [TEN KWACHA]
+        rarity: scarce
+        pick: '22'
+        estimates: {VF: 30, UNC: 150}
+        front: {colors: [blue]}
+        back: {subject: Victoria Falls}
+        history: >-
+          The blue ten succeeded the five-pound note and kept its view of Victoria Falls. The bridge below them was
+          closed for much of the 1970s, as Zambia sheltered the guerrillas fighting Rhodesia.
+      - id: zm-1968-20
+        value: 20
+        words: [TWENTY KWACHA]
+        rarity: scarce
+        pick: '13'
+        estimates: {VF: 25, UNC: 100}
+        front: {colors: [purple]}
+        back: {subject: The National Assembly in Lusaka}
+        history: >-
+          The National Assembly, with its chamber clad in copper, opened in Lusaka in 1967. Twenty kwacha was worth
+          twenty-eight American dollars when first issued, and was seldom seen outside banks.
   - id: zm-1980
     name: Kaunda series
     currency: zmk
@@ -24,12 +170,14 @@ series:
     rarity: common
     front:
       subject: Kenneth Kaunda and a fish eagle
-      text: [BANK OF ZAMBIA, I promise to pay the bearer on demand]
+      text: [BANK OF ZAMBIA, I promise to pay the bearer on demand, FOR THE BANK OF ZAMBIA, GOVERNOR]
       numerals: [top-left, top-right, bottom-left, bottom-right]
+      words_at: [[0.42, 0.37, 0.19, 0.18]]
       name_at: [[0.22, 0.03, 0.44, 0.19]]
     back:
       text: [BANK OF ZAMBIA]
       numerals: [top-left, top-right, bottom-left, bottom-right]
+      words_at: [[0.25, 0.81, 0.36, 0.1]]
       name_at: [[0.38, 0.03, 0.38, 0.17]]
     serial: {masks: ['## @ ######', '# @ ######', '### @ ######']}
     features:
@@ -105,6 +253,104 @@ series:
         history: >-
           The statue of a man breaking his chains was unveiled for the tenth anniversary of independence. It first
           appeared on the money here and has been on the back of nearly every Zambian note since.
+  - id: zm-1989
+    name: Last Kaunda series
+    currency: zmk
+    years: [1989, 1991]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front:
+      subject: Kenneth Kaunda and a fish eagle
+      text: [BANK OF ZAMBIA, I promise to pay the bearer on demand, FOR THE BANK OF ZAMBIA, GOVERNOR]
+    back: {text: [BANK OF ZAMBIA]}
+    serial: {masks: ['@@ #######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Kenneth Kaunda.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      In July 1989 Zambia closed its borders and changed all of its notes in an attempt to catch black marketeers. The
+      new ones put the Freedom Statue, a man breaking his chains, on every back beside the head of an animal. Inflation
+      and food riots followed all the same, and in 1991 Kaunda lost a free election and stepped down after twenty-seven
+      years.
+    types:
+      - id: zm-1989-2
+        value: 2
+        words: [TWO KWACHA]
+        years: [1989, 1989]
+        pick: '29'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [olive, brown]}
+        back: {subject: A rhinoceros and a field of corn}
+        history: >-
+          Zambia's black rhinos, once among the most numerous in Africa, were being wiped out by poachers as this note
+          appeared. They were declared extinct in the country in 1998 and later reintroduced.
+      - id: zm-1989-5
+        value: 5
+        words: [FIVE KWACHA]
+        years: [1989, 1989]
+        pick: '30'
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [brown, orange]}
+        back: {subject: A lion cub and the Freedom Statue}
+        history: >-
+          The statue recalls Zanco Mpundu Mutembo, a young activist who is said to have snapped his chains before
+          colonial police. The five was soon worth only cents and gave way to a coin.
+      - id: zm-1989-10
+        value: 10
+        words: [TEN KWACHA]
+        pick: '31'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {colors: [blue]}
+        back: {subject: A giraffe and the Freedom Statue}
+        history: >-
+          Zambia has a giraffe of its own, Thornicroft's, which lives only in the Luangwa valley. This was the last ten
+          until the currency lost three zeros more than twenty years later.
+      - id: zm-1989-20
+        value: 20
+        words: [TWENTY KWACHA]
+        pick: '32'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [green, olive]}
+        back: {subject: An antelope and State House}
+        history: >-
+          State House in Lusaka was built for British governors and was Kaunda's home throughout his rule. The same
+          building stayed on the twenty when his portrait was removed in 1992.
+      - id: zm-1989-50
+        value: 50
+        words: [FIFTY KWACHA]
+        pick: '33'
+        estimates: {VF: 2, UNC: 9}
+        front: {colors: [red, purple]}
+        back: {subject: A zebra and a factory}
+        history: >-
+          The fifty was the highest value when the series began. By the time of the 1991 election it was worth less than
+          one American dollar, and two larger notes had joined it.
+      - id: zm-1989-100
+        value: 100
+        words: [ONE HUNDRED KWACHA]
+        years: [1991, 1991]
+        pick: '34'
+        estimates: {VF: 2, UNC: 9}
+        front: {colors: [purple]}
+        back: {subject: A buffalo and Victoria Falls}
+        history: >-
+          Zambia's first hundred came out in the last year of one-party rule. Its buffalo and waterfall were kept for
+          the next twenty years, with a fish eagle in place of the president.
+      - id: zm-1989-500
+        value: 500
+        words: [FIVE HUNDRED KWACHA]
+        years: [1991, 1991]
+        pick: '35'
+        estimates: {VF: 3, UNC: 12}
+        front: {colors: [brown]}
+        back: {subject: An elephant and cotton pickers}
+        history: >-
+          The last note with Kaunda's portrait was ten times the highest value of two years before. The new government
+          decided that no living politician should appear on the money again.
   - id: zm-1992
     name: Fish eagle series
     currency: zmk
@@ -117,10 +363,15 @@ series:
     rarity: common
     front:
       subject: A fish eagle and a tree
-      text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]
+      text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND, FOR THE BANK OF ZAMBIA, GOVERNOR]
       numerals: [top-left, bottom-right]
+      words_at: [[0.36, 0.27, 0.28, 0.28]]
       name_at: [[0.26, 0.02, 0.52, 0.16]]
-    back: {text: [BANK OF ZAMBIA], numerals: [top-left, top-right, bottom-right], name_at: [[0.26, 0.02, 0.52, 0.16]]}
+    back:
+      text: [BANK OF ZAMBIA]
+      numerals: [top-left, top-right, bottom-right]
+      words_at: [bottom-left]
+      name_at: [[0.26, 0.02, 0.52, 0.16]]
     serial: {masks: ['@@ ## #######', '@@ #######']}
     features:
       - {id: raised-print, side: front}
@@ -186,6 +437,18 @@ series:
         history: >-
           In 2003 Zambia became the first African country to issue polymer notes. The ink and serial numbers rubbed off
           the first batch, which had to be replaced, and collectors look for both printings.
+      - id: zm-1992-500-paper
+        value: 500
+        words: [FIVE HUNDRED KWACHA]
+        years: [1992, 2003]
+        printer: de-la-rue
+        pick: '39'
+        estimates: {VF: 1, UNC: 4}
+        front: {colors: [brown]}
+        back: {subject: An elephant and cotton pickers}
+        history: >-
+          The paper five hundred kept the elephant and cotton field of the last Kaunda note. It wore out so quickly that
+          the bank chose it for Africa's first regular polymer issue in 2003.
       - id: zm-1992-1000
         value: 1000
         words: [ONE THOUSAND KWACHA]
@@ -201,6 +464,60 @@ series:
         history: >-
           The aardvark, a nocturnal digger of termite mounds, is rarely seen either in the wild or on banknotes. This
           polymer thousand became a one-kwacha coin when three zeros were dropped in 2013.
+      - id: zm-1992-1000-paper
+        value: 1000
+        words: [ONE THOUSAND KWACHA]
+        years: [1992, 2003]
+        printer: de-la-rue
+        pick: '40'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {colors: [red, orange]}
+        back: {subject: An aardvark and a tractor}
+        history: >-
+          The aardvark, a night-time digger that few people ever see, is a rare subject for a banknote. This paper
+          version has a watermark where its polymer successor has a clear window.
+      - id: zm-1992-5000
+        value: 5000
+        words: [FIVE THOUSAND KWACHA]
+        pick: '45'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {colors: [purple]}
+        back: {subject: A lion and a cassava plant}
+        history: >-
+          Cassava is the staple food of the wetter north, as corn is of the rest of the country. The lion and the plant
+          moved to the five-kwacha note when three zeros were dropped.
+      - id: zm-1992-10000
+        value: 10000
+        words: [TEN THOUSAND KWACHA]
+        pick: '46'
+        estimates: {VF: 2.5, UNC: 9}
+        front: {colors: [green]}
+        back: {subject: A porcupine and farmers at harvest}
+        history: >-
+          The porcupine note was Zambia's highest from the mid-1990s until 2003. Later dates add a foil fish eagle, and
+          the design lived on as the ten of the rebased kwacha.
+      - id: zm-1992-20000
+        value: 20000
+        words: [TWENTY THOUSAND KWACHA]
+        years: [2003, 2012]
+        pick: '47'
+        estimates: {VF: 4, UNC: 15}
+        front: {colors: [blue]}
+        back: {subject: A black lechwe and miners}
+        history: >-
+          The black lechwe is an antelope found only in the Bangweulu swamps. Miners drill for copper beside it, on a
+          note that came out just as Chinese demand began to revive the industry.
+      - id: zm-1992-50000
+        value: 50000
+        words: [FIFTY THOUSAND KWACHA]
+        years: [2003, 2012]
+        pick: '48'
+        estimates: {VF: 9, UNC: 30}
+        front: {colors: [purple, blue]}
+        back: {subject: A leopard and the Bank of Zambia}
+        history: >-
+          The largest number ever printed on a Zambian note was worth about ten American dollars. It became fifty kwacha
+          on the first day of 2013, with the same leopard on the back.
   - id: zm-2012
     name: Rebased kwacha
     years: [2012, 2024]
@@ -210,7 +527,9 @@ series:
     material: paper
     size: [145, 70]
     rarity: common
-    front: {subject: A fish eagle and a tree, text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND]}
+    front:
+      subject: A fish eagle and a tree
+      text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND, FOR THE BANK OF ZAMBIA, GOVERNOR]
     back: {text: [BANK OF ZAMBIA]}
     serial: {masks: ['@@ ## #######']}
     features:
@@ -284,3 +603,64 @@ series:
         history: >-
           The hundred was a new top value, worth nearly twenty American dollars in 2013. The National Assembly building
           on the back is sheathed in copper, the metal that made the country's fortune.
+  - id: zm-2025
+    name: Heritage series
+    years: [2025, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {subject: A fish eagle in flight, text: [BANK OF ZAMBIA, GOVERNOR]}
+    back: {subject: A waterfall and wild animals, text: [BANK OF ZAMBIA]}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+      - {id: tactile-marks}
+    history: >-
+      The Heritage series, released from 31 March 2025, was the first thorough redesign of the kwacha in more than
+      thirty years. The fish eagle now flies across each front, above a branch of the economy, and each back has one of
+      the country's waterfalls with native trees and animals. Two higher values were added, and the two and five became
+      coins.
+    types:
+      - id: zm-2025-10
+        value: 10
+        words: [TEN KWACHA]
+        front: {subject: A fish eagle and the Kariba Dam}
+        back: {subject: Pangolins and the Kabwelume Falls}
+        history: >-
+          The Kariba Dam, shared with Zimbabwe, holds back the largest reservoir in the world by volume. The pangolins
+          on the back are among the most heavily trafficked of all wild animals.
+      - id: zm-2025-20
+        value: 20
+        words: [TWENTY KWACHA]
+        front: {subject: A fish eagle and a tractor}
+        back: {subject: Pukus and a waterfall}
+        history: >-
+          A tractor represents farming, which employs most Zambians. The puku is a golden antelope of river flood
+          plains, common in the Luangwa valley but scarce in the rest of Africa.
+      - id: zm-2025-50
+        value: 50
+        words: [FIFTY KWACHA]
+        history: >-
+          The new fifty was held back until September 2025, five months after the launch of the series. The bank began
+          to withdraw the old leopard note on the same day.
+      - id: zm-2025-100
+        value: 100
+        words: [ONE HUNDRED KWACHA]
+        history: >-
+          The hundred had been the highest value since the kwacha lost three zeros in 2013. Its new version came out in
+          September 2025, by which time two larger notes stood above it.
+      - id: zm-2025-200
+        value: 200
+        words: [TWO HUNDRED KWACHA]
+        history: >-
+          The two hundred was a new value in 2025. The kwacha had lost about four fifths of its worth against the dollar
+          since 2013, through droughts and a default on foreign debt.
+      - id: zm-2025-500
+        value: 500
+        words: [FIVE HUNDRED KWACHA]
+        history: >-
+          Zambia's highest note was introduced to make large cash payments less bulky. It equals half a million of the
+          kwacha that were in use until 2012, ten times the largest note of that time.

@@ -14,6 +14,60 @@ history: >-
   Rhodesia's white minority government declared independence from Britain in 1965 and was placed under sanctions.
   Its bank issued pounds with the Queen's portrait, then dollars from 1970 until the country became Zimbabwe.
 series:
+  - id: zw-1964
+    name: Rhodesian pounds
+    currency: pound
+    years: [1964, 1968]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: scarce
+    front: {subject: Elizabeth II, text: [RESERVE BANK OF RHODESIA, I PROMISE TO PAY THE BEARER ON DEMAND, SALISBURY]}
+    back: {text: [RESERVE BANK OF RHODESIA]}
+    serial: {masks: ['@ ## ######', '@ # ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Cecil Rhodes.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Southern Rhodesia issued its own pound when the federation with Zambia and Malawi broke up. After Ian Smith's
+      white government declared independence in 1965, Britain cut off the supply from Bradbury Wilkinson, and a
+      replacement order was impounded in Germany. The rebels then printed close copies in Salisbury, still bearing the
+      Queen whose government they were defying.
+    types:
+      - id: zw-1964-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        pick: '27'
+        estimates: {F: 15, VF: 40, UNC: 220}
+        front: {colors: [blue]}
+        back: {subject: A tobacco field}
+        history: >-
+          Tobacco was the colony's chief export and the first target of sanctions. Ten shillings became one Rhodesian
+          dollar in 1970, and the dollar note kept both the color and the crop.
+      - id: zw-1964-1
+        value: 1
+        words: [ONE POUND]
+        pick: '28'
+        estimates: {F: 15, VF: 45, UNC: 250}
+        front: {colors: [red]}
+        back: {subject: Victoria Falls}
+        history: >-
+          The falls on the Zambezi marked what had become a hostile border with Zambia. Notes dated 1964 were printed in
+          England, and those of 1966 and later were made in Rhodesia.
+      - id: zw-1964-5
+        value: 5
+        words: [FIVE POUNDS]
+        years: [1964, 1966]
+        pick: '29'
+        estimates: {F: 30, VF: 80, UNC: 400}
+        front: {colors: [green, teal]}
+        back: {subject: The ruins of Great Zimbabwe}
+        history: >-
+          The stone tower belongs to the medieval African city after which the country would be renamed. The Rhodesian
+          government discouraged archaeologists from saying that the ancestors of the Shona had built it.
   - id: zw-1970
     name: Rhodesian dollar
     years: [1970, 1979]

@@ -179,8 +179,13 @@ series:
         years: [1995, 1995]
         pick: '9'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [purple, brown]}
-        back: {subject: The Kariba Dam}
+        front:
+          numerals: [[0.05, 0.1, 0.14, 0.18], [0.79, 0.07, 0.15, 0.18], [0.05, 0.73, 0.14, 0.18]]
+          words_at: [[0.41, 0.41, 0.27, 0.18]]
+          colors: [purple, brown]
+        back:
+          subject: The Kariba Dam
+          numerals: [[0.06, 0.08, 0.15, 0.18], [0.81, 0.1, 0.14, 0.18], [0.81, 0.73, 0.14, 0.18]]
         history: >-
           Finished in 1959, the Kariba Dam created the world's largest reservoir by volume and powers both Zimbabwe and
           Zambia. The hundred was the top denomination until 2001, when inflation passed one hundred percent.
@@ -1314,6 +1319,7 @@ series:
         words: [ONE HUNDRED DOLLARS]
         years: [2020, 2020]
         size: [155, 66]
+        pick: '106'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [yellow, brown]}
         back: {subject: A baobab and Great Zimbabwe}
