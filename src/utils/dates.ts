@@ -5,8 +5,13 @@ export function formatDate(date: string | Date): string {
   return dayjs(date).format('MMM D, YYYY');
 }
 
-/** Formats the local time of an ISO timestamp with the device's 12 or 24 hour clock. */
-export function formatTime(timestamp: string): string {
+/** Formats the local date as the API expects it: "2027-01-17". */
+export function formatIsoDate(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+/** Formats the local time of an ISO or epoch timestamp with the device's 12 or 24 hour clock. */
+export function formatTime(timestamp: string | number): string {
   return new Date(timestamp).toLocaleTimeString(undefined, {
     hour: 'numeric',
     minute: '2-digit',

@@ -171,6 +171,9 @@ class NoteSchema(NoteHeadingFields):
     updated_at = fields.DateTime(attribute="note.updated_at")
     category = create_enum_field(Category, attribute="note.category")
     category_overridden = fields.Boolean()
+    analysis_uses_scan = fields.Boolean(
+        metadata=describe_field("Whether Analyze again and Add back use one of today's scans.")
+    )
     locked_sections = fields.List(
         create_enum_field(LockedSection),
         metadata=describe_field("Their values are null or left out."),

@@ -39,6 +39,7 @@ def build_note_view(user: User, note: Note) -> dict[str, Any]:
         "note": note,
         "locked_sections": [] if is_premium else list_locked_sections(full_report, report),
         "category_overridden": note.category_override is not None,
+        "analysis_uses_scan": note.findings_json is None,
         "sides": list_sides(note.scan, note.findings),
         "alternatives": [
             build_type_view(get_catalog().types[type_id], is_premium=is_premium)

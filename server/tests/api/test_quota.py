@@ -117,6 +117,10 @@ def test_first_analysis_of_a_filed_note_needs_quota(user, filed_note, request_an
     assert user.get_note(filed_note) == filed_note
 
 
+def test_note_says_whether_its_analysis_uses_a_scan(filed_note, scan_note):
+    assert (filed_note["analysisUsesScan"], scan_note()["analysisUsesScan"]) == (True, False)
+
+
 def test_back_that_the_quota_refuses_is_not_stored(user, filed_note, run_tasks, list_image_files):
     expected_files = list_image_files()
     user.set_usage(3)

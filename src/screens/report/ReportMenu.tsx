@@ -65,7 +65,11 @@ export function ReportMenu({ note, isVisible, onClose }: Props) {
       <ListRow
         icon="refresh"
         label={t('report.actions.analyzeAgain')}
-        description={t('report.actions.analyzeAgainHint')}
+        description={t(
+          note.analysisUsesScan
+            ? 'report.actions.firstAnalysisHint'
+            : 'report.actions.analyzeAgainHint',
+        )}
         hasChevron={false}
         onPress={analyzeAgain}
       />

@@ -7,8 +7,10 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import type { Note } from '../../types';
+import { formatTime } from '../../utils/dates';
 import { usePendingScans } from '../scan';
 import { getMissingSide } from './noteFacts';
+import { useAddMissingSide } from './useAddMissingSide';
 import { isAnalyzing } from './useReportQuery';
 
 function AnalysisNotice({ note }: { note: Note }) {
@@ -30,6 +32,16 @@ function AnalysisNotice({ note }: { note: Note }) {
       </Notice>
     );
   }
+  if (upload?.state.status === 'awaitingQuota') {
+    const time = formatTime(upload.state.notBeforeMs);
+    return (
+      <Notice
+        tone="warning"
+        icon="schedule"
+        message={t('report.analysis.awaitingQuota', { time })}
+      />
+    );
+  }
   return (
     upload && (
       <Notice icon="cloud-upload" message={t('report.analysis.queued')} />
@@ -47,6 +59,7 @@ const MATCH_ADVICE = {
 function MatchAdvice({ note }: { note: Note }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const addMissingSide = useAddMissingSide(note);
   const { id: noteId, matchLevel } = note;
   if (matchLevel !== 'likely' && matchLevel !== 'partial') {
     return null;
@@ -66,7 +79,7 @@ function MatchAdvice({ note }: { note: Note }) {
             icon="add-a-photo"
             label={t(`report.photos.${missingSide}.add`)}
             className="grow"
-            onPress={() => navigation.navigate('Scan', { noteId, missingSide })}
+            onPress={() => addMissingSide(missingSide)}
           />
         )}
         <Button

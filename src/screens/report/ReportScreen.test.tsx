@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createAccount, createUsage } from '../../../dev/fixtures/account';
 import { createNoteSide, createScan } from '../../../dev/fixtures/notes';
 import { pressButton } from '../../../jest/render';
 import {
@@ -96,6 +97,27 @@ test('opens the camera for the missing back', async () => {
     missingSide: 'back',
   });
 });
+
+test.each([
+  [false, 'Scan'],
+  [true, 'Paywall'],
+])(
+  'at the daily limit, Add back with analysisUsesScan %s opens %s',
+  async (analysisUsesScan, expectedRoute) => {
+    const { onNavigate } = renderNoteScreen(
+      ReportScreen,
+      { analysisUsesScan },
+      server =>
+        server
+          .onGet('/account')
+          .reply(200, createAccount({ usage: createUsage(3) })),
+    );
+
+    await pressButton('Add back');
+
+    expect(onNavigate.mock.lastCall[0]).toBe(expectedRoute);
+  },
+);
 
 test('says what would improve a likely match', async () => {
   renderNoteScreen(ReportScreen, {

@@ -1,53 +1,25 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAccount } from '../../../dev/fixtures/account';
-import { pressButton, renderScreen } from '../../../jest/render';
+import { createNote } from '../../../dev/fixtures/notes';
+import { pressButton } from '../../../jest/render';
+import { createStoredPhoto, storeScan } from '../../../jest/scans';
 import {
-  acceptUploads,
-  createStoredPhoto,
-  readForm,
-  setAppState,
-  storeScan,
-} from '../../../jest/scans';
-import { createTestServices, type TestServices } from '../../../jest/services';
-import type { ScanParams } from '../../navigation/scanRoutes';
+  getUploadedForm,
+  renderCamera,
+  setUpScanServices,
+} from '../../../jest/scanScreen';
+import type { TestServices } from '../../../jest/services';
 import { PHOTO_DIRECTORY } from '../../services/scans/scanPhoto';
-import { ScanScreen } from './ScanScreen';
-
-const PREVIEW_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
-const AREA_LAYOUT = { x: 0, y: 100, width: 390, height: 600 };
 
 let services: TestServices;
 
-function renderScanScreen(params?: ScanParams) {
-  return renderScreen<'Scan'>(ScanScreen, { services, params });
-}
-
-async function renderCamera(params?: ScanParams) {
-  const result = renderScanScreen(params);
-  fireEvent(await screen.findByTestId('viewfinder'), 'layout', {
-    nativeEvent: { layout: PREVIEW_LAYOUT },
-  });
-  fireEvent(screen.getByTestId('frame-area'), 'layout', {
-    nativeEvent: { layout: AREA_LAYOUT },
-  });
-  return result;
-}
-
-async function getUploadedForm() {
-  await waitFor(() => expect(services.server.history.post).toHaveLength(1));
-  return readForm(services.server.history.post[0]!);
-}
+beforeEach(async () => {
+  services = await setUpScanServices();
+});
 
 /** The source URIs of the uploaded photos, front first. */
 async function getUploadedSources(createUploadPart: jest.SpyInstance) {
-  await getUploadedForm();
+  await getUploadedForm(services);
   return Promise.all(
     createUploadPart.mock.calls.map(([path]) =>
       services.files.readBase64(path),
@@ -55,21 +27,14 @@ async function getUploadedSources(createUploadPart: jest.SpyInstance) {
   );
 }
 
-beforeEach(async () => {
-  await setAppState('active');
-  services = createTestServices();
-  services.server.onGet('/account').reply(200, createAccount());
-  acceptUploads(services);
-});
-
 describe('flow', () => {
   it('uploads the front alone after Skip, and closes', async () => {
-    const { isClosed } = await renderCamera();
+    const { isClosed } = await renderCamera(services);
 
     await pressButton('Capture front');
     await pressButton('Skip');
 
-    expect(Object.keys(await getUploadedForm())).toEqual([
+    expect(Object.keys(await getUploadedForm(services))).toEqual([
       'id',
       'front',
       'frontGuideFrame',
@@ -78,19 +43,19 @@ describe('flow', () => {
   });
 
   it('uploads both sides after Add back', async () => {
-    await renderCamera();
+    await renderCamera(services);
 
     await pressButton('Capture front');
     await pressButton('Add back (optional)');
     await pressButton('Capture back');
     await pressButton('Identify note');
 
-    expect(await getUploadedForm()).toHaveProperty('backGuideFrame');
+    expect(await getUploadedForm(services)).toHaveProperty('backGuideFrame');
   });
 
   it('uploads the retaken photo', async () => {
     const createUploadPart = jest.spyOn(services.files, 'createUploadPart');
-    await renderCamera();
+    await renderCamera(services);
     await pressButton('Capture front');
     services.camera.capturePhoto.mockResolvedValue('second');
 
@@ -109,7 +74,7 @@ describe('flow', () => {
       status: 'picked',
       uris: ['first', 'second'],
     });
-    await renderCamera();
+    await renderCamera(services);
 
     await pressButton('Library');
     await pressButton('Swap sides');
@@ -122,7 +87,7 @@ describe('flow', () => {
   });
 
   it('returns from the back to the review without losing the front', async () => {
-    await renderCamera();
+    await renderCamera(services);
     await pressButton('Capture front');
     await pressButton('Add back (optional)');
 
@@ -134,7 +99,7 @@ describe('flow', () => {
   });
 
   it('asks before discarding a photo', async () => {
-    const { isClosed } = await renderCamera();
+    const { isClosed } = await renderCamera(services);
     await pressButton('Capture front');
     await screen.findByRole('button', { name: 'Skip' });
 
@@ -146,7 +111,7 @@ describe('flow', () => {
   });
 
   it("removes a discarded draft's photo, and no other draft's", async () => {
-    await renderCamera();
+    await renderCamera(services);
     await pressButton('Capture front');
     await createStoredPhoto(services, 'other-draft.jpg');
 
@@ -161,20 +126,36 @@ describe('flow', () => {
   });
 
   it("sends only a back to the note in the Report's Add back mode", async () => {
-    await renderCamera({ noteId: 'note-1' });
+    await renderCamera(services, { noteId: 'note-1' });
 
     await pressButton('Capture back');
     await pressButton('Add to report');
 
-    expect(Object.keys(await getUploadedForm())).toEqual([
+    expect(Object.keys(await getUploadedForm(services))).toEqual([
       'back',
       'backGuideFrame',
     ]);
     expect(services.server.history.post[0]?.url).toBe('/notes/note-1/back');
   });
 
+  it.each([
+    [false, 'Doesn’t use a scan'],
+    [true, '3 scans left today'],
+  ])(
+    'in Add back mode with analysisUsesScan %s, says "%s"',
+    async (analysisUsesScan, expectedText) => {
+      services.server
+        .onGet('/notes/note-1')
+        .reply(200, createNote({ analysisUsesScan }));
+
+      await renderCamera(services, { noteId: 'note-1' });
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   it('discards the failed scan that a retake replaces', async () => {
-    await renderCamera({ replacedScanId: 'scan-1' });
+    await renderCamera(services, { replacedScanId: 'scan-1' });
 
     await pressButton('Capture front');
     await pressButton('Skip');
@@ -193,166 +174,16 @@ describe('flow', () => {
       notBeforeMs: Date.now() + 3_600_000,
     });
 
-    await renderCamera();
+    await renderCamera(services);
 
     expect(await screen.findByText('2 scans left today')).toBeOnTheScreen();
-  });
-});
-
-describe('camera controls', () => {
-  it('rotates the photo by the rotation that Rotate chose', async () => {
-    await renderCamera();
-
-    await pressButton('Rotate frame');
-    await pressButton('Capture front');
-
-    expect(services.imageResizer.resize.mock.lastCall?.[1].rotation).toBe(270);
-  });
-
-  it('turns the torch on', async () => {
-    await renderCamera();
-
-    await pressButton('Turn the light on');
-
-    expect(services.camera.getPreviewProps().isTorchOn).toBe(true);
-  });
-
-  it("focuses at the tapped point, in the preview's coordinates", async () => {
-    await renderCamera();
-
-    act(() =>
-      fireGestureHandler(getByGestureTestId('focus-tap'), [
-        { state: State.ACTIVE, x: 50, y: 200 },
-      ]),
-    );
-
-    expect(services.camera.focusAt).toHaveBeenCalledWith({ x: 50, y: 300 });
-    expect(screen.getByTestId('focus-indicator')).toBeOnTheScreen();
-  });
-
-  it('limits the zoom of a pinch', async () => {
-    await renderCamera();
-
-    act(() =>
-      fireGestureHandler(getByGestureTestId('zoom-pinch'), [
-        { scale: 1 },
-        { scale: 1 },
-        { scale: 9 },
-        { scale: 9 },
-      ]),
-    );
-
-    expect(services.camera.getPreviewProps().zoom).toBe(4);
-  });
-
-  it('stops the camera during the review', async () => {
-    await renderCamera();
-
-    await pressButton('Capture front');
-
-    await waitFor(() =>
-      expect(services.camera.getPreviewProps().isActive).toBe(false),
-    );
-  });
-
-  it('stops the camera while the library is open', async () => {
-    services.photoLibrary.pickPhotos.mockReturnValue(new Promise(() => {}));
-    await renderCamera();
-
-    await pressButton('Library');
-
-    expect(services.camera.getPreviewProps().isActive).toBe(false);
-  });
-
-  it('disables the shutter while the camera is stopped', async () => {
-    await renderCamera();
-
-    act(() => services.camera.getPreviewProps().onStopped());
-
-    expect(
-      screen.getByRole('button', { name: 'Capture front' }),
-    ).toBeDisabled();
-  });
-
-  it('stops the camera in the background', async () => {
-    await renderCamera();
-
-    await setAppState('background');
-
-    expect(services.camera.getPreviewProps().isActive).toBe(false);
-  });
-});
-
-describe('camera access', () => {
-  it('explains the camera before the system prompt', async () => {
-    services.camera.getAccess.mockResolvedValueOnce('undetermined');
-    renderScanScreen();
-
-    await pressButton('Continue');
-
-    expect(services.camera.requestPermission).toHaveBeenCalledTimes(1);
-    expect(
-      await screen.findByRole('button', { name: 'Capture front' }),
-    ).toBeOnTheScreen();
-  });
-
-  it('opens the system settings when denied', async () => {
-    services.camera.getAccess.mockResolvedValue('denied');
-    renderScanScreen();
-
-    await pressButton('Open Settings');
-
-    expect(Linking.openSettings).toHaveBeenCalled();
-  });
-
-  it('recovers on return from the system settings', async () => {
-    services.camera.getAccess.mockResolvedValueOnce('denied');
-    renderScanScreen();
-    await screen.findByText('Camera access is off');
-
-    await setAppState('background');
-    await setAppState('active');
-
-    expect(
-      await screen.findByRole('button', { name: 'Capture front' }),
-    ).toBeOnTheScreen();
-  });
-
-  it.each(['denied', 'unavailable'] as const)(
-    'scans from the library when the camera is %s',
-    async access => {
-      services.camera.getAccess.mockResolvedValue(access);
-      services.photoLibrary.pickPhotos.mockResolvedValue({
-        status: 'picked',
-        uris: ['photo'],
-      });
-      renderScanScreen();
-
-      await pressButton('Library');
-      await pressButton('Skip');
-
-      expect(Object.keys(await getUploadedForm())).toEqual(['id', 'front']);
-    },
-  );
-
-  it('restarts the camera after a session error', async () => {
-    await renderCamera();
-    act(() =>
-      services.camera.getPreviewProps().onError(new Error('Camera is in use')),
-    );
-
-    await pressButton('Try again');
-
-    expect(
-      await screen.findByRole('button', { name: 'Capture front' }),
-    ).toBeOnTheScreen();
   });
 });
 
 describe('problems', () => {
   it('reports a failed capture', async () => {
     services.camera.capturePhoto.mockRejectedValue(new Error('Capture failed'));
-    await renderCamera();
+    await renderCamera(services);
 
     await pressButton('Capture front');
 
@@ -367,7 +198,7 @@ describe('problems', () => {
     services.imageResizer.resize.mockRejectedValue(
       new Error('Error decoding image file'),
     );
-    await renderCamera();
+    await renderCamera(services);
 
     await pressButton('Library');
 
@@ -376,7 +207,7 @@ describe('problems', () => {
 
   it('keeps the camera usable when the library is denied', async () => {
     services.photoLibrary.pickPhotos.mockResolvedValue({ status: 'denied' });
-    await renderCamera();
+    await renderCamera(services);
 
     await pressButton('Library');
     await pressButton('Not now');
@@ -388,7 +219,7 @@ describe('problems', () => {
   });
 
   it('keeps the photo when a full disk prevents saving the scan', async () => {
-    await renderCamera();
+    await renderCamera(services);
     await pressButton('Capture front');
     jest
       .spyOn(services.storage, 'set')

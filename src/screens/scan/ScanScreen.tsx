@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { useDialog } from '../../components/Dialog';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import type { ScreenProps } from '../../navigation/types';
+import { useGetNoteQuery } from '../../store/noteApi';
 import { CameraPrompt } from './CameraPrompt';
 import { PhotoReview } from './PhotoReview';
 import { hasPhoto } from './scanDraft';
@@ -20,6 +22,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const showDialog = useDialog();
   const scansLeft = useScansLeft();
+  const { data: note } = useGetNoteQuery(noteId ?? skipToken);
   const camera = useCameraAccess();
   const {
     draft,
@@ -62,8 +65,9 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
 
   const allowance =
     scansLeft === null ? null : t('scan.scansLeft', { count: scansLeft });
+  const usesScan = noteId === null || note?.analysisUsesScan;
   const topBarProps = {
-    status: noteId === null ? allowance : t('scan.addingBackIsFree'),
+    status: usesScan ? allowance : t('scan.addingBackIsFree'),
     exitAction: canReturnToReview ? 'back' : 'close',
     onExit: navigation.goBack,
   } as const;

@@ -11,6 +11,7 @@ import { palettes } from '../../../theme';
 import type { Note } from '../../../types';
 import { fitSize, type Region, type Size } from '../../../utils/geometry';
 import { getAspectRatio, getMissingSide, type NoteSide } from '../noteFacts';
+import { useAddMissingSide } from '../useAddMissingSide';
 import { PhotoPill } from './PhotoPill';
 
 const MAX_PHOTO_HEIGHT = 300;
@@ -71,6 +72,7 @@ function GalleryPage({ side, width, onPress }: PageProps) {
 export function NoteGallery({ note }: { note: Note }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const addMissingSide = useAddMissingSide(note);
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [width, onLayout] = useLayoutWidth(0);
@@ -120,7 +122,7 @@ export function NoteGallery({ note }: { note: Note }) {
           <PhotoPill
             icon="add-a-photo"
             label={t(`report.photos.${missingSide}.add`)}
-            onPress={() => navigation.navigate('Scan', { noteId, missingSide })}
+            onPress={() => addMissingSide(missingSide)}
           />
         )}
       </View>

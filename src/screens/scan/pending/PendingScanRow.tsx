@@ -55,7 +55,7 @@ function describeStatus(
             tone: 'neutral',
           };
     case 'awaitingQuota': {
-      const time = formatTime(new Date(state.notBeforeMs).toISOString());
+      const time = formatTime(state.notBeforeMs);
       return {
         title: t('scan.limit.title'),
         label: t('scan.pending.awaitingQuota', { time }),
