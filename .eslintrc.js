@@ -4,6 +4,7 @@ const deviceLibraries = [
   '@notifee/*',
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
+  '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   'react-native-config',
   'react-native-fs',

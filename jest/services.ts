@@ -1,7 +1,11 @@
 import MockAdapter from 'axios-mock-adapter';
 
 import type { Services } from '../src/services';
-import type { KeyValueStorage, Network } from '../src/services/device';
+import type {
+  DatePickerProps,
+  KeyValueStorage,
+  Network,
+} from '../src/services/device';
 import type { FilePath, Files } from '../src/services/files';
 import { createHttpClient } from '../src/services/httpClient';
 import { createServerBilling } from '../src/services/serverBilling';
@@ -82,6 +86,7 @@ export function createTestServices() {
     clipboard: { setText: jest.fn(async (_text: string) => {}) },
     haptics: { trigger: jest.fn() },
     shareSheet: { shareFile: jest.fn(async (_file: unknown) => {}) },
+    DatePicker: jest.fn((_props: DatePickerProps) => null),
     crashReports: { setUserId: jest.fn(), reportError: jest.fn() },
     ...createCaptureTestServices(),
   } satisfies Services;

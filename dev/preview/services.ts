@@ -4,6 +4,7 @@ import { createServerBilling } from '../../src/services/serverBilling';
 import { createCaptureStandIns } from '../capture';
 import { FAKE_API_MODES, installFakeApi } from '../FakeApi';
 import { createFakeBilling, FAKE_BILLING_RESULTS } from '../FakeBilling';
+import { DatePicker } from '../standIns/DatePicker';
 import {
   clipboard,
   crashReports,
@@ -55,6 +56,7 @@ export function createPreviewServices(): Services {
     clipboard,
     haptics,
     shareSheet,
+    DatePicker,
     crashReports,
     ...createCaptureStandIns(),
     ...(fakeApiMode && installFakeApi(http, files, fakeApiMode)),

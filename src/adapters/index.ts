@@ -5,6 +5,7 @@ import { buildSettings } from './buildSettings';
 import { createCaptureAdapters } from './capture';
 import { clipboard } from './clipboard';
 import { startCrashReports } from './crashReports';
+import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
@@ -26,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     clipboard,
     haptics,
     shareSheet,
+    DatePicker,
     ...createCaptureAdapters(apiUrl),
   };
 }

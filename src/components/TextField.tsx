@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../theme';
+import {
+  FieldLayout,
+  getFieldBorderClass,
+  type FieldLayoutProps,
+} from './FieldLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 /** Without the line height of text-base, which moves an input's text off center on iOS. */
 const INPUT_CLASSES = 'font-regular text-[1rem] text-foreground';
 
-export interface TextFieldProps extends TextInputProps {
-  label: string;
-  hint?: string;
-  errorMessage?: string;
-}
+export type TextFieldProps = FieldLayoutProps & TextInputProps;
 
 export function TextField({
   label,
@@ -25,13 +25,10 @@ export function TextField({
 }: TextFieldProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderClass = isFocused ? 'border-primary' : 'border-outline';
-  const borderClass = errorMessage ? 'border-error' : validBorderClass;
+  const borderClass = getFieldBorderClass(errorMessage, isFocused);
   const heightClass = inputProps.multiline ? 'min-h-28' : 'min-h-button';
-  const caption = errorMessage ?? hint;
   return (
-    <View className="gap-1.5">
-      <Text variant="smallMedium">{label}</Text>
+    <FieldLayout label={label} hint={hint} errorMessage={errorMessage}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
@@ -44,16 +41,7 @@ export function TextField({
         className={`rounded-button border bg-card p-3 ${INPUT_CLASSES} ${heightClass} ${borderClass}`}
         {...inputProps}
       />
-      {caption !== undefined && (
-        <Text
-          role={errorMessage ? 'alert' : undefined}
-          variant="caption"
-          color={errorMessage ? 'error' : 'secondary'}
-        >
-          {caption}
-        </Text>
-      )}
-    </View>
+    </FieldLayout>
   );
 }
 

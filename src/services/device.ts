@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { FilePath } from './files';
 
 export interface StringStore {
@@ -36,6 +38,18 @@ export interface ShareSheet {
     title: string;
   }): Promise<void>;
 }
+
+export interface DatePickerProps {
+  title: string;
+  initialDate: Date;
+  minimumDate: Date;
+  maximumDate: Date;
+  onConfirm(date: Date): void;
+  onCancel(): void;
+}
+
+/** A modal calendar, which is open while it is mounted. */
+export type DatePicker = ComponentType<DatePickerProps>;
 
 export interface CrashReports {
   setUserId(userId: string | null): void;

@@ -5,6 +5,7 @@ import type { CaptureServices } from './capture';
 import type {
   Clipboard,
   CrashReports,
+  DatePicker,
   Haptics,
   Keychain,
   KeyValueStorage,
@@ -24,5 +25,6 @@ export interface Services extends CaptureServices {
   clipboard: Clipboard;
   haptics: Haptics;
   shareSheet: ShareSheet;
+  DatePicker: DatePicker;
   crashReports: CrashReports;
 }

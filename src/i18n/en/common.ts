@@ -6,6 +6,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   dismiss: 'Dismiss',
+  done: 'Done',
   loading: 'Loading',
   notNow: 'Not now',
   ok: 'OK',

@@ -11,10 +11,9 @@ import { useUpdateNoteMutation } from '../../store/noteApi';
 import { NoteLoader, type NoteScreenProps } from '../report/NoteLoader';
 import { DateField } from './DateField';
 import {
-  allowBlank,
   getMoneyDefaults,
+  optionalDateSchema,
   optionalMoneyFields,
-  pastDateSchema,
   toMoney,
 } from './fieldSchemas';
 import { FormScreen } from './FormScreen';
@@ -23,7 +22,7 @@ import { MoneyField } from './MoneyField';
 const notesSchema = z.object({
   ...optionalMoneyFields,
   userNotes: z.string().trim(),
-  date: allowBlank(pastDateSchema),
+  date: optionalDateSchema,
   storageLocation: z.string().trim(),
 });
 
@@ -36,7 +35,7 @@ function NotesForm({ note, title }: NoteScreenProps) {
     defaultValues: {
       ...getMoneyDefaults(note.pricePaid, displayCurrency),
       userNotes: note.userNotes,
-      date: note.acquiredOn ?? '',
+      date: note.acquiredOn,
       storageLocation: note.storageLocation,
     },
   });
@@ -65,7 +64,7 @@ function NotesForm({ note, title }: NoteScreenProps) {
       </Card>
       <Card>
         <MoneyField label={t('report.owner.pricePaid')} />
-        <DateField label={t('editing.notes.acquiredOn')} />
+        <DateField isClearable label={t('editing.notes.acquiredOn')} />
         <FormField
           control={form.control}
           name="storageLocation"

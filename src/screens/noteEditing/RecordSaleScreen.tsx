@@ -16,7 +16,7 @@ import {
   allowBlank,
   amountSchema,
   getMoneyDefaults,
-  pastDateSchema,
+  requiredDateSchema,
   requiredTextSchema,
   webUrlSchema,
 } from './fieldSchemas';
@@ -30,7 +30,7 @@ const saleSchema = z.object({
     i18n.t('editing.fields.amountNotPositive'),
   ),
   currency: z.string(),
-  date: pastDateSchema,
+  date: requiredDateSchema,
   sourceName: requiredTextSchema,
   url: allowBlank(webUrlSchema),
 });
@@ -46,7 +46,7 @@ function SaleForm({ note, title }: NoteScreenProps) {
       title: [note.denomination, note.country, note.year]
         .filter(Boolean)
         .join(', '),
-      date: '',
+      date: null,
       sourceName: '',
       url: '',
     },

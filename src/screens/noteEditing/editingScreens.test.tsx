@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
@@ -8,6 +9,7 @@ import {
 import { createNote } from '../../../dev/fixtures/notes';
 import { pressButton } from '../../../jest/render';
 import { renderNoteScreen } from '../../../jest/reports';
+import type { TestServices } from '../../../jest/services';
 import { CorrectDetailsScreen } from './CorrectDetailsScreen';
 import { EditNotesScreen } from './EditNotesScreen';
 import { OwnValueScreen } from './OwnValueScreen';
@@ -17,12 +19,18 @@ async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+async function pickDate(services: TestServices, label: RegExp, date: Date) {
+  await pressButton(label);
+  act(() => services.DatePicker.mock.lastCall?.[0].onConfirm(date));
+}
+
 describe('Edit notes', () => {
   test('saves the notes, price, date and location, then closes', async () => {
-    const { listRequestBodies, isClosed } = renderNoteScreen(EditNotesScreen);
+    const { services, listRequestBodies, isClosed } =
+      renderNoteScreen(EditNotesScreen);
     await fillField('Notes', 'From Grandpa');
     await fillField('Price paid', '12,50');
-    await fillField('Date acquired', '20240309');
+    await pickDate(services, /^Date acquired/, new Date(2024, 2, 9, 23, 59));
     await fillField('Storage location', 'Blue binder');
 
     await pressButton('Save');
@@ -36,6 +44,17 @@ describe('Edit notes', () => {
         storageLocation: 'Blue binder',
       },
     ]);
+  });
+
+  test('clears the date', async () => {
+    const { notes } = renderNoteScreen(EditNotesScreen, {
+      acquiredOn: '2024-03-09',
+    });
+    await pressButton('Clear the date');
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(notes[0].acquiredOn).toBeNull());
   });
 
   test('saves a price in the chosen currency', async () => {
@@ -181,12 +200,22 @@ describe('Your value', () => {
   });
 });
 
+test('asks for the date of a sale', async () => {
+  renderNoteScreen(RecordSaleScreen);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('A date is needed.')).toBeOnTheScreen();
+});
+
 test('records a sale', async () => {
-  const { listRequestBodies } = renderNoteScreen(RecordSaleScreen, {}, server =>
-    server.onPost('/notes/note-1/sales').reply(201, createNote()),
+  const { services, listRequestBodies } = renderNoteScreen(
+    RecordSaleScreen,
+    {},
+    server => server.onPost('/notes/note-1/sales').reply(201, createNote()),
   );
   await fillField('Sold for', '31.5');
-  await fillField('Date sold', '2024-03-09');
+  await pickDate(services, /^Date sold/, new Date(2024, 2, 9));
   await fillField('Where', 'Coin fair');
 
   await pressButton('Save');

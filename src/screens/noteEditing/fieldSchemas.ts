@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { i18n } from '../../i18n';
@@ -6,21 +5,8 @@ import type { Money } from '../../types';
 
 const MIN_YEAR = 1600;
 const MAX_YEAR = 2100;
-const MIN_DATE = '1900-01-01';
-const DATE_FORMAT = 'YYYY-MM-DD';
 /** Either decimal separator. Three decimals are rejected, because "1,250" is ambiguous. */
 const AMOUNT_PATTERN = /^(\d{1,12}|\d{0,12}[.,]\d{1,2})$/;
-
-export function getToday(): string {
-  return dayjs().format(DATE_FORMAT);
-}
-
-/** Inserts the hyphens of YYYY-MM-DD into digits typed on a numeric keypad. */
-export function formatDateInput(text: string): string {
-  return text
-    .replace(/^(\d{4})(\d)/, '$1-$2')
-    .replace(/^(\d{4}-\d{2})(\d)/, '$1-$2');
-}
 
 /** Parses blank text as null, and other text with `schema`. */
 export function allowBlank<Output>(schema: z.ZodType<Output, string>) {
@@ -41,12 +27,11 @@ export const amountSchema = z
   .regex(AMOUNT_PATTERN, i18n.t('editing.fields.amountInvalid'))
   .transform(text => Number(text.replace(',', '.')));
 
-export const pastDateSchema = z
-  .string()
-  .trim()
-  .pipe(z.iso.date(i18n.t('editing.fields.dateInvalid')))
-  .refine(date => date >= MIN_DATE, i18n.t('editing.fields.dateInvalid'))
-  .refine(date => date <= getToday(), i18n.t('editing.fields.dateInFuture'));
+export const optionalDateSchema = z.iso.date().nullable();
+
+export const requiredDateSchema = optionalDateSchema.pipe(
+  z.string(i18n.t('editing.fields.dateRequired')),
+);
 
 export const yearSchema = z
   .string()
