@@ -86,6 +86,26 @@ series:
         back: {subject: 'Musical instruments, Slutsk sashes and a puppet theater'}
         history: The Minsk region is represented by the Radziwiłł castle at Nesvizh. The back is devoted to theater and folk
           festivals, with a fiddle, a tambourine and the woven silk sashes of Slutsk.
+      - id: by-2009-200
+        value: 200
+        words: [ДЗВЕСЦЕ РУБЛЁЎ]
+        pick: '42'
+        size: [155, 72]
+        estimates: {UNC: 95}
+        front: {subject: The Maslenikov Art Museum in Mogilev, colors: [purple]}
+        back: {subject: Crafts and town building}
+        history: The Mogilev region is represented by an ornate former land bank that now houses an art museum. The back gathers a
+          key, a seal and stove tiles from the old town.
+      - id: by-2009-500
+        value: 500
+        words: [ПЯЦЬСОТ РУБЛЁЎ]
+        pick: '43'
+        size: [159, 72]
+        estimates: {UNC: 220}
+        front: {subject: The National Library in Minsk, colors: [pink, blue]}
+        back: {subject: 'Books, a quill and a fern'}
+        history: The highest value belongs to the capital and shows its many-faceted glass library. The back is devoted to
+          literature. The note is seldom seen in shops, and few collectors keep one.
   - id: by-2000
     name: 2000 series
     years: [2000, 2011]
@@ -95,8 +115,7 @@ series:
     printer: goznak
     material: paper
     currency: byr
-    front: {text: [БІЛЕТ НАЦЫЯНАЛЬНАГА БАНКА РЭСПУБЛІКІ БЕЛАРУСЬ]}
-    back: {text: ['2000']}
+    front: {text: [БІЛЕТ НАЦЫЯНАЛЬНАГА БАНКА РЭСПУБЛІКІ БЕЛАРУСЬ, '2000']}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
       - {id: watermark, side: front, at: [0.86, 0.5]}
@@ -147,8 +166,18 @@ series:
         years: [2000, 2000]
         size: [150, 69]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The National Bank building, colors: [brown, olive]}
-        back: {subject: The interior of the bank}
+        front:
+          subject: The National Bank building
+          colors: [brown, olive]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back: {subject: The interior of the bank, numerals: [[0.52, 0.8, 0.22, 0.16]], words_at: [[0.08, 0.05, 0.36, 0.11]]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         features:
           - {id: security-thread}
         history: The national bank shows its own headquarters on Minsk's main avenue, outside and in. A version with a foil emblem
@@ -159,10 +188,21 @@ series:
         pick: '25'
         size: [150, 69]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The Kholm Gate of Brest Fortress, colors: [orange, brown], numerals: [top-left, top], name_at: [top,
-                top-left]}
-        back: {subject: The star-shaped entrance to the memorial, numerals: [bottom]}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+        front:
+          subject: The Kholm Gate of Brest Fortress
+          colors: [red, brown, pink]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back:
+          subject: The star-shaped entrance to the memorial
+          numerals: [[0.52, 0.8, 0.22, 0.16]]
+          words_at: [[0.08, 0.05, 0.36, 0.11]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         features:
           - {id: security-thread}
         history: The garrison of Brest Fortress held out for days after the German invasion of June 1941, and its scarred gate is
@@ -173,10 +213,18 @@ series:
         pick: '26'
         size: [150, 69]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The Opera and Ballet Theater in Minsk, colors: [green], numerals: [top-left, top], name_at: [top,
-                top-left]}
-        back: {subject: A scene from a ballet, numerals: [bottom]}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+        front:
+          subject: The Opera and Ballet Theater in Minsk
+          colors: [green]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back: {subject: A scene from a ballet, numerals: [[0.52, 0.8, 0.22, 0.16]], words_at: [[0.08, 0.05, 0.36, 0.11]]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         history: >-
           The dancers on the back are performing a ballet by the Belarusian composer Yevgeny Glebov. The note costs
           collectors very little.
@@ -186,23 +234,43 @@ series:
         pick: '27'
         size: [150, 74]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: The Trade Unions' Palace of Culture, colors: [brown, orange], numerals: [top-left, top], name_at: [top,
-                top-left]}
-        back: {subject: The sculptures of its pediment, numerals: [bottom]}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+        front:
+          subject: The Trade Unions' Palace of Culture
+          colors: [brown, orange]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back: {subject: The sculptures of its pediment, numerals: [[0.52, 0.8, 0.22, 0.16]], words_at: [[0.08, 0.05, 0.36, 0.11]]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         features:
           - {id: security-thread}
         history: This columned palace in central Minsk was built in the 1950s, with statues of workers and artists where a temple
           would have gods. The same design had served for the 500,000 rubles of 1998.
       - id: by-2000-1000
         value: 1000
-        words: [АДНА ТЫСЯЧА РУБЛЁЎ]
+        words: [ТЫСЯЧА РУБЛЁЎ]
         pick: '28'
         size: [150, 74]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: The National Art Museum, colors: [blue], numerals: [top-left, top], name_at: [top, top-left]}
-        back: {subject: A still life of flowers and fruit, numerals: [bottom]}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+        front:
+          subject: The National Art Museum
+          colors: [blue]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back:
+          subject: A still life of flowers and fruit
+          numerals: [[0.52, 0.8, 0.22, 0.16]]
+          words_at: [[0.08, 0.05, 0.36, 0.11]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         features:
           - {id: security-thread}
         history: The back reproduces part of a painting by Ivan Khrutsky, a nineteenth-century master of still life, from the
@@ -213,8 +281,21 @@ series:
         pick: '29'
         size: [150, 74]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: The Palace of Sports in Minsk, colors: [purple]}
-        back: {subject: The Raubichi winter sports complex}
+        front:
+          subject: The Palace of Sports in Minsk
+          colors: [purple]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back:
+          subject: The Raubichi winter sports complex
+          numerals: [[0.52, 0.8, 0.22, 0.16]]
+          words_at: [[0.08, 0.05, 0.36, 0.11]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         history: Sport is the theme, with Minsk's indoor arena on the front and the ski jumps of Raubichi on the back. The note
           became worth fifty kopecks in the redenomination of 2016.
       - id: by-2000-10000
@@ -223,8 +304,21 @@ series:
         pick: '30'
         size: [150, 74]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A view of Vitebsk, colors: [orange, blue]}
-        back: {subject: The summer amphitheater in Vitebsk}
+        front:
+          subject: A view of Vitebsk
+          colors: [orange, blue]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back:
+          subject: The summer amphitheater in Vitebsk
+          numerals: [[0.52, 0.8, 0.22, 0.16]]
+          words_at: [[0.08, 0.05, 0.36, 0.11]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         history: Vitebsk, the home town of Marc Chagall, fills both sides. Its open-air amphitheater hosts the Slavianski Bazaar
           music festival. One new ruble replaced this note in July 2016.
       - id: by-2000-20000
@@ -233,8 +327,21 @@ series:
         pick: '31'
         size: [150, 74]
         estimates: {F: 0.5, XF: 2, UNC: 4}
-        front: {subject: The palace at Gomel, colors: [olive, brown]}
-        back: {subject: A nineteenth-century view of the palace}
+        front:
+          subject: The palace at Gomel
+          colors: [olive, brown]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back:
+          subject: A nineteenth-century view of the palace
+          numerals: [[0.52, 0.8, 0.22, 0.16]]
+          words_at: [[0.08, 0.05, 0.36, 0.11]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         history: The Rumyantsev and Paskevich families built and enlarged this palace above the Sozh River at Gomel. The back
           reproduces an old painting of it. Later printings have a wider security thread.
       - id: by-2000-50000
@@ -243,8 +350,21 @@ series:
         pick: '32'
         size: [150, 74]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Mir Castle, colors: [blue, gray]}
-        back: {subject: Architectural details of Mir Castle}
+        front:
+          subject: Mir Castle
+          colors: [blue, gray]
+          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
+        back:
+          subject: Architectural details of Mir Castle
+          numerals: [[0.52, 0.8, 0.22, 0.16]]
+          words_at: [[0.08, 0.05, 0.36, 0.11]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
         history: Mir Castle, begun in the early sixteenth century and long held by the Radziwiłł family, became a World Heritage
           Site in 2000. It appears again on the fifty of the current series.
       - id: by-2000-100000
@@ -258,6 +378,17 @@ series:
         back: {subject: A view of the castle by Napoleon Orda}
         history: Issued in 2005 although dated 2000, this note shows the seat of the Radziwiłł princes at Nesvizh. Collectors
           distinguish printings with crosses on the towers from later ones with eagles.
+      - id: by-2000-200000
+        value: 200000
+        words: [ДЗВЕСЦЕ ТЫСЯЧ РУБЛЁЎ]
+        pick: '36'
+        years: [2000, 2016]
+        size: [150, 74]
+        estimates: {XF: 8, UNC: 18}
+        front: {subject: The Maslenikov Art Museum in Mogilev, colors: [green]}
+        back: {subject: Details of the museum's architecture}
+        history: Although dated 2000, the highest value of the series appeared only in 2012, after a sharp devaluation. It became
+          twenty new rubles four years later, and most were exchanged.
   - id: by-1992
     name: Animal notes
     years: [1992, 1992]
@@ -380,3 +511,112 @@ series:
         back: {subject: The mounted knight of the state arms}
         history: The curved colonnade belongs to the Academy of Sciences, one of few large buildings in Minsk to survive the war.
           The design returned in 1998 with a numeral in place of the horseman.
+      - id: by-1992-5000
+        value: 5000
+        words: [ПЯЦЬ ТЫСЯЧ РУБЛЁЎ]
+        pick: '12'
+        size: [105, 60]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The Trinity Suburb in Minsk, colors: [red, pink]}
+        back: {subject: The Pahonia arms}
+        history: The restored riverside quarter of old Minsk appears on the last note of the first issue. It came out in 1994,
+          when inflation had already made the animal notes worthless.
+  - id: by-1994
+    name: Inflation issues
+    currency: byb
+    years: [1994, 1999]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: goznak
+    material: paper
+    size: [150, 69]
+    serial: {masks: ['[А-Я][А-Я] #######']}
+    features: [{id: watermark}, {id: security-thread}, {id: guilloche}]
+    history: Prices in Belarus kept climbing through the 1990s, and the national bank answered with ever higher values, reaching
+      five million rubles in 1999. Buildings of Minsk and Brest took the place of the animals, and the mounted knight of the first
+      arms disappeared after 1995. Three zeros were removed in 2000, when most of these designs were reused with smaller numbers,
+      so the two series look much alike.
+    types:
+      - id: by-1994-1000
+        value: 1000
+        words: [ТЫСЯЧА РУБЛЁЎ]
+        pick: '16'
+        years: [1998, 1998]
+        size: [110, 60]
+        estimates: {F: 0.3, XF: 0.7, UNC: 2}
+        front: {subject: The Academy of Sciences in Minsk, colors: [green], text: ['1998']}
+        back: {subject: The value in an ornament}
+        history: This reissue replaced the old arms with a plain numeral. It was worth almost nothing when it appeared, and its
+          design returned as the one ruble of 2000.
+      - id: by-1994-5000
+        value: 5000
+        words: [ПЯЦЬ ТЫСЯЧ РУБЛЁЎ]
+        pick: '17'
+        years: [1998, 1998]
+        size: [110, 60]
+        estimates: {F: 0.3, XF: 0.8, UNC: 2}
+        front: {subject: The Trinity Suburb in Minsk, colors: [red, pink], text: ['1998']}
+        back: {subject: The value in an ornament}
+        history: The old riverside houses of Minsk carry over from the note of 1992, now without the knight. Unused bundles
+          survived the redenomination, so the note is easy to find crisp.
+      - id: by-1994-20000
+        value: 20000
+        words: [ДВАЦЦАЦЬ ТЫСЯЧ РУБЛЁЎ]
+        pick: '13'
+        years: [1994, 1994]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The National Bank building, colors: [brown, olive], text: ['1994']}
+        back: {subject: The Pahonia arms}
+        history: The national bank put its own headquarters on the first of the larger notes. It is among the last to bear the
+          Pahonia, the mounted knight dropped after a referendum in 1995.
+      - id: by-1994-50000
+        value: 50000
+        words: [ПЯЦЬДЗЯСЯТ ТЫСЯЧ РУБЛЁЎ]
+        pick: '14'
+        years: [1995, 1995]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The Kholm Gate of Brest Fortress, colors: [brown], text: ['1995']}
+        back: {subject: The star-shaped entrance to the memorial}
+        history: Brest Fortress held out against the German invasion in June 1941 and became a Soviet shrine. Its shell-scarred
+          gate returned in 2000 on the fifty rubles.
+      - id: by-1994-100000
+        value: 100000
+        words: [СТО ТЫСЯЧ РУБЛЁЎ]
+        pick: '15'
+        years: [1996, 1996]
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {subject: The Opera and Ballet Theater in Minsk, colors: [blue, purple], text: ['1996']}
+        back: {subject: A scene from a ballet}
+        history: The round opera house of the 1930s is one of the few large buildings in Minsk that survived the war. The back
+          shows dancers in a ballet by Yevgeny Glebov.
+      - id: by-1994-500000
+        value: 500000
+        words: [ПЯЦЬСОТ ТЫСЯЧ РУБЛЁЎ]
+        pick: '18'
+        years: [1998, 1998]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: The Trade Unions' Palace of Culture, colors: [orange, red], text: ['1998']}
+        back: {subject: Sculptures from its pediment}
+        history: The half million followed the Russian financial crisis of 1998, which dragged the Belarusian ruble down as well.
+          Its columned palace stands on October Square in the center of Minsk.
+      - id: by-1994-1000000
+        value: 1000000
+        words: [АДЗІН МІЛЬЁН РУБЛЁЎ]
+        pick: '19'
+        years: [1999, 1999]
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: The National Art Museum, colors: [blue, teal], text: ['1999']}
+        back: {subject: A still life of flowers and fruit}
+        history: The country's first million shows the art museum in Minsk and part of a painting by Ivan Khrutsky. It was worth
+          only a few dollars, and was superseded within a year.
+      - id: by-1994-5000000
+        value: 5000000
+        words: [ПЯЦЬ МІЛЬЁНАЎ РУБЛЁЎ]
+        pick: '20'
+        years: [1999, 1999]
+        estimates: {F: 6, XF: 18, UNC: 45}
+        front: {subject: The Palace of Sports in Minsk, colors: [purple], text: ['1999']}
+        back: {subject: The Raubichy winter sports center}
+        history: The highest denomination in Belarusian history appeared just four months before the redenomination. Most were
+          exchanged, which makes it the key note of the series.

@@ -24,9 +24,17 @@ series:
     rarity: common
     printer: orell-fussli
     material: hybrid
-    front: {is_vertical: true, numerals: [bottom-left], name_at: [bottom]}
-    back: {is_vertical: true, numerals: [top-left], name_at: [left, bottom-left]}
-    serial: {masks: ['##@#######'], side: back, copies: 2}
+    front:
+      is_vertical: true
+      numerals: [[0.04, 0.73, 0.52, 0.17]]
+      name_at: [[0.04, 0.89, 0.92, 0.1]]
+      words_at: [[0.4, 0.02, 0.57, 0.12]]
+    back:
+      is_vertical: true
+      numerals: [[0.03, 0.02, 0.48, 0.14]]
+      name_at: [[0.02, 0.5, 0.16, 0.48]]
+      words_at: [[0.5, 0.6, 0.47, 0.12]]
+    serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.82, 0.15, 0.14, 0.3], [0.2, 0.6, 0.12, 0.28]]}
     features:
       - {id: rolling-ink, side: front, at: [0.68, 0.52], check: Tilt the note. A golden arc sweeps across the globe.}
       - id: clear-window
@@ -49,8 +57,10 @@ series:
         years: [2016, null]
         size: [70, 123]
         estimates: {UNC: 17}
-        front: {subject: 'Hands conducting with a baton, and time zones', colors: [yellow], text: [SCHWEIZERISCHE NATIONALBANK,
-                BANCA NAZIUNALA SVIZRA]}
+        front:
+          subject: 'Hands conducting with a baton, and time zones'
+          colors: [yellow, orange]
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]
         back: {subject: A watch movement and railway lines, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
         history: 'Time is the theme, standing for Swiss organization: a conductor''s hands, a watch movement and the railway network.
           The International Bank Note Society named it the best note of 2017.'
@@ -60,7 +70,7 @@ series:
         pick: '76'
         size: [70, 130]
         estimates: {UNC: 32}
-        front: {subject: A hand holding a prism, colors: [red], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        front: {subject: A hand holding a prism, colors: [red, pink], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
         back: {subject: The Locarno film festival and butterflies, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
         history: Light stands for creativity here. A prism splits a beam on the front, and the back shows a film projected onto
           the open-air screen in Locarno's Piazza Grande.
@@ -113,8 +123,12 @@ series:
     rarity: common
     printer: orell-fussli
     material: paper
-    front: {is_vertical: true, numerals: [top-left, left, top-right], name_at: [right, bottom-right]}
-    back: {is_vertical: true}
+    front:
+      is_vertical: true
+      numerals: [top-left, left, top-right]
+      name_at: [right, bottom-right]
+      text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]
+    back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
       - id: watermark
@@ -139,7 +153,7 @@ series:
         years: [1995, 2013]
         size: [74, 126]
         estimates: {UNC: 20}
-        front: {subject: Le Corbusier, text: [Le Corbusier], colors: [yellow, orange]}
+        front: {subject: Le Corbusier, text: [Le Corbusier, 1887-1965], colors: [yellow, orange]}
         back: {subject: Buildings at Chandigarh and the Modulor}
         varieties:
           - {year: 1995, pick: '66'}
@@ -152,7 +166,7 @@ series:
         pick: '69'
         size: [74, 137]
         estimates: {UNC: 36}
-        front: {subject: Arthur Honegger, text: [Arthur Honegger], colors: [red]}
+        front: {subject: Arthur Honegger, text: [Arthur Honegger, 1892-1955], colors: [red]}
         back: {subject: 'Trumpet valves, a locomotive wheel and a score'}
         varieties:
           - {year: 1994, pick: '68'}
@@ -165,7 +179,7 @@ series:
         pick: '71'
         size: [74, 148]
         estimates: {UNC: 85}
-        front: {subject: Sophie Taeuber-Arp, text: [Sophie Taeuber-Arp], colors: [green]}
+        front: {subject: Sophie Taeuber-Arp, text: [Sophie Taeuber-Arp, 1889-1943], colors: [green]}
         back: {subject: Her Dada Head and abstract works}
         varieties:
           - {year: 1994, pick: '70'}
@@ -179,7 +193,7 @@ series:
         years: [1996, 2014]
         size: [74, 159]
         estimates: {UNC: 155}
-        front: {subject: Alberto Giacometti, text: [Alberto Giacometti], colors: [blue]}
+        front: {subject: Alberto Giacometti, text: [Alberto Giacometti, 1901-1966], colors: [blue]}
         back: {subject: His sculpture Walking Man}
         features:
           - {id: microperforation, side: front}
@@ -192,7 +206,7 @@ series:
         years: [1996, 2014]
         size: [74, 170]
         estimates: {UNC: 290}
-        front: {subject: Charles Ferdinand Ramuz, text: [Charles Ferdinand Ramuz], colors: [brown]}
+        front: {subject: Charles Ferdinand Ramuz, text: [Charles Ferdinand Ramuz, 1878-1947], colors: [brown]}
         back: {subject: 'Mountains, Lake Geneva and a manuscript'}
         features:
           - {id: microperforation, side: front}
@@ -205,7 +219,7 @@ series:
         years: [1996, 2014]
         size: [74, 181]
         estimates: {UNC: 1350}
-        front: {subject: Jacob Burckhardt, text: [Jacob Burckhardt], colors: [purple]}
+        front: {subject: Jacob Burckhardt, text: [Jacob Burckhardt, 1818-1897], colors: [purple]}
         back: {subject: Details of ancient and Renaissance architecture}
         features:
           - {id: microperforation, side: front}
@@ -241,7 +255,7 @@ series:
         years: [1979, 1992]
         size: [137, 66]
         estimates: {UNC: 22}
-        front: {subject: Leonhard Euler, text: [Leonhard Euler], colors: [red, orange]}
+        front: {subject: Leonhard Euler, text: [Leonhard Euler, 1707-1783], colors: [red, orange]}
         back: {subject: A water turbine and the solar system}
         history: The Basel-born mathematician Leonhard Euler appears with diagrams from his work on turbines, optics and
           astronomy. Mathematicians buy the note as a keepsake, which supports its price in new condition.
@@ -252,7 +266,7 @@ series:
         years: [1978, 1992]
         size: [148, 70]
         estimates: {UNC: 42}
-        front: {subject: Horace-Bénédict de Saussure, text: [Horace-Bénédict de Saussure], colors: [blue]}
+        front: {subject: Horace-Bénédict de Saussure, text: [Horace-Bénédict de Saussure, 1740-1799], colors: [blue]}
         back: {subject: Mountaineers and an ammonite}
         history: The Geneva geologist de Saussure climbed Mont Blanc in 1787 to take measurements at the summit. His hair
           hygrometer is on the front, and his climbing party and a fossil on the back.
@@ -263,7 +277,7 @@ series:
         years: [1978, 1988]
         size: [159, 74]
         estimates: {UNC: 95}
-        front: {subject: Konrad Gessner, text: [Konrad Gessner], colors: [green]}
+        front: {subject: Konrad Gessner, text: [Konrad Gessner, 1516-1565], colors: [green]}
         back: {subject: 'An eagle owl, a primula and stars'}
         history: >-
           Konrad Gessner, a sixteenth-century Zurich physician, tried to describe every known animal and plant. The
@@ -274,10 +288,32 @@ series:
         pick: '57'
         size: [170, 78]
         estimates: {UNC: 170}
-        front: {subject: Francesco Borromini, text: [Francesco Borromini], colors: [blue]}
+        front: {subject: Francesco Borromini, text: [Francesco Borromini, 1599-1667], colors: [blue]}
         back: {subject: The church of Sant'Ivo alla Sapienza}
         history: Born beside Lake Lugano, Borromini became the most daring architect of baroque Rome. The back shows the spiral
           lantern and floor plan of Sant'Ivo. This note opened the series in 1976.
+      - id: ch-6-500
+        value: 500
+        words: [Fünfhundert Franken, Cinq Cents Francs, Cinquecento Franchi]
+        pick: '58'
+        years: [1976, 1992]
+        size: [181, 82]
+        estimates: {UNC: 800}
+        front: {subject: Albrecht von Haller, colors: [brown, orange], text: [Albrecht von Haller, 1708-1777]}
+        back: {subject: An anatomical figure and an orchid}
+        history: Albrecht von Haller of Bern was an anatomist, botanist and poet of the Alps. His is the last Swiss note of this
+          value, which the next series replaced with a 200.
+      - id: ch-6-1000
+        value: 1000
+        words: [Tausend Franken, Mille Francs, Mille Franchi]
+        pick: '59'
+        years: [1977, 1993]
+        size: [192, 86]
+        estimates: {UNC: 1450}
+        front: {subject: Auguste Forel, colors: [purple], text: [Auguste Forel, 1848-1931]}
+        back: {subject: Three ants and a section through an anthill}
+        history: The psychiatrist Auguste Forel was also a leading authority on ants. The insects on the back gave the note its
+          nickname, and the Swiss still call a thousand francs an ant.
   - id: ch-5
     name: Fifth series
     years: [1954, 1977]
@@ -318,3 +354,55 @@ series:
         back: {subject: A silver thistle}
         history: General Dufour won the brief civil war of 1847 with very few casualties, mapped the whole country and helped to
           found the Red Cross. The silver thistle of the Alpine pastures fills the back.
+      - id: ch-5-50
+        value: 50
+        words: [FÜNFZIG FRANKEN, CINQUANTE FRANCS, CINQUANTA FRANCHI]
+        pick: '48'
+        years: [1955, 1974]
+        printer: waterlow-and-de-la-rue
+        size: [173, 95]
+        estimates: {F: 22, XF: 50, UNC: 100}
+        front: {subject: A girl, colors: [green]}
+        back: {subject: The apple harvest}
+        varieties: [{year: 1955, pick: '47'}, {year: 1961, pick: '48'}]
+        history: Pierre Gauchat designed the four high values as allegories of life. This one stands for fertility, with a family
+          gathering apples. The dates of the 1950s are the scarcer ones.
+      - id: ch-5-100
+        value: 100
+        words: [HUNDERT FRANKEN, CENT FRANCS, CENTO FRANCHI]
+        pick: '49'
+        years: [1956, 1973]
+        printer: de-la-rue
+        size: [191, 105]
+        estimates: {F: 25, XF: 55, UNC: 110}
+        front: {subject: A boy with a lamb, colors: [blue]}
+        back: {subject: Saint Martin dividing his cloak}
+        history: Charity is the theme, shown by Saint Martin cutting his cloak in two for a beggar. The note is too large for most
+          wallets, so unfolded examples are uncommon.
+      - id: ch-5-500
+        value: 500
+        words: [FÜNFHUNDERT FRANKEN, CINQ CENTS FRANCS, CINQUECENTO FRANCHI]
+        pick: '51'
+        years: [1957, 1974]
+        rarity: scarce
+        printer: waterlow-and-de-la-rue
+        size: [210, 115]
+        estimates: {F: 180, XF: 380, UNC: 700}
+        front: {subject: A woman with a mirror, colors: [brown, red]}
+        back: {subject: The fountain of youth}
+        varieties: [{year: 1957, pick: '50'}, {year: 1961, pick: '51'}]
+        history: Old women step into the fountain of youth and leave it young again. Nearly all of these notes were exchanged
+          before the deadline, which makes survivors costly.
+      - id: ch-5-1000
+        value: 1000
+        words: [TAUSEND FRANKEN, MILLE FRANCS, MILLE FRANCHI]
+        pick: '52'
+        years: [1954, 1974]
+        rarity: scarce
+        printer: de-la-rue
+        size: [228, 125]
+        estimates: {F: 400, XF: 750, UNC: 1300}
+        front: {subject: A woman's head, colors: [purple]}
+        back: {subject: The dance of death}
+        history: The highest value reminds its owner that wealth does not last, with Death leading young and old away. The subject
+          and the great size make it a showpiece.

@@ -24,12 +24,12 @@ series:
       Austrian designer Robert Kalina gave each value an architectural period, with windows and gateways for openness and bridges
       for connection. None is a real building, so that no nation is favored. Every note is dated 2002, whenever it was printed.
     front: {text: [BCE ECB EZB EKT EKP 2002, EURO, ΕΥΡΩ], numerals: [top-right, bottom-left], name_at: [[0.22, 0.02, 0.45, 0.12]]}
-    back: {text: [EURO, ΕΥΡΩ], numerals: [top-left, bottom-left, bottom-right]}
+    back: {text: [EURO, ΕΥΡΩ], numerals: [[0.02, 0.04, 0.13, 0.14], [0.02, 0.74, 0.2, 0.22], [0.78, 0.74, 0.2, 0.2]]}
     serial:
       masks: ['[DEFGHLMNPSTUVXYZ]###########']
       side: back
       copies: 2
-      regions: [[0.55, 0.08, 0.35, 0.14], [0.1, 0.65, 0.38, 0.16]]
+      regions: [[0.62, 0.07, 0.27, 0.12], [0.11, 0.67, 0.27, 0.12]]
       checksum: euro
       letters:
         - index: 0
@@ -67,7 +67,7 @@ series:
         years: [2002, 2014]
         size: [127, 67]
         front: {subject: A Romanesque portal, colors: [red, pink], numerals: [[0.6, 0.04, 0.26, 0.42], [0.01, 0.73, 0.14, 0.24]]}
-        back: {subject: A Romanesque bridge and a map of Europe}
+        back: {subject: A Romanesque bridge and a map of Europe, colors: [red, brown, pink]}
         features: *low-value-features
         varieties:
           - {name: Duisenberg, pick: '2', signatures: [Willem F. Duisenberg], estimates: {XF: 16, UNC: 32}}

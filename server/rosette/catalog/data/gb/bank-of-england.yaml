@@ -21,12 +21,22 @@ series:
     printer: de-la-rue
     material: polymer
     front:
-      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, FOR THE GOVERNOR AND COMPANY OF THE
-            BANK OF ENGLAND, LONDON]
-      numerals: [top-left, top-right, bottom-right]
-      name_at: [[0.33, 0.04, 0.45, 0.2]]
-    back: {text: [BANK OF ENGLAND], numerals: [top-right], name_at: [top-left]}
-    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [[0.02, 0.12, 0.08, 0.5], bottom-right]}
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+        - LONDON
+        - EIIR
+      numerals: [[0.02, 0.03, 0.14, 0.19], [0.81, 0.03, 0.16, 0.22], [0.86, 0.8, 0.1, 0.14]]
+      name_at: [[0.33, 0.06, 0.38, 0.15]]
+      words_at: [[0.36, 0.66, 0.29, 0.28]]
+    back:
+      text: [BANK OF ENGLAND, THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND]
+      numerals: [[0.82, 0.06, 0.15, 0.18], [0.52, 0.03, 0.12, 0.14]]
+      name_at: [[0.03, 0.05, 0.33, 0.12]]
+      words_at: [[0.03, 0.8, 0.4, 0.12]]
+    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [[0.04, 0.16, 0.06, 0.52], [0.7, 0.85, 0.27, 0.11]]}
     features:
       - id: clear-window
         side: front
@@ -58,7 +68,7 @@ series:
         front: {subject: Elizabeth II and the Bank of England, colors: [teal, blue]}
         back:
           subject: Winston Churchill and the Palace of Westminster
-          text: ['I have nothing to offer but blood, toil, tears and sweat', Winston Churchill]
+          text: ['I have nothing to offer but blood, toil, tears and sweat', Winston Churchill, 1874-1965]
         history: Churchill's portrait follows Yousuf Karsh's 1941 photograph, and the clock behind him stands at three, about the
           hour of his first speech as prime minister. Notes with the first prefix, AA01, sell well above face value.
       - id: gb-g-10
@@ -71,7 +81,7 @@ series:
         front: {subject: 'Elizabeth II, with Winchester Cathedral in the window', colors: [orange, brown]}
         back:
           subject: Jane Austen and Godmersham Park
-          text: [I declare after all there is no enjoyment like reading!, Jane Austen]
+          text: [I declare after all there is no enjoyment like reading!, Jane Austen, 1775-1817]
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
         history: Issued in 2017, two hundred years after Jane Austen died, it shows her brother's house at Godmersham and quotes
@@ -86,7 +96,8 @@ series:
         front: {subject: 'Elizabeth II, with Margate lighthouse in the window', colors: [purple]}
         back:
           subject: J. M. W. Turner and The Fighting Temeraire
-          text: [Light is therefore colour, Joseph Mallord William Turner]
+          text: [Light is therefore colour, Joseph Mallord William Turner, 1775-1851]
+          colors: [purple, blue]
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
         history: Turner's youthful self-portrait stands before his painting of an old warship being towed to the breakers. Issued
@@ -101,9 +112,7 @@ series:
         front: {subject: 'Elizabeth II, with a microchip in the window', colors: [red, pink]}
         back:
           subject: Alan Turing and the ACE Pilot computer
-          text:
-            - This is only a foretaste of what is to come and only the shadow of what is going to be
-            - Alan Turing
+          text: [This is only a foretaste of what is to come and only the shadow of what is going to be, Alan Turing, 1912-1954]
         features:
           - {id: tactile-marks, side: front, at: [0.05, 0.1]}
         history: The mathematician and codebreaker Alan Turing appears with drawings for the wartime Bombe and his birth date in
@@ -117,12 +126,22 @@ series:
     printer: de-la-rue
     material: polymer
     front:
-      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, FOR THE GOVERNOR AND COMPANY OF THE
-            BANK OF ENGLAND, CIIIR, LONDON]
-      numerals: [top-left, top-right, bottom-right]
-      name_at: [[0.33, 0.04, 0.45, 0.2]]
-    back: {text: [BANK OF ENGLAND], numerals: [top-right], name_at: [top-left]}
-    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [[0.02, 0.12, 0.08, 0.5], bottom-right]}
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+        - CIIIR
+        - LONDON
+      numerals: [[0.02, 0.03, 0.14, 0.19], [0.81, 0.03, 0.16, 0.22], [0.86, 0.8, 0.1, 0.14]]
+      name_at: [[0.33, 0.06, 0.38, 0.15]]
+      words_at: [[0.36, 0.66, 0.29, 0.28]]
+    back:
+      text: [BANK OF ENGLAND, THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND]
+      numerals: [[0.82, 0.06, 0.15, 0.18], [0.52, 0.03, 0.12, 0.14]]
+      name_at: [[0.03, 0.05, 0.33, 0.12]]
+      words_at: [[0.03, 0.8, 0.4, 0.12]]
+    serial: {masks: ['@@## ######'], side: back, copies: 2, regions: [[0.04, 0.16, 0.06, 0.52], [0.7, 0.85, 0.27, 0.11]]}
     features:
       - id: clear-window
         side: front
@@ -148,7 +167,7 @@ series:
         front: {subject: Charles III and the Bank of England, colors: [teal, blue]}
         back:
           subject: Winston Churchill and the Palace of Westminster
-          text: ['I have nothing to offer but blood, toil, tears and sweat', Winston Churchill]
+          text: ['I have nothing to offer but blood, toil, tears and sweat', Winston Churchill, 1874-1965]
         history: The King appears without a crown, unlike his mother, while Churchill and the gold foil Elizabeth Tower carry
           over. Low serial numbers from the first printing were auctioned for charity and are keenly collected.
       - id: gb-g-charles-10
@@ -160,7 +179,7 @@ series:
         front: {subject: 'Charles III, with Winchester Cathedral in the window', colors: [orange, brown]}
         back:
           subject: Jane Austen and Godmersham Park
-          text: [I declare after all there is no enjoyment like reading!, Jane Austen]
+          text: [I declare after all there is no enjoyment like reading!, Jane Austen, 1775-1817]
         history: Jane Austen remains on the back, and the window shows Winchester Cathedral, where she is buried. Collectors look
           for the earliest prefixes of the new reign, which sold for large sums at charity auctions.
       - id: gb-g-charles-20
@@ -172,7 +191,8 @@ series:
         front: {subject: 'Charles III, with Margate lighthouse in the window', colors: [purple]}
         back:
           subject: J. M. W. Turner and The Fighting Temeraire
-          text: [Light is therefore colour, Joseph Mallord William Turner]
+          text: [Light is therefore colour, Joseph Mallord William Turner, 1775-1851]
+          colors: [purple, blue]
         history: Britain's most used denomination keeps the painter Turner, with a signature taken from the will that left his
           work to the nation. The foil lighthouse recalls Margate, whose skies he often painted.
       - id: gb-g-charles-50
@@ -184,9 +204,7 @@ series:
         front: {subject: 'Charles III, with a microchip in the window', colors: [red, pink]}
         back:
           subject: Alan Turing and the ACE Pilot computer
-          text:
-            - This is only a foretaste of what is to come and only the shadow of what is going to be
-            - Alan Turing
+          text: [This is only a foretaste of what is to come and only the shadow of what is going to be, Alan Turing, 1912-1954]
         history: The highest value in everyday use pairs the King with Alan Turing, whose 1936 paper laid the ground for computer
           science. Fifties seldom turn up in change, so collectors usually buy them new.
   - id: gb-f
@@ -198,11 +216,16 @@ series:
     printer: de-la-rue
     material: paper
     front:
-      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, LONDON, FOR THE GOVERNOR AND
-            COMPANY OF THE BANK OF ENGLAND]
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - LONDON
+        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+        - EIIR
       numerals: [top-left, top, top-right]
       name_at: [top, top-left]
-    back: {text: [BANK OF ENGLAND]}
+    back: {text: [BANK OF ENGLAND, THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND]}
     serial: {masks: ['@@## ######'], side: back, copies: 2}
     features:
       - id: watermark
@@ -232,6 +255,7 @@ series:
             - ADAM SMITH
             - The division of labour in pin manufacturing
             - and the great increase in the quantity of work that results
+            - 1723-1790
         features:
           - id: holographic-stripe
             side: front
@@ -247,12 +271,14 @@ series:
         estimates: {UNC: 100}
         front: {subject: Elizabeth II and the Bank of England, colors: [red, pink]}
         back:
-          subject: Matthew Boulton, James Watt and a steam engine
+          subject: 'Matthew Boulton, James Watt and a steam engine'
           text:
-            - I sell here, Sir, what all the world desires to have - POWER
+            - 'I sell here, Sir, what all the world desires to have - POWER'
             - I can think of nothing else but this machine
             - Matthew Boulton
             - James Watt
+            - 1728-1809
+            - 1736-1819
         features:
           - id: motion-thread
             side: front
@@ -268,11 +294,16 @@ series:
     printer: bank-of-england
     material: paper
     front:
-      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, THE GOVERNOR AND COMPANY OF THE
-            BANK OF ENGLAND, LONDON]
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+        - LONDON
+        - EIIR
       numerals: [top-left, top-right]
       name_at: [[0.17, 0.05, 0.45, 0.2]]
-    back: {text: [BANK OF ENGLAND]}
+    back: {text: [BANK OF ENGLAND, THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND]}
     serial: {masks: ['@@## ######'], copies: 2, regions: [[0.03, 0.28, 0.28, 0.14], right]}
     features:
       - id: watermark
@@ -332,11 +363,16 @@ series:
     printer: bank-of-england
     material: paper
     front:
-      text: [BANK OF ENGLAND, I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF, CHIEF CASHIER, LONDON, FOR THE GOVERNOR AND
-            COMPANY OF THE BANK OF ENGLAND]
+      text:
+        - BANK OF ENGLAND
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - CHIEF CASHIER
+        - LONDON
+        - FOR THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND
+        - EIIR
       numerals: [top-left, top-right]
       name_at: [[0.17, 0.05, 0.45, 0.2]]
-    back: {text: [BANK OF ENGLAND]}
+    back: {text: [BANK OF ENGLAND, THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND]}
     serial: {masks: ['@## ######', '@@## ######'], copies: 2, regions: [left, bottom-right]}
     features:
       - id: watermark
@@ -628,3 +664,68 @@ series:
           - {id: security-thread}
         history: The emergency pound of 1940 swapped green for blue and pink and introduced the embedded metal thread, since
           copied around the world. All are signed by Kenneth Peppiatt, and shades vary widely.
+  - id: gb-b
+    name: 'Series B, helmeted Britannia'
+    years: [1957, 1963]
+    calendar: none
+    tender: exchangeable
+    rarity: common
+    printer: bank-of-england
+    material: paper
+    front:
+      text:
+        - BANK OF ENGLAND
+        - I Promise to pay the Bearer on Demand the sum of
+        - LONDON
+        - For the Gov. and Comp. of the Bank of England
+        - Chief Cashier
+      name_at: [top]
+    back: {text: [BANK OF ENGLAND]}
+    serial: {masks: ['@## ######'], copies: 2}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: Stephen Gooden was asked to design a whole new family of notes in the 1950s, but he died with only one complete. It
+      came out in February 1957 and ended the long reign of the white fiver, which German forgers had copied during the war. Three
+      years later the Bank turned to portraits of the Queen. It still exchanges the note at face value.
+    types:
+      - id: gb-b-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '371'
+        size: [158, 90]
+        estimates: {F: 18, XF: 45, UNC: 90}
+        front: {subject: 'Helmeted Britannia, with Saint George and the dragon', colors: [blue, green]}
+        back: {subject: A lion holding a key}
+        history: The first colored English fiver is known to collectors as the Lion and Key. On notes issued from 1961 the value
+          on the back is outlined instead of solid blue.
+  - id: gb-white
+    name: White notes
+    years: [1944, 1956]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: bank-of-england
+    material: paper
+    front:
+      text:
+        - Bank of England
+        - I Promise to pay the Bearer on Demand the Sum of
+        - London
+        - For the Gov. and Comp. of the Bank of England
+        - Chief Cashier
+      name_at: [top]
+    serial: {masks: ['@## ######', '@##@ ######'], copies: 2}
+    features: [{id: pattern-watermark}, {id: security-thread}]
+    history: For more than two centuries the Bank of England printed its notes in black script on one side of a large white sheet,
+      and relied on the watermark for protection. Prisoners at Sachsenhausen forged them by the million during the Second World
+      War. The higher values were then dropped, and the five pounds was reissued with a metal thread. Each note bears a full date.
+    types:
+      - id: gb-white-5
+        value: 5
+        words: [Five Pounds]
+        pick: '345'
+        size: [211, 133]
+        estimates: {F: 80, XF: 150, UNC: 260}
+        front: {subject: Black script and a small seated Britannia, colors: [black, gray]}
+        back: {subject: Blank}
+        history: The white fiver was more than a week's pay for many, and shopkeepers asked customers to sign the back. Such
+          writing and bank stamps are common, so clean examples bring more.

@@ -21,16 +21,20 @@ series:
     rarity: common
     printer: de-la-rue-and-pwpw
     material: paper
-    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK], numerals: [[0.01, 0.04, 0.13, 0.42], top-right],
-        name_at: [[0.22, 0.03, 0.3, 0.28]]}
+    front:
+      text: [NARODOWY BANK POLSKI, WARSZAWA, PREZES, GŁÓWNY SKARBNIK]
+      numerals: [[0.02, 0.05, 0.11, 0.42], [0.78, 0.05, 0.19, 0.16]]
+      name_at: [[0.21, 0.04, 0.25, 0.27]]
+      words_at: [[0.16, 0.05, 0.06, 0.66]]
     back:
-      text:
-        - NARODOWY BANK POLSKI
-        - BANKNOTY EMITOWANE PRZEZ NARODOWY BANK POLSKI SĄ PRAWNYM ŚRODKIEM PŁATNICZYM W POLSCE
-      numerals: [top-right, bottom-left]
-      name_at: [top, top-left]
-    serial: {masks: ['@@ #######'], copies: 2, replacement: ['[YZ]@ #######'], regions: [[0.22, 0.84, 0.3, 0.14], right,
-            bottom-right]}
+      text: [NARODOWY BANK POLSKI, BANKNOTY EMITOWANE PRZEZ NARODOWY BANK POLSKI SĄ PRAWNYM ŚRODKIEM PŁATNICZYM W POLSCE]
+      numerals: [[0.8, 0.08, 0.16, 0.2], [0.05, 0.78, 0.16, 0.16]]
+      name_at: [[0.05, 0.08, 0.73, 0.14]]
+    serial:
+      masks: ['@@ #######']
+      copies: 2
+      replacement: ['[YZ]@ #######']
+      regions: [[0.2, 0.84, 0.25, 0.12], [0.75, 0.64, 0.24, 0.13], [0.9, 0.26, 0.08, 0.56]]
     features:
       - id: watermark
         side: front
@@ -67,7 +71,7 @@ series:
         size: [126, 63]
         estimates: {UNC: 9}
         front: {subject: King Bolesław I the Brave, text: [BOLESŁAW I CHROBRY], colors: [pink, purple]}
-        back: {subject: A denar and the rotunda at Cieszyn}
+        back: {subject: A denar and the rotunda at Cieszyn, colors: [pink, gray]}
         varieties:
           - {year: 1994, pick: '174', estimates: {UNC: 15}}
           - {year: 2012, pick: '184'}
@@ -371,7 +375,7 @@ series:
           printing misspells a word on the back, and collectors pay well for that error.
   - id: pl-1948
     name: 1948 series
-    years: [1948, 1965]
+    years: [1948, 1975]
     calendar: gregorian
     tender: withdrawn
     rarity: common
@@ -390,11 +394,44 @@ series:
       an eagle that has lost its crown. They served until the late 1970s. Early printings with one-letter prefixes are valuable,
       and late ones common.
     types:
+      - id: pl-1948-2
+        value: 2
+        words: [DWA ZŁOTE]
+        pick: '134'
+        years: [1948, 1948]
+        size: [120, 58]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: The value and the eagle, colors: [olive, green]}
+        back: {subject: A government building}
+        history: The smallest note of the reform was plainly printed and wore out quickly. An aluminum coin took over at the end
+          of the 1950s, long before the higher values were retired.
+      - id: pl-1948-5
+        value: 5
+        words: [PIĘĆ ZŁOTYCH]
+        pick: '135'
+        years: [1948, 1948]
+        size: [142, 67]
+        estimates: {F: 3, XF: 12, UNC: 35}
+        front: {subject: The value in an ornament, colors: [brown, red]}
+        back: {subject: A tractor plowing}
+        history: A tractor at work stands for the mechanized farming that the new government promised. The note was withdrawn in
+          1960, so it is much harder to find crisp than the fifty or hundred.
+      - id: pl-1948-10
+        value: 10
+        words: [DZIESIĘĆ ZŁOTYCH]
+        pick: '136'
+        years: [1948, 1948]
+        size: [148, 70]
+        estimates: {F: 3, XF: 12, UNC: 35}
+        front: {subject: A farmer, colors: [brown]}
+        back: {subject: Harvesting grain}
+        history: A farmer and a harvest scene represent the countryside, where most Poles still lived. Coins showing Kościuszko
+          and Copernicus replaced the note, and few were put aside unused.
       - id: pl-1948-20
         value: 20
         words: [DWADZIEŚCIA ZŁOTYCH]
         pick: '137'
-        years: [1948, 1948]
+        years: [1948, 1973]
         size: [160, 76]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A woman in a headscarf, colors: [blue]}
@@ -405,7 +442,7 @@ series:
         value: 50
         words: [PIĘĆDZIESIĄT ZŁOTYCH]
         pick: '138'
-        years: [1948, 1948]
+        years: [1948, 1975]
         size: [164, 78]
         printer: pwpw-and-foreign-works
         estimates: {F: 1, XF: 3, UNC: 9}
@@ -417,7 +454,7 @@ series:
         value: 100
         words: [STO ZŁOTYCH]
         pick: '139'
-        years: [1948, 1948]
+        years: [1948, 1975]
         size: [172, 82]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: A worker, colors: [red]}
@@ -430,7 +467,7 @@ series:
         value: 500
         words: [PIĘĆSET ZŁOTYCH]
         pick: '140'
-        years: [1948, 1948]
+        years: [1948, 1974]
         size: [178, 85]
         printer: pwpw-and-foreign-works
         estimates: {F: 2, XF: 6, UNC: 16}
@@ -496,3 +533,29 @@ series:
         back: {subject: Willows and a page of his music}
         history: This note marks two hundred years since Chopin's birth at Żelazowa Wola, whose manor house is beside his
           portrait. The pollarded willows are typical of the Mazovian countryside, whose dances he turned into mazurkas.
+  - id: pl-1965
+    name: Copernicus note
+    currency: plz
+    years: [1965, 1975]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: pwpw
+    material: paper
+    front: {text: [NARODOWY BANK POLSKI, WARSZAWA, 29 PAŹDZIERNIKA 1965, PREZES, GŁÓWNY SKARBNIK]}
+    serial: {masks: ['@ #######']}
+    features: [{id: watermark}, {id: raised-print}, {id: guilloche}]
+    history: Fifteen years after the currency reform of 1950, rising wages called for a note above 500 złotych. The poster artists
+      Henryk Tomaszewski and Julian Pałka gave it a modern, many-colored design unlike anything that Poland had issued before. It
+      came out in 1966 and was meant to begin a new series, but no other value followed. It was withdrawn at the end of 1978.
+    types:
+      - id: pl-1965-1000
+        value: 1000
+        words: [TYSIĄC ZŁOTYCH]
+        pick: '141'
+        size: [150, 74]
+        estimates: {F: 15, XF: 45, UNC: 100}
+        front: {subject: Nicolaus Copernicus, colors: [orange, brown], text: [MIKOŁAJ KOPERNIK]}
+        back: {subject: The sun-centered system and the zodiac}
+        history: Copernicus appears with the diagram of the planets from his great book. Polish collectors often call this the
+          country's most beautiful postwar note, and pay well for uncirculated examples.

@@ -22,9 +22,13 @@ series:
     printer: goznak
     material: paper
     size: [150, 65]
-    front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [top-left, bottom-left, bottom-right], name_at: [[0.5, 0.02, 0.48, 0.16]]}
-    back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '1997'], numerals: [top-left, top-right, bottom-right]}
-    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [left, top-right]}
+    front:
+      text: [БИЛЕТ БАНКА РОССИИ, ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
+      numerals: [top-left, bottom-left, bottom-right]
+      name_at: [[0.57, 0.04, 0.4, 0.12]]
+      words_at: [[0.56, 0.8, 0.4, 0.16]]
+    back: {text: ['1997'], numerals: [top-left, top-right, bottom-right]}
+    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.03, 0.46, 0.22, 0.13], [0.75, 0.13, 0.23, 0.13], right]}
     features:
       - {id: raised-print, side: front, at: [0.75, 0.08]}
       - {id: microprint, side: back}
@@ -197,10 +201,19 @@ series:
         front:
           subject: The Spasskaya Tower and Moscow landmarks
           text: [МОСКВА, ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
-          colors: [olive, orange]
-          name_at: [top-left, top]
-        back: {subject: The Rzhev Memorial to the Soviet Soldier}
-        serial: {masks: ['[А-Я][А-Я] #########'], side: back, copies: 2, regions: [left, top-right]}
+          colors: [yellow, olive, orange]
+          name_at: [[0.23, 0.04, 0.33, 0.11]]
+          numerals: [[0.69, 0.07, 0.2, 0.22], [0.22, 0.73, 0.18, 0.2]]
+          words_at: [[0.52, 0.73, 0.32, 0.15]]
+        back:
+          subject: The Rzhev Memorial to the Soviet Soldier
+          numerals: [[0.15, 0.07, 0.2, 0.22], [0.76, 0.72, 0.18, 0.2]]
+          words_at: [[0.43, 0.75, 0.31, 0.16]]
+        serial:
+          masks: ['[А-Я][А-Я] #########']
+          side: back
+          copies: 2
+          regions: [[0.06, 0.08, 0.07, 0.64], [0.67, 0.12, 0.27, 0.12]]
         history: The Central Federal District is represented by the Kremlin's clock tower and the Rzhev memorial, whose soldier
           dissolves into a flock of cranes. It spread slowly because cash machines needed updating.
       - id: ru-2017-200
@@ -213,6 +226,15 @@ series:
         back: {subject: The ruins of Chersonesus, text: [ХЕРСОНЕС ТАВРИЧЕСКИЙ]}
         history: The note shows Sevastopol and ancient Chersonesus in Crimea, Ukrainian territory that Russia annexed in 2014.
           Ukraine's central bank barred its banks from handling it. The value was new to the modern ruble.
+      - id: ru-2017-1000
+        value: 1000
+        words: [ТЫСЯЧА РУБЛЕЙ]
+        years: [2025, null]
+        estimates: {UNC: 19}
+        front: {subject: The Nikolskaya Tower of the Nizhny Novgorod kremlin, colors: [teal], text: [НИЖНИЙ НОВГОРОД]}
+        back: {subject: 'A hydrofoil, the Saratov bridge and Kazan''s Palace of Farmers'}
+        history: This note is devoted to the Volga district. A first design was dropped in 2023 after church objections, and the
+          subjects of the new back, presented in December 2025, were chosen by public vote.
       - id: ru-2017-2000
         value: 2000
         words: [ДВЕ ТЫСЯЧИ РУБЛЕЙ]
@@ -290,14 +312,24 @@ series:
         pick: '280'
         years: [2018, 2018]
         estimates: {UNC: 6}
-        front: {subject: A boy watching the goalkeeper Lev Yashin, colors: [blue, green], numerals: [top-right, bottom-right],
-            name_at: [top]}
-        back: {subject: A football bearing a map of Russia, text: [FIFA, '2018'], numerals: [top-left, bottom-left]}
+        front:
+          subject: A boy watching the goalkeeper Lev Yashin
+          colors: [blue, green]
+          numerals: [[0.42, 0.05, 0.55, 0.12], [0.55, 0.84, 0.42, 0.09]]
+          name_at: [[0.15, 0.0, 0.82, 0.05]]
+        back:
+          subject: A football bearing a map of Russia
+          text: [FIFA, '2018']
+          numerals: [[0.04, 0.05, 0.55, 0.1], [0.04, 0.86, 0.52, 0.11]]
         material: polymer
         features:
           - {id: clear-window}
           - {id: hologram}
-        serial: {masks: ['[А-Я][А-Я] #########'], side: back, copies: 2}
+        serial:
+          masks: ['[А-Я][А-Я] #########']
+          side: back
+          copies: 2
+          regions: [[0.05, 0.19, 0.14, 0.32], [0.35, 0.78, 0.62, 0.07]]
         history: Russia's first polymer note celebrates the 2018 World Cup. A boy with a ball watches Lev Yashin, the only
           goalkeeper to win the Ballon d'Or, and the back lists the host cities.
   - id: ru-1995
@@ -310,9 +342,13 @@ series:
     material: paper
     size: [150, 65]
     currency: rur
-    front: {text: [БИЛЕТ БАНКА РОССИИ], numerals: [top-left, bottom-left, bottom-right], name_at: [[0.5, 0.02, 0.48, 0.16]]}
-    back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '1995'], numerals: [top-left, top-right, bottom-right]}
-    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [left, top-right]}
+    front:
+      text: [БИЛЕТ БАНКА РОССИИ, ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
+      numerals: [top-left, bottom-left, bottom-right]
+      name_at: [[0.57, 0.04, 0.4, 0.12]]
+      words_at: [[0.56, 0.8, 0.4, 0.16]]
+    back: {text: ['1995'], numerals: [top-left, top-right, bottom-right]}
+    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.03, 0.46, 0.22, 0.13], [0.75, 0.13, 0.23, 0.13], right]}
     features:
       - {id: watermark, side: front, at: [0.88, 0.5]}
       - {id: security-thread}

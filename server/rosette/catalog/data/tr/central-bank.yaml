@@ -27,11 +27,16 @@ series:
         - TÜRKİYE CUMHURİYET MERKEZ BANKASI
         - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
         - BAŞKAN YARDIMCISI
-      numerals: [bottom-left, [0.34, 0.26, 0.2, 0.22], top-right]
-      name_at: [[0.03, 0.03, 0.6, 0.12]]
-    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, BANKNOT MATBAASI 2009], numerals: [bottom-left, bottom-right, top-right],
-        name_at: [[0.03, 0.03, 0.6, 0.12]]}
-    serial: {masks: ['@### ######'], side: back, copies: 2, regions: [top-right, [0.15, 0.82, 0.28, 0.13]]}
+        - BANKNOT MATBAASI 2009
+      numerals: [[0.02, 0.66, 0.23, 0.26], [0.36, 0.3, 0.17, 0.18], [0.84, 0.03, 0.12, 0.18]]
+      name_at: [[0.02, 0.04, 0.6, 0.1]]
+      words_at: [[0.31, 0.45, 0.24, 0.24]]
+    back:
+      text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]
+      numerals: [[0.02, 0.68, 0.23, 0.26], [0.76, 0.68, 0.22, 0.26], [0.83, 0.04, 0.15, 0.2]]
+      name_at: [[0.02, 0.04, 0.6, 0.1]]
+      words_at: [[0.42, 0.82, 0.42, 0.13]]
+    serial: {masks: ['@### ######'], side: back, copies: 2, regions: [[0.63, 0.05, 0.26, 0.12], [0.14, 0.84, 0.27, 0.11]]}
     features:
       - id: watermark
         side: front
@@ -53,8 +58,8 @@ series:
         years: [2009, 2013]
         size: [130, 64]
         estimates: {UNC: 2}
-        front: {subject: Atatürk, colors: [brown]}
-        back: {subject: 'Aydın Sayılı, with an atom and DNA', text: [AYDIN SAYILI]}
+        front: {subject: Atatürk, colors: [brown, orange]}
+        back: {subject: 'Aydın Sayılı, with an atom and DNA', text: [AYDIN SAYILI, 1913-1993]}
         history: Aydın Sayılı, a pioneering historian of science, appears with an atom, a strand of DNA and the solar system. This
           first brown version was too easily confused with the fifty and was recolored.
       - id: tr-e9-5-purple
@@ -63,8 +68,8 @@ series:
         years: [2009, null]
         size: [130, 64]
         estimates: {UNC: 1}
-        front: {subject: Atatürk, colors: [purple]}
-        back: {subject: 'Aydın Sayılı, with an atom and DNA', text: [AYDIN SAYILI]}
+        front: {subject: Atatürk, colors: [purple, gray]}
+        back: {subject: 'Aydın Sayılı, with an atom and DNA', text: [AYDIN SAYILI, 1913-1993]}
         history: In 2013 the five lira changed from brown to purple so that it would stand out from the fifty. It keeps the
           historian Aydın Sayılı, who earned his doctorate at Harvard in 1942.
       - id: tr-e9-10
@@ -73,8 +78,8 @@ series:
         pick: '223'
         size: [136, 64]
         estimates: {UNC: 1}
-        front: {subject: Atatürk, colors: [red]}
-        back: {subject: Cahit Arf and his formula, text: [CAHİT ARF]}
+        front: {subject: Atatürk, colors: [red, pink]}
+        back: {subject: Cahit Arf and his formula, text: [CAHİT ARF, 1910-1997]}
         history: The mathematician Cahit Arf is shown with the formula for the invariant that bears his name, an abacus and binary
           digits. Few banknotes print a real equation, which draws collectors of science themes.
       - id: tr-e9-20
@@ -84,7 +89,7 @@ series:
         size: [142, 68]
         estimates: {UNC: 1.5}
         front: {subject: Atatürk, colors: [green]}
-        back: {subject: The architect Kemaleddin and Gazi University, text: [MİMAR KEMALEDDİN]}
+        back: {subject: The architect Kemaleddin and Gazi University, text: [MİMAR KEMALEDDİN, 1870-1927]}
         history: Kemaleddin led the movement that blended Ottoman forms with modern building. Behind him are his Gazi University
           building in Ankara, an aqueduct, and a cube, sphere and cylinder.
       - id: tr-e9-50
@@ -94,7 +99,7 @@ series:
         size: [148, 68]
         estimates: {UNC: 3}
         front: {subject: Atatürk, colors: [orange]}
-        back: {subject: 'Fatma Aliye, with books and a pen', text: [FATMA ALİYE]}
+        back: {subject: 'Fatma Aliye, with books and a pen', text: [FATMA ALİYE, 1862-1936]}
         history: Fatma Aliye, among the first women novelists of the Ottoman Empire, wrote about marriage, work and education. She
           is the only woman in the series and appears with her books and inkwell.
       - id: tr-e9-100
@@ -104,12 +109,12 @@ series:
         size: [154, 72]
         estimates: {UNC: 5}
         front: {subject: Atatürk, colors: [blue]}
-        back: {subject: 'The composer Itri, with instruments', text: [ITRİ, BUHURİZADE MUSTAFA EFENDİ]}
+        back: {subject: 'The composer Itri, with instruments', text: [ITRİ, BUHURİZADE MUSTAFA EFENDİ, 1640-1712]}
         history: Itri was a master of Ottoman classical music around 1700. Drums, a lute and a seated dervish playing the reed
           flute surround him. The first printing, with prefix A, is the most collected.
       - id: tr-e9-200
         value: 200
-        words: [İKİ YÜZ TÜRK LİRASI]
+        words: [İKİYÜZ TÜRK LİRASI]
         pick: '227'
         size: [160, 72]
         estimates: {UNC: 8}
@@ -131,7 +136,8 @@ series:
         - TÜRKİYE CUMHURİYET MERKEZ BANKASI
         - 14 OCAK 1970 TARİH VE 1211 SAYILI KANUNA GÖRE ÇIKARILMIŞTIR
         - YENİ TÜRK LİRASI
-    back: {text: [YENİ TÜRK LİRASI, '2005']}
+        - BAŞKAN YARDIMCISI
+    back: {text: [YENİ TÜRK LİRASI, '2005', TÜRKİYE CUMHURİYET MERKEZ BANKASI]}
     serial: {masks: ['@## ######'], copies: 2, regions: [top-left, bottom-right]}
     features:
       - id: watermark
@@ -292,7 +298,8 @@ series:
         value: 5000
         words: [BEŞ BİN TÜRK LİRASI]
         pick: '198'
-        years: [1985, 1994]
+        years: [1990, 1994]
+        size: [146, 72]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Atatürk, colors: [brown, green]}
         back: {subject: The Afşin-Elbistan power station}
@@ -300,6 +307,17 @@ series:
           - {id: security-thread}
         history: This value went through several versions. Earlier ones honor the poet Rumi, while this last one shows a
           coal-fired power station in the southeast, a showpiece of state industry.
+      - id: tr-e7-5000-mevlana
+        value: 5000
+        words: [BEŞ BİN TÜRK LİRASI]
+        pick: '197'
+        years: [1981, 1990]
+        estimates: {F: 1, XF: 5, UNC: 15}
+        front: {subject: Atatürk, colors: [brown, olive]}
+        back: {subject: The Mevlana Museum in Konya, text: [MEVLANA]}
+        varieties: [{year: 1981, pick: 196A}, {year: 1985, pick: '197'}]
+        history: The poet Rumi, called Mevlana in Türkiye, is buried beneath the fluted dome shown on the back. The first printing
+          of 1981 is much scarcer than the revised one of 1985.
       - id: tr-e7-10000
         value: 10000
         words: [ON BİN TÜRK LİRASI]
@@ -367,13 +385,21 @@ series:
           the redenomination this quarter-million note was worth less than twenty US cents.
       - id: tr-e7-500000
         value: 500000
-        words: [BEŞ YÜZ BİN TÜRK LİRASI]
+        words: [BEŞYÜZ BİN TÜRK LİRASI]
         pick: '212'
         years: [1993, 2004]
         size: [160, 76]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Atatürk, colors: [purple], numerals: [top-left, bottom-left, center]}
-        back: {subject: The Çanakkale Martyrs' Memorial, numerals: [top-right, bottom-left]}
+        front:
+          subject: Atatürk
+          colors: [purple]
+          numerals: [[0.03, 0.04, 0.23, 0.12], [0.32, 0.28, 0.25, 0.15], [0.02, 0.76, 0.3, 0.21]]
+          name_at: [[0.3, 0.13, 0.32, 0.15]]
+        back:
+          subject: The Çanakkale Martyrs' Memorial
+          numerals: [[0.72, 0.06, 0.25, 0.15], [0.03, 0.74, 0.31, 0.21]]
+          name_at: [[0.08, 0.06, 0.58, 0.12]]
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.03, 0.18, 0.22, 0.11], [0.74, 0.83, 0.23, 0.11]]}
         features:
           - {id: security-thread}
         history: The four-pillared memorial above the Dardanelles honors the Ottoman dead of Gallipoli, the campaign that made
@@ -385,8 +411,17 @@ series:
         years: [1995, 2004]
         size: [160, 76]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: Atatürk, colors: [red, blue], numerals: [top-right, bottom-left, left, center]}
-        back: {subject: The Atatürk Dam, numerals: [top-left, bottom-left, bottom-right], name_at: [top, top-right]}
+        front:
+          subject: Atatürk
+          colors: [purple, pink, blue]
+          numerals: [[0.76, 0.05, 0.23, 0.15], [0.23, 0.42, 0.22, 0.13], [0.02, 0.74, 0.32, 0.2]]
+          name_at: [[0.04, 0.04, 0.42, 0.17]]
+        back:
+          subject: The Atatürk Dam
+          numerals: [[0.02, 0.05, 0.23, 0.14], [0.02, 0.74, 0.32, 0.2], [0.68, 0.77, 0.3, 0.16]]
+          name_at: [[0.27, 0.06, 0.7, 0.11]]
+          colors: [blue, purple]
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.04, 0.25, 0.21, 0.11], [0.76, 0.87, 0.22, 0.11]]}
         features:
           - {id: security-thread}
         history: Türkiye's first million-lira note shows the huge dam on the Euphrates, completed a few years earlier. It became
@@ -491,3 +526,103 @@ series:
         back: {subject: A marble fountain in Topkapı Palace}
         history: A marble fountain from the sultans' palace in Istanbul decorates this note, issued in 1976. It stayed in use well
           into the next decade, and the last printings are plentiful in new condition.
+      - id: tr-e6-100
+        value: 100
+        words: [YÜZ TÜRK LİRASI]
+        pick: '189'
+        years: [1970, 1986]
+        size: [169, 77]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Mustafa Kemal Atatürk, colors: [green, teal]}
+        back: {subject: Mount Ararat}
+        history: Snow-capped Ararat, the country's highest mountain, fills the back. Issued in 1972, this was the everyday large
+          note of the decade, and late printings are easy to find in new condition.
+      - id: tr-e6-500
+        value: 500
+        words: [BEŞYÜZ TÜRK LİRASI]
+        pick: '190'
+        years: [1970, 1984]
+        size: [170, 80]
+        estimates: {F: 3, XF: 10, UNC: 30}
+        front: {subject: Mustafa Kemal Atatürk, colors: [blue, green]}
+        back: {subject: The gate of Istanbul University}
+        history: The monumental gate on Beyazıt Square was built for the Ottoman war ministry and now leads to the university. The
+          note was a large sum when it appeared in 1971.
+      - id: tr-e6-1000
+        value: 1000
+        words: [BİN TÜRK LİRASI]
+        pick: '191'
+        years: [1970, 1986]
+        size: [170, 83]
+        estimates: {F: 2, XF: 8, UNC: 22}
+        front: {subject: Mustafa Kemal Atatürk, colors: [purple, brown]}
+        back: {subject: The Bosporus Bridge}
+        history: The first bridge between Europe and Asia at Istanbul opened in 1973, for the republic's fiftieth anniversary.
+          Rising prices brought this top value into use five years later.
+  - id: tr-e5
+    name: Fifth emission
+    currency: trl
+    years: [1951, 1976]
+    calendar: none
+    tender: withdrawn
+    rarity: common
+    material: paper
+    front: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI, KANUNA GÖRE ÇIKARILMIŞTIR]}
+    back: {text: [TÜRKİYE CUMHURİYET MERKEZ BANKASI]}
+    serial: {masks: ['@## #####', '@## ######', '@# #####', '@# ######']}
+    features: [{id: watermark}, {id: raised-print}, {id: guilloche}]
+    history: Atatürk returned to Turkish money with the fifth emission, after a decade in which notes showed his successor İsmet
+      İnönü. The first printings came from Britain, and the later ones from the central bank's own works in Ankara. The year on
+      the front is that of the banking law. Most values exist in several versions with different colors on the back, and all are
+      hard to find uncirculated.
+    types:
+      - id: tr-e5-2.5
+        value: 2.5
+        words: [İKİ BUÇUK TÜRK LİRASI]
+        pick: '150'
+        years: [1952, 1960]
+        estimates: {F: 8, XF: 40, UNC: 120}
+        front: {subject: Atatürk, colors: [purple]}
+        back: {subject: The central bank's building in Ankara}
+        history: Two and a half lira, a quarter of ten, was the smallest note of the series. A steel coin took its place in 1960,
+          and most surviving notes are heavily worn.
+      - id: tr-e5-5
+        value: 5
+        words: [BEŞ TÜRK LİRASI]
+        pick: '154'
+        years: [1952, 1968]
+        estimates: {F: 6, XF: 30, UNC: 90}
+        front: {subject: Atatürk, colors: [blue]}
+        back: {subject: Three women with baskets of hazelnuts}
+        history: Women in regional dress carry the hazelnut harvest of the Black Sea coast, one of Türkiye's main exports.
+          Collectors separate the printings by their signatures and the shade of the back.
+      - id: tr-e5-10
+        value: 10
+        words: [ON TÜRK LİRASI]
+        pick: '156'
+        years: [1952, 1966]
+        estimates: {F: 6, XF: 30, UNC: 100}
+        front: {subject: Atatürk, colors: [green]}
+        back: {subject: The bridge over the Meriç at Edirne}
+        history: The Ottoman stone bridge at Edirne lies close to the Greek border. The note went through many printings, and
+          those with a red or brown back are sought separately.
+      - id: tr-e5-50
+        value: 50
+        words: [ELLİ TÜRK LİRASI]
+        pick: 187A
+        years: [1951, 1976]
+        estimates: {F: 5, XF: 20, UNC: 60}
+        front: {subject: Atatürk, colors: [brown]}
+        back: {subject: A soldier from the Victory Monument in Ankara}
+        history: The soldier belongs to the monument in Ankara's Ulus Square that honors the War of Independence. The design
+          lasted into the 1970s, and that final printing is the most affordable.
+      - id: tr-e5-100
+        value: 100
+        words: [YÜZ TÜRK LİRASI]
+        pick: '167'
+        years: [1952, 1972]
+        estimates: {F: 12, XF: 50, UNC: 150}
+        front: {subject: Atatürk, colors: [olive, green]}
+        back: {subject: The Youth Park in Ankara}
+        history: The back shows a footbridge in the park that the young republic laid out on drained marshland in its capital. A
+          hundred lira was a large sum, so few were saved.

@@ -132,8 +132,8 @@ series:
     rarity: common
     printer: ukraine-banknote-works
     material: paper
-    front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-left, top-right, bottom-right], name_at: [top-left]}
-    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-right, left, top-left]}
+    front: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-left, top-right, bottom-right], name_at: [top-left]}
+    back: {text: [УКРАЇНА], numerals: [bottom-right, left, top-left]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
     features:
       - id: watermark
@@ -155,9 +155,20 @@ series:
         years: [2004, 2005]
         size: [118, 63]
         estimates: {UNC: 2}
-        front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [olive, gray]}
-        back: {subject: Volodymyr's walled town in Kyiv}
+        front:
+          subject: Volodymyr the Great
+          text: [ВОЛОДИМИР ВЕЛИКИЙ]
+          colors: [olive, gray]
+          numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
+          name_at: [[0.01, 0.06, 0.37, 0.11]]
+          words_at: [[0.93, 0.22, 0.06, 0.66]]
+        back: {subject: Volodymyr's walled town in Kyiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
         history: Prince Volodymyr brought Christianity to Kyivan Rus in 988, and the back reconstructs his citadel. This
           gray-green version was printed for only two years before the colors were changed, so it is the less common of the pair.
       - id: ua-2003-1
@@ -167,10 +178,20 @@ series:
         years: [2006, 2018]
         size: [118, 63]
         estimates: {UNC: 0.7}
-        front: {subject: Volodymyr the Great, text: [ВОЛОДИМИР ВЕЛИКИЙ], colors: [blue, yellow]}
-        back: {subject: Volodymyr's walled town in Kyiv}
+        front:
+          subject: Volodymyr the Great
+          text: [ВОЛОДИМИР ВЕЛИКИЙ]
+          colors: [blue, yellow]
+          numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
+          name_at: [[0.01, 0.06, 0.37, 0.11]]
+          words_at: [[0.93, 0.22, 0.06, 0.66]]
+        back: {subject: Volodymyr's walled town in Kyiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
         history: In 2006 the one hryvnia took on the blue and yellow of the national flag. Volodymyr the Great, whose trident
           emblem became Ukraine's coat of arms, remains on the front. It is a staple of beginners' world collections.
       - id: ua-2003-2
@@ -180,10 +201,20 @@ series:
         years: [2004, 2018]
         size: [118, 63]
         estimates: {UNC: 0.8}
-        front: {subject: Yaroslav the Wise, text: [ЯРОСЛАВ МУДРИЙ], colors: [orange, brown]}
-        back: {subject: St Sophia Cathedral in Kyiv}
+        front:
+          subject: Yaroslav the Wise
+          text: [ЯРОСЛАВ МУДРИЙ]
+          colors: [orange, brown]
+          numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
+          name_at: [[0.01, 0.06, 0.37, 0.11]]
+          words_at: [[0.93, 0.22, 0.06, 0.66]]
+        back: {subject: St Sophia Cathedral in Kyiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
         history: Yaroslav the Wise gave Kyivan Rus its first written law code and married his daughters to European kings. The
           back shows St Sophia as it looked in his day, with the law book and objects of the period.
       - id: ua-2003-5
@@ -193,9 +224,20 @@ series:
         years: [2004, 2015]
         size: [118, 63]
         estimates: {UNC: 1}
-        front: {subject: Bohdan Khmelnytsky, text: [БОГДАН ХМЕЛЬНИЦЬКИЙ], colors: [blue]}
-        back: {subject: St Elias Church at Subotiv}
+        front:
+          subject: Bohdan Khmelnytsky
+          text: [БОГДАН ХМЕЛЬНИЦЬКИЙ]
+          colors: [blue]
+          numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
+          name_at: [[0.01, 0.06, 0.37, 0.11]]
+          words_at: [[0.93, 0.22, 0.06, 0.66]]
+        back: {subject: St Elias Church at Subotiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
         history: Hetman Bohdan Khmelnytsky led the Cossack uprising against Poland in 1648 and founded a Cossack state. He built
           the church on the back at his family estate, and was buried there. A coin began replacing the note in 2019.
       - id: ua-2003-10
@@ -271,7 +313,7 @@ series:
           drawings. It was worth about a hundred dollars when issued, and was forged often enough to prompt an early redesign.
   - id: ua-1994
     name: Second hryvnia series
-    years: [1994, 2001]
+    years: [1994, 2007]
     calendar: gregorian
     tender: exchangeable
     rarity: common
@@ -317,6 +359,7 @@ series:
         value: 5
         words: [П'ЯТЬ ГРИВЕНЬ]
         pick: '110'
+        years: [1994, 2001]
         estimates: {VF: 2, UNC: 8}
         front: {subject: Bohdan Khmelnytsky, text: [БОГДАН ХМЕЛЬНИЦЬКИЙ], colors: [blue]}
         back: {subject: St Elias Church at Subotiv}
@@ -334,6 +377,53 @@ series:
         back: {subject: The Kyiv Caves Monastery}
         history: Putting Mazepa on money was a statement of independence, since Russian and Soviet history had branded him a
           traitor. The back gives a panorama of the Caves Monastery, whose churches and walls he paid to rebuild.
+      - id: ua-1994-20
+        value: 20
+        words: [ДВАДЦЯТЬ ГРИВЕНЬ]
+        pick: '112'
+        years: [1995, 2000]
+        printer: ukraine-banknote-works
+        estimates: {F: 3, XF: 9, UNC: 22}
+        front: {subject: Ivan Franko, colors: [brown, green], text: [ІВАН ФРАНКО]}
+        back: {subject: The Lviv Opera House}
+        history: Ivan Franko, the leading writer of western Ukraine, is paired with the opera house of Lviv, where he spent most
+          of his life. The note bears one of only two dates.
+      - id: ua-1994-50
+        value: 50
+        words: [П'ЯТДЕСЯТ ГРИВЕНЬ]
+        pick: '113'
+        years: [1996, 2004]
+        calendar: none
+        printer: de-la-rue-and-kyiv
+        estimates: {F: 5, XF: 15, UNC: 35}
+        front: {subject: Mykhailo Hrushevsky, colors: [purple, yellow], text: [МИХАЙЛО ГРУШЕВСЬКИЙ]}
+        back: {subject: The parliament building in Kyiv}
+        history: The historian Hrushevsky headed the Ukrainian parliament of 1917 and 1918. His note is undated, and collectors
+          tell its two printings apart by the signature of the bank's governor.
+      - id: ua-1994-100
+        value: 100
+        words: [СТО ГРИВЕНЬ]
+        pick: '114'
+        years: [1996, 2005]
+        calendar: none
+        printer: de-la-rue-and-kyiv
+        estimates: {F: 8, XF: 22, UNC: 50}
+        front: {subject: Taras Shevchenko, colors: [green, pink], text: [ТАРАС ШЕВЧЕНКО]}
+        back: {subject: Saint Sophia Cathedral in Kyiv}
+        history: The national poet appears as an older man with a heavy mustache, unlike the youth on later notes. This undated
+          hundred was the highest value when the hryvnia arrived in September 1996.
+      - id: ua-1994-200
+        value: 200
+        words: [ДВІСТІ ГРИВЕНЬ]
+        pick: '115'
+        years: [2001, 2007]
+        calendar: none
+        printer: ukraine-banknote-works
+        estimates: {F: 10, XF: 25, UNC: 55}
+        front: {subject: Lesya Ukrainka, colors: [blue, pink], text: [ЛЕСЯ УКРАЇНКА]}
+        back: {subject: The gate tower of Lutsk Castle}
+        history: The poet Lesya Ukrainka spent part of her childhood in Lutsk, whose castle is on the back. The value was added in
+          2001, for the tenth anniversary of independence.
   - id: ua-1992
     name: First hryvnia series
     years: [1992, 1992]
@@ -502,6 +592,17 @@ series:
           - {id: see-through-register}
         history: The second group of coupons shows the whole monument, with the brothers Kyi, Shchek and Khoryv standing behind
           their sister. Serial numbers were now added, with an unusual prefix in the form of a fraction.
+      - id: ua-coupons-100-1991
+        value: 100
+        pick: '87'
+        years: [1991, 1991]
+        printer: french-banknote-printer
+        size: [105, 53]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: 'Lybid, sister of Kyiv''s founders', colors: [brown], text: ['1991']}
+        back: {subject: Saint Sophia Cathedral in Kyiv}
+        history: The top value of the first coupons had no serial number and was easily forged. A better protected hundred
+          replaced it within a year, so it is the least common of the set.
       - id: ua-coupons-200
         value: 200
         pick: '89'

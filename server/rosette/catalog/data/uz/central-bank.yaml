@@ -15,7 +15,7 @@ number_words: {БИР: 1, УЧ: 3, БЕШ: 5, ЎН: 10, ЭЛЛИК: 50, ЮЗ: 10
 series:
   - id: uz-1994
     name: First sum series
-    years: [1994, 2001]
+    years: [1994, 2013]
     calendar: gregorian
     tender: withdrawn
     material: paper
@@ -107,8 +107,15 @@ series:
         years: [1994, 1994]
         size: [142, 69]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [purple, pink]}
-        back: {subject: The Palace of Friendship of Peoples in Tashkent}
+        front:
+          subject: The state emblem
+          colors: [purple, pink]
+          numerals: [[0.42, 0.42, 0.16, 0.2], [0.3, 0.84, 0.07, 0.1], [0.62, 0.84, 0.07, 0.1]]
+          name_at: [[0.3, 0.03, 0.4, 0.08]]
+        back:
+          subject: The Palace of Friendship of Peoples in Tashkent
+          numerals: [[0.06, 0.7, 0.18, 0.2], [0.85, 0.08, 0.11, 0.16], [0.85, 0.82, 0.11, 0.14]]
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.07, 0.16, 0.2, 0.12], [0.73, 0.81, 0.2, 0.12]]}
         history: The concert hall of 1981 dresses Soviet concrete in the patterns of traditional window screens. This was the
           highest value when the currency was launched.
       - id: uz-1994-200
@@ -119,8 +126,16 @@ series:
         printer: davlat-belgisi
         size: [144, 78]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [green, blue]}
-        back: {subject: A tiger and sun from the Sher-Dor Madrasa, text: ['1997']}
+        front:
+          subject: The state emblem
+          colors: [green, blue]
+          numerals: [[0.04, 0.66, 0.15, 0.15], [0.77, 0.8, 0.21, 0.17], [0.38, 0.52, 0.24, 0.26]]
+          name_at: [[0.11, 0.09, 0.52, 0.11]]
+        back:
+          subject: A tiger and sun from the Sher-Dor Madrasa
+          text: ['1997']
+          numerals: [[0.02, 0.68, 0.21, 0.22], [0.21, 0.13, 0.16, 0.15], [0.68, 0.68, 0.18, 0.2]]
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.22, 0.68, 0.19, 0.11], [0.78, 0.68, 0.19, 0.11]]}
         history: The mosaic of a tiger with a human-faced sun on its back defies the usual Islamic ban on living images. It makes
           this the most recognizable Uzbek note.
       - id: uz-1994-500
@@ -131,15 +146,23 @@ series:
         printer: davlat-belgisi
         size: [144, 78]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: The state emblem, colors: [red, green]}
-        back: {subject: The statue of Timur in Tashkent, text: ['1999']}
+        front:
+          subject: The state emblem
+          colors: [red, green]
+          numerals: [[0.04, 0.66, 0.15, 0.15], [0.77, 0.8, 0.21, 0.17], [0.38, 0.52, 0.24, 0.26]]
+          name_at: [[0.11, 0.09, 0.52, 0.11]]
+        back:
+          subject: The statue of Timur in Tashkent
+          text: ['1999']
+          numerals: [[0.02, 0.68, 0.21, 0.22], [0.21, 0.13, 0.16, 0.15], [0.68, 0.68, 0.18, 0.2]]
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.22, 0.68, 0.19, 0.11], [0.78, 0.68, 0.19, 0.11]]}
         history: Independent Uzbekistan adopted the conqueror Timur as its national hero, and put his statue where Karl Marx had
           stood. The note is common in new condition.
       - id: uz-1994-1000
         value: 1000
         words: [МИНГ СЎМ]
         pick: '82'
-        years: [2001, 2001]
+        years: [2001, 2013]
         printer: davlat-belgisi
         size: [144, 78]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
@@ -171,18 +194,26 @@ series:
         value: 5000
         words: [BESH MING SO'M]
         pick: '83'
-        years: [2013, 2013]
+        years: [2013, 2021]
         size: [144, 78]
         estimates: {UNC: 1.5}
-        front: {subject: The state emblem, colors: [green]}
-        back: {subject: The parliament building in Tashkent, text: ['2013']}
+        front:
+          subject: The state emblem
+          colors: [green]
+          numerals: [[0.03, 0.8, 0.16, 0.13], [0.78, 0.81, 0.19, 0.15], [0.37, 0.53, 0.28, 0.2]]
+          name_at: [[0.09, 0.07, 0.54, 0.11]]
+        back:
+          subject: The parliament building in Tashkent
+          text: ['2013']
+          numerals: [[0.03, 0.8, 0.19, 0.15], [0.78, 0.04, 0.19, 0.13], [0.29, 0.09, 0.25, 0.18]]
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.18, 0.67, 0.19, 0.11], [0.79, 0.7, 0.18, 0.11]]}
         history: The first note in Latin letters was five times the previous top value, yet worth only about two dollars. The
           domed Oliy Majlis was built in the 1990s.
       - id: uz-2013-10000
         value: 10000
         words: [O'N MING SO'M]
         pick: '84'
-        years: [2017, 2017]
+        years: [2017, 2021]
         size: [144, 78]
         estimates: {UNC: 2.5}
         front: {subject: The state emblem, colors: [blue]}
@@ -194,7 +225,7 @@ series:
         value: 50000
         words: [ELLIK MING SO'M]
         pick: '85'
-        years: [2017, 2017]
+        years: [2017, 2021]
         size: [144, 78]
         estimates: {UNC: 8}
         front: {subject: Storks on the Ezgulik arch, colors: [purple]}
@@ -208,7 +239,7 @@ series:
         size: [142, 69]
         estimates: {UNC: 1}
         front: {subject: The Ark of Bukhara, colors: [red, pink]}
-        back: {subject: 'The ruins of Paykend, with a camel'}
+        back: {subject: 'The ruins of Paykend, with a camel', text: ['2021']}
         history: The Ark was the fortress of Bukhara's emirs until 1920. Paykend was a merchant city on the caravan road. This is
           the cheapest note of the Silk Road set.
       - id: uz-2013-5000-2021
@@ -218,7 +249,7 @@ series:
         size: [142, 69]
         estimates: {UNC: 1.5}
         front: {subject: The Sher-Dor Madrasa in Samarkand, colors: [green]}
-        back: {subject: The site of Afrasiab and its pottery}
+        back: {subject: The site of Afrasiab and its pottery, text: ['2021']}
         history: Afrasiab is the mound of old Samarkand, destroyed by Genghis Khan in 1220. The tiled college on the front was
           built four centuries later in the new city.
       - id: uz-2013-10000-2021
@@ -228,10 +259,61 @@ series:
         size: [147, 69]
         estimates: {UNC: 2.5}
         front: {subject: The Kukeldash Madrasa in Tashkent, colors: [blue]}
-        back: {subject: The site of Shashtepa and its pottery}
+        back: {subject: The site of Shashtepa and its pottery, text: ['2021']}
         history: >-
           The sixteenth-century college stands beside the capital's Chorsu bazaar. Shashtepa is counted as the oldest settlement within
           the city, and gives Tashkent its claim to great age.
+      - id: uz-2013-100000
+        value: 100000
+        words: [YUZ MING SO'M]
+        pick: '86'
+        years: [2019, 2021]
+        size: [144, 78]
+        estimates: {UNC: 18}
+        front: {subject: The monument to Ulugh Beg and the planets, colors: [brown, blue]}
+        back: {subject: Ulugh Beg's observatory in Samarkand, text: ['2019']}
+        history: Ulugh Beg, a grandson of Timur, measured the positions of a thousand stars from Samarkand in the fifteenth
+          century. His note was replaced after less than three years.
+      - id: uz-2013-20000-2021
+        value: 20000
+        words: [YIGIRMA MING SO'M]
+        years: [2021, null]
+        size: [147, 69]
+        estimates: {UNC: 4}
+        front: {subject: The ruins of Koi Krylgan Kala, colors: [blue, purple], text: [QO'YQIRILGAN QAL'A]}
+        back: {subject: Pottery and the Janbas Kala site, text: ['2021']}
+        history: Karakalpakstan is represented by a round desert fortress of the fourth century BC, which may have served as an
+          observatory. The value was new in June 2021.
+      - id: uz-2013-50000-2021
+        value: 50000
+        words: [ELLIK MING SO'M]
+        years: [2021, null]
+        size: [147, 69]
+        estimates: {UNC: 9}
+        front: {subject: The mausoleum of al-Hakim at-Termizi, colors: [purple]}
+        back: {subject: Pottery and the Fayaztepa site, text: ['2021']}
+        history: The southern region of Surkhandarya supplies a Sufi scholar's tomb and the remains of a Buddhist monastery, both
+          near Termez. The watermark is a Silk Road camel.
+      - id: uz-2013-100000-2021
+        value: 100000
+        words: [YUZ MING SO'M]
+        years: [2021, null]
+        size: [152, 69]
+        estimates: {UNC: 16}
+        front: {subject: The walled town of Khiva, colors: [orange, brown]}
+        back: {subject: An ancient vessel and the Angka Kala site, text: ['2021']}
+        history: Itchan Kala, the walled heart of Khiva, stands for the Khorezm oasis. A map traces the caravan routes across the
+          country. The note came out in December 2021.
+      - id: uz-2013-200000-2022
+        value: 200000
+        words: [IKKI YUZ MING SO'M]
+        years: [2022, null]
+        size: [152, 69]
+        estimates: {UNC: 30}
+        front: {subject: The palace of Khudayar Khan in Kokand, colors: [teal, blue]}
+        back: {subject: Pottery and the ruins of Akhsikent}
+        history: The highest value is devoted to the Fergana Valley, with the tiled palace of one of Kokand's last khans. It was
+          issued in July 2022, earlier than planned.
   - id: uz-coupons
     name: Sum coupons
     currency: coupon
@@ -307,6 +389,16 @@ series:
         serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
         history: The 25 belongs to the old Russian scale of values, which Uzbekistan kept for one more series. A loaf of bread
           soon cost many of these notes.
+      - id: uz-coupons-50
+        value: 50
+        words: [ЭЛЛИК СЎМ]
+        pick: '66'
+        size: [144, 69]
+        estimates: {XF: 0.5, UNC: 1.5}
+        front: {subject: The state emblem, colors: [red, pink]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: The larger coupons begin with this value. Like the rest, it shows a madrasa on Samarkand's Registan, and it was
+          valid for less than a year before the permanent som arrived.
       - id: uz-coupons-100
         value: 100
         words: [ЮЗ СЎМ]
@@ -317,3 +409,53 @@ series:
         back: {subject: The Sher-Dor Madrasa in Samarkand}
         history: A hundred had been a month's wage in Soviet times and was small change by 1994. The series had to be extended to
           10,000 before the permanent sum arrived.
+      - id: uz-coupons-200
+        value: 200
+        words: [ИККИ ЮЗ СЎМ]
+        pick: '68'
+        size: [144, 69]
+        estimates: {XF: 0.8, UNC: 2}
+        front: {subject: The state emblem, colors: [purple]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: The bird in the emblem is the Humo, a bringer of happiness in Persian and Turkic legend. Two hundred coupons
+          became just twenty tiyin in July 1994.
+      - id: uz-coupons-500
+        value: 500
+        words: [БЕШ ЮЗ СЎМ]
+        pick: '69'
+        size: [144, 69]
+        estimates: {XF: 1, UNC: 2.5}
+        front: {subject: The state emblem, colors: [orange]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: Sher-Dor means bearing lions, after the striped beasts in the mosaic over its portal. Prices rose so fast that
+          this value was small change within months of its release.
+      - id: uz-coupons-1000
+        value: 1000
+        words: [МИНГ СЎМ]
+        pick: '70'
+        size: [144, 69]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The state emblem, colors: [brown, green]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: A thousand coupons made exactly one new som in the reform of 1994. Many were never handed in, and uncirculated
+          examples remain easy for collectors to find.
+      - id: uz-coupons-5000
+        value: 5000
+        words: [БЕШ МИНГ СЎМ]
+        pick: '71'
+        size: [144, 69]
+        estimates: {XF: 3, UNC: 8}
+        front: {subject: The state emblem, colors: [blue, gray]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: One of the two highest coupons, it bears the date 1992 although it was needed only as inflation took hold. It is
+          less plentiful than the low values.
+      - id: uz-coupons-10000
+        value: 10000
+        words: [ЎН МИНГ СЎМ]
+        pick: '72'
+        size: [144, 69]
+        estimates: {XF: 3, UNC: 9}
+        front: {subject: The state emblem, colors: [red, orange]}
+        back: {subject: The Sher-Dor Madrasa in Samarkand}
+        history: The top value of the transitional currency became ten som in 1994. Uzbekistan did not print this number on a note
+          again for twenty-three years.
