@@ -75,6 +75,26 @@ series:
         back: {subject: The seminary at Etchmiadzin and his statue}
         history: Komitas, a priest, wrote down thousands of folk songs and founded Armenian classical music. He survived
           deportation in 1915 but never recovered his mind. The back shows the seminary where he studied and taught.
+      - id: am-2018-20000
+        value: 20000
+        words: [ՔՍԱՆ ՀԱԶԱՐ ԴՐԱՄ]
+        pick: '65'
+        size: [150, 72]
+        estimates: {UNC: 75}
+        front: {subject: Ivan Aivazovsky and his seascapes, colors: [green]}
+        back: {subject: His monument and the gallery at Feodosia}
+        history: Ivan Aivazovsky, born to an Armenian family in Crimea, painted thousands of seascapes. The back shows his statue
+          in Yerevan and the gallery that he left to his home town.
+      - id: am-2018-50000
+        value: 50000
+        words: [ՀԻՍՈՒՆ ՀԱԶԱՐ ԴՐԱՄ]
+        pick: '66'
+        size: [155, 72]
+        estimates: {UNC: 175}
+        front: {subject: Saint Gregory the Illuminator, colors: [brown, yellow]}
+        back: {subject: Khor Virap monastery and Mount Ararat}
+        history: Gregory converted Armenia to Christianity at the start of the fourth century. Khor Virap, on the back, stands
+          over the pit in which he is said to have been imprisoned for years.
   - id: am-1993
     name: First series
     years: [1993, 1995]
@@ -131,3 +151,149 @@ series:
         back: {subject: The Yerevan Opera House}
         history: The round cathedral of Zvartnots, built in the seventh century and later ruined, is shown reconstructed in front
           of Ararat. The opera house on the back overlooks the square where the independence movement gathered in 1988.
+      - id: am-1993-200
+        value: 200
+        words: [ԵՐԿՈՒ ՀԱՐՅՈՒՐ ԴՐԱՄ]
+        pick: '37'
+        years: [1993, 1993]
+        size: [135, 62]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: The Church of Saint Hripsime, colors: [brown, green]}
+        back: {subject: A round ornament}
+        history: The seventh-century church at Etchmiadzin is among the oldest that still stand in Armenia. No later series has
+          included this value, which was replaced by a coin.
+      - id: am-1993-500
+        value: 500
+        words: [ՀԻՆԳ ՀԱՐՅՈՒՐ ԴՐԱՄ]
+        pick: '38'
+        years: [1993, 1993]
+        size: [135, 62]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: A coin of Tigran the Great and Mount Ararat, colors: [green, brown]}
+        back: {subject: An open book and a quill}
+        history: The silver coin shows Tigran the Great, whose empire reached the Mediterranean in the first century BC. This was
+          the highest value on the day that the dram was introduced.
+      - id: am-1993-1000
+        value: 1000
+        words: [ՀԱԶԱՐ ԴՐԱՄ]
+        pick: '39'
+        years: [1994, 1994]
+        size: [145, 68]
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {subject: The statue of Mesrop Mashtots and the Matenadaran, colors: [brown, orange]}
+        back: {subject: Ancient ruins}
+        history: Mesrop Mashtots created the Armenian alphabet about the year 405. His statue sits before the Matenadaran, the
+          manuscript library in Yerevan. The value was added after a year of steep inflation.
+      - id: am-1993-5000
+        value: 5000
+        words: [ՀԻՆԳ ՀԱԶԱՐ ԴՐԱՄ]
+        pick: '40'
+        years: [1995, 1995]
+        size: [145, 71]
+        estimates: {F: 15, XF: 40, UNC: 90}
+        front: {subject: The temple of Garni, colors: [purple, brown]}
+        back: {subject: A bronze head of the goddess Anahit}
+        history: The colonnaded temple at Garni and the head of Anahit recall Armenia before Christianity. Few people could spare
+          so large a note, which makes it the key to the series.
+  - id: am-1998
+    name: Second series
+    years: [1998, 2015]
+    calendar: gregorian
+    tender: current
+    rarity: common
+    material: paper
+    front: {text: [ՀԱՅԱՍՏԱՆԻ ՀԱՆՐԱՊԵՏՈՒԹՅԱՆ ԿԵՆՏՐՈՆԱԿԱՆ ԲԱՆԿ]}
+    back: {text: [CENTRAL BANK OF THE REPUBLIC OF ARMENIA]}
+    serial: {masks: ['########'], copies: 2}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}, {id: see-through-register}]
+    history: Armenia's second series, begun in 1998, replaced monuments with writers, artists and scientists of the twentieth
+      century. Ashot Manukyan paired each portrait with a scene from that person's work. Printers in Britain, the Netherlands,
+      Austria and Germany supplied successive versions with better protection. The three lowest values gave way to coins, while
+      the others circulate beside the composite notes introduced in 2018.
+    types:
+      - id: am-1998-50
+        value: 50
+        words: [ՀԻՍՈՒՆ ԴՐԱՄ, FIFTY DRAM]
+        pick: '41'
+        years: [1998, 1998]
+        tender: exchangeable
+        printer: de-la-rue
+        size: [122, 65]
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Aram Khachaturian and the Yerevan opera house, colors: [pink, blue], text: [1903-1978]}
+        back: {subject: 'A scene from Gayane, and Mount Ararat'}
+        history: Aram Khachaturian wrote the ballet Gayane, famous for its Sabre Dance. The note was withdrawn in 2004, and unused
+          stocks have made it a staple of beginners' collections.
+      - id: am-1998-100
+        value: 100
+        words: [ՀԱՐՅՈՒՐ ԴՐԱՄ, ONE HUNDRED DRAM]
+        pick: '42'
+        years: [1998, 1998]
+        tender: exchangeable
+        printer: de-la-rue
+        size: [122, 65]
+        estimates: {XF: 1, UNC: 2.5}
+        front: {subject: Viktor Hambardzumyan and the planets, colors: [blue, gray], text: [1908-1996]}
+        back: {subject: A telescope of the Byurakan Observatory}
+        history: The astrophysicist Viktor Hambardzumyan founded the observatory on the slopes of Mount Aragats. The chart of the
+          solar system makes this a favorite with collectors of science themes.
+      - id: am-1998-500
+        value: 500
+        words: [ՀԻՆԳ ՀԱՐՅՈՒՐ ԴՐԱՄ, FIVE HUNDRED DRAM]
+        pick: '44'
+        years: [1999, 1999]
+        printer: de-la-rue
+        size: [129, 72]
+        estimates: {XF: 2.5, UNC: 6}
+        front: {subject: Alexander Tamanian and his plan of Yerevan, colors: [gray, brown], text: [1878-1936]}
+        back: {subject: Government House in Yerevan}
+        history: The architect Alexander Tamanian laid out modern Yerevan in the 1920s, with ring boulevards and buildings of pink
+          tuff. The back shows his best-known work, on Republic Square.
+      - id: am-1998-1000
+        value: 1000
+        words: [ՀԱԶԱՐ ԴՐԱՄ, ONE THOUSAND DRAM]
+        pick: '50'
+        years: [1999, 2015]
+        size: [136, 72]
+        estimates: {UNC: 6}
+        front: {subject: Yeghishe Charents, colors: [green, teal], text: [1897-1937]}
+        back: {subject: A carriage in old Yerevan}
+        varieties: [{year: 1999, pick: '45'}, {year: 2001, pick: '50'}, {year: 2011, pick: '55'}, {year: 2015, pick: '59'}]
+        history: The poet Yeghishe Charents welcomed the revolution and died in one of its prisons in 1937. The back shows the low
+          houses of the Yerevan that he knew.
+      - id: am-1998-5000
+        value: 5000
+        words: [ՀԻՆԳ ՀԱԶԱՐ ԴՐԱՄ, FIVE THOUSAND DRAM]
+        pick: '51'
+        years: [1999, 2012]
+        size: [143, 72]
+        estimates: {UNC: 24}
+        front: {subject: Hovhannes Tumanyan, colors: [yellow, green], text: [1869-1923]}
+        back: {subject: 'The mountains of Lori, after Martiros Saryan'}
+        varieties: [{year: 1999, pick: '46'}, {year: 2003, pick: '51'}, {year: 2012, pick: '56'}]
+        history: Hovhannes Tumanyan's poems and tales are known to every Armenian child. The landscape on the back shows his
+          native Lori, in the wooded north of the country.
+      - id: am-1998-10000
+        value: 10000
+        words: [ՏԱՍԸ ՀԱԶԱՐ ԴՐԱՄ, TEN THOUSAND DRAM]
+        pick: '52'
+        years: [2003, 2012]
+        size: [150, 72]
+        estimates: {UNC: 45}
+        front: {subject: Avetik Isahakyan, colors: [purple], text: [1875-1957]}
+        back: {subject: An old town view}
+        varieties: [{year: 2003, pick: '52'}, {year: 2012, pick: '57'}]
+        history: The lyric poet Avetik Isahakyan spent many years in exile before returning to Soviet Armenia. His note filled a
+          gap in the series in 2003, and only crisp examples carry a premium.
+      - id: am-1998-20000
+        value: 20000
+        words: [ՔՍԱՆ ՀԱԶԱՐ ԴՐԱՄ, TWENTY THOUSAND DRAM]
+        pick: '53'
+        years: [1999, 2012]
+        size: [155, 72]
+        estimates: {UNC: 85}
+        front: {subject: Martiros Saryan, colors: [yellow, orange, brown], text: [1880-1972]}
+        back: {subject: A detail of his painting Armenia}
+        varieties: [{year: 1999, pick: '47'}, {year: 2007, pick: '53'}, {year: 2012, pick: '58'}]
+        history: Martiros Saryan painted his homeland in flat, sunlit colors and founded its modern school of art. The first date,
+          1999, is the one that collectors find hardest to obtain.

@@ -85,6 +85,39 @@ series:
         back: {subject: A map of Azerbaijan and carpet patterns}
         history: The theme is Karabakh, the region over which Azerbaijan and Armenia fought for three decades. Old weapons appear
           with the khari bulbul, an orchid of that area which Azerbaijanis treat as its emblem.
+      - id: az-2005-50
+        value: 50
+        words: [ƏLLİ MANAT]
+        pick: '29'
+        years: [2005, 2020]
+        size: [148, 70]
+        estimates: {UNC: 50}
+        front: {subject: 'Students, a staircase and the sun', colors: [yellow, olive]}
+        back: {subject: A map of Azerbaijan}
+        history: Education and the future are the theme, with young people climbing stairs among scientific symbols. Like the rest
+          of the series, it is the work of the euro's designer, Robert Kalina.
+      - id: az-2005-100
+        value: 100
+        words: [YÜZ MANAT]
+        pick: '30'
+        size: [155, 70]
+        estimates: {UNC: 95}
+        front: {subject: Baku's old gates and the manat sign, colors: [purple]}
+        back: {subject: A map of Azerbaijan}
+        varieties: [{year: 2005, pick: '30'}, {year: 2013, pick: '36'}]
+        history: The economy is represented by architecture from medieval gates to modern towers, and by the manat sign, which
+          resembles a euro sign turned on end. It was the top value until 2018.
+      - id: az-2005-200
+        value: 200
+        words: [İKİ YÜZ MANAT]
+        pick: '37'
+        years: [2018, null]
+        size: [160, 70]
+        estimates: {UNC: 175}
+        front: {subject: The Heydar Aliyev Center in Baku, colors: [blue]}
+        back: {subject: A map of Azerbaijan}
+        history: The flowing white cultural center by Zaha Hadid appears on a value added in 2018, after two devaluations had
+          halved the manat. It is rarely seen in everyday trade.
   - id: az-1993
     name: First manat
     years: [1993, 2001]
@@ -125,6 +158,36 @@ series:
         back: {subject: The value in ornaments}
         history: Baku's most famous landmark appears on all the low values, with only the color changed. The serial's prefix is
           written as a fraction on the first printings, a detail that specialists look for.
+      - id: az-1993-10
+        value: 10
+        words: [ON MANAT]
+        pick: '16'
+        years: [1993, 1993]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The Maiden Tower in Baku, colors: [teal, gray]}
+        back: {subject: The value and ornaments}
+        history: The Maiden Tower, a massive stone keep of uncertain age, is the emblem of Baku's walled city. Inflation made this
+          value useless within about a year of its issue.
+      - id: az-1993-50
+        value: 50
+        words: [ƏLLİ MANAT]
+        pick: '17'
+        years: [1993, 1999]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The Maiden Tower in Baku, colors: [red, gray]}
+        back: {subject: The value and ornaments}
+        history: The first printing has a serial prefix written as a fraction, and the later one has two letters. Collectors keep
+          both, and the earlier is somewhat harder to find.
+      - id: az-1993-100
+        value: 100
+        words: [YÜZ MANAT]
+        pick: '18'
+        years: [1993, 1999]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The Maiden Tower in Baku, colors: [pink, blue]}
+        back: {subject: The value and ornaments}
+        history: For years this note served as the smallest change in Baku's markets, so used examples are usually limp and dark.
+          It became two qapik in the reform of 2006.
       - id: az-1993-500
         value: 500
         words: [BEŞ YÜZ MANAT]
@@ -135,6 +198,51 @@ series:
         back: {subject: The value in ornaments}
         history: Nizami of Ganja wrote the great Persian romances of the twelfth century, including Layla and Majnun. The note was
           known simply as a nizami, and became ten qəpik in the new currency.
+      - id: az-1993-1000
+        value: 1000
+        words: [MİN MANAT]
+        pick: '20'
+        years: [1993, 1999]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Mammad Amin Rasulzade, colors: [brown, blue]}
+        back: {subject: The value and ornaments}
+        history: Rasulzade was a founder of the short-lived Azerbaijani republic of 1918 and died in exile. The note was nicknamed
+          the mammad after him, and the word outlived it.
+      - id: az-1993-1000-2001
+        value: 1000
+        words: [MİN MANAT]
+        pick: '23'
+        years: [2001, 2001]
+        calendar: gregorian
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: Oil derricks and pumps, colors: [blue], text: ['2001']}
+        back: {subject: The value and ornaments}
+        history: Oil rigs replaced a political portrait on the last note of the old manat. Baku's fields once supplied half the
+          world's petroleum. It circulated for only five years.
+      - id: az-1993-10000
+        value: 10000
+        words: [ON MİN MANAT]
+        pick: '21'
+        years: [1994, 1994]
+        calendar: gregorian
+        size: [130, 65]
+        estimates: {F: 2, XF: 7, UNC: 18}
+        front: {subject: The Palace of the Shirvanshahs, colors: [brown]}
+        back: {subject: The value and ornaments}
+        history: The fifteenth-century palace in old Baku gave this note its nickname, the shirvan. People went on counting prices
+          in shirvans, each worth two new manat, long after its withdrawal.
+      - id: az-1993-50000
+        value: 50000
+        words: [ƏLLİ MİN MANAT]
+        pick: '22'
+        years: [1995, 1995]
+        calendar: gregorian
+        size: [132, 66]
+        estimates: {F: 6, XF: 18, UNC: 45}
+        front: {subject: The Momine Khatun mausoleum in Nakhchivan, colors: [green]}
+        back: {subject: Carpet ornaments}
+        history: The ten-sided brick tomb tower dates from the twelfth century. This highest value of the old manat was worth
+          about ten US dollars, so most were exchanged in 2006.
   - id: az-2020
     name: Renewed manat
     years: [2020, null]
@@ -181,3 +289,67 @@ series:
         back: {subject: A map of Azerbaijan}
         history: The ten stands for history, and shows the walled inner city of Baku with the Maiden Tower and the palace of the
           Shirvanshahs. It followed the first renewed values a year later.
+      - id: az-2020-20
+        value: 20
+        words: [İYİRMİ MANAT]
+        years: [2021, null]
+        size: [141, 70]
+        estimates: {UNC: 20}
+        front: {subject: 'A sword, helmet and shield', colors: [green]}
+        back: {subject: A map of Azerbaijan}
+        history: Karabakh remains the theme of this value, told through old weapons and the khari bulbul orchid of Shusha. The
+          redesigned note entered circulation in 2022 beside its predecessor.
+      - id: az-2020-50
+        value: 50
+        words: [ƏLLİ MANAT]
+        size: [148, 70]
+        estimates: {UNC: 45}
+        front: {subject: 'Students, a staircase and scientific symbols', colors: [brown, yellow]}
+        back: {subject: A map of Azerbaijan}
+        history: The renewed fifty keeps its theme of education and adds a holographic stripe and color-changing ink. It was among
+          the first values of the upgrade, released at the start of 2021.
+  - id: az-1992
+    name: First issue
+    currency: azm
+    years: [1992, 1992]
+    calendar: none
+    tender: withdrawn
+    rarity: common
+    material: paper
+    size: [125, 63]
+    front: {text: [AZƏRBAYCAN MİLLİ BANKI]}
+    back: {text: [AZƏRBAYCAN MİLLİ BANKI]}
+    features: [{id: watermark}, {id: guilloche}]
+    history: Azerbaijan introduced the manat on 15 August 1992, at ten rubles each, and let the two circulate together until 1994.
+      The first three notes all show the Maiden Tower in Baku and are lettered in the Latin alphabet, which the country had just
+      readopted in place of Cyrillic. War and inflation soon made them small change. They lost their validity after the
+      redenomination of 2006.
+    types:
+      - id: az-1992-1
+        value: 1
+        words: [BİR MANAT]
+        pick: '11'
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: The Maiden Tower in Baku, colors: [olive, green]}
+        back: {subject: The value and ornaments}
+        history: The first note of independent Azerbaijan is olive green, unlike the blue and yellow one that followed in 1993. It
+          had a short life and is often found unused.
+      - id: az-1992-10
+        value: 10
+        words: [ON MANAT]
+        pick: '12'
+        estimates: {XF: 3, UNC: 9}
+        front: {subject: The Maiden Tower in Baku, colors: [brown]}
+        back: {subject: The value and ornaments}
+        history: Worth a hundred rubles at issue, this brown note was replaced by a recolored version within a year. It is the
+          least common of the three in new condition.
+      - id: az-1992-250
+        value: 250
+        words: [İKİ YÜZ ƏLLİ MANAT]
+        pick: '13'
+        years: [1992, 1999]
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: The Maiden Tower in Baku, colors: [teal, blue]}
+        back: {subject: The value and ornaments}
+        history: The highest value of 1992 stayed in use as small change for more than a decade. The original printing, with a
+          fractional serial prefix, is worth much more than the reprint.

@@ -158,6 +158,18 @@ series:
           - {year: 2003, pick: '63'}
         history: Niels Bohr, shown with his pipe, explained the structure of the atom and won the Nobel Prize in 1922. Physicists
           seek out the note, though its high face value meant that few were saved.
+      - id: dk-1997-1000
+        value: 1000
+        words: [TUSIND KRONER]
+        pick: '64'
+        years: [1998, 2008]
+        size: [165, 72]
+        estimates: {XF: 110, UNC: 190}
+        front: {subject: Anna and Michael Ancher, colors: [red]}
+        back: {subject: 'A tournament, from a church relief'}
+        varieties: [{year: 1998, pick: '59'}, {year: 2004, pick: '64'}]
+        history: The married painters Anna and Michael Ancher belonged to the artists' colony at Skagen, on the northern tip of
+          Jutland. Later printings add a hologram. Few were kept because of the high value.
   - id: dk-1972
     name: Series 1972
     years: [1972, 1998]
@@ -217,3 +229,97 @@ series:
         back: {subject: A red underwing moth}
         history: The painter himself appears on the hundred, the note that Danes handled most. A red underwing moth spreads its
           wings on the back. A version with stronger security features followed in 1995.
+      - id: dk-1972-500
+        value: 500
+        words: [FEM HUNDREDE KRONER]
+        pick: '52'
+        years: [1972, 1988]
+        size: [164, 85]
+        estimates: {F: 55, XF: 100, UNC: 190}
+        front: {subject: A woman's portrait by Jens Juel, colors: [green, black]}
+        back: {subject: A sand lizard}
+        history: The sitter is thought to be Franziska Genoveva von Qualen. The lizard on the back, drawn by Ib Andersen, gave the
+          note its place in Danish slang. Crisp examples are scarce.
+      - id: dk-1972-1000
+        value: 1000
+        words: [TUSIND KRONER]
+        pick: '53'
+        years: [1972, 1992]
+        size: [176, 94]
+        estimates: {F: 100, XF: 170, UNC: 300}
+        front: {subject: 'Thomasine Heiberg, by Jens Juel', colors: [gray, red]}
+        back: {subject: A red squirrel}
+        history: Thomasine Heiberg, later Countess Gyllembourg, became a successful novelist in her fifties. A red squirrel sits
+          on the back of this very large note, the highest of the series.
+  - id: dk-1952
+    name: Portraits and landscapes
+    years: [1950, 1974]
+    calendar: none
+    tender: withdrawn
+    rarity: common
+    printer: danmarks-nationalbank
+    material: paper
+    front: {text: [DANMARKS NATIONALBANK, UDSTEDT I HENHOLD TIL LOV AF 7. APRIL 1936]}
+    back: {text: [DANMARKS NATIONALBANK]}
+    serial: {masks: ['#######@', '#######']}
+    features: [{id: watermark}, {id: raised-print}, {id: guilloche}]
+    history: Denmark's first full postwar series pairs famous Danes with landscapes drawn by Ib Andersen and Gunnar Andersen. The
+      only year printed in full is 1936, that of the banking law; the real year hides in two digits of the short code at the left.
+      The notes stayed valid for decades after they were replaced in the 1970s, until Denmark recalled all its older series in May
+      2025.
+    types:
+      - id: dk-1952-5
+        value: 5
+        words: [FEM KRONER]
+        pick: '42'
+        years: [1950, 1960]
+        size: [125, 65]
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {subject: Bertel Thorvaldsen and the Three Graces, colors: [green]}
+        back: {subject: The town of Kalundborg}
+        history: The sculptor Thorvaldsen worked for forty years in Rome and came home a national hero. The back shows
+          Kalundborg's five-towered church. A coin replaced this note in 1960.
+      - id: dk-1952-10
+        value: 10
+        words: [TI KRONER]
+        pick: '44'
+        size: [125, 71]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Hans Christian Andersen and a stork's nest, colors: [olive, brown, black]}
+        back: {subject: Egeskov Mill}
+        history: The teller of fairy tales appears with storks, which feature in several of his stories. His fame makes this the
+          old Danish note that foreign collectors most often want.
+      - id: dk-1952-50
+        value: 50
+        words: [FEMTI KRONER]
+        pick: '45'
+        years: [1956, 1970]
+        size: [153, 78]
+        estimates: {F: 10, XF: 28, UNC: 70}
+        front: {subject: Ole Rømer and the Round Tower, colors: [blue]}
+        back: {subject: A Stone Age dolmen}
+        history: The astronomer Ole Rømer showed in 1676 that light travels at a finite speed. The Round Tower beside him was the
+          observatory of Copenhagen's university.
+      - id: dk-1952-100
+        value: 100
+        words: [HUNDREDE KRONER]
+        pick: '46'
+        years: [1961, 1970]
+        size: [155, 78]
+        estimates: {F: 14, XF: 32, UNC: 75}
+        front: {subject: Hans Christian Ørsted and a compass, colors: [red, brown]}
+        back: {subject: Kronborg Castle}
+        history: Ørsted discovered electromagnetism in 1820, when a current moved a compass needle. The back shows the castle at
+          Elsinore in which Shakespeare set the story of Hamlet.
+      - id: dk-1952-500
+        value: 500
+        words: [FEM HUNDREDE KRONER]
+        pick: '47'
+        years: [1963, 1967]
+        rarity: scarce
+        size: [175, 90]
+        estimates: {F: 80, XF: 200, UNC: 420}
+        front: {subject: Christian Ditlev Reventlow and a plowman, colors: [green]}
+        back: {subject: A view of Roskilde}
+        history: Count Reventlow led the reforms that freed Denmark's peasants in the late eighteenth century. The figure beside
+          him earned the note its nickname, the plowman, still used for this value.

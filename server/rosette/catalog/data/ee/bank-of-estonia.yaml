@@ -105,6 +105,17 @@ series:
           - {year: 2007, pick: '87'}
         history: Tammsaare's five-volume novel Truth and Justice begins on a boggy farm modelled on his birthplace, which
           is shown on the back. The note was redrawn with a holographic strip in 2002.
+      - id: ee-1991-50
+        value: 50
+        words: [VIISKÜMMEND KROONI]
+        pick: '78'
+        years: [1994, 1994]
+        printer: de-la-rue
+        estimates: {XF: 6, UNC: 15}
+        front: {subject: Rudolf Tobias and an organ, colors: [green], text: [R. TOBIAS]}
+        back: {subject: The Estonia Theatre in Tallinn}
+        history: Rudolf Tobias was the first professional Estonian composer. His note was added in 1994 and printed with only that
+          date, and it was never as widely used as its neighbors.
       - id: ee-1991-100
         value: 100
         words: [SADA KROONI]
@@ -120,3 +131,14 @@ series:
           - {year: 2007, pick: '88'}
         history: Lydia Koidula's poem My Fatherland Is My Love became an unofficial anthem at the song festivals of the Soviet
           years. She appears with a nightingale, and waves break on the Baltic cliffs on the back.
+      - id: ee-1991-500
+        value: 500
+        words: [VIISSADA KROONI]
+        pick: '83'
+        years: [1991, 2007]
+        estimates: {XF: 45, UNC: 80}
+        front: {subject: Carl Robert Jakobson, colors: [purple, blue], text: [C. R. JAKOBSON]}
+        back: {subject: A barn swallow over a landscape}
+        varieties: [{year: 1991, pick: '75'}, {year: 1994, pick: '80'}, {year: 1996, pick: '81'}, {year: 2000, pick: '83'}]
+        history: The journalist Carl Robert Jakobson was a leader of the national awakening. The barn swallow is Estonia's
+          national bird. The first date of this top value brings the highest premium.

@@ -3,11 +3,12 @@ name: National Bank of Georgia
 country: Georgia
 country_code: GE
 region: Asia
-years: [1991, null]
+years: [1993, null]
 printed_names: [NATIONAL BANK OF GEORGIA, საქართველოს ეროვნული ბანკი]
 languages: [ka, en]
 currencies:
   gel: {code: GEL, unit: Lari, plural: Lari, printed: [LARI, ლარი]}
+  gek: {code: GEK, unit: Kuponi, plural: Kuponi, printed: [კუპონი]}
 history: Georgia's national bank issued temporary coupons in 1993, which were wrecked by hyperinflation, and replaced them with
   the lari in 1995 at a million to one. The notes are lettered in the Georgian alphabet and in English.
 series:
@@ -18,9 +19,12 @@ series:
     tender: current
     rarity: common
     material: paper
-    front: {text: [საქართველოს ეროვნული ბანკი], numerals: [bottom-left, top-right], name_at: [top]}
-    back: {text: [NATIONAL BANK OF GEORGIA], numerals: [bottom-right]}
-    serial: {masks: ['@@########'], copies: 2, regions: [top-left, right]}
+    front:
+      text: [საქართველოს ეროვნული ბანკი]
+      numerals: [[0.02, 0.62, 0.24, 0.34], [0.88, 0.03, 0.1, 0.2]]
+      name_at: [[0.25, 0.03, 0.34, 0.1]]
+    back: {text: [NATIONAL BANK OF GEORGIA], numerals: [[0.76, 0.64, 0.22, 0.32]]}
+    serial: {masks: ['@@########'], copies: 2, regions: [[0.02, 0.03, 0.22, 0.1], [0.91, 0.3, 0.06, 0.62]]}
     features:
       - id: watermark
         side: front
@@ -92,3 +96,319 @@ series:
           - {id: holographic-stripe, side: front}
         history: Shota Rustaveli wrote the national epic, The Knight in the Panther's Skin, at Queen Tamar's court. The back shows
           the Moorish-style opera house that stands on the Tbilisi avenue named after him.
+  - id: ge-1995
+    name: First lari series
+    years: [1995, 2014]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    material: paper
+    front: {text: [საქართველოს ეროვნული ბანკი]}
+    back: {text: [NATIONAL BANK OF GEORGIA]}
+    serial: {masks: ['########', '@########'], copies: 2}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}, {id: see-through-register}]
+    history: The lari replaced Georgia's collapsed coupon currency on 2 October 1995, at one to a million, and has been far
+      steadier. Its first notes honor painters, writers and monarchs, and carry the borjgali, an ancient sun symbol with seven
+      wings. They were reprinted with new dates and better protection for two decades. Brighter designs with the same people began
+      to replace them in 2016.
+    types:
+      - id: ge-1995-1
+        value: 1
+        words: [ერთი ლარი, ONE LARI]
+        pick: '68'
+        years: [1995, 2007]
+        size: [115, 61]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: Niko Pirosmani, colors: [purple, blue, gray], text: [1862-1918]}
+        back: {subject: 'A stag from his painting, and a view of Tbilisi'}
+        varieties: [{year: 1995, pick: '53'}, {year: 1999, pick: '61'}, {year: 2002, pick: '68'}]
+        history: Niko Pirosmani painted tavern signs and animals on black oilcloth and died in poverty in 1918. His note gave way
+          to a coin, and is an inexpensive favorite of collectors.
+      - id: ge-1995-2
+        value: 2
+        words: [ორი ლარი, TWO LARI]
+        pick: '69'
+        years: [1995, 2002]
+        size: [115, 61]
+        estimates: {XF: 2, UNC: 5}
+        front: {subject: Zakaria Paliashvili and a page of music, colors: [orange, olive], text: [1871-1933]}
+        back: {subject: The Tbilisi opera house}
+        varieties: [{year: 1995, pick: '54'}, {year: 1999, pick: '62'}, {year: 2002, pick: '69'}]
+        history: Zakaria Paliashvili founded Georgian opera, and the score behind him is from Abesalom and Eteri. The
+          Moorish-style theater on the back bears his name. A coin replaced the note.
+      - id: ge-1995-5
+        value: 5
+        words: [ხუთი ლარი, FIVE LARI]
+        pick: '70'
+        years: [1995, 2013]
+        size: [115, 61]
+        estimates: {XF: 3, UNC: 7}
+        front: {subject: Ivane Javakhishvili, colors: [brown], text: [1876-1940]}
+        back: {subject: Tbilisi State University}
+        varieties: [{year: 1995, pick: '55'}, {year: 1999, pick: '63'}, {year: 2002, pick: '70'}]
+        history: The historian Ivane Javakhishvili helped to found the country's first university in 1918, and it now bears his
+          name. The first date of this note is the least common.
+      - id: ge-1995-10
+        value: 10
+        words: [ათი ლარი, TEN LARI]
+        pick: '71'
+        years: [1995, 2013]
+        size: [125, 63]
+        estimates: {XF: 6, UNC: 12}
+        front: {subject: Akaki Tsereteli and a swallow, colors: [blue], text: [1840-1915]}
+        back: {subject: 'A woman spinning, after David Kakabadze'}
+        varieties: [{year: 1995, pick: '56'}, {year: 1999, pick: '64'}, {year: 2002, pick: '71'}]
+        history: The poet Akaki Tsereteli wrote the words of Suliko, Georgia's best-known song. The back borrows from a painting
+          of his native Imereti, in the west of the country.
+      - id: ge-1995-20
+        value: 20
+        words: [ოცი ლარი, TWENTY LARI]
+        pick: '72'
+        years: [1995, 2013]
+        size: [131, 65]
+        estimates: {XF: 11, UNC: 22}
+        front: {subject: Ilia Chavchavadze, colors: [brown, red], text: [1837-1907]}
+        back: {subject: The statue of King Vakhtang Gorgasali}
+        varieties: [{year: 1995, pick: '57'}, {year: 1999, pick: '65'}, {year: 2002, pick: '72'}]
+        history: Ilia Chavchavadze, a writer, editor and banker, led the national revival of the nineteenth century. The horseman
+          on the back is the fifth-century king who founded Tbilisi.
+      - id: ge-1995-50
+        value: 50
+        words: [ორმოცდაათი ლარი, FIFTY LARI]
+        pick: '73'
+        years: [1995, 2013]
+        size: [135, 66]
+        estimates: {XF: 26, UNC: 48}
+        front: {subject: Queen Tamar, colors: [green]}
+        back: {subject: 'Sagittarius, from a medieval manuscript'}
+        varieties: [{year: 1995, pick: '58'}, {year: 1999, pick: '66'}, {year: 2004, pick: '73'}]
+        history: Queen Tamar ruled at the height of Georgia's power, around 1200. The archer on the back comes from an
+          astrological manuscript of her time. Few were saved in new condition.
+      - id: ge-1995-100
+        value: 100
+        words: [ასი ლარი, ONE HUNDRED LARI]
+        pick: '74'
+        size: [140, 67]
+        estimates: {XF: 50, UNC: 90}
+        front: {subject: Shota Rustaveli, colors: [olive, purple]}
+        back: {subject: A relief of Daniel in the lions' den}
+        varieties: [{year: 1995, pick: '59'}, {year: 1999, pick: '67'}, {year: 2004, pick: '74'}]
+        history: Shota Rustaveli wrote the national epic, The Knight in the Panther's Skin. The relief on the back is from the
+          church at Martvili. The early dates bring the highest prices.
+      - id: ge-1995-200
+        value: 200
+        words: [ორასი ლარი, TWO HUNDRED LARI]
+        pick: '75'
+        years: [2006, 2006]
+        tender: current
+        size: [146, 72]
+        estimates: {UNC: 125}
+        front: {subject: Kakutsa Cholokashvili, colors: [yellow, blue]}
+        back: {subject: A view of Sukhumi}
+        history: Kakutsa Cholokashvili led the armed resistance to Soviet rule in the 1920s. The back shows the capital of
+          Abkhazia, which has been outside the government's control since 1993.
+  - id: ge-kuponi
+    name: Coupons
+    currency: gek
+    years: [1993, 1994]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    size: [105, 53]
+    front: {text: [საქართველოს ეროვნული ბანკი]}
+    serial: {masks: ['########']}
+    features: [{id: pattern-watermark}, {id: guilloche}]
+    history: Georgia left the ruble in April 1993, in the middle of civil war, and issued coupons that lost value faster than
+      almost any other post-Soviet money. Four issues in two years took the highest note to one million, by way of odd steps such
+      as 3,000 and 150,000. The first designs show Tbilisi and the later ones griffins. A million coupons became one lari in
+      October 1995.
+    types:
+      - id: ge-kuponi-5
+        value: 5
+        pick: '25'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [brown]}
+        back: {subject: The cave monastery of Vardzia}
+        history: The lowest value of the first issue shows the capital beneath its holy mountain. It matched five rubles on the
+          first day and was worthless within weeks.
+      - id: ge-kuponi-10
+        value: 10
+        pick: '26'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [yellow, brown]}
+        back: {subject: The cave monastery of Vardzia}
+        history: Vardzia, on the back, is a monastery of hundreds of rooms cut into a cliff in the twelfth century. Collectors
+          separate two printings of this value by their ornaments.
+      - id: ge-kuponi-50
+        value: 50
+        pick: '27'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [blue]}
+        back: {subject: The cave monastery of Vardzia}
+        history: The coupons were meant to circulate beside the ruble only briefly. Traders soon refused them, and small values
+          such as this one were left unspent in large numbers.
+      - id: ge-kuponi-100
+        value: 100
+        pick: '28'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [green, brown]}
+        back: {subject: The cave monastery of Vardzia}
+        history: The horseman in the view of Tbilisi is King Vakhtang Gorgasali, the city's founder. All the early coupons share
+          the design and differ only in color and value.
+      - id: ge-kuponi-250
+        value: 250
+        pick: '43'
+        years: [1993, 1993]
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Two griffins, colors: [blue]}
+        back: {subject: Bunches of grapes}
+        history: The later coupons replace the city view with griffins from medieval stone carving. This lowest value of the dated
+          issue had almost no use in trade.
+      - id: ge-kuponi-500
+        value: 500
+        pick: '29'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [purple]}
+        back: {subject: The cave monastery of Vardzia}
+        history: This value belongs only to the first issue, because inflation had overtaken it by the time of the second. It is a
+          little harder to find than its neighbors.
+      - id: ge-kuponi-1000
+        value: 1000
+        pick: '30'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [gray, brown]}
+        back: {subject: The cave monastery of Vardzia}
+        history: A thousand coupons was a useful sum in the spring of 1993 and bought almost nothing by winter. Surviving notes
+          are mostly either unused or very worn.
+      - id: ge-kuponi-2000
+        value: 2000
+        pick: '44'
+        years: [1993, 1993]
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Two griffins, colors: [green, blue]}
+        back: {subject: Bunches of grapes}
+        history: The grapes on the back stand for a winemaking tradition some eight thousand years old. The note is common in new
+          condition, since it was obsolete almost at once.
+      - id: ge-kuponi-3000
+        value: 3000
+        pick: '45'
+        years: [1993, 1993]
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Two griffins, colors: [brown, yellow]}
+        back: {subject: Bunches of grapes}
+        history: Three thousand is a value that very few countries have printed, and it continues the Soviet habit of counting in
+          threes. Collectors of odd denominations seek it for that reason.
+      - id: ge-kuponi-5000
+        value: 5000
+        pick: '31'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 1, UNC: 4}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [green, brown]}
+        back: {subject: The cave monastery of Vardzia}
+        history: Mtatsminda, the mountain above the city, holds the pantheon where Georgia's writers are buried. This was the
+          second highest note when the coupons were first released.
+      - id: ge-kuponi-10000
+        value: 10000
+        pick: '32'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 1, UNC: 4}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [purple, brown]}
+        back: {subject: The cave monastery of Vardzia}
+        history: The top value of the first issue held that rank for only months. It was reprinted as prices rose, and specialists
+          collect both versions of the note.
+      - id: ge-kuponi-20000
+        value: 20000
+        pick: '46'
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Two griffins, colors: [purple]}
+        back: {subject: Bunches of grapes}
+        history: This is the only griffin coupon that exists with both dates, 1993 and 1994. By the second of them it was worth no
+          more than a few US cents.
+      - id: ge-kuponi-25000
+        value: 25000
+        pick: '40'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 1, UNC: 4}
+        front: {subject: Tbilisi below Mount Mtatsminda, colors: [orange, brown]}
+        back: {subject: The cave monastery of Vardzia}
+        history: Added later in 1993, as war in Abkhazia drained the treasury, this note keeps the first design. It is usually
+          sold in sets that show the course of the inflation.
+      - id: ge-kuponi-30000
+        value: 30000
+        pick: '47'
+        years: [1994, 1994]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: Two griffins, colors: [red, brown]}
+        back: {subject: Bunches of grapes}
+        history: The unusual value of thirty thousand appeared in 1994, when prices were rising by half or more in a month. It
+          became three tetri at the reform.
+      - id: ge-kuponi-50000
+        value: 50000
+        pick: '48'
+        years: [1994, 1994]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: Two griffins, colors: [olive, green]}
+        back: {subject: Bunches of grapes}
+        history: By 1994 coupons were used mainly for bread and the metro, while other trade ran on rubles and dollars. This note
+          replaced an earlier one with a view of Tbilisi.
+      - id: ge-kuponi-100000
+        value: 100000
+        pick: 48A
+        years: [1994, 1994]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: Two griffins, colors: [gray]}
+        back: {subject: Bunches of grapes}
+        history: A hundred thousand coupons was exchanged for a coin of ten tetri in 1995. Many people did not trouble to hand
+          such notes in, so they remain plentiful.
+      - id: ge-kuponi-150000
+        value: 150000
+        pick: '49'
+        years: [1994, 1994]
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: Two griffins, colors: [teal, blue]}
+        back: {subject: Bunches of grapes}
+        history: Hardly any other country has issued a note for one hundred and fifty thousand of anything. The odd figure makes
+          this the most asked-for of the middle values.
+      - id: ge-kuponi-250000
+        value: 250000
+        pick: '50'
+        years: [1994, 1994]
+        estimates: {XF: 2, UNC: 6}
+        front: {subject: Two griffins, colors: [brown, orange]}
+        back: {subject: Bunches of grapes}
+        history: The quarter million came late in the inflation and saw real daily use. Crisp examples are therefore less common
+          than those of the lower coupons.
+      - id: ge-kuponi-500000
+        value: 500000
+        pick: '51'
+        years: [1994, 1994]
+        estimates: {XF: 2, UNC: 7}
+        front: {subject: Two griffins, colors: [purple]}
+        back: {subject: Bunches of grapes}
+        history: Half a million coupons was worth well under a US dollar when the currency finally steadied at the end of 1994. It
+          became fifty tetri the next year.
+      - id: ge-kuponi-1000000
+        value: 1000000
+        pick: '52'
+        years: [1994, 1994]
+        estimates: {XF: 5, UNC: 14}
+        front: {subject: Two griffins, colors: [red]}
+        back: {subject: Bunches of grapes}
+        history: The highest note in Georgian history was exchanged for exactly one lari. Most were handed in, and its round
+          number keeps it in demand among collectors of inflation money.

@@ -8,6 +8,7 @@ printed_names: [SEÐLABANKI ÍSLANDS, LANDSBANKI ÍSLANDS]
 languages: [is]
 currencies:
   isk: {code: ISK, unit: Króna, plural: Krónur, printed: [KRÓNUR, KRÓNA]}
+  old-krona: {code: ISJ, unit: Króna, plural: Krónur, printed: [KRÓNUR]}
 history: Iceland's central bank was separated from the commercial Landsbanki in 1961. After years of high inflation, a new króna
   replaced a hundred old ones in 1981. Its notes are dated by the law that authorizes them, not by year of printing.
 series:
@@ -47,6 +48,19 @@ series:
         serial: {masks: ['@########'], copies: 2, regions: [top-left, bottom-right]}
         history: Arngrímur the Learned wrote in Latin around 1600 to correct foreigners' wild tales about Iceland. The back shows
           a family at work in a farmhouse. The note lasted only a few years before a coin replaced it.
+      - id: is-1981-50
+        value: 50
+        words: [FIMMTÍU KRÓNUR]
+        pick: '49'
+        years: [1961, 1987]
+        tender: withdrawn
+        printer: bradbury-wilkinson
+        size: [135, 70]
+        estimates: {XF: 2, UNC: 5}
+        front: {subject: Bishop Guðbrandur Þorláksson, colors: [brown], text: [Guðbrandur Þorláksson]}
+        back: {subject: Sixteenth-century printers at work}
+        history: Guðbrandur Þorláksson, bishop of Hólar, printed the first complete Bible in Icelandic in 1584. A coin replaced
+          his note after only six years, and unused examples are common.
       - id: is-1981-100
         value: 100
         words: [EITT HUNDRAÐ KRÓNUR]
@@ -81,6 +95,18 @@ series:
         back: {subject: His church at Skálholt}
         history: The seventeenth-century bishop Brynjólfur rescued the only manuscript of the Poetic Edda, the main source of
           Norse myth. The back shows the timber cathedral that he built at Skálholt, with a section through its frame.
+      - id: is-1981-2000
+        value: 2000
+        words: [TVÖ ÞÚSUND KRÓNUR]
+        pick: '57'
+        years: [1986, 1995]
+        printer: de-la-rue
+        size: [150, 70]
+        estimates: {UNC: 28}
+        front: {subject: Jóhannes Kjarval, colors: [brown, blue, yellow], text: [Jóhannes S. Kjarval]}
+        back: {subject: His painting Yearning for Flight}
+        history: Jóhannes Kjarval painted Iceland's lava fields and the beings that he imagined in them. The value was added in
+          1995 but never became popular, and is rarely seen in change.
       - id: is-1981-5000
         value: 5000
         words: [FIMM ÞÚSUND KRÓNUR]
@@ -104,3 +130,80 @@ series:
         back: {subject: A golden plover and the mountain Skjaldbreiður}
         history: Issued in 2013, Iceland's largest note honors the poet and naturalist Jónas Hallgrímsson, who coined many words
           of the modern language. The golden plover on the back is the traditional herald of spring.
+  - id: is-old
+    name: Old króna
+    currency: old-krona
+    years: [1957, 1980]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: bradbury-wilkinson
+    material: paper
+    front: {text: [SAMKVÆMT LÖGUM]}
+    serial: {masks: ['@#######', '@@#######', '@########']}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: These notes first appeared in the name of the National Bank, under a law of 1957, and were continued by the new
+      Central Bank under one of 1961. They pair figures of the independence movement with harbors and landscapes. Iceland had some
+      of the highest inflation in western Europe, and on 1 January 1981 a hundred old krónur became one new. The date on each note
+      is that of the law.
+    types:
+      - id: is-old-10
+        value: 10
+        words: [TÍU KRÓNUR]
+        pick: '42'
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Jón Eiríksson, colors: [brown, green]}
+        back: {subject: Reykjavík harbor}
+        history: Jón Eiríksson was an Icelander who rose high in the Danish administration of the eighteenth century and worked to
+          free his country's trade. A coin replaced the note in the late 1960s.
+      - id: is-old-25
+        value: 25
+        words: [TUTTUGU OG FIMM KRÓNUR]
+        pick: '43'
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Magnús Stephensen and Ísafjörður, colors: [purple]}
+        back: {subject: The harbor of the Westman Islands}
+        history: The judge and publisher Magnús Stephensen brought the ideas of the Enlightenment to Iceland. The fishing port on
+          the back was nearly closed by a lava flow in 1973.
+      - id: is-old-100
+        value: 100
+        words: [EITT HUNDRAÐ KRÓNUR]
+        pick: '44'
+        size: [150, 70]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: Tryggvi Gunnarsson and Hólar, colors: [teal, green]}
+        back: {subject: Sheep being herded below Hekla}
+        history: The autumn roundup of sheep passes beneath the volcano Hekla. By 1980 the note was small change, and large
+          numbers were left unspent, so it is cheap in new condition.
+      - id: is-old-500
+        value: 500
+        words: [FIMM HUNDRUÐ KRÓNUR]
+        pick: '45'
+        years: [1961, 1980]
+        size: [150, 70]
+        estimates: {F: 1.5, XF: 4, UNC: 9}
+        front: {subject: Hannes Hafstein, colors: [green]}
+        back: {subject: Fishermen on a trawler}
+        history: The poet Hannes Hafstein became Iceland's first minister under home rule in 1904. The fishermen recall the
+          industry over which the country fought its cod wars with Britain.
+      - id: is-old-1000
+        value: 1000
+        words: [EITT ÞÚSUND KRÓNUR]
+        pick: '46'
+        size: [160, 70]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Jón Sigurðsson and the parliament house, colors: [blue]}
+        back: {subject: Þingvellir}
+        history: Jón Sigurðsson led the peaceful campaign for self-government, and his birthday is the national day. The back
+          shows the rift valley where the Althing first met in 930.
+      - id: is-old-5000
+        value: 5000
+        words: [FIMM ÞÚSUND KRÓNUR]
+        pick: '47'
+        years: [1961, 1980]
+        size: [160, 70]
+        estimates: {F: 4, XF: 10, UNC: 24}
+        front: {subject: Einar Benediktsson and a power station, colors: [brown]}
+        back: {subject: The Dettifoss waterfall}
+        history: Einar Benediktsson was both a poet and a promoter of hydroelectric schemes. His note, the highest of the old
+          currency, was added in 1971 and became fifty new krónur.

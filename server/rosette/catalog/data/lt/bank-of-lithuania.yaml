@@ -19,7 +19,7 @@ history: Lithuania's central bank issued the litas between the wars and again fr
 series:
   - id: lt-litas
     name: Restored litas
-    years: [1993, 2007]
+    years: [1991, 2007]
     calendar: gregorian
     tender: exchangeable
     rarity: common
@@ -58,10 +58,22 @@ series:
         printer: de-la-rue
         history: Bishop Valančius organized the smuggling of Lithuanian books when the tsar banned printing them in Latin letters.
           The red-brick castle on the back stands in a lake near Vilnius and was a seat of the grand dukes.
+      - id: lt-litas-5
+        value: 5
+        words: [PENKI LITAI]
+        pick: '55'
+        years: [1993, 1993]
+        printer: de-la-rue
+        estimates: {XF: 4, UNC: 10}
+        front: {subject: Jonas Jablonskis, colors: [purple, green], text: [JONAS JABLONSKIS]}
+        back: {subject: A sculpture of a mother teaching her child}
+        history: The linguist Jonas Jablonskis shaped standard Lithuanian. The sculpture on the back recalls the secret home
+          schooling of the years when the tsar banned Lithuanian print. A coin replaced the note.
       - id: lt-litas-10
         value: 10
         words: [DEŠIMT LITŲ]
         pick: '68'
+        years: [1991, 2007]
         estimates: {VF: 4, UNC: 9}
         front:
           subject: The pilots Darius and Girėnas
@@ -79,6 +91,7 @@ series:
         value: 20
         words: [DVIDEŠIMT LITŲ]
         pick: '69'
+        years: [1991, 2007]
         estimates: {VF: 8, UNC: 16}
         front: {subject: The poet Maironis, text: [MAIRONIS], colors: [red, purple]}
         back: {subject: The war museum and Liberty statue in Kaunas}
@@ -89,6 +102,51 @@ series:
           - {year: 2007, pick: '69'}
         history: Maironis, a priest, was the leading poet of the national revival. The Liberty statue on the back was torn down
           under Stalin and raised again in 1989, as the independence movement gathered strength.
+      - id: lt-litas-50
+        value: 50
+        words: [PENKIASDEŠIMT LITŲ]
+        pick: '67'
+        years: [1991, 2003]
+        estimates: {XF: 22, UNC: 38}
+        front: {subject: Jonas Basanavičius, colors: [green, brown], text: [JONAS BASANAVIČIUS]}
+        back: {subject: Vilnius Cathedral and its bell tower}
+        varieties: [{year: 1991, pick: '49'}, {year: 1993, pick: '58'}, {year: 1998, pick: '61'}, {year: 2003, pick: '67'}]
+        history: The physician Jonas Basanavičius presided over the council that declared independence in 1918. His note went
+          through four versions, of which those dated 1991 and 1993 are the costliest.
+      - id: lt-litas-100
+        value: 100
+        words: [ŠIMTAS LITŲ]
+        pick: '70'
+        years: [1991, 2007]
+        estimates: {XF: 42, UNC: 68}
+        front: {subject: Simonas Daukantas, colors: [green], text: [SIMONAS DAUKANTAS]}
+        back: {subject: The old town of Vilnius and its university}
+        varieties: [{year: 1991, pick: '50'}, {year: 2000, pick: '62'}, {year: 2007, pick: '70'}]
+        history: Simonas Daukantas wrote the first history of Lithuania in the national language. The back shows the university
+          quarter where he studied. Early printings were so poorly protected that they were soon replaced.
+      - id: lt-litas-200
+        value: 200
+        words: [DU ŠIMTAI LITŲ]
+        pick: '63'
+        years: [1997, 1997]
+        printer: giesecke-devrient
+        estimates: {XF: 80, UNC: 125}
+        front: {subject: The philosopher Vydūnas, colors: [blue], text: [VYDŪNAS]}
+        back: {subject: The Klaipėda lighthouse}
+        history: Vydūnas was a philosopher and playwright among the Lithuanians of East Prussia. The lighthouse stands for that
+          coastal region. The note was printed with only one date.
+      - id: lt-litas-500
+        value: 500
+        words: [PENKI ŠIMTAI LITŲ]
+        pick: '64'
+        years: [2000, 2000]
+        printer: giesecke-devrient
+        size: [147, 70]
+        estimates: {XF: 200, UNC: 290}
+        front: {subject: Vincas Kudirka, colors: [brown, red], text: [VINCAS KUDIRKA]}
+        back: {subject: The Liberty Bell and the Nemunas River}
+        history: Vincas Kudirka wrote both the words and the music of the national anthem. This highest value was little used, and
+          nearly all were exchanged for euros in 2015.
   - id: lt-talonas
     name: Talonas coupons
     years: [1991, 1993]
@@ -143,3 +201,94 @@ series:
         back: {subject: Two lapwings}
         history: The smaller coupons of 1992 were real money rather than ration tickets, issued because Moscow was no longer
           sending enough rubles. A pair of lapwings, familiar birds of Lithuanian meadows, is on the back.
+      - id: lt-talonas-10-1991
+        value: 10
+        pick: '35'
+        years: [1991, 1991]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The value and hazelnuts, colors: [brown, pink], text: ['1991']}
+        back: {subject: Two martens}
+        history: The animals on the backs earned these notes the nickname of zoo tickets. At first a coupon had to be handed over
+          together with an equal sum in rubles to buy scarce goods.
+      - id: lt-talonas-25
+        value: 25
+        pick: '36'
+        years: [1991, 1991]
+        estimates: {XF: 2, UNC: 6}
+        front: {subject: The value and a plant, colors: [purple, gray], text: ['1991']}
+        back: {subject: A lynx}
+        history: The lynx is a rare resident of Lithuania's forests. Collectors separate the first printing from a later one that
+          adds a warning against forgery at the foot.
+      - id: lt-talonas-50-1991
+        value: 50
+        pick: '37'
+        years: [1991, 1991]
+        estimates: {XF: 2, UNC: 7}
+        front: {subject: The value and sea holly, colors: [green, orange], text: ['1991']}
+        back: {subject: A moose}
+        history: A moose fills the back of this large coupon, which was paid out as a share of wages. It was withdrawn when the
+          smaller notes of 1992 arrived.
+      - id: lt-talonas-100-1991
+        value: 100
+        pick: '38'
+        years: [1991, 1991]
+        estimates: {XF: 3, UNC: 9}
+        front: {subject: The value and a plant, colors: [green, brown], text: ['1991']}
+        back: {subject: A European bison}
+        history: The European bison, reintroduced to Lithuania in the 1960s, appears on the highest coupon of the first issue. It
+          is the most sought of the set among collectors of wildlife notes.
+      - id: lt-talonas-10-1992
+        value: 10
+        pick: '40'
+        years: [1992, 1992]
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: The value and a rowan branch, colors: [yellow, brown], text: ['1992']}
+        back: {subject: Thrushes at their nest}
+        history: The smaller second issue became Lithuania's only legal money in October 1992, when the ruble was withdrawn. It
+          lasted until the litas arrived the next summer.
+      - id: lt-talonas-50-1992
+        value: 50
+        pick: '41'
+        years: [1992, 1992]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The value and hops, colors: [green, gray], text: ['1992']}
+        back: {subject: Two black grouse}
+        history: A pair of black grouse continues the wildlife theme. Most withdrawn coupons were pulped, reportedly into toilet
+          paper, but enough survive to keep this value inexpensive.
+      - id: lt-talonas-100-1992
+        value: 100
+        pick: '42'
+        years: [1992, 1992]
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: The value and a plant, colors: [purple, blue], text: ['1992']}
+        back: {subject: Two otters}
+        history: One hundred talonai became a single litas in June 1993. The otters on the back make this a popular note with
+          collectors of animal themes.
+      - id: lt-talonas-200
+        value: 200
+        pick: '45'
+        years: [1992, 1993]
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: The value and a plant, colors: [brown]}
+        back: {subject: Two red deer}
+        varieties: [{year: 1992, pick: '43'}, {year: 1993, pick: '45'}]
+        history: This value was reissued in 1993 with altered colors after forgeries appeared. The second version circulated for
+          only about two months before the litas replaced it.
+      - id: lt-talonas-500-1992
+        value: 500
+        pick: '44'
+        years: [1992, 1992]
+        estimates: {XF: 3, UNC: 9}
+        front: {subject: The value and blackberries, colors: [brown, purple], text: ['1992']}
+        back: {subject: A bear}
+        history: The bear note was the highest value of 1992 and the most heavily counterfeited. It was withdrawn early, and a new
+          design with wolves took its place.
+      - id: lt-talonas-500-1993
+        value: 500
+        pick: '46'
+        years: [1993, 1993]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The value and a plant, colors: [brown, olive], text: ['1993']}
+        back: {subject: Two wolves}
+        history: The last talonas was in use only during the weeks before the litas. Large stocks were left over, so it is
+          commoner in new condition than the bear that it replaced.

@@ -80,6 +80,39 @@ series:
           - {year: 2007, pick: '55'}
         history: A thatched homestead represents the scattered family farms that Soviet collectivization swept away. The pattern
           on the back is taken from handwoven cloth. This was the note most used for wages and shopping.
+      - id: lv-1992-50
+        value: 50
+        words: [PIECDESMIT LATU]
+        pick: '46'
+        years: [1992, 1992]
+        estimates: {XF: 100, UNC: 150}
+        front: {subject: A sailing ship, colors: [blue]}
+        back: {subject: Crossed keys and the old seal of Riga}
+        history: A sailing ship recalls Latvia's long history of Baltic trade, and the keys come from the medieval seal of Riga.
+          The note was worth about seventy euros at the changeover.
+      - id: lv-1992-100
+        value: 100
+        words: [SIMT LATU]
+        pick: '57'
+        years: [1992, 2007]
+        estimates: {XF: 190, UNC: 270}
+        front: {subject: Krišjānis Barons, colors: [red]}
+        back: {subject: Patterns from the Lielvārde belt}
+        varieties: [{year: 1992, pick: '47'}, {year: 2007, pick: '57'}]
+        history: Krišjānis Barons gathered and sorted more than two hundred thousand Latvian folk verses. The woven belt on the
+          back is a national symbol. Its high face value keeps it uncommon in collections.
+      - id: lv-1992-500
+        value: 500
+        words: [PIECSIMT LATU]
+        pick: '58'
+        years: [1992, 2008]
+        rarity: scarce
+        estimates: {UNC: 1100}
+        front: {subject: A young woman in folk costume, colors: [gray, purple]}
+        back: {subject: Bronze head ornaments}
+        varieties: [{year: 1992, pick: '48'}, {year: 2008, pick: '58'}]
+        history: The profile comes from the beloved silver five lats of 1929. Worth more than seven hundred euros, this was one of
+          the most valuable circulating notes in the world.
   - id: lv-rublis
     name: Latvian ruble
     years: [1992, 1992]
@@ -125,3 +158,48 @@ series:
         back: {subject: The value in a rosette}
         history: Blue like the Soviet five beside which it first circulated, this simple note became part of the country's
           only legal money in July 1992. It is usually collected in a set with the other low values.
+      - id: lv-rublis-10
+        value: 10
+        words: [DESMIT RUBĻU]
+        pick: '38'
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: The value in a rosette, colors: [purple, red]}
+        back: {subject: The value in an ornament}
+        history: Latvians nicknamed these stopgap notes after Einars Repše, the young governor of the central bank. The ten was
+          exchanged for five santimi when the lats returned in 1993.
+      - id: lv-rublis-20
+        value: 20
+        words: [DIVDESMIT RUBĻU]
+        pick: '39'
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The value in a rosette, colors: [purple]}
+        back: {subject: The value in an ornament}
+        history: The Latvian ruble was issued because Moscow could not supply enough cash for wages. It soon rose against the
+          Russian ruble, and this value remains easy to find.
+      - id: lv-rublis-50
+        value: 50
+        words: [PIECDESMIT RUBĻU]
+        pick: '40'
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: The value in a rosette, colors: [gray, green]}
+        back: {subject: The value in an ornament}
+        history: Like the other values, this note has only geometric ornament and was printed in haste. It circulated for about a
+          year and a half before the lats took over.
+      - id: lv-rublis-200
+        value: 200
+        words: [DIVI SIMTI RUBĻU]
+        pick: '41'
+        estimates: {XF: 2, UNC: 7}
+        front: {subject: The value in a rosette, colors: [green]}
+        back: {subject: The value in an ornament}
+        history: Two hundred rubles made exactly one lats in the exchange of 1993. Most were handed in, so this value is harder to
+          find than the small ones.
+      - id: lv-rublis-500
+        value: 500
+        words: [PIECI SIMTI RUBĻU]
+        pick: '42'
+        estimates: {XF: 3, UNC: 10}
+        front: {subject: The value in a rosette, colors: [gray, orange]}
+        back: {subject: The value in an ornament}
+        history: The highest Latvian ruble was added in the summer of 1992 and was the one most often forged. Collectors need it
+          to complete the set of eight values.

@@ -3,11 +3,10 @@ name: National Bank of Moldova
 country: Moldova
 country_code: MD
 region: Europe
-years: [1991, null]
+years: [1992, null]
 printed_names: [BANCA NAȚIONALĂ A MOLDOVEI, REPUBLICA MOLDOVA]
 languages: [ro]
-currencies:
-  mdl: {code: MDL, unit: Leu, plural: Lei, printed: [LEI, LEU]}
+currencies: {mdl: {code: MDL, unit: Leu, plural: Lei, printed: [LEI, LEU]}, cupon: {unit: Cupon, plural: Cupon, printed: [CUPON]}}
 history: Moldova's national bank was founded in 1991. After a short period of coupons it introduced the leu in November 1993,
   taking the name of Romania's currency. Every note shows the same medieval prince, Stephen the Great.
 series:
@@ -108,3 +107,83 @@ series:
         back: {subject: Tighina Fortress}
         history: The hundred shows the fortress of Tighina, or Bender, on the Dniester. The town has been controlled by breakaway
           Transnistria since 1992, which gives the choice of picture a political edge.
+      - id: md-1992-200
+        value: 200
+        words: [DOUĂ SUTE LEI]
+        pick: '16'
+        size: [133, 66]
+        estimates: {UNC: 20}
+        front: {subject: Stephen the Great, colors: [purple, pink]}
+        back: {subject: Chișinău City Hall}
+        history: The back shows the capital's city hall, built in an Italian Gothic manner at the start of the twentieth century.
+          Printings from 2015 add color-changing ink and marks for blind users.
+      - id: md-1992-500
+        value: 500
+        words: [CINCI SUTE LEI]
+        pick: '17'
+        size: [133, 66]
+        estimates: {UNC: 48}
+        front: {subject: Stephen the Great, colors: [orange, green]}
+        back: {subject: The Nativity Cathedral in Chișinău}
+        history: Chișinău's neoclassical cathedral served as an exhibition hall in Soviet times. The note is dated 1992 in its
+          first version, but was not needed until the end of that decade.
+      - id: md-1992-1000
+        value: 1000
+        words: [UNA MIE LEI]
+        pick: '18'
+        size: [133, 66]
+        estimates: {UNC: 90}
+        front: {subject: Stephen the Great, colors: [blue, purple]}
+        back: {subject: The presidential palace in Chișinău}
+        history: The highest value shows the glass-walled seat of the president. It was released in 2003 and is seldom met in
+          shops, so few collectors hold the complete series.
+  - id: md-cupon
+    name: Coupons
+    currency: cupon
+    years: [1992, 1993]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    front: {text: [BANCA NAȚIONALĂ A MOLDOVEI, CUPON]}
+    features: [{id: pattern-watermark}, {id: guilloche}]
+    history: Moldova bridged the gap between the Soviet ruble and its own leu with coupons, which circulated at par with the ruble
+      from June 1992. All four are small and simply printed, with the new state arms on one side and the round fortress of Soroca
+      on the other. Prices rose more than tenfold in each of those years. A thousand coupons became one leu in November 1993.
+    types:
+      - id: md-cupon-50
+        value: 50
+        pick: '1'
+        years: [1992, 1992]
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The state arms, colors: [green, gray]}
+        back: {subject: Soroca fortress}
+        history: The arms show an eagle bearing the aurochs head of medieval Moldavia. This lowest coupon soon lost all purchasing
+          power, and unused examples are easy to find.
+      - id: md-cupon-200
+        value: 200
+        pick: '2'
+        years: [1992, 1992]
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: The state arms, colors: [blue, purple]}
+        back: {subject: Soroca fortress}
+        history: The fortress on the back guards a crossing of the Dniester and was founded by Stephen the Great. It returned on
+          the twenty lei of the permanent series.
+      - id: md-cupon-1000
+        value: 1000
+        pick: '3'
+        years: [1993, 1993]
+        estimates: {XF: 2, UNC: 6}
+        front: {subject: The state arms, colors: [brown]}
+        back: {subject: Soroca fortress}
+        history: Added in 1993 as inflation gathered pace, this coupon was exchanged for a single leu within the year. Its short
+          life makes it less common than the first two.
+      - id: md-cupon-5000
+        value: 5000
+        pick: '4'
+        years: [1993, 1993]
+        estimates: {XF: 3, UNC: 8}
+        front: {subject: The state arms, colors: [pink, brown]}
+        back: {subject: Soroca fortress}
+        history: The highest coupon was worth little more than a US dollar when it was withdrawn. Most were handed in, so it is
+          the one that completes a collector's set.

@@ -19,9 +19,17 @@ series:
     rarity: common
     printer: oberthur
     material: paper
-    front: {text: [NORGES BANK], numerals: [[0.02, 0.04, 0.25, 0.28], bottom-right], name_at: [bottom-left]}
-    back: {text: [NOREGS BANK], numerals: [[0.68, 0.04, 0.29, 0.28], bottom-left], name_at: [bottom-right]}
-    serial: {masks: ['##########'], side: back, copies: 1, regions: [left, top-left]}
+    front:
+      text: [NORGES BANK]
+      numerals: [[0.02, 0.05, 0.26, 0.26], [0.63, 0.62, 0.14, 0.34]]
+      name_at: [[0.02, 0.85, 0.26, 0.11]]
+      words_at: [[0.26, 0.03, 0.4, 0.11]]
+    back:
+      text: [NOREGS BANK]
+      numerals: [[0.7, 0.05, 0.27, 0.26], [0.02, 0.6, 0.1, 0.34]]
+      name_at: [[0.72, 0.85, 0.25, 0.11]]
+      words_at: [[0.35, 0.85, 0.37, 0.11]]
+    serial: {masks: ['##########'], side: back, copies: 1, regions: [[0.04, 0.08, 0.08, 0.42], [0.48, 0.06, 0.18, 0.1]]}
     features:
       - id: watermark
         side: front
@@ -106,7 +114,8 @@ series:
     rarity: common
     printer: norges-bank-and-contractors
     material: paper
-    front: {text: [NORGES BANK], name_at: [left]}
+    front: {text: [NORGES BANK], name_at: [[0.02, 0.16, 0.07, 0.52]]}
+    back: {text: [NOREGS BANK]}
     serial: {masks: ['##########', '@#########']}
     features:
       - id: watermark
@@ -128,9 +137,15 @@ series:
         years: [1996, 2015]
         size: [128, 60]
         estimates: {VF: 6, UNC: 13}
-        front: {subject: Peter Christen Asbjørnsen, colors: [green], numerals: [bottom-left, top-right]}
-        back: {subject: Water lilies and a dragonfly, numerals: [bottom-left, top-right], name_at: [left], text: [NOREGS BANK]}
-        serial: {masks: ['##########', '@#########'], copies: 1, regions: [top-left]}
+        front:
+          subject: Peter Christen Asbjørnsen
+          colors: [green]
+          numerals: [[0.02, 0.76, 0.15, 0.2], [0.88, 0.12, 0.09, 0.24]]
+        back:
+          subject: Water lilies and a dragonfly
+          numerals: [[0.02, 0.74, 0.18, 0.22], [0.78, 0.05, 0.14, 0.18]]
+          name_at: [left]
+        serial: {masks: ['##########', '@#########'], copies: 1, regions: [[0.03, 0.04, 0.23, 0.11]]}
         history: Asbjørnsen, a forester by profession, collected Norway's folk tales with his friend Jørgen Moe. The forest pool
           on the back comes from his story of a summer night in the woods near Oslo.
       - id: no-7-100
@@ -174,3 +189,202 @@ series:
           - {id: holographic-stripe, side: front}
         history: Sigrid Undset won the Nobel Prize in 1928 for her novels of medieval Norway. The wreath on the back refers to the
           first volume of Kristin Lavransdatter. Only uncirculated examples bring much above face value.
+      - id: no-7-1000
+        value: 1000
+        words: [TUSEN KRONER]
+        pick: '52'
+        years: [2001, 2004]
+        size: [160, 80]
+        estimates: {XF: 120, UNC: 170}
+        front: {subject: Edvard Munch, colors: [purple]}
+        back: {subject: His painting The Sun}
+        history: The young Edvard Munch appears before a detail of Melancholy. The back shows a study for The Sun, painted for the
+          university hall in Oslo. It ceased to be legal tender in 2020.
+  - id: no-6
+    name: Series VI
+    years: [1977, 1998]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: norges-bank-works
+    material: paper
+    serial: {masks: ['##########']}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: Norway's sixth series came out slowly, between 1979 and 1991, as oil income began to transform the country. It was
+      the first to portray a woman, and its backs leave landscapes behind for ornaments drawn from old Norwegian craft. The notes
+      were printed at the bank's own works in Oslo and each bears its year. The seventh series replaced them around the turn of
+      the century.
+    types:
+      - id: no-6-50
+        value: 50
+        words: [FEMTI KRONER]
+        pick: '42'
+        years: [1984, 1995]
+        size: [135, 67]
+        estimates: {F: 4, XF: 10, UNC: 22}
+        front: {subject: Aasmund Olavsson Vinje, colors: [green], text: [NOREGS BANK]}
+        back: {subject: A carving from the Hylestad stave church}
+        history: The poet Vinje was a pioneer of Nynorsk, and his note is lettered in that form of Norwegian. The medieval carving
+          on the back shows Sigurd slaying the dragon.
+      - id: no-6-100
+        value: 100
+        words: [HUNDRE KRONER]
+        pick: '43'
+        years: [1977, 1994]
+        size: [145, 78]
+        estimates: {F: 7, XF: 15, UNC: 35}
+        front: {subject: Camilla Collett, colors: [purple, red], text: [NORGES BANK]}
+        back: {subject: A medieval silver brooch}
+        varieties: [{year: 1977, pick: '41'}, {year: 1983, pick: '43'}]
+        history: Camilla Collett wrote Norway's first novel of social criticism and campaigned for women's rights. She followed
+          her own brother, the poet Henrik Wergeland, on this value.
+      - id: no-6-500
+        value: 500
+        words: [FEM HUNDRE KRONER]
+        pick: '44'
+        years: [1991, 1997]
+        estimates: {F: 35, XF: 70, UNC: 140}
+        front: {subject: Edvard Grieg, colors: [blue], text: [NORGES BANK]}
+        back: {subject: A floral ornament}
+        history: Edvard Grieg, composer of the music for Peer Gynt, appears on the last note of the series to be issued. It
+          circulated for only ten years, and few were saved.
+      - id: no-6-1000
+        value: 1000
+        words: [TUSEN KRONER]
+        pick: '45'
+        years: [1989, 1998]
+        rarity: scarce
+        estimates: {F: 65, XF: 130, UNC: 250}
+        front: {subject: Christian Magnus Falsen, colors: [purple], text: [NORGES BANK]}
+        back: {subject: A royal seal of 1668}
+        history: Christian Magnus Falsen is called the father of the constitution of 1814. Nearly all of these notes were
+          exchanged because of their high value, so crisp ones are costly.
+  - id: no-5
+    name: Series V
+    years: [1962, 1987]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: norges-bank-works
+    material: paper
+    front: {text: [NORGES BANK]}
+    serial: {masks: ['@ #######', '@@ #######']}
+    features: [{id: watermark}, {id: raised-print}, {id: guilloche}]
+    history: The fifth series began in 1962 and kept the writers and explorers of the postwar notes, in a smaller and more modern
+      format. The portraits were engraved at the bank's own printing works in Oslo, and the backs show scenes from Norwegian
+      history, work and architecture. Each note bears its year. Collectors look for the replacement notes, which are marked by
+      special letters in the serial number.
+    types:
+      - id: no-5-10
+        value: 10
+        words: [TI KRONER]
+        pick: '36'
+        years: [1972, 1984]
+        size: [125, 67]
+        estimates: {F: 1, XF: 2.5, UNC: 6}
+        front: {subject: Fridtjof Nansen, colors: [blue]}
+        back: {subject: A fisherman and a cargo ship}
+        history: Fridtjof Nansen crossed Greenland on skis and later won the Nobel Peace Prize for his work with refugees. His was
+          the last Norwegian ten-krone note before the coin.
+      - id: no-5-50
+        value: 50
+        words: [FEMTI KRONER]
+        pick: '37'
+        years: [1966, 1983]
+        estimates: {F: 5, XF: 15, UNC: 38}
+        front: {subject: Bjørnstjerne Bjørnson, colors: [green]}
+        back: {subject: The Borgund stave church}
+        history: Bjørnson wrote the national anthem and won the Nobel Prize for literature in 1903. The wooden church on the back
+          has stood almost unchanged since about 1200.
+      - id: no-5-100
+        value: 100
+        words: [HUNDRE KRONER]
+        pick: '38'
+        years: [1962, 1977]
+        size: [145, 78]
+        estimates: {F: 7, XF: 18, UNC: 45}
+        front: {subject: Henrik Wergeland, colors: [red, purple]}
+        back: {subject: The assembly at Eidsvoll in 1814}
+        history: The poet Henrik Wergeland did much to make Constitution Day a popular festival. The back reproduces the painting
+          of the constituent assembly that hangs in the parliament.
+      - id: no-5-500
+        value: 500
+        words: [FEM HUNDRE KRONER]
+        pick: '39'
+        years: [1978, 1985]
+        rarity: scarce
+        estimates: {F: 45, XF: 100, UNC: 220}
+        front: {subject: Niels Henrik Abel, colors: [green, brown]}
+        back: {subject: The University of Oslo}
+        history: The mathematician Abel proved that the general equation of the fifth degree has no solution in radicals, and died
+          at twenty-six. His note is sought by mathematicians everywhere.
+      - id: no-5-1000
+        value: 1000
+        words: [TUSEN KRONER]
+        pick: '40'
+        years: [1975, 1987]
+        rarity: scarce
+        estimates: {F: 70, XF: 150, UNC: 300}
+        front: {subject: Henrik Ibsen, colors: [brown, purple]}
+        back: {subject: 'A lighthouse on the coast, after Peder Balke'}
+        history: Henrik Ibsen, author of A Doll's House, glares from the highest value. It was a very large sum in its day, and
+          most were exchanged when it was withdrawn.
+  - id: no-4
+    name: Series IV
+    years: [1948, 1976]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: norges-bank-works
+    material: paper
+    front: {text: [NORGES BANK]}
+    serial: {masks: ['@ #######']}
+    features: [{id: watermark}, {id: guilloche}]
+    history: Work on Norway's fourth series began before the Second World War, but the notes appeared only from 1948. The
+      architect Arnstein Arneberg advised on the designs, which pair prominent Norwegians of the recent past with the country's
+      main industries, drawn from works by its leading painters. Each note bears its year, and scarce dates and replacements can
+      be valuable. None has been valid since 1999.
+    types:
+      - id: no-4-5
+        value: 5
+        words: [FEM KRONER]
+        pick: '30'
+        years: [1955, 1963]
+        size: [125, 70]
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {subject: Fridtjof Nansen, colors: [blue]}
+        back: {subject: A fishing station in Lofoten}
+        history: The polar explorer Nansen appears on Norway's last five-krone note. The back follows a painting by Axel Revold of
+          the winter cod fishery. A coin replaced it in 1963.
+      - id: no-4-10
+        value: 10
+        words: [TI KRONER]
+        pick: '31'
+        years: [1954, 1973]
+        size: [125, 70]
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: Christian Michelsen, colors: [yellow, brown]}
+        back: {subject: Mercury and two ships}
+        history: The shipowner Christian Michelsen led Norway out of its union with Sweden in 1905. More than 650 million of these
+          notes were issued, and the late dates are common.
+      - id: no-4-50
+        value: 50
+        words: [FEMTI KRONER]
+        pick: '32'
+        years: [1950, 1965]
+        size: [144, 127]
+        estimates: {F: 15, XF: 50, UNC: 130}
+        front: {subject: Bjørnstjerne Bjørnson, colors: [green]}
+        back: {subject: A harvest scene}
+        history: Agriculture is the theme of this almost square note, which honors the writer of the national anthem. Its size
+          meant constant folding, so uncirculated examples are scarce.
+      - id: no-4-100
+        value: 100
+        words: [HUNDRE KRONER]
+        pick: '33'
+        years: [1949, 1962]
+        estimates: {F: 15, XF: 45, UNC: 120}
+        front: {subject: Henrik Wergeland, colors: [red]}
+        back: {subject: Timber floating}
+        history: Men driving logs down a river represent forestry, long one of Norway's chief exports. The poet Wergeland stayed
+          on this value when the next series replaced it in 1962.

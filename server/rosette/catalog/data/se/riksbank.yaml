@@ -19,9 +19,13 @@ series:
     rarity: common
     printer: crane-and-de-la-rue
     material: paper
-    front: {text: [SVERIGES RIKSBANK], numerals: [[0.02, 0.04, 0.26, 0.28], [0.7, 0.68, 0.26, 0.26]], name_at: [bottom-left]}
-    back: {numerals: [top-right, bottom-left]}
-    serial: {masks: ['@#########'], side: back, copies: 1, regions: [left, top-left]}
+    front:
+      text: [SVERIGES RIKSBANK]
+      numerals: [[0.02, 0.06, 0.27, 0.28], [0.74, 0.66, 0.23, 0.24]]
+      name_at: [[0.03, 0.86, 0.3, 0.1]]
+      words_at: [[0.34, 0.04, 0.63, 0.13]]
+    back: {numerals: [[0.74, 0.04, 0.24, 0.26], [0.02, 0.72, 0.27, 0.25]], words_at: [[0.02, 0.04, 0.62, 0.13]]}
+    serial: {masks: ['@#########'], side: back, copies: 1, regions: [[0.03, 0.2, 0.4, 0.44]]}
     features:
       - id: watermark
         side: front
@@ -175,6 +179,18 @@ series:
         back: {subject: Christopher Polhem and the Falun copper mine}
         history: The Riksbank was founded in the reign of Charles XI. The back honors Christopher Polhem, the engineer who
           mechanized Sweden's mines. The first version was gray-blue, and was changed to red to avoid confusion with the hundred.
+      - id: se-1985-1000
+        value: 1000
+        words: [ETT TUSEN KRONOR]
+        pick: '67'
+        years: [1989, 2005]
+        size: [160, 82]
+        estimates: {XF: 125, UNC: 190}
+        front: {subject: King Gustav Vasa, colors: [gray, yellow, red]}
+        back: {subject: A harvest scene from Olaus Magnus}
+        varieties: [{year: 1989, pick: '60'}, {year: 2005, pick: '67'}]
+        history: Gustav Vasa broke with Denmark in 1523 and founded the modern Swedish state. The threshing scene comes from a
+          sixteenth-century history of the northern peoples. The later version adds a moving-image thread.
   - id: se-1963
     name: 1963-90 series
     years: [1963, 1990]
@@ -214,3 +230,109 @@ series:
         back: {subject: Northern lights and snowflakes}
         history: Gustaf VI Adolf, a keen archaeologist, was the last reigning monarch to be shown on Swedish notes, and stayed on
           this one long after his death in 1973. Snow crystals and the aurora decorate the back.
+      - id: se-1963-10-1968
+        value: 10
+        words: [TIO KRONOR]
+        pick: '56'
+        years: [1968, 1968]
+        commemorative: true
+        size: [120, 68]
+        estimates: {F: 2, XF: 4, UNC: 9}
+        front: {subject: Svea standing with a shield, colors: [blue], text: [1668-1968]}
+        back: {subject: The old Riksbank building in Stockholm}
+        history: This note marks three hundred years of the Riksbank, the world's oldest central bank. Many Swedes kept one as a
+          souvenir, so it is common in new condition.
+      - id: se-1963-50
+        value: 50
+        words: [FEMTIO KRONOR]
+        pick: '53'
+        years: [1965, 1990]
+        size: [130, 82]
+        estimates: {F: 6, XF: 12, UNC: 25}
+        front: {subject: King Gustav III, colors: [blue, green]}
+        back: {subject: Carl Linnaeus and a twinflower}
+        history: Gustav III founded the Swedish Academy and was shot at a masked ball in 1792. The botanist Linnaeus on the back
+          was later promoted to the front of the hundred.
+      - id: se-1963-100
+        value: 100
+        words: [ETT HUNDRA KRONOR]
+        pick: '54'
+        years: [1965, 1985]
+        size: [140, 82]
+        estimates: {F: 11, XF: 18, UNC: 38}
+        front: {subject: King Gustavus Adolphus, colors: [brown, red, blue]}
+        back: {subject: The warship Vasa}
+        history: The warrior king is paired with his flagship Vasa, which sank on its first voyage in 1628. It had been raised
+          from Stockholm harbor just four years before this note appeared.
+      - id: se-1963-1000
+        value: 1000
+        words: [ETT TUSEN KRONOR]
+        pick: '55'
+        years: [1976, 1988]
+        rarity: scarce
+        size: [180, 82]
+        estimates: {F: 110, XF: 170, UNC: 300}
+        front: {subject: King Charles XIV John, colors: [red, brown]}
+        back: {subject: A Bessemer steelworks}
+        history: One of Napoleon's marshals, Jean Bernadotte, became king of Sweden and founded the present dynasty. The back
+          honors the steel industry. So large a note was rarely saved.
+  - id: se-1952
+    name: Postwar issues
+    years: [1952, 1963]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: tumba-bruk
+    material: paper
+    front: {text: [SVERIGES RIKSBANK]}
+    features: [{id: watermark}, {id: guilloche}]
+    history: Through the 1950s Swedish notes kept their traditional figures, the seated Mother Svea, who personifies the nation,
+      and Gustav Vasa, who founded its monarchy. Each bears its year of printing, and the Riksbank made them at its own paper mill
+      at Tumba. These were the kronor of the postwar boom and the growing welfare state. A uniform series of kings replaced them
+      from 1963.
+    types:
+      - id: se-1952-5
+        value: 5
+        words: [FEM KRONOR]
+        pick: '42'
+        years: [1954, 1963]
+        size: [120, 68]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: King Gustaf VI Adolf, colors: [brown]}
+        back: {subject: Svea standing with a shield}
+        varieties: [{year: 1954, pick: '42'}, {year: 1962, pick: '50'}]
+        history: The reigning king, a keen archaeologist, appears on this brown five. The last two dates have a security thread,
+          and replacement notes marked with a star bring a premium.
+      - id: se-1952-10
+        value: 10
+        words: [TIO KRONOR]
+        pick: '43'
+        years: [1953, 1962]
+        size: [120, 68]
+        estimates: {F: 1.5, XF: 4, UNC: 9}
+        front: {subject: King Gustav Vasa, colors: [gray, blue]}
+        back: {subject: The Swedish arms}
+        history: The gray ten with Gustav Vasa was Sweden's most used note for a generation. Dates of the 1950s are plentiful, and
+          collectors usually try to gather every year.
+      - id: se-1952-50
+        value: 50
+        words: [FEMTIO KRONOR]
+        pick: '47'
+        years: [1955, 1962]
+        estimates: {F: 8, XF: 20, UNC: 50}
+        front: {subject: Svea seated, colors: [yellow, black]}
+        back: {subject: King Gustav Vasa}
+        varieties: [{year: 1955, pick: '44'}, {year: 1959, pick: '47'}]
+        history: The design of this nearly square note goes back to the 1890s, with Svea seated beside a lion. It had to be folded
+          to fit a wallet, so flat examples are uncommon.
+      - id: se-1952-100
+        value: 100
+        words: [ETT HUNDRA KRONOR]
+        pick: '48'
+        years: [1955, 1963]
+        estimates: {F: 12, XF: 25, UNC: 60}
+        front: {subject: Svea seated, colors: [yellow, black]}
+        back: {subject: King Gustav Vasa}
+        varieties: [{year: 1955, pick: '45'}, {year: 1959, pick: '48'}]
+        history: This large hundred was the last of a Victorian design that served for some sixty-five years. The final dates
+          survive in the greatest numbers and are the usual choice for a type collection.

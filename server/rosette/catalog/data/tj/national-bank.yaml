@@ -3,7 +3,7 @@ name: National Bank of Tajikistan
 country: Tajikistan
 country_code: TJ
 region: Asia
-years: [1995, null]
+years: [1994, null]
 printed_names: [БОНКИ МИЛЛИИ ТОҶИКИСТОН, БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, NATIONAL BANK OF TAJIKISTAN]
 languages: [en]
 currencies:
@@ -17,7 +17,7 @@ series:
   - id: tj-ruble
     name: Tajik ruble
     currency: tjr
-    years: [1994, 1994]
+    years: [1994, 1999]
     calendar: gregorian
     tender: withdrawn
     printer: goznak
@@ -40,8 +40,15 @@ series:
         pick: '1'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [brown], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: The parliament building}
+        front:
+          subject: The state emblem
+          colors: [brown]
+          numerals: [[0.13, 0.66, 0.19, 0.22], [0.67, 0.07, 0.11, 0.26], [0.84, 0.72, 0.14, 0.18]]
+          name_at: [[0.08, 0.04, 0.58, 0.18]]
+        back:
+          subject: The parliament building
+          numerals: [[0.21, 0.07, 0.11, 0.16], [0.79, 0.07, 0.11, 0.16], [0.03, 0.7, 0.13, 0.18]]
+        serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [[0.7, 0.52, 0.28, 0.13]]}
         history: The emblem shows a crown and seven stars above the sun rising over mountains. The note copies the tan of the old
           Soviet ruble, so that people would know it.
       - id: tj-ruble-5
@@ -50,8 +57,15 @@ series:
         pick: '2'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [blue], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: The parliament building}
+        front:
+          subject: The state emblem
+          colors: [blue]
+          numerals: [[0.13, 0.66, 0.19, 0.22], [0.67, 0.07, 0.11, 0.26], [0.84, 0.72, 0.14, 0.18]]
+          name_at: [[0.08, 0.04, 0.58, 0.18]]
+        back:
+          subject: The parliament building
+          numerals: [[0.21, 0.07, 0.11, 0.16], [0.79, 0.07, 0.11, 0.16], [0.03, 0.7, 0.13, 0.18]]
+        serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [[0.7, 0.52, 0.28, 0.13]]}
         history: Blue had been the color of five rubles since tsarist times, and Tajikistan kept the habit. Inflation made this
           note useless within a year or two.
       - id: tj-ruble-10
@@ -60,8 +74,15 @@ series:
         pick: '3'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [red, pink], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: The parliament building}
+        front:
+          subject: The state emblem
+          colors: [red, pink]
+          numerals: [[0.13, 0.66, 0.19, 0.22], [0.67, 0.07, 0.11, 0.26], [0.84, 0.72, 0.14, 0.18]]
+          name_at: [[0.08, 0.04, 0.58, 0.18]]
+        back:
+          subject: The parliament building
+          numerals: [[0.21, 0.07, 0.11, 0.16], [0.79, 0.07, 0.11, 0.16], [0.03, 0.7, 0.13, 0.18]]
+        serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [[0.7, 0.52, 0.28, 0.13]]}
         history: The red ten lacks only Lenin to pass for its Soviet ancestor at a glance. Unused bundles were sold off after
           2000, and remain very cheap.
       - id: tj-ruble-20
@@ -70,8 +91,15 @@ series:
         pick: '4'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [purple], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: The parliament building}
+        front:
+          subject: The state emblem
+          colors: [purple]
+          numerals: [[0.13, 0.66, 0.19, 0.22], [0.67, 0.07, 0.11, 0.26], [0.84, 0.72, 0.14, 0.18]]
+          name_at: [[0.08, 0.04, 0.58, 0.18]]
+        back:
+          subject: The parliament building
+          numerals: [[0.21, 0.07, 0.11, 0.16], [0.79, 0.07, 0.11, 0.16], [0.03, 0.7, 0.13, 0.18]]
+        serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [[0.7, 0.52, 0.28, 0.13]]}
         history: The twenty took over the violet of the Soviet 25. The square before the parliament was the scene of the rival
           demonstrations that led to war in 1992.
       - id: tj-ruble-50
@@ -80,8 +108,15 @@ series:
         pick: '5'
         size: [102, 55]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [green, olive], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: The parliament building}
+        front:
+          subject: The state emblem
+          colors: [green, olive]
+          numerals: [[0.13, 0.66, 0.19, 0.22], [0.67, 0.07, 0.11, 0.26], [0.84, 0.72, 0.14, 0.18]]
+          name_at: [[0.08, 0.04, 0.58, 0.18]]
+        back:
+          subject: The parliament building
+          numerals: [[0.21, 0.07, 0.11, 0.16], [0.79, 0.07, 0.11, 0.16], [0.03, 0.7, 0.13, 0.18]]
+        serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [[0.7, 0.52, 0.28, 0.13]]}
         history: At its introduction this note was officially worth about one US dollar. By the time of the somoni reform it was
           worth two or three cents.
       - id: tj-ruble-100
@@ -94,6 +129,36 @@ series:
         back: {subject: The parliament building}
         history: The higher values are slightly larger but repeat the same design. The text is in Tajik, a form of Persian written
           in Cyrillic with a few added letters.
+      - id: tj-ruble-200
+        value: 200
+        words: [ДУСАД РУБЛ]
+        pick: '7'
+        size: [121, 60]
+        estimates: {XF: 0.6, UNC: 1.5}
+        front: {subject: The state emblem, colors: [olive, purple]}
+        back: {subject: The parliament building in Dushanbe}
+        history: Goznak reused the patterns and formats of Soviet money for these notes, so they looked familiar from the first
+          day. The flag flies over the parliament on every back.
+      - id: tj-ruble-500
+        value: 500
+        words: [ПАНҶСАД РУБЛ]
+        pick: '8'
+        size: [121, 60]
+        estimates: {XF: 0.8, UNC: 2}
+        front: {subject: The state emblem, colors: [brown, pink]}
+        back: {subject: The parliament building in Dushanbe}
+        history: Issued while civil war was still being fought, this value became fifty diram in the reform of 2000. Unused stocks
+          were later sold, and it remains inexpensive.
+      - id: tj-ruble-1000
+        value: 1000
+        words: [ҲАЗОР РУБЛ]
+        pick: '9'
+        size: [143, 71]
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: The state emblem, colors: [brown, purple]}
+        back: {subject: The parliament building in Dushanbe}
+        history: The highest Tajik ruble note to circulate was released only in 1999, although it is dated 1994. It was exchanged
+          for a single somoni the following year.
   - id: tj-somoni
     name: Somoni series
     years: [1999, null]
@@ -180,6 +245,17 @@ series:
         back: {subject: The National Bank}
         history: Tursunzoda was the leading poet of Soviet Tajikistan, and a town bears his name. The globe beside him recalls his
           work as an envoy to writers in Asia and Africa.
+      - id: tj-somoni-3
+        value: 3
+        words: [СЕ СОМОНӢ, THREE SOMONI]
+        pick: '20'
+        years: [2010, 2010]
+        size: [141, 65]
+        estimates: {UNC: 2}
+        front: {subject: Shirinsho Shotemur, colors: [purple]}
+        back: {subject: The parliament building in Dushanbe}
+        history: Shirinsho Shotemur helped to win Tajikistan the rank of a full Soviet republic in 1929 and was shot in 1937. The
+          unusual value attracts collectors of odd denominations.
       - id: tj-somoni-5
         value: 5
         words: [ПАНҶ СОМОНӢ, FIVE SOMONI]
@@ -190,3 +266,65 @@ series:
         back: {subject: The tomb of Rudaki}
         history: Ayni, flogged by the emir of Bukhara as a reformer, wrote the first Tajik novels. Rudaki, who died in 941, is
           called the father of Persian poetry.
+      - id: tj-somoni-10
+        value: 10
+        words: [ДАҲ СОМОНӢ, TEN SOMONI]
+        pick: '16'
+        size: [147, 65]
+        estimates: {UNC: 3}
+        front: {subject: Mir Sayyid Ali Hamadani, colors: [red, orange]}
+        back: {subject: His mausoleum in Kulob}
+        history: Hamadani was a fourteenth-century Sufi poet and teacher who helped to spread Islam in Kashmir. His tomb in the
+          southern city of Kulob is a place of pilgrimage.
+      - id: tj-somoni-20
+        value: 20
+        words: [БИСТ СОМОНӢ, TWENTY SOMONI]
+        pick: '17'
+        size: [150, 65]
+        estimates: {UNC: 5}
+        front: {subject: Avicenna, colors: [brown, yellow]}
+        back: {subject: The Hisor fortress}
+        history: Avicenna, born near Bukhara about 980, wrote a medical canon that was taught in Europe for centuries. The gate on
+          the back belongs to a fortress west of Dushanbe.
+      - id: tj-somoni-50
+        value: 50
+        words: [ПАНҶОҲ СОМОНӢ, FIFTY SOMONI]
+        pick: '18'
+        size: [153, 65]
+        estimates: {UNC: 11}
+        front: {subject: Bobojon Ghafurov, colors: [blue]}
+        back: {subject: The Sino teahouse}
+        history: Bobojon Ghafurov led Soviet Tajikistan after the war and wrote the standard history of its people. The back shows
+          a teahouse with carved columns in the traditional style.
+      - id: tj-somoni-100
+        value: 100
+        words: [САД СОМОНӢ, ONE HUNDRED SOMONI]
+        pick: '19'
+        size: [156, 65]
+        estimates: {UNC: 20}
+        front: {subject: Ismail Samani, colors: [brown]}
+        back: {subject: A state palace in Dushanbe}
+        history: The currency is named for Ismail Samani, whose Persian-speaking state flourished around the year 900. His note
+          was the highest value for the somoni's first ten years.
+      - id: tj-somoni-200
+        value: 200
+        words: [ДУСАД СОМОНӢ, TWO HUNDRED SOMONI]
+        pick: '21'
+        years: [2010, null]
+        size: [159, 68]
+        estimates: {UNC: 38}
+        front: {subject: Nusratullo Makhsum, colors: [brown, yellow]}
+        back: {subject: The National Library in Dushanbe}
+        history: Nusratullo Makhsum was the first head of Soviet Tajikistan and died in Stalin's purges. The value was added in
+          2010, on the tenth anniversary of the currency.
+      - id: tj-somoni-500
+        value: 500
+        words: [ПАНҶСАД СОМОНӢ, FIVE HUNDRED SOMONI]
+        pick: '22'
+        years: [2010, null]
+        size: [162, 71]
+        estimates: {UNC: 85}
+        front: {subject: Rudaki, colors: [purple, gray]}
+        back: {subject: The Palace of the Nation}
+        history: Rudaki, court poet to the Samanids, is regarded as the father of Persian literature. The back shows the
+          president's domed palace. This top value is seldom collected.

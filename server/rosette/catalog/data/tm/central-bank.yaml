@@ -113,6 +113,28 @@ series:
         back: {subject: The mausoleum of Turabek Khanum}
         history: The tomb at Konye-Urgench has a mosaic dome that is read as a calendar. This was the top value at the launch, and
           the undated printing is the scarcer.
+      - id: tm-1993-1000
+        value: 1000
+        words: [BIR MÜŇ MANAT]
+        pick: '8'
+        years: [1995, 1995]
+        size: [156, 78]
+        estimates: {XF: 1.5, UNC: 4}
+        front: {subject: Saparmurat Niyazov and a government building, colors: [green]}
+        back: {subject: The state emblem}
+        history: The thousand was added two years after the manat began at two to the US dollar. The emblem on the back combines
+          an Akhal-Teke horse with five carpet patterns.
+      - id: tm-1993-5000
+        value: 5000
+        words: [BÄŞ MÜŇ MANAT]
+        pick: '9'
+        years: [1996, 2000]
+        size: [156, 78]
+        estimates: {XF: 2, UNC: 5}
+        front: {subject: Saparmurat Niyazov and a government building, colors: [purple]}
+        back: {subject: The state emblem}
+        history: For years this note was worth about a dollar at the official rate and far less on the street. Later dates add
+          medals to the portrait of the president.
       - id: tm-1993-10000
         value: 10000
         words: [ON MÜŇ MANAT]
@@ -133,8 +155,17 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [TÜRKMENISTANYŇ MERKEZI BANKY], numerals: [top-left], name_at: [bottom, bottom-left], words_at: [top]}
-    serial: {masks: ['@@#######'], copies: 2, regions: [bottom-left, right]}
+    front:
+      text: [TÜRKMENISTANYŇ MERKEZI BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
+      numerals: [[0.02, 0.05, 0.15, 0.28], [0.78, 0.58, 0.19, 0.36]]
+      name_at: [[0.03, 0.78, 0.8, 0.14]]
+      words_at: [[0.16, 0.1, 0.32, 0.14]]
+    back:
+      text: [TÜRKMENISTANYŇ MERKEZI BANKY, XXI ASYR - TÜRKMENIŇ ALTYN ASYRY]
+      numerals: [[0.84, 0.06, 0.13, 0.24], [0.8, 0.7, 0.17, 0.24]]
+      name_at: [[0.04, 0.07, 0.72, 0.12]]
+      words_at: [[0.23, 0.76, 0.34, 0.14]]
+    serial: {masks: ['@@#######'], copies: 2, regions: [[0.04, 0.68, 0.24, 0.12], [0.91, 0.14, 0.07, 0.72]]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
       - {id: security-thread}
@@ -177,3 +208,103 @@ series:
         history: >-
           The eighteenth-century poet Magtymguly urged the Turkmen tribes to unite, and his verses are known by heart throughout the
           country. The central bank's tower fills the back.
+      - id: tm-2009-20
+        value: 20
+        words: [ÝIGRIMI MANAT]
+        pick: '25'
+        size: [138, 69]
+        estimates: {UNC: 10}
+        front: {subject: Görogly, colors: [purple], text: [GÖROGLY BEG TÜRKMEN]}
+        back: {subject: The Ruhyýet Palace in Ashgabat}
+        history: Görogly is the outlaw hero of an epic sung across the Turkic world. The back usually shows a marble congress
+          hall, though the 2017 issue has a sports venue instead.
+      - id: tm-2009-50
+        value: 50
+        words: [ELLI MANAT]
+        pick: '26'
+        size: [144, 72]
+        estimates: {UNC: 22}
+        front: {subject: Gorkut Ata, colors: [green], text: [GORKUT ATA TÜRKMEN]}
+        back: {subject: The parliament building in Ashgabat}
+        history: Gorkut Ata is the wise bard of the old Oghuz tales, from which the Turkmen trace their traditions. Commemorative
+          printings of 2017 and 2020 add an emblem to the front.
+      - id: tm-2009-100
+        value: 100
+        words: [ÝÜZ MANAT]
+        pick: '27'
+        size: [150, 75]
+        estimates: {UNC: 42}
+        front: {subject: Oghuz Khan, colors: [blue], text: [OGUZ HAN TÜRKMEN]}
+        back: {subject: The presidential palace in Ashgabat}
+        history: Oghuz Khan is the legendary ancestor of the Turkmen tribes. This is the highest value in everyday use, and the
+          back shows the gold-domed palace of the president.
+  - id: tm-2005
+    name: 2005 series
+    currency: tmm
+    years: [2005, 2005]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: de-la-rue
+    material: paper
+    front: {text: [TÜRKMENISTANYŇ MERKEZI BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]}
+    back: {text: [TÜRKMENISTANYŇ MERKEZI BANKY, XXI ASYR - TÜRKMENIŇ ALTYN ASYRY]}
+    serial: {masks: ['@@#######'], copies: 2, regions: [[0.07, 0.63, 0.22, 0.14], [0.91, 0.2, 0.07, 0.58]]}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: The last notes of the old manat all carry the portrait of Saparmurat Niyazov, the president for life who styled
+      himself Türkmenbaşy, head of the Turkmen. The backs proclaim a golden age and show the new marble buildings of Ashgabat.
+      Niyazov died in 2006, and the currency was replaced at five thousand to one in 2009. Most survivors were never used and are
+      inexpensive.
+    types:
+      - id: tm-2005-50
+        value: 50
+        words: [ELLI MANAT]
+        pick: '17'
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Saparmurat Niyazov, colors: [purple]}
+        back: {subject: An Akhal-Teke horse and a racecourse}
+        history: The golden stallion Yanardag belonged to the president and also appears in the state emblem. The note was worth
+          far less than a US cent, and hardly circulated.
+      - id: tm-2005-100
+        value: 100
+        words: [ÝÜZ MANAT]
+        pick: '18'
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: Saparmurat Niyazov, colors: [red]}
+        back: {subject: The central bank building}
+        history: The back shows the headquarters of the central bank, one of the towers built with the income from natural gas.
+          Collectors mostly buy this value as part of a set.
+      - id: tm-2005-500
+        value: 500
+        words: [BÄŞ ÝÜZ MANAT]
+        pick: '19'
+        estimates: {XF: 1, UNC: 2.5}
+        front: {subject: Saparmurat Niyazov, colors: [brown]}
+        back: {subject: Turkmen jewelry}
+        history: Heavy silver ornaments set with carnelian, like those on the back, were the traditional wealth of Turkmen brides.
+          The note became ten tenge in the reform of 2009.
+      - id: tm-2005-1000
+        value: 1000
+        words: [BIR MÜŇ MANAT]
+        pick: '20'
+        estimates: {XF: 1, UNC: 3}
+        front:
+          subject: Saparmurat Niyazov
+          colors: [green]
+          numerals: [[0.73, 0.03, 0.23, 0.17], [0.02, 0.1, 0.2, 0.11]]
+          name_at: [[0.22, 0.04, 0.46, 0.09]]
+        back:
+          subject: The presidential palace
+          numerals: [[0.03, 0.05, 0.24, 0.17], [0.78, 0.12, 0.19, 0.11]]
+          name_at: [[0.4, 0.06, 0.46, 0.1]]
+        history: The gold-domed palace on the back was built for Niyazov in the 1990s. Above it is his presidential emblem, an
+          eagle with five heads, one for each province.
+      - id: tm-2005-5000
+        value: 5000
+        words: [BÄŞ MÜŇ MANAT]
+        pick: '21'
+        estimates: {XF: 2, UNC: 5}
+        front: {subject: Saparmurat Niyazov, colors: [blue]}
+        back: {subject: The presidential palace}
+        history: This note equaled exactly one new manat at the redenomination. It saw more real use than the lower values, but is
+          still easy to find in uncirculated condition.
