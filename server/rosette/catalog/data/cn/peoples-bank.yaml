@@ -22,12 +22,12 @@ series:
     printer: china-banknote
     material: paper
     rarity: common
-    front: {numerals: [[0.27, 0.27, 0.23, 0.24], top-right, bottom-left], text: [中国人民银行, 毛泽东, '1893-1976'], name_at: [[0.15, 0.03,
-                0.45, 0.16]], words_at: [[0.28, 0.5, 0.22, 0.18]]}
-    back: {numerals: [top-left, top-right, [0.03, 0.72, 0.33, 0.24]], text: [ZHONGGUO RENMIN YINHANG], name_at: [[0.42, 0.04, 0.48,
-            0.12]]}
-    serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####'], regions: [[0.02, 0.66, 0.28, 0.2],
-            right]}
+    front: {numerals: [[0.26, 0.26, 0.26, 0.23], [0.86, 0.04, 0.12, 0.2]], text: [中国人民银行, 毛泽东, 1893-1976],
+        name_at: [[0.19, 0.04, 0.39, 0.13]], words_at: [[0.28, 0.52, 0.23, 0.16]]}
+    back: {numerals: [[0.05, 0.05, 0.16, 0.15], [0.9, 0.05, 0.07, 0.2], [0.04, 0.73, 0.36, 0.23]],
+        text: [ZHONGGUO RENMIN YINHANG], name_at: [[0.47, 0.06, 0.44, 0.08]]}
+    serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####'], regions: [[0.02, 0.7, 0.25, 0.13],
+        [0.92, 0.34, 0.06, 0.44]]}
     features:
       - {id: raised-print, side: front, at: [0.75, 0.5]}
       - {id: tactile-marks, side: front, at: [0.92, 0.88]}
@@ -48,7 +48,7 @@ series:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows an orchid.}
         varieties:
           - {name: '1999', pick: '895', year: 1999}
-          - {name: '2019', year: 2019}
+          - {name: '2019', pick: '912', year: 2019}
         history: Three stone lanterns stand in Hangzhou's West Lake, where candles are lit in them at the Mid-Autumn Festival.
           Collectors hunt this cheap note for lucky serial numbers.
       - id: cn-fifth-5
@@ -56,7 +56,8 @@ series:
         words: [伍圆, 5 YUAN]
         size: [135, 63]
         estimates: {UNC: 2}
-        front: {subject: Mao Zedong and a narcissus, colors: [purple]}
+        front: {subject: Mao Zedong and a narcissus, colors: [purple], numerals: [[0.26, 0.26, 0.26, 0.23],
+            [0.86, 0.04, 0.12, 0.2], [0.03, 0.82, 0.11, 0.12]]}
         back: {subject: Mount Tai}
         features:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows a narcissus.}
@@ -103,7 +104,8 @@ series:
         words: [伍拾圆, 50 YUAN]
         size: [150, 70]
         estimates: {UNC: 12}
-        front: {subject: Mao Zedong and a chrysanthemum, colors: [green]}
+        front: {subject: Mao Zedong and a chrysanthemum, colors: [green], numerals: [[0.26, 0.26, 0.26, 0.23],
+            [0.86, 0.04, 0.12, 0.2], [0.03, 0.82, 0.11, 0.12]]}
         back: {subject: The Potala Palace in Lhasa}
         features:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
@@ -117,10 +119,11 @@ series:
       - id: cn-fifth-100
         value: 100
         words: [壹佰圆, 100 YUAN]
-        years: [1999, 2005]
+        years: [1999, 2014]
         size: [155, 77]
         estimates: {UNC: 22}
-        front: {subject: Mao Zedong and plum blossom, colors: [red, pink]}
+        front: {subject: Mao Zedong and plum blossom, colors: [red, pink], numerals: [[0.26, 0.26, 0.26, 0.23],
+            [0.86, 0.04, 0.12, 0.2], [0.03, 0.82, 0.11, 0.12]]}
         back: {subject: The Great Hall of the People}
         features:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
@@ -143,8 +146,8 @@ series:
         estimates: {UNC: 20}
         front: {subject: Mao Zedong and a gold 100, colors: [red, pink]}
         back: {subject: The Great Hall of the People, text: [2015年]}
-        serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####'], regions: [[0.02, 0.66, 0.28, 0.2],
-                right], copies: 2}
+        serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####'],
+            regions: [[0.02, 0.73, 0.21, 0.09], [0.93, 0.37, 0.05, 0.4]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
           - {id: rolling-ink, side: front, at: [0.38, 0.38], check: Tilt the note. The central 100 turns from gold to green.}
@@ -154,7 +157,7 @@ series:
           serial at the right edge, which tells it apart at once.
   - id: cn-fourth
     name: Fourth series renminbi
-    years: [1980, 1996]
+    years: [1980, 1998]
     calendar: gregorian
     tender: exchangeable
     printer: china-banknote
@@ -181,10 +184,12 @@ series:
         tender: current
         size: [115, 52]
         estimates: {UNC: 0.5}
-        front: {subject: A Gaoshan man and a Manchu man, colors: [brown], numerals: [bottom-left, bottom-right], name_at: [
-                top-right], words_at: [right]}
-        back: {subject: The national emblem, text: ['1980'], name_at: [top], numerals: [left, top-right], colors: [brown, purple]}
-        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [bottom]}
+        front: {subject: A Gaoshan man and a Manchu man, colors: [brown], numerals: [[0.08, 0.77, 0.08, 0.14],
+            [0.89, 0.73, 0.06, 0.18]], name_at: [[0.53, 0.08, 0.4, 0.09]], words_at: [[0.62, 0.41, 0.22, 0.23]]}
+        back: {subject: The national emblem, text: ['1980'], name_at: [[0.04, 0.09, 0.56, 0.08]],
+            numerals: [[0.14, 0.48, 0.08, 0.24], [0.77, 0.23, 0.07, 0.23]], colors: [brown, purple],
+            words_at: [[0.7, 0.5, 0.21, 0.11]]}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.31, 0.82, 0.26, 0.09]]}
         history: The two men represent the Gaoshan of Taiwan and the Manchu of the northeast. Worth a tenth of a yuan, the note is
           still valid and sold by the bundle.
       - id: cn-fourth-0.2
@@ -212,16 +217,18 @@ series:
         tender: current
         size: [125, 58]
         estimates: {UNC: 0.6}
-        front: {subject: A Miao woman and a Zhuang woman, colors: [purple, red], numerals: [bottom-left, bottom-right], name_at: [
-                top-right], words_at: [right]}
-        back: {subject: The national emblem, text: ['1980'], name_at: [top]}
-        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [bottom]}
+        front: {subject: A Miao woman and a Zhuang woman, colors: [purple, red], numerals: [[0.08, 0.74, 0.08, 0.16],
+            [0.88, 0.77, 0.06, 0.14]], name_at: [[0.53, 0.07, 0.39, 0.1]], words_at: [[0.63, 0.38, 0.22, 0.22]]}
+        back: {subject: The national emblem, text: ['1980'], name_at: [[0.04, 0.08, 0.57, 0.09]], colors: [purple, red, brown],
+            numerals: [[0.13, 0.5, 0.1, 0.23], [0.78, 0.23, 0.11, 0.22]], words_at: [[0.73, 0.49, 0.21, 0.11]]}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.2, 0.83, 0.22, 0.1]]}
         history: The Miao and the Zhuang, China's largest minority, live in the southern hills. Specialists sort this still valid
           note by the way its inks glow under ultraviolet light.
       - id: cn-fourth-1
         value: 1
         words: [壹圆, YI YUAN]
         pick: '884'
+        years: [1980, 1998]
         size: [140, 63]
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: A Dong woman and a Yao woman, colors: [red, pink]}
@@ -235,7 +242,7 @@ series:
         value: 2
         words: [贰圆, ER YUAN]
         pick: '885'
-        years: [1980, 1990]
+        years: [1980, 1996]
         size: [145, 63]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: A Uyghur woman and a Yi woman, colors: [green]}
@@ -249,7 +256,7 @@ series:
         value: 5
         words: [伍圆, WU YUAN]
         pick: '886'
-        years: [1980, 1980]
+        years: [1980, 1998]
         size: [150, 70]
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: A Tibetan woman and a Hui man, colors: [brown]}
@@ -263,7 +270,7 @@ series:
         value: 10
         words: [拾圆, SHI YUAN]
         pick: '887'
-        years: [1980, 1980]
+        years: [1980, 1998]
         size: [155, 70]
         estimates: {F: 2, XF: 5, UNC: 10}
         front: {subject: A Han man and a Mongol man, colors: [blue, gray]}
@@ -277,7 +284,7 @@ series:
         value: 50
         words: [伍拾圆, WU SHI YUAN]
         pick: '888'
-        years: [1980, 1990]
+        years: [1980, 1998]
         size: [160, 77]
         estimates: {F: 10, XF: 20, UNC: 40}
         front: {subject: 'An intellectual, a farmer and a worker', colors: [green, black, yellow]}
@@ -295,7 +302,7 @@ series:
         value: 100
         words: [壹佰圆, YI BAI YUAN]
         pick: '889'
-        years: [1980, 1990]
+        years: [1980, 1998]
         size: [165, 77]
         estimates: {F: 16, XF: 25, UNC: 45}
         front: {subject: 'Mao Zedong, Zhou Enlai, Liu Shaoqi and Zhu De', colors: [blue, gray, black]}
@@ -311,7 +318,7 @@ series:
           has no security thread and is worth much more.
   - id: cn-third
     name: Third series renminbi
-    years: [1960, 1972]
+    years: [1960, 1986]
     calendar: gregorian
     tender: exchangeable
     printer: china-banknote
@@ -334,7 +341,7 @@ series:
         label: 1 Jiao
         words: [壹角, YI JIAO]
         pick: '877'
-        years: [1962, 1962]
+        years: [1962, 1986]
         size: [105, 50]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: Students going to work in the fields, colors: [brown, purple]}
@@ -347,7 +354,7 @@ series:
         label: 2 Jiao
         words: [贰角, ER JIAO]
         pick: '878'
-        years: [1962, 1962]
+        years: [1962, 1986]
         size: [110, 50]
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The Yangtze bridge at Wuhan, colors: [green]}
@@ -360,7 +367,7 @@ series:
         label: 5 Jiao
         words: [伍角, WU JIAO]
         pick: '880'
-        years: [1972, 1972]
+        years: [1972, 1986]
         size: [115, 50]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: Women in a textile mill, colors: [purple, pink]}
@@ -371,7 +378,7 @@ series:
         value: 1
         words: [壹圆, YI YUAN]
         pick: '874'
-        years: [1960, 1960]
+        years: [1960, 1986]
         size: [131, 57]
         estimates: {F: 2, XF: 5, UNC: 12}
         front: {subject: A woman driving a tractor, colors: [red, pink]}
@@ -399,7 +406,7 @@ series:
         value: 5
         words: [伍圆, WU YUAN]
         pick: '876'
-        years: [1960, 1960]
+        years: [1960, 1986]
         size: [142, 63]
         estimates: {F: 4, XF: 12, UNC: 35}
         front: {subject: A steelworker, colors: [brown, red]}
@@ -413,7 +420,7 @@ series:
         value: 10
         words: [拾圆, SHI YUAN]
         pick: '879'
-        years: [1965, 1965]
+        years: [1965, 1986]
         size: [157, 72]
         estimates: {F: 4, XF: 12, UNC: 35}
         front: {subject: People's deputies leaving the Great Hall, colors: [black, gray, pink]}
@@ -422,6 +429,147 @@ series:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Tiananmen with rays of light.}
         history: Known as the Great Unity note for its crowd of delegates of many nationalities, this was China's largest value
           for two decades, and a good part of a month's wage.
+  - id: cn-second
+    name: Second series renminbi
+    years: [1953, 1956]
+    calendar: gregorian
+    tender: withdrawn
+    printer: china-banknote
+    material: paper
+    rarity: common
+    front: {text: [中國人民銀行]}
+    back: {text: [中國人民銀行]}
+    serial: {masks: ['#######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      Dated 1953 and released from March 1955, the second series replaced the inflated money of the civil war at 10,000 to one.
+      China could not yet print large notes securely, so the three highest values were made in the Soviet Union. They were
+      recalled in 1964, after the two allies fell out. Genuine survivors are costly, and copies are everywhere.
+    types:
+      - id: cn-second-0.1
+        value: 0.1
+        numeral: '1'
+        label: 1 Jiao
+        words: [壹角]
+        pick: '863'
+        years: [1953, 1953]
+        size: [115, 52.5]
+        estimates: {F: 5, XF: 25, UNC: 90}
+        front: {subject: A tractor at work, colors: [brown, yellow], text: [一九五三年]}
+        back: {subject: The national emblem}
+        history: >-
+          The tractor promised mechanized farming in the first year of the first Five-Year Plan. Printed in large numbers, this is
+          among the more affordable notes above the fen.
+      - id: cn-second-0.2
+        value: 0.2
+        numeral: '2'
+        label: 2 Jiao
+        words: [貳角, 贰角]
+        pick: '864'
+        years: [1953, 1953]
+        size: [120, 55]
+        estimates: {F: 10, XF: 60, UNC: 250}
+        front: {subject: A steam train, colors: [black, green], text: [一九五三年]}
+        back: {subject: The national emblem}
+        history: >-
+          The locomotive stands for a railway network being rebuilt after twelve years of war. Railway collectors compete with
+          Chinese ones for it, and clean examples are hard to find.
+      - id: cn-second-0.5
+        value: 0.5
+        numeral: '5'
+        label: 5 Jiao
+        words: [伍角]
+        pick: '865'
+        years: [1953, 1953]
+        size: [125, 57.5]
+        estimates: {F: 3, XF: 15, UNC: 50}
+        front: {subject: A hydroelectric dam, colors: [purple, pink], text: [一九五三年]}
+        back: {subject: The national emblem}
+        history: >-
+          Water pours through the gates of a dam in the northeast. The note stayed in use until a new five jiao arrived in the
+          1970s, so it survives in some quantity.
+      - id: cn-second-1
+        value: 1
+        words: [壹圓]
+        pick: '866'
+        years: [1953, 1953]
+        size: [150, 67.5]
+        rarity: scarce
+        estimates: {F: 60, XF: 300, UNC: 900}
+        front: {subject: Tiananmen, colors: [red], text: [一九五三年]}
+        back: {subject: The national emblem}
+        history: >-
+          The red one yuan shows the Gate of Heavenly Peace hung with lanterns. Its ink proved prone to fading, and a darker
+          version replaced it after only six years.
+      - id: cn-second-1-1956
+        value: 1
+        words: [壹圓]
+        pick: '871'
+        years: [1956, 1956]
+        size: [150, 67.5]
+        rarity: scarce
+        estimates: {F: 40, XF: 200, UNC: 600}
+        front: {subject: Tiananmen, colors: [black, blue], text: [一九五六年]}
+        back: {subject: The national emblem}
+        history: >-
+          Known to collectors as the black one yuan, this revision dropped the lanterns from the gate and added its two slogans.
+          It reached the public in 1961.
+      - id: cn-second-2
+        value: 2
+        words: [貳圓, 贰圓]
+        pick: '867'
+        years: [1953, 1953]
+        size: [155, 70]
+        rarity: scarce
+        estimates: {F: 50, XF: 250, UNC: 700}
+        front: {subject: Pagoda Hill at Yan'an, colors: [blue], text: [一九五三年]}
+        back: {subject: The national emblem}
+        history: >-
+          The pagoda overlooks Yan'an, the town of cave dwellings where the Communists had their headquarters after the Long
+          March. Most examples were worn out in daily use.
+      - id: cn-second-3
+        value: 3
+        words: [叁圓]
+        pick: '868'
+        years: [1953, 1953]
+        printer: goznak
+        size: [160, 72.5]
+        rarity: rare
+        estimates: {F: 1500, XF: 4000}
+        front: {subject: The Longyuankou bridge in the Jinggang Mountains, colors: [green], text: [一九五三年]}
+        back: {subject: The national emblem}
+        history: >-
+          The only three yuan note of the renminbi borrowed its value from the Soviet three rubles. Few escaped the recall of
+          1964, and nearly every example offered cheaply is a copy.
+      - id: cn-second-5-1956
+        value: 5
+        words: [伍圓]
+        pick: '872'
+        years: [1956, 1956]
+        size: [165, 75]
+        rarity: scarce
+        estimates: {F: 60, XF: 300, UNC: 900}
+        front: {subject: A parade of China's nationalities, colors: [brown, yellow], text: [一九五六年]}
+        back: {subject: The national emblem}
+        history: >-
+          Marchers in the dress of many nationalities carry banners calling for unity. This Chinese-made printing of 1962 followed
+          a red-brown Soviet one, and comes with two different watermarks.
+      - id: cn-second-10
+        value: 10
+        words: [拾圓]
+        pick: '870'
+        years: [1953, 1953]
+        printer: goznak
+        size: [210, 85]
+        rarity: very_rare
+        estimates: {F: 12000, XF: 30000}
+        front: {subject: A worker and a peasant woman, colors: [black, gray], text: [一九五三年]}
+        back: {subject: The national emblem}
+        history: >-
+          The big black ten is the largest renminbi note made for circulation. It was worth too much to put aside when it was
+          recalled, so genuine examples are great rarities.
   - id: cn-fen
     name: Fen notes of 1953
     years: [1953, 1953]
@@ -447,8 +595,9 @@ series:
         pick: '860'
         size: [90, 42.5]
         estimates: {VF: 0.1, UNC: 0.5}
-        front: {subject: A truck, colors: [yellow, brown]}
-        back: {subject: The national emblem}
+        front: {subject: A truck, colors: [yellow, brown], name_at: [[0.31, 0.07, 0.38, 0.15]],
+            words_at: [[0.13, 0.4, 0.22, 0.21]]}
+        back: {subject: The national emblem, text: [中國人民銀行]}
         history: Worth a hundredth of a yuan, the yellow truck note is among the cheapest in the world. Many were folded into
           paper pineapples and boats as household ornaments.
       - id: cn-fen-0.02

@@ -26,7 +26,7 @@ series:
       words_at: [top-left]}
     back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI], numerals: [
             top-left, bottom-right], words_at: [bottom-left]}
-    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right, right]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the hero in the portrait.}
       - {id: security-thread}
@@ -41,6 +41,7 @@ series:
       - id: id-2022-1000
         value: 1000
         words: [SERIBU RUPIAH]
+        pick: '162'
         size: [121, 65]
         estimates: {UNC: 0.7}
         front: {subject: Tjut Meutia, text: [TJUT MEUTIA], colors: [olive, green]}
@@ -51,6 +52,7 @@ series:
       - id: id-2022-2000
         value: 2000
         words: [DUA RIBU RUPIAH]
+        pick: '163'
         size: [126, 65]
         estimates: {UNC: 0.8}
         front: {subject: Mohammad Hoesni Thamrin, text: [MOHAMMAD HOESNI THAMRIN], colors: [gray]}
@@ -60,6 +62,7 @@ series:
       - id: id-2022-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
+        pick: '164'
         size: [131, 65]
         estimates: {UNC: 1}
         front: {subject: Idham Chalid, text: [IDHAM CHALID], colors: [brown, orange]}
@@ -69,6 +72,7 @@ series:
       - id: id-2022-10000
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
+        pick: '165'
         size: [136, 65]
         estimates: {UNC: 2}
         front: {subject: Frans Kaisiepo, text: [FRANS KAISIEPO], colors: [purple]}
@@ -78,6 +82,7 @@ series:
       - id: id-2022-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
+        pick: '166'
         size: [141, 65]
         estimates: {UNC: 3}
         front: {subject: Sam Ratulangi, text: [RATULANGI], colors: [green]}
@@ -87,6 +92,7 @@ series:
       - id: id-2022-50000
         value: 50000
         words: [LIMA PULUH RIBU RUPIAH]
+        pick: '167'
         size: [146, 65]
         estimates: {UNC: 6}
         front: {subject: Djuanda Kartawidjaja, text: [DJUANDA KARTAWIDJAJA], colors: [blue]}
@@ -96,6 +102,7 @@ series:
       - id: id-2022-100000
         value: 100000
         words: [SERATUS RIBU RUPIAH]
+        pick: '168'
         size: [151, 65]
         estimates: {UNC: 10}
         front: {subject: Sukarno and Mohammad Hatta, text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
@@ -111,11 +118,13 @@ series:
     printer: peruri
     material: paper
     rarity: common
-    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2016], numerals: [top-left, bottom-right],
-      name_at: [right], words_at: [top-left]}
-    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI], numerals: [
-            top-left, bottom-right], name_at: [[0.7, 0.68, 0.29, 0.12]], words_at: [bottom-left]}
-    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.03, 0.62, 0.3, 0.14], top-right]}
+    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2016],
+        numerals: [[0.02, 0.04, 0.31, 0.22], [0.87, 0.66, 0.07, 0.31]], name_at: [[0.66, 0.48, 0.26, 0.15]],
+        words_at: [[0.03, 0.26, 0.29, 0.08]]}
+    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI],
+        numerals: [[0.02, 0.05, 0.06, 0.26], [0.73, 0.75, 0.25, 0.19]], name_at: [[0.73, 0.67, 0.25, 0.08]],
+        words_at: [[0.02, 0.84, 0.3, 0.09]]}
+    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.05, 0.65, 0.24, 0.11], [0.76, 0.08, 0.23, 0.12]]}
     features:
       - {id: watermark, side: front, at: [0.88, 0.35], check: Hold the note up to a light. The watermark shows a national hero.}
       - {id: security-thread}
@@ -236,8 +245,13 @@ series:
         pick: '141'
         size: [141, 65]
         estimates: {UNC: 0.7}
-        front: {subject: Kapitan Pattimura, text: [KAPITAN PATTIMURA], colors: [blue, green, purple]}
-        back: {subject: Maitara and Tidore islands, text: [PULAU MAITARA DAN TIDORE]}
+        front: {subject: Kapitan Pattimura, text: [KAPITAN PATTIMURA], colors: [blue, green, purple],
+            numerals: [[0.03, 0.06, 0.29, 0.23], [0.9, 0.35, 0.07, 0.35]], name_at: [[0.02, 0.76, 0.3, 0.08]],
+            words_at: [[0.02, 0.84, 0.38, 0.1]]}
+        back: {subject: Maitara and Tidore islands, text: [PULAU MAITARA DAN TIDORE], numerals: [[0.02, 0.06, 0.08, 0.32],
+            [0.7, 0.76, 0.27, 0.2]], name_at: [[0.64, 0.06, 0.33, 0.08]], words_at: [[0.3, 0.85, 0.36, 0.11]]}
+        serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.01, 0.84, 0.27, 0.11], [0.7, 0.14, 0.27, 0.12]],
+            replacement: ['X@@######']}
         history: Pattimura, shown with his machete, led a Moluccan revolt in 1817 and was hanged for it. This is probably the
           Indonesian note most often found in beginners' collections.
       - id: id-2000-2000
@@ -247,8 +261,12 @@ series:
         years: [2009, 2016]
         size: [141, 65]
         estimates: {UNC: 0.8}
-        front: {subject: Prince Antasari, text: [PANGERAN ANTASARI], colors: [gray]}
-        back: {subject: Dayak dancers, text: [TARIAN ADAT DAYAK]}
+        front: {subject: Prince Antasari, text: [PANGERAN ANTASARI], colors: [gray], numerals: [[0.03, 0.06, 0.29, 0.23],
+            [0.9, 0.35, 0.07, 0.35]], name_at: [[0.02, 0.76, 0.3, 0.08]], words_at: [[0.02, 0.84, 0.38, 0.1]]}
+        back: {subject: Dayak dancers, text: [TARIAN ADAT DAYAK], numerals: [[0.02, 0.06, 0.08, 0.32], [0.7, 0.76, 0.27, 0.2]],
+            name_at: [[0.64, 0.06, 0.33, 0.08]], words_at: [[0.3, 0.85, 0.36, 0.11]]}
+        serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.01, 0.84, 0.27, 0.11], [0.7, 0.14, 0.27, 0.12]],
+            replacement: ['X@@######']}
         history: Antasari led the Banjar War against the Dutch in southern Borneo until smallpox killed him in 1862. His was the
           first 2,000 rupiah note.
       - id: id-2000-5000
@@ -284,6 +302,9 @@ series:
         estimates: {UNC: 4}
         front: {subject: Oto Iskandar di Nata, text: [OTO ISKANDAR DI NATA], colors: [green]}
         back: {subject: Tea pickers, text: [PEMETIK TEH]}
+        varieties:
+          - {name: 2004 design, pick: '144'}
+          - {name: 2011 revision, pick: '151'}
         history: Oto Iskandar di Nata, a Sundanese nationalist and minister in the first cabinet, was abducted and killed in 1945.
           The tea gardens are those of his native West Java.
       - id: id-2000-50000
@@ -295,6 +316,9 @@ series:
         estimates: {UNC: 7}
         front: {subject: I Gusti Ngurah Rai, text: [I GUSTI NGURAH RAI], colors: [blue]}
         back: {subject: 'The temple on Lake Beratan, Bali', text: [DANAU BERATAN, BEDUGUL]}
+        varieties:
+          - {name: 2005 design, pick: '145'}
+          - {name: 2011 revision, pick: '152'}
         history: Ngurah Rai died with all his men in a last stand against the Dutch in 1946. Bali's airport bears his name, and
           the lake temple is a much photographed sight.
       - id: id-2000-100000
@@ -317,7 +341,7 @@ series:
     printer: peruri
     material: paper
     rarity: common
-    front: {text: [BANK INDONESIA, DIREKSI]}
+    front: {text: [BANK INDONESIA, DIREKSI, GUBERNUR]}
     back: {text: [BANK INDONESIA, BARANGSIAPA MENIRU MEMALSUKAN UANG KERTAS]}
     serial: {masks: ['@@@######'], side: back, copies: 2, replacement: [X@@######]}
     features:
@@ -333,7 +357,7 @@ series:
         value: 100
         words: [SERATUS RUPIAH]
         pick: '122'
-        years: [1984, 1984]
+        years: [1984, 1991]
         size: [136, 68]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: A Victoria crowned pigeon, text: ['1984', GOURA VICTORIA], colors: [red]}
@@ -346,7 +370,7 @@ series:
         value: 500
         words: [LIMA RATUS RUPIAH]
         pick: '123'
-        years: [1988, 1988]
+        years: [1988, 1991]
         size: [140, 68]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A Javan rusa stag, text: ['1988', RUSA TIMOR], colors: [green]}
@@ -465,6 +489,24 @@ series:
         back: {subject: A flag raising, text: [PENGIBARAN BENDERA]}
         history: Soepratman composed the national anthem and first played it on his violin in 1928. His portrait was brought in
           quickly to replace that of the fallen Suharto.
+      - id: id-1992-100000
+        value: 100000
+        words: [SERATUS RIBU RUPIAH]
+        pick: '140'
+        years: [1999, 2004]
+        printer: note-printing-australia
+        material: polymer
+        size: [151, 65]
+        estimates: {VF: 6, UNC: 18}
+        front: {subject: Sukarno and Hatta with the proclamation, colors: [red, orange, yellow], text: [PROKLAMASI, SOEKARNO,
+            MOHAMMAD HATTA, '1999']}
+        back: {subject: The parliament building in Jakarta}
+        features:
+          - {id: clear-window}
+          - {id: watermark, name: Shadow image, check: Hold the note up to a light. A faint image appears within the polymer.}
+        history: >-
+          The first 100,000 rupiah note was printed abroad on polymer, partly to build up cash before the year 2000. A paper
+          design with the same two founders replaced it five years later.
   - id: id-2020
     name: Independence commemorative
     years: [2020, 2020]
@@ -500,13 +542,14 @@ series:
           Almost all were kept as souvenirs.
   - id: id-1975
     name: Issues of 1975 to 1987
-    years: [1975, 1987]
+    years: [1975, 1991]
     calendar: gregorian
     tender: withdrawn
     printer: peruri
     material: paper
     rarity: common
     front: {text: [BANK INDONESIA, DIREKSI, GUBERNUR]}
+    back: {text: [BANK INDONESIA, BARANGSIAPA MENIRU MEMALSUKAN UANG KERTAS]}
     serial: {masks: ['@@@######'], side: back, copies: 2, replacement: [X@@######]}
     features:
       - {id: watermark}
@@ -521,7 +564,7 @@ series:
         value: 100
         words: [SERATUS RUPIAH]
         pick: '116'
-        years: [1977, 1977]
+        years: [1977, 1983]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A Javan rhinoceros, text: ['1977'], colors: [red]}
         back: {subject: A Javan rhinoceros in the forest}
@@ -532,7 +575,7 @@ series:
         value: 500
         words: [LIMA RATUS RUPIAH]
         pick: '117'
-        years: [1977, 1977]
+        years: [1977, 1981]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: A woman with orchids, text: ['1977'], colors: [green]}
         back: {subject: The Bank Indonesia building in Jakarta}
@@ -542,7 +585,7 @@ series:
         value: 500
         words: [LIMA RATUS RUPIAH]
         pick: '121'
-        years: [1982, 1982]
+        years: [1982, 1987]
         size: [140, 68]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A man beside a giant corpse flower, text: ['1982'], colors: [green]}
@@ -554,7 +597,7 @@ series:
         value: 1000
         words: [SERIBU RUPIAH]
         pick: '113'
-        years: [1975, 1975]
+        years: [1975, 1979]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: Prince Diponegoro, text: [DIPONEGORO, '1975'], colors: [blue, teal]}
         back: {subject: A farmer plowing with buffalo}
@@ -564,7 +607,7 @@ series:
         value: 1000
         words: [SERIBU RUPIAH]
         pick: '119'
-        years: [1980, 1980]
+        years: [1980, 1986]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Dr. Soetomo, text: [SOETOMO, '1980'], colors: [blue]}
         back: {subject: Sianok Canyon in Sumatra}
@@ -575,7 +618,7 @@ series:
         value: 1000
         words: [SERIBU RUPIAH]
         pick: '124'
-        years: [1987, 1987]
+        years: [1987, 1991]
         size: [144, 68]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
         front: {subject: Sisingamangaraja XII, text: [SISINGAMANGARAJA XII, '1987'], colors: [blue, gray]}
@@ -586,7 +629,7 @@ series:
         value: 5000
         words: [LIMA RIBU RUPIAH]
         pick: '125'
-        years: [1986, 1986]
+        years: [1986, 1991]
         size: [144, 72]
         estimates: {F: 1, XF: 4, UNC: 9}
         front: {subject: Teuku Umar, text: [TEUKU UMAR, '1986'], colors: [brown]}
@@ -597,13 +640,268 @@ series:
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
         pick: '126'
-        years: [1985, 1985]
+        years: [1985, 1991]
         size: [148, 72]
         estimates: {F: 2, XF: 6, UNC: 14}
         front: {subject: Kartini and the Prambanan temple, text: [KARTINI, '1985'], colors: [purple]}
         back: {subject: A woman graduate}
         history: Kartini, a Javanese noblewoman who died at 25, argued in her letters for the education of girls. The graduate on
           the back shows her hope fulfilled.
+      - id: id-1975-5000-1975
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '114'
+        years: [1975, 1979]
+        estimates: {F: 4, XF: 15, UNC: 40}
+        front: {subject: A fisherman with a net, colors: [brown], text: ['1975']}
+        back: {subject: Sailing boats}
+        history: >-
+          A fisherman hauls his net on one side and sailing boats cross the other, a tribute to a nation of islands. It was a
+          large sum before the devaluation of 1978.
+      - id: id-1975-5000-1980
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '120'
+        years: [1980, 1985]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: A diamond cutter, colors: [brown], text: ['1980']}
+        back: {subject: Toraja houses in Sulawesi}
+        history: >-
+          The craftsman works at his wheel in the diamond country of southern Borneo. The boat-shaped roofs on the back belong to
+          the Toraja people of the Sulawesi highlands.
+      - id: id-1975-10000-1975
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '115'
+        years: [1975, 1978]
+        rarity: scarce
+        estimates: {F: 20, XF: 70, UNC: 180}
+        front: {subject: A relief from Borobudur, colors: [green, red], text: ['1975']}
+        back: {subject: A Balinese mask}
+        history: >-
+          The fierce Balinese mask has made this one of the most admired of all Indonesian notes. Few people could afford to save
+          the top value, so it is costly today.
+      - id: id-1975-10000-1979
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '118'
+        years: [1979, 1984]
+        estimates: {F: 3, XF: 9, UNC: 22}
+        front: {subject: A gamelan orchestra, colors: [purple], text: ['1979']}
+        back: {subject: The Prambanan temple}
+        history: >-
+          Musicians play the bronze gongs and keys of a Javanese gamelan. The Hindu temple on the back was built near Yogyakarta
+          in the ninth century and is the largest in the country.
+  - id: id-1968
+    name: Sudirman series
+    years: [1968, 1976]
+    calendar: gregorian
+    tender: withdrawn
+    printer: pertjetakan-kebajoran
+    material: paper
+    rarity: common
+    front: {text: [BANK INDONESIA, GUBERNUR, DIREKTUR, '1968']}
+    serial: {masks: ['@@@######'], side: back, copies: 2, replacement: ['X@@######']}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+      - {id: letterpress-serial}
+    history: >-
+      Suharto's New Order replaced Sukarno's portrait with that of General Sudirman, who led the guerrilla war against the Dutch
+      from a sedan chair while dying of tuberculosis. With eleven values, it is the longest series that Bank Indonesia has issued.
+      The backs show the industries on which the government staked its recovery from the inflation of the 1960s.
+    types:
+      - id: id-1968-1
+        value: 1
+        words: [SATU RUPIAH]
+        pick: '102'
+        years: [1968, 1968]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: General Sudirman, colors: [red]}
+        back: {subject: A woman preparing copra}
+        history: >-
+          Dried coconut was a leading export of the eastern islands. This was the last one rupiah note, soon replaced by an
+          aluminum coin, and it remains common in new condition.
+      - id: id-1968-2.5
+        value: 2.5
+        numeral: 2½
+        label: 2½ Rupiah
+        words: [DUA SETENGAH RUPIAH]
+        pick: '103'
+        years: [1968, 1968]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: General Sudirman, colors: [blue]}
+        back: {subject: A woman with a sheaf of rice}
+        history: >-
+          The odd value descends from the Dutch rijksdaalder of two and a half guilders. This was its final appearance on an
+          Indonesian note, which appeals to collectors of fractions.
+      - id: id-1968-5
+        value: 5
+        words: [LIMA RUPIAH]
+        pick: '104'
+        years: [1968, 1968]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: General Sudirman, colors: [purple]}
+        back: {subject: A dam under construction}
+        history: >-
+          The great dam at Jatiluhur in West Java had just been completed to water the rice plain and light Jakarta. Coins took
+          over this value early in the 1970s.
+      - id: id-1968-10
+        value: 10
+        words: [SEPULUH RUPIAH]
+        pick: '105'
+        years: [1968, 1968]
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: General Sudirman, colors: [brown]}
+        back: {subject: An oil refinery}
+        history: >-
+          Oil was about to transform the state's finances, as prices soared in the following decade. The note itself was soon
+          replaced by a coin and is still inexpensive.
+      - id: id-1968-25
+        value: 25
+        words: [DUA PULUH LIMA RUPIAH]
+        pick: '106'
+        years: [1968, 1968]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: General Sudirman, colors: [green]}
+        back: {subject: The Ampera Bridge in Palembang}
+        history: >-
+          The lifting bridge over the Musi River was paid for with Japanese war reparations and opened in 1965. It was first named
+          for Sukarno, and renamed after his fall.
+      - id: id-1968-50
+        value: 50
+        words: [LIMA PULUH RUPIAH]
+        pick: '107'
+        years: [1968, 1968]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: General Sudirman, colors: [purple, blue]}
+        back: {subject: An airliner in a hangar}
+        history: >-
+          Mechanics service a Douglas DC-3, the aircraft that first tied the islands together by air. Aviation collectors seek
+          this last fifty rupiah note, which a coin replaced in the 1970s.
+      - id: id-1968-100
+        value: 100
+        words: [SERATUS RUPIAH]
+        pick: '108'
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: General Sudirman, colors: [red]}
+        back: {subject: The port of Tanjung Priok}
+        history: >-
+          Tanjung Priok is the harbor of Jakarta and the busiest in the country. The red hundred was an everyday note for nearly a
+          decade, until the rhinoceros design followed it.
+      - id: id-1968-500
+        value: 500
+        words: [LIMA RATUS RUPIAH]
+        pick: '109'
+        estimates: {F: 2, XF: 8, UNC: 25}
+        front: {subject: General Sudirman, colors: [green, black]}
+        back: {subject: A spinning mill}
+        history: >-
+          Food and clothing were the first promises of the New Order's five-year plan, and the mill stands for the second. The
+          note is much scarcer unused than the lower values.
+      - id: id-1968-1000
+        value: 1000
+        words: [SERIBU RUPIAH]
+        pick: '110'
+        years: [1968, 1974]
+        estimates: {F: 3, XF: 12, UNC: 35}
+        front: {subject: General Sudirman, colors: [orange, brown]}
+        back: {subject: The Pusri fertilizer plant}
+        history: >-
+          The plant at Palembang turned natural gas into fertilizer for the new high-yielding rice. The note went into circulation
+          in January 1969 and was withdrawn in September 1977.
+      - id: id-1968-5000
+        value: 5000
+        words: [LIMA RIBU RUPIAH]
+        pick: '111'
+        years: [1968, 1974]
+        rarity: scarce
+        estimates: {F: 20, XF: 70, UNC: 180}
+        front: {subject: General Sudirman, colors: [teal, green]}
+        back: {subject: The Tonasa cement plant}
+        history: >-
+          The cement works in South Sulawesi opened in the year of the note's date. So large a sum was seldom put aside, and this
+          is one of the two keys to the set.
+      - id: id-1968-10000
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '112'
+        years: [1968, 1974]
+        rarity: scarce
+        estimates: {F: 20, XF: 70, UNC: 180}
+        front: {subject: General Sudirman, colors: [brown, purple]}
+        back: {subject: Tin mining on Bangka}
+        history: >-
+          The island of Bangka has been one of the world's chief sources of tin for three centuries. The top value was worth about
+          25 US dollars when new, and few survive uncirculated.
+  - id: id-1960
+    name: Sukarno series
+    years: [1960, 1967]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANK INDONESIA, GUBERNUR, DIREKTUR, '1960']}
+    serial: {masks: ['@@@######', '@@######', '@######'], side: back, copies: 2}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      These notes are dated 1960 but were held back until December 1965, when they became the new rupiah at a thousand old to one.
+      By then Sukarno was already losing power to the army. Each pairs his portrait with dancers of the islands. Souvenir
+      imitations that curl in the palm are sold as charms and greatly outnumber the genuine high values.
+    types:
+      - id: id-1960-5
+        value: 5
+        words: [LIMA RUPIAH]
+        pick: '82'
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Sukarno, colors: [purple]}
+        back: {subject: A dancer}
+        history: >-
+          The lowest value of the set was worth 5,000 old rupiah on the day of the reform. It is found with a watermark of either
+          Sukarno or a buffalo's head.
+      - id: id-1960-10
+        value: 10
+        words: [SEPULUH RUPIAH]
+        pick: '83'
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Sukarno, colors: [green]}
+        back: {subject: Two dancers}
+        history: >-
+          Sukarno, whose mother was Balinese, was a keen patron of dance and painting. This is one of the easier notes of the
+          series to find, though seldom without folds.
+      - id: id-1960-25
+        value: 25
+        words: [DUA PULUH LIMA RUPIAH]
+        pick: '84'
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {subject: Sukarno, colors: [green, yellow]}
+        back: {subject: A dancer}
+        history: >-
+          Prices went on rising steeply through 1966, and this value soon became small change. Collectors separate printings made
+          in England from those of the state works in Jakarta.
+      - id: id-1960-50
+        value: 50
+        words: [LIMA PULUH RUPIAH]
+        pick: '85'
+        estimates: {F: 5, XF: 15, UNC: 40}
+        front: {subject: Sukarno, colors: [blue]}
+        back: {subject: Dancers}
+        history: >-
+          The blue fifty circulated while Suharto was stripping the man on it of his offices. Notes of the Sudirman series
+          replaced it from 1968, and most were turned in.
+      - id: id-1960-100
+        value: 100
+        words: [SERATUS RUPIAH]
+        pick: '86'
+        estimates: {F: 6, XF: 20, UNC: 50}
+        front: {subject: Sukarno, colors: [red, brown]}
+        back: {subject: A dancing couple}
+        history: >-
+          The red hundred is a favorite with admirers of the first president, who keep prices firm within Indonesia. Buyers should
+          look for a true watermark, which the souvenir copies lack.
   - id: id-1958
     name: Sukarno-era issues
     currency: old
@@ -725,6 +1023,54 @@ series:
         back: {subject: A bird of paradise}
         history: The bird of paradise belongs to western New Guinea, which Sukarno was then campaigning to take from the Dutch.
           This is the top value of the flowers and birds set.
+      - id: id-1958-10-1963
+        value: 10
+        words: [SEPULUH RUPIAH]
+        pick: '89'
+        years: [1963, 1963]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 0.3, XF: 1, UNC: 3}
+        front: {subject: A woodcarver, text: ['1963']}
+        back: {subject: A traditional house}
+        history: >-
+          A carver shapes a statue on this note of the handicrafts series. The design was first dated 1958 and returned in new
+          colors in 1963, when it already bought very little.
+      - id: id-1958-25-1959
+        value: 25
+        words: [DUA PULUH LIMA RUPIAH]
+        pick: '67'
+        years: [1959, 1959]
+        printer: de-la-rue
+        estimates: {F: 0.5, XF: 2, UNC: 5}
+        front: {subject: Water lilies, colors: [green], text: [1 DJANUARI 1959]}
+        back: {subject: Great egrets}
+        history: >-
+          Water lilies on the front are matched by white egrets on the back, both common sights in the flooded rice fields of
+          Java. It belongs to the flowers and birds set.
+      - id: id-1958-50-1959
+        value: 50
+        words: [LIMA PULUH RUPIAH]
+        pick: '68'
+        years: [1959, 1959]
+        printer: de-la-rue
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {subject: A sunflower, colors: [brown, orange, blue], text: [1 DJANUARI 1959]}
+        back: {subject: White-bellied sea eagles}
+        history: >-
+          The white-bellied sea eagle fishes along every coast of the archipelago. Its spread wings make this one of the boldest
+          designs among the London-engraved flowers and birds notes.
+      - id: id-1958-10000
+        value: 10000
+        words: [SEPULUH RIBU RUPIAH]
+        pick: '101'
+        years: [1964, 1964]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Two fishermen, colors: [green, red], text: ['1964']}
+        back: {subject: A village on the water}
+        history: >-
+          The highest value of the old rupiah was printed first in red and then in green as inflation peaked. At the reform of
+          December 1965 it became just ten new rupiah.
   - id: id-sen
     name: Volunteer sen notes
     years: [1964, 1964]

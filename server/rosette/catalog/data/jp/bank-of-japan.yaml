@@ -22,9 +22,11 @@ series:
     printer: japan-printing-bureau
     material: mitsumata
     rarity: common
-    front: {text: [日本銀行券, 日本銀行, BANK OF JAPAN, 国立印刷局製造], numerals: [[0.1, 0.3, 0.4, 0.32], bottom-right]}
-    back: {text: [NIPPON GINKO], numerals: [[0.6, 0.04, 0.39, 0.32], bottom-left], name_at: [[0.15, 0.03, 0.4, 0.14]]}
-    serial: {masks: ['@@######@@'], copies: 2, regions: [top-left, bottom-right]}
+    front: {text: [日本銀行券, 日本銀行, BANK OF JAPAN, 国立印刷局製造], numerals: [[0.1, 0.3, 0.4, 0.32], bottom-right],
+        words_at: [[0.02, 0.02, 0.35, 0.14]]}
+    back: {text: [NIPPON GINKO], numerals: [[0.64, 0.03, 0.34, 0.29], [0.02, 0.82, 0.16, 0.13]],
+        name_at: [[0.11, 0.06, 0.43, 0.1]]}
+    serial: {masks: ['@@######@@'], copies: 2, regions: [[0.07, 0.16, 0.32, 0.09], [0.6, 0.82, 0.25, 0.09]]}
     features:
       - {id: watermark, side: front, at: [0.5, 0.5], check: 'Hold the note up to a light. The watermark shows the same portrait, against
           fine patterns.'}
@@ -43,7 +45,8 @@ series:
         words: [千円]
         size: [150, 76]
         estimates: {UNC: 10}
-        front: {subject: Kitasato Shibasaburo, text: [北里柴三郎], colors: [blue], numerals: [[0.08, 0.3, 0.27, 0.26], bottom-right]}
+        front: {subject: Kitasato Shibasaburo, text: [北里柴三郎], colors: [blue], numerals: [[0.11, 0.3, 0.21, 0.26],
+            [0.85, 0.82, 0.12, 0.12]]}
         back: {subject: Hokusai's Great Wave off Kanagawa}
         features:
           - {id: hologram, side: front, at: [0.17, 0.8], check: Tilt the note. The portrait in the patch turns its head.}
@@ -54,7 +57,8 @@ series:
         words: [五千円]
         size: [156, 76]
         estimates: {UNC: 42}
-        front: {subject: Tsuda Umeko, text: [津田梅子], colors: [purple], numerals: [[0.38, 0.32, 0.26, 0.3], bottom-right]}
+        front: {subject: Tsuda Umeko, text: [津田梅子], colors: [purple], numerals: [[0.39, 0.32, 0.22, 0.23],
+            [0.85, 0.81, 0.12, 0.13]]}
         back: {subject: Wisteria}
         features:
           - {id: watermark, side: front, at: [0.16, 0.55], check: 'Hold the note up to a light. The watermark shows the same portrait,
@@ -67,7 +71,8 @@ series:
         words: [壱万円]
         size: [160, 76]
         estimates: {UNC: 80}
-        front: {subject: Shibusawa Eiichi, text: [渋沢栄一], colors: [brown]}
+        front: {subject: Shibusawa Eiichi, text: [渋沢栄一], colors: [brown], numerals: [[0.17, 0.32, 0.25, 0.24],
+            [0.85, 0.83, 0.13, 0.11]]}
         back: {subject: Tokyo Station}
         features:
           - {id: watermark, side: front, at: [0.54, 0.5], check: 'Hold the note up to a light. The watermark shows the same portrait,
@@ -83,9 +88,10 @@ series:
     printer: japan-printing-bureau
     material: mitsumata
     rarity: common
-    front: {numerals: [top-left, top-right], text: [日本銀行券, 日本銀行, 国立印刷局製造], name_at: [left], words_at: [left]}
+    front: {numerals: [[0.02, 0.03, 0.14, 0.13], [0.85, 0.03, 0.13, 0.13]], text: [日本銀行券, 日本銀行, 国立印刷局製造],
+        name_at: [[0.04, 0.29, 0.26, 0.36]], words_at: [[0.04, 0.39, 0.26, 0.15]]}
     back: {text: [NIPPON GINKO], numerals: [top-right, bottom-left], name_at: [top]}
-    serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [top-left, bottom-right]}
+    serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [[0.09, 0.17, 0.26, 0.1], [0.62, 0.85, 0.22, 0.09]]}
     features:
       - {id: watermark, side: front, at: [0.5, 0.5], check: Hold the note up to a light. The watermark shows the same portrait.}
       - {id: raised-print, side: front, at: [0.76, 0.5]}
@@ -104,7 +110,8 @@ series:
         size: [150, 76]
         estimates: {UNC: 10}
         front: {subject: Noguchi Hideyo, text: [野口英世], colors: [blue]}
-        back: {subject: 'Mount Fuji, Lake Motosu and cherry blossom'}
+        back: {subject: 'Mount Fuji, Lake Motosu and cherry blossom', numerals: [[0.83, 0.06, 0.14, 0.13],
+            [0.1, 0.79, 0.13, 0.12]], name_at: [[0.22, 0.06, 0.54, 0.12]]}
         history: Noguchi, a farmer's son with a badly burned hand, became a bacteriologist in New York and died studying yellow
           fever in Accra. Serials come in black, brown and navy.
       - id: jp-series-e-5000
@@ -114,7 +121,8 @@ series:
         size: [156, 76]
         estimates: {UNC: 42}
         front: {subject: Higuchi Ichiyo, text: [樋口一葉], colors: [purple]}
-        back: {subject: Ogata Korin's Irises, numerals: [top-left, top-right]}
+        back: {subject: Ogata Korin's Irises, numerals: [[0.02, 0.06, 0.14, 0.15], [0.83, 0.06, 0.14, 0.15]],
+            name_at: [[0.3, 0.08, 0.36, 0.1]]}
         features:
           - {id: hologram, side: front, at: [0.11, 0.82]}
         history: Higuchi wrote her stories of Tokyo's poor before dying of tuberculosis at 24. The irises come from a gilded
@@ -126,7 +134,8 @@ series:
         size: [160, 76]
         estimates: {UNC: 80}
         front: {subject: Fukuzawa Yukichi, text: [福沢諭吉], colors: [brown]}
-        back: {subject: The phoenix of Byodo-in temple, colors: [brown, olive]}
+        back: {subject: The phoenix of Byodo-in temple, colors: [brown, olive], numerals: [[0.82, 0.05, 0.15, 0.13],
+            [0.03, 0.82, 0.15, 0.13]], name_at: [[0.18, 0.06, 0.49, 0.12]]}
         features:
           - {id: hologram, side: front, at: [0.11, 0.82]}
         history: Fukuzawa, founder of Keio University, was the only figure kept from the previous series. The bronze phoenix comes
@@ -173,9 +182,11 @@ series:
         commemorative: true
         size: [154, 76]
         estimates: {UNC: 20}
-        front: {subject: The Shureimon gate in Okinawa, text: [守礼門], colors: [green, gray]}
-        back: {subject: A scene from The Tale of Genji and Murasaki Shikibu, text: [源氏物語, 紫式部], numerals: [top-right, bottom-left,
-                bottom]}
+        front: {subject: The Shureimon gate in Okinawa, text: [守礼門], colors: [green, gray], numerals: [[0.03, 0.03, 0.18, 0.11],
+            [0.86, 0.04, 0.12, 0.14]], name_at: [[0.03, 0.3, 0.26, 0.35]], words_at: [[0.03, 0.4, 0.26, 0.15]]}
+        back: {subject: A scene from The Tale of Genji and Murasaki Shikibu, text: [源氏物語, 紫式部],
+            numerals: [[0.84, 0.03, 0.14, 0.13], [0.03, 0.81, 0.14, 0.15], [0.42, 0.85, 0.2, 0.12]],
+            name_at: [[0.17, 0.03, 0.48, 0.13]]}
         features:
           - {id: color-shift-ink, side: front, at: [0.92, 0.1], check: Tilt the note. The value at upper right turns from
               blue-green to purple.}
@@ -391,7 +402,7 @@ series:
         material: mitsumata
         size: [156, 76]
         estimates: {F: 4, XF: 8, UNC: 18}
-        front: {subject: Iwakura Tomomi, text: [岩倉具視], colors: [blue]}
+        front: {subject: Iwakura Tomomi, text: [岩倉具視, 日本政府印刷庁製造], colors: [blue]}
         back: {subject: Mount Fuji, text: [NIPPON GINKO]}
         serial: {masks: ['@######@', '@@######@']}
         history: The courtier Iwakura helped to bring about the Meiji Restoration. This first version has a darker, fuller frame
@@ -405,11 +416,25 @@ series:
         material: mitsumata
         size: [164, 76]
         estimates: {F: 8, XF: 15, UNC: 35}
-        front: {subject: Prince Shotoku, text: [聖徳太子], colors: [gray, green]}
+        front: {subject: Prince Shotoku, text: [聖徳太子, 日本政府印刷庁製造], colors: [gray, green]}
         back: {subject: The Hall of Dreams at Horyu-ji, text: [NIPPON GINKO]}
         serial: {masks: ['@######@', '@@######@']}
         history: Inflation made this high value necessary in 1950. It became the target of Japan's most famous counterfeiting
           case, which forced a new design in 1963.
+      - id: jp-postwar-50
+        value: 50
+        words: [五十円, 50 YEN]
+        pick: '88'
+        years: [1951, 1958]
+        printer: japan-printing-bureau
+        size: [144, 68]
+        estimates: {F: 3, XF: 10, UNC: 30}
+        front: {subject: Takahashi Korekiyo, colors: [black, orange, olive], text: [高橋是清, 日本政府印刷庁製造]}
+        back: {subject: The Bank of Japan, text: [NIPPON GINKO]}
+        serial: {masks: ['@######@']}
+        history: >-
+          Takahashi, seven times finance minister, steered Japan out of the Depression and was murdered by army rebels in 1936. A
+          coin soon replaced his note, the scarcest of Series B.
   - id: jp-wartime
     name: Wartime issues
     years: [1930, 1946]

@@ -22,11 +22,13 @@ series:
     material: cotton-abaca
     size: [160, 66]
     rarity: common
-    front: {numerals: [top-left, bottom-right], text: [REPUBLIKA NG PILIPINAS, ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL,
-            PINAGPALA ANG BAYAN NA ANG DIYOS AY ANG PANGINOON, Pangulo ng Pilipinas], name_at: [[0.4, 0.02, 0.4, 0.12]], words_at: [
-        bottom]}
-    back: {numerals: [top-left, right], words_at: [bottom]}
-    serial: {masks: ['@######', '@@######', '@#######', '@@#######'], copies: 2, regions: [bottom-left, top-right]}
+    front: {numerals: [[0.02, 0.04, 0.12, 0.45], [0.8, 0.82, 0.18, 0.14]], text: [REPUBLIKA NG PILIPINAS,
+        ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL AT PINANANAGUTAN NG REPUBLIKA NG PILIPINAS,
+        PINAGPALA ANG BAYAN NA ANG DIYOS AY ANG PANGINOON, Pangulo ng Pilipinas, Tagapangasiwa ng Bangko Sentral],
+        name_at: [[0.42, 0.04, 0.37, 0.08]], words_at: [[0.5, 0.86, 0.32, 0.09]]}
+    back: {numerals: [[0.02, 0.06, 0.16, 0.15], right], words_at: [[0.45, 0.88, 0.34, 0.09]]}
+    serial: {masks: ['@######', '@@######', '@#######', '@@#######'], copies: 2, regions: [[0.03, 0.73, 0.2, 0.11],
+        [0.76, 0.08, 0.2, 0.11]]}
     features:
       - {id: watermark, side: front, at: [0.85, 0.5], check: Hold the note up to a light. The watermark shows the portrait and the
           value.}
@@ -116,7 +118,9 @@ series:
     material: polymer
     size: [160, 66]
     rarity: common
-    front: {text: [REPUBLIKA NG PILIPINAS]}
+    front: {text: [REPUBLIKA NG PILIPINAS,
+        ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL AT PINANANAGUTAN NG REPUBLIKA NG PILIPINAS, Pangulo ng Pilipinas,
+        Tagapangasiwa ng Bangko Sentral]}
     serial: {masks: ['@@#######', '@#######'], copies: 2}
     features:
       - {id: clear-window}
@@ -130,6 +134,7 @@ series:
       - id: ph-polymer-1000
         value: 1000
         words: [SANLIBONG PISO]
+        pick: '241'
         printer: note-printing-australia
         estimates: {UNC: 24}
         front: {subject: A Philippine eagle and a sampaguita flower, text: [PHILIPPINE EAGLE], colors: [blue]}
@@ -142,7 +147,7 @@ series:
         years: [2024, null]
         estimates: {UNC: 13}
         front: {subject: A Visayan spotted deer, text: [VISAYAN SPOTTED DEER], colors: [yellow]}
-        back: {subject: The Puerto Princesa underground river and a parrot}
+        back: {subject: The Puerto Princesa underground river and a parrot, text: [SUBTERRANEAN RIVER]}
         history: The spotted deer survives only in the forests of Panay and Negros. It replaced the Aquinos under a president
           named Marcos, a change that did not go unremarked.
       - id: ph-polymer-100
@@ -151,17 +156,18 @@ series:
         years: [2024, null]
         estimates: {UNC: 3}
         front: {subject: A Palawan peacock-pheasant, text: [PALAWAN PEACOCK-PHEASANT], colors: [purple]}
-        back: {subject: Mayon Volcano and a whale shark}
+        back: {subject: Mayon Volcano and a whale shark, text: [MAYON VOLCANO]}
         history: >-
           The peacock-pheasant, with its metallic blue plumage, lives only on Palawan. Mayon's near-perfect cone is kept from the paper
           note, and bird collectors have taken up the new one.
       - id: ph-polymer-50
         value: 50
         words: [LIMAMPUNG PISO]
+        pick: '237'
         years: [2024, null]
         estimates: {UNC: 2}
         front: {subject: A Visayan leopard cat, text: [VISAYAN LEOPARD CAT], colors: [red, pink]}
-        back: {subject: Taal Lake and a giant trevally}
+        back: {subject: Taal Lake and a giant trevally, text: [TAAL LAKE]}
         history: The small leopard cat hunts rats in the sugarcane fields of the central islands. As the cheapest of the polymer
           set, this is the one most often kept as a souvenir.
   - id: ph-new-design
@@ -173,8 +179,9 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [REPUBLIKA NG PILIPINAS, ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL AT PINANANAGUTAN NG REPUBLIKA NG
-            PILIPINAS, Pangulo ng Pilipinas]}
+    front: {text: [REPUBLIKA NG PILIPINAS,
+        ANG SALAPING ITO AY BAYARIN NG BANGKO SENTRAL AT PINANANAGUTAN NG REPUBLIKA NG PILIPINAS, Pangulo ng Pilipinas,
+        Tagapangasiwa ng Bangko Sentral]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
@@ -254,7 +261,7 @@ series:
         pick: '195'
         years: [2002, 2013]
         estimates: {F: 2, XF: 5, UNC: 10}
-        front: {subject: Diosdado Macapagal, text: [DIOSDADO], colors: [green]}
+        front: {subject: Diosdado Macapagal, text: [DIOSDADO P. MACAPAGAL], colors: [green]}
         back: {subject: Gloria Macapagal Arroyo taking her oath}
         history: The note shows a former president on the front and his daughter, the sitting one, on the back, sworn in during
           the protests of 2001. It was always little used.
@@ -275,7 +282,8 @@ series:
         pick: '197'
         years: [1991, 2012]
         estimates: {F: 8, XF: 15, UNC: 35}
-        front: {subject: 'José Abad Santos, Vicente Lim and Josefa Llanes Escoda', colors: [blue]}
+        front: {subject: 'José Abad Santos, Vicente Lim and Josefa Llanes Escoda', colors: [blue], text: [JOSE ABAD SANTOS,
+            VICENTE LIM, JOSEFA LLANES ESCODA]}
         back: {subject: The Banaue rice terraces and the Manunggul jar}
         history: A chief justice, a general and the founder of the Girl Scouts were all killed for resisting the Japanese
           occupation. Most of these notes were turned in before demonetization, leaving few for collectors.
@@ -288,7 +296,7 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, Pangulo ng Pilipinas]}
+    front: {text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, Pangulo ng Pilipinas, Tagapangasiwa ng Bangko Sentral]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
@@ -361,6 +369,77 @@ series:
         history: >-
           Osmeña restored civil government after the liberation. The legislature pictured here was padlocked under martial law. An overprint
           of 1978 honors the centenary of his birth.
+      - id: ph-bagong-lipunan-100
+        value: 100
+        words: [SANDAANG PISO]
+        pick: '164'
+        years: [1973, 1985]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Manuel Roxas, colors: [purple], text: [ROXAS, ANG BAGONG LIPUNAN]}
+        back: {subject: The central bank's buildings in Manila}
+        history: >-
+          Roxas, first president of the independent republic, takes the highest value of the martial law years. The back was
+          changed during the series to show the bank's new headquarters.
+      - id: ph-bagong-lipunan-5-1969
+        value: 5
+        words: [LIMANG PISO]
+        pick: '143'
+        years: [1969, 1973]
+        printer: de-la-rue-and-giesecke
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Andrés Bonifacio, colors: [green], text: [BONIFACIO]}
+        back: {subject: Members of the Katipunan signing in blood}
+        history: >-
+          The founder of the Katipunan moved to the five when the notes changed to Filipino. This first version lacks the New
+          Society slogan, which was added over the watermark area later.
+      - id: ph-bagong-lipunan-10-1969
+        value: 10
+        words: [SAMPUNG PISO]
+        pick: '144'
+        years: [1969, 1973]
+        printer: de-la-rue-and-giesecke
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Apolinario Mabini, colors: [brown], text: [MABINI]}
+        back: {subject: Barasoain Church}
+        history: >-
+          Mabini and the church at Malolos had shared the one peso note of the English series before moving to the ten. Printings
+          from before martial law carry no New Society slogan.
+      - id: ph-bagong-lipunan-20-1969
+        value: 20
+        words: [DALAWAMPUNG PISO]
+        pick: '145'
+        years: [1969, 1973]
+        printer: de-la-rue-and-giesecke
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Manuel Quezon, colors: [orange, brown], text: [QUEZON]}
+        back: {subject: Malacañang Palace}
+        history: >-
+          Quezon, who made Tagalog the basis of the national language, fittingly appears on the first twenty worded in it. The
+          note was called in soon after martial law was declared.
+      - id: ph-bagong-lipunan-50-1969
+        value: 50
+        words: [LIMAMPUNG PISO]
+        pick: '146'
+        years: [1969, 1973]
+        printer: de-la-rue-and-giesecke
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: Sergio Osmeña, colors: [red], text: [OSMEÑA]}
+        back: {subject: The Legislative Building}
+        history: >-
+          Osmeña began his long stay on the red fifty with this note. It circulated for only a few years before the version marked
+          Ang Bagong Lipunan replaced it.
+      - id: ph-bagong-lipunan-100-1969
+        value: 100
+        words: [SANDAANG PISO]
+        pick: '147'
+        years: [1969, 1973]
+        printer: de-la-rue-and-giesecke
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {subject: Manuel Roxas, colors: [purple], text: [ROXAS]}
+        back: {subject: The old central bank building}
+        history: >-
+          The top value of the first Filipino-language series shows the bank's early home in the walled city of Manila. It was a
+          large sum then, so few were saved unused.
   - id: ph-english
     name: English series
     years: [1949, 1969]
@@ -429,3 +508,23 @@ series:
         back: {subject: The Katipunan's code and the Balintawak monument}
         history: Bonifacio founded the Katipunan and the young Jacinto wrote its code of conduct. With the higher values withdrawn
           in the late 1950s, this became a mainstay of trade.
+      - id: ph-english-50
+        value: 50
+        words: [FIFTY PESOS]
+        pick: '138'
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Antonio Luna, colors: [black, red, pink], text: [LUNA]}
+        back: {subject: The blood compact of Sikatuna and Legazpi}
+        history: >-
+          General Luna commanded the republic's army against the Americans until rivals murdered him in 1899. The back follows a
+          painting by his brother Juan of a pact sealed on Bohol in 1565.
+      - id: ph-english-100
+        value: 100
+        words: [ONE HUNDRED PESOS]
+        pick: '139'
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: 'Melchora Aquino, known as Tandang Sora', colors: [black, yellow], text: [TANDANG SORA]}
+        back: {subject: Regimental flags of the revolution}
+        history: >-
+          Tandang Sora was in her eighties when she fed and nursed the rebels of 1896, and Spain deported her for it. Unused
+          stocks of the note later reached collectors.

@@ -21,10 +21,10 @@ series:
     printer: thai-note-printing
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.02, 0.73, 0.25, 0.22], bottom-right], name_at: [
-         [0.3, 0.42, 0.22, 0.16]], words_at: [[0.3, 0.55, 0.22, 0.14]]}
-    back: {numerals: [top-left, [0.03, 0.74, 0.28, 0.22]]}
-    serial: {masks: ['#@#######'], copies: 2, regions: [top, right]}
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.02, 0.75, 0.23, 0.18],
+        [0.76, 0.79, 0.16, 0.16]], name_at: [[0.33, 0.45, 0.17, 0.1]], words_at: [[0.34, 0.56, 0.16, 0.09]]}
+    back: {numerals: [[0.11, 0.21, 0.14, 0.16], [0.03, 0.75, 0.28, 0.18]]}
+    serial: {masks: ['#@#######'], copies: 2, regions: [[0.32, 0.04, 0.24, 0.09], [0.93, 0.22, 0.05, 0.54]]}
     features:
       - {id: raised-print}
       - {id: tactile-marks, side: front, at: [0.97, 0.45]}
@@ -113,10 +113,10 @@ series:
     printer: thai-note-printing
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.26, 0.36, 0.24, 0.26], top-right], name_at: [[
-                0.26, 0.18, 0.22, 0.16]]}
-    back: {numerals: [top-right, [0.02, 0.72, 0.26, 0.24]]}
-    serial: {masks: ['#@#######'], copies: 2, regions: [top-left, bottom-right]}
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.27, 0.39, 0.22, 0.21],
+        [0.86, 0.1, 0.11, 0.15]], name_at: [[0.28, 0.23, 0.2, 0.11]], words_at: [[0.86, 0.25, 0.12, 0.07]]}
+    back: {numerals: [[0.8, 0.04, 0.13, 0.12], [0.02, 0.73, 0.25, 0.2]]}
+    serial: {masks: ['#@#######'], copies: 2, regions: [[0.06, 0.07, 0.25, 0.09], [0.71, 0.88, 0.27, 0.09]]}
     features:
       - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows King Bhumibol.}
       - {id: security-thread, side: back, at: [0.68, 0.5]}
@@ -208,18 +208,57 @@ series:
         back: {subject: King Bhumibol visiting his people}
         history: This memorial note appeared a month before the royal cremation of October 2017. Its front is unchanged from the
           regular issue, so only the back shows which one you have.
+      - id: th-series-16-50-2017
+        value: 50
+        words: [ห้าสิบบาท]
+        pick: '131'
+        years: [2017, 2017]
+        commemorative: true
+        size: [144, 72]
+        estimates: {UNC: 3.5}
+        front: {subject: King Bhumibol, colors: [blue]}
+        back: {subject: King Bhumibol as a student and young king}
+        history: >-
+          The second of the five memorial notes recalls the years in which a student in Switzerland unexpectedly became king. Its
+          front is the same as that of the regular issue.
+      - id: th-series-16-500-2017
+        value: 500
+        words: [ห้าร้อยบาท]
+        pick: '133'
+        years: [2017, 2017]
+        commemorative: true
+        size: [156, 72]
+        estimates: {UNC: 24}
+        front: {subject: King Bhumibol, colors: [purple]}
+        back: {subject: King Bhumibol in middle age}
+        history: >-
+          This memorial note shows the king in his middle years, the time of his best-known rural projects. It was issued in
+          September 2017, and only the back sets it apart.
+      - id: th-series-16-1000-2017
+        value: 1000
+        words: [หนึ่งพันบาท]
+        pick: '134'
+        years: [2017, 2017]
+        commemorative: true
+        size: [162, 72]
+        estimates: {UNC: 45}
+        front: {subject: King Bhumibol, colors: [brown, gray]}
+        back: {subject: King Bhumibol in old age}
+        history: >-
+          The last of the memorial set shows the king near the end of his seventy years on the throne. Many families keep all five
+          values together in a frame or folder.
   - id: th-series-15
     name: Series 15
-    years: [2001, 2015]
+    years: [1997, 2015]
     calendar: none
     tender: current
     printer: thai-note-printing
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.15, 0.74, 0.28, 0.24], top-right], name_at: [
-            left], words_at: [left]}
-    back: {numerals: [top-left, [0.18, 0.74, 0.3, 0.24]]}
-    serial: {masks: ['#@#######'], copies: 2, regions: [[0.12, 0.03, 0.3, 0.12], [0.72, 0.62, 0.26, 0.18]]}
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.16, 0.75, 0.32, 0.19],
+        [0.78, 0.05, 0.19, 0.16]], name_at: [[0.05, 0.27, 0.28, 0.14]], words_at: [[0.06, 0.46, 0.27, 0.14]]}
+    back: {numerals: [[0.22, 0.04, 0.09, 0.3], [0.2, 0.71, 0.31, 0.21]]}
+    serial: {masks: ['#@#######'], copies: 2, regions: [[0.19, 0.04, 0.27, 0.09], [0.77, 0.68, 0.21, 0.1]]}
     features:
       - {id: watermark, side: front, at: [0.86, 0.45], check: Hold the note up to a light. The watermark shows King Bhumibol.}
       - {id: security-thread}
@@ -246,11 +285,14 @@ series:
         value: 50
         words: [ห้าสิบบาท]
         pick: '112'
-        years: [2004, 2012]
+        years: [1997, 2012]
         size: [144, 72]
         estimates: {UNC: 4}
         front: {subject: King Bhumibol, colors: [blue]}
         back: {subject: King Mongkut with a telescope and globe}
+        varieties:
+          - {name: 'Polymer, 1997', pick: '102'}
+          - {name: 'Paper, 2004', pick: '112'}
         history: King Mongkut is honored as the father of Thai science. This paper note replaced a polymer one of nearly the same
           design, a rare step back from plastic.
       - id: th-series-15-100
@@ -270,6 +312,7 @@ series:
         value: 500
         words: [ห้าร้อยบาท]
         pick: '107'
+        years: [2001, 2014]
         size: [156, 72]
         estimates: {UNC: 26}
         front: {subject: King Bhumibol, colors: [purple]}
@@ -283,13 +326,17 @@ series:
         value: 1000
         words: [หนึ่งพันบาท]
         pick: '115'
-        years: [2005, 2015]
+        years: [1999, 2015]
         size: [162, 72]
         estimates: {UNC: 48}
         front: {subject: King Bhumibol, colors: [brown, gray]}
         back: {subject: 'King Bhumibol with a camera, and the Pa Sak dam'}
         features:
-          - {id: holographic-stripe, side: front, at: [0.07, 0.5]}
+          - {id: holographic-stripe, side: front, at: [0.07, 0.5],
+              check: 'Tilt the note. On printings from 2005, the foil stripe at left changes color. Earlier ones have no stripe.'}
+        varieties:
+          - {name: 'Without a foil stripe, 1999', pick: '108'}
+          - {name: 'With a foil stripe, 2005', pick: '115'}
         history: The king appears as Thais knew him, touring the countryside with camera and map. The dam and farm plots
           illustrate his projects for water and self-sufficiency.
   - id: th-1969
@@ -424,10 +471,122 @@ series:
         commemorative: true
         size: [159, 159]
         estimates: {VF: 5, UNC: 10}
-        front: {subject: King Bhumibol enthroned, colors: [brown, yellow]}
-        back: {subject: The royal family meeting the people}
+        front: {subject: King Bhumibol enthroned, colors: [brown, yellow], text: [บัตรธนาคาร],
+            numerals: [[0.05, 0.8, 0.16, 0.14], [0.81, 0.81, 0.14, 0.12]]}
+        back: {subject: The royal family meeting the people, text: [บัตรธนาคาร, ธนาคารแห่งประเทศไทย], colors: [brown, pink],
+            numerals: [[0.77, 0.06, 0.17, 0.13]]}
+        serial: {masks: ['#######'], side: back, copies: 2, regions: [[0.41, 0.03, 0.14, 0.07], [0.77, 0.75, 0.14, 0.06]]}
         history: This square note marked the king's sixtieth birthday, the completion of five twelve-year cycles. It was sold as a
           keepsake, and its shape makes it a favorite oddity.
+      - id: th-1969-500
+        value: 500
+        words: [ห้าร้อยบาท]
+        pick: '86'
+        years: [1975, 1988]
+        size: [160, 80]
+        estimates: {F: 18, XF: 30, UNC: 65}
+        front: {subject: King Bhumibol in royal robes, colors: [purple]}
+        back: {subject: Phra Prang Sam Yot in Lopburi}
+        history: >-
+          Thailand's first 500 baht note shows three Khmer towers of the thirteenth century, now famous for their monkeys. It was
+          a large sum in 1975, so few were put away new.
+      - id: th-1969-500-1988
+        value: 500
+        words: [ห้าร้อยบาท]
+        pick: '91'
+        years: [1988, 1996]
+        size: [160, 80]
+        estimates: {VF: 18, UNC: 38}
+        front: {subject: King Bhumibol in uniform, colors: [purple]}
+        back: {subject: The monument to King Rama I and the Grand Palace, text: [พระบาทสมเด็จพระพุทธยอดฟ้าจุฬาโลกมหาราช]}
+        history: >-
+          Designed for the bicentenary of Bangkok, the note honors the king who founded the city in 1782. A version of 1992 adds a
+          line for the Princess Mother's ninetieth birthday.
+      - id: th-1969-500-1996
+        value: 500
+        words: [ห้าร้อยบาท]
+        pick: '103'
+        years: [1996, 2001]
+        size: [156, 72]
+        estimates: {VF: 17, UNC: 32}
+        front: {subject: King Bhumibol in uniform, colors: [purple]}
+        back: {subject: Kings Rama I and Rama II}
+        history: >-
+          The founder of the dynasty appears with his son, a poet and patron of the arts. The note arrived a year before the baht
+          collapsed, and was replaced after only five.
+      - id: th-1969-1000
+        value: 1000
+        words: [หนึ่งพันบาท]
+        pick: '92'
+        years: [1992, 1999]
+        size: [166, 80]
+        estimates: {VF: 34, UNC: 60}
+        front: {subject: King Bhumibol, colors: [gray, brown]}
+        back: {subject: King Bhumibol and Queen Sirikit at an irrigation project}
+        history: >-
+          The boom years called for the first thousand baht note in everyday use, released in August 1992. The royal couple are
+          shown on one of their working visits to the countryside.
+  - id: th-commemorative
+    name: Royal commemorative notes
+    years: [2006, 2016]
+    calendar: none
+    tender: current
+    commemorative: true
+    printer: thai-note-printing
+    material: paper
+    rarity: common
+    front: {text: [รัฐบาลไทย]}
+    features:
+      - {id: watermark}
+      - {id: raised-print}
+      - {id: security-thread}
+    history: >-
+      The Bank of Thailand marks royal birthdays and jubilees with notes whose value often matches the anniversary. They are legal
+      tender, but are sold in folders above face value, with the surplus going to royal charities. Millions of households keep
+      them as tokens of respect, so nearly all survive in new condition and remain inexpensive.
+    types:
+      - id: th-commemorative-60
+        value: 60
+        words: [หกสิบบาท]
+        pick: '116'
+        years: [2006, 2006]
+        size: [162, 81]
+        estimates: {UNC: 6}
+        front: {subject: King Bhumibol enthroned, colors: [yellow, orange, brown], numerals: [[0.1, 0.78, 0.17, 0.17],
+            [0.84, 0.79, 0.12, 0.15]], name_at: [[0.57, 0.47, 0.22, 0.15]]}
+        back: {subject: King Bhumibol among villagers, numerals: [[0.04, 0.08, 0.11, 0.14], [0.76, 0.76, 0.15, 0.18]]}
+        serial: {masks: ['#@#######'], copies: 2, regions: [[0.36, 0.1, 0.22, 0.08], [0.78, 0.7, 0.19, 0.08]]}
+        history: >-
+          The note celebrates sixty years on the throne in June 2006, when monarchs from around the world gathered in Bangkok.
+          Yellow is the color of Monday, the day of the king's birth.
+      - id: th-commemorative-70
+        value: 70
+        words: [เจ็ดสิบบาท]
+        pick: '128'
+        years: [2016, 2016]
+        size: [162, 89]
+        estimates: {UNC: 7}
+        front: {subject: King Bhumibol in royal robes, colors: [yellow, orange, brown], is_vertical: true,
+            numerals: [[0.33, 0.86, 0.34, 0.1]], name_at: [bottom]}
+        back: {subject: King Bhumibol enthroned, is_vertical: true, numerals: [[0.09, 0.06, 0.14, 0.08], bottom]}
+        history: >-
+          This upright note marks seventy years of the reign, then the longest of any living monarch. The king died four months
+          after its release, and Thais queued for the remaining stock.
+      - id: th-commemorative-80
+        value: 80
+        words: [แปดสิบบาท]
+        pick: '125'
+        years: [2012, 2012]
+        size: [162, 80]
+        estimates: {UNC: 7}
+        front: {subject: King Bhumibol and Queen Sirikit, colors: [blue, brown], numerals: [[0.19, 0.72, 0.09, 0.16],
+            [0.68, 0.72, 0.15, 0.16]], name_at: [[0.83, 0.34, 0.15, 0.09]]}
+        back: {subject: The young Queen Sirikit and scenes of her work, numerals: [[0.9, 0.04, 0.08, 0.11],
+            [0.49, 0.35, 0.1, 0.13]]}
+        serial: {masks: ['#@#######'], copies: 2, regions: [[0.02, 0.89, 0.19, 0.08], [0.75, 0.89, 0.22, 0.08]]}
+        history: >-
+          Issued for Queen Sirikit's eightieth birthday on 12 August 2012, the note is in her color, blue. The back recalls her
+          support for village crafts and her visits to the provinces.
   - id: th-series-9
     name: Series 9
     years: [1948, 1969]
@@ -497,3 +656,15 @@ series:
         back: {subject: The Ananta Samakhom Throne Hall}
         history: The top value was so well known by its color that Thais still call a hundred baht a red note. Widespread forgery
           led to its replacement in 1968.
+      - id: th-series-9-100-1968
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '79'
+        years: [1968, 1969]
+        size: [145, 86]
+        estimates: {F: 6, XF: 15, UNC: 35}
+        front: {subject: King Bhumibol in uniform, colors: [red]}
+        back: {subject: The royal barge Suphannahong}
+        history: >-
+          Officially the only note of Series 10, this multicolored hundred was ordered from London to defeat forgers of the old
+          red one. A Thai-made design followed it a year later.
