@@ -20,7 +20,7 @@ series:
     printer: note-printing-australia
     material: polymer
     rarity: common
-    back: {text: [NEGARA BRUNEI DARUSSALAM]}
+    front: {text: [NEGARA BRUNEI DARUSSALAM]}
     serial: {masks: ['@/# ######', '@/## ######'], copies: 2}
     features:
       - {id: clear-window}
@@ -34,7 +34,7 @@ series:
     types:
       - id: bn-polymer-1996-1
         value: 1
-        words: [SATU RINGGIT]
+        words: [SATU RINGGIT, ONE DOLLAR]
         pick: '22'
         years: [1996, 2008]
         printer: note-printing-australia
@@ -46,35 +46,231 @@ series:
           note is a standard item in collections of plastic money.
       - id: bn-polymer-1
         value: 1
-        words: [SATU RINGGIT]
+        words: [SATU RINGGIT, ONE DOLLAR]
         pick: '35'
         years: [2011, null]
         size: [141, 69]
         estimates: {UNC: 2}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [blue]}
-        back: {subject: The Omar Ali Saifuddien Mosque and a ceremonial barge}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [blue, teal], numerals: [[0.89, 0.04, 0.09, 0.16],
+            [0.03, 0.78, 0.1, 0.17]], name_at: [[0.03, 0.04, 0.55, 0.09]]}
+        back: {subject: The Omar Ali Saifuddien Mosque and a ceremonial barge, numerals: [[0.03, 0.78, 0.09, 0.17]]}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.16, 0.85, 0.19, 0.09], [0.94, 0.24, 0.05, 0.53]]}
         history: The gold-domed mosque, named for the sultan's father, stands in a lagoon beside a replica of a royal barge.
           Raised dots were added to this series for blind users.
       - id: bn-polymer-5
         value: 5
-        words: [LIMA RINGGIT]
+        words: [LIMA RINGGIT, FIVE DOLLARS]
         pick: '36'
         years: [2011, null]
         size: [141, 69]
         estimates: {UNC: 7}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [green, yellow]}
-        back: {subject: The Lapau ceremonial hall}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [green, yellow], numerals: [[0.89, 0.04, 0.09, 0.16],
+            [0.03, 0.78, 0.1, 0.17]], name_at: [[0.03, 0.04, 0.55, 0.09]]}
+        back: {subject: The Lapau ceremonial hall, numerals: [[0.03, 0.78, 0.09, 0.17]]}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.16, 0.85, 0.19, 0.09], [0.94, 0.24, 0.05, 0.53]]}
         history: The Lapau is the hall in which the sultan was crowned in 1968. The note is accepted at face value in Singapore,
           where travelers sometimes receive it in change.
       - id: bn-polymer-10
         value: 10
-        words: [SEPULUH RINGGIT]
+        words: [SEPULUH RINGGIT, TEN DOLLARS]
         pick: '37'
         years: [2011, null]
         size: [141, 69]
         estimates: {UNC: 13}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [red, yellow]}
-        back: {subject: The Jame' Asr Hassanil Bolkiah Mosque}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [red, yellow], numerals: [[0.89, 0.04, 0.09, 0.16],
+            [0.03, 0.78, 0.1, 0.17]], name_at: [[0.03, 0.04, 0.55, 0.09]]}
+        back: {subject: The Jame' Asr Hassanil Bolkiah Mosque, numerals: [[0.03, 0.78, 0.09, 0.17]]}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.16, 0.85, 0.19, 0.09], [0.94, 0.24, 0.05, 0.53]]}
         history: >-
           The country's largest mosque has 29 golden domes, because its builder is the twenty-ninth sultan of his line. The 2011 notes
           won an industry prize for their security design.
+      - id: bn-polymer-1996-5
+        value: 5
+        words: [LIMA RINGGIT, FIVE DOLLARS]
+        pick: '23'
+        years: [1996, 2002]
+        size: [141, 69]
+        estimates: {UNC: 10}
+        front: {subject: Sultan Hassanal Bolkiah and a pitcher plant, colors: [green]}
+        back: {subject: The rainforest floor}
+        history: >-
+          Pitcher plants trap insects to make up for the poor soil of Borneo's forests, which hold more kinds than anywhere else.
+          The note is dated 1996 or 2002.
+      - id: bn-polymer-1996-10
+        value: 10
+        words: [SEPULUH RINGGIT, TEN DOLLARS]
+        pick: '24'
+        years: [1996, 2008]
+        size: [141, 69]
+        estimates: {UNC: 17}
+        front: {subject: Sultan Hassanal Bolkiah and a forest yam, colors: [red]}
+        back: {subject: The rainforest canopy}
+        history: >-
+          The back looks across the treetops of a forest that oil wealth has allowed Brunei to leave standing. It completes the
+          trio of the country's first polymer notes.
+      - id: bn-polymer-50
+        value: 50
+        words: [LIMA PULUH RINGGIT, FIFTY DOLLARS]
+        pick: '28'
+        years: [2004, 2013]
+        size: [158, 75]
+        estimates: {UNC: 60}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [blue, brown]}
+        back: {subject: Rainforest plants}
+        history: >-
+          The fifty changed from paper to polymer in July 2004, for the sultan's fifty-eighth birthday. It continues the forest
+          theme of the lower values and is spent at par in Singapore.
+      - id: bn-polymer-100
+        value: 100
+        words: [SERATUS RINGGIT, ONE HUNDRED DOLLARS]
+        pick: '29'
+        years: [2004, 2013]
+        size: [158, 75]
+        estimates: {UNC: 115}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [brown, orange]}
+        back: {subject: A forested island}
+        history: >-
+          Issued with the fifty in 2004, this note completed the change of Brunei's everyday money to polymer. Its high face value
+          means that collectors seldom pay much more than that.
+  - id: bn-1989
+    name: Independence series
+    years: [1989, 1995]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [NEGARA BRUNEI DARUSSALAM]}
+    serial: {masks: ['@/# ######', '@/## ######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the sultan.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Brunei became fully independent of Britain on 1 January 1984, and five years later its notes took the new name Negara Brunei
+      Darussalam, the abode of peace. Sultan Hassanal Bolkiah appears on every front, with views of the capital and its water
+      villages behind. These were the last paper notes of the low values, which changed to polymer in 1996.
+    types:
+      - id: bn-1989-1
+        value: 1
+        words: [SATU RINGGIT]
+        pick: '13'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [blue, purple]}
+        back: {subject: An aerial view of Bandar Seri Begawan}
+        history: >-
+          The capital was renamed in 1970 after the title that the sultan's father took on abdicating. This is the commonest of
+          Brunei's paper notes, and is collected by date.
+      - id: bn-1989-5
+        value: 5
+        words: [LIMA RINGGIT]
+        pick: '14'
+        estimates: {VF: 6, UNC: 16}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [green]}
+        back: {subject: Houses and boats of the water village}
+        history: >-
+          Much of the capital's population long lived in Kampong Ayer, a town on stilts in the river. The scene on the back was
+          drawn from a well-known photograph.
+      - id: bn-1989-10
+        value: 10
+        words: [SEPULUH RINGGIT]
+        pick: '15'
+        estimates: {VF: 11, UNC: 28}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [red, orange]}
+        back: {subject: The water village and a mosque}
+        history: >-
+          Stilt houses crowd the waterfront below a mosque, the classic view of the capital. The humid climate wore these notes
+          quickly, which encouraged the early move to polymer.
+  - id: bn-1967
+    name: Government of Brunei issues
+    years: [1967, 1988]
+    calendar: gregorian
+    tender: current
+    printer: bradbury-wilkinson
+    material: paper
+    rarity: common
+    front: {text: [KERAJAAN BRUNEI]}
+    back: {text: [GOVERNMENT OF BRUNEI]}
+    serial: {masks: ['@/# ######', '@/## ######'], copies: 2}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a tiger's head.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Brunei left the currency union with Malaysia and Singapore in June 1967, while still a British protectorate. Its first notes
+      show Sultan Omar Ali Saifuddien, who abdicated that October, and from 1972 the same design carried his son. They are worded
+      in Malay and English and signed by the sultan. The small population meant small printings, so all are sought.
+    types:
+      - id: bn-1967-1
+        value: 1
+        words: [SATU RINGGIT, ONE DOLLAR]
+        pick: '1'
+        years: [1967, 1967]
+        size: [121, 64]
+        estimates: {F: 8, XF: 25, UNC: 70}
+        front: {subject: Sultan Omar Ali Saifuddien III, colors: [blue]}
+        back: {subject: The Omar Ali Saifuddien Mosque}
+        history: >-
+          The sultan, in military uniform, is remembered as the architect of modern Brunei. The gold-domed mosque on the back was
+          finished in 1958 and bears his name.
+      - id: bn-1967-5
+        value: 5
+        words: [LIMA RINGGIT, FIVE DOLLARS]
+        pick: '2'
+        years: [1967, 1967]
+        size: [127, 71]
+        rarity: scarce
+        estimates: {F: 20, XF: 70, UNC: 200}
+        front: {subject: Sultan Omar Ali Saifuddien III, colors: [green]}
+        back: {subject: The Omar Ali Saifuddien Mosque}
+        history: >-
+          The first five carries only one date, since its subject gave up the throne four months after it appeared. It is much
+          harder to find than the one dollar.
+      - id: bn-1967-10
+        value: 10
+        words: [SA-PULOH RINGGIT, TEN DOLLARS]
+        pick: '3'
+        years: [1967, 1967]
+        size: [133, 79]
+        rarity: scarce
+        estimates: {F: 25, XF: 80, UNC: 230}
+        front: {subject: Sultan Omar Ali Saifuddien III, colors: [red]}
+        back: {subject: The Omar Ali Saifuddien Mosque}
+        history: >-
+          The red ten spells its value in the old Malay way, as did Malaysia's note of the same year. Few were saved, and most
+          survivors show tropical staining.
+      - id: bn-1967-1-1972
+        value: 1
+        words: [SATU RINGGIT, ONE DOLLAR]
+        pick: '6'
+        years: [1972, 1988]
+        size: [121, 64]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [blue]}
+        back: {subject: The Omar Ali Saifuddien Mosque}
+        history: >-
+          The young sultan, fresh from Sandhurst, replaced his father on an otherwise unchanged design. The note ran for sixteen
+          years, and the dates of the 1970s are the scarcer ones.
+      - id: bn-1967-5-1972
+        value: 5
+        words: [LIMA RINGGIT, FIVE DOLLARS]
+        pick: '7'
+        years: [1979, 1986]
+        size: [127, 71]
+        estimates: {F: 7, XF: 16, UNC: 45}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [green]}
+        back: {subject: The Omar Ali Saifuddien Mosque}
+        history: >-
+          Stocks of the first five lasted so long that the new sultan did not appear on this value until 1979. It circulated
+          through the oil boom and independence.
+      - id: bn-1967-10-1972
+        value: 10
+        words: [SEPULUH RINGGIT, TEN DOLLARS]
+        pick: '8'
+        years: [1976, 1986]
+        size: [133, 79]
+        estimates: {F: 12, XF: 28, UNC: 75}
+        front: {subject: Sultan Hassanal Bolkiah, colors: [red]}
+        back: {subject: The Omar Ali Saifuddien Mosque}
+        history: >-
+          The ten was the workhorse of a state that oil and gas were making one of the richest in the world. Collectors in
+          Singapore and Malaysia seek it as keenly as Bruneians.

@@ -7,7 +7,7 @@ years: [1994, null]
 printed_names: [BANK OF CHINA (HONG KONG), 中國銀行(香港), BANK OF CHINA, 中国银行(香港)]
 languages: [en, zh_Hant]
 currencies:
-  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [HONG KONG DOLLARS, 港幣, 圓]}
+  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [HONG KONG DOLLARS, 港幣, 圓, 元]}
 history: The Bank of China became Hong Kong's third note issuer in May 1994, three years before the handover. Its notes show its
   angular tower in Central, designed by I. M. Pei.
 series:
@@ -19,10 +19,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
-            ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, [0.42, 0.5, 0.2, 0.3]], name_at: [top], words_at: [center]}
-    back: {numerals: [top-left, bottom-right], name_at: [top-right], text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
-    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
+    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS], numerals: [[0.02, 0.04, 0.21, 0.21], [0.47, 0.62, 0.15, 0.17]],
+        name_at: [[0.45, 0.07, 0.33, 0.13]], words_at: [[0.45, 0.31, 0.3, 0.19]]}
+    back: {numerals: [[0.04, 0.04, 0.2, 0.21], [0.89, 0.64, 0.07, 0.29]], name_at: [[0.61, 0.07, 0.36, 0.14]],
+        text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.04, 0.78, 0.19, 0.11], [0.9, 0.28, 0.06, 0.54]]}
     features:
       - {id: watermark, side: front, at: [0.8, 0.52], check: Hold the note up to a light. The watermark shows a bauhinia flower
           and the value.}
@@ -95,11 +97,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY
-            ORDER OF THE BOARD OF DIRECTORS], numerals: [top-left, top-right, bottom-right], name_at: [top], words_at: [left]}
-    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [BANK OF CHINA (HONG KONG) LIMITED,
-            中國銀行(香港)有限公司]}
-    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
+    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS], numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15],
+        [0.75, 0.8, 0.17, 0.16]], name_at: [[0.32, 0.03, 0.32, 0.13]], words_at: [[0.03, 0.36, 0.19, 0.14]]}
+    back: {is_vertical: true, numerals: [[0.75, 0.04, 0.2, 0.23], [0.04, 0.79, 0.33, 0.12]], name_at: [[0.04, 0.91, 0.72, 0.08]],
+        text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.79, 0.19, 0.1], [0.9, 0.38, 0.06, 0.44]]}
     features:
       - {id: watermark, side: front, at: [0.78, 0.55], check: Hold the note up to a light. The watermark shows a bauhinia flower
           and the value.}
@@ -116,7 +119,7 @@ series:
     types:
       - id: hk-boc-2018-20
         value: 20
-        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾元]
         size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [blue]}
@@ -125,7 +128,7 @@ series:
           time for the lunar new year of 2020.
       - id: hk-boc-2018-50
         value: 50
-        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾元]
         size: [148, 74]
         estimates: {UNC: 10}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [green]}
@@ -135,7 +138,7 @@ series:
           following among nature collectors far from the city.
       - id: hk-boc-2018-100
         value: 100
-        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰元]
         size: [153, 77]
         estimates: {UNC: 18}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [red]}
@@ -144,7 +147,7 @@ series:
           most beautiful of the fifteen designs of 2018.
       - id: hk-boc-2018-500
         value: 500
-        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰圓]
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰元]
         size: [158, 79]
         estimates: {UNC: 80}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [brown]}
@@ -153,7 +156,7 @@ series:
           them for this value, and collectors line the versions up.
       - id: hk-boc-2018-1000
         value: 1000
-        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟圓]
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟元]
         size: [163, 82]
         estimates: {UNC: 150}
         front: {subject: The Bank of China Tower and a bauhinia, colors: [yellow, orange]}
@@ -168,14 +171,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front:
-      text: [BANK OF CHINA (HONG KONG) LIMITED, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE, BY ORDER OF THE BOARD OF
-            DIRECTORS, 中國銀行(香港)有限公司]
-      numerals: [top-left, [0.34, 0.54, 0.24, 0.26], bottom-right]
-      name_at: [top]
-    back: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司], numerals: [top-right, bottom-left, bottom-right], name_at: [
-            top-left]}
-    serial: {masks: ['@@######'], copies: 2, regions: [left, top]}
+    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS, 中國銀行(香港)有限公司], numerals: [[0.03, 0.06, 0.14, 0.18], [0.36, 0.44, 0.19, 0.2],
+        [0.81, 0.79, 0.14, 0.14]], name_at: [[0.35, 0.06, 0.34, 0.12]], words_at: [[0.36, 0.24, 0.34, 0.2]]}
+    back: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司], numerals: [[0.84, 0.07, 0.13, 0.15],
+        [0.24, 0.71, 0.17, 0.21], [0.87, 0.71, 0.09, 0.25]], name_at: [[0.26, 0.06, 0.3, 0.12]]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.24, 0.05, 0.52], [0.62, 0.16, 0.15, 0.08]]}
     features:
       - {id: watermark, side: front, at: [0.82, 0.45], check: Hold the note up to a light. The watermark shows a bauhinia flower.}
       - {id: windowed-thread, side: back, at: [0.6, 0.5]}
@@ -226,3 +227,91 @@ series:
         back: {subject: Hong Kong International Airport}
         history: Norman Foster's terminal at Chek Lap Kok replaced the cramped city airport of Kai Tak in 1998. The note is still
           spendable, so its price stays close to its face value.
+      - id: hk-boc-2003-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟圓]
+        pick: '339'
+        years: [2003, 2008]
+        size: [163, 82]
+        estimates: {UNC: 175}
+        front: {subject: The Bank of China Tower, colors: [yellow, orange]}
+        back: {subject: The Convention and Exhibition Centre}
+        history: >-
+          The winged hall on the Wan Chai waterfront was the scene of the handover in 1997. Forgeries of the 2003 thousands led
+          many shops to refuse the value altogether.
+  - id: hk-boc-1994
+    name: Bank of China 1994 series
+    years: [1994, 2001]
+    calendar: gregorian
+    tender: current
+    printer: tai-po-works
+    material: paper
+    rarity: common
+    front: {text: [BANK OF CHINA, 中國銀行, 香港分行, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS]}
+    back: {text: [BANK OF CHINA, 中國銀行]}
+    serial: {masks: ['@@######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Bank of China issued its first Hong Kong notes on 2 May 1994, a visible sign that the colony would soon change hands.
+      They are in the name of its Hong Kong branch, which became a separate company in 2001. Each front shows the bank's new tower
+      with a flower, and each back a view of the working city.
+    types:
+      - id: hk-boc-1994-20
+        value: 20
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        pick: '329'
+        size: [143, 72]
+        estimates: {VF: 4, UNC: 12}
+        front: {subject: The Bank of China Tower, colors: [blue]}
+        back: {subject: Central and Wan Chai}
+        history: >-
+          The twenty looks across the harbor to the towers of the island's north shore. The first date, 1 May 1994, was widely
+          saved and is a favorite with mainland collectors.
+      - id: hk-boc-1994-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        pick: '330'
+        size: [148, 74]
+        estimates: {VF: 9, UNC: 25}
+        front: {subject: The Bank of China Tower, colors: [purple]}
+        back: {subject: The Cross-Harbour Tunnel}
+        history: >-
+          The tunnel opened in 1972 and first allowed people to drive between the island and Kowloon. Fifties were purple until
+          the three banks changed them to green in 2003.
+      - id: hk-boc-1994-100
+        value: 100
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        pick: '331'
+        size: [153, 77]
+        estimates: {VF: 15, UNC: 32}
+        front: {subject: The Bank of China Tower, colors: [red]}
+        back: {subject: The Kowloon peninsula}
+        history: >-
+          The view shows Tsim Sha Tsui at the tip of Kowloon, with its hotels and ferry piers. Banks withdraw this series as it
+          comes in, so it is now seldom seen.
+      - id: hk-boc-1994-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰圓]
+        pick: '332'
+        size: [158, 79]
+        estimates: {VF: 68, UNC: 115}
+        front: {subject: The Bank of China Tower, colors: [brown]}
+        back: {subject: The Kwai Chung container terminal}
+        history: >-
+          Kwai Chung was the busiest container port in the world during the 1990s, shipping the output of southern China's
+          factories. Few of these notes were kept in new condition.
+      - id: hk-boc-1994-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟圓]
+        pick: '333'
+        size: [163, 82]
+        estimates: {VF: 135, UNC: 210}
+        front: {subject: The Bank of China Tower, colors: [yellow, orange]}
+        back: {subject: The Central district}
+        history: >-
+          The top value shows the financial district in which all three issuing banks have their towers. A revision near the end
+          of the series added stronger protection against forgery.

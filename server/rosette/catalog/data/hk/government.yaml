@@ -7,7 +7,7 @@ years: [1935, null]
 printed_names: [GOVERNMENT OF HONGKONG, 香港政府, 香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION]
 languages: [en, zh_Hant]
 currencies:
-  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS, CENT, CENTS, 港幣, 圓]}
+  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS, CENT, CENTS, 港幣, 圓, 元]}
 history: >-
   Hong Kong leaves most of its notes to commercial banks. The government has filled the gaps with small change, from one cent to one
   dollar in colonial times, and with a ten dollar note since 2002.
@@ -19,10 +19,11 @@ series:
     tender: current
     size: [134, 66]
     rarity: common
-    front: {text: [香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION, 香港法定貨幣, LEGAL TENDER IN HONG KONG], numerals: [top-left],
-        name_at: [top, top-right], words_at: [bottom-right]}
-    back: {numerals: [bottom-right], words_at: [top-left]}
-    serial: {masks: ['@@######'], copies: 2, regions: [top-left, right]}
+    front: {text: [香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION, 香港法定貨幣, LEGAL TENDER IN HONG KONG,
+        GOVERNMENT OF THE HONG KONG, FINANCIAL SECRETARY, MONETARY AUTHORITY], numerals: [[0.02, 0.05, 0.11, 0.17]],
+        name_at: [[0.55, 0.02, 0.39, 0.16]], words_at: [[0.55, 0.81, 0.39, 0.16]]}
+    back: {numerals: [[0.86, 0.82, 0.12, 0.15]], words_at: [[0.06, 0.04, 0.39, 0.17]]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.12, 0.04, 0.21, 0.09], [0.9, 0.37, 0.06, 0.48]]}
     history: >-
       Hong Kong replaced its ten dollar notes with a coin in the 1990s, but people still wanted paper for the red envelopes given at
       the lunar new year. In 2002 the government answered with a note of its own, the only one in circulation not issued by a bank.
@@ -30,7 +31,7 @@ series:
     types:
       - id: hk-government-ten-paper
         value: 10
-        words: [TEN DOLLARS, 港幣拾圓]
+        words: [TEN HONG KONG DOLLARS, 港幣拾元]
         pick: '400'
         years: [2002, 2005]
         printer: hong-kong-note-printing
@@ -49,7 +50,7 @@ series:
           it has become scarcer since plastic replaced it.
       - id: hk-government-ten-polymer
         value: 10
-        words: [TEN DOLLARS, 港幣拾圓]
+        words: [TEN HONG KONG DOLLARS, 港幣拾元]
         pick: '401'
         years: [2007, null]
         printer: note-printing-australia
@@ -108,3 +109,31 @@ series:
         history: >-
           The young queen's green dollar circulated as refugees from the mainland swelled the colony's population. Collectors of her
           portraits keep it in demand, especially in high grade.
+      - id: hk-government-colonial-0.05
+        value: 0.05
+        numeral: '5'
+        label: 5 Cents
+        words: [FIVE CENTS, 伍分]
+        pick: '326'
+        years: [1961, 1965]
+        calendar: none
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Queen Elizabeth II, colors: [green]}
+        back: {subject: Blank}
+        history: >-
+          This little note was printed against a shortage of coins in the early 1960s and was soon withdrawn. It is far less
+          common than the one cent of the same design.
+      - id: hk-government-colonial-0.1
+        value: 0.1
+        numeral: '10'
+        label: 10 Cents
+        words: [TEN CENTS, 壹毫]
+        pick: '327'
+        years: [1961, 1965]
+        calendar: none
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Queen Elizabeth II, colors: [red]}
+        back: {subject: Blank}
+        history: >-
+          Ten cents paid for a tram ride or a ferry crossing in the lower class when this note appeared. Like the five cents, it
+          filled in only until enough coins arrived.

@@ -20,12 +20,13 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
-            its Office here, By order of the Board of Directors], numerals: [top-left, top-right, bottom-right], name_at: [top],
-        words_at: [left]}
-    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [The Hongkong and Shanghai Banking
-            Corporation Limited, 香港上海滙豐銀行有限公司]}
-    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC],
+        numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15], [0.75, 0.8, 0.17, 0.16]],
+        name_at: [[0.18, 0.02, 0.52, 0.14]], words_at: [[0.03, 0.36, 0.19, 0.14]]}
+    back: {is_vertical: true, numerals: [[0.75, 0.04, 0.2, 0.23], [0.04, 0.79, 0.33, 0.12]], name_at: [[0.04, 0.91, 0.72, 0.08]],
+        text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, HSBC]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.79, 0.19, 0.1], [0.9, 0.38, 0.06, 0.44]]}
     features:
       - {id: watermark, side: front, at: [0.78, 0.55], check: Hold the note up to a light. The watermark shows a bauhinia flower
           and the value.}
@@ -93,12 +94,13 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
-            its Office here, By order of the Board of Directors], numerals: [top-left, [0.42, 0.5, 0.2, 0.3]], name_at: [top],
-        words_at: [center]}
-    back: {numerals: [top-left, bottom-right], name_at: [top-right], text: [The Hongkong and Shanghai Banking Corporation Limited,
-            香港上海滙豐銀行有限公司]}
-    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC],
+        numerals: [[0.02, 0.04, 0.21, 0.22], [0.45, 0.52, 0.13, 0.15]], name_at: [[0.2, 0.04, 0.55, 0.15]],
+        words_at: [[0.45, 0.29, 0.29, 0.24]]}
+    back: {numerals: [[0.05, 0.05, 0.23, 0.22], [0.88, 0.62, 0.08, 0.3]], name_at: [[0.4, 0.04, 0.57, 0.14]],
+        text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.04, 0.78, 0.19, 0.11], [0.9, 0.28, 0.06, 0.54]]}
     features:
       - {id: watermark, side: front, at: [0.8, 0.52], check: Hold the note up to a light. The watermark shows a bauhinia flower
           and the value.}
@@ -172,11 +174,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, Promises to pay the bearer on demand at
-            its Office here, By order of the Board of Directors], numerals: [top-left, top-right], name_at: [[0.02, 0.22, 0.96,
-                0.12]], words_at: [center]}
-    back: {numerals: [bottom-right]}
-    serial: {masks: ['@@######'], copies: 2, regions: [left, top-right]}
+    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC],
+        numerals: [[0.02, 0.05, 0.2, 0.2], [0.83, 0.06, 0.14, 0.15]], name_at: [[0.02, 0.24, 0.96, 0.08]],
+        words_at: [[0.4, 0.36, 0.34, 0.3]]}
+    back: {numerals: [[0.89, 0.66, 0.08, 0.3]], text: [HSBC]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.03, 0.32, 0.06, 0.55], [0.61, 0.13, 0.17, 0.09]]}
     features:
       - {id: watermark, side: front, at: [0.8, 0.58], check: Hold the note up to a light. The watermark shows a bauhinia flower.}
       - {id: color-shift-ink, check: Tilt the note. The value shifts between gold and green.}
@@ -190,7 +193,7 @@ series:
     types:
       - id: hk-hsbc-2003-20
         value: 20
-        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾圓]
+        words: [TWENTY HONG KONG DOLLARS, 港幣貳拾元]
         pick: '207'
         size: [143, 72]
         estimates: {UNC: 6}
@@ -201,7 +204,7 @@ series:
           collected by date.
       - id: hk-hsbc-2003-50
         value: 50
-        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾元]
         pick: '208'
         size: [148, 74]
         estimates: {UNC: 12}
@@ -211,7 +214,7 @@ series:
           bank's first green fifty after years of purple ones.
       - id: hk-hsbc-2003-100
         value: 100
-        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰圓]
+        words: [ONE HUNDRED HONG KONG DOLLARS, 港幣壹佰元]
         pick: '209'
         size: [153, 77]
         estimates: {UNC: 21}
@@ -278,7 +281,8 @@ series:
         years: [1993, 2002]
         size: [143, 72]
         estimates: {VF: 3, UNC: 8}
-        front: {subject: A lion's head and the skyline, colors: [gray, blue]}
+        front: {subject: A lion's head and the skyline, colors: [gray, blue],
+            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
         back: {subject: The headquarters and the Kowloon clock tower}
         history: The clock tower is all that remains of the terminus from which trains once left for Canton. Dates on either side
           of the 1997 handover are collected as a pair.
@@ -289,7 +293,207 @@ series:
         years: [1993, 2002]
         size: [153, 77]
         estimates: {VF: 14, UNC: 28}
-        front: {subject: A lion's head and the skyline, colors: [red]}
+        front: {subject: A lion's head and the skyline, colors: [red],
+            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
         back: {subject: The headquarters and a pagoda at Sha Tin}
         history: The pagoda belongs to the Ten Thousand Buddhas Monastery in the New Territories. Notes dated 1 July 1997, the day
           of the handover, are the most sought.
+      - id: hk-hsbc-1985-50
+        value: 50
+        words: [FIFTY HONG KONG DOLLARS, 港幣伍拾圓]
+        pick: '202'
+        years: [1993, 2002]
+        size: [148, 74]
+        estimates: {VF: 8, UNC: 20}
+        front: {subject: A lion's head and the skyline, colors: [purple],
+            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        back: {subject: The headquarters and dragon boats}
+        history: >-
+          Crews race dragon boats on the back of the bank's last purple fifty. The value was printed in smaller numbers than its
+          neighbors, and some dates are hard to find.
+      - id: hk-hsbc-1985-500
+        value: 500
+        words: [FIVE HUNDRED HONG KONG DOLLARS, 港幣伍佰圓]
+        pick: '204'
+        years: [1993, 2002]
+        size: [158, 79]
+        estimates: {VF: 68, UNC: 105}
+        front: {subject: A lion's head and the skyline, colors: [brown],
+            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        back: {subject: The headquarters and Government House}
+        history: >-
+          Government House was home to the British governors until 1997, and its Japanese-style tower was added during the wartime
+          occupation. The note stayed in production across the handover.
+      - id: hk-hsbc-1985-1000
+        value: 1000
+        words: [ONE THOUSAND HONG KONG DOLLARS, 港幣壹仟圓]
+        pick: '205'
+        years: [1993, 2002]
+        size: [163, 82]
+        estimates: {VF: 135, UNC: 195}
+        front: {subject: A lion's head and the skyline, colors: [orange, yellow],
+            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        back: {subject: The headquarters and the Legislative Council Building}
+        history: >-
+          The domed building beside the bank was the old Supreme Court and then housed the legislature. A version dated from 2000
+          adds a windowed thread and other defenses against forgers.
+      - id: hk-hsbc-1985-20-arms
+        value: 20
+        words: [TWENTY DOLLARS, 港幣貳拾圓]
+        pick: '192'
+        years: [1986, 1992]
+        printer: de-la-rue
+        size: [143, 72]
+        estimates: {VF: 4, UNC: 14}
+        front: {subject: The bank's coat of arms, colors: [gray, green]}
+        back: {subject: The headquarters and the Kowloon clock tower}
+        history: >-
+          The bank introduced this value in 1986, when the ten alone could no longer keep up with prices. Its background was
+          changed to a warmer orange in 1990.
+      - id: hk-hsbc-1985-50-arms
+        value: 50
+        words: [FIFTY DOLLARS, 港幣伍拾圓]
+        pick: '193'
+        years: [1985, 1992]
+        printer: de-la-rue
+        size: [148, 74]
+        estimates: {VF: 9, UNC: 30}
+        front: {subject: The bank's coat of arms, colors: [purple]}
+        back: {subject: The headquarters and a boat in the harbor}
+        history: >-
+          The fifty changed from blue to purple with this smaller design. Its colonial coat of arms was dropped after 1992, and
+          collectors of the British period look for it.
+      - id: hk-hsbc-1985-100-arms
+        value: 100
+        words: [ONE HUNDRED DOLLARS, 港幣壹佰圓]
+        pick: '198'
+        years: [1985, 1992]
+        printer: de-la-rue
+        size: [153, 77]
+        estimates: {VF: 16, UNC: 40}
+        front: {subject: The bank's coat of arms, colors: [red]}
+        back: {subject: The headquarters and the Tiger Balm Garden pagoda}
+        history: >-
+          The white pagoda stood in the garden of the family that made Tiger Balm ointment, since cleared for apartments. The
+          colors of the note were strengthened in 1989.
+      - id: hk-hsbc-1985-500-arms
+        value: 500
+        words: [FIVE HUNDRED DOLLARS, 港幣伍佰圓]
+        pick: '195'
+        years: [1987, 1992]
+        printer: de-la-rue
+        size: [158, 79]
+        estimates: {VF: 72, UNC: 140}
+        front: {subject: The bank's coat of arms, colors: [brown]}
+        back: {subject: The headquarters and Government House}
+        history: >-
+          Locals call the brown 500 the big ox. This version with the bank's arms had only six years of printing, and most were
+          later returned and destroyed.
+      - id: hk-hsbc-1985-1000-arms
+        value: 1000
+        words: [ONE THOUSAND DOLLARS, 港幣壹仟圓]
+        pick: '199'
+        years: [1985, 1991]
+        printer: de-la-rue
+        size: [163, 82]
+        estimates: {VF: 145, UNC: 270}
+        front: {subject: The bank's coat of arms, colors: [orange, yellow]}
+        back: {subject: The headquarters and the old Supreme Court}
+        history: >-
+          The gold-colored thousand appeared in the year that the new headquarters was finished. So high a value was rarely put
+          aside, which makes it the key to the set.
+  - id: hk-hsbc-1959
+    name: HSBC issues of 1959 to 1983
+    years: [1959, 1983]
+    calendar: gregorian
+    tender: current
+    printer: bradbury-wilkinson
+    material: paper
+    rarity: common
+    front: {text: [The Hongkong and Shanghai Banking Corporation, 香港上海滙豐銀行,
+        Promises to pay the bearer on demand at its Office here, or the equivalent in the Currency of the Colony,
+        By order of the Board of Directors]}
+    back: {text: [The Hongkong and Shanghai Banking Corporation]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: engraving}
+    history: >-
+      These large, finely engraved notes served Hong Kong while refugees and factories turned it from a trading port into an
+      industrial city. Classical figures and the bank's arms recall its Victorian origins, and the backs show the Art Deco
+      headquarters of 1935. They promise payment in the currency of the colony. The bank still honors them, but collectors pay
+      more.
+    types:
+      - id: hk-hsbc-1959-5
+        value: 5
+        words: [FIVE DOLLARS, 港幣伍圓]
+        pick: '181'
+        years: [1959, 1975]
+        size: [142, 80]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {subject: A seated woman, colors: [brown]}
+        back: {subject: The 1935 headquarters}
+        history: >-
+          The brown five was the smallest bank-issued note until a coin replaced it in 1976. The last dates were saved by the
+          bundle, while those of the early 1960s are scarce.
+      - id: hk-hsbc-1959-10
+        value: 10
+        words: [TEN DOLLARS, 港幣拾圓]
+        pick: '182'
+        years: [1959, 1983]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: A woman with a sheaf of grain, colors: [green]}
+        back: {subject: The 1935 headquarters}
+        history: >-
+          The green ten was printed for a quarter of a century with almost no change, and filled countless new year envelopes.
+          Collectors pursue its long run of dates and signatures.
+      - id: hk-hsbc-1959-50
+        value: 50
+        words: [FIFTY DOLLARS, 港幣伍拾圓]
+        pick: '184'
+        years: [1968, 1983]
+        estimates: {F: 10, XF: 25, UNC: 65}
+        front: {subject: The bank's coat of arms, colors: [blue]}
+        back: {subject: The 1935 headquarters}
+        history: >-
+          The blue fifty was the first of the bank's postwar designs to do without an allegorical figure. It was never heavily
+          used, and the early dates bring strong prices.
+      - id: hk-hsbc-1959-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS, 港幣壹佰圓]
+        pick: '183'
+        years: [1959, 1972]
+        size: [160, 89]
+        rarity: scarce
+        estimates: {F: 25, XF: 70, UNC: 200}
+        front: {subject: A seated woman with a book, colors: [red]}
+        back: {subject: The 1935 headquarters}
+        history: >-
+          A woman with an open book sits beside the colony's old harbor badge. A hundred dollars was more than a week's factory
+          wage, so few of these red notes were saved.
+      - id: hk-hsbc-1959-100-1972
+        value: 100
+        words: [ONE HUNDRED DOLLARS, 港幣壹佰圓]
+        pick: '187'
+        years: [1972, 1983]
+        estimates: {F: 16, XF: 35, UNC: 85}
+        front: {subject: The bank's coat of arms, colors: [red]}
+        back: {subject: The 1935 headquarters}
+        varieties:
+          - {name: 1972 to 1976, pick: '185'}
+          - {name: 1977 to 1983, pick: '187'}
+        history: >-
+          This plainer hundred arrived during the stock market frenzy of the early 1970s. A revision in 1977 deepened its colors,
+          and the two versions are collected separately.
+      - id: hk-hsbc-1959-500
+        value: 500
+        words: [FIVE HUNDRED DOLLARS, 港幣伍佰圓]
+        pick: '189'
+        years: [1973, 1983]
+        rarity: scarce
+        estimates: {F: 85, XF: 170, UNC: 400}
+        front: {subject: The bank's coat of arms, colors: [brown]}
+        back: {subject: The 1935 headquarters}
+        history: >-
+          The brown 500 replaced a far larger note that people had nicknamed the quilt. It was the bank's highest value until
+          1977, and is scarce in new condition.

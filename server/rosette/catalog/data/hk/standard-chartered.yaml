@@ -7,7 +7,7 @@ years: [1862, null]
 printed_names: [Standard Chartered Bank, 渣打銀行, THE CHARTERED BANK]
 languages: [en, zh_Hant]
 currencies:
-  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [DOLLARS, HONG KONG DOLLARS, 港幣, 圓]}
+  hkd: {code: HKD, unit: Dollar, plural: Dollars, printed: [DOLLARS, HONG KONG DOLLARS, 港幣, 圓, 元]}
 history: >-
   The oldest of Hong Kong's note issuers arrived in 1859 as the Chartered Bank of India, Australia and China. Since 1979 its notes have
   shown creatures of Chinese myth, rising in rank with the value.
@@ -20,11 +20,13 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司, Promises to pay the bearer on demand at its Office
-            here], numerals: [top-left, top-right], name_at: [top], words_at: [center]}
-    back: {numerals: [top-left, bottom-right], name_at: [top, top-right], text: [Standard Chartered Bank, 渣打銀行(香港)有限公司, HERITAGE
-            AND TECHNOLOGY]}
-    serial: {masks: ['@@######', '@######'], copies: 2, regions: [bottom-left, right]}
+    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors],
+        numerals: [[0.02, 0.03, 0.22, 0.21], [0.78, 0.07, 0.15, 0.21]], name_at: [[0.38, 0.05, 0.3, 0.25]],
+        words_at: [[0.38, 0.4, 0.28, 0.2]]}
+    back: {numerals: [[0.05, 0.04, 0.23, 0.2], [0.88, 0.64, 0.08, 0.3]], name_at: [[0.42, 0.06, 0.48, 0.22]],
+        text: [Standard Chartered Bank, 渣打銀行(香港)有限公司, HERITAGE AND TECHNOLOGY]}
+    serial: {masks: ['@@######', '@######'], copies: 2, regions: [[0.04, 0.78, 0.19, 0.11], [0.9, 0.28, 0.06, 0.54]]}
     features:
       - {id: watermark, side: front, at: [0.8, 0.52], check: Hold the note up to a light. The watermark shows a bauhinia flower
           and the value.}
@@ -97,10 +99,13 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司, Promises to pay the bearer on demand at its Office
-            here], numerals: [top-left, top-right, bottom-right], name_at: [top], words_at: [left]}
-    back: {is_vertical: true, numerals: [top-right, bottom-left], name_at: [bottom], text: [Standard Chartered Bank, 渣打銀行(香港)]}
-    serial: {masks: ['@@######'], copies: 2, regions: [bottom-left, right]}
+    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors],
+        numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15], [0.75, 0.8, 0.17, 0.16]],
+        name_at: [[0.27, 0.03, 0.37, 0.13]], words_at: [[0.03, 0.36, 0.19, 0.14]]}
+    back: {is_vertical: true, numerals: [[0.75, 0.04, 0.2, 0.23], [0.04, 0.79, 0.33, 0.12]], name_at: [[0.04, 0.91, 0.72, 0.08]],
+        text: [Standard Chartered Bank, 渣打銀行(香港)]}
+    serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.79, 0.19, 0.1], [0.9, 0.38, 0.06, 0.44]]}
     features:
       - {id: watermark, side: front, at: [0.78, 0.55], check: Hold the note up to a light. The watermark shows a bauhinia flower
           and the value.}
@@ -117,7 +122,7 @@ series:
     types:
       - id: hk-chartered-2018-20
         value: 20
-        words: [Twenty Hong Kong Dollars, 港幣貳拾圓]
+        words: [Twenty Hong Kong Dollars, 港幣貳拾元]
         size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: The bank's headquarters, colors: [blue]}
@@ -126,7 +131,7 @@ series:
           way into the series for a new collector.
       - id: hk-chartered-2018-50
         value: 50
-        words: [Fifty Hong Kong Dollars, 港幣伍拾圓]
+        words: [Fifty Hong Kong Dollars, 港幣伍拾元]
         size: [148, 74]
         estimates: {UNC: 10}
         front: {subject: The bank's headquarters, colors: [green]}
@@ -135,7 +140,7 @@ series:
           fifties were the last of the series to appear, in 2020.
       - id: hk-chartered-2018-100
         value: 100
-        words: [One Hundred Hong Kong Dollars, 港幣壹佰圓]
+        words: [One Hundred Hong Kong Dollars, 港幣壹佰元]
         size: [153, 77]
         estimates: {UNC: 18}
         front: {subject: The bank's headquarters, colors: [red]}
@@ -145,7 +150,7 @@ series:
           in 2019, soon after a new opera house opened.
       - id: hk-chartered-2018-500
         value: 500
-        words: [Five Hundred Hong Kong Dollars, 港幣伍佰圓]
+        words: [Five Hundred Hong Kong Dollars, 港幣伍佰元]
         size: [158, 79]
         estimates: {UNC: 80}
         front: {subject: 'The bank''s headquarters', colors: [brown]}
@@ -154,7 +159,7 @@ series:
           that few are saved, apart from lucky serial numbers.
       - id: hk-chartered-2018-1000
         value: 1000
-        words: [One Thousand Hong Kong Dollars, 港幣壹仟圓]
+        words: [One Thousand Hong Kong Dollars, 港幣壹仟元]
         size: [163, 82]
         estimates: {UNC: 150}
         front: {subject: 'The bank''s headquarters', colors: [yellow, orange]}
@@ -162,8 +167,8 @@ series:
         history: The bank has issued notes in Hong Kong since the 1860s, longer than either rival. Laid side by side, the fronts
           of its five values join into the outline of Lion Rock.
   - id: hk-chartered-1993
-    name: Standard Chartered issues of 1993 to 2003
-    years: [1993, 2003]
+    name: Standard Chartered issues of 1993 to 2009
+    years: [1993, 2009]
     calendar: gregorian
     tender: current
     printer: tai-po-works
@@ -207,38 +212,307 @@ series:
         value: 20
         words: [Twenty Hong Kong Dollars, 港幣貳拾圓]
         pick: '291'
-        years: [2003, 2003]
+        years: [2003, 2009]
         printer: hong-kong-note-printing
         size: [143, 72]
         estimates: {VF: 3, UNC: 7}
-        front: {subject: A dragon carp, colors: [blue], numerals: [top-left, top-right], name_at: [top]}
-        back: {subject: Hong Kong harbor around 1850, numerals: [top-left, bottom-right], name_at: [top, top-right]}
-        serial: {masks: ['@######', '@@######'], copies: 2, regions: [left, top]}
+        front: {subject: A dragon carp, colors: [blue], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
+            name_at: [[0.38, 0.04, 0.34, 0.27]], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
+            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        back: {subject: Hong Kong harbor around 1850, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
+            name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
         history: The view shows the young colony as a row of warehouses beneath a bare peak. Higher values of the 2003 set follow
           the same harbor up to the present day.
       - id: hk-chartered-1993-50-2003
         value: 50
         words: [Fifty Hong Kong Dollars, 港幣伍拾圓]
         pick: '292'
-        years: [2003, 2003]
+        years: [2003, 2009]
         printer: hong-kong-note-printing
         size: [148, 74]
         estimates: {UNC: 14}
-        front: {subject: A dragon tortoise, colors: [green], numerals: [top-left, top-right], name_at: [top]}
-        back: {subject: Hong Kong harbor around 1890, numerals: [top-left, bottom-right], name_at: [top, top-right]}
-        serial: {masks: ['@######', '@@######'], copies: 2, regions: [left, top]}
+        front: {subject: A dragon tortoise, colors: [green], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
+            name_at: [[0.38, 0.04, 0.34, 0.27]], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
+            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        back: {subject: Hong Kong harbor around 1890, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
+            name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
         history: The dragon tortoise stands for long life. The backs of the 2003 notes follow the harbor through time, and this
           one shows a young colonial port below a nearly bare hillside.
       - id: hk-chartered-1993-100-2003
         value: 100
         words: [One Hundred Hong Kong Dollars, 港幣壹佰圓]
         pick: '293'
-        years: [2003, 2003]
+        years: [2003, 2009]
         printer: hong-kong-note-printing
         size: [153, 77]
         estimates: {UNC: 24}
-        front: {subject: A qilin, colors: [red], numerals: [top-left, top-right], name_at: [top]}
-        back: {subject: Hong Kong harbor around 1930, numerals: [top-left, bottom-right], name_at: [top, top-right]}
-        serial: {masks: ['@######', '@@######'], copies: 2, regions: [left, top]}
+        front: {subject: A qilin, colors: [red], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
+            name_at: [[0.38, 0.04, 0.34, 0.27]], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
+            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        back: {subject: Hong Kong harbor around 1930, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
+            name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
         history: The qilin, a hoofed beast of good omen, faces a view of the waterfront between the wars. The design carries only
           one date, which makes a complete set easy to assemble.
+      - id: hk-chartered-1993-50
+        value: 50
+        words: [Fifty Dollars, 港幣伍拾圓]
+        pick: '286'
+        years: [1993, 2002]
+        size: [148, 74]
+        estimates: {VF: 8, UNC: 22}
+        front: {subject: A guardian lion, colors: [purple]}
+        back: {subject: A bauhinia flower}
+        history: >-
+          The lion that guards Chinese gateways held the fifty until 2003, when it was dropped from the bank's menagerie. That
+          makes this purple note the last of its kind.
+      - id: hk-chartered-1993-100
+        value: 100
+        words: [One Hundred Dollars, 港幣壹佰圓]
+        pick: '287'
+        years: [1993, 2002]
+        size: [153, 77]
+        estimates: {VF: 15, UNC: 30}
+        front: {subject: A qilin, colors: [red]}
+        back: {subject: A bauhinia flower}
+        history: >-
+          The qilin, sometimes called the Chinese unicorn, has marked the bank's hundred since 1979. Dates from before and after
+          the handover of 1997 are often collected as a pair.
+      - id: hk-chartered-1993-500
+        value: 500
+        words: [Five Hundred Dollars, 港幣伍佰圓]
+        pick: '288'
+        years: [1993, 2002]
+        size: [158, 79]
+        estimates: {VF: 68, UNC: 110}
+        front: {subject: A phoenix, colors: [brown]}
+        back: {subject: A bauhinia flower}
+        history: >-
+          The phoenix appears only in times of peace and prosperity, a hopeful emblem for the uncertain years before the handover.
+          Few people saved so high a value in new condition.
+      - id: hk-chartered-1993-1000
+        value: 1000
+        words: [One Thousand Dollars, 港幣壹仟圓]
+        pick: '289'
+        years: [1993, 2002]
+        size: [163, 82]
+        estimates: {VF: 135, UNC: 200}
+        front: {subject: A dragon, colors: [yellow, orange]}
+        back: {subject: A bauhinia flower}
+        history: >-
+          The dragon, emblem of the emperor, takes the highest value. Printings of 2001 and 2002 have added security features, and
+          are listed separately from the earlier dates.
+      - id: hk-chartered-1993-500-2003
+        value: 500
+        words: [Five Hundred Hong Kong Dollars, 港幣伍佰圓]
+        pick: '294'
+        years: [2003, 2009]
+        printer: hong-kong-note-printing
+        size: [158, 79]
+        estimates: {UNC: 95}
+        front: {subject: A phoenix, colors: [brown], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
+            numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]],
+            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        back: {subject: Hong Kong harbor around 1970, text: [Standard Chartered Bank, 香港渣打銀行],
+            numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]], name_at: [[0.29, 0.09, 0.68, 0.1]]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
+        history: >-
+          The fourth view in the sequence shows the harbor of the manufacturing boom, as tall buildings began to line the shore.
+          The note carries only one date, 1 July 2003.
+      - id: hk-chartered-1993-1000-2003
+        value: 1000
+        words: [One Thousand Hong Kong Dollars, 港幣壹仟圓]
+        pick: '295'
+        years: [2003, 2009]
+        printer: hong-kong-note-printing
+        size: [163, 82]
+        estimates: {UNC: 175}
+        front: {subject: A dragon, colors: [yellow, orange], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
+            numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]],
+            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        back: {subject: Victoria Harbour in 2003, text: [Standard Chartered Bank, 香港渣打銀行], numerals: [[0.03, 0.09, 0.08, 0.21],
+            [0.87, 0.6, 0.09, 0.32]], name_at: [[0.29, 0.09, 0.68, 0.1]]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
+        history: >-
+          The top value brings the story of the harbor up to the year of issue, with the skyline at its full height. Its successor
+          of 2010 has largely driven it from use.
+  - id: hk-chartered-1985
+    name: Standard Chartered issues of 1985 to 1992
+    years: [1985, 1992]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [Standard Chartered Bank, 香港渣打銀行, Promises to pay the bearer on demand at its Office here]}
+    back: {text: [Standard Chartered Bank]}
+    serial: {masks: ['@######', '@@######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Chartered Bank took the name Standard Chartered on its notes in 1985, sixteen years after merging with the Standard Bank
+      of South Africa. The mythical animals of the previous series were kept on slightly smaller sheets. The backs still display
+      the royal coat of arms of the bank's charter, which was removed in 1993 as the handover approached.
+    types:
+      - id: hk-chartered-1985-10
+        value: 10
+        words: [Ten Dollars, 港幣拾圓]
+        pick: '278'
+        years: [1985, 1991]
+        estimates: {VF: 2, UNC: 7}
+        front: {subject: A dragon carp, colors: [green]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The carp that turns into a dragon begins the bank's ladder of mythical beasts. Green tens were the usual gift in new
+          year envelopes, so many survive without a fold.
+      - id: hk-chartered-1985-20
+        value: 20
+        words: [Twenty Dollars, 港幣貳拾圓]
+        pick: '279'
+        estimates: {VF: 4, UNC: 13}
+        front: {subject: A dragon tortoise, colors: [gray, orange]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The twenty was a new value in 1985 and needed a new animal, the tortoise that bears stone tablets at temples. Its first
+          date is the one most often saved.
+      - id: hk-chartered-1985-50
+        value: 50
+        words: [Fifty Dollars, 港幣伍拾圓]
+        pick: '280'
+        estimates: {VF: 9, UNC: 30}
+        front: {subject: A guardian lion, colors: [purple]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The guardian lion changed from blue to purple when the series was revised. Fifties were printed in modest numbers, and
+          this is harder to find than the values around it.
+      - id: hk-chartered-1985-100
+        value: 100
+        words: [One Hundred Dollars, 港幣壹佰圓]
+        pick: '281'
+        estimates: {VF: 17, UNC: 45}
+        front: {subject: A qilin, colors: [red]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The scaly, horned qilin is said to walk so gently that it bends no grass. The red hundred was heavily used, and crisp
+          examples with the colonial arms are in demand.
+      - id: hk-chartered-1985-500
+        value: 500
+        words: [Five Hundred Dollars, 港幣伍佰圓]
+        pick: '282'
+        years: [1988, 1992]
+        estimates: {VF: 75, UNC: 160}
+        front: {subject: A phoenix, colors: [brown]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The phoenix spreads its tail across the second-highest value of the series. It was printed for only five years, and
+          nearly all were withdrawn after the design changed.
+  - id: hk-chartered-1961
+    name: Chartered Bank issues
+    years: [1961, 1982]
+    calendar: gregorian
+    tender: current
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [THE CHARTERED BANK, 渣打銀行, Promises to pay the bearer on demand at its Office here]}
+    back: {text: [THE CHARTERED BANK]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Chartered Bank of India, Australia and China shortened its name in 1956, and its Hong Kong notes were headed simply The
+      Chartered Bank until 1985. Many are undated. The designs moved from heraldry and junks to modern buildings, and in 1979 to
+      Henry Steiner's mythical animals. The bank's share of the issue was small, so they are scarcer than HSBC's.
+    types:
+      - id: hk-chartered-1961-5
+        value: 5
+        words: [Five Dollars, 港幣伍圓]
+        pick: '68'
+        years: [1961, 1970]
+        estimates: {F: 8, XF: 25, UNC: 70}
+        front: {subject: The bank's coat of arms, colors: [green]}
+        back: {subject: A junk and a sampan}
+        history: >-
+          Collectors know this note by the crossed keys in its background, which come in green or yellow. The junk on the back was
+          still an everyday sight in the harbor.
+      - id: hk-chartered-1961-5-1970
+        value: 5
+        words: [Five Dollars, 港幣伍圓]
+        pick: '73'
+        years: [1970, 1975]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: The Chartered Bank's building, colors: [brown]}
+        back: {subject: City Hall}
+        history: >-
+          The bank changed its five from green to brown to match that of HSBC. It was the last of its value, since a coin took
+          over in 1976.
+      - id: hk-chartered-1961-10
+        value: 10
+        words: [Ten Dollars, 港幣拾圓]
+        pick: '70'
+        years: [1961, 1970]
+        estimates: {F: 8, XF: 25, UNC: 70}
+        front: {subject: The bank's coat of arms}
+        back: {subject: The Chartered Bank's building}
+        history: >-
+          The back shows the bank's head office in Central, briefly the tallest building in the colony when it opened in 1959.
+          Most examples of the note carry no date.
+      - id: hk-chartered-1961-10-1970
+        value: 10
+        words: [Ten Dollars, 港幣拾圓]
+        pick: '74'
+        years: [1970, 1977]
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {subject: The Chartered Bank's building, colors: [green]}
+        back: {subject: Ocean Terminal}
+        history: >-
+          Ocean Terminal opened in Kowloon in 1966 as a pier for liners and one of Asia's first shopping malls. The note comes
+          undated or with dates of 1975 and 1977.
+      - id: hk-chartered-1961-100-1970
+        value: 100
+        words: [One Hundred Dollars, 港幣壹佰圓]
+        pick: '76'
+        years: [1970, 1977]
+        estimates: {F: 25, XF: 70, UNC: 190}
+        front: {subject: The Chartered Bank's building, colors: [red]}
+        back: {subject: A view of the waterfront}
+        history: >-
+          The red hundred belongs to the years of the first great stock market boom and crash. It was too large a sum for most
+          people to keep as a souvenir.
+      - id: hk-chartered-1961-10-1980
+        value: 10
+        words: [Ten Dollars, 港幣拾圓]
+        pick: '77'
+        years: [1980, 1981]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {subject: A dragon carp, colors: [green]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The first of the carp notes is dated 1980 or 1981 and still bears the bank's old name. It is the cheapest way to own one
+          of Steiner's original designs.
+      - id: hk-chartered-1961-50-1979
+        value: 50
+        words: [Fifty Dollars, 港幣伍拾圓]
+        pick: '78'
+        years: [1979, 1982]
+        estimates: {F: 12, XF: 35, UNC: 90}
+        front: {subject: A guardian lion, colors: [blue]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The lion first appeared in blue, the traditional color of the fifty, before turning purple in 1985. Only two dates were
+          printed, and both are sought in new condition.
+      - id: hk-chartered-1961-100-1979
+        value: 100
+        words: [One Hundred Dollars, 港幣壹佰圓]
+        pick: '79'
+        years: [1979, 1982]
+        estimates: {F: 18, XF: 45, UNC: 110}
+        front: {subject: A qilin, colors: [red]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          This note introduced the qilin, which stayed on the bank's hundred for almost forty years. Its bold, uncluttered layout
+          was a break with a century of engraved frames.

@@ -11,6 +11,60 @@ currencies:
 history: Portugal's overseas bank has issued Macau's pataca since 1906, and kept the right after the territory returned to China in
   1999. Its notes are in Portuguese and Chinese.
 series:
+  - id: mo-bnu-2020
+    name: BNU 2020 series
+    years: [2020, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [BANCO NACIONAL ULTRAMARINO, MACAU]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lotus flower.}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: color-shift-ink}
+    history: >-
+      Dated 18 May 2020 but released from 2024, this series follows the growth of Macau through maps, from a narrow peninsula in
+      the seventeenth century to a territory several times enlarged by reclamation. Each map is paired with a vessel of its day.
+      De La Rue designed the notes, which keep the familiar colors and share their security features with the Bank of China's.
+    types:
+      - id: mo-bnu-2020-10
+        value: 10
+        words: [DEZ PATACAS, 拾圓]
+        estimates: {UNC: 3}
+        front: {subject: The old and new façades of the bank's headquarters}
+        back: {subject: A historical map of Macau and a ship}
+        history: >-
+          The ten was one of the first two values to appear, in time for the lunar new year of 2024. It follows twelve years in
+          which most new tens were zodiac notes.
+      - id: mo-bnu-2020-20
+        value: 20
+        words: [VINTE PATACAS, 貳拾圓]
+        estimates: {UNC: 5}
+        front: {subject: The old and new façades of the bank's headquarters, colors: [purple]}
+        back: {subject: A historical map of Macau and a ship}
+        history: >-
+          The twenty has the largest authorized printing of the series, at 120 million notes. A lotus, the emblem of Macau,
+          changes color on the front when the note is tilted.
+      - id: mo-bnu-2020-50
+        value: 50
+        words: [CINQUENTA PATACAS, 伍拾圓]
+        estimates: {UNC: 10}
+        front: {subject: The old and new façades of the bank's headquarters}
+        back: {subject: A historical map of Macau and a ship}
+        history: >-
+          The fifty followed the first two values in January 2025, with the same printed date. Each bank was allowed fifty
+          million, fewer than of the values on either side.
+      - id: mo-bnu-2020-100
+        value: 100
+        words: [CEM PATACAS, 壹佰圓]
+        estimates: {UNC: 18}
+        front: {subject: The old and new façades of the bank's headquarters, colors: [blue]}
+        back: {subject: A historical map of Macau and a ship}
+        history: >-
+          The blue hundred reached the public in January 2025, shortly before the new year holiday. Its front joins the bank's
+          pink colonial building with the tower that now rises behind it.
   - id: mo-bnu-2005
     name: BNU 2005 series
     years: [2005, 2017]
@@ -19,8 +73,9 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [BANCO NACIONAL ULTRAMARINO, 大西洋銀行, MACAU]}
-    serial: {masks: ['@@######'], copies: 2}
+    front: {text: [BANCO NACIONAL ULTRAMARINO, MACAU, 澳門]}
+    back: {text: [大西洋銀行, MACAU]}
+    serial: {masks: ['@@######'], copies: 2, side: back}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lotus flower.}
       - {id: security-thread}
@@ -37,8 +92,10 @@ series:
         pick: '80'
         size: [138, 69]
         estimates: {UNC: 3}
-        front: {subject: The statue of the goddess A-Ma, colors: [red, purple]}
-        back: {subject: The bank's headquarters}
+        front: {subject: The statue of the goddess A-Ma, colors: [pink, orange, red], numerals: [[0.02, 0.01, 0.07, 0.19],
+            [0.81, 0.69, 0.16, 0.18]], name_at: [[0.42, 0.03, 0.55, 0.09]]}
+        back: {subject: The bank's headquarters, numerals: [[0.02, 0.01, 0.07, 0.19]], name_at: [[0.59, 0.04, 0.37, 0.16]]}
+        serial: {masks: ['@@######'], side: back, copies: 2, regions: [[0.69, 0.23, 0.2, 0.09], [0.1, 0.36, 0.05, 0.55]]}
         history: >-
           Macau takes its name from A-Ma, protector of seafarers, whose white statue stands on the highest hill of Coloane. Zodiac notes
           of the same value later circulated beside this one.
@@ -62,3 +119,228 @@ series:
         back: {subject: The bank's headquarters}
         history: The square, paved in Portuguese waves of black and white stone, has been the heart of the city for four centuries.
           It belongs to Macau's World Heritage district.
+      - id: mo-bnu-2005-50
+        value: 50
+        words: [CINQUENTA PATACAS, 伍拾圓]
+        pick: 81A
+        years: [2009, 2017]
+        size: [148, 74]
+        estimates: {UNC: 11}
+        front: {subject: The Sai Van Bridge, colors: [brown, yellow]}
+        back: {subject: The bank's headquarters}
+        history: >-
+          The cable-stayed bridge opened in 2004 as the third link between the peninsula and Taipa, with an enclosed lower deck
+          for typhoon days. The fifty joined the series four years late.
+      - id: mo-bnu-2005-500
+        value: 500
+        words: [QUINHENTAS PATACAS, 伍佰圓]
+        pick: '83'
+        size: [158, 79]
+        estimates: {UNC: 80}
+        front: {subject: The Macau Tower, colors: [green]}
+        back: {subject: The bank's headquarters}
+        history: >-
+          The 338-meter tower was finished in 2001 and is known for the bungee jump from its rim. Casinos deal mostly in Hong Kong
+          dollars, so large pataca notes stay with residents.
+      - id: mo-bnu-2005-1000
+        value: 1000
+        words: [MIL PATACAS, 壹仟圓]
+        pick: '84'
+        size: [163, 82]
+        estimates: {UNC: 155}
+        front: {subject: The Macau Cultural Center, colors: [orange]}
+        back: {subject: The bank's headquarters}
+        history: >-
+          The theater complex on reclaimed land opened in 1999, the year of the handover. This is the territory's highest value,
+          and collectors seek it mainly with lucky serial numbers.
+  - id: mo-bnu-zodiac
+    name: BNU zodiac notes
+    years: [2012, 2023]
+    calendar: gregorian
+    tender: current
+    commemorative: true
+    material: paper
+    rarity: common
+    front: {text: [BANCO NACIONAL ULTRAMARINO, MACAU, 澳門幣拾圓], numerals: [[0.65, 0.34, 0.16, 0.26], [0.03, 0.03, 0.11, 0.17]],
+        name_at: [[0.29, 0.04, 0.54, 0.08]]}
+    back: {text: [大西洋銀行, MACAU, 澳門幣拾圓], numerals: [[0.03, 0.04, 0.13, 0.19], [0.84, 0.69, 0.13, 0.2]],
+        name_at: [[0.55, 0.06, 0.3, 0.14]]}
+    serial: {masks: ['########'], copies: 2, regions: [[0.41, 0.84, 0.18, 0.09], [0.91, 0.43, 0.05, 0.5]]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a lotus flower.}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      From 2012 to 2023 both of Macau's issuing banks greeted each lunar new year with a ten pataca note for the animal of the
+      zodiac. Residents registered to buy them at face value, and many sold their allotment straight on to dealers from the
+      mainland. They are legal tender, but are meant for red envelopes and albums and are seldom spent.
+    types:
+      - id: mo-bnu-zodiac-10
+        value: 10
+        words: [DEZ PATACAS, 澳門幣拾圓]
+        size: [138, 69]
+        estimates: {UNC: 4}
+        front: {subject: A paper-cut animal and the zodiac wheel, colors: [pink, red, orange]}
+        back: {subject: The bank's headquarters and the A-Ma Temple}
+        varieties:
+          - {name: Year of the dragon, year: 2012, pick: '85'}
+          - {name: Year of the snake, year: 2013, pick: '86'}
+          - {name: Year of the horse, year: 2014, pick: '87'}
+          - {name: Year of the goat, year: 2015, pick: '88'}
+          - {name: Year of the monkey, year: 2016, pick: 88A}
+          - {name: Year of the rooster, year: 2017, pick: 88B}
+          - {name: Year of the dog, year: 2018, pick: 88C}
+          - {name: Year of the pig, year: 2019, pick: 88D}
+          - {name: Year of the rat, year: 2020}
+          - {name: Year of the ox, year: 2021}
+          - {name: Year of the tiger, year: 2022}
+          - {name: Year of the rabbit, year: 2023, pick: 88H}
+        history: >-
+          Each year's animal is drawn as a Chinese paper cutting beside the wheel of the twelve signs. The dragon of 2012 opened
+          the run and sells for several times as much as the rest.
+  - id: mo-bnu-1990
+    name: BNU issues of 1990 to 2003
+    years: [1990, 2003]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [BANCO NACIONAL ULTRAMARINO, 大西洋銀行, MACAU]}
+    back: {text: [BANCO NACIONAL ULTRAMARINO]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The last series of the Portuguese era gave up portraits of colonial worthies for Chinese subjects, in preparation for the
+      handover. Every back shows the bridge to Taipa with the city behind it. The designs were reissued with the date 20 December
+      1999, the day on which Macau returned to China, and again in the first years afterward.
+    types:
+      - id: mo-bnu-1990-10
+        value: 10
+        words: [DEZ PATACAS, 拾圓]
+        pick: '65'
+        years: [1991, 2003]
+        estimates: {VF: 2, UNC: 6}
+        front: {subject: The Sun Yat-sen Memorial House}
+        back: {subject: The Macau-Taipa bridge and the city}
+        history: >-
+          Sun Yat-sen practiced medicine in Macau before turning to revolution, and his family later lived in this Moorish-style
+          house. The note changed from brown to red in 2001.
+      - id: mo-bnu-1990-20
+        value: 20
+        words: [VINTE PATACAS, 貳拾圓]
+        pick: '66'
+        years: [1996, 1999]
+        estimates: {VF: 4, UNC: 10}
+        front: {subject: The bank's old headquarters, colors: [purple]}
+        back: {subject: The Macau-Taipa bridge and the city}
+        history: >-
+          The twenty was added to the series in 1996 and shows the bank's building of 1926 on the main avenue. The handover date
+          of 1999 is the one most often saved.
+      - id: mo-bnu-1990-50
+        value: 50
+        words: [CINQUENTA PATACAS, 伍拾圓]
+        pick: '67'
+        years: [1992, 1999]
+        estimates: {VF: 9, UNC: 22}
+        front: {subject: A lion dance}
+        back: {subject: The Macau-Taipa bridge and the city}
+        history: >-
+          Lion dancers visit shops at the new year to bring luck and collect a reward. The fifty was little used, and it is harder
+          to find than the hundred.
+      - id: mo-bnu-1990-100
+        value: 100
+        words: [CEM PATACAS, 壹佰圓]
+        pick: '68'
+        years: [1992, 2003]
+        estimates: {VF: 15, UNC: 35}
+        front: {subject: A junk under sail, colors: [blue]}
+        back: {subject: The Macau-Taipa bridge and the city}
+        history: >-
+          Junks were still built in the yards of Coloane when this note appeared, though few remained under sail. It was the
+          everyday large note in the years around the handover.
+      - id: mo-bnu-1990-500
+        value: 500
+        words: [QUINHENTAS PATACAS, 伍佰圓]
+        pick: '69'
+        years: [1990, 2003]
+        estimates: {VF: 70, UNC: 130}
+        front: {subject: The A-Ma Temple, colors: [green, olive]}
+        back: {subject: The Macau-Taipa bridge and the city}
+        history: >-
+          The temple of the sea goddess is older than the Portuguese settlement and gave it its name. This value opened the series
+          in 1990, and few were kept unused.
+      - id: mo-bnu-1990-1000
+        value: 1000
+        words: [MIL PATACAS, 壹仟圓]
+        pick: '70'
+        years: [1991, 2003]
+        estimates: {VF: 140, UNC: 240}
+        front: {subject: A dragon, colors: [orange, red]}
+        back: {subject: The Macau-Taipa bridge and the city}
+        history: >-
+          A dragon coils across the highest value, as it had on Macau's first thousand of 1988. Its face value and its lucky
+          subject both keep the price high.
+  - id: mo-bnu-1981
+    name: BNU 1981 series
+    years: [1981, 1988]
+    calendar: gregorian
+    tender: exchangeable
+    material: paper
+    rarity: common
+    front: {text: [BANCO NACIONAL ULTRAMARINO, 大西洋銀行, MACAU]}
+    back: {text: [BANCO NACIONAL ULTRAMARINO]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      These notes date from the quiet years after Portugal's revolution, when Macau lived on textiles, toys and a single casino
+      company. The fronts show landmarks and Portuguese writers who lived in the East. Every back reproduces an old view of the
+      Praia Grande, the curving bay that has since been enclosed as lakes. Mainland demand has raised their prices.
+    types:
+      - id: mo-bnu-1981-5
+        value: 5
+        words: [CINCO PATACAS, 伍圓]
+        pick: '58'
+        years: [1981, 1981]
+        estimates: {VF: 4, UNC: 14}
+        front: {subject: The A-Ma Temple, colors: [green]}
+        back: {subject: The Praia Grande bay in the nineteenth century}
+        history: >-
+          This was Macau's last five pataca note, and a coin replaced it within a few years. The temple at Barra point faces the
+          inner harbor where the Portuguese first landed.
+      - id: mo-bnu-1981-10
+        value: 10
+        words: [DEZ PATACAS, 拾圓]
+        pick: '59'
+        years: [1981, 1984]
+        estimates: {VF: 4, UNC: 16}
+        front: {subject: The Guia lighthouse, colors: [brown]}
+        back: {subject: The Praia Grande bay in the nineteenth century}
+        history: >-
+          The lighthouse has stood on the peninsula's highest hill since 1865. A printing overprinted for the thirty-fifth Macau
+          Grand Prix in 1988 is popular with collectors of motor sport.
+      - id: mo-bnu-1981-50
+        value: 50
+        words: [CINQUENTA PATACAS, 伍拾圓]
+        pick: '60'
+        years: [1981, 1981]
+        estimates: {VF: 25, UNC: 90}
+        front: {subject: Luís de Camões, colors: [purple]}
+        back: {subject: The Praia Grande bay in the nineteenth century}
+        history: >-
+          Portugal's national poet is said to have written part of The Lusiads in a grotto in Macau. The fifty had a single date
+          and is the hardest low value to find.
+      - id: mo-bnu-1981-100
+        value: 100
+        words: [CEM PATACAS, 壹佰圓]
+        pick: '61'
+        years: [1981, 1984]
+        estimates: {VF: 35, UNC: 120}
+        front: {subject: Camilo Pessanha, colors: [blue]}
+        back: {subject: The Praia Grande bay in the nineteenth century}
+        history: >-
+          Pessanha, a Symbolist poet, taught and practiced law in Macau for three decades and died there in 1926. Few of his notes
+          were saved when the next series arrived.

@@ -45,8 +45,11 @@ series:
         years: [2000, null]
         size: [145, 70]
         estimates: {UNC: 5}
-        front: {subject: Sun Yat-sen, colors: [red, pink]}
-        back: {subject: The Chung-Shan Building at Yangmingshan}
+        front: {subject: Sun Yat-sen, colors: [red, pink], numerals: [[0.03, 0.06, 0.23, 0.21], [0.07, 0.8, 0.15, 0.11]],
+            name_at: [[0.35, 0.08, 0.27, 0.26]], words_at: [[0.75, 0.66, 0.22, 0.17]]}
+        back: {subject: The Chung-Shan Building at Yangmingshan, numerals: [[0.04, 0.06, 0.23, 0.21]],
+            words_at: [[0.71, 0.76, 0.24, 0.19]]}
+        serial: {masks: ['@@######@@'], copies: 2, regions: [[0.07, 0.29, 0.18, 0.08], [0.77, 0.1, 0.19, 0.08]]}
         features:
           - {id: windowed-thread, side: front, at: [0.31, 0.5]}
         history: Sun founded the Republic of China, and the hall named for him housed its National Assembly. A version of 2011
@@ -71,6 +74,9 @@ series:
         estimates: {UNC: 22}
         front: {subject: A youth baseball team, colors: [brown]}
         back: {subject: Sika deer and Mount Dabajian}
+        varieties:
+          - {name: Without a foil stripe, pick: '1993'}
+          - {name: With a foil stripe, pick: '1996'}
         history: The boys throwing their caps in the air are from a school team in Taitung. The first version, without a foil
           stripe, was called in and replaced from 2005.
       - id: tw-2000-1000
@@ -81,6 +87,9 @@ series:
         estimates: {UNC: 42}
         front: {subject: Schoolchildren studying a globe, colors: [blue]}
         back: {subject: Mikado pheasants and Yushan}
+        varieties:
+          - {name: Without a foil stripe, pick: '1994'}
+          - {name: With a foil stripe, pick: '1997'}
         history: >-
           Everyone in Taiwan calls this note the little friends, after its four pupils. Yushan is the island's highest peak. Sharp-eyed
           users found mistakes in the first printing's globe.
