@@ -21,7 +21,7 @@ series:
     printer: afghanistan-contractors
     material: paper
     rarity: common
-    front: {text: [د افغانستان بانک], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
+    front: {text: [د افغانستان بانک, DA AFGHANISTAN BANK], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
     back: {text: [Da Afghanistan Bank], numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [top]}
     serial: {masks: ['#######'], copies: 2, side: back, regions: [top-left, bottom-right]}
     features:
@@ -143,7 +143,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [د افغانستان بانک], numerals: [top-left, top-right, bottom-right]}
+    front: {text: [د افغانستان بانک, DA AFGHANISTAN BANK], numerals: [top-left, top-right, bottom-right]}
     back: {text: [DA AFGHANISTAN BANK], name_at: [top], numerals: [top-left, top-right, bottom-right]}
     serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
     features:
@@ -213,8 +213,16 @@ series:
         years: [1979, 1991]
         size: [160, 70]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: The Blue Mosque at Mazar-i-Sharif, colors: [brown, purple]}
-        back: {subject: The victory arch at Paghman}
+        front:
+          subject: The Blue Mosque at Mazar-i-Sharif
+          colors: [brown, red, orange]
+          numerals: [[0.04, 0.07, 0.13, 0.13], [0.09, 0.79, 0.13, 0.13], [0.81, 0.79, 0.15, 0.13]]
+          words_at: [[0.82, 0.79, 0.14, 0.18]]
+        back:
+          subject: The victory arch at Paghman
+          numerals: [[0.05, 0.07, 0.14, 0.13], [0.78, 0.73, 0.18, 0.14]]
+          name_at: [[0.41, 0.07, 0.53, 0.13]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.66, 0.13, 0.25, 0.14], [0.09, 0.66, 0.24, 0.14]]}
         history: Even an atheist government kept the country's holiest shrine on its highest note. By the mid-1990s it took a
           bundle of these to buy a meal.
       - id: af-1979-5000
@@ -239,3 +247,198 @@ series:
         serial: {masks: ['#######'], copies: 2, regions: [bottom-left, bottom]}
         history: The highest note in Afghan history was the everyday money of the first Taliban period, worth about twenty US
           cents. Soldiers arriving in 2001 took many home.
+  - id: af-1973
+    name: Daoud republic series
+    currency: afa
+    years: [1973, 1978]
+    calendar: solar_hijri
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {subject: President Mohammad Daoud Khan, text: [د افغانستان بانک]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: raised-print}
+    history: >-
+      Mohammad Daoud Khan overthrew his cousin the king in July 1973 and declared Afghanistan a republic, with himself as president. His
+      portrait went onto every note. He was killed with most of his family in the communist coup of April 1978, which began decades of
+      war. Unissued stocks later reached dealers, so the lower values are easy to find in new condition.
+    types:
+      - id: af-1973-10
+        value: 10
+        words: [10 AFGHANIS]
+        pick: '47'
+        years: [1973, 1977]
+        estimates: {F: 0.7, XF: 2, UNC: 4}
+        front: {colors: [green]}
+        back: {subject: The arch of Qala-e-Bost}
+        history: >-
+          The eleventh-century arch at Bost, in Helmand, marked the winter capital of the Ghaznavid sultans. It has appeared on Afghan
+          notes under almost every regime.
+      - id: af-1973-20
+        value: 20
+        words: [20 AFGHANIS]
+        pick: '48'
+        years: [1973, 1977]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {colors: [purple]}
+        back: {subject: A view of Kabul}
+        history: >-
+          Daoud planned to modernize the country with aid from both the Soviet Union and the West. The note is dated in the Afghan solar
+          calendar, from 1352.
+      - id: af-1973-50
+        value: 50
+        words: [50 AFGHANIS]
+        pick: '49'
+        years: [1973, 1977]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {colors: [green, teal]}
+        back: {subject: Men riding yaks}
+        history: >-
+          The yak riders are from Badakhshan, in the high northeast where Afghanistan reaches toward China. The unusual scene makes this
+          the most popular note of the set.
+      - id: af-1973-100
+        value: 100
+        words: [100 AFGHANIS]
+        pick: '50'
+        years: [1973, 1977]
+        estimates: {F: 1.5, XF: 4, UNC: 10}
+        front: {colors: [red, brown]}
+        back: {subject: The Great Mosque of Herat}
+        history: >-
+          Herat's Friday mosque was founded in 1200 and is covered in glazed tile, much of it renewed in the twentieth century by the
+          mosque's own workshop.
+      - id: af-1973-500
+        value: 500
+        words: [500 AFGHANIS]
+        pick: '51'
+        years: [1973, 1975]
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {colors: [blue]}
+        back: {subject: A fortified village}
+        history: >-
+          Walled family compounds with corner towers are typical of the Afghan countryside. This design was printed first in blue and
+          then, in 1977, in brown.
+      - id: af-1973-500-1977
+        value: 500
+        words: [500 AFGHANIS]
+        pick: '52'
+        years: [1977, 1977]
+        estimates: {F: 3, XF: 9, UNC: 22}
+        front: {colors: [brown]}
+        back: {subject: A fortified village}
+        history: >-
+          The brown version of the 500 is dated 1356, the last full year of Daoud's rule. It was in use for only a short time before the
+          coup.
+      - id: af-1973-1000
+        value: 1000
+        words: [1000 AFGHANIS]
+        pick: '53'
+        years: [1973, 1977]
+        estimates: {F: 4, XF: 12, UNC: 30}
+        front: {colors: [brown]}
+        back: {subject: The Blue Mosque at Mazar-i-Sharif}
+        history: >-
+          Afghans hold the shrine at Mazar-i-Sharif to be the tomb of Ali, the Prophet's son-in-law. It has been on the thousand afghani
+          note ever since.
+  - id: af-1961
+    name: Zahir Shah issues
+    currency: afa
+    years: [1961, 1972]
+    calendar: solar_hijri
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {subject: King Mohammad Zahir Shah, text: [د افغانستان بانک]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: raised-print}
+    history: >-
+      Mohammad Zahir Shah reigned from 1933 to 1973, a period that Afghans remember as their last long peace. The notes of 1961 show him
+      in uniform, and those of 1967 in a suit, after a new constitution had created an elected parliament. Travelers on the overland
+      route to India carried many of them home. The king returned from exile in 2002.
+    types:
+      - id: af-1961-10
+        value: 10
+        words: [10 AFGHANIS]
+        pick: '37'
+        years: [1961, 1961]
+        printer: de-la-rue
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {colors: [brown]}
+        back: {subject: The shrine of Khwaja Abu Nasr Parsa at Balkh}
+        history: >-
+          The ribbed dome of this fifteenth-century shrine rises over Balkh, once among the great cities of Asia. It is the commonest
+          note with the king's portrait.
+      - id: af-1961-20
+        value: 20
+        words: [20 AFGHANIS]
+        pick: '38'
+        years: [1961, 1961]
+        printer: de-la-rue
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {colors: [blue]}
+        back: {subject: The Independence Monument in Kabul}
+        history: >-
+          The column commemorates the war of 1919, by which Afghanistan won control of its foreign affairs from Britain. The note is
+          dated 1340 in the solar calendar.
+      - id: af-1961-50
+        value: 50
+        words: [50 AFGHANIS]
+        pick: '39'
+        years: [1961, 1961]
+        printer: de-la-rue
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {colors: [green]}
+        back: {subject: The mausoleum of Nadir Shah}
+        history: >-
+          The king's father, Nadir Shah, was assassinated in 1933. His domed tomb on a hill above Kabul was badly damaged in the
+          fighting of the 1990s.
+      - id: af-1961-100
+        value: 100
+        words: [100 AFGHANIS]
+        pick: '40'
+        years: [1961, 1961]
+        printer: de-la-rue
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {colors: [red]}
+        back: {subject: The Great Mosque of Herat}
+        history: >-
+          The tiled courtyard of Herat's Friday mosque fills the back. Herat was the first stop in Afghanistan for travelers arriving
+          overland from Iran in these years.
+      - id: af-1961-50-1967
+        value: 50
+        words: [50 AFGHANIS]
+        pick: '43'
+        years: [1967, 1967]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {colors: [green]}
+        back: {subject: The royal palace in Kabul}
+        history: >-
+          The Arg, a walled palace built in the 1880s, has been the seat of nearly every Afghan ruler since. Daoud's soldiers seized it
+          while the king was in Italy.
+      - id: af-1961-100-1967
+        value: 100
+        words: [100 AFGHANIS]
+        pick: '44'
+        years: [1967, 1967]
+        estimates: {F: 2, XF: 7, UNC: 18}
+        front: {colors: [purple]}
+        back: {subject: The mausoleum of Nadir Shah}
+        history: >-
+          The tomb of the king's father moved to the hundred in the last royal series. Zahir Shah was himself buried there on his death
+          in 2007.
+      - id: af-1961-500-1967
+        value: 500
+        words: [500 AFGHANIS]
+        pick: '45'
+        years: [1967, 1967]
+        rarity: scarce
+        estimates: {F: 10, XF: 30, UNC: 80}
+        front: {colors: [blue]}
+        back: {subject: Kandahar airport}
+        history: >-
+          American engineers built Kandahar's arched terminal as a refueling stop for airliners, just as jets made such stops needless.
+          It later became a great military base.

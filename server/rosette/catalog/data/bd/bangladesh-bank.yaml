@@ -21,9 +21,17 @@ series:
     printer: security-printing-bangladesh
     material: paper
     rarity: common
-    front: {numerals: [top-left, top-right, bottom-right], text: [BANGLADESH BANK], name_at: [left]}
-    back: {text: [BANGLADESH BANK], numerals: [top-left, bottom-left, bottom-right], name_at: [top]}
-    serial: {masks: ['#######'], copies: 2, regions: [[0.66, 0.2, 0.32, 0.16], bottom-left]}
+    front:
+      numerals: [[0.09, 0.05, 0.25, 0.15], [0.74, 0.05, 0.22, 0.16], [0.72, 0.78, 0.25, 0.17]]
+      text: [BANGLADESH BANK]
+      name_at: [[0.01, 0.06, 0.08, 0.88], [0.35, 0.05, 0.41, 0.14]]
+      words_at: [[0.38, 0.24, 0.31, 0.14]]
+    back:
+      text: [BANGLADESH BANK]
+      numerals: [[0.07, 0.05, 0.2, 0.16], [0.71, 0.77, 0.22, 0.18], [0.07, 0.76, 0.2, 0.16]]
+      name_at: [[0.26, 0.07, 0.53, 0.12], [0.27, 0.79, 0.46, 0.15]]
+      words_at: [[0.9, 0.08, 0.08, 0.84]]
+    serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.21, 0.28, 0.13], [0.06, 0.82, 0.34, 0.13]]}
     features:
       - {id: watermark, side: front, at: [0.84, 0.55], check: Hold the note up to a light. The watermark shows Sheikh Mujibur
           Rahman's portrait.}
@@ -75,8 +83,8 @@ series:
         pick: '56'
         size: [130, 60]
         estimates: {UNC: 1.5}
-        front: {subject: Sheikh Mujibur Rahman, colors: [pink, orange, brown]}
-        back: {subject: Zainul Abedin's painting of plowing}
+        front: {subject: Sheikh Mujibur Rahman, colors: [pink, teal, orange]}
+        back: {subject: Zainul Abedin's painting of plowing, colors: [pink, olive, orange]}
         history: The back reproduces a work by Zainul Abedin, the father of Bangladeshi modern art. A first batch misspelled his
           name and was recalled, which made it a collector's item.
       - id: bd-mujib-100
@@ -111,7 +119,7 @@ series:
         pick: '59'
         size: [160, 70]
         estimates: {UNC: 14}
-        front: {subject: Sheikh Mujibur Rahman, colors: [purple, gray]}
+        front: {subject: Sheikh Mujibur Rahman, colors: [purple, yellow, gray]}
         back: {subject: The National Parliament House}
         features:
           - {id: raised-print}
@@ -135,7 +143,7 @@ series:
           centenary inscription and is the one that collectors prefer.
   - id: bd-monuments
     name: Mosques and monuments issues
-    years: [1979, 2011]
+    years: [1977, 2011]
     calendar: gregorian
     tender: current
     material: paper
@@ -155,7 +163,7 @@ series:
         value: 5
         words: [FIVE TAKA]
         pick: '25'
-        years: [1981, 2009]
+        years: [1978, 2009]
         estimates: {VF: 0.5, UNC: 1}
         front: {subject: The mihrab of the Kusumba Mosque, colors: [brown], numerals: [top-left, top-right, bottom-left,
                 bottom-right]}
@@ -226,7 +234,7 @@ series:
         value: 100
         words: [ONE HUNDRED TAKA]
         pick: '31'
-        years: [1983, 2000]
+        years: [1977, 2000]
         calendar: none
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: The Star Mosque in Dhaka, colors: [blue, purple, brown]}
@@ -277,6 +285,79 @@ series:
         history: >-
           The first 1,000 taka note shows the memorial to students shot in 1952 while demanding recognition for Bengali. It was printed
           for only three years before the portrait series.
+      - id: bd-monuments-10-1978
+        value: 10
+        words: [TEN TAKA]
+        pick: '21'
+        years: [1978, 1982]
+        calendar: none
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The Atia Mosque in Tangail, colors: [purple]}
+        back: {subject: The rice harvest}
+        history: >-
+          The Atia Mosque of 1609 is faced with patterned terracotta. It stayed on the ten when the harvest scene on the back gave way
+          to the Kaptai Dam.
+      - id: bd-monuments-10-1997
+        value: 10
+        words: [TEN TAKA]
+        pick: '33'
+        years: [1997, 2000]
+        calendar: none
+        printer: security-printing-bangladesh
+        estimates: {VF: 0.7, UNC: 2}
+        front: {subject: Sheikh Mujibur Rahman, colors: [green, brown]}
+        back: {subject: The mosque of Lalbagh Fort}
+        history: >-
+          Sheikh Mujib's portrait returned to the currency after two decades when his daughter became prime minister in 1996. The next
+          government removed it again.
+      - id: bd-monuments-50-1979
+        value: 50
+        words: [FIFTY TAKA]
+        pick: '23'
+        years: [1979, 1987]
+        calendar: none
+        estimates: {F: 3, XF: 9, UNC: 22}
+        front: {subject: The Sat Gambuj Mosque in Dhaka, colors: [orange]}
+        back: {subject: Women picking tea}
+        history: >-
+          The Mughal mosque of seven domes stands in the northwest of Dhaka, and the tea gardens are those of Sylhet. Heavy use has left
+          few clean examples.
+      - id: bd-monuments-50-1987
+        value: 50
+        words: [FIFTY TAKA]
+        pick: '28'
+        years: [1987, 1999]
+        calendar: none
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: The National Martyrs' Memorial, colors: [red, orange]}
+        back: {subject: The National Parliament}
+        history: >-
+          The seven spires of the memorial at Savar honor the dead of 1971. Louis Kahn's parliament building on the back had been
+          finished only five years earlier.
+      - id: bd-monuments-500-1982
+        value: 500
+        words: [FIVE HUNDRED TAKA]
+        pick: '30'
+        years: [1982, 1998]
+        calendar: none
+        estimates: {F: 6, XF: 14, UNC: 35}
+        front: {subject: The Star Mosque in Dhaka, colors: [gray, blue, purple]}
+        back: {subject: The Supreme Court in Dhaka}
+        history: >-
+          Five hundred taka was the highest value for more than thirty years. The Star Mosque is named for the stars in its mosaic of
+          broken china.
+      - id: bd-monuments-500-1998
+        value: 500
+        words: [FIVE HUNDRED TAKA]
+        pick: '34'
+        years: [1998, 2000]
+        calendar: none
+        estimates: {VF: 8, UNC: 25}
+        front: {subject: The National Martyrs' Memorial, colors: [brown, blue, orange]}
+        back: {subject: The Supreme Court in Dhaka}
+        history: >-
+          This design served for only about two years before a smaller note with new security features replaced it, so it is less often
+          seen than its neighbors.
   - id: bd-polymer
     name: Polymer issue
     years: [2000, 2000]
@@ -429,3 +510,185 @@ series:
           - {id: raised-print}
         history: The seven spires at Savar commemorate the dead of the 1971 war, and the parliament is Louis Kahn's last great
           work. This top value opened the series in June 2025.
+  - id: bd-1972
+    name: Independence issues
+    years: [1972, 1975]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {subject: Sheikh Mujibur Rahman}
+    back: {text: [BANGLADESH BANK]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+      - {id: letterpress-serial}
+    history: >-
+      Bangladesh needed its own money within weeks of winning independence in December 1971. The first notes, with a map beside Sheikh
+      Mujibur Rahman's portrait, were printed in India and soon withdrawn amid rumors of duplicates. Engraved notes from British
+      printers followed within the year. All his portraits left the currency after his assassination in 1975, and they are keenly
+      collected in Bangladesh today.
+    types:
+      - id: bd-1972-5-map
+        value: 5
+        words: [FIVE TAKA]
+        pick: '7'
+        years: [1972, 1972]
+        printer: india-security-press
+        rarity: scarce
+        estimates: {F: 10, XF: 35, UNC: 90}
+        front: {subject: Sheikh Mujibur Rahman and a map, colors: [purple]}
+        history: >-
+          The map five belongs to the very first issue of the new state. It was called in during 1973, and most survivors are well worn.
+      - id: bd-1972-10-map
+        value: 10
+        words: [TEN TAKA]
+        pick: '8'
+        years: [1972, 1972]
+        printer: india-security-press
+        rarity: scarce
+        estimates: {F: 15, XF: 50, UNC: 130}
+        front: {subject: Sheikh Mujibur Rahman and a map, colors: [blue]}
+        history: >-
+          Printed at Nashik on plain designs that could be prepared quickly, the map ten circulated for about a year before engraved
+          notes took its place.
+      - id: bd-1972-100-map
+        value: 100
+        words: [ONE HUNDRED TAKA]
+        pick: '9'
+        years: [1972, 1972]
+        printer: india-security-press
+        rarity: scarce
+        estimates: {F: 30, XF: 100, UNC: 260}
+        front: {subject: Sheikh Mujibur Rahman and a map, colors: [green]}
+        history: >-
+          The first hundred taka note was issued on 4 March 1972, the day that the currency was born. It is the hardest of the map notes
+          to find.
+      - id: bd-1972-5
+        value: 5
+        words: [FIVE TAKA]
+        pick: '10'
+        printer: de-la-rue
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {colors: [red]}
+        back: {subject: Water lilies}
+        history: >-
+          The water lily, or shapla, is the national flower and the center of the state emblem. A later red five shows a riverside
+          factory in its place.
+      - id: bd-1972-10
+        value: 10
+        words: [TEN TAKA]
+        pick: '11'
+        printer: de-la-rue
+        estimates: {F: 4, XF: 14, UNC: 35}
+        front: {colors: [green]}
+        back: {subject: A rural landscape}
+        history: >-
+          A village scene fills the back of the first engraved ten. It was followed in 1973 by another green design that shows the rice
+          harvest.
+      - id: bd-1972-100
+        value: 100
+        words: [ONE HUNDRED TAKA]
+        pick: '12'
+        printer: de-la-rue
+        rarity: scarce
+        estimates: {F: 15, XF: 45, UNC: 120}
+        front: {colors: [brown]}
+        back: {subject: A river scene}
+        history: >-
+          Sailing boats on a river stand for a country laid across the world's largest delta. Hundred taka notes were cancelled in April
+          1975 to curb hoarding.
+      - id: bd-1972-5-factory
+        value: 5
+        words: [FIVE TAKA]
+        pick: '13'
+        years: [1973, 1975]
+        estimates: {F: 2, XF: 7, UNC: 18}
+        front: {colors: [red]}
+        back: {subject: A riverside factory}
+        history: >-
+          The factory and boats on this note outlasted its portrait. The same scene stayed on the back of the five taka note for more
+          than thirty years.
+      - id: bd-1972-10-harvest
+        value: 10
+        words: [TEN TAKA]
+        pick: '14'
+        years: [1973, 1975]
+        estimates: {F: 3, XF: 10, UNC: 28}
+        front: {colors: [green]}
+        back: {subject: The rice harvest}
+        history: >-
+          Farmers cutting rice appear on a note that circulated through the famine of 1974. It was the last ten with Sheikh Mujib's
+          portrait until 1997.
+  - id: bd-1976
+    name: Star Mosque series
+    years: [1976, 1978]
+    calendar: none
+    tender: current
+    material: paper
+    rarity: common
+    front: {subject: The Star Mosque in Dhaka}
+    back: {text: [BANGLADESH BANK]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      After Sheikh Mujibur Rahman was killed in the coup of August 1975, the new government had his portrait taken off the currency. The
+      Star Mosque in old Dhaka filled the space on every value, while the backs kept their scenes of farming and river life. The series
+      was a stopgap, and from 1978 each value received a building of its own.
+    types:
+      - id: bd-1976-5
+        value: 5
+        words: [FIVE TAKA]
+        pick: '15'
+        years: [1977, 1978]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {colors: [brown]}
+        back: {subject: A riverside factory}
+        history: >-
+          This five was printed for only about a year before the prayer niche of the Kusumba Mosque took over its front. The back did
+          not change.
+      - id: bd-1976-10
+        value: 10
+        words: [TEN TAKA]
+        pick: '16'
+        years: [1977, 1978]
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {colors: [purple]}
+        back: {subject: The rice harvest}
+        history: >-
+          The ten changed from green to purple when the mosque replaced the portrait. Its short life makes it much scarcer than the Atia
+          Mosque notes that followed.
+      - id: bd-1976-50
+        value: 50
+        words: [FIFTY TAKA]
+        pick: '17'
+        estimates: {F: 8, XF: 25, UNC: 65}
+        front: {colors: [orange]}
+        back: {subject: Women picking tea}
+        history: >-
+          This was the country's first fifty taka note. The tea gardens of Sylhet on its back supplied one of the few exports other than
+          jute.
+      - id: bd-1976-100
+        value: 100
+        words: [ONE HUNDRED TAKA]
+        pick: '18'
+        rarity: scarce
+        estimates: {F: 12, XF: 35, UNC: 90}
+        front: {colors: [blue, purple]}
+        back: {subject: A river scene}
+        history: >-
+          The hundred returned in 1976, a year after its predecessor had been cancelled. It kept the earlier river scene, soon replaced
+          by a gate of Lalbagh Fort.
+      - id: bd-1976-500
+        value: 500
+        words: [FIVE HUNDRED TAKA]
+        pick: '19'
+        rarity: rare
+        estimates: {F: 60, XF: 180, UNC: 450}
+        front: {colors: [blue, purple]}
+        back: {subject: The Supreme Court in Dhaka}
+        history: >-
+          The first 500 taka note was worth several months' pay for a laborer. Almost all were spent and destroyed, which makes it a key
+          to any Bangladesh collection.

@@ -21,8 +21,6 @@ series:
     rarity: common
     serial: {masks: ['#######'], copies: 1}
     features:
-      - {id: watermark}
-      - {id: security-thread}
       - {id: guilloche}
     history: >-
       As in India and Pakistan, the lowest values of Bangladesh's money are issued by the state and not by the central bank, and they
@@ -39,6 +37,9 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: The national emblem, colors: [purple, orange]}
         back: {subject: Three spotted deer}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: The chital deer of the Sundarbans mangroves gave this note its nickname, the deer taka. A coin replaced it, and
           Bangladeshis now keep it out of nostalgia.
       - id: bd-government-2
@@ -53,7 +54,8 @@ series:
         back: {subject: A magpie-robin on a branch, numerals: [top-left, bottom-right]}
         serial: {masks: ['#######'], copies: 1, regions: [top-right]}
         features:
-          - {id: watermark, side: front, at: [0.18, 0.52], check: Hold the note up to a light. The watermark shows a tiger's head.}
+          - {id: watermark}
+          - {id: security-thread}
         history: >-
           The doel, or magpie-robin, is the national bird, and the monument honors the language martyrs of 1952. Its delicate design
           has made this the best-known Bangladeshi note abroad.
@@ -66,9 +68,22 @@ series:
         printer: security-printing-bangladesh
         size: [100, 60]
         estimates: {UNC: 0.5}
-        front: {subject: Sheikh Mujibur Rahman, colors: [brown, yellow, green], numerals: [top-right, bottom-right]}
-        back: {subject: The Shaheed Minar, numerals: [top-right, bottom-left], colors: [green, orange]}
-        serial: {masks: ['#######'], copies: 1, regions: [[0.56, 0.28, 0.38, 0.14]]}
+        front:
+          subject: Sheikh Mujibur Rahman
+          colors: [orange, green, gray]
+          numerals: [[0.03, 0.06, 0.11, 0.19], [0.76, 0.76, 0.2, 0.2]]
+          name_at: [[0.18, 0.06, 0.62, 0.13]]
+          words_at: [[0.38, 0.19, 0.28, 0.14]]
+        back:
+          subject: The Shaheed Minar
+          numerals: [[0.85, 0.07, 0.11, 0.22], [0.05, 0.72, 0.13, 0.22]]
+          colors: [green, orange]
+          name_at: [[0.22, 0.06, 0.6, 0.13]]
+          words_at: [[0.37, 0.19, 0.28, 0.14]]
+        serial: {masks: ['#######'], copies: 1, regions: [[0.57, 0.3, 0.36, 0.12]]}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: >-
           The founder's portrait pushed the language memorial to the back and displaced the much-loved bird. Collectors follow the note
           by year and by finance secretary's signature.
@@ -83,5 +98,49 @@ series:
         estimates: {UNC: 0.6}
         front: {subject: Sheikh Mujibur Rahman, colors: [gray, brown]}
         back: {subject: The Kusumba Mosque}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
         history: In 2016 the five taka became a government note, with a new title and signer but the same sixteenth-century
           mosque. It pairs naturally with the bank's earlier version.
+      - id: bd-government-1-map
+        value: 1
+        words: [ONE TAKA]
+        pick: '4'
+        years: [1972, 1972]
+        calendar: none
+        tender: withdrawn
+        printer: india-security-press
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {subject: A map of Bangladesh, colors: [brown]}
+        history: >-
+          The first note of independent Bangladesh was printed in India and issued on 4 March 1972. Its outline map made it a patriotic
+          keepsake.
+      - id: bd-government-1-rice
+        value: 1
+        words: [ONE TAKA]
+        pick: '5'
+        years: [1973, 1976]
+        calendar: none
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: A hand holding ears of rice, colors: [purple, orange]}
+        back: {subject: The national emblem}
+        features:
+          - {id: watermark}
+        history: >-
+          A hand grasping ripe rice replaced the map in 1973. The emblem on the back sets a water lily between two more ears of the
+          crop.
+      - id: bd-government-1-pounding
+        value: 1
+        words: [ONE TAKA]
+        pick: '6'
+        years: [1973, 1979]
+        calendar: none
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: A woman pounding grain, colors: [purple, orange]}
+        back: {subject: 'A hand holding rice, and the national emblem'}
+        features:
+          - {id: watermark}
+        history: >-
+          A village woman husks grain with a long pestle while chickens wait for the spillings. This everyday scene gave way to the
+          spotted deer in 1979.

@@ -19,8 +19,13 @@ series:
     tender: current
     material: paper
     rarity: common
+    front: {text: [SERIES, GOVERNOR]}
     back: {text: [ROYAL MONETARY AUTHORITY OF BHUTAN]}
-    serial: {masks: ['@#######', '@########'], copies: 2, replacement: [Z#######, Z########]}
+    serial:
+      masks: ['@#######', '@########']
+      copies: 2
+      replacement: [Z#######, Z########]
+      regions: [[0.69, 0.08, 0.27, 0.11], [0.04, 0.81, 0.27, 0.12]]
     features:
       - {id: guilloche}
       - {id: microprint}
@@ -37,8 +42,17 @@ series:
         printer: de-la-rue
         size: [120, 60]
         estimates: {UNC: 0.5}
-        front: {subject: Two dragons and the royal emblem, colors: [blue]}
-        back: {subject: Simtokha Dzong}
+        front:
+          subject: Two dragons and the royal emblem
+          colors: [blue]
+          numerals: [[0.04, 0.06, 0.11, 0.2], [0.84, 0.72, 0.12, 0.2]]
+          name_at: [[0.18, 0.05, 0.52, 0.15]]
+        back:
+          subject: Simtokha Dzong
+          numerals: [[0.06, 0.08, 0.1, 0.2], [0.84, 0.08, 0.11, 0.2], [0.07, 0.72, 0.09, 0.2], [0.84, 0.72, 0.11, 0.2]]
+          name_at: [[0.14, 0.09, 0.68, 0.12]]
+          words_at: [[0.22, 0.79, 0.32, 0.12]]
+          text: [SIMTOKHA DZONG]
         history: The thunder dragons give Bhutan its own name, Druk Yul. Simtokha, built in 1629, is the oldest of the fortresses
           raised by the lama who unified the country.
       - id: bt-2006-5
@@ -47,14 +61,23 @@ series:
         pick: '28'
         size: [125, 60]
         estimates: {UNC: 0.7}
-        front: {subject: Two mythical birds and the royal emblem, colors: [brown, orange]}
-        back: {subject: The Tiger's Nest monastery}
+        front:
+          subject: Two mythical birds and the royal emblem
+          colors: [yellow, orange, brown]
+          numerals: [[0.04, 0.06, 0.11, 0.2], [0.84, 0.72, 0.12, 0.2]]
+          name_at: [[0.18, 0.05, 0.52, 0.15]]
+        back:
+          subject: The Tiger's Nest monastery
+          numerals: [[0.06, 0.08, 0.1, 0.2], [0.84, 0.08, 0.11, 0.2], [0.07, 0.72, 0.09, 0.2], [0.84, 0.72, 0.11, 0.2]]
+          name_at: [[0.14, 0.09, 0.68, 0.12]]
+          words_at: [[0.22, 0.79, 0.32, 0.12]]
         history: Taktsang clings to a cliff above the Paro valley, where Guru Rinpoche is said to have landed on a flying tigress.
           It is the country's most famous sight.
       - id: bt-2006-10
         value: 10
         words: [TEN NGULTRUM]
         pick: '29'
+        printer: de-la-rue-and-successors
         size: [125, 65]
         estimates: {UNC: 1}
         front: {subject: King Jigme Singye Wangchuck, colors: [purple]}
@@ -77,9 +100,53 @@ series:
           - {id: security-thread}
         history: The third king abolished serfdom and took Bhutan into the United Nations. Punakha, at the meeting of two rivers,
           is the old capital where kings are crowned.
+      - id: bt-2006-50
+        value: 50
+        words: [FIFTY NGULTRUM]
+        pick: '31'
+        years: [2008, null]
+        estimates: {UNC: 3}
+        front: {subject: King Jigme Khesar Namgyel Wangchuck, colors: [pink, red, orange]}
+        back: {subject: Trongsa Dzong}
+        history: >-
+          This note was released for the coronation of the fifth king in 2008. Trongsa, in the center of the country, is the ancestral
+          seat of the royal family.
+      - id: bt-2006-100
+        value: 100
+        words: [ONE HUNDRED NGULTRUM]
+        pick: '32'
+        printer: de-la-rue-and-successors
+        size: [145, 70]
+        estimates: {UNC: 4}
+        front: {subject: King Jigme Singye Wangchuck, colors: [green]}
+        back: {subject: Tashichho Dzong in Thimphu}
+        history: >-
+          The fourth king coined the idea of gross national happiness. Tashichho Dzong holds the throne room and is the summer home of
+          the central body of monks.
+      - id: bt-2006-500
+        value: 500
+        words: [FIVE HUNDRED NGULTRUM]
+        pick: '33'
+        estimates: {UNC: 14}
+        front: {subject: King Ugyen Wangchuck, colors: [red, orange]}
+        back: {subject: Punakha Dzong}
+        history: >-
+          Ugyen Wangchuck, shown in the raven crown, was chosen as Bhutan's first hereditary king in 1907. The ceremony took place in
+          the fortress on the back.
+      - id: bt-2006-1000
+        value: 1000
+        words: [ONE THOUSAND NGULTRUM]
+        pick: '34'
+        years: [2008, null]
+        estimates: {UNC: 25}
+        front: {subject: King Jigme Khesar Namgyel Wangchuck, colors: [yellow, orange]}
+        back: {subject: Tashichho Dzong in Thimphu}
+        history: >-
+          Bhutan's highest value was introduced for the coronation of 2008. It is printed in the golden yellow that stands for the king
+          on the national flag.
   - id: bt-1986
     name: First Monetary Authority issue
-    years: [1986, 1990]
+    years: [1985, 2000]
     calendar: none
     tender: current
     material: paper
@@ -99,17 +166,133 @@ series:
         value: 1
         words: [ONE NGULTRUM]
         pick: '12'
+        years: [1986, 1990]
         estimates: {UNC: 1}
         front: {subject: Two dragons and the royal crest, colors: [blue, orange]}
-        back: {subject: Simtokha Dzong}
+        back: {subject: Simtokha Dzong, text: [SIMTOKHA DZONG]}
         history: Simtokha, built in 1629 near Thimphu, is the oldest of the dzongs founded by the lama who unified Bhutan. The
           note is a fixture of beginners' packets of world money.
       - id: bt-1986-2
         value: 2
         words: [TWO NGULTRUM]
         pick: '13'
+        years: [1986, 1990]
         estimates: {UNC: 1.5}
         front: {subject: Two dragons and the royal crest, colors: [brown, green]}
-        back: {subject: Simtokha Dzong}
+        back: {subject: Simtokha Dzong, text: [SIMTOKHA DZONG]}
         history: The two ngultrum value was dropped from later series, so it belongs to this period alone. Dealers bought it by
           the bundle, and it is nearly always found uncirculated.
+      - id: bt-1986-5
+        value: 5
+        words: [FIVE NGULTRUM]
+        pick: '14'
+        years: [1985, 1990]
+        estimates: {UNC: 2}
+        front: {subject: Two mythical birds and the royal crest, colors: [brown]}
+        back: {subject: Paro Dzong}
+        history: >-
+          The birds beside the crest are symbols of long life. The fortress monastery on the back has guarded the Paro valley since the
+          1640s.
+      - id: bt-1986-10
+        value: 10
+        words: [TEN NGULTRUM]
+        pick: '15'
+        years: [1986, 2000]
+        estimates: {UNC: 3}
+        front: {subject: King Jigme Singye Wangchuck, colors: [purple]}
+        back: {subject: Paro Dzong}
+        history: >-
+          The fourth king came to the throne at sixteen in 1972 and reigned until 2006. Later printings of this design differ in their
+          signatures and serial prefixes.
+      - id: bt-1986-20
+        value: 20
+        words: [TWENTY NGULTRUM]
+        pick: '16'
+        years: [1986, 2000]
+        estimates: {UNC: 4}
+        front: {subject: King Jigme Dorji Wangchuck, colors: [olive, green]}
+        back: {subject: Punakha Dzong}
+        history: >-
+          The third king ended serfdom, built the first motor roads and took Bhutan into the United Nations. Punakha was the capital
+          until the 1950s.
+      - id: bt-1986-50
+        value: 50
+        words: [FIFTY NGULTRUM]
+        pick: '17'
+        years: [1986, 2000]
+        estimates: {UNC: 7}
+        front: {subject: King Jigme Dorji Wangchuck, colors: [purple, brown]}
+        back: {subject: Trongsa Dzong}
+        history: >-
+          Trongsa Dzong commands the only route between eastern and western Bhutan. By custom the heir to the throne serves as its
+          governor before he becomes king.
+      - id: bt-1986-100
+        value: 100
+        words: [ONE HUNDRED NGULTRUM]
+        pick: '18'
+        years: [1986, 2000]
+        estimates: {UNC: 10}
+        front: {subject: King Jigme Singye Wangchuck, colors: [green, brown]}
+        back: {subject: Tashichho Dzong in Thimphu}
+        history: >-
+          The hundred was the highest value until 1994. Its fortress was rebuilt in the 1960s by traditional methods, to house the
+          government in the new capital.
+      - id: bt-1986-500
+        value: 500
+        words: [FIVE HUNDRED NGULTRUM]
+        pick: '21'
+        years: [1994, 2000]
+        estimates: {UNC: 35}
+        front: {subject: King Ugyen Wangchuck, colors: [red, orange]}
+        back: {subject: Punakha Dzong}
+        history: >-
+          The first 500 ngultrum note was issued for National Day in 1994, which recalls the crowning of the first king on 17 December
+          1907.
+  - id: bt-1974
+    name: Royal Government issues
+    years: [1974, 1981]
+    calendar: none
+    material: paper
+    rarity: common
+    back: {text: [ROYAL GOVERNMENT OF BHUTAN]}
+    features:
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      Bhutan's first paper money was issued for the coronation of the fourth king in June 1974, when foreign guests and journalists were
+      admitted for the first time. Most people still lived by barter, and Indian rupees served for the rest, so printings were small. A
+      redesigned set followed a few years later, and its designs were kept when the Royal Monetary Authority took over.
+    types:
+      - id: bt-1974-1
+        value: 1
+        words: [ONE NGULTRUM]
+        pick: '1'
+        years: [1974, 1978]
+        estimates: {F: 2, XF: 5, UNC: 12}
+        front: {colors: [blue]}
+        history: >-
+          The first ngultrum note is small and plain, with ornament in place of a picture. It is the one value of the coronation issue
+          that is easy to find.
+      - id: bt-1974-5
+        value: 5
+        words: [FIVE NGULTRUM]
+        pick: '2'
+        years: [1974, 1978]
+        rarity: scarce
+        estimates: {F: 12, XF: 40, UNC: 110}
+        front: {subject: King Jigme Singye Wangchuck, colors: [brown]}
+        back: {subject: Simtokha Dzong}
+        history: >-
+          The new king, then the youngest monarch in the world, appears on this note of his coronation year. Simtokha is the oldest of
+          the great fortresses.
+      - id: bt-1974-1-1981
+        value: 1
+        words: [ONE NGULTRUM]
+        pick: '5'
+        years: [1981, 1981]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: Two dragons and the royal crest, colors: [blue]}
+        back: {subject: Simtokha Dzong}
+        history: >-
+          The thunder dragon gives Bhutan its own name for itself, Druk Yul. Only the issuer's title separates this note from the far
+          commoner one of 1986.

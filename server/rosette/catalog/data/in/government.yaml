@@ -14,14 +14,14 @@ history: >-
 series:
   - id: in-one-rupee
     name: One rupee notes
-    years: [1957, 2020]
+    years: [1949, 2020]
     calendar: gregorian
     tender: current
     printer: india-security-press
     material: paper
     size: [97, 63]
     rarity: common
-    front: {text: [GOVERNMENT OF INDIA, SECRETARY, MINISTRY OF FINANCE], name_at: [top], words_at: [bottom-left]}
+    front: {text: [GOVERNMENT OF INDIA, SECRETARY], name_at: [top], words_at: [bottom-left]}
     back: {text: [GOVERNMENT OF INDIA], name_at: [top]}
     serial: {masks: ['##@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
     features:
@@ -40,7 +40,7 @@ series:
         pick: '77'
         years: [1966, 1980]
         estimates: {F: 0.5, XF: 2, UNC: 4}
-        front: {subject: The rupee coin with the lion capital, colors: [purple, gray, brown]}
+        front: {subject: The rupee coin with the lion capital, colors: [purple, gray, brown], text: [MINISTRY OF FINANCE]}
         back: {subject: The dated side of the coin and a language panel}
         history: The coin on the back shows the year between ears of wheat. Collectors build date runs, in which a few signatures
           and inset letters are much scarcer than the rest.
@@ -50,7 +50,7 @@ series:
         pick: 78A
         years: [1981, 1994]
         estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
-        front: {subject: The rupee coin with the lion capital, colors: [blue, purple]}
+        front: {subject: The rupee coin with the lion capital, colors: [blue, purple], text: [MINISTRY OF FINANCE]}
         back: {subject: The Sagar Samrat oil rig}
         history: Sagar Samrat drilled the first well in the Bombay High offshore field in 1974. Printing stopped in 1994, when the
           note cost more to make than it was worth.
@@ -61,10 +61,46 @@ series:
         years: [2015, 2020]
         material: paper
         estimates: {UNC: 1}
-        front: {subject: The rupee coin with the rupee sign, colors: [pink, green, blue], numerals: [top-left]}
-        back: {subject: The Sagar Samrat oil rig, numerals: [top-right], words_at: [bottom-right]}
+        front:
+          subject: The rupee coin with the rupee sign
+          colors: [pink, olive, green]
+          numerals: [[0.02, 0.05, 0.16, 0.19]]
+          text: [FINANCE SECRETARY]
+          name_at: [[0.19, 0.06, 0.56, 0.19]]
+          words_at: [[0.06, 0.77, 0.31, 0.13]]
+        back:
+          subject: The Sagar Samrat oil rig
+          numerals: [[0.8, 0.05, 0.16, 0.19]]
+          words_at: [[0.66, 0.74, 0.29, 0.18]]
+          name_at: [[0.3, 0.05, 0.52, 0.17]]
+        serial: {masks: ['##@ ######', '@## ######'], copies: 1, regions: [[0.49, 0.77, 0.44, 0.13]]}
         history: The note was revived in 2015 after two decades, keeping its oil rig. Few reached shop tills, since dealers and
           gift givers bought whole packs above face value.
+      - id: in-one-rupee-1-1949
+        value: 1
+        words: [ONE RUPEE]
+        pick: '71'
+        years: [1949, 1950]
+        calendar: none
+        size: [101, 63]
+        estimates: {F: 8, XF: 30, UNC: 80}
+        front: {subject: The lion capital, colors: [gray, green], text: [MINISTRY OF FINANCE]}
+        back: {subject: A floral ornament and a language panel}
+        history: >-
+          This was the first note of independent India, issued in August 1949. Examples signed by the finance secretary K. R. K. Menon
+          are the ones that collectors want most.
+      - id: in-one-rupee-1-1951
+        value: 1
+        words: [ONE RUPEE]
+        pick: '75'
+        years: [1951, 1965]
+        size: [101, 63]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: The rupee coin with the lion capital, colors: [purple, gray], text: [MINISTRY OF FINANCE]}
+        back: {subject: The dated side of the coin and a language panel}
+        history: >-
+          The coin returned to the design in 1951, and was redrawn after the rupee was divided into 100 naye paise in 1957. The note
+          dated 1964 is a well-known rarity.
   - id: in-george-vi-rupee
     name: George VI one rupee
     years: [1940, 1940]

@@ -21,12 +21,21 @@ series:
     printer: india-presses
     material: cotton
     rarity: common
-    front: {numerals: [[0.66, 0.64, 0.22, 0.22], left], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I
-            PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR], name_at: [[0.55, 0.03, 0.36, 0.14]]}
-    back: {numerals: [top-left, top-right, bottom-right], name_at: [[0.16, 0.03, 0.38, 0.14]], words_at: [[0.48, 0.03, 0.34, 0.14]],
-      text: [RESERVE BANK OF INDIA]}
-    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-left, bottom-right],
-        replacement: ['#@@ * ######', '##@ * ######']}
+    front:
+      numerals: [[0.66, 0.66, 0.22, 0.18], [0.13, 0.36, 0.1, 0.32]]
+      text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]
+      name_at: [[0.56, 0.05, 0.36, 0.11], [0.07, 0.05, 0.29, 0.12]]
+      words_at: [[0.35, 0.05, 0.2, 0.12]]
+    back:
+      numerals: [[0.07, 0.04, 0.13, 0.14], [0.8, 0.04, 0.14, 0.14], [0.8, 0.8, 0.14, 0.14]]
+      name_at: [[0.2, 0.05, 0.38, 0.11], [0.1, 0.81, 0.27, 0.13]]
+      words_at: [[0.5, 0.05, 0.31, 0.11]]
+      text: [RESERVE BANK OF INDIA]
+    serial:
+      masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+      copies: 2
+      regions: [[0.03, 0.17, 0.33, 0.14], [0.56, 0.81, 0.34, 0.14]]
+      replacement: ['#@@ * ######', '##@ * ######']
     features:
       - {id: watermark, side: front, at: [0.78, 0.42], check: Hold the note up to a light. The watermark shows Gandhi's portrait
           and the value.}
@@ -149,11 +158,20 @@ series:
     printer: india-presses
     material: cotton
     rarity: common
-    front: {numerals: [[0.4, 0.32, 0.2, 0.24], top-left, top-right], text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL
-            GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR], name_at: [[0.28, 0.04, 0.42, 0.2]]}
-    back: {numerals: [top-left, top-right, bottom-left], words_at: [bottom-right]}
-    serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 2, regions: [top-right, bottom-left],
-        replacement: ['#@@ * ######', '##@ * ######']}
+    front:
+      numerals: [[0.38, 0.29, 0.22, 0.24], [0.02, 0.04, 0.17, 0.17], [0.86, 0.18, 0.12, 0.18]]
+      text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]
+      name_at: [[0.28, 0.03, 0.4, 0.18]]
+      words_at: [[0.34, 0.52, 0.27, 0.16]]
+    back:
+      numerals: [[0.03, 0.04, 0.15, 0.17], [0.8, 0.04, 0.17, 0.17], [0.03, 0.78, 0.13, 0.18]]
+      words_at: [[0.64, 0.81, 0.33, 0.13], [0.11, 0.8, 0.24, 0.15]]
+      name_at: [[0.31, 0.03, 0.39, 0.14]]
+    serial:
+      masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+      copies: 2
+      regions: [[0.68, 0.03, 0.3, 0.14], [0.09, 0.82, 0.31, 0.14]]
+      replacement: ['#@@ * ######', '##@ * ######']
     features:
       - {id: watermark, side: front, at: [0.15, 0.5], check: Hold the note up to a light. The watermark shows Gandhi's portrait.}
       - {id: security-thread, side: front, at: [0.6, 0.5]}
@@ -173,8 +191,11 @@ series:
         estimates: {UNC: 1}
         front: {subject: Mahatma Gandhi, colors: [green, orange]}
         back: {subject: A farmer on a tractor}
-        serial: {masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######'], copies: 1, regions: [bottom-right],
-            replacement: ['#@@ * ######', '##@ * ######']}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 1
+          regions: [[0.62, 0.82, 0.36, 0.14]]
+          replacement: ['#@@ * ######', '##@ * ######']
         varieties:
           - {name: Undated, pick: 88A}
           - {name: Dated on the back, pick: 94A}
@@ -281,7 +302,7 @@ series:
           again in 2016, and is collected as a relic of that night.
   - id: in-ashoka
     name: Lion Capital series
-    years: [1970, 1997]
+    years: [1967, 2002]
     calendar: none
     tender: current
     printer: india-security-press
@@ -304,11 +325,12 @@ series:
         value: 2
         words: [TWO RUPEES]
         pick: '53'
-        years: [1970, 1992]
+        years: [1967, 1992]
         size: [107, 63]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The lion capital, colors: [red, pink]}
         back: {subject: A Bengal tiger}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
         history: >-
           The tiger became India's national animal in 1973, when Project Tiger set up its first reserves. Many signatures and inset
           letters make this a cheap field to specialize in.
@@ -321,6 +343,7 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: The lion capital, colors: [orange, red]}
         back: {subject: The Aryabhata satellite}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
         history: >-
           Aryabhata, India's first satellite, was launched on a Soviet rocket in 1975 and named for an ancient astronomer. Collectors
           of space themes keep this little note in demand.
@@ -333,6 +356,7 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 2}
         front: {subject: The lion capital, colors: [green, orange]}
         back: {subject: A farmer plowing with a tractor}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
         history: >-
           A tractor at sunrise stands for the Green Revolution that ended India's dependence on imported grain. Printed for a quarter
           century, it is found with many governors' signatures.
@@ -345,13 +369,14 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The lion capital, colors: [brown, purple]}
         back: {subject: 'Peacocks in a tree, with deer and horses'}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
         history: Two peacocks, the national bird, sit in a roundel of branches with animals around them. Indian collectors know it
           as the peacock ten and prize its decorative back.
       - id: in-ashoka-10-dhow
         value: 10
         words: [TEN RUPEES]
         pick: '60'
-        years: [1970, 1992]
+        years: [1967, 1992]
         size: [137, 63]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: The lion capital, colors: [black, brown, gray]}
@@ -367,6 +392,7 @@ series:
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The lion capital, colors: [purple, brown]}
         back: {subject: The Shalimar Garden in Srinagar}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
         history: The Mughal emperor Jahangir laid out the Shalimar Garden in Kashmir in 1619. This design lasted only about four
           years before the Gandhi ten replaced it.
       - id: in-ashoka-20
@@ -378,6 +404,7 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front: {subject: The lion capital, colors: [red, orange, purple]}
         back: {subject: The wheel of the Sun Temple at Konark}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
         history: The twenty was introduced in the 1970s to reduce the number of tens needed. Its carved chariot wheel from Konark
           returned on the ten rupee note of 2018.
       - id: in-ashoka-50
@@ -389,6 +416,7 @@ series:
         estimates: {F: 1, XF: 3, UNC: 6}
         front: {subject: The lion capital, colors: [purple, blue]}
         back: {subject: Parliament House in New Delhi}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
         varieties:
           - {name: Without flag, pick: '83', estimates: {F: 3, XF: 8, UNC: 20}}
           - {name: With flag, pick: '84'}
@@ -403,6 +431,7 @@ series:
         estimates: {F: 2, XF: 5, UNC: 10}
         front: {subject: The lion capital, colors: [brown, blue, purple]}
         back: {subject: 'Tea picking, a tractor and a dam'}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
         history: Farm work and irrigation fill the back of what was India's largest note from 1978 until 1987. Clean examples with
           only small staple holes are the ones to keep.
       - id: in-ashoka-500
@@ -417,6 +446,42 @@ series:
         back: {subject: Gandhi leading the Salt March}
         history: This was the first regular Indian note to carry Gandhi's portrait, though its watermark still shows the lion
           capital. Few people could afford to save one, so crisp examples are in demand.
+      - id: in-ashoka-5-antelope
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '55'
+        years: [1967, 1975]
+        size: [117, 63]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: The lion capital, colors: [green]}
+        back: {subject: Antelopes}
+        history: >-
+          The five shrank with the other notes in 1967, to save paper after the rupee's devaluation. It kept the antelopes of the larger
+          note until the tractor design replaced them.
+      - id: in-ashoka-20-parliament
+        value: 20
+        words: [TWENTY RUPEES]
+        pick: '61'
+        years: [1972, 1975]
+        size: [147, 63]
+        estimates: {F: 5, XF: 15, UNC: 40}
+        front: {subject: The lion capital, colors: [orange]}
+        back: {subject: Parliament House in New Delhi}
+        history: >-
+          India's first twenty rupee note of the republic appeared in 1972 and lasted only about three years. Collectors call it the
+          Parliament twenty and pay well for crisp examples.
+      - id: in-ashoka-100-dam
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '64'
+        years: [1967, 1979]
+        size: [157, 73]
+        estimates: {F: 6, XF: 18, UNC: 45}
+        front: {subject: The lion capital, colors: [blue, purple]}
+        back: {subject: The Hirakud Dam}
+        history: >-
+          The Hirakud Dam on the Mahanadi, opened in 1957, was one of the first great public works of independent India. This is the
+          smaller of two notes that show it.
   - id: in-george-vi
     name: George VI issues
     years: [1937, 1947]
@@ -483,3 +548,166 @@ series:
         history: >-
           The redesigned ten introduced the sailing boat that stayed on Indian notes for decades. Many went home with British and American
           servicemen, and nearly all have staple holes.
+  - id: in-republic
+    name: Large lion capital notes
+    years: [1949, 1967]
+    calendar: none
+    tender: current
+    printer: india-security-press
+    material: paper
+    rarity: common
+    front:
+      text:
+        - RESERVE BANK OF INDIA
+        - GUARANTEED BY THE CENTRAL GOVERNMENT
+        - I PROMISE TO PAY THE BEARER ON DEMAND THE SUM OF
+        - AT ANY OFFICE OF ISSUE
+        - GOVERNOR
+      name_at: [top]
+    back: {text: [RESERVE BANK OF INDIA]}
+    serial: {masks: ['@/## ######', '@## ######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the lion capital of Ashoka.}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      The first notes of the Republic of India kept the large sizes and much of the ornament of the colonial issues, with Ashoka's lion
+      capital where the king had been. A portrait of Gandhi was considered and set aside. Hindi was added in the early 1950s, at first
+      with a wrong plural that was later corrected. Smaller notes replaced the series from 1967.
+    types:
+      - id: in-republic-2
+        value: 2
+        words: [TWO RUPEES]
+        pick: '30'
+        years: [1950, 1967]
+        size: [114, 63]
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {subject: The lion capital, colors: [red, brown]}
+        back: {subject: A tiger's head}
+        history: >-
+          The tiger's head faces left on the first printings and right on later ones. A green version of the 1960s is listed separately
+          and is harder to find.
+      - id: in-republic-2-green
+        value: 2
+        words: [TWO RUPEES]
+        pick: '31'
+        years: [1962, 1967]
+        size: [114, 63]
+        estimates: {F: 5, XF: 15, UNC: 40}
+        front: {subject: The lion capital, colors: [green, olive]}
+        back: {subject: A tiger's head}
+        history: >-
+          This green two rupee note was printed only under Governor P. C. Bhattacharya. The value went back to red when the notes were
+          made smaller in 1967.
+      - id: in-republic-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '35'
+        years: [1950, 1967]
+        size: [127, 73]
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {subject: The lion capital, colors: [green]}
+        back: {subject: Antelopes}
+        history: >-
+          Indian collectors know this as the deer five, for the animals on its back. The earliest kind has no Hindi on the front and is
+          the most sought after.
+      - id: in-republic-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '39'
+        years: [1949, 1967]
+        size: [146, 83]
+        estimates: {F: 3, XF: 10, UNC: 28}
+        front: {subject: The lion capital, colors: [purple]}
+        back: {subject: A dhow under sail}
+        history: >-
+          The big boat note carried over the dhow of the last George VI ten. Those signed by C. D. Deshmukh, the first of the line, are
+          far scarcer than the rest.
+      - id: in-republic-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '43'
+        years: [1950, 1960]
+        rarity: scarce
+        estimates: {F: 50, XF: 150, UNC: 400}
+        front: {subject: The lion capital, colors: [purple, blue]}
+        back: {subject: Two elephants}
+        history: >-
+          A hundred rupees was more than most Indians earned in a month, so few of these were kept. Early printings name the city of
+          issue, such as Bombay or Calcutta.
+      - id: in-republic-100-dam
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '45'
+        years: [1960, 1967]
+        estimates: {F: 25, XF: 70, UNC: 180}
+        front: {subject: The lion capital, colors: [purple, blue]}
+        back: {subject: The Hirakud Dam}
+        history: >-
+          The Hirakud Dam in Odisha replaced the elephants as Nehru's government put its development projects on the currency. The large
+          sheet is seldom found without folds and staple holes.
+  - id: in-centenary
+    name: Gandhi centenary issue
+    years: [1969, 1970]
+    calendar: none
+    tender: current
+    commemorative: true
+    printer: india-security-press
+    material: paper
+    rarity: common
+    front:
+      subject: The lion capital
+      text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, GOVERNOR]
+      name_at: [top]
+    back: {subject: Gandhi reading before the Sevagram ashram, text: [MAHATMA GANDHI]}
+    serial: {masks: ['@## ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      India marked the hundredth anniversary of Gandhi's birth in October 1969 with its first commemorative notes, and the first to
+      picture him. The fronts are those of the ordinary notes of the day. On the backs he sits reading in front of his hut at the
+      Sevagram ashram. They are signed by L. K. Jha or, less often, by B. N. Adarkar.
+    types:
+      - id: in-centenary-2
+        value: 2
+        words: [TWO RUPEES]
+        pick: '67'
+        size: [107, 63]
+        estimates: {F: 2, XF: 7, UNC: 16}
+        front: {colors: [red, pink]}
+        history: >-
+          The smallest Reserve Bank note of the set was saved in quantity as a keepsake, and is the usual starting point for collectors
+          of Gandhi's portraits.
+      - id: in-centenary-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '68'
+        size: [117, 63]
+        estimates: {F: 3, XF: 9, UNC: 22}
+        front: {colors: [green]}
+        history: >-
+          From the front this five looks like the ordinary green note of its time. Only the back, where Gandhi replaces the antelopes,
+          shows that it is a commemorative.
+      - id: in-centenary-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '69'
+        size: [137, 63]
+        estimates: {F: 4, XF: 12, UNC: 28}
+        front: {colors: [brown, black]}
+        history: >-
+          Gandhi takes the place of the sailing dhow on this ten. It circulated alongside the regular note, so most survivors show wear
+          and staple holes.
+      - id: in-centenary-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '70'
+        size: [157, 73]
+        rarity: scarce
+        estimates: {F: 50, XF: 140, UNC: 320}
+        front: {colors: [blue, purple]}
+        history: >-
+          Few people could afford to put aside a hundred rupees in 1969, which makes this the key to the set. Modern copies are common,
+          so check the watermark.

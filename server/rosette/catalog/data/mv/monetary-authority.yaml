@@ -3,7 +3,7 @@ name: Maldives Monetary Authority
 country: Maldives
 country_code: MV
 region: Asia
-years: [1981, null]
+years: [1983, null]
 printed_names: [MALDIVES MONETARY AUTHORITY]
 languages: [en]
 currencies:
@@ -82,3 +82,127 @@ series:
         back: {subject: An early Dhivehi inscription}
         history: A woman embroiders the collar of a traditional dress. The back shows copper plates of the twelfth century, among
           the oldest writing in the Maldivian language.
+      - id: mv-2015-500
+        value: 500
+        words: [FIVE HUNDRED RUFIYAA]
+        pick: '30'
+        estimates: {UNC: 48}
+        front: {subject: 'A woman making a broom, and a craftsman', colors: [orange, brown]}
+        back: {subject: A lacquered vase}
+        history: >-
+          This note honors the islands' crafts. Lacquer work, in which layers of color are cut away on a turned wooden vessel, is a
+          specialty of Baa Atoll.
+      - id: mv-2015-1000
+        value: 1000
+        words: [ONE THOUSAND RUFIYAA]
+        pick: '31'
+        estimates: {UNC: 92}
+        front: {subject: A green turtle and manta rays, colors: [blue]}
+        back: {subject: A whale shark}
+        history: >-
+          The series introduced this value, devoted to the sea life that draws divers to the atolls. The spots of the whale shark are
+          repeated across its background.
+  - id: mv-1983
+    name: Dhoni series
+    years: [1983, 2013]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue-and-bradbury
+    material: paper
+    size: [150, 70]
+    rarity: common
+    front: {subject: Coconuts and a sailing boat}
+    back: {text: [MALDIVES MONETARY AUTHORITY]}
+    serial: {masks: ['@######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Monetary Authority's first notes served for more than thirty years, while tourism turned a fishing nation into one of the
+      richest in South Asia. Every value has the same size and the same front, with a bunch of coconuts and a traditional trading boat.
+      The backs show island life. Polymer notes replaced them in 2016, and many survive as holiday souvenirs.
+    types:
+      - id: mv-1983-2
+        value: 2
+        words: [Two Rufiyaa]
+        pick: '15'
+        years: [1983, 1990]
+        estimates: {VF: 1, UNC: 3}
+        front: {colors: [olive, green]}
+        back: {subject: An island beach}
+        history: >-
+          The two rufiyaa note was printed with only two dates before a coin replaced it. Its back shows a village among palms at the
+          water's edge.
+      - id: mv-1983-5
+        value: 5
+        words: [Five Rufiyaa]
+        pick: '18'
+        years: [1983, 2011]
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {colors: [purple, teal, blue], numerals: [[0.04, 0.18, 0.07, 0.14], [0.87, 0.66, 0.08, 0.16]]}
+        back:
+          subject: Fishing boats
+          numerals: [[0.09, 0.51, 0.12, 0.2], [0.9, 0.09, 0.07, 0.14], [0.85, 0.7, 0.08, 0.16]]
+          name_at: [[0.09, 0.79, 0.72, 0.12]]
+          words_at: [[0.67, 0.1, 0.24, 0.12]]
+        serial: {masks: ['@######'], copies: 2, regions: [[0.09, 0.18, 0.06, 0.52], [0.68, 0.7, 0.17, 0.12]]}
+        history: >-
+          Maldivians catch tuna one at a time with pole and line, from boats like those on the back. This is the note that visitors most
+          often took home.
+      - id: mv-1983-10
+        value: 10
+        words: [Ten Rufiyaa]
+        pick: '19'
+        years: [1983, 2006]
+        estimates: {VF: 1, UNC: 3.5}
+        front: {colors: [brown]}
+        back: {subject: A village scene}
+        history: >-
+          The back shows everyday work in an island village, where the coconut palm supplied rope, thatch and timber. Notes dated 1983
+          are scarcer than the later ones.
+      - id: mv-1983-20
+        value: 20
+        words: [Twenty Rufiyaa]
+        pick: '20'
+        years: [1983, 2008]
+        estimates: {VF: 2, UNC: 6}
+        front: {colors: [pink, purple]}
+        back: {subject: The harbor of Malé}
+        history: >-
+          Boats from the outer atolls crowd the inner harbor of Malé, bringing fish and taking home supplies. The capital is among the
+          most densely settled islands anywhere.
+      - id: mv-1983-50
+        value: 50
+        words: [Fifty Rufiyaa]
+        pick: '21'
+        years: [1983, 2008]
+        estimates: {VF: 4, UNC: 12}
+        front: {colors: [blue]}
+        back: {subject: The market in Malé}
+        history: >-
+          Nearly all fresh produce reaches the capital by boat and is sold at the waterfront market shown here. Later printings have
+          stronger security features than the first.
+      - id: mv-1983-100
+        value: 100
+        words: [One Hundred Rufiyaa]
+        pick: '22'
+        years: [1983, 2013]
+        estimates: {VF: 7, UNC: 20}
+        front: {colors: [green]}
+        back: {subject: The Medhu Ziyaaraiy shrine in Malé}
+        history: >-
+          The shrine holds the tomb of the scholar credited with converting the islands to Islam in 1153. This value was printed later
+          than any other of the series.
+      - id: mv-1983-500
+        value: 500
+        words: [Five Hundred Rufiyaa]
+        pick: '24'
+        years: [1990, 2008]
+        printer: de-la-rue
+        estimates: {VF: 30, UNC: 75}
+        front: {colors: [orange, green]}
+        back: {subject: The Islamic Centre in Malé}
+        history: >-
+          The golden dome of the Grand Friday Mosque, opened in 1984, is the landmark of Malé. Few tourists kept so large a sum, so the
+          note is uncommon abroad.

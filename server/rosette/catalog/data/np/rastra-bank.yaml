@@ -3,7 +3,7 @@ name: Nepal Rastra Bank
 country: Nepal
 country_code: NP
 region: Asia
-years: [1956, null]
+years: [1960, null]
 printed_names: [NEPAL RASTRA BANK, नेपाल राष्ट्र बैंक, CENTRAL BANK OF NEPAL]
 languages: [en, ne]
 currencies:
@@ -20,9 +20,16 @@ series:
     printer: nepal-contractors
     material: paper
     rarity: common
-    front: {numerals: [top-left, top-right]}
-    back: {text: [NEPAL RASTRA BANK], numerals: [top-left, top-right], words_at: [bottom]}
-    serial: {masks: ['######'], copies: 2, regions: [bottom-left, bottom-right]}
+    front:
+      numerals: [[0.02, 0.06, 0.1, 0.15], [0.89, 0.06, 0.09, 0.15]]
+      name_at: [[0.32, 0.03, 0.34, 0.15]]
+      words_at: [[0.38, 0.5, 0.24, 0.24]]
+    back:
+      text: [NEPAL RASTRA BANK]
+      numerals: [[0.04, 0.07, 0.1, 0.16], [0.86, 0.07, 0.1, 0.16]]
+      words_at: [[0.36, 0.77, 0.43, 0.13]]
+      name_at: [[0.3, 0.12, 0.52, 0.19]]
+    serial: {masks: ['######'], copies: 2, regions: [[0.06, 0.77, 0.3, 0.14], [0.64, 0.77, 0.32, 0.14]]}
     features:
       - {id: watermark, side: front, at: [0.82, 0.48], check: Hold the note up to a light. The watermark shows a rhododendron.}
       - {id: security-thread}
@@ -38,8 +45,8 @@ series:
         pick: '76'
         size: [120, 70]
         estimates: {UNC: 0.6}
-        front: {subject: Mount Everest and a temple, colors: [red, pink, brown]}
-        back: {subject: Yaks}
+        front: {subject: Mount Everest and a temple, colors: [pink, red, orange]}
+        back: {subject: Yaks, colors: [pink, red, green]}
         history: Yaks carry loads and give milk, wool and fuel in the high valleys. Earlier printings show a pair grazing below
           the mountain, and those from 2017 a single animal.
       - id: np-everest-10
@@ -50,7 +57,7 @@ series:
         size: [133, 70]
         estimates: {UNC: 0.7}
         front: {subject: Mount Everest and Vishnu on Garuda, colors: [brown, green]}
-        back: {subject: Blackbuck}
+        back: {subject: Blackbuck, colors: [green, brown]}
         history: The carving is from Changu Narayan, reckoned the oldest temple in the Kathmandu Valley. The spiral-horned
           blackbuck survives in Nepal only in small protected herds.
       - id: np-everest-20
@@ -171,3 +178,336 @@ series:
         back: {subject: Two yaks below Everest}
         history: Taleju was the guardian goddess of Nepal's kings, and her temple opens to the public one day a year. The yaks
           remained on the five long after the monarchy ended.
+      - id: np-birendra-5-uniform
+        value: 5
+        words: [RUPEES FIVE]
+        pick: '23'
+        years: [1974, 1985]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: 'King Birendra in uniform, and the Taleju temple', colors: [red, brown]}
+        back: {subject: Two yaks}
+        history: >-
+          The young king wears military uniform and spectacles on his first notes. The yaks introduced here have stayed on the five
+          rupee note ever since.
+      - id: np-birendra-10-uniform
+        value: 10
+        words: [RUPEES TEN]
+        pick: '24'
+        years: [1974, 1985]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: King Birendra in uniform, colors: [brown]}
+        back: {subject: Two blackbuck}
+        history: >-
+          The blackbuck was close to extinction in Nepal when this note appeared. A small herd found in the western lowlands in 1975 has
+          since been protected.
+      - id: np-birendra-50-uniform
+        value: 50
+        words: [RUPEES FIFTY]
+        pick: '25'
+        years: [1974, 1982]
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {subject: 'King Birendra in uniform, and the Janaki temple', colors: [purple, green]}
+        back: {subject: A Himalayan tahr}
+        history: >-
+          This was Nepal's first fifty rupee note. The Janaki temple at Janakpur marks the traditional birthplace of Sita, heroine of
+          the Ramayana.
+      - id: np-birendra-100-uniform
+        value: 100
+        words: [RUPEES ONE HUNDRED]
+        pick: '26'
+        years: [1974, 1981]
+        estimates: {F: 5, XF: 15, UNC: 40}
+        front: {subject: 'King Birendra in uniform, and the Nyatapola temple', colors: [green]}
+        back: {subject: A one-horned rhinoceros}
+        history: >-
+          The five-tiered Nyatapola temple at Bhaktapur is the tallest in Nepal. The rhinoceros has been on the hundred since the
+          country's first notes of 1945.
+      - id: np-birendra-10
+        value: 10
+        words: [RUPEES TEN]
+        pick: '31'
+        years: [1985, 2001]
+        size: [133, 70]
+        estimates: {F: 0.4, XF: 1, UNC: 2.5}
+        front: {subject: 'King Birendra in the plumed crown, and Vishnu on Garuda', colors: [brown, purple]}
+        back: {subject: Blackbuck}
+        history: >-
+          The kings of Nepal were revered as incarnations of Vishnu, shown here riding the bird Garuda. The sculpture stands at the
+          ancient temple of Changu Narayan.
+      - id: np-birendra-20
+        value: 20
+        words: [RUPEES TWENTY]
+        pick: '38'
+        years: [1982, 2001]
+        size: [138, 70]
+        estimates: {F: 0.5, XF: 1.5, UNC: 3}
+        front: {subject: 'King Birendra in the plumed crown, and the Krishna temple at Patan', colors: [orange]}
+        back: {subject: A sambar deer}
+        history: >-
+          The twenty was added to the series in 1982. Patan's Krishna temple, built of stone in 1637, stands in the old royal square of
+          the city.
+      - id: np-birendra-50
+        value: 50
+        words: [RUPEES FIFTY]
+        pick: '33'
+        years: [1983, 2001]
+        size: [142, 70]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: 'King Birendra in the plumed crown, and the Janaki temple', colors: [blue]}
+        back: {subject: A Himalayan tahr}
+        history: >-
+          The tahr is a wild goat of steep Himalayan slopes, often seen by trekkers on the way to Everest. Collectors sort this note by
+          the governor's signature.
+      - id: np-birendra-100
+        value: 100
+        words: [RUPEES ONE HUNDRED]
+        pick: '34'
+        years: [1981, 2001]
+        size: [146, 70]
+        estimates: {F: 1.5, XF: 3, UNC: 8}
+        front: {subject: 'King Birendra in the plumed crown, and the Nyatapola temple', colors: [green]}
+        back: {subject: A one-horned rhinoceros}
+        history: >-
+          The king's jeweled crown is topped with bird of paradise plumes. The rhinoceros recovered during his reign, under army guard
+          in Chitwan National Park.
+      - id: np-birendra-500
+        value: 500
+        words: [RUPEES FIVE HUNDRED]
+        pick: '35'
+        years: [1981, 2001]
+        size: [160, 70]
+        estimates: {F: 6, XF: 14, UNC: 32}
+        front: {subject: 'King Birendra in the plumed crown, and Tengboche Monastery', colors: [brown, orange, blue]}
+        back: {subject: Two tigers}
+        history: >-
+          Tengboche is the chief monastery of the Sherpas, on the trail to Everest. The two tigers drinking on the back make this a
+          favorite with collectors.
+      - id: np-birendra-1000
+        value: 1000
+        words: [RUPEES ONE THOUSAND]
+        pick: '36'
+        years: [1981, 2001]
+        size: [172, 70]
+        estimates: {F: 10, XF: 22, UNC: 50}
+        front: {subject: 'King Birendra in the plumed crown, and the Swayambhunath stupa', colors: [blue, gray, brown]}
+        back: {subject: An elephant}
+        history: >-
+          The painted eyes of Swayambhunath look out over Kathmandu from a hilltop. Few visitors kept Nepal's largest note as a
+          souvenir, so crisp ones carry a premium.
+  - id: np-gyanendra
+    name: King Gyanendra issues
+    years: [2002, 2006]
+    calendar: none
+    tender: current
+    printer: nepal-contractors
+    material: paper
+    rarity: common
+    front: {name_at: [top]}
+    serial: {masks: ['######']}
+    features:
+      - {id: raised-print}
+    history: >-
+      Gyanendra became king in June 2001, after his brother Birendra and most of the royal family were shot dead in the palace. His
+      notes keep the earlier designs with a new portrait under the plumed crown. He seized direct power in 2005 and was forced to give
+      it up a year later, so these are the last notes of the Shah dynasty.
+    types:
+      - id: np-gyanendra-5
+        value: 5
+        words: [RUPEES FIVE]
+        pick: '46'
+        size: [120, 70]
+        estimates: {VF: 0.4, UNC: 1.5}
+        front: {subject: King Gyanendra and the Taleju temple, colors: [red, brown]}
+        back: {subject: Two yaks below Everest}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          Taleju was the guardian goddess of Nepal's kings, and her temple in Kathmandu opens to the public once a year. The portrait
+          was redrawn during the note's short run.
+      - id: np-gyanendra-10
+        value: 10
+        words: [RUPEES TEN]
+        pick: '45'
+        years: [2002, 2005]
+        printer: note-printing-australia
+        material: polymer
+        size: [133, 70]
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: King Gyanendra and Vishnu on Garuda, colors: [brown, green]}
+        back: {subject: Blackbuck}
+        features:
+          - {id: clear-window}
+        history: >-
+          Nepal tried polymer for this note, first issued to mark the king's accession. The ink wore badly in use, and the bank went
+          back to paper.
+      - id: np-gyanendra-20
+        value: 20
+        words: [RUPEES TWENTY]
+        pick: '47'
+        size: [138, 70]
+        estimates: {VF: 0.7, UNC: 2.5}
+        front: {subject: King Gyanendra and the Krishna temple at Patan, colors: [orange]}
+        back: {subject: A sambar deer}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          The sambar is the largest deer of the lowland forests and a chief prey of the tiger. Everest took the king's place on this
+          design in 2009.
+      - id: np-gyanendra-50
+        value: 50
+        words: [RUPEES FIFTY]
+        pick: '48'
+        years: [2002, 2005]
+        size: [142, 70]
+        estimates: {VF: 1, UNC: 3.5}
+        front: {subject: King Gyanendra and the Janaki temple, colors: [blue]}
+        back: {subject: A Himalayan tahr}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          The white Janaki temple at Janakpur was completed in 1910 and draws pilgrims from both sides of the Indian border. Royal notes
+          are now rarely seen in use.
+      - id: np-gyanendra-100
+        value: 100
+        words: [RUPEES ONE HUNDRED]
+        pick: '49'
+        size: [146, 70]
+        estimates: {VF: 2, UNC: 6}
+        front: {subject: King Gyanendra and the Nyatapola temple, colors: [green]}
+        back: {subject: A one-horned rhinoceros}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          This hundred circulated during the worst years of the Maoist insurgency, when poachers killed many of the rhinoceroses that it
+          pictures on its back.
+      - id: np-gyanendra-500
+        value: 500
+        words: [RUPEES FIVE HUNDRED]
+        pick: '50'
+        years: [2002, 2005]
+        size: [160, 70]
+        estimates: {VF: 7, UNC: 20}
+        front: {subject: King Gyanendra and Tengboche Monastery, colors: [brown, orange]}
+        back: {subject: Two tigers}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          Paper with the king's watermark was still in stock when he lost power. The first Everest notes used it up, hiding his face
+          under a printed rhododendron.
+      - id: np-gyanendra-1000
+        value: 1000
+        words: [RUPEES ONE THOUSAND]
+        pick: '51'
+        years: [2002, 2005]
+        size: [172, 70]
+        estimates: {VF: 12, UNC: 32}
+        front: {subject: King Gyanendra and the Swayambhunath stupa, colors: [blue, gray]}
+        back: {subject: An elephant}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          The highest value of the last king was withdrawn gradually after the monarchy was abolished in 2008. Few were saved, and it is
+          the key to his set.
+  - id: np-mahendra
+    name: King Mahendra issues
+    years: [1960, 1973]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: letterpress-serial}
+    history: >-
+      Nepal Rastra Bank issued its first notes in 1960, the year that King Mahendra dismissed the elected government and began to rule
+      without parties. The bank's task was to displace the Indian rupee, which still served much of the country. The first notes show
+      the king in civilian dress and a Nepali cap, and those of 1972 show him in uniform.
+    types:
+      - id: np-mahendra-1
+        value: 1
+        words: [RUPEE ONE]
+        pick: '12'
+        years: [1960, 1972]
+        printer: india-security-press
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: A coin and a temple, colors: [purple, olive]}
+        back: {subject: A coin}
+        history: >-
+          Like the Indian rupee note on which it was modeled, this one pictures the coin that it stood for. It is the only value without
+          the king's portrait.
+      - id: np-mahendra-5
+        value: 5
+        words: [RUPEES FIVE]
+        pick: '13'
+        years: [1960, 1972]
+        printer: india-security-press
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: King Mahendra and the Swayambhunath stupa, colors: [purple]}
+        back: {subject: Mount Everest}
+        history: >-
+          Everest appeared on this note only a few years after it was first climbed. The earliest printings give the value in mohru, the
+          old name for the rupee.
+      - id: np-mahendra-10
+        value: 10
+        words: [RUPEES TEN]
+        pick: '14'
+        years: [1960, 1972]
+        printer: india-security-press
+        estimates: {F: 3, XF: 8, UNC: 22}
+        front: {subject: King Mahendra and the Guhyeshwari temple, colors: [brown, red]}
+        back: {subject: The royal arms}
+        history: >-
+          The Guhyeshwari temple stands beside the Bagmati River in Kathmandu. Travelers on the overland trail of the 1960s brought many
+          of these notes home with them.
+      - id: np-mahendra-100
+        value: 100
+        words: [RUPEES ONE HUNDRED]
+        pick: '15'
+        years: [1960, 1972]
+        printer: india-security-press
+        estimates: {F: 10, XF: 30, UNC: 80}
+        front: {subject: King Mahendra and the Pashupatinath temple, colors: [green]}
+        back: {subject: A one-horned rhinoceros}
+        history: >-
+          Pashupatinath is the holiest Hindu shrine in Nepal. This large note was the highest value for most of the reign, and is scarce
+          without holes or stains.
+      - id: np-mahendra-1-uniform
+        value: 1
+        words: [RUPEE ONE]
+        pick: '16'
+        years: [1972, 1973]
+        estimates: {F: 1, XF: 2, UNC: 5}
+        front: {subject: King Mahendra in uniform, colors: [brown]}
+        back: {subject: A festival swing}
+        history: >-
+          The back shows the wooden wheel swing that villages put up for the Dashain festival. The king died in January 1972, so the
+          series had a short life.
+      - id: np-mahendra-5-uniform
+        value: 5
+        words: [RUPEES FIVE]
+        pick: '17'
+        years: [1972, 1973]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: King Mahendra in uniform, colors: [green]}
+        back: {subject: Terraced hills below the Himalayas}
+        history: >-
+          Hillside terraces like these grow the rice and millet of Nepal's middle hills. The note was replaced within about two years by
+          one showing King Birendra.
+      - id: np-mahendra-10-uniform
+        value: 10
+        words: [RUPEES TEN]
+        pick: '18'
+        years: [1972, 1973]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: King Mahendra in uniform, colors: [brown]}
+        back: {subject: The Singha Durbar in Kathmandu}
+        history: >-
+          The Singha Durbar, a vast palace of the Rana prime ministers, housed the government. Most of it burned down in 1973, while
+          this note was in use.

@@ -14,7 +14,7 @@ history: >-
 series:
   - id: pk-one-rupee
     name: One rupee notes
-    years: [1975, 2001]
+    years: [1953, 2001]
     calendar: none
     tender: withdrawn
     printer: pakistan-security-printing
@@ -46,10 +46,32 @@ series:
         value: 1
         words: [ONE RUPEE]
         pick: 24A
-        years: [1975, 1981]
+        years: [1974, 1981]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The state emblem, colors: [blue]}
         back: {subject: The Minar-e-Pakistan in Lahore}
         history: >-
           The tower marks the spot where the Muslim League demanded a separate homeland in 1940. A first version, with the value in
           four regional languages, was quickly replaced and is scarce.
+      - id: pk-one-rupee-1-1953
+        value: 1
+        words: [ONE RUPEE]
+        pick: '9'
+        years: [1953, 1972]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: The crescent and star, colors: [blue, purple]}
+        back: {subject: An archway of the Naulakha Pavilion in Lahore}
+        history: >-
+          The marble Naulakha Pavilion in Lahore Fort was built for Shah Jahan. This long-lived note is lettered in Bengali as well as
+          Urdu, and has many signature varieties.
+      - id: pk-one-rupee-1-1972
+        value: 1
+        words: [ONE RUPEE]
+        pick: '10'
+        years: [1972, 1973]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: The crescent and star, colors: [brown]}
+        back: {subject: An archway of the Naulakha Pavilion in Lahore}
+        history: >-
+          The rupee note turned brown after the war of 1971, so that the blue notes left in Bangladesh could be cancelled. It was
+          printed for only about two years.

@@ -4,7 +4,7 @@ country: Pakistan
 country_code: PK
 region: Asia
 widely_held: true
-years: [1948, null]
+years: [1951, null]
 printed_names: [STATE BANK OF PAKISTAN, بینک دولت پاکستان]
 languages: [en_IN]
 currencies:
@@ -21,11 +21,17 @@ series:
     printer: pakistan-security-printing
     material: paper
     rarity: common
-    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا], numerals: [[0.74,
-                0.72, 0.24, 0.24], top-right], name_at: [[0.18, 0.03, 0.38, 0.16]]}
-    back: {numerals: [[0.48, 0.15, 0.26, 0.24], bottom-right, bottom-left], text: [STATE BANK OF PAKISTAN], name_at: [top],
-        words_at: [bottom]}
-    serial: {masks: ['@#######', '@@#######', '@@@#######'], copies: 2, regions: [top-right, bottom-left]}
+    front:
+      text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا]
+      numerals: [[0.74, 0.7, 0.24, 0.25], [0.86, 0.17, 0.12, 0.14]]
+      name_at: [[0.21, 0.03, 0.32, 0.17]]
+      words_at: [[0.25, 0.18, 0.22, 0.15]]
+    back:
+      numerals: [[0.49, 0.15, 0.25, 0.26], [0.84, 0.83, 0.12, 0.13], [0.18, 0.86, 0.09, 0.11]]
+      text: [STATE BANK OF PAKISTAN]
+      name_at: [[0.29, 0.04, 0.46, 0.11]]
+      words_at: [[0.35, 0.86, 0.42, 0.11]]
+    serial: {masks: ['@#######', '@@#######', '@@@#######'], copies: 2, regions: [[0.7, 0.03, 0.28, 0.11], [0.02, 0.84, 0.28, 0.11]]}
     features:
       - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows Jinnah's portrait.}
       - {id: electrotype, side: front}
@@ -140,15 +146,38 @@ series:
       - id: pk-2005-75
         value: 75
         words: [SEVENTY FIVE RUPEES]
+        pick: '56'
         years: [2022, 2022]
         commemorative: true
         size: [147, 65]
         estimates: {UNC: 2}
-        front: {subject: 'Jinnah, Fatima Jinnah, Muhammad Iqbal and Syed Ahmad Khan', colors: [green]}
-        back: {subject: A markhor and deodar trees}
+        front:
+          subject: 'Jinnah, Fatima Jinnah, Muhammad Iqbal and Syed Ahmad Khan'
+          colors: [green, olive]
+          numerals: [[0.82, 0.66, 0.16, 0.26], [0.87, 0.14, 0.11, 0.22]]
+          name_at: [[0.29, 0.02, 0.26, 0.14]]
+          words_at: [[0.48, 0.74, 0.22, 0.16]]
+        back:
+          subject: A markhor and deodar trees
+          text: [75 YEARS OF INDEPENDENCE]
+          numerals: [[0.02, 0.64, 0.16, 0.24], [0.65, 0.07, 0.08, 0.12]]
+          name_at: [[0.33, 0.05, 0.33, 0.1]]
+          words_at: [[0.45, 0.12, 0.21, 0.08]]
         history: >-
           Four leaders of the movement for Pakistan mark 75 years of independence, with the national animal and tree behind. Many shopkeepers
           refused the odd value, so it was mostly saved.
+      - id: pk-2005-75-2023
+        value: 75
+        words: [SEVENTY FIVE RUPEES]
+        pick: '57'
+        years: [2023, 2023]
+        commemorative: true
+        estimates: {UNC: 2}
+        front: {subject: Muhammad Ali Jinnah and the State Bank building, colors: [blue]}
+        back: {subject: 'Fatima Jinnah, with wind turbines and solar panels'}
+        history: >-
+          A second 75 rupee note marked the State Bank's own seventy-fifth anniversary in July 2023. It is legal tender, though
+          shopkeepers unused to the value often refuse it.
   - id: pk-1976
     name: Jinnah issues of 1976 to 2006
     years: [1976, 2006]
@@ -157,7 +186,7 @@ series:
     printer: pakistan-security-printing
     material: paper
     rarity: common
-    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا]}
+    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا]}
     back: {text: [STATE BANK OF PAKISTAN]}
     serial: {masks: ['@######', '@@######', '@@#######', '@@@#######']}
     features:
@@ -178,6 +207,10 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Muhammad Ali Jinnah, colors: [brown, pink]}
         back: {subject: The Khojak railway tunnel}
+        varieties:
+          - {name: No Urdu line on the back, pick: '28'}
+          - {name: First Urdu motto, pick: '33'}
+          - {name: Revised Urdu motto, pick: '38'}
         history: >-
           The Khojak Tunnel, almost four kilometers long, has carried the railway from Quetta to the Afghan border since 1891. Railway
           collectors seek the note for its castle-like portal.
@@ -190,6 +223,10 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Muhammad Ali Jinnah, colors: [green, olive]}
         back: {subject: The ruins of Mohenjo-daro}
+        varieties:
+          - {name: No Urdu line on the back, pick: '29'}
+          - {name: First Urdu motto, pick: '34'}
+          - {name: Revised Urdu motto, pick: '39'}
         history: The mound at Mohenjo-daro in Sindh is crowned by a much later Buddhist stupa. Versions without the Urdu motto on
           the back are the earlier and scarcer ones.
       - id: pk-1976-50
@@ -246,3 +283,162 @@ series:
         back: {subject: The Badshahi Mosque in Lahore}
         history: The Mughal emperor Aurangzeb completed Lahore's great mosque in 1673. This small note without a portrait gave way
           to a coin, and collectors arrange it by the governors' signatures.
+  - id: pk-1957
+    name: Bilingual Jinnah issues
+    years: [1957, 1975]
+    calendar: none
+    tender: withdrawn
+    printer: pakistan-security-printing
+    material: paper
+    rarity: common
+    front: {subject: Muhammad Ali Jinnah}
+    back: {text: [STATE BANK OF PAKISTAN]}
+    serial: {masks: ['@######', '@@######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Jinnah's portrait first appeared on a Pakistani note in December 1957, over the objections of some religious scholars. These notes
+      are lettered in Urdu, Bengali and English, and their scenes are drawn from both wings of the country. After East Pakistan broke
+      away in 1971 they were reissued in new colors, so that the stocks left in Bangladesh could be cancelled.
+    types:
+      - id: pk-1957-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '15'
+        years: [1966, 1971]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {colors: [purple]}
+        back: {subject: Terraced tea gardens}
+        history: >-
+          The tea gardens on the back lay in East Pakistan. Some of these notes were hand-stamped for use in Bangladesh, and many such
+          stamps are later fakes.
+      - id: pk-1957-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '16'
+        years: [1970, 1971]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {colors: [brown]}
+        back: {subject: The Shalimar Gardens in Lahore}
+        history: >-
+          This brown ten had been in use for only about a year when the country divided. It was replaced by the same design printed in
+          green.
+      - id: pk-1957-50
+        value: 50
+        words: [FIFTY RUPEES]
+        pick: '17'
+        years: [1964, 1971]
+        estimates: {F: 3, XF: 8, UNC: 22}
+        front: {colors: [green, teal]}
+        back: {subject: Sailing boats laden with jute}
+        history: >-
+          Jute from East Pakistan was the country's chief export when this value was introduced in 1964. River boats carrying the crop
+          fill the back of the note.
+      - id: pk-1957-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '18'
+        years: [1957, 1971]
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {colors: [green]}
+        back: {subject: The Badshahi Mosque in Lahore}
+        history: >-
+          This was the first note to carry Jinnah's portrait. Some printings name Karachi, Lahore or Dhaka in small type, and collectors
+          look for all three cities.
+      - id: pk-1957-5-1972
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '20'
+        years: [1972, 1975]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {colors: [orange, brown]}
+        back: {subject: Terraced tea gardens}
+        history: >-
+          The five changed from purple to orange-brown in 1972. It still bears Bengali text and eastern tea gardens, since there was no
+          time to engrave new plates.
+      - id: pk-1957-10-1972
+        value: 10
+        words: [TEN RUPEES]
+        pick: '21'
+        years: [1972, 1975]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {colors: [green]}
+        back: {subject: The Shalimar Gardens in Lahore}
+        history: >-
+          Shah Jahan laid out the Shalimar Gardens in the 1640s. The green adopted for this emergency printing has stayed with the ten
+          rupee note ever since.
+      - id: pk-1957-50-1972
+        value: 50
+        words: [FIFTY RUPEES]
+        pick: '22'
+        years: [1972, 1975]
+        estimates: {F: 3, XF: 9, UNC: 24}
+        front: {colors: [blue]}
+        back: {subject: Sailing boats laden with jute}
+        history: >-
+          The blue fifty was a stopgap that served until the Lahore Fort design arrived. Its jute boats pictured a province that
+          Pakistan had already lost.
+      - id: pk-1957-100-1972
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '23'
+        years: [1972, 1975]
+        estimates: {F: 3, XF: 10, UNC: 25}
+        front: {colors: [blue]}
+        back: {subject: The Badshahi Mosque in Lahore}
+        history: >-
+          Alone among the notes of 1972, the hundred was redrawn as well as recolored. It kept the great mosque that the emperor
+          Aurangzeb completed in 1673.
+  - id: pk-1951
+    name: First State Bank issue
+    years: [1951, 1967]
+    calendar: none
+    tender: withdrawn
+    printer: pakistan-security-printing
+    material: paper
+    rarity: common
+    back: {text: [STATE BANK OF PAKISTAN]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: raised-print}
+    history: >-
+      The first notes in the State Bank's own name replaced the government's hurried issues of 1948. They carry no portrait, and balance
+      scenes of East and West Pakistan, two territories a thousand miles apart. The designs were prepared by De La Rue, which helped to
+      set up the security printing works in Karachi. Nearly every surviving note has staple holes.
+    types:
+      - id: pk-1951-5
+        value: 5
+        words: [FIVE RUPEES]
+        pick: '12'
+        years: [1951, 1966]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: A boat laden with jute, colors: [purple]}
+        back: {subject: The Khyber Pass}
+        history: >-
+          A river boat of East Bengal and the Khyber Pass on the Afghan frontier stand for the two ends of the new country. Several
+          governors' signatures are found.
+      - id: pk-1951-10
+        value: 10
+        words: [TEN RUPEES]
+        pick: '13'
+        years: [1951, 1967]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: The Shalimar Gardens in Lahore, colors: [brown]}
+        back: {subject: The Makli tombs near Thatta}
+        history: >-
+          The necropolis at Makli in Sindh holds the tombs of four centuries of rulers and saints. This ten stayed in use until a Jinnah
+          design replaced it in 1970.
+      - id: pk-1951-100
+        value: 100
+        words: [ONE HUNDRED RUPEES]
+        pick: '14'
+        years: [1953, 1957]
+        rarity: scarce
+        estimates: {F: 15, XF: 50, UNC: 130}
+        front: {subject: The crescent and star, colors: [red, brown]}
+        history: >-
+          This hundred was forged so widely that the bank replaced it after only four years. Its successor was the first note with a
+          portrait of Jinnah.
