@@ -21,11 +21,17 @@ series:
     printer: uae-contractors
     material: cotton
     rarity: common
-    front: {text: [الإمارات العربية المتحدة, المصرف المركزي, ورقة نقدية مضمونة القيمة بموجب القانون], name_at: [top], numerals: [
-            top-right, bottom-left, bottom-right]}
-    back: {text: [UNITED ARAB EMIRATES CENTRAL BANK], name_at: [top], numerals: [top-left, top-right, bottom-right], words_at: [
-            bottom]}
-    serial: {masks: ['#########'], copies: 2, regions: [left, bottom-right]}
+    front:
+      text: [الإمارات العربية المتحدة, المصرف المركزي, ورقة نقدية مضمونة القيمة بموجب القانون]
+      name_at: [[0.31, 0.06, 0.38, 0.26]]
+      numerals: [[0.88, 0.07, 0.1, 0.18], [0.08, 0.76, 0.11, 0.16], [0.85, 0.76, 0.11, 0.16]]
+      words_at: [[0.36, 0.48, 0.28, 0.14]]
+    back:
+      text: [UNITED ARAB EMIRATES CENTRAL BANK]
+      name_at: [[0.22, 0.08, 0.6, 0.11]]
+      numerals: [[0.06, 0.19, 0.11, 0.16], [0.84, 0.19, 0.11, 0.16], [0.85, 0.68, 0.11, 0.16]]
+      words_at: [[0.21, 0.81, 0.34, 0.11]]
+    serial: {masks: ['#########'], copies: 2, regions: [[0.02, 0.25, 0.07, 0.55], [0.62, 0.78, 0.22, 0.12]]}
     features:
       - {id: watermark, side: front, at: [0.17, 0.45], check: Hold the note up to a light. The watermark shows a falcon's head.}
       - {id: security-thread}
@@ -119,11 +125,17 @@ series:
     printer: oumolat
     material: polymer
     rarity: common
-    front: {text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون], numerals: [top-left,
-            bottom-right], name_at: [top, top-right], words_at: [bottom]}
-    back: {text: [CENTRAL BANK OF THE UNITED ARAB EMIRATES], numerals: [bottom-left, top-right], name_at: [top-left, top],
-        words_at: [bottom]}
-    serial: {masks: ['#########'], copies: 2, regions: [left, top-right]}
+    front:
+      text: [مصرف الإمارات العربية المتحدة المركزي, ورقة نقدية مضمونة القيمة بموجب القانون]
+      numerals: [[0.09, 0.07, 0.1, 0.18], [0.84, 0.75, 0.1, 0.18]]
+      name_at: [[0.29, 0.06, 0.64, 0.13]]
+      words_at: [[0.35, 0.76, 0.3, 0.13]]
+    back:
+      text: [CENTRAL BANK OF THE UNITED ARAB EMIRATES]
+      numerals: [[0.05, 0.77, 0.11, 0.17], [0.84, 0.07, 0.12, 0.26]]
+      name_at: [[0.05, 0.06, 0.68, 0.12]]
+      words_at: [[0.46, 0.83, 0.27, 0.11]]
+    serial: {masks: ['#########'], copies: 2, regions: [[0.03, 0.18, 0.06, 0.52], [0.74, 0.19, 0.23, 0.11]]}
     features:
       - {id: clear-window, side: front, at: [0.88, 0.55], check: 'Look through the window. It holds a portrait of Sheikh Zayed, and
           you feel no seam at its edge.'}
@@ -141,7 +153,7 @@ series:
         years: [2022, null]
         size: [143, 66]
         estimates: {UNC: 3}
-        front: {subject: Ajman Fort, colors: [brown, orange]}
+        front: {subject: Ajman Fort, colors: [brown, orange, pink]}
         back: {subject: Dhayah Fort in Ras Al Khaimah}
         history: Two of the smaller emirates are represented by their forts. Hilltop Dhayah was the last stronghold to fall to a
           British expedition against the coast in 1819.
@@ -164,3 +176,108 @@ series:
         back: {subject: 'Sheikh Zayed signing the union, and the Etihad Museum'}
         history: The country's first polymer note shows the rulers beneath the new flag in 1971. It was issued for the golden
           jubilee, with a value to match the occasion.
+      - id: ae-polymer-100
+        value: 100
+        words: [One Hundred Dirhams, مائة درهم]
+        years: [2025, null]
+        estimates: {UNC: 36}
+        front: {subject: The fort of Umm Al Quwain, colors: [red, pink]}
+        back: {subject: The port of Fujairah and an Etihad Rail train}
+        history: >-
+          Released in March 2025, the polymer hundred keeps the red of the paper note. It pairs an old fort, now a museum, with the new
+          national railway.
+      - id: ae-polymer-500
+        value: 500
+        words: [Five Hundred Dirhams, خمسمائة درهم]
+        years: [2023, null]
+        estimates: {UNC: 160}
+        front: {subject: The Terra pavilion at Expo City Dubai, colors: [blue]}
+        back: {subject: The Museum of the Future and the Burj Khalifa}
+        features:
+          - {id: holographic-stripe}
+        history: >-
+          This note was released on 30 November 2023, as the United Nations climate conference opened at Expo City. A wide multicolored
+          foil stripe protects it.
+      - id: ae-polymer-1000
+        value: 1000
+        words: [One Thousand Dirhams, ألف درهم]
+        years: [2022, null]
+        estimates: {UNC: 310}
+        front: {subject: 'Sheikh Zayed, a spacecraft and the Hope probe', colors: [brown]}
+        back: {subject: The Barakah nuclear power plant}
+        features:
+          - {id: holographic-stripe}
+        history: >-
+          The highest value celebrates the Hope probe, which reached Mars in 2021, and the first nuclear power station in the Arab
+          world. It entered circulation in 2023.
+  - id: ae-1973
+    name: Currency Board series
+    years: [1973, 1982]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: 'A dhow, camels, a palm and an oil derrick'}
+    back: {text: [UNITED ARAB EMIRATES CURRENCY BOARD]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The first dirham notes were issued in May 1973, eighteen months after the federation was formed. They replaced the Bahraini dinar
+      in Abu Dhabi and the Qatar and Dubai riyal elsewhere. All share one front, which joins the old life of the coast to oil, while
+      each back shows a different emirate. Strong local demand has made them valuable in any condition.
+    types:
+      - id: ae-1973-1
+        value: 1
+        words: [One Dirham, درهم واحد]
+        pick: '1'
+        estimates: {F: 12, XF: 35, UNC: 90}
+        front: {colors: [green]}
+        back: {subject: A clock tower and a police fort}
+        history: >-
+          This is the only one dirham note that the Emirates have issued. Expatriate workers carried many home, so it is the easiest of
+          the set to find.
+      - id: ae-1973-5
+        value: 5
+        words: [Five Dirhams, خمسة دراهم]
+        pick: '2'
+        estimates: {F: 20, XF: 60, UNC: 160}
+        front: {colors: [purple]}
+        back: {subject: Fujairah Fort}
+        history: >-
+          Fujairah is the only emirate that lies wholly on the Gulf of Oman. Its mud-brick fort was still half ruined when it was drawn
+          for this note.
+      - id: ae-1973-10
+        value: 10
+        words: [Ten Dirhams, عشرة دراهم]
+        pick: '3'
+        estimates: {F: 20, XF: 60, UNC: 170}
+        front: {colors: [blue, gray]}
+        back: {subject: A view of Umm Al Quwain}
+        history: >-
+          Umm Al Quwain, the least populous emirate, is seen from the air on its narrow peninsula. It was then little more than a
+          fishing town.
+      - id: ae-1973-50
+        value: 50
+        words: [Fifty Dirhams, خمسون درهماً]
+        pick: '4'
+        rarity: scarce
+        estimates: {F: 90, XF: 260, UNC: 700}
+        front: {colors: [red]}
+        back: {subject: The ruler's palace in Ajman}
+        history: >-
+          The fort at Ajman had been the home of the ruling family and is now a museum. Few of these notes escaped exchange in the
+          1980s.
+      - id: ae-1973-100
+        value: 100
+        words: [One Hundred Dirhams, مائة درهم]
+        pick: '5'
+        rarity: scarce
+        estimates: {F: 110, XF: 320, UNC: 850}
+        front: {colors: [olive, green]}
+        back: {subject: A view of Ras Al Khaimah}
+        history: >-
+          Ras Al Khaimah joined the federation in February 1972, two months after the other six. The hundred was the highest value until
+          1976.

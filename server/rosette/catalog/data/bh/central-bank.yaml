@@ -4,7 +4,7 @@ country: Bahrain
 country_code: BH
 region: Asia
 years: [1965, null]
-printed_names: [CENTRAL BANK OF BAHRAIN, BAHRAIN MONETARY AGENCY, مصرف البحرين المركزي, مؤسسة نقد البحرين]
+printed_names: [CENTRAL BANK OF BAHRAIN, BAHRAIN MONETARY AGENCY, BAHRAIN CURRENCY BOARD, مصرف البحرين المركزي, مؤسسة نقد البحرين, مجلس نقد البحرين]
 languages: [ar, en]
 currencies:
   bhd: {code: BHD, unit: Dinar, plural: Dinars, printed: [DINAR, DINARS, دينار, دنانير]}
@@ -82,3 +82,240 @@ series:
         history: >-
           The mosque holds seven thousand worshippers under a fiberglass dome. An earlier twenty was the subject of a famous fraud in
           1998, when millions were printed on a forged order.
+  - id: bh-third
+    name: Third issue
+    years: [1986, 2006]
+    calendar: none
+    tender: exchangeable
+    printer: de-la-rue
+    material: paper
+    size: [142, 71]
+    rarity: common
+    front: {text: [مؤسسة نقد البحرين]}
+    back: {text: [BAHRAIN MONETARY AGENCY]}
+    serial: {masks: ['######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Monetary Agency's later notes pair the island's heritage with the industries that it built as its small oil field declined.
+      Each front has an outline map and the state arms. They are undated, and the year 1973 on them is that of the agency's founding
+      law. Holograms and wider threads were added in the late 1990s, giving several varieties of each value.
+    types:
+      - id: bh-third-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [HALF DINAR, نصف دينار]
+        pick: '18'
+        estimates: {VF: 2, UNC: 5}
+        front: {subject: A weaver at his loom, colors: [brown, purple]}
+        back: {subject: An aluminum smelter}
+        history: >-
+          Hand weaving survives in the village of Bani Jamra. The smelter on the back opened in 1971 as the first in the Gulf.
+      - id: bh-third-1
+        value: 1
+        words: [ONE DINAR, دينار واحد]
+        pick: '19'
+        years: [1993, 2006]
+        estimates: {VF: 3.5, UNC: 8}
+        front: {subject: A Dilmun seal, colors: [red, purple]}
+        back: {subject: The Monetary Agency's building}
+        history: >-
+          Bahrain was the center of Dilmun, a trading civilization of four thousand years ago. Its merchants marked their goods with
+          round stone seals like this one.
+      - id: bh-third-5
+        value: 5
+        words: [FIVE DINARS, خمسة دنانير]
+        pick: '20'
+        years: [1993, 2006]
+        estimates: {VF: 15, UNC: 30}
+        front: {subject: Riffa Fort, colors: [blue]}
+        back: {subject: Bahrain International Airport}
+        history: >-
+          Riffa Fort overlooks a valley in the middle of the island. The airport on Muharraq was a stop on the first scheduled Concorde
+          flight in 1976.
+      - id: bh-third-10
+        value: 10
+        words: [TEN DINARS, عشرة دنانير]
+        pick: '21'
+        years: [1993, 2006]
+        estimates: {VF: 29, UNC: 56}
+        front: {subject: A dhow, colors: [green]}
+        back: {subject: The King Fahd Causeway}
+        history: >-
+          The causeway, opened in 1986, runs for 25 kilometers to Saudi Arabia. It ended the island's dependence on boats like the one
+          on the front.
+      - id: bh-third-20
+        value: 20
+        words: [TWENTY DINARS, عشرون ديناراً]
+        pick: '23'
+        years: [1993, 2006]
+        estimates: {VF: 58, UNC: 105}
+        front: {subject: The Bab al-Bahrain gateway}
+        back: {subject: The Al Fateh Grand Mosque}
+        history: >-
+          In 1998 a huge unauthorized printing of the purple twenty was obtained with forged orders. The agency recalled the note and
+          reissued it in a peach color.
+  - id: bh-second
+    name: Second issue
+    years: [1978, 1993]
+    calendar: none
+    material: paper
+    rarity: common
+    front: {text: [مؤسسة نقد البحرين]}
+    back: {text: [BAHRAIN MONETARY AGENCY]}
+    serial: {masks: ['######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Bahrain Monetary Agency was founded in 1973, two years after independence, and issued its own notes from 1978. They appeared
+      as Manama was taking over from war-torn Beirut as the banking center of the Middle East. Each front has a map of the islands, a
+      dhow and the state arms. The only year printed is that of the agency's law.
+    types:
+      - id: bh-second-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [HALF DINAR, نصف دينار]
+        pick: '7'
+        years: [1979, 1986]
+        estimates: {F: 1.5, XF: 4, UNC: 9}
+        front: {subject: A copper bull's head, colors: [brown]}
+        back: {subject: An aluminum smelter}
+        history: >-
+          The bull's head was dug up at the Barbar temple and is about four thousand years old. A weaver replaced it on this value in
+          1986.
+      - id: bh-second-1
+        value: 1
+        words: [ONE DINAR, دينار واحد]
+        pick: '8'
+        years: [1979, 1993]
+        estimates: {F: 3, XF: 6, UNC: 14}
+        front: {subject: The minaret of a Manama mosque, colors: [red]}
+        back: {subject: The Monetary Agency's building}
+        history: >-
+          The dinar has been fixed at about 2.66 US dollars since 1980. This red note is the one most often brought home by sailors and
+          oil workers.
+      - id: bh-second-5
+        value: 5
+        words: [FIVE DINARS, خمسة دنانير]
+        pick: 8A
+        years: [1979, 1993]
+        estimates: {F: 14, XF: 26, UNC: 60}
+        front: {subject: A minaret of the Al Khamis Mosque, colors: [blue]}
+        back: {subject: Pearling dhows}
+        history: >-
+          Bahrain's natural pearls were the most famous in the world until the 1930s. The Al Khamis Mosque is among the oldest in the
+          Gulf.
+      - id: bh-second-10
+        value: 10
+        words: [TEN DINARS, عشرة دنانير]
+        pick: '9'
+        years: [1979, 1993]
+        estimates: {F: 28, XF: 50, UNC: 110}
+        front: {subject: A wind tower, colors: [green]}
+        back: {subject: The dry dock}
+        history: >-
+          Wind towers cooled the houses of pearl merchants before air conditioning. The dry dock on the back opened in 1977 to repair
+          supertankers.
+      - id: bh-second-20
+        value: 20
+        words: [TWENTY DINARS, عشرون ديناراً]
+        pick: '10'
+        rarity: scarce
+        estimates: {F: 58, XF: 110, UNC: 240}
+        front: {subject: The minaret of the Al Fadhel Mosque, colors: [brown, red]}
+        back: {subject: Government House}
+        history: >-
+          This was the first note of the agency, and a new highest value. Its face value of more than 50 US dollars kept it out of most
+          collections.
+  - id: bh-first
+    name: Currency Board issue
+    years: [1965, 1978]
+    calendar: none
+    material: paper
+    rarity: common
+    front: {subject: Dhows and the state arms, text: [مجلس نقد البحرين]}
+    back: {text: [BAHRAIN CURRENCY BOARD]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Bahrain replaced the Gulf rupee with its own dinar in October 1965, at ten rupees to one, while still under British protection.
+      Abu Dhabi used the same notes from 1966 until 1973. All share a front with sailing dhows and cite the currency law of 1964. Many
+      went home with British servicemen, whose main base in the Gulf was on the island.
+    types:
+      - id: bh-first-0.1
+        value: 0.1
+        numeral: '100'
+        label: 100 Fils
+        words: [ONE HUNDRED FILS, مائة فلس]
+        pick: '1'
+        years: [1967, 1978]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {colors: [yellow, orange]}
+        back: {subject: Palm trees}
+        history: >-
+          The 100 fils note was added in 1967 and equaled one old rupee, a name by which Bahrainis still call the amount. Springs once
+          watered large palm groves.
+      - id: bh-first-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [QUARTER DINAR, ربع دينار]
+        pick: '2'
+        estimates: {F: 3, XF: 10, UNC: 30}
+        front: {colors: [brown]}
+        back: {subject: Oil derricks}
+        history: >-
+          Oil was struck in Bahrain in 1932, before any other place on the Arab side of the Gulf. No later series has included a quarter
+          dinar.
+      - id: bh-first-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [HALF DINAR, نصف دينار]
+        pick: '3'
+        estimates: {F: 4, XF: 12, UNC: 36}
+        front: {colors: [purple]}
+        back: {subject: Ships at Mina Salman}
+        history: >-
+          The deep-water jetty of Mina Salman opened in 1962 and let ocean ships berth at the island for the first time, instead of
+          anchoring offshore.
+      - id: bh-first-1
+        value: 1
+        words: [ONE DINAR, دينار واحد]
+        pick: '4'
+        estimates: {F: 6, XF: 20, UNC: 60}
+        front: {colors: [red, brown]}
+        back: {subject: The ruins of the Al Khamis Mosque}
+        history: >-
+          The twin minarets of the Al Khamis Mosque are a landmark on the road from Manama. Its name comes from a Thursday market once
+          held beside it.
+      - id: bh-first-5
+        value: 5
+        words: [FIVE DINARS, خمسة دنانير]
+        pick: '5'
+        rarity: scarce
+        estimates: {F: 60, XF: 200, UNC: 550}
+        front: {colors: [blue]}
+        back: {subject: Pearling dhows}
+        history: >-
+          The pearling fleet had almost vanished when this note recalled it. The five is the hardest value of the issue to find in good
+          condition.
+      - id: bh-first-10
+        value: 10
+        words: [TEN DINARS, عشرة دنانير]
+        pick: '6'
+        rarity: scarce
+        estimates: {F: 50, XF: 170, UNC: 450}
+        front: {colors: [green]}
+        back: {subject: Isa Town}
+        history: >-
+          Isa Town was a planned community begun in the 1960s and named for the ruler. It is seen from the air on the board's highest
+          value.

@@ -3,7 +3,7 @@ name: Bank of Israel
 country: Israel
 country_code: IL
 region: Asia
-years: [1954, null]
+years: [1955, null]
 printed_names: [בנק ישראל, BANK OF ISRAEL, بنك إسرائيل]
 languages: [he, en]
 currencies:
@@ -22,10 +22,17 @@ series:
     printer: orell-fussli
     material: paper
     rarity: common
-    front: {text: [בנק ישראל], numerals: [[0.08, 0.58, 0.34, 0.38], top-right], name_at: [[0.38, 0.58, 0.14, 0.38]]}
-    back: {text: [BANK OF ISRAEL, بنك إسرائيل], numerals: [[0.6, 0.6, 0.24, 0.36], top-left, left], name_at: [[0.52, 0.58, 0.14,
-                0.38], top-left]}
-    serial: {masks: ['##########'], side: back, copies: 2, regions: [top-right, bottom-left]}
+    front:
+      text: [בנק ישראל]
+      numerals: [[0.21, 0.6, 0.26, 0.32], [0.75, 0.05, 0.12, 0.3]]
+      name_at: [[0.41, 0.6, 0.1, 0.34]]
+      words_at: [[0.09, 0.74, 0.15, 0.19]]
+    back:
+      text: [BANK OF ISRAEL, بنك إسرائيل]
+      numerals: [[0.57, 0.61, 0.26, 0.32], [0.04, 0.05, 0.09, 0.26]]
+      name_at: [[0.5, 0.62, 0.09, 0.32], [0.04, 0.26, 0.11, 0.36]]
+      words_at: [[0.78, 0.78, 0.19, 0.15]]
+    serial: {masks: ['##########'], side: back, copies: 2, regions: [[0.63, 0.09, 0.24, 0.09], [0.1, 0.82, 0.25, 0.09]]}
     features:
       - {id: watermark, side: front, at: [0.22, 0.45], check: Hold the note up to a light. The watermark shows the poet's portrait
           and the value.}
@@ -47,7 +54,7 @@ series:
         years: [2017, null]
         size: [129, 71]
         estimates: {UNC: 10}
-        front: {subject: Rachel the Poetess and palm fronds, text: [רחל המשוררת], colors: [red]}
+        front: {subject: Rachel the Poetess and palm fronds, text: [רחל המשוררת], colors: [red, pink]}
         back: {subject: The shore of the Sea of Galilee}
         history: >-
           Rachel Bluwstein farmed beside the Sea of Galilee until tuberculosis forced her to leave. Her short poems of longing for the
@@ -58,7 +65,7 @@ series:
         pick: '66'
         size: [136, 71]
         estimates: {UNC: 23}
-        front: {subject: Shaul Tchernichovsky and a citrus tree, text: [שאול טשרניחובסקי], colors: [green]}
+        front: {subject: Shaul Tchernichovsky and a citrus tree, text: [שאול טשרניחובסקי], colors: [green, olive]}
         back: {subject: A Corinthian capital}
         history: >-
           Tchernichovsky, a physician, translated Homer into Hebrew, which the Greek column recalls. His note opened the series in September
@@ -322,7 +329,7 @@ series:
         value: 1
         words: [לירה ישראלית אחת]
         pick: '30'
-        years: [1958, 1958]
+        years: [1958, 1966]
         printer: de-la-rue
         size: [135, 75]
         estimates: {F: 0.7, XF: 2, UNC: 5}
@@ -366,6 +373,121 @@ series:
         back: {subject: The Lions' Gate}
         history: Szold, from Baltimore, founded the Hadassah medical organization and ran the rescue of Jewish children from Nazi
           Europe. Her note was soon replaced by a coin.
+      - id: il-lira-5-1958
+        value: 5
+        words: [חמש לירות ישראליות]
+        pick: '31'
+        years: [1958, 1958]
+        printer: de-la-rue
+        size: [140, 78]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: A laborer with a hammer, colors: [brown]}
+        back: {subject: The seal of Shema from Megiddo}
+        history: >-
+          The roaring lion on the back comes from the seal of a servant of King Jeroboam, found at Megiddo. The worker stands before an
+          industrial plant.
+      - id: il-lira-10-1958
+        value: 10
+        words: [עשר לירות ישראליות]
+        pick: '32'
+        years: [1958, 1958]
+        size: [150, 82]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: A scientist in a laboratory, colors: [purple]}
+        back: {subject: A Dead Sea Scroll and its jars}
+        history: >-
+          The passage on the back is from the scroll of Isaiah found at Qumran in 1947. Collectors separate the printings by the color
+          of the serial number.
+      - id: il-lira-50-1960
+        value: 50
+        words: [חמישים לירות ישראליות]
+        pick: '33'
+        years: [1960, 1960]
+        size: [178, 93]
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: Two young pioneers in the Negev, colors: [brown]}
+        back: {subject: A menorah from the mosaic at Nirim}
+        history: >-
+          A young man and woman stand before a desert settlement on this very large note. Its serial numbers come in five colors, which
+          collectors try to complete.
+      - id: il-lira-50
+        value: 50
+        words: [חמישים לירות ישראליות]
+        pick: '36'
+        years: [1968, 1968]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Chaim Weizmann, colors: [brown, green]}
+        back: {subject: The Knesset}
+        history: >-
+          Weizmann, a chemist who led the Zionist movement for decades, became the first president of Israel. The Knesset building on
+          the back had opened in 1966.
+      - id: il-lira-100
+        value: 100
+        words: [מאה לירות ישראליות]
+        pick: '37'
+        years: [1968, 1968]
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {subject: Theodor Herzl, colors: [blue, green]}
+        back: {subject: The state emblem and the symbols of the twelve tribes}
+        history: >-
+          Herzl, the founder of political Zionism, appears on Israel's first hundred lira note. It began the practice of showing real
+          people in place of idealized figures.
+      - id: il-lira-10-1973
+        value: 10
+        words: [עשר לירות ישראליות]
+        pick: '39'
+        years: [1973, 1973]
+        printer: enschede
+        size: [135, 76]
+        estimates: {F: 0.5, XF: 1.5, UNC: 3}
+        front:
+          subject: Moses Montefiore and his windmill
+          colors: [purple, pink]
+          numerals: [top-left, top-right]
+          name_at: [bottom-left, bottom]
+        back: {subject: The Jaffa Gate}
+        history: >-
+          Montefiore paid for the first Jewish quarter outside Jerusalem's walls. The same design became the one shekel note when a zero
+          was dropped in 1980.
+      - id: il-lira-50-1973
+        value: 50
+        words: [חמישים לירות ישראליות]
+        pick: '40'
+        years: [1973, 1973]
+        printer: enschede
+        size: [141, 76]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Chaim Weizmann, colors: [green], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
+        back: {subject: The Damascus Gate}
+        history: >-
+          Behind Weizmann is the library of the science institute that he founded at Rehovot. The design was reused, with only the value
+          changed, for five shekels.
+      - id: il-lira-100-1973
+        value: 100
+        words: [מאה לירות ישראליות]
+        pick: '41'
+        years: [1973, 1973]
+        printer: enschede
+        size: [147, 76]
+        estimates: {F: 1, XF: 2.5, UNC: 6}
+        front: {subject: Theodor Herzl, colors: [blue], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
+        back: {subject: The Zion Gate}
+        history: >-
+          The gateway beside the portrait leads to Mount Herzl, the national cemetery. Each back in this group shows a gate of
+          Jerusalem's Old City.
+      - id: il-lira-500
+        value: 500
+        words: [חמש מאות לירות ישראליות]
+        pick: '42'
+        years: [1975, 1975]
+        printer: enschede
+        size: [153, 76]
+        estimates: {F: 3, XF: 9, UNC: 24}
+        front: {subject: David Ben-Gurion, colors: [brown, yellow], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
+        back: {subject: The Golden Gate}
+        history: >-
+          Israel's first prime minister appears with the library at his kibbutz, Sde Boker. This was the highest and last lira note,
+          replaced by fifty shekels of the same design.
   - id: il-series-a
     name: First new shekel series
     years: [1985, 1995]
@@ -428,3 +550,107 @@ series:
         back: {subject: The Herzliya high school in Tel Aviv}
         history: Sharett was in the first graduating class of the first Hebrew high school, since demolished for an office tower.
           The twenty was added two years after the reform.
+      - id: il-series-a-50
+        value: 50
+        words: [חמישים שקלים חדשים, 50 NEW SHEQALIM]
+        pick: '55'
+        years: [1985, 1992]
+        estimates: {F: 12, XF: 28, UNC: 55}
+        front: {subject: Shmuel Yosef Agnon, colors: [purple]}
+        back: {subject: A skyline of Jerusalem and an eastern European town}
+        history: >-
+          Agnon won the Nobel Prize in Literature in 1966, the first Hebrew writer to do so. The back joins his native Galicia to his
+          adopted Jerusalem.
+      - id: il-series-a-100
+        value: 100
+        words: [מאה שקלים חדשים, 100 NEW SHEQALIM]
+        pick: '56'
+        years: [1986, 1995]
+        estimates: {F: 22, XF: 45, UNC: 90}
+        front: {subject: Yitzhak Ben-Zvi, colors: [brown]}
+        back: {subject: The village of Peki'in}
+        history: >-
+          Israel's second president was a historian of Jewish communities, and wrote about Peki'in in Galilee, where a few families
+          claimed unbroken residence since antiquity.
+      - id: il-series-a-200
+        value: 200
+        words: [מאתיים שקלים חדשים, 200 NEW SHEQALIM]
+        pick: '57'
+        years: [1991, 1994]
+        estimates: {F: 45, XF: 85, UNC: 160}
+        front: {subject: Zalman Shazar, colors: [red]}
+        back: {subject: A girl writing at a desk}
+        history: >-
+          Before becoming the third president, Shazar was the education minister who introduced compulsory schooling in 1949. The
+          schoolgirl on the back recalls that law.
+  - id: il-1955
+    name: Landscapes series
+    currency: ilp
+    years: [1955, 1955]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [בנק ישראל]}
+    back: {subject: An abstract pattern, text: [BANK OF ISRAEL]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a seven-branched menorah.}
+      - {id: guilloche}
+      - {id: raised-print}
+    history: >-
+      The Bank of Israel opened in December 1954 and issued its first notes the following summer. Artists at De La Rue in London drew
+      landscapes and wildflowers for the fronts, and swirling abstract patterns for the backs. The public disliked both, and a new
+      series was ordered from Israeli designers within a few years. Their short life makes these notes scarcer than later ones.
+    types:
+      - id: il-1955-0.5
+        value: 0.5
+        numeral: '500'
+        label: 500 Prutot
+        words: [חמש מאות פרוטה, 500 PRUTA]
+        pick: '24'
+        size: [130, 72]
+        estimates: {F: 14, XF: 35, UNC: 100}
+        front: {subject: The ancient synagogue at Bar'am, colors: [red]}
+        history: >-
+          The lira was then divided into a thousand prutot, so this note was worth half of one. The ruined synagogue in Upper Galilee
+          dates from about the third century.
+      - id: il-1955-1
+        value: 1
+        words: [לירה ישראלית אחת, ONE ISRAEL POUND]
+        pick: '25'
+        size: [135, 72]
+        estimates: {F: 8, XF: 25, UNC: 70}
+        front: {subject: A view of Upper Galilee, colors: [blue]}
+        history: >-
+          The hills of Upper Galilee lie along the border with Lebanon. This was the most used note of the series, and is usually found
+          well worn.
+      - id: il-1955-5
+        value: 5
+        words: [חמש לירות ישראליות, FIVE ISRAEL POUNDS]
+        pick: '26'
+        estimates: {F: 12, XF: 35, UNC: 100}
+        front: {subject: A settlement in the Negev, colors: [brown]}
+        history: >-
+          Farm machinery and a new village stand for the effort to cultivate the southern desert, a cause so dear to David Ben-Gurion
+          that he moved there.
+      - id: il-1955-10
+        value: 10
+        words: [עשר לירות ישראליות, TEN ISRAEL POUNDS]
+        pick: '27'
+        size: [150, 82]
+        estimates: {F: 8, XF: 25, UNC: 70}
+        front: {subject: The Jezreel Valley, colors: [green]}
+        history: >-
+          The drained and planted Jezreel Valley was the showpiece of early Zionist farming. Serial numbers were printed in black at
+          first, and in red from 1958.
+      - id: il-1955-50
+        value: 50
+        words: [חמישים לירות ישראליות, FIFTY ISRAEL POUNDS]
+        pick: '28'
+        rarity: scarce
+        estimates: {F: 25, XF: 80, UNC: 220}
+        front: {subject: The road to Jerusalem, colors: [blue]}
+        history: >-
+          The road through the hills to Jerusalem had been fought over in 1948. Fifty lirot was a large sum, and this is the key note of
+          the set.

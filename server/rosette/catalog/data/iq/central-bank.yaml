@@ -147,9 +147,20 @@ series:
         words: [Twenty Five Dinars, خمسة وعشرون ديناراً]
         pick: '74'
         years: [1990, 1991]
+        size: [175, 80]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Three Arabian horses, colors: [green, gray]}
-        back: {subject: The Abbasid Palace in Baghdad}
+        front:
+          subject: Three Arabian horses
+          colors: [green, gray]
+          numerals: [[0.05, 0.08, 0.12, 0.15], [0.84, 0.08, 0.12, 0.15], [0.07, 0.72, 0.1, 0.16], [0.84, 0.72, 0.1, 0.16]]
+          name_at: [[0.32, 0.04, 0.36, 0.14]]
+          words_at: [[0.65, 0.41, 0.27, 0.15]]
+        back:
+          subject: The Abbasid Palace in Baghdad
+          numerals: [[0.06, 0.09, 0.11, 0.15], [0.85, 0.09, 0.11, 0.15], [0.11, 0.76, 0.11, 0.16], [0.8, 0.68, 0.12, 0.18]]
+          name_at: [[0.23, 0.08, 0.53, 0.13]]
+          words_at: [[0.25, 0.77, 0.47, 0.15]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.31, 0.23, 0.12], [0.08, 0.59, 0.24, 0.12]]}
         history: This emergency copy of the engraved horses note was rushed out around the Gulf War. It is flat to the touch and
           has no true watermark, and shades vary widely.
       - id: iq-saddam-50
@@ -265,9 +276,46 @@ series:
         back: {subject: The Mustansiriya school and an astrolabe}
         history: The last and highest Saddam note was looted from banks in such numbers in 2003 that traders took it only at a
           discount. It is the best made of the series.
+      - id: iq-saddam-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [Quarter Dinar, ربع دينار]
+        pick: '77'
+        years: [1993, 1993]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: Date palms, colors: [green]}
+        back: {subject: A gateway building}
+        history: >-
+          This flat offset copy of the engraved quarter dinar was almost worthless when issued. Whole bundles went unused, and it is
+          common in new condition.
+      - id: iq-saddam-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '78'
+        years: [1993, 1993]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: An astrolabe, colors: [brown]}
+        back: {subject: The spiral minaret of Samarra}
+        history: >-
+          The half dinar repeats the design of 1980 without its raised print. It was the last Iraqi note of less than one dinar,
+          together with the quarter.
+      - id: iq-saddam-1
+        value: 1
+        words: [One Dinar, دينار واحد]
+        pick: '79'
+        years: [1992, 1992]
+        estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
+        front: {subject: A gold dinar coin, colors: [green, brown]}
+        back: {subject: The Mustansiriya school in Baghdad}
+        history: >-
+          One dinar had officially been worth more than three US dollars. By the time of this simplified reprint it bought a few cents
+          on the street.
   - id: iq-swiss
     name: Swiss dinar issues
-    years: [1979, 1986]
+    years: [1978, 1986]
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
@@ -343,11 +391,24 @@ series:
         value: 25
         words: [Twenty Five Dinars, خمسة وعشرون ديناراً]
         pick: '72'
-        years: [1981, 1982]
+        years: [1978, 1982]
         size: [175, 80]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Three Arabian horses, colors: [green, brown]}
-        back: {subject: The Abbasid Palace in Baghdad}
+        front:
+          subject: Three Arabian horses
+          colors: [green, brown]
+          numerals: [[0.05, 0.08, 0.12, 0.15], [0.84, 0.08, 0.12, 0.15], [0.07, 0.72, 0.1, 0.16], [0.84, 0.72, 0.1, 0.16]]
+          name_at: [[0.32, 0.04, 0.36, 0.14]]
+          words_at: [[0.65, 0.41, 0.27, 0.15]]
+        back:
+          subject: The Abbasid Palace in Baghdad
+          numerals: [[0.06, 0.09, 0.11, 0.15], [0.85, 0.09, 0.11, 0.15], [0.11, 0.76, 0.11, 0.16], [0.8, 0.68, 0.12, 0.18]]
+          name_at: [[0.23, 0.08, 0.53, 0.13]]
+          words_at: [[0.25, 0.77, 0.47, 0.15]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.31, 0.23, 0.12], [0.08, 0.59, 0.24, 0.12]]}
+        varieties:
+          - {name: Large size, pick: '66', estimates: {F: 2, XF: 5, UNC: 12}}
+          - {name: Reduced size, pick: '72'}
         history: The three galloping horses are among the most admired engravings on any Arab note. Raised ink and a watermark
           tell this original from the flat copy made in 1990.
       - id: iq-swiss-25
@@ -357,9 +418,166 @@ series:
         years: [1986, 1986]
         size: [173, 81]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Saddam Hussein and the battle of al-Qadisiyyah, colors: [green, brown]}
-        back: {subject: The Martyr's Monument in Baghdad}
+        front:
+          subject: Saddam Hussein and the battle of al-Qadisiyyah
+          colors: [green, teal, brown]
+          numerals: [[0.04, 0.08, 0.11, 0.15], [0.86, 0.08, 0.11, 0.15], [0.06, 0.8, 0.11, 0.15], [0.82, 0.8, 0.11, 0.15]]
+          name_at: [[0.32, 0.04, 0.36, 0.14]]
+          words_at: [[0.29, 0.68, 0.38, 0.16]]
+        back:
+          subject: The Martyr's Monument in Baghdad
+          numerals: [[0.06, 0.09, 0.11, 0.15], [0.85, 0.09, 0.11, 0.15], [0.85, 0.75, 0.11, 0.15]]
+          name_at: [[0.2, 0.07, 0.53, 0.13]]
+          words_at: [[0.26, 0.78, 0.53, 0.14]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.49, 0.2, 0.21, 0.13], [0.09, 0.61, 0.21, 0.13]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Saddam Hussein.}
         history: Saddam's first appearance on a note sets him before the Arab horsemen who defeated Persia in 636, a pointed
           choice during his own war with Iran.
+  - id: iq-1971
+    name: Industry series
+    years: [1969, 1978]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [البنك المركزي العراقي], name_at: [top]}
+    back: {text: [CENTRAL BANK OF IRAQ]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Baath party took power in 1968 and nationalized the oil industry four years later. Its first notes put factories, ports and
+      dams on the fronts, and the monuments of Mesopotamia on the backs. The series was redrawn in 1973 with the same subjects and new
+      ornament. The dinar was then among the world's strongest currencies, worth about three US dollars.
+    types:
+      - id: iq-1971-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [Quarter Dinar, ربع دينار]
+        pick: '61'
+        estimates: {F: 1.5, XF: 4, UNC: 10}
+        front: {subject: The grain silo at Basra, colors: [green]}
+        back: {subject: Date palms}
+        history: >-
+          Iraq was then the world's largest exporter of dates, shipped through Basra. The silo and the palms both returned on the fifty
+          dinar note of 2003.
+      - id: iq-1971-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '62'
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {subject: A factory, colors: [brown]}
+        back: {subject: The spiral minaret of Samarra}
+        history: >-
+          The minaret of Samarra, climbed by a ramp around its outside, was built in the ninth century when the town was the capital of
+          the Abbasid caliphs.
+      - id: iq-1971-1
+        value: 1
+        words: [One Dinar, دينار واحد]
+        pick: '63'
+        years: [1971, 1978]
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: The Dora oil refinery, colors: [blue]}
+        back: {subject: A doorway of the Mustansiriya school}
+        history: >-
+          The Dora refinery on the southern edge of Baghdad opened in the 1950s. Oil income multiplied several times over while this
+          note was in use.
+      - id: iq-1971-5
+        value: 5
+        words: [Five Dinars, خمسة دنانير]
+        pick: '64'
+        years: [1971, 1978]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: The parliament building in Baghdad, colors: [purple, red]}
+        back: {subject: Hammurabi before the sun god}
+        history: >-
+          The scene on the back is carved at the top of the pillar that bears Hammurabi's laws. It was used again on the 25,000 dinar
+          note of 2003.
+      - id: iq-1971-10
+        value: 10
+        words: [Ten Dinars, عشرة دنانير]
+        pick: '65'
+        years: [1971, 1978]
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {subject: The Dukan Dam, colors: [purple, blue]}
+        back: {subject: An Assyrian winged bull}
+        history: >-
+          The Dukan Dam holds back the Little Zab in the Kurdish north. This was the highest value until a 25 dinar note was added in
+          1978.
+  - id: iq-1959
+    name: First republic series
+    years: [1959, 1970]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {subject: The emblem of the republic, text: [البنك المركزي العراقي], name_at: [top]}
+    back: {text: [CENTRAL BANK OF IRAQ]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: raised-print}
+    history: >-
+      Army officers under Abd al-Karim Qasim overthrew the monarchy in July 1958 and killed the young King Faisal II. The notes issued
+      the next year replaced his portrait with the republic's emblem, a sunburst drawn from ancient Mesopotamian art, and kept most of
+      the royal backs. They stayed in use through three further coups, and are found with several governors' signatures.
+    types:
+      - id: iq-1959-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [Quarter Dinar, ربع دينار]
+        pick: '51'
+        estimates: {F: 3, XF: 9, UNC: 25}
+        front: {colors: [green]}
+        back: {subject: Date palms}
+        history: >-
+          The palm grove was carried over from the notes of the kingdom. As the smallest value this one passed through many hands, and
+          is usually found limp.
+      - id: iq-1959-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '52'
+        estimates: {F: 5, XF: 15, UNC: 45}
+        front: {colors: [brown]}
+        back: {subject: The spiral minaret of Samarra}
+        history: >-
+          The ruined Great Mosque of Samarra was once the largest in the world. The half dinar is harder to find in good condition than
+          its neighbors.
+      - id: iq-1959-1
+        value: 1
+        words: [One Dinar, دينار واحد]
+        pick: '53'
+        estimates: {F: 4, XF: 12, UNC: 35}
+        front: {colors: [blue]}
+        back: {subject: The lyre of Ur}
+        history: >-
+          A Sumerian lyre from the royal graves of Ur replaced the statue of King Faisal I, which a crowd had pulled down on the day of
+          the revolution.
+      - id: iq-1959-5
+        value: 5
+        words: [Five Dinars, خمسة دنانير]
+        pick: '54'
+        estimates: {F: 6, XF: 20, UNC: 55}
+        front: {colors: [purple]}
+        back: {subject: Hammurabi before the sun god}
+        history: >-
+          Hammurabi of Babylon receives the symbols of justice from the sun god Shamash. Five dinars equaled five British pounds when
+          this note was issued.
+      - id: iq-1959-10
+        value: 10
+        words: [Ten Dinars, عشرة دنانير]
+        pick: '55'
+        estimates: {F: 8, XF: 25, UNC: 70}
+        front: {colors: [purple, blue]}
+        back: {subject: An Assyrian winged bull}
+        history: >-
+          Winged bulls with human heads guarded the gates of the Assyrian palaces near Mosul. This was the largest note of the
+          republic's first decade.

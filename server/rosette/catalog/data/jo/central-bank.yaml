@@ -3,7 +3,7 @@ name: Central Bank of Jordan
 country: Jordan
 country_code: JO
 region: Asia
-years: [1964, null]
+years: [1965, null]
 printed_names: [CENTRAL BANK OF JORDAN, البنك المركزي الأردني, THE HASHEMITE KINGDOM OF JORDAN, المملكة الأردنية الهاشمية]
 languages: [ar, en]
 currencies:
@@ -148,3 +148,223 @@ series:
         back: {subject: Wadi Rum}
         history: The Hashemite kings are custodians of Jerusalem's Muslim shrines, which stand behind the reigning monarch here.
           Its high face value keeps this note out of most collections.
+  - id: jo-third
+    name: Third issue
+    years: [1992, 2002]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: King Hussein in a headdress, text: [البنك المركزي الأردني]}
+    back: {text: [CENTRAL BANK OF JORDAN]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      King Hussein's last notes show him in the checked headdress of Jordan, with the country's ancient sites on the backs. They
+      circulated as the kingdom recovered from the dinar's collapse of 1989 and made peace with Israel in 1994. The first printings name
+      only the central bank, and the title of the Hashemite Kingdom was added from 1995, giving two kinds of each.
+    types:
+      - id: jo-third-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [HALF DINAR, نصف دينار]
+        pick: '28'
+        years: [1992, 1997]
+        estimates: {VF: 1.5, UNC: 5}
+        front: {colors: [brown, purple]}
+        back: {subject: Qusayr Amra}
+        history: >-
+          Qusayr Amra is an eighth-century desert bathhouse, famous for its wall paintings. This was Jordan's last half dinar note, as a
+          seven-sided coin took over the value.
+      - id: jo-third-1
+        value: 1
+        words: [ONE DINAR, دينار واحد]
+        pick: '29'
+        estimates: {VF: 2, UNC: 6}
+        front: {colors: [green, olive]}
+        back: {subject: The ruins of Jerash}
+        history: >-
+          Jerash is among the best preserved Roman cities in the Middle East. This dinar went on being printed for three years after the
+          king's death in 1999.
+      - id: jo-third-5
+        value: 5
+        words: [FIVE DINARS, خمسة دنانير]
+        pick: '30'
+        years: [1992, 1997]
+        estimates: {VF: 8, UNC: 20}
+        front: {colors: [red, orange]}
+        back: {subject: The Treasury at Petra}
+        history: >-
+          The Nabataeans cut the Treasury into a sandstone cliff about two thousand years ago. Visitors to Petra multiplied after the
+          peace treaty, and many kept this note.
+      - id: jo-third-10
+        value: 10
+        words: [TEN DINARS, عشرة دنانير]
+        pick: '31'
+        years: [1992, 2001]
+        estimates: {VF: 15, UNC: 38}
+        front: {colors: [blue]}
+        back: {subject: Ajloun Castle}
+        history: >-
+          One of Saladin's commanders built Ajloun Castle in the 1180s to watch the Jordan Valley. The first printing captions it with
+          its other name, al-Rabadh.
+      - id: jo-third-20
+        value: 20
+        words: [TWENTY DINARS, عشرون ديناراً]
+        pick: '32'
+        years: [1992, 2001]
+        estimates: {VF: 30, UNC: 70}
+        front: {colors: [brown, green]}
+        back: {subject: The Dome of the Rock}
+        history: >-
+          The Hashemite kings are custodians of Jerusalem's Muslim shrines, and Hussein paid for the regilding of the dome in the years
+          when this note appeared.
+      - id: jo-third-50
+        value: 50
+        words: [FIFTY DINARS, خمسون ديناراً]
+        pick: '33'
+        years: [1999, 1999]
+        estimates: {VF: 75, UNC: 140}
+        front: {subject: King Abdullah II, colors: [brown, purple]}
+        back: {subject: Raghadan Palace}
+        history: >-
+          Jordan's first fifty dinar note to circulate was also the first with the new king's portrait. It bears a single date, as the
+          fourth issue soon replaced it.
+  - id: jo-second
+    name: Second issue
+    years: [1975, 1992]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: King Hussein, text: [البنك المركزي الأردني]}
+    back: {text: [CENTRAL BANK OF JORDAN]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      These notes served through the boom years when Jordanians working in the Gulf sent their pay home, and on into the debt crisis of
+      1989. King Hussein appears bareheaded in a suit. They were also everyday money in the West Bank, which Jordan claimed until 1988.
+      The lower values carry no date, so collectors sort them by their pairs of signatures.
+    types:
+      - id: jo-second-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [HALF DINAR, نصف دينار]
+        pick: '17'
+        estimates: {F: 1.5, XF: 4, UNC: 10}
+        front: {colors: [brown]}
+        back: {subject: The forum at Jerash}
+        history: >-
+          The oval forum at Jerash is ringed by Ionic columns, and is unlike any other Roman square. This is the most affordable note of
+          King Hussein.
+      - id: jo-second-1
+        value: 1
+        words: [ONE DINAR, دينار واحد]
+        pick: '18'
+        estimates: {F: 2, XF: 5, UNC: 14}
+        front: {colors: [green]}
+        back: {subject: The Dome of the Rock}
+        history: >-
+          The Dome of the Rock stayed on the dinar although Jordan had lost East Jerusalem in 1967. Early signature pairs are much
+          scarcer than the last.
+      - id: jo-second-5
+        value: 5
+        words: [FIVE DINARS, خمسة دنانير]
+        pick: '19'
+        estimates: {F: 6, XF: 14, UNC: 35}
+        front: {colors: [red]}
+        back: {subject: The Treasury at Petra}
+        history: >-
+          The red of this note suits the sandstone of Petra, which has been on the five dinar note in most of the central bank's series.
+      - id: jo-second-10
+        value: 10
+        words: [TEN DINARS, عشرة دنانير]
+        pick: '20'
+        estimates: {F: 12, XF: 28, UNC: 65}
+        front: {colors: [blue]}
+        back: {subject: The Roman theater in Amman}
+        history: >-
+          The theater was cut into a hillside in the second century, when Amman was called Philadelphia. It seats six thousand and is
+          still used for concerts.
+      - id: jo-second-20
+        value: 20
+        words: [TWENTY DINARS, عشرون ديناراً]
+        pick: '21'
+        years: [1977, 1988]
+        calendar: gregorian
+        estimates: {F: 25, XF: 55, UNC: 130}
+        front: {colors: [brown]}
+        back: {subject: The power station at Zarqa}
+        history: >-
+          Jordan's first twenty dinar note is the only dated value of the series. A version printed in blue was kept in reserve and
+          released in the early 1990s.
+  - id: jo-first
+    name: First issue
+    years: [1965, 1975]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: The young King Hussein, text: [البنك المركزي الأردني]}
+    back: {text: [CENTRAL BANK OF JORDAN]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The central bank took over from a currency board based in London, and released its first notes in August 1965. They show King
+      Hussein as a young man, and sites on both banks of the Jordan, two years before the western one was lost in war. Early printings
+      cite the law of 1959 that created the bank, which is often mistaken for their date.
+    types:
+      - id: jo-first-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [HALF DINAR, نصف دينار]
+        pick: '13'
+        estimates: {F: 5, XF: 15, UNC: 45}
+        front: {colors: [brown]}
+        back: {subject: The forum at Jerash}
+        history: >-
+          The first printing gives the value as 500 fils on the back, and later ones as half a dinar. The earlier wording is the more
+          valuable.
+      - id: jo-first-1
+        value: 1
+        words: [ONE DINAR, دينار واحد]
+        pick: '14'
+        estimates: {F: 5, XF: 16, UNC: 45}
+        front: {colors: [green]}
+        back: {subject: The Dome of the Rock}
+        history: >-
+          When this note was designed, the Old City of Jerusalem was under Jordanian rule and was the kingdom's chief attraction for
+          pilgrims and tourists.
+      - id: jo-first-5
+        value: 5
+        words: [FIVE DINARS, خمسة دنانير]
+        pick: '15'
+        estimates: {F: 12, XF: 40, UNC: 110}
+        front: {colors: [red, brown]}
+        back: {subject: The Treasury at Petra}
+        history: >-
+          Petra was still a remote place, reached by few visitors, when it appeared on this note. Five dinars then equaled fourteen US
+          dollars.
+      - id: jo-first-10
+        value: 10
+        words: [TEN DINARS, عشرة دنانير]
+        pick: '16'
+        rarity: scarce
+        estimates: {F: 30, XF: 90, UNC: 250}
+        front: {colors: [blue, gray]}
+        back: {subject: The baptism site on the Jordan}
+        history: >-
+          The riverbank where Jesus is said to have been baptized became a closed military zone after 1967. The highest value of the
+          issue is scarce in any grade.

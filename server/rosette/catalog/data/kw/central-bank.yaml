@@ -86,7 +86,7 @@ series:
         pick: '33'
         size: [150, 68]
         estimates: {UNC: 43}
-        front: {subject: The National Assembly, colors: [pink, red]}
+        front: {subject: The National Assembly, colors: [pink, orange, red]}
         back: {subject: A falcon and a saddled camel}
         history: The parliament, with a roof like a billowing tent, is by Jørn Utzon, architect of the Sydney Opera House. Falcon
           and camel recall the Bedouin side of Kuwait's past.
@@ -151,6 +151,39 @@ series:
         history: >-
           The sailing boom carried dates and timber between Kuwait, India and East Africa. Once worth over thirty dollars, the note
           cannot be redeemed, though it is sometimes passed on the unwary.
+      - id: kw-third-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '12'
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The state emblem and the Kuwait Towers, colors: [purple]}
+        back: {subject: The port of Shuwaikh}
+        history: >-
+          The Kuwait Towers, which store water in tiled spheres, had opened only a year before this note. They became the best-known
+          symbol of the country.
+      - id: kw-third-5
+        value: 5
+        words: [Five Dinars, خمسة دنانير]
+        pick: '14'
+        estimates: {F: 1.5, XF: 4, UNC: 9}
+        front: {subject: The state emblem and a minaret, colors: [blue]}
+        back: {subject: Seif Palace}
+        history: >-
+          Seif Palace, with its gilded clock tower, is the seat of the emir's government. Many surviving notes come from the stocks that
+          were looted in 1990.
+      - id: kw-third-20
+        value: 20
+        words: [Twenty Dinars, عشرون ديناراً]
+        pick: '16'
+        years: [1986, 1991]
+        estimates: {F: 3, XF: 8, UNC: 18}
+        front: {subject: The state emblem and the stock exchange, colors: [brown, olive]}
+        back: {subject: The Palace of Justice}
+        history: >-
+          Kuwait's first twenty was added in 1986 and was worth about 70 US dollars. Cancellation after the invasion has made it cheap
+          for collectors.
   - id: kw-fifth
     name: Fifth issue
     years: [1994, 2014]
@@ -207,3 +240,269 @@ series:
         history: >-
           The towers were damaged by Iraqi troops and restored as a symbol of recovery. Two polymer souvenir dinars of the same era,
           marking the liberation, were never legal tender.
+      - id: kw-fifth-5
+        value: 5
+        words: [Five Dinars, خمسة دنانير]
+        pick: '26'
+        size: [140, 68]
+        estimates: {VF: 12, UNC: 30}
+        front: {subject: The state emblem and the Liberation Tower}
+        back: {subject: An oil refinery and a power plant}
+        history: >-
+          The telecommunications tower was half built when Iraq invaded, and was renamed for the liberation when work resumed. It is
+          taller than the Eiffel Tower.
+      - id: kw-fifth-10
+        value: 10
+        words: [Ten Dinars, عشرة دنانير]
+        pick: '27'
+        size: [150, 68]
+        estimates: {VF: 24, UNC: 55}
+        front: {subject: The state emblem and the Grand Mosque}
+        back: {subject: Pearl divers and a dhow}
+        history: >-
+          Before oil, hundreds of Kuwaiti boats sailed each summer to the pearl banks. The Grand Mosque on the front was completed in
+          1986.
+      - id: kw-fifth-20
+        value: 20
+        words: [Twenty Dinars, عشرون ديناراً]
+        pick: '28'
+        size: [160, 68]
+        estimates: {VF: 45, UNC: 105}
+        front: {subject: The state emblem and the Red Fort at Jahra}
+        back: {subject: The central bank and an old city gate}
+        history: >-
+          Kuwaitis held the Red Fort against raiders from the desert in 1920. The gate on the back is a remnant of the city wall built
+          that year.
+  - id: kw-fourth
+    name: Fourth issue
+    years: [1991, 1994]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [بنك الكويت المركزي]}
+    back: {text: [Central Bank of Kuwait]}
+    serial: {masks: ['######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      While Iraq occupied Kuwait, the government in exile had the existing designs reprinted in new colors. The notes were released on
+      24 March 1991, less than a month after the liberation, and the looted third issue was cancelled. They served for only three years,
+      and were properly redeemed, which makes them much scarcer today than the older notes that they resemble.
+    types:
+      - id: kw-fourth-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [Quarter Dinar, ربع دينار]
+        pick: '17'
+        estimates: {F: 1.5, XF: 4, UNC: 9}
+        front: {subject: The state emblem and an oil rig, colors: [purple]}
+        back: {subject: An oil refinery}
+        history: >-
+          The retreating Iraqi army had set fire to hundreds of oil wells, which were still burning when this note with its drilling rig
+          was issued.
+      - id: kw-fourth-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '18'
+        estimates: {F: 2, XF: 5, UNC: 13}
+        front: {subject: The state emblem and the Kuwait Towers, colors: [blue]}
+        back: {subject: The port of Shuwaikh}
+        history: >-
+          The half dinar changed from purple to blue. The towers on its front had been damaged during the occupation and were closed for
+          repair.
+      - id: kw-fourth-1
+        value: 1
+        words: [One Dinar, دينار واحد]
+        pick: '19'
+        estimates: {F: 3, XF: 9, UNC: 22}
+        front: {subject: The state emblem and a telecommunications center, colors: [green, olive]}
+        back: {subject: The Red Fort at Jahra}
+        history: >-
+          The dinar was restored at its prewar value, although the occupiers had declared it equal to their own. A new color marked the
+          valid notes.
+      - id: kw-fourth-5
+        value: 5
+        words: [Five Dinars, خمسة دنانير]
+        pick: '20'
+        estimates: {F: 14, XF: 35, UNC: 85}
+        front: {subject: The state emblem and a minaret}
+        back: {subject: Seif Palace}
+        history: >-
+          Seif Palace was badly damaged in the invasion and later restored. This note is far harder to find than the blue five that it
+          replaced.
+      - id: kw-fourth-10
+        value: 10
+        words: [Ten Dinars, عشرة دنانير]
+        pick: '21'
+        rarity: scarce
+        estimates: {F: 25, XF: 60, UNC: 150}
+        front: {subject: The state emblem and a falcon, colors: [orange, red]}
+        back: {subject: A dhow under sail}
+        history: >-
+          The boom, a double-ended trading dhow, is Kuwait's national symbol. Few people kept the high values of this issue when it was
+          called in.
+      - id: kw-fourth-20
+        value: 20
+        words: [Twenty Dinars, عشرون ديناراً]
+        pick: '22'
+        rarity: scarce
+        estimates: {F: 50, XF: 120, UNC: 280}
+        front: {subject: The state emblem and the stock exchange}
+        back: {subject: The Palace of Justice}
+        history: >-
+          The highest value is the key to the liberation set. Almost the whole printing was exchanged for the fifth issue by early 1995.
+  - id: kw-second
+    name: Second issue
+    years: [1970, 1980]
+    calendar: none
+    tender: withdrawn
+    printer: bradbury-wilkinson
+    material: paper
+    rarity: common
+    front: {subject: Emir Sabah al-Salim al-Sabah, text: [بنك الكويت المركزي]}
+    back: {text: [Central Bank of Kuwait]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Central Bank of Kuwait replaced the currency board in 1969 and began issuing these notes in November of the next year. They
+      show the emir who reigned from 1965 to 1977, as oil made Kuwait one of the richest countries in the world. No later issue has
+      carried a portrait. The year 1968 printed on them is that of the banking law.
+    types:
+      - id: kw-second-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [Quarter Dinar, ربع دينار]
+        pick: '6'
+        estimates: {F: 3, XF: 8, UNC: 22}
+        front: {colors: [brown]}
+        back: {subject: The port of Shuwaikh}
+        history: >-
+          Shuwaikh, just west of the old town, was built as Kuwait's main cargo port in the 1950s. This is the most available note of
+          the issue.
+      - id: kw-second-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '7'
+        estimates: {F: 4, XF: 12, UNC: 32}
+        front: {colors: [purple]}
+        back: {subject: A school}
+        history: >-
+          Free schooling for every child was among the first uses of the oil income. The building on the back was carried over from the
+          first issue.
+      - id: kw-second-1
+        value: 1
+        words: [One Dinar, دينار واحد]
+        pick: '8'
+        estimates: {F: 5, XF: 15, UNC: 42}
+        front: {colors: [red, brown]}
+        back: {subject: An oil refinery}
+        history: >-
+          A refinery replaced the cement works of the first dinar note. Kuwait took full ownership of its oil industry in 1975, while
+          this design was in use.
+      - id: kw-second-5
+        value: 5
+        words: [Five Dinars, خمسة دنانير]
+        pick: '9'
+        estimates: {F: 18, XF: 55, UNC: 150}
+        front: {colors: [blue]}
+        back: {subject: A view of Kuwait City}
+        history: >-
+          The mud-walled town was almost wholly rebuilt within a generation. The back shows its new districts, laid out for the motor
+          car.
+      - id: kw-second-10
+        value: 10
+        words: [Ten Dinars, عشرة دنانير]
+        pick: '10'
+        rarity: scarce
+        estimates: {F: 30, XF: 90, UNC: 240}
+        front: {colors: [green]}
+        back: {subject: A dhow under sail}
+        history: >-
+          Kuwaiti dhows once traded as far as India and Zanzibar. The top value was worth about 30 US dollars, and few were kept.
+  - id: kw-first
+    name: First issue
+    years: [1961, 1970]
+    calendar: none
+    tender: withdrawn
+    printer: bradbury-wilkinson
+    material: paper
+    rarity: scarce
+    front: {subject: Emir Abdullah al-Salim al-Sabah}
+    back: {text: [KUWAIT CURRENCY BOARD]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The dinar was introduced on 1 April 1961, eleven weeks before Kuwait's independence, at par with the British pound. It replaced
+      the special rupees that India had supplied to the Gulf. The currency board's notes show the emir who gave the country its
+      constitution and parliament, with the first public works paid for by oil. They cite the currency law of 1960.
+    types:
+      - id: kw-first-0.25
+        value: 0.25
+        numeral: 1/4
+        label: ¼ Dinar
+        words: [Quarter Dinar, ربع دينار]
+        pick: '1'
+        estimates: {F: 12, XF: 40, UNC: 120}
+        front: {colors: [brown]}
+        back: {subject: The port of Shuwaikh}
+        history: >-
+          The new port was then the pride of the country, through which nearly everything but oil arrived. Most survivors of this small
+          note are heavily worn.
+      - id: kw-first-0.5
+        value: 0.5
+        numeral: 1/2
+        label: ½ Dinar
+        words: [Half Dinar, نصف دينار]
+        pick: '2'
+        estimates: {F: 18, XF: 60, UNC: 180}
+        front: {colors: [purple]}
+        back: {subject: A school}
+        history: >-
+          The secondary school at Shuwaikh, shown on the back, later became part of Kuwait University. The half dinar is scarcer than
+          its neighbors.
+      - id: kw-first-1
+        value: 1
+        words: [One Dinar, دينار واحد]
+        pick: '3'
+        estimates: {F: 20, XF: 70, UNC: 200}
+        front: {colors: [red, brown]}
+        back: {subject: A cement products factory}
+        history: >-
+          One dinar replaced thirteen and a third Gulf rupees. The factory on the back supplied the building boom that was sweeping away
+          the old town.
+      - id: kw-first-5
+        value: 5
+        words: [Five Dinars, خمسة دنانير]
+        pick: '4'
+        rarity: rare
+        estimates: {F: 80, XF: 260, UNC: 700}
+        front: {colors: [blue]}
+        back: {subject: A street of new houses}
+        history: >-
+          The state built whole districts of houses for citizens of modest means, as shown here. Very few of these notes escaped
+          redemption.
+      - id: kw-first-10
+        value: 10
+        words: [Ten Dinars, عشرة دنانير]
+        pick: '5'
+        rarity: rare
+        estimates: {F: 120, XF: 400, UNC: 1000}
+        front: {colors: [green]}
+        back: {subject: A dhow under sail}
+        history: >-
+          The sailing dhow has been on every Kuwaiti ten dinar note up to the fifth issue. This first one is a major rarity of Gulf
+          paper money.

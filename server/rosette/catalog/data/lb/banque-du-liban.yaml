@@ -122,6 +122,17 @@ series:
         back: {subject: Ancient columns and the central bank}
         history: A map of the whole country made a statement at a time when militias and foreign armies had carved it up. This was
           the top value when the war ended.
+      - id: lb-1964-10000
+        value: 10000
+        words: [DIX MILLE LIVRES, عشرة آلاف ليرة]
+        pick: '70'
+        years: [1993, 1993]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Ruins at Tyre, colors: [purple, olive]}
+        back: {subject: Ancient statuettes and the castle of Byblos}
+        history: >-
+          This was the last note in the old pictorial style, issued when the pound had fallen to about 1,700 to the dollar. Abstract
+          designs followed a year later.
   - id: lb-2011
     name: Reduced-size series
     years: [2004, null]
@@ -149,11 +160,23 @@ series:
         pick: '90'
         size: [115, 60]
         estimates: {UNC: 0.7}
-        front: {subject: Letters of the alphabet and a cedar, colors: [green, teal], numerals: [top-left, center, bottom-right],
-            name_at: [top]}
-        back: {subject: The development of the alphabet, numerals: [top-left, top-right, center, bottom-left, bottom-right],
-            name_at: [top], words_at: [bottom]}
-        serial: {masks: ['#######'], side: back, copies: 2, regions: [top-left, bottom-right]}
+        front:
+          subject: Letters of the alphabet and a cedar
+          colors: [green, teal]
+          numerals: [[0.06, 0.05, 0.17, 0.15], [0.36, 0.16, 0.46, 0.45], [0.73, 0.8, 0.17, 0.16]]
+          name_at: [[0.38, 0.04, 0.34, 0.16]]
+          words_at: [[0.41, 0.81, 0.28, 0.15]]
+        back:
+          subject: The development of the alphabet
+          numerals:
+            - [0.03, 0.05, 0.14, 0.12]
+            - [0.85, 0.05, 0.14, 0.12]
+            - [0.29, 0.32, 0.44, 0.34]
+            - [0.03, 0.85, 0.14, 0.12]
+            - [0.85, 0.85, 0.14, 0.12]
+          name_at: [[0.25, 0.04, 0.52, 0.13]]
+          words_at: [[0.33, 0.86, 0.36, 0.1]]
+        serial: {masks: ['#######'], side: back, copies: 2, regions: [[0.08, 0.22, 0.27, 0.14], [0.69, 0.64, 0.25, 0.15]]}
         features:
           - {id: watermark, side: front, at: [0.13, 0.4], check: Hold the note up to a light. The watermark shows a cedar.}
         history: The design traces letters from their Phoenician forms, first written on this coast, to Arabic and Latin. Once the
@@ -164,8 +187,18 @@ series:
         pick: '91'
         size: [120, 62]
         estimates: {UNC: 1}
-        front: {subject: Geometric patterns, colors: [pink, purple], numerals: [top-left, center, bottom-right]}
-        back: {subject: Geometric patterns and a cedar}
+        front:
+          subject: Geometric patterns
+          colors: [pink, orange, purple]
+          numerals: [[0.06, 0.05, 0.17, 0.15], [0.36, 0.16, 0.46, 0.45], [0.73, 0.8, 0.17, 0.16]]
+          name_at: [[0.38, 0.04, 0.34, 0.16]]
+          words_at: [[0.41, 0.81, 0.28, 0.15]]
+        back:
+          subject: Geometric patterns and a cedar
+          numerals: [[0.02, 0.04, 0.15, 0.12], [0.83, 0.04, 0.15, 0.12], [0.02, 0.85, 0.15, 0.12], [0.83, 0.85, 0.15, 0.12]]
+          name_at: [[0.25, 0.03, 0.51, 0.13]]
+          words_at: [[0.29, 0.86, 0.43, 0.11]]
+        serial: {masks: ['@#########', '#######'], side: back, copies: 2, regions: [[0.05, 0.23, 0.24, 0.12], [0.72, 0.67, 0.24, 0.12]]}
         history: The pink 5,000 is pure pattern, with a bar code along its lower edge. It dropped out of use after the crash, and
           new bundles went to dealers abroad.
       - id: lb-2011-10000
@@ -176,6 +209,7 @@ series:
         estimates: {UNC: 1.5}
         front: {subject: Geometric patterns, colors: [yellow, orange]}
         back: {subject: The Martyrs' Monument in Beirut}
+        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
         history: The bronze group honors nationalists hanged by the Ottomans in 1916 and is riddled with civil war bullet holes.
           Its square was the center of the protests of 2019.
       - id: lb-2011-20000
@@ -186,6 +220,7 @@ series:
         estimates: {UNC: 2}
         front: {subject: Geometric patterns, colors: [red, orange]}
         back: {subject: Geometric patterns and a cedar}
+        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
         history: >-
           Worth thirteen dollars under the old peg, this was the everyday note of Beirut's cash machines. Collectors now buy it as a
           record of one of the worst modern financial collapses.
@@ -197,6 +232,7 @@ series:
         estimates: {UNC: 2.5}
         front: {subject: Geometric patterns and a cedar, colors: [blue]}
         back: {subject: Stylized boats}
+        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
         history: The boats allude to the Phoenician traders from whom many Lebanese claim descent. Three polymer commemoratives of
           the same value appeared between 2013 and 2015.
       - id: lb-2011-100000
@@ -207,5 +243,76 @@ series:
         estimates: {UNC: 4}
         front: {subject: Geometric patterns and a cedar, colors: [green]}
         back: {subject: Grapes and ears of grain}
+        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
         history: The highest value fell from about 66 dollars to little more than one, so that a restaurant bill came to need a
           thick wad. The fruit stands for the Bekaa's farms.
+  - id: lb-1994
+    name: Large geometric series
+    years: [1994, 2001]
+    calendar: gregorian
+    tender: exchangeable
+    printer: lebanon-contractors
+    material: paper
+    rarity: common
+    front: {text: [مصرف لبنان], name_at: [top]}
+    back: {text: [BANQUE DU LIBAN]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The civil war ended in 1990 with the pound worth a tiny part of its former value, and the bank needed notes of far higher
+      denominations. It chose bold abstract patterns, which could offend none of the country's communities, and added bar codes for
+      machine sorting. The first printings were very large. The same designs were later issued in smaller sizes.
+    types:
+      - id: lb-1994-5000
+        value: 5000
+        words: [CINQ MILLE LIVRES, خمسة آلاف ليرة]
+        pick: '71'
+        estimates: {VF: 3, UNC: 9}
+        front: {subject: Geometric patterns, colors: [pink, purple]}
+        back: {subject: Geometric patterns}
+        history: >-
+          Worth a little over three US dollars at the fixed rate of the time, the pink note was the everyday money of Beirut's
+          reconstruction. It was first reduced in 1999.
+      - id: lb-1994-10000
+        value: 10000
+        words: [DIX MILLE LIVRES, عشرة آلاف ليرة]
+        pick: '76'
+        years: [1998, 1998]
+        estimates: {VF: 5, UNC: 15}
+        front: {subject: Geometric patterns, colors: [orange, yellow]}
+        back: {subject: The Martyrs' Monument in Beirut}
+        history: >-
+          The bullet-scarred statue in Martyrs' Square stood on the line that divided Beirut during the war. It is the only monument
+          pictured in this abstract series.
+      - id: lb-1994-20000
+        value: 20000
+        words: [VINGT MILLE LIVRES, عشرون ألف ليرة]
+        pick: '72'
+        estimates: {VF: 8, UNC: 24}
+        front: {subject: Geometric patterns, colors: [red, orange]}
+        back: {subject: Geometric patterns and a cedar}
+        history: >-
+          The red note was equal to about thirteen US dollars, and Lebanese shops took both currencies side by side. Printings of 2001
+          were made in Germany.
+      - id: lb-1994-50000
+        value: 50000
+        words: [CINQUANTE MILLE LIVRES, خمسون ألف ليرة]
+        pick: '73'
+        estimates: {VF: 15, UNC: 45}
+        front: {subject: Stylized boats, colors: [blue, purple]}
+        back: {subject: Geometric patterns and a cedar}
+        history: >-
+          The boats recall the Phoenician traders of Tyre and Sidon. Most of these large notes were handed in when smaller ones arrived,
+          so few remain crisp.
+      - id: lb-1994-100000
+        value: 100000
+        words: [CENT MILLE LIVRES, مئة ألف ليرة]
+        pick: '74'
+        estimates: {VF: 25, UNC: 80}
+        front: {subject: Geometric patterns and a cedar, colors: [green, blue]}
+        back: {subject: Grapes and ears of grain}
+        history: >-
+          The crops of the Bekaa Valley decorate Lebanon's highest value, then worth about 66 US dollars. It was too large a sum for
+          many collectors to keep.

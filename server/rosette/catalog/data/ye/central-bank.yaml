@@ -3,7 +3,7 @@ name: Central Bank of Yemen
 country: Yemen
 country_code: YE
 region: Asia
-years: [1971, null]
+years: [1973, null]
 printed_names: [CENTRAL BANK OF YEMEN, البنك المركزي اليمني]
 languages: [ar, en]
 currencies:
@@ -75,3 +75,239 @@ series:
         back: {subject: The old city of Sanaa}
         history: The ancient tanks catch the rare rain that falls in Aden's volcanic crater. With Sanaa's patterned houses on the
           back, the note joins the two former capitals.
+      - id: ye-1990-200
+        value: 200
+        words: [TWO HUNDRED RIALS, مائتا ريال]
+        pick: '29'
+        years: [1996, 1996]
+        estimates: {UNC: 3}
+        front: {subject: An alabaster sculpture, colors: [green]}
+        back: {subject: The harbor of Mukalla}
+        history: >-
+          Mukalla is the chief port of the Hadramaut, in the former South Yemen. The sculpture on the front comes from the ancient
+          incense kingdoms.
+      - id: ye-1990-250
+        value: 250
+        words: [TWO HUNDRED FIFTY RIALS, مائتان وخمسون ريالاً]
+        pick: '35'
+        years: [2009, 2009]
+        calendar: gregorian
+        estimates: {UNC: 3}
+        front: {subject: The Al Saleh Mosque in Sanaa, colors: [orange, blue]}
+        back: {subject: The waterfront of Mukalla}
+        history: >-
+          The huge mosque on this note was opened in 2008 and named for President Ali Abdullah Saleh. The unusual value was printed with
+          only one date.
+      - id: ye-1990-500
+        value: 500
+        words: [FIVE HUNDRED RIALS, خمسمائة ريال]
+        pick: '30'
+        years: [1997, 1997]
+        estimates: {UNC: 7}
+        front: {subject: The central bank in Sanaa, colors: [blue, purple]}
+        back: {subject: The temple pillars at Marib}
+        history: >-
+          The pillars at Marib are popularly called the throne of the Queen of Sheba. This first 500 rial design was replaced after only
+          four years.
+      - id: ye-1990-500-2001
+        value: 500
+        words: [FIVE HUNDRED RIALS, خمسمائة ريال]
+        pick: '34'
+        years: [2001, 2007]
+        calendar: gregorian
+        estimates: {UNC: 5}
+        front: {subject: The Dar al-Hajar palace, colors: [blue]}
+        back: {subject: The Al Muhdhar Mosque in Tarim}
+        history: >-
+          The imam's summer palace stands on a pillar of rock near Sanaa. The minaret at Tarim, on the back, is among the tallest built
+          of mud brick.
+      - id: ye-1990-1000
+        value: 1000
+        words: [ONE THOUSAND RIALS, ألف ريال]
+        pick: '36'
+        years: [1998, 2017]
+        calendar: gregorian
+        estimates: {UNC: 7}
+        front: {subject: The sultan's palace at Seiyun, colors: [green, yellow, pink]}
+        back: {subject: The Bab al-Yaman gate in Sanaa}
+        history: >-
+          The white palace at Seiyun is one of the largest mud-brick buildings in the world. These large notes are the ones still
+          accepted in the north.
+  - id: ye-2017
+    name: Aden issues
+    years: [2017, null]
+    calendar: gregorian
+    tender: current
+    printer: goznak
+    material: paper
+    rarity: common
+    front: {text: [البنك المركزي اليمني], name_at: [top]}
+    back: {text: [CENTRAL BANK OF YEMEN]}
+    serial: {masks: ['@/## #######', '#######'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: see-through-register}
+      - {id: raised-print}
+    history: >-
+      After the Houthi movement took Sanaa, the recognized government moved the central bank to Aden in 2016 and ordered new, smaller
+      notes from Russia to pay its salaries. The authorities in the north banned them at the end of 2019. Yemen has since had in effect
+      two currencies with the same name, and these notes are worth much less than the older ones.
+    types:
+      - id: ye-2017-100
+        value: 100
+        words: [ONE HUNDRED RIALS, مائة ريال]
+        pick: '37'
+        years: [2018, null]
+        estimates: {UNC: 1.5}
+        front:
+          subject: A dragon's blood tree on Socotra
+          colors: [pink, purple]
+          numerals: [[0.07, 0.09, 0.15, 0.21], [0.77, 0.68, 0.14, 0.22]]
+          name_at: [[0.26, 0.04, 0.36, 0.14]]
+          text: [دم الأخوين سقطرى]
+          words_at: [[0.09, 0.26, 0.19, 0.12], [0.79, 0.84, 0.16, 0.13]]
+        back:
+          subject: Terraced fields
+          numerals: [[0.09, 0.07, 0.15, 0.17], [0.81, 0.78, 0.15, 0.18]]
+          name_at: [[0.29, 0.05, 0.5, 0.11]]
+          words_at: [[0.34, 0.84, 0.42, 0.11]]
+        serial: {masks: ['@/## #######', '#######'], copies: 2, regions: [[0.73, 0.07, 0.21, 0.13], [0.04, 0.44, 0.06, 0.5]]}
+        history: >-
+          The umbrella-shaped dragon's blood tree grows only on the island of Socotra, and is named for its red resin. It makes this a
+          popular note with collectors.
+      - id: ye-2017-200
+        value: 200
+        words: [TWO HUNDRED RIALS, مائتا ريال]
+        pick: '38'
+        years: [2018, null]
+        estimates: {UNC: 2}
+        front: {subject: The fortress of Zabid, colors: [yellow, brown]}
+        history: >-
+          Zabid, on the Red Sea plain, was the capital of Yemen in the Middle Ages and a famous center of learning. It is a World
+          Heritage Site.
+      - id: ye-2017-500
+        value: 500
+        words: [FIVE HUNDRED RIALS, خمسمائة ريال]
+        pick: '39'
+        estimates: {UNC: 3}
+        front: {subject: The Al Muhdhar Mosque in Tarim, colors: [blue]}
+        history: >-
+          This was the first of the small notes, released in 2017. The mosque of Tarim moved from the back of the older design to the
+          front.
+      - id: ye-2017-1000
+        value: 1000
+        words: [ONE THOUSAND RIALS, ألف ريال]
+        pick: '40'
+        estimates: {UNC: 4}
+        front: {subject: The sultan's palace at Seiyun, colors: [green]}
+        back: {subject: The Bab al-Yaman gate in Sanaa}
+        history: >-
+          The highest value keeps the subjects of the older note in a smaller format. Printing it in great quantity drove down the rial
+          in the south.
+  - id: ye-1973
+    name: Yemen Arab Republic issues
+    years: [1973, 1991]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [البنك المركزي اليمني], name_at: [top]}
+    back: {text: [CENTRAL BANK OF YEMEN]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      North Yemen's central bank issued its first notes in 1973, soon after the end of the civil war between republicans and royalists.
+      They show sculpture from the ancient kingdoms of South Arabia, and the tower houses and terraces of the highlands. Money sent home
+      by Yemenis working in Saudi Arabia kept the rial steady for a decade. The notes carry no dates.
+    types:
+      - id: ye-1973-1
+        value: 1
+        words: [ONE RIAL, ريال واحد]
+        pick: '11'
+        years: [1973, 1983]
+        estimates: {VF: 0.7, UNC: 2}
+        front: {subject: The Bakiriyya Mosque in Sanaa, colors: [green]}
+        back: {subject: Coffee plants}
+        history: >-
+          Coffee was first traded to the world from Yemen, through the port of Mocha. The domed mosque was built by an Ottoman governor
+          in 1597.
+      - id: ye-1973-5
+        value: 5
+        words: [FIVE RIALS, خمسة ريالات]
+        pick: '12'
+        years: [1973, 1973]
+        estimates: {VF: 2, UNC: 7}
+        front: {subject: Tower houses in Wadi Dawan, colors: [red]}
+        back: {subject: A village on a rock}
+        history: >-
+          The tall mud-brick houses on the front stand in a valley of the Hadramaut, then in the other Yemen. A new design replaced this
+          one in 1981.
+      - id: ye-1973-5-1981
+        value: 5
+        words: [FIVE RIALS, خمسة ريالات]
+        pick: '17'
+        years: [1981, 1991]
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: The Dar al-Hajar palace, colors: [red, orange]}
+        back: {subject: The citadel of Taiz}
+        history: >-
+          The palace on its rock in Wadi Dhahr is the best-known building in Yemen. This note was still being printed after the two
+          Yemens united.
+      - id: ye-1973-10
+        value: 10
+        words: [TEN RIALS, عشرة ريالات]
+        pick: '13'
+        years: [1973, 1973]
+        estimates: {VF: 3, UNC: 10}
+        front: {subject: A bronze head of King Dhamar Ali, colors: [teal, green]}
+        back: {subject: The Republican Palace}
+        history: >-
+          The bronze shows a king of Himyar, the state that ruled the highlands in Roman times. It is among the treasures of the
+          national museum.
+      - id: ye-1973-10-1981
+        value: 10
+        words: [TEN RIALS, عشرة ريالات]
+        pick: '18'
+        years: [1981, 1983]
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: The village of Thula, colors: [blue, black]}
+        back: {subject: The Bakiriyya Mosque in Sanaa}
+        history: >-
+          Thula is a walled town of stone houses beneath a cliff-top fortress. The mosque on the back moved to the front of the ten in
+          1990.
+      - id: ye-1973-20
+        value: 20
+        words: [TWENTY RIALS, عشرون ريالاً]
+        pick: '14'
+        years: [1973, 1985]
+        estimates: {VF: 3, UNC: 10}
+        front: {subject: An ancient sculpture with grapes, colors: [purple]}
+        back: {subject: 'Terraced slopes, or Sanaa on later notes'}
+        history: >-
+          The marble figure among vines shows how far Greek and Roman taste had spread along the incense road. The back was changed in
+          1985.
+      - id: ye-1973-50
+        value: 50
+        words: [FIFTY RIALS, خمسون ريالاً]
+        pick: '15'
+        years: [1973, 1973]
+        estimates: {VF: 3, UNC: 9}
+        front: {subject: An ancient bronze statue, colors: [olive]}
+        back: {subject: The Bab al-Yaman gate in Sanaa}
+        history: >-
+          The statue of Maadikarib was found in a temple at Marib and is about 2,500 years old. The gate leads into the old city of
+          Sanaa.
+      - id: ye-1973-100
+        value: 100
+        words: [ONE HUNDRED RIALS, مائة ريال]
+        pick: 21A
+        years: [1976, 1984]
+        estimates: {VF: 4, UNC: 14}
+        front: {subject: An ancient relief of a child and a griffin, colors: [red, purple]}
+        back: {subject: 'Taiz, or the central bank on later notes'}
+        history: >-
+          The hundred was the highest value of North Yemen. The first printing shows the city of Taiz on the back and is the scarcer of
+          the two.
