@@ -3,7 +3,7 @@ name: Bank Al-Maghrib
 country: Morocco
 country_code: MA
 region: Africa
-years: [1959, null]
+years: [1960, null]
 printed_names: [BANK AL-MAGHRIB, BANQUE DU MAROC, بنك المغرب]
 languages: [ar, fr]
 currencies:
@@ -14,7 +14,7 @@ history: >-
 series:
   - id: ma-1987
     name: Hassan II series
-    years: [1987, 1996]
+    years: [1987, 2001]
     calendar: gregorian
     tender: exchangeable
     printer: dar-as-sikkah
@@ -60,7 +60,7 @@ series:
       - id: ma-1987-50
         value: 50
         words: [CINQUANTE DIRHAMS, خمسون درهما]
-        years: [1987, 1987]
+        years: [1987, 2001]
         size: [148, 70]
         pick: '64'
         estimates: {VF: 6, UNC: 16}
@@ -72,7 +72,7 @@ series:
       - id: ma-1987-100
         value: 100
         words: [CENT DIRHAMS, مائة درهم]
-        years: [1987, 1987]
+        years: [1987, 2001]
         size: [153, 75]
         pick: '65'
         estimates: {VF: 11, UNC: 26}
@@ -84,7 +84,7 @@ series:
       - id: ma-1987-200
         value: 200
         words: [DEUX CENTS DIRHAMS, مائتا درهم]
-        years: [1987, 1987]
+        years: [1987, 2001]
         size: [158, 75]
         pick: '66'
         estimates: {VF: 22, UNC: 45}
@@ -93,6 +93,18 @@ series:
         history: >-
           Morocco's first 200 celebrates the sea, fitting for a country with both Atlantic and Mediterranean coasts. The
           mausoleum of the king's father, Mohammed V, appears on the front. Few were saved in new condition.
+      - id: ma-1987-10-brown
+        value: 10
+        words: [DIX DIRHAMS, عشرة دراهم]
+        pick: '60'
+        years: [1987, 1987]
+        size: [143, 70]
+        estimates: {VF: 3, UNC: 10}
+        front: {colors: [red, brown, yellow]}
+        back: {subject: A lute and a tiled column}
+        history: >-
+          The first ten of this series was printed in warm browns and reds, and was too easily mistaken for the hundred. It was reissued
+          in violet with a new portrait.
   - id: ma-2002
     name: Three kings series
     years: [2002, 2005]
@@ -312,3 +324,113 @@ series:
           The highest value appeared in January 2024 and celebrates engineering. A cable-stayed bridge of 950 meters
           carries Rabat's bypass over the Bouregreg, and the back shows the skyscraper that stands beside the same
           river.
+  - id: ma-1970
+    name: Hassan II series of 1970
+    years: [1970, 1985]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: King Hassan II, text: [بنك المغرب]}
+    back: {text: [BANQUE DU MAROC]}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      These notes show Hassan II in a business suit, with the farms and industries of his development plans on the backs. They
+      circulated through the attempted coups of the early 1970s and the Green March into Western Sahara. Only two dates were used, 1970
+      and 1985. They were the last Moroccan notes printed abroad, and the last to name the Banque du Maroc.
+    types:
+      - id: ma-1970-5
+        value: 5
+        words: [CINQ DIRHAMS, خمسة دراهم]
+        pick: '56'
+        years: [1970, 1970]
+        estimates: {F: 1.5, XF: 4, UNC: 10}
+        front: {colors: [purple]}
+        back: {subject: A processing plant}
+        history: >-
+          This was Morocco's last five dirham note, as a coin later took over the value. Many were kept by the young travelers who
+          flocked to Marrakesh.
+      - id: ma-1970-10
+        value: 10
+        words: [DIX DIRHAMS, عشرة دراهم]
+        pick: '57'
+        estimates: {F: 1.5, XF: 4, UNC: 10}
+        front: {colors: [brown, red]}
+        back: {subject: A woman sorting oranges}
+        history: >-
+          Citrus fruit was one of Morocco's leading exports to Europe, packed largely by women. The printing of 1985 differs little from
+          the first.
+      - id: ma-1970-50
+        value: 50
+        words: [CINQUANTE DIRHAMS, خمسون درهما]
+        pick: '58'
+        estimates: {F: 6, XF: 15, UNC: 40}
+        front: {colors: [green]}
+        back: {subject: A dam}
+        history: >-
+          The king made dams the center of his farm policy, with the aim of irrigating a million hectares. One has appeared on several
+          fifty dirham notes since.
+      - id: ma-1970-100
+        value: 100
+        words: [CENT DIRHAMS, مائة درهم]
+        pick: '59'
+        estimates: {F: 10, XF: 25, UNC: 60}
+        front: {colors: [brown]}
+        back: {subject: An industrial plant}
+        history: >-
+          The bank's headquarters in Rabat stands beside the portrait on what was then the highest value. Most were exchanged after the
+          series of 1987 arrived.
+  - id: ma-1960
+    name: First dirham series
+    years: [1960, 1969]
+    calendar: gregorian
+    tender: withdrawn
+    printer: banque-de-france
+    material: paper
+    rarity: common
+    front: {text: [بنك المغرب]}
+    back: {text: [BANQUE DU MAROC]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+    history: >-
+      The dirham replaced the colonial franc at one for a hundred, soon after independence. Its first notes were made in France, on thin
+      crackling paper and in the soft, painterly colors of French currency. The two lower values show Mohammed V, who led the country to
+      independence and died in 1961. The first printings carry no date, and later ones run to 1969.
+    types:
+      - id: ma-1960-5
+        value: 5
+        words: [CINQ DIRHAMS, خمسة دراهم]
+        pick: '53'
+        estimates: {F: 4, XF: 14, UNC: 45}
+        front: {subject: Mohammed V and a view of Fez, colors: [brown, yellow]}
+        back: {subject: The grain harvest}
+        history: >-
+          Fez, the oldest of Morocco's royal cities, spreads out behind the king. His portrait stayed on this note for eight years after
+          his death.
+      - id: ma-1960-10
+        value: 10
+        words: [DIX DIRHAMS, عشرة دراهم]
+        pick: '54'
+        estimates: {F: 5, XF: 16, UNC: 55}
+        front: {subject: Mohammed V and the Hassan Tower, colors: [brown]}
+        back: {subject: The orange harvest}
+        history: >-
+          The Hassan Tower in Rabat is the unfinished minaret of a twelfth-century mosque. The king's own mausoleum was afterward built
+          facing it.
+      - id: ma-1960-50
+        value: 50
+        words: [CINQUANTE DIRHAMS, خمسون درهما]
+        pick: '55'
+        years: [1965, 1969]
+        rarity: scarce
+        estimates: {F: 35, XF: 120, UNC: 320}
+        front: {subject: King Hassan II, colors: [brown]}
+        back: {subject: Miners at work}
+        history: >-
+          This was the first note with Hassan II's portrait. Its miners stand for phosphate and other minerals, the country's chief
+          exports, and it is scarce in high grade.
