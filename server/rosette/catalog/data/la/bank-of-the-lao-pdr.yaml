@@ -55,7 +55,7 @@ series:
         value: 10
         words: [ສິບກີບ]
         pick: '27'
-        years: [1979, 1979]
+        years: [1979, 1988]
         size: [114, 56]
         estimates: {UNC: 0.4}
         front: {subject: A sawmill, colors: [brown, red]}
@@ -66,7 +66,7 @@ series:
         value: 20
         words: [ຊາວກີບ]
         pick: '28'
-        years: [1979, 1979]
+        years: [1979, 1988]
         estimates: {UNC: 0.4}
         front: {subject: 'A tank, soldiers and a river patrol boat', colors: [brown, red]}
         back: {subject: A textile mill}
@@ -76,7 +76,7 @@ series:
         value: 50
         words: [ຫ້າສິບກີບ]
         pick: '29'
-        years: [1979, 1979]
+        years: [1979, 1988]
         estimates: {UNC: 0.4}
         front: {subject: Rice planting, colors: [red, brown]}
         back: {subject: The Nam Ngum dam}
@@ -86,7 +86,7 @@ series:
         value: 100
         words: [ຮ້ອຍກີບ]
         pick: '30'
-        years: [1979, 1979]
+        years: [1979, 1988]
         size: [136, 68]
         estimates: {UNC: 0.5}
         front: {subject: Harvesting grain, colors: [blue, teal]}
@@ -101,9 +101,11 @@ series:
         calendar: gregorian
         size: [150, 69]
         estimates: {UNC: 0.5}
-        front: {subject: Irrigation works and pylons, colors: [brown, blue, yellow], numerals: [left, right]}
-        back: {subject: Women picking coffee, numerals: [top-left, top-right]}
-        serial: {masks: ['@@#######'], copies: 1, regions: [bottom]}
+        front: {subject: Irrigation works and pylons, colors: [brown, blue, yellow], numerals: [[0.06, 0.42, 0.15, 0.16],
+            [0.8, 0.42, 0.16, 0.16]], name_at: [[0.25, 0.06, 0.51, 0.09]]}
+        back: {subject: Women picking coffee, numerals: [[0.14, 0.19, 0.13, 0.12], [0.73, 0.19, 0.12, 0.12]], name_at: [top],
+            words_at: [bottom]}
+        serial: {masks: ['@@#######'], copies: 1, regions: [[0.59, 0.75, 0.2, 0.09]]}
         history: Coffee has been grown on the Bolaven Plateau since French times. Added in 1988 as market reforms began, this
           remained the smallest note in real use for many years.
   - id: la-1992
@@ -138,14 +140,17 @@ series:
         value: 2000
         words: [ສອງພັນກີບ]
         pick: '41'
-        years: [1997, null]
+        years: [2011, null]
         size: [141, 65]
         estimates: {UNC: 0.7}
-        front: {subject: Kaysone Phomvihane and a temple, colors: [blue, gray], numerals: [top-left, bottom-right]}
-        back: {subject: A hydroelectric plant, numerals: [top-left, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom]}
-        history: Kaysone directed the revolution from caves near the Vietnamese border during years of American bombing. The note
-          was redrawn in 2011, and both versions are inexpensive.
+        front: {subject: Kaysone Phomvihane and a temple, colors: [blue, gray], numerals: [[0.02, 0.04, 0.08, 0.42],
+            [0.76, 0.74, 0.22, 0.2]], name_at: [[0.48, 0.05, 0.5, 0.1]]}
+        back: {subject: A hydroelectric plant, numerals: [[0.01, 0.11, 0.23, 0.18], [0.74, 0.76, 0.23, 0.19]], text: ['2011'],
+            colors: [green, blue, yellow], name_at: [[0.5, 0.08, 0.48, 0.11]], words_at: [[0.42, 0.78, 0.3, 0.16]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.42, 0.82, 0.21, 0.09], [0.76, 0.19, 0.22, 0.07]]}
+        history: >-
+          Kaysone directed the revolution from caves near the Vietnamese border during years of American bombing. This smaller
+          design of 2011 places him beside Wat Xieng Thong in Luang Prabang.
       - id: la-1992-5000
         value: 5000
         words: [ຫ້າພັນກີບ]
@@ -153,15 +158,19 @@ series:
         years: [1997, null]
         size: [152, 68]
         estimates: {UNC: 1}
-        front: {subject: Kaysone Phomvihane and That Luang, colors: [brown, red]}
-        back: {subject: The cement works at Vang Vieng}
+        front: {subject: Kaysone Phomvihane and That Luang, colors: [brown, red], numerals: [[0.05, 0.08, 0.15, 0.12],
+            [0.79, 0.76, 0.17, 0.14]], name_at: [[0.43, 0.08, 0.54, 0.09]]}
+        back: {subject: The cement works at Vang Vieng, numerals: [[0.08, 0.11, 0.11, 0.09], [0.83, 0.11, 0.11, 0.09],
+            [0.1, 0.79, 0.1, 0.1], [0.79, 0.79, 0.11, 0.1]], name_at: [[0.27, 0.09, 0.46, 0.1]],
+            words_at: [[0.39, 0.69, 0.25, 0.12]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.49, 0.21, 0.19, 0.08], [0.1, 0.83, 0.19, 0.08]]}
         history: That Luang, rebuilt in 1566, is said to hold a relic of the Buddha. The country's first cement plant was thought
           worthy of the other side.
       - id: la-1992-10000
         value: 10000
         words: [ສິບພັນກີບ]
         pick: '35'
-        years: [2002, null]
+        years: [2002, 2019]
         size: [152, 68]
         estimates: {UNC: 1.5}
         front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, green]}
@@ -172,7 +181,7 @@ series:
         value: 20000
         words: [ຊາວພັນກີບ]
         pick: '36'
-        years: [2002, null]
+        years: [2002, 2019]
         size: [152, 68]
         estimates: {UNC: 2.5}
         front: {subject: Kaysone Phomvihane and Haw Phra Kaew, colors: [red, orange, pink]}
@@ -183,7 +192,7 @@ series:
         value: 50000
         words: [ຫ້າສິບພັນກີບ]
         pick: '38'
-        years: [2004, null]
+        years: [2004, 2019]
         size: [152, 68]
         estimates: {UNC: 5}
         front: {subject: Kaysone Phomvihane and That Luang, colors: [orange, red, brown]}
@@ -191,3 +200,81 @@ series:
         history: >-
           The palace in Vientiane was begun for the royal government and finished by its successors. This is the usual note from cash
           machines, where a modest withdrawal makes a millionaire.
+      - id: la-1992-2000-1997
+        value: 2000
+        words: [ສອງພັນກີບ]
+        pick: '33'
+        years: [1997, 2003]
+        size: [152, 68]
+        estimates: {UNC: 0.8}
+        front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, purple, gray]}
+        back: {subject: A hydroelectric plant}
+        history: >-
+          The first 2,000 kip note arrived just as the Asian financial crisis was sending the currency into free fall. It is dated
+          1997 or 2003, and is longer than its successor.
+      - id: la-1992-100000
+        value: 100000
+        words: [ຫນຶ່ງແສນກີບ]
+        pick: '42'
+        years: [2011, 2019]
+        printer: goznak
+        estimates: {UNC: 10}
+        front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, green, purple]}
+        back: {subject: A statue and museum of Kaysone}
+        history: >-
+          The highest value went into circulation in February 2012, to persuade people to use kip instead of dollars and Thai baht
+          for large payments. It was printed in Russia.
+  - id: la-2020
+    name: 2020 series
+    years: [2020, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    serial: {masks: ['@@#######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Kaysone Phomvihane.}
+      - {id: color-shift-ink}
+      - {id: uv-ink}
+    history: >-
+      The four highest kip notes were redrawn with the date 2020 and released late in 2022, during a debt crisis that halved the
+      currency's value. They keep Kaysone Phomvihane and the subjects of the notes before them. Each value now has its own size
+      and a clearer color, since the older ones were easily confused, and the numerals change color when tilted.
+    types:
+      - id: la-2020-10000
+        value: 10000
+        words: [ສິບພັນກີບ]
+        size: [153, 72]
+        estimates: {UNC: 1.3}
+        front: {subject: Kaysone Phomvihane and That Luang, colors: [blue]}
+        back: {subject: The bridge over the Mekong at Pakse}
+        history: >-
+          The Japanese-funded bridge at Pakse carries the road to Thailand across the Mekong. The new note appeared in October
+          2022 and circulates beside the older design of 2002.
+      - id: la-2020-20000
+        value: 20000
+        words: [ຊາວພັນກີບ]
+        size: [156, 72]
+        estimates: {UNC: 2.2}
+        front: {subject: Kaysone Phomvihane, colors: [brown, red]}
+        back: {subject: The Theun-Hinboun power plant}
+        history: >-
+          Dams like this one earn much of the country's foreign income, though the loans that built them weigh on the kip. The
+          note was released together with the 10,000.
+      - id: la-2020-50000
+        value: 50000
+        words: [ຫ້າສິບພັນກີບ]
+        estimates: {UNC: 4.5}
+        front: {subject: Kaysone Phomvihane}
+        back: {subject: The Presidential Palace}
+        history: >-
+          This value followed the two lower ones in December 2022. After the fall of the kip it was worth less than three US
+          dollars, and it is an everyday note.
+      - id: la-2020-100000
+        value: 100000
+        words: [ຫນຶ່ງແສນກີບ]
+        estimates: {UNC: 8}
+        front: {subject: Kaysone Phomvihane}
+        history: >-
+          The country's highest value was reissued in December 2022 with stronger defenses against forgery. Visitors receive it in
+          thick stacks from cash machines, and often have some left over.

@@ -3,7 +3,7 @@ name: Banque Nationale du Laos
 country: Laos
 country_code: LA
 region: Asia
-years: [1955, 1975]
+years: [1957, 1975]
 defunct: true
 printed_names: [BANQUE NATIONALE DU LAOS]
 languages: [fr, lo]
@@ -64,7 +64,7 @@ series:
         value: 20
         words: [VINGT KIP]
         pick: '11'
-        years: [1963, 1963]
+        years: [1963, 1975]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: King Savang Vatthana, colors: [brown, olive]}
         back: {subject: A temple}
@@ -74,7 +74,7 @@ series:
         value: 50
         words: [CINQUANTE KIP]
         pick: '12'
-        years: [1963, 1963]
+        years: [1963, 1975]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: King Savang Vatthana and a temple, colors: [purple]}
         back: {subject: A building and monument}
@@ -84,7 +84,7 @@ series:
         value: 200
         words: [DEUX CENTS KIP]
         pick: '13'
-        years: [1963, 1963]
+        years: [1963, 1975]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: King Savang Vatthana and That Luang, colors: [blue, green]}
         back: {subject: The Khone Phapheng falls}
@@ -101,3 +101,91 @@ series:
         back: {subject: The Nam Ngum dam}
         history: The dam was finished in 1971 with money from a dozen Western countries. This note appeared under the last coalition
           government, a year before the kingdom fell.
+      - id: la-kingdom-1-1957
+        value: 1
+        words: [UN KIP]
+        pick: '1'
+        years: [1957, 1961]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: The That Ing Hang stupa, colors: [green]}
+        back: {subject: A farmer with a water buffalo}
+        history: >-
+          The stupa near Savannakhet is the holiest shrine of southern Laos. This belongs to the national bank's first issue,
+          which replaced the shared money of French Indochina.
+      - id: la-kingdom-5-1957
+        value: 5
+        words: [CINQ KIP]
+        pick: '2'
+        years: [1957, 1961]
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {subject: That Makmo in Luang Prabang, colors: [brown]}
+        back: {subject: An ox cart}
+        history: >-
+          The rounded stupa in the royal capital is nicknamed the watermelon for its shape. The note was in use for about five
+          years before one with the king's portrait followed.
+      - id: la-kingdom-10-1957
+        value: 10
+        words: [DIX KIP]
+        pick: '3'
+        years: [1957, 1961]
+        estimates: {F: 0.7, XF: 2, UNC: 6}
+        front: {subject: Wat Ong Teu in Vientiane, colors: [blue]}
+        back: {subject: Rice planting}
+        history: >-
+          The temple is named for its heavy bronze Buddha and houses the country's leading school for monks. Rice planting on the
+          back was the work of nine Lao in ten.
+      - id: la-kingdom-20-1957
+        value: 20
+        words: [VINGT KIP]
+        pick: '4'
+        years: [1957, 1962]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The government palace in Vientiane, colors: [purple]}
+        back: {subject: A woman weaving}
+        history: >-
+          Silk weaving on a hand loom is the best-known Lao craft, and each region has its own patterns. The government seated in
+          this palace fell several times during the note's life.
+      - id: la-kingdom-50-1957
+        value: 50
+        words: [CINQUANTE KIP]
+        pick: '5'
+        years: [1957, 1962]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The National Assembly in Vientiane, colors: [red, orange]}
+        back: {subject: Elephants hauling logs}
+        history: >-
+          Working elephants recall the kingdom's old name, the Land of a Million Elephants. At the official rate of the first
+          years, this note was worth well over a US dollar.
+      - id: la-kingdom-1000
+        value: 1000
+        words: [MILLE KIP]
+        pick: '14'
+        years: [1963, 1975]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: King Savang Vatthana and a temple, colors: [brown, blue]}
+        back: {subject: Longboats on the river}
+        history: >-
+          Racing longboats mark the end of the Buddhist rains retreat each autumn. This was the kingdom's largest note through
+          most of the war, when it was worth about two dollars.
+      - id: la-kingdom-100-1974
+        value: 100
+        words: [CENT KIP]
+        pick: '16'
+        years: [1974, 1975]
+        estimates: {F: 0.5, XF: 1, UNC: 3}
+        front: {subject: King Savang Vatthana and Haw Phra Kaew, colors: [brown]}
+        back: {subject: An ox cart}
+        history: >-
+          The former royal temple in Vientiane once housed the Emerald Buddha. The note appeared in the monarchy's final months,
+          and most examples come from stocks that were never spent.
+      - id: la-kingdom-1000-1974
+        value: 1000
+        words: [MILLE KIP]
+        pick: '18'
+        years: [1974, 1975]
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: King Savang Vatthana, colors: [black, gray]}
+        back: {subject: An elephant}
+        history: >-
+          A decorated elephant fills the back of one of the kingdom's last notes. The communists exchanged royal kip at twenty to
+          one in 1976, and the leftover bundles went abroad.

@@ -57,14 +57,16 @@ series:
           note, and is a staple of beginners' packets.
       - id: mm-chinthe-5
         value: 5
-        words: [FIVE KYATS]
+        words: [FIVE KYATS, ငါးကျပ်]
         pick: '70'
         years: [1995, 1997]
         size: [110, 55]
         estimates: {UNC: 0.5}
-        front: {subject: A chinthe, colors: [brown, green, blue], numerals: [top-left, top-right, bottom-left]}
-        back: {subject: Men playing chinlone, numerals: [top-left, top-right, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        front: {subject: A chinthe, colors: [brown, green, blue], numerals: [[0.07, 0.06, 0.06, 0.16], [0.84, 0.11, 0.08, 0.16],
+            [0.06, 0.79, 0.06, 0.14]]}
+        back: {subject: Men playing chinlone, numerals: [[0.1, 0.11, 0.06, 0.16], [0.87, 0.07, 0.05, 0.15],
+            [0.86, 0.79, 0.06, 0.15]], name_at: [[0.32, 0.08, 0.49, 0.11]], words_at: [[0.43, 0.81, 0.3, 0.12]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.04, 0.24, 0.23, 0.1], [0.75, 0.85, 0.23, 0.09]]}
         history: In chinlone, the national game, a circle of players keeps a rattan ball aloft with feet and knees, and nobody
           wins. Collectors of sports themes look for this note.
       - id: mm-chinthe-10
@@ -93,66 +95,78 @@ series:
           ordinary values after Ne Win's 15s, 45s and 90s.
       - id: mm-chinthe-50
         value: 50
-        words: [FIFTY KYATS]
+        words: [FIFTY KYATS, ငါးဆယ်ကျပ်]
         pick: '73'
-        years: [1994, 1997]
+        years: [1994, 2019]
         size: [145, 70]
         estimates: {UNC: 0.6}
-        front: {subject: A chinthe, colors: [brown, orange, red]}
-        back: {subject: A lacquerware craftsman, numerals: [top-left, top-right, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        front: {subject: A chinthe, colors: [brown, orange, red], numerals: [[0.06, 0.08, 0.09, 0.13], [0.85, 0.08, 0.08, 0.11],
+            [0.83, 0.79, 0.09, 0.13]]}
+        back: {subject: A lacquerware craftsman, numerals: [[0.81, 0.06, 0.14, 0.17], [0.06, 0.83, 0.08, 0.12],
+            [0.67, 0.83, 0.09, 0.12]], name_at: [[0.21, 0.09, 0.4, 0.09]], words_at: [[0.29, 0.84, 0.22, 0.1]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.72, 0.29, 0.22, 0.09], [0.02, 0.87, 0.21, 0.08]]}
         history: Lacquerware, built up in many coats over woven bamboo, is the traditional craft of Bagan. The fifty is about the
           smallest note that has been seen in recent daily use.
       - id: mm-chinthe-100
         value: 100
-        words: [ONE HUNDRED KYATS]
+        words: [ONE HUNDRED KYATS, တစ်ရာကျပ်]
         pick: '74'
-        years: [1994, 1996]
+        years: [1994, 2019]
         size: [145, 70]
         estimates: {UNC: 0.7}
-        front: {subject: A chinthe, colors: [blue, green, pink], numerals: [top-left, top-right, bottom-left]}
-        back: {subject: Craftsmen restoring a temple, numerals: [top-left, top-right, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        front: {subject: A chinthe, colors: [blue, green, pink], numerals: [[0.05, 0.08, 0.12, 0.12], [0.81, 0.07, 0.14, 0.12],
+            [0.05, 0.79, 0.13, 0.12]]}
+        back: {subject: Craftsmen restoring a temple, numerals: [[0.03, 0.06, 0.19, 0.18], [0.84, 0.11, 0.13, 0.11],
+            [0.84, 0.85, 0.12, 0.11]], name_at: [[0.41, 0.1, 0.41, 0.1]], words_at: [[0.42, 0.85, 0.37, 0.11]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.05, 0.26, 0.23, 0.08], [0.77, 0.85, 0.21, 0.08]]}
         history: >-
           Workers repair the ornament of a temple, an act of merit that the generals liked to be seen sponsoring. Circulated examples
           are usually limp and taped, so collectors insist on new ones.
       - id: mm-chinthe-200
         value: 200
-        words: [TWO HUNDRED KYATS]
+        words: [TWO HUNDRED KYATS, နှစ်ရာကျပ်]
         pick: '78'
         size: [150, 70]
         estimates: {UNC: 1}
-        front: {subject: A chinthe, colors: [teal, green, blue], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: An elephant hauling teak, numerals: [top-left, bottom-left, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, top-right]}
+        front: {subject: A chinthe, colors: [teal, green, blue], numerals: [[0.08, 0.07, 0.13, 0.13], [0.83, 0.08, 0.12, 0.12],
+            [0.84, 0.81, 0.13, 0.12]]}
+        back: {subject: An elephant hauling teak, numerals: [[0.04, 0.07, 0.13, 0.12], [0.81, 0.05, 0.17, 0.16],
+            [0.22, 0.44, 0.18, 0.17], [0.04, 0.83, 0.13, 0.12]], name_at: [[0.26, 0.08, 0.37, 0.09]],
+            words_at: [[0.26, 0.85, 0.32, 0.09]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.74, 0.29, 0.21, 0.08], [0.02, 0.83, 0.21, 0.08]]}
         features:
           - {id: security-thread}
         history: Trained elephants still drag teak from Myanmar's forests where machines cannot go. The note was first issued in a
           larger format and cut down in 2004.
       - id: mm-chinthe-500
         value: 500
-        words: [FIVE HUNDRED KYATS]
+        words: [FIVE HUNDRED KYATS, ငါးရာကျပ်]
         pick: '79'
         years: [1994, 2019]
         size: [150, 70]
         estimates: {UNC: 1.5}
-        front: {subject: A chinthe, colors: [brown, purple, orange], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: A craftsman painting a statue of Maha Bandula, numerals: [top-left, bottom-left, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, top-right]}
+        front: {subject: A chinthe, colors: [brown, purple, orange], numerals: [[0.04, 0.08, 0.12, 0.12],
+            [0.04, 0.77, 0.12, 0.12], [0.8, 0.78, 0.17, 0.15]]}
+        back: {subject: A craftsman painting a statue of Maha Bandula, numerals: [[0.83, 0.11, 0.13, 0.12],
+            [0.01, 0.72, 0.19, 0.17], [0.84, 0.77, 0.12, 0.12]], name_at: [[0.41, 0.15, 0.39, 0.09]],
+            words_at: [[0.32, 0.77, 0.44, 0.1]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.04, 0.26, 0.22, 0.08], [0.78, 0.07, 0.2, 0.09]]}
         features:
           - {id: security-thread}
         history: General Maha Bandula commanded the Burmese army against the British and fell in 1825. The larger first version of
           this note is scarcer than the reduced one of 2004.
       - id: mm-chinthe-1000
         value: 1000
-        words: [ONE THOUSAND KYATS]
+        words: [ONE THOUSAND KYATS, တစ်ထောင်ကျပ်]
         pick: '80'
         years: [1998, 2019]
         size: [150, 70]
         estimates: {UNC: 2}
-        front: {subject: A chinthe, colors: [green, purple], numerals: [top-right, bottom-left, bottom-right]}
-        back: {subject: A government finance building, numerals: [top-left, bottom-left, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, top-right]}
+        front: {subject: A chinthe, colors: [green, purple], numerals: [[0.82, 0.06, 0.15, 0.12], [0.02, 0.76, 0.16, 0.14],
+            [0.82, 0.8, 0.14, 0.11]]}
+        back: {subject: A government finance building, numerals: [[0.06, 0.11, 0.14, 0.11], [0.06, 0.79, 0.14, 0.11],
+            [0.81, 0.79, 0.16, 0.12]], name_at: [[0.26, 0.13, 0.4, 0.09]], words_at: [[0.24, 0.79, 0.47, 0.11]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.02, 0.05, 0.2, 0.08], [0.69, 0.22, 0.23, 0.09]]}
         features:
           - {id: security-thread}
         history: This was the country's largest note until 2009, when big purchases meant carrying sacks of them. Like the 200 and
@@ -196,21 +210,28 @@ series:
         estimates: {UNC: 5}
         front: {subject: A white elephant, colors: [pink, red, orange]}
         back: {subject: The parliament complex in Naypyidaw}
+        varieties:
+          - {name: '2009', pick: '81'}
+          - {name: '2014, varnished', pick: '83'}
         history: >-
           White elephants are taken as a sign of just rule, and the generals kept several in their new capital. A varnished version
           with better security followed the first printing in 2014.
       - id: mm-2009-10000
         value: 10000
-        words: [TEN THOUSAND KYATS]
+        words: [TEN THOUSAND KYATS, တစ်သောင်းကျပ်]
         pick: '84'
         years: [2012, null]
         estimates: {UNC: 9}
-        front: {subject: The state seal and lotus flowers, colors: [blue, purple, green], numerals: [top-left, top-right,
-                bottom-right]}
-        back: {subject: The moat and walls of Mandalay Palace, numerals: [top-left, top-right, bottom-left]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-right, bottom-left]}
+        front: {subject: The state seal and lotus flowers, colors: [blue, purple, green], numerals: [[0.04, 0.06, 0.15, 0.09],
+            [0.83, 0.06, 0.14, 0.1], [0.78, 0.81, 0.2, 0.17]]}
+        back: {subject: The moat and walls of Mandalay Palace, numerals: [[0.04, 0.06, 0.11, 0.09], [0.83, 0.06, 0.13, 0.09],
+            [0.02, 0.87, 0.12, 0.09]], name_at: [[0.27, 0.06, 0.45, 0.1]], words_at: [[0.34, 0.19, 0.31, 0.09]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.76, 0.2, 0.21, 0.08], [0.14, 0.73, 0.2, 0.08]]}
         features:
           - {id: watermark, side: front, at: [0.22, 0.45]}
+        varieties:
+          - {name: '2012', pick: '82'}
+          - {name: '2015, varnished', pick: '84'}
         history: Mandalay Palace was the seat of Burma's last two kings. The note was introduced during the economic opening of
           2012 and revised three years later against forgery.
       - id: mm-2009-1000
@@ -225,9 +246,20 @@ series:
       - id: mm-2009-500
         value: 500
         words: [FIVE HUNDRED KYATS]
+        pick: '85'
         years: [2020, null]
         estimates: {UNC: 1.5}
         front: {subject: General Aung San, colors: [red, brown, pink]}
         back: {subject: The central bank in Naypyidaw}
         history: The second Aung San note was released on Martyrs' Day, 19 July 2020, the anniversary of his death. It was the
           last new design of the civilian government.
+      - id: mm-2009-20000
+        value: 20000
+        words: [TWENTY THOUSAND KYATS]
+        years: [2023, null]
+        estimates: {UNC: 14}
+        front: {subject: A white elephant, colors: [green]}
+        back: {subject: Bridges over the Ayeyarwady River}
+        history: >-
+          The military government issued this highest value in July 2023, honoring a newly found white elephant and a giant marble
+          Buddha. News of it alone sent the kyat sharply lower.

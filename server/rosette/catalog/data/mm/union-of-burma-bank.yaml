@@ -15,7 +15,7 @@ history: >-
 series:
   - id: mm-1972
     name: Aung San issues
-    years: [1972, 1979]
+    years: [1972, 1985]
     calendar: none
     tender: withdrawn
     printer: wazi
@@ -36,7 +36,7 @@ series:
         value: 1
         words: [ONE KYAT]
         pick: '56'
-        years: [1972, 1972]
+        years: [1972, 1985]
         size: [124, 60]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: General Aung San, colors: [green]}
@@ -48,7 +48,7 @@ series:
         value: 5
         words: [FIVE KYATS]
         pick: '57'
-        years: [1973, 1973]
+        years: [1973, 1985]
         size: [136, 70]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: General Aung San, colors: [blue, purple]}
@@ -60,7 +60,7 @@ series:
         value: 10
         words: [TEN KYATS]
         pick: '58'
-        years: [1973, 1973]
+        years: [1973, 1985]
         size: [146, 80]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
         front: {subject: General Aung San, colors: [red, purple]}
@@ -71,7 +71,7 @@ series:
         value: 25
         words: [TWENTY FIVE KYATS]
         pick: '59'
-        years: [1972, 1972]
+        years: [1972, 1985]
         size: [155, 90]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: General Aung San, colors: [brown, orange]}
@@ -83,13 +83,24 @@ series:
         value: 100
         words: [ONE HUNDRED KYATS]
         pick: '61'
-        years: [1976, 1976]
+        years: [1976, 1985]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: General Aung San, colors: [blue, green]}
         back: {subject: A Burmese harp}
         history: >-
           The boat-shaped harp is the classical instrument of the Burmese court. This top value was demonetized in November 1985 in
           a drive against black marketeers, with only limited exchange.
+      - id: mm-1972-50
+        value: 50
+        words: [FIFTY KYATS]
+        pick: '60'
+        years: [1979, 1985]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: General Aung San, colors: [brown, yellow]}
+        back: {subject: A mythical dancer}
+        history: >-
+          The fifty was the last of the series to appear and was cancelled with the hundred in November 1985. Its short life makes
+          it the hardest value to find new.
   - id: mm-1985
     name: Ne Win's odd denominations
     years: [1985, 1987]

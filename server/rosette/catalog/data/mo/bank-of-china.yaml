@@ -216,7 +216,7 @@ series:
         value: 10
         words: [DEZ PATACAS, 拾圓]
         pick: '90'
-        size: [138, 69]
+        size: [140, 69]
         estimates: {VF: 2, UNC: 7}
         front: {subject: The Guia lighthouse, colors: [brown, orange, red]}
         back: {subject: The Bank of China building and a lotus}
