@@ -250,16 +250,22 @@ series:
             - AUSTRALIA
             - LEGAL TENDER THROUGHOUT AUSTRALIA
             - SECRETARY TO THE TREASURY
-            - GOVERNOR, RESERVE BANK OF AUSTRALIA
+            - 'GOVERNOR, RESERVE BANK OF AUSTRALIA'
             - THIS AUSTRALIAN NOTE
             - AND ITS TERRITORIES
           numerals: [[0.84, 0.06, 0.14, 0.2], [0.02, 0.78, 0.1, 0.16]]
+          name_at: [[0.24, 0.03, 0.07, 0.4]]
           colors: [green, blue, orange]
         back:
           subject: An Aboriginal youth, a Morning Star pole and rock art
           text: [AUSTRALIA]
           numerals: [[0.09, 0.2, 0.1, 0.17]]
-        serial: {masks: ['@@ ########'], regions: [top-left, bottom-right], copies: 2}
+          name_at: [[0.04, 0.19, 0.05, 0.39]]
+        serial:
+          masks: ['@@ ########']
+          regions: [[0.05, 0.05, 0.19, 0.07], [0.8, 0.88, 0.19, 0.07]]
+          copies: 2
+          side: back
         features:
           - id: clear-window
             side: front

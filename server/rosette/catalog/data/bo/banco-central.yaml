@@ -9,10 +9,72 @@ languages: [es]
 currencies:
   bob: {code: BOB, unit: Boliviano, plural: Bolivianos, printed: [BOLIVIANO, BOLIVIANOS]}
   bop: {code: BOP, unit: Peso Boliviano, plural: Pesos Bolivianos, printed: [PESO BOLIVIANO, PESOS BOLIVIANOS]}
+  old-boliviano: {unit: Boliviano, plural: Bolivianos, printed: [BOLIVIANO, BOLIVIANOS]}
 history: >-
   Bolivia's central bank dates from 1928. The peso boliviano, introduced in 1963, was destroyed by one of the worst
   peacetime inflations on record and replaced by the boliviano in 1987 at a million to one.
 series:
+  - id: bo-1945
+    name: Bolivianos of 1945
+    currency: old-boliviano
+    years: [1945, 1962]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DE BOLIVIA, LEY DE 20 DE DICIEMBRE DE 1945]}
+    back: {text: [BANCO CENTRAL DE BOLIVIA]}
+    serial: {masks: ['######', '#######']}
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: guilloche}
+    history: >-
+      These notes all cite a law of December 1945, though they were printed for many years afterward. The revolution of
+      1952 nationalized the tin mines and broke up the great estates, and the inflation that followed took the dollar to
+      twelve thousand bolivianos. In 1963 the peso boliviano replaced the old unit at one to a thousand.
+    types:
+      - id: bo-1945-5
+        value: 5
+        words: [CINCO BOLIVIANOS]
+        pick: '138'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Simón Bolívar}
+        back: {subject: The coat of arms}
+        history: >-
+          The Liberator, after whom both the country and its money are named, appears on the lowest value. Inflation
+          left it worth a tiny fraction of a cent, and many bundles were never opened.
+      - id: bo-1945-10
+        value: 10
+        words: [DIEZ BOLIVIANOS]
+        pick: '139'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Antonio José de Sucre}
+        back: {subject: The Cerro Rico of Potosí}
+        history: >-
+          The mountain on the back yielded much of the silver of the Spanish empire, at a terrible cost in lives. By the
+          time of this note it was being mined mainly for tin.
+      - id: bo-1945-20
+        value: 20
+        words: [VEINTE BOLIVIANOS]
+        pick: '140'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Simón Bolívar, colors: [brown]}
+        back: {subject: A colonial coin and the Potosí mint}
+        history: >-
+          The back recalls the royal mint of Potosí, whose pieces of eight circulated from Europe to China. The vast
+          building is now a museum, with its wooden rolling mills still in place.
+      - id: bo-1945-100
+        value: 100
+        words: [CIEN BOLIVIANOS]
+        pick: '147'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Gualberto Villarroel, colors: [black, gray]}
+        back: {subject: An oil refinery}
+        history: >-
+          President Gualberto Villarroel was killed by a crowd and hanged from a lamppost in 1946. The revolutionaries
+          of 1952 honored him as a martyr, and he returned on a later note in 1984.
   - id: bo-1962
     name: Pesos bolivianos
     currency: bop
@@ -48,6 +110,19 @@ series:
         history: >-
           Germán Busch, a hero of the Chaco War, became president at thirty-three and tried to bring the tin barons
           under state control. The back shows the mountain of Potosí, whose silver financed the Spanish Empire.
+      - id: bo-1962-50
+        value: 50
+        words: [CINCUENTA PESOS BOLIVIANOS]
+        years: [1962, 1962]
+        printer: de-la-rue
+        size: [156, 66]
+        pick: '162'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Antonio José de Sucre, text: [LEY DE 13 DE JULIO DE 1962], colors: [orange]}
+        back: {subject: The Gate of the Sun at Tiwanaku}
+        history: >-
+          Sucre was Bolivia's first constitutional president, and its legal capital bears his name. The gateway on the
+          back was carved from one block of stone, centuries before the rise of the Incas.
       - id: bo-1962-100
         value: 100
         words: [CIEN PESOS BOLIVIANOS]
@@ -60,6 +135,18 @@ series:
         history: >-
           Bolivia is named after Bolívar, who wrote its first constitution. The hundred was the largest note for almost
           twenty years, and late printings were made by a cheaper flat process as its value disappeared.
+      - id: bo-1962-500
+        value: 500
+        words: [QUINIENTOS PESOS BOLIVIANOS]
+        years: [1981, 1981]
+        size: [156, 66]
+        pick: '166'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Eduardo Avaroa, text: [AVAROA], colors: [blue]}
+        back: {subject: The port of Antofagasta in 1879}
+        history: >-
+          Eduardo Avaroa died defending a bridge against Chile in 1879, in the war that cost Bolivia its coast. The back
+          shows the lost port, which the country has never ceased to claim.
       - id: bo-1962-1000
         value: 1000
         words: [MIL PESOS BOLIVIANOS]
@@ -84,6 +171,18 @@ series:
         history: >-
           Juana Azurduy led mounted guerrillas against Spain and lost her husband and four children in the war. At the
           height of the inflation, it cost more to print this note than it would buy.
+      - id: bo-1962-5000
+        value: 5000
+        words: [CINCO MIL PESOS BOLIVIANOS]
+        years: [1984, 1984]
+        printer: bundesdruckerei
+        pick: '168'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: José Ballivián, text: [BALLIVIAN], colors: [brown]}
+        back: {subject: A condor and a puma in ancient style}
+        history: >-
+          Marshal Ballivián secured Bolivia's independence by defeating a Peruvian invasion in 1841. His note came out
+          as hyperinflation took hold, when banknotes printed abroad became one of the country's largest imports.
       - id: bo-1962-10000
         value: 10000
         words: [DIEZ MIL PESOS BOLIVIANOS]

@@ -12,6 +12,74 @@ history: >-
   The Bahamian dollar replaced the pound in 1966 and is held equal to the American dollar, which circulates beside
   it. The islands are known to collectors for their half-dollar and three-dollar notes.
 series:
+  - id: bs-1974
+    name: First central bank series
+    years: [1974, 1983]
+    calendar: gregorian
+    tender: current
+    printer: de-la-rue
+    material: paper
+    size: [156, 67]
+    rarity: common
+    front:
+      subject: Elizabeth II
+      text:
+        - THE CENTRAL BANK OF THE BAHAMAS
+        - THESE NOTES ARE LEGAL TENDER UNDER THE CENTRAL BANK OF THE BAHAMAS ACT
+        - '1974'
+    back: {text: [THE CENTRAL BANK OF THE BAHAMAS]}
+    serial: {masks: ['@ ######', '@ # ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The central bank opened in 1974, a year after independence, and put its name on designs that the colonial
+      government had introduced in 1966. A young Queen appears on every front, and the backs are printed in many colors,
+      like holiday postcards. The year on them is that of the bank's act, so signatures mark the printings.
+    types:
+      - id: bs-1974-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '35'
+        estimates: {VF: 4, UNC: 20}
+        front: {colors: [green]}
+        back: {subject: Fish in a sea garden}
+        history: >-
+          The coral reef on the back advertised the glass-bottomed boat trips of Nassau. Many tourists kept this dollar
+          for its colors, which makes it the easiest note of the series to find.
+      - id: bs-1974-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '37'
+        estimates: {VF: 18, UNC: 130}
+        front: {colors: [orange]}
+        back: {subject: Government House in Nassau}
+        history: >-
+          Government House, with the statue of Columbus on its steps, was the residence of the Queen's representative.
+          The five was green when first issued in 1966, and was soon changed to orange.
+      - id: bs-1974-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '38'
+        rarity: scarce
+        estimates: {VF: 50, UNC: 450}
+        front: {colors: [blue]}
+        back: {subject: Flamingos}
+        history: >-
+          The flamingos on the back are the national bird, and breed in their tens of thousands on Great Inagua.
+          Collectors of the Queen's portraits compete for the few notes that survive in new condition.
+      - id: bs-1974-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '39'
+        rarity: scarce
+        estimates: {VF: 100, UNC: 900}
+        front: {colors: [brown]}
+        back: {subject: A horse-drawn surrey}
+        history: >-
+          Fringed carriages like the one on the back have long taken visitors around old Nassau. Twenty dollars was too
+          much to leave in a drawer, so this note is scarce in any grade.
   - id: bs-2001
     name: Modern Bahamian dollars
     years: [1984, null]
@@ -59,6 +127,17 @@ series:
         history: >-
           Lynden Pindling led the first Black majority government in 1967 and took the country to independence.
           The police band on the back, in white tunics and pith helmets, is a familiar sight at parades in Nassau.
+      - id: bs-2001-1-queen
+        value: 1
+        words: [ONE DOLLAR]
+        years: [1984, 2002]
+        pick: '70'
+        estimates: {UNC: 6}
+        front: {subject: Elizabeth II, colors: [green]}
+        back: {subject: The Royal Bahamas Police Force Band, text: [POLICE FORCE BAND]}
+        history: >-
+          The Queen's dollar was the note that most visitors carried home in the 1980s and 1990s. It has the same police
+          band on the back as the Pindling design that succeeded it.
       - id: bs-2001-3
         value: 3
         words: [THREE DOLLARS]
@@ -69,3 +148,150 @@ series:
         history: >-
           Three dollars was chosen because it was close to one old pound. Americans, for whom a three-dollar bill
           is a byword for something phony, buy this genuine one as a souvenir, so few are ever spent.
+      - id: bs-2001-5
+        value: 5
+        words: [FIVE DOLLARS]
+        years: [1995, 2013]
+        pick: '72'
+        estimates: {UNC: 14}
+        front: {subject: Cecil Wallace-Whitfield, text: [WALLACE-WHITFIELD], colors: [orange, brown]}
+        back: {subject: Junkanoo dancers, text: [JUNKANOO]}
+        history: >-
+          Cecil Wallace-Whitfield founded the opposition Free National Movement. The costumed dancers on the back are
+          from Junkanoo, the street parade held before dawn on Boxing Day and New Year's Day.
+      - id: bs-2001-10
+        value: 10
+        words: [TEN DOLLARS]
+        years: [1984, 2005]
+        pick: '73'
+        estimates: {UNC: 35}
+        front: {subject: Elizabeth II, colors: [blue]}
+        back: {subject: 'The lighthouse at Hope Town, Abaco', text: [HOPE TOWN]}
+        history: >-
+          The striped lighthouse on Elbow Cay is among the last in the world to burn kerosene. The Queen lost this value
+          to Stafford Sands in 2000, regained it in 2005, and lost it again.
+      - id: bs-2001-10-sands
+        value: 10
+        words: [TEN DOLLARS]
+        years: [2000, 2009]
+        pick: 73A
+        estimates: {UNC: 28}
+        front: {subject: Stafford Sands, text: [SANDS], colors: [blue]}
+        back: {subject: 'The lighthouse at Hope Town, Abaco', text: [HOPE TOWN]}
+        history: >-
+          Stafford Sands built up the tourist industry and oversaw the change to dollars, but left the country after
+          Black majority rule. His portrait has come and gone with changes of government.
+      - id: bs-2001-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        years: [1993, 2010]
+        printer: de-la-rue-and-giesecke
+        pick: 74A
+        estimates: {UNC: 48}
+        front: {subject: Milo Butler, text: [BUTLER], colors: [gray, red]}
+        back: {subject: Nassau harbor, text: [NASSAU HARBOUR]}
+        history: >-
+          Milo Butler, a grocer and campaigner for majority rule, became the first Bahamian governor-general in 1973.
+          The back shows the cruise ships in Nassau's harbor on which the economy depends.
+      - id: bs-2001-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        years: [2000, 2012]
+        pick: '75'
+        estimates: {UNC: 105}
+        front: {subject: Roland Symonette, text: [SYMONETTE], colors: [orange, green]}
+        back: {subject: The central bank building}
+        history: >-
+          Roland Symonette, a shipbuilder and merchant, became the first premier when the colony gained self-government
+          in 1964. Since it equals fifty American dollars, this note is rarely kept by visitors.
+      - id: bs-2001-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        years: [1984, 2009]
+        printer: de-la-rue
+        pick: '76'
+        estimates: {UNC: 210}
+        front: {subject: Elizabeth II, colors: [purple, blue]}
+        back: {subject: A blue marlin}
+        history: >-
+          Bahamians call this note a blue marlin, after the national fish leaping across its back. It is among the most
+          admired notes of the Queen's reign, and early printings bring large premiums.
+  - id: bs-2016
+    name: CRISP Evolution series
+    years: [2016, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    size: [156, 67]
+    rarity: common
+    front:
+      text: [THE CENTRAL BANK OF THE BAHAMAS, THESE NOTES ARE LEGAL TENDER UNDER THE CENTRAL BANK OF THE BAHAMAS ACT]
+      name_at: [[0.22, 0.84, 0.42, 0.1]]
+    back: {text: [THE CENTRAL BANK OF THE BAHAMAS], is_vertical: true}
+    serial: {masks: ['@ ######', '@@ ######'], regions: [[0.04, 0.06, 0.17, 0.11], [0.91, 0.2, 0.06, 0.52]], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      The central bank renewed its notes one value at a time from 2016, ordering them from several printers. CRISP
+      stands for counterfeit resistant integrated security product. Each front sets a portrait beside a map of the
+      islands and a native flower, while the familiar scenes on the backs were redrawn and turned upright for the first
+      time.
+    types:
+      - id: bs-2016-5
+        value: 5
+        words: [FIVE DOLLARS]
+        years: [2020, null]
+        estimates: {UNC: 10}
+        front: {subject: Cecil Wallace-Whitfield, text: [WALLACE-WHITFIELD], colors: [orange, yellow]}
+        back: {subject: A Junkanoo dancer, text: [JUNKANOO]}
+        history: >-
+          The opposition leader Cecil Wallace-Whitfield keeps his place on the five. A Junkanoo performer fills the
+          back, in one of the costumes of cardboard and crepe paper that take months to make.
+      - id: bs-2016-10
+        value: 10
+        words: [TEN DOLLARS]
+        printer: de-la-rue
+        pick: '79'
+        estimates: {UNC: 18}
+        front: {subject: Stafford Sands, text: [SANDS], colors: [blue]}
+        back: {subject: Flamingos and the Hope Town lighthouse, text: [HOPE TOWN]}
+        history: >-
+          The ten opened the new series in 2016. It honors the finance minister who introduced the Bahamian dollar, and
+          joins the flamingos of the first tens to the lighthouse of the later ones.
+      - id: bs-2016-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        years: [2018, null]
+        printer: de-la-rue
+        pick: '80'
+        estimates: {UNC: 34}
+        front: {subject: Milo Butler, text: [BUTLER], colors: [gray, black]}
+        back: {subject: Nassau harbor}
+        history: >-
+          Milo Butler, the first Bahamian to serve as governor-general, has appeared on the twenty since the 1990s. It
+          is the note that cash machines dispense, and the one that tourists see most often.
+      - id: bs-2016-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        years: [2019, null]
+        printer: canadian-bank-note
+        estimates: {UNC: 80}
+        front: {subject: Roland Symonette, text: [SYMONETTE], colors: [orange, green]}
+        back: {subject: The central bank building and a parrot}
+        history: >-
+          Roland Symonette sat in the House of Assembly for more than fifty years and was the colony's first premier.
+          His redrawn note came out in 2019, from a printer in Ottawa.
+      - id: bs-2016-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        years: [2021, null]
+        printer: canadian-bank-note
+        estimates: {UNC: 150}
+        front: {subject: Arthur Hanna, text: [HANNA], colors: [brown, purple]}
+        back: {subject: A blue marlin}
+        history: >-
+          Arthur Hanna, a deputy prime minister and later governor-general, replaced the Queen on the highest value. The
+          blue marlin, which gives the note its local nickname, stayed on the back.

@@ -285,6 +285,7 @@ series:
           subject: Mauro Fernández
           text: [MAURO FERNÁNDEZ ACUÑA]
           numerals: [[0.44, 0.72, 0.12, 0.24], top-left]
+          name_at: [[0.93, 0.04, 0.06, 0.43]]
           colors: [blue]
         back: {subject: A bull shark on a coral reef, text: [ARRECIFE CORALINO]}
         features:
@@ -304,6 +305,7 @@ series:
           subject: Alfredo González Flores
           text: [ALFREDO GONZÁLEZ FLORES]
           numerals: [[0.44, 0.72, 0.12, 0.24], top-left]
+          name_at: [[0.93, 0.04, 0.06, 0.43]]
           colors: [yellow]
         back: {subject: A capuchin monkey in the mangroves, text: [MANGLAR]}
         features:
@@ -322,6 +324,7 @@ series:
           subject: José Figueres
           text: [JOSÉ FIGUERES FERRER]
           numerals: [[0.44, 0.72, 0.21, 0.24], top-left]
+          name_at: [[0.93, 0.04, 0.06, 0.43]]
           colors: [green]
         back: {subject: A three-toed sloth in the rainforest, text: [BOSQUE LLUVIOSO]}
         features:
@@ -340,6 +343,7 @@ series:
           subject: Carmen Lyra
           text: [MARÍA ISABEL CARVAJAL]
           numerals: [[0.44, 0.72, 0.21, 0.24], top-left]
+          name_at: [[0.93, 0.04, 0.06, 0.43]]
           colors: [orange]
         back: {subject: A hummingbird in the páramo, text: [PÁRAMO]}
         features:

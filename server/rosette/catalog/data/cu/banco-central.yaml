@@ -148,7 +148,7 @@ series:
         value: 500
         words: [QUINIENTOS PESOS]
         years: [2010, null]
-        estimates: {UNC: 14}
+        estimates: {UNC: 24}
         front: {subject: Ignacio Agramonte, text: [IGNACIO AGRAMONTE], colors: [green]}
         back: {subject: The constituent assembly at Guáimaro}
         history: >-

@@ -98,6 +98,18 @@ series:
         history: >-
           Bolívar joined Ecuador to his republic of Gran Colombia, and it was in Guayaquil that he held his famous
           private meeting with San Martín in 1822. The hundred was printed until shortly before dollarization.
+      - id: ec-1957-500
+        value: 500
+        words: [QUINIENTOS SUCRES]
+        years: [1976, 1988]
+        size: [156, 67]
+        pick: 124A
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: Eugenio Espejo, text: [EUGENIO DE SANTA CRUZ Y ESPEJO], colors: [purple, blue]}
+        back: {subject: The coat of arms}
+        history: >-
+          Eugenio Espejo, a physician of Indigenous descent, founded Quito's first newspaper in 1792 and was jailed for
+          his ideas on independence. His note was introduced during the oil boom of the 1970s.
       - id: ec-1957-1000
         value: 1000
         words: [MIL SUCRES]

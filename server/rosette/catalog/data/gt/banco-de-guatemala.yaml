@@ -12,6 +12,59 @@ history: >-
   The quetzal, introduced in 1925, is named after the bird whose tail feathers the Maya treasured. It equaled the
   American dollar for six decades, and its notes give their value in Maya numerals too.
 series:
+  - id: gt-1948
+    name: First Banco de Guatemala series
+    years: [1948, 1972]
+    calendar: gregorian
+    material: paper
+    size: [156, 67]
+    rarity: common
+    front: {text: [BANCO DE GUATEMALA]}
+    back: {text: [BANCO DE GUATEMALA]}
+    serial: {masks: ['#######']}
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: guilloche}
+    history: >-
+      The Banco de Guatemala was created in 1946, during the decade of reform that followed the fall of the dictator
+      Ubico. Its first notes show colonial buildings and Maya art, with a quetzal in flight. They were engraved in turn
+      by three firms in New York and London, and equaled the United States dollar throughout their life.
+    types:
+      - id: gt-1948-0.5
+        value: 0.5
+        numeral: '0.50'
+        label: ½ Quetzal
+        words: [CINCUENTA CENTAVOS DE QUETZAL]
+        pick: '51'
+        estimates: {VF: 4, UNC: 20}
+        front: {subject: The hermitage of the Cerro del Carmen, colors: [brown]}
+        back: {subject: Men of Chichicastenango}
+        history: >-
+          The hilltop chapel on the front is older than the capital that grew up around it. The back shows K'iche' Maya
+          men from the highland town famous for its twice-weekly market.
+      - id: gt-1948-1
+        value: 1
+        words: [UN QUETZAL]
+        pick: '52'
+        estimates: {VF: 6, UNC: 30}
+        front: {subject: The Palace of the Captains General in Antigua, colors: [green]}
+        back: {subject: Lake Atitlán}
+        history: >-
+          Spain governed all of Central America from the arcaded palace in Antigua until an earthquake ruined the city
+          in 1773. The lake on the back lies beneath three volcanoes in the western highlands.
+      - id: gt-1948-5
+        value: 5
+        words: [CINCO QUETZALES]
+        years: [1948, 1971]
+        pick: '53'
+        rarity: scarce
+        estimates: {VF: 18, UNC: 90}
+        front: {subject: A Maya vase from Uaxactún, colors: [purple]}
+        back: {subject: A battle between Spaniards and Maya}
+        history: >-
+          The painted vase on the front was excavated in the Petén jungle, and the back shows the conquest of 1524.
+          Worth five dollars in a poor country, the note was seldom saved.
   - id: gt-1972
     name: Quetzal series
     years: [1972, null]
@@ -67,6 +120,37 @@ series:
         history: >-
           President José María Orellana created the quetzal in 1924 to replace a ruined peso. This was Guatemala's first
           polymer note. The bank's tower on the back is covered with giant reliefs inspired by Maya carving.
+      - id: gt-1972-1-paper
+        value: 1
+        words: [UN QUETZAL]
+        years: [1972, 1998]
+        pick: '99'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: José María Orellana, text: [ORELLANA], colors: [green]}
+        back: {subject: The Banco de Guatemala building}
+        history: >-
+          President Orellana created the quetzal in 1924, at par with the dollar, where it stayed for sixty years. This
+          paper note gave way to a coin and then returned in polymer.
+      - id: gt-1972-1-centenary
+        value: 1
+        words: [UN QUETZAL]
+        years: [2023, 2024]
+        commemorative: true
+        estimates: {UNC: 2}
+        front:
+          subject: José María Orellana
+          text: [ORELLANA, 1924 2024, UN SIGLO ACOMPAÑANDO A UNA NACIÓN]
+          numerals: [[0.41, 0.33, 0.07, 0.32], top-left, bottom-right]
+          name_at: [[0.18, 0.03, 0.34, 0.08]]
+          colors: [green]
+        back:
+          subject: The Banco de Guatemala building
+          text: [CIEN AÑOS DE LA UNIDAD MONETARIA QUETZAL, UN SIGLO ACOMPAÑANDO A UNA NACIÓN]
+          numerals: [bottom-left, top-right]
+          name_at: [[0.5, 0.04, 0.42, 0.09]]
+        history: >-
+          The one-quetzal note was revived in 2024 for the hundredth birthday of the currency. It is named after the
+          national bird, whose long green tail feathers were a form of wealth among the Maya.
       - id: gt-1972-5
         value: 5
         words: [CINCO QUETZALES]

@@ -155,3 +155,15 @@ series:
         history: >-
           The central bank's headquarters appears on what was the highest note until 2013. Worth about five American
           dollars, it has held its value since offshore oil made Guyana one of the fastest-growing economies on earth.
+      - id: gy-1966-5000
+        value: 5000
+        words: [FIVE THOUSAND DOLLARS]
+        years: [2013, null]
+        printer: oberthur
+        pick: '40'
+        estimates: {UNC: 45}
+        front: {subject: A map of Guyana and the coat of arms, colors: [green, brown]}
+        back: {subject: A rainforest and a hoatzin}
+        history: >-
+          The highest value shows the forest that covers most of the country, with the hoatzin, its national bird. It
+          was introduced in 2013, two years before oil was discovered off the coast.

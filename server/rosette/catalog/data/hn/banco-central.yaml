@@ -125,6 +125,16 @@ series:
         history: >-
           José Cecilio del Valle, called the Wise, drafted Central America's declaration of independence in 1821. He was
           elected president of the federation in 1834 but died before he could take office.
+      - id: hn-1974-200
+        value: 200
+        words: [DOSCIENTOS LEMPIRAS]
+        years: [2019, null]
+        estimates: {UNC: 17}
+        front: {subject: Scarlet macaws, text: [BICENTENARIO], colors: [teal, blue]}
+        back: {subject: The Río Plátano Biosphere Reserve}
+        history: >-
+          This value was introduced in 2021 for two hundred years of independence. It shows the scarlet macaw, the
+          national bird, and the largest stretch of rainforest that remains in the country.
       - id: hn-1974-500
         value: 500
         words: [QUINIENTOS LEMPIRAS]

@@ -11,3 +11,153 @@ currencies:
 history: >-
   The gourde has been Haiti's money since 1813. The Duvaliers put their own portraits on it, while the current notes,
   in French and Creole, show heroes of the revolution and the forts that they built.
+series:
+  - id: ht-1987
+    name: Heroes and monuments series
+    years: [1987, 2003]
+    calendar: gregorian
+    material: paper
+    rarity: common
+    front: {text: [BANQUE DE LA RÉPUBLIQUE D'HAÏTI]}
+    back: {subject: The coat of arms, text: [BANQUE DE LA RÉPUBLIQUE D'HAÏTI]}
+    serial: {masks: ['@@ ######', '@ ######']}
+    features:
+      - {id: raised-print}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      When Jean-Claude Duvalier fled in 1986, his family's portraits were removed from the notes in favor of the heroes
+      and monuments of the revolution. The gourde had been fixed at five to the American dollar since the early
+      twentieth century. The peg ended around 1990, but Haitians still quote prices in Haitian dollars of five gourdes
+      each.
+    types:
+      - id: ht-1987-1
+        value: 1
+        words: [UNE GOURDE]
+        years: [1987, 1993]
+        pick: '259'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: Toussaint Louverture, colors: [brown]}
+        history: >-
+          Toussaint Louverture, born a slave, led the revolution until he was seized and shipped to a French prison,
+          where he died in 1803. His was the last note of one gourde.
+      - id: ht-1987-2
+        value: 2
+        words: [DEUX GOURDES]
+        years: [1987, 1992]
+        pick: '260'
+        estimates: {VF: 1, UNC: 3.5}
+        front: {subject: The Citadelle Laferrière, colors: [blue, gray]}
+        history: >-
+          King Henri Christophe built the mountaintop Citadelle against a French return that never came. The largest
+          fortress in the Americas, it has appeared on Haitian notes under governments of every kind.
+      - id: ht-1987-5
+        value: 5
+        words: [CINQ GOURDES]
+        years: [1987, 1992]
+        pick: '261'
+        estimates: {VF: 1.2, UNC: 4}
+        front: {subject: The monument at Vertières, colors: [orange, brown]}
+        history: >-
+          The battle of Vertières in November 1803 was the final defeat of Napoleon's army in the colony. This note was
+          the original Haitian dollar, until a coin replaced it in the 1990s.
+      - id: ht-1987-10
+        value: 10
+        words: [DIX GOURDES]
+        years: [1988, 2004]
+        pick: '256'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: Catherine Flon sewing the flag, colors: [green]}
+        history: >-
+          Tradition says that Dessalines tore the white band from the French tricolor in 1803, and that Catherine Flon
+          sewed the blue and red together. The day is celebrated every 18 May.
+  - id: ht-2004
+    name: Bicentennial series
+    years: [2004, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front:
+      text:
+        - BANQUE DE LA RÉPUBLIQUE D'HAÏTI
+        - BANK REPIBLIK DAYITI
+        - BICENTENAIRE DE L'INDÉPENDANCE D'HAÏTI
+        - BISANTNÈ ENDEPANDANS DAYITI
+        - 1804 2004
+      numerals: [[0.8, 0.06, 0.16, 0.16], bottom-left]
+      name_at: [[0.03, 0.28, 0.07, 0.55]]
+    back:
+      text: [BANQUE DE LA RÉPUBLIQUE D'HAÏTI, BANK REPIBLIK DAYITI]
+      numerals: [top-left, top-right]
+      name_at: [[0.35, 0.1, 0.52, 0.16]]
+    serial: {masks: ['@ #######', '@@ ######', '@@ #######']}
+    features:
+      - {id: watermark}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      Haiti marked two hundred years of independence in 2004 with notes that have served as its regular money ever
+      since. Each pairs a leader of the only successful slave revolution with one of the forts built to defend it. Their
+      inscriptions are given in both French and Haitian Creole, the language that nearly everyone speaks.
+    types:
+      - id: ht-2004-10
+        value: 10
+        words: [DIX GOURDES, DIS GOUD]
+        pick: '272'
+        estimates: {UNC: 2.5}
+        front: {subject: Sanité Bélair, text: [SANITÉ BELAIR], colors: [purple, gray]}
+        back: {subject: Fort Cap Rouge at Jacmel, text: [FORT CAP ROUGE]}
+        history: >-
+          Sanité Bélair was a lieutenant in Toussaint's army. Captured by the French in 1802, she insisted on being shot
+          like a soldier. Her note has been printed on both paper and polymer.
+      - id: ht-2004-25
+        value: 25
+        words: [VINGT-CINQ GOURDES]
+        pick: '273'
+        estimates: {UNC: 3.5}
+        front: {subject: Nicolas Geffrard, text: [GEFFRARD], colors: [brown]}
+        back: {subject: The fortress of Les Platons, text: [PLATONS]}
+        history: >-
+          General Nicolas Geffrard freed the southern peninsula in 1803 and signed the act of independence. He built the
+          fortress on the back, high in the mountains above the port of Les Cayes.
+      - id: ht-2004-50
+        value: 50
+        words: [CINQUANTE GOURDES]
+        pick: '274'
+        estimates: {UNC: 4}
+        front: {subject: François Capois, colors: [pink, purple]}
+        back: {subject: Fort Jalousière at Marmelade, text: [FORT JALOUSIÈRE]}
+        history: >-
+          François Capois kept charging at Vertières after his horse was shot from under him. The French commander is
+          said to have paused the battle to salute his courage, and he became Capois-la-Mort.
+      - id: ht-2004-100
+        value: 100
+        words: [CENT GOURDES]
+        pick: '275'
+        estimates: {UNC: 6}
+        front: {subject: Henri Christophe, text: [CHRISTOPHE], colors: [blue]}
+        back: {subject: The Citadelle Laferrière, text: [CITADELLE]}
+        history: >-
+          Henri Christophe ruled the north as king from 1811. Some twenty thousand workers raised his Citadelle, which
+          still holds its cannon and stacks of shot and is now a World Heritage Site.
+      - id: ht-2004-250
+        value: 250
+        words: [DEUX CENT CINQUANTE GOURDES]
+        pick: '276'
+        estimates: {UNC: 11}
+        front: {subject: Jean-Jacques Dessalines, text: [DESSALINES], colors: [brown, yellow]}
+        back: {subject: Fort Décidé at Marchand, text: [FORT DÉCIDÉ]}
+        history: >-
+          Dessalines proclaimed independence on the first day of 1804 and gave the country back its Indigenous name. The
+          unusual value equals fifty of the notional Haitian dollars in which prices are quoted.
+      - id: ht-2004-500
+        value: 500
+        words: [CINQ CENTS GOURDES]
+        pick: '277'
+        estimates: {UNC: 19}
+        front: {subject: Alexandre Pétion, text: [PÉTION], colors: [green]}
+        back: {subject: Fort Jacques at Fermathe, text: [FORT JACQUES]}
+        history: >-
+          Alexandre Pétion, president of the southern republic, armed Simón Bolívar on condition that he free the slaves
+          wherever he won. Fort Jacques looks down on Port-au-Prince from the hills to its south.

@@ -13,6 +13,135 @@ history: >-
   The Bank of Jamaica opened in 1961, the year before independence. The dollar replaced the pound in 1969, when national
   heroes took the Queen's place on the notes.
 series:
+  - id: jm-1961
+    name: Jamaican pounds
+    currency: pound
+    years: [1961, 1969]
+    calendar: none
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {subject: Elizabeth II, text: [BANK OF JAMAICA, '1960']}
+    back: {text: [BANK OF JAMAICA]}
+    serial: {masks: ['@@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Bank of Jamaica opened in May 1961, a year before independence, and issued pounds at par with sterling. They
+      show the Queen, and the year 1960 on them is that of the bank's founding law. The first printings give the old
+      Latin motto under the arms, and later ones the new motto, Out of Many, One People.
+    types:
+      - id: jm-1961-0.25
+        value: 0.25
+        numeral: '5'
+        label: 5 Shillings
+        words: [FIVE SHILLINGS]
+        pick: 51A
+        estimates: {F: 5, VF: 12, UNC: 70}
+        front: {colors: [red]}
+        back: {subject: Dunn's River Falls}
+        history: >-
+          Five shillings was the note of everyday shopping, and became fifty cents in 1969. The terraced waterfall near
+          Ocho Rios on its back has returned on several later Jamaican notes.
+      - id: jm-1961-0.5
+        value: 0.5
+        numeral: '10'
+        label: 10 Shillings
+        words: [TEN SHILLINGS]
+        pick: 51B
+        estimates: {F: 8, VF: 20, UNC: 130}
+        front: {colors: [purple]}
+        back: {subject: A banana plantation}
+        history: >-
+          Bananas, shown on the back, had been the island's great export before the war. Ten shillings became the new
+          dollar in 1969, which kept the purple color of this note.
+      - id: jm-1961-1
+        value: 1
+        words: [ONE POUND]
+        pick: 51C
+        estimates: {F: 12, VF: 30, UNC: 200}
+        front: {colors: [green]}
+        back: {subject: Harvesting with a tractor}
+        history: >-
+          The green pound shows a mechanized harvest, an image of progress for a new nation. It became two dollars in
+          1969, and notes that escaped wear in the tropical climate are scarce.
+  - id: jm-1969
+    name: First dollar series
+    years: [1969, 1984]
+    calendar: none
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [BANK OF JAMAICA, ISSUED UNDER THE BANK OF JAMAICA, 'OUT OF MANY, ONE PEOPLE', '1960']}
+    back: {text: [BANK OF JAMAICA]}
+    serial: {masks: ['@@ ######', '@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Jamaica adopted the dollar in September 1969, at two to the pound, and replaced the Queen with its own national
+      heroes. The notes have a pineapple watermark and cite the bank's law of 1960, which is often mistaken for their
+      date. The same portraits and scenes continued on a revised series that was dated from 1985.
+    types:
+      - id: jm-1969-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Cents
+        words: [FIFTY CENTS]
+        years: [1969, 1970]
+        pick: '53'
+        estimates: {VF: 2, UNC: 9}
+        front: {subject: Marcus Garvey, text: [MARCUS GARVEY], colors: [red]}
+        back: {subject: The National Shrine}
+        history: >-
+          Marcus Garvey, who led a worldwide movement for Black self-reliance, was named Jamaica's first national hero.
+          His fifty cents soon gave way to a coin, and he returned to the notes only in 2023.
+      - id: jm-1969-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '59'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Alexander Bustamante, text: [SIR ALEXANDER BUSTAMANTE], colors: [purple]}
+        back: {subject: A tropical harbor}
+        history: >-
+          Alexander Bustamante, a labor leader who became the first prime minister, was still alive when this note
+          appeared. It was then worth a little more than one United States dollar.
+      - id: jm-1969-2
+        value: 2
+        words: [TWO DOLLARS]
+        pick: '60'
+        estimates: {VF: 2.5, UNC: 10}
+        front: {subject: Paul Bogle and a streamertail hummingbird, text: [PAUL BOGLE], colors: [green, red]}
+        back: {subject: A group of schoolchildren}
+        history: >-
+          Paul Bogle, a Baptist deacon, led the march on Morant Bay in 1865 and was hanged for it. The children on the
+          back were photographed at a Kingston school in the 1960s.
+      - id: jm-1969-5
+        value: 5
+        words: [FIVE DOLLARS]
+        years: [1970, 1984]
+        pick: '61'
+        estimates: {VF: 5, UNC: 25}
+        front: {subject: Norman Manley, text: [NORMAN MANLEY], colors: [brown]}
+        back: {subject: The old parliament building}
+        history: >-
+          Norman Manley died in September 1969, days before the dollar was introduced, and was honored on this note the
+          next year. He was Bustamante's cousin and his lifelong rival in politics.
+      - id: jm-1969-10
+        value: 10
+        words: [TEN DOLLARS]
+        years: [1969, 1981]
+        pick: '62'
+        estimates: {VF: 9, UNC: 50}
+        front: {subject: George William Gordon, text: [GEORGE WILLIAM GORDON], colors: [blue, black]}
+        back: {subject: Bauxite mining, text: [BAUXITE INDUSTRY]}
+        history: >-
+          The ten was the top value of the new currency, equal to five pounds. It honors a legislator executed under
+          martial law in 1865, after whom Jamaica's parliament house is named.
   - id: jm-1985
     name: National heroes series
     years: [1985, 2021]
@@ -57,6 +186,39 @@ series:
         history: >-
           The Baptist deacon Paul Bogle led the Morant Bay rebellion of 1865 and was hanged for it. The children on the
           back, pupils of a Kingston school, illustrate the motto Out of Many, One People.
+      - id: jm-1985-5
+        value: 5
+        words: [FIVE DOLLARS]
+        years: [1985, 1992]
+        pick: '70'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Norman Manley, text: [NORMAN MANLEY], colors: [brown]}
+        back: {subject: The old parliament building}
+        history: >-
+          Norman Manley, a barrister and founder of the People's National Party, negotiated Jamaica's independence. The
+          back shows Headquarters House in Kingston, where the legislature met from 1872 until 1960.
+      - id: jm-1985-10
+        value: 10
+        words: [TEN DOLLARS]
+        years: [1985, 1994]
+        pick: '71'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: George William Gordon, text: [GEORGE WILLIAM GORDON], colors: [blue, purple]}
+        back: {subject: Bauxite mining, text: [BAUXITE INDUSTRY]}
+        history: >-
+          George William Gordon was hanged after the Morant Bay rising of 1865 for speaking up for the poor. The back
+          shows the mining of bauxite, of which Jamaica was once the leading producer.
+      - id: jm-1985-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        years: [1985, 1999]
+        pick: '72'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Noel Nethersole, text: [NOEL N. NETHERSOLE], colors: [red, orange]}
+        back: {subject: The Bank of Jamaica building}
+        history: >-
+          Noel Nethersole was the finance minister who planned the central bank, but died before it opened. Its tower on
+          the Kingston waterfront is on the back. A coin replaced this note in 2000.
       - id: jm-1985-50
         value: 50
         words: [FIFTY DOLLARS]
@@ -103,6 +265,17 @@ series:
         history: >-
           Michael Manley was the charismatic socialist prime minister of the 1970s, who returned to office as a moderate
           in 1989. Jamaica House, on the back, holds the offices of the head of government.
+      - id: jm-1985-5000
+        value: 5000
+        words: [FIVE THOUSAND DOLLARS]
+        years: [2009, 2012]
+        pick: '87'
+        estimates: {UNC: 65}
+        front: {subject: Hugh Shearer, text: [HUGH LAWSON SHEARER], colors: [yellow, brown]}
+        back: {subject: Highway 2000 and frangipani blossoms, text: [HIGHWAY 2000]}
+        history: >-
+          Hugh Shearer, a trade unionist, was prime minister from 1967 to 1972. His note was the highest paper value and
+          was seldom used in shops, so it is the hardest of the series to find.
   - id: jm-2022
     name: Polymer series
     years: [2022, null]
@@ -112,9 +285,17 @@ series:
     material: polymer
     size: [145, 68]
     rarity: common
-    front: {text: [BANK OF JAMAICA, '2022', 'OUT OF MANY, ONE PEOPLE']}
-    back: {text: [BANK OF JAMAICA], numerals: [top-right]}
-    serial: {masks: ['@@ ######', '@@ #######']}
+    front:
+      text: [BANK OF JAMAICA, '2022', 'OUT OF MANY, ONE PEOPLE', ISSUED UNDER THE BANK OF JAMAICA ACT]
+      name_at: [[0.45, 0.11, 0.25, 0.07]]
+    back:
+      text: [BANK OF JAMAICA]
+      numerals: [top-right]
+      name_at: [[0.32, 0.12, 0.22, 0.07], [0.92, 0.07, 0.04, 0.38]]
+    serial:
+      masks: ['@@ ######', '@@ #######']
+      regions: [[0.53, 0.64, 0.17, 0.09], [0.05, 0.26, 0.05, 0.5]]
+      copies: 2
     features:
       - {id: clear-window, side: front, at: [0.8, 0.6]}
       - {id: raised-print, side: front}

@@ -12,6 +12,136 @@ history: >-
   Eight island states and territories, from Anguilla to Grenada, share the East Caribbean dollar. Their central bank,
   based in Saint Kitts, succeeded a currency authority in 1983 and has kept the rate at 2.70 to the American dollar.
 series:
+  - id: kn-1965
+    name: Currency Authority series
+    years: [1965, 1984]
+    calendar: none
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front:
+      subject: Elizabeth II and a map of the islands
+      text: [EAST CARIBBEAN CURRENCY AUTHORITY, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
+    back: {subject: A coastal scene, text: [EAST CARIBBEAN CURRENCY AUTHORITY]}
+    serial: {masks: ['@## ######', '@# ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      When Trinidad and British Guiana set up their own central banks, the smaller islands formed a currency authority
+      to go on sharing a dollar. Its notes show Annigoni's portrait of the Queen beside a chart of the Lesser Antilles.
+      Later printings add a letter in a circle for the island of issue, and collectors try to find each one.
+    types:
+      - id: kn-1965-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '13'
+        estimates: {VF: 4, UNC: 20}
+        front: {colors: [red]}
+        history: >-
+          The red dollar served for twenty years in islands from the Leewards to Grenada, and in Barbados until 1973. It
+          exists with many combinations of signatures, most of them easy to afford.
+      - id: kn-1965-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '14'
+        estimates: {VF: 12, UNC: 65}
+        front: {colors: [green]}
+        history: >-
+          Green has been the color of the five throughout the history of the currency. This first version wore quickly
+          in the markets of the islands, so clean examples carry a good premium.
+      - id: kn-1965-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '15'
+        estimates: {VF: 35, UNC: 220}
+        front: {colors: [purple]}
+        history: >-
+          The series had no ten, so the purple twenty did much of the work in larger purchases. From 1976 it was worth
+          about seven American dollars, a rate that has never changed.
+      - id: kn-1965-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '16'
+        rarity: scarce
+        estimates: {VF: 250, UNC: 1400}
+        front: {colors: [black, gray]}
+        history: >-
+          A hundred dollars was a month's pay or more for many islanders in the 1960s. Few of these notes were saved,
+          and they are a prize for collectors of the Queen's portraits.
+  - id: kn-1985
+    name: First central bank series
+    years: [1985, 1993]
+    calendar: none
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front:
+      subject: Elizabeth II and a map of the islands
+      text: [EASTERN CARIBBEAN CENTRAL BANK, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
+    back: {subject: A coastal scene, text: [EASTERN CARIBBEAN CENTRAL BANK]}
+    serial: {masks: ['@ ###### @']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Eastern Caribbean Central Bank was founded in 1983, with its seat in Saint Kitts. On its first notes the last
+      letter of the serial number shows the island of issue, such as A for Antigua or L for Saint Lucia. The earliest
+      printings left Anguilla off the map, and it was added after that island joined in 1987.
+    types:
+      - id: kn-1985-1
+        value: 1
+        words: [ONE DOLLAR]
+        years: [1985, 1989]
+        pick: '17'
+        estimates: {VF: 3, UNC: 13}
+        front: {colors: [red]}
+        history: >-
+          This was the last one-dollar note of the islands before a coin took over. Since each territory has its own
+          letter, a complete set of this one value makes a popular small collection.
+      - id: kn-1985-5
+        value: 5
+        words: [FIVE DOLLARS]
+        years: [1986, 1993]
+        pick: '22'
+        estimates: {VF: 6, UNC: 28}
+        front: {colors: [green]}
+        history: >-
+          The green five became the smallest note once the dollar was withdrawn. Those lettered for the least populous
+          members, Montserrat and Anguilla, were printed in the smallest numbers and are sought after.
+      - id: kn-1985-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '23'
+        estimates: {VF: 10, UNC: 55}
+        front: {colors: [blue]}
+        back: {subject: A harbor in Grenada}
+        history: >-
+          The ten was a new value for the islands, introduced with this series. It has kept its blue color through every
+          later design, down to the upright polymer note of 2019.
+      - id: kn-1985-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        years: [1986, 1993]
+        pick: '24'
+        estimates: {VF: 18, UNC: 95}
+        front: {colors: [purple]}
+        history: >-
+          The purple twenty had a short life, for a wholly new series followed in 1993. Most were returned to the bank,
+          so it is considerably scarcer than the twenties that came after it.
+      - id: kn-1985-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        years: [1986, 1993]
+        pick: '25'
+        rarity: scarce
+        estimates: {VF: 90, UNC: 450}
+        front: {colors: [gray, black]}
+        history: >-
+          The highest value was worth thirty-seven American dollars at the fixed rate. With eight island letters to find
+          and few notes saved of any of them, it is a challenge for specialists.
   - id: kn-1993
     name: Paper series
     years: [1993, 2016]
@@ -116,6 +246,24 @@ series:
       designed with Elizabeth II, and the bank has since decided that regional figures will replace the monarch, which
       has increased collectors' interest in them.
     types:
+      - id: kn-2019-2
+        value: 2
+        words: [TWO DOLLARS]
+        years: [2023, 2023]
+        commemorative: true
+        estimates: {UNC: 5}
+        front:
+          subject: Vivian Richards
+          text: [RICHARDS, THE MASTER BLASTER, ANNIVERSARY, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
+          numerals: [top-left]
+          colors: [yellow, blue, red]
+        back:
+          subject: Reef fish, turtles and a map of the islands
+          text: [ANNIVERSARY]
+          numerals: [top-left, bottom-right]
+        history: >-
+          The bank marked its fortieth year with its first two-dollar note, showing the Antiguan batsman Viv Richards.
+          Its bright reef scene won an international award, and most were kept rather than spent.
       - id: kn-2019-5
         value: 5
         words: [FIVE DOLLARS]

@@ -13,6 +13,370 @@ history: >-
   The córdoba is named after the Spanish founder of Granada and León. War and hyperinflation in the 1980s led to hastily
   overprinted notes and two reforms, and the present unit dates from 1991.
 series:
+  - id: ni-1962
+    name: Series of 1962 and 1968
+    currency: nic
+    years: [1962, 1971]
+    calendar: gregorian
+    tender: withdrawn
+    printer: american-bank-note-and-de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DE NICARAGUA]}
+    back: {subject: Francisco Hernández de Córdoba, text: [BANCO CENTRAL DE NICARAGUA]}
+    serial: {masks: ['########', '#######']}
+    features:
+      - {id: raised-print}
+      - {id: engraving}
+      - {id: guilloche}
+    history: >-
+      The new central bank's first notes were printed in New York and then, from 1968, in London. Every back shows the
+      Spanish founder of Granada and León, after whom the currency is named. Cotton exports kept the córdoba steady at
+      seven to the dollar in these years, while the Somoza family gathered much of the country's wealth.
+    types:
+      - id: ni-1962-1
+        value: 1
+        words: [UN CÓRDOBA]
+        pick: '115'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: The central bank building, colors: [blue]}
+        history: >-
+          The bank's tower on the front was among the tallest buildings in Managua. It was wrecked in the earthquake of
+          December 1972, which destroyed nearly the whole center of the capital.
+      - id: ni-1962-5
+        value: 5
+        words: [CINCO CÓRDOBAS]
+        pick: '116'
+        estimates: {VF: 2.5, UNC: 11}
+        front: {subject: Chief Nicarao, text: [NICARAO], colors: [green]}
+        history: >-
+          Nicarao was the chief who met the first Spanish expedition in the 1520s and questioned its leader about the
+          heavens. By tradition, the country takes its name from him and his people.
+      - id: ni-1962-10
+        value: 10
+        words: [DIEZ CÓRDOBAS]
+        pick: '117'
+        estimates: {VF: 4, UNC: 18}
+        front: {subject: Miguel Larreynaga, text: [LARREYNAGA], colors: [red]}
+        history: >-
+          Miguel Larreynaga, a jurist from León, took part in Central America's declaration of independence in 1821. He
+          returned to the ten córdobas on several series issued after the revolution had ended.
+  - id: ni-1972
+    name: Series of 1972
+    currency: nic
+    years: [1972, 1978]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DE NICARAGUA]}
+    back: {text: [BANCO CENTRAL DE NICARAGUA]}
+    serial: {masks: ['########', '#######']}
+    features:
+      - {id: raised-print}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The last notes of the Somoza era bear the year of the earthquake that leveled Managua. Their backs show farming
+      and episodes from national history. The government's theft of relief aid turned even the business class against
+      it, and after the revolution of 1979 the largest values were canceled to strand the money that its supporters had
+      taken abroad.
+    types:
+      - id: ni-1972-2
+        value: 2
+        words: [DOS CÓRDOBAS]
+        years: [1972, 1972]
+        pick: '121'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: The central bank building, colors: [olive, green]}
+        back: {subject: A tractor in a cotton field}
+        history: >-
+          Cotton, shown on the back, covered the Pacific plains and was the leading export of the time. The two was a
+          new value that had only this issue, and it is common unused.
+      - id: ni-1972-5
+        value: 5
+        words: [CINCO CÓRDOBAS]
+        years: [1972, 1972]
+        pick: '122'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Chief Nicarao, text: [NICARAO], colors: [green]}
+        back: {subject: A fruit seller}
+        history: >-
+          The Indigenous chief Nicarao appears with a market scene on the back. Women traders ran the markets of
+          Managua, and were among the first to start again after the earthquake of that December.
+      - id: ni-1972-10
+        value: 10
+        words: [DIEZ CÓRDOBAS]
+        years: [1972, 1972]
+        pick: '123'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Andrés Castro, text: [ANDRES CASTRO], colors: [red]}
+        back: {subject: The San Jacinto hacienda}
+        history: >-
+          Sergeant Andrés Castro felled one of William Walker's mercenaries with a stone when his musket failed at San
+          Jacinto in 1856. Every Nicaraguan schoolchild learns the story, which is retold each September.
+      - id: ni-1972-20
+        value: 20
+        words: [VEINTE CÓRDOBAS]
+        pick: '124'
+        estimates: {VF: 3, UNC: 13}
+        front: {subject: Rafaela Herrera firing a cannon, text: [RAFAELA HERRERA], colors: [orange, brown]}
+        back: {subject: The ending of the Bryan-Chamorro Treaty}
+        history: >-
+          Rafaela Herrera, aged nineteen, helped to drive a British force from the castle on the San Juan River in 1762.
+          The back marks the end of an American option on a canal route.
+  - id: ni-1979
+    name: Revolutionary series
+    currency: nic
+    years: [1979, 1987]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DE NICARAGUA]}
+    back: {text: [BANCO CENTRAL DE NICARAGUA]}
+    serial: {masks: ['########', '#######']}
+    features:
+      - {id: raised-print}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The Sandinistas took power in July 1979 and put their own dead on the notes, with scenes of the insurrection and
+      its reforms. War with the Contras and an American embargo then drove inflation so high that old stocks were
+      overprinted with a thousand times their value. All were replaced in a surprise exchange in February 1988.
+    types:
+      - id: ni-1979-10
+        value: 10
+        words: [DIEZ CÓRDOBAS]
+        years: [1979, 1979]
+        pick: '134'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Andrés Castro, text: [ANDRES CASTRO], colors: [red]}
+        back: {subject: Miners}
+        history: >-
+          The hero of 1856 was one of the few figures kept from the Somoza notes. The miners on the back celebrate the
+          nationalization of the foreign-owned gold mines in the revolution's first months.
+      - id: ni-1979-20
+        value: 20
+        words: [VEINTE CÓRDOBAS]
+        years: [1979, 1979]
+        pick: '135'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Germán Pomares, text: [GERMAN POMARES], colors: [orange, brown]}
+        back: {subject: Marching soldiers}
+        history: >-
+          Germán Pomares, a farm laborer who became a guerrilla commander, was killed in May 1979, less than two months
+          before the victory. The new Sandinista army parades on the back of his note.
+      - id: ni-1979-50
+        value: 50
+        words: [CINCUENTA CÓRDOBAS]
+        years: [1979, 1984]
+        pick: '136'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: Carlos Fonseca, text: [CARLOS FONSECA], colors: [purple]}
+        back: {subject: The crowd in Managua on 19 July 1979}
+        history: >-
+          Carlos Fonseca founded the Sandinista Front and died in the mountains in 1976. The back shows the crowd that
+          filled the capital's main square when his followers entered it three years later.
+      - id: ni-1979-100
+        value: 100
+        words: [CIEN CÓRDOBAS]
+        years: [1979, 1984]
+        pick: '137'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: José Dolores Estrada, text: [ESTRADA], colors: [brown]}
+        back: {subject: The sacuanjoche flower}
+        history: >-
+          General Estrada commanded the small force that won at San Jacinto in 1856. The frangipani on the back, known
+          here by its Nahuatl name of sacuanjoche, is the national flower of Nicaragua.
+      - id: ni-1979-500
+        value: 500
+        words: [QUINIENTOS CÓRDOBAS]
+        years: [1979, 1985]
+        pick: '142'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Rubén Darío, text: [RUBEN DARIO], colors: [blue]}
+        back: {subject: The Rubén Darío Theater}
+        history: >-
+          Rubén Darío renewed poetry throughout the Spanish-speaking world and has been honored by every Nicaraguan
+          government. The theater named for him was one of the few buildings to withstand the earthquake of 1972.
+      - id: ni-1979-1000
+        value: 1000
+        words: [MIL CÓRDOBAS]
+        years: [1979, 1985]
+        pick: '143'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: Augusto Sandino, text: [SANDINO], colors: [gray, blue]}
+        back: {subject: Sandino's birthplace at Niquinohomo}
+        history: >-
+          Sandino fought the United States Marines for six years and was murdered on the orders of the first Somoza in
+          1934. He replaced that same Somoza on the highest value of the currency.
+  - id: ni-1985
+    name: New córdobas
+    currency: nic
+    years: [1985, 1990]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DE NICARAGUA, '1985']}
+    back: {text: [BANCO CENTRAL DE NICARAGUA]}
+    serial: {masks: ['@@ #######']}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      These notes are dated 1985 but were held in secret until February 1988, when each new córdoba replaced a thousand
+      old ones over three days. The reform failed, and prices rose by many thousand percent within the year. Most values
+      were soon overprinted with more zeros, and the unused remainder has long been sold cheaply to collectors.
+    types:
+      - id: ni-1985-10
+        value: 10
+        words: [DIEZ CÓRDOBAS]
+        pick: '151'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {subject: Carlos Fonseca, text: [CARLOS FONSECA], colors: [green]}
+        back: {subject: Soldiers in formation}
+        history: >-
+          The founder of the Sandinista Front appears on the lowest value, which was meant to equal one American dollar.
+          Within about a year the same note was being overprinted as ten thousand.
+      - id: ni-1985-20
+        value: 20
+        words: [VEINTE CÓRDOBAS]
+        pick: '152'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {subject: Germán Pomares, text: [GERMAN POMARES], colors: [blue]}
+        back: {subject: A march for land reform}
+        history: >-
+          The peasant commander Germán Pomares is paired with a demonstration for land. The revolution handed the
+          estates of the Somoza family and its allies to state farms and cooperatives of their workers.
+      - id: ni-1985-50
+        value: 50
+        words: [CINCUENTA CÓRDOBAS]
+        pick: '153'
+        estimates: {VF: 0.6, UNC: 2.5}
+        front: {subject: José Dolores Estrada, text: [ESTRADA], colors: [brown]}
+        back: {subject: A rural clinic}
+        history: >-
+          The back celebrates the health campaigns of the early 1980s, when volunteers carried vaccines to remote
+          villages and ended polio in the country. The general on the front fought William Walker in 1856.
+      - id: ni-1985-100
+        value: 100
+        words: [CIEN CÓRDOBAS]
+        pick: '154'
+        estimates: {VF: 0.7, UNC: 3}
+        front: {subject: Rigoberto López Pérez, text: [RIGOBERTO LOPEZ PEREZ], colors: [blue, gray]}
+        back: {subject: The Council of State building}
+        history: >-
+          Rigoberto López Pérez, a young poet, shot the first Somoza at a party in León in 1956 and was killed on the
+          spot. The Sandinistas honored him as a forerunner of their revolution.
+      - id: ni-1985-500
+        value: 500
+        words: [QUINIENTOS CÓRDOBAS]
+        pick: '155'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Rubén Darío, text: [RUBEN DARIO], colors: [purple]}
+        back: {subject: A literacy class}
+        history: >-
+          The national poet is matched with the literacy crusade of 1980, when tens of thousands of students spent five
+          months teaching in the countryside. The campaign won a prize from UNESCO.
+      - id: ni-1985-1000
+        value: 1000
+        words: [MIL CÓRDOBAS]
+        pick: '156'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: Augusto Sandino, text: [SANDINO], colors: [brown]}
+        back: {subject: The crowd in Managua on 19 July 1979}
+        history: >-
+          Sandino, in his broad hat, appears on the top value of the reform. It was later overprinted as two hundred
+          thousand and then as one million córdobas, both of which are collected separately.
+  - id: ni-2002
+    name: Córdoba oro
+    years: [1990, 2006]
+    calendar: gregorian
+    printer: de-la-rue-and-oberthur
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DE NICARAGUA]}
+    back: {text: [BANCO CENTRAL DE NICARAGUA]}
+    serial: {masks: ['@ ########', '@ #######']}
+    features:
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: guilloche}
+    history: >-
+      The gold córdoba was launched in 1990 at par with the dollar, and replaced five million of the old unit. After one
+      sharp devaluation it settled into a slow, planned slide. Its notes returned to figures from before the revolution.
+      The early printings have the national arms on the back, and those from 2002 show landscapes and monuments.
+    types:
+      - id: ni-2002-1
+        value: 1
+        words: [UN CÓRDOBA]
+        years: [1990, 1995]
+        pick: '173'
+        estimates: {VF: 0.7, UNC: 3}
+        front: {subject: Francisco Hernández de Córdoba, colors: [blue]}
+        back: {subject: The coat of arms}
+        history: >-
+          The conquistador who gave his name to the currency appears on its basic unit, with a field of maize. He was
+          beheaded in 1526 in León, a town that he had founded.
+      - id: ni-2002-5
+        value: 5
+        words: [CINCO CÓRDOBAS]
+        years: [1991, 1995]
+        pick: '174'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Chief Diriangén, text: [DIRIANGEN], colors: [red, purple]}
+        back: {subject: Rafaela Herrera firing a cannon}
+        history: >-
+          Diriangén attacked the first Spanish expedition rather than accept baptism, and is remembered as the first to
+          resist foreign rule. A coin replaced his note in the second half of the 1990s.
+      - id: ni-2002-10
+        value: 10
+        words: [DIEZ CÓRDOBAS]
+        years: [1990, 2002]
+        pick: '191'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Miguel Larreynaga, text: [LARREYNAGA], colors: [green]}
+        back: {subject: The coat of arms or the islets of Granada}
+        history: >-
+          Miguel Larreynaga was Nicaragua's leading voice in the independence of Central America. The last version of
+          his note shows the hundreds of islets that an eruption of Mombacho scattered in the lake.
+      - id: ni-2002-20
+        value: 20
+        words: [VEINTE CÓRDOBAS]
+        years: [1997, 2006]
+        pick: '192'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {subject: José Santos Zelaya, text: [ZELAYA], colors: [orange]}
+        back: {subject: The coat of arms or the Caribbean coast}
+        history: >-
+          The Liberal president José Santos Zelaya brought the Mosquito Coast under Nicaraguan rule in 1894. He replaced
+          Sandino on this value in 1997, after a Liberal government had come to power.
+      - id: ni-2002-50
+        value: 50
+        words: [CINCUENTA CÓRDOBAS]
+        years: [1991, 2006]
+        pick: '193'
+        estimates: {VF: 3, UNC: 10}
+        front: {subject: Pedro Joaquín Chamorro, text: [CHAMORRO], colors: [purple]}
+        back: {subject: 'A polling station, the coat of arms or a castle'}
+        history: >-
+          The murder of the newspaper editor Pedro Joaquín Chamorro in 1978 set off the rising against Somoza. His
+          widow, Violeta, was president when his portrait was first put on this note.
+      - id: ni-2002-100
+        value: 100
+        words: [CIEN CÓRDOBAS]
+        pick: '194'
+        estimates: {VF: 5, UNC: 17}
+        front: {subject: Rubén Darío, text: [RUBEN DARIO], colors: [blue]}
+        back: {subject: The coat of arms or the national theater}
+        history: >-
+          Darío, the father of Spanish American modernism, is buried beneath a marble lion in the cathedral of León. The
+          first printing of his note was briefly worth a hundred American dollars.
   - id: ni-1991
     name: Centavo notes
     years: [1991, 1991]
@@ -82,6 +446,88 @@ series:
         history: >-
           The largest of the four miniature notes shares its design with the rest and differs only in color. Steel coins
           took over in 1994, and collectors usually buy the set of four together.
+  - id: ni-2007
+    name: First polymer series
+    years: [2007, 2012]
+    calendar: gregorian
+    tender: current
+    material: polymer
+    rarity: common
+    front: {text: [BANCO CENTRAL DE NICARAGUA, '2007']}
+    back: {text: [BANCO CENTRAL DE NICARAGUA]}
+    serial: {masks: ['@ # ########']}
+    features:
+      - {id: raised-print}
+      - {id: see-through-register}
+      - {id: microprint}
+    history: >-
+      The notes authorized in 2007 and released two years later dropped portraits altogether, in favor of places and
+      folk traditions. They brought polymer to Nicaragua, at first for only some of the values, and gave each
+      denomination its own length. A brighter series with the same approach began to replace them in 2015.
+    types:
+      - id: ni-2007-10
+        value: 10
+        words: [DIEZ CÓRDOBAS]
+        size: [131, 67]
+        pick: '201'
+        estimates: {UNC: 2.5}
+        front: {subject: The Castle of the Immaculate Conception, text: [CASTILLO], colors: [green]}
+        back: {subject: The San Jacinto hacienda, text: [HACIENDA SAN JACINTO]}
+        features:
+          - {id: clear-window}
+        history: >-
+          The Spanish built the castle on the front in the 1670s, to stop pirates from sailing up the San Juan River to
+          Granada. The young Horatio Nelson helped to capture it in 1780.
+      - id: ni-2007-20
+        value: 20
+        words: [VEINTE CÓRDOBAS]
+        size: [136, 67]
+        pick: '202'
+        estimates: {UNC: 3.5}
+        front: {subject: A house on the Caribbean coast, colors: [yellow, orange]}
+        back: {subject: Maypole dancers, text: [PALO DE MAYO]}
+        features:
+          - {id: clear-window}
+        history: >-
+          This note honors the Caribbean coast, with its Miskito and English-speaking Creole peoples. Their maypole
+          festival in Bluefields blends an English custom with African rhythms and lasts for the whole of May.
+      - id: ni-2007-50
+        value: 50
+        words: [CINCUENTA CÓRDOBAS]
+        material: paper
+        size: [141, 67]
+        pick: '203'
+        estimates: {UNC: 6}
+        front: {subject: A potter's wares, colors: [purple]}
+        back: {subject: The Somoto Canyon, text: [SOMOTO]}
+        history: >-
+          The canyon on the back, near the Honduran border, was hardly known outside its district until geologists
+          surveyed it in 2004. The fifty was one of the values first printed on paper.
+      - id: ni-2007-100
+        value: 100
+        words: [CIEN CÓRDOBAS]
+        material: paper
+        size: [146, 67]
+        pick: '204'
+        estimates: {UNC: 10}
+        front: {subject: The Rubén Darío monument, text: [RUBÉN DARÍO], colors: [blue]}
+        back: {subject: The cathedral of León, text: [CATEDRAL DE LEÓN]}
+        history: >-
+          Even without portraits, the hundred stayed with Rubén Darío. It shows his marble monument in Managua and the
+          cathedral where he is buried, which is the largest church in Central America.
+      - id: ni-2007-200
+        value: 200
+        words: [DOSCIENTOS CÓRDOBAS]
+        size: [151, 67]
+        pick: '205'
+        estimates: {UNC: 17}
+        front: {subject: Masked dancers of El Güegüense, text: [GÜEGÜENSE], colors: [brown]}
+        back: {subject: Ometepe Island and a motmot, text: [OMETEPE]}
+        features:
+          - {id: clear-window}
+        history: >-
+          El Güegüense is a colonial comedy in which a wily trader outwits the Spanish governor. The two hundred was a
+          new value, and its back shows the twin volcanoes of Lake Nicaragua.
   - id: ni-2014
     name: Polymer series of 2014
     years: [2014, null]
@@ -104,6 +550,27 @@ series:
       Caribbean coast. Polymer was chosen because paper lasted only months in the humid climate. The values increase in
       length by five millimeters at a time.
     types:
+      - id: ni-2014-5
+        value: 5
+        words: [CINCO CÓRDOBAS]
+        years: [2019, 2019]
+        pick: '219'
+        commemorative: true
+        estimates: {UNC: 2}
+        front:
+          subject: The central bank building
+          text: [SESENTA ANIVERSARIO DEL BCN, EMITIENDO CONFIANZA Y ESTABILIDAD]
+          numerals: [[0.85, 0.62, 0.11, 0.28], [0.08, 0.06, 0.06, 0.12], [0.1, 0.81, 0.06, 0.13]]
+          name_at: [[0.13, 0.05, 0.52, 0.08]]
+          colors: [gray, blue]
+        back:
+          subject: The Las Piedrecitas overpass
+          text: [PASO A DESNIVEL LAS PIEDRECITAS]
+          numerals: [top-right, bottom-right]
+          name_at: [[0.34, 0.05, 0.52, 0.08]]
+        history: >-
+          The central bank marked its sixtieth anniversary by reviving a value that had long been a coin. The note shows
+          its own headquarters and a new road junction on the edge of Managua.
       - id: ni-2014-10
         value: 10
         words: [DIEZ CÓRDOBAS]
@@ -205,3 +672,13 @@ series:
         history: >-
           León's cathedral, the largest in Central America, holds the tomb of the poet Rubén Darío. The perfect cone of
           Momotombo rises above Lake Managua. This value was first printed on paper and moved to polymer in 2019.
+      - id: ni-2014-1000
+        value: 1000
+        words: [MIL CÓRDOBAS]
+        years: [2017, null]
+        estimates: {UNC: 48}
+        front: {subject: The San Jacinto hacienda, text: [HACIENDA SAN JACINTO]}
+        back: {subject: The castle on the San Juan River}
+        history: >-
+          At the San Jacinto ranch in 1856, Nicaraguan troops beat the mercenaries of the American adventurer William
+          Walker. The highest value in use is worth a little under thirty American dollars.

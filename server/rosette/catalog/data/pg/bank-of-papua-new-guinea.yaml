@@ -12,6 +12,73 @@ history: >-
   The kina, named after the pearl shell used as money in the highlands, arrived with independence in 1975. Its notes
   show a bird of paradise and traditional valuables, and were among the first printed on polymer.
 series:
+  - id: pg-1975
+    name: First kina
+    years: [1975, 2006]
+    calendar: none
+    material: paper
+    rarity: common
+    front:
+      subject: A bird of paradise on a drum and spear
+      text: [BANK OF PAPUA NEW GUINEA, LEGAL TENDER THROUGHOUT PAPUA NEW GUINEA]
+    back: {text: [PAPUA NEW GUINEA]}
+    serial: {masks: ['@@@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The kina replaced the Australian dollar in April 1975, five months before independence. It is named after the
+      pearl shell that served as money in the highlands, and the notes show such valuables in place of any ruler. The
+      first printings were on paper, and the same designs moved to polymer one at a time during the 1990s and after.
+    types:
+      - id: pg-1975-2
+        value: 2
+        words: [TWO KINA]
+        years: [1975, 1995]
+        size: [140, 70]
+        pick: '5'
+        estimates: {VF: 2, UNC: 7}
+        front: {colors: [green]}
+        back: {subject: 'A stone axe, a clay pot and shell ornaments'}
+        history: >-
+          The green two shows a ceremonial axe from Mount Hagen among other objects of exchange. The first printing of
+          1975, with a white strip in its margin, is the one that collectors prefer.
+      - id: pg-1975-5
+        value: 5
+        words: [FIVE KINA]
+        size: [145, 72]
+        pick: '13'
+        estimates: {VF: 4, UNC: 14}
+        front: {colors: [purple]}
+        back: {subject: A mask and a kina shell}
+        history: >-
+          The crescent of pearl shell that gave the currency its name appears on the back of the five. Such shells were
+          traded up from the coast and worn on the chest at ceremonies.
+      - id: pg-1975-10
+        value: 10
+        words: [TEN KINA]
+        years: [1975, 2000]
+        size: [150, 75]
+        pick: '9'
+        estimates: {VF: 7, UNC: 26}
+        front: {colors: [blue]}
+        back: {subject: 'A carved bowl, boar''s tusks and a shell ring'}
+        history: >-
+          The ten was the highest value of the first issue, when one kina was worth more than an American dollar. The
+          objects on its back come from several of the country's regions.
+      - id: pg-1975-20
+        value: 20
+        words: [TWENTY KINA]
+        years: [1977, 2002]
+        size: [150, 75]
+        pick: '10'
+        estimates: {VF: 12, UNC: 42}
+        front: {colors: [red]}
+        back: {subject: The head of a boar and shell ornaments}
+        history: >-
+          Pigs are the great measure of wealth in the highlands, given in bride price and to settle disputes. A boar was
+          therefore the natural subject when a larger note was added in 1977.
   - id: pg-2007
     name: Polymer kina
     years: [2007, null]
@@ -82,3 +149,25 @@ series:
         history: >-
           Pigs are the most important form of traditional wealth in the highlands, given by the hundred to settle
           disputes and seal marriages. Recent printings are smaller, at 140 by 70 mm.
+      - id: pg-2007-50
+        value: 50
+        words: [FIFTY KINA]
+        years: [1999, null]
+        pick: '32'
+        estimates: {UNC: 32}
+        front: {subject: The Parliament House, colors: [yellow, orange]}
+        back: {subject: Michael Somare and ceremonial masks}
+        history: >-
+          Michael Somare, known as the Grand Chief, led the country to independence in 1975. The parliament on the front
+          is modeled on the spirit houses of his home region, the Sepik.
+      - id: pg-2007-100
+        value: 100
+        words: [ONE HUNDRED KINA]
+        years: [2005, null]
+        pick: '33'
+        estimates: {UNC: 58}
+        front: {subject: The Parliament House, colors: [green, yellow]}
+        back: {subject: 'A tanker, an aircraft and a radio tower'}
+        history: >-
+          The highest value was introduced for the thirtieth year of independence. Its back turns from traditional
+          wealth to the mines, oil fields and transport links on which the modern economy depends.

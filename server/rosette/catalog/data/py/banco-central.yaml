@@ -12,6 +12,149 @@ history: >-
   The guaraní dates from 1943 and has never lost a zero, which makes it one of South America's oldest currencies. Its
   notes are worded in both Spanish and the Guaraní language.
 series:
+  - id: py-1963
+    name: Classic guaraníes
+    years: [1963, 2010]
+    calendar: none
+    printer: de-la-rue
+    material: paper
+    size: [157, 67]
+    rarity: common
+    front: {text: [BANCO CENTRAL DEL PARAGUAY, REPUBLICA DEL PARAGUAY, RECONOCE ESTE BILLETE POR, '1952']}
+    back: {text: [BANCO CENTRAL DEL PARAGUAY]}
+    serial: {masks: ['@ ########', '@ #######']}
+    features:
+      - {id: raised-print}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      These designs appeared in 1963, under General Stroessner, and several lasted for more than forty years. Most honor
+      the soldiers of Paraguay's two great wars. They cite a law of 1952, which is often taken for their date. From 1982
+      the value on the back is written in Guaraní, the Indigenous language that most Paraguayans speak.
+    types:
+      - id: py-1963-1
+        value: 1
+        words: [UN GUARANI]
+        years: [1963, 1981]
+        tender: withdrawn
+        pick: '193'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: A Paraguayan soldier, colors: [green]}
+        back: {subject: The Legislative Palace}
+        history: >-
+          The common soldier on the front stands for the men who won the Chaco War against Bolivia in the 1930s. This
+          lowest value is plentiful in new condition and a staple of beginners' packets.
+      - id: py-1963-5
+        value: 5
+        words: [CINCO GUARANIES]
+        years: [1963, 1981]
+        tender: withdrawn
+        pick: '195'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: A Paraguayan woman with a jar, colors: [blue, gray]}
+        back: {subject: The Hotel Guaraní in Asunción}
+        history: >-
+          Women rebuilt Paraguay after the war of the 1860s had killed most of its men. The hotel on the back was the
+          capital's first modern tower, and the pride of the government.
+      - id: py-1963-10
+        value: 10
+        words: [DIEZ GUARANIES]
+        years: [1963, 1981]
+        tender: withdrawn
+        pick: '196'
+        estimates: {VF: 0.8, UNC: 3.5}
+        front: {subject: Eugenio Garay, text: [GARAY], colors: [red]}
+        back: {subject: The Friendship Bridge}
+        history: >-
+          Eugenio Garay was nearly sixty when he led a march through the waterless Chaco to seize the wells at
+          Yrendagüé. The bridge on the back opened a road to Brazil's Atlantic ports.
+      - id: py-1963-50
+        value: 50
+        words: [CINCUENTA GUARANIES]
+        years: [1963, 1981]
+        tender: withdrawn
+        pick: '197'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: José Félix Estigarribia, text: [ESTIGARRIBIA], colors: [brown]}
+        back: {subject: The Trans-Chaco highway}
+        history: >-
+          Marshal Estigarribia commanded the army in the Chaco War, became president, and died in an air crash in 1940.
+          The highway on the back crosses the wilderness for which he had fought.
+      - id: py-1963-100
+        value: 100
+        words: [CIEN GUARANIES]
+        years: [1963, 1990]
+        tender: withdrawn
+        pick: '205'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: José Eduvigis Díaz, colors: [green, orange]}
+        back: {subject: The ruins of Humaitá, text: [HUMAITA]}
+        history: >-
+          General Díaz won Paraguay's greatest victory, at Curupayty in 1866. The shattered church on the back belonged
+          to the river fortress that held up the allied fleet for more than two years.
+      - id: py-1963-500
+        value: 500
+        words: [QUINIENTOS GUARANIES]
+        years: [1963, 1995]
+        printer: de-la-rue-and-oberthur
+        pick: '206'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Bernardino Caballero, text: [BERNARDINO CABALLERO], colors: [blue, teal]}
+        back: {subject: A river freighter}
+        history: >-
+          Bernardino Caballero, a cavalry general, founded the Colorado Party that has governed for most of the years
+          since. The ship on the back belonged to the landlocked country's state merchant fleet.
+      - id: py-1963-1000
+        value: 1000
+        words: [MIL GUARANIES]
+        years: [1963, 2005]
+        calendar: gregorian
+        printer: de-la-rue-and-oberthur
+        pick: '207'
+        estimates: {VF: 1, UNC: 3.5}
+        front: {subject: Francisco Solano López, text: [FRANCISCO SOLANO LOPEZ], colors: [purple]}
+        back: {subject: The National Pantheon of the Heroes}
+        history: >-
+          Marshal López led Paraguay into war with Brazil, Argentina and Uruguay, and died fighting in 1870. He lies in
+          the domed pantheon on the back. A coin eventually replaced his note.
+      - id: py-1963-5000
+        value: 5000
+        words: [CINCO MIL GUARANIES]
+        years: [1963, 2010]
+        calendar: gregorian
+        printer: de-la-rue-and-oberthur
+        pick: '208'
+        estimates: {VF: 2, UNC: 7}
+        front: {subject: Carlos Antonio López, text: [CARLOS ANTONIO LOPEZ], colors: [orange, red]}
+        back: {subject: The López Palace}
+        history: >-
+          The first constitutional president built one of South America's earliest railways. His paper note kept its
+          design for almost half a century, until a polymer version with the same subjects took its place.
+      - id: py-1963-10000
+        value: 10000
+        words: [DIEZ MIL GUARANIES]
+        years: [1963, 2003]
+        calendar: gregorian
+        printer: de-la-rue-and-oberthur
+        pick: '209'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: José Gaspar Rodríguez de Francia, text: [RODRIGUEZ DE FRANCIA], colors: [brown]}
+        back: {subject: The revolution of May 1811, text: [14 DE MAYO DE 1811]}
+        history: >-
+          Doctor Francia ruled as perpetual dictator until 1840 and sealed the country off from the world. His note was
+          the highest value for nearly thirty years, and the first printing is scarce.
+      - id: py-1963-50000
+        value: 50000
+        words: [CINCUENTA MIL GUARANIES]
+        years: [1990, 1998]
+        calendar: gregorian
+        pick: '210'
+        estimates: {VF: 12, UNC: 40}
+        front: {subject: A Paraguayan soldier, colors: [blue, purple]}
+        back: {subject: The House of Independence}
+        history: >-
+          The soldier of the old one guaraní returned on a note of fifty thousand. A later printing was canceled after
+          part of it was stolen in transit, and a new design followed.
   - id: py-2004
     name: Guaraníes
     years: [2004, null]
@@ -21,7 +164,9 @@ series:
     material: cotton
     size: [157, 67]
     rarity: common
-    front: {text: [BANCO CENTRAL DEL PARAGUAY, REPUBLICA DEL PARAGUAY], name_at: [[0.22, 0.06, 0.7, 0.24]]}
+    front:
+      text: [BANCO CENTRAL DEL PARAGUAY, REPUBLICA DEL PARAGUAY, RECONOCE ESTE BILLETE POR]
+      name_at: [[0.22, 0.06, 0.7, 0.24]]
     serial: {masks: ['@ ########']}
     features:
       - {id: raised-print, side: front}
@@ -44,9 +189,14 @@ series:
         front:
           subject: Adela and Celsa Speratti
           text: [ADELA Y CELSA SPERATTI]
-          numerals: [[0.22, 0.3, 0.3, 0.22], top-left, bottom-right]
+          numerals: [[0.21, 0.26, 0.23, 0.2], top-left, bottom-right]
+          name_at: [[0.17, 0.04, 0.3, 0.15]]
           colors: [purple, pink]
-        back: {subject: A school parade with flags}
+        back:
+          subject: A school parade with flags
+          text: [REPUBLICA DEL PARAGUAY, MOKÕI SU GUARANI]
+          numerals: [[0.69, 0.2, 0.11, 0.66]]
+          name_at: [[0.27, 0.08, 0.56, 0.1]]
         serial: {masks: ['@ ########'], regions: [[0.02, 0.84, 0.22, 0.13], [0.82, 0.06, 0.08, 0.6]], copies: 2}
         features:
           - {id: clear-window, side: front, at: [0.12, 0.66]}

@@ -11,3 +11,134 @@ currencies:
 history: >-
   The Solomon Islands replaced Australian money with their own dollar in 1977, a year before independence. The notes
   show carvings, shell money and fishing, and include a forty-dollar commemorative of 2018.
+series:
+  - id: sb-1986
+    name: Coat of arms series
+    years: [1986, 2018]
+    calendar: none
+    material: paper
+    rarity: common
+    front: {subject: The coat of arms, text: [CENTRAL BANK OF SOLOMON ISLANDS, THIS NOTE IS LEGAL TENDER FOR]}
+    back: {text: [SOLOMON ISLANDS]}
+    serial: {masks: ['@ # ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      The Solomon Islands introduced their dollar in 1977, a year before independence, with the Queen on the notes. In
+      1986 the national arms replaced her, although she remained head of state. The backs show the crafts and customs of
+      a country of some seventy languages, where strings of shell money are still exchanged at weddings.
+    types:
+      - id: sb-1986-2
+        value: 2
+        words: [TWO DOLLARS]
+        years: [1986, 2011]
+        pick: '25'
+        estimates: {VF: 1, UNC: 3}
+        front: {colors: [green]}
+        back: {subject: Men fishing from a platform}
+        history: >-
+          Fishermen work their nets from a frame of poles on the back of the smallest note. It was printed once on
+          polymer, in 2001, and was replaced by a coin in 2012.
+      - id: sb-1986-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '26'
+        estimates: {VF: 1.2, UNC: 3.5}
+        front: {colors: [blue]}
+        back: {subject: A war canoe}
+        history: >-
+          The tall-prowed canoes of the western islands were inlaid with shell and carried raiders over long distances.
+          This paper five stayed in print until a polymer note succeeded it in 2019.
+      - id: sb-1986-10
+        value: 10
+        words: [TEN DOLLARS]
+        years: [1986, 2009]
+        pick: '27'
+        estimates: {VF: 2, UNC: 6}
+        front: {colors: [purple, red]}
+        back: {subject: A woman making shell money}
+        history: >-
+          The back shows the handwork behind the islands' traditional wealth. In the lagoons of Malaita, women still
+          break, drill and string tiny discs of shell, whose value depends upon their color.
+      - id: sb-1986-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        years: [1986, 2011]
+        pick: '28'
+        estimates: {VF: 4, UNC: 11}
+        front: {colors: [brown]}
+        back: {subject: Warriors in ceremonial dress}
+        history: >-
+          The men on the back carry the shields and weapons now seen at festivals. The twenty was the largest note for
+          the first years of the currency, until inflation called for higher ones.
+      - id: sb-1986-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        years: [1986, 2009]
+        pick: '29'
+        estimates: {VF: 9, UNC: 24}
+        front: {colors: [green, blue]}
+        back: {subject: Lizards and butterflies}
+        history: >-
+          The fifty is devoted to the wildlife of the rainforest, much of which is found nowhere else. Logging of that
+          forest has long been the country's main source of export income.
+  - id: sb-2019
+    name: Polymer notes
+    years: [2019, null]
+    calendar: none
+    tender: current
+    material: polymer
+    rarity: common
+    front: {text: [SOLOMON ISLANDS, THIS NOTE IS LEGAL TENDER FOR, Governor, Secretary]}
+    back: {text: [SOLOMON ISLANDS]}
+    features:
+      - {id: clear-window}
+      - {id: raised-print}
+    history: >-
+      Paper money lasts only months in the heat and damp of the Solomon Islands, where most people live in villages far
+      from a bank. The central bank has therefore turned to polymer for its most handled notes. They carry the national
+      arms, with a crocodile and a shark, instead of a portrait of the monarch.
+    types:
+      - id: sb-2019-5
+        value: 5
+        words: [FIVE DOLLARS]
+        printer: note-printing-australia
+        pick: '38'
+        estimates: {UNC: 3}
+        front:
+          subject: The coat of arms, a tuna and a fishhook
+          numerals: [[0.08, 0.04, 0.08, 0.2], [0.88, 0.64, 0.1, 0.3]]
+          name_at: [[0.18, 0.08, 0.5, 0.12]]
+          colors: [blue, yellow]
+        back:
+          subject: Villagers spearing fish
+          numerals: [[0.84, 0.04, 0.07, 0.2], [0.02, 0.64, 0.1, 0.3]]
+          name_at: [[0.32, 0.05, 0.5, 0.1]]
+        serial: {masks: ['@ # ######'], regions: [[0.78, 0.24, 0.2, 0.13], [0.02, 0.22, 0.05, 0.56]], copies: 2}
+        history: >-
+          The five was launched on World Tuna Day in 2019 to promote sustainable fishing. A yellowfin tuna and a
+          traditional hook form its clear windows, and the back shows a community at work.
+      - id: sb-2019-10
+        value: 10
+        words: [TEN DOLLARS]
+        years: [2023, 2023]
+        calendar: gregorian
+        commemorative: true
+        estimates: {UNC: 6}
+        front:
+          subject: The coat of arms, the flag and a stadium
+          text: [PACIFIC GAMES, '2023']
+          numerals: [top-right, bottom-left, bottom-right]
+          name_at: [[0.29, 0.07, 0.52, 0.11]]
+          colors: [pink, red, purple]
+        back:
+          subject: Athletes
+          text: [PACIFIC GAMES, '2023']
+          numerals: [top-right, bottom-left, bottom-right]
+          name_at: [[0.22, 0.07, 0.54, 0.11]]
+        serial: {masks: ['SI 23 ######'], regions: [[0.17, 0.22, 0.18, 0.12], [0.88, 0.22, 0.05, 0.52]], copies: 2}
+        history: >-
+          Honiara hosted the Pacific Games for the first time in November 2023. This note shows the new national
+          stadium, and its window holds a nguzunguzu, the carved figurehead of a war canoe.

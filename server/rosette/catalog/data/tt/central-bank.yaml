@@ -12,6 +12,140 @@ history: >-
   The central bank was founded in 1964, two years after independence. The Queen left its notes when the country became a
   republic, and native birds have been their emblem since 1985.
 series:
+  - id: tt-1964
+    name: Queen Elizabeth series
+    years: [1964, 1976]
+    calendar: gregorian
+    tender: exchangeable
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front:
+      subject: Elizabeth II and the coat of arms
+      text: [CENTRAL BANK OF TRINIDAD AND TOBAGO, '1964', TOGETHER WE ASPIRE TOGETHER WE ACHIEVE]
+    back: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO]}
+    serial: {masks: ['@ # ######', '@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      Trinidad and Tobago opened its central bank in 1964, two years after independence, and left the currency that it
+      had shared with the smaller islands. The Queen remained head of state and appeared on the notes until the republic
+      was declared in 1976. The backs show the bank's first home beside the industries of the new nation.
+    types:
+      - id: tt-1964-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '26'
+        estimates: {VF: 4, UNC: 22}
+        front: {colors: [red]}
+        back: {subject: The central bank and an offshore oil rig}
+        history: >-
+          The oil rig on the back reflects an industry that began in Trinidad before the First World War. This red
+          dollar is the commonest of the series, and comes with three governors' signatures.
+      - id: tt-1964-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '27'
+        estimates: {VF: 14, UNC: 100}
+        front: {colors: [green]}
+        back: {subject: The central bank and a crane loading sugar cane}
+        history: >-
+          Sugar was still a great employer when this note appeared, though oil earned far more. The five has been green
+          ever since, and this first version is hard to find unfolded.
+      - id: tt-1964-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '28'
+        rarity: scarce
+        estimates: {VF: 35, UNC: 350}
+        front: {colors: [brown]}
+        back: {subject: The central bank and a factory}
+        history: >-
+          The factory on the back expresses the government's hope of building industry on cheap energy. Collectors of
+          the Queen's portraits seek this note, and few examples have survived in high grades.
+      - id: tt-1964-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '29'
+        rarity: scarce
+        estimates: {VF: 40, UNC: 400}
+        front: {colors: [purple]}
+        back: {subject: The central bank and cocoa pods}
+        history: >-
+          The highest value of the first series shows cocoa, for which Trinidad's estates were once world famous. It was
+          worth more than ten American dollars, so very few were kept as souvenirs.
+  - id: tt-1977
+    name: First republic series
+    years: [1977, 1984]
+    calendar: gregorian
+    tender: exchangeable
+    material: paper
+    rarity: common
+    front: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO, '1964', TOGETHER WE ASPIRE TOGETHER WE ACHIEVE]}
+    back: {text: [CENTRAL BANK OF TRINIDAD AND TOBAGO]}
+    serial: {masks: ['@@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+    history: >-
+      After the country became a republic, the national arms took the place of the Queen, joined by native birds and
+      plants. These were the notes of the oil boom, when money was famously said to be no problem. They still cite the
+      bank's act of 1964 and show its old building, which the twin towers replaced in 1985.
+    types:
+      - id: tt-1977-1
+        value: 1
+        words: [ONE DOLLAR]
+        pick: '30'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: Scarlet ibises and the coat of arms, colors: [red]}
+        back: {subject: The central bank and an offshore oil rig}
+        history: >-
+          The scarlet ibis, national bird of Trinidad, made its first appearance as a main subject here. Flocks of them
+          return to the Caroni Swamp each evening, and the dollar still carries one.
+      - id: tt-1977-5
+        value: 5
+        words: [FIVE DOLLARS]
+        pick: '31'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: A chaconia flower and the coat of arms, colors: [green]}
+        back: {subject: The central bank and a crane loading sugar cane}
+        history: >-
+          The chaconia, the national flower, blooms in long red sprays around Independence Day at the end of August. A
+          motmot replaced it on the five when the series was redrawn in 1985.
+      - id: tt-1977-10
+        value: 10
+        words: [TEN DOLLARS]
+        pick: '32'
+        estimates: {VF: 5, UNC: 20}
+        front: {subject: A cocrico and the coat of arms, colors: [gray]}
+        back: {subject: The central bank and a factory}
+        history: >-
+          The cocrico represents Tobago, just as the ibis represents Trinidad, and the two birds support the national
+          arms. The ten has kept this bird through every later change of design.
+      - id: tt-1977-20
+        value: 20
+        words: [TWENTY DOLLARS]
+        pick: '33'
+        estimates: {VF: 9, UNC: 40}
+        front: {subject: Flowers and the coat of arms, colors: [purple]}
+        back: {subject: The central bank and cocoa pods}
+        history: >-
+          The twenty kept the purple color and the cocoa of its predecessor. It was worth more than eight American
+          dollars until the devaluation of 1985, so not many were put aside.
+      - id: tt-1977-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '35'
+        rarity: scarce
+        estimates: {VF: 35, UNC: 160}
+        front: {subject: A leafy branch and the coat of arms, colors: [blue]}
+        back: {subject: The central bank and an oil installation}
+        history: >-
+          The oil boom called for the country's first hundred. Its color gave rise to the local habit of calling a
+          hundred dollars a blue note, a name that is still in use.
   - id: tt-1985
     name: Birds series
     years: [1985, 2019]
@@ -80,6 +214,17 @@ series:
         history: >-
           Trinidad is often called the land of the hummingbird. The steelpan on the back was invented in Port of Spain,
           where young men hammered tuned notes into oil drums, and is now the national instrument.
+      - id: tt-1985-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        years: [2012, 2012]
+        pick: '50'
+        estimates: {UNC: 25}
+        front: {subject: A red-capped cardinal, colors: [olive, green]}
+        back: {subject: The financial complex and the Red House}
+        history: >-
+          The fifty returned in 2012, for the fiftieth year of independence, after an absence of more than three
+          decades. This paper version was soon succeeded by the country's first polymer note.
       - id: tt-1985-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
@@ -134,6 +279,16 @@ series:
         history: >-
           The Trinidad motmot was recognized as a species of its own only recently, and lives nowhere but these two
           islands. It nests in tunnels that it digs in earth banks along forest roads.
+      - id: tt-2020-10
+        value: 10
+        words: [TEN DOLLARS]
+        years: [2020, null]
+        estimates: {UNC: 4.5}
+        front: {subject: A cocrico, colors: [gray]}
+        back: {subject: The financial complex and a port}
+        history: >-
+          The cocrico, a noisy relative of the turkey, is the national bird of Tobago and is not found wild in Trinidad.
+          The port on the back stands for the islands' trade.
       - id: tt-2020-20
         value: 20
         words: [TWENTY DOLLARS]
@@ -144,6 +299,17 @@ series:
         history: >-
           Nearly twenty kinds of hummingbird have been recorded on the islands, and the bird appears on the national
           arms. The steelpans on the back are played by orchestras of a hundred or more at Carnival.
+      - id: tt-2020-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        years: [2014, null]
+        pick: '64'
+        estimates: {UNC: 16}
+        front: {subject: A red-capped cardinal, colors: [yellow, olive]}
+        back: {subject: The central bank and a carnival masquerader}
+        history: >-
+          The golden fifty was the country's first polymer note, issued in 2014 for the central bank's jubilee and voted
+          banknote of the year. It was revised in 2020 to match the other values.
       - id: tt-2020-100
         value: 100
         words: [ONE HUNDRED DOLLARS]

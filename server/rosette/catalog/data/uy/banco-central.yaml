@@ -87,6 +87,104 @@ series:
         history: >-
           The marble Legislative Palace in Montevideo was opened in 1925 as a monument to Uruguayan democracy. The
           military shut it in 1973, while this note that pictures it was still in everyday use.
+      - id: uy-1967-5000
+        value: 5000
+        words: [CINCO MIL PESOS]
+        pick: '50'
+        estimates: {VF: 2, UNC: 9}
+        front: {colors: [brown, teal]}
+        back: {subject: The bank building in Montevideo}
+        history: >-
+          Prices more than doubled in 1967, the year that the central bank was founded, and its first series had to
+          reach values never needed before. This note became five new pesos in 1975.
+      - id: uy-1967-10000
+        value: 10000
+        words: [DIEZ MIL PESOS]
+        pick: '51'
+        estimates: {VF: 4, UNC: 18}
+        front: {colors: [green, orange]}
+        back: {subject: The Estévez Palace in Montevideo}
+        history: >-
+          The top value of the old peso shows the palace on Independence Square that then housed the president's
+          offices. Remaining stocks were overprinted as ten new pesos after the reform of 1975.
+  - id: uy-1986
+    name: High-value nuevos pesos
+    currency: uyn
+    years: [1983, 1992]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    size: [159, 74]
+    rarity: common
+    front: {text: [BANCO CENTRAL DEL URUGUAY, NUEVOS PESOS, MONEDA NACIONAL]}
+    serial: {masks: ['########'], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: raised-print}
+      - {id: security-thread}
+    history: >-
+      As Uruguay returned to democracy in the 1980s, its notes moved away from Artigas to honor writers, painters and
+      teachers. Inflation passed one hundred percent in 1990 and carried the values up to half a million. Three zeros
+      were removed in 1993, and several of these designs continued as pesos uruguayos with little change.
+    types:
+      - id: uy-1986-200
+        value: 200
+        words: [DOSCIENTOS NUEVOS PESOS]
+        years: [1986, 1986]
+        printer: ciccone
+        pick: '66'
+        estimates: {VF: 0.8, UNC: 3}
+        front: {subject: José Enrique Rodó, text: [RODO], colors: [green]}
+        back: {subject: The Rodó monument in Montevideo}
+        history: >-
+          Rodó's essay Ariel, published in 1900, urged the young of Latin America to prefer culture to material success.
+          His note has a single date and is common in new condition.
+      - id: uy-1986-2000
+        value: 2000
+        words: [DOS MIL NUEVOS PESOS]
+        years: [1989, 1989]
+        pick: '68'
+        estimates: {VF: 1.2, UNC: 5}
+        front: {subject: Juan Manuel Blanes, text: [JUAN MANUEL BLANES], colors: [gray, orange]}
+        back: {subject: Blanes's painting The Altar of the Fatherland}
+        history: >-
+          Juan Manuel Blanes painted the scenes by which Uruguayans picture their own history, including the best-known
+          image of Artigas. The allegory on the back shows the republic as a seated woman.
+      - id: uy-1986-5000
+        value: 5000
+        words: [CINCO MIL NUEVOS PESOS]
+        years: [1983, 1983]
+        calendar: none
+        pick: '65'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Juan Antonio Lavalleja, text: [LAVALLEJA], colors: [brown]}
+        back: {subject: The swearing of the constitution in 1830}
+        history: >-
+          Lavalleja led the Thirty-Three patriots who crossed the river in 1825 to rise against Brazilian rule. The back
+          shows the crowd in Montevideo swearing to the first constitution five years later.
+      - id: uy-1986-20000
+        value: 20000
+        words: [VEINTE MIL NUEVOS PESOS]
+        years: [1989, 1991]
+        pick: '69'
+        estimates: {VF: 4, UNC: 16}
+        front: {subject: Juan Zorrilla de San Martín, text: [JUAN ZORRILLA DE SAN MARTIN], colors: [green]}
+        back: {subject: An allegory of his poem La leyenda patria, text: [LA LEYENDA PATRIA]}
+        history: >-
+          The poet of the nation first appeared on this note of twenty thousand. It became twenty pesos in 1993, and the
+          design has remained in use at that value ever since.
+      - id: uy-1986-50000
+        value: 50000
+        words: [CINCUENTA MIL NUEVOS PESOS]
+        years: [1989, 1991]
+        pick: '70'
+        estimates: {VF: 7, UNC: 30}
+        front: {subject: José Pedro Varela, text: [JOSE PEDRO VARELA], colors: [red]}
+        back: {subject: The Varela monument in Montevideo}
+        history: >-
+          The reformer of Uruguay's schools died at thirty-four, with his work barely begun. His note lost three zeros
+          in 1993 and lives on as the fifty pesos, so the original is easily overlooked.
   - id: uy-1994
     name: Pesos uruguayos
     years: [1994, null]
@@ -113,6 +211,20 @@ series:
       have been kept through many printings and several security upgrades. A series letter and year identify each order,
       and the two lowest values moved to polymer in 2020.
     types:
+      - id: uy-1994-5
+        value: 5
+        words: [CINCO PESOS URUGUAYOS]
+        years: [1998, 1998]
+        tender: withdrawn
+        printer: de-la-rue
+        pick: '80'
+        estimates: {VF: 1, UNC: 4}
+        front: {subject: Joaquín Torres García, text: [JOAQUIN TORRES GARCIA], colors: [red, brown]}
+        back: {subject: A constructivist painting by Torres García}
+        serial: {masks: ['########'], regions: [[0.8, 0.62, 0.17, 0.12], [0.04, 0.1, 0.04, 0.48]], copies: 2}
+        history: >-
+          Torres García returned from Europe in 1934 to found a school of abstract art rooted in the Americas. One of
+          his grids of symbols fills the back. A coin soon replaced the note.
       - id: uy-1994-10
         value: 10
         words: [DIEZ PESOS URUGUAYOS]
@@ -136,6 +248,20 @@ series:
         history: >-
           Juan Zorrilla de San Martín, called the poet of the fatherland, wrote the epic Tabaré about the last of the
           Charrúa people. The back illustrates the patriotic ode that made him famous in 1879.
+      - id: uy-1994-20-polymer
+        value: 20
+        words: [VEINTE PESOS URUGUAYOS]
+        years: [2020, null]
+        printer: oberthur
+        material: polymer
+        estimates: {UNC: 2.5}
+        front: {subject: Juan Zorrilla de San Martín, text: [JUAN ZORRILLA DE SAN MARTIN], colors: [green]}
+        back: {subject: An allegory of his poem La leyenda patria, text: [LA LEYENDA PATRIA]}
+        features:
+          - {id: clear-window}
+        history: >-
+          The twenty moved to polymer in 2020, keeping the poet who gave Uruguay its national epics. As the smallest
+          note it passes through the most hands, and the paper ones wore out quickly.
       - id: uy-1994-50
         value: 50
         words: [CINCUENTA PESOS URUGUAYOS]
@@ -147,6 +273,21 @@ series:
         history: >-
           José Pedro Varela made Uruguayan schooling free and compulsory in 1877 and died two years later, at
           thirty-four. His portrait hangs in classrooms across the country, and his monument is on the back.
+      - id: uy-1994-50-polymer
+        value: 50
+        words: [CINCUENTA PESOS URUGUAYOS]
+        years: [2020, null]
+        printer: oberthur
+        material: polymer
+        pick: '102'
+        estimates: {UNC: 4}
+        front: {subject: José Pedro Varela, text: [JOSE PEDRO VARELA], colors: [red, pink]}
+        back: {subject: The Varela monument in Montevideo}
+        features:
+          - {id: clear-window}
+        history: >-
+          José Pedro Varela made Uruguay's schools free, compulsory and secular in the 1870s. His note changed to
+          polymer in 2020, after a commemorative of the same value had tested the material.
       - id: uy-1994-100
         value: 100
         words: [CIEN PESOS URUGUAYOS]

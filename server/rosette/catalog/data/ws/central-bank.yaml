@@ -11,3 +11,133 @@ currencies:
 history: >-
   The tala, the Samoan form of the word dollar, replaced the pound in 1967. The vividly colored notes of 2008 show
   waterfalls, rugby players and the island home of Robert Louis Stevenson.
+series:
+  - id: ws-1985
+    name: Flag series
+    years: [1985, 2006]
+    calendar: none
+    material: paper
+    rarity: common
+    front: {text: [FALETUPE TUTOTONU O SAMOA, CENTRAL BANK OF SAMOA]}
+    back: {text: [CENTRAL BANK OF SAMOA]}
+    serial: {masks: ['@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: guilloche}
+    history: >-
+      The Central Bank of Samoa opened in 1984 and continued designs first issued in 1980, with the national flag and
+      scenes of village life. The country was called Western Samoa until 1997, and the older printings say so. Most
+      Samoans then lived from their family's land and the lagoon, under the authority of chiefs known as matai.
+    types:
+      - id: ws-1985-2
+        value: 2
+        words: [TWO TALA]
+        years: [1985, 1990]
+        pick: '25'
+        estimates: {VF: 2, UNC: 7}
+        front: {subject: A woodcarver, colors: [blue, purple]}
+        back: {subject: A thatched house}
+        history: >-
+          The carver on the front practices a craft that supplies the bowls used in the kava ceremony. This paper note
+          was succeeded by a polymer two, among the first of its kind anywhere.
+      - id: ws-1985-5
+        value: 5
+        words: [FIVE TALA]
+        pick: '33'
+        estimates: {VF: 3, UNC: 8}
+        front: {subject: A child writing, colors: [red]}
+        back: {subject: Apia harbor}
+        history: >-
+          The schoolchild on the front reflects a literacy rate that has been high since missionary times. The harbor on
+          the back is where a cyclone wrecked rival German and American warships in 1889.
+      - id: ws-1985-10
+        value: 10
+        words: [TEN TALA]
+        pick: '34'
+        estimates: {VF: 5, UNC: 13}
+        front: {subject: A man harvesting bananas, colors: [green]}
+        back: {subject: A shoreline}
+        history: >-
+          Bananas were a leading export to New Zealand until disease and storms ruined the trade. The ten was reprinted
+          with small changes for some twenty years, and late printings are the common ones.
+      - id: ws-1985-20
+        value: 20
+        words: [TWENTY TALA]
+        pick: '35'
+        estimates: {VF: 9, UNC: 25}
+        front: {subject: A fisherman with a net, colors: [orange, brown]}
+        back: {subject: The parliament house}
+        history: >-
+          The round parliament house on the back was built in the shape of a traditional meeting house. Until 1990 only
+          chiefs could vote for its members, and candidates must still hold a title.
+  - id: ws-2008
+    name: Series of 2008
+    years: [2008, null]
+    calendar: none
+    tender: current
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [FALETUPE TUTOTONU O SAMOA, CENTRAL BANK OF SAMOA]}
+    serial: {masks: ['@@ #######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print}
+      - {id: see-through-register}
+    history: >-
+      The tala, whose name is the Samoan form of dollar, replaced the pound in 1967. The series of 2008 is among the
+      most brightly colored in the world, and presents the country's scenery, sport and institutions with inscriptions
+      in Samoan and English. The lower values began to be reissued on polymer, with similar designs, in the 2020s.
+    types:
+      - id: ws-2008-5
+        value: 5
+        words: [FIVE TALA]
+        pick: '38'
+        estimates: {UNC: 5}
+        front: {subject: A beach, colors: [red, pink]}
+        back: {subject: Robert Louis Stevenson's house at Vailima}
+        history: >-
+          The author of Treasure Island spent his last years at Vailima, above Apia, where Samoans called him Tusitala,
+          the teller of tales. His house, on the back, is now a museum.
+      - id: ws-2008-10
+        value: 10
+        words: [TEN TALA]
+        pick: '39'
+        estimates: {UNC: 9}
+        front: {subject: The rugby sevens team of 2007, colors: [blue, green]}
+        back: {subject: Schoolchildren}
+        history: >-
+          The players on the front are celebrating their victory at the Hong Kong Sevens in 2007. Rugby is a national
+          passion, and this note is sought by followers of the sport everywhere.
+      - id: ws-2008-20
+        value: 20
+        words: [TWENTY TALA]
+        pick: '40'
+        estimates: {UNC: 16}
+        front: {subject: A waterfall, colors: [yellow, orange]}
+        back: {subject: The manumea and the teuila flower}
+        history: >-
+          The manumea, or tooth-billed pigeon, is a relative of the dodo that lives only in Samoa and is close to
+          extinction. This golden note was voted banknote of the year for 2008.
+      - id: ws-2008-50
+        value: 50
+        words: [FIFTY TALA]
+        pick: '41'
+        estimates: {UNC: 36}
+        front: {subject: The government building in Apia, colors: [purple]}
+        back: {subject: The central bank building}
+        history: >-
+          Both sides show the modern offices that stand on reclaimed land beside Apia's harbor. The government building
+          is crowned with the rounded roof of a fale, the traditional open-sided Samoan house.
+      - id: ws-2008-100
+        value: 100
+        words: [ONE HUNDRED TALA]
+        pick: '43'
+        estimates: {UNC: 68}
+        front: {subject: Malietoa Tanumafili II, colors: [green]}
+        back: {subject: The cathedral of Apia}
+        history: >-
+          Malietoa Tanumafili II was head of state from independence in 1962 until his death in 2007. The white
+          cathedral on the back was demolished after an earthquake and has since been rebuilt.
