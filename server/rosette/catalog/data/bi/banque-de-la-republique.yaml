@@ -56,3 +56,179 @@ series:
         history: >-
           The dancer in his warrior's costume performs in a tradition that comes from the old royal court. Burundi's
           ritual drum dance is recognized by UNESCO and has influenced pop musicians far beyond Africa.
+  - id: bi-1977
+    name: Higher values of the republic
+    years: [1977, 2013]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANQUE DE LA REPUBLIQUE DU BURUNDI, IBANKI YA REPUBLIKA Y'UBURUNDI]}
+    back: {text: [BANQUE DE LA REPUBLIQUE DU BURUNDI, IBANKI YA REPUBLIKA Y'UBURUNDI]}
+    serial: {masks: ['@@ ######', '@ ######']}
+    features:
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Burundi was a kingdom for centuries, until an army officer deposed the last king in 1966. Its notes are lettered
+      in Kirundi and French and changed little for a generation, through several coups and a civil war that lasted from
+      1993 to 2005. They were reduced in size from time to time, and most were replaced by a new series in 2015.
+    types:
+      - id: bi-1977-50
+        value: 50
+        words: [CINQUANTE FRANCS]
+        years: [1977, 2007]
+        pick: '36'
+        estimates: {VF: 0.6, UNC: 2}
+        front: {subject: 'A drummer, later a man in a canoe', colors: [brown]}
+        history: >-
+          The first fifty shows one of the royal drummers for whom Burundi is famous. A new design of 1994 turned to the
+          boatmen of Lake Tanganyika, and both are common in collections.
+      - id: bi-1977-100
+        value: 100
+        words: [CENT FRANCS]
+        years: [1977, 2011]
+        pick: '44'
+        estimates: {VF: 0.6, UNC: 2}
+        front: {subject: Prince Louis Rwagasore, colors: [purple]}
+        back: {subject: Building a house}
+        history: >-
+          Prince Louis Rwagasore led the movement for independence and won the election of 1961, but was assassinated
+          weeks later. He was trusted by Hutu and Tutsi alike and is the chief national hero.
+      - id: bi-1977-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        pick: '38'
+        estimates: {VF: 1.5, UNC: 6}
+        back: {subject: The bank's building}
+        history: >-
+          The five hundred went through several designs. One of 1995 portrays Melchior Ndadaye, the first elected
+          president, whose murder by soldiers after three months in office had set off the civil war.
+      - id: bi-1977-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        years: [1977, 2009]
+        pick: '39'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Long-horned cattle, colors: [green]}
+        history: >-
+          Cattle with great lyre-shaped horns are the traditional measure of wealth and standing in Burundi. They are
+          praised in poetry, and a customary greeting wishes the other person many herds.
+      - id: bi-1977-2000
+        value: 2000
+        words: [DEUX MILLE FRANCS]
+        years: [2001, 2008]
+        pick: '41'
+        estimates: {VF: 3, UNC: 10}
+        front: {subject: A harvest, colors: [blue, green]}
+        back: {subject: A dam and its lake}
+        history: >-
+          The two thousand was introduced in 2001, during the civil war. Nine Burundians in ten live by farming small
+          plots on the hills, with coffee and tea as the only large exports.
+      - id: bi-1977-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        pick: '42'
+        estimates: {VF: 6, UNC: 22}
+        back: {subject: The port of Bujumbura}
+        history: >-
+          Bujumbura's port on Lake Tanganyika is the landlocked country's link with the railway to the Indian Ocean. The
+          five thousand was the highest value until a ten thousand appeared in 2004.
+      - id: bi-1977-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        years: [2004, 2013]
+        pick: '43'
+        estimates: {VF: 10, UNC: 32}
+        front: {subject: Louis Rwagasore and Melchior Ndadaye}
+        back: {subject: A classroom}
+        history: >-
+          Two murdered leaders, a prince and the first Hutu president, share the highest note as a gesture of
+          reconciliation. It was issued as the peace agreements that ended the civil war took effect.
+  - id: bi-2015
+    name: Series of 2015
+    years: [2015, null]
+    calendar: gregorian
+    tender: current
+    printer: oberthur
+    material: paper
+    rarity: common
+    front:
+      text: [IBANKI YA REPUBLIKA Y'UBURUNDI, UWUZOKWIGANA IYI NOTI AZOPFUNGWA, AMAFARANGA]
+      numerals: [top-left, bottom-right]
+      name_at: [[0.48, 0.05, 0.5, 0.08]]
+    back:
+      text: [BANQUE DE LA REPUBLIQUE DU BURUNDI, LE GOUVERNEUR, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]
+      numerals: [top-right, bottom-left]
+      words_at: [[0.85, 0.21, 0.13, 0.15]]
+      name_at: [[0.02, 0.04, 0.61, 0.08]]
+    serial: {masks: ['@@ #######'], regions: [[0.59, 0.13, 0.2, 0.08], [0.04, 0.84, 0.2, 0.08]], copies: 2}
+    features:
+      - {id: watermark}
+      - {id: windowed-thread}
+      - {id: color-shift-ink}
+      - {id: see-through-register}
+      - {id: tactile-marks}
+    history: >-
+      Smaller and brighter notes replaced all the old ones in 2015, just as a dispute over the president's third term
+      plunged the country into a new crisis. They are lettered in Kirundi on the front and French on the back, where
+      each picture is framed by the outline of Burundi. A fish from Lake Tanganyika forms the see-through mark.
+    types:
+      - id: bi-2015-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        pick: '50'
+        estimates: {UNC: 1.5}
+        front: {subject: A crocodile and a coffee branch, colors: [orange]}
+        back: {subject: A boat on Lake Tanganyika}
+        history: >-
+          Nile crocodiles live in the Rusizi delta near Bujumbura, where one giant nicknamed Gustave became a legend.
+          The coffee beside it provides much of the country's small income from exports.
+      - id: bi-2015-1000
+        value: 1000
+        words: [MILLE FRANCS, AMAFARANGA IGIHUMBI]
+        material: hybrid
+        size: [125, 65]
+        pick: '51'
+        estimates: {UNC: 2}
+        front: {subject: Cattle, colors: [green]}
+        back: {subject: Banana plants}
+        history: >-
+          Cattle and bananas are the two pillars of life on the hills. Much of the banana crop is brewed into beer,
+          which is shared through long straws at every family ceremony.
+      - id: bi-2015-2000
+        value: 2000
+        words: [DEUX MILLE FRANCS]
+        pick: '52'
+        estimates: {UNC: 3}
+        front: {subject: An antelope and a pineapple, colors: [pink, purple]}
+        back: {subject: Work in the fields}
+        history: >-
+          Farmers hoe a field on the back, in one of the most densely settled rural countries in Africa. The franc has
+          lost much of its value since this note was introduced.
+      - id: bi-2015-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        size: [138, 69]
+        pick: '53'
+        estimates: {UNC: 6}
+        front: {subject: Dancers with drums, colors: [blue, gray]}
+        varieties:
+          - {name: 'Blue, 2015 and 2018', pick: '53'}
+          - {name: 'Gray, from 2022'}
+        history: >-
+          The royal drummers of Burundi enter with their heavy drums balanced on their heads. The blue note was canceled
+          on ten days' notice in June 2023 and replaced by a gray version.
+      - id: bi-2015-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        size: [144, 72]
+        pick: '54'
+        estimates: {UNC: 10}
+        front: {subject: Louis Rwagasore and Melchior Ndadaye, colors: [yellow, pink]}
+        varieties:
+          - {name: 'Yellow, 2015 and 2018', pick: '54'}
+          - {name: 'Pink, from 2022'}
+        history: >-
+          The hero of independence and the first elected president, both assassinated, share the highest value. The
+          yellow note was canceled in June 2023 to force hoarded cash into banks, and a pink one took its place.

@@ -22,7 +22,7 @@ series:
     size: [150, 70]
     rarity: common
     front: {text: [BANQUE CENTRALE DU CONGO, LE GOUVERNEUR]}
-    back: {text: [CENTRAL BANK OF CONGO, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]}
+    back: {text: [BANQUE CENTRALE DU CONGO, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]}
     serial: {masks: ['@ ####### @', '@@ ####### @']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows an okapi's head.}
@@ -93,6 +93,7 @@ series:
           subject: A Chokwe mask
           text: [MWANA PWO]
           numerals: [top-left, top-right, bottom-left, bottom-right]
+          words_at: [[0.02, 0.22, 0.04, 0.53]]
           name_at: [[0.36, 0.04, 0.32, 0.18]]
           colors: [pink, purple]
         back:
@@ -101,7 +102,7 @@ series:
           name_at: [[0.34, 0.04, 0.48, 0.12]]
         serial:
           masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
+          regions: [[0.3, 0.87, 0.24, 0.08], [0.91, 0.04, 0.04, 0.63]]
           copies: 2
         features:
           - id: watermark
@@ -219,6 +220,17 @@ series:
         history: >-
           The Congo peafowl, the only peacock native to Africa, was discovered in 1936 after a scientist noticed an odd
           feather in a headdress. The Hemba carving on the front portrays an ancestor.
+      - id: cd-1997-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        years: [2006, null]
+        pick: '103'
+        estimates: {UNC: 12}
+        front: {subject: Buffaloes and a Kuba statuette, colors: [purple]}
+        back: {subject: A bird and banana plants}
+        history: >-
+          The carving portrays a king of the Kuba, whose court was famous for its art. The note is dated from 2006 but
+          was held back until 2012, for fear that it would stir memories of hyperinflation.
       - id: cd-1997-20000
         value: 20000
         words: [VINGT MILLE FRANCS]
@@ -238,3 +250,105 @@ series:
         history: >-
           The country's highest note was released in 2012 and is worth less than ten dollars. Its giraffes survive in
           the Congo only in Garamba National Park, where a few dozen are under constant guard.
+  - id: cd-1997-low
+    name: Centimes and small francs
+    years: [1997, 1997]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANQUE CENTRALE DU CONGO, LE GOUVERNEUR]}
+    back: {text: [BANQUE CENTRALE DU CONGO, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]}
+    serial: {masks: ['@ ####### @']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+    history: >-
+      The Congolese franc was launched on 30 June 1998, a year after Mobutu's fall, at one for a hundred thousand new
+      zaïres. It began at about seventy American cents, and even the centimes were issued on paper. War broke out again
+      five weeks later, and the inflation that followed made the small notes useless. Their wildlife and masks have made
+      them favorites with collectors.
+    types:
+      - id: cd-1997-low-0.01
+        value: 0.01
+        numeral: '1'
+        label: 1 Centime
+        words: [UN CENTIME]
+        printer: tumba-bruk
+        pick: '80'
+        estimates: {UNC: 1.5}
+        front: {subject: A coffee harvest, colors: [purple, brown]}
+        back: {subject: The Nyiragongo volcano}
+        history: >-
+          Nyiragongo, above the city of Goma, is known for the lake of lava in its crater. It erupted in 2002, a few
+          years after this note was issued, and buried part of the city.
+      - id: cd-1997-low-0.05
+        value: 0.05
+        numeral: '5'
+        label: 5 Centimes
+        words: [CINQ CENTIMES]
+        pick: '81'
+        estimates: {UNC: 1.5}
+        front: {subject: A Suku mask, colors: [purple]}
+        back: {subject: A Zande harp}
+        history: >-
+          The Suku of the southwest wear helmet masks at the initiation of boys. The harp, with its carved head, comes
+          from the Zande of the far north, at the other end of the country.
+      - id: cd-1997-low-0.1
+        value: 0.1
+        numeral: '10'
+        label: 10 Centimes
+        words: [DIX CENTIMES]
+        printer: tumba-bruk
+        pick: '82'
+        estimates: {UNC: 1.5}
+        front: {subject: A Pende mask, colors: [red, brown]}
+        back: {subject: Pende dancers}
+        history: >-
+          The masks of the Pende people represent village characters such as the chief, the clown and the beauty. They
+          are among the Congolese carvings that most impressed European artists a century ago.
+      - id: cd-1997-low-0.2
+        value: 0.2
+        numeral: '20'
+        label: 20 Centimes
+        words: [VINGT CENTIMES]
+        printer: tumba-bruk
+        pick: '83'
+        estimates: {UNC: 1.5}
+        front: {subject: An antelope, colors: [teal, green]}
+        back: {subject: Antelopes in Upemba National Park}
+        history: >-
+          Upemba, a park of high grassland and marshes in Katanga, was created in 1939. Its herds suffered badly in the
+          wars that began just as this note went into circulation.
+      - id: cd-1997-low-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Centimes
+        words: [CINQUANTE CENTIMES]
+        pick: '84'
+        estimates: {UNC: 2}
+        front: {subject: An okapi, colors: [brown]}
+        back: {subject: Okapis in the Epulu reserve}
+        history: >-
+          The okapi, a forest relative of the giraffe, lives only in Congo and was unknown to science until 1901. It
+          returned on the thousand-franc note after inflation had done away with this one.
+      - id: cd-1997-low-1
+        value: 1
+        words: [UN FRANC]
+        pick: '85'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: A copper smelter in Lubumbashi, colors: [purple, blue]}
+        back: {subject: Patrice Lumumba and his companions under arrest}
+        history: >-
+          The back shows Patrice Lumumba, the first prime minister, bound with two companions before their murder in
+          January 1961. Few banknotes anywhere portray a national hero at such a moment.
+      - id: cd-1997-low-5
+        value: 5
+        words: [CINQ FRANCS]
+        pick: '86'
+        estimates: {VF: 3, UNC: 12}
+        front: {subject: Rhinoceroses in Garamba National Park, colors: [purple]}
+        back: {subject: The Kamwanga Falls}
+        history: >-
+          Garamba was the last wild home of the northern white rhinoceros. About thirty were alive there when this note
+          was issued, and none has been seen in the park since 2006.

@@ -4,7 +4,7 @@ country: Madagascar
 country_code: MG
 region: Africa
 years: [1973, null]
-printed_names: [BANKY FOIBEN'I MADAGASIKARA, BANQUE CENTRALE DE MADAGASCAR]
+printed_names: [BANKY FOIBEN'I MADAGASIKARA, BANQUE CENTRALE DE MADAGASCAR, BANKY FOIBEN'NY REPOBLIKA MALAGASY]
 languages: [fr]
 number_words:
   ZATO: 100
@@ -17,11 +17,329 @@ number_words:
   ROA ALINA: 20000
 currencies:
   mga: {code: MGA, unit: Ariary, plural: Ariary, printed: [ARIARY]}
-  mgf: {code: MGF, unit: Franc, plural: Francs, printed: [FRANC, FRANCS]}
+  mgf: {code: MGF, unit: Franc, plural: Francs, printed: [FRANC, FRANCS, ARIARY]}
 history: >-
   Madagascar left the French franc zone in 1973. Its notes long showed two values, in francs and in ariary worth five
   francs each, until the ariary became the only unit in 2005.
 series:
+  - id: mg-1974
+    name: Malagasy Republic francs
+    currency: mgf
+    years: [1974, 1982]
+    calendar: none
+    tender: withdrawn
+    printer: banque-de-france
+    material: paper
+    rarity: common
+    front: {text: [BANKY FOIBEN'NY REPOBLIKA MALAGASY, BANQUE CENTRALE DE LA REPUBLIQUE MALGACHE]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
+    history: >-
+      Madagascar founded its own central bank in 1973, after protests had toppled a president who was thought too close
+      to France. The first notes were nonetheless printed in France, in its soft and colorful style. Each gives its
+      value in francs and also in ariary, the old silver dollar of the Merina kingdom, in which people had never stopped
+      counting.
+    types:
+      - id: mg-1974-50
+        value: 50
+        words: [CINQUANTE FRANCS]
+        pick: '62'
+        estimates: {VF: 4, UNC: 16}
+        front: {subject: A young man, colors: [purple]}
+        back: {subject: A fruit market}
+        history: >-
+          Fifty francs was ten ariary, and this was the last note of so small a value. The market on the back is piled
+          with the tropical fruit of the island's east coast.
+      - id: mg-1974-100
+        value: 100
+        words: [CENT FRANCS]
+        pick: '63'
+        estimates: {VF: 4, UNC: 18}
+        front: {subject: An old woman, colors: [brown]}
+        back: {subject: Planting rice}
+        history: >-
+          Rice came to Madagascar with settlers from Southeast Asia and is eaten at every meal. Women set out the
+          seedlings by hand in flooded fields, as on the back of this note.
+      - id: mg-1974-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        pick: '64'
+        estimates: {VF: 9, UNC: 40}
+        front: {subject: A woman and a comet moth, colors: [green]}
+        back: {subject: Dancers}
+        history: >-
+          The comet moth, with tails as long as a hand, lives only in the rainforests of Madagascar. It has made this
+          note a favorite among collectors of butterflies and insects on money.
+      - id: mg-1974-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        pick: '65'
+        estimates: {VF: 12, UNC: 55}
+        front: {subject: A man and lemurs, colors: [blue]}
+        back: {subject: Baobabs}
+        history: >-
+          Lemurs and baobabs are the two best-known emblems of an island that has been cut off for millions of years.
+          Six of the world's eight kinds of baobab are native only here.
+      - id: mg-1974-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        rarity: scarce
+        pick: '66'
+        estimates: {VF: 35, UNC: 150}
+        front: {subject: A woman and zebus}
+        back: {subject: 'Coffee, vanilla and an orchid'}
+        history: >-
+          The highest value displays the island's wealth in cattle and export crops. Madagascar grows most of the
+          world's vanilla, an orchid whose every flower has to be pollinated by hand.
+  - id: mg-1983
+    name: Democratic Republic francs
+    currency: mgf
+    years: [1983, 1994]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANKY FOIBEN'I MADAGASIKARA]}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
+      - {id: security-thread}
+    history: >-
+      These notes belong to the socialist republic of Didier Ratsiraka, a naval officer who took power in 1975. The
+      bank's name is given only in Malagasy, and the fronts portray ordinary people of different ages. The franc was
+      devalued repeatedly as foreign debts fell due. A revision in 1988 made the value in ariary, one fifth of the
+      figure in francs, more prominent.
+    types:
+      - id: mg-1983-500
+        value: 500
+        words: [CINQ CENTS FRANCS, ARIARY ZATO]
+        years: [1983, 1993]
+        pick: '71'
+        estimates: {VF: 1.5, UNC: 6}
+        front: {subject: A boy with a net of fish, colors: [brown, red]}
+        back: {subject: The port of Toamasina}
+        history: >-
+          A young fisherman shows his catch on the front. Toamasina, on the back, is the island's main port, on the east
+          coast, and was a stronghold of President Ratsiraka.
+      - id: mg-1983-1000
+        value: 1000
+        words: [MILLE FRANCS, ROAN-JATO ARIARY]
+        years: [1983, 1993]
+        pick: '72'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: The flute player Rakoto Frah, colors: [purple, brown]}
+        back: {subject: 'Coffee, vanilla and cloves'}
+        history: >-
+          Rakoto Frah was the great master of the sodina, the highland flute, and played it around the world. He was
+          pictured on this note in his lifetime, yet lived and died poor.
+      - id: mg-1983-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS, ARIVO ARIARY]
+        pick: '73'
+        estimates: {VF: 7, UNC: 30}
+        front: {subject: A woman and child, colors: [blue]}
+        history: >-
+          A mother and child appear on the five thousand, known in the markets as a thousand ariary. Visitors were often
+          confused by prices that were spoken in one unit and written in the other.
+      - id: mg-1983-10000
+        value: 10000
+        words: [DIX MILLE FRANCS, ROA ARIVO ARIARY]
+        pick: '74'
+        estimates: {VF: 14, UNC: 60}
+        front: {subject: A girl with a sheaf, colors: [green]}
+        back: {subject: Work in the rice fields}
+        history: >-
+          The first ten thousand is devoted to rice. Madagascar had once exported it, but became a large importer in
+          these years, when the state held down the prices paid to farmers.
+  - id: mg-1994
+    name: Last franc series
+    currency: mgf
+    years: [1993, 2002]
+    calendar: none
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANKY FOIBEN'I MADAGASIKARA]}
+    serial: {masks: ['@ ########']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      The last notes counted mainly in francs came out as Madagascar returned to free elections and let its currency
+      float, whereupon it lost half its value in 1994. They are richly colored and show the peoples, crafts and wildlife
+      of the different regions. Each carries two figures, the value in francs and a fifth of it in ariary. They were
+      demonetized at the end of 2009.
+    types:
+      - id: mg-1994-500
+        value: 500
+        words: [ARIARY ZATO]
+        years: [1994, 2002]
+        size: [128, 76]
+        pick: '75'
+        estimates: {VF: 1, UNC: 3}
+        front: {subject: A girl, colors: [brown, green]}
+        back: {subject: Herdsmen with zebus}
+        history: >-
+          Zebu cattle are the measure of a family's wealth in the south and west, and are sacrificed at weddings and
+          funerals. A zebu's head also forms the watermark of Malagasy notes.
+      - id: mg-1994-1000
+        value: 1000
+        words: [ROAN-JATO ARIARY]
+        years: [1994, 2002]
+        size: [128, 76]
+        pick: '76'
+        estimates: {VF: 1, UNC: 3.5}
+        front: {subject: A young man and fishing boats, colors: [blue, brown]}
+        back: {subject: A woman with shellfish and fishermen}
+        history: >-
+          The Vezo of the southwest coast live from the sea, sailing outrigger canoes like those that first brought
+          people to the island. The back shows their nets and a basket of shellfish.
+      - id: mg-1994-2500
+        value: 2500
+        words: [DIMAN-JATO ARIARY]
+        size: [147, 76]
+        pick: '81'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: A woman}
+        back: {subject: 'Artisans, or wildlife on the first version'}
+        history: >-
+          The odd figure of two thousand five hundred francs makes sense as five hundred ariary. It was one of the first
+          notes to put the Malagasy unit ahead of the French one.
+      - id: mg-1994-5000
+        value: 5000
+        words: [ARIVO ARIARY]
+        years: [1995, 2002]
+        size: [156, 76]
+        pick: '78'
+        estimates: {VF: 3, UNC: 11}
+        front: {subject: A young man and cane cutters, colors: [purple]}
+        back: {subject: Lemurs and birds}
+        history: >-
+          Cane cutters and baobabs place this note in the dry west of the island. About nine tenths of Madagascar's
+          plants and animals are found nowhere else, and many are threatened.
+      - id: mg-1994-10000
+        value: 10000
+        words: [ROA ARIVO ARIARY]
+        years: [1995, 2002]
+        pick: '79'
+        estimates: {VF: 5, UNC: 18}
+        front: {subject: An old man and carvings, colors: [brown]}
+        back: {subject: Woodcarvers}
+        history: >-
+          The ten thousand honors woodcarving, a craft used for everything from shutters to tomb posts. The geometric
+          work of the Zafimaniry people has since been recognized by UNESCO as a world heritage.
+      - id: mg-1994-25000
+        value: 25000
+        words: [DIMY ARIVO ARIARY]
+        pick: '82'
+        estimates: {VF: 10, UNC: 35}
+        front: {subject: 'A woman and child, or a man on the first version'}
+        history: >-
+          The highest value ever printed in francs was five thousand ariary. It exists in two designs, and the earlier
+          one shows savika, the highland sport of wrestling a zebu bull.
+  - id: mg-2003
+    name: First ariary series
+    years: [2003, 2016]
+    calendar: gregorian
+    material: paper
+    rarity: common
+    front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY]}
+    back: {text: [LA LOI PUNIT DE TRAVAUX FORCES A PERPETUITE TOUT CONTREFACTEUR DE MONNAIE]}
+    serial: {masks: ['@ ####### @']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      President Marc Ravalomanana made the ariary the official unit, dropping the franc as a colonial leftover. Notes
+      with the ariary in large figures appeared from July 2003, and the change took legal effect in January 2005. The
+      earlier printings still give the value in francs, five times as great, in small type. The pictures show landscapes
+      and crafts in place of portraits.
+    types:
+      - id: mg-2003-100
+        value: 100
+        words: [ARIARY ZATO]
+        years: [2004, 2016]
+        size: [120, 60]
+        pick: '86'
+        estimates: {UNC: 1}
+        front: {subject: A traveler's palm and the tsingy, colors: [blue]}
+        back: {subject: A bay with a conical island}
+        history: >-
+          The fan-shaped traveler's palm is the national emblem. Behind it stand the tsingy, a forest of limestone
+          needles whose name is said to mean a place where one cannot walk barefoot.
+      - id: mg-2003-200
+        value: 200
+        words: [ROANJATO ARIARY]
+        years: [2004, 2016]
+        size: [125, 62]
+        pick: '87'
+        estimates: {UNC: 1.2}
+        front: {subject: A village gate, colors: [green]}
+        back: {subject: Carved tomb posts}
+        history: >-
+          Highland villages were once closed at night by rolling a great stone disk across the gate. The carved posts on
+          the back, called aloalo, are raised on the tombs of the Mahafaly in the south.
+      - id: mg-2003-500
+        value: 500
+        words: [DIMANJATO ARIARY]
+        years: [2004, 2016]
+        pick: '88'
+        estimates: {UNC: 1.5}
+        front: {subject: A basket weaver, colors: [brown]}
+        back: {subject: A herdsman with zebus}
+        history: >-
+          A craftsman plaits fibers on the front, and zebus fill the back. The humped cattle came from Africa about a
+          thousand years ago and are still central to every important ceremony.
+      - id: mg-2003-1000
+        value: 1000
+        words: [ARIVO ARIARY]
+        years: [2004, 2016]
+        size: [138, 69]
+        pick: '89'
+        estimates: {UNC: 2.5}
+        front: {subject: Lemurs and a tortoise, colors: [purple]}
+        back: {subject: Sisal and cactus}
+        history: >-
+          The animals on the front live only in Madagascar. The plants on the back are newcomers from the Americas that
+          have spread across the dry south, where sisal is grown on large estates.
+      - id: mg-2003-2000
+        value: 2000
+        words: [ROA ARIVO ARIARY]
+        calendar: none
+        size: [144, 72]
+        pick: '90'
+        estimates: {UNC: 4}
+        front: {subject: Baobabs, colors: [green]}
+        back: {subject: Rice terraces}
+        history: >-
+          The giant baobabs of the west coast can live for many centuries and store water in their trunks. The terraces
+          on the back were carved from the highland slopes by Betsileo rice farmers.
+      - id: mg-2003-5000
+        value: 5000
+        words: [DIMY ARIVO ARIARY]
+        calendar: none
+        size: [150, 75]
+        pick: '91'
+        estimates: {UNC: 8}
+        front: {subject: Sailing boats}
+        back: {subject: The bay of Tôlanaro}
+        history: >-
+          Sailing canoes still carry much of the trade along coasts that have few roads. The bay on the back lies at
+          Tôlanaro, where the French built Fort Dauphin in the seventeenth century.
+      - id: mg-2003-10000
+        value: 10000
+        words: [IRAY ALINA ARIARY]
+        calendar: none
+        size: [157, 78]
+        pick: '92'
+        estimates: {UNC: 14}
+        front: {subject: The Silver Palace in Antananarivo}
+        back: {subject: Building a road}
+        history: >-
+          The wooden palace was part of the royal compound that burned in 1995. Road building, on the back, was the
+          favorite cause of President Ravalomanana, who had made his fortune delivering yogurt.
   - id: mg-2017
     name: Madagascar and its riches
     years: [2017, null]
@@ -30,8 +348,11 @@ series:
     printer: giesecke-devrient
     material: paper
     rarity: common
-    front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY]}
-    back: {numerals: [bottom-left, top-right]}
+    front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY], name_at: [[0.5, 0.05, 0.3, 0.17]]}
+    back:
+      text: [BANKY FOIBEN'I MADAGASIKARA, LA LOI PUNIT DE TRAVAUX FORCES A PERPETUITE TOUT CONTREFACTEUR DE MONNAIE]
+      numerals: [bottom-left, top-right]
+      name_at: [[0.03, 0.05, 0.34, 0.19]]
     serial: {masks: ['@ ########'], side: back, regions: [[0.06, 0.3, 0.22, 0.12], [0.76, 0.84, 0.22, 0.12]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
@@ -61,10 +382,13 @@ series:
       - id: mg-2017-200
         value: 200
         words: [ROANJATO ARIARY]
-        size: [119, 62]
+        size: [119, 63]
         pick: '98'
         estimates: {UNC: 1.2}
-        front: {subject: A waterfall on Amber Mountain, numerals: [top-left, [0.54, 0.7, 0.18, 0.16]], colors: [green]}
+        front:
+          subject: A waterfall on Amber Mountain
+          numerals: [top-left, [0.54, 0.7, 0.18, 0.16]]
+          colors: [green, yellow]
         back: {subject: A coastal rock formation}
         history: >-
           Amber Mountain is an island of rainforest in the dry far north, known for its waterfalls and for chameleons
@@ -72,7 +396,7 @@ series:
       - id: mg-2017-500
         value: 500
         words: [DIMANJATO ARIARY]
-        size: [124, 64]
+        size: [124, 66]
         pick: '99'
         estimates: {UNC: 1.5}
         front:
@@ -86,7 +410,7 @@ series:
       - id: mg-2017-1000
         value: 1000
         words: [ARIVO ARIARY]
-        size: [129, 66]
+        size: [129, 69]
         pick: '100'
         estimates: {UNC: 2}
         front: {subject: The Kamoro bridge, numerals: [top-left, [0.51, 0.7, 0.24, 0.16]], colors: [purple, brown]}
@@ -97,7 +421,7 @@ series:
       - id: mg-2017-2000
         value: 2000
         words: [ROA ARIVO ARIARY]
-        size: [134, 68]
+        size: [134, 72]
         pick: '101'
         estimates: {UNC: 2.5}
         front: {subject: A lemur, numerals: [top-left, [0.51, 0.7, 0.24, 0.16]], colors: [green, yellow]}
@@ -108,7 +432,7 @@ series:
       - id: mg-2017-5000
         value: 5000
         words: [DIMY ARIVO ARIARY]
-        size: [139, 70]
+        size: [139, 75]
         pick: '102'
         estimates: {UNC: 4.5}
         front: {subject: A rainforest waterfall, numerals: [top-left, [0.51, 0.7, 0.24, 0.16]], colors: [orange, pink]}
@@ -119,7 +443,7 @@ series:
       - id: mg-2017-10000
         value: 10000
         words: [IRAY ALINA ARIARY]
-        size: [144, 72]
+        size: [144, 78]
         pick: '103'
         estimates: {UNC: 7}
         front: {subject: The port of Ehoala, numerals: [top-left, [0.49, 0.7, 0.28, 0.16]], colors: [brown, yellow]}
@@ -127,3 +451,14 @@ series:
         history: >-
           The deepwater port near Tôlanaro was built to export titanium ore. The valiha, a zither made from a tube of
           bamboo, reflects the Southeast Asian origin of the island's first settlers.
+      - id: mg-2017-20000
+        value: 20000
+        words: [ROA ALINA ARIARY]
+        size: [149, 81]
+        pick: '104'
+        estimates: {UNC: 12}
+        front: {subject: The nickel plant at Ambatovy, numerals: [top-left, [0.49, 0.7, 0.28, 0.16]], colors: [blue]}
+        back: {subject: 'Vanilla, rice and lychees'}
+        history: >-
+          The highest value, new in 2017, sets the nickel and cobalt works of Ambatovy against the traditional crops.
+          The mine was the largest foreign investment that the country had ever received.

@@ -3,7 +3,7 @@ name: Bank of Namibia
 country: Namibia
 country_code: NA
 region: Africa
-years: [1990, null]
+years: [1993, null]
 printed_names: [BANK OF NAMIBIA]
 languages: [en]
 currencies:
@@ -12,6 +12,85 @@ history: >-
   Namibia won independence from South Africa in 1990 and introduced its own dollar three years later. It is held
   equal to the rand, which remains legal tender in the country.
 series:
+  - id: na-1993
+    name: First Witbooi series
+    years: [1993, 2011]
+    calendar: none
+    material: paper
+    rarity: common
+    front:
+      subject: Hendrik Witbooi and the Parliament building
+      text: [BANK OF NAMIBIA, NAMIBIA DOLLARS, HENDRIK WITBOOI]
+    back: {text: [BANK OF NAMIBIA]}
+    serial: {masks: ['@ #######', '@ ########']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows Hendrik Witbooi.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: microprint}
+    history: >-
+      Namibia won independence from South Africa in 1990 and introduced its dollar three years later, at par with the
+      rand, which remains legal tender. Every note of the first series portrays Hendrik Witbooi, the Nama chief who
+      fought German colonial rule and died in battle in 1905. Each back shows a different antelope. The first printings
+      were made in Sweden.
+    types:
+      - id: na-1993-10
+        value: 10
+        words: [TEN NAMIBIA DOLLARS]
+        size: [129, 70]
+        pick: '4'
+        estimates: {VF: 1.5, UNC: 5}
+        front: {colors: [blue]}
+        back: {subject: Springboks}
+        history: >-
+          The springbok can live for long periods without drinking and is common across Namibia's dry plains. Witbooi
+          gave up his place on this value to the first president, Sam Nujoma, in 2012.
+      - id: na-1993-20
+        value: 20
+        words: [TWENTY NAMIBIA DOLLARS]
+        years: [1996, 2011]
+        size: [134, 70]
+        pick: '6'
+        estimates: {VF: 2.5, UNC: 8}
+        front: {colors: [orange]}
+        back: {subject: Red hartebeest}
+        history: >-
+          The twenty was added in 1996 to fill the gap between the ten and the fifty. Its long-faced hartebeest are
+          among the fastest antelopes and roam the grasslands of the Kalahari.
+      - id: na-1993-50
+        value: 50
+        words: [FIFTY NAMIBIA DOLLARS]
+        size: [140, 70]
+        pick: '8'
+        estimates: {VF: 5, UNC: 16}
+        front: {colors: [green]}
+        back: {subject: Kudus}
+        history: >-
+          Kudus thrive on Namibia's cattle ranches and are a well-known hazard on the roads at night. The original fifty
+          of 1993 is worth more than the revised versions that followed it.
+      - id: na-1993-100
+        value: 100
+        words: [ONE HUNDRED NAMIBIA DOLLARS]
+        size: [146, 70]
+        pick: 9A
+        estimates: {VF: 9, UNC: 28}
+        front: {colors: [red]}
+        back: {subject: Oryx}
+        history: >-
+          The oryx, able to endure the heat of the Namib dunes, is the national animal and supports the coat of arms.
+          The hundred was the highest value when the dollar was launched.
+      - id: na-1993-200
+        value: 200
+        words: [TWO HUNDRED NAMIBIA DOLLARS]
+        years: [1996, 2011]
+        size: [152, 70]
+        pick: '10'
+        estimates: {VF: 17, UNC: 50}
+        front: {colors: [purple]}
+        back: {subject: Roan antelopes}
+        history: >-
+          The roan antelope is rare in Namibia and lives mainly in the wetter northeast. Witbooi's diaries and letters,
+          which argue for African independence, are listed by UNESCO among the world's documentary treasures.
   - id: na-2012
     name: Series of 2012
     years: [2012, null]
@@ -90,3 +169,32 @@ series:
         history: >-
           Witbooi's followers tied white cloths over their hats, as he does in the portrait. The roan antelope on
           the back of the highest value is a rare animal of the wetter woodlands in the northeast.
+  - id: na-2020
+    name: Thirty years of independence
+    years: [2020, 2020]
+    calendar: gregorian
+    tender: current
+    material: polymer
+    rarity: common
+    commemorative: true
+    front: {text: [BANK OF NAMIBIA, NAMIBIA DOLLARS]}
+    back: {text: [BANK OF NAMIBIA]}
+    features:
+      - {id: clear-window}
+      - {id: raised-print, side: front}
+    history: >-
+      Namibia marked thirty years of independence in March 2020 with its first commemorative note and its first on
+      polymer. The value was chosen to match the anniversary, and the note circulates beside the ordinary series. Its
+      theme is the peaceful handing on of power, in a country that has held regular elections ever since South African
+      rule ended.
+    types:
+      - id: na-2020-30
+        value: 30
+        words: [THIRTY NAMIBIA DOLLARS]
+        pick: '18'
+        estimates: {UNC: 6}
+        front: {subject: 'Sam Nujoma, Hifikepunye Pohamba and Hage Geingob'}
+        back: {subject: A black rhinoceros}
+        history: >-
+          The first three presidents appear together on the front. The rhinoceros on the back stands for conservation,
+          which Namibia was among the first countries in the world to write into its constitution.

@@ -16,13 +16,22 @@ series:
     name: Garang series
     years: [2011, null]
     calendar: gregorian
-    material: paper
-    rarity: common
     tender: current
     printer: de-la-rue
-    serial: {masks: ['@@ #######']}
-    front: {subject: John Garang, text: [BANK OF SOUTH SUDAN, PROMISE TO PAY THE BEARER ON DEMAND]}
-    back: {text: [BANK OF SOUTH SUDAN]}
+    material: paper
+    rarity: common
+    front:
+      subject: John Garang
+      text: [BANK OF SOUTH SUDAN, PROMISE TO PAY THE BEARER ON DEMAND]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      words_at: [[0.36, 0.38, 0.26, 0.25]]
+      name_at: [[0.31, 0.08, 0.35, 0.24]]
+    back:
+      text: [BANK OF SOUTH SUDAN]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
+      words_at: [[0.36, 0.68, 0.28, 0.25]]
+      name_at: [[0.33, 0.1, 0.36, 0.23]]
+    serial: {masks: ['@@ #######'], regions: [[0.7, 0.23, 0.22, 0.1], [0.02, 0.21, 0.05, 0.56]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Garang.}
       - {id: security-thread}
@@ -30,8 +39,8 @@ series:
     history: >-
       The world's newest country flew in its currency days after independence in July 2011. Every note shows John
       Garang, who led the southern rebellion for twenty-two years and died in a helicopter crash months after signing
-      the peace. The first printings had no date. Civil war from 2013 and interrupted oil exports have since made
-      the lower values worthless as money.
+      the peace. The first printings had no date. Civil war from 2013 and interrupted oil exports have since made the
+      lower values worthless as money.
     types:
       - id: ss-2011-1
         value: 1
@@ -60,11 +69,47 @@ series:
         words: [TEN SOUTH SUDANESE POUNDS]
         pick: '12'
         estimates: {UNC: 1.5}
-        front: {colors: [blue]}
+        front: {colors: [green, blue]}
         back: {subject: A buffalo and a pineapple}
+        varieties:
+          - {name: 'Blue, undated', pick: '7'}
+          - {name: 'Green, from 2015', pick: '12'}
         history: >-
-          A buffalo and a pineapple stand for wildlife and for the fertile green belt of the far south. Garang,
-          who held a doctorate in agricultural economics from Iowa, hoped that farming would be the country's future.
+          A buffalo and a pineapple stand for wildlife and for the fertile green belt of the far south. Garang, who held
+          a doctorate in agricultural economics from Iowa, hoped that farming would be the country's future.
+      - id: ss-2011-20
+        value: 20
+        words: [TWENTY SOUTH SUDANESE POUNDS]
+        years: [2015, null]
+        pick: '13'
+        estimates: {UNC: 2}
+        front: {colors: [brown]}
+        back: {subject: Oryx and an oil derrick}
+        history: >-
+          The twenty replaced the awkward twenty-five in 2016 and took over its design. The derrick stands for oil,
+          which provides nearly all of the government's income but must be piped out through Sudan.
+      - id: ss-2011-25
+        value: 25
+        words: [TWENTY FIVE SOUTH SUDANESE POUNDS]
+        years: [2011, 2011]
+        calendar: none
+        pick: '8'
+        estimates: {VF: 3, UNC: 10}
+        front: {colors: [brown, orange]}
+        back: {subject: Oryx and an oil derrick}
+        history: >-
+          This unusual value belongs to the first issue, printed in secret before independence in July 2011. It was
+          worth about eight American dollars then, and was dropped in favor of a twenty.
+      - id: ss-2011-50
+        value: 50
+        words: [FIFTY SOUTH SUDANESE POUNDS]
+        pick: '14'
+        estimates: {UNC: 3}
+        front: {colors: [purple]}
+        back: {subject: Elephants}
+        history: >-
+          Elephants survived the decades of war by retreating into the Sudd, the vast swamp of the White Nile. Aerial
+          surveys after the peace of 2005 found far more wildlife than anyone had expected.
       - id: ss-2011-100
         value: 100
         words: [ONE HUNDRED SOUTH SUDANESE POUNDS]
@@ -75,3 +120,23 @@ series:
         history: >-
           The lion note was the highest value at independence, worth more than thirty dollars. It now buys almost
           nothing, and notes of 500 and 1,000 pounds have been added above it.
+      - id: ss-2011-500
+        value: 500
+        words: [FIVE HUNDRED SOUTH SUDANESE POUNDS]
+        years: [2018, null]
+        pick: '16'
+        estimates: {UNC: 5}
+        back: {subject: The Nile}
+        history: >-
+          The five hundred was added in 2018, after civil war and the loss of oil income had sent prices soaring. The
+          pound had fallen from three to the dollar to well over a hundred.
+      - id: ss-2011-1000
+        value: 1000
+        words: [ONE THOUSAND SOUTH SUDANESE POUNDS]
+        years: [2020, null]
+        pick: '17'
+        estimates: {UNC: 6}
+        back: {subject: Ostriches}
+        history: >-
+          The thousand, with its ostriches, is the highest note of the world's youngest country. Garang, on the front,
+          died in a helicopter crash in 2005, six years before the independence that he had made possible.
