@@ -161,7 +161,7 @@ series:
           meters high and among the largest in Africa by volume of water.
   - id: ao-1973
     name: Camões series
-    years: [1973, 1975]
+    years: [1973, 1973]
     calendar: gregorian
     tender: withdrawn
     material: paper

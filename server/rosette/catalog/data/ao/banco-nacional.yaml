@@ -88,7 +88,7 @@ series:
   - id: ao-1984
     name: Two presidents series of 1984
     currency: aok
-    years: [1984, 1990]
+    years: [1984, 1987]
     calendar: gregorian
     tender: withdrawn
     material: paper

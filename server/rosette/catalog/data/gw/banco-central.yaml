@@ -12,3 +12,166 @@ currencies:
 history: >-
   Guinea-Bissau issued pesos showing heroes of its war against Portugal, among them Amílcar Cabral. Inflation led
   it to join the CFA franc in 1997, and leftover notes are plentiful in new condition.
+series:
+  - id: gw-1975
+    name: National Bank series
+    years: [1975, 1984]
+    calendar: gregorian
+    tender: withdrawn
+    material: paper
+    rarity: common
+    front: {text: [BANCO NACIONAL DA GUINÉ-BISSAU]}
+    back: {text: [BANCO NACIONAL DA GUINÉ-BISSAU, A LEI PUNE O CONTRAFACTOR]}
+    features:
+      - {id: watermark}
+      - {id: raised-print, side: front}
+    history: >-
+      The peso replaced the Portuguese escudo in 1976, with notes dated on the second anniversary of the declaration of
+      independence. They portray the dead heroes of the liberation war. Higher values and revised designs followed as
+      prices rose, and all carry the title of the National Bank, which was both central bank and the only commercial
+      bank until 1990.
+    types:
+      - id: gw-1975-50
+        value: 50
+        words: [CINQUENTA PESOS]
+        years: [1975, 1983]
+        pick: '5'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Pansau Na Isna}
+        history: >-
+          The guerrilla commander Pansau Na Isna has been on every fifty that the country issued. He came from the
+          Balanta, the rice farmers who supplied most of the rebel army's soldiers.
+      - id: gw-1975-100
+        value: 100
+        words: [CEM PESOS]
+        years: [1975, 1983]
+        pick: '6'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Domingos Ramos}
+        history: >-
+          Domingos Ramos was among the first group of fighters sent to China for training. He led the war in the east
+          until he was killed in 1966, when he was about thirty.
+      - id: gw-1975-500
+        value: 500
+        words: [QUINHENTOS PESOS]
+        years: [1975, 1983]
+        pick: '7'
+        estimates: {VF: 3, UNC: 14}
+        history: >-
+          The five hundred was the highest value when the peso was introduced. The version of 1975 is much scarcer than
+          that of 1983, which was printed after a coup had changed the leadership.
+      - id: gw-1975-1000
+        value: 1000
+        words: [MIL PESOS]
+        years: [1978, 1978]
+        pick: '8'
+        estimates: {VF: 2, UNC: 8}
+        front: {subject: Amílcar Cabral, colors: [green]}
+        back: {subject: An allegory of triumph}
+        history: >-
+          The first thousand honors the founder of the nation, whose half-brother Luís was then its president. Amílcar
+          Cabral's writings on culture and liberation are still read around the world.
+      - id: gw-1975-5000
+        value: 5000
+        words: [CINCO MIL PESOS]
+        years: [1984, 1984]
+        pick: '9'
+        estimates: {VF: 4, UNC: 16}
+        front: {subject: Amílcar Cabral, colors: [brown]}
+        back: {subject: Work in the fields}
+        history: >-
+          The five thousand was added as the government abandoned socialist planning and devalued the peso. Its portrait
+          and its farming scene were used again, in new colors, for the series of 1990.
+  - id: gw-1990
+    name: Last peso series
+    years: [1990, 1993]
+    calendar: gregorian
+    tender: withdrawn
+    printer: de-la-rue
+    material: paper
+    rarity: common
+    front: {text: [BANCO CENTRAL DA GUINÉ-BISSAU]}
+    back: {text: [BANCO CENTRAL DA GUINÉ-BISSAU, A LEI PUNE O CONTRAFACTOR]}
+    serial: {masks: ['@@ ######']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: raised-print, side: front}
+    history: >-
+      Guinea-Bissau won its independence from Portugal in a guerrilla war, and its notes portray the men who died in
+      that struggle. The peso lost value steadily, and in 1997 the country gave it up and joined the West African CFA
+      franc, at sixty-five to one. Leftover stocks of this last series were sold to dealers and are common in new
+      condition.
+    types:
+      - id: gw-1990-50
+        value: 50
+        words: [CINQUENTA PESOS]
+        years: [1990, 1990]
+        pick: '10'
+        estimates: {UNC: 1.5}
+        front:
+          subject: Pansau Na Isna
+          numerals: [[0.88, 0.06, 0.1, 0.15], [0.03, 0.8, 0.1, 0.14]]
+          words_at: [[0.31, 0.3, 0.27, 0.3]]
+          name_at: [[0.02, 0.05, 0.66, 0.11]]
+          colors: [red, pink]
+        back:
+          subject: A village ceremony
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          words_at: [[0.47, 0.86, 0.41, 0.09]]
+          name_at: [[0.15, 0.08, 0.7, 0.1]]
+        history: >-
+          Pansau Na Isna was a guerrilla commander who led the defense of Como island in 1964, the first great battle of
+          the war. He was killed a few years before independence.
+      - id: gw-1990-100
+        value: 100
+        words: [CEM PESOS]
+        years: [1990, 1990]
+        pick: '11'
+        estimates: {UNC: 1.5}
+        front: {subject: Domingos Ramos, colors: [olive]}
+        back: {subject: A bank building}
+        history: >-
+          Domingos Ramos deserted the Portuguese army to become one of the first rebel commanders. He died in 1966 in an
+          attack on the garrison at Madina do Boé, near which independence was later proclaimed.
+      - id: gw-1990-500
+        value: 500
+        words: [QUINHENTOS PESOS]
+        years: [1990, 1990]
+        pick: '12'
+        estimates: {UNC: 2.5}
+        front: {subject: Francisco Mendes, colors: [blue]}
+        back: {subject: A scene of the slave trade}
+        history: >-
+          Francisco Mendes was the first prime minister and died in a car crash in 1978. The back recalls the slave
+          trade, which was run for centuries from the Portuguese forts at Cacheu and Bissau.
+      - id: gw-1990-1000
+        value: 1000
+        words: [MIL PESOS]
+        pick: '13'
+        estimates: {UNC: 2.5}
+        front: {subject: Amílcar Cabral, colors: [brown, orange]}
+        back: {subject: An allegory of triumph}
+        history: >-
+          Amílcar Cabral, an agronomist, founded the liberation movement of both Guinea-Bissau and Cape Verde. He was
+          assassinated in January 1973, eight months before the declaration of independence that he had planned.
+      - id: gw-1990-5000
+        value: 5000
+        words: [CINCO MIL PESOS]
+        pick: '14'
+        estimates: {UNC: 5}
+        front: {subject: Amílcar Cabral, colors: [purple]}
+        back: {subject: Work in the fields}
+        history: >-
+          Cabral had come to know the country's farmers while making an agricultural census for the Portuguese. Rice and
+          cashews remain the basis of life, and the nuts provide nearly all exports.
+      - id: gw-1990-10000
+        value: 10000
+        words: [DEZ MIL PESOS]
+        pick: '15'
+        estimates: {UNC: 8}
+        front: {subject: Amílcar Cabral, colors: [green, olive]}
+        back: {subject: Fishing with nets}
+        history: >-
+          The highest peso note was exchanged for about one hundred and fifty CFA francs in 1997. People fish with hand
+          nets on the back, in a country of tidal creeks and mangroves.

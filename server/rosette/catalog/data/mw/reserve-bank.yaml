@@ -304,7 +304,7 @@ series:
           year that voters chose by referendum to end the one-party state.
   - id: mw-1995
     name: Muluzi series
-    years: [1995, 1996]
+    years: [1995, 1995]
     calendar: gregorian
     tender: withdrawn
     material: paper

@@ -16,7 +16,7 @@ series:
   - id: ng-1958
     name: Federation pounds
     currency: pound
-    years: [1958, 1965]
+    years: [1958, 1958]
     calendar: gregorian
     tender: withdrawn
     printer: waterlow

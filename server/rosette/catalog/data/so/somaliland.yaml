@@ -11,3 +11,119 @@ currencies:
 history: >-
   Somaliland declared independence from Somalia in 1991 and introduced its own shilling three years later. Money
   changers in Hargeisa stack the notes in bricks on the street, and the low values with camels are common in collections.
+series:
+  - id: so-somaliland-1994
+    name: Somaliland shillings
+    years: [1994, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front:
+      subject: The Bank of Somaliland in Hargeisa
+      text: [BAANKA SOMALILAND, HARGEYSA, SL SHILIN]
+      numerals: [top-right, bottom-left]
+      name_at: [[0.28, 0.08, 0.43, 0.1]]
+    back:
+      text: [BAANKA SOMALILAND, SOMALILAND SHILLINGS]
+      numerals: [top-left, bottom-right]
+      name_at: [[0.26, 0.07, 0.48, 0.1]]
+    serial: {masks: ['@@ ######'], regions: [[0.03, 0.38, 0.17, 0.09], [0.8, 0.38, 0.17, 0.09]], copies: 2}
+    features:
+      - {id: security-thread}
+    history: >-
+      The former British Somaliland broke away from Somalia in 1991 and introduced its own shilling in October 1994, as
+      a mark of the statehood that it claimed. The notes are lettered in Somali, English and Arabic. They are worth so
+      little that money changers in Hargeisa stack them in the street like bricks, and move them about by wheelbarrow.
+    types:
+      - id: so-somaliland-1994-5
+        value: 5
+        words: [FIVE SOMALILAND SHILLINGS]
+        years: [1994, 1994]
+        tender: withdrawn
+        pick: '1'
+        estimates: {UNC: 2}
+        front: {subject: The Goodirka building and a kudu, colors: [green]}
+        back: {subject: A camel caravan}
+        history: >-
+          The building on the front, named after the kudu, housed the parliament and later the supreme court. The five
+          was soon made useless by inflation and is found mostly in unused condition.
+      - id: so-somaliland-1994-10
+        value: 10
+        words: [TEN SOMALILAND SHILLINGS]
+        years: [1994, 1996]
+        tender: withdrawn
+        pick: '2'
+        estimates: {UNC: 2}
+        front: {subject: The Goodirka building and a kudu, colors: [purple]}
+        back: {subject: A camel caravan}
+        history: >-
+          Nomads lead their camels past the twin hills outside Hargeisa. Some of these notes were overprinted in 1996
+          for the fifth anniversary of the declaration of independence, mainly for sale to collectors.
+      - id: so-somaliland-1994-20
+        value: 20
+        words: [TWENTY SOMALILAND SHILLINGS]
+        years: [1994, 1996]
+        tender: withdrawn
+        pick: '3'
+        estimates: {UNC: 2.5}
+        front: {subject: The Goodirka building and a kudu, colors: [brown]}
+        back: {subject: A camel caravan}
+        history: >-
+          The camel provides milk, meat and transport, and is the favorite subject of Somali poetry. The new shilling
+          was set at one hundred of Somalia's, whose notes were then declared invalid.
+      - id: so-somaliland-1994-50
+        value: 50
+        words: [FIFTY SOMALILAND SHILLINGS]
+        years: [1994, 2002]
+        tender: withdrawn
+        pick: '7'
+        estimates: {UNC: 2.5}
+        front: {subject: The Goodirka building and a kudu, colors: [blue]}
+        back: {subject: A camel caravan}
+        history: >-
+          The fifty was first printed in the same small size as the lower values and then enlarged in 1996. It was worth
+          one American dollar at the official rate when the currency began.
+      - id: so-somaliland-1994-100
+        value: 100
+        words: [ONE HUNDRED SOMALILAND SHILLINGS]
+        years: [1994, 2002]
+        pick: '5'
+        estimates: {UNC: 2.5}
+        front: {colors: [olive, brown]}
+        back: {subject: Sheep at the port of Berbera}
+        history: >-
+          Flocks wait on the quay at Berbera to be shipped to Arabia, above all for the pilgrimage season. This trade
+          provides most of the territory's exports and much of its government's revenue.
+      - id: so-somaliland-1994-500
+        value: 500
+        words: [FIVE HUNDRED SOMALILAND SHILLINGS]
+        pick: '6'
+        estimates: {UNC: 2.5}
+        front: {colors: [blue]}
+        back: {subject: Sheep at the port of Berbera}
+        history: >-
+          The five hundred was the highest value for seventeen years, by the end of which it was worth less than ten
+          American cents. It made up most of the famous heaps in the market.
+      - id: so-somaliland-1994-1000
+        value: 1000
+        words: [ONE THOUSAND SOMALILAND SHILLINGS]
+        years: [2011, null]
+        pick: '20'
+        estimates: {UNC: 2.5}
+        front: {colors: [purple, pink]}
+        back: {subject: Sheep at the port of Berbera}
+        history: >-
+          The thousand was added in 2011, when the government extended its currency to the eastern regions that still
+          used Somalia's. The black-headed sheep on the back are the typical local breed.
+      - id: so-somaliland-1994-5000
+        value: 5000
+        words: [FIVE THOUSAND SOMALILAND SHILLINGS]
+        years: [2011, null]
+        pick: '21'
+        estimates: {UNC: 5}
+        front: {colors: [green]}
+        back: {subject: Camels and goats}
+        history: >-
+          The highest value shows the herds on which most families depend. It is worth well under one American dollar,
+          and Somaliland has become one of the world's heaviest users of mobile money.
