@@ -20,7 +20,7 @@ series:
     printer: note-printing-australia
     material: polymer
     rarity: common
-    front: {text: [NEGARA BRUNEI DARUSSALAM]}
+    front: {text: [NEGARA BRUNEI DARUSSALAM, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, SULTAN]}
     serial: {masks: ['@/# ######', '@/## ######'], copies: 2}
     features:
       - {id: clear-window}
@@ -52,7 +52,7 @@ series:
         size: [141, 69]
         estimates: {UNC: 2}
         front: {subject: Sultan Hassanal Bolkiah, colors: [blue, teal], numerals: [[0.89, 0.04, 0.09, 0.16],
-            [0.03, 0.78, 0.1, 0.17]], name_at: [[0.03, 0.04, 0.55, 0.09]]}
+            [0.03, 0.78, 0.1, 0.17]], name_at: [[0.03, 0.04, 0.55, 0.09]], text: [BUNGA SIMPUR, DILLENIA SUFFRUTICOSA]}
         back: {subject: The Omar Ali Saifuddien Mosque and a ceremonial barge, numerals: [[0.03, 0.78, 0.09, 0.17]]}
         serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.16, 0.85, 0.19, 0.09], [0.94, 0.24, 0.05, 0.53]]}
         history: The gold-domed mosque, named for the sultan's father, stands in a lagoon beside a replica of a royal barge.
@@ -139,7 +139,7 @@ series:
     tender: current
     material: paper
     rarity: common
-    front: {text: [NEGARA BRUNEI DARUSSALAM]}
+    front: {text: [NEGARA BRUNEI DARUSSALAM, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, SULTAN]}
     serial: {masks: ['@/# ######', '@/## ######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the sultan.}
@@ -188,7 +188,7 @@ series:
     printer: bradbury-wilkinson
     material: paper
     rarity: common
-    front: {text: [KERAJAAN BRUNEI]}
+    front: {text: [KERAJAAN BRUNEI, WANG KERTAS INI SAH DIPERLAKUKAN DENGAN NILAI, SULTAN]}
     back: {text: [GOVERNMENT OF BRUNEI]}
     serial: {masks: ['@/# ######', '@/## ######'], copies: 2}
     features:

@@ -5,7 +5,7 @@ country_code: CN
 region: Asia
 years: [1979, 1994]
 defunct: true
-printed_names: [中国银行外汇兑换券, BANK OF CHINA]
+printed_names: [中國銀行, BANK OF CHINA]
 languages: [en, zh]
 currencies:
   fec: {unit: Yuan, plural: Yuan, printed: [圆, YUAN, 角, FEN]}
@@ -21,9 +21,9 @@ series:
     printer: china-banknote
     material: paper
     rarity: common
-    front: {text: [中国银行外汇兑换券]}
+    front: {text: [中國銀行, 外汇兑换券]}
     back: {text: [BANK OF CHINA, FOREIGN EXCHANGE CERTIFICATE, is equivalent in value to the Renminbi yuan,
-        can only be used within China at designated places]}
+        can only be used within China at designated places, No request to register its loss will be accepted by the Bank]}
     serial: {masks: ['@@######']}
     features:
       - {id: guilloche}
@@ -39,6 +39,7 @@ series:
         label: 10 Fen
         words: [壹角, TEN FEN]
         pick: FX1
+        size: [123, 44]
         estimates: {VF: 1, UNC: 4}
         front: {subject: The Huangguoshu waterfall, colors: [brown]}
         back: {subject: A notice in Chinese and English}
@@ -61,6 +62,7 @@ series:
         value: 1
         words: [壹圆, ONE YUAN]
         pick: FX3
+        size: [152, 59]
         estimates: {VF: 3, UNC: 10}
         front: {subject: West Lake in Hangzhou, colors: [green]}
         back: {subject: A notice in Chinese and English}

@@ -664,8 +664,10 @@ series:
         size: [165, 80]
         rarity: scarce
         estimates: {UNC: 250}
-        front: {subject: A dragon from the Nine-Dragon Wall, text: [迎接新世纪纪念钞], colors: [orange, yellow]}
+        front: {subject: A dragon from the Nine-Dragon Wall, text: [迎接新世纪纪念钞], colors: [orange, yellow], numerals: [top-left,
+            top-right, bottom-right], name_at: [top], words_at: [bottom]}
         back: {subject: The China Millennium Monument}
+        serial: {masks: ['@########'], copies: 1, regions: [bottom-left]}
         history: China's first polymer note welcomed the new century in a year of the dragon. Only ten million were made, and
           souvenir copies far outnumber the real ones.
       - id: cn-commemorative-2008-10

@@ -174,7 +174,8 @@ series:
     printer: tai-po-works
     material: paper
     rarity: common
-    front: {text: [Standard Chartered Bank, 香港渣打銀行, Promises to pay the bearer on demand at its Office here]}
+    front: {text: [Standard Chartered Bank, 香港渣打銀行, Promises to pay the bearer on demand at its Office here,
+        BY ORDER OF THE COURT OF DIRECTORS]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: watermark}
@@ -217,8 +218,7 @@ series:
         size: [143, 72]
         estimates: {VF: 3, UNC: 7}
         front: {subject: A dragon carp, colors: [blue], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
-            name_at: [[0.38, 0.04, 0.34, 0.27]], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
-            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+            name_at: [[0.38, 0.04, 0.34, 0.27]], text: ['2003'], words_at: [[0.38, 0.46, 0.26, 0.18]]}
         back: {subject: Hong Kong harbor around 1850, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
             name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -233,8 +233,7 @@ series:
         size: [148, 74]
         estimates: {UNC: 14}
         front: {subject: A dragon tortoise, colors: [green], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
-            name_at: [[0.38, 0.04, 0.34, 0.27]], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
-            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+            name_at: [[0.38, 0.04, 0.34, 0.27]], text: ['2003'], words_at: [[0.38, 0.46, 0.26, 0.18]]}
         back: {subject: Hong Kong harbor around 1890, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
             name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -249,8 +248,7 @@ series:
         size: [153, 77]
         estimates: {UNC: 24}
         front: {subject: A qilin, colors: [red], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
-            name_at: [[0.38, 0.04, 0.34, 0.27]], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
-            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+            name_at: [[0.38, 0.04, 0.34, 0.27]], text: ['2003'], words_at: [[0.38, 0.46, 0.26, 0.18]]}
         back: {subject: Hong Kong harbor around 1930, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
             name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -312,9 +310,8 @@ series:
         printer: hong-kong-note-printing
         size: [158, 79]
         estimates: {UNC: 95}
-        front: {subject: A phoenix, colors: [brown], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
-            numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]],
-            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        front: {subject: A phoenix, colors: [brown], text: ['2003'], numerals: [[0.03, 0.02, 0.19, 0.24],
+            [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]], words_at: [[0.38, 0.46, 0.26, 0.18]]}
         back: {subject: Hong Kong harbor around 1970, text: [Standard Chartered Bank, 香港渣打銀行],
             numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]], name_at: [[0.29, 0.09, 0.68, 0.1]]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -329,9 +326,8 @@ series:
         printer: hong-kong-note-printing
         size: [163, 82]
         estimates: {UNC: 175}
-        front: {subject: A dragon, colors: [yellow, orange], text: [BY ORDER OF THE COURT OF DIRECTORS, '2003'],
-            numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]],
-            words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        front: {subject: A dragon, colors: [yellow, orange], text: ['2003'], numerals: [[0.03, 0.02, 0.19, 0.24],
+            [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]], words_at: [[0.38, 0.46, 0.26, 0.18]]}
         back: {subject: Victoria Harbour in 2003, text: [Standard Chartered Bank, 香港渣打銀行], numerals: [[0.03, 0.09, 0.08, 0.21],
             [0.87, 0.6, 0.09, 0.32]], name_at: [[0.29, 0.09, 0.68, 0.1]]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -343,13 +339,15 @@ series:
     years: [1985, 1992]
     calendar: gregorian
     tender: current
+    printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [Standard Chartered Bank, 香港渣打銀行, Promises to pay the bearer on demand at its Office here]}
-    back: {text: [Standard Chartered Bank]}
+    front: {text: [Standard Chartered Bank, 香港渣打銀行, Promises to pay the bearer on demand at its Office here,
+        BY ORDER OF THE COURT OF DIRECTORS, INCORPORATED BY ROYAL CHARTER 1853]}
+    back: {text: [Standard Chartered Bank, 渣打銀行], numerals: [top-right, bottom-left]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
-      - {id: watermark}
+      - {id: watermark, check: Hold the note up to a light. The watermark shows a helmeted warrior's head.}
       - {id: security-thread}
       - {id: raised-print}
     history: >-
@@ -359,7 +357,7 @@ series:
     types:
       - id: hk-chartered-1985-10
         value: 10
-        words: [Ten Dollars, 港幣拾圓]
+        words: [Ten Dollars, 拾圓]
         pick: '278'
         years: [1985, 1991]
         estimates: {VF: 2, UNC: 7}
@@ -370,17 +368,18 @@ series:
           year envelopes, so many survive without a fold.
       - id: hk-chartered-1985-20
         value: 20
-        words: [Twenty Dollars, 港幣貳拾圓]
+        words: [Twenty Dollars, 貳拾圓]
         pick: '279'
+        size: [143, 72]
         estimates: {VF: 4, UNC: 13}
-        front: {subject: A dragon tortoise, colors: [gray, orange]}
+        front: {subject: A dragon tortoise, colors: [gray, orange], numerals: [top-left, bottom-right]}
         back: {subject: The bank's building and coat of arms}
         history: >-
           The twenty was a new value in 1985 and needed a new animal, the tortoise that bears stone tablets at temples. Its first
           date is the one most often saved.
       - id: hk-chartered-1985-50
         value: 50
-        words: [Fifty Dollars, 港幣伍拾圓]
+        words: [Fifty Dollars, 伍拾圓]
         pick: '280'
         estimates: {VF: 9, UNC: 30}
         front: {subject: A guardian lion, colors: [purple]}
@@ -390,7 +389,7 @@ series:
           this is harder to find than the values around it.
       - id: hk-chartered-1985-100
         value: 100
-        words: [One Hundred Dollars, 港幣壹佰圓]
+        words: [One Hundred Dollars, 壹佰圓]
         pick: '281'
         estimates: {VF: 17, UNC: 45}
         front: {subject: A qilin, colors: [red]}
@@ -400,7 +399,7 @@ series:
           examples with the colonial arms are in demand.
       - id: hk-chartered-1985-500
         value: 500
-        words: [Five Hundred Dollars, 港幣伍佰圓]
+        words: [Five Hundred Dollars, 伍佰圓]
         pick: '282'
         years: [1988, 1992]
         estimates: {VF: 75, UNC: 160}
@@ -409,6 +408,18 @@ series:
         history: >-
           The phoenix spreads its tail across the second-highest value of the series. It was printed for only five years, and
           nearly all were withdrawn after the design changed.
+      - id: hk-chartered-1985-1000
+        value: 1000
+        words: [One Thousand Dollars, 壹仟圓]
+        pick: '283'
+        size: [165, 82]
+        rarity: scarce
+        estimates: {VF: 170, UNC: 380}
+        front: {subject: A dragon, colors: [yellow, orange], numerals: [top-left, bottom-right]}
+        back: {subject: The bank's building and coat of arms}
+        history: >-
+          The dragon heads the bank's ranking of mythical beasts and so takes the highest value. Only four dates were printed, and
+          very few people could afford to keep one unused.
   - id: hk-chartered-1961
     name: Chartered Bank issues
     years: [1961, 1982]
@@ -417,7 +428,8 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [THE CHARTERED BANK, 渣打銀行, Promises to pay the bearer on demand at its Office here]}
+    front: {text: [THE CHARTERED BANK, 渣打銀行, Promises to pay the bearer on demand at its Office here,
+        BY ORDER OF THE COURT OF DIRECTORS]}
     back: {text: [THE CHARTERED BANK]}
     features:
       - {id: watermark}

@@ -24,8 +24,8 @@ series:
     rarity: common
     front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2022], numerals: [top-left, bottom-right],
       words_at: [top-left]}
-    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI], numerals: [
-            top-left, bottom-right], words_at: [bottom-left]}
+    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI,
+        NEGARA KESATUAN REPUBLIK INDONESIA MENGELUARKAN RUPIAH], numerals: [top-left, bottom-right], words_at: [bottom-left]}
     serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right, right]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the hero in the portrait.}
@@ -121,9 +121,9 @@ series:
     front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2016],
         numerals: [[0.02, 0.04, 0.31, 0.22], [0.87, 0.66, 0.07, 0.31]], name_at: [[0.66, 0.48, 0.26, 0.15]],
         words_at: [[0.03, 0.26, 0.29, 0.08]]}
-    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI],
-        numerals: [[0.02, 0.05, 0.06, 0.26], [0.73, 0.75, 0.25, 0.19]], name_at: [[0.73, 0.67, 0.25, 0.08]],
-        words_at: [[0.02, 0.84, 0.3, 0.09]]}
+    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI,
+        NEGARA KESATUAN REPUBLIK INDONESIA MENGELUARKAN RUPIAH], numerals: [[0.02, 0.05, 0.06, 0.26], [0.73, 0.75, 0.25, 0.19]],
+        name_at: [[0.73, 0.67, 0.25, 0.08], [0.02, 0.75, 0.3, 0.08]], words_at: [[0.02, 0.84, 0.3, 0.09]]}
     serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.05, 0.65, 0.24, 0.11], [0.76, 0.08, 0.23, 0.12]]}
     features:
       - {id: watermark, side: front, at: [0.88, 0.35], check: Hold the note up to a light. The watermark shows a national hero.}
@@ -701,6 +701,7 @@ series:
     material: paper
     rarity: common
     front: {text: [BANK INDONESIA, GUBERNUR, DIREKTUR, '1968']}
+    back: {text: [BARANGSIAPA MENIRU ATAU MEMALSUKAN UANG KERTAS]}
     serial: {masks: ['@@@######'], side: back, copies: 2, replacement: ['X@@######']}
     features:
       - {id: guilloche}
@@ -842,6 +843,7 @@ series:
     material: paper
     rarity: common
     front: {text: [BANK INDONESIA, GUBERNUR, DIREKTUR, '1960']}
+    back: {text: [BARANGSIAPA MENIRU ATAU MEMALSUKAN UANG KERTAS]}
     serial: {masks: ['@@@######', '@@######', '@######'], side: back, copies: 2}
     features:
       - {id: watermark}
@@ -911,6 +913,7 @@ series:
     material: paper
     rarity: common
     front: {text: [BANK INDONESIA, GUBERNUR, DIREKTUR]}
+    back: {text: [BARANGSIAPA MENIRU ATAU MEMALSUKAN UANG KERTAS]}
     serial: {masks: ['@@@######', '@@@#####', '@@######', '@@#####'], side: back, copies: 2}
     features:
       - {id: guilloche}

@@ -75,3 +75,33 @@ series:
         back: {subject: An ornamental pattern}
         history: This is the companion to the rice harvest note in the series known as Sandang Pangan, clothing and food. It bought
           almost nothing by the time that it was withdrawn.
+      - id: id-small-notes-1-1964
+        value: 1
+        words: [SATU RUPIAH]
+        pick: '80'
+        years: [1964, 1964]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Sukarno, colors: [red], text: ['1964']}
+        back: {subject: A dancer as Srikandi}
+        serial: {masks: ['@@######', '@@@######'], side: back}
+        features:
+          - {id: watermark, check: Hold the note up to a light. The watermark shows the Garuda emblem.}
+        history: >-
+          Sukarno appears before stalks of sugarcane, and the dancer plays Srikandi, the archer heroine of the shadow theater.
+          Collectors separate three versions by the printer's imprint in the margin.
+      - id: id-small-notes-2.5-1964
+        value: 2.5
+        numeral: 2½
+        label: 2½ Rupiah
+        words: [DUA SETENGAH RUPIAH]
+        pick: '81'
+        years: [1964, 1964]
+        printer: pertjetakan-kebajoran
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: Sukarno, colors: [blue], text: ['1964']}
+        back: {subject: A dancer}
+        serial: {masks: ['@@######', '@@@######'], side: back}
+        history: >-
+          This was the last note that the finance ministry issued in its own name. It served as small change for the new rupiah,
+          beside Bank Indonesia's higher values with the same portrait.

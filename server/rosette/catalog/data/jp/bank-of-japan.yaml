@@ -45,7 +45,7 @@ series:
         words: [千円]
         size: [150, 76]
         estimates: {UNC: 10}
-        front: {subject: Kitasato Shibasaburo, text: [北里柴三郎], colors: [blue], numerals: [[0.11, 0.3, 0.21, 0.26],
+        front: {subject: Kitasato Shibasaburo, text: [北里柴三郎], colors: [blue, gray, brown], numerals: [[0.11, 0.3, 0.21, 0.26],
             [0.85, 0.82, 0.12, 0.12]]}
         back: {subject: Hokusai's Great Wave off Kanagawa}
         features:
@@ -57,7 +57,7 @@ series:
         words: [五千円]
         size: [156, 76]
         estimates: {UNC: 42}
-        front: {subject: Tsuda Umeko, text: [津田梅子], colors: [purple], numerals: [[0.39, 0.32, 0.22, 0.23],
+        front: {subject: Tsuda Umeko, text: [津田梅子], colors: [purple, brown, gray], numerals: [[0.39, 0.32, 0.22, 0.23],
             [0.85, 0.81, 0.12, 0.13]]}
         back: {subject: Wisteria}
         features:
@@ -73,7 +73,7 @@ series:
         estimates: {UNC: 80}
         front: {subject: Shibusawa Eiichi, text: [渋沢栄一], colors: [brown], numerals: [[0.17, 0.32, 0.25, 0.24],
             [0.85, 0.83, 0.13, 0.11]]}
-        back: {subject: Tokyo Station}
+        back: {subject: Tokyo Station, colors: [brown, red]}
         features:
           - {id: watermark, side: front, at: [0.54, 0.5], check: 'Hold the note up to a light. The watermark shows the same portrait,
               against fine patterns.'}
@@ -109,7 +109,7 @@ series:
         pick: '104'
         size: [150, 76]
         estimates: {UNC: 10}
-        front: {subject: Noguchi Hideyo, text: [野口英世], colors: [blue]}
+        front: {subject: Noguchi Hideyo, text: [野口英世], colors: [gray, blue, brown]}
         back: {subject: 'Mount Fuji, Lake Motosu and cherry blossom', numerals: [[0.83, 0.06, 0.14, 0.13],
             [0.1, 0.79, 0.13, 0.12]], name_at: [[0.22, 0.06, 0.54, 0.12]]}
         history: Noguchi, a farmer's son with a badly burned hand, became a bacteriologist in New York and died studying yellow
@@ -120,7 +120,7 @@ series:
         pick: '105'
         size: [156, 76]
         estimates: {UNC: 42}
-        front: {subject: Higuchi Ichiyo, text: [樋口一葉], colors: [purple]}
+        front: {subject: Higuchi Ichiyo, text: [樋口一葉], colors: [purple, brown, gray]}
         back: {subject: Ogata Korin's Irises, numerals: [[0.02, 0.06, 0.14, 0.15], [0.83, 0.06, 0.14, 0.15]],
             name_at: [[0.3, 0.08, 0.36, 0.1]]}
         features:
@@ -167,7 +167,7 @@ series:
         pick: '100'
         size: [150, 76]
         estimates: {UNC: 13}
-        front: {subject: Natsume Soseki, text: [夏目漱石], colors: [blue, gray]}
+        front: {subject: Natsume Soseki, text: [夏目漱石], colors: [gray, blue, brown]}
         back: {subject: Two red-crowned cranes}
         varieties:
           - {name: Without microprinting, pick: '97'}
@@ -199,7 +199,7 @@ series:
         pick: '101'
         size: [155, 76]
         estimates: {UNC: 48}
-        front: {subject: Nitobe Inazo, text: [新渡戸稲造], colors: [purple]}
+        front: {subject: Nitobe Inazo, text: [新渡戸稲造], colors: [purple, brown, gray]}
         back: {subject: Mount Fuji reflected in Lake Motosu}
         varieties:
           - {name: Without microprinting, pick: '98'}
@@ -246,7 +246,7 @@ series:
         years: [1969, 1994]
         size: [159, 72]
         estimates: {VF: 4, UNC: 8}
-        front: {subject: Iwakura Tomomi, text: [岩倉具視], colors: [blue]}
+        front: {subject: Iwakura Tomomi, text: [岩倉具視], colors: [blue], name_at: [top, center], words_at: [center]}
         back: {subject: Mount Fuji}
         history: Iwakura led the mission that toured America and Europe from 1871 to study their institutions. A coin introduced
           in 1982 made this the last 500 yen note.
@@ -257,7 +257,7 @@ series:
         years: [1963, 1986]
         size: [164, 76]
         estimates: {VF: 7, UNC: 15}
-        front: {subject: Ito Hirobumi, text: [伊藤博文], colors: [olive, brown]}
+        front: {subject: Ito Hirobumi, text: [伊藤博文], colors: [olive, brown], name_at: [top, center], words_at: [center]}
         back: {subject: The Bank of Japan}
         history: Ito was Japan's first prime minister. His note was introduced after a run of skilled forgeries that was never
           solved; black serials are earlier than blue ones.

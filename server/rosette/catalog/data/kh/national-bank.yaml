@@ -61,7 +61,7 @@ series:
         size: [140, 65]
         estimates: {UNC: 0.5}
         front: {subject: 'The young Norodom Sihanouk as a monk, and a Buddha', colors: [orange, brown],
-            numerals: [[0.2, 0.06, 0.3, 0.17], [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1]],
+            numerals: [[0.2, 0.06, 0.3, 0.17], [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1], [0.11, 0.15, 0.1, 0.45]],
             name_at: [[0.72, 0.05, 0.26, 0.08]], words_at: [[0.27, 0.72, 0.34, 0.17]]}
         back: {subject: The Silver Pagoda, text: [NATIONAL BANK OF CAMBODIA, '2014'], numerals: [[0.93, 0.04, 0.06, 0.32],
             [0.04, 0.75, 0.18, 0.11], [0.79, 0.75, 0.19, 0.11]], name_at: [[0.02, 0.05, 0.23, 0.13]],
@@ -92,7 +92,7 @@ series:
         size: [140, 65]
         estimates: {UNC: 0.7}
         front: {subject: King Norodom Sihamoni, colors: [pink, red, gray], numerals: [[0.2, 0.06, 0.3, 0.17],
-            [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1]], name_at: [[0.72, 0.05, 0.26, 0.08]],
+            [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1], [0.11, 0.15, 0.1, 0.45]], name_at: [[0.72, 0.05, 0.26, 0.08]],
             words_at: [[0.27, 0.72, 0.34, 0.17]]}
         back: {subject: Bridges over the Mekong, text: [NATIONAL BANK OF CAMBODIA, '2014'], numerals: [[0.93, 0.04, 0.06, 0.32],
             [0.04, 0.75, 0.18, 0.11], [0.79, 0.75, 0.19, 0.11]], name_at: [[0.02, 0.05, 0.23, 0.13]],
@@ -122,7 +122,7 @@ series:
         size: [142, 68]
         estimates: {UNC: 1}
         front: {subject: King Norodom Sihanouk, colors: [blue, purple], numerals: [[0.2, 0.06, 0.3, 0.17],
-            [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1]], name_at: [[0.72, 0.05, 0.26, 0.08]],
+            [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1], [0.11, 0.15, 0.1, 0.45]], name_at: [[0.72, 0.05, 0.26, 0.08]],
             words_at: [[0.27, 0.72, 0.34, 0.17]]}
         back: {subject: The throne hall of the Royal Palace, text: [NATIONAL BANK OF CAMBODIA, '2016'],
             numerals: [[0.93, 0.04, 0.06, 0.32], [0.04, 0.75, 0.18, 0.11], [0.79, 0.75, 0.19, 0.11]],
@@ -251,7 +251,7 @@ series:
         size: [155, 72]
         estimates: {UNC: 20}
         front: {subject: King Norodom Sihanouk, colors: [brown, yellow], numerals: [[0.2, 0.06, 0.3, 0.17],
-            [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1]], name_at: [[0.72, 0.05, 0.26, 0.08]],
+            [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1], [0.11, 0.15, 0.1, 0.45]], name_at: [[0.72, 0.05, 0.26, 0.08]],
             words_at: [[0.27, 0.72, 0.34, 0.17]]}
         back: {subject: A temple and a stone elephant, text: [NATIONAL BANK OF CAMBODIA, '2013'],
             numerals: [[0.93, 0.04, 0.06, 0.32], [0.04, 0.75, 0.18, 0.11], [0.79, 0.75, 0.19, 0.11]],

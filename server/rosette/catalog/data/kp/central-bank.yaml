@@ -4,7 +4,7 @@ country: North Korea
 country_code: KP
 region: Asia
 years: [1947, null]
-printed_names: [조선민주주의인민공화국 중앙은행, 조선중앙은행]
+printed_names: [조선민주주의인민공화국 중앙은행, 조선중앙은행, 북조선중앙은행]
 languages: [ko]
 currencies:
   kpw: {code: KPW, unit: Won, plural: Won, printed: [원, 전]}

@@ -330,7 +330,7 @@ series:
         years: [1962, 1965]
         size: [140, 63]
         estimates: {VF: 2, UNC: 10}
-        front: {subject: The Cheomseongdae observatory, colors: [purple, brown, green]}
+        front: {subject: The Cheomseongdae observatory, colors: [purple, brown, green], text: [한국은행권]}
         back: {subject: A turtle ship}
         history: The bottle-shaped stone tower at Gyeongju, built in the seventh century, is the oldest surviving observatory in
           Asia. The armored ship is Admiral Yi Sun-sin's.
@@ -341,7 +341,7 @@ series:
         years: [1965, 1969]
         size: [156, 66]
         estimates: {VF: 4, UNC: 20}
-        front: {subject: King Sejong, colors: [green]}
+        front: {subject: King Sejong, colors: [green], text: [한국은행권]}
         back: {subject: The Bank of Korea}
         history: Sejong, creator of the Korean alphabet, appears with the bank's stone headquarters of 1912, now a money museum.
           This was the first engraved won note made in Korea.
@@ -365,7 +365,7 @@ series:
         years: [1969, 1972]
         size: [149, 64]
         estimates: {VF: 3, UNC: 12}
-        front: {subject: The pavilion in Tapgol Park, colors: [black, green, brown]}
+        front: {subject: The pavilion in Tapgol Park, colors: [black, green, brown], text: [한국은행권]}
         back: {subject: A torch and hibiscus flowers}
         history: >-
           The declaration of independence from Japan was read out in this Seoul park on 1 March 1919. A coin introduced in 1972
@@ -378,7 +378,7 @@ series:
         calendar: gregorian
         size: [156, 66]
         estimates: {VF: 15, UNC: 80}
-        front: {subject: Independence Gate, colors: [green, olive]}
+        front: {subject: Independence Gate, colors: [green, olive], text: [한국은행권]}
         back: {subject: The Gyeonghoeru pavilion}
         history: >-
           The stone arch in Seoul was raised in the 1890s to mark the end of tribute to China. This Korean-made note bears its
@@ -390,7 +390,7 @@ series:
         years: [1966, 1973]
         size: [165, 73]
         estimates: {VF: 3, UNC: 15}
-        front: {subject: 'Namdaemun, the south gate of Seoul', colors: [black, gray]}
+        front: {subject: 'Namdaemun, the south gate of Seoul', colors: [black, gray], text: [한국은행권]}
         back: {subject: Turtle ships}
         history: >-
           The great south gate is the first entry on the list of national treasures. This was the country's largest note until
@@ -404,7 +404,7 @@ series:
         size: [156, 66]
         rarity: scarce
         estimates: {VF: 30, UNC: 200}
-        front: {subject: 'Namdaemun, the south gate of Seoul', colors: [gray, blue]}
+        front: {subject: 'Namdaemun, the south gate of Seoul', colors: [gray, blue], text: [한국은행권]}
         back: {subject: A torch}
         history: >-
           The top value of the reform was printed in England and carried the torch of the new military government. It was

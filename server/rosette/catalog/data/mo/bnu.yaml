@@ -73,8 +73,8 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [BANCO NACIONAL ULTRAMARINO, MACAU, 澳門]}
-    back: {text: [大西洋銀行, MACAU]}
+    front: {text: [BANCO NACIONAL ULTRAMARINO, MACAU, 澳門], numerals: [top-left, bottom-right]}
+    back: {text: [大西洋銀行, MACAU], numerals: [top-left]}
     serial: {masks: ['@@######'], copies: 2, side: back}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lotus flower.}
@@ -344,3 +344,71 @@ series:
         history: >-
           Pessanha, a Symbolist poet, taught and practiced law in Macau for three decades and died there in 1926. Few of his notes
           were saved when the next series arrived.
+  - id: mo-bnu-1963
+    name: BNU issues of 1963 to 1979
+    years: [1963, 1979]
+    calendar: gregorian
+    tender: exchangeable
+    material: paper
+    rarity: common
+    front: {text: [BANCO NACIONAL ULTRAMARINO, 大西洋, MACAU], name_at: [top]}
+    back: {text: [BANCO NACIONAL ULTRAMARINO]}
+    features:
+      - {id: watermark}
+      - {id: guilloche}
+      - {id: raised-print}
+    history: >-
+      These notes were authorized in Lisbon when Macau was still styled an overseas province of Portugal, and they carry its arms.
+      They circulated through the riots of 1966, after which the colonial government ruled only with China's consent. The Hong
+      Kong dollar was preferred for most business, so printings were small, and all are now sought by Chinese collectors.
+    types:
+      - id: mo-bnu-1963-5
+        value: 5
+        words: [CINCO PATACAS, 伍圓]
+        pick: '54'
+        years: [1968, 1976]
+        estimates: {F: 8, XF: 25, UNC: 70}
+        front: {subject: Bishop Belchior Carneiro, colors: [brown]}
+        back: {subject: A woman and sailing ships}
+        history: >-
+          Carneiro, the first bishop to reside in Macau, founded its Holy House of Mercy and a hospital in 1569. The five is dated
+          1968 or 1976, and the later date is commoner.
+      - id: mo-bnu-1963-10
+        value: 10
+        words: [DEZ PATACAS, 拾圓]
+        pick: '55'
+        years: [1963, 1977]
+        printer: bradbury-wilkinson
+        size: [145, 70]
+        estimates: {F: 10, XF: 30, UNC: 90}
+        front: {subject: Bishop Belchior Carneiro, colors: [blue]}
+        back: {subject: A woman and sailing ships}
+        history: >-
+          The blue ten was first dated 8 April 1963 and returned with a new date in 1977. The bishop's portrait is repeated in the
+          watermark at the other end.
+      - id: mo-bnu-1963-100
+        value: 100
+        words: [CEM PATACAS, 壹佰圓]
+        pick: '51'
+        years: [1966, 1966]
+        printer: de-la-rue
+        size: [170, 80]
+        rarity: scarce
+        estimates: {F: 60, XF: 200, UNC: 500}
+        front: {subject: Miguel de Arriaga, colors: [brown]}
+        history: >-
+          Arriaga was the chief magistrate of Macau in the early 1800s and organized the defeat of a great pirate fleet. His large
+          brown note is scarce in every grade.
+      - id: mo-bnu-1963-100-1973
+        value: 100
+        words: [CEM PATACAS, 壹佰圓]
+        pick: '53'
+        years: [1973, 1979]
+        size: [155, 75]
+        rarity: scarce
+        estimates: {F: 50, XF: 150, UNC: 400}
+        front: {subject: The ruins of Saint Paul's, colors: [blue, gray]}
+        back: {subject: A junk}
+        history: >-
+          The façade of the burned Jesuit church replaced a portrait on this smaller hundred. Its first date, in December 1973,
+          came only months before the revolution in Lisbon.

@@ -296,7 +296,8 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, Pangulo ng Pilipinas, Tagapangasiwa ng Bangko Sentral]}
+    front: {text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, Pangulo ng Pilipinas, Tagapangasiwa ng Bangko Sentral,
+        ANG SALAPING PAPEL NA ITO AY ISANG BAYARIN NG BANGKO SENTRAL]}
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}

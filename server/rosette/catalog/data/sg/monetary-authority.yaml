@@ -19,8 +19,8 @@ series:
     tender: current
     printer: singapore-contractors
     rarity: common
-    front: {text: [SINGAPORE, SINGAPURA, 新加坡, YUSOF BIN ISHAK, THIS NOTE IS LEGAL TENDER, CHAIRMAN],
-        numerals: [[0.22, 0.12, 0.36, 0.3]], name_at: [[0.22, 0.82, 0.36, 0.14]], words_at: [[0.22, 0.5, 0.24, 0.2]]}
+    front: {text: [SINGAPORE, SINGAPURA, 新加坡, YUSOF BIN ISHAK, THIS NOTE IS LEGAL TENDER], numerals: [[0.22, 0.12, 0.36, 0.3]],
+        name_at: [[0.22, 0.82, 0.36, 0.14], [0.26, 0.03, 0.32, 0.09]], words_at: [[0.22, 0.5, 0.24, 0.2]]}
     back: {numerals: [top-left, bottom], name_at: [top], text: [SINGAPORE]}
     serial: {masks: ['#@@######'], copies: 2, regions: [bottom-left, right]}
     features:
@@ -42,13 +42,11 @@ series:
         size: [126, 63]
         estimates: {UNC: 3}
         front: {subject: Yusof bin Ishak, colors: [purple], numerals: [[0.39, 0.12, 0.17, 0.32]],
-            name_at: [[0.25, 0.85, 0.3, 0.11]], words_at: [[0.25, 0.52, 0.19, 0.16]]}
+            name_at: [[0.25, 0.85, 0.3, 0.11], [0.26, 0.03, 0.32, 0.09]], words_at: [[0.25, 0.52, 0.19, 0.16]],
+            text: [MONETARY AUTHORITY OF SINGAPORE]}
         back: {subject: Pupils and schools, text: [EDUCATION], numerals: [[0.05, 0.07, 0.14, 0.31], [0.61, 0.75, 0.1, 0.17]],
             name_at: [[0.25, 0.05, 0.36, 0.13]]}
         serial: {masks: ['#@@######'], copies: 2, regions: [[0.04, 0.84, 0.21, 0.11], [0.88, 0.04, 0.06, 0.62]]}
-        varieties:
-          - {name: Polymer, pick: '46'}
-          - {name: Paper, pick: '38'}
         history: The back shows a class with three of Singapore's old schools, two of which the president attended. New twos are
           in heavy demand for red envelopes at the lunar new year.
       - id: sg-portrait-5
@@ -59,13 +57,11 @@ series:
         size: [133, 66]
         estimates: {UNC: 6}
         front: {subject: Yusof bin Ishak, colors: [green], numerals: [[0.39, 0.12, 0.17, 0.32]],
-            name_at: [[0.25, 0.85, 0.3, 0.11]], words_at: [[0.25, 0.52, 0.19, 0.16]]}
+            name_at: [[0.25, 0.85, 0.3, 0.11], [0.26, 0.03, 0.32, 0.09]], words_at: [[0.25, 0.52, 0.19, 0.16]],
+            text: [MONETARY AUTHORITY OF SINGAPORE]}
         back: {subject: A tembusu tree, text: [GARDEN CITY], numerals: [[0.05, 0.07, 0.14, 0.31], [0.61, 0.75, 0.1, 0.17]],
             name_at: [[0.25, 0.05, 0.36, 0.13]]}
         serial: {masks: ['#@@######'], copies: 2, regions: [[0.04, 0.84, 0.21, 0.11], [0.88, 0.04, 0.06, 0.62]]}
-        varieties:
-          - {name: Polymer, pick: '47'}
-          - {name: Paper, pick: '39'}
         history: The tembusu with its long, low branch still grows in the Botanic Gardens and is thought to be older than they
           are. Its fame from this note led to a protective fence.
       - id: sg-portrait-10
@@ -75,14 +71,11 @@ series:
         material: polymer
         size: [141, 69]
         estimates: {UNC: 12}
-        front: {subject: Yusof bin Ishak, colors: [red], numerals: [[0.39, 0.12, 0.17, 0.32]],
-            name_at: [[0.25, 0.85, 0.3, 0.11]], words_at: [[0.25, 0.52, 0.19, 0.16]]}
+        front: {subject: Yusof bin Ishak, colors: [red], numerals: [[0.39, 0.12, 0.17, 0.32]], name_at: [[0.25, 0.85, 0.3, 0.11],
+            [0.26, 0.03, 0.32, 0.09]], words_at: [[0.25, 0.52, 0.19, 0.16]], text: [MONETARY AUTHORITY OF SINGAPORE]}
         back: {subject: Athletes, text: [SPORTS], numerals: [[0.05, 0.07, 0.14, 0.31], [0.61, 0.75, 0.1, 0.17]],
             name_at: [[0.25, 0.05, 0.36, 0.13]]}
         serial: {masks: ['#@@######'], copies: 2, regions: [[0.04, 0.84, 0.21, 0.11], [0.88, 0.04, 0.06, 0.62]]}
-        varieties:
-          - {name: Polymer, pick: '48'}
-          - {name: Paper, pick: '40'}
         history: A runner, a swimmer and players of other popular sports fill the back. This was the first value tried in polymer,
           and that 2004 printing is the one that collectors seek.
       - id: sg-portrait-50
@@ -139,7 +132,7 @@ series:
     commemorative: true
     material: polymer
     rarity: common
-    front: {text: [SINGAPORE, SINGAPURA, 新加坡, THIS NOTE IS LEGAL TENDER]}
+    front: {text: [SINGAPORE, SINGAPURA, 新加坡, THIS NOTE IS LEGAL TENDER, MONETARY AUTHORITY OF SINGAPORE]}
     back: {text: [SINGAPORE]}
     features:
       - {id: clear-window}
@@ -244,7 +237,7 @@ series:
         years: [1989, 1997]
         size: [133, 66]
         estimates: {VF: 5, UNC: 9}
-        front: {subject: Twakow lighters, text: [TWAKOW], colors: [green]}
+        front: {subject: Twakow lighters, text: [TWAKOW, MINISTER FOR FINANCE], colors: [green]}
         back: {subject: The container terminal}
         history: Twakows, with eyes painted on their bows, ferried goods up the Singapore River until the 1980s. The container
           cranes on the back are what put them out of work.
@@ -256,7 +249,7 @@ series:
         printer: de-la-rue
         size: [141, 69]
         estimates: {VF: 9, UNC: 16}
-        front: {subject: A palari trading schooner, text: [PALARI], colors: [red, orange]}
+        front: {subject: A palari trading schooner, text: [PALARI, MINISTER FOR FINANCE], colors: [red, orange]}
         back: {subject: Public housing blocks}
         history: Bugis traders from Sulawesi sailed palari to Singapore with each monsoon. The apartment blocks are of the kind in
           which about four in five Singaporeans live.
@@ -268,7 +261,7 @@ series:
         printer: de-la-rue
         size: [156, 74]
         estimates: {VF: 42, UNC: 65}
-        front: {subject: The coaster Perak, text: [PERAK], colors: [blue]}
+        front: {subject: The coaster Perak, text: [PERAK, MINISTER FOR FINANCE], colors: [blue]}
         back: {subject: The Benjamin Sheares Bridge}
         history: >-
           The Perak worked the Malayan coast for the Straits Steamship Company. The bridge, named for the second president, opened in
@@ -295,7 +288,7 @@ series:
         size: [175, 83]
         rarity: scarce
         estimates: {VF: 410, UNC: 620}
-        front: {subject: The cargo ship Neptune Sardonyx, colors: [green], text: [NEPTUNE SARDONYX]}
+        front: {subject: The cargo ship Neptune Sardonyx, colors: [green], text: [NEPTUNE SARDONYX, MINISTER FOR FINANCE]}
         back: {subject: Members of the armed forces and civil defense}
         history: >-
           The freighter belonged to the national line, Neptune Orient. This was Singapore's last 500 dollar note, since the

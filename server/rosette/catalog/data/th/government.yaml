@@ -365,7 +365,7 @@ series:
         years: [1969, 1978]
         size: [130, 67.5]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: King Bhumibol in royal robes, colors: [purple]}
+        front: {subject: King Bhumibol in royal robes, colors: [purple], name_at: [top]}
         back: {subject: The Aphonphimok pavilion}
         history: >-
           The gilded pavilion in the Grand Palace is where kings mounted their palanquins. This was the last five baht note, and a first-day
@@ -377,7 +377,7 @@ series:
         years: [1969, 1978]
         size: [135, 70]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: King Bhumibol in royal robes, colors: [brown]}
+        front: {subject: King Bhumibol in royal robes, colors: [brown], name_at: [top]}
         back: {subject: Wat Benchamabophit}
         history: Bangkok's Marble Temple was built for King Chulalongkorn in stone from Carrara. The note is among the first made
           at the new Thai printing works.
@@ -388,7 +388,7 @@ series:
         years: [1971, 1981]
         size: [140, 72]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: King Bhumibol in royal robes, colors: [green]}
+        front: {subject: King Bhumibol in royal robes, colors: [green], name_at: [top]}
         back: {subject: The royal barge Anantanakkharat}
         history: >-
           The barge, with a seven-headed serpent at its prow, is rowed down the Chao Phraya only on great occasions.
@@ -399,7 +399,7 @@ series:
         years: [1969, 1978]
         size: [150, 77]
         estimates: {F: 4, XF: 8, UNC: 16}
-        front: {subject: King Bhumibol in royal robes, colors: [red]}
+        front: {subject: King Bhumibol in royal robes, colors: [red], name_at: [top]}
         back: {subject: The Temple of the Emerald Buddha}
         history: The temple within the Grand Palace houses the kingdom's most sacred image. This was the highest value until 1975,
           and was familiar to soldiers on leave from Vietnam.
@@ -424,7 +424,7 @@ series:
         years: [1981, 2003]
         size: [139, 72]
         estimates: {F: 0.8, XF: 1.5, UNC: 3}
-        front: {subject: King Bhumibol in uniform, colors: [green]}
+        front: {subject: King Bhumibol in uniform, colors: [green], name_at: [top]}
         back: {subject: The monument to King Taksin at Chanthaburi}
         history: >-
           Taksin rides with four companions at the town where he gathered his fleet to drive out the Burmese. In use for over twenty
@@ -436,7 +436,7 @@ series:
         years: [1978, 1994]
         size: [154, 80]
         estimates: {F: 3.5, XF: 5, UNC: 10}
-        front: {subject: King Bhumibol in uniform, colors: [red]}
+        front: {subject: King Bhumibol in uniform, colors: [red], name_at: [top]}
         back: {subject: King Naresuan on a war elephant}
         history: The monument at Don Chedi marks the field where Naresuan is said to have killed the Burmese crown prince in
           single combat. The note spans Thailand's boom years.
@@ -449,6 +449,7 @@ series:
         estimates: {F: 2, XF: 3, UNC: 6}
         front: {subject: King Bhumibol in royal robes, colors: [blue]}
         back: {subject: King Prajadhipok and the Ananta Samakhom Throne Hall}
+        serial: {masks: ['#@#######'], copies: 2}
         history: >-
           Prajadhipok was the last absolute monarch and the first constitutional one. The series was planned around Bangkok's bicentenary,
           and brought back a value unused for decades.
@@ -461,6 +462,7 @@ series:
         estimates: {F: 3.5, XF: 5, UNC: 8}
         front: {subject: King Bhumibol, colors: [red]}
         back: {subject: 'Kings Chulalongkorn and Vajiravudh, with schoolchildren'}
+        serial: {masks: ['#@#######'], copies: 2}
         history: Father and son are honored for founding modern schooling, which moved lessons from the temple to the classroom.
           Both kinds of teaching are pictured beside their statue.
       - id: th-1969-60
@@ -473,7 +475,7 @@ series:
         estimates: {VF: 5, UNC: 10}
         front: {subject: King Bhumibol enthroned, colors: [brown, yellow], text: [บัตรธนาคาร],
             numerals: [[0.05, 0.8, 0.16, 0.14], [0.81, 0.81, 0.14, 0.12]]}
-        back: {subject: The royal family meeting the people, text: [บัตรธนาคาร, ธนาคารแห่งประเทศไทย], colors: [brown, pink],
+        back: {subject: The royal family meeting the people, text: [บัตรธนาคาร], colors: [brown, pink],
             numerals: [[0.77, 0.06, 0.17, 0.13]]}
         serial: {masks: ['#######'], side: back, copies: 2, regions: [[0.41, 0.03, 0.14, 0.07], [0.77, 0.75, 0.14, 0.06]]}
         history: This square note marked the king's sixtieth birthday, the completion of five twelve-year cycles. It was sold as a
@@ -485,7 +487,7 @@ series:
         years: [1975, 1988]
         size: [160, 80]
         estimates: {F: 18, XF: 30, UNC: 65}
-        front: {subject: King Bhumibol in royal robes, colors: [purple]}
+        front: {subject: King Bhumibol in royal robes, colors: [purple], name_at: [top]}
         back: {subject: Phra Prang Sam Yot in Lopburi}
         history: >-
           Thailand's first 500 baht note shows three Khmer towers of the thirteenth century, now famous for their monkeys. It was
@@ -499,6 +501,7 @@ series:
         estimates: {VF: 18, UNC: 38}
         front: {subject: King Bhumibol in uniform, colors: [purple]}
         back: {subject: The monument to King Rama I and the Grand Palace, text: [พระบาทสมเด็จพระพุทธยอดฟ้าจุฬาโลกมหาราช]}
+        serial: {masks: ['#@#######'], copies: 2}
         history: >-
           Designed for the bicentenary of Bangkok, the note honors the king who founded the city in 1782. A version of 1992 adds a
           line for the Princess Mother's ninetieth birthday.
@@ -511,6 +514,7 @@ series:
         estimates: {VF: 17, UNC: 32}
         front: {subject: King Bhumibol in uniform, colors: [purple]}
         back: {subject: Kings Rama I and Rama II}
+        serial: {masks: ['#@#######'], copies: 2}
         history: >-
           The founder of the dynasty appears with his son, a poet and patron of the arts. The note arrived a year before the baht
           collapsed, and was replaced after only five.
@@ -523,6 +527,7 @@ series:
         estimates: {VF: 34, UNC: 60}
         front: {subject: King Bhumibol, colors: [gray, brown]}
         back: {subject: King Bhumibol and Queen Sirikit at an irrigation project}
+        serial: {masks: ['#@#######'], copies: 2}
         history: >-
           The boom years called for the first thousand baht note in everyday use, released in August 1992. The royal couple are
           shown on one of their working visits to the countryside.
@@ -535,7 +540,7 @@ series:
     printer: thai-note-printing
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย]}
+    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย]}
     features:
       - {id: watermark}
       - {id: raised-print}
@@ -567,8 +572,9 @@ series:
         size: [162, 89]
         estimates: {UNC: 7}
         front: {subject: King Bhumibol in royal robes, colors: [yellow, orange, brown], is_vertical: true,
-            numerals: [[0.33, 0.86, 0.34, 0.1]], name_at: [bottom]}
+            numerals: [[0.33, 0.86, 0.34, 0.1]], name_at: [[0.06, 0.89, 0.27, 0.04]], words_at: [[0.66, 0.89, 0.26, 0.04]]}
         back: {subject: King Bhumibol enthroned, is_vertical: true, numerals: [[0.09, 0.06, 0.14, 0.08], bottom]}
+        serial: {masks: ['#@#######']}
         history: >-
           This upright note marks seventy years of the reign, then the longest of any living monarch. The king died four months
           after its release, and Thais queued for the remaining stock.
@@ -595,7 +601,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย, THOMAS DE LA RUE & COMPANY LIMITED]}
+    front: {text: [รัฐบาลไทย, THOMAS DE LA RUE & COMPANY LIMITED], name_at: [top]}
     serial: {masks: ['@/### ######', '@### ######', '@## ######']}
     features:
       - {id: watermark, check: 'Hold the note up to a light. The watermark shows the constitution on its ceremonial tray, or the king.'}
