@@ -129,7 +129,11 @@ series:
     material: paper
     rarity: common
     front:
-      text: [REPUBLIC OF LIBERIA, THIS CENTRAL BANK NOTE IS LEGAL TENDER, EXECUTIVE GOVERNOR]
+      text:
+        - REPUBLIC OF LIBERIA
+        - THIS CENTRAL BANK NOTE IS LEGAL TENDER
+        - EXECUTIVE GOVERNOR
+        - MINISTER OF FINANCE AND DEVELOPMENT PLANNING
       words_at: [bottom]
       name_at: [[0.25, 0.02, 0.47, 0.09]]
     back: {text: [CENTRAL BANK OF LIBERIA], words_at: [bottom], name_at: [[0.18, 0.06, 0.63, 0.09]]}

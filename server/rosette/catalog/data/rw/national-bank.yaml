@@ -365,16 +365,6 @@ series:
         history: >-
           Rwanda has turned its coffee from a bulk crop into a specialty sold by the name of the hill. Some traders
           refused this note at first, taking its small changes for signs of forgery.
-      - id: rw-2013-2000-2024
-        value: 2000
-        words: [TWO THOUSAND FRANCS, AMAFARANGA IBIHUMBI BIBIRI]
-        years: [2024, null]
-        size: [142, 72]
-        estimates: {UNC: 3.5}
-        front: {colors: [purple]}
-        history: >-
-          A new two thousand was authorized by presidential order in August 2024, with stronger protection against
-          forgery. It is slightly larger than the note of 2014, beside which it went into circulation.
       - id: rw-2013-5000
         value: 5000
         words: [FIVE THOUSAND FRANCS, AMAFARANGA IBIHUMBI BITANU]
@@ -386,14 +376,42 @@ series:
         history: >-
           Mountain gorillas are the only great apes whose numbers are rising, and permits to visit them are a leading
           source of foreign income. Each year's infants are named in a national ceremony.
-      - id: rw-2013-5000-2024
+  - id: rw-2024
+    name: Series of 2024
+    years: [2024, null]
+    calendar: gregorian
+    tender: current
+    material: paper
+    rarity: common
+    front: {text: [BANKI NKURU Y'U RWANDA, IYI NOTI YEMEWE N'AMATEGEKO]}
+    back: {text: [NATIONAL BANK OF RWANDA, THIS NOTE IS LEGAL TENDER]}
+    serial: {masks: ['@@ #######']}
+    features:
+      - {id: watermark, check: Hold the note up to a light. The watermark shows the coat of arms.}
+      - {id: windowed-thread}
+      - {id: raised-print, side: front}
+      - {id: see-through-register}
+    history: >-
+      Rwanda renewed its two highest notes by a presidential order of August 2024, ten years after their last revision.
+      They are dated 28 June of that year and were put into use beside the older ones. As before, no person is
+      portrayed, and the lettering is in Kinyarwanda on the front and English on the back.
+    types:
+      - id: rw-2024-2000
+        value: 2000
+        words: [TWO THOUSAND FRANCS, AMAFARANGA IBIHUMBI BIBIRI]
+        size: [142, 72]
+        estimates: {UNC: 3.5}
+        front: {colors: [purple]}
+        history: >-
+          The two thousand is the youngest of Rwanda's values, first issued in 2007. This third version is slightly
+          larger than the one before it, and was worth about one and a half American dollars when new.
+      - id: rw-2024-5000
         value: 5000
         words: [FIVE THOUSAND FRANCS, AMAFARANGA IBIHUMBI BITANU]
-        years: [2024, null]
         size: [145, 72]
         estimates: {UNC: 8}
         front: {subject: The Kigali Convention Centre, colors: [pink, brown]}
         back: {subject: Woven baskets}
         history: >-
-          The domed convention center, shaped like a traditional royal house, replaced the gorilla in 2024. Opened in
-          2016, it stands for the country's effort to become a leading host of international meetings.
+          The domed convention center, shaped like a traditional royal house, replaced the gorilla on the front. Opened
+          in 2016, it stands for the country's effort to become a leading host of international meetings.

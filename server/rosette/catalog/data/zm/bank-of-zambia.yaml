@@ -248,8 +248,19 @@ series:
         size: [153, 75]
         pick: '28'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [purple]}
+        front:
+          numerals:
+            - [0.01, 0.03, 0.16, 0.17]
+            - [0.87, 0.04, 0.11, 0.17]
+            - [0.01, 0.81, 0.16, 0.16]
+            - [0.72, 0.81, 0.16, 0.17]
+          name_at: [[0.22, 0.03, 0.49, 0.16], [0.43, 0.53, 0.21, 0.04]]
+          colors: [purple, pink]
         back: {subject: The Freedom Statue in Lusaka}
+        serial:
+          masks: ['## @ ######', '# @ ######', '### @ ######']
+          regions: [[0.06, 0.18, 0.19, 0.11], [0.76, 0.69, 0.19, 0.11]]
+          copies: 2
         history: >-
           The statue of a man breaking his chains was unveiled for the tenth anniversary of independence. It first
           appeared on the money here and has been on the back of nearly every Zambian note since.
@@ -366,7 +377,7 @@ series:
       text: [BANK OF ZAMBIA, I PROMISE TO PAY THE BEARER ON DEMAND, FOR THE BANK OF ZAMBIA, GOVERNOR]
       numerals: [top-left, bottom-right]
       words_at: [[0.36, 0.27, 0.28, 0.28]]
-      name_at: [[0.26, 0.02, 0.52, 0.16]]
+      name_at: [[0.26, 0.02, 0.52, 0.16], [0.48, 0.55, 0.18, 0.05]]
     back:
       text: [BANK OF ZAMBIA]
       numerals: [top-left, top-right, bottom-right]
@@ -414,8 +425,12 @@ series:
         words: [ONE HUNDRED KWACHA]
         pick: '38'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {colors: [purple]}
-        back: {subject: A buffalo and Victoria Falls}
+        front: {colors: [purple, orange, gray]}
+        back: {subject: A buffalo and Victoria Falls, colors: [purple]}
+        serial:
+          masks: ['@@ ## #######', '@@ #######']
+          regions: [[0.48, 0.78, 0.26, 0.13], [0.24, 0.14, 0.05, 0.55]]
+          copies: 2
         features:
           - {id: watermark}
           - {id: security-thread}
