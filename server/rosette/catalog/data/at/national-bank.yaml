@@ -18,7 +18,7 @@ history: Austria's central bank opened in 1923 and introduced the schilling two 
 series:
   - id: at-1983
     name: Last schilling notes
-    years: [1983, 1997]
+    years: [1983, 2001]
     calendar: gregorian
     tender: exchangeable
     rarity: common
@@ -40,7 +40,7 @@ series:
         value: 20
         words: [ZWANZIG SCHILLING]
         pick: '148'
-        years: [1986, 1986]
+        years: [1986, 2001]
         size: [123, 62]
         estimates: {VF: 2, UNC: 5}
         front: {subject: Moritz Daffinger, text: [MORITZ M. DAFFINGER], colors: [brown]}
@@ -52,7 +52,7 @@ series:
         value: 50
         words: [FÜNFZIG SCHILLING]
         pick: '149'
-        years: [1986, 1986]
+        years: [1986, 2001]
         size: [130, 65]
         estimates: {VF: 5, UNC: 11}
         front: {subject: Sigmund Freud, text: [SIGMUND FREUD], colors: [purple]}
@@ -63,7 +63,7 @@ series:
         value: 100
         words: [HUNDERT SCHILLING]
         pick: '150'
-        years: [1984, 1984]
+        years: [1984, 2001]
         size: [137, 69]
         estimates: {VF: 10, UNC: 19}
         front: {subject: Eugen von Böhm-Bawerk, text: [EUGEN BÖHM v. BAWERK], colors: [green]}
@@ -74,7 +74,7 @@ series:
         value: 500
         words: [FÜNFHUNDERT SCHILLING]
         pick: '154'
-        years: [1997, 1997]
+        years: [1997, 2001]
         size: [147, 72]
         estimates: {UNC: 70}
         front: {subject: Rosa Mayreder, text: [ROSA MAYREDER], colors: [red, brown]}
@@ -84,11 +84,23 @@ series:
           - {id: foil, side: front}
         history: Rosa Mayreder was a writer, painter and leader of the Austrian women's movement. The back shows delegates
           to a women's congress of 1911. The note circulated for little more than four years before the euro.
+      - id: at-1983-500-1985
+        value: 500
+        words: [FÜNFHUNDERT SCHILLING]
+        pick: '151'
+        years: [1985, 1997]
+        tender: withdrawn
+        size: [144, 72]
+        estimates: {F: 22, XF: 45, UNC: 85}
+        front: {subject: Otto Wagner, colors: [red, brown], text: [OTTO WAGNER]}
+        back: {subject: The Postal Savings Bank in Vienna}
+        history: Otto Wagner led Viennese architecture into the modern age, and the savings bank on the back is his masterpiece.
+          The period for exchanging this note ended in 2018.
       - id: at-1983-1000
         value: 1000
         words: [TAUSEND SCHILLING]
         pick: '155'
-        years: [1997, 1997]
+        years: [1997, 2001]
         size: [154, 72]
         estimates: {UNC: 130}
         front: {subject: Karl Landsteiner, text: [KARL LANDSTEINER], colors: [blue]}
@@ -98,9 +110,33 @@ series:
           - {id: foil, side: front}
         history: Karl Landsteiner discovered the human blood groups in Vienna in 1901, making safe transfusion possible, and
           won a Nobel Prize. His note was one of the last two schilling designs, and most were exchanged for euros.
+      - id: at-1983-1000-1983
+        value: 1000
+        words: [TAUSEND SCHILLING]
+        pick: '152'
+        years: [1983, 1997]
+        tender: withdrawn
+        size: [152, 76]
+        estimates: {F: 38, XF: 70, UNC: 130}
+        front: {subject: Erwin Schrödinger, colors: [blue, purple], text: [ERWIN SCHRÖDINGER]}
+        back: {subject: The University of Vienna}
+        history: Schrödinger's wave equation is a foundation of quantum mechanics, and its symbol appears beside him. Physicists
+          around the world buy the note, which can no longer be exchanged.
+      - id: at-1983-5000
+        value: 5000
+        words: [FÜNFTAUSEND SCHILLING]
+        pick: '153'
+        years: [1988, 2001]
+        size: [160, 78]
+        estimates: {XF: 470, UNC: 620}
+        front: {subject: Wolfgang Amadeus Mozart, colors: [brown, purple, yellow], text: [WOLFGANG AMADEUS MOZART]}
+        back: {subject: The Vienna State Opera}
+        features: [{id: hologram}]
+        history: Austria's highest value was one of the first notes anywhere with a holographic foil, in which Mozart's head turns
+          as it is tilted. Its face value keeps it out of most collections.
   - id: at-1966
     name: 1966-70 series
-    years: [1966, 1985]
+    years: [1965, 1985]
     calendar: gregorian
     tender: withdrawn
     rarity: common
@@ -151,3 +187,68 @@ series:
         back: {subject: A farmhouse in the Bregenz Forest}
         history: The painter Angelika Kauffmann was a founding member of London's Royal Academy. The wooden house on the back
           is typical of the Bregenz Forest, her father's home, which she always regarded as her own.
+      - id: at-1966-500
+        value: 500
+        words: [FÜNFHUNDERT SCHILLING]
+        pick: '139'
+        years: [1965, 1985]
+        estimates: {F: 20, XF: 50, UNC: 110}
+        front: {subject: Josef Ressel, colors: [red, brown], text: [JOSEF RESSEL]}
+        back: {subject: His steamer Civetta}
+        history: The forester Josef Ressel tested one of the first ship's propellers at Trieste in 1829. His vessel appears on the
+          back. The note circulated for about twenty years.
+      - id: at-1966-1000
+        value: 1000
+        words: [TAUSEND SCHILLING]
+        pick: '147'
+        years: [1966, 1983]
+        estimates: {F: 30, XF: 70, UNC: 150}
+        front: {subject: Bertha von Suttner, colors: [blue, purple], text: [BERTHA VON SUTTNER]}
+        back: {subject: Leopoldskron Palace and the fortress of Salzburg}
+        history: Bertha von Suttner wrote Lay Down Your Arms and was the first woman to win the Nobel Peace Prize. She now appears
+          on Austria's two-euro coin.
+  - id: at-1956
+    name: 1956 to 1962 issues
+    years: [1956, 1970]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: oebs
+    material: paper
+    front: {text: [OESTERREICHISCHE NATIONALBANK, PRÄSIDENT, GENERALRAT, GENERALDIREKTOR]}
+    features: [{id: watermark}, {id: raised-print}, {id: guilloche}]
+    history: These notes followed the State Treaty of 1955, which ended the Allied occupation and made Austria neutral. Each pairs
+      a scientist or musician with a landscape or building, a pattern that the National Bank kept until the euro. They were
+      engraved and printed in its own works in Vienna. Successors appeared from the late 1960s, and the period for exchanging them
+      ran out long ago.
+    types:
+      - id: at-1956-20
+        value: 20
+        words: [ZWANZIG SCHILLING]
+        pick: '136'
+        years: [1956, 1967]
+        estimates: {F: 3, XF: 10, UNC: 28}
+        front: {subject: Carl Auer von Welsbach, colors: [brown, red], text: [AUER VON WELSBACH]}
+        back: {subject: Maria Rain and the Karawanks}
+        history: Auer von Welsbach invented the gas mantle and the flint used in cigarette lighters. The back shows a pilgrimage
+          church in Carinthia, the province where he built his works.
+      - id: at-1956-50
+        value: 50
+        words: [FÜNFZIG SCHILLING]
+        pick: '137'
+        years: [1962, 1970]
+        estimates: {F: 5, XF: 14, UNC: 35}
+        front: {subject: Richard Wettstein, colors: [purple], text: [RICHARD WETTSTEIN]}
+        back: {subject: Mauterndorf Castle}
+        history: The botanist Richard Wettstein devised a system of classifying plants by their descent. His note was in use for
+          only about ten years before the playwright Raimund replaced him.
+      - id: at-1956-100
+        value: 100
+        words: [HUNDERT SCHILLING]
+        pick: '138'
+        years: [1960, 1969]
+        estimates: {F: 7, XF: 22, UNC: 55}
+        front: {subject: Johann Strauss and a violin, colors: [green], text: [JOHANN STRAUSS]}
+        back: {subject: Schönbrunn Palace}
+        history: The composer of The Blue Danube appears with the summer palace of the Habsburgs. Its two very Viennese subjects
+          made this note a favorite souvenir, and it remains popular.

@@ -9,6 +9,7 @@ printed_names: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА Б�
 languages: [bs, sr]
 currencies:
   bad: {code: BAD, unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
+  new-dinar: {unit: Dinar, plural: Dinara, printed: [DINARA, ДИНАРА]}
 history: The government in Sarajevo issued its own dinar during the war of 1992 to 1995. Inflation and the siege forced it to
   overprint notes with extra zeros, and most real trade was done in Deutsche Marks.
 series:
@@ -91,3 +92,75 @@ series:
         back: {subject: The Old Bridge at Mostar}
         history: The top value of the set shows the Ottoman bridge at Mostar, which was shelled into the river in November 1993
           and rebuilt in 2004. That story gives the note its appeal.
+  - id: ba-1994
+    name: 1994 dinar
+    currency: new-dinar
+    years: [1994, 1995]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    size: [119, 64]
+    front: {text: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ, 15. AVGUST 1994]}
+    back: {text: [REPUBLIKA BOSNA I HERCEGOVINA]}
+    serial: {masks: ['@@ #######']}
+    features: [{id: pattern-watermark}, {id: guilloche}]
+    history: In August 1994, with Sarajevo still under siege, the Bosnian government struck four zeros from its dinar and tied the
+      new one to the Deutsche Mark at a hundred to one. The backs show either the republic's shield of lilies or the bridge at
+      Mostar. The notes circulated only in territory held by the government, beside the German money that most people preferred,
+      until the convertible mark replaced them in 1998.
+    types:
+      - id: ba-1994-1
+        value: 1
+        words: [JEDAN DINAR]
+        pick: '39'
+        estimates: {XF: 0.6, UNC: 1.5}
+        front: {subject: The value in an ornament, colors: [purple, gray]}
+        back: {subject: The state shield or the Old Bridge at Mostar}
+        history: The lilies come from the arms of Bosnia's medieval kings and were the state emblem until 1998. Worth one pfennig,
+          this lowest value was hardly used.
+      - id: ba-1994-5
+        value: 5
+        words: [PET DINARA]
+        pick: '40'
+        estimates: {XF: 0.6, UNC: 1.5}
+        front: {subject: The value in an ornament, colors: [purple, pink]}
+        back: {subject: The state shield or the Old Bridge at Mostar}
+        history: The bank's name appears in both the Latin and Cyrillic alphabets, as the government claimed to speak for all the
+          country's peoples. Unused examples are plentiful.
+      - id: ba-1994-10
+        value: 10
+        words: [DESET DINARA]
+        pick: '41'
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: The value in an ornament, colors: [red, orange]}
+        back: {subject: The state shield or the Old Bridge at Mostar}
+        history: Ten new dinars replaced a hundred thousand of the old, many of them overprinted notes and city vouchers. The
+          value served as small change during the last year of the war.
+      - id: ba-1994-20
+        value: 20
+        words: [DVADESET DINARA]
+        pick: '42'
+        estimates: {XF: 0.8, UNC: 2}
+        front: {subject: The value in an ornament, colors: [brown, yellow]}
+        back: {subject: The state shield or the Old Bridge at Mostar}
+        history: With no coins in circulation, notes such as this were used to give change for purchases priced in marks.
+          Collectors generally buy it as part of the set.
+      - id: ba-1994-50
+        value: 50
+        words: [PEDESET DINARA]
+        pick: '43'
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The value in an ornament, colors: [purple]}
+        back: {subject: The state shield or the Old Bridge at Mostar}
+        history: Fifty dinars equaled half a Deutsche Mark, and the rate held until the currency was retired. It saw real use, but
+          remains inexpensive in new condition.
+      - id: ba-1994-100
+        value: 100
+        words: [STO DINARA]
+        pick: '44'
+        estimates: {XF: 1, UNC: 3}
+        front: {subject: The value in an ornament, colors: [gray, green]}
+        back: {subject: The state shield or the Old Bridge at Mostar}
+        history: This note stood for exactly one Deutsche Mark, and so became one convertible mark in 1998. It was the most
+          familiar value of the first years of peace.

@@ -82,3 +82,201 @@ series:
         back: {subject: His painting of a sleeping farmer}
         history: Constant Permeke was the leading Flemish Expressionist, a painter of heavy, earth-colored fishermen and peasants.
           His note was the one most used for daily shopping, and was worth almost twenty-five euros in 2002.
+      - id: be-1994-2000
+        value: 2000
+        words: [TWEEDUIZEND FRANK, DEUX MILLE FRANCS]
+        pick: '151'
+        size: [159, 76]
+        estimates: {XF: 65, UNC: 110}
+        front: {subject: Victor Horta, colors: [purple, blue], text: [VICTOR HORTA]}
+        back: {subject: Art Nouveau ornament}
+        history: The architect Victor Horta filled Brussels houses with curling iron and glass, and four are now World Heritage
+          Sites. His note introduced a new value in 1994.
+      - id: be-1994-10000
+        value: 10000
+        words: [TIENDUIZEND FRANK, DIX MILLE FRANCS]
+        pick: '152'
+        years: [1997, 2001]
+        size: [169, 76]
+        estimates: {XF: 320, UNC: 460}
+        front: {subject: King Albert II and Queen Paola, colors: [purple, blue]}
+        back: {subject: The royal greenhouses at Laeken}
+        history: The highest value shows the royal couple before the chamber of parliament. It was worth nearly 250 euros and can
+          still be exchanged, so few remain in collections.
+  - id: be-1978
+    name: 1978 series
+    years: [1978, 1997]
+    calendar: none
+    tender: exchangeable
+    rarity: common
+    printer: national-bank-of-belgium
+    material: paper
+    front: {text: [BANQUE NATIONALE DE BELGIQUE]}
+    back: {text: [NATIONALE BANK VAN BELGIE]}
+    serial: {masks: ['###########']}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: The notes that Belgium introduced from 1978 honor artists and writers of the eighteenth and nineteenth centuries,
+      with abstract backs inspired by their work. One side is in French and the other in Dutch, to keep the balance between the
+      country's two main communities. They are undated, so collectors arrange them by the signatures of the governor and
+      directors. The National Bank still exchanges them without time limit.
+    types:
+      - id: be-1978-100
+        value: 100
+        words: [CENT FRANCS, HONDERD FRANK]
+        pick: '142'
+        years: [1978, 1994]
+        size: [142, 76]
+        estimates: {XF: 4, UNC: 10}
+        front: {subject: Hendrik Beyaert, colors: [red, purple], text: [HENDRIK BEYAERT]}
+        back: {subject: A geometric structure}
+        varieties: [{year: 1978, pick: '140'}, {year: 1982, pick: '142'}]
+        history: The architect Hendrik Beyaert began as a clerk at the National Bank and later designed its buildings. The first
+          version has signatures on one side only and is a little scarcer.
+      - id: be-1978-500
+        value: 500
+        words: [CINQ CENTS FRANCS, VIJFHONDERD FRANK]
+        pick: '143'
+        years: [1980, 1997]
+        size: [148, 76]
+        estimates: {XF: 18, UNC: 38}
+        front: {subject: Constantin Meunier and miners, colors: [blue, teal], text: [CONSTANTIN MEUNIER]}
+        back: {subject: A composition of circles}
+        varieties: [{year: 1980, pick: '141'}, {year: 1982, pick: '143'}]
+        history: Constantin Meunier painted and sculpted the miners and ironworkers of the Walloon coalfields. A pithead and
+          workers stand behind him. The note lasted until Magritte replaced it in 1998.
+      - id: be-1978-1000
+        value: 1000
+        words: [MILLE FRANCS, DUIZEND FRANK]
+        pick: '144'
+        years: [1980, 1996]
+        size: [154, 76]
+        estimates: {XF: 34, UNC: 62}
+        front: {subject: André Grétry, colors: [brown, green], text: [GRETRY]}
+        back: {subject: Tuning forks and the inner ear}
+        history: Grétry, born in Liège, was the leading composer of comic opera in Paris before the Revolution. The back turns the
+          physics of hearing into an abstract pattern.
+      - id: be-1978-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS, VIJFDUIZEND FRANK]
+        pick: '145'
+        years: [1982, 1992]
+        size: [160, 76]
+        estimates: {XF: 165, UNC: 270}
+        front: {subject: Guido Gezelle, colors: [green], text: [GUIDO GEZELLE]}
+        back: {subject: A tree and stained glass}
+        history: The priest Guido Gezelle wrote nature poetry in the dialect of West Flanders. Color copiers made his note easy to
+          forge, and the value was dropped in the 1990s.
+      - id: be-1978-10000
+        value: 10000
+        words: [DIX MILLE FRANCS, TIENDUIZEND FRANK]
+        pick: '146'
+        years: [1992, 1997]
+        size: [169, 76]
+        estimates: {XF: 330, UNC: 480}
+        front: {subject: King Baudouin and Queen Fabiola, colors: [gray, purple]}
+        back: {subject: The royal greenhouses at Laeken}
+        history: This value returned in 1992 after nearly fifty years, with the royal couple and a new generation of security
+          features. Baudouin died the next year, so the note had a short life.
+  - id: be-1961
+    name: Renaissance series
+    years: [1961, 1977]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: national-bank-of-belgium
+    material: paper
+    front: {text: [BANQUE NATIONALE DE BELGIQUE, PAYABLES A VUE]}
+    back: {text: [NATIONALE BANK VAN BELGIE, BETAALBAAR OP ZICHT]}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: In the 1960s Belgium's notes left kings and statesmen behind for the painters and scholars of the sixteenth century,
+      when the southern Netherlands led Europe in art and printing. The fronts are in French and the backs in Dutch. Each note
+      carries a full date, of which there are hundreds, so collectors usually settle for one of each signature. The National Bank
+      still exchanges them for euros.
+    types:
+      - id: be-1961-100
+        value: 100
+        words: [CENT FRANCS, HONDERD FRANK]
+        pick: '134'
+        years: [1962, 1977]
+        estimates: {XF: 4, UNC: 10}
+        front: {subject: Lambert Lombard, colors: [purple]}
+        back: {subject: An allegorical figure}
+        history: Lambert Lombard, a painter and architect of Liège, brought the Italian Renaissance home from Rome. His hundred is
+          the old Belgian note that travelers most often kept.
+      - id: be-1961-500
+        value: 500
+        words: [CINQ CENTS FRANCS, VIJFHONDERD FRANK]
+        pick: '135'
+        years: [1961, 1975]
+        estimates: {XF: 25, UNC: 65}
+        front: {subject: Bernard van Orley, colors: [blue, gray]}
+        back: {subject: Margaret of Austria}
+        history: Bernard van Orley designed tapestries and stained glass for the court in Brussels. His patron Margaret of
+          Austria, governor of the Netherlands, appears on the back.
+      - id: be-1961-1000
+        value: 1000
+        words: [MILLE FRANCS, DUIZEND FRANK]
+        pick: '136'
+        years: [1961, 1975]
+        estimates: {XF: 38, UNC: 80}
+        front: {subject: Gerardus Mercator, colors: [brown, blue]}
+        back: {subject: Atlas holding the globe}
+        history: Mercator devised the map projection that sailors still use, and was the first to call a book of maps an atlas.
+          Collectors of cartography keep this note in demand.
+      - id: be-1961-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS, VIJFDUIZEND FRANK]
+        pick: '137'
+        years: [1971, 1977]
+        rarity: scarce
+        estimates: {XF: 190, UNC: 360}
+        front: {subject: Andreas Vesalius, colors: [green]}
+        back: {subject: Asclepius and the temple at Epidaurus}
+        history: Vesalius of Brussels founded modern anatomy by dissecting bodies himself. This was Belgium's first note of the
+          value, and a very large sum when it appeared in 1971.
+  - id: be-1950
+    name: Centenary series
+    years: [1950, 1959]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: national-bank-of-belgium
+    material: paper
+    front: {text: [BANQUE NATIONALE DE BELGIQUE, PAYABLES A VUE]}
+    back: {text: [NATIONALE BANK VAN BELGIE, BETAALBAAR OP ZICHT]}
+    features: [{id: watermark}, {id: guilloche}]
+    history: The National Bank of Belgium marked its hundredth year in 1950 with notes that show the country's first three kings,
+      each backed by a scene from his reign. They were smaller and more richly colored than the issues that had followed the
+      liberation. The two sides are in French and Dutch, and every note bears its day of printing. They can still be exchanged,
+      but are worth more to collectors.
+    types:
+      - id: be-1950-100
+        value: 100
+        words: [CENT FRANCS, HONDERD FRANK]
+        pick: '129'
+        years: [1952, 1959]
+        estimates: {F: 4, XF: 12, UNC: 35}
+        front: {subject: King Leopold I, colors: [gray, brown]}
+        back: {subject: Walthère Frère-Orban and the bank}
+        history: Belgium's first king is paired with the finance minister who founded the National Bank in 1850. It is the
+          commonest note of the series, though rarely found without folds.
+      - id: be-1950-500
+        value: 500
+        words: [CINQ CENTS FRANCS, VIJFHONDERD FRANK]
+        pick: '130'
+        years: [1952, 1958]
+        estimates: {F: 25, XF: 75, UNC: 190}
+        front: {subject: King Leopold II, colors: [brown, yellow]}
+        back: {subject: 'Four studies of a head, after Rubens'}
+        history: Leopold II ruled the Congo as a private possession, with great brutality. The back reproduces a study by Rubens
+          from the Brussels museum. Few were saved in new condition.
+      - id: be-1950-1000
+        value: 1000
+        words: [MILLE FRANCS, DUIZEND FRANK]
+        pick: '131'
+        years: [1950, 1958]
+        estimates: {F: 32, XF: 75, UNC: 180}
+        front: {subject: King Albert I, colors: [blue]}
+        back: {subject: Hendrik Geeraert and the sluices at Nieuwpoort}
+        history: Albert I led the army through the First World War. The back honors the boatman who opened the sluices in 1914 and
+          stopped the German advance with a flood.

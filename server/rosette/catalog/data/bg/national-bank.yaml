@@ -109,6 +109,17 @@ series:
           - {id: holographic-stripe, side: front}
         history: Pencho Slaveykov brought European modernism to Bulgarian poetry and directed the national theater and library. He
           was proposed for the Nobel Prize shortly before his death in 1912. This was the usual note of cash machines.
+      - id: bg-1999-100
+        value: 100
+        words: [СТО ЛЕВА]
+        pick: '120'
+        years: [2003, 2018]
+        size: [141, 79]
+        estimates: {UNC: 80}
+        front: {subject: Aleko Konstantinov, colors: [green], text: [АЛЕКО КОНСТАНТИНОВ]}
+        back: {subject: His books and manuscripts}
+        history: Aleko Konstantinov created Bay Ganyo, the best-known comic figure in Bulgarian literature, and founded the
+          country's hiking movement. His was the highest value of the lev before the euro.
   - id: bg-1974
     name: People's republic notes
     years: [1962, 1990]
@@ -293,10 +304,16 @@ series:
         pick: '100'
         years: [1991, 1991]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: 'Desislava, from a fresco at Boyana', colors: [blue, green], numerals: [top-left, [0.73, 0.48, 0.24, 0.32]],
-          name_at: [right, center]}
-        back: {subject: The Boyana Church, numerals: [top, top-right, [0.02, 0.5, 0.22, 0.32]], name_at: [left]}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [left, bottom-right]}
+        front:
+          subject: 'Desislava, from a fresco at Boyana'
+          colors: [blue, green]
+          numerals: [[0.76, 0.48, 0.21, 0.27], [0.07, 0.11, 0.09, 0.12]]
+          name_at: [[0.54, 0.39, 0.43, 0.1]]
+        back:
+          subject: The Boyana Church
+          numerals: [[0.03, 0.48, 0.21, 0.27], [0.3, 0.09, 0.09, 0.12], [0.86, 0.09, 0.09, 0.12]]
+          name_at: [[0.03, 0.39, 0.42, 0.1]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.03, 0.39, 0.24, 0.11], [0.72, 0.74, 0.24, 0.11]]}
         history: The noblewoman Desislava was painted in 1259 on the wall of the little Boyana Church near Sofia, in a lifelike
           style that anticipates the Renaissance. Hers was the first Bulgarian note without communist emblems.
       - id: bg-1991-50
@@ -330,3 +347,74 @@ series:
         back: {subject: A lyre and lines of his verse}
         history: Ivan Vazov wrote Under the Yoke, the national novel of the rising against the Ottomans. Worth about eight dollars
           when it appeared, his note would not pay for a tram ticket five years later.
+      - id: bg-1991-500
+        value: 500
+        words: [ПЕТСТОТИН ЛЕВА]
+        pick: '104'
+        years: [1993, 1993]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Dobri Hristov, colors: [green]}
+        back: {subject: The Varna opera house}
+        history: The composer Dobri Hristov wrote choral and church music based on Bulgarian folk rhythms. The back shows the
+          opera house of his native Varna, with gulls above it.
+      - id: bg-1991-1000
+        value: 1000
+        words: [ХИЛЯДА ЛЕВА]
+        pick: '105'
+        years: [1994, 1997]
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: Vasil Levski, colors: [green, brown]}
+        back: {subject: His monument in Sofia}
+        history: Vasil Levski organized secret committees against Ottoman rule and was hanged in 1873. A thousand leva was fixed
+          at one Deutsche Mark when a currency board ended the inflation in 1997.
+      - id: bg-1991-2000
+        value: 2000
+        words: [ДВЕ ХИЛЯДИ ЛЕВА]
+        pick: '107'
+        years: [1994, 1996]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Nikola Fichev, colors: [blue, gray]}
+        back: {subject: His buildings and plans}
+        history: The self-taught master builder Kolyu Ficheto raised churches and bridges across northern Bulgaria in the
+          nineteenth century. His note lost nearly all its value in the winter of 1996.
+      - id: bg-1991-5000
+        value: 5000
+        words: [ПЕТ ХИЛЯДИ ЛЕВА]
+        pick: '108'
+        years: [1996, 1997]
+        estimates: {F: 1.5, XF: 4, UNC: 10}
+        front: {subject: Zahari Stoyanov, colors: [purple]}
+        back: {subject: A monument and his writings}
+        history: Zahari Stoyanov took part in the April Uprising of 1876 and became its chronicler. The value was added during the
+          banking collapse and became five new leva in 1999.
+      - id: bg-1991-10000-1996
+        value: 10000
+        words: [ДЕСЕТ ХИЛЯДИ ЛЕВА]
+        pick: '109'
+        years: [1996, 1996]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Vladimir Dimitrov, colors: [brown, purple], text: ['1996']}
+        back: {subject: A girl from one of his paintings}
+        history: Vladimir Dimitrov, called the Master, painted peasant girls among fruit and flowers. His note was replaced after
+          only a year by a smaller one with a different portrait.
+      - id: bg-1991-10000-1997
+        value: 10000
+        words: [ДЕСЕТ ХИЛЯДИ ЛЕВА]
+        pick: '112'
+        years: [1997, 1997]
+        size: [126, 70]
+        estimates: {F: 2, XF: 6, UNC: 14}
+        front: {subject: Petar Beron, colors: [olive, green], is_vertical: true, text: [ПЕТЪР БЕРОН]}
+        back: {subject: A telescope and drawings from his primer}
+        history: Petar Beron wrote the first modern Bulgarian schoolbook. The design was kept for the ten leva when three zeros
+          were removed in 1999, so the two are easily confused.
+      - id: bg-1991-50000
+        value: 50000
+        words: [ПЕТДЕСЕТ ХИЛЯДИ ЛЕВА]
+        pick: '113'
+        years: [1997, 1997]
+        estimates: {F: 8, XF: 20, UNC: 45}
+        front: {subject: Saints Cyril and Methodius, colors: [purple, brown], is_vertical: true}
+        back: {subject: Buildings of the old Bulgarian capitals}
+        history: The highest value in Bulgarian history honors the brothers who created the first Slavic alphabet. It was issued
+          at the peak of the inflation and exchanged two years later.

@@ -23,7 +23,7 @@ history: Czechoslovakia issued korunas from 1919, at first with designs by Alfon
 series:
   - id: cs-1960
     name: Socialist republic notes
-    years: [1960, 1989]
+    years: [1958, 1992]
     calendar: gregorian
     tender: withdrawn
     rarity: common
@@ -53,7 +53,7 @@ series:
         value: 10
         words: [DESAŤ KORÚN ČESKOSLOVENSKÝCH]
         pick: '88'
-        years: [1960, 1960]
+        years: [1960, 1986]
         size: [133, 65]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: Two girls with flowers, text: ['1960'], colors: [brown]}
@@ -66,7 +66,7 @@ series:
         value: 20
         words: [DVACET KORUN ČESKOSLOVENSKÝCH]
         pick: '92'
-        years: [1970, 1970]
+        years: [1970, 1988]
         size: [132, 58]
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Jan Žižka, text: ['1970'], colors: [blue]}
@@ -77,7 +77,7 @@ series:
         value: 50
         words: [PÄŤDESIAT KORÚN ČESKOSLOVENSKÝCH]
         pick: '90'
-        years: [1964, 1964]
+        years: [1964, 1987]
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: A Soviet soldier and a partisan, text: ['1964'], colors: [red, brown]}
         back: {subject: The Slovnaft refinery in Bratislava}
@@ -89,7 +89,7 @@ series:
         value: 100
         words: [STO KORUN ČESKOSLOVENSKÝCH]
         pick: '91'
-        years: [1961, 1961]
+        years: [1961, 1992]
         size: [165, 81]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A worker and a farm woman before factories, text: ['1961'], colors: [green]}
@@ -151,3 +151,125 @@ series:
           - {id: pattern-watermark}
         history: Putting the Stalinist leader Gottwald on a note in October 1989 was a spectacular misjudgment. People defaced his
           portrait in protest, the regime fell within weeks, and the note was withdrawn the following year.
+      - id: cs-1960-5
+        value: 5
+        words: [PĚT KORUN ČESKOSLOVENSKÝCH]
+        pick: '82'
+        years: [1961, 1961]
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The value in ornaments, colors: [green], text: ['1961']}
+        back: {subject: The socialist arms}
+        history: This small state note shows the arms of 1960, in which a red star replaced the Bohemian lion's crown. A coin took
+          over from it later in the decade.
+      - id: cs-1960-25
+        value: 25
+        words: [DVACET PĚT KORUN ČESKOSLOVENSKÝCH]
+        pick: '89'
+        years: [1958, 1961]
+        estimates: {F: 4, XF: 14, UNC: 35}
+        front: {subject: Jan Žižka, colors: [blue]}
+        back: {subject: The square at Tábor}
+        varieties: [{year: 1958, pick: '87'}, {year: 1961, pick: '89'}]
+        history: The one-eyed Hussite general Žižka is paired with the town that his followers founded. The note was reissued in
+          1961 with the new socialist arms, and replaced by a twenty.
+      - id: cs-1960-500
+        value: 500
+        words: [PÄŤSTO KORÚN ČESKOSLOVENSKÝCH]
+        pick: '93'
+        years: [1973, 1992]
+        size: [153, 67]
+        estimates: {F: 6, XF: 16, UNC: 40}
+        front: {subject: Partisans of the Slovak National Uprising, colors: [brown, purple], text: ['1973']}
+        back: {subject: Devín Castle}
+        history: Lettered in Slovak, the note honors the rising of 1944 against the Germans. Examples with an adhesive Czech or
+          Slovak stamp date from the division of the currency in 1993.
+      - id: cs-1960-1000
+        value: 1000
+        words: [TISÍC KORUN ČESKOSLOVENSKÝCH]
+        pick: '98'
+        years: [1985, 1992]
+        size: [158, 67]
+        estimates: {F: 8, XF: 22, UNC: 50}
+        front: {subject: Bedřich Smetana, colors: [blue], text: [BEDŘICH SMETANA, '1985']}
+        back: {subject: Vyšehrad above the Vltava}
+        history: Albín Brunovský's dreamlike series began with the composer of Má vlast and the rock that opens that cycle. It was
+          the highest value until the federation ended.
+  - id: cs-1953
+    name: 1953 reform
+    years: [1953, 1961]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: goznak
+    material: paper
+    front: {text: ['1953']}
+    serial: {masks: ['@@ ######']}
+    features: [{id: pattern-watermark}, {id: guilloche}]
+    history: The currency reform of June 1953 was prepared in secret and announced days after the president had denied it. Savings
+      were converted at rates as poor as fifty to one, and workers in Plzeň rioted. The new notes had been printed in Moscow and
+      look much like Soviet rubles, down to the values of three and twenty-five. Later printings were made in Prague, and
+      collectors tell them apart by their prefixes.
+    types:
+      - id: cs-1953-1
+        value: 1
+        words: [JEDNA KORUNA ČESKOSLOVENSKÁ]
+        pick: '78'
+        estimates: {F: 0.7, XF: 2, UNC: 5}
+        front: {subject: The value in an ornament, colors: [brown]}
+        back: {subject: The state arms}
+        history: The smallest state note of the reform carries nothing but ornament and the Bohemian lion. A coin replaced it
+          within a few years, and unused examples are plentiful.
+      - id: cs-1953-3
+        value: 3
+        words: [TŘI KORUNY ČESKOSLOVENSKÉ]
+        pick: '79'
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: The value in an ornament, colors: [blue]}
+        back: {subject: The state arms}
+        history: The value of three was copied from the Soviet system and had no tradition in the country. It survived for two
+          decades, first as a note and then as a coin.
+      - id: cs-1953-5
+        value: 5
+        words: [PĚT KORUN ČESKOSLOVENSKÝCH]
+        pick: '80'
+        estimates: {F: 1, XF: 3, UNC: 8}
+        front: {subject: The value in an ornament, colors: [olive, green]}
+        back: {subject: The state arms}
+        history: This was the highest of the three notes issued by the state instead of the bank. Many of those on the market are
+          perforated as specimens and sell for less.
+      - id: cs-1953-10
+        value: 10
+        words: [DESET KORUN ČESKOSLOVENSKÝCH]
+        pick: '83'
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: The value in an ornament, colors: [brown]}
+        back: {subject: The state arms}
+        history: The plain brown ten was the lowest note of the State Bank. It was replaced in the early 1960s by a design with
+          two girls holding flowers.
+      - id: cs-1953-25
+        value: 25
+        words: [DVACET PĚT KORUN ČESKOSLOVENSKÝCH]
+        pick: '84'
+        estimates: {F: 2, XF: 7, UNC: 18}
+        front: {subject: The equestrian statue of Jan Žižka, colors: [blue]}
+        back: {subject: A view of Tábor}
+        history: The communists presented the Hussites of the fifteenth century as their forerunners. Their general Žižka appears
+          with Tábor, the town that they founded as a commune.
+      - id: cs-1953-50
+        value: 50
+        words: [PADESÁT KORUN ČESKOSLOVENSKÝCH]
+        pick: '85'
+        estimates: {F: 2, XF: 8, UNC: 20}
+        front: {subject: A partisan and a Soviet soldier, colors: [green]}
+        back: {subject: A view of Banská Bystrica}
+        history: A partisan greets a soldier of the Red Army, in the official image of the liberation. Banská Bystrica was the
+          center of the Slovak uprising of 1944.
+      - id: cs-1953-100
+        value: 100
+        words: [STO KORUN ČESKOSLOVENSKÝCH]
+        pick: '86'
+        estimates: {F: 2, XF: 7, UNC: 18}
+        front: {subject: A worker and a farmer, colors: [brown]}
+        back: {subject: Prague Castle and the Charles Bridge}
+        history: The highest value of the reform pairs the alliance of worker and peasant with the classic view of Prague. It
+          served until the green hundred arrived in 1962.

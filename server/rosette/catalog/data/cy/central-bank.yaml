@@ -17,7 +17,7 @@ history: The Central Bank of Cyprus was founded in 1963, three years after indep
 series:
   - id: cy-1997
     name: Last pound series
-    years: [1997, 2005]
+    years: [1992, 2005]
     calendar: gregorian
     tender: withdrawn
     printer: oberthur
@@ -63,6 +63,7 @@ series:
         value: 10
         words: [ΔΕΚΑ ΛΙΡΕΣ, TEN POUNDS]
         pick: '62'
+        years: [1997, 2005]
         size: [156, 76]
         estimates: {F: 12, XF: 26, UNC: 50}
         front: {subject: A marble head of Artemis, colors: [green]}
@@ -70,3 +71,77 @@ series:
         history: >-
           The goddess Artemis was found at Paphos. The back gathers the island's own wildlife, including the mouflon of
           the Troodos mountains and the green turtle.
+      - id: cy-1997-20
+        value: 20
+        words: [ΕΙΚΟΣΙ ΛΙΡΕΣ, TWENTY POUNDS]
+        pick: '63'
+        years: [1992, 2004]
+        size: [164, 80]
+        estimates: {F: 22, XF: 45, UNC: 90}
+        front: {subject: A bust of Aphrodite, colors: [blue]}
+        back: {subject: The Kyrenia ship and Aphrodite's Rock}
+        varieties: [{year: 1992, pick: '56'}, {year: 1997, pick: '63'}]
+        history: Aphrodite is said to have risen from the sea at the rock shown on the back, beside an ancient merchant ship. The
+          first printing of 1992 has spelling errors and is sought after.
+  - id: cy-1977
+    name: 1977 to 1996 issues
+    years: [1977, 1996]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    front: {text: [ΚΕΝΤΡΙΚΗ ΤΡΑΠΕΖΑ ΤΗΣ ΚΥΠΡΟΥ, KIBRIS MERKEZ BANKASI]}
+    back: {text: [CENTRAL BANK OF CYPRUS]}
+    serial: {masks: ['@ ######', '@@ ######'], copies: 2}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: Cyprus redesigned its notes in the years after the island was divided in 1974. They are lettered in Greek, Turkish
+      and English, and show ancient art together with landmarks, some of which lie in the north, beyond the government's control.
+      The watermark is the head of a mouflon, the island's wild sheep. Smaller notes replaced them in 1997, and none can now be
+      exchanged for euros.
+    types:
+      - id: cy-1977-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Cents
+        words: [ΠΕΝΗΝΤΑ ΣΕΝΤ, FIFTY CENTS]
+        pick: '52'
+        years: [1983, 1989]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: A woman in traditional dress, colors: [brown, green]}
+        back: {subject: The Germasogeia dam}
+        varieties: [{year: 1983, pick: '49'}, {year: 1987, pick: '52'}]
+        history: This note appeared when the pound was divided into a hundred cents instead of a thousand mils. The dam reflects
+          the dry island's constant need for water. A coin replaced it.
+      - id: cy-1977-1
+        value: 1
+        words: [ΜΙΑ ΛΙΡΑ, ONE POUND]
+        pick: '53'
+        years: [1979, 1996]
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {subject: A mosaic of the nymph Acme, colors: [brown]}
+        back: {subject: Bellapais Abbey}
+        varieties: [{year: 1979, pick: '46'}, {year: 1982, pick: '50'}, {year: 1987, pick: '53'}]
+        history: The nymph comes from a Roman floor mosaic at Paphos, and the Gothic abbey stands above Kyrenia. This is the note
+          that British holidaymakers most often brought home.
+      - id: cy-1977-5
+        value: 5
+        words: [ΠΕΝΤΕ ΛΙΡΕΣ, FIVE POUNDS]
+        pick: '54'
+        years: [1979, 1995]
+        estimates: {F: 10, XF: 28, UNC: 70}
+        front: {subject: An ancient limestone head, colors: [purple]}
+        back: {subject: The theater at Salamis}
+        varieties: [{year: 1979, pick: '47'}, {year: 1990, pick: '54'}]
+        history: The Roman theater on the back belongs to Salamis, for centuries the island's chief city. The note has only a few
+          dates, of which 1979 is the hardest to find.
+      - id: cy-1977-10
+        value: 10
+        words: [ΔΕΚΑ ΛΙΡΕΣ, TEN POUNDS]
+        pick: '55'
+        years: [1977, 1995]
+        estimates: {F: 20, XF: 55, UNC: 130}
+        front: {subject: An archaic sculpted head, colors: [green]}
+        back: {subject: Two Cyprus warblers}
+        varieties: [{year: 1977, pick: '48'}, {year: 1987, pick: '51'}, {year: 1989, pick: '55'}]
+        history: The warblers on the back breed nowhere but on Cyprus. Ten pounds was a new and large value in 1977, so
+          uncirculated examples of the early dates are costly.

@@ -12,11 +12,8 @@ printed_names:
   - DEUTSCHE DEMOKRATISCHE REPUBLIK
 languages: [de]
 currencies:
-  ddm:
-    code: DDM
-    unit: Mark
-    plural: Mark
-    printed: [MARK, MARK DER DEUTSCHEN DEMOKRATISCHEN REPUBLIK]
+  ddm: {code: DDM, unit: Mark, plural: Mark, printed: [MARK, MARK DER DEUTSCHEN DEMOKRATISCHEN REPUBLIK]}
+  deutsche-mark: {unit: Deutsche Mark, plural: Deutsche Mark, printed: [DEUTSCHE MARK]}
 history: East Germany's bank of issue began in 1948 as the Deutsche Notenbank and became the Staatsbank in 1968. Its mark
   could not be freely exchanged or taken abroad, and was replaced by the Deutsche Mark in July 1990.
 series:
@@ -166,3 +163,104 @@ series:
         back: {subject: The Brandenburg Gate}
         history: Karl Marx is paired with the Brandenburg Gate, which then stood sealed off in the border strip. The Wall
           itself is left out of the picture, an omission that gives the note much of its interest.
+  - id: dd-1948
+    name: Deutsche Notenbank issues
+    currency: deutsche-mark
+    years: [1948, 1964]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    front: {text: [BANKNOTE, VON DER DEUTSCHEN NOTENBANK AUF GRUND IHRER SATZUNG AUSGEGEBEN, BERLIN]}
+    serial: {masks: ['@@ ######', '@@ #######']}
+    features: [{id: pattern-watermark}, {id: guilloche}]
+    history: The Soviet zone answered the western currency reform of 1948 with a Deutsche Mark of its own. The notes carry only
+      ornaments and numerals, in the manner of prewar German money. On one Sunday in October 1957 they were exchanged without
+      warning for recolored versions dated 1955, to wipe out cash held in the West. Portraits replaced both issues in 1964, and
+      unused stocks later reached collectors.
+    types:
+      - id: dd-1948-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Pfennig
+        words: [FÜNFZIG DEUTSCHE PFENNIG]
+        pick: '8'
+        years: [1948, 1948]
+        size: [100, 65]
+        estimates: {F: 2, XF: 6, UNC: 14}
+        front: {subject: The value in an ornament, colors: [blue, brown], text: ['1948']}
+        back: {subject: The value}
+        history: The smallest note of the reform filled in for coins, for which metal was short. Printings with six-digit serials
+          came from the Soviet Union and are the scarcer kind.
+      - id: dd-1948-1
+        value: 1
+        words: [EINE DEUTSCHE MARK]
+        pick: '9'
+        years: [1948, 1948]
+        size: [120, 65]
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: The value in an ornament, colors: [brown, olive], text: ['1948']}
+        back: {subject: The value}
+        history: These notes replaced old Reichsmarks that had been validated with adhesive coupons for a few weeks. An aluminum
+          coin took over from this value in 1956.
+      - id: dd-1948-2
+        value: 2
+        words: [ZWEI DEUTSCHE MARK]
+        pick: '10'
+        years: [1948, 1948]
+        size: [120, 65]
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: The value in an ornament, colors: [brown, green], text: ['1948']}
+        back: {subject: The value}
+        history: The two marks has no counterpart in the issue of 1955, since a coin replaced it. It is common in new condition
+          and often bought with the other small values.
+      - id: dd-1948-5
+        value: 5
+        words: [FÜNF DEUTSCHE MARK]
+        pick: '17'
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: The value in an ornament, colors: [brown, gray]}
+        back: {subject: The value}
+        varieties: [{year: 1948, pick: '11'}, {year: 1955, pick: '17'}]
+        history: East and West Germany both called their money the Deutsche Mark until 1964, though the eastern one traded for a
+          fraction of the western. This value exists with both dates.
+      - id: dd-1948-10
+        value: 10
+        words: [ZEHN DEUTSCHE MARK]
+        pick: '18'
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: The value in an ornament, colors: [purple, gray]}
+        back: {subject: The value}
+        varieties: [{year: 1948, pick: '12'}, {year: 1955, pick: '18'}]
+        history: The ten was the everyday note of the years of rationing and reconstruction. The version dated 1955 has new colors
+          and a security thread, and is slightly harder to find.
+      - id: dd-1948-20
+        value: 20
+        words: [ZWANZIG DEUTSCHE MARK]
+        pick: '19'
+        estimates: {F: 1.5, XF: 5, UNC: 14}
+        front: {subject: The value in an ornament, colors: [blue, brown]}
+        back: {subject: The value}
+        varieties: [{year: 1948, pick: '13'}, {year: 1955, pick: '19'}]
+        history: Citizens could change only three hundred marks at once in the exchange of 1957. Notes left outside the country
+          became worthless, which is why many dated 1948 survive.
+      - id: dd-1948-50
+        value: 50
+        words: [FÜNFZIG DEUTSCHE MARK]
+        pick: '20'
+        estimates: {F: 2, XF: 6, UNC: 16}
+        front: {subject: The value in an ornament, colors: [green, red]}
+        back: {subject: The value}
+        varieties: [{year: 1948, pick: '14'}, {year: 1955, pick: '20'}]
+        history: The fifty was printed in green in 1948 and in dark red for the later issue. Collectors sort the earlier notes by
+          whether they were numbered in Moscow or Leipzig.
+      - id: dd-1948-100
+        value: 100
+        words: [HUNDERT DEUTSCHE MARK]
+        pick: '21'
+        estimates: {F: 3, XF: 8, UNC: 20}
+        front: {subject: The value in an ornament, colors: [blue, brown]}
+        back: {subject: The value}
+        varieties: [{year: 1948, pick: '15'}, {year: 1955, pick: '21'}]
+        history: A hundred marks was a large part of a month's pay in the early republic. Blue in its first version and brown in
+          the second, the note is inexpensive today.

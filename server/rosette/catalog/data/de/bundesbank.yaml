@@ -152,7 +152,7 @@ series:
           figure from the tale of the Star Money. Its high redemption value keeps the note scarce in collections.
   - id: de-1960
     name: Paintings series
-    years: [1960, 1980]
+    years: [1960, 1990]
     calendar: gregorian
     tender: exchangeable
     rarity: common
@@ -247,6 +247,26 @@ series:
           - {year: 1980, pick: '34'}
         history: Sebastian Münster wrote a best-selling description of the world in 1544, and is shown as Christoph Amberger
           painted him. The blue hundred with its eagle was trusted as savings far beyond Germany, above all in the Balkans.
+      - id: de-1960-500
+        value: 500
+        words: [FÜNFHUNDERT DEUTSCHE MARK]
+        pick: '35'
+        size: [170, 85]
+        estimates: {XF: 330, UNC: 520}
+        front: {subject: 'A beardless man, after Hans Maler', colors: [red, brown]}
+        back: {subject: Eltz Castle}
+        history: The portrait was painted by Hans Maler of Schwaz in 1521. The back shows Eltz Castle above the Moselle, owned by
+          one family for over eight centuries. Crisp examples bring a clear premium.
+      - id: de-1960-1000
+        value: 1000
+        words: [TAUSEND DEUTSCHE MARK]
+        pick: '36'
+        size: [180, 90]
+        estimates: {XF: 650, UNC: 950}
+        front: {subject: 'A bearded scholar, after Lucas Cranach', colors: [brown]}
+        back: {subject: Limburg Cathedral}
+        history: The sitter in Cranach's portrait is usually named as the theologian Johannes Scheyring. West Germany's highest
+          value was used mainly for savings and for buying cars, and few collectors kept one.
   - id: de-1948
     name: Currency reform notes
     years: [1948, 1949]
@@ -263,6 +283,19 @@ series:
       American and name no bank or country. The reform prompted the Soviet blockade of Berlin, and is remembered as the start of
       the economic miracle.
     types:
+      - id: de-1948-0.5
+        value: 0.5
+        label: ½ Deutsche Mark
+        words: [EINE HALBE DEUTSCHE MARK]
+        pick: '1'
+        years: [1948, 1948]
+        printer: forbes
+        size: [112, 67]
+        estimates: {F: 8, XF: 25, UNC: 65}
+        front: {subject: The value in an ornate frame, colors: [green, brown]}
+        back: {subject: The value}
+        history: The half mark was printed in America and shipped in secret for the currency reform of June 1948. It names no bank
+          or country, and a coin replaced it within two years.
       - id: de-1948-1
         value: 1
         words: [EINE DEUTSCHE MARK]
@@ -277,6 +310,18 @@ series:
           - {id: underprint}
         history: This small note stood in for a coin until the new federal republic could mint one in 1950. Examples stamped or
           perforated with a B were issued in West Berlin and are worth more.
+      - id: de-1948-2
+        value: 2
+        words: [ZWEI DEUTSCHE MARK]
+        pick: '3'
+        years: [1948, 1948]
+        printer: forbes
+        size: [112, 67]
+        estimates: {F: 20, XF: 70, UNC: 180}
+        front: {subject: A seated allegorical woman, colors: [purple, green]}
+        back: {subject: The value}
+        history: Like the other notes of the reform, this one borrowed its artwork from American share certificates. It wore out
+          quickly and is the hardest of the small values to find.
       - id: de-1948-10
         value: 10
         words: [ZEHN DEUTSCHE MARK]
@@ -290,3 +335,119 @@ series:
         rarity: scarce
         history: The allegorical group was taken from the stock of engravings that the printer kept for American share
           certificates. Notes like this made up the first forty marks that families queued for, and few could afford to save one.
+      - id: de-1948-20
+        value: 20
+        words: [ZWANZIG DEUTSCHE MARK]
+        pick: '6'
+        years: [1948, 1948]
+        printer: american-bank-note
+        size: [146, 67]
+        estimates: {F: 25, XF: 80, UNC: 220}
+        front: {subject: Allegorical figures of industry, colors: [green]}
+        back: {subject: The value in ornaments}
+        history: Every West German received forty new marks on 20 June 1948, and this note made up much of that allowance. Its
+          resemblance to a dollar bill is no accident.
+  - id: de-bdl
+    name: Bank deutscher Länder issues
+    years: [1948, 1960]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    material: paper
+    front: {text: [BANK DEUTSCHER LÄNDER]}
+    features: [{id: guilloche}]
+    history: The Bank deutscher Länder was set up by the western Allies in March 1948 and ran the new mark until the Bundesbank
+      succeeded it in 1957. German printers were not yet trusted or equipped for the work, so its larger notes were made in
+      Britain, France and America. They served through the years of the economic miracle, and the Bundesbank still exchanges them,
+      though collectors pay far more.
+    types:
+      - id: de-bdl-0.05
+        value: 0.05
+        numeral: '5'
+        label: 5 Pfennig
+        words: [FÜNF PFENNIG]
+        pick: '11'
+        years: [1948, 1950]
+        calendar: none
+        size: [60, 40]
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front: {subject: The value, colors: [green]}
+        back: {subject: The value}
+        history: This tiny slip stood in for coins until the mints could catch up after the reform. It was withdrawn in 1950, and
+          many were kept as curiosities.
+      - id: de-bdl-0.1
+        value: 0.1
+        numeral: '10'
+        label: 10 Pfennig
+        words: [ZEHN PFENNIG]
+        pick: '12'
+        years: [1948, 1950]
+        calendar: none
+        size: [60, 40]
+        estimates: {F: 1.5, XF: 5, UNC: 14}
+        front: {subject: The value, colors: [blue]}
+        back: {subject: The value}
+        history: Hardly larger than a postage stamp, the blue ten pfennig eased the shortage of change in the summer of 1948.
+          Collectors usually buy it together with the green five.
+      - id: de-bdl-5
+        value: 5
+        words: [FÜNF DEUTSCHE MARK]
+        pick: '13'
+        printer: de-la-rue
+        size: [120, 60]
+        estimates: {F: 15, XF: 55, UNC: 150}
+        front: {subject: Europa on the bull, colors: [black, yellow, green], text: [9.12.1948]}
+        back: {subject: An ornament}
+        features: [{id: watermark}, {id: security-thread}]
+        history: Max Bittrof's design shows Europa carried off by the bull, with a rising sun in her hand. Her bare figure drew
+          complaints at the time, and now makes the note a favorite.
+      - id: de-bdl-10
+        value: 10
+        words: [ZEHN DEUTSCHE MARK]
+        pick: '16'
+        years: [1949, 1960]
+        printer: american-bank-note
+        size: [141, 67]
+        estimates: {F: 12, XF: 40, UNC: 110}
+        front: {subject: Allegorical figures, colors: [blue], text: [BANKNOTE, 22.8.1949]}
+        back: {subject: The value in ornaments}
+        history: This reissue keeps the American design of 1948 but adds the name of the bank and a date. It stayed in use until
+          the Bundesbank's own ten arrived in 1963.
+      - id: de-bdl-20
+        value: 20
+        words: [ZWANZIG DEUTSCHE MARK]
+        pick: '17'
+        years: [1949, 1960]
+        printer: american-bank-note
+        size: [146, 67]
+        estimates: {F: 20, XF: 65, UNC: 170}
+        front: {subject: Allegorical figures of industry, colors: [green], text: [BANKNOTE, 22.8.1949]}
+        back: {subject: The value in ornaments}
+        history: The green twenty of the reform was reprinted with the bank's name in 1949. Examples stamped or perforated with a
+          B were meant for West Berlin and are collected separately.
+      - id: de-bdl-50
+        value: 50
+        words: [FÜNFZIG DEUTSCHE MARK]
+        pick: '14'
+        rarity: scarce
+        printer: banque-de-france
+        size: [150, 75]
+        estimates: {F: 60, XF: 170, UNC: 400}
+        front: {subject: 'Hans Imhof, after Dürer', colors: [brown, yellow], text: [9.12.1948]}
+        back: {subject: The same portrait and a harbor scene}
+        features: [{id: watermark}]
+        history: Printed in France on thin paper in soft colors, this note and the hundred were known as the French issue. They
+          tore easily, so sound examples are scarce.
+      - id: de-bdl-100
+        value: 100
+        words: [HUNDERT DEUTSCHE MARK]
+        pick: '15'
+        rarity: scarce
+        printer: banque-de-france
+        size: [160, 80]
+        estimates: {F: 90, XF: 240, UNC: 550}
+        front: {subject: 'Jakob Muffel, after Dürer', colors: [blue], text: [9.12.1948]}
+        back: {subject: The same portrait and old Nuremberg}
+        features: [{id: watermark}]
+        history: Dürer painted the Nuremberg councillor Jakob Muffel in 1526. A hundred marks was about a third of a month's wage
+          when this note appeared, and very few were saved.

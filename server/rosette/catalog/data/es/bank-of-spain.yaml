@@ -172,9 +172,20 @@ series:
         back: {subject: The Royal Palace in Madrid}
         history: Juan Carlos was the first living head of state on a new Spanish note for half a century, since Franco had kept to
           the coins. The back carries words of the king's beside the royal palace.
+      - id: es-1979-10000
+        value: 10000
+        words: [DIEZ MIL PESETAS]
+        pick: '161'
+        years: [1985, 1992]
+        size: [165, 85]
+        estimates: {F: 45, XF: 80, UNC: 140}
+        front: {subject: King Juan Carlos I, colors: [gray, blue], text: [24 de septiembre de 1985]}
+        back: {subject: Prince Felipe and the Escorial}
+        history: Spain's first note of this value pairs the king with his teenage son, now Felipe VI. It completed José María Cruz
+          Novillo's series and was replaced within ten years.
   - id: es-1951
     name: Franco-era notes
-    years: [1951, 1978]
+    years: [1951, 1979]
     calendar: gregorian
     tender: withdrawn
     rarity: common
@@ -312,6 +323,66 @@ series:
         back: {subject: The cloister of Vic Cathedral}
         history: Jaime Balmes was a Catalan priest and philosopher who sought to reconcile the two sides of the Carlist wars. He
           is buried in the cloister at Vic, his home town, shown on the back.
+      - id: es-1951-25
+        value: 25
+        words: [VEINTICINCO PESETAS]
+        pick: '147'
+        years: [1954, 1954]
+        estimates: {F: 4, XF: 14, UNC: 35}
+        front: {subject: Isaac Albéniz, colors: [purple], text: [22 de Julio de 1954]}
+        back: {subject: The Court of the Lions in the Alhambra}
+        history: The composer Albéniz evoked Granada in his piano music, and the back shows its Moorish palace. This was Spain's
+          last note of twenty-five pesetas before a coin took over.
+      - id: es-1951-50
+        value: 50
+        words: [CINCUENTA PESETAS]
+        pick: '141'
+        years: [1951, 1951]
+        estimates: {F: 10, XF: 35, UNC: 90}
+        front: {subject: Santiago Rusiñol, colors: [red, pink], text: [31 de Diciembre de 1951]}
+        back: {subject: His painting of the gardens of Aranjuez}
+        history: The Catalan painter and writer Rusiñol devoted his last years to Spanish gardens and died at Aranjuez. His note
+          had a short life and is scarce in new condition.
+      - id: es-1951-500-1954
+        value: 500
+        words: [QUINIENTAS PESETAS]
+        pick: '148'
+        years: [1954, 1971]
+        estimates: {F: 8, XF: 28, UNC: 70}
+        front: {subject: Ignacio Zuloaga, colors: [blue], text: [22 de Julio de 1954]}
+        back: {subject: His view of Toledo}
+        history: The Basque painter Zuloaga wears his beret, and the back reproduces one of his landscapes of Toledo. The note
+          served through the first years of mass tourism.
+      - id: es-1951-1000-1957
+        value: 1000
+        words: [MIL PESETAS]
+        pick: '149'
+        years: [1957, 1965]
+        estimates: {F: 10, XF: 35, UNC: 100}
+        front: {subject: Ferdinand and Isabella, colors: [green], text: [29 de Noviembre de 1957]}
+        back: {subject: Their coat of arms}
+        history: The Catholic Monarchs, whose marriage united Castile and Aragon, were favorite symbols of Franco's state.
+          Spaniards called any thousand-peseta note a green one, after this color.
+      - id: es-1951-1000-1965
+        value: 1000
+        words: [MIL PESETAS]
+        pick: '151'
+        years: [1965, 1971]
+        estimates: {F: 8, XF: 25, UNC: 65}
+        front: {subject: Saint Isidore of Seville, colors: [green], text: [19 de Noviembre de 1965, SAN ISIDORO]}
+        back: {subject: A figure and a medieval church}
+        history: Isidore, a seventh-century bishop of Seville, compiled an encyclopedia that was used throughout the Middle Ages.
+          Notes without a series letter come from the first printing and are worth more.
+      - id: es-1951-5000
+        value: 5000
+        words: [CINCO MIL PESETAS]
+        pick: '155'
+        years: [1976, 1979]
+        estimates: {F: 30, XF: 60, UNC: 130}
+        front: {subject: King Charles III, colors: [purple, brown], text: [6 de Febrero de 1976, CARLOS III]}
+        back: {subject: The Prado Museum}
+        history: The reforming king Charles III commissioned the building that became the Prado. Inflation after Franco's death
+          called for this new value, which was replaced within a few years.
   - id: es-1925
     name: London-printed notes
     years: [1925, 1936]

@@ -20,10 +20,14 @@ series:
     rarity: common
     printer: banque-de-france
     material: paper
-    front: {text: [BANQUE DE FRANCE], numerals: [[0.62, 0.64, 0.36, 0.32], bottom-left], name_at: [[0.88, 0.03, 0.1, 0.68]]}
+    front:
+      text: [BANQUE DE FRANCE]
+      numerals: [[0.6, 0.6, 0.38, 0.37], [0.01, 0.78, 0.08, 0.2]]
+      name_at: [[0.91, 0.04, 0.07, 0.56]]
+      words_at: [[0.01, 0.35, 0.07, 0.5]]
     back: {text: [BANQUE DE FRANCE, LA CONTREFAÇON OU LA FALSIFICATION DES BILLETS DE BANQUE, LE CONTRÔLEUR GÉNÉRAL, LE CAISSIER
             GÉNÉRAL, LE SECRÉTAIRE GÉNÉRAL], numerals: [[0.03, 0.04, 0.32, 0.3], top-right], name_at: [left, bottom-left]}
-    serial: {masks: ['@ #########'], copies: 1, regions: [bottom-left]}
+    serial: {masks: ['@ #########'], copies: 1, regions: [[0.06, 0.86, 0.26, 0.1]]}
     features:
       - id: watermark
         side: front
@@ -48,7 +52,7 @@ series:
         estimates: {F: 4, XF: 9, UNC: 20}
         front:
           subject: Antoine de Saint-Exupéry and the Little Prince
-          text: [Antoine de Saint-Exupéry]
+          text: [Antoine de Saint-Exupéry, 1900-1944]
           colors: [blue]
         back: {subject: A biplane over the desert}
         features:
@@ -65,7 +69,7 @@ series:
         years: [1997, 1998]
         size: [133, 80]
         estimates: {F: 6, XF: 14, UNC: 30}
-        front: {subject: Paul Cézanne, text: [Paul Cézanne], colors: [orange, red]}
+        front: {subject: Paul Cézanne, text: [Paul Cézanne, 1839-1906], colors: [orange, red]}
         back: {subject: His still life of apples and biscuits}
         history: Paul Cézanne is shown with his card players and the landscape of Provence, and one of his still lifes fills the
           back. It was the last franc note to be introduced, and circulated for just over four years.
@@ -76,10 +80,7 @@ series:
         years: [1995, 1999]
         size: [143, 80]
         estimates: {F: 9, XF: 22, UNC: 45}
-        front:
-          subject: Gustave Eiffel and the Garabit viaduct
-          text: [Gustave Eiffel]
-          colors: [red, pink]
+        front: {subject: Gustave Eiffel and the Garabit viaduct, text: [Gustave Eiffel, 1832-1923], colors: [red, pink]}
         back: {subject: The base of the Eiffel Tower in 1889}
         history: The engineer Gustave Eiffel appears with his railway viaduct at Garabit, and the back looks through the legs of
           his tower at the 1889 world's fair. The subject gives the note steady demand outside France.
@@ -300,3 +301,139 @@ series:
         back: {subject: A family at a harbor}
         history: A fair-haired farmer with his oxen and a docker's family by the sea express the hopes of reconstruction. The note
           lost most of its worth to postwar inflation and was replaced by a coin in 1954.
+  - id: fr-1959
+    name: New francs
+    years: [1959, 1966]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: banque-de-france
+    material: paper
+    front: {text: [BANQUE DE FRANCE, NOUVEAUX FRANCS, LE CONTRÔLEUR GÉNÉRAL, LE CAISSIER GÉNÉRAL, LE SECRÉTAIRE GÉNÉRAL]}
+    back: {text: [BANQUE DE FRANCE, L'ARTICLE 139 DU CODE PÉNAL PUNIT]}
+    serial: {masks: ['##########']}
+    features: [{id: watermark}, {id: underprint}]
+    history: On 1 January 1960 de Gaulle's government turned a hundred old francs into one new franc. To ease the change, the
+      Banque de France kept its familiar portraits and merely altered the values, adding the letters NF. The notes are printed in
+      soft colors on very thin paper, and most have pinholes from being fastened in bundles. Many French people went on counting
+      in old francs for decades.
+    types:
+      - id: fr-1959-5
+        value: 5
+        words: [CINQ NOUVEAUX FRANCS]
+        pick: '141'
+        years: [1959, 1965]
+        size: [140, 75]
+        estimates: {F: 8, XF: 35, UNC: 100}
+        front: {subject: Victor Hugo and the Panthéon, colors: [blue, orange]}
+        back: {subject: Hugo and the Place des Vosges}
+        history: Victor Hugo appears with the Panthéon, where he was buried before a crowd of two million. The back shows the
+          Paris square in which he lived for sixteen years.
+      - id: fr-1959-10
+        value: 10
+        words: [DIX NOUVEAUX FRANCS]
+        pick: '142'
+        years: [1959, 1963]
+        size: [150, 80]
+        estimates: {F: 6, XF: 28, UNC: 85}
+        front: {subject: Cardinal Richelieu and the Palais-Cardinal, colors: [red, brown, yellow]}
+        back: {subject: Richelieu and the gate of his town}
+        history: Louis XIII's chief minister stands before his Paris palace, now the Palais-Royal. The back shows the planned town
+          in Touraine that he built and named for himself.
+      - id: fr-1959-50
+        value: 50
+        words: [CINQUANTE NOUVEAUX FRANCS]
+        pick: '143'
+        years: [1959, 1961]
+        rarity: scarce
+        size: [160, 85]
+        estimates: {F: 40, XF: 160, UNC: 450}
+        front: {subject: Henry IV and the Pont Neuf, colors: [brown, blue]}
+        back: {subject: Henry IV and the castle of Pau}
+        history: Henry IV, who ended the wars of religion, appears with the bridge that he completed and the castle where he was
+          born. Printed for only two years, this is a scarce note.
+      - id: fr-1959-100
+        value: 100
+        words: [CENT NOUVEAUX FRANCS]
+        pick: '144'
+        years: [1959, 1964]
+        size: [172, 92]
+        estimates: {F: 22, XF: 80, UNC: 240}
+        front: {subject: Napoleon Bonaparte and the Arc de Triomphe, colors: [yellow, brown]}
+        back: {subject: Bonaparte and the Invalides}
+        history: The young General Bonaparte, who founded the Banque de France in 1800, is drawn after an unfinished portrait by
+          David. His fame keeps this among the most wanted French notes.
+      - id: fr-1959-500
+        value: 500
+        words: [CINQ CENTS NOUVEAUX FRANCS]
+        pick: '145'
+        rarity: scarce
+        size: [182, 97]
+        estimates: {F: 90, XF: 280, UNC: 700}
+        front: {subject: Molière and a theater audience, colors: [brown, red]}
+        back: {subject: Molière and a scene from his last play}
+        history: Molière is shown in his theater, with a performance of The Imaginary Invalid on the back. The note was about a
+          month's pay for a worker, so few were kept.
+  - id: fr-1953
+    name: Last old francs
+    currency: old-franc
+    years: [1953, 1958]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: banque-de-france
+    material: paper
+    front: {text: [BANQUE DE FRANCE, LE CONTRÔLEUR GÉNÉRAL, LE CAISSIER GÉNÉRAL, LE SECRÉTAIRE GÉNÉRAL]}
+    back: {text: [BANQUE DE FRANCE, L'ARTICLE 139 DU CODE PÉNAL PUNIT]}
+    serial: {masks: ['##########']}
+    features: [{id: watermark}, {id: underprint}]
+    history: In the 1950s the Banque de France turned from allegories and workers to the great figures of French history, each
+      shown on both sides with places from his life. Inflation under the Fourth Republic had made thousands of francs an everyday
+      sum. The last printings were overprinted in red with their value in new francs, and those bring much higher prices than the
+      ordinary notes.
+    types:
+      - id: fr-1953-500
+        value: 500
+        words: [CINQ CENTS FRANCS]
+        pick: '133'
+        years: [1954, 1958]
+        size: [140, 75]
+        estimates: {F: 8, XF: 35, UNC: 110}
+        front: {subject: Victor Hugo and the Panthéon, colors: [blue, orange]}
+        back: {subject: Hugo and the Place des Vosges}
+        history: Parisians nicknamed this note the misérable, after Hugo's novel and for the little that it would buy. It became
+          five new francs in 1960 with hardly a change of design.
+      - id: fr-1953-1000
+        value: 1000
+        words: [MILLE FRANCS]
+        pick: '134'
+        years: [1953, 1957]
+        size: [150, 80]
+        estimates: {F: 7, XF: 30, UNC: 95}
+        front: {subject: Cardinal Richelieu and the Palais-Cardinal, colors: [red, brown, yellow]}
+        back: {subject: Richelieu and the gate of his town}
+        history: Richelieu, founder of the Académie française, opened the series. His thousand was the most used note of the
+          decade, and nearly all survivors have folds and pinholes.
+      - id: fr-1953-5000
+        value: 5000
+        words: [CINQ MILLE FRANCS]
+        pick: '135'
+        years: [1957, 1958]
+        rarity: scarce
+        size: [160, 85]
+        estimates: {F: 35, XF: 140, UNC: 400}
+        front: {subject: Henry IV and the Pont Neuf, colors: [brown, blue]}
+        back: {subject: Henry IV and the castle of Pau}
+        history: Good King Henry wears his white sash before the oldest bridge in Paris. The note was printed for little more than
+          a year before the currency reform, and is hard to find crisp.
+      - id: fr-1953-10000
+        value: 10000
+        words: [DIX MILLE FRANCS]
+        pick: '136'
+        years: [1955, 1958]
+        size: [172, 92]
+        estimates: {F: 25, XF: 90, UNC: 280}
+        front: {subject: Napoleon Bonaparte and the Arc de Triomphe, colors: [yellow, brown]}
+        back: {subject: Bonaparte and the Invalides}
+        history: The highest value of the old franc shows Bonaparte with captured flags and the dome beneath which he lies. A
+          Polish-born forger, Czesław Bojarski, famously copied its successor.

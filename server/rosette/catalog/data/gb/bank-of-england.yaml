@@ -29,7 +29,7 @@ series:
         - LONDON
         - EIIR
       numerals: [[0.02, 0.03, 0.14, 0.19], [0.81, 0.03, 0.16, 0.22], [0.86, 0.8, 0.1, 0.14]]
-      name_at: [[0.33, 0.06, 0.38, 0.15]]
+      name_at: [[0.33, 0.06, 0.38, 0.15], [0.02, 0.22, 0.13, 0.07]]
       words_at: [[0.36, 0.66, 0.29, 0.28]]
     back:
       text: [BANK OF ENGLAND, THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND]
@@ -134,7 +134,7 @@ series:
         - CIIIR
         - LONDON
       numerals: [[0.02, 0.03, 0.14, 0.19], [0.81, 0.03, 0.16, 0.22], [0.86, 0.8, 0.1, 0.14]]
-      name_at: [[0.33, 0.06, 0.38, 0.15]]
+      name_at: [[0.33, 0.06, 0.38, 0.15], [0.02, 0.22, 0.13, 0.07]]
       words_at: [[0.36, 0.66, 0.29, 0.28]]
     back:
       text: [BANK OF ENGLAND, THE GOVERNOR AND COMPANY OF THE BANK OF ENGLAND]

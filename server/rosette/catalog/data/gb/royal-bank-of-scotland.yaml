@@ -63,6 +63,16 @@ series:
         back: {subject: Two red squirrels}
         history: Kate Cranston built up a chain of Glasgow tea rooms and hired the young Charles Rennie Mackintosh to design them.
           Red squirrels, which survive in Britain mainly in Scotland, climb across the back.
+      - id: gb-rbs-polymer-50
+        value: 50
+        words: [FIFTY POUNDS]
+        years: [2020, null]
+        size: [146, 77]
+        estimates: {UNC: 95}
+        front: {subject: Flora Stevenson, colors: [red], text: [Flora Stevenson]}
+        back: {subject: An osprey and a mackerel}
+        history: Flora Stevenson campaigned for the schooling of girls and poor children in Victorian Edinburgh, and chaired the
+          city's school board. Her note completed the polymer series in 2021.
   - id: gb-rbs-ilay
     name: Ilay series
     years: [1987, 2016]
@@ -123,6 +133,37 @@ series:
         back: {subject: Glamis Castle, text: [GLAMIS CASTLE]}
         history: Glamis Castle was the childhood home of Queen Elizabeth the Queen Mother, and is linked by Shakespeare with
           Macbeth. Collectors follow the note through a long run of dates and chief executives' signatures.
+      - id: gb-rbs-ilay-20
+        value: 20
+        words: [TWENTY POUNDS STERLING]
+        pick: '354'
+        size: [149, 80]
+        estimates: {XF: 35, UNC: 60}
+        front: {subject: Lord Ilay, colors: [purple], text: [LORD ILAY]}
+        back: {subject: Brodick Castle, text: [BRODICK CASTLE]}
+        history: Brodick Castle on the Isle of Arran was a seat of the dukes of Hamilton. The note was printed for three decades,
+          and its first dates are in a larger size.
+      - id: gb-rbs-ilay-50
+        value: 50
+        words: [FIFTY POUNDS STERLING]
+        pick: '367'
+        years: [2005, 2005]
+        size: [156, 85]
+        estimates: {XF: 85, UNC: 130}
+        front: {subject: Lord Ilay, colors: [green, olive], text: [LORD ILAY]}
+        back: {subject: Inverness Castle, text: [INVERNESS CASTLE]}
+        history: The bank revived this value in 2005 after a long absence, with the red sandstone castle of the Highland capital.
+          It has a single date and was rarely seen in shops.
+      - id: gb-rbs-ilay-100
+        value: 100
+        words: [ONE HUNDRED POUNDS STERLING]
+        pick: '350'
+        size: [163, 90]
+        estimates: {XF: 165, UNC: 240}
+        front: {subject: Lord Ilay, colors: [red], text: [LORD ILAY]}
+        back: {subject: Balmoral Castle, text: [BALMORAL CASTLE]}
+        history: The Bank of England issues no note of this value, but Scottish banks do. The back shows the royal family's
+          Highland home. Its face value keeps it out of most collections.
   - id: gb-rbs-nicklaus
     name: Jack Nicklaus commemorative
     years: [2005, 2005]
@@ -153,3 +194,55 @@ series:
         back: {subject: Jack Nicklaus with the Open trophy, text: [Jack Nicklaus]}
         history: Two million of these notes were issued in July 2005, when Jack Nicklaus played his last Open at St Andrews. He
           was the first living person outside the royal family on a Scottish note, and golfers everywhere seek it.
+  - id: gb-rbs-1972
+    name: Castles series
+    years: [1972, 1986]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: bradbury-wilkinson
+    material: paper
+    front:
+      text:
+        - The Royal Bank of Scotland
+        - PROMISE TO PAY THE BEARER ON DEMAND
+        - AT THEIR HEAD OFFICE HERE IN EDINBURGH
+        - BY ORDER OF THE BOARD
+    back: {text: [The Royal Bank of Scotland]}
+    serial: {masks: ['@## ######', '@# ######', '@ ######']}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: Three years after merging with the National Commercial Bank, the Royal Bank of Scotland issued a series with its coat
+      of arms on the front and a Scottish castle on each back. The castles proved so popular that they were kept when Lord Ilay's
+      portrait was added in 1987. Notes dated from 1982 name the bank as a public limited company. All can still be exchanged at
+      face value.
+    types:
+      - id: gb-rbs-1972-1
+        value: 1
+        words: [ONE POUND]
+        pick: '336'
+        estimates: {F: 3, XF: 6, UNC: 14}
+        front: {subject: The bank's arms, colors: [green]}
+        back: {subject: Edinburgh Castle, text: [EDINBURGH CASTLE]}
+        varieties: [{year: 1972, pick: '336'}, {year: 1982, pick: '341'}]
+        history: Edinburgh Castle stands on its volcanic rock above the city where the bank was founded in 1727. This is the
+          commonest note of the series and a frequent holiday souvenir.
+      - id: gb-rbs-1972-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '337'
+        estimates: {F: 9, XF: 20, UNC: 45}
+        front: {subject: The bank's arms, colors: [blue]}
+        back: {subject: Culzean Castle, text: [CULZEAN CASTLE]}
+        varieties: [{year: 1972, pick: '337'}, {year: 1982, pick: '342'}]
+        history: Robert Adam built Culzean on a cliff on the Ayrshire coast, and its top floor was later given to General
+          Eisenhower. Uncirculated notes of the 1970s are not common.
+      - id: gb-rbs-1972-10
+        value: 10
+        words: [TEN POUNDS]
+        pick: '338'
+        estimates: {F: 18, XF: 42, UNC: 95}
+        front: {subject: The bank's arms, colors: [brown]}
+        back: {subject: Glamis Castle, text: [GLAMIS CASTLE]}
+        varieties: [{year: 1972, pick: '338'}, {year: 1982, pick: '343'}]
+        history: Glamis was the childhood home of the Queen Mother and is linked by Shakespeare with Macbeth. Ten pounds was a
+          large sum in 1972, so the first dates are scarce.

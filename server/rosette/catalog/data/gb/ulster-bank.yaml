@@ -52,6 +52,16 @@ series:
         back: {subject: A farmer plowing with horses}
         history: The ten pounds celebrates growing things, with the lakeland of Fermanagh, the native Irish hare and a horse-drawn
           plow. Its upright layout and soft colors drew attention from collectors well beyond Ireland.
+      - id: gb-ulster-polymer-20
+        value: 20
+        words: [TWENTY POUNDS]
+        years: [2019, null]
+        size: [139, 73]
+        estimates: {UNC: 42}
+        front: {subject: 'Hawthorn, eels and Lough Neagh', colors: [purple]}
+        back: {subject: Street musicians and a Halloween festival}
+        history: Lough Neagh, the largest lake in the British Isles, is known for its eel fishery. The upright back celebrates
+          music and the Halloween festival of Derry. It was issued in 2020.
   - id: gb-ulster-best
     name: George Best commemorative
     years: [2006, 2006]
@@ -82,3 +92,57 @@ series:
         back: {subject: Best in action}
         history: Best won the European Cup with Manchester United in 1968 and was named Europe's player of the year. The note
           shows him in the colors of both club and country, and football supporters keep its price well above face value.
+  - id: gb-ulster-landscapes
+    name: Landscape series
+    years: [1966, 2017]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    material: paper
+    front: {text: [Ulster Bank Limited, promise to pay the bearer on demand, BELFAST]}
+    back: {text: [Ulster Bank Limited]}
+    serial: {masks: ['@ #######']}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: 'For half a century Ulster Bank kept one design, with three views of Northern Ireland across the front: farmland,
+      Belfast harbor and the Giant''s Causeway. The back shows the bank''s arms among those of the four provinces of Ireland. The
+      notes were reduced in size and given better protection over the years, before upright polymer designs replaced them from
+      2019. The bank still exchanges them at face value.'
+    types:
+      - id: gb-ulster-landscapes-1
+        value: 1
+        words: [ONE POUND]
+        pick: '325'
+        years: [1966, 1976]
+        estimates: {F: 4, XF: 10, UNC: 24}
+        front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [blue]}
+        back: {subject: The bank's arms}
+        history: The bank's last one-pound note is blue, unlike the green of most British pounds. It has only a few dates, and
+          uncirculated examples are fairly easy to find.
+      - id: gb-ulster-landscapes-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '340'
+        estimates: {XF: 10, UNC: 20}
+        front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [brown, purple]}
+        back: {subject: The bank's arms}
+        history: The basalt columns of the Giant's Causeway are Northern Ireland's best-known sight. Late printings carry the
+          emblem of the bank's Scottish parent, and early ones are worth much more.
+      - id: gb-ulster-landscapes-10
+        value: 10
+        words: [TEN POUNDS]
+        pick: '341'
+        estimates: {XF: 19, UNC: 35}
+        front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [green]}
+        back: {subject: The bank's arms}
+        history: The green ten was the bank's everyday note. Shops in England often refused it, so visitors tended to bring one
+          home. Dates before 1990 are the ones that collectors seek.
+      - id: gb-ulster-landscapes-20
+        value: 20
+        words: [TWENTY POUNDS]
+        pick: '342'
+        years: [1970, 2017]
+        estimates: {XF: 35, UNC: 60}
+        front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [purple]}
+        back: {subject: The bank's arms}
+        history: The harbor scene recalls the shipyards that made Belfast an industrial city. Later printings add a hologram. Few
+          were saved, since the note sells for little above its face value.

@@ -100,7 +100,7 @@ series:
     name: First lari series
     years: [1995, 2014]
     calendar: gregorian
-    tender: exchangeable
+    tender: current
     rarity: common
     material: paper
     front: {text: [საქართველოს ეროვნული ბანკი]}
@@ -109,8 +109,8 @@ series:
     features: [{id: watermark}, {id: security-thread}, {id: raised-print}, {id: see-through-register}]
     history: The lari replaced Georgia's collapsed coupon currency on 2 October 1995, at one to a million, and has been far
       steadier. Its first notes honor painters, writers and monarchs, and carry the borjgali, an ancient sun symbol with seven
-      wings. They were reprinted with new dates and better protection for two decades. Brighter designs with the same people began
-      to replace them in 2016.
+      wings. Brighter designs began to replace them in 2016. Notes dated 2002 or later remain legal tender, while earlier ones can
+      only be exchanged at the National Bank.
     types:
       - id: ge-1995-1
         value: 1
@@ -200,7 +200,6 @@ series:
         words: [ორასი ლარი, TWO HUNDRED LARI]
         pick: '75'
         years: [2006, 2006]
-        tender: current
         size: [146, 72]
         estimates: {UNC: 125}
         front: {subject: Kakutsa Cholokashvili, colors: [yellow, blue]}

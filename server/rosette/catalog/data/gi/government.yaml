@@ -58,3 +58,125 @@ series:
         back: {subject: A scene of the Great Siege}
         history: The back is from John Trumbull's painting of a night raid by the garrison during the Great Siege of 1779
           to 1783, when Spain and France tried for more than three years to take the Rock.
+      - id: gi-2010-20
+        value: 20
+        words: [TWENTY POUNDS STERLING]
+        pick: '37'
+        years: [2011, null]
+        size: [150, 80]
+        estimates: {UNC: 42}
+        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [orange, brown]}
+        back: {subject: HMS Victory returning to Gibraltar}
+        history: The battered Victory is towed into Gibraltar after Trafalgar in 1805, with Nelson's body on board. The note is at
+          par with sterling but is not accepted in Britain.
+      - id: gi-2010-50
+        value: 50
+        words: [FIFTY POUNDS STERLING]
+        pick: '38'
+        size: [157, 85]
+        estimates: {UNC: 100}
+        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [red]}
+        back: {subject: Casemates Square}
+        history: Casemates Square, once a parade ground and place of execution, is now the center of the town's social life. Few
+          collectors keep this value because of its cost.
+      - id: gi-2010-100
+        value: 100
+        words: [ONE HUNDRED POUNDS STERLING]
+        pick: '39'
+        years: [2011, null]
+        size: [164, 90]
+        estimates: {UNC: 190}
+        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [purple]}
+        back: {subject: The King's Bastion}
+        history: The King's Bastion was the key to the defense during the Great Siege of 1779 to 1783. This was the territory's
+          first note of one hundred pounds.
+  - id: gi-1995
+    name: 1995 series
+    years: [1995, 2006]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: de-la-rue
+    material: paper
+    front: {text: [GOVERNMENT OF GIBRALTAR]}
+    serial: {masks: ['@@ ######'], copies: 2}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: Gibraltar's notes of 1995 tell the story of the Rock, from the Moorish landing of 711 to the Second World War. Each
+      front pairs Elizabeth II with a local scene, and each back shows a commander connected with the fortress. They are issued by
+      the territory's government at par with sterling. Special versions followed for the millennium and for three centuries of
+      British rule, before a new series arrived in 2010.
+    types:
+      - id: gi-1995-5
+        value: 5
+        words: [FIVE POUNDS STERLING]
+        pick: '25'
+        years: [1995, 1995]
+        estimates: {XF: 14, UNC: 30}
+        front: {subject: Elizabeth II, colors: [green]}
+        back: {subject: Tariq ibn Ziyad and the Moorish Castle}
+        history: Gibraltar takes its name from Tariq, the Berber general who landed there to begin the conquest of Spain. He is an
+          unexpected figure on a note with the Queen.
+      - id: gi-1995-10
+        value: 10
+        words: [TEN POUNDS STERLING]
+        pick: '26'
+        estimates: {XF: 22, UNC: 45}
+        front: {subject: Elizabeth II, colors: [orange, brown]}
+        back: {subject: General Eliott and the Great Siege}
+        varieties: [{year: 1995, pick: '26'}, {year: 2006, pick: '32'}]
+        history: General Eliott held the Rock against Spain and France for three and a half years. The note was reissued in 2006
+          with stronger security features, and both dates are collected.
+      - id: gi-1995-20
+        value: 20
+        words: [TWENTY POUNDS STERLING]
+        pick: '27'
+        estimates: {XF: 42, UNC: 80}
+        front: {subject: Elizabeth II, colors: [purple]}
+        back: {subject: Admiral Nelson and HMS Victory}
+        varieties: [{year: 1995, pick: '27'}, {year: 2006, pick: '33'}]
+        history: Nelson's flagship put into Gibraltar for repairs after the Battle of Trafalgar, fought nearby. Collectors of
+          naval subjects keep this note in demand well above its face value.
+  - id: gi-1975
+    name: 1975 series
+    years: [1975, 1988]
+    calendar: gregorian
+    tender: exchangeable
+    rarity: common
+    printer: de-la-rue
+    material: paper
+    front: {text: [GOVERNMENT OF GIBRALTAR]}
+    serial: {masks: ['@ ######'], copies: 2}
+    features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
+    history: These were the first Gibraltar notes to portray Elizabeth II, replacing a design that had served since the 1920s.
+      They appeared while Spain kept the land frontier closed, and show the Rock with the territory's castle and key. The backs
+      have views of the governor's residence and other buildings. Unissued stocks of the last dates later reached collectors, so
+      those are much cheaper than the early ones.
+    types:
+      - id: gi-1975-1
+        value: 1
+        words: [ONE POUND]
+        pick: '20'
+        estimates: {F: 3, XF: 6, UNC: 13}
+        front: {subject: Elizabeth II and the Rock, colors: [green]}
+        back: {subject: 'The Convent, the governor''s residence'}
+        history: The governor lives in a former Franciscan friary that is still called the Convent. This was Gibraltar's last
+          one-pound note, replaced by a coin in 1988.
+      - id: gi-1975-5
+        value: 5
+        words: [FIVE POUNDS]
+        pick: '21'
+        estimates: {F: 9, XF: 17, UNC: 35}
+        front: {subject: Elizabeth II and the Rock, colors: [red]}
+        back: {subject: 'The Convent, the governor''s residence'}
+        history: The five exists with only two dates, 1975 and 1988. It spans the reopening of the frontier, which brought day
+          visitors from Spain back to the town.
+      - id: gi-1975-10
+        value: 10
+        words: [TEN POUNDS]
+        pick: '22'
+        years: [1975, 1986]
+        estimates: {F: 17, XF: 32, UNC: 65}
+        front: {subject: Elizabeth II and the Rock, colors: [blue]}
+        back: {subject: The governor's residence}
+        history: Ten pounds was a new value for Gibraltar when this series began. Much of its use was by the British garrison and
+          dockyard, then the mainstay of the economy.

@@ -418,3 +418,78 @@ series:
         numeral: '100'
         history: A hundred billion drachmas is the highest denomination in Greek history. Dated 3 November 1944, it was exchanged
           for two new drachmas just eight days later, and is the key note of the inflation set.
+  - id: gr-1954
+    name: 1954 to 1956 issues
+    years: [1954, 1970]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: bank-of-greece
+    material: paper
+    front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΕΝ ΑΘΗΝΑΙΣ]}
+    features: [{id: watermark}, {id: guilloche}]
+    history: After occupation, hyperinflation and civil war, Greece devalued in 1953 and struck three zeros from the drachma the
+      following year. The new money held its rate of thirty to the US dollar for two decades. Its notes, printed at the bank's own
+      works near Athens, show the statesmen and thinkers of antiquity. The lowest values soon gave way to coins, and all are
+      scarce in new condition.
+    types:
+      - id: gr-1954-10
+        value: 10
+        words: [ΔΡΑΧΜΑΙ ΔΕΚΑ]
+        pick: '189'
+        years: [1954, 1955]
+        estimates: {F: 8, XF: 35, UNC: 110}
+        front: {subject: King George I, colors: [orange]}
+        back: {subject: A Byzantine church}
+        history: George I, a Danish prince, reigned over Greece for fifty years until he was shot in Thessaloniki. This small note
+          was replaced by a coin in 1959.
+      - id: gr-1954-20
+        value: 20
+        words: [ΔΡΑΧΜΑΙ ΕΙΚΟΣΙ]
+        pick: '190'
+        years: [1955, 1955]
+        estimates: {F: 8, XF: 35, UNC: 110}
+        front: {subject: Democritus, colors: [green, blue]}
+        back: {subject: A scene from ancient myth}
+        history: Democritus taught that all matter is made of atoms. His note had a short life before a silver coin took its
+          place, and he returned on the hundred of 1966.
+      - id: gr-1954-50
+        value: 50
+        words: [ΔΡΑΧΜΑΙ ΠΕΝΤΗΚΟΝΤΑ]
+        pick: '191'
+        years: [1955, 1964]
+        estimates: {F: 4, XF: 15, UNC: 45}
+        front: {subject: Pericles, colors: [green]}
+        back: {subject: Pericles addressing the Athenians}
+        history: Pericles, shown in his general's helmet, led Athens when the Parthenon was built. The back shows him speaking to
+          the assembly, with the Acropolis in the distance.
+      - id: gr-1954-100
+        value: 100
+        words: [ΔΡΑΧΜΑΙ ΕΚΑΤΟΝ]
+        pick: '192'
+        years: [1954, 1966]
+        estimates: {F: 4, XF: 15, UNC: 45}
+        front: {subject: Themistocles and a trireme, colors: [red]}
+        back: {subject: The Battle of Navarino}
+        history: 'Two sea battles are linked here: Salamis, won by Themistocles against Persia, and Navarino, which secured modern
+          Greek independence in 1827. The first date is much the scarcer.'
+      - id: gr-1954-500
+        value: 500
+        words: [ΔΡΑΧΜΑΙ ΠΕΝΤΑΚΟΣΙΑΙ]
+        pick: '193'
+        years: [1955, 1968]
+        estimates: {F: 7, XF: 28, UNC: 85}
+        front: {subject: Socrates, colors: [green]}
+        back: {subject: Saint Paul preaching in Athens}
+        history: The philosopher Socrates is paired with the apostle Paul, who addressed the Athenians on the Areopagus five
+          centuries later. The note stayed in use until the late 1960s.
+      - id: gr-1954-1000
+        value: 1000
+        words: [ΔΡΑΧΜΑΙ ΧΙΛΙΑΙ]
+        pick: '194'
+        years: [1956, 1970]
+        estimates: {F: 8, XF: 30, UNC: 90}
+        front: {subject: Alexander the Great, colors: [brown]}
+        back: {subject: Alexander at the Battle of Issus}
+        history: The highest value shows Alexander, with a battle scene from ancient art on the back. It was a large sum for its
+          whole life, and few were put aside.

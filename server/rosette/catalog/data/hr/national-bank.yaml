@@ -130,6 +130,30 @@ series:
         back: {subject: The old army headquarters in Osijek}
         history: Stjepan Radić led the Croatian Peasant Party and was fatally shot in the Belgrade parliament in 1928. The back
           shows a baroque building in the fortress of Osijek, with a plan of its ramparts.
+      - id: hr-kuna-500
+        value: 500
+        words: [PETSTO KUNA]
+        pick: '34'
+        years: [1993, 1993]
+        printer: giesecke-devrient
+        size: [146, 73]
+        estimates: {XF: 90, UNC: 135}
+        front: {subject: Marko Marulić, colors: [olive, green], text: [MARKO MARULIĆ]}
+        back: {subject: Diocletian's Palace in Split}
+        history: Marko Marulić of Split wrote the first epic poem in Croatian in 1501. The back shows the Roman palace within
+          which his city grew. The note has only one date.
+      - id: hr-kuna-1000
+        value: 1000
+        words: [TISUĆU KUNA]
+        pick: '35'
+        years: [1993, 1993]
+        printer: giesecke-devrient
+        size: [150, 75]
+        estimates: {XF: 175, UNC: 250}
+        front: {subject: Ante Starčević, colors: [blue, red, gray], text: [ANTE STARČEVIĆ]}
+        back: {subject: The statue of King Tomislav and Zagreb Cathedral}
+        history: Ante Starčević argued for an independent Croatia in the nineteenth century and is called the father of the
+          nation. This highest value was rarely seen in daily use.
   - id: hr-dinar
     name: Croatian dinar
     years: [1991, 1993]
@@ -157,8 +181,14 @@ series:
         years: [1991, 1991]
         size: [105, 55]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: Ruđer Bošković, colors: [orange, brown]}
+        front:
+          subject: Ruđer Bošković
+          colors: [orange, brown]
+          numerals: [[0.7, 0.68, 0.14, 0.25], [0.01, 0.03, 0.07, 0.13]]
+          name_at: [[0.0, 0.2, 0.07, 0.62]]
+          words_at: [[0.25, 0.82, 0.5, 0.12]]
         back: {subject: Zagreb Cathedral}
+        serial: {masks: ['@ #######', '@##########'], regions: [[0.6, 0.01, 0.3, 0.12]]}
         history: The first note of independent Croatia is hardly bigger than a tram ticket. It is dated 8 October 1991, the day on
           which parliament cut its last ties with Yugoslavia, and shows the twin spires of Zagreb's cathedral.
       - id: hr-dinar-5
@@ -168,8 +198,14 @@ series:
         years: [1991, 1991]
         size: [105, 55]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: Ruđer Bošković, colors: [purple]}
+        front:
+          subject: Ruđer Bošković
+          colors: [purple]
+          numerals: [[0.7, 0.68, 0.14, 0.25], [0.01, 0.03, 0.07, 0.13]]
+          name_at: [[0.0, 0.2, 0.07, 0.62]]
+          words_at: [[0.25, 0.82, 0.5, 0.12]]
         back: {subject: Zagreb Cathedral}
+        serial: {masks: ['@ #######', '@##########'], regions: [[0.6, 0.01, 0.3, 0.12]]}
         history: Bošković proposed that matter consists of points held apart by forces, an ancestor of atomic theory. His small
           violet note was printed in Sweden, since Yugoslavia's only banknote works was in Belgrade.
       - id: hr-dinar-10
@@ -179,8 +215,14 @@ series:
         years: [1991, 1991]
         size: [105, 55]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: Ruđer Bošković, colors: [red, pink]}
+        front:
+          subject: Ruđer Bošković
+          colors: [red, pink]
+          numerals: [[0.7, 0.68, 0.14, 0.25], [0.01, 0.03, 0.07, 0.13]]
+          name_at: [[0.0, 0.2, 0.07, 0.62]]
+          words_at: [[0.25, 0.82, 0.5, 0.12]]
         back: {subject: Zagreb Cathedral}
+        serial: {masks: ['@ #######', '@##########'], regions: [[0.6, 0.01, 0.3, 0.12]]}
         history: The ten dinara was exchanged at par for the Yugoslav note of the same value. No coins were ever struck for this
           currency, so little notes like it served as change until inflation made them useless.
       - id: hr-dinar-25

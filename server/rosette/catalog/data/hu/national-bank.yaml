@@ -195,6 +195,17 @@ series:
         back: {subject: A view of Esztergom, text: [ESZTERGOM]}
         history: The first note of the series shows Saint Stephen, crowned as Hungary's first king around the year 1000, and
           Esztergom, his royal seat. It also brought the holographic stripe to the forint.
+      - id: hu-1997-20000
+        value: 20000
+        words: [HÚSZEZER FORINT]
+        pick: '184'
+        years: [1999, 2009]
+        estimates: {XF: 75, UNC: 120}
+        front: {subject: Ferenc Deák, colors: [gray, red], text: [DEÁK FERENC]}
+        back: {subject: The old House of Representatives in Pest}
+        varieties: [{year: 1999, pick: '184'}, {year: 2004, pick: '193'}, {year: 2008, pick: '201'}]
+        history: Ferenc Deák negotiated the Compromise of 1867, which made Hungary an equal partner of Austria. His was the first
+          note of this value, released in 2001 and withdrawn at the end of 2017.
   - id: hu-1947
     name: Classic forint series
     years: [1947, 1996]
@@ -284,6 +295,17 @@ series:
           - {year: 1992, pick: '176'}
         history: The composer Béla Bartók recorded thousands of village songs and built a new music on them. The back shows a
           sculpture by Ferenc Medgyessy. The note is sought by collectors of musical subjects.
+      - id: hu-1947-5000
+        value: 5000
+        words: [ÖTEZER FORINT]
+        pick: '177'
+        years: [1990, 1995]
+        size: [174, 80]
+        estimates: {F: 12, XF: 30, UNC: 70}
+        front: {subject: Count István Széchenyi, colors: [brown, orange], text: [SZÉCHENYI ISTVÁN]}
+        back: {subject: The Hungarian Academy of Sciences}
+        history: Széchenyi gave a year's income to found the academy shown on the back. This last and highest value of the old
+          series was the first to bear the restored crowned arms.
   - id: hu-pengo
     name: Prewar and wartime pengő
     years: [1930, 1945]

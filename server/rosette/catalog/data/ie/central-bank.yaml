@@ -46,10 +46,13 @@ series:
         years: [1994, 1999]
         size: [120, 64]
         estimates: {VF: 10, UNC: 25}
-        front: {subject: Catherine McAuley and the Mater hospital, colors: [brown, blue], numerals: [top-right], name_at: [top,
-                top-left]}
-        back: {subject: Children in a classroom, numerals: [bottom-right], name_at: [right]}
-        serial: {masks: ['@@@ ######'], copies: 2, regions: [bottom-left, right]}
+        front:
+          subject: Catherine McAuley and the Mater hospital
+          colors: [brown, blue]
+          numerals: [[0.75, 0.05, 0.16, 0.15]]
+          name_at: [[0.27, 0.04, 0.34, 0.24]]
+        back: {subject: Children in a classroom, numerals: [[0.77, 0.74, 0.15, 0.14]], name_at: [[0.73, 0.54, 0.25, 0.22]]}
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [[0.11, 0.91, 0.24, 0.08], [0.93, 0.48, 0.06, 0.44]]}
         history: Catherine McAuley spent her inheritance on a house for poor women in Dublin and founded the Sisters of Mercy. The
           blackboard on the back carries a well-known poem in Irish by the blind poet Raftery.
       - id: ie-c-10
@@ -74,6 +77,29 @@ series:
         back: {subject: The Four Courts and a pledge of 1845}
         history: Daniel O'Connell, called the Liberator, won Catholics the right to sit in Parliament in 1829. His home in Kerry
           is behind him. This note opened the series, replacing a twenty that had been widely forged.
+      - id: ie-c-50
+        value: 50
+        words: [CAOGA PUNT, FIFTY POUNDS]
+        pick: '78'
+        years: [1995, 2001]
+        size: [144, 76]
+        estimates: {XF: 110, UNC: 200}
+        front: {subject: Douglas Hyde and the president's residence, colors: [blue, gray]}
+        back: {subject: A piper and the crest of the Gaelic League}
+        history: Douglas Hyde founded the Gaelic League to revive the Irish language and became the first president of Ireland.
+          The final date, 2001, had a short printing.
+      - id: ie-c-100
+        value: 100
+        words: [CÉAD PUNT, ONE HUNDRED POUNDS]
+        pick: '79'
+        years: [1996, 1996]
+        rarity: scarce
+        size: [152, 80]
+        estimates: {XF: 280, UNC: 500}
+        front: {subject: Charles Stewart Parnell and Avondale House, colors: [red, green]}
+        back: {subject: The Parnell monument in Dublin}
+        history: Parnell led the campaign for home rule in the 1880s. His note has a single date and was seldom seen in daily
+          life, so it sells well above its exchange value.
   - id: ie-b
     name: Series B
     years: [1976, 1993]
@@ -137,6 +163,18 @@ series:
         back: {subject: A map of the Blasket Islands}
         history: The poet Yeats, who chaired the committee that chose Ireland's first coins, appears with the emblem of his Abbey
           Theatre. The back maps the Blasket Islands, famous for their storytellers. Crisp examples are scarce.
+      - id: ie-b-50
+        value: 50
+        words: [CAOGA PUNT, FIFTY POUNDS]
+        pick: '74'
+        years: [1982, 1991]
+        rarity: scarce
+        size: [180, 94]
+        estimates: {F: 110, XF: 220, UNC: 450}
+        front: {subject: Turlough O'Carolan playing the harp, colors: [red, brown]}
+        back: {subject: Musical instruments carved on a Dublin organ}
+        history: The blind harper O'Carolan traveled Ireland composing tunes for his hosts. The highest value of the series exists
+          with only two dates, and both are scarce in new condition.
   - id: ie-a
     name: Series A, Lady Lavery
     years: [1943, 1977]
@@ -184,3 +222,36 @@ series:
         back: {subject: A river god's mask}
         history: The green pound, with the mask of the river Lee, was the everyday note of Ireland for two generations. Emigrants
           carried many abroad, and examples from the 1970s are still easy to find.
+      - id: ie-a-5
+        value: 5
+        words: [FIVE POUNDS, CÚIG PHUNT]
+        pick: '65'
+        size: [165, 92]
+        estimates: {F: 18, XF: 45, UNC: 100}
+        front: {subject: Lady Lavery, colors: [brown]}
+        back: {subject: A river mask from Dublin's Custom House}
+        history: Hazel Lavery, the American wife of the painter John Lavery, personifies Ireland in a shawl. The mask on the back
+          represents the River Lagan. Dates of the 1970s are the most affordable.
+      - id: ie-a-10
+        value: 10
+        words: [TEN POUNDS, DEICH bPUNT]
+        pick: '66'
+        years: [1943, 1976]
+        size: [191, 108]
+        estimates: {F: 35, XF: 80, UNC: 180}
+        front: {subject: Lady Lavery with a harp, colors: [blue]}
+        back: {subject: A river mask from Dublin's Custom House}
+        history: The larger values show the whole portrait, with Lady Lavery leaning on a harp before lakes and mountains. This is
+          the least costly way to own that celebrated design.
+      - id: ie-a-20
+        value: 20
+        words: [TWENTY POUNDS, FICHE PUNT]
+        pick: '67'
+        years: [1943, 1976]
+        rarity: scarce
+        size: [203, 114]
+        estimates: {F: 90, XF: 200, UNC: 450}
+        front: {subject: Lady Lavery with a harp, colors: [red]}
+        back: {subject: A river mask from Dublin's Custom House}
+        history: This very large note was used mostly at cattle fairs and between banks. The mask stands for the River Boyne. Many
+          survivors carry tellers' writing, which lowers their price.

@@ -49,7 +49,7 @@ series:
         value: 1000
         words: [LIRE MILLE]
         pick: '114'
-        years: [1990, 1998]
+        years: [1990, 2001]
         size: [112, 62]
         estimates: {F: 0.5, XF: 1.2, UNC: 3}
         front: {subject: Maria Montessori, text: [MARIA MONTESSORI], colors: [purple, red], numerals: [top-left], name_at: [bottom]}
@@ -128,6 +128,17 @@ series:
           - {year: 1994, pick: '117'}
         history: Caravaggio, a genius who fled Rome after killing a man, is shown with two of his early paintings. The 1994
           revision has extra security. At about fifty euros, it was too valuable for most people to keep.
+      - id: it-1982-500000
+        value: 500000
+        words: [LIRE CINQUECENTOMILA]
+        pick: '118'
+        years: [1997, 2001]
+        size: [163, 78]
+        estimates: {F: 130, XF: 220, UNC: 380}
+        front: {subject: Raphael and The Triumph of Galatea, colors: [blue, purple], text: [RAFFAELLO]}
+        back: {subject: The School of Athens}
+        history: Italy's highest denomination shows Raphael with two of his Roman frescoes. It appeared less than five years
+          before the euro and was nearly always exchanged, so it is costly today.
   - id: it-1962
     name: 1962-84 lira notes
     years: [1962, 1984]
@@ -196,6 +207,28 @@ series:
         back: {subject: Renaissance architecture}
         history: The bank chose anonymous faces from Renaissance paintings for a time, instead of famous people. This one is by
           the Sicilian master Antonello da Messina. The small note was replaced after only six years.
+      - id: it-1962-5000-1964
+        value: 5000
+        words: [LIRE CINQUEMILA]
+        pick: '98'
+        years: [1964, 1970]
+        size: [142, 70]
+        estimates: {F: 12, XF: 45, UNC: 130}
+        front: {subject: Christopher Columbus, colors: [green, pink]}
+        back: {subject: A caravel}
+        history: The first Columbus note has a single ship on the back. It replaced a sheet-sized note of the postwar years, and
+          is much scarcer in new condition than the second type.
+      - id: it-1962-5000-1971
+        value: 5000
+        words: [LIRE CINQUEMILA]
+        pick: '102'
+        years: [1971, 1977]
+        size: [142, 70]
+        estimates: {F: 5, XF: 20, UNC: 55}
+        front: {subject: Christopher Columbus and a sea horse, colors: [olive, green]}
+        back: {subject: His three ships}
+        history: The second Columbus note shows all three vessels of the 1492 voyage. The Genoese navigator has appeared on the
+          money of many countries, and collectors of that theme seek this one.
       - id: it-1962-10000-michelangelo
         value: 10000
         words: [LIRE DIECIMILA]
@@ -219,3 +252,114 @@ series:
         back: {subject: Architectural details from Naples}
         history: The sharp-eyed man comes from a fifteenth-century Florentine portrait, and is often wrongly taken for
           Machiavelli. The note circulated through the years of highest inflation, and was succeeded by the Volta design.
+      - id: it-1962-20000
+        value: 20000
+        words: [LIRE VENTIMILA]
+        pick: '104'
+        years: [1975, 1975]
+        size: [161, 79]
+        estimates: {F: 25, XF: 70, UNC: 170}
+        front: {subject: Titian, colors: [brown], text: [TIZIANO]}
+        back: {subject: His painting Sacred and Profane Love}
+        history: Italy issued this value only once, and the public never took to it. Its short life and the fine engraving of
+          Titian's painting make it a favorite of Italian collectors.
+      - id: it-1962-50000-leonardo
+        value: 50000
+        words: [LIRE CINQUANTAMILA]
+        pick: '99'
+        years: [1967, 1974]
+        rarity: scarce
+        estimates: {F: 90, XF: 300, UNC: 800}
+        front: {subject: Leonardo da Vinci, colors: [brown, pink]}
+        back: {subject: A view of Vinci}
+        history: Leonardo's self-portrait is paired with the Tuscan hill town of his birth. The note was worth about half a
+          month's wage when new, and is among the scarcest of the republic.
+      - id: it-1962-50000-1977
+        value: 50000
+        words: [LIRE CINQUANTAMILA]
+        pick: '107'
+        years: [1977, 1982]
+        size: [149, 70]
+        estimates: {F: 15, XF: 40, UNC: 95}
+        front: {subject: A young woman's portrait, colors: [blue, green]}
+        back: {subject: Architectural forms}
+        history: The notes of the late 1970s show anonymous faces from Renaissance art in place of famous Italians. This one was
+          heavily forged and gave way to Bernini in 1984.
+      - id: it-1962-100000-manzoni
+        value: 100000
+        words: [LIRE CENTOMILA]
+        pick: '100'
+        years: [1967, 1974]
+        rarity: scarce
+        estimates: {F: 60, XF: 200, UNC: 550}
+        front: {subject: Alessandro Manzoni, colors: [brown, olive]}
+        back: {subject: A view of Lake Como}
+        history: Manzoni's novel The Betrothed opens on the branch of Lake Como that is shown on the back. This was Italy's first
+          note of such a value, and few could afford to keep one.
+      - id: it-1962-100000-1978
+        value: 100000
+        words: [LIRE CENTOMILA]
+        pick: '108'
+        years: [1978, 1982]
+        size: [156, 70]
+        estimates: {F: 30, XF: 80, UNC: 180}
+        front: {subject: 'One of the Graces, after Botticelli', colors: [brown, red]}
+        back: {subject: Architectural forms}
+        history: The face belongs to one of the three Graces in Botticelli's Primavera. Caravaggio took over the value after only
+          five years, so this type is far less common than his.
+  - id: it-1947
+    name: Postwar issues
+    years: [1947, 1963]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    printer: bank-of-italy
+    material: paper
+    front: {text: [BANCA D'ITALIA, PAGABILI A VISTA AL PORTATORE, IL GOVERNATORE, IL CASSIERE]}
+    back: {text: [LA LEGGE PUNISCE I FABBRICATORI E GLI SPACCIATORI DI BIGLIETTI FALSI]}
+    features: [{id: watermark}, {id: guilloche}]
+    history: War left the lira with a small fraction of its former value, and the new republic needed much higher notes. These
+      designs of the late 1940s use allegories of Italy and her seafaring cities, with a head of Medusa as the state seal. The
+      largest were so big that Italians called them bedsheets. Smaller notes with portraits of artists and composers replaced them
+      from 1962.
+    types:
+      - id: it-1947-500
+        value: 500
+        words: [LIRE CINQUECENTO]
+        pick: '80'
+        years: [1947, 1961]
+        estimates: {F: 8, XF: 35, UNC: 110}
+        front: {subject: Italia crowned with wheat, colors: [purple, brown]}
+        back: {subject: The value in ornaments}
+        history: A head of Italia wreathed in ears of wheat gives this note its collectors' name. A silver coin with three
+          caravels began to replace it at the end of the 1950s.
+      - id: it-1947-1000
+        value: 1000
+        words: [LIRE MILLE]
+        pick: '88'
+        years: [1947, 1961]
+        estimates: {F: 5, XF: 25, UNC: 85}
+        front: {subject: Italia adorned with pearls, colors: [purple, brown]}
+        back: {subject: The bank's monogram}
+        history: The head, dressed with pearls, is adapted from one of Botticelli's Graces. This was the everyday note of the
+          postwar boom, and most survivors are heavily worn.
+      - id: it-1947-5000
+        value: 5000
+        words: [LIRE CINQUEMILA]
+        pick: '85'
+        years: [1947, 1963]
+        estimates: {F: 25, XF: 90, UNC: 280}
+        front: {subject: Seated figures of Genoa and Venice, colors: [green, brown]}
+        back: {subject: A head of Italia}
+        history: Two seated women stand for the old maritime republics of Genoa and Venice. The note had to be folded several
+          times to fit a wallet, so flat examples are scarce.
+      - id: it-1947-10000
+        value: 10000
+        words: [LIRE DIECIMILA]
+        pick: '89'
+        years: [1948, 1962]
+        estimates: {F: 22, XF: 80, UNC: 240}
+        front: {subject: Seated figures of Genoa and Venice, colors: [brown, orange]}
+        back: {subject: Dante Alighieri}
+        history: Almost as large as a sheet of writing paper, this is the note seen in Italian films of the 1950s. Dante's
+          laureled profile fills a medallion on the back.

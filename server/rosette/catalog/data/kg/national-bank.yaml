@@ -267,8 +267,9 @@ series:
     printer: de-la-rue
     material: paper
     size: [140, 70]
-    front: {text: [КЫРГЫЗСТАН БАНКЫ]}
+    front: {text: [КЫРГЫЗСТАН БАНКЫ, ТӨРАГА], name_at: [top-left, top], numerals: [bottom-left, top-right]}
     back: {text: [КЫРГЫЗСТАН БАНКЫ]}
+    serial: {masks: ['########'], regions: [bottom]}
     features: [{id: watermark}, {id: security-thread}, {id: guilloche}]
     history: On 10 May 1993 Kyrgyzstan became the first Central Asian republic to leave the ruble, exchanging two hundred rubles
       for one som. The three notes were prepared in haste and share one design, with Manas, hero of the national epic, on
@@ -310,8 +311,8 @@ series:
     rarity: common
     material: paper
     size: [135, 65]
-    front: {text: [КЫРГЫЗСТАН БАНКЫ]}
-    back: {text: [КЫРГЫЗСТАН БАНКЫ]}
+    front: {text: [КЫРГЫЗ БАНКЫ]}
+    back: {text: [КЫРГЫЗ БАНКЫ]}
     serial: {masks: ['@@#######']}
     features: [{id: watermark}, {id: security-thread}, {id: guilloche}]
     history: A year after the som was introduced, Kyrgyzstan replaced its provisional notes with portraits of writers, musicians

@@ -132,7 +132,7 @@ series:
           The back shows the library in Iași that he once directed and the newspaper that he edited.
   - id: ro-1996
     name: Inflation-era lei
-    years: [1998, 2004]
+    years: [1996, 2004]
     calendar: gregorian
     tender: withdrawn
     rarity: common
@@ -212,6 +212,18 @@ series:
         tender: exchangeable
         history: The historian Iorga first appeared on paper in 1999, and on this polymer version a year later. It became exactly
           one leu in 2005, with a nearly identical design, so collectors like to show the pair.
+      - id: ro-1996-10000-paper
+        value: 10000
+        words: [ZECE MII LEI]
+        pick: '108'
+        years: [1999, 1999]
+        material: paper
+        size: [150, 67]
+        estimates: {F: 1, XF: 3, UNC: 7}
+        front: {subject: Nicolae Iorga and a gentian, colors: [green, yellow], text: [NICOLAE IORGA, '1999']}
+        back: {subject: The monastery church at Curtea de Argeș}
+        history: This paper note lasted only a year before the same design was reissued on polymer. The absence of a clear window
+          is the quickest way to tell them apart.
       - id: ro-1996-50000
         value: 50000
         words: [CINCIZECI MII LEI]
@@ -227,6 +239,19 @@ series:
         tender: exchangeable
         history: The composer Enescu, who taught the violinist Yehudi Menuhin, appears on the polymer forerunner of today's five
           lei. It was worth under two dollars when new, and was the everyday note of its time.
+      - id: ro-1996-50000-paper
+        value: 50000
+        words: [CINCIZECI MII LEI]
+        pick: '109'
+        years: [1996, 2000]
+        material: paper
+        size: [155, 70]
+        estimates: {F: 2, XF: 6, UNC: 14}
+        front: {subject: George Enescu and a carnation, colors: [purple, blue], text: [GEORGE ENESCU]}
+        back: {subject: The Sphinx rock in the Bucegi Mountains}
+        varieties: [{year: 1996, pick: '109'}, {year: 2000, pick: 109A}]
+        history: The composer Enescu opened this series in 1996. The rock on the back alludes to his opera Oedipe. A polymer
+          version with a different back followed in 2001.
       - id: ro-1996-100000
         value: 100000
         words: [UNA SUTĂ MII LEI]
@@ -234,10 +259,41 @@ series:
         years: [1998, 1998]
         size: [163, 73]
         estimates: {F: 1, XF: 4, UNC: 12}
-        front: {subject: 'Nicolae Grigorescu, a mallow and a paintbrush', text: [NICOLAE GRIGORESCU], colors: [red, orange]}
+        front:
+          subject: 'Nicolae Grigorescu, a mallow and a paintbrush'
+          text: [NICOLAE GRIGORESCU, '1998']
+          colors: [red, orange]
         back: {subject: A peasant girl with a jug and a village house}
         history: Nicolae Grigorescu, a founder of modern Romanian painting, is known for ox carts and village girls. The design
           appeared on paper in 1998 and on polymer in 2001, and lives on as today's ten lei.
+      - id: ro-1996-100000-polymer
+        value: 100000
+        words: [UNA SUTĂ MII LEI]
+        pick: '114'
+        years: [2001, 2004]
+        tender: exchangeable
+        material: polymer
+        size: [160, 73]
+        estimates: {F: 3, XF: 7, UNC: 16}
+        front: {subject: Nicolae Grigorescu and a mallow, colors: [orange, red], text: [NICOLAE GRIGORESCU]}
+        back: {subject: A peasant girl and a cottage}
+        features: [{id: clear-window}]
+        history: The painter Grigorescu is known for sunlit scenes of village life. This polymer note became ten new lei in 2005,
+          and its design carried over almost unchanged.
+      - id: ro-1996-500000
+        value: 500000
+        words: [CINCI SUTE MII LEI]
+        pick: '115'
+        years: [2000, 2004]
+        tender: exchangeable
+        material: polymer
+        size: [165, 76]
+        estimates: {F: 14, XF: 24, UNC: 45}
+        front: {subject: Aurel Vlaicu and an edelweiss, colors: [yellow, brown], text: [AUREL VLAICU]}
+        back: {subject: His aircraft and an eagle's head}
+        features: [{id: clear-window}]
+        history: Aurel Vlaicu built his own airplanes and died in 1913 trying to fly across the Carpathians. The half million
+          became fifty new lei, with the same design.
       - id: ro-1996-1000000
         value: 1000000
         words: [UN MILION LEI]
@@ -254,7 +310,7 @@ series:
           2003 until the reform that turned it into the nearly identical hundred lei.
   - id: ro-1966
     name: Socialist republic notes
-    years: [1966, 1966]
+    years: [1966, 1989]
     calendar: gregorian
     tender: withdrawn
     rarity: common
@@ -271,10 +327,38 @@ series:
       notes to match. They kept the date 1966 throughout his rule and for a little while after his fall in 1989. The arms show an
       oil derrick among forests and mountains. With little to buy in the shops, people accumulated cash, and plenty survives.
     types:
+      - id: ro-1966-1
+        value: 1
+        words: [UN LEU]
+        pick: '91'
+        estimates: {F: 0.4, XF: 1, UNC: 2.5}
+        front: {subject: The socialist arms, colors: [olive, brown]}
+        back: {subject: The value in an ornament}
+        history: The smallest note carries only the arms, with their forest, mountains and oil derrick. It circulated beside a
+          coin of the same value and is common in new condition.
+      - id: ro-1966-3
+        value: 3
+        words: [TREI LEI]
+        pick: '92'
+        estimates: {F: 0.6, XF: 1.5, UNC: 4}
+        front: {subject: The socialist arms, colors: [blue]}
+        back: {subject: The value in an ornament}
+        history: The value of three lei followed the Soviet pattern adopted in 1952. It disappeared with communism, and collectors
+          of unusual denominations now give it a modest premium.
+      - id: ro-1966-5
+        value: 5
+        words: [CINCI LEI]
+        pick: '93'
+        estimates: {F: 0.5, XF: 1.5, UNC: 4}
+        front: {subject: The socialist arms, colors: [brown, blue]}
+        back: {subject: Ships in the port of Constanța}
+        history: Constanța, on the Black Sea, is Romania's main port. Like the other values, the note kept the date 1966
+          throughout the twenty-four years of Ceaușescu's rule.
       - id: ro-1966-10
         value: 10
         words: [ZECE LEI]
         pick: '94'
+        years: [1966, 1989]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The socialist arms, colors: [purple]}
         back: {subject: A harvest scene}
@@ -284,6 +368,7 @@ series:
         value: 25
         words: [DOUĂZECI ȘI CINCI LEI]
         pick: '95'
+        years: [1966, 1989]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Tudor Vladimirescu, colors: [green]}
         back: {subject: An oil refinery}
@@ -295,6 +380,7 @@ series:
         value: 50
         words: [CINCIZECI LEI]
         pick: '96'
+        years: [1966, 1989]
         estimates: {F: 1, XF: 2.5, UNC: 7}
         front: {subject: Alexandru Ioan Cuza, colors: [teal, green]}
         back: {subject: The Palace of Culture in Iași}
@@ -306,6 +392,7 @@ series:
         value: 100
         words: [UNA SUTĂ LEI]
         pick: '97'
+        years: [1966, 1989]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Nicolae Bălcescu, colors: [blue], numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [
                 top]}
@@ -355,6 +442,16 @@ series:
         back: {subject: His sculptures}
         history: Brâncuși walked much of the way from Romania to Paris and became a founder of modern sculpture. Several of his
           smooth, simplified works are gathered on the back. The note is found with different watermarks.
+      - id: ro-1991-500-1991
+        value: 500
+        words: [CINCI SUTE LEI]
+        pick: '98'
+        years: [1991, 1991]
+        estimates: {F: 2, XF: 7, UNC: 18}
+        front: {subject: Constantin Brâncuși, colors: [brown], text: ['1991']}
+        back: {subject: Brâncuși seated among his sculptures}
+        history: The first note issued after the revolution honors the sculptor Brâncuși, who spent his career in Paris. A
+          different design replaced it the next year, so it is the scarcer of the two.
       - id: ro-1991-1000
         value: 1000
         words: [UNA MIE LEI]
@@ -368,3 +465,94 @@ series:
           - {year: 1993, pick: '102'}
         history: The national poet Eminescu is paired with Putna, the burial place of Stephen the Great, where he helped to
           organize a patriotic gathering as a student. The 1993 version has the new coat of arms.
+      - id: ro-1991-5000
+        value: 5000
+        words: [CINCI MII LEI]
+        pick: '104'
+        years: [1992, 1993]
+        estimates: {F: 1.5, XF: 5, UNC: 14}
+        front: {subject: Avram Iancu and a church, colors: [purple]}
+        back: {subject: A gate of the Alba Iulia citadel}
+        varieties: [{year: 1992, pick: '103'}, {year: 1993, pick: '104'}]
+        history: Avram Iancu led the Romanians of Transylvania in the revolution of 1848. The printing of 1993 replaces a round
+          seal with the newly adopted national arms.
+      - id: ro-1991-10000
+        value: 10000
+        words: [ZECE MII LEI]
+        pick: '105'
+        years: [1994, 1994]
+        estimates: {F: 1.5, XF: 5, UNC: 14}
+        front: {subject: Nicolae Iorga and the serpent god Glykon, colors: [purple, brown]}
+        back: {subject: A statue and historic buildings}
+        history: The historian Nicolae Iorga wrote more than a thousand books and was murdered by fascists in 1940. The marble
+          serpent beside him was dug up at Constanța.
+  - id: ro-1952
+    name: People's Republic
+    currency: rol
+    years: [1952, 1966]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    front: {text: [REPUBLICA POPULARĂ ROMÂNĂ]}
+    back: {text: ['1952']}
+    features: [{id: pattern-watermark}, {id: guilloche}]
+    history: The reform of January 1952 was the second in five years to wipe out Romanians' cash savings, with old lei exchanged
+      at rates of up to four hundred to one. The new notes follow the Soviet model in their values and in the division between
+      state notes and bank notes. They show workers, building sites and revolutionaries of the past, and lasted until the country
+      was renamed a socialist republic.
+    types:
+      - id: ro-1952-1
+        value: 1
+        words: [UN LEU]
+        pick: '81'
+        estimates: {F: 1, XF: 4, UNC: 12}
+        front: {subject: The value in an ornament, colors: [brown]}
+        back: {subject: The state arms}
+        history: The smallest note of the reform has no picture beyond the arms. Collectors distinguish red serial numbers from
+          blue, and the red ones are the harder to find.
+      - id: ro-1952-3
+        value: 3
+        words: [TREI LEI]
+        pick: '82'
+        estimates: {F: 2, XF: 8, UNC: 22}
+        front: {subject: The value in an ornament, colors: [purple, gray]}
+        back: {subject: The state arms}
+        history: Romania had never had a note of three lei before this one, modeled on the three rubles. It saw hard use, and
+          clean examples are not common.
+      - id: ro-1952-5
+        value: 5
+        words: [CINCI LEI]
+        pick: '83'
+        estimates: {F: 2, XF: 8, UNC: 22}
+        front: {subject: A young woman, colors: [blue]}
+        back: {subject: A dam under construction}
+        history: The building site on the back stands for the ten-year plan of electrification, a showpiece of the new regime.
+          This was the highest of the state notes.
+      - id: ro-1952-10
+        value: 10
+        words: [ZECE LEI]
+        pick: '88'
+        estimates: {F: 3, XF: 10, UNC: 30}
+        front: {subject: A worker, colors: [brown]}
+        back: {subject: Rock being loaded onto a train}
+        history: An idealized worker appears on the lowest note of the State Bank. The scene on the back reflects the great
+          construction projects of the time, some built by political prisoners.
+      - id: ro-1952-25
+        value: 25
+        words: [DOUĂZECI ȘI CINCI LEI]
+        pick: '89'
+        estimates: {F: 3, XF: 12, UNC: 35}
+        front: {subject: Tudor Vladimirescu, colors: [brown, purple]}
+        back: {subject: A grain harvest}
+        history: Tudor Vladimirescu led a rising in Wallachia in 1821, and the communists claimed him as a forerunner. He kept his
+          place on this value in the series of 1966.
+      - id: ro-1952-100
+        value: 100
+        words: [UNA SUTĂ LEI]
+        pick: '90'
+        estimates: {F: 4, XF: 14, UNC: 40}
+        front: {subject: Nicolae Bălcescu, colors: [blue]}
+        back: {subject: The Scânteia building in Bucharest}
+        history: The historian Bălcescu was a leader of the revolution of 1848. The back shows the vast Stalinist printing house
+          that was then being built for the party newspaper.

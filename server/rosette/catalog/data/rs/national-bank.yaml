@@ -19,9 +19,21 @@ series:
     rarity: common
     printer: zin-belgrade
     material: paper
-    back: {is_vertical: true, text: [НАРОДНА БАНКА СРБИЈЕ, БЕОГРАД, ГУВЕРНЕР], numerals: [top-right, bottom-left]}
-    front: {text: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE], numerals: [top, bottom-right], name_at: [left, right]}
-    serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######'], copies: 2, regions: [top, bottom-right]}
+    back:
+      is_vertical: true
+      text: [НАРОДНА БАНКА СРБИЈЕ, БЕОГРАД, ГУВЕРНЕР]
+      numerals: [[0.5, 0.01, 0.46, 0.14], [0.03, 0.8, 0.3, 0.18]]
+    front:
+      text: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE, ФАЛСИФИКОВАЊЕ СЕ КАЖЊАВА ПО ЗАКОНУ, FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU]
+      numerals: [[0.52, 0.07, 0.18, 0.22], [0.77, 0.68, 0.21, 0.28]]
+      name_at: [[0.02, 0.28, 0.12, 0.68], [0.87, 0.06, 0.09, 0.54]]
+      words_at: [[0.48, 0.45, 0.18, 0.52]]
+    serial:
+      masks: ['@@ #######']
+      side: back
+      replacement: ['Z@ #######']
+      copies: 2
+      regions: [[0.34, 0.01, 0.14, 0.22], [0.8, 0.62, 0.14, 0.24]]
     features:
       - id: watermark
         side: front
@@ -72,7 +84,7 @@ series:
         estimates: {UNC: 1.5}
         front:
           subject: Stevan Mokranjac and a violin
-          text: [СТЕВАН СТОЈАНОВИЋ МОКРАЊАЦ]
+          text: [СТЕВАН СТОЈАНОВИЋ МОКРАЊАЦ, STEVAN STOJANOVIĆ MOKRANJAC]
           colors: [purple]
         back: {subject: 'Mokranjac standing, with a medieval illumination'}
         varieties:

@@ -209,6 +209,7 @@ series:
           subject: The Rzhev Memorial to the Soviet Soldier
           numerals: [[0.15, 0.07, 0.2, 0.22], [0.76, 0.72, 0.18, 0.2]]
           words_at: [[0.43, 0.75, 0.31, 0.16]]
+          text: ['2022']
         serial:
           masks: ['[А-Я][А-Я] #########']
           side: back
@@ -317,6 +318,7 @@ series:
           colors: [blue, green]
           numerals: [[0.42, 0.05, 0.55, 0.12], [0.55, 0.84, 0.42, 0.09]]
           name_at: [[0.15, 0.0, 0.82, 0.05]]
+          text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
         back:
           subject: A football bearing a map of Russia
           text: [FIFA, '2018']

@@ -119,3 +119,127 @@ series:
           - {year: 2003, pick: '32'}
         history: France Prešeren is the national poet, and a verse of his toast to friendship among nations is Slovenia's
           anthem. It is reproduced on the back. He now appears on the country's two-euro coin.
+      - id: si-1992-5000
+        value: 5000
+        words: [PET TISOČ TOLARJEV]
+        pick: '33'
+        years: [1993, 2004]
+        size: [156, 78]
+        estimates: {XF: 32, UNC: 58}
+        front: {subject: Ivana Kobilca, colors: [brown, green], text: [IVANA KOBILCA]}
+        back: {subject: The National Gallery and the Robba fountain}
+        varieties: [{year: 1993, pick: '19'}, {year: 1997, pick: '21'}, {year: 2002, pick: '33'}]
+        history: Ivana Kobilca, a realist painter who worked in Paris and Sarajevo, is the only woman in the series. Her
+          best-known pictures hang in the gallery shown on the back.
+      - id: si-1992-10000
+        value: 10000
+        words: [DESET TISOČ TOLARJEV]
+        pick: '34'
+        years: [1994, 2004]
+        size: [156, 78]
+        estimates: {XF: 60, UNC: 100}
+        front: {subject: Ivan Cankar, colors: [purple, gray], text: [IVAN CANKAR]}
+        back: {subject: A chrysanthemum and his handwriting}
+        varieties: [{year: 1994, pick: '20'}, {year: 2000, pick: '24'}, {year: 2003, pick: '34'}]
+        history: Ivan Cankar is regarded as the greatest Slovene prose writer and dramatist. The flower refers to his essay The
+          White Chrysanthemum. This top value was worth about forty-two euros.
+  - id: si-1990
+    name: Payment notes
+    years: [1990, 1992]
+    calendar: none
+    tender: exchangeable
+    rarity: common
+    printer: cetis
+    material: paper
+    size: [150, 73]
+    front: {text: [REPUBLIKA SLOVENIJA]}
+    back: {text: [REPUBLIKA SLOVENIJA]}
+    serial: {masks: ['@@ ########']}
+    features: [{id: pattern-watermark}, {id: guilloche}]
+    history: Slovenia printed these notes in secret in 1990, before it had declared independence or chosen a name for its money,
+      so they show a number but no unit. They replaced the Yugoslav dinar at par in October 1991. All share one design, with Mount
+      Triglav and the Prince's Stone on which the dukes of Carantania were installed. The first two digits of the serial give the
+      year.
+    types:
+      - id: si-1990-1
+        value: 1
+        words: [ENA]
+        pick: '1'
+        estimates: {XF: 0.6, UNC: 1.5}
+        front: {subject: The Prince's Stone and a bee, colors: [olive, gray]}
+        back: {subject: Mount Triglav}
+        history: The bee recalls Slovenia's long tradition of beekeeping and its native Carniolan breed. The lowest value to
+          circulate was soon replaced by a coin, and is common unused.
+      - id: si-1990-2
+        value: 2
+        words: [DVE]
+        pick: '2'
+        estimates: {XF: 0.6, UNC: 1.5}
+        front: {subject: The Prince's Stone and a bee, colors: [brown]}
+        back: {subject: Mount Triglav}
+        history: Triglav, the three-headed peak on the back, is the country's highest mountain and appears in its arms. This small
+          value is usually sold in a set with its neighbors.
+      - id: si-1990-5
+        value: 5
+        words: [PET]
+        pick: '3'
+        estimates: {XF: 0.7, UNC: 2}
+        front: {subject: The Prince's Stone and a bee, colors: [red, purple]}
+        back: {subject: Mount Triglav}
+        history: The Prince's Stone is the base of a Roman column, now kept in Austria, and its use here drew protests from
+          Carinthia. The note itself is easy to find.
+      - id: si-1990-10
+        value: 10
+        words: [DESET]
+        pick: '4'
+        estimates: {XF: 1, UNC: 2.5}
+        front: {subject: The Prince's Stone and a bee, colors: [teal, blue]}
+        back: {subject: Mount Triglav}
+        history: Parliament chose the name tolar only on the night before these notes were released. The ten was replaced in 1992
+          by a portrait of the reformer Primož Trubar.
+      - id: si-1990-50
+        value: 50
+        words: [PETDESET]
+        pick: '5'
+        estimates: {XF: 2, UNC: 6}
+        front: {subject: The Prince's Stone and a bee, colors: [gray]}
+        back: {subject: Mount Triglav}
+        history: The notes were made in Celje on paper from Radeče, by firms that had never produced money. The same design was
+          later adapted for the first dinars of Bosnia.
+      - id: si-1990-100
+        value: 100
+        words: [STO]
+        pick: '6'
+        estimates: {XF: 3, UNC: 9}
+        front: {subject: The Prince's Stone and a bee, colors: [brown, orange]}
+        back: {subject: Mount Triglav}
+        history: A hundred was worth about three Deutsche Marks on the first day. It was in daily use for a year, so crisp
+          examples are less common than those of the low values.
+      - id: si-1990-200
+        value: 200
+        words: [DVESTO]
+        pick: '7'
+        estimates: {XF: 12, UNC: 35}
+        front: {subject: The Prince's Stone and a bee, colors: [green, brown]}
+        back: {subject: Mount Triglav}
+        history: Fewer of this value were printed than of those around it, and most were worn out or exchanged. Collectors often
+          find it the hardest of the middle values.
+      - id: si-1990-500
+        value: 500
+        words: [PETSTO]
+        pick: '8'
+        estimates: {XF: 8, UNC: 22}
+        front: {subject: The Prince's Stone and a bee, colors: [red, pink]}
+        back: {subject: Mount Triglav}
+        history: The five hundred was withdrawn in 1992, once the permanent notes had arrived from England. Like the others, it
+          can still be exchanged, but is worth more to collectors.
+      - id: si-1990-1000
+        value: 1000
+        words: [TISOČ]
+        pick: '9'
+        years: [1991, 1992]
+        estimates: {XF: 14, UNC: 40}
+        front: {subject: The Prince's Stone and a bee, colors: [blue, gray]}
+        back: {subject: Mount Triglav}
+        history: Inflation inherited from Yugoslavia soon made this the everyday large note. It was the target of forgers, which
+          hastened its replacement by the portrait of the poet Prešeren.

@@ -74,3 +74,50 @@ series:
         printer: de-la-rue
         history: The Madonna is from the towering Gothic altar that Master Paul carved for Levoča in the early sixteenth century.
           The back shows the church in which it stands. The first printing of 1993 is the most collected.
+      - id: sk-1993-200
+        value: 200
+        words: [DVESTO SLOVENSKÝCH KORÚN]
+        pick: '41'
+        years: [1995, 2006]
+        printer: giesecke-devrient-and-oberthur
+        size: [146, 74]
+        estimates: {XF: 11, UNC: 22}
+        front: {subject: Anton Bernolák, colors: [teal, green], text: [ANTON BERNOLÁK]}
+        back: {subject: Trnava in the eighteenth century}
+        history: The priest Anton Bernolák made the first attempt at a standard written Slovak in 1787. Trnava was the center of
+          his circle. The value was added to the series in 1995.
+      - id: sk-1993-500
+        value: 500
+        words: [PÄŤSTO SLOVENSKÝCH KORÚN]
+        pick: '31'
+        years: [1993, 2006]
+        printer: de-la-rue
+        size: [152, 77]
+        estimates: {XF: 25, UNC: 45}
+        front: {subject: Ľudovít Štúr, colors: [brown, gray, blue], text: [ĽUDOVÍT ŠTÚR]}
+        back: {subject: Bratislava Castle and St Nicholas Church}
+        history: Ľudovít Štúr codified the Slovak that is written today and led the national movement of 1848. Notes overprinted
+          in silver for the year 2000 are collected separately.
+      - id: sk-1993-1000
+        value: 1000
+        words: [TISÍC SLOVENSKÝCH KORÚN]
+        pick: '42'
+        printer: de-la-rue
+        size: [158, 80]
+        estimates: {XF: 48, UNC: 80}
+        front: {subject: Andrej Hlinka, colors: [purple, red], text: [ANDREJ HLINKA]}
+        back: {subject: The Madonna of Liptovské Sliače}
+        history: The priest Andrej Hlinka campaigned for Slovak autonomy between the wars and remains a disputed figure. The back
+          shows a medieval fresco and his church in Ružomberok.
+      - id: sk-1993-5000
+        value: 5000
+        words: [PÄŤTISÍC SLOVENSKÝCH KORÚN]
+        pick: '43'
+        years: [1995, 2003]
+        printer: giesecke-devrient
+        size: [164, 82]
+        estimates: {XF: 220, UNC: 320}
+        front: {subject: Milan Rastislav Štefánik, colors: [orange, yellow], text: [MILAN RASTISLAV ŠTEFÁNIK]}
+        back: {subject: His tomb on Bradlo hill}
+        history: Štefánik was an astronomer, a French general and a founder of Czechoslovakia, who died in an air crash in 1919.
+          His note can still be exchanged, so few remain with collectors.

@@ -332,7 +332,7 @@ series:
           toward St Basil's on Red Square. Notes dated 1991 are the scarcer.
   - id: su-1947
     name: 1947 issue
-    years: [1947, 1957]
+    years: [1947, 1960]
     calendar: gregorian
     tender: withdrawn
     rarity: common

@@ -17,7 +17,7 @@ series:
   - id: tj-ruble
     name: Tajik ruble
     currency: tjr
-    years: [1994, 1999]
+    years: [1994, 1994]
     calendar: gregorian
     tender: withdrawn
     printer: goznak

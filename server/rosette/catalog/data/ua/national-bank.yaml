@@ -24,7 +24,7 @@ series:
     rarity: common
     printer: ukraine-banknote-works
     material: paper
-    front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
+    front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, ГОЛОВА]}
     back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
@@ -132,7 +132,7 @@ series:
     rarity: common
     printer: ukraine-banknote-works
     material: paper
-    front: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ], numerals: [bottom-left, top-right, bottom-right], name_at: [top-left]}
+    front: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, ГОЛОВА], numerals: [bottom-left, top-right, bottom-right], name_at: [top-left]}
     back: {text: [УКРАЇНА], numerals: [bottom-right, left, top-left]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
     features:

@@ -246,6 +246,17 @@ series:
         back: {subject: An ear of wheat}
         history: Yugoslavia's first million is dated two months before the redenomination that turned it into a hundred dinara.
           The farm woman and stylized ear of wheat returned on notes of 1990, 1991 and 1992.
+      - id: yu-1985-2000000
+        value: 2000000
+        words: [DVA MILIONA DINARA, ДВА МИЛИОНА ДИНАРА]
+        pick: '100'
+        years: [1989, 1989]
+        size: [145, 75]
+        estimates: {F: 5, XF: 18, UNC: 45}
+        front: {subject: The Kozara memorial, colors: [green, brown]}
+        back: {subject: The memorial at Kragujevac}
+        history: The highest value of socialist Yugoslavia shows two abstract war memorials. It was in use for only months before
+          four zeros were removed, and is the scarcest of the series.
   - id: yu-1990
     name: Convertible dinar
     years: [1990, 1991]
@@ -370,6 +381,28 @@ series:
         back: {subject: The bridge at Višegrad}
         history: Ivo Andrić won the Nobel Prize for Literature in 1961, and the back shows the Ottoman bridge of his novel The
           Bridge on the Drina. The new value signalled that inflation had returned.
+      - id: yu-1990-50-kozara
+        value: 50
+        words: [PEDESET DINARA, ПЕДЕСЕТ ДИНАРА]
+        pick: '101'
+        years: [1990, 1990]
+        size: [145, 75]
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front: {subject: The Kozara memorial, colors: [purple, blue], text: ['1990']}
+        back: {subject: The Sutjeska memorial}
+        history: Dated 1 January 1990, the first day of the convertible dinar, this note reuses the design of the old half
+          million. A portrait of a boy replaced it within months.
+      - id: yu-1990-200
+        value: 200
+        words: [DVESTA DINARA, ДВЕСТА ДИНАРА]
+        pick: '102'
+        years: [1990, 1990]
+        size: [145, 75]
+        estimates: {F: 1.5, XF: 5, UNC: 14}
+        front: {subject: The Kozara memorial, colors: [green, brown], text: ['1990']}
+        back: {subject: The memorial at Kragujevac}
+        history: The old two million was reissued with four fewer zeros for Ante Marković's reform, which tied the dinar to the
+          Deutsche Mark. The value was not repeated in the portrait series.
   - id: yu-1992
     name: Reformed dinar
     years: [1992, 1993]
@@ -379,10 +412,14 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yur
-    front: {text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ], numerals: [center, top-right, bottom-left, left],
-        name_at: [top]}
-    back: {text: [JUGOSLAVIJA, ЈУГОСЛАВИЈА, БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER], numerals: [right, bottom-right, top-left],
-        name_at: [top, top-right]}
+    front:
+      text: [NARODNA BANKA JUGOSLAVIJE, НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, ФАЛСИФИКОВАЊЕ СЕ КАЖЊАВА ПО ЗАКОНУ]
+      numerals: [center, top-right, bottom-left, left]
+      name_at: [top]
+    back:
+      text: [JUGOSLAVIJA, ЈУГОСЛАВИЈА, БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER, FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU]
+      numerals: [right, bottom-right, top-left]
+      name_at: [top, top-right]
     serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [bottom-right]}
     features:
       - {id: watermark, side: front, at: [0.86, 0.5]}
@@ -498,9 +535,14 @@ series:
         years: [1993, 1993]
         size: [163, 78]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Nikola Tesla, colors: [red, teal], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left],
-            text: [НИКОЛА ТЕСЛА]}
+        front:
+          subject: Nikola Tesla
+          colors: [red, teal]
+          numerals: [[0.35, 0.52, 0.33, 0.24], [0.76, 0.07, 0.21, 0.11], [0.02, 0.52, 0.05, 0.31]]
+          text: [NIKOLA TESLA]
+          name_at: [[0.35, 0.11, 0.33, 0.11]]
         back: {subject: A Tesla coil and a hydroelectric dam, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.87, 0.18, 0.08]]}
         history: Tesla is paired with the Iron Gates power station on the Danube, which generates the alternating current that he
           pioneered. The printing works was by now running around the clock.
       - id: yu-1992-10000000
@@ -532,8 +574,17 @@ series:
         years: [1993, 1993]
         size: [159, 76]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A young man, colors: [blue, gray], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
-        back: {subject: The Serbian Academy of Sciences and Arts, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        front:
+          subject: A young man
+          colors: [blue, gray]
+          numerals: [[0.32, 0.52, 0.44, 0.22], [0.76, 0.04, 0.22, 0.14], [0.01, 0.55, 0.07, 0.4]]
+          name_at: [[0.35, 0.08, 0.38, 0.14]]
+        back:
+          subject: The Serbian Academy of Sciences and Arts
+          numerals: [[0.55, 0.56, 0.41, 0.23], [0.02, 0.04, 0.22, 0.14]]
+          text: ['1993']
+          name_at: [[0.66, 0.08, 0.2, 0.14]]
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.87, 0.21, 0.1]]}
         history: The Academy's building on Belgrade's main pedestrian street backs the familiar young man. Pensioners queued from
           dawn for notes like this, which lost much of their value before the day was out.
       - id: yu-1992-500000000
@@ -579,10 +630,14 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yuo
-    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE], numerals: [center, top-right, bottom-left, left],
-        name_at: [top]}
-    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1993', БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER], numerals: [right, bottom-right,
-            top-left], name_at: [top, top-right]}
+    front:
+      text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE, ФАЛСИФИКОВАЊЕ СЕ КАЖЊАВА ПО ЗАКОНУ]
+      numerals: [center, top-right, bottom-left, left]
+      name_at: [top]
+    back:
+      text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1993', БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER, FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU]
+      numerals: [right, bottom-right, top-left]
+      name_at: [top, top-right]
     serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [bottom-right]}
     features:
       - {id: pattern-watermark}
@@ -657,10 +712,18 @@ series:
         pick: '134'
         size: [139, 66]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Jovan Cvijić, colors: [purple, blue], numerals: [[0.29, 0.49, 0.47, 0.24], top-right, bottom-left, left],
-            text: [ЈОВАН ЦВИЈИЋ]}
-        back: {subject: Captain Miša's Mansion in Belgrade, numerals: [[0.5, 0.52, 0.48, 0.24], top-left], text: [Капетан Мишино
-                здање]}
+        front:
+          subject: Jovan Cvijić
+          colors: [purple, blue]
+          numerals: [[0.32, 0.55, 0.4, 0.22], [0.75, 0.03, 0.23, 0.14], [0.01, 0.4, 0.07, 0.42]]
+          text: [ЈОВАН ЦВИЈИЋ]
+          name_at: [[0.33, 0.08, 0.36, 0.14]]
+        back:
+          subject: Captain Miša's Mansion in Belgrade
+          numerals: [[0.52, 0.56, 0.43, 0.23], [0.04, 0.03, 0.22, 0.14]]
+          text: [Капетан Мишино здање]
+          name_at: [[0.63, 0.09, 0.22, 0.14]]
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.87, 0.22, 0.1]]}
         history: The geographer Jovan Cvijić pioneered the study of limestone landscapes and was rector of Belgrade University,
           whose seat is on the back. The note was overtaken by prices within about a week.
       - id: yu-1993-5000000000
@@ -706,10 +769,14 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yug
-    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE], numerals: [center, top-right, bottom-left, left],
-        name_at: [top]}
-    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1994', БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER], numerals: [right, bottom-right,
-            top-left], name_at: [top, top-right]}
+    front:
+      text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE, ФАЛСИФИКОВАЊЕ СЕ КАЖЊАВА ПО ЗАКОНУ]
+      numerals: [center, top-right, bottom-left, left]
+      name_at: [top]
+    back:
+      text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, '1994', БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER, FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU]
+      numerals: [right, bottom-right, top-left]
+      name_at: [top, top-right]
     features:
       - {id: pattern-watermark}
       - {id: underprint}
@@ -725,8 +792,16 @@ series:
         years: [1994, 1994]
         size: [116, 55]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Josif Pančić, colors: [brown, green], text: [ЈОСИФ ПАНЧИЋ]}
-        back: {subject: The Kopaonik mountains and a spruce}
+        front:
+          subject: Josif Pančić
+          colors: [teal, green, brown]
+          text: [ЈОСИФ ПАНЧИЋ]
+          numerals: [[0.43, 0.52, 0.15, 0.27], [0.8, 0.07, 0.13, 0.15], [0.02, 0.64, 0.07, 0.16]]
+          name_at: [[0.33, 0.14, 0.4, 0.14]]
+        back:
+          subject: The Kopaonik mountains and a spruce
+          numerals: [[0.73, 0.48, 0.15, 0.27], [0.08, 0.07, 0.13, 0.15]]
+          name_at: [[0.7, 0.09, 0.21, 0.15]]
         history: The botanist Josif Pančić discovered the Serbian spruce, and is buried on the summit of Kopaonik. His small note
           was issued without a serial number, since it was almost worthless from the first day.
       - id: yu-1994-100
@@ -747,7 +822,7 @@ series:
         years: [1994, 1994]
         size: [139, 66]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Petar II Petrović-Njegoš, colors: [purple, red]}
+        front: {subject: Petar II Petrović-Njegoš, colors: [purple, red], text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]}
         back: {subject: Cetinje Monastery}
         serial: {masks: ['@@ #######']}
         history: The Montenegrin ruler and poet Njegoš, author of The Mountain Wreath, returns in new colors. The note was worth
@@ -759,7 +834,7 @@ series:
         years: [1994, 1994]
         size: [143, 68]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Dositej Obradović, colors: [blue, purple]}
+        front: {subject: Dositej Obradović, colors: [blue, purple], text: [ДОСИТЕЈ ОБРАДОВИЋ]}
         back: {subject: Hopovo Monastery}
         serial: {masks: ['@@ #######']}
         history: Obradović, the Enlightenment writer who founded the school that became Belgrade University, appears for the
@@ -771,7 +846,7 @@ series:
         years: [1994, 1994]
         size: [147, 70]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Karađorđe, colors: [red, purple]}
+        front: {subject: Karađorđe, colors: [red, purple], text: [КАРАЂОРЂЕ ПЕТРОВИЋ]}
         back: {subject: His church and mansion at Topola}
         serial: {masks: ['@@ #######']}
         history: The rebel leader Karađorđe was reused from the five million of the previous autumn. This value arrived in the
@@ -783,7 +858,7 @@ series:
         years: [1994, 1994]
         size: [139, 66]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Jovan Cvijić, colors: [olive, orange]}
+        front: {subject: Jovan Cvijić, colors: [olive, orange], text: [ЈОВАН ЦВИЈИЋ]}
         back: {subject: Captain Miša's Mansion in Belgrade}
         serial: {masks: ['@@ #######']}
         history: The geographer Cvijić appears on the last full design of the hyperinflation. When the new dinar arrived days
@@ -857,6 +932,17 @@ series:
           - {year: 1963, pick: '75'}
         history: This is the first appearance of Arif Heralić, the grinning Bosnian furnace worker, with his plant at Zenica on
           the back. People went on counting in these old thousands for decades after they had become tens.
+      - id: yu-1955-5000
+        value: 5000
+        words: [PET HILJADA DINARA, ПЕТ ХИЉАДА ДИНАРА]
+        pick: '76'
+        size: [151, 72]
+        estimates: {F: 5, XF: 18, UNC: 50}
+        front: {subject: A relief by Ivan Meštrović, colors: [blue, gray]}
+        back: {subject: The federal parliament in Belgrade}
+        varieties: [{year: 1955, pick: '72'}, {year: 1963, pick: '76'}]
+        history: The relief comes from Meštrović's work on the Kosovo legend. This top value became fifty dinars in the reform of
+          1965 and kept its design for another twenty years.
   - id: yu-2000
     name: Last Yugoslav series
     years: [2000, 2002]
@@ -867,7 +953,14 @@ series:
     material: paper
     currency: yum
     back: {is_vertical: true, text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA], numerals: [top-right, bottom-left]}
-    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE], numerals: [top, bottom-right], name_at: [left, right]}
+    front:
+      text:
+        - НАРОДНА БАНКА ЈУГОСЛАВИЈЕ
+        - NARODNA BANKA JUGOSLAVIJE
+        - ФАЛСИФИКОВАЊЕ СЕ КАЖЊАВА ПО ЗАКОНУ
+        - FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU
+      numerals: [[0.52, 0.07, 0.18, 0.22], [0.77, 0.68, 0.21, 0.28]]
+      name_at: [[0.02, 0.28, 0.12, 0.68], [0.87, 0.06, 0.09, 0.54]]
     serial: {masks: ['@@ #######'], side: back, replacement: ['Z@ #######'], copies: 2, regions: [top, bottom-right]}
     features:
       - id: watermark
@@ -887,7 +980,7 @@ series:
         years: [2000, 2000]
         size: [131, 62]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Vuk Karadžić, colors: [yellow, brown]}
+        front: {subject: Vuk Karadžić, colors: [yellow, brown], text: [ВУК СТЕФАНОВИЋ КАРАЏИЋ]}
         back: {subject: Karadžić and delegates to the Slavic Congress}
         history: The language reformer Vuk Karadžić appears with his writing set and the letters that he added to the alphabet.
           Collectors pair this note with its Serbian twin of 2006 to mark the end of Yugoslavia.
@@ -898,7 +991,7 @@ series:
         years: [2000, 2000]
         size: [135, 64]
         estimates: {F: 0.4, XF: 1, UNC: 2.5}
-        front: {subject: Petar II Petrović-Njegoš, colors: [green]}
+        front: {subject: Petar II Petrović-Njegoš, colors: [green], text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]}
         back: {subject: His statue on Mount Lovćen}
         history: The prince-bishop Njegoš represented Montenegro on a currency that his homeland had already stopped using. The
           back shows Ivan Meštrović's granite statue of him, in his mausoleum on a mountain top.
@@ -909,7 +1002,10 @@ series:
         years: [2000, 2000]
         size: [139, 66]
         estimates: {F: 0.6, XF: 1.5, UNC: 4}
-        front: {subject: Stevan Mokranjac and a violin, colors: [purple]}
+        front:
+          subject: Stevan Mokranjac and a violin
+          colors: [purple]
+          text: [СТЕВАН СТОЈАНОВИЋ МОКРАЊАЦ, STEVAN STOJANOVIĆ MOKRANJAC]
         back: {subject: 'Mokranjac standing, with a medieval illumination'}
         history: Stevan Mokranjac founded Serbia's first music school and led its foremost choir. He was new to the country's
           money in 2000, unlike most of his companions, who had appeared during the hyperinflation.
@@ -920,7 +1016,7 @@ series:
         years: [2000, 2000]
         size: [143, 68]
         estimates: {F: 1, XF: 2.5, UNC: 6}
-        front: {subject: Nikola Tesla, colors: [blue]}
+        front: {subject: Nikola Tesla, colors: [blue], text: [НИКОЛА ТЕСЛА]}
         back: {subject: 'Tesla, a dove and his induction motor'}
         history: This is the last of Tesla's many appearances on Yugoslav money, a run that began in 1970. The photograph on the
           back shows him holding a lamp that glows without any wires.
@@ -946,6 +1042,17 @@ series:
         back: {subject: Vajfert and the hall of the National Bank}
         history: Đorđe Vajfert was a brewer and mine owner who governed the national bank for more than twenty-five years. This
           was among the last notes to bear the name Yugoslavia, and most were spent.
+      - id: yu-2000-5000
+        value: 5000
+        words: [ПЕТ ХИЉАДА ДИНАРА, PET HILJADA DINARA]
+        pick: '159'
+        years: [2002, 2002]
+        size: [159, 76]
+        estimates: {XF: 70, UNC: 130}
+        front: {subject: Slobodan Jovanović, colors: [green, purple], text: [СЛОБОДАН ЈОВАНОВИЋ]}
+        back: {subject: The federal parliament building}
+        history: The jurist Slobodan Jovanović led the wartime government in exile. This is the last note to bear the name of
+          Yugoslavia, which ceased to exist in February 2003.
   - id: yu-novi-dinar
     name: New dinar
     years: [1994, 1999]
@@ -955,9 +1062,15 @@ series:
     printer: zin-belgrade
     material: paper
     currency: yum
-    front: {text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE]}
-    back: {text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER]}
-    serial: {masks: ['@@ #######'], replacement: ['Z@ #######']}
+    front:
+      text: [НАРОДНА БАНКА ЈУГОСЛАВИЈЕ, NARODNA BANKA JUGOSLAVIJE, ФАЛСИФИКОВАЊЕ СЕ КАЖЊАВА ПО ЗАКОНУ]
+      numerals: [[0.45, 0.55, 0.13, 0.25], [0.8, 0.12, 0.13, 0.26]]
+      name_at: [[0.32, 0.11, 0.4, 0.09]]
+    back:
+      text: [ЈУГОСЛАВИЈА, JUGOSLAVIJA, БЕОГРАД, BEOGRAD, ГУВЕРНЕР, GUVERNER, FALSIFIKOVANJE SE KAŽNJAVA PO ZAKONU]
+      numerals: [[0.09, 0.12, 0.13, 0.26], [0.81, 0.53, 0.13, 0.26]]
+      name_at: [[0.66, 0.12, 0.27, 0.09]]
+    serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.76, 0.86, 0.22, 0.11]]}
     features:
       - {id: pattern-watermark}
       - {id: underprint}
@@ -971,8 +1084,12 @@ series:
         pick: '145'
         years: [1994, 1994]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Josif Pančić, text: [ЈОСИФ ПАНЧИЋ], colors: [blue, brown]}
-        back: {subject: Mountains and Serbian spruce, text: ['1994']}
+        front:
+          subject: Josif Pančić
+          text: [ЈОСИФ ПАНЧИЋ]
+          colors: [blue, brown]
+          numerals: [center, top-right, left, bottom-left]
+        back: {subject: Mountains and Serbian spruce, text: ['1994'], numerals: [right, top-left, bottom-right]}
         history: The botanist Josif Pančić discovered the Serbian spruce, shown on the back. After years of billions, a note for a
           single dinar was itself a sign of change. A coin soon replaced it.
       - id: yu-novi-dinar-5
@@ -982,8 +1099,8 @@ series:
         years: [1994, 1994]
         size: [131, 62]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [purple]}
-        back: {subject: The Tesla Museum in Belgrade, text: ['1994']}
+        front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [purple, gray, black]}
+        back: {subject: The Tesla Museum in Belgrade, text: ['1994'], colors: [gray, pink]}
         history: Nikola Tesla appeared on Yugoslav notes of many values, from five dinars to ten billion. This second version,
           dated March 1994, carries the federal double-headed eagle in place of the bank's monogram.
       - id: yu-novi-dinar-10
@@ -1008,3 +1125,25 @@ series:
         back: {subject: Vraćevšnica Monastery, text: ['1994']}
         history: The Romantic poet and painter Đura Jakšić had appeared on five billion dinars only months before. Because this
           note held its value, far fewer were left over for collectors than of that one.
+      - id: yu-novi-dinar-50
+        value: 50
+        words: [ПЕДЕСЕТ НОВИХ ДИНАРА, PEDESET NOVIH DINARA]
+        pick: '151'
+        years: [1996, 1999]
+        size: [143, 68]
+        estimates: {F: 2, XF: 6, UNC: 15}
+        front: {subject: Prince Miloš Obrenović, colors: [blue, gray], text: [МИЛОШ ОБРЕНОВИЋ]}
+        back: {subject: His residence in Belgrade, text: ['1996']}
+        history: Miloš Obrenović won Serbia's autonomy from the Ottomans. His portrait had last appeared on a note of fifty
+          billion, less than three years before this one was dated.
+      - id: yu-novi-dinar-100
+        value: 100
+        words: [СТО НОВИХ ДИНАРА, STO NOVIH DINARA]
+        pick: '152'
+        years: [1996, 1999]
+        size: [147, 70]
+        estimates: {F: 3, XF: 9, UNC: 22}
+        front: {subject: Dositej Obradović, colors: [brown, yellow], text: [ДОСИТЕЈ ОБРАДОВИЋ]}
+        back: {subject: Hopovo Monastery, text: ['1996']}
+        history: Dositej Obradović left the monastery on the back to travel Europe, and became Serbia's first minister of
+          education. This was the highest new dinar note to circulate.
