@@ -1,5 +1,6 @@
 """Assembles the report."""
 
+import re
 from collections.abc import Mapping
 
 from msgspec.structs import replace
@@ -26,6 +27,7 @@ from rosette.analysis.report import Category, Corrections, Report, Traits, Value
 from rosette.catalog.models import Catalog
 
 FIRST_MODERN_YEAR = 1929
+SERIES_YEAR_PATTERN = re.compile(r"\d{4}")
 
 
 def build_report(
@@ -109,11 +111,14 @@ def _collect_evidence(
 
 
 def _describe_series(identity: Identity) -> str | None:
-    """Return the variety's name, such as "2017A", where it is known, and else the series' name."""
+    """A variety such as "2017A" names the series alone; one such as "Red seal" qualifies it."""
     if not identity.note_type:
         return None
     variety_name = get_shared_value(variety.name for variety in identity.varieties)
-    return variety_name or identity.note_type.series.name
+    if variety_name and SERIES_YEAR_PATTERN.match(variety_name):
+        return variety_name
+    series_name = identity.note_type.series.name
+    return f"{series_name} · {variety_name}" if variety_name else series_name
 
 
 def _choose_category(identity: Identity, traits: Traits, is_replica: bool) -> Category:

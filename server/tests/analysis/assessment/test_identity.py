@@ -21,6 +21,10 @@ def test_series_name_selects_the_variety():
     assert (report.series, report.year, report.pick_number) == ("2013", 2013, "541")
 
 
+def test_variety_without_a_year_in_its_name_qualifies_the_series():
+    assert make_report(make_findings("mark-5000")).series == "Mark series · Red seal"
+
+
 def test_serial_prefix_selects_the_variety():
     report = make_report(make_findings(serial="PF90853557B"))
 

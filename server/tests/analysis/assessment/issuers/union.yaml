@@ -26,4 +26,4 @@ series:
     types:
       - {id: mark-100, value: 100, tender: exchangeable, history: The note.}
       - {id: mark-1000, value: 1000, tender: withdrawn, estimates: {F: 2, UNC: 10}, history: The note.}
-      - {id: mark-5000, value: 5000, tender: withdrawn, history: The note.}
+      - {id: mark-5000, value: 5000, tender: withdrawn, varieties: [{name: Red seal}], history: The note.}
