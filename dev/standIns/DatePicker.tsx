@@ -7,9 +7,12 @@ import { formatIsoDate } from '../../src/utils/dates';
 
 /** Shows the browser's date input in place of the phone's calendar. */
 export function DatePicker(props: DatePickerProps) {
-  const { scheme } = useTheme();
+  const { scheme, colors } = useTheme();
   const inputStyle = {
     colorScheme: scheme,
+    color: colors.foreground,
+    background: colors.inset,
+    borderRadius: 10,
     fontSize: '1.25rem',
     margin: 24,
     padding: 12,

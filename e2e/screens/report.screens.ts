@@ -102,6 +102,24 @@ test('replica, also offline', async ({ page, user, openApp, capture }) => {
   await capture('report-offline');
 });
 
+test('note filed by hand', async ({
+  page,
+  request,
+  user,
+  openApp,
+  capture,
+}) => {
+  const scan = await analyzePhotos(request, user, getSamplePath('unlit'));
+  await user.callApi('POST', `/scans/${scan.id}/note`, {
+    catalogTypeId: 'eu-europa-50',
+  });
+  await openApp();
+  await openReport(page, /50 Euros/);
+  await capture('report-filed', { height: 3000 });
+  await getButton(page, 'More actions').click();
+  await capture('report-filed-menu');
+});
+
 test('editing a note', async ({ page, user, openApp, capture }) => {
   await user.seedNotes({ catalogTypeId: 'eu-europa-50' });
   await openApp();
@@ -115,6 +133,15 @@ test('editing a note', async ({ page, user, openApp, capture }) => {
     await capture(name);
     await goBack(page);
   }
+
+  await chooseReportAction(page, /Edit notes/);
+  await getButton(page, /^Date acquired/).click();
+  await page.getByLabel('Calendar').fill('2024-03-09');
+  await capture('date-picker');
+  await getButton(page, 'Done').click();
+  await capture('edit-notes-dated');
+  await getButton(page, 'Clear the date').click();
+  await goBack(page);
 
   await getButton(page, 'Record a sale').click();
   await getButton(page, 'Save').click();

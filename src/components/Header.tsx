@@ -32,8 +32,8 @@ export function Header({ title, actions }: HeaderProps) {
           role="heading"
           variant="heading"
           color="on-brand"
-          numberOfLines={1}
-          className="flex-1 px-1.5"
+          numberOfLines={2}
+          className="flex-1 p-1.5"
         >
           {title}
         </Text>

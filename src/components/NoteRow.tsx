@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View, type PressableProps } from 'react-native';
 
 import { useDisplayCurrency } from '../hooks/useDisplayCurrency';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { NoteSummary } from '../types';
 import { formatNoteOrigin, type NoteOriginFields } from '../utils/noteText';
 import { getFlagCode } from '../utils/flags';
@@ -18,7 +19,10 @@ const TRAIT_ICONS = {
   star: 'star',
   replacement: 'autorenew',
 } as const;
-const THUMBNAIL_CLASSES = 'h-12 w-[84px] rounded';
+
+function useThumbnailClasses(): string {
+  return useIsNarrow() ? 'h-10 w-14 rounded' : 'h-12 w-[84px] rounded';
+}
 
 export function NoteOrigin({
   note,
@@ -58,6 +62,7 @@ export function NoteRow({ note, onPress, ...pressableProps }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatValue } = useDisplayCurrency();
+  const thumbnailClasses = useThumbnailClasses();
   const trait = TRAITS.find(name => note.traits[name]);
   return (
     <Pressable
@@ -68,7 +73,7 @@ export function NoteRow({ note, onPress, ...pressableProps }: Props) {
       className="flex-row items-center gap-3 bg-card px-3 py-2.5 active:bg-inset"
       {...pressableProps}
     >
-      <NoteImage imageKey={note.thumbnail.key} className={THUMBNAIL_CLASSES} />
+      <NoteImage imageKey={note.thumbnail.key} className={thumbnailClasses} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label" className="shrink">
@@ -98,11 +103,12 @@ export function NoteRow({ note, onPress, ...pressableProps }: Props) {
 }
 
 export function NoteRowsSkeleton({ rowCount }: { rowCount: number }) {
+  const thumbnailClasses = useThumbnailClasses();
   return (
     <View className="rounded-card bg-card">
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="flex-row items-center gap-3 px-3 py-2.5">
-          <Skeleton className={THUMBNAIL_CLASSES} />
+          <Skeleton className={thumbnailClasses} />
           <View className="flex-1 gap-2">
             <Skeleton className="h-3.5 w-2/5" />
             <Skeleton className="h-3 w-3/5" />

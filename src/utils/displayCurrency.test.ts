@@ -31,7 +31,7 @@ test('has no notice for a fresh rate', () => {
 
 test('dates a stale rate', () => {
   expect(createEuroDisplay({ asOf: '2020-03-01' }).rateNotice).toBe(
-    'EUR rate as of Mar 1, 2020',
+    'EUR rate as of Mar\u00a01,\u00a02020',
   );
 });
 

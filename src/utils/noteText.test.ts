@@ -5,7 +5,7 @@ test.each([
   [{ year: 2017 }, 'United States · 2017'],
   [
     { year: null, typeYears: { first: 1996, last: 2003 } },
-    'United States · 1996–2003',
+    'United States · 1996–\u20602003',
   ],
   [
     { year: null, typeYears: { first: 1976, last: 1976 } },
@@ -13,7 +13,7 @@ test.each([
   ],
   [
     { year: null, typeYears: { first: 2013, last: null } },
-    'United States · Since 2013',
+    'United States · Since\u00a02013',
   ],
   [{ year: null, typeYears: null }, 'United States'],
 ])('formats %j as "%s"', (fields, expected) => {

@@ -1,5 +1,6 @@
 import { i18n } from '../i18n';
 import type { NoteSummary } from '../types';
+import { preventLineBreaks } from './lineBreaks';
 
 export type NoteOriginFields = Pick<
   NoteSummary,
@@ -28,5 +29,8 @@ export function formatNoteYear({
 
 /** "United States · 2017" */
 export function formatNoteOrigin(note: NoteOriginFields): string {
-  return [note.country, formatNoteYear(note)].filter(Boolean).join(' · ');
+  const year = formatNoteYear(note);
+  return year === null
+    ? note.country
+    : `${note.country} · ${preventLineBreaks(year)}`;
 }

@@ -15,7 +15,7 @@ export const album = {
   emptyMessage:
     'Photograph any banknote to learn what it is and what it may be worth.',
   list: {
-    searchPlaceholder: 'Country, value, year or serial',
+    searchPlaceholder: 'Country, year, serial…',
     closeSearch: 'Close search',
     sorts: { date: 'Date', value: 'Value', country: 'Country' },
     sortBy: {

@@ -78,7 +78,7 @@ export const editing = {
     price: 'Sold for',
     soldDate: 'Date sold',
     sourceName: 'Where',
-    sourcePlaceholder: 'Auction house, shop or site',
+    sourcePlaceholder: 'Auction, shop or site',
     url: 'Link',
     saved: 'Sale recorded',
   },
@@ -97,7 +97,7 @@ export const editing = {
   },
   catalog: {
     title: 'Search the catalog',
-    placeholder: 'Country, value or Pick number',
+    placeholder: 'Country and value',
     introductionTitle: 'What does the note say?',
     introductionMessage: 'Type its value and country, or try one of these.',
     examples: ['20 pesos mexico', 'zimbabwe trillion', 'silver certificate'],

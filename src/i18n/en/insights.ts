@@ -7,6 +7,7 @@ export const insights = {
   percent: '{{percent}}%',
   belowOnePercent: '<1%',
   notesByDecade: 'Notes by decade',
+  earlierDecades: 'Swipe the chart for earlier decades.',
   notesByCountry: 'Notes by country',
   showAllCountries: 'Show all',
   showFewerCountries: 'Show fewer',

@@ -2,7 +2,7 @@ export const scan = {
   scansLeft_zero: 'No scans left today',
   scansLeft_one: '{{count}} scan left today',
   scansLeft_other: '{{count}} scans left today',
-  addingBackIsFree: 'Doesn’t use a scan',
+  addingBackIsFree: 'Uses no scan',
   uprightTip: 'Turn your phone sideways for a larger note',
   sidewaysTip: 'Lay it flat and avoid glare',
   library: 'Library',

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import type { Insights } from '../../types';
 import { formatCount } from '../../utils/money';
 
@@ -14,7 +15,14 @@ export function DecadeCard({ decades }: Pick<Insights, 'decades'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
+  const [viewportWidth, onLayout] = useLayoutWidth(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const isScrollable = Math.round(contentWidth - viewportWidth) > 0;
   const maxNoteCount = Math.max(...decades.map(({ noteCount }) => noteCount));
+
+  useEffect(() => {
+    scrollRef.current?.scrollToEnd({ animated: false });
+  }, [viewportWidth, contentWidth]);
 
   if (decades.length === 0) {
     return null;
@@ -23,11 +31,11 @@ export function DecadeCard({ decades }: Pick<Insights, 'decades'>) {
     <Card title={t('insights.notesByDecade')}>
       <ScrollView
         ref={scrollRef}
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollToEnd({ animated: false })
-        }
         horizontal
-        contentContainerClassName="grow justify-center"
+        onLayout={onLayout}
+        onContentSizeChange={setContentWidth}
+        className="-mx-card"
+        contentContainerClassName="grow justify-center px-3"
       >
         {decades.map(({ decade, noteCount }) => {
           const label = t('album.list.decade', { decade });
@@ -55,6 +63,11 @@ export function DecadeCard({ decades }: Pick<Insights, 'decades'>) {
           );
         })}
       </ScrollView>
+      {isScrollable && (
+        <Text variant="caption" color="secondary">
+          {t('insights.earlierDecades')}
+        </Text>
+      )}
     </Card>
   );
 }

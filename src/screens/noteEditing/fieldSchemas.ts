@@ -24,6 +24,7 @@ export const requiredTextSchema = z
 export const amountSchema = z
   .string()
   .overwrite(text => text.replace(/\s/g, ''))
+  .min(1, i18n.t('editing.fields.required'))
   .regex(AMOUNT_PATTERN, i18n.t('editing.fields.amountInvalid'))
   .transform(text => Number(text.replace(',', '.')));
 

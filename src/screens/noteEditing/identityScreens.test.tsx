@@ -44,7 +44,7 @@ test('shows the years, subject and color of a search result', async () => {
 
   expect(
     await screen.findByRole('button', { name: /20 Pesos/ }),
-  ).toHaveTextContent(/2006–2019.*Benito Juárez · blue/);
+  ).toHaveTextContent(/2006–\u20602019.*Benito Juárez · blue/);
 });
 
 test('says so when nothing matches', async () => {

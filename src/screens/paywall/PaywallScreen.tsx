@@ -12,6 +12,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Rosette } from '../../components/Rosette';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetAccountQuery } from '../../store/accountApi';
 import { useGetPlansQuery } from '../../store/billingApi';
@@ -34,6 +35,7 @@ const skeleton = (
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const offerQuery = useGetPlansQuery();
   const { data: account } = useGetAccountQuery();
   const { purchase, restore, isPurchasing, isRestoring, feedback } =
@@ -81,7 +83,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             <Text color="on-brand-muted">{t('paywall.tagline')}</Text>
           </View>
         </View>
-        <View className="gap-5 px-4 pb-3 pt-5">
+        <View className="gap-5 px-4 pb-2 pt-5">
           {isAtFreeLimit && (
             <Notice
               icon="schedule"
@@ -93,29 +95,31 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           <QueryContent query={offerQuery} skeleton={skeleton}>
             {offer => (
               <>
-                <Benefits offer={offer} />
+                {!isNarrow && <Benefits offer={offer} />}
                 <PlanOptions
                   offer={offer}
                   selectedPlanId={selectedPlanId}
                   onSelect={setSelectedPlanId}
                 />
+                {/* On a small screen the benefits would push the plans out of view. */}
+                {isNarrow && <Benefits offer={offer} />}
               </>
             )}
           </QueryContent>
         </View>
-        <View className="gap-2.5 px-4 pb-3 pt-1">
-          {feedback && <Notice {...feedback} />}
-          {offerQuery.data && selectedPlan && (
-            <PurchaseButton
-              offer={offerQuery.data}
-              plan={selectedPlan}
-              entitlement={account?.entitlement}
-              isLoading={isPurchasing}
-              onPress={() => purchase(selectedPlan.id)}
-            />
-          )}
-        </View>
       </ScrollView>
+      <View className="gap-2.5 px-4 pb-3 pt-2">
+        {feedback && <Notice {...feedback} />}
+        {offerQuery.data && selectedPlan && (
+          <PurchaseButton
+            offer={offerQuery.data}
+            plan={selectedPlan}
+            entitlement={account?.entitlement}
+            isLoading={isPurchasing}
+            onPress={() => purchase(selectedPlan.id)}
+          />
+        )}
+      </View>
     </View>
   );
 }

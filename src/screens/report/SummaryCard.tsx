@@ -111,11 +111,13 @@ export function SummaryCard({
       </View>
       <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
         <CategoryPicker note={note} />
-        <Chip
-          size="medium"
-          label={t(`report.match.${match}`)}
-          {...MATCH_CHIPS[match]}
-        />
+        <View className="min-h-11 max-w-full justify-center">
+          <Chip
+            size="medium"
+            label={t(`report.match.${match}`)}
+            {...MATCH_CHIPS[match]}
+          />
+        </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
         <FigureTile

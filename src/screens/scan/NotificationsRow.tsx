@@ -49,7 +49,7 @@ export function NotificationsRow() {
 
   return (
     <SwitchRow
-      icon="notifications-none"
+      icon="notifications"
       label={t('scan.notifications.settingLabel')}
       description={t('scan.notifications.settingDescription')}
       value={areNotificationsEnabled && isPermitted}

@@ -139,7 +139,7 @@ describe('flow', () => {
   });
 
   it.each([
-    [false, 'Doesn’t use a scan'],
+    [false, 'Uses no scan'],
     [true, '3 scans left today'],
   ])(
     'in Add back mode with analysisUsesScan %s, says "%s"',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ChipButton } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { isRectified, type NoteSide } from '../noteFacts';
 import type { ChecklistItem } from './checklistItems';
 import { FeatureCloseUp } from './FeatureCloseUp';
@@ -17,6 +18,7 @@ interface Props {
 
 export function ChecklistRow({ item, sides, onAnswer }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const side = sides
     .filter(isRectified)
     .find(({ side: name }) => name === item.side);
@@ -40,6 +42,7 @@ export function ChecklistRow({ item, sides, onAnswer }: Props) {
       label: t('report.checklist.missing'),
     },
   ] as const;
+  const instructions = <Text variant="small">{item.check}</Text>;
 
   return (
     <View className="flex-row gap-2.5">
@@ -53,12 +56,13 @@ export function ChecklistRow({ item, sides, onAnswer }: Props) {
                 {caption}
               </Text>
             )}
-            <Text variant="small">{item.check}</Text>
+            {!isNarrow && instructions}
           </View>
           {side && item.position && (
             <FeatureCloseUp image={side.image} position={item.position} />
           )}
         </View>
+        {isNarrow && <View className="pt-1">{instructions}</View>}
         <View className="flex-row flex-wrap gap-x-2 pt-0.5">
           {answers.map(({ isSeen, icon, tone, label }) => {
             const isSelected = item.isSeen === isSeen;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { BrandGradient } from '../../../components/BrandGradient';
+import { Rosette } from '../../../components/Rosette';
 import { Text } from '../../../components/Text';
 import { useCachedImage } from '../../../hooks/useCachedImage';
 import { CARD_INSET, useLayoutWidth } from '../../../hooks/useLayoutWidth';
@@ -11,6 +12,7 @@ import { transposeSize, type Size } from '../../../utils/geometry';
 /** ISO/IEC 7810 ID-1. */
 const BANK_CARD_MM = { width: 85.6, height: 53.98 };
 const MAX_HEIGHT = 170;
+const LABEL_TO_CARD_WIDTH_RATIO = 0.12;
 const GAP = 12;
 const PADDING = 12;
 
@@ -43,6 +45,7 @@ export function SizeDiagram({ sizeMm, image }: Props) {
     isVertical ? transposeSize(horizontalMm) : horizontalMm,
     width - 2 * PADDING,
   );
+  const labelSize = LABEL_TO_CARD_WIDTH_RATIO * cardSize.width;
   return (
     <View
       aria-hidden
@@ -51,15 +54,17 @@ export function SizeDiagram({ sizeMm, image }: Props) {
       style={styles.container}
     >
       <View
-        className="overflow-hidden rounded-sm border border-outline bg-card"
+        className="items-center justify-center overflow-hidden rounded-sm border border-outline bg-card"
         style={noteSize}
       >
-        {photo.status === 'loaded' && (
+        {photo.status === 'loaded' ? (
           <Image
             source={{ uri: photo.uri }}
             resizeMode="stretch"
             style={styles.photo}
           />
+        ) : (
+          <Rosette size={0.7 * Math.min(noteSize.width, noteSize.height)} />
         )}
       </View>
       <View className="overflow-hidden rounded-md" style={cardSize}>
@@ -70,7 +75,7 @@ export function SizeDiagram({ sizeMm, image }: Props) {
           color="on-brand"
           numberOfLines={1}
           allowFontScaling={false}
-          style={styles.cardLabel}
+          style={{ fontSize: labelSize, lineHeight: 1.3 * labelSize }}
           className="absolute bottom-[8%] left-[10%]"
         >
           {t('report.production.bankCard')}
@@ -82,6 +87,5 @@ export function SizeDiagram({ sizeMm, image }: Props) {
 
 const styles = StyleSheet.create({
   container: { gap: GAP, padding: PADDING },
-  cardLabel: { fontSize: 12, lineHeight: 16 },
   photo: { width: '100%', height: '100%' },
 });

@@ -18,7 +18,7 @@ export function GradeScale({ range }: { range: Schemas['GradeRange'] }) {
           return (
             <View
               key={grade}
-              className={`flex-1 items-center py-2 ${backgroundClass}`}
+              className={`min-w-6 grow items-center px-1 py-2 ${backgroundClass}`}
             >
               <Text
                 variant="captionMedium"

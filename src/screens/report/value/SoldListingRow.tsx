@@ -55,7 +55,7 @@ export function SoldListingRow({ noteId, listing }: Props) {
         className="flex-1 flex-row items-center gap-3 py-2.5 active:opacity-60"
       >
         <View className="flex-1">
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="caption" color="secondary">

@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip, type ChipTone } from '../../../components/Chip';
 import type { IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { PendingScan } from '../../../services/scans/pendingScan';
 import { selectIsOnline } from '../../../store/connectionSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -16,6 +17,9 @@ import { ScanPhotoView } from '../ScanPhotoView';
 import { FailureAdvice } from './FailureAdvice';
 import { ScanningSweep } from './ScanningSweep';
 import { useDiscardScan } from './useDiscardScan';
+
+const THUMBNAIL_WIDTH = 84;
+const NARROW_THUMBNAIL_WIDTH = 52;
 
 interface Status {
   title: string;
@@ -90,6 +94,9 @@ export function PendingScanRow({ scan }: { scan: PendingScan }) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const discardScan = useDiscardScan();
+  const thumbnailWidth = useIsNarrow()
+    ? NARROW_THUMBNAIL_WIDTH
+    : THUMBNAIL_WIDTH;
   const { state } = scan;
   const { title, ...chipProps } = describeStatus(scan, isOnline, t);
   const photo = scan.front ?? scan.back;
@@ -101,11 +108,14 @@ export function PendingScanRow({ scan }: { scan: PendingScan }) {
       <View className="flex-row items-center gap-3">
         <View
           className="overflow-hidden rounded-md bg-inset"
-          style={styles.thumbnail}
+          style={{
+            width: thumbnailWidth,
+            height: thumbnailWidth / NOTE_ASPECT_RATIO,
+          }}
         >
           {photo && <ScanPhotoView photo={photo} />}
           {state.status === 'analyzing' && (
-            <ScanningSweep width={styles.thumbnail.width} />
+            <ScanningSweep width={thumbnailWidth} />
           )}
         </View>
         <View className="flex-1 gap-1">
@@ -137,7 +147,3 @@ export function PendingScanRow({ scan }: { scan: PendingScan }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 84, height: 84 / NOTE_ASPECT_RATIO },
-});
