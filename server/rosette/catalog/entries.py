@@ -220,5 +220,6 @@ class IssuerEntry(Entry, frozen=True, kw_only=True):
     widely_held: bool = False
     languages: tuple[str, ...] = ()
     number_words: dict[str, float] = field(default_factory=dict)
+    pauses: tuple[tuple[Year, Year], ...] = ()
     all_denominations: tuple[float, ...] = ()
     series: tuple[SeriesEntry, ...] = ()
