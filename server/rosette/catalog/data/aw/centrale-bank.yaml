@@ -4,6 +4,7 @@ country: Aruba
 country_code: AW
 region: Americas
 years: [1986, null]
+pauses: [[2013, 2018]]
 printed_names: [CENTRALE BANK VAN ARUBA, BANCO CENTRAL DI ARUBA]
 languages: [nl]
 currencies:
@@ -53,6 +54,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: enschede
+    size: [147, 66]
     material: cotton
     rarity: common
     front: {text: [CENTRALE BANK VAN ARUBA]}
@@ -121,6 +123,7 @@ series:
     calendar: gregorian
     tender: current
     printer: crane
+    size: [148, 70]
     material: cotton
     rarity: common
     front: {text: [CENTRALE BANK VAN ARUBA], is_vertical: true}

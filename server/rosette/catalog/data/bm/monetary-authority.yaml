@@ -18,6 +18,8 @@ series:
     years: [1970, 1988]
     calendar: gregorian
     tender: exchangeable
+    size: [140, 70]
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {subject: Elizabeth II}
@@ -57,6 +59,7 @@ series:
     calendar: gregorian
     tender: exchangeable
     printer: de-la-rue
+    size: [140, 68]
     material: paper
     rarity: common
     front: {subject: Elizabeth II, text: [BERMUDA MONETARY AUTHORITY]}

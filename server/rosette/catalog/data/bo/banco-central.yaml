@@ -128,6 +128,7 @@ series:
         words: [CIEN PESOS BOLIVIANOS]
         years: [1962, 1983]
         size: [156, 66]
+        printer: de-la-rue
         pick: '164'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Simón Bolívar, text: [LEY DE 13 DE JULIO DE 1962], colors: [red]}
@@ -140,6 +141,7 @@ series:
         words: [QUINIENTOS PESOS BOLIVIANOS]
         years: [1981, 1981]
         size: [156, 66]
+        printer: american-bank-note-and-de-la-rue
         pick: '166'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Eduardo Avaroa, text: [AVAROA], colors: [blue]}
@@ -205,6 +207,7 @@ series:
         value: 50000
         words: [CINCUENTA MIL PESOS BOLIVIANOS]
         years: [1984, 1984]
+        printer: de-la-rue
         pick: '170'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Gualberto Villarroel, colors: [green]}
@@ -221,6 +224,7 @@ series:
         value: 100000
         words: [CIEN MIL PESOS BOLIVIANOS]
         years: [1984, 1984]
+        printer: de-la-rue
         pick: '171'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: A highland farmer in a knitted cap, colors: [brown, purple]}

@@ -244,6 +244,7 @@ series:
         value: 5
         words: [FIVE DOLLARS]
         years: [2020, null]
+        printer: orell-fussli
         estimates: {UNC: 10}
         front: {subject: Cecil Wallace-Whitfield, text: [WALLACE-WHITFIELD], colors: [orange, yellow]}
         back: {subject: A Junkanoo dancer, text: [JUNKANOO]}

@@ -4,6 +4,7 @@ country: Belize
 country_code: BZ
 region: Americas
 years: [1974, null]
+pauses: [[2022, 2024]]
 printed_names: [CENTRAL BANK OF BELIZE, THE GOVERNMENT OF BELIZE, MONETARY AUTHORITY OF BELIZE]
 languages: [en]
 currencies:
@@ -31,12 +32,14 @@ series:
     history: >-
       Belize has held its dollar at two to the American one since the 1970s, and both circulate side by side. The
       designs of 1990 surround the Queen with local animals and artifacts, and devote each back to a theme from nature
-      or history. They were revised in 1997 and 2003, and national heroes replaced the Queen in 2025.
+      or history. They were shortened from 158 mm in 1997 and revised in 2003, and national heroes replaced the Queen in
+      2025.
     types:
       - id: bz-2003-1
         value: 1
         words: [ONE DOLLAR]
         years: [1990, 1990]
+        size: [158, 69]
         pick: '51'
         estimates: {VF: 3, UNC: 12}
         front: {colors: [green]}
@@ -47,6 +50,7 @@ series:
       - id: bz-2003-2
         value: 2
         words: [TWO DOLLARS]
+        size: [140, 70]
         pick: '66'
         estimates: {UNC: 4}
         front: {colors: [purple]}
@@ -57,6 +61,7 @@ series:
       - id: bz-2003-5
         value: 5
         words: [FIVE DOLLARS]
+        size: [140, 70]
         pick: '67'
         estimates: {UNC: 8}
         front: {colors: [red, brown]}
@@ -67,6 +72,7 @@ series:
       - id: bz-2003-10
         value: 10
         words: [TEN DOLLARS]
+        size: [140, 70]
         pick: '68'
         estimates: {UNC: 14}
         front: {colors: [gray, green]}
@@ -77,6 +83,7 @@ series:
       - id: bz-2003-20
         value: 20
         words: [TWENTY DOLLARS]
+        size: [140, 70]
         pick: '69'
         estimates: {UNC: 26}
         front: {colors: [brown]}
@@ -87,6 +94,7 @@ series:
       - id: bz-2003-50
         value: 50
         words: [FIFTY DOLLARS]
+        size: [150, 75]
         pick: '70'
         estimates: {UNC: 58}
         front: {colors: [purple, blue]}
@@ -97,6 +105,7 @@ series:
       - id: bz-2003-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
+        size: [150, 75]
         pick: '71'
         estimates: {UNC: 110}
         front: {colors: [blue]}

@@ -34,6 +34,7 @@ series:
       - id: ca-shinplasters-0.25-1900
         value: 0.25
         words: [TWENTY FIVE CENTS]
+        size: [115, 60]
         pick: '9'
         estimates: {F: 7, XF: 25, UNC: 110}
         front: {subject: Britannia seated with her shield and trident, text: [JANY 2ND 1900], colors: [black, brown]}

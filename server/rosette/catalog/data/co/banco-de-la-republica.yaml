@@ -346,6 +346,7 @@ series:
         value: 2000
         words: [DOS MIL PESOS ORO, DOS MIL PESOS]
         years: [1983, 1994]
+        printer: colombia-contractors
         pick: '433'
         estimates: {VF: 2, UNC: 8}
         front: {subject: Simón Bolívar, colors: [brown]}
@@ -384,6 +385,7 @@ series:
         value: 10000
         words: [DIEZ MIL PESOS ORO, DIEZ MIL PESOS]
         years: [1992, 1994]
+        printer: colombia-contractors
         pick: '437'
         rarity: scarce
         estimates: {VF: 15, UNC: 55}

@@ -17,6 +17,7 @@ series:
     years: [1951, 1970]
     calendar: gregorian
     tender: withdrawn
+    printer: waterlow-and-de-la-rue
     material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DE COSTA RICA]}

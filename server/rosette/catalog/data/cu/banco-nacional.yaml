@@ -4,6 +4,7 @@ country: Cuba
 country_code: CU
 region: Americas
 years: [1950, 1997]
+pauses: [[1992, 1993], [1996, 1997]]
 printed_names: [BANCO NACIONAL DE CUBA, REPÚBLICA DE CUBA]
 languages: [es]
 currencies:
@@ -241,6 +242,7 @@ series:
         value: 5
         words: [CINCO PESOS]
         years: [1991, 1991]
+        printer: china-banknote
         pick: '108'
         estimates: {VF: 1, UNC: 5}
         front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [green]}
@@ -252,6 +254,7 @@ series:
         value: 10
         words: [DIEZ PESOS]
         years: [1991, 1991]
+        printer: china-banknote
         pick: '109'
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [brown]}
@@ -263,6 +266,7 @@ series:
         value: 20
         words: [VEINTE PESOS]
         years: [1991, 1991]
+        printer: china-banknote
         pick: '110'
         estimates: {VF: 2, UNC: 9}
         front: {subject: Camilo Cienfuegos, text: [CAMILO CIENFUEGOS], colors: [blue]}
@@ -274,6 +278,7 @@ series:
         value: 50
         words: [CINCUENTA PESOS]
         years: [1990, 1990]
+        printer: china-banknote
         pick: '111'
         estimates: {VF: 5, UNC: 20}
         front: {subject: Calixto García, text: [CALIXTO GARCIA], colors: [purple]}

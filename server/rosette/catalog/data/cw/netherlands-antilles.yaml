@@ -4,6 +4,7 @@ country: Netherlands Antilles
 country_code: CW
 region: Americas
 years: [1962, 2025]
+pauses: [[2017, 2025]]
 defunct: true
 printed_names: [BANK VAN DE NEDERLANDSE ANTILLEN, NEDERLANDSE ANTILLEN, DE CURAÇAOSCHE BANK]
 languages: [nl]

@@ -50,6 +50,7 @@ series:
         words: [DIEZ SUCRES]
         years: [1957, 1988]
         size: [156, 67]
+        printer: american-bank-note-and-de-la-rue
         pick: '121'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Sebastián de Benalcázar, colors: [black, gray]}
@@ -62,6 +63,7 @@ series:
         words: [VEINTE SUCRES]
         years: [1957, 1988]
         size: [156, 67]
+        printer: american-bank-note-and-de-la-rue
         pick: '121A'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: The church of La Compañía in Quito, colors: [black, gray]}
@@ -74,6 +76,7 @@ series:
         words: [CINCUENTA SUCRES]
         years: [1957, 1988]
         size: [156, 67]
+        printer: american-bank-note-and-de-la-rue
         pick: '122'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: The monument to the heroes of Guayaquil, colors: [black, gray]}
@@ -86,6 +89,7 @@ series:
         words: [CIEN SUCRES]
         years: [1957, 1997]
         size: [156, 67]
+        printer: american-bank-note-and-de-la-rue
         pick: '123'
         estimates: {VF: 0.8, UNC: 3}
         front:
@@ -103,6 +107,7 @@ series:
         words: [QUINIENTOS SUCRES]
         years: [1976, 1988]
         size: [156, 67]
+        printer: de-la-rue
         pick: 124A
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Eugenio Espejo, text: [EUGENIO DE SANTA CRUZ Y ESPEJO], colors: [purple, blue]}
@@ -115,6 +120,7 @@ series:
         words: [MIL SUCRES]
         years: [1976, 1988]
         size: [156, 67]
+        printer: de-la-rue
         pick: '125'
         estimates: {VF: 1, UNC: 4}
         front: {subject: Rumiñahui, text: [RUMIÑAHUI], colors: [green, brown]}

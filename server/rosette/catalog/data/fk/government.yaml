@@ -4,6 +4,7 @@ country: Falkland Islands
 country_code: FK
 region: Americas
 years: [1899, null]
+pauses: [[2012, 2024]]
 printed_names: [THE GOVERNMENT OF THE FALKLAND ISLANDS]
 languages: [en]
 currencies:
@@ -45,6 +46,7 @@ series:
         value: 5
         words: [FIVE POUNDS]
         years: [1983, 2005]
+        size: [145, 75]
         pick: '17'
         estimates: {UNC: 20}
         front: {colors: [red]}
@@ -55,6 +57,7 @@ series:
         value: 10
         words: [TEN POUNDS]
         years: [1986, 2011]
+        size: [145, 75]
         pick: '18'
         estimates: {UNC: 32}
         front: {colors: [green, gray]}
@@ -65,6 +68,7 @@ series:
         value: 20
         words: [TWENTY POUNDS]
         years: [1984, 2011]
+        size: [145, 75]
         pick: '19'
         estimates: {UNC: 55}
         front: {colors: [brown]}

@@ -16,6 +16,7 @@ series:
     name: First Banco de Guatemala series
     years: [1948, 1972]
     calendar: gregorian
+    printer: american-bank-note-waterlow-and-de-la-rue
     material: paper
     size: [156, 67]
     rarity: common
@@ -136,6 +137,8 @@ series:
         words: [UN QUETZAL]
         years: [2023, 2024]
         commemorative: true
+        printer: giesecke-devrient
+        material: cotton
         estimates: {UNC: 2}
         front:
           subject: José María Orellana

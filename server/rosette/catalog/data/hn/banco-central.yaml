@@ -62,7 +62,11 @@ series:
         years: [1976, null]
         pick: '97'
         estimates: {UNC: 1.2}
-        front: {subject: Marco Aurelio Soto, text: [MARCO AURELIO SOTO], colors: [purple]}
+        front:
+          subject: Marco Aurelio Soto
+          text: [MARCO AURELIO SOTO]
+          numerals: [center, top-left, top-right, bottom-left, bottom-right]
+          colors: [purple]
         back: {subject: The island and port of Amapala, text: [AMAPALA]}
         history: >-
           Marco Aurelio Soto began his reforming presidency in 1876 at Amapala, the Pacific port on the volcanic island

@@ -35,6 +35,7 @@ series:
         value: 1
         words: [UNE GOURDE]
         years: [1987, 1993]
+        printer: united-states-banknote-and-de-la-rue
         pick: '259'
         estimates: {VF: 1, UNC: 3}
         front: {subject: Toussaint Louverture, colors: [brown]}
@@ -45,6 +46,7 @@ series:
         value: 2
         words: [DEUX GOURDES]
         years: [1987, 1992]
+        printer: united-states-banknote-and-de-la-rue
         pick: '260'
         estimates: {VF: 1, UNC: 3.5}
         front: {subject: The Citadelle Laferrière, colors: [blue, gray]}
@@ -55,6 +57,7 @@ series:
         value: 5
         words: [CINQ GOURDES]
         years: [1987, 1992]
+        printer: united-states-banknote-and-de-la-rue
         pick: '261'
         estimates: {VF: 1.2, UNC: 4}
         front: {subject: The monument at Vertières, colors: [orange, brown]}
@@ -124,6 +127,7 @@ series:
       - id: ht-2004-50
         value: 50
         words: [CINQUANTE GOURDES]
+        size: [155, 65]
         pick: '274'
         estimates: {UNC: 4}
         front: {subject: François Capois, colors: [pink, purple]}

@@ -61,6 +61,7 @@ series:
       - id: jm-1961-1
         value: 1
         words: [ONE POUND]
+        size: [148, 67]
         pick: 51C
         estimates: {F: 12, VF: 30, UNC: 200}
         front: {colors: [green]}

@@ -4,6 +4,7 @@ country: Eastern Caribbean
 country_code: KN
 region: Americas
 years: [1965, null]
+pauses: [[2017, 2018]]
 printed_names: [EASTERN CARIBBEAN CENTRAL BANK, EAST CARIBBEAN CURRENCY AUTHORITY]
 languages: [en]
 currencies:
@@ -105,6 +106,7 @@ series:
         value: 5
         words: [FIVE DOLLARS]
         years: [1986, 1993]
+        size: [145, 70]
         pick: '22'
         estimates: {VF: 6, UNC: 28}
         front: {colors: [green]}

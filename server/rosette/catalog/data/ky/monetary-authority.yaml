@@ -4,6 +4,7 @@ country: Cayman Islands
 country_code: KY
 region: Americas
 years: [1972, null]
+pauses: [[2007, 2009]]
 printed_names: [CAYMAN ISLANDS MONETARY AUTHORITY, CAYMAN ISLANDS CURRENCY BOARD]
 languages: [en]
 currencies:

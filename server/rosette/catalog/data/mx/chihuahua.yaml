@@ -17,6 +17,7 @@ series:
     name: Dos caritas
     years: [1914, 1915]
     calendar: gregorian
+    printer: maverick-clarke-and-norris-peters
     material: paper
     rarity: common
     tender: withdrawn

@@ -68,6 +68,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
+    size: [156, 67]
     material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DE NICARAGUA]}
@@ -133,6 +134,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     printer: de-la-rue
+    size: [156, 67]
     material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DE NICARAGUA]}
@@ -219,6 +221,7 @@ series:
     years: [1985, 1990]
     calendar: gregorian
     tender: withdrawn
+    printer: east-german-security-printer
     material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DE NICARAGUA, '1985']}
@@ -298,6 +301,7 @@ series:
     years: [1990, 2006]
     calendar: gregorian
     printer: de-la-rue-and-oberthur
+    size: [156, 67]
     material: paper
     rarity: common
     front: {text: [BANCO CENTRAL DE NICARAGUA]}
@@ -554,6 +558,7 @@ series:
         value: 5
         words: [CINCO CÓRDOBAS]
         years: [2019, 2019]
+        size: [126, 67]
         pick: '219'
         commemorative: true
         estimates: {UNC: 2}
@@ -676,8 +681,9 @@ series:
         value: 1000
         words: [MIL CÓRDOBAS]
         years: [2017, null]
+        size: [161, 67]
         estimates: {UNC: 48}
-        front: {subject: The San Jacinto hacienda, text: [HACIENDA SAN JACINTO]}
+        front: {subject: The San Jacinto hacienda, text: [HACIENDA SAN JACINTO], colors: [green]}
         back: {subject: The castle on the San Juan River}
         history: >-
           At the San Jacinto ranch in 1856, Nicaraguan troops beat the mercenaries of the American adventurer William

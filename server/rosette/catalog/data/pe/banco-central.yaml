@@ -4,6 +4,7 @@ country: Peru
 country_code: PE
 region: Americas
 years: [1931, null]
+pauses: [[2007, 2008]]
 printed_names: [BANCO CENTRAL DE RESERVA DEL PERÚ]
 languages: [es]
 currencies:

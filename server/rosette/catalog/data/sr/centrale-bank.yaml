@@ -4,6 +4,7 @@ country: Suriname
 country_code: SR
 region: Americas
 years: [1957, null]
+pauses: [[1989, 1990], [2001, 2003]]
 printed_names: [CENTRALE BANK VAN SURINAME, SURINAME]
 languages: [nl]
 currencies:

@@ -4,6 +4,7 @@ country: El Salvador
 country_code: SV
 region: Americas
 years: [1934, 2001]
+pauses: [[2000, 2001]]
 printed_names: [BANCO CENTRAL DE RESERVA DE EL SALVADOR]
 languages: [es]
 currencies:
@@ -57,6 +58,7 @@ series:
         value: 5
         words: [CINCO COLONES]
         years: [1968, 1990]
+        printer: el-salvador-contractors
         pick: '138'
         estimates: {VF: 2.5, UNC: 10}
         front: {subject: José Matías Delgado addressing a crowd, colors: [green]}
@@ -66,6 +68,7 @@ series:
       - id: sv-1971-10
         value: 10
         words: [DIEZ COLONES]
+        printer: el-salvador-contractors
         pick: '135'
         estimates: {VF: 3.5, UNC: 15}
         front: {subject: Manuel José Arce, text: [MANUEL JOSE ARCE], colors: [blue, black]}

@@ -17,7 +17,6 @@ series:
     years: [1964, 1976]
     calendar: gregorian
     tender: exchangeable
-    printer: de-la-rue
     material: paper
     rarity: common
     front:
@@ -37,6 +36,8 @@ series:
       - id: tt-1964-1
         value: 1
         words: [ONE DOLLAR]
+        size: [155, 66]
+        printer: bradbury-wilkinson
         pick: '26'
         estimates: {VF: 4, UNC: 22}
         front: {colors: [red]}

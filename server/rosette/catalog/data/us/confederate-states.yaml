@@ -51,6 +51,7 @@ series:
         numeral: '50'
         label: 50 Cents
         words: [FIFTY CENTS]
+        printer: archer-daly
         pick: '64'
         estimates: {F: 25, XF: 45, UNC: 85}
         front: {subject: A bust of Jefferson Davis, text: [FIFTY CENTS], colors: [pink, gray]}
@@ -210,6 +211,7 @@ series:
         numeral: '50'
         label: 50 Cents
         words: [FIFTY CENTS]
+        printer: archer-daly
         pick: '56'
         estimates: {F: 28, XF: 50, UNC: 95}
         front: {subject: A bust of Jefferson Davis, text: [FIFTY CENTS], colors: [pink, gray]}
@@ -225,6 +227,7 @@ series:
       - id: us-confederate-1863-1
         value: 1
         words: [ONE DOLLAR]
+        printer: keatinge-ball
         pick: '57'
         estimates: {F: 65, XF: 130, UNC: 260}
         front: {subject: Clement C. Clay, colors: [pink, gray]}
@@ -235,6 +238,7 @@ series:
       - id: us-confederate-1863-2
         value: 2
         words: [TWO DOLLARS]
+        printer: keatinge-ball
         pick: '58'
         estimates: {F: 75, XF: 170, UNC: 350}
         front: {subject: Judah P. Benjamin, colors: [pink, gray]}
@@ -245,6 +249,7 @@ series:
       - id: us-confederate-1863-5
         value: 5
         words: [FIVE DOLLARS]
+        printer: keatinge-ball
         pick: '59'
         estimates: {F: 40, XF: 75, UNC: 140}
         front: {subject: The Virginia State Capitol and Christopher Memminger}
@@ -256,6 +261,7 @@ series:
       - id: us-confederate-1863-10
         value: 10
         words: [TEN DOLLARS]
+        printer: keatinge-ball
         pick: '60'
         estimates: {F: 45, XF: 80, UNC: 150}
         front: {subject: The South Carolina State House and Robert M. T. Hunter}
@@ -266,6 +272,7 @@ series:
       - id: us-confederate-1863-20
         value: 20
         words: [TWENTY DOLLARS]
+        printer: keatinge-ball
         pick: '61'
         estimates: {F: 45, XF: 90, UNC: 170}
         front: {subject: The Tennessee State Capitol and Alexander Stephens}
@@ -328,6 +335,7 @@ series:
       - id: us-confederate-1862-100-train
         value: 100
         words: [ONE HUNDRED DOLLARS]
+        printer: hoyer-ludwig-and-paterson
         estimates: {F: 65, XF: 100, UNC: 170}
         front: {subject: A steam train and a milkmaid, text: [RECEIVABLE IN PAYMENT OF ALL DUES EXCEPT EXPORT DUTIES]}
         back: {subject: 'Blank, usually with interest stamps'}
@@ -384,6 +392,7 @@ series:
       - id: us-confederate-1861-20-ship
         value: 20
         words: [TWENTY DOLLARS]
+        printer: hoyer-ludwig-and-paterson
         estimates: {F: 45, XF: 85, UNC: 160}
         front: {subject: A sailing ship and a sailor at a capstan}
         history: >-
@@ -392,6 +401,7 @@ series:
       - id: us-confederate-1861-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
+        printer: hoyer-ludwig
         pick: '38'
         estimates: {F: 65, XF: 120, UNC: 220}
         front: {subject: 'Enslaved workers loading cotton, and a sailor'}

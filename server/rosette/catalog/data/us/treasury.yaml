@@ -1674,6 +1674,7 @@ series:
     years: [1863, 1876]
     calendar: gregorian
     tender: exchangeable
+    printer: bep-and-private-bank-note-companies
     material: paper
     rarity: common
     front: {text: [UNITED STATES, FRACTIONAL CURRENCY], colors: [gray, red]}

@@ -105,6 +105,7 @@ series:
         words: [UN BOLÍVAR]
         years: [1989, 1989]
         size: [115, 55]
+        printer: bundesdruckerei
         pick: '68'
         estimates: {VF: 0.5, UNC: 1.5}
         front:
@@ -121,6 +122,7 @@ series:
         words: [DOS BOLÍVARES]
         years: [1989, 1989]
         size: [115, 55]
+        printer: bundesdruckerei
         pick: '69'
         estimates: {VF: 0.5, UNC: 1.5}
         front: {subject: Simón Bolívar, colors: [blue, black]}
@@ -133,6 +135,7 @@ series:
         value: 5
         words: [CINCO BOLÍVARES]
         years: [1968, 1989]
+        printer: de-la-rue
         pick: '70'
         estimates: {VF: 0.5, UNC: 2}
         front:
@@ -154,6 +157,7 @@ series:
         value: 10
         words: [DIEZ BOLÍVARES]
         years: [1971, 1995]
+        printer: venezuela-foreign-contractors
         pick: '61'
         estimates: {VF: 0.5, UNC: 2}
         front:
@@ -177,6 +181,7 @@ series:
         value: 10
         words: [DIEZ BOLÍVARES]
         years: [1980, 1981]
+        printer: american-bank-note
         pick: '57'
         estimates: {VF: 1.5, UNC: 6}
         front: {subject: Antonio José de Sucre, colors: [purple]}
@@ -188,6 +193,7 @@ series:
         value: 20
         words: [VEINTE BOLÍVARES]
         years: [1974, 1998]
+        printer: venezuela-foreign-contractors
         pick: '63'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: José Antonio Páez, colors: [green]}
@@ -214,6 +220,7 @@ series:
         value: 50
         words: [CINCUENTA BOLÍVARES]
         years: [1972, 1998]
+        printer: venezuela-foreign-contractors
         pick: '65'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Andrés Bello and the Palace of the Academies, colors: [purple, orange]}
@@ -231,6 +238,7 @@ series:
         value: 100
         words: [CIEN BOLÍVARES]
         years: [1972, 1998]
+        printer: venezuela-foreign-contractors
         pick: '66'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: Simón Bolívar, colors: [brown]}
