@@ -4,6 +4,7 @@ country: Portuguese Angola
 country_code: AO
 region: Africa
 years: [1926, 1975]
+pauses: [[1974, 1975]]
 defunct: true
 printed_names: [BANCO DE ANGOLA]
 languages: [pt]
@@ -38,6 +39,7 @@ series:
         value: 20
         words: [VINTE ESCUDOS]
         years: [1962, 1962]
+        size: [131, 62]
         pick: '92'
         estimates: {VF: 5, UNC: 30}
         front: {subject: Américo Tomás and the port of Lobito, colors: [gray, black]}
@@ -49,6 +51,7 @@ series:
         value: 50
         words: [CINQUENTA ESCUDOS]
         years: [1962, 1962]
+        size: [136, 66]
         pick: '93'
         estimates: {VF: 6, UNC: 40}
         front: {subject: Américo Tomás and Luanda airport, colors: [blue]}
@@ -70,6 +73,7 @@ series:
       - id: ao-1962-500
         value: 500
         words: [QUINHENTOS ESCUDOS]
+        size: [150, 76]
         pick: '97'
         estimates: {VF: 20, UNC: 120}
         front: {subject: Américo Tomás and the port of Luanda, colors: [red]}
@@ -164,6 +168,7 @@ series:
     years: [1973, 1973]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front:

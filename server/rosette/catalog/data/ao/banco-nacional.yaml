@@ -4,6 +4,7 @@ country: Angola
 country_code: AO
 region: Africa
 years: [1976, null]
+pauses: [[1980, 1983], [1988, 1989], [1996, 1998], [2013, 2019]]
 printed_names: [BANCO NACIONAL DE ANGOLA, REPÚBLICA POPULAR DE ANGOLA]
 languages: [pt]
 currencies:
@@ -588,6 +589,7 @@ series:
     years: [2020, null]
     calendar: gregorian
     tender: current
+    printer: angola-contractors
     material: polymer
     rarity: common
     front: {subject: Agostinho Neto, text: [BANCO NACIONAL DE ANGOLA, DR. ANTÓNIO AGOSTINHO NETO]}

@@ -47,12 +47,13 @@ series:
       - id: bi-1981-20
         value: 20
         words: [VINGT FRANCS, AMAFRANGA MIRONGO IBIRI]
+        years: [1977, 2007]
+        printer: de-la-rue
+        size: [129, 64]
         pick: '27'
         estimates: {VF: 0.3, UNC: 1}
         front: {subject: A traditional dancer, colors: [red]}
         back: {subject: The coat of arms}
-        years: [1977, 2007]
-        size: [129, 64]
         history: >-
           The dancer in his warrior's costume performs in a tradition that comes from the old royal court. Burundi's
           ritual drum dance is recognized by UNESCO and has influenced pop musicians far beyond Africa.
@@ -88,6 +89,7 @@ series:
         value: 100
         words: [CENT FRANCS]
         years: [1977, 2011]
+        printer: de-la-rue
         pick: '44'
         estimates: {VF: 0.6, UNC: 2}
         front: {subject: Prince Louis Rwagasore, colors: [purple]}
@@ -108,6 +110,8 @@ series:
         value: 1000
         words: [MILLE FRANCS]
         years: [1977, 2009]
+        printer: de-la-rue
+        size: [170, 76]
         pick: '39'
         estimates: {VF: 2, UNC: 8}
         front: {subject: Long-horned cattle, colors: [green]}
@@ -118,6 +122,8 @@ series:
         value: 2000
         words: [DEUX MILLE FRANCS]
         years: [2001, 2008]
+        printer: de-la-rue
+        size: [175, 77.5]
         pick: '41'
         estimates: {VF: 3, UNC: 10}
         front: {subject: A harvest, colors: [blue, green]}

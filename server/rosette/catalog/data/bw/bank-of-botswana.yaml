@@ -37,6 +37,7 @@ series:
       - id: bw-1976-1
         value: 1
         words: [ONE PULA]
+        size: [120, 60]
         pick: '1'
         estimates: {VF: 3, UNC: 12}
         front: {colors: [brown]}
@@ -111,6 +112,8 @@ series:
         value: 1
         words: [ONE PULA]
         years: [1982, 1990]
+        printer: de-la-rue
+        size: [108, 54]
         pick: '6'
         estimates: {VF: 2, UNC: 7}
         front: {colors: [brown]}
@@ -122,6 +125,7 @@ series:
         value: 2
         words: [TWO PULA]
         years: [1982, 1993]
+        printer: de-la-rue
         pick: '7'
         estimates: {VF: 2, UNC: 9}
         front: {colors: [blue]}
@@ -132,6 +136,7 @@ series:
       - id: bw-1982-5
         value: 5
         words: [FIVE PULA]
+        printer: de-la-rue-and-successors
         pick: '8'
         estimates: {VF: 4, UNC: 18}
         front: {colors: [purple]}
@@ -142,6 +147,7 @@ series:
       - id: bw-1982-10
         value: 10
         words: [TEN PULA]
+        printer: de-la-rue-and-successors
         pick: '9'
         estimates: {VF: 6, UNC: 28}
         front: {colors: [green]}
@@ -152,6 +158,7 @@ series:
       - id: bw-1982-20
         value: 20
         words: [TWENTY PULA]
+        printer: de-la-rue-and-successors
         pick: '10'
         estimates: {VF: 12, UNC: 55}
         front: {colors: [red]}
@@ -163,6 +170,7 @@ series:
         value: 50
         words: [FIFTY PULA]
         years: [1990, 1998]
+        printer: de-la-rue-and-successors
         pick: '14'
         estimates: {VF: 25, UNC: 100}
         front: {colors: [brown]}
@@ -174,6 +182,7 @@ series:
         value: 100
         words: [ONE HUNDRED PULA]
         years: [1993, 1998]
+        printer: de-la-rue-and-successors
         rarity: scarce
         pick: '16'
         estimates: {VF: 45, UNC: 170}
@@ -283,6 +292,7 @@ series:
         value: 10
         words: [TEN PULA]
         years: [2018, null]
+        printer: de-la-rue-and-oberthur
         material: polymer
         size: [132, 66]
         pick: '35'

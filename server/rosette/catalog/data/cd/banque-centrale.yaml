@@ -275,6 +275,7 @@ series:
         label: 1 Centime
         words: [UN CENTIME]
         printer: tumba-bruk
+        size: [120, 70]
         pick: '80'
         estimates: {UNC: 1.5}
         front: {subject: A coffee harvest, colors: [purple, brown]}
@@ -287,6 +288,8 @@ series:
         numeral: '5'
         label: 5 Centimes
         words: [CINQ CENTIMES]
+        printer: giesecke-devrient
+        size: [120, 70]
         pick: '81'
         estimates: {UNC: 1.5}
         front: {subject: A Suku mask, colors: [purple]}
@@ -300,6 +303,7 @@ series:
         label: 10 Centimes
         words: [DIX CENTIMES]
         printer: tumba-bruk
+        size: [120, 70]
         pick: '82'
         estimates: {UNC: 1.5}
         front: {subject: A Pende mask, colors: [red, brown]}
@@ -313,6 +317,7 @@ series:
         label: 20 Centimes
         words: [VINGT CENTIMES]
         printer: tumba-bruk
+        size: [120, 70]
         pick: '83'
         estimates: {UNC: 1.5}
         front: {subject: An antelope, colors: [teal, green]}
@@ -325,6 +330,8 @@ series:
         numeral: '50'
         label: 50 Centimes
         words: [CINQUANTE CENTIMES]
+        printer: giesecke-devrient
+        size: [120, 70]
         pick: '84'
         estimates: {UNC: 2}
         front: {subject: An okapi, colors: [brown]}
@@ -335,6 +342,8 @@ series:
       - id: cd-1997-low-1
         value: 1
         words: [UN FRANC]
+        printer: giesecke-devrient
+        size: [150, 70]
         pick: '85'
         estimates: {VF: 3, UNC: 12}
         front: {subject: A copper smelter in Lubumbashi, colors: [purple, blue]}
@@ -345,6 +354,8 @@ series:
       - id: cd-1997-low-5
         value: 5
         words: [CINQ FRANCS]
+        printer: congo-contractors
+        size: [150, 70]
         pick: '86'
         estimates: {VF: 3, UNC: 12}
         front: {subject: Rhinoceroses in Garamba National Park, colors: [purple]}

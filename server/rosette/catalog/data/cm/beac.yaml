@@ -31,6 +31,7 @@ series:
       - id: cm-1974-500
         value: 500
         words: [CINQ CENTS FRANCS]
+        printer: banque-de-france-and-oberthur
         estimates: {VF: 10, UNC: 40}
         history: >-
           The five hundred is the most affordable of these large, colorful notes in the French style. Cameroon's version
@@ -38,6 +39,7 @@ series:
       - id: cm-1974-1000
         value: 1000
         words: [MILLE FRANCS]
+        printer: banque-de-france-and-oberthur
         estimates: {VF: 15, UNC: 65}
         history: >-
           The thousand circulated during the oil boom that transformed Gabon, Congo and Cameroon. Those of the Central
@@ -60,6 +62,7 @@ series:
     name: National notes of the 1980s
     years: [1981, 1992]
     tender: withdrawn
+    printer: banque-de-france-and-oberthur
     material: paper
     rarity: common
     front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}

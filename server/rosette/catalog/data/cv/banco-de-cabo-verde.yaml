@@ -4,6 +4,7 @@ country: Cape Verde
 country_code: CV
 region: Africa
 years: [1977, null]
+pauses: [[1978, 1988], [1990, 1991], [2008, 2013]]
 printed_names: [BANCO DE CABO VERDE]
 languages: [pt]
 currencies:
@@ -156,7 +157,9 @@ series:
         value: 200
         words: [DUZENTOS ESCUDOS]
         years: [1992, 2005]
+        tender: exchangeable
         printer: de-la-rue
+        size: [121, 62]
         pick: '68'
         estimates: {VF: 3, UNC: 8}
         front: {subject: The schooner Ernestina, colors: [green, blue]}
@@ -205,6 +208,7 @@ series:
         value: 1000
         words: [MIL ESCUDOS]
         years: [2007, 2007]
+        size: [136, 68]
         pick: '70'
         estimates: {VF: 11, UNC: 25}
         front: {subject: António Aurélio Gonçalves}
@@ -216,6 +220,7 @@ series:
         value: 2000
         words: [DOIS MIL ESCUDOS]
         years: [1999, 1999]
+        tender: exchangeable
         size: [142, 71]
         pick: '66'
         estimates: {VF: 22, UNC: 48}
@@ -262,9 +267,10 @@ series:
         value: 200
         words: [DUZENTOS ESCUDOS]
         material: polymer
+        size: [124, 62]
         pick: '71'
         estimates: {UNC: 5}
-        front: {subject: Henrique Teixeira de Sousa, text: [TEIXEIRA DE SOUSA]}
+        front: {subject: Henrique Teixeira de Sousa, text: [TEIXEIRA DE SOUSA], colors: [red]}
         back: {subject: The volcano of Fogo}
         features:
           - {id: clear-window}
@@ -274,9 +280,11 @@ series:
       - id: cv-2014-500
         value: 500
         words: [QUINHENTOS ESCUDOS]
+        material: cotton
+        size: [130, 65]
         pick: '72'
         estimates: {UNC: 10}
-        front: {subject: Jorge Barbosa, text: [JORGE BARBOSA]}
+        front: {subject: Jorge Barbosa, text: [JORGE BARBOSA], colors: [green]}
         back: {subject: A scene on Santiago}
         features:
           - {id: watermark}
@@ -287,9 +295,11 @@ series:
       - id: cv-2014-1000
         value: 1000
         words: [MIL ESCUDOS]
+        material: cotton
+        size: [136, 68]
         pick: '73'
         estimates: {UNC: 18}
-        front: {subject: Codé di Dona with his accordion, text: [CODÉ DI DONA]}
+        front: {subject: Codé di Dona with his accordion, text: [CODÉ DI DONA], colors: [blue]}
         back: {subject: A musician playing funaná}
         features:
           - {id: watermark}
@@ -300,6 +310,8 @@ series:
       - id: cv-2014-2000
         value: 2000
         words: [DOIS MIL ESCUDOS]
+        material: cotton
+        size: [142, 71]
         pick: '74'
         estimates: {UNC: 34}
         front: {subject: Cesária Évora, text: [CESÁRIA ÉVORA]}
@@ -313,6 +325,8 @@ series:
       - id: cv-2014-5000
         value: 5000
         words: [CINCO MIL ESCUDOS]
+        material: cotton
+        size: [148, 74]
         pick: '75'
         estimates: {UNC: 78}
         front: {subject: Aristides Pereira, text: [ARISTIDES PEREIRA]}

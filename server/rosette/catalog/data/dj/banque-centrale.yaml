@@ -17,6 +17,7 @@ series:
     name: National bank series
     years: [1979, 2004]
     calendar: none
+    printer: banque-de-france
     material: paper
     rarity: common
     front: {text: [REPUBLIQUE DE DJIBOUTI, BANQUE NATIONALE]}

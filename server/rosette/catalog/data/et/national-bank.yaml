@@ -4,6 +4,7 @@ country: Ethiopia
 country_code: ET
 region: Africa
 years: [1945, null]
+pauses: [[2018, 2019]]
 printed_names: [NATIONAL BANK OF ETHIOPIA, STATE BANK OF ETHIOPIA]
 languages: [en, am]
 currencies:
@@ -19,6 +20,7 @@ series:
     years: [1945, 1960]
     calendar: none
     tender: withdrawn
+    printer: security-banknote-company
     material: paper
     rarity: scarce
     front: {subject: Haile Selassie, text: [STATE BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND]}

@@ -266,6 +266,7 @@ series:
     years: [1979, 1982]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front:
@@ -349,6 +350,7 @@ series:
     years: [1983, 1994]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front:
@@ -440,6 +442,7 @@ series:
     years: [1991, 2006]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front:
@@ -563,8 +566,9 @@ series:
         value: 2
         words: [TWO CEDIS, TWO GHANA CEDIS]
         years: [2010, null]
+        printer: de-la-rue
         size: [140, 67]
-        pick: '37A'
+        pick: 37A
         estimates: {UNC: 2}
         front:
           subject: Kwame Nkrumah and gold bars
@@ -628,6 +632,8 @@ series:
         value: 100
         words: [ONE HUNDRED GHANA CEDIS]
         years: [2019, null]
+        printer: crane
+        size: [157, 80]
         pick: '50'
         estimates: {UNC: 16}
         front: {colors: [teal, green]}
@@ -639,6 +645,8 @@ series:
         value: 200
         words: [TWO HUNDRED GHANA CEDIS]
         years: [2019, null]
+        printer: crane
+        size: [161, 83]
         pick: '51'
         estimates: {UNC: 30}
         front: {colors: [orange, yellow]}
@@ -651,6 +659,7 @@ series:
     years: [2017, 2017]
     calendar: gregorian
     tender: current
+    printer: crane
     material: paper
     rarity: common
     commemorative: true
@@ -674,6 +683,7 @@ series:
       - id: gh-2017-5
         value: 5
         words: [FIVE CEDIS, FIVE GHANA CEDIS]
+        size: [141, 68]
         pick: '43'
         estimates: {UNC: 3}
         front: {subject: James Kwegyir Aggrey, text: [AGGREY], colors: [blue, green]}

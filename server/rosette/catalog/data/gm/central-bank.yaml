@@ -49,9 +49,10 @@ series:
       - id: gm-1965-1
         value: 1
         words: [ONE POUND]
+        size: [148, 79]
         pick: '2'
         estimates: {VF: 25, UNC: 120}
-        front: {colors: [red]}
+        front: {numerals: [top-left, top-right, bottom-left, bottom-right], colors: [red]}
         back: {subject: Loading sacks at a wharf}
         history: >-
           Sailing cutters brought the peanut crop down the river to the capital for export. The red pound passed its
@@ -131,6 +132,7 @@ series:
     years: [1989, 1995]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [CENTRAL BANK OF THE GAMBIA]}
@@ -225,6 +227,7 @@ series:
         value: 10
         words: [TEN DALASIS]
         years: [1996, 2013]
+        size: [138, 72]
         pick: '26'
         estimates: {VF: 0.8, UNC: 2.5}
         front: {subject: A boy and a sacred ibis, colors: [green]}
@@ -259,6 +262,7 @@ series:
         value: 100
         words: [ONE HUNDRED DALASIS]
         years: [2001, 2018]
+        size: [156, 81]
         pick: '29'
         estimates: {VF: 4, UNC: 13}
         front: {subject: A man and a Senegal parrot, colors: [green, blue]}
@@ -387,6 +391,7 @@ series:
     years: [2019, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue
     material: paper
     rarity: common
     front:
@@ -414,6 +419,7 @@ series:
       - id: gm-2019-5
         value: 5
         words: [FIVE DALASIS]
+        size: [124, 62]
         pick: '37'
         estimates: {UNC: 1.2}
         front: {subject: A giant kingfisher, colors: [red, pink]}
@@ -456,7 +462,7 @@ series:
         words: [ONE HUNDRED DALASIS]
         pick: '41'
         estimates: {UNC: 5}
-        front: {subject: Crowned cranes}
+        front: {subject: Crowned cranes, colors: [green]}
         back: {subject: Fishermen}
         history: >-
           Black crowned cranes, now scarce in West Africa, replace the parrot of the earlier hundreds. A fishing scene

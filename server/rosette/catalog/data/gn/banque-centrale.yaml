@@ -4,6 +4,7 @@ country: Guinea
 country_code: GN
 region: Africa
 years: [1960, null]
+pauses: [[1961, 1970], [1982, 1984]]
 printed_names: [BANQUE CENTRALE DE LA RÉPUBLIQUE DE GUINÉE, BANQUE DE LA RÉPUBLIQUE DE GUINÉE]
 languages: [fr]
 currencies:
@@ -18,6 +19,7 @@ series:
     years: [1960, 1960]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {subject: Ahmed Sékou Touré, text: [BANQUE CENTRALE DE LA REPUBLIQUE DE GUINEE, LE 1ER MARS 1960]}
@@ -208,7 +210,7 @@ series:
         tender: withdrawn
         pick: '28'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A boy, colors: [blue]}
+        front: {subject: A boy, numerals: [top-left, top-right], colors: [blue]}
         back: {subject: A woman and huts}
         history: >-
           The smallest note of the new franc shows the round thatched houses of the interior. It was printed only with
@@ -220,7 +222,7 @@ series:
         tender: withdrawn
         pick: '29'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A bearded man, colors: [red, purple]}
+        front: {subject: A bearded man, numerals: [top-left, top-right], colors: [red, purple]}
         back: {subject: Plowing with oxen}
         history: >-
           The plow oxen on the back are N'Dama, a small, hardy breed that originated in the highlands of Guinea. The
@@ -253,9 +255,10 @@ series:
       - id: gn-1985-500
         value: 500
         words: [CINQ CENTS FRANCS GUINÉENS]
+        size: [132, 63]
         pick: '47'
         estimates: {UNC: 1.2}
-        front: {subject: A woman, colors: [green]}
+        front: {subject: A woman, numerals: [top-left, top-right], colors: [green]}
         back: {subject: A mine conveyor}
         history: >-
           The conveyor on the back stands for mining, which provides most of the country's exports. The woman on the
@@ -263,9 +266,10 @@ series:
       - id: gn-1985-1000
         value: 1000
         words: [MILLE FRANCS GUINÉENS]
+        size: [138, 67]
         pick: '48'
         estimates: {UNC: 1.5}
-        front: {subject: A woman, colors: [brown, red]}
+        front: {subject: A woman, numerals: [top-left, top-right], colors: [brown, red]}
         back: {subject: A bauxite mine}
         history: >-
           Excavators load trucks with bauxite, of which Guinea has become the world's largest exporter. A version of
@@ -286,7 +290,7 @@ series:
         words: [CINQ MILLE FRANCS GUINÉENS]
         pick: '49'
         estimates: {UNC: 3}
-        front: {subject: A woman with braided hair, colors: [purple, blue]}
+        front: {subject: A woman with braided hair, numerals: [top-left, top-right], colors: [purple, blue]}
         back: {subject: The Kinkon dam}
         history: >-
           The Kinkon dam was built with Chinese help in the Fouta Djallon, where the Gambia and Senegal rivers rise. The

@@ -4,6 +4,7 @@ country: Guinea-Bissau
 country_code: GW
 region: Africa
 years: [1975, 1997]
+pauses: [[1985, 1989], [1994, 1997]]
 defunct: true
 printed_names: [BANCO CENTRAL DA GUINÉ-BISSAU, BANCO NACIONAL DA GUINÉ-BISSAU]
 languages: [pt]

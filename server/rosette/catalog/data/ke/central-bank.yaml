@@ -4,6 +4,7 @@ country: Kenya
 country_code: KE
 region: Africa
 years: [1966, null]
+pauses: [[2011, 2018]]
 printed_names: [CENTRAL BANK OF KENYA, BANKI KUU YA KENYA]
 languages: [en, sw]
 currencies:
@@ -57,6 +58,7 @@ series:
         value: 20
         words: [TWENTY SHILLINGS, SHILINGI ISHIRINI]
         years: [1966, 1973]
+        size: [152, 89]
         pick: '8'
         estimates: {VF: 18, UNC: 120}
         front: {colors: [blue]}
@@ -203,6 +205,8 @@ series:
       - id: ke-1980-50
         value: 50
         words: [FIFTY SHILLINGS, SHILINGI HAMSINI]
+        printer: bradbury-wilkinson
+        size: [152, 78]
         pick: '22'
         estimates: {VF: 4, UNC: 18}
         front: {colors: [red, brown]}
@@ -257,6 +261,7 @@ series:
         value: 10
         words: [TEN SHILLINGS, SHILINGI KUMI]
         years: [1989, 1994]
+        size: [140, 73]
         pick: '24'
         estimates: {VF: 1, UNC: 4}
         front:
@@ -357,6 +362,7 @@ series:
         value: 20
         words: [TWENTY SHILLINGS, SHILINGI ISHIRINI]
         years: [1995, 1998]
+        size: [135, 70]
         pick: '35'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [blue]}

@@ -171,6 +171,7 @@ series:
       - id: ke-1958-20
         value: 20
         words: [TWENTY SHILLINGS]
+        size: [150, 87]
         pick: '39'
         estimates: {F: 20, VF: 60, UNC: 400}
         front: {colors: [blue]}

@@ -125,9 +125,10 @@ series:
       - id: km-2005-2000
         value: 2000
         words: [DEUX MILLE FRANCS]
+        size: [132, 66]
         pick: '17'
         estimates: {UNC: 11}
-        front: {subject: A mosque and the market of Moroni}
+        front: {subject: A mosque and the market of Moroni, colors: [green, purple]}
         back: {subject: Village huts}
         history: >-
           Moroni, the capital, lies at the foot of Karthala, one of the largest active volcanoes in the world. Its old
@@ -136,9 +137,10 @@ series:
         value: 5000
         words: [CINQ MILLE FRANCS]
         years: [2006, null]
+        size: [138, 73]
         pick: '18'
         estimates: {UNC: 24}
-        front: {subject: Said Mohamed Cheikh}
+        front: {subject: Said Mohamed Cheikh, colors: [purple]}
         back: {subject: A beach}
         history: >-
           Said Mohamed Cheikh represented the islands in the French parliament before leading their first autonomous
@@ -148,9 +150,10 @@ series:
         value: 10000
         words: [DIX MILLE FRANCS]
         years: [2006, null]
+        size: [144, 73]
         pick: '19'
         estimates: {UNC: 45}
-        front: {subject: Al-Habib Omar bin Sumeit and the Friday mosque}
+        front: {subject: Al-Habib Omar bin Sumeit and the Friday mosque, colors: [yellow]}
         back: {subject: Vanilla and ylang-ylang}
         history: >-
           Vanilla and ylang-ylang, with cloves, make up nearly all of the country's exports and have earned it the name

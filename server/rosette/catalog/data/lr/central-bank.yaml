@@ -4,6 +4,7 @@ country: Liberia
 country_code: LR
 region: Africa
 years: [1989, null]
+pauses: [[1992, 1998], [2012, 2015]]
 printed_names: [CENTRAL BANK OF LIBERIA, NATIONAL BANK OF LIBERIA, REPUBLIC OF LIBERIA]
 languages: [en]
 currencies:
@@ -19,6 +20,7 @@ series:
     tender: withdrawn
     printer: de-la-rue
     material: paper
+    size: [156, 67]
     rarity: common
     front: {text: [NATIONAL BANK OF LIBERIA, REPUBLIC OF LIBERIA]}
     back: {subject: The National Bank in Monrovia, text: [NATIONAL BANK OF LIBERIA]}
@@ -56,7 +58,9 @@ series:
     name: Presidents series
     years: [1999, 2011]
     calendar: gregorian
+    printer: de-la-rue
     material: paper
+    size: [156, 67]
     rarity: common
     front: {text: [REPUBLIC OF LIBERIA]}
     back: {text: [CENTRAL BANK OF LIBERIA]}
@@ -126,6 +130,7 @@ series:
     years: [2016, null]
     calendar: gregorian
     tender: current
+    printer: crane
     material: paper
     rarity: common
     front:
@@ -199,6 +204,7 @@ series:
       - id: lr-2016-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
+        size: [133, 66]
         pick: '35'
         estimates: {UNC: 4}
         front: {subject: William Tolbert, colors: [green]}
@@ -209,6 +215,7 @@ series:
       - id: lr-2016-500
         value: 500
         words: [FIVE HUNDRED DOLLARS]
+        size: [143, 66]
         pick: '36'
         estimates: {UNC: 9}
         front: {subject: A group of Liberians, colors: [purple, blue]}
@@ -220,6 +227,7 @@ series:
         value: 1000
         words: [ONE THOUSAND DOLLARS]
         years: [2022, null]
+        size: [143, 66]
         estimates: {UNC: 14}
         front: {subject: Sixteen masks}
         back: {subject: The Capitol in Monrovia}

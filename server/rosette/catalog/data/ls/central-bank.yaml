@@ -17,6 +17,7 @@ series:
     years: [1979, 1993]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {subject: Moshoeshoe II, text: [CENTRAL BANK OF LESOTHO]}
@@ -164,6 +165,7 @@ series:
     years: [2010, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue-and-successors
     material: paper
     rarity: common
     front:

@@ -37,6 +37,7 @@ series:
         value: 100
         words: [CENT OUGUIYA]
         years: [1974, 2015]
+        printer: giesecke-devrient
         pick: '10'
         estimates: {VF: 1.5, UNC: 5}
         front: {colors: [purple, green]}
@@ -48,6 +49,7 @@ series:
         value: 200
         words: [DEUX CENTS OUGUIYA]
         years: [1974, 2013]
+        printer: giesecke-devrient
         pick: '11'
         estimates: {VF: 2, UNC: 7}
         front: {colors: [brown, green]}
@@ -59,6 +61,7 @@ series:
         value: 500
         words: [CINQ CENTS OUGUIYA]
         years: [1979, 2013]
+        printer: giesecke-devrient
         pick: '12'
         estimates: {VF: 4, UNC: 13}
         front: {colors: [green, brown]}
@@ -70,6 +73,7 @@ series:
         value: 1000
         words: [MILLE OUGUIYA]
         years: [1974, 2013]
+        printer: giesecke-devrient
         pick: '13'
         estimates: {VF: 6, UNC: 20}
         front: {colors: [blue]}
@@ -104,6 +108,7 @@ series:
         value: 2000
         words: [DEUX MILLE OUGUIYA]
         years: [2004, 2011]
+        printer: giesecke-devrient
         pick: '14'
         estimates: {VF: 9, UNC: 28}
         back: {subject: 'Camels, a ship and a book'}
@@ -146,7 +151,7 @@ series:
         years: [2020, null]
         pick: 21A
         estimates: {UNC: 2.5}
-        front: {subject: The great mosque of Gataga in Kaédi}
+        front: {subject: The great mosque of Gataga in Kaédi, colors: [red]}
         back: {subject: The Richat Structure}
         history: >-
           The twenty was added to circulate beside a coin of the same value. The Richat Structure, a set of rock rings

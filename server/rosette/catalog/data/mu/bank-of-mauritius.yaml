@@ -132,6 +132,7 @@ series:
         words: [FIFTY RUPEES]
         years: [1986, 1997]
         printer: bradbury-wilkinson
+        size: [156, 67]
         pick: '37'
         estimates: {VF: 4, UNC: 18}
         front: {colors: [blue]}
@@ -143,6 +144,7 @@ series:
         value: 100
         words: [ONE HUNDRED RUPEES]
         years: [1986, 1997]
+        printer: bradbury-wilkinson
         pick: '38'
         estimates: {VF: 7, UNC: 28}
         front: {colors: [red]}
@@ -253,6 +255,7 @@ series:
       - id: mu-1999-200
         value: 200
         words: [TWO HUNDRED RUPEES]
+        size: [150, 72]
         pick: '61'
         estimates: {UNC: 11}
         front: {subject: Abdool Razack Mohamed, text: [ABDOOL RAZACK MOHAMED], colors: [green]}
@@ -264,6 +267,7 @@ series:
         value: 500
         words: [FIVE HUNDRED RUPEES]
         years: [1999, 2010]
+        size: [155, 74]
         pick: '62'
         estimates: {UNC: 26}
         front: {subject: Sookdeo Bissoondoyal, text: [SOOKDEO BISSOONDOYAL], colors: [brown, orange]}
@@ -274,6 +278,7 @@ series:
       - id: mu-1999-1000
         value: 1000
         words: [ONE THOUSAND RUPEES]
+        size: [160, 76]
         pick: '63'
         estimates: {UNC: 48}
         front: {subject: Gaëtan Duval, text: [CHARLES GAETAN DUVAL], colors: [blue, teal]}
@@ -286,6 +291,7 @@ series:
         words: [TWO THOUSAND RUPEES]
         years: [1999, 1999]
         tender: exchangeable
+        size: [165, 78]
         pick: '55'
         estimates: {VF: 50, UNC: 120}
         front: {subject: Seewoosagur Ramgoolam, text: [SEEWOOSAGUR RAMGOOLAM], colors: [red, orange]}
@@ -358,9 +364,10 @@ series:
         words: [TWO THOUSAND RUPEES]
         years: [2018, null]
         printer: de-la-rue
+        size: [165, 78]
         pick: '67'
         estimates: {UNC: 75}
-        front: {subject: Seewoosagur Ramgoolam, text: [SEEWOOSAGUR RAMGOOLAM]}
+        front: {subject: Seewoosagur Ramgoolam, text: [SEEWOOSAGUR RAMGOOLAM], colors: [orange]}
         back: {subject: An ox cart}
         history: >-
           The polymer two thousand came out in December 2018 to defeat forgers and bring hoarded cash to light. Its cart

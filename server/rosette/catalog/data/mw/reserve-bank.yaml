@@ -153,6 +153,8 @@ series:
         label: 50 Tambala
         words: [FIFTY TAMBALA]
         years: [1976, 1984]
+        printer: bradbury-wilkinson
+        size: [125, 69]
         pick: '13'
         estimates: {VF: 4, UNC: 20}
         front: {colors: [blue, gray]}
@@ -242,6 +244,7 @@ series:
         value: 1
         words: [ONE KWACHA]
         years: [1986, 1992]
+        size: [135, 70]
         pick: '23'
         estimates: {VF: 1.5, UNC: 6}
         front: {colors: [purple, brown]}
@@ -600,6 +603,7 @@ series:
         value: 2000
         words: [TWO THOUSAND KWACHA]
         years: [2016, null]
+        printer: giesecke-devrient
         size: [135, 66]
         pick: '69'
         estimates: {UNC: 5}

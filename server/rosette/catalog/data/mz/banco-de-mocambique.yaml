@@ -4,6 +4,7 @@ country: Mozambique
 country_code: MZ
 region: Africa
 years: [1975, null]
+pauses: [[1977, 1979], [1994, 1998], [2000, 2002], [2004, 2005], [2018, 2023]]
 printed_names: [BANCO DE MOÇAMBIQUE, REPÚBLICA POPULAR DE MOÇAMBIQUE, REPÚBLICA DE MOÇAMBIQUE]
 languages: [pt]
 currencies:
@@ -49,13 +50,14 @@ series:
       - id: mz-1976-100
         value: 100
         words: [CEM ESCUDOS]
+        size: [165, 84]
         pick: '117'
         estimates: {VF: 0.5, UNC: 2}
         front: {subject: Aires de Ornelas, text: [AIRES DE ORNELAS], colors: [green]}
         back: {subject: The bank's seal with a steamship}
         history: >-
-          Aires de Ornelas fought in the war of 1895 against the Gaza kingdom and became minister for the colonies.
-          The printed date of 1961 makes this inexpensive note seem older than its actual issue.
+          Aires de Ornelas fought in the war of 1895 against the Gaza kingdom and became minister for the colonies. The
+          printed date of 1961 makes this inexpensive note seem older than its actual issue.
       - id: mz-1976-500
         value: 500
         words: [QUINHENTOS ESCUDOS]
@@ -331,6 +333,7 @@ series:
         value: 20
         words: [VINTE METICAIS]
         years: [2006, 2006]
+        size: [141, 65]
         pick: '143'
         estimates: {VF: 1, UNC: 3}
         front: {colors: [purple]}
@@ -358,6 +361,7 @@ series:
         value: 50
         words: [CINQUENTA METICAIS]
         years: [2006, 2006]
+        size: [144, 65]
         pick: '144'
         estimates: {VF: 1.5, UNC: 5}
         front: {colors: [brown]}
@@ -385,6 +389,7 @@ series:
         value: 100
         words: [CEM METICAIS]
         years: [2006, 2006]
+        size: [147, 65]
         pick: '145'
         estimates: {VF: 2.5, UNC: 8}
         front: {colors: [red]}
@@ -406,23 +411,25 @@ series:
       - id: mz-2006-500
         value: 500
         words: [QUINHENTOS METICAIS]
+        size: [153, 65]
         pick: '153'
         estimates: {UNC: 14}
         front: {colors: [purple, pink]}
         back: {subject: Buffalo}
         history: >-
-          The buffalo herds of the Zambezi delta fell from tens of thousands to about a thousand during the civil
-          war and have since recovered. This note replaced one for half a million old meticais.
+          The buffalo herds of the Zambezi delta fell from tens of thousands to about a thousand during the civil war
+          and have since recovered. This note replaced one for half a million old meticais.
       - id: mz-2006-1000
         value: 1000
         words: [MIL METICAIS]
+        size: [156, 65]
         pick: '154'
         estimates: {UNC: 26}
         front: {colors: [green]}
         back: {subject: Elephants}
         history: >-
-          The elephant note was the top value of the reform and equaled a million old meticais, twice as much as
-          any earlier note. It was worth about forty American dollars when it first appeared.
+          The elephant note was the top value of the reform and equaled a million old meticais, twice as much as any
+          earlier note. It was worth about forty American dollars when it first appeared.
   - id: mz-2024
     name: Series of 2024
     years: [2024, null]

@@ -37,6 +37,7 @@ series:
       - id: na-1993-10
         value: 10
         words: [TEN NAMIBIA DOLLARS]
+        printer: tumba-and-successors
         size: [129, 70]
         pick: '4'
         estimates: {VF: 1.5, UNC: 5}
@@ -60,6 +61,7 @@ series:
       - id: na-1993-50
         value: 50
         words: [FIFTY NAMIBIA DOLLARS]
+        printer: tumba-and-successors
         size: [140, 70]
         pick: '8'
         estimates: {VF: 5, UNC: 16}
@@ -71,6 +73,7 @@ series:
       - id: na-1993-100
         value: 100
         words: [ONE HUNDRED NAMIBIA DOLLARS]
+        printer: tumba-and-successors
         size: [146, 70]
         pick: 9A
         estimates: {VF: 9, UNC: 28}

@@ -46,14 +46,15 @@ series:
       - id: ng-1968-5
         value: 5
         words: [FIVE POUNDS]
+        size: [143, 74]
+        rarity: scarce
         pick: '6'
         estimates: {VF: 10, UNC: 45}
-        front: {colors: [purple]}
+        front: {numerals: [top-left, top-right, center, bottom-left, bottom-right], colors: [purple]}
         back: {subject: A woman weaving}
-        rarity: scarce
         history: >-
-          A weaver at her loom represents the cloth of Akwete, a celebrated Igbo craft. The five pounds is much
-          scarcer than the one, and examples with serial numbers are worth more than unfinished remainders.
+          A weaver at her loom represents the cloth of Akwete, a celebrated Igbo craft. The five pounds is much scarcer
+          than the one, and examples with serial numbers are worth more than unfinished remainders.
       - id: ng-1968-10
         value: 10
         words: [TEN POUNDS]

@@ -4,6 +4,7 @@ country: Nigeria
 country_code: NG
 region: Africa
 years: [1959, null]
+pauses: [[1959, 1964]]
 printed_names: [CENTRAL BANK OF NIGERIA, FEDERATION OF NIGERIA, FEDERAL REPUBLIC OF NIGERIA]
 languages: [en]
 currencies:
@@ -152,6 +153,7 @@ series:
     years: [1968, 1972]
     calendar: none
     tender: withdrawn
+    printer: nigerian-security-printing
     material: paper
     rarity: scarce
     front: {subject: The central bank in Lagos, text: [FEDERAL REPUBLIC OF NIGERIA, CENTRAL BANK OF NIGERIA]}
@@ -235,6 +237,7 @@ series:
         label: 50 Kobo
         words: [FIFTY KOBO]
         years: [1973, 1989]
+        size: [127, 73]
         pick: '14'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [blue, purple]}
@@ -245,6 +248,7 @@ series:
       - id: ng-1973-1
         value: 1
         words: [ONE NAIRA]
+        size: [137, 78]
         pick: '15'
         estimates: {VF: 3, UNC: 15}
         front: {colors: [red, brown]}
@@ -255,6 +259,7 @@ series:
       - id: ng-1973-5
         value: 5
         words: [FIVE NAIRA]
+        size: [151, 84]
         pick: '16'
         estimates: {VF: 10, UNC: 55}
         front: {colors: [blue, gray]}
@@ -265,6 +270,7 @@ series:
       - id: ng-1973-10
         value: 10
         words: [TEN NAIRA]
+        size: [157, 90]
         rarity: scarce
         pick: '17'
         estimates: {VF: 25, UNC: 140}

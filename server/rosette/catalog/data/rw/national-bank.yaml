@@ -4,6 +4,7 @@ country: Rwanda
 country_code: RW
 region: Africa
 years: [1964, null]
+pauses: [[1990, 1993], [1999, 2002], [2010, 2012]]
 printed_names: [BANKI NKURU Y'U RWANDA, BANQUE NATIONALE DU RWANDA, NATIONAL BANK OF RWANDA, BANKI NASIYONALI Y'U
     RWANDA]
 languages: [fr, en]
@@ -333,7 +334,8 @@ series:
         value: 1000
         words: [ONE THOUSAND FRANCS, AMAFARANGA IGIHUMBI]
         years: [2015, null]
-        size: [135, 65]
+        printer: giesecke-devrient
+        size: [140, 72]
         pick: '43'
         estimates: {UNC: 2.5}
         front: {subject: The national museum in Butare, colors: [blue, teal]}
@@ -348,7 +350,7 @@ series:
         value: 2000
         words: [TWO THOUSAND FRANCS, AMAFARANGA IBIHUMBI BIBIRI]
         years: [2014, 2014]
-        size: [140, 68]
+        size: [142, 72]
         pick: '40'
         estimates: {UNC: 4}
         front:
@@ -369,6 +371,7 @@ series:
         value: 5000
         words: [FIVE THOUSAND FRANCS, AMAFARANGA IBIHUMBI BITANU]
         years: [2014, 2014]
+        size: [145, 72]
         pick: '41'
         estimates: {UNC: 9}
         front: {subject: A mountain gorilla, colors: [pink, red]}

@@ -200,6 +200,7 @@ series:
     tender: exchangeable
     printer: de-la-rue
     material: paper
+    size: [150, 75]
     rarity: common
     front: {text: [CENTRAL BANK OF SEYCHELLES, LABANK SANTRAL SESEL, GOVERNOR]}
     serial: {masks: ['@@ ######']}
@@ -267,6 +268,7 @@ series:
     years: [2016, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [CENTRAL BANK OF SEYCHELLES, LABANK SANTRAL SESEL, GOVERNOR, GOUVERNEUR]}

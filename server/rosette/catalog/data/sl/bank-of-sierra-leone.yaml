@@ -4,6 +4,7 @@ country: Sierra Leone
 country_code: SL
 region: Africa
 years: [1964, null]
+pauses: [[1986, 1987], [2008, 2009]]
 printed_names: [BANK OF SIERRA LEONE]
 languages: [en]
 currencies:
@@ -228,6 +229,7 @@ series:
         value: 500
         words: [FIVE HUNDRED LEONES]
         years: [1991, 1991]
+        printer: de-la-rue
         pick: '19'
         estimates: {VF: 2, UNC: 7}
         front: {colors: [red, green]}
@@ -337,6 +339,7 @@ series:
       - id: sl-2010-1000
         value: 1000
         words: [ONE THOUSAND LEONES]
+        size: [135, 67]
         pick: '30'
         estimates: {UNC: 1.5}
         front: {subject: Bai Bureh, text: [BAI BUREH], colors: [red, yellow]}
@@ -347,6 +350,7 @@ series:
       - id: sl-2010-2000
         value: 2000
         words: [TWO THOUSAND LEONES]
+        size: [140, 69]
         pick: '31'
         estimates: {UNC: 2}
         front: {subject: Isaac Wallace-Johnson, text: [WALLACE-JOHNSON], colors: [brown, orange]}
@@ -357,6 +361,7 @@ series:
       - id: sl-2010-5000
         value: 5000
         words: [FIVE THOUSAND LEONES]
+        size: [145, 71]
         pick: '32'
         estimates: {UNC: 3}
         front: {subject: Sengbe Pieh, text: [SENGBE PIEH], colors: [purple, blue]}
@@ -367,6 +372,7 @@ series:
       - id: sl-2010-10000
         value: 10000
         words: [TEN THOUSAND LEONES]
+        size: [153, 73]
         pick: '33'
         estimates: {UNC: 5}
         front: {subject: A dove over a map and the flag, colors: [blue, green]}
@@ -381,6 +387,7 @@ series:
     years: [2022, null]
     calendar: gregorian
     tender: current
+    printer: de-la-rue
     material: cotton
     rarity: common
     front:

@@ -111,6 +111,7 @@ series:
         value: 1000
         words: [MILLE FRANCS]
         years: [1981, 1990]
+        size: [150, 80]
         pick: 707K
         estimates: {VF: 5, UNC: 22}
         front: {subject: A woman and a mine, colors: [brown]}

@@ -4,6 +4,7 @@ country: Somalia
 country_code: SO
 region: Africa
 years: [1960, null]
+pauses: [[1960, 1961], [1972, 1974], [1997, 2025]]
 printed_names: [BANKIGA DHEXE EE SOOMAALIYA, CENTRAL BANK OF SOMALIA, BANCA NAZIONALE SOMALA, BANKIGA QARANKA SOOMAALIYEED]
 languages: [en, it, ar]
 currencies:
@@ -17,6 +18,7 @@ series:
     years: [1962, 1971]
     calendar: gregorian
     tender: withdrawn
+    printer: istituto-poligrafico
     material: paper
     rarity: scarce
     front: {text: [BANCA NAZIONALE SOMALA, SCELLINI, MOGADISCIO]}
@@ -141,6 +143,7 @@ series:
       - id: so-1983-5
         value: 5
         years: [1983, 1987]
+        printer: de-la-rue
         pick: '31'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: Buffaloes, colors: [brown, purple]}
@@ -151,6 +154,7 @@ series:
       - id: so-1983-10
         value: 10
         years: [1983, 1987]
+        printer: de-la-rue
         pick: '32'
         estimates: {VF: 1, UNC: 3.5}
         front: {subject: The Abdul Aziz mosque in Mogadishu, colors: [green]}
@@ -161,6 +165,7 @@ series:
       - id: so-1983-20
         value: 20
         years: [1983, 1989]
+        printer: de-la-rue
         pick: '33'
         estimates: {VF: 1, UNC: 4}
         front: {subject: The central bank in Mogadishu, colors: [brown]}
@@ -171,6 +176,7 @@ series:
       - id: so-1983-50
         value: 50
         years: [1983, 1989]
+        printer: de-la-rue
         pick: '34'
         estimates: {VF: 1, UNC: 4}
         front: {subject: The old town of Mogadishu, colors: [red, brown]}
@@ -181,6 +187,7 @@ series:
       - id: so-1983-100
         value: 100
         years: [1983, 1989]
+        printer: de-la-rue
         pick: '35'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: 'A woman with a child, a rifle and tools', colors: [blue]}

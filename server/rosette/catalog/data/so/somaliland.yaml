@@ -41,6 +41,8 @@ series:
         words: [FIVE SOMALILAND SHILLINGS]
         years: [1994, 1994]
         tender: withdrawn
+        printer: harrison
+        size: [120, 53]
         pick: '1'
         estimates: {UNC: 2}
         front: {subject: The Goodirka building and a kudu, colors: [green]}
@@ -53,6 +55,8 @@ series:
         words: [TEN SOMALILAND SHILLINGS]
         years: [1994, 1996]
         tender: withdrawn
+        printer: harrison
+        size: [120, 53]
         pick: '2'
         estimates: {UNC: 2}
         front: {subject: The Goodirka building and a kudu, colors: [purple]}
@@ -65,6 +69,8 @@ series:
         words: [TWENTY SOMALILAND SHILLINGS]
         years: [1994, 1996]
         tender: withdrawn
+        printer: harrison
+        size: [120, 53]
         pick: '3'
         estimates: {UNC: 2.5}
         front: {subject: The Goodirka building and a kudu, colors: [brown]}
@@ -77,6 +83,7 @@ series:
         words: [FIFTY SOMALILAND SHILLINGS]
         years: [1994, 2002]
         tender: withdrawn
+        size: [130, 58]
         pick: '7'
         estimates: {UNC: 2.5}
         front: {subject: The Goodirka building and a kudu, colors: [blue]}
@@ -88,6 +95,7 @@ series:
         value: 100
         words: [ONE HUNDRED SOMALILAND SHILLINGS]
         years: [1994, 2002]
+        size: [135, 62]
         pick: '5'
         estimates: {UNC: 2.5}
         front: {colors: [olive, brown]}
@@ -98,6 +106,7 @@ series:
       - id: so-somaliland-1994-500
         value: 500
         words: [FIVE HUNDRED SOMALILAND SHILLINGS]
+        size: [145, 66]
         pick: '6'
         estimates: {UNC: 2.5}
         front: {colors: [blue]}
@@ -109,6 +118,7 @@ series:
         value: 1000
         words: [ONE THOUSAND SOMALILAND SHILLINGS]
         years: [2011, null]
+        printer: sudan-currency-printing
         pick: '20'
         estimates: {UNC: 2.5}
         front: {colors: [purple, pink]}
@@ -120,6 +130,7 @@ series:
         value: 5000
         words: [FIVE THOUSAND SOMALILAND SHILLINGS]
         years: [2011, null]
+        printer: sudan-currency-printing
         pick: '21'
         estimates: {UNC: 5}
         front: {colors: [green]}

@@ -124,8 +124,10 @@ series:
         value: 500
         words: [FIVE HUNDRED SOUTH SUDANESE POUNDS]
         years: [2018, null]
+        size: [154, 79.5]
         pick: '16'
         estimates: {UNC: 5}
+        front: {colors: [green]}
         back: {subject: The Nile}
         history: >-
           The five hundred was added in 2018, after civil war and the loss of oil income had sent prices soaring. The
@@ -136,6 +138,7 @@ series:
         years: [2020, null]
         pick: '17'
         estimates: {UNC: 6}
+        front: {colors: [red, brown]}
         back: {subject: Ostriches}
         history: >-
           The thousand, with its ostriches, is the highest note of the world's youngest country. Garang, on the front,

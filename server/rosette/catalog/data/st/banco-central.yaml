@@ -4,6 +4,7 @@ country: São Tomé and Príncipe
 country_code: ST
 region: Africa
 years: [1976, null]
+pauses: [[1994, 1995], [2014, 2015]]
 printed_names: [BANCO CENTRAL DE S. TOMÉ E PRÍNCIPE, BANCO NACIONAL DE S. TOMÉ E PRÍNCIPE]
 languages: [pt]
 currencies:

@@ -106,6 +106,7 @@ series:
         value: 2
         words: [TWO EMALANGENI]
         years: [1987, 1994]
+        printer: de-la-rue
         pick: '18'
         estimates: {VF: 2, UNC: 7}
         front: {colors: [brown]}
@@ -117,6 +118,7 @@ series:
         value: 5
         words: [FIVE EMALANGENI]
         years: [1987, 1995]
+        printer: de-la-rue-and-successors
         pick: '23'
         estimates: {VF: 2.5, UNC: 9}
         front: {colors: [green]}
@@ -128,6 +130,7 @@ series:
         value: 10
         words: [TEN EMALANGENI]
         years: [1986, 2006]
+        printer: de-la-rue-and-successors
         pick: '29'
         estimates: {VF: 2, UNC: 7}
         front: {colors: [blue]}
@@ -139,6 +142,7 @@ series:
         value: 20
         words: [TWENTY EMALANGENI]
         years: [1986, 2006]
+        printer: de-la-rue-and-successors
         pick: '30'
         estimates: {VF: 4, UNC: 13}
         front: {colors: [purple]}
@@ -161,6 +165,8 @@ series:
         value: 100
         words: [ONE HUNDRED EMALANGENI]
         years: [1996, 2008]
+        printer: giesecke-devrient
+        size: [157, 70]
         pick: '33'
         estimates: {VF: 13, UNC: 40}
         front: {colors: [brown]}
@@ -172,6 +178,7 @@ series:
         value: 200
         words: [TWO HUNDRED EMALANGENI]
         years: [1998, 2008]
+        printer: giesecke-devrient
         pick: '28'
         estimates: {VF: 25, UNC: 70}
         front: {colors: [green]}
@@ -206,6 +213,7 @@ series:
       - id: sz-2010-10
         value: 10
         words: [TEN EMALANGENI, LALISHUMI EMALANGENI]
+        size: [148, 70]
         pick: '41'
         estimates: {UNC: 2}
         front:

@@ -375,6 +375,7 @@ series:
       - id: tz-1997-500
         value: 500
         words: [SHILINGI MIA TANO]
+        size: [138, 69]
         pick: '30'
         estimates: {VF: 1.5, UNC: 5}
         front: {colors: [green]}
@@ -385,6 +386,7 @@ series:
       - id: tz-1997-1000
         value: 1000
         words: [SHILINGI ELFU MOJA]
+        size: [142, 71]
         pick: '31'
         estimates: {VF: 2, UNC: 8}
         front: {colors: [red, brown]}
@@ -398,6 +400,7 @@ series:
       - id: tz-1997-5000
         value: 5000
         words: [SHILINGI ELFU TANO]
+        size: [145, 73]
         pick: '32'
         estimates: {VF: 7, UNC: 28}
         front: {colors: [purple]}
@@ -408,6 +411,7 @@ series:
       - id: tz-1997-10000
         value: 10000
         words: [SHILINGI ELFU KUMI]
+        size: [149, 75]
         pick: '33'
         estimates: {VF: 12, UNC: 45}
         front: {colors: [blue]}
@@ -438,6 +442,7 @@ series:
       - id: tz-2003-500
         value: 500
         words: [SHILINGI MIA TANO, FIVE HUNDRED SHILLINGS]
+        size: [130, 63]
         pick: '35'
         estimates: {VF: 0.8, UNC: 3}
         front: {subject: A Cape buffalo, colors: [green]}
@@ -448,6 +453,7 @@ series:
       - id: tz-2003-1000
         value: 1000
         words: [SHILINGI ELFU MOJA, ONE THOUSAND SHILLINGS]
+        size: [135, 66]
         pick: '36'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: Julius Nyerere, colors: [blue]}
@@ -458,6 +464,7 @@ series:
       - id: tz-2003-2000
         value: 2000
         words: [SHILINGI ELFU MBILI, TWO THOUSAND SHILLINGS]
+        size: [140, 69]
         pick: '37'
         estimates: {VF: 2, UNC: 7}
         front: {subject: A lion and Kilimanjaro, colors: [orange, brown]}
@@ -468,6 +475,7 @@ series:
       - id: tz-2003-5000
         value: 5000
         words: [SHILINGI ELFU TANO, FIVE THOUSAND SHILLINGS]
+        size: [145, 72]
         pick: '38'
         estimates: {VF: 4, UNC: 14}
         front: {subject: A black rhinoceros, colors: [purple]}
@@ -478,6 +486,7 @@ series:
       - id: tz-2003-10000
         value: 10000
         words: [SHILINGI ELFU KUMI, TEN THOUSAND SHILLINGS]
+        size: [150, 75]
         pick: '39'
         estimates: {VF: 7, UNC: 25}
         front: {subject: An elephant, colors: [red]}

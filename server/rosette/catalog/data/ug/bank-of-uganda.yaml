@@ -431,6 +431,7 @@ series:
         value: 200
         words: [TWO HUNDRED SHILLINGS, SHILINGI MIA MBILI]
         years: [1987, 1998]
+        printer: de-la-rue
         pick: '32'
         estimates: {VF: 0.8, UNC: 3}
         front: {colors: [brown, orange]}
@@ -442,6 +443,7 @@ series:
         value: 500
         words: [FIVE HUNDRED SHILLINGS, SHILINGI MIA TANO]
         years: [1991, 1998]
+        printer: de-la-rue
         pick: '35'
         estimates: {VF: 1.2, UNC: 5}
         front: {subject: An elephant, colors: [brown, purple]}
@@ -453,6 +455,7 @@ series:
         value: 1000
         words: [ONE THOUSAND SHILLINGS, SHILINGI ELFU MOJA]
         years: [1991, 2009]
+        printer: de-la-rue
         pick: '43'
         estimates: {VF: 1.2, UNC: 4}
         front: {subject: A farmer, colors: [green, brown]}
@@ -537,6 +540,7 @@ series:
       - id: ug-2010-1000
         value: 1000
         words: [ONE THOUSAND SHILLINGS, SHILINGI ELFU MOJA]
+        size: [131, 64]
         pick: '49'
         estimates: {UNC: 1.5}
         front:

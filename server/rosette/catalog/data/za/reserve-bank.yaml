@@ -120,6 +120,7 @@ series:
       - id: za-1948-1
         value: 1
         words: [ONE POUND, EEN POND]
+        size: [150, 84]
         pick: '92'
         estimates: {F: 5, VF: 12, UNC: 60}
         front: {colors: [blue]}
@@ -141,6 +142,7 @@ series:
         value: 10
         words: [TEN POUNDS, TIEN POND]
         years: [1952, 1958]
+        size: [177, 103]
         rarity: scarce
         pick: '98'
         estimates: {F: 60, VF: 130, UNC: 500}
@@ -248,6 +250,7 @@ series:
       - id: za-1966-1
         value: 1
         words: [ONE RAND, EEN RAND]
+        size: [120, 57]
         pick: '116'
         estimates: {VF: 1.5, UNC: 6}
         front: {colors: [brown]}

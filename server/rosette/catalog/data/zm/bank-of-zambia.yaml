@@ -203,6 +203,7 @@ series:
       - id: zm-1980-2
         value: 2
         words: [TWO KWACHA]
+        size: [134, 68]
         pick: '24'
         estimates: {VF: 0.7, UNC: 2.5}
         front: {colors: [olive, green]}

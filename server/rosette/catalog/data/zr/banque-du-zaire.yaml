@@ -4,6 +4,7 @@ country: Zaire
 country_code: ZR
 region: Africa
 years: [1971, 1997]
+pauses: [[1986, 1987]]
 defunct: true
 printed_names: [BANQUE DU ZAÏRE]
 languages: [fr]
@@ -169,6 +170,7 @@ series:
         value: 5000
         words: [CINQ MILLE ZAÏRES]
         years: [1988, 1988]
+        size: [159, 79]
         pick: '37'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [blue, green]}
@@ -180,6 +182,7 @@ series:
         value: 10000
         words: [DIX MILLE ZAÏRES]
         years: [1989, 1989]
+        size: [159, 79]
         pick: '38'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [purple, brown]}
@@ -202,6 +205,7 @@ series:
         value: 50000
         words: [CINQUANTE MILLE ZAÏRES]
         years: [1991, 1991]
+        size: [159, 79]
         pick: '40'
         estimates: {VF: 1.5, UNC: 6}
         front: {colors: [red, purple]}
@@ -213,6 +217,7 @@ series:
         value: 100000
         words: [CENT MILLE ZAÏRES]
         years: [1992, 1992]
+        size: [159, 79]
         pick: '41'
         estimates: {VF: 1.5, UNC: 6}
         front: {colors: [olive, green]}
@@ -235,6 +240,7 @@ series:
         value: 500000
         words: [CINQ CENT MILLE ZAÏRES]
         years: [1992, 1992]
+        size: [159, 79]
         pick: '43'
         estimates: {VF: 2, UNC: 7}
         front: {colors: [brown, orange]}
@@ -246,6 +252,7 @@ series:
         value: 1000000
         words: [UN MILLION DE ZAÏRES]
         years: [1992, 1993]
+        size: [159, 79]
         pick: '45'
         estimates: {VF: 2, UNC: 8}
         front: {colors: [red]}
@@ -258,6 +265,7 @@ series:
         words: [CINQ MILLIONS DE ZAÏRES]
         years: [1992, 1992]
         printer: harrison
+        size: [159, 79]
         pick: '46'
         estimates: {VF: 2.5, UNC: 10}
         front: {colors: [brown, olive]}
@@ -291,7 +299,7 @@ series:
         words: [CINQ ZAÏRES]
         pick: '26'
         estimates: {VF: 0.8, UNC: 3}
-        front: {colors: [blue]}
+        front: {numerals: [center, top-right, bottom-left, bottom-right], colors: [blue]}
         back: {subject: The Inga dam}
         history: >-
           Power from Inga was sent across the whole country to the copper mines by a line that bypassed the villages
@@ -404,6 +412,7 @@ series:
         label: 10 New Makuta
         words: [DIX NOUVEAUX MAKUTA]
         years: [1993, 1993]
+        size: [159, 79]
         pick: '49'
         estimates: {VF: 0.5, UNC: 2}
         front: {colors: [green]}
@@ -429,6 +438,7 @@ series:
         words: [UN NOUVEAU ZAÏRE]
         years: [1993, 1993]
         printer: giesecke-devrient
+        size: [159, 79]
         pick: '52'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {colors: [purple]}
@@ -441,6 +451,7 @@ series:
         words: [CINQ NOUVEAUX ZAÏRES]
         years: [1993, 1993]
         printer: giesecke-devrient
+        size: [159, 79]
         pick: '53'
         estimates: {VF: 0.6, UNC: 2.5}
         front: {colors: [brown]}
@@ -452,6 +463,7 @@ series:
         value: 10
         words: [DIX NOUVEAUX ZAÏRES]
         years: [1993, 1993]
+        size: [159, 79]
         pick: '54'
         estimates: {VF: 0.8, UNC: 3}
         front: {colors: [gray, teal]}
@@ -463,6 +475,7 @@ series:
         value: 20
         words: [VINGT NOUVEAUX ZAÏRES]
         years: [1993, 1993]
+        size: [159, 79]
         pick: '56'
         estimates: {VF: 0.8, UNC: 3}
         front: {colors: [brown, blue]}
@@ -474,6 +487,7 @@ series:
         value: 50
         words: [CINQUANTE NOUVEAUX ZAÏRES]
         years: [1993, 1994]
+        size: [159, 79]
         pick: '57'
         estimates: {VF: 1, UNC: 3.5}
         front: {colors: [brown, red]}
@@ -485,6 +499,7 @@ series:
         value: 100
         words: [CENT NOUVEAUX ZAÏRES]
         years: [1993, 1994]
+        size: [159, 79]
         pick: '58'
         estimates: {VF: 1, UNC: 3.5}
         front: {colors: [purple, blue]}
@@ -496,6 +511,7 @@ series:
         value: 200
         words: [DEUX CENTS NOUVEAUX ZAÏRES]
         years: [1994, 1994]
+        size: [159, 79]
         pick: '61'
         estimates: {VF: 1, UNC: 3.5}
         front: {colors: [olive, orange]}
@@ -507,6 +523,7 @@ series:
         value: 500
         words: [CINQ CENTS NOUVEAUX ZAÏRES]
         years: [1994, 1994]
+        size: [159, 79]
         pick: '64'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [gray, olive]}
@@ -528,6 +545,7 @@ series:
         value: 1000
         words: [MILLE NOUVEAUX ZAÏRES]
         years: [1995, 1995]
+        size: [159, 79]
         pick: '66'
         estimates: {VF: 1.5, UNC: 5}
         front: {colors: [olive, gray]}

@@ -20,6 +20,7 @@ series:
     years: [1964, 1968]
     calendar: gregorian
     tender: withdrawn
+    printer: bradbury-and-reserve-bank-of-rhodesia
     material: paper
     rarity: scarce
     front: {subject: Elizabeth II, text: [RESERVE BANK OF RHODESIA, I PROMISE TO PAY THE BEARER ON DEMAND, SALISBURY]}
@@ -72,12 +73,15 @@ series:
     name: Rhodesian dollar
     years: [1970, 1979]
     calendar: gregorian
+    tender: withdrawn
+    printer: reserve-bank-of-rhodesia
     material: paper
     rarity: common
-    tender: withdrawn
-    serial: {masks: ['@ ## ######', '@ ### ######', '@ # ######']}
-    front: {subject: The coat of arms, text: [RESERVE BANK OF RHODESIA, I PROMISE TO PAY THE BEARER ON DEMAND, SALISBURY]}
+    front:
+      subject: The coat of arms
+      text: [RESERVE BANK OF RHODESIA, I PROMISE TO PAY THE BEARER ON DEMAND, SALISBURY]
     back: {text: [RESERVE BANK OF RHODESIA]}
+    serial: {masks: ['@ ## ######', '@ ### ######', '@ # ######']}
     features:
       - {id: watermark, check: 'Cecil Rhodes or, on the last printings, the Zimbabwe Bird.'}
       - {id: security-thread}
@@ -91,6 +95,7 @@ series:
       - id: zw-1970-1
         value: 1
         words: [ONE DOLLAR]
+        size: [135, 75]
         pick: '38'
         estimates: {F: 5, XF: 14, UNC: 35}
         front: {colors: [blue]}
@@ -122,6 +127,7 @@ series:
       - id: zw-1970-10
         value: 10
         words: [TEN DOLLARS]
+        size: [157, 88]
         pick: '41'
         estimates: {F: 6, XF: 18, UNC: 45}
         front: {colors: [gray, green]}

@@ -4,6 +4,7 @@ country: Zimbabwe
 country_code: ZW
 region: Africa
 years: [1980, null]
+pauses: [[1998, 2000], [2010, 2015], [2021, 2023]]
 printed_names: [RESERVE BANK OF ZIMBABWE]
 languages: [en]
 currencies:
@@ -142,6 +143,7 @@ series:
         words: [TEN DOLLARS]
         years: [1997, 1997]
         printer: fidelity-printers
+        size: [142, 70]
         pick: '6'
         estimates: {VF: 1, UNC: 3}
         front: {colors: [green, teal]}
@@ -166,6 +168,7 @@ series:
         value: 50
         words: [FIFTY DOLLARS]
         years: [1994, 1994]
+        size: [148, 74]
         pick: '8'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [olive, brown]}
@@ -177,6 +180,7 @@ series:
         value: 100
         words: [ONE HUNDRED DOLLARS]
         years: [1995, 1995]
+        size: [151, 76]
         pick: '9'
         estimates: {VF: 1, UNC: 4}
         front:
@@ -194,6 +198,7 @@ series:
         words: [FIVE HUNDRED DOLLARS]
         years: [2001, 2004]
         printer: fidelity-printers
+        size: [154, 78]
         pick: '11'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [brown, red]}
@@ -209,6 +214,7 @@ series:
         words: [ONE THOUSAND DOLLARS]
         years: [2003, 2003]
         printer: fidelity-printers
+        size: [154, 78]
         pick: '12'
         estimates: {VF: 1, UNC: 4}
         front: {colors: [purple, blue]}
@@ -1249,6 +1255,7 @@ series:
         value: 2
         words: [TWO DOLLARS]
         years: [2016, 2019]
+        size: [155, 62]
         pick: '99'
         estimates: {VF: 0.6, UNC: 2}
         front: {text: [BOND NOTE], colors: [green]}

@@ -4,6 +4,7 @@ country: Rhodesia and Nyasaland
 country_code: ZW
 region: Africa
 years: [1956, 1963]
+pauses: [[1962, 1963]]
 defunct: true
 printed_names: [BANK OF RHODESIA AND NYASALAND]
 languages: [en]
