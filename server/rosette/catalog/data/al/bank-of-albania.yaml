@@ -4,6 +4,7 @@ country: Albania
 country_code: AL
 region: Europe
 years: [1925, null]
+pauses: [[1977, 1990]]
 printed_names: [BANKA E SHQIPËRISË, BANKA E SHTETIT SHQIPTAR, BANCA NAZIONALE D'ALBANIA]
 languages: [sq]
 currencies:
@@ -64,6 +65,7 @@ series:
         pick: '78'
         years: [2019, null]
         size: [139, 69]
+        printer: de-la-rue
         estimates: {UNC: 19}
         front: {subject: Pjetër Bogdani, text: [PJETËR BOGDANI], colors: [green]}
         back: {subject: The church of Vau i Dejës}
@@ -78,6 +80,7 @@ series:
         pick: '79'
         years: [2020, null]
         size: [146, 72]
+        printer: de-la-rue
         estimates: {UNC: 34}
         front: {subject: King Gentius, colors: [purple]}
         back: {subject: The theater at Butrint and a gentian}
@@ -100,6 +103,7 @@ series:
         pick: '81'
         years: [2019, null]
         size: [160, 72]
+        printer: de-la-rue
         estimates: {UNC: 150}
         front: {subject: The poet Asdreni, colors: [orange, red], text: [ASDRENI]}
         back: {subject: The flag and lines of the national anthem}
@@ -128,6 +132,8 @@ series:
         words: [NJË LEK]
         pick: '40'
         years: [1964, 1976]
+        printer: china-banknote
+        size: [105, 55]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
         front: {subject: A peasant couple with wheat, colors: [green, blue]}
         back: {subject: The fortress of Shkodër}
@@ -141,6 +147,7 @@ series:
         words: [TRE LEKË]
         pick: '41'
         years: [1964, 1976]
+        printer: china-banknote
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A woman with a basket of grapes, colors: [brown]}
         back: {subject: The coastal town of Sarandë}
@@ -154,6 +161,7 @@ series:
         words: [PESË LEKË]
         pick: '42'
         years: [1964, 1976]
+        printer: china-banknote
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A truck and a train on a viaduct, colors: [purple, blue]}
         back: {subject: A cargo ship}
@@ -168,6 +176,7 @@ series:
         words: [DHJETË LEKË]
         pick: '43'
         years: [1964, 1976]
+        printer: china-banknote
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A woman at a spinning machine, colors: [green]}
         back: {subject: 'The Palace of Culture in Tirana, and Naim Frashëri'}
@@ -181,6 +190,7 @@ series:
         words: [NJËZET E PESË LEKË]
         pick: '44'
         years: [1964, 1976]
+        printer: china-banknote
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: A woman with wheat and a combine, colors: [blue]}
         back: {subject: Tractors plowing}
@@ -191,6 +201,7 @@ series:
         words: [PESËDHJETË LEKË]
         pick: '45'
         years: [1964, 1976]
+        printer: china-banknote
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Soldiers on parade and Skanderbeg, colors: [red]}
         back: {subject: 'A rifle, a pickaxe and a building site'}
@@ -201,6 +212,8 @@ series:
         words: [NJËQIND LEKË]
         pick: '46'
         years: [1964, 1976]
+        printer: china-banknote
+        size: [175, 95]
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front: {subject: A worker and a boy at a dam, colors: [red, brown]}
         back: {subject: A steelworker and an oil worker}

@@ -4,6 +4,7 @@ country: Armenia
 country_code: AM
 region: Asia
 years: [1993, null]
+pauses: [[1996, 1997], [2016, 2017]]
 printed_names:
   - CENTRAL BANK OF THE REPUBLIC OF ARMENIA
   - CENTRAL BANK OF ARMENIA
@@ -255,6 +256,7 @@ series:
         pick: '50'
         years: [1999, 2015]
         size: [136, 72]
+        printer: armenia-contractors
         estimates: {UNC: 6}
         front: {subject: Yeghishe Charents, colors: [green, teal], text: [1897-1937]}
         back: {subject: A carriage in old Yerevan}
@@ -267,6 +269,7 @@ series:
         pick: '51'
         years: [1999, 2012]
         size: [143, 72]
+        printer: armenia-contractors
         estimates: {UNC: 24}
         front: {subject: Hovhannes Tumanyan, colors: [yellow, green], text: [1869-1923]}
         back: {subject: 'The mountains of Lori, after Martiros Saryan'}
@@ -279,6 +282,7 @@ series:
         pick: '52'
         years: [2003, 2012]
         size: [150, 72]
+        printer: armenia-contractors
         estimates: {UNC: 45}
         front: {subject: Avetik Isahakyan, colors: [purple], text: [1875-1957]}
         back: {subject: An old town view}
@@ -291,6 +295,7 @@ series:
         pick: '53'
         years: [1999, 2012]
         size: [155, 72]
+        printer: armenia-contractors
         estimates: {UNC: 85}
         front: {subject: Martiros Saryan, colors: [yellow, orange, brown], text: [1880-1972]}
         back: {subject: A detail of his painting Armenia}

@@ -202,6 +202,7 @@ series:
         words: [TAUSEND SCHILLING]
         pick: '147'
         years: [1966, 1983]
+        size: [159, 84]
         estimates: {F: 30, XF: 70, UNC: 150}
         front: {subject: Bertha von Suttner, colors: [blue, purple], text: [BERTHA VON SUTTNER]}
         back: {subject: Leopoldskron Palace and the fortress of Salzburg}
@@ -247,6 +248,7 @@ series:
         words: [HUNDERT SCHILLING]
         pick: '138'
         years: [1960, 1969]
+        size: [150, 75]
         estimates: {F: 7, XF: 22, UNC: 55}
         front: {subject: Johann Strauss and a violin, colors: [green], text: [JOHANN STRAUSS]}
         back: {subject: Schönbrunn Palace}

@@ -4,6 +4,7 @@ country: Azerbaijan
 country_code: AZ
 region: Asia
 years: [1992, null]
+pauses: [[2002, 2004]]
 printed_names: [AZƏRBAYCAN MƏRKƏZİ BANKI, AZƏRBAYCAN MİLLİ BANKI, AZƏRBAYCAN RESPUBLİKASININ MƏRKƏZİ BANKI]
 languages: [az]
 currencies:
@@ -226,6 +227,7 @@ series:
         years: [1994, 1994]
         calendar: gregorian
         size: [130, 65]
+        printer: giesecke-devrient
         estimates: {F: 2, XF: 7, UNC: 18}
         front: {subject: The Palace of the Shirvanshahs, colors: [brown]}
         back: {subject: The value and ornaments}
@@ -238,6 +240,7 @@ series:
         years: [1995, 1995]
         calendar: gregorian
         size: [132, 66]
+        printer: giesecke-devrient
         estimates: {F: 6, XF: 18, UNC: 45}
         front: {subject: The Momine Khatun mausoleum in Nakhchivan, colors: [green]}
         back: {subject: Carpet ornaments}
@@ -265,6 +268,8 @@ series:
         value: 1
         words: [BİR MANAT]
         size: [120, 70]
+        printer: giesecke-devrient
+        pick: '38'
         estimates: {UNC: 1.5}
         front: {subject: Folk instruments, colors: [gray, yellow]}
         back: {subject: A map of Azerbaijan}
@@ -303,6 +308,8 @@ series:
         value: 50
         words: [ƏLLİ MANAT]
         size: [148, 70]
+        printer: giesecke-devrient
+        pick: '42'
         estimates: {UNC: 45}
         front: {subject: 'Students, a staircase and scientific symbols', colors: [brown, yellow]}
         back: {subject: A map of Azerbaijan}
@@ -314,6 +321,7 @@ series:
     years: [1992, 1992]
     calendar: none
     tender: withdrawn
+    printer: banque-de-france
     rarity: common
     material: paper
     size: [125, 63]

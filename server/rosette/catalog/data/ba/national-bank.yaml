@@ -4,6 +4,7 @@ country: Bosnia and Herzegovina
 country_code: BA
 region: Europe
 years: [1992, 1997]
+pauses: [[1996, 1997]]
 defunct: true
 printed_names: [NARODNA BANKA BOSNE I HERCEGOVINE, НАРОДНА БАНКА БОСНЕ И ХЕРЦЕГОВИНЕ]
 languages: [bs, sr]
@@ -98,6 +99,7 @@ series:
     years: [1994, 1995]
     calendar: gregorian
     tender: withdrawn
+    printer: dom-stampe-zenica
     rarity: common
     material: paper
     size: [119, 64]

@@ -198,6 +198,7 @@ series:
         words: [CENT FRANCS, HONDERD FRANK]
         pick: '134'
         years: [1962, 1977]
+        size: [137.5, 69]
         estimates: {XF: 4, UNC: 10}
         front: {subject: Lambert Lombard, colors: [purple]}
         back: {subject: An allegorical figure}
@@ -229,6 +230,7 @@ series:
         pick: '137'
         years: [1971, 1977]
         rarity: scarce
+        size: [167.5, 84]
         estimates: {XF: 190, UNC: 360}
         front: {subject: Andreas Vesalius, colors: [green]}
         back: {subject: Asclepius and the temple at Epidaurus}

@@ -4,6 +4,7 @@ country: Belgium
 country_code: BE
 region: Europe
 years: [1926, 1990]
+pauses: [[1988, 1990]]
 printed_names: [ROYAUME DE BELGIQUE, KONINKRIJK BELGIE, TRESORERIE, THESAURIE]
 languages: [fr_BE, nl]
 currencies:

@@ -4,6 +4,7 @@ country: Bulgaria
 country_code: BG
 region: Europe
 years: [1879, 2025]
+pauses: [[1952, 1961], [2021, 2025]]
 printed_names: [БЪЛГАРСКА НАРОДНА БАНКА, НАРОДНА РЕПУБЛИКА БЪЛГАРИЯ]
 languages: [bg]
 currencies:
@@ -125,6 +126,7 @@ series:
     years: [1962, 1990]
     calendar: gregorian
     tender: withdrawn
+    printer: goznak
     rarity: common
     material: paper
     currency: bgl
@@ -177,6 +179,7 @@ series:
         value: 10
         words: [ДЕСЕТ ЛЕВА]
         pick: '96'
+        size: [119, 62]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: Georgi Dimitrov, colors: [blue]}
         back: {subject: A factory}
@@ -275,6 +278,7 @@ series:
         value: 200
         words: [ДВЕСТА ЛЕВА]
         pick: '87'
+        size: [175, 90]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Georgi Dimitrov, colors: [gray, black]}
         back: {subject: Women harvesting tobacco}

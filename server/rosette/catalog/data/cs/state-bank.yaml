@@ -78,6 +78,7 @@ series:
         words: [PÄŤDESIAT KORÚN ČESKOSLOVENSKÝCH]
         pick: '90'
         years: [1964, 1987]
+        size: [150, 75]
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: A Soviet soldier and a partisan, text: ['1964'], colors: [red, brown]}
         back: {subject: The Slovnaft refinery in Bratislava}
@@ -156,6 +157,7 @@ series:
         words: [PĚT KORUN ČESKOSLOVENSKÝCH]
         pick: '82'
         years: [1961, 1961]
+        size: [123, 59]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: The value in ornaments, colors: [green], text: ['1961']}
         back: {subject: The socialist arms}
@@ -166,6 +168,7 @@ series:
         words: [DVACET PĚT KORUN ČESKOSLOVENSKÝCH]
         pick: '89'
         years: [1958, 1961]
+        size: [140, 69]
         estimates: {F: 4, XF: 14, UNC: 35}
         front: {subject: Jan Žižka, colors: [blue]}
         back: {subject: The square at Tábor}

@@ -4,6 +4,7 @@ country: Cyprus
 country_code: CY
 region: Europe
 years: [1963, 2007]
+pauses: [[2006, 2007]]
 printed_names: [CENTRAL BANK OF CYPRUS, ΚΕΝΤΡΙΚΗ ΤΡΑΠΕΖΑ ΤΗΣ ΚΥΠΡΟΥ, KIBRIS MERKEZ BANKASI]
 languages: [en, el, tr]
 currencies:
@@ -117,6 +118,8 @@ series:
         words: [ΜΙΑ ΛΙΡΑ, ONE POUND]
         pick: '53'
         years: [1979, 1996]
+        printer: de-la-rue-and-successors
+        size: [140, 72]
         estimates: {F: 3, XF: 8, UNC: 20}
         front: {subject: A mosaic of the nymph Acme, colors: [brown]}
         back: {subject: Bellapais Abbey}
@@ -128,6 +131,8 @@ series:
         words: [ΠΕΝΤΕ ΛΙΡΕΣ, FIVE POUNDS]
         pick: '54'
         years: [1979, 1995]
+        printer: de-la-rue
+        size: [148, 72]
         estimates: {F: 10, XF: 28, UNC: 70}
         front: {subject: An ancient limestone head, colors: [purple]}
         back: {subject: The theater at Salamis}

@@ -187,6 +187,7 @@ series:
         pick: '8'
         years: [1948, 1948]
         size: [100, 65]
+        printer: goznak-and-leipzig
         estimates: {F: 2, XF: 6, UNC: 14}
         front: {subject: The value in an ornament, colors: [blue, brown], text: ['1948']}
         back: {subject: The value}
@@ -198,6 +199,7 @@ series:
         pick: '9'
         years: [1948, 1948]
         size: [120, 65]
+        printer: goznak-and-leipzig
         estimates: {F: 1.5, XF: 5, UNC: 12}
         front: {subject: The value in an ornament, colors: [brown, olive], text: ['1948']}
         back: {subject: The value}
@@ -209,6 +211,7 @@ series:
         pick: '10'
         years: [1948, 1948]
         size: [120, 65]
+        printer: goznak-and-leipzig
         estimates: {F: 1.5, XF: 5, UNC: 12}
         front: {subject: The value in an ornament, colors: [brown, green], text: ['1948']}
         back: {subject: The value}
@@ -218,6 +221,7 @@ series:
         value: 5
         words: [FÜNF DEUTSCHE MARK]
         pick: '17'
+        printer: goznak-and-leipzig
         estimates: {F: 1.5, XF: 5, UNC: 12}
         front: {subject: The value in an ornament, colors: [brown, gray]}
         back: {subject: The value}
@@ -228,6 +232,7 @@ series:
         value: 10
         words: [ZEHN DEUTSCHE MARK]
         pick: '18'
+        printer: goznak-and-leipzig
         estimates: {F: 1.5, XF: 5, UNC: 12}
         front: {subject: The value in an ornament, colors: [purple, gray]}
         back: {subject: The value}
@@ -238,6 +243,7 @@ series:
         value: 20
         words: [ZWANZIG DEUTSCHE MARK]
         pick: '19'
+        printer: goznak-and-leipzig
         estimates: {F: 1.5, XF: 5, UNC: 14}
         front: {subject: The value in an ornament, colors: [blue, brown]}
         back: {subject: The value}
@@ -248,6 +254,8 @@ series:
         value: 50
         words: [FÜNFZIG DEUTSCHE MARK]
         pick: '20'
+        printer: east-german-security-printer
+        size: [171, 87]
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: The value in an ornament, colors: [green, red]}
         back: {subject: The value}
@@ -258,6 +266,7 @@ series:
         value: 100
         words: [HUNDERT DEUTSCHE MARK]
         pick: '21'
+        printer: east-german-security-printer
         estimates: {F: 3, XF: 8, UNC: 20}
         front: {subject: The value in an ornament, colors: [blue, brown]}
         back: {subject: The value}

@@ -4,6 +4,7 @@ country: Germany
 country_code: DE
 region: Europe
 years: [1948, 2001]
+pauses: [[2000, 2001]]
 printed_names: [DEUTSCHE BUNDESBANK, BANK DEUTSCHER LÄNDER]
 languages: [de]
 currencies:

@@ -4,6 +4,7 @@ country: Estonia
 country_code: EE
 region: Europe
 years: [1919, 2010]
+pauses: [[1941, 1990], [2008, 2010]]
 printed_names: [EESTI PANK, EESTI VABARIIK]
 languages: [et]
 currencies:

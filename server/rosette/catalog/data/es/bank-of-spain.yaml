@@ -441,6 +441,7 @@ series:
         words: [CIEN PESETAS]
         pick: '76'
         years: [1928, 1936]
+        size: [140, 100]
         estimates: {F: 2, XF: 6, UNC: 16}
         front:
           subject: Cervantes and his monument in Madrid

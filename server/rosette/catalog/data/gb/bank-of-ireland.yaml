@@ -4,6 +4,7 @@ country: Northern Ireland
 country_code: GB
 region: Europe
 years: [1783, null]
+pauses: [[2006, 2007]]
 printed_names: [Bank of Ireland, Bank of Ireland (UK) plc]
 languages: [en]
 currencies:

@@ -113,6 +113,7 @@ series:
         words: [ONE POUND]
         pick: '325'
         years: [1966, 1976]
+        printer: bradbury-wilkinson
         estimates: {F: 4, XF: 10, UNC: 24}
         front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [blue]}
         back: {subject: The bank's arms}
@@ -122,6 +123,7 @@ series:
         value: 5
         words: [FIVE POUNDS]
         pick: '340'
+        printer: de-la-rue-and-bradbury
         estimates: {XF: 10, UNC: 20}
         front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [brown, purple]}
         back: {subject: The bank's arms}
@@ -131,6 +133,7 @@ series:
         value: 10
         words: [TEN POUNDS]
         pick: '341'
+        printer: de-la-rue-and-bradbury
         estimates: {XF: 19, UNC: 35}
         front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [green]}
         back: {subject: The bank's arms}
@@ -141,6 +144,7 @@ series:
         words: [TWENTY POUNDS]
         pick: '342'
         years: [1970, 2017]
+        printer: de-la-rue-and-bradbury
         estimates: {XF: 35, UNC: 60}
         front: {subject: 'Farmland, Belfast harbor and the Giant''s Causeway', colors: [purple]}
         back: {subject: The bank's arms}

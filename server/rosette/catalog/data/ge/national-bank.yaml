@@ -44,6 +44,7 @@ series:
         pick: '76'
         years: [2017, null]
         size: [122, 62]
+        printer: georgia-contractors
         estimates: {UNC: 4}
         front: {subject: Ivane Javakhishvili and Tbilisi State University, colors: [brown]}
         back: {subject: Pirosmani's fisherman and threshing floor}
@@ -55,6 +56,7 @@ series:
         pick: '77'
         years: [2019, null]
         size: [127, 64]
+        printer: pwpw
         estimates: {UNC: 7}
         front: {subject: Akaki Tsereteli and a swallow, colors: [blue]}
         back: {subject: David Kakabadze's painting of his mother in Imereti}
@@ -65,6 +67,7 @@ series:
         words: [TWENTY LARI]
         pick: '78'
         size: [132, 66]
+        printer: georgia-contractors
         estimates: {UNC: 12}
         front: {subject: Ilia Chavchavadze, colors: [red, purple]}
         back: {subject: King Vakhtang Gorgasali and old Tbilisi}
@@ -77,6 +80,7 @@ series:
         words: [FIFTY LARI]
         pick: '79'
         size: [137, 68]
+        printer: georgia-contractors
         estimates: {UNC: 27}
         front: {subject: Queen Tamar, colors: [green]}
         back: {subject: 'Sagittarius, from a medieval manuscript'}
@@ -89,6 +93,7 @@ series:
         words: [ONE HUNDRED LARI]
         pick: '80'
         size: [142, 70]
+        printer: georgia-contractors
         estimates: {UNC: 52}
         front: {subject: Shota Rustaveli, colors: [purple]}
         back: {subject: The Tbilisi Opera House}
@@ -118,6 +123,7 @@ series:
         pick: '68'
         years: [1995, 2007]
         size: [115, 61]
+        printer: georgia-contractors
         estimates: {XF: 1, UNC: 3}
         front: {subject: Niko Pirosmani, colors: [purple, blue, gray], text: [1862-1918]}
         back: {subject: 'A stag from his painting, and a view of Tbilisi'}
@@ -130,6 +136,7 @@ series:
         pick: '69'
         years: [1995, 2002]
         size: [115, 61]
+        printer: georgia-contractors
         estimates: {XF: 2, UNC: 5}
         front: {subject: Zakaria Paliashvili and a page of music, colors: [orange, olive], text: [1871-1933]}
         back: {subject: The Tbilisi opera house}
@@ -142,6 +149,7 @@ series:
         pick: '70'
         years: [1995, 2013]
         size: [115, 61]
+        printer: georgia-contractors
         estimates: {XF: 3, UNC: 7}
         front: {subject: Ivane Javakhishvili, colors: [brown], text: [1876-1940]}
         back: {subject: Tbilisi State University}
@@ -154,6 +162,7 @@ series:
         pick: '71'
         years: [1995, 2013]
         size: [125, 63]
+        printer: georgia-contractors
         estimates: {XF: 6, UNC: 12}
         front: {subject: Akaki Tsereteli and a swallow, colors: [blue], text: [1840-1915]}
         back: {subject: 'A woman spinning, after David Kakabadze'}
@@ -166,6 +175,7 @@ series:
         pick: '72'
         years: [1995, 2013]
         size: [131, 65]
+        printer: georgia-contractors
         estimates: {XF: 11, UNC: 22}
         front: {subject: Ilia Chavchavadze, colors: [brown, red], text: [1837-1907]}
         back: {subject: The statue of King Vakhtang Gorgasali}
@@ -178,6 +188,7 @@ series:
         pick: '73'
         years: [1995, 2013]
         size: [135, 66]
+        printer: georgia-contractors
         estimates: {XF: 26, UNC: 48}
         front: {subject: Queen Tamar, colors: [green]}
         back: {subject: 'Sagittarius, from a medieval manuscript'}
@@ -189,6 +200,7 @@ series:
         words: [ასი ლარი, ONE HUNDRED LARI]
         pick: '74'
         size: [140, 67]
+        printer: georgia-contractors
         estimates: {XF: 50, UNC: 90}
         front: {subject: Shota Rustaveli, colors: [olive, purple]}
         back: {subject: A relief of Daniel in the lions' den}
@@ -201,6 +213,7 @@ series:
         pick: '75'
         years: [2006, 2006]
         size: [146, 72]
+        printer: giesecke-devrient
         estimates: {UNC: 125}
         front: {subject: Kakutsa Cholokashvili, colors: [yellow, blue]}
         back: {subject: A view of Sukhumi}

@@ -4,6 +4,7 @@ country: Gibraltar
 country_code: GI
 region: Europe
 years: [1914, null]
+pauses: [[1989, 1994], [2007, 2009]]
 printed_names: [GOVERNMENT OF GIBRALTAR]
 languages: [en]
 currencies:
@@ -165,6 +166,7 @@ series:
         value: 5
         words: [FIVE POUNDS]
         pick: '21'
+        size: [146, 78]
         estimates: {F: 9, XF: 17, UNC: 35}
         front: {subject: Elizabeth II and the Rock, colors: [red]}
         back: {subject: 'The Convent, the governor''s residence'}
@@ -175,6 +177,7 @@ series:
         words: [TEN POUNDS]
         pick: '22'
         years: [1975, 1986]
+        size: [150, 85]
         estimates: {F: 17, XF: 32, UNC: 65}
         front: {subject: Elizabeth II and the Rock, colors: [blue]}
         back: {subject: The governor's residence}

@@ -4,6 +4,7 @@ country: Croatia
 country_code: HR
 region: Europe
 years: [1991, 2022]
+pauses: [[2015, 2022]]
 printed_names: [HRVATSKA NARODNA BANKA, NARODNA BANKA HRVATSKE, REPUBLIKA HRVATSKA]
 languages: [hr]
 currencies:

@@ -331,6 +331,7 @@ series:
         words: [TÍZ PENGŐ]
         pick: '100'
         years: [1936, 1945]
+        size: [158, 70]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: 'The Madonna and Child, and a girl', text: ['1936'], colors: [green]}
         back: {subject: The statue of Saint Stephen}
@@ -342,6 +343,7 @@ series:
         words: [HÚSZ PENGŐ]
         pick: '109'
         years: [1941, 1945]
+        size: [165, 75]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: 'A woman in folk costume, and a shepherd', text: ['1941'], colors: [blue]}
         back: {subject: An old man and a young woman}
@@ -352,6 +354,7 @@ series:
         words: [ÖTVEN PENGŐ]
         pick: '99'
         years: [1932, 1945]
+        size: [168, 86]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Sándor Petőfi, text: ['1932'], colors: [red, brown]}
         back: {subject: Herdsmen and horses on the plain}
@@ -362,6 +365,7 @@ series:
         words: [SZÁZ PENGŐ]
         pick: '98'
         years: [1930, 1945]
+        size: [176, 91]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: King Matthias Corvinus, text: ['1930'], colors: [purple]}
         back: {subject: The Royal Palace in Buda}
@@ -402,6 +406,7 @@ series:
         words: [ÖTSZÁZ PENGŐ]
         pick: '117'
         years: [1945, 1945]
+        size: [177, 86]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A woman in a wreathed headdress, text: [1945. ÉVI MÁJUS HÓ 15-ÉN], colors: [blue]}
         back: {subject: The value in several languages}
@@ -413,6 +418,7 @@ series:
         words: [EZER PENGŐ]
         pick: '118'
         years: [1945, 1945]
+        size: [184, 90]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: A woman with flowers in her hair
@@ -427,6 +433,7 @@ series:
         words: [TÍZEZER PENGŐ]
         pick: '119'
         years: [1945, 1945]
+        size: [171, 82]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A woman's portrait, text: [1945. ÉVI JÚLIUS HÓ 15-ÉN], colors: [brown, purple]}
         back: {subject: The value in ornaments}
@@ -504,6 +511,7 @@ series:
         words: [TÍZEZER MILPENGŐ]
         pick: '126'
         years: [1946, 1946]
+        size: [171, 82]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: A woman's portrait, text: [1946. ÉVI ÁPRILIS HÓ 29-ÉN], colors: [blue, gray]}
         back: {subject: The value in ornaments}
@@ -578,6 +586,7 @@ series:
         words: [TÍZEZER B.-PENGŐ]
         pick: '132'
         years: [1946, 1946]
+        size: [171, 82]
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front: {subject: A woman's portrait, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [brown, purple]}
         back: {subject: The value in ornaments}

@@ -204,6 +204,7 @@ series:
         pick: '63'
         years: [1943, 1968]
         size: [138, 78]
+        printer: waterlow-and-de-la-rue
         estimates: {F: 6, XF: 18, UNC: 40}
         front: {subject: Lady Lavery, colors: [orange]}
         back: {subject: A river god's mask}
@@ -217,6 +218,7 @@ series:
         pick: '64'
         years: [1943, 1976]
         size: [151, 84]
+        printer: ireland-contractors
         estimates: {F: 4, XF: 12, UNC: 28}
         front: {subject: Lady Lavery, colors: [green]}
         back: {subject: A river god's mask}
@@ -227,6 +229,7 @@ series:
         words: [FIVE POUNDS, CÚIG PHUNT]
         pick: '65'
         size: [165, 92]
+        printer: ireland-contractors
         estimates: {F: 18, XF: 45, UNC: 100}
         front: {subject: Lady Lavery, colors: [brown]}
         back: {subject: A river mask from Dublin's Custom House}
@@ -238,6 +241,7 @@ series:
         pick: '66'
         years: [1943, 1976]
         size: [191, 108]
+        printer: ireland-contractors
         estimates: {F: 35, XF: 80, UNC: 180}
         front: {subject: Lady Lavery with a harp, colors: [blue]}
         back: {subject: A river mask from Dublin's Custom House}
@@ -250,6 +254,7 @@ series:
         years: [1943, 1976]
         rarity: scarce
         size: [203, 114]
+        printer: ireland-contractors
         estimates: {F: 90, XF: 200, UNC: 450}
         front: {subject: Lady Lavery with a harp, colors: [red]}
         back: {subject: A river mask from Dublin's Custom House}

@@ -85,6 +85,7 @@ series:
         words: [FIFTY POUNDS]
         pick: '39'
         years: [1983, null]
+        printer: bradbury-wilkinson
         estimates: {UNC: 100}
         front: {subject: Elizabeth II and the three legs of Man, colors: [teal, green]}
         back: {subject: Douglas Bay, text: [DOUGLAS BAY]}

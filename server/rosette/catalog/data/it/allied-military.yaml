@@ -4,6 +4,7 @@ country: Italy
 country_code: IT
 region: Europe
 years: [1943, 1950]
+pauses: [[1946, 1950]]
 defunct: true
 military: true
 printed_names: [ALLIED MILITARY CURRENCY, ISSUED IN ITALY]

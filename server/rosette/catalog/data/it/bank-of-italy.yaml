@@ -269,6 +269,7 @@ series:
         pick: '99'
         years: [1967, 1974]
         rarity: scarce
+        size: [166, 82]
         estimates: {F: 90, XF: 300, UNC: 800}
         front: {subject: Leonardo da Vinci, colors: [brown, pink]}
         back: {subject: A view of Vinci}
@@ -291,6 +292,7 @@ series:
         pick: '100'
         years: [1967, 1974]
         rarity: scarce
+        size: [174.5, 86]
         estimates: {F: 60, XF: 200, UNC: 550}
         front: {subject: Alessandro Manzoni, colors: [brown, olive]}
         back: {subject: A view of Lake Como}
@@ -338,6 +340,8 @@ series:
         words: [LIRE MILLE]
         pick: '88'
         years: [1947, 1961]
+        size: [159, 75]
+        printer: istituto-poligrafico
         estimates: {F: 5, XF: 25, UNC: 85}
         front: {subject: Italia adorned with pearls, colors: [purple, brown]}
         back: {subject: The bank's monogram}
@@ -348,6 +352,7 @@ series:
         words: [LIRE CINQUEMILA]
         pick: '85'
         years: [1947, 1963]
+        size: [233.5, 124.5]
         estimates: {F: 25, XF: 90, UNC: 280}
         front: {subject: Seated figures of Genoa and Venice, colors: [green, brown]}
         back: {subject: A head of Italia}

@@ -4,6 +4,7 @@ country: Italy
 country_code: IT
 region: Europe
 years: [1882, 1986]
+pauses: [[1980, 1986]]
 printed_names: [BIGLIETTO DI STATO, REPUBBLICA ITALIANA, REGNO D'ITALIA]
 languages: [it]
 currencies:

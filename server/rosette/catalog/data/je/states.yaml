@@ -159,6 +159,7 @@ series:
         value: 1
         words: [ONE POUND]
         pick: '11'
+        size: [135, 67]
         estimates: {F: 2, XF: 4, UNC: 9}
         front: {subject: Elizabeth II, colors: [blue]}
         back: {subject: The Battle of Jersey}

@@ -308,6 +308,7 @@ series:
     years: [1994, 1995]
     calendar: none
     tender: current
+    printer: de-la-rue
     rarity: common
     material: paper
     size: [135, 65]
@@ -396,6 +397,7 @@ series:
         pick: '19'
         years: [2002, 2009]
         size: [135, 65]
+        printer: de-la-rue
         estimates: {UNC: 1.5}
         front:
           subject: Togolok Moldo
@@ -450,6 +452,7 @@ series:
         words: [БЕШ ЖҮЗ СОМ]
         pick: '23'
         size: [160, 76]
+        printer: de-la-rue
         estimates: {UNC: 20}
         front: {subject: Sayakbay Karalaev, colors: [purple, pink]}
         back: {subject: 'Karalaev, an eagle and scenes from the epic'}
@@ -542,6 +545,7 @@ series:
         value: 5000
         words: [БЕШ МИҢ СОМ]
         size: [156, 73]
+        printer: crane
         estimates: {UNC: 85}
         front: {subject: Suimenkul Chokmorov, colors: [green]}
         back: {subject: The Ala-Too cinema in Bishkek}

@@ -390,6 +390,7 @@ series:
     years: [1993, 1993]
     calendar: gregorian
     tender: withdrawn
+    printer: kazakhstan-securities-workshop
     rarity: common
     material: paper
     size: [102, 63]
@@ -500,6 +501,7 @@ series:
         value: 200
         words: [ЕКІ ЖҮЗ ТЕҢГЕ, ДВЕСТИ ТЕНГЕ]
         pick: '20'
+        printer: harrison-and-almaty
         estimates: {F: 2, XF: 7, UNC: 18}
         front:
           subject: Al-Farabi
@@ -517,6 +519,7 @@ series:
         words: [БЕС ЖҮЗ ТЕҢГЕ, ПЯТЬСОТ ТЕНГЕ]
         pick: '21'
         years: [1994, 2006]
+        printer: harrison-and-almaty
         estimates: {F: 3, XF: 10, UNC: 28}
         front:
           subject: Al-Farabi
@@ -534,6 +537,7 @@ series:
         words: [МЫҢ ТЕҢГЕ, ТЫСЯЧА ТЕНГЕ]
         pick: '22'
         years: [1994, 2006]
+        printer: harrison-and-almaty
         estimates: {F: 5, XF: 15, UNC: 40}
         front:
           subject: Al-Farabi
@@ -551,6 +555,7 @@ series:
         words: [ЕКІ МЫҢ ТЕҢГЕ, ДВЕ ТЫСЯЧИ ТЕНГЕ]
         pick: '23'
         years: [1996, 2006]
+        printer: kazakhstan-banknote-factory
         estimates: {F: 8, XF: 25, UNC: 60}
         front:
           subject: Al-Farabi
@@ -569,6 +574,7 @@ series:
         pick: '24'
         years: [1998, 2006]
         size: [149, 74]
+        printer: kazakhstan-banknote-factory
         estimates: {F: 18, XF: 50, UNC: 110}
         front:
           subject: Al-Farabi
@@ -587,6 +593,7 @@ series:
         years: [2003, 2006]
         rarity: scarce
         size: [149, 74]
+        printer: kazakhstan-banknote-factory
         estimates: {F: 35, XF: 80, UNC: 160}
         front: {subject: Al-Farabi, colors: [blue]}
         back: {subject: A snow leopard}

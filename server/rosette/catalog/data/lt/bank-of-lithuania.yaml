@@ -4,6 +4,7 @@ country: Lithuania
 country_code: LT
 region: Europe
 years: [1922, 2014]
+pauses: [[1941, 1990], [2008, 2014]]
 printed_names: [LIETUVOS BANKAS, LIETUVOS RESPUBLIKA]
 languages: [lt]
 currencies:
@@ -74,6 +75,7 @@ series:
         words: [DEŠIMT LITŲ]
         pick: '68'
         years: [1991, 2007]
+        printer: lithuania-contractors
         estimates: {VF: 4, UNC: 9}
         front:
           subject: The pilots Darius and Girėnas
@@ -92,6 +94,7 @@ series:
         words: [DVIDEŠIMT LITŲ]
         pick: '69'
         years: [1991, 2007]
+        printer: lithuania-contractors
         estimates: {VF: 8, UNC: 16}
         front: {subject: The poet Maironis, text: [MAIRONIS], colors: [red, purple]}
         back: {subject: The war museum and Liberty statue in Kaunas}
@@ -107,6 +110,7 @@ series:
         words: [PENKIASDEŠIMT LITŲ]
         pick: '67'
         years: [1991, 2003]
+        printer: lithuania-contractors
         estimates: {XF: 22, UNC: 38}
         front: {subject: Jonas Basanavičius, colors: [green, brown], text: [JONAS BASANAVIČIUS]}
         back: {subject: Vilnius Cathedral and its bell tower}
@@ -118,6 +122,7 @@ series:
         words: [ŠIMTAS LITŲ]
         pick: '70'
         years: [1991, 2007]
+        printer: lithuania-contractors
         estimates: {XF: 42, UNC: 68}
         front: {subject: Simonas Daukantas, colors: [green], text: [SIMONAS DAUKANTAS]}
         back: {subject: The old town of Vilnius and its university}
@@ -169,6 +174,7 @@ series:
         value: 1
         pick: '32'
         years: [1991, 1991]
+        size: [120, 75]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: The value and a plant, text: ['1991'], colors: [yellow, brown]}
         back: {subject: Two lizards}
@@ -178,6 +184,7 @@ series:
         value: 3
         pick: '33'
         years: [1991, 1991]
+        size: [120, 75]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: The value and a juniper branch, text: ['1991'], colors: [green, gray]}
         back: {subject: Two gray herons}
@@ -187,6 +194,7 @@ series:
         value: 5
         pick: '34'
         years: [1991, 1991]
+        size: [120, 75]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: The value and a plant, text: ['1991'], colors: [purple, gray]}
         back: {subject: A bird of prey}
@@ -196,6 +204,7 @@ series:
         value: 1
         pick: '39'
         years: [1992, 1992]
+        size: [105, 53]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The value and a clover plant, text: ['1992'], colors: [orange, brown]}
         back: {subject: Two lapwings}
@@ -205,6 +214,7 @@ series:
         value: 10
         pick: '35'
         years: [1991, 1991]
+        size: [120, 75]
         estimates: {XF: 1, UNC: 3}
         front: {subject: The value and hazelnuts, colors: [brown, pink], text: ['1991']}
         back: {subject: Two martens}
@@ -241,6 +251,7 @@ series:
         value: 10
         pick: '40'
         years: [1992, 1992]
+        size: [105, 53]
         estimates: {XF: 0.7, UNC: 2}
         front: {subject: The value and a rowan branch, colors: [yellow, brown], text: ['1992']}
         back: {subject: Thrushes at their nest}
@@ -250,6 +261,7 @@ series:
         value: 50
         pick: '41'
         years: [1992, 1992]
+        size: [105, 53]
         estimates: {XF: 1, UNC: 3}
         front: {subject: The value and hops, colors: [green, gray], text: ['1992']}
         back: {subject: Two black grouse}
@@ -259,6 +271,7 @@ series:
         value: 100
         pick: '42'
         years: [1992, 1992]
+        size: [105, 53]
         estimates: {XF: 1.5, UNC: 4}
         front: {subject: The value and a plant, colors: [purple, blue], text: ['1992']}
         back: {subject: Two otters}
@@ -268,6 +281,7 @@ series:
         value: 200
         pick: '45'
         years: [1992, 1993]
+        size: [105, 53]
         estimates: {XF: 1.5, UNC: 4}
         front: {subject: The value and a plant, colors: [brown]}
         back: {subject: Two red deer}
@@ -278,6 +292,7 @@ series:
         value: 500
         pick: '44'
         years: [1992, 1992]
+        size: [105, 53]
         estimates: {XF: 3, UNC: 9}
         front: {subject: The value and blackberries, colors: [brown, purple], text: ['1992']}
         back: {subject: A bear}
@@ -287,6 +302,7 @@ series:
         value: 500
         pick: '46'
         years: [1993, 1993]
+        size: [105, 53]
         estimates: {XF: 1, UNC: 3}
         front: {subject: The value and a plant, colors: [brown, olive], text: ['1993']}
         back: {subject: Two wolves}

@@ -4,6 +4,7 @@ country: Luxembourg
 country_code: LU
 region: Europe
 years: [1856, 2001]
+pauses: [[1968, 1969], [1973, 1979], [1997, 2001]]
 printed_names:
   - GRAND-DUCHÉ DE LUXEMBOURG
   - INSTITUT MONÉTAIRE LUXEMBOURGEOIS
@@ -65,6 +66,8 @@ series:
         words: [CENT FRANCS]
         pick: '56'
         years: [1970, 1970]
+        printer: bradbury-wilkinson
+        size: [142, 76]
         estimates: {F: 3, XF: 8, UNC: 18}
         front: {subject: Grand Duke Jean, colors: [red], text: [GRAND-DUCHÉ DE LUXEMBOURG]}
         back: {subject: The Adolphe Bridge}
@@ -76,6 +79,7 @@ series:
         pick: '58'
         years: [1980, 1993]
         size: [142, 76]
+        printer: bradbury-wilkinson
         estimates: {F: 2, XF: 5, UNC: 12}
         front: {subject: Grand Duke Jean and the palace, colors: [red, brown], text: [GRAND-DUCHÉ DE LUXEMBOURG]}
         back: {subject: The old city of Luxembourg}

@@ -4,6 +4,7 @@ country: Latvia
 country_code: LV
 region: Europe
 years: [1922, 2013]
+pauses: [[1941, 1991], [2010, 2013]]
 printed_names: [LATVIJAS BANKA, LATVIJAS BANKAS NAUDAS ZĪME]
 languages: [lv]
 currencies:
@@ -118,6 +119,8 @@ series:
     years: [1992, 1992]
     calendar: gregorian
     tender: withdrawn
+    printer: riga-model-printing-house
+    size: [120, 60]
     rarity: common
     material: paper
     currency: lvr

@@ -53,8 +53,9 @@ series:
         words: [CINCI LEI]
         pick: '9'
         years: [1994, 2015]
+        printer: moldova-contractors
         estimates: {UNC: 1}
-        front: {subject: Stephen the Great, colors: [blue, teal]}
+        front: {subject: Stephen the Great, colors: [blue, teal], numerals: [center, top-left, bottom-left, bottom-right]}
         back: {subject: The church of St Dumitru in Orhei, text: [ORHEI]}
         history: The fortress-like church at Orhei was built in the 1630s by Prince Vasile Lupu. The note has been printed with
           many dates, and the first, 1994, is the only one that is hard to find.
@@ -63,6 +64,8 @@ series:
         words: [ZECE LEI]
         pick: '10'
         years: [1994, 2015]
+        printer: moldova-contractors
+        size: [121, 61]
         estimates: {UNC: 1.5}
         front: {subject: Stephen the Great, colors: [red, pink]}
         back: {subject: Hîrjauca Monastery, text: [MĂNĂSTIREA HÎRJAUCA]}
@@ -76,6 +79,7 @@ series:
         words: [DOUĂZECI LEI]
         pick: '13'
         size: [121, 61]
+        printer: moldova-contractors
         estimates: {UNC: 3}
         front: {subject: Stephen the Great, colors: [green]}
         back: {subject: Soroca Fortress, text: [CETATEA SOROCA]}
@@ -89,6 +93,7 @@ series:
         words: [CINCIZECI LEI]
         pick: '14'
         size: [121, 61]
+        printer: moldova-contractors
         estimates: {UNC: 6}
         front: {subject: Stephen the Great, colors: [pink, red]}
         back: {subject: Hîrbovăț Monastery, text: [MĂNĂSTIREA HÎRBOVĂȚ]}
@@ -102,6 +107,7 @@ series:
         words: [O SUTĂ LEI]
         pick: '15'
         size: [121, 61]
+        printer: moldova-contractors
         estimates: {UNC: 8}
         front: {subject: Stephen the Great, colors: [orange]}
         back: {subject: Tighina Fortress}
@@ -112,6 +118,7 @@ series:
         words: [DOUĂ SUTE LEI]
         pick: '16'
         size: [133, 66]
+        printer: moldova-contractors
         estimates: {UNC: 20}
         front: {subject: Stephen the Great, colors: [purple, pink]}
         back: {subject: Chișinău City Hall}
@@ -122,6 +129,7 @@ series:
         words: [CINCI SUTE LEI]
         pick: '17'
         size: [133, 66]
+        printer: moldova-contractors
         estimates: {UNC: 48}
         front: {subject: Stephen the Great, colors: [orange, green]}
         back: {subject: The Nativity Cathedral in Chișinău}
@@ -132,6 +140,7 @@ series:
         words: [UNA MIE LEI]
         pick: '18'
         size: [133, 66]
+        printer: moldova-contractors
         estimates: {UNC: 90}
         front: {subject: Stephen the Great, colors: [blue, purple]}
         back: {subject: The presidential palace in Chișinău}

@@ -151,6 +151,7 @@ series:
         words: [ПЕТ ИЛЈАДИ ДЕНАРИ]
         pick: '19'
         years: [1996, 1996]
+        printer: de-la-rue
         estimates: {UNC: 140}
         front: {subject: The bronze Maenad of Tetovo, colors: [red, purple]}
         back: {subject: A mosaic of Cerberus from Heraclea}
@@ -221,6 +222,7 @@ series:
     years: [1992, 1992]
     calendar: gregorian
     tender: withdrawn
+    printer: prilep-printing-house
     rarity: common
     material: paper
     front: {text: [НАРОДНА БАНКА НА МАКЕДОНИЈА]}

@@ -78,6 +78,7 @@ series:
         value: 20
         words: [GĦOXRIN LIRA, TWENTY LIRA]
         pick: '48'
+        size: [159, 76]
         estimates: {F: 40, XF: 80, UNC: 160}
         front: {subject: Malta holding a rudder, colors: [brown, orange]}
         back: {subject: The proclamation of independence in 1964}
@@ -115,6 +116,7 @@ series:
         words: [LIRA, ONE POUND]
         pick: '34'
         years: [1979, 1986]
+        size: [137, 68]
         estimates: {F: 3, XF: 8, UNC: 20}
         front: {subject: A watchtower and a map of Malta, colors: [brown]}
         back: {subject: The University of Malta}
@@ -171,8 +173,9 @@ series:
         value: 2
         words: [ŻEWĠ LIRI, TWO LIRI]
         pick: '37'
+        size: [138, 66.5]
         estimates: {F: 5, XF: 14, UNC: 35}
-        front: {subject: President Agatha Barbara and a brigantine, colors: [red, orange]}
+        front: {subject: President Agatha Barbara and a brigantine, colors: [red, orange], numerals: [bottom-left, top-right]}
         back: {subject: Cranes at a container port}
         history: This value was new in 1986, when the one lira became a coin. The cranes on the back belong to the port that was
           being built to attract Mediterranean freight.
@@ -180,8 +183,9 @@ series:
         value: 5
         words: [ĦAMES LIRI, FIVE LIRI]
         pick: '38'
+        size: [145, 69]
         estimates: {F: 12, XF: 30, UNC: 75}
-        front: {subject: President Agatha Barbara and a sailing boat, colors: [blue]}
+        front: {subject: President Agatha Barbara and a sailing boat, colors: [blue], numerals: [bottom-left, top-right]}
         back: {subject: 'Mellieħa Bay, with a lace maker and a fisherman'}
         history: The back shows the traditional crafts of the islands beside their largest sandy bay. The note circulated heavily
           during its few years, so new examples carry a good premium.

@@ -235,6 +235,7 @@ series:
         words: [TIEN GULDEN]
         pick: '85'
         years: [1953, 1968]
+        size: [147, 82]
         estimates: {F: 5, XF: 15, UNC: 38}
         front: {subject: Hugo Grotius, colors: [blue, brown], text: [23 MAART 1953]}
         back: {subject: The scales of justice}

@@ -155,7 +155,7 @@ series:
         years: [1995, 2015]
         size: [136, 65]
         estimates: {VF: 12, UNC: 23}
-        front: {subject: Kirsten Flagstad, colors: [red, brown]}
+        front: {subject: Kirsten Flagstad, colors: [red, brown], numerals: [bottom-left, top-right]}
         back: {subject: The plan of an opera house auditorium}
         varieties:
           - {year: 1995, pick: '47'}
@@ -169,7 +169,7 @@ series:
         years: [1994, 2014]
         size: [144, 70]
         estimates: {VF: 23, UNC: 42}
-        front: {subject: Kristian Birkeland, colors: [blue]}
+        front: {subject: Kristian Birkeland, colors: [blue], numerals: [bottom-left, top-right]}
         back: {subject: The northern lights over a map of the Arctic}
         varieties:
           - {year: 1994, pick: '48'}
@@ -183,7 +183,7 @@ series:
         years: [1999, 2015]
         size: [152, 75]
         estimates: {VF: 56, UNC: 90}
-        front: {subject: Sigrid Undset, colors: [brown, yellow]}
+        front: {subject: Sigrid Undset, colors: [brown, yellow], numerals: [bottom-left, top-right]}
         back: {subject: A wreath of wheat and roses}
         features:
           - {id: holographic-stripe, side: front}
@@ -196,7 +196,7 @@ series:
         years: [2001, 2004]
         size: [160, 80]
         estimates: {XF: 120, UNC: 170}
-        front: {subject: Edvard Munch, colors: [purple]}
+        front: {subject: Edvard Munch, colors: [purple], numerals: [bottom-left, top-right]}
         back: {subject: His painting The Sun}
         history: The young Edvard Munch appears before a detail of Melancholy. The back shows a study for The Sun, painted for the
           university hall in Oslo. It ceased to be legal tender in 2020.

@@ -17,6 +17,7 @@ series:
     years: [1940, 1941]
     calendar: gregorian
     tender: withdrawn
+    printer: general-government-printers
     rarity: common
     material: paper
     front: {text: [BANK EMISYJNY W POLSCE, KRAKÓW, PREZYDENT, ZASTĘPCA PREZYDENTA]}
@@ -34,6 +35,7 @@ series:
         value: 2
         words: [DWA ZŁOTE]
         pick: '100'
+        size: [110, 68]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A peasant woman in a headscarf, colors: [green, olive]}
         back: {subject: The value in ornaments}
@@ -46,6 +48,7 @@ series:
         value: 5
         words: [PIĘĆ ZŁOTYCH]
         pick: '101'
+        size: [151, 82]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A young woman's portrait, colors: [green, teal]}
         back: {subject: The value in ornaments}
@@ -59,6 +62,7 @@ series:
         words: [PIĘĆDZIESIĄT ZŁOTYCH]
         pick: '102'
         years: [1941, 1941]
+        size: [180, 100]
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: 'A farmer, a statue and Emilia Plater', colors: [teal, blue]}
         back: {subject: The Cloth Hall in Kraków}
@@ -69,6 +73,7 @@ series:
         words: [STO ZŁOTYCH]
         pick: '103'
         years: [1941, 1941]
+        size: [187, 98]
         estimates: {F: 1.5, XF: 4, UNC: 12}
         front: {subject: The value in ornaments, colors: [brown]}
         back: {subject: The church towers of Lwów}
@@ -79,6 +84,7 @@ series:
         words: [PIĘĆSET ZŁOTYCH]
         pick: '98'
         years: [1940, 1940]
+        size: [181, 100]
         estimates: {F: 4, XF: 12, UNC: 30}
         front: {subject: A highlander of the Tatras, colors: [olive, gray]}
         back: {subject: The Morskie Oko lake}

@@ -17,6 +17,7 @@ series:
     years: [1919, 1923]
     calendar: gregorian
     tender: withdrawn
+    printer: vienna-and-warsaw-printers
     rarity: common
     material: paper
     front:

@@ -83,6 +83,7 @@ series:
         pick: '191'
         years: [1996, 1998]
         size: [153, 75]
+        printer: de-la-rue
         estimates: {XF: 70, UNC: 120}
         front: {subject: Henry the Navigator, colors: [brown, purple], text: [INFANTE D. HENRIQUE]}
         back: {subject: A caravel}
@@ -176,6 +177,7 @@ series:
         pick: '168'
         years: [1964, 1968]
         size: [142, 70]
+        printer: enschede
         estimates: {F: 2, XF: 6, UNC: 15}
         front: {subject: Queen Saint Isabel, colors: [brown], text: [RAINHA SANTA ISABEL, 28 DE FEVEREIRO DE 1964]}
         back: {subject: An old view of Coimbra}
@@ -199,6 +201,7 @@ series:
         pick: '178'
         years: [1980, 1985]
         size: [149, 74]
+        printer: enschede
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: The poet Bocage, text: [BOCAGE], colors: [blue]}
         back: {subject: The Rossio square in Lisbon}
@@ -233,6 +236,7 @@ series:
         pick: '177'
         years: [1979, 1979]
         size: [156, 78]
+        printer: enschede
         estimates: {F: 5, XF: 14, UNC: 35}
         front: {subject: Francisco Sanches and a plan of Braga, colors: [brown], text: [FRANCISCO SANCHES]}
         back: {subject: A square in old Braga}
@@ -254,6 +258,7 @@ series:
         words: [MIL ESCUDOS]
         pick: '172'
         years: [1967, 1967]
+        printer: enschede
         estimates: {F: 6, XF: 20, UNC: 50}
         front: {subject: Queen Maria II, colors: [blue, purple], text: [D. MARIA II, 19 DE MAIO DE 1967]}
         back: {subject: The bank's building in Lisbon}
@@ -264,6 +269,7 @@ series:
         words: [MIL ESCUDOS]
         pick: '175'
         years: [1968, 1982]
+        printer: bradbury-wilkinson
         estimates: {F: 6, XF: 18, UNC: 42}
         front: {subject: King Pedro V, colors: [blue], text: [D. PEDRO V]}
         back: {subject: The opening of Portugal's first railway}
@@ -296,6 +302,7 @@ series:
         pick: '182'
         years: [1980, 1986]
         size: [170, 75]
+        printer: de-la-rue
         estimates: {F: 22, XF: 50, UNC: 110}
         front: {subject: António Sérgio, colors: [brown], text: [ANTÓNIO SÉRGIO]}
         back: {subject: Sérgio walking}

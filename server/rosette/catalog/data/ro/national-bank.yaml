@@ -349,8 +349,9 @@ series:
         value: 5
         words: [CINCI LEI]
         pick: '93'
+        size: [124, 62]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The socialist arms, colors: [brown, blue]}
+        front: {subject: The socialist arms, colors: [brown, blue], numerals: [top-left, top-right, bottom-left, bottom-right]}
         back: {subject: Ships in the port of Constanța}
         history: Constanța, on the Black Sea, is Romania's main port. Like the other values, the note kept the date 1966
           throughout the twenty-four years of Ceaușescu's rule.
@@ -381,6 +382,7 @@ series:
         words: [CINCIZECI LEI]
         pick: '96'
         years: [1966, 1989]
+        size: [145, 72]
         estimates: {F: 1, XF: 2.5, UNC: 7}
         front: {subject: Alexandru Ioan Cuza, colors: [teal, green]}
         back: {subject: The Palace of Culture in Iași}
@@ -393,6 +395,7 @@ series:
         words: [UNA SUTĂ LEI]
         pick: '97'
         years: [1966, 1989]
+        size: [153, 74]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Nicolae Bălcescu, colors: [blue], numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [
                 top]}
@@ -425,6 +428,7 @@ series:
         words: [DOUĂ SUTE LEI]
         pick: '100'
         years: [1992, 1992]
+        size: [155, 76]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: 'Grigore Antipa, with a steamer and a lighthouse', colors: [brown, blue], numerals: [top-right,
                 bottom-left, bottom-right]}

@@ -4,6 +4,7 @@ country: Tajikistan
 country_code: TJ
 region: Asia
 years: [1994, null]
+pauses: [[1995, 1998]]
 printed_names: [БОНКИ МИЛЛИИ ТОҶИКИСТОН, БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, NATIONAL BANK OF TAJIKISTAN]
 languages: [en]
 currencies:

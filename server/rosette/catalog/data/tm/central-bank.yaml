@@ -4,6 +4,7 @@ country: Turkmenistan
 country_code: TM
 region: Asia
 years: [1993, null]
+pauses: [[2006, 2008]]
 printed_names: [TÜRKMENISTANYŇ MERKEZI BANKY, TÜRKMENISTANYÑ MERKEZI DÖWLET BANKY]
 currencies:
   tmt: {code: TMT, unit: Manat, plural: Manat, printed: [MANAT]}

@@ -581,6 +581,7 @@ series:
         words: [İKİ BUÇUK TÜRK LİRASI]
         pick: '150'
         years: [1952, 1960]
+        printer: de-la-rue-and-harrison
         estimates: {F: 8, XF: 40, UNC: 120}
         front: {subject: Atatürk, colors: [purple]}
         back: {subject: The central bank's building in Ankara}
@@ -591,6 +592,7 @@ series:
         words: [BEŞ TÜRK LİRASI]
         pick: '154'
         years: [1952, 1968]
+        printer: turkey-contractors
         estimates: {F: 6, XF: 30, UNC: 90}
         front: {subject: Atatürk, colors: [blue]}
         back: {subject: Three women with baskets of hazelnuts}
@@ -601,6 +603,7 @@ series:
         words: [ON TÜRK LİRASI]
         pick: '156'
         years: [1952, 1966]
+        printer: turkey-contractors
         estimates: {F: 6, XF: 30, UNC: 100}
         front: {subject: Atatürk, colors: [green]}
         back: {subject: The bridge over the Meriç at Edirne}
@@ -611,6 +614,7 @@ series:
         words: [ELLİ TÜRK LİRASI]
         pick: 187A
         years: [1951, 1976]
+        printer: turkey-contractors
         estimates: {F: 5, XF: 20, UNC: 60}
         front: {subject: Atatürk, colors: [brown]}
         back: {subject: A soldier from the Victory Monument in Ankara}
@@ -621,6 +625,7 @@ series:
         words: [YÜZ TÜRK LİRASI]
         pick: '167'
         years: [1952, 1972]
+        printer: turkey-contractors
         estimates: {F: 12, XF: 50, UNC: 150}
         front: {subject: Atatürk, colors: [olive, green]}
         back: {subject: The Youth Park in Ankara}

@@ -4,6 +4,7 @@ country: Uzbekistan
 country_code: UZ
 region: Asia
 years: [1992, null]
+pauses: [[1995, 1996]]
 printed_names: [ЎЗБЕКИСТОН РЕСПУБЛИКАСИ МАРКАЗИЙ БАНКИ, O'ZBEKISTON RESPUBLIKASI MARKAZIY BANKI, ЎЗБЕКИСТОН ДАВЛАТ БАНКИ]
 currencies:
   uzs: {code: UZS, unit: Sum, plural: Sum, printed: [СЎМ, SO'M]}

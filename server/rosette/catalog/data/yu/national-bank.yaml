@@ -194,6 +194,7 @@ series:
         words: [DVADESET HILJADA DINARA]
         pick: '95'
         years: [1987, 1987]
+        size: [169.5, 77.5]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
         front: {subject: A miner, colors: [brown], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left], name_at: [
                 top]}
@@ -206,6 +207,7 @@ series:
         words: [PEDESET HILJADA DINARA]
         pick: '96'
         years: [1988, 1988]
+        size: [174.5, 80]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A young woman, colors: [green, blue], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left],
             name_at: [top]}
@@ -218,6 +220,7 @@ series:
         words: [STO HILJADA DINARA]
         pick: '97'
         years: [1989, 1989]
+        size: [179.5, 82.5]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A girl, colors: [red, purple], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left], name_at: [
             top]}
