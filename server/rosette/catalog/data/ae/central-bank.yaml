@@ -4,6 +4,7 @@ country: United Arab Emirates
 country_code: AE
 region: Asia
 years: [1973, null]
+pauses: [[2019, 2020]]
 printed_names: [UNITED ARAB EMIRATES CENTRAL BANK, CENTRAL BANK OF THE U.A.E., UNITED ARAB EMIRATES CURRENCY BOARD, مصرف الإمارات
       العربية المتحدة المركزي, CENTRAL BANK OF THE UNITED ARAB EMIRATES]
 languages: [ar, en]
@@ -263,6 +264,7 @@ series:
         value: 50
         words: [Fifty Dirhams, خمسون درهماً]
         pick: '4'
+        size: [163, 72]
         rarity: scarce
         estimates: {F: 90, XF: 260, UNC: 700}
         front: {colors: [red]}
@@ -274,6 +276,7 @@ series:
         value: 100
         words: [One Hundred Dirhams, مائة درهم]
         pick: '5'
+        size: [166, 73]
         rarity: scarce
         estimates: {F: 110, XF: 320, UNC: 850}
         front: {colors: [olive, green]}

@@ -4,6 +4,7 @@ country: Afghanistan
 country_code: AF
 region: Asia
 years: [1939, null]
+pauses: [[1962, 1966], [1968, 1972], [1994, 2001]]
 printed_names: [DA AFGHANISTAN BANK, د افغانستان بانک]
 languages: [fa_AF, en]
 currencies:
@@ -180,6 +181,7 @@ series:
         words: [50 AFGHANIS]
         pick: '57'
         years: [1979, 1991]
+        size: [133, 58]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The bank's seal, colors: [teal, green]}
         back: {subject: The Darul Aman Palace}
@@ -241,6 +243,7 @@ series:
         words: [10000 AFGHANIS]
         pick: '63'
         years: [1993, 1993]
+        size: [171, 76]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The Great Mosque of Herat, colors: [teal, blue, green], numerals: [top-left, bottom-left, bottom-right]}
         back: {subject: The arch of Qala-e-Bost, numerals: [top-left, left, bottom-right]}

@@ -164,6 +164,7 @@ series:
         words: [FIVE TAKA]
         pick: '25'
         years: [1978, 2009]
+        size: [119, 64]
         estimates: {VF: 0.5, UNC: 1}
         front: {subject: The mihrab of the Kusumba Mosque, colors: [brown], numerals: [top-left, top-right, bottom-left,
                 bottom-right]}
@@ -196,6 +197,7 @@ series:
         years: [2002, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
+        size: [122, 59]
         estimates: {VF: 0.5, UNC: 1}
         front: {subject: The Baitul Mukarram mosque, colors: [pink, red], numerals: [top-left, bottom-right]}
         back: {subject: The National Parliament and the Martyrs' Memorial, numerals: [top-left, bottom-right], name_at: [top],
@@ -316,6 +318,8 @@ series:
         pick: '23'
         years: [1979, 1987]
         calendar: none
+        printer: de-la-rue
+        size: [153, 70]
         estimates: {F: 3, XF: 9, UNC: 22}
         front: {subject: The Sat Gambuj Mosque in Dhaka, colors: [orange]}
         back: {subject: Women picking tea}
@@ -381,6 +385,7 @@ series:
         calendar: gregorian
         printer: note-printing-australia
         material: polymer
+        size: [152, 64]
         estimates: {VF: 1, UNC: 3}
         front: {subject: Sheikh Mujibur Rahman and the Baitul Mukarram mosque, colors: [pink, brown]}
         back: {subject: The National Parliament}
@@ -603,6 +608,7 @@ series:
         words: [FIVE TAKA]
         pick: '13'
         years: [1973, 1975]
+        printer: bradbury-wilkinson
         estimates: {F: 2, XF: 7, UNC: 18}
         front: {colors: [red]}
         back: {subject: A riverside factory}
@@ -614,6 +620,7 @@ series:
         words: [TEN TAKA]
         pick: '14'
         years: [1973, 1975]
+        printer: bradbury-wilkinson
         estimates: {F: 3, XF: 10, UNC: 28}
         front: {colors: [green]}
         back: {subject: The rice harvest}

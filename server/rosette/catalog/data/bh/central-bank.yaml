@@ -162,6 +162,7 @@ series:
     name: Second issue
     years: [1978, 1993]
     calendar: none
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [مؤسسة نقد البحرين]}
@@ -237,6 +238,7 @@ series:
     name: Currency Board issue
     years: [1965, 1978]
     calendar: none
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {subject: Dhows and the state arms, text: [مجلس نقد البحرين]}
@@ -281,6 +283,7 @@ series:
         label: ½ Dinar
         words: [HALF DINAR, نصف دينار]
         pick: '3'
+        size: [143, 62]
         estimates: {F: 4, XF: 12, UNC: 36}
         front: {colors: [purple]}
         back: {subject: Ships at Mina Salman}

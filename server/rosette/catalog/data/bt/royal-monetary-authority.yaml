@@ -4,6 +4,7 @@ country: Bhutan
 country_code: BT
 region: Asia
 years: [1974, null]
+pauses: [[1979, 1980], [1982, 1984], [2001, 2005]]
 printed_names: [ROYAL MONETARY AUTHORITY OF BHUTAN, ROYAL GOVERNMENT OF BHUTAN, BANK OF BHUTAN]
 languages: [en]
 currencies:
@@ -59,6 +60,7 @@ series:
         value: 5
         words: [FIVE NGULTRUM]
         pick: '28'
+        printer: de-la-rue-and-successors
         size: [125, 60]
         estimates: {UNC: 0.7}
         front:
@@ -91,6 +93,7 @@ series:
         value: 20
         words: [TWENTY NGULTRUM]
         pick: '30'
+        printer: de-la-rue-and-successors
         size: [130, 65]
         estimates: {UNC: 1.5}
         front: {subject: King Jigme Dorji Wangchuck, colors: [green, yellow]}
@@ -105,6 +108,7 @@ series:
         words: [FIFTY NGULTRUM]
         pick: '31'
         years: [2008, null]
+        size: [145, 70]
         estimates: {UNC: 3}
         front: {subject: King Jigme Khesar Namgyel Wangchuck, colors: [pink, red, orange]}
         back: {subject: Trongsa Dzong}
@@ -127,6 +131,7 @@ series:
         value: 500
         words: [FIVE HUNDRED NGULTRUM]
         pick: '33'
+        size: [155, 70]
         estimates: {UNC: 14}
         front: {subject: King Ugyen Wangchuck, colors: [red, orange]}
         back: {subject: Punakha Dzong}
@@ -138,6 +143,7 @@ series:
         words: [ONE THOUSAND NGULTRUM]
         pick: '34'
         years: [2008, null]
+        size: [165, 70]
         estimates: {UNC: 25}
         front: {subject: King Jigme Khesar Namgyel Wangchuck, colors: [yellow, orange]}
         back: {subject: Tashichho Dzong in Thimphu}
@@ -167,6 +173,7 @@ series:
         words: [ONE NGULTRUM]
         pick: '12'
         years: [1986, 1990]
+        size: [114, 62]
         estimates: {UNC: 1}
         front: {subject: Two dragons and the royal crest, colors: [blue, orange]}
         back: {subject: Simtokha Dzong, text: [SIMTOKHA DZONG]}
@@ -177,6 +184,7 @@ series:
         words: [TWO NGULTRUM]
         pick: '13'
         years: [1986, 1990]
+        size: [114, 62]
         estimates: {UNC: 1.5}
         front: {subject: Two dragons and the royal crest, colors: [brown, green]}
         back: {subject: Simtokha Dzong, text: [SIMTOKHA DZONG]}
@@ -187,6 +195,7 @@ series:
         words: [FIVE NGULTRUM]
         pick: '14'
         years: [1985, 1990]
+        size: [130, 62]
         estimates: {UNC: 2}
         front: {subject: Two mythical birds and the royal crest, colors: [brown]}
         back: {subject: Paro Dzong}
@@ -198,6 +207,7 @@ series:
         words: [TEN NGULTRUM]
         pick: '15'
         years: [1986, 2000]
+        size: [140, 70]
         estimates: {UNC: 3}
         front: {subject: King Jigme Singye Wangchuck, colors: [purple]}
         back: {subject: Paro Dzong}
@@ -209,6 +219,7 @@ series:
         words: [TWENTY NGULTRUM]
         pick: '16'
         years: [1986, 2000]
+        size: [152, 70]
         estimates: {UNC: 4}
         front: {subject: King Jigme Dorji Wangchuck, colors: [olive, green]}
         back: {subject: Punakha Dzong}
@@ -220,6 +231,7 @@ series:
         words: [FIFTY NGULTRUM]
         pick: '17'
         years: [1986, 2000]
+        size: [155, 70]
         estimates: {UNC: 7}
         front: {subject: King Jigme Dorji Wangchuck, colors: [purple, brown]}
         back: {subject: Trongsa Dzong}
@@ -231,6 +243,7 @@ series:
         words: [ONE HUNDRED NGULTRUM]
         pick: '18'
         years: [1986, 2000]
+        size: [161, 70]
         estimates: {UNC: 10}
         front: {subject: King Jigme Singye Wangchuck, colors: [green, brown]}
         back: {subject: Tashichho Dzong in Thimphu}
@@ -242,6 +255,7 @@ series:
         words: [FIVE HUNDRED NGULTRUM]
         pick: '21'
         years: [1994, 2000]
+        size: [160, 70]
         estimates: {UNC: 35}
         front: {subject: King Ugyen Wangchuck, colors: [red, orange]}
         back: {subject: Punakha Dzong}

@@ -4,6 +4,7 @@ country: Algeria
 country_code: DZ
 region: Africa
 years: [1964, null]
+pauses: [[1965, 1969], [1971, 1976], [1978, 1980], [1984, 1991]]
 printed_names: [بنك الجزائر, البنك المركزي الجزائري, BANQUE CENTRALE D'ALGÉRIE]
 languages: [ar, fr]
 currencies:
@@ -213,6 +214,7 @@ series:
         words: [خمسون دينارا]
         pick: '130'
         years: [1977, 1977]
+        size: [145, 66]
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: A shepherd with his flock, colors: [green]}
         back: {subject: Farm machinery at work}
@@ -263,6 +265,7 @@ series:
         words: [CINQ DINARS, خمسة دنانير]
         pick: '122'
         years: [1964, 1964]
+        printer: banque-de-france
         estimates: {F: 12, XF: 45, UNC: 150}
         front: {subject: A vulture and an eagle, colors: [purple]}
         back: {subject: Sheep and goats}
@@ -274,6 +277,8 @@ series:
         words: [DIX DINARS, عشرة دنانير]
         pick: '123'
         years: [1964, 1964]
+        printer: banque-de-france
+        size: [181, 93]
         estimates: {F: 5, XF: 18, UNC: 55}
         front: {subject: Storks and a minaret at Tlemcen, colors: [purple, pink]}
         back: {subject: Carpet weavers}
@@ -285,6 +290,7 @@ series:
         words: [CINQUANTE DINARS, خمسون دينارا]
         pick: '124'
         years: [1964, 1964]
+        printer: banque-de-france
         estimates: {F: 6, XF: 20, UNC: 60}
         front: {subject: Mountain sheep, colors: [brown]}
         back: {subject: A camel caravan}
@@ -296,6 +302,7 @@ series:
         words: [CENT DINARS, مائة دينار]
         pick: '125'
         years: [1964, 1964]
+        printer: banque-de-france
         estimates: {F: 6, XF: 20, UNC: 55}
         front: {subject: Ships in the port of Algiers}
         back: {subject: A view of Algiers}

@@ -311,6 +311,7 @@ series:
     years: [1967, 1978]
     calendar: gregorian
     tender: withdrawn
+    printer: central-bank-of-egypt
     material: paper
     rarity: common
     front: {text: [البنك المركزي المصري, المحافظ]}

@@ -37,6 +37,7 @@ series:
         words: [5 PIASTRES, خمسة قروش]
         pick: '182'
         years: [1971, 1996]
+        printer: egypt-government-presses
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
         front: {subject: Queen Nefertiti, colors: [purple]}
         history: >-
@@ -47,6 +48,7 @@ series:
         words: [10 PIASTRES, عشرة قروش]
         pick: '183'
         years: [1971, 1996]
+        printer: egypt-government-presses
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
         front: {subject: A group of citizens with a flag, colors: [black, gray]}
         history: >-
@@ -57,6 +59,7 @@ series:
         words: [5 PIASTRES, خمسة قروش]
         pick: '188'
         years: [1997, 2002]
+        printer: egypt-postal-printing-house
         size: [96, 56]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: Queen Nefertiti}
@@ -68,6 +71,7 @@ series:
         words: [10 PIASTRES, عشرة قروش]
         pick: '189'
         years: [1997, 2006]
+        printer: egypt-postal-printing-house
         size: [117, 62]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front: {subject: The Sphinx and the pyramids of Giza}

@@ -4,6 +4,7 @@ country: Israel
 country_code: IL
 region: Asia
 years: [1955, null]
+pauses: [[1956, 1957], [1969, 1972], [1976, 1977], [1980, 1981], [1996, 1997]]
 printed_names: [בנק ישראל, BANK OF ISRAEL, بنك إسرائيل]
 languages: [he, en]
 currencies:
@@ -355,7 +356,7 @@ series:
         pick: '35'
         years: [1968, 1968]
         printer: enschede
-        size: [160, 82]
+        size: [160, 80]
         estimates: {F: 1, XF: 2, UNC: 6}
         front: {subject: Chaim Nachman Bialik, colors: [purple, yellow]}
         back: {subject: Bialik's house in Tel Aviv}
@@ -415,6 +416,8 @@ series:
         words: [חמישים לירות ישראליות]
         pick: '36'
         years: [1968, 1968]
+        printer: enschede
+        size: [170, 85]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: Chaim Weizmann, colors: [brown, green]}
         back: {subject: The Knesset}
@@ -426,6 +429,7 @@ series:
         words: [מאה לירות ישראליות]
         pick: '37'
         years: [1968, 1968]
+        printer: enschede
         estimates: {F: 2, XF: 5, UNC: 14}
         front: {subject: Theodor Herzl, colors: [blue, green]}
         back: {subject: The state emblem and the symbols of the twelve tribes}
@@ -629,6 +633,7 @@ series:
         value: 5
         words: [חמש לירות ישראליות, FIVE ISRAEL POUNDS]
         pick: '26'
+        size: [140, 78]
         estimates: {F: 12, XF: 35, UNC: 100}
         front: {subject: A settlement in the Negev, colors: [brown]}
         history: >-
@@ -648,6 +653,7 @@ series:
         value: 50
         words: [חמישים לירות ישראליות, FIFTY ISRAEL POUNDS]
         pick: '28'
+        size: [160, 87]
         rarity: scarce
         estimates: {F: 25, XF: 80, UNC: 220}
         front: {subject: The road to Jerusalem, colors: [blue]}

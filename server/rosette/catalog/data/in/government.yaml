@@ -4,6 +4,7 @@ country: India
 country_code: IN
 region: Asia
 years: [1861, null]
+pauses: [[1995, 2014], [2021, 2026]]
 printed_names: [GOVERNMENT OF INDIA, भारत सरकार]
 languages: [en_IN, hi]
 currencies:

@@ -4,6 +4,7 @@ country: Iraq
 country_code: IQ
 region: Asia
 years: [1956, null]
+pauses: [[1987, 1989], [1996, 2000]]
 printed_names: [CENTRAL BANK OF IRAQ, البنك المركزي العراقي]
 languages: [ar, en]
 currencies:
@@ -439,6 +440,7 @@ series:
     years: [1969, 1978]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [البنك المركزي العراقي], name_at: [top]}

@@ -298,6 +298,7 @@ series:
         words: [FIVE THOUSAND RIALS, پنج هزار ریال]
         pick: '139'
         years: [1983, 1993]
+        size: [154, 75]
         estimates: {VF: 2, UNC: 6}
         front: {subject: Marchers carrying Khomeini's picture, colors: [red]}
         back: {subject: The shrine of Fatima Masumeh in Qom}
@@ -332,6 +333,7 @@ series:
         words: [TEN THOUSAND RIALS, ده هزار ریال]
         pick: '134'
         years: [1982, 1992]
+        size: [160, 77]
         estimates: {VF: 5, UNC: 16}
         front: {subject: Marchers carrying Khomeini's picture, colors: [blue, green]}
         back: {subject: The shrine of Imam Reza in Mashhad}
@@ -510,6 +512,7 @@ series:
         value: 1000000
         words: [ONE MILLION RIALS, یک میلیون ریال]
         years: [2010, 2010]
+        size: [160, 75]
         estimates: {UNC: 6}
         front: {subject: The Tachara palace at Persepolis, colors: [brown, blue]}
         history: >-
@@ -519,6 +522,7 @@ series:
         value: 1000000
         words: [ONE MILLION RIALS, یک میلیون ریال]
         years: [2020, null]
+        size: [156, 71]
         estimates: {UNC: 4}
         front: {subject: The Tachara palace at Persepolis}
         back: {subject: A refinery}
@@ -563,6 +567,7 @@ series:
         value: 10000
         words: [TEN THOUSAND RIALS, ده هزار ریال]
         years: [2022, null]
+        size: [156, 71]
         estimates: {UNC: 0.8}
         back: {subject: The mausoleum of Avicenna in Hamadan}
         history: >-
@@ -572,6 +577,7 @@ series:
         value: 20000
         words: [TWENTY THOUSAND RIALS, بیست هزار ریال]
         years: [2022, null]
+        size: [156, 71]
         estimates: {UNC: 1}
         front:
           colors: [blue]
@@ -589,6 +595,7 @@ series:
       - id: ir-2021-50000
         value: 50000
         words: [FIFTY THOUSAND RIALS, پنجاه هزار ریال]
+        size: [156, 71]
         estimates: {UNC: 1.2}
         back: {subject: The tomb of Hafez in Shiraz}
         history: >-
@@ -597,6 +604,7 @@ series:
       - id: ir-2021-100000
         value: 100000
         words: [ONE HUNDRED THOUSAND RIALS, یکصد هزار ریال]
+        size: [156, 71]
         estimates: {UNC: 1.5}
         front: {colors: [green]}
         back: {subject: The tomb of Saadi in Shiraz}

@@ -174,6 +174,7 @@ series:
         words: [HALF DINAR, نصف دينار]
         pick: '28'
         years: [1992, 1997]
+        size: [131, 62]
         estimates: {VF: 1.5, UNC: 5}
         front: {colors: [brown, purple]}
         back: {subject: Qusayr Amra}
@@ -184,6 +185,7 @@ series:
         value: 1
         words: [ONE DINAR, دينار واحد]
         pick: '29'
+        size: [137, 66]
         estimates: {VF: 2, UNC: 6}
         front: {colors: [green, olive]}
         back: {subject: The ruins of Jerash}
@@ -195,6 +197,7 @@ series:
         words: [FIVE DINARS, خمسة دنانير]
         pick: '30'
         years: [1992, 1997]
+        size: [144, 70]
         estimates: {VF: 8, UNC: 20}
         front: {colors: [red, orange]}
         back: {subject: The Treasury at Petra}
@@ -206,6 +209,7 @@ series:
         words: [TEN DINARS, عشرة دنانير]
         pick: '31'
         years: [1992, 2001]
+        size: [149, 74]
         estimates: {VF: 15, UNC: 38}
         front: {colors: [blue]}
         back: {subject: Ajloun Castle}
@@ -217,6 +221,7 @@ series:
         words: [TWENTY DINARS, عشرون ديناراً]
         pick: '32'
         years: [1992, 2001]
+        size: [155, 78]
         estimates: {VF: 30, UNC: 70}
         front: {colors: [brown, green]}
         back: {subject: The Dome of the Rock}
@@ -259,6 +264,7 @@ series:
         label: ½ Dinar
         words: [HALF DINAR, نصف دينار]
         pick: '17'
+        size: [136, 67.5]
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front: {colors: [brown]}
         back: {subject: The forum at Jerash}
@@ -269,6 +275,7 @@ series:
         value: 1
         words: [ONE DINAR, دينار واحد]
         pick: '18'
+        size: [144, 71.5]
         estimates: {F: 2, XF: 5, UNC: 14}
         front: {colors: [green]}
         back: {subject: The Dome of the Rock}
@@ -279,6 +286,7 @@ series:
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
         pick: '19'
+        size: [152, 76]
         estimates: {F: 6, XF: 14, UNC: 35}
         front: {colors: [red]}
         back: {subject: The Treasury at Petra}
@@ -288,6 +296,7 @@ series:
         value: 10
         words: [TEN DINARS, عشرة دنانير]
         pick: '20'
+        size: [160, 80]
         estimates: {F: 12, XF: 28, UNC: 65}
         front: {colors: [blue]}
         back: {subject: The Roman theater in Amman}
@@ -300,6 +309,7 @@ series:
         pick: '21'
         years: [1977, 1988]
         calendar: gregorian
+        size: [168, 84]
         estimates: {F: 25, XF: 55, UNC: 130}
         front: {colors: [brown]}
         back: {subject: The power station at Zarqa}

@@ -136,6 +136,7 @@ series:
         value: 1
         words: [One Dinar, دينار واحد]
         pick: '13'
+        size: [138, 68]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: The state emblem and a telecommunications center, colors: [red, purple]}
         back: {subject: The Red Fort at Jahra}
@@ -157,6 +158,7 @@ series:
         label: ½ Dinar
         words: [Half Dinar, نصف دينار]
         pick: '12'
+        size: [127, 68]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: The state emblem and the Kuwait Towers, colors: [purple]}
         back: {subject: The port of Shuwaikh}

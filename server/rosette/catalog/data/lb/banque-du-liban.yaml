@@ -4,6 +4,7 @@ country: Lebanon
 country_code: LB
 region: Asia
 years: [1964, null]
+pauses: [[2002, 2003]]
 printed_names: [BANQUE DU LIBAN, مصرف لبنان]
 languages: [ar, fr]
 currencies:
@@ -36,6 +37,7 @@ series:
         words: [UNE LIVRE, ليرة واحدة]
         pick: '61'
         years: [1964, 1980]
+        size: [135, 65]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: The columns of the Temple of Jupiter at Baalbek, colors: [brown, blue]}
         back: {subject: The Jeita Grotto}
@@ -46,6 +48,7 @@ series:
         words: [CINQ LIVRES, خمس ليرات]
         pick: '62'
         years: [1964, 1986]
+        size: [140, 70]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The National Museum in Beirut, colors: [green]}
         back: {subject: A bridge over the Dog River}
@@ -56,6 +59,7 @@ series:
         words: [DIX LIVRES, عشر ليرات]
         pick: '63'
         years: [1964, 1986]
+        size: [145, 75]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The ruins of Anjar, colors: [purple]}
         back: {subject: The Pigeon Rocks at Raouché}
@@ -66,6 +70,7 @@ series:
         words: [VINGT-CINQ LIVRES, خمس وعشرون ليرة]
         pick: '64'
         years: [1964, 1983]
+        size: [150, 80]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: The Sea Castle at Sidon, colors: [brown]}
         back: {subject: Mseilha Fort}
@@ -76,6 +81,7 @@ series:
         words: [CINQUANTE LIVRES, خمسون ليرة]
         pick: '65'
         years: [1964, 1988]
+        size: [155, 85]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The Temple of Bacchus at Baalbek, colors: [green, teal]}
         back: {subject: The citadel of Tripoli}
@@ -86,6 +92,7 @@ series:
         words: [CENT LIVRES, مئة ليرة]
         pick: '66'
         years: [1964, 1988]
+        size: [160, 90]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: The Beiteddine Palace, colors: [blue]}
         back: {subject: Cedars in the snow}
@@ -96,6 +103,7 @@ series:
         words: [DEUX CENT CINQUANTE LIVRES, مئتان وخمسون ليرة]
         pick: '67'
         years: [1978, 1988]
+        size: [165, 94]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: Ruins at Tyre, colors: [green, blue, gray]}
         back: {subject: Roman ruins}
@@ -107,6 +115,7 @@ series:
         words: [CINQ CENTS LIVRES, خمسمئة ليرة]
         pick: '68'
         years: [1988, 1988]
+        size: [156, 67]
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: A view of Beirut, colors: [brown, olive]}
         back: {subject: Columns and carvings at Baalbek}
@@ -117,6 +126,7 @@ series:
         words: [MILLE LIVRES, ألف ليرة]
         pick: '69'
         years: [1988, 1992]
+        size: [156, 67]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A map of Lebanon, colors: [blue, green]}
         back: {subject: Ancient columns and the central bank}

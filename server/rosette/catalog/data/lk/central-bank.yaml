@@ -4,6 +4,7 @@ country: Sri Lanka
 country_code: LK
 region: Asia
 years: [1950, null]
+pauses: [[2007, 2009]]
 printed_names: [CENTRAL BANK OF SRI LANKA, CENTRAL BANK OF CEYLON, ශ්‍රී ලංකා මහ බැංකුව]
 languages: [en]
 currencies:
@@ -167,6 +168,7 @@ series:
         value: 500
         words: [Five Hundred Rupees]
         pick: '119'
+        size: [150, 75]
         estimates: {UNC: 10}
         front: {subject: Kandyan dancers and drummers, colors: [orange, purple]}
         back: {subject: The Abhayagiri stupa and orchids}
@@ -176,6 +178,7 @@ series:
         value: 1000
         words: [One Thousand Rupees]
         pick: '120'
+        size: [157, 78]
         estimates: {UNC: 18}
         front: {subject: An elephant and its keeper, colors: [green]}
         back: {subject: Peacocks and the Temple of the Tooth}
@@ -186,6 +189,7 @@ series:
         words: [Two Thousand Rupees]
         pick: '121'
         years: [2005, 2006]
+        size: [164, 82]
         estimates: {VF: 10, UNC: 24}
         front: {subject: The rock fortress of Sigiriya, colors: [orange, pink]}
         back: {subject: A maiden from the Sigiriya frescoes}
@@ -319,6 +323,7 @@ series:
         words: [Twenty Rupees]
         pick: '93'
         years: [1982, 1990]
+        size: [137, 70]
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: A moonstone at Anuradhapura, colors: [purple]}
         back: {subject: The Thuparama stupa}

@@ -4,6 +4,7 @@ country: Libya
 country_code: LY
 region: Africa
 years: [1956, null]
+pauses: [[1985, 1987], [2005, 2007]]
 printed_names: [CENTRAL BANK OF LIBYA, BANK OF LIBYA, مصرف ليبيا المركزي]
 languages: [ar, en]
 currencies:
@@ -37,6 +38,7 @@ series:
         words: [One Dinar, دينار واحد]
         pick: '76'
         years: [2013, 2013]
+        size: [130, 65]
         estimates: {UNC: 2}
         front: {subject: A crowd waving the flag, colors: [purple]}
         back: {subject: The flag and doves}
@@ -53,6 +55,7 @@ series:
         years: [2019, null]
         printer: de-la-rue
         material: polymer
+        size: [130, 65]
         estimates: {UNC: 1.5}
         front: {subject: The central bank in Tripoli, colors: [blue]}
         back: {subject: The Brega refinery and the Arch of Marcus Aurelius}
@@ -66,6 +69,7 @@ series:
         words: [Five Dinars, خمسة دنانير]
         pick: '81'
         years: [2015, 2015]
+        size: [136, 68]
         estimates: {UNC: 4}
         front: {subject: The Ottoman clock tower in Tripoli, colors: [brown, orange]}
         back: {subject: The Temple of Zeus at Cyrene}
@@ -154,6 +158,7 @@ series:
     years: [2008, 2012]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [مصرف ليبيا المركزي]}
@@ -173,6 +178,7 @@ series:
         words: [دينار واحد]
         pick: '71'
         years: [2009, 2011]
+        size: [130, 65]
         estimates: {VF: 1, UNC: 3}
         front:
           subject: Muammar Gaddafi
@@ -238,6 +244,7 @@ series:
     years: [1988, 2004]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [مصرف ليبيا المركزي]}
@@ -326,6 +333,7 @@ series:
     years: [1980, 1984]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [مصرف ليبيا المركزي]}

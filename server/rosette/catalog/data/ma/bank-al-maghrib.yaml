@@ -4,6 +4,7 @@ country: Morocco
 country_code: MA
 region: Africa
 years: [1960, null]
+pauses: [[2003, 2004], [2006, 2011]]
 printed_names: [BANK AL-MAGHRIB, BANQUE DU MAROC, بنك المغرب]
 languages: [ar, fr]
 currencies:
@@ -348,6 +349,7 @@ series:
         words: [CINQ DIRHAMS, خمسة دراهم]
         pick: '56'
         years: [1970, 1970]
+        size: [140, 70]
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front: {colors: [purple]}
         back: {subject: A processing plant}

@@ -66,7 +66,7 @@ series:
       - id: om-2020-1
         value: 1
         words: [ONE RIAL, ريال واحد]
-        size: [156, 75]
+        size: [144, 76]
         estimates: {UNC: 5}
         front: {subject: The Oman Across Ages Museum, colors: [red, pink]}
         back: {subject: Khasab Castle and a khanjar}
@@ -84,6 +84,7 @@ series:
       - id: om-2020-10
         value: 10
         words: [TEN RIALS, عشرة ريالات]
+        size: [159, 76]
         estimates: {UNC: 36}
         front: {subject: Sultan Haitham, colors: [brown]}
         back: {subject: The Sultan Qaboos Grand Mosque}
@@ -115,6 +116,7 @@ series:
     years: [1995, 2019]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {text: [البنك المركزي العماني], name_at: [top]}
@@ -135,7 +137,7 @@ series:
         label: 100 Baisa
         words: [ONE HUNDRED BAISA, مائة بيسة]
         pick: '31'
-        size: [140, 72]
+        size: [122, 64]
         estimates: {VF: 0.5, UNC: 1.5}
         front:
           subject: Sultan Qaboos and an irrigation channel
@@ -158,6 +160,7 @@ series:
         label: 200 Baisa
         words: [TWO HUNDRED BAISA, مائتا بيسة]
         pick: '32'
+        size: [129, 64]
         estimates: {VF: 1, UNC: 3}
         front: {subject: Sultan Qaboos and airport terminals, colors: [blue]}
         back: {subject: A port and a marine science center, text: ['1995']}
@@ -169,6 +172,7 @@ series:
         label: ½ Rial
         words: [HALF RIAL, نصف ريال]
         pick: '33'
+        size: [136, 64]
         estimates: {VF: 1.5, UNC: 4}
         front: {subject: Sultan Qaboos and Bahla Fort, colors: [brown, purple]}
         back: {subject: The forts of Al Hazm and Nakhal, text: ['1995']}
@@ -178,6 +182,7 @@ series:
         value: 1
         words: [ONE RIAL, ريال واحد]
         pick: '34'
+        size: [146, 76]
         estimates: {VF: 2.5, UNC: 7}
         front: {subject: Sultan Qaboos and a sports complex, colors: [purple]}
         back: {subject: 'A khanjar, silver jewelry and dhows', text: ['1995']}
@@ -188,6 +193,7 @@ series:
         words: [FIVE RIALS, خمسة ريالات]
         pick: '39'
         years: [1995, 2000]
+        size: [153, 76]
         estimates: {VF: 12, UNC: 28}
         front: {subject: Sultan Qaboos and his university, colors: [red]}
         back: {subject: The city of Nizwa}
@@ -199,6 +205,7 @@ series:
         words: [TEN RIALS, عشرة ريالات]
         pick: '40'
         years: [1995, 2000]
+        size: [160, 76]
         estimates: {VF: 24, UNC: 52}
         front: {subject: Sultan Qaboos and a tower in Salalah, colors: [brown]}
         back: {subject: Muttrah Fort and the corniche}
@@ -210,6 +217,7 @@ series:
         words: [TWENTY RIALS, عشرون ريالاً]
         pick: '41'
         years: [1995, 2000]
+        size: [167, 76]
         estimates: {VF: 45, UNC: 95}
         front: {subject: Sultan Qaboos and the central bank, colors: [green]}
         back: {subject: The Muscat stock exchange and an industrial estate}
@@ -221,6 +229,7 @@ series:
         words: [FIFTY RIALS, خمسون ريالاً]
         pick: '42'
         years: [1995, 2000]
+        size: [174, 76]
         estimates: {VF: 110, UNC: 210}
         front: {subject: Sultan Qaboos and the finance ministry, colors: [purple, pink]}
         back: {subject: Government buildings}
@@ -252,6 +261,8 @@ series:
         words: [ONE RIAL, ريال واحد]
         pick: '43'
         years: [2005, 2005]
+        printer: de-la-rue
+        size: [145, 76]
         estimates: {VF: 3, UNC: 8}
         front: {subject: Sultan Qaboos, colors: [red, pink]}
         back: {subject: Al Jalali Fort and a sailing ship}
@@ -263,6 +274,7 @@ series:
         words: [ONE RIAL, ريال واحد]
         pick: '48'
         years: [2015, 2015]
+        size: [145, 76]
         estimates: {VF: 3, UNC: 7}
         front: {subject: Sultan Qaboos and Al Alam Palace, colors: [purple]}
         history: >-
@@ -273,6 +285,7 @@ series:
         words: [FIVE RIALS, خمسة ريالات]
         pick: '44'
         years: [2010, 2010]
+        size: [153, 76]
         estimates: {VF: 12, UNC: 25}
         front: {subject: Sultan Qaboos, colors: [red]}
         back: {subject: Nizwa Fort}
@@ -284,6 +297,8 @@ series:
         words: [TEN RIALS, عشرة ريالات]
         pick: '45'
         years: [2010, 2010]
+        printer: giesecke-devrient
+        size: [160, 76]
         estimates: {VF: 24, UNC: 46}
         front: {subject: Sultan Qaboos and a tower in Salalah, colors: [brown]}
         back: {subject: Muttrah and its fort}
@@ -294,6 +309,8 @@ series:
         words: [TWENTY RIALS, عشرون ريالاً]
         pick: '46'
         years: [2010, 2010]
+        printer: giesecke-devrient
+        size: [167, 76]
         estimates: {VF: 45, UNC: 85}
         front: {subject: Sultan Qaboos and the Grand Mosque, colors: [blue]}
         back: {subject: The Royal Opera House in Muscat}
@@ -305,6 +322,8 @@ series:
         words: [FIFTY RIALS, خمسون ريالاً]
         pick: '47'
         years: [2010, 2010]
+        printer: giesecke-devrient
+        size: [174, 76]
         estimates: {VF: 110, UNC: 195}
         front: {subject: Sultan Qaboos, colors: [purple, pink]}
         back: {subject: Government buildings}
@@ -316,6 +335,7 @@ series:
     years: [1985, 1994]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {subject: Sultan Qaboos, text: [البنك المركزي العماني]}
@@ -487,6 +507,7 @@ series:
         label: ½ Rial
         words: [HALF RIAL, نصف ريال]
         pick: '16'
+        size: [137, 74]
         estimates: {F: 2.5, XF: 7, UNC: 18}
         front: {colors: [green, purple]}
         back: {subject: Sumail Fort}

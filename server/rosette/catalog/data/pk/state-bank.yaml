@@ -172,6 +172,7 @@ series:
         pick: '57'
         years: [2023, 2023]
         commemorative: true
+        size: [139, 65]
         estimates: {UNC: 2}
         front: {subject: Muhammad Ali Jinnah and the State Bank building, colors: [blue]}
         back: {subject: 'Fatima Jinnah, with wind turbines and solar panels'}
@@ -278,6 +279,7 @@ series:
         words: [TWO RUPEES]
         pick: '37'
         years: [1985, 1999]
+        size: [109, 66]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: The crescent and star, colors: [purple]}
         back: {subject: The Badshahi Mosque in Lahore}

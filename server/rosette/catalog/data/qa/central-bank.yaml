@@ -163,6 +163,7 @@ series:
         value: 100
         words: [ONE HUNDRED RIYALS, مائة ريال]
         pick: '26'
+        size: [158, 72]
         estimates: {VF: 30, UNC: 45}
         front: {subject: The state emblem, colors: [green, purple]}
         back: {subject: A mosque and the Al Shaqab riding center}
@@ -173,6 +174,7 @@ series:
         value: 500
         words: [FIVE HUNDRED RIYALS, خمسمائة ريال]
         pick: '27'
+        size: [164, 74]
         estimates: {VF: 145, UNC: 190}
         front: {subject: The state emblem and a falcon, colors: [blue, gray]}
         back: {subject: The emir's palace and Al Wajbah Fort}

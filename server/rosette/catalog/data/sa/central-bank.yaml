@@ -298,6 +298,7 @@ series:
         value: 20
         words: [TWENTY RIYALS, عشرون ريالاً]
         pick: '27'
+        size: [152, 69]
         estimates: {VF: 7, UNC: 14}
         front: {subject: King Abdulaziz and the Quba Mosque, colors: [gray, blue]}
         back: {subject: The Mountain of Light near Mecca}
@@ -308,6 +309,7 @@ series:
         value: 200
         words: [TWO HUNDRED RIYALS, مائتا ريال]
         pick: '28'
+        size: [163, 73]
         estimates: {VF: 60, UNC: 95}
         front: {subject: King Abdulaziz, colors: [brown, green]}
         back: {subject: The Masmak fortress in Riyadh}

@@ -4,6 +4,7 @@ country: Sudan
 country_code: SD
 region: Africa
 years: [1956, null]
+pauses: [[1999, 2001], [2003, 2005]]
 printed_names: [CENTRAL BANK OF SUDAN, BANK OF SUDAN, بنك السودان, بنك السودان المركزي]
 languages: [ar, en]
 currencies:
@@ -176,6 +177,7 @@ series:
     calendar: gregorian
     tender: withdrawn
     material: paper
+    size: [140, 65]
     rarity: common
     front: {subject: The People's Palace in Khartoum, text: [بنك السودان]}
     back: {text: [BANK OF SUDAN]}
@@ -246,6 +248,7 @@ series:
         words: [TWO HUNDRED SUDANESE DINARS, مائتا دينار]
         pick: '57'
         years: [1998, 1998]
+        printer: sudan-currency-printing
         estimates: {VF: 1.5, UNC: 5}
         back: {subject: A modern building}
         history: >-
@@ -255,6 +258,7 @@ series:
         words: [FIVE HUNDRED SUDANESE DINARS, خمسمائة دينار]
         pick: '58'
         years: [1998, 1998]
+        printer: sudan-currency-printing
         estimates: {VF: 2, UNC: 7}
         back: {subject: An oil derrick and a building}
         history: >-
@@ -265,6 +269,7 @@ series:
         words: [ONE THOUSAND SUDANESE DINARS, ألف دينار]
         pick: '59'
         years: [1996, 1996]
+        printer: sudan-currency-printing
         estimates: {VF: 3, UNC: 10}
         back: {subject: A modern building}
         history: >-
@@ -275,6 +280,7 @@ series:
         words: [TWO THOUSAND SUDANESE DINARS, ألفا دينار]
         pick: '62'
         years: [2002, 2002]
+        printer: sudan-currency-printing
         estimates: {VF: 5, UNC: 16}
         history: >-
           The 2,000 dinar note belongs to the years of the oil boom, when the currency was stable. It was exchanged for twenty new
@@ -284,6 +290,7 @@ series:
         words: [FIVE THOUSAND SUDANESE DINARS, خمسة آلاف دينار]
         pick: '63'
         years: [2002, 2002]
+        printer: sudan-currency-printing
         estimates: {VF: 10, UNC: 32}
         back: {subject: A sailing boat and the new central bank}
         history: >-
@@ -317,6 +324,7 @@ series:
         words: [TWENTY FIVE PIASTRES, خمسة وعشرون قرشاً]
         pick: '37'
         years: [1985, 1987]
+        size: [121, 60]
         estimates: {VF: 0.4, UNC: 1}
         front: {subject: Camels, colors: [purple]}
         history: >-

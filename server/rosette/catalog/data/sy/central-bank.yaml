@@ -4,6 +4,7 @@ country: Syria
 country_code: SY
 region: Asia
 years: [1956, null]
+pauses: [[1993, 1996], [1999, 2008], [2022, 2024]]
 printed_names: [CENTRAL BANK OF SYRIA, مصرف سورية المركزي, BANQUE CENTRALE DE SYRIE]
 languages: [ar, en]
 currencies:
@@ -384,6 +385,8 @@ series:
         value: 1
         words: [ONE SYRIAN POUND, ليرة سورية واحدة]
         pick: '93'
+        printer: pakistan-security-printing
+        size: [128, 66]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A worker at a machine, colors: [brown]}
         back: {subject: A waterwheel at Hama}

@@ -4,6 +4,7 @@ country: Tunisia
 country_code: TN
 region: Africa
 years: [1958, null]
+pauses: [[1963, 1964], [1966, 1968], [1970, 1971], [1974, 1979], [1981, 1982], [1984, 1985], [1987, 1991], [2009, 2010], [2014, 2016]]
 printed_names: [BANQUE CENTRALE DE TUNISIE, البنك المركزي التونسي]
 languages: [ar, fr]
 currencies:
@@ -52,7 +53,7 @@ series:
         size: [148, 73]
         pick: '96'
         estimates: {UNC: 8}
-        front: {subject: The poet Aboul-Qacem Echebbi, colors: [blue, yellow]}
+        front: {subject: The poet Aboul-Qacem Echebbi, colors: [blue, yellow], numerals: [top-left, top-right]}
         back: {subject: The arches of a Tunis college}
         history: >-
           Echebbi died in 1934 at only twenty-five. His lines declaring that fate must answer when a people wills to
@@ -75,7 +76,7 @@ series:
         size: [153, 76]
         pick: '97'
         estimates: {UNC: 13}
-        front: {subject: Farhat Hached, colors: [red]}
+        front: {subject: Farhat Hached, colors: [red], numerals: [center, top-right]}
         back: {subject: The amphitheater of El Jem}
         history: >-
           Farhat Hached founded Tunisia's trade union federation and was murdered by French colonial gunmen in 1952. The
@@ -231,6 +232,7 @@ series:
     years: [1980, 1986]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {subject: President Habib Bourguiba, text: [البنك المركزي التونسي]}
@@ -337,6 +339,7 @@ series:
     years: [1965, 1973]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     front: {subject: President Habib Bourguiba, text: [البنك المركزي التونسي]}
@@ -480,6 +483,7 @@ series:
     years: [1958, 1962]
     calendar: gregorian
     tender: withdrawn
+    printer: de-la-rue-and-bradbury
     material: paper
     rarity: common
     front: {text: [البنك المركزي التونسي]}

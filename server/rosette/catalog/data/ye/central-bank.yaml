@@ -59,6 +59,7 @@ series:
         pick: 27A
         years: [1993, 1994]
         calendar: none
+        size: [150, 75]
         estimates: {UNC: 2}
         front: {subject: An ancient bronze statue, colors: [olive, brown]}
         back: {subject: The city of Shibam}
@@ -70,6 +71,7 @@ series:
         pick: '28'
         years: [1993, 1993]
         calendar: none
+        size: [150, 75]
         estimates: {UNC: 2.5}
         front: {subject: The cisterns of Aden, colors: [purple, red]}
         back: {subject: The old city of Sanaa}
@@ -80,6 +82,7 @@ series:
         words: [TWO HUNDRED RIALS, مائتا ريال]
         pick: '29'
         years: [1996, 1996]
+        size: [155, 75]
         estimates: {UNC: 3}
         front: {subject: An alabaster sculpture, colors: [green]}
         back: {subject: The harbor of Mukalla}
@@ -92,6 +95,8 @@ series:
         pick: '35'
         years: [2009, 2009]
         calendar: gregorian
+        printer: goznak
+        size: [158, 75]
         estimates: {UNC: 3}
         front: {subject: The Al Saleh Mosque in Sanaa, colors: [orange, blue]}
         back: {subject: The waterfront of Mukalla}
@@ -159,6 +164,7 @@ series:
         words: [ONE HUNDRED RIALS, مائة ريال]
         pick: '37'
         years: [2018, null]
+        size: [150, 69]
         estimates: {UNC: 1.5}
         front:
           subject: A dragon's blood tree on Socotra
@@ -199,6 +205,7 @@ series:
         value: 1000
         words: [ONE THOUSAND RIALS, ألف ريال]
         pick: '40'
+        size: [155, 69]
         estimates: {UNC: 4}
         front: {subject: The sultan's palace at Seiyun, colors: [green]}
         back: {subject: The Bab al-Yaman gate in Sanaa}
