@@ -43,6 +43,7 @@ series:
         words: [TEN SHILLINGS]
         years: [1939, 1954]
         pick: '25'
+        size: [137, 76]
         estimates: {F: 15, VF: 35, UNC: 300}
         front: {colors: [orange]}
         back: {subject: Figures representing manufacturing, text: [MANUFACTURES]}
@@ -54,6 +55,7 @@ series:
         words: [ONE POUND]
         years: [1938, 1953]
         pick: '26'
+        size: [156, 81]
         estimates: {F: 12, VF: 25, UNC: 200}
         front: {colors: [green]}
         back: {subject: Shepherds with merino sheep, text: [PASTORAL]}
@@ -65,6 +67,7 @@ series:
         words: [FIVE POUNDS]
         years: [1939, 1954]
         pick: '27'
+        size: [180, 79]
         estimates: {F: 35, VF: 80, UNC: 700}
         front: {colors: [blue]}
         back: {subject: Dock workers with bales and barrels, text: [COMMERCE]}
@@ -76,6 +79,7 @@ series:
         words: [TEN POUNDS]
         years: [1940, 1954]
         pick: '28'
+        size: [180, 79]
         rarity: scarce
         estimates: {F: 80, VF: 190, UNC: 1800}
         front: {colors: [red]}
@@ -151,6 +155,7 @@ series:
         words: [TEN POUNDS]
         years: [1954, 1960]
         pick: '32'
+        size: [180, 79]
         rarity: scarce
         estimates: {F: 50, VF: 110, UNC: 900}
         front: {subject: Arthur Phillip, text: [GOVERNOR PHILLIP], colors: [red, black]}

@@ -77,6 +77,7 @@ series:
         value: 10
         words: [TEN POUNDS]
         pick: '36'
+        size: [180, 79]
         estimates: {F: 40, VF: 80, UNC: 600}
         front: {subject: Arthur Phillip, text: [GOVERNOR PHILLIP], colors: [red, black]}
         back: {subject: A woman with symbols of science and industry}

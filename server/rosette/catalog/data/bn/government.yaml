@@ -4,6 +4,7 @@ country: Brunei
 country_code: BN
 region: Asia
 years: [1967, null]
+pauses: [[1968, 1971]]
 printed_names: [NEGARA BRUNEI DARUSSALAM, KERAJAAN BRUNEI, GOVERNMENT OF BRUNEI, BRUNEI DARUSSALAM]
 languages: [ms, en]
 currencies:

@@ -34,6 +34,7 @@ series:
         value: 3
         words: [THREE DOLLARS]
         pick: '3'
+        size: [150, 75]
         estimates: {VF: 4, UNC: 12}
         front: {colors: [green]}
         back: {subject: A fishing canoe and a carved god}
@@ -68,7 +69,7 @@ series:
     calendar: none
     tender: current
     material: polymer
-    size: [140, 67]
+    size: [150, 75]
     rarity: common
     serial: {masks: ['@@ ######'], side: back, regions: [[0.13, 0.78, 0.19, 0.1], [0.91, 0.36, 0.05, 0.52]], copies: 2}
     features:
@@ -83,6 +84,7 @@ series:
         value: 3
         words: [THREE DOLLARS]
         pick: '11'
+        printer: de-la-rue
         estimates: {UNC: 8}
         front:
           subject: Ina riding a shark

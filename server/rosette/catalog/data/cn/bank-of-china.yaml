@@ -105,6 +105,7 @@ series:
         words: [壹角, TEN FEN]
         pick: FX1
         years: [1979, 1979]
+        size: [123, 44]
         estimates: {F: 1, XF: 2, UNC: 5}
         front: {subject: The Huangguoshu waterfall, colors: [brown]}
         back: {subject: Conditions of use in Chinese and English}
@@ -117,6 +118,7 @@ series:
         words: [伍角, FIFTY FEN]
         pick: FX2
         years: [1979, 1979]
+        size: [134, 52]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: The Temple of Heaven, colors: [purple]}
         back: {subject: Conditions of use in Chinese and English}
@@ -127,6 +129,7 @@ series:
         words: [壹圆, ONE YUAN]
         pick: FX3
         years: [1979, 1979]
+        size: [152, 58]
         estimates: {F: 2, XF: 4, UNC: 10}
         front: {subject: West Lake at Hangzhou, colors: [green]}
         back: {subject: Conditions of use in Chinese and English}
@@ -137,6 +140,7 @@ series:
         words: [伍圆, FIVE YUAN]
         pick: FX4
         years: [1979, 1979]
+        size: [158, 62]
         estimates: {F: 8, XF: 20, UNC: 50}
         front: {subject: The peaks of Huangshan, colors: [brown]}
         back: {subject: Conditions of use in Chinese and English}
@@ -148,6 +152,7 @@ series:
         words: [拾圆, TEN YUAN]
         pick: FX5
         years: [1979, 1979]
+        size: [164, 66]
         estimates: {F: 8, XF: 22, UNC: 55}
         front: {subject: The gorges of the Yangtze, colors: [blue]}
         back: {subject: Conditions of use in Chinese and English}

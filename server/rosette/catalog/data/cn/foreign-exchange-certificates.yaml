@@ -52,6 +52,7 @@ series:
         label: 50 Fen
         words: [伍角, FIFTY FEN]
         pick: FX2
+        size: [134, 52]
         estimates: {VF: 2, UNC: 8}
         front: {subject: The Temple of Heaven, colors: [purple]}
         back: {subject: A notice in Chinese and English}
@@ -73,6 +74,7 @@ series:
         value: 5
         words: [伍圆, FIVE YUAN]
         pick: FX4
+        size: [158, 62]
         estimates: {VF: 15, UNC: 60}
         front: {subject: The peaks of Huangshan, colors: [brown]}
         back: {subject: A notice in Chinese and English}
@@ -83,6 +85,7 @@ series:
         value: 10
         words: [拾圆, TEN YUAN]
         pick: FX5
+        size: [164, 66]
         estimates: {VF: 20, UNC: 80}
         front: {subject: A gorge of the Yangtze, colors: [blue]}
         back: {subject: A notice in Chinese and English}
@@ -94,6 +97,7 @@ series:
         words: [伍拾圆, FIFTY YUAN]
         pick: FX8
         years: [1988, 1994]
+        size: [170, 70]
         rarity: scarce
         estimates: {VF: 80, UNC: 250}
         front: {subject: Limestone peaks at Guilin}
@@ -106,6 +110,7 @@ series:
         words: [壹佰圆, ONE HUNDRED YUAN]
         pick: FX9
         years: [1988, 1994]
+        size: [170, 70]
         rarity: scarce
         estimates: {VF: 80, UNC: 250}
         front: {subject: The Great Wall}

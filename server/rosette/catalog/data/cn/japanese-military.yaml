@@ -96,6 +96,7 @@ series:
         words: [拾圓]
         pick: M27
         years: [1938, 1944]
+        size: [142, 82]
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: 'Wake no Kiyomaro, with a red overprint', text: [軍用手票], colors: [black, brown, red]}
         back: {subject: Goo Shrine and a notice in Chinese}

@@ -5,6 +5,7 @@ country_code: CN
 region: Asia
 widely_held: true
 years: [1948, null]
+pauses: [[1954, 1955], [1957, 1959]]
 printed_names: [中国人民银行, 中國人民銀行, ZHONGGUO RENMIN YINHANG]
 languages: [zh, zh_Hant]
 currencies:

@@ -19,6 +19,7 @@ series:
     calendar: none
     printer: de-la-rue
     material: paper
+    size: [156, 67]
     rarity: common
     front: {subject: Elizabeth II, text: [FIJI, THESE NOTES ARE LEGAL TENDER FOR]}
     back: {text: [FIJI]}
@@ -69,6 +70,7 @@ series:
     calendar: none
     printer: de-la-rue-and-bradbury
     material: paper
+    size: [156, 67]
     rarity: common
     front: {subject: Elizabeth II, text: [FIJI, THESE NOTES ARE LEGAL TENDER FOR]}
     back: {text: [FIJI]}

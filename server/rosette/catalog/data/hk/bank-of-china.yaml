@@ -4,6 +4,7 @@ country: Hong Kong
 country_code: HK
 region: Asia
 years: [1994, null]
+pauses: [[2016, 2017]]
 printed_names: [BANK OF CHINA (HONG KONG), 中國銀行(香港), BANK OF CHINA, 中国银行(香港)]
 languages: [en, zh_Hant]
 currencies:

@@ -4,6 +4,7 @@ country: Hong Kong
 country_code: HK
 region: Asia
 years: [1935, null]
+pauses: [[1996, 2001]]
 printed_names: [GOVERNMENT OF HONGKONG, 香港政府, 香港特別行政區政府, HONG KONG SPECIAL ADMINISTRATIVE REGION]
 languages: [en, zh_Hant]
 currencies:

@@ -4,6 +4,7 @@ country: Hong Kong
 country_code: HK
 region: Asia
 years: [1862, null]
+pauses: [[1983, 1984]]
 printed_names: [Standard Chartered Bank, 渣打銀行, THE CHARTERED BANK]
 languages: [en, zh_Hant]
 currencies:
@@ -360,6 +361,7 @@ series:
         words: [Ten Dollars, 拾圓]
         pick: '278'
         years: [1985, 1991]
+        size: [138, 69]
         estimates: {VF: 2, UNC: 7}
         front: {subject: A dragon carp, colors: [green]}
         back: {subject: The bank's building and coat of arms}
@@ -381,6 +383,7 @@ series:
         value: 50
         words: [Fifty Dollars, 伍拾圓]
         pick: '280'
+        size: [148, 74]
         estimates: {VF: 9, UNC: 30}
         front: {subject: A guardian lion, colors: [purple]}
         back: {subject: The bank's building and coat of arms}
@@ -391,6 +394,7 @@ series:
         value: 100
         words: [One Hundred Dollars, 壹佰圓]
         pick: '281'
+        size: [153, 77]
         estimates: {VF: 17, UNC: 45}
         front: {subject: A qilin, colors: [red]}
         back: {subject: The bank's building and coat of arms}
@@ -402,6 +406,7 @@ series:
         words: [Five Hundred Dollars, 伍佰圓]
         pick: '282'
         years: [1988, 1992]
+        size: [158, 79]
         estimates: {VF: 75, UNC: 160}
         front: {subject: A phoenix, colors: [brown]}
         back: {subject: The bank's building and coat of arms}
@@ -456,6 +461,7 @@ series:
         words: [Five Dollars, 港幣伍圓]
         pick: '73'
         years: [1970, 1975]
+        size: [144, 79]
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: The Chartered Bank's building, colors: [brown]}
         back: {subject: City Hall}

@@ -565,6 +565,7 @@ series:
         words: [SERATUS RUPIAH]
         pick: '116'
         years: [1977, 1983]
+        size: [144, 72]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: A Javan rhinoceros, text: ['1977'], colors: [red]}
         back: {subject: A Javan rhinoceros in the forest}
@@ -576,6 +577,7 @@ series:
         words: [LIMA RATUS RUPIAH]
         pick: '117'
         years: [1977, 1981]
+        size: [144, 72]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: A woman with orchids, text: ['1977'], colors: [green]}
         back: {subject: The Bank Indonesia building in Jakarta}
@@ -858,6 +860,7 @@ series:
         value: 5
         words: [LIMA RUPIAH]
         pick: '82'
+        printer: pertjetakan-kebajoran
         estimates: {F: 2, XF: 6, UNC: 15}
         front: {subject: Sukarno, colors: [purple]}
         back: {subject: A dancer}
@@ -868,6 +871,7 @@ series:
         value: 10
         words: [SEPULUH RUPIAH]
         pick: '83'
+        printer: pertjetakan-kebajoran
         estimates: {F: 2, XF: 6, UNC: 15}
         front: {subject: Sukarno, colors: [green]}
         back: {subject: Two dancers}
@@ -987,8 +991,10 @@ series:
         pick: '65'
         years: [1959, 1959]
         printer: de-la-rue
+        size: [125, 65]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [blue, yellow]}
+        front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [blue, yellow],
+          numerals: [top-right, bottom-left, bottom-right]}
         back: {subject: Sunbirds}
         history: The flowers and birds series was engraved in London and is often called the most beautiful that Indonesia has
           had. This lowest value is the easiest place to begin it.
@@ -998,8 +1004,9 @@ series:
         pick: '66'
         years: [1959, 1959]
         printer: de-la-rue
+        size: [134, 68]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [green, purple, red]}
+        front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [green, purple, red], numerals: [top-left, top-right]}
         back: {subject: Salmon-crested cockatoos}
         history: >-
           The pink-crested cockatoo lives only on Seram and nearby islands in the Moluccas. Serials with one, two or three letters mark
@@ -1021,6 +1028,7 @@ series:
         pick: '71'
         years: [1959, 1959]
         printer: de-la-rue
+        size: [173, 89]
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: Jasmine flowers, text: [1 DJANUARI 1959], colors: [green, purple]}
         back: {subject: A bird of paradise}
@@ -1045,7 +1053,7 @@ series:
         years: [1959, 1959]
         printer: de-la-rue
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Water lilies, colors: [green], text: [1 DJANUARI 1959]}
+        front: {subject: Water lilies, colors: [green], text: [1 DJANUARI 1959], numerals: [top-right, bottom-left, bottom-right]}
         back: {subject: Great egrets}
         history: >-
           Water lilies on the front are matched by white egrets on the back, both common sights in the flooded rice fields of
@@ -1142,7 +1150,7 @@ series:
         pick: '93'
         size: [112, 56]
         estimates: {VF: 0.2, UNC: 0.6}
-        front: {subject: A male volunteer in uniform, colors: [red]}
+        front: {subject: A male volunteer in uniform, colors: [red], numerals: [top-right, left]}
         back: {subject: An ornamental pattern}
         history: Volunteers like this one were sent on raids across the border in Borneo, against British and Commonwealth troops.
           Few of the notes ever passed through a shop.
@@ -1154,7 +1162,7 @@ series:
         pick: '94'
         size: [112, 56]
         estimates: {VF: 0.2, UNC: 0.6}
-        front: {subject: A male volunteer in uniform, colors: [purple]}
+        front: {subject: A male volunteer in uniform, colors: [purple], numerals: [top-right, left]}
         back: {subject: An ornamental pattern}
         history: The highest of the five sen notes completes a set that dealers have long used to fill packets of world money.
           Worn examples are actually harder to find than new ones.

@@ -4,6 +4,7 @@ country: Indonesia
 country_code: ID
 region: Asia
 years: [1945, 1968]
+pauses: [[1957, 1959], [1962, 1963], [1965, 1968]]
 printed_names: [REPUBLIK INDONESIA]
 languages: [id]
 currencies:

@@ -4,6 +4,7 @@ country: Japan
 country_code: JP
 region: Asia
 years: [1868, 1953]
+pauses: [[1946, 1947], [1949, 1953]]
 printed_names: [大日本帝國政府紙幣, 日本帝國政府紙幣, 日本政府紙幣]
 languages: [ja]
 currencies:

@@ -18,6 +18,7 @@ series:
     years: [1975, 1975]
     calendar: gregorian
     tender: withdrawn
+    printer: china-banknote
     material: paper
     rarity: common
     front: {text: [ធនាគារកម្ពុជា], name_at: [top]}

@@ -4,6 +4,7 @@ country: Cambodia
 country_code: KH
 region: Asia
 years: [1955, null]
+pauses: [[1976, 1978], [1980, 1986], [1988, 1989]]
 printed_names: [ធនាគារជាតិ នៃ កម្ពុជា, NATIONAL BANK OF CAMBODIA, BANQUE NATIONALE DU CAMBODGE]
 languages: [km, fr]
 currencies:
@@ -58,7 +59,7 @@ series:
         words: [មួយរយរៀល]
         pick: '65'
         years: [2014, null]
-        size: [140, 65]
+        size: [138, 64]
         estimates: {UNC: 0.5}
         front: {subject: 'The young Norodom Sihanouk as a monk, and a Buddha', colors: [orange, brown],
             numerals: [[0.2, 0.06, 0.3, 0.17], [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1], [0.11, 0.15, 0.1, 0.45]],
@@ -89,7 +90,7 @@ series:
         words: [ប្រាំរយរៀល]
         pick: '66'
         years: [2014, null]
-        size: [140, 65]
+        size: [138, 64]
         estimates: {UNC: 0.7}
         front: {subject: King Norodom Sihamoni, colors: [pink, red, gray], numerals: [[0.2, 0.06, 0.3, 0.17],
             [0.77, 0.66, 0.21, 0.14], [0.83, 0.81, 0.15, 0.1], [0.11, 0.15, 0.1, 0.45]], name_at: [[0.72, 0.05, 0.26, 0.08]],
@@ -171,6 +172,7 @@ series:
         words: [ពីររយរៀល]
         pick: 65A
         years: [2022, null]
+        size: [138, 64]
         estimates: {UNC: 0.6}
         front: {subject: The young Norodom Sihamoni, colors: [gray, orange]}
         back: {subject: The Chanchhaya Pavilion, text: [NATIONAL BANK OF CAMBODIA, '2022']}
@@ -181,6 +183,7 @@ series:
         value: 2000
         words: [ពីរពាន់រៀល]
         years: [2022, null]
+        size: [146, 68]
         estimates: {UNC: 1.3}
         front: {subject: King Norodom Sihamoni, colors: [green]}
         back: {subject: An ancient temple, text: [NATIONAL BANK OF CAMBODIA, '2022']}
@@ -192,6 +195,7 @@ series:
         words: [ប្រាំពាន់រៀល]
         pick: '55'
         years: [2001, 2007]
+        size: [146, 68]
         estimates: {UNC: 4}
         front: {subject: King Norodom Sihanouk, colors: [green, gray]}
         back: {subject: The ancient bridge at Kampong Kdei, text: [NATIONAL BANK OF CAMBODIA]}
@@ -203,6 +207,7 @@ series:
         words: [មួយម៉ឺនរៀល]
         pick: '56'
         years: [2001, 2006]
+        size: [146, 68]
         estimates: {UNC: 7}
         front: {subject: King Norodom Sihanouk, colors: [purple, brown]}
         back: {subject: The Water Festival before the Royal Palace, text: [NATIONAL BANK OF CAMBODIA]}
@@ -214,6 +219,7 @@ series:
         words: [ពីរម៉ឺនរៀល]
         pick: '60'
         years: [2008, 2008]
+        size: [155, 72]
         estimates: {UNC: 10}
         front: {subject: King Norodom Sihamoni, colors: [purple]}
         back: {subject: Angkor Wat and a stone face, text: [NATIONAL BANK OF CAMBODIA, '2008']}
@@ -237,6 +243,7 @@ series:
         words: [ប្រាំម៉ឺនរៀល]
         pick: '57'
         years: [2001, 2001]
+        size: [150, 70]
         estimates: {UNC: 26}
         front: {subject: King Norodom Sihanouk, colors: [brown, olive]}
         back: {subject: An ancient temple, text: [NATIONAL BANK OF CAMBODIA, '2001']}
@@ -264,6 +271,7 @@ series:
         value: 100000
         pick: '62'
         years: [2012, null]
+        size: [170, 77]
         estimates: {UNC: 38}
         front: {subject: King Norodom Sihanouk and Queen Monineath, colors: [green]}
         back: {subject: The royal couple with King Sihamoni, text: [NATIONAL BANK OF CAMBODIA, '2012']}
@@ -275,6 +283,7 @@ series:
         pick: '72'
         years: [2019, 2019]
         commemorative: true
+        size: [170, 75]
         estimates: {UNC: 9}
         front: {subject: King Norodom Sihamoni, colors: [purple, blue]}
         back: {subject: The king with his parents, text: [NATIONAL BANK OF CAMBODIA]}
@@ -287,6 +296,7 @@ series:
         pick: '63'
         years: [2012, 2012]
         commemorative: true
+        size: [148, 68]
         estimates: {UNC: 1.5}
         front: {subject: King Norodom Sihanouk, colors: [purple, blue]}
         back: {subject: The king's funeral carriage, text: [NATIONAL BANK OF CAMBODIA]}
@@ -315,6 +325,7 @@ series:
         words: [មួយរយរៀល]
         pick: '41'
         years: [1995, 1998]
+        printer: national-bank-of-cambodia
         estimates: {UNC: 0.7}
         front: {subject: The Independence Monument, colors: [green, brown]}
         back: {subject: Rubber tapping}
@@ -326,6 +337,7 @@ series:
         words: [ពីររយរៀល]
         pick: '42'
         years: [1995, 1998]
+        printer: national-bank-of-cambodia
         estimates: {UNC: 0.7}
         front: {subject: Floodgates, colors: [olive, brown]}
         back: {subject: The stone faces of the Bayon}
@@ -337,6 +349,7 @@ series:
         words: [ប្រាំរយរៀល]
         pick: '43'
         years: [1996, 1998]
+        printer: national-bank-of-cambodia
         estimates: {UNC: 1}
         front: {subject: Angkor Wat, colors: [red, purple]}
         back: {subject: Rice fields}
@@ -503,6 +516,7 @@ series:
         words: [DIX RIELS, ដប់រៀល]
         pick: '11'
         years: [1962, 1975]
+        printer: de-la-rue
         size: [145, 69]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Banteay Srei temple, colors: [red, brown], numerals: [[0.06, 0.13, 0.1, 0.13], [0.84, 0.13, 0.1, 0.13],
@@ -517,6 +531,7 @@ series:
         value: 20
         words: [VINGT RIELS, ម្ភៃរៀល]
         pick: '5'
+        printer: bradbury-wilkinson
         size: [156, 72]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A combine harvester, colors: [brown, purple], numerals: [top-left, top-right, bottom-left,
@@ -531,6 +546,7 @@ series:
         value: 50
         words: [CINQUANTE RIELS, ហាសិបរៀល]
         pick: '7'
+        printer: de-la-rue
         size: [162, 74]
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: Fishermen on the Tonle Sap, colors: [blue, orange, gray], numerals: [[0.02, 0.04, 0.08, 0.11],
@@ -590,6 +606,7 @@ series:
         words: [CINQ CENTS RIELS, ប្រាំរយរៀល]
         pick: '14'
         years: [1958, 1970]
+        printer: banque-de-france
         size: [179, 96]
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: A farmer plowing with oxen, colors: [olive, green, brown], numerals: [[0.08, 0.04, 0.13, 0.12],

@@ -4,6 +4,7 @@ country: North Korea
 country_code: KP
 region: Asia
 years: [1947, null]
+pauses: [[1948, 1958], [1960, 1977], [1979, 1991]]
 printed_names: [조선민주주의인민공화국 중앙은행, 조선중앙은행, 북조선중앙은행]
 languages: [ko]
 currencies:
@@ -454,6 +455,7 @@ series:
         value: 5
         words: [五圓]
         pick: '10'
+        size: [129, 70]
         estimates: {VF: 1, UNC: 3}
         front: {subject: A farmer and a worker, colors: [black, blue]}
         back: {subject: A mountain}

@@ -141,7 +141,7 @@ series:
         pick: '47'
         size: [151, 76]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Yi Hwang, text: [퇴계 이황], colors: [purple, pink]}
+        front: {subject: Yi Hwang, text: [퇴계 이황], colors: [purple, pink], numerals: [top-left, bottom-right]}
         back: {subject: The Dosan Seowon academy, text: [도산서원]}
         history: The academy near Andong grew from the school where Yi Hwang taught in retirement. The jar and arrows beside him
           belong to tuho, a throwing game that he recommended.
@@ -432,6 +432,8 @@ series:
         words: [百圓, 100 WON]
         pick: '7'
         years: [1950, 1953]
+        printer: japan-printing-bureau
+        size: [158, 78]
         estimates: {F: 2, XF: 8, UNC: 25}
         front: {subject: Gwanghwamun gate, colors: [brown]}
         back: {subject: An ornamental pattern}
@@ -444,6 +446,8 @@ series:
         words: [千圓, 1000 WON]
         pick: '8'
         years: [1950, 1953]
+        printer: japan-printing-bureau
+        size: [171, 78]
         estimates: {F: 2, XF: 8, UNC: 25}
         front: {subject: Syngman Rhee, colors: [green]}
         back: {subject: An ornamental pattern}

@@ -99,6 +99,7 @@ series:
         pick: '31'
         years: [1988, 2015]
         calendar: gregorian
+        printer: china-banknote
         size: [150, 69]
         estimates: {UNC: 0.5}
         front: {subject: Irrigation works and pylons, colors: [brown, blue, yellow], numerals: [[0.06, 0.42, 0.15, 0.16],
@@ -141,6 +142,7 @@ series:
         words: [ສອງພັນກີບ]
         pick: '41'
         years: [2011, null]
+        printer: goznak
         size: [141, 65]
         estimates: {UNC: 0.7}
         front: {subject: Kaysone Phomvihane and a temple, colors: [blue, gray], numerals: [[0.02, 0.04, 0.08, 0.42],

@@ -35,6 +35,7 @@ series:
         words: [UN KIP]
         pick: '8'
         years: [1962, 1962]
+        printer: bradbury-wilkinson
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front: {subject: A stylized figure, colors: [brown, yellow]}
         back: {subject: The three-headed elephant of the royal arms}
@@ -45,6 +46,7 @@ series:
         words: [CINQ KIP]
         pick: '9'
         years: [1962, 1962]
+        printer: bradbury-wilkinson
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: King Sisavang Vong, colors: [green]}
         back: {subject: An elephant and That Luang}
@@ -55,6 +57,7 @@ series:
         words: [DIX KIP]
         pick: '10'
         years: [1962, 1962]
+        printer: de-la-rue
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: A Lao woman in traditional dress, colors: [brown, yellow]}
         back: {subject: A sunburst ornament}
@@ -65,6 +68,7 @@ series:
         words: [VINGT KIP]
         pick: '11'
         years: [1963, 1975]
+        printer: de-la-rue
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: King Savang Vatthana, colors: [brown, olive]}
         back: {subject: A temple}
@@ -75,6 +79,7 @@ series:
         words: [CINQUANTE KIP]
         pick: '12'
         years: [1963, 1975]
+        printer: de-la-rue
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: King Savang Vatthana and a temple, colors: [purple]}
         back: {subject: A building and monument}
@@ -85,6 +90,7 @@ series:
         words: [DEUX CENTS KIP]
         pick: '13'
         years: [1963, 1975]
+        printer: de-la-rue
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front: {subject: King Savang Vatthana and That Luang, colors: [blue, green]}
         back: {subject: The Khone Phapheng falls}
@@ -96,6 +102,7 @@ series:
         words: [CINQ CENTS KIP]
         pick: '17'
         years: [1974, 1974]
+        printer: de-la-rue
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: King Savang Vatthana, colors: [red, brown]}
         back: {subject: The Nam Ngum dam}
@@ -106,6 +113,8 @@ series:
         words: [UN KIP]
         pick: '1'
         years: [1957, 1961]
+        printer: security-banknote-company
+        size: [100, 59]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: The That Ing Hang stupa, colors: [green]}
         back: {subject: A farmer with a water buffalo}
@@ -117,6 +126,7 @@ series:
         words: [CINQ KIP]
         pick: '2'
         years: [1957, 1961]
+        printer: security-banknote-company
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: That Makmo in Luang Prabang, colors: [brown]}
         back: {subject: An ox cart}
@@ -128,6 +138,7 @@ series:
         words: [DIX KIP]
         pick: '3'
         years: [1957, 1961]
+        printer: security-banknote-company
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: Wat Ong Teu in Vientiane, colors: [blue]}
         back: {subject: Rice planting}
@@ -139,6 +150,7 @@ series:
         words: [VINGT KIP]
         pick: '4'
         years: [1957, 1962]
+        printer: security-banknote-company
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: The government palace in Vientiane, colors: [purple]}
         back: {subject: A woman weaving}
@@ -150,6 +162,7 @@ series:
         words: [CINQUANTE KIP]
         pick: '5'
         years: [1957, 1962]
+        printer: security-banknote-company
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: The National Assembly in Vientiane, colors: [red, orange]}
         back: {subject: Elephants hauling logs}
@@ -161,6 +174,7 @@ series:
         words: [MILLE KIP]
         pick: '14'
         years: [1963, 1975]
+        printer: de-la-rue
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: King Savang Vatthana and a temple, colors: [brown, blue]}
         back: {subject: Longboats on the river}
@@ -172,6 +186,7 @@ series:
         words: [CENT KIP]
         pick: '16'
         years: [1974, 1975]
+        printer: de-la-rue
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: King Savang Vatthana and Haw Phra Kaew, colors: [brown]}
         back: {subject: An ox cart}
@@ -183,6 +198,7 @@ series:
         words: [MILLE KIP]
         pick: '18'
         years: [1974, 1975]
+        printer: de-la-rue
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: King Savang Vatthana, colors: [black, gray]}
         back: {subject: An elephant}

@@ -76,7 +76,7 @@ series:
         years: [1995, 1997]
         size: [130, 60]
         estimates: {UNC: 0.5}
-        front: {subject: A chinthe, colors: [purple]}
+        front: {subject: A chinthe, colors: [purple], numerals: [top-left, top-right, bottom-right]}
         back: {subject: A karaweik royal barge, numerals: [top-left, top-right, bottom-right]}
         serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
         history: The gilded barge takes the form of the karaweik, a mythical bird with a sweet song. Printings differ in their

@@ -4,6 +4,7 @@ country: Burma
 country_code: MM
 region: Asia
 years: [1965, 1972]
+pauses: [[1966, 1972]]
 defunct: true
 printed_names: [PEOPLES BANK OF BURMA, ပြည်ထောင်စုမြန်မာနိုင်ငံပြည်သူ့ဘဏ်]
 languages: [en, my]
@@ -18,6 +19,7 @@ series:
     years: [1965, 1965]
     calendar: none
     tender: withdrawn
+    printer: east-german-security-printer
     material: paper
     rarity: common
     back: {text: [PEOPLES BANK OF BURMA]}

@@ -18,6 +18,7 @@ series:
     years: [1958, 1964]
     calendar: none
     tender: withdrawn
+    printer: de-la-rue
     material: paper
     rarity: common
     back: {text: [UNION BANK OF BURMA]}

@@ -4,6 +4,7 @@ country: Burma
 country_code: MM
 region: Asia
 years: [1972, 1990]
+pauses: [[1988, 1990]]
 defunct: true
 printed_names: [UNION OF BURMA BANK, ပြည်ထောင်စုမြန်မာနိုင်ငံဘဏ်]
 languages: [en, my]

@@ -4,6 +4,7 @@ country: Mongolia
 country_code: MN
 region: Asia
 years: [1924, null]
+pauses: [[1956, 1965], [1984, 1992]]
 printed_names: [МОНГОЛ УЛС, МОНГОЛБАНК, УЛСЫН БАНК, БҮГД НАЙРАМДАХ МОНГОЛ АРД УЛС]
 currencies:
   mnt: {code: MNT, unit: Tögrög, plural: Tögrög, printed: [ТӨГРӨГ, МӨНГӨ]}
@@ -233,6 +234,7 @@ series:
         value: 20000
         pick: '71'
         years: [2006, null]
+        printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 12}
         front: {subject: Genghis Khan, colors: [olive, green, purple]}
@@ -249,6 +251,7 @@ series:
     years: [1966, 1983]
     calendar: gregorian
     tender: withdrawn
+    printer: goznak
     material: paper
     rarity: common
     front: {text: [БҮГД НАЙРАМДАХ МОНГОЛ АРД УЛС, УЛСЫН БАНК]}

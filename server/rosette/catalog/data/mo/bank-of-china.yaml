@@ -4,6 +4,7 @@ country: Macau
 country_code: MO
 region: Asia
 years: [1995, null]
+pauses: [[2004, 2007], [2018, 2019]]
 printed_names: [BANCO DA CHINA, 中國銀行]
 languages: [pt_PT, zh_Hant]
 currencies:
@@ -33,8 +34,9 @@ series:
       - id: mo-boc-2020-10
         value: 10
         words: [DEZ PATACAS, 拾圓]
+        size: [138, 69]
         estimates: {UNC: 3}
-        front: {subject: A lion dance}
+        front: {subject: A lion dance, colors: [red, orange]}
         back: {subject: Landmarks of Macau}
         history: >-
           The ten was released just before the lunar new year of 2024, when fresh notes are wanted for red envelopes. Its lion has
@@ -42,6 +44,7 @@ series:
       - id: mo-boc-2020-20
         value: 20
         words: [VINTE PATACAS, 貳拾圓]
+        size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: A lion dance, colors: [purple]}
         back: {subject: Landmarks of Macau}
@@ -51,8 +54,9 @@ series:
       - id: mo-boc-2020-50
         value: 50
         words: [CINQUENTA PATACAS, 伍拾圓]
+        size: [148, 74]
         estimates: {UNC: 10}
-        front: {subject: A lion dance}
+        front: {subject: A lion dance, colors: [brown, yellow]}
         back: {subject: Landmarks of Macau}
         history: >-
           The fifty belongs to the second stage of the series, released in January 2025. It circulates beside the theater design
@@ -60,6 +64,7 @@ series:
       - id: mo-boc-2020-100
         value: 100
         words: [CEM PATACAS, 壹佰圓]
+        size: [153, 77]
         estimates: {UNC: 18}
         front: {subject: A lion dance, colors: [blue]}
         back: {subject: Landmarks of Macau}
@@ -173,6 +178,7 @@ series:
       - id: mo-boc-zodiac-10
         value: 10
         words: [DEZ PATACAS, 澳門幣拾圓]
+        printer: hong-kong-note-printing
         size: [138, 69]
         estimates: {UNC: 4}
         front: {subject: A paper-cut animal and the zodiac wheel, colors: [pink, red, orange]}
@@ -216,7 +222,7 @@ series:
         value: 10
         words: [DEZ PATACAS, 拾圓]
         pick: '90'
-        size: [140, 69]
+        size: [138, 69]
         estimates: {VF: 2, UNC: 7}
         front: {subject: The Guia lighthouse, colors: [brown, orange, red]}
         back: {subject: The Bank of China building and a lotus}
@@ -242,7 +248,7 @@ series:
         years: [1995, 1999]
         size: [148, 74]
         estimates: {VF: 9, UNC: 24}
-        front: {subject: The University of Macau}
+        front: {subject: The University of Macau, colors: [gray, black]}
         back: {subject: The Bank of China building and a lotus}
         history: >-
           The university is shown on its old hillside campus on Taipa, before its move across the water to Hengqin. The fifty had
@@ -253,7 +259,7 @@ series:
         pick: '93'
         size: [153, 77]
         estimates: {VF: 15, UNC: 35}
-        front: {subject: The Outer Harbor ferry terminal}
+        front: {subject: The Outer Harbor ferry terminal, colors: [blue]}
         back: {subject: The Bank of China building and a lotus}
         history: >-
           The terminal opened in 1993 to receive the jetfoils that bring gamblers from Hong Kong in an hour. For many visitors

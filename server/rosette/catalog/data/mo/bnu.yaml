@@ -4,6 +4,7 @@ country: Macau
 country_code: MO
 region: Asia
 years: [1906, null]
+pauses: [[2018, 2019]]
 printed_names: [BANCO NACIONAL ULTRAMARINO, 大西洋銀行]
 languages: [pt_PT, zh_Hant]
 currencies:
@@ -32,8 +33,9 @@ series:
       - id: mo-bnu-2020-10
         value: 10
         words: [DEZ PATACAS, 拾圓]
+        size: [138, 69]
         estimates: {UNC: 3}
-        front: {subject: The old and new façades of the bank's headquarters}
+        front: {subject: The old and new façades of the bank's headquarters, colors: [pink, red, orange]}
         back: {subject: A historical map of Macau and a ship}
         history: >-
           The ten was one of the first two values to appear, in time for the lunar new year of 2024. It follows twelve years in
@@ -41,6 +43,7 @@ series:
       - id: mo-bnu-2020-20
         value: 20
         words: [VINTE PATACAS, 貳拾圓]
+        size: [143, 72]
         estimates: {UNC: 5}
         front: {subject: The old and new façades of the bank's headquarters, colors: [purple]}
         back: {subject: A historical map of Macau and a ship}
@@ -50,8 +53,9 @@ series:
       - id: mo-bnu-2020-50
         value: 50
         words: [CINQUENTA PATACAS, 伍拾圓]
+        size: [148, 74]
         estimates: {UNC: 10}
-        front: {subject: The old and new façades of the bank's headquarters}
+        front: {subject: The old and new façades of the bank's headquarters, colors: [brown, yellow]}
         back: {subject: A historical map of Macau and a ship}
         history: >-
           The fifty followed the first two values in January 2025, with the same printed date. Each bank was allowed fifty
@@ -59,6 +63,7 @@ series:
       - id: mo-bnu-2020-100
         value: 100
         words: [CEM PATACAS, 壹佰圓]
+        size: [153, 77]
         estimates: {UNC: 18}
         front: {subject: The old and new façades of the bank's headquarters, colors: [blue]}
         back: {subject: A historical map of Macau and a ship}
@@ -178,6 +183,7 @@ series:
       - id: mo-bnu-zodiac-10
         value: 10
         words: [DEZ PATACAS, 澳門幣拾圓]
+        printer: hong-kong-note-printing
         size: [138, 69]
         estimates: {UNC: 4}
         front: {subject: A paper-cut animal and the zodiac wheel, colors: [pink, red, orange]}
@@ -221,8 +227,10 @@ series:
         words: [DEZ PATACAS, 拾圓]
         pick: '65'
         years: [1991, 2003]
+        printer: de-la-rue
+        size: [138, 69]
         estimates: {VF: 2, UNC: 6}
-        front: {subject: The Sun Yat-sen Memorial House}
+        front: {subject: The Sun Yat-sen Memorial House, colors: [brown, red]}
         back: {subject: The Macau-Taipa bridge and the city}
         history: >-
           Sun Yat-sen practiced medicine in Macau before turning to revolution, and his family later lived in this Moorish-style
@@ -232,8 +240,9 @@ series:
         words: [VINTE PATACAS, 貳拾圓]
         pick: '66'
         years: [1996, 1999]
+        size: [143, 72]
         estimates: {VF: 4, UNC: 10}
-        front: {subject: The bank's old headquarters, colors: [purple]}
+        front: {subject: The bank's old headquarters, colors: [purple], numerals: [top-right, bottom-left]}
         back: {subject: The Macau-Taipa bridge and the city}
         history: >-
           The twenty was added to the series in 1996 and shows the bank's building of 1926 on the main avenue. The handover date
@@ -243,8 +252,9 @@ series:
         words: [CINQUENTA PATACAS, 伍拾圓]
         pick: '67'
         years: [1992, 1999]
+        size: [148, 74]
         estimates: {VF: 9, UNC: 22}
-        front: {subject: A lion dance}
+        front: {subject: A lion dance, colors: [olive, brown]}
         back: {subject: The Macau-Taipa bridge and the city}
         history: >-
           Lion dancers visit shops at the new year to bring luck and collect a reward. The fifty was little used, and it is harder
@@ -254,6 +264,8 @@ series:
         words: [CEM PATACAS, 壹佰圓]
         pick: '68'
         years: [1992, 2003]
+        printer: enschede
+        size: [153, 77]
         estimates: {VF: 15, UNC: 35}
         front: {subject: A junk under sail, colors: [blue]}
         back: {subject: The Macau-Taipa bridge and the city}
@@ -265,6 +277,7 @@ series:
         words: [QUINHENTAS PATACAS, 伍佰圓]
         pick: '69'
         years: [1990, 2003]
+        size: [158, 79]
         estimates: {VF: 70, UNC: 130}
         front: {subject: The A-Ma Temple, colors: [green, olive]}
         back: {subject: The Macau-Taipa bridge and the city}
@@ -276,6 +289,7 @@ series:
         words: [MIL PATACAS, 壹仟圓]
         pick: '70'
         years: [1991, 2003]
+        size: [163, 82]
         estimates: {VF: 140, UNC: 240}
         front: {subject: A dragon, colors: [orange, red]}
         back: {subject: The Macau-Taipa bridge and the city}
@@ -305,6 +319,8 @@ series:
         words: [CINCO PATACAS, 伍圓]
         pick: '58'
         years: [1981, 1981]
+        printer: bradbury-wilkinson
+        size: [125, 65]
         estimates: {VF: 4, UNC: 14}
         front: {subject: The A-Ma Temple, colors: [green]}
         back: {subject: The Praia Grande bay in the nineteenth century}
@@ -316,6 +332,8 @@ series:
         words: [DEZ PATACAS, 拾圓]
         pick: '59'
         years: [1981, 1984]
+        printer: bradbury-wilkinson
+        size: [134, 69]
         estimates: {VF: 4, UNC: 16}
         front: {subject: The Guia lighthouse, colors: [brown]}
         back: {subject: The Praia Grande bay in the nineteenth century}
@@ -327,6 +345,7 @@ series:
         words: [CINQUENTA PATACAS, 伍拾圓]
         pick: '60'
         years: [1981, 1981]
+        printer: bradbury-wilkinson
         estimates: {VF: 25, UNC: 90}
         front: {subject: Luís de Camões, colors: [purple]}
         back: {subject: The Praia Grande bay in the nineteenth century}
@@ -338,6 +357,7 @@ series:
         words: [CEM PATACAS, 壹佰圓]
         pick: '61'
         years: [1981, 1984]
+        printer: bradbury-wilkinson
         estimates: {VF: 35, UNC: 120}
         front: {subject: Camilo Pessanha, colors: [blue]}
         back: {subject: The Praia Grande bay in the nineteenth century}
@@ -367,8 +387,9 @@ series:
         words: [CINCO PATACAS, 伍圓]
         pick: '54'
         years: [1968, 1976]
+        size: [140, 65]
         estimates: {F: 8, XF: 25, UNC: 70}
-        front: {subject: Bishop Belchior Carneiro, colors: [brown]}
+        front: {subject: Bishop Belchior Carneiro, colors: [brown], numerals: [top-right, bottom-left]}
         back: {subject: A woman and sailing ships}
         history: >-
           Carneiro, the first bishop to reside in Macau, founded its Holy House of Mercy and a hospital in 1569. The five is dated
@@ -381,7 +402,7 @@ series:
         printer: bradbury-wilkinson
         size: [145, 70]
         estimates: {F: 10, XF: 30, UNC: 90}
-        front: {subject: Bishop Belchior Carneiro, colors: [blue]}
+        front: {subject: Bishop Belchior Carneiro, colors: [blue], numerals: [top-right, bottom-left]}
         back: {subject: A woman and sailing ships}
         history: >-
           The blue ten was first dated 8 April 1963 and returned with a new date in 1977. The bishop's portrait is repeated in the
@@ -395,7 +416,7 @@ series:
         size: [170, 80]
         rarity: scarce
         estimates: {F: 60, XF: 200, UNC: 500}
-        front: {subject: Miguel de Arriaga, colors: [brown]}
+        front: {subject: Miguel de Arriaga, colors: [brown], numerals: [top-right, bottom-left]}
         history: >-
           Arriaga was the chief magistrate of Macau in the early 1800s and organized the defeat of a great pirate fleet. His large
           brown note is scarce in every grade.
@@ -407,7 +428,7 @@ series:
         size: [155, 75]
         rarity: scarce
         estimates: {F: 50, XF: 150, UNC: 400}
-        front: {subject: The ruins of Saint Paul's, colors: [blue, gray]}
+        front: {subject: The ruins of Saint Paul's, colors: [blue, gray], numerals: [top-left, bottom-right]}
         back: {subject: A junk}
         history: >-
           The façade of the burned Jesuit church replaced a portrait on this smaller hundred. Its first date, in December 1973,

@@ -4,6 +4,7 @@ country: Malaya and British Borneo
 country_code: MY
 region: Asia
 years: [1953, 1967]
+pauses: [[1954, 1958], [1962, 1967]]
 defunct: true
 printed_names: [BOARD OF COMMISSIONERS OF CURRENCY MALAYA AND BRITISH BORNEO]
 languages: [en]
@@ -78,9 +79,10 @@ series:
         words: [ONE DOLLAR]
         pick: '8'
         years: [1959, 1959]
+        printer: waterlow-and-de-la-rue
         size: [121, 64]
         estimates: {F: 5, XF: 20, UNC: 60}
-        front: {subject: A sailing boat, colors: [blue, green], text: [1st MARCH 1959]}
+        front: {subject: A sailing boat, colors: [blue, green], text: [1st MARCH 1959], numerals: [top-right]}
         back: {subject: 'Fishermen with a boat, and the arms of five territories'}
         history: >-
           A sailing boat replaced the queen once Malaya was independent. The note was printed first by Waterlow and then by De La

@@ -4,6 +4,7 @@ country: Malaya
 country_code: MY
 region: Asia
 years: [1940, 1952]
+pauses: [[1945, 1952]]
 defunct: true
 printed_names: [BOARD OF COMMISSIONERS OF CURRENCY MALAYA, THE GOVERNMENT OF THE STRAITS SETTLEMENTS AND THE MALAY STATES]
 languages: [en]
@@ -48,6 +49,7 @@ series:
         words: [FIVE CENTS]
         pick: '7'
         printer: de-la-rue
+        size: [91, 58]
         estimates: {F: 2, XF: 7, UNC: 18}
         front: {subject: King George VI, colors: [red, green]}
         back: {subject: Blank}
@@ -60,6 +62,7 @@ series:
         words: [TEN CENTS]
         pick: '8'
         printer: de-la-rue
+        size: [100, 64]
         estimates: {F: 2, XF: 7, UNC: 18}
         front: {subject: King George VI, colors: [blue, pink]}
         back: {subject: Blank}

@@ -37,6 +37,7 @@ series:
         words: [CINQ CENTS FRANCS]
         years: [1990, 2012]
         pick: '1'
+        size: [150, 80]
         estimates: {UNC: 20}
         front: {subject: A fisherman and an outrigger canoe, colors: [blue, green]}
         back: {subject: A Kanak man and coastal rocks}
@@ -59,6 +60,7 @@ series:
         words: [CINQ MILLE FRANCS]
         years: [1992, 2010]
         pick: '3'
+        size: [172, 92]
         estimates: {UNC: 120}
         front: {subject: Bougainville and his ships, colors: [olive, brown]}
         back: {subject: Admiral Febvrier-Despointes}
@@ -70,6 +72,7 @@ series:
         words: [DIX MILLE FRANCS]
         years: [1985, 2010]
         pick: '4'
+        size: [172, 92]
         estimates: {UNC: 210}
         front: {subject: A Tahitian woman and thatched houses}
         back: {subject: A Melanesian woman and reef fish}

@@ -16,6 +16,8 @@ series:
     name: First kina
     years: [1975, 2006]
     calendar: none
+    tender: withdrawn
+    printer: note-printing-australia-and-successors
     material: paper
     rarity: common
     front:
@@ -154,6 +156,7 @@ series:
         words: [FIFTY KINA]
         years: [1999, null]
         pick: '32'
+        size: [150, 75]
         estimates: {UNC: 32}
         front: {subject: The Parliament House, colors: [yellow, orange]}
         back: {subject: Michael Somare and ceremonial masks}
@@ -165,6 +168,7 @@ series:
         words: [ONE HUNDRED KINA]
         years: [2005, null]
         pick: '33'
+        size: [150, 75]
         estimates: {UNC: 58}
         front: {subject: The Parliament House, colors: [green, yellow]}
         back: {subject: 'A tanker, an aircraft and a radio tower'}

@@ -35,6 +35,8 @@ series:
         words: [TWO DOLLARS]
         years: [1986, 2011]
         pick: '25'
+        printer: de-la-rue
+        size: [140, 70]
         estimates: {VF: 1, UNC: 3}
         front: {colors: [green]}
         back: {subject: Men fishing from a platform}
@@ -45,6 +47,7 @@ series:
         value: 5
         words: [FIVE DOLLARS]
         pick: '26'
+        printer: de-la-rue
         estimates: {VF: 1.2, UNC: 3.5}
         front: {colors: [blue]}
         back: {subject: A war canoe}
@@ -56,6 +59,7 @@ series:
         words: [TEN DOLLARS]
         years: [1986, 2009]
         pick: '27'
+        printer: de-la-rue
         estimates: {VF: 2, UNC: 6}
         front: {colors: [purple, red]}
         back: {subject: A woman making shell money}
@@ -67,6 +71,7 @@ series:
         words: [TWENTY DOLLARS]
         years: [1986, 2011]
         pick: '28'
+        printer: de-la-rue
         estimates: {VF: 4, UNC: 11}
         front: {colors: [brown]}
         back: {subject: Warriors in ceremonial dress}
@@ -78,6 +83,7 @@ series:
         words: [FIFTY DOLLARS]
         years: [1986, 2009]
         pick: '29'
+        printer: de-la-rue
         estimates: {VF: 9, UNC: 24}
         front: {colors: [green, blue]}
         back: {subject: Lizards and butterflies}
@@ -106,6 +112,7 @@ series:
         words: [FIVE DOLLARS]
         printer: note-printing-australia
         pick: '38'
+        size: [131, 67]
         estimates: {UNC: 3}
         front:
           subject: The coat of arms, a tuna and a fishhook
@@ -126,6 +133,8 @@ series:
         years: [2023, 2023]
         calendar: gregorian
         commemorative: true
+        printer: de-la-rue
+        size: [137, 67]
         estimates: {UNC: 6}
         front:
           subject: The coat of arms, the flag and a stadium

@@ -130,6 +130,7 @@ series:
     calendar: none
     tender: current
     commemorative: true
+    printer: singapore-contractors
     material: polymer
     rarity: common
     front: {text: [SINGAPORE, SINGAPURA, 新加坡, THIS NOTE IS LEGAL TENDER, MONETARY AUTHORITY OF SINGAPORE]}

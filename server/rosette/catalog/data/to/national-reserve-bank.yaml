@@ -36,6 +36,7 @@ series:
         value: 1
         words: [PA'ANGA 'E TAHA]
         pick: '31'
+        tender: exchangeable
         estimates: {VF: 1.5, UNC: 5}
         front: {colors: [green, olive]}
         back: {subject: A coastal landscape with palms}
@@ -104,6 +105,7 @@ series:
         value: 1
         words: [PA'ANGA 'E TAHA]
         pick: '37'
+        tender: exchangeable
         estimates: {UNC: 3}
         front: {colors: [green]}
         back: {subject: A humpback whale}
@@ -197,6 +199,7 @@ series:
         words: [PA'ANGA 'E UOFULU]
         pick: '47'
         estimates: {UNC: 21}
+        front: {colors: [orange]}
         back: {subject: The National Reserve Bank}
         history: >-
           The back shows the headquarters of the National Reserve Bank in Nukuʻalofa. The bank opened in 1989 and took
@@ -206,6 +209,7 @@ series:
         words: [PA'ANGA 'E NIMANGOFULU]
         pick: '48'
         estimates: {UNC: 45}
+        front: {colors: [green]}
         back: {subject: The Royal Palace in Nukuʻalofa}
         history: >-
           The white wooden palace on the waterfront was built in 1867, with timber brought from New Zealand. It remains
@@ -215,6 +219,7 @@ series:
         words: [PA'ANGA 'E TEAU]
         pick: '49'
         estimates: {UNC: 82}
+        front: {colors: [red, pink]}
         back: {subject: The harbor of Vavaʻu}
         history: >-
           The highest value shows the deep, sheltered harbor of the northern islands of Vavaʻu. A Spanish navigator

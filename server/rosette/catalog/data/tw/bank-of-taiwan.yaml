@@ -92,6 +92,7 @@ series:
         words: [壹佰圓]
         pick: '1989'
         years: [1987, 2000]
+        size: [160, 70]
         estimates: {F: 3.5, XF: 5, UNC: 8}
         front: {subject: Sun Yat-sen, colors: [red]}
         back: {subject: The Chung-Shan Building}
@@ -116,6 +117,7 @@ series:
         words: [伍圓]
         pick: '1978'
         years: [1969, 1969]
+        size: [155, 66]
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
         front: {subject: Sun Yat-sen, colors: [blue]}
         back: {subject: The Chung-Shan Building}
@@ -141,6 +143,7 @@ series:
         words: [伍拾圓]
         pick: '1976'
         years: [1961, 1969]
+        size: [157, 68]
         estimates: {F: 4, XF: 15, UNC: 45}
         front: {subject: Sun Yat-sen, colors: [purple]}
         back: {subject: The Presidential Office Building}
@@ -209,9 +212,10 @@ series:
         years: [1999, 1999]
         commemorative: true
         material: polymer
+        size: [167, 77]
         estimates: {UNC: 6}
         front: {subject: 'Early New Taiwan dollars, a bridge and a high-speed train', colors: [red, pink]}
-        back: {subject: The Bank of Taiwan head office}
+        back: {subject: The Central Bank building}
         features:
           - {id: clear-window}
         history: >-

@@ -128,6 +128,7 @@ series:
         words: [MỘT TRĂM ĐỒNG]
         pick: '19'
         years: [1966, 1969]
+        printer: de-la-rue
         estimates: {F: 1, XF: 4, UNC: 12}
         front: {subject: Le Van Duyet, colors: [red]}
         back: {subject: The gate of his tomb in Saigon}
@@ -138,6 +139,7 @@ series:
         words: [HAI TRĂM ĐỒNG]
         pick: '20'
         years: [1966, 1969]
+        printer: de-la-rue
         estimates: {F: 2, XF: 6, UNC: 18}
         front: {subject: Nguyen Hue, colors: [brown, purple]}
         back: {subject: Nguyen Hue leading his army}
@@ -148,6 +150,7 @@ series:
         words: [NĂM TRĂM ĐỒNG]
         pick: '23'
         years: [1966, 1969]
+        printer: de-la-rue
         size: [150, 74]
         estimates: {F: 1, XF: 5, UNC: 15}
         front: {subject: Tran Hung Dao, colors: [blue], numerals: [[0.05, 0.07, 0.1, 0.12], [0.43, 0.35, 0.16, 0.18],
@@ -273,6 +276,7 @@ series:
         words: [HAI MƯƠI ĐỒNG]
         pick: '16'
         years: [1964, 1964]
+        printer: de-la-rue
         estimates: {F: 1, XF: 3, UNC: 8}
         front: {subject: The value in an ornament, colors: [green]}
         back: {subject: A dragon fish}
@@ -284,6 +288,7 @@ series:
         words: [NĂM MƯƠI ĐỒNG]
         pick: '17'
         years: [1966, 1966]
+        printer: de-la-rue
         estimates: {F: 1, XF: 4, UNC: 12}
         front: {subject: Leafy scrolls, colors: [purple]}
         back: {subject: Ornamental scrollwork}
@@ -295,6 +300,7 @@ series:
         words: [NĂM TRĂM ĐỒNG]
         pick: '22'
         years: [1964, 1964]
+        printer: de-la-rue
         estimates: {F: 4, XF: 15, UNC: 50}
         front: {subject: The museum in the Saigon botanical gardens, colors: [brown]}
         back: {subject: Stylized guardian beasts}
@@ -323,6 +329,7 @@ series:
         value: 1
         words: [MỘT ĐỒNG]
         pick: '11'
+        printer: security-banknote-company
         size: [110, 65]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A farmer threshing rice, colors: [gray, black], numerals: [[0.04, 0.05, 0.06, 0.21],
@@ -338,6 +345,7 @@ series:
         value: 2
         words: [HAI ĐỒNG]
         pick: '12'
+        printer: security-banknote-company
         size: [120, 65]
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A sailing boat, colors: [purple, blue], numerals: [[0.03, 0.07, 0.08, 0.17], [0.89, 0.07, 0.08, 0.17],
@@ -367,6 +375,7 @@ series:
         value: 5
         words: [NĂM ĐỒNG]
         pick: '13'
+        printer: security-banknote-company
         estimates: {F: 0.7, XF: 2, UNC: 5}
         front: {subject: A farmer with a water buffalo, colors: [brown, red]}
         back: {subject: A thatched house by the water, text: [SECURITY BANKNOTE COMPANY]}
@@ -379,6 +388,7 @@ series:
         words: [MƯỜI ĐỒNG]
         pick: '5'
         years: [1962, 1963]
+        printer: security-banknote-company
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front: {subject: A young farming couple, colors: [red]}
         back: {subject: An ornamental gateway}
@@ -405,6 +415,7 @@ series:
         words: [HAI MƯƠI ĐỒNG]
         pick: '6'
         years: [1962, 1963]
+        printer: security-banknote-company
         estimates: {F: 1, XF: 3, UNC: 9}
         front: {subject: An ox cart, colors: [brown]}
         back: {subject: A farm worker}
@@ -416,6 +427,7 @@ series:
         words: [NĂM TRĂM ĐỒNG]
         pick: '10'
         years: [1955, 1955]
+        printer: american-bank-note
         rarity: scarce
         estimates: {F: 25, XF: 90, UNC: 250}
         front: {subject: The Thien Mu pagoda in Hue, colors: [blue], numerals: [[0.16, 0.44, 0.14, 0.2], [0.7, 0.44, 0.13, 0.2],

@@ -5,6 +5,7 @@ country_code: VN
 region: Asia
 widely_held: true
 years: [1951, null]
+pauses: [[1977, 1979]]
 printed_names: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM, NGÂN HÀNG NHÀ NƯỚC VIỆT NAM, VIỆT NAM DÂN CHỦ CỘNG HÒA]
 languages: [vi]
 currencies:

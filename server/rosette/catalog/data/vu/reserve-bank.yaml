@@ -37,6 +37,7 @@ series:
         words: [TWO HUNDRED VATU]
         years: [2014, null]
         pick: '12'
+        size: [130, 65]
         estimates: {UNC: 4.5}
         front: {colors: [green]}
         back: {subject: A family}
@@ -57,6 +58,7 @@ series:
         words: [ONE THOUSAND VATU]
         years: [2014, null]
         estimates: {UNC: 17}
+        front: {colors: [orange, brown]}
         back: {subject: Farmers and cattle}
         history: >-
           Farming is the theme of the thousand. Cattle were first brought to keep down the grass in the coconut
@@ -64,6 +66,7 @@ series:
       - id: vu-2010-10000
         value: 10000
         words: [TEN THOUSAND VATU]
+        size: [155, 65]
         estimates: {UNC: 135}
         front: {colors: [blue]}
         back: {subject: Telecommunications equipment}

@@ -45,6 +45,7 @@ series:
         value: 5
         words: [FIVE TALA]
         pick: '33'
+        printer: de-la-rue
         estimates: {VF: 3, UNC: 8}
         front: {subject: A child writing, colors: [red]}
         back: {subject: Apia harbor}
@@ -55,6 +56,7 @@ series:
         value: 10
         words: [TEN TALA]
         pick: '34'
+        printer: de-la-rue
         estimates: {VF: 5, UNC: 13}
         front: {subject: A man harvesting bananas, colors: [green]}
         back: {subject: A shoreline}
@@ -65,6 +67,7 @@ series:
         value: 20
         words: [TWENTY TALA]
         pick: '35'
+        printer: de-la-rue
         estimates: {VF: 9, UNC: 25}
         front: {subject: A fisherman with a net, colors: [orange, brown]}
         back: {subject: The parliament house}
@@ -95,6 +98,7 @@ series:
         value: 5
         words: [FIVE TALA]
         pick: '38'
+        size: [139, 71]
         estimates: {UNC: 5}
         front: {subject: A beach, colors: [red, pink]}
         back: {subject: Robert Louis Stevenson's house at Vailima}
@@ -105,6 +109,7 @@ series:
         value: 10
         words: [TEN TALA]
         pick: '39'
+        size: [139, 71]
         estimates: {UNC: 9}
         front: {subject: The rugby sevens team of 2007, colors: [blue, green]}
         back: {subject: Schoolchildren}
@@ -115,6 +120,7 @@ series:
         value: 20
         words: [TWENTY TALA]
         pick: '40'
+        size: [139, 71]
         estimates: {UNC: 16}
         front: {subject: A waterfall, colors: [yellow, orange]}
         back: {subject: The manumea and the teuila flower}
