@@ -72,12 +72,12 @@ def describe_serial_copy(
     vote: Vote, rectified: RectifiedSide, evidence: SideEvidence, side: Side
 ) -> SerialCopy:
     """A copy is inverted when it runs against the note and against every clear word on it."""
-    direction = get_direction(vote.line.corners)
+    direction = vote.line.direction
     words = [
         line for hit in evidence.word_hits.values() if hit.strength > 0.9 for line in hit.lines
     ]
     is_inverted = direction @ get_direction(rectified.corners) < -0.9 and all(
-        direction @ get_direction(line.corners) < 0.5 for line in words
+        direction @ line.direction < 0.5 for line in words
     )
     box = _get_box(vote.line.corners, rectified)
     return SerialCopy(vote.text, round(vote.confidence, 3), side, box, bool(is_inverted))

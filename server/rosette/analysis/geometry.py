@@ -1,5 +1,7 @@
 """Quadrilaterals. Corners run clockwise from the top-left of the content that they enclose."""
 
+import math
+
 import cv2
 import numpy as np
 
@@ -16,8 +18,11 @@ def get_image_corners(pixels: Pixels) -> Points:
 
 def get_quad_size(quad: Points) -> tuple[float, float]:
     """Return the mean width and the mean height."""
-    top, right, bottom, left = np.linalg.norm(quad - quad[[1, 2, 3, 0]], axis=1)
-    return float(top + bottom) / 2, float(left + right) / 2
+    top_left, top_right, bottom_right, bottom_left = quad.tolist()
+    return (
+        (math.dist(top_left, top_right) + math.dist(bottom_left, bottom_right)) / 2,
+        (math.dist(top_left, bottom_left) + math.dist(top_right, bottom_right)) / 2,
+    )
 
 
 def get_aspect_ratio(quad: Points) -> float:
@@ -29,13 +34,13 @@ def get_aspect_ratio(quad: Points) -> float:
 def get_direction(quad: Points) -> Points:
     """Return the unit vector from the left edge to the right one."""
     vector = quad[1] - quad[0] + quad[2] - quad[3]
-    direction: Points = vector / max(float(np.linalg.norm(vector)), 1e-6)
+    direction: Points = vector / max(math.hypot(*vector.tolist()), 1e-6)
     return direction
 
 
 def turn_quad(quad: Points, quarter_turns: int) -> Points:
     """Start `quarter_turns` corners later, which turns the warped content counterclockwise."""
-    return np.roll(quad, -quarter_turns, axis=0)
+    return np.concatenate([quad[quarter_turns:], quad[:quarter_turns]])
 
 
 def align_quad(quad: Points, direction: Points) -> Points:
@@ -46,8 +51,8 @@ def align_quad(quad: Points, direction: Points) -> Points:
 
 def order_clockwise(points: Points) -> Points:
     """Order four points clockwise on screen, with a long edge first."""
-    offsets = points - points.mean(axis=0)
-    quad = points[np.argsort(np.arctan2(offsets[:, 1], offsets[:, 0]))].astype(np.float32)
+    offsets = points - points.sum(axis=0) / 4
+    quad = points[np.arctan2(offsets[:, 1], offsets[:, 0]).argsort()].astype(np.float32)
     width, height = get_quad_size(quad)
     quad = quad if width >= height else turn_quad(quad, 1)
     return quad if get_direction(quad)[0] >= 0 else turn_quad(quad, 2)

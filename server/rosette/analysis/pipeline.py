@@ -28,6 +28,7 @@ from rosette.analysis.matching.identification import build_identification
 from rosette.analysis.matching.matcher import Matcher
 from rosette.analysis.reading.detector import TextDetector
 from rosette.analysis.reading.line_reader import LineReader
+from rosette.analysis.reading.recognizer import DRAFT_QUALITY, FULL_QUALITY
 from rosette.analysis.reading.region_reader import RegionReader
 from rosette.analysis.serials.extraction import SerialResult, extract_serial
 from rosette.analysis.survey import COARSE_DETECTION, FINE_DETECTION, Readers, Survey
@@ -47,7 +48,9 @@ def _read_value_windows(survey: Survey, match: Match | None) -> None:
 
 
 READING_STEPS: tuple[Callable[[Survey, Match | None], None], ...] = (
-    lambda survey, _: survey.read_text(),
+    lambda survey, _: survey.read_draft(),
+    _read_value_windows,
+    lambda survey, _: survey.reread_text(),
     _read_value_windows,
     lambda survey, _: survey.read_at_scale(COARSE_DETECTION),
     lambda survey, _: survey.read_at_scale(FINE_DETECTION),
@@ -68,14 +71,21 @@ class Analyzer:
 
     def __init__(self, catalog: Catalog, thread_count: int = 1) -> None:
         cv2.setNumThreads(thread_count)
-        detector, line_reader = TextDetector(thread_count), LineReader(thread_count)
-        self._readers = Readers(RegionReader(detector, line_reader), line_reader)
+        detector = TextDetector(thread_count)
+        draft_line_reader = LineReader(thread_count, DRAFT_QUALITY)
+        line_reader = LineReader(thread_count, FULL_QUALITY)
+        self._readers = Readers(
+            draft_reader=RegionReader(detector, draft_line_reader),
+            region_reader=RegionReader(detector, line_reader),
+            line_reader=line_reader,
+        )
         self._matcher = Matcher(catalog)
         # The first run of a model allocates its memory, which the first scan should not wait for.
         blank = Photo(np.full((420, 900, 3), 255, dtype=np.uint8))
         survey = Survey(blank, self._readers, self._matcher)
-        survey.read_text()
-        line_reader.read_line(blank.pixels, survey.outline.corners)
+        survey.read_draft()
+        for reader in (draft_line_reader, line_reader):
+            reader.read_line(blank.pixels, survey.outline.corners)
 
     def analyze(self, photos: Sequence[Photo]) -> Analysis:
         """Analyze one photo, or both sides in either order. Raises `AnalysisFailedError`."""

@@ -27,23 +27,26 @@ from rosette.analysis.matching.evidence import SideEvidence, collect_evidence
 from rosette.analysis.matching.matcher import Candidate, Matcher
 from rosette.analysis.reading.detector import Detection
 from rosette.analysis.reading.line_reader import LineReader
-from rosette.analysis.reading.lines import Line, measure_legibility
+from rosette.analysis.reading.lines import Line
 from rosette.analysis.reading.region_reader import RegionReader
 from rosette.analysis.serials.fitting import may_be_serial
 from rosette.catalog import NoteType
 from rosette.catalog.entries import Side
 
-FIRST_DETECTION = Detection(pixel_count=380_000, threshold=0.2)
+DRAFT_DETECTION = Detection(pixel_count=340_000, threshold=0.2)
+FULL_DETECTION = Detection(pixel_count=420_000, threshold=0.2)
 COARSE_DETECTION = Detection(pixel_count=90_000, threshold=0.04)
 FINE_DETECTION = Detection(pixel_count=800_000, threshold=0.1)
 WHOLE_PHOTO_AREA_SHARE = 0.5
 MIN_ISSUER_CREDIT = 3
 MIN_OUTLINE_SCORE = 0.7
 MAX_WINDOW_COUNT = 20
+CLEAR_DRAFT_CONFIDENCE = 0.95
 
 
 @dataclass(frozen=True)
 class Readers:
+    draft_reader: RegionReader
     region_reader: RegionReader
     line_reader: LineReader
 
@@ -62,23 +65,25 @@ class Survey:
         self.outline = self._outlines[0]
         self.pixels = brighten_photo(photo.pixels, self.outline.corners)
 
-    def read_text(self) -> None:
-        """Read the best outline; if it shows no issuer, look for the note in the whole photo."""
-        region = self._get_search_region()
-        self._read_region(region, FIRST_DETECTION)
-        if self._credit_issuer()[0] < MIN_ISSUER_CREDIT and region is not self._whole_photo:
-            self._read_region(self._whole_photo, FIRST_DETECTION)
-        self.fit_outline()
-        closer = self._get_search_region()
-        shared_area, _ = cv2.intersectConvexConvex(region, self.outline.corners)
-        is_much_smaller = cv2.contourArea(closer) < 0.45 * cv2.contourArea(region)
-        if is_much_smaller or shared_area < 0.9 * cv2.contourArea(self.outline.corners):
-            self._read_region(closer, FIRST_DETECTION)
-            self.fit_outline()
+    def read_draft(self) -> None:
+        """Read with the faster recognizer, which is enough for most photos."""
+        self._find_text(self._readers.draft_reader, DRAFT_DETECTION)
+
+    def reread_text(self) -> None:
+        """Start again at full quality, keeping the windows and the lines that were clear."""
+        self._all_lines = [
+            line
+            for line in self._all_lines
+            if line.is_window or line.best_reading.confidence > CLEAR_DRAFT_CONFIDENCE
+        ]
+        self._detected_quads = [line.corners for line in self._all_lines if not line.is_window]
+        self.outline = self._outlines[0]
+        self._find_text(self._readers.region_reader, FULL_DETECTION)
 
     def read_at_scale(self, detection: Detection) -> None:
         """Detect again: a coarse scale finds very large numerals, a fine one small print."""
-        self._read_region(expand_quad(self.outline.corners, 0.02, 0.04), detection)
+        region = expand_quad(self.outline.corners, 0.02, 0.04)
+        self._read_region(region, self._readers.region_reader, detection)
 
     def read_value_windows(self, candidates: Sequence[Candidate]) -> None:
         """Read where the candidates print their value, which the detector often skips."""
@@ -131,8 +136,21 @@ class Survey:
             return self._whole_photo
         return expand_quad(self.outline.corners, 0.07, 0.08)
 
-    def _read_region(self, region: Points, detection: Detection) -> None:
-        reader = self._readers.region_reader
+    def _find_text(self, reader: RegionReader, detection: Detection) -> None:
+        """Read the best outline; if it shows no issuer, look for the note in the whole photo."""
+        region = self._get_search_region()
+        self._read_region(region, reader, detection)
+        if region is not self._whole_photo and self._credit_issuer()[0] < MIN_ISSUER_CREDIT:
+            self._read_region(self._whole_photo, reader, detection)
+        self.fit_outline()
+        closer = self._get_search_region()
+        shared_area, _ = cv2.intersectConvexConvex(region, self.outline.corners)
+        is_much_smaller = cv2.contourArea(closer) < 0.45 * cv2.contourArea(region)
+        if is_much_smaller or shared_area < 0.9 * cv2.contourArea(self.outline.corners):
+            self._read_region(closer, reader, detection)
+            self.fit_outline()
+
+    def _read_region(self, region: Points, reader: RegionReader, detection: Detection) -> None:
         quads = reader.detect_quads(self.pixels, region, detection)
         new_quads = [quad for quad in quads if not _is_known(quad, self._detected_quads)]
         self._detected_quads += new_quads
@@ -168,7 +186,7 @@ class Survey:
         inscriptions = self._credit_issuer()[1]
         detected = [line for line in self._all_lines if not line.is_window]
         known = [line for line in detected if line in inscriptions or _is_clear_number(line)]
-        return known or [line for line in detected if measure_legibility(line.best_reading) > 2]
+        return known or [line for line in detected if line.legibility > 2]
 
 
 def _is_clear_number(line: Line) -> bool:

@@ -25,6 +25,7 @@ Color = Literal[
     "red", "orange", "yellow", "olive", "green", "teal",
     "blue", "purple", "pink", "brown", "gray", "black",
 ]  # fmt: skip
+Checksum = Literal["euro"]
 Calendar = Literal[
     "gregorian", "hijri", "solar_hijri", "buddhist", "minguo", "hebrew", "vikram", "ethiopian",
     "none",
@@ -131,7 +132,7 @@ class SerialFormat(Entry, frozen=True, kw_only=True):
     side: Side = "front"
     copies: Annotated[int, Meta(ge=1, le=4)] | None = None
     regions: tuple[Region, ...] = ()
-    checksum: Literal["euro"] | None = None
+    checksum: Checksum | None = None
     replacement: tuple[str, ...] = ()
     letters: tuple[SerialLetter, ...] = ()
 

@@ -23,6 +23,7 @@ MAX_OUTLINE_COUNT = 100
 BEST_OUTLINE_COUNT = 25
 DISTINCT_CELL_SIZE = 24
 MIN_SIDE_LENGTH = 20
+MAX_CORNER_OVERHANG = 8
 BORDER_SUPPORT = 0.55
 OVERSHOOT_LENGTH = 20
 ASPECT_RATIO_PRIOR = ((1.0, 1.35, 1.6, 2.5, 3.2), (-0.35, -0.12, 0, 0, -0.35))
@@ -50,10 +51,13 @@ def find_outlines(photo: Photo) -> list[Outline]:
     small = brighten_photo(small, get_image_corners(small))
     lab = cv2.cvtColor(small, cv2.COLOR_RGB2LAB)
     edges = find_edges(lab.astype(np.float32))
-    sides = _list_side_combinations(edges)
-    corners = _intersect_sides(edges, sides)
     center = get_image_corners(small)[2] / 2
-    is_possible = _check_shapes(corners, center)
+    crossings = _intersect_edges(edges)
+    is_inside = (np.abs(crossings) <= center + MAX_CORNER_OVERHANG).all(axis=2)
+    sides = _list_side_combinations(edges, is_inside)
+    # Side i runs from corner i to corner i + 1.
+    corners = crossings[np.roll(sides, 1, axis=1), sides]
+    is_possible = _check_shapes(corners)
     sides, corners = sides[is_possible], corners[is_possible]
     has_edges = sides.min(axis=1) >= BORDER_COUNT
     scores = _score_sides(edges, sides, corners) + _score_shapes(corners, center, has_edges)
@@ -87,21 +91,26 @@ def _create_whole_photo_outline(photo: Photo, lab: Pixels) -> Outline:
     return Outline(corners, float(0.45 + prior * (0.5 + margin_bonus)), has_edges=False)
 
 
-def _list_side_combinations(edges: Edges) -> Indexes:
-    """Return edge indexes [n, 4], in order around each quadrilateral."""
+def _list_side_combinations(edges: Edges, is_inside: NDArray[np.bool_]) -> Indexes:
+    """Return edge indexes [n, 4], in order around each quadrilateral.
+
+    `is_inside[i, j]` is true when edges i and j cross within the image.
+    """
     cosines = np.abs(edges.normals @ edges.normals.T)
     pairs = np.argwhere(np.triu(cosines > 0.95, k=1))
-    first, second = np.nonzero(np.triu(cosines[np.ix_(pairs[:, 0], pairs[:, 0])] < 0.4))
+    crosses_pair = is_inside[pairs[:, 0]] & is_inside[pairs[:, 1]]
+    is_enclosed = crosses_pair[:, pairs[:, 0]] & crosses_pair[:, pairs[:, 1]]
+    is_across = cosines[pairs[:, 0]][:, pairs[:, 0]] < 0.4
+    first, second = np.nonzero(np.triu(is_across & is_enclosed))
     return np.stack([pairs[first, 0], pairs[second, 0], pairs[first, 1], pairs[second, 1]], axis=1)
 
 
-def _intersect_sides(edges: Edges, sides: Indexes) -> Floats:
-    """Return corners [n, 4, 2]; side i runs from corner i to corner i + 1."""
+def _intersect_edges(edges: Edges) -> Floats:
+    """Return the point [edge, edge, 2] at which each two edges cross."""
     lines = np.column_stack([edges.normals, -edges.offsets])
     crossings = np.cross(lines[:, np.newaxis], lines[np.newaxis])
     with np.errstate(divide="ignore", invalid="ignore"):
-        points = crossings[..., :2] / crossings[..., 2:]
-    return points[np.roll(sides, 1, axis=1), sides].astype(np.float32)
+        return (crossings[..., :2] / crossings[..., 2:]).astype(np.float32)
 
 
 def _measure_side_lengths(corners: Floats) -> Floats:
@@ -110,14 +119,13 @@ def _measure_side_lengths(corners: Floats) -> Floats:
     return lengths
 
 
-def _check_shapes(corners: Floats, center: Points) -> NDArray[np.bool_]:
+def _check_shapes(corners: Floats) -> NDArray[np.bool_]:
     lengths = _measure_side_lengths(corners)
-    is_inside = (np.abs(corners) <= center + 8).all(axis=(1, 2))
     is_even = np.abs(lengths[:, :2] - lengths[:, 2:]) < 0.15 * (lengths[:, :2] + lengths[:, 2:])
     diagonal = np.linalg.norm(corners[:, 0] - corners[:, 2], axis=1)
     is_convex = diagonal > 0.97 * lengths.max(axis=1)
     is_possible: NDArray[np.bool_] = (
-        is_inside & is_even.all(axis=1) & is_convex & (lengths.min(axis=1) >= MIN_SIDE_LENGTH)
+        is_even.all(axis=1) & is_convex & (lengths.min(axis=1) >= MIN_SIDE_LENGTH)
     )
     return is_possible
 
@@ -183,8 +191,9 @@ def _score_region(foreground: Floats, quad: Points) -> float:
     """Reward a quadrilateral that is filled with foreground and leaves little of it outside."""
     mask = np.zeros(foreground.shape, dtype=np.uint8)
     cv2.fillConvexPoly(mask, np.round(quad / 4).astype(np.int32), 1)
-    inside = float(foreground[mask > 0].sum())
-    return 0.5 * 2 * inside / max(float(foreground.sum()) + float(mask.sum()), 1)
+    area = cv2.countNonZero(mask)
+    inside = cv2.mean(foreground, mask)[0] * area
+    return inside / max(cv2.sumElems(foreground)[0] + area, 1)
 
 
 def _measure_overlap(quad: Points, frame: Box) -> float:

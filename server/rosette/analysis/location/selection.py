@@ -35,7 +35,7 @@ def select_outline(
         return outlines[0]
     points = np.vstack([line.corners for line in note_lines])
     # Detected boxes are padded, so only their inner part must lie within the note.
-    centers = np.repeat([line.corners.mean(axis=0) for line in note_lines], 4, axis=0)
+    centers = np.repeat([line.center for line in note_lines], 4, axis=0)
     inner_points = (0.75 * points + 0.25 * centers).astype(np.float32)
     candidates = [*outlines, _frame_text(points, upright, aspect_ratio or 2.1)]
 
@@ -67,9 +67,7 @@ def turn_upright(outline: Outline, lines: Sequence[Line], *, is_vertical: bool |
     if is_vertical is not None:
         long_axis = get_direction(order_clockwise(outline.corners))
         lines = [
-            line
-            for line in lines
-            if (abs(get_direction(line.corners) @ long_axis) < 0.7) == is_vertical
+            line for line in lines if (abs(line.direction @ long_axis) < 0.7) == is_vertical
         ] or lines
     upright = find_upright_direction(lines)
     if upright is None:

@@ -69,7 +69,7 @@ class Layout:
         """Return the lines' centers, once for each spot."""
         centers: list[tuple[float, float]] = []
         for line in lines:
-            x, y = map_from_quad(line.corners.mean(axis=0), self._corners).tolist()
+            x, y = map_from_quad(line.center, self._corners).tolist()
             if all(math.dist((x, y), other) > 0.1 for other in centers):
                 centers.append((x, y))
         return centers

@@ -15,6 +15,7 @@ from rosette.catalog.entries import IssuerEntry, Rarity, Tender
 
 MAX_ISSUER_COUNT = 12
 ISSUER_SCORE_WINDOW = 8
+VALUE_SCORE_WINDOW = 7
 WIDELY_HELD_PRIOR = 0.7
 FANTASY_PRIOR = -2
 WORDLESS_SCORE = -1.2
@@ -118,7 +119,10 @@ class Matcher:
             IssuerScorer(self.vocabulary, issuer, self._lexicons[issuer.id], side)
             for side in evidence
         ]
-        typed = [_score_type(note_type, scorers) for note_type in self._types[issuer.id]]
+        typed = [
+            _score_type(note_type, scorers)
+            for note_type in _select_types(self._types[issuer.id], scorers)
+        ]
 
         # An uncatalogued series is taken to share as much wording as the closest catalogued one.
         phrases = list_issuer_phrases(issuer)
@@ -166,6 +170,15 @@ def _favor_named_issuer(results: Sequence[_IssuerResult]) -> list[_IssuerResult]
 def _get_issuer_prior(issuer: IssuerEntry) -> float:
     """A fantasy issuer, which has no region, needs its own wording as evidence."""
     return WIDELY_HELD_PRIOR * issuer.widely_held + FANTASY_PRIOR * (issuer.region == "None")
+
+
+def _select_types(
+    note_types: Sequence[NoteType], scorers: Sequence[IssuerScorer]
+) -> list[NoteType]:
+    """Leave out the types whose value is far less evident than another's."""
+    scores = [sum(sum(scorer.score_value(item)) for scorer in scorers) for item in note_types]
+    floor = max(scores, default=0) - VALUE_SCORE_WINDOW
+    return [item for item, score in zip(note_types, scores, strict=True) if score > floor]
 
 
 def _score_type(note_type: NoteType, scorers: Sequence[IssuerScorer]) -> Candidate:

@@ -85,9 +85,9 @@ def _combine_distinct(found: list[tuple[float, Line]]) -> float:
     counted: list[Line] = []
     total = 0.0
     for weight, line in sorted(found, key=lambda item: -item[0]):
-        center = line.corners.mean(axis=0)
+        center = line.center
         distances = (
-            np.linalg.norm(other.corners.mean(axis=0) - center) / max(line.height, other.height)
+            np.linalg.norm(other.center - center) / max(line.height, other.height)
             for other in counted
         )
         if all(distance > 0.8 for distance in distances):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 import numpy as np
 
-from rosette.analysis.geometry import get_direction, get_quad_size
+from rosette.analysis.geometry import get_quad_size
 from rosette.analysis.reading.lines import Line, Reading
 
 
@@ -27,8 +27,8 @@ def list_passages(lines: Sequence[Line]) -> list[Reading]:
 def _find_following_lines(lines: Sequence[Line]) -> dict[Line, Line]:
     """Map each line to the nearest one that starts where it ends or lies just below it."""
     lines = [line for line in lines if not line.is_window and line.best_reading.confidence > 0.45]
-    centers = np.array([line.corners.mean(axis=0) for line in lines])
-    directions = np.array([get_direction(line.corners) for line in lines])
+    centers = np.array([line.center for line in lines])
+    directions = np.array([line.direction for line in lines])
     sizes = np.array([get_quad_size(line.corners) for line in lines])
     following: dict[Line, Line] = {}
     for line, center, direction, size in zip(lines, centers, directions, sizes, strict=True):

@@ -4,7 +4,7 @@ import math
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from functools import cache
+from functools import cache, partial
 
 import numpy as np
 
@@ -62,8 +62,10 @@ class IssuerScorer:
         self._vocabulary = vocabulary
         self._evidence = evidence
         self._lexicon = lexicon
-        self._word_credits: dict[tuple[str, ...], dict[str, float]] = {}
-        self._serial_scores: dict[tuple[str, ...], float] = {}
+        self._credit_words = cache(partial(vocabulary.credit_words, hits=evidence.word_hits))
+        self._score_serial_format = cache(
+            partial(score_serial_format, serial_lines=evidence.serial_lines)
+        )
         name_credits = self._credit_words(issuer.printed_names)
         self.name_score = sum(name_credits.values())
         name_words = sorted(name_credits, key=name_credits.__getitem__)[-1:]
@@ -81,6 +83,14 @@ class IssuerScorer:
         self.numerals = _select_numerals(issuer, evidence, 1 if is_script_seen else 0.3)
         self.number_words = add_scaled_values(
             lexicon.weigh_values(evidence.passages), self.numerals
+        )
+
+    def score_value(self, note_type: NoteType) -> tuple[float, float]:
+        """Return the evidence for the type's value from numerals, and from words."""
+        spelled_values = self._lexicon.spelled_values[note_type.id]
+        return (
+            get_numeral_evidence(note_type.numeral, self.numerals),
+            max(self.number_words.get(value, 0) for value in spelled_values),
         )
 
     def score_type(self, note_type: NoteType) -> tuple[SideScore, SideScore]:
@@ -111,25 +121,17 @@ class IssuerScorer:
         }
         return _merge_credits((1, own_words), (OTHER_UNIT_FACTOR, units))
 
-    def _credit_words(self, phrases: tuple[str, ...]) -> dict[str, float]:
-        if phrases not in self._word_credits:
-            hits = self._evidence.word_hits
-            self._word_credits[phrases] = self._vocabulary.credit_words(phrases, hits)
-        return self._word_credits[phrases]
-
     def _score_side(
         self, note_type: NoteType, side: Side, word_credits: dict[str, float]
     ) -> SideScore:
         evidence = self._evidence
+        numeral, words = self.score_value(note_type)
         return SideScore(
             side=side,
             text=sum(word_credits.values()),
             script=self.script_score,
-            numeral=get_numeral_evidence(note_type.numeral, self.numerals),
-            words=max(
-                self.number_words.get(value, 0)
-                for value in self._lexicon.spelled_values[note_type.id]
-            ),
+            numeral=numeral,
+            words=words,
             serial=self._score_serial(note_type.serial, side),
             year=_score_year(evidence.printed_years, note_type, side),
             color=self._score_colors(note_type.get_face(side).colors),
@@ -152,11 +154,7 @@ class IssuerScorer:
     def _score_serial(self, serial_format: SerialFormat | None, side: Side) -> float:
         if serial_format is None:
             return 0
-        if serial_format.masks not in self._serial_scores:
-            self._serial_scores[serial_format.masks] = score_serial_format(
-                serial_format, self._evidence.serial_lines
-            )
-        score = self._serial_scores[serial_format.masks]
+        score = self._score_serial_format(serial_format.masks, serial_format.checksum)
         return score if side == serial_format.side else min(score, score / 2)
 
 

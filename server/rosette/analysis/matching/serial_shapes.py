@@ -8,7 +8,7 @@ from rosette.analysis.reading.lines import Line, Reading
 from rosette.analysis.serials.fitting import count_longest_digit_run, fit_line
 from rosette.catalog import Catalog
 from rosette.catalog.checksums import has_valid_checksum
-from rosette.catalog.entries import SerialFormat
+from rosette.catalog.entries import Checksum
 from rosette.catalog.masks import SerialMask, parse_mask
 from rosette.catalog.text import fold_text
 
@@ -44,14 +44,16 @@ class SerialShapes:
         return scores
 
 
-def score_serial_format(serial_format: SerialFormat, serial_lines: Sequence[Line]) -> float:
+def score_serial_format(
+    mask_texts: tuple[str, ...], checksum: Checksum | None, serial_lines: Sequence[Line]
+) -> float:
     """Reward a fit by how particular it is; penalize a clear serial that has no fit."""
-    masks = [parse_mask(mask) for mask in serial_format.masks]
+    masks = [parse_mask(mask) for mask in mask_texts]
     scores = []
     for fit in (fit for line in serial_lines for fit in fit_line(line, masks)):
         letter_count = sum(not character.isdecimal() for character in fit.text)
         score = min(MAX_SCORE, 0.16 * len(fit.text) + 0.45 * letter_count)
-        if serial_format.checksum and has_valid_checksum(serial_format.checksum, fit.text):
+        if checksum and has_valid_checksum(checksum, fit.text):
             score += CHECKSUM_SCORE
         scores.append(score * min(1, min(fit.weights) / 0.85) ** 2 * fit.mean_weight)
     best_score = max(scores, default=0)

@@ -58,6 +58,7 @@ def list_issuer_phrases(issuer: IssuerEntry) -> tuple[str, ...]:
     return (*issuer.printed_names, *units)
 
 
+@cache
 def list_imprints(note_type: NoteType) -> tuple[str, ...]:
     """Return the printer's and the signers' names, which may stand on either side."""
     imprints = note_type.printer.imprints if note_type.printer else ()
@@ -67,20 +68,22 @@ def list_imprints(note_type: NoteType) -> tuple[str, ...]:
 
 class Vocabulary:
     def __init__(self, catalog: Catalog) -> None:
-        self._phrases_by_issuer = {
+        phrases_by_issuer = {
             issuer.id: set(list_issuer_phrases(issuer)) for issuer in catalog.issuers.values()
         }
         for note_type in catalog.types.values():
-            self._phrases_by_issuer[note_type.issuer.id].update(
+            phrases_by_issuer[note_type.issuer.id].update(
                 note_type.words,
                 list_imprints(note_type),
                 *(note_type.get_face(side).text for side in SIDES),
             )
         self.issuer_ids_by_word: dict[str, set[str]] = defaultdict(set)
-        for issuer_id, phrases in self._phrases_by_issuer.items():
-            for phrase in phrases:
+        self._phrases_by_issuer_word: dict[tuple[str, str], list[str]] = defaultdict(list)
+        for issuer_id, phrases in phrases_by_issuer.items():
+            for phrase in sorted(phrases):
                 for word in split_words(phrase):
                     self.issuer_ids_by_word[word].add(issuer_id)
+                    self._phrases_by_issuer_word[issuer_id, word].append(phrase)
         self.weights = {
             word: _weigh_word(word, len(issuer_ids))
             for word, issuer_ids in self.issuer_ids_by_word.items()
@@ -108,8 +111,10 @@ class Vocabulary:
     def measure_coverage(self, phrase: str, hits: WordHits) -> float:
         """Return the share of the phrase's letters that lie in words that were found."""
         words = split_words(phrase)
+        if hits.keys().isdisjoint(words):
+            return 0
         found = sum(len(word) * hits[word].strength for word in words if word in hits)
-        return found / sum(map(len, words)) if found else 0
+        return found / sum(map(len, words))
 
     def credit_words(self, phrases: Iterable[str], hits: WordHits) -> dict[str, float]:
         """Return each found word's weight, reduced where the rest of its phrase is missing."""
@@ -124,7 +129,12 @@ class Vocabulary:
 
     def credit_issuer(self, issuer_id: str, hits: WordHits) -> dict[str, float]:
         """Credit the words of every phrase that the issuer prints."""
-        return self.credit_words(self._phrases_by_issuer[issuer_id], hits)
+        phrases = (
+            phrase
+            for word in hits
+            for phrase in self._phrases_by_issuer_word.get((issuer_id, word), ())
+        )
+        return self.credit_words(dict.fromkeys(phrases), hits)
 
     def weigh_missing_phrases(self, phrases: Iterable[str], hits: WordHits) -> list[float]:
         """Return the weight of each phrase of which hardly anything was found."""

@@ -13,6 +13,7 @@ from rosette.catalog.text import get_script
 
 BEAM_WIDTH = 8
 MIN_DIGIT_PROBABILITY = 0.02
+MIN_PEAK_PROBABILITY = 0.1
 
 
 def decode_greedy(probabilities: Floats, symbols: Sequence[str]) -> Reading:
@@ -39,8 +40,12 @@ class NumeralDecoder:
 
     def decode_numerals(self, probabilities: Floats) -> dict[str, float]:
         frames = probabilities[:, self._indexes] @ self._digit_matrix
-        if frames.max() < 0.1:
+        peaks = frames.max(axis=1)
+        if peaks.max() < MIN_PEAK_PROBABILITY:
             return {}
+        # A run of frames without digits separates two digits just as its first frame alone does.
+        has_digit = peaks >= MIN_DIGIT_PROBABILITY
+        frames = frames[has_digit | np.append(False, has_digit[:-1])]
         # A path is the digits so far and the digit of the last frame, or "" after a blank.
         paths = {("", ""): 1.0}
         for frame in frames.tolist():

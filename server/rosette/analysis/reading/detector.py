@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 
 from rosette.analysis.images import Pixels, Points
+from rosette.analysis.reading.quantization import quantize_model
 from rosette.analysis.reading.runtime import (
     convert_to_tensor,
     create_session,
@@ -32,7 +33,7 @@ class Detection:
 class TextDetector:
     def __init__(self, thread_count: int = 1) -> None:
         model = load_bundled_model("PP-OCRv6_det_small.onnx")
-        self._session = create_session(model, thread_count)
+        self._session = create_session(quantize_model(model), thread_count)
 
     def detect_lines(self, pixels: Pixels, detection: Detection) -> list[Points]:
         """Return the four corners of each line."""

@@ -4,7 +4,7 @@ from rosette.analysis.geometry import warp_quad
 from rosette.analysis.images import Pixels, Points
 from rosette.analysis.reading.ctc import NumeralDecoder, decode_greedy
 from rosette.analysis.reading.lines import Line
-from rosette.analysis.reading.recognizer import Recognizer
+from rosette.analysis.reading.recognizer import Quality, Recognizer
 from rosette.analysis.reading.script_head import ScriptHead
 from rosette.catalog.text import get_script
 
@@ -13,8 +13,8 @@ SCRIPT_HEAD_FACTOR = 0.7
 
 
 class LineReader:
-    def __init__(self, thread_count: int = 1) -> None:
-        self._recognizer = Recognizer(thread_count)
+    def __init__(self, thread_count: int, quality: Quality) -> None:
+        self._recognizer = Recognizer(thread_count, quality)
         self._script_head = ScriptHead(thread_count)
         self._stock_numerals = NumeralDecoder(self._recognizer.symbols)
         symbols = self._script_head.symbols

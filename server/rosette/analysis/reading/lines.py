@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from functools import cached_property
 
-from rosette.analysis.geometry import get_quad_size
+from rosette.analysis.geometry import get_direction, get_quad_size
 from rosette.analysis.images import Points
 from rosette.catalog.text import fold_inscription
 
@@ -55,6 +55,19 @@ class Line:
     @property
     def western_numerals(self) -> dict[str, float]:
         return self.numerals.get("", {})
+
+    @cached_property
+    def center(self) -> Points:
+        center: Points = self.corners.mean(axis=0)
+        return center
+
+    @cached_property
+    def direction(self) -> Points:
+        return get_direction(self.corners)
+
+    @cached_property
+    def legibility(self) -> float:
+        return measure_legibility(self.best_reading)
 
     @cached_property
     def height(self) -> float:

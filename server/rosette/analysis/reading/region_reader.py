@@ -19,7 +19,7 @@ from rosette.analysis.geometry import (
 from rosette.analysis.images import Pixels, Points
 from rosette.analysis.reading.detector import Detection, TextDetector
 from rosette.analysis.reading.line_reader import LineReader
-from rosette.analysis.reading.lines import Line, measure_legibility
+from rosette.analysis.reading.lines import Line
 
 MIN_LINE_HEIGHT = 7
 MIN_WORD_ASPECT_RATIO = 1.6
@@ -27,6 +27,8 @@ MAX_TALL_NUMERAL_ASPECT_RATIO = 2.6
 PARALLEL_COSINE = 0.75
 DOUBTFUL_CONFIDENCE = 0.88
 DECISIVE_LEGIBILITY_MARGIN = 5
+UPRIGHT_CONFIDENCE = 0.96
+MIN_UPRIGHT_SYMBOL_COUNT = 7
 # The recognizer's time is proportional to the sum of the lines' aspect ratios.
 ASPECT_RATIO_BUDGET = 130
 
@@ -71,22 +73,23 @@ class RegionReader:
         """Read parallel lines both ways until one way has clearly won, then only that way."""
         direction = get_direction(quads[0])
         margin = sum(
-            _get_legibility(line) * round(float(get_direction(line.corners) @ direction)) / 2
-            for line in known_lines
+            line.legibility * round(float(line.direction @ direction)) / 2 for line in known_lines
         )
         alternatives: list[dict[int, Line]] = []
-        for quad in sorted(quads, key=lambda quad: abs(math.log(get_aspect_ratio(quad) / 5))):
+        for quad in sorted(quads, key=lambda quad: abs(math.log(get_aspect_ratio(quad) / 6))):
             forward = quad if get_direction(quad) @ direction > 0 else turn_quad(quad, 2)
-            is_decided = abs(margin) >= DECISIVE_LEGIBILITY_MARGIN
-            turns = [0 if margin > 0 else 2] if is_decided else [0, 2]
-            lines = {k: self._line_reader.read_line(pixels, turn_quad(forward, k)) for k in turns}
-            if not is_decided:
-                margin += _get_legibility(lines[0]) - _get_legibility(lines[2])
+            turn, sign = (0, 1) if margin >= 0 else (2, -1)
+            lines = {turn: self._line_reader.read_line(pixels, turn_quad(forward, turn))}
+            if _is_surely_upright(lines[turn]):
+                margin += sign * lines[turn].legibility
+            elif abs(margin) < DECISIVE_LEGIBILITY_MARGIN:
+                lines[2 - turn] = self._line_reader.read_line(pixels, turn_quad(forward, 2 - turn))
+                margin += lines[0].legibility - lines[2].legibility
             alternatives.append(lines)
 
         def rank_turn(item: tuple[int, Line]) -> float:
             agrees = (item[0] == 0) == (margin >= 0)
-            return _get_legibility(item[1]) + (min(abs(margin), 1) if agrees else 0)
+            return item[1].legibility + (min(abs(margin), 1) if agrees else 0)
 
         return [max(lines.items(), key=rank_turn)[1] for lines in alternatives]
 
@@ -97,11 +100,11 @@ class RegionReader:
         upright = find_upright_direction([*known_lines, *lines])
         checked = []
         for line in lines:
-            is_across = upright is not None and abs(get_direction(line.corners) @ upright) < 0.5
+            is_across = upright is not None and abs(line.direction @ upright) < 0.5
             options = [line]
             if is_across and line.best_reading.confidence < DOUBTFUL_CONFIDENCE:
                 options.append(self._line_reader.read_line(pixels, turn_quad(line.corners, 2)))
-            checked.append(max(options, key=_get_legibility))
+            checked.append(max(options, key=lambda option: option.legibility))
         return checked
 
     def _read_short_line(self, pixels: Pixels, quad: Points) -> Line:
@@ -111,23 +114,29 @@ class RegionReader:
         if not width < height < width * MIN_WORD_ASPECT_RATIO:
             return line
         sideways = (self._line_reader.read_line(pixels, turn_quad(quad, k)) for k in (1, 3))
-        return max(line, *sideways, key=lambda read: _get_legibility(read) + 0.6 * (read is line))
+        return max(line, *sideways, key=lambda read: read.legibility + 0.6 * (read is line))
 
 
 def find_upright_direction(lines: Sequence[Line]) -> Points | None:
     """Return the reading direction that most legible text shares."""
-    weights = np.array([_get_legibility(line) * math.sqrt(line.height) for line in lines])
+    weights = np.array([line.legibility * math.sqrt(line.height) for line in lines])
     if not weights.any():
         return None
-    directions = np.array([get_direction(line.corners) for line in lines])
+    directions = np.array([line.direction for line in lines])
     agreement = (directions @ directions.T > 0.97) * weights
     total = agreement[np.argmax(agreement.sum(axis=1))] @ directions
     upright: Points = (total / np.linalg.norm(total)).astype(np.float32)
     return upright
 
 
-def _get_legibility(line: Line) -> float:
-    return measure_legibility(line.best_reading)
+def _is_surely_upright(line: Line) -> bool:
+    """The recognizer reads a short word even upside down, but not a long line."""
+    reading = line.best_reading
+    return (
+        not reading.script
+        and reading.confidence >= UPRIGHT_CONFIDENCE
+        and len(set(reading.text)) >= MIN_UPRIGHT_SYMBOL_COUNT
+    )
 
 
 def _select_within_budget(quads: list[Points]) -> list[Points]:
