@@ -20,6 +20,8 @@ _CONVERSIONS: dict[Calendar, tuple[float, float]] = {
     "minguo": (1, 1911),
 }
 _YEAR_PATTERN = re.compile(r"(?<!\d)\d{4}(?!\d)")
+# Old-style figures print 1 as a small capital I.
+_OLD_STYLE_ONE_PATTERN = re.compile(r"[Il](?=[89]\d\d(?!\d))")
 _LIFE_SPAN_PATTERN = re.compile(r"(?<!\d)\d{4}\s*[-–—·~]\s*\d{4}(?!\d)")
 _MINGUO_PATTERN = re.compile(r"民[國国](.{1,5}?)年")
 _CHINESE_DIGITS = "一二三四五六七八九"
@@ -30,17 +32,18 @@ def find_printed_years(lines: Sequence[Line]) -> set[int]:
     years: set[int] = set()
     for line in lines:
         reading = line.best_reading
-        spans = [match.span() for match in _LIFE_SPAN_PATTERN.finditer(reading.text)]
-        for match in _YEAR_PATTERN.finditer(reading.text):
+        text = _OLD_STYLE_ONE_PATTERN.sub("1", reading.text)
+        spans = [match.span() for match in _LIFE_SPAN_PATTERN.finditer(text)]
+        for match in _YEAR_PATTERN.finditer(text):
             is_sure = min(reading.confidences[slice(*match.span())]) >= MIN_DIGIT_CONFIDENCE
             is_in_span = any(
-                start <= match.start() < stop and _is_life_span(reading.text[start:stop])
+                start <= match.start() < stop and _is_life_span(text[start:stop])
                 for start, stop in spans
             )
             if is_sure and not is_in_span:
                 years.add(int(match[0]))
-        for text in (reading.text, reading.text[::-1]):
-            years.update(map(_parse_chinese_number, _MINGUO_PATTERN.findall(text)))
+        for ordered in (text, text[::-1]):
+            years.update(map(_parse_chinese_number, _MINGUO_PATTERN.findall(ordered)))
     return years
 
 
@@ -66,10 +69,19 @@ def list_issue_years(printed_years: set[int], note_type: NoteType) -> set[int]:
     }
 
 
+def select_type_year(printed_years: set[int], note_type: NoteType) -> int | None:
+    """Of a design year and a printing year, the later one dates the note."""
+    if note_type.calendar == "none":
+        return None
+    years = list_issue_years(printed_years, note_type)
+    return max((year for year in years if is_within_years(year, note_type)), default=None)
+
+
 def list_fixed_years(note_type: NoteType, side: Side) -> set[int]:
-    """Return the type's first year if every note of it bears that year on `side`."""
+    """Return the type's first year if every note of it is dated so, on `side` or on the front."""
     first_year = note_type.years[0]
-    is_printed = any(str(first_year) in phrase for phrase in note_type.get_face(side).text)
+    phrases = (*note_type.front.text, *note_type.get_face(side).text)
+    is_printed = any(str(first_year) in phrase for phrase in phrases)
     return {first_year} if is_printed else set()
 
 

@@ -23,7 +23,7 @@ MAX_ASPECT_RATIO = 2.9
 MIN_VALUE_EVIDENCE = 0.6
 MIN_PARTIAL_VALUE_EVIDENCE = 2
 CLEAR_VALUE_EVIDENCE = 2.5
-CONFLICT_SCORE_RANGE = 6
+CONFLICT_SCORE_RANGE = 4
 SETTLED_IDENTITY_MARGIN = 4
 
 # What a strong match needs besides.
@@ -33,6 +33,9 @@ STRONG_IDENTITY_MARGIN = 2.5
 STRONG_TYPE_MARGIN = 1.2
 STRONG_DESIGN_SCORE = 0.8
 CONTRADICTING_COLOR_SCORE = -1.5
+CONTRADICTING_LAYOUT_SCORE = -0.4
+# Several elements in their exact regions, which a different design seldom repeats.
+CONCLUSIVE_LAYOUT_SCORE = 2.7
 
 
 @dataclass(frozen=True)
@@ -40,8 +43,9 @@ class Match:
     """The best candidate and how far it can be trusted.
 
     The margins are its lead over the best candidate of another country, of another country or
-    value, and of another type. `has_outline` is true when a photo shows a note's shape, and
-    `has_value_conflict` when another value was read nearly as well as the best one's.
+    value, and of another type. `has_outline` is true when a photo shows a note's shape,
+    `has_value_conflict` when another value was read nearly as well as the best one's, and
+    `is_near_gap` when the catalog may lack a design that resembles the best one.
     """
 
     best: Candidate
@@ -52,6 +56,7 @@ class Match:
     explained_share: float
     has_outline: bool
     has_value_conflict: bool
+    is_near_gap: bool
 
     @property
     def level(self) -> MatchLevel | None:
@@ -66,9 +71,13 @@ class Match:
     def _is_strong(self) -> bool:
         sides = self.best.sides
         is_contradicted = any(
-            side.year < 0 or side.serial < 0 or side.color < CONTRADICTING_COLOR_SCORE
+            side.year < 0
+            or side.serial < 0
+            or side.color < CONTRADICTING_COLOR_SCORE
+            or side.layout < CONTRADICTING_LAYOUT_SCORE
             for side in sides
         )
+        has_conclusive_layout = any(side.layout >= CONCLUSIVE_LAYOUT_SCORE for side in sides)
         return (
             self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
             and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
@@ -78,6 +87,7 @@ class Match:
             and sum(side.design for side in sides) >= STRONG_DESIGN_SCORE
             and not self.has_value_conflict
             and not is_contradicted
+            and (has_conclusive_layout or not self.is_near_gap)
         )
 
     @property
@@ -138,6 +148,7 @@ def decide_match(matcher: Matcher, evidence: Sequence[SideEvidence]) -> Match | 
             and rival.score > best.score - CONFLICT_SCORE_RANGE
             for rival in rivals
         ),
+        is_near_gap=best.note_type is not None and matcher.is_near_gap(best.note_type, evidence),
         explained_share=matcher.measure_explained_share(best.issuer, evidence),
         has_outline=any(
             side.aspect_ratio and MIN_ASPECT_RATIO < side.aspect_ratio < MAX_ASPECT_RATIO

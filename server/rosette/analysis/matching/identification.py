@@ -6,13 +6,11 @@ from rosette.analysis.findings import Identification, MatchLevel
 from rosette.analysis.matching.dates import (
     convert_years,
     find_series_name,
-    is_within_years,
-    list_issue_years,
+    select_type_year,
 )
 from rosette.analysis.matching.decision import Match
 from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.matching.vocabulary import Vocabulary
-from rosette.catalog import NoteType
 from rosette.catalog.entries import IssuerEntry
 
 MIN_UNIT_COVERAGE = 0.5
@@ -28,7 +26,7 @@ def build_identification(
     currency_key: str | None
     if note_type:
         currency_key = next(k for k, c in issuer.currencies.items() if c is note_type.currency)
-        year = _select_type_year(printed_years, note_type)
+        year = select_type_year(printed_years, note_type)
         series_name = find_series_name(
             [line for side in evidence for line in side.lines], note_type
         )
@@ -47,14 +45,6 @@ def build_identification(
         year=year,
         series_name=series_name,
     )
-
-
-def _select_type_year(printed_years: set[int], note_type: NoteType) -> int | None:
-    """Of a design year and a printing year, the later one dates the note."""
-    if note_type.calendar == "none":
-        return None
-    years = list_issue_years(printed_years, note_type)
-    return max((year for year in years if is_within_years(year, note_type)), default=None)
 
 
 def _select_issuer_year(printed_years: set[int], issuer: IssuerEntry) -> int | None:

@@ -4,10 +4,12 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from rosette.analysis.matching.dates import select_type_year
 from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.matching.number_words import STANDARD_VALUES, Lexicon
 from rosette.analysis.matching.scoring import IssuerScorer, SideScore, score_digit_scripts
 from rosette.analysis.matching.serial_shapes import SerialShapes
+from rosette.analysis.matching.timeline import Timeline
 from rosette.analysis.matching.vocabulary import Vocabulary, WordHits, list_issuer_phrases
 from rosette.analysis.reading.lines import Line
 from rosette.catalog import Catalog, NoteType
@@ -24,6 +26,8 @@ MAX_NAME_BONUS = 4
 # Native digits narrow the issuer down to a region, and no further.
 SCRIPT_EVIDENCE_FACTOR = 0.5
 UNCATALOGUED_PRIOR = -2.2
+SHARED_WORDING_FACTOR = 0.7
+VALUELESS_SCORE = -2
 _RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
 
 
@@ -62,6 +66,12 @@ class Matcher:
             issuer.id: Lexicon(issuer, self._types[issuer.id])
             for issuer in catalog.issuers.values()
         }
+
+    def is_near_gap(self, note_type: NoteType, evidence: Sequence[SideEvidence]) -> bool:
+        """True if the photos could as well show a neighboring design that the catalog lacks."""
+        printed_years = {year for side in evidence for year in side.printed_years}
+        timeline = Timeline(note_type.issuer, self._types[note_type.issuer.id])
+        return timeline.is_near_gap(note_type, select_type_year(printed_years, note_type))
 
     def credit_issuers(self, hits: WordHits) -> dict[str, dict[str, float]]:
         """Return the word credits of the issuers that print the most telling of these words."""
@@ -132,6 +142,7 @@ class Matcher:
         script_score = sum(scorer.script_score for scorer in scorers)
         typed_scores = (sum(side.text + side.missing_text for side in item.sides) for item in typed)
         text_score = max(issuer_score, *typed_scores, 0)
+        wording_score = max(issuer_score, SHARED_WORDING_FACTOR * text_score)
         prior = UNCATALOGUED_PRIOR + _get_issuer_prior(issuer)
         uncatalogued = [
             Candidate(
@@ -140,7 +151,7 @@ class Matcher:
                 note_type=None,
                 sides=(),
                 score=text_score + script_score + numeral + words + prior,
-                issuer_evidence=issuer_score + SCRIPT_EVIDENCE_FACTOR * script_score + words / 2,
+                issuer_evidence=wording_score + SCRIPT_EVIDENCE_FACTOR * script_score + words / 2,
                 value_evidence=numeral + words,
             )
             for value, (numeral, words) in _list_read_values(scorers).items()
@@ -191,17 +202,22 @@ def _score_type(note_type: NoteType, scorers: Sequence[IssuerScorer]) -> Candida
     text_score = sum(side.text + side.script + side.words for side in sides)
     # A numeral and a color fit some note of nearly every country; a single word does not.
     wordless_score = WORDLESS_SCORE * max(0, 1 - text_score / 1.5)
+    value_evidence = sum(side.numeral + side.words for side in sides)
+    valueless_score = VALUELESS_SCORE * max(0, 1 - value_evidence)
     return Candidate(
         issuer=note_type.issuer,
         face_value=note_type.face_value,
         note_type=note_type,
         sides=sides,
-        score=sum(side.total for side in sides) + wordless_score + _get_prior(note_type),
+        score=sum(side.total for side in sides)
+        + wordless_score
+        + valueless_score
+        + _get_prior(note_type),
         issuer_evidence=sum(
             side.text + side.words / 2 + SCRIPT_EVIDENCE_FACTOR * side.script + max(side.serial, 0)
             for side in sides
         ),
-        value_evidence=sum(side.numeral + side.words for side in sides),
+        value_evidence=value_evidence,
     )
 
 
