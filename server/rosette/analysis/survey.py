@@ -19,6 +19,7 @@ from rosette.analysis.geometry import (
     warp_quad,
 )
 from rosette.analysis.images import Photo, Points
+from rosette.analysis.location.close_up import find_close_up_outlines, is_doubtful
 from rosette.analysis.location.outlines import find_outlines
 from rosette.analysis.location.regions import CORNERS, list_numeral_boxes
 from rosette.analysis.location.selection import select_outline, turn_upright
@@ -77,7 +78,7 @@ class Survey:
             if line.is_window or line.best_reading.confidence > CLEAR_DRAFT_CONFIDENCE
         ]
         self._detected_quads = [line.corners for line in self._all_lines if not line.is_window]
-        self.outline = self._outlines[0]
+        self.outline = max(self._outlines, key=lambda outline: outline.score)
         self._find_text(self._readers.region_reader, FULL_DETECTION)
 
     def read_at_scale(self, detection: Detection) -> None:
@@ -143,6 +144,9 @@ class Survey:
         if region is not self._whole_photo and self._credit_issuer()[0] < MIN_ISSUER_CREDIT:
             self._read_region(self._whole_photo, reader, detection)
         self.fit_outline()
+        if is_doubtful(self.outline):
+            self._outlines += find_close_up_outlines(self.photo, self._list_note_lines())
+            self.fit_outline()
         closer = self._get_search_region()
         shared_area, _ = cv2.intersectConvexConvex(region, self.outline.corners)
         is_much_smaller = cv2.contourArea(closer) < 0.45 * cv2.contourArea(region)

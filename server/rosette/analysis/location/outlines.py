@@ -26,6 +26,7 @@ MIN_SIDE_LENGTH = 20
 MAX_CORNER_OVERHANG = 8
 BORDER_SUPPORT = 0.55
 OVERSHOOT_LENGTH = 20
+NOTE_ASPECT_RATIOS = (1.35, 2.9)
 ASPECT_RATIO_PRIOR = ((1.0, 1.35, 1.6, 2.5, 3.2), (-0.35, -0.12, 0, 0, -0.35))
 # A photo of these proportions is unlike any camera's, so it has been cropped to the note.
 CROPPED_ASPECT_RATIO_PRIOR = (
@@ -43,6 +44,10 @@ class Outline:
     corners: Points
     score: float
     has_edges: bool
+
+
+def has_note_proportions(corners: Points) -> bool:
+    return NOTE_ASPECT_RATIOS[0] < get_aspect_ratio(corners) < NOTE_ASPECT_RATIOS[1]
 
 
 def find_outlines(photo: Photo) -> list[Outline]:

@@ -1,7 +1,8 @@
 """Finds and reads every line in a region of a photo, whichever way up it lies."""
 
 import math
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
+from functools import cached_property, partial
 
 import numpy as np
 
@@ -27,10 +28,40 @@ MAX_TALL_NUMERAL_ASPECT_RATIO = 2.6
 PARALLEL_COSINE = 0.75
 DOUBTFUL_CONFIDENCE = 0.88
 DECISIVE_LEGIBILITY_MARGIN = 5
+TRIAL_COUNT = 3
 UPRIGHT_CONFIDENCE = 0.96
 MIN_UPRIGHT_SYMBOL_COUNT = 7
 # The recognizer's time is proportional to the sum of the lines' aspect ratios.
 ASPECT_RATIO_BUDGET = 130
+
+
+class _Word:
+    """A detected line that is read along `direction` or against it, each way at most once."""
+
+    def __init__(
+        self, read_line: Callable[[Points], Line], quad: Points, direction: Points
+    ) -> None:
+        self._read_line = read_line
+        self._quad = quad if get_direction(quad) @ direction > 0 else turn_quad(quad, 2)
+        self.is_reversed = False
+
+    @cached_property
+    def forward(self) -> Line:
+        return self._read_line(self._quad)
+
+    @cached_property
+    def backward(self) -> Line:
+        return self._read_line(turn_quad(self._quad, 2))
+
+    @property
+    def line(self) -> Line:
+        return self.backward if self.is_reversed else self.forward
+
+    def choose_direction(self, bias: float = 0) -> None:
+        """Reverse the word if the other way is more legible by more than `bias`."""
+        other = self.forward if self.is_reversed else self.backward
+        if other.legibility > self.line.legibility + bias:
+            self.is_reversed = not self.is_reversed
 
 
 class RegionReader:
@@ -50,11 +81,10 @@ class RegionReader:
     ) -> list[Line]:
         """`known_lines` were read from the same photo, and spare the search for its way up."""
         quads = _select_within_budget(quads)
-        words = [quad for quad in quads if get_aspect_ratio(quad) >= MIN_WORD_ASPECT_RATIO]
-        lines: list[Line] = []
-        for axis in _group_by_axis(words):
-            lines += self._read_axis(pixels, axis, known_lines)
-        lines = self._reverse_doubtful_lines(pixels, lines, known_lines)
+        axes = _group_by_axis([q for q in quads if get_aspect_ratio(q) >= MIN_WORD_ASPECT_RATIO])
+        words = [word for axis in axes for word in self._read_axis(pixels, axis, known_lines)]
+        _reverse_doubtful_words(words, known_lines)
+        lines = [word.line for word in words]
 
         upright = find_upright_direction([*known_lines, *lines])
         for quad in quads:
@@ -69,43 +99,28 @@ class RegionReader:
 
     def _read_axis(
         self, pixels: Pixels, quads: list[Points], known_lines: Sequence[Line]
-    ) -> list[Line]:
+    ) -> list[_Word]:
         """Read parallel lines both ways until one way has clearly won, then only that way."""
         direction = get_direction(quads[0])
+        words = [
+            _Word(partial(self._line_reader.read_line, pixels), quad, direction)
+            for quad in sorted(quads, key=lambda quad: abs(math.log(get_aspect_ratio(quad) / 6)))
+        ]
         margin = sum(
             line.legibility * round(float(line.direction @ direction)) / 2 for line in known_lines
         )
-        alternatives: list[dict[int, Line]] = []
-        for quad in sorted(quads, key=lambda quad: abs(math.log(get_aspect_ratio(quad) / 6))):
-            forward = quad if get_direction(quad) @ direction > 0 else turn_quad(quad, 2)
-            turn, sign = (0, 1) if margin >= 0 else (2, -1)
-            lines = {turn: self._line_reader.read_line(pixels, turn_quad(forward, turn))}
-            if _is_surely_upright(lines[turn]):
-                margin += sign * lines[turn].legibility
-            elif abs(margin) < DECISIVE_LEGIBILITY_MARGIN:
-                lines[2 - turn] = self._line_reader.read_line(pixels, turn_quad(forward, 2 - turn))
-                margin += lines[0].legibility - lines[2].legibility
-            alternatives.append(lines)
-
-        def rank_turn(item: tuple[int, Line]) -> float:
-            agrees = (item[0] == 0) == (margin >= 0)
-            return item[1].legibility + (min(abs(margin), 1) if agrees else 0)
-
-        return [max(lines.items(), key=rank_turn)[1] for lines in alternatives]
-
-    def _reverse_doubtful_lines(
-        self, pixels: Pixels, lines: list[Line], known_lines: Sequence[Line]
-    ) -> list[Line]:
-        """Lines across the main text run up one edge of a note and down the other."""
-        upright = find_upright_direction([*known_lines, *lines])
-        checked = []
-        for line in lines:
-            is_across = upright is not None and abs(line.direction @ upright) < 0.5
-            options = [line]
-            if is_across and line.best_reading.confidence < DOUBTFUL_CONFIDENCE:
-                options.append(self._line_reader.read_line(pixels, turn_quad(line.corners, 2)))
-            checked.append(max(options, key=lambda option: option.legibility))
-        return checked
+        if margin >= 0 and any(_is_surely_upright(word.forward) for word in words[:TRIAL_COUNT]):
+            margin += DECISIVE_LEGIBILITY_MARGIN
+        compared_count = 0
+        while abs(margin) < DECISIVE_LEGIBILITY_MARGIN and compared_count < len(words):
+            word = words[compared_count]
+            margin += word.forward.legibility - word.backward.legibility
+            compared_count += 1
+        for index, word in enumerate(words):
+            word.is_reversed = margin < 0
+            if index < compared_count:
+                word.choose_direction(bias=min(abs(margin), 1))
+        return words
 
     def _read_short_line(self, pixels: Pixels, quad: Points) -> Line:
         """Read upright, then sideways: large numerals often run along a short edge."""
@@ -127,6 +142,15 @@ def find_upright_direction(lines: Sequence[Line]) -> Points | None:
     total = agreement[np.argmax(agreement.sum(axis=1))] @ directions
     upright: Points = (total / np.linalg.norm(total)).astype(np.float32)
     return upright
+
+
+def _reverse_doubtful_words(words: Sequence[_Word], known_lines: Sequence[Line]) -> None:
+    """Lines across the main text run up one edge of a note and down the other."""
+    upright = find_upright_direction([*known_lines, *(word.line for word in words)])
+    for word in words:
+        is_across = upright is not None and abs(word.line.direction @ upright) < 0.5
+        if is_across and word.line.best_reading.confidence < DOUBTFUL_CONFIDENCE:
+            word.choose_direction()
 
 
 def _is_surely_upright(line: Line) -> bool:

@@ -24,6 +24,7 @@ MIN_CONFIDENCE_WITH_CHECKSUM = 0.4
 SETTLED_CONFIDENCE = 0.95
 MIN_COPY_SIMILARITY = 60
 MAX_REREAD_LINE_COUNT = 3
+USUAL_COPY_COUNT = 2
 # Margins to the left and right, in line heights: a prefix or a star often lies outside the box.
 REREAD_MARGINS = ((0.9, 0.9), (3.2, 0.5))
 _UNKNOWN_FORMAT_PATTERN = re.compile(r"\d?[^\W\d]{1,4}\d{6,12}[A-Z]?|\d{6,12}")
@@ -53,7 +54,7 @@ def extract_serial(
     rereads: list[Line] = []
     for line in candidates[:MAX_REREAD_LINE_COUNT]:
         for margins in REREAD_MARGINS:
-            if _is_settled(fits, line):
+            if _is_settled(fits, line) or _has_every_copy(fits, serial_format):
                 break
             rereads.append(line_reader.read_line(pixels, _widen_line(line, *margins)))
             fits += fit_line(rereads[-1], masks)
@@ -97,6 +98,11 @@ def _is_settled(fits: Sequence[SerialFit], line: Line) -> bool:
     vote = vote_serial(own)
     is_repeated = sum(fit.text == vote.text and fit.mean_weight > 0.7 for fit in fits) > 1
     return is_repeated and vote.confidence >= SETTLED_CONFIDENCE
+
+
+def _has_every_copy(fits: Sequence[SerialFit], serial_format: SerialFormat | None) -> bool:
+    copies = [group for group in group_by_copy(fits) if _is_settled(fits, group[0].line)]
+    return len(copies) >= ((serial_format and serial_format.copies) or USUAL_COPY_COUNT)
 
 
 def _widen_line(line: Line, left: float, right: float) -> Points:
