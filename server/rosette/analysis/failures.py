@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 
 from rosette.analysis.findings import FailureCode
-from rosette.analysis.geometry import get_aspect_ratio, get_quad_size, shrink_image, warp_quad
+from rosette.analysis.geometry import get_quad_size, shrink_image, warp_quad
 from rosette.analysis.images import Photo
 from rosette.analysis.matching.evidence import SideEvidence
 from rosette.analysis.survey import Survey
@@ -14,24 +14,16 @@ MIN_NOTE_EDGE = 300
 MIN_HIGHLIGHT_BRIGHTNESS = 40
 MIN_SHARPNESS = 0.12
 MIN_CONTRAST = 10
-NOTE_ASPECT_RATIOS = (1.45, 2.8)
-MIN_OUTLINE_SCORE = 0.8
 
 
 def is_too_small(photo: Photo) -> bool:
     return int(min(photo.pixels.shape[:2])) < MIN_PHOTO_EDGE
 
 
-def has_note_shape(survey: Survey) -> bool:
-    aspect_ratio = get_aspect_ratio(survey.outline.corners)
-    is_proportioned = NOTE_ASPECT_RATIOS[0] <= aspect_ratio <= NOTE_ASPECT_RATIOS[1]
-    return is_proportioned and survey.outline.score >= MIN_OUTLINE_SCORE
-
-
 def classify_failure(survey: Survey, evidence: SideEvidence, *, has_issuer: bool) -> FailureCode:
     if np.percentile(shrink_image(survey.photo.pixels, 100), 98) < MIN_HIGHLIGHT_BRIGHTNESS:
         return FailureCode.UNREADABLE_PHOTO
-    if not has_note_shape(survey):
+    if not evidence.has_note_shape:
         return FailureCode.UNIDENTIFIED if has_issuer else FailureCode.NOT_BANKNOTE
 
     gray = cv2.cvtColor(warp_quad(survey.photo.pixels, survey.outline.corners), cv2.COLOR_RGB2GRAY)

@@ -13,12 +13,14 @@ from rosette.analysis.findings import (
     Box,
     FailureCode,
     Findings,
+    MatchLevel,
     SerialCopy,
     SideFindings,
 )
 from rosette.analysis.images import Analysis, Photo, RectifiedSide
 from rosette.analysis.matching.decision import (
     STRONG_IDENTITY_MARGIN,
+    STRONG_TYPE_MARGIN,
     Match,
     decide_match,
     has_same_identity,
@@ -138,8 +140,20 @@ class Analyzer:
             evidence = survey.collect_evidence()
             match = decide_match(self._matcher, [evidence])
             if match and match.is_settled:
-                break
+                return self._settle_series(survey, evidence, match)
         return evidence, match
+
+    def _settle_series(
+        self, survey: Survey, evidence: SideEvidence, match: Match
+    ) -> tuple[SideEvidence, Match]:
+        """Read the small print of a likely front, if its date is all that may be missing."""
+        if not _may_lack_date(match):
+            return evidence, match
+        survey.fit_outline(match.best.note_type)
+        survey.read_small_print()
+        more_evidence = survey.collect_evidence()
+        new_match = decide_match(self._matcher, [more_evidence])
+        return (more_evidence, new_match) if new_match and new_match.level else (evidence, match)
 
     def _finish_side(
         self, survey: Survey, evidence: SideEvidence, side: Side, note_type: NoteType | None
@@ -167,6 +181,15 @@ class Analyzer:
         return extract_serial(
             self._readers.line_reader, survey.pixels, evidence.lines, windows, serial_format
         )
+
+
+def _may_lack_date(match: Match) -> bool:
+    if match.level != MatchLevel.LIKELY:
+        return False
+    side = match.best.sides[0]
+    leaders = [match.best, *match.list_rivals(STRONG_TYPE_MARGIN)]
+    is_dated = any(item.note_type and item.note_type.calendar != "none" for item in leaders)
+    return is_dated and side.side == "front" and side.year <= 0
 
 
 def _compare_sides(matches: Sequence[Match | None]) -> bool | None:

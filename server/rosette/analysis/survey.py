@@ -1,8 +1,10 @@
 """Reads one photo in steps of rising cost, so that an easy photo stops early."""
 
+import math
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from itertools import combinations
 
 import cv2
 
@@ -34,15 +36,17 @@ from rosette.analysis.serials.fitting import may_be_serial
 from rosette.catalog import NoteType
 from rosette.catalog.entries import Side
 
-DRAFT_DETECTION = Detection(pixel_count=340_000, threshold=0.2)
-FULL_DETECTION = Detection(pixel_count=420_000, threshold=0.2)
+DRAFT_DETECTION = Detection(pixel_count=400_000, threshold=0.2)
+FULL_DETECTION = Detection(pixel_count=480_000, threshold=0.2)
 COARSE_DETECTION = Detection(pixel_count=90_000, threshold=0.04)
 FINE_DETECTION = Detection(pixel_count=800_000, threshold=0.1)
 WHOLE_PHOTO_AREA_SHARE = 0.5
 MIN_ISSUER_CREDIT = 3
 MIN_OUTLINE_SCORE = 0.7
 MAX_WINDOW_COUNT = 20
-CLEAR_DRAFT_CONFIDENCE = 0.95
+LEGIBLE_CONFIDENCE = 0.75
+CLEAR_CONFIDENCE = 0.95
+SMALL_PRINT_HEIGHT = 0.07
 
 
 @dataclass(frozen=True)
@@ -72,14 +76,14 @@ class Survey:
 
     def reread_text(self) -> None:
         """Start again at full quality, keeping the windows and the lines that were clear."""
-        self._all_lines = [
-            line
-            for line in self._all_lines
-            if line.is_window or line.best_reading.confidence > CLEAR_DRAFT_CONFIDENCE
-        ]
-        self._detected_quads = [line.corners for line in self._all_lines if not line.is_window]
+        self._forget_doubtful_lines()
         self.outline = max(self._outlines, key=lambda outline: outline.score)
         self._find_text(self._readers.region_reader, FULL_DETECTION)
+
+    def read_small_print(self) -> None:
+        """Look for a date at the fine scale, reading the doubtful small lines again."""
+        self._forget_doubtful_lines(SMALL_PRINT_HEIGHT * min(get_quad_size(self.outline.corners)))
+        self.read_at_scale(FINE_DETECTION)
 
     def read_at_scale(self, detection: Detection) -> None:
         """Detect again: a coarse scale finds very large numerals, a fine one small print."""
@@ -130,6 +134,21 @@ class Survey:
     def map_box(self, box: Box) -> Points:
         """Return the photo coordinates of a box on the upright note."""
         return map_to_quad(get_box_corners(box), self.outline.corners)
+
+    def _forget_doubtful_lines(self, max_height: float = math.inf) -> None:
+        """Let the unclear lines up to `max_height` be read again, and drop the illegible ones."""
+
+        def is_kept(line: Line, min_confidence: float) -> bool:
+            return line.height > max_height or line.best_reading.confidence > min_confidence
+
+        self._all_lines = [
+            line for line in self._all_lines if line.is_window or is_kept(line, LEGIBLE_CONFIDENCE)
+        ]
+        self._detected_quads = [
+            line.corners
+            for line in self._all_lines
+            if not line.is_window and is_kept(line, CLEAR_CONFIDENCE)
+        ]
 
     def _get_search_region(self) -> Points:
         area_share = cv2.contourArea(self.outline.corners) / cv2.contourArea(self._whole_photo)
@@ -190,12 +209,23 @@ class Survey:
         inscriptions = self._credit_issuer()[1]
         detected = [line for line in self._all_lines if not line.is_window]
         known = [line for line in detected if line in inscriptions or _is_clear_number(line)]
-        return known or [line for line in detected if line.legibility > 2]
+        return _drop_remote_lines(known) or [line for line in detected if line.legibility > 2]
 
 
 def _is_clear_number(line: Line) -> bool:
     is_round = any(digits.endswith("0") and p > 0.8 for digits, p in line.western_numerals.items())
     return line.best_reading.confidence > 0.85 and (is_round or may_be_serial(line))
+
+
+def _drop_remote_lines(lines: list[Line]) -> list[Line]:
+    """Two copies of a serial mark the note; a catalog word far from them is on a book below it."""
+    for first, second in combinations(filter(may_be_serial, lines), 2):
+        separation = math.dist(first.center, second.center)
+        width = get_quad_size(first.corners)[0]
+        if first.best_reading.text == second.best_reading.text and separation > 2 * width:
+            middle = (first.center + second.center) / 2
+            return [line for line in lines if math.dist(line.center, middle) < 1.1 * separation]
+    return lines
 
 
 def _is_known(quad: Points, known_quads: Sequence[Points]) -> bool:

@@ -16,8 +16,6 @@ MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
 MIN_SCORE = 6
 MIN_COUNTRY_MARGIN = 0.5
 MIN_EXPLAINED_SHARE = 0.25
-MIN_ASPECT_RATIO = 1.35
-MAX_ASPECT_RATIO = 2.9
 
 # What establishes the value.
 MIN_VALUE_EVIDENCE = 0.6
@@ -150,10 +148,7 @@ def decide_match(matcher: Matcher, evidence: Sequence[SideEvidence]) -> Match | 
         ),
         is_near_gap=best.note_type is not None and matcher.is_near_gap(best.note_type, evidence),
         explained_share=matcher.measure_explained_share(best.issuer, evidence),
-        has_outline=any(
-            side.aspect_ratio and MIN_ASPECT_RATIO < side.aspect_ratio < MAX_ASPECT_RATIO
-            for side in evidence
-        ),
+        has_outline=any(side.has_note_shape for side in evidence),
     )
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from rosette.analysis.geometry import get_aspect_ratio, get_quad_size
 from rosette.analysis.images import Points
+from rosette.analysis.location.outlines import has_note_proportions
 from rosette.analysis.matching.dates import find_printed_years
 from rosette.analysis.matching.layout import Layout
 from rosette.analysis.matching.numerals import weigh_numerals
@@ -31,6 +32,7 @@ class SideEvidence:
     digit_scripts: dict[str, float]
     color_shares: dict[str, float]
     aspect_ratio: float | None
+    has_note_shape: bool
     layout: Layout | None
 
 
@@ -70,6 +72,7 @@ def collect_evidence(
         digit_scripts=_count_native_digits(lines),
         color_shares=color_shares,
         aspect_ratio=get_aspect_ratio(corners) if has_outline else None,
+        has_note_shape=has_outline and has_note_proportions(corners),
         layout=Layout(corners, other_lines, serial_lines) if has_outline else None,
     )
 
