@@ -9,7 +9,7 @@ from dataclasses import replace
 import cv2
 import numpy as np
 
-from rosette.analysis.geometry import get_image_corners
+from rosette.analysis.geometry import get_image_corners, get_quad_size
 from rosette.analysis.images import Photo, Points
 from rosette.analysis.location.outlines import Outline, find_outlines, has_note_proportions
 from rosette.analysis.reading.lines import Line
@@ -22,7 +22,10 @@ MAX_CROP_AREA_SHARE = 0.7
 
 
 def is_doubtful(outline: Outline) -> bool:
-    return outline.score < CLEAR_OUTLINE_SCORE or not has_note_proportions(outline.corners)
+    """`outline` is upright. Text along the short edge is more often a page's than a note's."""
+    width, height = get_quad_size(outline.corners)
+    is_note_shaped = width > height and has_note_proportions(outline.corners)
+    return outline.score < CLEAR_OUTLINE_SCORE or not is_note_shaped
 
 
 def find_close_up_outlines(photo: Photo, note_lines: Sequence[Line]) -> list[Outline]:

@@ -15,11 +15,13 @@ from rosette.analysis.geometry import (
     order_clockwise,
 )
 from rosette.analysis.images import Points
-from rosette.analysis.location.outlines import Outline
+from rosette.analysis.location.outlines import Outline, has_note_proportions
 from rosette.analysis.reading.lines import Line
 from rosette.analysis.reading.region_reader import find_upright_direction
 
 TEXT_OUTLINE_SCORE = 0.3
+# Few notes are nearly square or have their text along the short edge, but books and sheets do.
+PAGE_SHAPE_SCORE = -0.15
 # Inscriptions span most of a note, so an outline far larger than them is a table or a page.
 SCORE_BY_TEXT_SPAN = ((0.1, 0.35, 0.55), (-0.7, -0.3, 0))
 SCORE_BY_ASPECT_DEVIATION = ((0.04, 0.3), (0, -0.4))
@@ -49,6 +51,8 @@ def select_outline(
             math.acos(min(1, abs(float(get_direction(outline.corners) @ upright))))
         )
         score += np.interp(min(angle, 90 - angle), *SCORE_BY_TEXT_ANGLE)
+        if angle > 45 or not has_note_proportions(outline.corners):
+            score += PAGE_SHAPE_SCORE
         if aspect_ratio:
             deviation = abs(math.log(get_aspect_ratio(outline.corners) / aspect_ratio))
             score += np.interp(deviation, *SCORE_BY_ASPECT_DEVIATION)

@@ -18,9 +18,9 @@ ISSUER_LINE = create_line("RESERVE BANK OF ARCADIA", y=50)
 FIVE_WORDS = create_line("FIVE CROWNS", y=400)
 
 
-def identify(*lines):
+def identify(*lines, corners=NOTE_CORNERS):
     evidence = [
-        collect_evidence(MATCHER.vocabulary, lines, NOTE_CORNERS, GREEN_SHARES, has_outline=True)
+        collect_evidence(MATCHER.vocabulary, lines, corners, GREEN_SHARES, has_outline=True)
     ]
     match = decide_match(MATCHER, evidence)
     if match is None or match.level is None:
@@ -103,6 +103,31 @@ def test_one_clue_tells_the_series_apart(clue):
 
 def test_year_in_another_calendar_is_converted():
     assert identify(ISSUER_LINE, FIVE_WORDS, create_line("๒๕๔๘")).year == 2005
+
+
+def test_old_style_one_is_read_in_a_year():
+    assert identify(ISSUER_LINE, FIVE_WORDS, create_line("SERIES I966")).year == 1966
+
+
+def test_numeral_position_counts_on_a_note_that_was_read_sideways():
+    sideways_corners = np.roll(NOTE_CORNERS, -1, axis=0)
+    numeral = create_line("5", 100, 80, height=110)
+
+    identification = identify(ISSUER_LINE, FIVE_WORDS, numeral, corners=sideways_corners)
+
+    assert identification.type_id == "xa-1960-5"
+
+
+def test_undated_note_beside_a_gap_in_the_catalog_is_only_likely():
+    clues = (create_line("PAYABLE IN SILVER ON DEMAND"), create_line("K 482913", y=320))
+
+    assert identify(ISSUER_LINE, FIVE_WORDS, *clues).match_level is MatchLevel.LIKELY
+
+
+def test_year_well_inside_a_series_makes_a_match_beside_a_gap_strong():
+    clues = (create_line("PAYABLE IN SILVER ON DEMAND"), create_line("1966", y=320))
+
+    assert identify(ISSUER_LINE, FIVE_WORDS, *clues).match_level is MatchLevel.STRONG
 
 
 def test_life_span_is_not_the_year_of_issue():
