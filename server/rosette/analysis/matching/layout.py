@@ -6,7 +6,13 @@ from collections.abc import Sequence
 import numpy as np
 
 from rosette.analysis.findings import Box
-from rosette.analysis.geometry import get_bounding_box, get_quad_size, map_from_quad, turn_quad
+from rosette.analysis.geometry import (
+    get_bounding_box,
+    get_direction,
+    get_quad_size,
+    map_from_quad,
+    turn_quad,
+)
 from rosette.analysis.images import Points
 from rosette.analysis.location.regions import get_region_box
 from rosette.analysis.reading.lines import Line
@@ -35,6 +41,13 @@ class Layout:
         width, height = get_quad_size(corners)
         self._corners = corners
         self._is_vertical = height > width
+        downward = get_direction(turn_quad(corners, 1))
+        agreement = sum(
+            line.legibility * round(float(line.direction @ downward))
+            for line in lines
+            if not line.is_window
+        )
+        self._sideways_turns = 1 if agreement >= 0 else 3
         self._serial_lines = tuple(
             line for line in serial_lines if line.best_reading.confidence > MIN_SERIAL_CONFIDENCE
         )
@@ -50,8 +63,7 @@ class Layout:
         if bool(note_type.get_face(side).is_vertical) == self._is_vertical:
             return self._score_turn(note_type, side, name_lines, 0)
         # Text that runs along a short edge can outweigh the rest, and turn the outline sideways.
-        scores = (self._score_turn(note_type, side, name_lines, turns) for turns in (1, 3))
-        return max(scores) + TURNED_SCORE
+        return self._score_turn(note_type, side, name_lines, self._sideways_turns) + TURNED_SCORE
 
     def _score_turn(
         self, note_type: NoteType, side: Side, name_lines: Sequence[Line], quarter_turns: int
