@@ -162,102 +162,167 @@ series:
       - id: bd-monuments-5
         value: 5
         words: [FIVE TAKA]
-        pick: '25'
         years: [1978, 2009]
         size: [119, 64]
+        pick: '25'
         estimates: {VF: 0.5, UNC: 1}
-        front: {subject: The mihrab of the Kusumba Mosque, colors: [brown], numerals: [top-left, top-right, bottom-left,
-                bottom-right]}
-        back: {subject: A riverside factory, numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [top], words_at: [
-            bottom-right]}
-        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
+        front:
+          subject: The mihrab of the Kusumba Mosque
+          numerals:
+            - [0.05, 0.07, 0.05, 0.13]
+            - [0.89, 0.07, 0.06, 0.13]
+            - [0.05, 0.77, 0.05, 0.13]
+            - [0.89, 0.77, 0.05, 0.13]
+          name_at: [[0.34, 0.04, 0.32, 0.1]]
+          colors: [brown]
+        back:
+          subject: A riverside factory
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          words_at: [bottom-right]
+          name_at: [top]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.11, 0.19, 0.26, 0.09], [0.6, 0.73, 0.26, 0.09]]}
         features:
-          - {id: watermark, side: front, at: [0.18, 0.55], check: Hold the note up to a light. The watermark shows a tiger's head.}
+          - id: watermark
+            side: front
+            at: [0.18, 0.55]
+            check: Hold the note up to a light. The watermark shows a tiger's head.
         history: >-
-          The carved stone prayer niche belongs to a sixteenth-century mosque in Naogaon. The design ran for nearly thirty years, first
-          undated and later with a year, and is very cheap.
+          The carved stone prayer niche belongs to a sixteenth-century mosque in Naogaon. The design ran for nearly
+          thirty years, first undated and later with a year, and is very cheap.
       - id: bd-monuments-10
         value: 10
         words: [TEN TAKA]
-        pick: '26'
         years: [1982, 1996]
         calendar: none
+        pick: '26'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: The Atia Mosque in Tangail, colors: [purple, red], numerals: [top-left, top-right, bottom-right]}
+        front:
+          subject: The Atia Mosque in Tangail
+          numerals: [[0.13, 0.05, 0.17, 0.21], [0.9, 0.17, 0.06, 0.14], [0.9, 0.78, 0.06, 0.14]]
+          name_at: [[0.3, 0.05, 0.33, 0.11]]
+          colors: [purple, red]
         back: {subject: The spillway of the Kaptai Dam, numerals: [top, top-right, bottom-right], name_at: [bottom]}
-        serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.76, 0.07, 0.2, 0.08], [0.13, 0.79, 0.19, 0.08]]}
         features:
-          - {id: watermark, side: front, at: [0.16, 0.5], check: Hold the note up to a light. The watermark shows a tiger's head.}
-        history: The terracotta Atia Mosque was built in 1609 and became famous through this note. Kaptai, in the Chittagong
+          - id: watermark
+            side: front
+            at: [0.16, 0.5]
+            check: Hold the note up to a light. The watermark shows a tiger's head.
+        history: >-
+          The terracotta Atia Mosque was built in 1609 and became famous through this note. Kaptai, in the Chittagong
           hills, is the country's only large hydroelectric dam.
       - id: bd-monuments-10-2002
         value: 10
         words: [TEN TAKA]
-        pick: '39'
         years: [2002, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
         size: [122, 59]
+        pick: '39'
         estimates: {VF: 0.5, UNC: 1}
-        front: {subject: The Baitul Mukarram mosque, colors: [pink, red], numerals: [top-left, bottom-right]}
-        back: {subject: The National Parliament and the Martyrs' Memorial, numerals: [top-left, bottom-right], name_at: [top],
-            words_at: [bottom]}
-        serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
+        front:
+          subject: The Baitul Mukarram mosque
+          numerals: [[0.03, 0.02, 0.11, 0.2], [0.82, 0.74, 0.12, 0.17]]
+          name_at: [[0.44, 0.03, 0.29, 0.11]]
+          colors: [pink, red]
+        back:
+          subject: The National Parliament and the Martyrs' Memorial
+          numerals: [top-left, bottom-right]
+          words_at: [bottom]
+          name_at: [top]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.72, 0.1, 0.26, 0.09], [0.09, 0.81, 0.25, 0.09]]}
         history: >-
-          This paper ten replaced an unpopular polymer note after a change of government, and put the national mosque where a portrait
-          had been. Small changes of thread make several varieties.
+          This paper ten replaced an unpopular polymer note after a change of government, and put the national mosque
+          where a portrait had been. Small changes of thread make several varieties.
       - id: bd-monuments-20
         value: 20
         words: [TWENTY TAKA]
-        pick: '27'
         years: [1979, 2011]
+        pick: '27'
         estimates: {VF: 0.7, UNC: 2}
-        front: {subject: The Choto Sona Mosque, colors: [olive, green, yellow], numerals: [top-left, top-right, bottom-left,
-                bottom-right]}
-        back: {subject: Workers washing jute, numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [bottom]}
-        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
+        front:
+          subject: The Choto Sona Mosque
+          numerals:
+            - [0.04, 0.1, 0.08, 0.14]
+            - [0.88, 0.1, 0.08, 0.14]
+            - [0.04, 0.74, 0.08, 0.14]
+            - [0.88, 0.74, 0.08, 0.14]
+          name_at: [[0.36, 0.05, 0.29, 0.11]]
+          colors: [olive, green, yellow]
+        back:
+          subject: Workers washing jute
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+          name_at: [bottom]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.15, 0.2, 0.25, 0.09], [0.59, 0.75, 0.24, 0.09]]}
         features:
-          - {id: watermark, side: front, at: [0.19, 0.53], check: Hold the note up to a light. The watermark shows a tiger's head.}
-        history: The Small Golden Mosque at Gaur once had gilded domes. On the back men rinse jute, the golden fiber that was long
-          the country's chief export.
+          - id: watermark
+            side: front
+            at: [0.19, 0.53]
+            check: Hold the note up to a light. The watermark shows a tiger's head.
+        history: >-
+          The Small Golden Mosque at Gaur once had gilded domes. On the back men rinse jute, the golden fiber that was
+          long the country's chief export.
       - id: bd-monuments-50
         value: 50
         words: [FIFTY TAKA]
-        pick: '41'
         years: [1999, 2010]
         printer: security-printing-bangladesh
+        pick: '41'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: The National Parliament, colors: [brown, orange]}
+        front:
+          subject: The National Parliament
+          numerals:
+            - [0.04, 0.07, 0.08, 0.13]
+            - [0.87, 0.07, 0.08, 0.13]
+            - [0.16, 0.84, 0.09, 0.13]
+            - [0.76, 0.84, 0.08, 0.13]
+          name_at: [[0.43, 0.05, 0.32, 0.1]]
+          colors: [brown, orange]
         back: {subject: The Bagha Mosque in Rajshahi}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.17, 0.17, 0.24, 0.09], [0.63, 0.68, 0.24, 0.09]]}
         history: >-
-          Louis Kahn's parliament faces a mosque of 1523 known for its terracotta ornament, with four and a half centuries between them.
-          The note was reduced in size during its run.
+          Louis Kahn's parliament faces a mosque of 1523 known for its terracotta ornament, with four and a half
+          centuries between them. The note was reduced in size during its run.
       - id: bd-monuments-100
         value: 100
         words: [ONE HUNDRED TAKA]
-        pick: '31'
         years: [1977, 2000]
         calendar: none
+        pick: '31'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: The Star Mosque in Dhaka, colors: [blue, purple, brown]}
+        front:
+          subject: The Star Mosque in Dhaka
+          numerals:
+            - [0.04, 0.14, 0.08, 0.11]
+            - [0.89, 0.12, 0.09, 0.11]
+            - [0.04, 0.79, 0.08, 0.11]
+            - [0.89, 0.79, 0.09, 0.11]
+          name_at: [[0.34, 0.08, 0.33, 0.12]]
+          colors: [blue, purple, brown]
         back: {subject: A gate of Lalbagh Fort}
-        history: The Mughal fort at Lalbagh was begun in 1678 and never finished. This large note served for two decades, and is
-          collected by the signatures of successive governors.
+        serial: {masks: ['#######'], copies: 2, regions: [[0.15, 0.29, 0.2, 0.08], [0.65, 0.76, 0.2, 0.09]]}
+        history: >-
+          The Mughal fort at Lalbagh was begun in 1678 and never finished. This large note served for two decades, and
+          is collected by the signatures of successive governors.
       - id: bd-monuments-100-2001
         value: 100
         words: [ONE HUNDRED TAKA]
-        pick: '49'
         years: [2001, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
         size: [140, 62]
+        pick: '49'
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: The National Martyrs' Memorial, colors: [blue], numerals: [top-left, bottom-left]}
-        back: {subject: The Jamuna Bridge, numerals: [top-left, bottom-right], name_at: [top-right], words_at: [bottom]}
-        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
+        front:
+          subject: The National Martyrs' Memorial
+          numerals: [[0.11, 0.08, 0.14, 0.14], [0.11, 0.83, 0.13, 0.13]]
+          name_at: [[0.7, 0.05, 0.25, 0.1]]
+          colors: [blue]
+        back: {subject: The Jamuna Bridge, numerals: [top-left, bottom-right], words_at: [bottom], name_at: [top-right]}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.07, 0.26, 0.22, 0.09], [0.7, 0.84, 0.23, 0.09]]}
         history: >-
-          The bridge over the Jamuna, almost five kilometers long, joined the east and northwest of the country in 1998. Portrait and
-          mosque versions of the front followed changes of government.
+          The bridge over the Jamuna, almost five kilometers long, joined the east and northwest of the country in 1998.
+          Portrait and mosque versions of the front followed changes of government.
       - id: bd-monuments-500
         value: 500
         words: [FIVE HUNDRED TAKA]
@@ -276,68 +341,101 @@ series:
       - id: bd-monuments-1000
         value: 1000
         words: [ONE THOUSAND TAKA]
-        pick: '51'
         years: [2008, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
         size: [160, 72]
+        pick: '51'
         estimates: {VF: 10, UNC: 20}
-        front: {subject: The Shaheed Minar, colors: [pink, red]}
+        front:
+          subject: The Shaheed Minar
+          numerals: [[0.19, 0.05, 0.16, 0.14], [0.75, 0.05, 0.19, 0.14], [0.75, 0.79, 0.18, 0.15]]
+          name_at: [[0.39, 0.05, 0.34, 0.13]]
+          colors: [pink, red]
         back: {subject: 'Curzon Hall, University of Dhaka'}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.75, 0.2, 0.2, 0.08], [0.17, 0.84, 0.2, 0.08]]}
         history: >-
-          The first 1,000 taka note shows the memorial to students shot in 1952 while demanding recognition for Bengali. It was printed
-          for only three years before the portrait series.
+          The first 1,000 taka note shows the memorial to students shot in 1952 while demanding recognition for Bengali.
+          It was printed for only three years before the portrait series.
       - id: bd-monuments-10-1978
         value: 10
         words: [TEN TAKA]
-        pick: '21'
         years: [1978, 1982]
         calendar: none
+        pick: '21'
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: The Atia Mosque in Tangail, colors: [purple]}
+        front:
+          subject: The Atia Mosque in Tangail
+          numerals:
+            - [0.04, 0.07, 0.06, 0.13]
+            - [0.9, 0.07, 0.07, 0.13]
+            - [0.04, 0.81, 0.06, 0.13]
+            - [0.9, 0.81, 0.07, 0.13]
+          name_at: [[0.34, 0.05, 0.31, 0.09]]
+          colors: [red, purple]
         back: {subject: The rice harvest}
+        serial: {masks: ['#######', '######'], copies: 2, regions: [[0.15, 0.18, 0.22, 0.11], [0.64, 0.71, 0.22, 0.11]]}
         history: >-
-          The Atia Mosque of 1609 is faced with patterned terracotta. It stayed on the ten when the harvest scene on the back gave way
-          to the Kaptai Dam.
+          The Atia Mosque of 1609 is faced with patterned terracotta. It stayed on the ten when the harvest scene on the
+          back gave way to the Kaptai Dam.
       - id: bd-monuments-10-1997
         value: 10
         words: [TEN TAKA]
-        pick: '33'
         years: [1997, 2000]
         calendar: none
         printer: security-printing-bangladesh
+        pick: '33'
         estimates: {VF: 0.7, UNC: 2}
-        front: {subject: Sheikh Mujibur Rahman, colors: [green, brown]}
+        front:
+          subject: Sheikh Mujibur Rahman
+          numerals: [[0.07, 0.09, 0.09, 0.14], [0.06, 0.77, 0.08, 0.14], [0.83, 0.77, 0.1, 0.14]]
+          name_at: [[0.28, 0.07, 0.34, 0.11]]
+          colors: [teal, pink, yellow]
         back: {subject: The mosque of Lalbagh Fort}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.1, 0.23, 0.08], [0.19, 0.77, 0.23, 0.08]]}
         history: >-
-          Sheikh Mujib's portrait returned to the currency after two decades when his daughter became prime minister in 1996. The next
-          government removed it again.
+          Sheikh Mujib's portrait returned to the currency after two decades when his daughter became prime minister in
+          1996. The next government removed it again.
       - id: bd-monuments-50-1979
         value: 50
         words: [FIFTY TAKA]
-        pick: '23'
         years: [1979, 1987]
         calendar: none
         printer: de-la-rue
         size: [153, 70]
+        pick: '23'
         estimates: {F: 3, XF: 9, UNC: 22}
-        front: {subject: The Sat Gambuj Mosque in Dhaka, colors: [orange]}
+        front:
+          subject: The Sat Gambuj Mosque in Dhaka
+          numerals:
+            - [0.04, 0.08, 0.07, 0.16]
+            - [0.89, 0.08, 0.07, 0.16]
+            - [0.04, 0.77, 0.07, 0.16]
+            - [0.89, 0.77, 0.07, 0.16]
+          name_at: [[0.36, 0.07, 0.29, 0.1]]
+          colors: [orange]
         back: {subject: Women picking tea}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.15, 0.21, 0.19, 0.08], [0.63, 0.78, 0.18, 0.08]]}
         history: >-
-          The Mughal mosque of seven domes stands in the northwest of Dhaka, and the tea gardens are those of Sylhet. Heavy use has left
-          few clean examples.
+          The Mughal mosque of seven domes stands in the northwest of Dhaka, and the tea gardens are those of Sylhet.
+          Heavy use has left few clean examples.
       - id: bd-monuments-50-1987
         value: 50
         words: [FIFTY TAKA]
-        pick: '28'
         years: [1987, 1999]
         calendar: none
+        pick: '28'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: The National Martyrs' Memorial, colors: [red, orange]}
+        front:
+          subject: The National Martyrs' Memorial
+          numerals: [[0.03, 0.09, 0.08, 0.15], [0.88, 0.1, 0.08, 0.15], [0.87, 0.79, 0.08, 0.15]]
+          name_at: [[0.17, 0.07, 0.28, 0.1]]
+          colors: [pink, red, blue]
         back: {subject: The National Parliament}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.63, 0.19, 0.21, 0.09], [0.14, 0.73, 0.21, 0.09]]}
         history: >-
-          The seven spires of the memorial at Savar honor the dead of 1971. Louis Kahn's parliament building on the back had been
-          finished only five years earlier.
+          The seven spires of the memorial at Savar honor the dead of 1971. Louis Kahn's parliament building on the back
+          had been finished only five years earlier.
       - id: bd-monuments-500-1982
         value: 500
         words: [FIVE HUNDRED TAKA]
@@ -380,17 +478,24 @@ series:
       - id: bd-polymer-10
         value: 10
         words: [TEN TAKA]
-        pick: '35'
         years: [2000, 2000]
         calendar: gregorian
         printer: note-printing-australia
         material: polymer
         size: [152, 64]
+        pick: '35'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Sheikh Mujibur Rahman and the Baitul Mukarram mosque, colors: [pink, brown]}
+        front:
+          subject: Sheikh Mujibur Rahman and the Baitul Mukarram mosque
+          text: [BANGABANDHU SHEIKH MUJIBUR RAHMAN]
+          numerals: [[0.02, 0.04, 0.14, 0.27], [0.83, 0.76, 0.13, 0.19]]
+          name_at: [[0.37, 0.03, 0.33, 0.12]]
+          colors: [pink, red]
         back: {subject: The National Parliament}
-        history: Bangladesh's one trial of polymer was printed in Australia. The public disliked it and no more were ordered, so
-          it is needed for every collection of plastic notes.
+        serial: {masks: ['#######'], regions: [[0.72, 0.09, 0.25, 0.09], [0.02, 0.82, 0.25, 0.09]], copies: 2}
+        history: >-
+          Bangladesh's one trial of polymer was printed in Australia. The public disliked it and no more were ordered,
+          so it is needed for every collection of plastic notes.
   - id: bd-commemorative
     name: Commemorative notes
     years: [2011, 2018]
@@ -537,96 +642,155 @@ series:
       - id: bd-1972-5-map
         value: 5
         words: [FIVE TAKA]
-        pick: '7'
         years: [1972, 1972]
         printer: india-security-press
         rarity: scarce
+        pick: '7'
         estimates: {F: 10, XF: 35, UNC: 90}
-        front: {subject: Sheikh Mujibur Rahman and a map, colors: [purple]}
+        front:
+          subject: Sheikh Mujibur Rahman and a map
+          text: [FIVE TAKA]
+          numerals: [[0.12, 0.12, 0.06, 0.15], [0.82, 0.12, 0.05, 0.15]]
+          name_at: [[0.29, 0.14, 0.42, 0.12]]
+          colors: [purple]
+        serial: {masks: ['######'], regions: [[0.34, 0.67, 0.31, 0.12]], copies: 1}
         history: >-
-          The map five belongs to the very first issue of the new state. It was called in during 1973, and most survivors are well worn.
+          The map five belongs to the very first issue of the new state. It was called in during 1973, and most
+          survivors are well worn.
       - id: bd-1972-10-map
         value: 10
         words: [TEN TAKA]
-        pick: '8'
         years: [1972, 1972]
         printer: india-security-press
         rarity: scarce
+        pick: '8'
         estimates: {F: 15, XF: 50, UNC: 130}
-        front: {subject: Sheikh Mujibur Rahman and a map, colors: [blue]}
+        front:
+          subject: Sheikh Mujibur Rahman and a map
+          text: [TEN TAKA]
+          numerals: [[0.88, 0.1, 0.06, 0.13], [0.05, 0.78, 0.08, 0.12]]
+          name_at: [[0.47, 0.15, 0.37, 0.11]]
+          colors: [purple, blue, orange]
+        serial: {masks: ['######'], regions: [[0.07, 0.13, 0.27, 0.12], [0.66, 0.78, 0.27, 0.12]], copies: 2}
         history: >-
-          Printed at Nashik on plain designs that could be prepared quickly, the map ten circulated for about a year before engraved
-          notes took its place.
+          Printed at Nashik on plain designs that could be prepared quickly, the map ten circulated for about a year
+          before engraved notes took its place.
       - id: bd-1972-100-map
         value: 100
         words: [ONE HUNDRED TAKA]
-        pick: '9'
         years: [1972, 1972]
         printer: india-security-press
         rarity: scarce
+        pick: '9'
         estimates: {F: 30, XF: 100, UNC: 260}
-        front: {subject: Sheikh Mujibur Rahman and a map, colors: [green]}
+        front:
+          subject: Sheikh Mujibur Rahman and a map
+          text: [ONE HUNDRED TAKA]
+          numerals: [[0.04, 0.08, 0.11, 0.14], [0.86, 0.08, 0.09, 0.14]]
+          name_at: [[0.18, 0.09, 0.38, 0.12]]
+          colors: [green]
+        serial: {masks: ['######'], regions: [[0.58, 0.09, 0.24, 0.11], [0.04, 0.83, 0.24, 0.11]], copies: 2}
         history: >-
-          The first hundred taka note was issued on 4 March 1972, the day that the currency was born. It is the hardest of the map notes
-          to find.
+          The first hundred taka note was issued on 4 March 1972, the day that the currency was born. It is the hardest
+          of the map notes to find.
       - id: bd-1972-5
         value: 5
         words: [FIVE TAKA]
-        pick: '10'
         printer: de-la-rue
+        pick: '10'
         estimates: {F: 3, XF: 10, UNC: 25}
-        front: {colors: [red]}
+        front:
+          numerals:
+            - [0.06, 0.1, 0.05, 0.11]
+            - [0.87, 0.1, 0.05, 0.11]
+            - [0.06, 0.75, 0.06, 0.14]
+            - [0.87, 0.75, 0.06, 0.14]
+          name_at: [[0.31, 0.04, 0.35, 0.1]]
+          colors: [red]
         back: {subject: Water lilies}
+        serial: {masks: ['#######'], regions: [[0.61, 0.22, 0.24, 0.09], [0.15, 0.72, 0.23, 0.09]], copies: 2}
         history: >-
-          The water lily, or shapla, is the national flower and the center of the state emblem. A later red five shows a riverside
-          factory in its place.
+          The water lily, or shapla, is the national flower and the center of the state emblem. A later red five shows a
+          riverside factory in its place.
       - id: bd-1972-10
         value: 10
         words: [TEN TAKA]
-        pick: '11'
         printer: de-la-rue
+        pick: '11'
         estimates: {F: 4, XF: 14, UNC: 35}
-        front: {colors: [green]}
+        front:
+          numerals:
+            - [0.06, 0.13, 0.07, 0.11]
+            - [0.87, 0.13, 0.07, 0.11]
+            - [0.05, 0.82, 0.06, 0.11]
+            - [0.88, 0.82, 0.07, 0.11]
+          name_at: [[0.31, 0.05, 0.38, 0.12]]
+          colors: [green, gray]
         back: {subject: A rural landscape}
+        serial: {masks: ['#######'], regions: [[0.62, 0.2, 0.2, 0.09], [0.13, 0.73, 0.21, 0.09]], copies: 2}
         history: >-
-          A village scene fills the back of the first engraved ten. It was followed in 1973 by another green design that shows the rice
-          harvest.
+          A village scene fills the back of the first engraved ten. It was followed in 1973 by another green design that
+          shows the rice harvest.
       - id: bd-1972-100
         value: 100
         words: [ONE HUNDRED TAKA]
-        pick: '12'
         printer: de-la-rue
         rarity: scarce
+        pick: '12'
         estimates: {F: 15, XF: 45, UNC: 120}
-        front: {colors: [brown]}
+        front:
+          numerals:
+            - [0.04, 0.16, 0.09, 0.12]
+            - [0.87, 0.16, 0.09, 0.12]
+            - [0.04, 0.81, 0.09, 0.11]
+            - [0.87, 0.81, 0.09, 0.11]
+          name_at: [[0.34, 0.06, 0.32, 0.13]]
+          colors: [brown]
         back: {subject: A river scene}
+        serial: {masks: ['@#######'], regions: [[0.65, 0.19, 0.19, 0.09], [0.17, 0.76, 0.18, 0.08]], copies: 2}
         history: >-
-          Sailing boats on a river stand for a country laid across the world's largest delta. Hundred taka notes were cancelled in April
-          1975 to curb hoarding.
+          Sailing boats on a river stand for a country laid across the world's largest delta. Hundred taka notes were
+          cancelled in April 1975 to curb hoarding.
       - id: bd-1972-5-factory
         value: 5
         words: [FIVE TAKA]
-        pick: '13'
         years: [1973, 1975]
         printer: bradbury-wilkinson
+        pick: '13'
         estimates: {F: 2, XF: 7, UNC: 18}
-        front: {colors: [red]}
+        front:
+          numerals:
+            - [0.06, 0.07, 0.05, 0.13]
+            - [0.9, 0.07, 0.05, 0.13]
+            - [0.06, 0.77, 0.05, 0.13]
+            - [0.9, 0.77, 0.05, 0.13]
+          name_at: [[0.33, 0.04, 0.33, 0.1]]
+          colors: [red]
         back: {subject: A riverside factory}
+        serial: {masks: ['######'], regions: [[0.13, 0.17, 0.24, 0.12], [0.6, 0.7, 0.26, 0.12]], copies: 2}
         history: >-
-          The factory and boats on this note outlasted its portrait. The same scene stayed on the back of the five taka note for more
-          than thirty years.
+          The factory and boats on this note outlasted its portrait. The same scene stayed on the back of the five taka
+          note for more than thirty years.
       - id: bd-1972-10-harvest
         value: 10
         words: [TEN TAKA]
-        pick: '14'
         years: [1973, 1975]
         printer: bradbury-wilkinson
+        pick: '14'
         estimates: {F: 3, XF: 10, UNC: 28}
-        front: {colors: [green]}
+        front:
+          numerals:
+            - [0.03, 0.04, 0.06, 0.13]
+            - [0.89, 0.04, 0.07, 0.13]
+            - [0.03, 0.78, 0.06, 0.13]
+            - [0.89, 0.78, 0.07, 0.13]
+          name_at: [[0.34, 0.03, 0.31, 0.08]]
+          colors: [green]
         back: {subject: The rice harvest}
+        serial: {masks: ['######'], regions: [[0.16, 0.16, 0.22, 0.11], [0.62, 0.71, 0.22, 0.11]], copies: 2}
         history: >-
-          Farmers cutting rice appear on a note that circulated through the famine of 1974. It was the last ten with Sheikh Mujib's
-          portrait until 1997.
+          Farmers cutting rice appear on a note that circulated through the famine of 1974. It was the last ten with
+          Sheikh Mujib's portrait until 1997.
   - id: bd-1976
     name: Star Mosque series
     years: [1976, 1978]
@@ -648,46 +812,78 @@ series:
       - id: bd-1976-5
         value: 5
         words: [FIVE TAKA]
-        pick: '15'
         years: [1977, 1978]
+        pick: '15'
         estimates: {F: 2, XF: 6, UNC: 15}
-        front: {colors: [brown]}
+        front:
+          numerals:
+            - [0.05, 0.08, 0.05, 0.13]
+            - [0.89, 0.08, 0.05, 0.13]
+            - [0.05, 0.78, 0.05, 0.13]
+            - [0.88, 0.78, 0.05, 0.13]
+          name_at: [[0.34, 0.05, 0.32, 0.1]]
+          colors: [brown]
         back: {subject: A riverside factory}
+        serial: {masks: ['######'], regions: [[0.11, 0.19, 0.26, 0.12], [0.6, 0.72, 0.26, 0.12]], copies: 2}
         history: >-
-          This five was printed for only about a year before the prayer niche of the Kusumba Mosque took over its front. The back did
-          not change.
+          This five was printed for only about a year before the prayer niche of the Kusumba Mosque took over its front.
+          The back did not change.
       - id: bd-1976-10
         value: 10
         words: [TEN TAKA]
-        pick: '16'
         years: [1977, 1978]
+        pick: '16'
         estimates: {F: 3, XF: 10, UNC: 25}
-        front: {colors: [purple]}
+        front:
+          numerals:
+            - [0.04, 0.06, 0.06, 0.13]
+            - [0.9, 0.06, 0.07, 0.13]
+            - [0.04, 0.81, 0.06, 0.13]
+            - [0.9, 0.81, 0.07, 0.13]
+          name_at: [[0.35, 0.04, 0.31, 0.09]]
+          colors: [red, purple]
         back: {subject: The rice harvest}
+        serial: {masks: ['######'], regions: [[0.16, 0.18, 0.22, 0.11], [0.63, 0.73, 0.22, 0.11]], copies: 2}
         history: >-
-          The ten changed from green to purple when the mosque replaced the portrait. Its short life makes it much scarcer than the Atia
-          Mosque notes that followed.
+          The ten changed from green to purple when the mosque replaced the portrait. Its short life makes it much
+          scarcer than the Atia Mosque notes that followed.
       - id: bd-1976-50
         value: 50
         words: [FIFTY TAKA]
         pick: '17'
         estimates: {F: 8, XF: 25, UNC: 65}
-        front: {colors: [orange]}
+        front:
+          numerals:
+            - [0.03, 0.07, 0.08, 0.16]
+            - [0.89, 0.07, 0.08, 0.16]
+            - [0.03, 0.76, 0.08, 0.16]
+            - [0.89, 0.76, 0.08, 0.16]
+          name_at: [[0.36, 0.06, 0.28, 0.1]]
+          colors: [orange]
         back: {subject: Women picking tea}
+        serial: {masks: ['######'], regions: [[0.15, 0.19, 0.2, 0.11], [0.63, 0.74, 0.2, 0.1]], copies: 2}
         history: >-
-          This was the country's first fifty taka note. The tea gardens of Sylhet on its back supplied one of the few exports other than
-          jute.
+          This was the country's first fifty taka note. The tea gardens of Sylhet on its back supplied one of the few
+          exports other than jute.
       - id: bd-1976-100
         value: 100
         words: [ONE HUNDRED TAKA]
-        pick: '18'
         rarity: scarce
+        pick: '18'
         estimates: {F: 12, XF: 35, UNC: 90}
-        front: {colors: [blue, purple]}
+        front:
+          numerals:
+            - [0.04, 0.16, 0.09, 0.12]
+            - [0.87, 0.16, 0.09, 0.12]
+            - [0.04, 0.81, 0.09, 0.11]
+            - [0.87, 0.81, 0.09, 0.11]
+          name_at: [[0.34, 0.06, 0.32, 0.13]]
+          colors: [blue, purple]
         back: {subject: A river scene}
+        serial: {masks: ['#######'], regions: [[0.65, 0.27, 0.18, 0.08], [0.16, 0.79, 0.18, 0.08]], copies: 2}
         history: >-
-          The hundred returned in 1976, a year after its predecessor had been cancelled. It kept the earlier river scene, soon replaced
-          by a gate of Lalbagh Fort.
+          The hundred returned in 1976, a year after its predecessor had been cancelled. It kept the earlier river
+          scene, soon replaced by a gate of Lalbagh Fort.
       - id: bd-1976-500
         value: 500
         words: [FIVE HUNDRED TAKA]

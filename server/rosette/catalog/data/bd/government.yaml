@@ -30,35 +30,45 @@ series:
       - id: bd-government-1
         value: 1
         words: [ONE TAKA]
-        pick: 6B
         years: [1979, 1993]
         calendar: none
         size: [99, 60]
+        pick: 6B
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: The national emblem, colors: [purple, orange]}
+        front:
+          subject: The national emblem
+          numerals: [[0.06, 0.78, 0.06, 0.12], [0.88, 0.78, 0.06, 0.12]]
+          name_at: [[0.05, 0.05, 0.53, 0.09]]
+          colors: [purple, orange]
         back: {subject: Three spotted deer}
-        features:
-          - {id: watermark}
-          - {id: security-thread}
-        history: The chital deer of the Sundarbans mangroves gave this note its nickname, the deer taka. A coin replaced it, and
-          Bangladeshis now keep it out of nostalgia.
-      - id: bd-government-2
-        value: 2
-        words: [TWO TAKA]
-        pick: 6C
-        years: [1988, 2010]
-        printer: security-printing-bangladesh
-        size: [100, 60]
-        estimates: {VF: 0.3, UNC: 1}
-        front: {subject: The Shaheed Minar, colors: [orange, pink, green], numerals: [top-right, bottom-left]}
-        back: {subject: A magpie-robin on a branch, numerals: [top-left, bottom-right]}
-        serial: {masks: ['#######'], copies: 1, regions: [top-right]}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.63, 0.05, 0.3, 0.09]]}
         features:
           - {id: watermark}
           - {id: security-thread}
         history: >-
-          The doel, or magpie-robin, is the national bird, and the monument honors the language martyrs of 1952. Its delicate design
-          has made this the best-known Bangladeshi note abroad.
+          The chital deer of the Sundarbans mangroves gave this note its nickname, the deer taka. A coin replaced it,
+          and Bangladeshis now keep it out of nostalgia.
+      - id: bd-government-2
+        value: 2
+        words: [TWO TAKA]
+        years: [1988, 2010]
+        printer: security-printing-bangladesh
+        size: [100, 60]
+        pick: 6C
+        estimates: {VF: 0.3, UNC: 1}
+        front:
+          subject: The Shaheed Minar
+          numerals: [[0.89, 0.05, 0.06, 0.16], [0.06, 0.81, 0.06, 0.14]]
+          name_at: [[0.06, 0.05, 0.55, 0.1]]
+          colors: [orange, pink, green]
+        back: {subject: A magpie-robin on a branch, numerals: [top-left, bottom-right]}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.61, 0.16, 0.26, 0.09]]}
+        features:
+          - {id: watermark}
+          - {id: security-thread}
+        history: >-
+          The doel, or magpie-robin, is the national bird, and the monument honors the language martyrs of 1952. Its
+          delicate design has made this the best-known Bangladeshi note abroad.
       - id: bd-government-2-mujib
         value: 2
         words: [TWO TAKA]
@@ -106,41 +116,57 @@ series:
       - id: bd-government-1-map
         value: 1
         words: [ONE TAKA]
-        pick: '4'
         years: [1972, 1972]
         calendar: none
         tender: withdrawn
         printer: india-security-press
+        pick: '4'
         estimates: {F: 3, XF: 10, UNC: 25}
-        front: {subject: A map of Bangladesh, colors: [brown]}
+        front:
+          subject: A map of Bangladesh
+          text: [ONE TAKA]
+          numerals: [[0.1, 0.11, 0.04, 0.13], [0.86, 0.11, 0.05, 0.13], [0.61, 0.3, 0.06, 0.2]]
+          name_at: [[0.29, 0.12, 0.43, 0.1]]
+          colors: [brown]
+        serial: {masks: ['######'], copies: 1, regions: [[0.51, 0.7, 0.37, 0.14]]}
         history: >-
-          The first note of independent Bangladesh was printed in India and issued on 4 March 1972. Its outline map made it a patriotic
-          keepsake.
+          The first note of independent Bangladesh was printed in India and issued on 4 March 1972. Its outline map made
+          it a patriotic keepsake.
       - id: bd-government-1-rice
         value: 1
         words: [ONE TAKA]
-        pick: '5'
         years: [1973, 1976]
         calendar: none
+        pick: '5'
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: A hand holding ears of rice, colors: [purple, orange]}
+        front:
+          subject: A hand holding ears of rice
+          numerals: [[0.09, 0.1, 0.04, 0.1], [0.87, 0.1, 0.04, 0.1], [0.08, 0.78, 0.05, 0.11], [0.87, 0.78, 0.06, 0.11]]
+          name_at: [[0.24, 0.08, 0.53, 0.1]]
+          colors: [purple, orange]
         back: {subject: The national emblem}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.49, 0.72, 0.32, 0.09]]}
         features:
           - {id: watermark}
         history: >-
-          A hand grasping ripe rice replaced the map in 1973. The emblem on the back sets a water lily between two more ears of the
-          crop.
+          A hand grasping ripe rice replaced the map in 1973. The emblem on the back sets a water lily between two more
+          ears of the crop.
       - id: bd-government-1-pounding
         value: 1
         words: [ONE TAKA]
-        pick: '6'
         years: [1973, 1979]
         calendar: none
+        pick: '6'
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A woman pounding grain, colors: [purple, orange]}
+        front:
+          subject: A woman pounding grain
+          numerals: [[0.05, 0.1, 0.05, 0.1], [0.9, 0.1, 0.05, 0.1], [0.08, 0.81, 0.04, 0.09], [0.87, 0.81, 0.04, 0.09]]
+          name_at: [[0.23, 0.08, 0.61, 0.09]]
+          colors: [purple, orange]
         back: {subject: 'A hand holding rice, and the national emblem'}
+        serial: {masks: ['#######', '######'], copies: 1, regions: [[0.37, 0.23, 0.3, 0.14]]}
         features:
           - {id: watermark}
         history: >-
-          A village woman husks grain with a long pestle while chickens wait for the spillings. This everyday scene gave way to the
-          spotted deer in 1979.
+          A village woman husks grain with a long pestle while chickens wait for the spillings. This everyday scene gave
+          way to the spotted deer in 1979.

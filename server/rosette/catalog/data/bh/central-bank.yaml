@@ -50,38 +50,61 @@ series:
         words: [ONE DINAR, دينار واحد]
         pick: '26'
         estimates: {UNC: 5}
-        front: {subject: Al Hedaya Al Khalifiya School, colors: [red]}
+        front:
+          subject: Al Hedaya Al Khalifiya School
+          numerals: [[0.03, 0.03, 0.06, 0.22], [0.89, 0.73, 0.06, 0.21]]
+          name_at: [[0.46, 0.04, 0.3, 0.15]]
+          colors: [red]
         back: {subject: Arabian horses and the Sail and Pearl monument}
-        history: The school opened at Muharraq in 1919 as the country's first modern one. The galloping horses recall the ruling
-          family's stud, which keeps old Arabian bloodlines.
+        serial: {masks: ['######'], copies: 2, regions: [[0.12, 0.02, 0.16, 0.09], [0.91, 0.1, 0.03, 0.52]]}
+        history: >-
+          The school opened at Muharraq in 1919 as the country's first modern one. The galloping horses recall the
+          ruling family's stud, which keeps old Arabian bloodlines.
       - id: bh-fourth-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
         pick: '27'
         estimates: {UNC: 19}
-        front: {subject: Sheikh Isa's house and Riffa Fort, colors: [blue]}
+        front:
+          subject: Sheikh Isa's house and Riffa Fort
+          numerals: [[0.03, 0.06, 0.08, 0.24], [0.86, 0.72, 0.08, 0.21]]
+          name_at: [[0.48, 0.07, 0.3, 0.16]]
+          colors: [blue]
         back: {subject: The first oil well and an aluminum smelter}
-        history: Oil was struck in Bahrain in 1932, before anywhere else on the Arab side of the Gulf. The smelter stands for the
-          industries built as the wells declined.
+        serial: {masks: ['######'], copies: 2, regions: [[0.27, 0.05, 0.15, 0.09], [0.89, 0.16, 0.04, 0.51]]}
+        history: >-
+          Oil was struck in Bahrain in 1932, before anywhere else on the Arab side of the Gulf. The smelter stands for
+          the industries built as the wells declined.
       - id: bh-fourth-10
         value: 10
         words: [TEN DINARS, عشرة دنانير]
         pick: '28'
         estimates: {UNC: 36}
-        front: {subject: King Hamad, colors: [green]}
+        front:
+          subject: King Hamad
+          numerals: [[0.03, 0.03, 0.09, 0.19], [0.85, 0.71, 0.11, 0.21]]
+          name_at: [[0.53, 0.03, 0.3, 0.16]]
+          colors: [green]
         back: {subject: The Sheikh Isa bin Salman Causeway}
-        history: Hamad became emir in 1999 and took the title of king in 2002. The causeway, named for his father, links Manama
+        serial: {masks: ['######'], copies: 2, regions: [[0.01, 0.6, 0.17, 0.09], [0.86, 0.11, 0.03, 0.52]]}
+        history: >-
+          Hamad became emir in 1999 and took the title of king in 2002. The causeway, named for his father, links Manama
           with the island of Muharraq.
       - id: bh-fourth-20
         value: 20
         words: [TWENTY DINARS, عشرون ديناراً]
         pick: '29'
         estimates: {UNC: 68}
-        front: {subject: King Hamad, colors: [brown]}
+        front:
+          subject: King Hamad
+          numerals: [[0.04, 0.02, 0.09, 0.19], [0.86, 0.71, 0.1, 0.2]]
+          name_at: [[0.53, 0.03, 0.3, 0.16]]
+          colors: [brown]
         back: {subject: The Al Fateh Grand Mosque}
+        serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.56, 0.17, 0.1], [0.88, 0.11, 0.03, 0.5]]}
         history: >-
-          The mosque holds seven thousand worshippers under a fiberglass dome. An earlier twenty was the subject of a famous fraud in
-          1998, when millions were printed on a forged order.
+          The mosque holds seven thousand worshippers under a fiberglass dome. An earlier twenty was the subject of a
+          famous fraud in 1998, when millions were printed on a forged order.
   - id: bh-third
     name: Third issue
     years: [1986, 2006]
@@ -110,54 +133,80 @@ series:
         words: [HALF DINAR, نصف دينار]
         pick: '18'
         estimates: {VF: 2, UNC: 5}
-        front: {subject: A weaver at his loom, colors: [brown, purple]}
+        front:
+          subject: A weaver at his loom
+          numerals: [[0.07, 0.07, 0.08, 0.16], [0.87, 0.74, 0.07, 0.18]]
+          name_at: [[0.36, 0.07, 0.28, 0.15]]
+          colors: [brown, purple]
         back: {subject: An aluminum smelter}
+        serial: {masks: ['######'], copies: 2, regions: [[0.04, 0.18, 0.03, 0.52], [0.65, 0.75, 0.19, 0.1]]}
         history: >-
-          Hand weaving survives in the village of Bani Jamra. The smelter on the back opened in 1971 as the first in the Gulf.
+          Hand weaving survives in the village of Bani Jamra. The smelter on the back opened in 1971 as the first in the
+          Gulf.
       - id: bh-third-1
         value: 1
         words: [ONE DINAR, دينار واحد]
-        pick: '19'
         years: [1993, 2006]
+        pick: '19'
         estimates: {VF: 3.5, UNC: 8}
-        front: {subject: A Dilmun seal, colors: [red, purple]}
+        front:
+          subject: A Dilmun seal
+          numerals: [[0.09, 0.06, 0.04, 0.15], [0.07, 0.75, 0.04, 0.15], [0.89, 0.74, 0.04, 0.16]]
+          name_at: [[0.36, 0.07, 0.28, 0.15]]
+          colors: [red, purple]
         back: {subject: The Monetary Agency's building}
+        serial: {masks: ['######'], copies: 2, regions: [[0.05, 0.14, 0.03, 0.53], [0.66, 0.75, 0.18, 0.1]]}
         history: >-
-          Bahrain was the center of Dilmun, a trading civilization of four thousand years ago. Its merchants marked their goods with
-          round stone seals like this one.
+          Bahrain was the center of Dilmun, a trading civilization of four thousand years ago. Its merchants marked
+          their goods with round stone seals like this one.
       - id: bh-third-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
-        pick: '20'
         years: [1993, 2006]
+        pick: '20'
         estimates: {VF: 15, UNC: 30}
-        front: {subject: Riffa Fort, colors: [blue]}
+        front:
+          subject: Riffa Fort
+          numerals: [[0.09, 0.08, 0.05, 0.14], [0.89, 0.74, 0.08, 0.2]]
+          name_at: [[0.36, 0.08, 0.27, 0.14]]
+          colors: [blue]
         back: {subject: Bahrain International Airport}
+        serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.2, 0.03, 0.48], [0.63, 0.75, 0.18, 0.1]]}
         history: >-
-          Riffa Fort overlooks a valley in the middle of the island. The airport on Muharraq was a stop on the first scheduled Concorde
-          flight in 1976.
+          Riffa Fort overlooks a valley in the middle of the island. The airport on Muharraq was a stop on the first
+          scheduled Concorde flight in 1976.
       - id: bh-third-10
         value: 10
         words: [TEN DINARS, عشرة دنانير]
-        pick: '21'
         years: [1993, 2006]
+        pick: '21'
         estimates: {VF: 29, UNC: 56}
-        front: {subject: A dhow, colors: [green]}
+        front:
+          subject: A dhow
+          numerals: [[0.06, 0.06, 0.08, 0.16], [0.87, 0.74, 0.09, 0.18]]
+          name_at: [[0.37, 0.07, 0.27, 0.14]]
+          colors: [green]
         back: {subject: The King Fahd Causeway}
+        serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.13, 0.04, 0.53], [0.62, 0.73, 0.19, 0.1]]}
         history: >-
-          The causeway, opened in 1986, runs for 25 kilometers to Saudi Arabia. It ended the island's dependence on boats like the one
-          on the front.
+          The causeway, opened in 1986, runs for 25 kilometers to Saudi Arabia. It ended the island's dependence on
+          boats like the one on the front.
       - id: bh-third-20
         value: 20
         words: [TWENTY DINARS, عشرون ديناراً]
-        pick: '23'
         years: [1993, 2006]
+        pick: '23'
         estimates: {VF: 58, UNC: 105}
-        front: {subject: The Bab al-Bahrain gateway}
+        front:
+          subject: The Bab al-Bahrain gateway
+          numerals: [[0.07, 0.05, 0.08, 0.15], [0.87, 0.73, 0.1, 0.19]]
+          name_at: [[0.35, 0.06, 0.29, 0.15]]
+          colors: [orange, pink, gray]
         back: {subject: The Al Fateh Grand Mosque}
+        serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.16, 0.03, 0.51], [0.65, 0.73, 0.18, 0.1]]}
         history: >-
-          In 1998 a huge unauthorized printing of the purple twenty was obtained with forged orders. The agency recalled the note and
-          reissued it in a peach color.
+          In 1998 a huge unauthorized printing of the purple twenty was obtained with forged orders. The agency recalled
+          the note and reissued it in a peach color.
   - id: bh-second
     name: Second issue
     years: [1978, 1993]
@@ -193,47 +242,79 @@ series:
       - id: bh-second-1
         value: 1
         words: [ONE DINAR, دينار واحد]
-        pick: '8'
         years: [1979, 1993]
+        pick: '8'
         estimates: {F: 3, XF: 6, UNC: 14}
-        front: {subject: The minaret of a Manama mosque, colors: [red]}
+        front:
+          subject: The minaret of a Manama mosque
+          numerals:
+            - [0.09, 0.1, 0.03, 0.11]
+            - [0.88, 0.1, 0.03, 0.11]
+            - [0.09, 0.72, 0.03, 0.11]
+            - [0.88, 0.72, 0.03, 0.11]
+          name_at: [[0.36, 0.1, 0.28, 0.17]]
+          colors: [red]
         back: {subject: The Monetary Agency's building}
+        serial: {masks: ['######'], copies: 2, regions: [[0.14, 0.27, 0.14, 0.08], [0.67, 0.71, 0.15, 0.07]]}
         history: >-
-          The dinar has been fixed at about 2.66 US dollars since 1980. This red note is the one most often brought home by sailors and
-          oil workers.
+          The dinar has been fixed at about 2.66 US dollars since 1980. This red note is the one most often brought home
+          by sailors and oil workers.
       - id: bh-second-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
-        pick: 8A
         years: [1979, 1993]
+        pick: 8A
         estimates: {F: 14, XF: 26, UNC: 60}
-        front: {subject: A minaret of the Al Khamis Mosque, colors: [blue]}
+        front:
+          subject: A minaret of the Al Khamis Mosque
+          numerals: [[0.08, 0.15, 0.03, 0.11], [0.9, 0.15, 0.03, 0.11], [0.08, 0.77, 0.03, 0.1], [0.9, 0.77, 0.03, 0.1]]
+          name_at: [[0.36, 0.06, 0.3, 0.17]]
+          colors: [blue]
         back: {subject: Pearling dhows}
+        serial: {masks: ['######'], copies: 2, regions: [[0.14, 0.26, 0.15, 0.07], [0.7, 0.74, 0.14, 0.07]]}
         history: >-
-          Bahrain's natural pearls were the most famous in the world until the 1930s. The Al Khamis Mosque is among the oldest in the
-          Gulf.
+          Bahrain's natural pearls were the most famous in the world until the 1930s. The Al Khamis Mosque is among the
+          oldest in the Gulf.
       - id: bh-second-10
         value: 10
         words: [TEN DINARS, عشرة دنانير]
-        pick: '9'
         years: [1979, 1993]
+        pick: '9'
         estimates: {F: 28, XF: 50, UNC: 110}
-        front: {subject: A wind tower, colors: [green]}
+        front:
+          subject: A wind tower
+          numerals:
+            - [0.09, 0.15, 0.06, 0.11]
+            - [0.85, 0.15, 0.06, 0.11]
+            - [0.09, 0.74, 0.06, 0.12]
+            - [0.85, 0.74, 0.06, 0.12]
+          name_at: [[0.35, 0.09, 0.31, 0.18]]
+          colors: [green]
         back: {subject: The dry dock}
+        serial: {masks: ['######'], copies: 2, regions: [[0.15, 0.26, 0.14, 0.08], [0.67, 0.73, 0.14, 0.07]]}
         history: >-
-          Wind towers cooled the houses of pearl merchants before air conditioning. The dry dock on the back opened in 1977 to repair
-          supertankers.
+          Wind towers cooled the houses of pearl merchants before air conditioning. The dry dock on the back opened in
+          1977 to repair supertankers.
       - id: bh-second-20
         value: 20
         words: [TWENTY DINARS, عشرون ديناراً]
-        pick: '10'
         rarity: scarce
+        pick: '10'
         estimates: {F: 58, XF: 110, UNC: 240}
-        front: {subject: The minaret of the Al Fadhel Mosque, colors: [brown, red]}
+        front:
+          subject: The minaret of the Al Fadhel Mosque
+          numerals:
+            - [0.08, 0.14, 0.06, 0.11]
+            - [0.88, 0.14, 0.06, 0.11]
+            - [0.06, 0.8, 0.05, 0.11]
+            - [0.89, 0.8, 0.06, 0.11]
+          name_at: [[0.35, 0.06, 0.29, 0.18]]
+          colors: [brown, red]
         back: {subject: Government House}
+        serial: {masks: ['######'], copies: 2, regions: [[0.16, 0.24, 0.15, 0.07], [0.7, 0.73, 0.14, 0.08]]}
         history: >-
-          This was the first note of the agency, and a new highest value. Its face value of more than 50 US dollars kept it out of most
-          collections.
+          This was the first note of the agency, and a new highest value. Its face value of more than 50 US dollars kept
+          it out of most collections.
   - id: bh-first
     name: Currency Board issue
     years: [1965, 1978]
@@ -257,14 +338,22 @@ series:
         numeral: '100'
         label: 100 Fils
         words: [ONE HUNDRED FILS, مائة فلس]
-        pick: '1'
         years: [1967, 1978]
+        pick: '1'
         estimates: {F: 2, XF: 6, UNC: 16}
-        front: {colors: [yellow, orange]}
+        front:
+          numerals:
+            - [0.04, 0.09, 0.07, 0.09]
+            - [0.9, 0.09, 0.07, 0.09]
+            - [0.04, 0.78, 0.07, 0.09]
+            - [0.9, 0.78, 0.07, 0.09]
+          name_at: [[0.37, 0.09, 0.31, 0.17]]
+          colors: [yellow, orange]
         back: {subject: Palm trees}
+        serial: {masks: ['######'], regions: [[0.16, 0.2, 0.17, 0.09], [0.69, 0.77, 0.17, 0.09]], copies: 2}
         history: >-
-          The 100 fils note was added in 1967 and equaled one old rupee, a name by which Bahrainis still call the amount. Springs once
-          watered large palm groves.
+          The 100 fils note was added in 1967 and equaled one old rupee, a name by which Bahrainis still call the
+          amount. Springs once watered large palm groves.
       - id: bh-first-0.25
         value: 0.25
         numeral: 1/4
@@ -272,11 +361,19 @@ series:
         words: [QUARTER DINAR, ربع دينار]
         pick: '2'
         estimates: {F: 3, XF: 10, UNC: 30}
-        front: {colors: [brown]}
+        front:
+          numerals:
+            - [0.06, 0.09, 0.04, 0.15]
+            - [0.92, 0.09, 0.04, 0.15]
+            - [0.06, 0.77, 0.04, 0.15]
+            - [0.92, 0.77, 0.04, 0.15]
+          name_at: [[0.36, 0.09, 0.28, 0.17]]
+          colors: [brown]
         back: {subject: Oil derricks}
+        serial: {masks: ['######'], regions: [[0.17, 0.19, 0.15, 0.07], [0.72, 0.78, 0.14, 0.08]], copies: 2}
         history: >-
-          Oil was struck in Bahrain in 1932, before any other place on the Arab side of the Gulf. No later series has included a quarter
-          dinar.
+          Oil was struck in Bahrain in 1932, before any other place on the Arab side of the Gulf. No later series has
+          included a quarter dinar.
       - id: bh-first-0.5
         value: 0.5
         numeral: 1/2
@@ -295,30 +392,50 @@ series:
         words: [ONE DINAR, دينار واحد]
         pick: '4'
         estimates: {F: 6, XF: 20, UNC: 60}
-        front: {colors: [red, brown]}
+        front:
+          numerals:
+            - [0.05, 0.08, 0.04, 0.12]
+            - [0.92, 0.08, 0.03, 0.12]
+            - [0.05, 0.79, 0.04, 0.12]
+            - [0.92, 0.79, 0.03, 0.12]
+          name_at: [[0.37, 0.12, 0.26, 0.14]]
+          colors: [red, brown]
         back: {subject: The ruins of the Al Khamis Mosque}
+        serial: {masks: ['######'], regions: [[0.14, 0.2, 0.15, 0.07], [0.7, 0.8, 0.15, 0.08]], copies: 2}
         history: >-
-          The twin minarets of the Al Khamis Mosque are a landmark on the road from Manama. Its name comes from a Thursday market once
-          held beside it.
+          The twin minarets of the Al Khamis Mosque are a landmark on the road from Manama. Its name comes from a
+          Thursday market once held beside it.
       - id: bh-first-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
-        pick: '5'
         rarity: scarce
+        pick: '5'
         estimates: {F: 60, XF: 200, UNC: 550}
-        front: {colors: [blue]}
+        front:
+          numerals:
+            - [0.04, 0.07, 0.03, 0.1]
+            - [0.93, 0.07, 0.04, 0.1]
+            - [0.04, 0.83, 0.03, 0.11]
+            - [0.93, 0.83, 0.04, 0.11]
+          name_at: [[0.36, 0.09, 0.28, 0.16]]
+          colors: [blue]
         back: {subject: Pearling dhows}
+        serial: {masks: ['######'], regions: [[0.15, 0.18, 0.15, 0.08], [0.73, 0.78, 0.15, 0.07]], copies: 2}
         history: >-
-          The pearling fleet had almost vanished when this note recalled it. The five is the hardest value of the issue to find in good
-          condition.
+          The pearling fleet had almost vanished when this note recalled it. The five is the hardest value of the issue
+          to find in good condition.
       - id: bh-first-10
         value: 10
         words: [TEN DINARS, عشرة دنانير]
-        pick: '6'
         rarity: scarce
+        pick: '6'
         estimates: {F: 50, XF: 170, UNC: 450}
-        front: {colors: [green]}
+        front:
+          numerals: [[0.03, 0.07, 0.05, 0.1], [0.92, 0.07, 0.05, 0.1], [0.03, 0.83, 0.05, 0.1], [0.92, 0.83, 0.05, 0.1]]
+          name_at: [[0.37, 0.08, 0.26, 0.16]]
+          colors: [green]
         back: {subject: Isa Town}
+        serial: {masks: ['######'], regions: [[0.14, 0.21, 0.15, 0.08], [0.71, 0.77, 0.16, 0.08]], copies: 2}
         history: >-
-          Isa Town was a planned community begun in the 1960s and named for the ruler. It is seen from the air on the board's highest
-          value.
+          Isa Town was a planned community begun in the 1960s and named for the ruler. It is seen from the air on the
+          board's highest value.

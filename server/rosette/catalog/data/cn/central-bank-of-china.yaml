@@ -145,12 +145,17 @@ series:
       - id: cn-customs-gold-20
         value: 20
         words: [貳拾圓, TWENTY CUSTOMS GOLD UNITS]
-        pick: '328'
         years: [1930, 1930]
+        pick: '328'
         estimates: {F: 2, XF: 5, UNC: 14}
-        front: {subject: Sun Yat-sen, colors: [green]}
+        front: {subject: Sun Yat-sen, name_at: [[0.31, 0.14, 0.4, 0.07]], colors: [green]}
         back: {subject: The Shanghai Custom House}
-        history: Worth 400 ordinary yuan, this note let the government issue high values without admitting how far prices had
+        serial:
+          masks: ['######', '@######', '@@######']
+          regions: [[0.22, 0.6, 0.11, 0.07], [0.68, 0.6, 0.12, 0.07]]
+          copies: 2
+        history: >-
+          Worth 400 ordinary yuan, this note let the government issue high values without admitting how far prices had
           risen. It reached the public during the war years.
       - id: cn-customs-gold-50
         value: 50

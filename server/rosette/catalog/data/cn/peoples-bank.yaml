@@ -198,15 +198,20 @@ series:
         numeral: '2'
         label: 2 Jiao
         words: [贰角, ER JIAO]
-        pick: '882'
         years: [1980, 1980]
         size: [120, 55]
+        pick: '882'
         estimates: {UNC: 1}
-        front: {subject: A Buyei woman and a Korean woman, colors: [green, teal], numerals: [bottom-left, bottom-right], name_at: [
-            top-right], words_at: [right]}
+        front:
+          subject: A Buyei woman and a Korean woman
+          numerals: [[0.08, 0.76, 0.06, 0.14], [0.89, 0.74, 0.06, 0.16]]
+          words_at: [right]
+          name_at: [[0.56, 0.06, 0.35, 0.09]]
+          colors: [green, teal]
         back: {subject: The national emblem, text: ['1980'], name_at: [top]}
-        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [bottom]}
-        history: A Buyei woman from Guizhou appears beside one of China's Korean minority. The value was dropped from later
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.35, 0.83, 0.22, 0.09]]}
+        history: >-
+          A Buyei woman from Guizhou appears beside one of China's Korean minority. The value was dropped from later
           series, making this the last two jiao note.
       - id: cn-fourth-0.5
         value: 0.5

@@ -1133,15 +1133,20 @@ series:
         numeral: '10'
         label: 10 Sen
         words: [SEPULUH SEN]
-        pick: '92'
         size: [104, 52]
+        pick: '92'
         estimates: {VF: 0.2, UNC: 0.5}
-        front: {subject: A woman volunteer in uniform, colors: [blue, green], numerals: [left, top-right], text: [GUBERNUR,
-                DIREKTUR]}
+        front:
+          subject: A woman volunteer in uniform
+          text: [GUBERNUR, DIREKTUR, P.N. PERTJETAKAN KEBAJORAN]
+          numerals: [[0.05, 0.3, 0.19, 0.36], [0.85, 0.12, 0.09, 0.17]]
+          name_at: [[0.04, 0.1, 0.48, 0.11]]
+          colors: [blue, green]
         back: {subject: An ornamental pattern, numerals: [top-left, bottom-left, right]}
         serial: {masks: ['@@@######'], side: back, copies: 1, regions: [top]}
-        history: The ten repeats the portrait of the five in a different color. By the time that it reached the public, the army
-          was taking power and the campaign was ending.
+        history: >-
+          The ten repeats the portrait of the five in a different color. By the time that it reached the public, the
+          army was taking power and the campaign was ending.
       - id: id-sen-0.25
         value: 0.25
         numeral: '25'

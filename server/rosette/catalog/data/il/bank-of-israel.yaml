@@ -122,10 +122,11 @@ series:
         words: [עשרים שקלים חדשים, 20 NEW SHEQALIM]
         pick: '59'
         estimates: {UNC: 11}
-        front: {subject: Moshe Sharett, text: [משה שרת], colors: [green]}
+        front: {subject: Moshe Sharett, text: [משה שרת], numerals: [[0.53, 0.02, 0.37, 0.17]], colors: [green]}
         back: {subject: Jewish Brigade volunteers and a watchtower}
-        history: Sharett, the second prime minister, is shown with the raising of Israel's flag at the United Nations in 1949. The
-          design also appeared on polymer in 2008.
+        history: >-
+          Sharett, the second prime minister, is shown with the raising of Israel's flag at the United Nations in 1949.
+          The design also appeared on polymer in 2008.
       - id: il-series-b-50
         value: 50
         words: [חמישים שקלים חדשים, 50 NEW SHEQALIM]
@@ -226,31 +227,45 @@ series:
       - id: il-old-shekel-50
         value: 50
         words: [חמישים שקלים]
-        pick: '46'
         years: [1978, 1978]
         size: [153, 76]
+        pick: '46'
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: David Ben-Gurion, colors: [brown, yellow], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
+        front:
+          subject: David Ben-Gurion
+          numerals: [[0.86, 0.08, 0.12, 0.16], [0.01, 0.07, 0.13, 0.15]]
+          name_at: [[0.25, 0.81, 0.26, 0.12]]
+          colors: [brown, yellow]
         back: {subject: The Golden Gate}
         features:
-          - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
-              in profile.}
-        history: The first prime minister appears with the library at Sde Boker, his desert kibbutz. The note is common, but
+          - id: watermark
+            side: front
+            at: [0.1, 0.45]
+            check: Hold the note up to a light. The watermark repeats the portrait in profile.
+        history: >-
+          The first prime minister appears with the library at Sde Boker, his desert kibbutz. The note is common, but
           printings with small colored bars on the back are scarce.
       - id: il-old-shekel-100
         value: 100
         words: [מאה שקלים]
-        pick: '47'
         years: [1979, 1979]
         size: [159, 76]
+        pick: '47'
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: Ze'ev Jabotinsky, colors: [orange, brown], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
+        front:
+          subject: Ze'ev Jabotinsky
+          numerals: [[0.83, 0.07, 0.16, 0.15], [0.05, 0.06, 0.16, 0.15]]
+          name_at: [[0.25, 0.8, 0.23, 0.12]]
+          colors: [orange, brown]
         back: {subject: Herod's Gate}
         features:
-          - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
-              in profile.}
-        history: Jabotinsky founded the Revisionist movement, whose heirs came to power in 1977 and put him on the currency. His
-          was the last of the notes showing Jerusalem's gates.
+          - id: watermark
+            side: front
+            at: [0.1, 0.45]
+            check: Hold the note up to a light. The watermark repeats the portrait in profile.
+        history: >-
+          Jabotinsky founded the Revisionist movement, whose heirs came to power in 1977 and put him on the currency.
+          His was the last of the notes showing Jerusalem's gates.
       - id: il-old-shekel-500
         value: 500
         words: [חמש מאות שקלים, 500 SHEQALIM]

@@ -51,15 +51,25 @@ series:
       - id: in-new-series-10
         value: 10
         words: [TEN RUPEES]
-        pick: '109'
         years: [2017, null]
         size: [123, 63]
+        pick: '109'
         estimates: {UNC: 1}
-        front: {subject: Mahatma Gandhi, colors: [brown]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.69, 0.68, 0.13, 0.14], [0.15, 0.38, 0.07, 0.24], [0.1, 0.85, 0.09, 0.09]]
+          name_at: [[0.59, 0.08, 0.33, 0.08], [0.08, 0.07, 0.27, 0.1]]
+          colors: [brown]
         back: {subject: The wheel of the Sun Temple at Konark, text: [SUN TEMPLE, KONARK]}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.04, 0.19, 0.32, 0.11], [0.56, 0.83, 0.33, 0.1]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
           - {id: security-thread, side: front, at: [0.58, 0.5]}
-        history: The stone wheel is one of 24 carved on the thirteenth-century Sun Temple in Odisha, built as the sun god's
+        history: >-
+          The stone wheel is one of 24 carved on the thirteenth-century Sun Temple in Odisha, built as the sun god's
           chariot. Collectors search bundles for star replacements.
       - id: in-new-series-20
         value: 20
@@ -104,52 +114,105 @@ series:
       - id: in-new-series-200
         value: 200
         words: [TWO HUNDRED RUPEES]
-        pick: '113'
         years: [2017, null]
         size: [146, 66]
+        pick: '113'
         estimates: {UNC: 5}
-        front: {subject: Mahatma Gandhi, colors: [orange, yellow]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.71, 0.69, 0.16, 0.13], [0.17, 0.39, 0.06, 0.31]]
+          name_at: [[0.56, 0.09, 0.34, 0.09], [0.08, 0.09, 0.27, 0.1]]
+          colors: [orange, yellow]
         back: {subject: The Great Stupa at Sanchi, text: [SANCHI STUPA]}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.06, 0.22, 0.27, 0.1], [0.62, 0.84, 0.28, 0.1]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
-          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
-          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to
-              blue.}
-          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
-        history: India's first 200 rupee note filled the gap between 100 and 500. It shows the Buddhist stupa begun by the emperor
-          Ashoka at Sanchi in Madhya Pradesh.
+          - id: color-shift-thread
+            side: front
+            at: [0.58, 0.5]
+            check: Tilt the note. The thread changes from green to blue.
+          - id: color-shift-ink
+            side: front
+            at: [0.8, 0.72]
+            check: Tilt the note. The value at lower right turns from green to blue.
+          - id: tactile-marks
+            side: front
+            at: [0.03, 0.35]
+            check: Feel the slanted lines at the left and right edges.
+        history: >-
+          India's first 200 rupee note filled the gap between 100 and 500. It shows the Buddhist stupa begun by the
+          emperor Ashoka at Sanchi in Madhya Pradesh.
       - id: in-new-series-500
         value: 500
         words: [FIVE HUNDRED RUPEES]
-        pick: '114'
         size: [150, 66]
+        pick: '114'
         estimates: {UNC: 10}
-        front: {subject: Mahatma Gandhi, colors: [gray, olive]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.72, 0.69, 0.16, 0.13], [0.17, 0.37, 0.06, 0.32]]
+          name_at: [[0.57, 0.09, 0.33, 0.09], [0.08, 0.09, 0.27, 0.1]]
+          colors: [gray, olive]
         back: {subject: The Red Fort in Delhi, text: [RED FORT]}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.05, 0.24, 0.27, 0.1], [0.62, 0.84, 0.27, 0.1]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
-          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
-          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to
-              blue.}
-          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
+          - id: color-shift-thread
+            side: front
+            at: [0.58, 0.5]
+            check: Tilt the note. The thread changes from green to blue.
+          - id: color-shift-ink
+            side: front
+            at: [0.8, 0.72]
+            check: Tilt the note. The value at lower right turns from green to blue.
+          - id: tactile-marks
+            side: front
+            at: [0.03, 0.35]
+            check: Feel the slanted lines at the left and right edges.
         history: >-
-          The prime minister speaks each Independence Day from Shah Jahan's Red Fort. Hurried early printings produced alignment errors
-          that specialists seek; this is also India's most forged note.
+          The prime minister speaks each Independence Day from Shah Jahan's Red Fort. Hurried early printings produced
+          alignment errors that specialists seek; this is also India's most forged note.
       - id: in-new-series-2000
         value: 2000
         words: [TWO THOUSAND RUPEES]
-        pick: '116'
         years: [2016, 2018]
         tender: exchangeable
         size: [166, 66]
+        pick: '116'
         estimates: {UNC: 35}
-        front: {subject: Mahatma Gandhi, colors: [pink, purple]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.73, 0.68, 0.17, 0.14], [0.18, 0.38, 0.05, 0.35]]
+          name_at: [[0.63, 0.08, 0.3, 0.08], [0.07, 0.08, 0.24, 0.1]]
+          colors: [pink, purple]
         back: {subject: The Mangalyaan Mars orbiter, text: [MANGALYAAN]}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.05, 0.22, 0.25, 0.11], [0.67, 0.82, 0.25, 0.11]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
-          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
-          - {id: color-shift-ink, side: front, at: [0.8, 0.72], check: Tilt the note. The value at lower right turns from green to
-              blue.}
-          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
-        history: Mangalyaan reached Mars in 2014, on India's first attempt. The note was called in from May 2023; it remains legal
-          tender, but only Reserve Bank offices exchange it.
+          - id: color-shift-thread
+            side: front
+            at: [0.58, 0.5]
+            check: Tilt the note. The thread changes from green to blue.
+          - id: color-shift-ink
+            side: front
+            at: [0.8, 0.72]
+            check: Tilt the note. The value at lower right turns from green to blue.
+          - id: tactile-marks
+            side: front
+            at: [0.03, 0.35]
+            check: Feel the slanted lines at the left and right edges.
+        history: >-
+          Mangalyaan reached Mars in 2014, on India's first attempt. The note was called in from May 2023; it remains
+          legal tender, but only Reserve Bank offices exchange it.
   - id: in-gandhi
     name: Mahatma Gandhi series
     years: [1996, 2018]
@@ -185,80 +248,126 @@ series:
       - id: in-gandhi-5
         value: 5
         words: [FIVE RUPEES]
-        pick: 88A
         years: [2002, 2011]
         size: [117, 63]
+        pick: 88A
         estimates: {UNC: 1}
-        front: {subject: Mahatma Gandhi, colors: [green, orange]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.05, 0.07, 0.06, 0.16], [0.43, 0.29, 0.07, 0.19], [0.92, 0.15, 0.04, 0.12]]
+          name_at: [[0.29, 0.05, 0.33, 0.19]]
+          colors: [green, orange]
         back: {subject: A farmer on a tractor}
         serial:
           masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
           copies: 1
-          regions: [[0.62, 0.82, 0.36, 0.14]]
+          regions: [[0.64, 0.87, 0.33, 0.08]]
           replacement: ['#@@ * ######', '##@ * ######']
         varieties:
           - {name: Undated, pick: 88A}
           - {name: Dated on the back, pick: 94A}
-        history: The tractor and rising sun, carried over from the 1970s, celebrate the Green Revolution. Coins took over this
+        history: >-
+          The tractor and rising sun, carried over from the 1970s, celebrate the Green Revolution. Coins took over this
           value, so the note had a short and intermittent run.
       - id: in-gandhi-10
         value: 10
         words: [TEN RUPEES]
         size: [137, 63]
         estimates: {UNC: 1}
-        front: {subject: Mahatma Gandhi, colors: [orange, brown, purple]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.04, 0.09, 0.12, 0.14], [0.45, 0.34, 0.11, 0.2], [0.86, 0.22, 0.1, 0.11]]
+          name_at: [[0.34, 0.06, 0.35, 0.17]]
+          colors: [orange, brown, purple]
         back: {subject: 'A rhinoceros, an elephant and a tiger'}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.69, 0.05, 0.29, 0.1], [0.11, 0.84, 0.29, 0.1]]
+          replacement: ['#@@ * ######', '##@ * ######']
         varieties:
           - {name: Undated, pick: '89'}
           - {name: 'Dated, without rupee sign', pick: '95'}
           - {name: With rupee sign, pick: '102'}
         history: >-
-          Three of India's great protected animals share the back of its most handled note. Collectors assemble it by governor's signature,
-          year and the small letter behind the serial.
+          Three of India's great protected animals share the back of its most handled note. Collectors assemble it by
+          governor's signature, year and the small letter behind the serial.
       - id: in-gandhi-20
         value: 20
         words: [TWENTY RUPEES]
         years: [2001, 2018]
         size: [147, 63]
         estimates: {UNC: 1.5}
-        front: {subject: Mahatma Gandhi, colors: [red, orange]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.03, 0.07, 0.15, 0.17], [0.41, 0.34, 0.14, 0.19], [0.86, 0.25, 0.1, 0.12]]
+          name_at: [[0.31, 0.04, 0.35, 0.18]]
+          colors: [red, orange]
         back: {subject: A palm-fringed bay in the Andaman Islands}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.71, 0.06, 0.27, 0.1], [0.12, 0.83, 0.26, 0.11]]
+          replacement: ['#@@ * ######', '##@ * ######']
         varieties:
           - {name: Undated, pick: 89A}
           - {name: 'Dated, without rupee sign', pick: '96'}
           - {name: With rupee sign, pick: '103'}
-        history: The view is of North Bay and its lighthouse, near Port Blair in the Andamans. Travelers still hold the note up at
-          the spot to compare the two.
+        history: >-
+          The view is of North Bay and its lighthouse, near Port Blair in the Andamans. Travelers still hold the note up
+          at the spot to compare the two.
       - id: in-gandhi-50
         value: 50
         words: [FIFTY RUPEES]
         years: [1997, 2017]
         size: [147, 73]
         estimates: {UNC: 2}
-        front: {subject: Mahatma Gandhi, colors: [purple, pink]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.04, 0.07, 0.14, 0.14], [0.43, 0.35, 0.15, 0.22], [0.86, 0.26, 0.1, 0.12]]
+          name_at: [[0.32, 0.04, 0.37, 0.17]]
+          colors: [purple, pink]
         back: {subject: Parliament House in New Delhi}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.71, 0.04, 0.26, 0.09], [0.11, 0.86, 0.27, 0.09]]
+          replacement: ['#@@ * ######', '##@ * ######']
         varieties:
           - {name: Undated, pick: '90'}
           - {name: 'Dated, without rupee sign', pick: '97'}
           - {name: With rupee sign, pick: '104'}
-        history: The circular Parliament House by Edwin Lutyens and Herbert Baker opened in 1927 and served until 2023. Early
+        history: >-
+          The circular Parliament House by Edwin Lutyens and Herbert Baker opened in 1927 and served until 2023. Early
           undated printings are harder to find crisp than later ones.
       - id: in-gandhi-100
         value: 100
         words: [ONE HUNDRED RUPEES]
         size: [157, 73]
         estimates: {UNC: 4}
-        front: {subject: Mahatma Gandhi, colors: [blue, green, purple]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.03, 0.08, 0.14, 0.12], [0.38, 0.36, 0.18, 0.2], [0.86, 0.24, 0.11, 0.12]]
+          name_at: [[0.31, 0.06, 0.33, 0.16]]
+          colors: [blue, green, purple]
         back: {subject: Kangchenjunga in the Himalayas}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.72, 0.08, 0.26, 0.09], [0.1, 0.86, 0.25, 0.09]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
           - {id: raised-print, side: front, at: [0.78, 0.5]}
-          - {id: latent-image, side: front, at: [0.94, 0.55], check: Hold the note flat at eye level. The value appears in the
-              band to the right of the portrait.}
+          - id: latent-image
+            side: front
+            at: [0.94, 0.55]
+            check: Hold the note flat at eye level. The value appears in the band to the right of the portrait.
         varieties:
           - {name: Undated, pick: '91'}
           - {name: 'Dated, without rupee sign', pick: '98'}
           - {name: With rupee sign, pick: '105'}
-        history: Kangchenjunga, on Sikkim's border with Nepal, is India's highest mountain. For weeks in late 2016 this was the
+        history: >-
+          Kangchenjunga, on Sikkim's border with Nepal, is India's highest mountain. For weeks in late 2016 this was the
           largest older note still valid, and people queued for it.
       - id: in-gandhi-500
         value: 500
@@ -267,18 +376,30 @@ series:
         tender: withdrawn
         size: [167, 73]
         estimates: {F: 2, XF: 5, UNC: 12}
-        front: {subject: Mahatma Gandhi, colors: [olive, yellow, orange]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.03, 0.06, 0.14, 0.12], [0.41, 0.33, 0.16, 0.18], [0.88, 0.23, 0.09, 0.1]]
+          name_at: [[0.32, 0.05, 0.33, 0.17]]
+          colors: [olive, yellow, orange]
         back: {subject: Gandhi leading the Salt March}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.74, 0.08, 0.24, 0.08], [0.11, 0.86, 0.23, 0.09]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
           - {id: raised-print, side: front, at: [0.78, 0.5]}
-          - {id: latent-image, side: front, at: [0.94, 0.55], check: Hold the note flat at eye level. The value appears in the
-              band to the right of the portrait.}
+          - id: latent-image
+            side: front
+            at: [0.94, 0.55]
+            check: Hold the note flat at eye level. The value appears in the band to the right of the portrait.
         varieties:
           - {name: 'Undated, first colors', pick: '92', estimates: {F: 4, XF: 10, UNC: 25}}
           - {name: 'Undated, revised colors', pick: '93'}
           - {name: 'Dated, without rupee sign', pick: '99'}
           - {name: With rupee sign, pick: '106'}
-        history: The back reproduces a Delhi sculpture of the 1930 march against the British salt tax. Cancelled overnight in
+        history: >-
+          The back reproduces a Delhi sculpture of the 1930 march against the British salt tax. Cancelled overnight in
           2016, the note survives mostly in travelers' drawers.
       - id: in-gandhi-1000
         value: 1000
@@ -287,18 +408,30 @@ series:
         tender: withdrawn
         size: [177, 73]
         estimates: {F: 4, XF: 10, UNC: 22}
-        front: {subject: Mahatma Gandhi, colors: [pink, red, gray]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.04, 0.06, 0.13, 0.13], [0.4, 0.35, 0.19, 0.17], [0.87, 0.25, 0.09, 0.1]]
+          name_at: [[0.36, 0.07, 0.28, 0.15]]
+          colors: [pink, red, gray]
         back: {subject: 'An oil rig, a satellite, a harvester and a computer user'}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.76, 0.08, 0.21, 0.08], [0.11, 0.86, 0.22, 0.09]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note. The central value turns from green to blue.}
           - {id: raised-print, side: front, at: [0.78, 0.5]}
-          - {id: latent-image, side: front, at: [0.94, 0.55], check: Hold the note flat at eye level. The value appears in the
-              band to the right of the portrait.}
+          - id: latent-image
+            side: front
+            at: [0.94, 0.55]
+            check: Hold the note flat at eye level. The value appears in the band to the right of the portrait.
         varieties:
           - {name: Undated, pick: '94'}
           - {name: 'Dated, without rupee sign', pick: '100'}
           - {name: With rupee sign, pick: '107'}
-        history: This value returned in 2000 after a 22-year absence, with a collage of the modern economy. It was demonetized
+        history: >-
+          This value returned in 2000 after a 22-year absence, with a collage of the modern economy. It was demonetized
           again in 2016, and is collected as a relic of that night.
   - id: in-ashoka
     name: Lion Capital series
@@ -337,29 +470,37 @@ series:
       - id: in-ashoka-2
         value: 2
         words: [TWO RUPEES]
-        pick: '79'
         years: [1976, 1997]
         size: [107, 63]
+        pick: '79'
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: The lion capital, colors: [orange, red]}
+        front:
+          subject: The lion capital
+          numerals: [[0.04, 0.09, 0.07, 0.17], [0.57, 0.32, 0.09, 0.23]]
+          name_at: [[0.2, 0.09, 0.39, 0.09], [0.3, 0.17, 0.42, 0.09]]
+          colors: [orange, red]
         back: {subject: The Aryabhata satellite}
-        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 1, regions: [[0.61, 0.87, 0.36, 0.09]]}
         history: >-
-          Aryabhata, India's first satellite, was launched on a Soviet rocket in 1975 and named for an ancient astronomer. Collectors
-          of space themes keep this little note in demand.
+          Aryabhata, India's first satellite, was launched on a Soviet rocket in 1975 and named for an ancient
+          astronomer. Collectors of space themes keep this little note in demand.
       - id: in-ashoka-5
         value: 5
         words: [FIVE RUPEES]
-        pick: '80'
         years: [1975, 2002]
         size: [117, 63]
+        pick: '80'
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: The lion capital, colors: [green, orange]}
+        front:
+          subject: The lion capital
+          numerals: [[0.43, 0.33, 0.08, 0.2], [0.93, 0.07, 0.06, 0.16], [0.04, 0.81, 0.06, 0.16]]
+          name_at: [[0.4, 0.1, 0.34, 0.1], [0.51, 0.18, 0.36, 0.09]]
+          colors: [green, orange]
         back: {subject: A farmer plowing with a tractor}
-        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 1, regions: [bottom-right]}
+        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 1, regions: [[0.65, 0.81, 0.34, 0.09]]}
         history: >-
-          A tractor at sunrise stands for the Green Revolution that ended India's dependence on imported grain. Printed for a quarter
-          century, it is found with many governors' signatures.
+          A tractor at sunrise stands for the Green Revolution that ended India's dependence on imported grain. Printed
+          for a quarter century, it is found with many governors' signatures.
       - id: in-ashoka-10
         value: 10
         words: [TEN RUPEES]
@@ -386,41 +527,65 @@ series:
       - id: in-ashoka-10-shalimar
         value: 10
         words: [TEN RUPEES]
-        pick: '88'
         years: [1992, 1996]
         size: [137, 63]
+        pick: '88'
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: The lion capital, colors: [purple, brown]}
+        front:
+          subject: The lion capital
+          numerals: [[0.05, 0.07, 0.06, 0.13], [0.57, 0.31, 0.09, 0.21]]
+          name_at: [[0.13, 0.07, 0.54, 0.1], [0.44, 0.19, 0.32, 0.09]]
+          colors: [purple, brown]
         back: {subject: The Shalimar Garden in Srinagar}
-        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
-        history: The Mughal emperor Jahangir laid out the Shalimar Garden in Kashmir in 1619. This design lasted only about four
-          years before the Gandhi ten replaced it.
+        serial:
+          masks: ['##@ ######', '#@@ ######', '@## ######']
+          copies: 2
+          regions: [[0.71, 0.04, 0.27, 0.09], [0.12, 0.85, 0.28, 0.09]]
+        history: >-
+          The Mughal emperor Jahangir laid out the Shalimar Garden in Kashmir in 1619. This design lasted only about
+          four years before the Gandhi ten replaced it.
       - id: in-ashoka-20
         value: 20
         words: [TWENTY RUPEES]
-        pick: '82'
         years: [1970, 2002]
         size: [147, 63]
+        pick: '82'
         estimates: {F: 0.5, XF: 2, UNC: 4}
-        front: {subject: The lion capital, colors: [red, orange, purple]}
+        front:
+          subject: The lion capital
+          numerals: [[0.05, 0.1, 0.06, 0.12], [0.52, 0.35, 0.12, 0.2]]
+          name_at: [[0.15, 0.1, 0.52, 0.09], [0.43, 0.21, 0.3, 0.1]]
+          colors: [red, orange, purple]
         back: {subject: The wheel of the Sun Temple at Konark}
-        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
-        history: The twenty was introduced in the 1970s to reduce the number of tens needed. Its carved chariot wheel from Konark
-          returned on the ten rupee note of 2018.
+        serial:
+          masks: ['##@ ######', '#@@ ######', '@## ######']
+          copies: 2
+          regions: [[0.68, 0.08, 0.26, 0.08], [0.13, 0.85, 0.26, 0.09]]
+        history: >-
+          The twenty was introduced in the 1970s to reduce the number of tens needed. Its carved chariot wheel from
+          Konark returned on the ten rupee note of 2018.
       - id: in-ashoka-50
         value: 50
         words: [FIFTY RUPEES]
-        pick: '84'
         years: [1975, 1997]
         size: [147, 73]
+        pick: '84'
         estimates: {F: 1, XF: 3, UNC: 6}
-        front: {subject: The lion capital, colors: [purple, blue]}
+        front:
+          subject: The lion capital
+          numerals: [[0.04, 0.1, 0.07, 0.12], [0.51, 0.44, 0.11, 0.18]]
+          name_at: [[0.12, 0.1, 0.52, 0.1], [0.41, 0.24, 0.3, 0.1]]
+          colors: [purple, blue]
         back: {subject: Parliament House in New Delhi}
-        serial: {masks: ['##@ ######', '#@@ ######', '@## ######'], copies: 2, regions: [top-right, bottom-left]}
+        serial:
+          masks: ['##@ ######', '#@@ ######', '@## ######']
+          copies: 2
+          regions: [[0.68, 0.07, 0.26, 0.09], [0.1, 0.9, 0.26, 0.08]]
         varieties:
           - {name: Without flag, pick: '83', estimates: {F: 3, XF: 8, UNC: 20}}
           - {name: With flag, pick: '84'}
-        history: The first printings showed Parliament House with a bare flagpole. The national flag was soon added, and
+        history: >-
+          The first printings showed Parliament House with a bare flagpole. The national flag was soon added, and
           collectors pay more for the earlier version without it.
       - id: in-ashoka-100
         value: 100
@@ -437,14 +602,23 @@ series:
       - id: in-ashoka-500
         value: 500
         words: [FIVE HUNDRED RUPEES]
-        pick: '87'
         years: [1987, 1996]
         tender: withdrawn
         size: [167, 73]
+        pick: '87'
         estimates: {F: 10, XF: 25, UNC: 60}
-        front: {subject: Mahatma Gandhi, colors: [gray, blue, olive]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.1, 0.09, 0.13, 0.1], [0.35, 0.43, 0.16, 0.13], [0.79, 0.81, 0.14, 0.1]]
+          name_at: [[0.26, 0.08, 0.33, 0.15]]
+          colors: [gray, blue, olive]
         back: {subject: Gandhi leading the Salt March}
-        history: This was the first regular Indian note to carry Gandhi's portrait, though its watermark still shows the lion
+        serial:
+          masks: ['##@ ######', '#@@ ######', '@## ######']
+          regions: [[0.73, 0.06, 0.23, 0.07], [0.03, 0.87, 0.23, 0.07]]
+          copies: 2
+        history: >-
+          This was the first regular Indian note to carry Gandhi's portrait, though its watermark still shows the lion
           capital. Few people could afford to save one, so crisp examples are in demand.
       - id: in-ashoka-5-antelope
         value: 5
@@ -506,36 +680,54 @@ series:
       - id: in-george-vi-2
         value: 2
         words: [TWO RUPEES]
-        pick: '17'
         years: [1943, 1947]
         size: [114, 63]
+        pick: '17'
         estimates: {F: 12, XF: 45, UNC: 130}
-        front: {subject: King George VI in profile, colors: [pink, black]}
+        front:
+          subject: King George VI in profile
+          numerals: [[0.44, 0.39, 0.11, 0.22], [0.06, 0.08, 0.05, 0.11], [0.89, 0.08, 0.05, 0.11]]
+          name_at: [[0.34, 0.09, 0.32, 0.17]]
+          colors: [pink, black]
         back: {subject: A language panel and the bank's seal}
-        history: The two rupee note was introduced in 1943 to save silver. Black serial numbers are usual, while a late printing
-          with red ones is a considerable rarity.
+        serial: {masks: ['@/## ######', '@## ######'], regions: [[0.36, 0.77, 0.31, 0.12]], copies: 1}
+        history: >-
+          The two rupee note was introduced in 1943 to save silver. Black serial numbers are usual, while a late
+          printing with red ones is a considerable rarity.
       - id: in-george-vi-5
         value: 5
         words: [FIVE RUPEES]
-        pick: '18'
         years: [1938, 1943]
         size: [127, 73]
+        pick: '18'
         estimates: {F: 15, XF: 55, UNC: 160}
-        front: {subject: King George VI in profile, colors: [brown, green]}
+        front:
+          subject: King George VI in profile
+          numerals: [[0.07, 0.11, 0.05, 0.13], [0.87, 0.11, 0.06, 0.13], [0.09, 0.79, 0.06, 0.13]]
+          name_at: [[0.3, 0.16, 0.39, 0.1]]
+          colors: [brown, green]
         back: {subject: The bank's seal of a tiger and palm}
-        history: This was the first note that the Reserve Bank issued, in January 1938. It is signed by Sir James Taylor or by C.
-          D. Deshmukh, the first Indian governor.
+        serial: {masks: ['@/## ######', '@## ######'], regions: [[0.37, 0.69, 0.27, 0.1]], copies: 1}
+        history: >-
+          This was the first note that the Reserve Bank issued, in January 1938. It is signed by Sir James Taylor or by
+          C. D. Deshmukh, the first Indian governor.
       - id: in-george-vi-10
         value: 10
         words: [TEN RUPEES]
-        pick: '19'
         years: [1938, 1943]
         size: [146, 83]
+        pick: '19'
         estimates: {F: 15, XF: 55, UNC: 160}
-        front: {subject: King George VI in profile, colors: [blue, purple]}
+        front:
+          subject: King George VI in profile
+          numerals: [[0.87, 0.1, 0.07, 0.11], [0.06, 0.8, 0.06, 0.11], [0.87, 0.8, 0.07, 0.11]]
+          name_at: [[0.26, 0.14, 0.33, 0.08]]
+          colors: [blue, purple]
         back: {subject: Elephants}
-        history: Ten rupees was about a month's wage for a laborer. This was the note that Japanese forgers copied, which led to
-          its replacement in the middle of the war.
+        serial: {masks: ['@/## ######', '@## ######'], regions: [[0.61, 0.09, 0.25, 0.1]], copies: 1}
+        history: >-
+          Ten rupees was about a month's wage for a laborer. This was the note that Japanese forgers copied, which led
+          to its replacement in the middle of the war.
       - id: in-george-vi-10-1944
         value: 10
         words: [TEN RUPEES]
@@ -703,11 +895,12 @@ series:
       - id: in-centenary-100
         value: 100
         words: [ONE HUNDRED RUPEES]
-        pick: '70'
         size: [157, 73]
         rarity: scarce
+        pick: '70'
         estimates: {F: 50, XF: 140, UNC: 320}
-        front: {colors: [blue, purple]}
+        front: {numerals: [[0.41, 0.38, 0.17, 0.26]], name_at: [[0.3, 0.09, 0.36, 0.11]], colors: [blue, purple]}
+        serial: {masks: ['@## ######'], regions: [[0.69, 0.1, 0.23, 0.09], [0.08, 0.79, 0.22, 0.1]], copies: 2}
         history: >-
-          Few people could afford to put aside a hundred rupees in 1969, which makes this the key to the set. Modern copies are common,
-          so check the watermark.
+          Few people could afford to put aside a hundred rupees in 1969, which makes this the key to the set. Modern
+          copies are common, so check the watermark.

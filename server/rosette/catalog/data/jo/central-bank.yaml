@@ -36,13 +36,19 @@ series:
       - id: jo-fourth-1
         value: 1
         words: [ONE DINAR, دينار واحد]
-        pick: '34'
         size: [133, 74]
+        pick: '34'
         estimates: {UNC: 3}
-        front: {subject: Sharif Hussein bin Ali, colors: [green]}
+        front:
+          subject: Sharif Hussein bin Ali
+          numerals: [[0.04, 0.05, 0.05, 0.18], [0.87, 0.05, 0.05, 0.18]]
+          name_at: [[0.13, 0.04, 0.38, 0.27]]
+          colors: [green]
         back: {subject: Camel riders of the Great Arab Revolt, text: [GREAT ARAB REVOLT]}
-        history: Sharif Hussein of Mecca launched the revolt of 1916 in which Lawrence of Arabia served. Visitors to Petra bring
-          this note home more often than any other.
+        serial: {masks: ['######'], copies: 2, regions: [[0.29, 0.84, 0.21, 0.07], [0.91, 0.06, 0.04, 0.44]]}
+        history: >-
+          Sharif Hussein of Mecca launched the revolt of 1916 in which Lawrence of Arabia served. Visitors to Petra
+          bring this note home more often than any other.
       - id: jo-fourth-5
         value: 5
         words: [FIVE DINARS, خمسة دنانير]
@@ -56,13 +62,19 @@ series:
       - id: jo-fourth-10
         value: 10
         words: [TEN DINARS, عشرة دنانير]
-        pick: '36'
         size: [141, 74]
+        pick: '36'
         estimates: {UNC: 20}
-        front: {subject: King Talal, colors: [blue]}
+        front:
+          subject: King Talal
+          numerals: [[0.02, 0.07, 0.09, 0.16], [0.86, 0.04, 0.09, 0.16]]
+          name_at: [[0.11, 0.05, 0.41, 0.27]]
+          colors: [blue]
         back: {subject: The first parliament building}
-        history: Talal reigned for barely a year before illness forced him to abdicate, but gave Jordan its constitution of 1952.
-          This was his first appearance on a banknote.
+        serial: {masks: ['######'], copies: 2, regions: [[0.21, 0.82, 0.16, 0.08], [0.93, 0.21, 0.04, 0.44]]}
+        history: >-
+          Talal reigned for barely a year before illness forced him to abdicate, but gave Jordan its constitution of
+          1952. This was his first appearance on a banknote.
       - id: jo-fourth-20
         value: 20
         words: [TWENTY DINARS, عشرون ديناراً]

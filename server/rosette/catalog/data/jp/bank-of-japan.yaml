@@ -380,19 +380,32 @@ series:
       - id: jp-postwar-100
         value: 100
         words: [百円, 100 YEN]
-        pick: '90'
         years: [1953, 1974]
         printer: japan-printing-bureau
         material: mitsumata
         size: [148, 76]
+        pick: '90'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Itagaki Taisuke, text: [板垣退助, 大蔵省印刷局製造], colors: [brown, purple], numerals: [top-left, top-right,
-                bottom-left, bottom-right, left], name_at: [top], words_at: [center]}
+        front:
+          subject: Itagaki Taisuke
+          text: [板垣退助, 大蔵省印刷局製造]
+          numerals:
+            - [0.03, 0.06, 0.1, 0.1]
+            - [0.88, 0.06, 0.1, 0.1]
+            - [0.03, 0.84, 0.1, 0.11]
+            - [0.88, 0.84, 0.1, 0.11]
+            - [0.09, 0.44, 0.1, 0.16]
+          words_at: [center]
+          name_at: [[0.38, 0.28, 0.25, 0.08], [0.26, 0.49, 0.13, 0.07]]
+          colors: [brown, purple]
         back: {subject: The Diet Building, text: [NIPPON GINKO]}
-        serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [top-left, bottom-right]}
+        serial:
+          masks: ['@######@', '@@######@']
+          copies: 2
+          regions: [[0.12, 0.24, 0.22, 0.08], [0.57, 0.75, 0.21, 0.07]]
         history: >-
-          The long-bearded Itagaki led the movement for popular rights and founded an early political party. Country districts preferred
-          his note to coins, and whole bundles survive unused.
+          The long-bearded Itagaki led the movement for popular rights and founded an early political party. Country
+          districts preferred his note to coins, and whole bundles survive unused.
       - id: jp-postwar-500
         value: 500
         words: [五百円, 500 YEN]
@@ -504,11 +517,17 @@ series:
       - id: jp-wartime-5
         value: 5
         words: [五圓]
-        pick: '39'
         years: [1930, 1946]
         size: [132, 76]
+        pick: '39'
         estimates: {F: 3, XF: 10, UNC: 35}
-        front: {subject: Sugawara no Michizane and Kitano Shrine, colors: [black, green, yellow]}
+        front:
+          subject: Sugawara no Michizane and Kitano Shrine
+          text: [日本銀行兌換券]
+          name_at: [[0.34, 0.18, 0.34, 0.14]]
+          colors: [black, green, yellow]
         back: {subject: An ornamental frame}
-        history: Michizane, a ninth-century scholar who died in exile, is worshipped at Kitano in Kyoto as the god of learning.
+        serial: {masks: ['######'], regions: [[0.18, 0.11, 0.17, 0.07], [0.67, 0.81, 0.16, 0.07]], copies: 2}
+        history: >-
+          Michizane, a ninth-century scholar who died in exile, is worshipped at Kitano in Kyoto as the god of learning.
           The note promised gold on demand, a pledge suspended in 1931.

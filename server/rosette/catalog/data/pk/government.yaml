@@ -32,15 +32,20 @@ series:
       - id: pk-one-rupee-1
         value: 1
         words: [ONE RUPEE]
-        pick: '27'
         years: [1981, 2001]
         size: [95, 60]
+        pick: '27'
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [brown, purple], text: [حکومت پاکستان], numerals: [top-left, top-right],
-            name_at: [top]}
+        front:
+          subject: The state emblem
+          text: [حکومت پاکستان]
+          numerals: [[0.17, 0.11, 0.04, 0.14], [0.79, 0.11, 0.04, 0.13]]
+          name_at: [[0.32, 0.09, 0.37, 0.17]]
+          colors: [brown, purple]
         back: {subject: The tomb of Muhammad Iqbal in Lahore}
-        serial: {masks: ['#######'], copies: 1, regions: [bottom-right]}
-        history: The poet Iqbal called for a Muslim state in 1930 and died nine years before it came. His sandstone tomb stands
+        serial: {masks: ['#######'], copies: 1, regions: [[0.7, 0.71, 0.24, 0.1]]}
+        history: >-
+          The poet Iqbal called for a Muslim state in 1930 and died nine years before it came. His sandstone tomb stands
           beside the Badshahi Mosque. The note is very common.
       - id: pk-one-rupee-1-minar
         value: 1

@@ -277,14 +277,20 @@ series:
       - id: pk-1976-2
         value: 2
         words: [TWO RUPEES]
-        pick: '37'
         years: [1985, 1999]
         size: [109, 66]
+        pick: '37'
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: The crescent and star, colors: [purple]}
+        front:
+          subject: The crescent and star
+          numerals: [[0.06, 0.1, 0.05, 0.12], [0.9, 0.1, 0.04, 0.12], [0.06, 0.77, 0.05, 0.12], [0.9, 0.77, 0.04, 0.12]]
+          name_at: [[0.32, 0.17, 0.36, 0.11]]
+          colors: [purple]
         back: {subject: The Badshahi Mosque in Lahore}
-        history: The Mughal emperor Aurangzeb completed Lahore's great mosque in 1673. This small note without a portrait gave way
-          to a coin, and collectors arrange it by the governors' signatures.
+        serial: {masks: ['@######', '@@######', '@@#######', '@@@#######'], regions: [[0.1, 0.3, 0.28, 0.1]], copies: 1}
+        history: >-
+          The Mughal emperor Aurangzeb completed Lahore's great mosque in 1673. This small note without a portrait gave
+          way to a coin, and collectors arrange it by the governors' signatures.
   - id: pk-1957
     name: Bilingual Jinnah issues
     years: [1957, 1975]

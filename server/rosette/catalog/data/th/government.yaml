@@ -406,17 +406,28 @@ series:
       - id: th-1969-10-1980
         value: 10
         words: [สิบบาท]
-        pick: '87'
         years: [1980, 1995]
         size: [132, 69]
+        pick: '87'
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: King Bhumibol in uniform, colors: [brown], name_at: [top], numerals: [top-right]}
+        front:
+          subject: King Bhumibol in uniform
+          numerals: [[0.04, 0.79, 0.09, 0.15], [0.88, 0.79, 0.09, 0.15], [0.83, 0.07, 0.14, 0.15]]
+          name_at: [[0.39, 0.23, 0.2, 0.12]]
+          colors: [brown]
         back: {subject: The equestrian statue of King Chulalongkorn}
-        serial: {masks: ['#@#######', '@######', '#@######', '##@######'], copies: 2, regions: [top, bottom-right]}
+        serial:
+          masks: ['#@#######', '@######', '#@######', '##@######']
+          copies: 2
+          regions: [[0.25, 0.13, 0.21, 0.07], [0.6, 0.87, 0.23, 0.07]]
         features:
-          - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows King Bhumibol.}
-        history: The statue was cast in Paris and unveiled in 1908, and people still leave offerings before it. A bimetallic coin
-          ended the ten baht note, and many were saved.
+          - id: watermark
+            side: front
+            at: [0.12, 0.5]
+            check: Hold the note up to a light. The watermark shows King Bhumibol.
+        history: >-
+          The statue was cast in Paris and unveiled in 1908, and people still leave offerings before it. A bimetallic
+          coin ended the ten baht note, and many were saved.
       - id: th-1969-20-1981
         value: 20
         words: [ยี่สิบบาท]
