@@ -153,7 +153,12 @@ series:
         years: [1995, 2013]
         size: [74, 126]
         estimates: {UNC: 20}
-        front: {subject: Le Corbusier, text: [Le Corbusier, 1887-1965], colors: [yellow, orange]}
+        front:
+          subject: Le Corbusier
+          text: [Le Corbusier, 1887-1965]
+          colors: [yellow, orange]
+          numerals: [[0.06, 0.25, 0.2, 0.13], [0.89, 0.02, 0.07, 0.05]]
+          name_at: [[0.84, 0.56, 0.11, 0.42]]
         back: {subject: Buildings at Chandigarh and the Modulor}
         varieties:
           - {year: 1995, pick: '66'}
@@ -166,7 +171,12 @@ series:
         pick: '69'
         size: [74, 137]
         estimates: {UNC: 36}
-        front: {subject: Arthur Honegger, text: [Arthur Honegger, 1892-1955], colors: [red]}
+        front:
+          subject: Arthur Honegger
+          text: [Arthur Honegger, 1892-1955]
+          colors: [red]
+          numerals: [[0.05, 0.25, 0.23, 0.13], [0.88, 0.02, 0.07, 0.05]]
+          name_at: [[0.83, 0.52, 0.12, 0.46]]
         back: {subject: 'Trumpet valves, a locomotive wheel and a score'}
         varieties:
           - {year: 1994, pick: '68'}

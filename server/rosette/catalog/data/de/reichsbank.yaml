@@ -69,8 +69,12 @@ series:
         years: [1903, 1908]
         size: [160, 105]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: The imperial eagle, text: ['Berlin, den 7. Februar 1908'], colors: [blue], numerals: [[0.08, 0.52, 0.3,
-                    0.3]], name_at: [top]}
+        front:
+          subject: The imperial eagle
+          text: ['Berlin, den 7. Februar 1908']
+          colors: [blue]
+          numerals: [[0.08, 0.52, 0.3, 0.3]]
+          name_at: [[0.25, 0.16, 0.46, 0.17], [0.47, 0.68, 0.27, 0.07]]
         back: {subject: Two women holding a medallion of Germania}
         varieties:
           - {name: Red seal, pick: '33'}
@@ -108,7 +112,7 @@ series:
           text: ['Berlin, den 21. April 1910']
           colors: [brown]
           numerals: [[0.32, 0.5, 0.34, 0.22]]
-          name_at: [top]
+          name_at: [[0.34, 0.11, 0.35, 0.11], [0.38, 0.7, 0.24, 0.05]]
         back: {subject: The imperial arms between Navigation and Agriculture}
         varieties:
           - {name: Red seal, pick: '44'}
@@ -186,7 +190,12 @@ series:
           subject: Two heads of the Bamberg Horseman
           text: ['Berlin, den 1. November 1920', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [brown, blue]
+          name_at: [[0.35, 0.15, 0.28, 0.06], [0.37, 0.55, 0.26, 0.06], [0.35, 0.8, 0.28, 0.05]]
         back: {subject: The value in lathe work}
+        serial:
+          masks: ['@ #######', '@ ######', '@ ########', '#@ ######', '@@ ######']
+          copies: 2
+          regions: [[0.61, 0.08, 0.24, 0.07], [0.13, 0.85, 0.25, 0.07]]
         history: The head that appears twice is the Bamberg Horseman, a thirteenth-century statue in Bamberg Cathedral that was
           regarded as an ideal of German chivalry. The note was printed in large numbers and is easy to find crisp.
       - id: de-weimar-500
@@ -275,8 +284,12 @@ series:
           text: ['Berlin, den 19. November 1922', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [green, brown]
           numerals: [[0.06, 0.6, 0.26, 0.16]]
+          name_at: [[0.43, 0.2, 0.2, 0.08], [0.37, 0.59, 0.3, 0.07]]
         back: {subject: The value in lathe work}
-        serial: {masks: ['@ #######', '@ ######', '@ ########', '#@ ######', '@@ ######'], copies: 1, regions: [bottom-left]}
+        serial:
+          masks: ['@ #######', '@ ######', '@ ########', '#@ ######', '@@ ######']
+          copies: 1
+          regions: [[0.09, 0.76, 0.19, 0.07]]
         history: The stern face is that of a sixteenth-century mayor of Cologne, from a painting by Barthel Bruyn. One of the last
           large, finely made notes of the inflation, it is found with and without a green tint behind the portrait.
       - id: de-weimar-100-1922
@@ -333,9 +346,10 @@ series:
           subject: The merchant Georg Gisze, after Holbein
           text: ['Berlin, den 1. Februar 1923']
           colors: [brown, purple]
-          numerals: [bottom]
+          numerals: [[0.28, 0.87, 0.15, 0.06]]
+          name_at: [[0.13, 0.15, 0.29, 0.08], [0.42, 0.65, 0.24, 0.05]]
         back: {subject: The value in lathe work}
-        serial: {masks: ['@ ########', '#@ ######', '##@ ######'], copies: 1, regions: [bottom-left]}
+        serial: {masks: ['@ ########', '#@ ######', '##@ ######'], copies: 1, regions: [[0.12, 0.79, 0.23, 0.07]]}
         history: The portrait is from Holbein's painting of Georg Gisze, a young Danzig merchant working in London. Large and
           handsome, the note is among the last to have been designed with any leisure.
       - id: de-1923-200000
@@ -361,8 +375,12 @@ series:
           subject: Two heads of a man in a cap
           text: ['Berlin, den 1. Mai 1923']
           colors: [green, purple]
+          name_at: [[0.31, 0.12, 0.22, 0.06], [0.26, 0.66, 0.31, 0.06]]
         back: {subject: The value in lathe work}
-        serial: {masks: ['@ ########', '#@ ######', '##@ ######'], regions: [left, right]}
+        serial:
+          masks: ['@ ########', '#@ ######', '##@ ######']
+          copies: 2
+          regions: [[0.08, 0.42, 0.04, 0.45], [0.72, 0.44, 0.04, 0.45]]
         history: A man's head in a close-fitting cap appears at each side of the text. The note was dated just after the
           Reichsbank's attempt to hold the exchange rate had failed, and the final slide began.
       - id: de-1923-1000000-february
@@ -695,9 +713,10 @@ series:
           subject: A young woman holding edelweiss
           text: ['Berlin, den 16. Juni 1939']
           colors: [brown]
-          numerals: [bottom-left]
+          numerals: [[0.07, 0.7, 0.12, 0.21]]
+          name_at: [[0.38, 0.13, 0.18, 0.08]]
         back: {subject: The Gosausee and the Dachstein mountains}
-        serial: {masks: ['@ #######', '@ ########'], copies: 2, regions: [top-left, bottom-right]}
+        serial: {masks: ['@ #######', '@ ########'], copies: 2, regions: [[0.04, 0.08, 0.25, 0.06], [0.68, 0.84, 0.25, 0.06]]}
         features:
           - {id: watermark}
         history: This design was adapted from an Austrian note left unissued after the annexation of 1938. Held in reserve, it was

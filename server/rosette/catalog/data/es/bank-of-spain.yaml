@@ -47,8 +47,14 @@ series:
         pick: '163'
         size: [130, 65]
         estimates: {F: 3, XF: 7, UNC: 15}
-        front: {subject: Hernán Cortés, text: [HERNÁN CORTÉS], colors: [green]}
+        front:
+          subject: Hernán Cortés
+          text: [HERNÁN CORTÉS]
+          colors: [green]
+          numerals: [[0.84, 0.05, 0.12, 0.1], [0.31, 0.43, 0.1, 0.46]]
+          name_at: [[0.02, 0.26, 0.05, 0.71]]
         back: {subject: Francisco Pizarro, text: [FRANCISCO PIZARRO]}
+        serial: {masks: ['@#######', '#@#######', '#######'], regions: [[0.23, 0.53, 0.03, 0.29]]}
         history: The conquerors of Mexico and Peru share one note, a choice that drew criticism in Latin America. It was the
           smallest note at the changeover, and the one that tourists most often forgot to exchange.
       - id: es-1992-2000
@@ -116,10 +122,13 @@ series:
           subject: Leopoldo Alas, known as Clarín
           text: [CLARIN, 16 de septiembre de 1980]
           colors: [orange, brown]
-          numerals: [bottom-left, bottom-right]
-          name_at: [top, center]
+          numerals: [[0.05, 0.69, 0.23, 0.16], [0.72, 0.69, 0.24, 0.16]]
+          name_at: [[0.33, 0.1, 0.21, 0.32]]
         back: {subject: A tree and lines of his writing}
-        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, bottom-right]}
+        serial:
+          masks: ['@#######', '#@#######', '#######']
+          copies: 2
+          regions: [[0.04, 0.07, 0.24, 0.08], [0.55, 0.86, 0.24, 0.07]]
         history: Clarín wrote La Regenta, the great novel of provincial life in Oviedo. His note introduced an unfamiliar value
           and was soon replaced by a coin, so many were put away new as curiosities.
       - id: es-1979-500
@@ -208,8 +217,12 @@ series:
         years: [1951, 1951]
         size: [75, 52]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Don Quixote, text: [19 de Noviembre de 1951], colors: [brown], numerals: [top-right, bottom-left,
-                bottom-right]}
+        front:
+          subject: Don Quixote
+          text: [19 de Noviembre de 1951, DE CURSO LEGAL]
+          colors: [brown]
+          numerals: [[0.08, 0.1, 0.06, 0.14], [0.86, 0.1, 0.06, 0.14], [0.1, 0.7, 0.08, 0.22], [0.86, 0.77, 0.06, 0.14]]
+          name_at: [[0.21, 0.19, 0.31, 0.17]]
         back: {subject: 'His shield, lance and helmet'}
         history: Cervantes's knight appears on a note hardly larger than a matchbox, issued because there was too little metal for
           coins. The subject makes it a popular and inexpensive souvenir of Spain.
@@ -220,8 +233,12 @@ series:
         years: [1953, 1953]
         size: [75, 52]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The Marquis of Santa Cruz, text: [22 de Julio de 1953], colors: [brown, black], numerals: [top-right,
-                bottom-left, bottom-right]}
+        front:
+          subject: The Marquis of Santa Cruz
+          text: [22 de Julio de 1953, DE CURSO LEGAL]
+          colors: [brown, black]
+          numerals: [[0.86, 0.12, 0.03, 0.12], [0.86, 0.75, 0.03, 0.12], [0.17, 0.61, 0.06, 0.22]]
+          name_at: [[0.13, 0.14, 0.3, 0.17]]
         back: {subject: A sixteenth-century ship}
         history: Álvaro de Bazán, Marquis of Santa Cruz, fought at Lepanto and planned the Armada, but died before it sailed. His
           was the last one-peseta note, and many were saved in new condition.
@@ -255,10 +272,17 @@ series:
         years: [1965, 1974]
         size: [138, 88]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Gustavo Adolfo Bécquer, text: [19 de Noviembre de 1965], colors: [brown], numerals: [top-right,
-                bottom-left, bottom-right]}
+        front:
+          subject: Gustavo Adolfo Bécquer
+          text: [19 de Noviembre de 1965, PAGARA AL PORTADOR, GUSTAVO ADOLFO BECQUER]
+          colors: [brown]
+          numerals: [[0.76, 0.63, 0.15, 0.2], [0.85, 0.07, 0.08, 0.08], [0.06, 0.87, 0.07, 0.06]]
+          name_at: [[0.27, 0.05, 0.54, 0.09]]
         back: {subject: 'A woman with a parasol, and Seville Cathedral'}
-        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, right]}
+        serial:
+          masks: ['@#######', '#@#######', '#######']
+          copies: 2
+          regions: [[0.07, 0.15, 0.21, 0.06], [0.74, 0.36, 0.2, 0.07]]
         features:
           - {id: watermark}
         history: The Romantic poet Bécquer is shown from a portrait by his brother. A lady with a parasol and the cathedral of his
@@ -272,11 +296,15 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front:
           subject: Manuel de Falla
-          text: [MANUEL DE FALLA, 17 de Noviembre de 1970]
+          text: [MANUEL DE FALLA, 17 de Noviembre de 1970, PAGARA AL PORTADOR]
           colors: [brown]
-          numerals: [top-left, top-right, bottom-left, bottom-right]
+          numerals: [[0.09, 0.1, 0.1, 0.1], [0.81, 0.1, 0.11, 0.1], [0.08, 0.7, 0.12, 0.13], [0.81, 0.74, 0.1, 0.1]]
+          name_at: [[0.23, 0.04, 0.54, 0.1]]
         back: {subject: The Generalife gardens in Granada}
-        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, bottom]}
+        serial:
+          masks: ['@#######', '#@#######', '#######']
+          copies: 2
+          regions: [[0.23, 0.16, 0.21, 0.06], [0.51, 0.74, 0.21, 0.07]]
         features:
           - {id: watermark}
         history: The composer Falla appears with the gardens that inspired his Nights in the Gardens of Spain. This was the last
@@ -304,11 +332,15 @@ series:
         estimates: {F: 4, XF: 10, UNC: 25}
         front:
           subject: José Echegaray
-          text: [JOSE ECHEGARAY, 17 de Septiembre de 1971]
+          text: [JOSE ECHEGARAY, 17 de Septiembre de 1971, PAGARA AL PORTADOR]
           colors: [green]
-          numerals: [top-left, top-right, bottom-left]
+          numerals: [[0.06, 0.11, 0.11, 0.09], [0.81, 0.11, 0.12, 0.09], [0.06, 0.69, 0.17, 0.14]]
+          name_at: [[0.26, 0.11, 0.47, 0.08]]
         back: {subject: The Bank of Spain in Madrid}
-        serial: {masks: ['@#######', '#@#######', '#######'], copies: 2, regions: [top-left, bottom-right]}
+        serial:
+          masks: ['@#######', '#@#######', '#######']
+          copies: 2
+          regions: [[0.18, 0.23, 0.17, 0.07], [0.62, 0.79, 0.17, 0.06]]
         features:
           - {id: watermark}
         history: Echegaray was an engineer, a Nobel-winning playwright and the finance minister who gave the Bank of Spain its
@@ -319,7 +351,12 @@ series:
         pick: '140'
         years: [1951, 1951]
         estimates: {F: 1, XF: 4, UNC: 10}
-        front: {subject: Jaime Balmes, text: ['16 de Agosto de 1951', DE CURSO LEGAL], colors: [green, black]}
+        front:
+          subject: Jaime Balmes
+          text: [16 de Agosto de 1951, DE CURSO LEGAL]
+          colors: [green, black]
+          numerals: [[0.06, 0.1, 0.06, 0.13], [0.88, 0.1, 0.05, 0.13], [0.06, 0.75, 0.06, 0.14], [0.84, 0.72, 0.08, 0.18]]
+          name_at: [[0.34, 0.16, 0.41, 0.11]]
         back: {subject: The cloister of Vic Cathedral}
         history: Jaime Balmes was a Catalan priest and philosopher who sought to reconcile the two sides of the Carlist wars. He
           is buried in the cloister at Vic, his home town, shown on the back.
@@ -412,8 +449,10 @@ series:
           subject: The monument to Calderón de la Barca
           text: [15 de Agosto de 1928]
           colors: [blue]
-          numerals: [top-left, top-right]
+          numerals: [[0.08, 0.1, 0.1, 0.11], [0.83, 0.1, 0.1, 0.11]]
+          name_at: [[0.21, 0.1, 0.6, 0.08]]
         back: {subject: A scene from one of his plays}
+        serial: {masks: ['@#######', '#######'], regions: [[0.26, 0.33, 0.19, 0.07]]}
         history: The dramatist Calderón, author of Life Is a Dream, is shown by his monument in Madrid. The back has a duel from
           one of his plays. Notes without a serial letter are the earliest and the most valued.
       - id: es-1925-50
@@ -431,9 +470,14 @@ series:
         words: [CIEN PESETAS]
         pick: '69'
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: Philip II and the Escorial, text: [1º de Julio de 1925], colors: [blue, green], numerals: [top-left,
-                top-right, bottom-left, bottom-right]}
+        front:
+          subject: Philip II and the Escorial
+          text: [1º de Julio de 1925]
+          colors: [blue, green]
+          numerals: [[0.07, 0.11, 0.09, 0.1], [0.84, 0.11, 0.09, 0.1], [0.07, 0.8, 0.09, 0.1], [0.84, 0.8, 0.09, 0.1]]
+          name_at: [[0.25, 0.07, 0.5, 0.08]]
         back: {subject: The king watching the building of the Escorial}
+        serial: {masks: ['@#######', '#######'], regions: [[0.5, 0.32, 0.21, 0.07]]}
         history: Philip II is shown with the vast monastery-palace from which he ruled his empire. On the back he watches its
           construction from a seat cut in the rock. Most examples were printed in 1936 with the old date.
       - id: es-1925-100-1928
@@ -447,7 +491,9 @@ series:
           subject: Cervantes and his monument in Madrid
           text: [15 de Agosto de 1928]
           colors: [purple]
-          numerals: [top-left, top-right]
+          numerals: [[0.09, 0.12, 0.08, 0.09], [0.84, 0.12, 0.07, 0.09]]
+          name_at: [[0.25, 0.14, 0.52, 0.08]]
         back: {subject: A scene from Don Quixote}
+        serial: {masks: ['@#######', '#######'], regions: [[0.68, 0.58, 0.21, 0.07]]}
         history: Cervantes appears beside the monument then being built for him in Madrid's Plaza de España. The back shows an
           episode from Don Quixote. Bundles of these notes were hidden during the civil war and never redeemed.

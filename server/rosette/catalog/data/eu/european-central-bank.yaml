@@ -251,8 +251,11 @@ series:
         value: 100
         years: [2019, null]
         size: [147, 77]
-        front: {subject: A Baroque portal, text: &initials-2019 [BCE ECB ЕЦБ EZB EKP EKT ESB EKB BĊE EBC 2019], colors: [green],
-            numerals: [top, bottom-left, top-right]}
+        front:
+          subject: A Baroque portal
+          text: &initials-2019 [BCE ECB ЕЦБ EZB EKP EKT ESB EKB BĊE EBC 2019]
+          colors: [green]
+          numerals: [[0.25, 0.03, 0.3, 0.31], [0.08, 0.76, 0.17, 0.19]]
         back: {subject: A Baroque bridge and a map of Europe, numerals: [bottom, bottom-right]}
         estimates: {UNC: 132}
         features: &satellite-features
@@ -270,8 +273,11 @@ series:
         value: 200
         years: [2019, null]
         size: [153, 77]
-        front: {subject: An iron and glass doorway, text: *initials-2019, colors: [yellow, brown, olive], numerals: [top,
-                bottom-left, top-right]}
+        front:
+          subject: An iron and glass doorway
+          text: *initials-2019
+          colors: [yellow, brown, olive]
+          numerals: [[0.3, 0.03, 0.31, 0.31], [0.08, 0.77, 0.19, 0.19]]
         back: {subject: An iron bridge and a map of Europe, numerals: [bottom, bottom-right]}
         estimates: {UNC: 260}
         features: *satellite-features

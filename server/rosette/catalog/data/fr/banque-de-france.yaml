@@ -144,8 +144,14 @@ series:
         years: [1972, 1978]
         size: [140, 75]
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: Hector Berlioz conducting, colors: [brown, red], numerals: [top-right], name_at: [bottom-left, bottom]}
+        front:
+          subject: Hector Berlioz conducting
+          text: [HECTOR BERLIOZ, LE SECRÉTAIRE GÉNÉRAL]
+          colors: [brown, red]
+          numerals: [[0.84, 0.07, 0.11, 0.11]]
+          name_at: [[0.03, 0.81, 0.52, 0.12]]
         back: {subject: 'Berlioz with a guitar, and the Villa Medici'}
+        serial: {masks: ['##########'], regions: [[0.4, 0.07, 0.19, 0.05]]}
         history: Berlioz conducts in the chapel of the Invalides, where his Requiem was first heard. On the back he holds a guitar
           in Rome, where he lived as a prize-winning student. It was the last ten-franc note.
       - id: fr-1962-20
@@ -155,8 +161,14 @@ series:
         years: [1980, 1997]
         size: [140, 75]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: Claude Debussy and the sea, colors: [purple, brown], numerals: [top-right], name_at: [top-left]}
+        front:
+          subject: Claude Debussy and the sea
+          text: [CLAUDE DEBUSSY, LE SECRÉTAIRE GÉNÉRAL]
+          colors: [purple, brown]
+          numerals: [[0.86, 0.08, 0.1, 0.17]]
+          name_at: [[0.04, 0.08, 0.2, 0.15]]
         back: {subject: Debussy and a stage set for Pelléas et Mélisande, numerals: [top-right], name_at: [bottom-left]}
+        serial: {masks: ['##########'], regions: [[0.44, 0.08, 0.18, 0.06]]}
         history: The waves behind Debussy allude to his orchestral work La Mer. The note gained a security thread in 1990 and
           lasted until the euro, making it the most affordable example of the classic French style.
       - id: fr-1962-50-racine
@@ -166,8 +178,14 @@ series:
         years: [1962, 1976]
         size: [160, 85]
         estimates: {F: 5, XF: 20, UNC: 55}
-        front: {subject: Jean Racine and the abbey of Port-Royal, colors: [brown, blue], numerals: [top-right], name_at: [top]}
+        front:
+          subject: Jean Racine and the abbey of Port-Royal
+          text: [LE SECRÉTAIRE GÉNÉRAL]
+          colors: [brown, blue]
+          numerals: [[0.85, 0.08, 0.12, 0.12]]
+          name_at: [[0.32, 0.06, 0.36, 0.07]]
         back: {subject: Racine and La Ferté-Milon}
+        serial: {masks: ['##########'], regions: [[0.42, 0.14, 0.17, 0.05]]}
         history: The tragedian Racine is shown with the austere abbey where he was educated, and on the back with the town of his
           birth. The large, delicate note rarely survived without folds or pinholes.
       - id: fr-1962-50-quentin
@@ -199,9 +217,14 @@ series:
         years: [1978, 1995]
         size: [160, 85]
         estimates: {F: 3, XF: 9, UNC: 22}
-        front: {subject: Eugène Delacroix and Liberty Leading the People, colors: [brown, orange], numerals: [top-right], name_at: [
-            bottom]}
+        front:
+          subject: Eugène Delacroix and Liberty Leading the People
+          text: [EUGENE DELACROIX, LE SECRÉTAIRE GÉNÉRAL]
+          colors: [brown, orange]
+          numerals: [[0.84, 0.07, 0.1, 0.09]]
+          name_at: [[0.35, 0.85, 0.44, 0.08]]
         back: {subject: Delacroix writing his journal}
+        serial: {masks: ['##########'], regions: [[0.43, 0.09, 0.17, 0.05]]}
         history: Delacroix appears with the bare-breasted Liberty from his painting of the 1830 revolution. For nearly twenty
           years this was the everyday note of France, and it remains the one that people remember best.
       - id: fr-1962-200
@@ -211,8 +234,14 @@ series:
         years: [1981, 1994]
         size: [172, 92]
         estimates: {F: 5, XF: 14, UNC: 35}
-        front: {subject: Montesquieu, text: [L'ESPRIT DES LOIS], colors: [green], numerals: [top-right], name_at: [top-left]}
+        front:
+          subject: Montesquieu
+          text: [L'ESPRIT DES LOIS]
+          colors: [green]
+          numerals: [[0.81, 0.06, 0.12, 0.08]]
+          name_at: [[0.04, 0.06, 0.27, 0.07]]
         back: {subject: Montesquieu and the château of La Brède}
+        serial: {masks: ['##########'], regions: [[0.43, 0.07, 0.16, 0.05]]}
         history: Montesquieu argued for the separation of powers in The Spirit of the Laws. The back shows his moated home near
           Bordeaux. The value was new in 1982, filling the gap between the hundred and the five hundred.
       - id: fr-1962-500

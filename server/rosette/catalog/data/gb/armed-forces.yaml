@@ -41,11 +41,15 @@ series:
         pick: M22
         years: [1948, 1971]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: The value in lathe work, text: [2nd SERIES], colors: [purple, red], numerals: [left, bottom-right],
-            name_at: [top]}
+        front:
+          subject: The value in lathe work
+          text: [2nd SERIES]
+          colors: [purple, red]
+          numerals: [[0.09, 0.31, 0.17, 0.4], [0.87, 0.16, 0.07, 0.15], [0.87, 0.74, 0.07, 0.15]]
+          name_at: [[0.25, 0.08, 0.54, 0.09]]
         back: {subject: The conditions of use}
         printer: de-la-rue
-        serial: {masks: ['@@# ######', '@@## ######'], copies: 2, regions: [right, bottom-left]}
+        serial: {masks: ['@@# ######', '@@## ######'], copies: 2, regions: [[0.63, 0.41, 0.17, 0.09], [0.09, 0.81, 0.18, 0.09]]}
         features:
           - {id: security-thread}
         history: The second series replaced the first without warning in 1948, and served in Germany and at other stations for

@@ -328,8 +328,13 @@ series:
         years: [2002, 2016]
         size: [135, 70]
         estimates: {UNC: 16}
-        front: {subject: Elizabeth II, colors: [teal, green]}
+        front:
+          subject: Elizabeth II
+          colors: [teal, green]
+          numerals: [[0.03, 0.06, 0.14, 0.2], [0.91, 0.07, 0.04, 0.13]]
+          name_at: [[0.17, 0.08, 0.47, 0.15]]
         back: {subject: Elizabeth Fry reading to prisoners at Newgate, text: [ELIZABETH FRY, 1780-1845]}
+        serial: {masks: ['@@## ######'], copies: 2, regions: [[0.05, 0.33, 0.23, 0.06], [0.93, 0.29, 0.03, 0.45]]}
         history: The Quaker reformer Elizabeth Fry reads to women in Newgate prison. Issue was briefly halted in 2002 because the
           serial numbers could be rubbed off, and those early notes are collected. It was the last paper fiver.
       - id: gb-e2-10
@@ -339,8 +344,13 @@ series:
         years: [2000, 2016]
         size: [142, 75]
         estimates: {UNC: 28}
-        front: {subject: Elizabeth II, colors: [orange, brown]}
+        front:
+          subject: Elizabeth II
+          colors: [orange, brown]
+          numerals: [[0.03, 0.07, 0.16, 0.2], [0.89, 0.1, 0.06, 0.12]]
+          name_at: [[0.2, 0.09, 0.45, 0.15]]
         back: {subject: 'Charles Darwin, a hummingbird and HMS Beagle', text: [CHARLES DARWIN, 1809-1882]}
+        serial: {masks: ['@@## ######'], copies: 2, regions: [[0.04, 0.31, 0.22, 0.07], [0.93, 0.31, 0.03, 0.43]]}
         history: Darwin appears with his magnifying lens, a hummingbird and the ship that took him around the world. Some early
           notes read 'and Company' rather than 'and the Company' in the copyright line, a variety that specialists separate.
       - id: gb-e2-20
@@ -580,8 +590,16 @@ series:
         years: [1960, 1978]
         size: [151, 72]
         estimates: {F: 2, XF: 4, UNC: 7}
-        front: {subject: Elizabeth II, colors: [green], numerals: [[0.81, 0.08, 0.15, 0.3], [0.04, 0.58, 0.14, 0.3]]}
+        front:
+          subject: Elizabeth II
+          colors: [green]
+          numerals: [[0.81, 0.08, 0.15, 0.3], [0.04, 0.58, 0.14, 0.3]]
+          name_at: [[0.21, 0.05, 0.48, 0.13]]
         back: {subject: Britannia seated}
+        serial:
+          masks: ['@## ######', '##@ ######', '@##@ ######']
+          copies: 2
+          regions: [[0.05, 0.19, 0.19, 0.06], [0.76, 0.89, 0.19, 0.06]]
         history: The first note to show the Queen served for eighteen years under four chief cashiers. A tiny R on the back marks
           a trial on an experimental press, and is worth far more.
       - id: gb-c-5

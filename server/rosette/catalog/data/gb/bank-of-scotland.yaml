@@ -108,8 +108,13 @@ series:
         pick: '125'
         size: [142, 75]
         estimates: {XF: 18, UNC: 32}
-        front: {subject: Sir Walter Scott and the bank's head office, colors: [brown]}
+        front:
+          subject: Sir Walter Scott and the bank's head office
+          colors: [brown]
+          numerals: [[0.06, 0.55, 0.21, 0.36], [0.86, 0.07, 0.12, 0.12]]
+          name_at: [[0.02, 0.04, 0.04, 0.78]]
         back: {subject: The Glenfinnan Viaduct, text: [Glenfinnan Viaduct]}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.08, 0.07, 0.18, 0.08], [0.72, 0.44, 0.03, 0.44]]}
         history: The curving railway viaduct in the West Highlands was a pioneering work in concrete, and is now known from the
           Harry Potter films. That fame helps demand for the note.
       - id: gb-bos-bridges-20

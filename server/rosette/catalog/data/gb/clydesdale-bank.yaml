@@ -97,8 +97,14 @@ series:
         pick: 229I
         size: [135, 70]
         estimates: {XF: 10, UNC: 19}
-        front: {subject: Sir Alexander Fleming, colors: [blue], text: [Sir Alexander Fleming]}
+        front:
+          subject: Sir Alexander Fleming
+          text: [Sir Alexander Fleming]
+          colors: [blue]
+          numerals: [[0.42, 0.38, 0.13, 0.43], [0.9, 0.06, 0.08, 0.13], [0.88, 0.81, 0.1, 0.15], [0.05, 0.76, 0.08, 0.22]]
+          name_at: [[0.11, 0.05, 0.44, 0.13]]
         back: {subject: The islands of St Kilda, text: [St Kilda]}
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [[0.13, 0.86, 0.19, 0.1], [0.85, 0.05, 0.04, 0.46]]}
         history: Alexander Fleming, an Ayrshire farmer's son, discovered penicillin in 1928. His note had only a few dates before
           a polymer five with the Forth Bridge replaced it.
       - id: gb-clydesdale-heritage-10

@@ -119,8 +119,13 @@ series:
         years: [1987, 2010]
         size: [135, 70]
         estimates: {VF: 8, UNC: 18}
-        front: {subject: Lord Ilay, text: [LORD ILAY], colors: [blue]}
+        front:
+          subject: Lord Ilay
+          text: [LORD ILAY]
+          colors: [blue]
+          numerals: [[0.84, 0.09, 0.11, 0.18], [0.09, 0.71, 0.12, 0.18]]
         back: {subject: Culzean Castle, text: [CULZEAN CASTLE]}
+        serial: {masks: ['@## ######', '@# ######'], copies: 2, regions: [[0.07, 0.05, 0.2, 0.1], [0.54, 0.05, 0.2, 0.1]]}
         history: Culzean Castle was built by Robert Adam on a cliff in Ayrshire, and its top floor was given to General Eisenhower
           in thanks for the war. The first printings of 1987 are slightly larger.
       - id: gb-rbs-ilay-10

@@ -45,8 +45,14 @@ series:
         pick: '202'
         years: [2018, null]
         estimates: {UNC: 3}
-        front: {subject: Ferenc Rákóczi II, text: [II. RÁKÓCZI FERENC], colors: [red, orange]}
+        front:
+          subject: Ferenc Rákóczi II
+          text: [II. RÁKÓCZI FERENC, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI]
+          colors: [red, orange]
+          numerals: [[0.03, 0.04, 0.22, 0.21], [0.82, 0.78, 0.16, 0.15]]
+          name_at: [[0.32, 0.88, 0.32, 0.06]]
         back: {subject: Sárospatak Castle, text: [SÁROSPATAK]}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.13, 0.88, 0.18, 0.06], [0.95, 0.22, 0.04, 0.4]]}
         history: Prince Ferenc Rákóczi led an eight-year war of independence against the Habsburgs from 1703 and died in exile in
           Turkey. His family's castle is on the back. This smallest note was the last to be renewed.
       - id: hu-2014-1000
@@ -55,8 +61,14 @@ series:
         pick: '203'
         years: [2017, null]
         estimates: {UNC: 6}
-        front: {subject: King Matthias Corvinus, text: [MÁTYÁS KIRÁLY], colors: [blue]}
+        front:
+          subject: King Matthias Corvinus
+          text: [MÁTYÁS KIRÁLY, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI]
+          colors: [blue]
+          numerals: [[0.02, 0.06, 0.26, 0.21], [0.8, 0.8, 0.17, 0.14]]
+          name_at: [[0.32, 0.89, 0.36, 0.06]]
         back: {subject: The Hercules Fountain at Visegrád, text: [VISEGRÁD]}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.11, 0.89, 0.18, 0.06], [0.94, 0.27, 0.03, 0.41]]}
         history: Matthias Corvinus, the just king of Hungarian folk tales, brought the Italian Renaissance north of the Alps. The
           red marble fountain on the back stood in his summer palace above the Danube, and is said to have run with wine.
       - id: hu-2014-2000
@@ -242,8 +254,12 @@ series:
         pick: '169'
         years: [1947, 1980]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: György Dózsa, text: [DÓZSA GYÖRGY], colors: [blue], numerals: [[0.08, 0.33, 0.17, 0.34], top, bottom],
-            name_at: [center]}
+        front:
+          subject: György Dózsa
+          text: [DÓZSA GYÖRGY]
+          colors: [blue]
+          numerals: [[0.11, 0.33, 0.12, 0.25]]
+          name_at: [[0.33, 0.41, 0.34, 0.07]]
         back: {subject: A nude athlete with a hammer and wheat}
         history: György Dózsa led a great peasant revolt in 1514 and was executed on a red-hot throne. The reclining figure on the
           back, posed by the pentathlete István Hegedűs, makes this one of the few notes with a male nude.
@@ -378,7 +394,12 @@ series:
         years: [1943, 1943]
         size: [183, 100]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: The head of Hungaria, text: ['1943'], colors: [brown]}
+        front:
+          subject: The head of Hungaria
+          text: ['1943']
+          colors: [brown]
+          numerals: [[0.71, 0.09, 0.16, 0.08], [0.12, 0.77, 0.16, 0.08]]
+          name_at: [[0.36, 0.43, 0.23, 0.11]]
         back: {subject: A view of Buda and the Danube}
         history: Prepared in 1943 as war spending swelled the money supply, this large note shows the head of Hungaria from the
           martyrs' monument at Arad. Inflation soon made it worthless, and many survive unused.

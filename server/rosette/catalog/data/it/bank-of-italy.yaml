@@ -41,8 +41,14 @@ series:
         years: [1982, 1990]
         size: [112, 62]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Marco Polo, text: [MARCO POLO], colors: [green, brown], numerals: [bottom-left, bottom], name_at: [bottom]}
+        front:
+          subject: Marco Polo
+          text: [MARCO POLO]
+          colors: [green, brown]
+          numerals: [[0.33, 0.5, 0.09, 0.44]]
+          name_at: [[0.43, 0.86, 0.4, 0.08]]
         back: {subject: The Doge's Palace in Venice, is_vertical: true}
+        serial: {masks: ['@@ ###### @'], side: back, copies: 2, replacement: ['X@ ###### @']}
         history: The Venetian traveler Marco Polo gave Europe its first account of Chinese paper money, which makes him an apt
           subject for a banknote. The Doge's Palace is printed upright on the back.
       - id: it-1982-1000-montessori
@@ -52,9 +58,18 @@ series:
         years: [1990, 2001]
         size: [112, 62]
         estimates: {F: 0.5, XF: 1.2, UNC: 3}
-        front: {subject: Maria Montessori, text: [MARIA MONTESSORI], colors: [purple, red], numerals: [top-left], name_at: [bottom]}
+        front:
+          subject: Maria Montessori
+          text: [M. MONTESSORI]
+          colors: [purple, red]
+          numerals: [[0.07, 0.05, 0.19, 0.18]]
+          name_at: [[0.4, 0.86, 0.3, 0.07]]
         back: {subject: Two children at their lessons, numerals: [top-right]}
-        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
+        serial:
+          masks: ['@@ ###### @']
+          copies: 2
+          regions: [[0.05, 0.85, 0.23, 0.07], [0.73, 0.85, 0.23, 0.06]]
+          replacement: ['X@ ###### @']
         history: Maria Montessori, a physician who created a new way of teaching young children, is the only real woman honored on
           a lira note. Worth about half a euro, it was kept by millions as a souvenir.
       - id: it-1982-2000
@@ -64,9 +79,18 @@ series:
         years: [1990, 1997]
         size: [118, 61]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Guglielmo Marconi, text: [G. MARCONI], colors: [brown, orange], numerals: [top-left], name_at: [bottom]}
+        front:
+          subject: Guglielmo Marconi
+          text: [G. MARCONI]
+          colors: [brown, orange]
+          numerals: [[0.03, 0.09, 0.23, 0.2]]
+          name_at: [[0.34, 0.85, 0.31, 0.08]]
         back: {subject: 'His yacht Elettra, radio masts and a receiver'}
-        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
+        serial:
+          masks: ['@@ ###### @']
+          copies: 2
+          regions: [[0.04, 0.88, 0.23, 0.07], [0.73, 0.87, 0.22, 0.07]]
+          replacement: ['X@ ###### @']
         history: Marconi sent the first radio signal across the Atlantic in 1901. The back shows his floating laboratory, the
           yacht Elettra, and his aerials in Nova Scotia. The value was never popular, so crisp notes are common.
       - id: it-1982-5000
@@ -76,9 +100,18 @@ series:
         years: [1985, 1996]
         size: [126, 70]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Vincenzo Bellini, text: [V. BELLINI], colors: [green, olive], numerals: [top-left], name_at: [bottom]}
+        front:
+          subject: Vincenzo Bellini
+          text: [V. BELLINI]
+          colors: [green, olive]
+          numerals: [[0.04, 0.08, 0.2, 0.17]]
+          name_at: [[0.39, 0.87, 0.29, 0.08]]
         back: {subject: A scene from Norma}
-        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
+        serial:
+          masks: ['@@ ###### @']
+          copies: 2
+          regions: [[0.07, 0.88, 0.22, 0.06], [0.76, 0.86, 0.21, 0.07]]
+          replacement: ['X@ ###### @']
         history: The composer Bellini, who died at thirty-three, appears with the opera house of his native Catania. The back
           shows the druid priestess of his masterpiece, Norma. Replacement notes, whose serials start with X, bring more.
       - id: it-1982-10000
@@ -88,10 +121,18 @@ series:
         years: [1984, 1998]
         size: [133, 70]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: Alessandro Volta and his battery, text: [A. VOLTA], colors: [blue], numerals: [top-left], name_at: [
-                bottom]}
+        front:
+          subject: Alessandro Volta and his battery
+          text: [A. VOLTA]
+          colors: [blue]
+          numerals: [[0.03, 0.06, 0.21, 0.18]]
+          name_at: [[0.41, 0.87, 0.27, 0.06]]
         back: {subject: The Volta Temple in Como}
-        serial: {masks: ['@@ ###### @'], copies: 2, replacement: ['X@ ###### @'], regions: [bottom-left, bottom-right]}
+        serial:
+          masks: ['@@ ###### @']
+          copies: 2
+          regions: [[0.04, 0.91, 0.21, 0.07], [0.75, 0.9, 0.21, 0.07]]
+          replacement: ['X@ ###### @']
         history: Alessandro Volta is shown with the pile of metal discs that was the first electric battery. The museum built in
           his honor beside Lake Como is on the back. This was the workhorse note of the lira's last years.
       - id: it-1982-50000
@@ -177,9 +218,12 @@ series:
         years: [1969, 1981]
         size: [125, 62]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Giuseppe Verdi and a harp, text: [G. VERDI], colors: [blue, purple], name_at: [top]}
+        front: {subject: Giuseppe Verdi and a harp, text: [G. VERDI], colors: [blue, purple], name_at: [[0.36, 0.11, 0.3, 0.06]]}
         back: {subject: La Scala opera house in Milan}
-        serial: {masks: ['@@ ###### @', '@ ## ######', '@ #### ######'], copies: 2, regions: [top-left, top-right]}
+        serial:
+          masks: ['@@ ###### @', '@ ## ######', '@ #### ######']
+          copies: 2
+          regions: [[0.02, 0.04, 0.25, 0.06], [0.67, 0.05, 0.24, 0.06]]
         features:
           - {id: security-thread}
         history: Verdi, whose choruses became anthems of Italian unification, appears with La Scala, where his first and last
@@ -191,9 +235,16 @@ series:
         years: [1973, 1983]
         size: [133, 65]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Galileo and the monuments of Pisa, text: [GALILEO], colors: [brown, green], name_at: [top-right]}
+        front:
+          subject: Galileo and the monuments of Pisa
+          text: [GALILEO]
+          colors: [brown, green]
+          name_at: [[0.66, 0.14, 0.27, 0.06]]
         back: {subject: The Arcetri observatory}
-        serial: {masks: ['@@ ###### @', '@ ## ######', '@ #### ######'], copies: 2, regions: [top-right, bottom-left]}
+        serial:
+          masks: ['@@ ###### @', '@ ## ######', '@ #### ######']
+          copies: 2
+          regions: [[0.7, 0.04, 0.21, 0.06], [0.05, 0.84, 0.21, 0.06]]
         history: Galileo is shown with the cathedral and leaning tower of Pisa, where he was born. The observatory on the back
           stands near the villa in which he spent his last years under house arrest.
       - id: it-1962-5000
@@ -247,8 +298,11 @@ series:
         years: [1976, 1984]
         size: [133, 70]
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: 'A man''s portrait, after Andrea del Castagno', colors: [gray, purple], numerals: [top-right], name_at: [
-                center]}
+        front:
+          subject: A man's portrait, after Andrea del Castagno
+          colors: [gray, purple]
+          numerals: [[0.73, 0.08, 0.22, 0.11]]
+          name_at: [[0.38, 0.32, 0.27, 0.09]]
         back: {subject: Architectural details from Naples}
         history: The sharp-eyed man comes from a fifteenth-century Florentine portrait, and is often wrongly taken for
           Machiavelli. The note circulated through the years of highest inflation, and was succeeded by the Volta design.

@@ -54,9 +54,14 @@ series:
         years: [1974, 1979]
         size: [115, 58]
         estimates: {F: 0.5, XF: 1.5, UNC: 5}
-        front: {subject: The winged head of Mercury, colors: [teal, blue], numerals: [[0.37, 0.5, 0.26, 0.22], bottom-left], text: [
-            REPVBBLICA ITALIANA]}
+        front:
+          subject: The winged head of Mercury
+          text: [REPVBBLICA ITALIANA]
+          colors: [teal, blue]
+          numerals: [[0.37, 0.55, 0.22, 0.18], [0.04, 0.64, 0.05, 0.29]]
+          name_at: [[0.26, 0.1, 0.42, 0.07], [0.25, 0.74, 0.44, 0.06]]
         back: {subject: Allegorical figures}
+        serial: {masks: ['@## ######'], regions: [[0.03, 0.08, 0.09, 0.07], [0.79, 0.08, 0.14, 0.07]]}
         history: Mercury, god of merchants, appears in his winged cap on the last state note that Italy issued. It was the
           smallest paper money that tourists met in the 1970s, and a great many were taken home.
   - id: it-kingdom

@@ -218,8 +218,13 @@ series:
         printer: de-la-rue-and-successors
         size: [138, 66]
         estimates: {UNC: 6}
-        front: {subject: Alykul Osmonov, colors: [yellow, brown], numerals: [top-left, bottom-right], name_at: [top-right]}
+        front:
+          subject: Alykul Osmonov
+          colors: [yellow, brown]
+          numerals: [[0.03, 0.07, 0.18, 0.19], [0.77, 0.72, 0.21, 0.22]]
+          name_at: [[0.74, 0.06, 0.24, 0.07]]
         back: {subject: Lake Issyk-Kul, numerals: [top-right, bottom-left], name_at: [top-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.76, 0.14, 0.19, 0.07], [0.03, 0.29, 0.04, 0.57]]}
         history: The poet Alykul Osmonov translated Shakespeare and Rustaveli into Kyrgyz and died at thirty-five. The back shows
           the great mountain lake on whose shore he wrote his best-known verses.
       - id: kg-portraits-500
@@ -230,8 +235,13 @@ series:
         printer: de-la-rue-and-successors
         size: [144, 68]
         estimates: {UNC: 13}
-        front: {subject: Sayakbay Karalaev, colors: [purple], numerals: [top-left, bottom-right], name_at: [top-right]}
+        front:
+          subject: Sayakbay Karalaev
+          colors: [purple]
+          numerals: [[0.02, 0.07, 0.18, 0.19], [0.76, 0.75, 0.22, 0.21]]
+          name_at: [[0.74, 0.06, 0.23, 0.08]]
         back: {subject: The mausoleum of Manas, numerals: [top-right, bottom-left], name_at: [top-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.76, 0.15, 0.19, 0.06], [0.02, 0.29, 0.03, 0.56]]}
         history: Sayakbay Karalaev could recite half a million lines of the Manas epic from memory. The back shows the tomb near
           Talas that tradition assigns to its hero.
       - id: kg-portraits-1000
@@ -242,8 +252,13 @@ series:
         printer: de-la-rue-and-successors
         size: [150, 71]
         estimates: {UNC: 24}
-        front: {subject: Yusuf Balasaguni, colors: [gray, olive], numerals: [top-left, bottom-right], name_at: [top-right]}
+        front:
+          subject: Yusuf Balasaguni
+          colors: [gray, olive]
+          numerals: [[0.02, 0.07, 0.18, 0.13], [0.75, 0.78, 0.23, 0.18]]
+          name_at: [[0.74, 0.06, 0.24, 0.07]]
         back: {subject: Sulaiman-Too mountain at Osh, numerals: [top-right, bottom-left], name_at: [top-left]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.75, 0.15, 0.18, 0.06], [0.02, 0.23, 0.03, 0.53]]}
         history: Yusuf Balasaguni wrote a long poem of advice for rulers in the eleventh century. The sacred mountain on the back
           rises from the middle of Osh and is a World Heritage Site.
       - id: kg-portraits-5000

@@ -179,8 +179,10 @@ series:
           subject: Romuald Traugutt
           text: [ROMUALD TRAUGUTT, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [brown, purple]
-          numerals: [[0.57, 0.22, 0.3, 0.35], bottom-left]
+          numerals: [[0.59, 0.22, 0.31, 0.31], [0.02, 0.78, 0.12, 0.15]]
+          name_at: [[0.11, 0.07, 0.86, 0.12]]
         back: {subject: The value in an ornament}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.02, 0.2, 0.24, 0.07], [0.7, 0.81, 0.23, 0.07]]}
         history: Romuald Traugutt led the January Uprising against Russia and was hanged in Warsaw in 1864. Like the ten, this
           simple note stood in for coins during the economic crisis of 1982.
       - id: pl-1975-50
@@ -193,9 +195,10 @@ series:
           subject: Karol Świerczewski
           text: [KAROL ŚWIERCZEWSKI, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [green]
-          numerals: [[0.68, 0.18, 0.2, 0.22], bottom-left]
-          name_at: [top-left, top-right]
+          numerals: [[0.71, 0.22, 0.13, 0.18], [0.1, 0.8, 0.1, 0.13]]
+          name_at: [[0.04, 0.07, 0.92, 0.12]]
         back: {subject: The Order of the Cross of Grunwald}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.03, 0.21, 0.24, 0.06], [0.66, 0.79, 0.23, 0.07]]}
         history: Karol Świerczewski, the General Walter of the Spanish Civil War, was a hero of communist propaganda after his
           death in an ambush in 1947. The 1988 date is among the commonest European notes.
       - id: pl-1975-100
@@ -208,8 +211,10 @@ series:
           subject: Ludwik Waryński
           text: [LUDWIK WARYŃSKI, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [red]
-          numerals: [[0.39, 0.18, 0.24, 0.2], bottom-left]
+          numerals: [[0.41, 0.22, 0.21, 0.18], [0.12, 0.8, 0.09, 0.09]]
+          name_at: [[0.03, 0.05, 0.67, 0.12]]
         back: {subject: The masthead of a socialist newspaper, text: [PROLETARYAT]}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.03, 0.17, 0.24, 0.07], [0.43, 0.75, 0.24, 0.08]]}
         history: Ludwik Waryński founded Poland's first workers' party and died in a tsarist prison. The back reproduces the title
           of its underground paper. For many Poles this red note sums up the People's Republic.
       - id: pl-1975-200
@@ -249,8 +254,10 @@ series:
           subject: Nicolaus Copernicus
           text: [MIKOŁAJ KOPERNIK, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [blue]
-          numerals: [[0.35, 0.18, 0.3, 0.22], bottom-left]
+          numerals: [[0.34, 0.2, 0.29, 0.18], [0.09, 0.83, 0.15, 0.1]]
+          name_at: [[0.04, 0.06, 0.66, 0.12]]
         back: {subject: The sun-centered solar system}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.04, 0.19, 0.23, 0.07], [0.38, 0.79, 0.24, 0.07]]}
         history: >-
           Copernicus appears with his model of the planets circling the sun. He also wrote a treatise on money,
           observing that bad coin drives out good.

@@ -49,7 +49,12 @@ series:
         pick: '117'
         size: [120, 62]
         estimates: {UNC: 1}
-        front: {subject: Nicolae Iorga and a gentian, text: [NICOLAE IORGA], colors: [green]}
+        front:
+          subject: Nicolae Iorga and a gentian
+          text: [NICOLAE IORGA]
+          colors: [green]
+          numerals: [[0.03, 0.76, 0.05, 0.19], [0.91, 0.06, 0.06, 0.09]]
+          name_at: [[0.11, 0.05, 0.5, 0.08]]
         back: {subject: The cathedral of Curtea de Argeș}
         history: Nicolae Iorga was an immensely prolific historian and briefly prime minister, murdered by fascists in 1940. The
           cathedral on the back is the burial place of Romania's kings. This is one of the cheapest polymer notes to collect.
@@ -59,7 +64,12 @@ series:
         pick: '118'
         size: [127, 67]
         estimates: {UNC: 2.5}
-        front: {subject: George Enescu and a carnation, text: [GEORGE ENESCU], colors: [purple]}
+        front:
+          subject: George Enescu and a carnation
+          text: [GEORGE ENESCU]
+          colors: [purple]
+          numerals: [[0.03, 0.79, 0.07, 0.18], [0.92, 0.05, 0.07, 0.1]]
+          name_at: [[0.13, 0.06, 0.56, 0.07]]
         back: {subject: The Romanian Athenaeum and a piano}
         history: The composer and violinist George Enescu appears with the domed concert hall of Bucharest and a passage from his
           opera Oedipe. The window is shaped like a musical note, a touch that pleases thematic collectors.
@@ -73,6 +83,8 @@ series:
           subject: Nicolae Grigorescu and a marsh mallow
           text: [NICOLAE GRIGORESCU]
           colors: [pink, red]
+          numerals: [[0.02, 0.79, 0.12, 0.18], [0.92, 0.06, 0.06, 0.15]]
+          name_at: [[0.13, 0.06, 0.5, 0.07]]
         back: {subject: 'A woman with a water jar, and a village house'}
         history: Nicolae Grigorescu founded modern Romanian painting with his sunlit scenes of peasant life, one of which is on
           the back. The window takes the form of a palette. The note was revised in 2008 to make it cheaper to print.
@@ -95,7 +107,12 @@ series:
         pick: '120'
         size: [140, 77]
         estimates: {UNC: 16}
-        front: {subject: Aurel Vlaicu and an edelweiss, text: [AUREL VLAICU], colors: [yellow]}
+        front:
+          subject: Aurel Vlaicu and an edelweiss
+          text: [AUREL VLAICU]
+          colors: [yellow]
+          numerals: [[0.02, 0.81, 0.12, 0.16], [0.92, 0.04, 0.06, 0.16]]
+          name_at: [[0.13, 0.05, 0.49, 0.07]]
         back: {subject: His airplane and an eagle's head}
         history: Aurel Vlaicu built and flew his own airplanes, and died in 1913 trying to be the first to cross the Carpathians
           by air. The back shows one of his machines and a drawing of its engine.
@@ -105,7 +122,12 @@ series:
         pick: '121'
         size: [147, 82]
         estimates: {UNC: 30}
-        front: {subject: Ion Luca Caragiale and a violet, text: [ION LUCA CARAGIALE], colors: [blue]}
+        front:
+          subject: Ion Luca Caragiale and a violet
+          text: [ION LUCA CARAGIALE]
+          colors: [blue]
+          numerals: [[0.02, 0.83, 0.15, 0.15], [0.93, 0.05, 0.06, 0.22]]
+          name_at: [[0.16, 0.04, 0.46, 0.08]]
         back: {subject: The old National Theater in Bucharest}
         history: Caragiale's comedies of vain and corrupt politicians are still quoted daily in Romania. Theater masks form the
           window, and the back shows his statue with the old National Theater, which was bombed in 1944.
@@ -116,7 +138,12 @@ series:
         years: [2006, null]
         size: [150, 82]
         estimates: {UNC: 57}
-        front: {subject: Lucian Blaga and poppies, text: [LUCIAN BLAGA], colors: [orange, brown]}
+        front:
+          subject: Lucian Blaga and poppies
+          text: [LUCIAN BLAGA]
+          colors: [orange, brown]
+          numerals: [[0.02, 0.82, 0.17, 0.15], [0.93, 0.03, 0.05, 0.23]]
+          name_at: [[0.14, 0.04, 0.49, 0.07]]
         back: {subject: A water mill and the Thinker of Hamangia}
         history: Lucian Blaga was a poet and philosopher of the Romanian village, silenced under communism. The seated clay figure
           on the back is about seven thousand years old. This value had no counterpart in the old currency.
@@ -159,7 +186,12 @@ series:
         years: [1998, 1998]
         size: [140, 61]
         estimates: {F: 0.4, XF: 1, UNC: 2.5}
-        front: {subject: Mihai Eminescu, text: [MIHAI EMINESCU], colors: [blue, green]}
+        front:
+          subject: Mihai Eminescu
+          text: [MIHAI EMINESCU]
+          colors: [blue, green]
+          numerals: [[0.03, 0.77, 0.24, 0.19], [0.92, 0.05, 0.05, 0.3]]
+          name_at: [[0.18, 0.05, 0.46, 0.08]]
         back: {subject: Lime blossom and the ruins of Histria}
         features:
           - {id: watermark}
@@ -173,7 +205,12 @@ series:
         years: [1999, 1999]
         size: [143, 63]
         estimates: {F: 1, XF: 2, UNC: 4}
-        front: {subject: The solar system, text: [ECLIPSA TOTALĂ DE SOARE], colors: [blue, yellow]}
+        front:
+          subject: The solar system
+          text: [ECLIPSA TOTALĂ DE SOARE]
+          colors: [blue, yellow]
+          numerals: [[0.03, 0.76, 0.25, 0.18], [0.92, 0.05, 0.05, 0.38]]
+          name_at: [[0.15, 0.05, 0.45, 0.07]]
         back: {subject: A map of Romania with the path of the eclipse}
         material: polymer
         commemorative: true
@@ -247,7 +284,12 @@ series:
         material: paper
         size: [155, 70]
         estimates: {F: 2, XF: 6, UNC: 14}
-        front: {subject: George Enescu and a carnation, colors: [purple, blue], text: [GEORGE ENESCU]}
+        front:
+          subject: George Enescu and a carnation
+          text: [GEORGE ENESCU]
+          colors: [purple, blue]
+          numerals: [[0.02, 0.76, 0.32, 0.19], [0.94, 0.05, 0.04, 0.38]]
+          name_at: [[0.17, 0.06, 0.47, 0.08]]
         back: {subject: The Sphinx rock in the Bucegi Mountains}
         varieties: [{year: 1996, pick: '109'}, {year: 2000, pick: 109A}]
         history: The composer Enescu opened this series in 1996. The rock on the back alludes to his opera Oedipe. A polymer
@@ -260,9 +302,11 @@ series:
         size: [163, 73]
         estimates: {F: 1, XF: 4, UNC: 12}
         front:
-          subject: 'Nicolae Grigorescu, a mallow and a paintbrush'
+          subject: Nicolae Grigorescu, a mallow and a paintbrush
           text: [NICOLAE GRIGORESCU, '1998']
           colors: [red, orange]
+          numerals: [[0.02, 0.81, 0.32, 0.16], [0.93, 0.06, 0.05, 0.4]]
+          name_at: [[0.16, 0.07, 0.46, 0.07]]
         back: {subject: A peasant girl with a jug and a village house}
         history: Nicolae Grigorescu, a founder of modern Romanian painting, is known for ox carts and village girls. The design
           appeared on paper in 1998 and on polymer in 2001, and lives on as today's ten lei.
@@ -397,9 +441,13 @@ series:
         years: [1966, 1989]
         size: [153, 74]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Nicolae Bălcescu, colors: [blue], numerals: [top-left, top-right, bottom-left, bottom-right], name_at: [
-                top]}
+        front:
+          subject: Nicolae Bălcescu
+          colors: [blue]
+          numerals: [[0.04, 0.11, 0.06, 0.08], [0.87, 0.07, 0.08, 0.07], [0.04, 0.75, 0.08, 0.08], [0.86, 0.75, 0.08, 0.1]]
+          name_at: [[0.12, 0.07, 0.73, 0.07]]
         back: {subject: The Romanian Athenaeum}
+        serial: {masks: ['@#### ######'], regions: [[0.41, 0.56, 0.09, 0.06], [0.72, 0.56, 0.13, 0.06]]}
         features:
           - {id: pattern-watermark}
         history: The historian Bălcescu was a leader of the revolution of 1848. His blue hundred was the highest note for the
@@ -430,9 +478,14 @@ series:
         years: [1992, 1992]
         size: [155, 76]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: 'Grigore Antipa, with a steamer and a lighthouse', colors: [brown, blue], numerals: [top-right,
-                bottom-left, bottom-right]}
+        front:
+          subject: Grigore Antipa, with a steamer and a lighthouse
+          text: [Grigore Antipa 1867-1944]
+          colors: [brown, blue]
+          numerals: [[0.85, 0.07, 0.09, 0.09], [0.85, 0.86, 0.09, 0.09], [0.12, 0.83, 0.11, 0.09]]
+          name_at: [[0.02, 0.04, 0.03, 0.93]]
         back: {subject: Birds and fish of the Danube Delta}
+        serial: {masks: ['@#### ######'], regions: [[0.09, 0.65, 0.1, 0.07], [0.47, 0.33, 0.13, 0.06]]}
         history: >-
           The biologist Grigore Antipa studied the Danube Delta and pioneered the museum diorama. The back is crowded
           with the delta's herons and fish around a map.
@@ -442,8 +495,14 @@ series:
         pick: '101'
         years: [1992, 1992]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Constantin Brâncuși, colors: [green, purple], numerals: [top, bottom-left, bottom-right]}
+        front:
+          subject: Constantin Brâncuși
+          text: [Constantin Brâncuși 1876-1957]
+          colors: [green, purple]
+          numerals: [[0.46, 0.07, 0.12, 0.11], [0.83, 0.85, 0.11, 0.09], [0.1, 0.83, 0.1, 0.1]]
+          name_at: [[0.02, 0.04, 0.03, 0.93]]
         back: {subject: His sculptures}
+        serial: {masks: ['@#### ######'], regions: [[0.09, 0.69, 0.11, 0.06], [0.51, 0.26, 0.13, 0.06]]}
         history: Brâncuși walked much of the way from Romania to Paris and became a founder of modern sculpture. Several of his
           smooth, simplified works are gathered on the back. The note is found with different watermarks.
       - id: ro-1991-500-1991
@@ -462,11 +521,17 @@ series:
         pick: 101A
         years: [1991, 1993]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Mihai Eminescu, colors: [blue, brown], numerals: [top, bottom-left]}
+        front:
+          subject: Mihai Eminescu
+          text: [Mihai Eminescu 1850-1889]
+          colors: [blue, brown]
+          numerals: [[0.44, 0.09, 0.16, 0.11], [0.1, 0.85, 0.12, 0.09], [0.83, 0.85, 0.12, 0.09]]
+          name_at: [[0.02, 0.04, 0.03, 0.93]]
         back: {subject: Putna Monastery}
         varieties:
           - {year: 1991, pick: 101A}
           - {year: 1993, pick: '102'}
+        serial: {masks: ['@#### ######'], regions: [[0.1, 0.72, 0.08, 0.06], [0.47, 0.34, 0.12, 0.06]]}
         history: The national poet Eminescu is paired with Putna, the burial place of Stephen the Great, where he helped to
           organize a patriotic gathering as a student. The 1993 version has the new coat of arms.
       - id: ro-1991-5000
@@ -475,9 +540,15 @@ series:
         pick: '104'
         years: [1992, 1993]
         estimates: {F: 1.5, XF: 5, UNC: 14}
-        front: {subject: Avram Iancu and a church, colors: [purple]}
+        front:
+          subject: Avram Iancu and a church
+          text: [Avram Iancu 1824-1872]
+          colors: [purple]
+          numerals: [[0.43, 0.07, 0.15, 0.1], [0.09, 0.82, 0.13, 0.09], [0.82, 0.87, 0.12, 0.09]]
+          name_at: [[0.01, 0.04, 0.04, 0.91]]
         back: {subject: A gate of the Alba Iulia citadel}
         varieties: [{year: 1992, pick: '103'}, {year: 1993, pick: '104'}]
+        serial: {masks: ['@#### ######'], regions: [[0.1, 0.24, 0.08, 0.07], [0.5, 0.79, 0.11, 0.07]]}
         history: Avram Iancu led the Romanians of Transylvania in the revolution of 1848. The printing of 1993 replaces a round
           seal with the newly adopted national arms.
       - id: ro-1991-10000

@@ -50,8 +50,10 @@ series:
           subject: The Millennium of Russia monument and St Sophia Cathedral
           text: [НОВГОРОД]
           colors: [green]
-          numerals: [[0.21, 0.03, 0.2, 0.22], bottom-left, bottom-right]
+          numerals: [[0.24, 0.09, 0.07, 0.19], [0.08, 0.66, 0.06, 0.18], [0.86, 0.71, 0.03, 0.1]]
+          name_at: [[0.49, 0.04, 0.47, 0.09]]
         back: {subject: The walls of the Novgorod kremlin, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.05, 0.49, 0.19, 0.08], [0.78, 0.15, 0.19, 0.07]]}
         features:
           - id: watermark
             side: front
@@ -69,8 +71,10 @@ series:
           subject: The Paraskeva Chapel and a bridge over the Yenisei
           text: [КРАСНОЯРСК]
           colors: [olive, green]
-          numerals: [[0.21, 0.03, 0.2, 0.22], bottom-left, bottom-right]
+          numerals: [[0.25, 0.06, 0.11, 0.19], [0.04, 0.65, 0.1, 0.17], [0.85, 0.69, 0.04, 0.11]]
+          name_at: [[0.54, 0.04, 0.43, 0.09]]
         back: {subject: The Krasnoyarsk hydroelectric dam, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.05, 0.47, 0.18, 0.08], [0.79, 0.14, 0.18, 0.08]]}
         features:
           - id: watermark
             side: front
@@ -89,8 +93,10 @@ series:
           subject: The Neva statue and the Peter and Paul Fortress
           text: [САНКТ-ПЕТЕРБУРГ]
           colors: [blue]
-          numerals: [[0.21, 0.03, 0.2, 0.22], bottom-left, bottom-right]
+          numerals: [[0.24, 0.07, 0.13, 0.18], [0.05, 0.67, 0.1, 0.16], [0.86, 0.69, 0.05, 0.11]]
+          name_at: [[0.54, 0.04, 0.43, 0.09]]
         back: {subject: The old Stock Exchange and a Rostral Column, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.05, 0.48, 0.18, 0.08], [0.79, 0.14, 0.18, 0.07]]}
         features:
           - id: watermark
             side: front
@@ -104,9 +110,14 @@ series:
         words: [СТО РУБЛЕЙ]
         pick: '270'
         estimates: {UNC: 3}
-        front: {subject: Apollo's chariot on the Bolshoi Theatre, text: [МОСКВА], colors: [brown, pink], numerals: [[0.21, 0.03,
-                    0.2, 0.22], bottom-left, bottom-right]}
+        front:
+          subject: Apollo's chariot on the Bolshoi Theatre
+          text: [МОСКВА]
+          colors: [brown, pink]
+          numerals: [[0.2, 0.07, 0.15, 0.18], [0.03, 0.72, 0.13, 0.14], [0.84, 0.72, 0.07, 0.11]]
+          name_at: [[0.53, 0.05, 0.44, 0.09]]
         back: {subject: The Bolshoi Theatre, numerals: [top-left, top-right, [0.6, 0.56, 0.24, 0.32]]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.04, 0.48, 0.18, 0.08], [0.78, 0.15, 0.18, 0.08]]}
         features:
           - id: watermark
             side: front
@@ -124,7 +135,10 @@ series:
           subject: The Peter the Great monument and a sailing ship
           text: [АРХАНГЕЛЬСК]
           colors: [purple, pink]
+          numerals: [[0.22, 0.05, 0.17, 0.17], [0.01, 0.75, 0.12, 0.14], [0.86, 0.72, 0.07, 0.1]]
+          name_at: [[0.51, 0.03, 0.43, 0.09]]
         back: {subject: The Solovetsky Monastery}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.03, 0.63, 0.21, 0.08], [0.8, 0.15, 0.18, 0.07]]}
         features:
           - id: watermark
             side: front
@@ -143,7 +157,10 @@ series:
           subject: The Yaroslav the Wise monument and a chapel
           text: [ЯРОСЛАВЛЬ]
           colors: [teal, green]
+          numerals: [[0.19, 0.05, 0.19, 0.16], [0.02, 0.76, 0.14, 0.14], [0.85, 0.72, 0.06, 0.1]]
+          name_at: [[0.52, 0.03, 0.41, 0.09]]
         back: {subject: The Church of St John the Baptist}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.02, 0.64, 0.2, 0.07], [0.81, 0.13, 0.17, 0.08]]}
         features:
           - id: watermark
             side: front
@@ -158,8 +175,14 @@ series:
         pick: '273'
         size: [157, 69]
         estimates: {UNC: 80}
-        front: {subject: The Muravyov-Amursky monument, text: [ХАБАРОВСК], colors: [orange, red]}
+        front:
+          subject: The Muravyov-Amursky monument
+          text: [ХАБАРОВСК]
+          colors: [orange, red]
+          numerals: [[0.21, 0.06, 0.2, 0.17], [0.02, 0.75, 0.12, 0.12], [0.85, 0.71, 0.07, 0.09]]
+          name_at: [[0.5, 0.04, 0.43, 0.09]]
         back: {subject: The bridge over the Amur}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.02, 0.64, 0.2, 0.09], [0.8, 0.17, 0.17, 0.07]]}
         features:
           - id: watermark
             side: front
@@ -223,7 +246,12 @@ series:
         pick: '276'
         size: [150, 65]
         estimates: {UNC: 5}
-        front: {subject: The Monument to the Sunken Ships, text: [СЕВАСТОПОЛЬ], colors: [green]}
+        front:
+          subject: The Monument to the Sunken Ships
+          text: [СЕВАСТОПОЛЬ, ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
+          colors: [green]
+          numerals: [[0.69, 0.09, 0.19, 0.22], [0.22, 0.77, 0.12, 0.13]]
+          name_at: [[0.23, 0.08, 0.32, 0.07]]
         back: {subject: The ruins of Chersonesus, text: [ХЕРСОНЕС ТАВРИЧЕСКИЙ]}
         history: The note shows Sevastopol and ancient Chersonesus in Crimea, Ukrainian territory that Russia annexed in 2014.
           Ukraine's central bank barred its banks from handling it. The value was new to the modern ruble.
@@ -241,7 +269,12 @@ series:
         words: [ДВЕ ТЫСЯЧИ РУБЛЕЙ]
         pick: '279'
         estimates: {UNC: 35}
-        front: {subject: The Russky Bridge, text: [ВЛАДИВОСТОК], colors: [blue]}
+        front:
+          subject: The Russky Bridge
+          text: [ВЛАДИВОСТОК, ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
+          colors: [blue]
+          numerals: [[0.69, 0.07, 0.25, 0.22], [0.19, 0.75, 0.16, 0.13]]
+          name_at: [[0.2, 0.07, 0.3, 0.07]]
         back: {subject: The Vostochny Cosmodrome, text: [КОСМОДРОМ ВОСТОЧНЫЙ]}
         features:
           - {id: rolling-ink, side: front}

@@ -46,13 +46,14 @@ series:
           subject: The Soviet arms
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [olive, yellow]
-          numerals: [center, top-right]
+          numerals: [[0.46, 0.38, 0.06, 0.24], [0.89, 0.18, 0.04, 0.12]]
+          name_at: [[0.14, 0.09, 0.49, 0.12]]
         back: {subject: The value in fifteen languages, colors: [red, yellow], numerals: [bottom-left, [0.28, 0.15, 0.18, 0.42],
                 top-right], text: [ОДИН КАРБОВАНЕЦЬ, АДЗІН РУБЕЛЬ, VIENAS RUBLIS, VIENS RUBLIS, ÜKS RUBLA, ПОДДЕЛКА
                 ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, СССР]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [right]}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.67, 0.61, 0.24, 0.09]]}
         history: One ruble bought a canteen lunch or twenty rides on the Moscow metro. The little note keeps the yellowish color
           that Russians had associated with this value since the time of the tsars.
       - id: su-1961-3
@@ -65,7 +66,8 @@ series:
           subject: The Moscow Kremlin
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [green]
-          numerals: [[0.62, 0.18, 0.14, 0.3], bottom-right]
+          numerals: [[0.66, 0.23, 0.06, 0.19], [0.89, 0.77, 0.04, 0.11]]
+          name_at: [[0.05, 0.08, 0.57, 0.09]]
         back: {subject: The value in fifteen languages, numerals: [bottom-left, [0.68, 0.2, 0.16, 0.32]], text: [ТРИ КАРБОВАНЦІ,
                 ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI, KOLM RUBLA, ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО
                 ЗАКОНУ, СССР]}
@@ -84,7 +86,8 @@ series:
           subject: The Spasskaya Tower
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [blue]
-          numerals: [center, top-right, bottom-left, bottom-right]
+          numerals: [[0.53, 0.28, 0.1, 0.35], [0.72, 0.11, 0.05, 0.12], [0.13, 0.79, 0.05, 0.13], [0.89, 0.76, 0.04, 0.1]]
+          name_at: [[0.25, 0.09, 0.47, 0.11]]
         back: {subject: The value in fifteen languages, numerals: [bottom-left, [0.23, 0.15, 0.14, 0.3], [0.78, 0.15, 0.14, 0.3]],
             text: [П'ЯТЬ КАРБОВАНЦІВ, ПЯЦЬ РУБЛЁЎ, PENKI RUBLIAI, PIECI RUBĻI, VIIS RUBLA, ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ
                 БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, СССР]}
@@ -103,7 +106,8 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [red, pink]
-          numerals: [left, center, bottom-right]
+          numerals: [[0.08, 0.57, 0.08, 0.22], [0.87, 0.65, 0.07, 0.16], [0.23, 0.33, 0.17, 0.3]]
+          name_at: [[0.21, 0.1, 0.28, 0.22]]
         back: {subject: The value in fifteen languages, numerals: [[0.28, 0.18, 0.17, 0.3], top-right, bottom-left], text: [ДЕСЯТЬ
                 КАРБОВАНЦІВ, ДЗЕСЯЦЬ РУБЛЁЎ, DEŠIMT RUBLIŲ, DESMIT RUBĻI, KÜMME RUBLA, ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА
                 СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
@@ -122,7 +126,8 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [purple]
-          numerals: [top-left, top-right, bottom, bottom-right]
+          numerals: [[0.51, 0.75, 0.07, 0.1], [0.86, 0.66, 0.07, 0.12]]
+          name_at: [[0.32, 0.06, 0.45, 0.15]]
         back: {subject: The value in fifteen languages, numerals: [bottom-left, bottom, top-left], text: [ДВАДЦЯТЬ П'ЯТЬ
                 КАРБОВАНЦІВ, ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ, DIVDESMIT PIECI RUBĻI, KAKSKÜMMEND VIIS RUBLA, ПОДДЕЛКА БИЛЕТОВ
                 ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
@@ -250,8 +255,12 @@ series:
         years: [1991, 1992]
         size: [140, 70]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: Lenin in profile, colors: [green, yellow], numerals: [center, bottom-right], name_at: [center], text: [
-                БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ, '1991']}
+        front:
+          subject: Lenin in profile
+          text: [БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ, '1991']
+          colors: [green, yellow]
+          numerals: [[0.8, 0.71, 0.1, 0.11], [0.43, 0.41, 0.14, 0.25], [0.19, 0.84, 0.05, 0.1], [0.52, 0.84, 0.05, 0.1]]
+          name_at: [[0.33, 0.47, 0.33, 0.13]]
         back: {subject: The Grand Kremlin Palace, numerals: [center, bottom-left], text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ,
             PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [left, right]}
@@ -269,8 +278,12 @@ series:
         years: [1991, 1991]
         size: [140, 70]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: Lenin in profile, text: ['1991', БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ], colors: [brown, blue],
-            numerals: [bottom, bottom-right, top-right, bottom-left], name_at: [top]}
+        front:
+          subject: Lenin in profile
+          text: ['1991', БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
+          colors: [brown, blue]
+          numerals: [[0.81, 0.74, 0.1, 0.08], [0.43, 0.58, 0.14, 0.2], [0.62, 0.71, 0.06, 0.13], [0.82, 0.17, 0.08, 0.13]]
+          name_at: [[0.28, 0.09, 0.41, 0.13]]
         back: {subject: The Vodovzvodnaya Tower of the Kremlin, numerals: [center, top, top-right, top-left, bottom-left]}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top-right, bottom-left]}
         features:
@@ -319,8 +332,11 @@ series:
         years: [1991, 1992]
         size: [144, 71]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Lenin in profile, colors: [blue, brown], numerals: [center, top-left, bottom-left, bottom-right], name_at: [
-            top]}
+        front:
+          subject: Lenin in profile
+          colors: [blue, brown]
+          numerals: [[0.38, 0.41, 0.22, 0.27], [0.04, 0.79, 0.15, 0.14], [0.04, 0.09, 0.09, 0.09], [0.81, 0.76, 0.08, 0.09]]
+          name_at: [[0.13, 0.08, 0.56, 0.08]]
         back: {subject: St Basil's Cathedral and the Spasskaya Tower, numerals: [right, bottom-left]}
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top-left, bottom-right]}
         features:
@@ -376,10 +392,11 @@ series:
           text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           colors: [green]
           is_vertical: true
-          numerals: [top-left, top-right, bottom]
+          numerals: [[0.42, 0.48, 0.16, 0.18]]
+          name_at: [[0.25, 0.37, 0.54, 0.11]]
         back: {subject: The value in an ornament, is_vertical: true, text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ
                 ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, ТРИ КАРБОВАНЦІ, ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI, KOLM RUBLA]}
-        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [bottom-left, bottom-right]}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [[0.62, 0.71, 0.31, 0.06], [0.09, 0.93, 0.32, 0.05]]}
         varieties:
           - {name: 16 ribbons, pick: '218'}
           - {name: 15 ribbons, pick: '219'}

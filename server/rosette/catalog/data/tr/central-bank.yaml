@@ -253,8 +253,13 @@ series:
         years: [1979, 1987]
         size: [122, 55]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Atatürk, colors: [green, gray], numerals: [bottom-left, top-right]}
+        front:
+          subject: Atatürk
+          colors: [green, gray]
+          numerals: [[0.08, 0.74, 0.08, 0.13], [0.87, 0.15, 0.06, 0.1]]
+          name_at: [[0.04, 0.09, 0.61, 0.08]]
         back: {subject: Children giving flowers to Atatürk}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.04, 0.3, 0.26, 0.09]]}
         history: Schoolchildren present flowers to Atatürk, who dedicated a national holiday to children. The smallest note of the
           series was soon overtaken by coins, and is easy to find in new condition.
       - id: tr-e7-100
@@ -264,8 +269,13 @@ series:
         years: [1983, 1989]
         size: [131, 63]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Atatürk, colors: [purple, brown], numerals: [center, bottom-left, bottom-right]}
+        front:
+          subject: Atatürk
+          colors: [purple, brown]
+          numerals: [[0.32, 0.39, 0.2, 0.18], [0.09, 0.78, 0.1, 0.14], [0.86, 0.82, 0.09, 0.11]]
+          name_at: [[0.27, 0.16, 0.31, 0.16]]
         back: {subject: Mehmet Akif Ersoy and the national anthem, text: [MEHMET AKİF ERSOY]}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.05, 0.3, 0.25, 0.08], [0.6, 0.86, 0.24, 0.08]]}
         history: Mehmet Akif Ersoy wrote the words of the national anthem in 1921. Its opening verses appear with his Ankara house
           and the citadel. Specialists distinguish two sizes of the watermark.
       - id: tr-e7-500
@@ -338,8 +348,13 @@ series:
         years: [1988, 1997]
         size: [152, 76]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Atatürk, colors: [red, brown], numerals: [top-left, bottom-left, center, top-right]}
+        front:
+          subject: Atatürk
+          colors: [red, brown]
+          numerals: [[0.04, 0.06, 0.16, 0.12], [0.02, 0.71, 0.22, 0.23], [0.91, 0.07, 0.05, 0.39]]
+          name_at: [[0.38, 0.07, 0.29, 0.14]]
         back: {subject: The central bank's building in Ankara}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.03, 0.19, 0.21, 0.07], [0.75, 0.81, 0.21, 0.06]]}
         features:
           - {id: security-thread}
         history: The central bank put its own Ankara headquarters on this note in 1988. A cheaper reprint with a paler back
@@ -351,8 +366,13 @@ series:
         years: [1989, 1999]
         size: [152, 76]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Atatürk, colors: [green, teal], numerals: [top-left, bottom-left, center, top-right]}
+        front:
+          subject: Atatürk
+          colors: [green, teal]
+          numerals: [[0.04, 0.07, 0.18, 0.12], [0.03, 0.75, 0.2, 0.2], [0.4, 0.43, 0.24, 0.14]]
+          name_at: [[0.26, 0.08, 0.47, 0.08]]
         back: {subject: The parliament building in Ankara}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.03, 0.21, 0.21, 0.06], [0.76, 0.85, 0.22, 0.07]]}
         features:
           - {id: security-thread}
         history: The Grand National Assembly, designed by the Austrian architect Clemens Holzmeister, fills the back. Worth more
@@ -364,8 +384,13 @@ series:
         years: [1991, 2001]
         size: [158, 76]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Atatürk and an equestrian monument, colors: [brown], numerals: [top-left, bottom-left, center, top-right]}
+        front:
+          subject: Atatürk and an equestrian monument
+          colors: [brown]
+          numerals: [[0.03, 0.06, 0.18, 0.11], [0.02, 0.8, 0.24, 0.19], [0.43, 0.39, 0.19, 0.14]]
+          name_at: [[0.25, 0.06, 0.37, 0.15]]
         back: {subject: Children giving flowers to Atatürk}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.01, 0.2, 0.21, 0.08], [0.76, 0.88, 0.22, 0.08]]}
         features:
           - {id: security-thread}
         history: The scene of children greeting Atatürk returns from the ten lira, at ten thousand times the value. The first
@@ -377,8 +402,13 @@ series:
         years: [1992, 2004]
         size: [158, 76]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Atatürk, colors: [blue], numerals: [bottom-left, [0.3, 0.26, 0.27, 0.17]]}
+        front:
+          subject: Atatürk
+          colors: [blue]
+          numerals: [[0.33, 0.31, 0.24, 0.14], [0.02, 0.79, 0.27, 0.17]]
+          name_at: [[0.05, 0.09, 0.54, 0.07]]
         back: {subject: The Red Tower at Alanya}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.03, 0.2, 0.2, 0.07], [0.75, 0.85, 0.2, 0.07]]}
         features:
           - {id: security-thread}
         history: The octagonal Red Tower has guarded the Seljuk shipyard at Alanya since the thirteenth century. By the time of
@@ -491,8 +521,13 @@ series:
         pick: '185'
         size: [135, 60]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Mustafa Kemal Atatürk, colors: [purple, gray]}
+        front:
+          subject: Mustafa Kemal Atatürk
+          colors: [purple, gray]
+          numerals: [[0.91, 0.03, 0.05, 0.15], [0.03, 0.68, 0.06, 0.15]]
+          name_at: [[0.31, 0.04, 0.38, 0.16]]
         back: {subject: The Manavgat waterfall}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.08, 0.25, 0.24, 0.09], [0.72, 0.79, 0.24, 0.09]]}
         history: The broad, low falls of the Manavgat River near Antalya fill the back. This was the last five-lira note before
           the currency reform of 2005, and many were kept unspent.
       - id: tr-e6-10

@@ -262,7 +262,12 @@ series:
         years: [2003, 2016]
         size: [130, 69]
         estimates: {UNC: 2}
-        front: {subject: Ivan Franko, text: [ІВАН ФРАНКО], colors: [green]}
+        front:
+          subject: Ivan Franko
+          text: [ІВАН ФРАНКО]
+          colors: [green]
+          numerals: [[0.08, 0.79, 0.09, 0.11], [0.87, 0.09, 0.05, 0.15], [0.87, 0.79, 0.05, 0.17]]
+          name_at: [[0.03, 0.04, 0.29, 0.06]]
         back: {subject: The Lviv Opera House}
         history: The first note of the series shows the writer Ivan Franko with lines of his verse in his own hand. On the back is
           the Lviv Opera and the winged figure of Glory that crowns its roof.

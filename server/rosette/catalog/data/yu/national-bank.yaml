@@ -63,9 +63,17 @@ series:
         years: [1968, 1968]
         size: [123, 59]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: A farm woman with a sickle, colors: [green], numerals: [[0.58, 0.38, 0.15, 0.27], top-left, top-right,
-                bottom-left, bottom-right]}
+        front:
+          subject: A farm woman with a sickle
+          colors: [green]
+          numerals: [[0.61, 0.39, 0.1, 0.21]]
+          name_at: [[0.48, 0.2, 0.36, 0.19]]
         back: {subject: The value in an ornament}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          copies: 1
+          regions: [[0.57, 0.71, 0.22, 0.07]]
+          replacement: ['Z@ ######', 'Z@ #######']
         history: A young woman in a headscarf holds a sickle, a design carried over from the 500 dinara of 1955. This was the
           first value to give way to a coin, and the small note has only one date.
       - id: yu-1965-10
@@ -151,12 +159,21 @@ series:
         years: [1974, 1981]
         size: [163, 78]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: A young woman with fruit, colors: [gray, blue]}
+        front:
+          subject: A young woman with fruit
+          colors: [gray, blue]
+          numerals: [[0.58, 0.42, 0.13, 0.19]]
+          name_at: [[0.46, 0.21, 0.38, 0.19]]
         back: {subject: The value in an ornament}
         varieties:
           - {year: 1974, pick: '86'}
           - {year: 1978, pick: '92'}
           - {year: 1981, pick: '92'}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          copies: 1
+          regions: [[0.62, 0.77, 0.19, 0.07]]
+          replacement: ['Z@ ######', 'Z@ #######']
         history: A woman surrounded by fruit and grain represents the country's farms on the largest note of the series.
           Specialists look for a 1978 printing in which the title of the governor is misspelled.
   - id: yu-1985
@@ -196,10 +213,17 @@ series:
         years: [1987, 1987]
         size: [169.5, 77.5]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: A miner, colors: [brown], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left], name_at: [
-                top]}
+        front:
+          subject: A miner
+          colors: [brown]
+          numerals: [[0.37, 0.53, 0.32, 0.23], [0.79, 0.07, 0.16, 0.08], [0.04, 0.57, 0.04, 0.26]]
+          name_at: [[0.35, 0.07, 0.35, 0.15]]
         back: {subject: Mining machinery}
-        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 2, regions: [bottom-right, bottom-left]}
+        serial:
+          masks: ['@@ #######']
+          copies: 2
+          regions: [[0.05, 0.89, 0.16, 0.06], [0.79, 0.87, 0.18, 0.06]]
+          replacement: ['Z@ #######']
         history: The helmeted miner is popularly identified with Alija Sirotanović, a Bosnian celebrated for breaking coal-digging
           records. By the time that the note appeared, strikes over shrinking wages were spreading across the country.
       - id: yu-1985-50000
@@ -222,10 +246,17 @@ series:
         years: [1989, 1989]
         size: [179.5, 82.5]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A girl, colors: [red, purple], numerals: [[0.33, 0.5, 0.36, 0.24], top-right, bottom-left, left], name_at: [
-            top]}
+        front:
+          subject: A girl
+          colors: [red, purple]
+          numerals: [[0.36, 0.54, 0.32, 0.2], [0.78, 0.09, 0.16, 0.08], [0.05, 0.58, 0.03, 0.26]]
+          name_at: [[0.35, 0.07, 0.33, 0.16]]
         back: {subject: 'An eye, letters and digits'}
-        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 2, regions: [bottom-right, bottom-left]}
+        serial:
+          masks: ['@@ #######']
+          copies: 2
+          regions: [[0.07, 0.86, 0.15, 0.06], [0.77, 0.84, 0.17, 0.07]]
+          replacement: ['Z@ #######']
         history: A schoolgirl's portrait is backed by an abstract composition on the theme of learning and computers. The design
           was reused in other colors for several later notes, including one of a billion dinara.
       - id: yu-1985-500000
@@ -303,8 +334,14 @@ series:
         years: [1990, 1990]
         size: [147, 70]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A boy, text: ['1990'], colors: [purple]}
+        front:
+          subject: A boy
+          text: ['1990']
+          colors: [purple]
+          numerals: [[0.45, 0.57, 0.13, 0.2], [0.82, 0.1, 0.07, 0.08], [0.04, 0.69, 0.03, 0.11]]
+          name_at: [[0.35, 0.12, 0.34, 0.15]]
         back: {subject: Roses}
+        serial: {masks: ['@@ #######'], copies: 1, regions: [[0.77, 0.87, 0.18, 0.06]], replacement: ['Z@ #######']}
         history: An unnamed boy and a spray of roses were safe subjects in a country whose peoples no longer agreed on heroes. His
           solemn face came back on several notes of the hyperinflation that followed.
       - id: yu-1990-100-1990
@@ -336,8 +373,14 @@ series:
         years: [1990, 1990]
         size: [163, 78]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Nikola Tesla, text: [NIKOLA TESLA, '1990'], colors: [brown, orange]}
+        front:
+          subject: Nikola Tesla
+          text: [NIKOLA TESLA, '1990']
+          colors: [brown, orange]
+          numerals: [[0.41, 0.54, 0.22, 0.21], [0.82, 0.09, 0.1, 0.08], [0.03, 0.62, 0.04, 0.16]]
+          name_at: [[0.35, 0.09, 0.34, 0.14]]
         back: {subject: A Tesla coil}
+        serial: {masks: ['@@ #######'], copies: 1, regions: [[0.79, 0.89, 0.17, 0.06]], replacement: ['Z@ #######']}
         history: The inventor of the alternating-current motor appears with sparks leaping from his high-frequency transformer.
           Tesla was on more Yugoslav notes than anyone else, and some collectors seek only those.
       - id: yu-1990-100-1991
