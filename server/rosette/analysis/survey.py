@@ -1,10 +1,8 @@
 """Reads one photo in steps of rising cost, so that an easy photo stops early."""
 
 import math
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from itertools import combinations
 
 import cv2
 
@@ -28,11 +26,11 @@ from rosette.analysis.location.selection import select_outline, turn_upright
 from rosette.analysis.matching.colors import measure_color_shares
 from rosette.analysis.matching.evidence import SideEvidence, collect_evidence
 from rosette.analysis.matching.matcher import Candidate, Matcher
+from rosette.analysis.matching.note_lines import credit_best_issuer, list_note_lines
 from rosette.analysis.reading.detector import Detection
 from rosette.analysis.reading.line_reader import LineReader
 from rosette.analysis.reading.lines import Line
 from rosette.analysis.reading.region_reader import RegionReader
-from rosette.analysis.serials.fitting import may_be_serial
 from rosette.catalog import NoteType
 from rosette.catalog.entries import Side
 
@@ -47,6 +45,7 @@ MAX_WINDOW_COUNT = 20
 LEGIBLE_CONFIDENCE = 0.75
 CLEAR_CONFIDENCE = 0.95
 SMALL_PRINT_HEIGHT = 0.07
+SAME_LINE_OVERLAP = 0.72
 
 
 @dataclass(frozen=True)
@@ -75,14 +74,14 @@ class Survey:
         self._find_text(self._readers.draft_reader, DRAFT_DETECTION)
 
     def reread_text(self) -> None:
-        """Start again at full quality, keeping the windows and the lines that were clear."""
-        self._forget_doubtful_lines()
+        """Start again at full quality, keeping the windows and the legible lines."""
+        self._discard_doubtful_lines()
         self.outline = max(self._outlines, key=lambda outline: outline.score)
         self._find_text(self._readers.region_reader, FULL_DETECTION)
 
     def read_small_print(self) -> None:
         """Look for a date at the fine scale, reading the doubtful small lines again."""
-        self._forget_doubtful_lines(SMALL_PRINT_HEIGHT * min(get_quad_size(self.outline.corners)))
+        self._discard_doubtful_lines(SMALL_PRINT_HEIGHT * min(get_quad_size(self.outline.corners)))
         self.read_at_scale(FINE_DETECTION)
 
     def read_at_scale(self, detection: Detection) -> None:
@@ -105,7 +104,7 @@ class Survey:
     def fit_outline(self, note_type: NoteType | None = None, side: Side = "front") -> None:
         """Choose the outline again, with the proportions of `note_type` where it has them."""
         size = note_type.size_mm if note_type else None
-        note_lines = self._list_note_lines()
+        note_lines = list_note_lines(self._matcher, self._all_lines)
         outline = select_outline(self._outlines, note_lines, size[0] / size[1] if size else None)
         is_vertical = bool(note_type.get_face(side).is_vertical) if note_type else None
         self.outline = turn_upright(outline, note_lines or self._all_lines, is_vertical=is_vertical)
@@ -135,7 +134,7 @@ class Survey:
         """Return the photo coordinates of a box on the upright note."""
         return map_to_quad(get_box_corners(box), self.outline.corners)
 
-    def _forget_doubtful_lines(self, max_height: float = math.inf) -> None:
+    def _discard_doubtful_lines(self, max_height: float = math.inf) -> None:
         """Let the unclear lines up to `max_height` be read again, and drop the illegible ones."""
 
         def is_kept(line: Line, min_confidence: float) -> bool:
@@ -160,11 +159,14 @@ class Survey:
         """Read the best outline; if it shows no issuer, look for the note in the whole photo."""
         region = self._get_search_region()
         self._read_region(region, reader, detection)
-        if region is not self._whole_photo and self._credit_issuer()[0] < MIN_ISSUER_CREDIT:
+        credit, _ = credit_best_issuer(self._matcher, self._all_lines)
+        if credit < MIN_ISSUER_CREDIT and region is not self._whole_photo:
             self._read_region(self._whole_photo, reader, detection)
         self.fit_outline()
         if is_doubtful(self.outline):
-            self._outlines += find_close_up_outlines(self.photo, self._list_note_lines())
+            self._outlines += find_close_up_outlines(
+                self.photo, list_note_lines(self._matcher, self._all_lines)
+            )
             self.fit_outline()
         closer = self._get_search_region()
         shared_area, _ = cv2.intersectConvexConvex(region, self.outline.corners)
@@ -188,50 +190,11 @@ class Survey:
         read_line = self._readers.line_reader.read_line
         self._all_lines += [read_line(self.pixels, quad, is_window=True) for quad in quads]
 
-    def _credit_issuer(self) -> tuple[float, list[Line]]:
-        """Return the best issuer's credit, and the lines that consist largely of its words."""
-        hits = self._matcher.vocabulary.find_words(self._all_lines)
-        word_credits = max(
-            self._matcher.credit_issuers(hits).values(), key=lambda c: sum(c.values()), default={}
-        )
-        letter_counts: dict[Line, int] = defaultdict(int)
-        for word in (word for word, credit in word_credits.items() if credit > 0.5):
-            for line in hits[word].lines:
-                letter_counts[line] += len(word)
-        lines = [
-            line
-            for line, count in letter_counts.items()
-            if count >= max(4, len(line.best_reading.text) / 3)
-        ]
-        return sum(word_credits.values()), lines
-
-    def _list_note_lines(self) -> list[Line]:
-        inscriptions = self._credit_issuer()[1]
-        detected = [line for line in self._all_lines if not line.is_window]
-        known = [line for line in detected if line in inscriptions or _is_clear_number(line)]
-        return _drop_remote_lines(known) or [line for line in detected if line.legibility > 2]
-
-
-def _is_clear_number(line: Line) -> bool:
-    is_round = any(digits.endswith("0") and p > 0.8 for digits, p in line.western_numerals.items())
-    return line.best_reading.confidence > 0.85 and (is_round or may_be_serial(line))
-
-
-def _drop_remote_lines(lines: list[Line]) -> list[Line]:
-    """Two copies of a serial mark the note; a catalog word far from them is on a book below it."""
-    for first, second in combinations(filter(may_be_serial, lines), 2):
-        separation = math.dist(first.center, second.center)
-        width = get_quad_size(first.corners)[0]
-        if first.best_reading.text == second.best_reading.text and separation > 2 * width:
-            middle = (first.center + second.center) / 2
-            return [line for line in lines if math.dist(line.center, middle) < 1.1 * separation]
-    return lines
-
 
 def _is_known(quad: Points, known_quads: Sequence[Points]) -> bool:
     area = cv2.contourArea(quad)
     for known in known_quads:
         shared, _ = cv2.intersectConvexConvex(quad, known)
-        if shared > 0.72 * (area + cv2.contourArea(known) - shared):
+        if shared > SAME_LINE_OVERLAP * (area + cv2.contourArea(known) - shared):
             return True
     return False

@@ -20,6 +20,9 @@ ISSUER_SCORE_WINDOW = 8
 VALUE_SCORE_WINDOW = 7
 WIDELY_HELD_PRIOR = 0.7
 FANTASY_PRIOR = -2
+IN_PRINT_PRIOR = 0.3
+SPENDABLE_PRIOR = 0.5
+COMMEMORATIVE_PRIOR = -1.2
 WORDLESS_SCORE = -1.2
 MIN_NAME_LEAD = 2
 MAX_NAME_BONUS = 4
@@ -228,11 +231,12 @@ def _get_prior(note_type: NoteType) -> float:
         key=abs,
     )
     is_in_print = note_type.years[1] is None
-    circulation = 0.3 * is_in_print + 0.5 * (note_type.tender == Tender.CURRENT)
+    is_spendable = note_type.tender == Tender.CURRENT
     return (
         rarity
-        + circulation
-        - 1.2 * note_type.is_commemorative
+        + IN_PRINT_PRIOR * is_in_print
+        + SPENDABLE_PRIOR * is_spendable
+        + COMMEMORATIVE_PRIOR * note_type.is_commemorative
         + _get_issuer_prior(note_type.issuer)
     )
 

@@ -25,6 +25,14 @@ OTHER_UNIT_FACTOR = 0.3
 ISSUER_NAME_FACTOR = 0.85
 COLOR_SCORE_BY_AGREEMENT = ((0.05, 0.4, 0.8), (-1.8, 0, 1))
 ASPECT_SCORE_BY_DEVIATION = ((0.03, 0.09, 0.2), (0.4, 0, -1))
+MISSING_TEXT_FACTOR = 0.08
+MAX_MISSING_PHRASE_COST = 0.6
+MAX_MISSING_TEXT_COST = 1.5
+MATCHING_YEAR_SCORE = 2
+OTHER_FIXED_YEAR_SCORE = -1
+EARLIER_YEAR_SCORE = -2.5
+LATER_YEAR_SCORE = -4
+MAX_EARLIER_YEAR_COUNT = 60
 
 
 @dataclass(frozen=True)
@@ -149,7 +157,8 @@ class IssuerScorer:
     def _score_missing_text(self, phrases: tuple[str, ...]) -> float:
         """Small print often goes unread, so a missing phrase costs less than a found one earns."""
         weights = self._vocabulary.weigh_missing_phrases(phrases, self._evidence.word_hits)
-        return -min(sum(min(0.08 * weight, 0.6) for weight in weights), 1.5) * self._legibility
+        costs = (min(MISSING_TEXT_FACTOR * weight, MAX_MISSING_PHRASE_COST) for weight in weights)
+        return -min(sum(costs), MAX_MISSING_TEXT_COST) * self._legibility
 
     def _score_serial(self, serial_format: SerialFormat | None, side: Side) -> float:
         if serial_format is None:
@@ -198,13 +207,14 @@ def _score_year(printed_years: set[int], note_type: NoteType, side: Side) -> flo
     years = list_issue_years(printed_years, note_type)
     first_year, last_year = note_type.years
     if last_year and any(last_year + 1 < year <= datetime.now(UTC).year for year in years):
-        return -4
+        return LATER_YEAR_SCORE
     if any(is_within_years(year, note_type) for year in years):
         fixed_years = list_fixed_years(note_type, side)
         if fixed_years and not fixed_years & printed_years:
-            return -1
-        return 0 if note_type.calendar == "none" else 2
-    return -2.5 if any(first_year - 60 < year < first_year - 1 for year in years) else 0
+            return OTHER_FIXED_YEAR_SCORE
+        return 0 if note_type.calendar == "none" else MATCHING_YEAR_SCORE
+    is_earlier = any(1 < first_year - year < MAX_EARLIER_YEAR_COUNT for year in years)
+    return EARLIER_YEAR_SCORE if is_earlier else 0
 
 
 def _score_aspect_ratio(aspect_ratio: float | None, note_type: NoteType) -> float:

@@ -28,7 +28,7 @@ MAX_TALL_NUMERAL_ASPECT_RATIO = 2.6
 PARALLEL_COSINE = 0.75
 DOUBTFUL_CONFIDENCE = 0.88
 DECISIVE_LEGIBILITY_MARGIN = 5
-TRIAL_COUNT = 3
+UPRIGHT_TRIAL_COUNT = 3
 UPRIGHT_CONFIDENCE = 0.96
 MIN_UPRIGHT_SYMBOL_COUNT = 7
 # The recognizer's time is proportional to the sum of the lines' aspect ratios.
@@ -109,7 +109,9 @@ class RegionReader:
         margin = sum(
             line.legibility * round(float(line.direction @ direction)) / 2 for line in known_lines
         )
-        if margin >= 0 and any(_is_surely_upright(word.forward) for word in words[:TRIAL_COUNT]):
+        if margin >= 0 and any(
+            _is_surely_upright(word.forward) for word in words[:UPRIGHT_TRIAL_COUNT]
+        ):
             margin += DECISIVE_LEGIBILITY_MARGIN
         compared_count = 0
         while abs(margin) < DECISIVE_LEGIBILITY_MARGIN and compared_count < len(words):

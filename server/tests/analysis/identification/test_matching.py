@@ -9,6 +9,7 @@ from rosette.analysis.matching.decision import decide_match
 from rosette.analysis.matching.evidence import collect_evidence
 from rosette.analysis.matching.identification import build_identification
 from rosette.analysis.matching.matcher import Matcher
+from rosette.analysis.matching.note_lines import list_note_lines
 from rosette.catalog.loader import load_catalog
 from tests.analysis.identification.recorded_text import NOTE_CORNERS, create_line
 
@@ -150,3 +151,10 @@ def test_color_agrees_more_with_its_own_name():
     green, red = (measure_color_agreement(GREEN_SHARES, (color,)) for color in ("green", "red"))
 
     assert green > 0.8 > 0.2 > red
+
+
+def test_catalog_word_far_from_both_serials_is_not_on_the_note():
+    serials = (create_line("K 482913", 200, 100), create_line("K 482913", 800, 400))
+    book_title = create_line("ARCADIA", 500, 1400)
+
+    assert list_note_lines(MATCHER, [ISSUER_LINE, *serials, book_title]) == [ISSUER_LINE, *serials]
