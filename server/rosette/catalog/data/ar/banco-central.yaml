@@ -50,9 +50,14 @@ series:
         years: [1947, 1956]
         pick: '263'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: A figure of Justice, text: [UNA NACION SOCIALMENTE JUSTA], colors: [blue, purple]}
+        front:
+          subject: A figure of Justice
+          text: [UNA NACION SOCIALMENTE JUSTA]
+          colors: [blue, purple]
+          numerals: [[0.14, 0.75, 0.04, 0.1], [0.81, 0.75, 0.03, 0.1]]
+          name_at: [[0.11, 0.11, 0.2, 0.06], [0.68, 0.11, 0.2, 0.06], [0.07, 0.23, 0.23, 0.11]]
         back: {subject: The house of independence in Tucumán}
-        serial: {masks: ['######## @'], regions: [bottom-right], copies: 1}
+        serial: {masks: ['######## @'], regions: [[0.71, 0.66, 0.21, 0.08]], copies: 1}
         features:
           - {id: watermark, side: front, at: [0.81, 0.43]}
         history: >-
@@ -180,8 +185,13 @@ series:
         years: [1970, 1974]
         pick: '287'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Manuel Belgrano, text: [GENERAL BELGRANO], colors: [orange]}
+        front:
+          subject: Manuel Belgrano
+          text: [GENERAL BELGRANO]
+          colors: [orange]
+          numerals: [[0.13, 0.09, 0.04, 0.14], [0.9, 0.51, 0.03, 0.15]]
         back: {subject: The Llao Llao hotel near Bariloche, text: [BARILOCHE]}
+        serial: {masks: ['######## @'], regions: [[0.77, 0.02, 0.17, 0.08], [0.05, 0.77, 0.18, 0.08]], copies: 2}
         history: >-
           Manuel Belgrano was a lawyer and economist who became a general out of necessity in the war of independence.
           The back shows the Llao Llao hotel among the lakes and peaks of northern Patagonia.
@@ -202,8 +212,13 @@ series:
         years: [1970, 1976]
         pick: '289'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Manuel Belgrano, text: [GENERAL BELGRANO], colors: [purple]}
+        front:
+          subject: Manuel Belgrano
+          text: [GENERAL BELGRANO]
+          colors: [purple]
+          numerals: [[0.09, 0.06, 0.08, 0.16], [0.9, 0.51, 0.07, 0.15]]
         back: {subject: Iguazú Falls, text: [CATARATAS DEL IGUAZU]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.03, 0.18, 0.08], [0.04, 0.76, 0.18, 0.07]], copies: 2}
         history: >-
           Iguazú Falls spread for nearly three kilometers along the border with Brazil. Collectors divide this note into
           three issues, according to the wording of the small legal reference beneath the value, which was finally
@@ -214,8 +229,13 @@ series:
         years: [1971, 1978]
         pick: '301'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [gray, brown]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [gray, brown]
+          numerals: [[0.12, 0.09, 0.09, 0.16], [0.84, 0.52, 0.09, 0.17]]
         back: {subject: 'The hot springs of Reyes, Jujuy', text: [TERMAS DE REYES]}
+        serial: {masks: ['######## @'], regions: [[0.78, 0.05, 0.18, 0.08], [0.04, 0.79, 0.18, 0.07]], copies: 2}
         history: >-
           San Martín, liberator of Argentina, Chile and Peru, is shown in old age, from a daguerreotype taken during his
           exile in France. The spa on the back lies in a mountain gorge of the far northwest.
@@ -236,8 +256,13 @@ series:
         years: [1972, 1982]
         pick: '303'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [green]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [green]
+          numerals: [[0.11, 0.09, 0.13, 0.14], [0.84, 0.57, 0.11, 0.13]]
         back: {subject: 'The monument on the Cerro de la Gloria, Mendoza', text: [CERRO DE LA GLORIA]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.05, 0.17, 0.07], [0.05, 0.77, 0.18, 0.07]], copies: 2}
         history: >-
           The hilltop monument at Mendoza honors the Army of the Andes, which San Martín trained there and led over the
           mountains into Chile in 1817. Late printings are among the commonest of all Argentine notes.
@@ -247,8 +272,13 @@ series:
         years: [1973, 1983]
         pick: '304'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [brown]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [brown]
+          numerals: [[0.08, 0.16, 0.15, 0.15], [0.86, 0.59, 0.1, 0.13]]
         back: {subject: 'The Plaza de Mayo, Buenos Aires', text: [PLAZA DE MAYO]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.07, 0.18, 0.07], [0.04, 0.79, 0.18, 0.08]], copies: 2}
         history: >-
           The Plaza de Mayo, in front of the presidential palace, is the stage of Argentine politics. While this note
           circulated, mothers of people abducted by the dictatorship began their weekly walks around its central
@@ -259,8 +289,13 @@ series:
         years: [1977, 1983]
         pick: '305'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [blue]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [blue]
+          numerals: [[0.05, 0.16, 0.2, 0.12], [0.69, 0.8, 0.19, 0.11]]
         back: {subject: The seafront of Mar del Plata, text: [MAR DEL PLATA]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.05, 0.18, 0.08], [0.05, 0.76, 0.18, 0.07]], copies: 2}
         history: >-
           Mar del Plata is the country's great seaside resort. The note dates from the years of plata dulce, or sweet
           money, when an overvalued peso let the middle class take its holidays abroad instead.
@@ -270,8 +305,13 @@ series:
         years: [1976, 1983]
         pick: '306'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [orange, red]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [orange, red]
+          numerals: [[0.05, 0.11, 0.25, 0.12], [0.64, 0.8, 0.24, 0.12]]
         back: {subject: El Palmar National Park, text: [EL PALMAR]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.04, 0.17, 0.08], [0.03, 0.73, 0.18, 0.08]], copies: 2}
         history: >-
           Yatay palms cover the savanna of El Palmar in Entre Ríos. This value equaled a million of the pesos used
           before 1970, and many Argentines stubbornly went on counting it that way.
@@ -292,8 +332,14 @@ series:
         years: [1979, 1983]
         pick: '308'
         estimates: {VF: 2, UNC: 8}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [gray, black]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [gray, black]
+          numerals: [[0.04, 0.1, 0.26, 0.28], [0.82, 0.53, 0.14, 0.12]]
+          name_at: [[0.35, 0.11, 0.2, 0.07], [0.31, 0.24, 0.28, 0.07]]
         back: {subject: The mint building, text: [CASA DE MONEDA]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.08, 0.18, 0.08], [0.07, 0.85, 0.18, 0.07]], copies: 2}
         history: >-
           The back shows the Casa de Moneda, where the note itself was printed, in honor of the mint's centenary. In the
           reform of 1983 this large figure shrank to just ten pesos argentinos.
@@ -303,8 +349,14 @@ series:
         years: [1980, 1983]
         pick: '309'
         estimates: {VF: 3, UNC: 12}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [green, brown]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [green, brown]
+          numerals: [[0.02, 0.07, 0.22, 0.14], [0.89, 0.3, 0.06, 0.44]]
+          name_at: [[0.37, 0.05, 0.2, 0.07], [0.29, 0.16, 0.28, 0.08]]
         back: {subject: The founding of Buenos Aires}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.03, 0.18, 0.08], [0.05, 0.87, 0.17, 0.08]], copies: 2}
         history: >-
           Juan de Garay refounded Buenos Aires in 1580, four hundred years before this note showed the ceremony. It was
           a substantial sum when first issued, so fewer were kept than of the lower values.
@@ -314,8 +366,14 @@ series:
         years: [1981, 1983]
         pick: '310'
         estimates: {VF: 6, UNC: 22}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [pink, blue]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [pink, blue]
+          numerals: [[0.03, 0.06, 0.23, 0.15], [0.88, 0.32, 0.06, 0.39]]
+          name_at: [[0.31, 0.05, 0.2, 0.07], [0.31, 0.17, 0.28, 0.07]]
         back: {subject: The crowd outside the Cabildo in May 1810, text: [25 DE MAYO DE 1810]}
+        serial: {masks: ['######## @'], regions: [[0.78, 0.06, 0.18, 0.07], [0.06, 0.82, 0.18, 0.07]], copies: 2}
         history: >-
           The highest denomination in Argentine history shows the people of Buenos Aires gathered in the rain during the
           May Revolution. A genuine million is always popular, and this is the most requested note of the series.
@@ -350,8 +408,13 @@ series:
         words: [UN PESO ARGENTINO]
         pick: '311'
         estimates: {VF: 0.4, UNC: 1.5}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [red, purple]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [red, purple]
+          numerals: [[0.13, 0.09, 0.04, 0.13], [0.9, 0.49, 0.03, 0.15]]
         back: {subject: The Llao Llao hotel near Bariloche, text: [BARILOCHE]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.04, 0.19, 0.07], [0.05, 0.72, 0.19, 0.07]], copies: 2}
         history: >-
           One peso argentino replaced ten thousand of the old ones and was almost worthless within a year. The lakeside
           hotel at Bariloche on the back was actually closed and boarded up at the time.
@@ -360,8 +423,13 @@ series:
         words: [CINCO PESOS ARGENTINOS]
         pick: '312'
         estimates: {VF: 0.4, UNC: 1.5}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [brown, purple]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [brown, purple]
+          numerals: [[0.12, 0.13, 0.04, 0.15], [0.88, 0.55, 0.06, 0.15]]
         back: {subject: The Flag Monument at Rosario, text: [MONUMENTO A LA BANDERA]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.05, 0.18, 0.06], [0.06, 0.79, 0.19, 0.07]], copies: 2}
         history: >-
           The tower and stairway of the Flag Monument rise above the river port of Rosario. Sealed packs of this note
           were left over when the currency ended, which is why it fills beginners' albums everywhere.
@@ -370,8 +438,13 @@ series:
         words: [DIEZ PESOS ARGENTINOS]
         pick: '313'
         estimates: {VF: 0.4, UNC: 1.5}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [gray, red]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [gray, red]
+          numerals: [[0.1, 0.08, 0.08, 0.15], [0.88, 0.5, 0.07, 0.14]]
         back: {subject: Iguazú Falls, text: [CATARATAS DEL IGUAZU]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.04, 0.18, 0.08], [0.04, 0.74, 0.18, 0.08]], copies: 2}
         history: >-
           Iguazú, whose name means big water in Guaraní, was declared a World Heritage Site in 1984, while this note was
           in use. It keeps the dark color of the 100,000 that it replaced.
@@ -439,11 +512,17 @@ series:
         years: [1985, 1985]
         pick: '319'
         estimates: {VF: 4, UNC: 16}
-        front: {subject: Manuel Belgrano, text: [BELGRANO], colors: [blue, purple]}
+        front:
+          subject: Manuel Belgrano
+          text: [BELGRANO]
+          colors: [blue, purple]
+          numerals: [[0.02, 0.08, 0.29, 0.13], [0.75, 0.86, 0.23, 0.12]]
+          name_at: [[0.34, 0.09, 0.21, 0.08], [0.3, 0.23, 0.29, 0.07]]
         back: {subject: The creation of the national flag}
         varieties:
           - {name: Plain, pick: '319'}
           - {name: Stamped 10 australes, pick: '322'}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.06, 0.19, 0.08], [0.02, 0.84, 0.18, 0.08]], copies: 2}
         history: >-
           Belgrano presents the new flag to his troops on the last and highest peso argentino. It came out only weeks
           before the currency was abolished, and equaled ten billion of the pesos used until 1969.
@@ -459,9 +538,9 @@ series:
     rarity: common
     front:
       text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, GERENTE GENERAL, PRESIDENTE]
-      name_at: [[0.01, 0.04, 0.12, 0.92]]
+      name_at: [[0.02, 0.07, 0.04, 0.86], [0.06, 0.07, 0.03, 0.86]]
     back: {subject: A seated figure of Progress holding a torch, text: [REPUBLICA ARGENTINA]}
-    serial: {masks: ['######## @'], regions: [[0.7, 0.04, 0.26, 0.13], [0.1, 0.82, 0.26, 0.14]], copies: 2}
+    serial: {masks: ['######## @'], regions: [[0.77, 0.08, 0.18, 0.08], [0.12, 0.84, 0.18, 0.07]], copies: 2}
     features:
       - {id: watermark, side: front, at: [0.14, 0.5]}
       - {id: guilloche}
@@ -495,7 +574,7 @@ series:
         front:
           subject: Justo José de Urquiza
           text: [JUSTO JOSE DE URQUIZA]
-          numerals: [[0.88, 0.14, 0.08, 0.3], left]
+          numerals: [[0.87, 0.19, 0.08, 0.3]]
           colors: [brown, olive]
         history: >-
           Justo José de Urquiza, a cattle baron from Entre Ríos, overthrew the dictator Rosas in 1852. He sponsored the
@@ -509,7 +588,7 @@ series:
         front:
           subject: Santiago Derqui
           text: [SANTIAGO DERQUI]
-          numerals: [[0.82, 0.14, 0.14, 0.3], left]
+          numerals: [[0.82, 0.2, 0.12, 0.3]]
           colors: [blue, purple]
         history: >-
           Santiago Derqui governed for only twenty months before the defeat at Pavón in 1861 drove him into exile. He
@@ -537,7 +616,7 @@ series:
         front:
           subject: Domingo Faustino Sarmiento
           text: [DOMINGO F. SARMIENTO]
-          numerals: [[0.76, 0.14, 0.2, 0.3], left]
+          numerals: [[0.76, 0.2, 0.18, 0.3]]
           colors: [red, purple]
         history: >-
           Sarmiento, the schoolmaster president, opened hundreds of schools and recruited teachers from the United
@@ -565,7 +644,7 @@ series:
         front:
           subject: Julio Argentino Roca
           text: [JULIO A. ROCA]
-          numerals: [[0.7, 0.14, 0.26, 0.3], left]
+          numerals: [[0.72, 0.25, 0.22, 0.26]]
           colors: [purple, brown]
         history: >-
           General Roca served two terms and dominated politics at the end of the nineteenth century. This thousand was
@@ -590,7 +669,12 @@ series:
         years: [1989, 1991]
         pick: '334'
         estimates: {VF: 2, UNC: 9}
-        front: {subject: Carlos Pellegrini, text: [CARLOS PELLEGRINI], colors: [blue, black]}
+        front:
+          subject: Carlos Pellegrini
+          text: [CARLOS PELLEGRINI]
+          colors: [blue, black]
+          numerals: [[0.29, 0.14, 0.14, 0.09], [0.87, 0.23, 0.09, 0.58]]
+        serial: {masks: ['######## @'], regions: [[0.77, 0.07, 0.17, 0.08], [0.12, 0.84, 0.18, 0.08]], copies: 2}
         history: >-
           Carlos Pellegrini steered the country out of the crisis of 1890. In 1991 this note was fixed by law at exactly
           one dollar, and he kept his place on the one-peso note that replaced it.
@@ -636,12 +720,12 @@ series:
     rarity: common
     front:
       text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, CONVERTIBLES DE CURSO LEGAL]
-      name_at: [[0.34, 0.05, 0.26, 0.16]]
+      name_at: [[0.34, 0.07, 0.23, 0.06], [0.34, 0.14, 0.23, 0.06]]
     back:
       text: [REPUBLICA ARGENTINA, en unión y libertad, PRESIDENTE]
       numerals: [top-left, bottom-right]
       name_at: [[0.68, 0.05, 0.25, 0.1]]
-    serial: {masks: ['######## @'], regions: [[0.7, 0.05, 0.26, 0.14], [0.02, 0.32, 0.07, 0.62]], copies: 2}
+    serial: {masks: ['######## @'], regions: [[0.75, 0.08, 0.21, 0.09], [0.04, 0.38, 0.03, 0.59]], copies: 2}
     features:
       - id: watermark
         check: Hold the note up to a light. The watermark shows the portrait and its initials.
@@ -666,7 +750,7 @@ series:
         front:
           subject: Bartolomé Mitre
           text: [BARTOLOME MITRE]
-          numerals: [[0.03, 0.07, 0.07, 0.21], bottom-right]
+          numerals: [[0.02, 0.06, 0.06, 0.16], [0.92, 0.77, 0.05, 0.16]]
           colors: [blue]
         back: {subject: The Mitre Museum, text: [MUSEO MITRE]}
         varieties:
@@ -685,7 +769,7 @@ series:
         front:
           subject: José de San Martín
           text: [JOSE DE SAN MARTIN]
-          numerals: [[0.03, 0.07, 0.07, 0.21], bottom-right]
+          numerals: [[0.03, 0.06, 0.05, 0.17], [0.92, 0.8, 0.06, 0.16]]
           colors: [green]
         back: {subject: The monument on the Cerro de la Gloria, text: [CERRO DE LA GLORIA]}
         varieties:
@@ -703,7 +787,7 @@ series:
         front:
           subject: Manuel Belgrano
           text: [MANUEL BELGRANO]
-          numerals: [[0.03, 0.07, 0.12, 0.21], bottom-right]
+          numerals: [[0.02, 0.08, 0.1, 0.15], [0.88, 0.78, 0.09, 0.15]]
           colors: [brown, olive]
         back: {subject: The Flag Monument at Rosario, text: [MONUMENTO A LA BANDERA]}
         varieties:
@@ -721,7 +805,7 @@ series:
         front:
           subject: Juan Manuel de Rosas
           text: [JUAN MANUEL DE ROSAS]
-          numerals: [[0.03, 0.07, 0.12, 0.21], bottom-right]
+          numerals: [[0.02, 0.07, 0.1, 0.16], [0.87, 0.78, 0.1, 0.16]]
           colors: [red]
         back: {subject: The battle of Vuelta de Obligado, text: [VUELTA DE OBLIGADO]}
         history: >-
@@ -736,7 +820,7 @@ series:
         front:
           subject: Domingo Faustino Sarmiento
           text: [DOMINGO FAUSTINO SARMIENTO]
-          numerals: [[0.03, 0.07, 0.12, 0.21], bottom-right]
+          numerals: [[0.02, 0.08, 0.11, 0.16], [0.85, 0.78, 0.1, 0.17]]
           colors: [gray, black]
         back: {subject: The Casa Rosada, text: [CASA DE GOBIERNO]}
         features:
@@ -754,7 +838,7 @@ series:
         front:
           subject: Julio Argentino Roca
           text: [JULIO ARGENTINO ROCA]
-          numerals: [[0.03, 0.07, 0.17, 0.21], bottom-right]
+          numerals: [[0.02, 0.07, 0.14, 0.11], [0.82, 0.76, 0.13, 0.15]]
           colors: [purple, gray]
         back: {subject: Roca's army on the Río Negro, text: [LA CONQUISTA DEL DESIERTO]}
         serial: {masks: ['######## @', '######## @@']}
@@ -773,11 +857,13 @@ series:
     material: paper
     size: [155, 65]
     rarity: common
-    front: {text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA], name_at: [[0.23, 0.05, 0.27, 0.16]]}
+    front:
+      text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA]
+      name_at: [[0.26, 0.08, 0.23, 0.06], [0.26, 0.15, 0.23, 0.06]]
     back: {text: [REPUBLICA ARGENTINA, en unión y libertad, PRESIDENTE]}
     serial:
       masks: ['######## @', '######## @@']
-      regions: [[0.7, 0.03, 0.26, 0.13], [0.02, 0.32, 0.07, 0.62]]
+      regions: [[0.75, 0.05, 0.21, 0.09], [0.05, 0.32, 0.02, 0.61]]
       copies: 2
     features:
       - {id: watermark, side: front, at: [0.14, 0.42]}
@@ -801,7 +887,7 @@ series:
         front:
           subject: José de San Martín
           text: [JOSE DE SAN MARTIN]
-          numerals: [[0.24, 0.34, 0.08, 0.26], right]
+          numerals: [[0.25, 0.39, 0.07, 0.21], [0.93, 0.43, 0.04, 0.07]]
           colors: [green]
         back: {subject: 'Artigas, Bolívar, San Martín and O''Higgins'}
         history: >-
@@ -816,7 +902,7 @@ series:
         front:
           subject: Manuel Belgrano
           text: [MANUEL BELGRANO]
-          numerals: [[0.24, 0.34, 0.15, 0.26], right]
+          numerals: [[0.26, 0.39, 0.12, 0.21], [0.94, 0.45, 0.04, 0.12]]
           colors: [brown]
         back: {subject: Juana Azurduy and Belgrano with the flag}
         history: >-
@@ -830,7 +916,7 @@ series:
         front:
           subject: Eva Perón
           text: [MARIA EVA DUARTE DE PERON, COMO MUJER SIENTO EN EL ALMA]
-          numerals: [[0.24, 0.34, 0.22, 0.26], right]
+          numerals: [[0.26, 0.36, 0.17, 0.21], [0.94, 0.39, 0.04, 0.17], [0.12, 0.72, 0.06, 0.07]]
           colors: [purple]
         back: {subject: A relief from the Ara Pacis in Rome}
         features:
@@ -848,7 +934,7 @@ series:
         front:
           subject: A map of the Falkland Islands
           text: [ISLAS MALVINAS, UN AMOR SOBERANO]
-          numerals: [[0.24, 0.34, 0.15, 0.26], right]
+          numerals: [[0.26, 0.38, 0.13, 0.2], [0.93, 0.42, 0.04, 0.13], [0.15, 0.74, 0.04, 0.07]]
           colors: [blue]
         back:
           subject: Antonio Rivero, the Darwin cemetery and the cruiser General Belgrano
@@ -870,7 +956,7 @@ series:
     front:
       text: [BANCO CENTRAL DE LA REPÚBLICA ARGENTINA, PRESIDENTE]
       numerals: [[0.48, 0.13, 0.48, 0.13], bottom-right]
-      name_at: [[0.8, 0.46, 0.18, 0.32]]
+      name_at: [[0.82, 0.46, 0.04, 0.25], [0.87, 0.46, 0.05, 0.25]]
       is_vertical: true
     back: {text: [REPÚBLICA ARGENTINA, en unión y libertad]}
     serial: {masks: ['######## @', '######## @@'], side: back}
@@ -892,7 +978,11 @@ series:
         years: [2017, 2020]
         pick: '361'
         estimates: {UNC: 1}
-        front: {subject: A guanaco, text: [GUANACO], colors: [red, pink]}
+        front:
+          subject: A guanaco
+          text: [GUANACO]
+          colors: [red, pink]
+          numerals: [[0.68, 0.19, 0.21, 0.07], [0.74, 0.85, 0.18, 0.13]]
         back: {subject: The Patagonian steppe, text: [ESTEPA PATAGÓNICA]}
         history: >-
           The guanaco, wild ancestor of the llama, roams the windswept steppe of Patagonia in herds. A small one is
@@ -903,7 +993,11 @@ series:
         years: [2018, 2021]
         pick: '363'
         estimates: {UNC: 1.2}
-        front: {subject: An Andean condor, text: [CÓNDOR ANDINO], colors: [gray]}
+        front:
+          subject: An Andean condor
+          text: [CÓNDOR ANDINO]
+          colors: [gray]
+          numerals: [[0.72, 0.2, 0.21, 0.07], [0.75, 0.85, 0.18, 0.11]]
         back: {subject: Aconcagua, text: [CORDILLERA DE LOS ANDES]}
         history: >-
           The Andean condor, with a wingspan of three meters, represents the mountain provinces. The back shows
@@ -914,7 +1008,11 @@ series:
         years: [2018, 2021]
         pick: '363A'
         estimates: {UNC: 1.5}
-        front: {subject: A taruca deer, text: [TARUCA], colors: [purple]}
+        front:
+          subject: A taruca deer
+          text: [TARUCA]
+          colors: [purple]
+          numerals: [[0.65, 0.19, 0.29, 0.08], [0.76, 0.82, 0.18, 0.15]]
         back: {subject: The Famatina range, text: [REGIÓN NOROESTE]}
         history: >-
           The taruca is a stocky, endangered deer of the high northwest. Its note was the last of the set to appear and
@@ -924,7 +1022,11 @@ series:
         words: [DOSCIENTOS PESOS]
         pick: '364'
         estimates: {UNC: 1.5}
-        front: {subject: A southern right whale, text: [BALLENA FRANCA AUSTRAL], colors: [blue]}
+        front:
+          subject: A southern right whale
+          text: [BALLENA FRANCA AUSTRAL]
+          colors: [blue]
+          numerals: [[0.59, 0.19, 0.32, 0.07], [0.77, 0.81, 0.18, 0.15]]
         back: {subject: The Valdés Peninsula, text: [MAR ARGENTINO]}
         features:
           - id: rolling-ink
@@ -938,7 +1040,11 @@ series:
         words: [QUINIENTOS PESOS]
         pick: '365'
         estimates: {UNC: 2}
-        front: {subject: A jaguar, text: [YAGUARETÉ], colors: [green]}
+        front:
+          subject: A jaguar
+          text: [YAGUARETÉ]
+          colors: [green]
+          numerals: [[0.57, 0.19, 0.33, 0.08], [0.74, 0.79, 0.19, 0.17]]
         back: {subject: The northern forest, text: [REGIÓN NORESTE]}
         features:
           - id: rolling-ink
@@ -953,7 +1059,11 @@ series:
         years: [2017, 2023]
         pick: '366'
         estimates: {UNC: 2.5}
-        front: {subject: A rufous hornero, text: [HORNERO, AVE NACIONAL], colors: [orange]}
+        front:
+          subject: A rufous hornero
+          text: [HORNERO, AVE NACIONAL]
+          colors: [orange]
+          numerals: [[0.6, 0.2, 0.34, 0.08], [0.76, 0.76, 0.18, 0.21]]
         back: {subject: The pampas, text: [PAMPA]}
         features:
           - {id: rolling-ink, side: front}
@@ -992,7 +1102,12 @@ series:
         words: [MIL PESOS]
         pick: '367'
         estimates: {UNC: 2.5}
-        front: {subject: José de San Martín, text: [JOSÉ DE SAN MARTÍN], colors: [orange, brown]}
+        front:
+          subject: José de San Martín
+          text: [JOSÉ FRANCISCO DE SAN MARTÍN]
+          colors: [orange, brown]
+          numerals: [[0.05, 0.08, 0.25, 0.18], [0.87, 0.36, 0.05, 0.05]]
+          name_at: [[0.05, 0.3, 0.22, 0.06], [0.05, 0.36, 0.22, 0.05]]
         back: {subject: The crossing of the Andes, text: [CRUCE DE LOS ANDES]}
         history: >-
           San Martín had vanished from the currency when the five-peso note was withdrawn in 2020. He came back here at
@@ -1007,6 +1122,8 @@ series:
           subject: Manuel Belgrano and María Remedios del Valle
           text: [MANUEL BELGRANO, MARÍA REMEDIOS DEL VALLE]
           colors: [teal, blue]
+          numerals: [[0.05, 0.1, 0.26, 0.16], [0.88, 0.31, 0.07, 0.05]]
+          name_at: [[0.05, 0.29, 0.22, 0.05], [0.05, 0.34, 0.22, 0.06]]
         back: {subject: Soldiers swearing allegiance to the flag, text: [JURA DE LA BANDERA]}
         history: >-
           María Remedios del Valle, an Afro-Argentine who fought and nursed in Belgrano's army, was later found begging
@@ -1017,7 +1134,12 @@ series:
         years: [2024, null]
         pick: '370'
         estimates: {UNC: 22}
-        front: {subject: Juan Bautista Alberdi, text: [JUAN BAUTISTA ALBERDI], colors: [blue]}
+        front:
+          subject: Juan Bautista Alberdi
+          text: [JUAN BAUTISTA ALBERDI]
+          colors: [blue]
+          numerals: [[0.04, 0.07, 0.26, 0.15], [0.84, 0.38, 0.06, 0.04]]
+          name_at: [[0.04, 0.24, 0.21, 0.05], [0.04, 0.29, 0.21, 0.05]]
         back: {subject: Alberdi's birthplace in Tucumán}
         history: >-
           Juan Bautista Alberdi's writings shaped the liberal constitution of 1853, and he is a hero of President Milei.
@@ -1031,8 +1153,8 @@ series:
         front:
           subject: Cecilia Grierson and Ramón Carrillo
           text: [CECILIA GRIERSON, RAMÓN CARRILLO]
-          numerals: [[0.05, 0.68, 0.28, 0.25]]
-          name_at: [[0.05, 0.05, 0.27, 0.17]]
+          numerals: [[0.1, 0.71, 0.27, 0.19]]
+          name_at: [[0.1, 0.09, 0.23, 0.05], [0.1, 0.14, 0.23, 0.05]]
           colors: [gray, pink, red]
         back: {subject: The Malbrán Institute, text: [INSTITUTO NACIONAL DE MICROBIOLOGÍA]}
         history: >-
@@ -1071,10 +1193,11 @@ series:
         front:
           subject: Carlos Pellegrini
           text: [CARLOS PELLEGRINI]
-          numerals: [[0.37, 0.2, 0.11, 0.32]]
-          name_at: [[0.02, 0.05, 0.66, 0.13]]
+          numerals: [[0.39, 0.19, 0.07, 0.35]]
+          name_at: [[0.03, 0.05, 0.54, 0.08]]
           colors: [blue, purple]
         back: {subject: The National Congress}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.05, 0.17, 0.08], [0.09, 0.84, 0.18, 0.08]], copies: 2}
         history: >-
           Carlos Pellegrini steered Argentina out of the crash of 1890 and founded the Banco de la Nación. He had
           appeared on the ten thousand australes that this note equaled. A coin soon replaced it, making it a popular

@@ -385,8 +385,8 @@ series:
         front:
           subject: David Unaipon and the Raukkan church
           text: [DAVID UNAIPON]
-          numerals: [[0.79, 0.07, 0.19, 0.32]]
-          name_at: [[0.02, 0.25, 0.08, 0.68]]
+          numerals: [[0.8, 0.08, 0.18, 0.28]]
+          name_at: [[0.03, 0.29, 0.07, 0.61]]
           colors: [yellow, green]
         back:
           subject: Edith Cowan and the Western Australian parliament
@@ -412,8 +412,8 @@ series:
         front:
           subject: Nellie Melba
           text: [NELLIE MELBA]
-          numerals: [[0.71, 0.07, 0.27, 0.32]]
-          name_at: [[0.56, 0.2, 0.09, 0.72]]
+          numerals: [[0.73, 0.08, 0.24, 0.26]]
+          name_at: [[0.55, 0.05, 0.09, 0.87]]
           colors: [green]
         back:
           subject: John Monash with cavalry and artillery

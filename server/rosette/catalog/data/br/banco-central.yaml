@@ -49,11 +49,20 @@ series:
         size: [147, 66]
         pick: '191A'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: The head of the Republic, colors: [green]}
+        front:
+          subject: The head of the Republic
+          colors: [green]
+          numerals: [[0.07, 0.39, 0.04, 0.25], [0.9, 0.08, 0.03, 0.11]]
+          name_at: [[0.39, 0.06, 0.45, 0.08]]
+          text: [UM CRUZEIRO]
         back: {subject: The former central bank building in Rio de Janeiro}
         varieties:
           - {name: Green medallion, pick: '191A'}
           - {name: Brown medallion, pick: '191', estimates: {VF: 1, UNC: 4}}
+        serial:
+          masks: ['@ ##### ######', '######', '@ #####']
+          regions: [[0.03, 0.08, 0.12, 0.13], [0.81, 0.81, 0.13, 0.13]]
+          copies: 2
         history: >-
           The Republic is personified as a woman, in the French manner. The columned building on the back, on Rio's
           Avenida Rio Branco, housed the office that managed the nation's paper money and later the central bank.
@@ -63,8 +72,16 @@ series:
         size: [152, 70]
         pick: '192'
         estimates: {VF: 0.6, UNC: 2.5}
-        front: {subject: Emperor Pedro I, colors: [blue]}
+        front:
+          subject: Emperor Pedro I
+          colors: [blue]
+          numerals: [[0.08, 0.41, 0.06, 0.2], [0.91, 0.08, 0.04, 0.11]]
+          name_at: [[0.4, 0.06, 0.45, 0.08]]
         back: {subject: Rio's palace square in colonial times}
+        serial:
+          masks: ['@ ##### ######', '######', '@ #####']
+          regions: [[0.03, 0.03, 0.12, 0.13], [0.8, 0.84, 0.12, 0.13]]
+          copies: 2
         history: >-
           Pedro I, son of the Portuguese king, declared Brazil independent in 1822 and became its first emperor. The
           back shows the waterfront square in Rio de Janeiro where his family held court.
@@ -74,8 +91,16 @@ series:
         size: [157, 73]
         pick: '193'
         estimates: {VF: 0.7, UNC: 3}
-        front: {subject: Emperor Pedro II, colors: [brown, purple]}
+        front:
+          subject: Emperor Pedro II
+          colors: [brown, purple]
+          numerals: [[0.07, 0.43, 0.06, 0.13], [0.9, 0.09, 0.05, 0.1]]
+          name_at: [[0.41, 0.05, 0.44, 0.08]]
         back: {subject: 'The prophet Daniel, by Aleijadinho'}
+        serial:
+          masks: ['@ ##### ######', '######', '@ #####']
+          regions: [[0.04, 0.05, 0.13, 0.13], [0.82, 0.84, 0.13, 0.13]]
+          copies: 2
         history: >-
           The scholarly Pedro II reigned for fifty-eight years. On the back is one of the twelve soapstone prophets that
           the disabled sculptor Aleijadinho carved for the sanctuary at Congonhas in Minas Gerais.
@@ -149,7 +174,16 @@ series:
         years: [1981, 1984]
         pick: '198'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: 'The Duke of Caxias, mirrored', text: [DUQUE DE CAXIAS], colors: [red, purple]}
+        front:
+          subject: The Duke of Caxias, mirrored
+          text: [DUQUE DE CAXIAS]
+          colors: [red, purple]
+          numerals:
+            - [0.78, 0.05, 0.16, 0.14]
+            - [0.03, 0.08, 0.08, 0.08]
+            - [0.05, 0.83, 0.17, 0.13]
+            - [0.89, 0.85, 0.08, 0.09]
+          name_at: [[0.14, 0.08, 0.44, 0.08], [0.42, 0.85, 0.44, 0.08]]
         back: {subject: 'A battle scene and sword, mirrored'}
         history: >-
           The Duke of Caxias put down a string of provincial revolts and commanded the allied forces against Paraguay.
@@ -171,7 +205,16 @@ series:
         years: [1981, 1985]
         pick: '200'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: 'Deodoro da Fonseca, mirrored', text: [DEODORO DA FONSECA], colors: [blue, brown]}
+        front:
+          subject: Deodoro da Fonseca, mirrored
+          text: [DEODORO DA FONSECA]
+          colors: [blue, brown]
+          numerals:
+            - [0.78, 0.05, 0.17, 0.14]
+            - [0.03, 0.09, 0.09, 0.08]
+            - [0.05, 0.84, 0.17, 0.13]
+            - [0.88, 0.87, 0.08, 0.08]
+          name_at: [[0.13, 0.09, 0.42, 0.07], [0.45, 0.87, 0.42, 0.07]]
         back: {subject: 'Legislators of the first republic, mirrored'}
         history: >-
           Deodoro da Fonseca proclaimed the republic in November 1889 but resigned the presidency after two turbulent
@@ -181,7 +224,16 @@ series:
         words: [MIL CRUZEIROS]
         pick: '201'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: 'The Baron of Rio Branco, mirrored', text: [BARÃO DO RIO BRANCO], colors: [brown, olive]}
+        front:
+          subject: The Baron of Rio Branco, mirrored
+          text: [BARÃO DO RIO BRANCO]
+          colors: [brown, olive]
+          numerals:
+            - [0.79, 0.04, 0.17, 0.14]
+            - [0.04, 0.07, 0.11, 0.08]
+            - [0.04, 0.82, 0.17, 0.13]
+            - [0.86, 0.85, 0.1, 0.08]
+          name_at: [[0.17, 0.07, 0.43, 0.08], [0.4, 0.85, 0.44, 0.07]]
         back: {subject: 'A surveying instrument and a map, mirrored'}
         varieties:
           - {name: 'First printing, 1978', pick: '197', estimates: {VF: 2, UNC: 8}}
@@ -236,12 +288,14 @@ series:
         front:
           subject: Rui Barbosa and his desk
           text: [RUI BARBOSA]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          numerals: [[0.17, 0.76, 0.35, 0.2], [0.84, 0.04, 0.12, 0.08]]
           colors: [brown, gray]
+          name_at: [[0.03, 0.04, 0.52, 0.08]]
         back: {subject: Barbosa addressing the Hague conference}
         varieties:
           - {name: Plain, pick: '203'}
           - {name: Stamped 10 cruzados, pick: '206', estimates: {VF: 0.6, UNC: 2}}
+        serial: {masks: ['@ ########## @'], regions: [[0.16, 0.14, 0.21, 0.07], [0.73, 0.89, 0.22, 0.07]], copies: 2}
         history: >-
           The jurist Rui Barbosa argued for the equality of small and large nations at the Hague peace conference of
           1907. As finance minister he had earlier set off one of Brazil's first paper money booms.
@@ -253,12 +307,14 @@ series:
         front:
           subject: Oswaldo Cruz and a microscope
           text: [OSWALDO CRUZ]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          numerals: [[0.06, 0.75, 0.41, 0.2], [0.83, 0.05, 0.13, 0.08]]
           colors: [purple]
+          name_at: [[0.02, 0.05, 0.52, 0.08]]
         back: {subject: The Oswaldo Cruz Institute}
         varieties:
           - {name: Plain, pick: '204'}
           - {name: Stamped 50 cruzados, pick: '207', estimates: {VF: 1, UNC: 3}}
+        serial: {masks: ['@ ########## @'], regions: [[0.15, 0.18, 0.22, 0.07], [0.71, 0.81, 0.22, 0.06]], copies: 2}
         history: >-
           Oswaldo Cruz rid Rio de Janeiro of yellow fever and pressed on with smallpox vaccination despite riots in
           1904. His institute, built like a Moorish castle, still makes vaccines for the country.
@@ -328,9 +384,11 @@ series:
         front:
           subject: Rui Barbosa and his desk
           text: [RUI BARBOSA, CRUZADOS, DEZ MIL CRUZEIROS]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          numerals: [[0.17, 0.76, 0.35, 0.2], [0.84, 0.04, 0.12, 0.08]]
           colors: [brown, gray]
+          name_at: [[0.03, 0.04, 0.52, 0.08]]
         back: {subject: Barbosa addressing the Hague conference}
+        serial: {masks: ['@ ########## @'], regions: [[0.16, 0.14, 0.21, 0.07], [0.73, 0.89, 0.22, 0.07]], copies: 2}
         history: >-
           The Cruzado Plan was prepared in secret, so no new notes were ready. Stocks of the 10,000 cruzeiros were given
           a round black stamp with the new value until the redrawn note arrived.
@@ -358,9 +416,11 @@ series:
         front:
           subject: Oswaldo Cruz and a microscope
           text: [OSWALDO CRUZ, CRUZADOS, CINQUENTA MIL CRUZEIROS]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          numerals: [[0.06, 0.75, 0.41, 0.2], [0.83, 0.05, 0.13, 0.08]]
           colors: [purple]
+          name_at: [[0.02, 0.05, 0.52, 0.08]]
         back: {subject: The Oswaldo Cruz Institute}
+        serial: {masks: ['@ ########## @'], regions: [[0.15, 0.18, 0.22, 0.07], [0.71, 0.81, 0.22, 0.06]], copies: 2}
         history: >-
           A round stamp turned the 50,000 cruzeiros into fifty cruzados in 1986. The note honors the physician who rid
           Rio de Janeiro of yellow fever, and whose vaccination drive set off a riot.
@@ -403,9 +463,11 @@ series:
         front:
           subject: Heitor Villa-Lobos and water lilies
           text: [VILLA-LOBOS]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.03, 0.73, 0.22, 0.2], [0.81, 0.05, 0.1, 0.09]]
           colors: [green, teal]
+          name_at: [[0.01, 0.04, 0.53, 0.09]]
         back: {subject: Villa-Lobos conducting before the forest}
+        serial: {masks: ['@ ########## @'], regions: [[0.09, 0.17, 0.21, 0.07], [0.64, 0.83, 0.22, 0.07]], copies: 2}
         history: >-
           Issued for the centenary of Heitor Villa-Lobos, the note surrounds the composer with giant Amazon water lilies
           and rainforest. He blended Bach with Brazilian folk song, and collectors of musical themes seek it out.
@@ -436,12 +498,14 @@ series:
         front:
           subject: Candido Portinari
           text: [PORTINARI]
-          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          numerals: [[0.04, 0.8, 0.25, 0.16], [0.83, 0.07, 0.13, 0.1]]
           colors: [blue]
+          name_at: [[0.03, 0.07, 0.53, 0.09]]
         back: {subject: Portinari at work on a painting}
         varieties:
           - {name: Plain, pick: '214'}
           - {name: Stamped 5 cruzados novos, pick: '217'}
+        serial: {masks: ['@ ########## @'], regions: [[0.07, 0.22, 0.22, 0.07], [0.66, 0.84, 0.22, 0.07]], copies: 2}
         history: >-
           Candido Portinari grew up on a coffee plantation and painted the War and Peace murals at the United Nations.
           He died of poisoning from his own lead paints. The back shows him at work.
@@ -520,9 +584,11 @@ series:
         front:
           subject: Candido Portinari
           text: [PORTINARI]
-          numerals: [[0.02, 0.72, 0.36, 0.26], top-right, center]
+          numerals: [[0.39, 0.41, 0.05, 0.12], [0.04, 0.8, 0.25, 0.16], [0.83, 0.07, 0.13, 0.1]]
           colors: [blue]
+          name_at: [[0.03, 0.07, 0.53, 0.09]]
         back: {subject: Portinari at work on a painting}
+        serial: {masks: ['@ ########## @'], regions: [[0.07, 0.22, 0.22, 0.07], [0.66, 0.84, 0.22, 0.07]], copies: 2}
         history: >-
           The painter Candido Portinari had been on the five thousand for only months when a black triangle struck three
           zeros from it. Collectors usually keep the stamped note beside the plain one to show the reform.
@@ -568,12 +634,14 @@ series:
         front:
           subject: Cecília Meireles
           text: [CECÍLIA MEIRELES]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.05, 0.69, 0.23, 0.2], [0.84, 0.07, 0.13, 0.11]]
           colors: [orange, purple]
+          name_at: [[0.02, 0.04, 0.54, 0.1]]
         back: {subject: 'A child reading, and folk dancers'}
         varieties:
           - {name: Plain, pick: '220'}
           - {name: Stamped 100 cruzeiros, pick: '224'}
+        serial: {masks: ['@ ########## @'], regions: [[0.05, 0.18, 0.25, 0.08], [0.72, 0.85, 0.25, 0.08]], copies: 2}
         history: >-
           Cecília Meireles was a poet, teacher and student of folklore who founded Rio's first children's library. Her
           own verses accompany the portrait, and the back evokes the imagination of a child with a book.
@@ -586,12 +654,14 @@ series:
         front:
           subject: Augusto Ruschi and orchids
           text: [AUGUSTO RUSCHI]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.07, 0.73, 0.17, 0.19], [0.87, 0.08, 0.1, 0.11]]
           colors: [green, purple]
+          name_at: [[0.01, 0.06, 0.52, 0.08]]
         back: {subject: Ruschi with a hummingbird}
         varieties:
           - {name: Plain, pick: '222'}
           - {name: Stamped 500 cruzeiros, pick: '226', estimates: {VF: 0.7, UNC: 2.5}}
+        serial: {masks: ['@ ########## @'], regions: [[0.07, 0.19, 0.24, 0.07], [0.71, 0.85, 0.25, 0.08]], copies: 2}
         history: >-
           The naturalist Augusto Ruschi spent his life studying hummingbirds and defending the Atlantic forest. His note
           arrived just weeks before the currency was renamed, so unstamped examples are the harder ones to find.
@@ -663,9 +733,11 @@ series:
         front:
           subject: Cecília Meireles
           text: [CECÍLIA MEIRELES]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.05, 0.69, 0.23, 0.2], [0.84, 0.07, 0.13, 0.11]]
           colors: [orange, purple]
+          name_at: [[0.02, 0.04, 0.54, 0.1]]
         back: {subject: 'A child reading, and folk dancers'}
+        serial: {masks: ['@ ########## @'], regions: [[0.05, 0.18, 0.25, 0.08], [0.72, 0.85, 0.25, 0.08]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -680,9 +752,11 @@ series:
         front:
           subject: Cecília Meireles
           text: [CECÍLIA MEIRELES, CRUZEIROS, CRUZADOS NOVOS]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right, center]
+          numerals: [[0.05, 0.69, 0.23, 0.2], [0.84, 0.07, 0.13, 0.11]]
           colors: [orange, purple]
+          name_at: [[0.02, 0.04, 0.54, 0.1]]
         back: {subject: 'A child reading, and folk dancers'}
+        serial: {masks: ['@ ########## @'], regions: [[0.05, 0.18, 0.25, 0.08], [0.72, 0.85, 0.25, 0.08]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -730,9 +804,11 @@ series:
         front:
           subject: Augusto Ruschi and orchids
           text: [AUGUSTO RUSCHI]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.07, 0.73, 0.17, 0.19], [0.87, 0.08, 0.1, 0.11]]
           colors: [green, purple]
+          name_at: [[0.01, 0.06, 0.52, 0.08]]
         back: {subject: Ruschi with a hummingbird}
+        serial: {masks: ['@ ########## @'], regions: [[0.07, 0.19, 0.24, 0.07], [0.71, 0.85, 0.25, 0.08]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -747,9 +823,11 @@ series:
         front:
           subject: Augusto Ruschi and orchids
           text: [AUGUSTO RUSCHI, CRUZEIROS, CRUZADOS NOVOS]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right, [0.38, 0.34, 0.2, 0.18]]
+          numerals: [[0.07, 0.73, 0.17, 0.19], [0.87, 0.08, 0.1, 0.11], [0.4, 0.37, 0.16, 0.12]]
           colors: [green, purple]
+          name_at: [[0.01, 0.06, 0.52, 0.08]]
         back: {subject: Ruschi with a hummingbird}
+        serial: {masks: ['@ ########## @'], regions: [[0.07, 0.19, 0.24, 0.07], [0.71, 0.85, 0.25, 0.08]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -764,9 +842,11 @@ series:
         front:
           subject: Cândido Rondon
           text: [CÂNDIDO RONDON]
-          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          numerals: [[0.07, 0.71, 0.23, 0.22], [0.83, 0.07, 0.12, 0.11]]
           colors: [brown, purple]
+          name_at: [[0.03, 0.05, 0.51, 0.08]]
         back: {subject: Two Karajá people}
+        serial: {masks: ['@ ########## @'], regions: [[0.06, 0.19, 0.23, 0.07], [0.71, 0.87, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -780,9 +860,11 @@ series:
         front:
           subject: Carlos Gomes
           text: [CARLOS GOMES]
-          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          numerals: [[0.03, 0.78, 0.29, 0.17], [0.82, 0.08, 0.15, 0.1]]
           colors: [blue, purple]
+          name_at: [[0.02, 0.06, 0.53, 0.08]]
         back: {subject: A grand piano and the composer's monument}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.17, 0.23, 0.07], [0.74, 0.87, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -1028,8 +1110,12 @@ series:
         years: [1994, 2005]
         pick: '243'
         estimates: {VF: 1.5, UNC: 6}
-        front: {text: [REPÚBLICA FEDERATIVA DO BRASIL], numerals: [[0.26, 0.2, 0.17, 0.52], top-right], colors: [green]}
+        front:
+          text: [REPÚBLICA FEDERATIVA DO BRASIL]
+          numerals: [[0.31, 0.19, 0.09, 0.49], [0.92, 0.1, 0.04, 0.19]]
+          colors: [green]
         back: {subject: A hummingbird feeding its chicks, text: [Beija-Flor]}
+        serial: {masks: ['@ ########## @'], regions: [[0.72, 0.86, 0.24, 0.07]], copies: 1}
         history: >-
           The hummingbird note gave way to a coin and has not been printed since 2005. Brazilians keep it in their
           wallets for luck, and nostalgia has lifted clean examples to many times their face value.
@@ -1039,7 +1125,7 @@ series:
         years: [2001, 2010]
         pick: '249'
         estimates: {VF: 1, UNC: 3}
-        front: {numerals: [[0.26, 0.2, 0.17, 0.52], top-right], colors: [blue, gray]}
+        front: {numerals: [[0.25, 0.17, 0.15, 0.51], [0.89, 0.07, 0.06, 0.19]], colors: [blue, gray]}
         back: {subject: A hawksbill turtle, text: [Tartaruga de Pente]}
         history: >-
           The two was added in 2001 to ease a shortage of change. The public chose its animal in a poll, picking the
@@ -1049,7 +1135,7 @@ series:
         words: [CINCO REAIS]
         pick: '244'
         estimates: {VF: 2, UNC: 5}
-        front: {numerals: [[0.26, 0.2, 0.17, 0.52], top-right], colors: [purple]}
+        front: {numerals: [[0.23, 0.18, 0.16, 0.48], [0.9, 0.05, 0.07, 0.15]], colors: [purple]}
         back: {subject: A great egret, text: [Garça]}
         history: >-
           A great egret, common in wetlands throughout Brazil, wades across the violet back. Fives changed hands
@@ -1059,7 +1145,7 @@ series:
         words: [DEZ REAIS]
         pick: '245'
         estimates: {VF: 3, UNC: 8}
-        front: {numerals: [[0.2, 0.2, 0.25, 0.52], top-right], colors: [red, pink]}
+        front: {numerals: [[0.21, 0.19, 0.22, 0.49], [0.88, 0.05, 0.07, 0.17]], colors: [red, pink]}
         back: {subject: A green-winged macaw, text: [Arara]}
         history: >-
           The macaw stands for the birds of the Amazon. In 1994 this note was worth more than ten United States dollars,
@@ -1131,11 +1217,11 @@ series:
             - PEDRO ÁLVARES CABRAL
             - MINISTRO DA FAZENDA
             - PRESIDENTE DO BANCO CENTRAL DO BRASIL
-          numerals: [[0.82, 0.26, 0.15, 0.31]]
-          name_at: [[0.33, 0.06, 0.49, 0.11]]
+          numerals: [[0.84, 0.29, 0.11, 0.24]]
+          name_at: [[0.24, 0.07, 0.51, 0.08]]
           colors: [blue, orange]
         back: {subject: A map made of Brazilian faces}
-        serial: {masks: ['@ ########## @'], regions: [bottom-right], copies: 1}
+        serial: {masks: ['@ ########## @'], regions: [[0.72, 0.86, 0.23, 0.07]], copies: 1}
         features:
           - id: clear-window
             check: Look through the window, which holds a red filter. Its edge has no seam.

@@ -53,8 +53,20 @@ series:
         printer: american-bank-note
         pick: '150'
         estimates: {VF: 0.6, UNC: 2.5}
-        front: {subject: The Marquis of Tamandaré, text: [MARQUÊS DE TAMANDARÉ], colors: [blue]}
+        front:
+          subject: The Marquis of Tamandaré
+          text: [MARQUÊS DE TAMANDARÉ]
+          colors: [blue]
+          numerals:
+            - [0.28, 0.42, 0.04, 0.19]
+            - [0.68, 0.42, 0.04, 0.19]
+            - [0.06, 0.12, 0.03, 0.11]
+            - [0.92, 0.12, 0.03, 0.11]
+            - [0.06, 0.79, 0.03, 0.11]
+            - [0.92, 0.79, 0.03, 0.11]
+          name_at: [[0.15, 0.06, 0.7, 0.07]]
         back: {subject: The Naval School in Rio de Janeiro, text: [ESCOLA NAVAL]}
+        serial: {masks: ['######'], regions: [[0.1, 0.67, 0.14, 0.07], [0.73, 0.24, 0.13, 0.07]], copies: 2}
         history: >-
           The Marquis of Tamandaré went to sea as a boy in the war of independence and became the patron of the
           Brazilian navy. The back shows its academy on Villegagnon Island in Guanabara Bay.
@@ -64,8 +76,20 @@ series:
         years: [1944, 1958]
         pick: '151'
         estimates: {VF: 0.6, UNC: 2.5}
-        front: {subject: The Duke of Caxias, text: [DUQUE DE CAXIAS], colors: [blue, teal]}
+        front:
+          subject: The Duke of Caxias
+          text: [DUQUE DE CAXIAS]
+          colors: [blue, teal]
+          numerals:
+            - [0.28, 0.42, 0.05, 0.18]
+            - [0.68, 0.42, 0.05, 0.18]
+            - [0.05, 0.1, 0.04, 0.11]
+            - [0.92, 0.1, 0.04, 0.11]
+            - [0.05, 0.79, 0.04, 0.11]
+            - [0.92, 0.79, 0.04, 0.11]
+          name_at: [[0.15, 0.05, 0.7, 0.07]]
         back: {subject: The military academy at Resende, text: [ESCOLA MILITAR DE REZENDE], colors: [orange, yellow]}
+        serial: {masks: ['######'], regions: [[0.09, 0.64, 0.13, 0.07], [0.76, 0.28, 0.12, 0.07]], copies: 2}
         history: >-
           The army's answer to the naval one-cruzeiro note shows the Duke of Caxias, the empire's foremost general, and
           the officers' academy opened at Resende in 1944. Its orange back makes it easy to recognize.
@@ -76,8 +100,20 @@ series:
         printer: de-la-rue
         pick: '176'
         estimates: {VF: 0.6, UNC: 2.5}
-        front: {subject: The Baron of Rio Branco, text: [BARÃO DO RIO BRANCO], colors: [brown, olive]}
+        front:
+          subject: The Baron of Rio Branco
+          text: [BARÃO DO RIO BRANCO]
+          colors: [brown, olive]
+          numerals:
+            - [0.28, 0.42, 0.06, 0.18]
+            - [0.67, 0.42, 0.05, 0.18]
+            - [0.05, 0.11, 0.04, 0.1]
+            - [0.92, 0.11, 0.04, 0.1]
+            - [0.05, 0.79, 0.03, 0.1]
+            - [0.92, 0.79, 0.03, 0.1]
+          name_at: [[0.16, 0.05, 0.68, 0.08]]
         back: {subject: The conquest of the Amazon}
+        serial: {masks: ['######'], regions: [[0.08, 0.61, 0.13, 0.07], [0.74, 0.27, 0.13, 0.08]], copies: 2}
         history: >-
           As foreign minister from 1902 to 1912, Rio Branco gained Acre and fixed frontiers with nearly every neighbor
           without a war. The back shows Antônio Parreiras's painting of the Portuguese claiming the Amazon.

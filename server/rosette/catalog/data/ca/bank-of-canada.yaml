@@ -423,8 +423,23 @@ series:
         printer: british-american-bank-note
         pick: '86'
         estimates: {VF: 2.5, UNC: 9}
-        front: {subject: Elizabeth II, text: [OTTAWA 1974], colors: [brown, red]}
+        front:
+          subject: Elizabeth II
+          text: [OTTAWA 1974]
+          colors: [brown, red]
+          numerals:
+            - [0.44, 0.22, 0.06, 0.19]
+            - [0.06, 0.1, 0.05, 0.14]
+            - [0.9, 0.13, 0.05, 0.13]
+            - [0.06, 0.73, 0.05, 0.13]
+            - [0.9, 0.77, 0.05, 0.14]
+          name_at: [[0.16, 0.07, 0.66, 0.07], [0.3, 0.51, 0.38, 0.16]]
         back: {subject: Inuit hunters preparing their boats}
+        serial:
+          masks: ['@@ #######', '@@@ #######', '*@@ #######']
+          replacement: ['*@@ #######', '@@X #######']
+          regions: [[0.22, 0.18, 0.2, 0.07], [0.55, 0.18, 0.2, 0.07]]
+          copies: 2
         history: >-
           Joseph Idlout and his relatives ready their kayaks for a hunt near Pond Inlet on Baffin Island. The engraving
           follows a photograph by the filmmaker Doug Wilkinson, and is among the best loved on Canadian money.
@@ -435,8 +450,23 @@ series:
         printer: canadian-bank-note
         pick: '87'
         estimates: {VF: 7, UNC: 30}
-        front: {subject: Wilfrid Laurier, text: [OTTAWA 1972], colors: [blue]}
+        front:
+          subject: Wilfrid Laurier
+          text: [OTTAWA 1972]
+          colors: [blue]
+          numerals:
+            - [0.43, 0.23, 0.07, 0.18]
+            - [0.06, 0.11, 0.05, 0.12]
+            - [0.88, 0.1, 0.06, 0.15]
+            - [0.05, 0.76, 0.05, 0.15]
+            - [0.88, 0.77, 0.04, 0.13]
+          name_at: [[0.18, 0.05, 0.66, 0.07], [0.3, 0.51, 0.37, 0.16]]
         back: {subject: A salmon seiner in Johnstone Strait}
+        serial:
+          masks: ['@@ #######', '@@@ #######', '*@@ #######']
+          replacement: ['*@@ #######', '@@X #######']
+          regions: [[0.21, 0.15, 0.18, 0.07], [0.54, 0.15, 0.18, 0.07]]
+          copies: 2
         history: >-
           Wilfrid Laurier, the first French-speaking prime minister, made his debut on the five with this note. The
           seiner BCP 45, shown fishing off Vancouver Island, is now preserved in a museum at Campbell River.
@@ -447,7 +477,17 @@ series:
         printer: canadian-bank-note
         pick: '92'
         estimates: {VF: 7, UNC: 28}
-        front: {subject: Wilfrid Laurier, text: [OTTAWA 1979], colors: [blue]}
+        front:
+          subject: Wilfrid Laurier
+          text: [OTTAWA 1979]
+          colors: [blue]
+          numerals:
+            - [0.43, 0.23, 0.07, 0.18]
+            - [0.06, 0.11, 0.05, 0.12]
+            - [0.88, 0.1, 0.06, 0.15]
+            - [0.05, 0.76, 0.05, 0.15]
+            - [0.88, 0.77, 0.04, 0.13]
+          name_at: [[0.18, 0.05, 0.66, 0.07], [0.3, 0.51, 0.37, 0.16]]
         back: {subject: A salmon seiner in Johnstone Strait}
         serial: {masks: ['###########'], side: back, regions: [bottom-left, bottom-right], copies: 2}
         history: >-
@@ -991,9 +1031,10 @@ series:
         front:
           subject: Viola Desmond and a map of Halifax
           text: [Viola Desmond]
-          numerals: [[0.04, 0.03, 0.42, 0.17], bottom-right]
+          numerals: [[0.07, 0.03, 0.32, 0.15], [0.78, 0.92, 0.13, 0.06]]
           colors: [purple]
           is_vertical: true
+          name_at: [[0.51, 0.02, 0.39, 0.04], [0.43, 0.87, 0.49, 0.02]]
         back:
           subject: The Canadian Museum for Human Rights
           text: [Canadian Museum for Human Rights, Musée canadien pour les droits de la personne, CANADA]

@@ -47,8 +47,17 @@ series:
         words: [MEDIO ESCUDO, CINCUENTA CENTESIMOS DE ESCUDO]
         pick: '134A'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Bernardo O'Higgins, colors: [blue]}
+        front:
+          subject: Bernardo O'Higgins
+          colors: [blue]
+          numerals:
+            - [0.02, 0.05, 0.05, 0.18]
+            - [0.92, 0.05, 0.05, 0.18]
+            - [0.02, 0.82, 0.09, 0.13]
+            - [0.88, 0.82, 0.09, 0.13]
+          name_at: [[0.21, 0.12, 0.55, 0.12]]
         back: {subject: The arrival of Diego de Almagro}
+        serial: {masks: ['#######', '######'], regions: [[0.13, 0.31, 0.1, 0.07], [0.77, 0.31, 0.1, 0.07]], copies: 2}
         history: >-
           Bernardo O'Higgins, son of an Irish-born viceroy, led Chile to independence. The back shows the first Spanish
           expedition reaching the country in 1536 after a terrible crossing of the Andes. Half-unit notes are unusual.
@@ -57,8 +66,17 @@ series:
         words: [UN ESCUDO]
         pick: '136'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Arturo Prat, colors: [brown, purple]}
+        front:
+          subject: Arturo Prat
+          colors: [brown, purple]
+          numerals:
+            - [0.04, 0.06, 0.04, 0.14]
+            - [0.93, 0.06, 0.03, 0.14]
+            - [0.04, 0.75, 0.04, 0.16]
+            - [0.93, 0.75, 0.03, 0.16]
+          name_at: [[0.19, 0.06, 0.61, 0.08]]
         back: {subject: The founding of Santiago}
+        serial: {masks: ['#######', '######'], regions: [[0.13, 0.31, 0.12, 0.07], [0.74, 0.31, 0.12, 0.07]], copies: 2}
         history: >-
           Pedro de Valdivia founds Santiago at the foot of the Santa Lucía hill in 1541. The naval hero Arturo Prat, on
           the front, has appeared on Chilean money under three successive currencies.
@@ -67,8 +85,17 @@ series:
         words: [CINCO ESCUDOS]
         pick: '138'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Manuel Bulnes, colors: [red, yellow]}
+        front:
+          subject: Manuel Bulnes
+          colors: [red, yellow]
+          numerals:
+            - [0.05, 0.13, 0.04, 0.12]
+            - [0.9, 0.13, 0.04, 0.12]
+            - [0.05, 0.76, 0.04, 0.12]
+            - [0.9, 0.76, 0.04, 0.12]
+          name_at: [[0.24, 0.13, 0.52, 0.08]]
         back: {subject: The battle of Rancagua}
+        serial: {masks: ['#######', '######'], regions: [[0.16, 0.32, 0.11, 0.07], [0.72, 0.32, 0.12, 0.07]], copies: 2}
         history: >-
           General Manuel Bulnes, president in the 1840s, claimed the Strait of Magellan for Chile. The back shows
           O'Higgins cutting his way out of besieged Rancagua in 1814, a defeat remembered for its heroism.
@@ -77,7 +104,11 @@ series:
         words: [DIEZ ESCUDOS]
         pick: '143'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: José Manuel Balmaceda, colors: [brown, gray]}
+        front:
+          subject: José Manuel Balmaceda
+          colors: [brown, gray]
+          numerals: [[0.05, 0.1, 0.07, 0.12], [0.9, 0.1, 0.06, 0.12], [0.04, 0.71, 0.1, 0.18], [0.89, 0.76, 0.06, 0.12]]
+          name_at: [[0.16, 0.11, 0.42, 0.08], [0.27, 0.2, 0.21, 0.08]]
         back: {subject: The embrace of Maipú}
         history: >-
           President Balmaceda lost a civil war against Congress in 1891 and shot himself. On the back San Martín greets
@@ -87,8 +118,13 @@ series:
         words: [CINCUENTA ESCUDOS]
         pick: '140'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Arturo Alessandri, colors: [green]}
+        front:
+          subject: Arturo Alessandri
+          colors: [green]
+          numerals: [[0.05, 0.1, 0.07, 0.12], [0.9, 0.1, 0.07, 0.12], [0.05, 0.76, 0.07, 0.14], [0.9, 0.76, 0.07, 0.14]]
+          name_at: [[0.25, 0.16, 0.51, 0.12]]
         back: {subject: The central bank building}
+        serial: {masks: ['#######', '######'], regions: [[0.17, 0.37, 0.13, 0.07], [0.7, 0.37, 0.13, 0.07]], copies: 2}
         history: >-
           Arturo Alessandri, the Lion of Tarapacá, gave Chile its constitution of 1925 and founded the central bank
           shown on the back. His son Jorge was president when this note was first issued.
@@ -97,8 +133,17 @@ series:
         words: [CIEN ESCUDOS]
         pick: '141'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Manuel Rengifo, colors: [blue, gray]}
+        front:
+          subject: Manuel Rengifo
+          colors: [blue, gray]
+          numerals:
+            - [0.03, 0.1, 0.09, 0.13]
+            - [0.86, 0.1, 0.09, 0.13]
+            - [0.03, 0.77, 0.09, 0.14]
+            - [0.86, 0.77, 0.09, 0.14]
+          name_at: [[0.24, 0.16, 0.52, 0.12]]
         back: {subject: The liberating fleet}
+        serial: {masks: ['#######', '######'], regions: [[0.1, 0.31, 0.13, 0.07], [0.77, 0.31, 0.13, 0.07]], copies: 2}
         history: >-
           Manuel Rengifo was the finance minister who balanced the young republic's budget in the 1830s. The sailing
           ships on the back are the first national squadron, which won control of the Pacific coast from Spain.
@@ -108,8 +153,13 @@ series:
         years: [1971, 1975]
         pick: '146'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: José Miguel Carrera, colors: [purple]}
+        front:
+          subject: José Miguel Carrera
+          colors: [purple]
+          numerals: [[0.04, 0.08, 0.08, 0.11], [0.86, 0.06, 0.11, 0.11], [0.86, 0.7, 0.12, 0.18]]
+          name_at: [[0.35, 0.07, 0.32, 0.08], [0.42, 0.15, 0.18, 0.08]]
         back: {subject: The Carrera family house}
+        serial: {masks: ['#######', '######'], regions: [[0.19, 0.05, 0.12, 0.07], [0.71, 0.05, 0.11, 0.07]], copies: 2}
         history: >-
           José Miguel Carrera, a dashing hussar, headed Chile's first independent government and became the bitter rival
           of O'Higgins. His thousand dates from the years of queues and black markets around the coup of 1973.
@@ -180,8 +230,16 @@ series:
         tender: withdrawn
         pick: '149'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: José Miguel Carrera, numerals: [top-left, top-right, bottom-left], colors: [green, gray]}
+        front:
+          subject: José Miguel Carrera
+          numerals: [[0.06, 0.09, 0.06, 0.13], [0.89, 0.11, 0.05, 0.11], [0.05, 0.7, 0.07, 0.15]]
+          colors: [green, gray]
+          name_at: [[0.32, 0.1, 0.32, 0.07], [0.39, 0.18, 0.18, 0.07]]
         back: {subject: The Carrera family house}
+        serial:
+          masks: ['@@ #######', '@ #######', '#######']
+          copies: 2
+          regions: [[0.04, 0.25, 0.12, 0.06], [0.8, 0.82, 0.12, 0.07]]
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -197,8 +255,16 @@ series:
         tender: withdrawn
         pick: '150'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: Bernardo O'Higgins, numerals: [top-left, top-right, bottom-left], colors: [red, orange]}
+        front:
+          subject: Bernardo O'Higgins
+          numerals: [[0.06, 0.06, 0.11, 0.11], [0.9, 0.1, 0.06, 0.13], [0.08, 0.82, 0.1, 0.11]]
+          colors: [red, orange]
+          name_at: [[0.29, 0.1, 0.4, 0.08]]
         back: {subject: The battle of Rancagua}
+        serial:
+          masks: ['@@ #######', '@ #######', '#######']
+          copies: 2
+          regions: [[0.05, 0.21, 0.11, 0.07], [0.84, 0.86, 0.12, 0.07]]
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -239,13 +305,13 @@ series:
         estimates: {VF: 1.5, UNC: 6}
         front:
           subject: Pedro de Valdivia
-          numerals: [top-right, bottom-left]
-          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          numerals: [[0.84, 0.1, 0.12, 0.12], [0.04, 0.76, 0.11, 0.11]]
+          name_at: [[0.23, 0.13, 0.36, 0.1]]
           colors: [purple, brown]
         back: {subject: The founding of Santiago}
         serial:
           masks: ['@@ #######', '@ #######', '#######']
-          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          regions: [[0.04, 0.05, 0.17, 0.07], [0.82, 0.47, 0.14, 0.06]]
           copies: 2
         history: >-
           The conquistador Pedro de Valdivia founded Santiago in 1541, a scene shown on the back after Pedro Lira's
@@ -259,13 +325,13 @@ series:
         front:
           subject: Ignacio Carrera Pinto
           text: [IGNACIO CARRERA PINTO]
-          numerals: [top-right, bottom-left]
-          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          numerals: [[0.84, 0.06, 0.13, 0.13], [0.07, 0.71, 0.14, 0.14]]
+          name_at: [[0.28, 0.06, 0.31, 0.09], [0.39, 0.16, 0.1, 0.08]]
           colors: [green]
         back: {subject: The monument to the heroes of La Concepción}
         serial:
           masks: ['@@ #######', '@ #######', '#######']
-          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          regions: [[0.06, 0.07, 0.16, 0.07], [0.82, 0.49, 0.14, 0.07]]
           copies: 2
         history: >-
           Captain Ignacio Carrera Pinto died with all his seventy-six men at La Concepción in Peru in 1882, refusing to
@@ -281,13 +347,13 @@ series:
         front:
           subject: Manuel Rodríguez
           text: [MANUEL RODRIGUEZ]
-          numerals: [top-right, bottom-left]
-          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          numerals: [[0.85, 0.06, 0.14, 0.13], [0.04, 0.79, 0.22, 0.15]]
+          name_at: [[0.07, 0.03, 0.53, 0.1]]
           colors: [purple]
         back: {subject: 'The church of Los Dominicos, Santiago'}
         serial:
           masks: ['@@ #######', '@ #######', '#######']
-          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          regions: [[0.05, 0.18, 0.16, 0.08], [0.82, 0.51, 0.14, 0.07]]
           copies: 2
         features:
           - {id: clear-window}
@@ -304,13 +370,13 @@ series:
         front:
           subject: Manuel Rodríguez
           text: [MANUEL RODRIGUEZ]
-          numerals: [top-right, bottom-left]
-          name_at: [[0.06, 0.03, 0.56, 0.22]]
+          numerals: [[0.85, 0.06, 0.14, 0.13], [0.04, 0.79, 0.22, 0.15]]
+          name_at: [[0.07, 0.03, 0.53, 0.1]]
           colors: [purple]
         back: {subject: 'The church of Los Dominicos, Santiago'}
         serial:
           masks: ['@@ #######', '@ #######', '#######']
-          regions: [[0.03, 0.04, 0.21, 0.24], [0.79, 0.44, 0.2, 0.16]]
+          regions: [[0.05, 0.18, 0.16, 0.08], [0.82, 0.51, 0.14, 0.07]]
           copies: 2
         features:
           - {id: security-thread, side: front, at: [0.53, 0.5]}
@@ -327,8 +393,8 @@ series:
         front:
           subject: Gabriela Mistral
           text: [GABRIELA MISTRAL]
-          numerals: [[0.27, 0.08, 0.28, 0.2], bottom-right]
-          name_at: [[0.01, 0.04, 0.08, 0.92]]
+          numerals: [[0.29, 0.13, 0.28, 0.16], [0.83, 0.79, 0.1, 0.09]]
+          name_at: [[0.02, 0.03, 0.05, 0.91]]
           colors: [red, pink]
         back: {subject: Allegorical figures from the Nobel medal}
         history: >-
@@ -391,8 +457,9 @@ series:
         front:
           subject: Ignacio Carrera Pinto
           text: [IGNACIO CARRERA PINTO]
-          numerals: [[0.05, 0.03, 0.28, 0.21], [0.73, 0.78, 0.25, 0.19]]
+          numerals: [[0.08, 0.04, 0.27, 0.17], [0.74, 0.81, 0.23, 0.14]]
           colors: [green]
+          name_at: [[0.16, 0.87, 0.56, 0.08]]
         back: {subject: Guanacos at Torres del Paine, text: [TORRES DEL PAINE]}
         features:
           - id: clear-window
@@ -413,8 +480,9 @@ series:
         front:
           subject: Manuel Rodríguez
           text: [MANUEL RODRÍGUEZ]
-          numerals: [[0.05, 0.03, 0.28, 0.21], [0.73, 0.78, 0.25, 0.19]]
+          numerals: [[0.06, 0.05, 0.28, 0.17], [0.73, 0.81, 0.24, 0.15]]
           colors: [purple]
+          name_at: [[0.15, 0.87, 0.55, 0.08]]
         back: {subject: The Nalcas reserve and a slender-billed parakeet, text: [RESERVA NACIONAL NALCAS]}
         features:
           - id: clear-window
@@ -456,8 +524,9 @@ series:
         front:
           subject: Arturo Prat
           text: [ARTURO PRAT]
-          numerals: [[0.05, 0.03, 0.35, 0.21], [0.67, 0.78, 0.31, 0.19]]
+          numerals: [[0.06, 0.04, 0.29, 0.17], [0.71, 0.81, 0.26, 0.15]]
           colors: [blue]
+          name_at: [[0.14, 0.87, 0.56, 0.08]]
         back: {subject: A condor over Alberto de Agostini park, text: [ALBERTO DE AGOSTINI]}
         features:
           - id: watermark
@@ -519,7 +588,17 @@ series:
         words: [CINCO PESOS]
         pick: '119'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Bernardo O'Higgins, text: [MEDIO CONDOR], colors: [blue]}
+        front:
+          subject: Bernardo O'Higgins
+          text: [MEDIO CONDOR]
+          colors: [blue]
+          numerals:
+            - [0.05, 0.08, 0.05, 0.11]
+            - [0.9, 0.08, 0.06, 0.11]
+            - [0.05, 0.81, 0.05, 0.11]
+            - [0.9, 0.81, 0.06, 0.11]
+          name_at: [[0.25, 0.08, 0.51, 0.09]]
+        serial: {masks: ['######'], regions: [[0.05, 0.56, 0.1, 0.06], [0.87, 0.56, 0.1, 0.06]], copies: 2}
         history: >-
           Bernardo O'Higgins, son of an Irish-born viceroy of Peru, led Chile to independence and governed it until
           1823. His blue half condor bought almost nothing by the end, and unused bundles survive in quantity.
@@ -528,7 +607,17 @@ series:
         words: [DIEZ PESOS]
         pick: '120'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Manuel Bulnes, text: [UN CONDOR], colors: [brown, red]}
+        front:
+          subject: Manuel Bulnes
+          text: [UN CONDOR]
+          colors: [brown, red]
+          numerals:
+            - [0.05, 0.08, 0.07, 0.17]
+            - [0.87, 0.08, 0.08, 0.17]
+            - [0.05, 0.76, 0.07, 0.17]
+            - [0.87, 0.76, 0.08, 0.17]
+          name_at: [[0.15, 0.09, 0.7, 0.12]]
+        serial: {masks: ['######'], regions: [[0.04, 0.54, 0.1, 0.07], [0.87, 0.54, 0.1, 0.07]], copies: 2}
         history: >-
           General Manuel Bulnes won the battle of Yungay in 1839 and then served ten years as president, during which
           the University of Chile was founded. His note equals exactly one condor.
@@ -540,8 +629,10 @@ series:
         front:
           subject: Aníbal Pinto
           text: [CINCO CONDORES]
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.42, 0.38, 0.17, 0.27]]
+          numerals: [[0.43, 0.44, 0.13, 0.21], [0.03, 0.11, 0.07, 0.14], [0.9, 0.11, 0.07, 0.14]]
           colors: [green]
+          name_at: [[0.3, 0.18, 0.39, 0.08], [0.39, 0.28, 0.22, 0.08]]
+        serial: {masks: ['######'], regions: [[0.08, 0.48, 0.1, 0.07], [0.84, 0.48, 0.1, 0.07]], copies: 2}
         history: >-
           Aníbal Pinto was president when the War of the Pacific began in 1879. His green fifty is often found with a
           red overprint on the back that revalued it as five centésimos.
@@ -553,8 +644,15 @@ series:
         front:
           subject: Arturo Prat
           text: [DIEZ CONDORES]
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.4, 0.38, 0.19, 0.27]]
+          numerals:
+            - [0.41, 0.41, 0.16, 0.21]
+            - [0.04, 0.1, 0.07, 0.15]
+            - [0.88, 0.1, 0.07, 0.15]
+            - [0.04, 0.77, 0.07, 0.13]
+            - [0.88, 0.77, 0.07, 0.13]
           colors: [red]
+          name_at: [[0.3, 0.16, 0.39, 0.09], [0.39, 0.26, 0.21, 0.08]]
+        serial: {masks: ['######'], regions: [[0.09, 0.48, 0.09, 0.07], [0.82, 0.49, 0.1, 0.07]], copies: 2}
         history: >-
           Captain Arturo Prat died boarding the Peruvian ironclad Huáscar at Iquique in 1879. He has appeared on Chilean
           notes in three successive currencies, and this bright red hundred is among the cheapest of them.

@@ -44,12 +44,13 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: Simón Bolívar and Francisco de Paula Santander
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.45, 0.48, 0.1, 0.22]]
+          numerals: [[0.48, 0.52, 0.04, 0.17], [0.05, 0.76, 0.03, 0.15], [0.92, 0.76, 0.04, 0.15]]
           colors: [blue]
+          name_at: [[0.26, 0.09, 0.46, 0.1]]
         back: {subject: A condor and Tequendama Falls, numerals: [left, right]}
         serial:
           masks: ['########', '#########', '##########']
-          regions: [[0.72, 0.08, 0.2, 0.12], [0.11, 0.86, 0.23, 0.11]]
+          regions: [[0.74, 0.11, 0.16, 0.06], [0.13, 0.86, 0.19, 0.07]]
           copies: 2
         history: >-
           Bolívar and Santander, allies in war and rivals in peace, share the first note made at the bank's own printing
@@ -62,8 +63,13 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: Policarpa Salavarrieta
-          numerals: [top-left, top-right, bottom-left, bottom-right, center]
+          numerals:
+            - [0.06, 0.08, 0.04, 0.12]
+            - [0.91, 0.07, 0.04, 0.12]
+            - [0.03, 0.81, 0.04, 0.12]
+            - [0.89, 0.78, 0.05, 0.13]
           colors: [purple]
+          name_at: [[0.32, 0.06, 0.37, 0.08]]
         back:
           subject: The golden Muisca raft
           text: [MUSEO DEL ORO]
@@ -71,7 +77,7 @@ series:
           colors: [brown]
         serial:
           masks: ['########', '#########', '##########']
-          regions: [[0.68, 0.13, 0.22, 0.12], [0.36, 0.58, 0.22, 0.13]]
+          regions: [[0.7, 0.13, 0.18, 0.07], [0.38, 0.59, 0.17, 0.08]]
           copies: 2
         history: >-
           The golden raft on the back, found in a cave in 1969, depicts the Muisca ceremony behind the legend of El
@@ -84,12 +90,13 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: José María Córdova and a condor
-          numerals: [top-right, bottom-left, bottom-right]
+          numerals: [[0.07, 0.62, 0.07, 0.16], [0.92, 0.11, 0.04, 0.12], [0.93, 0.82, 0.03, 0.11]]
           colors: [green]
+          name_at: [[0.24, 0.05, 0.38, 0.07]]
         back: {subject: 'The fortress of San Felipe, Cartagena'}
         serial:
           masks: ['########', '#########', '##########']
-          regions: [[0.03, 0.23, 0.24, 0.12], [0.45, 0.46, 0.23, 0.12]]
+          regions: [[0.05, 0.25, 0.2, 0.06], [0.46, 0.48, 0.17, 0.07]]
           copies: 2
         history: >-
           José María Córdova led the decisive charge at Ayacucho when he was twenty-five. The back shows the massive
@@ -102,12 +109,13 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: Antonio Nariño and a condor
-          numerals: [top-left, top-right, [0.77, 0.62, 0.15, 0.24]]
+          numerals: [[0.05, 0.06, 0.07, 0.14], [0.9, 0.06, 0.07, 0.14], [0.8, 0.66, 0.09, 0.21]]
           colors: [purple, green]
+          name_at: [[0.4, 0.08, 0.38, 0.08]]
         back: {subject: Statues at San Agustín, numerals: [left, right], colors: [blue, red]}
         serial:
           masks: ['########', '#########', '##########']
-          regions: [[0.71, 0.19, 0.23, 0.13], [0.31, 0.56, 0.22, 0.12]]
+          regions: [[0.73, 0.22, 0.2, 0.07], [0.34, 0.59, 0.16, 0.07]]
           copies: 2
         history: >-
           Antonio Nariño was imprisoned for translating and printing the French Declaration of the Rights of Man. The
@@ -142,12 +150,17 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: Camilo Torres
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.38, 0.25, 0.12, 0.16]]
+          numerals:
+            - [0.39, 0.31, 0.1, 0.12]
+            - [0.08, 0.1, 0.06, 0.09]
+            - [0.89, 0.11, 0.06, 0.09]
+            - [0.07, 0.81, 0.07, 0.09]
           colors: [purple]
+          name_at: [[0.18, 0.1, 0.47, 0.09]]
         back: {subject: Colombian orchids}
         serial:
           masks: ['########', '#########', '##########']
-          regions: [[0.5, 0.18, 0.22, 0.12], [0.11, 0.68, 0.21, 0.12]]
+          regions: [[0.5, 0.21, 0.2, 0.07], [0.13, 0.68, 0.15, 0.06]]
           copies: 2
         features:
           - id: watermark
@@ -163,8 +176,16 @@ series:
         years: [1983, 1991]
         pick: '426'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Antonio Nariño, colors: [purple, orange]}
+        front:
+          subject: Antonio Nariño
+          colors: [red, orange]
+          numerals: [[0.04, 0.08, 0.09, 0.09], [0.04, 0.75, 0.13, 0.1], [0.83, 0.75, 0.13, 0.1]]
+          name_at: [[0.39, 0.07, 0.18, 0.07], [0.39, 0.14, 0.33, 0.07]]
         back: {subject: Villa de Leyva and a printing press}
+        serial:
+          masks: ['########', '#########', '##########']
+          copies: 2
+          regions: [[0.8, 0.07, 0.14, 0.08], [0.29, 0.87, 0.19, 0.08]]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
         history: >-
@@ -222,12 +243,13 @@ series:
         estimates: {VF: 3, UNC: 12}
         front:
           subject: Simón Bolívar and a church
-          numerals: [top-right, bottom-left, bottom-right, [0.31, 0.17, 0.19, 0.15]]
+          numerals: [[0.31, 0.19, 0.18, 0.13], [0.87, 0.09, 0.11, 0.1], [0.04, 0.8, 0.12, 0.1], [0.83, 0.8, 0.11, 0.1]]
           colors: [green, gray]
+          name_at: [[0.1, 0.1, 0.46, 0.08]]
         back: {subject: A coffee picker}
         serial:
           masks: ['########', '#########', '##########']
-          regions: [[0.72, 0.22, 0.2, 0.12], [0.1, 0.6, 0.23, 0.12]]
+          regions: [[0.73, 0.24, 0.16, 0.07], [0.11, 0.63, 0.19, 0.07]]
           copies: 2
         features:
           - {id: watermark}
@@ -328,14 +350,14 @@ series:
         estimates: {VF: 1.5, UNC: 6}
         front:
           subject: Simón Bolívar
-          numerals: [top-left, bottom-left, bottom-right]
-          name_at: [[0.36, 0.05, 0.4, 0.19]]
+          numerals: [[0.06, 0.12, 0.12, 0.07], [0.71, 0.77, 0.2, 0.13], [0.05, 0.81, 0.14, 0.08]]
+          name_at: [[0.4, 0.09, 0.13, 0.07], [0.4, 0.16, 0.35, 0.07]]
           colors: [blue, teal]
         back: {subject: The monument to the lancers of Vargas Swamp}
         serial:
           masks: ['########', '#########', '######## *']
           replacement: ['######## *']
-          regions: [[0.7, 0.23, 0.22, 0.12], [0.2, 0.86, 0.24, 0.12]]
+          regions: [[0.75, 0.27, 0.15, 0.07], [0.23, 0.9, 0.19, 0.07]]
           copies: 2
         features:
           - {id: watermark, side: front, at: [0.77, 0.56]}
@@ -363,14 +385,14 @@ series:
         estimates: {VF: 4, UNC: 14}
         front:
           subject: Rafael Núñez
-          numerals: [[0.03, 0.68, 0.26, 0.22], top-left, bottom-right]
-          name_at: [[0.34, 0.06, 0.38, 0.18]]
+          numerals: [[0.05, 0.71, 0.23, 0.15], [0.05, 0.11, 0.11, 0.07], [0.79, 0.77, 0.15, 0.1]]
+          name_at: [[0.37, 0.09, 0.14, 0.07], [0.37, 0.16, 0.35, 0.07]]
           colors: [purple, brown]
         back: {subject: A statue of Miguel Antonio Caro, numerals: [top-left, bottom-left, bottom-right]}
         serial:
           masks: ['########', '#########', '######## *']
           replacement: ['######## *']
-          regions: [[0.73, 0.12, 0.19, 0.12], [0.24, 0.88, 0.22, 0.11]]
+          regions: [[0.75, 0.15, 0.14, 0.07], [0.26, 0.9, 0.19, 0.07]]
           copies: 2
         features:
           - {id: watermark, side: front, at: [0.82, 0.52]}
@@ -429,13 +451,14 @@ series:
         front:
           subject: Jorge Eliécer Gaitán and a crowd
           text: [JORGE ELIÉCER GAITÁN, MIL PESOS]
-          numerals: [[0.03, 0.05, 0.21, 0.21], bottom-right]
+          numerals: [[0.04, 0.07, 0.2, 0.17], [0.84, 0.83, 0.14, 0.12]]
           colors: [orange]
+          name_at: [[0.94, 0.13, 0.03, 0.68]]
         back:
           subject: Gaitán saluting his followers
           text: [COLOMBIA, 'YO NO SOY UN HOMBRE, SOY UN PUEBLO', EL PUEBLO ES SUPERIOR A SUS DIRIGENTES]
           numerals: [[0.03, 0.05, 0.22, 0.2], bottom-right]
-        serial: {masks: ['########'], regions: [[0.62, 0.03, 0.23, 0.13], [0.07, 0.7, 0.21, 0.12]], copies: 2}
+        serial: {masks: ['########'], regions: [[0.64, 0.06, 0.2, 0.08], [0.09, 0.74, 0.15, 0.07]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -458,8 +481,9 @@ series:
         front:
           subject: Francisco de Paula Santander
           text: [FRANCISCO DE PAULA SANTANDER]
-          numerals: [[0.2, 0.04, 0.26, 0.22], bottom-right]
+          numerals: [[0.21, 0.07, 0.23, 0.18], [0.94, 0.58, 0.04, 0.26]]
           colors: [green, brown]
+          name_at: [[0.07, 0.32, 0.03, 0.63]]
         back: {subject: The doorway of the Bogotá mint, text: [CASA DE MONEDA], numerals: [bottom-left, top-right]}
         serial: {masks: ['########'], side: back, regions: [top-left, [0.52, 0.66, 0.28, 0.16]], copies: 2}
         features:
@@ -481,11 +505,11 @@ series:
         front:
           subject: José Asunción Silva
           text: [JOSÉ ASUNCIÓN SILVA]
-          numerals: [top-left, [0.56, 0.76, 0.24, 0.21]]
-          name_at: [[0.24, 0.02, 0.66, 0.13]]
+          numerals: [[0.02, 0.03, 0.18, 0.1], [0.58, 0.81, 0.21, 0.14]]
+          name_at: [[0.26, 0.03, 0.63, 0.11]]
           colors: [green]
         back: {subject: A woman on a moonlit avenue and an urn}
-        serial: {masks: ['########'], regions: [[0.76, 0.11, 0.22, 0.11], [0.28, 0.54, 0.2, 0.12]], copies: 2}
+        serial: {masks: ['########'], regions: [[0.78, 0.14, 0.19, 0.07], [0.3, 0.57, 0.16, 0.07]], copies: 2}
         history: >-
           The poet José Asunción Silva shot himself at thirty. The woman walking under the moon evokes his Nocturno,
           written after his sister's death, and the poem is engraved on the urn in microscopic letters.
@@ -497,10 +521,11 @@ series:
         front:
           subject: Policarpa Salavarrieta
           text: [POLICARPA SALAVARRIETA]
-          numerals: [[0.22, 0.02, 0.08, 0.34], bottom-right]
+          numerals: [[0.24, 0.06, 0.04, 0.28], [0.91, 0.49, 0.05, 0.42]]
           colors: [brown, red]
+          name_at: [[0.32, 0.08, 0.2, 0.07], [0.32, 0.15, 0.23, 0.07], [0.03, 0.66, 0.05, 0.28]]
         back: {subject: The town square of Guaduas, text: [GUADUAS]}
-        serial: {masks: ['########'], regions: [[0.77, 0.11, 0.19, 0.12], [0.31, 0.68, 0.23, 0.12]], copies: 2}
+        serial: {masks: ['########'], regions: [[0.79, 0.13, 0.15, 0.07], [0.33, 0.71, 0.19, 0.07]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -518,11 +543,11 @@ series:
         front:
           subject: Julio Garavito and the Moon
           text: [JULIO GARAVITO]
-          numerals: [[0.02, 0.76, 0.32, 0.18], bottom-right]
-          name_at: [[0.02, 0.04, 0.62, 0.13]]
+          numerals: [[0.04, 0.79, 0.28, 0.13], [0.92, 0.53, 0.05, 0.41]]
+          name_at: [[0.03, 0.05, 0.63, 0.11]]
           colors: [blue]
         back: {subject: The Earth seen from the Moon}
-        serial: {masks: ['########'], regions: [[0.05, 0.15, 0.22, 0.12], [0.58, 0.84, 0.19, 0.11]], copies: 2}
+        serial: {masks: ['########'], regions: [[0.06, 0.17, 0.19, 0.07], [0.6, 0.86, 0.15, 0.08]], copies: 2}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the hexagon change color.}
           - id: watermark
@@ -544,6 +569,7 @@ series:
           numerals: [top-right]
           colors: [purple, green]
           is_vertical: true
+          name_at: [[0.19, 0.91, 0.75, 0.06]]
         back: {subject: A rain tree and the El Paraíso estate, is_vertical: true}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color.}

@@ -201,7 +201,7 @@ series:
         estimates: {VF: 5, UNC: 10}
         front:
           subject: The Qanibay mosque
-          numerals: [top-right, bottom-left]
+          numerals: [[0.88, 0.09, 0.1, 0.14], [0.08, 0.73, 0.07, 0.07]]
           name_at: [[0.12, 0.07, 0.35, 0.15]]
           colors: [olive, purple, brown]
           words_at: [[0.19, 0.22, 0.21, 0.14]]

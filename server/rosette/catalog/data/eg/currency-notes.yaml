@@ -62,7 +62,11 @@ series:
         printer: egypt-postal-printing-house
         size: [96, 56]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: Queen Nefertiti}
+        front:
+          subject: Queen Nefertiti
+          numerals: [[0.08, 0.09, 0.04, 0.09], [0.9, 0.09, 0.04, 0.09]]
+          name_at: [[0.32, 0.12, 0.38, 0.15]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.19, 0.77, 0.18, 0.08], [0.6, 0.77, 0.17, 0.08]]}
         history: >-
           The redrawn five piastres was worth about one US cent when issued. Whole bundles went to dealers, and it is among the cheapest
           notes in the world.

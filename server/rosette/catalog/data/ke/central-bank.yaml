@@ -523,12 +523,12 @@ series:
       subject: The Kenyatta conference center and statue
       text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, LEGAL TENDER FOR]
       words_at: [[0.36, 0.66, 0.4, 0.14]]
-      name_at: [[0.36, 0.1, 0.4, 0.22]]
+      name_at: [[0.37, 0.11, 0.14, 0.11], [0.51, 0.1, 0.28, 0.24]]
     back:
       text: [CENTRAL BANK OF KENYA, BANKI KUU YA KENYA]
       words_at: [[0.29, 0.77, 0.27, 0.14]]
       name_at: [[0.03, 0.08, 0.41, 0.2]]
-    serial: {masks: ['@@ #######'], regions: [[0.72, 0.3, 0.24, 0.13], [0.24, 0.08, 0.07, 0.66]], copies: 2}
+    serial: {masks: ['@@ #######'], regions: [[0.73, 0.3, 0.21, 0.1], [0.26, 0.08, 0.03, 0.63]], copies: 2}
     features:
       - id: watermark
         check: Hold the note up to a light. The watermark shows a lion's head and the value.
@@ -562,7 +562,7 @@ series:
         size: [128, 64]
         pick: '53'
         estimates: {UNC: 2.5}
-        front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [purple]}
+        front: {numerals: [[0.7, 0.59, 0.25, 0.31], [0.03, 0.05, 0.07, 0.3]], colors: [purple]}
         back: {subject: 'Maize, tea and livestock', numerals: [[0.03, 0.62, 0.24, 0.26], top-right]}
         history: >-
           Grain, tea and cattle represent agriculture, the base of the economy. Kenya is the world's leading exporter of
@@ -573,7 +573,7 @@ series:
         size: [133, 67]
         pick: '54'
         estimates: {UNC: 4}
-        front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [blue]}
+        front: {numerals: [[0.67, 0.59, 0.28, 0.31], [0.03, 0.05, 0.08, 0.3]], colors: [blue]}
         back: {subject: 'Health care, schooling and athletics', numerals: [[0.03, 0.62, 0.24, 0.26], top-right]}
         history: >-
           A clinic, schoolchildren and runners share the back under the heading of social services. The athletes salute
@@ -584,7 +584,7 @@ series:
         size: [138, 68]
         pick: '55'
         estimates: {UNC: 8}
-        front: {numerals: [[0.66, 0.57, 0.32, 0.38], top-left], colors: [green]}
+        front: {numerals: [[0.67, 0.59, 0.28, 0.31], [0.02, 0.04, 0.08, 0.31]], colors: [green]}
         back: {subject: 'A lion, a safari and the coast', numerals: [[0.03, 0.62, 0.24, 0.26], top-right]}
         history: >-
           Tourism is the subject of the green note, with the wildlife and Indian Ocean beaches that draw visitors. The
@@ -595,7 +595,7 @@ series:
         size: [143, 70]
         pick: '56'
         estimates: {UNC: 14}
-        front: {numerals: [[0.57, 0.57, 0.41, 0.38], top-left], colors: [brown]}
+        front: {numerals: [[0.62, 0.6, 0.32, 0.31], [0.01, 0.06, 0.07, 0.31]], colors: [brown]}
         back: {subject: The Parliament buildings, numerals: [[0.03, 0.62, 0.32, 0.26], top-right]}
         history: >-
           Parliament represents governance on the highest value. This note was rushed into use in June 2019, since

@@ -413,10 +413,11 @@ series:
         front:
           subject: Emiliano Zapata and hands holding corn
           text: [EMILIANO ZAPATA]
-          numerals: [[0.02, 0.74, 0.14, 0.23], top-right]
+          numerals: [[0.02, 0.73, 0.1, 0.21]]
           colors: [green]
+          name_at: [[0.02, 0.07, 0.51, 0.12]]
         back: {subject: Zapata's statue at Cuautla, numerals: [[0.84, 0.08, 0.14, 0.23]]}
-        serial: {masks: ['@ #######'], regions: [[0.03, 0.18, 0.25, 0.13]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.04, 0.21, 0.23, 0.08]], copies: 1}
         history: >-
           Emiliano Zapata led the peasants of Morelos in their fight for land during the Revolution. Hands cradle ears
           of corn beside his portrait, and his equestrian statue stands before farmland on the back.
@@ -429,10 +430,11 @@ series:
         front:
           subject: Benito Juárez and the republican eagle
           text: [BENITO JUAREZ]
-          numerals: [[0.02, 0.74, 0.14, 0.23], top-right]
+          numerals: [[0.02, 0.74, 0.12, 0.2]]
           colors: [blue]
+          name_at: [[0.02, 0.09, 0.51, 0.11]]
         back: {subject: The Juárez Hemicycle, numerals: [[0.84, 0.08, 0.14, 0.23]]}
-        serial: {masks: ['@ #######'], regions: [[0.03, 0.18, 0.25, 0.13]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.21, 0.06]], copies: 1}
         history: >-
           This note established Juárez and the color blue on the twenty, a pairing that lasted more than a quarter of a
           century. The marble Hemicycle on the back was raised in Mexico City's Alameda in 1910.
@@ -445,10 +447,11 @@ series:
         front:
           subject: José María Morelos and crossed cannons
           text: [JOSE MARIA MORELOS]
-          numerals: [[0.02, 0.74, 0.14, 0.23], top-right]
+          numerals: [[0.03, 0.74, 0.12, 0.2]]
           colors: [pink, purple, red]
+          name_at: [[0.03, 0.08, 0.51, 0.11]]
         back: {subject: Fishermen on Lake Pátzcuaro, numerals: [[0.84, 0.08, 0.14, 0.23]]}
-        serial: {masks: ['@ #######'], regions: [[0.03, 0.18, 0.25, 0.13]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.04, 0.2, 0.24, 0.07]], copies: 1}
         history: >-
           Morelos appears with the banner and cannons of his insurgent army. The back visits his home state of
           Michoacán, where fishermen on Lake Pátzcuaro dip their butterfly nets beside monarchs and a dance mask.
@@ -461,9 +464,11 @@ series:
         front:
           subject: Nezahualcóyotl
           text: [NEZAHUALCOYOTL]
-          numerals: [[0.02, 0.74, 0.2, 0.23], top-right]
+          numerals: [[0.01, 0.78, 0.15, 0.21], [0.88, 0.04, 0.12, 0.14]]
           colors: [red, brown]
+          name_at: [[0.02, 0.06, 0.45, 0.1]]
         back: {subject: A statue of Xochipilli}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.23, 0.19, 0.07], [0.87, 0.69, 0.13, 0.08]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the head of Nezahualcóyotl.}
         history: >-
@@ -608,10 +613,11 @@ series:
         front:
           subject: Emiliano Zapata and hands holding corn
           text: [EMILIANO ZAPATA]
-          numerals: [[0.02, 0.74, 0.14, 0.23], top-right]
+          numerals: [[0.02, 0.73, 0.1, 0.21]]
           colors: [green]
+          name_at: [[0.02, 0.07, 0.51, 0.12]]
         back: {subject: Zapata's statue at Cuautla, numerals: [[0.84, 0.08, 0.14, 0.23]]}
-        serial: {masks: ['@ #######'], regions: [[0.03, 0.18, 0.25, 0.13]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.04, 0.21, 0.23, 0.08]], copies: 1}
         features:
           - {id: security-thread}
         history: >-
@@ -627,10 +633,11 @@ series:
         front:
           subject: Benito Juárez and the republican eagle
           text: [BENITO JUAREZ]
-          numerals: [[0.02, 0.74, 0.14, 0.23], top-right]
+          numerals: [[0.02, 0.74, 0.12, 0.2]]
           colors: [blue]
+          name_at: [[0.02, 0.09, 0.51, 0.11]]
         back: {subject: The Juárez Hemicycle, numerals: [[0.84, 0.08, 0.14, 0.23]]}
-        serial: {masks: ['@ #######'], regions: [[0.03, 0.18, 0.25, 0.13]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.21, 0.06]], copies: 1}
         features:
           - {id: security-thread}
         history: >-
@@ -647,10 +654,11 @@ series:
         front:
           subject: Benito Juárez and the republican eagle
           text: [BENITO JUAREZ]
-          numerals: [[0.02, 0.74, 0.14, 0.23], top-right]
+          numerals: [[0.02, 0.74, 0.12, 0.2]]
           colors: [blue]
+          name_at: [[0.02, 0.09, 0.51, 0.11]]
         back: {subject: The Juárez Hemicycle, numerals: [[0.84, 0.08, 0.14, 0.23]]}
-        serial: {masks: ['@ #######'], regions: [[0.03, 0.18, 0.25, 0.13]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.21, 0.06]], copies: 1}
         features:
           - {id: clear-window}
         history: >-
@@ -666,10 +674,11 @@ series:
         front:
           subject: José María Morelos and crossed cannons
           text: [JOSE MARIA MORELOS]
-          numerals: [[0.02, 0.74, 0.14, 0.23], top-right]
+          numerals: [[0.03, 0.74, 0.12, 0.2]]
           colors: [pink, purple, red]
+          name_at: [[0.03, 0.08, 0.51, 0.11]]
         back: {subject: Fishermen on Lake Pátzcuaro, numerals: [[0.84, 0.08, 0.14, 0.23]]}
-        serial: {masks: ['@ #######'], regions: [[0.03, 0.18, 0.25, 0.13]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.04, 0.2, 0.24, 0.07]], copies: 1}
         features:
           - {id: security-thread}
         varieties:
@@ -689,9 +698,11 @@ series:
         front:
           subject: Nezahualcóyotl
           text: [NEZAHUALCOYOTL]
-          numerals: [[0.02, 0.74, 0.2, 0.23], top-right]
+          numerals: [[0.01, 0.78, 0.15, 0.21], [0.88, 0.04, 0.12, 0.14]]
           colors: [red, brown]
+          name_at: [[0.02, 0.06, 0.45, 0.1]]
         back: {subject: A statue of Xochipilli}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.23, 0.19, 0.07], [0.87, 0.69, 0.13, 0.08]], copies: 2}
         features:
           - {id: security-thread}
           - {id: watermark, check: Hold the note up to a light. The watermark shows the head of Nezahualcóyotl.}
@@ -804,9 +815,14 @@ series:
         size: [120, 66]
         pick: '122'
         estimates: {UNC: 3}
-        front: {subject: Benito Juárez with scales and a book, text: [Benito Juárez], colors: [blue]}
+        front:
+          subject: Benito Juárez with scales and a book
+          text: [Benito Juárez]
+          colors: [blue]
+          numerals: [[0.03, 0.63, 0.1, 0.27], [0.91, 0.09, 0.06, 0.18]]
+          name_at: [[0.17, 0.06, 0.36, 0.08]]
         back: {subject: The ruins of Monte Albán, text: [Monte Albán]}
-        serial: {masks: ['@ #######'], regions: [[0.2, 0.78, 0.28, 0.14]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.24, 0.81, 0.22, 0.08]], copies: 1}
         features:
           - {id: clear-window, side: front, at: [0.89, 0.7]}
         history: >-
@@ -819,9 +835,14 @@ series:
         size: [127, 66]
         pick: '123'
         estimates: {UNC: 6}
-        front: {subject: José María Morelos, text: [José María Morelos], colors: [pink, purple]}
+        front:
+          subject: José María Morelos
+          text: [José María Morelos]
+          colors: [pink, purple]
+          numerals: [[0.02, 0.59, 0.11, 0.28], [0.91, 0.03, 0.06, 0.16]]
+          name_at: [[0.15, 0.04, 0.36, 0.08]]
         back: {subject: The aqueduct of Morelia, text: [Acueducto de Morelia]}
-        serial: {masks: ['@ #######'], regions: [[0.2, 0.78, 0.28, 0.14]], copies: 1}
+        serial: {masks: ['@ #######'], regions: [[0.21, 0.81, 0.22, 0.09]], copies: 1}
         features:
           - {id: clear-window, side: front, at: [0.89, 0.7]}
         varieties:
@@ -838,8 +859,14 @@ series:
         size: [134, 66]
         pick: '124'
         estimates: {UNC: 10}
-        front: {subject: Nezahualcóyotl, text: [Nezahualcóyotl], colors: [red, yellow]}
+        front:
+          subject: Nezahualcóyotl
+          text: [Nezahualcóyotl]
+          colors: [red, yellow]
+          numerals: [[0.04, 0.5, 0.09, 0.36], [0.9, 0.07, 0.05, 0.23]]
+          name_at: [[0.16, 0.05, 0.34, 0.08]]
         back: {subject: The center of Tenochtitlan, text: [Tenochtitlan]}
+        serial: {masks: ['@ #######'], regions: [[0.32, 0.81, 0.19, 0.08]], copies: 1}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}
           - id: watermark
@@ -1017,8 +1044,8 @@ series:
         front:
           subject: The eagle on a cactus and the city of Tenochtitlan
           text: [FUNDACIÓN DE TENOCHTITLAN]
-          numerals: [[0.04, 0.01, 0.38, 0.09], top-right, [0.08, 0.79, 0.44, 0.13]]
-          name_at: [[0.38, 0.24, 0.54, 0.12]]
+          numerals: [[0.12, 0.81, 0.29, 0.09], [0.11, 0.02, 0.17, 0.07], [0.87, 0.04, 0.07, 0.05]]
+          name_at: [[0.6, 0.25, 0.3, 0.03], [0.58, 0.29, 0.32, 0.04]]
           colors: [purple, pink]
           is_vertical: true
         back:
@@ -1027,7 +1054,7 @@ series:
           numerals: [[0.52, 0.02, 0.42, 0.11], bottom-left]
           name_at: [[0.06, 0.25, 0.5, 0.07]]
           is_vertical: true
-        serial: {masks: ['@@ #######'], regions: [[0.08, 0.17, 0.14, 0.33], [0.5, 0.9, 0.47, 0.07]], copies: 2}
+        serial: {masks: ['@@ #######'], regions: [[0.1, 0.18, 0.1, 0.26]], copies: 1}
         features:
           - {id: clear-window, side: front, at: [0.62, 0.15]}
           - id: rolling-ink
@@ -1048,8 +1075,8 @@ series:
         front:
           subject: Sor Juana Inés de la Cruz
           text: [SOR JUANA INÉS DE LA CRUZ]
-          numerals: [[0.04, 0.01, 0.38, 0.09], top-right, [0.08, 0.79, 0.44, 0.13]]
-          name_at: [[0.38, 0.24, 0.54, 0.12]]
+          numerals: [[0.11, 0.81, 0.39, 0.1], [0.1, 0.03, 0.24, 0.05], [0.86, 0.04, 0.07, 0.07]]
+          name_at: [[0.56, 0.27, 0.32, 0.03], [0.55, 0.3, 0.34, 0.04]]
           colors: [red, orange]
           is_vertical: true
         back:
@@ -1058,7 +1085,7 @@ series:
           numerals: [[0.52, 0.02, 0.42, 0.11], bottom-left]
           name_at: [[0.06, 0.25, 0.5, 0.07]]
           is_vertical: true
-        serial: {masks: ['@@ #######'], regions: [[0.08, 0.17, 0.14, 0.33], [0.5, 0.9, 0.47, 0.07]], copies: 2}
+        serial: {masks: ['@@ #######'], regions: [[0.09, 0.23, 0.1, 0.25], [0.52, 0.92, 0.36, 0.03]], copies: 2}
         features:
           - {id: clear-window, side: front, at: [0.62, 0.15]}
           - id: rolling-ink

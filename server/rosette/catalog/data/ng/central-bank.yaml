@@ -586,12 +586,17 @@ series:
         front:
           subject: Alvan Ikoku
           text: [ALVAN IKOKU]
-          numerals: [[0.78, 0.05, 0.19, 0.27], bottom-left]
+          numerals: [[0.8, 0.06, 0.14, 0.22], [0.05, 0.72, 0.11, 0.17]]
           colors: [red, orange]
+          name_at: [[0.39, 0.05, 0.24, 0.06], [0.41, 0.11, 0.2, 0.07]]
         back:
           subject: Fulani women carrying calabashes
           text: [NAIRA GOMA, NAIRA IRI, NAIRA MEWAA]
           numerals: [[0.76, 0.05, 0.18, 0.26], [0.07, 0.72, 0.17, 0.23]]
+        serial:
+          masks: ['@@ #######', '@@ ######']
+          regions: [[0.75, 0.73, 0.19, 0.08], [0.03, 0.09, 0.03, 0.44]]
+          copies: 2
         history: >-
           The educator Alvan Ikoku led the national teachers' union for many years. His note is among the cheapest ways
           to own a polymer banknote, and the many dates and signatures make an easy collection.
@@ -678,9 +683,14 @@ series:
         front:
           subject: Alvan Ikoku
           text: [ALVAN IKOKU]
-          numerals: [[0.78, 0.05, 0.19, 0.27], bottom-left]
+          numerals: [[0.8, 0.06, 0.14, 0.22], [0.05, 0.72, 0.11, 0.17]]
           colors: [red, orange]
+          name_at: [[0.39, 0.05, 0.24, 0.06], [0.41, 0.11, 0.2, 0.07]]
         back: {subject: Fulani women carrying calabashes, text: [NAIRA GOMA, NAIRA IRI, NAIRA MEWAA]}
+        serial:
+          masks: ['@@ #######', '@@ ######']
+          copies: 2
+          regions: [[0.75, 0.73, 0.19, 0.08], [0.03, 0.09, 0.03, 0.44]]
         history: >-
           The teacher Alvan Ikoku and the two milk sellers were kept from the large ten of 1979. Collectors like to pair
           this short-lived paper note with its almost identical successor in plastic.

@@ -311,11 +311,17 @@ series:
         years: [1985, 1987]
         pick: '129'
         estimates: {VF: 0.4, UNC: 1.2}
-        front: {subject: Ricardo Palma, text: [RICARDO PALMA], colors: [blue, black]}
+        front:
+          subject: Ricardo Palma
+          text: [RICARDO PALMA]
+          colors: [blue, black]
+          numerals: [[0.08, 0.75, 0.07, 0.14], [0.93, 0.05, 0.04, 0.15], [0.93, 0.81, 0.04, 0.14]]
+          name_at: [[0.27, 0.08, 0.34, 0.16]]
         back: {subject: A farmer with a foot plow and a cotton picker}
         varieties:
           - {name: 'Italian printing, 1987', pick: '129'}
           - {name: De La Rue, pick: '128'}
+        serial: {masks: ['@ ####### @'], regions: [[0.05, 0.06, 0.18, 0.07], [0.59, 0.89, 0.18, 0.06]], copies: 2}
         history: >-
           Ricardo Palma wrote the witty historical sketches called Peruvian Traditions and rebuilt the looted National
           Library by begging for books. Inflation later brought his portrait back on a note fifty thousand times larger.
@@ -326,8 +332,14 @@ series:
         pick: '131'
         printer: casa-da-moeda-brasil
         estimates: {VF: 0.4, UNC: 1.2}
-        front: {subject: Nicolás de Piérola, text: [NICOLAS DE PIEROLA], colors: [orange, red]}
+        front:
+          subject: Nicolás de Piérola
+          text: [NICOLAS DE PIEROLA]
+          colors: [orange, red]
+          numerals: [[0.08, 0.77, 0.07, 0.15], [0.93, 0.04, 0.05, 0.14], [0.93, 0.81, 0.05, 0.15]]
+          name_at: [[0.36, 0.05, 0.26, 0.07], [0.31, 0.12, 0.34, 0.09]]
         back: {subject: An oil drilling rig}
+        serial: {masks: ['@ ####### @'], regions: [[0.04, 0.09, 0.16, 0.07], [0.7, 0.9, 0.17, 0.07]], copies: 2}
         history: >-
           Nicolás de Piérola, twice president, put Peru on the gold standard in the 1890s, which makes him an ironic
           choice for this currency. The design was adapted from the last 50,000 soles.
@@ -352,8 +364,14 @@ series:
         pick: '134'
         printer: bundesdruckerei
         estimates: {VF: 0.4, UNC: 1.5}
-        front: {subject: Túpac Amaru II, text: [TUPAC AMARU II], colors: [brown, olive]}
+        front:
+          subject: Túpac Amaru II
+          text: [TUPAC AMARU II]
+          colors: [brown, olive]
+          numerals: [[0.07, 0.78, 0.12, 0.11], [0.94, 0.01, 0.04, 0.24], [0.94, 0.71, 0.04, 0.25]]
+          name_at: [[0.03, 0.01, 0.6, 0.09]]
         back: {subject: A climber on Huascarán, numerals: [top-left, bottom-right], name_at: [[0.32, 0.03, 0.66, 0.13]]}
+        serial: {masks: ['@ ####### @'], regions: [[0.01, 0.14, 0.21, 0.07], [0.7, 0.82, 0.21, 0.07]], copies: 2}
         history: >-
           Túpac Amaru II, born José Gabriel Condorcanqui, was executed in Cusco's main square in 1781. The back shows
           Huascarán, Peru's highest mountain. This was the largest note at the launch of the inti.
@@ -364,8 +382,14 @@ series:
         printer: de-la-rue
         pick: '136'
         estimates: {VF: 0.4, UNC: 1.5}
-        front: {subject: Andrés Avelino Cáceres, text: [ANDRES AVELINO CACERES], colors: [green, red]}
+        front:
+          subject: Andrés Avelino Cáceres
+          text: [ANDRES AVELINO CACERES]
+          colors: [green, red]
+          numerals: [[0.03, 0.78, 0.22, 0.15], [0.93, 0.06, 0.05, 0.3], [0.93, 0.66, 0.05, 0.28]]
+          name_at: [[0.04, 0.03, 0.64, 0.08]]
         back: {subject: The ruins of Chan Chan, text: [CHAN CHAN]}
+        serial: {masks: ['@ ####### @'], regions: [[0.03, 0.2, 0.03, 0.5], [0.7, 0.88, 0.18, 0.07]], copies: 2}
         history: >-
           Marshal Cáceres, the Wizard of the Andes, led peasant guerrillas against the Chilean occupation. Chan Chan,
           capital of the Chimú kingdom near Trujillo, is the largest adobe city ever built in the Americas.
@@ -451,8 +475,14 @@ series:
         pick: '150'
         rarity: scarce
         estimates: {VF: 8, UNC: 35}
-        front: {subject: Antonio Raimondi, text: [ANTONIO RAIMONDI], colors: [brown, red]}
+        front:
+          subject: Antonio Raimondi
+          text: [ANTONIO RAIMONDI]
+          colors: [brown, red]
+          numerals: [[0.01, 0.78, 0.24, 0.12], [0.91, 0.04, 0.06, 0.74]]
+          name_at: [[0.01, 0.03, 0.64, 0.09]]
         back: {subject: Raimondi on his travels}
+        serial: {masks: ['@ ####### @'], regions: [[0.04, 0.16, 0.03, 0.59], [0.65, 0.87, 0.21, 0.08]], copies: 2}
         history: >-
           Peru's highest denomination honors the Italian-born naturalist who spent nineteen years exploring the country.
           It kept some value after the reform and most were redeemed, which makes it the key to a set of intis.

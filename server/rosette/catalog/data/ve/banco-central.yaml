@@ -140,12 +140,17 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Simón Bolívar and Francisco de Miranda
-          numerals: [top-left, top-right, bottom-left, bottom-right]
+          numerals:
+            - [0.03, 0.08, 0.04, 0.09]
+            - [0.93, 0.08, 0.04, 0.09]
+            - [0.03, 0.85, 0.04, 0.09]
+            - [0.93, 0.85, 0.04, 0.09]
           colors: [red]
+          name_at: [[0.22, 0.05, 0.56, 0.08]]
         back: {subject: The National Pantheon}
         serial:
           masks: ['@ ########', '@ #######']
-          regions: [[0.08, 0.72, 0.24, 0.13], [0.7, 0.72, 0.24, 0.13]]
+          regions: [[0.09, 0.78, 0.2, 0.08], [0.72, 0.78, 0.2, 0.08]]
           copies: 2
         varieties:
           - {name: '1989', pick: '70'}
@@ -444,7 +449,11 @@ series:
         years: [2007, 2014]
         pick: '88'
         estimates: {VF: 0.4, UNC: 1.2}
-        front: {subject: Francisco de Miranda, text: [FRANCISCO DE MIRANDA], colors: [blue]}
+        front:
+          subject: Francisco de Miranda
+          text: [FRANCISCO DE MIRANDA]
+          colors: [blue]
+          numerals: [[0.07, 0.11, 0.14, 0.1], [0.8, 0.91, 0.05, 0.05], [0.23, 0.92, 0.07, 0.06]]
         back: {subject: Orinoco river dolphins and the Coro dunes, text: [Tonina, Médanos de Coro]}
         history: >-
           Francisco de Miranda fought in the American and French revolutions before trying to free his homeland, and
@@ -455,7 +464,11 @@ series:
         years: [2007, 2014]
         pick: '89'
         estimates: {VF: 0.4, UNC: 1.2}
-        front: {subject: Pedro Camejo, text: [NEGRO PRIMERO, PEDRO CAMEJO], colors: [orange]}
+        front:
+          subject: Pedro Camejo
+          text: [NEGRO PRIMERO, PEDRO CAMEJO]
+          colors: [orange]
+          numerals: [[0.07, 0.11, 0.14, 0.1], [0.82, 0.9, 0.07, 0.05]]
         back: {subject: Giant armadillos on the plains, text: [Cuspón]}
         history: >-
           Pedro Camejo, born into slavery, was called Negro Primero because he always rode first into battle. He died at
@@ -466,7 +479,11 @@ series:
         years: [2007, 2014]
         pick: '90'
         estimates: {VF: 0.4, UNC: 1.2}
-        front: {subject: Chief Guaicaipuro, text: [GUAICAIPURO], colors: [brown, red]}
+        front:
+          subject: Chief Guaicaipuro
+          text: [GUAICAIPURO]
+          colors: [brown, red]
+          numerals: [[0.05, 0.12, 0.24, 0.09], [0.78, 0.88, 0.09, 0.06], [0.23, 0.93, 0.09, 0.05]]
         back: {subject: A harpy eagle and the tablelands of Canaima, text: [Águila Arpía, Canaima]}
         history: >-
           Guaicaipuro united the peoples of the Caracas valley against the Spanish in the 1560s. The harpy eagle, strong
