@@ -42,7 +42,11 @@ series:
         years: [2005, 2017]
         size: [120, 70]
         estimates: {UNC: 2}
-        front: {subject: Folk instruments, colors: [gray]}
+        front:
+          subject: Folk instruments
+          colors: [gray]
+          numerals: [[0.77, 0.04, 0.13, 0.42], [0.08, 0.79, 0.06, 0.16]]
+          name_at: [[0.08, 0.03, 0.51, 0.07]]
         back: {subject: A map of Azerbaijan and carpet patterns}
         varieties:
           - {year: 2005, pick: '24'}
@@ -271,7 +275,11 @@ series:
         printer: giesecke-devrient
         pick: '38'
         estimates: {UNC: 1.5}
-        front: {subject: Folk instruments, colors: [gray, yellow]}
+        front:
+          subject: Folk instruments
+          colors: [gray, yellow]
+          numerals: [[0.19, 0.56, 0.13, 0.38], [0.88, 0.09, 0.09, 0.1]]
+          name_at: [[0.08, 0.04, 0.59, 0.08]]
         back: {subject: A map of Azerbaijan}
         history: Culture is the theme of the smallest note, with the lute, spike fiddle and frame drum that accompany mugham
           singing. Its low face value makes it the usual souvenir of a visit to Baku.
@@ -290,7 +298,11 @@ series:
         years: [2021, null]
         size: [134, 70]
         estimates: {UNC: 9}
-        front: {subject: The old city of Baku, colors: [teal]}
+        front:
+          subject: The old city of Baku
+          colors: [teal]
+          numerals: [[0.23, 0.57, 0.23, 0.37], [0.78, 0.09, 0.07, 0.1], [0.89, 0.09, 0.08, 0.2]]
+          name_at: [[0.08, 0.04, 0.52, 0.08]]
         back: {subject: A map of Azerbaijan}
         history: The ten stands for history, and shows the walled inner city of Baku with the Maiden Tower and the palace of the
           Shirvanshahs. It followed the first renewed values a year later.

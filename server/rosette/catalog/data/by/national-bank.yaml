@@ -42,7 +42,12 @@ series:
         pick: '37'
         size: [135, 72]
         estimates: {UNC: 4}
-        front: {subject: The tower of Kamyanyets, colors: [orange, brown]}
+        front:
+          subject: The tower of Kamyanyets
+          text: [Камянецкая вежа]
+          colors: [orange, brown]
+          numerals: [[0.03, 0.06, 0.08, 0.2], [0.35, 0.14, 0.15, 0.38]]
+          name_at: [[0.38, 0.04, 0.6, 0.09]]
         back: {subject: Finds from the early Slavic town of Brest}
         history: The Brest region is represented by a round brick watchtower of the thirteenth century. The back gathers a leather
           belt, a wooden wheel and other finds from the first Slavic settlements. It is the usual sample of the series.

@@ -20,7 +20,7 @@ series:
     printer: stc-prague
     material: paper
     front: {text: [ČESKÁ NÁRODNÍ BANKA]}
-    serial: {masks: ['@## ######'], copies: 2}
+    serial: {masks: ['@## ######'], side: back, copies: 2}
     features:
       - id: watermark
         side: front
@@ -55,7 +55,12 @@ series:
         years: [1993, 1997]
         size: [134, 64]
         estimates: {VF: 3, UNC: 8}
-        front: {subject: Saint Agnes of Bohemia, text: [SV. ANEŽKA ČESKÁ], colors: [red, pink]}
+        front:
+          subject: Saint Agnes of Bohemia
+          text: [SV. ANEŽKA ČESKÁ]
+          colors: [red, pink]
+          numerals: [[0.06, 0.08, 0.14, 0.25], [0.91, 0.5, 0.05, 0.15]]
+          name_at: [[0.31, 0.65, 0.17, 0.11]]
         back: {subject: A letter A and the vault of her convent}
         tender: withdrawn
         history: Agnes, a princess who refused an emperor in order to found a hospital and convent, was canonized days before
@@ -66,7 +71,12 @@ series:
         pick: '18'
         size: [140, 69]
         estimates: {UNC: 8}
-        front: {subject: Charles IV, text: [KAREL IV.], colors: [green]}
+        front:
+          subject: Charles IV
+          text: [KAREL IV.]
+          colors: [green]
+          numerals: [[0.02, 0.06, 0.21, 0.26], [0.94, 0.37, 0.04, 0.14]]
+          name_at: [[0.36, 0.84, 0.21, 0.07]]
         back: {subject: The seal of Charles University}
         history: Charles IV made Prague the capital of the Holy Roman Empire and founded its university in 1348. A 2019 printing
           with an overprint for the koruna's centenary drew long queues and sells for several times its face value.

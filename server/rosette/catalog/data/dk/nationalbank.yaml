@@ -37,7 +37,11 @@ series:
         pick: '65'
         size: [125, 72]
         estimates: {UNC: 12}
-        front: {subject: The Sallingsund Bridge, colors: [purple]}
+        front:
+          subject: The Sallingsund Bridge
+          colors: [purple]
+          numerals: [[0.05, 0.06, 0.15, 0.18]]
+          name_at: [[0.32, 0.88, 0.45, 0.06]]
         back: {subject: The Skarpsalling pot}
         history: The clay vessel on the back was made more than five thousand years ago and is considered the finest of Stone Age
           Denmark. This note spells fifty in the everyday Danish way, as halvtreds, unlike its predecessors.

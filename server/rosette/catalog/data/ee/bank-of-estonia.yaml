@@ -57,12 +57,22 @@ series:
         years: [1992, 2007]
         printer: american-bank-note-and-giesecke
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Karl Ernst von Baer, text: [K. E. von BAER], colors: [gray, blue]}
+        front:
+          subject: Karl Ernst von Baer
+          text: [K. E. von BAER]
+          colors: [gray, blue]
+          numerals: [[0.47, 0.28, 0.1, 0.32], [0.06, 0.14, 0.06, 0.19]]
+          name_at: [[0.4, 0.11, 0.22, 0.08]]
         back: {subject: The University of Tartu}
         varieties:
           - {year: 1992, pick: '70'}
           - {year: 2006, pick: '85'}
           - {year: 2007, pick: '85'}
+        serial:
+          masks: ['@@ ######']
+          copies: 2
+          regions: [[0.58, 0.34, 0.21, 0.06], [0.04, 0.86, 0.21, 0.07]]
+          replacement: ['Z@ ######']
         history: Karl Ernst von Baer, a Baltic German born in Estonia, discovered the mammalian egg cell and founded embryology.
           He studied at the university on the back. This was the smallest note in daily use.
       - id: ee-1991-5

@@ -482,7 +482,7 @@ series:
         years: [1978, 1984]
         size: [135, 67]
         estimates: {VF: 2, UNC: 5}
-        front: {subject: Elizabeth II, colors: [green]}
+        front: {subject: Elizabeth II, colors: [green], numerals: [[0.9, 0.06, 0.06, 0.11]], name_at: [[0.26, 0.09, 0.36, 0.07]]}
         back: {subject: Isaac Newton with a telescope and prism, text: [SIR ISAAC NEWTON, 1642-1727]}
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Isaac Newton.}

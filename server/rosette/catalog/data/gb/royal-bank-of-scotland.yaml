@@ -107,9 +107,10 @@ series:
         years: [1987, 2001]
         size: [128, 65]
         estimates: {VF: 2.5, UNC: 6}
-        front: {subject: Lord Ilay, text: [LORD ILAY], colors: [green]}
+        front: {subject: Lord Ilay, text: [LORD ILAY], colors: [green], numerals: [[0.85, 0.1, 0.09, 0.2], [0.07, 0.73, 0.1, 0.2]]}
         back: {subject: Edinburgh Castle, text: [EDINBURGH CASTLE]}
         tender: current
+        serial: {masks: ['@## ######', '@# ######'], copies: 2, regions: [[0.09, 0.07, 0.21, 0.1], [0.52, 0.07, 0.2, 0.1]]}
         history: The Royal Bank went on printing this note long after England had changed to a coin, and visitors loved to take
           one home. Several commemorative versions replace the castle with famous Scots and events.
       - id: gb-rbs-ilay-5

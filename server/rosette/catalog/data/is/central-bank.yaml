@@ -40,12 +40,16 @@ series:
         years: [1961, 1984]
         size: [130, 70]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Arngrímur Jónsson, text: [Arngrímur Jónsson], colors: [blue], numerals: [top-left, top-right], name_at: [
-                bottom-left]}
+        front:
+          subject: Arngrímur Jónsson
+          text: [Arngrímur Jónsson]
+          colors: [blue]
+          numerals: [[0.07, 0.06, 0.15, 0.2], [0.86, 0.08, 0.08, 0.18]]
+          name_at: [[0.02, 0.82, 0.2, 0.13]]
         back: {subject: A household scene in old Iceland}
         tender: withdrawn
         printer: bradbury-wilkinson
-        serial: {masks: ['@########'], copies: 2, regions: [top-left, bottom-right]}
+        serial: {masks: ['@########'], copies: 2, regions: [[0.01, 0.27, 0.21, 0.07], [0.72, 0.85, 0.21, 0.07]]}
         history: Arngrímur the Learned wrote in Latin around 1600 to correct foreigners' wild tales about Iceland. The back shows
           a family at work in a farmhouse. The note lasted only a few years before a coin replaced it.
       - id: is-1981-50
@@ -91,8 +95,14 @@ series:
         years: [1961, null]
         size: [150, 70]
         estimates: {UNC: 14}
-        front: {subject: Bishop Brynjólfur Sveinsson, text: [Brynjólfur Sveinsson], colors: [purple]}
+        front:
+          subject: Bishop Brynjólfur Sveinsson
+          text: [Brynjólfur Sveinsson]
+          colors: [purple]
+          numerals: [[0.06, 0.04, 0.19, 0.17], [0.9, 0.04, 0.08, 0.34]]
+          name_at: [[0.04, 0.78, 0.21, 0.15]]
         back: {subject: His church at Skálholt}
+        serial: {masks: ['@########'], copies: 2, regions: [[0.07, 0.29, 0.18, 0.06], [0.73, 0.79, 0.19, 0.07]]}
         history: The seventeenth-century bishop Brynjólfur rescued the only manuscript of the Poetic Edda, the main source of
           Norse myth. The back shows the timber cathedral that he built at Skálholt, with a section through its frame.
       - id: is-1981-2000

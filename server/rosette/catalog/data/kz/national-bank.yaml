@@ -242,7 +242,10 @@ series:
         years: [2017, null]
         size: [130, 67]
         estimates: {UNC: 2.5}
-        front: {subject: The Kazakh Eli monument, colors: [blue]}
+        front:
+          subject: The Kazakh Eli monument
+          colors: [blue]
+          numerals: [[0.07, 0.08, 0.13, 0.04], [0.05, 0.65, 0.08, 0.1], [0.05, 0.86, 0.35, 0.12]]
         back: {subject: Gulls over the Caspian Sea}
         history: The last value of the series made news when a Swiss photographer said that its gull had been copied from his
           picture. That story gives it a small fame among collectors.
@@ -253,7 +256,10 @@ series:
         years: [2014, null]
         size: [134, 70]
         estimates: {UNC: 4.5}
-        front: {subject: The Kazakh Eli monument, colors: [orange, yellow, brown]}
+        front:
+          subject: The Kazakh Eli monument
+          colors: [orange, yellow, brown]
+          numerals: [[0.12, 0.08, 0.14, 0.04], [0.09, 0.67, 0.07, 0.23]]
         back: {subject: The Ustyurt Plateau}
         serial: {masks: ['[А-Я][А-Я] #######', '@@ #######'], copies: 2}
         history: The chalk cliffs of Ustyurt rise from the desert between the Caspian and Aral seas. Printings with and without
@@ -266,7 +272,10 @@ series:
         tender: exchangeable
         size: [139, 73]
         estimates: {UNC: 8}
-        front: {subject: The Kazakh Eli monument and the Khan Shatyr, colors: [green]}
+        front:
+          subject: The Kazakh Eli monument and the Khan Shatyr
+          colors: [green]
+          numerals: [[0.08, 0.08, 0.13, 0.04], [0.05, 0.63, 0.09, 0.19]]
         back: {subject: The Irtysh River}
         history: The Khan Shatyr is a giant transparent tent by Norman Foster, with a beach inside. The Irtysh flows from China
           across eastern Kazakhstan into Siberia.

@@ -40,12 +40,17 @@ series:
         pick: '8'
         years: [1994, 2015]
         estimates: {UNC: 0.6}
-        front: {subject: Stephen the Great, colors: [yellow, brown], numerals: [center, top-left, bottom-left, bottom-right]}
+        front:
+          subject: Stephen the Great
+          colors: [yellow, brown]
+          numerals: [[0.44, 0.31, 0.06, 0.23], [0.06, 0.1, 0.03, 0.09], [0.06, 0.84, 0.03, 0.09], [0.89, 0.82, 0.04, 0.1]]
+          name_at: [[0.33, 0.09, 0.27, 0.18]]
         back: {subject: Căpriana Monastery, text: [MĂNĂSTIREA CĂPRIANA], numerals: [right, top-right, bottom-right]}
         varieties:
           - {year: 1994, pick: '8'}
           - {year: 2015, pick: '21'}
         printer: banque-de-france
+        serial: {masks: ['@#### ######'], regions: [[0.15, 0.87, 0.14, 0.06], [0.81, 0.73, 0.14, 0.07]]}
         history: Căpriana, in the forests near Chișinău, is one of the country's oldest monasteries and enjoyed Stephen's
           patronage. Worth about five cents, this tiny note is found in nearly every packet of world paper money.
       - id: md-1992-5
@@ -95,11 +100,16 @@ series:
         size: [121, 61]
         printer: moldova-contractors
         estimates: {UNC: 6}
-        front: {subject: Stephen the Great, colors: [pink, red]}
+        front:
+          subject: Stephen the Great
+          colors: [pink, red]
+          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
+          name_at: [[0.37, 0.05, 0.26, 0.17]]
         back: {subject: Hîrbovăț Monastery, text: [MĂNĂSTIREA HÎRBOVĂȚ]}
         varieties:
           - {year: 1992, pick: '14'}
           - {year: 2015, pick: '24'}
+        serial: {masks: ['@#### ######'], regions: [[0.18, 0.88, 0.13, 0.07], [0.84, 0.76, 0.12, 0.07]]}
         history: Hîrbovăț Monastery is known for an icon of the Virgin that is believed to work miracles. The first notes of this
           value are dated 1992, although the leu itself was not introduced until the next year.
       - id: md-1992-100

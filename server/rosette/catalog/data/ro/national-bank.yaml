@@ -98,6 +98,8 @@ series:
           subject: Ecaterina Teodoroiu and a crocus
           text: [ECATERINA TEODOROIU]
           colors: [olive, green]
+          numerals: [[0.03, 0.8, 0.12, 0.17], [0.91, 0.03, 0.06, 0.16]]
+          name_at: [[0.18, 0.04, 0.5, 0.08]]
         back: {subject: The mausoleum at Mărășești}
         history: Ecaterina Teodoroiu began the First World War as a nurse and died leading an infantry platoon in 1917. She is the
           first named woman on a regular Romanian note, in a value that was added in 2021.
@@ -153,7 +155,12 @@ series:
         pick: '123'
         size: [168, 82]
         estimates: {UNC: 135}
-        front: {subject: 'Mihai Eminescu, lime blossom and an inkwell', text: [MIHAI EMINESCU], colors: [blue, purple]}
+        front:
+          subject: Mihai Eminescu, lime blossom and an inkwell
+          text: [MIHAI EMINESCU]
+          colors: [blue, purple]
+          numerals: [[0.03, 0.81, 0.16, 0.16], [0.93, 0.02, 0.05, 0.23]]
+          name_at: [[0.12, 0.03, 0.46, 0.08]]
         back: {subject: The university library at Iași and the newspaper Timpul}
         history: Romania's largest note honors its national poet, Mihai Eminescu, with the lime blossom that recurs in his verse.
           The back shows the library in Iași that he once directed and the newspaper that he edited.

@@ -196,12 +196,16 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The Soviet arms, text: ['1991'], colors: [olive, yellow], numerals: [center, top-right], name_at: [top,
-                top-left]}
+        front:
+          subject: The Soviet arms
+          text: ['1991', БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
+          colors: [olive, yellow]
+          numerals: [[0.47, 0.3, 0.08, 0.29], [0.88, 0.17, 0.05, 0.14]]
+          name_at: [[0.11, 0.06, 0.55, 0.13]]
         back: {subject: The value in an ornament, colors: [red, yellow], numerals: [bottom-left, left, top-left, top-right]}
         features:
           - {id: pattern-watermark}
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.68, 0.61, 0.25, 0.09]]}
         history: The last Soviet ruble is labelled a State Bank note rather than a treasury note. Prices were freed months after
           it appeared, so whole bundles were never used and survive in new condition.
       - id: su-1991-3

@@ -253,8 +253,13 @@ series:
         years: [2010, 2010]
         size: [141, 65]
         estimates: {UNC: 2}
-        front: {subject: Shirinsho Shotemur, colors: [purple]}
+        front:
+          subject: Shirinsho Shotemur
+          colors: [purple]
+          numerals: [[0.33, 0.6, 0.09, 0.25], [0.94, 0.04, 0.03, 0.1], [0.02, 0.85, 0.04, 0.1]]
+          name_at: [[0.41, 0.1, 0.21, 0.13]]
         back: {subject: The parliament building in Dushanbe}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.02, 0.04, 0.19, 0.07], [0.94, 0.37, 0.03, 0.57]]}
         history: Shirinsho Shotemur helped to win Tajikistan the rank of a full Soviet republic in 1929 and was shot in 1937. The
           unusual value attracts collectors of odd denominations.
       - id: tj-somoni-5

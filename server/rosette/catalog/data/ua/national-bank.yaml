@@ -59,7 +59,12 @@ series:
         years: [2019, null]
         size: [136, 72]
         estimates: {UNC: 2.5}
-        front: {subject: Mykhailo Hrushevsky, text: [МИХАЙЛО ГРУШЕВСЬКИЙ], colors: [purple]}
+        front:
+          subject: Mykhailo Hrushevsky
+          text: [МИХАЙЛО ГРУШЕВСЬКИЙ]
+          colors: [purple]
+          numerals: [[0.13, 0.77, 0.15, 0.18], [0.89, 0.16, 0.09, 0.21]]
+          name_at: [[0.04, 0.04, 0.31, 0.07]]
         back: {subject: The Central Rada building in Kyiv}
         features:
           - {id: color-shift-ink, side: front}
@@ -76,6 +81,8 @@ series:
           subject: Taras Shevchenko, with a palette
           text: [ТАРАС ШЕВЧЕНКО]
           colors: [olive, yellow]
+          numerals: [[0.09, 0.78, 0.2, 0.18], [0.9, 0.15, 0.08, 0.28]]
+          name_at: [[0.05, 0.05, 0.3, 0.06]]
         back: {subject: Kyiv University}
         features:
           - {id: rolling-ink, side: front}
@@ -88,7 +95,12 @@ series:
         years: [2019, null]
         size: [148, 75]
         estimates: {UNC: 8}
-        front: {subject: Lesya Ukrainka, text: [ЛЕСЯ УКРАЇНКА], colors: [pink]}
+        front:
+          subject: Lesya Ukrainka
+          text: [ЛЕСЯ УКРАЇНКА]
+          colors: [pink]
+          numerals: [[0.07, 0.78, 0.21, 0.18], [0.9, 0.09, 0.08, 0.32]]
+          name_at: [[0.04, 0.02, 0.28, 0.07]]
         back: {subject: The gate tower of Lutsk Castle and a stork}
         features:
           - {id: rolling-ink, side: front}

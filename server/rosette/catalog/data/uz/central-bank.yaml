@@ -97,8 +97,13 @@ series:
         size: [142, 69]
         printer: harrison
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [brown, orange]}
+        front:
+          subject: The state emblem
+          colors: [brown, orange]
+          numerals: [[0.43, 0.46, 0.12, 0.2], [0.81, 0.7, 0.05, 0.09]]
+          name_at: [[0.3, 0.09, 0.39, 0.06]]
         back: {subject: The Registan in Samarkand}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.07, 0.21, 0.17, 0.08], [0.76, 0.8, 0.16, 0.08]]}
         history: Three great colleges face one another across the Registan, the most famous square in Central Asia. Tourists often
           buy this note there, in sets, from souvenir sellers.
       - id: uz-1994-100
@@ -341,9 +346,13 @@ series:
         pick: '61'
         size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [blue, gray], numerals: [right, center]}
+        front:
+          subject: The state emblem
+          colors: [blue, gray]
+          numerals: [[0.65, 0.36, 0.11, 0.24]]
+          name_at: [[0.51, 0.73, 0.39, 0.06]]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
+        serial: {masks: ['@@########'], copies: 1, regions: [[0.07, 0.86, 0.32, 0.07]]}
         history: The emblem, adopted in 1992, keeps the Soviet wreath of cotton and wheat but sets a mythical bird at its center.
           This value was too small to use from the first day.
       - id: uz-coupons-3
