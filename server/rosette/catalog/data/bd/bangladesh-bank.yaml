@@ -326,18 +326,22 @@ series:
       - id: bd-monuments-500
         value: 500
         words: [FIVE HUNDRED TAKA]
-        pick: '45'
         years: [2000, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
         size: [152, 65]
+        pick: '45'
         estimates: {VF: 5, UNC: 12}
-        front: {subject: The National Martyrs' Memorial and the Sat Gambuj Mosque, colors: [purple, pink, orange], numerals: [
-                top-left, bottom-left, bottom-right]}
+        front:
+          subject: The National Martyrs' Memorial and the Sat Gambuj Mosque
+          numerals: [[0.05, 0.07, 0.15, 0.15], [0.87, 0.83, 0.11, 0.12]]
+          name_at: [[0.31, 0.05, 0.31, 0.14]]
+          colors: [purple, pink, orange]
         back: {subject: The Supreme Court in Dhaka, numerals: [top-right, bottom-left], name_at: [bottom]}
-        serial: {masks: ['#######'], copies: 2, regions: [top-left, bottom-right]}
-        history: The seven-domed mosque is a Mughal building of the seventeenth century in Dhaka. This was the highest value until
-          2008, so few people could afford to keep one unused.
+        serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.28, 0.21, 0.08], [0.63, 0.85, 0.21, 0.08]]}
+        history: >-
+          The seven-domed mosque is a Mughal building of the seventeenth century in Dhaka. This was the highest value
+          until 2008, so few people could afford to keep one unused.
       - id: bd-monuments-1000
         value: 1000
         words: [ONE THOUSAND TAKA]
@@ -439,27 +443,37 @@ series:
       - id: bd-monuments-500-1982
         value: 500
         words: [FIVE HUNDRED TAKA]
-        pick: '30'
         years: [1982, 1998]
         calendar: none
+        pick: '30'
         estimates: {F: 6, XF: 14, UNC: 35}
-        front: {subject: The Star Mosque in Dhaka, colors: [gray, blue, purple]}
+        front:
+          subject: The Star Mosque in Dhaka
+          numerals: [[0.03, 0.08, 0.14, 0.14], [0.81, 0.09, 0.16, 0.12], [0.84, 0.8, 0.12, 0.12]]
+          name_at: [[0.34, 0.06, 0.31, 0.11]]
+          colors: [gray, blue, purple]
         back: {subject: The Supreme Court in Dhaka}
+        serial: {masks: ['#######', '######'], copies: 2, regions: [[0.1, 0.29, 0.17, 0.09], [0.52, 0.79, 0.18, 0.09]]}
         history: >-
-          Five hundred taka was the highest value for more than thirty years. The Star Mosque is named for the stars in its mosaic of
-          broken china.
+          Five hundred taka was the highest value for more than thirty years. The Star Mosque is named for the stars in
+          its mosaic of broken china.
       - id: bd-monuments-500-1998
         value: 500
         words: [FIVE HUNDRED TAKA]
-        pick: '34'
         years: [1998, 2000]
         calendar: none
+        pick: '34'
         estimates: {VF: 8, UNC: 25}
-        front: {subject: The National Martyrs' Memorial, colors: [brown, blue, orange]}
+        front:
+          subject: The National Martyrs' Memorial
+          numerals: [[0.05, 0.07, 0.14, 0.14], [0.81, 0.07, 0.14, 0.14], [0.84, 0.79, 0.12, 0.13]]
+          name_at: [[0.3, 0.04, 0.3, 0.12]]
+          colors: [brown, blue, orange]
         back: {subject: The Supreme Court in Dhaka}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.71, 0.25, 0.19, 0.08], [0.23, 0.75, 0.18, 0.08]]}
         history: >-
-          This design served for only about two years before a smaller note with new security features replaced it, so it is less often
-          seen than its neighbors.
+          This design served for only about two years before a smaller note with new security features replaced it, so
+          it is less often seen than its neighbors.
   - id: bd-polymer
     name: Polymer issue
     years: [2000, 2000]
@@ -574,51 +588,81 @@ series:
         words: [TWENTY TAKA]
         size: [127, 60]
         estimates: {UNC: 1}
-        front: {subject: The Kantaji Temple in Dinajpur, colors: [green]}
+        front:
+          subject: The Kantaji Temple in Dinajpur
+          numerals: [[0.05, 0.07, 0.08, 0.12], [0.87, 0.05, 0.08, 0.11], [0.87, 0.8, 0.09, 0.11]]
+          name_at: [[0.44, 0.06, 0.3, 0.11]]
+          colors: [green]
         back: {subject: The Buddhist monastery at Paharpur}
-        history: The eighteenth-century Hindu temple is covered in terracotta scenes, while Paharpur was among the greatest
+        serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.24, 0.25, 0.09], [0.15, 0.82, 0.25, 0.09]]}
+        history: >-
+          The eighteenth-century Hindu temple is covered in terracotta scenes, while Paharpur was among the greatest
           monasteries of ancient Bengal. First printings were snapped up as Eid gifts.
       - id: bd-2025-50
         value: 50
         words: [FIFTY TAKA]
         size: [130, 60]
         estimates: {UNC: 1.5}
-        front: {subject: Ahsan Manzil in Dhaka, colors: [brown]}
-        back: {subject: 'Zainul Abedin''s painting The Struggle'}
-        history: The pink palace on the Buriganga was the seat of the nawabs of Dhaka. On the back, a man and his oxen strain to
-          free a cart from the mud.
+        front:
+          subject: Ahsan Manzil in Dhaka
+          numerals: [[0.05, 0.1, 0.1, 0.11], [0.84, 0.07, 0.09, 0.1], [0.8, 0.82, 0.14, 0.12]]
+          name_at: [[0.44, 0.07, 0.33, 0.1]]
+          colors: [brown]
+        back: {subject: Zainul Abedin's painting The Struggle}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.75, 0.24, 0.24, 0.09], [0.13, 0.85, 0.25, 0.08]]}
+        history: >-
+          The pink palace on the Buriganga was the seat of the nawabs of Dhaka. On the back, a man and his oxen strain
+          to free a cart from the mud.
       - id: bd-2025-100
         value: 100
         words: [ONE HUNDRED TAKA]
         size: [140, 62]
         estimates: {UNC: 2.5}
-        front: {subject: The Sixty Dome Mosque at Bagerhat, colors: [blue]}
+        front:
+          subject: The Sixty Dome Mosque at Bagerhat
+          numerals: [[0.16, 0.06, 0.12, 0.11], [0.8, 0.06, 0.15, 0.13], [0.78, 0.81, 0.16, 0.13]]
+          name_at: [[0.46, 0.06, 0.31, 0.11]]
+          colors: [blue]
         back: {subject: The Sundarbans}
-        history: Two World Heritage Sites share this note, a fifteenth-century brick mosque and the largest mangrove forest on
+        serial: {masks: ['#######'], copies: 2, regions: [[0.74, 0.24, 0.23, 0.08], [0.16, 0.85, 0.23, 0.09]]}
+        history: >-
+          Two World Heritage Sites share this note, a fifteenth-century brick mosque and the largest mangrove forest on
           earth. It followed the first three values in August 2025.
       - id: bd-2025-500
         value: 500
         words: [FIVE HUNDRED TAKA]
         size: [152, 65]
         estimates: {UNC: 8}
-        front: {subject: The Shaheed Minar, colors: [green]}
+        front:
+          subject: The Shaheed Minar
+          numerals: [[0.17, 0.08, 0.11, 0.11], [0.75, 0.08, 0.17, 0.15], [0.74, 0.8, 0.18, 0.14]]
+          name_at: [[0.43, 0.08, 0.29, 0.1]]
+          colors: [green]
         back: {subject: The Supreme Court in Dhaka}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.72, 0.26, 0.21, 0.08], [0.17, 0.82, 0.21, 0.08]]}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note. The value at right turns from green to blue.}
           - {id: color-shift-thread, side: front, check: Tilt the note. The thread turns from red to green.}
-        history: The Shaheed Minar honors the students shot in 1952 while demanding official status for the Bengali language.
+        history: >-
+          The Shaheed Minar honors the students shot in 1952 while demanding official status for the Bengali language.
           Issued in December 2025, the note is saved mostly for its first date.
       - id: bd-2025-1000
         value: 1000
         words: [ONE THOUSAND TAKA]
         size: [160, 70]
         estimates: {UNC: 14}
-        front: {subject: 'The National Martyrs'' Memorial at Savar', colors: [purple]}
+        front:
+          subject: The National Martyrs' Memorial at Savar
+          numerals: [[0.18, 0.08, 0.13, 0.11], [0.75, 0.08, 0.19, 0.14], [0.75, 0.82, 0.19, 0.13]]
+          name_at: [[0.37, 0.08, 0.36, 0.12]]
+          colors: [purple]
         back: {subject: The National Parliament House}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.73, 0.24, 0.21, 0.08], [0.18, 0.85, 0.21, 0.08]]}
         features:
           - {id: color-shift-thread, side: front, check: Tilt the note. The thread turns from red to green.}
           - {id: raised-print}
-        history: The seven spires at Savar commemorate the dead of the 1971 war, and the parliament is Louis Kahn's last great
+        history: >-
+          The seven spires at Savar commemorate the dead of the 1971 war, and the parliament is Louis Kahn's last great
           work. This top value opened the series in June 2025.
   - id: bd-1972
     name: Independence issues
@@ -887,11 +931,15 @@ series:
       - id: bd-1976-500
         value: 500
         words: [FIVE HUNDRED TAKA]
-        pick: '19'
         rarity: rare
+        pick: '19'
         estimates: {F: 60, XF: 180, UNC: 450}
-        front: {colors: [blue, purple]}
+        front:
+          numerals: [[0.03, 0.08, 0.14, 0.15], [0.83, 0.08, 0.15, 0.13], [0.84, 0.81, 0.13, 0.12]]
+          name_at: [[0.35, 0.06, 0.31, 0.11]]
+          colors: [blue, purple]
         back: {subject: The Supreme Court in Dhaka}
+        serial: {masks: ['######'], regions: [[0.11, 0.29, 0.18, 0.09], [0.54, 0.8, 0.18, 0.09]], copies: 2}
         history: >-
-          The first 500 taka note was worth several months' pay for a laborer. Almost all were spent and destroyed, which makes it a key
-          to any Bangladesh collection.
+          The first 500 taka note was worth several months' pay for a laborer. Almost all were spent and destroyed,
+          which makes it a key to any Bangladesh collection.

@@ -714,32 +714,51 @@ series:
           rings of a tree, a subject made for collectors.
       - id: cn-commemorative-2022-ice
         value: 20
-        words: [贰拾圆, '20 YUAN']
+        words: [贰拾圆, 20 YUAN]
         years: [2022, 2022]
         material: polymer
         size: [145, 70]
         estimates: {UNC: 5}
-        front: {subject: A pair of figure skaters, text: [第24届冬季奥林匹克运动会纪念钞], colors: [blue], is_vertical: true, numerals: [right],
-            name_at: [top]}
-        back: {subject: The National Aquatics Center, text: [ZHONGGUO RENMIN YINHANG], is_vertical: true, name_at: [top]}
-        serial: {masks: ['J#########'], copies: 1, regions: [bottom]}
+        front:
+          subject: A pair of figure skaters
+          text: [第24届冬季奥林匹克运动会纪念钞, BEIJING 2022]
+          numerals: [[0.61, 0.57, 0.26, 0.09]]
+          name_at: [[0.34, 0.04, 0.57, 0.04]]
+          colors: [blue]
+          is_vertical: true
+        back:
+          subject: The National Aquatics Center
+          text: [ZHONGGUO RENMIN YINHANG]
+          name_at: [top]
+          is_vertical: true
+        serial: {masks: [J#########], copies: 1, regions: [[0.41, 0.92, 0.41, 0.04]]}
         features:
           - {id: clear-window, side: front, at: [0.5, 0.8]}
-        history: Beijing became the first city to host both the summer and winter Olympics in 2022. This polymer note for the ice
-          sports was sold in a pair with a paper one for snow.
+        history: >-
+          Beijing became the first city to host both the summer and winter Olympics in 2022. This polymer note for the
+          ice sports was sold in a pair with a paper one for snow.
       - id: cn-commemorative-2022-snow
         value: 20
-        words: [贰拾圆, '20 YUAN']
+        words: [贰拾圆, 20 YUAN]
         years: [2022, 2022]
         material: paper
         size: [145, 70]
         estimates: {UNC: 5}
-        front: {subject: A freestyle skier, text: [第24届冬季奥林匹克运动会纪念钞], colors: [blue, teal], is_vertical: true, numerals: [right],
-            name_at: [top]}
-        back: {subject: The National Ski Jumping Center and the Great Wall, text: [ZHONGGUO RENMIN YINHANG], is_vertical: true,
-            name_at: [top]}
-        serial: {masks: ['J#########'], copies: 1, regions: [bottom]}
-        history: The ski jump at Zhangjiakou is shaped like a ruyi, a scepter of good fortune. Two hundred million pairs were
+        front:
+          subject: A freestyle skier
+          text: [第24届冬季奥林匹克运动会纪念钞, BEIJING 2022]
+          numerals: [[0.58, 0.52, 0.26, 0.1]]
+          name_at: [[0.35, 0.04, 0.57, 0.04]]
+          colors: [blue, teal]
+          is_vertical: true
+        back:
+          subject: The National Ski Jumping Center and the Great Wall
+          text: [ZHONGGUO RENMIN YINHANG]
+          name_at: [top]
+          is_vertical: true
+        serial: {masks: [J#########], copies: 1, regions: [[0.13, 0.92, 0.4, 0.04]]}
+        history: >-
+          The ski jump at Zhangjiakou is shaped like a ruyi, a scepter of good fortune. Two hundred million pairs were
           issued for the Games, so they sell for little over face value.
   - id: cn-zodiac
     name: Lunar new year notes
@@ -767,28 +786,46 @@ series:
     types:
       - id: cn-zodiac-dragon
         value: 20
-        words: [贰拾圆, '20 YUAN']
+        words: [贰拾圆, 20 YUAN]
         years: [2024, 2024]
         estimates: {UNC: 8}
-        front: {subject: A dragon, colors: [orange, yellow, red]}
-        back: {subject: Children dancing with a dragon lantern, text: ['2024年']}
-        history: The dragon is the most auspicious of the twelve signs, and this was the first note of the cycle. It traded at
+        front:
+          subject: A dragon
+          numerals: [[0.54, 0.56, 0.26, 0.09]]
+          name_at: [[0.33, 0.04, 0.59, 0.04]]
+          colors: [orange, yellow, red]
+        back: {subject: Children dancing with a dragon lantern, text: [2024年]}
+        serial: {masks: [J#########], copies: 1, regions: [[0.42, 0.92, 0.41, 0.04]]}
+        history: >-
+          The dragon is the most auspicious of the twelve signs, and this was the first note of the cycle. It traded at
           several times its face value as soon as it appeared.
       - id: cn-zodiac-snake
         value: 20
-        words: [贰拾圆, '20 YUAN']
+        words: [贰拾圆, 20 YUAN]
         years: [2024, 2025]
         estimates: {UNC: 5}
-        front: {subject: A coiled snake, colors: [pink, red]}
-        back: {subject: Children hanging new year couplets, text: ['2025年']}
-        history: The snake, politely called the little dragon, is drawn as a folk ornament rather than a predator. Collectors who
-          began with the dragon buy it to keep their run complete.
+        front:
+          subject: A coiled snake
+          numerals: [[0.1, 0.56, 0.27, 0.09]]
+          name_at: [[0.33, 0.04, 0.59, 0.04]]
+          colors: [pink, red]
+        back: {subject: Children hanging new year couplets, text: [2025年]}
+        serial: {masks: [J#########], copies: 1, regions: [[0.42, 0.92, 0.41, 0.04]]}
+        history: >-
+          The snake, politely called the little dragon, is drawn as a folk ornament rather than a predator. Collectors
+          who began with the dragon buy it to keep their run complete.
       - id: cn-zodiac-horse
         value: 20
-        words: [贰拾圆, '20 YUAN']
+        words: [贰拾圆, 20 YUAN]
         years: [2025, 2026]
         estimates: {UNC: 5}
-        front: {subject: A prancing horse, colors: [pink, yellow]}
-        back: {subject: Children at play, text: ['2026年']}
-        history: In Chinese greetings the horse stands for swift success, which makes this a popular gift. Serial numbers without
-          a four, an unlucky digit, sell for a little more.
+        front:
+          subject: A prancing horse
+          numerals: [[0.54, 0.56, 0.26, 0.09]]
+          name_at: [[0.33, 0.04, 0.59, 0.04]]
+          colors: [pink, yellow]
+        back: {subject: Children at play, text: [2026年]}
+        serial: {masks: [J#########], copies: 1, regions: [[0.42, 0.92, 0.41, 0.04]]}
+        history: >-
+          In Chinese greetings the horse stands for swift success, which makes this a popular gift. Serial numbers
+          without a four, an unlucky digit, sell for a little more.

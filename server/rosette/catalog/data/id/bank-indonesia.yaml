@@ -41,75 +41,115 @@ series:
       - id: id-2022-1000
         value: 1000
         words: [SERIBU RUPIAH]
-        pick: '162'
         size: [121, 65]
+        pick: '162'
         estimates: {UNC: 0.7}
-        front: {subject: Tjut Meutia, text: [TJUT MEUTIA], colors: [olive, green]}
+        front:
+          subject: Tjut Meutia
+          text: [TJUT MEUTIA]
+          numerals: [[0.08, 0.05, 0.2, 0.16], [0.88, 0.77, 0.08, 0.08]]
+          name_at: [[0.68, 0.32, 0.22, 0.11]]
+          colors: [olive, yellow, blue]
         back: {subject: The Tifa dance and Banda Neira, text: [TARI TIFA, BANDA NEIRA]}
         history: >-
-          Tjut Meutia led Acehnese guerrillas until Dutch troops killed her in 1910. Banda Neira was once the center of the world's
-          nutmeg trade. This is the shortest note of the set.
+          Tjut Meutia led Acehnese guerrillas until Dutch troops killed her in 1910. Banda Neira was once the center of
+          the world's nutmeg trade. This is the shortest note of the set.
       - id: id-2022-2000
         value: 2000
         words: [DUA RIBU RUPIAH]
-        pick: '163'
         size: [126, 65]
+        pick: '163'
         estimates: {UNC: 0.8}
-        front: {subject: Mohammad Hoesni Thamrin, text: [MOHAMMAD HOESNI THAMRIN], colors: [gray]}
+        front:
+          subject: Mohammad Hoesni Thamrin
+          text: [MOHAMMAD HOESNI THAMRIN]
+          numerals: [[0.07, 0.06, 0.21, 0.15], [0.87, 0.77, 0.09, 0.08]]
+          name_at: [[0.7, 0.32, 0.21, 0.11]]
+          colors: [gray, blue]
         back: {subject: The plate dance and Sianok Canyon, text: [TARI PIRING, NGARAI SIANOK]}
-        history: Thamrin spoke for Jakarta's poor in the colonial People's Council. The plate dance and the canyon both belong to
-          West Sumatra, home of the Minangkabau people.
+        history: >-
+          Thamrin spoke for Jakarta's poor in the colonial People's Council. The plate dance and the canyon both belong
+          to West Sumatra, home of the Minangkabau people.
       - id: id-2022-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
-        pick: '164'
         size: [131, 65]
+        pick: '164'
         estimates: {UNC: 1}
-        front: {subject: Idham Chalid, text: [IDHAM CHALID], colors: [brown, orange]}
+        front:
+          subject: Idham Chalid
+          text: [IDHAM CHALID]
+          numerals: [[0.05, 0.05, 0.21, 0.16], [0.86, 0.77, 0.09, 0.08]]
+          name_at: [[0.7, 0.32, 0.2, 0.11]]
+          colors: [brown, orange]
         back: {subject: The Gambyong dance and Mount Bromo, text: [TARI GAMBYONG, GUNUNG BROMO]}
-        history: Idham Chalid chaired the Muslim organization Nahdlatul Ulama for 28 years. A Javanese dance of welcome shares the
-          back with the smoking crater of Bromo.
+        history: >-
+          Idham Chalid chaired the Muslim organization Nahdlatul Ulama for 28 years. A Javanese dance of welcome shares
+          the back with the smoking crater of Bromo.
       - id: id-2022-10000
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
-        pick: '165'
         size: [136, 65]
+        pick: '165'
         estimates: {UNC: 2}
-        front: {subject: Frans Kaisiepo, text: [FRANS KAISIEPO], colors: [purple]}
+        front:
+          subject: Frans Kaisiepo
+          text: [FRANS KAISIEPO]
+          numerals: [[0.06, 0.06, 0.23, 0.16], [0.86, 0.77, 0.11, 0.09]]
+          name_at: [[0.72, 0.32, 0.2, 0.11]]
+          colors: [purple]
         back: {subject: The Pakarena dance and Wakatobi, text: [TARI PAKARENA, TAMAN NASIONAL WAKATOBI]}
-        history: Kaisiepo, born on Biak, campaigned for Papua to join Indonesia and became its governor. The fan dance and the
+        history: >-
+          Kaisiepo, born on Biak, campaigned for Papua to join Indonesia and became its governor. The fan dance and the
           coral reefs on the back are from Sulawesi.
       - id: id-2022-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
-        pick: '166'
         size: [141, 65]
+        pick: '166'
         estimates: {UNC: 3}
-        front: {subject: Sam Ratulangi, text: [RATULANGI], colors: [green]}
+        front:
+          subject: Sam Ratulangi
+          text: [RATULANGI]
+          numerals: [[0.02, 0.04, 0.24, 0.15], [0.85, 0.75, 0.1, 0.09]]
+          name_at: [[0.72, 0.31, 0.2, 0.1]]
+          colors: [green]
         back: {subject: The Gong dance and Derawan, text: [TARI GONG, DERAWAN]}
-        history: Ratulangi, a mathematician and journalist, was the republic's first governor of Sulawesi. A Dayak dancer and the
-          Derawan Islands represent East Kalimantan on the back.
+        history: >-
+          Ratulangi, a mathematician and journalist, was the republic's first governor of Sulawesi. A Dayak dancer and
+          the Derawan Islands represent East Kalimantan on the back.
       - id: id-2022-50000
         value: 50000
         words: [LIMA PULUH RIBU RUPIAH]
-        pick: '167'
         size: [146, 65]
+        pick: '167'
         estimates: {UNC: 6}
-        front: {subject: Djuanda Kartawidjaja, text: [DJUANDA KARTAWIDJAJA], colors: [blue]}
+        front:
+          subject: Djuanda Kartawidjaja
+          text: [DJUANDA KARTAWIDJAJA]
+          numerals: [[0.05, 0.04, 0.23, 0.16], [0.86, 0.77, 0.11, 0.08]]
+          name_at: [[0.74, 0.31, 0.18, 0.11]]
+          colors: [blue]
         back: {subject: The Legong dance and Komodo, text: [TARI LEGONG, TAMAN NASIONAL KOMODO]}
-        history: Prime Minister Djuanda declared in 1957 that the seas between the islands were Indonesian. The Balinese dancer
+        history: >-
+          Prime Minister Djuanda declared in 1957 that the seas between the islands were Indonesian. The Balinese dancer
           makes this a note that many tourists take home.
       - id: id-2022-100000
         value: 100000
         words: [SERATUS RIBU RUPIAH]
-        pick: '168'
         size: [151, 65]
+        pick: '168'
         estimates: {UNC: 10}
-        front: {subject: Sukarno and Mohammad Hatta, text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
+        front:
+          subject: Sukarno and Mohammad Hatta
+          text: [SOEKARNO, MOHAMMAD HATTA]
+          numerals: [[0.04, 0.05, 0.24, 0.15], [0.86, 0.77, 0.11, 0.08]]
+          name_at: [[0.79, 0.32, 0.15, 0.1]]
+          colors: [red, pink]
         back: {subject: The Betawi mask dance and Raja Ampat, text: [TARI TOPENG BETAWI, RAJA AMPAT]}
         history: >-
-          Sukarno and Hatta proclaimed independence on 17 August 1945 and became the first president and vice president. Collectors
-          look for matching serials across all seven values.
+          Sukarno and Hatta proclaimed independence on 17 August 1945 and became the first president and vice president.
+          Collectors look for matching serials across all seven values.
   - id: id-2016
     name: 2016 National Heroes series
     years: [2016, 2022]
@@ -140,80 +180,120 @@ series:
       - id: id-2016-1000
         value: 1000
         words: [SERIBU RUPIAH]
-        pick: '154'
         size: [141, 65]
+        pick: '154'
         estimates: {UNC: 0.7}
-        front: {subject: Tjut Meutia, text: [TJUT MEUTIA], colors: [olive, gray]}
+        front:
+          subject: Tjut Meutia
+          text: [TJUT MEUTIA]
+          numerals: [[0.06, 0.06, 0.24, 0.21], [0.87, 0.64, 0.05, 0.27]]
+          name_at: [[0.67, 0.49, 0.23, 0.12]]
+          colors: [olive, gray]
         back: {subject: The Tifa dance and Banda Neira, text: [TARI TIFA, BANDA NEIRA]}
-        history: Tjut Meutia took command of her husband's fighters in Aceh's war against the Dutch. The drum dance comes from
+        history: >-
+          Tjut Meutia took command of her husband's fighters in Aceh's war against the Dutch. The drum dance comes from
           eastern Indonesia, as does the spice island with its fort.
       - id: id-2016-2000
         value: 2000
         words: [DUA RIBU RUPIAH]
-        pick: '155'
         size: [141, 65]
+        pick: '155'
         estimates: {UNC: 0.8}
-        front: {subject: Mohammad Hoesni Thamrin, text: [MOHAMMAD HOESNI THAMRIN], colors: [gray]}
+        front:
+          subject: Mohammad Hoesni Thamrin
+          text: [MOHAMMAD HOESNI THAMRIN]
+          numerals: [[0.04, 0.07, 0.26, 0.21], [0.9, 0.69, 0.05, 0.25]]
+          name_at: [[0.68, 0.5, 0.22, 0.11]]
+          colors: [gray]
         back: {subject: The plate dance and Sianok Canyon, text: [TARI PIRING, NGARAI SIANOK]}
-        history: Jakarta's main avenue is named for Thamrin, a Betawi politician who died under house arrest in 1941. People
+        history: >-
+          Jakarta's main avenue is named for Thamrin, a Betawi politician who died under house arrest in 1941. People
           complained that this note looked too like the 20,000.
       - id: id-2016-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
-        pick: '156'
         size: [143, 65]
+        pick: '156'
         estimates: {UNC: 1}
-        front: {subject: Idham Chalid, text: [IDHAM CHALID], colors: [brown, orange]}
+        front:
+          subject: Idham Chalid
+          text: [IDHAM CHALID]
+          numerals: [[0.04, 0.06, 0.25, 0.21], [0.88, 0.66, 0.04, 0.27]]
+          name_at: [[0.68, 0.51, 0.22, 0.12]]
+          colors: [brown, orange]
         back: {subject: The Gambyong dance and Mount Bromo, text: [TARI GAMBYONG, GUNUNG BROMO]}
         history: >-
-          Idham Chalid, a cleric from South Kalimantan, served as deputy prime minister and speaker of parliament. The year of printing,
-          in tiny type, lets collectors build date sets.
+          Idham Chalid, a cleric from South Kalimantan, served as deputy prime minister and speaker of parliament. The
+          year of printing, in tiny type, lets collectors build date sets.
       - id: id-2016-10000
         value: 10000
         words: [SEPULUH RIBU RUPIAH]
-        pick: '157'
         size: [145, 65]
+        pick: '157'
         estimates: {UNC: 2}
-        front: {subject: Frans Kaisiepo, text: [FRANS KAISIEPO], colors: [purple]}
+        front:
+          subject: Frans Kaisiepo
+          text: [FRANS KAISIEPO]
+          numerals: [[0.04, 0.06, 0.27, 0.2], [0.89, 0.66, 0.04, 0.26]]
+          name_at: [[0.68, 0.48, 0.21, 0.11]]
+          colors: [purple]
         back: {subject: The Pakarena dance and Wakatobi, text: [TARI PAKARENA, TAMAN NASIONAL WAKATOBI]}
-        history: Kaisiepo was the first Papuan hero to be pictured on the rupiah. Wakatobi, off southeast Sulawesi, is a marine
+        history: >-
+          Kaisiepo was the first Papuan hero to be pictured on the rupiah. Wakatobi, off southeast Sulawesi, is a marine
           park that protects some of the richest reefs on earth.
       - id: id-2016-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
-        pick: '158'
         size: [147, 65]
+        pick: '158'
         estimates: {UNC: 3}
-        front: {subject: Sam Ratulangi, text: [RATULANGI], colors: [green]}
+        front:
+          subject: Sam Ratulangi
+          text: [RATULANGI]
+          numerals: [[0.02, 0.07, 0.29, 0.2], [0.89, 0.67, 0.05, 0.27]]
+          name_at: [[0.69, 0.51, 0.21, 0.12]]
+          colors: [green]
         back: {subject: The Gong dance and Derawan, text: [TARI GONG, DERAWAN]}
         history: >-
-          Ratulangi, from Minahasa, earned a doctorate in Zurich and helped to prepare independence. The Dayak dancer performs standing
-          on a gong, with hornbill feathers in her hands.
+          Ratulangi, from Minahasa, earned a doctorate in Zurich and helped to prepare independence. The Dayak dancer
+          performs standing on a gong, with hornbill feathers in her hands.
       - id: id-2016-50000
         value: 50000
         words: [LIMA PULUH RIBU RUPIAH]
-        pick: '159'
         size: [149, 65]
+        pick: '159'
         estimates: {UNC: 6}
-        front: {subject: Djuanda Kartawidjaja, text: [DJUANDA KARTAWIDJAJA], colors: [blue]}
+        front:
+          subject: Djuanda Kartawidjaja
+          text: [DJUANDA KARTAWIDJAJA]
+          numerals: [[0.03, 0.06, 0.28, 0.2], [0.88, 0.67, 0.05, 0.27]]
+          name_at: [[0.69, 0.51, 0.22, 0.12]]
+          colors: [blue]
         back: {subject: The Legong dance and Komodo, text: [TARI LEGONG, TAMAN NASIONAL KOMODO]}
         features:
           - {id: windowed-thread, side: front, at: [0.7, 0.5]}
           - {id: color-shift-ink, side: front, at: [0.12, 0.8]}
-        history: Djuanda, an engineer, was Indonesia's last prime minister. The islands on the back shelter the Komodo dragon, and
-          the dancer performs the Legong of Bali's courts.
+        history: >-
+          Djuanda, an engineer, was Indonesia's last prime minister. The islands on the back shelter the Komodo dragon,
+          and the dancer performs the Legong of Bali's courts.
       - id: id-2016-100000
         value: 100000
         words: [SERATUS RIBU RUPIAH]
-        pick: '160'
         size: [151, 65]
+        pick: '160'
         estimates: {UNC: 10}
-        front: {subject: Sukarno and Mohammad Hatta, text: [SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
+        front:
+          subject: Sukarno and Mohammad Hatta
+          text: [SOEKARNO, MOHAMMAD HATTA]
+          numerals: [[0.03, 0.05, 0.29, 0.19], [0.92, 0.65, 0.04, 0.28]]
+          name_at: [[0.75, 0.51, 0.17, 0.1]]
+          colors: [red, pink]
         back: {subject: The Betawi mask dance and Raja Ampat, text: [TARI TOPENG BETAWI, RAJA AMPAT]}
         features:
           - {id: windowed-thread, side: front, at: [0.7, 0.5]}
           - {id: color-shift-ink, side: front, at: [0.12, 0.8]}
-        history: The two founders of the republic have shared its highest note since 1999. A masked dancer from Jakarta is set
+        history: >-
+          The two founders of the republic have shared its highest note since 1999. A masked dancer from Jakarta is set
           against the limestone islets of Raja Ampat.
   - id: id-2000
     name: 2000 to 2014 issues
@@ -257,28 +337,48 @@ series:
       - id: id-2000-2000
         value: 2000
         words: [DUA RIBU RUPIAH]
-        pick: '148'
         years: [2009, 2016]
         size: [141, 65]
+        pick: '148'
         estimates: {UNC: 0.8}
-        front: {subject: Prince Antasari, text: [PANGERAN ANTASARI], colors: [gray], numerals: [[0.03, 0.06, 0.29, 0.23],
-            [0.9, 0.35, 0.07, 0.35]], name_at: [[0.02, 0.76, 0.3, 0.08]], words_at: [[0.02, 0.84, 0.38, 0.1]]}
-        back: {subject: Dayak dancers, text: [TARIAN ADAT DAYAK], numerals: [[0.02, 0.06, 0.08, 0.32], [0.7, 0.76, 0.27, 0.2]],
-            name_at: [[0.64, 0.06, 0.33, 0.08]], words_at: [[0.3, 0.85, 0.36, 0.11]]}
-        serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.01, 0.84, 0.27, 0.11], [0.7, 0.14, 0.27, 0.12]],
-            replacement: ['X@@######']}
-        history: Antasari led the Banjar War against the Dutch in southern Borneo until smallpox killed him in 1862. His was the
-          first 2,000 rupiah note.
+        front:
+          subject: Prince Antasari
+          text: [PANGERAN ANTASARI]
+          numerals: [[0.03, 0.07, 0.25, 0.21], [0.9, 0.34, 0.05, 0.31]]
+          words_at: [[0.02, 0.84, 0.38, 0.1]]
+          name_at: [[0.03, 0.75, 0.28, 0.09]]
+          colors: [gray]
+        back:
+          subject: Dayak dancers
+          text: [TARIAN ADAT DAYAK]
+          numerals: [[0.02, 0.06, 0.08, 0.32], [0.7, 0.76, 0.27, 0.2]]
+          words_at: [[0.3, 0.85, 0.36, 0.11]]
+          name_at: [[0.64, 0.06, 0.33, 0.08]]
+        serial:
+          masks: ['@@@######']
+          side: back
+          copies: 2
+          regions: [[0.01, 0.84, 0.27, 0.11], [0.7, 0.14, 0.27, 0.12]]
+          replacement: [X@@######]
+        history: >-
+          Antasari led the Banjar War against the Dutch in southern Borneo until smallpox killed him in 1862. His was
+          the first 2,000 rupiah note.
       - id: id-2000-5000
         value: 5000
         words: [LIMA RIBU RUPIAH]
-        pick: '142'
         years: [2001, 2016]
         size: [143, 65]
+        pick: '142'
         estimates: {UNC: 1.5}
-        front: {subject: Tuanku Imam Bonjol, text: [TUANKU IMAM BONJOL], colors: [brown, olive]}
+        front:
+          subject: Tuanku Imam Bonjol
+          text: [TUANKU IMAM BONJOL]
+          numerals: [[0.05, 0.1, 0.22, 0.2], [0.92, 0.33, 0.05, 0.31]]
+          name_at: [[0.03, 0.8, 0.25, 0.08]]
+          colors: [brown, olive]
         back: {subject: A weaver of Pandai Sikek, text: [PENGRAJIN TENUN, PANDAI SIKEK]}
-        history: Imam Bonjol led the Padri movement in West Sumatra and died in exile. The weaver is making songket, a cloth
+        history: >-
+          Imam Bonjol led the Padri movement in West Sumatra and died in exile. The weaver is making songket, a cloth
           patterned with gold thread, in the same province.
       - id: id-2000-10000
         value: 10000
@@ -286,53 +386,76 @@ series:
         years: [2005, 2016]
         size: [145, 65]
         estimates: {UNC: 2.5}
-        front: {subject: Sultan Mahmud Badaruddin II, text: [SULTAN MAHMUD BADARUDDIN II], colors: [purple]}
+        front:
+          subject: Sultan Mahmud Badaruddin II
+          text: [SULTAN MAHMUD BADARUDDIN II]
+          numerals: [[0.02, 0.05, 0.25, 0.22], [0.9, 0.37, 0.05, 0.29]]
+          name_at: [[0.02, 0.73, 0.28, 0.09]]
+          colors: [purple]
         back: {subject: A Limas house in Palembang, text: [RUMAH LIMAS, PALEMBANG]}
         varieties:
           - {name: Red-purple, pick: '143'}
           - {name: Blue-purple, pick: '150'}
-        history: The sultan of Palembang fought both the British and the Dutch. The first, reddish version was mistaken for the
+        history: >-
+          The sultan of Palembang fought both the British and the Dutch. The first, reddish version was mistaken for the
           100,000, so it turned bluish purple in 2010.
       - id: id-2000-20000
         value: 20000
         words: [DUA PULUH RIBU RUPIAH]
-        pick: '144'
         years: [2004, 2016]
         size: [147, 65]
+        pick: '144'
         estimates: {UNC: 4}
-        front: {subject: Oto Iskandar di Nata, text: [OTO ISKANDAR DI NATA], colors: [green]}
+        front:
+          subject: Oto Iskandar di Nata
+          text: [OTO ISKANDAR DI NATA]
+          numerals: [[0.02, 0.05, 0.27, 0.2], [0.9, 0.31, 0.06, 0.38]]
+          name_at: [[0.02, 0.75, 0.28, 0.09]]
+          colors: [green]
         back: {subject: Tea pickers, text: [PEMETIK TEH]}
         varieties:
           - {name: 2004 design, pick: '144'}
           - {name: 2011 revision, pick: '151'}
-        history: Oto Iskandar di Nata, a Sundanese nationalist and minister in the first cabinet, was abducted and killed in 1945.
-          The tea gardens are those of his native West Java.
+        history: >-
+          Oto Iskandar di Nata, a Sundanese nationalist and minister in the first cabinet, was abducted and killed in
+          1945. The tea gardens are those of his native West Java.
       - id: id-2000-50000
         value: 50000
         words: [LIMA PULUH RIBU RUPIAH]
-        pick: '145'
         years: [2005, 2016]
         size: [149, 65]
+        pick: '145'
         estimates: {UNC: 7}
-        front: {subject: I Gusti Ngurah Rai, text: [I GUSTI NGURAH RAI], colors: [blue]}
+        front:
+          subject: I Gusti Ngurah Rai
+          text: [I GUSTI NGURAH RAI]
+          numerals: [[0.02, 0.06, 0.26, 0.2], [0.9, 0.33, 0.06, 0.37]]
+          name_at: [[0.02, 0.75, 0.28, 0.09]]
+          colors: [blue]
         back: {subject: 'The temple on Lake Beratan, Bali', text: [DANAU BERATAN, BEDUGUL]}
         varieties:
           - {name: 2005 design, pick: '145'}
           - {name: 2011 revision, pick: '152'}
-        history: Ngurah Rai died with all his men in a last stand against the Dutch in 1946. Bali's airport bears his name, and
+        history: >-
+          Ngurah Rai died with all his men in a last stand against the Dutch in 1946. Bali's airport bears his name, and
           the lake temple is a much photographed sight.
       - id: id-2000-100000
         value: 100000
         words: [SERATUS RIBU RUPIAH]
-        pick: '146'
         years: [2004, 2016]
         size: [151, 65]
+        pick: '146'
         estimates: {UNC: 12}
-        front: {subject: Sukarno and Hatta with the proclamation, text: [PROKLAMASI, SOEKARNO, MOHAMMAD HATTA], colors: [red, pink]}
+        front:
+          subject: Sukarno and Hatta with the proclamation
+          text: [PROKLAMASI, SOEKARNO, MOHAMMAD HATTA]
+          numerals: [[0.01, 0.07, 0.22, 0.18], [0.9, 0.34, 0.05, 0.36]]
+          name_at: [[0.02, 0.79, 0.24, 0.08]]
+          colors: [red, pink]
         back: {subject: The parliament building in Jakarta}
         history: >-
-          The two-sentence proclamation of independence is printed in full between its signers. A 2014 version with the republic's name
-          in the title is collected as a separate variety.
+          The two-sentence proclamation of independence is printed in full between its signers. A 2014 version with the
+          republic's name in the title is collected as a separate variety.
   - id: id-1992
     name: 1984 to 1999 issues
     years: [1984, 2005]
@@ -1118,16 +1241,20 @@ series:
         numeral: '5'
         label: 5 Sen
         words: [LIMA SEN]
-        pick: '91'
         size: [104, 52]
+        pick: '91'
         estimates: {VF: 0.2, UNC: 0.5}
-        front: {subject: A woman volunteer in uniform, colors: [purple, brown], numerals: [left, top-right], text: [GUBERNUR,
-                DIREKTUR]}
+        front:
+          subject: A woman volunteer in uniform
+          text: [GUBERNUR, DIREKTUR, P.N. PERTJETAKAN KEBAJORAN]
+          numerals: [[0.09, 0.29, 0.1, 0.36], [0.89, 0.09, 0.07, 0.19]]
+          name_at: [[0.06, 0.09, 0.48, 0.1]]
+          colors: [purple, brown]
         back: {subject: An ornamental pattern, numerals: [top-left, bottom-left, right]}
         serial: {masks: ['@@@######'], side: back, copies: 1, regions: [top]}
         history: >-
-          Women enlisted in the volunteer corps in large numbers and drilled in the streets of Jakarta. Replacement notes, whose serials
-          begin with X, are an inexpensive extra for specialists.
+          Women enlisted in the volunteer corps in large numbers and drilled in the streets of Jakarta. Replacement
+          notes, whose serials begin with X, are an inexpensive extra for specialists.
       - id: id-sen-0.1
         value: 0.1
         numeral: '10'

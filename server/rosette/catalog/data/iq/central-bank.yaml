@@ -50,79 +50,132 @@ series:
         words: [Two Hundred and Fifty Dinars, مائتان وخمسون ديناراً]
         pick: '91'
         estimates: {UNC: 1}
-        front: {subject: An astrolabe, colors: [blue]}
+        front:
+          subject: An astrolabe
+          numerals:
+            - [0.06, 0.15, 0.09, 0.12]
+            - [0.84, 0.15, 0.09, 0.12]
+            - [0.06, 0.76, 0.1, 0.12]
+            - [0.85, 0.76, 0.1, 0.12]
+          name_at: [[0.3, 0.11, 0.37, 0.14]]
+          colors: [blue]
         back: {subject: The spiral minaret of Samarra}
-        history: The astrolabe recalls the astronomers of Abbasid Baghdad, and the minaret with its outside ramp dates from about
-          850. In daily use this note is usually worn to rags.
+        serial: {masks: ['#######'], copies: 2, regions: [[0.58, 0.26, 0.21, 0.13], [0.15, 0.63, 0.21, 0.12]]}
+        history: >-
+          The astrolabe recalls the astronomers of Abbasid Baghdad, and the minaret with its outside ramp dates from
+          about 850. In daily use this note is usually worn to rags.
       - id: iq-2003-500
         value: 500
         words: [Five Hundred Dinars, خمسمائة دينار]
-        pick: '92'
         years: [2004, null]
+        pick: '92'
         estimates: {UNC: 1.5}
-        front: {subject: The Dukan Dam, colors: [teal, green]}
+        front:
+          subject: The Dukan Dam
+          numerals:
+            - [0.04, 0.09, 0.09, 0.12]
+            - [0.87, 0.09, 0.09, 0.12]
+            - [0.09, 0.76, 0.09, 0.12]
+            - [0.83, 0.76, 0.09, 0.12]
+          name_at: [[0.38, 0.08, 0.24, 0.11]]
+          colors: [teal, green]
         back: {subject: An Assyrian winged bull}
-        history: The dam is on the Little Zab in Kurdistan. Human-headed bulls guarded the palace gates of Assyrian kings. The
+        serial: {masks: ['#######'], copies: 2, regions: [[0.7, 0.22, 0.19, 0.11], [0.04, 0.6, 0.2, 0.11]]}
+        history: >-
+          The dam is on the Little Zab in Kurdistan. Human-headed bulls guarded the palace gates of Assyrian kings. The
           value was added a year after the rest.
       - id: iq-2003-1000
         value: 1000
         words: [One Thousand Dinars, ألف دينار]
         pick: '93'
         estimates: {UNC: 2}
-        front: {subject: A gold dinar coin, colors: [brown, yellow]}
+        front:
+          subject: A gold dinar coin
+          numerals:
+            - [0.05, 0.12, 0.11, 0.12]
+            - [0.84, 0.12, 0.12, 0.12]
+            - [0.05, 0.78, 0.11, 0.12]
+            - [0.84, 0.78, 0.12, 0.12]
+          name_at: [[0.34, 0.09, 0.31, 0.14]]
+          colors: [brown, yellow]
         back: {subject: The Mustansiriya school in Baghdad}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.72, 0.35, 0.2, 0.11], [0.07, 0.6, 0.21, 0.11]]}
         history: >-
-          The Mustansiriya, founded in the 1220s, is among the oldest seats of learning in the world and survived the Mongol sack. A
-          later version replaces the coin with an Assyrian star.
+          The Mustansiriya, founded in the 1220s, is among the oldest seats of learning in the world and survived the
+          Mongol sack. A later version replaces the coin with an Assyrian star.
       - id: iq-2003-5000
         value: 5000
         words: [Five Thousand Dinars, خمسة آلاف دينار]
         pick: '94'
         estimates: {UNC: 7}
-        front: {subject: The Gali Ali Beg waterfall, colors: [blue, purple]}
+        front:
+          subject: The Gali Ali Beg waterfall
+          numerals: [[0.05, 0.1, 0.12, 0.12], [0.84, 0.1, 0.12, 0.12], [0.84, 0.75, 0.12, 0.12]]
+          name_at: [[0.32, 0.06, 0.32, 0.13]]
+          colors: [blue, purple]
         back: {subject: The fortress of Al-Ukhaidir}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.28, 0.18, 0.11], [0.1, 0.62, 0.18, 0.11]]}
         features:
           - {id: raised-print}
-        history: The waterfall is a summer resort in the Kurdish mountains, and the fortress an eighth-century palace in the
+        history: >-
+          The waterfall is a summer resort in the Kurdish mountains, and the fortress an eighth-century palace in the
           desert near Karbala. Both came from the old five dinar note.
       - id: iq-2003-10000
         value: 10000
         words: [Ten Thousand Dinars, عشرة آلاف دينار]
         pick: '95'
         estimates: {UNC: 12}
-        front: {subject: 'Ibn al-Haytham, or the Freedom Monument on later notes', colors: [green]}
+        front:
+          subject: Ibn al-Haytham, or the Freedom Monument on later notes
+          numerals: [[0.05, 0.08, 0.15, 0.12], [0.82, 0.08, 0.14, 0.12], [0.82, 0.78, 0.14, 0.12]]
+          name_at: [[0.32, 0.07, 0.3, 0.13]]
+          colors: [green]
         back: {subject: The leaning minaret of Mosul}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.66, 0.16, 0.18, 0.1], [0.14, 0.66, 0.17, 0.1]]}
         features:
           - {id: raised-print}
           - {id: color-shift-ink}
-        history: Ibn al-Haytham of Basra founded the science of optics. The minaret, called the Hunchback, was blown up by Islamic
-          State in 2017 while still pictured on this note.
+        history: >-
+          Ibn al-Haytham of Basra founded the science of optics. The minaret, called the Hunchback, was blown up by
+          Islamic State in 2017 while still pictured on this note.
       - id: iq-2003-25000
         value: 25000
         words: [Twenty Five Thousand Dinars, خمسة وعشرون ألف دينار]
         pick: '96'
         estimates: {UNC: 28}
-        front: {subject: A Kurdish farmer with a sheaf of wheat, colors: [red, pink]}
+        front:
+          subject: A Kurdish farmer with a sheaf of wheat
+          numerals: [[0.04, 0.09, 0.15, 0.12], [0.82, 0.09, 0.14, 0.12]]
+          name_at: [[0.36, 0.07, 0.28, 0.13]]
+          colors: [red, pink]
         back: {subject: Hammurabi receiving the laws}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.07, 0.37, 0.04, 0.43], [0.71, 0.85, 0.16, 0.1]]}
         features:
           - {id: raised-print}
           - {id: color-shift-ink}
-        history: The relief tops the Babylonian king's law code of about 1750 BC. This is the note most often sold to speculators,
-          and it is worth only its exchange rate.
+        history: >-
+          The relief tops the Babylonian king's law code of about 1750 BC. This is the note most often sold to
+          speculators, and it is worth only its exchange rate.
       - id: iq-2003-50000
         value: 50000
         words: [Fifty Thousand Dinars, خمسون ألف دينار]
-        pick: '103'
         years: [2015, null]
         size: [156, 65]
+        pick: '103'
         estimates: {UNC: 52}
-        front: {subject: A waterwheel on the Euphrates, colors: [brown]}
+        front:
+          subject: A waterwheel on the Euphrates
+          numerals: [[0.03, 0.07, 0.18, 0.13], [0.79, 0.07, 0.18, 0.13], [0.03, 0.77, 0.19, 0.13]]
+          name_at: [[0.34, 0.06, 0.31, 0.15]]
+          colors: [brown]
         back: {subject: 'The marshes, a reed house and a map'}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.02, 0.61, 0.18, 0.11], [0.94, 0.22, 0.04, 0.52]]}
         features:
           - {id: raised-print}
           - {id: rolling-ink}
-        history: The highest value shows the southern marshes, drained by Saddam to punish rebels and partly reflooded since. It
-          was the first wholly new design after 2003.
+        history: >-
+          The highest value shows the southern marshes, drained by Saddam to punish rebels and partly reflooded since.
+          It was the first wholly new design after 2003.
   - id: iq-saddam
     name: Sanctions-era issues
     years: [1990, 2002]

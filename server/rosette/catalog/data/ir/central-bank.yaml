@@ -363,23 +363,28 @@ series:
       - id: ir-pahlavi-20
         value: 20
         words: [بیست ریال, 20 RIALS]
-        pick: '100'
         years: [1974, 1979]
+        pick: '100'
         estimates: {F: 1, XF: 3, UNC: 7}
         front:
           subject: Mohammad Reza Shah
-          colors: [brown, pink, orange]
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.37, 0.15, 0.27, 0.18]]
+          numerals:
+            - [0.05, 0.08, 0.05, 0.11]
+            - [0.9, 0.08, 0.05, 0.11]
+            - [0.05, 0.78, 0.05, 0.11]
+            - [0.9, 0.78, 0.05, 0.11]
           words_at: [[0.4, 0.35, 0.21, 0.19]]
+          name_at: [[0.38, 0.16, 0.24, 0.16]]
+          colors: [brown, pink, orange]
         back:
           subject: The Amir Kabir Dam
-          colors: [red, orange]
           numerals: [top-right, bottom-left]
-          name_at: [[0.29, 0.1, 0.42, 0.1]]
           words_at: [[0.38, 0.8, 0.24, 0.1]]
-        serial: {masks: ['######'], copies: 2, regions: [[0.16, 0.15, 0.22, 0.13], [0.62, 0.78, 0.23, 0.13]]}
-        history: The dam on the Karaj River, finished in 1961, supplies Tehran with water and power. This smallest note is the
+          name_at: [[0.29, 0.1, 0.42, 0.1]]
+          colors: [red, orange]
+        serial: {masks: ['######'], copies: 2, regions: [[0.16, 0.15, 0.2, 0.1], [0.64, 0.77, 0.21, 0.1]]}
+        history: >-
+          The dam on the Karaj River, finished in 1961, supplies Tehran with water and power. This smallest note is the
           usual first purchase for collectors of imperial Iran.
       - id: ir-pahlavi-50
         value: 50

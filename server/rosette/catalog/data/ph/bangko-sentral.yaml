@@ -47,67 +47,124 @@ series:
         words: [DALAWAMPUNG PISO]
         pick: '206'
         estimates: {UNC: 1}
-        front: {subject: Manuel Quezon, text: [MANUEL L. QUEZON], colors: [orange]}
+        front:
+          subject: Manuel Quezon
+          text: [MANUEL L. QUEZON]
+          numerals: [[0.03, 0.08, 0.12, 0.38], [0.89, 0.84, 0.08, 0.13]]
+          name_at: [[0.43, 0.05, 0.34, 0.08]]
+          colors: [orange]
         back: {subject: The Banaue rice terraces and a palm civet, text: [BANAUE RICE TERRACES]}
+        serial:
+          masks: ['@######', '@@######', '@#######', '@@#######']
+          copies: 2
+          regions: [[0.79, 0.08, 0.16, 0.11], [0.04, 0.72, 0.17, 0.11]]
         history: >-
-          Quezon, president of the Commonwealth, proclaimed a national language in 1937. The terraces were carved by the Ifugao of Luzon.
-          A coin has been replacing this note since 2019.
+          Quezon, president of the Commonwealth, proclaimed a national language in 1937. The terraces were carved by the
+          Ifugao of Luzon. A coin has been replacing this note since 2019.
       - id: ph-new-generation-50
         value: 50
         words: [LIMAMPUNG PISO]
         pick: '207'
         estimates: {UNC: 2}
-        front: {subject: Sergio Osmeña, text: [SERGIO OSMEÑA], colors: [red, pink]}
+        front:
+          subject: Sergio Osmeña
+          text: [SERGIO OSMEÑA]
+          numerals: [[0.03, 0.09, 0.11, 0.38], [0.88, 0.84, 0.08, 0.13]]
+          name_at: [[0.42, 0.06, 0.35, 0.08]]
+          colors: [red, pink]
         back: {subject: Taal Lake and a giant trevally, text: [TAAL LAKE]}
-        history: Osmeña waded ashore at Leyte with MacArthur in 1944, a scene shown beside him. Taal is a volcano within a lake,
-          home to a prized freshwater trevally.
+        serial:
+          masks: ['@######', '@@######', '@#######', '@@#######']
+          copies: 2
+          regions: [[0.79, 0.08, 0.16, 0.11], [0.04, 0.72, 0.16, 0.11]]
+        history: >-
+          Osmeña waded ashore at Leyte with MacArthur in 1944, a scene shown beside him. Taal is a volcano within a
+          lake, home to a prized freshwater trevally.
       - id: ph-new-generation-100
         value: 100
         words: [SANDAANG PISO]
         pick: '208'
         estimates: {UNC: 3}
-        front: {subject: Manuel Roxas, text: [MANUEL A. ROXAS], colors: [purple, blue]}
+        front:
+          subject: Manuel Roxas
+          text: [MANUEL A. ROXAS]
+          numerals: [[0.03, 0.07, 0.11, 0.48], [0.86, 0.81, 0.11, 0.14]]
+          name_at: [[0.43, 0.03, 0.34, 0.09]]
+          colors: [purple, blue]
         back: {subject: Mayon Volcano and a whale shark, text: [MAYON VOLCANO]}
+        serial:
+          masks: ['@######', '@@######', '@#######', '@@#######']
+          copies: 2
+          regions: [[0.78, 0.11, 0.17, 0.11], [0.04, 0.72, 0.16, 0.11]]
         features:
           - {id: color-shift-thread}
         history: >-
-          Roxas was the first president after independence in 1946. The violet was strengthened in 2016 because people confused the
-          note with the 1,000, creating two collectible shades.
+          Roxas was the first president after independence in 1946. The violet was strengthened in 2016 because people
+          confused the note with the 1,000, creating two collectible shades.
       - id: ph-new-generation-200
         value: 200
         words: [DALAWANDAANG PISO]
         pick: '209'
         estimates: {UNC: 6}
-        front: {subject: Diosdado Macapagal, text: [DIOSDADO P. MACAPAGAL], colors: [green]}
+        front:
+          subject: Diosdado Macapagal
+          text: [DIOSDADO P. MACAPAGAL]
+          numerals: [[0.02, 0.09, 0.11, 0.53], [0.84, 0.81, 0.11, 0.14]]
+          name_at: [[0.41, 0.04, 0.35, 0.09]]
+          colors: [green]
         back: {subject: The Chocolate Hills and a tarsier, text: [CHOCOLATE HILLS]}
+        serial:
+          masks: ['@######', '@@######', '@#######', '@@#######']
+          copies: 2
+          regions: [[0.79, 0.07, 0.16, 0.11], [0.05, 0.74, 0.17, 0.11]]
         features:
           - {id: color-shift-thread}
-        history: Macapagal moved Independence Day to 12 June. The hills and the tiny, huge-eyed tarsier are both sights of Bohol.
-          This is the least used value of the series.
+        history: >-
+          Macapagal moved Independence Day to 12 June. The hills and the tiny, huge-eyed tarsier are both sights of
+          Bohol. This is the least used value of the series.
       - id: ph-new-generation-500
         value: 500
         words: [LIMANDAANG PISO]
         pick: '210'
         estimates: {UNC: 13}
-        front: {subject: Corazon and Benigno Aquino, text: [CORAZON C. AQUINO, BENIGNO S. AQUINO JR.], colors: [yellow]}
+        front:
+          subject: Corazon and Benigno Aquino
+          text: [CORAZON C. AQUINO, BENIGNO S. AQUINO JR.]
+          numerals: [[0.03, 0.1, 0.11, 0.5], [0.83, 0.82, 0.12, 0.12]]
+          name_at: [[0.42, 0.05, 0.34, 0.08]]
+          colors: [yellow]
         back: {subject: The Puerto Princesa underground river and a parrot, text: [SUBTERRANEAN RIVER]}
+        serial:
+          masks: ['@######', '@@######', '@#######', '@@#######']
+          copies: 2
+          regions: [[0.8, 0.09, 0.15, 0.1], [0.04, 0.73, 0.17, 0.12]]
         features:
           - {id: color-shift-thread}
           - {id: hologram, side: front, at: [0.1, 0.55]}
-        history: Benigno Aquino's murder in 1983 led to the revolution that made his widow president. The first printings were
+        history: >-
+          Benigno Aquino's murder in 1983 led to the revolution that made his widow president. The first printings were
           signed by their son, putting three Aquinos on one note.
       - id: ph-new-generation-1000
         value: 1000
         words: [SANLIBONG PISO]
         pick: '211'
         estimates: {UNC: 24}
-        front: {subject: 'José Abad Santos, Vicente Lim and Josefa Llanes Escoda', text: [JOSE ABAD SANTOS, VICENTE LIM, JOSEFA
-                LLANES ESCODA], colors: [blue]}
+        front:
+          subject: José Abad Santos, Vicente Lim and Josefa Llanes Escoda
+          text: [JOSE ABAD SANTOS, VICENTE LIM, JOSEFA LLANES ESCODA]
+          numerals: [[0.03, 0.11, 0.09, 0.55], [0.82, 0.81, 0.13, 0.14]]
+          name_at: [[0.42, 0.04, 0.34, 0.09]]
+          colors: [blue]
         back: {subject: Tubbataha Reefs and a South Sea pearl, text: [TUBBATAHA REEFS NATURAL PARK]}
+        serial:
+          masks: ['@######', '@@######', '@#######', '@@#######']
+          copies: 2
+          regions: [[0.78, 0.08, 0.17, 0.11], [0.04, 0.71, 0.16, 0.11]]
         features:
           - {id: color-shift-thread}
           - {id: hologram, side: front, at: [0.1, 0.55]}
-        history: A chief justice, a general and the founder of the Girl Scouts were all killed by the Japanese occupiers. Their
+        history: >-
+          A chief justice, a general and the founder of the Girl Scouts were all killed by the Japanese occupiers. Their
           removal from the polymer version caused a public outcry.
   - id: ph-polymer
     name: First Philippine Polymer series

@@ -195,25 +195,30 @@ series:
       - id: sy-1977-200
         value: 200
         words: [TWO HUNDRED SYRIAN POUNDS, مئتا ليرة سورية]
-        pick: '109'
         years: [1997, 1997]
         size: [160, 75]
+        pick: '109'
         estimates: {F: 0.7, XF: 1.5, UNC: 3}
         front:
           subject: Saladin's statue and the Unknown Soldier monument
-          colors: [orange, red]
-          name_at: [[0.36, 0.1, 0.3, 0.14]]
-          numerals: [top-left, top-right]
+          numerals:
+            - [0.03, 0.04, 0.07, 0.1]
+            - [0.9, 0.04, 0.08, 0.1]
+            - [0.05, 0.75, 0.08, 0.16]
+            - [0.88, 0.75, 0.08, 0.16]
           words_at: [[0.39, 0.24, 0.21, 0.11]]
+          name_at: [[0.36, 0.1, 0.29, 0.14]]
+          colors: [orange, red]
         back:
           subject: Cotton weaving and a power plant
-          name_at: [[0.2, 0.12, 0.23, 0.18]]
-          words_at: [[0.27, 0.83, 0.47, 0.1]]
           text: ['1997']
           numerals: [[0.08, 0.11, 0.09, 0.1], [0.82, 0.11, 0.09, 0.1], [0.06, 0.8, 0.12, 0.13]]
+          words_at: [[0.27, 0.83, 0.47, 0.1]]
+          name_at: [[0.2, 0.12, 0.23, 0.18]]
         serial: {masks: ['#######'], copies: 2, regions: [[0.08, 0.26, 0.06, 0.42], [0.68, 0.76, 0.18, 0.12]]}
-        history: The mounted Saladin outside the citadel of Damascus was unveiled in 1993, eight centuries after his death. This
-          was the first Syrian note of its value.
+        history: >-
+          The mounted Saladin outside the citadel of Damascus was unveiled in 1993, eight centuries after his death.
+          This was the first Syrian note of its value.
       - id: sy-1977-1000
         value: 1000
         words: [ONE THOUSAND SYRIAN POUNDS, ألف ليرة سورية]

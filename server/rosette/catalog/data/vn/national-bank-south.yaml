@@ -425,15 +425,25 @@ series:
       - id: vn-south-1955-500
         value: 500
         words: [NĂM TRĂM ĐỒNG]
-        pick: '10'
         years: [1955, 1955]
         printer: american-bank-note
         rarity: scarce
+        pick: '10'
         estimates: {F: 25, XF: 90, UNC: 250}
-        front: {subject: The Thien Mu pagoda in Hue, colors: [blue], numerals: [[0.16, 0.44, 0.14, 0.2], [0.7, 0.44, 0.13, 0.2],
-            top-left, top-right, bottom-left, bottom-right], name_at: [top], words_at: [bottom]}
-        back: {subject: The value in an ornament, colors: [orange, red], numerals: [[0.43, 0.41, 0.14, 0.19]]}
+        front:
+          subject: The Thien Mu pagoda in Hue
+          numerals:
+            - [0.16, 0.47, 0.14, 0.19]
+            - [0.7, 0.47, 0.14, 0.19]
+            - [0.03, 0.1, 0.07, 0.1]
+            - [0.89, 0.1, 0.08, 0.1]
+            - [0.02, 0.81, 0.08, 0.1]
+            - [0.89, 0.81, 0.08, 0.1]
+          words_at: [bottom]
+          name_at: [[0.18, 0.03, 0.64, 0.08]]
+          colors: [blue]
+        back: {subject: The value in an ornament, numerals: [[0.43, 0.41, 0.14, 0.19]], colors: [orange, red]}
         serial: {masks: ['@######'], copies: 2, regions: [[0.16, 0.19, 0.15, 0.07], [0.69, 0.19, 0.15, 0.07]]}
         history: >-
-          The seven-story tower overlooks the Perfume River in the old imperial capital. This American-printed top value was more
-          than many people earned in a month, so it is scarce today.
+          The seven-story tower overlooks the Perfume River in the old imperial capital. This American-printed top value
+          was more than many people earned in a month, so it is scarce today.

@@ -419,19 +419,33 @@ series:
       - id: vn-1976-30
         value: 30
         words: [BA MƯƠI ĐỒNG]
-        pick: '95'
         years: [1981, 1985]
         size: [139, 70]
+        pick: '95'
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Ho Chi Minh, colors: [blue, purple, pink], text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], numerals: [
-                top-left, top-right, bottom-left, bottom-right]}
-        back: {subject: A view of Ho Chi Minh City, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], numerals: [top-left, top-right,
-                bottom-left, bottom-right]}
-        serial: {masks: ['@@######', '@@#######'], copies: 2, regions: [top-left, bottom]}
+        front:
+          subject: Ho Chi Minh
+          text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM]
+          numerals:
+            - [0.04, 0.06, 0.09, 0.09]
+            - [0.88, 0.07, 0.09, 0.09]
+            - [0.15, 0.78, 0.09, 0.1]
+            - [0.86, 0.81, 0.09, 0.09]
+          name_at: [[0.27, 0.12, 0.44, 0.07]]
+          colors: [blue, purple, pink]
+        back:
+          subject: A view of Ho Chi Minh City
+          text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM]
+          numerals: [top-left, top-right, bottom-left, bottom-right]
+        serial:
+          masks: ['@@######', '@@#######']
+          copies: 2
+          regions: [[0.1, 0.21, 0.19, 0.08], [0.48, 0.63, 0.19, 0.07]]
         varieties:
           - {name: '1981', pick: '87'}
           - {name: '1985', pick: '95'}
-        history: Vietnam is one of very few countries to have issued a note for thirty, and it did so twice, in 1981 and 1985.
+        history: >-
+          Vietnam is one of very few countries to have issued a note for thirty, and it did so twice, in 1981 and 1985.
           Collectors of odd values seek both.
       - id: vn-1976-5-1985
         value: 5
@@ -536,18 +550,30 @@ series:
       - id: vn-1976-10-1980
         value: 10
         words: [MƯỜI ĐỒNG]
-        pick: '86'
         years: [1980, 1980]
         size: [123, 63]
+        pick: '86'
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: The national emblem, colors: [brown], text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM], numerals: [top-left,
-            top-right, bottom-left, bottom-right], name_at: [top], words_at: [center]}
-        back: {subject: Ho Chi Minh's house among trees, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], numerals: [[0.79, 0.44, 0.1, 0.17],
-            [0.11, 0.69, 0.09, 0.15], bottom-right], name_at: [top]}
+        front:
+          subject: The national emblem
+          text: [CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM]
+          numerals:
+            - [0.06, 0.02, 0.06, 0.11]
+            - [0.89, 0.02, 0.06, 0.11]
+            - [0.06, 0.78, 0.07, 0.15]
+            - [0.87, 0.78, 0.07, 0.15]
+          words_at: [center]
+          name_at: [[0.29, 0.14, 0.43, 0.16]]
+          colors: [brown]
+        back:
+          subject: Ho Chi Minh's house among trees
+          text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM]
+          numerals: [[0.79, 0.44, 0.1, 0.17], [0.11, 0.69, 0.09, 0.15], bottom-right]
+          name_at: [top]
         serial: {masks: ['@@######', '@@#######'], copies: 1, regions: [[0.2, 0.61, 0.67, 0.12]]}
         history: >-
-          The modest wooden house stands for the simple life that the party wished people to remember its founder by. The note was
-          printed on weak paper and is usually found badly worn.
+          The modest wooden house stands for the simple life that the party wished people to remember its founder by.
+          The note was printed on weak paper and is usually found badly worn.
       - id: vn-1976-100-1980
         value: 100
         words: [MỘT TRĂM ĐỒNG]
@@ -640,21 +666,31 @@ series:
           Thac Ba, finished in 1971 with Soviet help, was the first large hydroelectric plant in the north. This is the earlier of
           two different fifties that carry the date 1985.
       - id: vn-1976-50-1985-bridge
-        currency: vnd
         value: 50
         words: [NĂM MƯƠI ĐỒNG]
-        pick: '97'
+        currency: vnd
         years: [1985, 1987]
         size: [150, 75]
+        pick: '97'
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Ho Chi Minh, colors: [gray, blue, orange], text: ['1985', CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM],
-            numerals: [[0.15, 0.58, 0.15, 0.24], top-right], name_at: [top]}
-        back: {subject: The Thang Long Bridge in Hanoi, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM], numerals: [[0.07, 0.76, 0.12, 0.17],
-            [0.82, 0.08, 0.11, 0.18]], name_at: [top]}
-        serial: {masks: ['@@######', '@@#######'], copies: 2, regions: [[0.13, 0.28, 0.24, 0.09], [0.67, 0.77, 0.25, 0.09]]}
+        front:
+          subject: Ho Chi Minh
+          text: ['1985', CỘNG HÒA XÃ HỘI CHỦ NGHĨA VIỆT NAM]
+          numerals: [[0.16, 0.57, 0.14, 0.27], [0.07, 0.12, 0.06, 0.1], [0.87, 0.09, 0.06, 0.09]]
+          name_at: [[0.22, 0.1, 0.57, 0.09]]
+          colors: [gray, blue, orange]
+        back:
+          subject: The Thang Long Bridge in Hanoi
+          text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM]
+          numerals: [[0.07, 0.76, 0.12, 0.17], [0.82, 0.08, 0.11, 0.18]]
+          name_at: [top]
+        serial:
+          masks: ['@@######', '@@#######']
+          copies: 2
+          regions: [[0.13, 0.28, 0.24, 0.09], [0.67, 0.77, 0.25, 0.09]]
         history: >-
-          The double-deck bridge over the Red River was begun with Chinese aid and finished with Soviet aid in 1985. This second
-          fifty of that date was released two years later.
+          The double-deck bridge over the Red River was begun with Chinese aid and finished with Soviet aid in 1985.
+          This second fifty of that date was released two years later.
       - id: vn-1976-500-1985
         currency: vnd
         value: 500
