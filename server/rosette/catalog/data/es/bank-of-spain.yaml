@@ -274,7 +274,7 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front:
           subject: Gustavo Adolfo Bécquer
-          text: [19 de Noviembre de 1965, PAGARA AL PORTADOR, GUSTAVO ADOLFO BECQUER]
+          text: [19 de Noviembre de 1965, GUSTAVO ADOLFO BECQUER]
           colors: [brown]
           numerals: [[0.76, 0.63, 0.15, 0.2], [0.85, 0.07, 0.08, 0.08], [0.06, 0.87, 0.07, 0.06]]
           name_at: [[0.27, 0.05, 0.54, 0.09]]
@@ -296,7 +296,7 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 6}
         front:
           subject: Manuel de Falla
-          text: [MANUEL DE FALLA, 17 de Noviembre de 1970, PAGARA AL PORTADOR]
+          text: [MANUEL DE FALLA, 17 de Noviembre de 1970]
           colors: [brown]
           numerals: [[0.09, 0.1, 0.1, 0.1], [0.81, 0.1, 0.11, 0.1], [0.08, 0.7, 0.12, 0.13], [0.81, 0.74, 0.1, 0.1]]
           name_at: [[0.23, 0.04, 0.54, 0.1]]
@@ -332,7 +332,7 @@ series:
         estimates: {F: 4, XF: 10, UNC: 25}
         front:
           subject: José Echegaray
-          text: [JOSE ECHEGARAY, 17 de Septiembre de 1971, PAGARA AL PORTADOR]
+          text: [JOSE ECHEGARAY, 17 de Septiembre de 1971]
           colors: [green]
           numerals: [[0.06, 0.11, 0.11, 0.09], [0.81, 0.11, 0.12, 0.09], [0.06, 0.69, 0.17, 0.14]]
           name_at: [[0.26, 0.11, 0.47, 0.08]]

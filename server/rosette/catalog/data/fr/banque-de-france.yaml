@@ -146,7 +146,7 @@ series:
         estimates: {F: 2, XF: 6, UNC: 18}
         front:
           subject: Hector Berlioz conducting
-          text: [HECTOR BERLIOZ, LE SECRÉTAIRE GÉNÉRAL]
+          text: [HECTOR BERLIOZ]
           colors: [brown, red]
           numerals: [[0.84, 0.07, 0.11, 0.11]]
           name_at: [[0.03, 0.81, 0.52, 0.12]]
@@ -163,7 +163,7 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front:
           subject: Claude Debussy and the sea
-          text: [CLAUDE DEBUSSY, LE SECRÉTAIRE GÉNÉRAL]
+          text: [CLAUDE DEBUSSY]
           colors: [purple, brown]
           numerals: [[0.86, 0.08, 0.1, 0.17]]
           name_at: [[0.04, 0.08, 0.2, 0.15]]
@@ -180,7 +180,6 @@ series:
         estimates: {F: 5, XF: 20, UNC: 55}
         front:
           subject: Jean Racine and the abbey of Port-Royal
-          text: [LE SECRÉTAIRE GÉNÉRAL]
           colors: [brown, blue]
           numerals: [[0.85, 0.08, 0.12, 0.12]]
           name_at: [[0.32, 0.06, 0.36, 0.07]]
@@ -219,7 +218,7 @@ series:
         estimates: {F: 3, XF: 9, UNC: 22}
         front:
           subject: Eugène Delacroix and Liberty Leading the People
-          text: [EUGENE DELACROIX, LE SECRÉTAIRE GÉNÉRAL]
+          text: [EUGENE DELACROIX]
           colors: [brown, orange]
           numerals: [[0.84, 0.07, 0.1, 0.09]]
           name_at: [[0.35, 0.85, 0.44, 0.08]]

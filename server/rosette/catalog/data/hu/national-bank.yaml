@@ -47,7 +47,7 @@ series:
         estimates: {UNC: 3}
         front:
           subject: Ferenc Rákóczi II
-          text: [II. RÁKÓCZI FERENC, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI]
+          text: [II. RÁKÓCZI FERENC]
           colors: [red, orange]
           numerals: [[0.03, 0.04, 0.22, 0.21], [0.82, 0.78, 0.16, 0.15]]
           name_at: [[0.32, 0.88, 0.32, 0.06]]
@@ -63,7 +63,7 @@ series:
         estimates: {UNC: 6}
         front:
           subject: King Matthias Corvinus
-          text: [MÁTYÁS KIRÁLY, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI]
+          text: [MÁTYÁS KIRÁLY]
           colors: [blue]
           numerals: [[0.02, 0.06, 0.26, 0.21], [0.8, 0.8, 0.17, 0.14]]
           name_at: [[0.32, 0.89, 0.36, 0.06]]
@@ -77,8 +77,14 @@ series:
         pick: '204'
         years: [2016, null]
         estimates: {UNC: 10}
-        front: {subject: Gábor Bethlen, text: [BETHLEN GÁBOR], colors: [brown]}
+        front:
+          subject: Gábor Bethlen
+          text: [BETHLEN GÁBOR]
+          colors: [brown]
+          numerals: [[0.02, 0.07, 0.28, 0.22], [0.81, 0.82, 0.16, 0.15]]
+          name_at: [[0.32, 0.9, 0.36, 0.07]]
         back: {subject: Bethlen among his scholars, text: [BETHLEN GÁBOR TUDÓSAI KÖZÖTT]}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.1, 0.9, 0.19, 0.07], [0.94, 0.25, 0.03, 0.42]]}
         history: Gábor Bethlen ruled Transylvania in its golden age, in the early seventeenth century, and was a patron of
           Protestant learning. The back reproduces a painting by Viktor Madarász that shows the prince in discussion with his
           scholars.
@@ -88,8 +94,14 @@ series:
         pick: '205'
         years: [2016, null]
         estimates: {UNC: 23}
-        front: {subject: Count István Széchenyi, text: [SZÉCHENYI ISTVÁN], colors: [yellow, olive]}
+        front:
+          subject: Count István Széchenyi
+          text: [SZÉCHENYI ISTVÁN]
+          colors: [yellow, olive]
+          numerals: [[0.3, 0.04, 0.3, 0.24], [0.76, 0.78, 0.21, 0.16]]
+          name_at: [[0.3, 0.89, 0.32, 0.07]]
         back: {subject: The Széchenyi mansion at Nagycenk, text: [NAGYCENK]}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.89, 0.18, 0.07], [0.94, 0.3, 0.03, 0.41]]}
         history: Count Széchenyi, called the greatest Hungarian, gave a year's income to found the Academy of Sciences and built
           the first permanent bridge between Buda and Pest. His country house near the Austrian border is on the back.
       - id: hu-2014-10000
@@ -97,8 +109,14 @@ series:
         words: [TÍZEZER FORINT]
         pick: '206'
         estimates: {UNC: 43}
-        front: {subject: King Stephen I, text: [SZENT ISTVÁN KIRÁLY], colors: [purple]}
+        front:
+          subject: King Stephen I
+          text: [SZENT ISTVÁN KIRÁLY]
+          colors: [purple]
+          numerals: [[0.32, 0.05, 0.33, 0.23], [0.8, 0.83, 0.18, 0.14]]
+          name_at: [[0.31, 0.9, 0.34, 0.07]]
         back: {subject: A view of Esztergom, text: [ESZTERGOM]}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.89, 0.18, 0.07], [0.94, 0.3, 0.04, 0.4]]}
         history: Saint Stephen was crowned Hungary's first king around the year 1000. The back shows Esztergom, his birthplace and
           the seat of the Hungarian church. This note opened the renewed series, so its 2014 date is the most collected.
       - id: hu-2014-20000
@@ -107,8 +125,14 @@ series:
         pick: '207'
         years: [2015, null]
         estimates: {UNC: 80}
-        front: {subject: Ferenc Deák, text: [DEÁK FERENC], colors: [green, teal]}
+        front:
+          subject: Ferenc Deák
+          text: [DEÁK FERENC]
+          colors: [green, teal]
+          numerals: [[0.32, 0.06, 0.35, 0.21], [0.75, 0.81, 0.23, 0.14]]
+          name_at: [[0.32, 0.89, 0.33, 0.06]]
         back: {subject: The old House of Representatives in Pest}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.04, 0.89, 0.18, 0.06], [0.95, 0.23, 0.03, 0.41]]}
         history: Ferenc Deák negotiated the Compromise of 1867 that created Austria-Hungary, and is remembered as the wise man of
           the nation. The building on the back housed parliament before the great one beside the Danube was finished.
   - id: hu-1997

@@ -60,8 +60,13 @@ series:
         years: [1994, 2015]
         printer: moldova-contractors
         estimates: {UNC: 1}
-        front: {subject: Stephen the Great, colors: [blue, teal], numerals: [center, top-left, bottom-left, bottom-right]}
+        front:
+          subject: Stephen the Great
+          colors: [blue, teal]
+          numerals: [[0.43, 0.31, 0.07, 0.23], [0.06, 0.1, 0.03, 0.09], [0.06, 0.84, 0.03, 0.09], [0.89, 0.82, 0.04, 0.1]]
+          name_at: [[0.33, 0.09, 0.27, 0.18]]
         back: {subject: The church of St Dumitru in Orhei, text: [ORHEI]}
+        serial: {masks: ['@#### ######'], regions: [[0.15, 0.87, 0.14, 0.06], [0.81, 0.73, 0.14, 0.07]]}
         history: The fortress-like church at Orhei was built in the 1630s by Prince Vasile Lupu. The note has been printed with
           many dates, and the first, 1994, is the only one that is hard to find.
       - id: md-1992-10
@@ -72,11 +77,16 @@ series:
         printer: moldova-contractors
         size: [121, 61]
         estimates: {UNC: 1.5}
-        front: {subject: Stephen the Great, colors: [red, pink]}
+        front:
+          subject: Stephen the Great
+          colors: [red, pink]
+          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
+          name_at: [[0.37, 0.05, 0.26, 0.17]]
         back: {subject: Hîrjauca Monastery, text: [MĂNĂSTIREA HÎRJAUCA]}
         varieties:
           - {year: 1994, pick: '10'}
           - {year: 2015, pick: '22'}
+        serial: {masks: ['@#### ######'], regions: [[0.18, 0.88, 0.13, 0.07], [0.84, 0.76, 0.12, 0.07]]}
         history: Hîrjauca Monastery was turned into a sanatorium in Soviet times and reopened in the 1990s. The circle on the
           front of the note holds a line from Miorița, the best-known Romanian folk ballad.
       - id: md-1992-20
@@ -86,11 +96,16 @@ series:
         size: [121, 61]
         printer: moldova-contractors
         estimates: {UNC: 3}
-        front: {subject: Stephen the Great, colors: [green]}
+        front:
+          subject: Stephen the Great
+          colors: [green]
+          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
+          name_at: [[0.37, 0.05, 0.26, 0.17]]
         back: {subject: Soroca Fortress, text: [CETATEA SOROCA]}
         varieties:
           - {year: 1992, pick: '13'}
           - {year: 2015, pick: '23'}
+        serial: {masks: ['@#### ######'], regions: [[0.18, 0.88, 0.13, 0.07], [0.84, 0.76, 0.12, 0.07]]}
         history: The perfectly round fortress of Soroca guards a crossing of the Dniester, where Stephen first built a stronghold
           of timber in 1499. It is the only military building on the lower values.
       - id: md-1992-50

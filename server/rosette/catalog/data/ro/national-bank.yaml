@@ -504,7 +504,6 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: Constantin Brâncuși
-          text: [Constantin Brâncuși 1876-1957]
           colors: [green, purple]
           numerals: [[0.46, 0.07, 0.12, 0.11], [0.83, 0.85, 0.11, 0.09], [0.1, 0.83, 0.1, 0.1]]
           name_at: [[0.02, 0.04, 0.03, 0.93]]
@@ -530,7 +529,7 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: Mihai Eminescu
-          text: [Mihai Eminescu 1850-1889]
+          text: [MIHAI EMINESCU]
           colors: [blue, brown]
           numerals: [[0.44, 0.09, 0.16, 0.11], [0.1, 0.85, 0.12, 0.09], [0.83, 0.85, 0.12, 0.09]]
           name_at: [[0.02, 0.04, 0.03, 0.93]]

@@ -64,7 +64,7 @@ series:
           text: [МИХАЙЛО ГРУШЕВСЬКИЙ]
           colors: [purple]
           numerals: [[0.13, 0.77, 0.15, 0.18], [0.89, 0.16, 0.09, 0.21]]
-          name_at: [[0.04, 0.04, 0.31, 0.07]]
+          name_at: [[0.04, 0.04, 0.31, 0.07], [0.66, 0.06, 0.15, 0.07]]
         back: {subject: The Central Rada building in Kyiv}
         features:
           - {id: color-shift-ink, side: front}
@@ -82,7 +82,7 @@ series:
           text: [ТАРАС ШЕВЧЕНКО]
           colors: [olive, yellow]
           numerals: [[0.09, 0.78, 0.2, 0.18], [0.9, 0.15, 0.08, 0.28]]
-          name_at: [[0.05, 0.05, 0.3, 0.06]]
+          name_at: [[0.05, 0.05, 0.3, 0.06], [0.63, 0.08, 0.16, 0.07]]
         back: {subject: Kyiv University}
         features:
           - {id: rolling-ink, side: front}
@@ -100,7 +100,7 @@ series:
           text: [ЛЕСЯ УКРАЇНКА]
           colors: [pink]
           numerals: [[0.07, 0.78, 0.21, 0.18], [0.9, 0.09, 0.08, 0.32]]
-          name_at: [[0.04, 0.02, 0.28, 0.07]]
+          name_at: [[0.04, 0.02, 0.28, 0.07], [0.57, 0.05, 0.16, 0.07]]
         back: {subject: The gate tower of Lutsk Castle and a stork}
         features:
           - {id: rolling-ink, side: front}

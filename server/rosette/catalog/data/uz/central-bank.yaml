@@ -361,9 +361,13 @@ series:
         pick: '62'
         size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [green], numerals: [right, center]}
+        front:
+          subject: The state emblem
+          colors: [green]
+          numerals: [[0.65, 0.36, 0.11, 0.24]]
+          name_at: [[0.51, 0.73, 0.39, 0.06]]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
+        serial: {masks: ['@@########'], copies: 1, regions: [[0.07, 0.86, 0.32, 0.07]]}
         history: The three is green, like the Soviet three ruble note that it replaced. The college on the back was built in the
           1620s and is named for the tigers on its portal.
       - id: uz-coupons-5
@@ -372,9 +376,13 @@ series:
         pick: '63'
         size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [purple], numerals: [right, center]}
+        front:
+          subject: The state emblem
+          colors: [purple]
+          numerals: [[0.65, 0.36, 0.11, 0.24]]
+          name_at: [[0.51, 0.73, 0.39, 0.06]]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
+        serial: {masks: ['@@########'], copies: 1, regions: [[0.07, 0.86, 0.32, 0.07]]}
         history: The text is in Uzbek alone, with no Russian, a pointed choice for the new state. Most of the low values went from
           the vault to dealers without circulating.
       - id: uz-coupons-10

@@ -412,8 +412,14 @@ series:
         years: [1991, 1991]
         size: [163, 78]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Nikola Tesla, text: [NIKOLA TESLA, '1991'], colors: [blue]}
+        front:
+          subject: Nikola Tesla
+          text: [NIKOLA TESLA, '1991']
+          colors: [blue]
+          numerals: [[0.41, 0.54, 0.22, 0.21], [0.82, 0.09, 0.1, 0.08], [0.03, 0.62, 0.04, 0.16]]
+          name_at: [[0.35, 0.09, 0.34, 0.14]]
         back: {subject: A Tesla coil}
+        serial: {masks: ['@@ #######'], copies: 1, regions: [[0.79, 0.89, 0.17, 0.06]], replacement: ['Z@ #######']}
         history: Tesla's note changed from brown to blue in 1991. That same year the fighting reached Lika, the region of Croatia
           where he was born. Collectors usually display the two colors side by side.
       - id: yu-1990-5000
