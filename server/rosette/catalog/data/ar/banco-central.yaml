@@ -247,6 +247,7 @@ series:
         estimates: {VF: 0.6, UNC: 2}
         front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [red]}
         back: {subject: The harbor of Ushuaia, text: [USHUAIA]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.05, 0.17, 0.07], [0.05, 0.77, 0.18, 0.07]], copies: 2}
         history: >-
           Ushuaia, on the Beagle Channel in Tierra del Fuego, calls itself the southernmost city in the world. This note
           lost most of its worth in the price shock of 1975 that Argentines call the Rodrigazo.
@@ -453,8 +454,13 @@ series:
         words: [CINCUENTA PESOS ARGENTINOS]
         pick: '314'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [brown]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [brown]
+          numerals: [[0.12, 0.09, 0.09, 0.16], [0.84, 0.52, 0.09, 0.17]]
         back: {subject: 'The hot springs of Reyes, Jujuy', text: [TERMAS DE REYES]}
+        serial: {masks: ['######## @'], regions: [[0.78, 0.05, 0.18, 0.08], [0.04, 0.79, 0.18, 0.07]], copies: 2}
         history: >-
           The thermal springs of Reyes, in the Andean foothills of Jujuy, appear for a second time on a fifty. Only the
           added word argentinos and the fresh colors show that four zeros have gone.
@@ -465,6 +471,7 @@ series:
         estimates: {VF: 0.6, UNC: 2.5}
         front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [blue]}
         back: {subject: The harbor of Ushuaia, text: [USHUAIA]}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.05, 0.17, 0.07], [0.05, 0.77, 0.18, 0.07]], copies: 2}
         history: >-
           This hundred took the place of the million-peso note. Its view of Ushuaia was topical, since Argentina and
           Chile had nearly gone to war over the Beagle Channel and settled the dispute only in 1984.
@@ -474,8 +481,13 @@ series:
         years: [1984, 1984]
         pick: '316'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: José de San Martín, text: [GENERAL SAN MARTIN], colors: [purple]}
+        front:
+          subject: José de San Martín
+          text: [GENERAL SAN MARTIN]
+          colors: [purple]
+          numerals: [[0.11, 0.09, 0.13, 0.14], [0.84, 0.57, 0.11, 0.13]]
         back: {subject: The open council of 22 May 1810}
+        serial: {masks: ['######## @'], regions: [[0.79, 0.05, 0.17, 0.07], [0.05, 0.77, 0.18, 0.07]], copies: 2}
         history: >-
           The back shows the open town meeting at which the leading citizens of Buenos Aires voted to remove the Spanish
           viceroy. The note itself was in use for little more than a year.
@@ -599,11 +611,7 @@ series:
         years: [1986, 1989]
         pick: '326'
         estimates: {VF: 0.4, UNC: 1.5}
-        front:
-          subject: Bartolomé Mitre
-          text: [BARTOLOME MITRE]
-          numerals: [[0.82, 0.14, 0.14, 0.3], left]
-          colors: [purple]
+        front: {subject: Bartolomé Mitre, text: [BARTOLOME MITRE], numerals: [[0.82, 0.2, 0.12, 0.3]], colors: [purple]}
         history: >-
           Bartolomé Mitre was the first president of a united Argentina, and also a historian, a translator of Dante and
           the founder of the newspaper La Nación. He later reappeared on the two-peso note.
@@ -630,7 +638,7 @@ series:
         front:
           subject: Nicolás Avellaneda
           text: [NICOLAS AVELLANEDA]
-          numerals: [[0.76, 0.14, 0.2, 0.3], left]
+          numerals: [[0.76, 0.2, 0.18, 0.3]]
           colors: [olive, green]
         history: >-
           Nicolás Avellaneda took office at thirty-seven and vowed that Argentines would pay their foreign debt even at

@@ -54,7 +54,6 @@ series:
           colors: [green]
           numerals: [[0.07, 0.39, 0.04, 0.25], [0.9, 0.08, 0.03, 0.11]]
           name_at: [[0.39, 0.06, 0.45, 0.08]]
-          text: [UM CRUZEIRO]
         back: {subject: The former central bank building in Rio de Janeiro}
         varieties:
           - {name: Green medallion, pick: '191A'}
@@ -110,8 +109,16 @@ series:
         size: [162, 76]
         pick: '194'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Deodoro da Fonseca, colors: [purple, black]}
+        front:
+          subject: Deodoro da Fonseca
+          colors: [purple, black]
+          numerals: [[0.06, 0.42, 0.09, 0.15], [0.88, 0.08, 0.07, 0.1]]
+          name_at: [[0.41, 0.04, 0.43, 0.08]]
         back: {subject: 'Coffee being loaded, after Portinari'}
+        serial:
+          masks: ['@ ##### ######', '######', '@ #####']
+          regions: [[0.05, 0.04, 0.11, 0.13], [0.83, 0.84, 0.12, 0.14]]
+          copies: 2
         history: >-
           Marshal Deodoro da Fonseca overthrew the monarchy in 1889 and became the first president. Laborers shoulder
           sacks of coffee on the back, in a scene taken from the painter Candido Portinari.
@@ -121,8 +128,16 @@ series:
         size: [167, 79]
         pick: '195'
         estimates: {VF: 1.2, UNC: 5}
-        front: {subject: Floriano Peixoto, colors: [red, purple]}
+        front:
+          subject: Floriano Peixoto
+          colors: [red, purple]
+          numerals: [[0.04, 0.43, 0.12, 0.14], [0.88, 0.09, 0.08, 0.08]]
+          name_at: [[0.43, 0.03, 0.41, 0.08]]
         back: {subject: The National Congress in Brasília}
+        serial:
+          masks: ['@ ##### ######', '######', '@ #####']
+          regions: [[0.06, 0.03, 0.11, 0.13], [0.85, 0.84, 0.12, 0.14]]
+          copies: 2
         history: >-
           Floriano Peixoto, the Iron Marshal, held the young republic together through two revolts. Oscar Niemeyer's
           Congress building, with its twin towers, dome and bowl, was only ten years old when this note appeared.
@@ -134,8 +149,16 @@ series:
         pick: '196'
         estimates: {VF: 8, UNC: 35}
         commemorative: true
-        front: {subject: Five faces of the Brazilian people, colors: [olive, green, purple]}
+        front:
+          subject: Five faces of the Brazilian people
+          colors: [olive, green, purple]
+          numerals: [[0.88, 0.08, 0.06, 0.08], [0.22, 0.2, 0.13, 0.1], [0.22, 0.61, 0.13, 0.09]]
+          name_at: [[0.39, 0.08, 0.47, 0.08]]
         back: {subject: Five historical maps of Brazil}
+        serial:
+          masks: ['@ ##### ######', '######', '@ #####']
+          regions: [[0.04, 0.03, 0.12, 0.13], [0.82, 0.85, 0.11, 0.14]]
+          copies: 2
         history: >-
           Issued for 150 years of independence, this large note sets a row of faces from Brazil's mixed population
           against a sequence of maps from discovery onward. It is the most valued design of the series.
@@ -194,7 +217,16 @@ series:
         years: [1981, 1984]
         pick: '199'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: 'Princess Isabel, mirrored', text: [PRINCESA ISABEL], colors: [green, purple]}
+        front:
+          subject: Princess Isabel, mirrored
+          text: [PRINCESA ISABEL]
+          colors: [green, purple]
+          numerals:
+            - [0.79, 0.05, 0.17, 0.15]
+            - [0.05, 0.09, 0.09, 0.07]
+            - [0.05, 0.82, 0.17, 0.14]
+            - [0.87, 0.85, 0.08, 0.08]
+          name_at: [[0.16, 0.09, 0.44, 0.07], [0.42, 0.85, 0.43, 0.07]]
         back: {subject: 'Women cooking outdoors, mirrored'}
         history: >-
           As regent for her father, Princess Isabel signed the Golden Law of 1888, which ended slavery in the last
@@ -247,7 +279,16 @@ series:
         years: [1981, 1985]
         pick: '202'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: 'Castello Branco, mirrored', text: [CASTELLO BRANCO], colors: [purple, brown]}
+        front:
+          subject: Castello Branco, mirrored
+          text: [CASTELLO BRANCO]
+          colors: [purple, brown]
+          numerals:
+            - [0.79, 0.04, 0.18, 0.14]
+            - [0.04, 0.08, 0.11, 0.07]
+            - [0.04, 0.81, 0.18, 0.14]
+            - [0.86, 0.84, 0.1, 0.08]
+          name_at: [[0.17, 0.08, 0.43, 0.07], [0.4, 0.84, 0.44, 0.08]]
         back: {subject: 'A dam and communications antennas, mirrored'}
         history: >-
           Humberto Castello Branco was the first president of the military regime that seized power in 1964, and the
@@ -327,12 +368,14 @@ series:
         front:
           subject: Juscelino Kubitschek
           text: [JUSCELINO KUBITSCHEK]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          numerals: [[0.07, 0.75, 0.37, 0.19], [0.83, 0.04, 0.13, 0.08]]
           colors: [blue, gray]
+          name_at: [[0.03, 0.04, 0.52, 0.08]]
         back: {subject: The government buildings of Brasília}
         varieties:
           - {name: Plain, pick: '205'}
           - {name: Stamped 100 cruzados, pick: '208', estimates: {VF: 1, UNC: 4}}
+        serial: {masks: ['@ ########## @'], regions: [[0.04, 0.2, 0.22, 0.07], [0.72, 0.82, 0.22, 0.07]], copies: 2}
         history: >-
           Juscelino Kubitschek promised fifty years of progress in five and built Brasília. The generals had stripped
           him of his political rights, so putting him on the money in 1985 signaled the return of democracy.
@@ -369,9 +412,11 @@ series:
         front:
           subject: Rui Barbosa and his desk
           text: [RUI BARBOSA]
-          numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
+          numerals: [[0.1, 0.75, 0.12, 0.19], [0.87, 0.04, 0.07, 0.1]]
           colors: [brown, gray]
+          name_at: [[0.04, 0.04, 0.52, 0.08]]
         back: {subject: Barbosa addressing the Hague conference}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.21, 0.07], [0.72, 0.82, 0.22, 0.07]], copies: 2}
         history: >-
           To save time, the mint reused the design of the 10,000 cruzeiros with three zeros removed. Rui Barbosa,
           nicknamed the Eagle of The Hague for his oratory, drafted much of the republic's first constitution.
@@ -384,7 +429,7 @@ series:
         front:
           subject: Rui Barbosa and his desk
           text: [RUI BARBOSA, CRUZADOS, DEZ MIL CRUZEIROS]
-          numerals: [[0.17, 0.76, 0.35, 0.2], [0.84, 0.04, 0.12, 0.08]]
+          numerals: [[0.17, 0.77, 0.36, 0.2], [0.84, 0.03, 0.13, 0.08], [0.4, 0.42, 0.06, 0.1]]
           colors: [brown, gray]
           name_at: [[0.03, 0.04, 0.52, 0.08]]
         back: {subject: Barbosa addressing the Hague conference}
@@ -401,9 +446,11 @@ series:
         front:
           subject: Oswaldo Cruz and a microscope
           text: [OSWALDO CRUZ]
-          numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
+          numerals: [[0.06, 0.74, 0.15, 0.19], [0.87, 0.05, 0.07, 0.1]]
           colors: [purple]
+          name_at: [[0.05, 0.04, 0.52, 0.09]]
         back: {subject: The Oswaldo Cruz Institute}
+        serial: {masks: ['@ ########## @'], regions: [[0.07, 0.19, 0.22, 0.07], [0.75, 0.82, 0.21, 0.07]], copies: 2}
         history: >-
           The public health pioneer Oswaldo Cruz trained at the Pasteur Institute before taking on plague and yellow
           fever at home. Collectors like to display this note beside its twin, the earlier 50,000 cruzeiros.
@@ -416,7 +463,7 @@ series:
         front:
           subject: Oswaldo Cruz and a microscope
           text: [OSWALDO CRUZ, CRUZADOS, CINQUENTA MIL CRUZEIROS]
-          numerals: [[0.06, 0.75, 0.41, 0.2], [0.83, 0.05, 0.13, 0.08]]
+          numerals: [[0.07, 0.77, 0.41, 0.19], [0.82, 0.04, 0.15, 0.08], [0.36, 0.41, 0.08, 0.09]]
           colors: [purple]
           name_at: [[0.02, 0.05, 0.52, 0.08]]
         back: {subject: The Oswaldo Cruz Institute}
@@ -433,9 +480,11 @@ series:
         front:
           subject: Juscelino Kubitschek
           text: [JUSCELINO KUBITSCHEK]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.07, 0.74, 0.21, 0.19], [0.86, 0.06, 0.09, 0.09]]
           colors: [blue, gray]
+          name_at: [[0.04, 0.05, 0.52, 0.08]]
         back: {subject: The government buildings of Brasília}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.2, 0.22, 0.07], [0.73, 0.82, 0.21, 0.07]], copies: 2}
         history: >-
           Power lines and roads beside Kubitschek recall his drive to open the interior. The back gathers landmarks of
           his new capital, including the Congress and the Alvorada Palace, both designed by Oscar Niemeyer.
@@ -448,9 +497,11 @@ series:
         front:
           subject: Juscelino Kubitschek
           text: [JUSCELINO KUBITSCHEK, CRUZADOS, CEM MIL CRUZEIROS]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          numerals: [[0.07, 0.75, 0.37, 0.19], [0.83, 0.04, 0.13, 0.08], [0.35, 0.37, 0.12, 0.1]]
           colors: [blue, gray]
+          name_at: [[0.03, 0.04, 0.52, 0.08]]
         back: {subject: The government buildings of Brasília}
+        serial: {masks: ['@ ########## @'], regions: [[0.04, 0.2, 0.22, 0.07], [0.72, 0.82, 0.22, 0.07]], copies: 2}
         history: >-
           The largest cruzeiro note had been out for only a few months when it was stamped as one hundred cruzados. It
           shows the president who built Brasília, with the capital that he founded.
@@ -480,12 +531,14 @@ series:
         front:
           subject: Machado de Assis
           text: [MACHADO DE ASSIS]
-          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          numerals: [[0.06, 0.76, 0.25, 0.18], [0.82, 0.08, 0.15, 0.11]]
           colors: [purple, brown]
+          name_at: [[0.04, 0.07, 0.52, 0.09]]
         back: {subject: A street in old Rio de Janeiro}
         varieties:
           - {name: Plain, pick: '213'}
           - {name: Stamped 1 cruzado novo, pick: '216'}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.18, 0.21, 0.07], [0.76, 0.87, 0.21, 0.06]], copies: 2}
         history: >-
           Machado de Assis, the grandson of freed slaves, became Brazil's greatest novelist and first president of its
           Academy of Letters. The back shows the Rua Primeiro de Março in the Rio of his stories.
@@ -518,12 +571,14 @@ series:
         front:
           subject: Carlos Chagas
           text: [CARLOS CHAGAS]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          numerals: [[0.1, 0.72, 0.33, 0.18], [0.82, 0.11, 0.15, 0.09]]
           colors: [red, brown]
+          name_at: [[0.04, 0.07, 0.53, 0.09]]
         back: {subject: Chagas in his laboratory}
         varieties:
           - {name: Plain, pick: '215'}
           - {name: Stamped 10 cruzados novos, pick: '218', estimates: {VF: 0.8, UNC: 3}}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.21, 0.07], [0.75, 0.86, 0.21, 0.07]], copies: 2}
         history: >-
           Carlos Chagas identified the parasite, the insect carrier and the symptoms of the disease that bears his name.
           The cycle of infection is drawn beside him, a most unusual subject for a banknote.
@@ -568,9 +623,11 @@ series:
         front:
           subject: Machado de Assis
           text: [MACHADO DE ASSIS]
-          numerals: [[0.02, 0.72, 0.36, 0.26], top-right, center]
+          numerals: [[0.06, 0.76, 0.25, 0.18], [0.82, 0.08, 0.15, 0.11], [0.4, 0.46, 0.03, 0.11]]
           colors: [purple, brown]
+          name_at: [[0.04, 0.07, 0.52, 0.09]]
         back: {subject: A street in old Rio de Janeiro}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.18, 0.21, 0.07], [0.76, 0.87, 0.21, 0.06]], copies: 2}
         history: >-
           A triangular stamp turned the thousand cruzados into one new cruzado in January 1989. The novelist Machado de
           Assis stayed on the front. Stamped notes filled the gap until new designs were ready, and remain cheap.
@@ -601,9 +658,11 @@ series:
         front:
           subject: Carlos Chagas
           text: [CARLOS CHAGAS]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          numerals: [[0.1, 0.72, 0.33, 0.18], [0.82, 0.11, 0.15, 0.09], [0.35, 0.46, 0.07, 0.09]]
           colors: [red, brown]
+          name_at: [[0.04, 0.07, 0.53, 0.09]]
         back: {subject: Chagas in his laboratory}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.21, 0.07], [0.75, 0.86, 0.21, 0.07]], copies: 2}
         history: >-
           This is the highest of the three stamped values. It honors Carlos Chagas, who in 1909 described the parasite,
           the insect carrier and the symptoms of the disease that bears his name.
@@ -615,9 +674,11 @@ series:
         front:
           subject: Carlos Drummond de Andrade
           text: [CARLOS DRUMMOND DE ANDRADE]
-          numerals: [[0.02, 0.72, 0.2, 0.26], top-right]
+          numerals: [[0.02, 0.78, 0.14, 0.18], [0.88, 0.06, 0.08, 0.11]]
           colors: [brown, black]
+          name_at: [[0.02, 0.05, 0.53, 0.09]]
         back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.24, 0.08], [0.73, 0.88, 0.24, 0.08]], copies: 2}
         features:
           - {id: see-through-register, side: front, at: [0.94, 0.32]}
         varieties:
@@ -673,12 +734,14 @@ series:
         commemorative: true
         front:
           subject: The head of the Republic and its founders
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.05, 0.7, 0.21, 0.21], [0.86, 0.08, 0.1, 0.1]]
           colors: [blue, black]
+          name_at: [[0.03, 0.06, 0.47, 0.09]]
         back: {subject: A family sewing the national flag}
         varieties:
           - {name: Plain, pick: '221'}
           - {name: Stamped 200 cruzeiros, pick: '225'}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.2, 0.24, 0.07], [0.75, 0.87, 0.23, 0.07]], copies: 2}
         history: >-
           This note marks the centenary of the republic proclaimed in 1889. The back reproduces Pedro Bruno's painting
           Pátria, in which women sew the new flag while a child hugs its folds.
@@ -715,9 +778,11 @@ series:
         front:
           subject: Carlos Drummond de Andrade
           text: [CARLOS DRUMMOND DE ANDRADE, CRUZEIROS, CRUZADOS NOVOS]
-          numerals: [[0.02, 0.72, 0.2, 0.26], top-right, center]
+          numerals: [[0.02, 0.78, 0.14, 0.18], [0.88, 0.06, 0.08, 0.11], [0.35, 0.36, 0.11, 0.12]]
           colors: [brown, black]
+          name_at: [[0.02, 0.05, 0.53, 0.09]]
         back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.24, 0.08], [0.73, 0.88, 0.24, 0.08]], copies: 2}
         features:
           - {id: see-through-register, side: front, at: [0.94, 0.32]}
           - {id: watermark, side: front, at: [0.12, 0.5]}
@@ -752,7 +817,7 @@ series:
         front:
           subject: Cecília Meireles
           text: [CECÍLIA MEIRELES, CRUZEIROS, CRUZADOS NOVOS]
-          numerals: [[0.05, 0.69, 0.23, 0.2], [0.84, 0.07, 0.13, 0.11]]
+          numerals: [[0.05, 0.7, 0.23, 0.2], [0.84, 0.08, 0.12, 0.1], [0.35, 0.36, 0.13, 0.13]]
           colors: [orange, purple]
           name_at: [[0.02, 0.04, 0.54, 0.1]]
         back: {subject: 'A child reading, and folk dancers'}
@@ -770,9 +835,11 @@ series:
         estimates: {VF: 0.5, UNC: 1.5}
         front:
           subject: The head of the Republic and its founders
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right]
+          numerals: [[0.05, 0.7, 0.21, 0.21], [0.86, 0.08, 0.1, 0.1]]
           colors: [blue, black]
+          name_at: [[0.03, 0.06, 0.47, 0.09]]
         back: {subject: A family sewing the national flag}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.2, 0.24, 0.07], [0.75, 0.87, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -787,9 +854,11 @@ series:
         front:
           subject: The head of the Republic and its founders
           text: [CRUZEIROS, CRUZADOS NOVOS]
-          numerals: [[0.02, 0.72, 0.28, 0.26], top-right, center]
+          numerals: [[0.05, 0.7, 0.21, 0.21], [0.86, 0.08, 0.1, 0.1], [0.33, 0.39, 0.15, 0.12]]
           colors: [blue, black]
+          name_at: [[0.03, 0.06, 0.47, 0.09]]
         back: {subject: A family sewing the national flag}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.2, 0.24, 0.07], [0.75, 0.87, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -876,8 +945,13 @@ series:
         years: [1990, 1990]
         pick: '227'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: The head of the Republic, colors: [olive, brown]}
+        front:
+          subject: The head of the Republic
+          colors: [green, gray]
+          numerals: [[0.04, 0.81, 0.18, 0.12], [0.83, 0.04, 0.14, 0.1]]
+          name_at: [[0.05, 0.04, 0.56, 0.09]]
         back: {subject: The national arms}
+        serial: {masks: ['@ ########## @'], regions: [[0.09, 0.16, 0.23, 0.07], [0.74, 0.86, 0.23, 0.07]], copies: 2}
         history: >-
           This plain emergency note was put together in 1990 from existing engravings, because a higher value was needed
           before the Carlos Gomes design was ready. Its old-fashioned look sets it apart from the rest of the series.
@@ -890,9 +964,11 @@ series:
         front:
           subject: Vital Brazil and a snake being milked
           text: [VITAL BRAZIL]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          numerals: [[0.03, 0.71, 0.29, 0.24], [0.81, 0.06, 0.16, 0.12]]
           colors: [gray, brown]
+          name_at: [[0.03, 0.05, 0.52, 0.08]]
         back: {subject: One snake swallowing another}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.23, 0.07], [0.74, 0.87, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -907,9 +983,11 @@ series:
         front:
           subject: Câmara Cascudo and fishing rafts
           text: [CÂMARA CASCUDO]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
-          colors: [blue, teal]
+          numerals: [[0.04, 0.79, 0.27, 0.19], [0.82, 0.08, 0.16, 0.12]]
+          colors: [gray, orange, red]
+          name_at: [[0.04, 0.05, 0.51, 0.08]]
         back: {subject: The bumba-meu-boi folk dance}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.23, 0.07], [0.74, 0.89, 0.24, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         varieties:
@@ -926,9 +1004,11 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           subject: A hummingbird feeding its chicks
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          numerals: [[0.07, 0.7, 0.33, 0.23], [0.76, 0.11, 0.21, 0.13]]
           colors: [brown, green]
+          name_at: [[0.04, 0.05, 0.52, 0.08]]
         back: {subject: Iguaçu Falls}
+        serial: {masks: ['@ ########## @'], regions: [[0.1, 0.16, 0.23, 0.07], [0.73, 0.86, 0.24, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         varieties:
@@ -946,9 +1026,11 @@ series:
         front:
           subject: Mário de Andrade
           text: [MÁRIO DE ANDRADE]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right]
+          numerals: [[0.02, 0.74, 0.31, 0.21], [0.77, 0.06, 0.2, 0.14]]
           colors: [red, purple, brown]
+          name_at: [[0.02, 0.04, 0.47, 0.08]]
         back: {subject: The writer with children and São Paulo buildings}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.17, 0.23, 0.07], [0.74, 0.89, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         varieties:
@@ -993,10 +1075,12 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Câmara Cascudo and fishing rafts
-          text: [CÂMARA CASCUDO]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
-          colors: [blue, teal]
+          text: [CÂMARA CASCUDO, CINQUENTA MIL CRUZEIROS]
+          numerals: [[0.04, 0.79, 0.27, 0.19], [0.82, 0.08, 0.16, 0.12], [0.28, 0.57, 0.05, 0.09]]
+          colors: [gray, orange, red]
+          name_at: [[0.04, 0.05, 0.51, 0.08]]
         back: {subject: The bumba-meu-boi folk dance}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.23, 0.07], [0.74, 0.89, 0.24, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -1010,9 +1094,12 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: A hummingbird feeding its chicks
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          numerals: [[0.07, 0.73, 0.32, 0.22], [0.75, 0.11, 0.21, 0.15], [0.28, 0.47, 0.07, 0.08]]
           colors: [brown, green]
+          name_at: [[0.04, 0.05, 0.52, 0.08]]
+          text: [CEM MIL CRUZEIROS]
         back: {subject: Iguaçu Falls}
+        serial: {masks: ['@ ########## @'], regions: [[0.1, 0.16, 0.23, 0.07], [0.73, 0.86, 0.24, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -1026,10 +1113,12 @@ series:
         estimates: {VF: 1, UNC: 3}
         front:
           subject: Mário de Andrade
-          text: [MÁRIO DE ANDRADE]
-          numerals: [[0.02, 0.72, 0.42, 0.26], top-right, center]
+          text: [MÁRIO DE ANDRADE, QUINHENTOS MIL CRUZEIROS]
+          numerals: [[0.02, 0.74, 0.31, 0.21], [0.77, 0.06, 0.2, 0.14], [0.25, 0.41, 0.08, 0.09]]
           colors: [red, purple, brown]
+          name_at: [[0.02, 0.04, 0.47, 0.08]]
         back: {subject: The writer with children and São Paulo buildings}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.17, 0.23, 0.07], [0.74, 0.89, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.12, 0.5]}
         history: >-
@@ -1044,9 +1133,11 @@ series:
         front:
           subject: Anísio Teixeira
           text: [ANÍSIO TEIXEIRA]
-          numerals: [[0.02, 0.72, 0.36, 0.26], top-right]
+          numerals: [[0.02, 0.72, 0.21, 0.21], [0.82, 0.06, 0.13, 0.12]]
           colors: [blue, purple]
+          name_at: [[0.02, 0.04, 0.48, 0.08]]
         back: {subject: Children at school}
+        serial: {masks: ['@ ########## @'], regions: [[0.08, 0.17, 0.23, 0.07], [0.72, 0.87, 0.24, 0.07]], copies: 2}
         history: >-
           Anísio Teixeira campaigned for free, secular, full-day public schooling and helped found the University of
           Brasília. The back shows pupils at work, recalling the model school that he opened for poor children in
@@ -1057,8 +1148,14 @@ series:
         years: [1993, 1993]
         pick: '241'
         estimates: {VF: 4, UNC: 18}
-        front: {subject: A gaucho and a Jesuit mission ruin, text: [GAÚCHO], colors: [brown, purple]}
+        front:
+          subject: A gaucho and a Jesuit mission ruin
+          text: [GAÚCHO]
+          colors: [brown, purple]
+          numerals: [[0.04, 0.72, 0.24, 0.21], [0.83, 0.06, 0.14, 0.13]]
+          name_at: [[0.03, 0.04, 0.49, 0.09]]
         back: {subject: A gaucho on horseback, is_vertical: true}
+        serial: {masks: ['@ ########## @'], regions: [[0.09, 0.16, 0.23, 0.07], [0.74, 0.85, 0.23, 0.07]], copies: 2}
         history: >-
           The cattleman of the southern grasslands is shown with the ruined mission of São Miguel and the gourd for his
           mate tea. With its upright back and brief life, it is among the more sought-after inflation notes.
@@ -1069,8 +1166,14 @@ series:
         pick: '242'
         rarity: scarce
         estimates: {VF: 20, UNC: 70}
-        front: {subject: A woman of Bahia, text: [BAIANA], colors: [purple, red]}
+        front:
+          subject: A woman of Bahia
+          text: [BAIANA]
+          colors: [purple, red]
+          numerals: [[0.02, 0.7, 0.26, 0.22], [0.79, 0.06, 0.16, 0.13]]
+          name_at: [[0.02, 0.04, 0.48, 0.09]]
         back: {subject: A street vendor preparing acarajé, is_vertical: true}
+        serial: {masks: ['@ ########## @'], regions: [[0.06, 0.17, 0.24, 0.06], [0.74, 0.88, 0.23, 0.07]], copies: 2}
         history: >-
           The Baiana, in turban and beads, sells bean fritters in the streets of Salvador. Her note circulated for only
           a few months and was too valuable to keep, so it is the key to Brazil's inflation series.
@@ -1112,8 +1215,9 @@ series:
         estimates: {VF: 1.5, UNC: 6}
         front:
           text: [REPÚBLICA FEDERATIVA DO BRASIL]
-          numerals: [[0.31, 0.19, 0.09, 0.49], [0.92, 0.1, 0.04, 0.19]]
+          numerals: [[0.31, 0.14, 0.1, 0.5], [0.91, 0.06, 0.04, 0.22]]
           colors: [green]
+          name_at: [[0.03, 0.04, 0.52, 0.08], [0.03, 0.65, 0.43, 0.08]]
         back: {subject: A hummingbird feeding its chicks, text: [Beija-Flor]}
         serial: {masks: ['@ ########## @'], regions: [[0.72, 0.86, 0.24, 0.07]], copies: 1}
         history: >-
@@ -1156,8 +1260,9 @@ series:
         years: [2002, 2010]
         pick: '250'
         estimates: {VF: 5, UNC: 12}
-        front: {numerals: [[0.2, 0.2, 0.25, 0.52], top-right], colors: [yellow, orange]}
+        front: {numerals: [[0.19, 0.29, 0.21, 0.41], [0.86, 0.08, 0.11, 0.18]], colors: [yellow, orange]}
         back: {subject: A golden lion tamarin, text: [Mico-Leão-Dourado]}
+        serial: {masks: ['@ ########## @'], regions: [[0.04, 0.18, 0.25, 0.07]], copies: 1}
         features:
           - {id: holographic-stripe, side: front}
         history: >-
@@ -1168,7 +1273,7 @@ series:
         words: [CINQUENTA REAIS]
         pick: '246'
         estimates: {VF: 11, UNC: 25}
-        front: {numerals: [[0.2, 0.2, 0.25, 0.52], top-right], colors: [brown]}
+        front: {numerals: [[0.21, 0.24, 0.23, 0.44], [0.87, 0.12, 0.09, 0.15]], colors: [brown]}
         back: {subject: A jaguar, text: [Onça Pintada]}
         history: >-
           The jaguar, largest cat of the Americas, rests on a branch. Specialists check the signatures on this note,
@@ -1178,7 +1283,7 @@ series:
         words: [CEM REAIS]
         pick: '247'
         estimates: {VF: 22, UNC: 45}
-        front: {numerals: [[0.16, 0.2, 0.32, 0.52], top-right], colors: [blue, teal]}
+        front: {numerals: [[0.2, 0.24, 0.26, 0.45], [0.84, 0.05, 0.12, 0.18]], colors: [blue, teal]}
         back: {subject: A dusky grouper, text: [Garoupa]}
         history: >-
           The dusky grouper is a prized fish of the southern coast. So many hundreds were printed in 1994 that few more

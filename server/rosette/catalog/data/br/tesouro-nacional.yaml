@@ -124,8 +124,13 @@ series:
         printer: casa-da-moeda-brasil
         pick: '166'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: An Indigenous man and a sailing raft, colors: [brown]}
+        front:
+          subject: An Indigenous man and a sailing raft
+          colors: [brown]
+          numerals: [[0.4, 0.27, 0.13, 0.44]]
+          name_at: [[0.1, 0.06, 0.79, 0.08]]
         back: {subject: A giant water lily}
+        serial: {masks: ['######'], regions: [[0.78, 0.21, 0.13, 0.07], [0.15, 0.78, 0.12, 0.07]], copies: 2}
         history: >-
           Known as the Indian note, this was the mint's trial of a note designed and printed wholly in Brazil. Few
           series were made, and many people kept one as a curiosity.
@@ -134,8 +139,20 @@ series:
         words: [DEZ CRUZEIROS]
         pick: '167'
         estimates: {VF: 0.7, UNC: 3}
-        front: {subject: Getúlio Vargas, text: [GETÚLIO VARGAS], colors: [blue, green]}
+        front:
+          subject: Getúlio Vargas
+          text: [GETÚLIO VARGAS]
+          colors: [blue, green]
+          numerals:
+            - [0.28, 0.42, 0.07, 0.17]
+            - [0.66, 0.42, 0.07, 0.17]
+            - [0.05, 0.11, 0.05, 0.11]
+            - [0.89, 0.11, 0.06, 0.11]
+            - [0.05, 0.84, 0.05, 0.1]
+            - [0.89, 0.84, 0.06, 0.1]
+          name_at: [[0.16, 0.04, 0.69, 0.07]]
         back: {subject: An allegory of national unity, text: [UNIDADE NACIONAL], colors: [green]}
+        serial: {masks: ['######'], regions: [[0.71, 0.22, 0.13, 0.08], [0.15, 0.72, 0.13, 0.08]], copies: 2}
         history: >-
           Getúlio Vargas put his own portrait on the ten while he ruled as dictator. It stayed there through his
           overthrow, his return by election and his suicide in the presidential palace in 1954.
@@ -144,8 +161,20 @@ series:
         words: [VINTE CRUZEIROS]
         pick: '168'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Deodoro da Fonseca, text: [DEODORO DA FONSECA], colors: [blue, red]}
+        front:
+          subject: Deodoro da Fonseca
+          text: [DEODORO DA FONSECA]
+          colors: [blue, red]
+          numerals:
+            - [0.27, 0.42, 0.07, 0.17]
+            - [0.65, 0.42, 0.08, 0.17]
+            - [0.04, 0.11, 0.06, 0.11]
+            - [0.89, 0.11, 0.06, 0.11]
+            - [0.04, 0.8, 0.06, 0.11]
+            - [0.89, 0.8, 0.06, 0.11]
+          name_at: [[0.16, 0.06, 0.68, 0.07]]
         back: {subject: An allegory of the Republic, text: [PROCLAMAÇÃO DA REPÚBLICA], colors: [red, pink]}
+        serial: {masks: ['######'], regions: [[0.73, 0.25, 0.14, 0.08], [0.1, 0.67, 0.13, 0.07]], copies: 2}
         history: >-
           Marshal Deodoro da Fonseca, a friend of the emperor, was persuaded to lead the bloodless coup that ended the
           monarchy in 1889. A seated figure on the back stands for the republic that he proclaimed.
@@ -154,8 +183,20 @@ series:
         words: [CINQUENTA CRUZEIROS]
         pick: '169'
         estimates: {VF: 1, UNC: 5}
-        front: {subject: Princess Isabel, text: [PRINCESA ISABEL], colors: [blue, purple]}
+        front:
+          subject: Princess Isabel
+          text: [PRINCESA ISABEL]
+          colors: [blue, purple]
+          numerals:
+            - [0.27, 0.42, 0.07, 0.17]
+            - [0.65, 0.42, 0.07, 0.17]
+            - [0.05, 0.12, 0.06, 0.11]
+            - [0.88, 0.12, 0.06, 0.11]
+            - [0.05, 0.8, 0.06, 0.11]
+            - [0.88, 0.8, 0.06, 0.11]
+          name_at: [[0.16, 0.07, 0.68, 0.07]]
         back: {subject: An allegory of the Golden Law, text: [LEI ÁUREA], colors: [purple]}
+        serial: {masks: ['######'], regions: [[0.72, 0.23, 0.13, 0.08], [0.1, 0.66, 0.13, 0.08]], copies: 2}
         history: >-
           Princess Isabel abolished slavery in 1888 with a law of just two articles, commemorated by the figure on the
           back. Many of these notes carry a round stamp revaluing them at five centavos.
@@ -164,8 +205,20 @@ series:
         words: [CEM CRUZEIROS]
         pick: '170'
         estimates: {VF: 1.2, UNC: 6}
-        front: {subject: Emperor Pedro II, text: [D. PEDRO II], colors: [blue, red]}
+        front:
+          subject: Emperor Pedro II
+          text: [D. PEDRO II]
+          colors: [blue, red]
+          numerals:
+            - [0.26, 0.42, 0.08, 0.17]
+            - [0.65, 0.42, 0.09, 0.17]
+            - [0.04, 0.12, 0.07, 0.1]
+            - [0.89, 0.12, 0.07, 0.1]
+            - [0.04, 0.8, 0.07, 0.11]
+            - [0.89, 0.8, 0.07, 0.11]
+          name_at: [[0.15, 0.06, 0.7, 0.07]]
         back: {subject: An allegory of national culture, text: [CULTURA NACIONAL], colors: [red, brown]}
+        serial: {masks: ['######'], regions: [[0.71, 0.19, 0.13, 0.08], [0.09, 0.61, 0.13, 0.08]], copies: 2}
         history: >-
           Pedro II read a dozen languages, took up photography early and tried Bell's telephone at the Philadelphia
           exhibition of 1876. An allegory of culture is a fitting companion for the white-bearded emperor.
@@ -174,8 +227,20 @@ series:
         words: [DUZENTOS CRUZEIROS]
         pick: '171'
         estimates: {VF: 2, UNC: 10}
-        front: {subject: Emperor Pedro I, text: [D. PEDRO I], colors: [blue, olive]}
+        front:
+          subject: Emperor Pedro I
+          text: [D. PEDRO I]
+          colors: [blue, olive]
+          numerals:
+            - [0.27, 0.41, 0.08, 0.18]
+            - [0.65, 0.41, 0.09, 0.18]
+            - [0.04, 0.11, 0.07, 0.1]
+            - [0.89, 0.11, 0.07, 0.1]
+            - [0.03, 0.81, 0.07, 0.1]
+            - [0.89, 0.82, 0.07, 0.1]
+          name_at: [[0.16, 0.05, 0.69, 0.09]]
         back: {subject: The cry of Ipiranga, text: [GRITO DO IPIRANGA], colors: [olive, green]}
+        serial: {masks: ['######'], regions: [[0.71, 0.22, 0.13, 0.08], [0.09, 0.63, 0.13, 0.08]], copies: 2}
         history: >-
           On the bank of the Ipiranga stream in September 1822, Prince Pedro drew his sword and cried "Independence or
           death". The back follows Pedro Américo's huge painting of the moment, made more than sixty years later.
@@ -184,8 +249,20 @@ series:
         words: [QUINHENTOS CRUZEIROS]
         pick: '172'
         estimates: {VF: 3, UNC: 14}
-        front: {subject: King João VI, text: [D. JOÃO VI], colors: [blue, olive]}
+        front:
+          subject: King João VI
+          text: [D. JOÃO VI]
+          colors: [blue, olive]
+          numerals:
+            - [0.26, 0.41, 0.09, 0.18]
+            - [0.65, 0.41, 0.09, 0.18]
+            - [0.05, 0.13, 0.07, 0.1]
+            - [0.88, 0.13, 0.07, 0.1]
+            - [0.05, 0.8, 0.07, 0.1]
+            - [0.88, 0.8, 0.07, 0.1]
+          name_at: [[0.16, 0.07, 0.68, 0.07]]
         back: {subject: An allegory of the opening of the ports, text: [ABERTURA DOS PORTOS], colors: [blue, gray]}
+        serial: {masks: ['######'], regions: [[0.72, 0.23, 0.14, 0.08], [0.1, 0.64, 0.14, 0.09]], copies: 2}
         history: >-
           João VI fled Napoleon in 1807 and moved the whole Portuguese court to Rio de Janeiro. His first act there was
           to open Brazil's ports to foreign ships, and he went on to found its first bank.
@@ -194,8 +271,20 @@ series:
         words: [MIL CRUZEIROS]
         pick: '173'
         estimates: {VF: 3, UNC: 15}
-        front: {subject: Pedro Álvares Cabral, text: [PEDRO ÁLVARES CABRAL], colors: [blue, orange]}
+        front:
+          subject: Pedro Álvares Cabral
+          text: [PEDRO ÁLVARES CABRAL]
+          colors: [blue, orange]
+          numerals:
+            - [0.25, 0.41, 0.1, 0.18]
+            - [0.64, 0.41, 0.1, 0.18]
+            - [0.04, 0.1, 0.08, 0.1]
+            - [0.88, 0.1, 0.07, 0.1]
+            - [0.04, 0.81, 0.08, 0.1]
+            - [0.88, 0.81, 0.07, 0.1]
+          name_at: [[0.15, 0.05, 0.69, 0.07]]
         back: {subject: The first Mass in Brazil, text: [PRIMEIRA MISSA], colors: [orange]}
+        serial: {masks: ['######'], regions: [[0.71, 0.22, 0.13, 0.08], [0.13, 0.73, 0.14, 0.08]], copies: 2}
         history: >-
           Cabral claimed Brazil for Portugal in 1500, and the back follows Victor Meirelles's painting of the first Mass
           said there. The orange London printing was affectionately known as the abobrinha, or little squash.
@@ -205,8 +294,19 @@ series:
         years: [1963, 1965]
         pick: '182'
         estimates: {VF: 4, UNC: 25}
-        front: {subject: Tiradentes, text: [TIRADENTES], colors: [blue, red]}
+        front:
+          subject: Tiradentes
+          text: [TIRADENTES]
+          colors: [blue, red]
+          numerals:
+            - [0.29, 0.39, 0.13, 0.2]
+            - [0.04, 0.08, 0.08, 0.17]
+            - [0.87, 0.08, 0.08, 0.17]
+            - [0.04, 0.76, 0.09, 0.11]
+            - [0.87, 0.76, 0.09, 0.11]
+          name_at: [[0.17, 0.05, 0.65, 0.07]]
         back: {subject: Tiradentes before his execution, colors: [red]}
+        serial: {masks: ['######'], regions: [[0.51, 0.22, 0.13, 0.08], [0.09, 0.57, 0.13, 0.08]], copies: 2}
         history: >-
           Tiradentes, a dentist and cavalry officer, was hanged in 1792 for plotting against Portuguese rule. Inflation
           called for this value in 1963, and within four years it was stamped as five new cruzeiros.

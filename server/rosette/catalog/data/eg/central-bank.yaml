@@ -114,11 +114,16 @@ series:
         size: [150, 70]
         pick: '64'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: The Al-Rifai mosque, colors: [pink, red, purple]}
+        front:
+          subject: The Al-Rifai mosque
+          colors: [pink, red, purple]
+          numerals: [[0.86, 0.13, 0.07, 0.13], [0.09, 0.74, 0.06, 0.1]]
+          name_at: [[0.64, 0.36, 0.33, 0.13]]
         back: {subject: A statue of the pharaoh Khafre}
         varieties:
           - {name: From 2003, pick: '64'}
           - {name: Earlier design, pick: '51', estimates: {VF: 2, UNC: 7}}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.07, 0.12, 0.23, 0.08], [0.71, 0.81, 0.23, 0.07]]}
         history: >-
           Al-Rifai holds the tombs of Egypt's last kings and of the last shah of Iran. Khafre built the second pyramid
           at Giza, and his dark stone statue is one of the masterpieces of the Egyptian Museum.

@@ -551,7 +551,7 @@ series:
         size: [123, 62]
         pick: '52'
         estimates: {UNC: 1.5}
-        front: {numerals: [[0.76, 0.57, 0.22, 0.38], top-left], colors: [red, pink]}
+        front: {numerals: [[0.78, 0.59, 0.17, 0.31], [0.03, 0.05, 0.07, 0.21]], colors: [red, pink]}
         back: {subject: 'Wind, geothermal and solar power', numerals: [[0.03, 0.62, 0.17, 0.26], top-right]}
         history: >-
           The theme of the smallest note is green energy. Kenya draws most of its electricity from renewable sources,

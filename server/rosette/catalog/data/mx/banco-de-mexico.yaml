@@ -464,7 +464,7 @@ series:
         front:
           subject: Nezahualcóyotl
           text: [NEZAHUALCOYOTL]
-          numerals: [[0.01, 0.78, 0.15, 0.21], [0.88, 0.04, 0.12, 0.14]]
+          numerals: [[0.01, 0.78, 0.15, 0.21]]
           colors: [red, brown]
           name_at: [[0.02, 0.06, 0.45, 0.1]]
         back: {subject: A statue of Xochipilli}
@@ -484,9 +484,11 @@ series:
         front:
           subject: Sor Juana Inés de la Cruz with her books
           text: [JUANA DE ASBAJE]
-          numerals: [[0.02, 0.74, 0.2, 0.23], top-right]
+          numerals: [[0.03, 0.73, 0.15, 0.19]]
           colors: [green, olive]
+          name_at: [[0.03, 0.08, 0.43, 0.11]]
         back: {subject: The church of San Jerónimo}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.16, 0.07], [0.84, 0.7, 0.13, 0.08]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Sor Juana.}
         history: >-
@@ -502,9 +504,11 @@ series:
         front:
           subject: Ignacio Zaragoza and the Battle of Puebla
           text: [IGNACIO ZARAGOZA]
-          numerals: [[0.02, 0.74, 0.2, 0.23], top-right]
+          numerals: [[0.03, 0.73, 0.15, 0.19]]
           colors: [brown, red]
+          name_at: [[0.03, 0.08, 0.43, 0.11]]
         back: {subject: Puebla Cathedral}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.16, 0.07], [0.84, 0.7, 0.13, 0.08]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Zaragoza.}
         history: >-
@@ -723,9 +727,11 @@ series:
         front:
           subject: Sor Juana Inés de la Cruz with her books
           text: [JUANA DE ASBAJE]
-          numerals: [[0.02, 0.74, 0.2, 0.23], top-right]
+          numerals: [[0.03, 0.73, 0.15, 0.19], [0.87, 0.09, 0.09, 0.1]]
           colors: [green, olive]
+          name_at: [[0.03, 0.08, 0.43, 0.11]]
         back: {subject: The church of San Jerónimo}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.16, 0.07], [0.84, 0.7, 0.13, 0.08]], copies: 2}
         features:
           - {id: security-thread}
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Sor Juana.}
@@ -746,9 +752,11 @@ series:
         front:
           subject: Ignacio Zaragoza and the Battle of Puebla
           text: [IGNACIO ZARAGOZA]
-          numerals: [[0.02, 0.74, 0.2, 0.23], top-right]
+          numerals: [[0.03, 0.73, 0.15, 0.19], [0.87, 0.09, 0.09, 0.1]]
           colors: [brown, red]
+          name_at: [[0.03, 0.08, 0.43, 0.11]]
         back: {subject: Puebla Cathedral}
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.16, 0.07], [0.84, 0.7, 0.13, 0.08]], copies: 2}
         features:
           - {id: security-thread}
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Zaragoza.}
@@ -884,8 +892,14 @@ series:
         size: [141, 66]
         pick: '125'
         estimates: {UNC: 18}
-        front: {subject: Sor Juana Inés de la Cruz, text: [Sor Juana Inés de la Cruz], colors: [green]}
+        front:
+          subject: Sor Juana Inés de la Cruz
+          text: [Sor Juana Inés de la Cruz]
+          colors: [green]
+          numerals: [[0.02, 0.5, 0.1, 0.36], [0.91, 0.09, 0.05, 0.22]]
+          name_at: [[0.15, 0.05, 0.34, 0.08]]
         back: {subject: The Panoaya hacienda and two volcanoes, text: [Hacienda de Panoaya]}
+        serial: {masks: ['@ #######'], regions: [[0.29, 0.81, 0.19, 0.08], [0.73, 0.82, 0.15, 0.08]], copies: 2}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}
           - id: watermark
@@ -903,8 +917,14 @@ series:
         size: [148, 66]
         pick: '126'
         estimates: {UNC: 45}
-        front: {subject: Diego Rivera and his Nude with Calla Lilies, text: [Diego Rivera], colors: [brown]}
+        front:
+          subject: Diego Rivera and his Nude with Calla Lilies
+          text: [Diego Rivera]
+          colors: [brown]
+          numerals: [[0.02, 0.52, 0.09, 0.35], [0.92, 0.08, 0.05, 0.22]]
+          name_at: [[0.15, 0.04, 0.33, 0.09]]
         back: {subject: Frida Kahlo and The Love Embrace of the Universe, text: [Frida Kahlo]}
+        serial: {masks: ['@ #######'], regions: [[0.31, 0.82, 0.18, 0.07], [0.75, 0.83, 0.14, 0.07]], copies: 2}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}
           - id: watermark
@@ -922,8 +942,14 @@ series:
         size: [155, 66]
         pick: '127'
         estimates: {UNC: 85}
-        front: {subject: Miguel Hidalgo and the bell of Dolores, text: [Miguel Hidalgo], colors: [purple, pink]}
+        front:
+          subject: Miguel Hidalgo and the bell of Dolores
+          text: [Miguel Hidalgo]
+          colors: [purple, pink]
+          numerals: [[0.02, 0.43, 0.08, 0.43], [0.92, 0.09, 0.05, 0.28]]
+          name_at: [[0.16, 0.04, 0.31, 0.09]]
         back: {subject: The University of Guanajuato, text: [Universidad de Guanajuato]}
+        serial: {masks: ['@ #######'], regions: [[0.29, 0.82, 0.17, 0.07], [0.76, 0.84, 0.13, 0.08]], copies: 2}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}
           - id: watermark
@@ -1103,11 +1129,12 @@ series:
         estimates: {UNC: 17}
         front:
           subject: Miguel Hidalgo and José María Morelos
-          text: [MIGUEL HIDALGO, JOSÉ MARÍA MORELOS]
-          numerals: [top-right, bottom-left]
-          name_at: [top-left, top]
+          text: [MIGUEL HIDALGO, JOSÉ MARÍA MORELOS, CIUDAD DE MÉXICO]
+          numerals: [[0.76, 0.13, 0.19, 0.19], [0.04, 0.07, 0.07, 0.08], [0.02, 0.64, 0.06, 0.26]]
+          name_at: [[0.34, 0.05, 0.17, 0.07], [0.34, 0.13, 0.18, 0.1]]
           colors: [green]
         back: {subject: A golden eagle over El Pinacate, text: [ECOSISTEMA DE DESIERTOS Y MATORRALES, EL PINACATE]}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.27, 0.8, 0.23, 0.11], [0.93, 0.39, 0.03, 0.36]]}
         features:
           - {id: motion-thread, side: front}
           - {id: watermark}
@@ -1121,13 +1148,14 @@ series:
         estimates: {UNC: 40}
         front:
           subject: Benito Juárez and his entry into Mexico City
-          text: [BENITO JUÁREZ]
-          numerals: [top-right, bottom-left]
-          name_at: [top-left, top]
+          text: [BENITO JUÁREZ, CIUDAD DE MÉXICO]
+          numerals: [[0.75, 0.12, 0.19, 0.18], [0.04, 0.08, 0.07, 0.07], [0.02, 0.64, 0.06, 0.25]]
+          name_at: [[0.35, 0.06, 0.16, 0.07], [0.35, 0.14, 0.17, 0.09]]
           colors: [blue]
         back:
           subject: A gray whale and calf at El Vizcaíno
           text: ['ECOSISTEMA DE COSTAS, MARES E ISLAS', EL VIZCAÍNO]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.26, 0.82, 0.22, 0.09], [0.93, 0.41, 0.03, 0.35]]}
         features:
           - {id: motion-thread, side: front}
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Juárez.}
@@ -1143,11 +1171,12 @@ series:
         estimates: {UNC: 78}
         front:
           subject: Francisco Madero, Hermila Galindo and Carmen Serdán
-          text: [FRANCISCO I. MADERO, HERMILA GALINDO, CARMEN SERDÁN]
-          numerals: [top-right, bottom-left]
-          name_at: [top-left, top]
+          text: [FRANCISCO I. MADERO, HERMILA GALINDO, CARMEN SERDÁN, CIUDAD DE MÉXICO]
+          numerals: [[0.73, 0.11, 0.2, 0.22], [0.04, 0.07, 0.08, 0.07], [0.03, 0.57, 0.05, 0.36]]
+          name_at: [[0.33, 0.05, 0.17, 0.07], [0.33, 0.13, 0.17, 0.1]]
           colors: [gray, olive]
         back: {subject: A jaguar at Calakmul, text: [ECOSISTEMA DE SELVAS HÚMEDAS, CALAKMUL]}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.27, 0.81, 0.21, 0.11], [0.92, 0.39, 0.03, 0.37]]}
         features:
           - {id: motion-thread, side: front}
           - {id: watermark}

@@ -461,13 +461,17 @@ series:
         front:
           subject: Ahmadu Bello
           text: [AHMADU BELLO]
-          numerals: [top-left, top-right, bottom-right, [0.17, 0.78, 0.21, 0.19]]
-          name_at: [[0.44, 0.03, 0.32, 0.19]]
+          numerals:
+            - [0.78, 0.04, 0.2, 0.12]
+            - [0.2, 0.81, 0.17, 0.11]
+            - [0.03, 0.04, 0.18, 0.12]
+            - [0.87, 0.85, 0.11, 0.08]
+          name_at: [[0.52, 0.06, 0.25, 0.08], [0.52, 0.15, 0.16, 0.08]]
           colors: [brown, teal]
         back: {subject: 'Sacks of produce, cattle and crops'}
         serial:
           masks: ['@ ## ######', '@@ ## ######', '@ # ######', '@@ #######']
-          regions: [[0.61, 0.22, 0.26, 0.13], [0.01, 0.59, 0.19, 0.13]]
+          regions: [[0.69, 0.23, 0.16, 0.08], [0.03, 0.63, 0.15, 0.08]]
           copies: 2
         features:
           - {id: windowed-thread, side: front, at: [0.45, 0.5]}
@@ -484,13 +488,17 @@ series:
         front:
           subject: Nnamdi Azikiwe
           text: [NNAMDI AZIKIWE]
-          numerals: [top-left, top-right, bottom-right, [0.17, 0.78, 0.21, 0.19]]
-          name_at: [[0.44, 0.03, 0.32, 0.19]]
+          numerals:
+            - [0.77, 0.02, 0.2, 0.11]
+            - [0.19, 0.8, 0.17, 0.12]
+            - [0.02, 0.01, 0.19, 0.12]
+            - [0.87, 0.84, 0.1, 0.08]
+          name_at: [[0.5, 0.03, 0.26, 0.09], [0.5, 0.13, 0.18, 0.09]]
           colors: [purple, olive]
         back: {subject: An offshore oil platform}
         serial:
           masks: ['@ ## ######', '@@ ## ######', '@ # ######', '@@ #######']
-          regions: [[0.61, 0.22, 0.26, 0.13], [0.01, 0.59, 0.19, 0.13]]
+          regions: [[0.69, 0.25, 0.15, 0.08], [0.01, 0.62, 0.16, 0.09]]
           copies: 2
         features:
           - {id: windowed-thread, side: front, at: [0.45, 0.5]}
@@ -507,8 +515,8 @@ series:
         front:
           subject: Aliyu Mai-Bornu and Clement Isong
           text: [ALIYU MAI-BORNU, CLEMENT ISONG]
-          numerals: [[0.63, 0.04, 0.18, 0.16], top-left, bottom-right]
-          name_at: [[0.04, 0.04, 0.56, 0.11]]
+          numerals: [[0.65, 0.05, 0.15, 0.14], [0.02, 0.11, 0.09, 0.07], [0.86, 0.87, 0.13, 0.11]]
+          name_at: [[0.02, 0.03, 0.61, 0.08]]
           colors: [brown, purple]
         back: {subject: The central bank's headquarters in Abuja}
         features:
@@ -525,8 +533,17 @@ series:
         pick: '41'
         estimates: {UNC: 2}
         commemorative: true
-        front: {subject: Obafemi Awolowo, text: [OBAFEMI AWOLOWO], colors: [red, purple]}
+        front:
+          subject: Obafemi Awolowo
+          text: [OBAFEMI AWOLOWO, Centenary 1914-2014]
+          colors: [red, purple]
+          numerals: [[0.05, 0.06, 0.18, 0.14], [0.05, 0.76, 0.18, 0.14], [0.77, 0.76, 0.17, 0.14]]
+          name_at: [[0.35, 0.06, 0.54, 0.1]]
         back: {subject: Dancers and a QR code, text: [ONE NIGERIA, GREAT PROMISE, '1914', '2014']}
+        serial:
+          masks: ['@ ## ######', '@@ ## ######', '@ # ######', '@@ #######']
+          copies: 2
+          regions: [[0.73, 0.18, 0.19, 0.07], [0.04, 0.68, 0.19, 0.07]]
         features:
           - {id: rolling-ink, side: front}
         history: >-
@@ -568,12 +585,17 @@ series:
         front:
           subject: Abubakar Tafawa Balewa
           text: [TAFAWA BALEWA]
-          numerals: [[0.86, 0.05, 0.11, 0.27], bottom-left]
+          numerals: [[0.87, 0.1, 0.08, 0.22], [0.04, 0.75, 0.06, 0.19]]
           colors: [pink, purple]
+          name_at: [[0.39, 0.07, 0.24, 0.07], [0.41, 0.16, 0.22, 0.07]]
         back:
           subject: Nkpokiti dancers
           text: [NAIRA BIYAR, NAIRA ISE, NAIRA MARUN]
           numerals: [[0.84, 0.05, 0.1, 0.26], [0.07, 0.72, 0.17, 0.23]]
+        serial:
+          masks: ['@@ #######', '@@ ######']
+          regions: [[0.74, 0.76, 0.2, 0.07], [0.02, 0.1, 0.03, 0.52]]
+          copies: 2
         history: >-
           The first prime minister and the Nkpokiti drummers carry over from the older paper five. Worth a fraction of
           an American cent, the note has vanished from markets and is seen mostly in collectors' starter packs.
@@ -608,12 +630,17 @@ series:
         front:
           subject: Murtala Muhammed
           text: [MURTALA, MUHAMMED]
-          numerals: [[0.78, 0.05, 0.19, 0.27], bottom-left]
+          numerals: [[0.76, 0.08, 0.19, 0.24], [0.05, 0.75, 0.12, 0.18]]
           colors: [green]
+          name_at: [[0.39, 0.07, 0.24, 0.07], [0.41, 0.14, 0.21, 0.07]]
         back:
           subject: The potter Ladi Kwali
           text: [LADI KWALI, NAIRA ASHIRIN]
           numerals: [[0.76, 0.05, 0.18, 0.26], [0.07, 0.72, 0.17, 0.23]]
+        serial:
+          masks: ['@@ #######', '@@ ######']
+          regions: [[0.74, 0.76, 0.21, 0.07], [0.03, 0.08, 0.03, 0.53]]
+          copies: 2
         history: >-
           Nigeria's first polymer note added Ladi Kwali, a village potter whose work was exhibited in London, Paris and
           Berlin. Shown shaping a pot on the back, she is the only named woman on the currency.
@@ -625,8 +652,9 @@ series:
         estimates: {UNC: 1.5}
         front:
           subject: Four Nigerians of different peoples
-          numerals: [[0.78, 0.05, 0.19, 0.27], bottom-left]
+          numerals: [[0.76, 0.09, 0.18, 0.24], [0.03, 0.77, 0.13, 0.17]]
           colors: [blue]
+          name_at: [[0.38, 0.07, 0.25, 0.07], [0.41, 0.15, 0.21, 0.07]]
         back:
           subject: Fishermen with their catch
           text: [NAIRA HAMSIN]
@@ -634,6 +662,10 @@ series:
         varieties:
           - {name: Regular, pick: '40'}
           - {name: 'Fifty years of independence, 2010', pick: '37', estimates: {UNC: 2.5}}
+        serial:
+          masks: ['@@ #######', '@@ ######']
+          regions: [[0.73, 0.77, 0.21, 0.07], [0.03, 0.08, 0.02, 0.53]]
+          copies: 2
         history: >-
           Three men and a woman represent national unity, and the back shows fishermen with a large catch. A version of
           2010 adds an emblem for fifty years of independence and is collected separately.
@@ -669,9 +701,14 @@ series:
         front:
           subject: Abubakar Tafawa Balewa
           text: [TAFAWA BALEWA]
-          numerals: [[0.86, 0.05, 0.11, 0.27], bottom-left]
+          numerals: [[0.82, 0.09, 0.09, 0.22], [0.04, 0.77, 0.06, 0.16]]
           colors: [pink, purple]
+          name_at: [[0.39, 0.07, 0.24, 0.07], [0.41, 0.16, 0.22, 0.07]]
         back: {subject: Nkpokiti dancers, text: [NAIRA BIYAR, NAIRA ISE, NAIRA MARUN]}
+        serial:
+          masks: ['@@ #######', '@@ ######']
+          copies: 2
+          regions: [[0.74, 0.76, 0.2, 0.07], [0.02, 0.1, 0.03, 0.52]]
         history: >-
           Tafawa Balewa, the only prime minister that Nigeria has had, appears in a redrawn portrait. The paper wore out
           within months in the markets, which was the bank's argument for moving to polymer.
@@ -702,9 +739,14 @@ series:
         estimates: {UNC: 2.5}
         front:
           subject: Four Nigerians of different peoples
-          numerals: [[0.78, 0.05, 0.19, 0.27], bottom-left]
+          numerals: [[0.76, 0.09, 0.18, 0.24], [0.03, 0.77, 0.13, 0.17]]
           colors: [blue]
+          name_at: [[0.38, 0.07, 0.25, 0.07], [0.41, 0.15, 0.21, 0.07]]
         back: {subject: Fishermen with their catch, text: [NAIRA HAMSIN]}
+        serial:
+          masks: ['@@ #######', '@@ ######']
+          copies: 2
+          regions: [[0.73, 0.77, 0.21, 0.07], [0.03, 0.08, 0.02, 0.53]]
         history: >-
           Fishermen took the place of farmers on the back of the smaller fifty. The four faces on the front still stand
           for unity in a country of more than two hundred and fifty peoples.
@@ -739,13 +781,17 @@ series:
         front:
           subject: Ahmadu Bello
           text: [AHMADU BELLO]
-          numerals: [top-left, top-right, bottom-right, [0.17, 0.78, 0.21, 0.19]]
-          name_at: [[0.44, 0.03, 0.32, 0.19]]
+          numerals:
+            - [0.78, 0.04, 0.2, 0.12]
+            - [0.2, 0.81, 0.17, 0.11]
+            - [0.03, 0.04, 0.18, 0.12]
+            - [0.87, 0.85, 0.11, 0.08]
+          name_at: [[0.52, 0.06, 0.25, 0.08], [0.52, 0.15, 0.16, 0.08]]
           colors: [pink, red]
         back: {subject: 'Sacks of produce, cattle and crops'}
         serial:
           masks: ['@ ## ######', '@@ ## ######']
-          regions: [[0.61, 0.22, 0.26, 0.13], [0.01, 0.59, 0.19, 0.13]]
+          regions: [[0.69, 0.23, 0.16, 0.08], [0.03, 0.63, 0.15, 0.08]]
           copies: 2
         features:
           - {id: windowed-thread, side: front, at: [0.45, 0.5]}
@@ -761,13 +807,17 @@ series:
         front:
           subject: Nnamdi Azikiwe
           text: [NNAMDI AZIKIWE]
-          numerals: [top-left, top-right, bottom-right, [0.17, 0.78, 0.21, 0.19]]
-          name_at: [[0.44, 0.03, 0.32, 0.19]]
+          numerals:
+            - [0.77, 0.02, 0.2, 0.11]
+            - [0.19, 0.8, 0.17, 0.12]
+            - [0.02, 0.01, 0.19, 0.12]
+            - [0.87, 0.84, 0.1, 0.08]
+          name_at: [[0.5, 0.03, 0.26, 0.09], [0.5, 0.13, 0.18, 0.09]]
           colors: [green]
         back: {subject: An offshore oil platform}
         serial:
           masks: ['@ ## ######', '@@ ## ######']
-          regions: [[0.61, 0.22, 0.26, 0.13], [0.01, 0.59, 0.19, 0.13]]
+          regions: [[0.69, 0.25, 0.15, 0.08], [0.01, 0.62, 0.16, 0.09]]
           copies: 2
         features:
           - {id: windowed-thread, side: front, at: [0.45, 0.5]}
@@ -783,8 +833,8 @@ series:
         front:
           subject: Aliyu Mai-Bornu and Clement Isong
           text: [ALIYU MAI-BORNU, CLEMENT ISONG]
-          numerals: [[0.63, 0.04, 0.18, 0.16], top-left, bottom-right]
-          name_at: [[0.04, 0.04, 0.56, 0.11]]
+          numerals: [[0.65, 0.05, 0.15, 0.14], [0.02, 0.11, 0.09, 0.07], [0.86, 0.87, 0.13, 0.11]]
+          name_at: [[0.02, 0.03, 0.61, 0.08]]
           colors: [blue]
         back: {subject: The central bank's headquarters in Abuja}
         features:

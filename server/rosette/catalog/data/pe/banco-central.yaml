@@ -739,8 +739,14 @@ series:
         words: [VEINTE SOLES]
         pick: '197'
         estimates: {UNC: 10}
-        front: {subject: José María Arguedas, text: [JOSÉ MARÍA ARGUEDAS], colors: [orange, brown]}
+        front:
+          subject: José María Arguedas
+          text: [JOSÉ MARÍA ARGUEDAS]
+          colors: [orange, brown]
+          numerals: [[0.03, 0.75, 0.11, 0.18], [0.81, 0.13, 0.12, 0.19]]
+          name_at: [[0.04, 0.04, 0.36, 0.05]]
         back: {subject: An Andean condor and a cantuta flower, text: [CÓNDOR]}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.19, 0.83, 0.22, 0.07], [0.93, 0.2, 0.04, 0.56]]}
         history: >-
           José María Arguedas grew up speaking Quechua and brought the Andean world into the Spanish-language novel with
           Deep Rivers. The condor is joined by the cantuta, a flower sacred to the Incas.

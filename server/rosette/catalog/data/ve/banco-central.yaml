@@ -494,7 +494,11 @@ series:
         years: [2007, 2014]
         pick: '91'
         estimates: {VF: 0.4, UNC: 1.2}
-        front: {subject: Luisa Cáceres de Arismendi, text: [LUISA CÁCERES DE ARISMENDI], colors: [pink]}
+        front:
+          subject: Luisa Cáceres de Arismendi
+          text: [LUISA CÁCERES DE ARISMENDI]
+          colors: [pink]
+          numerals: [[0.05, 0.12, 0.24, 0.09], [0.78, 0.88, 0.09, 0.06], [0.23, 0.93, 0.09, 0.05]]
         back: {subject: Hawksbill turtles and the Macanao mountains, text: [Tortuga Carey, Macanao]}
         history: >-
           Luisa Cáceres was imprisoned at sixteen, while pregnant, to force her rebel husband to surrender, and refused
@@ -505,7 +509,11 @@ series:
         years: [2007, 2015]
         pick: '92'
         estimates: {VF: 0.4, UNC: 1.5}
-        front: {subject: Simón Rodríguez, text: [SIMÓN RODRÍGUEZ], colors: [green]}
+        front:
+          subject: Simón Rodríguez
+          text: [SIMÓN RODRÍGUEZ]
+          colors: [green]
+          numerals: [[0.05, 0.12, 0.24, 0.09], [0.78, 0.88, 0.09, 0.06], [0.23, 0.93, 0.09, 0.05]]
         back: {subject: A spectacled bear and an Andean lake, text: [Oso Frontino, Sierra Nevada]}
         history: >-
           The bespectacled philosopher Simón Rodríguez, a follower of Rousseau, was Bolívar's unconventional teacher.
@@ -538,7 +546,11 @@ series:
         years: [2016, 2017]
         pick: '95'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: Pedro Camejo, text: [NEGRO PRIMERO, PEDRO CAMEJO], colors: [purple]}
+        front:
+          subject: Pedro Camejo
+          text: [NEGRO PRIMERO, PEDRO CAMEJO]
+          colors: [purple]
+          numerals: [[0.05, 0.12, 0.38, 0.07], [0.67, 0.9, 0.19, 0.05]]
         back: {subject: Giant armadillos on the plains, text: [Cuspón]}
         history: >-
           The lancer Pedro Camejo returns in violet. By tradition he rode up to his general at Carabobo, mortally
@@ -549,7 +561,11 @@ series:
         years: [2016, 2016]
         pick: '96'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Chief Guaicaipuro, text: [GUAICAIPURO], colors: [brown, yellow, olive]}
+        front:
+          subject: Chief Guaicaipuro
+          text: [GUAICAIPURO]
+          colors: [brown, yellow, olive]
+          numerals: [[0.05, 0.12, 0.38, 0.07], [0.67, 0.9, 0.19, 0.05]]
         back: {subject: A harpy eagle and the tablelands of Canaima, text: [Águila Arpía, Canaima]}
         history: >-
           The Indigenous leader Guaicaipuro was given a symbolic place in the National Pantheon in 2001. His 2,000 is
@@ -560,7 +576,11 @@ series:
         years: [2016, 2017]
         pick: '97'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: Luisa Cáceres de Arismendi, text: [LUISA CÁCERES DE ARISMENDI], colors: [green, teal]}
+        front:
+          subject: Luisa Cáceres de Arismendi
+          text: [LUISA CÁCERES DE ARISMENDI]
+          colors: [green, teal]
+          numerals: [[0.05, 0.12, 0.38, 0.07], [0.67, 0.9, 0.19, 0.05]]
         back: {subject: Hawksbill turtles and the Macanao mountains, text: [Tortuga Carey, Macanao]}
         history: >-
           Luisa Cáceres was the first woman buried in the National Pantheon. Her portrait and the sea turtles were

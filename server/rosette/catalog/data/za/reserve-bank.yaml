@@ -423,16 +423,11 @@ series:
         size: [134, 70]
         pick: '124'
         estimates: {VF: 2, UNC: 6}
-        front:
-          subject: An elephant
-          colors: [brown]
-          numerals: [[0.32, 0.6, 0.11, 0.22]]
-          name_at: [[0.31, 0.05, 0.43, 0.07], [0.31, 0.88, 0.43, 0.07]]
+        front: {subject: An elephant, colors: [brown]}
         back: {subject: An open-pit mine}
         varieties:
           - {name: First version, pick: '124'}
           - {name: 2005 upgrade, pick: '129'}
-        serial: {masks: ['@@ ####### @'], copies: 2, regions: [[0.09, 0.05, 0.2, 0.07], [0.77, 0.87, 0.21, 0.08]]}
         history: >-
           An elephant's head dominates the brown twenty, and the back is devoted to mining, the industry that shaped
           modern South Africa. Tourists often kept this note as a souvenir of Kruger National Park.

@@ -991,8 +991,16 @@ series:
         size: [148, 74]
         pick: '88'
         estimates: {VF: 12, UNC: 30}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.05, 0.05, 0.19, 0.07], [0.76, 0.06, 0.2, 0.08], [0.05, 0.87, 0.19, 0.07]]
+          name_at: [[0.25, 0.04, 0.48, 0.08]]
         back: {subject: The Reserve Bank tower and Great Zimbabwe}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.89, 0.18, 0.07], [0.04, 0.28, 0.03, 0.47]]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
         history: >-
@@ -1005,8 +1013,16 @@ series:
         size: [148, 74]
         pick: '89'
         estimates: {VF: 20, UNC: 50}
-        front: {colors: [red, pink]}
+        front:
+          colors: [red, pink]
+          numerals: [[0.04, 0.07, 0.19, 0.07], [0.76, 0.07, 0.2, 0.08], [0.04, 0.88, 0.19, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.08]]
         back: {subject: A miner and grain silos}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.78, 0.89, 0.19, 0.06], [0.05, 0.29, 0.02, 0.46]]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
         history: >-
@@ -1019,8 +1035,16 @@ series:
         size: [148, 74]
         pick: '90'
         estimates: {VF: 20, UNC: 50}
-        front: {colors: [green, olive]}
+        front:
+          colors: [green, olive]
+          numerals: [[0.04, 0.06, 0.19, 0.08], [0.75, 0.06, 0.2, 0.08], [0.04, 0.87, 0.19, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: The Kariba Dam and an elephant}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
         history: >-
@@ -1033,8 +1057,16 @@ series:
         size: [148, 74]
         pick: '91'
         estimates: {VF: 60, UNC: 140}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.03, 0.06, 0.2, 0.07], [0.75, 0.06, 0.2, 0.08], [0.03, 0.88, 0.2, 0.07]]
+          name_at: [[0.24, 0.05, 0.47, 0.08]]
         back: {subject: Victoria Falls and a buffalo}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.76, 0.88, 0.19, 0.06], [0.03, 0.27, 0.03, 0.47]]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the Zimbabwe Bird change color.}
           - {id: uv-ink}
