@@ -67,27 +67,49 @@ series:
         years: [1997, 2018]
         size: [149, 63]
         estimates: {UNC: 9}
-        front: {subject: The Dubai Creek Golf and Yacht Club, colors: [blue, teal]}
+        front:
+          subject: The Dubai Creek Golf and Yacht Club
+          numerals:
+            - [0.09, 0.1, 0.07, 0.11]
+            - [0.89, 0.1, 0.06, 0.11]
+            - [0.12, 0.75, 0.06, 0.13]
+            - [0.86, 0.75, 0.06, 0.13]
+          name_at: [[0.3, 0.05, 0.35, 0.22]]
+          colors: [blue, teal]
         back: {subject: A dhow under sail}
-        history: The clubhouse roof imitates the sails of a dhow like the one on the back. The twenty was added in 1997, and is
+        serial: {masks: ['#########'], copies: 2, regions: [[0.61, 0.77, 0.2, 0.08], [0.04, 0.18, 0.03, 0.53]]}
+        history: >-
+          The clubhouse roof imitates the sails of a dhow like the one on the back. The twenty was added in 1997, and is
           among the very few notes to picture a golf club.
       - id: ae-paper-50
         value: 50
         words: [Fifty Dirhams, خمسون درهماً]
         size: [151, 64]
         estimates: {UNC: 20}
-        front: {subject: An Arabian oryx, colors: [purple, brown]}
+        front:
+          subject: An Arabian oryx
+          numerals: [[0.07, 0.1, 0.07, 0.12], [0.89, 0.12, 0.07, 0.12], [0.09, 0.76, 0.07, 0.12]]
+          name_at: [[0.33, 0.05, 0.34, 0.21]]
+          colors: [purple, brown]
         back: {subject: Al Jahili Fort in Al Ain}
-        history: The oryx died out in the wild in 1972 and was restored from captive herds, including Abu Dhabi's. The mud-brick
-          fort was built in the 1890s to guard the oasis.
+        serial: {masks: ['#########'], copies: 2, regions: [[0.63, 0.8, 0.2, 0.08], [0.02, 0.25, 0.03, 0.56]]}
+        history: >-
+          The oryx died out in the wild in 1972 and was restored from captive herds, including Abu Dhabi's. The
+          mud-brick fort was built in the 1890s to guard the oasis.
       - id: ae-paper-100
         value: 100
         words: [One Hundred Dirhams, مائة درهم]
         size: [155, 66]
         estimates: {UNC: 37}
-        front: {subject: Al Fahidi Fort in Dubai, colors: [red, pink]}
+        front:
+          subject: Al Fahidi Fort in Dubai
+          numerals: [[0.08, 0.08, 0.09, 0.12], [0.87, 0.08, 0.09, 0.12], [0.08, 0.71, 0.09, 0.12]]
+          name_at: [[0.33, 0.05, 0.34, 0.21]]
+          colors: [red, pink]
         back: {subject: The Dubai World Trade Centre}
-        history: The fort is the oldest building in Dubai, and the trade center of 1979 was its first skyscraper. Early dates
+        serial: {masks: ['#########'], copies: 2, regions: [[0.75, 0.86, 0.19, 0.08], [0.01, 0.23, 0.03, 0.58]]}
+        history: >-
+          The fort is the oldest building in Dubai, and the trade center of 1979 was its first skyscraper. Early dates
           without foil are the ones that bring a premium.
       - id: ae-paper-200
         value: 200
@@ -95,29 +117,51 @@ series:
         years: [1989, 2018]
         size: [157, 67]
         estimates: {UNC: 70}
-        front: {subject: Zayed Sports City and the Sharia court, colors: [brown, orange]}
+        front:
+          subject: Zayed Sports City and the Sharia court
+          numerals:
+            - [0.03, 0.07, 0.09, 0.13]
+            - [0.89, 0.07, 0.09, 0.13]
+            - [0.03, 0.82, 0.09, 0.12]
+            - [0.89, 0.82, 0.09, 0.12]
+          name_at: [[0.33, 0.09, 0.36, 0.21]]
+          colors: [brown, orange]
         back: {subject: The central bank in Abu Dhabi}
-        history: This value arrived in 1989, later than its companions, and has been printed only occasionally. Travelers meet it
-          less often than the 100 or 500, and collectors seek the first date.
+        serial: {masks: ['#########'], copies: 2, regions: [[0.6, 0.84, 0.19, 0.07], [0.02, 0.26, 0.03, 0.5]]}
+        history: >-
+          This value arrived in 1989, later than its companions, and has been printed only occasionally. Travelers meet
+          it less often than the 100 or 500, and collectors seek the first date.
       - id: ae-paper-500
         value: 500
         words: [Five Hundred Dirhams, خمسمائة درهم]
         size: [159, 68]
         estimates: {UNC: 165}
-        front: {subject: A saker falcon, colors: [blue]}
+        front:
+          subject: A saker falcon
+          numerals: [[0.07, 0.1, 0.09, 0.12], [0.08, 0.74, 0.08, 0.12]]
+          name_at: [[0.33, 0.08, 0.32, 0.21]]
+          colors: [blue]
         back: {subject: The Jumeirah Mosque in Dubai}
-        history: Falconry fed Bedouin families through the winter and remains the national sport. The mosque on the back is built
-          in the medieval Fatimid style. Only early dates bring much above face value.
+        serial: {masks: ['#########'], copies: 2, regions: [[0.63, 0.84, 0.19, 0.08], [0.04, 0.26, 0.03, 0.49]]}
+        history: >-
+          Falconry fed Bedouin families through the winter and remains the national sport. The mosque on the back is
+          built in the medieval Fatimid style. Only early dates bring much above face value.
       - id: ae-paper-1000
         value: 1000
         words: [One Thousand Dirhams, ألف درهم]
         years: [1998, 2018]
         size: [163, 70]
         estimates: {UNC: 320}
-        front: {subject: Qasr Al Hosn in Abu Dhabi, colors: [brown, green]}
+        front:
+          subject: Qasr Al Hosn in Abu Dhabi
+          numerals: [[0.07, 0.08, 0.1, 0.11], [0.86, 0.08, 0.09, 0.11], [0.22, 0.78, 0.12, 0.14]]
+          name_at: [[0.34, 0.06, 0.31, 0.2]]
+          colors: [brown, green]
         back: {subject: The Abu Dhabi waterfront}
-        history: The white fort began as a watchtower over the island's fresh water and became the ruler's palace. The towers on
-          the back show what oil built around it within a single lifetime.
+        serial: {masks: ['#########'], copies: 2, regions: [[0.62, 0.79, 0.18, 0.08], [0.03, 0.24, 0.03, 0.47]]}
+        history: >-
+          The white fort began as a watchtower over the island's fresh water and became the ruler's palace. The towers
+          on the back show what oil built around it within a single lifetime.
   - id: ae-polymer
     name: Polymer series
     years: [2021, null]

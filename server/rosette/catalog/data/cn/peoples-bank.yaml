@@ -43,118 +43,173 @@ series:
         words: [壹圆, 1 YUAN]
         size: [130, 63]
         estimates: {UNC: 1}
-        front: {subject: Mao Zedong and an orchid, colors: [olive, green]}
+        front:
+          subject: Mao Zedong and an orchid
+          numerals: [[0.36, 0.27, 0.07, 0.23], [0.91, 0.06, 0.06, 0.12]]
+          colors: [olive, green]
         back: {subject: 'Three Pools Mirroring the Moon, West Lake'}
         features:
-          - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows an orchid.}
+          - id: watermark
+            side: front
+            at: [0.13, 0.5]
+            check: Hold the note up to a light. The watermark shows an orchid.
         varieties:
           - {name: '1999', pick: '895', year: 1999}
           - {name: '2019', pick: '912', year: 2019}
-        history: Three stone lanterns stand in Hangzhou's West Lake, where candles are lit in them at the Mid-Autumn Festival.
+        history: >-
+          Three stone lanterns stand in Hangzhou's West Lake, where candles are lit in them at the Mid-Autumn Festival.
           Collectors hunt this cheap note for lucky serial numbers.
       - id: cn-fifth-5
         value: 5
         words: [伍圆, 5 YUAN]
         size: [135, 63]
         estimates: {UNC: 2}
-        front: {subject: Mao Zedong and a narcissus, colors: [purple], numerals: [[0.26, 0.26, 0.26, 0.23],
-            [0.86, 0.04, 0.12, 0.2], [0.03, 0.82, 0.11, 0.12]]}
+        front:
+          subject: Mao Zedong and a narcissus
+          numerals: [[0.35, 0.3, 0.1, 0.21], [0.88, 0.08, 0.09, 0.17], [0.05, 0.8, 0.05, 0.12]]
+          colors: [purple]
         back: {subject: Mount Tai}
         features:
-          - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows a narcissus.}
+          - id: watermark
+            side: front
+            at: [0.13, 0.5]
+            check: Hold the note up to a light. The watermark shows a narcissus.
         varieties:
           - {name: '1999', pick: '897', estimates: {UNC: 5}, year: 1999}
           - {name: '2005', pick: '903', year: 2005}
           - {name: '2020', year: 2020}
-        history: Mount Tai in Shandong is the foremost of China's five sacred mountains, where emperors sacrificed to heaven. The
-          1999 date had a short run and brings a premium.
+        history: >-
+          Mount Tai in Shandong is the foremost of China's five sacred mountains, where emperors sacrificed to heaven.
+          The 1999 date had a short run and brings a premium.
       - id: cn-fifth-10
         value: 10
         words: [拾圆, 10 YUAN]
         size: [140, 70]
         estimates: {UNC: 3}
-        front: {subject: Mao Zedong and a Chinese rose, colors: [blue, gray]}
+        front:
+          subject: Mao Zedong and a Chinese rose
+          numerals: [[0.31, 0.27, 0.15, 0.21], [0.89, 0.07, 0.08, 0.14]]
+          colors: [blue, gray]
         back: {subject: The Kuimen gate of the Yangtze gorges}
         features:
-          - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows a Chinese rose.}
+          - id: watermark
+            side: front
+            at: [0.13, 0.5]
+            check: Hold the note up to a light. The watermark shows a Chinese rose.
           - {id: windowed-thread}
         varieties:
           - {name: '1999', pick: '898', estimates: {UNC: 7}, year: 1999}
           - {name: '2005', pick: '904', year: 2005}
           - {name: '2019', year: 2019}
-        history: The cliffs of Kuimen mark the entrance to the Three Gorges of the Yangtze. Notes dated 1999 lack the word YUAN
+        history: >-
+          The cliffs of Kuimen mark the entrance to the Three Gorges of the Yangtze. Notes dated 1999 lack the word YUAN
           after the back's large numeral and are scarcer.
       - id: cn-fifth-20
         value: 20
         words: [贰拾圆, 20 YUAN]
         size: [145, 70]
         estimates: {UNC: 6}
-        front: {subject: Mao Zedong and a lotus, colors: [brown, orange]}
+        front:
+          subject: Mao Zedong and a lotus
+          numerals: [[0.3, 0.27, 0.16, 0.2], [0.88, 0.05, 0.1, 0.18]]
+          colors: [brown, orange]
         back: {subject: The Li River near Guilin}
         features:
-          - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows a lotus.}
+          - id: watermark
+            side: front
+            at: [0.13, 0.5]
+            check: Hold the note up to a light. The watermark shows a lotus.
           - {id: security-thread}
         varieties:
           - {name: '1999', pick: '899', estimates: {UNC: 15}, year: 1999}
           - {name: '2005', pick: '905', year: 2005}
           - {name: '2019', year: 2019}
-        history: This was the renminbi's first twenty. Visitors queue at Xingping on the Li River to photograph the note against
-          the limestone peaks that it pictures.
+        history: >-
+          This was the renminbi's first twenty. Visitors queue at Xingping on the Li River to photograph the note
+          against the limestone peaks that it pictures.
       - id: cn-fifth-50
         value: 50
         words: [伍拾圆, 50 YUAN]
         size: [150, 70]
         estimates: {UNC: 12}
-        front: {subject: Mao Zedong and a chrysanthemum, colors: [green], numerals: [[0.26, 0.26, 0.26, 0.23],
-            [0.86, 0.04, 0.12, 0.2], [0.03, 0.82, 0.11, 0.12]]}
+        front:
+          subject: Mao Zedong and a chrysanthemum
+          numerals: [[0.31, 0.29, 0.16, 0.2], [0.88, 0.06, 0.09, 0.17], [0.04, 0.82, 0.08, 0.11]]
+          colors: [green]
         back: {subject: The Potala Palace in Lhasa}
         features:
-          - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
+          - id: watermark
+            side: front
+            at: [0.13, 0.5]
+            check: Hold the note up to a light. The watermark shows Mao Zedong.
           - {id: security-thread}
         varieties:
           - {name: '1999', pick: '900', estimates: {UNC: 35}, year: 1999}
           - {name: '2005', pick: '906', year: 2005}
           - {name: '2019', year: 2019}
-        history: The Potala was the winter palace of the Dalai Lamas. The 1999 printing was replaced after only four years in use
-          and is the key note of the series.
+        history: >-
+          The Potala was the winter palace of the Dalai Lamas. The 1999 printing was replaced after only four years in
+          use and is the key note of the series.
       - id: cn-fifth-100
         value: 100
         words: [壹佰圆, 100 YUAN]
         years: [1999, 2014]
         size: [155, 77]
         estimates: {UNC: 22}
-        front: {subject: Mao Zedong and plum blossom, colors: [red, pink], numerals: [[0.26, 0.26, 0.26, 0.23],
-            [0.86, 0.04, 0.12, 0.2], [0.03, 0.82, 0.11, 0.12]]}
+        front:
+          subject: Mao Zedong and plum blossom
+          numerals: [[0.26, 0.28, 0.25, 0.22], [0.86, 0.04, 0.12, 0.12], [0.03, 0.84, 0.1, 0.1]]
+          colors: [red, pink]
         back: {subject: The Great Hall of the People}
         features:
-          - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
+          - id: watermark
+            side: front
+            at: [0.13, 0.5]
+            check: Hold the note up to a light. The watermark shows Mao Zedong.
           - {id: security-thread}
-          - {id: color-shift-ink, side: front, at: [0.13, 0.87], check: Tilt the note. The 100 at lower left turns from green to
-              blue.}
+          - id: color-shift-ink
+            side: front
+            at: [0.13, 0.87]
+            check: Tilt the note. The 100 at lower left turns from green to blue.
           - {id: see-through-register, side: front, at: [0.23, 0.55]}
         varieties:
           - {name: '1999', pick: '901', estimates: {UNC: 35}, year: 1999}
           - {name: '2005', pick: '907', year: 2005}
         history: >-
-          The National People's Congress meets in the Great Hall on Tiananmen Square. China's largest note has been widely forged, so
-          shops check it; crisp 1999 examples carry a premium.
+          The National People's Congress meets in the Great Hall on Tiananmen Square. China's largest note has been
+          widely forged, so shops check it; crisp 1999 examples carry a premium.
       - id: cn-fifth-100-2015
         value: 100
         words: [壹佰圆, 100 YUAN]
-        pick: '909'
         years: [2015, null]
         size: [155, 77]
+        pick: '909'
         estimates: {UNC: 20}
-        front: {subject: Mao Zedong and a gold 100, colors: [red, pink]}
+        front:
+          subject: Mao Zedong and a gold 100
+          numerals: [[0.28, 0.3, 0.21, 0.18], [0.92, 0.04, 0.06, 0.27]]
+          colors: [red, pink]
         back: {subject: The Great Hall of the People, text: [2015年]}
-        serial: {masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####'],
-            regions: [[0.02, 0.73, 0.21, 0.09], [0.93, 0.37, 0.05, 0.4]], copies: 2}
+        serial:
+          masks: ['@@########', '@#@#######', '@##@######', '@###@#####', '@####@####']
+          regions: [[0.02, 0.73, 0.21, 0.09], [0.93, 0.37, 0.05, 0.4]]
+          copies: 2
         features:
-          - {id: watermark, side: front, at: [0.13, 0.5], check: Hold the note up to a light. The watermark shows Mao Zedong.}
-          - {id: rolling-ink, side: front, at: [0.38, 0.38], check: Tilt the note. The central 100 turns from gold to green.}
-          - {id: color-shift-thread, side: front, at: [0.87, 0.5], check: Tilt the note. The thread changes from magenta to green.}
+          - id: watermark
+            side: front
+            at: [0.13, 0.5]
+            check: Hold the note up to a light. The watermark shows Mao Zedong.
+          - id: rolling-ink
+            side: front
+            at: [0.38, 0.38]
+            check: Tilt the note. The central 100 turns from gold to green.
+          - id: color-shift-thread
+            side: front
+            at: [0.87, 0.5]
+            check: Tilt the note. The thread changes from magenta to green.
           - {id: see-through-register, side: front, at: [0.07, 0.88]}
-        history: The 2015 revision is nicknamed the tycoon gold note for its gleaming central numeral. It also added a vertical
+        history: >-
+          The 2015 revision is nicknamed the tycoon gold note for its gleaming central numeral. It also added a vertical
           serial at the right edge, which tells it apart at once.
   - id: cn-fourth
     name: Fourth series renminbi

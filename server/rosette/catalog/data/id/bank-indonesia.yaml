@@ -22,11 +22,21 @@ series:
     printer: peruri
     material: paper
     rarity: common
-    front: {text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR, EMISI 2022], numerals: [top-left, bottom-right],
-      words_at: [top-left]}
-    back: {text: [BANK INDONESIA, DENGAN RAHMAT TUHAN YANG MAHA ESA, SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI,
-        NEGARA KESATUAN REPUBLIK INDONESIA MENGELUARKAN RUPIAH], numerals: [top-left, bottom-right], words_at: [bottom-left]}
-    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [bottom-left, top-right, right]}
+    front:
+      text: [NEGARA KESATUAN REPUBLIK INDONESIA, MENTERI KEUANGAN, GUBERNUR]
+      numerals: [top-left, bottom-right]
+      words_at: [bottom-right]
+    back:
+      text:
+        - BANK INDONESIA
+        - DENGAN RAHMAT TUHAN YANG MAHA ESA
+        - SEBAGAI ALAT PEMBAYARAN YANG SAH DENGAN NILAI
+        - NEGARA KESATUAN REPUBLIK INDONESIA MENGELUARKAN RUPIAH
+        - EMISI 2022
+      numerals: [[0.69, 0.75, 0.25, 0.17], [0.04, 0.24, 0.04, 0.23]]
+      words_at: [bottom-left]
+      name_at: [[0.69, 0.06, 0.25, 0.06]]
+    serial: {masks: ['@@@######'], side: back, copies: 2, regions: [[0.11, 0.64, 0.23, 0.1], [0.89, 0.14, 0.04, 0.6]]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the hero in the portrait.}
       - {id: security-thread}
@@ -34,9 +44,10 @@ series:
       - {id: tactile-marks}
       - {id: ascending-serial, side: back}
     history: >-
-      Released for Independence Day in August 2022, this series keeps the heroes, dances and landscapes of 2016 in stronger colors.
-      Each value is five millimeters longer than the one below, which helps blind users, and the watermark now matches the portrait.
-      The three final zeros are printed small, which revived talk of a redenomination of the rupiah.
+      Released for Independence Day in August 2022, this series keeps the heroes, dances and landscapes of 2016 in
+      stronger colors. Each value is five millimeters longer than the one below, which helps blind users, and the
+      watermark now matches the portrait. The three final zeros are printed small, which revived talk of a
+      redenomination of the rupiah.
     types:
       - id: id-2022-1000
         value: 1000

@@ -77,40 +77,76 @@ series:
         years: [2019, null]
         size: [129, 63]
         estimates: {UNC: 1}
-        front: {subject: Mahatma Gandhi, colors: [yellow, olive]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.7, 0.66, 0.14, 0.14], [0.18, 0.38, 0.06, 0.24], [0.08, 0.83, 0.12, 0.1]]
+          name_at: [[0.61, 0.09, 0.32, 0.08], [0.08, 0.08, 0.26, 0.1]]
+          colors: [yellow, olive]
         back: {subject: The Ellora Caves, text: [ELLORA CAVES]}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.03, 0.2, 0.31, 0.11], [0.58, 0.83, 0.31, 0.11]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
           - {id: security-thread, side: front, at: [0.58, 0.5]}
-        history: The last value to join the series shows Ellora in Maharashtra, where Buddhist, Hindu and Jain temples were cut
+        history: >-
+          The last value to join the series shows Ellora in Maharashtra, where Buddhist, Hindu and Jain temples were cut
           from one basalt cliff. First-year notes are the ones saved.
       - id: in-new-series-50
         value: 50
         words: [FIFTY RUPEES]
-        pick: '111'
         years: [2017, null]
         size: [135, 66]
+        pick: '111'
         estimates: {UNC: 2}
-        front: {subject: Mahatma Gandhi, colors: [blue, teal]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.7, 0.66, 0.14, 0.15], [0.16, 0.41, 0.06, 0.26]]
+          name_at: [[0.61, 0.08, 0.31, 0.07], [0.07, 0.08, 0.26, 0.09]]
+          colors: [blue, teal]
         back: {subject: The stone chariot at Hampi, text: [HAMPI]}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.03, 0.22, 0.29, 0.1], [0.6, 0.83, 0.29, 0.11]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
           - {id: security-thread, side: front, at: [0.58, 0.5]}
-        history: The granite chariot is a shrine to Garuda in the Vittala temple at Hampi, capital of the Vijayanagara empire. The
-          fluorescent blue makes this an easy favorite.
+        history: >-
+          The granite chariot is a shrine to Garuda in the Vittala temple at Hampi, capital of the Vijayanagara empire.
+          The fluorescent blue makes this an easy favorite.
       - id: in-new-series-100
         value: 100
         words: [ONE HUNDRED RUPEES]
-        pick: '112'
         years: [2018, null]
         size: [142, 66]
+        pick: '112'
         estimates: {UNC: 3}
-        front: {subject: Mahatma Gandhi, colors: [purple, blue]}
+        front:
+          subject: Mahatma Gandhi
+          numerals: [[0.7, 0.66, 0.16, 0.15], [0.15, 0.4, 0.07, 0.27]]
+          name_at: [[0.55, 0.09, 0.34, 0.08], [0.07, 0.08, 0.27, 0.1]]
+          colors: [purple, blue]
         back: {subject: The Rani ki Vav stepwell, text: [RANI KI VAV]}
+        serial:
+          masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
+          copies: 2
+          regions: [[0.05, 0.22, 0.28, 0.11], [0.61, 0.82, 0.28, 0.12]]
+          replacement: ['#@@ * ######', '##@ * ######']
         features:
-          - {id: color-shift-thread, side: front, at: [0.58, 0.5], check: Tilt the note. The thread changes from green to blue.}
+          - id: color-shift-thread
+            side: front
+            at: [0.58, 0.5]
+            check: Tilt the note. The thread changes from green to blue.
           - {id: raised-print}
-          - {id: tactile-marks, side: front, at: [0.03, 0.35], check: Feel the slanted lines at the left and right edges.}
-        history: Rani ki Vav, at Patan in Gujarat, is an eleventh-century stepwell lined with sculpture and long buried in silt.
-          Fancy serial numbers bring the only real premiums.
+          - id: tactile-marks
+            side: front
+            at: [0.03, 0.35]
+            check: Feel the slanted lines at the left and right edges.
+        history: >-
+          Rani ki Vav, at Patan in Gujarat, is an eleventh-century stepwell lined with sculpture and long buried in
+          silt. Fancy serial numbers bring the only real premiums.
       - id: in-new-series-200
         value: 200
         words: [TWO HUNDRED RUPEES]

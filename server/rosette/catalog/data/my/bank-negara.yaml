@@ -95,40 +95,58 @@ series:
           beaches of Terengganu and have all but disappeared from them.
       - id: my-fourth-50
         value: 50
-        pick: '50'
         years: [2007, null]
         material: paper
         size: [145, 69]
+        pick: '50'
         estimates: {UNC: 17}
-        front: {subject: Tuanku Abdul Rahman, colors: [teal, blue, green]}
+        front:
+          subject: Tuanku Abdul Rahman
+          numerals: [[0.47, 0.6, 0.13, 0.21], [0.8, 0.05, 0.12, 0.14]]
+          name_at: [[0.27, 0.05, 0.33, 0.07]]
+          colors: [teal, blue, green]
         back: {subject: 'Tunku Abdul Rahman declaring independence, and oil palms'}
-        serial: {masks: ['@@#######'], side: back, copies: 2, replacement: ['Z@#######'], regions: [[0.15, 0.08, 0.21, 0.08],
-            [0.73, 0.28, 0.05, 0.56]]}
+        serial:
+          masks: ['@@#######']
+          side: back
+          copies: 2
+          replacement: [Z@#######]
+          regions: [[0.15, 0.08, 0.21, 0.08], [0.73, 0.28, 0.05, 0.56]]
         features:
-          - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the king's
-              portrait.}
+          - id: watermark
+            side: front
+            at: [0.14, 0.5]
+            check: Hold the note up to a light. The watermark shows the king's portrait.
           - {id: security-thread}
           - {id: holographic-stripe, side: front, at: [0.9, 0.5]}
         varieties:
           - {name: With the 50th anniversary logo, pick: '49'}
           - {name: Without the logo, pick: '50'}
-        history: The first prime minister, not to be confused with the king on the front, raises his hand to cry Merdeka in 1957.
-          An early printing with an anniversary logo brings more.
+        history: >-
+          The first prime minister, not to be confused with the king on the front, raises his hand to cry Merdeka in
+          1957. An early printing with an anniversary logo brings more.
       - id: my-fourth-100
         value: 100
-        pick: '55'
         years: [2012, null]
         material: paper
         size: [150, 69]
+        pick: '55'
         estimates: {UNC: 33}
-        front: {subject: Tuanku Abdul Rahman, colors: [purple]}
+        front:
+          subject: Tuanku Abdul Rahman
+          numerals: [[0.49, 0.6, 0.17, 0.22], [0.8, 0.05, 0.15, 0.13]]
+          name_at: [[0.34, 0.05, 0.32, 0.07]]
+          colors: [purple]
         back: {subject: Mount Kinabalu and the Mulu pinnacles}
         features:
-          - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the king's
-              portrait.}
+          - id: watermark
+            side: front
+            at: [0.14, 0.5]
+            check: Hold the note up to a light. The watermark shows the king's portrait.
           - {id: security-thread}
-        history: 'Both sights are World Heritage Sites in Borneo: the country''s highest mountain, and the limestone blades of Gunung
-          Api. This has been the top value since 1999.'
+        history: >-
+          Both sights are World Heritage Sites in Borneo: the country's highest mountain, and the limestone blades of
+          Gunung Api. This has been the top value since 1999.
   - id: my-third
     name: Vision 2020 series
     years: [1996, 2011]

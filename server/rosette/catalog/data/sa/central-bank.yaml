@@ -36,70 +36,103 @@ series:
       - id: sa-sixth-5
         value: 5
         words: [FIVE RIYALS, خمسة ريالات]
-        pick: '38'
         size: [145, 66]
+        pick: '38'
         estimates: {UNC: 3}
-        front: {subject: King Salman and the Shaybah oil field, colors: [purple]}
+        front:
+          subject: King Salman and the Shaybah oil field
+          text: [مؤسسة النقد العربي السعودي]
+          numerals: [[0.83, 0.64, 0.11, 0.3]]
+          name_at: [[0.37, 0.07, 0.33, 0.12]]
+          colors: [purple]
         back: {subject: Desert wildflowers}
+        serial: {masks: ['@#########'], regions: [[0.07, 0.09, 0.18, 0.08], [0.95, 0.18, 0.03, 0.54]], copies: 2}
         varieties:
           - {name: Paper, pick: '38'}
           - {name: Polymer, pick: '43'}
-        history: Shaybah lies among the giant dunes of the Empty Quarter. In 2020 this became the kingdom's first polymer note,
+        history: >-
+          Shaybah lies among the giant dunes of the Empty Quarter. In 2020 this became the kingdom's first polymer note,
           with the same design, and collectors keep both.
       - id: sa-sixth-10
         value: 10
         words: [TEN RIYALS, عشرة ريالات]
-        pick: '39'
         size: [150, 68]
+        pick: '39'
         estimates: {UNC: 5}
-        front: {subject: King Salman and the Murabba Palace, colors: [brown]}
+        front:
+          subject: King Salman and the Murabba Palace
+          text: [مؤسسة النقد العربي السعودي]
+          numerals: [[0.83, 0.59, 0.12, 0.34]]
+          name_at: [[0.36, 0.07, 0.34, 0.12]]
+          colors: [brown]
         back: {subject: The King Abdullah Financial District}
+        serial: {masks: ['@#########'], regions: [[0.07, 0.08, 0.18, 0.08], [0.95, 0.18, 0.03, 0.53]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows King Salman.}
           - {id: security-thread}
         history: >-
-          The mud-brick palace of the kingdom's founder contrasts with the glass towers of Riyadh's new business quarter. The note is
-          collected by date and by the issuer's changing name.
+          The mud-brick palace of the kingdom's founder contrasts with the glass towers of Riyadh's new business
+          quarter. The note is collected by date and by the issuer's changing name.
       - id: sa-sixth-50
         value: 50
         words: [FIFTY RIYALS, خمسون ريالاً]
-        pick: '40'
         size: [155, 70]
+        pick: '40'
         estimates: {UNC: 19}
-        front: {subject: King Salman and the Dome of the Rock, colors: [green]}
+        front:
+          subject: King Salman and the Dome of the Rock
+          text: [مؤسسة النقد العربي السعودي]
+          numerals: [[0.81, 0.63, 0.15, 0.3]]
+          name_at: [[0.37, 0.04, 0.32, 0.12]]
+          colors: [green]
         back: {subject: Al-Aqsa Mosque}
+        serial: {masks: ['@#########'], regions: [[0.07, 0.05, 0.17, 0.08], [0.96, 0.16, 0.03, 0.52]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows King Salman.}
           - {id: security-thread}
         history: >-
-          Both buildings stand in Jerusalem, the third holiest city of Islam. They have appeared on the Saudi fifty since the 1980s,
-          a rare case of a note showing foreign landmarks.
+          Both buildings stand in Jerusalem, the third holiest city of Islam. They have appeared on the Saudi fifty
+          since the 1980s, a rare case of a note showing foreign landmarks.
       - id: sa-sixth-100
         value: 100
         words: [ONE HUNDRED RIYALS, مائة ريال]
-        pick: '41'
         size: [160, 72]
+        pick: '41'
         estimates: {UNC: 36}
-        front: {subject: King Salman and the Green Dome, colors: [red, pink]}
+        front:
+          subject: King Salman and the Green Dome
+          text: [مؤسسة النقد العربي السعودي]
+          numerals: [[0.8, 0.62, 0.15, 0.32]]
+          name_at: [[0.36, 0.04, 0.34, 0.12]]
+          colors: [red, pink]
         back: {subject: The Prophet's Mosque in Medina}
+        serial: {masks: ['@#########'], regions: [[0.08, 0.06, 0.17, 0.08], [0.96, 0.18, 0.02, 0.51]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows King Salman.}
           - {id: security-thread}
-        history: The Green Dome rises over the tomb of the Prophet Muhammad. Pilgrims often keep this note as a memento of Medina,
-          so it turns up far from Arabia.
+        history: >-
+          The Green Dome rises over the tomb of the Prophet Muhammad. Pilgrims often keep this note as a memento of
+          Medina, so it turns up far from Arabia.
       - id: sa-sixth-500
         value: 500
         words: [FIVE HUNDRED RIYALS, خمسمائة ريال]
-        pick: '42'
         size: [166, 74]
+        pick: '42'
         estimates: {UNC: 160}
-        front: {subject: King Abdulaziz and the Kaaba, colors: [blue]}
+        front:
+          subject: King Abdulaziz and the Kaaba
+          text: [مؤسسة النقد العربي السعودي]
+          numerals: [[0.78, 0.65, 0.19, 0.3]]
+          name_at: [[0.36, 0.05, 0.34, 0.12]]
+          colors: [blue]
         back: {subject: The Great Mosque of Mecca}
+        serial: {masks: ['@#########'], regions: [[0.07, 0.05, 0.17, 0.07], [0.96, 0.19, 0.03, 0.52]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows King Abdulaziz.}
           - {id: security-thread}
-        history: The highest value is reserved for the founder of the kingdom, Ibn Saud, and for the shrine toward which Muslims
-          pray. Its face value leaves little room for a premium.
+        history: >-
+          The highest value is reserved for the founder of the kingdom, Ibn Saud, and for the shrine toward which
+          Muslims pray. Its face value leaves little room for a premium.
   - id: sa-fifth
     name: Fifth issue
     years: [2007, 2016]
@@ -297,25 +330,35 @@ series:
       - id: sa-centenary-20
         value: 20
         words: [TWENTY RIYALS, عشرون ريالاً]
-        pick: '27'
         size: [152, 69]
+        pick: '27'
         estimates: {VF: 7, UNC: 14}
-        front: {subject: King Abdulaziz and the Quba Mosque, colors: [gray, blue]}
+        front:
+          subject: King Abdulaziz and the Quba Mosque
+          numerals: [[0.03, 0.09, 0.06, 0.12], [0.91, 0.09, 0.07, 0.12], [0.92, 0.81, 0.06, 0.12]]
+          name_at: [[0.49, 0.09, 0.34, 0.13]]
+          colors: [gray, blue]
         back: {subject: The Mountain of Light near Mecca}
+        serial: {masks: ['###/######'], regions: [[0.2, 0.16, 0.03, 0.56], [0.7, 0.84, 0.21, 0.09]], copies: 2}
         history: >-
-          The Quba Mosque at Medina is held to be the first built in Islam. The mountain on the back contains the cave of the Prophet's
-          first revelation.
+          The Quba Mosque at Medina is held to be the first built in Islam. The mountain on the back contains the cave
+          of the Prophet's first revelation.
       - id: sa-centenary-200
         value: 200
         words: [TWO HUNDRED RIYALS, مائتا ريال]
-        pick: '28'
         size: [163, 73]
+        pick: '28'
         estimates: {VF: 60, UNC: 95}
-        front: {subject: King Abdulaziz, colors: [brown, green]}
+        front:
+          subject: King Abdulaziz
+          numerals: [[0.03, 0.07, 0.08, 0.1], [0.89, 0.07, 0.08, 0.1], [0.88, 0.8, 0.08, 0.1]]
+          name_at: [[0.5, 0.06, 0.36, 0.12]]
+          colors: [brown, green]
         back: {subject: The Masmak fortress in Riyadh}
+        serial: {masks: ['###/######'], regions: [[0.03, 0.78, 0.2, 0.09], [0.7, 0.24, 0.02, 0.52]], copies: 2}
         history: >-
-          The mud-brick Masmak fortress was the object of the raid of 1902. The note circulated little, as the public was unused to its
-          value.
+          The mud-brick Masmak fortress was the object of the raid of 1902. The note circulated little, as the public
+          was unused to its value.
   - id: sa-third
     name: Third issue
     years: [1976, 1984]

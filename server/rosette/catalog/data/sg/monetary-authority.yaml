@@ -81,49 +81,70 @@ series:
       - id: sg-portrait-50
         value: 50
         words: [FIFTY DOLLARS]
-        pick: '49'
         material: paper
         size: [156, 74]
+        pick: '49'
         estimates: {UNC: 50}
-        front: {subject: Yusof bin Ishak, colors: [blue]}
+        front:
+          subject: Yusof bin Ishak
+          numerals: [[0.41, 0.13, 0.16, 0.28], [0.83, 0.7, 0.15, 0.24]]
+          name_at: [[0.29, 0.83, 0.27, 0.11], [0.29, 0.03, 0.28, 0.07]]
+          colors: [blue]
         back: {subject: Paintings and musical instruments, text: [ARTS]}
+        serial: {masks: ['#@@######'], copies: 2, regions: [[0.05, 0.87, 0.18, 0.1], [0.89, 0.11, 0.04, 0.55]]}
         features:
-          - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
+          - id: watermark
+            side: front
+            at: [0.12, 0.5]
+            check: Hold the note up to a light. The watermark shows Yusof bin Ishak.
           - {id: hologram, side: front}
         history: >-
-          Chinese, Malay, Indian and Western instruments appear with works by two pioneer painters, including Chen Wen Hsi's gibbons.
-          This is the note that cash machines usually pay out.
+          Chinese, Malay, Indian and Western instruments appear with works by two pioneer painters, including Chen Wen
+          Hsi's gibbons. This is the note that cash machines usually pay out.
       - id: sg-portrait-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
-        pick: '50'
         material: paper
         size: [162, 77]
+        pick: '50'
         estimates: {UNC: 98}
-        front: {subject: Yusof bin Ishak, colors: [orange]}
+        front:
+          subject: Yusof bin Ishak
+          numerals: [[0.39, 0.18, 0.18, 0.22], [0.81, 0.75, 0.16, 0.19]]
+          name_at: [[0.26, 0.85, 0.28, 0.1], [0.26, 0.04, 0.28, 0.07]]
+          colors: [orange]
         back: {subject: Young people in uniformed groups, text: [YOUTH]}
+        serial: {masks: ['#@@######'], copies: 2, regions: [[0.05, 0.86, 0.17, 0.09], [0.92, 0.16, 0.03, 0.54]]}
         features:
-          - {id: watermark, side: front, at: [0.12, 0.5], check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
+          - id: watermark
+            side: front
+            at: [0.12, 0.5]
+            check: Hold the note up to a light. The watermark shows Yusof bin Ishak.
           - {id: hologram, side: front}
         history: >-
-          Scouts, first aiders, police cadets and a national service officer represent the young. Since the 1,000 stopped being issued
-          in 2021, this has been the highest value supplied.
+          Scouts, first aiders, police cadets and a national service officer represent the young. Since the 1,000
+          stopped being issued in 2021, this has been the highest value supplied.
       - id: sg-portrait-1000
         value: 1000
         words: [ONE THOUSAND DOLLARS]
-        pick: '51'
         years: [1999, 2020]
         material: paper
         size: [170, 83]
+        pick: '51'
         estimates: {UNC: 880}
-        front: {subject: Yusof bin Ishak, colors: [purple, pink]}
+        front:
+          subject: Yusof bin Ishak
+          numerals: [[0.29, 0.37, 0.2, 0.2], [0.8, 0.79, 0.18, 0.17]]
+          name_at: [[0.29, 0.87, 0.26, 0.09], [0.29, 0.04, 0.27, 0.06]]
+          colors: [purple, pink]
         back: {subject: 'Parliament House, the Istana and the Supreme Court', text: [GOVERNMENT]}
+        serial: {masks: ['#@@######'], copies: 2, regions: [[0.06, 0.88, 0.16, 0.09], [0.91, 0.17, 0.04, 0.49]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
           - {id: hologram}
         history: >-
-          The three buildings stand for the legislature, the executive and the courts. The whole national anthem is printed in
-          microtext on the back. Issue stopped in 2021 to hinder money laundering.
+          The three buildings stand for the legislature, the executive and the courts. The whole national anthem is
+          printed in microtext on the back. Issue stopped in 2021 to hinder money laundering.
   - id: sg-commemorative
     name: Anniversary notes
     years: [2015, 2019]
@@ -283,17 +304,26 @@ series:
       - id: sg-ship-500
         value: 500
         words: [FIVE HUNDRED DOLLARS]
-        pick: '24'
         years: [1988, 1999]
         printer: de-la-rue
         size: [175, 83]
         rarity: scarce
+        pick: '24'
         estimates: {VF: 410, UNC: 620}
-        front: {subject: The cargo ship Neptune Sardonyx, colors: [green], text: [NEPTUNE SARDONYX, MINISTER FOR FINANCE]}
+        front:
+          subject: The cargo ship Neptune Sardonyx
+          text: [NEPTUNE SARDONYX, MINISTER FOR FINANCE]
+          numerals: [[0.83, 0.16, 0.13, 0.12], [0.03, 0.75, 0.15, 0.13]]
+          name_at: [[0.29, 0.08, 0.44, 0.1]]
+          colors: [green]
         back: {subject: Members of the armed forces and civil defense}
+        serial:
+          masks: ['@/## ######', '@/# ######', '@@######']
+          copies: 2
+          regions: [[0.66, 0.25, 0.11, 0.12], [0.29, 0.67, 0.12, 0.11]]
         history: >-
-          The freighter belonged to the national line, Neptune Orient. This was Singapore's last 500 dollar note, since the
-          Portrait series dropped the value, and that keeps it in demand.
+          The freighter belonged to the national line, Neptune Orient. This was Singapore's last 500 dollar note, since
+          the Portrait series dropped the value, and that keeps it in demand.
       - id: sg-ship-1000
         value: 1000
         words: [ONE THOUSAND DOLLARS]
