@@ -67,6 +67,18 @@ class Match:
 
     @property
     def _is_strong(self) -> bool:
+        return (
+            self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
+            and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
+            and self.explained_share >= STRONG_EXPLAINED_SHARE
+            and self.identity_margin >= STRONG_IDENTITY_MARGIN
+            and not self.has_value_conflict
+            and self._has_series
+        )
+
+    @property
+    def _has_series(self) -> bool:
+        """Sibling series share words, serials and colors, so a year or the layout must agree."""
         sides = self.best.sides
         is_contradicted = any(
             side.year < 0
@@ -77,13 +89,9 @@ class Match:
         )
         has_conclusive_layout = any(side.layout >= CONCLUSIVE_LAYOUT_SCORE for side in sides)
         return (
-            self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
-            and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
-            and self.explained_share >= STRONG_EXPLAINED_SHARE
-            and self.identity_margin >= STRONG_IDENTITY_MARGIN
-            and self.type_margin >= STRONG_TYPE_MARGIN
+            self.type_margin >= STRONG_TYPE_MARGIN
             and sum(side.design for side in sides) >= STRONG_DESIGN_SCORE
-            and not self.has_value_conflict
+            and any(side.year > 0 or side.layout > 0 for side in sides)
             and not is_contradicted
             and (has_conclusive_layout or not self.is_near_gap)
         )
@@ -104,7 +112,7 @@ class Match:
             return True
         if self.best.score < MIN_SCORE:
             return False
-        has_clear_numeral = sum(side.numeral for side in self.best.sides) >= CLEAR_VALUE_EVIDENCE
+        has_clear_numeral = self.best.numeral_evidence >= CLEAR_VALUE_EVIDENCE
         if self.has_outline and has_clear_numeral and self.country_margin >= MIN_COUNTRY_MARGIN:
             is_explained = self.explained_share >= MIN_EXPLAINED_SHARE / 2
             return evidence >= MIN_SUPPORTED_ISSUER_EVIDENCE and is_explained

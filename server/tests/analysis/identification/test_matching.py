@@ -119,7 +119,13 @@ def test_numeral_position_counts_on_a_note_that_was_read_sideways():
     assert identification.type_id == "xa-1960-5"
 
 
-def test_undated_note_beside_a_gap_in_the_catalog_is_only_likely():
+def test_year_at_the_edge_of_a_gap_in_the_catalog_is_only_likely():
+    clues = (create_line("PAYABLE IN SILVER ON DEMAND"), create_line("1975", y=320))
+
+    assert identify(ISSUER_LINE, FIVE_WORDS, *clues).match_level is MatchLevel.LIKELY
+
+
+def test_inscription_without_a_year_or_a_position_is_only_likely():
     clues = (create_line("PAYABLE IN SILVER ON DEMAND"), create_line("K 482913", y=320))
 
     assert identify(ISSUER_LINE, FIVE_WORDS, *clues).match_level is MatchLevel.LIKELY
