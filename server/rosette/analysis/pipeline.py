@@ -49,6 +49,11 @@ def _read_value_windows(survey: Survey, match: Match | None) -> None:
     survey.read_value_windows(leaders)
 
 
+def _read_corner_windows(survey: Survey, match: Match | None) -> None:
+    if match and match.has_issuer and match.level is None:
+        survey.read_corner_windows()
+
+
 READING_STEPS: tuple[Callable[[Survey, Match | None], None], ...] = (
     lambda survey, _: survey.read_draft(),
     _read_value_windows,
@@ -57,6 +62,7 @@ READING_STEPS: tuple[Callable[[Survey, Match | None], None], ...] = (
     lambda survey, _: survey.read_at_scale(COARSE_DETECTION),
     lambda survey, _: survey.read_at_scale(FINE_DETECTION),
     _read_value_windows,
+    _read_corner_windows,
 )
 
 

@@ -42,6 +42,7 @@ WHOLE_PHOTO_AREA_SHARE = 0.5
 MIN_ISSUER_CREDIT = 3
 MIN_OUTLINE_SCORE = 0.6
 MAX_WINDOW_COUNT = 20
+CORNER_DIGIT_COUNTS = (1, 3)
 LEGIBLE_CONFIDENCE = 0.75
 CLEAR_CONFIDENCE = 0.95
 SMALL_PRINT_HEIGHT = 0.07
@@ -100,6 +101,16 @@ class Survey:
                 for region in face.numerals or CORNERS:
                     boxes += list_numeral_boxes(region, len(note_type.numeral), width / height)
         self._read_windows(boxes)
+
+    def read_corner_windows(self) -> None:
+        """Read the corners, where a design that the catalog lacks most likely has its value."""
+        width, height = get_quad_size(self.outline.corners)
+        self._read_windows(
+            box
+            for digit_count in CORNER_DIGIT_COUNTS
+            for corner in CORNERS
+            for box in list_numeral_boxes(corner, digit_count, width / height)
+        )
 
     def fit_outline(self, note_type: NoteType | None = None, side: Side = "front") -> None:
         """Choose the outline again, with the proportions of `note_type` where it has them."""

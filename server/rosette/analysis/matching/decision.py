@@ -26,6 +26,7 @@ SETTLED_IDENTITY_MARGIN = 4
 
 # What a strong match needs besides.
 STRONG_ISSUER_EVIDENCE = 3
+STRONG_OWN_EVIDENCE = 1.5
 STRONG_EXPLAINED_SHARE = 0.25
 STRONG_IDENTITY_MARGIN = 2.5
 STRONG_TYPE_MARGIN = 1.2
@@ -67,8 +68,11 @@ class Match:
 
     @property
     def _is_strong(self) -> bool:
+        # Native digits are shared by a whole region, so something else must point to the issuer.
+        own_evidence = sum(side.text + side.words + side.serial for side in self.best.sides)
         return (
             self.best.issuer_evidence >= STRONG_ISSUER_EVIDENCE
+            and own_evidence >= STRONG_OWN_EVIDENCE
             and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
             and self.explained_share >= STRONG_EXPLAINED_SHARE
             and self.identity_margin >= STRONG_IDENTITY_MARGIN
@@ -112,7 +116,7 @@ class Match:
             return True
         if self.best.score < MIN_SCORE:
             return False
-        has_clear_numeral = self.best.numeral_evidence >= CLEAR_VALUE_EVIDENCE
+        has_clear_numeral = sum(side.numeral for side in self.best.sides) >= CLEAR_VALUE_EVIDENCE
         if self.has_outline and has_clear_numeral and self.country_margin >= MIN_COUNTRY_MARGIN:
             is_explained = self.explained_share >= MIN_EXPLAINED_SHARE / 2
             return evidence >= MIN_SUPPORTED_ISSUER_EVIDENCE and is_explained

@@ -38,8 +38,7 @@ _RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
 class Candidate:
     """`note_type` is null, and `sides` empty, for a note of the issuer outside the catalog.
 
-    `issuer_evidence` and `value_evidence` are the parts of `score` that establish each, and
-    `numeral_evidence` is the part of the latter that comes from numerals.
+    `issuer_evidence` and `value_evidence` are the parts of `score` that establish each.
     """
 
     issuer: IssuerEntry
@@ -49,7 +48,6 @@ class Candidate:
     score: float
     issuer_evidence: float
     value_evidence: float
-    numeral_evidence: float
 
 
 @dataclass(frozen=True)
@@ -158,7 +156,6 @@ class Matcher:
                 score=text_score + script_score + numeral + words + prior,
                 issuer_evidence=wording_score + SCRIPT_EVIDENCE_FACTOR * script_score + words / 2,
                 value_evidence=numeral + words,
-                numeral_evidence=numeral,
             )
             for value, (numeral, words) in _list_read_values(scorers).items()
         ]
@@ -224,7 +221,6 @@ def _score_type(note_type: NoteType, scorers: Sequence[IssuerScorer]) -> Candida
             for side in sides
         ),
         value_evidence=value_evidence,
-        numeral_evidence=sum(side.numeral for side in sides),
     )
 
 

@@ -33,8 +33,9 @@ class Timeline:
         gaps = self._find_gaps(
             self._regular_types, (self._issuer.years[0], self._end_year), MIN_GAP_YEAR_COUNT
         )
+        value_gaps = self._find_value_gaps(note_type)
         if year:
-            return _is_near(gaps, (year, year), OVERLAP_YEAR_COUNT)
+            return _is_near([*gaps, *value_gaps], (year, year), OVERLAP_YEAR_COUNT)
         # Most photos are of current notes, so any old design may be mistaken for a missing one.
         lacks_current_series = not self._issuer.years[1] and any(
             last == self._end_year for _, last in gaps
@@ -42,7 +43,7 @@ class Timeline:
         return (
             lacks_current_series
             or _is_near(gaps, note_type.years, RESEMBLANCE_YEAR_COUNT)
-            or _is_near(self._find_value_gaps(note_type), note_type.years, 1)
+            or _is_near(value_gaps, note_type.years, 1)
         )
 
     def _find_value_gaps(self, note_type: NoteType) -> list[Period]:
