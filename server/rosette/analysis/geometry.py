@@ -80,6 +80,12 @@ def get_bounding_box(points: Points) -> Box:
     return Box(*(round(value, 4) for value in (left, top, right - left, bottom - top)))
 
 
+def measure_overlap(first: Points, second: Points) -> float:
+    """Return the intersection over union of two convex quadrilaterals."""
+    shared, _ = cv2.intersectConvexConvex(first, second)
+    return shared / (cv2.contourArea(first) + cv2.contourArea(second) - shared) if shared else 0
+
+
 def expand_quad(quad: Points, x_margin: float, y_margin: float) -> Points:
     """Add a margin on every side, in fractions of the width and height."""
     box = Box(-x_margin, -y_margin, 1 + 2 * x_margin, 1 + 2 * y_margin)

@@ -15,6 +15,7 @@ from rosette.analysis.geometry import (
     get_quad_size,
     map_from_quad,
     map_to_quad,
+    measure_overlap,
     order_clockwise,
     warp_quad,
 )
@@ -77,7 +78,7 @@ class Survey:
     def reread_text(self) -> None:
         """Start again at full quality, keeping the windows and the legible lines."""
         self._discard_doubtful_lines()
-        self.outline = max(self._outlines, key=lambda outline: outline.score)
+        self.outline = self._outlines[0]
         self._find_text(self._readers.region_reader, FULL_DETECTION)
 
     def read_small_print(self) -> None:
@@ -170,14 +171,16 @@ class Survey:
         """Read the best outline; if it shows no issuer, look for the note in the whole photo."""
         region = self._get_search_region()
         self._read_region(region, reader, detection)
-        credit, _ = credit_best_issuer(self._matcher, self._all_lines)
-        if credit < MIN_ISSUER_CREDIT and region is not self._whole_photo:
-            self._read_region(self._whole_photo, reader, detection)
+        if region is not self._whole_photo:
+            credit, _ = credit_best_issuer(self._matcher, self._all_lines)
+            if credit < MIN_ISSUER_CREDIT:
+                self._read_region(self._whole_photo, reader, detection)
         self.fit_outline()
         if is_doubtful(self.outline):
             self._outlines += find_close_up_outlines(
                 self.photo, list_note_lines(self._matcher, self._all_lines)
             )
+            self._outlines.sort(key=lambda outline: -outline.score)
             self.fit_outline()
         closer = self._get_search_region()
         shared_area, _ = cv2.intersectConvexConvex(region, self.outline.corners)
@@ -203,9 +206,4 @@ class Survey:
 
 
 def _is_known(quad: Points, known_quads: Sequence[Points]) -> bool:
-    area = cv2.contourArea(quad)
-    for known in known_quads:
-        shared, _ = cv2.intersectConvexConvex(quad, known)
-        if shared > SAME_LINE_OVERLAP * (area + cv2.contourArea(known) - shared):
-            return True
-    return False
+    return any(measure_overlap(quad, known) > SAME_LINE_OVERLAP for known in known_quads)

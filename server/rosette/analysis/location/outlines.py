@@ -7,11 +7,11 @@ import numpy as np
 from numpy.typing import NDArray
 
 from rosette.analysis.exposure import brighten_photo
-from rosette.analysis.findings import Box
 from rosette.analysis.geometry import (
     get_aspect_ratio,
     get_box_corners,
     get_image_corners,
+    measure_overlap,
     order_clockwise,
     shrink_image,
 )
@@ -74,7 +74,8 @@ def find_outlines(photo: Photo) -> list[Outline]:
         quad = corners[index] + center
         score = scores[index] + _score_region(foreground, quad)
         if photo.guide_frame:
-            score += 0.3 * _measure_overlap(quad / (2 * center), photo.guide_frame)
+            fractions = (quad / (2 * center)).astype(np.float32)
+            score += 0.3 * measure_overlap(fractions, get_box_corners(photo.guide_frame))
         outlines.append(
             Outline(order_clockwise(quad * to_photo), float(score), bool(has_edges[index]))
         )
@@ -199,10 +200,3 @@ def _score_region(foreground: Floats, quad: Points) -> float:
     area = cv2.countNonZero(mask)
     inside = cv2.mean(foreground, mask)[0] * area
     return inside / max(cv2.sumElems(foreground)[0] + area, 1)
-
-
-def _measure_overlap(quad: Points, frame: Box) -> float:
-    """Return the intersection over union of a quadrilateral in fractions and `frame`."""
-    quad = quad.astype(np.float32)
-    shared, _ = cv2.intersectConvexConvex(quad, get_box_corners(frame))
-    return float(shared / (cv2.contourArea(quad) + frame.w * frame.h - shared))

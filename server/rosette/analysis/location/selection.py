@@ -34,7 +34,7 @@ def select_outline(
     """`note_lines` are known to lie on the note; `aspect_ratio` is the catalog's, if known."""
     upright = find_upright_direction(note_lines)
     if upright is None:
-        return max(outlines, key=lambda outline: outline.score)
+        return outlines[0]
     points = np.vstack([line.corners for line in note_lines])
     # Detected boxes are padded, so only their inner part must lie within the note.
     centers = np.repeat([line.center for line in note_lines], 4, axis=0)

@@ -116,7 +116,7 @@ def _score_position(found: Box, regions: Sequence[Region]) -> float:
 
 
 def _measure_overlap(first: Box, second: Box) -> float:
-    """Return the intersection over union."""
+    """Return the intersection over union. `geometry.measure_overlap` is inexact on some boxes."""
     width = min(first.x + first.w, second.x + second.w) - max(first.x, second.x)
     height = min(first.y + first.h, second.y + second.h) - max(first.y, second.y)
     shared = max(width, 0) * max(height, 0)
