@@ -7,7 +7,7 @@ years: [1965, null]
 printed_names: [CENTRAL BANK OF BAHRAIN, BAHRAIN MONETARY AGENCY, BAHRAIN CURRENCY BOARD, مصرف البحرين المركزي, مؤسسة نقد البحرين, مجلس نقد البحرين]
 languages: [ar, en]
 currencies:
-  bhd: {code: BHD, unit: Dinar, plural: Dinars, printed: [DINAR, DINARS, دينار, دنانير]}
+  bhd: {code: BHD, unit: Dinar, plural: Dinars, printed: [DINAR, DINARS, دينار, دنانير, FILS, فلس]}
 history: >-
   Bahrain replaced the Gulf rupee with its dinar in 1965. A currency board and then a monetary agency issued the notes until the Central
   Bank of Bahrain was created in 2006.
@@ -21,7 +21,10 @@ series:
     material: paper
     size: [154, 74]
     rarity: common
-    front: {text: [مصرف البحرين المركزي], name_at: [top], words_at: [bottom]}
+    front:
+      text: [مصرف البحرين المركزي, ورقة نقدية صادرة بموجب القانون رقم ٢٠٠٦/٦٤, رئيس مجلس الوزراء]
+      name_at: [top]
+      words_at: [[0.53, 0.73, 0.29, 0.15]]
     back: {text: [CENTRAL BANK OF BAHRAIN], name_at: [top], words_at: [bottom], numerals: [top-left, top-right, bottom-right]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -43,6 +46,9 @@ series:
         estimates: {UNC: 3}
         front: {subject: The old Bahrain court, colors: [orange, brown]}
         back: {subject: The Bahrain International Circuit}
+        varieties:
+          - {name: First printing, pick: '25'}
+          - {name: Revised printing of 2016, pick: '30'}
         history: The desert track at Sakhir held the Middle East's first Formula One race in 2004. Motor racing fans seek this
           note, which is also the cheapest of the series.
       - id: bh-fourth-1
@@ -57,6 +63,9 @@ series:
           colors: [red]
         back: {subject: Arabian horses and the Sail and Pearl monument}
         serial: {masks: ['######'], copies: 2, regions: [[0.12, 0.02, 0.16, 0.09], [0.91, 0.1, 0.03, 0.52]]}
+        varieties:
+          - {name: First printing, pick: '26'}
+          - {name: Revised printing of 2016, pick: '31'}
         history: >-
           The school opened at Muharraq in 1919 as the country's first modern one. The galloping horses recall the
           ruling family's stud, which keeps old Arabian bloodlines.
@@ -72,6 +81,9 @@ series:
           colors: [blue]
         back: {subject: The first oil well and an aluminum smelter}
         serial: {masks: ['######'], copies: 2, regions: [[0.27, 0.05, 0.15, 0.09], [0.89, 0.16, 0.04, 0.51]]}
+        varieties:
+          - {name: First printing, pick: '27'}
+          - {name: Revised printing of 2016, pick: '32'}
         history: >-
           Oil was struck in Bahrain in 1932, before anywhere else on the Arab side of the Gulf. The smelter stands for
           the industries built as the wells declined.
@@ -87,6 +99,9 @@ series:
           colors: [green]
         back: {subject: The Sheikh Isa bin Salman Causeway}
         serial: {masks: ['######'], copies: 2, regions: [[0.01, 0.6, 0.17, 0.09], [0.86, 0.11, 0.03, 0.52]]}
+        varieties:
+          - {name: First printing, pick: '28'}
+          - {name: Revised printing of 2016, pick: '33'}
         history: >-
           Hamad became emir in 1999 and took the title of king in 2002. The causeway, named for his father, links Manama
           with the island of Muharraq.
@@ -99,9 +114,12 @@ series:
           subject: King Hamad
           numerals: [[0.04, 0.02, 0.09, 0.19], [0.86, 0.71, 0.1, 0.2]]
           name_at: [[0.53, 0.03, 0.3, 0.16]]
-          colors: [brown]
+          colors: [brown, gray, blue]
         back: {subject: The Al Fateh Grand Mosque}
         serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.56, 0.17, 0.1], [0.88, 0.11, 0.03, 0.5]]}
+        varieties:
+          - {name: First printing, pick: '29'}
+          - {name: Revised printing of 2016, pick: '34'}
         history: >-
           The mosque holds seven thousand worshippers under a fiberglass dome. An earlier twenty was the subject of a
           famous fraud in 1998, when millions were printed on a forged order.
@@ -114,7 +132,9 @@ series:
     material: paper
     size: [142, 71]
     rarity: common
-    front: {text: [مؤسسة نقد البحرين]}
+    front:
+      text: [مؤسسة نقد البحرين, ورقة نقدية صادرة بموجب القانون رقم ١٩٧٣/٢٣, رئيس مجلس مؤسسة النقد]
+      words_at: [[0.38, 0.31, 0.26, 0.15]]
     back: {text: [BAHRAIN MONETARY AGENCY]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -140,6 +160,10 @@ series:
           colors: [brown, purple]
         back: {subject: An aluminum smelter}
         serial: {masks: ['######'], copies: 2, regions: [[0.04, 0.18, 0.03, 0.52], [0.65, 0.75, 0.19, 0.1]]}
+        varieties:
+          - {name: First printing, pick: '12'}
+          - {name: Second printing, pick: '17'}
+          - {name: Third printing, pick: '18'}
         history: >-
           Hand weaving survives in the village of Bani Jamra. The smelter on the back opened in 1971 as the first in the
           Gulf.
@@ -156,6 +180,9 @@ series:
           colors: [red, purple]
         back: {subject: The Monetary Agency's building}
         serial: {masks: ['######'], copies: 2, regions: [[0.05, 0.14, 0.03, 0.53], [0.66, 0.75, 0.18, 0.1]]}
+        varieties:
+          - {name: First printing, pick: '13'}
+          - {name: Later printing, pick: '19'}
         history: >-
           Bahrain was the center of Dilmun, a trading civilization of four thousand years ago. Its merchants marked
           their goods with round stone seals like this one.
@@ -172,6 +199,9 @@ series:
           colors: [blue]
         back: {subject: Bahrain International Airport}
         serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.2, 0.03, 0.48], [0.63, 0.75, 0.18, 0.1]]}
+        varieties:
+          - {name: First printing, pick: '14'}
+          - {name: Later printing, pick: '20'}
         history: >-
           Riffa Fort overlooks a valley in the middle of the island. The airport on Muharraq was a stop on the first
           scheduled Concorde flight in 1976.
@@ -188,13 +218,37 @@ series:
           colors: [green]
         back: {subject: The King Fahd Causeway}
         serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.13, 0.04, 0.53], [0.62, 0.73, 0.19, 0.1]]}
+        varieties:
+          - {name: First printing, pick: '15'}
+          - {name: Later printing, pick: '21'}
         history: >-
           The causeway, opened in 1986, runs for 25 kilometers to Saudi Arabia. It ended the island's dependence on
           boats like the one on the front.
+      - id: bh-third-20-purple
+        value: 20
+        words: [TWENTY DINARS, عشرون ديناراً]
+        years: [1993, 1998]
+        pick: '16'
+        estimates: {VF: 25, UNC: 60}
+        front:
+          subject: The Bab al-Bahrain gateway
+          numerals: [[0.07, 0.05, 0.08, 0.15], [0.87, 0.73, 0.1, 0.19]]
+          name_at: [[0.35, 0.06, 0.29, 0.15]]
+          colors: [purple, pink]
+        back: {subject: The Al Fateh Grand Mosque}
+        serial: {masks: ['######'], copies: 2, regions: [[0.03, 0.14, 0.04, 0.56], [0.63, 0.74, 0.19, 0.1]]}
+        tender: withdrawn
+        varieties:
+          - {name: Authorized printing, pick: '16'}
+          - {name: Unauthorized printing, pick: '22'}
+        history: >-
+          The purple twenty was recalled in 1998, after a huge extra printing had been obtained with forged orders.
+          Those unauthorized notes came from the genuine plates, and collectors list them separately. A peach version
+          replaced both.
       - id: bh-third-20
         value: 20
         words: [TWENTY DINARS, عشرون ديناراً]
-        years: [1993, 2006]
+        years: [1998, 2006]
         pick: '23'
         estimates: {VF: 58, UNC: 105}
         front:
@@ -207,6 +261,23 @@ series:
         history: >-
           In 1998 a huge unauthorized printing of the purple twenty was obtained with forged orders. The agency recalled
           the note and reissued it in a peach color.
+      - id: bh-third-20-hamad
+        value: 20
+        words: [TWENTY DINARS, عشرون ديناراً]
+        years: [2001, 2006]
+        pick: '24'
+        estimates: {VF: 60, UNC: 115}
+        front:
+          subject: Sheikh Hamad bin Isa Al Khalifa
+          numerals: [[0.07, 0.05, 0.08, 0.15], [0.87, 0.73, 0.1, 0.19]]
+          name_at: [[0.35, 0.06, 0.29, 0.15]]
+          colors: [orange, pink, gray]
+        back: {subject: The Al Fateh Grand Mosque}
+        serial: {masks: ['######'], copies: 2, regions: [[0.04, 0.14, 0.04, 0.51], [0.65, 0.71, 0.19, 0.1]]}
+        history: >-
+          Sheikh Hamad succeeded his father in 1999 and took the title of king in 2002. His portrait replaced the Bab
+          al-Bahrain gateway on the twenty, which otherwise kept the design and the peach color of the previous
+          printing.
   - id: bh-second
     name: Second issue
     years: [1978, 1993]
@@ -214,7 +285,9 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مؤسسة نقد البحرين]}
+    front:
+      text: [مؤسسة نقد البحرين, ورقة نقدية صادرة بموجب القانون رقم ١٩٧٣/٢٣, رئيس مجلس مؤسسة النقد]
+      words_at: [[0.36, 0.43, 0.28, 0.16]]
     back: {text: [BAHRAIN MONETARY AGENCY]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -312,6 +385,9 @@ series:
           colors: [brown, red]
         back: {subject: Government House}
         serial: {masks: ['######'], copies: 2, regions: [[0.16, 0.24, 0.15, 0.07], [0.7, 0.73, 0.14, 0.08]]}
+        varieties:
+          - {name: First printing, pick: '10'}
+          - {name: Later printing, pick: '11'}
         history: >-
           This was the first note of the agency, and a new highest value. Its face value of more than 50 US dollars kept
           it out of most collections.
@@ -322,7 +398,10 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {subject: Dhows and the state arms, text: [مجلس نقد البحرين]}
+    front:
+      subject: Dhows and the state arms
+      text: [مجلس نقد البحرين, ورقة نقدية صادرة بموجب القانون رقم ١٩٦٤/٦, رئيس مجلس النقد]
+      words_at: [[0.4, 0.38, 0.23, 0.16]]
     back: {text: [BAHRAIN CURRENCY BOARD]}
     features:
       - {id: watermark}
@@ -342,13 +421,9 @@ series:
         pick: '1'
         estimates: {F: 2, XF: 6, UNC: 16}
         front:
-          numerals:
-            - [0.04, 0.09, 0.07, 0.09]
-            - [0.9, 0.09, 0.07, 0.09]
-            - [0.04, 0.78, 0.07, 0.09]
-            - [0.9, 0.78, 0.07, 0.09]
+          numerals: [[0.04, 0.09, 0.07, 0.09], [0.9, 0.09, 0.07, 0.09], [0.04, 0.78, 0.07, 0.09], [0.9, 0.78, 0.07, 0.09]]
           name_at: [[0.37, 0.09, 0.31, 0.17]]
-          colors: [yellow, orange]
+          colors: [brown, orange]
         back: {subject: Palm trees}
         serial: {masks: ['######'], regions: [[0.16, 0.2, 0.17, 0.09], [0.69, 0.77, 0.17, 0.09]], copies: 2}
         history: >-

@@ -4,7 +4,7 @@ country: Bahamas
 country_code: BS
 region: Americas
 years: [1974, null]
-printed_names: [THE CENTRAL BANK OF THE BAHAMAS, THE BAHAMAS GOVERNMENT, BAHAMAS MONETARY AUTHORITY]
+printed_names: [THE CENTRAL BANK OF THE BAHAMAS]
 languages: [en]
 currencies:
   bsd: {code: BSD, unit: Dollar, plural: Dollars, printed: [DOLLAR, DOLLARS]}
@@ -27,8 +27,13 @@ series:
         - THE CENTRAL BANK OF THE BAHAMAS
         - THESE NOTES ARE LEGAL TENDER UNDER THE CENTRAL BANK OF THE BAHAMAS ACT
         - '1974'
+        - FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
+      numerals: [[0.07, 0.12, 0.1, 0.13], [0.87, 0.12, 0.1, 0.13], [0.02, 0.83, 0.08, 0.13], [0.89, 0.83, 0.08, 0.13]]
+      name_at: [[0.26, 0.09, 0.5, 0.1]]
+      words_at: [[0.38, 0.29, 0.23, 0.2]]
     back: {text: [THE CENTRAL BANK OF THE BAHAMAS]}
-    serial: {masks: ['@ ######', '@ # ######']}
+    serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.64, 0.21, 0.17, 0.1], [0.26, 0.74, 0.18, 0.11]]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -80,6 +85,29 @@ series:
         history: >-
           Fringed carriages like the one on the back have long taken visitors around old Nassau. Twenty dollars was too
           much to leave in a drawer, so this note is scarce in any grade.
+      - id: bs-1974-50
+        value: 50
+        words: [FIFTY DOLLARS]
+        pick: '40'
+        rarity: rare
+        estimates: {VF: 300, UNC: 2000}
+        front: {colors: [brown, orange]}
+        back: {subject: A produce market}
+        history: >-
+          A produce market fills the back of the fifty, as it had since the first dollars of 1966. Few people could
+          afford to keep so large a sum as a souvenir, so the note is hard to find in any grade.
+      - id: bs-1974-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '41'
+        rarity: rare
+        estimates: {VF: 600, UNC: 3500}
+        front: {colors: [blue]}
+        back: {subject: Deep-sea fishing}
+        history: >-
+          The hundred shows deep-sea fishing, the sport that drew wealthy visitors to Bimini and the other islands.
+          Equal to a hundred American dollars, it was almost always spent, and collectors of the Queen's portraits
+          compete for the survivors.
   - id: bs-2001
     name: Modern Bahamian dollars
     years: [1984, null]
@@ -90,8 +118,12 @@ series:
     printer: de-la-rue-and-oberthur
     size: [156, 67]
     serial: {masks: ['@ ######', '@@ ######', '@ #######']}
-    front: {text: [THE CENTRAL BANK OF THE BAHAMAS, THESE NOTES ARE LEGAL TENDER UNDER THE CENTRAL BANK OF THE BAHAMAS
-          ACT]}
+    front:
+      text:
+        - THE CENTRAL BANK OF THE BAHAMAS
+        - THESE NOTES ARE LEGAL TENDER UNDER THE CENTRAL BANK OF THE BAHAMAS ACT
+        - FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
     back: {text: [THE CENTRAL BANK OF THE BAHAMAS]}
     features:
       - {id: watermark}
@@ -113,6 +145,10 @@ series:
         back: {subject: Sister Sarah at the Nassau straw market, text: [SISTER SARAH]}
         numeral: '50'
         label: ½ Dollar
+        varieties:
+          - {year: 1984, pick: '42'}
+          - {year: 2001, pick: '68'}
+          - {year: 2019, pick: 77A}
         history: >-
           Half-dollar notes are rare anywhere, and this one is kept more than it is spent. The smiling vendor on
           the back, known as Sister Sarah, sold woven hats and baskets in Nassau's straw market.
@@ -124,6 +160,11 @@ series:
         front: {subject: Lynden Pindling, text: [LYNDEN, PINDLING], colors: [green]}
         back: {subject: The Royal Bahamas Police Force Band, text: [POLICE FORCE BAND]}
         years: [2001, null]
+        varieties:
+          - {year: 2001, pick: '69'}
+          - {year: 2008, pick: '71'}
+          - {year: 2015, pick: 71A}
+          - {year: 2017, pick: '77'}
         history: >-
           Lynden Pindling led the first Black majority government in 1967 and took the country to independence.
           The police band on the back, in white tunics and pith helmets, is a familiar sight at parades in Nassau.
@@ -133,17 +174,43 @@ series:
         years: [1984, 2002]
         pick: '70'
         estimates: {UNC: 6}
-        front: {subject: Elizabeth II, colors: [green]}
+        front: {subject: Elizabeth II, colors: [green], text: ['1974']}
         back: {subject: The Royal Bahamas Police Force Band, text: [POLICE FORCE BAND]}
+        varieties:
+          - {year: 1984, pick: '43'}
+          - {year: 1992, pick: '51'}
+          - {year: 1996, pick: '57'}
+          - {year: 2002, pick: '70'}
         history: >-
           The Queen's dollar was the note that most visitors carried home in the 1980s and 1990s. It has the same police
           band on the back as the Pindling design that succeeded it.
+      - id: bs-2001-1-columbus
+        value: 1
+        words: [ONE DOLLAR]
+        years: [1992, 1992]
+        printer: canadian-bank-note
+        commemorative: true
+        pick: '50'
+        estimates: {VF: 2, UNC: 7}
+        front:
+          subject: Christopher Columbus
+          text: [CHRISTOPHER COLUMBUS, QUINCENTENNIAL, First Landfall 1492, '1974']
+          colors: [blue, yellow, purple]
+          numerals: [[0.01, 0.04, 0.08, 0.15], [0.89, 0.81, 0.08, 0.13]]
+          name_at: [[0.19, 0.02, 0.31, 0.18]]
+          words_at: [[0.2, 0.82, 0.29, 0.11]]
+        back: {subject: 'Flamingos, an iguana and a parrot'}
+        serial: {masks: ['@ ######'], copies: 2, regions: [[0.82, 0, 0.14, 0.08], [0.33, 0.74, 0.16, 0.1]]}
+        history: >-
+          Columbus made his first landfall in the Americas in the Bahamas, in October 1492. This dollar marked the five
+          hundredth anniversary, with native wildlife on its back. Many were saved as souvenirs, so new examples are
+          easy to find.
       - id: bs-2001-3
         value: 3
         words: [THREE DOLLARS]
         pick: '44'
         estimates: {VF: 4, UNC: 10}
-        front: {subject: Elizabeth II, colors: [red, purple]}
+        front: {subject: Elizabeth II, colors: [red, purple], text: ['1974']}
         back: {subject: Sailing boats in a regatta}
         history: >-
           Three dollars was chosen because it was close to one old pound. Americans, for whom a three-dollar bill
@@ -154,19 +221,42 @@ series:
         years: [1995, 2013]
         pick: '72'
         estimates: {UNC: 14}
-        front: {subject: Cecil Wallace-Whitfield, text: [WALLACE-WHITFIELD], colors: [orange, brown]}
+        front: {subject: Cecil Wallace-Whitfield, text: [WALLACE-WHITFIELD, '1974'], colors: [orange, red, brown]}
         back: {subject: Junkanoo dancers, text: [JUNKANOO]}
+        varieties:
+          - {year: 1995, pick: '52'}
+          - {year: 1997, pick: '63'}
+          - {year: 2001, pick: '63'}
+          - {year: 2007, pick: '72'}
+          - {year: 2013, pick: 72A}
         history: >-
           Cecil Wallace-Whitfield founded the opposition Free National Movement. The costumed dancers on the back are
           from Junkanoo, the street parade held before dawn on Boxing Day and New Year's Day.
+      - id: bs-2001-5-queen
+        value: 5
+        words: [FIVE DOLLARS]
+        years: [1984, 1994]
+        printer: de-la-rue
+        pick: '45'
+        estimates: {VF: 12, UNC: 70}
+        front: {subject: Elizabeth II, colors: [orange], text: ['1974']}
+        back: {subject: Junkanoo dancers, text: [JUNKANOO]}
+        history: >-
+          The five of 1984 was the last of its value to show the Queen, who gave way to Cecil Wallace-Whitfield in 1995.
+          The dancers on the back are from Junkanoo, the street parade of Boxing Day and New Year's Day.
       - id: bs-2001-10
         value: 10
         words: [TEN DOLLARS]
         years: [1984, 2005]
         pick: '73'
         estimates: {UNC: 35}
-        front: {subject: Elizabeth II, colors: [blue]}
+        front: {subject: Elizabeth II, colors: [blue, teal, green], text: ['1974']}
         back: {subject: 'The lighthouse at Hope Town, Abaco', text: [HOPE TOWN]}
+        varieties:
+          - {year: 1984, pick: '46'}
+          - {year: 1992, pick: '53'}
+          - {year: 1996, pick: '59'}
+          - {year: 2005, pick: '73'}
         history: >-
           The striped lighthouse on Elbow Cay is among the last in the world to burn kerosene. The Queen lost this value
           to Stafford Sands in 2000, regained it in 2005, and lost it again.
@@ -176,8 +266,11 @@ series:
         years: [2000, 2009]
         pick: 73A
         estimates: {UNC: 28}
-        front: {subject: Stafford Sands, text: [SANDS], colors: [blue]}
+        front: {subject: Stafford Sands, text: [SANDS], colors: [blue, teal, green]}
         back: {subject: 'The lighthouse at Hope Town, Abaco', text: [HOPE TOWN]}
+        varieties:
+          - {year: 2000, pick: '64'}
+          - {year: 2009, pick: 73A}
         history: >-
           Stafford Sands built up the tourist industry and oversaw the change to dollars, but left the country after
           Black majority rule. His portrait has come and gone with changes of government.
@@ -188,22 +281,60 @@ series:
         printer: de-la-rue-and-giesecke
         pick: 74A
         estimates: {UNC: 48}
-        front: {subject: Milo Butler, text: [BUTLER], colors: [gray, red]}
+        front: {subject: Milo Butler, text: [BUTLER, '1974'], colors: [gray, red]}
         back: {subject: Nassau harbor, text: [NASSAU HARBOUR]}
+        varieties:
+          - {year: 1993, pick: '54'}
+          - {year: 1997, pick: '65'}
+          - {year: 2000, pick: 65A}
+          - {year: 2006, pick: '74'}
+          - {year: 2010, pick: 74A}
         history: >-
           Milo Butler, a grocer and campaigner for majority rule, became the first Bahamian governor-general in 1973.
           The back shows the cruise ships in Nassau's harbor on which the economy depends.
+      - id: bs-2001-20-queen
+        value: 20
+        words: [TWENTY DOLLARS]
+        years: [1984, 1992]
+        printer: de-la-rue
+        pick: '47'
+        estimates: {VF: 50, UNC: 350}
+        front: {subject: Elizabeth II, colors: [red, gray], text: ['1974']}
+        back: {subject: Nassau harbor, text: [NASSAU HARBOUR]}
+        history: >-
+          A horse-drawn surrey stands at the left of the Queen's last Bahamian twenty, and Nassau's harbor fills the
+          back. Milo Butler replaced her on this value in 1993, and few examples had been saved in new condition.
       - id: bs-2001-50
         value: 50
         words: [FIFTY DOLLARS]
         years: [2000, 2012]
         pick: '75'
         estimates: {UNC: 105}
-        front: {subject: Roland Symonette, text: [SYMONETTE], colors: [orange, green]}
+        front: {subject: Roland Symonette, text: [SYMONETTE], colors: [orange, red, green]}
         back: {subject: The central bank building}
+        varieties:
+          - {year: 2000, pick: '66'}
+          - {year: 2006, pick: '75'}
+          - {year: 2012, pick: 75A}
         history: >-
           Roland Symonette, a shipbuilder and merchant, became the first premier when the colony gained self-government
           in 1964. Since it equals fifty American dollars, this note is rarely kept by visitors.
+      - id: bs-2001-50-queen
+        value: 50
+        words: [FIFTY DOLLARS]
+        years: [1984, 1996]
+        printer: de-la-rue
+        pick: '48'
+        estimates: {VF: 120, UNC: 700}
+        front: {subject: Elizabeth II, colors: [red, orange, brown], text: ['1974']}
+        back: {subject: The central bank building}
+        varieties:
+          - {year: 1984, pick: '48'}
+          - {year: 1992, pick: '55'}
+          - {year: 1996, pick: '61'}
+        history: >-
+          The Queen appeared on three printings of this fifty, the last with an older portrait, before Roland Symonette
+          took her place in 2000. A lighthouse stands at the left, and the central bank's building is on the back.
       - id: bs-2001-100
         value: 100
         words: [ONE HUNDRED DOLLARS]
@@ -211,8 +342,14 @@ series:
         printer: de-la-rue
         pick: '76'
         estimates: {UNC: 210}
-        front: {subject: Elizabeth II, colors: [purple, blue]}
+        front: {subject: Elizabeth II, colors: [purple, blue], text: ['1974']}
         back: {subject: A blue marlin}
+        varieties:
+          - {year: 1984, pick: '49'}
+          - {year: 1992, pick: '56'}
+          - {year: 1996, pick: '62'}
+          - {year: 2000, pick: '67'}
+          - {year: 2009, pick: '76'}
         history: >-
           Bahamians call this note a blue marlin, after the national fish leaping across its back. It is among the most
           admired notes of the Queen's reign, and early printings bring large premiums.

@@ -5,10 +5,10 @@ country_code: ET
 region: Africa
 years: [1945, null]
 pauses: [[2018, 2019]]
-printed_names: [NATIONAL BANK OF ETHIOPIA, STATE BANK OF ETHIOPIA]
+printed_names: [NATIONAL BANK OF ETHIOPIA, STATE BANK OF ETHIOPIA, የኢትዮጵያ ብሔራዊ ባንክ]
 languages: [en, am]
 currencies:
-  etb: {code: ETB, unit: Birr, plural: Birr, printed: [BIRR]}
+  etb: {code: ETB, unit: Birr, plural: Birr, printed: [BIRR, ብር]}
   dollar: {unit: Ethiopian Dollar, plural: Ethiopian Dollars, printed: [ETHIOPIAN DOLLAR, ETHIOPIAN DOLLARS]}
 history: >-
   Ethiopia's central bank was founded in 1963 under Haile Selassie, whose portrait appeared until the revolution of
@@ -193,7 +193,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, GOVERNOR]}
+    front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, GOVERNOR, የኢትዮጵያ ብሔራዊ ባንክ]}
     serial: {masks: ['@@ #######']}
     features:
       - {id: security-thread}
@@ -207,13 +207,19 @@ series:
     types:
       - id: et-1976-1
         value: 1
-        words: [ONE BIRR]
+        words: [ONE BIRR, አንድ ብር]
         tender: current
         size: [135, 60]
         pick: '46'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: A smiling boy and longhorn cattle, colors: [gray, green]}
+        front:
+          subject: A smiling boy and longhorn cattle
+          colors: [gray, green]
+          numerals: [[0.05, 0.78, 0.04, 0.12], [0.88, 0.77, 0.04, 0.12]]
+          name_at: [[0.16, 0.12, 0.39, 0.17]]
+          words_at: [[0.22, 0.47, 0.27, 0.08]]
         back: {subject: Birds and the Blue Nile Falls}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.05, 0.31, 0.2, 0.08], [0.76, 0.68, 0.2, 0.08]]}
         history: >-
           A laughing herd boy makes this one of the most cheerful notes in any collection. The back shows the falls of
           the Blue Nile, which Ethiopians call Tis Isat, the smoke of fire.
@@ -298,7 +304,7 @@ series:
     material: paper
     rarity: common
     front:
-      text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, '2012', '2020', GOVERNOR]
+      text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, '2012', '2020', GOVERNOR, የኢትዮጵያ ብሔራዊ ባንክ]
       numerals: [bottom-left, bottom-right]
       name_at: [[0.3, 0.08, 0.42, 0.2]]
     back: {numerals: [top-right, bottom-left]}
@@ -316,34 +322,38 @@ series:
     types:
       - id: et-2020-10
         value: 10
-        words: [TEN BIRR]
+        words: [TEN BIRR, አሥር ብር]
         size: [142, 67]
         pick: '55'
         estimates: {UNC: 1.5}
-        front: {subject: A camel and a coffee harvest, colors: [green]}
-        back: {subject: Two couples}
+        front:
+          subject: A camel and a coffee harvest
+          colors: [green]
+          numerals: [[0.08, 0.77, 0.07, 0.1], [0.8, 0.82, 0.07, 0.1]]
+          words_at: [[0.38, 0.44, 0.26, 0.08]]
+        back: {subject: Two couples, numerals: [[0.74, 0.16, 0.06, 0.09], [0.23, 0.82, 0.05, 0.08]]}
         history: >-
           A camel for the lowlands and coffee for the highlands sum up the country's two ways of life. The couples on
           the back represent a federation of more than eighty peoples and languages.
       - id: et-2020-50
         value: 50
-        words: [FIFTY BIRR]
+        words: [FIFTY BIRR, አምሳ ብር]
         size: [145, 70]
         pick: '56'
         estimates: {UNC: 2.5}
         front: {subject: A tractor, colors: [red]}
-        back: {subject: A factory}
+        back: {subject: A factory, numerals: [[0.74, 0.21, 0.09, 0.11], [0.23, 0.78, 0.09, 0.1]]}
         history: >-
           The ox plow of the old fifty has given way to a tractor and a factory, expressing the government's ambition to
           industrialize. The color changed too, so that old notes could be spotted at a glance.
       - id: et-2020-100
         value: 100
-        words: [ONE HUNDRED BIRR]
+        words: [ONE HUNDRED BIRR, መቶ ብር]
         size: [147, 72]
         pick: '57'
         estimates: {UNC: 3.5}
         front: {subject: A castle at Gondar, colors: [blue]}
-        back: {subject: The Sof Omar caves and a gate of Harar}
+        back: {subject: The Sof Omar caves and a gate of Harar, numerals: [[0.8, 0.21, 0.12, 0.1], [0.19, 0.79, 0.1, 0.09]]}
         history: >-
           Three historic places balance the country's regions and faiths: the Christian emperors' castles at Gondar, the
           sacred Sof Omar caves in Oromia and a gate of the walled Muslim city of Harar.

@@ -21,7 +21,7 @@ series:
     printer: de-la-rue-and-successors
     material: paper
     rarity: common
-    front: {text: [البنك المركزي العراقي], name_at: [top]}
+    front: {text: [البنك المركزي العراقي, ورقة نقدية صادرة بموجب القانون, المحافظ], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -184,7 +184,7 @@ series:
     printer: iraq-state-press
     material: plain-paper
     rarity: common
-    front: {text: [البنك المركزي العراقي], name_at: [top]}
+    front: {text: [البنك المركزي العراقي, ورقة نقدية صادرة بموجب القانون, عن البنك المركزي العراقي, المحافظ], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -375,7 +375,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [البنك المركزي العراقي], name_at: [top]}
+    front: {text: [البنك المركزي العراقي, ورقة نقدية صادرة بموجب القانون, عن البنك المركزي العراقي, المحافظ], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -496,7 +496,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [البنك المركزي العراقي], name_at: [top]}
+    front: {text: [البنك المركزي العراقي, ورقة نقدية صادرة بموجب القانون, المحافظ], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     features:
       - {id: watermark}

@@ -20,7 +20,9 @@ series:
     printer: takab
     material: paper
     rarity: common
-    front: {text: [بانک مرکزی جمهوری اسلامی ایران, جمهوری اسلامی ایران], numerals: [top-left, bottom-right]}
+    front:
+      text: [بانک مرکزی جمهوری اسلامی ایران, جمهوری اسلامی ایران, وزیر امور اقتصادی و دارائی, رئیس کل]
+      numerals: [top-left, bottom-right]
     back: {text: [CENTRAL BANK OF THE ISLAMIC REPUBLIC OF IRAN], numerals: [top-right, bottom-left], name_at: [top-left, top]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -248,7 +250,7 @@ series:
     printer: de-la-rue-and-takab
     material: paper
     rarity: common
-    front: {text: [جمهوری اسلامی ایران]}
+    front: {text: [جمهوری اسلامی ایران, وزیر امور اقتصادی و دارائی, رئیس کل]}
     back: {text: [ISLAMIC REPUBLIC OF IRAN]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -348,7 +350,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بانک مرکزی ایران]}
+    front: {text: [بانک مرکزی ایران, رئیس کل]}
     back: {text: [BANK MARKAZI IRAN]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -368,14 +370,11 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front:
           subject: Mohammad Reza Shah
-          numerals:
-            - [0.05, 0.08, 0.05, 0.11]
-            - [0.9, 0.08, 0.05, 0.11]
-            - [0.05, 0.78, 0.05, 0.11]
-            - [0.9, 0.78, 0.05, 0.11]
+          numerals: [[0.05, 0.08, 0.05, 0.11], [0.9, 0.08, 0.05, 0.11], [0.05, 0.78, 0.05, 0.11], [0.9, 0.78, 0.05, 0.11]]
           words_at: [[0.4, 0.35, 0.21, 0.19]]
           name_at: [[0.38, 0.16, 0.24, 0.16]]
           colors: [brown, pink, orange]
+          text: [وزیر امور اقتصادی و دارائی]
         back:
           subject: The Amir Kabir Dam
           numerals: [top-right, bottom-left]
@@ -554,7 +553,7 @@ series:
     printer: takab
     material: cotton
     rarity: common
-    front: {subject: Ruhollah Khomeini, text: [بانک مرکزی جمهوری اسلامی ایران]}
+    front: {subject: Ruhollah Khomeini, text: [بانک مرکزی جمهوری اسلامی ایران, وزیر امور اقتصادی و دارائی, رئیس کل]}
     back: {text: [CENTRAL BANK OF THE ISLAMIC REPUBLIC OF IRAN]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -624,7 +623,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بانک مرکزی ایران]}
+    front: {text: [بانک مرکزی ایران, رئیس کل]}
     back: {text: [BANK MARKAZI IRAN]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -710,7 +709,7 @@ series:
     printer: harrison
     material: paper
     rarity: common
-    front: {subject: Mohammad Reza Shah, text: [بانک مرکزی ایران]}
+    front: {subject: Mohammad Reza Shah, text: [بانک مرکزی ایران, رئیس کل]}
     back: {text: [BANK MARKAZI IRAN]}
     serial: {masks: ['######'], copies: 2}
     features:

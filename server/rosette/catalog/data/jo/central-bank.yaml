@@ -20,7 +20,15 @@ series:
     printer: de-la-rue-and-successors
     material: paper
     rarity: common
-    front: {text: [البنك المركزي الأردني, المملكة الأردنية الهاشمية], name_at: [top], numerals: [top-left, top-right]}
+    front:
+      text:
+        - البنك المركزي الأردني
+        - المملكة الأردنية الهاشمية
+        - ورقة نقد صادرة بموجب قانون البنك المركزي الأردني
+        - المحافظ
+        - وزير المالية
+      name_at: [top]
+      numerals: [top-left, top-right]
     back: {text: [CENTRAL BANK OF JORDAN, THE HASHEMITE KINGDOM OF JORDAN]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -44,6 +52,8 @@ series:
           numerals: [[0.04, 0.05, 0.05, 0.18], [0.87, 0.05, 0.05, 0.18]]
           name_at: [[0.13, 0.04, 0.38, 0.27]]
           colors: [green]
+          text: [الشريف حسين بن علي]
+          words_at: [[0.26, 0.38, 0.25, 0.17]]
         back: {subject: Camel riders of the Great Arab Revolt, text: [GREAT ARAB REVOLT]}
         serial: {masks: ['######'], copies: 2, regions: [[0.29, 0.84, 0.21, 0.07], [0.91, 0.06, 0.04, 0.44]]}
         history: >-
@@ -102,7 +112,7 @@ series:
     tender: current
     material: cotton
     rarity: common
-    front: {text: [البنك المركزي الأردني]}
+    front: {text: [البنك المركزي الأردني, المحافظ, وزير المالية, المملكة الأردنية الهاشمية]}
     back: {text: [CENTRAL BANK OF JORDAN]}
     features:
       - {id: watermark, check: 'Hold the note up to a light. The watermark repeats the portrait, with the value beside it.'}
@@ -168,7 +178,9 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {subject: King Hussein in a headdress, text: [البنك المركزي الأردني]}
+    front:
+      subject: King Hussein in a headdress
+      text: [البنك المركزي الأردني, المحافظ, وزير المالية, المملكة الأردنية الهاشمية]
     back: {text: [CENTRAL BANK OF JORDAN]}
     features:
       - {id: watermark}
@@ -259,7 +271,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {subject: King Hussein, text: [البنك المركزي الأردني]}
+    front: {subject: King Hussein, text: [البنك المركزي الأردني, المحافظ, وزير المالية, المملكة الأردنية الهاشمية]}
     back: {text: [CENTRAL BANK OF JORDAN]}
     features:
       - {id: watermark}
@@ -336,7 +348,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {subject: The young King Hussein, text: [البنك المركزي الأردني]}
+    front: {subject: The young King Hussein, text: [البنك المركزي الأردني, المملكة الأردنية الهاشمية]}
     back: {text: [CENTRAL BANK OF JORDAN]}
     features:
       - {id: watermark}

@@ -4,7 +4,7 @@ country: Kuwait
 country_code: KW
 region: Asia
 years: [1961, null]
-printed_names: [CENTRAL BANK OF KUWAIT, بنك الكويت المركزي, KUWAIT CURRENCY BOARD]
+printed_names: [CENTRAL BANK OF KUWAIT, بنك الكويت المركزي, KUWAIT CURRENCY BOARD, مجلس النقد الكويتي]
 languages: [ar, en]
 currencies:
   kwd: {code: KWD, unit: Dinar, plural: Dinars, printed: [DINAR, DINARS, دينار, دنانير]}
@@ -20,7 +20,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بنك الكويت المركزي]}
+    front: {text: [بنك الكويت المركزي, المحافظ, وزير المالية]}
     back: {text: [Central Bank of Kuwait]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -108,7 +108,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بنك الكويت المركزي]}
+    front: {text: [بنك الكويت المركزي, المحافظ, وزير المالية]}
     back: {text: [Central Bank of Kuwait]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -194,7 +194,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بنك الكويت المركزي]}
+    front: {text: [بنك الكويت المركزي, المحافظ, وزير المالية]}
     back: {text: [Central Bank of Kuwait]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -283,7 +283,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بنك الكويت المركزي]}
+    front: {text: [بنك الكويت المركزي, المحافظ, وزير المالية]}
     back: {text: [Central Bank of Kuwait]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -441,7 +441,7 @@ series:
     printer: bradbury-wilkinson
     material: paper
     rarity: scarce
-    front: {subject: Emir Abdullah al-Salim al-Sabah}
+    front: {subject: Emir Abdullah al-Salim al-Sabah, text: [مجلس النقد الكويتي]}
     back: {text: [KUWAIT CURRENCY BOARD]}
     features:
       - {id: watermark}

@@ -212,13 +212,9 @@ series:
     front:
       is_vertical: true
       text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ, БАНКНОТТАРДЫ ҚОЛДАН ЖАСАУ ЗАҢМЕН ҚУДАЛАНАДЫ]
-      numerals: [[0.04, 0.62, 0.24, 0.32], [0.05, 0.06, 0.28, 0.07], bottom-left]
+      numerals: [[0.04, 0.62, 0.24, 0.32], [0.05, 0.06, 0.28, 0.07]]
       words_at: [[0.04, 0.38, 0.5, 0.13]]
       name_at: [[0.07, 0.03, 0.5, 0.04]]
-    back:
-      numerals: [[0.03, 0.68, 0.3, 0.22], [0.68, 0.04, 0.29, 0.16], [0.84, 0.45, 0.12, 0.45]]
-      words_at: [[0.28, 0.76, 0.4, 0.18]]
-      text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ]
     serial:
       masks: ['[А-Я][А-Я] #######', '@@ #######']
       side: front
@@ -246,7 +242,11 @@ series:
           subject: The Kazakh Eli monument
           colors: [blue]
           numerals: [[0.07, 0.08, 0.13, 0.04], [0.05, 0.65, 0.08, 0.1], [0.05, 0.86, 0.35, 0.12]]
-        back: {subject: Gulls over the Caspian Sea}
+        back:
+          subject: Gulls over the Caspian Sea
+          text: [ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
+          numerals: [[0.04, 0.71, 0.22, 0.2], [0.83, 0.06, 0.12, 0.11]]
+          words_at: [[0.29, 0.86, 0.29, 0.07]]
         history: The last value of the series made news when a Swiss photographer said that its gull had been copied from his
           picture. That story gives it a small fame among collectors.
       - id: kz-2011-1000
@@ -260,7 +260,11 @@ series:
           subject: The Kazakh Eli monument
           colors: [orange, yellow, brown]
           numerals: [[0.12, 0.08, 0.14, 0.04], [0.09, 0.67, 0.07, 0.23]]
-        back: {subject: The Ustyurt Plateau}
+        back:
+          subject: The Ustyurt Plateau
+          text: [ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
+          numerals: [[0.05, 0.75, 0.23, 0.17], [0.81, 0.09, 0.13, 0.1]]
+          words_at: [[0.3, 0.86, 0.3, 0.06]]
         serial: {masks: ['[А-Я][А-Я] #######', '@@ #######'], copies: 2}
         history: The chalk cliffs of Ustyurt rise from the desert between the Caspian and Aral seas. Printings with and without
           the governor's signature make two easily told varieties.
@@ -276,7 +280,12 @@ series:
           subject: The Kazakh Eli monument and the Khan Shatyr
           colors: [green]
           numerals: [[0.08, 0.08, 0.13, 0.04], [0.05, 0.63, 0.09, 0.19]]
-        back: {subject: The Irtysh River}
+        back:
+          subject: The Irtysh River
+          text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ, ТӨРАҒА, ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, ЕРТІС ӨЗЕНІ, '2012']
+          numerals: [[0.04, 0.72, 0.26, 0.17], [0.67, 0.09, 0.2, 0.13], [0.83, 0.72, 0.05, 0.23]]
+          words_at: [[0.33, 0.78, 0.26, 0.12]]
+          name_at: [[0.33, 0.07, 0.3, 0.05]]
         history: The Khan Shatyr is a giant transparent tent by Norman Foster, with a beach inside. The Irtysh flows from China
           across eastern Kazakhstan into Siberia.
       - id: kz-2011-5000
@@ -288,7 +297,12 @@ series:
         size: [144, 76]
         estimates: {UNC: 17}
         front: {subject: The Kazakh Eli monument, colors: [red, orange]}
-        back: {subject: The Independence Monument in Almaty and the Alatau}
+        back:
+          subject: The Independence Monument in Almaty and the Alatau
+          text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ, ТӨРАҒА, ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '2011']
+          numerals: [[0.04, 0.71, 0.26, 0.18], [0.72, 0.07, 0.2, 0.12], [0.82, 0.63, 0.05, 0.28]]
+          words_at: [[0.35, 0.79, 0.27, 0.12]]
+          name_at: [[0.35, 0.07, 0.31, 0.05]]
         history: The Golden Man on Almaty's column is a Scythian warrior found in a burial mound nearby. This design was voted
           Bank Note of the Year for 2012.
       - id: kz-2011-10000
@@ -300,7 +314,12 @@ series:
         size: [149, 79]
         estimates: {UNC: 32}
         front: {subject: The Kazakh Eli monument, colors: [purple, blue]}
-        back: {subject: The Ak Orda presidential palace}
+        back:
+          subject: The Ak Orda presidential palace
+          text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ, ТӨРАҒА, ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '2012']
+          numerals: [[0.05, 0.73, 0.31, 0.19], [0.73, 0.08, 0.17, 0.09], [0.86, 0.31, 0.08, 0.49]]
+          words_at: [[0.33, 0.84, 0.29, 0.05]]
+          name_at: [[0.28, 0.06, 0.34, 0.05]]
         history: The blue-domed Ak Orda has been the president's workplace in Astana since 2004. The design follows an
           award-winning commemorative of 2011, and the National Bank still redeems it without time limit.
       - id: kz-2011-20000
@@ -312,7 +331,10 @@ series:
         size: [155, 79]
         estimates: {UNC: 60}
         front: {subject: The Kazakh Eli monument and a triumphal arch, colors: [gray, blue]}
-        back: {subject: The Ak Orda palace on a map}
+        back:
+          subject: The Ak Orda palace on a map
+          numerals: [[0.02, 0.84, 0.17, 0.1], [0.79, 0.07, 0.19, 0.11]]
+          words_at: [[0.31, 0.84, 0.39, 0.08]]
         history: Dated 2013 for the twentieth anniversary of the tenge, this value was released only after the devaluation of
           2015. A revised version of 2022 is lettered in Kazakh on both sides.
   - id: kz-saka

@@ -21,7 +21,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مصرف لبنان]}
+    front: {text: [مصرف لبنان, الحاكم, بيروت في]}
     back: {text: [BANQUE DU LIBAN]}
     features:
       - {id: watermark}
@@ -151,7 +151,7 @@ series:
     printer: lebanon-contractors
     material: paper
     rarity: common
-    front: {text: [مصرف لبنان], name_at: [top]}
+    front: {text: [مصرف لبنان, الحاكم, نائب الحاكم الأول, بيروت في], name_at: [top]}
     back: {text: [BANQUE DU LIBAN]}
     serial: {masks: ['#######'], side: back, copies: 2}
     features:
@@ -264,7 +264,7 @@ series:
     printer: lebanon-contractors
     material: paper
     rarity: common
-    front: {text: [مصرف لبنان], name_at: [top]}
+    front: {text: [مصرف لبنان, الحاكم, نائب الحاكم الأول, بيروت في], name_at: [top]}
     back: {text: [BANQUE DU LIBAN]}
     features:
       - {id: watermark}

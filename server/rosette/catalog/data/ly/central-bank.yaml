@@ -22,7 +22,7 @@ series:
     printer: de-la-rue-and-successors
     material: paper
     rarity: common
-    front: {text: [مصرف ليبيا المركزي]}
+    front: {text: [مصرف ليبيا المركزي, المحافظ]}
     back: {text: [CENTRAL BANK OF LIBYA]}
     features:
       - {id: raised-print}
@@ -161,7 +161,14 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مصرف ليبيا المركزي]}
+    front:
+      text:
+        - مصرف ليبيا المركزي
+        - هذه الأوراق النقدية صالحة قانوناً لسداد أي مبلغ
+        - صدرت بموجب القانون
+        - عن مصرف ليبيا المركزي
+        - ولا تأكلوا أموالكم بينكم بالباطل
+        - المحافظ
     back: {text: [مصرف ليبيا المركزي]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -186,11 +193,13 @@ series:
           numerals: [[0.02, 0.12, 0.07, 0.16], [0.82, 0.12, 0.09, 0.16], [0.9, 0.76, 0.08, 0.22]]
           name_at: [[0.19, 0.17, 0.33, 0.17]]
           words_at: [[0.24, 0.41, 0.25, 0.17]]
+          text: [الجماهيرية العربية الليبية الشعبية الاشتراكية العظمى]
         back:
           subject: The Mawlai Muhammad Mosque in Tripoli
           numerals: [[0.02, 0.12, 0.06, 0.14], [0.89, 0.74, 0.08, 0.22]]
           name_at: [[0.08, 0.16, 0.4, 0.15]]
           words_at: [[0.03, 0.81, 0.23, 0.15]]
+          text: [الجماهيرية العربية الليبية الشعبية الاشتراكية العظمى]
         serial: {masks: ['######'], copies: 2, regions: [[0.03, 0.3, 0.07, 0.6], [0.61, 0.81, 0.22, 0.13]]}
         history: >-
           Gaddafi sits with his chin on his hand, in a Bedouin headcloth. After his death in 2011 the note became a popular curiosity
@@ -247,7 +256,14 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مصرف ليبيا المركزي]}
+    front:
+      text:
+        - مصرف ليبيا المركزي
+        - هذه الأوراق النقدية صالحة قانوناً لسداد أي مبلغ
+        - صدرت بموجب القانون
+        - عن مصرف ليبيا المركزي
+        - ولا تأكلوا أموالكم بينكم بالباطل
+        - المحافظ
     serial: {masks: ['######']}
     features:
       - {id: watermark}
@@ -336,7 +352,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مصرف ليبيا المركزي]}
+    front: {text: [مصرف ليبيا المركزي, المحافظ]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -412,7 +428,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [مصرف ليبيا المركزي]}
+    front: {text: [مصرف ليبيا المركزي, المحافظ]}
     back: {text: [CENTRAL BANK OF LIBYA]}
     features:
       - {id: watermark}

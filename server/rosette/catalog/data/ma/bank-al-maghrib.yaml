@@ -21,7 +21,7 @@ series:
     printer: dar-as-sikkah
     material: paper
     rarity: common
-    front: {subject: King Hassan II, text: [بنك المغرب]}
+    front: {subject: King Hassan II, text: [بنك المغرب, الوالي, مندوب الحكومة]}
     back: {text: [BANK AL-MAGHRIB]}
     serial: {masks: ['## ######', '######']}
     features:
@@ -114,7 +114,7 @@ series:
     printer: dar-as-sikkah
     material: paper
     rarity: common
-    front: {text: [بنك المغرب]}
+    front: {text: [بنك المغرب, الوالي, مندوب الحكومة]}
     back: {text: [BANK AL-MAGHRIB]}
     serial: {masks: ['## ######', '######']}
     features:
@@ -160,12 +160,13 @@ series:
         pick: '70'
         estimates: {VF: 12, UNC: 22}
         front:
-          subject: Mohammed VI, Hassan II and Mohammed V
+          subject: 'Mohammed VI, Hassan II and Mohammed V'
           numerals: [[0.55, 0.73, 0.17, 0.22], top-left, right]
           name_at: [[0.44, 0.03, 0.28, 0.14]]
           colors: [brown]
+          words_at: [[0.52, 0.18, 0.2, 0.09]]
         back: {subject: The Green March}
-        serial: {masks: ['## ######', '######'], regions: [top-left, bottom-right], copies: 2}
+        serial: {masks: ['## ######', '######'], copies: 2, regions: [[0.05, 0.07, 0.19, 0.07], [0.77, 0.88, 0.2, 0.07]]}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait of Mohammed VI.
@@ -196,9 +197,10 @@ series:
     material: paper
     rarity: common
     front:
-      subject: King Mohammed VI, the royal crown and a gateway
-      text: [بنك المغرب]
+      subject: 'King Mohammed VI, the royal crown and a gateway'
+      text: [بنك المغرب, الوالي, مندوب الحكومة]
       name_at: [[0.2, 0.07, 0.26, 0.12]]
+      words_at: [[0.21, 0.19, 0.2, 0.08]]
     back: {text: [BANK AL-MAGHRIB, '2012']}
     serial: {masks: ['## ######', '######'], side: back}
     features:
@@ -268,7 +270,7 @@ series:
     printer: dar-as-sikkah
     material: paper
     rarity: common
-    front: {text: [بنك المغرب]}
+    front: {text: [بنك المغرب, الوالي, مندوب الحكومة]}
     back: {text: [BANK AL-MAGHRIB, '2023']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows King Mohammed VI and the value.}

@@ -21,7 +21,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {subject: Geometric ornament, text: [البنك المركزي الموريتاني]}
+    front: {subject: Geometric ornament, text: [البنك المركزي الموريتاني, المحافظ, أمين الصندوق العام]}
     back: {text: [BANQUE CENTRALE DE MAURITANIE]}
     features:
       - {id: watermark}
@@ -35,7 +35,7 @@ series:
     types:
       - id: mr-1974-100
         value: 100
-        words: [CENT OUGUIYA]
+        words: [CENT OUGUIYA, مائة أوقية]
         years: [1974, 2015]
         printer: giesecke-devrient
         pick: '10'
@@ -47,19 +47,19 @@ series:
           The hundred was green from 2004, having been purple before.
       - id: mr-1974-200
         value: 200
-        words: [DEUX CENTS OUGUIYA]
+        words: [DEUX CENTS OUGUIYA, مائتا أوقية]
         years: [1974, 2013]
         printer: giesecke-devrient
         pick: '11'
         estimates: {VF: 2, UNC: 7}
-        front: {colors: [brown, green]}
+        front: {colors: [brown, green], text: [يعاقبان طبقا للقوانين والترتيبات المعمول بها]}
         back: {subject: 'A bowl, a canoe and a palm'}
         history: >-
           The dugout canoe belongs to the Senegal River in the south, the only part of the country with enough water for
           much farming. Most of the rest lies in the Sahara.
       - id: mr-1974-500
         value: 500
-        words: [CINQ CENTS OUGUIYA]
+        words: [CINQ CENTS OUGUIYA, خمسمائة أوقية]
         years: [1979, 2013]
         printer: giesecke-devrient
         pick: '12'
@@ -71,7 +71,7 @@ series:
           two kilometers long, with passengers riding on top of the load.
       - id: mr-1974-1000
         value: 1000
-        words: [MILLE OUGUIYA]
+        words: [MILLE OUGUIYA, ألف أوقية]
         years: [1974, 2013]
         printer: giesecke-devrient
         pick: '13'
@@ -83,7 +83,7 @@ series:
           the droughts of the 1970s drove them into the new capital, Nouakchott.
       - id: mr-1974-1000-polymer
         value: 1000
-        words: [MILLE OUGUIYA]
+        words: [MILLE OUGUIYA, ألف أوقية]
         years: [2014, 2014]
         material: polymer
         size: [142, 70]
@@ -93,6 +93,8 @@ series:
           numerals: [[0.04, 0.06, 0.13, 0.13], [0.78, 0.06, 0.14, 0.13], [0.78, 0.81, 0.14, 0.13]]
           name_at: [[0.28, 0.06, 0.43, 0.13]]
           colors: [teal, blue]
+          text: [يعاقبان طبقا للقوانين والترتيبات المعمول بها]
+          words_at: [[0.34, 0.71, 0.33, 0.19]]
         back:
           subject: Fish, a camel and a tower
           numerals: [[0.09, 0.07, 0.14, 0.12], [0.09, 0.81, 0.14, 0.12], [0.74, 0.73, 0.22, 0.17]]
@@ -106,7 +108,7 @@ series:
           It served as a trial for the all-plastic series that followed three years later.
       - id: mr-1974-2000
         value: 2000
-        words: [DEUX MILLE OUGUIYA]
+        words: [DEUX MILLE OUGUIYA, ألفا أوقية]
         years: [2004, 2011]
         printer: giesecke-devrient
         pick: '14'
@@ -117,7 +119,7 @@ series:
           still keep manuscripts that are many centuries old in their homes.
       - id: mr-1974-5000
         value: 5000
-        words: [CINQ MILLE OUGUIYA]
+        words: [CINQ MILLE OUGUIYA, خمسة آلاف أوقية]
         years: [2009, 2013]
         pick: '15'
         estimates: {VF: 20, UNC: 55}
@@ -133,7 +135,7 @@ series:
     printer: canadian-bank-note
     material: polymer
     rarity: common
-    front: {text: [البنك المركزي الموريتاني]}
+    front: {text: [البنك المركزي الموريتاني, المحافظ]}
     back: {text: [BANQUE CENTRALE DE MAURITANIE]}
     features:
       - {id: clear-window}
@@ -147,7 +149,7 @@ series:
     types:
       - id: mr-2017-20
         value: 20
-        words: [VINGT OUGUIYA]
+        words: [VINGT OUGUIYA, عشرون أوقية]
         years: [2020, null]
         pick: 21A
         estimates: {UNC: 2.5}
@@ -158,7 +160,7 @@ series:
           forty kilometers wide, is known to astronauts as the Eye of Africa.
       - id: mr-2017-50
         value: 50
-        words: [CINQUANTE OUGUIYA]
+        words: [CINQUANTE OUGUIYA, خمسون أوقية]
         pick: '22'
         estimates: {UNC: 4}
         front: {subject: The Ibn Abbas mosque in Nouakchott, colors: [purple]}
@@ -168,7 +170,7 @@ series:
           hour and is offered to every visitor, in tent or office.
       - id: mr-2017-100
         value: 100
-        words: [CENT OUGUIYA]
+        words: [CENT OUGUIYA, مائة أوقية]
         pick: '23'
         estimates: {UNC: 6}
         front: {subject: The mosque of Oualata, colors: [green]}
@@ -178,7 +180,7 @@ series:
           are herded in the grasslands along the border with Mali.
       - id: mr-2017-200
         value: 200
-        words: [DEUX CENTS OUGUIYA]
+        words: [DEUX CENTS OUGUIYA, مائتا أوقية]
         pick: '24'
         estimates: {UNC: 11}
         front: {subject: A tower, colors: [yellow]}
@@ -188,7 +190,7 @@ series:
           million of them. Their milk is sold in cartons in the capital.
       - id: mr-2017-500
         value: 500
-        words: [CINQ CENTS OUGUIYA]
+        words: [CINQ CENTS OUGUIYA, خمسمائة أوقية]
         pick: '25'
         estimates: {UNC: 24}
         front: {subject: A tower, colors: [blue]}
@@ -198,7 +200,7 @@ series:
           to foreign fleets are an important part of the government's income.
       - id: mr-2017-1000
         value: 1000
-        words: [MILLE OUGUIYA]
+        words: [MILLE OUGUIYA, ألف أوقية]
         pick: '26'
         estimates: {UNC: 45}
         front: {subject: The mosque of Chinguetti, colors: [brown]}

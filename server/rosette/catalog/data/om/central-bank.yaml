@@ -21,7 +21,7 @@ series:
     material: paper
     rarity: common
     front:
-      text: [البنك المركزي العماني]
+      text: [البنك المركزي العماني, هذه الورقة النقدية لها قيمة قانونية مقدارها]
       numerals: [[0.9, 0.03, 0.08, 0.2], [0.03, 0.63, 0.14, 0.32]]
       name_at: [[0.16, 0.03, 0.4, 0.17]]
       words_at: [[0.31, 0.21, 0.25, 0.14]]
@@ -68,7 +68,7 @@ series:
         words: [ONE RIAL, ريال واحد]
         size: [144, 76]
         estimates: {UNC: 5}
-        front: {subject: The Oman Across Ages Museum, colors: [red, pink]}
+        front: {subject: The Oman Across Ages Museum, colors: [red, pink], text: [رئيس مجلس المحافظين]}
         back: {subject: Khasab Castle and a khanjar}
         history: The angular museum near Nizwa appeared on the note before it opened in 2023. Khasab guards the Musandam
           peninsula, on the Strait of Hormuz.
@@ -119,7 +119,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [البنك المركزي العماني], name_at: [top]}
+    front: {text: [البنك المركزي العماني, هذه الورقة النقدية لها قيمة قانونية مقدارها, سلطان عمان], name_at: [top]}
     back: {text: [CENTRAL BANK OF OMAN], name_at: [top], numerals: [top-right, left]}
     serial: {masks: ['#######'], copies: 2, regions: [top-right, bottom-left]}
     features:
@@ -243,7 +243,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [البنك المركزي العماني]}
+    front: {text: [البنك المركزي العماني, هذه الورقة النقدية لها قيمة قانونية مقدارها]}
     back: {text: [CENTRAL BANK OF OMAN]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -338,7 +338,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {subject: Sultan Qaboos, text: [البنك المركزي العماني]}
+    front: {subject: Sultan Qaboos, text: [البنك المركزي العماني, هذه الورقة النقدية لها قيمة قانونية مقدارها]}
     back: {text: [CENTRAL BANK OF OMAN]}
     features:
       - {id: watermark}

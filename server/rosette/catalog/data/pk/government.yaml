@@ -31,17 +31,18 @@ series:
     types:
       - id: pk-one-rupee-1
         value: 1
-        words: [ONE RUPEE]
+        words: [ONE RUPEE, ایک روپیہ]
         years: [1981, 2001]
         size: [95, 60]
         pick: '27'
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
         front:
           subject: The state emblem
-          text: [حکومت پاکستان]
+          text: [حکومت پاکستان, سیکرٹری وزارت مال]
           numerals: [[0.17, 0.11, 0.04, 0.14], [0.79, 0.11, 0.04, 0.13]]
           name_at: [[0.32, 0.09, 0.37, 0.17]]
           colors: [brown, purple]
+          words_at: [[0.36, 0.39, 0.28, 0.14]]
         back: {subject: The tomb of Muhammad Iqbal in Lahore}
         serial: {masks: ['#######'], copies: 1, regions: [[0.7, 0.71, 0.24, 0.1]]}
         history: >-

@@ -22,7 +22,7 @@ series:
     material: paper
     rarity: common
     front:
-      text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا]
+      text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا, گورنر]
       numerals: [[0.74, 0.7, 0.24, 0.25], [0.86, 0.17, 0.12, 0.14]]
       name_at: [[0.21, 0.03, 0.32, 0.17]]
       words_at: [[0.25, 0.18, 0.22, 0.15]]
@@ -46,7 +46,7 @@ series:
     types:
       - id: pk-2005-5
         value: 5
-        words: [FIVE RUPEES]
+        words: [FIVE RUPEES, پانچ روپیہ]
         pick: '53'
         years: [2008, 2010]
         tender: withdrawn
@@ -59,7 +59,7 @@ series:
           years before it was demonetized in favor of a coin.
       - id: pk-2005-10
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, دس روپیہ]
         pick: '45'
         years: [2006, null]
         size: [115, 65]
@@ -70,7 +70,7 @@ series:
           are in demand every Eid as gifts for children.
       - id: pk-2005-20
         value: 20
-        words: [TWENTY RUPEES]
+        words: [TWENTY RUPEES, بیس روپیہ]
         pick: '55'
         size: [123, 65]
         estimates: {UNC: 0.8}
@@ -83,7 +83,7 @@ series:
           mistaken for the 5,000, and its colors were changed.
       - id: pk-2005-50
         value: 50
-        words: [FIFTY RUPEES]
+        words: [FIFTY RUPEES, پچاس روپیہ]
         pick: '47'
         years: [2008, null]
         size: [131, 65]
@@ -94,7 +94,7 @@ series:
           draws mountaineers and thematic collectors to this note.
       - id: pk-2005-100
         value: 100
-        words: [ONE HUNDRED RUPEES]
+        words: [ONE HUNDRED RUPEES, ایک سو روپیہ]
         pick: '48'
         years: [2006, null]
         size: [139, 65]
@@ -105,7 +105,7 @@ series:
           in 2013, and it was rebuilt the following year.
       - id: pk-2005-500
         value: 500
-        words: [FIVE HUNDRED RUPEES]
+        words: [FIVE HUNDRED RUPEES, پانچ سو روپیہ]
         pick: 49A
         years: [2006, null]
         size: [147, 65]
@@ -117,7 +117,7 @@ series:
           was added later, and are collected as a separate type.
       - id: pk-2005-1000
         value: 1000
-        words: [ONE THOUSAND RUPEES]
+        words: [ONE THOUSAND RUPEES, ایک ہزار روپیہ]
         pick: '50'
         years: [2006, null]
         size: [155, 65]
@@ -131,7 +131,7 @@ series:
           cash and a frequent target of forgers.
       - id: pk-2005-5000
         value: 5000
-        words: [FIVE THOUSAND RUPEES]
+        words: [FIVE THOUSAND RUPEES, پانچ ہزار روپیہ]
         pick: '51'
         years: [2006, null]
         size: [163, 65]
@@ -187,7 +187,7 @@ series:
     printer: pakistan-security-printing
     material: paper
     rarity: common
-    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا]}
+    front: {text: [بینک دولت پاکستان, حامل ہذا کو مطالبہ پر ادا کرے گا, حکومت پاکستان کی ضمانت سے جاری ہوا, گورنر]}
     back: {text: [STATE BANK OF PAKISTAN]}
     serial: {masks: ['@######', '@@######', '@@#######', '@@@#######']}
     features:
@@ -201,7 +201,7 @@ series:
     types:
       - id: pk-1976-5
         value: 5
-        words: [FIVE RUPEES]
+        words: [FIVE RUPEES, پانچ روپیہ]
         pick: '38'
         years: [1976, 1999]
         size: [127, 73]
@@ -217,7 +217,7 @@ series:
           collectors seek the note for its castle-like portal.
       - id: pk-1976-10
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, دس روپیہ]
         pick: '39'
         years: [1976, 2006]
         size: [140, 73]
@@ -232,7 +232,7 @@ series:
           the back are the earlier and scarcer ones.
       - id: pk-1976-50
         value: 50
-        words: [FIFTY RUPEES]
+        words: [FIFTY RUPEES, پچاس روپیہ]
         pick: '40'
         years: [1977, 2006]
         size: [154, 73]
@@ -243,7 +243,7 @@ series:
           by the signatures of a long line of governors.
       - id: pk-1976-100
         value: 100
-        words: [ONE HUNDRED RUPEES]
+        words: [ONE HUNDRED RUPEES, ایک سو روپیہ]
         pick: '41'
         size: [165, 73]
         estimates: {F: 1, XF: 3, UNC: 7}
@@ -253,7 +253,7 @@ series:
           Saudi Arabia, is worth a good deal more.
       - id: pk-1976-500
         value: 500
-        words: [FIVE HUNDRED RUPEES]
+        words: [FIVE HUNDRED RUPEES, پانچ سو روپیہ]
         pick: '42'
         years: [1986, 2006]
         size: [175, 73]
@@ -265,7 +265,7 @@ series:
           turned in, so unused examples take some finding.
       - id: pk-1976-1000
         value: 1000
-        words: [ONE THOUSAND RUPEES]
+        words: [ONE THOUSAND RUPEES, ایک ہزار روپیہ]
         pick: '43'
         years: [1986, 2006]
         size: [175, 73]
@@ -276,7 +276,7 @@ series:
           sum when new, and few were put aside by collectors.
       - id: pk-1976-2
         value: 2
-        words: [TWO RUPEES]
+        words: [TWO RUPEES, دو روپیہ]
         years: [1985, 1999]
         size: [109, 66]
         pick: '37'
@@ -286,6 +286,7 @@ series:
           numerals: [[0.06, 0.1, 0.05, 0.12], [0.9, 0.1, 0.04, 0.12], [0.06, 0.77, 0.05, 0.12], [0.9, 0.77, 0.04, 0.12]]
           name_at: [[0.32, 0.17, 0.36, 0.11]]
           colors: [purple]
+          words_at: [[0.4, 0.28, 0.21, 0.12]]
         back: {subject: The Badshahi Mosque in Lahore}
         serial: {masks: ['@######', '@@######', '@@#######', '@@@#######'], regions: [[0.1, 0.3, 0.28, 0.1]], copies: 1}
         history: >-

@@ -4,7 +4,7 @@ country: Qatar
 country_code: QA
 region: Asia
 years: [1973, null]
-printed_names: [QATAR CENTRAL BANK, مصرف قطر المركزي, THE QATAR MONETARY AGENCY]
+printed_names: [QATAR CENTRAL BANK, مصرف قطر المركزي, THE QATAR MONETARY AGENCY, مؤسسة النقد القطري]
 languages: [ar, en]
 currencies:
   qar: {code: QAR, unit: Riyal, plural: Riyals, printed: [RIYALS, RIYAL, ريال, ريالات]}
@@ -21,7 +21,7 @@ series:
     material: paper
     rarity: common
     front:
-      text: [مصرف قطر المركزي]
+      text: [مصرف قطر المركزي, ورقة نقدية مضمونة القيمة بموجب القانون, المحافظ, وزير المالية]
       name_at: [[0.26, 0.04, 0.36, 0.2]]
       numerals: [[0.02, 0.04, 0.14, 0.21], [0.87, 0.04, 0.1, 0.14], [0.03, 0.73, 0.12, 0.22]]
       words_at: [[0.36, 0.27, 0.26, 0.17]]
@@ -107,7 +107,10 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مصرف قطر المركزي], name_at: [top], numerals: [top-left, top-right, bottom-left, bottom-right]}
+    front:
+      text: [مصرف قطر المركزي, ورقة نقدية مضمونة القيمة بموجب القانون, المحافظ, وزير المالية]
+      name_at: [top]
+      numerals: [top-left, top-right, bottom-left, bottom-right]
     back: {text: [QATAR CENTRAL BANK]}
     serial: {masks: ['######'], copies: 2, regions: [left, bottom-right]}
     features:
@@ -125,8 +128,14 @@ series:
         pick: '28'
         size: [134, 66]
         estimates: {UNC: 1.5}
-        front: {subject: The state emblem, colors: [purple, blue, gray]}
+        front:
+          subject: The state emblem
+          colors: [purple, blue, gray]
+          numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
+          name_at: [[0.39, 0.14, 0.32, 0.23]]
+          words_at: [[0.38, 0.46, 0.25, 0.13]]
         back: {subject: Three native birds}
+        serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: A crested lark, a bee-eater and a plover make this one of the cheapest attractive bird notes. The printings of
           2003 and 2008 differ in their security features.
       - id: qa-fourth-5
@@ -135,8 +144,14 @@ series:
         pick: '29'
         size: [140, 67]
         estimates: {UNC: 3.5}
-        front: {subject: The state emblem, colors: [green]}
+        front:
+          subject: The state emblem
+          colors: [green]
+          numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
+          name_at: [[0.39, 0.14, 0.32, 0.23]]
+          words_at: [[0.38, 0.46, 0.25, 0.13]]
         back: {subject: 'The National Museum, a camel and oryx'}
+        serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: The old museum occupied a former ruler's palace, now enclosed by a new building shaped like a desert rose.
           Migrant workers carried many of these notes home to South Asia.
       - id: qa-fourth-10
@@ -145,8 +160,14 @@ series:
         pick: '30'
         size: [146, 69]
         estimates: {UNC: 6}
-        front: {subject: The state emblem, colors: [orange, brown]}
+        front:
+          subject: The state emblem
+          colors: [orange, brown]
+          numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
+          name_at: [[0.39, 0.14, 0.32, 0.23]]
+          words_at: [[0.38, 0.46, 0.25, 0.13]]
         back: {subject: A dhow and the dunes of Khor Al Adaid}
+        serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: At Khor Al Adaid, the Inland Sea, desert dunes run straight down into tidal water. The note is undated, so
           collectors distinguish printings by signature.
       - id: qa-fourth-50
@@ -154,8 +175,14 @@ series:
         words: [FIFTY RIYALS, خمسون ريالاً]
         pick: '31'
         estimates: {VF: 16, UNC: 25}
-        front: {subject: The state emblem, colors: [pink, purple]}
+        front:
+          subject: The state emblem
+          colors: [pink, purple]
+          numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
+          name_at: [[0.39, 0.14, 0.32, 0.23]]
+          words_at: [[0.38, 0.46, 0.25, 0.13]]
         back: {subject: The central bank and the Pearl Monument}
+        serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: >-
           The open oyster on Doha's waterfront recalls the pearl fishery, which was Qatar's livelihood until cultured pearls ruined the
           trade in the 1930s.
@@ -267,7 +294,7 @@ series:
     printer: bradbury-wilkinson
     material: paper
     rarity: scarce
-    front: {subject: The state emblem}
+    front: {subject: The state emblem, text: [مؤسسة النقد القطري]}
     back: {text: [THE QATAR MONETARY AGENCY]}
     features:
       - {id: watermark}

@@ -21,7 +21,7 @@ series:
     printer: de-la-rue
     material: cotton
     rarity: common
-    front: {text: [المملكة العربية السعودية], name_at: [top]}
+    front: {text: [المملكة العربية السعودية, المحافظ, وزير المالية], name_at: [top]}
     serial: {masks: ['@#########']}
     features:
       - {id: raised-print}
@@ -142,7 +142,7 @@ series:
     material: paper
     rarity: common
     front:
-      text: [مؤسسة النقد العربي السعودي]
+      text: [مؤسسة النقد العربي السعودي, المحافظ, وزير المالية, بموجب المرسوم الملكي رقم, ١٣٧٩/٧/١]
       name_at: [[0.25, 0.04, 0.38, 0.14]]
       numerals: [[0.88, 0.04, 0.09, 0.19], [0.04, 0.6, 0.16, 0.32]]
       words_at: [[0.42, 0.8, 0.25, 0.16]]
@@ -232,7 +232,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مؤسسة النقد العربي السعودي], name_at: [top]}
+    front: {text: [مؤسسة النقد العربي السعودي, المحافظ, وزير المالية], name_at: [top]}
     back: {text: [SAUDI ARABIAN MONETARY AGENCY]}
     serial: {masks: ['###/######', '####/######'], copies: 2}
     features:
@@ -316,7 +316,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [مؤسسة النقد العربي السعودي]}
+    front: {text: [مؤسسة النقد العربي السعودي, المحافظ, وزير المالية]}
     back: {text: [SAUDI ARABIAN MONETARY AGENCY]}
     features:
       - {id: watermark}

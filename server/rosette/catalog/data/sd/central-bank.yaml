@@ -23,7 +23,7 @@ series:
     printer: sudan-currency-printing
     material: paper
     rarity: common
-    front: {text: [بنك السودان المركزي]}
+    front: {text: [بنك السودان المركزي, المحافظ]}
     back: {text: [CENTRAL BANK OF SUDAN]}
     serial: {masks: ['@@########'], copies: 2}
     features:
@@ -86,7 +86,7 @@ series:
     printer: sudan-currency-printing
     material: paper
     rarity: common
-    front: {text: [بنك السودان المركزي]}
+    front: {text: [بنك السودان المركزي, ورقة نقد قانونية, المحافظ]}
     back: {text: [CENTRAL BANK OF SUDAN, Legal Tender Banknote]}
     serial: {masks: ['@@########'], copies: 2}
     features:
@@ -179,7 +179,7 @@ series:
     material: paper
     size: [140, 65]
     rarity: common
-    front: {subject: The People's Palace in Khartoum, text: [بنك السودان]}
+    front: {subject: The People's Palace in Khartoum, text: [بنك السودان, المحافظ]}
     back: {text: [BANK OF SUDAN]}
     features:
       - {id: watermark}
@@ -305,7 +305,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بنك السودان]}
+    front: {text: [بنك السودان, المحافظ]}
     back: {subject: The Bank of Sudan in Khartoum, text: [BANK OF SUDAN]}
     serial: {masks: ['@/# ######', '@/## ######', '@/### ######']}
     features:

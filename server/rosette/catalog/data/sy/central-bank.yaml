@@ -22,7 +22,7 @@ series:
     material: paper
     rarity: common
     front:
-      text: [مصرف سورية المركزي]
+      text: [مصرف سورية المركزي, الحاكم, رئيس مجلس الوزراء]
       numerals: [[0.74, 0.05, 0.21, 0.29], [0.04, 0.72, 0.14, 0.2]]
       name_at: [[0.26, 0.04, 0.36, 0.16]]
       words_at: [[0.3, 0.8, 0.3, 0.15]]
@@ -98,7 +98,7 @@ series:
         printer: goznak
         size: [155, 65]
         estimates: {UNC: 2}
-        front: {subject: The Roman theater at Bosra, colors: [olive, green, purple]}
+        front: {subject: The Roman theater at Bosra, colors: [olive, green, purple], text: [مدرج بصرى]}
         back: {subject: A Roman mosaic of the grape harvest}
         history: This design dropped Hafez al-Assad from the 1,000, which angered loyalists. By the time of its release in 2015,
           rebels held the theater that it pictures.
@@ -109,7 +109,10 @@ series:
         years: [2015, 2021]
         printer: goznak
         estimates: {UNC: 2.5}
-        front: {subject: Bashar al-Assad and the Umayyad Mosque, colors: [purple, pink, blue]}
+        front:
+          subject: Bashar al-Assad and the Umayyad Mosque
+          colors: [purple, pink, blue]
+          text: [UMAYYAD MOSQUE, الجامع الأموي]
         back: {subject: The chamber of parliament, colors: [purple, red, orange]}
         history: The only note to show Bashar al-Assad was released in 2017, as the war turned in his favor. Collectors' interest
           rose sharply when he fled in December 2024.
@@ -188,7 +191,11 @@ series:
         pick: '107'
         years: [1998, 1998]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: The citadel of Aleppo and waterwheels, colors: [brown, olive], name_at: [top]}
+        front:
+          subject: The citadel of Aleppo and waterwheels
+          colors: [brown, olive]
+          name_at: [top]
+          text: [١٤١٩ هـ ١٩٩٨ م]
         back: {subject: 'The national library, a stadium and students', name_at: [top-left, top], words_at: [bottom]}
         history: Aleppo's citadel crowns a mound that has been fortified for thousands of years, and it saw fighting again from
           2012. The note has just one date and is very common.
@@ -201,14 +208,11 @@ series:
         estimates: {F: 0.7, XF: 1.5, UNC: 3}
         front:
           subject: Saladin's statue and the Unknown Soldier monument
-          numerals:
-            - [0.03, 0.04, 0.07, 0.1]
-            - [0.9, 0.04, 0.08, 0.1]
-            - [0.05, 0.75, 0.08, 0.16]
-            - [0.88, 0.75, 0.08, 0.16]
+          numerals: [[0.03, 0.04, 0.07, 0.1], [0.9, 0.04, 0.08, 0.1], [0.05, 0.75, 0.08, 0.16], [0.88, 0.75, 0.08, 0.16]]
           words_at: [[0.39, 0.24, 0.21, 0.11]]
           name_at: [[0.36, 0.1, 0.29, 0.14]]
           colors: [orange, red]
+          text: [١٤١٨ هـ ١٩٩٧ م]
         back:
           subject: Cotton weaving and a power plant
           text: ['1997']
@@ -275,6 +279,7 @@ series:
           numerals: [[0.03, 0.06, 0.09, 0.13], [0.89, 0.06, 0.09, 0.13]]
           name_at: [[0.35, 0.08, 0.32, 0.15]]
           words_at: [[0.38, 0.23, 0.25, 0.12]]
+          text: [١٤١٩ هـ ١٩٩٨ م]
         back:
           subject: The Hejaz railway station in Damascus
           text: ['1998']
@@ -291,7 +296,11 @@ series:
         pick: '110'
         years: [1998, 1998]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Queen Zenobia and the ruins of Palmyra, colors: [gray, green, brown], name_at: [top]}
+        front:
+          subject: Queen Zenobia and the ruins of Palmyra
+          colors: [gray, green, brown]
+          name_at: [top]
+          text: [١٤١٩ هـ ١٩٩٨ م]
         back: {subject: The Tabqa Dam and irrigated fields, text: ['1998']}
         history: >-
           Zenobia led Palmyra's revolt against Rome in the third century. The Tabqa Dam on the Euphrates, built with Soviet help, holds
@@ -305,7 +314,7 @@ series:
     material: paper
     rarity: common
     front:
-      text: [مصرف سورية المركزي]
+      text: [مصرف سورية المركزي, ١٤٤٧ هـ ٢٠٢٥ م]
       numerals: [[0.03, 0.05, 0.09, 0.15], [0.87, 0.66, 0.09, 0.15]]
       name_at: [[0.37, 0.06, 0.27, 0.18]]
       words_at: [[0.37, 0.76, 0.27, 0.16]]

@@ -21,7 +21,7 @@ series:
     printer: de-la-rue-and-oberthur
     material: paper
     rarity: common
-    front: {text: [البنك المركزي التونسي]}
+    front: {text: [البنك المركزي التونسي, المحافظ, نائب المحافظ]}
     back: {text: [BANQUE CENTRALE DE TUNISIE]}
     serial: {masks: ['@ # #######', '@ ## #######']}
     features:
@@ -135,7 +135,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [البنك المركزي التونسي]}
+    front: {text: [البنك المركزي التونسي, المحافظ, نائب المحافظ]}
     back: {text: [BANQUE CENTRALE DE TUNISIE]}
     serial: {masks: ['@ # #######', '@ ## #######']}
     features:

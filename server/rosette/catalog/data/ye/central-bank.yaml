@@ -20,7 +20,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [البنك المركزي اليمني], name_at: [top]}
+    front: {text: [البنك المركزي اليمني, المحافظ], name_at: [top]}
     back: {text: [CENTRAL BANK OF YEMEN]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the state emblem.}
@@ -146,7 +146,9 @@ series:
     printer: goznak
     material: paper
     rarity: common
-    front: {text: [البنك المركزي اليمني], name_at: [top]}
+    front:
+      text: [البنك المركزي اليمني, صدرت بموجب قانون البنك المركزي اليمني, عن البنك المركزي اليمني, المحافظ]
+      name_at: [top]
     back: {text: [CENTRAL BANK OF YEMEN]}
     serial: {masks: ['@/## #######', '#######'], copies: 2}
     features:
@@ -219,7 +221,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [البنك المركزي اليمني], name_at: [top]}
+    front: {text: [البنك المركزي اليمني, المحافظ], name_at: [top]}
     back: {text: [CENTRAL BANK OF YEMEN]}
     features:
       - {id: watermark}
