@@ -23,11 +23,18 @@ series:
     rarity: common
     front:
       numerals: [[0.09, 0.05, 0.25, 0.15], [0.74, 0.05, 0.22, 0.16], [0.72, 0.78, 0.25, 0.17]]
-      text: [BANGLADESH BANK]
+      text:
+        - BANGLADESH BANK
+        - বাংলাদেশ ব্যাংক
+        - চাহিবামাত্র ইহার বাহককে
+        - দিতে বাধ্য থাকিবে
+        - গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের
+        - দায়িত্বে প্রবর্তিত
+        - গভর্নর
       name_at: [[0.01, 0.06, 0.08, 0.88], [0.35, 0.05, 0.41, 0.14]]
       words_at: [[0.38, 0.24, 0.31, 0.14]]
     back:
-      text: [BANGLADESH BANK]
+      text: [BANGLADESH BANK, বাংলাদেশ ব্যাংক]
       numerals: [[0.07, 0.05, 0.2, 0.16], [0.71, 0.77, 0.22, 0.18], [0.07, 0.76, 0.2, 0.16]]
       name_at: [[0.26, 0.07, 0.53, 0.12], [0.27, 0.79, 0.46, 0.15]]
       words_at: [[0.9, 0.08, 0.08, 0.84]]
@@ -45,18 +52,18 @@ series:
     types:
       - id: bd-mujib-5
         value: 5
-        words: [FIVE TAKA]
+        words: [FIVE TAKA, পাঁচ টাকা]
         pick: '53'
         years: [2011, 2015]
         size: [110, 65]
         estimates: {UNC: 0.7}
         front: {subject: Sheikh Mujibur Rahman, colors: [brown, purple]}
-        back: {subject: The Kusumba Mosque}
+        back: {subject: The Kusumba Mosque, text: ['কুসুম্বা মসজিদ, নওগাঁ']}
         history: The stone-faced Kusumba Mosque in Naogaon dates from 1558. This was the last five taka note issued in the bank's
           name before the value passed to the government.
       - id: bd-mujib-10
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         pick: '54'
         years: [2012, 2024]
         size: [123, 60]
@@ -67,7 +74,7 @@ series:
           note is collected by year and governor's signature.
       - id: bd-mujib-20
         value: 20
-        words: [TWENTY TAKA]
+        words: [TWENTY TAKA, বিশ টাকা]
         pick: 55A
         years: [2012, 2024]
         size: [127, 60]
@@ -79,22 +86,22 @@ series:
           printing's colors were soon changed, making two varieties.
       - id: bd-mujib-50
         value: 50
-        words: [FIFTY TAKA]
+        words: [FIFTY TAKA, পঞ্চাশ টাকা]
         pick: '56'
         size: [130, 60]
         estimates: {UNC: 1.5}
         front: {subject: Sheikh Mujibur Rahman, colors: [pink, teal, orange]}
-        back: {subject: Zainul Abedin's painting of plowing, colors: [pink, olive, orange]}
+        back: {subject: Zainul Abedin's painting of plowing, colors: [pink, olive, orange], text: [শিল্পাচার্য জয়নুল আবেদিন]}
         history: The back reproduces a work by Zainul Abedin, the father of Bangladeshi modern art. A first batch misspelled his
           name and was recalled, which made it a collector's item.
       - id: bd-mujib-100
         value: 100
-        words: [ONE HUNDRED TAKA]
+        words: [ONE HUNDRED TAKA, একশত টাকা]
         pick: '57'
         size: [140, 62]
         estimates: {UNC: 2.5}
         front: {subject: Sheikh Mujibur Rahman, colors: [blue, purple]}
-        back: {subject: The Star Mosque in Dhaka}
+        back: {subject: The Star Mosque in Dhaka, text: ['তারা মসজিদ, ঢাকা']}
         features:
           - {id: raised-print}
           - {id: color-shift-ink, side: front, at: [0.87, 0.1]}
@@ -102,12 +109,12 @@ series:
           1970s, and gives collectors a theme of its own.
       - id: bd-mujib-500
         value: 500
-        words: [FIVE HUNDRED TAKA]
+        words: [FIVE HUNDRED TAKA, পাঁচশত টাকা]
         pick: '58'
         size: [152, 65]
         estimates: {UNC: 8}
         front: {subject: Sheikh Mujibur Rahman, colors: [green, teal]}
-        back: {subject: Farming beside a river}
+        back: {subject: Farming beside a river, text: [বাংলাদেশের কৃষি]}
         features:
           - {id: raised-print}
           - {id: color-shift-ink, side: front, at: [0.87, 0.1]}
@@ -115,12 +122,12 @@ series:
           that crisp examples usually come straight from a bank.
       - id: bd-mujib-1000
         value: 1000
-        words: [ONE THOUSAND TAKA]
+        words: [ONE THOUSAND TAKA, এক হাজার টাকা]
         pick: '59'
         size: [160, 70]
         estimates: {UNC: 14}
         front: {subject: Sheikh Mujibur Rahman, colors: [purple, yellow, gray]}
-        back: {subject: The National Parliament House}
+        back: {subject: The National Parliament House, text: [জাতীয় সংসদ ভবন]}
         features:
           - {id: raised-print}
           - {id: color-shift-ink, side: front, at: [0.87, 0.1]}
@@ -129,7 +136,7 @@ series:
           value, and the one that forgers copy most.
       - id: bd-mujib-200
         value: 200
-        words: [TWO HUNDRED TAKA]
+        words: [TWO HUNDRED TAKA, দুইশত টাকা]
         years: [2020, 2024]
         size: [146, 63]
         estimates: {UNC: 4}
@@ -148,6 +155,7 @@ series:
     tender: current
     material: paper
     rarity: common
+    front: {text: [বাংলাদেশ ব্যাংক, দিতে বাধ্য থাকিবে, গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের, দায়িত্বে প্রবর্তিত]}
     back: {text: [BANGLADESH BANK]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -161,26 +169,24 @@ series:
     types:
       - id: bd-monuments-5
         value: 5
-        words: [FIVE TAKA]
+        words: [FIVE TAKA, পাঁচ টাকা]
         years: [1978, 2009]
         size: [119, 64]
         pick: '25'
         estimates: {VF: 0.5, UNC: 1}
         front:
           subject: The mihrab of the Kusumba Mosque
-          numerals:
-            - [0.05, 0.07, 0.05, 0.13]
-            - [0.89, 0.07, 0.06, 0.13]
-            - [0.05, 0.77, 0.05, 0.13]
-            - [0.89, 0.77, 0.05, 0.13]
+          numerals: [[0.05, 0.07, 0.05, 0.13], [0.89, 0.07, 0.06, 0.13], [0.05, 0.77, 0.05, 0.13], [0.89, 0.77, 0.05, 0.13]]
           name_at: [[0.34, 0.04, 0.32, 0.1]]
           colors: [brown]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.38, 0.22, 0.24, 0.12]]
         back:
           subject: A riverside factory
           numerals: [top-left, top-right, bottom-left, bottom-right]
           words_at: [bottom-right]
           name_at: [top]
-        serial: {masks: ['#######'], copies: 2, regions: [[0.11, 0.19, 0.26, 0.09], [0.6, 0.73, 0.26, 0.09]]}
+        serial: {masks: ['#######', '######'], copies: 2, regions: [[0.11, 0.19, 0.26, 0.09], [0.6, 0.73, 0.26, 0.09]]}
         features:
           - id: watermark
             side: front
@@ -191,7 +197,7 @@ series:
           thirty years, first undated and later with a year, and is very cheap.
       - id: bd-monuments-10
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [1982, 1996]
         calendar: none
         pick: '26'
@@ -201,6 +207,8 @@ series:
           numerals: [[0.13, 0.05, 0.17, 0.21], [0.9, 0.17, 0.06, 0.14], [0.9, 0.78, 0.06, 0.14]]
           name_at: [[0.3, 0.05, 0.33, 0.11]]
           colors: [purple, red]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর, 'আতিয়া জামে মসজিদ, টাঙ্গাইল']
+          words_at: [[0.34, 0.37, 0.18, 0.1]]
         back: {subject: The spillway of the Kaptai Dam, numerals: [top, top-right, bottom-right], name_at: [bottom]}
         serial: {masks: ['#######'], copies: 2, regions: [[0.76, 0.07, 0.2, 0.08], [0.13, 0.79, 0.19, 0.08]]}
         features:
@@ -213,7 +221,7 @@ series:
           hills, is the country's only large hydroelectric dam.
       - id: bd-monuments-10-2002
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [2002, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
@@ -225,6 +233,8 @@ series:
           numerals: [[0.03, 0.02, 0.11, 0.2], [0.82, 0.74, 0.12, 0.17]]
           name_at: [[0.44, 0.03, 0.29, 0.11]]
           colors: [pink, red]
+          text: [চাহিবামাত্র ইহার বাহককে, গভর্নর]
+          words_at: [[0.42, 0.35, 0.16, 0.1]]
         back:
           subject: The National Parliament and the Martyrs' Memorial
           numerals: [top-left, bottom-right]
@@ -236,19 +246,17 @@ series:
           where a portrait had been. Small changes of thread make several varieties.
       - id: bd-monuments-20
         value: 20
-        words: [TWENTY TAKA]
+        words: [TWENTY TAKA, বিশ টাকা]
         years: [1979, 2011]
         pick: '27'
         estimates: {VF: 0.7, UNC: 2}
         front:
           subject: The Choto Sona Mosque
-          numerals:
-            - [0.04, 0.1, 0.08, 0.14]
-            - [0.88, 0.1, 0.08, 0.14]
-            - [0.04, 0.74, 0.08, 0.14]
-            - [0.88, 0.74, 0.08, 0.14]
+          numerals: [[0.04, 0.1, 0.08, 0.14], [0.88, 0.1, 0.08, 0.14], [0.04, 0.74, 0.08, 0.14], [0.88, 0.74, 0.08, 0.14]]
           name_at: [[0.36, 0.05, 0.29, 0.11]]
           colors: [olive, green, yellow]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.4, 0.29, 0.2, 0.12]]
         back:
           subject: Workers washing jute
           numerals: [top-left, top-right, bottom-left, bottom-right]
@@ -264,20 +272,18 @@ series:
           long the country's chief export.
       - id: bd-monuments-50
         value: 50
-        words: [FIFTY TAKA]
+        words: [FIFTY TAKA, পঞ্চাশ টাকা]
         years: [1999, 2010]
         printer: security-printing-bangladesh
         pick: '41'
         estimates: {VF: 1, UNC: 3}
         front:
           subject: The National Parliament
-          numerals:
-            - [0.04, 0.07, 0.08, 0.13]
-            - [0.87, 0.07, 0.08, 0.13]
-            - [0.16, 0.84, 0.09, 0.13]
-            - [0.76, 0.84, 0.08, 0.13]
+          numerals: [[0.04, 0.07, 0.08, 0.13], [0.87, 0.07, 0.08, 0.13], [0.16, 0.84, 0.09, 0.13], [0.76, 0.84, 0.08, 0.13]]
           name_at: [[0.43, 0.05, 0.32, 0.1]]
-          colors: [brown, orange]
+          colors: [yellow, blue, brown]
+          text: [চাহিবামাত্র ইহার বাহককে, গভর্নর, জাতীয় সংসদ ভবন]
+          words_at: [[0.47, 0.24, 0.23, 0.11]]
         back: {subject: The Bagha Mosque in Rajshahi}
         serial: {masks: ['#######'], copies: 2, regions: [[0.17, 0.17, 0.24, 0.09], [0.63, 0.68, 0.24, 0.09]]}
         history: >-
@@ -285,29 +291,48 @@ series:
           centuries between them. The note was reduced in size during its run.
       - id: bd-monuments-100
         value: 100
-        words: [ONE HUNDRED TAKA]
+        words: [ONE HUNDRED TAKA, এক শত টাকা]
         years: [1977, 2000]
         calendar: none
         pick: '31'
         estimates: {VF: 1.5, UNC: 6}
         front:
           subject: The Star Mosque in Dhaka
-          numerals:
-            - [0.04, 0.14, 0.08, 0.11]
-            - [0.89, 0.12, 0.09, 0.11]
-            - [0.04, 0.79, 0.08, 0.11]
-            - [0.89, 0.79, 0.09, 0.11]
+          numerals: [[0.04, 0.14, 0.08, 0.11], [0.89, 0.12, 0.09, 0.11], [0.04, 0.79, 0.08, 0.11], [0.89, 0.79, 0.09, 0.11]]
           name_at: [[0.34, 0.08, 0.33, 0.12]]
           colors: [blue, purple, brown]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.38, 0.29, 0.23, 0.11]]
         back: {subject: A gate of Lalbagh Fort}
         serial: {masks: ['#######'], copies: 2, regions: [[0.15, 0.29, 0.2, 0.08], [0.65, 0.76, 0.2, 0.09]]}
         history: >-
           The Mughal fort at Lalbagh was begun in 1678 and never finished. This large note served for two decades, and
           is collected by the signatures of successive governors.
+      - id: bd-monuments-100-mujib
+        value: 100
+        words: [ONE HUNDRED TAKA, একশত টাকা]
+        years: [2001, 2001]
+        calendar: gregorian
+        printer: security-printing-bangladesh
+        pick: '37'
+        estimates: {VF: 2, UNC: 7}
+        front:
+          subject: Sheikh Mujibur Rahman and the Sixty Dome Mosque
+          numerals: [[0.11, 0.08, 0.14, 0.14], [0.11, 0.83, 0.13, 0.13]]
+          name_at: [[0.7, 0.05, 0.25, 0.1]]
+          colors: [blue]
+          text: [চাহিবামাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.7, 0.26, 0.23, 0.11]]
+        back: {subject: The Jamuna Bridge, numerals: [top-left, bottom-right], words_at: [bottom], name_at: [top-right]}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.07, 0.26, 0.22, 0.09], [0.7, 0.84, 0.23, 0.09]]}
+        history: >-
+          Sheikh Mujibur Rahman, the country's founding leader, appears beside the Sixty Dome Mosque at Bagerhat. After the
+          government changed in 2001, the National Martyrs' Memorial took the portrait's place in the same design, so this version
+          was printed only briefly.
       - id: bd-monuments-100-2001
         value: 100
-        words: [ONE HUNDRED TAKA]
-        years: [2001, 2010]
+        words: [ONE HUNDRED TAKA, একশত টাকা]
+        years: [2002, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
         size: [140, 62]
@@ -318,15 +343,38 @@ series:
           numerals: [[0.11, 0.08, 0.14, 0.14], [0.11, 0.83, 0.13, 0.13]]
           name_at: [[0.7, 0.05, 0.25, 0.1]]
           colors: [blue]
+          text: [চাহিবামাত্র ইহার বাহককে, গভর্নর]
+          words_at: [[0.7, 0.26, 0.23, 0.11]]
         back: {subject: The Jamuna Bridge, numerals: [top-left, bottom-right], words_at: [bottom], name_at: [top-right]}
         serial: {masks: ['#######'], copies: 2, regions: [[0.07, 0.26, 0.22, 0.09], [0.7, 0.84, 0.23, 0.09]]}
         history: >-
           The bridge over the Jamuna, almost five kilometers long, joined the east and northwest of the country in 1998.
           Portrait and mosque versions of the front followed changes of government.
+      - id: bd-monuments-500-mujib
+        value: 500
+        words: [FIVE HUNDRED TAKA, পাঁচশত টাকা]
+        years: [2000, 2000]
+        calendar: gregorian
+        printer: security-printing-bangladesh
+        pick: '38'
+        estimates: {VF: 8, UNC: 22}
+        front:
+          subject: Sheikh Mujibur Rahman and the Sat Gambuj Mosque
+          numerals: [[0.05, 0.07, 0.15, 0.15], [0.87, 0.83, 0.11, 0.12]]
+          name_at: [[0.31, 0.05, 0.31, 0.14]]
+          colors: [purple, pink, orange]
+          text: [চাহিবামাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.32, 0.3, 0.28, 0.13]]
+        back: {subject: The Supreme Court in Dhaka, numerals: [top-right, bottom-left], name_at: [bottom]}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.28, 0.21, 0.08], [0.63, 0.85, 0.21, 0.08]]}
+        history: >-
+          Sheikh Mujibur Rahman appears beside the Sat Gambuj Mosque, built in Dhaka under the Mughals. The design was kept after
+          the government changed in 2001, but with the National Martyrs' Memorial in place of the portrait, so this version was
+          short-lived.
       - id: bd-monuments-500
         value: 500
-        words: [FIVE HUNDRED TAKA]
-        years: [2000, 2010]
+        words: [FIVE HUNDRED TAKA, পাঁচশত টাকা]
+        years: [2002, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
         size: [152, 65]
@@ -337,6 +385,8 @@ series:
           numerals: [[0.05, 0.07, 0.15, 0.15], [0.87, 0.83, 0.11, 0.12]]
           name_at: [[0.31, 0.05, 0.31, 0.14]]
           colors: [purple, pink, orange]
+          text: [চাহিবামাত্র ইহার বাহককে, গভর্নর]
+          words_at: [[0.32, 0.31, 0.28, 0.13]]
         back: {subject: The Supreme Court in Dhaka, numerals: [top-right, bottom-left], name_at: [bottom]}
         serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.28, 0.21, 0.08], [0.63, 0.85, 0.21, 0.08]]}
         history: >-
@@ -344,7 +394,7 @@ series:
           until 2008, so few people could afford to keep one unused.
       - id: bd-monuments-1000
         value: 1000
-        words: [ONE THOUSAND TAKA]
+        words: [ONE THOUSAND TAKA, এক হাজার টাকা]
         years: [2008, 2010]
         calendar: gregorian
         printer: security-printing-bangladesh
@@ -356,6 +406,8 @@ series:
           numerals: [[0.19, 0.05, 0.16, 0.14], [0.75, 0.05, 0.19, 0.14], [0.75, 0.79, 0.18, 0.15]]
           name_at: [[0.39, 0.05, 0.34, 0.13]]
           colors: [pink, red]
+          text: [চাহিবামাত্র ইহার বাহককে, গভর্নর, শহীদ মিনার]
+          words_at: [[0.44, 0.27, 0.28, 0.11]]
         back: {subject: 'Curzon Hall, University of Dhaka'}
         serial: {masks: ['#######'], copies: 2, regions: [[0.75, 0.2, 0.2, 0.08], [0.17, 0.84, 0.2, 0.08]]}
         history: >-
@@ -363,20 +415,18 @@ series:
           It was printed for only three years before the portrait series.
       - id: bd-monuments-10-1978
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [1978, 1982]
         calendar: none
         pick: '21'
         estimates: {F: 1, XF: 3, UNC: 8}
         front:
           subject: The Atia Mosque in Tangail
-          numerals:
-            - [0.04, 0.07, 0.06, 0.13]
-            - [0.9, 0.07, 0.07, 0.13]
-            - [0.04, 0.81, 0.06, 0.13]
-            - [0.9, 0.81, 0.07, 0.13]
+          numerals: [[0.04, 0.07, 0.06, 0.13], [0.9, 0.07, 0.07, 0.13], [0.04, 0.81, 0.06, 0.13], [0.9, 0.81, 0.07, 0.13]]
           name_at: [[0.34, 0.05, 0.31, 0.09]]
           colors: [red, purple]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.4, 0.22, 0.19, 0.1]]
         back: {subject: The rice harvest}
         serial: {masks: ['#######', '######'], copies: 2, regions: [[0.15, 0.18, 0.22, 0.11], [0.64, 0.71, 0.22, 0.11]]}
         history: >-
@@ -384,7 +434,7 @@ series:
           back gave way to the Kaptai Dam.
       - id: bd-monuments-10-1997
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [1997, 2000]
         calendar: none
         printer: security-printing-bangladesh
@@ -395,6 +445,8 @@ series:
           numerals: [[0.07, 0.09, 0.09, 0.14], [0.06, 0.77, 0.08, 0.14], [0.83, 0.77, 0.1, 0.14]]
           name_at: [[0.28, 0.07, 0.34, 0.11]]
           colors: [teal, pink, yellow]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.38, 0.3, 0.18, 0.1]]
         back: {subject: The mosque of Lalbagh Fort}
         serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.1, 0.23, 0.08], [0.19, 0.77, 0.23, 0.08]]}
         history: >-
@@ -402,7 +454,7 @@ series:
           1996. The next government removed it again.
       - id: bd-monuments-50-1979
         value: 50
-        words: [FIFTY TAKA]
+        words: [FIFTY TAKA, পঞ্চাশ টাকা]
         years: [1979, 1987]
         calendar: none
         printer: de-la-rue
@@ -411,13 +463,11 @@ series:
         estimates: {F: 3, XF: 9, UNC: 22}
         front:
           subject: The Sat Gambuj Mosque in Dhaka
-          numerals:
-            - [0.04, 0.08, 0.07, 0.16]
-            - [0.89, 0.08, 0.07, 0.16]
-            - [0.04, 0.77, 0.07, 0.16]
-            - [0.89, 0.77, 0.07, 0.16]
+          numerals: [[0.04, 0.08, 0.07, 0.16], [0.89, 0.08, 0.07, 0.16], [0.04, 0.77, 0.07, 0.16], [0.89, 0.77, 0.07, 0.16]]
           name_at: [[0.36, 0.07, 0.29, 0.1]]
           colors: [orange]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.36, 0.31, 0.23, 0.11]]
         back: {subject: Women picking tea}
         serial: {masks: ['#######'], copies: 2, regions: [[0.15, 0.21, 0.19, 0.08], [0.63, 0.78, 0.18, 0.08]]}
         history: >-
@@ -425,7 +475,7 @@ series:
           Heavy use has left few clean examples.
       - id: bd-monuments-50-1987
         value: 50
-        words: [FIFTY TAKA]
+        words: [FIFTY TAKA, পঞ্চাশ টাকা]
         years: [1987, 1999]
         calendar: none
         pick: '28'
@@ -435,6 +485,8 @@ series:
           numerals: [[0.03, 0.09, 0.08, 0.15], [0.88, 0.1, 0.08, 0.15], [0.87, 0.79, 0.08, 0.15]]
           name_at: [[0.17, 0.07, 0.28, 0.1]]
           colors: [pink, red, blue]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর, 'জাতীয় স্মৃতিসৌধ, সাভার']
+          words_at: [[0.18, 0.21, 0.25, 0.12]]
         back: {subject: The National Parliament}
         serial: {masks: ['#######'], copies: 2, regions: [[0.63, 0.19, 0.21, 0.09], [0.14, 0.73, 0.21, 0.09]]}
         history: >-
@@ -442,7 +494,7 @@ series:
           had been finished only five years earlier.
       - id: bd-monuments-500-1982
         value: 500
-        words: [FIVE HUNDRED TAKA]
+        words: [FIVE HUNDRED TAKA, পাঁচ শত টাকা]
         years: [1982, 1998]
         calendar: none
         pick: '30'
@@ -452,6 +504,8 @@ series:
           numerals: [[0.03, 0.08, 0.14, 0.14], [0.81, 0.09, 0.16, 0.12], [0.84, 0.8, 0.12, 0.12]]
           name_at: [[0.34, 0.06, 0.31, 0.11]]
           colors: [gray, blue, purple]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর]
+          words_at: [[0.38, 0.29, 0.23, 0.12]]
         back: {subject: The Supreme Court in Dhaka}
         serial: {masks: ['#######', '######'], copies: 2, regions: [[0.1, 0.29, 0.17, 0.09], [0.52, 0.79, 0.18, 0.09]]}
         history: >-
@@ -459,7 +513,7 @@ series:
           its mosaic of broken china.
       - id: bd-monuments-500-1998
         value: 500
-        words: [FIVE HUNDRED TAKA]
+        words: [FIVE HUNDRED TAKA, পাঁচ শত টাকা]
         years: [1998, 2000]
         calendar: none
         pick: '34'
@@ -469,6 +523,8 @@ series:
           numerals: [[0.05, 0.07, 0.14, 0.14], [0.81, 0.07, 0.14, 0.14], [0.84, 0.79, 0.12, 0.13]]
           name_at: [[0.3, 0.04, 0.3, 0.12]]
           colors: [brown, blue, orange]
+          text: [চাহিবা মাত্র ইহার বাহককে, গভর্ণর, 'জাতীয় স্মৃতি সৌধ, সাভার']
+          words_at: [[0.33, 0.26, 0.24, 0.12]]
         back: {subject: The Supreme Court in Dhaka}
         serial: {masks: ['#######'], copies: 2, regions: [[0.71, 0.25, 0.19, 0.08], [0.23, 0.75, 0.18, 0.08]]}
         history: >-
@@ -479,6 +535,8 @@ series:
     years: [2000, 2000]
     tender: current
     rarity: common
+    front:
+      text: [বাংলাদেশ ব্যাংক, চাহিবামাত্র ইহার বাহককে, দিতে বাধ্য থাকিবে, গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের, দায়িত্বে প্রবর্তিত]
     back: {text: [BANGLADESH BANK]}
     features:
       - {id: clear-window}
@@ -491,7 +549,7 @@ series:
     types:
       - id: bd-polymer-10
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [2000, 2000]
         calendar: gregorian
         printer: note-printing-australia
@@ -505,6 +563,7 @@ series:
           numerals: [[0.02, 0.04, 0.14, 0.27], [0.83, 0.76, 0.13, 0.19]]
           name_at: [[0.37, 0.03, 0.33, 0.12]]
           colors: [pink, red]
+          words_at: [[0.44, 0.36, 0.19, 0.1]]
         back: {subject: The National Parliament}
         serial: {masks: ['#######'], regions: [[0.72, 0.09, 0.25, 0.09], [0.02, 0.82, 0.25, 0.09]], copies: 2}
         history: >-
@@ -519,6 +578,7 @@ series:
     printer: security-printing-bangladesh
     material: paper
     rarity: common
+    front: {text: [বাংলাদেশ ব্যাংক]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -530,7 +590,7 @@ series:
     types:
       - id: bd-commemorative-40
         value: 40
-        words: [FORTY TAKA]
+        words: [FORTY TAKA, চল্লিশ টাকা]
         pick: '60'
         years: [2011, 2011]
         size: [122, 60]
@@ -541,7 +601,7 @@ series:
           Bahini, the force that fought the Pakistani army.
       - id: bd-commemorative-60
         value: 60
-        words: [SIXTY TAKA]
+        words: [SIXTY TAKA, ষাট টাকা]
         pick: '61'
         years: [2012, 2012]
         size: [130, 60]
@@ -552,7 +612,7 @@ series:
           dead. The date is now International Mother Language Day.
       - id: bd-commemorative-25
         value: 25
-        words: [TWENTY FIVE TAKA]
+        words: [TWENTY FIVE TAKA, পঁচিশ টাকা]
         pick: '62'
         years: [2013, 2013]
         size: [123, 60]
@@ -570,6 +630,14 @@ series:
     printer: security-printing-bangladesh
     material: paper
     rarity: common
+    front:
+      text:
+        - বাংলাদেশ ব্যাংক
+        - চাহিবামাত্র ইহার বাহককে
+        - দিতে বাধ্য থাকিবে
+        - গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের
+        - দায়িত্বে প্রবর্তিত
+        - গভর্নর
     back: {text: [BANGLADESH BANK]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -585,7 +653,7 @@ series:
     types:
       - id: bd-2025-20
         value: 20
-        words: [TWENTY TAKA]
+        words: [TWENTY TAKA, বিশ টাকা]
         size: [127, 60]
         estimates: {UNC: 1}
         front:
@@ -600,7 +668,7 @@ series:
           monasteries of ancient Bengal. First printings were snapped up as Eid gifts.
       - id: bd-2025-50
         value: 50
-        words: [FIFTY TAKA]
+        words: [FIFTY TAKA, পঞ্চাশ টাকা]
         size: [130, 60]
         estimates: {UNC: 1.5}
         front:
@@ -615,7 +683,7 @@ series:
           to free a cart from the mud.
       - id: bd-2025-100
         value: 100
-        words: [ONE HUNDRED TAKA]
+        words: [ONE HUNDRED TAKA, একশত টাকা]
         size: [140, 62]
         estimates: {UNC: 2.5}
         front:
@@ -630,7 +698,7 @@ series:
           earth. It followed the first three values in August 2025.
       - id: bd-2025-500
         value: 500
-        words: [FIVE HUNDRED TAKA]
+        words: [FIVE HUNDRED TAKA, পাঁচশত টাকা]
         size: [152, 65]
         estimates: {UNC: 8}
         front:
@@ -648,7 +716,7 @@ series:
           Issued in December 2025, the note is saved mostly for its first date.
       - id: bd-2025-1000
         value: 1000
-        words: [ONE THOUSAND TAKA]
+        words: [ONE THOUSAND TAKA, এক হাজার টাকা]
         size: [160, 70]
         estimates: {UNC: 14}
         front:
@@ -671,7 +739,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {subject: Sheikh Mujibur Rahman}
+    front: {subject: Sheikh Mujibur Rahman, text: [বাংলাদেশ ব্যাংক, চাহিবা মাত্র ইহার বাহককে, দিতে বাধ্য থাকিবে, গভর্ণর]}
     back: {text: [BANGLADESH BANK]}
     features:
       - {id: guilloche}
@@ -685,7 +753,7 @@ series:
     types:
       - id: bd-1972-5-map
         value: 5
-        words: [FIVE TAKA]
+        words: [FIVE TAKA, পাঁচ টাকা]
         years: [1972, 1972]
         printer: india-security-press
         rarity: scarce
@@ -693,17 +761,18 @@ series:
         estimates: {F: 10, XF: 35, UNC: 90}
         front:
           subject: Sheikh Mujibur Rahman and a map
-          text: [FIVE TAKA]
+          text: [FIVE TAKA, বাংলাদেশ সরকারের দায়িত্বে প্রবর্তিত]
           numerals: [[0.12, 0.12, 0.06, 0.15], [0.82, 0.12, 0.05, 0.15]]
           name_at: [[0.29, 0.14, 0.42, 0.12]]
           colors: [purple]
+          words_at: [[0.31, 0.33, 0.14, 0.08], [0.08, 0.81, 0.19, 0.09], [0.73, 0.81, 0.19, 0.08]]
         serial: {masks: ['######'], regions: [[0.34, 0.67, 0.31, 0.12]], copies: 1}
         history: >-
           The map five belongs to the very first issue of the new state. It was called in during 1973, and most
           survivors are well worn.
       - id: bd-1972-10-map
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [1972, 1972]
         printer: india-security-press
         rarity: scarce
@@ -711,17 +780,18 @@ series:
         estimates: {F: 15, XF: 50, UNC: 130}
         front:
           subject: Sheikh Mujibur Rahman and a map
-          text: [TEN TAKA]
+          text: [TEN TAKA, বাংলাদেশ সরকারের দায়িত্বে প্রবর্তিত]
           numerals: [[0.88, 0.1, 0.06, 0.13], [0.05, 0.78, 0.08, 0.12]]
           name_at: [[0.47, 0.15, 0.37, 0.11]]
           colors: [purple, blue, orange]
+          words_at: [[0.31, 0.37, 0.12, 0.08], [0.16, 0.75, 0.44, 0.11]]
         serial: {masks: ['######'], regions: [[0.07, 0.13, 0.27, 0.12], [0.66, 0.78, 0.27, 0.12]], copies: 2}
         history: >-
           Printed at Nashik on plain designs that could be prepared quickly, the map ten circulated for about a year
           before engraved notes took its place.
       - id: bd-1972-100-map
         value: 100
-        words: [ONE HUNDRED TAKA]
+        words: [ONE HUNDRED TAKA, এক শত টাকা]
         years: [1972, 1972]
         printer: india-security-press
         rarity: scarce
@@ -729,28 +799,27 @@ series:
         estimates: {F: 30, XF: 100, UNC: 260}
         front:
           subject: Sheikh Mujibur Rahman and a map
-          text: [ONE HUNDRED TAKA]
+          text: [ONE HUNDRED TAKA, বাংলাদেশ সরকারের দায়িত্বে প্রবর্তিত]
           numerals: [[0.04, 0.08, 0.11, 0.14], [0.86, 0.08, 0.09, 0.14]]
           name_at: [[0.18, 0.09, 0.38, 0.12]]
           colors: [green]
+          words_at: [[0.37, 0.29, 0.23, 0.09], [0.31, 0.82, 0.64, 0.09]]
         serial: {masks: ['######'], regions: [[0.58, 0.09, 0.24, 0.11], [0.04, 0.83, 0.24, 0.11]], copies: 2}
         history: >-
           The first hundred taka note was issued on 4 March 1972, the day that the currency was born. It is the hardest
           of the map notes to find.
       - id: bd-1972-5
         value: 5
-        words: [FIVE TAKA]
+        words: [FIVE TAKA, পাঁচ টাকা]
         printer: de-la-rue
         pick: '10'
         estimates: {F: 3, XF: 10, UNC: 25}
         front:
-          numerals:
-            - [0.06, 0.1, 0.05, 0.11]
-            - [0.87, 0.1, 0.05, 0.11]
-            - [0.06, 0.75, 0.06, 0.14]
-            - [0.87, 0.75, 0.06, 0.14]
+          numerals: [[0.06, 0.1, 0.05, 0.11], [0.87, 0.1, 0.05, 0.11], [0.06, 0.75, 0.06, 0.14], [0.87, 0.75, 0.06, 0.14]]
           name_at: [[0.31, 0.04, 0.35, 0.1]]
           colors: [red]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের, দায়িত্বে প্রবর্তিত]
+          words_at: [[0.38, 0.22, 0.22, 0.12]]
         back: {subject: Water lilies}
         serial: {masks: ['#######'], regions: [[0.61, 0.22, 0.24, 0.09], [0.15, 0.72, 0.23, 0.09]], copies: 2}
         history: >-
@@ -758,18 +827,16 @@ series:
           riverside factory in its place.
       - id: bd-1972-10
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         printer: de-la-rue
         pick: '11'
         estimates: {F: 4, XF: 14, UNC: 35}
         front:
-          numerals:
-            - [0.06, 0.13, 0.07, 0.11]
-            - [0.87, 0.13, 0.07, 0.11]
-            - [0.05, 0.82, 0.06, 0.11]
-            - [0.88, 0.82, 0.07, 0.11]
+          numerals: [[0.06, 0.13, 0.07, 0.11], [0.87, 0.13, 0.07, 0.11], [0.05, 0.82, 0.06, 0.11], [0.88, 0.82, 0.07, 0.11]]
           name_at: [[0.31, 0.05, 0.38, 0.12]]
           colors: [green, gray]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের, দায়িত্বে প্রবর্তিত]
+          words_at: [[0.4, 0.29, 0.19, 0.12]]
         back: {subject: A rural landscape}
         serial: {masks: ['#######'], regions: [[0.62, 0.2, 0.2, 0.09], [0.13, 0.73, 0.21, 0.09]], copies: 2}
         history: >-
@@ -777,19 +844,17 @@ series:
           shows the rice harvest.
       - id: bd-1972-100
         value: 100
-        words: [ONE HUNDRED TAKA]
+        words: [ONE HUNDRED TAKA, এক শত টাকা]
         printer: de-la-rue
         rarity: scarce
         pick: '12'
         estimates: {F: 15, XF: 45, UNC: 120}
         front:
-          numerals:
-            - [0.04, 0.16, 0.09, 0.12]
-            - [0.87, 0.16, 0.09, 0.12]
-            - [0.04, 0.81, 0.09, 0.11]
-            - [0.87, 0.81, 0.09, 0.11]
+          numerals: [[0.04, 0.16, 0.09, 0.12], [0.87, 0.16, 0.09, 0.12], [0.04, 0.81, 0.09, 0.11], [0.87, 0.81, 0.09, 0.11]]
           name_at: [[0.34, 0.06, 0.32, 0.13]]
           colors: [brown]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের, দায়িত্বে প্রবর্তিত]
+          words_at: [[0.38, 0.27, 0.23, 0.11]]
         back: {subject: A river scene}
         serial: {masks: ['@#######'], regions: [[0.65, 0.19, 0.19, 0.09], [0.17, 0.76, 0.18, 0.08]], copies: 2}
         history: >-
@@ -797,19 +862,17 @@ series:
           cancelled in April 1975 to curb hoarding.
       - id: bd-1972-5-factory
         value: 5
-        words: [FIVE TAKA]
+        words: [FIVE TAKA, পাঁচ টাকা]
         years: [1973, 1975]
         printer: bradbury-wilkinson
         pick: '13'
         estimates: {F: 2, XF: 7, UNC: 18}
         front:
-          numerals:
-            - [0.06, 0.07, 0.05, 0.13]
-            - [0.9, 0.07, 0.05, 0.13]
-            - [0.06, 0.77, 0.05, 0.13]
-            - [0.9, 0.77, 0.05, 0.13]
+          numerals: [[0.06, 0.07, 0.05, 0.13], [0.9, 0.07, 0.05, 0.13], [0.06, 0.77, 0.05, 0.13], [0.9, 0.77, 0.05, 0.13]]
           name_at: [[0.33, 0.04, 0.33, 0.1]]
           colors: [red]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের, দায়িত্বে প্রবর্তিত]
+          words_at: [[0.38, 0.23, 0.23, 0.12]]
         back: {subject: A riverside factory}
         serial: {masks: ['######'], regions: [[0.13, 0.17, 0.24, 0.12], [0.6, 0.7, 0.26, 0.12]], copies: 2}
         history: >-
@@ -817,19 +880,17 @@ series:
           note for more than thirty years.
       - id: bd-1972-10-harvest
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [1973, 1975]
         printer: bradbury-wilkinson
         pick: '14'
         estimates: {F: 3, XF: 10, UNC: 28}
         front:
-          numerals:
-            - [0.03, 0.04, 0.06, 0.13]
-            - [0.89, 0.04, 0.07, 0.13]
-            - [0.03, 0.78, 0.06, 0.13]
-            - [0.89, 0.78, 0.07, 0.13]
+          numerals: [[0.03, 0.04, 0.06, 0.13], [0.89, 0.04, 0.07, 0.13], [0.03, 0.78, 0.06, 0.13], [0.89, 0.78, 0.07, 0.13]]
           name_at: [[0.34, 0.03, 0.31, 0.08]]
           colors: [green]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের, দায়িত্বে প্রবর্তিত]
+          words_at: [[0.4, 0.19, 0.19, 0.11]]
         back: {subject: The rice harvest}
         serial: {masks: ['######'], regions: [[0.16, 0.16, 0.22, 0.11], [0.62, 0.71, 0.22, 0.11]], copies: 2}
         history: >-
@@ -842,7 +903,15 @@ series:
     tender: current
     material: paper
     rarity: common
-    front: {subject: The Star Mosque in Dhaka}
+    front:
+      subject: The Star Mosque in Dhaka
+      text:
+        - বাংলাদেশ ব্যাংক
+        - চাহিবা মাত্র ইহার বাহককে
+        - দিতে বাধ্য থাকিবে
+        - গণপ্রজাতন্ত্রী বাংলাদেশ সরকারের
+        - দায়িত্বে প্রবর্তিত
+        - গভর্ণর
     back: {text: [BANGLADESH BANK]}
     features:
       - {id: watermark}
@@ -855,18 +924,15 @@ series:
     types:
       - id: bd-1976-5
         value: 5
-        words: [FIVE TAKA]
+        words: [FIVE TAKA, পাঁচ টাকা]
         years: [1977, 1978]
         pick: '15'
         estimates: {F: 2, XF: 6, UNC: 15}
         front:
-          numerals:
-            - [0.05, 0.08, 0.05, 0.13]
-            - [0.89, 0.08, 0.05, 0.13]
-            - [0.05, 0.78, 0.05, 0.13]
-            - [0.88, 0.78, 0.05, 0.13]
+          numerals: [[0.05, 0.08, 0.05, 0.13], [0.89, 0.08, 0.05, 0.13], [0.05, 0.78, 0.05, 0.13], [0.88, 0.78, 0.05, 0.13]]
           name_at: [[0.34, 0.05, 0.32, 0.1]]
           colors: [brown]
+          words_at: [[0.38, 0.24, 0.23, 0.12]]
         back: {subject: A riverside factory}
         serial: {masks: ['######'], regions: [[0.11, 0.19, 0.26, 0.12], [0.6, 0.72, 0.26, 0.12]], copies: 2}
         history: >-
@@ -874,18 +940,15 @@ series:
           The back did not change.
       - id: bd-1976-10
         value: 10
-        words: [TEN TAKA]
+        words: [TEN TAKA, দশ টাকা]
         years: [1977, 1978]
         pick: '16'
         estimates: {F: 3, XF: 10, UNC: 25}
         front:
-          numerals:
-            - [0.04, 0.06, 0.06, 0.13]
-            - [0.9, 0.06, 0.07, 0.13]
-            - [0.04, 0.81, 0.06, 0.13]
-            - [0.9, 0.81, 0.07, 0.13]
+          numerals: [[0.04, 0.06, 0.06, 0.13], [0.9, 0.06, 0.07, 0.13], [0.04, 0.81, 0.06, 0.13], [0.9, 0.81, 0.07, 0.13]]
           name_at: [[0.35, 0.04, 0.31, 0.09]]
           colors: [red, purple]
+          words_at: [[0.41, 0.22, 0.19, 0.1]]
         back: {subject: The rice harvest}
         serial: {masks: ['######'], regions: [[0.16, 0.18, 0.22, 0.11], [0.63, 0.73, 0.22, 0.11]], copies: 2}
         history: >-
@@ -893,17 +956,14 @@ series:
           scarcer than the Atia Mosque notes that followed.
       - id: bd-1976-50
         value: 50
-        words: [FIFTY TAKA]
+        words: [FIFTY TAKA, পঞ্চাশ টাকা]
         pick: '17'
         estimates: {F: 8, XF: 25, UNC: 65}
         front:
-          numerals:
-            - [0.03, 0.07, 0.08, 0.16]
-            - [0.89, 0.07, 0.08, 0.16]
-            - [0.03, 0.76, 0.08, 0.16]
-            - [0.89, 0.76, 0.08, 0.16]
+          numerals: [[0.03, 0.07, 0.08, 0.16], [0.89, 0.07, 0.08, 0.16], [0.03, 0.76, 0.08, 0.16], [0.89, 0.76, 0.08, 0.16]]
           name_at: [[0.36, 0.06, 0.28, 0.1]]
           colors: [orange]
+          words_at: [[0.36, 0.31, 0.23, 0.11]]
         back: {subject: Women picking tea}
         serial: {masks: ['######'], regions: [[0.15, 0.19, 0.2, 0.11], [0.63, 0.74, 0.2, 0.1]], copies: 2}
         history: >-
@@ -911,18 +971,15 @@ series:
           exports other than jute.
       - id: bd-1976-100
         value: 100
-        words: [ONE HUNDRED TAKA]
+        words: [ONE HUNDRED TAKA, এক শত টাকা]
         rarity: scarce
         pick: '18'
         estimates: {F: 12, XF: 35, UNC: 90}
         front:
-          numerals:
-            - [0.04, 0.16, 0.09, 0.12]
-            - [0.87, 0.16, 0.09, 0.12]
-            - [0.04, 0.81, 0.09, 0.11]
-            - [0.87, 0.81, 0.09, 0.11]
+          numerals: [[0.04, 0.16, 0.09, 0.12], [0.87, 0.16, 0.09, 0.12], [0.04, 0.81, 0.09, 0.11], [0.87, 0.81, 0.09, 0.11]]
           name_at: [[0.34, 0.06, 0.32, 0.13]]
           colors: [blue, purple]
+          words_at: [[0.39, 0.28, 0.23, 0.11]]
         back: {subject: A river scene}
         serial: {masks: ['#######'], regions: [[0.65, 0.27, 0.18, 0.08], [0.16, 0.79, 0.18, 0.08]], copies: 2}
         history: >-
@@ -930,7 +987,7 @@ series:
           scene, soon replaced by a gate of Lalbagh Fort.
       - id: bd-1976-500
         value: 500
-        words: [FIVE HUNDRED TAKA]
+        words: [FIVE HUNDRED TAKA, পাঁচ শত টাকা]
         rarity: rare
         pick: '19'
         estimates: {F: 60, XF: 180, UNC: 450}
@@ -938,6 +995,7 @@ series:
           numerals: [[0.03, 0.08, 0.14, 0.15], [0.83, 0.08, 0.15, 0.13], [0.84, 0.81, 0.13, 0.12]]
           name_at: [[0.35, 0.06, 0.31, 0.11]]
           colors: [blue, purple]
+          words_at: [[0.39, 0.29, 0.23, 0.12]]
         back: {subject: The Supreme Court in Dhaka}
         serial: {masks: ['######'], regions: [[0.11, 0.29, 0.18, 0.09], [0.54, 0.8, 0.18, 0.09]], copies: 2}
         history: >-

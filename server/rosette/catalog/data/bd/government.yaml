@@ -4,7 +4,7 @@ country: Bangladesh
 country_code: BD
 region: Asia
 years: [1972, null]
-printed_names: [GOVERNMENT OF THE PEOPLE'S REPUBLIC OF BANGLADESH, গণপ্রজাতন্ত্রী বাংলাদেশ সরকার]
+printed_names: [GOVERNMENT OF THE PEOPLE'S REPUBLIC OF BANGLADESH, গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, গণপ্রজাতন্ত্রী বাংলাদেশ]
 languages: [en_IN]
 currencies:
   bdt: {code: BDT, unit: Taka, plural: Taka, printed: [TAKA, টাকা]}
@@ -29,7 +29,7 @@ series:
     types:
       - id: bd-government-1
         value: 1
-        words: [ONE TAKA]
+        words: [ONE TAKA, এক টাকা]
         years: [1979, 1993]
         calendar: none
         size: [99, 60]
@@ -40,6 +40,7 @@ series:
           numerals: [[0.06, 0.78, 0.06, 0.12], [0.88, 0.78, 0.06, 0.12]]
           name_at: [[0.05, 0.05, 0.53, 0.09]]
           colors: [purple, orange]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, অর্থ সচিব]
         back: {subject: Three spotted deer}
         serial: {masks: ['#######'], copies: 1, regions: [[0.63, 0.05, 0.3, 0.09]]}
         features:
@@ -50,7 +51,7 @@ series:
           and Bangladeshis now keep it out of nostalgia.
       - id: bd-government-2
         value: 2
-        words: [TWO TAKA]
+        words: [TWO TAKA, দুই টাকা]
         years: [1988, 2010]
         printer: security-printing-bangladesh
         size: [100, 60]
@@ -61,6 +62,7 @@ series:
           numerals: [[0.89, 0.05, 0.06, 0.16], [0.06, 0.81, 0.06, 0.14]]
           name_at: [[0.06, 0.05, 0.55, 0.1]]
           colors: [orange, pink, green]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, অর্থ সচিব]
         back: {subject: A magpie-robin on a branch, numerals: [top-left, bottom-right]}
         serial: {masks: ['#######'], copies: 1, regions: [[0.61, 0.16, 0.26, 0.09]]}
         features:
@@ -71,7 +73,7 @@ series:
           delicate design has made this the best-known Bangladeshi note abroad.
       - id: bd-government-2-mujib
         value: 2
-        words: [TWO TAKA]
+        words: [TWO TAKA, দুই টাকা]
         pick: '52'
         years: [2011, 2022]
         calendar: gregorian
@@ -84,12 +86,14 @@ series:
           numerals: [[0.03, 0.06, 0.11, 0.19], [0.76, 0.76, 0.2, 0.2]]
           name_at: [[0.18, 0.06, 0.62, 0.13]]
           words_at: [[0.38, 0.19, 0.28, 0.14]]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, অর্থ সচিব]
         back:
           subject: The Shaheed Minar
           numerals: [[0.85, 0.07, 0.11, 0.22], [0.05, 0.72, 0.13, 0.22]]
           colors: [green, orange]
           name_at: [[0.22, 0.06, 0.6, 0.13]]
           words_at: [[0.37, 0.19, 0.28, 0.14]]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, ভাষা আন্দোলনের শহীদ মিনার]
         serial: {masks: ['#######'], copies: 1, regions: [[0.57, 0.3, 0.36, 0.12]]}
         features:
           - {id: watermark}
@@ -99,14 +103,14 @@ series:
           by year and by finance secretary's signature.
       - id: bd-government-5
         value: 5
-        words: [FIVE TAKA]
+        words: [FIVE TAKA, পাঁচ টাকা]
         pick: 64A
         years: [2016, 2022]
         calendar: gregorian
         printer: security-printing-bangladesh
         size: [117, 60]
         estimates: {UNC: 0.6}
-        front: {subject: Sheikh Mujibur Rahman, colors: [gray, brown]}
+        front: {subject: Sheikh Mujibur Rahman, colors: [gray, brown], text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, অর্থ সচিব]}
         back: {subject: The Kusumba Mosque}
         features:
           - {id: watermark}
@@ -115,7 +119,7 @@ series:
           mosque. It pairs naturally with the bank's earlier version.
       - id: bd-government-1-map
         value: 1
-        words: [ONE TAKA]
+        words: [ONE TAKA, এক টাকা]
         years: [1972, 1972]
         calendar: none
         tender: withdrawn
@@ -124,17 +128,18 @@ series:
         estimates: {F: 3, XF: 10, UNC: 25}
         front:
           subject: A map of Bangladesh
-          text: [ONE TAKA]
+          text: [ONE TAKA, গণপ্রজাতন্ত্রী বাংলাদেশ, 'অর্থ সচিব, বাংলাদেশ সরকার']
           numerals: [[0.1, 0.11, 0.04, 0.13], [0.86, 0.11, 0.05, 0.13], [0.61, 0.3, 0.06, 0.2]]
           name_at: [[0.29, 0.12, 0.43, 0.1]]
           colors: [brown]
+          words_at: [[0.45, 0.36, 0.39, 0.26]]
         serial: {masks: ['######'], copies: 1, regions: [[0.51, 0.7, 0.37, 0.14]]}
         history: >-
           The first note of independent Bangladesh was printed in India and issued on 4 March 1972. Its outline map made
           it a patriotic keepsake.
       - id: bd-government-1-rice
         value: 1
-        words: [ONE TAKA]
+        words: [ONE TAKA, এক টাকা]
         years: [1973, 1976]
         calendar: none
         pick: '5'
@@ -144,6 +149,8 @@ series:
           numerals: [[0.09, 0.1, 0.04, 0.1], [0.87, 0.1, 0.04, 0.1], [0.08, 0.78, 0.05, 0.11], [0.87, 0.78, 0.06, 0.11]]
           name_at: [[0.24, 0.08, 0.53, 0.1]]
           colors: [purple, orange]
+          words_at: [[0.36, 0.26, 0.28, 0.12]]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, অর্থ সচিব]
         back: {subject: The national emblem}
         serial: {masks: ['#######'], copies: 1, regions: [[0.49, 0.72, 0.32, 0.09]]}
         features:
@@ -153,7 +160,7 @@ series:
           ears of the crop.
       - id: bd-government-1-pounding
         value: 1
-        words: [ONE TAKA]
+        words: [ONE TAKA, এক টাকা]
         years: [1973, 1979]
         calendar: none
         pick: '6'
@@ -163,6 +170,8 @@ series:
           numerals: [[0.05, 0.1, 0.05, 0.1], [0.9, 0.1, 0.05, 0.1], [0.08, 0.81, 0.04, 0.09], [0.87, 0.81, 0.04, 0.09]]
           name_at: [[0.23, 0.08, 0.61, 0.09]]
           colors: [purple, orange]
+          words_at: [[0.36, 0.43, 0.29, 0.12]]
+          text: [গণপ্রজাতন্ত্রী বাংলাদেশ সরকার, অর্থ সচিব]
         back: {subject: 'A hand holding rice, and the national emblem'}
         serial: {masks: ['#######', '######'], copies: 1, regions: [[0.37, 0.23, 0.3, 0.14]]}
         features:

@@ -37,9 +37,15 @@ series:
         pick: '199'
         size: [144, 64]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Poseidon, text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978], colors: [blue], numerals: [top-right, center, bottom-left,
-                bottom-right]}
+        front:
+          subject: Poseidon
+          text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΕΝ ΑΘΗΝΑΙΣ]
+          colors: [blue, purple]
+          numerals: [[0.81, 0.07, 0.08, 0.08], [0.52, 0.38, 0.09, 0.19], [0.06, 0.77, 0.05, 0.12], [0.7, 0.76, 0.06, 0.12]]
+          words_at: [[0.42, 0.17, 0.29, 0.15]]
+          name_at: [[0.38, 0.08, 0.35, 0.06]]
         back: {subject: Laskarina Bouboulina directing a naval attack}
+        serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [[0.75, 0.23, 0.2, 0.07], [0.16, 0.81, 0.21, 0.07]]}
         history: The sea god Poseidon is paired with Laskarina Bouboulina, a shipowner who commanded her own vessels in the war of
           independence. She is shown bombarding the fortress of Nafplio. A coin soon took the note's place.
       - id: gr-1978-100
@@ -50,21 +56,32 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: Athena and the University of Athens
-          text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978]
+          text: [8 ΔΕΚΕΜΒΡΙΟΥ 1978, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΕΝ ΑΘΗΝΑΙΣ]
           colors: [red, brown]
         back: {subject: Adamantios Korais and Arkadi Monastery}
         history: The helmeted Athena is a bronze that was dug up in Piraeus in 1959. On the back is Korais, the scholar who shaped
           the modern written language. It is the drachma note most often found in old wallets.
       - id: gr-1978-200
         value: 200
-        words: [ΔΙΑΚΟΣΙΕΣ ΔΡΑΧΜΕΣ]
+        words: [ΔΡΑΧΜΕΣ ΔΙΑΚΟΣΙΕΣ]
         pick: '204'
         years: [1996, 2001]
         size: [129, 65]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: Rigas Feraios, text: [ΡΗΓΑΣ ΒΕΛΕΣΤΙΝΛΗΣ, '1996'], colors: [orange], numerals: [top-left, bottom-left,
-                bottom-right]}
-        back: {subject: 'The Secret School, after Nikolaos Gyzis', numerals: [top-left, top-right, bottom-left], name_at: [top]}
+        front:
+          subject: Rigas Feraios
+          text: [ΡΗΓΑΣ ΒΕΛΕΣΤΙΝΛΗΣ, '1996', ΠΛΗΡΩΤΕΕΣ ΜΕ ΤΗΝ ΕΜΦΑΝΙΣΗ, ΑΘΗΝΑ 2 ΣΕΠΤΕΜΒΡΙΟΥ]
+          colors: [orange]
+          numerals: [[0.03, 0.09, 0.1, 0.1], [0.02, 0.78, 0.18, 0.15], [0.82, 0.79, 0.12, 0.11]]
+          words_at: [[0.48, 0.27, 0.28, 0.17]]
+          name_at: [[0.4, 0.05, 0.42, 0.07]]
+        back:
+          subject: 'The Secret School, after Nikolaos Gyzis'
+          numerals: [[0.19, 0.06, 0.06, 0.26], [0.82, 0.08, 0.14, 0.12], [0.25, 0.61, 0.16, 0.14]]
+          name_at: [[0.27, 0.05, 0.42, 0.07]]
+          text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, ΤΟ ΚΡΥΦΟ ΣΧΟΛΕΙΟ]
+          words_at: [[0.2, 0.77, 0.25, 0.15]]
+        serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [[0.73, 0.14, 0.23, 0.07], [0.02, 0.7, 0.23, 0.07]]}
         features:
           - {id: security-thread}
         history: Rigas Feraios wrote revolutionary songs and was put to death by the Ottomans in 1798. The back shows a priest
@@ -140,7 +157,7 @@ series:
     rarity: common
     printer: bank-of-greece
     material: paper
-    front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΕΝ ΑΘΗΝΑΙΣ], name_at: [top]}
+    front: {text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΕΝ ΑΘΗΝΑΙΣ, Ο ΔΙΟΙΚΗΤΗΣ, Ο ΔΙΕΥΘΥΝΤΗΣ], name_at: [top]}
     serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [top-right, bottom-left]}
     features:
       - {id: watermark}
@@ -156,8 +173,15 @@ series:
         pick: '195'
         size: [143, 64]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: The nymph Arethusa, text: ['1964'], colors: [blue], numerals: [top-left, top-right, center]}
+        front:
+          subject: The nymph Arethusa
+          text: ['1964', ΟΚΤΩΒΡΙΟΥ, ΑΡΕΘΟΥΣΑ]
+          colors: [blue]
+          numerals: [[0.04, 0.1, 0.07, 0.12], [0.82, 0.09, 0.09, 0.08], [0.52, 0.45, 0.09, 0.17]]
+          words_at: [[0.42, 0.18, 0.29, 0.15]]
+          name_at: [[0.39, 0.09, 0.35, 0.06]]
         back: {subject: 'Shipbuilding, old and new'}
+        serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [[0.75, 0.22, 0.2, 0.06], [0.09, 0.79, 0.2, 0.07]]}
         history: The head of Arethusa, circled by dolphins, is taken from a silver coin of ancient Syracuse. The shipyard on the
           back reflects the years in which Greek owners built up the world's largest merchant fleet.
       - id: gr-1964-100
@@ -189,9 +213,15 @@ series:
         years: [1970, 1987]
         size: [158, 80]
         estimates: {F: 1, XF: 3, UNC: 9}
-        front: {subject: Zeus and the theater of Epidaurus, text: ['1970'], colors: [brown], numerals: [top-right, bottom-left,
-                bottom-right]}
+        front:
+          subject: Zeus and the theater of Epidaurus
+          text: ['1970', ΝΟΕΜΒΡΙΟΥ, ΖΕΥΣ]
+          colors: [brown]
+          numerals: [[0.8, 0.12, 0.14, 0.11], [0.14, 0.81, 0.13, 0.12], [0.8, 0.81, 0.14, 0.12]]
+          words_at: [[0.46, 0.21, 0.25, 0.22]]
+          name_at: [[0.37, 0.08, 0.39, 0.06]]
         back: {subject: A woman of Hydra and the island's harbor}
+        serial: {masks: ['##[Α-Ω] ######'], copies: 2, regions: [[0.77, 0.29, 0.19, 0.06], [0.1, 0.71, 0.19, 0.06]]}
         history: Zeus appears above the best-preserved theater of ancient Greece, and the back shows the port of Hydra. The first
           printing has a watermark of Aphrodite and is worth much more than the usual one.
   - id: gr-1941
@@ -350,11 +380,21 @@ series:
         years: [1944, 1944]
         size: [140, 62]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: An ancient coin of Epirus, text: ['1944'], colors: [green, olive], numerals: [[0.38, 0.34, 0.24, 0.34]],
-            name_at: [top]}
+        front:
+          subject: An ancient coin of Epirus
+          text: ['1944', Ο ΔΙΟΙΚΗΤΗΣ, ΟΙ ΔΙΕΥΘΥΝΤΑΙ]
+          colors: [green, olive]
+          numerals:
+            - [0.4, 0.33, 0.2, 0.3]
+            - [0.04, 0.13, 0.06, 0.11]
+            - [0.9, 0.13, 0.06, 0.11]
+            - [0.04, 0.77, 0.06, 0.11]
+            - [0.9, 0.77, 0.06, 0.11]
+          name_at: [[0.33, 0.1, 0.36, 0.05]]
+          words_at: [[0.33, 0.67, 0.36, 0.05]]
         back: {subject: The value in ornaments}
         numeral: '25'
-        serial: {masks: ['[Α-Ω][Α-Ω] ######', '###### [Α-Ω][Α-Ω]'], copies: 1, regions: [top]}
+        serial: {masks: ['[Α-Ω][Α-Ω] ######', '###### [Α-Ω][Α-Ω]'], copies: 1, regions: [[0.48, 0.19, 0.25, 0.09]]}
         history: The two faces of an ancient coin flank the value, which is now given in millions to save space. It was dated in
           August 1944, two months before the German army left Athens.
       - id: gr-1941-200000000
@@ -418,6 +458,42 @@ series:
         numeral: '100'
         history: A hundred billion drachmas is the highest denomination in Greek history. Dated 3 November 1944, it was exchanged
           for two new drachmas just eight days later, and is the key note of the inflation set.
+  - id: gr-1935
+    name: 1935 issue
+    years: [1935, 1935]
+    currency: first-drachma
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    features: [{id: watermark}]
+    history: >-
+      The Bank of Greece had been issuing notes for only seven years when it brought out this series, printed in France in the
+      soft colors of French notes. It is dated 1935, the year in which the republic ended and the monarchy returned. The inflation
+      of the Axis occupation left the notes worthless within a decade.
+    types:
+      - id: gr-1935-1000
+        value: 1000
+        words: [ΔΡΑΧΜΑΙ ΧΙΛΙΑΙ]
+        pick: '106'
+        estimates: {F: 6, XF: 30}
+        front:
+          subject: A young woman in traditional dress with a water jar
+          text:
+            - ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ
+            - ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ
+            - ΑΘΗΝΗΣΙ ΤΗ 1 ΜΑΙΟΥ 1935
+            - Ο ΔΙΟΙΚΗΤΗΣ
+            - Ο ΔΙΕΥΘΥΝΤΗΣ
+            - Ο ΓΕΝ. ΓΡΑΜΜΑΤΕΥΣ
+          numerals: [[0.04, 0.06, 0.12, 0.08], [0.84, 0.06, 0.12, 0.08]]
+          name_at: [[0.09, 0.23, 0.19, 0.12]]
+          words_at: [[0.11, 0.39, 0.14, 0.15]]
+          colors: [yellow, green, brown]
+        serial: {masks: ['######'], copies: 2, regions: [[0.13, 0.16, 0.12, 0.06], [0.76, 0.88, 0.12, 0.06]]}
+        history: >-
+          A young woman in a headscarf and traditional dress sits with a water jar among leafy branches. The note is dated 1 May
+          1935. Collectors value it for its painterly French printing, and its thin paper is seldom found without folds.
   - id: gr-1954
     name: 1954 to 1956 issues
     years: [1954, 1970]

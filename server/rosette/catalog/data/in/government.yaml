@@ -37,7 +37,7 @@ series:
     types:
       - id: in-one-rupee-1966
         value: 1
-        words: [ONE RUPEE]
+        words: [ONE RUPEE, एक रुपया]
         pick: '77'
         years: [1966, 1980]
         estimates: {F: 0.5, XF: 2, UNC: 4}
@@ -47,17 +47,17 @@ series:
           and inset letters are much scarcer than the rest.
       - id: in-one-rupee-1981
         value: 1
-        words: [ONE RUPEE]
+        words: [ONE RUPEE, एक रुपया]
         pick: 78A
         years: [1981, 1994]
         estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
-        front: {subject: The rupee coin with the lion capital, colors: [blue, purple], text: [MINISTRY OF FINANCE]}
-        back: {subject: The Sagar Samrat oil rig}
+        front: {subject: The rupee coin with the lion capital, colors: [blue, purple], text: [MINISTRY OF FINANCE, भारत सरकार]}
+        back: {subject: The Sagar Samrat oil rig, text: [भारत सरकार]}
         history: Sagar Samrat drilled the first well in the Bombay High offshore field in 1974. Printing stopped in 1994, when the
           note cost more to make than it was worth.
       - id: in-one-rupee-2015
         value: 1
-        words: [ONE RUPEE]
+        words: [ONE RUPEE, एक रुपया]
         pick: '117'
         years: [2015, 2020]
         material: paper
@@ -66,14 +66,15 @@ series:
           subject: The rupee coin with the rupee sign
           colors: [pink, olive, green]
           numerals: [[0.02, 0.05, 0.16, 0.19]]
-          text: [FINANCE SECRETARY]
+          text: [FINANCE SECRETARY, भारत सरकार, वित्त सचिव]
           name_at: [[0.19, 0.06, 0.56, 0.19]]
-          words_at: [[0.06, 0.77, 0.31, 0.13]]
+          words_at: [[0.06, 0.77, 0.31, 0.13], [0.4, 0.34, 0.23, 0.29]]
         back:
           subject: The Sagar Samrat oil rig
           numerals: [[0.8, 0.05, 0.16, 0.19]]
           words_at: [[0.66, 0.74, 0.29, 0.18]]
           name_at: [[0.3, 0.05, 0.52, 0.17]]
+          text: [भारत सरकार]
         serial: {masks: ['##@ ######', '@## ######'], copies: 1, regions: [[0.49, 0.77, 0.44, 0.13]]}
         history: The note was revived in 2015 after two decades, keeping its oil rig. Few reached shop tills, since dealers and
           gift givers bought whole packs above face value.

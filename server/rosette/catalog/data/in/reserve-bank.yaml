@@ -23,14 +23,24 @@ series:
     rarity: common
     front:
       numerals: [[0.66, 0.66, 0.22, 0.18], [0.13, 0.36, 0.1, 0.32]]
-      text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]
+      text:
+        - RESERVE BANK OF INDIA
+        - GUARANTEED BY THE CENTRAL GOVERNMENT
+        - I PROMISE TO PAY THE BEARER THE SUM OF
+        - MAHATMA GANDHI
+        - GOVERNOR
+        - भारतीय रिज़र्व बैंक
+        - केन्द्रीय सरकार द्वारा प्रत्याभूत
+        - मैं धारक को
+        - अदा करने का वचन देता हूँ
+        - गवर्नर
       name_at: [[0.56, 0.05, 0.36, 0.11], [0.07, 0.05, 0.29, 0.12]]
       words_at: [[0.35, 0.05, 0.2, 0.12]]
     back:
       numerals: [[0.07, 0.04, 0.13, 0.14], [0.8, 0.04, 0.14, 0.14], [0.8, 0.8, 0.14, 0.14]]
       name_at: [[0.2, 0.05, 0.38, 0.11], [0.1, 0.81, 0.27, 0.13]]
-      words_at: [[0.5, 0.05, 0.31, 0.11]]
-      text: [RESERVE BANK OF INDIA]
+      words_at: [[0.5, 0.05, 0.31, 0.11], [0.04, 0.36, 0.06, 0.35]]
+      text: [RESERVE BANK OF INDIA, भारतीय रिज़र्व बैंक, स्वच्छ भारत, एक कदम स्वच्छता की ओर]
     serial:
       masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
       copies: 2
@@ -50,7 +60,7 @@ series:
     types:
       - id: in-new-series-10
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, दस रुपये]
         years: [2017, null]
         size: [123, 63]
         pick: '109'
@@ -60,7 +70,7 @@ series:
           numerals: [[0.69, 0.68, 0.13, 0.14], [0.15, 0.38, 0.07, 0.24], [0.1, 0.85, 0.09, 0.09]]
           name_at: [[0.59, 0.08, 0.33, 0.08], [0.08, 0.07, 0.27, 0.1]]
           colors: [brown]
-        back: {subject: The wheel of the Sun Temple at Konark, text: [SUN TEMPLE, KONARK]}
+        back: {subject: The wheel of the Sun Temple at Konark, text: [SUN TEMPLE, KONARK, 'सूर्य मंदिर, कोणार्क', দশ টাকা]}
         serial:
           masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
           copies: 2
@@ -73,7 +83,7 @@ series:
           chariot. Collectors search bundles for star replacements.
       - id: in-new-series-20
         value: 20
-        words: [TWENTY RUPEES]
+        words: [TWENTY RUPEES, बीस रुपये]
         years: [2019, null]
         size: [129, 63]
         estimates: {UNC: 1}
@@ -95,7 +105,7 @@ series:
           from one basalt cliff. First-year notes are the ones saved.
       - id: in-new-series-50
         value: 50
-        words: [FIFTY RUPEES]
+        words: [FIFTY RUPEES, पचास रुपये]
         years: [2017, null]
         size: [135, 66]
         pick: '111'
@@ -118,7 +128,7 @@ series:
           The fluorescent blue makes this an easy favorite.
       - id: in-new-series-100
         value: 100
-        words: [ONE HUNDRED RUPEES]
+        words: [ONE HUNDRED RUPEES, एक सौ रुपये]
         years: [2018, null]
         size: [142, 66]
         pick: '112'
@@ -128,7 +138,7 @@ series:
           numerals: [[0.7, 0.66, 0.16, 0.15], [0.15, 0.4, 0.07, 0.27]]
           name_at: [[0.55, 0.09, 0.34, 0.08], [0.07, 0.08, 0.27, 0.1]]
           colors: [purple, blue]
-        back: {subject: The Rani ki Vav stepwell, text: [RANI KI VAV]}
+        back: {subject: The Rani ki Vav stepwell, text: [RANI KI VAV, रानी की वाव, একশ টাকা]}
         serial:
           masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
           copies: 2
@@ -149,7 +159,7 @@ series:
           silt. Fancy serial numbers bring the only real premiums.
       - id: in-new-series-200
         value: 200
-        words: [TWO HUNDRED RUPEES]
+        words: [TWO HUNDRED RUPEES, दो सौ रुपये]
         years: [2017, null]
         size: [146, 66]
         pick: '113'
@@ -183,7 +193,7 @@ series:
           emperor Ashoka at Sanchi in Madhya Pradesh.
       - id: in-new-series-500
         value: 500
-        words: [FIVE HUNDRED RUPEES]
+        words: [FIVE HUNDRED RUPEES, पाँच सौ रुपये]
         size: [150, 66]
         pick: '114'
         estimates: {UNC: 10}
@@ -216,7 +226,7 @@ series:
           alignment errors that specialists seek; this is also India's most forged note.
       - id: in-new-series-2000
         value: 2000
-        words: [TWO THOUSAND RUPEES]
+        words: [TWO THOUSAND RUPEES, दो हज़ार रुपये]
         years: [2016, 2018]
         tender: exchangeable
         size: [166, 66]
@@ -259,13 +269,24 @@ series:
     rarity: common
     front:
       numerals: [[0.38, 0.29, 0.22, 0.24], [0.02, 0.04, 0.17, 0.17], [0.86, 0.18, 0.12, 0.18]]
-      text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, MAHATMA GANDHI, GOVERNOR]
+      text:
+        - RESERVE BANK OF INDIA
+        - GUARANTEED BY THE CENTRAL GOVERNMENT
+        - I PROMISE TO PAY THE BEARER THE SUM OF
+        - MAHATMA GANDHI
+        - GOVERNOR
+        - भारतीय रिज़र्व बैंक
+        - केन्द्रीय सरकार द्वारा प्रत्याभूत
+        - मैं धारक को
+        - अदा करने का वचन देता हूँ
+        - गवर्नर
       name_at: [[0.28, 0.03, 0.4, 0.18]]
       words_at: [[0.34, 0.52, 0.27, 0.16]]
     back:
       numerals: [[0.03, 0.04, 0.15, 0.17], [0.8, 0.04, 0.17, 0.17], [0.03, 0.78, 0.13, 0.18]]
       words_at: [[0.64, 0.81, 0.33, 0.13], [0.11, 0.8, 0.24, 0.15]]
       name_at: [[0.31, 0.03, 0.39, 0.14]]
+      text: [भारतीय रिज़र्व बैंक]
     serial:
       masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
       copies: 2
@@ -283,7 +304,7 @@ series:
     types:
       - id: in-gandhi-5
         value: 5
-        words: [FIVE RUPEES]
+        words: [FIVE RUPEES, पाँच रुपये]
         years: [2002, 2011]
         size: [117, 63]
         pick: 88A
@@ -293,7 +314,7 @@ series:
           numerals: [[0.05, 0.07, 0.06, 0.16], [0.43, 0.29, 0.07, 0.19], [0.92, 0.15, 0.04, 0.12]]
           name_at: [[0.29, 0.05, 0.33, 0.19]]
           colors: [green, orange]
-        back: {subject: A farmer on a tractor}
+        back: {subject: A farmer on a tractor, text: [পাঁচ টাকা]}
         serial:
           masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
           copies: 1
@@ -307,7 +328,7 @@ series:
           value, so the note had a short and intermittent run.
       - id: in-gandhi-10
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, दस रुपये]
         size: [137, 63]
         estimates: {UNC: 1}
         front:
@@ -315,7 +336,7 @@ series:
           numerals: [[0.04, 0.09, 0.12, 0.14], [0.45, 0.34, 0.11, 0.2], [0.86, 0.22, 0.1, 0.11]]
           name_at: [[0.34, 0.06, 0.35, 0.17]]
           colors: [orange, brown, purple]
-        back: {subject: 'A rhinoceros, an elephant and a tiger'}
+        back: {subject: 'A rhinoceros, an elephant and a tiger', text: [দশ টাকা]}
         serial:
           masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
           copies: 2
@@ -330,7 +351,7 @@ series:
           governor's signature, year and the small letter behind the serial.
       - id: in-gandhi-20
         value: 20
-        words: [TWENTY RUPEES]
+        words: [TWENTY RUPEES, बीस रुपये]
         years: [2001, 2018]
         size: [147, 63]
         estimates: {UNC: 1.5}
@@ -354,7 +375,7 @@ series:
           at the spot to compare the two.
       - id: in-gandhi-50
         value: 50
-        words: [FIFTY RUPEES]
+        words: [FIFTY RUPEES, पचास रुपये]
         years: [1997, 2017]
         size: [147, 73]
         estimates: {UNC: 2}
@@ -378,7 +399,7 @@ series:
           undated printings are harder to find crisp than later ones.
       - id: in-gandhi-100
         value: 100
-        words: [ONE HUNDRED RUPEES]
+        words: [ONE HUNDRED RUPEES, एक सौ रुपये]
         size: [157, 73]
         estimates: {UNC: 4}
         front:
@@ -386,7 +407,7 @@ series:
           numerals: [[0.03, 0.08, 0.14, 0.12], [0.38, 0.36, 0.18, 0.2], [0.86, 0.24, 0.11, 0.12]]
           name_at: [[0.31, 0.06, 0.33, 0.16]]
           colors: [blue, green, purple]
-        back: {subject: Kangchenjunga in the Himalayas}
+        back: {subject: Kangchenjunga in the Himalayas, text: [একশ টাকা]}
         serial:
           masks: ['#@@ ######', '##@ ######', '#@@ * ######', '##@ * ######']
           copies: 2
@@ -407,7 +428,7 @@ series:
           largest older note still valid, and people queued for it.
       - id: in-gandhi-500
         value: 500
-        words: [FIVE HUNDRED RUPEES]
+        words: [FIVE HUNDRED RUPEES, पाँच सौ रुपये]
         years: [1997, 2016]
         tender: withdrawn
         size: [167, 73]
@@ -439,7 +460,7 @@ series:
           2016, the note survives mostly in travelers' drawers.
       - id: in-gandhi-1000
         value: 1000
-        words: [ONE THOUSAND RUPEES]
+        words: [ONE THOUSAND RUPEES, एक हज़ार रुपये]
         years: [2000, 2016]
         tender: withdrawn
         size: [177, 73]
@@ -477,8 +498,14 @@ series:
     printer: india-security-press
     material: paper
     rarity: common
-    front: {text: [RESERVE BANK OF INDIA, GUARANTEED BY THE CENTRAL GOVERNMENT, I PROMISE TO PAY THE BEARER THE SUM OF, GOVERNOR],
-        name_at: [top]}
+    front:
+      text:
+        - RESERVE BANK OF INDIA
+        - GUARANTEED BY THE CENTRAL GOVERNMENT
+        - I PROMISE TO PAY THE BEARER THE SUM OF
+        - GOVERNOR
+        - भारतीय रिज़र्व बैंक
+      name_at: [top]
     serial: {masks: ['##@ ######', '#@@ ######', '@## ######']}
     features:
       - {id: watermark, side: front, at: [0.14, 0.5], check: Hold the note up to a light. The watermark shows the lion capital of
@@ -492,7 +519,7 @@ series:
     types:
       - id: in-ashoka-2-tiger
         value: 2
-        words: [TWO RUPEES]
+        words: [TWO RUPEES, दो रुपये]
         pick: '53'
         years: [1967, 1992]
         size: [107, 63]
@@ -505,7 +532,7 @@ series:
           letters make this a cheap field to specialize in.
       - id: in-ashoka-2
         value: 2
-        words: [TWO RUPEES]
+        words: [TWO RUPEES, दो रुपये]
         years: [1976, 1997]
         size: [107, 63]
         pick: '79'
@@ -522,7 +549,7 @@ series:
           astronomer. Collectors of space themes keep this little note in demand.
       - id: in-ashoka-5
         value: 5
-        words: [FIVE RUPEES]
+        words: [FIVE RUPEES, पाँच रुपये]
         years: [1975, 2002]
         size: [117, 63]
         pick: '80'
@@ -539,7 +566,7 @@ series:
           for a quarter century, it is found with many governors' signatures.
       - id: in-ashoka-10
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, दस रुपये]
         pick: '81'
         years: [1970, 1992]
         size: [137, 63]
@@ -551,7 +578,7 @@ series:
           as the peacock ten and prize its decorative back.
       - id: in-ashoka-10-dhow
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, दस रुपये]
         pick: '60'
         years: [1967, 1992]
         size: [137, 63]
@@ -562,7 +589,7 @@ series:
           call it the boat note and sort it by signature.
       - id: in-ashoka-10-shalimar
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, दस रुपये]
         years: [1992, 1996]
         size: [137, 63]
         pick: '88'
@@ -582,7 +609,7 @@ series:
           four years before the Gandhi ten replaced it.
       - id: in-ashoka-20
         value: 20
-        words: [TWENTY RUPEES]
+        words: [TWENTY RUPEES, बीस रुपये]
         years: [1970, 2002]
         size: [147, 63]
         pick: '82'
@@ -602,7 +629,7 @@ series:
           Konark returned on the ten rupee note of 2018.
       - id: in-ashoka-50
         value: 50
-        words: [FIFTY RUPEES]
+        words: [FIFTY RUPEES, पचास रुपये]
         years: [1975, 1997]
         size: [147, 73]
         pick: '84'
@@ -637,7 +664,7 @@ series:
           only small staple holes are the ones to keep.
       - id: in-ashoka-500
         value: 500
-        words: [FIVE HUNDRED RUPEES]
+        words: [FIVE HUNDRED RUPEES, पाँच सौ रुपये]
         years: [1987, 1996]
         tender: withdrawn
         size: [167, 73]
@@ -658,7 +685,7 @@ series:
           capital. Few people could afford to save one, so crisp examples are in demand.
       - id: in-ashoka-5-antelope
         value: 5
-        words: [FIVE RUPEES]
+        words: [FIVE RUPEES, पाँच रुपये]
         pick: '55'
         years: [1967, 1975]
         size: [117, 63]
@@ -670,7 +697,7 @@ series:
           note until the tractor design replaced them.
       - id: in-ashoka-20-parliament
         value: 20
-        words: [TWENTY RUPEES]
+        words: [TWENTY RUPEES, बीस रुपये]
         pick: '61'
         years: [1972, 1975]
         size: [147, 63]
@@ -900,7 +927,7 @@ series:
     types:
       - id: in-centenary-2
         value: 2
-        words: [TWO RUPEES]
+        words: [TWO RUPEES, दो रुपये]
         pick: '67'
         size: [107, 63]
         estimates: {F: 2, XF: 7, UNC: 16}
@@ -910,7 +937,7 @@ series:
           of Gandhi's portraits.
       - id: in-centenary-5
         value: 5
-        words: [FIVE RUPEES]
+        words: [FIVE RUPEES, पाँच रुपये]
         pick: '68'
         size: [117, 63]
         estimates: {F: 3, XF: 9, UNC: 22}
@@ -920,7 +947,7 @@ series:
           shows that it is a commemorative.
       - id: in-centenary-10
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, दस रुपये]
         pick: '69'
         size: [137, 63]
         estimates: {F: 4, XF: 12, UNC: 28}

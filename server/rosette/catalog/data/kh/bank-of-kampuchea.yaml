@@ -21,7 +21,7 @@ series:
     printer: china-banknote
     material: paper
     rarity: common
-    front: {text: [ធនាគារកម្ពុជា], name_at: [top]}
+    front: {text: [ធនាគារកម្ពុជា, ១៩៧៥], name_at: [top]}
     back: {text: [ធនាគារកម្ពុជា, '1975'], name_at: [top]}
     serial: {masks: ['######'], copies: 1}
     features:
@@ -39,9 +39,16 @@ series:
         pick: '20'
         size: [120, 58]
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Peasants digging a canal, colors: [red, pink], numerals: [top-left, top-right, bottom-left,
-            bottom-right]}
-        back: {subject: A woman at a lathe, numerals: [[0.06, 0.78, 0.06, 0.15], [0.88, 0.78, 0.05, 0.15]]}
+        front:
+          subject: Peasants digging a canal
+          colors: [red, pink]
+          numerals: [[0.04, 0.09, 0.05, 0.1], [0.91, 0.09, 0.05, 0.1], [0.05, 0.86, 0.04, 0.07], [0.91, 0.86, 0.04, 0.07]]
+          words_at: [[0.65, 0.38, 0.25, 0.18]]
+          name_at: [[0.32, 0.11, 0.36, 0.13]]
+        back:
+          subject: A woman at a lathe
+          numerals: [[0.06, 0.78, 0.06, 0.15], [0.88, 0.78, 0.05, 0.15]]
+          name_at: [[0.33, 0.17, 0.34, 0.15]]
         serial: {masks: ['######'], copies: 1, regions: [[0.68, 0.74, 0.16, 0.11]]}
         history: >-
           Lines of workers dig by hand, as much of the population was soon forced to do. The woman at her lathe pictures an
@@ -62,9 +69,16 @@ series:
         pick: '22'
         size: [133, 69]
         estimates: {VF: 2, UNC: 7}
-        front: {subject: A machine gun crew, colors: [red, brown, pink], numerals: [top-left, top-right, bottom-left,
-            bottom-right]}
-        back: {subject: The rice harvest, numerals: [top-left, top-right, [0.04, 0.73, 0.07, 0.15], [0.89, 0.73, 0.06, 0.15]]}
+        front:
+          subject: A machine gun crew
+          colors: [red, brown, pink]
+          numerals: [[0.06, 0.1, 0.09, 0.09], [0.85, 0.1, 0.09, 0.09], [0.06, 0.86, 0.06, 0.07], [0.88, 0.86, 0.07, 0.07]]
+          words_at: [[0.11, 0.44, 0.23, 0.17]]
+          name_at: [[0.31, 0.1, 0.39, 0.15]]
+        back:
+          subject: The rice harvest
+          numerals: [[0.06, 0.08, 0.08, 0.08], [0.87, 0.08, 0.08, 0.08], [0.06, 0.74, 0.05, 0.12], [0.9, 0.74, 0.04, 0.12]]
+          name_at: [[0.33, 0.14, 0.35, 0.14]]
         serial: {masks: ['######'], copies: 1, regions: [[0.31, 0.76, 0.16, 0.09]]}
         history: >-
           Fighters with a heavy machine gun take the front and harvesters the back, the only two roles that the revolution valued.
@@ -75,10 +89,16 @@ series:
         pick: '23'
         size: [140, 72]
         estimates: {VF: 3, UNC: 10}
-        front: {subject: Rice planting and a stone face of the Bayon, colors: [purple, gray], numerals: [top-left, top-right,
-            [0.44, 0.81, 0.12, 0.12]]}
-        back: {subject: Women fighters in a rice field, numerals: [top-left, top-right, [0.06, 0.84, 0.09, 0.1],
-            [0.85, 0.84, 0.09, 0.1]]}
+        front:
+          subject: Rice planting and a stone face of the Bayon
+          colors: [purple, gray]
+          numerals: [[0.06, 0.15, 0.07, 0.08], [0.87, 0.15, 0.07, 0.08], [0.46, 0.82, 0.09, 0.09]]
+          words_at: [[0.62, 0.62, 0.28, 0.15]]
+          name_at: [[0.33, 0.13, 0.36, 0.14]]
+        back:
+          subject: Women fighters in a rice field
+          numerals: [[0.05, 0.13, 0.07, 0.08], [0.88, 0.13, 0.07, 0.08], [0.07, 0.84, 0.07, 0.08], [0.86, 0.84, 0.07, 0.08]]
+          name_at: [[0.33, 0.12, 0.35, 0.15]]
         serial: {masks: ['######'], copies: 1, regions: [[0.43, 0.68, 0.14, 0.09]]}
         history: >-
           Young women with rifles and a rocket launcher crouch in the standing rice. Modern copies of this note are sold at

@@ -5,10 +5,15 @@ country_code: KH
 region: Asia
 years: [1955, null]
 pauses: [[1976, 1978], [1980, 1986], [1988, 1989]]
-printed_names: [ធនាគារជាតិ នៃ កម្ពុជា, NATIONAL BANK OF CAMBODIA, BANQUE NATIONALE DU CAMBODGE]
+printed_names:
+  - ធនាគារជាតិ នៃ កម្ពុជា
+  - NATIONAL BANK OF CAMBODIA
+  - BANQUE NATIONALE DU CAMBODGE
+  - ធនាគារជាតិ នៃ ប្រជាជន កម្ពុជា
+  - រដ្ឋកម្ពុជា
 languages: [km, fr]
 currencies:
-  khr: {code: KHR, unit: Riel, plural: Riels, printed: [រៀល, RIELS, RIEL]}
+  khr: {code: KHR, unit: Riel, plural: Riels, printed: [រៀល, RIELS, RIEL, កាក់]}
 history: >-
   The National Bank first issued the riel in 1955. The Khmer Rouge abolished money and blew up the bank's building in 1975, and the
   riel returned only in 1980. It now circulates beside the US dollar.
@@ -20,6 +25,7 @@ series:
     tender: current
     material: paper
     rarity: common
+    front: {text: [ធនាគារជាតិ នៃ កម្ពុជា, អ្នកក្លែងក្រដាសប្រាក់នឹងត្រូវផ្តន្ទាទោសតាមច្បាប់, ទេសាភិបាល, អគ្គបេឡា]}
     serial: {masks: ['#######']}
     features:
       - {id: watermark}
@@ -38,8 +44,14 @@ series:
         printer: de-la-rue
         size: [130, 60]
         estimates: {UNC: 0.5}
-        front: {subject: Banteay Srei temple, colors: [brown, orange]}
+        front:
+          subject: Banteay Srei temple
+          colors: [brown, orange]
+          numerals: [[0.24, 0.05, 0.09, 0.12], [0.88, 0.84, 0.08, 0.09]]
+          words_at: [[0.63, 0.8, 0.24, 0.14]]
+          name_at: [[0.6, 0.08, 0.32, 0.11]]
         back: {subject: A dam, text: [NATIONAL BANK OF CAMBODIA, '2002']}
+        serial: {masks: ['#######'], regions: [[0.01, 0.77, 0.24, 0.08]]}
         history: The tenth-century temple is famed for fine carving in pink sandstone. Worth little more than one US cent, the
           note was hardly used, and most went straight to collectors.
       - id: kh-kingdom-100
@@ -310,6 +322,7 @@ series:
     tender: current
     material: paper
     rarity: common
+    front: {text: [ធនាគារជាតិ នៃ កម្ពុជា]}
     serial: {masks: ['#######', '######'], copies: 2}
     features:
       - {id: watermark}
@@ -424,6 +437,8 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
+    front:
+      text: [ធនាគារជាតិ នៃ កម្ពុជា, អ្នកក្លែងក្រដាសប្រាក់នឹងត្រូវផ្តន្ទាទោសតាមច្បាប់, ទេសាភិបាល, អគ្គពិនិត្យ, ទីប្រឹក្សាមួយនាក់]
     back: {text: [BANQUE NATIONALE DU CAMBODGE]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -442,8 +457,12 @@ series:
         printer: bradbury-wilkinson
         size: [128, 64]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Ships in the port of Phnom Penh, colors: [green], numerals: [top-left, top-right, bottom-left,
-            bottom-right], name_at: [top]}
+        front:
+          subject: Ships in the port of Phnom Penh
+          colors: [green]
+          numerals: [[0.05, 0.08, 0.05, 0.08], [0.91, 0.08, 0.05, 0.08], [0.05, 0.76, 0.05, 0.09], [0.91, 0.76, 0.05, 0.09]]
+          name_at: [[0.28, 0.05, 0.44, 0.11]]
+          words_at: [[0.39, 0.17, 0.22, 0.14]]
         back: {subject: The throne hall of the Royal Palace, numerals: [[0.13, 0.69, 0.04, 0.12], [0.81, 0.69, 0.07, 0.12]],
             name_at: [[0.19, 0.84, 0.61, 0.08]], words_at: [[0.71, 0.23, 0.16, 0.09]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.7, 0.2, 0.15, 0.1], [0.15, 0.76, 0.15, 0.09]]}
@@ -457,8 +476,12 @@ series:
         printer: bradbury-wilkinson
         size: [134, 67]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: A face tower of the Bayon, colors: [red, pink], numerals: [top-left, top-right, bottom-left,
-            bottom-right], name_at: [top]}
+        front:
+          subject: A face tower of the Bayon
+          colors: [red, pink]
+          numerals: [[0.06, 0.08, 0.05, 0.09], [0.89, 0.83, 0.05, 0.1]]
+          name_at: [[0.32, 0.08, 0.37, 0.1]]
+          words_at: [[0.42, 0.23, 0.16, 0.14]]
         back: {subject: The Chanchhaya Pavilion, numerals: [[0.88, 0.12, 0.06, 0.13], [0.07, 0.74, 0.06, 0.13]],
             name_at: [[0.25, 0.85, 0.51, 0.06]], words_at: [[0.43, 0.23, 0.14, 0.13]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.14, 0.13, 0.16, 0.08], [0.7, 0.13, 0.15, 0.08]]}
@@ -472,8 +495,12 @@ series:
         printer: de-la-rue
         size: [172, 77]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: A woman weaving a carpet, colors: [purple, pink], numerals: [[0.05, 0.1, 0.12, 0.11],
-            [0.69, 0.08, 0.13, 0.11], [0.07, 0.82, 0.12, 0.09]]}
+        front:
+          subject: A woman weaving a carpet
+          colors: [purple, pink]
+          numerals: [[0.05, 0.1, 0.12, 0.11], [0.69, 0.08, 0.13, 0.11], [0.07, 0.82, 0.12, 0.09]]
+          words_at: [[0.57, 0.41, 0.3, 0.16]]
+          name_at: [[0.3, 0.07, 0.39, 0.12]]
         back: {subject: Angkor Wat, numerals: [[0.05, 0.1, 0.13, 0.12], [0.06, 0.75, 0.13, 0.12], [0.79, 0.82, 0.11, 0.09]],
             name_at: [[0.35, 0.08, 0.38, 0.18]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.61, 0.29, 0.19, 0.09], [0.04, 0.7, 0.19, 0.08]]}
@@ -488,8 +515,12 @@ series:
         printer: de-la-rue
         size: [183, 86]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: A girl with a water jar on her head, colors: [green], numerals: [[0.03, 0.08, 0.13, 0.12],
-            [0.81, 0.11, 0.14, 0.12]]}
+        front:
+          subject: A girl with a water jar on her head
+          colors: [green]
+          numerals: [[0.03, 0.08, 0.13, 0.12], [0.81, 0.11, 0.14, 0.12]]
+          words_at: [[0.5, 0.42, 0.29, 0.17]]
+          name_at: [[0.4, 0.07, 0.39, 0.11]]
         back: {subject: Rice fields, numerals: [[0.05, 0.64, 0.13, 0.1], [0.81, 0.66, 0.14, 0.12]],
             name_at: [[0.28, 0.09, 0.42, 0.17]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.57, 0.29, 0.18, 0.08], [0.03, 0.7, 0.18, 0.08]]}
@@ -504,8 +535,12 @@ series:
         printer: bradbury-wilkinson
         size: [186, 89]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: Children at their school desks, colors: [green], numerals: [[0.84, 0.02, 0.14, 0.09],
-            [0.02, 0.86, 0.21, 0.12]]}
+        front:
+          subject: Children at their school desks
+          colors: [green]
+          numerals: [[0.84, 0.02, 0.14, 0.09], [0.02, 0.86, 0.21, 0.12]]
+          words_at: [[0.27, 0.31, 0.24, 0.13]]
+          name_at: [[0.31, 0.18, 0.34, 0.13]]
         back: {subject: A stone face at Ta Som temple, numerals: [[0.07, 0.64, 0.2, 0.15], [0.76, 0.66, 0.19, 0.13]],
             name_at: [[0.02, 0.06, 0.36, 0.15]], words_at: [[0.76, 0.8, 0.18, 0.08]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.54, 0.06, 0.17, 0.08], [0.22, 0.53, 0.16, 0.07]]}
@@ -519,8 +554,12 @@ series:
         printer: de-la-rue
         size: [145, 69]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: Banteay Srei temple, colors: [red, brown], numerals: [[0.06, 0.13, 0.1, 0.13], [0.84, 0.13, 0.1, 0.13],
-            bottom], name_at: [top]}
+        front:
+          subject: Banteay Srei temple
+          colors: [red, brown]
+          numerals: [[0.06, 0.14, 0.09, 0.12], [0.85, 0.14, 0.09, 0.12], [0.1, 0.88, 0.06, 0.07], [0.84, 0.88, 0.06, 0.07]]
+          name_at: [[0.3, 0.21, 0.41, 0.12]]
+          words_at: [[0.43, 0.4, 0.16, 0.14]]
         back: {subject: The Central Market in Phnom Penh, colors: [yellow, green, brown], numerals: [[0.05, 0.79, 0.07, 0.12],
             [0.86, 0.79, 0.09, 0.12]], name_at: [[0.47, 0.19, 0.45, 0.07]], words_at: [[0.18, 0.78, 0.15, 0.08]]}
         serial: {masks: ['#####', '######'], copies: 2, regions: [[0.14, 0.75, 0.13, 0.1], [0.74, 0.75, 0.13, 0.1]]}
@@ -534,8 +573,12 @@ series:
         printer: bradbury-wilkinson
         size: [156, 72]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: A combine harvester, colors: [brown, purple], numerals: [top-left, top-right, bottom-left,
-            bottom-right], name_at: [top]}
+        front:
+          subject: A combine harvester
+          colors: [brown, purple]
+          numerals: [[0.04, 0.09, 0.08, 0.09], [0.88, 0.09, 0.08, 0.09], [0.04, 0.82, 0.08, 0.1], [0.88, 0.82, 0.08, 0.1]]
+          name_at: [[0.32, 0.12, 0.36, 0.12]]
+          words_at: [[0.42, 0.36, 0.16, 0.15]]
         back: {subject: Wat Phnom, numerals: [top-left, top-right, bottom-left, bottom-right],
             name_at: [[0.23, 0.8, 0.51, 0.08]], words_at: [[0.65, 0.74, 0.21, 0.08]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.73, 0.21, 0.14, 0.09], [0.12, 0.7, 0.13, 0.08]]}
@@ -549,11 +592,15 @@ series:
         printer: de-la-rue
         size: [162, 74]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: Fishermen on the Tonle Sap, colors: [blue, orange, gray], numerals: [[0.02, 0.04, 0.08, 0.11],
-            [0.88, 0.04, 0.08, 0.11]], name_at: [top]}
+        front:
+          subject: Fishermen on the Tonle Sap
+          colors: [blue, orange, gray]
+          numerals: [[0.03, 0.06, 0.07, 0.09], [0.89, 0.06, 0.07, 0.09], [0.13, 0.82, 0.06, 0.08], [0.8, 0.82, 0.06, 0.08]]
+          name_at: [[0.35, 0.07, 0.28, 0.09]]
+          words_at: [[0.39, 0.37, 0.21, 0.14]]
         back: {subject: Angkor Wat, colors: [blue, purple, brown], numerals: [[0.06, 0.72, 0.08, 0.12],
             [0.87, 0.76, 0.08, 0.12]], name_at: [[0.31, 0.14, 0.36, 0.21]], words_at: [[0.28, 0.75, 0.19, 0.12]]}
-        serial: {masks: ['######'], copies: 2, regions: [[0.14, 0.29, 0.14, 0.08], [0.71, 0.68, 0.14, 0.08]]}
+        serial: {masks: ['#####', '######'], copies: 2, regions: [[0.14, 0.29, 0.14, 0.08], [0.71, 0.68, 0.14, 0.08]]}
         history: >-
           Fishermen work great dip nets from their boats on the lake. The note was reprinted for nearly twenty years, and those
           with the last signatures survive in bundles.
@@ -565,8 +612,12 @@ series:
         printer: giesecke-devrient
         size: [175, 77]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A stone face of the Bayon, colors: [olive, purple, brown], numerals: [[0.07, 0.06, 0.19, 0.16],
-            top-right, bottom-left, bottom-right]}
+        front:
+          subject: A stone face of the Bayon
+          colors: [olive, purple, brown]
+          numerals: [[0.08, 0.08, 0.18, 0.15], [0.87, 0.04, 0.11, 0.09], [0.06, 0.84, 0.15, 0.12], [0.77, 0.77, 0.1, 0.1]]
+          words_at: [[0.51, 0.38, 0.3, 0.17]]
+          name_at: [[0.31, 0.06, 0.48, 0.13]]
         back: {subject: A racing longboat within a large numeral, numerals: [[0.04, 0.83, 0.08, 0.09], [0.88, 0.83, 0.09, 0.09]],
             name_at: [[0.3, 0.07, 0.4, 0.16]], words_at: [[0.76, 0.1, 0.21, 0.09]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.59, 0.24, 0.17, 0.08], [0.04, 0.71, 0.16, 0.09]]}
@@ -593,8 +644,12 @@ series:
         printer: american-bank-note
         size: [175, 77]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: The royal oxen, colors: [blue], numerals: [[0.05, 0.04, 0.12, 0.12], [0.83, 0.04, 0.12, 0.12]],
-            name_at: [top]}
+        front:
+          subject: The royal oxen
+          colors: [blue]
+          numerals: [[0.05, 0.04, 0.12, 0.12], [0.83, 0.04, 0.12, 0.12]]
+          name_at: [[0.2, 0.12, 0.37, 0.12]]
+          words_at: [[0.2, 0.46, 0.2, 0.14]]
         back: {subject: Three women in ceremonial dress, numerals: [[0.07, 0.12, 0.13, 0.12], [0.81, 0.12, 0.12, 0.12]],
             name_at: [[0.33, 0.8, 0.36, 0.09]], words_at: [[0.73, 0.48, 0.17, 0.09]]}
         serial: {masks: ['######'], copies: 2, regions: [[0.65, 0.15, 0.14, 0.09], [0.1, 0.24, 0.13, 0.1]]}
@@ -609,8 +664,12 @@ series:
         printer: banque-de-france
         size: [179, 96]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A farmer plowing with oxen, colors: [olive, green, brown], numerals: [[0.08, 0.04, 0.13, 0.12],
-            [0.78, 0.04, 0.14, 0.12]], name_at: [top]}
+        front:
+          subject: A farmer plowing with oxen
+          colors: [olive, green, brown]
+          numerals: [[0.08, 0.04, 0.13, 0.12], [0.78, 0.04, 0.14, 0.12]]
+          name_at: [[0.3, 0.11, 0.4, 0.1]]
+          words_at: [[0.42, 0.19, 0.16, 0.09]]
         back: {subject: A temple gateway, numerals: [[0.08, 0.06, 0.12, 0.1], [0.78, 0.06, 0.14, 0.1]],
             name_at: [[0.32, 0.12, 0.36, 0.19]]}
         serial: {masks: ['#####', '######'], copies: 2, regions: [[0.8, 0.18, 0.11, 0.08], [0.06, 0.88, 0.11, 0.08]]}
@@ -663,11 +722,19 @@ series:
         years: [1990, 1990]
         size: [138, 63]
         estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
-        front: {subject: The Independence Monument and a male portrait, colors: [green, gray], text: ['1990'],
-            numerals: [[0.05, 0.08, 0.13, 0.11], [0.82, 0.08, 0.13, 0.11], [0.83, 0.87, 0.1, 0.08]],
-            words_at: [[0.36, 0.6, 0.25, 0.15]]}
-        back: {subject: A rubber plantation, numerals: [[0.09, 0.09, 0.15, 0.13], [0.6, 0.68, 0.15, 0.15]],
-            words_at: [[0.2, 0.66, 0.28, 0.16]]}
+        front:
+          subject: The Independence Monument and a male portrait
+          colors: [green, gray]
+          text: ['1990', រដ្ឋកម្ពុជា]
+          numerals: [[0.05, 0.08, 0.13, 0.11], [0.82, 0.08, 0.13, 0.11], [0.83, 0.87, 0.1, 0.08]]
+          words_at: [[0.36, 0.6, 0.25, 0.15]]
+          name_at: [[0.39, 0.11, 0.2, 0.12]]
+        back:
+          subject: A rubber plantation
+          numerals: [[0.09, 0.09, 0.15, 0.13], [0.6, 0.68, 0.15, 0.15]]
+          words_at: [[0.2, 0.66, 0.28, 0.16]]
+          text: [ធនាគារជាតិ នៃ ប្រជាជន កម្ពុជា]
+          name_at: [[0.28, 0.12, 0.39, 0.1]]
         serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.27, 0.22, 0.1], [0.62, 0.72, 0.21, 0.1]]}
         history: >-
           The first hundred since the return of money carries the short-lived name and arms of the State of Cambodia. Rubber from
@@ -701,7 +768,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: ['1979']}
+    front: {text: ['1979', ធនាគារជាតិ នៃ ប្រជាជន កម្ពុជា]}
     serial: {masks: ['#######'], copies: 1}
     features:
       - {id: guilloche}
@@ -714,17 +781,25 @@ series:
     types:
       - id: kh-1979-0.1
         value: 0.1
+        words: [មួយកាក់]
         pick: '25'
         numeral: '0.1'
         label: 1 Kak
         size: [100, 50]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The state emblem, colors: [olive, green, teal]}
+        front:
+          subject: The state emblem
+          colors: [olive, green, teal]
+          numerals: [[0.06, 0.77, 0.06, 0.09], [0.88, 0.77, 0.06, 0.09]]
+          words_at: [[0.4, 0.6, 0.2, 0.15]]
+          name_at: [[0.25, 0.15, 0.49, 0.12]]
         back: {subject: Water buffalo}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.61, 0.4, 0.26, 0.08]]}
         history: A kak was a tenth of a riel, which was first valued at a kilogram of rice. Unused bundles later reached dealers,
           making this one of the cheapest notes in the world.
       - id: kh-1979-0.2
         value: 0.2
+        words: [ពីរកាក់]
         pick: '26'
         numeral: '0.2'
         label: 2 Kak
@@ -736,6 +811,7 @@ series:
           an oddity that attracts collectors of unusual denominations.
       - id: kh-1979-0.5
         value: 0.5
+        words: [ប្រាំកាក់]
         pick: '27'
         numeral: '0.5'
         label: 5 Kak
@@ -747,6 +823,7 @@ series:
           front earns this note a place in railway collections.
       - id: kh-1979-1
         value: 1
+        words: [មួយរៀល]
         pick: '28'
         size: [124, 62]
         estimates: {F: 0.2, XF: 0.5, UNC: 1}

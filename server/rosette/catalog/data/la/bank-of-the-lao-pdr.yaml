@@ -4,7 +4,7 @@ country: Laos
 country_code: LA
 region: Asia
 years: [1979, null]
-printed_names: [ສາທາລະນະລັດ ປະຊາທິປະໄຕ ປະຊາຊົນລາວ, ທະນາຄານແຫ່ງ ສປປ ລາວ]
+printed_names: [ສາທາລະນະລັດ ປະຊາທິປະໄຕ ປະຊາຊົນລາວ, ທະນາຄານແຫ່ງ ສປປ ລາວ, ທະນາຄານແຫ່ງລັດ]
 languages: [lo]
 currencies:
   lak: {code: LAK, unit: Kip, plural: Kip, printed: [ກີບ]}
@@ -19,6 +19,7 @@ series:
     tender: current
     material: paper
     rarity: common
+    front: {text: [ສາທາລະນະລັດ ປະຊາທິປະໄຕ ປະຊາຊົນລາວ]}
     serial: {masks: ['@@#######']}
     features:
       - {id: pattern-watermark, check: Hold the note up to a light. The paper shows stars with a hammer and sickle.}
@@ -35,9 +36,13 @@ series:
         pick: '25'
         years: [1979, 1979]
         estimates: {UNC: 0.4}
-        front: {subject: A militia unit on the march, colors: [gray, green], numerals: [top-left, top-right]}
+        front:
+          subject: A militia unit on the march
+          colors: [gray, pink, blue]
+          numerals: [[0.1, 0.15, 0.04, 0.1], [0.86, 0.15, 0.04, 0.1]]
+          name_at: [[0.18, 0.18, 0.46, 0.08]]
         back: {subject: A classroom}
-        serial: {masks: ['@@#######'], copies: 1, regions: [bottom-right]}
+        serial: {masks: ['@@#######'], copies: 1, regions: [[0.53, 0.69, 0.27, 0.08]]}
         history: Village militia and a literacy class show the two duties of the new citizen. This is among the least valuable
           notes in the world at face, and very common.
       - id: la-1979-5
@@ -104,8 +109,13 @@ series:
         estimates: {UNC: 0.5}
         front: {subject: Irrigation works and pylons, colors: [brown, blue, yellow], numerals: [[0.06, 0.42, 0.15, 0.16],
             [0.8, 0.42, 0.16, 0.16]], name_at: [[0.25, 0.06, 0.51, 0.09]]}
-        back: {subject: Women picking coffee, numerals: [[0.14, 0.19, 0.13, 0.12], [0.73, 0.19, 0.12, 0.12]], name_at: [top],
-            words_at: [bottom]}
+        back:
+          subject: Women picking coffee
+          numerals: [[0.14, 0.19, 0.13, 0.12], [0.73, 0.19, 0.12, 0.12]]
+          name_at: [[0.37, 0.15, 0.24, 0.08]]
+          words_at: [[0.41, 0.81, 0.17, 0.08]]
+          text: [ທະນາຄານແຫ່ງລັດ]
+          colors: [red, brown, yellow]
         serial: {masks: ['@@#######'], copies: 1, regions: [[0.59, 0.75, 0.2, 0.09]]}
         history: Coffee has been grown on the Bolaven Plateau since French times. Added in 1988 as market reforms began, this
           remained the smallest note in real use for many years.
@@ -116,6 +126,8 @@ series:
     tender: current
     material: paper
     rarity: common
+    front: {text: [ສາທາລະນະລັດ ປະຊາທິປະໄຕ ປະຊາຊົນລາວ]}
+    back: {text: [ທະນາຄານແຫ່ງ ສປປ ລາວ]}
     serial: {masks: ['@@#######']}
     features:
       - {id: watermark}
@@ -233,6 +245,8 @@ series:
     tender: current
     material: paper
     rarity: common
+    front: {text: [ສາທາລະນະລັດ ປະຊາທິປະໄຕ ປະຊາຊົນລາວ]}
+    back: {text: [ທະນາຄານແຫ່ງ ສປປ ລາວ]}
     serial: {masks: ['@@#######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows Kaysone Phomvihane.}

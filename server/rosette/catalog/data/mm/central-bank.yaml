@@ -20,6 +20,7 @@ series:
     printer: wazi
     material: paper
     rarity: common
+    front: {text: [မြန်မာနိုင်ငံတော်ဗဟိုဘဏ်]}
     back: {text: [CENTRAL BANK OF MYANMAR], name_at: [top], words_at: [bottom]}
     serial: {masks: ['@@#######'], copies: 2}
     features:
@@ -46,7 +47,7 @@ series:
           kyat, this note bought almost nothing even when new.
       - id: mm-chinthe-1
         value: 1
-        words: [ONE KYAT]
+        words: [ONE KYAT, တစ်ကျပ်]
         pick: '69'
         years: [1996, 1996]
         size: [110, 55]
@@ -62,8 +63,12 @@ series:
         years: [1995, 1997]
         size: [110, 55]
         estimates: {UNC: 0.5}
-        front: {subject: A chinthe, colors: [brown, green, blue], numerals: [[0.07, 0.06, 0.06, 0.16], [0.84, 0.11, 0.08, 0.16],
-            [0.06, 0.79, 0.06, 0.14]]}
+        front:
+          subject: A chinthe
+          colors: [brown, green, blue]
+          numerals: [[0.07, 0.06, 0.06, 0.16], [0.84, 0.11, 0.08, 0.16], [0.06, 0.79, 0.06, 0.14]]
+          words_at: [[0.45, 0.41, 0.22, 0.19]]
+          name_at: [[0.42, 0.08, 0.32, 0.1]]
         back: {subject: Men playing chinlone, numerals: [[0.1, 0.11, 0.06, 0.16], [0.87, 0.07, 0.05, 0.15],
             [0.86, 0.79, 0.06, 0.15]], name_at: [[0.32, 0.08, 0.49, 0.11]], words_at: [[0.43, 0.81, 0.3, 0.12]]}
         serial: {masks: ['@@#######'], copies: 2, regions: [[0.04, 0.24, 0.23, 0.1], [0.75, 0.85, 0.23, 0.09]]}
@@ -71,19 +76,28 @@ series:
           wins. Collectors of sports themes look for this note.
       - id: mm-chinthe-10
         value: 10
-        words: [TEN KYATS]
+        words: [TEN KYATS, တစ်ဆယ်ကျပ်]
         pick: '71'
         years: [1995, 1997]
         size: [130, 60]
         estimates: {UNC: 0.5}
-        front: {subject: A chinthe, colors: [purple], numerals: [top-left, top-right, bottom-right]}
-        back: {subject: A karaweik royal barge, numerals: [top-left, top-right, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        front:
+          subject: A chinthe
+          colors: [purple]
+          numerals: [[0.06, 0.09, 0.13, 0.12], [0.85, 0.09, 0.08, 0.1], [0.85, 0.79, 0.08, 0.1]]
+          words_at: [[0.29, 0.42, 0.27, 0.14]]
+          name_at: [[0.27, 0.09, 0.32, 0.1]]
+        back:
+          subject: A karaweik royal barge
+          numerals: [[0.05, 0.08, 0.11, 0.11], [0.81, 0.09, 0.11, 0.14], [0.06, 0.77, 0.08, 0.11]]
+          words_at: [[0.31, 0.78, 0.25, 0.09]]
+          name_at: [[0.21, 0.09, 0.48, 0.08]]
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.75, 0.23, 0.23, 0.08], [0.03, 0.83, 0.22, 0.07]]}
         history: The gilded barge takes the form of the karaweik, a mythical bird with a sweet song. Printings differ in their
           watermark and thread, which gives specialists two varieties.
       - id: mm-chinthe-20
         value: 20
-        words: [TWENTY KYATS]
+        words: [TWENTY KYATS, နှစ်ဆယ်ကျပ်]
         pick: '72'
         years: [1994, 1994]
         size: [145, 70]
@@ -100,8 +114,12 @@ series:
         years: [1994, 2019]
         size: [145, 70]
         estimates: {UNC: 0.6}
-        front: {subject: A chinthe, colors: [brown, orange, red], numerals: [[0.06, 0.08, 0.09, 0.13], [0.85, 0.08, 0.08, 0.11],
-            [0.83, 0.79, 0.09, 0.13]]}
+        front:
+          subject: A chinthe
+          colors: [brown, orange, red]
+          numerals: [[0.06, 0.08, 0.09, 0.13], [0.85, 0.08, 0.08, 0.11], [0.83, 0.79, 0.09, 0.13]]
+          words_at: [[0.28, 0.44, 0.27, 0.15]]
+          name_at: [[0.23, 0.11, 0.35, 0.1]]
         back: {subject: A lacquerware craftsman, numerals: [[0.81, 0.06, 0.14, 0.17], [0.06, 0.83, 0.08, 0.12],
             [0.67, 0.83, 0.09, 0.12]], name_at: [[0.21, 0.09, 0.4, 0.09]], words_at: [[0.29, 0.84, 0.22, 0.1]]}
         serial: {masks: ['@@#######'], copies: 2, regions: [[0.72, 0.29, 0.22, 0.09], [0.02, 0.87, 0.21, 0.08]]}
@@ -114,8 +132,12 @@ series:
         years: [1994, 2019]
         size: [145, 70]
         estimates: {UNC: 0.7}
-        front: {subject: A chinthe, colors: [blue, green, pink], numerals: [[0.05, 0.08, 0.12, 0.12], [0.81, 0.07, 0.14, 0.12],
-            [0.05, 0.79, 0.13, 0.12]]}
+        front:
+          subject: A chinthe
+          colors: [blue, green, pink]
+          numerals: [[0.05, 0.08, 0.12, 0.12], [0.81, 0.07, 0.14, 0.12], [0.05, 0.79, 0.13, 0.12]]
+          words_at: [[0.47, 0.41, 0.24, 0.14]]
+          name_at: [[0.47, 0.09, 0.32, 0.1]]
         back: {subject: Craftsmen restoring a temple, numerals: [[0.03, 0.06, 0.19, 0.18], [0.84, 0.11, 0.13, 0.11],
             [0.84, 0.85, 0.12, 0.11]], name_at: [[0.41, 0.1, 0.41, 0.1]], words_at: [[0.42, 0.85, 0.37, 0.11]]}
         serial: {masks: ['@@#######'], copies: 2, regions: [[0.05, 0.26, 0.23, 0.08], [0.77, 0.85, 0.21, 0.08]]}
@@ -128,8 +150,12 @@ series:
         pick: '78'
         size: [150, 70]
         estimates: {UNC: 1}
-        front: {subject: A chinthe, colors: [teal, green, blue], numerals: [[0.08, 0.07, 0.13, 0.13], [0.83, 0.08, 0.12, 0.12],
-            [0.84, 0.81, 0.13, 0.12]]}
+        front:
+          subject: A chinthe
+          colors: [teal, green, blue]
+          numerals: [[0.08, 0.07, 0.13, 0.13], [0.83, 0.08, 0.12, 0.12], [0.84, 0.81, 0.13, 0.12]]
+          words_at: [[0.29, 0.47, 0.27, 0.16]]
+          name_at: [[0.27, 0.08, 0.32, 0.11]]
         back: {subject: An elephant hauling teak, numerals: [[0.04, 0.07, 0.13, 0.12], [0.81, 0.05, 0.17, 0.16],
             [0.22, 0.44, 0.18, 0.17], [0.04, 0.83, 0.13, 0.12]], name_at: [[0.26, 0.08, 0.37, 0.09]],
             words_at: [[0.26, 0.85, 0.32, 0.09]]}
@@ -145,8 +171,12 @@ series:
         years: [1994, 2019]
         size: [150, 70]
         estimates: {UNC: 1.5}
-        front: {subject: A chinthe, colors: [brown, purple, orange], numerals: [[0.04, 0.08, 0.12, 0.12],
-            [0.04, 0.77, 0.12, 0.12], [0.8, 0.78, 0.17, 0.15]]}
+        front:
+          subject: A chinthe
+          colors: [brown, purple, orange]
+          numerals: [[0.04, 0.08, 0.12, 0.12], [0.04, 0.77, 0.12, 0.12], [0.8, 0.78, 0.17, 0.15]]
+          words_at: [[0.43, 0.4, 0.24, 0.16]]
+          name_at: [[0.41, 0.09, 0.3, 0.1]]
         back: {subject: A craftsman painting a statue of Maha Bandula, numerals: [[0.83, 0.11, 0.13, 0.12],
             [0.01, 0.72, 0.19, 0.17], [0.84, 0.77, 0.12, 0.12]], name_at: [[0.41, 0.15, 0.39, 0.09]],
             words_at: [[0.32, 0.77, 0.44, 0.1]]}
@@ -162,8 +192,12 @@ series:
         years: [1998, 2019]
         size: [150, 70]
         estimates: {UNC: 2}
-        front: {subject: A chinthe, colors: [green, purple], numerals: [[0.82, 0.06, 0.15, 0.12], [0.02, 0.76, 0.16, 0.14],
-            [0.82, 0.8, 0.14, 0.11]]}
+        front:
+          subject: A chinthe
+          colors: [green, purple]
+          numerals: [[0.82, 0.06, 0.15, 0.12], [0.02, 0.76, 0.16, 0.14], [0.82, 0.8, 0.14, 0.11]]
+          words_at: [[0.25, 0.41, 0.28, 0.13]]
+          name_at: [[0.24, 0.07, 0.29, 0.1]]
         back: {subject: A government finance building, numerals: [[0.06, 0.11, 0.14, 0.11], [0.06, 0.79, 0.14, 0.11],
             [0.81, 0.79, 0.16, 0.12]], name_at: [[0.26, 0.13, 0.4, 0.09]], words_at: [[0.24, 0.79, 0.47, 0.11]]}
         serial: {masks: ['@@#######'], copies: 2, regions: [[0.02, 0.05, 0.2, 0.08], [0.69, 0.22, 0.23, 0.09]]}
@@ -173,14 +207,19 @@ series:
           500, it exists in a large and a reduced size.
       - id: mm-chinthe-1-1990
         value: 1
-        words: [ONE KYAT]
+        words: [ONE KYAT, တစ်ကျပ်]
         pick: '67'
         years: [1990, 1990]
         size: [131, 62]
         estimates: {UNC: 0.5}
-        front: {subject: General Aung San, colors: [orange, brown]}
+        front:
+          subject: General Aung San
+          colors: [red, pink, brown]
+          numerals: [[0.1, 0.78, 0.05, 0.12], [0.94, 0.05, 0.03, 0.08], [0.93, 0.84, 0.03, 0.08]]
+          words_at: [[0.67, 0.41, 0.22, 0.17]]
+          name_at: [[0.5, 0.13, 0.38, 0.12]]
         back: {subject: A carving of two dragons}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.03, 0.07, 0.22, 0.06], [0.65, 0.63, 0.23, 0.08]]}
         history: The new central bank's first note shows the independence hero, father of Aung San Suu Kyi. The generals soon
           dropped his portrait, and collectors enjoy the story that it was softened to resemble her.
   - id: mm-2009
@@ -192,6 +231,7 @@ series:
     material: paper
     size: [150, 70]
     rarity: common
+    front: {text: [မြန်မာနိုင်ငံတော်ဗဟိုဘဏ်]}
     back: {text: [CENTRAL BANK OF MYANMAR], name_at: [top]}
     serial: {masks: ['@@#######'], copies: 2}
     features:
@@ -205,7 +245,7 @@ series:
     types:
       - id: mm-2009-5000
         value: 5000
-        words: [FIVE THOUSAND KYATS]
+        words: [FIVE THOUSAND KYATS, ငါးထောင်ကျပ်]
         pick: '83'
         estimates: {UNC: 5}
         front: {subject: A white elephant, colors: [pink, red, orange]}
@@ -222,8 +262,12 @@ series:
         pick: '84'
         years: [2012, null]
         estimates: {UNC: 9}
-        front: {subject: The state seal and lotus flowers, colors: [blue, purple, green], numerals: [[0.04, 0.06, 0.15, 0.09],
-            [0.83, 0.06, 0.14, 0.1], [0.78, 0.81, 0.2, 0.17]]}
+        front:
+          subject: The state seal and lotus flowers
+          colors: [blue, purple, green]
+          numerals: [[0.04, 0.06, 0.15, 0.09], [0.83, 0.06, 0.14, 0.1], [0.78, 0.81, 0.2, 0.17]]
+          words_at: [[0.41, 0.22, 0.14, 0.57]]
+          name_at: [[0.23, 0.05, 0.56, 0.12]]
         back: {subject: The moat and walls of Mandalay Palace, numerals: [[0.04, 0.06, 0.11, 0.09], [0.83, 0.06, 0.13, 0.09],
             [0.02, 0.87, 0.12, 0.09]], name_at: [[0.27, 0.06, 0.45, 0.1]], words_at: [[0.34, 0.19, 0.31, 0.09]]}
         serial: {masks: ['@@#######'], copies: 2, regions: [[0.76, 0.2, 0.21, 0.08], [0.14, 0.73, 0.2, 0.08]]}
@@ -236,7 +280,7 @@ series:
           2012 and revised three years later against forgery.
       - id: mm-2009-1000
         value: 1000
-        words: [ONE THOUSAND KYATS]
+        words: [ONE THOUSAND KYATS, တစ်ထောင်ကျပ်]
         years: [2019, null]
         estimates: {UNC: 2}
         front: {subject: General Aung San, colors: [blue]}
@@ -245,7 +289,7 @@ series:
           this note in January 2020 drew queues at the banks.
       - id: mm-2009-500
         value: 500
-        words: [FIVE HUNDRED KYATS]
+        words: [FIVE HUNDRED KYATS, ငါးရာကျပ်]
         pick: '85'
         years: [2020, null]
         estimates: {UNC: 1.5}
@@ -255,7 +299,7 @@ series:
           last new design of the civilian government.
       - id: mm-2009-20000
         value: 20000
-        words: [TWENTY THOUSAND KYATS]
+        words: [TWENTY THOUSAND KYATS, နှစ်သောင်းကျပ်]
         years: [2023, null]
         estimates: {UNC: 14}
         front: {subject: A white elephant, colors: [green]}

@@ -41,8 +41,17 @@ series:
         years: [1942, 1942]
         size: [106, 51]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The value in an ornamental frame, colors: [blue, pink], numerals: [top-left, top-right, bottom-left,
-                bottom-right, center], name_at: [top], words_at: [center]}
+        front:
+          subject: The value in an ornamental frame
+          colors: [blue, pink]
+          numerals:
+            - [0.04, 0.11, 0.08, 0.19]
+            - [0.87, 0.11, 0.08, 0.19]
+            - [0.04, 0.7, 0.08, 0.2]
+            - [0.87, 0.7, 0.08, 0.2]
+            - [0.31, 0.49, 0.09, 0.19]
+          name_at: [[0.25, 0.26, 0.49, 0.19]]
+          words_at: [[0.31, 0.49, 0.36, 0.19]]
         back: {subject: An ornamental pattern}
         history: >-
           The quarter rupee matched the four anna coin that the Burmese were used to, unlike the cents issued with it. Its fractional
@@ -55,9 +64,14 @@ series:
         pick: '13'
         years: [1942, 1942]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The Ananda Temple at Bagan, colors: [olive, green], text: [BD], numerals: [top-left, top-right,
-                bottom-left, bottom-right]}
-        back: {subject: An ornamental pattern, numerals: [left, right], colors: [olive, brown]}
+        front:
+          subject: The Ananda Temple at Bagan
+          colors: [olive, green]
+          text: [BD]
+          numerals: [[0.06, 0.1, 0.08, 0.12], [0.85, 0.1, 0.08, 0.12], [0.03, 0.74, 0.08, 0.15], [0.88, 0.74, 0.08, 0.15]]
+          words_at: [[0.15, 0.49, 0.33, 0.12]]
+          name_at: [[0.11, 0.26, 0.43, 0.16]]
+        back: {subject: An ornamental pattern, numerals: [[0.16, 0.4, 0.14, 0.29], [0.72, 0.4, 0.14, 0.29]], colors: [olive, brown]}
         history: The temple, finished about 1105, is the most revered of the thousands on the plain of Bagan. Japan presented
           itself to the Burmese as a fellow Buddhist nation.
       - id: mm-japanese-1
@@ -67,9 +81,17 @@ series:
         years: [1942, 1942]
         size: [140, 67]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The Ananda Temple at Bagan, colors: [green, pink], text: [BD], numerals: [left, bottom-left, bottom-right],
-          name_at: [top]}
-        back: {subject: An ornamental pattern, numerals: [left, center, right], colors: [green]}
+        front:
+          subject: The Ananda Temple at Bagan
+          colors: [green, pink]
+          text: [BD]
+          numerals: [[0.12, 0.38, 0.05, 0.19], [0.06, 0.77, 0.03, 0.11], [0.91, 0.77, 0.03, 0.11]]
+          name_at: [[0.37, 0.25, 0.26, 0.2]]
+          words_at: [[0.37, 0.54, 0.26, 0.09]]
+        back:
+          subject: An ornamental pattern
+          numerals: [[0.13, 0.33, 0.07, 0.37], [0.47, 0.41, 0.08, 0.19], [0.81, 0.33, 0.07, 0.37], [0.49, 0.23, 0.04, 0.1]]
+          colors: [green]
         history: The occupation rupee was set equal to the Indian one that it displaced. British special forces had copies made in
           India for use behind the lines.
       - id: mm-japanese-5
@@ -112,8 +134,12 @@ series:
         years: [1942, 1942]
         size: [95, 45]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: The value in an ornamental frame, colors: [red, pink], numerals: [top-left, top-right, bottom-left,
-                bottom-right], name_at: [top], words_at: [center]}
+        front:
+          subject: The value in an ornamental frame
+          colors: [red, pink]
+          numerals: [[0.05, 0.11, 0.05, 0.15], [0.91, 0.11, 0.05, 0.15], [0.05, 0.76, 0.05, 0.16], [0.91, 0.76, 0.05, 0.16]]
+          name_at: [[0.23, 0.24, 0.55, 0.22]]
+          words_at: [[0.25, 0.51, 0.51, 0.15]]
         back: {subject: An ornamental pattern}
         history: Burma had counted in annas, so the cent was a stranger there. The note is nearly the twin of Malaya's, and
           collectors tell them apart by its red ink and block letter B.
@@ -126,8 +152,12 @@ series:
         years: [1942, 1942]
         size: [100, 48]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The value in an ornamental frame, colors: [purple], numerals: [top-left, top-right, bottom-left,
-                bottom-right], name_at: [top]}
+        front:
+          subject: The value in an ornamental frame
+          colors: [purple]
+          numerals: [[0.08, 0.15, 0.07, 0.17], [0.86, 0.15, 0.07, 0.17]]
+          name_at: [[0.18, 0.34, 0.64, 0.09]]
+          words_at: [[0.21, 0.47, 0.59, 0.14]]
         back: {subject: An ornamental pattern}
         history: When the two-letter blocks ran out, the printers set the B above a second pair of letters like a fraction.
           Specialists try to gather every block of this small violet note.
@@ -140,8 +170,12 @@ series:
         years: [1942, 1942]
         size: [106, 51]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: The value in an ornamental frame, colors: [brown, red], numerals: [top-left, top-right, bottom-left,
-                bottom-right], name_at: [top], words_at: [center]}
+        front:
+          subject: The value in an ornamental frame
+          colors: [brown, red]
+          numerals: [[0.08, 0.14, 0.06, 0.15], [0.88, 0.14, 0.06, 0.15], [0.08, 0.76, 0.07, 0.15], [0.87, 0.76, 0.07, 0.15]]
+          name_at: [[0.28, 0.25, 0.47, 0.17]]
+          words_at: [[0.38, 0.44, 0.27, 0.25]]
         back: {subject: An ornamental pattern}
         history: Small paper values stood in for coins, whose metal Japan needed for the war. Rising prices soon made them
           useless, so many bundles were never opened and survive crisp.

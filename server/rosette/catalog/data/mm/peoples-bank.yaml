@@ -43,7 +43,7 @@ series:
           and often a collector's first from Burma.
       - id: mm-1965-5
         value: 5
-        words: [FIVE KYATS]
+        words: [FIVE KYATS, ငါးကျပ်]
         pick: '53'
         estimates: {F: 0.5, XF: 1, UNC: 3}
         front: {subject: General Aung San, colors: [green]}

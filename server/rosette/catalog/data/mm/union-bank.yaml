@@ -8,7 +8,7 @@ defunct: true
 printed_names: [UNION BANK OF BURMA, GOVERNMENT OF THE UNION OF BURMA]
 languages: [en, my]
 currencies:
-  buk: {code: BUK, unit: Kyat, plural: Kyats, printed: [KYAT, KYATS, RUPEES]}
+  buk: {code: BUK, unit: Kyat, plural: Kyats, printed: [KYAT, KYATS, RUPEES, ကျပ်]}
 history: >-
   Independent Burma's first central bank replaced the rupee with the kyat in 1952. Its notes showed a peacock and, from 1958, General
   Aung San. The military government cancelled the high values in 1964.
@@ -43,7 +43,7 @@ series:
           note, and this is the commonest of the set.
       - id: mm-1958-5
         value: 5
-        words: [FIVE KYATS]
+        words: [FIVE KYATS, ငါးကျပ်]
         pick: '47'
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front: {subject: General Aung San, colors: [brown]}

@@ -22,6 +22,7 @@ series:
     printer: wazi
     material: paper
     rarity: common
+    front: {text: [ပြည်ထောင်စုမြန်မာနိုင်ငံဘဏ်]}
     back: {text: [UNION OF BURMA BANK]}
     serial: {masks: ['@@#######'], copies: 2}
     features:
@@ -47,7 +48,7 @@ series:
           for village weaving. Unused bundles remain plentiful.
       - id: mm-1972-5
         value: 5
-        words: [FIVE KYATS]
+        words: [FIVE KYATS, ငါးကျပ်]
         pick: '57'
         years: [1973, 1985]
         size: [136, 70]
@@ -110,6 +111,7 @@ series:
     printer: wazi
     material: paper
     rarity: common
+    front: {text: [ပြည်ထောင်စုမြန်မာနိုင်ငံဘဏ်]}
     back: {text: [UNION OF BURMA BANK]}
     serial: {masks: ['@@#######'], copies: 2}
     features:

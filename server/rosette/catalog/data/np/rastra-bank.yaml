@@ -7,7 +7,7 @@ years: [1960, null]
 printed_names: [NEPAL RASTRA BANK, नेपाल राष्ट्र बैंक, CENTRAL BANK OF NEPAL]
 languages: [en, ne]
 currencies:
-  npr: {code: NPR, unit: Rupee, plural: Rupees, printed: [RUPEES, RUPEE, रूपैयाँ]}
+  npr: {code: NPR, unit: Rupee, plural: Rupees, printed: [RUPEES, RUPEE, रूपैयाँ, रुपैयाँ]}
 history: >-
   Nepal's central bank was founded in 1956. Its notes showed the reigning king until 2007, when Mount Everest took his place as the
   monarchy was abolished. Nearly every back pictures a Himalayan or jungle animal.
@@ -24,6 +24,13 @@ series:
       numerals: [[0.02, 0.06, 0.1, 0.15], [0.89, 0.06, 0.09, 0.15]]
       name_at: [[0.32, 0.03, 0.34, 0.15]]
       words_at: [[0.38, 0.5, 0.24, 0.24]]
+      text:
+        - नेपाल राष्ट्र बैंक
+        - नेपाल सरकारको जमानत प्राप्त
+        - यसको रुपैयाँ भुक्तानी माग्न आएमा
+        - नेपाल राष्ट्र बैंकबाट
+        - तुरुन्त पाइने छ
+        - गभर्नर
     back:
       text: [NEPAL RASTRA BANK]
       numerals: [[0.04, 0.07, 0.1, 0.16], [0.86, 0.07, 0.1, 0.16]]
@@ -41,7 +48,7 @@ series:
     types:
       - id: np-everest-5
         value: 5
-        words: [RUPEES FIVE]
+        words: [RUPEES FIVE, रुपैयाँ पाँच]
         pick: '76'
         size: [120, 70]
         estimates: {UNC: 0.6}
@@ -51,7 +58,7 @@ series:
           the mountain, and those from 2017 a single animal.
       - id: np-everest-10
         value: 10
-        words: [RUPEES TEN]
+        words: [RUPEES TEN, रुपैयाँ दश]
         pick: '77'
         years: [2008, null]
         size: [133, 70]
@@ -62,7 +69,7 @@ series:
           blackbuck survives in Nepal only in small protected herds.
       - id: np-everest-20
         value: 20
-        words: [RUPEES TWENTY]
+        words: [RUPEES TWENTY, रुपैयाँ बीस]
         pick: '78'
         years: [2009, null]
         size: [138, 70]
@@ -73,7 +80,7 @@ series:
           were redrawn in 2016, making two types.
       - id: np-everest-50
         value: 50
-        words: [RUPEES FIFTY]
+        words: [RUPEES FIFTY, रुपैयाँ पचास]
         pick: '79'
         years: [2008, null]
         size: [142, 70]
@@ -85,7 +92,7 @@ series:
           2015.
       - id: np-everest-100
         value: 100
-        words: [RUPEES ONE HUNDRED]
+        words: [RUPEES ONE HUNDRED, रुपैयाँ एक सय]
         pick: '80'
         years: [2008, null]
         size: [146, 70]
@@ -96,7 +103,7 @@ series:
           rhinoceros has recovered strongly in Chitwan's grasslands.
       - id: np-everest-500
         value: 500
-        words: [RUPEES FIVE HUNDRED]
+        words: [RUPEES FIVE HUNDRED, रुपैयाँ पाँच सय]
         pick: '81'
         size: [160, 70]
         estimates: {UNC: 7}
@@ -106,7 +113,7 @@ series:
           Nepalese note without a king.
       - id: np-everest-1000
         value: 1000
-        words: [RUPEES ONE THOUSAND]
+        words: [RUPEES ONE THOUSAND, रुपैयाँ एक हजार]
         pick: '75'
         years: [2008, null]
         size: [172, 70]
@@ -123,7 +130,15 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {name_at: [top]}
+    front:
+      name_at: [top]
+      text:
+        - नेपाल राष्ट्र बैंक
+        - श्री ५ को सरकारको जमानत प्राप्त
+        - यसको रूपैयाँ भुक्तान माग्न आएमा
+        - नेपाल राष्ट्र बैंकबाट
+        - तुरन्त पाइने छ
+        - गभर्नर
     serial: {masks: ['######']}
     features:
       - {id: watermark, side: front, at: [0.82, 0.5], check: Hold the note up to a light. The watermark shows the plumed crown.}
@@ -136,18 +151,23 @@ series:
     types:
       - id: np-birendra-1
         value: 1
-        words: [RUPEE ONE]
+        words: [RUPEE ONE, रूपैयाँ एक]
         pick: '22'
         years: [1974, 1991]
         size: [107, 70]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: 'King Birendra in uniform, and a temple', colors: [blue, purple]}
+        front:
+          subject: 'King Birendra in uniform, and a temple'
+          colors: [blue, purple]
+          words_at: [[0.36, 0.49, 0.24, 0.11]]
+          name_at: [[0.35, 0.16, 0.29, 0.11]]
         back: {subject: Two musk deer and Ama Dablam}
+        serial: {masks: ['######'], regions: [[0.7, 0.79, 0.24, 0.1]], copies: 1}
         history: The fanged musk deer is hunted for a scent gland worth more than its weight in gold. Several governors signed
           this note, and all but the first are easy to find.
       - id: np-birendra-1-crown
         value: 1
-        words: [RUPEE ONE]
+        words: [RUPEE ONE, रूपैयाँ एक]
         pick: '37'
         years: [1991, 2001]
         size: [107, 70]
@@ -158,29 +178,41 @@ series:
           is a staple of beginners' packets.
       - id: np-birendra-2
         value: 2
-        words: [RUPEES TWO]
+        words: [RUPEES TWO, रूपैयाँ दुई]
         pick: '29'
         years: [1981, 2001]
         size: [114, 70]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: King Birendra and the Bajrayogini temple, colors: [green, blue]}
+        front:
+          subject: King Birendra and the Bajrayogini temple
+          colors: [green, olive]
+          numerals: [[0.06, 0.76, 0.05, 0.14], [0.9, 0.09, 0.05, 0.12]]
+          words_at: [[0.38, 0.43, 0.19, 0.09]]
+          name_at: [[0.33, 0.09, 0.33, 0.14]]
         back: {subject: A leopard}
+        serial: {masks: ['######'], regions: [[0.54, 0.8, 0.23, 0.1]], copies: 1}
         history: Leopards live throughout Nepal's middle hills and sometimes stray into Kathmandu. The two rupee note existed only
           in this reign, and comes with many signatures.
       - id: np-birendra-5
         value: 5
-        words: [RUPEES FIVE]
+        words: [RUPEES FIVE, रूपैयाँ पाँच]
         pick: '30'
         years: [1985, 2001]
         size: [120, 70]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: King Birendra and the Taleju temple, colors: [red, brown]}
+        front:
+          subject: King Birendra and the Taleju temple
+          colors: [pink, red, brown]
+          numerals: [[0.04, 0.05, 0.06, 0.12], [0.92, 0.06, 0.05, 0.11]]
+          words_at: [[0.41, 0.69, 0.2, 0.08]]
+          name_at: [[0.37, 0.07, 0.27, 0.1]]
         back: {subject: Two yaks below Everest}
+        serial: {masks: ['######'], regions: [[0.12, 0.78, 0.22, 0.1], [0.7, 0.78, 0.22, 0.1]], copies: 2}
         history: Taleju was the guardian goddess of Nepal's kings, and her temple opens to the public one day a year. The yaks
           remained on the five long after the monarchy ended.
       - id: np-birendra-5-uniform
         value: 5
-        words: [RUPEES FIVE]
+        words: [RUPEES FIVE, रूपैयाँ पाँच]
         pick: '23'
         years: [1974, 1985]
         estimates: {F: 0.7, XF: 2, UNC: 5}
@@ -191,7 +223,7 @@ series:
           rupee note ever since.
       - id: np-birendra-10-uniform
         value: 10
-        words: [RUPEES TEN]
+        words: [RUPEES TEN, रूपैयाँ दश]
         pick: '24'
         years: [1974, 1985]
         estimates: {F: 1, XF: 3, UNC: 7}
@@ -202,7 +234,7 @@ series:
           since been protected.
       - id: np-birendra-50-uniform
         value: 50
-        words: [RUPEES FIFTY]
+        words: [RUPEES FIFTY, रूपैयाँ पचास]
         pick: '25'
         years: [1974, 1982]
         estimates: {F: 3, XF: 8, UNC: 20}
@@ -213,7 +245,7 @@ series:
           the Ramayana.
       - id: np-birendra-100-uniform
         value: 100
-        words: [RUPEES ONE HUNDRED]
+        words: [RUPEES ONE HUNDRED, रूपैयाँ एक सय]
         pick: '26'
         years: [1974, 1981]
         estimates: {F: 5, XF: 15, UNC: 40}
@@ -224,7 +256,7 @@ series:
           country's first notes of 1945.
       - id: np-birendra-10
         value: 10
-        words: [RUPEES TEN]
+        words: [RUPEES TEN, रूपैयाँ दश]
         pick: '31'
         years: [1985, 2001]
         size: [133, 70]
@@ -236,7 +268,7 @@ series:
           ancient temple of Changu Narayan.
       - id: np-birendra-20
         value: 20
-        words: [RUPEES TWENTY]
+        words: [RUPEES TWENTY, रूपैयाँ बीस]
         pick: '38'
         years: [1982, 2001]
         size: [138, 70]
@@ -248,7 +280,7 @@ series:
           the city.
       - id: np-birendra-50
         value: 50
-        words: [RUPEES FIFTY]
+        words: [RUPEES FIFTY, रूपैयाँ पचास]
         pick: '33'
         years: [1983, 2001]
         size: [142, 70]
@@ -260,7 +292,7 @@ series:
           the governor's signature.
       - id: np-birendra-100
         value: 100
-        words: [RUPEES ONE HUNDRED]
+        words: [RUPEES ONE HUNDRED, रूपैयाँ एक सय]
         pick: '34'
         years: [1981, 2001]
         size: [146, 70]
@@ -272,7 +304,7 @@ series:
           in Chitwan National Park.
       - id: np-birendra-500
         value: 500
-        words: [RUPEES FIVE HUNDRED]
+        words: [RUPEES FIVE HUNDRED, रूपैयाँ पाँच सय]
         pick: '35'
         years: [1981, 2001]
         size: [160, 70]
@@ -284,7 +316,7 @@ series:
           favorite with collectors.
       - id: np-birendra-1000
         value: 1000
-        words: [RUPEES ONE THOUSAND]
+        words: [RUPEES ONE THOUSAND, रूपैयाँ एक हजार]
         pick: '36'
         years: [1981, 2001]
         size: [172, 70]
@@ -302,7 +334,15 @@ series:
     printer: nepal-contractors
     material: paper
     rarity: common
-    front: {name_at: [top]}
+    front:
+      name_at: [top]
+      text:
+        - नेपाल राष्ट्र बैंक
+        - श्री ५ को सरकारको जमानत प्राप्त
+        - यसको रूपैयाँ भुक्तान माग्न आएमा
+        - नेपाल राष्ट्र बैंकबाट
+        - तुरन्त पाइने छ
+        - गभर्नर
     serial: {masks: ['######']}
     features:
       - {id: raised-print}
@@ -313,7 +353,7 @@ series:
     types:
       - id: np-gyanendra-5
         value: 5
-        words: [RUPEES FIVE]
+        words: [RUPEES FIVE, रूपैयाँ पाँच]
         pick: '46'
         size: [120, 70]
         estimates: {VF: 0.4, UNC: 1.5}
@@ -327,15 +367,21 @@ series:
           was redrawn during the note's short run.
       - id: np-gyanendra-10
         value: 10
-        words: [RUPEES TEN]
+        words: [RUPEES TEN, रूपैयाँ दश]
         pick: '45'
         years: [2002, 2005]
         printer: note-printing-australia
         material: polymer
         size: [133, 70]
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: King Gyanendra and Vishnu on Garuda, colors: [brown, green]}
+        front:
+          subject: King Gyanendra and Vishnu on Garuda
+          colors: [brown, yellow, gray]
+          numerals: [[0.04, 0.06, 0.08, 0.11], [0.9, 0.06, 0.07, 0.11]]
+          words_at: [[0.42, 0.47, 0.17, 0.09]]
+          name_at: [[0.37, 0.07, 0.27, 0.1]]
         back: {subject: Blackbuck}
+        serial: {masks: ['######'], regions: [[0.1, 0.78, 0.23, 0.11], [0.69, 0.78, 0.23, 0.11]], copies: 2}
         features:
           - {id: clear-window}
         history: >-
@@ -343,12 +389,18 @@ series:
           back to paper.
       - id: np-gyanendra-20
         value: 20
-        words: [RUPEES TWENTY]
+        words: [RUPEES TWENTY, रूपैयाँ बीस]
         pick: '47'
         size: [138, 70]
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: King Gyanendra and the Krishna temple at Patan, colors: [orange]}
+        front:
+          subject: King Gyanendra and the Krishna temple at Patan
+          colors: [orange, red]
+          numerals: [[0.05, 0.08, 0.07, 0.1], [0.85, 0.08, 0.07, 0.1]]
+          words_at: [[0.43, 0.58, 0.15, 0.08]]
+          name_at: [[0.39, 0.37, 0.24, 0.09]]
         back: {subject: A sambar deer}
+        serial: {masks: ['######'], regions: [[0.13, 0.81, 0.22, 0.1], [0.69, 0.81, 0.22, 0.1]], copies: 2}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -357,7 +409,7 @@ series:
           design in 2009.
       - id: np-gyanendra-50
         value: 50
-        words: [RUPEES FIFTY]
+        words: [RUPEES FIFTY, रूपैयाँ पचास]
         pick: '48'
         years: [2002, 2005]
         size: [142, 70]
@@ -372,7 +424,7 @@ series:
           are now rarely seen in use.
       - id: np-gyanendra-100
         value: 100
-        words: [RUPEES ONE HUNDRED]
+        words: [RUPEES ONE HUNDRED, रूपैयाँ एक सय]
         pick: '49'
         size: [146, 70]
         estimates: {VF: 2, UNC: 6}
@@ -386,7 +438,7 @@ series:
           pictures on its back.
       - id: np-gyanendra-500
         value: 500
-        words: [RUPEES FIVE HUNDRED]
+        words: [RUPEES FIVE HUNDRED, रूपैयाँ पाँच सय]
         pick: '50'
         years: [2002, 2005]
         size: [160, 70]
@@ -401,7 +453,7 @@ series:
           under a printed rhododendron.
       - id: np-gyanendra-1000
         value: 1000
-        words: [RUPEES ONE THOUSAND]
+        words: [RUPEES ONE THOUSAND, रूपैयाँ एक हजार]
         pick: '51'
         years: [2002, 2005]
         size: [172, 70]
@@ -421,6 +473,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
+    front: {text: [नेपाल राष्ट्र बैंक]}
     features:
       - {id: watermark}
       - {id: guilloche}

@@ -21,9 +21,14 @@ series:
     printer: thai-note-printing
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.02, 0.75, 0.23, 0.18],
-        [0.76, 0.79, 0.16, 0.16]], name_at: [[0.33, 0.45, 0.17, 0.1]], words_at: [[0.34, 0.56, 0.16, 0.09]]}
-    back: {numerals: [[0.11, 0.21, 0.14, 0.16], [0.03, 0.75, 0.28, 0.18]]}
+    front:
+      text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย, รัฐมนตรีว่าการกระทรวงการคลัง, ผู้ว่าการธนาคารแห่งประเทศไทย]
+      numerals: [[0.02, 0.75, 0.23, 0.18], [0.76, 0.79, 0.16, 0.16]]
+      name_at: [[0.33, 0.45, 0.17, 0.1]]
+      words_at: [[0.34, 0.56, 0.16, 0.09]]
+    back:
+      numerals: [[0.11, 0.21, 0.14, 0.16], [0.03, 0.75, 0.28, 0.18]]
+      text: [การปลอมหรือแปลงธนบัตรเป็นความผิด, ต้องระวางโทษตามประมวลกฎหมายอาญา]
     serial: {masks: ['#@#######'], copies: 2, regions: [[0.32, 0.04, 0.24, 0.09], [0.93, 0.22, 0.05, 0.54]]}
     features:
       - {id: raised-print}
@@ -113,8 +118,11 @@ series:
     printer: thai-note-printing
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.27, 0.39, 0.22, 0.21],
-        [0.86, 0.1, 0.11, 0.15]], name_at: [[0.28, 0.23, 0.2, 0.11]], words_at: [[0.86, 0.25, 0.12, 0.07]]}
+    front:
+      text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย, รัฐมนตรีว่าการกระทรวงการคลัง, ผู้ว่าการธนาคารแห่งประเทศไทย]
+      numerals: [[0.27, 0.39, 0.22, 0.21], [0.86, 0.1, 0.11, 0.15]]
+      name_at: [[0.28, 0.23, 0.2, 0.11]]
+      words_at: [[0.86, 0.25, 0.12, 0.07]]
     back: {numerals: [[0.8, 0.04, 0.13, 0.12], [0.02, 0.73, 0.25, 0.2]]}
     serial: {masks: ['#@#######'], copies: 2, regions: [[0.06, 0.07, 0.25, 0.09], [0.71, 0.88, 0.27, 0.09]]}
     features:
@@ -193,7 +201,9 @@ series:
         size: [138, 72]
         estimates: {UNC: 2}
         front: {subject: King Bhumibol, colors: [green]}
-        back: {subject: King Bhumibol as a child and young man}
+        back:
+          subject: King Bhumibol as a child and young man
+          text: [ด้วยสำนึกในพระมหากรุณาธิคุณอันหาที่สุดมิได้, พระบาทสมเด็จพระปรมินทรมหาภูมิพลอดุลยเดช]
         history: After King Bhumibol died in October 2016, each value was given a new back from one stage of his life. This one
           recalls his childhood, and Thais saved it by the million.
       - id: th-series-16-100-2017
@@ -255,8 +265,11 @@ series:
     printer: thai-note-printing
     material: paper
     rarity: common
-    front: {text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย], numerals: [[0.16, 0.75, 0.32, 0.19],
-        [0.78, 0.05, 0.19, 0.16]], name_at: [[0.05, 0.27, 0.28, 0.14]], words_at: [[0.06, 0.46, 0.27, 0.14]]}
+    front:
+      text: [รัฐบาลไทย, ธนบัตรเป็นเงินที่ชำระหนี้ได้ตามกฎหมาย, รัฐมนตรีว่าการกระทรวงการคลัง, ผู้ว่าการธนาคารแห่งประเทศไทย]
+      numerals: [[0.16, 0.75, 0.32, 0.19], [0.78, 0.05, 0.19, 0.16]]
+      name_at: [[0.05, 0.27, 0.28, 0.14]]
+      words_at: [[0.06, 0.46, 0.27, 0.14]]
     back: {numerals: [[0.22, 0.04, 0.09, 0.3], [0.2, 0.71, 0.31, 0.21]]}
     serial: {masks: ['#@#######'], copies: 2, regions: [[0.19, 0.04, 0.27, 0.09], [0.77, 0.68, 0.21, 0.1]]}
     features:
@@ -330,7 +343,7 @@ series:
         size: [162, 72]
         estimates: {UNC: 48}
         front: {subject: King Bhumibol, colors: [brown, gray]}
-        back: {subject: 'King Bhumibol with a camera, and the Pa Sak dam'}
+        back: {subject: 'King Bhumibol with a camera, and the Pa Sak dam', text: [เศรษฐกิจพอเพียง]}
         features:
           - {id: holographic-stripe, side: front, at: [0.07, 0.5],
               check: 'Tilt the note. On printings from 2005, the foil stripe at left changes color. Earlier ones have no stripe.'}
