@@ -76,7 +76,12 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {subject: Kwame Nkrumah, text: [BANK OF GHANA]}
+    front:
+      subject: Kwame Nkrumah
+      text:
+        - BANK OF GHANA
+        - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER IN GHANA FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
     serial: {masks: ['@ ######', '@ # ######']}
     features:
       - {id: watermark}
@@ -92,8 +97,13 @@ series:
         words: [ONE CEDI]
         pick: '5'
         estimates: {VF: 4, UNC: 15}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.83, 0.62, 0.07, 0.13], [0.04, 0.76, 0.07, 0.14]]
+          name_at: [[0.08, 0.09, 0.59, 0.1]]
+          words_at: [[0.38, 0.47, 0.33, 0.11]]
         back: {subject: The Bank of Ghana building}
+        serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.08, 0.25, 0.17, 0.08], [0.75, 0.78, 0.17, 0.09]]}
         history: >-
           The cedi took its name from the Akan word for a cowrie shell. It was set at one hundred old pence, so that a
           penny became exactly one pesewa and small prices needed no conversion.
@@ -102,8 +112,13 @@ series:
         words: [FIVE CEDIS]
         pick: '6'
         estimates: {VF: 6, UNC: 25}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.06, 0.12, 0.11, 0.16], [0.81, 0.55, 0.12, 0.15]]
+          name_at: [[0.28, 0.1, 0.45, 0.1]]
+          words_at: [[0.35, 0.44, 0.3, 0.11]]
         back: {subject: Parliament House in Accra}
+        serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.06, 0.26, 0.17, 0.09], [0.79, 0.79, 0.17, 0.08]]}
         history: >-
           The old Parliament House appears on the back, though by 1965 Nkrumah had made Ghana a one-party state. That
           year's members were declared elected without any vote being held.
@@ -112,8 +127,13 @@ series:
         words: [TEN CEDIS]
         pick: '7'
         estimates: {VF: 10, UNC: 45}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.77, 0.14, 0.11, 0.1], [0.09, 0.63, 0.11, 0.09]]
+          name_at: [[0.3, 0.22, 0.41, 0.1]]
+          words_at: [[0.34, 0.41, 0.33, 0.12]]
         back: {subject: Independence Square}
+        serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.75, 0.23, 0.16, 0.08], [0.06, 0.75, 0.16, 0.08]]}
         history: >-
           The vast parade ground on the Accra seafront, also called Black Star Square, was completed in 1961. It is
           still the setting for the independence celebrations on the sixth of March.
@@ -123,8 +143,13 @@ series:
         rarity: scarce
         pick: '8'
         estimates: {VF: 25, UNC: 100}
-        front: {colors: [red]}
+        front:
+          colors: [red]
+          numerals: [[0.71, 0.09, 0.16, 0.13], [0.07, 0.54, 0.13, 0.11]]
+          name_at: [[0.26, 0.21, 0.43, 0.08]]
+          words_at: [[0.36, 0.46, 0.19, 0.19]]
         back: {subject: An island off Axim}
+        serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.72, 0.22, 0.15, 0.07], [0.07, 0.75, 0.15, 0.08]]}
         history: >-
           Palms line the shore near Axim in the far west, close to Nkrumah's home village of Nkroful. Fifty cedis was
           more than twenty pounds, and the note saw little use.
@@ -134,8 +159,13 @@ series:
         rarity: scarce
         pick: '9'
         estimates: {VF: 35, UNC: 140}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.05, 0.11, 0.11, 0.09], [0.82, 0.52, 0.13, 0.11]]
+          name_at: [[0.18, 0.11, 0.47, 0.09]]
+          words_at: [[0.37, 0.37, 0.29, 0.26]]
         back: {subject: The hospital at Kumasi}
+        serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.05, 0.23, 0.15, 0.08], [0.81, 0.7, 0.15, 0.08]]}
         history: >-
           The central hospital in Kumasi, capital of Ashanti, stands for the public services that Nkrumah expanded.
           Ghana did not issue another hundred until inflation made one necessary in the 1980s.
@@ -152,6 +182,8 @@ series:
       text:
         - BANK OF GHANA
         - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
+    back: {text: [BANK OF GHANA]}
     serial: {masks: ['@ # ######', '@ ## ######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle's head and a star.}
@@ -167,8 +199,21 @@ series:
         words: [ONE CEDI]
         pick: '10'
         estimates: {VF: 3, UNC: 14}
-        front: {subject: Cocoa pods, colors: [blue]}
-        back: {subject: A shield and sword}
+        front:
+          subject: Cocoa pods
+          colors: [blue]
+          numerals: [[0.93, 0.07, 0.05, 0.19], [0.05, 0.69, 0.05, 0.19]]
+          name_at: [[0.12, 0.04, 0.53, 0.15]]
+          words_at: [[0.27, 0.75, 0.36, 0.19]]
+        back:
+          subject: A shield and sword
+          numerals: [[0.89, 0.06, 0.05, 0.23], [0.08, 0.57, 0.04, 0.22]]
+          name_at: [[0.08, 0.06, 0.54, 0.17]]
+          words_at: [[0.33, 0.72, 0.35, 0.17]]
+        serial:
+          masks: ['@ # ######', '@ ## ######', '@ ## #######']
+          copies: 2
+          regions: [[0.67, 0.07, 0.19, 0.09], [0.03, 0.52, 0.2, 0.09]]
         history: >-
           Cocoa pods take the place where Nkrumah's portrait had been. The crop earned well over half of Ghana's foreign
           exchange, and every swing in its price was felt in the value of this note.
@@ -178,8 +223,18 @@ series:
         years: [1967, 1969]
         pick: '11'
         estimates: {VF: 12, UNC: 60}
-        front: {subject: A wood carving, colors: [brown]}
-        back: {subject: Carved animals}
+        front:
+          subject: A wood carving
+          colors: [brown]
+          numerals: [[0.89, 0.08, 0.05, 0.16], [0.07, 0.73, 0.05, 0.15]]
+          name_at: [[0.1, 0.02, 0.52, 0.16]]
+          words_at: [[0.21, 0.77, 0.4, 0.17]]
+        back:
+          subject: Carved animals
+          numerals: [[0.9, 0.09, 0.05, 0.16], [0.06, 0.7, 0.06, 0.14]]
+          name_at: [[0.17, 0.04, 0.51, 0.16]]
+          words_at: [[0.39, 0.73, 0.39, 0.17]]
+        serial: {masks: ['@ # ######', '@ ## ######'], copies: 2, regions: [[0.04, 0.26, 0.16, 0.09], [0.82, 0.85, 0.16, 0.09]]}
         history: >-
           Carvings on both sides draw on the art of the Akan, in which each bird or animal stands for a proverb. The
           five was printed with few dates and is hard to find new.
@@ -189,8 +244,18 @@ series:
         years: [1967, 1970]
         pick: '12'
         estimates: {VF: 12, UNC: 60}
-        front: {subject: Ceremonial regalia, colors: [red]}
-        back: {subject: Statuettes}
+        front:
+          subject: Ceremonial regalia
+          colors: [red]
+          numerals: [[0.06, 0.34, 0.1, 0.15], [0.86, 0.58, 0.08, 0.15]]
+          name_at: [[0.09, 0.05, 0.52, 0.15]]
+          words_at: [[0.21, 0.75, 0.37, 0.16]]
+        back:
+          subject: Statuettes
+          numerals: [[0.06, 0.15, 0.08, 0.1], [0.06, 0.73, 0.08, 0.12], [0.78, 0.7, 0.11, 0.17]]
+          name_at: [[0.37, 0.04, 0.5, 0.16]]
+          words_at: [[0.16, 0.76, 0.38, 0.18]]
+        serial: {masks: ['@ # ######', '@ ## ######'], copies: 2, regions: [[0.74, 0.12, 0.15, 0.08], [0.07, 0.8, 0.15, 0.09]]}
         history: >-
           The regalia of a chief's court decorate the highest value. Nkrumah had curbed the traditional rulers, and the
           governments that followed made a point of restoring their dignity and their lands.
@@ -206,6 +271,8 @@ series:
       text:
         - BANK OF GHANA
         - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
+    back: {text: [BANK OF GHANA]}
     serial: {masks: ['@ # ######', '@ ## ######', '@ # #######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle's head and a star.}
@@ -223,8 +290,21 @@ series:
         years: [1973, 1978]
         pick: '13'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: A boy with a slingshot, colors: [blue]}
-        back: {subject: A man cutting cocoa pods}
+        front:
+          subject: A boy with a slingshot
+          colors: [blue]
+          numerals: [[0.87, 0.07, 0.05, 0.18], [0.04, 0.71, 0.05, 0.19]]
+          name_at: [[0.1, 0.04, 0.47, 0.21]]
+          words_at: [[0.24, 0.77, 0.39, 0.17]]
+        back:
+          subject: A man cutting cocoa pods
+          numerals: [[0.86, 0.12, 0.05, 0.16], [0.03, 0.71, 0.05, 0.19]]
+          name_at: [[0.1, 0.05, 0.51, 0.16]]
+          words_at: [[0.52, 0.76, 0.39, 0.16]]
+        serial:
+          masks: ['@ # ######', '@ ## ######', '@ # #######']
+          copies: 2
+          regions: [[0.06, 0.22, 0.19, 0.09], [0.67, 0.8, 0.19, 0.09]]
         history: >-
           A boy takes aim with a slingshot, one of the least solemn pictures on any banknote. The back shows the cocoa
           harvest, much of which was by then smuggled abroad for better prices.
@@ -233,8 +313,17 @@ series:
         words: [TWO CEDIS]
         pick: '14'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: A young farmer with a hoe, colors: [green]}
+        front:
+          subject: A young farmer with a hoe
+          colors: [green]
+          numerals: [[0.85, 0.13, 0.06, 0.17], [0.03, 0.75, 0.06, 0.17]]
+          name_at: [[0.09, 0.04, 0.44, 0.17]]
+          words_at: [[0.2, 0.81, 0.4, 0.15]]
         back: {subject: Workers in a field}
+        serial:
+          masks: ['@ # ######', '@ ## ######', '@ # #######']
+          copies: 2
+          regions: [[0.07, 0.21, 0.19, 0.1], [0.64, 0.85, 0.18, 0.1]]
         history: >-
           The farmer and the field work illustrate Operation Feed Yourself, launched in 1972, under which even office
           workers and schoolchildren were expected to grow food. This was Ghana's first note of two cedis.
@@ -244,8 +333,21 @@ series:
         years: [1973, 1978]
         pick: '15'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: A woman in a broad hat, colors: [brown]}
-        back: {subject: The Larabanga mosque}
+        front:
+          subject: A woman in a broad hat
+          colors: [brown]
+          numerals: [[0.92, 0.05, 0.06, 0.17], [0.03, 0.72, 0.06, 0.17]]
+          name_at: [[0.08, 0.04, 0.47, 0.21]]
+          words_at: [[0.2, 0.78, 0.44, 0.18]]
+        back:
+          subject: The Larabanga mosque
+          numerals: [[0.84, 0.13, 0.07, 0.17], [0.04, 0.75, 0.06, 0.19]]
+          name_at: [[0.15, 0.07, 0.58, 0.18]]
+          words_at: [[0.43, 0.78, 0.44, 0.16]]
+        serial:
+          masks: ['@ # ######', '@ ## ######', '@ # #######']
+          copies: 2
+          regions: [[0.08, 0.26, 0.18, 0.09], [0.67, 0.86, 0.19, 0.09]]
         history: >-
           The whitewashed mud mosque at Larabanga in the north, with timbers jutting from its buttresses, is held to be
           the oldest in Ghana. The smiling woman on the front wears a market trader's hat.
@@ -255,8 +357,21 @@ series:
         years: [1973, 1978]
         pick: '16'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: An old man with a pipe, colors: [red, purple]}
-        back: {subject: The Akosombo Dam}
+        front:
+          subject: An old man with a pipe
+          colors: [red, purple]
+          numerals: [[0.84, 0.04, 0.11, 0.2], [0.05, 0.74, 0.11, 0.19]]
+          name_at: [[0.12, 0.07, 0.44, 0.21]]
+          words_at: [[0.23, 0.78, 0.41, 0.17]]
+        back:
+          subject: The Akosombo Dam
+          numerals: [[0.84, 0.09, 0.11, 0.18], [0.03, 0.74, 0.11, 0.18]]
+          name_at: [[0.14, 0.08, 0.55, 0.16]]
+          words_at: [[0.29, 0.76, 0.45, 0.18]]
+        serial:
+          masks: ['@ # ######', '@ ## ######', '@ # #######']
+          copies: 2
+          regions: [[0.08, 0.2, 0.16, 0.1], [0.69, 0.84, 0.17, 0.1]]
         history: >-
           An elder smokes his pipe on the front, and the back shows the dam that powers most of the country. Ten cedis
           was the highest value, even as prices multiplied many times over.
@@ -273,6 +388,8 @@ series:
       text:
         - BANK OF GHANA
         - THIS NOTE IS ISSUED ON STATUTORY AUTHORITY AND IS LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT
+        - GOVERNOR
+    back: {text: [BANK OF GHANA]}
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows an eagle's head and a star.}
@@ -288,8 +405,14 @@ series:
         words: [ONE CEDI]
         pick: '17'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: A young man, colors: [green]}
+        front:
+          subject: A young man
+          colors: [green]
+          numerals: [[0.91, 0.11, 0.05, 0.16], [0.09, 0.76, 0.05, 0.17]]
+          name_at: [[0.21, 0.05, 0.51, 0.1]]
+          words_at: [[0.5, 0.76, 0.12, 0.18]]
         back: {subject: A basket weaver}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.18, 0.22, 0.09], [0.65, 0.85, 0.22, 0.08]]}
         history: >-
           A craftsman weaves a basket on the back of the last one-cedi note of the old currency. It bought very little
           by 1982, and most of those in collections were never put into use.
@@ -298,8 +421,14 @@ series:
         words: [TWO CEDIS]
         pick: '18'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: A schoolgirl, colors: [blue]}
+        front:
+          subject: A schoolgirl
+          colors: [blue]
+          numerals: [[0.87, 0.15, 0.05, 0.16], [0.13, 0.78, 0.06, 0.18]]
+          name_at: [[0.19, 0.05, 0.51, 0.11]]
+          words_at: [[0.49, 0.79, 0.16, 0.17]]
         back: {subject: Workers planting a field}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.04, 0.19, 0.21, 0.09], [0.67, 0.86, 0.21, 0.09]]}
         history: >-
           A girl at her lessons represents education, in years when thousands of Ghanaian teachers were leaving for
           better pay in Nigeria. They were among the million people expelled from there in 1983.
@@ -308,8 +437,18 @@ series:
         words: [FIVE CEDIS]
         pick: '19'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: An old man, colors: [red]}
-        back: {subject: Men cutting a log}
+        front:
+          subject: An old man
+          colors: [red]
+          numerals: [[0.9, 0.14, 0.05, 0.15], [0.16, 0.75, 0.06, 0.17]]
+          name_at: [[0.21, 0.06, 0.52, 0.1]]
+          words_at: [[0.47, 0.75, 0.16, 0.17]]
+        back:
+          subject: Men cutting a log
+          numerals: [[0.21, 0.13, 0.05, 0.16], [0.9, 0.74, 0.05, 0.16]]
+          name_at: [[0.42, 0.13, 0.53, 0.11]]
+          words_at: [[0.5, 0.77, 0.39, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.04, 0.18, 0.19, 0.09], [0.68, 0.81, 0.19, 0.09]]}
         history: >-
           Loggers work on a forest giant on the back. Timber was the third export after cocoa and gold, but shortages of
           fuel and spare parts had nearly stopped the trade by this time.
@@ -318,8 +457,18 @@ series:
         words: [TEN CEDIS]
         pick: '20'
         estimates: {VF: 1, UNC: 5}
-        front: {subject: A young woman, colors: [purple, green]}
-        back: {subject: Fishermen hauling a net}
+        front:
+          subject: A young woman
+          colors: [purple, green]
+          numerals: [[0.87, 0.14, 0.1, 0.15], [0.14, 0.77, 0.11, 0.17]]
+          name_at: [[0.2, 0.04, 0.51, 0.12]]
+          words_at: [[0.48, 0.75, 0.17, 0.19]]
+        back:
+          subject: Fishermen hauling a net
+          numerals: [[0.28, 0.05, 0.09, 0.15], [0.84, 0.67, 0.1, 0.16]]
+          name_at: [[0.44, 0.04, 0.52, 0.12]]
+          words_at: [[0.44, 0.7, 0.38, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.18, 0.2, 0.08], [0.71, 0.82, 0.2, 0.08]]}
         history: >-
           Teams of men draw in a seine from the beach, as they still do along the whole coast, singing to keep time.
           Women traders buy the catch and smoke it for markets inland.
@@ -328,8 +477,18 @@ series:
         words: [TWENTY CEDIS]
         pick: '21'
         estimates: {VF: 2, UNC: 9}
-        front: {subject: A miner, colors: [green]}
-        back: {subject: A weaver at his loom}
+        front:
+          subject: A miner
+          colors: [green]
+          numerals: [[0.88, 0.14, 0.09, 0.15], [0.12, 0.76, 0.12, 0.16]]
+          name_at: [[0.22, 0.05, 0.48, 0.1]]
+          words_at: [[0.43, 0.76, 0.25, 0.18]]
+        back:
+          subject: A weaver at his loom
+          numerals: [[0.2, 0.11, 0.09, 0.14], [0.85, 0.72, 0.09, 0.13]]
+          name_at: [[0.44, 0.09, 0.51, 0.11]]
+          words_at: [[0.42, 0.78, 0.43, 0.11]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.07, 0.17, 0.19, 0.09], [0.73, 0.86, 0.18, 0.09]]}
         history: >-
           A gold miner in his helmet is paired with a weaver of kente, the patterned strip cloth of the Ashanti and Ewe.
           The value was new in 1979 and reflects the inflation of the decade.
@@ -339,8 +498,18 @@ series:
         years: [1979, 1980]
         pick: '22'
         estimates: {VF: 1, UNC: 5}
-        front: {subject: An old man, colors: [brown]}
-        back: {subject: Men splitting cocoa pods}
+        front:
+          subject: An old man
+          colors: [brown]
+          numerals: [[0.88, 0.13, 0.09, 0.14], [0.12, 0.76, 0.12, 0.15]]
+          name_at: [[0.17, 0.04, 0.5, 0.09]]
+          words_at: [[0.45, 0.75, 0.21, 0.2]]
+        back:
+          subject: Men splitting cocoa pods
+          numerals: [[0.23, 0.1, 0.1, 0.12], [0.84, 0.75, 0.09, 0.11]]
+          name_at: [[0.65, 0.09, 0.29, 0.2]]
+          words_at: [[0.5, 0.76, 0.32, 0.11]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.15, 0.19, 0.09], [0.69, 0.85, 0.19, 0.09]]}
         history: >-
           Rawlings abruptly canceled the fifty in 1982 to strike at hoarders and smugglers. Holders were given receipts
           and waited years for payment, an episode that damaged trust in banks for a generation.
@@ -376,8 +545,22 @@ series:
         years: [1984, 1984]
         pick: '23'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: Three Ghanaians, colors: [purple]}
-        back: {subject: A rural bank}
+        front:
+          subject: Three Ghanaians
+          colors: [purple]
+          text: [GYE NYAME, FREEDOM OR DEATH, 31ST DECEMBER 1981, 15TH MAY 1984]
+          numerals: [[0.83, 0.17, 0.1, 0.2], [0.03, 0.79, 0.11, 0.17]]
+          name_at: [[0.39, 0.03, 0.46, 0.13]]
+          words_at: [[0.48, 0.36, 0.29, 0.11]]
+        back:
+          subject: A rural bank
+          numerals: [[0.73, 0.17, 0.09, 0.16], [0.19, 0.69, 0.1, 0.15]]
+          name_at: [[0.08, 0.15, 0.23, 0.18]]
+          words_at: [[0.7, 0.71, 0.24, 0.13]]
+        serial:
+          masks: ['@ # #######', '@ ## #######', '@@ #######', '@ # ########']
+          copies: 2
+          regions: [[0.1, 0.06, 0.19, 0.1], [0.71, 0.68, 0.19, 0.1]]
         history: >-
           The back shows one of the small rural banks that were set up to bring savings accounts and credit to farmers.
           The note carries a single date, since inflation soon made it pointless.
@@ -387,8 +570,22 @@ series:
         years: [1984, 1986]
         pick: '24'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Yaa Asantewaa, colors: [green, teal]}
-        back: {subject: 'Workers, a soldier and a student'}
+        front:
+          subject: Yaa Asantewaa
+          colors: [green, teal]
+          text: [GYE NYAME, FREEDOM OR DEATH, QUEEN MOTHER YAA ASANTEWA]
+          numerals: [[0.83, 0.12, 0.12, 0.21], [0.03, 0.74, 0.12, 0.21]]
+          name_at: [[0.4, 0.04, 0.46, 0.12]]
+          words_at: [[0.51, 0.38, 0.24, 0.19]]
+        back:
+          subject: 'Workers, a soldier and a student'
+          numerals: [[0.72, 0.12, 0.11, 0.17], [0.17, 0.67, 0.11, 0.17]]
+          name_at: [[0.07, 0.13, 0.22, 0.18]]
+          words_at: [[0.73, 0.68, 0.19, 0.2]]
+        serial:
+          masks: ['@ # #######', '@ ## #######', '@@ #######', '@ # ########']
+          copies: 2
+          regions: [[0.05, 0.23, 0.18, 0.1], [0.67, 0.8, 0.18, 0.1]]
         history: >-
           Yaa Asantewaa, queen mother of Ejisu, led the last Ashanti war against the British in 1900, after the governor
           demanded to sit on the Golden Stool. She died in exile in the Seychelles.
@@ -398,8 +595,22 @@ series:
         years: [1983, 1986]
         pick: '25'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A young man in a hat, colors: [brown, purple]}
-        back: {subject: Drying grain}
+        front:
+          subject: A young man in a hat
+          colors: [brown, purple]
+          text: [GYE NYAME]
+          numerals: [[0.83, 0.11, 0.12, 0.18], [0.04, 0.71, 0.12, 0.21]]
+          name_at: [[0.38, 0.03, 0.45, 0.13]]
+          words_at: [[0.52, 0.37, 0.18, 0.19]]
+        back:
+          subject: Drying grain
+          numerals: [[0.67, 0.15, 0.13, 0.18], [0.19, 0.7, 0.12, 0.18]]
+          name_at: [[0.04, 0.12, 0.25, 0.2]]
+          words_at: [[0.64, 0.72, 0.29, 0.14]]
+        serial:
+          masks: ['@ # #######', '@ ## #######', '@@ #######', '@ # ########']
+          copies: 2
+          regions: [[0.04, 0.21, 0.18, 0.09], [0.68, 0.79, 0.18, 0.1]]
         history: >-
           Grain is spread out to dry on a note first dated in the hungriest year of Ghana's modern history. It replaced
           the fifty that had been canceled without warning the year before.
@@ -409,8 +620,22 @@ series:
         years: [1983, 1991]
         pick: '26'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: A woman, colors: [purple]}
-        back: {subject: Loading produce onto a truck}
+        front:
+          subject: A woman
+          colors: [purple]
+          text: [GYE NYAME, GET INVOLVED]
+          numerals: [[0.79, 0.13, 0.16, 0.18], [0.02, 0.78, 0.17, 0.19]]
+          name_at: [[0.41, 0.03, 0.45, 0.12]]
+          words_at: [[0.47, 0.4, 0.33, 0.19]]
+        back:
+          subject: Loading produce onto a truck
+          numerals: [[0.16, 0.7, 0.16, 0.18], [0.69, 0.7, 0.16, 0.18]]
+          name_at: [[0.06, 0.14, 0.24, 0.19]]
+          words_at: [[0.7, 0.14, 0.28, 0.21]]
+        serial:
+          masks: ['@ # #######', '@ ## #######', '@@ #######', '@ # ########']
+          copies: 2
+          regions: [[0.02, 0.15, 0.18, 0.1], [0.67, 0.82, 0.18, 0.09]]
         history: >-
           Sacks are loaded for the journey to market. Students had been sent into the countryside to carry out cocoa
           that was stranded for lack of trucks, and repairing transport became a first aim of the recovery.
@@ -420,8 +645,18 @@ series:
         years: [1983, 1993]
         pick: '27'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: An old man, colors: [orange, brown]}
+        front:
+          subject: An old man
+          colors: [orange, brown]
+          text: [GYE NYAME]
+          numerals: [[0.77, 0.16, 0.18, 0.2], [0.03, 0.68, 0.18, 0.25]]
+          name_at: [[0.4, 0.05, 0.49, 0.12]]
+          words_at: [[0.47, 0.4, 0.34, 0.18]]
         back: {subject: A classroom}
+        serial:
+          masks: ['@ # #######', '@ ## #######', '@@ #######', '@ # ########']
+          copies: 2
+          regions: [[0.05, 0.21, 0.17, 0.09], [0.67, 0.79, 0.17, 0.1]]
         history: >-
           Children sit at their lessons on the back of what was briefly the highest note. At the old official rate it
           would have been worth over seventy dollars, but by 1993 it bought about thirty cents.
@@ -467,8 +702,21 @@ series:
         years: [1991, 2003]
         pick: '32'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: Cut diamonds and the coat of arms, colors: [blue, brown]}
-        back: {subject: A cocoa harvest}
+        front:
+          subject: Cut diamonds and the coat of arms
+          colors: [blue, brown]
+          numerals: [[0.81, 0.04, 0.19, 0.16], [0, 0.79, 0.2, 0.17], [0.42, 0.49, 0.16, 0.16]]
+          name_at: [[0.23, 0.07, 0.54, 0.11]]
+          words_at: [[0.31, 0.38, 0.38, 0.08]]
+        back:
+          subject: A cocoa harvest
+          numerals: [[0.04, 0.09, 0.23, 0.16], [0.69, 0.78, 0.18, 0.15]]
+          name_at: [[0.27, 0.1, 0.48, 0.1]]
+          words_at: [[0.36, 0.82, 0.32, 0.07]]
+        serial:
+          masks: ['@@ #######', '@ ## #######', '@ # #######', '## @ ########']
+          copies: 2
+          regions: [[0.1, 0.21, 0.2, 0.09], [0.74, 0.83, 0.2, 0.1]]
         history: >-
           Diamonds from the Birim valley sparkle on the front, while farmers split cocoa pods on the back. Ghana was the
           world's largest cocoa grower for much of the twentieth century. The note was made smaller in 1996.
@@ -478,8 +726,17 @@ series:
         years: [1994, 2006]
         pick: '33'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: The Adomi Bridge, colors: [red, brown]}
+        front:
+          subject: The Adomi Bridge
+          colors: [red, brown]
+          numerals: [[0.77, 0.04, 0.21, 0.16], [0.04, 0.74, 0.19, 0.16], [0.4, 0.38, 0.2, 0.16]]
+          name_at: [[0.26, 0.07, 0.52, 0.11]]
+          words_at: [[0.35, 0.24, 0.3, 0.14]]
         back: {subject: Fishermen with a canoe and nets}
+        serial:
+          masks: ['@@ #######', '@ ## #######', '@ # #######']
+          copies: 2
+          regions: [[0.1, 0.21, 0.03, 0.48], [0.68, 0.82, 0.2, 0.1]]
         history: >-
           The steel arch of the Adomi Bridge has spanned the Volta since 1957, the year of independence. Fishermen load
           their nets into one of the painted canoes that work the surf along the whole coast.
@@ -489,8 +746,18 @@ series:
         years: [1994, 2006]
         pick: '34'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: The coat of arms, colors: [green, red]}
+        front:
+          subject: The coat of arms
+          colors: [green, red]
+          text: [GYE NYAME, FREEDOM AND JUSTICE]
+          numerals: [[0.03, 0.11, 0.22, 0.11], [0.66, 0.08, 0.27, 0.14], [0.22, 0.77, 0.22, 0.13]]
+          name_at: [[0.26, 0.1, 0.38, 0.21]]
+          words_at: [[0.25, 0.31, 0.4, 0.22]]
         back: {subject: A freighter loading logs}
+        serial:
+          masks: ['@@ #######', '@ ## #######', '@ # #######']
+          copies: 2
+          regions: [[0.05, 0.22, 0.03, 0.46], [0.56, 0.8, 0.19, 0.1]]
         history: >-
           Timber is floated out to a cargo ship, representing one of the country's leading exports. This was Ghana's
           largest note until 2002, by which time it was worth well under one American dollar.
@@ -500,8 +767,17 @@ series:
         years: [2002, 2006]
         pick: '35'
         estimates: {VF: 2, UNC: 7}
-        front: {subject: The Big Six, colors: [purple, yellow]}
+        front:
+          subject: The Big Six
+          colors: [purple, yellow]
+          numerals: [[0.03, 0.77, 0.23, 0.18], [0.9, 0.04, 0.07, 0.47]]
+          name_at: [[0.36, 0.19, 0.17, 0.23]]
+          words_at: [[0.29, 0.6, 0.3, 0.14]]
         back: {subject: The Independence Arch}
+        serial:
+          masks: ['@@ #######', '@ ## #######', '@ # #######']
+          copies: 2
+          regions: [[0.19, 0.21, 0.03, 0.53], [0.57, 0.84, 0.17, 0.08]]
         history: >-
           The six nationalist leaders who were detained by the British in 1948 first appeared together on this note. It
           became exactly one Ghana cedi in 2007, and the group portrait passed to the new series.
@@ -511,8 +787,18 @@ series:
         years: [2002, 2006]
         pick: '36'
         estimates: {VF: 3, UNC: 10}
-        front: {subject: Ephraim Amu, colors: [red, pink]}
+        front:
+          subject: Ephraim Amu
+          colors: [red, pink]
+          text: [EPHRAIM AMU]
+          numerals: [[0.02, 0.79, 0.25, 0.17], [0.88, 0.06, 0.08, 0.57]]
+          name_at: [[0.41, 0.16, 0.18, 0.22]]
+          words_at: [[0.31, 0.58, 0.37, 0.13]]
         back: {subject: The National Theatre in Accra}
+        serial:
+          masks: ['@@ #######', '@ ## #######', '@ # #######']
+          copies: 2
+          regions: [[0.22, 0.25, 0.03, 0.5], [0.66, 0.87, 0.17, 0.07]]
         history: >-
           The composer Ephraim Amu lost his teaching post for preaching in African dress, and wrote a song that serves
           as a second national anthem. His note was the highest of the old cedi.
@@ -572,10 +858,17 @@ series:
         estimates: {UNC: 2}
         front:
           subject: Kwame Nkrumah and gold bars
-          text: [KWAME NKRUMAH]
-          numerals: [top-left, bottom-right]
+          text: [KWAME NKRUMAH, DR. KWAME NKRUMAH 1909-1972]
+          numerals: [[0.09, 0.05, 0.13, 0.31], [0.89, 0.73, 0.09, 0.23]]
           colors: [yellow, olive]
-        back: {subject: The old and new Parliament houses}
+          name_at: [[0.29, 0.05, 0.21, 0.16]]
+          words_at: [[0.18, 0.86, 0.24, 0.1]]
+        back:
+          subject: The old and new Parliament houses
+          numerals: [[0.89, 0.06, 0.07, 0.19], [0.06, 0.57, 0.15, 0.38]]
+          name_at: [[0.54, 0.78, 0.29, 0.18]]
+          words_at: [[0.03, 0.07, 0.04, 0.38]]
+        serial: {masks: ['@@ #######'], regions: [[0.19, 0.69, 0.2, 0.1], [0.94, 0.06, 0.03, 0.56]], copies: 2}
         history: >-
           Added for the centenary of Nkrumah's birth, the two shows the first president alone, with bars of the metal
           that gave the Gold Coast its name. He led sub-Saharan Africa's first colony to independence in 1957.
@@ -649,7 +942,7 @@ series:
         size: [161, 83]
         pick: '51'
         estimates: {UNC: 30}
-        front: {colors: [orange, yellow]}
+        front: {colors: [pink, red, orange]}
         back: {subject: Jubilee House, text: [JUBILEE HOUSE]}
         history: >-
           Jubilee House, the presidential palace in Accra, is shaped like the sacred stool of an Akan chief. Ghana's
@@ -686,8 +979,19 @@ series:
         size: [141, 68]
         pick: '43'
         estimates: {UNC: 3}
-        front: {subject: James Kwegyir Aggrey, text: [AGGREY], colors: [blue, green]}
-        back: {subject: An offshore oil production ship}
+        front:
+          subject: James Kwegyir Aggrey
+          text: [AGGREY, Celebrating 60 years of central banking in Ghana, 1957-2017, 4TH MARCH 2017]
+          colors: [blue, green]
+          numerals: [[0.04, 0.04, 0.13, 0.25], [0.78, 0.71, 0.13, 0.22]]
+          name_at: [[0.17, 0.05, 0.5, 0.12]]
+          words_at: [[0.17, 0.16, 0.27, 0.11]]
+        back:
+          subject: An offshore oil production ship
+          numerals: [[0.04, 0.1, 0.1, 0.15], [0.87, 0.1, 0.1, 0.15], [0.04, 0.71, 0.1, 0.17]]
+          name_at: [[0.27, 0.07, 0.44, 0.1]]
+          words_at: [[0.46, 0.16, 0.25, 0.1]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.04, 0.83, 0.23, 0.1], [0.9, 0.12, 0.03, 0.55]]}
         history: >-
           The educator James Kwegyir Aggrey taught the young Nkrumah at Achimota. He is remembered for saying that to
           educate a man is to educate an individual, but to educate a woman is to educate a nation.
