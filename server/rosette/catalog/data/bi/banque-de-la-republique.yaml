@@ -161,14 +161,12 @@ series:
     rarity: common
     front:
       text: [IBANKI YA REPUBLIKA Y'UBURUNDI, UWUZOKWIGANA IYI NOTI AZOPFUNGWA, AMAFARANGA]
-      numerals: [top-left, bottom-right]
       name_at: [[0.48, 0.05, 0.5, 0.08]]
     back:
       text: [BANQUE DE LA REPUBLIQUE DU BURUNDI, LE GOUVERNEUR, LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE]
-      numerals: [top-right, bottom-left]
       words_at: [[0.85, 0.21, 0.13, 0.15]]
       name_at: [[0.02, 0.04, 0.61, 0.08]]
-    serial: {masks: ['@@ #######'], regions: [[0.59, 0.13, 0.2, 0.08], [0.04, 0.84, 0.2, 0.08]], copies: 2}
+    serial: {masks: ['@@ #######'], regions: [[0.59, 0.13, 0.19, 0.08], [0.05, 0.84, 0.19, 0.07]], copies: 2}
     features:
       - {id: watermark}
       - {id: windowed-thread}
@@ -185,8 +183,11 @@ series:
         words: [CINQ CENTS FRANCS]
         pick: '50'
         estimates: {UNC: 1.5}
-        front: {subject: A crocodile and a coffee branch, colors: [orange]}
-        back: {subject: A boat on Lake Tanganyika}
+        front:
+          subject: A crocodile and a coffee branch
+          colors: [orange]
+          numerals: [[0.03, 0.05, 0.14, 0.13], [0.84, 0.83, 0.14, 0.13]]
+        back: {subject: A boat on Lake Tanganyika, numerals: [[0.77, 0.04, 0.21, 0.18], [0.02, 0.83, 0.15, 0.13]]}
         history: >-
           Nile crocodiles live in the Rusizi delta near Bujumbura, where one giant nicknamed Gustave became a legend.
           The coffee beside it provides much of the country's small income from exports.
@@ -197,8 +198,12 @@ series:
         size: [125, 65]
         pick: '51'
         estimates: {UNC: 2}
-        front: {subject: Cattle, colors: [green]}
-        back: {subject: Banana plants}
+        front:
+          subject: Cattle
+          colors: [green]
+          numerals: [[0.03, 0.05, 0.18, 0.13], [0.8, 0.83, 0.18, 0.13]]
+          words_at: [[0.03, 0.2, 0.17, 0.12]]
+        back: {subject: Banana plants, numerals: [[0.7, 0.04, 0.28, 0.18], [0.02, 0.83, 0.19, 0.13]]}
         history: >-
           Cattle and bananas are the two pillars of life on the hills. Much of the banana crop is brewed into beer,
           which is shared through long straws at every family ceremony.
@@ -207,8 +212,11 @@ series:
         words: [DEUX MILLE FRANCS]
         pick: '52'
         estimates: {UNC: 3}
-        front: {subject: An antelope and a pineapple, colors: [pink, purple]}
-        back: {subject: Work in the fields}
+        front:
+          subject: An antelope and a pineapple
+          colors: [pink, purple]
+          numerals: [[0.03, 0.05, 0.18, 0.13], [0.8, 0.83, 0.18, 0.13]]
+        back: {subject: Work in the fields, numerals: [[0.7, 0.04, 0.28, 0.18], [0.02, 0.83, 0.19, 0.13]]}
         history: >-
           Farmers hoe a field on the back, in one of the most densely settled rural countries in Africa. The franc has
           lost much of its value since this note was introduced.
@@ -218,7 +226,8 @@ series:
         size: [138, 69]
         pick: '53'
         estimates: {UNC: 6}
-        front: {subject: Dancers with drums, colors: [blue, gray]}
+        front: {subject: Dancers with drums, colors: [blue, gray], numerals: [[0.03, 0.05, 0.18, 0.13], [0.8, 0.83, 0.18, 0.13]]}
+        back: {numerals: [[0.7, 0.04, 0.28, 0.18], [0.02, 0.83, 0.19, 0.13]]}
         varieties:
           - {name: 'Blue, 2015 and 2018', pick: '53'}
           - {name: 'Gray, from 2022'}
@@ -231,7 +240,11 @@ series:
         size: [144, 72]
         pick: '54'
         estimates: {UNC: 10}
-        front: {subject: Louis Rwagasore and Melchior Ndadaye, colors: [yellow, pink]}
+        front:
+          subject: Louis Rwagasore and Melchior Ndadaye
+          colors: [yellow, pink]
+          numerals: [[0.03, 0.05, 0.22, 0.13], [0.76, 0.83, 0.22, 0.13]]
+        back: {numerals: [[0.63, 0.04, 0.35, 0.18], [0.02, 0.83, 0.23, 0.13]]}
         varieties:
           - {name: 'Yellow, 2015 and 2018', pick: '54'}
           - {name: 'Pink, from 2022'}

@@ -42,14 +42,11 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: A Luba carving of two figures
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          numerals: [[0.03, 0.04, 0.08, 0.1], [0.83, 0.07, 0.06, 0.08], [0.04, 0.79, 0.08, 0.12], [0.81, 0.72, 0.11, 0.16]]
+          name_at: [[0.38, 0.03, 0.33, 0.17]]
           colors: [olive, brown]
         back: {subject: A Luba carving}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
-          copies: 2
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.87, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows an okapi's head.
@@ -67,14 +64,11 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: A lion's head
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          numerals: [[0.03, 0.04, 0.08, 0.1], [0.83, 0.07, 0.06, 0.08], [0.04, 0.79, 0.08, 0.12], [0.81, 0.72, 0.11, 0.16]]
+          name_at: [[0.38, 0.03, 0.33, 0.17]]
           colors: [orange, brown]
         back: {subject: A lioness and cubs in Kundelungu park, text: [KUNDELUNGU]}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
-          copies: 2
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.87, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows an okapi's head.
@@ -92,18 +86,17 @@ series:
         front:
           subject: A Chokwe mask
           text: [MWANA PWO]
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          words_at: [[0.02, 0.22, 0.04, 0.53]]
-          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          numerals: [[0.03, 0.04, 0.08, 0.1], [0.83, 0.07, 0.06, 0.08], [0.04, 0.79, 0.08, 0.12], [0.81, 0.72, 0.11, 0.16]]
+          words_at: [[0.02, 0.15, 0.04, 0.61]]
+          name_at: [[0.38, 0.03, 0.33, 0.17]]
           colors: [pink, purple]
         back:
           subject: A fishing village on the Congo River
-          numerals: [top-left, top-right, bottom-right]
-          name_at: [[0.34, 0.04, 0.48, 0.12]]
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.3, 0.87, 0.24, 0.08], [0.91, 0.04, 0.04, 0.63]]
-          copies: 2
+          numerals: [[0.02, 0.04, 0.16, 0.22], [0.88, 0.05, 0.08, 0.11], [0.86, 0.79, 0.1, 0.13]]
+          name_at: [[0.35, 0.04, 0.51, 0.09]]
+          text: [MAKUMI TANO, FIFTY, UN VILLAGE DE PECHEURS AU BORD DU FLEUVE CONGO]
+          words_at: [[0.71, 0.86, 0.16, 0.06]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.87, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows an okapi's head.
@@ -121,14 +114,17 @@ series:
         front:
           subject: An elephant in Virunga park
           text: [VIRUNGA]
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          numerals: [[0.03, 0.05, 0.11, 0.11], [0.83, 0.11, 0.06, 0.07], [0.04, 0.79, 0.12, 0.12], [0.78, 0.75, 0.16, 0.18]]
+          name_at: [[0.38, 0.04, 0.33, 0.18]]
           colors: [blue, gray]
-        back: {subject: The Inga II dam, text: [INGA]}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
-          copies: 2
+          words_at: [[0.03, 0.17, 0.04, 0.4]]
+        back:
+          subject: The Inga II dam
+          text: [INGA, MIA MOJA, ONE HUNDRED]
+          numerals: [[0.02, 0.06, 0.21, 0.21], [0.85, 0.07, 0.11, 0.1], [0.83, 0.79, 0.13, 0.13]]
+          name_at: [[0.35, 0.06, 0.51, 0.09]]
+          words_at: [[0.74, 0.86, 0.1, 0.06]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.31, 0.86, 0.22, 0.08], [0.91, 0.04, 0.04, 0.55]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows an okapi's head.
@@ -146,14 +142,17 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: Farmers working a field
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.36, 0.04, 0.32, 0.18]]
+          numerals: [[0.03, 0.06, 0.12, 0.11], [0.82, 0.08, 0.08, 0.09], [0.04, 0.81, 0.12, 0.11], [0.79, 0.78, 0.16, 0.16]]
+          name_at: [[0.38, 0.06, 0.32, 0.16]]
           colors: [purple, olive]
-        back: {subject: Drummers with a slit drum}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.28, 0.84, 0.3, 0.12], [0.89, 0.04, 0.08, 0.62]]
-          copies: 2
+          words_at: [[0.03, 0.21, 0.04, 0.56]]
+        back:
+          subject: Drummers with a slit drum
+          text: [MIA MBILI, TWO HUNDRED]
+          numerals: [[0.03, 0.07, 0.2, 0.2], [0.85, 0.08, 0.11, 0.1], [0.83, 0.82, 0.13, 0.13]]
+          name_at: [[0.33, 0.07, 0.51, 0.09]]
+          words_at: [[0.73, 0.89, 0.1, 0.06]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.31, 0.88, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows an okapi's head.
@@ -171,14 +170,18 @@ series:
         estimates: {VF: 0.7, UNC: 2.5}
         front:
           subject: Diamond diggers and a cut stone
-          numerals: [top-left, bottom-right]
-          name_at: [[0.3, 0.84, 0.42, 0.12]]
+          numerals: [[0.02, 0.06, 0.11, 0.11], [0.83, 0.08, 0.08, 0.09], [0.03, 0.83, 0.12, 0.12], [0.8, 0.81, 0.15, 0.15]]
+          name_at: [[0.37, 0.05, 0.34, 0.17]]
           colors: [blue]
-        back: {subject: Diggers in a narrow valley}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.02, 0.84, 0.24, 0.12], [0.89, 0.04, 0.08, 0.62]]
-          copies: 2
+          words_at: [[0.01, 0.2, 0.04, 0.59]]
+          text: [EXPLOITATION ARTISANALE DU DIAMANT]
+        back:
+          subject: Diggers in a narrow valley
+          text: [MIA TANO, FIVE HUNDRED]
+          numerals: [[0.03, 0.05, 0.2, 0.2], [0.86, 0.06, 0.11, 0.1], [0.83, 0.8, 0.14, 0.13]]
+          name_at: [[0.33, 0.05, 0.51, 0.09]]
+          words_at: [[0.73, 0.87, 0.1, 0.05]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.89, 0.25, 0.08], [0.93, 0.04, 0.03, 0.63]], copies: 2}
         history: >-
           Diggers wash gravel for diamonds, as hundreds of thousands of Congolese do by hand in the Kasai region. This
           was the highest note for about a decade, even when it was worth only half a dollar.
@@ -190,14 +193,18 @@ series:
         estimates: {UNC: 3}
         front:
           subject: Okapis and a Kanioka box
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.34, 0.05, 0.28, 0.2]]
+          numerals: [[0.88, 0.01, 0.09, 0.08], [0.79, 0.72, 0.18, 0.25], [0.04, 0.91, 0.07, 0.08], [0.05, 0.02, 0.05, 0.24]]
+          name_at: [[0.39, 0.03, 0.25, 0.17]]
           colors: [green, olive]
-        back: {subject: A gray parrot and corn}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.1, 0.85, 0.26, 0.12], [0.78, 0.08, 0.08, 0.62]]
-          copies: 2
+          words_at: [[0.39, 0.9, 0.21, 0.09]]
+          text: [COFFRET KANIOKA]
+        back:
+          subject: A gray parrot and corn
+          text: [ELFU MOJA, TSHINUNU, KOTO MOKO, DIFUNDA MOSI]
+          numerals: [[0.04, 0.05, 0.11, 0.14], [0.54, 0.76, 0.13, 0.21], [0.02, 0.51, 0.13, 0.19], [0.9, 0.21, 0.05, 0.26]]
+          name_at: [[0.74, 0.04, 0.22, 0.13]]
+          words_at: [[0.04, 0.7, 0.17, 0.27]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.1, 0.92, 0.26, 0.07], [0.83, 0.07, 0.03, 0.65]], copies: 2}
         history: >-
           The okapi, a forest relative of the giraffe with striped legs, lives only in this country and was unknown to
           science until 1901. Although dated 2005, the note was held back until 2012.
@@ -209,14 +216,17 @@ series:
         estimates: {UNC: 6}
         front:
           subject: Zebras and a Hemba statuette
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.34, 0.05, 0.28, 0.2]]
+          numerals: [[0.87, 0.02, 0.1, 0.09], [0.78, 0.71, 0.19, 0.26], [0.02, 0.91, 0.08, 0.08], [0.04, 0.03, 0.05, 0.24]]
+          name_at: [[0.36, 0.04, 0.25, 0.17]]
           colors: [brown, orange]
-        back: {subject: Congo peafowl and cassava}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.1, 0.85, 0.26, 0.12], [0.78, 0.08, 0.08, 0.62]]
-          copies: 2
+          words_at: [[0.36, 0.9, 0.27, 0.08]]
+        back:
+          subject: Congo peafowl and cassava
+          text: [ELFU TANO, BINUNU BITANU, KOTO MITANO, MAFUNDA TANU]
+          numerals: [[0.04, 0.06, 0.12, 0.13], [0.54, 0.76, 0.14, 0.19], [0.91, 0.22, 0.05, 0.27]]
+          name_at: [[0.76, 0.04, 0.21, 0.14]]
+          words_at: [[0.04, 0.7, 0.19, 0.26]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.11, 0.91, 0.22, 0.08], [0.82, 0.07, 0.03, 0.58]], copies: 2}
         history: >-
           The Congo peafowl, the only peacock native to Africa, was discovered in 1936 after a scientist noticed an odd
           feather in a headdress. The Hemba carving on the front portrays an ancestor.
@@ -226,8 +236,19 @@ series:
         years: [2006, null]
         pick: '103'
         estimates: {UNC: 12}
-        front: {subject: Buffaloes and a Kuba statuette, colors: [purple]}
-        back: {subject: A bird and banana plants}
+        front:
+          subject: Wildebeests and a Kuba statuette
+          colors: [purple]
+          numerals: [[0.86, 0.05, 0.11, 0.09], [0.76, 0.71, 0.22, 0.26], [0.03, 0.9, 0.08, 0.08], [0.03, 0.05, 0.05, 0.28]]
+          name_at: [[0.35, 0.06, 0.25, 0.17]]
+          words_at: [[0.35, 0.89, 0.24, 0.09]]
+        back:
+          subject: A bird and banana plants
+          text: [ELFU KUMI, BINUNU DIKUMI, KOTO ZOMI, MAFUNDA KUMI]
+          numerals: [[0.04, 0.07, 0.12, 0.14], [0.54, 0.76, 0.16, 0.19], [0.91, 0.23, 0.05, 0.3]]
+          name_at: [[0.77, 0.07, 0.19, 0.13]]
+          words_at: [[0.04, 0.69, 0.2, 0.27]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], copies: 2, regions: [[0.12, 0.9, 0.21, 0.08], [0.79, 0.09, 0.04, 0.56]]}
         history: >-
           The carving portrays a king of the Kuba, whose court was famous for its art. The note is dated from 2006 but
           was held back until 2012, for fear that it would stir memories of hyperinflation.
@@ -239,14 +260,17 @@ series:
         estimates: {UNC: 17}
         front:
           subject: Giraffes and a carved head
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.34, 0.05, 0.28, 0.2]]
+          numerals: [[0.86, 0.07, 0.11, 0.09], [0.76, 0.71, 0.21, 0.24], [0.03, 0.88, 0.09, 0.07], [0.03, 0.07, 0.05, 0.26]]
+          name_at: [[0.35, 0.08, 0.24, 0.16]]
           colors: [yellow, brown]
-        back: {subject: Crowned cranes and palms}
-        serial:
-          masks: ['@ ####### @', '@@ ####### @']
-          regions: [[0.1, 0.85, 0.26, 0.12], [0.78, 0.08, 0.08, 0.62]]
-          copies: 2
+          words_at: [[0.34, 0.87, 0.27, 0.08]]
+        back:
+          subject: Crowned cranes and palms
+          text: [ELFU MAKUMI MBILI, BINUNU MAKUMI HABIDI, KOTO TUKU MIBALE, MAFUNDA KUMI ZOLE]
+          numerals: [[0.03, 0.09, 0.13, 0.13], [0.54, 0.76, 0.17, 0.18], [0.02, 0.5, 0.15, 0.16], [0.91, 0.24, 0.05, 0.27]]
+          name_at: [[0.77, 0.08, 0.19, 0.13]]
+          words_at: [[0.03, 0.68, 0.26, 0.25]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.12, 0.88, 0.2, 0.07], [0.8, 0.13, 0.03, 0.54]], copies: 2}
         history: >-
           The country's highest note was released in 2012 and is worth less than ten dollars. Its giraffes survive in
           the Congo only in Garamba National Park, where a few dozen are under constant guard.

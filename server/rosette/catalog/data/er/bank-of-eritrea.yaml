@@ -21,16 +21,8 @@ series:
     material: paper
     size: [140, 70]
     rarity: common
-    front:
-      text: [STATE OF ERITREA, BANK OF ERITREA]
-      numerals: [top-left, top-right, bottom-left, bottom-right]
-      words_at: [[0.35, 0.82, 0.3, 0.1]]
-      name_at: [[0.26, 0.05, 0.5, 0.13]]
-    back:
-      text: [BANK OF ERITREA]
-      numerals: [top-left, top-right, bottom-left, bottom-right]
-      words_at: [[0.35, 0.82, 0.3, 0.1]]
-      name_at: [[0.26, 0.05, 0.5, 0.13]]
+    front: {text: [STATE OF ERITREA, BANK OF ERITREA], words_at: [[0.35, 0.82, 0.3, 0.1]], name_at: [[0.29, 0.06, 0.43, 0.09]]}
+    back: {text: [BANK OF ERITREA], words_at: [[0.35, 0.82, 0.3, 0.1]], name_at: [[0.28, 0.06, 0.43, 0.09]]}
     serial: {masks: ['@@ #######'], regions: [[0.1, 0.22, 0.2, 0.11], [0.68, 0.22, 0.2, 0.11]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a camel's head.}
@@ -47,8 +39,14 @@ series:
         words: [ONE NAKFA]
         pick: '1'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: Three girls, text: [24.5.1997], colors: [brown, gray]}
-        back: {subject: Children at an outdoor school}
+        front:
+          subject: Three girls
+          text: [24.5.1997]
+          colors: [brown, gray]
+          numerals: [[0.07, 0.05, 0.07, 0.13], [0.87, 0.05, 0.07, 0.13], [0.07, 0.82, 0.07, 0.13], [0.87, 0.82, 0.07, 0.13]]
+        back:
+          subject: Children at an outdoor school
+          numerals: [[0.05, 0.07, 0.07, 0.12], [0.88, 0.07, 0.07, 0.12], [0.06, 0.81, 0.07, 0.12], [0.87, 0.81, 0.07, 0.12]]
         history: >-
           The children on the back study in the open air, as they did in the schools that the independence fighters ran
           in the mountains. The portraits were drawn from photographs of ordinary Eritreans.
@@ -57,8 +55,14 @@ series:
         words: [FIVE NAKFA]
         pick: '2'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: A boy and two men, text: [24.5.1997], colors: [brown, green]}
-        back: {subject: A great spreading tree}
+        front:
+          subject: A boy and two men
+          text: [24.5.1997]
+          colors: [brown, green]
+          numerals: [[0.07, 0.05, 0.07, 0.13], [0.87, 0.05, 0.07, 0.13], [0.07, 0.82, 0.07, 0.13], [0.87, 0.82, 0.07, 0.13]]
+        back:
+          subject: A great spreading tree
+          numerals: [[0.05, 0.07, 0.07, 0.12], [0.88, 0.07, 0.07, 0.12], [0.06, 0.81, 0.07, 0.12], [0.87, 0.81, 0.07, 0.12]]
         history: >-
           Three generations share the front. The huge tree on the back is of the kind under which village elders have
           always met to settle disputes, and it has become a national landmark through this note.
@@ -67,8 +71,14 @@ series:
         words: [TEN NAKFA]
         pick: '3'
         estimates: {VF: 1.2, UNC: 4}
-        front: {subject: Three women, text: [24.5.1997], colors: [brown, gray]}
-        back: {subject: A train crossing a viaduct}
+        front:
+          subject: Three women
+          text: [24.5.1997]
+          colors: [brown, gray]
+          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+        back:
+          subject: A train crossing a viaduct
+          numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
         history: >-
           The back shows the Italian-built railway that climbs from the Red Sea to Asmara, 2,300 meters up. It was
           wrecked in the war and rebuilt by retired railwaymen, who also revived its steam locomotives.
@@ -77,8 +87,14 @@ series:
         words: [TWENTY NAKFA]
         pick: '4'
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Three girls, text: [24.5.1997], colors: [brown, gray]}
-        back: {subject: Farming with a camel and a tractor}
+        front:
+          subject: Three girls
+          text: [24.5.1997]
+          colors: [brown, gray]
+          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+        back:
+          subject: Farming with a camel and a tractor
+          numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
         history: >-
           Plowing by camel and by tractor share the back. The designer, Clarence Holbert, was asked to show ordinary
           people from all nine of Eritrea's ethnic groups and no leaders at all.
@@ -88,8 +104,13 @@ series:
         years: [1997, 2011]
         pick: '5'
         estimates: {VF: 4, UNC: 14}
-        front: {subject: Three young people, colors: [brown, red]}
-        back: {subject: Ships in the port of Massawa}
+        front:
+          subject: Three young people
+          colors: [brown, red]
+          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+        back:
+          subject: Ships in the port of Massawa
+          numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
         history: >-
           Massawa, on the Red Sea, was taken by the independence fighters in 1990 in the decisive battle of the war. The
           fifty was later given more color, because all the values looked alike.
@@ -99,8 +120,13 @@ series:
         years: [1997, 2004]
         pick: '6'
         estimates: {VF: 6, UNC: 22}
-        front: {subject: Three girls, colors: [brown, blue]}
-        back: {subject: Plowing with oxen}
+        front:
+          subject: Three girls
+          colors: [brown, blue]
+          numerals: [[0.07, 0.05, 0.13, 0.13], [0.8, 0.05, 0.14, 0.13], [0.07, 0.82, 0.13, 0.13], [0.8, 0.82, 0.14, 0.13]]
+        back:
+          subject: Plowing with oxen
+          numerals: [[0.05, 0.07, 0.13, 0.12], [0.82, 0.07, 0.13, 0.12], [0.06, 0.81, 0.13, 0.12], [0.8, 0.81, 0.14, 0.12]]
         history: >-
           The highest value shows highland farmers behind their oxen. Like the rest of the first series, it was canceled
           at the end of 2015 in a move against cash held outside the banks.
@@ -113,15 +139,10 @@ series:
     rarity: common
     front:
       text: [STATE OF ERITREA, LEGAL TENDER OF ERITREA]
-      numerals: [top-left, top-right, bottom-left, bottom-right]
       words_at: [[0.35, 0.83, 0.3, 0.09]]
       name_at: [[0.29, 0.06, 0.43, 0.09]]
-    back:
-      text: [BANK OF ERITREA]
-      numerals: [top-left, top-right, bottom-left, bottom-right]
-      words_at: [[0.35, 0.83, 0.3, 0.09]]
-      name_at: [[0.28, 0.06, 0.43, 0.09]]
-    serial: {masks: ['@@ #######'], regions: [[0.13, 0.22, 0.18, 0.08], [0.69, 0.23, 0.18, 0.08]], copies: 2}
+    back: {text: [BANK OF ERITREA], words_at: [[0.35, 0.83, 0.3, 0.09]], name_at: [[0.28, 0.06, 0.43, 0.09]]}
+    serial: {masks: ['@@ #######'], regions: [[0.13, 0.23, 0.18, 0.07], [0.69, 0.24, 0.18, 0.08]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a camel's head.}
       - {id: windowed-thread}
@@ -140,8 +161,14 @@ series:
         size: [130, 64]
         pick: '13'
         estimates: {UNC: 2}
-        front: {subject: Three girls, text: [24.5.2015], colors: [brown, green]}
-        back: {subject: Children at an outdoor school}
+        front:
+          subject: Three girls
+          text: [24.5.2015]
+          colors: [brown, green]
+          numerals: [[0.07, 0.05, 0.07, 0.13], [0.87, 0.05, 0.07, 0.13], [0.07, 0.82, 0.07, 0.13], [0.87, 0.82, 0.07, 0.13]]
+        back:
+          subject: Children at an outdoor school
+          numerals: [[0.05, 0.07, 0.07, 0.12], [0.88, 0.07, 0.07, 0.12], [0.06, 0.81, 0.07, 0.12], [0.87, 0.81, 0.07, 0.12]]
         history: >-
           Children learn in the open, as they did in the hidden schools that the guerrillas ran during thirty years of
           war. The date, 24 May, is the anniversary of the capture of Asmara in 1991.
@@ -151,8 +178,13 @@ series:
         years: [2015, null]
         pick: '14'
         estimates: {UNC: 3}
-        front: {subject: A boy and two men, text: [24.5.2015]}
-        back: {subject: A great spreading tree}
+        front:
+          subject: A boy and two men
+          text: [24.5.2015]
+          numerals: [[0.07, 0.05, 0.07, 0.13], [0.87, 0.05, 0.07, 0.13], [0.07, 0.82, 0.07, 0.13], [0.87, 0.82, 0.07, 0.13]]
+        back:
+          subject: A great spreading tree
+          numerals: [[0.05, 0.07, 0.07, 0.12], [0.88, 0.07, 0.07, 0.12], [0.06, 0.81, 0.07, 0.12], [0.87, 0.81, 0.07, 0.12]]
         history: >-
           The giant sycamore fig on the back is of a kind under which village elders meet to settle disputes. Three
           generations appear on the front, from a small boy to an old man.
@@ -162,8 +194,14 @@ series:
         years: [2015, null]
         pick: '15'
         estimates: {UNC: 4}
-        front: {subject: Three women, text: [24.5.2015], colors: [brown, yellow]}
-        back: {subject: A train crossing a viaduct}
+        front:
+          subject: Three women
+          text: [24.5.2015, PRESIDENT, GOVERNOR]
+          colors: [brown, yellow]
+          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+        back:
+          subject: A train crossing a viaduct
+          numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
         history: >-
           The Italian-built railway climbs from the Red Sea to Asmara over dozens of bridges. Eritreans restored it
           after independence with retired railwaymen and their old steam engines, refusing foreign loans for the work.
@@ -173,8 +211,13 @@ series:
         years: [2015, null]
         pick: '16'
         estimates: {UNC: 6}
-        front: {subject: Three girls, text: [24.5.2015]}
-        back: {subject: Farming with a camel and a tractor}
+        front:
+          subject: Three girls
+          text: [24.5.2015]
+          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+        back:
+          subject: Farming with a camel and a tractor
+          numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
         history: >-
           The camel, which carried supplies to the front during the war, is the national emblem. It pulls a plow on the
           back of this note and appears again in the watermark.
@@ -184,8 +227,13 @@ series:
         years: [2015, null]
         pick: '17'
         estimates: {UNC: 12}
-        front: {subject: Three young people, text: [24.5.2015]}
-        back: {subject: Ships in the port of Massawa}
+        front:
+          subject: Three young people
+          text: [24.5.2015]
+          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+        back:
+          subject: Ships in the port of Massawa
+          numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
         history: >-
           Freighters lie at Massawa, which lost most of its trade when war with Ethiopia closed the border in 1998. It
           is illegal to take more than a small sum in nakfa out of the country.
@@ -194,8 +242,13 @@ series:
         words: [ONE HUNDRED NAKFA]
         pick: '18'
         estimates: {UNC: 20}
-        front: {subject: Three girls, text: [24.5.2011]}
-        back: {subject: Plowing with oxen}
+        front:
+          subject: Three girls
+          text: [24.5.2011]
+          numerals: [[0.07, 0.05, 0.13, 0.13], [0.8, 0.05, 0.14, 0.13], [0.07, 0.82, 0.13, 0.13], [0.8, 0.82, 0.14, 0.13]]
+        back:
+          subject: Plowing with oxen
+          numerals: [[0.05, 0.07, 0.13, 0.12], [0.82, 0.07, 0.13, 0.12], [0.06, 0.81, 0.13, 0.12], [0.8, 0.81, 0.14, 0.12]]
         history: >-
           The hundred is dated 2011 but was kept in storage until the exchange of 2015. Its official value has long been
           fixed at about six and two thirds American dollars.

@@ -395,16 +395,11 @@ series:
     material: paper
     rarity: common
     front:
-      text: [CENTRAL BANK OF THE GAMBIA]
-      numerals: [top-left, bottom-left, bottom-right]
+      text: [CENTRAL BANK OF THE GAMBIA, Promise to pay on demand the sum of, Governor]
       words_at: [[0.78, 0.19, 0.19, 0.07]]
       name_at: [[0.47, 0.06, 0.5, 0.09]]
-    back:
-      text: [CENTRAL BANK OF THE GAMBIA]
-      numerals: [top-right, bottom-left, bottom-right]
-      words_at: [[0.12, 0.85, 0.2, 0.08]]
-      name_at: [[0.05, 0.1, 0.5, 0.1]]
-    serial: {masks: ['@ #######'], regions: [[0.7, 0.74, 0.2, 0.1], [0.08, 0.29, 0.04, 0.56]], copies: 2}
+    back: {text: [CENTRAL BANK OF THE GAMBIA], words_at: [[0.12, 0.85, 0.2, 0.08]], name_at: [[0.05, 0.1, 0.5, 0.1]]}
+    serial: {masks: ['@ #######'], regions: [[0.7, 0.74, 0.2, 0.1], [0.08, 0.29, 0.03, 0.58]], copies: 2}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -422,8 +417,11 @@ series:
         size: [124, 62]
         pick: '37'
         estimates: {UNC: 1.2}
-        front: {subject: A giant kingfisher, colors: [red, pink]}
-        back: {subject: Herding cattle}
+        front:
+          subject: A giant kingfisher
+          colors: [red, pink]
+          numerals: [[0.02, 0.06, 0.08, 0.21], [0.9, 0.77, 0.07, 0.19], [0.02, 0.82, 0.06, 0.14]]
+        back: {subject: Herding cattle, numerals: [[0.89, 0.11, 0.08, 0.2], [0.04, 0.76, 0.08, 0.18], [0.92, 0.8, 0.05, 0.14]]}
         history: >-
           The giant kingfisher has been on every five since 1991, outlasting two presidents and a schoolgirl. The cattle
           on the back are of the small local breed that can withstand the tsetse fly.
@@ -432,8 +430,13 @@ series:
         words: [TEN DALASIS]
         pick: '38'
         estimates: {UNC: 1.5}
-        front: {subject: Birds, colors: [green]}
-        back: {subject: The ferry Kunta Kinteh}
+        front:
+          subject: Birds
+          colors: [green]
+          numerals: [[0.02, 0.06, 0.13, 0.21], [0.86, 0.77, 0.11, 0.19], [0.02, 0.82, 0.09, 0.14]]
+        back:
+          subject: The ferry Kunta Kinteh
+          numerals: [[0.84, 0.11, 0.13, 0.2], [0.04, 0.76, 0.13, 0.18], [0.89, 0.8, 0.08, 0.14]]
         history: >-
           The ferry that crosses the river mouth at Banjul is named after the hero of Alex Haley's Roots. The novel
           traced his origin to the village of Juffureh on the north bank.
@@ -442,8 +445,11 @@ series:
         words: [TWENTY DALASIS]
         pick: '39'
         estimates: {UNC: 2}
-        front: {subject: Birds, colors: [blue]}
-        back: {subject: Farm machinery}
+        front:
+          subject: Birds
+          colors: [blue]
+          numerals: [[0.02, 0.06, 0.13, 0.21], [0.86, 0.77, 0.11, 0.19], [0.02, 0.82, 0.09, 0.14]]
+        back: {subject: Farm machinery, numerals: [[0.84, 0.11, 0.13, 0.2], [0.04, 0.76, 0.13, 0.18], [0.89, 0.8, 0.08, 0.14]]}
         history: >-
           The twenty looks to the modernizing of agriculture, which employs most Gambians but does not feed them all.
           Money sent home by relatives abroad is now a larger source of income than any crop.
@@ -452,8 +458,13 @@ series:
         words: [FIFTY DALASIS]
         pick: '40'
         estimates: {UNC: 3}
-        front: {subject: Birds, colors: [purple]}
-        back: {subject: The stone circles of Wassu}
+        front:
+          subject: Birds
+          colors: [purple]
+          numerals: [[0.02, 0.06, 0.13, 0.21], [0.86, 0.77, 0.11, 0.19], [0.02, 0.82, 0.09, 0.14]]
+        back:
+          subject: The stone circles of Wassu
+          numerals: [[0.84, 0.11, 0.13, 0.2], [0.04, 0.76, 0.13, 0.18], [0.89, 0.8, 0.08, 0.14]]
         history: >-
           The stone circles have appeared on every Gambian fifty. Visitors leave small stones on top of the pillars and
           make a wish, though little is known about the people who raised them.
@@ -462,8 +473,11 @@ series:
         words: [ONE HUNDRED DALASIS]
         pick: '41'
         estimates: {UNC: 5}
-        front: {subject: Crowned cranes, colors: [green]}
-        back: {subject: Fishermen}
+        front:
+          subject: Crowned cranes
+          colors: [green]
+          numerals: [[0.02, 0.06, 0.17, 0.21], [0.82, 0.77, 0.15, 0.19], [0.02, 0.82, 0.13, 0.14]]
+        back: {subject: Fishermen, numerals: [[0.8, 0.11, 0.17, 0.2], [0.04, 0.76, 0.17, 0.18], [0.86, 0.8, 0.11, 0.14]]}
         history: >-
           Black crowned cranes, now scarce in West Africa, replace the parrot of the earlier hundreds. A fishing scene
           takes the place of the arch that commemorated the coup of 1994.
@@ -472,8 +486,8 @@ series:
         words: [TWO HUNDRED DALASIS]
         pick: '42'
         estimates: {UNC: 9}
-        front: {subject: Birds}
-        back: {subject: Planting rice}
+        front: {subject: Birds, numerals: [[0.02, 0.06, 0.17, 0.21], [0.82, 0.77, 0.15, 0.19], [0.02, 0.82, 0.13, 0.14]]}
+        back: {subject: Planting rice, numerals: [[0.8, 0.11, 0.17, 0.2], [0.04, 0.76, 0.17, 0.18], [0.86, 0.8, 0.11, 0.14]]}
         history: >-
           The highest value returns to the subject of the very first dalasi note, the planting of rice. It is worth only
           a few American dollars, so large payments take thick bundles.

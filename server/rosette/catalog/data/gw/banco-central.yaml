@@ -116,6 +116,7 @@ series:
           words_at: [[0.31, 0.3, 0.27, 0.3]]
           name_at: [[0.02, 0.05, 0.66, 0.11]]
           colors: [red, pink]
+          text: [1 DE MARÇO DE 1990, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
         back:
           subject: A village ceremony
           numerals: [top-left, top-right, bottom-left, bottom-right]
@@ -130,8 +131,15 @@ series:
         years: [1990, 1990]
         pick: '11'
         estimates: {UNC: 1.5}
-        front: {subject: Domingos Ramos, colors: [olive]}
+        front:
+          subject: Domingos Ramos
+          colors: [gray, olive]
+          text: [DOMINGOS RAMOS, 1 DE MARÇO DE 1990, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
+          numerals: [[0.86, 0.06, 0.1, 0.13], [0.02, 0.77, 0.12, 0.19], [0.03, 0.29, 0.1, 0.47]]
+          name_at: [[0.04, 0.07, 0.61, 0.12]]
+          words_at: [[0.28, 0.36, 0.3, 0.18]]
         back: {subject: A bank building}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.42, 0.21, 0.21, 0.12]]}
         history: >-
           Domingos Ramos deserted the Portuguese army to become one of the first rebel commanders. He died in 1966 in an
           attack on the garrison at Madina do Boé, near which independence was later proclaimed.
@@ -141,8 +149,14 @@ series:
         years: [1990, 1990]
         pick: '12'
         estimates: {UNC: 2.5}
-        front: {subject: Francisco Mendes, colors: [blue]}
+        front:
+          subject: Francisco Mendes
+          colors: [blue]
+          text: [1 DE MARÇO DE 1990, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
+          numerals: [[0.86, 0.06, 0.1, 0.13], [0.02, 0.77, 0.12, 0.19], [0.03, 0.29, 0.1, 0.47]]
+          name_at: [[0.04, 0.07, 0.61, 0.12]]
         back: {subject: A scene of the slave trade}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.42, 0.21, 0.21, 0.12]]}
         history: >-
           Francisco Mendes was the first prime minister and died in a car crash in 1978. The back recalls the slave
           trade, which was run for centuries from the Portuguese forts at Cacheu and Bissau.

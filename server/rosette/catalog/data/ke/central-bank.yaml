@@ -378,7 +378,9 @@ series:
         pick: '36'
         estimates: {VF: 1.2, UNC: 4}
         front: {colors: [brown, purple]}
-        back: {subject: A camel caravan and the Mombasa tusks}
+        back:
+          subject: A camel caravan and the Mombasa tusks
+          numerals: [[0.82, 0.79, 0.11, 0.14], [0.08, 0.79, 0.1, 0.14], [0.82, 0.11, 0.11, 0.13], [0.08, 0.11, 0.1, 0.13]]
         history: >-
           Herders lead their camels across the arid north, which covers more than half of Kenya. The design outlived
           Moi's presidency, continuing after 2003 with Kenyatta's portrait in place of his own.
@@ -414,7 +416,9 @@ series:
         pick: '39'
         estimates: {VF: 8, UNC: 30}
         front: {colors: [green, black]}
-        back: {subject: The Parliament buildings}
+        back:
+          subject: The Parliament buildings
+          numerals: [[0.81, 0.8, 0.13, 0.13], [0.08, 0.8, 0.13, 0.13], [0.82, 0.08, 0.12, 0.13], [0.08, 0.08, 0.13, 0.13]]
         history: >-
           Parliament had a real opposition again when this note was issued, after a decade of one-party rule. The same
           view was kept on the five hundred when Kenyatta's portrait returned in 2003.
@@ -427,7 +431,9 @@ series:
         pick: '40'
         estimates: {VF: 12, UNC: 45}
         front: {colors: [brown]}
-        back: {subject: Elephants and a buffalo}
+        back:
+          subject: Elephants and a buffalo
+          numerals: [[0.79, 0.79, 0.18, 0.13], [0.04, 0.79, 0.17, 0.13], [0.82, 0.08, 0.14, 0.13], [0.05, 0.08, 0.14, 0.13]]
         history: >-
           Kenya's first thousand came out in December 1994. Its elephants recall the twelve tons of ivory that Moi had
           burned in 1989 to win a world ban on the trade. It was demonetized in 2019.
@@ -442,7 +448,6 @@ series:
     front:
       subject: Jomo Kenyatta
       text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, MZEE JOMO KENYATTA, LEGAL TENDER FOR]
-    back: {text: [CENTRAL BANK OF KENYA]}
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
@@ -462,7 +467,9 @@ series:
         pick: '47'
         estimates: {VF: 1, UNC: 3}
         front: {colors: [brown, purple]}
-        back: {subject: A camel caravan and the Mombasa tusks}
+        back:
+          subject: A camel caravan and the Mombasa tusks
+          numerals: [[0.82, 0.79, 0.11, 0.14], [0.08, 0.79, 0.1, 0.14], [0.82, 0.11, 0.11, 0.13], [0.08, 0.11, 0.1, 0.13]]
         history: >-
           Camels cross the dry north of the country beside the giant aluminum tusks that arch over a Mombasa avenue. The
           tusks were put up to mark a British royal visit in the 1950s.
@@ -473,7 +480,9 @@ series:
         pick: '48'
         estimates: {VF: 1.5, UNC: 4}
         front: {colors: [purple]}
-        back: {subject: The Kenyatta conference center and statue}
+        back:
+          subject: The Kenyatta conference center and statue
+          numerals: [[0.82, 0.8, 0.14, 0.14], [0.06, 0.81, 0.14, 0.14], [0.82, 0.09, 0.14, 0.12], [0.06, 0.09, 0.12, 0.12]]
         history: >-
           The round tower of the Kenyatta International Conference Centre was Nairobi's tallest building for a quarter
           of a century. The president's seated statue stands in front, so he appears on both sides of the note.
@@ -484,7 +493,9 @@ series:
         pick: '49'
         estimates: {VF: 2.5, UNC: 6}
         front: {colors: [blue, green]}
-        back: {subject: A cotton harvest}
+        back:
+          subject: A cotton harvest
+          numerals: [[0.82, 0.78, 0.15, 0.12], [0.06, 0.79, 0.15, 0.12], [0.83, 0.09, 0.13, 0.12], [0.07, 0.09, 0.12, 0.12]]
         history: >-
           Pickers gather cotton on the back, standing for the farms that employ most Kenyans. A version dated December
           2003 carries an added emblem for forty years of independence and is worth a little more.
@@ -495,7 +506,9 @@ series:
         pick: '50'
         estimates: {VF: 5, UNC: 12}
         front: {colors: [green, olive]}
-        back: {subject: The Parliament buildings and mace}
+        back:
+          subject: The Parliament buildings and mace
+          numerals: [[0.81, 0.8, 0.13, 0.13], [0.08, 0.8, 0.13, 0.13], [0.82, 0.08, 0.12, 0.13], [0.08, 0.08, 0.13, 0.13]]
         history: >-
           The clock tower of Parliament in Nairobi appears with the ceremonial mace. Kenyatta is buried in a guarded
           mausoleum on the grounds. The note is still valid, but has largely been replaced by the 2019 series.
@@ -507,7 +520,9 @@ series:
         pick: '51'
         estimates: {VF: 4, UNC: 16}
         front: {colors: [brown]}
-        back: {subject: Elephants and a buffalo}
+        back:
+          subject: Elephants and a buffalo
+          numerals: [[0.79, 0.79, 0.18, 0.13], [0.04, 0.79, 0.17, 0.13], [0.82, 0.08, 0.14, 0.13], [0.05, 0.08, 0.14, 0.13]]
         history: >-
           Kenyans called this note the ndovu, or elephant. It was demonetized on four months' notice in 2019 to flush
           out illicit cash, so one left over from a safari now has value only to collectors.

@@ -176,8 +176,9 @@ series:
         years: [2016, 2017]
         pick: '32'
         estimates: {UNC: 1.5}
-        front: {subject: Joseph Jenkins Roberts, colors: [blue]}
+        front: {subject: Joseph Jenkins Roberts, colors: [blue], numerals: [[0.77, 0.03, 0.13, 0.14], [0.1, 0.8, 0.13, 0.15]]}
         back: {subject: Tapping a rubber tree}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.05, 0.21, 0.21, 0.09], [0.9, 0.26, 0.04, 0.5]]}
         history: >-
           The first president's birthday is still a national holiday, and he left his estate to pay for the education of
           Liberian children. This was the last ten-dollar note before a coin took over.
@@ -186,8 +187,9 @@ series:
         words: [TWENTY DOLLARS]
         pick: '33'
         estimates: {UNC: 2}
-        front: {subject: William Tubman, colors: [brown]}
+        front: {subject: William Tubman, colors: [brown], numerals: [[0.77, 0.03, 0.13, 0.14], [0.1, 0.8, 0.13, 0.15]]}
         back: {subject: A roadside market}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.05, 0.21, 0.21, 0.09], [0.9, 0.26, 0.04, 0.5]]}
         history: >-
           Under William Tubman, Liberia had one of the fastest growing economies in the world, built on iron ore and
           rubber. His portrait was redrawn for the version issued in 2022.
@@ -196,8 +198,9 @@ series:
         words: [FIFTY DOLLARS]
         pick: '34'
         estimates: {UNC: 2.5}
-        front: {subject: Samuel Doe, colors: [purple, red]}
+        front: {subject: Samuel Doe, colors: [purple, red], numerals: [[0.77, 0.03, 0.13, 0.14], [0.1, 0.8, 0.13, 0.15]]}
         back: {subject: Harvesting oil palms}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.05, 0.21, 0.21, 0.09], [0.9, 0.26, 0.04, 0.5]]}
         history: >-
           Samuel Doe was the first head of state to come from one of the country's indigenous peoples. The palm nuts on
           the back give the red oil that is used in most Liberian cooking.
@@ -207,8 +210,9 @@ series:
         size: [133, 66]
         pick: '35'
         estimates: {UNC: 4}
-        front: {subject: William Tolbert, colors: [green]}
+        front: {subject: William Tolbert, colors: [green], numerals: [[0.73, 0.03, 0.17, 0.14], [0.1, 0.8, 0.17, 0.15]]}
         back: {subject: A market woman and her child}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.05, 0.21, 0.21, 0.09], [0.9, 0.26, 0.04, 0.5]]}
         history: >-
           The hundred was the first of the replacement family to arrive, flown in from Crane Currency in November 2021.
           The banks had been so short of cash that customers waited in line for days.

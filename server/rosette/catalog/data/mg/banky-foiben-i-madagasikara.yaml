@@ -348,11 +348,12 @@ series:
     printer: giesecke-devrient
     material: paper
     rarity: common
-    front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY], name_at: [[0.5, 0.05, 0.3, 0.17]]}
+    front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY, LE GOUVERNEUR]}
     back:
-      text: [BANKY FOIBEN'I MADAGASIKARA, LA LOI PUNIT DE TRAVAUX FORCES A PERPETUITE TOUT CONTREFACTEUR DE MONNAIE]
-      numerals: [bottom-left, top-right]
-      name_at: [[0.03, 0.05, 0.34, 0.19]]
+      text:
+        - BANKY FOIBEN'I MADAGASIKARA
+        - LA LOI PUNIT DE TRAVAUX FORCES A PERPETUITE TOUT CONTREFACTEUR DE MONNAIE
+        - HELOHIN'NY LALANA HIASA AN-TERIVOZONA MANDRAPAHAFATINY NY MPANAO VOLA SANDOKA
     serial: {masks: ['@ ########'], side: back, regions: [[0.06, 0.3, 0.22, 0.12], [0.76, 0.84, 0.22, 0.12]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
@@ -366,15 +367,20 @@ series:
     types:
       - id: mg-2017-100
         value: 100
-        words: [ZATO ARIARY]
+        words: [ARIARY ZATO]
         size: [114, 60]
         pick: '97'
         estimates: {UNC: 1}
         front:
           subject: The Ambozontany cathedral in Fianarantsoa
-          numerals: [top-left, [0.54, 0.7, 0.18, 0.16]]
+          numerals: [[0.16, 0.06, 0.12, 0.14], [0.55, 0.73, 0.14, 0.16], [0.04, 0.25, 0.06, 0.19]]
           colors: [blue]
-        back: {subject: A mantella frog}
+          name_at: [[0.5, 0.07, 0.3, 0.15]]
+        back:
+          subject: A mantella frog
+          numerals: [[0.02, 0.75, 0.15, 0.16], [0.9, 0.04, 0.04, 0.32]]
+          name_at: [[0.02, 0.05, 0.35, 0.2]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.03, 0.33, 0.21, 0.08], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           The brick cathedral overlooks the old town of Fianarantsoa in the southern highlands. The tiny, brightly
           colored mantella on the back is poisonous, and evolved its warning colors independently of the dart frogs of
@@ -387,9 +393,16 @@ series:
         estimates: {UNC: 1.2}
         front:
           subject: A waterfall on Amber Mountain
-          numerals: [top-left, [0.54, 0.7, 0.18, 0.16]]
+          numerals: [[0.16, 0.06, 0.12, 0.14], [0.55, 0.73, 0.14, 0.16], [0.04, 0.25, 0.06, 0.19]]
           colors: [green, yellow]
-        back: {subject: A coastal rock formation}
+          name_at: [[0.5, 0.07, 0.3, 0.15]]
+          words_at: [[0.5, 0.88, 0.26, 0.08]]
+        back:
+          subject: A coastal rock formation
+          numerals: [[0.02, 0.75, 0.15, 0.16], [0.9, 0.04, 0.04, 0.32]]
+          name_at: [[0.02, 0.05, 0.35, 0.2]]
+          words_at: [[0.02, 0.9, 0.23, 0.07]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.03, 0.33, 0.21, 0.08], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           Amber Mountain is an island of rainforest in the dry far north, known for its waterfalls and for chameleons
           small enough to stand on a fingertip. The note is worth only a few cents.
@@ -401,9 +414,14 @@ series:
         estimates: {UNC: 1.5}
         front:
           subject: The royal hill of Ambohimanga
-          numerals: [top-left, [0.54, 0.7, 0.18, 0.16]]
+          numerals: [[0.16, 0.06, 0.12, 0.14], [0.55, 0.73, 0.14, 0.16], [0.04, 0.25, 0.06, 0.19]]
           colors: [pink, purple]
-        back: {subject: The stone pinnacles of the tsingy}
+          name_at: [[0.5, 0.07, 0.3, 0.15]]
+        back:
+          subject: The stone pinnacles of the tsingy
+          numerals: [[0.02, 0.75, 0.15, 0.16], [0.9, 0.04, 0.04, 0.32]]
+          name_at: [[0.02, 0.05, 0.35, 0.2]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.03, 0.33, 0.21, 0.08], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           Ambohimanga was the sacred seat of the Merina kings who united the island. The tsingy on the back are eroded
           rock spires, whose name is said to mean a place where one cannot walk barefoot.
@@ -413,8 +431,18 @@ series:
         size: [129, 69]
         pick: '100'
         estimates: {UNC: 2}
-        front: {subject: The Kamoro bridge, numerals: [top-left, [0.51, 0.7, 0.24, 0.16]], colors: [purple, brown]}
-        back: {subject: The rock called the Queen of Isalo}
+        front:
+          subject: The Kamoro bridge
+          numerals: [[0.16, 0.06, 0.15, 0.14], [0.58, 0.75, 0.19, 0.14], [0.05, 0.29, 0.05, 0.23]]
+          colors: [purple, brown]
+          name_at: [[0.52, 0.04, 0.29, 0.16]]
+          words_at: [[0.58, 0.88, 0.19, 0.07]]
+        back:
+          subject: The rock called the Queen of Isalo
+          numerals: [[0.01, 0.71, 0.22, 0.17], [0.89, 0.07, 0.04, 0.39]]
+          name_at: [[0.02, 0.04, 0.37, 0.2]]
+          words_at: [[0.02, 0.87, 0.19, 0.07]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.03, 0.33, 0.21, 0.08], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           The Kamoro suspension bridge carries the main road from the capital to the northwest coast. The sandstone
           figure on the back, weathered into the shape of a seated queen, is a landmark of Isalo National Park.
@@ -424,8 +452,16 @@ series:
         size: [134, 72]
         pick: '101'
         estimates: {UNC: 2.5}
-        front: {subject: A lemur, numerals: [top-left, [0.51, 0.7, 0.24, 0.16]], colors: [green, yellow]}
-        back: {subject: A pitcher plant}
+        front:
+          subject: A lemur
+          numerals: [[0.16, 0.06, 0.15, 0.14], [0.58, 0.75, 0.19, 0.14], [0.05, 0.29, 0.05, 0.23]]
+          colors: [green, yellow]
+          name_at: [[0.52, 0.04, 0.29, 0.16]]
+        back:
+          subject: A pitcher plant
+          numerals: [[0.01, 0.71, 0.22, 0.17], [0.89, 0.07, 0.04, 0.39]]
+          name_at: [[0.02, 0.04, 0.37, 0.2]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.03, 0.33, 0.21, 0.08], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           Lemurs live wild only on Madagascar and nearby islands, where around a hundred kinds have evolved. Their
           presence makes this the note of the series that visitors most often keep as a souvenir.
@@ -435,8 +471,16 @@ series:
         size: [139, 75]
         pick: '102'
         estimates: {UNC: 4.5}
-        front: {subject: A rainforest waterfall, numerals: [top-left, [0.51, 0.7, 0.24, 0.16]], colors: [orange, pink]}
-        back: {subject: A humpback whale}
+        front:
+          subject: A rainforest waterfall
+          numerals: [[0.16, 0.06, 0.15, 0.14], [0.58, 0.75, 0.19, 0.14], [0.05, 0.29, 0.05, 0.23]]
+          colors: [orange, pink]
+          name_at: [[0.52, 0.04, 0.29, 0.16]]
+        back:
+          subject: A humpback whale
+          numerals: [[0.01, 0.71, 0.22, 0.17], [0.89, 0.07, 0.04, 0.39]]
+          name_at: [[0.02, 0.04, 0.37, 0.2]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.03, 0.33, 0.21, 0.08], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           Humpback whales come from Antarctica every southern winter to calve off the island of Sainte-Marie, once a
           haunt of pirates. The waterfall on the front represents the rainforests of the eastern escarpment.
@@ -446,8 +490,17 @@ series:
         size: [144, 78]
         pick: '103'
         estimates: {UNC: 7}
-        front: {subject: The port of Ehoala, numerals: [top-left, [0.49, 0.7, 0.28, 0.16]], colors: [brown, yellow]}
-        back: {subject: Woodcarving and a valiha zither}
+        front:
+          subject: The port of Ehoala
+          numerals: [[0.14, 0.05, 0.19, 0.13], [0.5, 0.74, 0.23, 0.14], [0.03, 0.29, 0.05, 0.23]]
+          colors: [brown, yellow]
+          name_at: [[0.5, 0.05, 0.28, 0.15]]
+          words_at: [[0.5, 0.87, 0.23, 0.08]]
+        back:
+          subject: Woodcarving and a valiha zither
+          numerals: [[0.01, 0.71, 0.26, 0.17], [0.89, 0.07, 0.04, 0.46]]
+          name_at: [[0.02, 0.04, 0.37, 0.2]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.18, 0.31, 0.19, 0.07], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           The deepwater port near Tôlanaro was built to export titanium ore. The valiha, a zither made from a tube of
           bamboo, reflects the Southeast Asian origin of the island's first settlers.
@@ -457,8 +510,17 @@ series:
         size: [149, 81]
         pick: '104'
         estimates: {UNC: 12}
-        front: {subject: The nickel plant at Ambatovy, numerals: [top-left, [0.49, 0.7, 0.28, 0.16]], colors: [blue]}
-        back: {subject: 'Vanilla, rice and lychees'}
+        front:
+          subject: The nickel plant at Ambatovy
+          numerals: [[0.14, 0.07, 0.19, 0.13], [0.5, 0.76, 0.21, 0.14], [0.03, 0.32, 0.05, 0.23]]
+          colors: [blue]
+          name_at: [[0.51, 0.07, 0.27, 0.14]]
+          words_at: [[0.5, 0.89, 0.21, 0.08]]
+        back:
+          subject: 'Vanilla, rice and lychees'
+          numerals: [[0.01, 0.71, 0.26, 0.17], [0.89, 0.07, 0.04, 0.46]]
+          name_at: [[0.02, 0.04, 0.37, 0.2]]
+        serial: {masks: ['@ ########'], side: back, regions: [[0.18, 0.31, 0.19, 0.07], [0.75, 0.87, 0.22, 0.08]], copies: 2}
         history: >-
           The highest value, new in 2017, sets the nickel and cobalt works of Ambatovy against the traditional crops.
           The mine was the largest foreign investment that the country had ever received.

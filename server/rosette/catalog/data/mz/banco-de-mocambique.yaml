@@ -241,10 +241,14 @@ series:
         estimates: {VF: 1, UNC: 3}
         front:
           subject: The Bank of Mozambique building
-          numerals: [top-left, bottom-right]
-          name_at: [bottom]
+          numerals: [[0.02, 0.06, 0.22, 0.13], [0.75, 0.84, 0.23, 0.13]]
+          name_at: [[0.11, 0.87, 0.46, 0.08]]
           colors: [brown, red]
-        back: {subject: The Cahora Bassa Dam}
+        back:
+          subject: The Cahora Bassa Dam
+          numerals: [[0.15, 0.18, 0.19, 0.12], [0.72, 0.76, 0.19, 0.12]]
+          name_at: [[0.47, 0.1, 0.47, 0.08]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.68, 0.74, 0.18, 0.07], [0.03, 0.21, 0.04, 0.59]]}
         history: >-
           The Cahora Bassa Dam on the Zambezi was finished in the last months of Portuguese rule. Rebels cut its power
           lines, and it stood nearly idle until they were rebuilt in the late 1990s.

@@ -437,13 +437,14 @@ series:
         front:
           subject: Obafemi Awolowo
           text: [OBAFEMI AWOLOWO]
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.48, 0.04, 0.32, 0.16]]
+          numerals: [[0.02, 0.02, 0.13, 0.1], [0.83, 0.02, 0.14, 0.1], [0.06, 0.83, 0.18, 0.15]]
+          name_at: [[0.5, 0.03, 0.29, 0.16]]
           colors: [red, brown]
+          words_at: [[0.37, 0.24, 0.25, 0.22]]
         back: {subject: Zuma Rock, text: [ZUMA ROCK]}
         serial:
           masks: ['@ ## ######', '@@ ## ######', '@ # ######', '@@ #######']
-          regions: [[0.6, 0.16, 0.26, 0.13], [0.01, 0.59, 0.19, 0.13]]
+          regions: [[0.68, 0.21, 0.16, 0.08], [0.03, 0.63, 0.16, 0.08]]
           copies: 2
         features:
           - {id: windowed-thread}

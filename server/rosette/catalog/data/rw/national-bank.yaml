@@ -312,9 +312,18 @@ series:
         size: [135, 72]
         pick: '38'
         estimates: {UNC: 2}
-        front: {subject: Three dairy cows, colors: [blue, gray]}
-        back: {subject: Children with laptops}
-        serial: {masks: ['@@ #######'], regions: [[0.73, 0.18, 0.21, 0.08], [0.03, 0.3, 0.04, 0.52]], copies: 2}
+        front:
+          subject: Three dairy cows
+          colors: [blue, gray]
+          numerals: [[0.04, 0.12, 0.14, 0.12], [0.02, 0.84, 0.11, 0.12], [0.82, 0.82, 0.15, 0.14]]
+          name_at: [[0.27, 0.08, 0.63, 0.1]]
+          words_at: [[0.13, 0.85, 0.68, 0.1]]
+        back:
+          subject: Children with laptops
+          numerals: [[0.03, 0.06, 0.14, 0.13], [0.87, 0.05, 0.11, 0.12], [0.03, 0.84, 0.12, 0.12], [0.82, 0.77, 0.14, 0.12]]
+          name_at: [[0.2, 0.06, 0.65, 0.1]]
+          words_at: [[0.22, 0.86, 0.51, 0.1]]
+        serial: {masks: ['@@ #######'], regions: [[0.74, 0.19, 0.2, 0.07], [0.03, 0.3, 0.03, 0.53]], copies: 2}
         history: >-
           The cows stand for a program that gives one to each poor family, and the pupils for another that put laptops
           in schools. The note was too easily mistaken for the blue thousand.
@@ -338,8 +347,18 @@ series:
         size: [140, 72]
         pick: '43'
         estimates: {UNC: 2.5}
-        front: {subject: The national museum in Butare, colors: [blue, teal]}
-        back: {subject: A golden monkey}
+        front:
+          subject: The national museum in Butare
+          colors: [blue, teal]
+          numerals: [[0.07, 0.08, 0.16, 0.13], [0.03, 0.83, 0.14, 0.13], [0.79, 0.82, 0.18, 0.14]]
+          name_at: [[0.32, 0.06, 0.6, 0.1]]
+          words_at: [[0.22, 0.85, 0.56, 0.09]]
+        back:
+          subject: A golden monkey
+          numerals: [[0.01, 0.05, 0.18, 0.13], [0.83, 0.05, 0.15, 0.12], [0.01, 0.82, 0.14, 0.13], [0.77, 0.8, 0.17, 0.13]]
+          name_at: [[0.21, 0.06, 0.61, 0.1]]
+          words_at: [[0.18, 0.85, 0.52, 0.09]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.76, 0.21, 0.2, 0.07], [0.05, 0.26, 0.03, 0.52]]}
         varieties:
           - {year: 2015, pick: '39'}
           - {year: 2019, pick: '43'}
@@ -355,15 +374,16 @@ series:
         estimates: {UNC: 4}
         front:
           subject: A satellite dish and a radio mast
-          numerals: [top-right, bottom-left, bottom-right]
-          words_at: [[0.31, 0.88, 0.48, 0.07]]
-          name_at: [[0.29, 0.07, 0.51, 0.08]]
+          numerals: [[0.81, 0.08, 0.17, 0.14], [0.04, 0.78, 0.17, 0.13], [0.81, 0.83, 0.18, 0.13]]
+          words_at: [[0.31, 0.88, 0.48, 0.08]]
+          name_at: [[0.29, 0.05, 0.52, 0.1]]
           colors: [purple]
         back:
           subject: Coffee beans
-          numerals: [top-left, bottom-right]
-          words_at: [[0.4, 0.88, 0.3, 0.07]]
-          name_at: [[0.31, 0.13, 0.44, 0.07]]
+          numerals: [[0.03, 0.11, 0.17, 0.12], [0.8, 0.81, 0.16, 0.12]]
+          words_at: [[0.4, 0.87, 0.3, 0.08]]
+          name_at: [[0.31, 0.12, 0.46, 0.08]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.13, 0.27, 0.2, 0.07], [0.72, 0.72, 0.2, 0.07]]}
         history: >-
           Rwanda has turned its coffee from a bulk crop into a specialty sold by the name of the hill. Some traders
           refused this note at first, taking its small changes for signs of forgery.
@@ -374,8 +394,18 @@ series:
         size: [145, 72]
         pick: '41'
         estimates: {UNC: 9}
-        front: {subject: A mountain gorilla, colors: [pink, red]}
-        back: {subject: Woven baskets}
+        front:
+          subject: A mountain gorilla
+          colors: [pink, red]
+          numerals: [[0.03, 0.04, 0.2, 0.17], [0.03, 0.81, 0.16, 0.14], [0.77, 0.79, 0.2, 0.17]]
+          name_at: [[0.25, 0.07, 0.55, 0.12]]
+          words_at: [[0.23, 0.84, 0.53, 0.11]]
+        back:
+          subject: Woven baskets
+          numerals: [[0.04, 0.08, 0.21, 0.17], [0.74, 0.08, 0.22, 0.17], [0.04, 0.76, 0.21, 0.16], [0.74, 0.76, 0.22, 0.16]]
+          name_at: [[0.3, 0.12, 0.41, 0.08]]
+          words_at: [[0.35, 0.79, 0.31, 0.11]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.15, 0.23, 0.2, 0.07], [0.69, 0.7, 0.2, 0.07]]}
         history: >-
           Mountain gorillas are the only great apes whose numbers are rising, and permits to visit them are a leading
           source of foreign income. Each year's infants are named in a national ceremony.

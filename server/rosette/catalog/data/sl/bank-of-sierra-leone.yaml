@@ -392,15 +392,10 @@ series:
     rarity: common
     front:
       text: [BANK OF SIERRA LEONE, PROMISE TO PAY ON DEMAND THE SUM OF, GOVERNOR]
-      numerals: [top-left, top-right, bottom-right]
       words_at: [[0.29, 0.87, 0.3, 0.09]]
-      name_at: [[0.29, 0.08, 0.42, 0.08]]
-    back:
-      text: [BANK OF SIERRA LEONE]
-      numerals: [top-left, top-right, bottom-left]
-      words_at: [[0.25, 0.83, 0.26, 0.1]]
-      name_at: [[0.16, 0.1, 0.43, 0.09]]
-    serial: {masks: ['@@ ######'], regions: [[0.67, 0.81, 0.23, 0.11], [0.06, 0.22, 0.05, 0.59]], copies: 2}
+      name_at: [[0.29, 0.08, 0.42, 0.09]]
+    back: {text: [BANK OF SIERRA LEONE], words_at: [[0.25, 0.83, 0.26, 0.1]], name_at: [[0.17, 0.09, 0.42, 0.09]]}
+    serial: {masks: ['@@ ######'], regions: [[0.67, 0.81, 0.22, 0.11], [0.06, 0.22, 0.04, 0.58]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head and the value.}
       - {id: color-shift-thread}
@@ -418,8 +413,17 @@ series:
         size: [120, 62]
         pick: '34'
         estimates: {UNC: 1.2}
-        front: {subject: Bai Bureh, text: [BAI BUREH], colors: [red, pink]}
-        back: {subject: A satellite dish, colors: [blue, red]}
+        front:
+          subject: Bai Bureh
+          text: [BAI BUREH]
+          colors: [red, pink]
+          numerals: [[0.03, 0.07, 0.05, 0.16], [0.94, 0.07, 0.04, 0.16], [0.94, 0.85, 0.04, 0.15]]
+          words_at: [[0.29, 0.88, 0.25, 0.09]]
+        back:
+          subject: A satellite dish
+          colors: [blue, red]
+          numerals: [[0.04, 0.09, 0.04, 0.16], [0.9, 0.09, 0.05, 0.16], [0.04, 0.75, 0.04, 0.16]]
+          words_at: [[0.25, 0.83, 0.25, 0.1]]
         history: >-
           The one is the old thousand with its zeros removed. Bai Bureh, who fought the hut tax of 1898, was exiled to
           the Gold Coast but allowed home to resume his chieftaincy.
@@ -428,8 +432,14 @@ series:
         words: [TWO LEONES]
         pick: '35'
         estimates: {UNC: 1.5}
-        front: {subject: Isaac Wallace-Johnson, text: [WALLACE-JOHNSON], colors: [brown, orange]}
-        back: {subject: The central bank in Freetown}
+        front:
+          subject: Isaac Wallace-Johnson
+          text: [WALLACE-JOHNSON]
+          colors: [brown, orange]
+          numerals: [[0.02, 0.06, 0.08, 0.16], [0.9, 0.04, 0.08, 0.16], [0.9, 0.81, 0.08, 0.16]]
+        back:
+          subject: The central bank in Freetown
+          numerals: [[0.04, 0.09, 0.04, 0.16], [0.9, 0.09, 0.05, 0.16], [0.04, 0.75, 0.04, 0.16]]
         history: >-
           The two keeps the portrait of the labor leader Wallace-Johnson, who built the first mass political movement in
           Sierra Leone. It went into circulation a little later than the other values.
@@ -439,8 +449,12 @@ series:
         size: [128, 65]
         pick: '36'
         estimates: {UNC: 2}
-        front: {subject: Sengbe Pieh, text: [SENGBE PIEH], colors: [purple]}
-        back: {subject: The Bumbuna dam}
+        front:
+          subject: Sengbe Pieh
+          text: [SENGBE PIEH]
+          colors: [purple]
+          numerals: [[0.02, 0.06, 0.08, 0.16], [0.9, 0.04, 0.08, 0.16], [0.9, 0.81, 0.08, 0.16]]
+        back: {subject: The Bumbuna dam, numerals: [[0.04, 0.09, 0.04, 0.16], [0.9, 0.09, 0.05, 0.16], [0.04, 0.75, 0.04, 0.16]]}
         history: >-
           Sengbe Pieh was a rice farmer when he was kidnapped and shipped to Cuba. His story was little known in his own
           country until historians and playwrights revived it in the 1980s.
@@ -450,8 +464,11 @@ series:
         size: [135, 68]
         pick: '37'
         estimates: {UNC: 3}
-        front: {subject: A dove over a map and the flag, colors: [blue]}
-        back: {subject: The Cotton Tree}
+        front:
+          subject: A dove over a map and the flag
+          colors: [blue, green]
+          numerals: [[0.03, 0.07, 0.1, 0.16], [0.9, 0.07, 0.08, 0.16], [0.9, 0.85, 0.08, 0.15]]
+        back: {subject: The Cotton Tree, numerals: [[0.04, 0.09, 0.08, 0.16], [0.85, 0.09, 0.1, 0.16], [0.04, 0.75, 0.08, 0.16]]}
         features:
           - {id: holographic-stripe}
         history: >-
@@ -463,7 +480,12 @@ series:
         size: [138, 70]
         pick: '38'
         estimates: {UNC: 4.5}
-        front: {subject: Constance Cummings-John, colors: [green]}
+        front:
+          subject: Constance Cummings-John
+          colors: [orange, brown]
+          numerals: [[0.03, 0.07, 0.1, 0.16], [0.9, 0.07, 0.08, 0.16], [0.9, 0.85, 0.08, 0.15]]
+          text: [CONSTANCE CUMMINGS-JOHN]
+        back: {numerals: [[0.04, 0.09, 0.08, 0.16], [0.85, 0.09, 0.1, 0.16], [0.04, 0.75, 0.08, 0.16]]}
         history: >-
           Constance Cummings-John was a teacher and campaigner who became mayor of Freetown in 1966, the first woman to
           hold the office. Her note was a new value, worth twice as much as any before.

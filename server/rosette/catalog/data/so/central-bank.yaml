@@ -211,8 +211,22 @@ series:
         tender: current
         pick: '37'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Women weaving baskets, colors: [purple, orange]}
-        back: {subject: The port and waterfront of Mogadishu}
+        front:
+          subject: Women weaving baskets
+          colors: [purple, orange]
+          numerals:
+            - [0.02, 0.04, 0.2, 0.11]
+            - [0.79, 0.04, 0.17, 0.11]
+            - [0.02, 0.75, 0.18, 0.11]
+            - [0.83, 0.72, 0.13, 0.12]
+            - [0.34, 0.24, 0.14, 0.16]
+          name_at: [[0.43, 0.03, 0.35, 0.12]]
+          words_at: [[0.56, 0.24, 0.2, 0.13]]
+        back:
+          subject: The port and waterfront of Mogadishu
+          numerals: [[0.8, 0.03, 0.15, 0.11], [0.05, 0.79, 0.14, 0.11]]
+          name_at: [[0.31, 0.45, 0.23, 0.13]]
+        serial: {masks: ['@### ######'], copies: 2, regions: [[0.77, 0.19, 0.13, 0.09], [0.34, 0.83, 0.13, 0.09]]}
         history: >-
           For three decades this was in practice the only Somali note in use, and nearly all of those circulating were
           unofficial reprints. Most payments are now made in dollars by mobile phone.
@@ -241,12 +255,17 @@ series:
         estimates: {UNC: 2}
         front:
           subject: A weaver at his loom
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.25, 0.37, 0.14, 0.12]]
+          numerals:
+            - [0.05, 0.06, 0.14, 0.13]
+            - [0.82, 0.06, 0.14, 0.13]
+            - [0.05, 0.77, 0.14, 0.13]
+            - [0.83, 0.72, 0.13, 0.12]
+            - [0.26, 0.37, 0.13, 0.12]
           name_at: [[0.42, 0.07, 0.34, 0.13]]
           colors: [brown, green]
         back:
           subject: A man with children on a donkey
-          numerals: [top-right, bottom-left]
+          numerals: [[0.81, 0.07, 0.14, 0.12], [0.05, 0.78, 0.16, 0.13]]
           name_at: [[0.64, 0.23, 0.22, 0.14]]
         serial: {masks: ['@@ #######'], regions: [[0.69, 0.23, 0.22, 0.08], [0.3, 0.71, 0.22, 0.08]], copies: 2}
         history: >-

@@ -98,8 +98,9 @@ series:
         size: [135, 62]
         pick: '5'
         estimates: {UNC: 2.5}
-        front: {colors: [olive, brown]}
-        back: {subject: Sheep at the port of Berbera}
+        front: {colors: [olive, brown], numerals: [[0.83, 0.12, 0.12, 0.11], [0.03, 0.71, 0.14, 0.12]]}
+        back: {subject: Sheep at the port of Berbera, numerals: [[0.04, 0.09, 0.14, 0.13], [0.82, 0.69, 0.13, 0.12]]}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.39, 0.17, 0.08], [0.8, 0.38, 0.17, 0.08]], copies: 2}
         history: >-
           Flocks wait on the quay at Berbera to be shipped to Arabia, above all for the pilgrimage season. This trade
           provides most of the territory's exports and much of its government's revenue.
@@ -109,20 +110,25 @@ series:
         size: [145, 66]
         pick: '6'
         estimates: {UNC: 2.5}
-        front: {colors: [blue]}
-        back: {subject: Sheep at the port of Berbera}
+        front: {colors: [blue], numerals: [[0.83, 0.12, 0.12, 0.11], [0.03, 0.71, 0.14, 0.12]]}
+        back: {subject: Sheep at the port of Berbera, numerals: [[0.04, 0.09, 0.14, 0.13], [0.82, 0.69, 0.13, 0.12]]}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.39, 0.17, 0.08], [0.8, 0.38, 0.17, 0.08]], copies: 2}
         history: >-
           The five hundred was the highest value for seventeen years, by the end of which it was worth less than ten
           American cents. It made up most of the famous heaps in the market.
       - id: so-somaliland-1994-1000
         value: 1000
-        words: [ONE THOUSAND SOMALILAND SHILLINGS]
+        words: [ONE THOUSAND SOMALILAND SHILLINGS, KUN SL SHILIN]
         years: [2011, null]
         printer: sudan-currency-printing
         pick: '20'
         estimates: {UNC: 2.5}
-        front: {colors: [purple, pink]}
-        back: {subject: Sheep at the port of Berbera}
+        front:
+          colors: [purple, pink]
+          text: [GUDDOOMIYAHA, LACAGHAYAHA]
+          numerals: [[0.79, 0.12, 0.16, 0.11], [0.03, 0.71, 0.18, 0.12]]
+        back: {subject: Sheep at the port of Berbera, numerals: [[0.04, 0.09, 0.18, 0.13], [0.78, 0.69, 0.17, 0.12]]}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.39, 0.17, 0.08], [0.8, 0.38, 0.17, 0.08]], copies: 2}
         history: >-
           The thousand was added in 2011, when the government extended its currency to the eastern regions that still
           used Somalia's. The black-headed sheep on the back are the typical local breed.
@@ -133,8 +139,9 @@ series:
         printer: sudan-currency-printing
         pick: '21'
         estimates: {UNC: 5}
-        front: {colors: [green]}
-        back: {subject: Camels and goats}
+        front: {colors: [green], numerals: [[0.79, 0.12, 0.16, 0.11], [0.03, 0.71, 0.18, 0.12]]}
+        back: {subject: Camels and goats, numerals: [[0.04, 0.09, 0.18, 0.13], [0.78, 0.69, 0.17, 0.12]]}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.39, 0.17, 0.08], [0.8, 0.38, 0.17, 0.08]], copies: 2}
         history: >-
           The highest value shows the herds on which most families depend. It is worth well under one American dollar,
           and Somaliland has become one of the world's heaviest users of mobile money.

@@ -47,10 +47,15 @@ series:
         words: [ONE SOUTH SUDANESE POUND]
         pick: '5'
         estimates: {UNC: 1.5}
-        front: {colors: [green]}
-        back: {subject: Giraffes}
+        front:
+          colors: [green]
+          numerals: [[0.01, 0.05, 0.07, 0.16], [0.89, 0.04, 0.08, 0.16], [0.01, 0.76, 0.09, 0.21], [0.88, 0.76, 0.09, 0.21]]
+        back:
+          subject: Giraffes
+          numerals: [[0.05, 0.09, 0.07, 0.16], [0.9, 0.09, 0.07, 0.16], [0.05, 0.74, 0.09, 0.2], [0.87, 0.74, 0.09, 0.2]]
         years: [2011, 2011]
         calendar: none
+        serial: {masks: ['@@ #######'], regions: [[0.71, 0.23, 0.21, 0.1], [0.03, 0.21, 0.03, 0.56]], copies: 2}
         history: >-
           Giraffes cross the back of the first pound, which was worth about a third of a dollar at independence.
           South Sudan's grasslands host the largest migration of land mammals on earth, little seen by outsiders.
@@ -59,8 +64,13 @@ series:
         words: [FIVE SOUTH SUDANESE POUNDS]
         pick: '11'
         estimates: {UNC: 1.5}
-        front: {colors: [red, pink]}
-        back: {subject: Long-horned cattle}
+        front:
+          colors: [red, pink]
+          numerals: [[0.01, 0.05, 0.07, 0.16], [0.89, 0.04, 0.08, 0.16], [0.01, 0.76, 0.09, 0.21], [0.88, 0.76, 0.09, 0.21]]
+        back:
+          subject: Long-horned cattle
+          numerals: [[0.05, 0.09, 0.07, 0.16], [0.9, 0.09, 0.07, 0.16], [0.05, 0.74, 0.09, 0.2], [0.87, 0.74, 0.09, 0.2]]
+        serial: {masks: ['@@ #######'], regions: [[0.71, 0.23, 0.21, 0.1], [0.03, 0.21, 0.03, 0.56]], copies: 2}
         history: >-
           Cattle are wealth, dowry and the subject of poetry among the Dinka and Nuer, and the country is said to
           have about as many cows as people. The herd shown belongs to the Aliab Dinka.
@@ -69,8 +79,13 @@ series:
         words: [TEN SOUTH SUDANESE POUNDS]
         pick: '12'
         estimates: {UNC: 1.5}
-        front: {colors: [green, blue]}
-        back: {subject: A buffalo and a pineapple}
+        front:
+          colors: [green, blue]
+          numerals: [[0.01, 0.05, 0.11, 0.16], [0.85, 0.04, 0.12, 0.16], [0.01, 0.76, 0.14, 0.21], [0.83, 0.76, 0.14, 0.21]]
+        back:
+          subject: A buffalo and a pineapple
+          numerals: [[0.05, 0.09, 0.11, 0.16], [0.86, 0.09, 0.11, 0.16], [0.05, 0.74, 0.14, 0.2], [0.82, 0.74, 0.14, 0.2]]
+        serial: {masks: ['@@ #######'], regions: [[0.71, 0.23, 0.21, 0.1], [0.03, 0.21, 0.03, 0.56]], copies: 2}
         varieties:
           - {name: 'Blue, undated', pick: '7'}
           - {name: 'Green, from 2015', pick: '12'}
@@ -83,8 +98,13 @@ series:
         years: [2015, null]
         pick: '13'
         estimates: {UNC: 2}
-        front: {colors: [brown]}
-        back: {subject: Oryx and an oil derrick}
+        front:
+          colors: [brown]
+          numerals: [[0.01, 0.05, 0.11, 0.16], [0.85, 0.04, 0.12, 0.16], [0.01, 0.76, 0.14, 0.21], [0.83, 0.76, 0.14, 0.21]]
+        back:
+          subject: Oryx and an oil derrick
+          numerals: [[0.05, 0.09, 0.11, 0.16], [0.86, 0.09, 0.11, 0.16], [0.05, 0.74, 0.14, 0.2], [0.82, 0.74, 0.14, 0.2]]
+        serial: {masks: ['@@ #######'], regions: [[0.71, 0.23, 0.21, 0.1], [0.03, 0.21, 0.03, 0.56]], copies: 2}
         history: >-
           The twenty replaced the awkward twenty-five in 2016 and took over its design. The derrick stands for oil,
           which provides nearly all of the government's income but must be piped out through Sudan.
@@ -95,8 +115,13 @@ series:
         calendar: none
         pick: '8'
         estimates: {VF: 3, UNC: 10}
-        front: {colors: [brown, orange]}
-        back: {subject: Oryx and an oil derrick}
+        front:
+          colors: [brown, orange]
+          numerals: [[0.01, 0.05, 0.11, 0.16], [0.85, 0.04, 0.12, 0.16], [0.01, 0.76, 0.14, 0.21], [0.83, 0.76, 0.14, 0.21]]
+        back:
+          subject: Oryx and an oil derrick
+          numerals: [[0.05, 0.09, 0.11, 0.16], [0.86, 0.09, 0.11, 0.16], [0.05, 0.74, 0.14, 0.2], [0.82, 0.74, 0.14, 0.2]]
+        serial: {masks: ['@@ #######'], regions: [[0.71, 0.23, 0.21, 0.1], [0.03, 0.21, 0.03, 0.56]], copies: 2}
         history: >-
           This unusual value belongs to the first issue, printed in secret before independence in July 2011. It was
           worth about eight American dollars then, and was dropped in favor of a twenty.
@@ -105,8 +130,13 @@ series:
         words: [FIFTY SOUTH SUDANESE POUNDS]
         pick: '14'
         estimates: {UNC: 3}
-        front: {colors: [purple]}
-        back: {subject: Elephants}
+        front:
+          colors: [purple]
+          numerals: [[0.01, 0.05, 0.11, 0.16], [0.85, 0.04, 0.12, 0.16], [0.01, 0.76, 0.14, 0.21], [0.83, 0.76, 0.14, 0.21]]
+        back:
+          subject: Elephants
+          numerals: [[0.05, 0.09, 0.11, 0.16], [0.86, 0.09, 0.11, 0.16], [0.05, 0.74, 0.14, 0.2], [0.82, 0.74, 0.14, 0.2]]
+        serial: {masks: ['@@ #######'], regions: [[0.71, 0.23, 0.21, 0.1], [0.03, 0.21, 0.03, 0.56]], copies: 2}
         history: >-
           Elephants survived the decades of war by retreating into the Sudd, the vast swamp of the White Nile. Aerial
           surveys after the peace of 2005 found far more wildlife than anyone had expected.
@@ -115,8 +145,13 @@ series:
         words: [ONE HUNDRED SOUTH SUDANESE POUNDS]
         pick: '15'
         estimates: {UNC: 2.5}
-        front: {colors: [blue, gray]}
-        back: {subject: A lion and a waterfall}
+        front:
+          colors: [blue, gray]
+          numerals: [[0.01, 0.05, 0.15, 0.16], [0.81, 0.04, 0.16, 0.16], [0.01, 0.76, 0.19, 0.21], [0.78, 0.76, 0.19, 0.21]]
+        back:
+          subject: A lion and a waterfall
+          numerals: [[0.05, 0.09, 0.15, 0.16], [0.82, 0.09, 0.15, 0.16], [0.05, 0.74, 0.19, 0.2], [0.77, 0.74, 0.19, 0.2]]
+        serial: {masks: ['@@ #######'], regions: [[0.71, 0.23, 0.21, 0.1], [0.03, 0.21, 0.03, 0.56]], copies: 2}
         history: >-
           The lion note was the highest value at independence, worth more than thirty dollars. It now buys almost
           nothing, and notes of 500 and 1,000 pounds have been added above it.

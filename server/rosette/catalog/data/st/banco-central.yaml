@@ -108,8 +108,8 @@ series:
         words: [CINCO MIL DOBRAS]
         pick: '65'
         estimates: {VF: 1, UNC: 3}
-        front: {text: [REI AMADOR], colors: [purple]}
-        back: {subject: A plantation building}
+        front: {text: [REI AMADOR], colors: [purple], numerals: [[0.03, 0.73, 0.28, 0.21], [0.88, 0.15, 0.1, 0.61]]}
+        back: {subject: A plantation building, numerals: [[0.04, 0.08, 0.15, 0.12], [0.68, 0.71, 0.27, 0.21]]}
         history: >-
           The great cocoa estates, called roças, were small towns with their own hospitals and railways. They were
           nationalized at independence, and many of their buildings are now picturesque ruins.
@@ -136,8 +136,8 @@ series:
         words: [VINTE MIL DOBRAS]
         pick: '67'
         estimates: {VF: 2, UNC: 6}
-        front: {text: [REI AMADOR], colors: [red, olive]}
-        back: {subject: The town of Santo António}
+        front: {text: [REI AMADOR], colors: [red, olive], numerals: [[0.03, 0.73, 0.34, 0.21], [0.88, 0.15, 0.1, 0.75]]}
+        back: {subject: The town of Santo António, numerals: [[0.04, 0.08, 0.18, 0.12], [0.62, 0.71, 0.33, 0.21]]}
         history: >-
           Santo António, on Príncipe, has only about a thousand inhabitants but was once the capital of the colony. An
           eclipse observed on the island in 1919 confirmed Einstein's theory of gravity.
@@ -146,8 +146,8 @@ series:
         words: [CINQUENTA MIL DOBRAS]
         pick: '68'
         estimates: {VF: 4, UNC: 11}
-        front: {text: [REI AMADOR], colors: [brown, purple]}
-        back: {subject: The central bank building}
+        front: {text: [REI AMADOR], colors: [brown, purple], numerals: [[0.03, 0.73, 0.34, 0.21], [0.88, 0.15, 0.1, 0.75]]}
+        back: {subject: The central bank building, numerals: [[0.04, 0.08, 0.18, 0.12], [0.62, 0.71, 0.33, 0.21]]}
         history: >-
           The central bank's headquarters stands in the capital, among pastel buildings from colonial times. This was
           the highest value for twelve years and was finally worth about two euros.

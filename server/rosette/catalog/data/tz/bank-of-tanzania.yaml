@@ -504,15 +504,10 @@ series:
     rarity: common
     front:
       text: [BENKI KUU YA TANZANIA, FEDHA HALALI KWA MALIPO YA SHILINGI, WAZIRI WA FEDHA, GAVANA]
-      numerals: [top-left, bottom-right]
       words_at: [[0.74, 0.7, 0.22, 0.06]]
       name_at: [[0.24, 0.04, 0.5, 0.14]]
-    back:
-      text: [BANK OF TANZANIA]
-      numerals: [top-right, bottom-left]
-      words_at: [[0.47, 0.86, 0.5, 0.08]]
-      name_at: [[0.06, 0.04, 0.56, 0.13]]
-    serial: {masks: ['@@ #######'], regions: [[0.04, 0.79, 0.26, 0.14], [0.86, 0.04, 0.09, 0.66]], copies: 2}
+    back: {text: [BANK OF TANZANIA], words_at: [[0.47, 0.86, 0.5, 0.08]], name_at: [[0.06, 0.04, 0.56, 0.13]]}
+    serial: {masks: ['@@ #######'], regions: [[0.05, 0.8, 0.25, 0.12], [0.88, 0.05, 0.03, 0.63]], copies: 2}
     features:
       - id: watermark
         check: Hold the note up to a light. The watermark shows the portrait of Julius Nyerere.
@@ -533,8 +528,14 @@ series:
         size: [120, 60]
         pick: '40'
         estimates: {UNC: 1.5}
-        front: {subject: Abeid Karume, colors: [green]}
-        back: {subject: The University of Dar es Salaam and graduates}
+        front:
+          subject: Abeid Karume
+          colors: [green]
+          text: [ABEID AMANI KARUME]
+          numerals: [[0.06, 0.04, 0.17, 0.17], [0.75, 0.75, 0.19, 0.16]]
+        back:
+          subject: The University of Dar es Salaam and graduates
+          numerals: [[0.81, 0.06, 0.16, 0.14], [0.04, 0.79, 0.18, 0.15]]
         history: >-
           Abeid Karume became president of Zanzibar after the revolution of 1964 and took the islands into union with
           the mainland. His note wore out so fast that a coin was introduced in 2014.
@@ -544,8 +545,8 @@ series:
         size: [125, 65]
         pick: '41'
         estimates: {UNC: 2}
-        front: {subject: Julius Nyerere, colors: [blue]}
-        back: {subject: State House in Dar es Salaam}
+        front: {subject: Julius Nyerere, colors: [blue], numerals: [[0.06, 0.04, 0.21, 0.17], [0.71, 0.75, 0.23, 0.16]]}
+        back: {subject: State House in Dar es Salaam, numerals: [[0.77, 0.06, 0.2, 0.14], [0.04, 0.79, 0.22, 0.15]]}
         history: >-
           Julius Nyerere, known as Mwalimu, the teacher, united more than a hundred peoples through the Swahili language
           and translated Shakespeare into it. He was one of the first African presidents to retire voluntarily.
@@ -555,8 +556,8 @@ series:
         size: [130, 66]
         pick: '42'
         estimates: {UNC: 3}
-        front: {subject: A lion, colors: [orange, brown]}
-        back: {subject: The Old Fort in Zanzibar}
+        front: {subject: A lion, colors: [orange, brown], numerals: [[0.06, 0.04, 0.21, 0.17], [0.71, 0.75, 0.23, 0.16]]}
+        back: {subject: The Old Fort in Zanzibar, numerals: [[0.77, 0.06, 0.2, 0.14], [0.04, 0.79, 0.22, 0.15]]}
         history: >-
           Tanzania has more wild lions than any other country. The fort on the back was built in Stone Town by Omani
           Arabs around 1700, after they had driven the Portuguese from the coast.
@@ -566,8 +567,8 @@ series:
         size: [135, 67]
         pick: '43'
         estimates: {UNC: 5}
-        front: {subject: A black rhinoceros, colors: [purple]}
-        back: {subject: A gold mine at Geita}
+        front: {subject: A black rhinoceros, colors: [purple], numerals: [[0.06, 0.04, 0.21, 0.17], [0.71, 0.75, 0.23, 0.16]]}
+        back: {subject: A gold mine at Geita, numerals: [[0.77, 0.06, 0.2, 0.14], [0.04, 0.79, 0.22, 0.15]]}
         history: >-
           The black rhinoceros survives under close guard in the Ngorongoro Crater and the Serengeti. The processing
           plant on the back belongs to a mine near Lake Victoria, as gold is now the country's leading export.
@@ -577,8 +578,8 @@ series:
         size: [140, 68]
         pick: '44'
         estimates: {UNC: 9}
-        front: {subject: An elephant, colors: [red]}
-        back: {subject: The Bank of Tanzania headquarters}
+        front: {subject: An elephant, colors: [red], numerals: [[0.06, 0.04, 0.25, 0.17], [0.66, 0.75, 0.28, 0.16]]}
+        back: {subject: The Bank of Tanzania headquarters, numerals: [[0.74, 0.06, 0.23, 0.14], [0.04, 0.79, 0.26, 0.15]]}
         history: >-
           An elephant fronts the highest value, with the bank's twin towers in Dar es Salaam on the back. It is worth
           only a few dollars, so safari visitors who change money receive thick stacks of them.

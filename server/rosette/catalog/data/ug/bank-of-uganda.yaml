@@ -516,10 +516,9 @@ series:
     rarity: common
     front:
       text: [BANK OF UGANDA, LEGAL TENDER FOR, FOR BANK OF UGANDA, GOVERNOR, SECRETARY]
-      numerals: [top-right, bottom-left]
       words_at: [[0.26, 0.77, 0.26, 0.17]]
       name_at: [[0.02, 0.03, 0.42, 0.12]]
-    back: {text: [BANK OF UGANDA]}
+    back: {text: [BANK OF UGANDA], name_at: [[0.56, 0.04, 0.28, 0.11]]}
     serial: {masks: ['@@ #######'], regions: [[0.04, 0.17, 0.26, 0.1], [0.76, 0.24, 0.08, 0.66]], copies: 2}
     features:
       - id: watermark
@@ -551,7 +550,6 @@ series:
           subject: Antelopes
           numerals: [[0.84, 0.07, 0.11, 0.09], [0.03, 0.8, 0.15, 0.11]]
           words_at: [[0.6, 0.76, 0.25, 0.16]]
-          name_at: [[0.56, 0.04, 0.28, 0.11]]
         history: >-
           The concentric circles on the front were painted on granite shelters at Nyero, in the east, by
           hunter-gatherers many centuries ago. Antelopes of the savanna parks cross the back of the lowest note.
@@ -560,8 +558,11 @@ series:
         words: [TWO THOUSAND SHILLINGS, SHILINGI ELFU MBILI]
         pick: '50'
         estimates: {UNC: 2}
-        front: {subject: The monument at the source of the Nile, colors: [blue]}
-        back: {subject: Tilapia}
+        front:
+          subject: The monument at the source of the Nile
+          colors: [blue]
+          numerals: [[0.81, 0.04, 0.15, 0.11], [0.03, 0.82, 0.15, 0.11], [0.67, 0.2, 0.1, 0.48]]
+        back: {subject: Tilapia, numerals: [[0.84, 0.07, 0.11, 0.09], [0.03, 0.8, 0.15, 0.11]]}
         history: >-
           The obelisk near Jinja marks where John Hanning Speke saw the Nile flow out of Lake Victoria in 1862. The fish
           are tilapia, a staple food all around Africa's largest lake.
@@ -570,8 +571,11 @@ series:
         words: [FIVE THOUSAND SHILLINGS, SHILINGI ELFU TANO]
         pick: '51'
         estimates: {UNC: 4}
-        front: {subject: The war memorial in Kampala, colors: [green]}
-        back: {subject: Weaver birds and their nest}
+        front:
+          subject: The war memorial in Kampala
+          colors: [green]
+          numerals: [[0.81, 0.04, 0.15, 0.11], [0.03, 0.82, 0.15, 0.11], [0.67, 0.2, 0.1, 0.48]]
+        back: {subject: Weaver birds and their nest, numerals: [[0.84, 0.07, 0.11, 0.09], [0.03, 0.8, 0.15, 0.11]]}
         history: >-
           The memorial honors Ugandans who died in the world wars, in which tens of thousands served. Weaver birds hang
           at their nest on the back, representing a country with over a thousand species of birds.
@@ -580,8 +584,11 @@ series:
         words: [TEN THOUSAND SHILLINGS, SHILINGI ELFU KUMI]
         pick: '52'
         estimates: {UNC: 6}
-        front: {subject: A monument and Sipi Falls, colors: [purple]}
-        back: {subject: A banana plant}
+        front:
+          subject: A monument and Sipi Falls
+          colors: [purple]
+          numerals: [[0.78, 0.04, 0.18, 0.11], [0.03, 0.82, 0.18, 0.11], [0.67, 0.2, 0.1, 0.57]]
+        back: {subject: A banana plant, numerals: [[0.82, 0.07, 0.13, 0.09], [0.03, 0.8, 0.18, 0.11]]}
         history: >-
           The waterfall on the front drops from the slopes of Mount Elgon. The bananas on the back are the national
           staple, steamed and mashed as matoke, and Ugandans eat more of them than almost anyone else.
@@ -590,8 +597,11 @@ series:
         words: [TWENTY THOUSAND SHILLINGS, SHILINGI ELFU ISHIRINI]
         pick: '53'
         estimates: {UNC: 11}
-        front: {subject: The Centenary monument in Kampala, colors: [red]}
-        back: {subject: Ankole cattle}
+        front:
+          subject: The Centenary monument in Kampala
+          colors: [red]
+          numerals: [[0.78, 0.04, 0.18, 0.11], [0.03, 0.82, 0.18, 0.11], [0.67, 0.2, 0.1, 0.57]]
+        back: {subject: Ankole cattle, numerals: [[0.82, 0.07, 0.13, 0.09], [0.03, 0.8, 0.18, 0.11]]}
         history: >-
           The long-horned Ankole cattle of the southwest were bred by kings and remain a measure of wealth and prestige.
           Their horns, which can span two meters, help to shed heat on the open grassland.
@@ -600,8 +610,11 @@ series:
         words: [FIFTY THOUSAND SHILLINGS, SHILINGI ELFU HAMSINI]
         pick: '54'
         estimates: {UNC: 24}
-        front: {subject: The Stride monument and rainforest, colors: [yellow, brown]}
-        back: {subject: Mountain gorillas}
+        front:
+          subject: The Stride monument and rainforest
+          colors: [yellow, brown]
+          numerals: [[0.78, 0.04, 0.18, 0.11], [0.03, 0.82, 0.18, 0.11], [0.67, 0.2, 0.1, 0.57]]
+        back: {subject: Mountain gorillas, numerals: [[0.82, 0.07, 0.13, 0.09], [0.03, 0.8, 0.18, 0.11]]}
         history: >-
           About half of the world's mountain gorillas live in Uganda's Bwindi forest. Their golden note was named Bank
           Note of the Year for 2010 by the International Bank Note Society, a first for Africa.

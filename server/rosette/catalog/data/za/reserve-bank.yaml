@@ -384,7 +384,7 @@ series:
     rarity: common
     front:
       text: [SOUTH AFRICAN RESERVE BANK, GOVERNOR, SUID-AFRIKAANSE RESERWEBANK, PRESIDENT]
-      name_at: [[0.28, 0.03, 0.5, 0.11], [0.28, 0.86, 0.44, 0.11]]
+      name_at: [[0.31, 0.05, 0.44, 0.07], [0.31, 0.88, 0.44, 0.07], [0.2, 0.03, 0.45, 0.08]]
     serial: {masks: ['@@ ####### @'], side: back, copies: 2}
     features:
       - id: watermark
@@ -408,8 +408,13 @@ series:
         size: [128, 70]
         pick: '123'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: A white rhinoceros, colors: [green]}
-        back: {subject: A ram and cattle}
+        front:
+          subject: A white rhinoceros
+          colors: [green]
+          numerals: [[0.22, 0.15, 0.09, 0.17], [0.8, 0.81, 0.1, 0.16], [0.3, 0.57, 0.15, 0.3]]
+          words_at: [[0.94, 0.04, 0.04, 0.54]]
+        back: {subject: A ram and cattle, text: [Suid-Afrikaanse Reserwebank, liBhangi lesiLulu leNingizimu Afrika]}
+        serial: {masks: ['@@ ####### @'], side: back, copies: 2, regions: [[0.66, 0.2, 0.22, 0.08], [0.02, 0.39, 0.04, 0.4]]}
         varieties:
           - {name: First version, pick: '123'}
           - {name: 2005 upgrade, pick: '128'}
@@ -423,8 +428,13 @@ series:
         size: [134, 70]
         pick: '124'
         estimates: {VF: 2, UNC: 6}
-        front: {subject: An elephant, colors: [brown]}
-        back: {subject: An open-pit mine}
+        front:
+          subject: An elephant
+          colors: [brown]
+          numerals: [[0.21, 0.13, 0.09, 0.17], [0.81, 0.79, 0.09, 0.17], [0.3, 0.57, 0.15, 0.3]]
+          words_at: [[0.94, 0.04, 0.04, 0.55]]
+        back: {subject: An open-pit mine, text: [Banka-kgolo ya Aforika Borwa, IBulungelo-mali eliKhulu leSewula Afrika]}
+        serial: {masks: ['@@ ####### @'], side: back, copies: 2, regions: [[0.72, 0.17, 0.2, 0.08], [0.02, 0.42, 0.04, 0.4]]}
         varieties:
           - {name: First version, pick: '124'}
           - {name: 2005 upgrade, pick: '129'}
@@ -437,8 +447,13 @@ series:
         size: [140, 70]
         pick: '125'
         estimates: {VF: 4, UNC: 11}
-        front: {subject: A lion, colors: [red, pink]}
-        back: {subject: A Sasol refinery}
+        front:
+          subject: A lion
+          colors: [red, pink]
+          numerals: [[0.22, 0.12, 0.08, 0.17], [0.85, 0.78, 0.11, 0.17], [0.3, 0.57, 0.15, 0.3]]
+          words_at: [[0.95, 0.02, 0.04, 0.56]]
+        back: {subject: A Sasol refinery, text: [iBhanki enguVimba yoMzantsi Afrika, Bannga ya Vhukati ya Afurika Tshipembe]}
+        serial: {masks: ['@@ ####### @'], side: back, copies: 2, regions: [[0.72, 0.17, 0.2, 0.08], [0.03, 0.42, 0.04, 0.4]]}
         varieties:
           - {name: First version, pick: '125'}
           - {name: 2005 upgrade, pick: '130'}
@@ -452,8 +467,13 @@ series:
         size: [146, 70]
         pick: '126'
         estimates: {VF: 7, UNC: 18}
-        front: {subject: A Cape buffalo, colors: [blue]}
-        back: {subject: Zebras}
+        front:
+          subject: A Cape buffalo
+          colors: [blue]
+          numerals: [[0.2, 0.12, 0.12, 0.17], [0.8, 0.79, 0.15, 0.18], [0.27, 0.57, 0.21, 0.3]]
+          words_at: [[0.94, 0.04, 0.04, 0.56]]
+        back: {subject: Zebras, text: [Panka ya Resefe ya Afrika Borwa, Banginkulu ya Afrika-Dzonga]}
+        serial: {masks: ['@@ ####### @'], side: back, copies: 2, regions: [[0.69, 0.21, 0.19, 0.08], [0.01, 0.41, 0.04, 0.4]]}
         varieties:
           - {name: First version, pick: '126'}
           - {name: 2005 upgrade, pick: '131'}
@@ -468,8 +488,15 @@ series:
         size: [152, 70]
         pick: '127'
         estimates: {VF: 14, UNC: 35}
-        front: {subject: A leopard, colors: [orange]}
-        back: {subject: A dish antenna and the Bloukrans Bridge}
+        front:
+          subject: A leopard
+          colors: [orange]
+          numerals: [[0.19, 0.15, 0.11, 0.17], [0.83, 0.8, 0.14, 0.19], [0.27, 0.57, 0.21, 0.3]]
+          words_at: [[0.94, 0.06, 0.04, 0.57]]
+        back:
+          subject: A dish antenna and the Bloukrans Bridge
+          text: [iBhange-ngodla laseNingizimu Afrika, Banka ya Sesiu ya Afrika Borwa]
+        serial: {masks: ['@@ ####### @'], side: back, copies: 2, regions: [[0.72, 0.23, 0.19, 0.08], [0.03, 0.42, 0.04, 0.4]]}
         varieties:
           - {name: First version, pick: '127'}
           - {name: 2005 upgrade, pick: '132'}
@@ -722,10 +749,20 @@ series:
         words: [TEN RAND]
         size: [128, 70]
         estimates: {UNC: 1.5}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.81, 0.04, 0.09, 0.15], [0.28, 0.61, 0.19, 0.33]]
+          name_at: [[0.13, 0.05, 0.22, 0.12]]
         back:
           subject: A white rhinoceros and calf
           text: [SUID-AFRIKAANSE RESERWEBANK, LIBHANGESILULU LENINGIZIMU AFRIKA]
+          numerals: [[0.1, 0.04, 0.1, 0.17], [0.65, 0.75, 0.12, 0.2]]
+          name_at: [[0.5, 0.04, 0.41, 0.07], [0.15, 0.86, 0.47, 0.07]]
+        serial:
+          masks: ['@@ ####### @', '@@ ######## @']
+          side: back
+          copies: 2
+          regions: [[0.7, 0.17, 0.26, 0.09], [0.04, 0.23, 0.04, 0.47]]
         history: >-
           A rhino cow stands with her calf, which will stay at her side for two or three years. South Africa shelters
           most of the world's remaining white rhinos, many of them on private land.
@@ -734,10 +771,17 @@ series:
         words: [TWENTY RAND]
         size: [134, 70]
         estimates: {UNC: 3}
-        front: {colors: [brown]}
+        front: {colors: [brown], numerals: [[0.8, 0.04, 0.1, 0.13], [0.3, 0.6, 0.2, 0.33]], name_at: [[0.12, 0.04, 0.2, 0.11]]}
         back:
           subject: An elephant and calf
-          text: [BANKAKGOLO YA AFORIKABORWA, IBULUNGELO-MALI ELIKHULU LESEWULA AFRIKA]
+          text: [BANKAKGOLO YA AFORIKABORWA, IBULUNGELOMALI LESEWULA AFRIKA]
+          numerals: [[0.09, 0.04, 0.12, 0.17], [0.62, 0.75, 0.15, 0.2]]
+          name_at: [[0.54, 0.04, 0.38, 0.06], [0.15, 0.86, 0.42, 0.07]]
+        serial:
+          masks: ['@@ ####### @', '@@ ######## @']
+          side: back
+          copies: 2
+          regions: [[0.7, 0.17, 0.24, 0.08], [0.04, 0.23, 0.05, 0.47]]
         history: >-
           The elephant is now accompanied by a calf, a nod to the herds led by old females that roam Kruger and Addo.
           Collectors look for the first AA prefixes from the launch in 2023.
@@ -746,10 +790,20 @@ series:
         words: [FIFTY RAND]
         size: [140, 70]
         estimates: {UNC: 6}
-        front: {colors: [purple, pink]}
+        front:
+          colors: [purple, pink]
+          numerals: [[0.8, 0.07, 0.1, 0.14], [0.27, 0.62, 0.21, 0.34]]
+          name_at: [[0.11, 0.07, 0.2, 0.12]]
         back:
-          subject: A lioness and cub
+          subject: A lion and cub
           text: [IBHANKI ENGUVIMBA YOMZANTSI AFRIKA, BANNGA YA VHUKATI YA AFRIKA TSHIPEMBE]
+          numerals: [[0.09, 0.05, 0.12, 0.18], [0.64, 0.76, 0.15, 0.2]]
+          name_at: [[0.42, 0.06, 0.47, 0.07], [0.14, 0.87, 0.48, 0.08]]
+        serial:
+          masks: ['@@ ####### @', '@@ ######## @']
+          side: back
+          copies: 2
+          regions: [[0.72, 0.18, 0.24, 0.08], [0.05, 0.26, 0.04, 0.46]]
         history: >-
           The fifty changed most, moving from red toward purple so that it would no longer be confused with the orange
           200. The lone male lion of earlier notes gives way to a family scene.
@@ -758,8 +812,17 @@ series:
         words: [ONE HUNDRED RAND]
         size: [146, 70]
         estimates: {UNC: 10}
-        front: {colors: [blue]}
-        back: {subject: A Cape buffalo and calf, text: [PANKA YA RESEFE YA AFRIKA BORWA, BANGIKULU YA AFRIKA-DZONGA]}
+        front: {colors: [blue], numerals: [[0.79, 0.04, 0.12, 0.16], [0.25, 0.6, 0.26, 0.33]], name_at: [[0.11, 0.04, 0.2, 0.12]]}
+        back:
+          subject: A Cape buffalo and calf
+          text: [BANKAKGOLO YA AFRIKA BORWA, BANGIKULU YA AFRIKA-DZONGA]
+          numerals: [[0.08, 0.04, 0.15, 0.18], [0.61, 0.75, 0.18, 0.21]]
+          name_at: [[0.58, 0.05, 0.35, 0.07], [0.13, 0.88, 0.34, 0.06]]
+        serial:
+          masks: ['@@ ####### @', '@@ ######## @']
+          side: back
+          copies: 2
+          regions: [[0.72, 0.18, 0.23, 0.08], [0.04, 0.25, 0.04, 0.46]]
         history: >-
           A buffalo and its calf appear on the most used note. Its launch drew debate over a changed spelling in the
           bank's Xitsonga name, which the national language board defended as correct.
@@ -768,10 +831,20 @@ series:
         words: [TWO HUNDRED RAND]
         size: [152, 70]
         estimates: {UNC: 19}
-        front: {colors: [orange]}
+        front:
+          colors: [orange]
+          numerals: [[0.79, 0.05, 0.13, 0.15], [0.25, 0.6, 0.3, 0.34]]
+          name_at: [[0.11, 0.06, 0.19, 0.11]]
         back:
           subject: A leopard and cub
-          text: [IBHANGE LOMBUSO LASENINGIZIMU AFRIKA, BANKA YA RISEFE YA AFRIKA BORWA]
+          text: [IBHANGE LOMBUSO LASENINGIZIMU AFRIKA, BANKAKGOLO YA AFRIKA BORWA]
+          numerals: [[0.08, 0.04, 0.16, 0.18], [0.6, 0.75, 0.19, 0.2]]
+          name_at: [[0.47, 0.05, 0.47, 0.07], [0.12, 0.88, 0.33, 0.06]]
+        serial:
+          masks: ['@@ ####### @', '@@ ######## @']
+          side: back
+          copies: 2
+          regions: [[0.73, 0.16, 0.23, 0.09], [0.04, 0.23, 0.04, 0.47]]
         history: >-
           A leopard and her cub complete the set of animal families. The 200 has been South Africa's highest
           denomination since 1994, although it now buys only a fraction of what it did then.

@@ -171,15 +171,17 @@ series:
     front:
       subject: Kenneth Kaunda and a fish eagle
       text: [BANK OF ZAMBIA, I promise to pay the bearer on demand, FOR THE BANK OF ZAMBIA, GOVERNOR]
-      numerals: [top-left, top-right, bottom-left, bottom-right]
       words_at: [[0.42, 0.37, 0.19, 0.18]]
-      name_at: [[0.22, 0.03, 0.44, 0.19]]
+      name_at: [[0.22, 0.03, 0.49, 0.16], [0.43, 0.53, 0.21, 0.04]]
     back:
       text: [BANK OF ZAMBIA]
       numerals: [top-left, top-right, bottom-left, bottom-right]
       words_at: [[0.25, 0.81, 0.36, 0.1]]
       name_at: [[0.38, 0.03, 0.38, 0.17]]
-    serial: {masks: ['## @ ######', '# @ ######', '### @ ######']}
+    serial:
+      masks: ['## @ ######', '# @ ######', '### @ ######']
+      copies: 2
+      regions: [[0.06, 0.18, 0.19, 0.11], [0.76, 0.69, 0.19, 0.11]]
     features:
       - {id: watermark, check: Kaunda's portrait.}
       - {id: security-thread}
@@ -195,7 +197,9 @@ series:
         words: [ONE KWACHA]
         pick: '23'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.01, 0.03, 0.11, 0.17], [0.9, 0.04, 0.08, 0.17], [0.01, 0.81, 0.11, 0.16], [0.77, 0.81, 0.11, 0.17]]
         back: {subject: Workers picking cotton}
         history: >-
           Cotton pickers illustrate the government's effort to reduce the country's dependence on copper. One kwacha was
@@ -206,7 +210,9 @@ series:
         size: [134, 68]
         pick: '24'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {colors: [olive, green]}
+        front:
+          colors: [olive, green]
+          numerals: [[0.01, 0.03, 0.11, 0.17], [0.9, 0.04, 0.08, 0.17], [0.01, 0.81, 0.11, 0.16], [0.77, 0.81, 0.11, 0.17]]
         back: {subject: A teacher and pupil outside a school}
         history: >-
           Zambia had only about a hundred university graduates at independence, and Kaunda, a former teacher, made
@@ -216,7 +222,9 @@ series:
         words: [FIVE KWACHA]
         pick: '25'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.01, 0.03, 0.11, 0.17], [0.9, 0.04, 0.08, 0.17], [0.01, 0.81, 0.11, 0.16], [0.77, 0.81, 0.11, 0.17]]
         back: {subject: The Kariba Dam}
         history: >-
           The Kariba Dam was built in the 1950s to power the copper mines, and its lake displaced some 57,000 Tonga
@@ -226,7 +234,9 @@ series:
         words: [TEN KWACHA]
         pick: '26'
         estimates: {VF: 0.8, UNC: 3}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.01, 0.03, 0.16, 0.17], [0.87, 0.04, 0.11, 0.17], [0.01, 0.81, 0.16, 0.16], [0.72, 0.81, 0.16, 0.17]]
         back: {subject: The Bank of Zambia building}
         history: >-
           The central bank's headquarters stands on Cairo Road, Lusaka's main street, named for Cecil Rhodes's dream of
@@ -237,7 +247,9 @@ series:
         words: [TWENTY KWACHA]
         pick: '27'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [green, olive]}
+        front:
+          colors: [green, olive]
+          numerals: [[0.01, 0.03, 0.16, 0.17], [0.87, 0.04, 0.11, 0.17], [0.01, 0.81, 0.16, 0.16], [0.72, 0.81, 0.16, 0.17]]
         back: {subject: A woman with a basket}
         history: >-
           A farmer with her basket represents the village agriculture that fed most Zambians. The twenty was the highest
@@ -250,18 +262,9 @@ series:
         pick: '28'
         estimates: {VF: 1, UNC: 4}
         front:
-          numerals:
-            - [0.01, 0.03, 0.16, 0.17]
-            - [0.87, 0.04, 0.11, 0.17]
-            - [0.01, 0.81, 0.16, 0.16]
-            - [0.72, 0.81, 0.16, 0.17]
-          name_at: [[0.22, 0.03, 0.49, 0.16], [0.43, 0.53, 0.21, 0.04]]
+          numerals: [[0.01, 0.03, 0.16, 0.17], [0.87, 0.04, 0.11, 0.17], [0.01, 0.81, 0.16, 0.16], [0.72, 0.81, 0.16, 0.17]]
           colors: [purple, pink]
         back: {subject: The Freedom Statue in Lusaka}
-        serial:
-          masks: ['## @ ######', '# @ ######', '### @ ######']
-          regions: [[0.06, 0.18, 0.19, 0.11], [0.76, 0.69, 0.19, 0.11]]
-          copies: 2
         history: >-
           The statue of a man breaking his chains was unveiled for the tenth anniversary of independence. It first
           appeared on the money here and has been on the back of nearly every Zambian note since.
@@ -400,8 +403,13 @@ series:
         years: [1992, 1992]
         pick: '36'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.05, 0.11, 0.14, 0.12], [0.81, 0.8, 0.16, 0.13], [0.84, 0.08, 0.12, 0.11]]
+          name_at: [[0.29, 0.04, 0.43, 0.15]]
+          words_at: [[0.4, 0.33, 0.26, 0.2]]
         back: {subject: A kudu and State House}
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.25, 0.2, 0.04, 0.5], [0.54, 0.81, 0.19, 0.1]]}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -413,8 +421,12 @@ series:
         words: [FIFTY KWACHA]
         pick: '37'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {colors: [red]}
+        front:
+          colors: [red]
+          numerals: [[0.05, 0.11, 0.14, 0.12], [0.81, 0.8, 0.16, 0.13], [0.84, 0.08, 0.12, 0.11]]
+          name_at: [[0.29, 0.04, 0.43, 0.15]]
         back: {subject: A zebra and a copper refinery}
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.25, 0.2, 0.04, 0.5], [0.54, 0.81, 0.19, 0.1]]}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -426,12 +438,16 @@ series:
         words: [ONE HUNDRED KWACHA]
         pick: '38'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {colors: [purple, orange, gray]}
-        back: {subject: A buffalo and Victoria Falls, colors: [purple]}
-        serial:
-          masks: ['@@ ## #######', '@@ #######']
-          regions: [[0.48, 0.78, 0.26, 0.13], [0.24, 0.14, 0.05, 0.55]]
-          copies: 2
+        front:
+          colors: [purple, orange, gray]
+          numerals: [[0.04, 0.08, 0.17, 0.11], [0.8, 0.82, 0.18, 0.12], [0.86, 0.06, 0.12, 0.09]]
+          name_at: [[0.29, 0.01, 0.45, 0.15]]
+          words_at: [[0.39, 0.27, 0.26, 0.27]]
+        back:
+          subject: A buffalo and Victoria Falls
+          colors: [purple]
+          numerals: [[0.03, 0.04, 0.18, 0.11], [0.78, 0.78, 0.18, 0.12], [0.83, 0.09, 0.12, 0.09]]
+        serial: {masks: ['@@ ## #######', '@@ #######'], regions: [[0.24, 0.16, 0.04, 0.52], [0.52, 0.79, 0.21, 0.11]], copies: 2}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -446,8 +462,14 @@ series:
         material: polymer
         pick: '43'
         estimates: {VF: 0.7, UNC: 2}
-        front: {colors: [brown]}
-        back: {subject: An elephant and cotton pickers}
+        front:
+          colors: [brown]
+          numerals: [[0.04, 0.08, 0.17, 0.11], [0.8, 0.82, 0.18, 0.12], [0.86, 0.06, 0.12, 0.09]]
+          name_at: [[0.29, 0.01, 0.45, 0.15]]
+        back:
+          subject: An elephant and cotton pickers
+          numerals: [[0.03, 0.04, 0.18, 0.11], [0.78, 0.78, 0.18, 0.12], [0.83, 0.09, 0.12, 0.09]]
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.24, 0.16, 0.04, 0.52], [0.52, 0.79, 0.21, 0.11]]}
         features:
           - {id: clear-window}
         history: >-
@@ -460,8 +482,14 @@ series:
         printer: de-la-rue
         pick: '39'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [brown]}
-        back: {subject: An elephant and cotton pickers}
+        front:
+          colors: [brown]
+          numerals: [[0.04, 0.08, 0.17, 0.11], [0.8, 0.82, 0.18, 0.12], [0.86, 0.06, 0.12, 0.09]]
+          name_at: [[0.29, 0.01, 0.45, 0.15]]
+        back:
+          subject: An elephant and cotton pickers
+          numerals: [[0.03, 0.04, 0.18, 0.11], [0.78, 0.78, 0.18, 0.12], [0.83, 0.09, 0.12, 0.09]]
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.24, 0.16, 0.04, 0.52], [0.52, 0.79, 0.21, 0.11]]}
         history: >-
           The paper five hundred kept the elephant and cotton field of the last Kaunda note. It wore out so quickly that
           the bank chose it for Africa's first regular polymer issue in 2003.
@@ -473,8 +501,14 @@ series:
         material: polymer
         pick: '44'
         estimates: {VF: 0.8, UNC: 2.5}
-        front: {colors: [red, orange]}
-        back: {subject: An aardvark and a tractor}
+        front:
+          colors: [red, orange]
+          numerals: [[0.04, 0.08, 0.2, 0.11], [0.77, 0.82, 0.21, 0.12], [0.84, 0.06, 0.14, 0.09]]
+          name_at: [[0.29, 0.01, 0.45, 0.15]]
+        back:
+          subject: An aardvark and a tractor
+          numerals: [[0.03, 0.04, 0.21, 0.11], [0.75, 0.78, 0.21, 0.12], [0.81, 0.09, 0.14, 0.09]]
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.24, 0.16, 0.04, 0.52], [0.52, 0.79, 0.21, 0.11]]}
         features:
           - {id: clear-window}
         history: >-
@@ -487,8 +521,14 @@ series:
         printer: de-la-rue
         pick: '40'
         estimates: {VF: 1.2, UNC: 5}
-        front: {colors: [red, orange]}
-        back: {subject: An aardvark and a tractor}
+        front:
+          colors: [red, orange]
+          numerals: [[0.04, 0.08, 0.2, 0.11], [0.77, 0.82, 0.21, 0.12], [0.84, 0.06, 0.14, 0.09]]
+          name_at: [[0.29, 0.01, 0.45, 0.15]]
+        back:
+          subject: An aardvark and a tractor
+          numerals: [[0.03, 0.04, 0.21, 0.11], [0.75, 0.78, 0.21, 0.12], [0.81, 0.09, 0.14, 0.09]]
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.24, 0.16, 0.04, 0.52], [0.52, 0.79, 0.21, 0.11]]}
         history: >-
           The aardvark, a night-time digger that few people ever see, is a rare subject for a banknote. This paper
           version has a watermark where its polymer successor has a clear window.
@@ -497,8 +537,14 @@ series:
         words: [FIVE THOUSAND KWACHA]
         pick: '45'
         estimates: {VF: 1.5, UNC: 6}
-        front: {colors: [purple]}
-        back: {subject: A lion and a cassava plant}
+        front:
+          colors: [purple]
+          numerals: [[0.04, 0.08, 0.2, 0.11], [0.77, 0.82, 0.21, 0.12], [0.84, 0.06, 0.14, 0.09]]
+          name_at: [[0.29, 0.01, 0.45, 0.15]]
+        back:
+          subject: A lion and a cassava plant
+          numerals: [[0.03, 0.04, 0.21, 0.11], [0.75, 0.78, 0.21, 0.12], [0.81, 0.09, 0.14, 0.09]]
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.24, 0.16, 0.04, 0.52], [0.52, 0.79, 0.21, 0.11]]}
         history: >-
           Cassava is the staple food of the wetter north, as corn is of the rest of the country. The lion and the plant
           moved to the five-kwacha note when three zeros were dropped.
@@ -507,8 +553,14 @@ series:
         words: [TEN THOUSAND KWACHA]
         pick: '46'
         estimates: {VF: 2.5, UNC: 9}
-        front: {colors: [green]}
-        back: {subject: A porcupine and farmers at harvest}
+        front:
+          colors: [green]
+          numerals: [[0.04, 0.08, 0.22, 0.11], [0.74, 0.82, 0.24, 0.12], [0.82, 0.06, 0.16, 0.09]]
+          name_at: [[0.29, 0.01, 0.45, 0.15]]
+        back:
+          subject: A porcupine and farmers at harvest
+          numerals: [[0.03, 0.04, 0.24, 0.11], [0.72, 0.78, 0.24, 0.12], [0.79, 0.09, 0.16, 0.09]]
+        serial: {masks: ['@@ ## #######', '@@ #######'], copies: 2, regions: [[0.24, 0.16, 0.04, 0.52], [0.52, 0.79, 0.21, 0.11]]}
         history: >-
           The porcupine note was Zambia's highest from the mid-1990s until 2003. Later dates add a foil fish eagle, and
           the design lived on as the ten of the rebased kwacha.

@@ -387,8 +387,12 @@ series:
         printer: giesecke-devrient
         pick: '47'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.38, 0.32, 0.13, 0.25], [0.87, 0.09, 0.05, 0.14]]
+          name_at: [[0.26, 0.08, 0.36, 0.09]]
         back: {subject: The independence monument in Kinshasa}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.16, 0.23, 0.08], [0.53, 0.81, 0.26, 0.09]]}
         history: >-
           The likuta, plural makuta, was a hundredth of a zaïre and took its name from an old currency of woven raffia
           cloth. This smallest note of the reform was worthless almost before it had been unpacked.
@@ -401,8 +405,14 @@ series:
         printer: giesecke-devrient
         pick: '48'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [gray, purple]}
+        front:
+          colors: [gray, teal, purple]
+          text: [24-6-1993]
+          numerals: [[0.38, 0.32, 0.13, 0.25], [0.87, 0.09, 0.05, 0.14]]
+          name_at: [[0.26, 0.08, 0.36, 0.09]]
+          words_at: [[0.29, 0.2, 0.3, 0.07]]
         back: {subject: The independence monument in Kinshasa}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.16, 0.23, 0.08], [0.53, 0.81, 0.26, 0.09]]}
         history: >-
           Five new makuta replaced one hundred and fifty thousand old zaïres. No coins were struck for the reform, so
           even the smallest change was printed on paper, and it was obsolete within weeks.

@@ -171,8 +171,10 @@ series:
         size: [148, 74]
         pick: '8'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [olive, brown]}
-        back: {subject: The ruins of Great Zimbabwe}
+        front: {colors: [olive, brown], numerals: [[0.05, 0.1, 0.1, 0.18], [0.84, 0.07, 0.1, 0.18], [0.05, 0.73, 0.1, 0.18]]}
+        back:
+          subject: The ruins of Great Zimbabwe
+          numerals: [[0.06, 0.08, 0.1, 0.18], [0.85, 0.1, 0.1, 0.18], [0.85, 0.73, 0.1, 0.18]]
         history: >-
           The country takes its name from Great Zimbabwe, a medieval city of mortarless stone walls. Unissued stock of
           this design was overprinted in 2003 to make the first emergency bearer cheques.
@@ -871,8 +873,16 @@ series:
         size: [148, 74]
         pick: '78'
         estimates: {VF: 1.5, UNC: 6}
-        front: {colors: [blue, purple]}
+        front:
+          colors: [blue, purple]
+          numerals: [[0.04, 0.06, 0.16, 0.08], [0.78, 0.06, 0.17, 0.08], [0.04, 0.87, 0.16, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: 'Parliament, the Anglican cathedral and Great Zimbabwe'}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           This note came out in early December 2008, days after unpaid soldiers had rioted in Harare when the banks ran
           out of cash. The back shows the capital's parliament and cathedral beside ancient ruins.
@@ -883,8 +893,16 @@ series:
         size: [148, 74]
         pick: '79'
         estimates: {VF: 1.5, UNC: 6}
-        front: {colors: [teal, green]}
+        front:
+          colors: [teal, green]
+          numerals: [[0.04, 0.06, 0.16, 0.08], [0.78, 0.06, 0.17, 0.08], [0.04, 0.87, 0.16, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: A buffalo and the tower of Great Zimbabwe}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           Fifty million of the third dollar equaled five hundred quintillion of the dollars of 1980. It was issued
           during a cholera epidemic, when the state could no longer pay for chemicals to treat its water.
@@ -895,8 +913,16 @@ series:
         size: [148, 74]
         pick: '80'
         estimates: {VF: 1.5, UNC: 6}
-        front: {colors: [red]}
+        front:
+          colors: [red]
+          numerals: [[0.04, 0.06, 0.17, 0.08], [0.77, 0.06, 0.18, 0.08], [0.04, 0.87, 0.17, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: A grain stockpile and silos}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           The hundred million was the country's top note for about a week in December 2008. Heaps of grain decorate the
           back, although around half of the population then depended on food aid.
@@ -907,8 +933,16 @@ series:
         size: [148, 74]
         pick: '81'
         estimates: {VF: 2, UNC: 7}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.04, 0.06, 0.17, 0.08], [0.77, 0.06, 0.18, 0.08], [0.04, 0.87, 0.17, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: Parliament and the Tomb of the Unknown Soldier}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           The bronze fighters on the back stand at Heroes' Acre, the burial ground outside Harare for leaders of the
           liberation war. Traders raised their prices as soon as the new denomination was announced.
@@ -919,8 +953,16 @@ series:
         size: [148, 74]
         pick: '82'
         estimates: {VF: 2, UNC: 7}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.04, 0.06, 0.17, 0.08], [0.77, 0.06, 0.18, 0.08], [0.04, 0.87, 0.17, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: A dairy and a miner}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           Half a billion dollars was worth roughly eight American dollars when it was announced in mid-December 2008.
           Only a week later the bank brought out notes for one, five and ten billion.
@@ -931,8 +973,16 @@ series:
         size: [148, 74]
         pick: '83'
         estimates: {VF: 3, UNC: 10}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.04, 0.06, 0.17, 0.08], [0.77, 0.06, 0.18, 0.08], [0.04, 0.87, 0.17, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: Palms and an elephant}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           The billion arrived just before Christmas 2008, by which time most traders refused local money altogether. Its
           nine zeros and round value keep it in demand as a novelty and a teaching aid.
@@ -943,8 +993,16 @@ series:
         size: [148, 74]
         pick: '84'
         estimates: {VF: 3, UNC: 10}
-        front: {colors: [pink, red]}
+        front:
+          colors: [pink, red]
+          numerals: [[0.04, 0.06, 0.17, 0.08], [0.77, 0.06, 0.18, 0.08], [0.04, 0.87, 0.17, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: A tractor and a dairy}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           This was Zimbabwe's second five billion of the year, following the agro-cheque of May. The two look nothing
           alike, and this one was nominally worth ten billion times as much as the first.
@@ -955,8 +1013,16 @@ series:
         size: [148, 74]
         pick: '85'
         estimates: {VF: 3, UNC: 10}
-        front: {colors: [blue, purple]}
+        front:
+          colors: [blue, purple]
+          numerals: [[0.04, 0.06, 0.18, 0.08], [0.76, 0.06, 0.19, 0.08], [0.04, 0.87, 0.18, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: The Kariba Dam and a miner}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           Ten billion was exactly the factor by which the currency had been divided in August. Its arrival in December
           meant that all ten zeros had grown back in less than five months.
@@ -967,8 +1033,16 @@ series:
         size: [148, 74]
         pick: '86'
         estimates: {VF: 3, UNC: 12}
-        front: {colors: [olive, yellow]}
+        front:
+          colors: [olive, yellow]
+          numerals: [[0.04, 0.06, 0.18, 0.08], [0.76, 0.06, 0.19, 0.08], [0.04, 0.87, 0.18, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: The tower of Great Zimbabwe and palms}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           Though dated 2008, the twenty billion was released in January 2009. It was overtaken within the same week by
           the trillion notes, so a large part of the printing never reached the public.
@@ -979,8 +1053,16 @@ series:
         size: [148, 74]
         pick: '87'
         estimates: {VF: 3, UNC: 12}
-        front: {colors: [orange]}
+        front:
+          colors: [orange]
+          numerals: [[0.04, 0.06, 0.18, 0.08], [0.76, 0.06, 0.19, 0.08], [0.04, 0.87, 0.18, 0.08]]
+          name_at: [[0.24, 0.06, 0.48, 0.07]]
         back: {subject: The tower of Great Zimbabwe and the Reserve Bank}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['ZA #######']
+          copies: 2
+          regions: [[0.77, 0.91, 0.18, 0.06], [0.04, 0.32, 0.03, 0.46]]
         history: >-
           The last of the billions bought about two loaves of bread in January 2009. The bank then skipped the hundreds
           of billions entirely and jumped two hundredfold, straight to ten trillion.
