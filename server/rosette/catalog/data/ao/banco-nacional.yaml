@@ -363,7 +363,9 @@ series:
     printer: oberthur
     material: paper
     rarity: common
-    front: {subject: José Eduardo dos Santos and Agostinho Neto, text: [BANCO NACIONAL DE ANGOLA]}
+    front:
+      subject: José Eduardo dos Santos and Agostinho Neto
+      text: [BANCO NACIONAL DE ANGOLA, A VITÓRIA É CERTA, GOVERNADOR, VICE-GOVERNADOR]
     back: {text: [BANCO NACIONAL DE ANGOLA]}
     serial: {masks: ['@@ #######']}
     features:
@@ -381,8 +383,12 @@ series:
         years: [1999, 1999]
         pick: '143'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [pink, brown]}
+        front:
+          colors: [pink, brown]
+          numerals: [[0.27, 0.11, 0.06, 0.22], [0.88, 0.11, 0.04, 0.11], [0.09, 0.78, 0.05, 0.12]]
+          name_at: [[0.4, 0.08, 0.45, 0.08]]
         back: {subject: Women picking cotton}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.09, 0.21, 0.08], [0.75, 0.83, 0.2, 0.08]]}
         history: >-
           This note replaced one million readjusted kwanzas, or a billion of the kwanzas of 1977. It was printed only
           once, since inflation was still running at several hundred percent a year.
@@ -391,8 +397,12 @@ series:
         words: [CINCO KWANZAS]
         pick: '144'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [purple, blue]}
+        front:
+          colors: [purple, blue]
+          numerals: [[0.25, 0.1, 0.08, 0.22], [0.88, 0.11, 0.05, 0.12], [0.09, 0.78, 0.05, 0.11]]
+          name_at: [[0.41, 0.07, 0.44, 0.09]]
         back: {subject: The Serra da Leba}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.08, 0.2, 0.08], [0.76, 0.84, 0.19, 0.08]]}
         history: >-
           The winding road over the Serra da Leba was built in the last years of Portuguese rule. It links Lubango with
           the port of Namibe and drops more than a thousand meters.
@@ -401,8 +411,12 @@ series:
         words: [DEZ KWANZAS]
         pick: '145'
         estimates: {VF: 1, UNC: 3.5}
-        front: {colors: [red, brown]}
+        front:
+          colors: [red, brown]
+          numerals: [[0.23, 0.09, 0.12, 0.22], [0.87, 0.1, 0.07, 0.11], [0.08, 0.76, 0.07, 0.12]]
+          name_at: [[0.41, 0.07, 0.42, 0.07]]
         back: {subject: Sable antelopes}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.06, 0.19, 0.07], [0.77, 0.83, 0.2, 0.08]]}
         history: >-
           No one knew whether the giant sable had survived the war when this note was designed. A small herd was found a
           few years later and is now bred in a fenced reserve.
@@ -411,8 +425,12 @@ series:
         words: [CINQUENTA KWANZAS]
         pick: '146'
         estimates: {VF: 1.5, UNC: 5}
-        front: {colors: [green, yellow]}
+        front:
+          colors: [green, yellow]
+          numerals: [[0.23, 0.09, 0.12, 0.22], [0.87, 0.1, 0.07, 0.11], [0.08, 0.76, 0.07, 0.12]]
+          name_at: [[0.41, 0.07, 0.42, 0.07]]
         back: {subject: An offshore oil platform}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.06, 0.19, 0.07], [0.77, 0.83, 0.2, 0.08]]}
         history: >-
           Deep-water fields more than doubled Angola's oil output during the life of this note. For a time the country
           rivaled Nigeria as the largest producer in Africa, with China as its main buyer.
@@ -421,8 +439,12 @@ series:
         words: [CEM KWANZAS]
         pick: '147'
         estimates: {VF: 2, UNC: 7}
-        front: {colors: [yellow, brown]}
+        front:
+          colors: [yellow, brown]
+          numerals: [[0.23, 0.09, 0.17, 0.22], [0.84, 0.1, 0.1, 0.11], [0.08, 0.76, 0.1, 0.12]]
+          name_at: [[0.41, 0.07, 0.42, 0.07]]
         back: {subject: The national bank in Luanda}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.06, 0.19, 0.07], [0.77, 0.83, 0.2, 0.08]]}
         history: >-
           The bank's colonial headquarters appears on what was the highest value at the reform. The hundred was then
           worth about eighteen American dollars, but little more than one within four years.
@@ -593,6 +615,7 @@ series:
     material: polymer
     rarity: common
     front: {subject: Agostinho Neto, text: [BANCO NACIONAL DE ANGOLA, DR. ANTÓNIO AGOSTINHO NETO]}
+    serial: {masks: ['@ ########']}
     features:
       - {id: raised-print, side: front}
       - {id: tactile-marks}
@@ -608,8 +631,13 @@ series:
         size: [120, 66]
         pick: '160'
         estimates: {UNC: 1.5}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.04, 0.07, 0.12, 0.12], [0.74, 0.66, 0.2, 0.22]]
+          name_at: [[0.31, 0.07, 0.63, 0.09]]
+          words_at: [[0.65, 0.87, 0.29, 0.07]]
         back: {subject: The Black Rocks of Pungo Andongo, text: [PEDRAS NEGRAS]}
+        serial: {masks: ['@ ########'], copies: 2, regions: [[0.72, 0.57, 0.2, 0.07], [0.04, 0.23, 0.04, 0.39]]}
         features:
           - {id: clear-window}
         history: >-
@@ -621,8 +649,13 @@ series:
         size: [126, 66]
         pick: '161'
         estimates: {UNC: 2.5}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.05, 0.09, 0.12, 0.11], [0.75, 0.7, 0.19, 0.2]]
+          name_at: [[0.34, 0.08, 0.6, 0.08]]
+          words_at: [[0.63, 0.9, 0.31, 0.07]]
         back: {subject: The Tundavala gap, text: [TUNDAVALA]}
+        serial: {masks: ['@ ########'], copies: 2, regions: [[0.7, 0.59, 0.2, 0.07], [0.04, 0.22, 0.04, 0.37]]}
         features:
           - {id: clear-window}
         history: >-
@@ -634,8 +667,9 @@ series:
         size: [132, 66]
         pick: '162'
         estimates: {UNC: 4}
-        front: {colors: [pink]}
+        front: {colors: [pink], numerals: [[0.05, 0.09, 0.15, 0.11], [0.71, 0.7, 0.23, 0.2]], name_at: [[0.34, 0.08, 0.6, 0.08]]}
         back: {subject: Luvili peak in Huambo}
+        serial: {masks: ['@ ########'], copies: 2, regions: [[0.7, 0.59, 0.2, 0.07], [0.04, 0.22, 0.04, 0.37]]}
         features:
           - {id: clear-window}
         history: >-
@@ -647,8 +681,9 @@ series:
         size: [138, 66]
         pick: '163'
         estimates: {UNC: 7}
-        front: {colors: [green]}
+        front: {colors: [green], numerals: [[0.05, 0.09, 0.15, 0.11], [0.71, 0.7, 0.23, 0.2]], name_at: [[0.34, 0.08, 0.6, 0.08]]}
         back: {subject: The Serra da Leba, text: [SERRA DA LEBA]}
+        serial: {masks: ['@ ########'], copies: 2, regions: [[0.7, 0.59, 0.2, 0.07], [0.04, 0.22, 0.04, 0.37]]}
         features:
           - {id: clear-window}
         history: >-

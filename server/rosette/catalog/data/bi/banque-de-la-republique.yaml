@@ -46,14 +46,20 @@ series:
           spears stand for the Hutu, Tutsi and Twa, the three peoples who share a single language.
       - id: bi-1981-20
         value: 20
-        words: [VINGT FRANCS, AMAFRANGA MIRONGO IBIRI]
+        words: [VINGT FRANCS, AMAFRANGA MIRONG'IBIRI]
         years: [1977, 2007]
         printer: de-la-rue
         size: [129, 64]
         pick: '27'
         estimates: {VF: 0.3, UNC: 1}
-        front: {subject: A traditional dancer, colors: [red]}
+        front:
+          subject: A traditional dancer
+          colors: [red]
+          numerals: [[0.79, 0.1, 0.1, 0.12], [0.14, 0.65, 0.12, 0.18]]
+          name_at: [[0.04, 0.06, 0.67, 0.08], [0.35, 0.86, 0.61, 0.09]]
+          words_at: [[0.08, 0.2, 0.26, 0.26]]
         back: {subject: The coat of arms}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.7, 0.22, 0.2, 0.09], [0.09, 0.54, 0.2, 0.08]]}
         history: >-
           The dancer in his warrior's costume performs in a tradition that comes from the old royal court. Burundi's
           ritual drum dance is recognized by UNESCO and has influenced pop musicians far beyond Africa.
@@ -77,7 +83,7 @@ series:
     types:
       - id: bi-1977-50
         value: 50
-        words: [CINQUANTE FRANCS]
+        words: [CINQUANTE FRANCS, AMAFRANGA MIRONGO ITANU]
         years: [1977, 2007]
         pick: '36'
         estimates: {VF: 0.6, UNC: 2}
@@ -87,67 +93,104 @@ series:
           boatmen of Lake Tanganyika, and both are common in collections.
       - id: bi-1977-100
         value: 100
-        words: [CENT FRANCS]
+        words: [CENT FRANCS, AMAFRANGA IJANA]
         years: [1977, 2011]
         printer: de-la-rue
         pick: '44'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: Prince Louis Rwagasore, colors: [purple]}
+        front:
+          subject: Prince Louis Rwagasore
+          colors: [purple]
+          text: [UBUMWE IBIKORWA AMAJAMBERE]
+          numerals: [[0.85, 0.04, 0.13, 0.15], [0.03, 0.76, 0.15, 0.2]]
+          name_at: [[0.05, 0.08, 0.48, 0.12]]
+          words_at: [[0.15, 0.44, 0.33, 0.16]]
         back: {subject: Building a house}
+        serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.03, 0.27, 0.2, 0.08], [0.78, 0.86, 0.19, 0.08]]}
         history: >-
           Prince Louis Rwagasore led the movement for independence and won the election of 1961, but was assassinated
           weeks later. He was trusted by Hutu and Tutsi alike and is the chief national hero.
       - id: bi-1977-500
         value: 500
-        words: [CINQ CENTS FRANCS]
+        words: [CINQ CENTS FRANCS, AMAFRANGA AMAJAN'ATANU]
         pick: '38'
         estimates: {VF: 1.5, UNC: 6}
+        front:
+          numerals: [[0.02, 0.05, 0.13, 0.16], [0.82, 0.05, 0.13, 0.16], [0.8, 0.77, 0.17, 0.19]]
+          name_at: [[0.32, 0.07, 0.35, 0.11]]
+          words_at: [[0.37, 0.29, 0.31, 0.23]]
+          colors: [purple, gray]
         back: {subject: The bank's building}
+        serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.79, 0.25, 0.17, 0.08], [0.05, 0.85, 0.16, 0.08]]}
         history: >-
           The five hundred went through several designs. One of 1995 portrays Melchior Ndadaye, the first elected
           president, whose murder by soldiers after three months in office had set off the civil war.
       - id: bi-1977-1000
         value: 1000
-        words: [MILLE FRANCS]
+        words: [MILLE FRANCS, AMAFRANGA IGIHUMBI]
         years: [1977, 2009]
         printer: de-la-rue
         size: [170, 76]
         pick: '39'
         estimates: {VF: 2, UNC: 8}
-        front: {subject: Long-horned cattle, colors: [green]}
+        front:
+          subject: Long-horned cattle
+          colors: [gray, purple, green]
+          numerals: [[0.44, 0.17, 0.23, 0.15], [0.79, 0.77, 0.15, 0.1]]
+          name_at: [[0.38, 0.04, 0.35, 0.13], [0.42, 0.78, 0.26, 0.11]]
+          words_at: [[0.38, 0.33, 0.34, 0.16]]
+        serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.78, 0.28, 0.16, 0.08], [0.16, 0.89, 0.15, 0.08]]}
         history: >-
           Cattle with great lyre-shaped horns are the traditional measure of wealth and standing in Burundi. They are
           praised in poetry, and a customary greeting wishes the other person many herds.
       - id: bi-1977-2000
         value: 2000
-        words: [DEUX MILLE FRANCS]
+        words: [DEUX MILLE FRANCS, AMAFRANGA IBIHUMBI BIBIRI]
         years: [2001, 2008]
         printer: de-la-rue
         size: [175, 77.5]
         pick: '41'
         estimates: {VF: 3, UNC: 10}
-        front: {subject: A harvest, colors: [blue, green]}
+        front:
+          subject: A harvest
+          colors: [blue, green]
+          numerals: [[0.81, 0.16, 0.16, 0.13], [0.04, 0.81, 0.16, 0.14]]
+          name_at: [[0.03, 0.11, 0.4, 0.1], [0.58, 0.11, 0.32, 0.1]]
+          words_at: [[0.33, 0.74, 0.34, 0.19]]
         back: {subject: A dam and its lake}
+        serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.65, 0.25, 0.15, 0.08], [0.06, 0.71, 0.14, 0.08]]}
         history: >-
           The two thousand was introduced in 2001, during the civil war. Nine Burundians in ten live by farming small
           plots on the hills, with coffee and tea as the only large exports.
       - id: bi-1977-5000
         value: 5000
-        words: [CINQ MILLE FRANCS]
+        words: [CINQ MILLE FRANCS, AMAFRANGA IBIHUMBI BITANU]
         pick: '42'
         estimates: {VF: 6, UNC: 22}
+        front:
+          numerals: [[0.82, 0.16, 0.14, 0.12], [0.04, 0.79, 0.14, 0.12]]
+          name_at: [[0.02, 0.1, 0.37, 0.1], [0.59, 0.1, 0.3, 0.1]]
+          words_at: [[0.33, 0.77, 0.33, 0.17]]
+          colors: [green, blue]
         back: {subject: The port of Bujumbura}
+        serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.63, 0.3, 0.18, 0.08], [0.03, 0.68, 0.18, 0.08]]}
         history: >-
           Bujumbura's port on Lake Tanganyika is the landlocked country's link with the railway to the Indian Ocean. The
           five thousand was the highest value until a ten thousand appeared in 2004.
       - id: bi-1977-10000
         value: 10000
-        words: [DIX MILLE FRANCS]
+        words: [DIX MILLE FRANCS, AMAFARANGA IBIHUMBI CUMI]
         years: [2004, 2013]
         pick: '43'
         estimates: {VF: 10, UNC: 32}
-        front: {subject: Louis Rwagasore and Melchior Ndadaye}
+        front:
+          subject: Louis Rwagasore and Melchior Ndadaye
+          numerals: [[0.41, 0.13, 0.28, 0.15], [0.73, 0.84, 0.23, 0.12], [0.93, 0.34, 0.05, 0.35]]
+          name_at: [[0.41, 0.05, 0.28, 0.08], [0.44, 0.67, 0.22, 0.09]]
+          words_at: [[0.41, 0.31, 0.28, 0.15]]
+          colors: [pink, purple]
         back: {subject: A classroom}
+        serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.74, 0.28, 0.19, 0.09], [0.02, 0.26, 0.04, 0.53]]}
         history: >-
           Two murdered leaders, a prince and the first Hutu president, share the highest note as a gesture of
           reconciliation. It was issued as the peace agreements that ended the civil war took effect.

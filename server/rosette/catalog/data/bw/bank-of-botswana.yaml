@@ -281,8 +281,14 @@ series:
         size: [132, 66]
         pick: '30'
         estimates: {UNC: 3}
-        front: {subject: Ian Khama, colors: [green]}
+        front:
+          subject: Ian Khama
+          colors: [green]
+          numerals: [[0.03, 0.07, 0.11, 0.22], [0.86, 0.77, 0.11, 0.21]]
+          name_at: [[0.5, 0.08, 0.28, 0.2]]
+          words_at: [[0.5, 0.61, 0.05, 0.36]]
         back: {subject: The National Assembly}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.86, 0.22, 0.1], [0.05, 0.38, 0.03, 0.57]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
         history: >-
@@ -310,8 +316,14 @@ series:
         size: [138, 69]
         pick: '31'
         estimates: {UNC: 4}
-        front: {subject: Kgalemang Motsete, colors: [red]}
+        front:
+          subject: Kgalemang Motsete
+          colors: [red]
+          numerals: [[0.03, 0.09, 0.14, 0.22], [0.86, 0.79, 0.12, 0.21]]
+          name_at: [[0.52, 0.09, 0.24, 0.19]]
+          words_at: [[0.52, 0.52, 0.05, 0.48]]
         back: {subject: A mining plant}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.66, 0.87, 0.2, 0.1], [0.07, 0.42, 0.03, 0.54]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
         history: >-
@@ -323,8 +335,14 @@ series:
         size: [144, 72]
         pick: '32'
         estimates: {UNC: 9}
-        front: {subject: Seretse Khama, colors: [brown]}
+        front:
+          subject: Seretse Khama
+          colors: [brown]
+          numerals: [[0.03, 0.05, 0.14, 0.21], [0.87, 0.78, 0.12, 0.21]]
+          name_at: [[0.53, 0.07, 0.26, 0.17]]
+          words_at: [[0.53, 0.6, 0.04, 0.36]]
         back: {subject: The Okavango Delta and a fish eagle}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.69, 0.83, 0.19, 0.1], [0.05, 0.39, 0.03, 0.53]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
         history: >-
@@ -336,8 +354,14 @@ series:
         size: [150, 75]
         pick: '33'
         estimates: {UNC: 16}
-        front: {subject: Three chiefs, colors: [blue]}
+        front:
+          subject: Three chiefs
+          colors: [blue]
+          numerals: [[0.02, 0.04, 0.18, 0.21], [0.83, 0.79, 0.15, 0.18]]
+          name_at: [[0.52, 0.06, 0.25, 0.18]]
+          words_at: [[0.52, 0.37, 0.04, 0.59]]
         back: {subject: A diamond sorter and an open-pit mine}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.65, 0.84, 0.19, 0.11], [0.04, 0.44, 0.03, 0.51]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
         history: >-
@@ -349,8 +373,14 @@ series:
         size: [156, 78]
         pick: '34'
         estimates: {UNC: 30}
-        front: {subject: A woman teaching children, colors: [purple]}
+        front:
+          subject: A woman teaching children
+          colors: [purple]
+          numerals: [[0.03, 0.06, 0.18, 0.19], [0.81, 0.79, 0.18, 0.18]]
+          name_at: [[0.52, 0.05, 0.24, 0.17]]
+          words_at: [[0.51, 0.4, 0.04, 0.59]]
         back: {subject: Zebras at a water hole}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.85, 0.18, 0.1], [0.04, 0.46, 0.04, 0.49]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
         history: >-

@@ -44,7 +44,7 @@ series:
           subject: A Luba carving of two figures
           numerals: [[0.03, 0.04, 0.08, 0.1], [0.83, 0.07, 0.06, 0.08], [0.04, 0.79, 0.08, 0.12], [0.81, 0.72, 0.11, 0.16]]
           name_at: [[0.38, 0.03, 0.33, 0.17]]
-          colors: [olive, brown]
+          colors: [olive, green]
         back: {subject: A Luba carving}
         serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.87, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
         features:
@@ -66,7 +66,7 @@ series:
           subject: A lion's head
           numerals: [[0.03, 0.04, 0.08, 0.1], [0.83, 0.07, 0.06, 0.08], [0.04, 0.79, 0.08, 0.12], [0.81, 0.72, 0.11, 0.16]]
           name_at: [[0.38, 0.03, 0.33, 0.17]]
-          colors: [orange, brown]
+          colors: [green, olive]
         back: {subject: A lioness and cubs in Kundelungu park, text: [KUNDELUNGU]}
         serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.87, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
         features:

@@ -193,7 +193,7 @@ series:
     printer: banque-de-france-and-oberthur
     material: paper
     rarity: common
-    front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE, LE GOUVERNEUR, UN CENSEUR]}
+    front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE]}
     back: {text: [LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON]}
     serial: {masks: ['#########', '@ #########']}
     features:
@@ -211,8 +211,14 @@ series:
         value: 500
         words: [CINQ CENTS FRANCS]
         estimates: {UNC: 3}
-        front: {subject: A child and a classroom, colors: [brown]}
+        front:
+          subject: A child and a classroom
+          colors: [brown]
+          numerals: [[0.07, 0.07, 0.15, 0.13], [0.79, 0.06, 0.15, 0.13]]
+          name_at: [[0.3, 0.06, 0.4, 0.15]]
+          words_at: [[0.33, 0.82, 0.35, 0.1]]
         back: {subject: A woman and village huts}
+        serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.21, 0.07], [0.74, 0.71, 0.2, 0.08]]}
         history: >-
           Education is the subject of the smallest note, with pupils at a blackboard on the front. It passed through so
           many hands in markets and shared taxis that examples from circulation are usually very worn.
@@ -220,8 +226,14 @@ series:
         value: 1000
         words: [MILLE FRANCS]
         estimates: {UNC: 4.5}
-        front: {subject: A man and logging machinery, colors: [blue]}
+        front:
+          subject: A man and logging machinery
+          colors: [blue]
+          numerals: [[0.05, 0.07, 0.18, 0.12], [0.76, 0.07, 0.19, 0.12]]
+          name_at: [[0.31, 0.07, 0.38, 0.14]]
+          words_at: [[0.34, 0.84, 0.32, 0.09]]
         back: {subject: Farm work and cattle}
+        serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.2, 0.08], [0.74, 0.73, 0.2, 0.08]]}
         history: >-
           Logging and farming share the blue thousand. The member states hold a large part of the Congo Basin forest,
           the second largest rainforest on earth, and timber is one of their main exports after oil.
@@ -229,8 +241,14 @@ series:
         value: 2000
         words: [DEUX MILLE FRANCS]
         estimates: {UNC: 8}
-        front: {subject: A woman and a hydroelectric dam, colors: [red, pink]}
+        front:
+          subject: A woman and a hydroelectric dam
+          colors: [red, pink]
+          numerals: [[0.05, 0.07, 0.2, 0.12], [0.76, 0.07, 0.19, 0.13]]
+          name_at: [[0.31, 0.07, 0.38, 0.14]]
+          words_at: [[0.32, 0.84, 0.36, 0.09]]
         back: {subject: An open-pit mine}
+        serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.2, 0.07], [0.76, 0.72, 0.19, 0.08]]}
         history: >-
           A dam and a mine represent energy and minerals. Gabon is one of the world's leading sources of manganese, and
           the rivers of Cameroon give it some of the greatest hydroelectric potential in Africa.
@@ -238,8 +256,14 @@ series:
         value: 5000
         words: [CINQ MILLE FRANCS]
         estimates: {UNC: 16}
-        front: {subject: A man and a port, colors: [green]}
+        front:
+          subject: A man and a port
+          colors: [green]
+          numerals: [[0.05, 0.06, 0.18, 0.12], [0.76, 0.06, 0.18, 0.12]]
+          name_at: [[0.31, 0.06, 0.38, 0.15]]
+          words_at: [[0.32, 0.84, 0.36, 0.09]]
         back: {subject: An oil pumping station}
+        serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.18, 0.07], [0.76, 0.74, 0.19, 0.08]]}
         history: >-
           Five of the six member states produce oil, which is shown on the back and largely determines the region's
           fortunes. The port on the front also serves the two landlocked members, Chad and the Central African Republic.
@@ -247,8 +271,14 @@ series:
         value: 10000
         words: [DIX MILLE FRANCS]
         estimates: {UNC: 30}
-        front: {subject: A woman and the bank's headquarters, colors: [purple]}
+        front:
+          subject: A woman and the bank's headquarters
+          colors: [purple]
+          numerals: [[0.04, 0.05, 0.21, 0.12], [0.75, 0.05, 0.21, 0.12]]
+          name_at: [[0.33, 0.05, 0.34, 0.13]]
+          words_at: [[0.33, 0.83, 0.34, 0.09]]
         back: {subject: 'An airplane, a train and a satellite dish'}
+        serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.12, 0.21, 0.18, 0.07], [0.77, 0.73, 0.18, 0.07]]}
         history: >-
           The bank's tower in Yaoundé appears on the highest value, with transport and communications on the back. A new
           series dated 2020 began to replace these notes at the end of 2022.

@@ -21,7 +21,10 @@ series:
     material: paper
     size: [140, 70]
     rarity: common
-    front: {text: [STATE OF ERITREA, BANK OF ERITREA], words_at: [[0.35, 0.82, 0.3, 0.1]], name_at: [[0.29, 0.06, 0.43, 0.09]]}
+    front:
+      text: [STATE OF ERITREA, LEGAL TENDER OF ERITREA, PRESIDENT, GOVERNOR]
+      words_at: [[0.35, 0.82, 0.3, 0.1]]
+      name_at: [[0.29, 0.06, 0.43, 0.09]]
     back: {text: [BANK OF ERITREA], words_at: [[0.35, 0.82, 0.3, 0.1]], name_at: [[0.28, 0.06, 0.43, 0.09]]}
     serial: {masks: ['@@ #######'], regions: [[0.1, 0.22, 0.2, 0.11], [0.68, 0.22, 0.2, 0.11]], copies: 2}
     features:
@@ -43,10 +46,11 @@ series:
           subject: Three girls
           text: [24.5.1997]
           colors: [brown, gray]
-          numerals: [[0.07, 0.05, 0.07, 0.13], [0.87, 0.05, 0.07, 0.13], [0.07, 0.82, 0.07, 0.13], [0.87, 0.82, 0.07, 0.13]]
+          numerals: [[0.04, 0.07, 0.05, 0.14], [0.9, 0.07, 0.05, 0.14], [0.04, 0.78, 0.05, 0.13]]
         back:
           subject: Children at an outdoor school
           numerals: [[0.05, 0.07, 0.07, 0.12], [0.88, 0.07, 0.07, 0.12], [0.06, 0.81, 0.07, 0.12], [0.87, 0.81, 0.07, 0.12]]
+        serial: {masks: ['@@ #######'], regions: [[0.11, 0.22, 0.2, 0.07], [0.69, 0.23, 0.2, 0.07]], copies: 2}
         history: >-
           The children on the back study in the open air, as they did in the schools that the independence fighters ran
           in the mountains. The portraits were drawn from photographs of ordinary Eritreans.
@@ -59,10 +63,11 @@ series:
           subject: A boy and two men
           text: [24.5.1997]
           colors: [brown, green]
-          numerals: [[0.07, 0.05, 0.07, 0.13], [0.87, 0.05, 0.07, 0.13], [0.07, 0.82, 0.07, 0.13], [0.87, 0.82, 0.07, 0.13]]
+          numerals: [[0.86, 0.08, 0.08, 0.12], [0.08, 0.08, 0.07, 0.12], [0.08, 0.79, 0.07, 0.13]]
         back:
           subject: A great spreading tree
           numerals: [[0.05, 0.07, 0.07, 0.12], [0.88, 0.07, 0.07, 0.12], [0.06, 0.81, 0.07, 0.12], [0.87, 0.81, 0.07, 0.12]]
+        serial: {masks: ['@@ #######'], regions: [[0.12, 0.23, 0.2, 0.07], [0.69, 0.23, 0.21, 0.07]], copies: 2}
         history: >-
           Three generations share the front. The huge tree on the back is of the kind under which village elders have
           always met to settle disputes, and it has become a national landmark through this note.
@@ -71,14 +76,16 @@ series:
         words: [TEN NAKFA]
         pick: '3'
         estimates: {VF: 1.2, UNC: 4}
+        years: [1997, 2012]
         front:
           subject: Three women
           text: [24.5.1997]
           colors: [brown, gray]
-          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+          numerals: [[0.83, 0.05, 0.1, 0.12], [0.07, 0.05, 0.1, 0.12], [0.07, 0.8, 0.1, 0.12]]
         back:
           subject: A train crossing a viaduct
           numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
+        serial: {masks: ['@@ #######'], regions: [[0.13, 0.22, 0.18, 0.07], [0.69, 0.22, 0.18, 0.07]], copies: 2}
         history: >-
           The back shows the Italian-built railway that climbs from the Red Sea to Asmara, 2,300 meters up. It was
           wrecked in the war and rebuilt by retired railwaymen, who also revived its steam locomotives.
@@ -91,10 +98,11 @@ series:
           subject: Three girls
           text: [24.5.1997]
           colors: [brown, gray]
-          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+          numerals: [[0.83, 0.04, 0.12, 0.12], [0.06, 0.05, 0.12, 0.12], [0.06, 0.79, 0.12, 0.12]]
         back:
           subject: Farming with a camel and a tractor
           numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
+        serial: {masks: ['@@ #######'], regions: [[0.12, 0.22, 0.2, 0.07], [0.7, 0.21, 0.2, 0.07]], copies: 2}
         history: >-
           Plowing by camel and by tractor share the back. The designer, Clarence Holbert, was asked to show ordinary
           people from all nine of Eritrea's ethnic groups and no leaders at all.
@@ -107,10 +115,11 @@ series:
         front:
           subject: Three young people
           colors: [brown, red]
-          numerals: [[0.07, 0.05, 0.1, 0.13], [0.83, 0.05, 0.11, 0.13], [0.07, 0.82, 0.1, 0.13], [0.83, 0.82, 0.11, 0.13]]
+          numerals: [[0.83, 0.08, 0.13, 0.12], [0.07, 0.08, 0.12, 0.12], [0.07, 0.82, 0.12, 0.12]]
         back:
           subject: Ships in the port of Massawa
           numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
+        serial: {masks: ['@@ #######'], regions: [[0.12, 0.25, 0.18, 0.07], [0.7, 0.25, 0.17, 0.07]], copies: 2}
         history: >-
           Massawa, on the Red Sea, was taken by the independence fighters in 1990 in the decisive battle of the war. The
           fifty was later given more color, because all the values looked alike.
@@ -123,10 +132,11 @@ series:
         front:
           subject: Three girls
           colors: [brown, blue]
-          numerals: [[0.07, 0.05, 0.13, 0.13], [0.8, 0.05, 0.14, 0.13], [0.07, 0.82, 0.13, 0.13], [0.8, 0.82, 0.14, 0.13]]
+          numerals: [[0.77, 0.07, 0.17, 0.11], [0.06, 0.06, 0.16, 0.12], [0.06, 0.81, 0.16, 0.12]]
         back:
           subject: Plowing with oxen
           numerals: [[0.05, 0.07, 0.13, 0.12], [0.82, 0.07, 0.13, 0.12], [0.06, 0.81, 0.13, 0.12], [0.8, 0.81, 0.14, 0.12]]
+        serial: {masks: ['@@ #######'], regions: [[0.12, 0.21, 0.17, 0.07], [0.68, 0.26, 0.17, 0.07]], copies: 2}
         history: >-
           The highest value shows highland farmers behind their oxen. Like the rest of the first series, it was canceled
           at the end of 2015 in a move against cash held outside the banks.

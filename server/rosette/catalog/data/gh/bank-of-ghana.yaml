@@ -148,7 +148,7 @@ series:
           numerals: [[0.71, 0.09, 0.16, 0.13], [0.07, 0.54, 0.13, 0.11]]
           name_at: [[0.26, 0.21, 0.43, 0.08]]
           words_at: [[0.36, 0.46, 0.19, 0.19]]
-        back: {subject: An island off Axim}
+        back: {subject: An island off Axim, numerals: [[0.81, 0.09, 0.13, 0.11]]}
         serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.72, 0.22, 0.15, 0.07], [0.07, 0.75, 0.15, 0.08]]}
         history: >-
           Palms line the shore near Axim in the far west, close to Nkrumah's home village of Nkroful. Fifty cedis was
@@ -164,7 +164,7 @@ series:
           numerals: [[0.05, 0.11, 0.11, 0.09], [0.82, 0.52, 0.13, 0.11]]
           name_at: [[0.18, 0.11, 0.47, 0.09]]
           words_at: [[0.37, 0.37, 0.29, 0.26]]
-        back: {subject: The hospital at Kumasi}
+        back: {subject: The hospital at Kumasi, numerals: [[0.72, 0.78, 0.16, 0.11]]}
         serial: {masks: ['@ ######', '@ # ######'], copies: 2, regions: [[0.05, 0.23, 0.15, 0.08], [0.81, 0.7, 0.15, 0.08]]}
         history: >-
           The central hospital in Kumasi, capital of Ashanti, stands for the public services that Nkrumah expanded.
@@ -319,7 +319,11 @@ series:
           numerals: [[0.85, 0.13, 0.06, 0.17], [0.03, 0.75, 0.06, 0.17]]
           name_at: [[0.09, 0.04, 0.44, 0.17]]
           words_at: [[0.2, 0.81, 0.4, 0.15]]
-        back: {subject: Workers in a field}
+        back:
+          subject: Workers in a field
+          numerals: [[0.06, 0.15, 0.08, 0.18], [0.9, 0.77, 0.05, 0.14]]
+          name_at: [[0.17, 0.06, 0.56, 0.14]]
+          words_at: [[0.35, 0.82, 0.43, 0.14]]
         serial:
           masks: ['@ # ######', '@ ## ######', '@ # #######']
           copies: 2
@@ -411,7 +415,11 @@ series:
           numerals: [[0.91, 0.11, 0.05, 0.16], [0.09, 0.76, 0.05, 0.17]]
           name_at: [[0.21, 0.05, 0.51, 0.1]]
           words_at: [[0.5, 0.76, 0.12, 0.18]]
-        back: {subject: A basket weaver}
+        back:
+          subject: A basket weaver
+          numerals: [[0.33, 0.1, 0.04, 0.17], [0.91, 0.74, 0.04, 0.16]]
+          name_at: [[0.38, 0.11, 0.55, 0.12]]
+          words_at: [[0.66, 0.81, 0.24, 0.09]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.18, 0.22, 0.09], [0.65, 0.85, 0.22, 0.08]]}
         history: >-
           A craftsman weaves a basket on the back of the last one-cedi note of the old currency. It bought very little
@@ -427,7 +435,11 @@ series:
           numerals: [[0.87, 0.15, 0.05, 0.16], [0.13, 0.78, 0.06, 0.18]]
           name_at: [[0.19, 0.05, 0.51, 0.11]]
           words_at: [[0.49, 0.79, 0.16, 0.17]]
-        back: {subject: Workers planting a field}
+        back:
+          subject: Workers planting a field
+          numerals: [[0.34, 0.09, 0.05, 0.16], [0.89, 0.65, 0.05, 0.17]]
+          name_at: [[0.4, 0.09, 0.56, 0.12]]
+          words_at: [[0.57, 0.7, 0.32, 0.11]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.04, 0.19, 0.21, 0.09], [0.67, 0.86, 0.21, 0.09]]}
         history: >-
           A girl at her lessons represents education, in years when thousands of Ghanaian teachers were leaving for
@@ -652,7 +664,11 @@ series:
           numerals: [[0.77, 0.16, 0.18, 0.2], [0.03, 0.68, 0.18, 0.25]]
           name_at: [[0.4, 0.05, 0.49, 0.12]]
           words_at: [[0.47, 0.4, 0.34, 0.18]]
-        back: {subject: A classroom}
+        back:
+          subject: A classroom
+          numerals: [[0.71, 0.15, 0.15, 0.17], [0.13, 0.72, 0.16, 0.17]]
+          name_at: [[0.06, 0.11, 0.23, 0.2]]
+          words_at: [[0.64, 0.71, 0.28, 0.21]]
         serial:
           masks: ['@ # #######', '@ ## #######', '@@ #######', '@ # ########']
           copies: 2
@@ -732,7 +748,11 @@ series:
           numerals: [[0.77, 0.04, 0.21, 0.16], [0.04, 0.74, 0.19, 0.16], [0.4, 0.38, 0.2, 0.16]]
           name_at: [[0.26, 0.07, 0.52, 0.11]]
           words_at: [[0.35, 0.24, 0.3, 0.14]]
-        back: {subject: Fishermen with a canoe and nets}
+        back:
+          subject: Fishermen with a canoe and nets
+          numerals: [[0.05, 0.09, 0.16, 0.14], [0.12, 0.77, 0.16, 0.12], [0.73, 0.77, 0.16, 0.12]]
+          name_at: [[0.24, 0.09, 0.51, 0.12]]
+          words_at: [[0.32, 0.82, 0.36, 0.08]]
         serial:
           masks: ['@@ #######', '@ ## #######', '@ # #######']
           copies: 2
@@ -773,7 +793,11 @@ series:
           numerals: [[0.03, 0.77, 0.23, 0.18], [0.9, 0.04, 0.07, 0.47]]
           name_at: [[0.36, 0.19, 0.17, 0.23]]
           words_at: [[0.29, 0.6, 0.3, 0.14]]
-        back: {subject: The Independence Arch}
+        back:
+          subject: The Independence Arch
+          numerals: [[0.7, 0.75, 0.21, 0.16], [0.11, 0.46, 0.06, 0.41]]
+          name_at: [[0.23, 0.11, 0.46, 0.09]]
+          words_at: [[0.26, 0.83, 0.41, 0.08]]
         serial:
           masks: ['@@ #######', '@ ## #######', '@ # #######']
           copies: 2

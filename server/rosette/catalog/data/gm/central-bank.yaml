@@ -73,7 +73,14 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {subject: Dawda Jawara and a sailing boat, text: [CENTRAL BANK OF THE GAMBIA]}
+    front:
+      subject: Dawda Jawara and a sailing boat
+      text:
+        - CENTRAL BANK OF THE GAMBIA
+        - PROMISE TO PAY ON DEMAND THE SUM OF
+        - SIR DAWDA KAIRABA JAWARA
+        - FIRST PRESIDENT OF REPUBLIC OF THE GAMBIA
+        - GENERAL MANAGER
     serial: {masks: ['@ ######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a crocodile's head.}
@@ -91,8 +98,13 @@ series:
         years: [1971, 1986]
         pick: '4'
         estimates: {VF: 3, UNC: 12}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.07, 0.12, 0.04, 0.12], [0.9, 0.12, 0.04, 0.12], [0.05, 0.77, 0.05, 0.13], [0.91, 0.77, 0.04, 0.13]]
+          name_at: [[0.15, 0.06, 0.58, 0.08]]
+          words_at: [[0.4, 0.38, 0.28, 0.09]]
         back: {subject: Planting rice}
+        serial: {masks: ['@ ######', '@@ ######'], copies: 2, regions: [[0.15, 0.17, 0.21, 0.11], [0.62, 0.74, 0.21, 0.1]]}
         history: >-
           Rice is the staple food and is grown mainly by women in the swamps along the river. This was the only ordinary
           note of one dalasi, later replaced by a seven-sided coin.
@@ -101,8 +113,13 @@ series:
         words: [FIVE DALASIS]
         pick: '5'
         estimates: {VF: 4, UNC: 20}
-        front: {colors: [red]}
+        front:
+          colors: [red]
+          numerals: [[0.06, 0.1, 0.05, 0.12], [0.89, 0.1, 0.05, 0.12], [0.03, 0.77, 0.05, 0.12], [0.9, 0.77, 0.05, 0.12]]
+          name_at: [[0.16, 0.05, 0.55, 0.09]]
+          words_at: [[0.35, 0.35, 0.29, 0.09]]
         back: {subject: Stacking sacks at a wharf}
+        serial: {masks: ['@ ######', '@@ ######'], copies: 2, regions: [[0.14, 0.17, 0.21, 0.09], [0.65, 0.72, 0.21, 0.1]]}
         history: >-
           Sacks are stacked for shipment in a country that lived almost entirely from peanuts. Five dalasis equaled one
           pound sterling when the currency began, and the note kept its red ever after.
@@ -111,8 +128,13 @@ series:
         words: [TEN DALASIS]
         pick: '6'
         estimates: {VF: 8, UNC: 40}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.04, 0.08, 0.06, 0.1], [0.9, 0.08, 0.06, 0.1], [0.04, 0.83, 0.06, 0.09], [0.9, 0.83, 0.06, 0.09]]
+          name_at: [[0.24, 0.07, 0.52, 0.08]]
+          words_at: [[0.35, 0.42, 0.3, 0.08]]
         back: {subject: Fishermen}
+        serial: {masks: ['@ ######'], copies: 2, regions: [[0.14, 0.21, 0.17, 0.08], [0.72, 0.73, 0.17, 0.09]]}
         history: >-
           Fishermen work the river mouth and the Atlantic beaches, where the first package tourists arrived from Sweden
           in 1965. The ten is undated and is found with several pairs of signatures.
@@ -122,8 +144,13 @@ series:
         rarity: scarce
         pick: '7'
         estimates: {VF: 25, UNC: 130}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.04, 0.08, 0.06, 0.09], [0.9, 0.08, 0.06, 0.09], [0.04, 0.83, 0.06, 0.09], [0.9, 0.83, 0.06, 0.09]]
+          name_at: [[0.26, 0.06, 0.47, 0.08]]
+          words_at: [[0.33, 0.35, 0.35, 0.07]]
         back: {subject: Processing peanuts}
+        serial: {masks: ['@ ######'], copies: 2, regions: [[0.12, 0.17, 0.16, 0.08], [0.7, 0.68, 0.16, 0.08]]}
         history: >-
           The odd value of twenty-five corresponds to the old five-pound note. It was the highest in the country until
           the end of the 1980s, and few were saved in new condition.
@@ -198,7 +225,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [CENTRAL BANK OF THE GAMBIA]}
+    front: {text: [CENTRAL BANK OF THE GAMBIA, PROMISE TO PAY ON DEMAND THE SUM OF, GOVERNOR]}
     back: {text: [CENTRAL BANK OF THE GAMBIA]}
     serial: {masks: ['@ #######']}
     features:
@@ -218,8 +245,14 @@ series:
         size: [132, 69]
         pick: '25'
         estimates: {VF: 0.6, UNC: 2}
-        front: {subject: A girl and a giant kingfisher, colors: [red]}
+        front:
+          subject: A girl and a giant kingfisher
+          colors: [red]
+          numerals: [[0.9, 0.06, 0.08, 0.19], [0.02, 0.74, 0.07, 0.24], [0.92, 0.75, 0.06, 0.2]]
+          name_at: [[0.02, 0.06, 0.69, 0.1]]
+          words_at: [[0.57, 0.77, 0.2, 0.08]]
         back: {subject: Herding cattle}
+        serial: {masks: ['@ #######'], copies: 2, regions: [[0.11, 0.2, 0.2, 0.1], [0.65, 0.21, 0.04, 0.55]]}
         history: >-
           A smiling girl and a kingfisher make this one of the most familiar African notes in beginners' collections. In
           the country itself, fives were used until they were almost black with handling.
@@ -230,8 +263,14 @@ series:
         size: [138, 72]
         pick: '26'
         estimates: {VF: 0.8, UNC: 2.5}
-        front: {subject: A boy and a sacred ibis, colors: [green]}
+        front:
+          subject: A boy and a sacred ibis
+          colors: [green]
+          numerals: [[0.88, 0.04, 0.09, 0.17], [0.02, 0.74, 0.1, 0.24], [0.9, 0.75, 0.08, 0.2]]
+          name_at: [[0.02, 0.05, 0.69, 0.1]]
+          words_at: [[0.58, 0.77, 0.18, 0.08]]
         back: {subject: 'A satellite station, later the central bank'}
+        serial: {masks: ['@ #######'], copies: 2, regions: [[0.1, 0.19, 0.19, 0.1], [0.64, 0.22, 0.03, 0.53]]}
         history: >-
           The sacred ibis, revered in ancient Egypt, is common on the mudflats of the river. The back changed in 2006
           from the satellite station at Abuko to the central bank's own building.
@@ -242,8 +281,14 @@ series:
         size: [144, 75]
         pick: '27'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: A man and a carmine bee-eater, colors: [blue]}
+        front:
+          subject: A man and a carmine bee-eater
+          colors: [blue]
+          numerals: [[0.87, 0.04, 0.11, 0.16], [0.02, 0.72, 0.13, 0.24], [0.86, 0.75, 0.12, 0.18]]
+          name_at: [[0.02, 0.03, 0.69, 0.1]]
+          words_at: [[0.62, 0.72, 0.18, 0.12]]
         back: {subject: State House in Banjul}
+        serial: {masks: ['@ #######'], copies: 2, regions: [[0.12, 0.17, 0.18, 0.11], [0.67, 0.19, 0.03, 0.51]]}
         history: >-
           The carmine bee-eater follows bush fires to catch the insects that flee from them. This was the last note of
           twenty-five dalasis, a value that gave way to a twenty in 2015.
@@ -253,8 +298,14 @@ series:
         size: [154, 78]
         pick: '28'
         estimates: {VF: 2.5, UNC: 8}
-        front: {subject: A woman and hoopoes, colors: [purple]}
+        front:
+          subject: A woman and hoopoes
+          colors: [purple]
+          numerals: [[0.87, 0.03, 0.11, 0.16], [0.02, 0.75, 0.12, 0.22], [0.88, 0.76, 0.11, 0.19]]
+          name_at: [[0.02, 0.04, 0.69, 0.09]]
+          words_at: [[0.58, 0.77, 0.19, 0.08]]
         back: {subject: The stone circles of Wassu}
+        serial: {masks: ['@ #######'], copies: 2, regions: [[0.11, 0.2, 0.17, 0.1], [0.65, 0.17, 0.03, 0.51]]}
         history: >-
           The woman on the front wears the tall head tie of Gambian formal dress. The stone circles on the back were
           made a World Heritage Site in 2006, while this note was current.
@@ -265,8 +316,14 @@ series:
         size: [156, 81]
         pick: '29'
         estimates: {VF: 4, UNC: 13}
-        front: {subject: A man and a Senegal parrot, colors: [green, blue]}
+        front:
+          subject: A man and a Senegal parrot
+          colors: [green, blue]
+          numerals: [[0.84, 0.03, 0.14, 0.15], [0.02, 0.75, 0.15, 0.21], [0.87, 0.78, 0.12, 0.17]]
+          name_at: [[0.02, 0.04, 0.71, 0.09]]
+          words_at: [[0.58, 0.74, 0.17, 0.11]]
         back: {subject: Arch 22 in Banjul}
+        serial: {masks: ['@ #######'], copies: 2, regions: [[0.13, 0.17, 0.17, 0.09], [0.63, 0.25, 0.03, 0.47]]}
         history: >-
           The first hundred shows the triumphal arch that Yahya Jammeh built to commemorate his coup of 22 July 1994.
           For years only the president was allowed to drive through it.

@@ -210,8 +210,14 @@ series:
         tender: withdrawn
         pick: '28'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A boy, numerals: [top-left, top-right], colors: [blue]}
+        front:
+          subject: A boy
+          numerals: [[0.1, 0.11, 0.1, 0.14], [0.81, 0.11, 0.09, 0.14]]
+          colors: [blue]
+          name_at: [[0.27, 0.1, 0.45, 0.16]]
+          words_at: [[0.28, 0.67, 0.44, 0.2]]
         back: {subject: A woman and huts}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.66, 0.29, 0.18, 0.08], [0.13, 0.67, 0.18, 0.08]]}
         history: >-
           The smallest note of the new franc shows the round thatched houses of the interior. It was printed only with
           the date 1985, since a coin of the same value followed two years later.
@@ -222,8 +228,14 @@ series:
         tender: withdrawn
         pick: '29'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A bearded man, numerals: [top-left, top-right], colors: [red, purple]}
+        front:
+          subject: A bearded man
+          numerals: [[0.09, 0.09, 0.12, 0.12], [0.79, 0.09, 0.13, 0.12]]
+          colors: [red, purple]
+          name_at: [[0.29, 0.05, 0.42, 0.19]]
+          words_at: [[0.29, 0.68, 0.42, 0.21]]
         back: {subject: Plowing with oxen}
+        serial: {masks: ['@@ ######', '@@ #######'], copies: 2, regions: [[0.65, 0.25, 0.24, 0.08], [0.14, 0.69, 0.23, 0.09]]}
         history: >-
           The plow oxen on the back are N'Dama, a small, hardy breed that originated in the highlands of Guinea. The
           fifty had a single printing before inflation turned it into a coin.
@@ -258,7 +270,12 @@ series:
         size: [132, 63]
         pick: '47'
         estimates: {UNC: 1.2}
-        front: {subject: A woman, numerals: [top-left, top-right], colors: [green]}
+        front:
+          subject: A woman
+          numerals: [[0.06, 0.08, 0.16, 0.13], [0.75, 0.08, 0.17, 0.13]]
+          colors: [green]
+          name_at: [[0.27, 0.05, 0.43, 0.2]]
+          words_at: [[0.32, 0.71, 0.33, 0.22]]
         back: {subject: A mine conveyor}
         history: >-
           The conveyor on the back stands for mining, which provides most of the country's exports. The woman on the
@@ -269,7 +286,12 @@ series:
         size: [138, 67]
         pick: '48'
         estimates: {UNC: 1.5}
-        front: {subject: A woman, numerals: [top-left, top-right], colors: [brown, red]}
+        front:
+          subject: A woman
+          numerals: [[0.04, 0.08, 0.18, 0.12], [0.77, 0.08, 0.19, 0.12]]
+          colors: [brown, red]
+          name_at: [[0.29, 0.06, 0.42, 0.16]]
+          words_at: [[0.33, 0.73, 0.34, 0.2]]
         back: {subject: A bauxite mine}
         history: >-
           Excavators load trucks with bauxite, of which Guinea has become the world's largest exporter. A version of
@@ -290,7 +312,12 @@ series:
         words: [CINQ MILLE FRANCS GUINÉENS]
         pick: '49'
         estimates: {UNC: 3}
-        front: {subject: A woman with braided hair, numerals: [top-left, top-right], colors: [purple, blue]}
+        front:
+          subject: A woman with braided hair
+          numerals: [[0.04, 0.05, 0.19, 0.12], [0.76, 0.06, 0.2, 0.12]]
+          colors: [purple, pink]
+          name_at: [[0.27, 0.03, 0.45, 0.18]]
+          words_at: [[0.31, 0.71, 0.37, 0.22]]
         back: {subject: The Kinkon dam}
         history: >-
           The Kinkon dam was built with Chinese help in the Fouta Djallon, where the Gambia and Senegal rivers rise. The
@@ -301,7 +328,11 @@ series:
         years: [2007, null]
         pick: '46'
         estimates: {UNC: 4}
-        front: {subject: A girl}
+        front:
+          subject: A girl
+          numerals: [[0.04, 0.04, 0.25, 0.12], [0.72, 0.04, 0.24, 0.12]]
+          name_at: [[0.32, 0.02, 0.37, 0.15]]
+          words_at: [[0.33, 0.67, 0.36, 0.24]]
         back: {subject: The Lady of Mali rock on Mount Loura}
         history: >-
           The cliff on Mount Loura, in the far north, has been worn into the profile of a woman. Legend says that she

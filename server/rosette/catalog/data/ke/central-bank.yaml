@@ -345,7 +345,15 @@ series:
     rarity: common
     front:
       subject: Daniel arap Moi
-      text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, DANIEL TOROITICH ARAP MOI, LEGAL TENDER FOR]
+      text:
+        - BANKI KUU YA KENYA
+        - CENTRAL BANK OF KENYA
+        - DANIEL TOROITICH ARAP MOI
+        - LEGAL TENDER FOR
+        - FOR THE BOARD OF DIRECTORS
+        - President of the Republic of Kenya
+        - GOVERNOR
+        - MEMBER
     back: {text: [CENTRAL BANK OF KENYA]}
     serial: {masks: ['@@ #######']}
     features:
@@ -365,8 +373,13 @@ series:
         size: [135, 70]
         pick: '35'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.05, 0.04, 0.07, 0.12], [0.87, 0.04, 0.07, 0.12], [0.05, 0.79, 0.1, 0.13], [0.85, 0.79, 0.09, 0.13]]
+          name_at: [[0.52, 0.07, 0.32, 0.13]]
+          words_at: [[0.52, 0.47, 0.3, 0.09]]
         back: {subject: The Moi sports complex and a runner}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.65, 0.21, 0.11], [0.2, 0.14, 0.03, 0.6]]}
         history: >-
           The stadium at Kasarani was built with Chinese aid for the All-Africa Games of 1987. The baton on the back is
           the president's ivory staff, which he carried everywhere. A coin replaced this note in 1998.
@@ -377,10 +390,14 @@ series:
         size: [138, 72]
         pick: '36'
         estimates: {VF: 1.2, UNC: 4}
-        front: {colors: [brown, purple]}
+        front:
+          colors: [brown, purple]
+          numerals: [[0.05, 0.07, 0.08, 0.1], [0.88, 0.07, 0.07, 0.11], [0.06, 0.8, 0.1, 0.13], [0.85, 0.8, 0.1, 0.13]]
+          name_at: [[0.52, 0.09, 0.32, 0.12]]
         back:
           subject: A camel caravan and the Mombasa tusks
           numerals: [[0.82, 0.79, 0.11, 0.14], [0.08, 0.79, 0.1, 0.14], [0.82, 0.11, 0.11, 0.13], [0.08, 0.11, 0.1, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.67, 0.21, 0.1], [0.2, 0.13, 0.03, 0.58]]}
         history: >-
           Herders lead their camels across the arid north, which covers more than half of Kenya. The design outlived
           Moi's presidency, continuing after 2003 with Kenyatta's portrait in place of his own.
@@ -391,8 +408,12 @@ series:
         size: [141, 74]
         pick: '37'
         estimates: {VF: 2, UNC: 6}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.05, 0.04, 0.1, 0.11], [0.85, 0.04, 0.11, 0.11], [0.05, 0.81, 0.12, 0.13], [0.83, 0.81, 0.13, 0.13]]
+          name_at: [[0.52, 0.07, 0.3, 0.12]]
         back: {subject: The monument to twenty-five years of independence}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.71, 0.19, 0.1], [0.19, 0.17, 0.04, 0.54]]}
         history: >-
           The monument on the back was raised in Nairobi in 1988 to mark twenty-five years of independence and ten of
           Moi's rule. It was dropped from the note as soon as he left office.
@@ -403,8 +424,13 @@ series:
         size: [144, 76]
         pick: '38'
         estimates: {VF: 4, UNC: 14}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.02, 0.03, 0.12, 0.11], [0.84, 0.04, 0.11, 0.11], [0.02, 0.82, 0.15, 0.13], [0.81, 0.83, 0.14, 0.13]]
+          name_at: [[0.5, 0.05, 0.3, 0.13]]
+          words_at: [[0.51, 0.43, 0.29, 0.09]]
         back: {subject: The Unity monument in Nairobi}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.78, 0.69, 0.2, 0.1], [0.2, 0.17, 0.03, 0.55]]}
         history: >-
           The two hundred changed from brown to blue in 1996 and took over the color of the vanishing twenty. Its
           monument gave way to a cotton harvest once Moi had left office.
@@ -415,10 +441,14 @@ series:
         size: [147, 78]
         pick: '39'
         estimates: {VF: 8, UNC: 30}
-        front: {colors: [green, black]}
+        front:
+          colors: [green, black]
+          numerals: [[0.05, 0.06, 0.11, 0.1], [0.84, 0.06, 0.11, 0.1], [0.05, 0.82, 0.13, 0.12], [0.82, 0.82, 0.13, 0.12]]
+          name_at: [[0.51, 0.07, 0.29, 0.12]]
         back:
           subject: The Parliament buildings
           numerals: [[0.81, 0.8, 0.13, 0.13], [0.08, 0.8, 0.13, 0.13], [0.82, 0.08, 0.12, 0.13], [0.08, 0.08, 0.13, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.69, 0.2, 0.1], [0.2, 0.17, 0.03, 0.53]]}
         history: >-
           Parliament had a real opposition again when this note was issued, after a decade of one-party rule. The same
           view was kept on the five hundred when Kenyatta's portrait returned in 2003.
@@ -430,10 +460,14 @@ series:
         size: [150, 80]
         pick: '40'
         estimates: {VF: 12, UNC: 45}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.04, 0.05, 0.14, 0.12], [0.8, 0.05, 0.15, 0.12], [0.04, 0.82, 0.17, 0.13], [0.78, 0.82, 0.17, 0.13]]
+          name_at: [[0.5, 0.08, 0.29, 0.12]]
         back:
           subject: Elephants and a buffalo
           numerals: [[0.79, 0.79, 0.18, 0.13], [0.04, 0.79, 0.17, 0.13], [0.82, 0.08, 0.14, 0.13], [0.05, 0.08, 0.14, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.78, 0.69, 0.19, 0.1], [0.19, 0.15, 0.03, 0.5]]}
         history: >-
           Kenya's first thousand came out in December 1994. Its elephants recall the twelve tons of ivory that Moi had
           burned in 1989 to win a world ban on the trade. It was demonetized in 2019.
@@ -447,7 +481,15 @@ series:
     rarity: common
     front:
       subject: Jomo Kenyatta
-      text: [BANKI KUU YA KENYA, CENTRAL BANK OF KENYA, MZEE JOMO KENYATTA, LEGAL TENDER FOR]
+      text:
+        - BANKI KUU YA KENYA
+        - CENTRAL BANK OF KENYA
+        - MZEE JOMO KENYATTA
+        - LEGAL TENDER FOR
+        - THE FIRST PRESIDENT OF KENYA
+        - FOR THE BOARD OF DIRECTORS
+        - GOVERNOR
+        - MEMBER
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
@@ -466,10 +508,15 @@ series:
         size: [138, 72]
         pick: '47'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [brown, purple]}
+        front:
+          colors: [brown, purple]
+          numerals: [[0.05, 0.07, 0.08, 0.1], [0.88, 0.07, 0.07, 0.11], [0.06, 0.8, 0.1, 0.13], [0.85, 0.8, 0.1, 0.13]]
+          name_at: [[0.52, 0.09, 0.32, 0.12]]
+          words_at: [[0.54, 0.47, 0.27, 0.09]]
         back:
           subject: A camel caravan and the Mombasa tusks
           numerals: [[0.82, 0.79, 0.11, 0.14], [0.08, 0.79, 0.1, 0.14], [0.82, 0.11, 0.11, 0.13], [0.08, 0.11, 0.1, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.67, 0.21, 0.1], [0.2, 0.13, 0.03, 0.58]]}
         history: >-
           Camels cross the dry north of the country beside the giant aluminum tusks that arch over a Mombasa avenue. The
           tusks were put up to mark a British royal visit in the 1950s.
@@ -479,10 +526,15 @@ series:
         size: [141, 74]
         pick: '48'
         estimates: {VF: 1.5, UNC: 4}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.05, 0.04, 0.1, 0.11], [0.85, 0.04, 0.11, 0.11], [0.05, 0.81, 0.12, 0.13], [0.83, 0.81, 0.13, 0.13]]
+          name_at: [[0.52, 0.07, 0.3, 0.12]]
+          words_at: [[0.53, 0.44, 0.28, 0.08]]
         back:
           subject: The Kenyatta conference center and statue
           numerals: [[0.82, 0.8, 0.14, 0.14], [0.06, 0.81, 0.14, 0.14], [0.82, 0.09, 0.14, 0.12], [0.06, 0.09, 0.12, 0.12]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.71, 0.19, 0.1], [0.19, 0.17, 0.04, 0.54]]}
         history: >-
           The round tower of the Kenyatta International Conference Centre was Nairobi's tallest building for a quarter
           of a century. The president's seated statue stands in front, so he appears on both sides of the note.
@@ -492,10 +544,15 @@ series:
         size: [144, 76]
         pick: '49'
         estimates: {VF: 2.5, UNC: 6}
-        front: {colors: [blue, green]}
+        front:
+          colors: [blue, green]
+          numerals: [[0.04, 0.05, 0.12, 0.1], [0.84, 0.05, 0.12, 0.1], [0.04, 0.82, 0.14, 0.12], [0.82, 0.82, 0.14, 0.12]]
+          name_at: [[0.52, 0.07, 0.29, 0.12]]
+          words_at: [[0.52, 0.43, 0.29, 0.08]]
         back:
           subject: A cotton harvest
           numerals: [[0.82, 0.78, 0.15, 0.12], [0.06, 0.79, 0.15, 0.12], [0.83, 0.09, 0.13, 0.12], [0.07, 0.09, 0.12, 0.12]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.78, 0.68, 0.19, 0.11], [0.19, 0.15, 0.03, 0.53]]}
         history: >-
           Pickers gather cotton on the back, standing for the farms that employ most Kenyans. A version dated December
           2003 carries an added emblem for forty years of independence and is worth a little more.
@@ -505,10 +562,15 @@ series:
         size: [147, 78]
         pick: '50'
         estimates: {VF: 5, UNC: 12}
-        front: {colors: [green, olive]}
+        front:
+          colors: [green, olive]
+          numerals: [[0.05, 0.06, 0.11, 0.1], [0.84, 0.06, 0.11, 0.1], [0.05, 0.82, 0.13, 0.12], [0.82, 0.82, 0.13, 0.12]]
+          name_at: [[0.51, 0.07, 0.29, 0.12]]
+          words_at: [[0.52, 0.46, 0.27, 0.07]]
         back:
           subject: The Parliament buildings and mace
           numerals: [[0.81, 0.8, 0.13, 0.13], [0.08, 0.8, 0.13, 0.13], [0.82, 0.08, 0.12, 0.13], [0.08, 0.08, 0.13, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.69, 0.2, 0.1], [0.2, 0.17, 0.03, 0.53]]}
         history: >-
           The clock tower of Parliament in Nairobi appears with the ceremonial mace. Kenyatta is buried in a guarded
           mausoleum on the grounds. The note is still valid, but has largely been replaced by the 2019 series.
@@ -519,10 +581,15 @@ series:
         size: [150, 80]
         pick: '51'
         estimates: {VF: 4, UNC: 16}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.04, 0.05, 0.14, 0.12], [0.8, 0.05, 0.15, 0.12], [0.04, 0.82, 0.17, 0.13], [0.78, 0.82, 0.17, 0.13]]
+          name_at: [[0.5, 0.08, 0.29, 0.12]]
+          words_at: [[0.51, 0.46, 0.27, 0.08]]
         back:
           subject: Elephants and a buffalo
           numerals: [[0.79, 0.79, 0.18, 0.13], [0.04, 0.79, 0.17, 0.13], [0.82, 0.08, 0.14, 0.13], [0.05, 0.08, 0.14, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.78, 0.69, 0.19, 0.1], [0.19, 0.15, 0.03, 0.5]]}
         history: >-
           Kenyans called this note the ndovu, or elephant. It was demonetized on four months' notice in 2019 to flush
           out illicit cash, so one left over from a safari now has value only to collectors.

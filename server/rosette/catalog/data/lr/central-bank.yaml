@@ -62,7 +62,7 @@ series:
     material: paper
     size: [156, 67]
     rarity: common
-    front: {text: [REPUBLIC OF LIBERIA]}
+    front: {text: [REPUBLIC OF LIBERIA, THIS CENTRAL BANK NOTE IS LEGAL TENDER, MINISTER OF FINANCE, EXECUTIVE GOVERNOR]}
     back: {text: [CENTRAL BANK OF LIBERIA]}
     serial: {masks: ['@@ #######']}
     features:
@@ -80,8 +80,15 @@ series:
         words: [FIVE DOLLARS]
         pick: '26'
         estimates: {VF: 0.8, UNC: 2.5}
-        front: {subject: Edward J. Roye, colors: [red]}
+        front:
+          subject: Edward J. Roye
+          colors: [red]
+          text: [EDWARD J. ROYE]
+          numerals: [[0.05, 0.08, 0.06, 0.17], [0.89, 0.08, 0.06, 0.17], [0.05, 0.76, 0.06, 0.16], [0.89, 0.76, 0.06, 0.16]]
+          name_at: [[0.29, 0.11, 0.42, 0.08]]
+          words_at: [[0.34, 0.84, 0.32, 0.09]]
         back: {subject: A woman harvesting rice}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.65, 0.71, 0.19, 0.11], [0.26, 0.25, 0.03, 0.57]]}
         history: >-
           Edward Roye, a merchant born in Ohio, was deposed in 1871 after taking out a ruinous loan in London. Rice is
           the staple food, and a rise in its price set off riots in 1979.
@@ -90,8 +97,15 @@ series:
         words: [TEN DOLLARS]
         pick: '27'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Joseph Jenkins Roberts, colors: [blue]}
+        front:
+          subject: Joseph Jenkins Roberts
+          colors: [blue]
+          text: [JOSEPH J. ROBERTS]
+          numerals: [[0.04, 0.1, 0.08, 0.11], [0.88, 0.1, 0.08, 0.11], [0.04, 0.79, 0.08, 0.12], [0.88, 0.79, 0.08, 0.12]]
+          name_at: [[0.29, 0.09, 0.43, 0.08]]
+          words_at: [[0.36, 0.86, 0.27, 0.08]]
         back: {subject: Tapping a rubber tree}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.7, 0.19, 0.1], [0.25, 0.25, 0.03, 0.56]]}
         history: >-
           Joseph Jenkins Roberts became the first president when Liberia declared itself a republic in 1847. Rubber has
           been its main crop since Firestone leased a million acres in 1926.
@@ -100,8 +114,15 @@ series:
         words: [TWENTY DOLLARS]
         pick: '28'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: William Tubman, colors: [brown]}
+        front:
+          subject: William Tubman
+          colors: [brown]
+          text: [WILLIAM V.S. TUBMAN]
+          numerals: [[0.02, 0.06, 0.09, 0.14], [0.88, 0.06, 0.08, 0.14], [0.02, 0.78, 0.09, 0.13], [0.88, 0.78, 0.08, 0.13]]
+          name_at: [[0.27, 0.07, 0.44, 0.08]]
+          words_at: [[0.33, 0.84, 0.34, 0.08]]
         back: {subject: A roadside market}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.62, 0.7, 0.19, 0.1], [0.25, 0.23, 0.03, 0.56]]}
         history: >-
           William Tubman governed from 1944 until his death in 1971. He opened the country to foreign investors and gave
           the vote to women and to the peoples of the interior.
@@ -110,8 +131,15 @@ series:
         words: [FIFTY DOLLARS]
         pick: '29'
         estimates: {VF: 2.5, UNC: 8}
-        front: {subject: Samuel Doe, colors: [purple]}
+        front:
+          subject: Samuel Doe
+          colors: [purple]
+          text: [SAMUEL K. DOE]
+          numerals: [[0.03, 0.08, 0.08, 0.13], [0.89, 0.08, 0.09, 0.13], [0.03, 0.81, 0.08, 0.13], [0.89, 0.81, 0.09, 0.13]]
+          name_at: [[0.28, 0.09, 0.44, 0.08]]
+          words_at: [[0.35, 0.86, 0.3, 0.08]]
         back: {subject: Harvesting oil palms}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.71, 0.18, 0.11], [0.23, 0.25, 0.03, 0.56]]}
         history: >-
           Master Sergeant Samuel Doe ended the rule of the American settlers' descendants in a bloody coup in 1980. He
           was himself captured and killed by rebels ten years later.
@@ -120,8 +148,15 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '30'
         estimates: {VF: 4, UNC: 13}
-        front: {subject: William Tolbert, colors: [green]}
+        front:
+          subject: William Tolbert
+          colors: [green]
+          text: ['WILLIAM R. TOLBERT, JR.']
+          numerals: [[0.03, 0.07, 0.12, 0.13], [0.84, 0.07, 0.12, 0.13], [0.03, 0.79, 0.12, 0.13], [0.84, 0.79, 0.12, 0.13]]
+          name_at: [[0.29, 0.1, 0.42, 0.07]]
+          words_at: [[0.27, 0.86, 0.46, 0.08]]
         back: {subject: A market woman and her child}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.65, 0.71, 0.18, 0.11], [0.25, 0.25, 0.03, 0.55]]}
         history: >-
           William Tolbert, a Baptist minister, was killed in the coup of 1980. Market women like the one on the back
           later led the protests that helped to end the civil war.

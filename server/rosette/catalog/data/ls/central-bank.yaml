@@ -94,8 +94,8 @@ series:
     calendar: gregorian
     material: paper
     rarity: common
-    front: {subject: Moshoeshoe I, text: [CENTRAL BANK OF LESOTHO]}
-    serial: {masks: ['@ ######', '@@ ######']}
+    front: {subject: Moshoeshoe I, text: [CENTRAL BANK OF LESOTHO], name_at: [[0.47, 0.04, 0.51, 0.09]]}
+    serial: {masks: ['@ ######', '@@ ######'], copies: 2, regions: [[0.14, 0.86, 0.16, 0.1], [0.92, 0.25, 0.04, 0.49]]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -112,7 +112,7 @@ series:
         years: [2000, 2009]
         pick: '15'
         estimates: {VF: 1.5, UNC: 4}
-        front: {colors: [red]}
+        front: {colors: [red], numerals: [[0.02, 0.04, 0.1, 0.12], [0.84, 0.8, 0.13, 0.16]]}
         back: {subject: A horseman in a field of corn}
         history: >-
           The ten was the last value to receive the founder's portrait. Its horseman rides through corn, the staple
@@ -123,7 +123,7 @@ series:
         years: [1994, 2009]
         pick: '16'
         estimates: {VF: 2.5, UNC: 7}
-        front: {colors: [green]}
+        front: {colors: [green], numerals: [[0.02, 0.04, 0.1, 0.12], [0.84, 0.8, 0.13, 0.16]]}
         back: {subject: A herdboy with cattle}
         history: >-
           Moshoeshoe won followers by lending cattle to those who had lost everything, and by sending gifts to enemies
@@ -133,7 +133,7 @@ series:
         words: [FIFTY MALOTI]
         pick: '17'
         estimates: {VF: 5, UNC: 15}
-        front: {colors: [purple]}
+        front: {colors: [purple], numerals: [[0.02, 0.04, 0.1, 0.12], [0.84, 0.8, 0.13, 0.16]]}
         back: {subject: Qiloane mountain}
         history: >-
           Qiloane stands beside Thaba Bosiu, the stronghold where Moshoeshoe lived and is buried. The stronghold's name
@@ -144,7 +144,7 @@ series:
         years: [1994, 2009]
         pick: '19'
         estimates: {VF: 10, UNC: 28}
-        front: {colors: [olive, green]}
+        front: {colors: [olive, green], numerals: [[0.02, 0.04, 0.14, 0.12], [0.78, 0.8, 0.19, 0.16]]}
         back: {subject: Sheep}
         history: >-
           Wool and mohair are the main farm exports of a country whose lowest point is higher than that of any other.
@@ -155,7 +155,10 @@ series:
         years: [1994, 2001]
         pick: '20'
         estimates: {VF: 20, UNC: 55}
-        front: {colors: [orange, brown]}
+        front:
+          colors: [orange, brown]
+          numerals: [[0.02, 0.04, 0.14, 0.12], [0.78, 0.8, 0.19, 0.16]]
+          words_at: [[0.64, 0.88, 0.14, 0.09]]
         back: {subject: A herdsman with sheep}
         history: >-
           The highest value shares its orange color with the South African note to which it is equal. Maloti are not
@@ -200,7 +203,7 @@ series:
         words: [TWENTY MALOTI]
         pick: '22'
         estimates: {UNC: 3.5}
-        front: {colors: [purple, blue]}
+        front: {colors: [blue, purple]}
         back: {subject: Basotho huts}
         history: >-
           The round stone houses of the highlands are thatched thickly against the winter snow. Women decorate the walls

@@ -243,7 +243,7 @@ series:
     calendar: gregorian
     material: paper
     rarity: common
-    front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY]}
+    front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY, GOUVERNEUR]}
     back: {text: [LA LOI PUNIT DE TRAVAUX FORCES A PERPETUITE TOUT CONTREFACTEUR DE MONNAIE]}
     serial: {masks: ['@ ####### @']}
     features:
@@ -264,31 +264,52 @@ series:
         size: [120, 60]
         pick: '86'
         estimates: {UNC: 1}
-        front: {subject: A traveler's palm and the tsingy, colors: [blue]}
+        front:
+          subject: A traveler's palm and the tsingy
+          colors: [blue]
+          text: [500 FRANCS]
+          numerals: [[0.74, 0.15, 0.08, 0.08], [0.06, 0.76, 0.1, 0.11], [0.94, 0.76, 0.04, 0.2]]
+          name_at: [[0.28, 0.75, 0.37, 0.19]]
+          words_at: [[0.33, 0.07, 0.31, 0.09]]
         back: {subject: A bay with a conical island}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.04, 0.2, 0.08], [0.69, 0.89, 0.21, 0.07]]}
         history: >-
           The fan-shaped traveler's palm is the national emblem. Behind it stand the tsingy, a forest of limestone
           needles whose name is said to mean a place where one cannot walk barefoot.
       - id: mg-2003-200
         value: 200
-        words: [ROANJATO ARIARY]
+        words: [ROANJATO ARIARY, ROAN-JATO]
         years: [2004, 2016]
         size: [125, 62]
         pick: '87'
         estimates: {UNC: 1.2}
-        front: {subject: A village gate, colors: [green]}
+        front:
+          subject: A village gate
+          colors: [olive, green]
+          text: [1000 FRANCS]
+          numerals: [[0.75, 0.15, 0.08, 0.08], [0.05, 0.77, 0.1, 0.09], [0.94, 0.76, 0.04, 0.2]]
+          name_at: [[0.32, 0.76, 0.35, 0.17]]
+          words_at: [[0.4, 0.06, 0.26, 0.09]]
         back: {subject: Carved tomb posts}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.07, 0.2, 0.07], [0.71, 0.88, 0.19, 0.08]]}
         history: >-
           Highland villages were once closed at night by rolling a great stone disk across the gate. The carved posts on
           the back, called aloalo, are raised on the tombs of the Mahafaly in the south.
       - id: mg-2003-500
         value: 500
-        words: [DIMANJATO ARIARY]
+        words: [DIMANJATO ARIARY, DIMAN-JATO]
         years: [2004, 2016]
         pick: '88'
         estimates: {UNC: 1.5}
-        front: {subject: A basket weaver, colors: [brown]}
+        front:
+          subject: A basket weaver
+          colors: [brown, orange]
+          text: [2500 FRANCS]
+          numerals: [[0.73, 0.14, 0.1, 0.08], [0.04, 0.75, 0.13, 0.11], [0.94, 0.74, 0.04, 0.21]]
+          name_at: [[0.31, 0.76, 0.34, 0.16]]
+          words_at: [[0.35, 0.06, 0.29, 0.09]]
         back: {subject: A herdsman with zebus}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.07, 0.19, 0.07], [0.71, 0.87, 0.18, 0.07]]}
         history: >-
           A craftsman plaits fibers on the front, and zebus fill the back. The humped cattle came from Africa about a
           thousand years ago and are still central to every important ceremony.
@@ -299,8 +320,15 @@ series:
         size: [138, 69]
         pick: '89'
         estimates: {UNC: 2.5}
-        front: {subject: Lemurs and a tortoise, colors: [purple]}
+        front:
+          subject: Lemurs and a tortoise
+          colors: [purple]
+          text: [5000 FRANCS]
+          numerals: [[0.73, 0.13, 0.12, 0.08], [0.05, 0.75, 0.15, 0.1], [0.94, 0.69, 0.04, 0.26]]
+          name_at: [[0.31, 0.75, 0.35, 0.17]]
+          words_at: [[0.49, 0.05, 0.17, 0.09]]
         back: {subject: Sisal and cactus}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.06, 0.18, 0.07], [0.71, 0.88, 0.18, 0.07]]}
         history: >-
           The animals on the front live only in Madagascar. The plants on the back are newcomers from the Americas that
           have spread across the dry south, where sisal is grown on large estates.
@@ -311,8 +339,14 @@ series:
         size: [144, 72]
         pick: '90'
         estimates: {UNC: 4}
-        front: {subject: Baobabs, colors: [green]}
+        front:
+          subject: Baobabs
+          colors: [green]
+          numerals: [[0.71, 0.14, 0.11, 0.08], [0.05, 0.74, 0.15, 0.11], [0.92, 0.72, 0.04, 0.24]]
+          name_at: [[0.26, 0.75, 0.38, 0.16]]
+          words_at: [[0.4, 0.05, 0.24, 0.08]]
         back: {subject: Rice terraces}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.05, 0.2, 0.07], [0.69, 0.89, 0.17, 0.07]]}
         history: >-
           The giant baobabs of the west coast can live for many centuries and store water in their trunks. The terraces
           on the back were carved from the highland slopes by Betsileo rice farmers.
@@ -323,8 +357,14 @@ series:
         size: [150, 75]
         pick: '91'
         estimates: {UNC: 8}
-        front: {subject: Sailing boats}
+        front:
+          subject: Sailing boats
+          numerals: [[0.71, 0.11, 0.11, 0.09], [0.05, 0.76, 0.15, 0.1]]
+          name_at: [[0.29, 0.76, 0.36, 0.16]]
+          words_at: [[0.38, 0.04, 0.27, 0.08]]
+          colors: [blue, purple, yellow]
         back: {subject: The bay of Tôlanaro}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.04, 0.19, 0.08], [0.68, 0.89, 0.17, 0.07]]}
         history: >-
           Sailing canoes still carry much of the trade along coasts that have few roads. The bay on the back lies at
           Tôlanaro, where the French built Fort Dauphin in the seventeenth century.
@@ -335,8 +375,14 @@ series:
         size: [157, 78]
         pick: '92'
         estimates: {UNC: 14}
-        front: {subject: The Silver Palace in Antananarivo}
+        front:
+          subject: The Silver Palace in Antananarivo
+          numerals: [[0.71, 0.12, 0.13, 0.09], [0.05, 0.77, 0.17, 0.1]]
+          name_at: [[0.29, 0.76, 0.38, 0.16]]
+          words_at: [[0.41, 0.05, 0.26, 0.09]]
+          colors: [teal, green, blue]
         back: {subject: Building a road}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.07, 0.18, 0.07], [0.71, 0.9, 0.16, 0.07]]}
         history: >-
           The wooden palace was part of the royal compound that burned in 1995. Road building, on the back, was the
           favorite cause of President Ravalomanana, who had made his fortune delivering yogurt.

@@ -304,7 +304,9 @@ series:
     tender: current
     printer: de-la-rue
     serial: {masks: ['@@ ########']}
-    front: {subject: Samora Machel, text: [BANCO DE MOÇAMBIQUE, 16 DE JUNHO DE]}
+    front:
+      subject: Samora Machel
+      text: [BANCO DE MOÇAMBIQUE, 16 DE JUNHO DE, O GOVERNADOR, SAMORA MOISÉS MACHEL, PRIMEIRO PRESIDENTE DE MOÇAMBIQUE]
     back: {text: [BANCO DE MOÇAMBIQUE]}
     features:
       - {id: watermark, check: Machel's portrait.}
@@ -322,10 +324,15 @@ series:
         words: [VINTE METICAIS]
         pick: '149'
         estimates: {UNC: 1.5}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.87, 0.71, 0.11, 0.23]]
+          name_at: [[0.41, 0.03, 0.41, 0.11]]
+          words_at: [[0.75, 0.41, 0.23, 0.22]]
         back: {subject: A rhinoceros}
         years: [2011, 2017]
         material: polymer
+        serial: {masks: ['@@ ########'], copies: 2, regions: [[0.68, 0.33, 0.19, 0.07], [0.01, 0.4, 0.03, 0.56]]}
         features:
           - {id: clear-window}
           - {id: shadow-image, check: Machel.}
@@ -340,8 +347,12 @@ series:
         size: [141, 65]
         pick: '143'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.09, 0.06, 0.11, 0.18], [0.88, 0.74, 0.11, 0.22]]
+          name_at: [[0.45, 0.06, 0.38, 0.11]]
         back: {subject: A rhinoceros}
+        serial: {masks: ['@@ ########', '@@ #######']}
         history: >-
           The first twenty of the new metical replaced twenty thousand of the old. It was printed on paper with only one
           date, and gave way to polymer in 2011 because of the humid climate.
@@ -350,10 +361,15 @@ series:
         words: [CINQUENTA METICAIS]
         pick: '150'
         estimates: {UNC: 2.5}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.79, 0.72, 0.16, 0.23]]
+          name_at: [[0.51, 0.07, 0.43, 0.1]]
+          words_at: [[0.75, 0.49, 0.23, 0.22]]
         back: {subject: Kudus}
         years: [2011, 2017]
         material: polymer
+        serial: {masks: ['@@ ########'], copies: 2, regions: [[0.66, 0.42, 0.22, 0.08], [0.02, 0.37, 0.04, 0.61]]}
         features:
           - {id: clear-window}
           - {id: shadow-image, check: Machel.}
@@ -368,8 +384,12 @@ series:
         size: [144, 65]
         pick: '144'
         estimates: {VF: 1.5, UNC: 5}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.09, 0.06, 0.11, 0.18], [0.88, 0.74, 0.11, 0.22]]
+          name_at: [[0.45, 0.06, 0.38, 0.11]]
         back: {subject: Kudus}
+        serial: {masks: ['@@ ########', '@@ #######']}
         history: >-
           Kudus, with their long spiral horns, live in the dry woodland of the interior. This paper fifty has a
           watermark where the later plastic note of the same design has a window.
@@ -378,10 +398,15 @@ series:
         words: [CEM METICAIS]
         pick: '151'
         estimates: {UNC: 4}
-        front: {colors: [red]}
+        front:
+          colors: [red]
+          numerals: [[0.73, 0.7, 0.23, 0.24]]
+          name_at: [[0.49, 0.07, 0.41, 0.1]]
+          words_at: [[0.75, 0.47, 0.23, 0.23]]
         back: {subject: Giraffes}
         years: [2011, 2017]
         material: polymer
+        serial: {masks: ['@@ ########'], copies: 2, regions: [[0.69, 0.29, 0.19, 0.08], [0.01, 0.39, 0.03, 0.57]]}
         features:
           - {id: clear-window}
           - {id: shadow-image, check: Machel.}
@@ -396,8 +421,12 @@ series:
         size: [147, 65]
         pick: '145'
         estimates: {VF: 2.5, UNC: 8}
-        front: {colors: [red]}
+        front:
+          colors: [red]
+          numerals: [[0.09, 0.06, 0.16, 0.18], [0.83, 0.74, 0.16, 0.22]]
+          name_at: [[0.45, 0.06, 0.38, 0.11]]
         back: {subject: Giraffes}
+        serial: {masks: ['@@ ########', '@@ #######']}
         history: >-
           Giraffes had almost vanished from Mozambique during the civil war and have been brought back from South
           Africa. The paper hundred circulated for five years before a polymer version joined it.
@@ -406,9 +435,14 @@ series:
         words: [DUZENTOS METICAIS]
         pick: '152'
         estimates: {UNC: 7}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.09, 0.06, 0.16, 0.18], [0.83, 0.74, 0.16, 0.22]]
+          name_at: [[0.45, 0.06, 0.38, 0.11]]
+          words_at: [[0.76, 0.42, 0.23, 0.25]]
         back: {subject: Lions}
         size: [150, 65]
+        serial: {masks: ['@@ ########', '@@ #######'], copies: 2, regions: [[0.71, 0.32, 0.19, 0.08], [0.05, 0.34, 0.04, 0.59]]}
         history: >-
           Lions appear on the lowest value that remained on paper. Mozambique's largest population of them lives
           in the Niassa reserve in the far north, a wilderness about the size of Switzerland.
@@ -418,8 +452,13 @@ series:
         size: [153, 65]
         pick: '153'
         estimates: {UNC: 14}
-        front: {colors: [purple, pink]}
+        front:
+          colors: [purple, pink]
+          numerals: [[0.09, 0.06, 0.15, 0.17], [0.83, 0.74, 0.16, 0.22]]
+          name_at: [[0.44, 0.06, 0.38, 0.11]]
+          words_at: [[0.72, 0.43, 0.27, 0.25]]
         back: {subject: Buffalo}
+        serial: {masks: ['@@ ########', '@@ #######'], copies: 2, regions: [[0.7, 0.32, 0.19, 0.08], [0.06, 0.35, 0.03, 0.57]]}
         history: >-
           The buffalo herds of the Zambezi delta fell from tens of thousands to about a thousand during the civil war
           and have since recovered. This note replaced one for half a million old meticais.
@@ -429,8 +468,13 @@ series:
         size: [156, 65]
         pick: '154'
         estimates: {UNC: 26}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.06, 0.06, 0.19, 0.17], [0.69, 0.72, 0.28, 0.23]]
+          name_at: [[0.47, 0.08, 0.41, 0.1]]
+          words_at: [[0.71, 0.48, 0.22, 0.22]]
         back: {subject: Elephants}
+        serial: {masks: ['@@ ########', '@@ #######'], copies: 2, regions: [[0.69, 0.41, 0.19, 0.08], [0.21, 0.34, 0.04, 0.56]]}
         history: >-
           The elephant note was the top value of the reform and equaled a million old meticais, twice as much as any
           earlier note. It was worth about forty American dollars when it first appeared.

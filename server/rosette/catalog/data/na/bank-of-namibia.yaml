@@ -103,7 +103,7 @@ series:
     tender: current
     printer: oberthur
     serial: {masks: ['@ ########']}
-    front: {text: [BANK OF NAMIBIA, NAMIBIA DOLLARS]}
+    front: {text: [BANK OF NAMIBIA, NAMIBIA DOLLARS, GOVERNOR]}
     back: {text: [BANK OF NAMIBIA]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
@@ -122,7 +122,13 @@ series:
         words: [TEN NAMIBIA DOLLARS]
         pick: '16'
         estimates: {UNC: 2}
-        front: {subject: Sam Nujoma, text: [SAM NUJOMA], colors: [blue]}
+        front:
+          subject: Sam Nujoma
+          text: [SAM NUJOMA]
+          colors: [blue]
+          numerals: [[0.03, 0.05, 0.08, 0.1], [0.77, 0.79, 0.19, 0.17]]
+          name_at: [[0.22, 0.05, 0.37, 0.09]]
+          words_at: [[0.02, 0.31, 0.04, 0.62]]
         back: {subject: Springboks}
         size: [129, 70]
         history: >-
@@ -133,7 +139,13 @@ series:
         words: [TWENTY NAMIBIA DOLLARS]
         pick: '17'
         estimates: {UNC: 3.5}
-        front: {subject: Sam Nujoma, text: [SAM NUJOMA], colors: [orange]}
+        front:
+          subject: Sam Nujoma
+          text: [SAM NUJOMA]
+          colors: [orange]
+          numerals: [[0.04, 0.04, 0.08, 0.1], [0.77, 0.79, 0.21, 0.18]]
+          name_at: [[0.25, 0.05, 0.37, 0.08]]
+          words_at: [[0.03, 0.18, 0.04, 0.74]]
         back: {subject: Red hartebeest}
         size: [134, 70]
         history: >-
@@ -144,7 +156,13 @@ series:
         words: [FIFTY NAMIBIA DOLLARS]
         pick: '13'
         estimates: {UNC: 7}
-        front: {subject: Hendrik Witbooi, text: [HENDRIK WITBOOI], colors: [green]}
+        front:
+          subject: Hendrik Witbooi
+          text: [HENDRIK WITBOOI]
+          colors: [green]
+          numerals: [[0.02, 0.03, 0.08, 0.1], [0.77, 0.77, 0.2, 0.18]]
+          name_at: [[0.23, 0.04, 0.41, 0.08]]
+          words_at: [[0.01, 0.26, 0.04, 0.64]]
         back: {subject: Kudus}
         size: [140, 70]
         history: >-
@@ -155,7 +173,13 @@ series:
         words: [ONE HUNDRED NAMIBIA DOLLARS]
         pick: '14'
         estimates: {UNC: 12}
-        front: {subject: Hendrik Witbooi, text: [HENDRIK WITBOOI], colors: [red]}
+        front:
+          subject: Hendrik Witbooi
+          text: [HENDRIK WITBOOI]
+          colors: [red]
+          numerals: [[0.04, 0.04, 0.1, 0.1], [0.75, 0.78, 0.23, 0.18]]
+          name_at: [[0.25, 0.05, 0.33, 0.08]]
+          words_at: [[0.02, 0.27, 0.06, 0.64]]
         back: {subject: Oryx}
         size: [146, 70]
         history: >-
@@ -166,7 +190,13 @@ series:
         words: [TWO HUNDRED NAMIBIA DOLLARS]
         pick: '15'
         estimates: {UNC: 21}
-        front: {subject: Hendrik Witbooi, text: [HENDRIK WITBOOI], colors: [purple]}
+        front:
+          subject: Hendrik Witbooi
+          text: [HENDRIK WITBOOI]
+          colors: [purple]
+          numerals: [[0.03, 0.04, 0.1, 0.1], [0.73, 0.77, 0.24, 0.18]]
+          name_at: [[0.2, 0.05, 0.37, 0.08]]
+          words_at: [[0.01, 0.27, 0.06, 0.66]]
         back: {subject: Roan antelope}
         size: [152, 70]
         history: >-
@@ -196,7 +226,9 @@ series:
         words: [THIRTY NAMIBIA DOLLARS]
         pick: '18'
         estimates: {UNC: 6}
-        front: {subject: 'Sam Nujoma, Hifikepunye Pohamba and Hage Geingob'}
+        front:
+          subject: 'Sam Nujoma, Hifikepunye Pohamba and Hage Geingob'
+          text: [30th Independence Anniversary, 3 Decades of Peace and Stability]
         back: {subject: A black rhinoceros}
         history: >-
           The first three presidents appear together on the front. The rhinoceros on the back stands for conservation,

@@ -437,14 +437,14 @@ series:
         front:
           subject: Obafemi Awolowo
           text: [OBAFEMI AWOLOWO]
-          numerals: [[0.02, 0.02, 0.13, 0.1], [0.83, 0.02, 0.14, 0.1], [0.06, 0.83, 0.18, 0.15]]
-          name_at: [[0.5, 0.03, 0.29, 0.16]]
-          colors: [red, brown]
-          words_at: [[0.37, 0.24, 0.25, 0.22]]
+          numerals: [[0.02, 0.04, 0.16, 0.12], [0.81, 0.05, 0.16, 0.12], [0.11, 0.82, 0.14, 0.14]]
+          name_at: [[0.51, 0.05, 0.28, 0.16]]
+          colors: [red, pink, brown]
+          words_at: [[0.37, 0.26, 0.24, 0.21]]
         back: {subject: Zuma Rock, text: [ZUMA ROCK]}
         serial:
           masks: ['@ ## ######', '@@ ## ######', '@ # ######', '@@ #######']
-          regions: [[0.68, 0.21, 0.16, 0.08], [0.03, 0.63, 0.16, 0.08]]
+          regions: [[0.65, 0.25, 0.16, 0.08], [0.09, 0.64, 0.16, 0.09]]
           copies: 2
         features:
           - {id: windowed-thread}

@@ -207,7 +207,7 @@ series:
     calendar: gregorian
     material: paper
     rarity: common
-    front: {text: [BANKI NKURU Y'U RWANDA]}
+    front: {text: [BANKI NKURU Y'U RWANDA, IYI NOTI YEMEWE N'AMATEGEKO]}
     back: {text: [BANQUE NATIONALE DU RWANDA, NATIONAL BANK OF RWANDA]}
     serial: {masks: ['@@ #######']}
     features:
@@ -234,45 +234,72 @@ series:
           same value was introduced only a few years afterward.
       - id: rw-2003-500
         value: 500
-        words: [FIVE HUNDRED FRANCS, CINQ CENTS FRANCS]
+        words: [FIVE HUNDRED FRANCS, CINQ CENTS FRANCS, AMAFARANGA MAGANA ATANU]
         years: [2004, 2008]
         pick: '34'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: The national bank in Kigali, colors: [green]}
+        front:
+          subject: The national bank in Kigali
+          colors: [green]
+          text: [BANKI NASIYONALI Y'U RWANDA]
+          numerals: [[0.05, 0.1, 0.14, 0.12], [0.02, 0.83, 0.11, 0.13], [0.81, 0.82, 0.15, 0.15]]
+          name_at: [[0.24, 0.07, 0.69, 0.1]]
+          words_at: [[0.14, 0.85, 0.66, 0.1]]
         back: {subject: Tea pickers}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.76, 0.19, 0.21, 0.07], [0.02, 0.26, 0.04, 0.56]]}
         history: >-
           Tea grows well in Rwanda's high, wet valleys and rivals coffee as an export. The green five hundred was
           replaced in 2013 by a blue one without any French on it.
       - id: rw-2003-1000
         value: 1000
-        words: [ONE THOUSAND FRANCS, MILLE FRANCS]
+        words: [ONE THOUSAND FRANCS, MILLE FRANCS, AMAFARANGA IGIHUMBI]
         years: [2004, 2008]
         pick: '35'
         estimates: {VF: 2, UNC: 7}
-        front: {subject: The national museum in Butare, colors: [blue]}
+        front:
+          subject: The national museum in Butare
+          colors: [blue]
+          text: [BANKI NASIYONALI Y'U RWANDA]
+          numerals: [[0.05, 0.05, 0.17, 0.14], [0.02, 0.79, 0.14, 0.13], [0.79, 0.78, 0.18, 0.14]]
+          name_at: [[0.3, 0.05, 0.67, 0.1]]
+          words_at: [[0.19, 0.8, 0.56, 0.1]]
         back: {subject: A golden monkey}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.18, 0.21, 0.07], [0.02, 0.21, 0.04, 0.54]]}
         history: >-
           The golden monkey lives in the bamboo forest of the Virunga volcanoes, below the range of the gorillas. The
           museum on the front holds one of Africa's best collections of traditional crafts.
       - id: rw-2003-2000
         value: 2000
-        words: [TWO THOUSAND FRANCS, DEUX MILLE FRANCS]
+        words: [TWO THOUSAND FRANCS, DEUX MILLE FRANCS, AMAFARANGA IBIHUMBI BIBIRI]
         years: [2007, 2007]
         pick: '36'
         estimates: {VF: 4, UNC: 12}
-        front: {subject: A satellite dish and a radio mast, colors: [purple]}
+        front:
+          subject: A satellite dish and a radio mast
+          colors: [purple]
+          numerals: [[0.8, 0.1, 0.17, 0.13], [0.04, 0.81, 0.16, 0.13]]
+          name_at: [[0.27, 0.07, 0.51, 0.1]]
+          words_at: [[0.31, 0.89, 0.48, 0.09]]
         back: {subject: Coffee beans}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.7, 0.73, 0.2, 0.07], [0.13, 0.17, 0.04, 0.57]]}
         history: >-
           The two thousand was a new value in 2007. It sets the government's ambition to become a center of information
           technology beside coffee, the crop on which the country had long depended.
       - id: rw-2003-5000
         value: 5000
-        words: [FIVE THOUSAND FRANCS, CINQ MILLE FRANCS]
+        words: [FIVE THOUSAND FRANCS, CINQ MILLE FRANCS, AMAFARANGA IBIHUMBI BITANU]
         years: [2004, 2009]
         pick: '37'
         estimates: {VF: 8, UNC: 25}
-        front: {subject: A mountain gorilla, colors: [pink, red]}
+        front:
+          subject: A mountain gorilla
+          colors: [pink, red]
+          text: [BANKI NASIYONALI Y'U RWANDA]
+          numerals: [[0.02, 0.05, 0.21, 0.17], [0.04, 0.8, 0.14, 0.12], [0.76, 0.79, 0.2, 0.19]]
+          name_at: [[0.23, 0.07, 0.73, 0.11]]
+          words_at: [[0.23, 0.84, 0.53, 0.11]]
         back: {subject: Woven baskets}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.15, 0.26, 0.21, 0.08], [0.66, 0.71, 0.21, 0.08]]}
         history: >-
           The pointed baskets on the back, called agaseke, are given at weddings. Since 1994 they have been known as
           peace baskets, woven by cooperatives that bring together widows and the wives of killers.

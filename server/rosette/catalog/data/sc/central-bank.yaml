@@ -216,50 +216,80 @@ series:
     types:
       - id: sc-1998-10
         value: 10
-        words: [TEN RUPEES]
+        words: [TEN RUPEES, DIS ROUPI]
         pick: '36'
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: A coco de mer and a triggerfish, colors: [blue, green]}
+        front:
+          subject: A coco de mer and a triggerfish
+          colors: [blue, green]
+          numerals: [[0.82, 0.04, 0.15, 0.23], [0.04, 0.86, 0.08, 0.12]]
+          name_at: [[0.2, 0.17, 0.36, 0.31]]
+          words_at: [[0.76, 0.82, 0.15, 0.15]]
         back: {subject: Fairy terns and a hawksbill turtle}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.19, 0.06, 0.18, 0.1], [0.93, 0.29, 0.03, 0.5]]}
         history: >-
           The white fairy tern builds no nest and balances its single egg on a bare branch. This was the last ten-rupee
           note, since a coin took its place in 2016.
       - id: sc-1998-25
         value: 25
-        words: [TWENTY FIVE RUPEES]
+        words: [TWENTY FIVE RUPEES, VENNSENK ROUPI]
         years: [1998, 2008]
         pick: '37'
         estimates: {VF: 2.5, UNC: 7}
-        front: {subject: Wright's gardenia and a lionfish, colors: [purple]}
+        front:
+          subject: Wright's gardenia and a lionfish
+          colors: [purple]
+          numerals: [[0.83, 0.04, 0.15, 0.23], [0.05, 0.83, 0.08, 0.13]]
+          name_at: [[0.21, 0.15, 0.36, 0.31]]
+          words_at: [[0.71, 0.75, 0.23, 0.22]]
         back: {subject: A blue pigeon and other wildlife}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.21, 0.05, 0.17, 0.09], [0.94, 0.28, 0.04, 0.49]]}
         history: >-
           Wright's gardenia, with its fragrant spotted flowers, grows wild only on the little island of Aride. The
           island is a nature reserve and home to vast colonies of breeding seabirds.
       - id: sc-1998-50
         value: 50
-        words: [FIFTY RUPEES]
+        words: [FIFTY RUPEES, SENKANT ROUPI]
         pick: '38'
         estimates: {VF: 5, UNC: 13}
-        front: {subject: An orchid and an angelfish, colors: [green]}
+        front:
+          subject: An orchid and an angelfish
+          colors: [green]
+          numerals: [[0.81, 0.05, 0.17, 0.23], [0.03, 0.83, 0.09, 0.14]]
+          name_at: [[0.21, 0.15, 0.34, 0.31]]
+          words_at: [[0.76, 0.82, 0.16, 0.14]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.18, 0.08, 0.17, 0.09], [0.95, 0.28, 0.03, 0.49]]}
         history: >-
           The tropicbird orchid, named for its long spur, is the national flower. The fifty exists in three versions:
           plain, with a silver sailfish, and with a holographic one from 2011.
       - id: sc-1998-100
         value: 100
-        words: [ONE HUNDRED RUPEES]
+        words: [ONE HUNDRED RUPEES, SAN ROUPI]
         pick: '40'
         estimates: {VF: 9, UNC: 24}
-        front: {subject: A pitcher plant and a fish, colors: [red]}
+        front:
+          subject: A pitcher plant and a fish
+          colors: [red]
+          numerals: [[0.78, 0.04, 0.19, 0.21], [0.01, 0.83, 0.12, 0.13]]
+          name_at: [[0.2, 0.15, 0.35, 0.31]]
+          words_at: [[0.72, 0.77, 0.23, 0.19]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.17, 0.06, 0.18, 0.1], [0.94, 0.28, 0.03, 0.49]]}
         history: >-
           The Seychelles pitcher plant traps insects on the misty granite peaks of Mahé and Silhouette. Its nearest
           relatives grow thousands of kilometers away in Madagascar and Southeast Asia.
       - id: sc-1998-500
         value: 500
-        words: [FIVE HUNDRED RUPEES]
+        words: [FIVE HUNDRED RUPEES, SENK SAN ROUPI]
         years: [2005, 2015]
         pick: '41'
         estimates: {VF: 40, UNC: 90}
-        front: {subject: A coco de mer and fish, colors: [orange]}
+        front:
+          subject: A coco de mer and fish
+          colors: [orange]
+          numerals: [[0.77, 0.04, 0.22, 0.23], [0.02, 0.81, 0.13, 0.14]]
+          name_at: [[0.21, 0.15, 0.36, 0.3]]
+          words_at: [[0.73, 0.75, 0.23, 0.2]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.18, 0.05, 0.17, 0.1], [0.95, 0.27, 0.03, 0.49]]}
         history: >-
           The five hundred was added in 2005, when a shortage of foreign currency had created a thriving black market.
           It was among the first of the series to be called in.

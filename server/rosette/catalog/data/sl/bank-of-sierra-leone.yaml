@@ -342,8 +342,15 @@ series:
         size: [135, 67]
         pick: '30'
         estimates: {UNC: 1.5}
-        front: {subject: Bai Bureh, text: [BAI BUREH], colors: [red, yellow]}
+        front:
+          subject: Bai Bureh
+          text: [BAI BUREH]
+          colors: [red, yellow]
+          numerals: [[0.02, 0.06, 0.24, 0.15], [0.77, 0.06, 0.21, 0.15], [0.77, 0.84, 0.21, 0.14]]
+          name_at: [[0.28, 0.06, 0.42, 0.09]]
+          words_at: [[0.28, 0.89, 0.42, 0.09]]
         back: {subject: A satellite dish}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.77, 0.2, 0.19, 0.09], [0.06, 0.22, 0.04, 0.55]]}
         history: >-
           The portrait of the warrior chief Bai Bureh was long based on a single pencil sketch. A photograph of him in
           captivity came to light only in 2012, in an online auction.
@@ -353,8 +360,15 @@ series:
         size: [140, 69]
         pick: '31'
         estimates: {UNC: 2}
-        front: {subject: Isaac Wallace-Johnson, text: [WALLACE-JOHNSON], colors: [brown, orange]}
+        front:
+          subject: Isaac Wallace-Johnson
+          text: [WALLACE-JOHNSON]
+          colors: [brown, orange]
+          numerals: [[0.01, 0.07, 0.26, 0.15], [0.74, 0.07, 0.23, 0.14], [0.74, 0.84, 0.23, 0.14]]
+          name_at: [[0.28, 0.07, 0.41, 0.09]]
+          words_at: [[0.28, 0.89, 0.42, 0.09]]
         back: {subject: The central bank in Freetown}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.78, 0.22, 0.19, 0.1], [0.05, 0.24, 0.03, 0.54]]}
         history: >-
           Wallace-Johnson studied in Moscow and agitated against colonial rule in both the Gold Coast and his own
           country. He lived to be a delegate at the independence talks in London in 1960.
@@ -364,8 +378,15 @@ series:
         size: [145, 71]
         pick: '32'
         estimates: {UNC: 3}
-        front: {subject: Sengbe Pieh, text: [SENGBE PIEH], colors: [purple, blue]}
+        front:
+          subject: Sengbe Pieh
+          text: [SENGBE PIEH]
+          colors: [purple, blue]
+          numerals: [[0.01, 0.04, 0.25, 0.15], [0.75, 0.04, 0.23, 0.12], [0.75, 0.79, 0.23, 0.13]]
+          name_at: [[0.28, 0.05, 0.41, 0.08]]
+          words_at: [[0.26, 0.83, 0.45, 0.09]]
         back: {subject: The Bumbuna dam}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.8, 0.16, 0.17, 0.1], [0.06, 0.23, 0.04, 0.48]]}
         history: >-
           The Bumbuna dam was begun in the 1970s and was nearly finished when the war stopped the work. It finally began
           to send power to Freetown in 2009, just before this note appeared.
@@ -375,8 +396,14 @@ series:
         size: [153, 73]
         pick: '33'
         estimates: {UNC: 5}
-        front: {subject: A dove over a map and the flag, colors: [blue, green]}
+        front:
+          subject: A dove over a map and the flag
+          colors: [green, blue]
+          numerals: [[0.02, 0.05, 0.26, 0.14], [0.76, 0.05, 0.22, 0.12], [0.75, 0.83, 0.23, 0.13]]
+          name_at: [[0.29, 0.04, 0.41, 0.09]]
+          words_at: [[0.29, 0.86, 0.42, 0.09]]
         back: {subject: The Cotton Tree}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.8, 0.24, 0.17, 0.1], [0.06, 0.23, 0.03, 0.51]]}
         features:
           - {id: hologram}
         history: >-

@@ -178,8 +178,14 @@ series:
         words: [MILLE FRANCS]
         pick: 711K
         estimates: {VF: 3.5, UNC: 12}
-        front: {subject: A woman and workers hauling peanuts, colors: [brown, yellow]}
+        front:
+          subject: A woman and workers hauling peanuts
+          colors: [brown, yellow]
+          numerals: [[0.02, 0.06, 0.15, 0.11], [0.83, 0.05, 0.14, 0.11]]
+          name_at: [[0.27, 0.07, 0.46, 0.1]]
+          words_at: [[0.04, 0.29, 0.04, 0.55]]
         back: {subject: Women and granaries by a river}
+        serial: {masks: ['###########', '##########'], copies: 2, regions: [[0.03, 0.18, 0.23, 0.07], [0.73, 0.88, 0.23, 0.07]]}
         history: >-
           Peanuts were the foundation of Senegal's economy from colonial times, and were piled in great heaps at the
           railheads. The back shows the traditional granaries in which villages keep their millet.
@@ -268,8 +274,14 @@ series:
         words: [MILLE FRANCS CFA]
         size: [125, 65]
         estimates: {UNC: 4}
-        front: {subject: The sawfish emblem with symbols of education and health, colors: [red]}
+        front:
+          subject: The sawfish emblem with symbols of education and health
+          colors: [red]
+          numerals: [[0.74, 0.17, 0.23, 0.19], [0.01, 0.05, 0.19, 0.16], [0.31, 0.48, 0.07, 0.34]]
+          name_at: [[0.24, 0.12, 0.07, 0.71]]
+          words_at: [[0.77, 0.83, 0.2, 0.11]]
         back: {subject: Two camels}
+        serial: {masks: ['###########', '########### @'], copies: 2, regions: [[0.66, 0.05, 0.3, 0.09], [0.01, 0.86, 0.3, 0.09]]}
         history: >-
           Symbols of schooling and medicine decorate the red thousand. Its camels stand for the Sahel and the Sahara,
           where caravans still carry slabs of salt across the deserts of Mali and Niger.
@@ -278,8 +290,14 @@ series:
         words: [DEUX MILLE FRANCS CFA]
         size: [130, 68]
         estimates: {UNC: 7}
-        front: {subject: 'The sawfish emblem with an airplane, a train and a bus', colors: [blue]}
+        front:
+          subject: 'The sawfish emblem with an airplane, a train and a bus'
+          colors: [blue]
+          numerals: [[0.74, 0.17, 0.23, 0.19], [0.01, 0.05, 0.19, 0.16], [0.31, 0.48, 0.07, 0.34]]
+          name_at: [[0.24, 0.12, 0.07, 0.71]]
+          words_at: [[0.77, 0.83, 0.2, 0.11]]
         back: {subject: Two groupers}
+        serial: {masks: ['###########', '########### @'], copies: 2, regions: [[0.66, 0.05, 0.3, 0.09], [0.01, 0.86, 0.3, 0.09]]}
         history: >-
           Transport is the theme of the front. The fish on the back are groupers, known in Senegal as thiof and prized
           above all others for the national dish of rice and fish.
@@ -288,8 +306,17 @@ series:
         words: [CINQ MILLE FRANCS CFA]
         size: [135, 73]
         estimates: {UNC: 15}
-        front: {subject: The sawfish emblem and crops, colors: [green]}
+        front:
+          subject: The sawfish emblem and crops
+          colors: [green]
+          numerals: [[0.65, 0.16, 0.22, 0.17], [0.03, 0.06, 0.18, 0.15], [0.32, 0.56, 0.07, 0.31]]
+          name_at: [[0.26, 0.11, 0.06, 0.75]]
+          words_at: [[0.71, 0.86, 0.16, 0.1]]
         back: {subject: Two kob antelopes}
+        serial:
+          masks: ['###########', '########### @']
+          copies: 2
+          regions: [[0.59, 0.05, 0.27, 0.09], [0.02, 0.88, 0.27, 0.09]]
         features:
           - {id: holographic-stripe, side: front}
         history: >-
@@ -300,8 +327,17 @@ series:
         words: [DIX MILLE FRANCS CFA]
         size: [140, 75]
         estimates: {UNC: 28}
-        front: {subject: The sawfish emblem with symbols of telecommunications, colors: [purple]}
+        front:
+          subject: The sawfish emblem with symbols of telecommunications
+          colors: [purple]
+          numerals: [[0.62, 0.15, 0.24, 0.16], [0.02, 0.04, 0.21, 0.15], [0.32, 0.49, 0.06, 0.38]]
+          name_at: [[0.26, 0.11, 0.06, 0.73]]
+          words_at: [[0.7, 0.84, 0.15, 0.11]]
         back: {subject: Two turacos}
+        serial:
+          masks: ['###########', '########### @']
+          copies: 2
+          regions: [[0.59, 0.05, 0.27, 0.09], [0.03, 0.86, 0.26, 0.09]]
         features:
           - {id: holographic-stripe, side: front}
         history: >-

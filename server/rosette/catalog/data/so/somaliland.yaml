@@ -22,7 +22,6 @@ series:
     front:
       subject: The Bank of Somaliland in Hargeisa
       text: [BAANKA SOMALILAND, HARGEYSA, SL SHILIN]
-      numerals: [top-right, bottom-left]
       name_at: [[0.28, 0.08, 0.43, 0.1]]
     back:
       text: [BAANKA SOMALILAND, SOMALILAND SHILLINGS]
@@ -45,22 +44,33 @@ series:
         size: [120, 53]
         pick: '1'
         estimates: {UNC: 2}
-        front: {subject: The Goodirka building and a kudu, colors: [green]}
+        front:
+          subject: The Goodirka building and a kudu
+          colors: [green]
+          numerals: [[0.07, 0.13, 0.05, 0.13], [0.87, 0.75, 0.06, 0.14]]
+          name_at: [[0.24, 0.09, 0.55, 0.11]]
         back: {subject: A camel caravan}
+        serial: {masks: ['@@ ######'], regions: [[0.09, 0.64, 0.2, 0.08]], copies: 1}
         history: >-
           The building on the front, named after the kudu, housed the parliament and later the supreme court. The five
           was soon made useless by inflation and is found mostly in unused condition.
       - id: so-somaliland-1994-10
         value: 10
-        words: [TEN SOMALILAND SHILLINGS]
+        words: [TEN SOMALILAND SHILLINGS, TOBAN SL SHILIN]
         years: [1994, 1996]
         tender: withdrawn
         printer: harrison
         size: [120, 53]
         pick: '2'
         estimates: {UNC: 2}
-        front: {subject: The Goodirka building and a kudu, colors: [purple]}
+        front:
+          subject: The Goodirka building and a kudu
+          colors: [purple]
+          numerals: [[0.07, 0.13, 0.09, 0.13], [0.83, 0.75, 0.1, 0.14]]
+          name_at: [[0.24, 0.09, 0.55, 0.11]]
+          words_at: [[0.21, 0.84, 0.57, 0.07]]
         back: {subject: A camel caravan}
+        serial: {masks: ['@@ ######'], regions: [[0.09, 0.64, 0.2, 0.08]], copies: 1}
         history: >-
           Nomads lead their camels past the twin hills outside Hargeisa. Some of these notes were overprinted in 1996
           for the fifth anniversary of the declaration of independence, mainly for sale to collectors.
@@ -73,8 +83,13 @@ series:
         size: [120, 53]
         pick: '3'
         estimates: {UNC: 2.5}
-        front: {subject: The Goodirka building and a kudu, colors: [brown]}
+        front:
+          subject: The Goodirka building and a kudu
+          colors: [brown]
+          numerals: [[0.07, 0.13, 0.09, 0.13], [0.83, 0.75, 0.1, 0.14]]
+          name_at: [[0.24, 0.09, 0.55, 0.11]]
         back: {subject: A camel caravan}
+        serial: {masks: ['@@ ######'], regions: [[0.09, 0.64, 0.2, 0.08]], copies: 1}
         history: >-
           The camel provides milk, meat and transport, and is the favorite subject of Somali poetry. The new shilling
           was set at one hundred of Somalia's, whose notes were then declared invalid.
@@ -86,8 +101,13 @@ series:
         size: [130, 58]
         pick: '7'
         estimates: {UNC: 2.5}
-        front: {subject: The Goodirka building and a kudu, colors: [blue]}
+        front:
+          subject: The Goodirka building and a kudu
+          colors: [blue]
+          numerals: [[0.07, 0.13, 0.09, 0.13], [0.83, 0.75, 0.1, 0.14]]
+          name_at: [[0.24, 0.09, 0.55, 0.11]]
         back: {subject: A camel caravan}
+        serial: {masks: ['@@ ######'], regions: [[0.09, 0.64, 0.2, 0.08]], copies: 1}
         history: >-
           The fifty was first printed in the same small size as the lower values and then enlarged in 1996. It was worth
           one American dollar at the official rate when the currency began.

@@ -108,8 +108,14 @@ series:
         words: [CINCO MIL DOBRAS]
         pick: '65'
         estimates: {VF: 1, UNC: 3}
-        front: {text: [REI AMADOR], colors: [purple], numerals: [[0.03, 0.73, 0.28, 0.21], [0.88, 0.15, 0.1, 0.61]]}
+        front:
+          text: [REI AMADOR]
+          colors: [purple]
+          numerals: [[0.85, 0.37, 0.12, 0.58], [0.01, 0.74, 0.26, 0.21]]
+          name_at: [[0.36, 0.04, 0.56, 0.09]]
+          words_at: [[0.07, 0.75, 0.21, 0.18]]
         back: {subject: A plantation building, numerals: [[0.04, 0.08, 0.15, 0.12], [0.68, 0.71, 0.27, 0.21]]}
+        serial: {masks: ['@@ #######'], regions: [[0.61, 0.82, 0.22, 0.1], [0.06, 0.13, 0.03, 0.61]], copies: 2}
         history: >-
           The great cocoa estates, called roças, were small towns with their own hospitals and railways. They were
           nationalized at independence, and many of their buildings are now picturesque ruins.
@@ -136,8 +142,14 @@ series:
         words: [VINTE MIL DOBRAS]
         pick: '67'
         estimates: {VF: 2, UNC: 6}
-        front: {text: [REI AMADOR], colors: [red, olive], numerals: [[0.03, 0.73, 0.34, 0.21], [0.88, 0.15, 0.1, 0.75]]}
+        front:
+          text: [REI AMADOR]
+          colors: [red, olive]
+          numerals: [[0.86, 0.23, 0.11, 0.72], [0.03, 0.74, 0.29, 0.22]]
+          name_at: [[0.35, 0.06, 0.57, 0.1]]
+          words_at: [[0.06, 0.79, 0.17, 0.17]]
         back: {subject: The town of Santo António, numerals: [[0.04, 0.08, 0.18, 0.12], [0.62, 0.71, 0.33, 0.21]]}
+        serial: {masks: ['@@ #######'], regions: [[0.66, 0.81, 0.2, 0.11], [0.06, 0.12, 0.03, 0.59]], copies: 2}
         history: >-
           Santo António, on Príncipe, has only about a thousand inhabitants but was once the capital of the colony. An
           eclipse observed on the island in 1919 confirmed Einstein's theory of gravity.
@@ -146,8 +158,14 @@ series:
         words: [CINQUENTA MIL DOBRAS]
         pick: '68'
         estimates: {VF: 4, UNC: 11}
-        front: {text: [REI AMADOR], colors: [brown, purple], numerals: [[0.03, 0.73, 0.34, 0.21], [0.88, 0.15, 0.1, 0.75]]}
+        front:
+          text: [REI AMADOR]
+          colors: [brown, blue]
+          numerals: [[0.87, 0.21, 0.1, 0.74], [0.01, 0.74, 0.28, 0.22]]
+          name_at: [[0.38, 0.07, 0.55, 0.1]]
+          words_at: [[0.06, 0.79, 0.24, 0.17]]
         back: {subject: The central bank building, numerals: [[0.04, 0.08, 0.18, 0.12], [0.62, 0.71, 0.33, 0.21]]}
+        serial: {masks: ['@@ #######'], regions: [[0.68, 0.87, 0.19, 0.1], [0.04, 0.16, 0.04, 0.59]], copies: 2}
         history: >-
           The central bank's headquarters stands in the capital, among pastel buildings from colonial times. This was
           the highest value for twelve years and was finally worth about two euros.
@@ -160,9 +178,13 @@ series:
         estimates: {VF: 7, UNC: 18}
         front:
           subject: Francisco José Tenreiro and a gray parrot
-          text: [FRANCISCO JOSÉ TENREIRO]
+          text: [FRANCISCO JOSÉ TENREIRO, Negro! Levanta os olhos pro sol rijo, E ama a tua mulher, Na terra húmida e quente]
           colors: [green, blue]
+          numerals: [[0.88, 0.21, 0.1, 0.72], [0.03, 0.79, 0.26, 0.16]]
+          name_at: [[0.37, 0.07, 0.56, 0.1]]
+          words_at: [[0.03, 0.78, 0.17, 0.18]]
         back: {subject: Performers of the Auto de Floripes}
+        serial: {masks: ['@@ #######'], regions: [[0.51, 0.87, 0.19, 0.1], [0.04, 0.16, 0.03, 0.59]], copies: 2}
         history: >-
           Francisco José Tenreiro was a geographer and the first poet of African identity in Portuguese. The back shows
           a street play about Charlemagne's knights that is performed on Príncipe every August.

@@ -232,40 +232,56 @@ series:
           The king goes into seclusion for weeks during this ceremony every southern summer.
       - id: sz-2010-20
         value: 20
-        words: [TWENTY EMALANGENI]
+        words: [TWENTY EMALANGENI, LANGEMASHUMI LAMABILI EMALANGENI]
         pick: '37'
         estimates: {UNC: 3.5}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.03, 0.12, 0.1, 0.16], [0.83, 0.04, 0.15, 0.23]]
+          name_at: [[0.31, 0.18, 0.34, 0.18]]
+          words_at: [[0.03, 0.04, 0.28, 0.1]]
         back: {subject: 'Crops, a steer and a mill'}
         history: >-
           Corn, pineapples and cattle surround a mill on the back. About seven people in ten live on communal land that
           is held by the king and allotted by his chiefs.
       - id: sz-2010-50
         value: 50
-        words: [FIFTY EMALANGENI]
+        words: [FIFTY EMALANGENI, LANGEMASHUMI LASIHLANU EMALANGENI]
         pick: '38'
         estimates: {UNC: 7}
-        front: {colors: [red, purple]}
+        front:
+          colors: [red, purple]
+          numerals: [[0.03, 0.12, 0.1, 0.14], [0.82, 0.04, 0.16, 0.23]]
+          name_at: [[0.3, 0.16, 0.37, 0.18]]
+          words_at: [[0.03, 0.02, 0.3, 0.11]]
         back: {subject: The central bank in Mbabane}
         history: >-
           The fifty shows the central bank's headquarters. Its printing of 2018 was among the first to carry the name
           Eswatini, which means land of the Swazi in their own language.
       - id: sz-2010-100
         value: 100
-        words: [ONE HUNDRED EMALANGENI]
+        words: [ONE HUNDRED EMALANGENI, LALIKHULU EMALANGENI]
         pick: '42'
         estimates: {UNC: 12}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.02, 0.14, 0.15, 0.15], [0.75, 0.05, 0.23, 0.23]]
+          name_at: [[0.31, 0.2, 0.36, 0.17]]
+          words_at: [[0.02, 0.05, 0.15, 0.11]]
         back: {subject: 'An elephant, a rhinoceros and a lion'}
         history: >-
           The animals have royal meanings as well as appeal for tourists. The king is addressed as the Lion and his
           mother as the She-Elephant, and the two beasts support the national arms.
       - id: sz-2010-200
         value: 200
-        words: [TWO HUNDRED EMALANGENI]
+        words: [TWO HUNDRED EMALANGENI, EMAKHULU LAMABILI EMALANGENI]
         pick: '43'
         estimates: {UNC: 22}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.03, 0.13, 0.14, 0.14], [0.77, 0.05, 0.22, 0.23]]
+          name_at: [[0.33, 0.2, 0.33, 0.17]]
+          words_at: [[0.03, 0.05, 0.21, 0.1]]
         back: {subject: 'Swazi huts, cattle and a warrior'}
         history: >-
           The highest value shows a homestead of beehive huts, woven from saplings and grass. Such houses are still

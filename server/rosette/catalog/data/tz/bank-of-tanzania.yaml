@@ -303,8 +303,13 @@ series:
         words: [SHILINGI MIA MBILI]
         pick: '25'
         estimates: {VF: 1.2, UNC: 5}
-        front: {colors: [orange, black]}
+        front:
+          colors: [orange, black]
+          numerals: [[0.04, 0.06, 0.16, 0.13], [0.8, 0.05, 0.16, 0.13], [0.81, 0.79, 0.16, 0.13]]
+          name_at: [[0.24, 0.06, 0.53, 0.08]]
+          words_at: [[0.36, 0.6, 0.28, 0.18]]
         back: {subject: Two fishermen}
+        serial: {masks: ['@@ ######', '@@ #######'], copies: 2, regions: [[0.19, 0.68, 0.19, 0.08], [0.94, 0.22, 0.03, 0.52]]}
         history: >-
           The fishermen were carried over from the larger note of 1986. This was the final two hundred on paper, since a
           coin with the portrait of Abeid Karume succeeded it in 1998.
@@ -378,8 +383,13 @@ series:
         size: [138, 69]
         pick: '30'
         estimates: {VF: 1.5, UNC: 5}
-        front: {colors: [green]}
+        front:
+          colors: [green, blue]
+          numerals: [[0.04, 0.08, 0.17, 0.14], [0.79, 0.08, 0.17, 0.14], [0.79, 0.82, 0.17, 0.14]]
+          name_at: [[0.25, 0.07, 0.51, 0.08]]
+          words_at: [[0.35, 0.76, 0.29, 0.2]]
         back: {subject: A clove harvest}
+        serial: {masks: ['@@ ######', '@@ #######'], copies: 2, regions: [[0.15, 0.88, 0.2, 0.07], [0.94, 0.23, 0.03, 0.56]]}
         history: >-
           The five hundred became the smallest note once coins had replaced the lower values. Its clove harvest, a
           tribute to Zanzibar, had been on the denomination since it was introduced in 1989.
@@ -389,8 +399,13 @@ series:
         size: [142, 71]
         pick: '31'
         estimates: {VF: 2, UNC: 8}
-        front: {colors: [red, brown]}
+        front:
+          colors: [red, green, brown]
+          numerals: [[0.02, 0.07, 0.18, 0.14], [0.78, 0.07, 0.18, 0.14], [0.78, 0.79, 0.18, 0.13]]
+          name_at: [[0.24, 0.08, 0.51, 0.09]]
+          words_at: [[0.36, 0.6, 0.28, 0.19]]
         back: {subject: The Kiwira coal mine and a Zanzibar door}
+        serial: {masks: ['@@ ######', '@@ #######'], copies: 2, regions: [[0.16, 0.71, 0.2, 0.08], [0.94, 0.23, 0.03, 0.53]]}
         varieties:
           - {name: With a giraffe, pick: '31'}
           - {name: 'With Nyerere, 2000', pick: '34'}
@@ -545,8 +560,15 @@ series:
         size: [125, 65]
         pick: '41'
         estimates: {UNC: 2}
-        front: {subject: Julius Nyerere, colors: [blue], numerals: [[0.06, 0.04, 0.21, 0.17], [0.71, 0.75, 0.23, 0.16]]}
+        front:
+          subject: Julius Nyerere
+          colors: [blue]
+          numerals: [[0.06, 0.06, 0.21, 0.15], [0.71, 0.8, 0.24, 0.17]]
+          text: [MWALIMU JULIUS K. NYERERE]
+          name_at: [[0.27, 0.06, 0.51, 0.09]]
+          words_at: [[0.71, 0.75, 0.23, 0.06]]
         back: {subject: State House in Dar es Salaam, numerals: [[0.77, 0.06, 0.2, 0.14], [0.04, 0.79, 0.22, 0.15]]}
+        serial: {masks: ['@@ #######'], regions: [[0.07, 0.8, 0.22, 0.12], [0.92, 0.13, 0.03, 0.63]], copies: 2}
         history: >-
           Julius Nyerere, known as Mwalimu, the teacher, united more than a hundred peoples through the Swahili language
           and translated Shakespeare into it. He was one of the first African presidents to retire voluntarily.
@@ -556,8 +578,14 @@ series:
         size: [130, 66]
         pick: '42'
         estimates: {UNC: 3}
-        front: {subject: A lion, colors: [orange, brown], numerals: [[0.06, 0.04, 0.21, 0.17], [0.71, 0.75, 0.23, 0.16]]}
+        front:
+          subject: A lion
+          colors: [orange, brown]
+          numerals: [[0.05, 0.06, 0.21, 0.15], [0.7, 0.8, 0.24, 0.16]]
+          name_at: [[0.26, 0.06, 0.51, 0.09]]
+          words_at: [[0.7, 0.75, 0.23, 0.06]]
         back: {subject: The Old Fort in Zanzibar, numerals: [[0.77, 0.06, 0.2, 0.14], [0.04, 0.79, 0.22, 0.15]]}
+        serial: {masks: ['@@ #######'], regions: [[0.05, 0.84, 0.23, 0.11], [0.89, 0.06, 0.04, 0.57]], copies: 2}
         history: >-
           Tanzania has more wild lions than any other country. The fort on the back was built in Stone Town by Omani
           Arabs around 1700, after they had driven the Portuguese from the coast.
@@ -567,8 +595,14 @@ series:
         size: [135, 67]
         pick: '43'
         estimates: {UNC: 5}
-        front: {subject: A black rhinoceros, colors: [purple], numerals: [[0.06, 0.04, 0.21, 0.17], [0.71, 0.75, 0.23, 0.16]]}
+        front:
+          subject: A black rhinoceros
+          colors: [purple]
+          numerals: [[0.06, 0.04, 0.21, 0.15], [0.68, 0.75, 0.26, 0.17]]
+          name_at: [[0.28, 0.04, 0.48, 0.09]]
+          words_at: [[0.68, 0.7, 0.24, 0.05]]
         back: {subject: A gold mine at Geita, numerals: [[0.77, 0.06, 0.2, 0.14], [0.04, 0.79, 0.22, 0.15]]}
+        serial: {masks: ['@@ #######'], regions: [[0.06, 0.81, 0.22, 0.11], [0.91, 0.05, 0.03, 0.56]], copies: 2}
         history: >-
           The black rhinoceros survives under close guard in the Ngorongoro Crater and the Serengeti. The processing
           plant on the back belongs to a mine near Lake Victoria, as gold is now the country's leading export.
@@ -578,8 +612,14 @@ series:
         size: [140, 68]
         pick: '44'
         estimates: {UNC: 9}
-        front: {subject: An elephant, colors: [red], numerals: [[0.06, 0.04, 0.25, 0.17], [0.66, 0.75, 0.28, 0.16]]}
+        front:
+          subject: An elephant
+          colors: [red]
+          numerals: [[0.07, 0.05, 0.24, 0.15], [0.65, 0.77, 0.3, 0.17]]
+          name_at: [[0.3, 0.05, 0.48, 0.08]]
+          words_at: [[0.7, 0.72, 0.24, 0.05]]
         back: {subject: The Bank of Tanzania headquarters, numerals: [[0.74, 0.06, 0.23, 0.14], [0.04, 0.79, 0.26, 0.15]]}
+        serial: {masks: ['@@ #######'], regions: [[0.07, 0.84, 0.21, 0.11], [0.91, 0.06, 0.03, 0.58]], copies: 2}
         history: >-
           An elephant fronts the highest value, with the bank's twin towers in Dar es Salaam on the back. It is worth
           only a few dollars, so safari visitors who change money receive thick stacks of them.

@@ -469,8 +469,17 @@ series:
         years: [1993, 2009]
         pick: '44'
         estimates: {VF: 3, UNC: 10}
-        front: {subject: Lake Bunyonyi, colors: [purple, red]}
+        front:
+          subject: Lake Bunyonyi
+          colors: [green, purple]
+          numerals: [[0.02, 0.05, 0.19, 0.16], [0.79, 0.05, 0.18, 0.16], [0.02, 0.84, 0.15, 0.12]]
+          name_at: [[0.23, 0.04, 0.52, 0.14]]
+          words_at: [[0.33, 0.45, 0.27, 0.17]]
         back: {subject: A railway ferry on Lake Victoria}
+        serial:
+          masks: ['@@ ######', '@@ #######', '@ #######']
+          copies: 2
+          regions: [[0.74, 0.26, 0.17, 0.07], [0.04, 0.27, 0.03, 0.48]]
         history: >-
           Lake Bunyonyi lies among terraced hills near the border with Rwanda. The ferry Kaawa on the back carried
           railway wagons across Lake Victoria, giving landlocked Uganda a second route to the sea.
@@ -480,7 +489,16 @@ series:
         years: [1995, 2009]
         pick: '45'
         estimates: {VF: 5, UNC: 18}
-        front: {subject: Musical instruments, colors: [green, red]}
+        front:
+          subject: Musical instruments
+          colors: [green, red]
+          numerals: [[0.02, 0.04, 0.19, 0.16], [0.78, 0.04, 0.2, 0.16], [0.01, 0.84, 0.14, 0.14]]
+          name_at: [[0.23, 0.04, 0.54, 0.13]]
+          words_at: [[0.35, 0.42, 0.32, 0.18]]
+        serial:
+          masks: ['@@ ######', '@@ #######', '@ #######']
+          copies: 2
+          regions: [[0.79, 0.23, 0.18, 0.07], [0.05, 0.23, 0.03, 0.55]]
         history: >-
           Drums and other traditional instruments decorate the first ten thousand. The earliest printings had no foil
           and were forged so often that the bank called them in at the end of 2004.
@@ -490,8 +508,17 @@ series:
         years: [1999, 2009]
         pick: '46'
         estimates: {VF: 9, UNC: 30}
-        front: {subject: A crowned crane, colors: [green]}
+        front:
+          subject: A crowned crane
+          colors: [green]
+          numerals: [[0.04, 0.07, 0.14, 0.09], [0.83, 0.06, 0.14, 0.1], [0.04, 0.88, 0.11, 0.08]]
+          name_at: [[0.32, 0.06, 0.39, 0.1]]
+          words_at: [[0.33, 0.48, 0.36, 0.18]]
         back: {subject: The Parliament building}
+        serial:
+          masks: ['@@ ######', '@@ #######', '@ #######']
+          copies: 2
+          regions: [[0.77, 0.2, 0.16, 0.07], [0.02, 0.29, 0.03, 0.46]]
         history: >-
           The crowned crane was chosen as Uganda's emblem by a British governor and kept at independence. It shares the
           note with Parliament, just as it did on the first hundred of 1966.
@@ -562,7 +589,11 @@ series:
           subject: The monument at the source of the Nile
           colors: [blue]
           numerals: [[0.81, 0.04, 0.15, 0.11], [0.03, 0.82, 0.15, 0.11], [0.67, 0.2, 0.1, 0.48]]
-        back: {subject: Tilapia, numerals: [[0.84, 0.07, 0.11, 0.09], [0.03, 0.8, 0.15, 0.11]]}
+        back:
+          subject: Tilapia
+          numerals: [[0.85, 0.08, 0.12, 0.1], [0.04, 0.81, 0.15, 0.12]]
+          name_at: [[0.61, 0.08, 0.24, 0.07]]
+          words_at: [[0.59, 0.78, 0.26, 0.14]]
         history: >-
           The obelisk near Jinja marks where John Hanning Speke saw the Nile flow out of Lake Victoria in 1862. The fish
           are tilapia, a staple food all around Africa's largest lake.
@@ -612,9 +643,12 @@ series:
         estimates: {UNC: 24}
         front:
           subject: The Stride monument and rainforest
-          colors: [yellow, brown]
-          numerals: [[0.78, 0.04, 0.18, 0.11], [0.03, 0.82, 0.18, 0.11], [0.67, 0.2, 0.1, 0.57]]
+          colors: [yellow, orange, brown]
+          numerals: [[0.8, 0.04, 0.18, 0.11], [0.03, 0.84, 0.18, 0.11], [0.59, 0.17, 0.08, 0.6]]
+          name_at: [[0.03, 0.04, 0.42, 0.09]]
+          words_at: [[0.21, 0.82, 0.24, 0.14]]
         back: {subject: Mountain gorillas, numerals: [[0.82, 0.07, 0.13, 0.09], [0.03, 0.8, 0.18, 0.11]]}
+        serial: {masks: ['@@ #######'], regions: [[0.07, 0.13, 0.19, 0.08], [0.75, 0.31, 0.03, 0.56]], copies: 2}
         history: >-
           About half of the world's mountain gorillas live in Uganda's Bwindi forest. Their golden note was named Bank
           Note of the Year for 2010 by the International Bank Note Society, a first for Africa.

@@ -199,7 +199,13 @@ series:
         estimates: {VF: 0.7, UNC: 2.5}
         front:
           colors: [brown]
-          numerals: [[0.01, 0.03, 0.11, 0.17], [0.9, 0.04, 0.08, 0.17], [0.01, 0.81, 0.11, 0.16], [0.77, 0.81, 0.11, 0.17]]
+          numerals:
+            - [0.02, 0.04, 0.11, 0.15]
+            - [0.88, 0.04, 0.1, 0.15]
+            - [0.02, 0.81, 0.11, 0.15]
+            - [0.88, 0.69, 0.1, 0.15]
+            - [0.77, 0.81, 0.11, 0.17]
+          name_at: [[0.2, 0.04, 0.45, 0.17]]
         back: {subject: Workers picking cotton}
         history: >-
           Cotton pickers illustrate the government's effort to reduce the country's dependence on copper. One kwacha was
@@ -212,8 +218,14 @@ series:
         estimates: {VF: 0.7, UNC: 2.5}
         front:
           colors: [olive, green]
-          numerals: [[0.01, 0.03, 0.11, 0.17], [0.9, 0.04, 0.08, 0.17], [0.01, 0.81, 0.11, 0.16], [0.77, 0.81, 0.11, 0.17]]
+          numerals: [[0.02, 0.04, 0.11, 0.15], [0.88, 0.04, 0.1, 0.15], [0.02, 0.81, 0.11, 0.15], [0.88, 0.69, 0.1, 0.15]]
+          name_at: [[0.2, 0.04, 0.45, 0.17]]
+          words_at: [[0.46, 0.33, 0.22, 0.19]]
         back: {subject: A teacher and pupil outside a school}
+        serial:
+          masks: ['## @ ######', '# @ ######', '### @ ######']
+          copies: 2
+          regions: [[0.1, 0.23, 0.19, 0.09], [0.77, 0.85, 0.2, 0.1]]
         history: >-
           Zambia had only about a hundred university graduates at independence, and Kaunda, a former teacher, made
           building schools his first priority. The back shows a lesson in front of one of them.
@@ -224,7 +236,13 @@ series:
         estimates: {VF: 0.7, UNC: 2.5}
         front:
           colors: [brown]
-          numerals: [[0.01, 0.03, 0.11, 0.17], [0.9, 0.04, 0.08, 0.17], [0.01, 0.81, 0.11, 0.16], [0.77, 0.81, 0.11, 0.17]]
+          numerals:
+            - [0.02, 0.04, 0.11, 0.15]
+            - [0.88, 0.04, 0.1, 0.15]
+            - [0.02, 0.81, 0.11, 0.15]
+            - [0.88, 0.69, 0.1, 0.15]
+            - [0.77, 0.81, 0.11, 0.17]
+          name_at: [[0.2, 0.04, 0.45, 0.17]]
         back: {subject: The Kariba Dam}
         history: >-
           The Kariba Dam was built in the 1950s to power the copper mines, and its lake displaced some 57,000 Tonga
@@ -236,7 +254,13 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front:
           colors: [green]
-          numerals: [[0.01, 0.03, 0.16, 0.17], [0.87, 0.04, 0.11, 0.17], [0.01, 0.81, 0.16, 0.16], [0.72, 0.81, 0.16, 0.17]]
+          numerals:
+            - [0.02, 0.04, 0.16, 0.15]
+            - [0.84, 0.04, 0.14, 0.15]
+            - [0.02, 0.81, 0.16, 0.15]
+            - [0.84, 0.69, 0.14, 0.15]
+            - [0.72, 0.81, 0.16, 0.17]
+          name_at: [[0.2, 0.04, 0.45, 0.17]]
         back: {subject: The Bank of Zambia building}
         history: >-
           The central bank's headquarters stands on Cairo Road, Lusaka's main street, named for Cecil Rhodes's dream of
@@ -249,7 +273,13 @@ series:
         estimates: {VF: 1, UNC: 4}
         front:
           colors: [green, olive]
-          numerals: [[0.01, 0.03, 0.16, 0.17], [0.87, 0.04, 0.11, 0.17], [0.01, 0.81, 0.16, 0.16], [0.72, 0.81, 0.16, 0.17]]
+          numerals:
+            - [0.02, 0.04, 0.16, 0.15]
+            - [0.84, 0.04, 0.14, 0.15]
+            - [0.02, 0.81, 0.16, 0.15]
+            - [0.84, 0.69, 0.14, 0.15]
+            - [0.72, 0.81, 0.16, 0.17]
+          name_at: [[0.2, 0.04, 0.45, 0.17]]
         back: {subject: A woman with a basket}
         history: >-
           A farmer with her basket represents the village agriculture that fed most Zambians. The twenty was the highest
@@ -298,8 +328,12 @@ series:
         years: [1989, 1989]
         pick: '29'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {colors: [olive, brown]}
+        front:
+          colors: [olive, brown]
+          numerals: [[0.04, 0.09, 0.11, 0.14], [0.85, 0.09, 0.12, 0.14], [0.85, 0.79, 0.12, 0.14]]
+          name_at: [[0.21, 0.08, 0.48, 0.09]]
         back: {subject: A rhinoceros and a field of corn}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.11, 0.23, 0.21, 0.1], [0.58, 0.85, 0.21, 0.1]]}
         history: >-
           Zambia's black rhinos, once among the most numerous in Africa, were being wiped out by poachers as this note
           appeared. They were declared extinct in the country in 1998 and later reintroduced.
@@ -309,8 +343,13 @@ series:
         years: [1989, 1989]
         pick: '30'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {colors: [brown, orange]}
+        front:
+          colors: [brown, orange]
+          numerals: [[0.04, 0.09, 0.11, 0.14], [0.85, 0.09, 0.12, 0.14], [0.85, 0.79, 0.12, 0.14]]
+          name_at: [[0.21, 0.08, 0.48, 0.09]]
+          words_at: [[0.35, 0.3, 0.27, 0.18]]
         back: {subject: A lion cub and the Freedom Statue}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.11, 0.23, 0.21, 0.1], [0.58, 0.85, 0.21, 0.1]]}
         history: >-
           The statue recalls Zanco Mpundu Mutembo, a young activist who is said to have snapped his chains before
           colonial police. The five was soon worth only cents and gave way to a coin.
@@ -319,8 +358,13 @@ series:
         words: [TEN KWACHA]
         pick: '31'
         estimates: {VF: 0.8, UNC: 3}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.04, 0.08, 0.15, 0.13], [0.81, 0.08, 0.15, 0.13], [0.81, 0.82, 0.15, 0.13]]
+          name_at: [[0.2, 0.08, 0.53, 0.1]]
+          words_at: [[0.33, 0.29, 0.26, 0.18]]
         back: {subject: A giraffe and the Freedom Statue}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.13, 0.23, 0.2, 0.1], [0.59, 0.87, 0.21, 0.1]]}
         history: >-
           Zambia has a giraffe of its own, Thornicroft's, which lives only in the Luangwa valley. This was the last ten
           until the currency lost three zeros more than twenty years later.
@@ -329,8 +373,13 @@ series:
         words: [TWENTY KWACHA]
         pick: '32'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [green, olive]}
+        front:
+          colors: [green, olive]
+          numerals: [[0.04, 0.07, 0.16, 0.13], [0.79, 0.07, 0.17, 0.13], [0.79, 0.81, 0.17, 0.14]]
+          name_at: [[0.26, 0.06, 0.42, 0.09]]
+          words_at: [[0.36, 0.29, 0.25, 0.19]]
         back: {subject: An antelope and State House}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.12, 0.21, 0.2, 0.1], [0.59, 0.85, 0.2, 0.11]]}
         history: >-
           State House in Lusaka was built for British governors and was Kaunda's home throughout his rule. The same
           building stayed on the twenty when his portrait was removed in 1992.
@@ -339,8 +388,12 @@ series:
         words: [FIFTY KWACHA]
         pick: '33'
         estimates: {VF: 2, UNC: 9}
-        front: {colors: [red, purple]}
+        front:
+          colors: [red, purple]
+          numerals: [[0.04, 0.07, 0.16, 0.13], [0.79, 0.07, 0.17, 0.13], [0.79, 0.81, 0.17, 0.14]]
+          name_at: [[0.26, 0.06, 0.42, 0.09]]
         back: {subject: A zebra and a factory}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.12, 0.21, 0.2, 0.1], [0.59, 0.85, 0.2, 0.11]]}
         history: >-
           The fifty was the highest value when the series began. By the time of the 1991 election it was worth less than
           one American dollar, and two larger notes had joined it.
@@ -350,8 +403,12 @@ series:
         years: [1991, 1991]
         pick: '34'
         estimates: {VF: 2, UNC: 9}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.04, 0.07, 0.19, 0.13], [0.76, 0.07, 0.2, 0.13], [0.76, 0.81, 0.2, 0.14]]
+          name_at: [[0.26, 0.06, 0.42, 0.09]]
         back: {subject: A buffalo and Victoria Falls}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.12, 0.21, 0.2, 0.1], [0.59, 0.85, 0.2, 0.11]]}
         history: >-
           Zambia's first hundred came out in the last year of one-party rule. Its buffalo and waterfall were kept for
           the next twenty years, with a fish eagle in place of the president.
@@ -361,8 +418,12 @@ series:
         years: [1991, 1991]
         pick: '35'
         estimates: {VF: 3, UNC: 12}
-        front: {colors: [brown]}
+        front:
+          colors: [brown]
+          numerals: [[0.04, 0.07, 0.19, 0.13], [0.76, 0.07, 0.2, 0.13], [0.76, 0.81, 0.2, 0.14]]
+          name_at: [[0.26, 0.06, 0.42, 0.09]]
         back: {subject: An elephant and cotton pickers}
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.12, 0.21, 0.2, 0.1], [0.59, 0.85, 0.2, 0.11]]}
         history: >-
           The last note with Kaunda's portrait was ten times the highest value of two years before. The new government
           decided that no living politician should appear on the money again.
@@ -616,8 +677,13 @@ series:
         words: [TWO KWACHA]
         pick: '49'
         estimates: {UNC: 1.5}
-        front: {colors: [gray, green]}
+        front:
+          colors: [gray, green]
+          numerals: [[0.02, 0.08, 0.15, 0.17], [0.85, 0.09, 0.11, 0.12], [0.82, 0.84, 0.16, 0.16]]
+          name_at: [[0.31, 0.08, 0.44, 0.15]]
+          words_at: [[0.39, 0.38, 0.26, 0.1]]
         back: {subject: A roan antelope and market traders}
+        serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.51, 0.87, 0.2, 0.11], [0.25, 0.19, 0.04, 0.52]]}
         history: >-
           The two was a new value, created for the reform. It shows a roan antelope, one of the largest in Africa, and
           women trading at a market. Printings from 2015 add raised lines for blind users.
@@ -626,8 +692,13 @@ series:
         words: [FIVE KWACHA]
         pick: '50'
         estimates: {UNC: 2}
-        front: {colors: [purple]}
+        front:
+          colors: [purple]
+          numerals: [[0.01, 0.05, 0.16, 0.17], [0.85, 0.12, 0.11, 0.12], [0.8, 0.79, 0.15, 0.17]]
+          name_at: [[0.3, 0.07, 0.41, 0.13]]
+          words_at: [[0.48, 0.34, 0.17, 0.24]]
         back: {subject: A lion and a cassava plant}
+        serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.49, 0.86, 0.21, 0.11], [0.25, 0.18, 0.04, 0.52]]}
         history: >-
           The lion and the cassava plant were carried over from the old 5,000 kwacha. Cassava resists drought far better
           than maize and is the staple food of the country's northern provinces.
@@ -636,8 +707,13 @@ series:
         words: [TEN KWACHA]
         pick: '51'
         estimates: {UNC: 2.5}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          numerals: [[0.02, 0.04, 0.2, 0.17], [0.84, 0.11, 0.14, 0.12], [0.77, 0.79, 0.2, 0.16]]
+          name_at: [[0.31, 0.05, 0.41, 0.13]]
+          words_at: [[0.5, 0.33, 0.17, 0.25]]
         back: {subject: A porcupine and farmers at harvest}
+        serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.51, 0.82, 0.2, 0.1], [0.26, 0.17, 0.04, 0.51]]}
         history: >-
           A porcupine, seldom seen on money, shares the back with farmers bringing in a crop. The note was worth nearly
           two American dollars at the reform and lost three quarters of that within a decade.
@@ -646,8 +722,13 @@ series:
         words: [TWENTY KWACHA]
         pick: '52'
         estimates: {UNC: 3.5}
-        front: {colors: [blue]}
+        front:
+          colors: [red, brown, green]
+          numerals: [[0.02, 0.06, 0.22, 0.17], [0.82, 0.07, 0.15, 0.12], [0.75, 0.81, 0.21, 0.16]]
+          name_at: [[0.29, 0.05, 0.43, 0.14]]
+          words_at: [[0.47, 0.34, 0.19, 0.24]]
         back: {subject: A black lechwe and miners}
+        serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.51, 0.84, 0.19, 0.11], [0.24, 0.3, 0.04, 0.51]]}
         history: >-
           The black lechwe is a marsh antelope found only in the Bangweulu wetlands of northern Zambia. Miners drill
           beside it, representing the Copperbelt, on which the value of the kwacha has always depended.
@@ -656,8 +737,13 @@ series:
         words: [FIFTY KWACHA]
         pick: '53'
         estimates: {UNC: 6}
-        front: {colors: [purple, blue]}
+        front:
+          colors: [blue, red]
+          numerals: [[0.02, 0.04, 0.21, 0.17], [0.81, 0.08, 0.16, 0.13], [0.75, 0.79, 0.23, 0.17]]
+          name_at: [[0.29, 0.04, 0.42, 0.14]]
+          words_at: [[0.47, 0.31, 0.18, 0.23]]
         back: {subject: A leopard and the Bank of Zambia}
+        serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.49, 0.8, 0.2, 0.11], [0.24, 0.17, 0.04, 0.52]]}
         history: >-
           The leopard came over from the old 50,000, the highest note before the reform. Zambia's South Luangwa valley
           is known as one of the best places in Africa to see the cat in the wild.
@@ -666,8 +752,13 @@ series:
         words: [ONE HUNDRED KWACHA]
         pick: '54'
         estimates: {UNC: 10}
-        front: {colors: [brown, orange]}
+        front:
+          colors: [brown, yellow, purple]
+          numerals: [[0.01, 0.04, 0.22, 0.15], [0.81, 0.07, 0.15, 0.13], [0.7, 0.8, 0.26, 0.17]]
+          name_at: [[0.29, 0.05, 0.43, 0.14]]
+          words_at: [[0.35, 0.33, 0.31, 0.23]]
         back: {subject: A buffalo and the National Assembly}
+        serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.48, 0.85, 0.2, 0.11], [0.24, 0.18, 0.04, 0.51]]}
         history: >-
           The hundred was a new top value, worth nearly twenty American dollars in 2013. The National Assembly building
           on the back is sheathed in copper, the metal that made the country's fortune.

@@ -388,11 +388,13 @@ series:
         pick: '47'
         estimates: {VF: 0.5, UNC: 2}
         front:
-          colors: [brown]
-          numerals: [[0.38, 0.32, 0.13, 0.25], [0.87, 0.09, 0.05, 0.14]]
-          name_at: [[0.26, 0.08, 0.36, 0.09]]
+          colors: [brown, pink]
+          numerals: [[0.38, 0.31, 0.12, 0.28], [0.88, 0.09, 0.04, 0.14]]
+          name_at: [[0.26, 0.08, 0.35, 0.1]]
+          text: [24-6-1993]
+          words_at: [[0.28, 0.21, 0.31, 0.07]]
         back: {subject: The independence monument in Kinshasa}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.16, 0.23, 0.08], [0.53, 0.81, 0.26, 0.09]]}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.17, 0.22, 0.08], [0.54, 0.83, 0.25, 0.09]]}
         history: >-
           The likuta, plural makuta, was a hundredth of a zaïre and took its name from an old currency of woven raffia
           cloth. This smallest note of the reform was worthless almost before it had been unpacked.
@@ -425,8 +427,14 @@ series:
         size: [159, 79]
         pick: '49'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [green]}
+        front:
+          colors: [green]
+          text: [24-6-1993]
+          numerals: [[0.35, 0.36, 0.13, 0.19], [0.87, 0.09, 0.07, 0.11]]
+          name_at: [[0.26, 0.09, 0.34, 0.09]]
+          words_at: [[0.33, 0.22, 0.2, 0.06]]
         back: {subject: A factory and elephant tusks}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.14, 0.18, 0.06], [0.54, 0.84, 0.21, 0.07]]}
         history: >-
           The factory and tusks had first appeared on the one zaïre of 1972. Reusing old engravings saved time and
           money, and most notes of this series have an earlier twin in another color.
@@ -438,8 +446,14 @@ series:
         years: [1993, 1993]
         pick: '51'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [brown, orange]}
+        front:
+          colors: [red, green]
+          text: [24-6-1993]
+          numerals: [[0.33, 0.34, 0.17, 0.2], [0.87, 0.08, 0.08, 0.09]]
+          name_at: [[0.27, 0.09, 0.33, 0.08]]
+          words_at: [[0.29, 0.21, 0.28, 0.06]]
         back: {subject: A chief and fishing traps}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.13, 0.18, 0.07], [0.54, 0.83, 0.21, 0.07]]}
         history: >-
           This note repeats the back of the fifty makuta of twenty years earlier, though its face value was three
           million times as great. It bought less than the original had done.

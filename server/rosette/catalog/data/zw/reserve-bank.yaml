@@ -98,13 +98,7 @@ series:
     rarity: common
     front:
       subject: The Chiremba balancing rocks
-      text:
-        - RESERVE BANK OF ZIMBABWE
-        - I PROMISE TO PAY THE BEARER ON DEMAND
-        - HARARE
-        - for the Reserve Bank of Zimbabwe
-        - GOVERNOR
-      numerals: [top-left, top-right, bottom-left]
+      text: [RESERVE BANK OF ZIMBABWE, I PROMISE TO PAY THE BEARER ON DEMAND, HARARE, for the Reserve Bank of Zimbabwe, GOVERNOR]
       name_at: [[0.18, 0.06, 0.58, 0.13]]
     back:
       text: [RESERVE BANK OF ZIMBABWE]
@@ -133,8 +127,13 @@ series:
         size: [140, 68]
         pick: '5'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [pink, brown]}
+        front:
+          colors: [pink, brown]
+          numerals: [[0.07, 0.12, 0.05, 0.14], [0.85, 0.07, 0.06, 0.18], [0.07, 0.77, 0.05, 0.14]]
+          name_at: [[0.14, 0.1, 0.6, 0.11]]
+          words_at: [[0.41, 0.44, 0.26, 0.11]]
         back: {subject: The terraced hills of Nyanga}
+        serial: {masks: ['@@ #######'], regions: [[0.49, 0.21, 0.21, 0.07], [0.04, 0.25, 0.04, 0.52]], copies: 2}
         history: >-
           The back shows the eastern highlands, whose slopes carry old stone farming terraces. A coin took over this
           value within a few years, as rising prices made the note too costly to keep printing.
@@ -146,8 +145,13 @@ series:
         size: [142, 70]
         pick: '6'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [green, teal]}
+        front:
+          colors: [green, teal]
+          numerals: [[0.05, 0.1, 0.08, 0.16], [0.82, 0.06, 0.1, 0.18], [0.05, 0.77, 0.08, 0.15]]
+          name_at: [[0.14, 0.11, 0.58, 0.11]]
+          words_at: [[0.41, 0.44, 0.25, 0.1]]
         back: {subject: The Chilojo Cliffs}
+        serial: {masks: ['@@ #######'], regions: [[0.51, 0.22, 0.2, 0.08], [0.05, 0.27, 0.03, 0.5]], copies: 2}
         history: >-
           The red sandstone Chilojo Cliffs tower over the Runde River in Gonarezhou, a remote national park whose name
           is often translated as place of elephants. The note is known with only one date.
@@ -159,8 +163,13 @@ series:
         size: [145, 72]
         pick: '7'
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.06, 0.1, 0.09, 0.17], [0.82, 0.04, 0.11, 0.19], [0.06, 0.75, 0.09, 0.16]]
+          name_at: [[0.16, 0.08, 0.57, 0.11]]
+          words_at: [[0.37, 0.42, 0.33, 0.11]]
         back: {subject: Victoria Falls}
+        serial: {masks: ['@@ #######'], regions: [[0.52, 0.19, 0.19, 0.08], [0.05, 0.24, 0.03, 0.5]], copies: 2}
         history: >-
           Victoria Falls, known locally as Mosi-oa-Tunya, the smoke that thunders, stretches across the back. This
           twenty was worth nearly two American dollars when it appeared and less than a cent six years later.
@@ -171,10 +180,15 @@ series:
         size: [148, 74]
         pick: '8'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [olive, brown], numerals: [[0.05, 0.1, 0.1, 0.18], [0.84, 0.07, 0.1, 0.18], [0.05, 0.73, 0.1, 0.18]]}
+        front:
+          colors: [olive, brown]
+          numerals: [[0.06, 0.1, 0.1, 0.16], [0.82, 0.06, 0.11, 0.2], [0.06, 0.76, 0.1, 0.16]]
+          name_at: [[0.18, 0.08, 0.55, 0.11]]
+          words_at: [[0.39, 0.42, 0.29, 0.11]]
         back:
           subject: The ruins of Great Zimbabwe
           numerals: [[0.06, 0.08, 0.1, 0.18], [0.85, 0.1, 0.1, 0.18], [0.85, 0.73, 0.1, 0.18]]
+        serial: {masks: ['@@ #######'], regions: [[0.53, 0.2, 0.2, 0.08], [0.04, 0.26, 0.04, 0.49]], copies: 2}
         history: >-
           The country takes its name from Great Zimbabwe, a medieval city of mortarless stone walls. Unissued stock of
           this design was overprinted in 2003 to make the first emergency bearer cheques.
@@ -203,8 +217,13 @@ series:
         size: [154, 78]
         pick: '11'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [brown, red]}
+        front:
+          colors: [brown, red]
+          numerals: [[0.04, 0.1, 0.15, 0.17], [0.8, 0.06, 0.16, 0.18], [0.05, 0.76, 0.15, 0.15]]
+          name_at: [[0.21, 0.1, 0.54, 0.1]]
+          words_at: [[0.43, 0.36, 0.28, 0.18]]
         back: {subject: The Hwange power station}
+        serial: {masks: ['@@ #######'], regions: [[0.56, 0.19, 0.18, 0.07], [0.05, 0.28, 0.03, 0.45]], copies: 2}
         varieties:
           - {name: 'Red, with foil stripe', pick: '10', estimates: {VF: 2, UNC: 7}}
           - {name: Brown, pick: '11'}
@@ -219,8 +238,13 @@ series:
         size: [154, 78]
         pick: '12'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [purple, blue]}
+        front:
+          colors: [purple, blue]
+          numerals: [[0.05, 0.1, 0.16, 0.17], [0.79, 0.06, 0.18, 0.18], [0.05, 0.77, 0.15, 0.15]]
+          name_at: [[0.21, 0.09, 0.54, 0.11]]
+          words_at: [[0.41, 0.39, 0.29, 0.17]]
         back: {subject: Three elephants}
+        serial: {masks: ['@@ #######'], regions: [[0.55, 0.18, 0.19, 0.08], [0.04, 0.28, 0.03, 0.48]], copies: 2}
         history: >-
           Elephants walk across the last true banknote of the first dollar. It was worth well under one American dollar
           on the street when it came out in 2003, and temporary bearer cheques had already overtaken it.
@@ -1338,14 +1362,7 @@ series:
     rarity: common
     front:
       subject: The Chiremba balancing rocks
-      text:
-        - RESERVE BANK OF ZIMBABWE
-        - HARARE
-        - I PROMISE TO PAY THE BEARER ON DEMAND
-        - FOR THE RESERVE BANK OF ZIMBABWE
-        - Governor
-      numerals: [top-left, bottom-right, [0.21, 0.56, 0.11, 0.2]]
-      name_at: [[0.19, 0.07, 0.33, 0.22]]
+      text: [RESERVE BANK OF ZIMBABWE, HARARE, I PROMISE TO PAY THE BEARER ON DEMAND, FOR THE RESERVE BANK OF ZIMBABWE, Governor]
     back: {text: [RESERVE BANK OF ZIMBABWE]}
     serial: {masks: ['@@ #######']}
     features:
@@ -1372,7 +1389,11 @@ series:
         size: [155, 62]
         pick: '99'
         estimates: {VF: 0.6, UNC: 2}
-        front: {text: [BOND NOTE], colors: [green]}
+        front:
+          text: [BOND NOTE]
+          colors: [green]
+          numerals: [[0.02, 0.08, 0.13, 0.41], [0.21, 0.52, 0.06, 0.18], [0.9, 0.72, 0.08, 0.22]]
+          name_at: [[0.2, 0.03, 0.3, 0.22]]
         back: {subject: The eternal flame and the Parliament building}
         varieties:
           - {name: 'Bond note, 2016', pick: '99'}
@@ -1387,7 +1408,11 @@ series:
         size: [155, 66]
         pick: '100'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {text: [BOND NOTE], colors: [purple]}
+        front:
+          text: [BOND NOTE]
+          colors: [purple]
+          numerals: [[0.02, 0.08, 0.13, 0.41], [0.21, 0.52, 0.06, 0.18], [0.9, 0.72, 0.08, 0.22]]
+          name_at: [[0.2, 0.03, 0.3, 0.22]]
         back: {subject: Three giraffes}
         varieties:
           - {name: 'Bond note, 2016', pick: '100'}
@@ -1402,7 +1427,11 @@ series:
         size: [155, 66]
         pick: '103'
         estimates: {VF: 0.6, UNC: 2}
-        front: {colors: [red]}
+        front:
+          colors: [red]
+          numerals: [[0.02, 0.09, 0.18, 0.41], [0.21, 0.53, 0.09, 0.18], [0.86, 0.73, 0.12, 0.22]]
+          name_at: [[0.2, 0.04, 0.3, 0.22]]
+          words_at: [[0.27, 0.39, 0.19, 0.08]]
         back: {subject: The Reserve Bank tower and four buffaloes}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note. The ink shifts from magenta to green.}
@@ -1416,7 +1445,11 @@ series:
         size: [155, 66]
         pick: '104'
         estimates: {VF: 0.6, UNC: 2}
-        front: {colors: [blue]}
+        front:
+          colors: [blue]
+          numerals: [[0.02, 0.08, 0.19, 0.41], [0.21, 0.52, 0.09, 0.18], [0.86, 0.72, 0.12, 0.22]]
+          name_at: [[0.2, 0.03, 0.3, 0.22]]
+          words_at: [[0.25, 0.38, 0.22, 0.08]]
         back: {subject: An elephant and Victoria Falls}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note. The ink shifts from green to azure.}
@@ -1430,7 +1463,10 @@ series:
         size: [155, 66]
         pick: '105'
         estimates: {VF: 0.8, UNC: 3}
-        front: {colors: [brown, orange]}
+        front:
+          colors: [brown, orange]
+          numerals: [[0.02, 0.08, 0.19, 0.41], [0.21, 0.52, 0.09, 0.18], [0.86, 0.72, 0.12, 0.22]]
+          name_at: [[0.2, 0.03, 0.3, 0.22]]
         back: {subject: Mbuya Nehanda and the Tomb of the Unknown Soldier}
         history: >-
           Mbuya Nehanda, a spirit medium hanged in 1898 for inspiring the rising against British settlers, is the first
@@ -1442,7 +1478,10 @@ series:
         size: [155, 66]
         pick: '106'
         estimates: {VF: 1, UNC: 4}
-        front: {colors: [yellow, brown]}
+        front:
+          colors: [yellow, brown]
+          numerals: [[0.02, 0.08, 0.24, 0.41], [0.21, 0.52, 0.12, 0.18], [0.83, 0.72, 0.15, 0.22]]
+          name_at: [[0.2, 0.03, 0.3, 0.22]]
         back: {subject: A baobab and Great Zimbabwe}
         history: >-
           A baobab stands beside the walls of Great Zimbabwe on the top note of the revived dollar. It reached the
