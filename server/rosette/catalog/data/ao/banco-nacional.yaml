@@ -366,7 +366,6 @@ series:
     front:
       subject: José Eduardo dos Santos and Agostinho Neto
       text: [BANCO NACIONAL DE ANGOLA, A VITÓRIA É CERTA, GOVERNADOR, VICE-GOVERNADOR]
-    back: {text: [BANCO NACIONAL DE ANGOLA]}
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark}
@@ -387,7 +386,11 @@ series:
           colors: [pink, brown]
           numerals: [[0.27, 0.11, 0.06, 0.22], [0.88, 0.11, 0.04, 0.11], [0.09, 0.78, 0.05, 0.12]]
           name_at: [[0.4, 0.08, 0.45, 0.08]]
-        back: {subject: Women picking cotton}
+        back:
+          subject: Women picking cotton
+          text: [A COLHEITA DE ALGODÃO]
+          numerals: [[0.09, 0.12, 0.04, 0.12], [0.68, 0.12, 0.06, 0.22], [0.87, 0.74, 0.04, 0.12]]
+          words_at: [[0.23, 0.09, 0.28, 0.08]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.09, 0.21, 0.08], [0.75, 0.83, 0.2, 0.08]]}
         history: >-
           This note replaced one million readjusted kwanzas, or a billion of the kwanzas of 1977. It was printed only
@@ -401,7 +404,11 @@ series:
           colors: [purple, blue]
           numerals: [[0.25, 0.1, 0.08, 0.22], [0.88, 0.11, 0.05, 0.12], [0.09, 0.78, 0.05, 0.11]]
           name_at: [[0.41, 0.07, 0.44, 0.09]]
-        back: {subject: The Serra da Leba}
+        back:
+          subject: The Serra da Leba
+          text: [SERRA DA LEBA]
+          numerals: [[0.09, 0.12, 0.04, 0.12], [0.68, 0.13, 0.06, 0.21], [0.86, 0.74, 0.05, 0.12]]
+          words_at: [[0.19, 0.08, 0.36, 0.08]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.08, 0.2, 0.08], [0.76, 0.84, 0.19, 0.08]]}
         history: >-
           The winding road over the Serra da Leba was built in the last years of Portuguese rule. It links Lubango with
@@ -415,7 +422,11 @@ series:
           colors: [red, brown]
           numerals: [[0.23, 0.09, 0.12, 0.22], [0.87, 0.1, 0.07, 0.11], [0.08, 0.76, 0.07, 0.12]]
           name_at: [[0.41, 0.07, 0.42, 0.07]]
-        back: {subject: Sable antelopes}
+        back:
+          subject: Sable antelopes
+          text: [Palanca Negra]
+          numerals: [[0.07, 0.11, 0.07, 0.13], [0.66, 0.12, 0.11, 0.22], [0.85, 0.75, 0.07, 0.13]]
+          words_at: [[0.23, 0.08, 0.3, 0.08]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.06, 0.19, 0.07], [0.77, 0.83, 0.2, 0.08]]}
         history: >-
           No one knew whether the giant sable had survived the war when this note was designed. A small herd was found a
@@ -429,7 +440,9 @@ series:
           colors: [green, yellow]
           numerals: [[0.23, 0.09, 0.12, 0.22], [0.87, 0.1, 0.07, 0.11], [0.08, 0.76, 0.07, 0.12]]
           name_at: [[0.41, 0.07, 0.42, 0.07]]
-        back: {subject: An offshore oil platform}
+        back:
+          subject: An offshore oil platform
+          numerals: [[0.07, 0.11, 0.07, 0.13], [0.66, 0.12, 0.11, 0.22], [0.85, 0.75, 0.07, 0.13]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.06, 0.19, 0.07], [0.77, 0.83, 0.2, 0.08]]}
         history: >-
           Deep-water fields more than doubled Angola's oil output during the life of this note. For a time the country
@@ -443,7 +456,9 @@ series:
           colors: [yellow, brown]
           numerals: [[0.23, 0.09, 0.17, 0.22], [0.84, 0.1, 0.1, 0.11], [0.08, 0.76, 0.1, 0.12]]
           name_at: [[0.41, 0.07, 0.42, 0.07]]
-        back: {subject: The national bank in Luanda}
+        back:
+          subject: The national bank in Luanda
+          numerals: [[0.07, 0.11, 0.1, 0.13], [0.61, 0.12, 0.16, 0.22], [0.82, 0.75, 0.1, 0.13]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.06, 0.19, 0.07], [0.77, 0.83, 0.2, 0.08]]}
         history: >-
           The bank's colonial headquarters appears on what was the highest value at the reform. The hundred was then
@@ -454,7 +469,7 @@ series:
         years: [2003, 2011]
         pick: '148'
         estimates: {VF: 3, UNC: 10}
-        back: {subject: The waterfront of Luanda}
+        back: {subject: The waterfront of Luanda, text: [BANCO NACIONAL DE ANGOLA]}
         history: >-
           The avenue that curves around Luanda's bay is named for 4 February 1961, the start of the armed struggle. Its
           skyline was transformed by office towers in the decade after the war.
@@ -464,7 +479,7 @@ series:
         years: [2003, 2011]
         pick: '149'
         estimates: {VF: 6, UNC: 20}
-        back: {subject: Cotton}
+        back: {subject: Cotton, text: [BANCO NACIONAL DE ANGOLA]}
         history: >-
           Cotton stands for the hope of reviving agriculture in peacetime. Millions of land mines had first to be
           cleared from fields and roads, and the work has gone on for decades.
@@ -474,7 +489,7 @@ series:
         years: [2003, 2011]
         pick: '150'
         estimates: {VF: 10, UNC: 35}
-        back: {subject: A coffee plantation}
+        back: {subject: A coffee plantation, text: [BANCO NACIONAL DE ANGOLA]}
         history: >-
           The plantation recalls the years when coffee was Angola's main export. The thousand was worth more than ten
           American dollars throughout the boom, so few were put aside by collectors.
@@ -484,7 +499,7 @@ series:
         years: [2003, 2011]
         pick: '151'
         estimates: {VF: 18, UNC: 60}
-        back: {subject: The coast}
+        back: {subject: The coast, text: [BANCO NACIONAL DE ANGOLA]}
         history: >-
           The highest note of the series looks to the sea, where the cold Benguela Current feeds rich fisheries. Large
           purchases were still commonly made in American dollars while it circulated.

@@ -71,7 +71,12 @@ series:
     material: paper
     rarity: common
     front: {text: [BANQUE DE LA REPUBLIQUE DU BURUNDI, IBANKI YA REPUBLIKA Y'UBURUNDI]}
-    back: {text: [BANQUE DE LA REPUBLIQUE DU BURUNDI, IBANKI YA REPUBLIKA Y'UBURUNDI]}
+    back:
+      text:
+        - BANQUE DE LA REPUBLIQUE DU BURUNDI
+        - IBANKI YA REPUBLIKA Y'UBURUNDI
+        - LE CONTREFACTEUR EST PUNI DE SERVITUDE PENALE
+        - UWUZOKWIGANA IYI NOTI AZOFUNGWA
     serial: {masks: ['@@ ######', '@ ######']}
     features:
       - {id: security-thread}
@@ -105,7 +110,10 @@ series:
           numerals: [[0.85, 0.04, 0.13, 0.15], [0.03, 0.76, 0.15, 0.2]]
           name_at: [[0.05, 0.08, 0.48, 0.12]]
           words_at: [[0.15, 0.44, 0.33, 0.16]]
-        back: {subject: Building a house}
+        back:
+          subject: Building a house
+          numerals: [[0.04, 0.1, 0.12, 0.13], [0.83, 0.1, 0.11, 0.13], [0.8, 0.73, 0.16, 0.17]]
+          name_at: [[0.17, 0.1, 0.29, 0.13], [0.58, 0.1, 0.24, 0.13]]
         serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.03, 0.27, 0.2, 0.08], [0.78, 0.86, 0.19, 0.08]]}
         history: >-
           Prince Louis Rwagasore led the movement for independence and won the election of 1961, but was assassinated
@@ -120,7 +128,10 @@ series:
           name_at: [[0.32, 0.07, 0.35, 0.11]]
           words_at: [[0.37, 0.29, 0.31, 0.23]]
           colors: [purple, gray]
-        back: {subject: The bank's building}
+        back:
+          subject: The bank's building
+          numerals: [[0.04, 0.08, 0.12, 0.13], [0.84, 0.07, 0.12, 0.13], [0.03, 0.75, 0.16, 0.16]]
+          name_at: [[0.18, 0.08, 0.28, 0.12], [0.59, 0.08, 0.23, 0.12]]
         serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.79, 0.25, 0.17, 0.08], [0.05, 0.85, 0.16, 0.08]]}
         history: >-
           The five hundred went through several designs. One of 1995 portrays Melchior Ndadaye, the first elected
@@ -139,6 +150,7 @@ series:
           numerals: [[0.44, 0.17, 0.23, 0.15], [0.79, 0.77, 0.15, 0.1]]
           name_at: [[0.38, 0.04, 0.35, 0.13], [0.42, 0.78, 0.26, 0.11]]
           words_at: [[0.38, 0.33, 0.34, 0.16]]
+        back: {numerals: [[0.03, 0.09, 0.18, 0.13], [0.65, 0.25, 0.14, 0.08]], name_at: [[0.31, 0.1, 0.42, 0.11]]}
         serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.78, 0.28, 0.16, 0.08], [0.16, 0.89, 0.15, 0.08]]}
         history: >-
           Cattle with great lyre-shaped horns are the traditional measure of wealth and standing in Burundi. They are
@@ -157,7 +169,10 @@ series:
           numerals: [[0.81, 0.16, 0.16, 0.13], [0.04, 0.81, 0.16, 0.14]]
           name_at: [[0.03, 0.11, 0.4, 0.1], [0.58, 0.11, 0.32, 0.1]]
           words_at: [[0.33, 0.74, 0.34, 0.19]]
-        back: {subject: A dam and its lake}
+        back:
+          subject: A dam and its lake
+          numerals: [[0.06, 0.12, 0.15, 0.13], [0.79, 0.12, 0.15, 0.13], [0.06, 0.76, 0.15, 0.13], [0.79, 0.77, 0.15, 0.13]]
+          name_at: [[0.24, 0.12, 0.26, 0.15], [0.54, 0.12, 0.23, 0.15]]
         serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.65, 0.25, 0.15, 0.08], [0.06, 0.71, 0.14, 0.08]]}
         history: >-
           The two thousand was introduced in 2001, during the civil war. Nine Burundians in ten live by farming small
@@ -172,7 +187,10 @@ series:
           name_at: [[0.02, 0.1, 0.37, 0.1], [0.59, 0.1, 0.3, 0.1]]
           words_at: [[0.33, 0.77, 0.33, 0.17]]
           colors: [green, blue]
-        back: {subject: The port of Bujumbura}
+        back:
+          subject: The port of Bujumbura
+          numerals: [[0.07, 0.1, 0.13, 0.12], [0.81, 0.08, 0.13, 0.13], [0.07, 0.76, 0.13, 0.12], [0.81, 0.75, 0.13, 0.12]]
+          name_at: [[0.23, 0.1, 0.26, 0.16], [0.55, 0.1, 0.23, 0.16]]
         serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.63, 0.3, 0.18, 0.08], [0.03, 0.68, 0.18, 0.08]]}
         history: >-
           Bujumbura's port on Lake Tanganyika is the landlocked country's link with the railway to the Indian Ocean. The
@@ -189,7 +207,10 @@ series:
           name_at: [[0.41, 0.05, 0.28, 0.08], [0.44, 0.67, 0.22, 0.09]]
           words_at: [[0.41, 0.31, 0.28, 0.15]]
           colors: [pink, purple]
-        back: {subject: A classroom}
+        back:
+          subject: A classroom
+          numerals: [[0.03, 0.08, 0.22, 0.11], [0.04, 0.84, 0.19, 0.1], [0.74, 0.83, 0.23, 0.12]]
+          name_at: [[0.26, 0.09, 0.47, 0.09]]
         serial: {masks: ['@@ ######', '@ ######'], copies: 2, regions: [[0.74, 0.28, 0.19, 0.09], [0.02, 0.26, 0.04, 0.53]]}
         history: >-
           Two murdered leaders, a prince and the first Hutu president, share the highest note as a gesture of

@@ -287,7 +287,10 @@ series:
           numerals: [[0.03, 0.07, 0.11, 0.22], [0.86, 0.77, 0.11, 0.21]]
           name_at: [[0.5, 0.08, 0.28, 0.2]]
           words_at: [[0.5, 0.61, 0.05, 0.36]]
-        back: {subject: The National Assembly}
+        back:
+          subject: The National Assembly
+          numerals: [[0.86, 0.09, 0.1, 0.22], [0.06, 0.74, 0.1, 0.2]]
+          name_at: [[0.27, 0.09, 0.28, 0.18]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.86, 0.22, 0.1], [0.05, 0.38, 0.03, 0.57]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
@@ -322,7 +325,10 @@ series:
           numerals: [[0.03, 0.09, 0.14, 0.22], [0.86, 0.79, 0.12, 0.21]]
           name_at: [[0.52, 0.09, 0.24, 0.19]]
           words_at: [[0.52, 0.52, 0.05, 0.48]]
-        back: {subject: A mining plant}
+        back:
+          subject: A mining plant
+          numerals: [[0.83, 0.09, 0.12, 0.22], [0.05, 0.79, 0.12, 0.18]]
+          name_at: [[0.29, 0.1, 0.27, 0.19]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.66, 0.87, 0.2, 0.1], [0.07, 0.42, 0.03, 0.54]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
@@ -341,7 +347,10 @@ series:
           numerals: [[0.03, 0.05, 0.14, 0.21], [0.87, 0.78, 0.12, 0.21]]
           name_at: [[0.53, 0.07, 0.26, 0.17]]
           words_at: [[0.53, 0.6, 0.04, 0.36]]
-        back: {subject: The Okavango Delta and a fish eagle}
+        back:
+          subject: The Okavango Delta and a fish eagle
+          numerals: [[0.84, 0.06, 0.11, 0.19], [0.04, 0.75, 0.11, 0.18]]
+          name_at: [[0.3, 0.07, 0.26, 0.18]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.69, 0.83, 0.19, 0.1], [0.05, 0.39, 0.03, 0.53]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
@@ -360,7 +369,10 @@ series:
           numerals: [[0.02, 0.04, 0.18, 0.21], [0.83, 0.79, 0.15, 0.18]]
           name_at: [[0.52, 0.06, 0.25, 0.18]]
           words_at: [[0.52, 0.37, 0.04, 0.59]]
-        back: {subject: A diamond sorter and an open-pit mine}
+        back:
+          subject: A diamond sorter and an open-pit mine
+          numerals: [[0.8, 0.07, 0.16, 0.19], [0.04, 0.79, 0.14, 0.17]]
+          name_at: [[0.29, 0.08, 0.25, 0.17]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.65, 0.84, 0.19, 0.11], [0.04, 0.44, 0.03, 0.51]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}
@@ -379,7 +391,10 @@ series:
           numerals: [[0.03, 0.06, 0.18, 0.19], [0.81, 0.79, 0.18, 0.18]]
           name_at: [[0.52, 0.05, 0.24, 0.17]]
           words_at: [[0.51, 0.4, 0.04, 0.59]]
-        back: {subject: Zebras at a water hole}
+        back:
+          subject: Zebras at a water hole
+          numerals: [[0.8, 0.06, 0.17, 0.19], [0.05, 0.78, 0.16, 0.16]]
+          name_at: [[0.3, 0.07, 0.25, 0.17]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.85, 0.18, 0.1], [0.04, 0.46, 0.04, 0.49]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a rearing zebra.}

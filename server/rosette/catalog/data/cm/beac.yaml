@@ -194,7 +194,13 @@ series:
     material: paper
     rarity: common
     front: {text: [BANQUE DES ETATS DE L'AFRIQUE CENTRALE]}
-    back: {text: [LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON]}
+    back:
+      text:
+        - LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON
+        - BANQUE DES ETATS DE L'AFRIQUE CENTRALE
+        - LE GOUVERNEUR
+        - UN CENSEUR
+        - '2002'
     serial: {masks: ['#########', '@ #########']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows three antelope heads.}
@@ -217,7 +223,11 @@ series:
           numerals: [[0.07, 0.07, 0.15, 0.13], [0.79, 0.06, 0.15, 0.13]]
           name_at: [[0.3, 0.06, 0.4, 0.15]]
           words_at: [[0.33, 0.82, 0.35, 0.1]]
-        back: {subject: A woman and village huts}
+        back:
+          subject: A woman and village huts
+          numerals: [[0.06, 0.07, 0.16, 0.13], [0.77, 0.06, 0.16, 0.13]]
+          name_at: [[0.3, 0.06, 0.4, 0.16]]
+          words_at: [[0.33, 0.82, 0.34, 0.09]]
         serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.21, 0.07], [0.74, 0.71, 0.2, 0.08]]}
         history: >-
           Education is the subject of the smallest note, with pupils at a blackboard on the front. It passed through so
@@ -232,7 +242,11 @@ series:
           numerals: [[0.05, 0.07, 0.18, 0.12], [0.76, 0.07, 0.19, 0.12]]
           name_at: [[0.31, 0.07, 0.38, 0.14]]
           words_at: [[0.34, 0.84, 0.32, 0.09]]
-        back: {subject: Farm work and cattle}
+        back:
+          subject: Farm work and cattle
+          numerals: [[0.05, 0.07, 0.19, 0.13], [0.77, 0.07, 0.18, 0.12]]
+          name_at: [[0.31, 0.06, 0.39, 0.15]]
+          words_at: [[0.33, 0.84, 0.33, 0.09]]
         serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.2, 0.08], [0.74, 0.73, 0.2, 0.08]]}
         history: >-
           Logging and farming share the blue thousand. The member states hold a large part of the Congo Basin forest,
@@ -247,7 +261,11 @@ series:
           numerals: [[0.05, 0.07, 0.2, 0.12], [0.76, 0.07, 0.19, 0.13]]
           name_at: [[0.31, 0.07, 0.38, 0.14]]
           words_at: [[0.32, 0.84, 0.36, 0.09]]
-        back: {subject: An open-pit mine}
+        back:
+          subject: An open-pit mine
+          numerals: [[0.04, 0.06, 0.2, 0.13], [0.76, 0.07, 0.19, 0.13]]
+          name_at: [[0.31, 0.05, 0.38, 0.15]]
+          words_at: [[0.32, 0.84, 0.36, 0.09]]
         serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.2, 0.07], [0.76, 0.72, 0.19, 0.08]]}
         history: >-
           A dam and a mine represent energy and minerals. Gabon is one of the world's leading sources of manganese, and
@@ -262,7 +280,11 @@ series:
           numerals: [[0.05, 0.06, 0.18, 0.12], [0.76, 0.06, 0.18, 0.12]]
           name_at: [[0.31, 0.06, 0.38, 0.15]]
           words_at: [[0.32, 0.84, 0.36, 0.09]]
-        back: {subject: An oil pumping station}
+        back:
+          subject: An oil pumping station
+          numerals: [[0.06, 0.07, 0.18, 0.12], [0.76, 0.07, 0.19, 0.12]]
+          name_at: [[0.31, 0.06, 0.37, 0.15]]
+          words_at: [[0.31, 0.85, 0.38, 0.1]]
         serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.13, 0.23, 0.18, 0.07], [0.76, 0.74, 0.19, 0.08]]}
         history: >-
           Five of the six member states produce oil, which is shown on the back and largely determines the region's
@@ -277,7 +299,11 @@ series:
           numerals: [[0.04, 0.05, 0.21, 0.12], [0.75, 0.05, 0.21, 0.12]]
           name_at: [[0.33, 0.05, 0.34, 0.13]]
           words_at: [[0.33, 0.83, 0.34, 0.09]]
-        back: {subject: 'An airplane, a train and a satellite dish'}
+        back:
+          subject: 'An airplane, a train and a satellite dish'
+          numerals: [[0.04, 0.05, 0.21, 0.12], [0.74, 0.05, 0.22, 0.13]]
+          name_at: [[0.32, 0.04, 0.36, 0.15]]
+          words_at: [[0.32, 0.83, 0.35, 0.09]]
         serial: {masks: ['#########', '@ #########'], copies: 2, regions: [[0.12, 0.21, 0.18, 0.07], [0.77, 0.73, 0.18, 0.07]]}
         history: >-
           The bank's tower in Yaoundé appears on the highest value, with transport and communications on the back. A new

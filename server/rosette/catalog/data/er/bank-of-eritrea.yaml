@@ -25,7 +25,11 @@ series:
       text: [STATE OF ERITREA, LEGAL TENDER OF ERITREA, PRESIDENT, GOVERNOR]
       words_at: [[0.35, 0.82, 0.3, 0.1]]
       name_at: [[0.29, 0.06, 0.43, 0.09]]
-    back: {text: [BANK OF ERITREA], words_at: [[0.35, 0.82, 0.3, 0.1]], name_at: [[0.28, 0.06, 0.43, 0.09]]}
+    back:
+      text: [BANK OF ERITREA]
+      words_at: [[0.35, 0.82, 0.3, 0.1]]
+      name_at: [[0.28, 0.06, 0.43, 0.09]]
+      colors: [green, gray]
     serial: {masks: ['@@ #######'], regions: [[0.1, 0.22, 0.2, 0.11], [0.68, 0.22, 0.2, 0.11]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a camel's head.}
@@ -49,7 +53,7 @@ series:
           numerals: [[0.04, 0.07, 0.05, 0.14], [0.9, 0.07, 0.05, 0.14], [0.04, 0.78, 0.05, 0.13]]
         back:
           subject: Children at an outdoor school
-          numerals: [[0.05, 0.07, 0.07, 0.12], [0.88, 0.07, 0.07, 0.12], [0.06, 0.81, 0.07, 0.12], [0.87, 0.81, 0.07, 0.12]]
+          numerals: [[0.06, 0.1, 0.04, 0.11], [0.9, 0.1, 0.05, 0.11], [0.06, 0.78, 0.04, 0.12], [0.9, 0.78, 0.05, 0.12]]
         serial: {masks: ['@@ #######'], regions: [[0.11, 0.22, 0.2, 0.07], [0.69, 0.23, 0.2, 0.07]], copies: 2}
         history: >-
           The children on the back study in the open air, as they did in the schools that the independence fighters ran
@@ -85,6 +89,7 @@ series:
         back:
           subject: A train crossing a viaduct
           numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
+          colors: [brown, gray]
         serial: {masks: ['@@ #######'], regions: [[0.13, 0.22, 0.18, 0.07], [0.69, 0.22, 0.18, 0.07]], copies: 2}
         history: >-
           The back shows the Italian-built railway that climbs from the Red Sea to Asmara, 2,300 meters up. It was
@@ -101,7 +106,7 @@ series:
           numerals: [[0.83, 0.04, 0.12, 0.12], [0.06, 0.05, 0.12, 0.12], [0.06, 0.79, 0.12, 0.12]]
         back:
           subject: Farming with a camel and a tractor
-          numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
+          numerals: [[0.05, 0.08, 0.1, 0.09], [0.83, 0.08, 0.1, 0.09], [0.06, 0.79, 0.11, 0.1], [0.81, 0.79, 0.11, 0.1]]
         serial: {masks: ['@@ #######'], regions: [[0.12, 0.22, 0.2, 0.07], [0.7, 0.21, 0.2, 0.07]], copies: 2}
         history: >-
           Plowing by camel and by tractor share the back. The designer, Clarence Holbert, was asked to show ordinary
@@ -119,6 +124,7 @@ series:
         back:
           subject: Ships in the port of Massawa
           numerals: [[0.05, 0.07, 0.1, 0.12], [0.85, 0.07, 0.1, 0.12], [0.06, 0.81, 0.1, 0.12], [0.83, 0.81, 0.11, 0.12]]
+          colors: [brown, red]
         serial: {masks: ['@@ #######'], regions: [[0.12, 0.25, 0.18, 0.07], [0.7, 0.25, 0.17, 0.07]], copies: 2}
         history: >-
           Massawa, on the Red Sea, was taken by the independence fighters in 1990 in the decisive battle of the war. The
@@ -136,6 +142,7 @@ series:
         back:
           subject: Plowing with oxen
           numerals: [[0.05, 0.07, 0.13, 0.12], [0.82, 0.07, 0.13, 0.12], [0.06, 0.81, 0.13, 0.12], [0.8, 0.81, 0.14, 0.12]]
+          colors: [brown, blue]
         serial: {masks: ['@@ #######'], regions: [[0.12, 0.21, 0.17, 0.07], [0.68, 0.26, 0.17, 0.07]], copies: 2}
         history: >-
           The highest value shows highland farmers behind their oxen. Like the rest of the first series, it was canceled

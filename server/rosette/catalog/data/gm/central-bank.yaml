@@ -251,7 +251,11 @@ series:
           numerals: [[0.9, 0.06, 0.08, 0.19], [0.02, 0.74, 0.07, 0.24], [0.92, 0.75, 0.06, 0.2]]
           name_at: [[0.02, 0.06, 0.69, 0.1]]
           words_at: [[0.57, 0.77, 0.2, 0.08]]
-        back: {subject: Herding cattle}
+        back:
+          subject: Herding cattle
+          numerals: [[0.86, 0.11, 0.05, 0.13], [0.07, 0.72, 0.07, 0.21], [0.84, 0.66, 0.1, 0.28]]
+          name_at: [[0.04, 0.08, 0.72, 0.09]]
+          words_at: [[0.14, 0.78, 0.3, 0.09]]
         serial: {masks: ['@ #######'], copies: 2, regions: [[0.11, 0.2, 0.2, 0.1], [0.65, 0.21, 0.04, 0.55]]}
         history: >-
           A smiling girl and a kingfisher make this one of the most familiar African notes in beginners' collections. In
@@ -269,7 +273,11 @@ series:
           numerals: [[0.88, 0.04, 0.09, 0.17], [0.02, 0.74, 0.1, 0.24], [0.9, 0.75, 0.08, 0.2]]
           name_at: [[0.02, 0.05, 0.69, 0.1]]
           words_at: [[0.58, 0.77, 0.18, 0.08]]
-        back: {subject: 'A satellite station, later the central bank'}
+        back:
+          subject: 'A satellite station, later the central bank'
+          numerals: [[0.86, 0.13, 0.08, 0.12], [0.04, 0.78, 0.11, 0.18], [0.82, 0.71, 0.16, 0.25]]
+          name_at: [[0.04, 0.08, 0.73, 0.1]]
+          words_at: [[0.16, 0.82, 0.28, 0.09]]
         serial: {masks: ['@ #######'], copies: 2, regions: [[0.1, 0.19, 0.19, 0.1], [0.64, 0.22, 0.03, 0.53]]}
         history: >-
           The sacred ibis, revered in ancient Egypt, is common on the mudflats of the river. The back changed in 2006
@@ -287,7 +295,11 @@ series:
           numerals: [[0.87, 0.04, 0.11, 0.16], [0.02, 0.72, 0.13, 0.24], [0.86, 0.75, 0.12, 0.18]]
           name_at: [[0.02, 0.03, 0.69, 0.1]]
           words_at: [[0.62, 0.72, 0.18, 0.12]]
-        back: {subject: State House in Banjul}
+        back:
+          subject: State House in Banjul
+          numerals: [[0.85, 0.1, 0.09, 0.12], [0.04, 0.75, 0.12, 0.19], [0.81, 0.7, 0.16, 0.24]]
+          name_at: [[0.04, 0.06, 0.71, 0.1]]
+          words_at: [[0.17, 0.76, 0.25, 0.16]]
         serial: {masks: ['@ #######'], copies: 2, regions: [[0.12, 0.17, 0.18, 0.11], [0.67, 0.19, 0.03, 0.51]]}
         history: >-
           The carmine bee-eater follows bush fires to catch the insects that flee from them. This was the last note of
@@ -304,7 +316,10 @@ series:
           numerals: [[0.87, 0.03, 0.11, 0.16], [0.02, 0.75, 0.12, 0.22], [0.88, 0.76, 0.11, 0.19]]
           name_at: [[0.02, 0.04, 0.69, 0.09]]
           words_at: [[0.58, 0.77, 0.19, 0.08]]
-        back: {subject: The stone circles of Wassu}
+        back:
+          subject: The stone circles of Wassu
+          numerals: [[0.85, 0.1, 0.09, 0.12], [0.04, 0.75, 0.12, 0.19], [0.81, 0.7, 0.16, 0.24]]
+          name_at: [[0.04, 0.06, 0.71, 0.1]]
         serial: {masks: ['@ #######'], copies: 2, regions: [[0.11, 0.2, 0.17, 0.1], [0.65, 0.17, 0.03, 0.51]]}
         history: >-
           The woman on the front wears the tall head tie of Gambian formal dress. The stone circles on the back were
@@ -322,7 +337,11 @@ series:
           numerals: [[0.84, 0.03, 0.14, 0.15], [0.02, 0.75, 0.15, 0.21], [0.87, 0.78, 0.12, 0.17]]
           name_at: [[0.02, 0.04, 0.71, 0.09]]
           words_at: [[0.58, 0.74, 0.17, 0.11]]
-        back: {subject: Arch 22 in Banjul}
+        back:
+          subject: Arch 22 in Banjul
+          numerals: [[0.84, 0.1, 0.12, 0.11], [0.03, 0.79, 0.16, 0.17], [0.75, 0.72, 0.23, 0.23]]
+          name_at: [[0.03, 0.06, 0.74, 0.1]]
+          words_at: [[0.19, 0.79, 0.3, 0.15]]
         serial: {masks: ['@ #######'], copies: 2, regions: [[0.13, 0.17, 0.17, 0.09], [0.63, 0.25, 0.03, 0.47]]}
         history: >-
           The first hundred shows the triumphal arch that Yahya Jammeh built to commemorate his coup of 22 July 1994.

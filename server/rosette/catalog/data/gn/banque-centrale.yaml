@@ -216,7 +216,10 @@ series:
           colors: [blue]
           name_at: [[0.27, 0.1, 0.45, 0.16]]
           words_at: [[0.28, 0.67, 0.44, 0.2]]
-        back: {subject: A woman and huts}
+        back:
+          subject: A woman and huts
+          numerals: [[0.08, 0.77, 0.09, 0.1], [0.85, 0.77, 0.09, 0.1]]
+          words_at: [[0.23, 0.77, 0.56, 0.1]]
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.66, 0.29, 0.18, 0.08], [0.13, 0.67, 0.18, 0.08]]}
         history: >-
           The smallest note of the new franc shows the round thatched houses of the interior. It was printed only with
@@ -234,7 +237,10 @@ series:
           colors: [red, purple]
           name_at: [[0.29, 0.05, 0.42, 0.19]]
           words_at: [[0.29, 0.68, 0.42, 0.21]]
-        back: {subject: Plowing with oxen}
+        back:
+          subject: Plowing with oxen
+          numerals: [[0.13, 0.78, 0.11, 0.11], [0.75, 0.78, 0.12, 0.11]]
+          words_at: [[0.33, 0.76, 0.33, 0.14]]
         serial: {masks: ['@@ ######', '@@ #######'], copies: 2, regions: [[0.65, 0.25, 0.24, 0.08], [0.14, 0.69, 0.23, 0.09]]}
         history: >-
           The plow oxen on the back are N'Dama, a small, hardy breed that originated in the highlands of Guinea. The
@@ -276,7 +282,10 @@ series:
           colors: [green]
           name_at: [[0.27, 0.05, 0.43, 0.2]]
           words_at: [[0.32, 0.71, 0.33, 0.22]]
-        back: {subject: A mine conveyor}
+        back:
+          subject: A mine conveyor
+          numerals: [[0.08, 0.81, 0.17, 0.11], [0.76, 0.8, 0.16, 0.11]]
+          words_at: [[0.35, 0.77, 0.32, 0.18]]
         history: >-
           The conveyor on the back stands for mining, which provides most of the country's exports. The woman on the
           front wears a head tie, and the national arms fill the center.
@@ -292,7 +301,10 @@ series:
           colors: [brown, red]
           name_at: [[0.29, 0.06, 0.42, 0.16]]
           words_at: [[0.33, 0.73, 0.34, 0.2]]
-        back: {subject: A bauxite mine}
+        back:
+          subject: A bauxite mine
+          numerals: [[0.07, 0.79, 0.19, 0.11], [0.74, 0.79, 0.19, 0.11]]
+          words_at: [[0.32, 0.77, 0.36, 0.16]]
         history: >-
           Excavators load trucks with bauxite, of which Guinea has become the world's largest exporter. A version of
           2010 carries an emblem for the fiftieth anniversary of the currency and the central bank.
@@ -318,7 +330,10 @@ series:
           colors: [purple, pink]
           name_at: [[0.27, 0.03, 0.45, 0.18]]
           words_at: [[0.31, 0.71, 0.37, 0.22]]
-        back: {subject: The Kinkon dam}
+        back:
+          subject: The Kinkon dam
+          numerals: [[0.08, 0.8, 0.18, 0.12], [0.74, 0.8, 0.17, 0.12]]
+          words_at: [[0.33, 0.77, 0.34, 0.19]]
         history: >-
           The Kinkon dam was built with Chinese help in the Fouta Djallon, where the Gambia and Senegal rivers rise. The
           five thousand was the highest value for more than twenty years.
@@ -333,7 +348,10 @@ series:
           numerals: [[0.04, 0.04, 0.25, 0.12], [0.72, 0.04, 0.24, 0.12]]
           name_at: [[0.32, 0.02, 0.37, 0.15]]
           words_at: [[0.33, 0.67, 0.36, 0.24]]
-        back: {subject: The Lady of Mali rock on Mount Loura}
+        back:
+          subject: The Lady of Mali rock on Mount Loura
+          numerals: [[0.06, 0.76, 0.21, 0.12], [0.72, 0.76, 0.2, 0.12]]
+          words_at: [[0.33, 0.75, 0.35, 0.18]]
         history: >-
           The cliff on Mount Loura, in the far north, has been worn into the profile of a woman. Legend says that she
           was a wife turned to stone. The note has appeared in more than one color.

@@ -354,7 +354,6 @@ series:
         - President of the Republic of Kenya
         - GOVERNOR
         - MEMBER
-    back: {text: [CENTRAL BANK OF KENYA]}
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a lion's head.}
@@ -378,7 +377,9 @@ series:
           numerals: [[0.05, 0.04, 0.07, 0.12], [0.87, 0.04, 0.07, 0.12], [0.05, 0.79, 0.1, 0.13], [0.85, 0.79, 0.09, 0.13]]
           name_at: [[0.52, 0.07, 0.32, 0.13]]
           words_at: [[0.52, 0.47, 0.3, 0.09]]
-        back: {subject: The Moi sports complex and a runner}
+        back:
+          subject: The Moi sports complex and a runner
+          numerals: [[0.06, 0.09, 0.1, 0.14], [0.85, 0.09, 0.1, 0.15], [0.05, 0.79, 0.11, 0.13], [0.84, 0.79, 0.11, 0.14]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.65, 0.21, 0.11], [0.2, 0.14, 0.03, 0.6]]}
         history: >-
           The stadium at Kasarani was built with Chinese aid for the All-Africa Games of 1987. The baton on the back is

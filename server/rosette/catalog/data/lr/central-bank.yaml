@@ -63,7 +63,7 @@ series:
     size: [156, 67]
     rarity: common
     front: {text: [REPUBLIC OF LIBERIA, THIS CENTRAL BANK NOTE IS LEGAL TENDER, MINISTER OF FINANCE, EXECUTIVE GOVERNOR]}
-    back: {text: [CENTRAL BANK OF LIBERIA]}
+    back: {text: [CENTRAL BANK OF LIBERIA, ESTABLISHED 1999]}
     serial: {masks: ['@@ #######']}
     features:
       - {id: watermark}
@@ -87,7 +87,11 @@ series:
           numerals: [[0.05, 0.08, 0.06, 0.17], [0.89, 0.08, 0.06, 0.17], [0.05, 0.76, 0.06, 0.16], [0.89, 0.76, 0.06, 0.16]]
           name_at: [[0.29, 0.11, 0.42, 0.08]]
           words_at: [[0.34, 0.84, 0.32, 0.09]]
-        back: {subject: A woman harvesting rice}
+        back:
+          subject: A woman harvesting rice
+          numerals: [[0.07, 0.12, 0.05, 0.16], [0.87, 0.12, 0.05, 0.16], [0.06, 0.74, 0.06, 0.17], [0.86, 0.74, 0.06, 0.17]]
+          name_at: [[0.25, 0.12, 0.48, 0.15]]
+          words_at: [[0.33, 0.84, 0.33, 0.09]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.65, 0.71, 0.19, 0.11], [0.26, 0.25, 0.03, 0.57]]}
         history: >-
           Edward Roye, a merchant born in Ohio, was deposed in 1871 after taking out a ruinous loan in London. Rice is
@@ -104,7 +108,11 @@ series:
           numerals: [[0.04, 0.1, 0.08, 0.11], [0.88, 0.1, 0.08, 0.11], [0.04, 0.79, 0.08, 0.12], [0.88, 0.79, 0.08, 0.12]]
           name_at: [[0.29, 0.09, 0.43, 0.08]]
           words_at: [[0.36, 0.86, 0.27, 0.08]]
-        back: {subject: Tapping a rubber tree}
+        back:
+          subject: Tapping a rubber tree
+          numerals: [[0.04, 0.11, 0.08, 0.12], [0.88, 0.11, 0.08, 0.12], [0.04, 0.79, 0.08, 0.13], [0.88, 0.79, 0.08, 0.13]]
+          name_at: [[0.26, 0.1, 0.47, 0.14]]
+          words_at: [[0.38, 0.83, 0.26, 0.08]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.7, 0.19, 0.1], [0.25, 0.25, 0.03, 0.56]]}
         history: >-
           Joseph Jenkins Roberts became the first president when Liberia declared itself a republic in 1847. Rubber has
@@ -121,7 +129,11 @@ series:
           numerals: [[0.02, 0.06, 0.09, 0.14], [0.88, 0.06, 0.08, 0.14], [0.02, 0.78, 0.09, 0.13], [0.88, 0.78, 0.08, 0.13]]
           name_at: [[0.27, 0.07, 0.44, 0.08]]
           words_at: [[0.33, 0.84, 0.34, 0.08]]
-        back: {subject: A roadside market}
+        back:
+          subject: A roadside market
+          numerals: [[0.05, 0.1, 0.09, 0.12], [0.87, 0.1, 0.09, 0.12], [0.05, 0.76, 0.09, 0.12], [0.87, 0.76, 0.09, 0.12]]
+          name_at: [[0.27, 0.1, 0.47, 0.14]]
+          words_at: [[0.33, 0.85, 0.36, 0.08]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.62, 0.7, 0.19, 0.1], [0.25, 0.23, 0.03, 0.56]]}
         history: >-
           William Tubman governed from 1944 until his death in 1971. He opened the country to foreign investors and gave
@@ -138,7 +150,11 @@ series:
           numerals: [[0.03, 0.08, 0.08, 0.13], [0.89, 0.08, 0.09, 0.13], [0.03, 0.81, 0.08, 0.13], [0.89, 0.81, 0.09, 0.13]]
           name_at: [[0.28, 0.09, 0.44, 0.08]]
           words_at: [[0.35, 0.86, 0.3, 0.08]]
-        back: {subject: Harvesting oil palms}
+        back:
+          subject: Harvesting oil palms
+          numerals: [[0.04, 0.1, 0.1, 0.15], [0.86, 0.1, 0.1, 0.15], [0.04, 0.78, 0.1, 0.14], [0.86, 0.78, 0.1, 0.14]]
+          name_at: [[0.26, 0.1, 0.48, 0.15]]
+          words_at: [[0.32, 0.85, 0.35, 0.09]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.64, 0.71, 0.18, 0.11], [0.23, 0.25, 0.03, 0.56]]}
         history: >-
           Master Sergeant Samuel Doe ended the rule of the American settlers' descendants in a bloody coup in 1980. He
@@ -155,7 +171,11 @@ series:
           numerals: [[0.03, 0.07, 0.12, 0.13], [0.84, 0.07, 0.12, 0.13], [0.03, 0.79, 0.12, 0.13], [0.84, 0.79, 0.12, 0.13]]
           name_at: [[0.29, 0.1, 0.42, 0.07]]
           words_at: [[0.27, 0.86, 0.46, 0.08]]
-        back: {subject: A market woman and her child}
+        back:
+          subject: A market woman and her child
+          numerals: [[0.03, 0.07, 0.13, 0.14], [0.84, 0.07, 0.13, 0.14], [0.03, 0.79, 0.13, 0.14], [0.84, 0.79, 0.13, 0.14]]
+          name_at: [[0.27, 0.11, 0.47, 0.14]]
+          words_at: [[0.29, 0.85, 0.43, 0.08]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.65, 0.71, 0.18, 0.11], [0.25, 0.25, 0.03, 0.55]]}
         history: >-
           William Tolbert, a Baptist minister, was killed in the coup of 1980. Market women like the one on the back

@@ -244,7 +244,7 @@ series:
     material: paper
     rarity: common
     front: {text: [BANKY FOIBEN'I MADAGASIKARA, ARIARY, GOUVERNEUR]}
-    back: {text: [LA LOI PUNIT DE TRAVAUX FORCES A PERPETUITE TOUT CONTREFACTEUR DE MONNAIE]}
+    back: {text: [LA LOI PUNIT DE TRAVAUX FORCES A PERPETUITE TOUT CONTREFACTEUR DE MONNAIE, BANKY FOIBEN'I MADAGASIKARA, ARIARY]}
     serial: {masks: ['@ ####### @']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a zebu's head.}
@@ -271,7 +271,12 @@ series:
           numerals: [[0.74, 0.15, 0.08, 0.08], [0.06, 0.76, 0.1, 0.11], [0.94, 0.76, 0.04, 0.2]]
           name_at: [[0.28, 0.75, 0.37, 0.19]]
           words_at: [[0.33, 0.07, 0.31, 0.09]]
-        back: {subject: A bay with a conical island}
+        back:
+          subject: A bay with a conical island
+          text: [500 FRANCS]
+          numerals: [[0.83, 0.09, 0.12, 0.11], [0.15, 0.74, 0.14, 0.14], [0.02, 0.07, 0.05, 0.18]]
+          name_at: [[0.36, 0.11, 0.34, 0.16]]
+          words_at: [[0.64, 0.86, 0.33, 0.08]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.04, 0.2, 0.08], [0.69, 0.89, 0.21, 0.07]]}
         history: >-
           The fan-shaped traveler's palm is the national emblem. Behind it stand the tsingy, a forest of limestone
@@ -290,7 +295,12 @@ series:
           numerals: [[0.75, 0.15, 0.08, 0.08], [0.05, 0.77, 0.1, 0.09], [0.94, 0.76, 0.04, 0.2]]
           name_at: [[0.32, 0.76, 0.35, 0.17]]
           words_at: [[0.4, 0.06, 0.26, 0.09]]
-        back: {subject: Carved tomb posts}
+        back:
+          subject: Carved tomb posts
+          text: [1000 FRANCS]
+          numerals: [[0.83, 0.09, 0.13, 0.11], [0.14, 0.75, 0.14, 0.14], [0.02, 0.06, 0.05, 0.18]]
+          name_at: [[0.34, 0.09, 0.4, 0.18]]
+          words_at: [[0.51, 0.86, 0.46, 0.09]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.07, 0.2, 0.07], [0.71, 0.88, 0.19, 0.08]]}
         history: >-
           Highland villages were once closed at night by rolling a great stone disk across the gate. The carved posts on
@@ -308,7 +318,12 @@ series:
           numerals: [[0.73, 0.14, 0.1, 0.08], [0.04, 0.75, 0.13, 0.11], [0.94, 0.74, 0.04, 0.21]]
           name_at: [[0.31, 0.76, 0.34, 0.16]]
           words_at: [[0.35, 0.06, 0.29, 0.09]]
-        back: {subject: A herdsman with zebus}
+        back:
+          subject: A herdsman with zebus
+          text: [2500 FRANCS]
+          numerals: [[0.82, 0.1, 0.13, 0.11], [0.15, 0.76, 0.14, 0.14], [0.02, 0.07, 0.04, 0.18]]
+          name_at: [[0.34, 0.1, 0.37, 0.16]]
+          words_at: [[0.5, 0.87, 0.48, 0.09]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.07, 0.19, 0.07], [0.71, 0.87, 0.18, 0.07]]}
         history: >-
           A craftsman plaits fibers on the front, and zebus fill the back. The humped cattle came from Africa about a
@@ -327,7 +342,12 @@ series:
           numerals: [[0.73, 0.13, 0.12, 0.08], [0.05, 0.75, 0.15, 0.1], [0.94, 0.69, 0.04, 0.26]]
           name_at: [[0.31, 0.75, 0.35, 0.17]]
           words_at: [[0.49, 0.05, 0.17, 0.09]]
-        back: {subject: Sisal and cactus}
+        back:
+          subject: Sisal and cactus
+          text: [5000 FRANCS]
+          numerals: [[0.78, 0.08, 0.16, 0.12], [0.12, 0.76, 0.17, 0.13], [0.02, 0.06, 0.04, 0.2]]
+          name_at: [[0.33, 0.09, 0.37, 0.17]]
+          words_at: [[0.65, 0.86, 0.32, 0.09]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.03, 0.06, 0.18, 0.07], [0.71, 0.88, 0.18, 0.07]]}
         history: >-
           The animals on the front live only in Madagascar. The plants on the back are newcomers from the Americas that
@@ -345,7 +365,11 @@ series:
           numerals: [[0.71, 0.14, 0.11, 0.08], [0.05, 0.74, 0.15, 0.11], [0.92, 0.72, 0.04, 0.24]]
           name_at: [[0.26, 0.75, 0.38, 0.16]]
           words_at: [[0.4, 0.05, 0.24, 0.08]]
-        back: {subject: Rice terraces}
+        back:
+          subject: Rice terraces
+          numerals: [[0.8, 0.1, 0.15, 0.11], [0.14, 0.79, 0.16, 0.13], [0.02, 0.06, 0.05, 0.2]]
+          name_at: [[0.36, 0.1, 0.35, 0.16]]
+          words_at: [[0.56, 0.88, 0.41, 0.08]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.05, 0.2, 0.07], [0.69, 0.89, 0.17, 0.07]]}
         history: >-
           The giant baobabs of the west coast can live for many centuries and store water in their trunks. The terraces
@@ -363,7 +387,11 @@ series:
           name_at: [[0.29, 0.76, 0.36, 0.16]]
           words_at: [[0.38, 0.04, 0.27, 0.08]]
           colors: [blue, purple, yellow]
-        back: {subject: The bay of Tôlanaro}
+        back:
+          subject: The bay of Tôlanaro
+          numerals: [[0.8, 0.07, 0.16, 0.11], [0.15, 0.79, 0.14, 0.11], [0.03, 0.03, 0.05, 0.2]]
+          name_at: [[0.34, 0.07, 0.36, 0.16]]
+          words_at: [[0.54, 0.87, 0.44, 0.08]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.04, 0.19, 0.08], [0.68, 0.89, 0.17, 0.07]]}
         history: >-
           Sailing canoes still carry much of the trade along coasts that have few roads. The bay on the back lies at
@@ -381,7 +409,11 @@ series:
           name_at: [[0.29, 0.76, 0.38, 0.16]]
           words_at: [[0.41, 0.05, 0.26, 0.09]]
           colors: [teal, green, blue]
-        back: {subject: Building a road}
+        back:
+          subject: Building a road
+          numerals: [[0.77, 0.09, 0.18, 0.11], [0.12, 0.79, 0.17, 0.12], [0.02, 0.05, 0.05, 0.22]]
+          name_at: [[0.32, 0.09, 0.35, 0.16]]
+          words_at: [[0.58, 0.87, 0.4, 0.09]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.02, 0.07, 0.18, 0.07], [0.71, 0.9, 0.16, 0.07]]}
         history: >-
           The wooden palace was part of the royal compound that burned in 1995. Road building, on the back, was the

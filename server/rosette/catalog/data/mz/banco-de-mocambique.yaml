@@ -307,7 +307,7 @@ series:
     front:
       subject: Samora Machel
       text: [BANCO DE MOÇAMBIQUE, 16 DE JUNHO DE, O GOVERNADOR, SAMORA MOISÉS MACHEL, PRIMEIRO PRESIDENTE DE MOÇAMBIQUE]
-    back: {text: [BANCO DE MOÇAMBIQUE]}
+    back: {text: [BANCO DE MOÇAMBIQUE, A FALSIFICAÇÃO DA MOEDA É PUNIDA NOS TERMOS DA LEI]}
     features:
       - {id: watermark, check: Machel's portrait.}
       - {id: security-thread}
@@ -329,7 +329,11 @@ series:
           numerals: [[0.87, 0.71, 0.11, 0.23]]
           name_at: [[0.41, 0.03, 0.41, 0.11]]
           words_at: [[0.75, 0.41, 0.23, 0.22]]
-        back: {subject: A rhinoceros}
+        back:
+          subject: A rhinoceros
+          numerals: [[0.04, 0.59, 0.16, 0.29], [0.08, 0.12, 0.08, 0.12], [0.9, 0.81, 0.06, 0.09]]
+          name_at: [[0.19, 0.1, 0.41, 0.11]]
+          words_at: [[0.59, 0.69, 0.24, 0.22]]
         years: [2011, 2017]
         material: polymer
         serial: {masks: ['@@ ########'], copies: 2, regions: [[0.68, 0.33, 0.19, 0.07], [0.01, 0.4, 0.03, 0.56]]}
@@ -366,7 +370,11 @@ series:
           numerals: [[0.79, 0.72, 0.16, 0.23]]
           name_at: [[0.51, 0.07, 0.43, 0.1]]
           words_at: [[0.75, 0.49, 0.23, 0.22]]
-        back: {subject: Kudus}
+        back:
+          subject: Kudus
+          numerals: [[0.08, 0.68, 0.17, 0.26], [0.08, 0.12, 0.07, 0.13], [0.89, 0.84, 0.08, 0.1]]
+          name_at: [[0.23, 0.1, 0.44, 0.1]]
+          words_at: [[0.48, 0.76, 0.23, 0.2]]
         years: [2011, 2017]
         material: polymer
         serial: {masks: ['@@ ########'], copies: 2, regions: [[0.66, 0.42, 0.22, 0.08], [0.02, 0.37, 0.04, 0.61]]}
@@ -403,7 +411,11 @@ series:
           numerals: [[0.73, 0.7, 0.23, 0.24]]
           name_at: [[0.49, 0.07, 0.41, 0.1]]
           words_at: [[0.75, 0.47, 0.23, 0.23]]
-        back: {subject: Giraffes}
+        back:
+          subject: Giraffes
+          numerals: [[0.04, 0.66, 0.23, 0.28], [0.07, 0.12, 0.09, 0.13], [0.87, 0.83, 0.1, 0.1]]
+          name_at: [[0.23, 0.1, 0.42, 0.1]]
+          words_at: [[0.47, 0.75, 0.23, 0.21]]
         years: [2011, 2017]
         material: polymer
         serial: {masks: ['@@ ########'], copies: 2, regions: [[0.69, 0.29, 0.19, 0.08], [0.01, 0.39, 0.03, 0.57]]}
@@ -440,7 +452,11 @@ series:
           numerals: [[0.09, 0.06, 0.16, 0.18], [0.83, 0.74, 0.16, 0.22]]
           name_at: [[0.45, 0.06, 0.38, 0.11]]
           words_at: [[0.76, 0.42, 0.23, 0.25]]
-        back: {subject: Lions}
+        back:
+          subject: Lions
+          numerals: [[0.03, 0.61, 0.23, 0.28], [0.07, 0.15, 0.09, 0.11], [0.85, 0.11, 0.1, 0.1], [0.86, 0.8, 0.1, 0.12]]
+          name_at: [[0.17, 0.12, 0.38, 0.1]]
+          words_at: [[0.48, 0.7, 0.23, 0.22]]
         size: [150, 65]
         serial: {masks: ['@@ ########', '@@ #######'], copies: 2, regions: [[0.71, 0.32, 0.19, 0.08], [0.05, 0.34, 0.04, 0.59]]}
         history: >-
@@ -457,7 +473,11 @@ series:
           numerals: [[0.09, 0.06, 0.15, 0.17], [0.83, 0.74, 0.16, 0.22]]
           name_at: [[0.44, 0.06, 0.38, 0.11]]
           words_at: [[0.72, 0.43, 0.27, 0.25]]
-        back: {subject: Buffalo}
+        back:
+          subject: Buffalo
+          numerals: [[0.02, 0.61, 0.24, 0.28], [0.05, 0.14, 0.09, 0.1], [0.84, 0.11, 0.09, 0.11], [0.86, 0.79, 0.09, 0.11]]
+          name_at: [[0.15, 0.11, 0.38, 0.11]]
+          words_at: [[0.43, 0.7, 0.27, 0.22]]
         serial: {masks: ['@@ ########', '@@ #######'], copies: 2, regions: [[0.7, 0.32, 0.19, 0.08], [0.06, 0.35, 0.03, 0.57]]}
         history: >-
           The buffalo herds of the Zambezi delta fell from tens of thousands to about a thousand during the civil war
@@ -473,7 +493,11 @@ series:
           numerals: [[0.06, 0.06, 0.19, 0.17], [0.69, 0.72, 0.28, 0.23]]
           name_at: [[0.47, 0.08, 0.41, 0.1]]
           words_at: [[0.71, 0.48, 0.22, 0.22]]
-        back: {subject: Elephants}
+        back:
+          subject: Elephants
+          numerals: [[0.04, 0.66, 0.29, 0.28], [0.06, 0.12, 0.1, 0.11], [0.84, 0.11, 0.13, 0.12], [0.88, 0.82, 0.1, 0.12]]
+          name_at: [[0.23, 0.1, 0.43, 0.11]]
+          words_at: [[0.5, 0.74, 0.21, 0.22]]
         serial: {masks: ['@@ ########', '@@ #######'], copies: 2, regions: [[0.69, 0.41, 0.19, 0.08], [0.21, 0.34, 0.04, 0.56]]}
         history: >-
           The elephant note was the top value of the reform and equaled a million old meticais, twice as much as any

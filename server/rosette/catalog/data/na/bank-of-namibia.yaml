@@ -102,7 +102,7 @@ series:
     rarity: common
     tender: current
     printer: oberthur
-    serial: {masks: ['@ ########']}
+    serial: {masks: ['@ ########'], side: back}
     front: {text: [BANK OF NAMIBIA, NAMIBIA DOLLARS, GOVERNOR]}
     back: {text: [BANK OF NAMIBIA]}
     features:
@@ -129,8 +129,13 @@ series:
           numerals: [[0.03, 0.05, 0.08, 0.1], [0.77, 0.79, 0.19, 0.17]]
           name_at: [[0.22, 0.05, 0.37, 0.09]]
           words_at: [[0.02, 0.31, 0.04, 0.62]]
-        back: {subject: Springboks}
+        back:
+          subject: Springboks
+          text: [SPRINGBOK]
+          numerals: [[0.2, 0.1, 0.09, 0.14], [0.78, 0.78, 0.2, 0.18]]
+          name_at: [[0.31, 0.82, 0.39, 0.09]]
         size: [129, 70]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.65, 0.13, 0.21, 0.1], [0.08, 0.89, 0.19, 0.07]]}
         history: >-
           Sam Nujoma, a former railway worker, led the independence movement from exile for thirty years and was
           president for fifteen. Springboks, which can live almost without drinking, are at home in the Namib Desert.
@@ -146,8 +151,13 @@ series:
           numerals: [[0.04, 0.04, 0.08, 0.1], [0.77, 0.79, 0.21, 0.18]]
           name_at: [[0.25, 0.05, 0.37, 0.08]]
           words_at: [[0.03, 0.18, 0.04, 0.74]]
-        back: {subject: Red hartebeest}
+        back:
+          subject: Red hartebeest
+          text: [RED HARTEBEEST]
+          numerals: [[0.17, 0.1, 0.1, 0.14], [0.77, 0.79, 0.2, 0.17]]
+          name_at: [[0.31, 0.82, 0.38, 0.09]]
         size: [134, 70]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.65, 0.12, 0.21, 0.11], [0.06, 0.88, 0.18, 0.07]]}
         history: >-
           The red hartebeest, with its long face and sloping back, is among the fastest antelopes. The patch of
           shifting ink was moved off the center fold in 2013, creating two versions for collectors.
@@ -163,8 +173,13 @@ series:
           numerals: [[0.02, 0.03, 0.08, 0.1], [0.77, 0.77, 0.2, 0.18]]
           name_at: [[0.23, 0.04, 0.41, 0.08]]
           words_at: [[0.01, 0.26, 0.04, 0.64]]
-        back: {subject: Kudus}
+        back:
+          subject: Kudus
+          text: [KUDU]
+          numerals: [[0.18, 0.09, 0.09, 0.13], [0.79, 0.76, 0.2, 0.18]]
+          name_at: [[0.29, 0.79, 0.37, 0.09]]
         size: [140, 70]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.67, 0.11, 0.2, 0.1], [0.06, 0.84, 0.18, 0.07]]}
         history: >-
           Hendrik Witbooi died in battle against the Germans in 1905, in his seventies. His letters and diary, which
           argue against colonial rule, are listed by UNESCO as part of the Memory of the World.
@@ -180,8 +195,9 @@ series:
           numerals: [[0.04, 0.04, 0.1, 0.1], [0.75, 0.78, 0.23, 0.18]]
           name_at: [[0.25, 0.05, 0.33, 0.08]]
           words_at: [[0.02, 0.27, 0.06, 0.64]]
-        back: {subject: Oryx}
+        back: {subject: Oryx, numerals: [[0.16, 0.1, 0.12, 0.13], [0.75, 0.77, 0.23, 0.18]], name_at: [[0.29, 0.81, 0.35, 0.09]]}
         size: [146, 70]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.67, 0.12, 0.2, 0.1], [0.06, 0.86, 0.17, 0.06]]}
         history: >-
           The oryx, or gemsbok, is the national animal and supports the coat of arms. It endures desert heat by
           letting its body temperature rise while cooling the blood that flows to its brain.
@@ -197,8 +213,13 @@ series:
           numerals: [[0.03, 0.04, 0.1, 0.1], [0.73, 0.77, 0.24, 0.18]]
           name_at: [[0.2, 0.05, 0.37, 0.08]]
           words_at: [[0.01, 0.27, 0.06, 0.66]]
-        back: {subject: Roan antelope}
+        back:
+          subject: Roan antelope
+          text: [ROAN ANTELOPE]
+          numerals: [[0.15, 0.08, 0.13, 0.14], [0.75, 0.76, 0.24, 0.18]]
+          name_at: [[0.32, 0.79, 0.36, 0.09]]
         size: [152, 70]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.69, 0.12, 0.19, 0.1], [0.06, 0.87, 0.16, 0.07]]}
         history: >-
           Witbooi's followers tied white cloths over their hats, as he does in the portrait. The roan antelope on
           the back of the highest value is a rare animal of the wetter woodlands in the northeast.

@@ -245,7 +245,12 @@ series:
           numerals: [[0.05, 0.1, 0.14, 0.12], [0.02, 0.83, 0.11, 0.13], [0.81, 0.82, 0.15, 0.15]]
           name_at: [[0.24, 0.07, 0.69, 0.1]]
           words_at: [[0.14, 0.85, 0.66, 0.1]]
-        back: {subject: Tea pickers}
+        back:
+          subject: Tea pickers
+          text: [CE BILLET A COURS LEGAL, THIS NOTE IS LEGAL TENDER]
+          numerals: [[0.02, 0.05, 0.15, 0.13], [0.85, 0.04, 0.12, 0.12], [0.02, 0.82, 0.12, 0.12], [0.81, 0.76, 0.13, 0.12]]
+          name_at: [[0.19, 0.05, 0.65, 0.16]]
+          words_at: [[0.14, 0.84, 0.65, 0.09]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.76, 0.19, 0.21, 0.07], [0.02, 0.26, 0.04, 0.56]]}
         history: >-
           Tea grows well in Rwanda's high, wet valleys and rivals coffee as an export. The green five hundred was
@@ -263,7 +268,12 @@ series:
           numerals: [[0.05, 0.05, 0.17, 0.14], [0.02, 0.79, 0.14, 0.13], [0.79, 0.78, 0.18, 0.14]]
           name_at: [[0.3, 0.05, 0.67, 0.1]]
           words_at: [[0.19, 0.8, 0.56, 0.1]]
-        back: {subject: A golden monkey}
+        back:
+          subject: A golden monkey
+          text: [CE BILLET A COURS LEGAL, THIS NOTE IS LEGAL TENDER]
+          numerals: [[0.02, 0.04, 0.18, 0.13], [0.83, 0.04, 0.15, 0.12], [0.02, 0.81, 0.14, 0.12], [0.77, 0.79, 0.18, 0.12]]
+          name_at: [[0.2, 0.04, 0.63, 0.16]]
+          words_at: [[0.16, 0.84, 0.59, 0.09]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.77, 0.18, 0.21, 0.07], [0.02, 0.21, 0.04, 0.54]]}
         history: >-
           The golden monkey lives in the bamboo forest of the Virunga volcanoes, below the range of the gorillas. The
@@ -280,7 +290,12 @@ series:
           numerals: [[0.8, 0.1, 0.17, 0.13], [0.04, 0.81, 0.16, 0.13]]
           name_at: [[0.27, 0.07, 0.51, 0.1]]
           words_at: [[0.31, 0.89, 0.48, 0.09]]
-        back: {subject: Coffee beans}
+        back:
+          subject: Coffee beans
+          text: [CE BILLET A COURS LEGAL, THIS NOTE IS LEGAL TENDER]
+          numerals: [[0.04, 0.12, 0.16, 0.13], [0.79, 0.82, 0.16, 0.13]]
+          name_at: [[0.31, 0.07, 0.46, 0.15]]
+          words_at: [[0.31, 0.9, 0.45, 0.08]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.7, 0.73, 0.2, 0.07], [0.13, 0.17, 0.04, 0.57]]}
         history: >-
           The two thousand was a new value in 2007. It sets the government's ambition to become a center of information
@@ -298,7 +313,12 @@ series:
           numerals: [[0.02, 0.05, 0.21, 0.17], [0.04, 0.8, 0.14, 0.12], [0.76, 0.79, 0.2, 0.19]]
           name_at: [[0.23, 0.07, 0.73, 0.11]]
           words_at: [[0.23, 0.84, 0.53, 0.11]]
-        back: {subject: Woven baskets}
+        back:
+          subject: Woven baskets
+          text: [CE BILLET A COURS LEGAL, THIS NOTE IS LEGAL TENDER]
+          numerals: [[0.04, 0.09, 0.21, 0.16], [0.74, 0.09, 0.22, 0.16], [0.04, 0.76, 0.21, 0.17], [0.74, 0.76, 0.22, 0.17]]
+          name_at: [[0.27, 0.1, 0.47, 0.15]]
+          words_at: [[0.27, 0.79, 0.48, 0.11]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.15, 0.26, 0.21, 0.08], [0.66, 0.71, 0.21, 0.08]]}
         history: >-
           The pointed baskets on the back, called agaseke, are given at weddings. Since 1994 they have been known as

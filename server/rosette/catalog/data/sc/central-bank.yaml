@@ -203,6 +203,7 @@ series:
     size: [150, 75]
     rarity: common
     front: {text: [CENTRAL BANK OF SEYCHELLES, LABANK SANTRAL SESEL, GOVERNOR]}
+    back: {text: [CENTRAL BANK OF SEYCHELLES, LABANK SANTRAL SESEL]}
     serial: {masks: ['@@ ######']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a turtle.}
@@ -225,7 +226,10 @@ series:
           numerals: [[0.82, 0.04, 0.15, 0.23], [0.04, 0.86, 0.08, 0.12]]
           name_at: [[0.2, 0.17, 0.36, 0.31]]
           words_at: [[0.76, 0.82, 0.15, 0.15]]
-        back: {subject: Fairy terns and a hawksbill turtle}
+        back:
+          subject: Fairy terns and a hawksbill turtle
+          numerals: [[0.81, 0.04, 0.15, 0.25], [0.03, 0.79, 0.08, 0.15]]
+          name_at: [[0.29, 0.05, 0.36, 0.28]]
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.19, 0.06, 0.18, 0.1], [0.93, 0.29, 0.03, 0.5]]}
         history: >-
           The white fairy tern builds no nest and balances its single egg on a bare branch. This was the last ten-rupee
@@ -242,7 +246,11 @@ series:
           numerals: [[0.83, 0.04, 0.15, 0.23], [0.05, 0.83, 0.08, 0.13]]
           name_at: [[0.21, 0.15, 0.36, 0.31]]
           words_at: [[0.71, 0.75, 0.23, 0.22]]
-        back: {subject: A blue pigeon and other wildlife}
+        back:
+          subject: A blue pigeon and other wildlife
+          numerals: [[0.81, 0.04, 0.15, 0.25], [0.03, 0.79, 0.08, 0.15]]
+          name_at: [[0.29, 0.05, 0.36, 0.28]]
+          words_at: [[0.13, 0.85, 0.47, 0.08]]
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.21, 0.05, 0.17, 0.09], [0.94, 0.28, 0.04, 0.49]]}
         history: >-
           Wright's gardenia, with its fragrant spotted flowers, grows wild only on the little island of Aride. The
@@ -258,6 +266,11 @@ series:
           numerals: [[0.81, 0.05, 0.17, 0.23], [0.03, 0.83, 0.09, 0.14]]
           name_at: [[0.21, 0.15, 0.34, 0.31]]
           words_at: [[0.76, 0.82, 0.16, 0.14]]
+        back:
+          numerals: [[0.82, 0.05, 0.16, 0.24], [0.04, 0.81, 0.09, 0.14]]
+          name_at: [[0.3, 0.06, 0.37, 0.28]]
+          words_at: [[0.17, 0.87, 0.34, 0.07]]
+          subject: 'A white-throated rail, tuna and the clock tower of Victoria'
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.18, 0.08, 0.17, 0.09], [0.95, 0.28, 0.03, 0.49]]}
         history: >-
           The tropicbird orchid, named for its long spur, is the national flower. The fifty exists in three versions:
@@ -273,6 +286,11 @@ series:
           numerals: [[0.78, 0.04, 0.19, 0.21], [0.01, 0.83, 0.12, 0.13]]
           name_at: [[0.2, 0.15, 0.35, 0.31]]
           words_at: [[0.72, 0.77, 0.23, 0.19]]
+        back:
+          numerals: [[0.75, 0.06, 0.22, 0.23], [0.04, 0.8, 0.13, 0.14]]
+          name_at: [[0.3, 0.06, 0.36, 0.27]]
+          words_at: [[0.17, 0.8, 0.45, 0.14]]
+          subject: A giant tortoise and seabirds
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.17, 0.06, 0.18, 0.1], [0.94, 0.28, 0.03, 0.49]]}
         history: >-
           The Seychelles pitcher plant traps insects on the misty granite peaks of Mahé and Silhouette. Its nearest
@@ -289,6 +307,11 @@ series:
           numerals: [[0.77, 0.04, 0.22, 0.23], [0.02, 0.81, 0.13, 0.14]]
           name_at: [[0.21, 0.15, 0.36, 0.3]]
           words_at: [[0.73, 0.75, 0.23, 0.2]]
+        back:
+          numerals: [[0.74, 0.06, 0.23, 0.24], [0.03, 0.8, 0.13, 0.14]]
+          name_at: [[0.29, 0.06, 0.37, 0.27]]
+          words_at: [[0.17, 0.8, 0.39, 0.14]]
+          subject: A scops owl and a fisherman
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.18, 0.05, 0.17, 0.1], [0.95, 0.27, 0.03, 0.49]]}
         history: >-
           The five hundred was added in 2005, when a shortage of foreign currency had created a thriving black market.

@@ -349,7 +349,11 @@ series:
           numerals: [[0.02, 0.06, 0.24, 0.15], [0.77, 0.06, 0.21, 0.15], [0.77, 0.84, 0.21, 0.14]]
           name_at: [[0.28, 0.06, 0.42, 0.09]]
           words_at: [[0.28, 0.89, 0.42, 0.09]]
-        back: {subject: A satellite dish}
+        back:
+          subject: A satellite dish
+          numerals: [[0.03, 0.1, 0.24, 0.15], [0.77, 0.12, 0.19, 0.12], [0.03, 0.83, 0.2, 0.12]]
+          name_at: [[0.28, 0.11, 0.47, 0.09]]
+          words_at: [[0.26, 0.88, 0.46, 0.08]]
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.77, 0.2, 0.19, 0.09], [0.06, 0.22, 0.04, 0.55]]}
         history: >-
           The portrait of the warrior chief Bai Bureh was long based on a single pencil sketch. A photograph of him in
@@ -367,7 +371,11 @@ series:
           numerals: [[0.01, 0.07, 0.26, 0.15], [0.74, 0.07, 0.23, 0.14], [0.74, 0.84, 0.23, 0.14]]
           name_at: [[0.28, 0.07, 0.41, 0.09]]
           words_at: [[0.28, 0.89, 0.42, 0.09]]
-        back: {subject: The central bank in Freetown}
+        back:
+          subject: The central bank in Freetown
+          numerals: [[0.04, 0.1, 0.26, 0.15], [0.76, 0.1, 0.22, 0.13], [0.04, 0.82, 0.21, 0.13]]
+          name_at: [[0.3, 0.1, 0.45, 0.09]]
+          words_at: [[0.27, 0.87, 0.44, 0.08]]
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.78, 0.22, 0.19, 0.1], [0.05, 0.24, 0.03, 0.54]]}
         history: >-
           Wallace-Johnson studied in Moscow and agitated against colonial rule in both the Gold Coast and his own
@@ -385,7 +393,11 @@ series:
           numerals: [[0.01, 0.04, 0.25, 0.15], [0.75, 0.04, 0.23, 0.12], [0.75, 0.79, 0.23, 0.13]]
           name_at: [[0.28, 0.05, 0.41, 0.08]]
           words_at: [[0.26, 0.83, 0.45, 0.09]]
-        back: {subject: The Bumbuna dam}
+        back:
+          subject: The Bumbuna dam
+          numerals: [[0.04, 0.05, 0.24, 0.15], [0.77, 0.06, 0.2, 0.12], [0.04, 0.83, 0.21, 0.13]]
+          name_at: [[0.29, 0.06, 0.47, 0.09]]
+          words_at: [[0.27, 0.86, 0.44, 0.09]]
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.8, 0.16, 0.17, 0.1], [0.06, 0.23, 0.04, 0.48]]}
         history: >-
           The Bumbuna dam was begun in the 1970s and was nearly finished when the war stopped the work. It finally began
@@ -402,7 +414,11 @@ series:
           numerals: [[0.02, 0.05, 0.26, 0.14], [0.76, 0.05, 0.22, 0.12], [0.75, 0.83, 0.23, 0.13]]
           name_at: [[0.29, 0.04, 0.41, 0.09]]
           words_at: [[0.29, 0.86, 0.42, 0.09]]
-        back: {subject: The Cotton Tree}
+        back:
+          subject: The Cotton Tree
+          numerals: [[0.02, 0.05, 0.27, 0.13], [0.72, 0.05, 0.24, 0.12], [0.02, 0.8, 0.25, 0.12]]
+          name_at: [[0.3, 0.05, 0.4, 0.08]]
+          words_at: [[0.28, 0.83, 0.43, 0.09]]
         serial: {masks: ['@@ ######'], copies: 2, regions: [[0.8, 0.24, 0.17, 0.1], [0.06, 0.23, 0.03, 0.51]]}
         features:
           - {id: hologram}

@@ -184,7 +184,15 @@ series:
           numerals: [[0.02, 0.06, 0.15, 0.11], [0.83, 0.05, 0.14, 0.11]]
           name_at: [[0.27, 0.07, 0.46, 0.1]]
           words_at: [[0.04, 0.29, 0.04, 0.55]]
-        back: {subject: Women and granaries by a river}
+        back:
+          subject: Women and granaries by a river
+          text:
+            - LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON
+            - LE GOUVERNEUR
+            - LE PRÉSIDENT DU CONSEIL DES MINISTRES
+            - BCEAO
+          numerals: [[0.03, 0.06, 0.13, 0.11], [0.83, 0.06, 0.13, 0.1]]
+          name_at: [[0.27, 0.07, 0.46, 0.1]]
         serial: {masks: ['###########', '##########'], copies: 2, regions: [[0.03, 0.18, 0.23, 0.07], [0.73, 0.88, 0.23, 0.07]]}
         history: >-
           Peanuts were the foundation of Senegal's economy from colonial times, and were piled in great heaps at the
@@ -232,7 +240,13 @@ series:
     material: paper
     rarity: common
     front: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST, FRANCS CFA]}
-    back: {text: [BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST]}
+    back:
+      text:
+        - BANQUE CENTRALE DES ETATS DE L'AFRIQUE DE L'OUEST
+        - LES AUTEURS OU COMPLICES DE FALSIFICATION OU DE CONTREFAÇON
+        - LE GOUVERNEUR
+        - LE PRÉSIDENT DU CONSEIL DES MINISTRES
+        - BCEAO
     serial: {masks: ['###########', '########### @']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the sawfish emblem.}
@@ -280,7 +294,11 @@ series:
           numerals: [[0.74, 0.17, 0.23, 0.19], [0.01, 0.05, 0.19, 0.16], [0.31, 0.48, 0.07, 0.34]]
           name_at: [[0.24, 0.12, 0.07, 0.71]]
           words_at: [[0.77, 0.83, 0.2, 0.11]]
-        back: {subject: Two camels}
+        back:
+          subject: Two camels
+          numerals: [[0.12, 0.04, 0.07, 0.38], [0.57, 0.56, 0.07, 0.39]]
+          name_at: [[0.06, 0.06, 0.06, 0.89]]
+          text: ['2003']
         serial: {masks: ['###########', '########### @'], copies: 2, regions: [[0.66, 0.05, 0.3, 0.09], [0.01, 0.86, 0.3, 0.09]]}
         history: >-
           Symbols of schooling and medicine decorate the red thousand. Its camels stand for the Sahel and the Sahara,
@@ -296,7 +314,12 @@ series:
           numerals: [[0.74, 0.17, 0.23, 0.19], [0.01, 0.05, 0.19, 0.16], [0.31, 0.48, 0.07, 0.34]]
           name_at: [[0.24, 0.12, 0.07, 0.71]]
           words_at: [[0.77, 0.83, 0.2, 0.11]]
-        back: {subject: Two groupers}
+        back:
+          subject: Two groupers
+          text: ['2003']
+          numerals: [[0.12, 0.04, 0.07, 0.38], [0.57, 0.56, 0.07, 0.39]]
+          name_at: [[0.06, 0.06, 0.06, 0.89]]
+          words_at: [[0.64, 0.33, 0.04, 0.62]]
         serial: {masks: ['###########', '########### @'], copies: 2, regions: [[0.66, 0.05, 0.3, 0.09], [0.01, 0.86, 0.3, 0.09]]}
         history: >-
           Transport is the theme of the front. The fish on the back are groupers, known in Senegal as thiof and prized
@@ -312,7 +335,12 @@ series:
           numerals: [[0.65, 0.16, 0.22, 0.17], [0.03, 0.06, 0.18, 0.15], [0.32, 0.56, 0.07, 0.31]]
           name_at: [[0.26, 0.11, 0.06, 0.75]]
           words_at: [[0.71, 0.86, 0.16, 0.1]]
-        back: {subject: Two kob antelopes}
+        back:
+          subject: Two kob antelopes
+          text: ['2003']
+          numerals: [[0.13, 0.05, 0.07, 0.37], [0.56, 0.62, 0.07, 0.34]]
+          name_at: [[0.06, 0.05, 0.07, 0.91]]
+          words_at: [[0.63, 0.43, 0.04, 0.53]]
         serial:
           masks: ['###########', '########### @']
           copies: 2
@@ -333,7 +361,12 @@ series:
           numerals: [[0.62, 0.15, 0.24, 0.16], [0.02, 0.04, 0.21, 0.15], [0.32, 0.49, 0.06, 0.38]]
           name_at: [[0.26, 0.11, 0.06, 0.73]]
           words_at: [[0.7, 0.84, 0.15, 0.11]]
-        back: {subject: Two turacos}
+        back:
+          subject: Two turacos
+          text: ['2003']
+          numerals: [[0.12, 0.04, 0.07, 0.39], [0.58, 0.55, 0.07, 0.38]]
+          name_at: [[0.05, 0.04, 0.06, 0.9]]
+          words_at: [[0.65, 0.44, 0.03, 0.49]]
         serial:
           masks: ['###########', '########### @']
           copies: 2

@@ -224,6 +224,7 @@ series:
           subject: Princesses at the Incwala ceremony
           numerals: [[0.13, 0.15, 0.09, 0.12], [0.79, 0.08, 0.13, 0.19]]
           name_at: [[0.29, 0.12, 0.33, 0.16]]
+        serial: {masks: ['@@ #######'], side: back, regions: [[0.23, 0.88, 0.19, 0.07], [0.94, 0.17, 0.03, 0.59]], copies: 2}
         varieties:
           - {name: First version, pick: '36'}
           - {name: Vision 2022, pick: '41'}
@@ -240,7 +241,12 @@ series:
           numerals: [[0.03, 0.12, 0.1, 0.16], [0.83, 0.04, 0.15, 0.23]]
           name_at: [[0.31, 0.18, 0.34, 0.18]]
           words_at: [[0.03, 0.04, 0.28, 0.1]]
-        back: {subject: 'Crops, a steer and a mill'}
+        back:
+          subject: 'Crops, a steer and a mill'
+          numerals: [[0.12, 0.12, 0.1, 0.14], [0.78, 0.05, 0.14, 0.21]]
+          name_at: [[0.3, 0.11, 0.34, 0.17]]
+          words_at: [[0.02, 0.03, 0.13, 0.1]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.22, 0.87, 0.19, 0.08], [0.95, 0.17, 0.04, 0.58]]}
         history: >-
           Corn, pineapples and cattle surround a mill on the back. About seven people in ten live on communal land that
           is held by the king and allotted by his chiefs.
@@ -254,7 +260,12 @@ series:
           numerals: [[0.03, 0.12, 0.1, 0.14], [0.82, 0.04, 0.16, 0.23]]
           name_at: [[0.3, 0.16, 0.37, 0.18]]
           words_at: [[0.03, 0.02, 0.3, 0.11]]
-        back: {subject: The central bank in Mbabane}
+        back:
+          subject: The central bank in Mbabane
+          numerals: [[0.12, 0.12, 0.1, 0.15], [0.78, 0.04, 0.14, 0.21]]
+          name_at: [[0.27, 0.11, 0.38, 0.17]]
+          words_at: [[0.02, 0.04, 0.14, 0.1]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.22, 0.87, 0.18, 0.08], [0.94, 0.17, 0.04, 0.58]]}
         history: >-
           The fifty shows the central bank's headquarters. Its printing of 2018 was among the first to carry the name
           Eswatini, which means land of the Swazi in their own language.
@@ -268,7 +279,12 @@ series:
           numerals: [[0.02, 0.14, 0.15, 0.15], [0.75, 0.05, 0.23, 0.23]]
           name_at: [[0.31, 0.2, 0.36, 0.17]]
           words_at: [[0.02, 0.05, 0.15, 0.11]]
-        back: {subject: 'An elephant, a rhinoceros and a lion'}
+        back:
+          subject: 'An elephant, a rhinoceros and a lion'
+          numerals: [[0.08, 0.14, 0.14, 0.14], [0.71, 0.05, 0.21, 0.22]]
+          name_at: [[0.26, 0.12, 0.36, 0.17]]
+          words_at: [[0.01, 0.05, 0.16, 0.1]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.2, 0.88, 0.19, 0.07], [0.94, 0.19, 0.04, 0.57]]}
         history: >-
           The animals have royal meanings as well as appeal for tourists. The king is addressed as the Lion and his
           mother as the She-Elephant, and the two beasts support the national arms.
@@ -282,7 +298,12 @@ series:
           numerals: [[0.03, 0.13, 0.14, 0.14], [0.77, 0.05, 0.22, 0.23]]
           name_at: [[0.33, 0.2, 0.33, 0.17]]
           words_at: [[0.03, 0.05, 0.21, 0.1]]
-        back: {subject: 'Swazi huts, cattle and a warrior'}
+        back:
+          subject: 'Swazi huts, cattle and a warrior'
+          numerals: [[0.1, 0.12, 0.13, 0.15], [0.73, 0.04, 0.19, 0.21]]
+          name_at: [[0.27, 0.1, 0.36, 0.17]]
+          words_at: [[0.02, 0.03, 0.15, 0.1]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.21, 0.87, 0.18, 0.07], [0.94, 0.17, 0.04, 0.57]]}
         history: >-
           The highest value shows a homestead of beehive huts, woven from saplings and grass. Such houses are still
           built in the royal villages, where the great national ceremonies take place.

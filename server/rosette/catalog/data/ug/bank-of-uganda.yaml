@@ -475,7 +475,12 @@ series:
           numerals: [[0.02, 0.05, 0.19, 0.16], [0.79, 0.05, 0.18, 0.16], [0.02, 0.84, 0.15, 0.12]]
           name_at: [[0.23, 0.04, 0.52, 0.14]]
           words_at: [[0.33, 0.45, 0.27, 0.17]]
-        back: {subject: A railway ferry on Lake Victoria}
+        back:
+          subject: A railway ferry on Lake Victoria
+          text: [KAAWA FERRY]
+          numerals: [[0.03, 0.06, 0.17, 0.19], [0.75, 0.06, 0.2, 0.19], [0.08, 0.78, 0.22, 0.14], [0.76, 0.78, 0.17, 0.14]]
+          name_at: [[0.27, 0.06, 0.46, 0.13]]
+          words_at: [[0.73, 0.23, 0.24, 0.2]]
         serial:
           masks: ['@@ ######', '@@ #######', '@ #######']
           copies: 2
@@ -495,6 +500,10 @@ series:
           numerals: [[0.02, 0.04, 0.19, 0.16], [0.78, 0.04, 0.2, 0.16], [0.01, 0.84, 0.14, 0.14]]
           name_at: [[0.23, 0.04, 0.54, 0.13]]
           words_at: [[0.35, 0.42, 0.32, 0.18]]
+        back:
+          numerals: [[0.03, 0.07, 0.19, 0.15], [0.77, 0.06, 0.2, 0.15], [0.07, 0.81, 0.24, 0.14], [0.78, 0.81, 0.18, 0.14]]
+          name_at: [[0.24, 0.06, 0.52, 0.14]]
+          words_at: [[0.76, 0.21, 0.21, 0.13]]
         serial:
           masks: ['@@ ######', '@@ #######', '@ #######']
           copies: 2
@@ -514,7 +523,11 @@ series:
           numerals: [[0.04, 0.07, 0.14, 0.09], [0.83, 0.06, 0.14, 0.1], [0.04, 0.88, 0.11, 0.08]]
           name_at: [[0.32, 0.06, 0.39, 0.1]]
           words_at: [[0.33, 0.48, 0.36, 0.18]]
-        back: {subject: The Parliament building}
+        back:
+          subject: The Parliament building
+          numerals: [[0.06, 0.07, 0.15, 0.11], [0.8, 0.07, 0.15, 0.11], [0.08, 0.84, 0.13, 0.09], [0.8, 0.84, 0.14, 0.09]]
+          name_at: [[0.31, 0.07, 0.38, 0.1]]
+          words_at: [[0.77, 0.18, 0.2, 0.1]]
         serial:
           masks: ['@@ ######', '@@ #######', '@ #######']
           copies: 2
@@ -587,13 +600,16 @@ series:
         estimates: {UNC: 2}
         front:
           subject: The monument at the source of the Nile
-          colors: [blue]
-          numerals: [[0.81, 0.04, 0.15, 0.11], [0.03, 0.82, 0.15, 0.11], [0.67, 0.2, 0.1, 0.48]]
+          colors: [blue, green]
+          numerals: [[0.79, 0.05, 0.16, 0.13], [0.02, 0.83, 0.15, 0.12], [0.64, 0.2, 0.09, 0.55]]
+          name_at: [[0.02, 0.04, 0.47, 0.11]]
+          words_at: [[0.26, 0.81, 0.23, 0.15]]
         back:
           subject: Tilapia
           numerals: [[0.85, 0.08, 0.12, 0.1], [0.04, 0.81, 0.15, 0.12]]
           name_at: [[0.61, 0.08, 0.24, 0.07]]
           words_at: [[0.59, 0.78, 0.26, 0.14]]
+        serial: {masks: ['@@ #######'], regions: [[0.05, 0.17, 0.22, 0.08], [0.75, 0.27, 0.04, 0.6]], copies: 2}
         history: >-
           The obelisk near Jinja marks where John Hanning Speke saw the Nile flow out of Lake Victoria in 1862. The fish
           are tilapia, a staple food all around Africa's largest lake.
@@ -605,8 +621,13 @@ series:
         front:
           subject: The war memorial in Kampala
           colors: [green]
-          numerals: [[0.81, 0.04, 0.15, 0.11], [0.03, 0.82, 0.15, 0.11], [0.67, 0.2, 0.1, 0.48]]
-        back: {subject: Weaver birds and their nest, numerals: [[0.84, 0.07, 0.11, 0.09], [0.03, 0.8, 0.15, 0.11]]}
+          numerals: [[0.79, 0.05, 0.16, 0.13], [0.02, 0.83, 0.15, 0.12], [0.64, 0.2, 0.09, 0.55]]
+          name_at: [[0.02, 0.04, 0.47, 0.11]]
+        back:
+          subject: Weaver birds and their nest
+          numerals: [[0.85, 0.08, 0.12, 0.1], [0.04, 0.81, 0.15, 0.12]]
+          name_at: [[0.61, 0.08, 0.24, 0.07]]
+        serial: {masks: ['@@ #######'], regions: [[0.05, 0.17, 0.22, 0.08], [0.75, 0.27, 0.04, 0.6]], copies: 2}
         history: >-
           The memorial honors Ugandans who died in the world wars, in which tens of thousands served. Weaver birds hang
           at their nest on the back, representing a country with over a thousand species of birds.
@@ -618,8 +639,13 @@ series:
         front:
           subject: A monument and Sipi Falls
           colors: [purple]
-          numerals: [[0.78, 0.04, 0.18, 0.11], [0.03, 0.82, 0.18, 0.11], [0.67, 0.2, 0.1, 0.57]]
-        back: {subject: A banana plant, numerals: [[0.82, 0.07, 0.13, 0.09], [0.03, 0.8, 0.18, 0.11]]}
+          numerals: [[0.8, 0.04, 0.18, 0.11], [0.03, 0.84, 0.18, 0.11], [0.59, 0.17, 0.08, 0.6]]
+          name_at: [[0.03, 0.04, 0.42, 0.09]]
+        back:
+          subject: A banana plant
+          numerals: [[0.83, 0.06, 0.14, 0.09], [0.02, 0.83, 0.17, 0.11]]
+          name_at: [[0.61, 0.06, 0.23, 0.07]]
+        serial: {masks: ['@@ #######'], regions: [[0.07, 0.13, 0.19, 0.08], [0.75, 0.31, 0.03, 0.56]], copies: 2}
         history: >-
           The waterfall on the front drops from the slopes of Mount Elgon. The bananas on the back are the national
           staple, steamed and mashed as matoke, and Ugandans eat more of them than almost anyone else.
@@ -631,8 +657,13 @@ series:
         front:
           subject: The Centenary monument in Kampala
           colors: [red]
-          numerals: [[0.78, 0.04, 0.18, 0.11], [0.03, 0.82, 0.18, 0.11], [0.67, 0.2, 0.1, 0.57]]
-        back: {subject: Ankole cattle, numerals: [[0.82, 0.07, 0.13, 0.09], [0.03, 0.8, 0.18, 0.11]]}
+          numerals: [[0.8, 0.04, 0.18, 0.11], [0.03, 0.84, 0.18, 0.11], [0.59, 0.17, 0.08, 0.6]]
+          name_at: [[0.03, 0.04, 0.42, 0.09]]
+        back:
+          subject: Ankole cattle
+          numerals: [[0.83, 0.06, 0.14, 0.09], [0.02, 0.83, 0.17, 0.11]]
+          name_at: [[0.61, 0.06, 0.23, 0.07]]
+        serial: {masks: ['@@ #######'], regions: [[0.07, 0.13, 0.19, 0.08], [0.75, 0.31, 0.03, 0.56]], copies: 2}
         history: >-
           The long-horned Ankole cattle of the southwest were bred by kings and remain a measure of wealth and prestige.
           Their horns, which can span two meters, help to shed heat on the open grassland.
@@ -647,7 +678,11 @@ series:
           numerals: [[0.8, 0.04, 0.18, 0.11], [0.03, 0.84, 0.18, 0.11], [0.59, 0.17, 0.08, 0.6]]
           name_at: [[0.03, 0.04, 0.42, 0.09]]
           words_at: [[0.21, 0.82, 0.24, 0.14]]
-        back: {subject: Mountain gorillas, numerals: [[0.82, 0.07, 0.13, 0.09], [0.03, 0.8, 0.18, 0.11]]}
+        back:
+          subject: Mountain gorillas
+          numerals: [[0.83, 0.06, 0.14, 0.09], [0.02, 0.83, 0.17, 0.11]]
+          name_at: [[0.61, 0.06, 0.23, 0.07]]
+          words_at: [[0.57, 0.81, 0.27, 0.13]]
         serial: {masks: ['@@ #######'], regions: [[0.07, 0.13, 0.19, 0.08], [0.75, 0.31, 0.03, 0.56]], copies: 2}
         history: >-
           About half of the world's mountain gorillas live in Uganda's Bwindi forest. Their golden note was named Bank

@@ -682,7 +682,11 @@ series:
           numerals: [[0.02, 0.08, 0.15, 0.17], [0.85, 0.09, 0.11, 0.12], [0.82, 0.84, 0.16, 0.16]]
           name_at: [[0.31, 0.08, 0.44, 0.15]]
           words_at: [[0.39, 0.38, 0.26, 0.1]]
-        back: {subject: A roan antelope and market traders}
+        back:
+          subject: A roan antelope and market traders
+          numerals: [[0.03, 0.11, 0.1, 0.1], [0.83, 0.1, 0.11, 0.11], [0.81, 0.79, 0.13, 0.12]]
+          name_at: [[0.33, 0.09, 0.42, 0.14]]
+          words_at: [[0.04, 0.77, 0.13, 0.13]]
         serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.51, 0.87, 0.2, 0.11], [0.25, 0.19, 0.04, 0.52]]}
         history: >-
           The two was a new value, created for the reform. It shows a roan antelope, one of the largest in Africa, and
@@ -697,7 +701,11 @@ series:
           numerals: [[0.01, 0.05, 0.16, 0.17], [0.85, 0.12, 0.11, 0.12], [0.8, 0.79, 0.15, 0.17]]
           name_at: [[0.3, 0.07, 0.41, 0.13]]
           words_at: [[0.48, 0.34, 0.17, 0.24]]
-        back: {subject: A lion and a cassava plant}
+        back:
+          subject: A lion and a cassava plant
+          numerals: [[0.04, 0.08, 0.1, 0.12], [0.82, 0.13, 0.11, 0.11], [0.81, 0.79, 0.13, 0.13]]
+          name_at: [[0.31, 0.08, 0.41, 0.14]]
+          words_at: [[0.04, 0.79, 0.14, 0.16]]
         serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.49, 0.86, 0.21, 0.11], [0.25, 0.18, 0.04, 0.52]]}
         history: >-
           The lion and the cassava plant were carried over from the old 5,000 kwacha. Cassava resists drought far better
@@ -712,7 +720,11 @@ series:
           numerals: [[0.02, 0.04, 0.2, 0.17], [0.84, 0.11, 0.14, 0.12], [0.77, 0.79, 0.2, 0.16]]
           name_at: [[0.31, 0.05, 0.41, 0.13]]
           words_at: [[0.5, 0.33, 0.17, 0.25]]
-        back: {subject: A porcupine and farmers at harvest}
+        back:
+          subject: A porcupine and farmers at harvest
+          numerals: [[0.04, 0.09, 0.13, 0.11], [0.82, 0.12, 0.1, 0.1], [0.78, 0.76, 0.17, 0.14]]
+          name_at: [[0.32, 0.07, 0.42, 0.14]]
+          words_at: [[0.05, 0.79, 0.14, 0.15]]
         serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.51, 0.82, 0.2, 0.1], [0.26, 0.17, 0.04, 0.51]]}
         history: >-
           A porcupine, seldom seen on money, shares the back with farmers bringing in a crop. The note was worth nearly
@@ -727,7 +739,11 @@ series:
           numerals: [[0.02, 0.06, 0.22, 0.17], [0.82, 0.07, 0.15, 0.12], [0.75, 0.81, 0.21, 0.16]]
           name_at: [[0.29, 0.05, 0.43, 0.14]]
           words_at: [[0.47, 0.34, 0.19, 0.24]]
-        back: {subject: A black lechwe and miners}
+        back:
+          subject: A black lechwe and miners
+          numerals: [[0.03, 0.07, 0.14, 0.11], [0.81, 0.14, 0.13, 0.1], [0.77, 0.76, 0.18, 0.14]]
+          name_at: [[0.32, 0.08, 0.42, 0.14]]
+          words_at: [[0.04, 0.79, 0.14, 0.15]]
         serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.51, 0.84, 0.19, 0.11], [0.24, 0.3, 0.04, 0.51]]}
         history: >-
           The black lechwe is a marsh antelope found only in the Bangweulu wetlands of northern Zambia. Miners drill
@@ -742,7 +758,11 @@ series:
           numerals: [[0.02, 0.04, 0.21, 0.17], [0.81, 0.08, 0.16, 0.13], [0.75, 0.79, 0.23, 0.17]]
           name_at: [[0.29, 0.04, 0.42, 0.14]]
           words_at: [[0.47, 0.31, 0.18, 0.23]]
-        back: {subject: A leopard and the Bank of Zambia}
+        back:
+          subject: A leopard and the Bank of Zambia
+          numerals: [[0.02, 0.08, 0.15, 0.11], [0.8, 0.14, 0.14, 0.11], [0.77, 0.74, 0.18, 0.14]]
+          name_at: [[0.32, 0.07, 0.42, 0.14]]
+          words_at: [[0.04, 0.79, 0.14, 0.15]]
         serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.49, 0.8, 0.2, 0.11], [0.24, 0.17, 0.04, 0.52]]}
         history: >-
           The leopard came over from the old 50,000, the highest note before the reform. Zambia's South Luangwa valley
@@ -757,7 +777,10 @@ series:
           numerals: [[0.01, 0.04, 0.22, 0.15], [0.81, 0.07, 0.15, 0.13], [0.7, 0.8, 0.26, 0.17]]
           name_at: [[0.29, 0.05, 0.43, 0.14]]
           words_at: [[0.35, 0.33, 0.31, 0.23]]
-        back: {subject: A buffalo and the National Assembly}
+        back:
+          subject: A buffalo and the National Assembly
+          numerals: [[0.02, 0.08, 0.18, 0.11], [0.77, 0.14, 0.17, 0.11], [0.73, 0.74, 0.22, 0.14]]
+          name_at: [[0.32, 0.07, 0.42, 0.14]]
         serial: {masks: ['@@ ## #######'], copies: 2, regions: [[0.48, 0.85, 0.2, 0.11], [0.24, 0.18, 0.04, 0.51]]}
         history: >-
           The hundred was a new top value, worth nearly twenty American dollars in 2013. The National Assembly building
