@@ -42,11 +42,17 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: A Luba carving of two figures
-          numerals: [[0.03, 0.04, 0.08, 0.1], [0.83, 0.07, 0.06, 0.08], [0.04, 0.79, 0.08, 0.12], [0.81, 0.72, 0.11, 0.16]]
-          name_at: [[0.38, 0.03, 0.33, 0.17]]
-          colors: [olive, green]
-        back: {subject: A Luba carving}
-        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.87, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
+          numerals: [[0.03, 0.05, 0.08, 0.11], [0.84, 0.09, 0.05, 0.09], [0.04, 0.81, 0.08, 0.11], [0.85, 0.77, 0.13, 0.18]]
+          name_at: [[0.38, 0.06, 0.33, 0.16]]
+          colors: [orange, olive, green]
+          words_at: [[0.03, 0.17, 0.03, 0.36]]
+        back:
+          subject: A Luba carving
+          text: [KUMI]
+          numerals: [[0.02, 0.07, 0.14, 0.21], [0.88, 0.06, 0.08, 0.11], [0.87, 0.8, 0.09, 0.13]]
+          name_at: [[0.34, 0.07, 0.51, 0.08]]
+          words_at: [[0.81, 0.87, 0.06, 0.06]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.31, 0.89, 0.22, 0.08], [0.93, 0.06, 0.03, 0.56]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows an okapi's head.
@@ -64,11 +70,17 @@ series:
         estimates: {VF: 0.5, UNC: 2}
         front:
           subject: A lion's head
-          numerals: [[0.03, 0.04, 0.08, 0.1], [0.83, 0.07, 0.06, 0.08], [0.04, 0.79, 0.08, 0.12], [0.81, 0.72, 0.11, 0.16]]
-          name_at: [[0.38, 0.03, 0.33, 0.17]]
-          colors: [green, olive]
-        back: {subject: A lioness and cubs in Kundelungu park, text: [KUNDELUNGU]}
-        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.3, 0.87, 0.24, 0.08], [0.92, 0.04, 0.03, 0.63]], copies: 2}
+          numerals: [[0.03, 0.04, 0.09, 0.1], [0.84, 0.08, 0.05, 0.08], [0.05, 0.79, 0.08, 0.13], [0.83, 0.75, 0.15, 0.19]]
+          name_at: [[0.38, 0.04, 0.33, 0.16]]
+          colors: [green, orange, brown]
+          words_at: [[0.03, 0.16, 0.03, 0.45]]
+        back:
+          subject: A lioness and cubs in Kundelungu park
+          text: [KUNDELUNGU, MAKUMI MBILI, TWENTY]
+          numerals: [[0.02, 0.05, 0.15, 0.2], [0.87, 0.05, 0.09, 0.11], [0.86, 0.78, 0.1, 0.13]]
+          name_at: [[0.35, 0.04, 0.51, 0.09]]
+          words_at: [[0.72, 0.85, 0.14, 0.07]]
+        serial: {masks: ['@ ####### @', '@@ ####### @'], regions: [[0.28, 0.85, 0.24, 0.08], [0.92, 0.03, 0.03, 0.64]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows an okapi's head.
@@ -370,8 +382,19 @@ series:
         size: [150, 70]
         pick: '85'
         estimates: {VF: 3, UNC: 12}
-        front: {subject: A copper smelter in Lubumbashi, colors: [purple, blue]}
-        back: {subject: Patrice Lumumba and his companions under arrest}
+        front:
+          subject: A copper smelter in Lubumbashi
+          colors: [purple, blue]
+          text: [MASANGU MULONGO, 01.11.1997]
+          numerals: [[0.03, 0.05, 0.06, 0.12], [0.86, 0.13, 0.04, 0.09], [0.05, 0.79, 0.05, 0.12], [0.91, 0.77, 0.07, 0.19]]
+          name_at: [[0.38, 0.06, 0.33, 0.18]]
+          words_at: [[0.03, 0.18, 0.04, 0.31]]
+        back:
+          subject: Patrice Lumumba and his companions under arrest
+          text: [MOJA]
+          numerals: [[0.02, 0.08, 0.07, 0.23], [0.91, 0.07, 0.05, 0.11], [0.91, 0.79, 0.05, 0.14]]
+          name_at: [[0.34, 0.07, 0.51, 0.1]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.31, 0.87, 0.21, 0.08], [0.93, 0.08, 0.03, 0.57]]}
         history: >-
           The back shows Patrice Lumumba, the first prime minister, bound with two companions before their murder in
           January 1961. Few banknotes anywhere portray a national hero at such a moment.
@@ -382,8 +405,19 @@ series:
         size: [150, 70]
         pick: '86'
         estimates: {VF: 3, UNC: 12}
-        front: {subject: Rhinoceroses in Garamba National Park, colors: [purple]}
-        back: {subject: The Kamwanga Falls}
+        front:
+          subject: Rhinoceroses in Garamba National Park
+          colors: [purple]
+          text: [MASANGU MULONGO, 01.11.1997]
+          numerals: [[0.02, 0.05, 0.06, 0.11], [0.84, 0.11, 0.04, 0.09], [0.05, 0.79, 0.05, 0.11], [0.89, 0.76, 0.08, 0.19]]
+          name_at: [[0.38, 0.04, 0.32, 0.18]]
+          words_at: [[0.02, 0.16, 0.04, 0.42]]
+        back:
+          subject: The Kamwanga Falls
+          text: [TANO]
+          numerals: [[0.03, 0.06, 0.09, 0.22], [0.91, 0.06, 0.06, 0.11], [0.9, 0.79, 0.07, 0.15]]
+          name_at: [[0.35, 0.05, 0.51, 0.1]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.3, 0.86, 0.21, 0.08], [0.91, 0.05, 0.03, 0.57]]}
         history: >-
           Garamba was the last wild home of the northern white rhinoceros. About thirty were alive there when this note
           was issued, and none has been seen in the park since 2006.

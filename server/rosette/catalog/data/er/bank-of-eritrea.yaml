@@ -137,12 +137,12 @@ series:
         estimates: {VF: 6, UNC: 22}
         front:
           subject: Three girls
-          colors: [brown, blue]
+          colors: [blue, yellow, brown]
           numerals: [[0.77, 0.07, 0.17, 0.11], [0.06, 0.06, 0.16, 0.12], [0.06, 0.81, 0.16, 0.12]]
         back:
           subject: Plowing with oxen
           numerals: [[0.05, 0.07, 0.13, 0.12], [0.82, 0.07, 0.13, 0.12], [0.06, 0.81, 0.13, 0.12], [0.8, 0.81, 0.14, 0.12]]
-          colors: [brown, blue]
+          colors: [blue, yellow, brown]
         serial: {masks: ['@@ #######'], regions: [[0.12, 0.21, 0.17, 0.07], [0.68, 0.26, 0.17, 0.07]], copies: 2}
         history: >-
           The highest value shows highland farmers behind their oxen. Like the rest of the first series, it was canceled

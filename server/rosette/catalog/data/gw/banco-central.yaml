@@ -119,9 +119,9 @@ series:
           text: [1 DE MARÇO DE 1990, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
         back:
           subject: A village ceremony
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          words_at: [[0.47, 0.86, 0.41, 0.09]]
-          name_at: [[0.15, 0.08, 0.7, 0.1]]
+          numerals: [[0.04, 0.08, 0.09, 0.13], [0.86, 0.08, 0.09, 0.13], [0.04, 0.78, 0.11, 0.14], [0.88, 0.77, 0.08, 0.15]]
+          words_at: [[0.46, 0.84, 0.41, 0.09]]
+          name_at: [[0.16, 0.08, 0.69, 0.11]]
         history: >-
           Pansau Na Isna was a guerrilla commander who led the defense of Como island in 1964, the first great battle of
           the war. He was killed a few years before independence.
@@ -138,7 +138,11 @@ series:
           numerals: [[0.86, 0.06, 0.1, 0.13], [0.02, 0.77, 0.12, 0.19], [0.03, 0.29, 0.1, 0.47]]
           name_at: [[0.04, 0.07, 0.61, 0.12]]
           words_at: [[0.28, 0.36, 0.3, 0.18]]
-        back: {subject: A bank building}
+        back:
+          subject: A bank building
+          numerals: [[0.03, 0.07, 0.11, 0.12], [0.87, 0.08, 0.1, 0.12], [0.03, 0.81, 0.12, 0.12], [0.86, 0.82, 0.11, 0.12]]
+          name_at: [[0.18, 0.07, 0.65, 0.11]]
+          words_at: [[0.51, 0.86, 0.22, 0.08]]
         serial: {masks: ['@@ ######'], copies: 1, regions: [[0.42, 0.21, 0.21, 0.12]]}
         history: >-
           Domingos Ramos deserted the Portuguese army to become one of the first rebel commanders. He died in 1966 in an
@@ -152,11 +156,16 @@ series:
         front:
           subject: Francisco Mendes
           colors: [blue]
-          text: [1 DE MARÇO DE 1990, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
-          numerals: [[0.86, 0.06, 0.1, 0.13], [0.02, 0.77, 0.12, 0.19], [0.03, 0.29, 0.1, 0.47]]
-          name_at: [[0.04, 0.07, 0.61, 0.12]]
-        back: {subject: A scene of the slave trade}
-        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.42, 0.21, 0.21, 0.12]]}
+          text: [1 DE MARÇO DE 1990, MINISTRO-GOVERNADOR, VICE-GOVERNADOR, FRANCISCO MENDES]
+          numerals: [[0.84, 0.04, 0.15, 0.15], [0.01, 0.79, 0.12, 0.16], [0.02, 0.26, 0.11, 0.52]]
+          name_at: [[0.02, 0.05, 0.6, 0.12]]
+          words_at: [[0.23, 0.34, 0.35, 0.21]]
+        back:
+          subject: A scene of the slave trade
+          numerals: [[0.03, 0.08, 0.11, 0.12], [0.87, 0.07, 0.11, 0.13], [0.03, 0.8, 0.12, 0.13], [0.87, 0.8, 0.1, 0.13]]
+          name_at: [[0.19, 0.07, 0.63, 0.1]]
+          words_at: [[0.49, 0.85, 0.3, 0.08]]
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.34, 0.21, 0.2, 0.1]]}
         history: >-
           Francisco Mendes was the first prime minister and died in a car crash in 1978. The back recalls the slave
           trade, which was run for centuries from the Portuguese forts at Cacheu and Bissau.
@@ -165,8 +174,20 @@ series:
         words: [MIL PESOS]
         pick: '13'
         estimates: {UNC: 2.5}
-        front: {subject: Amílcar Cabral, colors: [brown, orange]}
-        back: {subject: An allegory of triumph}
+        front:
+          subject: Amílcar Cabral
+          colors: [brown, orange]
+          numerals: [[0.02, 0.05, 0.13, 0.15], [0.85, 0.04, 0.13, 0.13], [0.02, 0.79, 0.13, 0.16]]
+          name_at: [[0.18, 0.06, 0.52, 0.12]]
+          words_at: [[0.36, 0.34, 0.24, 0.16]]
+          text: [AMILCAR CABRAL, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
+        back:
+          subject: An allegory of triumph
+          text: [APOTEOSE AO TRIUNFO]
+          numerals: [[0.02, 0.09, 0.12, 0.12], [0.86, 0.1, 0.11, 0.12], [0.03, 0.84, 0.11, 0.11], [0.86, 0.83, 0.11, 0.12]]
+          name_at: [[0.2, 0.09, 0.55, 0.11]]
+          words_at: [[0.48, 0.81, 0.18, 0.08]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.46, 0.22, 0.18, 0.11], [0.02, 0.69, 0.17, 0.07]]}
         history: >-
           Amílcar Cabral, an agronomist, founded the liberation movement of both Guinea-Bissau and Cape Verde. He was
           assassinated in January 1973, eight months before the declaration of independence that he had planned.
@@ -175,8 +196,19 @@ series:
         words: [CINCO MIL PESOS]
         pick: '14'
         estimates: {UNC: 5}
-        front: {subject: Amílcar Cabral, colors: [purple]}
-        back: {subject: Work in the fields}
+        front:
+          subject: Amílcar Cabral
+          colors: [purple]
+          numerals: [[0.02, 0.04, 0.15, 0.15], [0.86, 0.04, 0.12, 0.13], [0.02, 0.79, 0.15, 0.15]]
+          name_at: [[0.17, 0.05, 0.5, 0.12]]
+          words_at: [[0.42, 0.34, 0.23, 0.23]]
+          text: [AMILCAR CABRAL, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
+        back:
+          subject: Work in the fields
+          numerals: [[0.03, 0.07, 0.16, 0.16], [0.81, 0.07, 0.16, 0.16], [0.03, 0.78, 0.16, 0.14], [0.81, 0.76, 0.16, 0.16]]
+          name_at: [[0.21, 0.06, 0.51, 0.1]]
+          words_at: [[0.39, 0.83, 0.29, 0.09]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.51, 0.22, 0.17, 0.1], [0.02, 0.25, 0.03, 0.52]]}
         history: >-
           Cabral had come to know the country's farmers while making an agricultural census for the Portuguese. Rice and
           cashews remain the basis of life, and the nuts provide nearly all exports.
@@ -185,8 +217,19 @@ series:
         words: [DEZ MIL PESOS]
         pick: '15'
         estimates: {UNC: 8}
-        front: {subject: Amílcar Cabral, colors: [green, olive]}
-        back: {subject: Fishing with nets}
+        front:
+          subject: Amílcar Cabral
+          colors: [green, olive]
+          numerals: [[0.01, 0.06, 0.18, 0.15], [0.84, 0.05, 0.14, 0.12], [0.01, 0.8, 0.19, 0.16]]
+          name_at: [[0.19, 0.06, 0.48, 0.12]]
+          words_at: [[0.32, 0.38, 0.2, 0.23]]
+          text: [AMILCAR CABRAL, MINISTRO-GOVERNADOR, VICE-GOVERNADOR]
+        back:
+          subject: Fishing with nets
+          numerals: [[0.02, 0.09, 0.16, 0.14], [0.79, 0.05, 0.18, 0.14], [0.02, 0.75, 0.17, 0.14], [0.81, 0.75, 0.16, 0.15]]
+          name_at: [[0.2, 0.04, 0.52, 0.1]]
+          words_at: [[0.55, 0.79, 0.26, 0.1]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.53, 0.2, 0.16, 0.11], [0.03, 0.29, 0.03, 0.5]]}
         history: >-
           The highest peso note was exchanged for about one hundred and fifty CFA francs in 1997. People fish with hand
           nets on the back, in a country of tidal creeks and mangroves.

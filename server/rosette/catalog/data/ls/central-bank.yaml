@@ -151,7 +151,7 @@ series:
           The hundred was a new value in 1994, the year that apartheid ended next door.
       - id: ls-1994-200
         value: 200
-        words: [TWO HUNDRED MALOTI]
+        words: [TWO HUNDRED MALOTI, MALOTI A MAKHOLO A MABELI]
         years: [1994, 2001]
         pick: '20'
         estimates: {VF: 20, UNC: 55}
@@ -159,7 +159,10 @@ series:
           colors: [orange, brown]
           numerals: [[0.02, 0.04, 0.14, 0.12], [0.78, 0.8, 0.19, 0.16]]
           words_at: [[0.64, 0.88, 0.14, 0.09]]
-        back: {subject: A herdsman with sheep}
+        back:
+          subject: A herdsman with sheep
+          numerals: [[0.04, 0.07, 0.14, 0.12], [0.78, 0.07, 0.19, 0.17], [0.04, 0.76, 0.19, 0.17]]
+          words_at: [[0.43, 0.82, 0.54, 0.08]]
         history: >-
           The highest value shares its orange color with the South African note to which it is equal. Maloti are not
           accepted across the border, so travelers usually spend or change them before leaving.

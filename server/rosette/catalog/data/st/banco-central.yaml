@@ -183,7 +183,12 @@ series:
           numerals: [[0.88, 0.21, 0.1, 0.72], [0.03, 0.79, 0.26, 0.16]]
           name_at: [[0.37, 0.07, 0.56, 0.1]]
           words_at: [[0.03, 0.78, 0.17, 0.18]]
-        back: {subject: Performers of the Auto de Floripes}
+        back:
+          subject: Performers of the Auto de Floripes
+          text: [AUTO DE FLORIPES]
+          numerals: [[0.04, 0.07, 0.22, 0.14], [0.64, 0.68, 0.33, 0.24]]
+          name_at: [[0.26, 0.08, 0.58, 0.11]]
+          words_at: [[0.04, 0.75, 0.13, 0.17]]
         serial: {masks: ['@@ #######'], regions: [[0.51, 0.87, 0.19, 0.1], [0.04, 0.16, 0.03, 0.59]], copies: 2}
         history: >-
           Francisco José Tenreiro was a geographer and the first poet of African identity in Portuguese. The back shows
