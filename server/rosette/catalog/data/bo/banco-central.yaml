@@ -103,8 +103,17 @@ series:
         size: [156, 66]
         pick: '154'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Germán Busch, text: [LEY DE 13 DE JULIO DE 1962], colors: [olive, green]}
+        front:
+          subject: Germán Busch
+          text: [LEY DE 13 DE JULIO DE 1962, LA PAZ, GERENTE, PRESIDENTE]
+          numerals: [[0.08, 0.1, 0.09, 0.15], [0.08, 0.75, 0.09, 0.15], [0.88, 0.66, 0.09, 0.21]]
+          name_at: [[0.26, 0.13, 0.44, 0.11]]
+          colors: [olive, green]
         back: {subject: The Cerro Rico of Potosí}
+        serial:
+          masks: ['@ #######', '@ ########', '@# ######', '@# #######']
+          regions: [[0.21, 0.27, 0.17, 0.1], [0.53, 0.61, 0.17, 0.1]]
+          copies: 2
         features:
           - {id: raised-print}
         history: >-
@@ -118,7 +127,10 @@ series:
         size: [156, 66]
         pick: '162'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: Antonio José de Sucre, text: [LEY DE 13 DE JULIO DE 1962], colors: [orange]}
+        front:
+          subject: Antonio José de Sucre
+          text: [LEY DE 13 DE JULIO DE 1962, LA PAZ, GERENTE, PRESIDENTE]
+          colors: [orange]
         back: {subject: The Gate of the Sun at Tiwanaku}
         history: >-
           Sucre was Bolivia's first constitutional president, and its legal capital bears his name. The gateway on the
@@ -131,7 +143,7 @@ series:
         printer: de-la-rue
         pick: '164'
         estimates: {VF: 0.6, UNC: 2.5}
-        front: {subject: Simón Bolívar, text: [LEY DE 13 DE JULIO DE 1962], colors: [red]}
+        front: {subject: Simón Bolívar, text: [LEY DE 13 DE JULIO DE 1962, LA PAZ, GERENTE, PRESIDENTE], colors: [red]}
         back: {subject: The declaration of independence}
         history: >-
           Bolivia is named after Bolívar, who wrote its first constitution. The hundred was the largest note for almost
@@ -159,13 +171,15 @@ series:
         estimates: {VF: 0.6, UNC: 2.5}
         front:
           subject: Juana Azurduy de Padilla
-          numerals: [top-left, bottom-left, bottom-right]
-          name_at: [[0.28, 0.08, 0.46, 0.12]]
-          colors: [black, gray]
+          text: [D.S. 19023 DE 25 DE JUNIO DE 1982, GERENTE, PRESIDENTE]
+          numerals: [[0.06, 0.07, 0.14, 0.17], [0.11, 0.67, 0.11, 0.13], [0.84, 0.74, 0.12, 0.14]]
+          words_at: [[0.3, 0.83, 0.4, 0.09]]
+          name_at: [[0.25, 0.12, 0.45, 0.1]]
+          colors: [black, gray, pink]
         back: {subject: The House of Liberty in Sucre, text: [CASA DE LA LIBERTAD]}
         serial:
           masks: ['@ #######', '@ ########', '@# ######', '@# #######']
-          regions: [[0.12, 0.26, 0.28, 0.12], [0.5, 0.6, 0.26, 0.12]]
+          regions: [[0.18, 0.28, 0.21, 0.09], [0.51, 0.59, 0.21, 0.09]]
           copies: 2
         features:
           - {id: watermark}
@@ -268,8 +282,18 @@ series:
         words: [DIEZ BOLIVIANOS]
         pick: '243'
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: Cecilio Guzmán de Rojas, text: [CECILIO GUZMAN DE ROJAS], colors: [blue]}
+        front:
+          subject: Cecilio Guzmán de Rojas
+          text: [CECILIO GUZMAN DE ROJAS]
+          numerals: [[0.06, 0.07, 0.12, 0.13], [0.07, 0.79, 0.09, 0.13], [0.81, 0.78, 0.11, 0.14]]
+          words_at: [[0.36, 0.31, 0.17, 0.1], [0.24, 0.41, 0.42, 0.11]]
+          name_at: [[0.28, 0.05, 0.33, 0.09], [0.31, 0.13, 0.26, 0.09]]
+          colors: [blue]
         back: {subject: The monument to the heroines of Cochabamba, text: [HEROINAS DE LA CORONILLA]}
+        serial:
+          masks: ['######## @', '######### @']
+          regions: [[0.23, 0.24, 0.22, 0.08], [0.57, 0.66, 0.21, 0.08]]
+          copies: 2
         history: >-
           Cecilio Guzmán de Rojas made Indigenous people the subject of Bolivian painting. The hilltop monument on the
           back honors the women of Cochabamba who took up arms against a royalist army in 1812.
@@ -278,8 +302,18 @@ series:
         words: [VEINTE BOLIVIANOS]
         pick: '244'
         estimates: {VF: 3, UNC: 7}
-        front: {subject: Pantaleón Dalence, text: [PANTALEON DALENCE], colors: [orange]}
+        front:
+          subject: Pantaleón Dalence
+          text: [PANTALEON DALENCE]
+          numerals: [[0.07, 0.07, 0.09, 0.13], [0.11, 0.79, 0.1, 0.17], [0.83, 0.8, 0.11, 0.17]]
+          words_at: [[0.36, 0.29, 0.19, 0.11], [0.29, 0.39, 0.34, 0.11]]
+          name_at: [[0.19, 0.03, 0.47, 0.09]]
+          colors: [orange]
         back: {subject: The Casa Dorada in Tarija, text: [CASA DORADA]}
+        serial:
+          masks: ['######## @', '######### @']
+          regions: [[0.23, 0.18, 0.21, 0.08], [0.62, 0.73, 0.21, 0.08]]
+          copies: 2
         history: >-
           Pantaleón Dalence presided over the Supreme Court and is called the father of Bolivian justice. The gilded
           mansion on the back was built by a merchant family in Tarija and is now a cultural center.
@@ -288,8 +322,18 @@ series:
         words: [CINCUENTA BOLIVIANOS]
         pick: '245'
         estimates: {VF: 6, UNC: 14}
-        front: {subject: Melchor Pérez de Holguín, text: [MELCHOR PEREZ DE HOLGUIN], colors: [purple]}
+        front:
+          subject: Melchor Pérez de Holguín
+          text: [MELCHOR PEREZ DE HOLGUIN]
+          numerals: [[0.08, 0.02, 0.12, 0.19], [0.07, 0.77, 0.09, 0.17], [0.84, 0.74, 0.09, 0.18]]
+          words_at: [[0.29, 0.31, 0.28, 0.11], [0.29, 0.41, 0.3, 0.11]]
+          name_at: [[0.25, 0.04, 0.36, 0.13], [0.31, 0.13, 0.24, 0.11]]
+          colors: [purple]
         back: {subject: The tower of the Jesuit church in Potosí, text: [TORRE DE LA COMPAÑIA]}
+        serial:
+          masks: ['######## @', '######### @']
+          regions: [[0.25, 0.22, 0.19, 0.08], [0.63, 0.69, 0.19, 0.08]]
+          copies: 2
         history: >-
           Melchor Pérez de Holguín was the leading baroque painter of Potosí when its silver made it one of the world's
           richest cities. The carved bell tower on the back was finished in his lifetime.
@@ -324,9 +368,14 @@ series:
     size: [140, 70]
     rarity: common
     front:
-      text: [ESTADO PLURINACIONAL DE BOLIVIA, BANCO CENTRAL DE BOLIVIA, LEY 901 DE 28 DE NOVIEMBRE DE 1986]
+      text:
+        - ESTADO PLURINACIONAL DE BOLIVIA
+        - BANCO CENTRAL DE BOLIVIA
+        - LEY 901 DE 28 DE NOVIEMBRE DE 1986
+        - PRESIDENTE a.i. BCB
+        - GERENTE GENERAL a.i. BCB
       name_at: [[0.24, 0.07, 0.5, 0.15]]
-    back: {text: [ESTADO PLURINACIONAL DE BOLIVIA], name_at: [[0.24, 0.06, 0.52, 0.14]]}
+    back: {text: [ESTADO PLURINACIONAL DE BOLIVIA, BANCO CENTRAL DE BOLIVIA], name_at: [[0.24, 0.06, 0.52, 0.14]]}
     serial: {masks: ['######### @'], regions: [[0.68, 0.02, 0.24, 0.12], [0.14, 0.9, 0.26, 0.09]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows one of the portraits and the value.}
@@ -346,14 +395,19 @@ series:
         pick: '248'
         estimates: {UNC: 2.5}
         front:
-          subject: José Santos Vargas, Apiaguaiki Tumpa and Eustaquio Méndez
-          text: [APIAGUAIKI, EUSTAQUIO MÉNDEZ]
-          numerals: [top-left, [0.7, 0.66, 0.16, 0.26]]
+          subject: 'José Santos Vargas, Apiaguaiki Tumpa and Eustaquio Méndez'
+          text: [APIAGUAIKI, EUSTAQUIO MÉNDEZ, JOSÉ SANTOS VARGAS, EL TAMBOR VARGAS, CAVERNA DE UMAJALANTA, TOROTORO]
+          numerals: [[0.78, 0.65, 0.15, 0.26], [0.05, 0.02, 0.08, 0.14], [0.05, 0.87, 0.08, 0.13]]
+          words_at: [[0.75, 0.91, 0.19, 0.08]]
+          name_at: [[0.24, 0.02, 0.46, 0.09]]
           colors: [blue]
         back:
           subject: A giant hummingbird and the Uyuni salt flat
-          text: [SALAR DE UYUNI]
-          numerals: [[0.22, 0.62, 0.2, 0.26], top-right]
+          text: [SALAR DE UYUNI, ISLA DEL PESCADO, PICAFLOR GIGANTE, PUYA RAIMONDI]
+          numerals: [[0.23, 0.62, 0.17, 0.3], [0.87, 0.07, 0.08, 0.13]]
+          words_at: [[0.23, 0.9, 0.22, 0.08]]
+          name_at: [[0.22, 0.07, 0.47, 0.09]]
+        serial: {masks: ['######### @'], regions: [[0.72, 0.02, 0.21, 0.08], [0.15, 0.93, 0.21, 0.07]], copies: 2}
         history: >-
           The trio are a drummer who kept a diary of the independence war, a Guaraní leader executed in 1892 and a
           one-handed guerrilla from Tarija. Uyuni, on the back, is the largest salt flat on earth.
@@ -363,14 +417,17 @@ series:
         pick: '249'
         estimates: {UNC: 4.5}
         front:
-          subject: Genoveva Ríos, Tomás Katari and Pedro Ignacio Muiba
+          subject: 'Genoveva Ríos, Tomás Katari and Pedro Ignacio Muiba'
           text: [GENOVEVA RÍOS, TOMÁS KATARI]
-          numerals: [top-left, [0.7, 0.66, 0.16, 0.26]]
+          numerals: [[0.78, 0.65, 0.15, 0.26], [0.05, 0.02, 0.08, 0.14], [0.05, 0.87, 0.08, 0.13]]
+          words_at: [[0.75, 0.91, 0.19, 0.08]]
+          name_at: [[0.24, 0.02, 0.46, 0.09]]
           colors: [orange]
         back:
           subject: A black caiman and Laguna Bay
           text: [LAGUNA BAY]
           numerals: [[0.22, 0.62, 0.2, 0.26], top-right]
+        serial: {masks: ['######### @'], regions: [[0.72, 0.02, 0.21, 0.08], [0.15, 0.93, 0.21, 0.07]], copies: 2}
         history: >-
           Genoveva Ríos was a girl of fourteen when she saved the Bolivian flag from Chilean troops at Antofagasta in
           1879. She appears with two Indigenous rebels, and the back visits the Amazon lowlands of Pando.
@@ -380,14 +437,17 @@ series:
         pick: '250'
         estimates: {UNC: 10}
         front:
-          subject: José Manuel Baca, Bruno Racua and Pablo Zárate Willka
+          subject: 'José Manuel Baca, Bruno Racua and Pablo Zárate Willka'
           text: [BRUNO RACUA, PABLO ZÁRATE WILLKA]
-          numerals: [top-left, [0.7, 0.66, 0.16, 0.26]]
+          numerals: [[0.78, 0.65, 0.15, 0.26], [0.05, 0.02, 0.08, 0.14], [0.05, 0.87, 0.08, 0.13]]
+          words_at: [[0.75, 0.91, 0.19, 0.08]]
+          name_at: [[0.24, 0.02, 0.46, 0.09]]
           colors: [purple]
         back:
           subject: An Andean flamingo and Mount Sajama
           text: [NEVADO SAJAMA]
           numerals: [[0.22, 0.62, 0.2, 0.26], top-right]
+        serial: {masks: ['######### @'], regions: [[0.72, 0.02, 0.21, 0.08], [0.15, 0.93, 0.21, 0.07]], copies: 2}
         history: >-
           Bruno Racua was a Tacana archer in the Acre War, and Zárate Willka led an Aymara army in 1899. The snow-capped
           volcano Sajama, behind the flamingo, is the highest mountain in Bolivia.
@@ -397,14 +457,16 @@ series:
         pick: '251'
         estimates: {UNC: 19}
         front:
-          subject: Juana Azurduy, Alejo Calatayud and Antonio José de Sucre
+          subject: 'Juana Azurduy, Alejo Calatayud and Antonio José de Sucre'
           text: [JUANA AZURDUY, ALEJO CALATAYUD]
-          numerals: [top-left, [0.67, 0.66, 0.22, 0.26]]
+          numerals: [[0.72, 0.65, 0.21, 0.26], [0.05, 0.02, 0.11, 0.14], [0.05, 0.87, 0.11, 0.13]]
+          name_at: [[0.24, 0.02, 0.46, 0.09]]
           colors: [red]
         back:
           subject: A hyacinth macaw and the Arco Iris falls
           text: [ARCO IRIS]
           numerals: [[0.18, 0.62, 0.28, 0.26], top-right]
+        serial: {masks: ['######### @'], regions: [[0.72, 0.02, 0.21, 0.08], [0.15, 0.93, 0.21, 0.07]], copies: 2}
         history: >-
           The guerrilla leader Juana Azurduy joins a rebel silversmith from Cochabamba and the marshal who became
           Bolivia's second president. The Potosí mint appears beside them, and a rainforest waterfall fills the back.
@@ -414,11 +476,13 @@ series:
         pick: '252'
         estimates: {UNC: 36}
         front:
-          subject: Túpac Katari, Bartolina Sisa and Simón Bolívar
+          subject: 'Túpac Katari, Bartolina Sisa and Simón Bolívar'
           text: [BARTOLINA SISA, SIMÓN BOLÍVAR]
-          numerals: [top-left, [0.67, 0.66, 0.22, 0.26]]
+          numerals: [[0.72, 0.65, 0.21, 0.26], [0.05, 0.02, 0.11, 0.14], [0.05, 0.87, 0.11, 0.13]]
+          name_at: [[0.24, 0.02, 0.46, 0.09]]
           colors: [brown]
         back: {subject: An Andean cat and Tiwanaku, text: [TIWANAKU], numerals: [[0.18, 0.62, 0.28, 0.26], top-right]}
+        serial: {masks: ['######### @'], regions: [[0.72, 0.02, 0.21, 0.08], [0.15, 0.93, 0.21, 0.07]], copies: 2}
         history: >-
           Túpac Katari and his wife Bartolina Sisa besieged La Paz for months in 1781, and here they rank alongside
           Bolívar. The Andean cat on the back is among the rarest wild cats in the world.

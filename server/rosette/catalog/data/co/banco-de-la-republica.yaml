@@ -766,10 +766,22 @@ series:
         pick: '380'
         estimates: {F: 4, XF: 15, UNC: 40}
         front:
-          subject: Francisco de Paula Santander, an allegorical figure and a bust of Simón Bolívar
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.56, 0.36, 0.1, 0.28]]
+          subject: 'Francisco de Paula Santander, an allegorical figure and a bust of Simón Bolívar'
+          text: [SECRETARIO]
+          numerals:
+            - [0.49, 0.32, 0.1, 0.32]
+            - [0.07, 0.06, 0.05, 0.12]
+            - [0.92, 0.06, 0.05, 0.14]
+            - [0.07, 0.8, 0.05, 0.12]
+            - [0.92, 0.79, 0.05, 0.14]
+          words_at: [[0.42, 0.46, 0.27, 0.09]]
+          name_at: [[0.34, 0.1, 0.57, 0.12]]
           colors: [blue, orange]
         back: {numerals: [top-left, top-right, bottom-left, bottom-right, left, right], colors: [blue]}
+        serial:
+          masks: ['########', '#######']
+          regions: [[0.74, 0.2, 0.18, 0.09], [0.32, 0.78, 0.18, 0.09]]
+          copies: 2
         history: >-
           Santander, who organized the republic, shares the note with Bolívar, who won its independence. The design
           lasted a quarter of a century. Dates from the 1950s are easy to find, while those of 1929 bring more.

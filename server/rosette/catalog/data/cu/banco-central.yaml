@@ -23,7 +23,7 @@ series:
     size: [150, 70]
     rarity: common
     front:
-      text: [BANCO CENTRAL DE CUBA, PRESIDENTE DEL BANCO]
+      text: [BANCO CENTRAL DE CUBA, PRESIDENTE DEL BANCO, BCC, AÑO]
       numerals: [top-right, bottom-left, [0.4, 0.36, 0.16, 0.32]]
       name_at: [[0.02, 0.05, 0.64, 0.13]]
     back:
@@ -46,8 +46,21 @@ series:
         years: [2001, null]
         pick: '128'
         estimates: {UNC: 1.5}
-        front: {subject: José Martí, text: [JOSE MARTI], colors: [olive, gray]}
-        back: {subject: Castro's rebels entering Havana, text: [8 DE ENERO DE 1959]}
+        front:
+          subject: José Martí
+          text: [JOSE MARTI]
+          numerals: [[0.88, 0.07, 0.07, 0.18], [0.45, 0.35, 0.11, 0.35], [0.09, 0.74, 0.06, 0.17]]
+          name_at: [[0.02, 0.05, 0.64, 0.11]]
+          colors: [olive, gray]
+        back:
+          subject: Castro's rebels entering Havana
+          text: [8 DE ENERO DE 1959]
+          numerals: [[0.06, 0.12, 0.07, 0.19], [0.84, 0.72, 0.06, 0.17]]
+          name_at: [[0.23, 0.07, 0.68, 0.12]]
+        serial:
+          masks: ['@@ ## ######', '######']
+          regions: [[0.06, 0.2, 0.14, 0.09], [0.5, 0.2, 0.14, 0.09]]
+          copies: 2
         history: >-
           Martí spent most of his life in exile and was killed in his first battle, in 1895. His verses supplied the
           words of Guantanamera. The triumphal entry into Havana has been on this value since 1961.
@@ -57,8 +70,21 @@ series:
         years: [2004, 2006]
         pick: '127'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: Che Guevara, text: [ERNESTO GUEVARA], colors: [red, brown]}
-        back: {subject: Guevara cutting sugar cane, text: [TRABAJO VOLUNTARIO]}
+        front:
+          subject: Che Guevara
+          text: [ERNESTO GUEVARA]
+          numerals: [[0.87, 0.07, 0.07, 0.17], [0.42, 0.36, 0.11, 0.31], [0.09, 0.76, 0.07, 0.16]]
+          name_at: [[0.02, 0.05, 0.63, 0.11]]
+          colors: [red, brown]
+        back:
+          subject: Guevara cutting sugar cane
+          text: [CHE - PRECURSOR DEL TRABAJO VOLUNTARIO]
+          numerals: [[0.09, 0.09, 0.07, 0.18], [0.08, 0.63, 0.06, 0.16], [0.83, 0.71, 0.07, 0.18]]
+          name_at: [[0.25, 0.08, 0.67, 0.12]]
+        serial:
+          masks: ['@@ ## ######', '######']
+          regions: [[0.06, 0.2, 0.14, 0.09], [0.49, 0.19, 0.14, 0.09]]
+          copies: 2
         history: >-
           The portrait follows Alberto Korda's photograph of 1960, one of the most reproduced images ever made. Guevara
           once ran the national bank himself and scandalized bankers by signing its notes with just his nickname.
@@ -67,8 +93,18 @@ series:
         words: [CINCO PESOS]
         pick: '116'
         estimates: {UNC: 2}
-        front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [green]}
+        front:
+          subject: Antonio Maceo
+          text: [ANTONIO MACEO]
+          numerals: [[0.87, 0.04, 0.07, 0.14], [0.08, 0.74, 0.07, 0.17]]
+          words_at: [[0.4, 0.43, 0.19, 0.17]]
+          name_at: [[0.02, 0.04, 0.63, 0.12]]
+          colors: [green]
         back: {subject: The Protest of Baraguá, text: [PROTESTA DE BARAGUA]}
+        serial:
+          masks: ['@@ ## ######', '######']
+          regions: [[0.05, 0.21, 0.14, 0.09], [0.58, 0.21, 0.14, 0.09]]
+          copies: 2
         features:
           - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
@@ -80,8 +116,18 @@ series:
         words: [DIEZ PESOS]
         pick: '117'
         estimates: {UNC: 2}
-        front: {subject: Máximo Gómez, text: [MAXIMO GOMEZ], colors: [brown]}
+        front:
+          subject: Máximo Gómez
+          text: [MAXIMO GOMEZ]
+          numerals: [[0.85, 0.1, 0.1, 0.13], [0.06, 0.76, 0.1, 0.18]]
+          words_at: [[0.39, 0.5, 0.18, 0.17]]
+          name_at: [[0.02, 0.07, 0.63, 0.12]]
+          colors: [brown]
         back: {subject: A people's militia, text: [GUERRA DE TODO EL PUEBLO]}
+        serial:
+          masks: ['@@ ## ######', '######']
+          regions: [[0.05, 0.27, 0.14, 0.09], [0.5, 0.27, 0.14, 0.09]]
+          copies: 2
         features:
           - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}
@@ -94,8 +140,18 @@ series:
         years: [1998, null]
         pick: '122'
         estimates: {UNC: 2.5}
-        front: {subject: Camilo Cienfuegos, text: [CAMILO CIENFUEGOS], colors: [blue]}
+        front:
+          subject: Camilo Cienfuegos
+          text: [CAMILO CIENFUEGOS, CUBA TERRITORIO LIBRE DE AMERICA]
+          numerals: [[0.81, 0.08, 0.15, 0.16], [0.06, 0.75, 0.14, 0.16]]
+          words_at: [[0.39, 0.4, 0.22, 0.23]]
+          name_at: [[0.03, 0.09, 0.63, 0.12]]
+          colors: [blue]
         back: {subject: A banana harvest and field work, text: [DESARROLLO AGRICOLA]}
+        serial:
+          masks: ['@@ ## ######', '######']
+          regions: [[0.06, 0.23, 0.14, 0.09], [0.41, 0.74, 0.14, 0.09]]
+          copies: 2
         features:
           - {id: watermark, side: front, at: [0.11, 0.48]}
           - {id: security-thread}

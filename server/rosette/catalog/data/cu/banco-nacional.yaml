@@ -80,8 +80,20 @@ series:
         words: [VEINTE PESOS]
         pick: '80'
         estimates: {F: 2, XF: 8, UNC: 25}
-        front: {subject: Antonio Maceo, text: [ANTONIO MACEO], colors: [black, olive]}
+        front:
+          subject: Antonio Maceo
+          text: [ANTONIO MACEO, SERIE DE, GARANTIZADO INTEGRAMENTE CON EL ORO]
+          numerals:
+            - [0.04, 0.07, 0.09, 0.17]
+            - [0.87, 0.07, 0.1, 0.17]
+            - [0.03, 0.77, 0.09, 0.17]
+            - [0.88, 0.77, 0.09, 0.17]
+            - [0.7, 0.42, 0.13, 0.31]
+          words_at: [[0.15, 0.41, 0.21, 0.11], [0.66, 0.52, 0.21, 0.09]]
+          name_at: [[0.2, 0.08, 0.61, 0.19]]
+          colors: [black, olive]
         back: {colors: [olive]}
+        serial: {masks: ['@ ###### @'], regions: [[0.65, 0.32, 0.18, 0.1], [0.16, 0.6, 0.19, 0.1]], copies: 2}
         history: >-
           Antonio Maceo rose from private to second in command of the rebel army and survived more than twenty wounds
           before he was killed in 1896. Twenties dated 1958 and 1960 are the most often seen.

@@ -98,7 +98,23 @@ series:
         size: [155, 66]
         pick: '20'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: An aerial view of a harbor, colors: [red, orange]}
+        front:
+          subject: An aerial view of a harbor
+          numerals:
+            - [0.04, 0.06, 0.06, 0.18]
+            - [0.9, 0.06, 0.06, 0.18]
+            - [0.04, 0.76, 0.06, 0.18]
+            - [0.9, 0.76, 0.06, 0.18]
+            - [0.75, 0.35, 0.08, 0.32]
+          words_at: [[0.33, 0.81, 0.35, 0.11]]
+          name_at: [[0.17, 0.08, 0.66, 0.13]]
+          colors: [red, orange]
+        back:
+          text: [LIBERTATE UNANIMUS]
+          numerals: [[0.32, 0.35, 0.08, 0.29], [0.9, 0.07, 0.06, 0.17], [0.04, 0.76, 0.06, 0.18]]
+          words_at: [[0.26, 0.83, 0.32, 0.09]]
+          name_at: [[0.03, 0.08, 0.65, 0.13]]
+        serial: {masks: ['@ #######'], regions: [[0.05, 0.3, 0.17, 0.09], [0.54, 0.68, 0.17, 0.09]], copies: 2}
         history: >-
           The red guilder looks down on the docks on which the islands' prosperity rested. Curaçao's harbor was among
           the busiest in the world when its refinery processed much of Venezuela's oil.

@@ -91,8 +91,20 @@ series:
         printer: american-bank-note-and-de-la-rue
         pick: '126'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Juan Pablo Duarte, text: [DUARTE], colors: [black, brown]}
+        front:
+          subject: Juan Pablo Duarte
+          text: [DUARTE, Gobernador del Banco Central, Secretario de Estado de Finanzas]
+          numerals:
+            - [0.06, 0.1, 0.06, 0.16]
+            - [0.86, 0.1, 0.06, 0.16]
+            - [0.06, 0.73, 0.06, 0.16]
+            - [0.86, 0.73, 0.06, 0.16]
+            - [0.29, 0.33, 0.08, 0.29]
+          words_at: [[0.23, 0.38, 0.2, 0.18], [0.35, 0.87, 0.3, 0.08]]
+          name_at: [[0.15, 0.1, 0.68, 0.1]]
+          colors: [black, olive, pink]
         back: {subject: A sugar mill}
+        serial: {masks: ['@ ###### @'], regions: [[0.49, 0.25, 0.19, 0.09], [0.15, 0.61, 0.19, 0.09]], copies: 2}
         history: >-
           The last one-peso note pairs the founder of the republic with a sugar mill, the mainstay of the economy before
           tourism. Duarte's portrait was redrawn in 1984, and a coin later took over.
@@ -201,8 +213,18 @@ series:
         years: [2000, 2003]
         pick: '168'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Matías Ramón Mella, text: [MELLA], colors: [green]}
+        front:
+          subject: Matías Ramón Mella
+          text: [MELLA]
+          numerals: [[0.06, 0.04, 0.13, 0.25], [0.85, 0.05, 0.1, 0.18], [0.88, 0.79, 0.1, 0.19]]
+          words_at: [[0.03, 0.41, 0.2, 0.09]]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [green]
         back: {subject: The Altar of the Fatherland, text: [ALTAR DE LA PATRIA]}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         history: >-
           The last ten-peso note shows Mella and the mausoleum where he lies beside Duarte and Sánchez. It was printed
           for only four years before a coin with his portrait replaced it.
@@ -212,8 +234,18 @@ series:
         years: [2000, 2004]
         pick: '169'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Gregorio Luperón, text: [GREGORIO LUPERÓN], colors: [brown, orange]}
+        front:
+          subject: Gregorio Luperón
+          text: [GREGORIO LUPERÓN]
+          numerals: [[0.05, 0.03, 0.13, 0.26], [0.87, 0.05, 0.1, 0.18], [0.87, 0.78, 0.1, 0.19]]
+          words_at: [[0.0, 0.4, 0.22, 0.09]]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [brown, orange]
         back: {subject: The National Pantheon, text: [PANTEÓN NACIONAL]}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         history: >-
           Gregorio Luperón led the war that restored independence from Spain in 1865. He is buried in the former Jesuit
           church on the back, which now serves as the pantheon of national heroes.
@@ -225,8 +257,18 @@ series:
         material: polymer
         pick: '182'
         estimates: {VF: 1, UNC: 3.5}
-        front: {subject: Gregorio Luperón, text: [GREGORIO LUPERÓN, '2009'], colors: [brown, orange]}
+        front:
+          subject: Gregorio Luperón
+          text: [GREGORIO LUPERÓN, '2009']
+          numerals: [[0.05, 0.04, 0.13, 0.25], [0.86, 0.05, 0.1, 0.18], [0.87, 0.79, 0.1, 0.19]]
+          words_at: [[0.01, 0.41, 0.22, 0.09]]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [brown, orange]
         back: {subject: The National Pantheon, text: [PANTEÓN NACIONAL]}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         features:
           - {id: clear-window}
         history: >-
@@ -237,8 +279,18 @@ series:
         words: [CINCUENTA PESOS ORO, CINCUENTA PESOS DOMINICANOS]
         pick: '176'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: The cathedral of Santo Domingo, text: [CATEDRAL], colors: [purple]}
+        front:
+          subject: The cathedral of Santo Domingo
+          text: [CATEDRAL]
+          numerals: [[0.05, 0.04, 0.13, 0.25], [0.86, 0.05, 0.1, 0.18], [0.87, 0.79, 0.1, 0.19]]
+          words_at: [[0.01, 0.41, 0.22, 0.09]]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [purple]
         back: {subject: The basilica at Higüey, text: [NUESTRA SEÑORA DE LA ALTAGRACIA]}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         history: >-
           The two churches of the previous fifty changed sides in this design. The cathedral on the front, begun in the
           early sixteenth century, long held the remains said to be those of Columbus.
@@ -247,8 +299,18 @@ series:
         words: [CIEN PESOS ORO, CIEN PESOS DOMINICANOS]
         pick: '177'
         estimates: {VF: 2.5, UNC: 8}
-        front: {subject: 'Duarte, Sánchez and Mella', text: [DUARTE, SÁNCHEZ, MELLA], colors: [orange]}
+        front:
+          subject: 'Duarte, Sánchez and Mella'
+          text: [DUARTE, SÁNCHEZ, MELLA]
+          numerals: [[0.03, 0.04, 0.19, 0.26], [0.83, 0.07, 0.14, 0.17], [0.86, 0.8, 0.13, 0.19]]
+          words_at: [[0.03, 0.42, 0.21, 0.09]]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [orange, brown]
         back: {subject: The Puerta del Conde, text: [PUERTA DEL CONDE]}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.14, 0.74, 0.18, 0.09], [0.94, 0.26, 0.05, 0.55]]
+          copies: 2
         history: >-
           The three founders of the republic, who once had a low value each, appear together on the hundred. The gate on
           the back is where they raised the flag in February 1844.
@@ -258,8 +320,17 @@ series:
         years: [2007, 2013]
         pick: '178'
         estimates: {UNC: 12}
-        front: {subject: The Mirabal sisters, text: [MIRABAL], colors: [pink, gray]}
+        front:
+          subject: The Mirabal sisters
+          text: [MIRABAL]
+          numerals: [[0.03, 0.04, 0.19, 0.26], [0.83, 0.06, 0.14, 0.18], [0.85, 0.8, 0.14, 0.19]]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [pink, gray]
         back: {subject: The monument to the sisters}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         history: >-
           Patria, Minerva and María Teresa Mirabal were murdered by Trujillo's agents on 25 November 1960. The United
           Nations marks that date as its day against violence toward women. This value was new in 2007.
@@ -271,8 +342,14 @@ series:
         front:
           subject: Salomé Ureña and Pedro Henríquez Ureña
           text: [SALOMÉ UREÑA, PEDRO HENRÍQUEZ UREÑA]
+          numerals: [[0.03, 0.04, 0.19, 0.26], [0.83, 0.06, 0.14, 0.18], [0.85, 0.8, 0.14, 0.19]]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
           colors: [teal, green]
         back: {subject: The central bank building}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         history: >-
           A mother and son share this note. Salomé Ureña was a poet who opened the country's first college for women,
           and Pedro became one of the leading literary scholars of Latin America.
@@ -281,8 +358,16 @@ series:
         words: [MIL PESOS ORO, MIL PESOS DOMINICANOS]
         pick: '180'
         estimates: {UNC: 50}
-        front: {subject: The National Palace, text: [PALACIO NACIONAL], colors: [red]}
+        front:
+          subject: The National Palace
+          text: [PALACIO NACIONAL]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [red]
         back: {subject: The Alcázar de Colón, text: [ALCÁZAR]}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         history: >-
           The thousand kept the presidential palace and Diego Columbus's residence from the earlier series. It was worth
           about sixty dollars when introduced, so the first dates are hard to find in new condition.
@@ -292,8 +377,16 @@ series:
         years: [2000, 2012]
         pick: '181'
         estimates: {UNC: 90}
-        front: {subject: Emilio Prud'Homme and José Reyes, text: [EMILIO PRUD, JOSÉ REYES], colors: [blue]}
+        front:
+          subject: Emilio Prud'Homme and José Reyes
+          text: [EMILIO PRUD, JOSÉ REYES]
+          name_at: [[0.02, 0.84, 0.73, 0.11]]
+          colors: [blue]
         back: {subject: The National Theater, text: [TEATRO NACIONAL]}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          copies: 2
         history: >-
           The poet and the composer of the national anthem appear on a value created for the year 2000. Their song was
           first performed in 1883, and officially adopted half a century later.

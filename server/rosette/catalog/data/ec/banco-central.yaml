@@ -94,11 +94,19 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front:
           subject: Simón Bolívar
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.19, 0.38, 0.13, 0.22], [0.68, 0.38, 0.13, 0.22]]
-          name_at: [[0.18, 0.07, 0.64, 0.12]]
+          text: [QUITO, SERIE, GERENTE GENERAL, SUPERINTENDENTE DE BANCOS, VOCAL]
+          numerals:
+            - [0.03, 0.07, 0.09, 0.15]
+            - [0.89, 0.07, 0.09, 0.15]
+            - [0.03, 0.8, 0.09, 0.15]
+            - [0.89, 0.8, 0.09, 0.15]
+            - [0.21, 0.4, 0.11, 0.21]
+            - [0.7, 0.4, 0.11, 0.21]
+          words_at: [[0.35, 0.89, 0.31, 0.07]]
+          name_at: [[0.18, 0.08, 0.66, 0.11]]
           colors: [black, gray]
         back: {subject: The coat of arms, numerals: [left, right], colors: [purple]}
-        serial: {masks: ['########'], regions: [[0.15, 0.18, 0.19, 0.12], [0.66, 0.18, 0.19, 0.12]], copies: 2}
+        serial: {masks: ['########'], regions: [[0.16, 0.19, 0.18, 0.09], [0.67, 0.19, 0.18, 0.09]], copies: 2}
         history: >-
           Bolívar joined Ecuador to his republic of Gran Colombia, and it was in Guayaquil that he held his famous
           private meeting with San Martín in 1822. The hundred was printed until shortly before dollarization.

@@ -97,11 +97,22 @@ series:
         years: [1972, 1998]
         pick: '98'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Tecún Umán, text: [TECUN UMAN], name_at: [[0.18, 0.05, 0.54, 0.13]], colors: [brown]}
+        front:
+          subject: Tecún Umán
+          text: [TECUN UMAN, HEROE NACIONAL]
+          numerals:
+            - [0.36, 0.47, 0.22, 0.23]
+            - [0.08, 0.06, 0.06, 0.15]
+            - [0.9, 0.07, 0.07, 0.2]
+            - [0.06, 0.72, 0.06, 0.21]
+            - [0.92, 0.77, 0.06, 0.16]
+          words_at: [[0.39, 0.35, 0.17, 0.08], [0.32, 0.41, 0.3, 0.08]]
+          name_at: [[0.18, 0.07, 0.43, 0.1]]
+          colors: [brown]
         back: {subject: Temple I at Tikal, text: [TIKAL]}
         serial:
           masks: ['@ ######## @', '@ ####### @']
-          regions: [[0.18, 0.32, 0.24, 0.12], [0.54, 0.82, 0.28, 0.13]]
+          regions: [[0.19, 0.34, 0.17, 0.08], [0.62, 0.83, 0.2, 0.09]]
           copies: 2
         history: >-
           Tecún Umán, a K'iche' Maya commander, died fighting the Spanish in 1524, and legend says that a quetzal dipped
@@ -161,13 +172,20 @@ series:
         estimates: {UNC: 2.5}
         front:
           subject: Justo Rufino Barrios
-          text: [JUSTO RUFINO BARRIOS]
-          name_at: [[0.18, 0.05, 0.54, 0.13]]
+          text: [JUSTO RUFINO BARRIOS, AUTORIZACION, GERENTE GENERAL, PRESIDENTE]
+          numerals:
+            - [0.01, 0.06, 0.08, 0.19]
+            - [0.37, 0.6, 0.13, 0.26]
+            - [0.06, 0.73, 0.06, 0.14]
+            - [0.56, 0.56, 0.06, 0.15]
+            - [0.8, 0.56, 0.06, 0.15]
+          words_at: [[0.36, 0.47, 0.14, 0.08], [0.32, 0.54, 0.23, 0.09]]
+          name_at: [[0.17, 0.08, 0.42, 0.1]]
           colors: [purple]
         back: {subject: A classroom}
         serial:
           masks: ['@ ######## @', '@ ####### @']
-          regions: [[0.18, 0.32, 0.24, 0.12], [0.54, 0.82, 0.28, 0.13]]
+          regions: [[0.25, 0.37, 0.18, 0.08], [0.58, 0.81, 0.22, 0.09]]
           copies: 2
         history: >-
           Justo Rufino Barrios, the Reformer, took schooling away from the church and made it free and compulsory, as
@@ -190,8 +208,22 @@ series:
         words: [VEINTE QUETZALES]
         pick: '124'
         estimates: {UNC: 6}
-        front: {subject: Mariano Gálvez, text: [MARIANO GALVEZ], colors: [blue]}
+        front:
+          subject: Mariano Gálvez
+          text: [DOCTOR MARIANO GALVEZ, PROCER DE LA INDEPENDENCIA]
+          numerals:
+            - [0.05, 0.08, 0.1, 0.15]
+            - [0.36, 0.43, 0.18, 0.25]
+            - [0.07, 0.79, 0.08, 0.11]
+            - [0.84, 0.79, 0.09, 0.11]
+          words_at: [[0.31, 0.66, 0.26, 0.09]]
+          name_at: [[0.16, 0.09, 0.44, 0.1]]
+          colors: [blue]
         back: {subject: The signing of Central America's independence}
+        serial:
+          masks: ['@ ######## @', '@ ####### @']
+          regions: [[0.29, 0.37, 0.18, 0.08], [0.62, 0.76, 0.2, 0.08]]
+          copies: 2
         features:
           - {id: watermark, check: Tecún Umán.}
           - {id: security-thread}

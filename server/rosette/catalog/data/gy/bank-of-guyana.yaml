@@ -21,7 +21,8 @@ series:
     material: paper
     size: [156, 65]
     rarity: common
-    front: {text: [BANK OF GUYANA, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT, MINISTER OF FINANCE]}
+    front:
+      text: [BANK OF GUYANA, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT, MINISTER OF FINANCE, GOVERNOR]
     back: {text: [BANK OF GUYANA]}
     serial: {masks: ['@ ## ######', '@ # ######']}
     features:
@@ -44,13 +45,14 @@ series:
         front:
           subject: Kaieteur Falls
           text: [KAIETEUR FALLS]
-          numerals: [top-left, bottom-right]
-          name_at: [[0.22, 0.08, 0.4, 0.14]]
+          numerals: [[0.07, 0.12, 0.09, 0.16], [0.87, 0.72, 0.08, 0.15]]
+          words_at: [[0.23, 0.35, 0.41, 0.15]]
+          name_at: [[0.22, 0.07, 0.42, 0.11]]
           colors: [red]
         back: {subject: Black Bush Polder and a rice harvest, text: [BLACK BUSH POLDER, RICE HARVESTING]}
         serial:
           masks: ['@ ## ######', '@ # ######']
-          regions: [[0.7, 0.08, 0.25, 0.14], [0.02, 0.76, 0.22, 0.16]]
+          regions: [[0.72, 0.07, 0.17, 0.12], [0.02, 0.72, 0.17, 0.12]]
           copies: 2
         history: >-
           Much of Guyana's coast lies below high tide, behind dikes first built by the Dutch. The back shows rice
@@ -65,13 +67,14 @@ series:
         front:
           subject: Kaieteur Falls
           text: [KAIETEUR FALLS]
-          numerals: [top-left, bottom-right]
-          name_at: [[0.22, 0.08, 0.4, 0.14]]
+          numerals: [[0.07, 0.15, 0.09, 0.16], [0.88, 0.71, 0.08, 0.16]]
+          words_at: [[0.24, 0.34, 0.39, 0.15]]
+          name_at: [[0.22, 0.04, 0.43, 0.12]]
           colors: [green]
         back: {subject: Cane cutting and a conveyor, text: [SUGAR CANE]}
         serial:
           masks: ['@ ## ######', '@ # ######']
-          regions: [[0.7, 0.08, 0.25, 0.14], [0.02, 0.76, 0.22, 0.16]]
+          regions: [[0.75, 0.06, 0.17, 0.12], [0.06, 0.72, 0.17, 0.12]]
           copies: 2
         history: >-
           Sugar shaped Guyana, bringing enslaved Africans and then indentured laborers from India to its plantations.
@@ -87,12 +90,12 @@ series:
           subject: Kaieteur Falls
           text: [KAIETEUR FALLS]
           numerals: [top-left, bottom-right]
-          name_at: [[0.22, 0.08, 0.4, 0.14]]
+          name_at: [[0.22, 0.05, 0.43, 0.12]]
           colors: [brown]
         back: {subject: Bauxite mining and an alumina plant, text: [BAUXITE MINING, ALUMINA PLANT]}
         serial:
           masks: ['@ ## ######', '@ # ######']
-          regions: [[0.7, 0.08, 0.25, 0.14], [0.02, 0.76, 0.22, 0.16]]
+          regions: [[0.73, 0.06, 0.18, 0.12], [0.03, 0.72, 0.18, 0.12]]
           copies: 2
         history: >-
           Bauxite from the mines at Linden supplied much of the aluminum for Allied aircraft in the Second World War.
@@ -106,17 +109,19 @@ series:
         front:
           subject: Kaieteur Falls
           text: [KAIETEUR FALLS]
-          numerals: [top-left, top-right]
-          name_at: [[0.18, 0.1, 0.44, 0.14]]
+          numerals: [[0.03, 0.11, 0.11, 0.17], [0.88, 0.11, 0.11, 0.17]]
+          words_at: [[0.16, 0.31, 0.49, 0.19]]
+          name_at: [[0.19, 0.15, 0.44, 0.12]]
           colors: [purple, brown]
         back:
           subject: Shipbuilding and the ferry Malali
           text: [SHIP BUILDING, FERRY VESSEL MALALI]
-          numerals: [top-right, bottom-left]
-          name_at: [[0.18, 0.08, 0.37, 0.14]]
+          numerals: [[0.85, 0.15, 0.1, 0.14], [0.06, 0.75, 0.11, 0.13]]
+          words_at: [[0.47, 0.83, 0.4, 0.12]]
+          name_at: [[0.19, 0.09, 0.37, 0.12]]
         serial:
           masks: ['@ ## ######', '@ # ######']
-          regions: [[0.62, 0.14, 0.22, 0.14], [0.08, 0.72, 0.22, 0.15]]
+          regions: [[0.65, 0.16, 0.18, 0.12], [0.14, 0.73, 0.18, 0.12]]
           copies: 2
         history: >-
           The twenty began as the highest value and is now the lowest. Ferries like the Malali, built in Georgetown, are

@@ -21,7 +21,7 @@ series:
     material: paper
     size: [156, 67]
     rarity: common
-    front: {text: [BANCO CENTRAL DE HONDURAS, PRESIDENTE, GERENTE]}
+    front: {text: [BANCO CENTRAL DE HONDURAS, PRESIDENTE, GERENTE, 'REPUBLICA DE HONDURAS, C.A.']}
     back: {text: [BANCO CENTRAL DE HONDURAS]}
     serial: {masks: ['@@ #######', '@ #######']}
     features:
@@ -41,17 +41,28 @@ series:
         front:
           subject: The Lenca leader Lempira
           text: [LEMPIRA]
-          numerals: [top-left, top-right, bottom-left]
-          name_at: [[0.22, 0.04, 0.48, 0.16]]
+          numerals:
+            - [0.01, 0.02, 0.06, 0.26]
+            - [0.92, 0.02, 0.06, 0.26]
+            - [0.01, 0.72, 0.06, 0.26]
+            - [0.92, 0.72, 0.06, 0.26]
+            - [0.43, 0.23, 0.08, 0.35]
+          words_at: [[0.32, 0.6, 0.29, 0.11]]
+          name_at: [[0.22, 0.07, 0.48, 0.08]]
           colors: [red]
         back:
           subject: The ball court and a stela at Copán
-          text: [RUINAS DE COPAN]
-          numerals: [top-right, bottom-left]
-          name_at: [[0.18, 0.06, 0.54, 0.12]]
+          text: [RUINAS DE COPAN, JUEGO DE PELOTA Y ESCALINATA]
+          numerals:
+            - [0.02, 0.06, 0.06, 0.18]
+            - [0.89, 0.07, 0.07, 0.26]
+            - [0.05, 0.71, 0.06, 0.18]
+            - [0.9, 0.76, 0.06, 0.18]
+          words_at: [[0.6, 0.85, 0.23, 0.08]]
+          name_at: [[0.17, 0.05, 0.58, 0.1]]
         serial:
           masks: ['@@ #######', '@ #######']
-          regions: [[0.22, 0.19, 0.26, 0.12], [0.72, 0.76, 0.24, 0.14]]
+          regions: [[0.27, 0.15, 0.19, 0.1], [0.74, 0.85, 0.19, 0.08]]
           copies: 2
         history: >-
           Lempira held a mountain fortress against the Spanish until he was killed in 1537. The back shows the Maya city
@@ -64,10 +75,31 @@ series:
         estimates: {UNC: 1.2}
         front:
           subject: Marco Aurelio Soto
-          text: [MARCO AURELIO SOTO]
-          numerals: [center, top-left, top-right, bottom-left, bottom-right]
+          text: [MARCO AURELIO SOTO, REFORMADOR DE LA REPUBLICA]
+          numerals:
+            - [0.02, 0.05, 0.07, 0.14]
+            - [0.92, 0.05, 0.06, 0.14]
+            - [0.01, 0.79, 0.06, 0.15]
+            - [0.93, 0.8, 0.06, 0.15]
+            - [0.45, 0.41, 0.09, 0.23]
+          words_at: [[0.37, 0.66, 0.26, 0.09]]
+          name_at: [[0.22, 0.09, 0.58, 0.09]]
           colors: [purple]
-        back: {subject: The island and port of Amapala, text: [AMAPALA]}
+        back:
+          subject: The island and port of Amapala
+          text: [AMAPALA, ISLA DEL TIGRE]
+          numerals:
+            - [0.03, 0.08, 0.08, 0.17]
+            - [0.88, 0.09, 0.08, 0.17]
+            - [0.02, 0.78, 0.08, 0.16]
+            - [0.89, 0.78, 0.08, 0.16]
+            - [0.15, 0.26, 0.21, 0.48]
+          words_at: [[0.11, 0.77, 0.29, 0.12]]
+          name_at: [[0.22, 0.08, 0.57, 0.09]]
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.22, 0.22, 0.19, 0.1], [0.74, 0.83, 0.18, 0.08]]
+          copies: 2
         history: >-
           Marco Aurelio Soto began his reforming presidency in 1876 at Amapala, the Pacific port on the volcanic island
           shown on the back. This note was first issued for the centenary of that event.
@@ -108,8 +140,22 @@ series:
         words: [CINCUENTA LEMPIRAS]
         pick: '101'
         estimates: {UNC: 5}
-        front: {subject: Juan Manuel Gálvez, text: [JUAN MANUEL GALVEZ], colors: [blue]}
+        front:
+          subject: Juan Manuel Gálvez
+          text: [JUAN MANUEL GALVEZ]
+          numerals:
+            - [0.02, 0.74, 0.12, 0.2]
+            - [0.07, 0.09, 0.08, 0.13]
+            - [0.9, 0.8, 0.07, 0.13]
+            - [0.91, 0.05, 0.06, 0.11]
+          words_at: [[0.28, 0.82, 0.39, 0.09]]
+          name_at: [[0.16, 0.14, 0.45, 0.09]]
+          colors: [teal, blue]
         back: {subject: The central bank building}
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.79, 0.71, 0.18, 0.09], [0.02, 0.17, 0.05, 0.57]]
+          copies: 2
         features:
           - {id: watermark}
           - {id: security-thread}

@@ -154,8 +154,8 @@ series:
     size: [145, 69]
     rarity: common
     front:
-      subject: Elizabeth II, a turtle and the bank's headquarters
-      text: [EASTERN CARIBBEAN CENTRAL BANK, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
+      subject: 'Elizabeth II, a turtle and the bank''s headquarters'
+      text: [EASTERN CARIBBEAN CENTRAL BANK, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT, GOVERNOR]
       numerals: [top-left, bottom-right]
       name_at: [[0.2, 0.03, 0.48, 0.19]]
     back: {text: [EASTERN CARIBBEAN CENTRAL BANK]}
@@ -178,10 +178,17 @@ series:
         words: [FIVE DOLLARS]
         pick: '47'
         estimates: {VF: 2.5, UNC: 6}
-        front: {colors: [green]}
+        front:
+          numerals: [[0.02, 0.07, 0.11, 0.21], [0.87, 0.78, 0.11, 0.2]]
+          name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
+          colors: [green]
         back:
           subject: Admiral's House in Antigua and Trafalgar Falls in Dominica
           text: [ADMIRAL'S HOUSE, TRAFALGAR FALLS]
+        serial:
+          masks: ['@@ ######', '@ ###### @']
+          regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
+          copies: 2
         history: >-
           The Admiral's House stands in Nelson's Dockyard, the Georgian naval base on Antigua. The twin Trafalgar Falls
           tumble out of the rainforest of Dominica, the most mountainous of the eight member islands.
@@ -190,8 +197,16 @@ series:
         words: [TEN DOLLARS]
         pick: '48'
         estimates: {VF: 4.5, UNC: 10}
-        front: {colors: [blue]}
+        front:
+          numerals: [[0.02, 0.07, 0.14, 0.21], [0.85, 0.79, 0.14, 0.19]]
+          words_at: [[0.43, 0.43, 0.13, 0.11], [0.43, 0.57, 0.19, 0.08]]
+          name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
+          colors: [blue]
         back: {subject: Admiralty Bay in the Grenadines and the schooner Warspite, text: [ADMIRALTY BAY, THE WARSPITE]}
+        serial:
+          masks: ['@@ ######', '@ ###### @']
+          regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
+          copies: 2
         history: >-
           Admiralty Bay is the yacht harbor of Bequia, in Saint Vincent and the Grenadines. The Warspite was a famous
           Anguillan trading schooner that carried men to the cane fields and was wrecked by a hurricane in 1984.
@@ -200,8 +215,16 @@ series:
         words: [TWENTY DOLLARS]
         pick: '49'
         estimates: {VF: 9, UNC: 18}
-        front: {colors: [purple]}
+        front:
+          numerals: [[0.02, 0.06, 0.15, 0.21], [0.83, 0.76, 0.15, 0.2]]
+          words_at: [[0.42, 0.42, 0.17, 0.1], [0.42, 0.56, 0.19, 0.08]]
+          name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
+          colors: [purple]
         back: {subject: Government House in Montserrat and nutmeg from Grenada, text: [GOVERNMENT HOUSE, NUTMEG]}
+        serial:
+          masks: ['@@ ######', '@ ###### @']
+          regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
+          copies: 2
         history: >-
           Montserrat's Government House had to be abandoned with the rest of the capital after the volcano erupted in
           1995. The nutmeg represents Grenada, which grows so much of the spice that it appears on the flag.
@@ -210,8 +233,15 @@ series:
         words: [FIFTY DOLLARS]
         pick: '50'
         estimates: {VF: 21, UNC: 40}
-        front: {colors: [orange]}
+        front:
+          numerals: [[0.02, 0.06, 0.15, 0.21], [0.83, 0.77, 0.15, 0.2]]
+          name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
+          colors: [orange]
         back: {subject: Brimstone Hill in Saint Kitts and the Pitons of Saint Lucia, text: [BRIMSTONE HILL, LES PITONS]}
+        serial:
+          masks: ['@@ ######', '@ ###### @']
+          regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
+          copies: 2
         history: >-
           Brimstone Hill, a fortress built by enslaved Africans for the British, was called the Gibraltar of the West
           Indies. It shares the back with Saint Lucia's twin volcanic spires, and both are World Heritage Sites.
@@ -220,8 +250,15 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '51'
         estimates: {VF: 41, UNC: 75}
-        front: {colors: [gray, brown]}
+        front:
+          numerals: [[0.01, 0.06, 0.18, 0.21], [0.79, 0.77, 0.2, 0.2]]
+          name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
+          colors: [gray, brown]
         back: {subject: Arthur Lewis and the central bank, text: [SIR ARTHUR LEWIS]}
+        serial:
+          masks: ['@@ ######', '@ ###### @']
+          regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
+          copies: 2
         history: >-
           Arthur Lewis of Saint Lucia won the Nobel Prize in economics in 1979 for his work on developing countries. He
           is the only local figure portrayed in this series, beside the bank's headquarters.

@@ -392,11 +392,16 @@ series:
     rarity: common
     front:
       subject: Francisco Hernández de Córdoba
-      text: [BANCO CENTRAL DE NICARAGUA, CORDOBA]
+      text:
+        - BANCO CENTRAL DE NICARAGUA
+        - Francisco Hernández de Córdoba
+        - PRESIDENTE DEL BANCO CENTRAL DE NICARAGUA
+        - PRIMER VICE PRESIDENTE DEL BANCO CENTRAL DE NICARAGUA
+        - MINISTRO DE FINANZAS
       numerals: [top-left, top-right, bottom-left, bottom-right, [0.39, 0.42, 0.17, 0.25]]
-      name_at: [[0.24, 0.06, 0.52, 0.13]]
+      name_at: [[0.25, 0.05, 0.47, 0.12]]
     back: {subject: The coat of arms and a frangipani flower, text: [BANCO CENTRAL DE NICARAGUA]}
-    serial: {masks: ['@ @ #######'], regions: [[0.6, 0.83, 0.26, 0.14]], copies: 1}
+    serial: {masks: ['@ @ #######'], regions: [[0.61, 0.83, 0.24, 0.13]], copies: 1}
     features:
       - {id: guilloche}
       - {id: underprint}
@@ -413,7 +418,15 @@ series:
         words: [UN CENTAVO]
         pick: '167'
         estimates: {VF: 0.3, UNC: 1}
-        front: {colors: [purple]}
+        front:
+          numerals:
+            - [0.06, 0.1, 0.05, 0.16]
+            - [0.88, 0.14, 0.05, 0.14]
+            - [0.08, 0.7, 0.05, 0.14]
+            - [0.88, 0.75, 0.06, 0.16]
+            - [0.44, 0.41, 0.08, 0.26]
+          words_at: [[0.36, 0.68, 0.25, 0.14]]
+          colors: [purple]
         history: >-
           One centavo was the equal of fifty thousand old córdobas, yet it could buy nothing at all. The portrait is of
           the Spanish captain who founded Granada and León and was beheaded by his own governor.
@@ -424,7 +437,15 @@ series:
         words: [CINCO CENTAVOS]
         pick: '168'
         estimates: {VF: 0.3, UNC: 1}
-        front: {colors: [red, pink]}
+        front:
+          numerals:
+            - [0.06, 0.09, 0.06, 0.16]
+            - [0.89, 0.13, 0.05, 0.14]
+            - [0.07, 0.69, 0.06, 0.14]
+            - [0.89, 0.73, 0.06, 0.16]
+            - [0.44, 0.39, 0.1, 0.26]
+          words_at: [[0.34, 0.67, 0.3, 0.14]]
+          colors: [red, pink]
         history: >-
           The flower on the back is the sacuanjoche, a frangipani that is Nicaragua's national emblem. A devaluation in
           March 1991 cut the worth of this note from five American cents to one overnight.
@@ -435,7 +456,15 @@ series:
         words: [DIEZ CENTAVOS]
         pick: '169'
         estimates: {VF: 0.3, UNC: 1}
-        front: {colors: [olive, green]}
+        front:
+          numerals:
+            - [0.04, 0.11, 0.08, 0.16]
+            - [0.87, 0.15, 0.07, 0.13]
+            - [0.06, 0.72, 0.08, 0.14]
+            - [0.87, 0.75, 0.08, 0.15]
+            - [0.41, 0.43, 0.15, 0.25]
+          words_at: [[0.35, 0.7, 0.28, 0.13]]
+          colors: [olive, green]
         history: >-
           The triangle in the national arms encloses five volcanoes, one for each member of the old Central American
           federation. Coins began to replace these small notes in 1994.
@@ -446,7 +475,15 @@ series:
         words: [VEINTICINCO CENTAVOS]
         pick: '170'
         estimates: {VF: 0.3, UNC: 1}
-        front: {colors: [blue, gray]}
+        front:
+          numerals:
+            - [0.03, 0.1, 0.09, 0.16]
+            - [0.87, 0.14, 0.07, 0.13]
+            - [0.05, 0.7, 0.08, 0.14]
+            - [0.87, 0.73, 0.09, 0.15]
+            - [0.4, 0.4, 0.16, 0.25]
+          words_at: [[0.32, 0.68, 0.32, 0.13]]
+          colors: [blue, gray]
         history: >-
           The largest of the four miniature notes shares its design with the rest and differs only in color. Steel coins
           took over in 1994, and collectors usually buy the set of four together.

@@ -63,8 +63,18 @@ series:
         tender: withdrawn
         pick: '196'
         estimates: {VF: 0.8, UNC: 3.5}
-        front: {subject: Eugenio Garay, text: [GARAY], colors: [red]}
+        front:
+          subject: Eugenio Garay
+          text: [GENERAL EUGENIO A. GARAY, PRESIDENTE, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA]
+          numerals: [[0.03, 0.05, 0.09, 0.2], [0.89, 0.05, 0.09, 0.2], [0.03, 0.72, 0.09, 0.2], [0.89, 0.72, 0.09, 0.2]]
+          words_at: [[0.43, 0.36, 0.14, 0.11], [0.37, 0.46, 0.26, 0.11]]
+          name_at: [[0.26, 0.09, 0.48, 0.11]]
+          colors: [red]
         back: {subject: The Friendship Bridge}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.14, 0.2, 0.2, 0.09], [0.67, 0.77, 0.2, 0.1]]
+          copies: 2
         history: >-
           Eugenio Garay was nearly sixty when he led a march through the waterless Chaco to seize the wells at
           Yrendagüé. The bridge on the back opened a road to Brazil's Atlantic ports.
@@ -112,8 +122,22 @@ series:
         printer: de-la-rue-and-oberthur
         pick: '207'
         estimates: {VF: 1, UNC: 3.5}
-        front: {subject: Francisco Solano López, text: [FRANCISCO SOLANO LOPEZ], colors: [purple]}
+        front:
+          subject: Francisco Solano López
+          text:
+            - FRANCISCO SOLANO LOPEZ
+            - GERENTE GENERAL
+            - PRESIDENTE
+            - ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA
+          numerals: [[0.03, 0.08, 0.15, 0.2], [0.85, 0.08, 0.12, 0.14], [0.37, 0.4, 0.23, 0.21]]
+          words_at: [[0.32, 0.67, 0.35, 0.09]]
+          name_at: [[0.3, 0.11, 0.39, 0.1], [0.4, 0.2, 0.2, 0.1]]
+          colors: [purple]
         back: {subject: The National Pantheon of the Heroes}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.17, 0.19, 0.21, 0.12], [0.75, 0.73, 0.21, 0.12]]
+          copies: 2
         history: >-
           Marshal López led Paraguay into war with Brazil, Argentina and Uruguay, and died fighting in 1870. He lies in
           the domed pantheon on the back. A coin eventually replaced his note.
@@ -125,8 +149,18 @@ series:
         printer: de-la-rue-and-oberthur
         pick: '208'
         estimates: {VF: 2, UNC: 7}
-        front: {subject: Carlos Antonio López, text: [CARLOS ANTONIO LOPEZ], colors: [orange, red]}
+        front:
+          subject: Carlos Antonio López
+          text: [CARLOS ANTONIO LOPEZ, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA]
+          numerals: [[0.03, 0.06, 0.12, 0.15], [0.85, 0.06, 0.13, 0.15], [0.08, 0.37, 0.23, 0.26]]
+          words_at: [[0.12, 0.68, 0.47, 0.1]]
+          name_at: [[0.33, 0.07, 0.35, 0.1], [0.35, 0.16, 0.32, 0.1]]
+          colors: [orange, red]
         back: {subject: The López Palace}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.15, 0.19, 0.2, 0.12], [0.73, 0.77, 0.2, 0.12]]
+          copies: 2
         history: >-
           The first constitutional president built one of South America's earliest railways. His paper note kept its
           design for almost half a century, until a polymer version with the same subjects took its place.
@@ -263,8 +297,15 @@ series:
         years: [2007, null]
         pick: '232'
         estimates: {UNC: 15}
-        front: {subject: Agustín Barrios, text: [AGUSTIN PIO BARRIOS], colors: [brown, yellow]}
+        front:
+          subject: Agustín Barrios
+          text: [AGUSTIN PIO BARRIOS, 50 MIL, GERENTE GENERAL, PRESIDENTE]
+          numerals: [[0.74, 0.3, 0.19, 0.19], [0.06, 0.04, 0.2, 0.13], [0.09, 0.78, 0.09, 0.18]]
+          words_at: [[0.68, 0.63, 0.31, 0.09]]
+          name_at: [[0.67, 0.04, 0.32, 0.1], [0.7, 0.13, 0.29, 0.09]]
+          colors: [green, yellow, brown]
         back: {subject: Barrios's guitar}
+        serial: {masks: ['@ ########'], regions: [[0.79, 0.87, 0.16, 0.08], [0.03, 0.21, 0.05, 0.58]], copies: 2}
         features:
           - {id: watermark}
           - {id: security-thread}

@@ -157,7 +157,11 @@ series:
     size: [156, 66]
     rarity: common
     front:
-      text: [CENTRAL BANK OF TRINIDAD AND TOBAGO, THIS NOTE IS LEGAL TENDER FOR, TOGETHER WE ASPIRE TOGETHER WE ACHIEVE]
+      text:
+        - CENTRAL BANK OF TRINIDAD AND TOBAGO
+        - TOGETHER WE ASPIRE TOGETHER WE ACHIEVE
+        - GOVERNOR
+        - ISSUED IN ACCORDANCE WITH THE CENTRAL BANK ACT CHAP. 79.02
       numerals: [top-left, top-right, bottom-left, bottom-right]
       name_at: [[0.2, 0.05, 0.62, 0.15]]
     back:
@@ -180,8 +184,25 @@ series:
         words: [ONE DOLLAR]
         pick: '46'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: A scarlet ibis, colors: [red]}
-        back: {subject: The financial complex and a gas platform}
+        front:
+          subject: A scarlet ibis
+          numerals:
+            - [0.07, 0.09, 0.06, 0.15]
+            - [0.88, 0.09, 0.06, 0.15]
+            - [0.02, 0.75, 0.06, 0.21]
+            - [0.92, 0.75, 0.06, 0.21]
+          words_at: [[0.39, 0.83, 0.23, 0.08]]
+          name_at: [[0.2, 0.1, 0.61, 0.14]]
+          colors: [red]
+        back:
+          subject: The financial complex and a gas platform
+          numerals:
+            - [0.09, 0.16, 0.07, 0.12]
+            - [0.85, 0.16, 0.07, 0.12]
+            - [0.06, 0.76, 0.07, 0.12]
+            - [0.88, 0.75, 0.07, 0.12]
+          name_at: [[0.2, 0.81, 0.6, 0.09]]
+        serial: {masks: ['@@ ######'], regions: [[0.21, 0.65, 0.17, 0.11], [0.81, 0.29, 0.05, 0.58]], copies: 2}
         history: >-
           The scarlet ibis, Trinidad's national bird, gets its color from the crabs that it eats, and flocks of them
           roost each evening in the Caroni Swamp. The red dollar is a staple of world note collections.
@@ -190,8 +211,25 @@ series:
         words: [FIVE DOLLARS]
         pick: '47'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: A motmot, colors: [green]}
-        back: {subject: The financial complex and a market scene}
+        front:
+          subject: A motmot
+          numerals:
+            - [0.07, 0.09, 0.06, 0.15]
+            - [0.88, 0.09, 0.06, 0.15]
+            - [0.02, 0.75, 0.07, 0.21]
+            - [0.91, 0.75, 0.07, 0.21]
+          words_at: [[0.38, 0.83, 0.25, 0.08]]
+          name_at: [[0.2, 0.1, 0.61, 0.14]]
+          colors: [green]
+        back:
+          subject: The financial complex and a market scene
+          numerals:
+            - [0.09, 0.16, 0.07, 0.12]
+            - [0.85, 0.16, 0.07, 0.12]
+            - [0.06, 0.76, 0.07, 0.12]
+            - [0.88, 0.75, 0.07, 0.12]
+          name_at: [[0.2, 0.81, 0.6, 0.09]]
+        serial: {masks: ['@@ ######'], regions: [[0.21, 0.65, 0.17, 0.11], [0.81, 0.29, 0.05, 0.58]], copies: 2}
         history: >-
           The motmot swings its racket-tipped tail like a pendulum and is especially easy to see on Tobago. The back
           adds women at a market to the bank's towers, which are named after the first prime minister, Eric Williams.
@@ -200,8 +238,17 @@ series:
         words: [TEN DOLLARS]
         pick: '48'
         estimates: {VF: 2, UNC: 5}
-        front: {subject: A cocrico, colors: [gray]}
-        back: {subject: The financial complex and a port}
+        front:
+          subject: A cocrico
+          numerals:
+            - [0.06, 0.09, 0.09, 0.15]
+            - [0.86, 0.09, 0.09, 0.15]
+            - [0.02, 0.75, 0.11, 0.21]
+            - [0.87, 0.75, 0.11, 0.21]
+          name_at: [[0.2, 0.1, 0.61, 0.14]]
+          colors: [gray]
+        back: {subject: The financial complex and a port, name_at: [[0.2, 0.81, 0.6, 0.09]]}
+        serial: {masks: ['@@ ######'], regions: [[0.21, 0.65, 0.17, 0.11], [0.81, 0.29, 0.05, 0.58]], copies: 2}
         history: >-
           The cocrico, a noisy relative of the turkey, is the national bird of Tobago and is not found on Trinidad.
           Cargo cranes on the back represent the islands' role as a shipping center for the southern Caribbean.
@@ -210,8 +257,17 @@ series:
         words: [TWENTY DOLLARS]
         pick: '49'
         estimates: {VF: 3.5, UNC: 8}
-        front: {subject: A hummingbird, colors: [purple]}
-        back: {subject: The financial complex and steelpans}
+        front:
+          subject: A hummingbird
+          numerals:
+            - [0.06, 0.09, 0.09, 0.15]
+            - [0.86, 0.09, 0.09, 0.15]
+            - [0.02, 0.75, 0.11, 0.21]
+            - [0.87, 0.75, 0.11, 0.21]
+          name_at: [[0.2, 0.1, 0.61, 0.14]]
+          colors: [purple]
+        back: {subject: The financial complex and steelpans, name_at: [[0.2, 0.81, 0.6, 0.09]]}
+        serial: {masks: ['@@ ######'], regions: [[0.21, 0.65, 0.17, 0.11], [0.81, 0.29, 0.05, 0.58]], copies: 2}
         history: >-
           Trinidad is often called the land of the hummingbird. The steelpan on the back was invented in Port of Spain,
           where young men hammered tuned notes into oil drums, and is now the national instrument.
@@ -231,8 +287,17 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '51'
         estimates: {VF: 16, UNC: 30}
-        front: {subject: A greater bird of paradise, colors: [blue]}
-        back: {subject: The financial complex and an oil rig}
+        front:
+          subject: A greater bird of paradise
+          numerals:
+            - [0.04, 0.09, 0.12, 0.15]
+            - [0.84, 0.09, 0.12, 0.15]
+            - [0.02, 0.75, 0.15, 0.21]
+            - [0.83, 0.75, 0.15, 0.21]
+          name_at: [[0.2, 0.1, 0.61, 0.14]]
+          colors: [blue]
+        back: {subject: The financial complex and an oil rig, name_at: [[0.2, 0.81, 0.6, 0.09]]}
+        serial: {masks: ['@@ ######'], regions: [[0.21, 0.65, 0.17, 0.11], [0.81, 0.29, 0.05, 0.58]], copies: 2}
         history: >-
           Trinidadians call the hundred a blue note. This paper version ceased to be legal tender on the last day of
           2019, after a few weeks of long queues in which some people arrived with suitcases full.

@@ -56,8 +56,21 @@ series:
         words: [CIEN PESOS]
         pick: '47'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {colors: [red]}
+        front:
+          text: [PAGARA AL PORTADOR Y A LA VISTA, SERIE]
+          numerals:
+            - [0.05, 0.06, 0.1, 0.12]
+            - [0.85, 0.06, 0.1, 0.12]
+            - [0.02, 0.81, 0.09, 0.11]
+            - [0.89, 0.81, 0.09, 0.11]
+          words_at: [[0.68, 0.39, 0.22, 0.11]]
+          name_at: [[0.25, 0.07, 0.5, 0.12]]
+          colors: [red]
         back: {subject: A meeting of the independence era}
+        serial:
+          masks: ['########', '#######']
+          regions: [[0.7, 0.25, 0.19, 0.09], [0.12, 0.69, 0.19, 0.09]]
+          copies: 2
         history: >-
           Artigas told the congress of 1813 that his authority came from the delegates and ceased in their presence,
           words that every Uruguayan child learns. The red hundred is among the commonest notes of the country.
@@ -195,10 +208,10 @@ series:
     size: [159, 74]
     rarity: common
     front:
-      text: [BANCO CENTRAL DEL URUGUAY, PESOS URUGUAYOS, MONEDA NACIONAL]
+      text: [BANCO CENTRAL DEL URUGUAY, PESOS URUGUAYOS, MONEDA NACIONAL, SERIE, Secretario General, Presidente]
       numerals: [top-right, bottom-left, bottom-right]
       name_at: [[0.26, 0.05, 0.32, 0.27]]
-    back: {text: [URUGUAY]}
+    back: {text: [URUGUAY, BANCO CENTRAL DEL URUGUAY, PESOS URUGUAYOS, MONEDA NACIONAL]}
     serial: {masks: ['########'], regions: [[0.76, 0.6, 0.21, 0.14], [0.02, 0.06, 0.07, 0.48]], copies: 2}
     features:
       - {id: watermark, side: front, at: [0.12, 0.48]}
@@ -219,9 +232,19 @@ series:
         printer: de-la-rue
         pick: '80'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Joaquín Torres García, text: [JOAQUIN TORRES GARCIA], colors: [red, brown]}
-        back: {subject: A constructivist painting by Torres García}
-        serial: {masks: ['########'], regions: [[0.8, 0.62, 0.17, 0.12], [0.04, 0.1, 0.04, 0.48]], copies: 2}
+        front:
+          subject: Joaquín Torres García
+          text: [JOAQUIN TORRES GARCIA]
+          numerals: [[0.84, 0.02, 0.1, 0.13], [0.08, 0.78, 0.11, 0.14], [0.82, 0.78, 0.1, 0.14]]
+          words_at: [[0.31, 0.75, 0.19, 0.13]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [red, brown]
+        back:
+          subject: A constructivist painting by Torres García
+          numerals: [[0.8, 0.73, 0.1, 0.13], [0.02, 0.03, 0.07, 0.11], [0.02, 0.85, 0.07, 0.11]]
+          words_at: [[0.53, 0.73, 0.18, 0.13]]
+          name_at: [[0.48, 0.06, 0.27, 0.09], [0.5, 0.21, 0.22, 0.12]]
+        serial: {masks: ['########'], regions: [[0.8, 0.64, 0.17, 0.11], [0.03, 0.11, 0.05, 0.47]], copies: 2}
         history: >-
           Torres García returned from Europe in 1934 to found a school of abstract art rooted in the Americas. One of
           his grids of symbols fills the back. A coin soon replaced the note.
@@ -232,8 +255,15 @@ series:
         tender: withdrawn
         pick: '81'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Eduardo Acevedo Vázquez, colors: [red, pink]}
+        front:
+          subject: Eduardo Acevedo Vázquez
+          text: [EDUARDO ACEVEDO VASQUEZ]
+          numerals: [[0.82, 0.04, 0.11, 0.13], [0.07, 0.76, 0.13, 0.14], [0.81, 0.76, 0.13, 0.14]]
+          words_at: [[0.33, 0.74, 0.15, 0.13]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [pink, blue]
         back: {subject: The Faculty of Agronomy in Montevideo}
+        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
         history: >-
           Eduardo Acevedo was a historian and university rector who founded the schools of agronomy and veterinary
           science. His note was printed with a single date before a bimetallic coin took its place.
@@ -243,8 +273,15 @@ series:
         years: [1994, 2018]
         pick: '86'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Juan Zorrilla de San Martín, text: [JUAN ZORRILLA DE SAN MARTIN], colors: [green]}
+        front:
+          subject: Juan Zorrilla de San Martín
+          text: [JUAN ZORRILLA DE SAN MARTIN]
+          numerals: [[0.83, 0.06, 0.14, 0.12], [0.05, 0.78, 0.15, 0.14], [0.81, 0.78, 0.16, 0.14]]
+          words_at: [[0.28, 0.76, 0.26, 0.12]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [green]
         back: {subject: An allegory of his poem La leyenda patria, text: [LA LEYENDA PATRIA]}
+        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
         history: >-
           Juan Zorrilla de San Martín, called the poet of the fatherland, wrote the epic Tabaré about the last of the
           Charrúa people. The back illustrates the patriotic ode that made him famous in 1879.
@@ -255,8 +292,15 @@ series:
         printer: oberthur
         material: polymer
         estimates: {UNC: 2.5}
-        front: {subject: Juan Zorrilla de San Martín, text: [JUAN ZORRILLA DE SAN MARTIN], colors: [green]}
+        front:
+          subject: Juan Zorrilla de San Martín
+          text: [JUAN ZORRILLA DE SAN MARTIN]
+          numerals: [[0.83, 0.04, 0.13, 0.13], [0.03, 0.77, 0.15, 0.14]]
+          words_at: [[0.31, 0.74, 0.25, 0.13]]
+          name_at: [[0.3, 0.07, 0.25, 0.09], [0.3, 0.19, 0.22, 0.12]]
+          colors: [green]
         back: {subject: An allegory of his poem La leyenda patria, text: [LA LEYENDA PATRIA]}
+        serial: {masks: ['########'], regions: [[0.77, 0.77, 0.19, 0.11], [0.24, 0.33, 0.05, 0.5]], copies: 2}
         features:
           - {id: clear-window}
         history: >-
@@ -268,8 +312,15 @@ series:
         years: [1994, 2015]
         pick: '87'
         estimates: {VF: 2, UNC: 5}
-        front: {subject: José Pedro Varela, text: [JOSE PEDRO VARELA], colors: [red, pink]}
+        front:
+          subject: José Pedro Varela
+          text: [JOSE PEDRO VARELA]
+          numerals: [[0.81, 0.06, 0.14, 0.12], [0.06, 0.77, 0.16, 0.14], [0.79, 0.77, 0.15, 0.14]]
+          words_at: [[0.27, 0.75, 0.26, 0.13]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [red, pink]
         back: {subject: The Varela monument in Montevideo}
+        serial: {masks: ['########'], regions: [[0.76, 0.59, 0.17, 0.11], [0.02, 0.12, 0.05, 0.47]], copies: 2}
         history: >-
           José Pedro Varela made Uruguayan schooling free and compulsory in 1877 and died two years later, at
           thirty-four. His portrait hangs in classrooms across the country, and his monument is on the back.
@@ -281,8 +332,15 @@ series:
         material: polymer
         pick: '102'
         estimates: {UNC: 4}
-        front: {subject: José Pedro Varela, text: [JOSE PEDRO VARELA], colors: [red, pink]}
+        front:
+          subject: José Pedro Varela
+          text: [JOSE PEDRO VARELA]
+          numerals: [[0.83, 0.04, 0.13, 0.13], [0.03, 0.77, 0.15, 0.14]]
+          words_at: [[0.31, 0.74, 0.25, 0.13]]
+          name_at: [[0.3, 0.07, 0.25, 0.09], [0.3, 0.19, 0.22, 0.12]]
+          colors: [red, pink]
         back: {subject: The Varela monument in Montevideo}
+        serial: {masks: ['########'], regions: [[0.77, 0.77, 0.19, 0.11], [0.24, 0.33, 0.05, 0.5]], copies: 2}
         features:
           - {id: clear-window}
         history: >-
@@ -293,8 +351,15 @@ series:
         words: [CIEN PESOS URUGUAYOS]
         pick: '88'
         estimates: {VF: 3, UNC: 7}
-        front: {subject: Eduardo Fabini, text: [EDUARDO FABINI], colors: [purple, brown]}
+        front:
+          subject: Eduardo Fabini
+          text: [EDUARDO FABINI]
+          numerals: [[0.83, 0.05, 0.13, 0.12], [0.07, 0.78, 0.17, 0.14], [0.79, 0.78, 0.17, 0.14]]
+          words_at: [[0.29, 0.76, 0.16, 0.13]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [purple, brown]
         back: {subject: The god Pan playing his pipes}
+        serial: {masks: ['########'], regions: [[0.78, 0.6, 0.17, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
         history: >-
           The violinist and composer Eduardo Fabini brought the sounds of the countryside into the concert hall with his
           tone poem Campo. The figure of Pan on the back stands for music drawn from nature.
@@ -304,8 +369,15 @@ series:
         years: [1995, null]
         pick: '89'
         estimates: {VF: 6, UNC: 12}
-        front: {subject: Pedro Figari, text: [PEDRO FIGARI], colors: [gray, brown]}
+        front:
+          subject: Pedro Figari
+          text: [PEDRO FIGARI]
+          numerals: [[0.81, 0.04, 0.17, 0.13], [0.05, 0.78, 0.21, 0.14], [0.75, 0.78, 0.2, 0.14]]
+          words_at: [[0.29, 0.73, 0.29, 0.14]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [gray, brown]
         back: {subject: Figari's painting Baile antiguo, text: [BAILE ANTIGUO]}
+        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
         history: >-
           Pedro Figari was a lawyer who helped abolish the death penalty, and he took up painting seriously only at
           sixty. He worked from memories of old Montevideo, like the drawing-room dance reproduced here.
@@ -314,8 +386,15 @@ series:
         words: [QUINIENTOS PESOS URUGUAYOS]
         pick: '90'
         estimates: {VF: 14, UNC: 26}
-        front: {subject: Alfredo Vásquez Acevedo, text: [ACEVEDO], colors: [blue, purple]}
+        front:
+          subject: Alfredo Vásquez Acevedo
+          text: [ALFREDO VASQUEZ ACEVEDO]
+          numerals: [[0.79, 0.03, 0.17, 0.13], [0.04, 0.79, 0.21, 0.14], [0.75, 0.78, 0.21, 0.14]]
+          words_at: [[0.28, 0.74, 0.31, 0.14]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [blue, purple]
         back: {subject: The University of the Republic}
+        serial: {masks: ['########'], regions: [[0.8, 0.78, 0.17, 0.11], [0.01, 0.06, 0.05, 0.47]], copies: 2}
         history: >-
           Alfredo Vásquez Acevedo was a jurist who modernized the national university as its rector in the late
           nineteenth century. Its main building, on Montevideo's principal avenue, is shown on the back.
@@ -325,8 +404,14 @@ series:
         years: [1995, null]
         pick: '91'
         estimates: {VF: 27, UNC: 48}
-        front: {subject: Juana de Ibarbourou, text: [JUANA DE IBARBOUROU], colors: [green, olive]}
+        front:
+          subject: Juana de Ibarbourou
+          text: [JUANA DE IBARBOUROU]
+          numerals: [[0.77, 0.04, 0.2, 0.13], [0.04, 0.78, 0.23, 0.14], [0.73, 0.78, 0.23, 0.14]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [green, olive]
         back: {subject: A palm tree and books}
+        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
         history: >-
           Juana de Ibarbourou's poems of love and nature were so popular that she was proclaimed Juana of America in
           1929. The palm on the back was planted in her honor near the Montevideo waterfront.
@@ -336,8 +421,14 @@ series:
         years: [2003, null]
         pick: '92'
         estimates: {VF: 55, UNC: 90}
-        front: {subject: Dámaso Antonio Larrañaga, text: [LARRAÑAGA], colors: [gray, olive]}
+        front:
+          subject: Dámaso Antonio Larrañaga
+          text: [LARRAÑAGA]
+          numerals: [[0.77, 0.04, 0.2, 0.13], [0.04, 0.78, 0.23, 0.14], [0.73, 0.78, 0.23, 0.14]]
+          name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
+          colors: [gray, olive]
         back: {subject: The National Library, text: [BIBLIOTECA NACIONAL]}
+        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
         history: >-
           The priest and naturalist Dámaso Antonio Larrañaga founded Montevideo's public library in 1816, with the
           backing of Artigas. His note was added after the banking crisis of 2002 and remains the highest value.
@@ -353,11 +444,20 @@ series:
     rarity: common
     front:
       subject: José Artigas and the coat of arms
-      text: [BANCO CENTRAL DEL URUGUAY, NUEVOS PESOS, MONEDA NACIONAL, ARTIGAS]
+      text:
+        - BANCO CENTRAL DEL URUGUAY
+        - NUEVOS PESOS
+        - MONEDA NACIONAL
+        - ARTIGAS
+        - LEY Nº 14.316
+        - SERIE
+        - Gerente General
+        - Secretario General
+        - Presidente
       numerals: [top-left, top-right, bottom-left, bottom-right]
       name_at: [[0.2, 0.04, 0.58, 0.13]]
     back: {subject: The Estévez Palace in Montevideo}
-    serial: {masks: ['########'], regions: [[0.08, 0.18, 0.22, 0.13], [0.68, 0.82, 0.24, 0.14]], copies: 2}
+    serial: {masks: ['########', '#######'], regions: [[0.08, 0.18, 0.22, 0.13], [0.68, 0.82, 0.24, 0.14]], copies: 2}
     features:
       - {id: watermark, side: front, at: [0.14, 0.52]}
       - {id: raised-print, side: front, at: [0.72, 0.48]}
@@ -373,7 +473,15 @@ series:
         years: [1975, 1989]
         pick: '61A'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [blue]}
+        front:
+          numerals: [[0.02, 0.13, 0.16, 0.1], [0.82, 0.13, 0.14, 0.1], [0.02, 0.73, 0.14, 0.1], [0.81, 0.73, 0.15, 0.1]]
+          words_at: [[0.26, 0.55, 0.28, 0.12]]
+          name_at: [[0.11, 0.06, 0.26, 0.09], [0.44, 0.06, 0.22, 0.09]]
+          colors: [blue]
+        serial:
+          masks: ['########', '#######']
+          regions: [[0.09, 0.21, 0.19, 0.09], [0.72, 0.85, 0.19, 0.09]]
+          copies: 2
         varieties:
           - {name: Earlier printings, pick: '61'}
           - {name: Last printings, pick: '61A'}
@@ -386,7 +494,12 @@ series:
         years: [1975, 1987]
         pick: '62A'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [olive, green]}
+        front:
+          numerals: [[0.03, 0.12, 0.16, 0.11], [0.82, 0.11, 0.15, 0.1], [0.03, 0.72, 0.15, 0.1], [0.82, 0.7, 0.16, 0.1]]
+          words_at: [[0.29, 0.54, 0.24, 0.12]]
+          name_at: [[0.12, 0.06, 0.26, 0.09], [0.45, 0.06, 0.22, 0.09]]
+          colors: [olive, green]
+        serial: {masks: ['########', '#######'], regions: [[0.1, 0.2, 0.19, 0.09], [0.72, 0.81, 0.19, 0.09]], copies: 2}
         varieties:
           - {name: Earlier printings, pick: '62'}
           - {name: Last printings, pick: '62A'}
@@ -399,7 +512,19 @@ series:
         years: [1978, 1991]
         pick: '63A'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {colors: [red]}
+        front:
+          numerals:
+            - [0.02, 0.13, 0.19, 0.12]
+            - [0.8, 0.1, 0.18, 0.11]
+            - [0.02, 0.72, 0.18, 0.11]
+            - [0.79, 0.68, 0.19, 0.12]
+          words_at: [[0.26, 0.53, 0.29, 0.12]]
+          name_at: [[0.11, 0.06, 0.26, 0.09], [0.44, 0.06, 0.23, 0.09]]
+          colors: [red]
+        serial:
+          masks: ['########', '#######']
+          regions: [[0.1, 0.22, 0.18, 0.09], [0.71, 0.83, 0.18, 0.09]]
+          copies: 2
         varieties:
           - {name: Earlier printings, pick: '63'}
           - {name: Last printings, pick: '63A'}
@@ -412,7 +537,15 @@ series:
         years: [1978, 1992]
         pick: '64A'
         estimates: {VF: 0.7, UNC: 3}
-        front: {colors: [purple]}
+        front:
+          numerals: [[0.02, 0.14, 0.2, 0.11], [0.8, 0.12, 0.18, 0.1], [0.02, 0.78, 0.19, 0.1], [0.77, 0.72, 0.21, 0.12]]
+          words_at: [[0.29, 0.54, 0.26, 0.13]]
+          name_at: [[0.12, 0.06, 0.26, 0.09], [0.45, 0.06, 0.22, 0.09]]
+          colors: [purple]
+        serial:
+          masks: ['########', '#######']
+          regions: [[0.13, 0.23, 0.19, 0.09], [0.73, 0.86, 0.19, 0.09]]
+          copies: 2
         varieties:
           - {name: Earlier printings, pick: '64'}
           - {name: Last printings, pick: '64A'}
