@@ -15,6 +15,111 @@ history: >-
   Founded in 1925 to restore trust in paper money after the Revolution, Mexico's central bank bought its notes from New
   York until it opened its own works in 1969. Three zeros were removed from the peso in 1993.
 series:
+  - id: mx-1925
+    name: First series
+    years: [1925, 1934]
+    currency: mxp
+    calendar: gregorian
+    tender: exchangeable
+    printer: american-bank-note
+    material: paper
+    size: [180, 83]
+    rarity: scarce
+    front: {text: [BANCO DE MEXICO, AMERICAN BANK NOTE COMPANY, SERIE]}
+    back: {subject: The Independence Column, text: [BANCO DE MEXICO, AMERICAN BANK NOTE COMPANY]}
+    features:
+      - {id: engraving}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The Banco de México opened on 1 September 1925, when people still remembered the worthless paper of the
+      Revolution. Nobody was obliged to accept its first notes, and the bank promised gold for them in order to win
+      trust. They were engraved in New York with allegories in place of national heroes. Collectors call them los
+      anchos, the wide ones, because the notes that followed in 1936 were much smaller.
+    types:
+      - id: mx-1925-5
+        value: 5
+        words: [CINCO PESOS]
+        pick: '21'
+        estimates: {F: 20, XF: 90}
+        front: {subject: 'A young woman in jewelry, known as La Gitana'}
+        history: >-
+          The portrait known as the Gypsy made its first appearance here and stayed on the five until 1970. The wide
+          format tells this note from its common successor.
+      - id: mx-1925-10
+        value: 10
+        words: [DIEZ PESOS]
+        pick: '22'
+        estimates: {F: 25, XF: 120}
+        front: {subject: Two winged figures holding the book of the law}
+        history: >-
+          Two winged figures hold up the law, a message of order after a decade of civil war. The design was briefly
+          reused on the smaller ten of 1936.
+      - id: mx-1925-20
+        value: 20
+        words: [VEINTE PESOS]
+        pick: '23'
+        estimates: {F: 60, XF: 280}
+        front: {subject: A steamship and a locomotive at a dock}
+        history: >-
+          A freighter and a train meet at the quayside in a picture of reviving trade. Twenty pesos was a large sum, so
+          few people could afford to keep one.
+      - id: mx-1925-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        pick: '24'
+        estimates: {F: 100, XF: 450}
+        front: {subject: A seated allegory of Navigation}
+        history: >-
+          Navigation is a seated woman with a sailing ship and a rudder. The note has neither a watermark nor a thread,
+          and relied on its engraving to defeat forgers.
+      - id: mx-1925-100
+        value: 100
+        words: [CIEN PESOS]
+        pick: '25'
+        estimates: {F: 120, XF: 550}
+        front: {subject: An allegory of maritime commerce}
+        history: >-
+          The hundred served banks and merchants far more than shoppers. Most were handed in when the smaller notes
+          arrived, and survivors are usually well worn.
+  - id: mx-1936
+    name: Transitional series
+    years: [1936, 1942]
+    currency: mxp
+    calendar: gregorian
+    tender: exchangeable
+    printer: american-bank-note
+    material: paper
+    size: [157, 67]
+    rarity: scarce
+    front: {text: [BANCO DE MEXICO, AMERICAN BANK NOTE COMPANY, SERIE]}
+    back: {text: [BANCO DE MEXICO, AMERICAN BANK NOTE COMPANY]}
+    features:
+      - {id: engraving}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      A rise in the price of silver drove Mexico's coins out of circulation in 1935, and paper money became part of
+      daily life. The bank ordered smaller notes from its printer in New York, and replaced the allegories of the fifty
+      and the hundred with figures from national history. Both designs gave way to new portraits within a few years, so
+      they are much scarcer than their successors.
+    types:
+      - id: mx-1936-50
+        value: 50
+        words: [CINCUENTA PESOS]
+        estimates: {F: 90, XF: 400}
+        front: {subject: Ignacio Zaragoza}
+        history: >-
+          General Ignacio Zaragoza defeated the French at Puebla on 5 May 1862. He returned to Mexican money in the
+          1990s, on the note of five hundred pesos.
+      - id: mx-1936-100
+        value: 100
+        words: [CIEN PESOS]
+        estimates: {F: 90, XF: 400}
+        front: {subject: Francisco I. Madero}
+        history: >-
+          Francisco Madero began the Revolution in 1910 and was murdered as president three years later. Miguel Hidalgo
+          took his place on the hundred in 1945.
   - id: mx-abnc
     name: American Bank Note issues
     currency: mxp
@@ -49,18 +154,23 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: The Aztec Sun Stone
-          text: [UN PESO]
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.18, 0.34, 0.1, 0.29], [0.72, 0.34, 0.1, 0.29]]
+          text: [UN PESO, 'MEXICO, D.F.']
+          numerals:
+            - [0.05, 0.15, 0.05, 0.13]
+            - [0.91, 0.15, 0.05, 0.13]
+            - [0.05, 0.72, 0.05, 0.13]
+            - [0.91, 0.72, 0.05, 0.13]
+            - [0.2, 0.36, 0.09, 0.28]
+            - [0.71, 0.36, 0.09, 0.28]
+          words_at: [[0.13, 0.45, 0.22, 0.09], [0.65, 0.45, 0.22, 0.09]]
+          name_at: [[0.24, 0.05, 0.52, 0.11]]
           colors: [black, gray]
         back:
           subject: The Independence Column
           numerals: [[0.17, 0.33, 0.1, 0.33], [0.73, 0.33, 0.1, 0.33]]
           name_at: [[0.25, 0.06, 0.5, 0.12]]
           colors: [red]
-        serial:
-          masks: ['@ ######', '@ #######']
-          regions: [[0.12, 0.18, 0.2, 0.13], [0.68, 0.18, 0.2, 0.13]]
-          copies: 2
+        serial: {masks: ['@ ######', '@ #######'], regions: [[0.14, 0.2, 0.17, 0.1], [0.69, 0.2, 0.17, 0.1]], copies: 2}
         features:
           - {id: engraving, side: front, at: [0.5, 0.48]}
         history: >-
@@ -1191,7 +1301,6 @@ series:
         size: [120, 65]
         pick: '132'
         estimates: {UNC: 3}
-        commemorative: true
         front:
           subject: The Army of the Three Guarantees entering Mexico City
           text:
