@@ -44,6 +44,24 @@ series:
       hold in the Perón years and never left. The final printings were overprinted with new values when two zeros were
       dropped in 1970.
     types:
+      - id: ar-moneda-nacional-0.5
+        value: 0.5
+        numeral: '50'
+        label: 50 Centavos
+        words: [50 CENTAVOS]
+        years: [1947, 1956]
+        pick: '261'
+        estimates: {VF: 1, UNC: 5}
+        front:
+          subject: The head of Liberty
+          numerals: [[0.42, 0.38, 0.2, 0.2], [0.16, 0.71, 0.14, 0.16]]
+          words_at: [[0.62, 0.4, 0.28, 0.12]]
+          name_at: [[0.43, 0.19, 0.47, 0.07], [0.42, 0.25, 0.48, 0.1]]
+          colors: [brown, olive]
+        serial: {masks: ['######## @'], regions: [[0.68, 0.62, 0.25, 0.1]], copies: 1}
+        history: >-
+          Liberty wears the cap of the national arms on the smallest note that the central bank issued. It stood in for
+          coins during Perón's first governments.
       - id: ar-moneda-nacional-1
         value: 1
         words: [UN PESO]
@@ -63,6 +81,22 @@ series:
         history: >-
           This peso celebrates Perón's declaration of economic independence in 1947, made in the same Tucumán house
           where political independence had been proclaimed. Justice is shown without her blindfold.
+      - id: ar-moneda-nacional-5-progress
+        value: 5
+        words: [CINCO PESOS]
+        years: [1951, 1959]
+        pick: '264'
+        estimates: {VF: 1.5, UNC: 7}
+        front:
+          subject: A seated figure of Progress holding a torch
+          numerals: [[0.87, 0.18, 0.07, 0.14]]
+          words_at: [[0.44, 0.3, 0.39, 0.13]]
+          name_at: [[0.41, 0.07, 0.46, 0.13], [0.46, 0.18, 0.37, 0.08]]
+          colors: [blue, pink]
+        serial: {masks: ['######## @'], regions: [[0.77, 0.41, 0.2, 0.09]], copies: 1}
+        history: >-
+          The seated figure of Progress had appeared on Argentine notes since the turn of the century, and lasted
+          longest on this five. She returned on the backs of the australes.
       - id: ar-moneda-nacional-5
         value: 5
         words: [CINCO PESOS]
@@ -692,7 +726,12 @@ series:
         years: [1989, 1991]
         pick: '335'
         estimates: {VF: 6, UNC: 25}
-        front: {subject: Luis Sáenz Peña, text: [LUIS SAENZ PEÑA], colors: [olive, green]}
+        front:
+          subject: Luis Sáenz Peña
+          text: [LUIS SAENZ PEÑA]
+          numerals: [[0.29, 0.13, 0.15, 0.1], [0.87, 0.23, 0.09, 0.58]]
+          colors: [olive, green]
+        serial: {masks: ['######## @'], regions: [[0.77, 0.07, 0.17, 0.08], [0.12, 0.84, 0.18, 0.08]], copies: 2}
         history: >-
           Luis Sáenz Peña was an elderly judge put forward in 1892 to block the candidacy of his own reforming son.
           Because his note could be changed for five new pesos, few were left in drawers.

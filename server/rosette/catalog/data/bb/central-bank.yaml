@@ -102,9 +102,11 @@ series:
     material: cotton
     size: [150, 65]
     rarity: common
-    front: {text: [CENTRAL BANK OF BARBADOS, GOVERNOR]}
+    front:
+      text: [CENTRAL BANK OF BARBADOS, GOVERNOR, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
+      name_at: [[0.37, 0.06, 0.13, 0.14], [0.33, 0.19, 0.17, 0.09]]
     back: {text: [CENTRAL BANK OF BARBADOS]}
-    serial: {masks: ['@ ## ######']}
+    serial: {masks: ['@ ## ######'], regions: [[0.72, 0.31, 0.19, 0.1], [0.33, 0.8, 0.16, 0.08]], copies: 2}
     features:
       - {id: watermark}
       - {id: windowed-thread}
@@ -120,7 +122,12 @@ series:
         words: [TWO DOLLARS]
         pick: '73'
         estimates: {UNC: 3.5}
-        front: {subject: John Redman Bovell, text: [JOHN REDMAN BOVELL], colors: [blue]}
+        front:
+          subject: John Redman Bovell
+          text: [JOHN REDMAN BOVELL]
+          numerals: [[0.02, 0.06, 0.08, 0.13], [0.84, 0.67, 0.14, 0.21]]
+          words_at: [[0.36, 0.43, 0.14, 0.17]]
+          colors: [blue]
         back: {subject: The Morgan Lewis windmill, text: [MORGAN LEWIS WINDMILL]}
         history: >-
           The agronomist John Redman Bovell is matched with the last complete sugar windmill on the island. Hundreds
@@ -130,7 +137,12 @@ series:
         words: [FIVE DOLLARS]
         pick: '74'
         estimates: {UNC: 7}
-        front: {subject: Frank Worrell, text: [SIR FRANK WORRELL], colors: [green]}
+        front:
+          subject: Frank Worrell
+          text: [SIR FRANK WORRELL]
+          numerals: [[0.02, 0.06, 0.08, 0.13], [0.84, 0.67, 0.14, 0.21]]
+          words_at: [[0.36, 0.43, 0.14, 0.17]]
+          colors: [green]
         back: {subject: The 3Ws Oval, text: [3Ws OVAL]}
         history: >-
           The cricket ground on the back is named for Worrell, Weekes and Walcott, three great batsmen who were born
@@ -140,7 +152,11 @@ series:
         words: [TEN DOLLARS]
         pick: '75'
         estimates: {UNC: 12}
-        front: {subject: Charles Duncan O'Neal, text: [CHARLES DUNCAN O'NEAL], colors: [brown]}
+        front:
+          subject: Charles Duncan O'Neal
+          text: [CHARLES DUNCAN O'NEAL]
+          numerals: [[0.02, 0.06, 0.11, 0.13], [0.8, 0.67, 0.18, 0.21]]
+          colors: [brown]
         back: {subject: The Charles Duncan O'Neal Bridge}
         history: >-
           The physician and social reformer Charles Duncan O'Neal fought against child labor and for free schooling. The
@@ -150,7 +166,11 @@ series:
         words: [TWENTY DOLLARS]
         pick: '76'
         estimates: {UNC: 22}
-        front: {subject: Samuel Jackman Prescod, text: [SAMUEL JACKMAN PRESCOD], colors: [purple]}
+        front:
+          subject: Samuel Jackman Prescod
+          text: [SAMUEL JACKMAN PRESCOD]
+          numerals: [[0.02, 0.06, 0.11, 0.13], [0.8, 0.67, 0.18, 0.21]]
+          colors: [purple]
         back: {subject: The Parliament Buildings, text: [PARLIAMENT BUILDINGS]}
         history: >-
           The back shows the home of one of the oldest legislatures in the Commonwealth. Prescod, elected in 1843, was
@@ -160,7 +180,11 @@ series:
         words: [FIFTY DOLLARS]
         pick: '77'
         estimates: {UNC: 48}
-        front: {subject: Errol Barrow, text: [ERROL BARROW], colors: [orange, green]}
+        front:
+          subject: Errol Barrow
+          text: [ERROL BARROW]
+          numerals: [[0.02, 0.06, 0.11, 0.13], [0.8, 0.67, 0.18, 0.21]]
+          colors: [orange, green]
         back: {subject: Independence Square and Barrow's statue, text: [INDEPENDENCE SQUARE]}
         history: >-
           Errol Barrow appears twice on this note, as a portrait and as the statue in Independence Square. He introduced
@@ -170,7 +194,11 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '78'
         estimates: {UNC: 90}
-        front: {subject: Grantley Adams, text: [SIR GRANTLEY ADAMS], colors: [gray, red, blue]}
+        front:
+          subject: Grantley Adams
+          text: [SIR GRANTLEY ADAMS]
+          numerals: [[0.02, 0.06, 0.14, 0.13], [0.76, 0.67, 0.22, 0.21]]
+          colors: [gray, red, blue]
         back: {subject: The Grantley Adams International Airport, text: [INTERNATIONAL AIRPORT]}
         history: >-
           Most visitors arrive at the airport shown on the back, which is named after the first premier. Adams won the

@@ -95,6 +95,29 @@ series:
       Europe and Brazil, became one of the country's largest imports. The date on a note is that of the law or decree
       behind it.
     types:
+      - id: bo-1962-5
+        value: 5
+        words: [CINCO PESOS BOLIVIANOS]
+        years: [1962, 1962]
+        printer: de-la-rue
+        size: [156, 66]
+        pick: '153'
+        estimates: {VF: 2, UNC: 9}
+        front:
+          subject: Gualberto Villarroel
+          text: [LEY DE 13 DE JULIO DE 1962, LA PAZ, VILLARROEL, GERENTE, PRESIDENTE]
+          numerals: [[0.08, 0.1, 0.09, 0.15], [0.08, 0.75, 0.09, 0.15], [0.88, 0.66, 0.09, 0.21]]
+          words_at: [[0.34, 0.38, 0.24, 0.18]]
+          name_at: [[0.26, 0.13, 0.44, 0.11]]
+          colors: [green, teal]
+        back: {subject: An oil refinery}
+        serial:
+          masks: ['@ #######', '@ ########', '@# ######', '@# #######']
+          regions: [[0.21, 0.27, 0.17, 0.1], [0.53, 0.61, 0.17, 0.1]]
+          copies: 2
+        history: >-
+          Gualberto Villarroel, the reforming president killed by a crowd in La Paz in 1946, was honored as a martyr
+          after the revolution of 1952. The refinery on the back stands for the state oil industry.
       - id: bo-1962-10
         value: 10
         words: [DIEZ PESOS BOLIVIANOS]

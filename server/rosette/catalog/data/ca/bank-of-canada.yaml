@@ -410,8 +410,24 @@ series:
         tender: exchangeable
         pick: '85'
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: Elizabeth II, text: [OTTAWA 1973], colors: [black, green, yellow]}
+        front:
+          subject: Elizabeth II
+          text: [OTTAWA 1973]
+          numerals:
+            - [0.45, 0.14, 0.07, 0.26]
+            - [0.04, 0.07, 0.06, 0.17]
+            - [0.89, 0.09, 0.06, 0.18]
+            - [0.05, 0.7, 0.06, 0.18]
+            - [0.9, 0.71, 0.06, 0.16]
+          words_at: [[0.34, 0.3, 0.08, 0.09], [0.53, 0.3, 0.12, 0.09], [0.43, 0.39, 0.14, 0.09]]
+          name_at: [[0.18, 0.04, 0.66, 0.08]]
+          colors: [black, green, yellow]
         back: {subject: A tug and logs on the Ottawa River below Parliament Hill, colors: [green]}
+        serial:
+          masks: ['@@ #######', '@@@ #######', '*@@ #######']
+          replacement: ['*@@ #######', '@@X #######']
+          regions: [[0.21, 0.15, 0.21, 0.08], [0.55, 0.15, 0.21, 0.08]]
+          copies: 2
         history: >-
           The tugboat Missinaibi works pulp logs beneath the Library of Parliament. This was Canada's last dollar bill,
           displaced by the loonie coin and discontinued in 1989, when many people tucked a few away.
@@ -500,7 +516,17 @@ series:
         printer: british-american-bank-note
         pick: '88'
         estimates: {VF: 11, UNC: 32}
-        front: {subject: John A. Macdonald, text: [OTTAWA 1971], colors: [purple]}
+        front:
+          subject: John A. Macdonald
+          text: [OTTAWA 1971]
+          numerals:
+            - [0.43, 0.19, 0.12, 0.23]
+            - [0.05, 0.09, 0.1, 0.15]
+            - [0.88, 0.08, 0.1, 0.15]
+            - [0.05, 0.72, 0.1, 0.17]
+            - [0.87, 0.72, 0.1, 0.17]
+          name_at: [[0.19, 0.03, 0.66, 0.09]]
+          colors: [purple]
         back: {subject: 'The Polymer Corporation plant at Sarnia, Ontario'}
         history: >-
           John A. Macdonald, the first prime minister, is paired with the pipes and tanks of a synthetic rubber plant at
@@ -511,7 +537,18 @@ series:
         years: [1969, 1979]
         pick: '89'
         estimates: {VF: 22, UNC: 75}
-        front: {subject: Elizabeth II, text: [OTTAWA 1969], colors: [olive, green]}
+        front:
+          subject: Elizabeth II
+          text: [OTTAWA 1969]
+          numerals:
+            - [0.43, 0.21, 0.12, 0.22]
+            - [0.06, 0.11, 0.09, 0.14]
+            - [0.89, 0.08, 0.09, 0.14]
+            - [0.05, 0.73, 0.09, 0.16]
+            - [0.87, 0.73, 0.09, 0.16]
+          words_at: [[0.29, 0.33, 0.12, 0.09], [0.54, 0.33, 0.15, 0.09], [0.39, 0.41, 0.18, 0.08]]
+          name_at: [[0.19, 0.03, 0.67, 0.09]]
+          colors: [olive, green]
         back: {subject: Moraine Lake and the Valley of the Ten Peaks}
         history: >-
           The twenty launched the series. Its scene of Moraine Lake in Banff National Park became so familiar that the
@@ -522,7 +559,18 @@ series:
         years: [1979, 1991]
         pick: '93'
         estimates: {VF: 20, UNC: 55}
-        front: {subject: Elizabeth II, text: [OTTAWA 1979], colors: [olive, green, orange]}
+        front:
+          subject: Elizabeth II
+          text: [OTTAWA 1979]
+          numerals:
+            - [0.43, 0.21, 0.12, 0.22]
+            - [0.06, 0.11, 0.09, 0.14]
+            - [0.89, 0.08, 0.09, 0.14]
+            - [0.05, 0.73, 0.09, 0.16]
+            - [0.87, 0.73, 0.09, 0.16]
+          words_at: [[0.29, 0.33, 0.12, 0.09], [0.54, 0.33, 0.15, 0.09], [0.39, 0.41, 0.18, 0.08]]
+          name_at: [[0.19, 0.03, 0.67, 0.09]]
+          colors: [olive, green, orange]
         back: {subject: Moraine Lake and the Valley of the Ten Peaks}
         serial: {masks: ['###########'], side: back, regions: [bottom-left, bottom-right], copies: 2}
         history: >-
@@ -535,7 +583,17 @@ series:
         printer: canadian-bank-note
         pick: '90'
         estimates: {VF: 55, UNC: 170}
-        front: {subject: William Lyon Mackenzie King, text: [OTTAWA 1975], colors: [red]}
+        front:
+          subject: William Lyon Mackenzie King
+          text: [OTTAWA 1975]
+          numerals:
+            - [0.43, 0.19, 0.12, 0.23]
+            - [0.05, 0.09, 0.1, 0.15]
+            - [0.88, 0.08, 0.1, 0.15]
+            - [0.05, 0.72, 0.1, 0.17]
+            - [0.87, 0.72, 0.1, 0.17]
+          name_at: [[0.19, 0.03, 0.66, 0.09]]
+          colors: [red]
         back: {subject: The Royal Canadian Mounted Police Musical Ride}
         history: >-
           Mounties lower their lances in the dome formation of the Musical Ride, behind a portrait of Canada's
@@ -595,7 +653,11 @@ series:
         tender: exchangeable
         pick: '94'
         estimates: {VF: 2, UNC: 5}
-        front: {subject: Elizabeth II and the Centre Block, text: [OTTAWA 1986], colors: [brown, red, pink]}
+        front:
+          subject: Elizabeth II and the Centre Block
+          text: [OTTAWA 1986]
+          numerals: [[0.85, 0.02, 0.09, 0.24], [0.06, 0.24, 0.16, 0.51]]
+          colors: [brown, red, pink]
         back: {subject: Two American robins, text: [ROBIN, MERLE D'AMÉRIQUE]}
         history: >-
           A pair of robins decorates Canada's last two-dollar bill, replaced by the toonie in 1996. Most were saved and
@@ -606,7 +668,11 @@ series:
         years: [1986, 2001]
         pick: '95'
         estimates: {VF: 5, UNC: 13}
-        front: {subject: Wilfrid Laurier and the Centre Block, text: [OTTAWA 1986], colors: [blue]}
+        front:
+          subject: Wilfrid Laurier and the Centre Block
+          text: [OTTAWA 1986]
+          numerals: [[0.85, 0.02, 0.09, 0.24], [0.06, 0.24, 0.16, 0.51]]
+          colors: [blue]
         back: {subject: A belted kingfisher, text: [BELTED KINGFISHER, MARTIN-PÊCHEUR D'AMÉRIQUE]}
         history: >-
           A belted kingfisher watches over a marsh behind Laurier's portrait. The five stayed in production for about
@@ -618,7 +684,13 @@ series:
         printer: british-american-bank-note
         pick: '96'
         estimates: {VF: 9, UNC: 22}
-        front: {subject: John A. Macdonald and the Parliament buildings, text: [OTTAWA 1989], colors: [purple]}
+        front:
+          subject: John A. Macdonald and the Parliament buildings
+          text: [OTTAWA 1989, MACDONALD]
+          numerals: [[0.8, 0.03, 0.14, 0.23], [0.06, 0.23, 0.28, 0.51]]
+          words_at: [[0.08, 0.91, 0.3, 0.07]]
+          name_at: [[0.2, 0.3, 0.26, 0.07], [0.19, 0.6, 0.24, 0.07]]
+          colors: [purple]
         back: {subject: An osprey carrying a fish, text: [OSPREY, BALBUZARD]}
         history: >-
           An osprey lifts a fish from the water. A persistent rumor claimed that the flag over Parliament on these notes
@@ -629,7 +701,13 @@ series:
         years: [1991, 2003]
         pick: '97'
         estimates: {VF: 17, UNC: 38}
-        front: {subject: Elizabeth II and the Library of Parliament, text: [OTTAWA 1991], colors: [green, olive]}
+        front:
+          subject: Elizabeth II and the Library of Parliament
+          text: [OTTAWA 1991]
+          numerals: [[0.8, 0.02, 0.16, 0.24], [0.06, 0.27, 0.3, 0.49]]
+          words_at: [[0.17, 0.91, 0.34, 0.07]]
+          name_at: [[0.21, 0.31, 0.28, 0.07], [0.2, 0.62, 0.31, 0.07]]
+          colors: [green, olive]
         back: {subject: Common loons, text: [COMMON LOON, HUART À COLLIER]}
         features:
           - id: foil
@@ -646,7 +724,13 @@ series:
         printer: canadian-bank-note
         pick: '98'
         estimates: {VF: 42, UNC: 95}
-        front: {subject: William Lyon Mackenzie King and the Centre Block, text: [OTTAWA 1988], colors: [red]}
+        front:
+          subject: William Lyon Mackenzie King and the Centre Block
+          text: [OTTAWA 1988, KING]
+          numerals: [[0.78, 0.01, 0.16, 0.24], [0.06, 0.23, 0.32, 0.51]]
+          words_at: [[0.04, 0.9, 0.37, 0.07]]
+          name_at: [[0.17, 0.3, 0.27, 0.07], [0.19, 0.6, 0.24, 0.07]]
+          colors: [red]
         back: {subject: A snowy owl, text: [SNOWY OWL, HARFANG DES NEIGES]}
         features:
           - id: foil
@@ -663,7 +747,11 @@ series:
         printer: british-american-bank-note
         pick: '99'
         estimates: {VF: 80, UNC: 160}
-        front: {subject: Robert Borden and the Centre Block, text: [OTTAWA 1988], colors: [brown]}
+        front:
+          subject: Robert Borden and the Centre Block
+          text: [OTTAWA 1988]
+          numerals: [[0.73, 0.02, 0.22, 0.24], [0.05, 0.24, 0.4, 0.51]]
+          colors: [brown]
         back: {subject: Canada geese, text: [CANADA GOOSE, BERNACHE DU CANADA]}
         features:
           - id: foil

@@ -412,8 +412,19 @@ series:
         rarity: scarce
         estimates: {VF: 15, UNC: 55}
         commemorative: true
-        front: {subject: An Emberá woman, colors: [brown]}
+        front:
+          subject: An Emberá woman
+          text: [MUJER EMBERA, SANTA FE DE BOGOTA, GERENTE EJECUTIVO]
+          numerals: [[0.77, 0.09, 0.18, 0.12], [0.06, 0.79, 0.31, 0.18]]
+          words_at: [[0.4, 0.27, 0.18, 0.14]]
+          name_at: [[0.38, 0.08, 0.19, 0.08], [0.28, 0.15, 0.35, 0.08]]
+          colors: [brown]
         back: {subject: Colombian birds and a map of 1507}
+        serial:
+          masks: ['########', '#########', '######## *']
+          replacement: ['######## *']
+          regions: [[0.11, 0.1, 0.18, 0.08], [0.6, 0.84, 0.2, 0.09]]
+          copies: 2
         history: >-
           Issued five hundred years after Columbus's voyage, this note shows an Emberá woman and a flock of native birds
           around the first map to use the name America. Its beauty and short life make it highly prized.

@@ -19,7 +19,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [BANCO CENTRAL DEL ECUADOR]}
+    front: {text: [BANCO CENTRAL DEL ECUADOR, QUITO, SERIE, GERENTE GENERAL, SUPERINTENDENTE DE BANCOS, VOCAL]}
     back: {text: [BANCO CENTRAL DEL ECUADOR]}
     serial: {masks: ['########']}
     features:
@@ -40,8 +40,21 @@ series:
         size: [156, 67]
         pick: '113'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Antonio José de Sucre, colors: [black, gray]}
+        front:
+          subject: Antonio José de Sucre
+          text: [SOCIEDAD ANONIMA]
+          numerals:
+            - [0.04, 0.1, 0.06, 0.15]
+            - [0.89, 0.1, 0.06, 0.15]
+            - [0.04, 0.74, 0.06, 0.15]
+            - [0.89, 0.74, 0.06, 0.15]
+            - [0.21, 0.42, 0.07, 0.19]
+            - [0.74, 0.42, 0.07, 0.19]
+          words_at: [[0.34, 0.87, 0.32, 0.08]]
+          name_at: [[0.15, 0.1, 0.71, 0.15]]
+          colors: [black, gray]
         back: {subject: The coat of arms, colors: [red]}
+        serial: {masks: ['########'], regions: [[0.14, 0.26, 0.18, 0.09], [0.69, 0.27, 0.18, 0.09]], copies: 2}
         history: >-
           Marshal Sucre freed Quito by winning the battle of Pichincha on the slopes above the city in 1822. He married
           a local noblewoman and is buried in the cathedral, and the currency took his name in 1884.
@@ -53,8 +66,20 @@ series:
         printer: american-bank-note-and-de-la-rue
         pick: '121'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: Sebastián de Benalcázar, colors: [black, gray]}
+        front:
+          subject: Sebastián de Benalcázar
+          numerals:
+            - [0.03, 0.12, 0.07, 0.18]
+            - [0.89, 0.12, 0.07, 0.18]
+            - [0.02, 0.59, 0.06, 0.17]
+            - [0.91, 0.59, 0.06, 0.17]
+            - [0.18, 0.41, 0.11, 0.18]
+            - [0.71, 0.41, 0.11, 0.18]
+          words_at: [[0.34, 0.88, 0.31, 0.08]]
+          name_at: [[0.14, 0.1, 0.71, 0.15]]
+          colors: [black, gray]
         back: {subject: The coat of arms, colors: [blue]}
+        serial: {masks: ['########'], regions: [[0.14, 0.26, 0.18, 0.09], [0.68, 0.26, 0.18, 0.09]], copies: 2}
         history: >-
           The armored conquistador Sebastián de Benalcázar founded Spanish Quito in 1534 on the ashes of the Inca city.
           His opponent Rumiñahui was later given a note worth a hundred times as much.
@@ -66,8 +91,20 @@ series:
         printer: american-bank-note-and-de-la-rue
         pick: '121A'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: The church of La Compañía in Quito, colors: [black, gray]}
+        front:
+          subject: The church of La Compañía in Quito
+          numerals:
+            - [0.03, 0.11, 0.06, 0.14]
+            - [0.91, 0.1, 0.06, 0.14]
+            - [0.04, 0.76, 0.08, 0.17]
+            - [0.89, 0.76, 0.08, 0.17]
+            - [0.19, 0.39, 0.12, 0.21]
+            - [0.7, 0.39, 0.12, 0.21]
+          words_at: [[0.16, 0.45, 0.18, 0.07], [0.66, 0.45, 0.18, 0.07]]
+          name_at: [[0.09, 0.09, 0.29, 0.09], [0.59, 0.09, 0.31, 0.09]]
+          colors: [black, gray]
         back: {subject: The coat of arms, colors: [brown]}
+        serial: {masks: ['########'], regions: [[0.1, 0.22, 0.17, 0.09], [0.69, 0.21, 0.17, 0.09]], copies: 2}
         history: >-
           The Jesuit church of La Compañía took 160 years to build and is lined with gold leaf. Its carved facade of
           volcanic stone stands just across the street from the central bank's old headquarters.
@@ -94,7 +131,6 @@ series:
         estimates: {VF: 0.8, UNC: 3}
         front:
           subject: Simón Bolívar
-          text: [QUITO, SERIE, GERENTE GENERAL, SUPERINTENDENTE DE BANCOS, VOCAL]
           numerals:
             - [0.03, 0.07, 0.09, 0.15]
             - [0.89, 0.07, 0.09, 0.15]
@@ -118,8 +154,20 @@ series:
         printer: de-la-rue
         pick: 124A
         estimates: {VF: 1.2, UNC: 5}
-        front: {subject: Eugenio Espejo, text: [EUGENIO DE SANTA CRUZ Y ESPEJO], colors: [purple, blue]}
+        front:
+          subject: Eugenio Espejo
+          text: [EUGENIO DE SANTA CRUZ Y ESPEJO]
+          numerals:
+            - [0.03, 0.05, 0.1, 0.12]
+            - [0.87, 0.05, 0.1, 0.12]
+            - [0.03, 0.81, 0.1, 0.12]
+            - [0.87, 0.81, 0.1, 0.12]
+            - [0.42, 0.31, 0.16, 0.27]
+          words_at: [[0.35, 0.39, 0.29, 0.1]]
+          name_at: [[0.22, 0.06, 0.55, 0.11]]
+          colors: [purple, blue]
         back: {subject: The coat of arms}
+        serial: {masks: ['########'], regions: [[0.34, 0.2, 0.15, 0.09], [0.73, 0.2, 0.15, 0.09]], copies: 2}
         history: >-
           Eugenio Espejo, a physician of Indigenous descent, founded Quito's first newspaper in 1792 and was jailed for
           his ideas on independence. His note was introduced during the oil boom of the 1970s.

@@ -12,6 +12,45 @@ history: >-
   The gourde has been Haiti's money since 1813. The Duvaliers put their own portraits on it, while the current notes,
   in French and Creole, show heroes of the revolution and the forts that they built.
 series:
+  - id: ht-1979
+    name: Duvalier series
+    years: [1979, 1986]
+    calendar: none
+    material: paper
+    rarity: common
+    front: {text: [BANQUE DE LA RÉPUBLIQUE D'HAÏTI]}
+    back: {subject: The coat of arms, text: [BANQUE DE LA RÉPUBLIQUE D'HAÏTI]}
+    serial: {masks: ['@@ ######', '@ ######']}
+    features:
+      - {id: engraving}
+      - {id: guilloche}
+      - {id: underprint}
+    history: >-
+      The national bank was reorganized as the Banque de la République d'Haïti in 1979, under Jean-Claude Duvalier. Its
+      first notes kept the portraits of the ruling family, along with a promise to pay in American money at five gourdes
+      to the dollar. The portraits were dropped after Duvalier fled the country in February 1986.
+    types:
+      - id: ht-1979-1
+        value: 1
+        words: [UNE GOURDE]
+        estimates: {VF: 1, UNC: 5}
+        front:
+          subject: François Duvalier
+          text:
+            - DOCTEUR FRANÇOIS DUVALIER PRESIDENT A VIE
+            - AU TAUX DE CINQ GOURDES POUR UN DOLLAR
+            - LE GOUVERNEUR ADJOINT
+          numerals: [[0.26, 0.4, 0.08, 0.2], [0.66, 0.4, 0.08, 0.2]]
+          words_at: [[0.26, 0.69, 0.49, 0.08]]
+          name_at: [[0.38, 0.03, 0.26, 0.06], [0.24, 0.06, 0.53, 0.09]]
+          colors: [brown, green]
+        serial:
+          masks: ['@@ ######', '@ ######']
+          regions: [[0.14, 0.19, 0.21, 0.11], [0.65, 0.18, 0.22, 0.11]]
+          copies: 2
+        history: >-
+          François Duvalier, the physician known as Papa Doc, ruled from 1957 until his death in 1971. The caption still
+          calls him president for life. Toussaint Louverture replaced him on the gourde in 1987.
   - id: ht-1987
     name: Heroes and monuments series
     years: [1987, 2003]
@@ -38,7 +77,24 @@ series:
         printer: united-states-banknote-and-de-la-rue
         pick: '259'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Toussaint Louverture, colors: [brown]}
+        front:
+          subject: Toussaint Louverture
+          text:
+            - TOUSSAINT LOUVERTURE
+            - CE BILLET EST EMIS CONFORMEMENT A LA CONSTITUTION
+            - LE GOUVERNEUR ADJOINT
+            - LE DIRECTEUR GENERAL
+          numerals:
+            - [0.04, 0.06, 0.05, 0.14]
+            - [0.91, 0.06, 0.05, 0.14]
+            - [0.06, 0.76, 0.06, 0.16]
+            - [0.88, 0.76, 0.06, 0.16]
+            - [0.17, 0.36, 0.11, 0.21]
+            - [0.74, 0.36, 0.11, 0.21]
+          words_at: [[0.27, 0.67, 0.45, 0.08]]
+          name_at: [[0.33, 0.03, 0.34, 0.08], [0.2, 0.09, 0.6, 0.08]]
+          colors: [brown, green]
+        serial: {masks: ['@@ ######', '@ ######'], regions: [[0.12, 0.2, 0.2, 0.1], [0.68, 0.2, 0.21, 0.1]], copies: 2}
         history: >-
           Toussaint Louverture, born a slave, led the revolution until he was seized and shipped to a French prison,
           where he died in 1803. His was the last note of one gourde.

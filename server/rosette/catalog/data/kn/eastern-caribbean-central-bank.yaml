@@ -294,12 +294,17 @@ series:
         front:
           subject: Vivian Richards
           text: [RICHARDS, THE MASTER BLASTER, ANNIVERSARY, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
-          numerals: [top-left]
+          numerals: [[0.08, 0.03, 0.22, 0.18]]
+          words_at: [[0.62, 0.93, 0.35, 0.05]]
+          name_at: [[0.38, 0.02, 0.58, 0.07]]
           colors: [yellow, blue, red]
         back:
-          subject: Reef fish, turtles and a map of the islands
+          subject: 'Reef fish, turtles and a map of the islands'
           text: [ANNIVERSARY]
-          numerals: [top-left, bottom-right]
+          numerals: [[0.04, 0.05, 0.23, 0.13], [0.83, 0.91, 0.1, 0.06]]
+          words_at: [[0.09, 0.93, 0.4, 0.05]]
+          name_at: [[0.3, 0.04, 0.59, 0.07]]
+        serial: {masks: ['@@ ######'], regions: [[0.1, 0.23, 0.07, 0.19], [0.08, 0.93, 0.51, 0.04]], copies: 2}
         history: >-
           The bank marked its fortieth year with its first two-dollar note, showing the Antiguan batsman Viv Richards.
           Its bright reef scene won an international award, and most were kept rather than spent.

@@ -729,8 +729,14 @@ series:
         value: 10
         words: [DIEZ SOLES]
         estimates: {UNC: 5}
-        front: {subject: Chabuca Granda, text: [CHABUCA GRANDA], colors: [green]}
+        front:
+          subject: Chabuca Granda
+          text: [CHABUCA GRANDA]
+          numerals: [[0.03, 0.75, 0.11, 0.18], [0.81, 0.13, 0.12, 0.19]]
+          name_at: [[0.04, 0.04, 0.36, 0.05]]
+          colors: [green]
         back: {subject: A vicuña and an amancaes flower, text: [VICUÑA]}
+        serial: {masks: ['@ ####### @'], regions: [[0.19, 0.83, 0.22, 0.07], [0.93, 0.2, 0.04, 0.56]], copies: 2}
         history: >-
           Chabuca Granda wrote La flor de la canela, the waltz that serves as Lima's unofficial anthem. The vicuña comes
           from the national arms, and the yellow amancaes blooms on the foggy hills around the capital.
@@ -755,8 +761,14 @@ series:
         words: [CINCUENTA SOLES]
         pick: '198'
         estimates: {UNC: 23}
-        front: {subject: María Rostworowski, text: [MARÍA ROSTWOROWSKI], colors: [pink, red]}
+        front:
+          subject: María Rostworowski
+          text: [MARÍA ROSTWOROWSKI]
+          numerals: [[0.03, 0.75, 0.11, 0.18], [0.81, 0.13, 0.12, 0.19]]
+          name_at: [[0.04, 0.04, 0.36, 0.05]]
+          colors: [pink, red]
         back: {subject: A jaguar and a puya plant, text: [JAGUAR]}
+        serial: {masks: ['@ ####### @'], regions: [[0.19, 0.83, 0.22, 0.07], [0.93, 0.2, 0.04, 0.56]], copies: 2}
         history: >-
           María Rostworowski had no university degree, yet her work in colonial archives transformed the history of the
           Incas. The giant Puya raimondii beside the jaguar grows for decades, flowers once and dies.
@@ -764,8 +776,14 @@ series:
         value: 100
         words: [CIEN SOLES]
         estimates: {UNC: 43}
-        front: {subject: Pedro Paulet, text: [PEDRO PAULET], colors: [blue]}
+        front:
+          subject: Pedro Paulet
+          text: [PEDRO PAULET]
+          numerals: [[0.03, 0.75, 0.15, 0.18], [0.77, 0.13, 0.16, 0.19]]
+          name_at: [[0.04, 0.04, 0.36, 0.05]]
+          colors: [blue]
         back: {subject: A spatuletail hummingbird and an orchid, text: [COLIBRÍ COLA DE ESPÁTULA]}
+        serial: {masks: ['@ ####### @'], regions: [[0.19, 0.83, 0.22, 0.07], [0.93, 0.2, 0.04, 0.56]], copies: 2}
         history: >-
           The engineer Pedro Paulet of Arequipa designed a rocket plane in 1902 and is honored as a pioneer of
           spaceflight. The marvelous spatuletail on the back lives in just one valley of northern Peru.
@@ -775,8 +793,14 @@ series:
         years: [2021, null]
         pick: '200'
         estimates: {UNC: 82}
-        front: {subject: Tilsa Tsuchiya, text: [TILSA TSUCHIYA], colors: [purple, gray]}
+        front:
+          subject: Tilsa Tsuchiya
+          text: [TILSA TSUCHIYA]
+          numerals: [[0.03, 0.75, 0.15, 0.18], [0.77, 0.13, 0.16, 0.19]]
+          name_at: [[0.04, 0.04, 0.36, 0.05]]
+          colors: [purple, gray]
         back: {subject: An Andean cock-of-the-rock, text: [GALLITO DE LAS ROCAS]}
+        serial: {masks: ['@ ####### @'], regions: [[0.19, 0.83, 0.22, 0.07], [0.93, 0.2, 0.04, 0.56]], copies: 2}
         history: >-
           Tilsa Tsuchiya, a Peruvian of Japanese and Chinese descent, painted dreamlike figures drawn from Andean myth.
           The scarlet cock-of-the-rock is the national bird. This note completed the family in December 2023.

@@ -39,8 +39,22 @@ series:
         tender: withdrawn
         pick: '193'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A Paraguayan soldier, colors: [green]}
+        front:
+          subject: A Paraguayan soldier
+          text: [GERENTE, PRESIDENTE, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA, SOLDADO PARAGUAYO]
+          numerals:
+            - [0.02, 0.05, 0.05, 0.23]
+            - [0.93, 0.05, 0.05, 0.23]
+            - [0.02, 0.71, 0.05, 0.23]
+            - [0.93, 0.71, 0.05, 0.23]
+          words_at: [[0.46, 0.37, 0.08, 0.09], [0.4, 0.47, 0.2, 0.1]]
+          name_at: [[0.26, 0.1, 0.48, 0.1]]
+          colors: [green]
         back: {subject: The Legislative Palace}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.1, 0.81, 0.2, 0.09], [0.71, 0.81, 0.2, 0.09]]
+          copies: 2
         history: >-
           The common soldier on the front stands for the men who won the Chaco War against Bolivia in the 1930s. This
           lowest value is plentiful in new condition and a staple of beginners' packets.
@@ -51,8 +65,22 @@ series:
         tender: withdrawn
         pick: '195'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A Paraguayan woman with a jar, colors: [blue, gray]}
+        front:
+          subject: A Paraguayan woman with a jar
+          text: [GERENTE, PRESIDENTE, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA, LA MUJER PARAGUAYA]
+          numerals:
+            - [0.04, 0.08, 0.07, 0.18]
+            - [0.91, 0.08, 0.07, 0.18]
+            - [0.04, 0.76, 0.07, 0.18]
+            - [0.91, 0.76, 0.07, 0.18]
+          words_at: [[0.43, 0.39, 0.14, 0.1], [0.38, 0.49, 0.25, 0.1]]
+          name_at: [[0.26, 0.11, 0.48, 0.1]]
+          colors: [black, gray]
         back: {subject: The Hotel Guaraní in Asunción}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.11, 0.24, 0.2, 0.09], [0.68, 0.82, 0.2, 0.09]]
+          copies: 2
         history: >-
           Women rebuilt Paraguay after the war of the 1860s had killed most of its men. The hotel on the back was the
           capital's first modern tower, and the pride of the government.
@@ -85,8 +113,26 @@ series:
         tender: withdrawn
         pick: '197'
         estimates: {VF: 1.2, UNC: 5}
-        front: {subject: José Félix Estigarribia, text: [ESTIGARRIBIA], colors: [brown]}
+        front:
+          subject: José Félix Estigarribia
+          text:
+            - GERENTE
+            - PRESIDENTE
+            - ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA
+            - MARISCAL JOSE F. ESTIGARRIBIA
+          numerals:
+            - [0.02, 0.06, 0.09, 0.19]
+            - [0.88, 0.04, 0.09, 0.19]
+            - [0.02, 0.76, 0.09, 0.19]
+            - [0.89, 0.75, 0.09, 0.19]
+          words_at: [[0.37, 0.37, 0.26, 0.21]]
+          name_at: [[0.26, 0.12, 0.48, 0.1]]
+          colors: [brown]
         back: {subject: The Trans-Chaco highway}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.11, 0.22, 0.2, 0.09], [0.69, 0.82, 0.2, 0.09]]
+          copies: 2
         history: >-
           Marshal Estigarribia commanded the army in the Chaco War, became president, and died in an air crash in 1940.
           The highway on the back crosses the wilderness for which he had fought.
@@ -97,8 +143,22 @@ series:
         tender: withdrawn
         pick: '205'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: José Eduvigis Díaz, colors: [green, orange]}
+        front:
+          subject: José Eduvigis Díaz
+          text: [GERENTE, PRESIDENTE, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA]
+          numerals:
+            - [0.01, 0.05, 0.11, 0.16]
+            - [0.88, 0.05, 0.11, 0.16]
+            - [0.01, 0.78, 0.11, 0.16]
+            - [0.88, 0.78, 0.11, 0.16]
+          words_at: [[0.41, 0.37, 0.18, 0.1], [0.36, 0.48, 0.28, 0.11]]
+          name_at: [[0.25, 0.1, 0.5, 0.1]]
+          colors: [green, orange]
         back: {subject: The ruins of Humaitá, text: [HUMAITA]}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.1, 0.23, 0.2, 0.1], [0.66, 0.79, 0.21, 0.1]]
+          copies: 2
         history: >-
           General Díaz won Paraguay's greatest victory, at Curupayty in 1866. The shattered church on the back belonged
           to the river fortress that held up the allied fleet for more than two years.
@@ -109,8 +169,22 @@ series:
         printer: de-la-rue-and-oberthur
         pick: '206'
         estimates: {VF: 1, UNC: 4}
-        front: {subject: Bernardino Caballero, text: [BERNARDINO CABALLERO], colors: [blue, teal]}
+        front:
+          subject: Bernardino Caballero
+          text: [BERNARDINO CABALLERO, GERENTE, PRESIDENTE, ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA]
+          numerals:
+            - [0.03, 0.06, 0.11, 0.14]
+            - [0.87, 0.06, 0.11, 0.13]
+            - [0.36, 0.3, 0.31, 0.24]
+            - [0.14, 0.58, 0.15, 0.18]
+          words_at: [[0.32, 0.64, 0.38, 0.09]]
+          name_at: [[0.32, 0.09, 0.37, 0.1], [0.4, 0.18, 0.2, 0.1]]
+          colors: [blue, teal]
         back: {subject: A river freighter}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.14, 0.18, 0.19, 0.09], [0.77, 0.76, 0.2, 0.1]]
+          copies: 2
         history: >-
           Bernardino Caballero, a cavalry general, founded the Colorado Party that has governed for most of the years
           since. The ship on the back belonged to the landlocked country's state merchant fleet.

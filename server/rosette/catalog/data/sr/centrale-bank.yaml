@@ -243,9 +243,15 @@ series:
     material: paper
     size: [140, 70]
     rarity: common
-    front: {subject: The central bank in Paramaribo, text: [CENTRALE BANK VAN SURINAME]}
+    front:
+      subject: The central bank in Paramaribo
+      text: [CENTRALE BANK VAN SURINAME, PRESIDENT]
+      name_at: [[0.04, 0.07, 0.7, 0.1]]
     back: {text: [CENTRALE BANK VAN SURINAME]}
-    serial: {masks: ['@@ ######', '@@ #######']}
+    serial:
+      masks: ['@@ ######', '@@ #######']
+      regions: [[0.03, 0.67, 0.18, 0.09], [0.78, 0.09, 0.04, 0.5]]
+      copies: 2
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -262,7 +268,10 @@ series:
         years: [1991, 1998]
         pick: '136'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [blue, green]}
+        front:
+          numerals: [[0.86, 0.04, 0.07, 0.15], [0.07, 0.36, 0.09, 0.23]]
+          words_at: [[0.44, 0.7, 0.15, 0.11], [0.51, 0.74, 0.34, 0.24]]
+          colors: [blue, green]
         back: {subject: A toucan and logging}
         history: >-
           Timber is the theme of the five. Forest covers more than nine tenths of Suriname, a larger share than in any
@@ -273,7 +282,10 @@ series:
         years: [1991, 1998]
         pick: '137'
         estimates: {VF: 0.5, UNC: 2}
-        front: {colors: [red, green]}
+        front:
+          numerals: [[0.84, 0.06, 0.11, 0.16], [0.05, 0.39, 0.14, 0.21]]
+          words_at: [[0.43, 0.71, 0.15, 0.11], [0.51, 0.74, 0.34, 0.24]]
+          colors: [red, green]
         back: {subject: A toucan and a banana harvest}
         history: >-
           Bananas from state plantations on the coastal plain were shipped to Europe under favorable trade terms. By the
@@ -284,7 +296,10 @@ series:
         years: [1991, 1998]
         pick: '138'
         estimates: {VF: 0.6, UNC: 2.5}
-        front: {colors: [green]}
+        front:
+          numerals: [[0.86, 0.04, 0.1, 0.15], [0.05, 0.35, 0.14, 0.21]]
+          words_at: [[0.37, 0.69, 0.41, 0.1], [0.51, 0.74, 0.34, 0.24]]
+          colors: [green]
         back: {subject: A toucan and the swimmer Anthony Nesty}
         history: >-
           Anthony Nesty won the 100 meters butterfly at the Seoul Olympics by a hundredth of a second. It was Suriname's
@@ -295,7 +310,7 @@ series:
         years: [1991, 1998]
         pick: '139'
         estimates: {VF: 0.7, UNC: 3}
-        front: {colors: [purple]}
+        front: {numerals: [[0.83, 0.05, 0.14, 0.15], [0.04, 0.37, 0.17, 0.21]], colors: [purple]}
         back: {subject: A toucan and bauxite mining}
         history: >-
           Bauxite was the foundation of the economy for most of the twentieth century. Surinamese ore supplied much of
@@ -306,7 +321,7 @@ series:
         years: [1991, 1991]
         pick: '140'
         estimates: {VF: 1.5, UNC: 6}
-        front: {colors: [brown, orange]}
+        front: {numerals: [[0.83, 0.05, 0.14, 0.15], [0.04, 0.37, 0.17, 0.21]], colors: [brown, orange]}
         back: {subject: A toucan and an oil pump}
         history: >-
           The pump on the back belongs to the state oil company, which began producing in the swamps west of the capital
@@ -317,7 +332,7 @@ series:
         years: [1993, 1995]
         pick: '141'
         estimates: {VF: 1.5, UNC: 6}
-        front: {colors: [gray, red]}
+        front: {numerals: [[0.82, 0.05, 0.16, 0.15], [0.03, 0.37, 0.18, 0.21]], colors: [gray, red]}
         back: {subject: A toucan and a rice harvest}
         history: >-
           Rice is grown on large mechanized farms around Nickerie, in polders laid out by Dutch engineers. The thousand
@@ -332,9 +347,9 @@ series:
     material: paper
     size: [140, 70]
     rarity: common
-    front: {text: [CENTRALE BANK VAN SURINAME, 1 JANUARI 2000]}
+    front: {text: [CENTRALE BANK VAN SURINAME, 1 JANUARI 2000, PRESIDENT]}
     back: {text: [CENTRALE BANK VAN SURINAME]}
-    serial: {masks: ['@@ ######']}
+    serial: {masks: ['@@ ######'], regions: [[0.78, 0.12, 0.19, 0.1], [0.04, 0.39, 0.05, 0.54]], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the central bank building.}
       - {id: security-thread}
@@ -350,7 +365,11 @@ series:
         words: [VIJF GULDEN]
         pick: '146'
         estimates: {VF: 0.7, UNC: 2}
-        front: {subject: A red-necked woodpecker and a vampire bat, text: [Campephilus rubricollis], colors: [blue]}
+        front:
+          subject: A red-necked woodpecker and a vampire bat
+          text: [Campephilus rubricollis]
+          numerals: [[0.02, 0.03, 0.07, 0.17], [0.84, 0.7, 0.12, 0.25]]
+          colors: [blue]
         back: {subject: A giant granadilla flower, text: [Passiflora quadrangularis]}
         history: >-
           The red-necked woodpecker announces itself with a loud double knock. It shares the front with a bat, and a
@@ -360,7 +379,11 @@ series:
         words: [TIEN GULDEN]
         pick: '147'
         estimates: {VF: 0.7, UNC: 2}
-        front: {subject: A mango hummingbird, text: [Anthracothorax], colors: [green, purple]}
+        front:
+          subject: A mango hummingbird
+          text: [Anthracothorax]
+          numerals: [[0.01, 0.02, 0.1, 0.16], [0.8, 0.7, 0.17, 0.25]]
+          colors: [green, purple]
         back: {subject: A scarlet star bromeliad, text: [Guzmania lingulata]}
         history: >-
           A mango hummingbird, one of some thirty kinds of hummingbird in Suriname, appears on the ten. The bromeliad on
@@ -370,7 +393,11 @@ series:
         words: [VIJFENTWINTIG GULDEN]
         pick: '148'
         estimates: {VF: 0.8, UNC: 2.5}
-        front: {subject: A red-billed toucan, text: [Ramphastos tucanus], colors: [blue, black]}
+        front:
+          subject: A red-billed toucan
+          text: [Ramphastos tucanus]
+          numerals: [[0.01, 0.02, 0.1, 0.16], [0.8, 0.7, 0.17, 0.25]]
+          colors: [blue, black]
         back: {subject: A cannonball tree flower, text: [Couroupita guianensis]}
         history: >-
           The toucan's yelping call is one of the typical sounds of the Guiana forest. The flower belongs to the
@@ -380,7 +407,11 @@ series:
         words: [HONDERD GULDEN]
         pick: '149'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: A long-tailed hermit, text: [Phaethornis superciliosus], colors: [pink, purple]}
+        front:
+          subject: A long-tailed hermit
+          text: [Phaethornis superciliosus]
+          numerals: [[0.01, 0.02, 0.14, 0.16], [0.73, 0.7, 0.24, 0.25]]
+          colors: [pink, purple]
         back: {subject: A frangipani flower, text: [Plumeria rubra]}
         history: >-
           The long-tailed hermit is a hummingbird that follows a regular route between flowers each day. Frangipani
@@ -390,7 +421,11 @@ series:
         words: [VIJFHONDERD GULDEN]
         pick: '150'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: A Guianan cock-of-the-rock, text: [Rupicola rupicola], colors: [orange, green]}
+        front:
+          subject: A Guianan cock-of-the-rock
+          text: [Rupicola rupicola]
+          numerals: [[0.01, 0.02, 0.14, 0.16], [0.73, 0.7, 0.24, 0.25]]
+          colors: [orange, green]
         back: {subject: A mandevilla flower, text: [Mandevilla splendens]}
         history: >-
           Brilliant orange males of the cock-of-the-rock gather to display on the forest floor, and birdwatchers travel

@@ -337,8 +337,17 @@ series:
         words: [ONE HUNDRED DOLLARS]
         printer: hoyer-ludwig-and-paterson
         estimates: {F: 65, XF: 100, UNC: 170}
-        front: {subject: A steam train and a milkmaid, text: [RECEIVABLE IN PAYMENT OF ALL DUES EXCEPT EXPORT DUTIES]}
+        front:
+          subject: A steam train and a milkmaid
+          text: [RECEIVABLE IN PAYMENT OF ALL DUES EXCEPT EXPORT DUTIES]
+          numerals: [[0.83, 0.13, 0.14, 0.17], [0.88, 0.44, 0.09, 0.09], [0.08, 0.07, 0.09, 0.09]]
+          words_at: [[0.39, 0.64, 0.32, 0.08]]
+          name_at: [[0.23, 0.53, 0.61, 0.12]]
         back: {subject: 'Blank, usually with interest stamps'}
+        serial:
+          masks: ['#####', '######', '####']
+          regions: [[0.16, 0.29, 0.1, 0.09], [0.79, 0.37, 0.1, 0.09]]
+          copies: 2
         varieties:
           - {name: Straight steam, pick: '43'}
           - {name: Diffused steam, pick: '44'}
@@ -353,10 +362,17 @@ series:
         pick: '45'
         estimates: {F: 70, XF: 110, UNC: 190}
         front:
-          subject: Enslaved people hoeing cotton, John C. Calhoun and Columbia
-          text: [HUNDRED]
+          subject: 'Enslaved people hoeing cotton, John C. Calhoun and Columbia'
+          text: [HUNDRED, WILL PAY TO THE BEARER ON DEMAND, RECEIVABLE IN PAYMENT OF ALL DUES EXCEPT EXPORT DUTIES]
+          numerals: [[0.03, 0.19, 0.14, 0.18], [0.82, 0.1, 0.14, 0.16]]
+          words_at: [[0.26, 0.73, 0.47, 0.11]]
+          name_at: [[0.21, 0.51, 0.58, 0.15]]
           colors: [gray, orange]
         back: {subject: 'Blank, usually with interest stamps'}
+        serial:
+          masks: ['#####', '######', '####']
+          regions: [[0.19, 0.3, 0.11, 0.09], [0.69, 0.3, 0.11, 0.09]]
+          copies: 2
         history: >-
           Enslaved laborers hoe cotton at the center, beside John C. Calhoun, slavery's foremost political defender. The
           note is direct evidence of what the Confederate economy rested on, and is collected by watermark and by

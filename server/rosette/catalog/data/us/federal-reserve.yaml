@@ -285,12 +285,23 @@ series:
         front:
           subject: Grover Cleveland
           text: [CLEVELAND]
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.25, 0.04, 0.5, 0.13], [0.22, 0.72, 0.56, 0.16]]
+          numerals: [[0.03, 0.07, 0.12, 0.21], [0.85, 0.07, 0.12, 0.21], [0.04, 0.74, 0.1, 0.2], [0.86, 0.74, 0.1, 0.2]]
+          words_at: [[0.2, 0.88, 0.6, 0.08]]
+          name_at: [[0.24, 0.8, 0.52, 0.08]]
         back:
           subject: The value in an ornamental frame
           numerals: [top-left, top-right, bottom-left, bottom-right]
           name_at: [[0.16, 0.33, 0.68, 0.19]]
+        serial:
+          masks: ['[A-L] ######## [A-NP-Y]', '[A-L] ######## *']
+          replacement: ['[A-L] ######## *']
+          copies: 2
+          regions: [[0.62, 0.26, 0.21, 0.09], [0.17, 0.66, 0.21, 0.09]]
+          letters:
+            - index: 0
+              label: Federal Reserve Bank
+              meanings: {A: Boston, B: New York, C: Philadelphia, D: Cleveland, E: Richmond, F: Atlanta, G: Chicago,
+                H: St. Louis, I: Minneapolis, J: Kansas City, K: Dallas, L: San Francisco}
         varieties:
           - {name: '1928', year: 1928, signatures: [Walter O. Woods, Andrew W. Mellon], seal: Green}
         history: >-
@@ -541,12 +552,23 @@ series:
         front:
           subject: Grover Cleveland
           text: [CLEVELAND]
-          numerals: [top-left, top-right, bottom-left, bottom-right]
-          name_at: [[0.25, 0.04, 0.5, 0.13], [0.22, 0.72, 0.56, 0.16]]
+          numerals: [[0.03, 0.07, 0.12, 0.21], [0.85, 0.07, 0.12, 0.21], [0.04, 0.74, 0.1, 0.2], [0.86, 0.74, 0.1, 0.2]]
+          words_at: [[0.2, 0.88, 0.6, 0.08]]
+          name_at: [[0.24, 0.8, 0.52, 0.08]]
         back:
           subject: The value in an ornamental frame
           numerals: [top-left, top-right, bottom-left, bottom-right]
           name_at: [[0.16, 0.33, 0.68, 0.19]]
+        serial:
+          masks: ['[A-L] ######## [A-NP-Y]', '[A-L] ######## *']
+          replacement: ['[A-L] ######## *']
+          copies: 2
+          regions: [[0.62, 0.26, 0.21, 0.09], [0.17, 0.66, 0.21, 0.09]]
+          letters:
+            - index: 0
+              label: Federal Reserve Bank
+              meanings: {A: Boston, B: New York, C: Philadelphia, D: Cleveland, E: Richmond, F: Atlanta, G: Chicago,
+                H: St. Louis, I: Minneapolis, J: Kansas City, K: Dallas, L: San Francisco}
         varieties:
           - {name: '1934', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}
           - {name: '1934A', year: 1934, signatures: [W. A. Julian, Henry Morgenthau Jr.], seal: Green}

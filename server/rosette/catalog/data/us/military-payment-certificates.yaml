@@ -333,8 +333,17 @@ series:
         size: [110, 55]
         pick: M22
         estimates: {F: 1.5, XF: 5, UNC: 16}
-        front: {subject: A seated allegorical woman, numerals: [[0.59, 0.64, 0.13, 0.26]]}
+        front:
+          subject: A seated allegorical woman
+          numerals: [[0.62, 0.68, 0.08, 0.17]]
+          words_at: [[0.45, 0.42, 0.4, 0.11]]
+          name_at: [[0.37, 0.04, 0.52, 0.08]]
         back: {subject: The Great Seal of the United States}
+        serial:
+          masks: [D########D, D########]
+          replacement: [D########]
+          copies: 1
+          regions: [[0.49, 0.25, 0.33, 0.11]]
         history: >-
           A seated allegorical woman decorates this five cents, one of the commonest souvenirs of service in Korea.
           Veterans often tucked one into a letter or a photograph album.
@@ -346,8 +355,17 @@ series:
         size: [110, 55]
         pick: M23
         estimates: {F: 1.5, XF: 7, UNC: 22}
-        front: {subject: A seated allegorical woman}
+        front:
+          subject: A seated allegorical woman
+          numerals: [[0.6, 0.68, 0.12, 0.17]]
+          words_at: [[0.45, 0.42, 0.4, 0.11]]
+          name_at: [[0.37, 0.04, 0.52, 0.08]]
         back: {subject: The Great Seal of the United States}
+        serial:
+          masks: [D########D, D########]
+          replacement: [D########]
+          copies: 1
+          regions: [[0.49, 0.25, 0.33, 0.11]]
         history: >-
           The ten cents repeats the seated figure of the other small values, with the Great Seal on the back. It is easy
           to find, and replacements are the collector's prize.
@@ -359,8 +377,17 @@ series:
         size: [110, 55]
         pick: M24
         estimates: {F: 4, XF: 15, UNC: 45}
-        front: {subject: A seated allegorical woman}
+        front:
+          subject: A seated allegorical woman
+          numerals: [[0.6, 0.68, 0.12, 0.17]]
+          words_at: [[0.45, 0.42, 0.4, 0.11]]
+          name_at: [[0.37, 0.04, 0.52, 0.08]]
         back: {subject: The Great Seal of the United States}
+        serial:
+          masks: [D########D, D########]
+          replacement: [D########]
+          copies: 1
+          regions: [[0.49, 0.25, 0.33, 0.11]]
         history: >-
           Because American coins were kept out of military stores abroad, this paper quarter did their work. It costs a
           little more than the lower values, especially with bright color.
@@ -372,8 +399,17 @@ series:
         size: [110, 55]
         pick: M25
         estimates: {F: 7, XF: 30, UNC: 110}
-        front: {subject: A seated allegorical woman}
+        front:
+          subject: A seated allegorical woman
+          numerals: [[0.6, 0.68, 0.12, 0.17]]
+          words_at: [[0.45, 0.42, 0.4, 0.11]]
+          name_at: [[0.37, 0.04, 0.52, 0.08]]
         back: {subject: The Great Seal of the United States}
+        serial:
+          masks: [D########D, D########]
+          replacement: [D########]
+          copies: 1
+          regions: [[0.49, 0.25, 0.33, 0.11]]
         history: >-
           Fewer half dollars were kept as mementos than nickels and dimes, since they were worth exchanging. This is the
           hardest of the four small notes to find uncirculated.
@@ -824,14 +860,21 @@ series:
         estimates: {F: 14, XF: 55, UNC: 190}
         front:
           subject: A woman
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.18, 0.32, 0.14, 0.3], [0.68, 0.32, 0.14, 0.3]]
+          numerals:
+            - [0.03, 0.06, 0.09, 0.17]
+            - [0.89, 0.06, 0.09, 0.17]
+            - [0.03, 0.77, 0.09, 0.17]
+            - [0.89, 0.77, 0.09, 0.17]
+            - [0.2, 0.34, 0.12, 0.22]
+            - [0.69, 0.34, 0.12, 0.22]
+          name_at: [[0.29, 0.85, 0.43, 0.06]]
           colors: [brown, orange]
         back: {subject: A head of Liberty, numerals: [top-left, top-right, bottom-left, bottom-right]}
         serial:
           masks: [J########J, J########]
           replacement: [J########]
-          copies: 1
-          regions: [[0.63, 0.11, 0.25, 0.14], [0.14, 0.72, 0.26, 0.14]]
+          copies: 2
+          regions: [[0.63, 0.15, 0.23, 0.1], [0.15, 0.74, 0.24, 0.1]]
         history: >-
           The ten was the highest value and the one most hoarded by Vietnamese civilians, who could not convert it.
           Their lost savings are the source of many examples sold today.
@@ -881,13 +924,20 @@ series:
         estimates: {F: 35, XF: 90, UNC: 240}
         front:
           subject: A woman and a Minuteman
-          numerals: [top-left, top-right, bottom-left, bottom-right, [0.18, 0.32, 0.14, 0.3], [0.68, 0.32, 0.14, 0.3]]
+          numerals:
+            - [0.03, 0.06, 0.09, 0.17]
+            - [0.89, 0.06, 0.09, 0.17]
+            - [0.03, 0.77, 0.09, 0.17]
+            - [0.89, 0.77, 0.09, 0.17]
+            - [0.2, 0.34, 0.12, 0.22]
+            - [0.69, 0.34, 0.12, 0.22]
+          name_at: [[0.29, 0.85, 0.43, 0.06]]
         back: {subject: A head of Liberty, numerals: [top-left, top-right, bottom-left, bottom-right]}
         serial:
           masks: [A########A, A########]
           replacement: [A########]
-          copies: 1
-          regions: [[0.63, 0.11, 0.25, 0.14], [0.14, 0.72, 0.26, 0.14]]
+          copies: 2
+          regions: [[0.63, 0.15, 0.23, 0.1], [0.15, 0.74, 0.24, 0.1]]
         history: >-
           The ten was the highest value of the series and closely resembles the Vietnam ten of Series 641. The Minuteman
           and the series number tell this scarcer note apart.
@@ -976,13 +1026,22 @@ series:
         size: [136, 66]
         pick: M69
         estimates: {F: 3, XF: 7, UNC: 16}
-        front: {subject: A woman, numerals: [top-left, top-right, bottom-left, bottom-right], colors: [brown, red]}
+        front:
+          subject: A woman
+          numerals:
+            - [0.04, 0.05, 0.08, 0.18]
+            - [0.86, 0.05, 0.08, 0.18]
+            - [0.04, 0.77, 0.08, 0.18]
+            - [0.86, 0.77, 0.08, 0.18]
+          words_at: [[0.68, 0.35, 0.14, 0.09], [0.62, 0.51, 0.28, 0.12]]
+          name_at: [[0.21, 0.83, 0.46, 0.06]]
+          colors: [brown, red]
         back: {subject: A girl, numerals: [top-left, top-right, bottom-left, bottom-right]}
         serial:
           masks: [B########B, B########]
           replacement: [B########]
-          copies: 1
-          regions: [[0.59, 0.12, 0.28, 0.15], [0.05, 0.64, 0.28, 0.15]]
+          copies: 2
+          regions: [[0.58, 0.15, 0.27, 0.1], [0.04, 0.68, 0.28, 0.1]]
         history: >-
           Unusually for a high value, this five is common in new condition, because a large quantity survived unspent.
           It is the cheapest way to own a larger military certificate.
@@ -1090,14 +1149,20 @@ series:
         estimates: {F: 3, XF: 10, UNC: 26}
         front:
           subject: An Air Force pilot
-          numerals: [top-left, top-right, bottom-left, bottom-right]
+          numerals:
+            - [0.06, 0.07, 0.06, 0.19]
+            - [0.89, 0.07, 0.06, 0.19]
+            - [0.06, 0.74, 0.06, 0.19]
+            - [0.89, 0.74, 0.06, 0.19]
+          words_at: [[0.4, 0.74, 0.2, 0.06]]
+          name_at: [[0.17, 0.09, 0.66, 0.07]]
           colors: [purple]
         back: {subject: F-100 Super Sabres in formation, numerals: [top-left, bottom-right]}
         serial:
           masks: [C########C, C########]
           replacement: [C########]
           copies: 1
-          regions: [[0.12, 0.44, 0.36, 0.12]]
+          regions: [[0.13, 0.44, 0.33, 0.1]]
         history: >-
           An Air Force pilot appears on the dollar, with four F-100 Super Sabres flying in formation on the back. It is
           among the most popular of all military certificates.

@@ -1114,9 +1114,20 @@ series:
         estimates: {F: 750, XF: 2200, UNC: 5000}
         front:
           subject: Science presenting Steam and Electricity to Commerce and Manufacture
-          text: [SERIES OF 1896]
+          text:
+            - SERIES OF 1896
+            - THIS CERTIFIES THAT THERE HAVE BEEN
+            - DEPOSITED IN THE TREASURY OF THE
+            - TWO SILVER DOLLARS
+          numerals: [[0.03, 0.05, 0.07, 0.17], [0.9, 0.05, 0.07, 0.17]]
+          words_at: [[0.11, 0.41, 0.15, 0.2], [0.75, 0.41, 0.15, 0.2]]
+          name_at: [[0.1, 0.06, 0.19, 0.12], [0.71, 0.06, 0.2, 0.12]]
           colors: [gray, red]
         back: {subject: Robert Fulton and Samuel Morse}
+        serial:
+          masks: ['@########@', '@#######@', '@######@', '@########', '@#######', '@######']
+          copies: 2
+          regions: [[0.09, 0.63, 0.16, 0.08], [0.74, 0.33, 0.16, 0.08]]
         history: >-
           Edwin Blashfield's allegory for the Educational two presents steam and electricity as children, and the
           inventors Fulton and Morse share the back. Bankers complained that the crowded design was hard to count, and
@@ -1387,12 +1398,22 @@ series:
             - SERIES OF 1907
             - HILLEGAS
             - THIS CERTIFIES THAT THERE HAVE BEEN DEPOSITED IN THE TREASURY OF
-            - WASHINGTON, D.C.
-          numerals: [top-left, top-right, bottom-left, bottom-right]
+            - 'WASHINGTON, D.C.'
+          numerals:
+            - [0.02, 0.05, 0.09, 0.17]
+            - [0.89, 0.05, 0.09, 0.17]
+            - [0.03, 0.74, 0.07, 0.16]
+            - [0.9, 0.74, 0.07, 0.16]
+          words_at: [[0.25, 0.85, 0.49, 0.09]]
+          name_at: [[0.16, 0.13, 0.67, 0.17]]
         back:
           subject: The Great Seal of the United States
           text: [THE UNITED STATES OF AMERICA]
           numerals: [top-left, top-right, bottom-left, bottom-right]
+        serial:
+          masks: ['@########@', '@#######@', '@######@', '@########', '@#######', '@######']
+          copies: 2
+          regions: [[0.64, 0.31, 0.23, 0.09], [0.11, 0.63, 0.21, 0.09]]
         history: >-
           The first ten-dollar gold certificate honors Michael Hillegas, the Philadelphia merchant who served as
           treasurer during the Revolution. It lacks the legal tender clause of the 1922 note and is the less common of
@@ -1410,12 +1431,22 @@ series:
             - HILLEGAS
             - THIS CERTIFICATE IS A LEGAL TENDER
             - THIS CERTIFIES THAT THERE HAVE BEEN DEPOSITED IN THE TREASURY OF
-            - WASHINGTON, D.C.
-          numerals: [top-left, top-right, bottom-left, bottom-right]
+            - 'WASHINGTON, D.C.'
+          numerals:
+            - [0.02, 0.05, 0.09, 0.17]
+            - [0.89, 0.05, 0.09, 0.17]
+            - [0.03, 0.74, 0.07, 0.16]
+            - [0.9, 0.74, 0.07, 0.16]
+          words_at: [[0.25, 0.85, 0.49, 0.09]]
+          name_at: [[0.16, 0.13, 0.67, 0.17]]
         back:
           subject: The Great Seal of the United States
           text: [THE UNITED STATES OF AMERICA]
           numerals: [top-left, top-right, bottom-left, bottom-right]
+        serial:
+          masks: ['@########@', '@#######@', '@######@', '@########', '@#######', '@######']
+          copies: 2
+          regions: [[0.64, 0.31, 0.23, 0.09], [0.11, 0.63, 0.21, 0.09]]
         history: >-
           Michael Hillegas, the first treasurer of the United States, appears on the most available large gold
           certificate. Series 1922 added a legal tender clause at the left. Buyers pay most for a back that has kept its

@@ -359,7 +359,10 @@ series:
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [purple, brown]
         back: {subject: The god Pan playing his pipes}
-        serial: {masks: ['########'], regions: [[0.78, 0.6, 0.17, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
+        serial:
+          masks: ['########']
+          regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
+          copies: 2
         history: >-
           The violinist and composer Eduardo Fabini brought the sounds of the countryside into the concert hall with his
           tone poem Campo. The figure of Pan on the back stands for music drawn from nature.
@@ -377,7 +380,10 @@ series:
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [gray, brown]
         back: {subject: Figari's painting Baile antiguo, text: [BAILE ANTIGUO]}
-        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
+        serial:
+          masks: ['########']
+          regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
+          copies: 2
         history: >-
           Pedro Figari was a lawyer who helped abolish the death penalty, and he took up painting seriously only at
           sixty. He worked from memories of old Montevideo, like the drawing-room dance reproduced here.
@@ -394,7 +400,10 @@ series:
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [blue, purple]
         back: {subject: The University of the Republic}
-        serial: {masks: ['########'], regions: [[0.8, 0.78, 0.17, 0.11], [0.01, 0.06, 0.05, 0.47]], copies: 2}
+        serial:
+          masks: ['########']
+          regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
+          copies: 2
         history: >-
           Alfredo Vásquez Acevedo was a jurist who modernized the national university as its rector in the late
           nineteenth century. Its main building, on Montevideo's principal avenue, is shown on the back.
@@ -411,7 +420,10 @@ series:
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [green, olive]
         back: {subject: A palm tree and books}
-        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
+        serial:
+          masks: ['########']
+          regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
+          copies: 2
         history: >-
           Juana de Ibarbourou's poems of love and nature were so popular that she was proclaimed Juana of America in
           1929. The palm on the back was planted in her honor near the Montevideo waterfront.
@@ -428,7 +440,10 @@ series:
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [gray, olive]
         back: {subject: The National Library, text: [BIBLIOTECA NACIONAL]}
-        serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
+        serial:
+          masks: ['########']
+          regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
+          copies: 2
         history: >-
           The priest and naturalist Dámaso Antonio Larrañaga founded Montevideo's public library in 1816, with the
           backing of Artigas. His note was added after the banking crisis of 2002 and remains the highest value.

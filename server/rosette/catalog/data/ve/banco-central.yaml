@@ -125,9 +125,14 @@ series:
         printer: bundesdruckerei
         pick: '69'
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: Simón Bolívar, colors: [blue, black]}
+        front:
+          subject: Simón Bolívar
+          text: [BOLÍVAR LIBERTADOR, OCTUBRE-5-1989, PRESIDENTE, PRIMER VICE-PRESIDENTE]
+          words_at: [[0.2, 0.4, 0.19, 0.16], [0.19, 0.58, 0.22, 0.1]]
+          name_at: [[0.08, 0.03, 0.73, 0.11]]
+          colors: [blue, black]
         back: {subject: The coat of arms}
-        serial: {masks: ['@@ #######']}
+        serial: {masks: ['@@ #######'], regions: [[0.19, 0.16, 0.27, 0.09]], copies: 1}
         history: >-
           The second emergency note of 1989 came out in the year of the Caracazo, the riots set off by a rise in fuel
           prices and bus fares. It was cheaply made and soon replaced by steel coins.
@@ -201,8 +206,18 @@ series:
         printer: venezuela-foreign-contractors
         pick: '63'
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: José Antonio Páez, colors: [green]}
+        front:
+          subject: José Antonio Páez
+          text: [JOSE ANTONIO PAEZ, PRESIDENTE, PRIMER VICE-PRESIDENTE]
+          numerals: [[0.04, 0.1, 0.08, 0.13], [0.89, 0.09, 0.08, 0.13], [0.04, 0.79, 0.08, 0.13]]
+          words_at: [[0.39, 0.4, 0.21, 0.16]]
+          name_at: [[0.17, 0.03, 0.55, 0.08]]
+          colors: [green]
         back: {subject: The monument at Carabobo}
+        serial:
+          masks: ['@ ########', '@ #######']
+          regions: [[0.19, 0.11, 0.22, 0.09], [0.49, 0.11, 0.22, 0.09]]
+          copies: 2
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait of Páez.}
           - {id: raised-print}
@@ -825,7 +840,10 @@ series:
           text: [SIMÓN BOLÍVAR]
           numerals: [top-left, top, top-right, bottom-right]
           colors: [gray, purple]
-        back: {subject: The monument at Carabobo, text: [Carabobo], numerals: [right, bottom-right]}
+        back:
+          subject: The monument at Carabobo
+          text: [200 AÑOS, Batalla de Carabobo]
+          numerals: [right, bottom-right]
         history: >-
           The highest denomination in Venezuelan history was worth about fifty American cents when it appeared in March
           2021. Its back marks the bicentenary of the battle of Carabobo, and it is the centerpiece of inflation sets.
@@ -860,7 +878,12 @@ series:
         words: [CINCO BOLÍVARES]
         estimates: {UNC: 1.5}
         front: {colors: [brown, yellow], is_vertical: true}
-        back: {subject: The monument at Carabobo, text: [Carabobo]}
+        back:
+          subject: The monument at Carabobo
+          text: [200 AÑOS, Batalla de Carabobo, CASA DE LA MONEDA - VENEZUELA]
+          numerals: [[0.86, 0.77, 0.05, 0.15]]
+          words_at: [[0.72, 0.84, 0.15, 0.07]]
+          name_at: [[0.03, 0.06, 0.51, 0.11]]
         history: >-
           Five new bolívares stood for five million old ones and was worth a little over a dollar at launch. The back
           celebrates two centuries since the battle that decided the war of independence.
@@ -869,7 +892,12 @@ series:
         words: [DIEZ BOLÍVARES]
         estimates: {UNC: 1.5}
         front: {colors: [purple, blue], is_vertical: true}
-        back: {subject: The monument at Carabobo, text: [Carabobo]}
+        back:
+          subject: The monument at Carabobo
+          text: [200 AÑOS, Batalla de Carabobo, CASA DE LA MONEDA - VENEZUELA]
+          numerals: [[0.84, 0.77, 0.07, 0.15]]
+          words_at: [[0.67, 0.85, 0.18, 0.07]]
+          name_at: [[0.03, 0.06, 0.51, 0.11]]
         history: >-
           The ten was one of only two values that people actually saw in the first months of the reform. Counting all
           three redenominations, it equals a quadrillion of the bolívares that were used until 2007.
@@ -878,7 +906,12 @@ series:
         words: [VEINTE BOLÍVARES]
         estimates: {UNC: 2}
         front: {colors: [orange, yellow], is_vertical: true}
-        back: {subject: The monument at Carabobo, text: [Carabobo]}
+        back:
+          subject: The monument at Carabobo
+          text: [200 AÑOS, Batalla de Carabobo, CASA DE LA MONEDA - VENEZUELA]
+          numerals: [[0.84, 0.77, 0.07, 0.15]]
+          words_at: [[0.67, 0.85, 0.18, 0.07]]
+          name_at: [[0.03, 0.06, 0.51, 0.11]]
         history: >-
           The twenty differs from its neighbors only in color and value. The arch on the back was raised on the Carabobo
           battlefield in 1921, and shelters the tomb of an unknown soldier of independence.
@@ -887,7 +920,12 @@ series:
         words: [CINCUENTA BOLÍVARES]
         estimates: {UNC: 2}
         front: {colors: [green], is_vertical: true}
-        back: {subject: The monument at Carabobo, text: [Carabobo]}
+        back:
+          subject: The monument at Carabobo
+          text: [200 AÑOS, Batalla de Carabobo, CASA DE LA MONEDA - VENEZUELA]
+          numerals: [[0.84, 0.77, 0.07, 0.15]]
+          words_at: [[0.67, 0.85, 0.18, 0.07]]
+          name_at: [[0.03, 0.06, 0.51, 0.11]]
         history: >-
           Announced with the reform but released only later, the fifty had lost much of its value by the time it reached
           the streets. It was originally meant to be worth about twelve American dollars.
@@ -896,7 +934,55 @@ series:
         words: [CIEN BOLÍVARES]
         estimates: {UNC: 2.5}
         front: {colors: [pink, purple], is_vertical: true}
-        back: {subject: The monument at Carabobo, text: [Carabobo]}
+        back:
+          subject: The monument at Carabobo
+          text: [200 AÑOS, Batalla de Carabobo, CASA DE LA MONEDA - VENEZUELA]
+          numerals: [[0.8, 0.77, 0.11, 0.15]]
+          words_at: [[0.67, 0.85, 0.14, 0.07]]
+          name_at: [[0.03, 0.06, 0.51, 0.11]]
         history: >-
           The hundred topped the original set at a nominal twenty-four dollars. It was overtaken in 2024 by notes of 200
           and 500, and is now bought mainly by collectors completing the run of Venezuelan inflation issues.
+  - id: ve-2023
+    name: Lake Maracaibo bicentenary series
+    years: [2023, null]
+    calendar: gregorian
+    tender: current
+    printer: venezuela-contractors
+    material: paper
+    size: [156, 69]
+    rarity: common
+    front: {subject: Three portraits of Simón Bolívar, text: [REPÚBLICA BOLIVARIANA DE VENEZUELA]}
+    back:
+      subject: The battle of Lake Maracaibo and the Rafael Urdaneta Bridge
+      text: [BANCO CENTRAL DE VENEZUELA, 200 AÑOS, Batalla Naval]
+      numerals: [[0.8, 0.8, 0.12, 0.15]]
+      name_at: [[0.02, 0.05, 0.5, 0.1]]
+    serial: {masks: ['@ ########']}
+    features:
+      - {id: watermark}
+      - {id: security-thread}
+      - {id: microprint}
+    history: >-
+      Three years after the reform of 2021, the largest note was worth less than three American dollars. The central
+      bank announced two higher values in August 2024. They are dated 2023, the bicentenary of the naval battle on Lake
+      Maracaibo that ended Spanish power in Venezuela. By then most Venezuelans paid by card, by phone or in dollars.
+    types:
+      - id: ve-2023-200
+        value: 200
+        words: [DOSCIENTOS BOLÍVARES]
+        pick: '120'
+        estimates: {UNC: 4}
+        history: >-
+          The two hundred was worth a little over five dollars at the official rate when it was announced. The bridge on
+          its back has crossed the outlet of the lake since 1962.
+      - id: ve-2023-500
+        value: 500
+        words: [QUINIENTOS BOLÍVARES]
+        pick: '121'
+        estimates: {UNC: 7}
+        front: {colors: [orange, brown]}
+        back: {words_at: [[0.6, 0.87, 0.21, 0.07]]}
+        history: >-
+          The five hundred was worth about fourteen dollars at the official rate when it was announced. Its back shows
+          the republican fleet closing with the Spanish squadron on 24 July 1823.
