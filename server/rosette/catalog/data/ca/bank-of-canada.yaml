@@ -152,7 +152,7 @@ series:
     back:
       text: [BANK OF CANADA, BANQUE DU CANADA]
       numerals: [top-left, top-right, bottom-left, bottom-right]
-      name_at: [[0.15, 0.82, 0.7, 0.12]]
+      name_at: [[0.18, 0.84, 0.65, 0.08]]
     serial:
       masks: ['@@ #######', '*@@ #######']
       replacement: ['*@@ #######']
@@ -179,7 +179,14 @@ series:
         front:
           numerals: [[0.03, 0.06, 0.09, 0.21], [0.88, 0.06, 0.09, 0.21], [0.39, 0.42, 0.09, 0.2]]
           colors: [green, black]
-        back: {subject: A Saskatchewan prairie road}
+        back:
+          subject: A Saskatchewan prairie road
+          numerals:
+            - [0.05, 0.1, 0.06, 0.16]
+            - [0.89, 0.1, 0.06, 0.16]
+            - [0.05, 0.75, 0.06, 0.16]
+            - [0.89, 0.75, 0.06, 0.16]
+          words_at: [[0.24, 0.08, 0.21, 0.08], [0.56, 0.08, 0.21, 0.08]]
         varieties:
           - {name: 'Modified hair, Canadian Bank Note', pick: '74'}
           - {name: 'Modified hair, British American', pick: '75'}
@@ -198,7 +205,14 @@ series:
         front:
           numerals: [[0.03, 0.06, 0.09, 0.21], [0.88, 0.06, 0.09, 0.21], [0.39, 0.42, 0.09, 0.2]]
           colors: [brown, red, black]
-        back: {subject: 'The Saint-François valley at Upper Melbourne, Quebec'}
+        back:
+          subject: 'The Saint-François valley at Upper Melbourne, Quebec'
+          numerals:
+            - [0.05, 0.1, 0.06, 0.16]
+            - [0.89, 0.1, 0.06, 0.16]
+            - [0.05, 0.75, 0.06, 0.16]
+            - [0.89, 0.75, 0.06, 0.16]
+          words_at: [[0.24, 0.08, 0.21, 0.08], [0.56, 0.08, 0.21, 0.08]]
         varieties:
           - {name: Modified hair, pick: '76'}
           - {name: Devil's Face, pick: '67', estimates: {F: 30, XF: 110, UNC: 300}}
@@ -214,7 +228,14 @@ series:
         front:
           numerals: [[0.03, 0.06, 0.09, 0.21], [0.88, 0.06, 0.09, 0.21], [0.39, 0.42, 0.09, 0.2]]
           colors: [blue, black]
-        back: {subject: 'Otter Falls, Yukon'}
+        back:
+          subject: 'Otter Falls, Yukon'
+          numerals:
+            - [0.05, 0.1, 0.06, 0.16]
+            - [0.89, 0.1, 0.06, 0.16]
+            - [0.05, 0.75, 0.06, 0.16]
+            - [0.89, 0.75, 0.06, 0.16]
+          words_at: [[0.24, 0.08, 0.21, 0.08], [0.56, 0.08, 0.21, 0.08]]
         varieties:
           - {name: Modified hair, pick: '77'}
           - {name: Devil's Face, pick: '68', estimates: {F: 35, XF: 120, UNC: 350}}
@@ -231,7 +252,13 @@ series:
         front:
           numerals: [[0.03, 0.06, 0.09, 0.21], [0.88, 0.06, 0.09, 0.21], [0.36, 0.42, 0.15, 0.2]]
           colors: [purple, black]
-        back: {subject: 'Mount Burgess, British Columbia'}
+        back:
+          subject: 'Mount Burgess, British Columbia'
+          numerals:
+            - [0.04, 0.1, 0.08, 0.15]
+            - [0.86, 0.1, 0.08, 0.15]
+            - [0.04, 0.75, 0.08, 0.15]
+            - [0.86, 0.75, 0.08, 0.15]
         varieties:
           - {name: Modified hair, pick: '79'}
           - {name: Devil's Face, pick: '69', estimates: {F: 30, XF: 90, UNC: 280}}
@@ -248,7 +275,13 @@ series:
         front:
           numerals: [[0.03, 0.06, 0.09, 0.21], [0.88, 0.06, 0.09, 0.21], [0.36, 0.42, 0.15, 0.2]]
           colors: [olive, black]
-        back: {subject: The Laurentian hills in winter}
+        back:
+          subject: The Laurentian hills in winter
+          numerals:
+            - [0.04, 0.1, 0.08, 0.15]
+            - [0.86, 0.1, 0.08, 0.15]
+            - [0.04, 0.75, 0.08, 0.15]
+            - [0.86, 0.75, 0.08, 0.15]
         varieties:
           - {name: Modified hair, pick: '80'}
           - {name: Devil's Face, pick: '70', estimates: {F: 40, XF: 120, UNC: 380}}
@@ -266,7 +299,13 @@ series:
         front:
           numerals: [[0.03, 0.06, 0.09, 0.21], [0.88, 0.06, 0.09, 0.21], [0.36, 0.42, 0.15, 0.2]]
           colors: [orange, black]
-        back: {subject: 'The shore at Lockeport, Nova Scotia'}
+        back:
+          subject: 'The shore at Lockeport, Nova Scotia'
+          numerals:
+            - [0.04, 0.1, 0.08, 0.15]
+            - [0.86, 0.1, 0.08, 0.15]
+            - [0.04, 0.75, 0.08, 0.15]
+            - [0.86, 0.75, 0.08, 0.15]
         varieties:
           - {name: Modified hair, pick: '81'}
           - {name: Devil's Face, pick: '71', estimates: {F: 120, XF: 350, UNC: 1100}}
@@ -354,7 +393,11 @@ series:
         back:
           subject: The original Centre Block of Parliament
           text: [CENTENNIAL OF CANADIAN CONFEDERATION, LE CENTENAIRE DE LA CONFÉDÉRATION CANADIENNE]
-          numerals: [top-left, top-right]
+          numerals:
+            - [0.05, 0.09, 0.05, 0.16]
+            - [0.91, 0.09, 0.05, 0.16]
+            - [0.05, 0.75, 0.05, 0.16]
+            - [0.91, 0.75, 0.05, 0.16]
         serial:
           masks: ['@@ #######', '*@@ #######']
           replacement: ['*@@ #######']
@@ -450,7 +493,11 @@ series:
             - [0.06, 0.73, 0.05, 0.13]
             - [0.9, 0.77, 0.05, 0.14]
           name_at: [[0.16, 0.07, 0.66, 0.07], [0.3, 0.51, 0.38, 0.16]]
-        back: {subject: Inuit hunters preparing their boats}
+        back:
+          subject: Inuit hunters preparing their boats
+          numerals: [[0.85, 0.2, 0.07, 0.2], [0.08, 0.59, 0.11, 0.29]]
+          words_at: [[0.05, 0.1, 0.17, 0.12], [0.81, 0.75, 0.15, 0.12]]
+          name_at: [[0.25, 0.79, 0.55, 0.1]]
         serial:
           masks: ['@@ #######', '@@@ #######', '*@@ #######']
           replacement: ['*@@ #######', '@@X #######']
@@ -477,7 +524,11 @@ series:
             - [0.05, 0.76, 0.05, 0.15]
             - [0.88, 0.77, 0.04, 0.13]
           name_at: [[0.18, 0.05, 0.66, 0.07], [0.3, 0.51, 0.37, 0.16]]
-        back: {subject: A salmon seiner in Johnstone Strait}
+        back:
+          subject: A salmon seiner in Johnstone Strait
+          numerals: [[0.86, 0.17, 0.06, 0.17], [0.1, 0.62, 0.11, 0.31]]
+          words_at: [[0.09, 0.15, 0.14, 0.12], [0.8, 0.76, 0.15, 0.12]]
+          name_at: [[0.22, 0.8, 0.57, 0.1]]
         serial:
           masks: ['@@ #######', '@@@ #######', '*@@ #######']
           replacement: ['*@@ #######', '@@X #######']
@@ -504,7 +555,11 @@ series:
             - [0.05, 0.76, 0.05, 0.15]
             - [0.88, 0.77, 0.04, 0.13]
           name_at: [[0.18, 0.05, 0.66, 0.07], [0.3, 0.51, 0.37, 0.16]]
-        back: {subject: A salmon seiner in Johnstone Strait}
+        back:
+          subject: A salmon seiner in Johnstone Strait
+          numerals: [[0.86, 0.17, 0.06, 0.17], [0.1, 0.62, 0.11, 0.31]]
+          words_at: [[0.09, 0.15, 0.14, 0.12], [0.8, 0.76, 0.15, 0.12]]
+          name_at: [[0.22, 0.8, 0.57, 0.1]]
         serial: {masks: ['###########'], side: back, regions: [bottom-left, bottom-right], copies: 2}
         history: >-
           For 1979 the serial moved to the back and became eleven black digits, an experiment in sorting notes by

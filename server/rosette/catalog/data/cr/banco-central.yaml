@@ -308,7 +308,11 @@ series:
           numerals: [[0.44, 0.72, 0.12, 0.24], top-left]
           name_at: [[0.93, 0.04, 0.06, 0.43]]
           colors: [yellow]
-        back: {subject: A capuchin monkey in the mangroves, text: [MANGLAR]}
+        back:
+          subject: A capuchin monkey in the mangroves
+          text: [MANGLAR]
+          numerals: [[0.75, 0.7, 0.11, 0.29], [0.02, 0.01, 0.05, 0.24]]
+          name_at: [[0.29, 0.03, 0.48, 0.08]]
         features:
           - {id: clear-window}
         history: >-

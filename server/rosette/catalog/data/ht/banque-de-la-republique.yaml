@@ -166,7 +166,15 @@ series:
         pick: '272'
         estimates: {UNC: 2.5}
         front: {subject: Sanité Bélair, text: [SANITÉ BELAIR], colors: [purple, gray]}
-        back: {subject: Fort Cap Rouge at Jacmel, text: [FORT CAP ROUGE]}
+        back:
+          subject: Fort Cap Rouge at Jacmel
+          text:
+            - FORT CAP ROUGE
+            - FÒ KAPWOUJ
+            - LA CONTREFAÇON DE MONNAIE EST PUNIE PAR LA LOI
+            - CE BILLET EST ÉMIS CONFORMÉMENT
+          numerals: [[0.04, 0.08, 0.08, 0.13], [0.87, 0.1, 0.11, 0.26]]
+          name_at: [[0.35, 0.08, 0.52, 0.09], [0.46, 0.16, 0.33, 0.08]]
         history: >-
           Sanité Bélair was a lieutenant in Toussaint's army. Captured by the French in 1802, she insisted on being shot
           like a soldier. Her note has been printed on both paper and polymer.

@@ -317,7 +317,12 @@ series:
           text: [PAUL BOGLE, GEORGE WILLIAM GORDON]
           numerals: [[0.48, 0.74, 0.14, 0.23], top-left]
           colors: [red, purple]
-        back: {subject: Doctor's Cave Beach}
+        back:
+          subject: Doctor's Cave Beach
+          text: [DOCTOR'S CAVE BEACH]
+          numerals: [[0.76, 0.08, 0.17, 0.24], [0.28, 0.55, 0.12, 0.34], [0.03, 0.07, 0.05, 0.15]]
+          words_at: [[0.77, 0.8, 0.19, 0.09]]
+          name_at: [[0.32, 0.12, 0.22, 0.08], [0.92, 0.08, 0.04, 0.37]]
         history: >-
           Bogle and Gordon were both hanged after the Morant Bay rising of 1865, although Gordon, a member of the
           assembly, had taken no part in it. Jamaica's parliament now meets in a house named for him.

@@ -750,7 +750,11 @@ series:
           numerals: [[0.02, 0.74, 0.12, 0.2]]
           colors: [blue]
           name_at: [[0.02, 0.09, 0.51, 0.11]]
-        back: {subject: The Juárez Hemicycle, numerals: [[0.84, 0.08, 0.14, 0.23]]}
+        back:
+          subject: The Juárez Hemicycle
+          text: [HEMICICLO A JUAREZ]
+          numerals: [[0.84, 0.08, 0.14, 0.23]]
+          words_at: [[0.03, 0.83, 0.19, 0.11]]
         serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.21, 0.06]], copies: 1}
         features:
           - {id: security-thread}
@@ -771,7 +775,11 @@ series:
           numerals: [[0.02, 0.74, 0.12, 0.2]]
           colors: [blue]
           name_at: [[0.02, 0.09, 0.51, 0.11]]
-        back: {subject: The Juárez Hemicycle, numerals: [[0.84, 0.08, 0.14, 0.23]]}
+        back:
+          subject: The Juárez Hemicycle
+          text: [HEMICICLO A JUAREZ]
+          numerals: [[0.84, 0.08, 0.14, 0.23]]
+          words_at: [[0.03, 0.83, 0.19, 0.11]]
         serial: {masks: ['@ #######'], regions: [[0.05, 0.22, 0.21, 0.06]], copies: 1}
         features:
           - {id: clear-window}
@@ -791,7 +799,10 @@ series:
           numerals: [[0.03, 0.74, 0.12, 0.2]]
           colors: [pink, purple, red]
           name_at: [[0.03, 0.08, 0.51, 0.11]]
-        back: {subject: Fishermen on Lake Pátzcuaro, numerals: [[0.84, 0.08, 0.14, 0.23]]}
+        back:
+          subject: Fishermen on Lake Pátzcuaro
+          numerals: [[0.84, 0.08, 0.14, 0.23]]
+          words_at: [[0.04, 0.83, 0.29, 0.11]]
         serial: {masks: ['@ #######'], regions: [[0.04, 0.2, 0.24, 0.07]], copies: 1}
         features:
           - {id: security-thread}
@@ -939,7 +950,12 @@ series:
           colors: [blue]
           numerals: [[0.03, 0.63, 0.1, 0.27], [0.91, 0.09, 0.06, 0.18]]
           name_at: [[0.17, 0.06, 0.36, 0.08]]
-        back: {subject: The ruins of Monte Albán, text: [Monte Albán]}
+        back:
+          subject: The ruins of Monte Albán
+          text: [Monte Albán]
+          numerals: [[0.85, 0.6, 0.13, 0.28], [0.02, 0.04, 0.08, 0.2]]
+          words_at: [[0.26, 0.83, 0.34, 0.11]]
+          name_at: [[0.45, 0.04, 0.4, 0.1]]
         serial: {masks: ['@ #######'], regions: [[0.24, 0.81, 0.22, 0.08]], copies: 1}
         features:
           - {id: clear-window, side: front, at: [0.89, 0.7]}
@@ -959,7 +975,12 @@ series:
           colors: [pink, purple]
           numerals: [[0.02, 0.59, 0.11, 0.28], [0.91, 0.03, 0.06, 0.16]]
           name_at: [[0.15, 0.04, 0.36, 0.08]]
-        back: {subject: The aqueduct of Morelia, text: [Acueducto de Morelia]}
+        back:
+          subject: The aqueduct of Morelia
+          text: [Acueducto de Morelia]
+          numerals: [[0.85, 0.59, 0.13, 0.28], [0.02, 0.03, 0.07, 0.17]]
+          words_at: [[0.25, 0.83, 0.42, 0.11]]
+          name_at: [[0.43, 0.04, 0.4, 0.1]]
         serial: {masks: ['@ #######'], regions: [[0.21, 0.81, 0.22, 0.09]], copies: 1}
         features:
           - {id: clear-window, side: front, at: [0.89, 0.7]}

@@ -469,7 +469,11 @@ series:
           text: [FRANCISCO DE MIRANDA]
           colors: [blue]
           numerals: [[0.07, 0.11, 0.14, 0.1], [0.8, 0.91, 0.05, 0.05], [0.23, 0.92, 0.07, 0.06]]
-        back: {subject: Orinoco river dolphins and the Coro dunes, text: [Tonina, Médanos de Coro]}
+        back:
+          subject: Orinoco river dolphins and the Coro dunes
+          text: [Tonina, Médanos de Coro]
+          numerals: [[0.8, 0.55, 0.1, 0.25]]
+          words_at: [[0.72, 0.8, 0.18, 0.14]]
         history: >-
           Francisco de Miranda fought in the American and French revolutions before trying to free his homeland, and
           designed its flag. River dolphins of the Orinoco swim in front of the coastal sand dunes of Coro.
@@ -484,7 +488,11 @@ series:
           text: [NEGRO PRIMERO, PEDRO CAMEJO]
           colors: [orange]
           numerals: [[0.07, 0.11, 0.14, 0.1], [0.82, 0.9, 0.07, 0.05]]
-        back: {subject: Giant armadillos on the plains, text: [Cuspón]}
+        back:
+          subject: Giant armadillos on the plains
+          text: [Cuspón]
+          numerals: [[0.8, 0.55, 0.1, 0.25]]
+          words_at: [[0.72, 0.8, 0.18, 0.14]]
         history: >-
           Pedro Camejo, born into slavery, was called Negro Primero because he always rode first into battle. He died at
           Carabobo in 1821. The giant armadillo on the back lives on the plains where he fought.
@@ -673,7 +681,11 @@ series:
         pick: '101'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: Josefa Camejo, text: [JOSEFA CAMEJO], colors: [purple, blue]}
-        back: {subject: A yellow-shouldered parrot and Morrocoy, text: [Morrocoy]}
+        back:
+          subject: A yellow-shouldered parrot and Morrocoy
+          text: [Morrocoy]
+          numerals: [[0.81, 0.53, 0.09, 0.25]]
+          words_at: [[0.72, 0.81, 0.17, 0.15]]
         history: >-
           Josefa Camejo led an armed rising that won the province of Coro for the patriots in 1821. The parrot on the
           back is set among the islands and mangroves of Morrocoy, in her home state.
@@ -684,7 +696,11 @@ series:
         pick: '102'
         estimates: {VF: 0.4, UNC: 1.2}
         front: {subject: José Félix Ribas, text: [JOSÉ FÉLIX RIBAS], colors: [orange, brown]}
-        back: {subject: A harlequin toad and cloud forest, text: [Henri Pittier]}
+        back:
+          subject: A harlequin toad and cloud forest
+          text: [Henri Pittier]
+          numerals: [[0.81, 0.53, 0.09, 0.25]]
+          words_at: [[0.72, 0.81, 0.17, 0.15]]
         history: >-
           José Félix Ribas, in his cap of liberty, defended La Victoria in 1814 with an army of students. The endangered
           toad on the back comes from Henri Pittier, the country's oldest national park.
