@@ -57,9 +57,17 @@ series:
     size: [147, 66]
     material: cotton
     rarity: common
-    front: {text: [CENTRALE BANK VAN ARUBA]}
-    back: {subject: Patterns from pre-Columbian pottery, text: [CENTRALE BANK VAN ARUBA]}
-    serial: {masks: ['##########']}
+    front:
+      text: [CENTRALE BANK VAN ARUBA, WETTIG BETAALMIDDEL, PRESIDENT]
+      name_at: [[0.31, 0.49, 0.15, 0.07], [0.37, 0.55, 0.09, 0.07], [0.39, 0.61, 0.07, 0.07], [0.35, 0.67, 0.11, 0.07]]
+    back:
+      subject: Patterns from pre-Columbian pottery
+      text: [ORANJESTAD, evelino fingal inv., joh. enschedé en zonen imp., auteursrecht centrale bank van aruba]
+    serial:
+      masks: ['##########']
+      regions: [[0.06, 0.14, 0.18, 0.06], [0.72, 0.73, 0.18, 0.06]]
+      copies: 2
+      side: back
     features:
       - {id: watermark}
       - {id: raised-print}
@@ -73,50 +81,81 @@ series:
     types:
       - id: aw-1990-5
         value: 5
-        words: [VIJF FLORIN]
         years: [1990, 1990]
         pick: '6'
         estimates: {UNC: 16}
-        front: {subject: A sea turtle, colors: [purple]}
+        front: {subject: A sea turtle, numerals: [[0.01, 0.04, 0.09, 0.24], [0.89, 0.81, 0.09, 0.15]], colors: [purple]}
+        back: {numerals: [[0.89, 0.27, 0.1, 0.25], [0.02, 0.78, 0.1, 0.18]]}
         history: >-
           Sea turtles nest on the same beaches that draw the island's tourists. This note bears only the date 1990,
           because a square coin took over the value a few years later.
       - id: aw-1990-10
         value: 10
-        words: [TIEN FLORIN]
         pick: '16'
         estimates: {UNC: 15}
-        front: {subject: A conch shell, colors: [blue]}
+        front:
+          subject: A conch shell
+          text: [Calco Indjan, Melongena melongena]
+          numerals: [[0.01, 0.03, 0.14, 0.25], [0.89, 0.72, 0.09, 0.24]]
+          colors: [blue]
+        back: {numerals: [[0.85, 0.27, 0.14, 0.25], [0.01, 0.65, 0.12, 0.31]]}
         history: >-
           The conch was food, tool and ornament to the Caquetío people who lived on Aruba before the Spanish came. The
           blue ten is the note of this series that visitors most often kept.
       - id: aw-1990-25
         value: 25
-        words: [VIJFENTWINTIG FLORIN]
         pick: '17'
         estimates: {UNC: 32}
-        front: {subject: A rattlesnake, colors: [orange, brown]}
+        front:
+          subject: A rattlesnake
+          text: [Cascabel, Crotalus durissus unicolor]
+          numerals: [[0.01, 0.04, 0.16, 0.24], [0.89, 0.69, 0.09, 0.27]]
+          colors: [orange, brown]
+        back: {numerals: [[0.83, 0.28, 0.16, 0.24], [0.02, 0.62, 0.11, 0.35]]}
         history: >-
           The Aruban rattlesnake lives only in the dry southeast of the island and is among the rarest in the world. The
           value of twenty-five follows an old custom of Dutch money.
       - id: aw-1990-50
         value: 50
-        words: [VIJFTIG FLORIN]
         pick: '18'
         estimates: {UNC: 58}
-        front: {subject: A burrowing owl, colors: [red, brown]}
+        front:
+          subject: A burrowing owl
+          text: [Shoco, Speotyto cunicularia arubensis]
+          numerals: [[0.01, 0.04, 0.18, 0.25], [0.89, 0.68, 0.09, 0.31]]
+          colors: [red, brown]
+        back: {numerals: [[0.81, 0.29, 0.18, 0.26], [0.02, 0.6, 0.11, 0.4]]}
         history: >-
           The shoco is a small owl that nests in the ground, and Aruba has a subspecies of its own. It was named a
           national symbol in 2012, long after this note appeared.
       - id: aw-1990-100
         value: 100
-        words: [HONDERD FLORIN]
         pick: '19'
         estimates: {UNC: 105}
-        front: {subject: A frog, colors: [green]}
+        front:
+          subject: A frog
+          text: [Dori, Pleurodema brachyops]
+          numerals: [[0.01, 0.04, 0.23, 0.25], [0.89, 0.57, 0.09, 0.41]]
+          colors: [green]
+        back: {numerals: [[0.76, 0.29, 0.23, 0.25], [0.02, 0.52, 0.1, 0.47]]}
         history: >-
           The dori, a small frog with eye spots on its rump, lies buried through the dry months and emerges with the
           rains. The note was worth about fifty-six American dollars throughout its life.
+      - id: aw-1990-500
+        value: 500
+        years: [1993, 2003]
+        pick: '20'
+        rarity: scarce
+        estimates: {UNC: 450}
+        front:
+          subject: A red grouper
+          text: [Mero, Epinephelus morio]
+          numerals: [[0.01, 0.03, 0.27, 0.25], [0.9, 0.52, 0.09, 0.45]]
+          colors: [blue, brown]
+        back: {numerals: [[0.75, 0.3, 0.24, 0.22], [0.02, 0.5, 0.08, 0.46]]}
+        history: >-
+          The mero, or red grouper, is a prized catch of Aruba's fishermen. The five hundred joined the series in 1993
+          and was worth about 280 American dollars, so few were kept. The series of 2019 has no note of this value.
   - id: aw-2019
     name: Life in Aruba series
     years: [2019, null]

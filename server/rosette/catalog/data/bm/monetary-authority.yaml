@@ -126,9 +126,17 @@ series:
     tender: current
     printer: de-la-rue
     size: [140, 68]
-    serial: {masks: ['@ # ######', '######']}
-    front: {is_vertical: true, text: [BERMUDA MONETARY AUTHORITY]}
-    back: {is_vertical: true, text: [BERMUDA MONETARY AUTHORITY]}
+    serial: {masks: ['@ # ######', '######'], regions: [[0.07, 0.09, 0.54, 0.04], [0.81, 0.52, 0.11, 0.18]], copies: 2}
+    front:
+      text:
+        - BERMUDA MONETARY AUTHORITY
+        - 1 JANUARY 2009
+        - CHAIRMAN
+        - DIRECTOR
+        - THIS NOTE IS LEGAL TENDER ISSUED UNDER THE BERMUDA MONETARY AUTHORITY ACT 1969
+      name_at: [[0.03, 0.02, 0.92, 0.03]]
+      is_vertical: true
+    back: {text: [BERMUDA MONETARY AUTHORITY], name_at: [[0.24, 0.03, 0.71, 0.03]], is_vertical: true}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a hibiscus flower.}
       - {id: security-thread}
@@ -145,8 +153,17 @@ series:
         words: [TWO DOLLARS]
         pick: '57'
         estimates: {UNC: 6}
-        front: {subject: An eastern bluebird, colors: [blue, teal]}
-        back: {subject: The Dockyard clock tower and a statue of Neptune}
+        front:
+          subject: An eastern bluebird
+          text: [BLUEBIRD]
+          numerals: [[0.73, 0.2, 0.24, 0.1], [0.77, 0.88, 0.2, 0.08]]
+          words_at: [[0.04, 0.05, 0.55, 0.03]]
+          colors: [blue, teal]
+        back:
+          subject: The Dockyard clock tower and a statue of Neptune
+          text: ['CLOCKTOWER, DOCKYARD']
+          numerals: [[0.74, 0.19, 0.24, 0.1], [0.08, 0.88, 0.19, 0.08]]
+          words_at: [[0.44, 0.05, 0.52, 0.04]]
         history: >-
           The bluebird note was named Bank Note of the Year by the International Bank Note Society. The clock tower
           on the back belongs to the Royal Naval Dockyard, where cruise ships now tie up.
@@ -155,8 +172,17 @@ series:
         words: [FIVE DOLLARS]
         pick: '58'
         estimates: {UNC: 11}
-        front: {subject: A blue marlin, colors: [pink, purple]}
-        back: {subject: Horseshoe Bay and Somerset Bridge}
+        front:
+          subject: A blue marlin
+          text: [BLUE MARLIN]
+          numerals: [[0.73, 0.2, 0.24, 0.1], [0.78, 0.89, 0.19, 0.08]]
+          words_at: [[0.03, 0.05, 0.52, 0.04]]
+          colors: [pink, purple]
+        back:
+          subject: Horseshoe Bay and Somerset Bridge
+          text: [HORSESHOE BAY, SOMERSET BRIDGE]
+          numerals: [[0.69, 0.2, 0.24, 0.1], [0.05, 0.89, 0.19, 0.08]]
+          words_at: [[0.43, 0.06, 0.49, 0.03]]
         history: >-
           A blue marlin leaps on a note as pink as the sand of Horseshoe Bay. Somerset Bridge is called the smallest
           drawbridge in the world, opening just wide enough for a sailboat's mast.
@@ -165,8 +191,17 @@ series:
         words: [TEN DOLLARS]
         pick: '59'
         estimates: {UNC: 19}
-        front: {subject: A blue angelfish, colors: [purple]}
-        back: {subject: The ship Deliverance and the Commissioner's House}
+        front:
+          subject: A blue angelfish
+          text: [BLUE ANGELFISH]
+          numerals: [[0.68, 0.2, 0.3, 0.1], [0.73, 0.9, 0.24, 0.07]]
+          words_at: [[0.04, 0.05, 0.48, 0.03]]
+          colors: [purple]
+        back:
+          subject: The ship Deliverance and the Commissioner's House
+          text: [COMMISSIONER'S HOUSE, THE DELIVERANCE]
+          numerals: [[0.61, 0.2, 0.29, 0.09], [0.03, 0.89, 0.23, 0.07]]
+          words_at: [[0.42, 0.05, 0.47, 0.04]]
         history: >-
           The Deliverance was built from wreckage and island cedar by the castaways of 1609, whose shipwreck began the
           settlement of Bermuda. The series marked the four hundredth anniversary of that event.
@@ -175,8 +210,17 @@ series:
         words: [TWENTY DOLLARS]
         pick: '60'
         estimates: {UNC: 35}
-        front: {subject: A whistling frog, colors: [green]}
-        back: {subject: Gibbs Hill Lighthouse and St. Mark's Church}
+        front:
+          subject: A whistling frog
+          text: [WHISTLING FROG]
+          numerals: [[0.63, 0.21, 0.34, 0.09], [0.69, 0.9, 0.27, 0.07]]
+          words_at: [[0.04, 0.05, 0.66, 0.04]]
+          colors: [green]
+        back:
+          subject: Gibbs Hill Lighthouse and St. Mark's Church
+          text: [ST. MARK'S CHURCH]
+          numerals: [[0.6, 0.21, 0.33, 0.09], [0.06, 0.9, 0.27, 0.07]]
+          words_at: [[0.29, 0.06, 0.63, 0.04]]
         history: >-
           The whistling frog is no bigger than a thumbnail, but its call fills Bermuda's summer nights. The lighthouse
           on the back, lit in 1846, was among the first made of cast iron.
@@ -185,8 +229,17 @@ series:
         words: [FIFTY DOLLARS]
         pick: 61A
         estimates: {UNC: 80}
-        front: {subject: A longtail, colors: [yellow, orange]}
-        back: {subject: St. Peter's Church}
+        front:
+          subject: A longtail
+          text: [TROPIC BIRD (LONGTAIL)]
+          numerals: [[0.64, 0.21, 0.32, 0.09], [0.5, 0.89, 0.27, 0.07]]
+          words_at: [[0.05, 0.05, 0.56, 0.04]]
+          colors: [yellow, orange]
+        back:
+          subject: St. Peter's Church
+          text: [ST. PETER'S CHURCH]
+          numerals: [[0.62, 0.2, 0.32, 0.09], [0.1, 0.88, 0.26, 0.08]]
+          words_at: [[0.41, 0.05, 0.52, 0.04]]
         history: >-
           The first printing showed a red-billed tropicbird, which is not the white-tailed longtail that nests in
           Bermuda. Birdwatchers objected, the picture was corrected, and collectors now look for both of the versions.
@@ -195,8 +248,17 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '62'
         estimates: {UNC: 150}
-        front: {subject: A northern cardinal, colors: [red, orange]}
-        back: {subject: The House of Assembly}
+        front:
+          subject: A northern cardinal
+          text: [RED CARDINAL BIRD]
+          numerals: [[0.56, 0.22, 0.41, 0.08], [0.64, 0.9, 0.33, 0.07]]
+          words_at: [[0.02, 0.05, 0.94, 0.04]]
+          colors: [red, orange]
+        back:
+          subject: The House of Assembly
+          text: [THE HOUSE OF ASSEMBLY, CAHOW]
+          numerals: [[0.54, 0.22, 0.41, 0.09], [0.06, 0.9, 0.32, 0.07]]
+          words_at: [[0.39, 0.06, 0.55, 0.03], [0.61, 0.09, 0.33, 0.04]]
         history: >-
           The cardinal, known locally as the redbird, was brought from Virginia by early settlers. The back shows the
           home of a parliament that first met in 1620, one of the oldest anywhere.

@@ -300,6 +300,64 @@ series:
       currency, so their real age is shown by the series letter, from A to J. The last two series name the country as
       the Plurinational State.
     types:
+      - id: bo-1986-2
+        value: 2
+        words: [DOS BOLIVIANOS]
+        years: [1986, 1990]
+        tender: withdrawn
+        pick: '202'
+        estimates: {VF: 1.5, UNC: 6}
+        front:
+          subject: Antonio Vaca Díez
+          text: [ANTONIO VACA DIEZ]
+          numerals: [[0.03, 0.04, 0.07, 0.12], [0.05, 0.78, 0.07, 0.13], [0.86, 0.74, 0.09, 0.16]]
+          words_at: [[0.38, 0.34, 0.14, 0.1], [0.27, 0.43, 0.36, 0.11]]
+          name_at: [[0.24, 0.06, 0.45, 0.07]]
+          colors: [gray, black]
+        back:
+          subject: A settlement in the forest of Pando
+          numerals:
+            - [0.01, 0.04, 0.09, 0.17]
+            - [0.83, 0.04, 0.09, 0.17]
+            - [0.07, 0.8, 0.06, 0.12]
+            - [0.84, 0.79, 0.06, 0.13]
+          words_at: [[0.32, 0.88, 0.42, 0.07]]
+          name_at: [[0.2, 0.04, 0.54, 0.1]]
+        serial:
+          masks: ['######## @', '######### @']
+          regions: [[0.26, 0.19, 0.19, 0.07], [0.5, 0.87, 0.2, 0.06]]
+          copies: 2
+        history: >-
+          Antonio Vaca Díez was a physician and rubber trader who opened up the rivers of Bolivia's Amazon north. His
+          note was the smallest of the new currency, and a coin replaced it in the 1990s.
+      - id: bo-1986-5
+        value: 5
+        words: [CINCO BOLIVIANOS]
+        years: [1986, 1998]
+        tender: withdrawn
+        pick: '203'
+        estimates: {VF: 2, UNC: 8}
+        front:
+          subject: Adela Zamudio
+          text: [ADELA ZAMUDIO]
+          numerals: [[0.09, 0.04, 0.07, 0.16], [0.14, 0.8, 0.06, 0.11], [0.86, 0.76, 0.07, 0.15]]
+          words_at: [[0.36, 0.28, 0.24, 0.1], [0.25, 0.36, 0.47, 0.1]]
+          name_at: [[0.23, 0.04, 0.45, 0.1]]
+          colors: [green, olive]
+        back:
+          subject: The shrine of the Virgin of the Mineshaft in Oruro
+          text: [VIRGEN DEL SOCAVON]
+          numerals: [[0.86, 0.06, 0.06, 0.14], [0.08, 0.6, 0.05, 0.15], [0.73, 0.68, 0.05, 0.17]]
+          words_at: [[0.14, 0.14, 0.6, 0.1]]
+          name_at: [[0.23, 0.04, 0.44, 0.09]]
+        serial:
+          masks: ['######## @', '######### @']
+          regions: [[0.27, 0.2, 0.18, 0.06], [0.64, 0.81, 0.19, 0.06]]
+          copies: 2
+        history: >-
+          Adela Zamudio, a poet and teacher from Cochabamba, campaigned for the education of women, and her birthday is
+          Bolivian Women's Day. The shrine on the back is the goal of the dancers in Oruro's carnival. A coin replaced
+          the note.
       - id: bo-1986-10
         value: 10
         words: [DIEZ BOLIVIANOS]
@@ -365,8 +423,23 @@ series:
         words: [CIEN BOLIVIANOS]
         pick: '246'
         estimates: {VF: 12, UNC: 26}
-        front: {subject: Gabriel René Moreno, text: [GABRIEL RENE MORENO], colors: [red]}
-        back: {subject: 'The university of San Francisco Xavier, Sucre'}
+        front:
+          subject: Gabriel René Moreno
+          text: [GABRIEL RENE MORENO]
+          numerals: [[0.05, 0.03, 0.12, 0.14], [0.22, 0.74, 0.09, 0.1], [0.8, 0.72, 0.14, 0.21]]
+          words_at: [[0.43, 0.24, 0.16, 0.15], [0.33, 0.37, 0.39, 0.15]]
+          name_at: [[0.2, 0.06, 0.53, 0.07]]
+          colors: [red]
+        back:
+          subject: 'The university of San Francisco Xavier, Sucre'
+          text: [UNIVERSIDAD, SAN FRANCISCO XAVIER, DE CHUQUISACA]
+          numerals: [[0.1, 0.4, 0.19, 0.21], [0.76, 0.09, 0.15, 0.12], [0.76, 0.76, 0.14, 0.16]]
+          words_at: [[0.35, 0.77, 0.12, 0.11], [0.3, 0.86, 0.31, 0.1]]
+          name_at: [[0.1, 0.05, 0.56, 0.09]]
+        serial:
+          masks: ['######## @', '######### @']
+          regions: [[0.27, 0.17, 0.18, 0.07], [0.6, 0.63, 0.18, 0.07]]
+          copies: 2
         history: >-
           The historian Gabriel René Moreno collected and catalogued nearly everything printed about Bolivia. The
           university in Sucre, founded in 1624, trained many of the lawyers who began South America's revolutions
@@ -376,8 +449,23 @@ series:
         words: [DOSCIENTOS BOLIVIANOS]
         pick: '247'
         estimates: {VF: 22, UNC: 48}
-        front: {subject: Franz Tamayo, text: [FRANZ TAMAYO], colors: [brown]}
-        back: {subject: The ruins of Tiwanaku}
+        front:
+          subject: Franz Tamayo
+          text: [FRANZ TAMAYO]
+          numerals: [[0.04, 0.04, 0.2, 0.15], [0.08, 0.79, 0.19, 0.16], [0.77, 0.82, 0.18, 0.15]]
+          words_at: [[0.27, 0.35, 0.31, 0.09], [0.27, 0.43, 0.31, 0.1]]
+          name_at: [[0.24, 0.07, 0.44, 0.07]]
+          colors: [brown]
+        back:
+          subject: The ruins of Tiwanaku
+          text: [CULTURA TIAHUANACOTA]
+          numerals: [[0.77, 0.04, 0.2, 0.16], [0.82, 0.82, 0.11, 0.15]]
+          words_at: [[0.33, 0.8, 0.41, 0.07]]
+          name_at: [[0.09, 0.05, 0.64, 0.1]]
+        serial:
+          masks: ['######## @', '######### @']
+          regions: [[0.27, 0.25, 0.19, 0.06], [0.57, 0.88, 0.19, 0.06]]
+          copies: 2
         history: >-
           The poet Franz Tamayo, proud of his Aymara ancestry, won the presidential election of 1934 but was kept from
           office by a coup. The back shows Tiwanaku, a city that flourished long before the Incas.

@@ -577,11 +577,16 @@ series:
         front:
           subject: Jorge Isaacs and his heroine María
           text: [JORGE ISAACS]
-          numerals: [top-right]
+          numerals: [[0.73, 0.03, 0.2, 0.14]]
+          name_at: [[0.19, 0.91, 0.75, 0.06]]
           colors: [purple, green]
           is_vertical: true
-          name_at: [[0.19, 0.91, 0.75, 0.06]]
-        back: {subject: A rain tree and the El Paraíso estate, is_vertical: true}
+        back:
+          subject: A rain tree and the El Paraíso estate
+          numerals: [[0.06, 0.16, 0.17, 0.11]]
+          words_at: [[0.31, 0.92, 0.59, 0.04]]
+          is_vertical: true
+        serial: {masks: ['########'], regions: [[0.82, 0.29, 0.08, 0.21], [0.09, 0.78, 0.04, 0.16]], copies: 2}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color.}
           - id: watermark

@@ -364,9 +364,16 @@ series:
     printer: oberthur
     material: cotton
     rarity: common
-    front: {text: [BANCO CENTRAL DE COSTA RICA, MIL COLONES], numerals: [bottom, top-left]}
+    front:
+      text: [MIL COLONES, COSTA RICA, PRESIDENTE, GERENTE, 2 de setiembre de 2009]
+      numerals: [bottom, top-left]
+      name_at: [[0.94, 0.04, 0.03, 0.44]]
     back: {text: [BANCO CENTRAL DE COSTA RICA], numerals: [bottom-right, top-left], name_at: [[0.3, 0.03, 0.5, 0.12]]}
-    serial: {masks: ['@ #########'], side: back, copies: 2}
+    serial:
+      masks: ['@ #########']
+      side: back
+      copies: 2
+      regions: [[0.22, 0.05, 0.19, 0.06], [0.63, 0.05, 0.19, 0.06]]
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -385,8 +392,18 @@ series:
         size: [132, 67]
         pick: '275'
         estimates: {UNC: 9}
-        front: {subject: Mauro Fernández, text: [MAURO FERNÁNDEZ ACUÑA], colors: [blue]}
-        back: {subject: A bull shark on a coral reef, text: [ARRECIFE CORALINO]}
+        front:
+          subject: Mauro Fernández
+          text: [MAURO FERNÁNDEZ ACUÑA]
+          numerals: [[0.61, 0.63, 0.12, 0.34], [0.03, 0.04, 0.07, 0.37]]
+          words_at: [[0.72, 0.69, 0.18, 0.16], [0.72, 0.83, 0.17, 0.07]]
+          colors: [blue]
+        back:
+          subject: A bull shark on a coral reef
+          text: [ARRECIFE CORALINO, Tiburón toro]
+          numerals: [[0.02, 0.66, 0.11, 0.32], [0.9, 0.2, 0.07, 0.29]]
+          words_at: [[0.12, 0.71, 0.18, 0.17], [0.12, 0.86, 0.17, 0.07]]
+          name_at: [[0.3, 0.87, 0.56, 0.08]]
         history: >-
           Mauro Fernández reorganized the public schools in the 1880s. The shark and starfish on the back made this note
           a favorite with visitors, and it is the easiest paper value to find.
@@ -397,8 +414,18 @@ series:
         size: [139, 67]
         pick: '276'
         estimates: {UNC: 20}
-        front: {subject: Alfredo González Flores, text: [ALFREDO GONZÁLEZ FLORES], colors: [yellow]}
-        back: {subject: A capuchin monkey in the mangroves, text: [MANGLAR]}
+        front:
+          subject: Alfredo González Flores
+          text: [ALFREDO GONZÁLEZ FLORES]
+          numerals: [[0.62, 0.6, 0.11, 0.34], [0.01, 0.0, 0.07, 0.37]]
+          words_at: [[0.72, 0.67, 0.17, 0.16], [0.73, 0.81, 0.16, 0.07]]
+          colors: [yellow]
+        back:
+          subject: A capuchin monkey in the mangroves
+          text: [MANGLAR]
+          numerals: [[0.01, 0.65, 0.11, 0.32], [0.9, 0.12, 0.07, 0.37]]
+          words_at: [[0.11, 0.69, 0.17, 0.17], [0.11, 0.84, 0.17, 0.08]]
+          name_at: [[0.29, 0.84, 0.53, 0.1]]
         history: >-
           President Alfredo González Flores founded the first state bank in 1914 and was overthrown after he proposed an
           income tax. A white-faced monkey and a crab inhabit the mangrove on the back.
@@ -409,8 +436,18 @@ series:
         size: [146, 67]
         pick: '277'
         estimates: {UNC: 38}
-        front: {subject: José Figueres, text: [JOSÉ FIGUERES FERRER], colors: [green]}
-        back: {subject: A three-toed sloth in the rainforest, text: [BOSQUE LLUVIOSO]}
+        front:
+          subject: José Figueres
+          text: [JOSÉ FIGUERES FERRER]
+          numerals: [[0.55, 0.62, 0.2, 0.34], [0.02, 0.02, 0.06, 0.46]]
+          words_at: [[0.74, 0.69, 0.16, 0.15], [0.74, 0.82, 0.16, 0.08]]
+          colors: [green]
+        back:
+          subject: A three-toed sloth in the rainforest
+          text: [BOSQUE LLUVIOSO]
+          numerals: [[0.03, 0.68, 0.18, 0.32], [0.9, 0.13, 0.06, 0.44]]
+          words_at: [[0.2, 0.73, 0.16, 0.17], [0.21, 0.88, 0.15, 0.07]]
+          name_at: [[0.37, 0.88, 0.5, 0.09]]
         history: >-
           José Figueres won the civil war of 1948 and then abolished the army, an act recalled on the front. The sloth
           on the back has since been made an official national symbol.
@@ -422,8 +459,18 @@ series:
         size: [153, 67]
         pick: '278'
         estimates: {UNC: 70}
-        front: {subject: Carmen Lyra, text: [MARÍA ISABEL CARVAJAL], colors: [orange]}
-        back: {subject: A hummingbird in the páramo, text: [PÁRAMO]}
+        front:
+          subject: Carmen Lyra
+          text: [MARÍA ISABEL CARVAJAL, CARMEN LYRA]
+          numerals: [[0.56, 0.62, 0.2, 0.33], [0.02, 0.04, 0.06, 0.46]]
+          words_at: [[0.75, 0.68, 0.16, 0.16], [0.75, 0.82, 0.15, 0.07]]
+          colors: [orange]
+        back:
+          subject: A hummingbird in the páramo
+          text: [PÁRAMO]
+          numerals: [[0.01, 0.66, 0.19, 0.32], [0.9, 0.14, 0.06, 0.44]]
+          words_at: [[0.19, 0.71, 0.16, 0.16], [0.2, 0.85, 0.14, 0.07]]
+          name_at: [[0.35, 0.85, 0.48, 0.1]]
         history: >-
           María Isabel Carvajal, who wrote as Carmen Lyra, retold folk tales that every Costa Rican child knows. Her
           note was the first of the series to be released, in the latter part of 2010.
@@ -436,8 +483,18 @@ series:
         pick: '279'
         rarity: scarce
         estimates: {UNC: 170}
-        front: {subject: Ricardo Jiménez, text: [RICARDO JIMÉNEZ OREAMUNO], colors: [purple]}
-        back: {subject: A morpho butterfly in the cloud forest, text: [BOSQUE NUBOSO]}
+        front:
+          subject: Ricardo Jiménez
+          text: [RICARDO JIMÉNEZ OREAMUNO]
+          numerals: [[0.58, 0.63, 0.18, 0.34], [0.01, 0.01, 0.07, 0.48]]
+          words_at: [[0.75, 0.69, 0.16, 0.16], [0.76, 0.84, 0.15, 0.07]]
+          colors: [purple]
+        back:
+          subject: A morpho butterfly in the cloud forest
+          text: [BOSQUE NUBOSO]
+          numerals: [[0.01, 0.68, 0.18, 0.32], [0.91, 0.14, 0.06, 0.45]]
+          words_at: [[0.18, 0.72, 0.15, 0.16], [0.18, 0.86, 0.14, 0.08]]
+          name_at: [[0.33, 0.87, 0.46, 0.1]]
         history: >-
           The largest note that Costa Rica has issued was little used, since shops were reluctant to change it. It was
           not reissued in polymer, which leaves this as the only version.

@@ -139,9 +139,22 @@ series:
     material: cotton
     size: [147, 66]
     rarity: common
-    front: {text: [BANK VAN DE NEDERLANDSE ANTILLEN]}
-    back: {subject: The bank's emblem, text: [BANK VAN DE NEDERLANDSE ANTILLEN]}
-    serial: {masks: ['##########']}
+    front: {text: [BANK VAN DE NEDERLANDSE ANTILLEN, president], name_at: [[0.2, 0.13, 0.45, 0.07]]}
+    back:
+      subject: The bank's emblem
+      text:
+        - BANK VAN DE NEDERLANDSE ANTILLEN
+        - willemstad
+        - curaçao
+        - CENTRALE BANK
+        - OPGERICHT 1828
+        - joh. enschedé en zonen imp
+      name_at: [[0.26, 0.11, 0.45, 0.08]]
+    serial:
+      masks: ['##########']
+      regions: [[0.03, 0.17, 0.18, 0.06], [0.76, 0.74, 0.18, 0.06]]
+      copies: 2
+      side: back
     features:
       - {id: watermark}
       - {id: raised-print}
@@ -158,7 +171,13 @@ series:
         years: [1986, 1994]
         pick: '22'
         estimates: {UNC: 20}
-        front: {subject: A troupial, colors: [blue]}
+        front:
+          subject: A troupial
+          text: [troepiaal, direkteur sekretaris]
+          numerals: [[0.89, 0.07, 0.09, 0.26]]
+          words_at: [[0.05, 0.14, 0.07, 0.74]]
+          colors: [blue]
+        back: {numerals: [[0.89, 0.11, 0.07, 0.24], [0.02, 0.69, 0.09, 0.26]]}
         history: >-
           The troupial's loud whistle is a familiar sound in the gardens of Curaçao. Its note was left out of the
           upgrade of 1998, when a coin took over the value of five guilders.
@@ -167,7 +186,13 @@ series:
         words: [TIEN GULDEN]
         pick: '28'
         estimates: {UNC: 13}
-        front: {subject: A hummingbird, colors: [green]}
+        front:
+          subject: A hummingbird
+          text: [kolibrie, direkteur sekretaris]
+          numerals: [[0.83, 0.07, 0.14, 0.26]]
+          words_at: [[0.06, 0.12, 0.07, 0.77]]
+          colors: [green]
+        back: {numerals: [[0.83, 0.09, 0.13, 0.25], [0.02, 0.68, 0.15, 0.27]]}
         history: >-
           A hummingbird hovers on the green ten, the smallest note in use after 1998. It was printed with many dates
           over thirty years, and is the one that cruise passengers usually brought home.
@@ -176,7 +201,13 @@ series:
         words: [VIJFENTWINTIG GULDEN]
         pick: '29'
         estimates: {UNC: 30}
-        front: {subject: A flamingo, colors: [red, pink]}
+        front:
+          subject: A flamingo
+          text: [flamingo, direkteur sekretaris]
+          numerals: [[0.81, 0.07, 0.16, 0.28]]
+          words_at: [[0.06, 0.12, 0.07, 0.81], [0.12, 0.12, 0.07, 0.48]]
+          colors: [red, pink]
+        back: {numerals: [[0.81, 0.11, 0.16, 0.24], [0.02, 0.71, 0.17, 0.28]]}
         history: >-
           Flamingos breed on the salt pans of Bonaire and fly to Venezuela to feed. That island changed to the American
           dollar in 2011, but its emblem stayed on the twenty-five to the end.
@@ -185,7 +216,13 @@ series:
         words: [VIJFTIG GULDEN]
         pick: '30'
         estimates: {UNC: 55}
-        front: {subject: A rufous-collared sparrow, colors: [orange, brown]}
+        front:
+          subject: A rufous-collared sparrow
+          text: [andes mus, direkteur sekretaris]
+          numerals: [[0.81, 0.04, 0.17, 0.28]]
+          words_at: [[0.07, 0.12, 0.07, 0.42], [0.13, 0.12, 0.07, 0.5]]
+          colors: [orange, brown]
+        back: {numerals: [[0.81, 0.09, 0.15, 0.25], [0.02, 0.68, 0.17, 0.28]]}
         history: >-
           The rufous-collared sparrow is a South American bird that also lives on Curaçao and Aruba. The fifty was worth
           about twenty-eight American dollars at a rate that held for half a century.
@@ -194,7 +231,30 @@ series:
         words: [HONDERD GULDEN]
         pick: '31'
         estimates: {UNC: 100}
-        front: {subject: A bananaquit, colors: [brown]}
+        front:
+          subject: A bananaquit
+          text: [suikerdiefje, direkteur sekretaris]
+          numerals: [[0.76, 0.06, 0.22, 0.28]]
+          words_at: [[0.05, 0.11, 0.08, 0.6], [0.12, 0.11, 0.07, 0.5]]
+          colors: [brown]
+        back: {numerals: [[0.77, 0.1, 0.19, 0.25], [0.02, 0.69, 0.21, 0.28]]}
         history: >-
           The bananaquit is called the sugar thief on the islands, for its habit of raiding breakfast tables. Its note
           was the highest in common use, and most were exchanged when the currency ended.
+      - id: cw-1986-250
+        value: 250
+        words: [TWEEHONDERD VIJFTIG GULDEN]
+        years: [1986, 1986]
+        pick: '27'
+        rarity: scarce
+        estimates: {UNC: 300}
+        front:
+          subject: A tropical mockingbird
+          text: [caraïbische spotlijster, sekretaris]
+          numerals: [[0.76, 0.04, 0.22, 0.26]]
+          words_at: [[0.06, 0.1, 0.06, 0.76], [0.12, 0.1, 0.06, 0.81]]
+          colors: [purple]
+        back: {numerals: [[0.74, 0.08, 0.22, 0.26], [0.02, 0.67, 0.24, 0.28]]}
+        history: >-
+          The tropical mockingbird, called chuchubi on the islands, perches on the highest value of the series. The note
+          bears only the date 31 March 1986 and was left out of the upgrade of 1998, so it is seldom seen.

@@ -361,12 +361,19 @@ series:
         front:
           subject: The National Palace
           text: [PALACIO NACIONAL]
+          numerals: [[0.02, 0.04, 0.19, 0.22], [0.83, 0.05, 0.15, 0.15], [0.84, 0.82, 0.15, 0.16]]
+          words_at: [[0.55, 0.08, 0.21, 0.08], [0.51, 0.15, 0.3, 0.09]]
           name_at: [[0.02, 0.84, 0.73, 0.11]]
           colors: [red]
-        back: {subject: The Alcázar de Colón, text: [ALCÁZAR]}
+        back:
+          subject: The Alcázar de Colón
+          text: [ALCÁZAR]
+          numerals: [[0.82, 0.12, 0.14, 0.15], [0.05, 0.8, 0.13, 0.14]]
+          words_at: [[0.58, 0.79, 0.15, 0.07], [0.54, 0.86, 0.23, 0.07]]
+          name_at: [[0.04, 0.1, 0.53, 0.07]]
         serial:
           masks: ['@@ ######', '@@ #######']
-          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          regions: [[0.13, 0.75, 0.18, 0.07], [0.95, 0.27, 0.03, 0.56]]
           copies: 2
         history: >-
           The thousand kept the presidential palace and Diego Columbus's residence from the earlier series. It was worth
@@ -380,12 +387,19 @@ series:
         front:
           subject: Emilio Prud'Homme and José Reyes
           text: [EMILIO PRUD, JOSÉ REYES]
+          numerals: [[0.02, 0.02, 0.2, 0.22], [0.83, 0.04, 0.15, 0.15], [0.83, 0.8, 0.15, 0.16]]
+          words_at: [[0.51, 0.04, 0.23, 0.09], [0.5, 0.12, 0.25, 0.09]]
           name_at: [[0.02, 0.84, 0.73, 0.11]]
           colors: [blue]
-        back: {subject: The National Theater, text: [TEATRO NACIONAL]}
+        back:
+          subject: The National Theater
+          text: [TEATRO NACIONAL EDUARDO BRITO]
+          numerals: [[0.79, 0.1, 0.17, 0.16], [0.04, 0.77, 0.14, 0.14]]
+          words_at: [[0.55, 0.77, 0.2, 0.07], [0.55, 0.83, 0.2, 0.07]]
+          name_at: [[0.03, 0.07, 0.52, 0.07]]
         serial:
           masks: ['@@ ######', '@@ #######']
-          regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
+          regions: [[0.14, 0.74, 0.18, 0.07], [0.94, 0.25, 0.03, 0.56]]
           copies: 2
         history: >-
           The poet and the composer of the national anthem appear on a value created for the year 2000. Their song was

@@ -125,8 +125,27 @@ series:
         material: polymer
         pick: '109'
         estimates: {UNC: 1.5}
-        front: {subject: José María Orellana, text: [ORELLANA], colors: [green]}
-        back: {subject: The Banco de Guatemala building}
+        front:
+          subject: José María Orellana
+          text: [GENERAL JOSE MARIA ORELLANA, AUTORIZACIÓN, GERENTE GENERAL]
+          numerals:
+            - [0.38, 0.36, 0.08, 0.34]
+            - [0.01, 0.05, 0.05, 0.17]
+            - [0.05, 0.73, 0.04, 0.14]
+            - [0.93, 0.73, 0.04, 0.14]
+          words_at: [[0.3, 0.48, 0.25, 0.09]]
+          name_at: [[0.12, 0.07, 0.42, 0.09]]
+          colors: [green]
+        back:
+          subject: The Banco de Guatemala building
+          text: [PLACA DE LEYDEN, ARA DE TIKAL]
+          numerals: [[0.91, 0.06, 0.04, 0.13], [0.05, 0.73, 0.03, 0.13], [0.87, 0.73, 0.04, 0.14]]
+          words_at: [[0.63, 0.23, 0.18, 0.07]]
+          name_at: [[0.18, 0.08, 0.53, 0.08]]
+        serial:
+          masks: ['@ ######## @', '@ ####### @']
+          regions: [[0.2, 0.34, 0.17, 0.06], [0.66, 0.79, 0.18, 0.09]]
+          copies: 2
         features:
           - {id: clear-window}
         history: >-
@@ -195,8 +214,27 @@ series:
         words: [DIEZ QUETZALES]
         pick: '123'
         estimates: {UNC: 3.5}
-        front: {subject: Miguel García Granados, text: [MIGUEL GARCIA GRANADOS], colors: [red]}
-        back: {subject: The national assembly of 1872}
+        front:
+          subject: Miguel García Granados
+          text: [MIGUEL GARCIA GRANADOS, AUTORIZACION, GERENTE GENERAL, PRESIDENTE]
+          numerals:
+            - [0.37, 0.37, 0.14, 0.26]
+            - [0.04, 0.04, 0.09, 0.14]
+            - [0.06, 0.81, 0.08, 0.13]
+            - [0.85, 0.82, 0.08, 0.14]
+          words_at: [[0.34, 0.64, 0.21, 0.07]]
+          name_at: [[0.16, 0.06, 0.44, 0.08]]
+          colors: [red]
+        back:
+          subject: The national assembly of 1872
+          text: [SESION DE LA ASAMBLEA NACIONAL, LEGISLATIVA DE 1872]
+          numerals: [[0.86, 0.13, 0.07, 0.12], [0.83, 0.75, 0.09, 0.21], [0.05, 0.81, 0.06, 0.11]]
+          words_at: [[0.28, 0.85, 0.23, 0.07]]
+          name_at: [[0.15, 0.1, 0.5, 0.1]]
+        serial:
+          masks: ['@ ######## @', '@ ####### @']
+          regions: [[0.2, 0.28, 0.19, 0.06], [0.6, 0.79, 0.21, 0.1]]
+          copies: 2
         features:
           - {id: watermark, check: Tecún Umán.}
           - {id: security-thread}
@@ -248,8 +286,23 @@ series:
         words: [CIEN QUETZALES]
         pick: '126'
         estimates: {UNC: 22}
-        front: {subject: Francisco Marroquín, text: [FRANCISCO MARROQUIN], colors: [brown]}
-        back: {subject: The University of San Carlos in Antigua}
+        front:
+          subject: Francisco Marroquín
+          text: [FRANCISCO MARROQUIN, OBISPO Y LICENCIADO, AUTORIZACIÓN, GERENTE GENERAL, PRESIDENTE]
+          numerals: [[0.34, 0.45, 0.21, 0.23], [0.04, 0.07, 0.1, 0.14], [0.86, 0.82, 0.09, 0.11]]
+          words_at: [[0.33, 0.39, 0.24, 0.07]]
+          name_at: [[0.17, 0.07, 0.43, 0.09]]
+          colors: [brown]
+        back:
+          subject: The University of San Carlos in Antigua
+          text: [UNIVERSIDAD DE SAN CARLOS DE BORROMEO]
+          numerals: [[0.85, 0.1, 0.1, 0.13], [0.84, 0.75, 0.1, 0.19], [0.07, 0.71, 0.09, 0.12]]
+          words_at: [[0.27, 0.85, 0.23, 0.07]]
+          name_at: [[0.15, 0.1, 0.5, 0.11]]
+        serial:
+          masks: ['@ ######## @', '@ ####### @']
+          regions: [[0.28, 0.27, 0.2, 0.07], [0.6, 0.83, 0.22, 0.08]]
+          copies: 2
         features:
           - {id: watermark, check: Tecún Umán.}
           - {id: security-thread}
@@ -264,9 +317,27 @@ series:
         estimates: {UNC: 42}
         front:
           subject: Three marimba composers
-          text: [SEBASTIAN HURTADO, MARIANO VALVERDE, GERMAN ALCANTARA]
-          colors: [teal]
-        back: {subject: A marimba and a musical score}
+          text:
+            - SEBASTIAN HURTADO
+            - MARIANO VALVERDE
+            - GERMAN ALCANTARA
+            - REPÚBLICA DE GUATEMALA
+            - AUTORIZACIÓN
+            - GERENTE GENERAL
+          numerals: [[0.01, 0.03, 0.16, 0.19], [0.42, 0.31, 0.16, 0.13]]
+          words_at: [[0.43, 0.44, 0.15, 0.06], [0.43, 0.5, 0.15, 0.07]]
+          name_at: [[0.42, 0.09, 0.37, 0.08]]
+          colors: [blue, teal]
+        back:
+          subject: A marimba and a musical score
+          text: [REPÚBLICA DE GUATEMALA, La Flor del Café, Noche de luna entre ruinas]
+          numerals: [[0.02, 0.73, 0.16, 0.16]]
+          words_at: [[0.03, 0.87, 0.14, 0.04], [0.03, 0.91, 0.14, 0.04]]
+          name_at: [[0.23, 0.09, 0.35, 0.08]]
+        serial:
+          masks: ['@ ######## @', '@ ####### @']
+          regions: [[0.22, 0.82, 0.17, 0.11], [0.95, 0.31, 0.03, 0.59]]
+          copies: 2
         features:
           - {id: watermark}
           - {id: windowed-thread}

@@ -132,8 +132,26 @@ series:
         years: [1989, null]
         pick: '36'
         estimates: {VF: 1, UNC: 2.5}
-        front: {subject: A map of Guyana, colors: [blue]}
-        back: {subject: St. George's Cathedral, text: [ST. GEORGE'S CATHEDRAL]}
+        front:
+          subject: A map of Guyana
+          numerals: [[0.01, 0.03, 0.18, 0.23], [0.01, 0.83, 0.15, 0.16], [0.84, 0.84, 0.15, 0.16]]
+          words_at: [[0.26, 0.3, 0.4, 0.16], [0.33, 0.46, 0.26, 0.15]]
+          name_at: [[0.25, 0.12, 0.41, 0.11]]
+          colors: [blue]
+        back:
+          subject: St. George's Cathedral
+          numerals:
+            - [0.06, 0.41, 0.21, 0.23]
+            - [0.02, 0.11, 0.12, 0.14]
+            - [0.85, 0.08, 0.11, 0.14]
+            - [0.03, 0.84, 0.11, 0.14]
+            - [0.82, 0.79, 0.15, 0.16]
+          words_at: [[0.29, 0.82, 0.47, 0.14]]
+          name_at: [[0.33, 0.11, 0.34, 0.13]]
+        serial:
+          masks: ['@ ## ######', '@ # ######']
+          regions: [[0.82, 0.18, 0.17, 0.13], [0.06, 0.3, 0.04, 0.5]]
+          copies: 2
         history: >-
           St. George's in Georgetown, completed in the 1890s, is one of the tallest wooden churches in the world. The
           map on the front includes the Essequibo region, which neighboring Venezuela has long claimed.
@@ -144,8 +162,25 @@ series:
         printer: de-la-rue-and-giesecke
         pick: '37'
         estimates: {VF: 3, UNC: 7}
-        front: {subject: A map of Guyana, colors: [purple, pink]}
-        back: {subject: The Parliament building, text: [PARLIAMENT BUILDING]}
+        front:
+          subject: A map of Guyana
+          numerals: [[0.02, 0.04, 0.17, 0.21], [0.02, 0.8, 0.16, 0.16], [0.83, 0.8, 0.15, 0.16]]
+          words_at: [[0.26, 0.3, 0.42, 0.15], [0.35, 0.45, 0.25, 0.14]]
+          name_at: [[0.25, 0.09, 0.42, 0.09]]
+          colors: [purple, pink]
+        back:
+          subject: The Parliament building
+          numerals:
+            - [0.02, 0.08, 0.15, 0.15]
+            - [0.8, 0.11, 0.14, 0.15]
+            - [0.04, 0.76, 0.15, 0.15]
+            - [0.77, 0.76, 0.2, 0.19]
+          words_at: [[0.21, 0.78, 0.5, 0.12]]
+          name_at: [[0.2, 0.08, 0.43, 0.11]]
+        serial:
+          masks: ['@@ ######', '@ ## ######']
+          regions: [[0.82, 0.09, 0.16, 0.11], [0.03, 0.26, 0.03, 0.52]]
+          copies: 2
         history: >-
           The domed Parliament building in Georgetown was completed in 1834, the year that slavery was abolished, on a
           foundation of greenheart logs. This value was introduced after the steep devaluations of the early 1990s.
@@ -155,8 +190,25 @@ series:
         years: [1996, null]
         pick: '38'
         estimates: {VF: 6, UNC: 12}
-        front: {subject: A map of Guyana and the coat of arms, colors: [red]}
-        back: {subject: The Bank of Guyana building}
+        front:
+          subject: A map of Guyana and the coat of arms
+          numerals: [[0.01, 0.03, 0.19, 0.2], [0.01, 0.82, 0.18, 0.17], [0.81, 0.82, 0.18, 0.17]]
+          words_at: [[0.24, 0.3, 0.45, 0.15], [0.34, 0.45, 0.25, 0.15]]
+          name_at: [[0.24, 0.1, 0.42, 0.1]]
+          colors: [red]
+        back:
+          subject: The Bank of Guyana building
+          numerals:
+            - [0.02, 0.07, 0.16, 0.14]
+            - [0.77, 0.09, 0.18, 0.14]
+            - [0.04, 0.7, 0.18, 0.15]
+            - [0.74, 0.76, 0.21, 0.17]
+          words_at: [[0.21, 0.81, 0.52, 0.12]]
+          name_at: [[0.23, 0.08, 0.43, 0.11]]
+        serial:
+          masks: ['@@ ######', '@ ## ######']
+          regions: [[0.82, 0.07, 0.17, 0.11], [0.03, 0.28, 0.03, 0.52]]
+          copies: 2
         history: >-
           The central bank's headquarters appears on what was the highest note until 2013. Worth about five American
           dollars, it has held its value since offshore oil made Guyana one of the fastest-growing economies on earth.
@@ -167,8 +219,18 @@ series:
         printer: oberthur
         pick: '40'
         estimates: {UNC: 45}
-        front: {subject: A map of Guyana and the coat of arms, colors: [green, brown]}
-        back: {subject: A rainforest and a hoatzin}
+        front:
+          subject: A map of Guyana and the coat of arms
+          numerals: [[0.02, 0.06, 0.2, 0.19], [0.38, 0.82, 0.19, 0.14], [0.8, 0.84, 0.19, 0.14]]
+          words_at: [[0.27, 0.36, 0.42, 0.13], [0.36, 0.49, 0.24, 0.14]]
+          name_at: [[0.23, 0.09, 0.49, 0.11]]
+          colors: [green, brown]
+        back:
+          subject: A rainforest and a hoatzin
+          numerals: [[0.05, 0.07, 0.19, 0.15], [0.77, 0.07, 0.19, 0.15], [0.04, 0.8, 0.17, 0.13]]
+          words_at: [[0.23, 0.81, 0.52, 0.12]]
+          name_at: [[0.27, 0.09, 0.43, 0.11]]
+        serial: {masks: ['@@ ######'], regions: [[0.82, 0.07, 0.16, 0.11], [0.03, 0.32, 0.02, 0.51]], copies: 2}
         history: >-
           The highest value shows the forest that covers most of the country, with the hoatzin, its national bird. It
           was introduced in 2013, two years before oil was discovered off the coast.

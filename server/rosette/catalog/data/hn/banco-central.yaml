@@ -108,8 +108,28 @@ series:
         words: [CINCO LEMPIRAS]
         pick: '98'
         estimates: {UNC: 1.5}
-        front: {subject: Francisco Morazán, text: [MORAZAN], colors: [gray, brown]}
-        back: {subject: The battle of La Trinidad, text: [BATALLA DE LA TRINIDAD]}
+        front:
+          subject: Francisco Morazán
+          text: [MORAZAN, SECRETARIO DE FINANZAS]
+          numerals:
+            - [0.43, 0.29, 0.1, 0.27]
+            - [0.01, 0.04, 0.07, 0.23]
+            - [0.92, 0.04, 0.06, 0.23]
+            - [0.01, 0.72, 0.07, 0.23]
+            - [0.92, 0.72, 0.06, 0.23]
+          words_at: [[0.41, 0.56, 0.14, 0.06], [0.36, 0.62, 0.23, 0.06]]
+          name_at: [[0.21, 0.08, 0.49, 0.06]]
+          colors: [gray, brown]
+        back:
+          subject: The battle of La Trinidad
+          text: [BATALLA DE LA TRINIDAD, NOVIEMBRE 11 DE 1827]
+          numerals: [[0.86, 0.07, 0.12, 0.3], [0.04, 0.1, 0.06, 0.17], [0.9, 0.73, 0.07, 0.19]]
+          words_at: [[0.59, 0.83, 0.28, 0.07]]
+          name_at: [[0.19, 0.08, 0.56, 0.07]]
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.25, 0.15, 0.18, 0.1], [0.73, 0.86, 0.18, 0.06]]
+          copies: 2
         history: >-
           Francisco Morazán was president of the Federal Republic of Central America and was shot in 1842 while trying
           to restore it. His rise began with the victory at La Trinidad in 1827, shown on the back.
@@ -118,8 +138,28 @@ series:
         words: [DIEZ LEMPIRAS]
         pick: '99'
         estimates: {UNC: 2}
-        front: {subject: José Trinidad Cabañas, text: [CABAÑAS], colors: [brown]}
-        back: {subject: The national university campus, text: [CIUDAD UNIVERSITARIA]}
+        front:
+          subject: José Trinidad Cabañas
+          text: [CABAÑAS, SECRETARIO DE FINANZAS]
+          numerals:
+            - [0.42, 0.32, 0.12, 0.24]
+            - [0.01, 0.04, 0.1, 0.22]
+            - [0.89, 0.04, 0.1, 0.21]
+            - [0.02, 0.72, 0.12, 0.26]
+            - [0.89, 0.76, 0.1, 0.21]
+          words_at: [[0.43, 0.59, 0.1, 0.07], [0.37, 0.66, 0.21, 0.06]]
+          name_at: [[0.22, 0.09, 0.49, 0.07]]
+          colors: [brown, pink]
+        back:
+          subject: The national university campus
+          text: [CIUDAD UNIVERSITARIA]
+          numerals: [[0.84, 0.08, 0.13, 0.24], [0.04, 0.13, 0.08, 0.12], [0.86, 0.8, 0.08, 0.13]]
+          words_at: [[0.53, 0.86, 0.33, 0.06]]
+          name_at: [[0.19, 0.08, 0.56, 0.08]]
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.24, 0.18, 0.18, 0.1], [0.69, 0.9, 0.18, 0.07]]
+          copies: 2
         history: >-
           General Cabañas, a follower of Morazán who became president in the 1850s, is remembered as the knight without
           fear or blemish. The back shows the campus of the national university in Tegucigalpa.
@@ -128,8 +168,28 @@ series:
         words: [VEINTE LEMPIRAS]
         pick: '100'
         estimates: {UNC: 3}
-        front: {subject: Dionisio de Herrera, text: [DIONISIO DE HERRERA], colors: [green]}
-        back: {subject: The old presidential palace}
+        front:
+          subject: Dionisio de Herrera
+          text: [DIONISIO DE HERRERA, SECRETARIO DE FINANZAS]
+          numerals:
+            - [0.41, 0.41, 0.13, 0.23]
+            - [0.01, 0.05, 0.11, 0.21]
+            - [0.87, 0.04, 0.11, 0.21]
+            - [0.01, 0.77, 0.11, 0.21]
+            - [0.87, 0.76, 0.11, 0.21]
+          words_at: [[0.34, 0.65, 0.28, 0.07]]
+          name_at: [[0.18, 0.09, 0.5, 0.06]]
+          colors: [green]
+        back:
+          subject: The old presidential palace
+          text: [CASA PRESIDENCIAL 1922-1992]
+          numerals: [[0.02, 0.04, 0.13, 0.21], [0.85, 0.04, 0.14, 0.23], [0.85, 0.72, 0.13, 0.21]]
+          words_at: [[0.59, 0.84, 0.25, 0.06]]
+          name_at: [[0.2, 0.05, 0.57, 0.07]]
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.21, 0.15, 0.18, 0.11], [0.67, 0.89, 0.17, 0.07]]
+          copies: 2
         features:
           - {id: watermark}
         history: >-
@@ -167,8 +227,27 @@ series:
         words: [CIEN LEMPIRAS]
         pick: '102'
         estimates: {UNC: 8}
-        front: {subject: José Cecilio del Valle, text: [JOSE CECILIO DEL VALLE], colors: [orange, yellow]}
-        back: {subject: Valle's birthplace in Choluteca}
+        front:
+          subject: José Cecilio del Valle
+          text: [JOSE CECILIO DEL VALLE]
+          numerals:
+            - [0.02, 0.75, 0.17, 0.22]
+            - [0.06, 0.14, 0.11, 0.15]
+            - [0.89, 0.05, 0.08, 0.1]
+            - [0.87, 0.81, 0.1, 0.15]
+          words_at: [[0.24, 0.76, 0.38, 0.18]]
+          name_at: [[0.19, 0.15, 0.34, 0.06]]
+          colors: [orange, yellow]
+        back:
+          subject: Valle's birthplace in Choluteca
+          text: [CASA DONDE NACIO EL SABIO VALLE]
+          numerals: [[0.68, 0.7, 0.17, 0.24], [0.07, 0.14, 0.11, 0.15], [0.84, 0.04, 0.1, 0.16]]
+          words_at: [[0.09, 0.7, 0.38, 0.19], [0.55, 0.08, 0.29, 0.08]]
+          name_at: [[0.03, 0.12, 0.02, 0.8]]
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.8, 0.73, 0.18, 0.07], [0.02, 0.17, 0.03, 0.58]]
+          copies: 2
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -191,8 +270,27 @@ series:
         years: [1995, null]
         pick: '103'
         estimates: {UNC: 30}
-        front: {subject: Ramón Rosa, text: [RAMON ROSA], colors: [purple, pink]}
-        back: {subject: The Rosario mine at San Juancito}
+        front:
+          subject: Ramón Rosa
+          text: [RAMON ROSA]
+          numerals:
+            - [0.02, 0.75, 0.18, 0.22]
+            - [0.07, 0.11, 0.11, 0.15]
+            - [0.89, 0.05, 0.09, 0.12]
+            - [0.87, 0.8, 0.12, 0.16]
+          words_at: [[0.32, 0.83, 0.37, 0.08]]
+          name_at: [[0.23, 0.17, 0.34, 0.06]]
+          colors: [purple, pink]
+        back:
+          subject: The Rosario mine at San Juancito
+          text: [MINA DEL ROSARIO DE SAN JUANCITO]
+          numerals: [[0.67, 0.71, 0.18, 0.23], [0.07, 0.18, 0.11, 0.14], [0.83, 0.07, 0.11, 0.16]]
+          words_at: [[0.09, 0.85, 0.37, 0.07], [0.42, 0.11, 0.42, 0.08]]
+          name_at: [[0.03, 0.14, 0.03, 0.78]]
+        serial:
+          masks: ['@@ #######', '@ #######']
+          regions: [[0.82, 0.72, 0.16, 0.07], [0.03, 0.2, 0.03, 0.53]]
+          copies: 2
         features:
           - {id: watermark}
           - {id: security-thread}

@@ -152,7 +152,7 @@ series:
     material: paper
     size: [145, 68]
     rarity: common
-    front: {text: [BANK OF JAMAICA, ISSUED UNDER THE BANK OF JAMAICA ACT, 'OUT OF MANY, ONE PEOPLE']}
+    front: {text: [BANK OF JAMAICA, ISSUED UNDER THE BANK OF JAMAICA ACT, 'OUT OF MANY, ONE PEOPLE', GOVERNOR]}
     back: {text: [BANK OF JAMAICA]}
     serial: {masks: ['@@ ######']}
     features:
@@ -227,8 +227,28 @@ series:
         printer: de-la-rue-and-giesecke
         pick: '83'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Samuel Sharpe, text: [SAMUEL SHARPE], colors: [purple, brown]}
-        back: {subject: 'Doctor''s Cave Beach, Montego Bay', text: [DOCTOR'S CAVE BEACH]}
+        front:
+          subject: Samuel Sharpe
+          text: [SAMUEL SHARPE]
+          numerals:
+            - [0.04, 0.07, 0.13, 0.2]
+            - [0.82, 0.07, 0.12, 0.2]
+            - [0.04, 0.74, 0.13, 0.19]
+            - [0.82, 0.74, 0.12, 0.19]
+          words_at: [[0.4, 0.29, 0.16, 0.1], [0.44, 0.4, 0.22, 0.11]]
+          name_at: [[0.3, 0.05, 0.39, 0.09]]
+          colors: [purple, red, teal]
+        back:
+          subject: 'Doctor''s Cave Beach, Montego Bay'
+          text: [DOCTOR'S CAVE BEACH]
+          numerals:
+            - [0.05, 0.12, 0.12, 0.19]
+            - [0.82, 0.11, 0.12, 0.19]
+            - [0.06, 0.71, 0.12, 0.19]
+            - [0.8, 0.68, 0.12, 0.18]
+          words_at: [[0.4, 0.73, 0.29, 0.09]]
+          name_at: [[0.3, 0.11, 0.4, 0.08]]
+        serial: {masks: ['@@ ######'], regions: [[0.65, 0.25, 0.17, 0.07], [0.23, 0.75, 0.17, 0.06]], copies: 2}
         history: >-
           Samuel Sharpe, an enslaved preacher, organized the Christmas strike of 1831 that became the island's greatest
           slave revolt and hastened abolition. The beach on the back is in Montego Bay, where he was executed.
@@ -239,8 +259,31 @@ series:
         printer: de-la-rue-and-giesecke
         pick: '84'
         estimates: {VF: 1.2, UNC: 4}
-        front: {subject: Donald Sangster, text: [SIR DONALD SANGSTER], colors: [purple, gray]}
-        back: {subject: Dunn's River Falls, text: [DUNN'S RIVER FALLS]}
+        front:
+          subject: Donald Sangster
+          text: [SIR DONALD SANGSTER]
+          numerals:
+            - [0.05, 0.06, 0.14, 0.15]
+            - [0.8, 0.06, 0.14, 0.15]
+            - [0.09, 0.77, 0.14, 0.15]
+            - [0.77, 0.76, 0.14, 0.15]
+          words_at: [[0.4, 0.4, 0.27, 0.08], [0.5, 0.49, 0.17, 0.08]]
+          name_at: [[0.31, 0.05, 0.38, 0.08]]
+          colors: [green, purple, black]
+        back:
+          subject: Dunn's River Falls
+          text: [DUNN'S RIVER FALLS]
+          numerals:
+            - [0.05, 0.1, 0.14, 0.15]
+            - [0.79, 0.1, 0.14, 0.15]
+            - [0.06, 0.72, 0.14, 0.15]
+            - [0.79, 0.71, 0.14, 0.14]
+          words_at: [[0.38, 0.81, 0.41, 0.08]]
+          name_at: [[0.36, 0.08, 0.39, 0.08]]
+        serial:
+          masks: ['@@ ######', '@@@ ######']
+          regions: [[0.67, 0.28, 0.19, 0.11], [0.06, 0.21, 0.03, 0.58]]
+          copies: 2
         history: >-
           Donald Sangster died after only seven weeks as prime minister in 1967. Tourists climb the terraces of Dunn's
           River Falls hand in hand, and many bring home this note as a picture of the place.
@@ -250,8 +293,28 @@ series:
         years: [1994, 2020]
         pick: '85'
         estimates: {VF: 4, UNC: 10}
-        front: {subject: Nanny of the Maroons, text: [NANNY OF THE MAROONS], colors: [purple, red]}
-        back: {subject: An old map and Port Royal, text: [PORT ROYAL]}
+        front:
+          subject: Nanny of the Maroons
+          text: [NANNY OF THE MAROONS]
+          numerals:
+            - [0.05, 0.08, 0.12, 0.13]
+            - [0.83, 0.07, 0.12, 0.13]
+            - [0.08, 0.78, 0.12, 0.14]
+            - [0.8, 0.78, 0.13, 0.13]
+          words_at: [[0.39, 0.4, 0.32, 0.09], [0.46, 0.49, 0.19, 0.09]]
+          name_at: [[0.36, 0.07, 0.39, 0.09]]
+          colors: [purple, brown, yellow]
+        back:
+          subject: An old map and Port Royal
+          text: [PORT ROYAL]
+          numerals:
+            - [0.12, 0.1, 0.12, 0.15]
+            - [0.79, 0.1, 0.12, 0.15]
+            - [0.05, 0.76, 0.12, 0.14]
+            - [0.82, 0.76, 0.13, 0.14]
+          words_at: [[0.33, 0.8, 0.41, 0.08]]
+          name_at: [[0.34, 0.1, 0.4, 0.1]]
+        serial: {masks: ['@@ ######'], regions: [[0.66, 0.28, 0.18, 0.11], [0.06, 0.26, 0.03, 0.53]], copies: 2}
         history: >-
           Nanny led communities of escaped slaves who fought the British to a treaty in the Blue Mountains, and
           Jamaicans call this note a Nanny. Port Royal was the buccaneers' capital until an earthquake sank it in 1692.
@@ -261,8 +324,24 @@ series:
         years: [2000, 2021]
         pick: '86'
         estimates: {VF: 7, UNC: 16}
-        front: {subject: Michael Manley, text: [MICHAEL MANLEY], colors: [blue, purple]}
-        back: {subject: Jamaica House, text: [JAMAICA HOUSE]}
+        front:
+          subject: Michael Manley
+          text: [MICHAEL MANLEY]
+          numerals: [[0.01, 0.02, 0.12, 0.13], [0.01, 0.77, 0.16, 0.19], [0.76, 0.71, 0.22, 0.25]]
+          words_at: [[0.48, 0.23, 0.15, 0.13], [0.41, 0.35, 0.3, 0.11], [0.47, 0.46, 0.18, 0.08]]
+          name_at: [[0.36, 0.03, 0.4, 0.1]]
+          colors: [blue, purple]
+        back:
+          subject: Jamaica House
+          text: [JAMAICA HOUSE]
+          numerals:
+            - [0.11, 0.05, 0.12, 0.14]
+            - [0.85, 0.07, 0.12, 0.13]
+            - [0.05, 0.73, 0.12, 0.14]
+            - [0.85, 0.73, 0.12, 0.14]
+          words_at: [[0.26, 0.81, 0.49, 0.09]]
+          name_at: [[0.31, 0.06, 0.4, 0.1]]
+        serial: {masks: ['@@ ######'], regions: [[0.69, 0.44, 0.18, 0.11], [0.05, 0.2, 0.03, 0.54]], copies: 2}
         history: >-
           Michael Manley was the charismatic socialist prime minister of the 1970s, who returned to office as a moderate
           in 1989. Jamaica House, on the back, holds the offices of the head of government.

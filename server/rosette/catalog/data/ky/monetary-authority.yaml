@@ -105,9 +105,20 @@ series:
     tender: current
     printer: de-la-rue
     size: [156, 66]
-    serial: {masks: ['@ # ######']}
-    front: {subject: Elizabeth II, text: [CAYMAN ISLANDS MONETARY AUTHORITY, THIS NOTE IS LEGAL TENDER FOR]}
-    back: {text: [CAYMAN ISLANDS MONETARY AUTHORITY]}
+    serial: {masks: ['@ # ######'], regions: [[0.07, 0.21, 0.15, 0.12], [0.81, 0.8, 0.16, 0.12]], copies: 2}
+    front:
+      subject: Elizabeth II
+      text:
+        - CAYMAN ISLANDS MONETARY AUTHORITY
+        - THIS NOTE IS LEGAL TENDER FOR
+        - MINISTER OF FINANCE
+        - MANAGING DIRECTOR
+        - Grand Cayman
+        - Little Cayman
+        - Cayman Brac
+        - Issued under The Monetary Authority Law
+      name_at: [[0.01, 0.05, 0.65, 0.16]]
+    back: {text: [CAYMAN ISLANDS MONETARY AUTHORITY], name_at: [[0.02, 0.05, 0.65, 0.15]]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows a turtle.}
       - {id: windowed-thread}
@@ -124,8 +135,15 @@ series:
         words: [ONE DOLLAR]
         pick: '38'
         estimates: {UNC: 3.5}
-        front: {subject: Elizabeth II and angelfish, colors: [blue, purple]}
-        back: {subject: The Bluff on Cayman Brac}
+        front:
+          subject: Elizabeth II and angelfish
+          numerals: [[0.02, 0.7, 0.1, 0.28], [0.88, 0.04, 0.08, 0.19]]
+          words_at: [[0.25, 0.78, 0.18, 0.13]]
+          colors: [blue, purple]
+        back:
+          subject: The Bluff on Cayman Brac
+          numerals: [[0.87, 0.05, 0.1, 0.29], [0.03, 0.63, 0.1, 0.3]]
+          words_at: [[0.74, 0.77, 0.23, 0.16]]
         history: >-
           Reef fish swim beside the Queen. The limestone Bluff on the back rises about forty meters from the sea
           and is the highest point in a territory that is otherwise almost completely flat.
@@ -134,8 +152,15 @@ series:
         words: [FIVE DOLLARS]
         pick: '39'
         estimates: {UNC: 11}
-        front: {subject: Elizabeth II and turtles, colors: [green]}
-        back: {subject: Cayman parrots}
+        front:
+          subject: Elizabeth II and turtles
+          numerals: [[0.01, 0.68, 0.12, 0.29], [0.9, 0.02, 0.08, 0.21]]
+          words_at: [[0.25, 0.78, 0.21, 0.13]]
+          colors: [green]
+        back:
+          subject: Cayman parrots
+          numerals: [[0.88, 0.03, 0.1, 0.29], [0.03, 0.61, 0.1, 0.3]]
+          words_at: [[0.72, 0.74, 0.26, 0.16]]
         history: >-
           Turtling was the islands' main trade long before banking, and a turtle tops the coat of arms. The green
           Cayman parrot on the back is the national bird and nests in hollow mangrove trees.
@@ -144,8 +169,15 @@ series:
         words: [TEN DOLLARS]
         pick: '40'
         estimates: {UNC: 24}
-        front: {subject: Elizabeth II and land crabs, colors: [red]}
-        back: {subject: The wild banana orchid}
+        front:
+          subject: Elizabeth II and land crabs
+          numerals: [[0.02, 0.68, 0.15, 0.3], [0.88, 0.02, 0.11, 0.22]]
+          words_at: [[0.26, 0.78, 0.19, 0.13]]
+          colors: [red]
+        back:
+          subject: The wild banana orchid
+          numerals: [[0.83, 0.03, 0.14, 0.3], [0.02, 0.64, 0.14, 0.29]]
+          words_at: [[0.73, 0.75, 0.24, 0.16]]
         history: >-
           The wild banana orchid, the national flower, grows only in these islands. The land crabs on the front cross
           the roads in great numbers when the rains begin in early summer.
@@ -154,8 +186,15 @@ series:
         words: [TWENTY-FIVE DOLLARS]
         pick: '41'
         estimates: {UNC: 52}
-        front: {subject: Elizabeth II and seashells, colors: [brown]}
-        back: {subject: A hawksbill turtle}
+        front:
+          subject: Elizabeth II and seashells
+          numerals: [[0.01, 0.68, 0.16, 0.3], [0.87, 0.01, 0.11, 0.22]]
+          words_at: [[0.25, 0.78, 0.32, 0.14]]
+          colors: [brown]
+        back:
+          subject: A hawksbill turtle
+          numerals: [[0.83, 0.06, 0.14, 0.29], [0.03, 0.65, 0.14, 0.29]]
+          words_at: [[0.57, 0.76, 0.41, 0.18]]
         history: >-
           Few countries print a note of twenty-five, which here takes the place of a twenty. Columbus named the islands
           Las Tortugas, after the turtles that he saw crowding the sea around them.
@@ -164,8 +203,15 @@ series:
         words: [FIFTY DOLLARS]
         pick: '42'
         estimates: {UNC: 98}
-        front: {subject: Elizabeth II and stingrays, colors: [purple]}
-        back: {subject: A stingray}
+        front:
+          subject: Elizabeth II and stingrays
+          numerals: [[0.02, 0.66, 0.15, 0.3], [0.86, 0.02, 0.12, 0.21]]
+          words_at: [[0.25, 0.74, 0.22, 0.14]]
+          colors: [purple]
+        back:
+          subject: A stingray
+          numerals: [[0.82, 0.06, 0.15, 0.3], [0.02, 0.64, 0.17, 0.3]]
+          words_at: [[0.71, 0.77, 0.26, 0.16]]
         history: >-
           Stingrays gather on a sandbar off Grand Cayman where fishermen once cleaned their catch, and wading among them
           is the best-known attraction. The note is worth about sixty American dollars.
@@ -174,8 +220,15 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '43'
         estimates: {UNC: 185}
-        front: {subject: Elizabeth II and a schooner, colors: [orange]}
-        back: {subject: The financial center of George Town}
+        front:
+          subject: Elizabeth II and a schooner
+          numerals: [[0.02, 0.67, 0.21, 0.3], [0.84, 0.02, 0.15, 0.22]]
+          words_at: [[0.23, 0.79, 0.34, 0.13]]
+          colors: [orange]
+        back:
+          subject: The financial center of George Town
+          numerals: [[0.79, 0.04, 0.18, 0.3], [0.02, 0.64, 0.19, 0.3]]
+          words_at: [[0.53, 0.76, 0.44, 0.16]]
         history: >-
           The highest value joins the islands' old living to their new one. Caymanians were famous as schooner builders
           and seamen long before George Town became a center for banks and investment funds.

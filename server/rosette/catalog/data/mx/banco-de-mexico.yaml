@@ -1123,9 +1123,18 @@ series:
         estimates: {VF: 8, UNC: 16}
         front:
           subject: A locomotive carrying revolutionaries
-          text: [Centenario de la Revolución Mexicana]
+          text: [Centenario de la Revolución Mexicana, Cien Años, '2010']
+          numerals: [[0.24, 0.62, 0.22, 0.26]]
+          words_at: [[0.76, 0.14, 0.18, 0.08]]
+          name_at: [[0.64, 0.06, 0.33, 0.08]]
           colors: [red, brown, yellow]
-        back: {subject: Part of a mural by David Alfaro Siqueiros, text: [Del Porfirismo a la Revolución]}
+        back:
+          subject: Part of a mural by David Alfaro Siqueiros
+          text: [Del Porfirismo a la Revolución, Cien Años, '2010']
+          numerals: [[0.02, 0.04, 0.19, 0.22]]
+          words_at: [[0.22, 0.81, 0.33, 0.12]]
+          name_at: [[0.51, 0.05, 0.38, 0.09]]
+        serial: {masks: ['@ #######'], regions: [[0.46, 0.86, 0.2, 0.09]], copies: 1}
         features:
           - {id: clear-window}
         history: >-

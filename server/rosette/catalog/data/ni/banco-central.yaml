@@ -494,8 +494,8 @@ series:
     tender: current
     material: polymer
     rarity: common
-    front: {text: [BANCO CENTRAL DE NICARAGUA, '2007']}
-    back: {text: [BANCO CENTRAL DE NICARAGUA]}
+    front: {text: [BANCO CENTRAL DE NICARAGUA, '2007', PRESIDENTE]}
+    back: {text: [BANCO CENTRAL DE NICARAGUA, REPÚBLICA DE NICARAGUA, AMÉRICA CENTRAL]}
     serial: {masks: ['@ # ########']}
     features:
       - {id: raised-print}
@@ -512,8 +512,20 @@ series:
         size: [131, 67]
         pick: '201'
         estimates: {UNC: 2.5}
-        front: {subject: The Castle of the Immaculate Conception, text: [CASTILLO], colors: [green]}
-        back: {subject: The San Jacinto hacienda, text: [HACIENDA SAN JACINTO]}
+        front:
+          subject: The Castle of the Immaculate Conception
+          text: [CASTILLO INMACULADA CONCEPCIÓN]
+          numerals: [[0.75, 0.52, 0.22, 0.35], [0.04, 0.07, 0.08, 0.2]]
+          words_at: [[0.12, 0.16, 0.19, 0.07]]
+          name_at: [[0.12, 0.09, 0.53, 0.07]]
+          colors: [green]
+        back:
+          subject: The San Jacinto hacienda
+          text: [HACIENDA SAN JACINTO]
+          numerals: [[0.81, 0.08, 0.16, 0.24], [0.04, 0.4, 0.09, 0.19]]
+          words_at: [[0.09, 0.58, 0.03, 0.35]]
+          name_at: [[0.38, 0.11, 0.44, 0.07]]
+        serial: {masks: ['@ # ########'], regions: [[0.45, 0.2, 0.22, 0.11], [0.06, 0.35, 0.03, 0.58]], copies: 2}
         features:
           - {id: clear-window}
         history: >-
@@ -525,8 +537,20 @@ series:
         size: [136, 67]
         pick: '202'
         estimates: {UNC: 3.5}
-        front: {subject: A house on the Caribbean coast, colors: [yellow, orange]}
-        back: {subject: Maypole dancers, text: [PALO DE MAYO]}
+        front:
+          subject: A house on the Caribbean coast
+          text: [COSTA CARIBE]
+          numerals: [[0.73, 0.52, 0.24, 0.37], [0.02, 0.05, 0.09, 0.23]]
+          words_at: [[0.1, 0.14, 0.22, 0.08]]
+          name_at: [[0.1, 0.07, 0.52, 0.07]]
+          colors: [yellow, orange]
+        back:
+          subject: Maypole dancers
+          text: [PALO DE MAYO]
+          numerals: [[0.81, 0.07, 0.17, 0.25], [0.03, 0.29, 0.08, 0.24]]
+          words_at: [[0.08, 0.51, 0.03, 0.44]]
+          name_at: [[0.39, 0.1, 0.43, 0.07]]
+        serial: {masks: ['@ # ########'], regions: [[0.41, 0.17, 0.22, 0.11], [0.06, 0.36, 0.03, 0.6]], copies: 2}
         features:
           - {id: clear-window}
         history: >-
@@ -539,11 +563,49 @@ series:
         size: [141, 67]
         pick: '203'
         estimates: {UNC: 6}
-        front: {subject: A potter's wares, colors: [purple]}
-        back: {subject: The Somoto Canyon, text: [SOMOTO]}
+        front:
+          subject: A potter's wares
+          numerals: [[0.73, 0.52, 0.24, 0.37], [0.02, 0.05, 0.09, 0.23]]
+          words_at: [[0.1, 0.14, 0.28, 0.08]]
+          name_at: [[0.1, 0.07, 0.51, 0.07]]
+          colors: [purple]
+        back:
+          subject: The Somoto Canyon
+          text: [SOMOTO]
+          numerals: [[0.81, 0.07, 0.17, 0.25], [0.03, 0.29, 0.08, 0.24]]
+          name_at: [[0.39, 0.1, 0.43, 0.07]]
         history: >-
           The canyon on the back, near the Honduran border, was hardly known outside its district until geologists
           surveyed it in 2004. The fifty was one of the values first printed on paper.
+      - id: ni-2007-50-anniversary
+        value: 50
+        words: [CINCUENTA CÓRDOBAS]
+        years: [2010, 2010]
+        commemorative: true
+        pick: '207'
+        estimates: {UNC: 6}
+        front:
+          subject: The central bank's first building
+          text: [FUNDADO EN 1960]
+          numerals: [[0.04, 0.08, 0.29, 0.1], [0.74, 0.83, 0.22, 0.15]]
+          words_at: [[0.04, 0.05, 0.49, 0.03]]
+          name_at: [[0.04, 0.02, 0.93, 0.03]]
+          colors: [purple]
+          is_vertical: true
+        back:
+          subject: The Somoto Canyon
+          numerals: [[0.61, 0.06, 0.34, 0.12], [0.07, 0.78, 0.19, 0.14]]
+          words_at: [[0.07, 0.74, 0.52, 0.03]]
+          name_at: [[0.07, 0.02, 0.86, 0.04]]
+          colors: [purple, teal]
+          is_vertical: true
+        serial: {masks: ['BCN ########'], regions: [[0.06, 0.2, 0.41, 0.05], [0.86, 0.3, 0.1, 0.27]], copies: 2}
+        features:
+          - {id: clear-window}
+        history: >-
+          This upright polymer note marks fifty years of the central bank, which was founded in 1960. It shows the
+          bank's former tower in Managua, wrecked by the earthquake of 1972, and a window shaped like the sacuanjoche,
+          the national flower.
       - id: ni-2007-100
         value: 100
         words: [CIEN CÓRDOBAS]
@@ -551,8 +613,20 @@ series:
         size: [146, 67]
         pick: '204'
         estimates: {UNC: 10}
-        front: {subject: The Rubén Darío monument, text: [RUBÉN DARÍO], colors: [blue]}
-        back: {subject: The cathedral of León, text: [CATEDRAL DE LEÓN]}
+        front:
+          subject: The Rubén Darío monument
+          text: [MONUMENTO A RUBÉN DARÍO]
+          numerals: [[0.71, 0.56, 0.28, 0.34], [0.01, 0.04, 0.08, 0.29]]
+          words_at: [[0.09, 0.13, 0.19, 0.07]]
+          name_at: [[0.09, 0.06, 0.5, 0.07]]
+          colors: [blue]
+        back:
+          subject: The cathedral of León
+          text: [CATEDRAL DE LEÓN]
+          numerals: [[0.77, 0.05, 0.21, 0.26], [0.02, 0.27, 0.08, 0.28]]
+          words_at: [[0.06, 0.54, 0.03, 0.4]]
+          name_at: [[0.37, 0.09, 0.4, 0.08]]
+        serial: {masks: ['@ # ########'], regions: [[0.68, 0.08, 0.2, 0.12], [0.05, 0.33, 0.03, 0.59]], copies: 2}
         history: >-
           Even without portraits, the hundred stayed with Rubén Darío. It shows his marble monument in Managua and the
           cathedral where he is buried, which is the largest church in Central America.
@@ -562,13 +636,49 @@ series:
         size: [151, 67]
         pick: '205'
         estimates: {UNC: 17}
-        front: {subject: Masked dancers of El Güegüense, text: [GÜEGÜENSE], colors: [brown]}
-        back: {subject: Ometepe Island and a motmot, text: [OMETEPE]}
+        front:
+          subject: Masked dancers of El Güegüense
+          text: [BAILES FOLKLÓRICOS]
+          numerals: [[0.65, 0.52, 0.33, 0.36], [0.02, 0.04, 0.08, 0.32]]
+          words_at: [[0.09, 0.13, 0.26, 0.07]]
+          name_at: [[0.09, 0.06, 0.47, 0.06]]
+          colors: [brown, olive]
+        back:
+          subject: Ometepe Island and a motmot
+          text: [ISLA DE OMETEPE, GUARDABARRANCO]
+          numerals: [[0.76, 0.05, 0.22, 0.26], [0.02, 0.05, 0.08, 0.33]]
+          words_at: [[0.07, 0.38, 0.03, 0.55]]
+          name_at: [[0.38, 0.07, 0.39, 0.08]]
+        serial: {masks: ['@ # ########'], regions: [[0.52, 0.15, 0.2, 0.11], [0.1, 0.34, 0.03, 0.58]], copies: 2}
         features:
           - {id: clear-window}
         history: >-
           El Güegüense is a colonial comedy in which a wily trader outwits the Spanish governor. The two hundred was a
           new value, and its back shows the twin volcanoes of Lake Nicaragua.
+      - id: ni-2007-500
+        value: 500
+        words: [QUINIENTOS CÓRDOBAS]
+        material: paper
+        pick: '206'
+        estimates: {UNC: 35}
+        front:
+          subject: The birthplace of Augusto Sandino
+          text: [CASA NATAL DE SANDINO]
+          numerals: [[0.66, 0.51, 0.32, 0.35], [0.02, 0.05, 0.08, 0.32]]
+          words_at: [[0.09, 0.14, 0.25, 0.08]]
+          name_at: [[0.09, 0.07, 0.46, 0.07]]
+          colors: [red, orange]
+        back:
+          subject: Pre-Columbian statues
+          text: [ESTATUARIA INDÍGENA]
+          numerals: [[0.76, 0.03, 0.22, 0.27], [0.02, 0.04, 0.08, 0.34]]
+          words_at: [[0.06, 0.38, 0.03, 0.6]]
+          name_at: [[0.34, 0.07, 0.39, 0.07]]
+        serial: {masks: ['@ # ########'], regions: [[0.68, 0.06, 0.19, 0.11], [0.04, 0.36, 0.03, 0.6]], copies: 2}
+        history: >-
+          Augusto Sandino, who fought the American occupation from 1927 to 1933, was born in this house in Niquinohomo.
+          The highest value of the series was printed on paper, with stone figures carved before the Spanish conquest on
+          its back.
   - id: ni-2014
     name: Polymer series of 2014
     years: [2014, null]

@@ -273,7 +273,12 @@ series:
     size: [157, 67]
     rarity: common
     front:
-      text: [BANCO CENTRAL DEL PARAGUAY, REPUBLICA DEL PARAGUAY, RECONOCE ESTE BILLETE POR]
+      text:
+        - BANCO CENTRAL DEL PARAGUAY
+        - RECONOCE ESTE BILLETE POR
+        - GERENTE GENERAL
+        - PRESIDENTE
+        - ESTE BILLETE TIENE CURSO LEGAL Y FUERZA CANCELATORIA
       name_at: [[0.22, 0.06, 0.7, 0.24]]
     serial: {masks: ['@ ########']}
     features:
@@ -297,20 +302,41 @@ series:
         front:
           subject: Adela and Celsa Speratti
           text: [ADELA Y CELSA SPERATTI]
-          numerals: [[0.21, 0.26, 0.23, 0.2], top-left, bottom-right]
-          name_at: [[0.17, 0.04, 0.3, 0.15]]
+          numerals: [[0.2, 0.27, 0.25, 0.23], [0.02, 0.05, 0.09, 0.22], [0.88, 0.8, 0.05, 0.16]]
+          words_at: [[0.21, 0.48, 0.23, 0.07]]
+          name_at: [[0.17, 0.04, 0.34, 0.09], [0.18, 0.13, 0.31, 0.08]]
           colors: [purple, pink]
         back:
           subject: A school parade with flags
           text: [REPUBLICA DEL PARAGUAY, MOKÕI SU GUARANI]
-          numerals: [[0.69, 0.2, 0.11, 0.66]]
-          name_at: [[0.27, 0.08, 0.56, 0.1]]
-        serial: {masks: ['@ ########'], regions: [[0.02, 0.84, 0.22, 0.13], [0.82, 0.06, 0.08, 0.6]], copies: 2}
+          numerals: [[0.69, 0.17, 0.11, 0.71]]
+          words_at: [[0.67, 0.19, 0.03, 0.67]]
+          name_at: [[0.27, 0.06, 0.56, 0.09]]
+        serial: {masks: ['@ ########'], regions: [[0.02, 0.87, 0.19, 0.11], [0.84, 0.06, 0.03, 0.61]], copies: 2}
         features:
           - {id: clear-window, side: front, at: [0.12, 0.66]}
         history: >-
           The Speratti sisters rebuilt the training of teachers after the War of the Triple Alliance, which killed their
           father and much of the population. Theirs was the first Paraguayan note to be printed on polymer.
+      - id: py-2004-5000-paper
+        value: 5000
+        words: [CINCO MIL GUARANIES]
+        years: [2005, 2010]
+        material: paper
+        pick: '223'
+        estimates: {UNC: 3}
+        front:
+          subject: Carlos Antonio López
+          text: [CARLOS ANTONIO LOPEZ]
+          numerals: [[0.37, 0.38, 0.23, 0.21], [0.01, 0.03, 0.13, 0.15], [0.85, 0.03, 0.13, 0.15]]
+          words_at: [[0.11, 0.67, 0.51, 0.07]]
+          name_at: [[0.31, 0.07, 0.38, 0.09], [0.4, 0.16, 0.19, 0.08]]
+          colors: [orange, red]
+        back: {subject: The López Palace}
+        serial: {masks: ['@ ########'], regions: [[0.16, 0.15, 0.2, 0.13], [0.89, 0.21, 0.04, 0.64]], copies: 2}
+        history: >-
+          Carlos Antonio López, president from 1844 to 1862, gave Paraguay its first railway and iron foundry. This last
+          paper version of his note shortens the value in the corners to 5 MIL. A polymer note dated 2011 replaced it.
       - id: py-2004-5000
         value: 5000
         words: [CINCO MIL GUARANIES]
@@ -338,9 +364,22 @@ series:
         front:
           subject: José Gaspar Rodríguez de Francia
           text: [RODRIGUEZ DE FRANCIA]
-          numerals: [[0.36, 0.38, 0.3, 0.22], top-left, top-right]
+          numerals: [[0.36, 0.39, 0.28, 0.21], [0.0, 0.04, 0.12, 0.13], [0.86, 0.03, 0.12, 0.14]]
+          words_at: [[0.07, 0.66, 0.62, 0.08]]
+          name_at: [[0.33, 0.11, 0.35, 0.08], [0.34, 0.18, 0.32, 0.07]]
           colors: [brown]
-        back: {subject: The revolution of May 1811, text: [14 DE MAYO DE 1811]}
+        back:
+          subject: The revolution of May 1811
+          text: [14 DE MAYO DE 1811, REPÚBLICA DEL PARAGUAY, PA SU GUARANI]
+          numerals:
+            - [0.06, 0.37, 0.22, 0.24]
+            - [0.73, 0.37, 0.21, 0.24]
+            - [0.05, 0.09, 0.09, 0.11]
+            - [0.87, 0.09, 0.1, 0.11]
+            - [0.04, 0.78, 0.1, 0.12]
+            - [0.87, 0.78, 0.1, 0.12]
+          name_at: [[0.28, 0.1, 0.45, 0.07]]
+        serial: {masks: ['@ ########'], regions: [[0.75, 0.74, 0.17, 0.06], [0.05, 0.19, 0.03, 0.6]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
           - {id: security-thread}
@@ -356,9 +395,16 @@ series:
         front:
           subject: A Paraguayan woman with a jar
           text: [MUJER PARAGUAYA]
-          numerals: [[0.36, 0.38, 0.3, 0.22], top-left, top-right]
+          numerals: [[0.37, 0.31, 0.24, 0.22], [0.04, 0.05, 0.12, 0.21], [0.83, 0.05, 0.12, 0.21]]
+          words_at: [[0.35, 0.56, 0.28, 0.07]]
+          name_at: [[0.33, 0.06, 0.31, 0.08], [0.35, 0.16, 0.28, 0.08]]
           colors: [blue]
-        back: {subject: The central bank building}
+        back:
+          subject: The central bank building
+          text: [REPUBLICA DEL PARAGUAY, MOKOIPA SU GUARANI]
+          numerals: [[0.03, 0.39, 0.23, 0.23], [0.81, 0.06, 0.12, 0.2]]
+          name_at: [[0.24, 0.08, 0.4, 0.07]]
+        serial: {masks: ['@ ########'], regions: [[0.82, 0.79, 0.16, 0.07], [0.02, 0.28, 0.03, 0.59]], copies: 2}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -373,12 +419,20 @@ series:
         estimates: {UNC: 15}
         front:
           subject: Agustín Barrios
-          text: [AGUSTIN PIO BARRIOS, 50 MIL, GERENTE GENERAL, PRESIDENTE]
+          text: [AGUSTIN PIO BARRIOS, 50 MIL]
           numerals: [[0.74, 0.3, 0.19, 0.19], [0.06, 0.04, 0.2, 0.13], [0.09, 0.78, 0.09, 0.18]]
           words_at: [[0.68, 0.63, 0.31, 0.09]]
           name_at: [[0.67, 0.04, 0.32, 0.1], [0.7, 0.13, 0.29, 0.09]]
           colors: [green, yellow, brown]
-        back: {subject: Barrios's guitar}
+        back:
+          subject: Barrios's guitar
+          text: [BANCO CENTRAL DEL PARAGUAY, POPA SU GUARANI, MANGORE]
+          numerals:
+            - [0.02, 0.15, 0.09, 0.67]
+            - [0.02, 0.03, 0.15, 0.12]
+            - [0.02, 0.83, 0.15, 0.12]
+            - [0.81, 0.75, 0.13, 0.09]
+          name_at: [[0.17, 0.06, 0.45, 0.06], [0.64, 0.05, 0.31, 0.08], [0.68, 0.14, 0.27, 0.09]]
         serial: {masks: ['@ ########'], regions: [[0.79, 0.87, 0.16, 0.08], [0.03, 0.21, 0.05, 0.58]], copies: 2}
         features:
           - {id: watermark}
@@ -391,8 +445,19 @@ series:
         words: [CIEN MIL GUARANIES]
         pick: '233'
         estimates: {UNC: 28}
-        front: {subject: Saint Roque González, text: [ROQUE GONZALEZ DE SANTA CRUZ], colors: [green]}
-        back: {subject: The Itaipú Dam, text: [ITAIPU]}
+        front:
+          subject: Saint Roque González
+          text: [ROQUE GONZALEZ DE SANTA CRUZ]
+          numerals: [[0.32, 0.32, 0.23, 0.2], [0.01, 0.04, 0.15, 0.21], [0.79, 0.04, 0.15, 0.21]]
+          words_at: [[0.31, 0.54, 0.25, 0.07]]
+          name_at: [[0.28, 0.05, 0.3, 0.08], [0.3, 0.14, 0.27, 0.08]]
+          colors: [green]
+        back:
+          subject: The Itaipú Dam
+          text: [REPUBLICA DEL PARAGUAY, SA SU GUARANI, REPRESA DE ITAIPU]
+          numerals: [[0.02, 0.4, 0.22, 0.21], [0.8, 0.05, 0.12, 0.17]]
+          name_at: [[0.25, 0.06, 0.39, 0.07]]
+        serial: {masks: ['@ ########'], regions: [[0.82, 0.79, 0.16, 0.07], [0.03, 0.26, 0.03, 0.6]], copies: 2}
         features:
           - {id: watermark}
           - {id: security-thread}
