@@ -769,9 +769,9 @@ series:
       text: [BANCO CENTRAL DE LA REPUBLICA ARGENTINA, CONVERTIBLES DE CURSO LEGAL]
       name_at: [[0.34, 0.07, 0.23, 0.06], [0.34, 0.14, 0.23, 0.06]]
     back:
-      text: [REPUBLICA ARGENTINA, en unión y libertad, PRESIDENTE]
+      text: [REPUBLICA ARGENTINA, en unión y libertad, PRESIDENTE, B.C.R.A., CASA DE MONEDA]
       numerals: [top-left, bottom-right]
-      name_at: [[0.68, 0.05, 0.25, 0.1]]
+      name_at: [[0.7, 0.08, 0.22, 0.07]]
     serial: {masks: ['######## @'], regions: [[0.75, 0.08, 0.21, 0.09], [0.04, 0.38, 0.03, 0.59]], copies: 2}
     features:
       - id: watermark
@@ -798,8 +798,13 @@ series:
           subject: Bartolomé Mitre
           text: [BARTOLOME MITRE]
           numerals: [[0.02, 0.06, 0.06, 0.16], [0.92, 0.77, 0.05, 0.16]]
+          words_at: [[0.35, 0.45, 0.05, 0.51]]
           colors: [blue]
-        back: {subject: The Mitre Museum, text: [MUSEO MITRE]}
+        back:
+          subject: The Mitre Museum
+          text: [MUSEO MITRE, BARTOLOME MITRE, H. C. DIPUTADOS]
+          numerals: [[0.02, 0.05, 0.07, 0.2], [0.91, 0.78, 0.07, 0.2]]
+          words_at: [[0.02, 0.44, 0.05, 0.5]]
         varieties:
           - {name: Without convertibility clause, pick: '352'}
           - {name: Convertible, pick: '346', estimates: {VF: 2, UNC: 8}}
@@ -817,8 +822,13 @@ series:
           subject: José de San Martín
           text: [JOSE DE SAN MARTIN]
           numerals: [[0.03, 0.06, 0.05, 0.17], [0.92, 0.8, 0.06, 0.16]]
+          words_at: [[0.34, 0.36, 0.05, 0.61]]
           colors: [green]
-        back: {subject: The monument on the Cerro de la Gloria, text: [CERRO DE LA GLORIA]}
+        back:
+          subject: The monument on the Cerro de la Gloria
+          text: [CERRO DE LA GLORIA, JOSE FRANCISCO DE SAN MARTIN, MENDOZA, H. C. SENADORES]
+          numerals: [[0.02, 0.07, 0.07, 0.19], [0.9, 0.79, 0.07, 0.19]]
+          words_at: [[0.02, 0.36, 0.05, 0.61]]
         varieties:
           - {name: Without convertibility clause, pick: '353'}
           - {name: Convertible, pick: '347', estimates: {VF: 3, UNC: 14}}
@@ -835,8 +845,13 @@ series:
           subject: Manuel Belgrano
           text: [MANUEL BELGRANO]
           numerals: [[0.02, 0.08, 0.1, 0.15], [0.88, 0.78, 0.09, 0.15]]
+          words_at: [[0.34, 0.41, 0.05, 0.53]]
           colors: [brown, olive]
-        back: {subject: The Flag Monument at Rosario, text: [MONUMENTO A LA BANDERA]}
+        back:
+          subject: The Flag Monument at Rosario
+          text: [MONUMENTO A LA BANDERA, MANUEL BELGRANO, ROSARIO, H. C. DIPUTADOS]
+          numerals: [[0.02, 0.04, 0.12, 0.21], [0.86, 0.74, 0.12, 0.21]]
+          words_at: [[0.03, 0.4, 0.05, 0.53]]
         varieties:
           - {name: Without convertibility clause, pick: '354'}
           - {name: Convertible, pick: '348', estimates: {VF: 4, UNC: 20}}
@@ -853,8 +868,13 @@ series:
           subject: Juan Manuel de Rosas
           text: [JUAN MANUEL DE ROSAS]
           numerals: [[0.02, 0.07, 0.1, 0.16], [0.87, 0.78, 0.1, 0.16]]
+          words_at: [[0.36, 0.2, 0.05, 0.67]]
           colors: [red]
-        back: {subject: The battle of Vuelta de Obligado, text: [VUELTA DE OBLIGADO]}
+        back:
+          subject: The battle of Vuelta de Obligado
+          text: [VUELTA DE OBLIGADO, JUAN MANUEL DE ROSAS, H. C. SENADORES]
+          numerals: [[0.02, 0.03, 0.13, 0.21], [0.85, 0.74, 0.13, 0.21]]
+          words_at: [[0.03, 0.26, 0.05, 0.66]]
         history: >-
           Rosas ruled Buenos Aires with an iron hand and made red the compulsory color of loyalty. The back shows his
           forces resisting a British and French fleet on the Paraná River in 1845.
@@ -869,7 +889,10 @@ series:
           text: [DOMINGO FAUSTINO SARMIENTO]
           numerals: [[0.02, 0.08, 0.11, 0.16], [0.85, 0.78, 0.1, 0.17]]
           colors: [gray, black]
-        back: {subject: The Casa Rosada, text: [CASA DE GOBIERNO]}
+        back:
+          subject: The Casa Rosada
+          text: [CASA DE GOBIERNO]
+          numerals: [[0.02, 0.03, 0.13, 0.21], [0.85, 0.74, 0.13, 0.21]]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color., at: [0.09, 0.17]}
         history: >-
@@ -887,7 +910,10 @@ series:
           text: [JULIO ARGENTINO ROCA]
           numerals: [[0.02, 0.07, 0.14, 0.11], [0.82, 0.76, 0.13, 0.15]]
           colors: [purple, gray]
-        back: {subject: Roca's army on the Río Negro, text: [LA CONQUISTA DEL DESIERTO]}
+        back:
+          subject: Roca's army on the Río Negro
+          text: [LA CONQUISTA DEL DESIERTO]
+          numerals: [[0.02, 0.03, 0.17, 0.21], [0.81, 0.74, 0.17, 0.21]]
         serial: {masks: ['######## @', '######## @@']}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color., at: [0.09, 0.17]}
@@ -964,8 +990,13 @@ series:
           subject: Eva Perón
           text: [MARIA EVA DUARTE DE PERON, COMO MUJER SIENTO EN EL ALMA]
           numerals: [[0.26, 0.36, 0.17, 0.21], [0.94, 0.39, 0.04, 0.17], [0.12, 0.72, 0.06, 0.07]]
+          words_at: [[0.25, 0.58, 0.12, 0.07]]
           colors: [purple]
-        back: {subject: A relief from the Ara Pacis in Rome}
+        back:
+          subject: A relief from the Ara Pacis in Rome
+          text: [ARA PACIS AUGUSTAE]
+          numerals: [[0.56, 0.35, 0.2, 0.25], [0.04, 0.38, 0.04, 0.19]]
+          name_at: [[0.56, 0.05, 0.23, 0.08]]
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the value change color.}
         history: >-
@@ -982,11 +1013,12 @@ series:
           subject: A map of the Falkland Islands
           text: [ISLAS MALVINAS, UN AMOR SOBERANO]
           numerals: [[0.26, 0.38, 0.13, 0.2], [0.93, 0.42, 0.04, 0.13], [0.15, 0.74, 0.04, 0.07]]
+          words_at: [[0.27, 0.57, 0.18, 0.08]]
           colors: [blue]
         back:
-          subject: Antonio Rivero, the Darwin cemetery and the cruiser General Belgrano
-          numerals: [[0.54, 0.34, 0.16, 0.26], top-left]
-          name_at: [[0.54, 0.04, 0.26, 0.09]]
+          subject: 'Antonio Rivero, the Darwin cemetery and the cruiser General Belgrano'
+          numerals: [[0.53, 0.35, 0.15, 0.26], [0.02, 0.03, 0.04, 0.14]]
+          name_at: [[0.54, 0.04, 0.23, 0.08]]
         history: >-
           This note asserts Argentina's claim to the British-ruled Falklands, which it calls the Malvinas. The back
           shows a gaucho rebel of 1833, the war cemetery and the cruiser sunk in 1982. Its politics attract collectors

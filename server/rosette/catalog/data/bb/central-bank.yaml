@@ -105,7 +105,9 @@ series:
     front:
       text: [CENTRAL BANK OF BARBADOS, GOVERNOR, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT]
       name_at: [[0.37, 0.06, 0.13, 0.14], [0.33, 0.19, 0.17, 0.09]]
-    back: {text: [CENTRAL BANK OF BARBADOS]}
+    back:
+      text: [CENTRAL BANK OF BARBADOS]
+      name_at: [[0.5, 0.16, 0.11, 0.07], [0.54, 0.22, 0.11, 0.07], [0.45, 0.28, 0.2, 0.11]]
     serial: {masks: ['@ ## ######'], regions: [[0.72, 0.31, 0.19, 0.1], [0.33, 0.8, 0.16, 0.08]], copies: 2}
     features:
       - {id: watermark}
@@ -128,7 +130,11 @@ series:
           numerals: [[0.02, 0.06, 0.08, 0.13], [0.84, 0.67, 0.14, 0.21]]
           words_at: [[0.36, 0.43, 0.14, 0.17]]
           colors: [blue]
-        back: {subject: The Morgan Lewis windmill, text: [MORGAN LEWIS WINDMILL]}
+        back:
+          subject: The Morgan Lewis windmill
+          text: [MORGAN LEWIS WINDMILL]
+          numerals: [[0.03, 0.13, 0.12, 0.29], [0.91, 0.15, 0.06, 0.11]]
+          words_at: [[0.5, 0.75, 0.08, 0.08], [0.53, 0.83, 0.12, 0.09]]
         history: >-
           The agronomist John Redman Bovell is matched with the last complete sugar windmill on the island. Hundreds
           like it once ground the cane that he spent his working life improving.
@@ -140,10 +146,16 @@ series:
         front:
           subject: Frank Worrell
           text: [SIR FRANK WORRELL]
-          numerals: [[0.02, 0.06, 0.08, 0.13], [0.84, 0.67, 0.14, 0.21]]
-          words_at: [[0.36, 0.43, 0.14, 0.17]]
+          numerals: [[0.88, 0.65, 0.11, 0.23], [0.02, 0.05, 0.08, 0.15]]
+          words_at: [[0.39, 0.42, 0.07, 0.09], [0.41, 0.5, 0.11, 0.09]]
+          name_at: [[0.39, 0.06, 0.1, 0.08], [0.43, 0.12, 0.09, 0.07], [0.35, 0.18, 0.17, 0.1]]
           colors: [green]
-        back: {subject: The 3Ws Oval, text: [3Ws OVAL]}
+        back:
+          subject: The 3Ws Oval
+          text: [3Ws OVAL]
+          numerals: [[0.03, 0.14, 0.12, 0.29], [0.91, 0.16, 0.06, 0.12]]
+          words_at: [[0.51, 0.77, 0.07, 0.08], [0.53, 0.84, 0.12, 0.09]]
+        serial: {masks: ['@ ## ######'], regions: [[0.76, 0.32, 0.19, 0.1], [0.36, 0.8, 0.15, 0.08]], copies: 2}
         history: >-
           The cricket ground on the back is named for Worrell, Weekes and Walcott, three great batsmen who were born
           within a short distance of each other. Worrell is buried close by.
@@ -155,9 +167,16 @@ series:
         front:
           subject: Charles Duncan O'Neal
           text: [CHARLES DUNCAN O'NEAL]
-          numerals: [[0.02, 0.06, 0.11, 0.13], [0.8, 0.67, 0.18, 0.21]]
+          numerals: [[0.83, 0.65, 0.16, 0.22], [0.02, 0.05, 0.11, 0.15]]
+          words_at: [[0.39, 0.42, 0.07, 0.09], [0.41, 0.5, 0.12, 0.09]]
+          name_at: [[0.39, 0.06, 0.1, 0.08], [0.43, 0.12, 0.09, 0.07], [0.35, 0.18, 0.17, 0.1]]
           colors: [brown]
-        back: {subject: The Charles Duncan O'Neal Bridge}
+        back:
+          subject: The Charles Duncan O'Neal Bridge
+          text: ['Charles Duncan O''Neal Bridge, Bridgetown']
+          numerals: [[0.02, 0.14, 0.19, 0.29], [0.88, 0.16, 0.09, 0.12]]
+          words_at: [[0.51, 0.76, 0.07, 0.08], [0.53, 0.84, 0.11, 0.09]]
+        serial: {masks: ['@ ## ######'], regions: [[0.76, 0.32, 0.19, 0.1], [0.36, 0.8, 0.15, 0.08]], copies: 2}
         history: >-
           The physician and social reformer Charles Duncan O'Neal fought against child labor and for free schooling. The
           bridge named after him, shown on the back, crosses the inner harbor of Bridgetown.
@@ -170,8 +189,15 @@ series:
           subject: Samuel Jackman Prescod
           text: [SAMUEL JACKMAN PRESCOD]
           numerals: [[0.02, 0.06, 0.11, 0.13], [0.8, 0.67, 0.18, 0.21]]
+          words_at: [[0.39, 0.42, 0.13, 0.09], [0.41, 0.5, 0.11, 0.09]]
+          name_at: [[0.39, 0.06, 0.1, 0.08], [0.43, 0.12, 0.09, 0.07], [0.35, 0.18, 0.17, 0.1]]
           colors: [purple]
-        back: {subject: The Parliament Buildings, text: [PARLIAMENT BUILDINGS]}
+        back:
+          subject: The Parliament Buildings
+          text: [PARLIAMENT BUILDINGS]
+          numerals: [[0.03, 0.13, 0.21, 0.29], [0.87, 0.16, 0.1, 0.11]]
+          words_at: [[0.52, 0.76, 0.12, 0.09], [0.54, 0.84, 0.11, 0.09]]
+        serial: {masks: ['@ ## ######'], regions: [[0.76, 0.32, 0.19, 0.1], [0.36, 0.8, 0.15, 0.08]], copies: 2}
         history: >-
           The back shows the home of one of the oldest legislatures in the Commonwealth. Prescod, elected in 1843, was
           its first member of African descent, two centuries after it was founded.
@@ -184,8 +210,15 @@ series:
           subject: Errol Barrow
           text: [ERROL BARROW]
           numerals: [[0.02, 0.06, 0.11, 0.13], [0.8, 0.67, 0.18, 0.21]]
+          words_at: [[0.39, 0.42, 0.07, 0.09], [0.41, 0.5, 0.12, 0.09]]
+          name_at: [[0.39, 0.06, 0.1, 0.08], [0.43, 0.12, 0.09, 0.07], [0.35, 0.18, 0.17, 0.1]]
           colors: [orange, green]
-        back: {subject: Independence Square and Barrow's statue, text: [INDEPENDENCE SQUARE]}
+        back:
+          subject: Independence Square and Barrow's statue
+          text: [INDEPENDENCE SQUARE]
+          numerals: [[0.03, 0.12, 0.21, 0.29], [0.87, 0.15, 0.1, 0.12]]
+          words_at: [[0.51, 0.75, 0.07, 0.09], [0.53, 0.83, 0.12, 0.09]]
+        serial: {masks: ['@ ## ######'], regions: [[0.76, 0.32, 0.19, 0.1], [0.36, 0.8, 0.15, 0.08]], copies: 2}
         history: >-
           Errol Barrow appears twice on this note, as a portrait and as the statue in Independence Square. He introduced
           free secondary education and is remembered as the father of the nation.
@@ -198,8 +231,15 @@ series:
           subject: Grantley Adams
           text: [SIR GRANTLEY ADAMS]
           numerals: [[0.02, 0.06, 0.14, 0.13], [0.76, 0.67, 0.22, 0.21]]
+          words_at: [[0.39, 0.34, 0.09, 0.09], [0.38, 0.42, 0.15, 0.09], [0.42, 0.49, 0.11, 0.1]]
+          name_at: [[0.39, 0.06, 0.1, 0.08], [0.43, 0.12, 0.09, 0.07], [0.35, 0.18, 0.17, 0.1]]
           colors: [gray, red, blue]
-        back: {subject: The Grantley Adams International Airport, text: [INTERNATIONAL AIRPORT]}
+        back:
+          subject: The Grantley Adams International Airport
+          text: [INTERNATIONAL AIRPORT]
+          numerals: [[0.03, 0.12, 0.28, 0.29], [0.85, 0.14, 0.12, 0.12]]
+          words_at: [[0.52, 0.68, 0.08, 0.08], [0.5, 0.76, 0.15, 0.08], [0.54, 0.83, 0.11, 0.09]]
+        serial: {masks: ['@ ## ######'], regions: [[0.76, 0.32, 0.19, 0.1], [0.36, 0.8, 0.15, 0.08]], copies: 2}
         history: >-
           Most visitors arrive at the airport shown on the back, which is named after the first premier. Adams won the
           vote for all adults, and his son Tom later became prime minister.

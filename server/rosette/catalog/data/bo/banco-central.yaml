@@ -370,7 +370,12 @@ series:
           words_at: [[0.36, 0.31, 0.17, 0.1], [0.24, 0.41, 0.42, 0.11]]
           name_at: [[0.28, 0.05, 0.33, 0.09], [0.31, 0.13, 0.26, 0.09]]
           colors: [blue]
-        back: {subject: The monument to the heroines of Cochabamba, text: [HEROINAS DE LA CORONILLA]}
+        back:
+          subject: The monument to the heroines of Cochabamba
+          text: [HEROINAS DE LA CORONILLA]
+          numerals: [[0.02, 0.1, 0.13, 0.18], [0.74, 0.08, 0.09, 0.12], [0.81, 0.77, 0.12, 0.14]]
+          words_at: [[0.27, 0.88, 0.4, 0.06]]
+          name_at: [[0.39, 0.06, 0.32, 0.08], [0.44, 0.14, 0.22, 0.08]]
         serial:
           masks: ['######## @', '######### @']
           regions: [[0.23, 0.24, 0.22, 0.08], [0.57, 0.66, 0.21, 0.08]]
@@ -390,7 +395,12 @@ series:
           words_at: [[0.36, 0.29, 0.19, 0.11], [0.29, 0.39, 0.34, 0.11]]
           name_at: [[0.19, 0.03, 0.47, 0.09]]
           colors: [orange]
-        back: {subject: The Casa Dorada in Tarija, text: [CASA DORADA]}
+        back:
+          subject: The Casa Dorada in Tarija
+          text: [CASA DORADA]
+          numerals: [[0.06, 0.33, 0.17, 0.27], [0.8, 0.02, 0.14, 0.18], [0.81, 0.76, 0.1, 0.16]]
+          words_at: [[0.27, 0.86, 0.46, 0.09]]
+          name_at: [[0.26, 0.04, 0.51, 0.21]]
         serial:
           masks: ['######## @', '######### @']
           regions: [[0.23, 0.18, 0.21, 0.08], [0.62, 0.73, 0.21, 0.08]]
@@ -410,7 +420,12 @@ series:
           words_at: [[0.29, 0.31, 0.28, 0.11], [0.29, 0.41, 0.3, 0.11]]
           name_at: [[0.25, 0.04, 0.36, 0.13], [0.31, 0.13, 0.24, 0.11]]
           colors: [purple]
-        back: {subject: The tower of the Jesuit church in Potosí, text: [TORRE DE LA COMPAÑIA]}
+        back:
+          subject: The tower of the Jesuit church in Potosí
+          text: [TORRE DE LA COMPAÑIA]
+          numerals: [[0.1, 0.47, 0.15, 0.23], [0.83, 0.05, 0.08, 0.17], [0.84, 0.76, 0.08, 0.16]]
+          words_at: [[0.31, 0.87, 0.45, 0.1]]
+          name_at: [[0.19, 0.04, 0.61, 0.09]]
         serial:
           masks: ['######## @', '######### @']
           regions: [[0.25, 0.22, 0.19, 0.08], [0.63, 0.69, 0.19, 0.08]]

@@ -495,8 +495,16 @@ series:
           numerals: [[0.21, 0.07, 0.23, 0.18], [0.94, 0.58, 0.04, 0.26]]
           colors: [green, brown]
           name_at: [[0.07, 0.32, 0.03, 0.63]]
-        back: {subject: The doorway of the Bogotá mint, text: [CASA DE MONEDA], numerals: [bottom-left, top-right]}
-        serial: {masks: ['########'], side: back, regions: [top-left, [0.52, 0.66, 0.28, 0.16]], copies: 2}
+        back:
+          subject: The doorway of the Bogotá mint
+          text: [CASA DE MONEDA]
+          numerals: [[0.05, 0.7, 0.26, 0.24], [0.91, 0.25, 0.05, 0.37]]
+          words_at: [[0.37, 0.83, 0.48, 0.11]]
+        serial:
+          masks: ['########']
+          side: back
+          regions: [[0.13, 0.24, 0.17, 0.09], [0.67, 0.77, 0.21, 0.07]]
+          copies: 2
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -519,7 +527,10 @@ series:
           numerals: [[0.02, 0.03, 0.18, 0.1], [0.58, 0.81, 0.21, 0.14]]
           name_at: [[0.26, 0.03, 0.63, 0.11]]
           colors: [green]
-        back: {subject: A woman on a moonlit avenue and an urn}
+        back:
+          subject: A woman on a moonlit avenue and an urn
+          numerals: [[0.04, 0.07, 0.19, 0.12], [0.75, 0.83, 0.19, 0.12]]
+          words_at: [[0.27, 0.8, 0.33, 0.08]]
         serial: {masks: ['########'], regions: [[0.78, 0.14, 0.19, 0.07], [0.3, 0.57, 0.16, 0.07]], copies: 2}
         history: >-
           The poet José Asunción Silva shot himself at thirty. The woman walking under the moon evokes his Nocturno,
@@ -535,7 +546,11 @@ series:
           numerals: [[0.24, 0.06, 0.04, 0.28], [0.91, 0.49, 0.05, 0.42]]
           colors: [brown, red]
           name_at: [[0.32, 0.08, 0.2, 0.07], [0.32, 0.15, 0.23, 0.07], [0.03, 0.66, 0.05, 0.28]]
-        back: {subject: The town square of Guaduas, text: [GUADUAS]}
+        back:
+          subject: The town square of Guaduas
+          text: [GUADUAS]
+          numerals: [[0.06, 0.08, 0.23, 0.13], [0.5, 0.79, 0.15, 0.09], [0.69, 0.08, 0.05, 0.3]]
+          words_at: [[0.08, 0.2, 0.14, 0.08], [0.08, 0.27, 0.1, 0.07]]
         serial: {masks: ['########'], regions: [[0.79, 0.13, 0.15, 0.07], [0.33, 0.71, 0.19, 0.07]], copies: 2}
         features:
           - id: watermark
@@ -557,7 +572,10 @@ series:
           numerals: [[0.04, 0.79, 0.28, 0.13], [0.92, 0.53, 0.05, 0.41]]
           name_at: [[0.03, 0.05, 0.63, 0.11]]
           colors: [blue]
-        back: {subject: The Earth seen from the Moon}
+        back:
+          subject: The Earth seen from the Moon
+          numerals: [[0.05, 0.06, 0.32, 0.17], [0.65, 0.77, 0.32, 0.17]]
+          words_at: [[0.2, 0.82, 0.43, 0.11]]
         serial: {masks: ['########'], regions: [[0.06, 0.17, 0.19, 0.07], [0.6, 0.86, 0.15, 0.08]], copies: 2}
         features:
           - {id: color-shift-ink, side: front, check: Tilt the note and watch the hexagon change color.}

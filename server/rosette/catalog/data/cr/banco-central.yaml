@@ -260,7 +260,37 @@ series:
         words: [MIL COLONES]
         size: [125, 67]
         pick: '274'
+        years: [2009, 2013]
         estimates: {UNC: 4.5}
+        front:
+          subject: Braulio Carrillo
+          text: [BRAULIO CARRILLO COLINA, ESTADO DE COSTA RICA, 2 de setiembre de 2009]
+          numerals: [[0.58, 0.68, 0.08, 0.26], [0.01, 0.03, 0.08, 0.35], [0.83, 0.4, 0.14, 0.11]]
+          words_at: [[0.68, 0.71, 0.16, 0.14], [0.68, 0.83, 0.16, 0.07]]
+          name_at: [[0.94, 0.57, 0.04, 0.39]]
+          colors: [red]
+        back:
+          subject: A white-tailed deer in dry forest
+          text: [BOSQUE SECO]
+          numerals: [[0.01, 0.72, 0.28, 0.24], [0.9, 0.12, 0.07, 0.35]]
+          name_at: [[0.32, 0.85, 0.6, 0.09]]
+        serial:
+          masks: ['@ #########']
+          side: back
+          regions: [[0.28, 0.04, 0.24, 0.07], [0.59, 0.04, 0.24, 0.07]]
+          copies: 2
+        features:
+          - {id: clear-window}
+        history: >-
+          Braulio Carrillo took Costa Rica out of the Central American federation in 1838 and promoted coffee growing.
+          The dry forest of the northwest is shown with a deer and the spreading guanacaste, the national tree.
+      - id: cr-2009-1000-2019
+        value: 1000
+        numeral: '1'
+        words: [MIL COLONES]
+        years: [2019, null]
+        size: [125, 67]
+        estimates: {UNC: 4}
         front:
           subject: Braulio Carrillo
           text: [BRAULIO CARRILLO COLINA]
@@ -273,8 +303,9 @@ series:
         features:
           - {id: clear-window}
         history: >-
-          Braulio Carrillo took Costa Rica out of the Central American federation in 1838 and promoted coffee growing.
-          The dry forest of the northwest is shown with a deer and the spreading guanacaste, the national tree.
+          The thousand was redrawn to match the polymer versions of the higher values. It keeps Braulio Carrillo, the
+          head of state who promoted coffee growing, and the dry forest of Guanacaste. The large value on the back moved
+          from the left to the right.
       - id: cr-2009-2000
         value: 2000
         numeral: '2'

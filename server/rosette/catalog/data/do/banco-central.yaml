@@ -194,7 +194,13 @@ series:
     material: paper
     size: [156, 67]
     rarity: common
-    front: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA, ESTE BILLETE TIENE FUERZA LIBERATORIA]}
+    front:
+      text:
+        - BANCO CENTRAL DE LA REPÚBLICA DOMINICANA
+        - ESTE BILLETE TIENE FUERZA LIBERATORIA
+        - PARA EL PAGO DE TODAS
+        - LAS OBLIGACIONES PUBLICAS O PRIVADAS
+        - GOBERNADOR DEL BANCO CENTRAL
     back: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA]}
     serial: {masks: ['@@ ######', '@@ #######']}
     features:
@@ -283,10 +289,15 @@ series:
           subject: The cathedral of Santo Domingo
           text: [CATEDRAL]
           numerals: [[0.05, 0.04, 0.13, 0.25], [0.86, 0.05, 0.1, 0.18], [0.87, 0.79, 0.1, 0.19]]
-          words_at: [[0.01, 0.41, 0.22, 0.09]]
+          words_at: [[0.04, 0.4, 0.19, 0.07], [0.05, 0.46, 0.16, 0.06]]
           name_at: [[0.02, 0.84, 0.73, 0.11]]
           colors: [purple]
-        back: {subject: The basilica at Higüey, text: [NUESTRA SEÑORA DE LA ALTAGRACIA]}
+        back:
+          subject: The basilica at Higüey
+          text: [NUESTRA SEÑORA DE LA ALTAGRACIA]
+          numerals: [[0.81, 0.17, 0.12, 0.23], [0.03, 0.77, 0.1, 0.17]]
+          words_at: [[0.51, 0.8, 0.25, 0.07], [0.53, 0.86, 0.21, 0.07]]
+          name_at: [[0.03, 0.09, 0.53, 0.07]]
         serial:
           masks: ['@@ ######', '@@ #######']
           regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
@@ -306,7 +317,12 @@ series:
           words_at: [[0.03, 0.42, 0.21, 0.09]]
           name_at: [[0.02, 0.84, 0.73, 0.11]]
           colors: [orange, brown]
-        back: {subject: The Puerta del Conde, text: [PUERTA DEL CONDE]}
+        back:
+          subject: The Puerta del Conde
+          text: [PUERTA DEL CONDE]
+          numerals: [[0.81, 0.15, 0.15, 0.19], [0.04, 0.78, 0.15, 0.18]]
+          words_at: [[0.58, 0.81, 0.16, 0.07], [0.56, 0.87, 0.2, 0.07]]
+          name_at: [[0.04, 0.11, 0.52, 0.07]]
         serial:
           masks: ['@@ ######', '@@ #######']
           regions: [[0.14, 0.74, 0.18, 0.09], [0.94, 0.26, 0.05, 0.55]]
@@ -324,9 +340,15 @@ series:
           subject: The Mirabal sisters
           text: [MIRABAL]
           numerals: [[0.03, 0.04, 0.19, 0.26], [0.83, 0.06, 0.14, 0.18], [0.85, 0.8, 0.14, 0.19]]
+          words_at: [[0.02, 0.39, 0.2, 0.06], [0.04, 0.44, 0.16, 0.06]]
           name_at: [[0.02, 0.84, 0.73, 0.11]]
           colors: [pink, gray]
-        back: {subject: The monument to the sisters}
+        back:
+          subject: The monument to the sisters
+          text: [MONUMENTO A LAS HERMANAS MIRABAL]
+          numerals: [[0.8, 0.12, 0.16, 0.19], [0.05, 0.76, 0.14, 0.17]]
+          words_at: [[0.5, 0.78, 0.27, 0.07], [0.53, 0.84, 0.21, 0.07]]
+          name_at: [[0.04, 0.09, 0.52, 0.07]]
         serial:
           masks: ['@@ ######', '@@ #######']
           regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]
@@ -343,9 +365,14 @@ series:
           subject: Salomé Ureña and Pedro Henríquez Ureña
           text: [SALOMÉ UREÑA, PEDRO HENRÍQUEZ UREÑA]
           numerals: [[0.03, 0.04, 0.19, 0.26], [0.83, 0.06, 0.14, 0.18], [0.85, 0.8, 0.14, 0.19]]
+          words_at: [[0.45, 0.07, 0.3, 0.08], [0.48, 0.16, 0.23, 0.07]]
           name_at: [[0.02, 0.84, 0.73, 0.11]]
           colors: [teal, green]
-        back: {subject: The central bank building}
+        back:
+          subject: The central bank building
+          numerals: [[0.83, 0.11, 0.12, 0.17], [0.05, 0.78, 0.12, 0.16]]
+          words_at: [[0.51, 0.79, 0.26, 0.07], [0.53, 0.85, 0.21, 0.07]]
+          name_at: [[0.04, 0.1, 0.53, 0.07]]
         serial:
           masks: ['@@ ######', '@@ #######']
           regions: [[0.12, 0.71, 0.18, 0.1], [0.93, 0.28, 0.05, 0.52]]

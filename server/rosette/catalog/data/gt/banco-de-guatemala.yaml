@@ -201,7 +201,11 @@ series:
           words_at: [[0.36, 0.47, 0.14, 0.08], [0.32, 0.54, 0.23, 0.09]]
           name_at: [[0.17, 0.08, 0.42, 0.1]]
           colors: [purple]
-        back: {subject: A classroom}
+        back:
+          subject: A classroom
+          numerals: [[0.11, 0.49, 0.12, 0.26], [0.88, 0.09, 0.06, 0.16], [0.87, 0.78, 0.07, 0.17]]
+          words_at: [[0.24, 0.88, 0.41, 0.09]]
+          name_at: [[0.2, 0.13, 0.54, 0.08]]
         serial:
           masks: ['@ ######## @', '@ ####### @']
           regions: [[0.25, 0.37, 0.18, 0.08], [0.58, 0.81, 0.22, 0.09]]
@@ -257,7 +261,12 @@ series:
           words_at: [[0.31, 0.66, 0.26, 0.09]]
           name_at: [[0.16, 0.09, 0.44, 0.1]]
           colors: [blue]
-        back: {subject: The signing of Central America's independence}
+        back:
+          subject: The signing of Central America's independence
+          text: [FIRMA DEL ACTA DE LA INDEPENDENCIA DE CENTROAMERICA]
+          numerals: [[0.86, 0.09, 0.08, 0.13], [0.84, 0.74, 0.1, 0.19], [0.04, 0.78, 0.05, 0.13]]
+          words_at: [[0.3, 0.83, 0.27, 0.07]]
+          name_at: [[0.2, 0.09, 0.49, 0.11]]
         serial:
           masks: ['@ ######## @', '@ ####### @']
           regions: [[0.29, 0.37, 0.18, 0.08], [0.62, 0.76, 0.2, 0.08]]

@@ -89,7 +89,7 @@ series:
         front:
           subject: Kaieteur Falls
           text: [KAIETEUR FALLS]
-          numerals: [top-left, bottom-right]
+          numerals: [[0.06, 0.13, 0.11, 0.17], [0.86, 0.71, 0.11, 0.16]]
           name_at: [[0.22, 0.05, 0.43, 0.12]]
           colors: [brown]
         back: {subject: Bauxite mining and an alumina plant, text: [BAUXITE MINING, ALUMINA PLANT]}

@@ -211,7 +211,12 @@ series:
           words_at: [[0.28, 0.82, 0.39, 0.09]]
           name_at: [[0.16, 0.14, 0.45, 0.09]]
           colors: [teal, blue]
-        back: {subject: The central bank building}
+        back:
+          subject: The central bank building
+          text: [EDIFICIO PRINCIPAL DEL BANCO CENTRAL DE HONDURAS]
+          numerals: [[0.68, 0.71, 0.12, 0.24], [0.05, 0.16, 0.08, 0.15], [0.84, 0.09, 0.07, 0.15]]
+          words_at: [[0.07, 0.84, 0.39, 0.08], [0.46, 0.12, 0.37, 0.08]]
+          name_at: [[0.04, 0.17, 0.02, 0.75]]
         serial:
           masks: ['@@ #######', '@ #######']
           regions: [[0.79, 0.71, 0.18, 0.09], [0.02, 0.17, 0.05, 0.57]]

@@ -158,7 +158,9 @@ series:
       text: [EASTERN CARIBBEAN CENTRAL BANK, THESE NOTES ARE LEGAL TENDER FOR THE PAYMENT OF ANY AMOUNT, GOVERNOR]
       numerals: [top-left, bottom-right]
       name_at: [[0.2, 0.03, 0.48, 0.19]]
-    back: {text: [EASTERN CARIBBEAN CENTRAL BANK]}
+    back:
+      text: [EASTERN CARIBBEAN CENTRAL BANK, ANGUILLA, MONTSERRAT, DOMINICA, GRENADA, ST. LUCIA, ST. CHRISTOPHER]
+      name_at: [[0.39, 0.76, 0.44, 0.1], [0.4, 0.86, 0.43, 0.06]]
     serial:
       masks: ['@@ ######', '@ ###### @']
       regions: [[0.77, 0.54, 0.2, 0.12], [0.07, 0.28, 0.07, 0.54]]
@@ -185,6 +187,8 @@ series:
         back:
           subject: Admiral's House in Antigua and Trafalgar Falls in Dominica
           text: [ADMIRAL'S HOUSE, TRAFALGAR FALLS]
+          numerals: [[0.24, 0.71, 0.12, 0.24], [0.09, 0.09, 0.09, 0.17], [0.82, 0.07, 0.09, 0.16]]
+          words_at: [[0.07, 0.77, 0.12, 0.08], [0.05, 0.86, 0.17, 0.06]]
         serial:
           masks: ['@@ ######', '@ ###### @']
           regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
@@ -202,7 +206,12 @@ series:
           words_at: [[0.43, 0.43, 0.13, 0.11], [0.43, 0.57, 0.19, 0.08]]
           name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
           colors: [blue]
-        back: {subject: Admiralty Bay in the Grenadines and the schooner Warspite, text: [ADMIRALTY BAY, THE WARSPITE]}
+        back:
+          subject: Admiralty Bay in the Grenadines and the schooner Warspite
+          text: [ADMIRALTY BAY, THE WARSPITE]
+          numerals: [[0.22, 0.71, 0.16, 0.24], [0.09, 0.09, 0.11, 0.17], [0.8, 0.07, 0.11, 0.16]]
+          words_at: [[0.08, 0.77, 0.11, 0.08], [0.05, 0.86, 0.17, 0.06]]
+          name_at: [[0.37, 0.76, 0.44, 0.09], [0.38, 0.86, 0.42, 0.06]]
         serial:
           masks: ['@@ ######', '@ ###### @']
           regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
@@ -220,7 +229,11 @@ series:
           words_at: [[0.42, 0.42, 0.17, 0.1], [0.42, 0.56, 0.19, 0.08]]
           name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
           colors: [purple]
-        back: {subject: Government House in Montserrat and nutmeg from Grenada, text: [GOVERNMENT HOUSE, NUTMEG]}
+        back:
+          subject: Government House in Montserrat and nutmeg from Grenada
+          text: [GOVERNMENT HOUSE, NUTMEG]
+          numerals: [[0.24, 0.75, 0.13, 0.2], [0.08, 0.07, 0.13, 0.17], [0.78, 0.07, 0.13, 0.16]]
+          words_at: [[0.06, 0.77, 0.15, 0.09], [0.04, 0.86, 0.18, 0.06]]
         serial:
           masks: ['@@ ######', '@ ###### @']
           regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
@@ -235,9 +248,15 @@ series:
         estimates: {VF: 21, UNC: 40}
         front:
           numerals: [[0.02, 0.06, 0.15, 0.21], [0.83, 0.77, 0.15, 0.2]]
+          words_at: [[0.43, 0.4, 0.14, 0.11], [0.44, 0.54, 0.17, 0.06]]
           name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
           colors: [orange]
-        back: {subject: Brimstone Hill in Saint Kitts and the Pitons of Saint Lucia, text: [BRIMSTONE HILL, LES PITONS]}
+        back:
+          subject: Brimstone Hill in Saint Kitts and the Pitons of Saint Lucia
+          text: [BRIMSTONE HILL, LES PITONS]
+          numerals: [[0.24, 0.72, 0.15, 0.2], [0.08, 0.08, 0.13, 0.18], [0.78, 0.05, 0.13, 0.16]]
+          words_at: [[0.07, 0.73, 0.13, 0.1], [0.05, 0.84, 0.18, 0.06]]
+          name_at: [[0.4, 0.74, 0.42, 0.09], [0.41, 0.84, 0.4, 0.06]]
         serial:
           masks: ['@@ ######', '@ ###### @']
           regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]
@@ -252,9 +271,15 @@ series:
         estimates: {VF: 41, UNC: 75}
         front:
           numerals: [[0.01, 0.06, 0.18, 0.21], [0.79, 0.77, 0.2, 0.2]]
+          words_at: [[0.42, 0.38, 0.1, 0.09], [0.38, 0.46, 0.21, 0.09], [0.43, 0.56, 0.18, 0.06]]
           name_at: [[0.15, 0.05, 0.43, 0.1], [0.17, 0.15, 0.39, 0.07]]
           colors: [gray, brown]
-        back: {subject: Arthur Lewis and the central bank, text: [SIR ARTHUR LEWIS]}
+        back:
+          subject: Arthur Lewis and the central bank
+          text: [SIR ARTHUR LEWIS, E.C.C.B. CENTRAL BANK BUILDING]
+          numerals: [[0.27, 0.75, 0.17, 0.2], [0.04, 0.07, 0.16, 0.17], [0.76, 0.06, 0.17, 0.18]]
+          words_at: [[0.04, 0.77, 0.23, 0.09], [0.04, 0.86, 0.23, 0.07]]
+          name_at: [[0.43, 0.77, 0.43, 0.09], [0.44, 0.86, 0.41, 0.07]]
         serial:
           masks: ['@@ ######', '@ ###### @']
           regions: [[0.79, 0.52, 0.18, 0.1], [0.07, 0.31, 0.05, 0.5]]

@@ -1004,7 +1004,11 @@ series:
           colors: [red, yellow]
           numerals: [[0.04, 0.5, 0.09, 0.36], [0.9, 0.07, 0.05, 0.23]]
           name_at: [[0.16, 0.05, 0.34, 0.08]]
-        back: {subject: The center of Tenochtitlan, text: [Tenochtitlan]}
+        back:
+          subject: The center of Tenochtitlan
+          text: [Tenochtitlan]
+          numerals: [[0.88, 0.48, 0.11, 0.41], [0.03, 0.08, 0.07, 0.24]]
+          name_at: [[0.47, 0.06, 0.37, 0.11]]
         serial: {masks: ['@ #######'], regions: [[0.32, 0.81, 0.19, 0.08]], copies: 1}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}
@@ -1026,10 +1030,16 @@ series:
         front:
           subject: Sor Juana Inés de la Cruz
           text: [Sor Juana Inés de la Cruz]
-          colors: [green]
           numerals: [[0.02, 0.5, 0.1, 0.36], [0.91, 0.09, 0.05, 0.22]]
+          words_at: [[0.12, 0.32, 0.04, 0.64]]
           name_at: [[0.15, 0.05, 0.34, 0.08]]
-        back: {subject: The Panoaya hacienda and two volcanoes, text: [Hacienda de Panoaya]}
+          colors: [green]
+        back:
+          subject: The Panoaya hacienda and two volcanoes
+          text: [Hacienda de Panoaya]
+          numerals: [[0.88, 0.48, 0.11, 0.41], [0.03, 0.08, 0.07, 0.24]]
+          words_at: [[0.26, 0.84, 0.42, 0.11]]
+          name_at: [[0.47, 0.06, 0.37, 0.11]]
         serial: {masks: ['@ #######'], regions: [[0.29, 0.81, 0.19, 0.08], [0.73, 0.82, 0.15, 0.08]], copies: 2}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}
@@ -1051,10 +1061,16 @@ series:
         front:
           subject: Diego Rivera and his Nude with Calla Lilies
           text: [Diego Rivera]
-          colors: [brown]
           numerals: [[0.02, 0.52, 0.09, 0.35], [0.92, 0.08, 0.05, 0.22]]
+          words_at: [[0.11, 0.31, 0.04, 0.65]]
           name_at: [[0.15, 0.04, 0.33, 0.09]]
-        back: {subject: Frida Kahlo and The Love Embrace of the Universe, text: [Frida Kahlo]}
+          colors: [brown]
+        back:
+          subject: Frida Kahlo and The Love Embrace of the Universe
+          text: [Frida Kahlo]
+          numerals: [[0.88, 0.47, 0.1, 0.41], [0.03, 0.08, 0.06, 0.24]]
+          words_at: [[0.25, 0.83, 0.41, 0.11]]
+          name_at: [[0.47, 0.06, 0.36, 0.1]]
         serial: {masks: ['@ #######'], regions: [[0.31, 0.82, 0.18, 0.07], [0.75, 0.83, 0.14, 0.07]], copies: 2}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}
@@ -1076,10 +1092,16 @@ series:
         front:
           subject: Miguel Hidalgo and the bell of Dolores
           text: [Miguel Hidalgo]
-          colors: [purple, pink]
           numerals: [[0.02, 0.43, 0.08, 0.43], [0.92, 0.09, 0.05, 0.28]]
+          words_at: [[0.11, 0.48, 0.03, 0.34]]
           name_at: [[0.16, 0.04, 0.31, 0.09]]
-        back: {subject: The University of Guanajuato, text: [Universidad de Guanajuato]}
+          colors: [purple, pink]
+        back:
+          subject: The University of Guanajuato
+          text: [Universidad de Guanajuato]
+          numerals: [[0.88, 0.42, 0.1, 0.46], [0.02, 0.08, 0.06, 0.3]]
+          words_at: [[0.24, 0.83, 0.23, 0.11]]
+          name_at: [[0.47, 0.06, 0.36, 0.11]]
         serial: {masks: ['@ #######'], regions: [[0.29, 0.82, 0.17, 0.07], [0.76, 0.84, 0.13, 0.08]], copies: 2}
         features:
           - {id: motion-thread, side: front, at: [0.22, 0.5]}

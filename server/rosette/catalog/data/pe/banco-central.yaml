@@ -496,7 +496,7 @@ series:
     size: [140, 65]
     rarity: common
     front: {text: [BANCO CENTRAL DE RESERVA DEL PERÚ, PRESIDENTE, DIRECTOR, GERENTE GENERAL]}
-    back: {text: [BANCO CENTRAL DE RESERVA DEL PERÚ]}
+    back: {}
     serial: {masks: ['@ ####### @']}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}
@@ -519,11 +519,15 @@ series:
         front:
           subject: José Quiñones
           text: [JOSÉ ABELARDO QUIÑONES]
-          numerals: [[0.82, 0.73, 0.16, 0.24], [0.23, 0.24, 0.15, 0.46]]
-          name_at: [[0.08, 0.03, 0.64, 0.13]]
+          numerals: [[0.84, 0.75, 0.15, 0.24], [0.27, 0.38, 0.12, 0.29]]
+          name_at: [[0.09, 0.05, 0.61, 0.11]]
           colors: [green]
-        back: {subject: Machu Picchu, text: [MACHU PICCHU]}
-        serial: {masks: ['@ ####### @'], regions: [[0.1, 0.73, 0.26, 0.14], [0.91, 0.16, 0.07, 0.56]], copies: 2}
+        back:
+          subject: Machu Picchu
+          text: [MACHU PICCHU]
+          numerals: [[0.01, 0.7, 0.15, 0.26]]
+          words_at: [[0.09, 0.06, 0.32, 0.1]]
+        serial: {masks: ['@ ####### @'], regions: [[0.12, 0.75, 0.22, 0.12], [0.93, 0.16, 0.03, 0.57]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -545,7 +549,7 @@ series:
         pick: '166'
         estimates: {VF: 4, UNC: 11}
         front: {subject: José Quiñones and a fighter plane, text: [JOSE ABELARDO QUIÑONES], colors: [green]}
-        back: {subject: A biplane flying upside down}
+        back: {subject: A biplane flying upside down, text: [BANCO CENTRAL DE RESERVA DEL PERÚ]}
         history: >-
           The biplane on the back is not a printing error. Quiñones was famous for flying upside down just above the
           ground, a stunt that he performed on the day he graduated in 1939.
@@ -558,11 +562,15 @@ series:
         front:
           subject: Raúl Porras Barrenechea
           text: [RAÚL PORRAS BARRENECHEA]
-          numerals: [[0.82, 0.73, 0.16, 0.24], [0.23, 0.24, 0.15, 0.46]]
-          name_at: [[0.08, 0.03, 0.64, 0.13]]
+          numerals: [[0.83, 0.74, 0.16, 0.24], [0.25, 0.3, 0.12, 0.31]]
+          name_at: [[0.09, 0.05, 0.61, 0.11]]
           colors: [orange, brown]
-        back: {subject: The adobe walls of Chan Chan, text: [CHAN CHAN]}
-        serial: {masks: ['@ ####### @'], regions: [[0.1, 0.73, 0.26, 0.14], [0.91, 0.16, 0.07, 0.56]], copies: 2}
+        back:
+          subject: The adobe walls of Chan Chan
+          text: [CHAN CHAN]
+          numerals: [[0.03, 0.73, 0.15, 0.23]]
+          words_at: [[0.1, 0.11, 0.35, 0.11]]
+        serial: {masks: ['@ ####### @'], regions: [[0.12, 0.75, 0.22, 0.12], [0.93, 0.16, 0.03, 0.57]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -587,7 +595,7 @@ series:
           subject: Raúl Porras Barrenechea and a university courtyard
           text: [RAUL PORRAS BARRENECHEA]
           colors: [orange, brown]
-        back: {subject: The Torre Tagle Palace, text: [TORRE TAGLE]}
+        back: {subject: The Torre Tagle Palace, text: [TORRE TAGLE, BANCO CENTRAL DE RESERVA DEL PERÚ]}
         history: >-
           The two sides reflect the two careers of Porras: the University of San Marcos, where he taught, and the Torre
           Tagle Palace, with its carved wooden balconies, where he served as foreign minister.
@@ -600,11 +608,15 @@ series:
         front:
           subject: Abraham Valdelomar
           text: [ABRAHAM VALDELOMAR]
-          numerals: [[0.82, 0.73, 0.16, 0.24], [0.23, 0.24, 0.15, 0.46]]
-          name_at: [[0.08, 0.03, 0.64, 0.13]]
+          numerals: [[0.83, 0.74, 0.15, 0.23], [0.24, 0.31, 0.12, 0.31]]
+          name_at: [[0.09, 0.05, 0.61, 0.11]]
           colors: [orange, red]
-        back: {subject: The temple of Chavín de Huántar, text: [CHAVÍN DE HUÁNTAR]}
-        serial: {masks: ['@ ####### @'], regions: [[0.1, 0.73, 0.26, 0.14], [0.91, 0.16, 0.07, 0.56]], copies: 2}
+        back:
+          subject: The temple of Chavín de Huántar
+          text: [CHAVÍN DE HUÁNTAR]
+          numerals: [[0.03, 0.7, 0.16, 0.23]]
+          words_at: [[0.11, 0.07, 0.41, 0.1]]
+        serial: {masks: ['@ ####### @'], regions: [[0.12, 0.75, 0.22, 0.12], [0.93, 0.16, 0.03, 0.57]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -624,7 +636,7 @@ series:
         pick: '180'
         estimates: {UNC: 35}
         front: {subject: Abraham Valdelomar, text: [ABRAHAM VALDELOMAR], colors: [brown, orange]}
-        back: {subject: The oasis of Huacachina, text: [HUACACHINA]}
+        back: {subject: The oasis of Huacachina, text: [HUACACHINA, BANCO CENTRAL DE RESERVA DEL PERÚ]}
         history: >-
           The writer Abraham Valdelomar, who died at thirty-one, grew up on the desert coast. The back shows the lagoon
           among the dunes near Ica, his birthplace, which the later design replaced with Chavín.
@@ -637,11 +649,15 @@ series:
         front:
           subject: Jorge Basadre
           text: [JORGE BASADRE]
-          numerals: [[0.75, 0.73, 0.23, 0.24], [0.23, 0.24, 0.15, 0.46]]
-          name_at: [[0.08, 0.03, 0.64, 0.13]]
+          numerals: [[0.79, 0.74, 0.19, 0.24], [0.21, 0.25, 0.12, 0.42]]
+          name_at: [[0.09, 0.05, 0.61, 0.11]]
           colors: [blue]
-        back: {subject: The ruins of Gran Pajatén, text: [GRAN PAJATÉN]}
-        serial: {masks: ['@ ####### @'], regions: [[0.1, 0.73, 0.26, 0.14], [0.91, 0.16, 0.07, 0.56]], copies: 2}
+        back:
+          subject: The ruins of Gran Pajatén
+          text: [GRAN PAJATÉN]
+          numerals: [[0.02, 0.71, 0.2, 0.24]]
+          words_at: [[0.1, 0.08, 0.31, 0.1]]
+        serial: {masks: ['@ ####### @'], regions: [[0.12, 0.75, 0.22, 0.12], [0.93, 0.16, 0.03, 0.57]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -660,7 +676,7 @@ series:
         pick: '181'
         estimates: {UNC: 65}
         front: {subject: Jorge Basadre, text: [JORGE BASADRE], colors: [blue, gray]}
-        back: {subject: The National Library in Lima, text: [BIBLIOTECA NACIONAL]}
+        back: {subject: The National Library in Lima, text: [BIBLIOTECA NACIONAL, BANCO CENTRAL DE RESERVA DEL PERÚ]}
         history: >-
           Jorge Basadre wrote the standard history of the republic and rebuilt the National Library after the fire of
           1943. The library stands on the back of this first version of his note.
@@ -673,11 +689,15 @@ series:
         front:
           subject: Saint Rose of Lima
           text: [SANTA ROSA DE LIMA]
-          numerals: [[0.75, 0.73, 0.23, 0.24], [0.23, 0.24, 0.15, 0.46]]
-          name_at: [[0.08, 0.03, 0.64, 0.13]]
+          numerals: [[0.77, 0.73, 0.2, 0.22], [0.23, 0.29, 0.13, 0.43]]
+          name_at: [[0.09, 0.05, 0.61, 0.11]]
           colors: [pink, gray]
-        back: {subject: The sacred city of Caral, text: [CARAL]}
-        serial: {masks: ['@ ####### @'], regions: [[0.1, 0.73, 0.26, 0.14], [0.91, 0.16, 0.07, 0.56]], copies: 2}
+        back:
+          subject: The sacred city of Caral
+          text: [CIUDAD SAGRADA DE CARAL]
+          numerals: [[0.03, 0.73, 0.2, 0.22]]
+          words_at: [[0.09, 0.03, 0.47, 0.11]]
+        serial: {masks: ['@ ####### @'], regions: [[0.12, 0.75, 0.22, 0.12], [0.93, 0.16, 0.03, 0.57]], copies: 2}
         features:
           - id: watermark
             check: Hold the note up to a light. The watermark shows the portrait.
@@ -697,7 +717,7 @@ series:
         pick: '162'
         estimates: {UNC: 130}
         front: {subject: Saint Rose of Lima, text: [SANTA ROSA DE LIMA], colors: [pink, gray]}
-        back: {subject: The convent of Santo Domingo in Lima, text: [SANTO DOMINGO]}
+        back: {subject: The convent of Santo Domingo in Lima, text: [SANTO DOMINGO, BANCO CENTRAL DE RESERVA DEL PERÚ]}
         history: >-
           Rose of Lima was the first person born in the Americas to be made a saint, and she is buried in the convent on
           the back. This high value was seldom seen in shops.

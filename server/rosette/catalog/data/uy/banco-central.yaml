@@ -280,7 +280,12 @@ series:
           words_at: [[0.28, 0.76, 0.26, 0.12]]
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [green]
-        back: {subject: An allegory of his poem La leyenda patria, text: [LA LEYENDA PATRIA]}
+        back:
+          subject: An allegory of his poem La leyenda patria
+          text: [LA LEYENDA PATRIA, TABARE]
+          numerals: [[0.81, 0.72, 0.13, 0.12], [0.04, 0.09, 0.09, 0.08], [0.04, 0.87, 0.1, 0.08]]
+          words_at: [[0.51, 0.74, 0.2, 0.09]]
+          name_at: [[0.48, 0.11, 0.25, 0.07], [0.49, 0.23, 0.23, 0.12]]
         serial: {masks: ['########'], regions: [[0.79, 0.62, 0.18, 0.11], [0.03, 0.1, 0.05, 0.47]], copies: 2}
         history: >-
           Juan Zorrilla de San Martín, called the poet of the fatherland, wrote the epic Tabaré about the last of the
@@ -319,7 +324,12 @@ series:
           words_at: [[0.27, 0.75, 0.26, 0.13]]
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [red, pink]
-        back: {subject: The Varela monument in Montevideo}
+        back:
+          subject: The Varela monument in Montevideo
+          text: [MONUMENTO A JOSE PEDRO VARELA]
+          numerals: [[0.8, 0.72, 0.12, 0.12], [0.04, 0.09, 0.09, 0.08], [0.04, 0.86, 0.09, 0.08]]
+          words_at: [[0.5, 0.74, 0.2, 0.09]]
+          name_at: [[0.47, 0.1, 0.25, 0.07], [0.48, 0.23, 0.23, 0.11]]
         serial: {masks: ['########'], regions: [[0.76, 0.59, 0.17, 0.11], [0.02, 0.12, 0.05, 0.47]], copies: 2}
         history: >-
           José Pedro Varela made Uruguayan schooling free and compulsory in 1877 and died two years later, at
@@ -358,7 +368,12 @@ series:
           words_at: [[0.29, 0.76, 0.16, 0.13]]
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [purple, brown]
-        back: {subject: The god Pan playing his pipes}
+        back:
+          subject: The god Pan playing his pipes
+          text: [ALEGORIA MUSICAL]
+          numerals: [[0.79, 0.7, 0.16, 0.12], [0.06, 0.05, 0.1, 0.08], [0.06, 0.84, 0.1, 0.08]]
+          words_at: [[0.54, 0.72, 0.15, 0.09]]
+          name_at: [[0.49, 0.09, 0.25, 0.06], [0.5, 0.21, 0.22, 0.12]]
         serial:
           masks: ['########']
           regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
@@ -379,7 +394,12 @@ series:
           words_at: [[0.29, 0.73, 0.29, 0.14]]
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [gray, brown]
-        back: {subject: Figari's painting Baile antiguo, text: [BAILE ANTIGUO]}
+        back:
+          subject: Figari's painting Baile antiguo
+          text: [BAILE ANTIGUO]
+          numerals: [[0.79, 0.68, 0.17, 0.12], [0.03, 0.06, 0.12, 0.08], [0.03, 0.84, 0.12, 0.08]]
+          words_at: [[0.49, 0.7, 0.24, 0.11]]
+          name_at: [[0.47, 0.08, 0.26, 0.07], [0.48, 0.2, 0.23, 0.12]]
         serial:
           masks: ['########']
           regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
@@ -399,7 +419,12 @@ series:
           words_at: [[0.28, 0.74, 0.31, 0.14]]
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [blue, purple]
-        back: {subject: The University of the Republic}
+        back:
+          subject: The University of the Republic
+          text: [UNIVERSIDAD DE LA REPUBLICA]
+          numerals: [[0.79, 0.7, 0.17, 0.11], [0.03, 0.05, 0.13, 0.09], [0.04, 0.84, 0.12, 0.09]]
+          words_at: [[0.49, 0.72, 0.24, 0.1]]
+          name_at: [[0.47, 0.09, 0.26, 0.07], [0.49, 0.21, 0.22, 0.12]]
         serial:
           masks: ['########']
           regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
@@ -416,10 +441,16 @@ series:
         front:
           subject: Juana de Ibarbourou
           text: [JUANA DE IBARBOUROU]
-          numerals: [[0.77, 0.04, 0.2, 0.13], [0.04, 0.78, 0.23, 0.14], [0.73, 0.78, 0.23, 0.14]]
+          numerals: [[0.02, 0.76, 0.22, 0.14], [0.75, 0.76, 0.22, 0.14], [0.82, 0.04, 0.15, 0.1]]
+          words_at: [[0.32, 0.73, 0.13, 0.12]]
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [green, olive]
-        back: {subject: A palm tree and books}
+        back:
+          subject: A palm tree and books
+          text: [LA PALMA DE JUANA]
+          numerals: [[0.77, 0.69, 0.2, 0.14], [0.03, 0.07, 0.13, 0.08], [0.03, 0.82, 0.13, 0.08]]
+          words_at: [[0.55, 0.73, 0.1, 0.1]]
+          name_at: [[0.47, 0.07, 0.26, 0.07], [0.49, 0.2, 0.22, 0.12]]
         serial:
           masks: ['########']
           regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
@@ -436,14 +467,17 @@ series:
         front:
           subject: Dámaso Antonio Larrañaga
           text: [LARRAÑAGA]
-          numerals: [[0.77, 0.04, 0.2, 0.13], [0.04, 0.78, 0.23, 0.14], [0.73, 0.78, 0.23, 0.14]]
+          numerals: [[0.06, 0.69, 0.19, 0.17], [0.78, 0.69, 0.2, 0.17]]
+          words_at: [[0.27, 0.75, 0.19, 0.11]]
           name_at: [[0.27, 0.07, 0.27, 0.09], [0.27, 0.2, 0.23, 0.12]]
           colors: [gray, olive]
-        back: {subject: The National Library, text: [BIBLIOTECA NACIONAL]}
-        serial:
-          masks: ['########']
-          regions: [[0.79, 0.61, 0.18, 0.11], [0.79, 0.77, 0.18, 0.11], [0.02, 0.08, 0.05, 0.48]]
-          copies: 2
+        back:
+          subject: The National Library
+          text: [BIBLIOTECA NACIONAL]
+          numerals: [[0.75, 0.7, 0.19, 0.17], [0.03, 0.07, 0.18, 0.09], [0.03, 0.84, 0.18, 0.09]]
+          words_at: [[0.51, 0.75, 0.19, 0.1]]
+          name_at: [[0.49, 0.07, 0.26, 0.07], [0.5, 0.2, 0.23, 0.12]]
+        serial: {masks: ['########'], regions: [[0.04, 0.58, 0.16, 0.1], [0.84, 0.06, 0.02, 0.46]], copies: 2}
         history: >-
           The priest and naturalist Dámaso Antonio Larrañaga founded Montevideo's public library in 1816, with the
           backing of Artigas. His note was added after the banking crisis of 2002 and remains the highest value.
