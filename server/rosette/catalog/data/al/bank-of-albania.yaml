@@ -37,9 +37,21 @@ series:
         printer: de-la-rue
         size: [125, 65]
         estimates: {UNC: 5}
-        front: {subject: Naim Frashëri, text: [NAIM FRASHËRI], colors: [brown, orange]}
-        back: {subject: His birthplace and a line of his verse}
+        front:
+          subject: Naim Frashëri
+          text: [NAIM FRASHËRI]
+          colors: [brown, orange]
+          numerals: [[0.8, 0.76, 0.18, 0.19], [0.02, 0.02, 0.16, 0.52]]
+          name_at: [[0.61, 0.04, 0.18, 0.1], [0.49, 0.13, 0.3, 0.11]]
+          words_at: [[0.49, 0.84, 0.31, 0.09]]
+        back:
+          subject: His birthplace and a line of his verse
+          text: [GUVERNATORI, DREJTORI]
+          numerals: [[0.04, 0.04, 0.17, 0.19], [0.82, 0.03, 0.16, 0.52]]
+          name_at: [[0.3, 0.04, 0.15, 0.09], [0.29, 0.12, 0.29, 0.11]]
+          words_at: [[0.29, 0.8, 0.3, 0.1]]
         material: polymer
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.61, 0.82, 0.22, 0.09], [0.05, 0.22, 0.04, 0.58]]}
         features:
           - {id: clear-window}
         history: Naim Frashëri, the national poet, wrote in praise of Albania's mountains and fields while working as an Ottoman
@@ -52,8 +64,20 @@ series:
         size: [132, 69]
         printer: de-la-rue
         estimates: {UNC: 10}
-        front: {subject: Ismail Qemali, text: [ISMAIL QEMALI], colors: [blue]}
-        back: {subject: The room in Vlorë where independence was declared}
+        front:
+          subject: Ismail Qemali
+          text: [ISMAIL QEMALI]
+          colors: [blue]
+          numerals: [[0.81, 0.78, 0.17, 0.17], [0.01, 0.02, 0.16, 0.52]]
+          name_at: [[0.6, 0.05, 0.18, 0.1], [0.47, 0.14, 0.31, 0.11]]
+          words_at: [[0.47, 0.85, 0.33, 0.09]]
+        back:
+          subject: The room in Vlorë where independence was declared
+          text: [GUVERNATORI, DREJTORI]
+          numerals: [[0.05, 0.05, 0.17, 0.19], [0.83, 0.03, 0.16, 0.51]]
+          name_at: [[0.25, 0.05, 0.17, 0.09], [0.25, 0.13, 0.3, 0.11]]
+          words_at: [[0.25, 0.83, 0.33, 0.11]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.69, 0.84, 0.21, 0.08], [0.07, 0.23, 0.03, 0.56]]}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -67,8 +91,20 @@ series:
         size: [139, 69]
         printer: de-la-rue
         estimates: {UNC: 19}
-        front: {subject: Pjetër Bogdani, text: [PJETËR BOGDANI], colors: [green]}
-        back: {subject: The church of Vau i Dejës}
+        front:
+          subject: Pjetër Bogdani
+          text: [PJETËR BOGDANI]
+          colors: [green]
+          numerals: [[0.78, 0.78, 0.19, 0.17], [0.01, 0.02, 0.15, 0.64]]
+          name_at: [[0.61, 0.06, 0.17, 0.09], [0.49, 0.14, 0.29, 0.1]]
+          words_at: [[0.49, 0.85, 0.29, 0.1]]
+        back:
+          subject: The church of Vau i Dejës
+          text: [GUVERNATORI, DREJTORI]
+          numerals: [[0.04, 0.06, 0.21, 0.18], [0.83, 0.03, 0.15, 0.66]]
+          name_at: [[0.29, 0.06, 0.16, 0.09], [0.29, 0.14, 0.28, 0.11]]
+          words_at: [[0.29, 0.84, 0.29, 0.1]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.69, 0.87, 0.2, 0.07], [0.06, 0.26, 0.04, 0.55]]}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -82,8 +118,20 @@ series:
         size: [146, 72]
         printer: de-la-rue
         estimates: {UNC: 34}
-        front: {subject: King Gentius, colors: [purple]}
-        back: {subject: The theater at Butrint and a gentian}
+        front:
+          subject: King Gentius
+          text: [MBRETI GENT]
+          colors: [purple]
+          numerals: [[0.79, 0.79, 0.2, 0.17], [0.02, 0.04, 0.14, 0.63]]
+          name_at: [[0.64, 0.07, 0.17, 0.09], [0.52, 0.15, 0.29, 0.1]]
+          words_at: [[0.52, 0.86, 0.27, 0.1]]
+        back:
+          subject: The theater at Butrint and a gentian
+          text: [GUVERNATORI, DREJTORI]
+          numerals: [[0.04, 0.06, 0.21, 0.18], [0.83, 0.03, 0.15, 0.66]]
+          name_at: [[0.29, 0.06, 0.16, 0.09], [0.29, 0.14, 0.28, 0.11]]
+          words_at: [[0.29, 0.84, 0.29, 0.1]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.69, 0.87, 0.2, 0.07], [0.06, 0.26, 0.04, 0.55]]}
         history: Gentius was the last king of the Illyrians, defeated by Rome in 168 BC. The gentian is said to be named for him,
           since he discovered its use as a medicine.
       - id: al-2017-5000
@@ -93,8 +141,20 @@ series:
         printer: de-la-rue
         size: [153, 72]
         estimates: {UNC: 78}
-        front: {subject: Skanderbeg, colors: [yellow, olive], text: [SKËNDERBEU]}
-        back: {subject: His monument and the castle of Krujë}
+        front:
+          subject: Skanderbeg
+          text: [SKËNDERBEU]
+          colors: [yellow, olive]
+          numerals: [[0.78, 0.79, 0.2, 0.17], [0.01, 0.04, 0.13, 0.61]]
+          name_at: [[0.62, 0.04, 0.17, 0.09], [0.51, 0.12, 0.28, 0.11]]
+          words_at: [[0.5, 0.87, 0.29, 0.09]]
+        back:
+          subject: His monument and the castle of Krujë
+          text: [GUVERNATORI, DREJTORI]
+          numerals: [[0.03, 0.05, 0.2, 0.18], [0.84, 0.04, 0.14, 0.63]]
+          name_at: [[0.26, 0.05, 0.16, 0.09], [0.26, 0.13, 0.27, 0.1]]
+          words_at: [[0.26, 0.86, 0.3, 0.09]]
+        serial: {masks: ['@@ #######'], side: back, copies: 2, regions: [[0.74, 0.85, 0.18, 0.07], [0.06, 0.25, 0.04, 0.54]]}
         history: Skanderbeg held off the Ottoman armies for a quarter of a century from his castle at Krujë. This was one of the
           first two notes of the renewed series, released in 2019.
       - id: al-2017-10000
@@ -105,8 +165,15 @@ series:
         size: [160, 72]
         printer: de-la-rue
         estimates: {UNC: 150}
-        front: {subject: The poet Asdreni, colors: [orange, red], text: [ASDRENI]}
-        back: {subject: The flag and lines of the national anthem}
+        front:
+          subject: The poet Asdreni
+          text: [ASDRENI]
+          colors: [orange, red]
+          numerals: [[0.77, 0.79, 0.22, 0.17], [0.01, 0.04, 0.13, 0.66]]
+          name_at: [[0.62, 0.06, 0.15, 0.09], [0.51, 0.14, 0.26, 0.1]]
+          words_at: [[0.45, 0.86, 0.32, 0.1]]
+        back: {subject: The flag and lines of the national anthem, text: [GUVERNATORI, DREJTORI]}
+        serial: {masks: ['@@ ######', '@@ #######'], side: back}
         history: Asdreni wrote the words of the national anthem while living in Romania. His note introduced a new highest value
           in 2021, and is used mostly for savings.
   - id: al-1976
@@ -135,8 +202,30 @@ series:
         printer: china-banknote
         size: [105, 55]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
-        front: {subject: A peasant couple with wheat, colors: [green, blue]}
-        back: {subject: The fortress of Shkodër}
+        front:
+          subject: A peasant couple with wheat
+          text: [I PAGUHET PRURËSIT ME TË PARË]
+          colors: [green, blue]
+          numerals:
+            - [0.06, 0.09, 0.04, 0.1]
+            - [0.9, 0.09, 0.03, 0.1]
+            - [0.06, 0.81, 0.04, 0.1]
+            - [0.9, 0.81, 0.03, 0.1]
+            - [0.73, 0.38, 0.08, 0.32]
+          name_at: [[0.27, 0.05, 0.46, 0.12]]
+          words_at: [[0.16, 0.69, 0.5, 0.15]]
+        back:
+          subject: The fortress of Shkodër
+          text: [LIGJA DËNON ATA QË FABRIKOJNË DHE NDAJNË BILETA TË FALLSIFIKUARA]
+          numerals:
+            - [0.06, 0.1, 0.03, 0.09]
+            - [0.9, 0.1, 0.03, 0.09]
+            - [0.06, 0.83, 0.03, 0.08]
+            - [0.9, 0.83, 0.03, 0.08]
+            - [0.76, 0.53, 0.06, 0.25]
+          name_at: [[0.29, 0.08, 0.41, 0.13]]
+          words_at: [[0.14, 0.6, 0.5, 0.23]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.63, 0.23, 0.24, 0.09], [0.12, 0.62, 0.24, 0.08]]}
         varieties:
           - {year: 1964, pick: '33'}
           - {year: 1976, pick: '40'}
@@ -149,8 +238,20 @@ series:
         years: [1964, 1976]
         printer: china-banknote
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A woman with a basket of grapes, colors: [brown]}
-        back: {subject: The coastal town of Sarandë}
+        front:
+          subject: A woman with a basket of grapes
+          text: [I PAGUHEN PRURËSIT ME TË PARË]
+          colors: [brown]
+          numerals:
+            - [0.06, 0.08, 0.05, 0.1]
+            - [0.9, 0.08, 0.04, 0.1]
+            - [0.06, 0.83, 0.05, 0.1]
+            - [0.9, 0.83, 0.04, 0.1]
+            - [0.7, 0.41, 0.11, 0.27]
+          name_at: [[0.28, 0.06, 0.44, 0.11]]
+          words_at: [[0.14, 0.7, 0.51, 0.14]]
+        back: {subject: The coastal town of Sarandë, text: [LIGJA DËNON ATA QË FABRIKOJNË DHE NDAJNË BILETA TË FALLSIFIKUARA]}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.63, 0.22, 0.23, 0.08], [0.13, 0.64, 0.22, 0.08]]}
         varieties:
           - {year: 1964, pick: '34'}
           - {year: 1976, pick: '41'}
@@ -163,8 +264,20 @@ series:
         years: [1964, 1976]
         printer: china-banknote
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A truck and a train on a viaduct, colors: [purple, blue]}
-        back: {subject: A cargo ship}
+        front:
+          subject: A truck and a train on a viaduct
+          text: [I PAGUHEN PRURËSIT ME TË PARË]
+          colors: [purple, blue]
+          numerals:
+            - [0.07, 0.09, 0.04, 0.1]
+            - [0.89, 0.09, 0.04, 0.1]
+            - [0.07, 0.82, 0.04, 0.09]
+            - [0.89, 0.82, 0.04, 0.09]
+            - [0.7, 0.41, 0.11, 0.26]
+          name_at: [[0.29, 0.05, 0.42, 0.12]]
+          words_at: [[0.16, 0.69, 0.52, 0.15]]
+        back: {subject: A cargo ship, text: [LIGJA DËNON ATA QË FABRIKOJNË DHE NDAJNË BILETA TË FALLSIFIKUARA]}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.15, 0.22, 0.2, 0.08], [0.65, 0.22, 0.19, 0.08]]}
         varieties:
           - {year: 1964, pick: '35'}
           - {year: 1976, pick: '42'}
@@ -178,8 +291,30 @@ series:
         years: [1964, 1976]
         printer: china-banknote
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: A woman at a spinning machine, colors: [green]}
-        back: {subject: 'The Palace of Culture in Tirana, and Naim Frashëri'}
+        front:
+          subject: A woman at a spinning machine
+          text: [I PAGUHEN PRURËSIT ME TË PARË]
+          colors: [green]
+          numerals:
+            - [0.05, 0.07, 0.07, 0.11]
+            - [0.88, 0.07, 0.07, 0.11]
+            - [0.05, 0.84, 0.07, 0.11]
+            - [0.88, 0.84, 0.07, 0.11]
+            - [0.7, 0.49, 0.13, 0.27]
+          name_at: [[0.26, 0.04, 0.43, 0.13]]
+          words_at: [[0.14, 0.68, 0.53, 0.16]]
+        back:
+          subject: The Palace of Culture in Tirana, and Naim Frashëri
+          text: [LIGJA DËNON ATA QË FABRIKOJNË DHE NDAJNË BILETA TË FALLSIFIKUARA]
+          numerals:
+            - [0.07, 0.11, 0.05, 0.1]
+            - [0.88, 0.11, 0.06, 0.1]
+            - [0.07, 0.79, 0.05, 0.11]
+            - [0.88, 0.79, 0.06, 0.11]
+            - [0.72, 0.5, 0.13, 0.26]
+          name_at: [[0.3, 0.07, 0.4, 0.13]]
+          words_at: [[0.16, 0.63, 0.51, 0.17]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.5, 0.21, 0.19, 0.08], [0.13, 0.62, 0.18, 0.08]]}
         varieties:
           - {year: 1964, pick: '36'}
           - {year: 1976, pick: '43'}
@@ -192,8 +327,20 @@ series:
         years: [1964, 1976]
         printer: china-banknote
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: A woman with wheat and a combine, colors: [blue]}
-        back: {subject: Tractors plowing}
+        front:
+          subject: A woman with wheat and a combine
+          text: [I PAGUHEN PRURËSIT ME TË PARË]
+          colors: [blue]
+          numerals:
+            - [0.05, 0.07, 0.07, 0.09]
+            - [0.88, 0.07, 0.07, 0.09]
+            - [0.05, 0.83, 0.07, 0.1]
+            - [0.88, 0.83, 0.07, 0.1]
+            - [0.71, 0.53, 0.13, 0.19]
+          name_at: [[0.28, 0.04, 0.44, 0.13]]
+          words_at: [[0.13, 0.68, 0.55, 0.16]]
+        back: {subject: Tractors plowing, text: [LIGJA DËNON ATA QË FABRIKOJNË DHE NDAJNË BILETA TË FALLSIFIKUARA]}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.52, 0.18, 0.17, 0.07], [0.14, 0.62, 0.17, 0.08]]}
         history: Collective farming is the theme of this note, from a country that aimed to grow all its own grain. The issues of
           1964 and 1976 differ mainly in the state's name.
       - id: al-1976-50
@@ -203,8 +350,22 @@ series:
         years: [1964, 1976]
         printer: china-banknote
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Soldiers on parade and Skanderbeg, colors: [red]}
-        back: {subject: 'A rifle, a pickaxe and a building site'}
+        front:
+          subject: Soldiers on parade and Skanderbeg
+          text: [I PAGUHEN PRURËSIT ME TË PARË]
+          colors: [red]
+          numerals:
+            - [0.05, 0.1, 0.05, 0.09]
+            - [0.9, 0.1, 0.05, 0.09]
+            - [0.05, 0.82, 0.05, 0.09]
+            - [0.9, 0.82, 0.05, 0.09]
+            - [0.68, 0.57, 0.14, 0.18]
+          name_at: [[0.26, 0.05, 0.47, 0.13]]
+          words_at: [[0.12, 0.69, 0.5, 0.16]]
+        back:
+          subject: A rifle, a pickaxe and a building site
+          text: [LIGJA DËNON ATA QË FABRIKOJNË DHE NDAJNË BILETA TË FALLSIFIKUARA]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.5, 0.19, 0.16, 0.07], [0.13, 0.62, 0.16, 0.08]]}
         history: The back illustrates the slogan of building socialism with a pickaxe in one hand and a rifle in the other. Few
           notes express their regime so directly.
       - id: al-1976-100
@@ -215,8 +376,30 @@ series:
         printer: china-banknote
         size: [175, 95]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: A worker and a boy at a dam, colors: [red, brown]}
-        back: {subject: A steelworker and an oil worker}
+        front:
+          subject: A worker and a boy at a dam
+          text: [I PAGUHEN PRURËSIT ME TË PARË]
+          colors: [red, brown]
+          numerals:
+            - [0.05, 0.05, 0.07, 0.09]
+            - [0.88, 0.05, 0.07, 0.09]
+            - [0.05, 0.84, 0.07, 0.08]
+            - [0.88, 0.84, 0.07, 0.08]
+            - [0.67, 0.52, 0.16, 0.17]
+          name_at: [[0.27, 0.03, 0.46, 0.14]]
+          words_at: [[0.14, 0.66, 0.5, 0.18]]
+        back:
+          subject: A steelworker and an oil worker
+          text: [LIGJA DËNON ATA QË FABRIKOJNË DHE NDAJNË BILETA TË FALLSIFIKUARA]
+          numerals:
+            - [0.06, 0.08, 0.07, 0.08]
+            - [0.87, 0.08, 0.08, 0.08]
+            - [0.06, 0.83, 0.07, 0.07]
+            - [0.87, 0.83, 0.08, 0.07]
+            - [0.71, 0.52, 0.16, 0.22]
+          name_at: [[0.28, 0.05, 0.44, 0.14]]
+          words_at: [[0.12, 0.62, 0.55, 0.19]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.33, 0.18, 0.18, 0.08], [0.67, 0.73, 0.18, 0.08]]}
         history: A worker shows a young Pioneer one of the hydroelectric dams built with Chinese aid. This was the highest value
           of the communist years, about a week's pay.
       - id: al-1976-100-1991
@@ -225,8 +408,19 @@ series:
         pick: '47'
         years: [1991, 1991]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: Steelworkers at a furnace, colors: [purple, brown], text: ['1991']}
-        back: {subject: An oil refinery}
+        front:
+          subject: Steelworkers at a furnace
+          colors: [purple, brown]
+          numerals: [[0.03, 0.09, 0.08, 0.1], [0.89, 0.09, 0.07, 0.1], [0.05, 0.65, 0.17, 0.21]]
+          name_at: [[0.28, 0.06, 0.43, 0.15]]
+          words_at: [[0.46, 0.7, 0.46, 0.18]]
+        back:
+          subject: An oil refinery
+          text: ['1991']
+          numerals: [[0.05, 0.11, 0.07, 0.08], [0.86, 0.1, 0.08, 0.09], [0.81, 0.37, 0.11, 0.2], [0.05, 0.71, 0.11, 0.15]]
+          name_at: [[0.28, 0.07, 0.43, 0.14]]
+          words_at: [[0.19, 0.72, 0.45, 0.15]]
+        serial: {masks: ['@@ ######'], side: back, copies: 2, regions: [[0.23, 0.22, 0.19, 0.08], [0.74, 0.69, 0.18, 0.07]]}
         history: Dated in the year that communist rule collapsed, this note still celebrates heavy industry. Most of the plants
           that it shows closed soon afterward, and it was replaced within two years.
       - id: al-1976-500
@@ -264,8 +458,15 @@ series:
         tender: exchangeable
         size: [130, 66]
         estimates: {XF: 3, UNC: 7}
-        front: {subject: Fan Noli, colors: [purple, orange], text: [FAN S. NOLI]}
+        front:
+          subject: Fan Noli
+          text: [FAN S. NOLI]
+          colors: [purple, orange]
+          numerals: [[0.8, 0.81, 0.18, 0.15], [0.92, 0.04, 0.06, 0.22], [0.02, 0.04, 0.09, 0.32]]
+          name_at: [[0.41, 0.05, 0.23, 0.1], [0.35, 0.15, 0.29, 0.1]]
+          words_at: [[0.29, 0.87, 0.36, 0.1]]
         back: {subject: Albania's first parliament building}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.04, 0.87, 0.19, 0.07], [0.65, 0.19, 0.04, 0.52]]}
         history: Fan Noli was a bishop, a translator of Shakespeare and briefly prime minister in 1924. His note has only one
           date, and was withdrawn in favor of a coin.
       - id: al-1996-200
@@ -275,8 +476,20 @@ series:
         years: [1996, 2012]
         size: [138, 69]
         estimates: {UNC: 6}
-        front: {subject: Naim Frashëri, colors: [brown], text: [NAIM FRASHËRI]}
-        back: {subject: His birthplace and a quill}
+        front:
+          subject: Naim Frashëri
+          text: [NAIM FRASHËRI]
+          colors: [brown]
+          numerals: [[0.79, 0.81, 0.19, 0.17], [0.92, 0.03, 0.06, 0.26], [0.02, 0.03, 0.08, 0.4]]
+          name_at: [[0.41, 0.05, 0.22, 0.1], [0.36, 0.14, 0.27, 0.1]]
+          words_at: [[0.32, 0.87, 0.31, 0.1]]
+        back:
+          subject: His birthplace and a quill
+          text: [GUVERNATORI, DREJTORI]
+          numerals: [[0.75, 0.77, 0.21, 0.18], [0.89, 0.12, 0.08, 0.35], [0.04, 0.07, 0.05, 0.23]]
+          name_at: [[0.32, 0.11, 0.22, 0.1], [0.26, 0.21, 0.28, 0.1]]
+          words_at: [[0.35, 0.81, 0.33, 0.1]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.03, 0.9, 0.18, 0.07], [0.64, 0.16, 0.03, 0.5]]}
         varieties: [{year: 1996, pick: '63'}, {year: 2001, pick: '67'}, {year: 2007, pick: '71'}]
         history: Naim Frashëri, the poet of the national awakening, wrote in praise of Albania's mountains and pastures while
           working in Istanbul. A smaller polymer note has taken this one's place.
@@ -286,8 +499,15 @@ series:
         pick: '72'
         size: [145, 68]
         estimates: {UNC: 12}
-        front: {subject: Ismail Qemali, colors: [blue], text: [ISMAIL QEMALI]}
+        front:
+          subject: Ismail Qemali
+          text: [ISMAIL QEMALI]
+          colors: [blue]
+          numerals: [[0.76, 0.79, 0.22, 0.17], [0.92, 0.01, 0.06, 0.24], [0.01, 0.01, 0.08, 0.45]]
+          name_at: [[0.39, 0.02, 0.25, 0.11], [0.32, 0.13, 0.32, 0.1]]
+          words_at: [[0.22, 0.85, 0.41, 0.11]]
         back: {subject: The house in Vlorë where independence was declared}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.04, 0.86, 0.17, 0.08], [0.65, 0.14, 0.03, 0.5]]}
         varieties: [{year: 1996, pick: '64'}, {year: 2001, pick: '68'}, {year: 2007, pick: '72'}]
         history: Ismail Qemali proclaimed independence from the Ottoman Empire in November 1912 and led the first government. The
           back shows his room and the telegraph that spread the news.
@@ -298,8 +518,20 @@ series:
         years: [1996, 2011]
         size: [151, 72]
         estimates: {UNC: 22}
-        front: {subject: Pjetër Bogdani, colors: [green], text: [PJETËR BOGDANI]}
-        back: {subject: The church of Vau i Dejës and a diagram of the heavens}
+        front:
+          subject: Pjetër Bogdani
+          text: [PJETËR BOGDANI]
+          colors: [green]
+          numerals: [[0.77, 0.81, 0.22, 0.15], [0.93, 0.01, 0.06, 0.28], [0.02, 0.03, 0.07, 0.41]]
+          name_at: [[0.4, 0.03, 0.23, 0.1], [0.34, 0.13, 0.29, 0.11]]
+          words_at: [[0.28, 0.84, 0.35, 0.11]]
+        back:
+          subject: The church of Vau i Dejës and a diagram of the heavens
+          text: [GUVERNATORI, DREJTORI]
+          numerals: [[0.71, 0.76, 0.25, 0.18], [0.87, 0.1, 0.08, 0.46], [0.03, 0.04, 0.06, 0.28]]
+          name_at: [[0.38, 0.08, 0.19, 0.09], [0.32, 0.16, 0.25, 0.1]]
+          words_at: [[0.33, 0.81, 0.29, 0.1]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.07, 0.87, 0.16, 0.08], [0.65, 0.19, 0.03, 0.48]]}
         varieties: [{year: 1996, pick: '65'}, {year: 2001, pick: '69'}, {year: 2007, pick: '73'}]
         history: Archbishop Bogdani published the first substantial prose work written in Albanian, in 1685. The medieval church
           on the back was blown up during the campaign against religion.
@@ -310,8 +542,14 @@ series:
         years: [2007, 2012]
         size: [160, 72]
         estimates: {UNC: 40}
-        front: {subject: King Gentius and ancient coins, colors: [purple]}
+        front:
+          subject: King Gentius and ancient coins
+          colors: [purple]
+          numerals: [[0.73, 0.8, 0.26, 0.17], [0.93, 0.03, 0.05, 0.32], [0.01, 0.03, 0.08, 0.46]]
+          name_at: [[0.4, 0.04, 0.23, 0.1], [0.33, 0.14, 0.3, 0.1]]
+          words_at: [[0.3, 0.85, 0.33, 0.1]]
         back: {subject: The theater at Butrint and a gentian}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.02, 0.87, 0.16, 0.08], [0.65, 0.2, 0.04, 0.49]]}
         history: This value was added in 2008 and shows the last Illyrian king with coins that he struck. The ancient theater on
           the back is part of a World Heritage Site.
       - id: al-1996-5000
@@ -321,8 +559,15 @@ series:
         years: [1996, 2013]
         size: [160, 72]
         estimates: {UNC: 90}
-        front: {subject: Skanderbeg, colors: [olive, yellow], text: [SKËNDERBEU]}
+        front:
+          subject: Skanderbeg
+          text: [SKËNDERBEU]
+          colors: [olive, yellow]
+          numerals: [[0.75, 0.81, 0.24, 0.16], [0.93, 0.03, 0.06, 0.31], [0.01, 0.04, 0.08, 0.51]]
+          name_at: [[0.38, 0.05, 0.23, 0.1], [0.32, 0.15, 0.29, 0.1]]
+          words_at: [[0.24, 0.86, 0.37, 0.11]]
         back: {subject: His monument and the castle of Krujë}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.06, 0.88, 0.16, 0.07], [0.67, 0.23, 0.03, 0.48]]}
         varieties: [{year: 1996, pick: '66'}, {year: 2001, pick: '70'}, {year: 2007, pick: '75'}]
         history: The national hero appears with his goat-crested helmet and the fortress that he defended. This was the top value
           for over twenty years, and the first date is the scarcest.
@@ -348,8 +593,19 @@ series:
         pick: '55'
         years: [1993, 1996]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: A fighter of the national movement, colors: [purple]}
-        back: {subject: A falcon and mountains}
+        front:
+          subject: A fighter of the national movement
+          text: [GUVERNATORI, DREJTORI, LUFTËTARI KOMBËTAR]
+          colors: [purple]
+          numerals: [[0.62, 0.39, 0.19, 0.25], [0.81, 0.1, 0.14, 0.16]]
+          name_at: [[0.21, 0.03, 0.57, 0.11]]
+          words_at: [[0.49, 0.73, 0.4, 0.11]]
+        back:
+          subject: A falcon and mountains
+          numerals: [[0.07, 0.7, 0.14, 0.17], [0.79, 0.23, 0.12, 0.43]]
+          name_at: [[0.05, 0.03, 0.58, 0.12]]
+          words_at: [[0.64, 0.04, 0.05, 0.82]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.62, 0.19, 0.19, 0.08], [0.21, 0.84, 0.19, 0.08]]}
         history: An armed highlander stands for the risings against Ottoman rule. The bird on the back recalls the Albanians' name
           for their country, often explained as the land of eagles.
       - id: al-1992-200
@@ -357,8 +613,19 @@ series:
         words: [DYQIND LEKË]
         pick: '56'
         estimates: {F: 1.5, XF: 5, UNC: 12}
-        front: {subject: Ismail Qemali, colors: [brown]}
-        back: {subject: The declaration of independence}
+        front:
+          subject: Ismail Qemali
+          text: [GUVERNATORI, DREJTORI, ISMAIL QEMALI 1844-1919]
+          colors: [brown]
+          numerals: [[0.6, 0.35, 0.17, 0.29], [0.82, 0.09, 0.12, 0.2]]
+          name_at: [[0.29, 0.03, 0.52, 0.11]]
+          words_at: [[0.46, 0.72, 0.43, 0.12]]
+        back:
+          subject: The declaration of independence
+          numerals: [[0.07, 0.73, 0.12, 0.21], [0.77, 0.22, 0.15, 0.47]]
+          name_at: [[0.08, 0.03, 0.54, 0.12]]
+          words_at: [[0.67, 0.03, 0.05, 0.84]]
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.63, 0.22, 0.15, 0.08], [0.17, 0.83, 0.15, 0.08]]}
         varieties: [{year: 1992, pick: '52'}, {year: 1994, pick: '56'}, {year: 1996, pick: '59'}]
         history: Ismail Qemali, who raised the flag at Vlorë in 1912, appears with a crowd and the double-headed eagle. In the
           next series he moved to the five hundred.
@@ -367,8 +634,15 @@ series:
         words: [PESËQIND LEKË]
         pick: '57'
         estimates: {F: 3, XF: 9, UNC: 22}
-        front: {subject: Naim Frashëri, colors: [blue]}
+        front:
+          subject: Naim Frashëri
+          text: [GUVERNATORI, DREJTORI, NAIM FRASHËRI 1846-1900]
+          colors: [blue]
+          numerals: [[0.51, 0.32, 0.19, 0.28], [0.83, 0.1, 0.12, 0.17]]
+          name_at: [[0.34, 0.03, 0.5, 0.1]]
+          words_at: [[0.46, 0.72, 0.39, 0.11]]
         back: {subject: 'A candle, mountains and lines of verse'}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.66, 0.21, 0.15, 0.08], [0.17, 0.8, 0.15, 0.08]]}
         varieties: [{year: 1992, pick: '53'}, {year: 1994, pick: '57'}, {year: 1996, pick: '60'}]
         history: The candle on the back refers to one of Frashëri's best-known poems, in which it burns itself away to give people
           light. The first date is the hardest to find.
@@ -377,8 +651,15 @@ series:
         words: [NJËMIJË LEKË]
         pick: '58'
         estimates: {F: 6, XF: 16, UNC: 40}
-        front: {subject: Skanderbeg, colors: [green]}
+        front:
+          subject: Skanderbeg
+          text: [GUVERNATORI, DREJTORI, SKËNDERBEU 1405-1468]
+          colors: [green]
+          numerals: [[0.57, 0.36, 0.18, 0.27], [0.83, 0.09, 0.11, 0.19]]
+          name_at: [[0.37, 0.03, 0.48, 0.11]]
+          words_at: [[0.49, 0.71, 0.39, 0.12]]
         back: {subject: The castle of Krujë}
+        serial: {masks: ['@@ ######'], copies: 2, regions: [[0.66, 0.2, 0.14, 0.08], [0.18, 0.8, 0.15, 0.07]]}
         varieties: [{year: 1992, pick: '54'}, {year: 1994, pick: '58'}, {year: 1995, pick: '61'}]
         history: Skanderbeg appears on what was then the highest value, worth about ten US dollars. It saw very heavy use, so
           uncirculated examples bring a good premium.

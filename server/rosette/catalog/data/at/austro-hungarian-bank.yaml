@@ -71,8 +71,15 @@ series:
         years: [1915, 1922]
         size: [150, 80]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: A boy's head, text: ['WIEN, 2. JÄNNER 1915'], colors: [blue, green], numerals: [top-right, top]}
+        front:
+          subject: A boy's head
+          text: ['WIEN, 2. JÄNNER 1915', IN GESETZLICHEM METALLGELDE]
+          colors: [blue, green]
+          numerals: [[0.59, 0.13, 0.1, 0.19]]
+          name_at: [[0.19, 0.29, 0.38, 0.05]]
+          words_at: [[0.2, 0.15, 0.37, 0.1]]
         back: {subject: 'The same boy, with Hungarian text', text: [OSZTRÁK-MAGYAR BANK]}
+        serial: {masks: ['######'], copies: 1, regions: [[0.81, 0.08, 0.13, 0.08]]}
         varieties:
           - {name: Without overprint, pick: '19'}
           - {name: Deutschösterreich overprint, pick: '51'}
@@ -87,9 +94,11 @@ series:
         estimates: {F: 0.7, XF: 2, UNC: 7}
         front:
           subject: A woman's head and the Austrian eagle
-          text: ['WIEN, 2. JÄNNER 1913']
+          text: ['WIEN, 2. JÄNNER 1913', IN GESETZLICHEM METALLGELDE]
           colors: [blue, green]
-          numerals: [top-left, top]
+          numerals: [[0.06, 0.07, 0.11, 0.22], [0.39, 0.07, 0.11, 0.22]]
+          name_at: [[0.51, 0.64, 0.46, 0.06]]
+          words_at: [[0.51, 0.48, 0.46, 0.12]]
         back: {subject: A woman's head and the Hungarian arms, text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '13'}
@@ -103,7 +112,13 @@ series:
         years: [1914, 1922]
         size: [162, 100]
         estimates: {F: 1, XF: 3, UNC: 9}
-        front: {subject: A woman's head, text: ['WIEN, 2. JÄNNER 1914'], colors: [blue, green], numerals: [top-right]}
+        front:
+          subject: A woman's head
+          text: ['WIEN, 2. JÄNNER 1914']
+          colors: [blue, green]
+          numerals: [[0.81, 0.08, 0.11, 0.18]]
+          name_at: [[0.47, 0.74, 0.31, 0.06]]
+          words_at: [[0.47, 0.64, 0.31, 0.08], [0.06, 0.06, 0.18, 0.19]]
         back: {subject: 'A woman''s head, with Hungarian text', text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '15'}
@@ -117,7 +132,13 @@ series:
         years: [1912, 1922]
         size: [163, 108]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A woman's head, text: ['WIEN, 2. JÄNNER 1912'], colors: [green], numerals: [top, top-right]}
+        front:
+          subject: A woman's head
+          text: ['WIEN, 2. JÄNNER 1912', IN GESETZLICHEM METALLGELDE]
+          colors: [green]
+          numerals: [[0.42, 0.11, 0.09, 0.1], [0.84, 0.11, 0.08, 0.1]]
+          name_at: [[0.07, 0.54, 0.35, 0.05]]
+          words_at: [[0.07, 0.19, 0.35, 0.11]]
         back: {subject: 'A woman''s head, with Hungarian text', text: [OSZTRÁK-MAGYAR BANK]}
         varieties:
           - {name: Without overprint, pick: '12'}
@@ -133,9 +154,11 @@ series:
         estimates: {F: 1, XF: 3, UNC: 8}
         front:
           subject: A young woman with flowers, and the imperial eagle
-          text: ['WIEN, 2. JÄNNER 1902']
+          text: ['WIEN, 2. JÄNNER 1902', IN GESETZLICHEM METALLGELDE]
           colors: [blue]
-          numerals: [top-right, top-left, bottom-left]
+          numerals: [[0.7, 0.08, 0.13, 0.09], [0.06, 0.11, 0.09, 0.07], [0.06, 0.83, 0.09, 0.07]]
+          name_at: [[0.14, 0.66, 0.45, 0.06]]
+          words_at: [[0.23, 0.48, 0.28, 0.19]]
         back: {subject: A woman's portrait in ornaments}
         varieties:
           - {name: Without overprint, pick: '8', estimates: {F: 4, XF: 12, UNC: 30}}

@@ -200,8 +200,15 @@ series:
         years: [1962, 1977]
         size: [137.5, 69]
         estimates: {XF: 4, UNC: 10}
-        front: {subject: Lambert Lombard, colors: [purple]}
+        front:
+          subject: Lambert Lombard
+          text: [LAMBERT LOMBARD, LE TRESORIER, LE GOUVERNEUR]
+          colors: [purple]
+          numerals: [[0.03, 0.03, 0.13, 0.19], [0.83, 0.02, 0.11, 0.16], [0.82, 0.72, 0.14, 0.2]]
+          name_at: [[0.38, 0.07, 0.41, 0.09]]
+          words_at: [[0.43, 0.17, 0.32, 0.12]]
         back: {subject: An allegorical figure}
+        serial: {masks: ['#### @ ####', '#########'], copies: 2, regions: [[0.77, 0.2, 0.2, 0.08], [0.05, 0.85, 0.19, 0.08]]}
         history: Lambert Lombard, a painter and architect of Liège, brought the Italian Renaissance home from Rome. His hundred is
           the old Belgian note that travelers most often kept.
       - id: be-1961-500

@@ -181,8 +181,23 @@ series:
         pick: '96'
         size: [119, 62]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Georgi Dimitrov, colors: [blue]}
-        back: {subject: A factory}
+        front:
+          subject: Georgi Dimitrov
+          colors: [blue]
+          numerals: [[0.56, 0.24, 0.14, 0.29], [0.07, 0.78, 0.08, 0.18], [0.87, 0.7, 0.05, 0.1]]
+          name_at: [[0.27, 0.06, 0.49, 0.15]]
+          words_at: [[0.42, 0.43, 0.3, 0.25]]
+        back:
+          subject: A factory
+          text: [БЪЛГАРСКА НАРОДНА БАНКА, БАНКНОТАТА Е ОБЕЗПЕЧЕНА СЪС ЗЛАТО И ВСИЧКИ АКТИВИ НА БАНКАТА]
+          numerals: [[0.29, 0.05, 0.12, 0.26], [0.79, 0.63, 0.12, 0.24], [0.06, 0.7, 0.08, 0.14]]
+          name_at: [[0.42, 0.09, 0.52, 0.17]]
+          words_at: [[0.28, 0.55, 0.49, 0.22]]
+        serial:
+          masks: ['[А-Я][А-Я] ######', '[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.04, 0.54, 0.22, 0.1], [0.72, 0.84, 0.21, 0.1]]
         varieties:
           - {year: 1962, pick: '91'}
           - {year: 1974, pick: '96'}

@@ -48,7 +48,15 @@ series:
           colors: [orange, brown]
           numerals: [[0.03, 0.06, 0.08, 0.2], [0.35, 0.14, 0.15, 0.38]]
           name_at: [[0.38, 0.04, 0.6, 0.09]]
-        back: {subject: Finds from the early Slavic town of Brest}
+        back:
+          subject: Finds from the early Slavic town of Brest
+          numerals: [[0.88, 0.06, 0.08, 0.23], [0.04, 0.72, 0.09, 0.27]]
+          words_at: [[0.12, 0.75, 0.25, 0.16]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.65, 0.78, 0.21, 0.11], [0.06, 0.05, 0.05, 0.59]]
         history: The Brest region is represented by a round brick watchtower of the thirteenth century. The back gathers a leather
           belt, a wooden wheel and other finds from the first Slavic settlements. It is the usual sample of the series.
       - id: by-2009-10
@@ -57,8 +65,18 @@ series:
         pick: '38'
         size: [139, 72]
         estimates: {UNC: 7}
-        front: {subject: The Transfiguration Church in Polotsk, colors: [blue]}
-        back: {subject: Books and the cross of Saint Euphrosyne}
+        front:
+          subject: The Transfiguration Church in Polotsk
+          colors: [blue]
+          numerals: [[0.03, 0.04, 0.14, 0.23], [0.33, 0.09, 0.24, 0.49]]
+          name_at: [[0.39, 0.06, 0.56, 0.11]]
+          words_at: [[0.65, 0.81, 0.31, 0.14], [0.08, 0.43, 0.06, 0.56]]
+        back: {subject: Books and the cross of Saint Euphrosyne, numerals: [[0.82, 0.06, 0.14, 0.23], [0.04, 0.72, 0.14, 0.27]]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.65, 0.78, 0.21, 0.11], [0.06, 0.05, 0.05, 0.59]]
         history: The Vitebsk region's note shows a twelfth-century church founded by Saint Euphrosyne. Her jewelled cross, lost in
           the Second World War, is on the back with the emblem of the pioneer printer Francysk Skaryna.
       - id: by-2009-20
@@ -67,8 +85,18 @@ series:
         pick: '39'
         size: [143, 72]
         estimates: {UNC: 12}
-        front: {subject: The Rumyantsev-Paskevich Palace in Gomel, colors: [yellow]}
-        back: {subject: A bell and the Turov Gospel}
+        front:
+          subject: The Rumyantsev-Paskevich Palace in Gomel
+          colors: [yellow]
+          numerals: [[0.03, 0.04, 0.14, 0.23], [0.33, 0.09, 0.24, 0.49]]
+          name_at: [[0.39, 0.06, 0.56, 0.11]]
+          words_at: [[0.65, 0.81, 0.31, 0.14], [0.08, 0.43, 0.06, 0.56]]
+        back: {subject: A bell and the Turov Gospel, numerals: [[0.82, 0.06, 0.14, 0.23], [0.04, 0.72, 0.14, 0.27]]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.65, 0.78, 0.21, 0.11], [0.06, 0.05, 0.05, 0.59]]
         history: The neoclassical palace in Gomel belonged in turn to the families of two Russian field marshals. The back takes
           spiritual life as its theme, with the oldest surviving book of Belarus and a view of ancient Turov.
       - id: by-2009-50
@@ -77,8 +105,18 @@ series:
         pick: '40'
         size: [147, 72]
         estimates: {UNC: 26}
-        front: {subject: Mir Castle, colors: [green]}
-        back: {subject: 'A lyre, a quill and a score'}
+        front:
+          subject: Mir Castle
+          colors: [green]
+          numerals: [[0.03, 0.04, 0.14, 0.23], [0.33, 0.09, 0.24, 0.49]]
+          name_at: [[0.39, 0.06, 0.56, 0.11]]
+          words_at: [[0.65, 0.81, 0.31, 0.14], [0.08, 0.43, 0.06, 0.56]]
+        back: {subject: 'A lyre, a quill and a score', numerals: [[0.82, 0.06, 0.14, 0.23], [0.04, 0.72, 0.14, 0.27]]}
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.65, 0.78, 0.21, 0.11], [0.06, 0.05, 0.05, 0.59]]
         history: Mir Castle, a World Heritage Site in the Grodno region, mixes Gothic towers with a Renaissance palace. The back
           celebrates the arts, with bars of the polonaise by Michał Ogiński known as Farewell to the Homeland.
       - id: by-2009-100

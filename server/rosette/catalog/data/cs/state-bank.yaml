@@ -93,8 +93,15 @@ series:
         years: [1961, 1992]
         size: [165, 81]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A worker and a farm woman before factories, text: ['1961'], colors: [green]}
+        front:
+          subject: A worker and a farm woman before factories
+          text: ['1961', BANKOVKA STÁTNÍ BANKY ČESKOSLOVENSKÉ]
+          colors: [green]
+          numerals: [[0.17, 0.04, 0.11, 0.13], [0.87, 0.04, 0.1, 0.13], [0.87, 0.8, 0.1, 0.14], [0.05, 0.72, 0.1, 0.12]]
+          name_at: [[0.24, 0.19, 0.34, 0.16]]
+          words_at: [[0.24, 0.34, 0.35, 0.16]]
         back: {subject: The Charles Bridge and Prague Castle}
+        serial: {masks: ['@## ######', '@@ ######', '######'], copies: 1, regions: [[0.04, 0.53, 0.12, 0.07]]}
         features:
           - {id: pattern-watermark}
         history: The big green hundred, with smoking chimneys on one side and old Prague on the other, was the country's main note
@@ -106,9 +113,23 @@ series:
         years: [1986, 1986]
         size: [133, 67]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Pavol Országh Hviezdoslav, text: [HVIEZDOSLAV, '1986'], colors: [brown], numerals: [top-left, left,
-                bottom-right]}
+        front:
+          subject: Pavol Országh Hviezdoslav
+          text:
+            - HVIEZDOSLAV
+            - '1986'
+            - BANKOVKA ŠTÁTNEJ BANKY ČESKOSLOVENSKEJ
+            - FALŠOVANIE BANKOVIEK SA TRESCE PODĽA ZÁKONA
+            - PAVOL ORSZÁGH
+          colors: [brown]
+          numerals: [[0.2, 0.04, 0.11, 0.13], [0.85, 0.78, 0.11, 0.14], [0.05, 0.24, 0.1, 0.36]]
+          name_at: [[0.19, 0.03, 0.43, 0.52]]
+          words_at: [[0.25, 0.44, 0.31, 0.34]]
         back: {subject: 'Trees, birds and mountains of Orava'}
+        serial:
+          masks: ['@## ######', '@@ ######', '######']
+          copies: 2
+          regions: [[0.5, 0.04, 0.25, 0.08], [0.03, 0.75, 0.15, 0.08]]
         features:
           - {id: pattern-watermark}
         history: Hviezdoslav, the foremost Slovak poet of his age, is backed by a fantastic landscape of his native Orava.
@@ -120,8 +141,18 @@ series:
         years: [1988, 1988]
         size: [138, 67]
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: John Amos Comenius, text: [KOMENSKÝ, '1988'], colors: [blue], numerals: [top-left, left, bottom-right]}
+        front:
+          subject: John Amos Comenius
+          text: [KOMENSKÝ, '1988', BANKOVKA STÁTNÍ BANKY ČESKOSLOVENSKÉ, PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA, JAN AMOS]
+          colors: [blue]
+          numerals: [[0.22, 0.05, 0.1, 0.14], [0.83, 0.78, 0.11, 0.14], [0.06, 0.25, 0.09, 0.37]]
+          name_at: [[0.22, 0.28, 0.37, 0.15]]
+          words_at: [[0.2, 0.38, 0.4, 0.46]]
         back: {subject: A tree of knowledge growing from a book}
+        serial:
+          masks: ['@## ######', '@@ ######', '######']
+          copies: 2
+          regions: [[0.56, 0.05, 0.28, 0.08], [0.04, 0.75, 0.15, 0.08]]
         features:
           - {id: pattern-watermark}
         history: The educator Comenius appears with an allegory of learning, in which a young couple stands beside a tree that

@@ -61,8 +61,12 @@ series:
           colors: [red, pink]
           numerals: [[0.06, 0.08, 0.14, 0.25], [0.91, 0.5, 0.05, 0.15]]
           name_at: [[0.31, 0.65, 0.17, 0.11]]
-        back: {subject: A letter A and the vault of her convent}
+        back:
+          subject: A letter A and the vault of her convent
+          text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]
+          numerals: [[0.78, 0.03, 0.17, 0.33], [0.04, 0.79, 0.09, 0.15]]
         tender: withdrawn
+        serial: {masks: ['@## ######'], side: back, copies: 2, regions: [[0.51, 0.8, 0.24, 0.11], [0.06, 0.27, 0.03, 0.41]]}
         history: Agnes, a princess who refused an emperor in order to found a hospital and convent, was canonized days before
           the Velvet Revolution. A single tear runs down her cheek. The note gave way to a coin in 2011.
       - id: cz-1993-100
@@ -77,7 +81,11 @@ series:
           colors: [green]
           numerals: [[0.02, 0.06, 0.21, 0.26], [0.94, 0.37, 0.04, 0.14]]
           name_at: [[0.36, 0.84, 0.21, 0.07]]
-        back: {subject: The seal of Charles University}
+        back:
+          subject: The seal of Charles University
+          text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]
+          numerals: [[0.74, 0.02, 0.26, 0.33], [0.04, 0.78, 0.1, 0.14]]
+        serial: {masks: ['@## ######'], side: back, copies: 2, regions: [[0.5, 0.82, 0.24, 0.1], [0.04, 0.35, 0.04, 0.4]]}
         history: Charles IV made Prague the capital of the Holy Roman Empire and founded its university in 1348. A 2019 printing
           with an overprint for the koruna's centenary drew long queues and sells for several times its face value.
       - id: cz-1993-200

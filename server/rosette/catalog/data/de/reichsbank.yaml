@@ -190,7 +190,8 @@ series:
           subject: Two heads of the Bamberg Horseman
           text: ['Berlin, den 1. November 1920', zahlt die Reichsbankhauptkasse in Berlin gegen diese Banknote dem Einlieferer]
           colors: [brown, blue]
-          name_at: [[0.35, 0.15, 0.28, 0.06], [0.37, 0.55, 0.26, 0.06], [0.35, 0.8, 0.28, 0.05]]
+          name_at: [[0.38, 0.14, 0.25, 0.08]]
+          words_at: [[0.35, 0.19, 0.31, 0.31]]
         back: {subject: The value in lathe work}
         serial:
           masks: ['@ #######', '@ ######', '@ ########', '#@ ######', '@@ ######']
@@ -375,7 +376,8 @@ series:
           subject: Two heads of a man in a cap
           text: ['Berlin, den 1. Mai 1923']
           colors: [green, purple]
-          name_at: [[0.31, 0.12, 0.22, 0.06], [0.26, 0.66, 0.31, 0.06]]
+          name_at: [[0.3, 0.11, 0.23, 0.08]]
+          words_at: [[0.09, 0.12, 0.66, 0.31]]
         back: {subject: The value in lathe work}
         serial:
           masks: ['@ ########', '#@ ######', '##@ ######']

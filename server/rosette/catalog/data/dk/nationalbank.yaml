@@ -42,7 +42,12 @@ series:
           colors: [purple]
           numerals: [[0.05, 0.06, 0.15, 0.18]]
           name_at: [[0.32, 0.88, 0.45, 0.06]]
-        back: {subject: The Skarpsalling pot}
+          words_at: [[0.21, 0.03, 0.36, 0.23]]
+        back:
+          subject: The Skarpsalling pot
+          text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
+          numerals: [[0.81, 0.03, 0.17, 0.22]]
+        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
         history: The clay vessel on the back was made more than five thousand years ago and is considered the finest of Stone Age
           Denmark. This note spells fifty in the everyday Danish way, as halvtreds, unlike its predecessors.
       - id: dk-2009-100
@@ -51,8 +56,16 @@ series:
         pick: '66'
         size: [135, 72]
         estimates: {UNC: 22}
-        front: {subject: The old Little Belt Bridge, colors: [orange, yellow]}
-        back: {subject: The Hindsgavl dagger}
+        front:
+          subject: The old Little Belt Bridge
+          colors: [orange, yellow]
+          numerals: [[0.04, 0.03, 0.23, 0.23]]
+          name_at: [[0.32, 0.87, 0.46, 0.08]]
+        back:
+          subject: The Hindsgavl dagger
+          text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
+          numerals: [[0.76, 0.03, 0.22, 0.22]]
+        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
         history: The steel bridge of 1935 first joined Jutland to the island of Funen. The flint dagger, found on an islet nearby,
           was chipped nearly four thousand years ago to imitate the new weapons of bronze.
       - id: dk-2009-200
@@ -61,8 +74,16 @@ series:
         pick: '67'
         size: [145, 72]
         estimates: {UNC: 41}
-        front: {subject: Knippelsbro in Copenhagen, colors: [green]}
-        back: {subject: The Langstrup belt plate}
+        front:
+          subject: Knippelsbro in Copenhagen
+          colors: [green]
+          numerals: [[0.04, 0.03, 0.23, 0.23]]
+          name_at: [[0.32, 0.87, 0.46, 0.08]]
+        back:
+          subject: The Langstrup belt plate
+          text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
+          numerals: [[0.76, 0.03, 0.22, 0.22]]
+        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
         history: Knippelsbro, with its copper-clad control towers, lifts to let ships through Copenhagen's harbor. The bronze disc
           on the back, covered in spirals, was worn at a woman's waist about 1400 BC and found in a bog.
       - id: dk-2009-500
@@ -71,8 +92,16 @@ series:
         pick: '68'
         size: [155, 72]
         estimates: {UNC: 95}
-        front: {subject: The Queen Alexandrine Bridge, colors: [blue]}
-        back: {subject: The Keldby bronze pail}
+        front:
+          subject: The Queen Alexandrine Bridge
+          colors: [blue]
+          numerals: [[0.04, 0.03, 0.23, 0.23]]
+          name_at: [[0.32, 0.87, 0.46, 0.08]]
+        back:
+          subject: The Keldby bronze pail
+          text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
+          numerals: [[0.76, 0.03, 0.22, 0.22]]
+        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
         history: The arched bridge leads to the island of Møn, where a farmer plowed up the Greek-made bronze pail shown on the
           back. This has been Denmark's highest value since the 1,000 kroner was withdrawn.
       - id: dk-2009-1000
@@ -83,8 +112,13 @@ series:
         size: [165, 72]
         tender: withdrawn
         estimates: {UNC: 190}
-        front: {subject: The Great Belt Bridge, colors: [red]}
-        back: {subject: The Trundholm sun chariot}
+        front:
+          subject: The Great Belt Bridge
+          colors: [red]
+          numerals: [[0.04, 0.03, 0.28, 0.23]]
+          name_at: [[0.32, 0.87, 0.46, 0.08]]
+        back: {subject: The Trundholm sun chariot, text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]}
+        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
         history: The Great Belt suspension bridge is paired with a Bronze Age model of a horse drawing the sun. Denmark abolished
           the value in May 2025, and the deadline for redeeming it passed a year later.
   - id: dk-1997

@@ -483,7 +483,11 @@ series:
         size: [135, 67]
         estimates: {VF: 2, UNC: 5}
         front: {subject: Elizabeth II, colors: [green], numerals: [[0.9, 0.06, 0.06, 0.11]], name_at: [[0.26, 0.09, 0.36, 0.07]]}
-        back: {subject: Isaac Newton with a telescope and prism, text: [SIR ISAAC NEWTON, 1642-1727]}
+        back:
+          subject: Isaac Newton with a telescope and prism
+          text: [SIR ISAAC NEWTON, 1642-1727]
+          numerals: [[0.05, 0.74, 0.08, 0.14]]
+          words_at: [[0.04, 0.07, 0.44, 0.13]]
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Isaac Newton.}
         history: Newton sits under apple blossom with his Principia, a prism and a reflecting telescope. The pound coin replaced

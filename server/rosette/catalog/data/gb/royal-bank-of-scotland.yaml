@@ -108,7 +108,11 @@ series:
         size: [128, 65]
         estimates: {VF: 2.5, UNC: 6}
         front: {subject: Lord Ilay, text: [LORD ILAY], colors: [green], numerals: [[0.85, 0.1, 0.09, 0.2], [0.07, 0.73, 0.1, 0.2]]}
-        back: {subject: Edinburgh Castle, text: [EDINBURGH CASTLE]}
+        back:
+          subject: Edinburgh Castle
+          text: [EDINBURGH CASTLE]
+          numerals: [[0.05, 0.68, 0.14, 0.27], [0.82, 0.68, 0.14, 0.27]]
+          name_at: [[0.59, 0.06, 0.37, 0.23]]
         tender: current
         serial: {masks: ['@## ######', '@# ######'], copies: 2, regions: [[0.09, 0.07, 0.21, 0.1], [0.52, 0.07, 0.2, 0.1]]}
         history: The Royal Bank went on printing this note long after England had changed to a coin, and visitors loved to take
@@ -125,7 +129,11 @@ series:
           text: [LORD ILAY]
           colors: [blue]
           numerals: [[0.84, 0.09, 0.11, 0.18], [0.09, 0.71, 0.12, 0.18]]
-        back: {subject: Culzean Castle, text: [CULZEAN CASTLE]}
+        back:
+          subject: Culzean Castle
+          text: [CULZEAN CASTLE]
+          numerals: [[0.05, 0.68, 0.14, 0.27], [0.82, 0.68, 0.14, 0.27]]
+          name_at: [[0.59, 0.06, 0.37, 0.23]]
         serial: {masks: ['@## ######', '@# ######'], copies: 2, regions: [[0.07, 0.05, 0.2, 0.1], [0.54, 0.05, 0.2, 0.1]]}
         history: Culzean Castle was built by Robert Adam on a cliff in Ayrshire, and its top floor was given to General Eisenhower
           in thanks for the war. The first printings of 1987 are slightly larger.
@@ -135,7 +143,12 @@ series:
         pick: '353'
         size: [142, 75]
         estimates: {VF: 15, UNC: 32}
-        front: {subject: Lord Ilay, text: [LORD ILAY], colors: [brown]}
+        front:
+          subject: Lord Ilay
+          text: [LORD ILAY]
+          colors: [brown]
+          numerals: [[0.77, 0.06, 0.19, 0.27], [0.05, 0.69, 0.2, 0.27]]
+          name_at: [[0.24, 0.14, 0.41, 0.29]]
         back: {subject: Glamis Castle, text: [GLAMIS CASTLE]}
         history: Glamis Castle was the childhood home of Queen Elizabeth the Queen Mother, and is linked by Shakespeare with
           Macbeth. Collectors follow the note through a long run of dates and chief executives' signatures.
@@ -145,7 +158,12 @@ series:
         pick: '354'
         size: [149, 80]
         estimates: {XF: 35, UNC: 60}
-        front: {subject: Lord Ilay, colors: [purple], text: [LORD ILAY]}
+        front:
+          subject: Lord Ilay
+          text: [LORD ILAY]
+          colors: [purple]
+          numerals: [[0.77, 0.06, 0.19, 0.27], [0.05, 0.69, 0.2, 0.27]]
+          name_at: [[0.24, 0.14, 0.41, 0.29]]
         back: {subject: Brodick Castle, text: [BRODICK CASTLE]}
         history: Brodick Castle on the Isle of Arran was a seat of the dukes of Hamilton. The note was printed for three decades,
           and its first dates are in a larger size.

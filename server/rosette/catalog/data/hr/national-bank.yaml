@@ -55,7 +55,9 @@ series:
           subject: Petar Zrinski and Fran Krsto Frankopan
           text: [PETAR ZRINSKI, FRAN KRSTO FRANKOPAN]
           colors: [green]
+          name_at: [[0.01, 0.04, 0.04, 0.91]]
         back: {subject: The old fortress of Varaždin}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
         varieties:
           - {year: 1993, pick: '28'}
           - {year: 2001, pick: '37'}
@@ -68,8 +70,15 @@ series:
         years: [1995, 2012]
         size: [126, 63]
         estimates: {VF: 2, UNC: 4}
-        front: {subject: Bishop Juraj Dobrila, text: [JURAJ DOBRILA], colors: [gray, brown]}
+        front:
+          subject: Bishop Juraj Dobrila
+          text: [JURAJ DOBRILA]
+          colors: [gray, brown]
+          numerals: [[0.3, 0.53, 0.21, 0.39], [0.87, 0.07, 0.08, 0.16]]
+          name_at: [[0.01, 0.04, 0.04, 0.91]]
+          words_at: [[0.25, 0.47, 0.04, 0.48]]
         back: {subject: The Roman arena in Pula}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
         varieties:
           - {year: 1995, pick: '36'}
           - {year: 2001, pick: '38'}
@@ -83,8 +92,14 @@ series:
         pick: '39'
         size: [130, 65]
         estimates: {VF: 3.5, UNC: 7}
-        front: {subject: Josip Jelačić, text: [JOSIP JELAČIĆ], colors: [red]}
+        front:
+          subject: Josip Jelačić
+          text: [JOSIP JELAČIĆ]
+          colors: [red]
+          numerals: [[0.3, 0.53, 0.22, 0.39], [0.87, 0.07, 0.08, 0.18]]
+          name_at: [[0.01, 0.04, 0.04, 0.91]]
         back: {subject: 'The Eltz Manor in Vukovar, and the Vučedol Dove'}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
         varieties:
           - {year: 1993, pick: '30'}
           - {year: 2001, pick: '39'}
@@ -98,8 +113,14 @@ series:
         years: [1993, 2012]
         size: [134, 67]
         estimates: {VF: 8, UNC: 15}
-        front: {subject: Ivan Gundulić, text: [IVAN GUNDULIĆ], colors: [blue]}
+        front:
+          subject: Ivan Gundulić
+          text: [IVAN GUNDULIĆ]
+          colors: [blue]
+          numerals: [[0.3, 0.53, 0.22, 0.39], [0.87, 0.07, 0.08, 0.18]]
+          name_at: [[0.01, 0.04, 0.04, 0.91]]
         back: {subject: The old city of Dubrovnik}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
         varieties:
           - {year: 1993, pick: '31'}
           - {year: 2002, pick: '40'}
@@ -117,7 +138,10 @@ series:
           subject: Ivan Mažuranić and the Baška tablet
           text: [IVAN MAŽURANIĆ]
           colors: [brown, orange]
+          numerals: [[0.3, 0.53, 0.28, 0.39], [0.87, 0.07, 0.08, 0.23]]
+          name_at: [[0.01, 0.04, 0.04, 0.91]]
         back: {subject: The church of St Vitus in Rijeka}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
         history: Ivan Mažuranić was a poet and the first commoner to govern Croatia. Beside him is a stone tablet of about 1100,
           carved in Glagolitic letters, which is one of the oldest texts in the Croatian language.
       - id: hr-kuna-200
@@ -127,8 +151,14 @@ series:
         years: [1993, 2012]
         size: [142, 71]
         estimates: {VF: 31, UNC: 50}
-        front: {subject: Stjepan Radić, text: [STJEPAN RADIĆ], colors: [brown]}
+        front:
+          subject: Stjepan Radić
+          text: [STJEPAN RADIĆ]
+          colors: [brown]
+          numerals: [[0.3, 0.53, 0.28, 0.39], [0.87, 0.07, 0.08, 0.23]]
+          name_at: [[0.01, 0.04, 0.04, 0.91]]
         back: {subject: The old army headquarters in Osijek}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
         history: Stjepan Radić led the Croatian Peasant Party and was fatally shot in the Belgrade parliament in 1928. The back
           shows a baroque building in the fortress of Osijek, with a plan of its ramparts.
       - id: hr-kuna-500
@@ -257,10 +287,20 @@ series:
         years: [1993, 1993]
         size: [130, 67]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Ruđer Bošković, colors: [red], numerals: [top-left, bottom-right], name_at: [left]}
-        back: {subject: Meštrović's statue History of the Croats, is_vertical: false, numerals: [top-left, bottom-right], name_at: [
-            right]}
-        serial: {masks: ['@#######'], copies: 1, regions: [top, top-right]}
+        front:
+          subject: Ruđer Bošković
+          colors: [red]
+          numerals: [[0.02, 0.08, 0.23, 0.11], [0.58, 0.76, 0.4, 0.2]]
+          name_at: [[0.02, 0.22, 0.03, 0.62]]
+          words_at: [[0.24, 0.8, 0.35, 0.16]]
+        back:
+          subject: Meštrović's statue History of the Croats
+          text: [REPUBLIKA HRVATSKA, 'ZAGREB, 30. SVIBNJA 1993.']
+          is_vertical: false
+          numerals: [[0.02, 0.03, 0.35, 0.18], [0.74, 0.83, 0.24, 0.12]]
+          name_at: [[0.94, 0.04, 0.04, 0.62]]
+          words_at: [[0.02, 0.8, 0.34, 0.16]]
+        serial: {masks: ['@#######'], copies: 1, regions: [[0.62, 0.08, 0.18, 0.06]]}
         features:
           - {id: pattern-watermark}
         history: The later notes replace the cathedral with Ivan Meštrović's seated woman holding a stone book. This value dates
@@ -272,10 +312,20 @@ series:
         years: [1993, 1993]
         size: [130, 67]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Ruđer Bošković, colors: [green, teal], numerals: [top-left, bottom-right], name_at: [left]}
-        back: {subject: Meštrović's statue History of the Croats, is_vertical: false, numerals: [top-left, bottom-right], name_at: [
-            right]}
-        serial: {masks: ['@#######'], copies: 1, regions: [top, top-right]}
+        front:
+          subject: Ruđer Bošković
+          colors: [green, teal]
+          numerals: [[0.02, 0.08, 0.23, 0.11], [0.58, 0.76, 0.4, 0.2]]
+          name_at: [[0.02, 0.22, 0.03, 0.62]]
+          words_at: [[0.24, 0.8, 0.35, 0.16]]
+        back:
+          subject: Meštrović's statue History of the Croats
+          text: [REPUBLIKA HRVATSKA, 'ZAGREB, 30. SVIBNJA 1993.']
+          is_vertical: false
+          numerals: [[0.02, 0.03, 0.35, 0.18], [0.74, 0.83, 0.24, 0.12]]
+          name_at: [[0.94, 0.04, 0.04, 0.62]]
+          words_at: [[0.02, 0.8, 0.34, 0.16]]
+        serial: {masks: ['@#######'], copies: 1, regions: [[0.62, 0.08, 0.18, 0.06]]}
         features:
           - {id: pattern-watermark}
         history: The highest Croatian dinar note became a hundred kuna in 1994, after a stabilization plan had stopped the

@@ -51,7 +51,11 @@ series:
           colors: [red, orange]
           numerals: [[0.03, 0.04, 0.22, 0.21], [0.82, 0.78, 0.16, 0.15]]
           name_at: [[0.32, 0.88, 0.32, 0.06]]
-        back: {subject: Sárospatak Castle, text: [SÁROSPATAK]}
+        back:
+          subject: Sárospatak Castle
+          text: [SÁROSPATAK]
+          numerals: [[0.55, 0.01, 0.2, 0.24]]
+          words_at: [[0.08, 0.82, 0.44, 0.16]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.13, 0.88, 0.18, 0.06], [0.95, 0.22, 0.04, 0.4]]}
         history: Prince Ferenc Rákóczi led an eight-year war of independence against the Habsburgs from 1703 and died in exile in
           Turkey. His family's castle is on the back. This smallest note was the last to be renewed.
@@ -67,7 +71,11 @@ series:
           colors: [blue]
           numerals: [[0.02, 0.06, 0.26, 0.21], [0.8, 0.8, 0.17, 0.14]]
           name_at: [[0.32, 0.89, 0.36, 0.06]]
-        back: {subject: The Hercules Fountain at Visegrád, text: [VISEGRÁD]}
+        back:
+          subject: The Hercules Fountain at Visegrád
+          text: [VISEGRÁD, HERCULES-KÚT]
+          numerals: [[0.45, 0.04, 0.17, 0.17], [0.88, 0.84, 0.1, 0.11]]
+          words_at: [[0.09, 0.84, 0.32, 0.11]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.11, 0.89, 0.18, 0.06], [0.94, 0.27, 0.03, 0.41]]}
         history: Matthias Corvinus, the just king of Hungarian folk tales, brought the Italian Renaissance north of the Alps. The
           red marble fountain on the back stood in his summer palace above the Danube, and is said to have run with wine.
@@ -83,7 +91,11 @@ series:
           colors: [brown]
           numerals: [[0.02, 0.07, 0.28, 0.22], [0.81, 0.82, 0.16, 0.15]]
           name_at: [[0.32, 0.9, 0.36, 0.07]]
-        back: {subject: Bethlen among his scholars, text: [BETHLEN GÁBOR TUDÓSAI KÖZÖTT]}
+        back:
+          subject: Bethlen among his scholars
+          text: [BETHLEN GÁBOR TUDÓSAI KÖZÖTT]
+          numerals: [[0.45, 0.04, 0.26, 0.25], [0.9, 0.86, 0.09, 0.12]]
+          words_at: [[0.11, 0.05, 0.33, 0.12]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.1, 0.9, 0.19, 0.07], [0.94, 0.25, 0.03, 0.42]]}
         history: Gábor Bethlen ruled Transylvania in its golden age, in the early seventeenth century, and was a patron of
           Protestant learning. The back reproduces a painting by Viktor Madarász that shows the prince in discussion with his
@@ -100,7 +112,11 @@ series:
           colors: [yellow, olive]
           numerals: [[0.3, 0.04, 0.3, 0.24], [0.76, 0.78, 0.21, 0.16]]
           name_at: [[0.3, 0.89, 0.32, 0.07]]
-        back: {subject: The Széchenyi mansion at Nagycenk, text: [NAGYCENK]}
+        back:
+          subject: The Széchenyi mansion at Nagycenk
+          text: [NAGYCENK, A NAGYCENKI SZÉCHENYI-KASTÉLY]
+          numerals: [[0.21, 0.01, 0.26, 0.24], [0.91, 0.86, 0.08, 0.11], [0.02, 0.04, 0.09, 0.11]]
+          words_at: [[0.47, 0.04, 0.32, 0.12]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.89, 0.18, 0.07], [0.94, 0.3, 0.03, 0.41]]}
         history: Count Széchenyi, called the greatest Hungarian, gave a year's income to found the Academy of Sciences and built
           the first permanent bridge between Buda and Pest. His country house near the Austrian border is on the back.
@@ -115,7 +131,11 @@ series:
           colors: [purple]
           numerals: [[0.32, 0.05, 0.33, 0.23], [0.8, 0.83, 0.18, 0.14]]
           name_at: [[0.31, 0.9, 0.34, 0.07]]
-        back: {subject: A view of Esztergom, text: [ESZTERGOM]}
+        back:
+          subject: A view of Esztergom
+          text: [ESZTERGOM, ESZTERGOMI LÁTKÉP]
+          numerals: [[0.5, 0.01, 0.3, 0.28], [0.87, 0.86, 0.1, 0.11]]
+          words_at: [[0.14, 0.12, 0.35, 0.13]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.89, 0.18, 0.07], [0.94, 0.3, 0.04, 0.4]]}
         history: Saint Stephen was crowned Hungary's first king around the year 1000. The back shows Esztergom, his birthplace and
           the seat of the Hungarian church. This note opened the renewed series, so its 2014 date is the most collected.
@@ -131,7 +151,10 @@ series:
           colors: [green, teal]
           numerals: [[0.32, 0.06, 0.35, 0.21], [0.75, 0.81, 0.23, 0.14]]
           name_at: [[0.32, 0.89, 0.33, 0.06]]
-        back: {subject: The old House of Representatives in Pest}
+        back:
+          subject: The old House of Representatives in Pest
+          numerals: [[0.36, 0.02, 0.35, 0.27], [0.87, 0.85, 0.1, 0.12]]
+          words_at: [[0.29, 0.83, 0.39, 0.15]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.04, 0.89, 0.18, 0.06], [0.95, 0.23, 0.03, 0.41]]}
         history: Ferenc Deák negotiated the Compromise of 1867 that created Austria-Hungary, and is remembered as the wise man of
           the nation. The building on the back housed parliament before the great one beside the Danube was finished.

@@ -61,7 +61,11 @@ series:
         printer: bradbury-wilkinson
         size: [135, 70]
         estimates: {XF: 2, UNC: 5}
-        front: {subject: Bishop Guðbrandur Þorláksson, colors: [brown], text: [Guðbrandur Þorláksson]}
+        front:
+          subject: Bishop Guðbrandur Þorláksson
+          text: [Guðbrandur Þorláksson]
+          colors: [brown]
+          name_at: [[0.04, 0.76, 0.21, 0.19]]
         back: {subject: Sixteenth-century printers at work}
         history: Guðbrandur Þorláksson, bishop of Hólar, printed the first complete Bible in Icelandic in 1584. A coin replaced
           his note after only six years, and unused examples are common.
@@ -72,7 +76,7 @@ series:
         years: [1961, 1995]
         size: [140, 70]
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Árni Magnússon, text: [Árni Magnússon], colors: [green]}
+        front: {subject: Árni Magnússon, text: [Árni Magnússon], colors: [green], name_at: [[0.04, 0.76, 0.21, 0.19]]}
         back: {subject: A monk copying a manuscript}
         tender: withdrawn
         history: Árni Magnússon spent his life gathering Iceland's medieval manuscripts, and saved most of them from the great
@@ -84,7 +88,7 @@ series:
         years: [1961, null]
         size: [145, 70]
         estimates: {UNC: 8}
-        front: {subject: Jón Sigurðsson, text: [Jón Sigurðsson], colors: [red]}
+        front: {subject: Jón Sigurðsson, text: [Jón Sigurðsson], colors: [red], name_at: [[0.04, 0.76, 0.21, 0.19]]}
         back: {subject: Jón Sigurðsson at his desk}
         history: Jón Sigurðsson led the peaceful campaign for self-government from his study in Copenhagen, and his birthday is
           Iceland's national day. This is the smallest note still in use, and the one that visitors most often keep.
@@ -101,7 +105,7 @@ series:
           colors: [purple]
           numerals: [[0.06, 0.04, 0.19, 0.17], [0.9, 0.04, 0.08, 0.34]]
           name_at: [[0.04, 0.78, 0.21, 0.15]]
-        back: {subject: His church at Skálholt}
+        back: {subject: His church at Skálholt, numerals: [[0.74, 0.07, 0.23, 0.22], [0.03, 0.68, 0.22, 0.22]]}
         serial: {masks: ['@########'], copies: 2, regions: [[0.07, 0.29, 0.18, 0.06], [0.73, 0.79, 0.19, 0.07]]}
         history: The seventeenth-century bishop Brynjólfur rescued the only manuscript of the Poetic Edda, the main source of
           Norse myth. The back shows the timber cathedral that he built at Skálholt, with a section through its frame.

@@ -218,7 +218,12 @@ series:
         years: [1969, 1981]
         size: [125, 62]
         estimates: {F: 0.7, XF: 2, UNC: 6}
-        front: {subject: Giuseppe Verdi and a harp, text: [G. VERDI], colors: [blue, purple], name_at: [[0.36, 0.11, 0.3, 0.06]]}
+        front:
+          subject: Giuseppe Verdi and a harp
+          text: [G. VERDI]
+          colors: [blue, purple]
+          name_at: [[0.35, 0.09, 0.31, 0.09]]
+          words_at: [[0.34, 0.17, 0.34, 0.34]]
         back: {subject: La Scala opera house in Milan}
         serial:
           masks: ['@@ ###### @', '@ ## ######', '@ #### ######']
@@ -239,7 +244,8 @@ series:
           subject: Galileo and the monuments of Pisa
           text: [GALILEO]
           colors: [brown, green]
-          name_at: [[0.66, 0.14, 0.27, 0.06]]
+          name_at: [[0.65, 0.13, 0.29, 0.08]]
+          words_at: [[0.04, 0.66, 0.21, 0.15]]
         back: {subject: The Arcetri observatory}
         serial:
           masks: ['@@ ###### @', '@ ## ######', '@ #### ######']

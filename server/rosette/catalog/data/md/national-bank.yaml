@@ -82,7 +82,12 @@ series:
           colors: [red, pink]
           numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
           name_at: [[0.37, 0.05, 0.26, 0.17]]
-        back: {subject: Hîrjauca Monastery, text: [MĂNĂSTIREA HÎRJAUCA]}
+        back:
+          subject: Hîrjauca Monastery
+          text: [MĂNĂSTIREA HÎRJAUCA]
+          numerals: [[0.88, 0.14, 0.08, 0.13], [0.88, 0.78, 0.07, 0.13], [0.84, 0.47, 0.07, 0.12]]
+          name_at: [[0.37, 0.09, 0.42, 0.11]]
+          words_at: [[0.36, 0.77, 0.41, 0.14]]
         varieties:
           - {year: 1994, pick: '10'}
           - {year: 2015, pick: '22'}
@@ -101,7 +106,12 @@ series:
           colors: [green]
           numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
           name_at: [[0.37, 0.05, 0.26, 0.17]]
-        back: {subject: Soroca Fortress, text: [CETATEA SOROCA]}
+        back:
+          subject: Soroca Fortress
+          text: [CETATEA SOROCA]
+          numerals: [[0.88, 0.14, 0.08, 0.13], [0.88, 0.78, 0.07, 0.13], [0.84, 0.47, 0.07, 0.12]]
+          name_at: [[0.37, 0.09, 0.42, 0.11]]
+          words_at: [[0.36, 0.77, 0.41, 0.14]]
         varieties:
           - {year: 1992, pick: '13'}
           - {year: 2015, pick: '23'}
@@ -120,7 +130,12 @@ series:
           colors: [pink, red]
           numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
           name_at: [[0.37, 0.05, 0.26, 0.17]]
-        back: {subject: Hîrbovăț Monastery, text: [MĂNĂSTIREA HÎRBOVĂȚ]}
+        back:
+          subject: Hîrbovăț Monastery
+          text: [MĂNĂSTIREA HÎRBOVĂȚ]
+          numerals: [[0.88, 0.14, 0.08, 0.13], [0.88, 0.78, 0.07, 0.13], [0.84, 0.47, 0.07, 0.12]]
+          name_at: [[0.37, 0.09, 0.42, 0.11]]
+          words_at: [[0.36, 0.77, 0.41, 0.14]]
         varieties:
           - {year: 1992, pick: '14'}
           - {year: 2015, pick: '24'}

@@ -40,8 +40,19 @@ series:
         years: [1996, 2011]
         printer: de-la-rue-and-successors
         estimates: {UNC: 1}
-        front: {subject: A statue of the goddess Isis, colors: [purple, green]}
-        back: {subject: A peacock mosaic from Stobi}
+        front:
+          subject: A statue of the goddess Isis
+          colors: [purple, green]
+          numerals: [[0.26, 0.09, 0.17, 0.31], [0.9, 0.81, 0.06, 0.13]]
+          name_at: [[0.27, 0.84, 0.62, 0.09]]
+          words_at: [[0.71, 0.09, 0.25, 0.08]]
+        back:
+          subject: A peacock mosaic from Stobi
+          text: [НАРОДНА БАНКА НА РЕПУБЛИКА МАКЕДОНИЈА]
+          numerals: [[0.57, 0.62, 0.17, 0.35], [0.02, 0.06, 0.07, 0.12]]
+          name_at: [[0.09, 0.06, 0.64, 0.09]]
+          words_at: [[0.02, 0.84, 0.26, 0.09]]
+        serial: {masks: ['[А-Я][А-Я] ######'], side: back, copies: 2, regions: [[0.75, 0.85, 0.23, 0.08], [0.18, 0.2, 0.05, 0.54]]}
         features:
           - {id: watermark}
         tender: exchangeable
@@ -53,11 +64,20 @@ series:
         pick: '25'
         years: [2018, null]
         estimates: {UNC: 1}
-        front: {subject: A statue of the goddess Isis, colors: [purple, green], numerals: [top-left, bottom-right, bottom],
-            name_at: [top]}
-        back: {subject: A peacock mosaic from Stobi, numerals: [top-left, bottom-right], name_at: [bottom]}
+        front:
+          subject: A statue of the goddess Isis
+          colors: [purple, green]
+          numerals: [[0.26, 0.09, 0.17, 0.31], [0.9, 0.81, 0.06, 0.13]]
+          name_at: [[0.27, 0.84, 0.62, 0.09]]
+          words_at: [[0.71, 0.09, 0.25, 0.08]]
+        back:
+          subject: A peacock mosaic from Stobi
+          text: [НАРОДНА БАНКА НА РЕПУБЛИКА МАКЕДОНИЈА]
+          numerals: [[0.57, 0.62, 0.17, 0.35], [0.02, 0.06, 0.07, 0.12]]
+          name_at: [[0.09, 0.06, 0.64, 0.09]]
+          words_at: [[0.02, 0.84, 0.26, 0.09]]
         material: polymer
-        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [left, bottom-right]}
+        serial: {masks: ['[А-Я][А-Я] ######'], side: back, copies: 2, regions: [[0.75, 0.85, 0.23, 0.08], [0.18, 0.2, 0.05, 0.54]]}
         features:
           - {id: clear-window}
         history: The country's first polymer note keeps the Isis and peacock of the paper version and adds a clear window.
@@ -238,8 +258,14 @@ series:
         words: [ДЕСЕТ]
         pick: '1'
         estimates: {XF: 0.5, UNC: 1}
-        front: {subject: Women harvesting tobacco, colors: [blue, pink]}
+        front:
+          subject: Women harvesting tobacco
+          colors: [blue, pink]
+          numerals: [[0.79, 0.18, 0.07, 0.19], [0.44, 0.69, 0.04, 0.09]]
+          name_at: [[0.11, 0.19, 0.43, 0.11]]
+          words_at: [[0.51, 0.43, 0.24, 0.14]]
         back: {subject: The Makedonium at Kruševo}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.15, 0.8, 0.19, 0.1]]}
         history: The lowest voucher was almost worthless from its first day, since it replaced the inflated dinar at par. Unused
           bundles have supplied beginners' collections ever since.
       - id: mk-1992-25
@@ -247,8 +273,13 @@ series:
         words: [ДВАЕСЕТ И ПЕТ]
         pick: '2'
         estimates: {XF: 0.5, UNC: 1.2}
-        front: {subject: Women harvesting tobacco, colors: [red, purple]}
+        front:
+          subject: Women harvesting tobacco
+          colors: [red, purple]
+          numerals: [[0.78, 0.18, 0.09, 0.19], [0.44, 0.69, 0.04, 0.09]]
+          name_at: [[0.11, 0.19, 0.43, 0.11]]
         back: {subject: The Makedonium at Kruševo}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.15, 0.8, 0.19, 0.1]]}
         history: Small-leaved oriental tobacco from around Prilep has been a leading export since Ottoman times. The value of
           twenty-five did not return in any later series.
       - id: mk-1992-50
@@ -256,8 +287,13 @@ series:
         words: [ПЕДЕСЕТ]
         pick: '3'
         estimates: {XF: 0.5, UNC: 1.2}
-        front: {subject: Women harvesting tobacco, colors: [brown, yellow]}
+        front:
+          subject: Women harvesting tobacco
+          colors: [brown, yellow]
+          numerals: [[0.78, 0.18, 0.09, 0.19], [0.44, 0.69, 0.04, 0.09]]
+          name_at: [[0.11, 0.19, 0.43, 0.11]]
         back: {subject: The Makedonium at Kruševo}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.15, 0.8, 0.19, 0.1]]}
         history: The memorial on the back, a white sphere with projecting windows, was built in 1974. Like the other low values,
           this one is far more often found new than used.
       - id: mk-1992-100
@@ -265,8 +301,13 @@ series:
         words: [СТО]
         pick: '4'
         estimates: {XF: 0.5, UNC: 1.5}
-        front: {subject: Women harvesting tobacco, colors: [blue, gray]}
+        front:
+          subject: Women harvesting tobacco
+          colors: [blue, gray]
+          numerals: [[0.76, 0.18, 0.13, 0.2], [0.43, 0.69, 0.06, 0.09]]
+          name_at: [[0.11, 0.19, 0.43, 0.11]]
         back: {subject: The Makedonium at Kruševo}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.15, 0.8, 0.19, 0.1]]}
         history: A hundred of the first denars became one new denar in May 1993. The designer had only about a week for the whole
           series, which explains its single picture.
       - id: mk-1992-500
@@ -274,8 +315,13 @@ series:
         words: [ПЕТСТОТИНИ]
         pick: '5'
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: Women harvesting tobacco, colors: [green]}
+        front:
+          subject: Women harvesting tobacco
+          colors: [green]
+          numerals: [[0.76, 0.18, 0.13, 0.2], [0.43, 0.69, 0.06, 0.09]]
+          name_at: [[0.11, 0.19, 0.43, 0.11]]
         back: {subject: The Makedonium at Kruševo}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.15, 0.8, 0.19, 0.1]]}
         history: The vouchers were printed on ordinary equipment and wore out quickly. This green value saw real use during the
           first months, when prices were still rising steeply.
       - id: mk-1992-1000

@@ -214,8 +214,18 @@ series:
         years: [1986, 1988]
         size: [149, 74]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Fernando Pessoa, text: [FERNANDO PESSOA], colors: [blue, purple]}
+        front:
+          subject: Fernando Pessoa
+          text: [FERNANDO PESSOA]
+          colors: [blue, purple]
+          numerals: [[0.03, 0.37, 0.19, 0.19], [0.75, 0.75, 0.2, 0.2]]
+          name_at: [[0.09, 0.22, 0.22, 0.09], [0.09, 0.3, 0.22, 0.09]]
+          words_at: [[0.08, 0.53, 0.18, 0.16]]
         back: {subject: A rose}
+        serial:
+          masks: ['@@@ #####', '@@ #####', '@@@ ######', '@@ ######']
+          copies: 2
+          regions: [[0.72, 0.07, 0.19, 0.08], [0.09, 0.84, 0.2, 0.08]]
         history: Fernando Pessoa, who wrote under dozens of invented identities, appears in his hat and spectacles. Issued as
           Portugal joined the European Community, this last hundred-escudo note is bought by his readers around the world.
       - id: pt-1964-500-1966

@@ -46,8 +46,22 @@ series:
         years: [2018, null]
         size: [130, 69]
         estimates: {UNC: 1.5}
-        front: {subject: Ivan Franko, text: [ІВАН ФРАНКО], colors: [green]}
-        back: {subject: The Lviv Opera House}
+        front:
+          subject: Ivan Franko
+          text: [ІВАН ФРАНКО]
+          colors: [green]
+          numerals: [[0.11, 0.72, 0.18, 0.25], [0.87, 0.12, 0.1, 0.27]]
+          name_at: [[0.06, 0, 0.29, 0.08], [0.65, 0.02, 0.15, 0.1]]
+          words_at: [[0.9, 0.51, 0.09, 0.43]]
+        back:
+          subject: The Lviv Opera House
+          numerals: [[0.78, 0.75, 0.12, 0.21], [0.06, 0.01, 0.09, 0.21], [0.04, 0.77, 0.09, 0.23]]
+          words_at: [[0.23, 0.03, 0.41, 0.2]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.24, 0.79, 0.25, 0.09], [0.94, 0.25, 0.04, 0.53]]
         features:
           - {id: color-shift-ink, side: front}
         history: Ivan Franko was a poet, novelist and political activist in Austrian-ruled Galicia. The back shows the opera house
@@ -65,7 +79,16 @@ series:
           colors: [purple]
           numerals: [[0.13, 0.77, 0.15, 0.18], [0.89, 0.16, 0.09, 0.21]]
           name_at: [[0.04, 0.04, 0.31, 0.07], [0.66, 0.06, 0.15, 0.07]]
-        back: {subject: The Central Rada building in Kyiv}
+          words_at: [[0.9, 0.51, 0.09, 0.43]]
+        back:
+          subject: The Central Rada building in Kyiv
+          numerals: [[0.78, 0.75, 0.12, 0.21], [0.06, 0.01, 0.09, 0.21], [0.04, 0.77, 0.09, 0.23]]
+          words_at: [[0.23, 0.03, 0.41, 0.2]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.24, 0.79, 0.25, 0.09], [0.94, 0.25, 0.04, 0.53]]
         features:
           - {id: color-shift-ink, side: front}
         history: The historian Mykhailo Hrushevsky headed the Central Rada, the parliament that declared Ukraine independent in
@@ -79,11 +102,16 @@ series:
         estimates: {UNC: 4.5}
         front:
           subject: Taras Shevchenko, with a palette
-          text: [ТАРАС ШЕВЧЕНКО]
+          text: [ТАРАС ШЕВЧЕНКО, Свою Україну любіть, За неї Господа моліть]
           colors: [olive, yellow]
           numerals: [[0.09, 0.78, 0.2, 0.18], [0.9, 0.15, 0.08, 0.28]]
           name_at: [[0.05, 0.05, 0.3, 0.06], [0.63, 0.08, 0.16, 0.07]]
-        back: {subject: Kyiv University}
+          words_at: [[0.88, 0.58, 0.09, 0.41]]
+        back:
+          subject: Kyiv University
+          numerals: [[0.74, 0.75, 0.18, 0.22], [0.05, 0.02, 0.1, 0.33], [0.05, 0.66, 0.1, 0.33]]
+          words_at: [[0.25, 0.05, 0.31, 0.21]]
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.24, 0.85, 0.22, 0.1], [0.91, 0.24, 0.05, 0.52]]}
         features:
           - {id: rolling-ink, side: front}
         history: Born a serf, Taras Shevchenko became Ukraine's national poet and a gifted painter, as the palette recalls. The
@@ -97,11 +125,17 @@ series:
         estimates: {UNC: 8}
         front:
           subject: Lesya Ukrainka
-          text: [ЛЕСЯ УКРАЇНКА]
+          text: [ЛЕСЯ УКРАЇНКА, 'За правду, браття, єднаймось щиро', Єдиний маєм правий шлях]
           colors: [pink]
           numerals: [[0.07, 0.78, 0.21, 0.18], [0.9, 0.09, 0.08, 0.32]]
           name_at: [[0.04, 0.02, 0.28, 0.07], [0.57, 0.05, 0.16, 0.07]]
-        back: {subject: The gate tower of Lutsk Castle and a stork}
+          words_at: [[0.88, 0.58, 0.11, 0.37]]
+        back:
+          subject: The gate tower of Lutsk Castle and a stork
+          text: [В'їзна вежа Луцького замку]
+          numerals: [[0.74, 0.78, 0.17, 0.19], [0.05, 0.03, 0.1, 0.3], [0.05, 0.69, 0.1, 0.3]]
+          words_at: [[0.22, 0.05, 0.39, 0.2]]
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.22, 0.88, 0.22, 0.07], [0.94, 0.26, 0.04, 0.5]]}
         features:
           - {id: rolling-ink, side: front}
           - {id: motion-thread, side: back}
@@ -114,8 +148,18 @@ series:
         years: [2015, null]
         size: [154, 75]
         estimates: {UNC: 17}
-        front: {subject: Hryhorii Skovoroda, text: [ГРИГОРІЙ СКОВОРОДА], colors: [brown, yellow]}
-        back: {subject: The Kyiv-Mohyla Academy}
+        front:
+          subject: Hryhorii Skovoroda
+          text: [ГРИГОРІЙ СКОВОРОДА]
+          colors: [brown, yellow]
+          numerals: [[0.05, 0.75, 0.24, 0.22], [0.88, 0.06, 0.11, 0.33]]
+          name_at: [[0.03, 0.02, 0.29, 0.09], [0.57, 0.04, 0.16, 0.09]]
+          words_at: [[0.88, 0.58, 0.11, 0.37]]
+        back:
+          subject: The Kyiv-Mohyla Academy
+          numerals: [[0.74, 0.78, 0.17, 0.19], [0.05, 0.03, 0.1, 0.3], [0.05, 0.69, 0.1, 0.3]]
+          words_at: [[0.22, 0.05, 0.39, 0.2]]
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.22, 0.88, 0.22, 0.07], [0.94, 0.26, 0.04, 0.5]]}
         features:
           - {id: rolling-ink, side: front}
           - {id: motion-thread, side: back}
