@@ -66,7 +66,13 @@ series:
         years: [1984, 2001]
         size: [137, 69]
         estimates: {VF: 10, UNC: 19}
-        front: {subject: Eugen von Böhm-Bawerk, text: [EUGEN BÖHM v. BAWERK], colors: [green]}
+        front:
+          subject: Eugen von Böhm-Bawerk
+          text: [EUGEN BÖHM v. BAWERK, WIEN AM 2. JÄNNER 1984]
+          colors: [green]
+          numerals: [[0.86, 0.05, 0.14, 0.09], [0.86, 0.82, 0.14, 0.16], [0.02, 0.83, 0.15, 0.15]]
+          name_at: [[0.24, 0.2, 0.33, 0.1]]
+          words_at: [[0.24, 0.04, 0.34, 0.19]]
         back: {subject: The Academy of Sciences in Vienna, text: [AKADEMIE DER WISSENSCHAFTEN]}
         history: Böhm-Bawerk was a leading economist of the Austrian School and three times finance minister. He also presided
           over the academy shown on the back. Few economists have appeared on money, which gives the note a following.

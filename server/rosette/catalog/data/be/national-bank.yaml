@@ -111,8 +111,6 @@ series:
     rarity: common
     printer: national-bank-of-belgium
     material: paper
-    front: {text: [BANQUE NATIONALE DE BELGIQUE]}
-    back: {text: [NATIONALE BANK VAN BELGIE]}
     serial: {masks: ['###########']}
     features: [{id: watermark}, {id: security-thread}, {id: raised-print}]
     history: The notes that Belgium introduced from 1978 honor artists and writers of the eighteenth and nineteenth centuries,
@@ -127,8 +125,15 @@ series:
         years: [1978, 1994]
         size: [142, 76]
         estimates: {XF: 4, UNC: 10}
-        front: {subject: Hendrik Beyaert, colors: [red, purple], text: [HENDRIK BEYAERT]}
-        back: {subject: A geometric structure}
+        front:
+          subject: Hendrik Beyaert
+          text: [HENDRIK BEYAERT, NATIONALE BANK VAN BELGIE, DE SCHATBEWAARDER, DE GOUVERNEUR]
+          colors: [red, purple]
+          numerals: [[0.79, 0.13, 0.2, 0.19], [0.79, 0.78, 0.2, 0.19]]
+          name_at: [[0.04, 0.17, 0.42, 0.08]]
+          words_at: [[0.03, 0.75, 0.2, 0.21]]
+        back: {subject: A geometric structure, text: [BANQUE NATIONALE DE BELGIQUE]}
+        serial: {masks: ['###########'], copies: 2, regions: [[0.07, 0.03, 0.21, 0.07], [0.72, 0.03, 0.21, 0.07]]}
         varieties: [{year: 1978, pick: '140'}, {year: 1982, pick: '142'}]
         history: The architect Hendrik Beyaert began as a clerk at the National Bank and later designed its buildings. The first
           version has signatures on one side only and is a little scarcer.
@@ -139,8 +144,11 @@ series:
         years: [1980, 1997]
         size: [148, 76]
         estimates: {XF: 18, UNC: 38}
-        front: {subject: Constantin Meunier and miners, colors: [blue, teal], text: [CONSTANTIN MEUNIER]}
-        back: {subject: A composition of circles}
+        front:
+          subject: Constantin Meunier and miners
+          text: [CONSTANTIN MEUNIER, BANQUE NATIONALE DE BELGIQUE]
+          colors: [blue, teal]
+        back: {subject: A composition of circles, text: [NATIONALE BANK VAN BELGIE]}
         varieties: [{year: 1980, pick: '141'}, {year: 1982, pick: '143'}]
         history: Constantin Meunier painted and sculpted the miners and ironworkers of the Walloon coalfields. A pithead and
           workers stand behind him. The note lasted until Magritte replaced it in 1998.
@@ -151,8 +159,8 @@ series:
         years: [1980, 1996]
         size: [154, 76]
         estimates: {XF: 34, UNC: 62}
-        front: {subject: André Grétry, colors: [brown, green], text: [GRETRY]}
-        back: {subject: Tuning forks and the inner ear}
+        front: {subject: André Grétry, text: [GRETRY, BANQUE NATIONALE DE BELGIQUE], colors: [brown, green]}
+        back: {subject: Tuning forks and the inner ear, text: [NATIONALE BANK VAN BELGIE]}
         history: Grétry, born in Liège, was the leading composer of comic opera in Paris before the Revolution. The back turns the
           physics of hearing into an abstract pattern.
       - id: be-1978-5000
@@ -162,8 +170,8 @@ series:
         years: [1982, 1992]
         size: [160, 76]
         estimates: {XF: 165, UNC: 270}
-        front: {subject: Guido Gezelle, colors: [green], text: [GUIDO GEZELLE]}
-        back: {subject: A tree and stained glass}
+        front: {subject: Guido Gezelle, text: [GUIDO GEZELLE, BANQUE NATIONALE DE BELGIQUE], colors: [green]}
+        back: {subject: A tree and stained glass, text: [NATIONALE BANK VAN BELGIE]}
         history: The priest Guido Gezelle wrote nature poetry in the dialect of West Flanders. Color copiers made his note easy to
           forge, and the value was dropped in the 1990s.
       - id: be-1978-10000
@@ -173,8 +181,8 @@ series:
         years: [1992, 1997]
         size: [169, 76]
         estimates: {XF: 330, UNC: 480}
-        front: {subject: King Baudouin and Queen Fabiola, colors: [gray, purple]}
-        back: {subject: The royal greenhouses at Laeken}
+        front: {subject: King Baudouin and Queen Fabiola, text: [BANQUE NATIONALE DE BELGIQUE], colors: [gray, purple]}
+        back: {subject: The royal greenhouses at Laeken, text: [NATIONALE BANK VAN BELGIE]}
         history: This value returned in 1992 after nearly fifty years, with the royal couple and a new generation of security
           features. Baudouin died the next year, so the note had a short life.
   - id: be-1961

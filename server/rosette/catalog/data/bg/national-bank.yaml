@@ -26,9 +26,9 @@ series:
     rarity: common
     printer: bulgarian-national-bank
     material: paper
-    front: {is_vertical: true, text: [БЪЛГАРСКА НАРОДНА БАНКА]}
+    front: {text: [БЪЛГАРСКА НАРОДНА БАНКА]}
     back: {text: [ЗА ПОДПРАВКА ВИНОВНИТЕ СЕ НАКАЗВАТ СЪГЛАСНО ЗАКОНА]}
-    serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
+    serial: {masks: ['[А-Я][А-Я] #######'], copies: 2}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -58,8 +58,15 @@ series:
         years: [1999, 2005]
         size: [116, 64]
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: Paisius of Hilendar, text: [ПАИСИЙ ХИЛЕНДАРСКИ], colors: [purple, blue]}
+        front:
+          subject: Paisius of Hilendar
+          text: [ПАИСИЙ ХИЛЕНДАРСКИ]
+          colors: [purple, blue]
+          numerals: [[0.78, 0.61, 0.1, 0.22]]
+          name_at: [[0.94, 0.04, 0.04, 0.8]]
+          words_at: [[0.16, 0.05, 0.04, 0.26]]
         back: {subject: Seals of medieval Bulgarian rulers}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.72, 0.04, 0.22, 0.08], [0.18, 0.84, 0.22, 0.08]]}
         history: The monk Paisius wrote a history of the Bulgarians on Mount Athos in 1762, which began the national revival. His
           note was gradually replaced by a coin from 2015, and has only two dates.
       - id: bg-1999-5
@@ -68,8 +75,15 @@ series:
         pick: '116'
         size: [121, 67]
         estimates: {VF: 4, UNC: 7}
-        front: {subject: Ivan Milev, text: [ИВАН МИЛЕВ], colors: [red]}
+        front:
+          subject: Ivan Milev
+          text: [ИВАН МИЛЕВ, 1897-1927]
+          colors: [red]
+          numerals: [[0.78, 0.61, 0.1, 0.22]]
+          name_at: [[0.94, 0.04, 0.04, 0.8]]
+          words_at: [[0.16, 0.05, 0.04, 0.26]]
         back: {subject: Details of his paintings}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.72, 0.04, 0.22, 0.08], [0.18, 0.84, 0.22, 0.08]]}
         features:
           - {id: holographic-stripe, side: front}
         history: Ivan Milev blended folk art and icon painting with Art Nouveau before dying of influenza at twenty-nine. Figures
@@ -80,8 +94,15 @@ series:
         pick: '117'
         size: [126, 70]
         estimates: {VF: 7, UNC: 12}
-        front: {subject: Petar Beron, text: [ПЕТЪР БЕРОН], colors: [olive, green]}
+        front:
+          subject: Petar Beron
+          text: [ПЕТЪР БЕРОН]
+          colors: [olive, green]
+          numerals: [[0.78, 0.62, 0.16, 0.21]]
+          name_at: [[0.94, 0.04, 0.04, 0.79]]
+          words_at: [[0.16, 0.04, 0.03, 0.39]]
         back: {subject: His astronomical drawings and a telescope}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.73, 0.04, 0.21, 0.08], [0.17, 0.86, 0.21, 0.08]]}
         features:
           - {id: holographic-stripe, side: front}
         history: Petar Beron wrote the first modern Bulgarian schoolbook in 1824, known as the Fish Primer for the whale pictured
@@ -92,8 +113,15 @@ series:
         pick: '118'
         size: [131, 73]
         estimates: {VF: 13, UNC: 21}
-        front: {subject: Stefan Stambolov, text: [СТЕФАН СТАМБОЛОВ], colors: [blue]}
+        front:
+          subject: Stefan Stambolov
+          text: [СТЕФАН СТАМБОЛОВ, 1854-1895]
+          colors: [blue]
+          numerals: [[0.78, 0.62, 0.16, 0.21]]
+          name_at: [[0.94, 0.04, 0.04, 0.79]]
+          words_at: [[0.16, 0.04, 0.03, 0.39]]
         back: {subject: The Eagles' and Lions' bridges in Sofia}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.73, 0.04, 0.21, 0.08], [0.17, 0.86, 0.21, 0.08]]}
         features:
           - {id: holographic-stripe, side: front}
         history: Stefan Stambolov, a revolutionary turned forceful prime minister, modernized the young state and was cut down by
@@ -104,8 +132,15 @@ series:
         pick: '119'
         size: [136, 76]
         estimates: {VF: 32, UNC: 48}
-        front: {subject: Pencho Slaveykov, text: [ПЕНЧО СЛАВЕЙКОВ], colors: [brown, yellow]}
+        front:
+          subject: Pencho Slaveykov
+          text: [ПЕНЧО СЛАВЕЙКОВ, 1866-1912]
+          colors: [brown, yellow]
+          numerals: [[0.78, 0.61, 0.17, 0.22]]
+          name_at: [[0.95, 0.02, 0.04, 0.82]]
+          words_at: [[0.16, 0.02, 0.04, 0.37]]
         back: {subject: Illustrations from his poems}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.75, 0.03, 0.2, 0.08], [0.18, 0.86, 0.2, 0.09]]}
         features:
           - {id: holographic-stripe, side: front}
         history: Pencho Slaveykov brought European modernism to Bulgarian poetry and directed the national theater and library. He
@@ -117,8 +152,14 @@ series:
         years: [2003, 2018]
         size: [141, 79]
         estimates: {UNC: 80}
-        front: {subject: Aleko Konstantinov, colors: [green], text: [АЛЕКО КОНСТАНТИНОВ]}
+        front:
+          subject: Aleko Konstantinov
+          text: [АЛЕКО КОНСТАНТИНОВ]
+          colors: [green]
+          numerals: [[0.73, 0.61, 0.22, 0.22]]
+          name_at: [[0.95, 0.02, 0.04, 0.82]]
         back: {subject: His books and manuscripts}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.75, 0.03, 0.2, 0.08], [0.18, 0.86, 0.2, 0.09]]}
         history: Aleko Konstantinov created Bay Ganyo, the best-known comic figure in Bulgarian literature, and founded the
           country's hiking movement. His was the highest value of the lev before the euro.
   - id: bg-1974
@@ -224,7 +265,7 @@ series:
     printer: goznak
     material: paper
     currency: bgl
-    front: {text: [НАРОДНА РЕПУБЛИКА БЪЛГАРИЯ, '1951']}
+    front: {text: [НАРОДНА РЕПУБЛИКА БЪЛГАРИЯ]}
     serial: {masks: ['[А-Я][А-Я] ######'], copies: 2}
     features:
       - {id: pattern-watermark}
@@ -239,8 +280,15 @@ series:
         words: [ТРИ ЛЕВА]
         pick: '81'
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: The state arms, colors: [green]}
+        front:
+          subject: The state arms
+          text: [ДЪРЖАВЕН СЪКРОВИЩЕН БИЛЕТ, '1951']
+          colors: [green]
+          numerals: [[0.53, 0.33, 0.14, 0.36]]
+          name_at: [[0.15, 0.07, 0.53, 0.17]]
+          words_at: [[0.17, 0.63, 0.37, 0.16]]
         back: {subject: Hands holding a hammer and sickle, is_vertical: true}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [[0.29, 0.22, 0.2, 0.1], [0.78, 0.83, 0.21, 0.1]]}
         history: The three leva borrowed a Russian denomination and its traditional green color. Two hands raise a hammer and
           sickle on the back. It is one of the cheapest notes of its age from any country.
       - id: bg-1951-5
@@ -248,8 +296,15 @@ series:
         words: [ПЕТ ЛЕВА]
         pick: '82'
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: The state arms, colors: [blue]}
+        front:
+          subject: The state arms
+          text: [ДЪРЖАВЕН СЪКРОВИЩЕН БИЛЕТ, '1951']
+          colors: [blue]
+          numerals: [[0.68, 0.08, 0.08, 0.28], [0.15, 0.32, 0.1, 0.27], [0.54, 0.32, 0.11, 0.27]]
+          name_at: [[0.13, 0.12, 0.53, 0.2]]
+          words_at: [[0.08, 0.6, 0.39, 0.27]]
         back: {subject: Hands holding a hammer and sickle, is_vertical: true}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [[0.78, 0.06, 0.2, 0.1], [0.45, 0.7, 0.2, 0.1]]}
         history: Like the one and the three, this small blue note was issued in the name of the state treasury rather than the
           bank. It usually comes to collectors in a complete set, fresh from the bundle.
       - id: bg-1951-10
@@ -258,8 +313,19 @@ series:
         pick: '83'
         size: [135, 70]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: Georgi Dimitrov, colors: [brown, red]}
-        back: {subject: A farm tractor}
+        front:
+          subject: Georgi Dimitrov
+          colors: [brown, red]
+          numerals:
+            - [0.83, 0.57, 0.11, 0.17]
+            - [0.04, 0.76, 0.1, 0.18]
+            - [0.38, 0.44, 0.12, 0.21]
+            - [0.05, 0.13, 0.08, 0.16]
+            - [0.69, 0.13, 0.07, 0.16]
+          name_at: [[0.14, 0.06, 0.56, 0.22]]
+          words_at: [[0.32, 0.66, 0.34, 0.27]]
+        back: {subject: A farm tractor, text: ['1951']}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, side: back}
         history: Georgi Dimitrov, who had died in 1949, takes the place that Lenin held on Soviet notes. The tractor on the back
           promotes the collective farms into which Bulgaria's smallholders were then being forced.
       - id: bg-1951-25
@@ -267,8 +333,14 @@ series:
         words: [ДВАДЕСЕТ И ПЕТ ЛЕВА]
         pick: '84'
         estimates: {F: 0.2, XF: 0.6, UNC: 1.5}
-        front: {subject: Georgi Dimitrov, colors: [blue, gray]}
-        back: {subject: Workers laying a railway}
+        front:
+          subject: Georgi Dimitrov
+          colors: [blue, gray]
+          numerals: [[0.03, 0.71, 0.16, 0.26], [0.67, 0.68, 0.12, 0.23], [0.85, 0.69, 0.09, 0.13], [0.07, 0.06, 0.07, 0.14]]
+          name_at: [[0.31, 0.04, 0.48, 0.18]]
+          words_at: [[0.34, 0.36, 0.45, 0.42]]
+        back: {subject: Workers laying a railway, text: ['1951']}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, side: back}
         history: The back shows one of the youth brigades that built railways and dams by hand, unpaid, in the late 1940s. The
           scene makes this inexpensive note a regular in railway collections.
       - id: bg-1951-50
@@ -276,8 +348,14 @@ series:
         words: [ПЕТДЕСЕТ ЛЕВА]
         pick: '85'
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Georgi Dimitrov, colors: [brown]}
-        back: {subject: A woman with baskets of roses}
+        front:
+          subject: Georgi Dimitrov
+          colors: [brown]
+          numerals: [[0.86, 0.74, 0.09, 0.14], [0.04, 0.78, 0.08, 0.16], [0.74, 0.6, 0.07, 0.17]]
+          name_at: [[0.15, 0.07, 0.56, 0.24]]
+          words_at: [[0.33, 0.57, 0.44, 0.33]]
+        back: {subject: A woman with baskets of roses, text: ['1951']}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, side: back}
         history: A smiling woman carries blooms from the Valley of Roses, which supplies much of the world's rose oil for perfume.
           It is the most cheerful picture in an otherwise stern series.
       - id: bg-1951-100
@@ -285,8 +363,14 @@ series:
         words: [СТО ЛЕВА]
         pick: '86'
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Georgi Dimitrov, colors: [green]}
-        back: {subject: A woman with grapes}
+        front:
+          subject: Georgi Dimitrov
+          colors: [green]
+          numerals: [[0.82, 0.7, 0.11, 0.1], [0.34, 0.48, 0.22, 0.22], [0.05, 0.11, 0.09, 0.18], [0.04, 0.75, 0.1, 0.19]]
+          name_at: [[0.27, 0.05, 0.47, 0.3]]
+          words_at: [[0.35, 0.67, 0.32, 0.15]]
+        back: {subject: A woman with grapes, text: ['1951']}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, side: back}
         history: A vineyard worker shows off the harvest on the back of this large green note. In the reform of 1952 it took as
           many as ten thousand old leva in cash to obtain one.
       - id: bg-1951-200
@@ -295,8 +379,15 @@ series:
         pick: '87'
         size: [175, 90]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Georgi Dimitrov, colors: [gray, black]}
+        front:
+          subject: Georgi Dimitrov
+          text: ['1951']
+          colors: [gray, black]
+          numerals: [[0.35, 0.69, 0.16, 0.27], [0.66, 0.05, 0.13, 0.26], [0.82, 0.63, 0.1, 0.15]]
+          name_at: [[0.03, 0.05, 0.65, 0.16]]
+          words_at: [[0.02, 0.65, 0.37, 0.3]]
         back: {subject: Women harvesting tobacco}
+        serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, side: back}
         history: Tobacco, shown being picked on the back, was Bulgaria's most valuable export. This was the highest value to
           circulate, since a note of 500 leva was printed but never released.
   - id: bg-1991
@@ -341,8 +432,15 @@ series:
         pick: '101'
         years: [1992, 1992]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Hristo G. Danov, colors: [purple]}
+        front:
+          subject: Hristo G. Danov
+          text: [ХРИСТО Г. ДАНОВ]
+          colors: [purple]
+          numerals: [[0.73, 0.46, 0.25, 0.32], [0.06, 0.08, 0.11, 0.13]]
+          name_at: [[0.52, 0.4, 0.43, 0.08]]
+          words_at: [[0.53, 0.51, 0.22, 0.21]]
         back: {subject: A printing press}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.04, 0.36, 0.22, 0.09], [0.75, 0.78, 0.22, 0.1]]}
         history: >-
           Hristo Danov founded Bulgarian book publishing while the country was still under Ottoman rule, selling
           schoolbooks from town to town. The back shows an old press.
@@ -352,8 +450,15 @@ series:
         pick: '102'
         years: [1991, 1993]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Zahari Zograf, colors: [brown, red]}
+        front:
+          subject: Zahari Zograf
+          text: [ЗАХАРИ ХРИСТОВИЧ ЖИВОПИСЕЦ]
+          colors: [brown, red]
+          numerals: [[0.67, 0.46, 0.31, 0.32], [0.06, 0.08, 0.12, 0.12]]
+          name_at: [[0.5, 0.4, 0.46, 0.08]]
+          words_at: [[0.54, 0.51, 0.15, 0.22]]
         back: {subject: His fresco of the Wheel of Life}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.04, 0.4, 0.21, 0.09], [0.74, 0.79, 0.21, 0.09]]}
         history: Zahari Zograf painted the walls of Bulgaria's great monasteries in the nineteenth century, and boldly included
           his own portrait. His Wheel of Life, showing the rise and fall of human fortunes, proved an apt choice.
       - id: bg-1991-200
@@ -362,8 +467,15 @@ series:
         pick: '103'
         years: [1992, 1992]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Ivan Vazov, colors: [brown, orange]}
+        front:
+          subject: Ivan Vazov
+          text: [ИВАН ВАЗОВ, 1850-1921]
+          colors: [brown, orange]
+          numerals: [[0.65, 0.46, 0.35, 0.32], [0.05, 0.08, 0.15, 0.13]]
+          name_at: [[0.51, 0.4, 0.46, 0.08]]
+          words_at: [[0.49, 0.51, 0.19, 0.22]]
         back: {subject: A lyre and lines of his verse}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.04, 0.4, 0.2, 0.09], [0.76, 0.78, 0.21, 0.08]]}
         history: Ivan Vazov wrote Under the Yoke, the national novel of the rising against the Ottomans. Worth about eight dollars
           when it appeared, his note would not pay for a tram ticket five years later.
       - id: bg-1991-500

@@ -177,7 +177,11 @@ series:
         size: [110, 60]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: The value in an ornament, colors: [green]}
-        back: {subject: The National Academy of Sciences}
+        back:
+          subject: The National Academy of Sciences
+          text: [НАЦЫЯНАЛЬНАЯ АКАДЭМІЯ НАВУК БЕЛАРУСІ]
+          numerals: [[0.23, 0.61, 0.07, 0.21], [0.78, 0.17, 0.05, 0.16]]
+          words_at: [[0.56, 0.06, 0.37, 0.1]]
         history: The colonnade of the Academy of Sciences in Minsk had appeared on the 1,000 rubles that this note replaced. Worth
           a fraction of a cent from the start, it was withdrawn after only three years.
       - id: by-2000-5
@@ -188,7 +192,11 @@ series:
         size: [110, 60]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: The value in an ornament, colors: [red, pink]}
-        back: {subject: The Trinity Suburb in Minsk}
+        back:
+          subject: The Trinity Suburb in Minsk
+          text: [ТРАЕЦКАЕ ПРАДМЕСЦЕ]
+          numerals: [[0.23, 0.6, 0.11, 0.25], [0.78, 0.13, 0.08, 0.18]]
+          words_at: [[0.6, 0.05, 0.34, 0.11]]
         history: The riverside Trinity Suburb is one of the few old quarters of Minsk, a city almost wholly destroyed in the
           Second World War. The note left circulation in 2005 and survives mostly in unused bundles.
       - id: by-2000-10
@@ -199,7 +207,11 @@ series:
         size: [110, 60]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front: {subject: The value in an ornament, colors: [purple, blue]}
-        back: {subject: The old National Library}
+        back:
+          subject: The old National Library
+          text: [НАЦЫЯНАЛЬНАЯ БІБЛІЯТЭКА БЕЛАРУСІ]
+          numerals: [[0.19, 0.61, 0.18, 0.24], [0.75, 0.16, 0.14, 0.19]]
+          words_at: [[0.52, 0.07, 0.41, 0.11]]
         history: The building is the constructivist library of 1932, which the national collection left in 2006 for a giant glass
           polyhedron. This was the last of the three small-format notes to remain in use.
       - id: by-2000-20
@@ -442,8 +454,7 @@ series:
     material: paper
     size: [105, 53]
     currency: byb
-    front: {text: [РАЗЛІКОВЫ БІЛЕТ НАЦЫЯНАЛЬНАГА БАНКА БЕЛАРУСІ]}
-    back: {text: ['1992']}
+    back: {text: [РАЗЛІКОВЫ БІЛЕТ НАЦЫЯНАЛЬНАГА БАНКА БЕЛАРУСІ, '1992']}
     serial: {masks: ['[А-Я][А-Я] #######']}
     features:
       - {id: pattern-watermark}
@@ -458,7 +469,11 @@ series:
         words: [ПЯЦЬДЗЯСЯТ КАПЕЕК]
         pick: '1'
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: A squirrel, colors: [red, orange]}
+        front:
+          subject: A squirrel
+          colors: [red, orange]
+          numerals: [[0.15, 0.57, 0.17, 0.21], [0.81, 0.17, 0.12, 0.16]]
+          words_at: [[0.47, 0.08, 0.46, 0.1]]
         back: {subject: The mounted knight of the state arms}
         numeral: '50'
         label: 50 Kopecks
@@ -469,8 +484,9 @@ series:
         words: [АДЗІН РУБЕЛЬ]
         pick: '2'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A running hare, colors: [blue, green]}
+        front: {subject: A running hare, colors: [blue, green], numerals: [[0.21, 0.58, 0.08, 0.2], [0.88, 0.18, 0.06, 0.14]]}
         back: {subject: The mounted knight of the state arms}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.13, 0.39, 0.27, 0.1]]}
         history: This is the famous zaichik, or little hare. Belarusians went on calling their money bunnies for decades after the
           note itself had gone, and it is the one that every collector of the series wants.
       - id: by-1992-3
@@ -478,8 +494,13 @@ series:
         words: [ТРЫ РУБЛІ]
         pick: '3'
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Two beavers, colors: [green, orange]}
+        front:
+          subject: Two beavers
+          colors: [green, orange]
+          numerals: [[0.21, 0.58, 0.08, 0.2], [0.88, 0.18, 0.06, 0.14]]
+          words_at: [[0.7, 0.08, 0.24, 0.1]]
         back: {subject: The mounted knight of the state arms}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.13, 0.39, 0.27, 0.1]]}
         history: A pair of beavers represents the rivers and marshes that cover much of Belarus. The value of three was a Soviet
           inheritance that was never repeated, and the note is a little scarcer than its neighbors.
       - id: by-1992-5
@@ -487,8 +508,13 @@ series:
         words: [ПЯЦЬ РУБЛЁЎ]
         pick: '4'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Two wolves, colors: [blue, pink]}
+        front:
+          subject: Two wolves
+          colors: [blue, pink]
+          numerals: [[0.21, 0.58, 0.08, 0.2], [0.88, 0.18, 0.05, 0.14]]
+          words_at: [[0.64, 0.08, 0.29, 0.1]]
         back: {subject: The mounted knight of the state arms}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.14, 0.41, 0.26, 0.1]]}
         history: Two wolves appear on the five rubles. The animals of the series grow roughly in size with the value, a scheme
           that made the notes easy to tell apart without reading them.
       - id: by-1992-10
@@ -496,8 +522,13 @@ series:
         words: [ДЗЕСЯЦЬ РУБЛЁЎ]
         pick: '5'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A lynx with its kitten, colors: [green]}
+        front:
+          subject: A lynx with its kitten
+          colors: [green]
+          numerals: [[0.18, 0.57, 0.14, 0.21], [0.83, 0.17, 0.1, 0.15]]
+          words_at: [[0.56, 0.08, 0.37, 0.1]]
         back: {subject: The mounted knight of the state arms}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.13, 0.4, 0.27, 0.1]]}
         history: A lynx and her kitten stand for the rarest cat of the Belarusian forests. Few notes anywhere show this animal,
           which keeps a steady demand for it among collectors of wildlife themes.
       - id: by-1992-25
@@ -505,8 +536,13 @@ series:
         words: [ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ]
         pick: '6'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A moose, colors: [orange, brown]}
+        front:
+          subject: A moose
+          colors: [orange, brown]
+          numerals: [[0.16, 0.56, 0.16, 0.21], [0.83, 0.15, 0.1, 0.15]]
+          words_at: [[0.4, 0.06, 0.53, 0.1]]
         back: {subject: The mounted knight of the state arms}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.13, 0.38, 0.26, 0.11]]}
         history: The moose, the tallest animal of the country's forests, is on the only Belarusian note of this value. Like the
           rest, it was printed in Russia, since Belarus had no banknote works of its own.
       - id: by-1992-50
@@ -514,8 +550,13 @@ series:
         words: [ПЯЦЬДЗЯСЯТ РУБЛЁЎ]
         pick: '7'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A bear, colors: [purple]}
+        front:
+          subject: A bear
+          colors: [purple]
+          numerals: [[0.15, 0.59, 0.18, 0.21], [0.81, 0.17, 0.13, 0.15]]
+          words_at: [[0.49, 0.08, 0.44, 0.1]]
         back: {subject: The mounted knight of the state arms}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.13, 0.4, 0.26, 0.11]]}
         history: A bear pads across the fifty rubles. The note was a useful sum in the summer of 1992, but inflation of around two
           thousand percent a year soon reduced it to a plaything.
       - id: by-1992-100
@@ -523,8 +564,13 @@ series:
         words: [СТО РУБЛЁЎ]
         pick: '8'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A European bison, colors: [olive, brown]}
+        front:
+          subject: A European bison
+          colors: [olive, brown]
+          numerals: [[0.13, 0.57, 0.22, 0.21], [0.78, 0.17, 0.16, 0.15]]
+          words_at: [[0.66, 0.07, 0.28, 0.1]]
         back: {subject: The mounted knight of the state arms}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.14, 0.39, 0.26, 0.1]]}
         history: The European bison, saved from extinction in the Białowieża Forest on the Polish border, is the national animal.
           It closes the wildlife series, since the higher values that followed all show buildings.
       - id: by-1992-200
@@ -588,8 +634,14 @@ series:
         years: [1998, 1998]
         size: [110, 60]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: The Academy of Sciences in Minsk, colors: [green], text: ['1998']}
+        front:
+          subject: The Academy of Sciences in Minsk
+          text: ['1998']
+          colors: [green]
+          numerals: [[0.14, 0.55, 0.29, 0.18], [0.74, 0.2, 0.2, 0.14]]
+          words_at: [[0.59, 0.12, 0.35, 0.09]]
         back: {subject: The value in an ornament}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.16, 0.41, 0.25, 0.1]]}
         history: This reissue replaced the old arms with a plain numeral. It was worth almost nothing when it appeared, and its
           design returned as the one ruble of 2000.
       - id: by-1994-5000
@@ -599,8 +651,14 @@ series:
         years: [1998, 1998]
         size: [110, 60]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: The Trinity Suburb in Minsk, colors: [red, pink], text: ['1998']}
+        front:
+          subject: The Trinity Suburb in Minsk
+          text: ['1998']
+          colors: [red, pink]
+          numerals: [[0.11, 0.6, 0.34, 0.2], [0.71, 0.11, 0.22, 0.13]]
+          words_at: [[0.49, 0.56, 0.45, 0.21]]
         back: {subject: The value in an ornament}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.68, 0.77, 0.25, 0.1]]}
         history: The old riverside houses of Minsk carry over from the note of 1992, now without the knight. Unused bundles
           survived the redenomination, so the note is easy to find crisp.
       - id: by-1994-20000

@@ -127,8 +127,7 @@ series:
       is_vertical: true
       numerals: [top-left, left, top-right]
       name_at: [right, bottom-right]
-      text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]
-    back: {is_vertical: true, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+    back: {is_vertical: true}
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
       - id: watermark
@@ -155,11 +154,11 @@ series:
         estimates: {UNC: 20}
         front:
           subject: Le Corbusier
-          text: [Le Corbusier, 1887-1965]
+          text: [Le Corbusier, 1887-1965, BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]
           colors: [yellow, orange]
           numerals: [[0.06, 0.25, 0.2, 0.13], [0.89, 0.02, 0.07, 0.05]]
           name_at: [[0.84, 0.56, 0.11, 0.42]]
-        back: {subject: Buildings at Chandigarh and the Modulor}
+        back: {subject: Buildings at Chandigarh and the Modulor, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
         varieties:
           - {year: 1995, pick: '66'}
           - {year: 2000, pick: '67'}
@@ -173,11 +172,11 @@ series:
         estimates: {UNC: 36}
         front:
           subject: Arthur Honegger
-          text: [Arthur Honegger, 1892-1955]
+          text: [Arthur Honegger, 1892-1955, SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]
           colors: [red]
           numerals: [[0.05, 0.25, 0.23, 0.13], [0.88, 0.02, 0.07, 0.05]]
           name_at: [[0.83, 0.52, 0.12, 0.46]]
-        back: {subject: 'Trumpet valves, a locomotive wheel and a score'}
+        back: {subject: 'Trumpet valves, a locomotive wheel and a score', text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
         varieties:
           - {year: 1994, pick: '68'}
           - {year: 2000, pick: '69'}
@@ -189,8 +188,15 @@ series:
         pick: '71'
         size: [74, 148]
         estimates: {UNC: 85}
-        front: {subject: Sophie Taeuber-Arp, text: [Sophie Taeuber-Arp, 1889-1943], colors: [green]}
-        back: {subject: Her Dada Head and abstract works}
+        front:
+          subject: Sophie Taeuber-Arp
+          text: [Sophie Taeuber-Arp, 1889-1943, SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]
+          colors: [green]
+          is_vertical: true
+          numerals: [[0.01, 0.23, 0.32, 0.14], [0.85, 0.01, 0.1, 0.04]]
+          name_at: [[0.79, 0.55, 0.18, 0.42]]
+          words_at: [[0.79, 0.24, 0.18, 0.27]]
+        back: {subject: Her Dada Head and abstract works, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
         varieties:
           - {year: 1994, pick: '70'}
           - {year: 2002, pick: '71'}
@@ -203,8 +209,15 @@ series:
         years: [1996, 2014]
         size: [74, 159]
         estimates: {UNC: 155}
-        front: {subject: Alberto Giacometti, text: [Alberto Giacometti, 1901-1966], colors: [blue]}
-        back: {subject: His sculpture Walking Man}
+        front:
+          subject: Alberto Giacometti
+          text: [Alberto Giacometti, 1901-1966, BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]
+          colors: [blue]
+          is_vertical: true
+          numerals: [[0.01, 0.24, 0.39, 0.13], [0.82, 0.01, 0.13, 0.04], [0.01, 0.49, 0.39, 0.12]]
+          name_at: [[0.79, 0.62, 0.17, 0.36]]
+          words_at: [[0.79, 0.23, 0.17, 0.18]]
+        back: {subject: His sculpture Walking Man, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
         features:
           - {id: microperforation, side: front}
         history: The sculptor Alberto Giacometti came from the Italian-speaking Bregaglia valley. His gaunt Walking Man strides
@@ -216,8 +229,15 @@ series:
         years: [1996, 2014]
         size: [74, 170]
         estimates: {UNC: 290}
-        front: {subject: Charles Ferdinand Ramuz, text: [Charles Ferdinand Ramuz, 1878-1947], colors: [brown]}
-        back: {subject: 'Mountains, Lake Geneva and a manuscript'}
+        front:
+          subject: Charles Ferdinand Ramuz
+          text: [Charles Ferdinand Ramuz, 1878-1947, BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]
+          colors: [brown]
+          is_vertical: true
+          numerals: [[0.01, 0.24, 0.41, 0.12], [0.82, 0.01, 0.14, 0.04]]
+          name_at: [[0.79, 0.66, 0.17, 0.33]]
+          words_at: [[0.79, 0.25, 0.17, 0.22]]
+        back: {subject: 'Mountains, Lake Geneva and a manuscript', text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
         features:
           - {id: microperforation, side: front}
         history: The novelist Ramuz wrote about the farmers and winegrowers of French-speaking Switzerland, whose landscapes
@@ -229,8 +249,15 @@ series:
         years: [1996, 2014]
         size: [74, 181]
         estimates: {UNC: 1350}
-        front: {subject: Jacob Burckhardt, text: [Jacob Burckhardt, 1818-1897], colors: [purple]}
-        back: {subject: Details of ancient and Renaissance architecture}
+        front:
+          subject: Jacob Burckhardt
+          text: [Jacob Burckhardt, 1818-1897, SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]
+          colors: [purple]
+          is_vertical: true
+          numerals: [[0.01, 0.24, 0.5, 0.12], [0.79, 0.01, 0.16, 0.04], [0.01, 0.49, 0.5, 0.11]]
+          name_at: [[0.79, 0.67, 0.16, 0.32]]
+          words_at: [[0.79, 0.25, 0.16, 0.2]]
+        back: {subject: Details of ancient and Renaissance architecture, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
         features:
           - {id: microperforation, side: front}
         history: The Basel historian Jacob Burckhardt shaped the modern idea of the Italian Renaissance, and the back shows

@@ -44,7 +44,7 @@ series:
         size: [128, 64]
         estimates: {VF: 2, UNC: 6}
         front: {subject: King Přemysl Otakar I, text: [PŘEMYSL OTAKAR I.], colors: [blue]}
-        back: {subject: A crown and the Golden Bull of Sicily}
+        back: {subject: A crown and the Golden Bull of Sicily, text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]}
         tender: withdrawn
         history: Přemysl Otakar I secured a hereditary crown for Bohemia in 1212, by the charter whose seal is on the back.
           Czechs preferred the coin of the same value, and the note was withdrawn in 2008.
@@ -94,8 +94,18 @@ series:
         pick: '19'
         size: [146, 69]
         estimates: {UNC: 14}
-        front: {subject: John Amos Comenius, text: [JAN AMOS KOMENSKÝ], colors: [orange, brown]}
-        back: {subject: An adult's hand reaching for a child's}
+        front:
+          subject: John Amos Comenius
+          text: [JAN AMOS KOMENSKÝ]
+          colors: [orange, brown]
+          numerals: [[0.02, 0.04, 0.24, 0.3], [0.93, 0.3, 0.05, 0.16]]
+          name_at: [[0.41, 0.68, 0.18, 0.13]]
+          words_at: [[0.36, 0.3, 0.28, 0.28]]
+        back:
+          subject: An adult's hand reaching for a child's
+          text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]
+          numerals: [[0.73, 0.02, 0.27, 0.33], [0.04, 0.78, 0.11, 0.14]]
+        serial: {masks: ['@## ######'], side: back, copies: 2, regions: [[0.5, 0.82, 0.24, 0.1], [0.04, 0.35, 0.04, 0.4]]}
         history: Comenius, an exiled Protestant bishop, argued that all children should be taught and wrote the first picture
           textbook. A few notes of 1993 were made by mistake with a thread meant for Zaire, and are prized.
       - id: cz-1993-500
@@ -104,8 +114,18 @@ series:
         pick: '24'
         size: [152, 69]
         estimates: {UNC: 32}
-        front: {subject: Božena Němcová, text: [BOŽENA NĚMCOVÁ], colors: [brown, pink]}
-        back: {subject: A girl's head wreathed in flowers and thorns}
+        front:
+          subject: Božena Němcová
+          text: [BOŽENA NĚMCOVÁ]
+          colors: [brown, pink]
+          numerals: [[0.03, 0.04, 0.24, 0.3], [0.92, 0.38, 0.06, 0.21]]
+          name_at: [[0.4, 0.67, 0.17, 0.15]]
+          words_at: [[0.35, 0.35, 0.27, 0.29]]
+        back:
+          subject: A girl's head wreathed in flowers and thorns
+          text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]
+          numerals: [[0.73, 0.02, 0.27, 0.33], [0.04, 0.78, 0.11, 0.14]]
+        serial: {masks: ['@## ######'], side: back, copies: 2, regions: [[0.5, 0.82, 0.24, 0.1], [0.04, 0.35, 0.04, 0.4]]}
         history: Božena Němcová wrote The Grandmother, the best-loved book of the Czech national revival, and died in poverty.
           The face on the back, crowned with both flowers and thorns, stands for the women of her stories.
       - id: cz-1993-1000
@@ -114,8 +134,14 @@ series:
         pick: '25'
         size: [158, 74]
         estimates: {UNC: 60}
-        front: {subject: František Palacký, text: [FRANTIŠEK PALACKÝ], colors: [purple]}
-        back: {subject: An eagle and the palace at Kroměříž}
+        front:
+          subject: František Palacký
+          text: [FRANTIŠEK PALACKÝ]
+          colors: [purple]
+          numerals: [[0.02, 0.04, 0.25, 0.29], [0.93, 0.32, 0.06, 0.22]]
+          name_at: [[0.34, 0.7, 0.17, 0.12]]
+          words_at: [[0.29, 0.34, 0.27, 0.3]]
+        back: {subject: An eagle and the palace at Kroměříž, text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]}
         features:
           - {id: color-shift-ink, side: front}
         history: The historian Palacký is called the father of the nation. The back shows the archbishop's palace where he
@@ -128,8 +154,13 @@ series:
         years: [1996, null]
         size: [164, 74]
         estimates: {UNC: 115}
-        front: {subject: Ema Destinnová, text: [EMA DESTINNOVÁ], colors: [green, gray]}
-        back: {subject: 'The muse Euterpe, with a violin and cello'}
+        front:
+          subject: Ema Destinnová
+          text: [EMA DESTINNOVÁ]
+          colors: [green, gray]
+          numerals: [[0.01, 0.04, 0.27, 0.29], [0.93, 0.32, 0.06, 0.22]]
+          name_at: [[0.3, 0.65, 0.23, 0.18]]
+        back: {subject: 'The muse Euterpe, with a violin and cello', text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]}
         features:
           - {id: color-shift-ink, side: front}
         history: The soprano Ema Destinnová sang opposite Caruso at the Metropolitan Opera, and was confined by the Austrians
@@ -140,8 +171,13 @@ series:
         pick: '27'
         size: [170, 74]
         estimates: {UNC: 275}
-        front: {subject: Tomáš Garrigue Masaryk, text: [TOMÁŠ GARRIGUE MASARYK], colors: [blue, gray]}
-        back: {subject: Gothic and baroque buildings of Prague}
+        front:
+          subject: Tomáš Garrigue Masaryk
+          text: [TOMÁŠ GARRIGUE MASARYK]
+          colors: [blue, gray]
+          numerals: [[0.01, 0.04, 0.27, 0.29], [0.93, 0.32, 0.06, 0.22]]
+          name_at: [[0.3, 0.65, 0.23, 0.18]]
+        back: {subject: Gothic and baroque buildings of Prague, text: [PADĚLÁNÍ BANKOVEK SE TRESTÁ PODLE ZÁKONA]}
         features:
           - {id: color-shift-ink, side: front}
         history: Masaryk, a philosophy professor, founded Czechoslovakia in 1918 and was its president for seventeen years.

@@ -132,8 +132,11 @@ series:
           subject: The value in lathe work
           text: [Darlehnskassenschein, 'Berlin, den 1. März 1920']
           colors: [brown, green]
+          numerals: [[0.46, 0.33, 0.1, 0.23], [0.16, 0.68, 0.05, 0.13], [0.81, 0.68, 0.05, 0.13]]
+          name_at: [[0.27, 0.65, 0.49, 0.09]]
+          words_at: [[0.3, 0.23, 0.41, 0.12]]
         back: {subject: The value in lathe work}
-        serial: {masks: ['### ######', '## ######']}
+        serial: {masks: ['### ######', '## ######'], copies: 1, regions: [[0.35, 0.06, 0.33, 0.1]]}
         history: The republic's version of the one-mark note drops the imperial crown for plain ornament. It was printed in
           enormous numbers just before inflation made it useless, and is often found in untouched runs.
       - id: de-loan-2-1920

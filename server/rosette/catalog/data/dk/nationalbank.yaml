@@ -47,7 +47,10 @@ series:
           subject: The Skarpsalling pot
           text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
           numerals: [[0.81, 0.03, 0.17, 0.22]]
-        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
+        serial:
+          masks: ['######@', '@####@', '#######@#']
+          copies: 2
+          regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]
         history: The clay vessel on the back was made more than five thousand years ago and is considered the finest of Stone Age
           Denmark. This note spells fifty in the everyday Danish way, as halvtreds, unlike its predecessors.
       - id: dk-2009-100
@@ -59,13 +62,14 @@ series:
         front:
           subject: The old Little Belt Bridge
           colors: [orange, yellow]
-          numerals: [[0.04, 0.03, 0.23, 0.23]]
-          name_at: [[0.32, 0.87, 0.46, 0.08]]
+          numerals: [[0.03, 0.03, 0.21, 0.22]]
+          name_at: [[0.5, 0.87, 0.41, 0.08]]
+          words_at: [[0.25, 0.03, 0.39, 0.22]]
         back:
           subject: The Hindsgavl dagger
           text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
           numerals: [[0.76, 0.03, 0.22, 0.22]]
-        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
+        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
         history: The steel bridge of 1935 first joined Jutland to the island of Funen. The flint dagger, found on an islet nearby,
           was chipped nearly four thousand years ago to imitate the new weapons of bronze.
       - id: dk-2009-200
@@ -77,13 +81,14 @@ series:
         front:
           subject: Knippelsbro in Copenhagen
           colors: [green]
-          numerals: [[0.04, 0.03, 0.23, 0.23]]
-          name_at: [[0.32, 0.87, 0.46, 0.08]]
+          numerals: [[0.03, 0.04, 0.22, 0.22]]
+          name_at: [[0.53, 0.88, 0.39, 0.07]]
+          words_at: [[0.25, 0.04, 0.37, 0.22]]
         back:
           subject: The Langstrup belt plate
           text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
           numerals: [[0.76, 0.03, 0.22, 0.22]]
-        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
+        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
         history: Knippelsbro, with its copper-clad control towers, lifts to let ships through Copenhagen's harbor. The bronze disc
           on the back, covered in spirals, was worn at a woman's waist about 1400 BC and found in a bog.
       - id: dk-2009-500
@@ -95,13 +100,14 @@ series:
         front:
           subject: The Queen Alexandrine Bridge
           colors: [blue]
-          numerals: [[0.04, 0.03, 0.23, 0.23]]
-          name_at: [[0.32, 0.87, 0.46, 0.08]]
+          numerals: [[0.03, 0.05, 0.21, 0.23]]
+          name_at: [[0.56, 0.89, 0.37, 0.07]]
+          words_at: [[0.24, 0.05, 0.38, 0.23]]
         back:
           subject: The Keldby bronze pail
           text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
           numerals: [[0.76, 0.03, 0.22, 0.22]]
-        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
+        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
         history: The arched bridge leads to the island of Møn, where a farmer plowed up the Greek-made bronze pail shown on the
           back. This has been Denmark's highest value since the 1,000 kroner was withdrawn.
       - id: dk-2009-1000
@@ -115,10 +121,10 @@ series:
         front:
           subject: The Great Belt Bridge
           colors: [red]
-          numerals: [[0.04, 0.03, 0.28, 0.23]]
-          name_at: [[0.32, 0.87, 0.46, 0.08]]
+          numerals: [[0.03, 0.05, 0.26, 0.23]]
+          name_at: [[0.56, 0.89, 0.37, 0.07]]
         back: {subject: The Trundholm sun chariot, text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]}
-        serial: {masks: ['######@', '@####@'], copies: 2, regions: [[0.05, 0.26, 0.15, 0.08], [0.81, 0.87, 0.12, 0.08]]}
+        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
         history: The Great Belt suspension bridge is paired with a Bronze Age model of a horse drawing the sun. Denmark abolished
           the value in May 2025, and the deadline for redeeming it passed a year later.
   - id: dk-1997
@@ -149,7 +155,7 @@ series:
         years: [1999, 2008]
         size: [125, 72]
         estimates: {VF: 5, UNC: 14}
-        front: {subject: Karen Blixen, colors: [purple]}
+        front: {subject: Karen Blixen, colors: [purple], name_at: [[0.02, 0.86, 0.59, 0.07]]}
         back: {subject: A centaur from Landet Church}
         varieties:
           - {year: 1999, pick: '55'}
@@ -163,7 +169,12 @@ series:
         years: [1999, 2008]
         size: [135, 72]
         estimates: {VF: 9, UNC: 24}
-        front: {subject: Carl Nielsen, colors: [orange]}
+        front:
+          subject: Carl Nielsen
+          colors: [orange]
+          numerals: [[0.26, 0.18, 0.19, 0.24], [0.89, 0.04, 0.08, 0.16]]
+          name_at: [[0.02, 0.86, 0.59, 0.07]]
+          words_at: [[0.24, 0.61, 0.29, 0.25]]
         back: {subject: A basilisk from Tømmerby Church}
         varieties:
           - {year: 1999, pick: '56'}
@@ -176,7 +187,12 @@ series:
         pick: '62'
         size: [145, 72]
         estimates: {VF: 17, UNC: 42}
-        front: {subject: Johanne Luise Heiberg, colors: [green]}
+        front:
+          subject: Johanne Luise Heiberg
+          colors: [green]
+          numerals: [[0.29, 0.2, 0.2, 0.29], [0.89, 0.04, 0.09, 0.15]]
+          name_at: [[0.03, 0.88, 0.67, 0.07]]
+          words_at: [[0.3, 0.63, 0.35, 0.26]]
         back: {subject: A lion from Viborg Cathedral}
         varieties:
           - {year: 1997, pick: '57'}
@@ -189,7 +205,12 @@ series:
         pick: '63'
         size: [155, 72]
         estimates: {VF: 40, UNC: 95}
-        front: {subject: Niels Bohr, colors: [blue]}
+        front:
+          subject: Niels Bohr
+          colors: [blue]
+          numerals: [[0.29, 0.2, 0.2, 0.29], [0.89, 0.04, 0.09, 0.15]]
+          name_at: [[0.03, 0.88, 0.67, 0.07]]
+          words_at: [[0.3, 0.63, 0.35, 0.26]]
         back: {subject: 'A knight fighting a dragon, from Lihme Church'}
         varieties:
           - {year: 1997, pick: '58'}

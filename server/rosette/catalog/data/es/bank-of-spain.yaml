@@ -63,8 +63,15 @@ series:
         pick: '164'
         size: [138, 68]
         estimates: {F: 6, XF: 14, UNC: 28}
-        front: {subject: José Celestino Mutis, text: [JOSÉ CELESTINO MUTIS], colors: [red, orange]}
+        front:
+          subject: José Celestino Mutis
+          text: [JOSÉ CELESTINO MUTIS]
+          colors: [red, orange]
+          numerals: [[0.3, 0.38, 0.11, 0.59], [0.84, 0.04, 0.13, 0.11]]
+          name_at: [[0.01, 0.26, 0.05, 0.74]]
+          words_at: [[0.28, 0.02, 0.25, 0.22]]
         back: {subject: The gate of the Royal Botanical Garden in Madrid}
+        serial: {masks: ['@#######', '#@#######', '#######'], copies: 1, regions: [[0.23, 0.58, 0.04, 0.37]]}
         varieties:
           - {name: First version, pick: '162'}
           - {name: Revised version, pick: '164'}

@@ -194,8 +194,15 @@ series:
         years: [1976, 1992]
         size: [150, 80]
         estimates: {F: 2, XF: 7, UNC: 18}
-        front: {subject: Maurice Quentin de La Tour and Versailles, colors: [blue, gray]}
+        front:
+          subject: Maurice Quentin de La Tour and Versailles
+          text: [QUENTIN DE LA TOUR]
+          colors: [blue, gray]
+          numerals: [[0.83, 0.08, 0.15, 0.19]]
+          name_at: [[0.21, 0.77, 0.61, 0.19]]
+          words_at: [[0.02, 0.02, 0.49, 0.2]]
         back: {subject: The artist and the town hall of Saint-Quentin}
+        serial: {masks: ['##########'], copies: 1, regions: [[0.41, 0.04, 0.21, 0.06]]}
         history: Quentin de La Tour drew the court of Louis XV in pastel, and the note imitates that powdery blue medium. His
           self-portrait stands before Versailles on one side and his home town on the other.
       - id: fr-1962-100-corneille

@@ -96,10 +96,11 @@ series:
           subject: Josip Jelačić
           text: [JOSIP JELAČIĆ]
           colors: [red]
-          numerals: [[0.3, 0.53, 0.22, 0.39], [0.87, 0.07, 0.08, 0.18]]
-          name_at: [[0.01, 0.04, 0.04, 0.91]]
+          numerals: [[0.3, 0.57, 0.24, 0.37], [0.9, 0.06, 0.07, 0.22]]
+          name_at: [[0.01, 0.03, 0.04, 0.94]]
+          words_at: [[0.25, 0.37, 0.04, 0.6]]
         back: {subject: 'The Eltz Manor in Vukovar, and the Vučedol Dove'}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
         varieties:
           - {year: 1993, pick: '30'}
           - {year: 2001, pick: '39'}
@@ -117,10 +118,10 @@ series:
           subject: Ivan Gundulić
           text: [IVAN GUNDULIĆ]
           colors: [blue]
-          numerals: [[0.3, 0.53, 0.22, 0.39], [0.87, 0.07, 0.08, 0.18]]
-          name_at: [[0.01, 0.04, 0.04, 0.91]]
+          numerals: [[0.3, 0.57, 0.24, 0.37], [0.9, 0.06, 0.07, 0.22]]
+          name_at: [[0.01, 0.03, 0.04, 0.94]]
         back: {subject: The old city of Dubrovnik}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
         varieties:
           - {year: 1993, pick: '31'}
           - {year: 2002, pick: '40'}
@@ -138,10 +139,10 @@ series:
           subject: Ivan Mažuranić and the Baška tablet
           text: [IVAN MAŽURANIĆ]
           colors: [brown, orange]
-          numerals: [[0.3, 0.53, 0.28, 0.39], [0.87, 0.07, 0.08, 0.23]]
-          name_at: [[0.01, 0.04, 0.04, 0.91]]
+          numerals: [[0.26, 0.57, 0.29, 0.37], [0.9, 0.03, 0.07, 0.28]]
+          name_at: [[0.01, 0.03, 0.04, 0.94]]
         back: {subject: The church of St Vitus in Rijeka}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
         history: Ivan Mažuranić was a poet and the first commoner to govern Croatia. Beside him is a stone tablet of about 1100,
           carved in Glagolitic letters, which is one of the oldest texts in the Croatian language.
       - id: hr-kuna-200
@@ -155,10 +156,10 @@ series:
           subject: Stjepan Radić
           text: [STJEPAN RADIĆ]
           colors: [brown]
-          numerals: [[0.3, 0.53, 0.28, 0.39], [0.87, 0.07, 0.08, 0.23]]
-          name_at: [[0.01, 0.04, 0.04, 0.91]]
+          numerals: [[0.26, 0.57, 0.29, 0.37], [0.9, 0.03, 0.07, 0.28]]
+          name_at: [[0.01, 0.03, 0.04, 0.94]]
         back: {subject: The old army headquarters in Osijek}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
         history: Stjepan Radić led the Croatian Peasant Party and was fatally shot in the Belgrade parliament in 1928. The back
           shows a baroque building in the fortress of Osijek, with a plan of its ramparts.
       - id: hr-kuna-500
@@ -263,8 +264,14 @@ series:
         years: [1991, 1991]
         size: [110, 62]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: Ruđer Bošković, colors: [purple, brown]}
+        front:
+          subject: Ruđer Bošković
+          colors: [purple, brown]
+          numerals: [[0.75, 0.69, 0.21, 0.27], [0.01, 0.04, 0.1, 0.13]]
+          name_at: [[0.02, 0.18, 0.04, 0.64]]
+          words_at: [[0.19, 0.75, 0.56, 0.2]]
         back: {subject: Zagreb Cathedral}
+        serial: {masks: ['##########', '@ #######', '@##########'], copies: 1, regions: [[0.57, 0.02, 0.24, 0.08]]}
         history: Twenty-five was an unusual value, which the kuna notes did not repeat. The diagrams beside the portrait come from
           Bošković's own scientific works. It is the last of the four smallest notes and is usually sold with them.
       - id: hr-dinar-100
@@ -274,8 +281,13 @@ series:
         years: [1991, 1991]
         size: [110, 62]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: Ruđer Bošković, colors: [green]}
+        front:
+          subject: Ruđer Bošković
+          colors: [green]
+          numerals: [[0.7, 0.69, 0.26, 0.27], [0.01, 0.04, 0.14, 0.13]]
+          name_at: [[0.02, 0.18, 0.04, 0.64]]
         back: {subject: Zagreb Cathedral}
+        serial: {masks: ['##########', '@ #######', '@##########'], copies: 1, regions: [[0.57, 0.02, 0.24, 0.08]]}
         features:
           - {id: pattern-watermark}
         history: Worth nearly two Deutsche Marks at issue, this green note had become small change within a year. The cathedral on
@@ -290,9 +302,9 @@ series:
         front:
           subject: Ruđer Bošković
           colors: [red]
-          numerals: [[0.02, 0.08, 0.23, 0.11], [0.58, 0.76, 0.4, 0.2]]
-          name_at: [[0.02, 0.22, 0.03, 0.62]]
-          words_at: [[0.24, 0.8, 0.35, 0.16]]
+          numerals: [[0.62, 0.73, 0.36, 0.19], [0.01, 0.04, 0.2, 0.11]]
+          name_at: [[0.01, 0.19, 0.04, 0.63]]
+          words_at: [[0.22, 0.76, 0.42, 0.17]]
         back:
           subject: Meštrović's statue History of the Croats
           text: [REPUBLIKA HRVATSKA, 'ZAGREB, 30. SVIBNJA 1993.']
@@ -300,7 +312,7 @@ series:
           numerals: [[0.02, 0.03, 0.35, 0.18], [0.74, 0.83, 0.24, 0.12]]
           name_at: [[0.94, 0.04, 0.04, 0.62]]
           words_at: [[0.02, 0.8, 0.34, 0.16]]
-        serial: {masks: ['@#######'], copies: 1, regions: [[0.62, 0.08, 0.18, 0.06]]}
+        serial: {masks: ['@#######'], copies: 1, regions: [[0.63, 0.05, 0.18, 0.08]]}
         features:
           - {id: pattern-watermark}
         history: The later notes replace the cathedral with Ivan Meštrović's seated woman holding a stone book. This value dates

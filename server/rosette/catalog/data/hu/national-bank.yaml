@@ -569,7 +569,13 @@ series:
         years: [1946, 1946]
         size: [174, 84]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: A young woman, text: [1946. ÉVI MÁRCIUS HÓ 18-ÁN], colors: [purple]}
+        front:
+          subject: A young woman
+          text: [1946. ÉVI MÁRCIUS HÓ 18-ÁN, ELNÖK]
+          colors: [purple]
+          numerals: [[0.14, 0.16, 0.12, 0.53]]
+          name_at: [[0.38, 0.43, 0.26, 0.15]]
+          words_at: [[0.34, 0.09, 0.34, 0.27]]
         back: {subject: The value in ornaments}
         serial: {masks: ['@ ### ######']}
         history: One billion was the last value to be written in plain pengő. It came out in May 1946, when workers were demanding
@@ -644,7 +650,13 @@ series:
         years: [1946, 1946]
         size: [174, 84]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: A young woman, text: [1946. ÉVI JÚNIUS HÓ 3-ÁN], colors: [blue]}
+        front:
+          subject: A young woman
+          text: [1946. ÉVI JÚNIUS HÓ 3-ÁN, ELNÖK]
+          colors: [blue]
+          numerals: [[0.14, 0.16, 0.12, 0.53]]
+          name_at: [[0.38, 0.43, 0.26, 0.15]]
+          words_at: [[0.34, 0.09, 0.34, 0.27]]
         back: {subject: The value in ornaments}
         currency: milpengo
         history: The last of the milpengő notes represents a one followed by fifteen zeros. It was issued in late June 1946, and

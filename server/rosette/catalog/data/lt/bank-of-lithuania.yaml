@@ -176,8 +176,15 @@ series:
         years: [1991, 1991]
         size: [120, 75]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: The value and a plant, text: ['1991'], colors: [yellow, brown]}
+        front:
+          subject: The value and a plant
+          text: ['1991', VERTYBINIS POPIERIUS. UŽ JO PADIRBINĖJIMĄ BAUDŽIAMA PAGAL ĮSTATYMĄ]
+          colors: [yellow, brown]
+          numerals: [[0.29, 0.27, 0.15, 0.43], [0.84, 0.78, 0.06, 0.14]]
+          name_at: [[0.07, 0.13, 0.41, 0.08]]
+          words_at: [[0.56, 0.13, 0.17, 0.08]]
         back: {subject: Two lizards}
+        serial: {masks: ['@@ ######'], side: back}
         history: Two sand lizards decorate the first of the animal coupons. Part of each wage was paid in these notes, which were
           nicknamed vagnorkės after Gediminas Vagnorius, the prime minister who introduced them.
       - id: lt-talonas-3
@@ -186,8 +193,15 @@ series:
         years: [1991, 1991]
         size: [120, 75]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value and a juniper branch, text: ['1991'], colors: [green, gray]}
+        front:
+          subject: The value and a juniper branch
+          text: ['1991', VERTYBINIS POPIERIUS. UŽ JO PADIRBINĖJIMĄ BAUDŽIAMA PAGAL ĮSTATYMĄ]
+          colors: [green, gray]
+          numerals: [[0.29, 0.27, 0.21, 0.46], [0.84, 0.78, 0.07, 0.15]]
+          name_at: [[0.07, 0.14, 0.41, 0.08]]
+          words_at: [[0.56, 0.14, 0.17, 0.08]]
         back: {subject: Two gray herons}
+        serial: {masks: ['@@ ######'], side: back}
         history: A pair of herons stands on the back of this coupon, whose value of three matched the Soviet note that it
           accompanied. Its bird subject gives it a following well beyond collectors of the Baltic states.
       - id: lt-talonas-5
@@ -196,8 +210,15 @@ series:
         years: [1991, 1991]
         size: [120, 75]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The value and a plant, text: ['1991'], colors: [purple, gray]}
+        front:
+          subject: The value and a plant
+          text: ['1991', VERTYBINIS POPIERIUS. UŽ JO PADIRBINĖJIMĄ BAUDŽIAMA PAGAL ĮSTATYMĄ]
+          colors: [purple, gray]
+          numerals: [[0.29, 0.27, 0.21, 0.46], [0.84, 0.78, 0.07, 0.15]]
+          name_at: [[0.07, 0.14, 0.41, 0.08]]
+          words_at: [[0.56, 0.14, 0.17, 0.08]]
         back: {subject: A bird of prey}
+        serial: {masks: ['@@ ######'], side: back}
         history: This coupon appeared in August 1991, the month in which the failed coup in Moscow finally secured Lithuania's
           independence. Some printings add a line warning against forgery, and collectors seek both kinds.
       - id: lt-talonas-1-1992
@@ -207,7 +228,8 @@ series:
         size: [105, 53]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The value and a clover plant, text: ['1992'], colors: [orange, brown]}
-        back: {subject: Two lapwings}
+        back: {subject: Two lapwings, numerals: [[0.09, 0.75, 0.05, 0.14], [0.89, 0.13, 0.04, 0.15]]}
+        serial: {masks: ['@@ ######'], side: back, copies: 1, regions: [[0.03, 0.14, 0.21, 0.1]]}
         history: The smaller coupons of 1992 were real money rather than ration tickets, issued because Moscow was no longer
           sending enough rubles. A pair of lapwings, familiar birds of Lithuanian meadows, is on the back.
       - id: lt-talonas-10-1991

@@ -139,8 +139,15 @@ series:
         words: [VIENS LATVIJAS RUBLIS]
         pick: '35'
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: The value in a rosette, colors: [yellow, green]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [yellow, green]
+          numerals: [[0.44, 0.28, 0.12, 0.35], [0.86, 0.05, 0.1, 0.28], [0.07, 0.63, 0.1, 0.28]]
+          name_at: [[0.03, 0.17, 0.17, 0.14]]
+          words_at: [[0.34, 0.57, 0.31, 0.28], [0.39, 0.09, 0.22, 0.17]]
         back: {subject: The value in a rosette}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.73, 0.61, 0.25, 0.11]]}
         history: The first money of restored Latvia has no picture at all, only lathe work and lettering. It was equal to
           a Soviet ruble when issued, and worth half a santīms when it was withdrawn.
       - id: lv-rublis-2
@@ -148,8 +155,15 @@ series:
         words: [DIVI LATVIJAS RUBĻI]
         pick: '36'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: The value in a rosette, colors: [purple, brown]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [purple, brown]
+          numerals: [[0.45, 0.26, 0.12, 0.35], [0.85, 0.04, 0.12, 0.3], [0.06, 0.65, 0.13, 0.3]]
+          name_at: [[0.04, 0.17, 0.17, 0.14]]
+          words_at: [[0.35, 0.56, 0.31, 0.29], [0.42, 0.11, 0.18, 0.19]]
         back: {subject: The value in a rosette}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.73, 0.62, 0.25, 0.11]]}
         history: Latvia chose a value of two in place of the Soviet three, a small sign of its turn toward the West. The note
           circulated for little more than a year and is common in new condition.
       - id: lv-rublis-5
@@ -157,8 +171,15 @@ series:
         words: [PIECI LATVIJAS RUBĻI]
         pick: '37'
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: The value in a rosette, colors: [blue]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [blue]
+          numerals: [[0.45, 0.26, 0.12, 0.35], [0.85, 0.04, 0.12, 0.3], [0.06, 0.65, 0.13, 0.3]]
+          name_at: [[0.04, 0.17, 0.17, 0.14]]
+          words_at: [[0.35, 0.56, 0.31, 0.29], [0.42, 0.11, 0.18, 0.19]]
         back: {subject: The value in a rosette}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.73, 0.62, 0.25, 0.11]]}
         history: Blue like the Soviet five beside which it first circulated, this simple note became part of the country's
           only legal money in July 1992. It is usually collected in a set with the other low values.
       - id: lv-rublis-10
@@ -166,8 +187,15 @@ series:
         words: [DESMIT RUBĻU]
         pick: '38'
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: The value in a rosette, colors: [purple, red]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [purple, red]
+          numerals: [[0.4, 0.23, 0.21, 0.38], [0.82, 0.05, 0.16, 0.3], [0.04, 0.63, 0.17, 0.31]]
+          name_at: [[0.04, 0.18, 0.17, 0.14]]
+          words_at: [[0.35, 0.57, 0.31, 0.31], [0.37, 0.08, 0.27, 0.21]]
         back: {subject: The value in an ornament}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.72, 0.61, 0.25, 0.11]]}
         history: Latvians nicknamed these stopgap notes after Einars Repše, the young governor of the central bank. The ten was
           exchanged for five santimi when the lats returned in 1993.
       - id: lv-rublis-20
@@ -175,8 +203,15 @@ series:
         words: [DIVDESMIT RUBĻU]
         pick: '39'
         estimates: {XF: 1, UNC: 3}
-        front: {subject: The value in a rosette, colors: [purple]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [purple]
+          numerals: [[0.4, 0.23, 0.21, 0.38], [0.82, 0.05, 0.16, 0.3], [0.04, 0.63, 0.17, 0.31]]
+          name_at: [[0.04, 0.18, 0.17, 0.14]]
+          words_at: [[0.35, 0.57, 0.31, 0.31], [0.37, 0.08, 0.27, 0.21]]
         back: {subject: The value in an ornament}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.72, 0.61, 0.25, 0.11]]}
         history: The Latvian ruble was issued because Moscow could not supply enough cash for wages. It soon rose against the
           Russian ruble, and this value remains easy to find.
       - id: lv-rublis-50
@@ -184,8 +219,15 @@ series:
         words: [PIECDESMIT RUBĻU]
         pick: '40'
         estimates: {XF: 1.5, UNC: 4}
-        front: {subject: The value in a rosette, colors: [gray, green]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [gray, green]
+          numerals: [[0.4, 0.23, 0.21, 0.38], [0.82, 0.05, 0.16, 0.3], [0.04, 0.63, 0.17, 0.31]]
+          name_at: [[0.04, 0.18, 0.17, 0.14]]
+          words_at: [[0.35, 0.57, 0.31, 0.31], [0.37, 0.08, 0.27, 0.21]]
         back: {subject: The value in an ornament}
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.72, 0.61, 0.25, 0.11]]}
         history: Like the other values, this note has only geometric ornament and was printed in haste. It circulated for about a
           year and a half before the lats took over.
       - id: lv-rublis-200
@@ -193,7 +235,10 @@ series:
         words: [DIVI SIMTI RUBĻU]
         pick: '41'
         estimates: {XF: 2, UNC: 7}
-        front: {subject: The value in a rosette, colors: [green]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [green]
         back: {subject: The value in an ornament}
         history: Two hundred rubles made exactly one lats in the exchange of 1993. Most were handed in, so this value is harder to
           find than the small ones.
@@ -202,7 +247,10 @@ series:
         words: [PIECI SIMTI RUBĻU]
         pick: '42'
         estimates: {XF: 3, UNC: 10}
-        front: {subject: The value in a rosette, colors: [gray, orange]}
+        front:
+          subject: The value in a rosette
+          text: [LATVIJAS BANKAS PAGAIDU NAUDAS ZĪME, LATVIJAS BANKAS PREZIDENTS, LATVIJAS BANKAS GALVENAIS KASIERIS]
+          colors: [gray, orange]
         back: {subject: The value in an ornament}
         history: The highest Latvian ruble was added in the summer of 1992 and was the one most often forged. Collectors need it
           to complete the set of eight values.

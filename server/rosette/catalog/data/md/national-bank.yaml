@@ -149,7 +149,11 @@ series:
         size: [121, 61]
         printer: moldova-contractors
         estimates: {UNC: 8}
-        front: {subject: Stephen the Great, colors: [orange]}
+        front:
+          subject: Stephen the Great
+          colors: [orange]
+          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
+          name_at: [[0.37, 0.05, 0.26, 0.17]]
         back: {subject: Tighina Fortress}
         history: The hundred shows the fortress of Tighina, or Bender, on the Dniester. The town has been controlled by breakaway
           Transnistria since 1992, which gives the choice of picture a political edge.
@@ -160,7 +164,11 @@ series:
         size: [133, 66]
         printer: moldova-contractors
         estimates: {UNC: 20}
-        front: {subject: Stephen the Great, colors: [purple, pink]}
+        front:
+          subject: Stephen the Great
+          colors: [purple, pink]
+          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
+          name_at: [[0.37, 0.05, 0.26, 0.17]]
         back: {subject: Chișinău City Hall}
         history: The back shows the capital's city hall, built in an Italian Gothic manner at the start of the twentieth century.
           Printings from 2015 add color-changing ink and marks for blind users.

@@ -84,8 +84,15 @@ series:
         pick: '19'
         years: [1993, 1993]
         estimates: {XF: 0.5, UNC: 1.5}
-        front: {subject: The Suvorov monument in Tiraspol, colors: [green]}
+        front:
+          subject: The Suvorov monument in Tiraspol
+          text: ['1993']
+          colors: [green]
+          numerals: [[0.36, 0.38, 0.16, 0.3]]
+          name_at: [[0.25, 0.78, 0.39, 0.21], [0.25, 0.15, 0.39, 0.1]]
+          words_at: [[0.33, 0.67, 0.22, 0.1]]
         back: {subject: The parliament building}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.1, 0.67, 0.23, 0.1]]}
         history: The higher coupons show the equestrian statue of Suvorov, the Russian general who founded Tiraspol in 1792. They
           are dated 1993, but came into use the following year.
       - id: md-transnistria-1994-100
@@ -94,8 +101,15 @@ series:
         pick: '20'
         years: [1993, 1993]
         estimates: {XF: 0.5, UNC: 1.5}
-        front: {subject: The Suvorov monument in Tiraspol, colors: [brown]}
+        front:
+          subject: The Suvorov monument in Tiraspol
+          text: ['1993']
+          colors: [brown]
+          numerals: [[0.33, 0.38, 0.23, 0.3]]
+          name_at: [[0.25, 0.78, 0.39, 0.21], [0.25, 0.15, 0.39, 0.1]]
+          words_at: [[0.33, 0.67, 0.22, 0.1]]
         back: {subject: The parliament building}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.1, 0.67, 0.23, 0.1]]}
         history: These coupons replaced Soviet notes that had been marked with adhesive stamps. This value lost its use within
           months, and whole bundles later passed to dealers.
       - id: md-transnistria-1994-200
@@ -104,8 +118,15 @@ series:
         pick: '21'
         years: [1993, 1993]
         estimates: {XF: 0.5, UNC: 1.5}
-        front: {subject: The Suvorov monument in Tiraspol, colors: [red, purple]}
+        front:
+          subject: The Suvorov monument in Tiraspol
+          text: ['1993']
+          colors: [red, purple]
+          numerals: [[0.33, 0.38, 0.23, 0.3]]
+          name_at: [[0.25, 0.78, 0.39, 0.21], [0.25, 0.15, 0.39, 0.1]]
+          words_at: [[0.33, 0.67, 0.22, 0.1]]
         back: {subject: The parliament building}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.1, 0.67, 0.23, 0.1]]}
         history: The bank's name appears in Moldovan, Russian and Ukrainian, the three official languages of the unrecognized
           republic. The note is common and costs little in new condition.
       - id: md-transnistria-1994-500
@@ -114,8 +135,15 @@ series:
         pick: '22'
         years: [1993, 1993]
         estimates: {XF: 0.6, UNC: 2}
-        front: {subject: The Suvorov monument in Tiraspol, colors: [blue]}
+        front:
+          subject: The Suvorov monument in Tiraspol
+          text: ['1993']
+          colors: [blue]
+          numerals: [[0.33, 0.38, 0.23, 0.3]]
+          name_at: [[0.25, 0.78, 0.39, 0.21], [0.25, 0.15, 0.39, 0.1]]
+          words_at: [[0.33, 0.67, 0.22, 0.1]]
         back: {subject: The parliament building}
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.1, 0.67, 0.23, 0.1]]}
         history: The back shows the seat of the Supreme Council in Tiraspol, which still has a statue of Lenin at its door.
           Inflation overtook this value within its first year.
       - id: md-transnistria-1994-1000

@@ -245,7 +245,6 @@ series:
     printer: prilep-printing-house
     rarity: common
     material: paper
-    front: {text: [НАРОДНА БАНКА НА МАКЕДОНИЈА]}
     back: {text: [НАРОДНА БАНКА НА МАКЕДОНИЈА]}
     features: [{id: pattern-watermark}, {id: guilloche}]
     history: Macedonia left the Yugoslav dinar in April 1992 with vouchers that had been prepared in secret at a local printing
@@ -260,6 +259,7 @@ series:
         estimates: {XF: 0.5, UNC: 1}
         front:
           subject: Women harvesting tobacco
+          text: [РЕПУБЛИКА МАКЕДОНИЈА]
           colors: [blue, pink]
           numerals: [[0.79, 0.18, 0.07, 0.19], [0.44, 0.69, 0.04, 0.09]]
           name_at: [[0.11, 0.19, 0.43, 0.11]]
@@ -275,11 +275,13 @@ series:
         estimates: {XF: 0.5, UNC: 1.2}
         front:
           subject: Women harvesting tobacco
+          text: [РЕПУБЛИКА МАКЕДОНИЈА]
           colors: [red, purple]
-          numerals: [[0.78, 0.18, 0.09, 0.19], [0.44, 0.69, 0.04, 0.09]]
-          name_at: [[0.11, 0.19, 0.43, 0.11]]
+          numerals: [[0.78, 0.18, 0.09, 0.2], [0.43, 0.68, 0.06, 0.1]]
+          name_at: [[0.11, 0.19, 0.43, 0.13]]
+          words_at: [[0.45, 0.44, 0.37, 0.12]]
         back: {subject: The Makedonium at Kruševo}
-        serial: {masks: ['#######'], copies: 1, regions: [[0.15, 0.8, 0.19, 0.1]]}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.12, 0.78, 0.2, 0.1]]}
         history: Small-leaved oriental tobacco from around Prilep has been a leading export since Ottoman times. The value of
           twenty-five did not return in any later series.
       - id: mk-1992-50
@@ -289,11 +291,13 @@ series:
         estimates: {XF: 0.5, UNC: 1.2}
         front:
           subject: Women harvesting tobacco
+          text: [РЕПУБЛИКА МАКЕДОНИЈА]
           colors: [brown, yellow]
-          numerals: [[0.78, 0.18, 0.09, 0.19], [0.44, 0.69, 0.04, 0.09]]
-          name_at: [[0.11, 0.19, 0.43, 0.11]]
+          numerals: [[0.78, 0.19, 0.09, 0.19], [0.43, 0.69, 0.05, 0.1]]
+          name_at: [[0.1, 0.19, 0.44, 0.13]]
+          words_at: [[0.45, 0.44, 0.36, 0.13]]
         back: {subject: The Makedonium at Kruševo}
-        serial: {masks: ['#######'], copies: 1, regions: [[0.15, 0.8, 0.19, 0.1]]}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.12, 0.8, 0.2, 0.1]]}
         history: The memorial on the back, a white sphere with projecting windows, was built in 1974. Like the other low values,
           this one is far more often found new than used.
       - id: mk-1992-100
@@ -303,6 +307,7 @@ series:
         estimates: {XF: 0.5, UNC: 1.5}
         front:
           subject: Women harvesting tobacco
+          text: [РЕПУБЛИКА МАКЕДОНИЈА]
           colors: [blue, gray]
           numerals: [[0.76, 0.18, 0.13, 0.2], [0.43, 0.69, 0.06, 0.09]]
           name_at: [[0.11, 0.19, 0.43, 0.11]]
@@ -317,6 +322,7 @@ series:
         estimates: {XF: 0.7, UNC: 2}
         front:
           subject: Women harvesting tobacco
+          text: [РЕПУБЛИКА МАКЕДОНИЈА]
           colors: [green]
           numerals: [[0.76, 0.18, 0.13, 0.2], [0.43, 0.69, 0.06, 0.09]]
           name_at: [[0.11, 0.19, 0.43, 0.11]]
@@ -329,7 +335,7 @@ series:
         words: [ИЛЈАДА]
         pick: '6'
         estimates: {XF: 1, UNC: 3}
-        front: {subject: Women harvesting tobacco, colors: [brown, orange]}
+        front: {subject: Women harvesting tobacco, text: [РЕПУБЛИКА МАКЕДОНИЈА], colors: [brown, orange]}
         back: {subject: The Makedonium at Kruševo}
         history: The thousand is the highest value with the tobacco harvest. It was the working note of the country's first year,
           and is a little scarcer than the lower ones.
@@ -338,7 +344,7 @@ series:
         words: [ПЕТ ИЛЈАДИ]
         pick: '7'
         estimates: {XF: 3, UNC: 8}
-        front: {subject: A girl at a computer, colors: [brown, gray]}
+        front: {subject: A girl at a computer, text: [РЕПУБЛИКА МАКЕДОНИЈА], colors: [brown, gray]}
         back: {subject: The Makedonium at Kruševo}
         history: A young woman at a computer, an unusual subject for money of that time, stands for the new country's hopes.
           Collectors of technology themes seek the note.
@@ -347,7 +353,7 @@ series:
         words: [ДЕСЕТ ИЛЈАДИ]
         pick: '8'
         estimates: {XF: 3, UNC: 9}
-        front: {subject: The Church of Saint Sophia in Ohrid, colors: [blue, gray]}
+        front: {subject: The Church of Saint Sophia in Ohrid, text: [РЕПУБЛИКА МАКЕДОНИЈА], colors: [blue, gray]}
         back: {subject: Folk dancers and the Makedonium}
         history: The highest voucher was added as inflation continued through 1992. The men on the back perform the Teškoto, a
           slow and difficult dance of the western mountains.

@@ -134,7 +134,13 @@ series:
         years: [1968, 1997]
         size: [142, 76]
         estimates: {VF: 6, UNC: 15}
-        front: {subject: Frans Hals, text: [FRANS HALS, 25 APRIL 1968], colors: [blue]}
+        front:
+          subject: Frans Hals
+          text: [FRANS HALS, 25 APRIL 1968, secretaris, president]
+          colors: [blue]
+          numerals: [[0.01, 0.04, 0.21, 0.29], [0.78, 0.69, 0.2, 0.28]]
+          name_at: [[0.22, 0.7, 0.45, 0.1]]
+          words_at: [[0.21, 0.78, 0.58, 0.18]]
         back: {subject: Geometric patterns}
         history: The Haarlem portrait painter Frans Hals is drawn almost as a cartoon, in deep blue. This tientje served for
           nearly thirty years with the same date, and is the guilder note most often found abroad.

@@ -222,8 +222,15 @@ series:
         years: [1984, 1995]
         size: [135, 67]
         estimates: {F: 4, XF: 10, UNC: 22}
-        front: {subject: Aasmund Olavsson Vinje, colors: [green], text: [NOREGS BANK]}
+        front:
+          subject: Aasmund Olavsson Vinje
+          text: [NOREGS BANK, A.O. VINJE]
+          colors: [green]
+          numerals: [[0.38, 0.26, 0.26, 0.39], [0.01, 0.04, 0.07, 0.12], [0.01, 0.79, 0.08, 0.12], [0.9, 0.81, 0.08, 0.13]]
+          name_at: [[0.32, 0.69, 0.37, 0.11]]
+          words_at: [[0.32, 0.1, 0.37, 0.12]]
         back: {subject: A carving from the Hylestad stave church}
+        serial: {masks: ['##########'], copies: 1, regions: [[0.75, 0.09, 0.2, 0.07]]}
         history: The poet Vinje was a pioneer of Nynorsk, and his note is lettered in that form of Norwegian. The medieval carving
           on the back shows Sigurd slaying the dragon.
       - id: no-6-100

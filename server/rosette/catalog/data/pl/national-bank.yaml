@@ -164,9 +164,13 @@ series:
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front:
           subject: Józef Bem
-          text: [JÓZEF BEM, POLSKA RZECZPOSPOLITA LUDOWA]
+          text: [JÓZEF BEM, POLSKA RZECZPOSPOLITA LUDOWA, 1 CZERWCA 1982]
           colors: [teal, green]
+          numerals: [[0.59, 0.16, 0.32, 0.43], [0.01, 0.74, 0.18, 0.22]]
+          name_at: [[0.14, 0.08, 0.83, 0.12]]
+          words_at: [[0.17, 0.77, 0.18, 0.18]]
         back: {subject: The value in an ornament}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.03, 0.23, 0.21, 0.08], [0.72, 0.83, 0.21, 0.08]]}
         history: General Józef Bem fought for Poland in 1831 and for Hungary in 1848. His note was issued under martial law as a
           cheap substitute for a coin, and bears only one date.
       - id: pl-1975-20
@@ -225,9 +229,13 @@ series:
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
         front:
           subject: Jarosław Dąbrowski
-          text: [JAROSŁAW DĄBROWSKI, POLSKA RZECZPOSPOLITA LUDOWA]
+          text: [JAROSŁAW DĄBROWSKI]
           colors: [purple]
+          numerals: [[0.37, 0.22, 0.25, 0.22], [0.09, 0.82, 0.15, 0.12]]
+          name_at: [[0.02, 0.09, 0.67, 0.14]]
+          words_at: [[0.29, 0.4, 0.38, 0.1]]
         back: {subject: The memorial to the Paris Communards, text: [ZA WASZĄ WOLNOŚĆ I NASZĄ]}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.03, 0.23, 0.23, 0.08], [0.36, 0.81, 0.24, 0.08]]}
         history: Jarosław Dąbrowski escaped Russian captivity and died commanding the forces of the Paris Commune in 1871. The
           back shows a Paris memorial and the old Polish motto, For your freedom and ours.
       - id: pl-1975-500
@@ -238,10 +246,13 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front:
           subject: Tadeusz Kościuszko
-          text: [TADEUSZ KOŚCIUSZKO, POLSKA RZECZPOSPOLITA LUDOWA]
+          text: [TADEUSZ KOŚCIUSZKO]
           colors: [brown]
-          numerals: [top, center, bottom-left]
+          numerals: [[0.65, 0.19, 0.25, 0.23], [0.03, 0.8, 0.14, 0.13]]
+          name_at: [[0.01, 0.06, 0.33, 0.15], [0.59, 0.06, 0.36, 0.15]]
+          words_at: [[0.61, 0.39, 0.33, 0.09]]
         back: {subject: The banner of the 1794 insurgents, text: [ŻYWIĄ Y BRONIĄ]}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.02, 0.19, 0.24, 0.08], [0.69, 0.79, 0.24, 0.08]]}
         history: Kościuszko fought for American independence and then led Poland's rising of 1794. The back shows the banner of
           his peasant scythemen. This was the first of the series, and the 1974 date is sought after.
       - id: pl-1975-1000
@@ -271,7 +282,11 @@ series:
           subject: Duke Mieszko I
           text: [MIESZKO I, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [brown, olive]
+          numerals: [[0.34, 0.17, 0.35, 0.24], [0.07, 0.78, 0.22, 0.13]]
+          name_at: [[0.03, 0.04, 0.68, 0.16]]
+          words_at: [[0.31, 0.37, 0.39, 0.1]]
         back: {subject: King Bolesław the Brave, text: [BOLESŁAW CHROBRY]}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.03, 0.19, 0.23, 0.08], [0.39, 0.77, 0.24, 0.08]]}
         history: Poland's first Christian ruler is on one side and his son, its first king, on the other. It is the only note of
           the series with two portraits, and anticipates today's royal designs.
       - id: pl-1975-5000
@@ -284,8 +299,11 @@ series:
           subject: Frédéric Chopin
           text: [FRYDERYK CHOPIN, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [green]
-          numerals: [top, center, bottom-left]
+          numerals: [[0.28, 0.2, 0.34, 0.23], [0.04, 0.78, 0.19, 0.13], [0.83, 0.1, 0.14, 0.09]]
+          name_at: [[0.01, 0.08, 0.64, 0.15]]
+          words_at: [[0.25, 0.4, 0.39, 0.09]]
         back: {subject: Bars of a polonaise}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.03, 0.22, 0.24, 0.09], [0.33, 0.87, 0.24, 0.08]]}
         history: Chopin's portrait is paired with the opening bars of one of his polonaises. The note was introduced after the
           steep price rises of 1982, and has a steady following among music lovers.
       - id: pl-1975-10000
@@ -298,8 +316,11 @@ series:
           subject: Stanisław Wyspiański
           text: [STANISŁAW WYSPIAŃSKI, POLSKA RZECZPOSPOLITA LUDOWA]
           colors: [teal, purple]
-          numerals: [top, center, bottom-left]
+          numerals: [[0.54, 0.19, 0.39, 0.2], [0.02, 0.8, 0.3, 0.15]]
+          name_at: [[0.13, 0.08, 0.16, 0.13], [0.48, 0.08, 0.47, 0.13]]
+          words_at: [[0.57, 0.36, 0.34, 0.15]]
         back: {subject: His painting of the Planty park in Kraków}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.03, 0.2, 0.24, 0.08], [0.64, 0.81, 0.24, 0.08]]}
         history: The Kraków painter and playwright Wyspiański appears with his view of the park below Wawel at dawn. It was the
           country's highest value for two years, until inflation swept past it.
       - id: pl-1975-20000
@@ -308,9 +329,15 @@ series:
         pick: '152'
         years: [1989, 1989]
         estimates: {F: 2, XF: 8, UNC: 20}
-        front: {subject: Marie Skłodowska-Curie, text: [MARIA SKŁODOWSKA-CURIE], colors: [brown, orange], numerals: [top, center,
-                bottom-left]}
+        front:
+          subject: Marie Skłodowska-Curie
+          text: [MARIA SKŁODOWSKA-CURIE, POLSKA RZECZPOSPOLITA LUDOWA, 1 LUTEGO 1989]
+          colors: [brown, orange]
+          numerals: [[0.27, 0.19, 0.39, 0.21], [0.01, 0.79, 0.31, 0.16]]
+          name_at: [[0.03, 0.08, 0.64, 0.13]]
+          words_at: [[0.25, 0.36, 0.42, 0.17]]
         back: {subject: The Ewa research reactor}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.02, 0.22, 0.24, 0.08], [0.34, 0.88, 0.24, 0.08]]}
         history: Warsaw-born Marie Curie won Nobel Prizes in both physics and chemistry, and named polonium for her homeland. The
           back shows Poland's first nuclear reactor. Her fame keeps the note in demand.
       - id: pl-1975-50000
@@ -319,8 +346,15 @@ series:
         pick: '153'
         years: [1989, 1993]
         estimates: {F: 2, XF: 8, UNC: 22}
-        front: {subject: Stanisław Staszic, text: [STANISŁAW STASZIC], colors: [brown, green], numerals: [top, center, bottom-left]}
+        front:
+          subject: Stanisław Staszic
+          text: [STANISŁAW STASZIC, POLSKA RZECZPOSPOLITA LUDOWA]
+          colors: [brown, green]
+          numerals: [[0.52, 0.17, 0.4, 0.22], [0.01, 0.79, 0.31, 0.16]]
+          name_at: [[0.13, 0.08, 0.15, 0.12], [0.47, 0.08, 0.48, 0.12]]
+          words_at: [[0.56, 0.34, 0.34, 0.17]]
         back: {subject: The Staszic Palace in Warsaw}
+        serial: {masks: ['@ #######', '@@ #######'], copies: 2, regions: [[0.02, 0.21, 0.23, 0.08], [0.58, 0.81, 0.23, 0.08]]}
         varieties:
           - {year: 1989, pick: '153'}
           - {year: 1993, pick: '159'}

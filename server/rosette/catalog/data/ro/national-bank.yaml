@@ -234,7 +234,13 @@ series:
         years: [1998, 1998]
         size: [145, 64]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Lucian Blaga and a daffodil, text: [LUCIAN BLAGA], colors: [purple]}
+        front:
+          subject: Lucian Blaga and a daffodil
+          text: [LUCIAN BLAGA]
+          colors: [purple]
+          numerals: [[0.01, 0.74, 0.28, 0.24], [0.93, 0.06, 0.05, 0.32]]
+          name_at: [[0.17, 0.06, 0.47, 0.09]]
+          words_at: [[0.29, 0.85, 0.19, 0.12], [0.94, 0.67, 0.04, 0.29]]
         back: {subject: A vine leaf and a roadside cross}
         features:
           - {id: watermark}
@@ -248,7 +254,13 @@ series:
         years: [2000, 2001]
         size: [150, 67]
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
-        front: {subject: Nicolae Iorga and a gentian, text: [NICOLAE IORGA], colors: [green]}
+        front:
+          subject: Nicolae Iorga and a gentian
+          text: [NICOLAE IORGA]
+          colors: [green]
+          numerals: [[0.02, 0.76, 0.3, 0.23], [0.93, 0.07, 0.06, 0.39]]
+          name_at: [[0.18, 0.06, 0.46, 0.09]]
+          words_at: [[0.31, 0.86, 0.2, 0.12], [0.94, 0.66, 0.04, 0.3]]
         back: {subject: The cathedral of Curtea de Argeș}
         material: polymer
         features:
@@ -264,7 +276,13 @@ series:
         material: paper
         size: [150, 67]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Nicolae Iorga and a gentian, colors: [green, yellow], text: [NICOLAE IORGA, '1999']}
+        front:
+          subject: Nicolae Iorga and a gentian
+          text: [NICOLAE IORGA, '1999']
+          colors: [green, yellow]
+          numerals: [[0.02, 0.76, 0.3, 0.23], [0.93, 0.07, 0.06, 0.39]]
+          name_at: [[0.18, 0.06, 0.46, 0.09]]
+          words_at: [[0.31, 0.86, 0.2, 0.12], [0.94, 0.66, 0.04, 0.3]]
         back: {subject: The monastery church at Curtea de Argeș}
         history: This paper note lasted only a year before the same design was reissued on polymer. The absence of a clear window
           is the quickest way to tell them apart.
@@ -275,7 +293,13 @@ series:
         years: [2001, 2004]
         size: [155, 70]
         estimates: {F: 1.5, XF: 3, UNC: 8}
-        front: {subject: George Enescu and a carnation, text: [GEORGE ENESCU], colors: [purple]}
+        front:
+          subject: George Enescu and a carnation
+          text: [GEORGE ENESCU]
+          colors: [purple]
+          numerals: [[0.01, 0.75, 0.29, 0.24], [0.93, 0.04, 0.05, 0.4]]
+          name_at: [[0.16, 0.04, 0.49, 0.09]]
+          words_at: [[0.29, 0.85, 0.26, 0.12], [0.94, 0.52, 0.04, 0.43]]
         back: {subject: A piano and the Romanian Athenaeum}
         material: polymer
         features:
@@ -326,7 +350,13 @@ series:
         material: polymer
         size: [160, 73]
         estimates: {F: 3, XF: 7, UNC: 16}
-        front: {subject: Nicolae Grigorescu and a mallow, colors: [orange, red], text: [NICOLAE GRIGORESCU]}
+        front:
+          subject: Nicolae Grigorescu and a mallow
+          text: [NICOLAE GRIGORESCU]
+          colors: [orange, red]
+          numerals: [[0.0, 0.77, 0.34, 0.22], [0.94, 0.04, 0.06, 0.42]]
+          name_at: [[0.14, 0.04, 0.49, 0.09]]
+          words_at: [[0.34, 0.85, 0.29, 0.13], [0.96, 0.54, 0.04, 0.44]]
         back: {subject: A peasant girl and a cottage}
         features: [{id: clear-window}]
         history: The painter Grigorescu is known for sunlit scenes of village life. This polymer note became ten new lei in 2005,
@@ -340,7 +370,12 @@ series:
         material: polymer
         size: [165, 76]
         estimates: {F: 14, XF: 24, UNC: 45}
-        front: {subject: Aurel Vlaicu and an edelweiss, colors: [yellow, brown], text: [AUREL VLAICU]}
+        front:
+          subject: Aurel Vlaicu and an edelweiss
+          text: [AUREL VLAICU]
+          colors: [yellow, brown]
+          numerals: [[0.0, 0.77, 0.37, 0.22], [0.94, 0.04, 0.06, 0.45]]
+          name_at: [[0.14, 0.04, 0.49, 0.09]]
         back: {subject: His aircraft and an eagle's head}
         features: [{id: clear-window}]
         history: Aurel Vlaicu built his own airplanes and died in 1913 trying to fly across the Carpathians. The half million
@@ -355,7 +390,12 @@ series:
         tender: exchangeable
         features: [id: clear-window]
         estimates: {F: 25, XF: 35, UNC: 60}
-        front: {subject: 'Ion Luca Caragiale, a violet and the mask of comedy', text: [ION LUCA CARAGIALE], colors: [blue]}
+        front:
+          subject: Ion Luca Caragiale, a violet and the mask of comedy
+          text: [ION LUCA CARAGIALE]
+          colors: [blue]
+          numerals: [[0.0, 0.77, 0.37, 0.22], [0.94, 0.04, 0.06, 0.45]]
+          name_at: [[0.14, 0.04, 0.49, 0.09]]
         back: {subject: The old National Theater in Bucharest}
         history: The playwright Ion Luca Caragiale appears on a polymer note for a full million. It circulated only from December
           2003 until the reform that turned it into the nearly identical hundred lei.

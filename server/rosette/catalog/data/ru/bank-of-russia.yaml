@@ -475,7 +475,7 @@ series:
     size: [130, 57]
     currency: rur
     front: {text: [БАНК РОССИИ]}
-    back: {text: ['1993', ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
+    back: {text: [ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
     serial: {masks: ['[А-Я][А-Я] #######']}
     features:
       - {id: guilloche}
@@ -490,8 +490,15 @@ series:
         pick: '254'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The flag over the Kremlin Senate, colors: [blue]}
+        front:
+          subject: The flag over the Kremlin Senate
+          text: ['1993']
+          colors: [blue]
+          numerals: [[0.38, 0.08, 0.43, 0.71], [0.01, 0.04, 0.13, 0.3], [0.01, 0.69, 0.13, 0.3]]
+          name_at: [[0.46, 0.05, 0.28, 0.08]]
+          words_at: [[0.39, 0.7, 0.41, 0.27]]
         back: {subject: The Spasskaya Tower and the Kremlin}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars and waves.}
         history: The smallest value of the reform shows the Kremlin's clock tower on the back. Worth about ten cents when it
@@ -502,8 +509,15 @@ series:
         pick: '255'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: The flag over the Kremlin Senate, colors: [pink, red]}
+        front:
+          subject: The flag over the Kremlin Senate
+          text: ['1993']
+          colors: [pink, red]
+          numerals: [[0.37, 0.11, 0.46, 0.7], [0.02, 0.03, 0.13, 0.2], [0.02, 0.77, 0.13, 0.2]]
+          name_at: [[0.49, 0.06, 0.3, 0.09]]
+          words_at: [[0.35, 0.8, 0.44, 0.13]]
         back: {subject: The Trinity and Kutafya towers}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars and waves.}
         history: The back shows the visitors' gate of the Kremlin, reached across a bridge from the low Kutafya Tower. Russia did
@@ -514,8 +528,15 @@ series:
         pick: '256'
         years: [1993, 1993]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: The flag over the Kremlin Senate, colors: [green]}
+        front:
+          subject: The flag over the Kremlin Senate
+          text: ['1993']
+          colors: [green]
+          numerals: [[0.51, 0.45, 0.2, 0.24], [0.09, 0.04, 0.11, 0.17], [0.09, 0.75, 0.11, 0.17], [0.85, 0.79, 0.08, 0.11]]
+          name_at: [[0.5, 0.04, 0.2, 0.07]]
+          words_at: [[0.39, 0.67, 0.33, 0.27]]
         back: {subject: A view of the Kremlin}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars and waves.}
         history: Plainly printed for a short working life, this green note served as small change until the redenomination of 1998
@@ -527,8 +548,15 @@ series:
         years: [1993, 1993]
         size: [152, 68]
         estimates: {F: 1, XF: 4, UNC: 12}
-        front: {subject: The flag over the Kremlin Senate, colors: [teal, green]}
+        front:
+          subject: The flag over the Kremlin Senate
+          text: ['1993', ПОДДЕЛКА БИЛЕТОВ БАНКА РОССИИ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]
+          colors: [teal, green]
+          numerals: [[0.38, 0.38, 0.23, 0.33], [0.04, 0.75, 0.17, 0.22], [0.05, 0.03, 0.11, 0.14], [0.79, 0.76, 0.08, 0.11]]
+          name_at: [[0.53, 0.04, 0.2, 0.07]]
+          words_at: [[0.29, 0.66, 0.41, 0.31]]
         back: {subject: A view of the Kremlin}
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back}
         features:
           - id: watermark
             check: Hold it up to a light. The watermark shows the flag over the Senate dome.
@@ -540,7 +568,7 @@ series:
         pick: '258'
         size: [152, 68]
         estimates: {F: 3, XF: 12, UNC: 35}
-        front: {subject: The flag over the Kremlin Senate, colors: [red, brown]}
+        front: {subject: The flag over the Kremlin Senate, text: ['1993'], colors: [red, brown]}
         back: {subject: A view of the Kremlin}
         features:
           - id: watermark
@@ -553,7 +581,7 @@ series:
         pick: '259'
         size: [152, 68]
         estimates: {F: 4, XF: 15, UNC: 45}
-        front: {subject: The flag over the Kremlin Senate, colors: [purple, blue]}
+        front: {subject: The flag over the Kremlin Senate, text: ['1993'], colors: [purple, blue]}
         back: {subject: A view of the Kremlin}
         features:
           - id: watermark
@@ -566,7 +594,7 @@ series:
         pick: '260'
         size: [152, 67]
         estimates: {F: 10, XF: 35, UNC: 90}
-        front: {subject: The Russian flag over the Kremlin Senate, colors: [olive, brown]}
+        front: {subject: The Russian flag over the Kremlin Senate, text: ['1993'], colors: [olive, brown]}
         back: {subject: The Spasskaya Tower and the Kremlin}
         history: The top value of 1993 was a large sum when it appeared and was heavily counterfeited. Few people could afford to
           keep one, so it is the hardest note of the series to find crisp.

@@ -215,10 +215,10 @@ series:
         front: {subject: The Prince's Stone and a bee, colors: [olive, gray]}
         back:
           subject: Mount Triglav
-          numerals: [[0.04, 0.62, 0.12, 0.3], [0.86, 0.14, 0.04, 0.1]]
-          name_at: [[0.14, 0.06, 0.5, 0.11]]
-          words_at: [[0.64, 0.82, 0.07, 0.08]]
-        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.93, 0.4, 0.05, 0.56]]}
+          numerals: [[0.03, 0.61, 0.1, 0.31], [0.87, 0.14, 0.04, 0.1]]
+          name_at: [[0.14, 0.06, 0.51, 0.11]]
+          words_at: [[0.64, 0.82, 0.07, 0.09]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.94, 0.39, 0.05, 0.58]]}
         history: The bee recalls Slovenia's long tradition of beekeeping and its native Carniolan breed. The lowest value to
           circulate was soon replaced by a coin, and is common unused.
       - id: si-1990-2
@@ -257,9 +257,9 @@ series:
         front: {subject: The Prince's Stone and a bee, colors: [teal, blue]}
         back:
           subject: Mount Triglav
-          numerals: [[0.04, 0.61, 0.2, 0.32], [0.85, 0.13, 0.07, 0.11]]
-          name_at: [[0.14, 0.06, 0.5, 0.11]]
-        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.93, 0.4, 0.05, 0.56]]}
+          numerals: [[0.03, 0.56, 0.23, 0.37], [0.84, 0.13, 0.08, 0.12]]
+          name_at: [[0.15, 0.05, 0.5, 0.11]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.94, 0.39, 0.05, 0.58]]}
         history: Parliament chose the name tolar only on the night before these notes were released. The ten was replaced in 1992
           by a portrait of the reformer Primož Trubar.
       - id: si-1990-50
@@ -270,9 +270,9 @@ series:
         front: {subject: The Prince's Stone and a bee, colors: [gray]}
         back:
           subject: Mount Triglav
-          numerals: [[0.04, 0.61, 0.2, 0.32], [0.85, 0.13, 0.07, 0.11]]
-          name_at: [[0.14, 0.06, 0.5, 0.11]]
-        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.93, 0.4, 0.05, 0.56]]}
+          numerals: [[0.03, 0.56, 0.23, 0.37], [0.84, 0.13, 0.08, 0.12]]
+          name_at: [[0.15, 0.05, 0.5, 0.11]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.94, 0.39, 0.05, 0.58]]}
         history: The notes were made in Celje on paper from Radeče, by firms that had never produced money. The same design was
           later adapted for the first dinars of Bosnia.
       - id: si-1990-100

@@ -138,7 +138,7 @@ series:
         - YENİ TÜRK LİRASI
         - BAŞKAN YARDIMCISI
     back: {text: [YENİ TÜRK LİRASI, '2005', TÜRKİYE CUMHURİYET MERKEZ BANKASI]}
-    serial: {masks: ['@## ######'], copies: 2, regions: [top-left, bottom-right]}
+    serial: {masks: ['@## ######'], side: back, copies: 2}
     features:
       - id: watermark
         side: front
@@ -158,7 +158,12 @@ series:
         pick: '216'
         size: [156, 76]
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
-        front: {subject: Atatürk, colors: [red, blue]}
+        front:
+          subject: Atatürk
+          colors: [red, blue]
+          numerals: [[0.83, 0.06, 0.06, 0.2], [0.01, 0.71, 0.07, 0.26], [0.27, 0.48, 0.04, 0.12]]
+          name_at: [[0.02, 0.06, 0.34, 0.18]]
+          words_at: [[0.75, 0.25, 0.23, 0.2]]
         back: {subject: The Atatürk Dam}
         history: The Atatürk Dam on the Euphrates carries over from the one million lira. A coin of the same value circulated
           beside the note and replaced it altogether in the next series.
@@ -168,7 +173,12 @@ series:
         pick: '217'
         size: [162, 76]
         estimates: {F: 1.5, XF: 4, UNC: 10}
-        front: {subject: Atatürk, colors: [brown, yellow]}
+        front:
+          subject: Atatürk
+          colors: [brown, yellow]
+          numerals: [[0.28, 0.69, 0.09, 0.24], [0.86, 0.06, 0.06, 0.13]]
+          name_at: [[0.25, 0.04, 0.33, 0.17]]
+          words_at: [[0.3, 0.4, 0.23, 0.22]]
         back: {subject: Atatürk's mausoleum in Ankara, text: [ANITKABİR]}
         history: The back shows Anıtkabir, the colonnaded hilltop tomb of the republic's founder. Collectors like to pair the note
           with the nearly identical five million lira to show the lost zeros.
@@ -178,7 +188,12 @@ series:
         pick: '218'
         size: [162, 76]
         estimates: {F: 2, XF: 6, UNC: 16}
-        front: {subject: Atatürk and the flag, colors: [red]}
+        front:
+          subject: Atatürk and the flag
+          colors: [red]
+          numerals: [[0.04, 0.03, 0.1, 0.21], [0.8, 0.75, 0.11, 0.23]]
+          name_at: [[0.48, 0.08, 0.49, 0.07]]
+          words_at: [[0.74, 0.15, 0.24, 0.24]]
         back: {subject: The Piri Reis map and a ship}
         history: >-
           The Ottoman admiral Piri Reis drew his world map in 1513, including one of the earliest outlines of South
@@ -189,7 +204,12 @@ series:
         pick: '219'
         size: [162, 76]
         estimates: {F: 3, XF: 10, UNC: 28}
-        front: {subject: Atatürk, colors: [green]}
+        front:
+          subject: Atatürk
+          colors: [green]
+          numerals: [[0.04, 0.69, 0.18, 0.27], [0.82, 0.07, 0.11, 0.15]]
+          name_at: [[0.02, 0.06, 0.48, 0.08]]
+          words_at: [[0.75, 0.22, 0.24, 0.24]]
         back: {subject: The ruins of Ephesus}
         history: The ruins of Ephesus, a great Greek and Roman city near the Aegean coast, fill the back. Many of these notes went
           home with tourists and missed the deadline for exchange.
@@ -199,7 +219,12 @@ series:
         pick: '220'
         size: [152, 81]
         estimates: {F: 7, XF: 22, UNC: 55}
-        front: {subject: Atatürk, colors: [orange]}
+        front:
+          subject: Atatürk
+          colors: [orange]
+          numerals: [[0.05, 0.04, 0.12, 0.2], [0.84, 0.04, 0.12, 0.2], [0.82, 0.7, 0.16, 0.27]]
+          name_at: [[0.19, 0.1, 0.31, 0.17]]
+          words_at: [[0.31, 0.43, 0.22, 0.18]]
         back: {subject: The rock formations of Cappadocia}
         features:
           - {id: hologram, side: front}
@@ -211,7 +236,12 @@ series:
         pick: '221'
         size: [158, 81]
         estimates: {F: 14, XF: 40, UNC: 100}
-        front: {subject: Atatürk, colors: [blue]}
+        front:
+          subject: Atatürk
+          colors: [blue]
+          numerals: [[0.04, 0.07, 0.16, 0.18], [0.83, 0.07, 0.16, 0.17], [0.23, 0.69, 0.23, 0.27]]
+          name_at: [[0.23, 0.12, 0.31, 0.17]]
+          words_at: [[0.27, 0.42, 0.26, 0.22]]
         back: {subject: The Ishak Pasha Palace}
         features:
           - {id: hologram, side: front}
@@ -298,8 +328,14 @@ series:
         years: [1986, 1992]
         size: [140, 72]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Atatürk, colors: [purple, blue]}
+        front:
+          subject: Atatürk
+          colors: [purple, blue]
+          numerals: [[0.1, 0.73, 0.13, 0.17], [0.79, 0.75, 0.12, 0.16], [0.33, 0.28, 0.22, 0.24]]
+          name_at: [[0.19, 0.04, 0.51, 0.09]]
+          words_at: [[0.32, 0.12, 0.23, 0.21]]
         back: {subject: Mehmed the Conqueror and Istanbul, text: [FATİH SULTAN MEHMET]}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.04, 0.28, 0.24, 0.09], [0.56, 0.68, 0.24, 0.1]]}
         features:
           - {id: security-thread}
         history: Mehmed II, who took Constantinople in 1453, appears beside the city's skyline. An Ottoman sultan was an unusual
@@ -311,8 +347,14 @@ series:
         years: [1990, 1994]
         size: [146, 72]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Atatürk, colors: [brown, green]}
+        front:
+          subject: Atatürk
+          colors: [brown, green]
+          numerals: [[0.08, 0.8, 0.16, 0.16], [0.81, 0.06, 0.14, 0.1]]
+          name_at: [[0.05, 0.12, 0.51, 0.08]]
+          words_at: [[0.28, 0.37, 0.33, 0.21]]
         back: {subject: The Afşin-Elbistan power station}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.05, 0.21, 0.24, 0.09], [0.59, 0.83, 0.23, 0.1]]}
         features:
           - {id: security-thread}
         history: This value went through several versions. Earlier ones honor the poet Rumi, while this last one shows a
@@ -323,8 +365,14 @@ series:
         pick: '197'
         years: [1981, 1990]
         estimates: {F: 1, XF: 5, UNC: 15}
-        front: {subject: Atatürk, colors: [brown, olive]}
+        front:
+          subject: Atatürk
+          colors: [brown, olive]
+          numerals: [[0.08, 0.8, 0.16, 0.16], [0.81, 0.06, 0.14, 0.1]]
+          name_at: [[0.05, 0.12, 0.51, 0.08]]
+          words_at: [[0.28, 0.37, 0.33, 0.21]]
         back: {subject: The Mevlana Museum in Konya, text: [MEVLANA]}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.05, 0.21, 0.24, 0.09], [0.59, 0.83, 0.23, 0.1]]}
         varieties: [{year: 1981, pick: 196A}, {year: 1985, pick: '197'}]
         history: The poet Rumi, called Mevlana in Türkiye, is buried beneath the fluted dome shown on the back. The first printing
           of 1981 is much scarcer than the revised one of 1985.
@@ -463,8 +511,9 @@ series:
         years: [1997, 2004]
         size: [162, 76]
         estimates: {F: 1, XF: 4, UNC: 10}
-        front: {subject: Atatürk, colors: [brown, yellow]}
+        front: {subject: Atatürk, colors: [brown, yellow], name_at: [[0.25, 0.04, 0.33, 0.17]]}
         back: {subject: Atatürk's mausoleum in Ankara, text: [ANITKABİR]}
+        serial: {masks: ['@## ######'], copies: 2, regions: [top-left, left, bottom-right], side: back}
         features:
           - {id: security-thread}
         history: Anıtkabir, where Atatürk was laid to rest in 1953, appears on the back. The note was the country's highest value
@@ -476,8 +525,9 @@ series:
         years: [1999, 2004]
         size: [162, 76]
         estimates: {F: 2, XF: 6, UNC: 16}
-        front: {subject: Atatürk and the flag, colors: [red]}
+        front: {subject: Atatürk and the flag, colors: [red], name_at: [[0.48, 0.08, 0.49, 0.07]]}
         back: {subject: The Piri Reis map and a ship}
+        serial: {masks: ['@## ######'], copies: 2, regions: [top-left, left, bottom-right], side: back}
         features:
           - {id: security-thread}
         history: The back reproduces the 1513 map by the admiral Piri Reis, rediscovered in Topkapı Palace in 1929. The note lost
@@ -489,8 +539,9 @@ series:
         years: [2000, 2004]
         size: [162, 76]
         estimates: {F: 4, XF: 12, UNC: 30}
-        front: {subject: Atatürk, colors: [green]}
+        front: {subject: Atatürk, colors: [green], name_at: [[0.02, 0.06, 0.48, 0.08]]}
         back: {subject: The ruins of Ephesus}
+        serial: {masks: ['@## ######'], copies: 2, regions: [top-left, left, bottom-right], side: back}
         features:
           - {id: security-thread}
         history: The highest denomination in Turkish history shows ancient Ephesus. For a time it had the largest number on any
@@ -536,8 +587,14 @@ series:
         pick: '186'
         size: [140, 65]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Mustafa Kemal Atatürk, colors: [green]}
+        front:
+          subject: Mustafa Kemal Atatürk
+          colors: [green]
+          numerals: [[0.9, 0.04, 0.08, 0.13], [0.01, 0.78, 0.08, 0.13]]
+          name_at: [[0.31, 0.03, 0.38, 0.17]]
+          words_at: [[0.34, 0.21, 0.32, 0.27]]
         back: {subject: 'The Maiden''s Tower in Istanbul'}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.08, 0.13, 0.24, 0.11], [0.72, 0.82, 0.25, 0.1]]}
         history: The Maiden's Tower stands on an islet at the mouth of the Bosporus, and has served as a toll post and lighthouse.
           The note is a common souvenir of travel to Istanbul in the 1970s.
       - id: tr-e6-20
@@ -546,8 +603,14 @@ series:
         pick: '187'
         size: [143, 65]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Mustafa Kemal Atatürk, colors: [brown, red]}
+        front:
+          subject: Mustafa Kemal Atatürk
+          colors: [brown, red]
+          numerals: [[0.88, 0.03, 0.09, 0.13], [0.01, 0.77, 0.11, 0.14]]
+          name_at: [[0.28, 0.02, 0.38, 0.17]]
+          words_at: [[0.3, 0.2, 0.31, 0.25]]
         back: {subject: 'Anıtkabir, Atatürk''s mausoleum'}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.04, 0.06, 0.23, 0.1], [0.72, 0.8, 0.24, 0.1]]}
         history: The back shows Anıtkabir, the colonnaded tomb in Ankara to which Atatürk's body was moved in 1953. Collectors
           separate printings by the color of the signatures and the series letter.
       - id: tr-e6-50
@@ -557,8 +620,14 @@ series:
         years: [1970, 1987]
         size: [160, 71]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Mustafa Kemal Atatürk, colors: [brown]}
+        front:
+          subject: Mustafa Kemal Atatürk
+          colors: [brown]
+          numerals: [[0.36, 0.59, 0.15, 0.19], [0.85, 0.1, 0.1, 0.16], [0.13, 0.15, 0.09, 0.12]]
+          name_at: [[0.25, 0.09, 0.39, 0.18]]
+          words_at: [[0.32, 0.83, 0.25, 0.16]]
         back: {subject: A marble fountain in Topkapı Palace}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.07, 0.26, 0.21, 0.1], [0.66, 0.84, 0.21, 0.09]]}
         history: A marble fountain from the sultans' palace in Istanbul decorates this note, issued in 1976. It stayed in use well
           into the next decade, and the last printings are plentiful in new condition.
       - id: tr-e6-100

@@ -25,7 +25,6 @@ series:
     printer: ukraine-banknote-works
     material: paper
     front: {text: [УКРАЇНА, НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, ГОЛОВА]}
-    back: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ]}
     serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2}
     features:
       - id: watermark
@@ -48,20 +47,21 @@ series:
         estimates: {UNC: 1.5}
         front:
           subject: Ivan Franko
-          text: [ІВАН ФРАНКО]
+          text: [ІВАН ФРАНКО, 'Земле, моя всеплодющая мати']
           colors: [green]
-          numerals: [[0.11, 0.72, 0.18, 0.25], [0.87, 0.12, 0.1, 0.27]]
-          name_at: [[0.06, 0, 0.29, 0.08], [0.65, 0.02, 0.15, 0.1]]
-          words_at: [[0.9, 0.51, 0.09, 0.43]]
+          numerals: [[0.08, 0.72, 0.19, 0.24], [0.86, 0.11, 0.12, 0.27]]
+          name_at: [[0.02, 0.03, 0.3, 0.07], [0.63, 0.04, 0.18, 0.08]]
+          words_at: [[0.87, 0.57, 0.1, 0.37]]
         back:
           subject: The Lviv Opera House
-          numerals: [[0.78, 0.75, 0.12, 0.21], [0.06, 0.01, 0.09, 0.21], [0.04, 0.77, 0.09, 0.23]]
-          words_at: [[0.23, 0.03, 0.41, 0.2]]
+          text: [Львівський оперний театр]
+          numerals: [[0.76, 0.74, 0.14, 0.22], [0.04, 0.02, 0.11, 0.21], [0.04, 0.75, 0.11, 0.22]]
+          words_at: [[0.13, 0.05, 0.48, 0.19]]
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
           copies: 2
-          regions: [[0.24, 0.79, 0.25, 0.09], [0.94, 0.25, 0.04, 0.53]]
+          regions: [[0.24, 0.85, 0.25, 0.09], [0.93, 0.26, 0.05, 0.54]]
         features:
           - {id: color-shift-ink, side: front}
         history: Ivan Franko was a poet, novelist and political activist in Austrian-ruled Galicia. The back shows the opera house
@@ -152,14 +152,19 @@ series:
           subject: Hryhorii Skovoroda
           text: [ГРИГОРІЙ СКОВОРОДА]
           colors: [brown, yellow]
-          numerals: [[0.05, 0.75, 0.24, 0.22], [0.88, 0.06, 0.11, 0.33]]
-          name_at: [[0.03, 0.02, 0.29, 0.09], [0.57, 0.04, 0.16, 0.09]]
-          words_at: [[0.88, 0.58, 0.11, 0.37]]
+          numerals: [[0.06, 0.76, 0.22, 0.21], [0.88, 0.05, 0.11, 0.38]]
+          name_at: [[0.02, 0.03, 0.28, 0.06], [0.62, 0.04, 0.16, 0.07]]
+          words_at: [[0.89, 0.57, 0.09, 0.38]]
         back:
           subject: The Kyiv-Mohyla Academy
-          numerals: [[0.74, 0.78, 0.17, 0.19], [0.05, 0.03, 0.1, 0.3], [0.05, 0.69, 0.1, 0.3]]
-          words_at: [[0.22, 0.05, 0.39, 0.2]]
-        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.22, 0.88, 0.22, 0.07], [0.94, 0.26, 0.04, 0.5]]}
+          text: [Києво-Могилянська академія]
+          numerals: [[0.74, 0.77, 0.18, 0.19], [0.04, 0.02, 0.09, 0.27], [0.04, 0.7, 0.09, 0.28]]
+          words_at: [[0.23, 0.06, 0.38, 0.17]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.21, 0.87, 0.21, 0.07], [0.96, 0.24, 0.04, 0.52]]
         features:
           - {id: rolling-ink, side: front}
           - {id: motion-thread, side: back}
@@ -172,8 +177,19 @@ series:
         years: [2019, null]
         size: [160, 75]
         estimates: {UNC: 32}
-        front: {subject: Volodymyr Vernadsky, text: [ВОЛОДИМИР ВЕРНАДСЬКИЙ], colors: [blue]}
-        back: {subject: The National Academy of Sciences}
+        front:
+          subject: Volodymyr Vernadsky
+          text: [ВОЛОДИМИР ВЕРНАДСЬКИЙ, Я вірю у величне майбутнє України]
+          colors: [blue]
+          numerals: [[0.05, 0.74, 0.27, 0.22], [0.89, 0.08, 0.08, 0.34]]
+          name_at: [[0.02, 0.03, 0.28, 0.07], [0.61, 0.04, 0.15, 0.08]]
+          words_at: [[0.9, 0.57, 0.07, 0.38]]
+        back:
+          subject: The National Academy of Sciences
+          text: [Президія Національної академії наук України]
+          numerals: [[0.72, 0.77, 0.22, 0.19], [0.05, 0.02, 0.08, 0.33], [0.05, 0.64, 0.08, 0.34]]
+          words_at: [[0.22, 0.06, 0.42, 0.17]]
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.21, 0.86, 0.2, 0.07], [0.93, 0.23, 0.04, 0.52]]}
         features:
           - {id: rolling-ink, side: front}
           - {id: motion-thread, side: back}
@@ -345,7 +361,13 @@ series:
         years: [2005, 2014]
         size: [142, 75]
         estimates: {UNC: 7}
-        front: {subject: Taras Shevchenko, text: [ТАРАС ШЕВЧЕНКО], colors: [olive, yellow]}
+        front:
+          subject: Taras Shevchenko
+          text: [ТАРАС ШЕВЧЕНКО, Свою Україну любіть, За неї Господа моліть]
+          colors: [olive, yellow]
+          numerals: [[0.02, 0.71, 0.24, 0.22], [0.86, 0.27, 0.07, 0.47]]
+          name_at: [[0.03, 0.05, 0.3, 0.06]]
+          words_at: [[0.93, 0.2, 0.04, 0.65]]
         back: {subject: A blind minstrel and his guide above the Dnipro}
         history: A young Shevchenko, after his self-portrait of 1840, replaces the familiar old man with a moustache. The back
           shows a kobzar, the wandering minstrel who gave his name to the poet's most famous book.
@@ -356,7 +378,12 @@ series:
         years: [2007, 2014]
         size: [148, 75]
         estimates: {UNC: 11}
-        front: {subject: Lesya Ukrainka, text: [ЛЕСЯ УКРАЇНКА], colors: [pink]}
+        front:
+          subject: Lesya Ukrainka
+          text: [ЛЕСЯ УКРАЇНКА]
+          colors: [pink]
+          numerals: [[0.02, 0.71, 0.24, 0.22], [0.86, 0.27, 0.07, 0.47]]
+          name_at: [[0.03, 0.05, 0.3, 0.06]]
         back: {subject: The gate tower of Lutsk Castle}
         history: Lesya Ukrainka, author of the verse play The Forest Song, wrote through a lifelong struggle with tuberculosis.
           The tower on the back guards the medieval castle of Lutsk, in her native Volhynia. This value completed the series in
@@ -368,7 +395,12 @@ series:
         years: [2006, 2015]
         size: [154, 75]
         estimates: {UNC: 22}
-        front: {subject: Hryhorii Skovoroda, text: [ГРИГОРІЙ СКОВОРОДА], colors: [brown, orange]}
+        front:
+          subject: Hryhorii Skovoroda
+          text: [ГРИГОРІЙ СКОВОРОДА]
+          colors: [brown, orange]
+          numerals: [[0.02, 0.71, 0.24, 0.22], [0.86, 0.27, 0.07, 0.47]]
+          name_at: [[0.03, 0.05, 0.3, 0.06]]
         back: {subject: The Kyiv-Mohyla Academy}
         history: Ukraine's first 500-hryvnia note honors the wandering philosopher Skovoroda, with symbols taken from his own
           drawings. It was worth about a hundred dollars when issued, and was forged often enough to prompt an early redesign.

@@ -83,8 +83,18 @@ series:
         years: [1968, 1981]
         size: [131, 63]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: A steelworker, colors: [brown]}
+        front:
+          subject: A steelworker
+          colors: [brown]
+          numerals: [[0.59, 0.39, 0.14, 0.23]]
+          name_at: [[0.46, 0.18, 0.4, 0.24]]
+          words_at: [[0.5, 0.47, 0.1, 0.11], [0.72, 0.47, 0.09, 0.11]]
         back: {subject: The value in an ornament}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          replacement: ['Z@ ######', 'Z@ #######']
+          copies: 1
+          regions: [[0.58, 0.74, 0.25, 0.09]]
         varieties:
           - {year: 1968, pick: '82'}
           - {year: 1978, pick: '87'}
@@ -98,8 +108,18 @@ series:
         years: [1974, 1981]
         size: [139, 66]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: A ship at a dock, colors: [purple]}
+        front:
+          subject: A ship at a dock
+          colors: [purple]
+          numerals: [[0.57, 0.38, 0.15, 0.25]]
+          name_at: [[0.45, 0.18, 0.39, 0.24]]
+          words_at: [[0.48, 0.47, 0.1, 0.11], [0.71, 0.47, 0.08, 0.11]]
         back: {subject: The value in an ornament}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          replacement: ['Z@ ######', 'Z@ #######']
+          copies: 1
+          regions: [[0.54, 0.76, 0.24, 0.09]]
         varieties:
           - {year: 1974, pick: '85'}
           - {year: 1978, pick: '88'}
@@ -113,8 +133,18 @@ series:
         years: [1968, 1981]
         size: [139, 66]
         estimates: {F: 0.2, XF: 0.6, UNC: 1.5}
-        front: {subject: A relief by Ivan Meštrović, colors: [blue]}
+        front:
+          subject: A relief by Ivan Meštrović
+          colors: [blue]
+          numerals: [[0.57, 0.39, 0.14, 0.24]]
+          name_at: [[0.42, 0.19, 0.41, 0.24]]
+          words_at: [[0.47, 0.47, 0.11, 0.11], [0.71, 0.47, 0.09, 0.11]]
         back: {subject: The value in an ornament}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          replacement: ['Z@ ######', 'Z@ #######']
+          copies: 1
+          regions: [[0.55, 0.74, 0.23, 0.09]]
         varieties:
           - {year: 1968, pick: '83'}
           - {year: 1978, pick: '89'}
@@ -127,8 +157,18 @@ series:
         pick: '90'
         size: [147, 70]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: The Peace monument at the United Nations, colors: [red]}
+        front:
+          subject: The Peace monument at the United Nations
+          colors: [red]
+          numerals: [[0.61, 0.4, 0.16, 0.24]]
+          name_at: [[0.5, 0.18, 0.39, 0.25]]
+          words_at: [[0.53, 0.48, 0.1, 0.11], [0.75, 0.48, 0.09, 0.11]]
         back: {subject: The value in an ornament}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          replacement: ['Z@ ######', 'Z@ #######']
+          copies: 1
+          regions: [[0.57, 0.76, 0.23, 0.08]]
         varieties:
           - {year: 1965, pick: '80'}
           - {year: 1978, pick: '90'}
@@ -143,8 +183,18 @@ series:
         years: [1970, 1986]
         size: [155, 74]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A statue of Nikola Tesla, colors: [olive, green]}
+        front:
+          subject: A statue of Nikola Tesla
+          colors: [olive, green]
+          numerals: [[0.6, 0.36, 0.15, 0.24]]
+          name_at: [[0.48, 0.15, 0.39, 0.24]]
+          words_at: [[0.51, 0.42, 0.1, 0.11], [0.73, 0.42, 0.1, 0.11]]
         back: {subject: The value in an ornament}
+        serial:
+          masks: ['@@ ######', '@@ #######']
+          replacement: ['Z@ ######', 'Z@ #######']
+          copies: 1
+          regions: [[0.57, 0.74, 0.21, 0.08]]
         varieties:
           - {year: 1970, pick: '84'}
           - {year: 1978, pick: '91'}
@@ -671,6 +721,7 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front: {subject: Nikola Tesla, colors: [gray, red], numerals: [[0.3, 0.49, 0.45, 0.24], top-right, bottom-left, left]}
         back: {subject: A Tesla coil, numerals: [[0.54, 0.52, 0.44, 0.24], top-left], text: ['1993']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.84, 0.17, 0.08]]}
         history: The last note of the reformed dinar appeared in September 1993, days before six zeros were struck off. The
           combination of Tesla and an eleven-digit number makes it one of the most wanted of the series.
   - id: yu-1993
@@ -863,7 +914,13 @@ series:
         years: [1994, 1994]
         size: [135, 64]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [blue, pink]}
+        front:
+          subject: Nikola Tesla
+          text: [НИКОЛА ТЕСЛА]
+          colors: [blue, pink]
+          numerals: [[0.41, 0.53, 0.21, 0.27], [0.81, 0.05, 0.1, 0.11], [0.02, 0.69, 0.05, 0.16]]
+          name_at: [[0.32, 0.09, 0.38, 0.14]]
+          words_at: [[0.4, 0.78, 0.22, 0.1]]
         back: {subject: The Tesla Museum in Belgrade}
         history: This note repeats the Tesla design of three months earlier, and equalled a hundred billion of those dinars. Like
           the ten, it was printed without serial numbers to save time.
