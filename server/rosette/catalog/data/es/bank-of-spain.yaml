@@ -504,3 +504,51 @@ series:
         serial: {masks: ['@#######', '#######'], regions: [[0.68, 0.58, 0.21, 0.07]]}
         history: Cervantes appears beside the monument then being built for him in Madrid's Plaza de España. The back shows an
           episode from Don Quixote. Bundles of these notes were hidden during the civil war and never redeemed.
+  - id: es-1943
+    name: Postwar one-peseta notes
+    years: [1943, 1945]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    printer: fnmt
+    front: {text: [BANCO DE ESPAÑA, DE CURSO LEGAL, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO]}
+    serial: {masks: ['@#######', '#######'], copies: 1}
+    features: [{id: underprint}]
+    history: Silver coins vanished during the civil war, and for years afterward Spain lacked the metal to replace them. The
+      national mint printed small one-peseta notes instead. Their subjects are the Catholic Monarchs, whose unification of the
+      country Franco's government held up as its model. They passed from hand to hand like coins and wore out quickly.
+    types:
+      - id: es-1943-1
+        value: 1
+        words: [UNA PESETA]
+        pick: '126'
+        years: [1943, 1943]
+        estimates: {F: 1.5, XF: 6, UNC: 15}
+        front:
+          subject: Ferdinand the Catholic
+          text: [Madrid 21 de Mayo de 1943]
+          colors: [brown, gray]
+          numerals: [[0.09, 0.1, 0.05, 0.14], [0.89, 0.1, 0.05, 0.14], [0.89, 0.77, 0.05, 0.14]]
+          name_at: [[0.39, 0.22, 0.44, 0.13]]
+          words_at: [[0.46, 0.34, 0.3, 0.08]]
+        back: {subject: The landing of Columbus}
+        serial: {masks: ['@#######', '#######'], copies: 1, regions: [[0.53, 0.71, 0.31, 0.12]]}
+        history: Ferdinand of Aragon joined his kingdom to Castile by marrying Isabella, and with her sponsored the voyage of
+          Columbus, whose landing is on the back. Worn examples are plentiful, while crisp ones with full margins bring a premium.
+      - id: es-1943-1-1945
+        value: 1
+        words: [UNA PESETA]
+        pick: '128'
+        years: [1945, 1945]
+        estimates: {F: 1.5, XF: 5, UNC: 12}
+        front:
+          subject: Isabella the Catholic
+          text: [Madrid 15 de Junio de 1945]
+          colors: [brown]
+          numerals: [[0.09, 0.09, 0.05, 0.14], [0.86, 0.09, 0.05, 0.14], [0.86, 0.76, 0.05, 0.14]]
+          name_at: [[0.39, 0.22, 0.44, 0.12]]
+          words_at: [[0.45, 0.34, 0.32, 0.08]]
+        serial: {masks: ['@#######', '#######'], copies: 1, regions: [[0.51, 0.69, 0.31, 0.12]]}
+        history: Isabella of Castile takes the place that her husband Ferdinand held on the note of 1943, within a very similar
+          frame. The two are usually collected as a pair, and first printings without a series letter are the most sought after.

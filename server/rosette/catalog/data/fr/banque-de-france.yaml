@@ -472,3 +472,33 @@ series:
         back: {subject: Bonaparte and the Invalides}
         history: The highest value of the old franc shows Bonaparte with captured flags and the dome beneath which he lies. A
           Polish-born forger, Czesław Bojarski, famously copied its successor.
+  - id: fr-1939
+    name: Science and Labor note
+    years: [1939, 1942]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    printer: banque-de-france
+    currency: old-franc
+    serial: {masks: ['#########']}
+    features: [{id: watermark}]
+    history: The Banque de France brought back a twenty-franc note at the start of the Second World War, when silver coins were
+      disappearing from circulation. Its first dates fall in the last months of the Third Republic and its last under the German
+      occupation. The Breton fisherman design took its place in 1942.
+    types:
+      - id: fr-1939-20
+        value: 20
+        words: [VINGT FRANCS]
+        pick: '92'
+        estimates: {F: 5, XF: 25}
+        front:
+          subject: Allegories of Science and Labor
+          text: [BANQUE DE FRANCE, LE SECRÉTAIRE GÉNÉRAL]
+          colors: [blue, orange]
+          numerals: [[0.18, 0.74, 0.09, 0.15], [0.72, 0.74, 0.09, 0.15]]
+          name_at: [[0.31, 0.07, 0.36, 0.1]]
+          words_at: [[0.28, 0.66, 0.44, 0.15]]
+        serial: {masks: ['#########'], copies: 1, regions: [[0.42, 0.63, 0.15, 0.05]]}
+        history: A bearded scholar and a young worker personify science and labor, which give the note its name among French
+          collectors. It was printed for little more than two years, and collectors pursue it by its individual dates.

@@ -330,3 +330,62 @@ series:
         back: {subject: Two wolves}
         history: The last talonas was in use only during the weeks before the litas. Large stocks were left over, so it is
           commoner in new condition than the bear that it replaced.
+  - id: lt-1991
+    name: Fractional talonas coupons
+    years: [1991, 1991]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    printer: spindulys
+    currency: ltt
+    front: {subject: The value among leaves, text: [TALONAS]}
+    back: {subject: The state arms, text: [LIETUVOS RESPUBLIKA, '1991']}
+    serial: {masks: ['@@ ######'], copies: 1}
+    features: [{id: underprint}]
+    history: Lithuania had no coins to go with the talonas coupons of 1991, so it printed three small notes for fractions of the
+      unit. They accompanied Soviet kopecks in purchases of scarce goods. Later printings add a black warning against forgery
+      across the value. Inflation made them useless within a year, and they remain plentiful in new condition.
+    types:
+      - id: lt-1991-0.1
+        value: 0.1
+        numeral: '0.10'
+        label: 0.10 Talonas
+        pick: '29'
+        estimates: {XF: 0.5, UNC: 1}
+        front:
+          text: [VERTYBINIS POPIERIUS. UŽ JO PADIRBINĖJIMĄ BAUDŽIAMA PAGAL ĮSTATYMĄ]
+          colors: [yellow, brown]
+          numerals: [[0.2, 0.36, 0.56, 0.37]]
+          words_at: [[0.32, 0.15, 0.35, 0.09]]
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.17, 0.75, 0.43, 0.14]]}
+        history: The smallest of the coupons matched ten Soviet kopecks. Unlike the higher values it shows no animal, only brown
+          leaves on a yellow ground. Collectors look for it both with and without the three black lines of the forgery warning.
+      - id: lt-1991-0.2
+        value: 0.2
+        numeral: '0.20'
+        label: 0.20 Talonas
+        pick: '30'
+        estimates: {XF: 0.5, UNC: 1}
+        front:
+          text: [VERTYBINIS POPIERIUS. UŽ JO PADIRBINĖJIMĄ BAUDŽIAMA PAGAL ĮSTATYMĄ]
+          colors: [yellow, purple]
+          numerals: [[0.21, 0.32, 0.6, 0.37]]
+          words_at: [[0.34, 0.11, 0.31, 0.1]]
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.26, 0.73, 0.43, 0.14]]}
+        history: This coupon matched twenty Soviet kopecks and differs from its two companions only in the value and the violet
+          color of the leaves. It is usually sold with them as a set, most often in the printing with the black forgery warning.
+      - id: lt-1991-0.5
+        value: 0.5
+        numeral: '0.50'
+        label: 0.50 Talonas
+        pick: '31'
+        estimates: {XF: 0.5, UNC: 1}
+        front:
+          text: [VERTYBINIS POPIERIUS. UŽ JO PADIRBINĖJIMĄ BAUDŽIAMA PAGAL ĮSTATYMĄ]
+          colors: [yellow, green]
+          numerals: [[0.19, 0.34, 0.62, 0.39]]
+          words_at: [[0.32, 0.12, 0.37, 0.1]]
+        serial: {masks: ['@@ ######'], copies: 1, regions: [[0.22, 0.76, 0.44, 0.18]]}
+        history: The half talonas has green leaves behind its white figures. It was the highest of the three fractions, which the
+          second talonas issue of 1992 no longer included. Unused bundles survived, so there is little demand for worn examples.

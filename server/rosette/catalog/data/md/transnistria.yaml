@@ -287,3 +287,76 @@ series:
         back: {subject: The fortress at Bender}
         history: Suleiman the Magnificent had the fortress at Bender rebuilt in the sixteenth century. The town saw the heaviest
           fighting of the short war with Moldova in 1992.
+  - id: md-transnistria-1996
+    name: Revalued Suvorov coupons
+    years: [1994, 1998]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    size: [125, 57]
+    front: {text: [КУПОН, ПРИДНЕСТРОВСКИЙ БАНК, ПРИДНЕСТРОВЬЕ, БАНКА НИСТРЯНЭ, ПРИДНІСТРОВСЬКИЙ БАНК, '1994']}
+    back: {subject: The parliament building in Tiraspol, text: [ПРИДНЕСТРОВСКИЙ БАНК]}
+    serial: {masks: ['[А-Я][А-Я] #######']}
+    features: [{id: pattern-watermark}, {id: underprint}]
+    history: Within two years of their issue, inflation had left Transnistria's lowest coupons worthless. Rather than order new
+      notes, the bank overprinted its remaining stocks with four more zeros, leaving the date 1994 in place and adding the year of
+      the revaluation at the left. A new ruble replaced a million of these at the start of 2001.
+    types:
+      - id: md-transnistria-1996-10000
+        value: 10000
+        words: [ДЕСЯТЬ ТЫСЯЧ РУБЛЕЙ]
+        pick: '29'
+        years: [1994, 1996]
+        estimates: {XF: 0.6, UNC: 1.5}
+        front:
+          subject: Alexander Suvorov
+          text: ['1996']
+          colors: [green]
+          numerals: [[0.38, 0.38, 0.31, 0.3], [0.04, 0.31, 0.06, 0.47]]
+          name_at: [[0.24, 0.78, 0.4, 0.21], [0.22, 0.15, 0.43, 0.1]]
+          words_at: [[0.15, 0.4, 0.23, 0.27]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.1, 0.66, 0.21, 0.1]]}
+        history: A one-ruble coupon became ten thousand with four added zeros and a row of crosses over the old unit. The year
+          1996 stands in a hexagon at the upper left, which separates this overprint from the one of 1998.
+      - id: md-transnistria-1996-10000-1998
+        value: 10000
+        pick: 29A
+        estimates: {XF: 0.6, UNC: 1.5}
+        front:
+          subject: Alexander Suvorov
+          text: [ВЫПУСК 1998 ГОДА]
+          colors: [green]
+          numerals: [[0.4, 0.37, 0.3, 0.28], [0.1, 0.17, 0.08, 0.39]]
+          name_at: [[0.24, 0.75, 0.41, 0.22], [0.24, 0.12, 0.43, 0.11]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.12, 0.65, 0.21, 0.1]]}
+        history: The second revaluation of the one-ruble coupon hides the old unit under an oval ornament and repeats the new
+          value upright in the left margin. Like the other overprints it reached dealers in bulk and is common in new condition.
+      - id: md-transnistria-1996-50000
+        value: 50000
+        pick: '30'
+        years: [1994, 1996]
+        estimates: {XF: 0.6, UNC: 1.5}
+        front:
+          subject: Alexander Suvorov
+          text: [ВЫПУСК 1996 ГОДА]
+          colors: [blue]
+          numerals: [[0.38, 0.37, 0.33, 0.31], [0.07, 0.18, 0.08, 0.41]]
+          name_at: [[0.24, 0.75, 0.41, 0.23], [0.22, 0.13, 0.43, 0.11]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.1, 0.65, 0.23, 0.1]]}
+        history: Four zeros turn the blue five-ruble coupon into fifty thousand, the last of them running into the portrait of
+          Suvorov, the founder of Tiraspol. Collectors like to show it beside the unaltered note as a plain lesson in inflation.
+      - id: md-transnistria-1996-100000
+        value: 100000
+        pick: '31'
+        years: [1994, 1996]
+        estimates: {XF: 0.6, UNC: 1.5}
+        front:
+          subject: Alexander Suvorov
+          text: [ВЫПУСК 1996 ГОДА]
+          colors: [red, pink]
+          numerals: [[0.35, 0.37, 0.38, 0.3], [0.06, 0.14, 0.08, 0.46]]
+          name_at: [[0.24, 0.75, 0.4, 0.22], [0.22, 0.13, 0.43, 0.11]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 1, regions: [[0.11, 0.65, 0.22, 0.1]]}
+        history: The red ten-ruble coupon was raised to a hundred thousand in 1996, the highest of these overprints. The added
+          zeros are smaller than the original figures, so the old value is still easy to read. It is common in new condition.

@@ -4,7 +4,7 @@ country: Serbia
 country_code: RS
 region: Europe
 years: [2003, null]
-printed_names: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE, СРПСКА НАРОДНА БАНКА]
+printed_names: [НАРОДНА БАНКА СРБИЈЕ, NARODNA BANKA SRBIJE]
 languages: [sr, sr_Latn]
 currencies:
   rsd: {code: RSD, unit: Dinar, plural: Dinara, printed: [ДИНАРА, DINARA]}

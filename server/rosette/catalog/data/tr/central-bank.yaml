@@ -513,7 +513,6 @@ series:
         estimates: {F: 1, XF: 4, UNC: 10}
         front: {subject: Atatürk, colors: [brown, yellow], name_at: [[0.25, 0.04, 0.33, 0.17]]}
         back: {subject: Atatürk's mausoleum in Ankara, text: [ANITKABİR]}
-        serial: {masks: ['@## ######'], copies: 2, regions: [top-left, left, bottom-right], side: back}
         features:
           - {id: security-thread}
         history: Anıtkabir, where Atatürk was laid to rest in 1953, appears on the back. The note was the country's highest value
@@ -527,7 +526,6 @@ series:
         estimates: {F: 2, XF: 6, UNC: 16}
         front: {subject: Atatürk and the flag, colors: [red], name_at: [[0.48, 0.08, 0.49, 0.07]]}
         back: {subject: The Piri Reis map and a ship}
-        serial: {masks: ['@## ######'], copies: 2, regions: [top-left, left, bottom-right], side: back}
         features:
           - {id: security-thread}
         history: The back reproduces the 1513 map by the admiral Piri Reis, rediscovered in Topkapı Palace in 1929. The note lost
@@ -541,7 +539,6 @@ series:
         estimates: {F: 4, XF: 12, UNC: 30}
         front: {subject: Atatürk, colors: [green], name_at: [[0.02, 0.06, 0.48, 0.08]]}
         back: {subject: The ruins of Ephesus}
-        serial: {masks: ['@## ######'], copies: 2, regions: [top-left, left, bottom-right], side: back}
         features:
           - {id: security-thread}
         history: The highest denomination in Turkish history shows ancient Ephesus. For a time it had the largest number on any
