@@ -40,7 +40,13 @@ series:
         size: [145, 73]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
         front: {subject: The value in an ornament, colors: [purple, pink]}
-        back: {subject: The Old Bridge at Mostar}
+        back:
+          subject: The Old Bridge at Mostar
+          text: [РЕПУБЛИКА БОСНА И ХЕРЦЕГОВИНА]
+          numerals: [[0.1, 0.77, 0.11, 0.14]]
+          name_at: [[0.0, 0.01, 0.3, 0.26]]
+          words_at: [[0.33, 0.77, 0.28, 0.14], [0.67, 0.77, 0.28, 0.14]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.01, 0.34, 0.05, 0.56]]}
         history: The back shows the Ottoman bridge at Mostar, built in 1566. It was shelled until it collapsed in November 1993,
           while the note was still current, and has since been rebuilt stone by stone.
       - id: ba-1992-50
@@ -50,7 +56,13 @@ series:
         size: [145, 73]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The value in an ornament, colors: [red, gray]}
-        back: {subject: The Old Bridge at Mostar}
+        back:
+          subject: The Old Bridge at Mostar
+          text: [РЕПУБЛИКА БОСНА И ХЕРЦЕГОВИНА]
+          numerals: [[0.1, 0.77, 0.11, 0.14]]
+          name_at: [[0.0, 0.01, 0.3, 0.26]]
+          words_at: [[0.33, 0.77, 0.28, 0.14], [0.67, 0.77, 0.28, 0.14]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.01, 0.34, 0.05, 0.56]]}
         history: Mostar's single stone arch was chosen as an emblem of the links between Bosnia's peoples. Notes of this series
           were later overprinted with three or more extra zeros, and those versions are collected separately.
       - id: ba-1992-500
@@ -60,7 +72,13 @@ series:
         size: [145, 73]
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front: {subject: The value in an ornament, colors: [purple, pink]}
-        back: {subject: The arms with fleurs-de-lis}
+        back:
+          subject: The arms with fleurs-de-lis
+          text: [РЕПУБЛИКА БОСНА И ХЕРЦЕГОВИНА]
+          numerals: [[0.08, 0.78, 0.14, 0.13]]
+          name_at: [[0, 0.01, 0.29, 0.26]]
+          words_at: [[0.38, 0.78, 0.21, 0.13], [0.68, 0.78, 0.2, 0.13]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.01, 0.35, 0.05, 0.55]]}
         history: The higher values show the shield with golden lilies, taken from the medieval Bosnian kings, that was the
           republic's emblem during the war. It was replaced in 1998 by a neutral design.
       - id: ba-1992-25
@@ -70,7 +88,13 @@ series:
         size: [145, 73]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The value in an ornament, colors: [blue, gray]}
-        back: {subject: A crowned shield}
+        back:
+          subject: A crowned shield
+          text: [РЕПУБЛИКА БОСНА И ХЕРЦЕГОВИНА]
+          numerals: [[0.1, 0.77, 0.11, 0.14]]
+          name_at: [[0.0, 0.01, 0.3, 0.26]]
+          words_at: [[0.33, 0.77, 0.28, 0.14], [0.67, 0.77, 0.28, 0.14]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.01, 0.34, 0.05, 0.56]]}
         history: The twenty-five is an unusual value, inherited from no Yugoslav series of the time. It circulated only in areas
           held by the Sarajevo government, and unissued bundles make it cheap today.
       - id: ba-1992-100
@@ -80,7 +104,13 @@ series:
         size: [145, 73]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The value in an ornament, colors: [gray, olive]}
-        back: {subject: A crowned shield}
+        back:
+          subject: A crowned shield
+          text: [РЕПУБЛИКА БОСНА И ХЕРЦЕГОВИНА]
+          numerals: [[0.08, 0.78, 0.14, 0.13]]
+          name_at: [[0, 0.01, 0.29, 0.26]]
+          words_at: [[0.38, 0.78, 0.21, 0.13], [0.68, 0.78, 0.2, 0.13]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.01, 0.35, 0.05, 0.55]]}
         history: The hundred names its value in both the Latin and the Cyrillic alphabet, a gesture to a shared state that the war
           was already destroying. Some were later stamped with higher values in besieged Sarajevo.
       - id: ba-1992-1000
@@ -90,7 +120,13 @@ series:
         size: [145, 73]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: The value in an ornament, colors: [purple, gray]}
-        back: {subject: The Old Bridge at Mostar}
+        back:
+          subject: The Old Bridge at Mostar
+          text: [РЕПУБЛИКА БОСНА И ХЕРЦЕГОВИНА]
+          numerals: [[0.06, 0.77, 0.18, 0.15]]
+          name_at: [[0.0, 0.01, 0.3, 0.26]]
+          words_at: [[0.44, 0.71, 0.2, 0.22], [0.64, 0.71, 0.21, 0.22]]
+        serial: {masks: ['@@ ########'], side: back, copies: 1, regions: [[0.01, 0.35, 0.05, 0.55]]}
         history: The top value of the set shows the Ottoman bridge at Mostar, which was shelled into the river in November 1993
           and rebuilt in 2004. That story gives the note its appeal.
   - id: ba-1994

@@ -429,7 +429,11 @@ series:
         years: [2000, 2016]
         size: [150, 74]
         estimates: {F: 2, XF: 5, UNC: 12}
-        front: {subject: Nesvizh Castle, colors: [orange, brown]}
+        front:
+          subject: Nesvizh Castle
+          colors: [orange, brown]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
         back: {subject: A view of the castle by Napoleon Orda}
         history: Issued in 2005 although dated 2000, this note shows the seat of the Radziwiłł princes at Nesvizh. Collectors
           distinguish printings with crosses on the towers from later ones with eagles.
@@ -440,7 +444,11 @@ series:
         years: [2000, 2016]
         size: [150, 74]
         estimates: {XF: 8, UNC: 18}
-        front: {subject: The Maslenikov Art Museum in Mogilev, colors: [green]}
+        front:
+          subject: The Maslenikov Art Museum in Mogilev
+          colors: [green]
+          name_at: [[0.06, 0.04, 0.62, 0.09]]
+          words_at: [[0.18, 0.84, 0.44, 0.14]]
         back: {subject: Details of the museum's architecture}
         history: Although dated 2000, the highest value of the series appeared only in 2012, after a sharp devaluation. It became
           twenty new rubles four years later, and most were exchanged.

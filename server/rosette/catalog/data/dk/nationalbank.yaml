@@ -155,7 +155,12 @@ series:
         years: [1999, 2008]
         size: [125, 72]
         estimates: {VF: 5, UNC: 14}
-        front: {subject: Karen Blixen, colors: [purple], name_at: [[0.02, 0.86, 0.59, 0.07]]}
+        front:
+          subject: Karen Blixen
+          colors: [purple]
+          numerals: [[0.28, 0.32, 0.16, 0.23], [0.88, 0.08, 0.07, 0.17]]
+          name_at: [[0.03, 0.87, 0.71, 0.07]]
+          words_at: [[0.24, 0.07, 0.25, 0.16], [0.23, 0.7, 0.28, 0.16]]
         back: {subject: A centaur from Landet Church}
         varieties:
           - {year: 1999, pick: '55'}

@@ -219,7 +219,12 @@ series:
           numerals: [[0.7, 0.68, 0.14, 0.25], [0.01, 0.03, 0.07, 0.13]]
           name_at: [[0.0, 0.2, 0.07, 0.62]]
           words_at: [[0.25, 0.82, 0.5, 0.12]]
-        back: {subject: Zagreb Cathedral}
+        back:
+          subject: Zagreb Cathedral
+          text: [REPUBLIKA HRVATSKA, 'ZAGREB, 8. LISTOPADA 1991.']
+          is_vertical: true
+          numerals: [[0.04, 0.01, 0.13, 0.05], [0.5, 0.76, 0.15, 0.08]]
+          name_at: [[0.2, 0.01, 0.53, 0.03]]
         serial: {masks: ['@ #######', '@##########'], regions: [[0.6, 0.01, 0.3, 0.12]]}
         history: The first note of independent Croatia is hardly bigger than a tram ticket. It is dated 8 October 1991, the day on
           which parliament cut its last ties with Yugoslavia, and shows the twin spires of Zagreb's cathedral.
@@ -236,7 +241,12 @@ series:
           numerals: [[0.7, 0.68, 0.14, 0.25], [0.01, 0.03, 0.07, 0.13]]
           name_at: [[0.0, 0.2, 0.07, 0.62]]
           words_at: [[0.25, 0.82, 0.5, 0.12]]
-        back: {subject: Zagreb Cathedral}
+        back:
+          subject: Zagreb Cathedral
+          text: [REPUBLIKA HRVATSKA, 'ZAGREB, 8. LISTOPADA 1991.']
+          is_vertical: true
+          numerals: [[0.04, 0.01, 0.13, 0.05], [0.5, 0.76, 0.15, 0.08]]
+          name_at: [[0.2, 0.01, 0.53, 0.03]]
         serial: {masks: ['@ #######', '@##########'], regions: [[0.6, 0.01, 0.3, 0.12]]}
         history: Bošković proposed that matter consists of points held apart by forces, an ancestor of atomic theory. His small
           violet note was printed in Sweden, since Yugoslavia's only banknote works was in Belgrade.
@@ -253,7 +263,7 @@ series:
           numerals: [[0.7, 0.68, 0.14, 0.25], [0.01, 0.03, 0.07, 0.13]]
           name_at: [[0.0, 0.2, 0.07, 0.62]]
           words_at: [[0.25, 0.82, 0.5, 0.12]]
-        back: {subject: Zagreb Cathedral}
+        back: {subject: Zagreb Cathedral, text: [REPUBLIKA HRVATSKA, 'ZAGREB, 8. LISTOPADA 1991.']}
         serial: {masks: ['@ #######', '@##########'], regions: [[0.6, 0.01, 0.3, 0.12]]}
         history: The ten dinara was exchanged at par for the Yugoslav note of the same value. No coins were ever struck for this
           currency, so little notes like it served as change until inflation made them useless.
@@ -270,7 +280,7 @@ series:
           numerals: [[0.75, 0.69, 0.21, 0.27], [0.01, 0.04, 0.1, 0.13]]
           name_at: [[0.02, 0.18, 0.04, 0.64]]
           words_at: [[0.19, 0.75, 0.56, 0.2]]
-        back: {subject: Zagreb Cathedral}
+        back: {subject: Zagreb Cathedral, text: [REPUBLIKA HRVATSKA, 'ZAGREB, 8. LISTOPADA 1991.']}
         serial: {masks: ['##########', '@ #######', '@##########'], copies: 1, regions: [[0.57, 0.02, 0.24, 0.08]]}
         history: Twenty-five was an unusual value, which the kuna notes did not repeat. The diagrams beside the portrait come from
           Bošković's own scientific works. It is the last of the four smallest notes and is usually sold with them.
@@ -286,7 +296,7 @@ series:
           colors: [green]
           numerals: [[0.7, 0.69, 0.26, 0.27], [0.01, 0.04, 0.14, 0.13]]
           name_at: [[0.02, 0.18, 0.04, 0.64]]
-        back: {subject: Zagreb Cathedral}
+        back: {subject: Zagreb Cathedral, text: [REPUBLIKA HRVATSKA, 'ZAGREB, 8. LISTOPADA 1991.']}
         serial: {masks: ['##########', '@ #######', '@##########'], copies: 1, regions: [[0.57, 0.02, 0.24, 0.08]]}
         features:
           - {id: pattern-watermark}

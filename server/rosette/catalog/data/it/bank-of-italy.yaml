@@ -64,7 +64,10 @@ series:
           colors: [purple, red]
           numerals: [[0.07, 0.05, 0.19, 0.18]]
           name_at: [[0.4, 0.86, 0.3, 0.07]]
-        back: {subject: Two children at their lessons, numerals: [top-right]}
+        back:
+          subject: Two children at their lessons
+          text: [DECRETO MINISTERIALE 3 OTTOBRE 1990]
+          numerals: [[0.73, 0.02, 0.21, 0.24]]
         serial:
           masks: ['@@ ###### @']
           copies: 2

@@ -44,7 +44,10 @@ series:
         estimates: {F: 1, XF: 4, UNC: 14}
         front: {subject: 'Arethusa, with an eagle and a snake', colors: [gray, blue], numerals: [[0.38, 0.18, 0.25, 0.25]], text: [
             REPVBBLICA ITALIANA]}
-        back: {subject: The value in ornaments, numerals: [center, top-left, top-right]}
+        back:
+          subject: The value in ornaments
+          numerals: [[0.05, 0.08, 0.14, 0.15], [0.81, 0.08, 0.15, 0.15], [0.4, 0.35, 0.22, 0.24]]
+          words_at: [[0.41, 0.56, 0.21, 0.1]]
         history: The nymph Arethusa, with dolphins in her hair, comes from the coins of Greek Sicily. Of the note's four decree
           dates, the last, from 1975, had a small printing and is worth many times the others.
       - id: it-state-500-mercury

@@ -45,7 +45,12 @@ series:
           colors: [yellow, brown]
           numerals: [[0.44, 0.31, 0.06, 0.23], [0.06, 0.1, 0.03, 0.09], [0.06, 0.84, 0.03, 0.09], [0.89, 0.82, 0.04, 0.1]]
           name_at: [[0.33, 0.09, 0.27, 0.18]]
-        back: {subject: Căpriana Monastery, text: [MĂNĂSTIREA CĂPRIANA], numerals: [right, top-right, bottom-right]}
+        back:
+          subject: Căpriana Monastery
+          text: [MĂNĂSTIREA CĂPRIANA]
+          numerals: [[0.91, 0.14, 0.03, 0.09], [0.91, 0.82, 0.03, 0.08], [0.86, 0.42, 0.04, 0.13]]
+          name_at: [[0.38, 0.1, 0.4, 0.08]]
+          words_at: [[0.46, 0.8, 0.24, 0.11]]
         varieties:
           - {year: 1994, pick: '8'}
           - {year: 2015, pick: '21'}
@@ -65,7 +70,12 @@ series:
           colors: [blue, teal]
           numerals: [[0.43, 0.31, 0.07, 0.23], [0.06, 0.1, 0.03, 0.09], [0.06, 0.84, 0.03, 0.09], [0.89, 0.82, 0.04, 0.1]]
           name_at: [[0.33, 0.09, 0.27, 0.18]]
-        back: {subject: The church of St Dumitru in Orhei, text: [ORHEI]}
+        back:
+          subject: The church of St Dumitru in Orhei
+          text: [ORHEI]
+          numerals: [[0.91, 0.14, 0.03, 0.09], [0.91, 0.82, 0.03, 0.08], [0.86, 0.42, 0.04, 0.13]]
+          name_at: [[0.38, 0.1, 0.4, 0.08]]
+          words_at: [[0.46, 0.8, 0.24, 0.11]]
         serial: {masks: ['@#### ######'], regions: [[0.15, 0.87, 0.14, 0.06], [0.81, 0.73, 0.14, 0.07]]}
         history: The fortress-like church at Orhei was built in the 1630s by Prince Vasile Lupu. The note has been printed with
           many dates, and the first, 1994, is the only one that is hard to find.

@@ -24,7 +24,7 @@ series:
     printer: de-la-rue
     material: paper
     front: {text: [BANK ĊENTRALI TA' MALTA, '1967']}
-    back: {text: [CENTRAL BANK OF MALTA]}
+    back: {text: [BANK ĊENTRALI TA' MALTA]}
     serial: {masks: ['@## ######'], copies: 2}
     features:
       - id: watermark
@@ -44,8 +44,20 @@ series:
         pick: '45'
         size: [138, 66.5]
         estimates: {F: 5, XF: 11, UNC: 22}
-        front: {subject: Malta holding a rudder, colors: [purple]}
-        back: {subject: The old council buildings of Mdina and Gozo}
+        front:
+          subject: Malta holding a rudder
+          text: [Din il-karta tal-flus hija valuta legali, GVERNATUR]
+          colors: [purple]
+          numerals: [[0.92, 0.09, 0.05, 0.14], [0.15, 0.73, 0.16, 0.18]]
+          name_at: [[0.18, 0.09, 0.49, 0.12]]
+          words_at: [[0.42, 0.43, 0.18, 0.24]]
+        back:
+          subject: The old council buildings of Mdina and Gozo
+          text: [BANKA ĠURATALI TA' GĦAWDEX, BANKA ĠURATALI TA' L-IMDINA]
+          numerals: [[0.89, 0.07, 0.09, 0.21], [0.05, 0.69, 0.18, 0.17]]
+          name_at: [[0.22, 0.06, 0.58, 0.11]]
+          words_at: [[0.19, 0.5, 0.27, 0.13]]
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.15, 0.25, 0.19, 0.12], [0.8, 0.63, 0.19, 0.12]]}
         varieties:
           - {year: 1989, pick: '41'}
           - {year: 1994, pick: '45'}
@@ -57,8 +69,15 @@ series:
         pick: '46'
         size: [145, 69]
         estimates: {F: 11, XF: 24, UNC: 48}
-        front: {subject: Malta holding a rudder, colors: [blue]}
+        front:
+          subject: Malta holding a rudder
+          text: [Din il-karta tal-flus hija valuta legali, GVERNATUR]
+          colors: [blue]
+          numerals: [[0.92, 0.09, 0.05, 0.14], [0.15, 0.73, 0.16, 0.18]]
+          name_at: [[0.18, 0.09, 0.49, 0.12]]
+          words_at: [[0.42, 0.43, 0.18, 0.24]]
         back: {subject: The Tower of the Standard in Mdina}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.15, 0.25, 0.19, 0.12], [0.8, 0.63, 0.19, 0.12]]}
         varieties:
           - {year: 1989, pick: '42'}
           - {year: 1994, pick: '46'}
@@ -70,8 +89,14 @@ series:
         pick: '47'
         size: [145, 72.5]
         estimates: {F: 18, XF: 38, UNC: 75}
-        front: {subject: Malta holding a rudder, colors: [green]}
+        front:
+          subject: Malta holding a rudder
+          text: [Din il-karta tal-flus hija valuta legali, GVERNATUR]
+          colors: [green]
+          numerals: [[0.89, 0.08, 0.08, 0.16], [0.15, 0.73, 0.2, 0.18]]
+          name_at: [[0.18, 0.09, 0.49, 0.12]]
         back: {subject: The wounded of 7 June 1919}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.15, 0.25, 0.19, 0.12], [0.8, 0.63, 0.19, 0.12]]}
         history: The back recalls the riots of June 1919, when British troops fired on a crowd and the demand for self-government
           became irresistible. Exchange for euros ended in 2018.
       - id: mt-1989-20
@@ -80,8 +105,14 @@ series:
         pick: '48'
         size: [159, 76]
         estimates: {F: 40, XF: 80, UNC: 160}
-        front: {subject: Malta holding a rudder, colors: [brown, orange]}
+        front:
+          subject: Malta holding a rudder
+          text: [Din il-karta tal-flus hija valuta legali, GVERNATUR]
+          colors: [brown, orange]
+          numerals: [[0.89, 0.08, 0.08, 0.16], [0.15, 0.73, 0.2, 0.18]]
+          name_at: [[0.18, 0.09, 0.49, 0.12]]
         back: {subject: The proclamation of independence in 1964}
+        serial: {masks: ['@## ######'], copies: 2, regions: [[0.15, 0.25, 0.19, 0.12], [0.8, 0.63, 0.19, 0.12]]}
         history: Prime Minister Borg Olivier holds up the instruments of independence on the back. Worth more than forty-six
           euros, this top value was nearly always exchanged.
   - id: mt-1973

@@ -218,9 +218,14 @@ series:
           colors: [blue, yellow]
           numerals: [[0.03, 0.76, 0.25, 0.18], [0.92, 0.05, 0.05, 0.38]]
           name_at: [[0.15, 0.05, 0.45, 0.07]]
-        back: {subject: A map of Romania with the path of the eclipse}
+        back:
+          subject: A map of Romania with the path of the eclipse
+          numerals: [[0.73, 0.75, 0.25, 0.22], [0.02, 0.06, 0.06, 0.36]]
+          name_at: [[0.51, 0.04, 0.4, 0.09]]
+          words_at: [[0.44, 0.84, 0.28, 0.12]]
         material: polymer
         commemorative: true
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.67, 0.43, 0.3, 0.12], [0.21, 0.02, 0.03, 0.63]]}
         features:
           - {id: clear-window}
         printer: note-printing-australia

@@ -417,6 +417,7 @@ series:
           subject: The Millennium of Russia monument and St Sophia Cathedral
           text: [НОВГОРОД]
           colors: [green]
+          name_at: [[0.49, 0.04, 0.47, 0.09]]
         back: {subject: The walls of the Novgorod kremlin}
         history: Novgorod's eleventh-century cathedral stands behind the bell-shaped monument to Russia's first thousand years.
           Worth about a dollar when new, the note was reborn almost unchanged as the five rubles of 1998.
@@ -429,6 +430,7 @@ series:
           subject: The Paraskeva Chapel and a bridge over the Yenisei
           text: [КРАСНОЯРСК]
           colors: [olive, green]
+          name_at: [[0.54, 0.04, 0.43, 0.09]]
         back: {subject: The Krasnoyarsk hydroelectric dam}
         history: This note made the little chapel above Krasnoyarsk known across the country. It saw hard daily use before
           becoming the ten rubles, so crisp examples are much less common than worn ones.
@@ -441,6 +443,7 @@ series:
           subject: The Neva statue and the Peter and Paul Fortress
           text: [САНКТ-ПЕТЕРБУРГ]
           colors: [blue]
+          name_at: [[0.54, 0.04, 0.43, 0.09]]
         back: {subject: The old Stock Exchange and a Rostral Column}
         history: St Petersburg's river front appears on the note that replaced the much-forged 50,000 of 1993. Most were handed in
           during the long exchange period, which leaves relatively few for collectors.
@@ -449,7 +452,11 @@ series:
         words: [СТО ТЫСЯЧ РУБЛЕЙ]
         pick: '265'
         estimates: {F: 12, XF: 40, UNC: 90}
-        front: {subject: Apollo's chariot on the Bolshoi Theatre, text: [МОСКВА], colors: [brown, pink]}
+        front:
+          subject: Apollo's chariot on the Bolshoi Theatre
+          text: [МОСКВА]
+          colors: [brown, pink]
+          name_at: [[0.53, 0.05, 0.44, 0.09]]
         back: {subject: The Bolshoi Theatre}
         rarity: scarce
         history: The Bolshoi Theatre and its bronze chariot first reached Russian money on this note, worth about twenty dollars
@@ -460,7 +467,11 @@ series:
         pick: '266'
         rarity: scarce
         estimates: {F: 120, XF: 300, UNC: 600}
-        front: {subject: The monument to Peter the Great in Arkhangelsk, text: [АРХАНГЕЛЬСК], colors: [purple]}
+        front:
+          subject: The monument to Peter the Great in Arkhangelsk
+          text: [АРХАНГЕЛЬСК]
+          colors: [purple]
+          name_at: [[0.51, 0.03, 0.43, 0.09]]
         back: {subject: The Solovetsky Monastery}
         history: Modern Russia's highest denomination was issued in March 1997, less than a year before three zeros were struck
           off. Nearly all were exchanged for the matching 500, leaving the original scarce and costly.

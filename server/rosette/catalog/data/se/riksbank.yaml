@@ -162,8 +162,18 @@ series:
         years: [1986, 2014]
         size: [140, 72]
         estimates: {VF: 11, UNC: 22}
-        front: {subject: Carl Linnaeus, text: [Carl von Linné], colors: [blue, green]}
-        back: {subject: A bee pollinating a flower}
+        front:
+          subject: Carl Linnaeus
+          text: [Carl von Linné]
+          colors: [blue, green]
+          numerals: [[0.01, 0.04, 0.23, 0.2], [0.76, 0.76, 0.2, 0.17]]
+          name_at: [[0.03, 0.22, 0.19, 0.04]]
+          words_at: [[0.24, 0.05, 0.73, 0.12]]
+        back:
+          subject: A bee pollinating a flower
+          numerals: [[0.79, 0.04, 0.19, 0.17], [0.0, 0.75, 0.23, 0.21]]
+          words_at: [[0.01, 0.04, 0.77, 0.14]]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.17, 0.87, 0.2, 0.07]]}
         varieties:
           - {name: Without foil strip, pick: '57'}
           - {name: With foil strip, pick: '65'}

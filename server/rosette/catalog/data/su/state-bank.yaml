@@ -128,10 +128,17 @@ series:
           colors: [purple]
           numerals: [[0.51, 0.75, 0.07, 0.1], [0.86, 0.66, 0.07, 0.12]]
           name_at: [[0.32, 0.06, 0.45, 0.15]]
-        back: {subject: The value in fifteen languages, numerals: [bottom-left, bottom, top-left], text: [ДВАДЦЯТЬ П'ЯТЬ
-                КАРБОВАНЦІВ, ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ, DIVDESMIT PIECI RUBĻI, KAKSKÜMMEND VIIS RUBLA, ПОДДЕЛКА БИЛЕТОВ
-                ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top, bottom-right]}
+        back:
+          subject: The value in fifteen languages
+          text:
+            - ДВАДЦЯТЬ П'ЯТЬ КАРБОВАНЦІВ
+            - ДВАЦЦАЦЬ ПЯЦЬ РУБЛЁЎ
+            - DIVDESMIT PIECI RUBĻI
+            - KAKSKÜMMEND VIIS RUBLA
+            - ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ
+          numerals: [[0.04, 0.62, 0.12, 0.24], [0.23, 0.08, 0.1, 0.16], [0.49, 0.75, 0.05, 0.1]]
+          words_at: [[0.32, 0.13, 0.39, 0.29]]
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.43, 0.07, 0.22, 0.09], [0.7, 0.81, 0.22, 0.1]]}
         features:
           - {id: pattern-watermark, check: Hold it up to a light. The watermark shows stars.}
         history: The violet Lenin note was the largest that most people handled regularly and a common way to keep savings at
@@ -146,8 +153,8 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [green]
-          numerals: [center, bottom-right]
-          name_at: [center]
+          numerals: [[0.8, 0.71, 0.1, 0.11], [0.43, 0.41, 0.14, 0.25], [0.19, 0.84, 0.05, 0.1], [0.52, 0.84, 0.05, 0.1]]
+          name_at: [[0.33, 0.47, 0.33, 0.13]]
         back: {subject: The Grand Kremlin Palace, numerals: [center, bottom-left], text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ,
             PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA, ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
         features:
@@ -164,8 +171,19 @@ series:
           subject: Lenin in profile
           text: [БИЛЕТ ГОСУДАРСТВЕННОГО БАНКА СССР, БАНКОВСКИЕ БИЛЕТЫ ОБЕСПЕЧИВАЮТСЯ ЗОЛОТОМ]
           colors: [brown]
-        back: {subject: The Vodovzvodnaya Tower of the Kremlin, text: [СТО КАРБОВАНЦІВ, СТО РУБЛЁЎ, ŠIMTAS RUBLIŲ, SIMTS RUBĻU,
-                SADA RUBLA, ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ]}
+          numerals: [[0.81, 0.74, 0.1, 0.08], [0.43, 0.58, 0.14, 0.2], [0.62, 0.71, 0.06, 0.13], [0.82, 0.17, 0.08, 0.13]]
+          name_at: [[0.28, 0.09, 0.41, 0.13]]
+        back:
+          subject: The Vodovzvodnaya Tower of the Kremlin
+          text:
+            - СТО КАРБОВАНЦІВ
+            - СТО РУБЛЁЎ
+            - ŠIMTAS RUBLIŲ
+            - SIMTS RUBĻU
+            - SADA RUBLA
+            - ПОДДЕЛКА БИЛЕТОВ ГОСУДАРСТВЕННОГО БАНКА СССР ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ
+          numerals: [[0.55, 0.28, 0.12, 0.19]]
+          words_at: [[0.55, 0.52, 0.37, 0.2]]
         features:
           - {id: watermark, check: Hold it up to a light. The watermark shows Lenin.}
         history: About a month's wage when it first appeared, this was the highest Soviet value for three decades. It was annulled
@@ -265,9 +283,16 @@ series:
           colors: [green, yellow]
           numerals: [[0.8, 0.71, 0.1, 0.11], [0.43, 0.41, 0.14, 0.25], [0.19, 0.84, 0.05, 0.1], [0.52, 0.84, 0.05, 0.1]]
           name_at: [[0.33, 0.47, 0.33, 0.13]]
-        back: {subject: The Grand Kremlin Palace, numerals: [center, bottom-left], text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ,
-            PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [left, right]}
+        back:
+          subject: The Grand Kremlin Palace
+          text: [П'ЯТДЕСЯТ КАРБОВАНЦІВ, ПЯЦЬДЗЕСЯТ РУБЛЁЎ, PIECDESMIT RUBĻI, VIISKÜMMEND RUBLA]
+          numerals: [[0.46, 0.55, 0.13, 0.15], [0.08, 0.72, 0.15, 0.17]]
+          words_at: [[0.35, 0.7, 0.54, 0.08]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.07, 0.56, 0.19, 0.09], [0.72, 0.56, 0.19, 0.09]]
         features:
           - {id: watermark}
         varieties:
@@ -288,8 +313,11 @@ series:
           colors: [brown, blue]
           numerals: [[0.81, 0.74, 0.1, 0.08], [0.43, 0.58, 0.14, 0.2], [0.62, 0.71, 0.06, 0.13], [0.82, 0.17, 0.08, 0.13]]
           name_at: [[0.28, 0.09, 0.41, 0.13]]
-        back: {subject: The Vodovzvodnaya Tower of the Kremlin, numerals: [center, top, top-right, top-left, bottom-left]}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top-right, bottom-left]}
+        back:
+          subject: The Vodovzvodnaya Tower of the Kremlin
+          numerals: [[0.55, 0.28, 0.12, 0.19], [0.07, 0.13, 0.12, 0.21], [0.09, 0.74, 0.08, 0.08]]
+          words_at: [[0.55, 0.52, 0.37, 0.2]]
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.59, 0.09, 0.22, 0.09], [0.24, 0.85, 0.23, 0.1]]}
         features:
           - {id: watermark}
         varieties:
@@ -341,8 +369,11 @@ series:
           colors: [blue, brown]
           numerals: [[0.38, 0.41, 0.22, 0.27], [0.04, 0.79, 0.15, 0.14], [0.04, 0.09, 0.09, 0.09], [0.81, 0.76, 0.08, 0.09]]
           name_at: [[0.13, 0.08, 0.56, 0.08]]
-        back: {subject: St Basil's Cathedral and the Spasskaya Tower, numerals: [right, bottom-left]}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, side: back, regions: [top-left, bottom-right]}
+        back:
+          subject: St Basil's Cathedral and the Spasskaya Tower
+          numerals: [[0.7, 0.36, 0.18, 0.27], [0.07, 0.73, 0.15, 0.21]]
+          words_at: [[0.3, 0.76, 0.41, 0.18], [0.68, 0.69, 0.24, 0.14]]
+        serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [[0.18, 0.1, 0.2, 0.09], [0.77, 0.86, 0.2, 0.09]]}
         features:
           - {id: watermark}
         varieties:
@@ -398,8 +429,17 @@ series:
           is_vertical: true
           numerals: [[0.42, 0.48, 0.16, 0.18]]
           name_at: [[0.25, 0.37, 0.54, 0.11]]
-        back: {subject: The value in an ornament, is_vertical: true, text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ
-                ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, ТРИ КАРБОВАНЦІ, ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI, KOLM RUBLA]}
+        back:
+          subject: The value in an ornament
+          text:
+            - ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ
+            - ТРИ КАРБОВАНЦІ
+            - ТРЫ РУБЛІ
+            - TRYS RUBLIAI
+            - TRĪS RUBĻI
+            - KOLM RUBLA
+          is_vertical: true
+          numerals: [[0.08, 0.82, 0.13, 0.12], [0.79, 0.82, 0.13, 0.12]]
         serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [[0.62, 0.71, 0.31, 0.06], [0.09, 0.93, 0.32, 0.05]]}
         varieties:
           - {name: 16 ribbons, pick: '218'}

@@ -319,7 +319,13 @@ series:
         years: [2004, 2015]
         size: [124, 66]
         estimates: {UNC: 1.5}
-        front: {subject: Ivan Mazepa, text: [ІВАН МАЗЕПА], colors: [red]}
+        front:
+          subject: Ivan Mazepa
+          text: [ІВАН МАЗЕПА]
+          colors: [red]
+          numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
+          name_at: [[0.01, 0.06, 0.37, 0.11]]
+          words_at: [[0.93, 0.22, 0.06, 0.66]]
         back: {subject: The Dormition Cathedral of the Kyiv Caves Monastery}
         tender: exchangeable
         varieties:
@@ -350,7 +356,12 @@ series:
         years: [2004, 2014]
         size: [136, 72]
         estimates: {UNC: 4}
-        front: {subject: Mykhailo Hrushevsky, text: [МИХАЙЛО ГРУШЕВСЬКИЙ], colors: [purple]}
+        front:
+          subject: Mykhailo Hrushevsky
+          text: [МИХАЙЛО ГРУШЕВСЬКИЙ]
+          colors: [purple]
+          numerals: [[0.08, 0.79, 0.09, 0.11], [0.87, 0.09, 0.05, 0.15], [0.87, 0.79, 0.05, 0.17]]
+          name_at: [[0.03, 0.04, 0.29, 0.06]]
         back: {subject: The Central Rada building in Kyiv}
         history: Hrushevsky wrote a ten-volume history of Ukraine before leading its short-lived republic of 1917 and 1918. The
           peasant woman and worker on the back are borrowed from that republic's own banknotes, a detail that collectors enjoy.
@@ -605,8 +616,12 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [brown], numerals: [[0.58, 0.38, 0.24, 0.32]],
-          name_at: [top-right, top, bottom-right, bottom]}
+        front:
+          subject: Lybid, sister of Kyiv's founders
+          text: ['1991']
+          colors: [brown]
+          numerals: [[0.58, 0.38, 0.24, 0.32]]
+          name_at: [[0.52, 0.1, 0.36, 0.1], [0.47, 0.78, 0.45, 0.06]]
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: The woman with outstretched arms is Lybid, legendary sister of the three brothers who founded Kyiv, as she stands
@@ -617,8 +632,12 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [gray, green], numerals: [[0.58, 0.38, 0.24,
-                    0.32]], name_at: [top-right, top, bottom-right, bottom]}
+        front:
+          subject: Lybid, sister of Kyiv's founders
+          text: ['1991']
+          colors: [gray, green]
+          numerals: [[0.58, 0.38, 0.24, 0.32]]
+          name_at: [[0.52, 0.1, 0.36, 0.1], [0.47, 0.78, 0.45, 0.06]]
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: The value of three was inherited from the Soviet ruble, beside which the coupons first circulated. Lybid stands
@@ -629,8 +648,12 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [blue], numerals: [[0.58, 0.38, 0.24, 0.32]],
-          name_at: [top-right, top, bottom-right, bottom]}
+        front:
+          subject: Lybid, sister of Kyiv's founders
+          text: ['1991']
+          colors: [blue]
+          numerals: [[0.58, 0.38, 0.24, 0.32]]
+          name_at: [[0.52, 0.1, 0.36, 0.1], [0.47, 0.78, 0.45, 0.06]]
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: Blue like the Soviet five that it replaced, this small coupon with the figure of Lybid has neither signature nor
@@ -641,8 +664,12 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [pink, red], numerals: [[0.58, 0.38, 0.24,
-                    0.32]], name_at: [top-right, top, bottom-right, bottom]}
+        front:
+          subject: Lybid, sister of Kyiv's founders
+          text: ['1991']
+          colors: [pink, red]
+          numerals: [[0.58, 0.38, 0.24, 0.32]]
+          name_at: [[0.52, 0.1, 0.36, 0.1], [0.47, 0.78, 0.45, 0.06]]
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: At first, state shops accepted only coupons like this for food, which briefly made them more desirable than
@@ -653,8 +680,12 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.5, XF: 2, UNC: 6}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [purple], numerals: [[0.58, 0.38, 0.24, 0.32]],
-          name_at: [top-right, top, bottom-right, bottom]}
+        front:
+          subject: Lybid, sister of Kyiv's founders
+          text: ['1991']
+          colors: [purple]
+          numerals: [[0.58, 0.38, 0.24, 0.32]]
+          name_at: [[0.52, 0.1, 0.36, 0.1], [0.47, 0.78, 0.45, 0.06]]
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: This violet coupon is Ukraine's last note of twenty-five, another Soviet habit. Fewer were left over in bundles
@@ -665,8 +696,12 @@ series:
         years: [1991, 1991]
         size: [105, 53]
         estimates: {F: 0.4, XF: 1.5, UNC: 4}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', text: ['1991'], colors: [teal, green], numerals: [[0.58, 0.38, 0.24,
-                    0.32]], name_at: [top-right, top, bottom-right, bottom]}
+        front:
+          subject: Lybid, sister of Kyiv's founders
+          text: ['1991']
+          colors: [teal, green]
+          numerals: [[0.58, 0.38, 0.24, 0.32]]
+          name_at: [[0.52, 0.1, 0.36, 0.1], [0.47, 0.78, 0.45, 0.06]]
         back: {subject: St Sophia Cathedral}
         printer: french-banknote-printer
         history: With little more than a patterned watermark for protection, the higher 1991 coupons were soon being copied. This
@@ -692,7 +727,12 @@ series:
         printer: french-banknote-printer
         size: [105, 53]
         estimates: {F: 1, XF: 4, UNC: 10}
-        front: {subject: 'Lybid, sister of Kyiv''s founders', colors: [brown], text: ['1991']}
+        front:
+          subject: Lybid, sister of Kyiv's founders
+          text: ['1991']
+          colors: [brown]
+          numerals: [[0.5, 0.39, 0.42, 0.33]]
+          name_at: [[0.52, 0.1, 0.36, 0.1], [0.47, 0.78, 0.45, 0.06]]
         back: {subject: Saint Sophia Cathedral in Kyiv}
         history: The top value of the first coupons had no serial number and was easily forged. A better protected hundred
           replaced it within a year, so it is the least common of the set.

@@ -373,8 +373,14 @@ series:
         years: [1990, 1990]
         size: [139, 66]
         estimates: {F: 0.2, XF: 0.6, UNC: 1.5}
-        front: {subject: A girl, text: ['1990'], colors: [red, purple]}
+        front:
+          subject: A girl
+          text: ['1990']
+          colors: [red, purple]
+          numerals: [[0.45, 0.57, 0.13, 0.2], [0.82, 0.1, 0.07, 0.08], [0.04, 0.69, 0.03, 0.11]]
+          name_at: [[0.35, 0.12, 0.34, 0.15]]
         back: {subject: 'An eye, letters and digits'}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.87, 0.18, 0.07]]}
         history: The girl from the 100,000 dinara of the year before returns with four zeros fewer, which helped people to learn
           the new unit. It is the smallest value of the series and very common in new condition.
       - id: yu-1990-50
@@ -401,8 +407,14 @@ series:
         years: [1990, 1990]
         size: [151, 72]
         estimates: {F: 0.3, XF: 0.8, UNC: 2.5}
-        front: {subject: A young woman in a headscarf, text: ['1990'], colors: [olive, yellow]}
+        front:
+          subject: A young woman in a headscarf
+          text: ['1990']
+          colors: [olive, yellow]
+          numerals: [[0.41, 0.53, 0.21, 0.24], [0.81, 0.08, 0.11, 0.09], [0.02, 0.68, 0.05, 0.15]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: An ear of wheat}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Worth about fourteen Deutsche Mark when issued, this note belongs to the one year in which Yugoslavs could freely
           buy hard currency at the bank. Its design is adapted from the million dinara of 1989.
       - id: yu-1990-500-1990
@@ -412,8 +424,14 @@ series:
         years: [1990, 1990]
         size: [159, 76]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A young man, text: ['1990'], colors: [blue]}
+        front:
+          subject: A young man
+          text: ['1990']
+          colors: [blue]
+          numerals: [[0.41, 0.53, 0.21, 0.24], [0.81, 0.08, 0.11, 0.09], [0.02, 0.68, 0.05, 0.15]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: A mountain}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: A young man's portrait is backed by a stylized mountain peak. The blue version lasted less than two years before
           a brown one replaced it, as the government tried to cut off the seceding republics.
       - id: yu-1990-1000-1990
@@ -440,8 +458,14 @@ series:
         years: [1991, 1991]
         size: [151, 72]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: A young woman in a headscarf, text: ['1991'], colors: [olive, gray]}
+        front:
+          subject: A young woman in a headscarf
+          text: ['1991']
+          colors: [olive, gray]
+          numerals: [[0.41, 0.53, 0.21, 0.24], [0.81, 0.08, 0.11, 0.09], [0.02, 0.68, 0.05, 0.15]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: An ear of wheat}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: This darker version of the hundred was put out in December 1991, with war under way in Croatia. The previous
           year's notes were cancelled within days, and this one lasted only about six months.
       - id: yu-1990-500-1991
@@ -451,8 +475,14 @@ series:
         years: [1991, 1991]
         size: [159, 76]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: A young man, text: ['1991'], colors: [brown, orange]}
+        front:
+          subject: A young man
+          text: ['1991']
+          colors: [brown, orange]
+          numerals: [[0.41, 0.53, 0.21, 0.24], [0.81, 0.08, 0.11, 0.09], [0.02, 0.68, 0.05, 0.15]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: A mountain}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The young man and mountain of 1990 were reprinted in brown for the emergency exchange at the end of 1991. The
           note still carries the socialist arms, with six torches for the six republics.
       - id: yu-1990-1000-1991
@@ -479,8 +509,14 @@ series:
         years: [1991, 1991]
         size: [167, 80]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: Ivo Andrić, text: [IVO ANDRIĆ, '1991'], colors: [purple, red]}
+        front:
+          subject: Ivo Andrić
+          text: [IVO ANDRIĆ, '1991']
+          colors: [purple, red]
+          numerals: [[0.4, 0.53, 0.23, 0.24], [0.8, 0.08, 0.13, 0.09], [0.02, 0.64, 0.05, 0.19]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: The bridge at Višegrad}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Ivo Andrić won the Nobel Prize for Literature in 1961, and the back shows the Ottoman bridge of his novel The
           Bridge on the Drina. The new value signalled that inflation had returned.
       - id: yu-1990-50-kozara
@@ -538,8 +574,13 @@ series:
         years: [1992, 1992]
         size: [151, 72]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: A young woman in a headscarf, colors: [blue]}
+        front:
+          subject: A young woman in a headscarf
+          colors: [blue]
+          numerals: [[0.41, 0.53, 0.21, 0.24], [0.81, 0.08, 0.11, 0.09], [0.02, 0.68, 0.05, 0.15]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: An ear of wheat, text: ['1992']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The woman in the headscarf makes her fourth appearance, now in blue. The Slovene and Macedonian wording of
           earlier notes has gone, along with the republics that spoke those languages.
       - id: yu-1992-500
@@ -549,8 +590,13 @@ series:
         years: [1992, 1992]
         size: [159, 76]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: A young man, colors: [purple, pink]}
+        front:
+          subject: A young man
+          colors: [purple, pink]
+          numerals: [[0.41, 0.53, 0.21, 0.24], [0.81, 0.08, 0.11, 0.09], [0.02, 0.68, 0.05, 0.15]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: A mountain, text: ['1992']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: This is the third color in three years for the young man and the mountain. The note was a useful sum in July 1992
           and would not buy a newspaper by the following spring.
       - id: yu-1992-1000
@@ -560,8 +606,14 @@ series:
         years: [1992, 1992]
         size: [163, 78]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Nikola Tesla, text: [NIKOLA TESLA], colors: [red, orange]}
+        front:
+          subject: Nikola Tesla
+          text: [NIKOLA TESLA]
+          colors: [red, orange]
+          numerals: [[0.4, 0.53, 0.23, 0.24], [0.8, 0.08, 0.13, 0.09], [0.02, 0.64, 0.05, 0.19]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: A Tesla coil, text: ['1992']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Tesla and his coil appear in red, completing a trio with the brown and blue notes of the two previous years. Each
           belonged to a different stage in the breakup of the country.
       - id: yu-1992-5000
@@ -571,8 +623,14 @@ series:
         years: [1992, 1992]
         size: [167, 80]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Ivo Andrić, text: [IVO ANDRIĆ], colors: [green, teal]}
+        front:
+          subject: Ivo Andrić
+          text: [IVO ANDRIĆ]
+          colors: [green, teal]
+          numerals: [[0.4, 0.53, 0.23, 0.24], [0.8, 0.08, 0.13, 0.09], [0.02, 0.64, 0.05, 0.19]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: The bridge at Višegrad, text: ['1992']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The novelist Andrić is shown with the bridge that he made a symbol of Bosnia's mingled peoples. In the year of
           this note, Višegrad was the scene of massacres of its Muslim inhabitants.
       - id: yu-1992-10000
@@ -582,8 +640,13 @@ series:
         years: [1992, 1992]
         size: [139, 66]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: A girl, colors: [brown, pink]}
+        front:
+          subject: A girl
+          colors: [brown, pink]
+          numerals: [[0.37, 0.53, 0.29, 0.24], [0.79, 0.08, 0.15, 0.09], [0.02, 0.6, 0.05, 0.23]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: 'An eye, letters and digits', text: ['1992']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The girl first seen in 1989 returns on the first extra value that the reformed dinar needed. It was printed in
           such quantity that it is now among the cheapest of all Yugoslav notes.
       - id: yu-1992-50000
@@ -593,8 +656,13 @@ series:
         years: [1992, 1992]
         size: [147, 70]
         estimates: {F: 0.3, XF: 1, UNC: 2.5}
-        front: {subject: A boy, colors: [purple, green]}
+        front:
+          subject: A boy
+          colors: [purple, green]
+          numerals: [[0.37, 0.53, 0.29, 0.24], [0.79, 0.08, 0.15, 0.09], [0.02, 0.6, 0.05, 0.23]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Roses, text: ['1992']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The last note dated 1992 reuses the boy and roses of the fifty dinara, at a thousand times the figure. By then
           shops were setting their real prices in Deutsche Mark.
       - id: yu-1992-100000
@@ -604,8 +672,13 @@ series:
         years: [1993, 1993]
         size: [151, 72]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: A young woman in a headscarf, colors: [olive, orange]}
+        front:
+          subject: A young woman in a headscarf
+          colors: [olive, orange]
+          numerals: [[0.35, 0.53, 0.33, 0.24], [0.78, 0.08, 0.17, 0.09], [0.02, 0.56, 0.05, 0.27]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Sunflowers, text: ['1993']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Sunflowers, a main crop of the Vojvodina plain, replace the wheat behind the familiar farm woman. The note opened
           1993, a year in which the national bank issued more than twenty new designs.
       - id: yu-1992-500000
@@ -615,8 +688,13 @@ series:
         years: [1993, 1993]
         size: [159, 76]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: A young man, colors: [blue, orange]}
+        front:
+          subject: A young man
+          colors: [blue, orange]
+          numerals: [[0.35, 0.53, 0.33, 0.24], [0.78, 0.08, 0.17, 0.09], [0.02, 0.56, 0.05, 0.27]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: The Kopaonik mountains, text: ['1993']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The back shows Kopaonik, Serbia's largest mountain range and its main ski resort. The note came out as pyramid
           banks that had promised huge monthly interest collapsed with people's savings.
       - id: yu-1992-1000000
@@ -626,8 +704,13 @@ series:
         years: [1993, 1993]
         size: [147, 70]
         estimates: {F: 0.5, XF: 2, UNC: 5}
-        front: {subject: A boy, colors: [blue, purple]}
+        front:
+          subject: A boy
+          colors: [blue, purple]
+          numerals: [[0.34, 0.53, 0.35, 0.24], [0.77, 0.08, 0.19, 0.09], [0.02, 0.52, 0.05, 0.31]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Irises, text: ['1993']}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Yugoslavia reached a million dinara for the second time in four years with this note. The boy of earlier issues
           now has irises on the back. It was worth a few dollars at most, and only briefly.
       - id: yu-1992-5000000
@@ -754,8 +837,14 @@ series:
         words: [ПЕТ ХИЉАДА ДИНАРА, PET HILJADA DINARA]
         pick: '128'
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [brown, orange]}
+        front:
+          subject: Nikola Tesla
+          text: [НИКОЛА ТЕСЛА]
+          colors: [brown, orange]
+          numerals: [[0.4, 0.53, 0.23, 0.24], [0.8, 0.08, 0.13, 0.09], [0.02, 0.64, 0.05, 0.19]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: The Tesla Museum in Belgrade}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The lowest value of the October dinar equalled five billion of the week before. The back shows the Belgrade villa
           that holds Tesla's papers and the urn with his ashes.
       - id: yu-1993-10000
@@ -763,8 +852,14 @@ series:
         words: [ДЕСЕТ ХИЉАДА ДИНАРА, DESET HILJADA DINARA]
         pick: '129'
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Vuk Karadžić, colors: [red, olive], text: [ВУК СТЕФАНОВИЋ КАРАЏИЋ]}
+        front:
+          subject: Vuk Karadžić
+          text: [ВУК СТЕФАНОВИЋ КАРАЏИЋ]
+          colors: [red, olive]
+          numerals: [[0.37, 0.53, 0.29, 0.24], [0.79, 0.08, 0.15, 0.09], [0.02, 0.6, 0.05, 0.23]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: The church at Tršić and Tronoša Monastery}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Vuk Karadžić reformed the Serbian alphabet so that each letter has one sound, and collected the folk songs of his
           people. The back shows his home village and the monastery where he was schooled.
       - id: yu-1993-50000
@@ -773,8 +868,14 @@ series:
         pick: '130'
         size: [139, 66]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Petar II Petrović-Njegoš, colors: [blue, pink], text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]}
+        front:
+          subject: Petar II Petrović-Njegoš
+          text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]
+          colors: [blue, pink]
+          numerals: [[0.37, 0.53, 0.29, 0.24], [0.79, 0.08, 0.15, 0.09], [0.02, 0.6, 0.05, 0.23]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Cetinje Monastery}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Njegoš was Montenegro's prince-bishop and its greatest poet, and ruled from the monastery at Cetinje. His
           presence acknowledged the smaller partner in the federation, which would later abandon the dinar altogether.
       - id: yu-1993-500000
@@ -783,8 +884,14 @@ series:
         pick: '131'
         size: [143, 68]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: Dositej Obradović, colors: [green, yellow], text: [ДОСИТЕЈ ОБРАДОВИЋ]}
+        front:
+          subject: Dositej Obradović
+          text: [ДОСИТЕЈ ОБРАДОВИЋ]
+          colors: [green, yellow]
+          numerals: [[0.35, 0.53, 0.33, 0.24], [0.78, 0.08, 0.17, 0.09], [0.02, 0.56, 0.05, 0.27]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Hopovo Monastery}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Dositej Obradović left the monastery on the back to travel Europe, and returned as Serbia's first minister of
           education. The note was needed within a month of the redenomination.
       - id: yu-1993-5000000
@@ -931,9 +1038,14 @@ series:
         years: [1994, 1994]
         size: [139, 66]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: Petar II Petrović-Njegoš, colors: [purple, red], text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]}
+        front:
+          subject: Petar II Petrović-Njegoš
+          text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]
+          colors: [purple, red]
+          numerals: [[0.4, 0.53, 0.23, 0.24], [0.8, 0.08, 0.13, 0.09], [0.02, 0.64, 0.05, 0.19]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Cetinje Monastery}
-        serial: {masks: ['@@ #######']}
+        serial: {masks: ['@@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The Montenegrin ruler and poet Njegoš, author of The Mountain Wreath, returns in new colors. The note was worth
           two of the previous week's 500 billions, and was useless by the middle of January.
       - id: yu-1994-5000
@@ -943,9 +1055,14 @@ series:
         years: [1994, 1994]
         size: [143, 68]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Dositej Obradović, colors: [blue, purple], text: [ДОСИТЕЈ ОБРАДОВИЋ]}
+        front:
+          subject: Dositej Obradović
+          text: [ДОСИТЕЈ ОБРАДОВИЋ]
+          colors: [blue, purple]
+          numerals: [[0.4, 0.53, 0.23, 0.24], [0.8, 0.08, 0.13, 0.09], [0.02, 0.64, 0.05, 0.19]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Hopovo Monastery}
-        serial: {masks: ['@@ #######']}
+        serial: {masks: ['@@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: Obradović, the Enlightenment writer who founded the school that became Belgrade University, appears for the
           second time in three months. Few of these notes had time to become worn before they were obsolete.
       - id: yu-1994-50000
@@ -955,9 +1072,14 @@ series:
         years: [1994, 1994]
         size: [147, 70]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Karađorđe, colors: [red, purple], text: [КАРАЂОРЂЕ ПЕТРОВИЋ]}
+        front:
+          subject: Karađorđe
+          text: [КАРАЂОРЂЕ ПЕТРОВИЋ]
+          colors: [red, purple]
+          numerals: [[0.37, 0.53, 0.29, 0.24], [0.79, 0.08, 0.15, 0.09], [0.02, 0.6, 0.05, 0.23]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: His church and mansion at Topola}
-        serial: {masks: ['@@ #######']}
+        serial: {masks: ['@@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The rebel leader Karađorđe was reused from the five million of the previous autumn. This value arrived in the
           second week of January, when prices were rising by more than half every day.
       - id: yu-1994-500000
@@ -967,9 +1089,14 @@ series:
         years: [1994, 1994]
         size: [139, 66]
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Jovan Cvijić, colors: [olive, orange], text: [ЈОВАН ЦВИЈИЋ]}
+        front:
+          subject: Jovan Cvijić
+          text: [ЈОВАН ЦВИЈИЋ]
+          colors: [olive, orange]
+          numerals: [[0.35, 0.53, 0.33, 0.24], [0.78, 0.08, 0.17, 0.09], [0.02, 0.56, 0.05, 0.27]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: Captain Miša's Mansion in Belgrade}
-        serial: {masks: ['@@ #######']}
+        serial: {masks: ['@@ #######'], copies: 1, regions: [[0.77, 0.86, 0.19, 0.09]]}
         history: The geographer Cvijić appears on the last full design of the hyperinflation. When the new dinar arrived days
           later, it took about two dozen of these notes to buy a single one.
       - id: yu-1994-10000000
@@ -979,7 +1106,12 @@ series:
         years: [1994, 1994]
         size: [167, 80]
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: 'Ivo Andrić, with a red 1994 overprint', text: ['1994'], colors: [green, gray]}
+        front:
+          subject: Ivo Andrić, with a red 1994 overprint
+          text: ['1994']
+          colors: [green, gray]
+          numerals: [[0.32, 0.53, 0.39, 0.24], [0.76, 0.08, 0.21, 0.09], [0.02, 0.47, 0.05, 0.36]]
+          name_at: [[0.35, 0.09, 0.34, 0.15]]
         back: {subject: The National Library in Belgrade}
         history: With no time left to prepare a new design, the bank took its ten million of 1993 and overprinted the year 1994 in
           red. It was the last note of the hyperinflation.
