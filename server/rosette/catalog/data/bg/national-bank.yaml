@@ -47,8 +47,19 @@ series:
         years: [1999, 1999]
         size: [112, 60]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Saint John of Rila, colors: [red, yellow]}
-        back: {subject: The church of Rila Monastery}
+        front:
+          subject: Saint John of Rila
+          text: [Св. Иван Рилски, 876-946, УПРАВИТЕЛ, ГЛАВЕН КАСИЕР]
+          colors: [red, yellow]
+          numerals: [[0.78, 0.55, 0.1, 0.29]]
+          name_at: [[0.93, 0.04, 0.04, 0.75]]
+          words_at: [[0.14, 0.05, 0.03, 0.24]]
+        back:
+          subject: The church of Rila Monastery
+          numerals: [[0.13, 0.58, 0.1, 0.28], [0.88, 0.12, 0.07, 0.09]]
+          name_at: [[0.03, 0.04, 0.04, 0.81]]
+          words_at: [[0.1, 0.88, 0.15, 0.06], [0.9, 0.24, 0.05, 0.47]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.67, 0.06, 0.24, 0.07], [0.19, 0.87, 0.24, 0.07]]}
         history: The tenth-century hermit John of Rila, Bulgaria's patron saint, is shown from an icon. The monastery that grew up
           near his cave is on the back. A coin replaced the note after only a few years.
       - id: bg-1999-2
@@ -60,13 +71,17 @@ series:
         estimates: {VF: 1.5, UNC: 4}
         front:
           subject: Paisius of Hilendar
-          text: [ПАИСИЙ ХИЛЕНДАРСКИ]
+          text: [ПАИСИЙ ХИЛЕНДАРСКИ, 1722-1773]
           colors: [purple, blue]
-          numerals: [[0.78, 0.61, 0.1, 0.22]]
+          numerals: [[0.81, 0.61, 0.1, 0.26]]
           name_at: [[0.94, 0.04, 0.04, 0.8]]
-          words_at: [[0.16, 0.05, 0.04, 0.26]]
-        back: {subject: Seals of medieval Bulgarian rulers}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.72, 0.04, 0.22, 0.08], [0.18, 0.84, 0.22, 0.08]]}
+          words_at: [[0.14, 0.06, 0.03, 0.25]]
+        back:
+          subject: Seals of medieval Bulgarian rulers
+          numerals: [[0.1, 0.62, 0.09, 0.25], [0.9, 0.14, 0.08, 0.15]]
+          name_at: [[0.03, 0.05, 0.03, 0.73]]
+          words_at: [[0.06, 0.86, 0.16, 0.07], [0.86, 0.16, 0.04, 0.32]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.71, 0.05, 0.23, 0.08], [0.19, 0.85, 0.23, 0.08]]}
         history: The monk Paisius wrote a history of the Bulgarians on Mount Athos in 1762, which began the national revival. His
           note was gradually replaced by a coin from 2015, and has only two dates.
       - id: bg-1999-5
@@ -82,7 +97,11 @@ series:
           numerals: [[0.78, 0.61, 0.1, 0.22]]
           name_at: [[0.94, 0.04, 0.04, 0.8]]
           words_at: [[0.16, 0.05, 0.04, 0.26]]
-        back: {subject: Details of his paintings}
+        back:
+          subject: Details of his paintings
+          numerals: [[0.12, 0.61, 0.08, 0.21], [0.88, 0.18, 0.09, 0.15]]
+          name_at: [[0.02, 0.06, 0.04, 0.74]]
+          words_at: [[0.09, 0.83, 0.15, 0.07], [0.84, 0.19, 0.04, 0.25]]
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.72, 0.04, 0.22, 0.08], [0.18, 0.84, 0.22, 0.08]]}
         features:
           - {id: holographic-stripe, side: front}
@@ -96,13 +115,17 @@ series:
         estimates: {VF: 7, UNC: 12}
         front:
           subject: Petar Beron
-          text: [ПЕТЪР БЕРОН]
+          text: [ПЕТЪР БЕРОН, 1799-1871, БУКВАРЬ]
           colors: [olive, green]
           numerals: [[0.78, 0.62, 0.16, 0.21]]
           name_at: [[0.94, 0.04, 0.04, 0.79]]
           words_at: [[0.16, 0.04, 0.03, 0.39]]
-        back: {subject: His astronomical drawings and a telescope}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.73, 0.04, 0.21, 0.08], [0.17, 0.86, 0.21, 0.08]]}
+        back:
+          subject: His astronomical drawings and a telescope
+          numerals: [[0.09, 0.63, 0.13, 0.2], [0.89, 0.14, 0.1, 0.22]]
+          name_at: [[0.02, 0.05, 0.04, 0.74]]
+          words_at: [[0.07, 0.84, 0.17, 0.07], [0.86, 0.15, 0.03, 0.33]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.73, 0.07, 0.21, 0.07], [0.21, 0.85, 0.21, 0.08]]}
         features:
           - {id: holographic-stripe, side: front}
         history: Petar Beron wrote the first modern Bulgarian schoolbook in 1824, known as the Fish Primer for the whale pictured
@@ -120,7 +143,11 @@ series:
           numerals: [[0.78, 0.62, 0.16, 0.21]]
           name_at: [[0.94, 0.04, 0.04, 0.79]]
           words_at: [[0.16, 0.04, 0.03, 0.39]]
-        back: {subject: The Eagles' and Lions' bridges in Sofia}
+        back:
+          subject: The Eagles' and Lions' bridges in Sofia
+          numerals: [[0.06, 0.65, 0.15, 0.2], [0.89, 0.1, 0.08, 0.24]]
+          name_at: [[0.02, 0.04, 0.03, 0.77]]
+          words_at: [[0.06, 0.85, 0.16, 0.11], [0.83, 0.13, 0.03, 0.43]]
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.73, 0.04, 0.21, 0.08], [0.17, 0.86, 0.21, 0.08]]}
         features:
           - {id: holographic-stripe, side: front}
@@ -139,7 +166,11 @@ series:
           numerals: [[0.78, 0.61, 0.17, 0.22]]
           name_at: [[0.95, 0.02, 0.04, 0.82]]
           words_at: [[0.16, 0.02, 0.04, 0.37]]
-        back: {subject: Illustrations from his poems}
+        back:
+          subject: Illustrations from his poems
+          numerals: [[0.06, 0.61, 0.17, 0.22], [0.89, 0.13, 0.1, 0.29]]
+          name_at: [[0.05, 0.04, 0.03, 0.76]]
+          words_at: [[0.06, 0.83, 0.19, 0.06], [0.86, 0.14, 0.03, 0.4]]
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.75, 0.03, 0.2, 0.08], [0.18, 0.86, 0.2, 0.09]]}
         features:
           - {id: holographic-stripe, side: front}
@@ -154,12 +185,17 @@ series:
         estimates: {UNC: 80}
         front:
           subject: Aleko Konstantinov
-          text: [АЛЕКО КОНСТАНТИНОВ]
+          text: [АЛЕКО КОНСТАНТИНОВ, 1863-1897]
           colors: [green]
           numerals: [[0.73, 0.61, 0.22, 0.22]]
-          name_at: [[0.95, 0.02, 0.04, 0.82]]
-        back: {subject: His books and manuscripts}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.75, 0.03, 0.2, 0.08], [0.18, 0.86, 0.2, 0.09]]}
+          name_at: [[0.93, 0.05, 0.04, 0.76]]
+          words_at: [[0.15, 0.05, 0.03, 0.27]]
+        back:
+          subject: His books and manuscripts
+          numerals: [[0.07, 0.63, 0.19, 0.19], [0.89, 0.18, 0.09, 0.35]]
+          name_at: [[0.03, 0.04, 0.03, 0.76]]
+          words_at: [[0.1, 0.81, 0.12, 0.07], [0.86, 0.1, 0.04, 0.27]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.75, 0.06, 0.18, 0.07], [0.18, 0.84, 0.19, 0.07]]}
         history: Aleko Konstantinov created Bay Ganyo, the best-known comic figure in Bulgarian literature, and founded the
           country's hiking movement. His was the highest value of the lev before the euro.
   - id: bg-1974

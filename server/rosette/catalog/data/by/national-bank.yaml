@@ -176,12 +176,19 @@ series:
         years: [2000, 2000]
         size: [110, 60]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The value in an ornament, colors: [green]}
+        front:
+          subject: The value in an ornament
+          text: [ПАДРОБКА БІЛЕТАЎ НАЦЫЯНАЛЬНАГА БАНКА РЭСПУБЛІКІ БЕЛАРУСЬ ПРАСЛЕДУЕЦЦА ПА ЗАКОНУ]
+          colors: [green]
+          numerals: [[0.35, 0.37, 0.1, 0.33]]
+          name_at: [[0.07, 0.76, 0.68, 0.06]]
+          words_at: [[0.21, 0.11, 0.4, 0.1]]
         back:
           subject: The National Academy of Sciences
           text: [НАЦЫЯНАЛЬНАЯ АКАДЭМІЯ НАВУК БЕЛАРУСІ]
           numerals: [[0.23, 0.61, 0.07, 0.21], [0.78, 0.17, 0.05, 0.16]]
           words_at: [[0.56, 0.06, 0.37, 0.1]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.06, 0.29, 0.25, 0.08], [0.65, 0.56, 0.25, 0.09]]}
         history: The colonnade of the Academy of Sciences in Minsk had appeared on the 1,000 rubles that this note replaced. Worth
           a fraction of a cent from the start, it was withdrawn after only three years.
       - id: by-2000-5
@@ -191,12 +198,19 @@ series:
         years: [2000, 2000]
         size: [110, 60]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The value in an ornament, colors: [red, pink]}
+        front:
+          subject: The value in an ornament
+          text: [ПАДРОБКА БІЛЕТАЎ НАЦЫЯНАЛЬНАГА БАНКА РЭСПУБЛІКІ БЕЛАРУСЬ ПРАСЛЕДУЕЦЦА ПА ЗАКОНУ]
+          colors: [red, pink]
+          numerals: [[0.33, 0.34, 0.15, 0.35]]
+          name_at: [[0.07, 0.75, 0.68, 0.06]]
+          words_at: [[0.22, 0.11, 0.38, 0.1]]
         back:
           subject: The Trinity Suburb in Minsk
           text: [ТРАЕЦКАЕ ПРАДМЕСЦЕ]
           numerals: [[0.23, 0.6, 0.11, 0.25], [0.78, 0.13, 0.08, 0.18]]
           words_at: [[0.6, 0.05, 0.34, 0.11]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.06, 0.27, 0.24, 0.09], [0.66, 0.55, 0.25, 0.1]]}
         history: The riverside Trinity Suburb is one of the few old quarters of Minsk, a city almost wholly destroyed in the
           Second World War. The note left circulation in 2005 and survives mostly in unused bundles.
       - id: by-2000-10
@@ -206,12 +220,19 @@ series:
         years: [2000, 2000]
         size: [110, 60]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The value in an ornament, colors: [purple, blue]}
+        front:
+          subject: The value in an ornament
+          text: [ПАДРОБКА БІЛЕТАЎ НАЦЫЯНАЛЬНАГА БАНКА РЭСПУБЛІКІ БЕЛАРУСЬ ПРАСЛЕДУЕЦЦА ПА ЗАКОНУ]
+          colors: [purple, blue]
+          numerals: [[0.31, 0.36, 0.22, 0.32]]
+          name_at: [[0.07, 0.76, 0.69, 0.06]]
+          words_at: [[0.19, 0.1, 0.46, 0.11]]
         back:
           subject: The old National Library
           text: [НАЦЫЯНАЛЬНАЯ БІБЛІЯТЭКА БЕЛАРУСІ]
           numerals: [[0.19, 0.61, 0.18, 0.24], [0.75, 0.16, 0.14, 0.19]]
           words_at: [[0.52, 0.07, 0.41, 0.11]]
+        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.06, 0.27, 0.25, 0.09], [0.67, 0.57, 0.25, 0.1]]}
         history: The building is the constructivist library of 1932, which the national collection left in 2006 for a giant glass
           polyhedron. This was the last of the three small-format notes to remain in use.
       - id: by-2000-20
@@ -223,11 +244,12 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front:
           subject: The National Bank building
+          text: [НАЦЫЯНАЛЬНЫ БАНК РЭСПУБЛІКІ БЕЛАРУСЬ]
           colors: [brown, olive]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          numerals: [[0.05, 0.14, 0.11, 0.14], [0.63, 0.13, 0.09, 0.11]]
           name_at: [[0.06, 0.04, 0.62, 0.09]]
           words_at: [[0.18, 0.84, 0.44, 0.14]]
-        back: {subject: The interior of the bank, numerals: [[0.52, 0.8, 0.22, 0.16]], words_at: [[0.08, 0.05, 0.36, 0.11]]}
+        back: {subject: The interior of the bank, numerals: [[0.55, 0.79, 0.12, 0.14]], words_at: [[0.13, 0.09, 0.34, 0.09]]}
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
@@ -245,14 +267,16 @@ series:
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
         front:
           subject: The Kholm Gate of Brest Fortress
+          text: [БРЭСЦКАЯ КРЭПАСЦЬ-ГЕРОЙ, ХОЛМСКІЯ ВАРОТЫ]
           colors: [red, brown, pink]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
+          numerals: [[0.04, 0.14, 0.11, 0.14], [0.62, 0.12, 0.1, 0.11]]
           name_at: [[0.06, 0.04, 0.62, 0.09]]
           words_at: [[0.18, 0.84, 0.44, 0.14]]
         back:
           subject: The star-shaped entrance to the memorial
-          numerals: [[0.52, 0.8, 0.22, 0.16]]
-          words_at: [[0.08, 0.05, 0.36, 0.11]]
+          text: [БРЭСЦКАЯ КРЭПАСЦЬ-ГЕРОЙ]
+          numerals: [[0.57, 0.78, 0.12, 0.14]]
+          words_at: [[0.13, 0.06, 0.36, 0.09]]
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
@@ -291,16 +315,17 @@ series:
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front:
           subject: The Trade Unions' Palace of Culture
+          text: [РЭСПУБЛІКАНСКІ ПАЛАЦ КУЛЬТУРЫ ПРАФСАЮЗАЎ]
           colors: [brown, orange]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
-        back: {subject: The sculptures of its pediment, numerals: [[0.52, 0.8, 0.22, 0.16]], words_at: [[0.08, 0.05, 0.36, 0.11]]}
+          numerals: [[0.03, 0.15, 0.2, 0.16], [0.6, 0.13, 0.15, 0.12]]
+          name_at: [[0.12, 0.07, 0.55, 0.05]]
+          words_at: [[0.24, 0.86, 0.39, 0.1]]
+        back: {subject: The sculptures of its pediment, numerals: [[0.54, 0.82, 0.15, 0.14]], words_at: [[0.1, 0.08, 0.29, 0.08]]}
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
           copies: 2
-          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
+          regions: [[0.06, 0.73, 0.19, 0.08], [0.79, 0.23, 0.18, 0.08]]
         features:
           - {id: security-thread}
         history: This columned palace in central Minsk was built in the 1950s, with statues of workers and artists where a temple
@@ -313,19 +338,20 @@ series:
         estimates: {F: 0.2, XF: 0.5, UNC: 1.5}
         front:
           subject: The National Art Museum
+          text: [НАЦЫЯНАЛЬНЫ МАСТАЦКІ МУЗЕЙ РЭСПУБЛІКІ БЕЛАРУСЬ]
           colors: [blue]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
+          numerals: [[0.04, 0.12, 0.21, 0.16], [0.6, 0.13, 0.14, 0.1]]
+          name_at: [[0.13, 0.05, 0.54, 0.06]]
+          words_at: [[0.22, 0.84, 0.38, 0.1]]
         back:
           subject: A still life of flowers and fruit
-          numerals: [[0.52, 0.8, 0.22, 0.16]]
-          words_at: [[0.08, 0.05, 0.36, 0.11]]
+          numerals: [[0.54, 0.81, 0.18, 0.14]]
+          words_at: [[0.11, 0.06, 0.26, 0.09]]
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
           copies: 2
-          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
+          regions: [[0.06, 0.72, 0.18, 0.08], [0.78, 0.25, 0.19, 0.08]]
         features:
           - {id: security-thread}
         history: The back reproduces part of a painting by Ivan Khrutsky, a nineteenth-century master of still life, from the
@@ -338,19 +364,21 @@ series:
         estimates: {F: 0.3, XF: 1, UNC: 2}
         front:
           subject: The Palace of Sports in Minsk
+          text: [МІНСК. ПАЛАЦ СПОРТУ]
           colors: [purple]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
+          numerals: [[0.03, 0.13, 0.19, 0.13], [0.58, 0.13, 0.16, 0.11]]
+          name_at: [[0.08, 0.05, 0.54, 0.06]]
+          words_at: [[0.11, 0.84, 0.5, 0.11]]
         back:
           subject: The Raubichi winter sports complex
-          numerals: [[0.52, 0.8, 0.22, 0.16]]
-          words_at: [[0.08, 0.05, 0.36, 0.11]]
+          text: [СПАРТЫЎНЫ КОМПЛЕКС РАЎБІЧЫ]
+          numerals: [[0.53, 0.8, 0.19, 0.13]]
+          words_at: [[0.09, 0.06, 0.37, 0.09]]
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
           copies: 2
-          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
+          regions: [[0.05, 0.72, 0.18, 0.08], [0.77, 0.22, 0.19, 0.07]]
         history: Sport is the theme, with Minsk's indoor arena on the front and the ski jumps of Raubichi on the back. The note
           became worth fifty kopecks in the redenomination of 2016.
       - id: by-2000-10000
@@ -361,19 +389,21 @@ series:
         estimates: {F: 0.4, XF: 1, UNC: 3}
         front:
           subject: A view of Vitebsk
-          colors: [orange, blue]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
+          text: [ВІЦЕБСК. ПАНАРАМА ГОРАДА]
+          colors: [pink, red, blue]
+          numerals: [[0.06, 0.13, 0.18, 0.1], [0.57, 0.12, 0.21, 0.13]]
+          name_at: [[0.12, 0.05, 0.53, 0.06]]
+          words_at: [[0.1, 0.84, 0.56, 0.12]]
         back:
           subject: The summer amphitheater in Vitebsk
-          numerals: [[0.52, 0.8, 0.22, 0.16]]
-          words_at: [[0.08, 0.05, 0.36, 0.11]]
+          text: [ЛЕТНІ АМФІТЭАТР У ВІЦЕБСКУ]
+          numerals: [[0.52, 0.82, 0.23, 0.13]]
+          words_at: [[0.07, 0.07, 0.39, 0.08]]
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
           copies: 2
-          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
+          regions: [[0.06, 0.74, 0.18, 0.07], [0.78, 0.23, 0.18, 0.09]]
         history: Vitebsk, the home town of Marc Chagall, fills both sides. Its open-air amphitheater hosts the Slavianski Bazaar
           music festival. One new ruble replaced this note in July 2016.
       - id: by-2000-20000
@@ -384,19 +414,21 @@ series:
         estimates: {F: 0.5, XF: 2, UNC: 4}
         front:
           subject: The palace at Gomel
+          text: [ГОМЕЛЬ. ПАЛАЦ РУМЯНЦАВЫХ І ПАСКЕВІЧАЎ]
           colors: [olive, brown]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
+          numerals: [[0.04, 0.14, 0.23, 0.13], [0.58, 0.15, 0.19, 0.11]]
+          name_at: [[0.12, 0.05, 0.53, 0.06]]
+          words_at: [[0.09, 0.84, 0.59, 0.11]]
         back:
           subject: A nineteenth-century view of the palace
-          numerals: [[0.52, 0.8, 0.22, 0.16]]
-          words_at: [[0.08, 0.05, 0.36, 0.11]]
+          text: [ВЫГЛЯД ГОМЕЛЬСКАГА ПАЛАЦА]
+          numerals: [[0.5, 0.8, 0.24, 0.14]]
+          words_at: [[0.08, 0.06, 0.41, 0.09]]
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
           copies: 2
-          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
+          regions: [[0.06, 0.71, 0.18, 0.08], [0.79, 0.23, 0.18, 0.07]]
         history: The Rumyantsev and Paskevich families built and enlarged this palace above the Sozh River at Gomel. The back
           reproduces an old painting of it. Later printings have a wider security thread.
       - id: by-2000-50000
@@ -407,19 +439,20 @@ series:
         estimates: {F: 1, XF: 3, UNC: 7}
         front:
           subject: Mir Castle
+          text: [МІРСКІ ЗАМАК]
           colors: [blue, gray]
-          numerals: [[0.04, 0.12, 0.19, 0.16], [0.58, 0.1, 0.18, 0.17]]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
+          numerals: [[0.04, 0.13, 0.23, 0.13], [0.59, 0.15, 0.16, 0.09]]
+          name_at: [[0.11, 0.05, 0.54, 0.06]]
+          words_at: [[0.07, 0.85, 0.64, 0.11]]
         back:
           subject: Architectural details of Mir Castle
-          numerals: [[0.52, 0.8, 0.22, 0.16]]
-          words_at: [[0.08, 0.05, 0.36, 0.11]]
+          numerals: [[0.5, 0.81, 0.24, 0.13]]
+          words_at: [[0.09, 0.07, 0.46, 0.08]]
         serial:
           masks: ['[А-Я][А-Я] #######']
           side: back
           copies: 2
-          regions: [[0.05, 0.68, 0.21, 0.14], [0.77, 0.2, 0.21, 0.13]]
+          regions: [[0.05, 0.72, 0.19, 0.07], [0.78, 0.24, 0.18, 0.08]]
         history: Mir Castle, begun in the early sixteenth century and long held by the Radziwiłł family, became a World Heritage
           Site in 2000. It appears again on the fifty of the current series.
       - id: by-2000-100000
@@ -431,10 +464,21 @@ series:
         estimates: {F: 2, XF: 5, UNC: 12}
         front:
           subject: Nesvizh Castle
+          text: [ЗАМАК РАДЗІВІЛАЎ У НЯСВІЖЫ, Старшыня Праўлення]
           colors: [orange, brown]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
-        back: {subject: A view of the castle by Napoleon Orda}
+          numerals: [[0.64, 0.17, 0.15, 0.07], [0.05, 0.13, 0.05, 0.56]]
+          name_at: [[0.09, 0.05, 0.52, 0.05]]
+          words_at: [[0.19, 0.83, 0.46, 0.1]]
+        back:
+          subject: A view of the castle by Napoleon Orda
+          text: [НЯСВІЖСКІ ЗАМАК РАДЗІВІЛАЎ З МАЛЮНКА Н. ОРДЫ]
+          numerals: [[0.47, 0.82, 0.27, 0.12]]
+          words_at: [[0.09, 0.07, 0.33, 0.07]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.06, 0.73, 0.18, 0.06], [0.91, 0.16, 0.04, 0.49]]
         history: Issued in 2005 although dated 2000, this note shows the seat of the Radziwiłł princes at Nesvizh. Collectors
           distinguish printings with crosses on the towers from later ones with eagles.
       - id: by-2000-200000
@@ -446,10 +490,20 @@ series:
         estimates: {XF: 8, UNC: 18}
         front:
           subject: The Maslenikov Art Museum in Mogilev
+          text: [МАСТАЦКІ МУЗЕЙ У МАГІЛЁВЕ, Старшыня Праўлення]
           colors: [green]
-          name_at: [[0.06, 0.04, 0.62, 0.09]]
-          words_at: [[0.18, 0.84, 0.44, 0.14]]
-        back: {subject: Details of the museum's architecture}
+          numerals: [[0.64, 0.17, 0.16, 0.07], [0.03, 0.13, 0.05, 0.54]]
+          name_at: [[0.11, 0.05, 0.55, 0.05]]
+          words_at: [[0.11, 0.85, 0.56, 0.09]]
+        back:
+          subject: Details of the museum's architecture
+          numerals: [[0.5, 0.84, 0.25, 0.1]]
+          words_at: [[0.08, 0.07, 0.39, 0.09]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          side: back
+          copies: 2
+          regions: [[0.02, 0.77, 0.18, 0.07], [0.93, 0.18, 0.03, 0.49]]
         history: Although dated 2000, the highest value of the series appeared only in 2012, after a sharp devaluation. It became
           twenty new rubles four years later, and most were exchanged.
   - id: by-1992

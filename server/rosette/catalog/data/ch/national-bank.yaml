@@ -158,7 +158,13 @@ series:
           colors: [yellow, orange]
           numerals: [[0.06, 0.25, 0.2, 0.13], [0.89, 0.02, 0.07, 0.05]]
           name_at: [[0.84, 0.56, 0.11, 0.42]]
-        back: {subject: Buildings at Chandigarh and the Modulor, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        back:
+          subject: Buildings at Chandigarh and the Modulor
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Zehn Franken, Diesch Francs]
+          numerals: [[0.05, 0.24, 0.21, 0.18], [0.87, 0.02, 0.07, 0.06]]
+          name_at: [[0.82, 0.44, 0.14, 0.56]]
+          words_at: [[0.82, 0.23, 0.13, 0.26]]
+        serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.07, 0.01, 0.05, 0.26], [0.53, 0.71, 0.05, 0.27]]}
         varieties:
           - {year: 1995, pick: '66'}
           - {year: 2000, pick: '67'}
@@ -176,7 +182,19 @@ series:
           colors: [red]
           numerals: [[0.05, 0.25, 0.23, 0.13], [0.88, 0.02, 0.07, 0.05]]
           name_at: [[0.83, 0.52, 0.12, 0.46]]
-        back: {subject: 'Trumpet valves, a locomotive wheel and a score', text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        back:
+          subject: Trumpet valves, a locomotive wheel and a score
+          text:
+            - BANQUE NATIONALE SUISSE
+            - BANCA NAZIONALE SVIZZERA
+            - Vingt Francs
+            - Venti Franchi
+            - Les billets de banque sont protégés par le droit pénal
+          is_vertical: true
+          numerals: [[0.01, 0.24, 0.31, 0.15], [0.85, 0.02, 0.1, 0.04]]
+          name_at: [[0.8, 0.58, 0.16, 0.4]]
+          words_at: [[0.8, 0.25, 0.16, 0.18]]
+        serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.05, 0.0, 0.07, 0.23], [0.51, 0.74, 0.08, 0.23]]}
         varieties:
           - {year: 1994, pick: '68'}
           - {year: 2000, pick: '69'}
@@ -196,7 +214,19 @@ series:
           numerals: [[0.01, 0.23, 0.32, 0.14], [0.85, 0.01, 0.1, 0.04]]
           name_at: [[0.79, 0.55, 0.18, 0.42]]
           words_at: [[0.79, 0.24, 0.18, 0.27]]
-        back: {subject: Her Dada Head and abstract works, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        back:
+          subject: Her Dada Head and abstract works
+          text:
+            - BANQUE NATIONALE SUISSE
+            - BANCA NAZIONALE SVIZZERA
+            - Cinquante Francs
+            - Cinquanta Franchi
+            - Les billets de banque sont protégés par le droit pénal
+          is_vertical: true
+          numerals: [[0.0, 0.24, 0.31, 0.14], [0.86, 0.02, 0.11, 0.04]]
+          name_at: [[0.8, 0.62, 0.18, 0.36]]
+          words_at: [[0.8, 0.25, 0.18, 0.25]]
+        serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.04, 0.01, 0.08, 0.21], [0.52, 0.76, 0.08, 0.21]]}
         varieties:
           - {year: 1994, pick: '70'}
           - {year: 2002, pick: '71'}
@@ -217,7 +247,19 @@ series:
           numerals: [[0.01, 0.24, 0.39, 0.13], [0.82, 0.01, 0.13, 0.04], [0.01, 0.49, 0.39, 0.12]]
           name_at: [[0.79, 0.62, 0.17, 0.36]]
           words_at: [[0.79, 0.23, 0.17, 0.18]]
-        back: {subject: His sculpture Walking Man, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        back:
+          subject: His sculpture Walking Man
+          text:
+            - SCHWEIZERISCHE NATIONALBANK
+            - BANCA NAZIUNALA SVIZRA
+            - Hundert Franken
+            - Tschient Francs
+            - Banknoten sind strafrechtlich geschützt
+          is_vertical: true
+          numerals: [[0.01, 0.24, 0.38, 0.13], [0.82, 0.01, 0.13, 0.05]]
+          name_at: [[0.78, 0.59, 0.18, 0.39]]
+          words_at: [[0.78, 0.25, 0.18, 0.21]]
+        serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.04, 0.01, 0.08, 0.2], [0.51, 0.78, 0.07, 0.2]]}
         features:
           - {id: microperforation, side: front}
         history: The sculptor Alberto Giacometti came from the Italian-speaking Bregaglia valley. His gaunt Walking Man strides
@@ -237,7 +279,19 @@ series:
           numerals: [[0.01, 0.24, 0.41, 0.12], [0.82, 0.01, 0.14, 0.04]]
           name_at: [[0.79, 0.66, 0.17, 0.33]]
           words_at: [[0.79, 0.25, 0.17, 0.22]]
-        back: {subject: 'Mountains, Lake Geneva and a manuscript', text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        back:
+          subject: Mountains, Lake Geneva and a manuscript
+          text:
+            - SCHWEIZERISCHE NATIONALBANK
+            - BANCA NAZIUNALA SVIZRA
+            - Zweihundert Franken
+            - Duatschient Francs
+            - Banknoten sind strafrechtlich geschützt
+          is_vertical: true
+          numerals: [[0.02, 0.24, 0.41, 0.13], [0.83, 0.02, 0.13, 0.04]]
+          name_at: [[0.81, 0.62, 0.16, 0.37]]
+          words_at: [[0.81, 0.25, 0.16, 0.24]]
+        serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.05, 0.01, 0.08, 0.18], [0.52, 0.8, 0.08, 0.18]]}
         features:
           - {id: microperforation, side: front}
         history: The novelist Ramuz wrote about the farmers and winegrowers of French-speaking Switzerland, whose landscapes
@@ -257,7 +311,11 @@ series:
           numerals: [[0.01, 0.24, 0.5, 0.12], [0.79, 0.01, 0.16, 0.04], [0.01, 0.49, 0.5, 0.11]]
           name_at: [[0.79, 0.67, 0.16, 0.32]]
           words_at: [[0.79, 0.25, 0.16, 0.2]]
-        back: {subject: Details of ancient and Renaissance architecture, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        back:
+          subject: Details of ancient and Renaissance architecture
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]
+          numerals: [[0.05, 0.25, 0.43, 0.11], [0.8, 0.01, 0.13, 0.05]]
+        serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.05, 0.0, 0.05, 0.2], [0.55, 0.79, 0.05, 0.21]]}
         features:
           - {id: microperforation, side: front}
         history: The Basel historian Jacob Burckhardt shaped the modern idea of the Italian Renaissance, and the back shows

@@ -45,8 +45,19 @@ series:
         years: [1997, 2004]
         size: [140, 68]
         estimates: {F: 2, XF: 4, UNC: 10}
-        front: {subject: A Cypriot girl in traditional dress, colors: [brown]}
-        back: {subject: 'The village of Kato Drys, with pottery and lace'}
+        front:
+          subject: A Cypriot girl in traditional dress
+          text: [ΔΙΟΙΚΗΤΗΣ, MÜDÜR]
+          colors: [brown]
+          numerals: [[0.03, 0.08, 0.11, 0.18], [0.84, 0.77, 0.11, 0.18]]
+          name_at: [[0.33, 0.05, 0.47, 0.15]]
+          words_at: [[0.47, 0.39, 0.17, 0.17]]
+        back:
+          subject: The village of Kato Drys, with pottery and lace
+          numerals: [[0.04, 0.07, 0.1, 0.14], [0.83, 0.07, 0.13, 0.21], [0.04, 0.72, 0.1, 0.17]]
+          name_at: [[0.22, 0.04, 0.48, 0.09]]
+          words_at: [[0.45, 0.83, 0.21, 0.09]]
+        serial: {masks: ['@ ######', '@@ ######'], copies: 2, regions: [[0.17, 0.83, 0.2, 0.09], [0.88, 0.28, 0.03, 0.44]]}
         history: The back shows a hill village with the pottery and lace for which its district is known. Because Cyprus had no
           one-pound coin, holidaymakers brought this note home in great numbers.
       - id: cy-1997-5
@@ -56,8 +67,19 @@ series:
         years: [1997, 2003]
         size: [148, 72]
         estimates: {F: 6, XF: 14, UNC: 28}
-        front: {subject: An ancient limestone head, colors: [purple]}
-        back: {subject: The church and mosque of Peristerona}
+        front:
+          subject: An ancient limestone head
+          text: [ΔΙΟΙΚΗΤΗΣ, MÜDÜR]
+          colors: [purple]
+          numerals: [[0.05, 0.08, 0.08, 0.13], [0.87, 0.82, 0.08, 0.12]]
+          name_at: [[0.34, 0.03, 0.43, 0.15]]
+          words_at: [[0.44, 0.4, 0.22, 0.17]]
+        back:
+          subject: The church and mosque of Peristerona
+          numerals: [[0.05, 0.07, 0.08, 0.12], [0.87, 0.07, 0.07, 0.12], [0.06, 0.71, 0.11, 0.17]]
+          name_at: [[0.28, 0.03, 0.45, 0.09]]
+          words_at: [[0.38, 0.84, 0.24, 0.08]]
+        serial: {masks: ['@ ######', '@@ ######'], copies: 2, regions: [[0.16, 0.83, 0.2, 0.09], [0.89, 0.3, 0.02, 0.41]]}
         history: The limestone head of a young man dates from the fifth century BC. The back shows a village where a five-domed
           church and a mosque stand side by side, a reminder of the island's two communities.
       - id: cy-1997-10
@@ -67,8 +89,19 @@ series:
         years: [1997, 2005]
         size: [156, 76]
         estimates: {F: 12, XF: 26, UNC: 50}
-        front: {subject: A marble head of Artemis, colors: [green]}
-        back: {subject: 'A warbler, a turtle, a mouflon and wild flowers'}
+        front:
+          subject: A marble head of Artemis
+          text: [ΔΙΟΙΚΗΤΗΣ, MÜDÜR]
+          colors: [green]
+          numerals: [[0.05, 0.07, 0.12, 0.15], [0.79, 0.74, 0.11, 0.16]]
+          name_at: [[0.36, 0.03, 0.43, 0.15]]
+          words_at: [[0.46, 0.37, 0.2, 0.17]]
+        back:
+          subject: A warbler, a turtle, a mouflon and wild flowers
+          numerals: [[0.04, 0.07, 0.1, 0.12], [0.85, 0.12, 0.11, 0.16], [0.11, 0.74, 0.1, 0.13]]
+          name_at: [[0.31, 0.06, 0.42, 0.08]]
+          words_at: [[0.59, 0.84, 0.2, 0.09]]
+        serial: {masks: ['@ ######', '@@ ######'], copies: 2, regions: [[0.21, 0.85, 0.18, 0.08], [0.9, 0.28, 0.03, 0.39]]}
         history: >-
           The goddess Artemis was found at Paphos. The back gathers the island's own wildlife, including the mouflon of
           the Troodos mountains and the green turtle.
@@ -79,8 +112,19 @@ series:
         years: [1992, 2004]
         size: [164, 80]
         estimates: {F: 22, XF: 45, UNC: 90}
-        front: {subject: A bust of Aphrodite, colors: [blue]}
-        back: {subject: The Kyrenia ship and Aphrodite's Rock}
+        front:
+          subject: A bust of Aphrodite
+          text: [ΔΙΟΙΚΗΤΗΣ, MÜDÜR]
+          colors: [blue]
+          numerals: [[0.0, 0.06, 0.13, 0.16], [0.84, 0.73, 0.13, 0.17]]
+          name_at: [[0.27, 0.04, 0.5, 0.15]]
+          words_at: [[0.38, 0.38, 0.21, 0.16]]
+        back:
+          subject: The Kyrenia ship and Aphrodite's Rock
+          numerals: [[0.04, 0.12, 0.13, 0.16], [0.83, 0.11, 0.14, 0.16], [0.03, 0.72, 0.13, 0.17]]
+          name_at: [[0.25, 0.05, 0.51, 0.09]]
+          words_at: [[0.5, 0.83, 0.31, 0.09]]
+        serial: {masks: ['@ ######', '@@ ######'], copies: 2, regions: [[0.18, 0.86, 0.15, 0.09], [0.83, 0.25, 0.03, 0.37]]}
         varieties: [{year: 1992, pick: '56'}, {year: 1997, pick: '63'}]
         history: Aphrodite is said to have risen from the sea at the rock shown on the back, beside an ancient merchant ship. The
           first printing of 1992 has spelling errors and is sought after.

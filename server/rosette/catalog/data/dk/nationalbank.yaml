@@ -63,13 +63,13 @@ series:
           subject: The old Little Belt Bridge
           colors: [orange, yellow]
           numerals: [[0.03, 0.03, 0.21, 0.22]]
-          name_at: [[0.5, 0.87, 0.41, 0.08]]
+          name_at: [[0.31, 0.89, 0.42, 0.06], [0.5, 0.87, 0.41, 0.08]]
           words_at: [[0.25, 0.03, 0.39, 0.22]]
         back:
           subject: The Hindsgavl dagger
           text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
           numerals: [[0.76, 0.03, 0.22, 0.22]]
-        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
+        serial: {masks: ['######@', '@####@', '#######@#'], copies: 2, regions: [[0.04, 0.31, 0.14, 0.07], [0.82, 0.89, 0.1, 0.06]]}
         history: The steel bridge of 1935 first joined Jutland to the island of Funen. The flint dagger, found on an islet nearby,
           was chipped nearly four thousand years ago to imitate the new weapons of bronze.
       - id: dk-2009-200
@@ -82,13 +82,13 @@ series:
           subject: Knippelsbro in Copenhagen
           colors: [green]
           numerals: [[0.03, 0.04, 0.22, 0.22]]
-          name_at: [[0.53, 0.88, 0.39, 0.07]]
+          name_at: [[0.31, 0.88, 0.39, 0.06], [0.53, 0.88, 0.39, 0.06]]
           words_at: [[0.25, 0.04, 0.37, 0.22]]
         back:
           subject: The Langstrup belt plate
           text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
           numerals: [[0.76, 0.03, 0.22, 0.22]]
-        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
+        serial: {masks: ['######@', '@####@', '#######@#'], copies: 2, regions: [[0.04, 0.26, 0.13, 0.07], [0.83, 0.88, 0.1, 0.07]]}
         history: Knippelsbro, with its copper-clad control towers, lifts to let ships through Copenhagen's harbor. The bronze disc
           on the back, covered in spirals, was worn at a woman's waist about 1400 BC and found in a bog.
       - id: dk-2009-500
@@ -101,13 +101,13 @@ series:
           subject: The Queen Alexandrine Bridge
           colors: [blue]
           numerals: [[0.03, 0.05, 0.21, 0.23]]
-          name_at: [[0.56, 0.89, 0.37, 0.07]]
+          name_at: [[0.32, 0.89, 0.36, 0.06], [0.56, 0.89, 0.37, 0.06]]
           words_at: [[0.24, 0.05, 0.38, 0.23]]
         back:
           subject: The Keldby bronze pail
           text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
           numerals: [[0.76, 0.03, 0.22, 0.22]]
-        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
+        serial: {masks: ['######@', '@####@', '#######@#'], copies: 2, regions: [[0.03, 0.3, 0.13, 0.07], [0.84, 0.89, 0.09, 0.07]]}
         history: The arched bridge leads to the island of Møn, where a farmer plowed up the Greek-made bronze pail shown on the
           back. This has been Denmark's highest value since the 1,000 kroner was withdrawn.
       - id: dk-2009-1000
@@ -121,10 +121,17 @@ series:
         front:
           subject: The Great Belt Bridge
           colors: [red]
-          numerals: [[0.03, 0.05, 0.26, 0.23]]
-          name_at: [[0.56, 0.89, 0.37, 0.07]]
-        back: {subject: The Trundholm sun chariot, text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]}
-        serial: {masks: ['######@', '@####@', '#######@#'], regions: [[0.04, 0.31, 0.14, 0.07]]}
+          numerals: [[0.02, 0.05, 0.24, 0.22]]
+          name_at: [[0.32, 0.88, 0.33, 0.06], [0.53, 0.88, 0.4, 0.06]]
+          words_at: [[0.26, 0.06, 0.27, 0.21]]
+        back:
+          subject: The Trundholm sun chariot
+          text: [SERIE 2009, UDSTEDT I HENHOLD TIL LOV OM DANMARKS NATIONALBANK]
+          numerals: [[0.76, 0.04, 0.23, 0.2]]
+        serial:
+          masks: ['######@', '@####@', '#######@#']
+          copies: 2
+          regions: [[0.03, 0.28, 0.12, 0.07], [0.85, 0.88, 0.09, 0.07]]
         history: The Great Belt suspension bridge is paired with a Bronze Age model of a horse drawing the sun. Denmark abolished
           the value in May 2025, and the deadline for redeeming it passed a year later.
   - id: dk-1997

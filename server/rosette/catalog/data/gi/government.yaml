@@ -45,8 +45,20 @@ series:
         years: [2011, null]
         size: [133, 70]
         estimates: {UNC: 13}
-        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [green]}
-        back: {subject: The Tower of Homage of the Moorish Castle}
+        front:
+          subject: Elizabeth II and the arms of Gibraltar
+          text: [Sterling, COMMISSIONER OF CURRENCY]
+          colors: [green]
+          numerals: [[0.86, 0.05, 0.13, 0.21], [0.04, 0.83, 0.08, 0.11], [0.03, 0.04, 0.05, 0.14]]
+          name_at: [[0.54, 0.06, 0.23, 0.15]]
+          words_at: [[0.56, 0.57, 0.21, 0.16]]
+        back:
+          subject: The Tower of Homage of the Moorish Castle
+          text: [GOVERNMENT OF GIBRALTAR, Sterling, THE MOORISH CASTLE]
+          numerals: [[0.4, 0.68, 0.1, 0.27], [0.91, 0.08, 0.04, 0.12], [0.03, 0.08, 0.05, 0.15]]
+          name_at: [[0.03, 0.33, 0.03, 0.59]]
+          words_at: [[0.87, 0.58, 0.09, 0.37]]
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [[0.77, 0.8, 0.19, 0.13], [0.09, 0.06, 0.04, 0.54]]}
         history: The great tower on the back was rebuilt by Moroccan rulers in the fourteenth century. Gibraltar takes its
           name from Tariq, the Muslim general who landed there in 711 to begin the conquest of Spain.
       - id: gi-2010-10
@@ -55,8 +67,20 @@ series:
         pick: '36'
         size: [141, 75]
         estimates: {UNC: 24}
-        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [blue]}
-        back: {subject: A scene of the Great Siege}
+        front:
+          subject: Elizabeth II and the arms of Gibraltar
+          text: [Sterling, COMMISSIONER OF CURRENCY]
+          colors: [blue]
+          numerals: [[0.79, 0.04, 0.19, 0.19], [0.04, 0.84, 0.1, 0.11], [0.03, 0.06, 0.05, 0.19]]
+          name_at: [[0.52, 0.05, 0.23, 0.15]]
+          words_at: [[0.56, 0.56, 0.19, 0.16]]
+        back:
+          subject: A scene of the Great Siege
+          text: [GOVERNMENT OF GIBRALTAR, Sterling, THE GREAT SIEGE 1779-83]
+          numerals: [[0.35, 0.65, 0.2, 0.29], [0.88, 0.06, 0.08, 0.12], [0.03, 0.07, 0.06, 0.21]]
+          name_at: [[0.03, 0.38, 0.04, 0.53]]
+          words_at: [[0.88, 0.58, 0.08, 0.35]]
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [[0.77, 0.77, 0.19, 0.12], [0.1, 0.07, 0.04, 0.49]]}
         history: The back is from John Trumbull's painting of a night raid by the garrison during the Great Siege of 1779
           to 1783, when Spain and France tried for more than three years to take the Rock.
       - id: gi-2010-20
@@ -66,8 +90,20 @@ series:
         years: [2011, null]
         size: [150, 80]
         estimates: {UNC: 42}
-        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [orange, brown]}
-        back: {subject: HMS Victory returning to Gibraltar}
+        front:
+          subject: Elizabeth II and the arms of Gibraltar
+          text: [Sterling, COMMISSIONER OF CURRENCY]
+          colors: [orange, brown]
+          numerals: [[0.78, 0.04, 0.19, 0.19], [0.03, 0.85, 0.1, 0.11], [0.03, 0.04, 0.04, 0.2]]
+          name_at: [[0.53, 0.04, 0.22, 0.15]]
+          words_at: [[0.5, 0.56, 0.25, 0.16]]
+        back:
+          subject: HMS Victory returning to Gibraltar
+          text: [GOVERNMENT OF GIBRALTAR, Sterling, HMS VICTORY RETURNING TO GIBRALTAR 1805]
+          numerals: [[0.33, 0.68, 0.22, 0.27], [0.88, 0.07, 0.08, 0.12], [0.04, 0.08, 0.05, 0.21]]
+          name_at: [[0.04, 0.4, 0.03, 0.52]]
+          words_at: [[0.89, 0.51, 0.08, 0.44]]
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [[0.76, 0.75, 0.18, 0.12], [0.09, 0.05, 0.04, 0.46]]}
         history: The battered Victory is towed into Gibraltar after Trafalgar in 1805, with Nelson's body on board. The note is at
           par with sterling but is not accepted in Britain.
       - id: gi-2010-50
@@ -76,8 +112,20 @@ series:
         pick: '38'
         size: [157, 85]
         estimates: {UNC: 100}
-        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [red]}
-        back: {subject: Casemates Square}
+        front:
+          subject: Elizabeth II and the arms of Gibraltar
+          text: [Sterling, COMMISSIONER OF CURRENCY]
+          colors: [red]
+          numerals: [[0.8, 0.05, 0.18, 0.18], [0.03, 0.85, 0.1, 0.11], [0.03, 0.05, 0.05, 0.2]]
+          name_at: [[0.55, 0.05, 0.21, 0.15]]
+          words_at: [[0.56, 0.58, 0.2, 0.15]]
+        back:
+          subject: Casemates Square
+          text: [GOVERNMENT OF GIBRALTAR, Sterling, CASEMATES SQUARE]
+          numerals: [[0.31, 0.7, 0.21, 0.25], [0.88, 0.08, 0.08, 0.1], [0.03, 0.07, 0.05, 0.2]]
+          name_at: [[0.03, 0.42, 0.03, 0.5]]
+          words_at: [[0.89, 0.56, 0.07, 0.39]]
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [[0.78, 0.76, 0.17, 0.12], [0.09, 0.1, 0.04, 0.43]]}
         history: Casemates Square, once a parade ground and place of execution, is now the center of the town's social life. Few
           collectors keep this value because of its cost.
       - id: gi-2010-100
@@ -87,8 +135,20 @@ series:
         years: [2011, null]
         size: [164, 90]
         estimates: {UNC: 190}
-        front: {subject: Elizabeth II and the arms of Gibraltar, colors: [purple]}
-        back: {subject: The King's Bastion}
+        front:
+          subject: Elizabeth II and the arms of Gibraltar
+          text: [Sterling, COMMISSIONER OF CURRENCY]
+          colors: [purple]
+          numerals: [[0.75, 0.05, 0.23, 0.17], [0.02, 0.86, 0.13, 0.11], [0.03, 0.04, 0.05, 0.24]]
+          name_at: [[0.55, 0.05, 0.21, 0.14]]
+          words_at: [[0.44, 0.6, 0.32, 0.15]]
+        back:
+          subject: The King's Bastion
+          text: [GOVERNMENT OF GIBRALTAR, Sterling, KING'S BASTION]
+          numerals: [[0.24, 0.71, 0.28, 0.24], [0.85, 0.08, 0.1, 0.1], [0.02, 0.07, 0.05, 0.23]]
+          name_at: [[0.02, 0.46, 0.04, 0.47]]
+          words_at: [[0.89, 0.4, 0.07, 0.55]]
+        serial: {masks: ['@@@ ######'], copies: 2, regions: [[0.77, 0.79, 0.16, 0.11], [0.08, 0.06, 0.04, 0.42]]}
         history: The King's Bastion was the key to the defense during the Great Siege of 1779 to 1783. This was the territory's
           first note of one hundred pounds.
   - id: gi-1995

@@ -9,6 +9,7 @@ languages: [el]
 currencies:
   grd: {code: GRD, unit: Drachma, plural: Drachmas, printed: [ΔΡΑΧΜΑΙ, ΔΡΑΧΜΕΣ]}
   first-drachma: {unit: Drachma, plural: Drachmas, printed: [ΔΡΑΧΜΑΙ]}
+  second-drachma: {unit: Drachma, plural: Drachmas, printed: [ΔΡΑΧΜΑΙ]}
 history: The Bank of Greece took over the note issue in 1928. The drachma, named after the ancient coin, was destroyed by
   inflation during the Axis occupation and twice reformed before the euro replaced it in 2002.
 series:
@@ -494,6 +495,36 @@ series:
         history: >-
           A young woman in a headscarf and traditional dress sits with a water jar among leafy branches. The note is dated 1 May
           1935. Collectors value it for its painterly French printing, and its thin paper is seldom found without folds.
+  - id: gr-1945
+    name: Liberation issue
+    years: [1941, 1945]
+    currency: second-drachma
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    features: [{id: watermark}]
+    history: >-
+      In November 1944, weeks after the German withdrawal, Greece replaced its ruined currency at fifty billion old drachmas to one
+      new. The first notes of the new drachma included designs prepared before the occupation, which kept their earlier dates.
+      Prices soon rose again, and another reform removed three zeros in 1954.
+    types:
+      - id: gr-1945-50
+        value: 50
+        words: [ΔΡΑΧΜΑΙ ΠΕΝΤΗΚΟΝΤΑ]
+        pick: '168'
+        estimates: {VF: 3, UNC: 15}
+        front:
+          subject: Hesiod
+          text: [ΤΡΑΠΕΖΑ ΤΗΣ ΕΛΛΑΔΟΣ, ΠΛΗΡΩΤΕΑΙ ΕΠΙ ΤΗ ΕΜΦΑΝΙΣΕΙ, ΙΑΝΟΥΑΡΙΟΥ 1941, Ο ΔΙΟΙΚΗΤΗΣ, Ο ΔΙΕΥΘΥΝΤΗΣ]
+          colors: [red, brown]
+          numerals: [[0.06, 0.1, 0.08, 0.13], [0.86, 0.1, 0.09, 0.13], [0.04, 0.86, 0.04, 0.07], [0.92, 0.86, 0.04, 0.07]]
+          name_at: [[0.26, 0.1, 0.48, 0.08]]
+          words_at: [[0.33, 0.2, 0.36, 0.24]]
+        back: {subject: An ancient relief}
+        serial: {masks: ['######'], copies: 2, regions: [[0.69, 0.25, 0.13, 0.07], [0.12, 0.81, 0.13, 0.08]]}
+        history: The poet Hesiod described the farmer's year in Works and Days. The note repeats a green design of 1939 in red.
+          It is dated January 1941, but it reached the public only after the liberation.
   - id: gr-1954
     name: 1954 to 1956 issues
     years: [1954, 1970]

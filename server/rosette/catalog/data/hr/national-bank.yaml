@@ -55,9 +55,16 @@ series:
           subject: Petar Zrinski and Fran Krsto Frankopan
           text: [PETAR ZRINSKI, FRAN KRSTO FRANKOPAN]
           colors: [green]
-          name_at: [[0.01, 0.04, 0.04, 0.91]]
-        back: {subject: The old fortress of Varaždin}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
+          numerals: [[0.3, 0.57, 0.14, 0.37], [0.89, 0.1, 0.06, 0.12]]
+          name_at: [[0.02, 0.06, 0.04, 0.9]]
+          words_at: [[0.26, 0.57, 0.04, 0.39]]
+        back:
+          subject: The old fortress of Varaždin
+          text: [VARAŽDIN, TVRĐAVA XII.-XVI. ST., 'ZAGREB, 7. OŽUJKA 2001.']
+          numerals: [[0.56, 0.61, 0.14, 0.33], [0.05, 0.14, 0.08, 0.13]]
+          name_at: [[0.93, 0.11, 0.03, 0.82]]
+          words_at: [[0.7, 0.11, 0.04, 0.37]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.12, 0.19, 0.07], [0.63, 0.87, 0.23, 0.07]]}
         varieties:
           - {year: 1993, pick: '28'}
           - {year: 2001, pick: '37'}
@@ -77,7 +84,12 @@ series:
           numerals: [[0.3, 0.53, 0.21, 0.39], [0.87, 0.07, 0.08, 0.16]]
           name_at: [[0.01, 0.04, 0.04, 0.91]]
           words_at: [[0.25, 0.47, 0.04, 0.48]]
-        back: {subject: The Roman arena in Pula}
+        back:
+          subject: The Roman arena in Pula
+          text: [PULA, 'ARENA, I. ST. POSLIJE KRISTA', MOTOVUN]
+          numerals: [[0.5, 0.58, 0.21, 0.37], [0.05, 0.1, 0.08, 0.22]]
+          name_at: [[0.93, 0.05, 0.04, 0.88]]
+          words_at: [[0.7, 0.06, 0.04, 0.47]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.18, 0.07], [0.62, 0.83, 0.23, 0.08]]}
         varieties:
           - {year: 1995, pick: '36'}
@@ -99,7 +111,12 @@ series:
           numerals: [[0.3, 0.57, 0.24, 0.37], [0.9, 0.06, 0.07, 0.22]]
           name_at: [[0.01, 0.03, 0.04, 0.94]]
           words_at: [[0.25, 0.37, 0.04, 0.6]]
-        back: {subject: 'The Eltz Manor in Vukovar, and the Vučedol Dove'}
+        back:
+          subject: The Eltz Manor in Vukovar, and the Vučedol Dove
+          text: [VUKOVAR, DVORAC ELTZ XVIII. ST., VUČEDOLSKA GOLUBICA]
+          numerals: [[0.46, 0.6, 0.25, 0.33], [0.03, 0.09, 0.09, 0.23]]
+          name_at: [[0.93, 0.05, 0.03, 0.88]]
+          words_at: [[0.69, 0.06, 0.04, 0.58]]
         serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
         varieties:
           - {year: 1993, pick: '30'}
@@ -118,10 +135,16 @@ series:
           subject: Ivan Gundulić
           text: [IVAN GUNDULIĆ]
           colors: [blue]
-          numerals: [[0.3, 0.57, 0.24, 0.37], [0.9, 0.06, 0.07, 0.22]]
+          numerals: [[0.3, 0.58, 0.24, 0.33], [0.89, 0.06, 0.07, 0.21]]
           name_at: [[0.01, 0.03, 0.04, 0.94]]
-        back: {subject: The old city of Dubrovnik}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
+          words_at: [[0.25, 0.43, 0.04, 0.52]]
+        back:
+          subject: The old city of Dubrovnik
+          text: [DUBROVNIK]
+          numerals: [[0.47, 0.61, 0.23, 0.32], [0.04, 0.08, 0.08, 0.23]]
+          name_at: [[0.93, 0.07, 0.04, 0.87]]
+          words_at: [[0.7, 0.07, 0.05, 0.52]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.09, 0.15, 0.18, 0.07], [0.65, 0.86, 0.21, 0.07]]}
         varieties:
           - {year: 1993, pick: '31'}
           - {year: 2002, pick: '40'}
@@ -139,10 +162,16 @@ series:
           subject: Ivan Mažuranić and the Baška tablet
           text: [IVAN MAŽURANIĆ]
           colors: [brown, orange]
-          numerals: [[0.26, 0.57, 0.29, 0.37], [0.9, 0.03, 0.07, 0.28]]
-          name_at: [[0.01, 0.03, 0.04, 0.94]]
-        back: {subject: The church of St Vitus in Rijeka}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
+          numerals: [[0.3, 0.59, 0.29, 0.33], [0.9, 0.04, 0.06, 0.27]]
+          name_at: [[0.03, 0.05, 0.03, 0.91]]
+          words_at: [[0.26, 0.61, 0.04, 0.34]]
+        back:
+          subject: The church of St Vitus in Rijeka
+          text: [RIJEKA, CRKVA SV. VIDA]
+          numerals: [[0.42, 0.63, 0.29, 0.31], [0.04, 0.08, 0.07, 0.29]]
+          name_at: [[0.93, 0.06, 0.04, 0.88]]
+          words_at: [[0.7, 0.06, 0.04, 0.34]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.11, 0.11, 0.17, 0.07], [0.67, 0.88, 0.21, 0.06]]}
         history: Ivan Mažuranić was a poet and the first commoner to govern Croatia. Beside him is a stone tablet of about 1100,
           carved in Glagolitic letters, which is one of the oldest texts in the Croatian language.
       - id: hr-kuna-200
@@ -156,10 +185,16 @@ series:
           subject: Stjepan Radić
           text: [STJEPAN RADIĆ]
           colors: [brown]
-          numerals: [[0.26, 0.57, 0.29, 0.37], [0.9, 0.03, 0.07, 0.28]]
-          name_at: [[0.01, 0.03, 0.04, 0.94]]
-        back: {subject: The old army headquarters in Osijek}
-        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.08, 0.1, 0.19, 0.08], [0.66, 0.87, 0.21, 0.08]]}
+          numerals: [[0.3, 0.6, 0.31, 0.33], [0.9, 0.03, 0.07, 0.3]]
+          name_at: [[0.02, 0.04, 0.04, 0.91]]
+          words_at: [[0.26, 0.49, 0.04, 0.46]]
+        back:
+          subject: The old army headquarters in Osijek
+          text: [OSIJEK, ZGRADA GLAVNOG ZAPOVJEDNIŠTVA 1726.]
+          numerals: [[0.39, 0.63, 0.32, 0.31], [0.04, 0.07, 0.07, 0.32]]
+          name_at: [[0.94, 0.05, 0.03, 0.88]]
+          words_at: [[0.71, 0.05, 0.04, 0.49]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.09, 0.12, 0.17, 0.07], [0.67, 0.87, 0.2, 0.07]]}
         history: Stjepan Radić led the Croatian Peasant Party and was fatally shot in the Belgrade parliament in 1928. The back
           shows a baroque building in the fortress of Osijek, with a plan of its ramparts.
       - id: hr-kuna-500
@@ -170,8 +205,20 @@ series:
         printer: giesecke-devrient
         size: [146, 73]
         estimates: {XF: 90, UNC: 135}
-        front: {subject: Marko Marulić, colors: [olive, green], text: [MARKO MARULIĆ]}
-        back: {subject: Diocletian's Palace in Split}
+        front:
+          subject: Marko Marulić
+          text: [MARKO MARULIĆ, NARODNA BANKA HRVATSKE]
+          colors: [olive, green]
+          numerals: [[0.3, 0.63, 0.31, 0.3], [0.91, 0.07, 0.07, 0.31]]
+          name_at: [[0.02, 0.06, 0.03, 0.91]]
+          words_at: [[0.26, 0.39, 0.03, 0.58]]
+        back:
+          subject: Diocletian's Palace in Split
+          text: [NARODNA BANKA HRVATSKE, 'SPLIT, DIOKLECIJANOVA PALAČA', 'ZAGREB, 31. LISTOPADA 1993.']
+          numerals: [[0.4, 0.66, 0.31, 0.29], [0.04, 0.07, 0.07, 0.32]]
+          name_at: [[0.94, 0.07, 0.04, 0.88]]
+          words_at: [[0.71, 0.07, 0.04, 0.59]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.1, 0.07, 0.16, 0.06], [0.72, 0.87, 0.19, 0.06]]}
         history: Marko Marulić of Split wrote the first epic poem in Croatian in 1501. The back shows the Roman palace within
           which his city grew. The note has only one date.
       - id: hr-kuna-1000
@@ -182,8 +229,20 @@ series:
         printer: giesecke-devrient
         size: [150, 75]
         estimates: {XF: 175, UNC: 250}
-        front: {subject: Ante Starčević, colors: [blue, red, gray], text: [ANTE STARČEVIĆ]}
-        back: {subject: The statue of King Tomislav and Zagreb Cathedral}
+        front:
+          subject: Ante Starčević
+          text: [ANTE STARČEVIĆ, NARODNA BANKA HRVATSKE]
+          colors: [blue, red, gray]
+          numerals: [[0.29, 0.63, 0.36, 0.29], [0.91, 0.04, 0.07, 0.37]]
+          name_at: [[0.02, 0.04, 0.03, 0.92]]
+          words_at: [[0.25, 0.54, 0.04, 0.41]]
+        back:
+          subject: The statue of King Tomislav and Zagreb Cathedral
+          text: [NARODNA BANKA HRVATSKE, TOMISLAV PRVI HRVATSKI KRALJ, 'ZAGREB, 31. LISTOPADA 1993.']
+          numerals: [[0.38, 0.64, 0.34, 0.29], [0.04, 0.06, 0.07, 0.36]]
+          name_at: [[0.94, 0.05, 0.04, 0.89]]
+          words_at: [[0.71, 0.05, 0.04, 0.42]]
+        serial: {masks: ['@ ####### @'], copies: 2, regions: [[0.09, 0.05, 0.16, 0.07], [0.71, 0.85, 0.19, 0.07]]}
         history: Ante Starčević argued for an independent Croatia in the nineteenth century and is called the father of the
           nation. This highest value was rarely seen in daily use.
   - id: hr-dinar

@@ -189,8 +189,19 @@ series:
         pick: '187'
         years: [1998, 2007]
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: King Charles Robert, text: [KÁROLY RÓBERT], colors: [green]}
-        back: {subject: Diósgyőr Castle, text: [DIÓSGYŐR]}
+        front:
+          subject: King Charles Robert
+          text: [KÁROLY RÓBERT, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI!]
+          colors: [green]
+          numerals: [[0.31, 0.04, 0.24, 0.28], [0.83, 0.77, 0.14, 0.2]]
+          name_at: [[0.27, 0.62, 0.35, 0.07]]
+          words_at: [[0.32, 0.31, 0.3, 0.09]]
+        back:
+          subject: Diósgyőr Castle
+          text: [DIÓSGYŐRI VÁR]
+          numerals: [[0.47, 0.04, 0.2, 0.23], [0.61, 0.66, 0.13, 0.16]]
+          words_at: [[0.11, 0.05, 0.33, 0.1]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.88, 0.18, 0.06], [0.92, 0.29, 0.03, 0.42]]}
         varieties:
           - {year: 1998, pick: '178'}
           - {year: 2001, pick: '187'}
@@ -202,8 +213,19 @@ series:
         pick: '196'
         years: [1998, 2013]
         estimates: {VF: 2.5, UNC: 7}
-        front: {subject: Ferenc Rákóczi II, text: [II. RÁKÓCZI FERENC], colors: [red, brown]}
-        back: {subject: Sárospatak Castle, text: [SÁROSPATAK]}
+        front:
+          subject: Ferenc Rákóczi II
+          text: [II. RÁKÓCZI FERENC, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI!]
+          colors: [red, brown]
+          numerals: [[0.32, 0.05, 0.21, 0.24], [0.8, 0.76, 0.18, 0.2]]
+          name_at: [[0.25, 0.61, 0.35, 0.07]]
+          words_at: [[0.33, 0.29, 0.3, 0.11]]
+        back:
+          subject: Sárospatak Castle
+          text: [A SÁROSPATAKI VÁR]
+          numerals: [[0.15, 0.03, 0.18, 0.2], [0.57, 0.66, 0.12, 0.14]]
+          words_at: [[0.02, 0.79, 0.39, 0.13]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.88, 0.19, 0.06], [0.94, 0.24, 0.03, 0.42]]}
         varieties:
           - {year: 1998, pick: '179'}
           - {year: 2001, pick: '188'}
@@ -216,8 +238,19 @@ series:
         pick: '197'
         years: [1998, 2015]
         estimates: {VF: 4, UNC: 11}
-        front: {subject: King Matthias Corvinus, text: [MÁTYÁS KIRÁLY], colors: [blue]}
-        back: {subject: The Hercules Fountain at Visegrád, text: [VISEGRÁD]}
+        front:
+          subject: King Matthias Corvinus
+          text: [MÁTYÁS KIRÁLY, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI!]
+          colors: [blue]
+          numerals: [[0.34, 0.09, 0.28, 0.23], [0.79, 0.78, 0.19, 0.16]]
+          name_at: [[0.35, 0.43, 0.26, 0.07]]
+          words_at: [[0.35, 0.32, 0.26, 0.08]]
+        back:
+          subject: The Hercules Fountain at Visegrád
+          text: [HERCULES KÚT, VISEGRÁDI KIRÁLYI PALOTA]
+          numerals: [[0.43, 0.04, 0.18, 0.17], [0.06, 0.17, 0.16, 0.15]]
+          words_at: [[0.16, 0.82, 0.28, 0.1]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.86, 0.18, 0.06], [0.93, 0.32, 0.03, 0.41]]}
         varieties:
           - {year: 1998, pick: '180'}
           - {year: 2005, pick: '195'}
@@ -230,8 +263,19 @@ series:
         pick: '181'
         years: [1998, 2013]
         estimates: {UNC: 10}
-        front: {subject: Prince Gábor Bethlen, text: [BETHLEN GÁBOR], colors: [brown]}
-        back: {subject: Bethlen among his scholars, text: [BETHLEN GÁBOR TUDÓSAI KÖZÖTT]}
+        front:
+          subject: Prince Gábor Bethlen
+          text: [BETHLEN GÁBOR, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI!]
+          colors: [brown]
+          numerals: [[0.28, 0.06, 0.26, 0.22], [0.79, 0.8, 0.18, 0.17]]
+          name_at: [[0.29, 0.46, 0.3, 0.06]]
+          words_at: [[0.28, 0.28, 0.32, 0.09]]
+        back:
+          subject: Bethlen among his scholars
+          text: [BETHLEN GÁBOR TUDÓSAI KÖZÖTT]
+          numerals: [[0.46, 0.03, 0.26, 0.22], [0.57, 0.7, 0.15, 0.14]]
+          words_at: [[0.12, 0.05, 0.33, 0.09]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.88, 0.18, 0.06], [0.94, 0.28, 0.03, 0.41]]}
         history: Gábor Bethlen ruled Transylvania in its seventeenth-century golden age. The back copies Viktor Madarász's
           painting of the prince among his scholars. A more colorful version replaced this one in 2017.
       - id: hu-1997-5000
@@ -240,8 +284,19 @@ series:
         pick: '182'
         years: [1999, 2010]
         estimates: {UNC: 24}
-        front: {subject: Count István Széchenyi, text: [SZÉCHENYI ISTVÁN], colors: [purple, green]}
-        back: {subject: The Széchenyi mansion at Nagycenk, text: [NAGYCENK]}
+        front:
+          subject: Count István Széchenyi
+          text: [GRÓF SZÉCHENYI ISTVÁN, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI!]
+          colors: [purple, green]
+          numerals: [[0.29, 0.05, 0.32, 0.23], [0.75, 0.76, 0.23, 0.2]]
+          name_at: [[0.3, 0.44, 0.3, 0.07]]
+          words_at: [[0.3, 0.27, 0.3, 0.1]]
+        back:
+          subject: The Széchenyi mansion at Nagycenk
+          text: [A NAGYCENKI SZÉCHENYI KASTÉLY]
+          numerals: [[0.19, 0.03, 0.24, 0.21], [0.6, 0.68, 0.15, 0.13]]
+          words_at: [[0.44, 0.03, 0.32, 0.09]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.87, 0.18, 0.06], [0.94, 0.31, 0.03, 0.41]]}
         history: Count István Széchenyi founded the Academy of Sciences and promoted the Chain Bridge between Buda and Pest. His
           family seat appears on the back. Shops stopped taking this version in 2017.
       - id: hu-1997-10000
@@ -250,8 +305,19 @@ series:
         pick: '183'
         years: [1997, 2012]
         estimates: {UNC: 45}
-        front: {subject: King Stephen I, text: [SZENT ISTVÁN KIRÁLY], colors: [purple, red]}
-        back: {subject: A view of Esztergom, text: [ESZTERGOM]}
+        front:
+          subject: King Stephen I
+          text: [SZENT ISTVÁN KIRÁLY, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI!]
+          colors: [purple, red]
+          numerals: [[0.29, 0.06, 0.32, 0.23], [0.81, 0.82, 0.17, 0.14]]
+          name_at: [[0.3, 0.45, 0.3, 0.07]]
+          words_at: [[0.3, 0.28, 0.3, 0.09]]
+        back:
+          subject: A view of Esztergom
+          text: [ESZTERGOMI LÁTKÉP]
+          numerals: [[0.5, 0.03, 0.32, 0.24], [0.04, 0.43, 0.12, 0.11]]
+          words_at: [[0.15, 0.12, 0.35, 0.11]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.88, 0.18, 0.06], [0.94, 0.32, 0.03, 0.41]]}
         history: The first note of the series shows Saint Stephen, crowned as Hungary's first king around the year 1000, and
           Esztergom, his royal seat. It also brought the holographic stripe to the forint.
       - id: hu-1997-20000
@@ -260,8 +326,19 @@ series:
         pick: '184'
         years: [1999, 2009]
         estimates: {XF: 75, UNC: 120}
-        front: {subject: Ferenc Deák, colors: [gray, red], text: [DEÁK FERENC]}
-        back: {subject: The old House of Representatives in Pest}
+        front:
+          subject: Ferenc Deák
+          text: [DEÁK FERENC, A BANKJEGYHAMISÍTÁST A TÖRVÉNY BÜNTETI!]
+          colors: [gray, red]
+          numerals: [[0.29, 0.05, 0.37, 0.24], [0.75, 0.78, 0.23, 0.19]]
+          name_at: [[0.3, 0.45, 0.31, 0.07]]
+          words_at: [[0.3, 0.28, 0.35, 0.09]]
+        back:
+          subject: The old House of Representatives in Pest
+          text: [AZ IDEIGLENES MAGYAR KÉPVISELŐHÁZ PESTEN]
+          numerals: [[0.35, 0.05, 0.28, 0.19]]
+          words_at: [[0.28, 0.85, 0.4, 0.1]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.89, 0.19, 0.06], [0.95, 0.25, 0.03, 0.4]]}
         varieties: [{year: 1999, pick: '184'}, {year: 2004, pick: '193'}, {year: 2008, pick: '201'}]
         history: Ferenc Deák negotiated the Compromise of 1867, which made Hungary an equal partner of Austria. His was the first
           note of this value, released in 2001 and withdrawn at the end of 2017.

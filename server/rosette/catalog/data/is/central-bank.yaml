@@ -21,7 +21,6 @@ series:
     printer: de-la-rue-and-bradbury
     material: paper
     front: {text: [SEÐLABANKI ÍSLANDS, SAMKVÆMT LÖGUM]}
-    back: {text: [SEÐLABANKI ÍSLANDS]}
     serial: {masks: ['@########']}
     features:
       - id: watermark
@@ -46,7 +45,7 @@ series:
           colors: [blue]
           numerals: [[0.07, 0.06, 0.15, 0.2], [0.86, 0.08, 0.08, 0.18]]
           name_at: [[0.02, 0.82, 0.2, 0.13]]
-        back: {subject: A household scene in old Iceland}
+        back: {subject: A household scene in old Iceland, numerals: [[0.75, 0.1, 0.16, 0.26], [0.06, 0.74, 0.13, 0.18]]}
         tender: withdrawn
         printer: bradbury-wilkinson
         serial: {masks: ['@########'], copies: 2, regions: [[0.01, 0.27, 0.21, 0.07], [0.72, 0.85, 0.21, 0.07]]}
@@ -63,10 +62,13 @@ series:
         estimates: {XF: 2, UNC: 5}
         front:
           subject: Bishop Guðbrandur Þorláksson
-          text: [Guðbrandur Þorláksson]
+          text: [Guðbrandur Þorláksson, 1541-1627, 29. MARS 1961]
           colors: [brown]
-          name_at: [[0.04, 0.76, 0.21, 0.19]]
-        back: {subject: Sixteenth-century printers at work}
+          numerals: [[0.05, 0.02, 0.19, 0.25], [0.87, 0.06, 0.08, 0.29]]
+          name_at: [[0.03, 0.8, 0.21, 0.16]]
+          words_at: [[0.66, 0.35, 0.23, 0.31]]
+        back: {subject: Sixteenth-century printers at work, numerals: [[0.75, 0.06, 0.19, 0.25], [0.04, 0.69, 0.14, 0.18]]}
+        serial: {masks: ['@########'], copies: 2, regions: [[0.02, 0.26, 0.2, 0.07], [0.69, 0.71, 0.21, 0.07]]}
         history: Guðbrandur Þorláksson, bishop of Hólar, printed the first complete Bible in Icelandic in 1584. A coin replaced
           his note after only six years, and unused examples are common.
       - id: is-1981-100
@@ -76,9 +78,16 @@ series:
         years: [1961, 1995]
         size: [140, 70]
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Árni Magnússon, text: [Árni Magnússon], colors: [green], name_at: [[0.04, 0.76, 0.21, 0.19]]}
-        back: {subject: A monk copying a manuscript}
+        front:
+          subject: Árni Magnússon
+          text: [Árni Magnússon, 1663-1730, 5. MAÍ 1986]
+          colors: [green]
+          numerals: [[0.03, 0.08, 0.2, 0.2], [0.88, 0.07, 0.08, 0.3]]
+          name_at: [[0.02, 0.81, 0.21, 0.15]]
+          words_at: [[0.3, 0.32, 0.37, 0.37]]
+        back: {subject: A monk copying a manuscript, numerals: [[0.75, 0.1, 0.2, 0.21], [0.09, 0.73, 0.15, 0.17]]}
         tender: withdrawn
+        serial: {masks: ['@########'], copies: 2, regions: [[0.03, 0.3, 0.19, 0.07], [0.71, 0.78, 0.19, 0.07]]}
         history: Árni Magnússon spent his life gathering Iceland's medieval manuscripts, and saved most of them from the great
           fire of Copenhagen in 1728. The scribe on the back recalls how the sagas were preserved.
       - id: is-1981-500
@@ -88,8 +97,15 @@ series:
         years: [1961, null]
         size: [145, 70]
         estimates: {UNC: 8}
-        front: {subject: Jón Sigurðsson, text: [Jón Sigurðsson], colors: [red], name_at: [[0.04, 0.76, 0.21, 0.19]]}
-        back: {subject: Jón Sigurðsson at his desk}
+        front:
+          subject: Jón Sigurðsson
+          text: [Jón Sigurðsson, 1811-1879, 22. MAÍ 2001]
+          colors: [red]
+          numerals: [[0.02, 0.03, 0.23, 0.21], [0.89, 0.09, 0.07, 0.31]]
+          name_at: [[0.03, 0.8, 0.21, 0.16]]
+          words_at: [[0.58, 0.32, 0.32, 0.37]]
+        back: {subject: Jón Sigurðsson at his desk, numerals: [[0.75, 0.12, 0.21, 0.21], [0.05, 0.77, 0.15, 0.13]]}
+        serial: {masks: ['@########'], copies: 2, regions: [[0.04, 0.29, 0.18, 0.07], [0.69, 0.74, 0.19, 0.07]]}
         history: Jón Sigurðsson led the peaceful campaign for self-government from his study in Copenhagen, and his birthday is
           Iceland's national day. This is the smallest note still in use, and the one that visitors most often keep.
       - id: is-1981-1000
@@ -101,10 +117,11 @@ series:
         estimates: {UNC: 14}
         front:
           subject: Bishop Brynjólfur Sveinsson
-          text: [Brynjólfur Sveinsson]
+          text: [Brynjólfur Sveinsson, 1605-1675, 22. MAÍ 2001]
           colors: [purple]
           numerals: [[0.06, 0.04, 0.19, 0.17], [0.9, 0.04, 0.08, 0.34]]
           name_at: [[0.04, 0.78, 0.21, 0.15]]
+          words_at: [[0.33, 0.24, 0.26, 0.47]]
         back: {subject: His church at Skálholt, numerals: [[0.74, 0.07, 0.23, 0.22], [0.03, 0.68, 0.22, 0.22]]}
         serial: {masks: ['@########'], copies: 2, regions: [[0.07, 0.29, 0.18, 0.06], [0.73, 0.79, 0.19, 0.07]]}
         history: The seventeenth-century bishop Brynjólfur rescued the only manuscript of the Poetic Edda, the main source of
@@ -117,8 +134,15 @@ series:
         printer: de-la-rue
         size: [150, 70]
         estimates: {UNC: 28}
-        front: {subject: Jóhannes Kjarval, colors: [brown, blue, yellow], text: [Jóhannes S. Kjarval]}
-        back: {subject: His painting Yearning for Flight}
+        front:
+          subject: Jóhannes Kjarval
+          text: [Jóhannes S. Kjarval, 1885-1972, 5. MAÍ 1986]
+          colors: [brown, blue, yellow]
+          numerals: [[0.01, 0.07, 0.23, 0.2], [0.87, 0.06, 0.08, 0.44]]
+          name_at: [[0.03, 0.81, 0.21, 0.17]]
+          words_at: [[0.27, 0.48, 0.33, 0.51]]
+        back: {subject: His painting Yearning for Flight, numerals: [[0.74, 0.07, 0.24, 0.22], [0.03, 0.47, 0.11, 0.49]]}
+        serial: {masks: ['@########'], copies: 2, regions: [[0.05, 0.27, 0.19, 0.07], [0.84, 0.42, 0.04, 0.53]]}
         history: Jóhannes Kjarval painted Iceland's lava fields and the beings that he imagined in them. The value was added in
           1995 but never became popular, and is rarely seen in change.
       - id: is-1981-5000
@@ -128,8 +152,15 @@ series:
         years: [1961, null]
         size: [155, 70]
         estimates: {UNC: 58}
-        front: {subject: Ragnheiður Jónsdóttir, text: [Ragnheiður Jónsdóttir], colors: [blue, teal]}
-        back: {subject: Ragnheiður teaching embroidery}
+        front:
+          subject: Ragnheiður Jónsdóttir
+          text: [Ragnheiður Jónsdóttir, 22. MAÍ 2001]
+          colors: [blue, teal]
+          numerals: [[0.02, 0.04, 0.23, 0.22], [0.89, 0.06, 0.07, 0.39]]
+          name_at: [[0.04, 0.81, 0.21, 0.16]]
+          words_at: [[0.62, 0.43, 0.31, 0.39]]
+        back: {subject: Ragnheiður teaching embroidery, numerals: [[0.73, 0.09, 0.24, 0.22], [0.03, 0.69, 0.23, 0.2]]}
+        serial: {masks: ['@########'], copies: 2, regions: [[0.05, 0.27, 0.18, 0.06], [0.77, 0.85, 0.17, 0.07]]}
         history: Ragnheiður Jónsdóttir, the wife of two bishops, was a celebrated needlewoman of the seventeenth century. She
           appears in a tall hat, and the note's patterns and lettering are taken from embroidery and her own pattern book.
       - id: is-1981-10000
@@ -140,8 +171,17 @@ series:
         size: [162, 70]
         printer: de-la-rue
         estimates: {UNC: 105}
-        front: {subject: Jónas Hallgrímsson, text: [Jónas Hallgrímsson], colors: [blue]}
-        back: {subject: A golden plover and the mountain Skjaldbreiður}
+        front:
+          subject: Jónas Hallgrímsson
+          text: [Jónas Hallgrímsson, 1807-1845, 22. MAÍ 2001]
+          colors: [blue]
+          numerals: [[0.01, 0.04, 0.25, 0.21], [0.92, 0.04, 0.06, 0.41]]
+          name_at: [[0.05, 0.82, 0.19, 0.15]]
+          words_at: [[0.41, 0.31, 0.22, 0.4]]
+        back:
+          subject: A golden plover and the mountain Skjaldbreiður
+          numerals: [[0.74, 0.04, 0.25, 0.22], [0.02, 0.7, 0.23, 0.21]]
+        serial: {masks: ['@########'], copies: 2, regions: [[0.07, 0.26, 0.17, 0.06], [0.75, 0.84, 0.16, 0.07]]}
         history: Issued in 2013, Iceland's largest note honors the poet and naturalist Jónas Hallgrímsson, who coined many words
           of the modern language. The golden plover on the back is the traditional herald of spring.
   - id: is-old

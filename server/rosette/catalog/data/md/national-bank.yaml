@@ -73,9 +73,9 @@ series:
         back:
           subject: The church of St Dumitru in Orhei
           text: [ORHEI]
-          numerals: [[0.91, 0.14, 0.03, 0.09], [0.91, 0.82, 0.03, 0.08], [0.86, 0.42, 0.04, 0.13]]
+          numerals: [[0.86, 0.41, 0.04, 0.11], [0.91, 0.13, 0.03, 0.09], [0.91, 0.81, 0.03, 0.08], [0.07, 0.79, 0.03, 0.09]]
           name_at: [[0.38, 0.1, 0.4, 0.08]]
-          words_at: [[0.46, 0.8, 0.24, 0.11]]
+          words_at: [[0.45, 0.78, 0.29, 0.11]]
         serial: {masks: ['@#### ######'], regions: [[0.15, 0.87, 0.14, 0.06], [0.81, 0.73, 0.14, 0.07]]}
         history: The fortress-like church at Orhei was built in the 1630s by Prince Vasile Lupu. The note has been printed with
           many dates, and the first, 1994, is the only one that is hard to find.
@@ -114,18 +114,19 @@ series:
         front:
           subject: Stephen the Great
           colors: [green]
-          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
-          name_at: [[0.37, 0.05, 0.26, 0.17]]
+          numerals: [[0.05, 0.09, 0.07, 0.12], [0.45, 0.33, 0.11, 0.22], [0.04, 0.85, 0.08, 0.11], [0.87, 0.84, 0.06, 0.09]]
+          name_at: [[0.36, 0.07, 0.29, 0.23]]
+          words_at: [[0.35, 0.54, 0.31, 0.26]]
         back:
           subject: Soroca Fortress
           text: [CETATEA SOROCA]
-          numerals: [[0.88, 0.14, 0.08, 0.13], [0.88, 0.78, 0.07, 0.13], [0.84, 0.47, 0.07, 0.12]]
+          numerals: [[0.84, 0.45, 0.06, 0.11], [0.88, 0.14, 0.07, 0.09], [0.88, 0.8, 0.07, 0.1], [0.05, 0.81, 0.07, 0.1]]
           name_at: [[0.37, 0.09, 0.42, 0.11]]
           words_at: [[0.36, 0.77, 0.41, 0.14]]
         varieties:
           - {year: 1992, pick: '13'}
           - {year: 2015, pick: '23'}
-        serial: {masks: ['@#### ######'], regions: [[0.18, 0.88, 0.13, 0.07], [0.84, 0.76, 0.12, 0.07]]}
+        serial: {masks: ['@#### ######'], copies: 2, regions: [[0.18, 0.89, 0.14, 0.07], [0.82, 0.71, 0.14, 0.07]]}
         history: The perfectly round fortress of Soroca guards a crossing of the Dniester, where Stephen first built a stronghold
           of timber in 1499. It is the only military building on the lower values.
       - id: md-1992-50
@@ -138,18 +139,19 @@ series:
         front:
           subject: Stephen the Great
           colors: [pink, red]
-          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
-          name_at: [[0.37, 0.05, 0.26, 0.17]]
+          numerals: [[0.03, 0.08, 0.08, 0.12], [0.44, 0.32, 0.12, 0.22], [0.03, 0.84, 0.08, 0.11], [0.86, 0.83, 0.07, 0.09]]
+          name_at: [[0.35, 0.06, 0.29, 0.24]]
+          words_at: [[0.34, 0.52, 0.32, 0.26]]
         back:
           subject: Hîrbovăț Monastery
           text: [MĂNĂSTIREA HÎRBOVĂȚ]
-          numerals: [[0.88, 0.14, 0.08, 0.13], [0.88, 0.78, 0.07, 0.13], [0.84, 0.47, 0.07, 0.12]]
+          numerals: [[0.85, 0.45, 0.07, 0.11], [0.9, 0.14, 0.07, 0.09], [0.9, 0.8, 0.07, 0.1], [0.06, 0.81, 0.07, 0.1]]
           name_at: [[0.37, 0.09, 0.42, 0.11]]
           words_at: [[0.36, 0.77, 0.41, 0.14]]
         varieties:
           - {year: 1992, pick: '14'}
           - {year: 2015, pick: '24'}
-        serial: {masks: ['@#### ######'], regions: [[0.18, 0.88, 0.13, 0.07], [0.84, 0.76, 0.12, 0.07]]}
+        serial: {masks: ['@#### ######'], copies: 2, regions: [[0.18, 0.89, 0.13, 0.07], [0.82, 0.71, 0.13, 0.07]]}
         history: Hîrbovăț Monastery is known for an icon of the Virgin that is believed to work miracles. The first notes of this
           value are dated 1992, although the leu itself was not introduced until the next year.
       - id: md-1992-100
@@ -162,9 +164,15 @@ series:
         front:
           subject: Stephen the Great
           colors: [orange]
-          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
-          name_at: [[0.37, 0.05, 0.26, 0.17]]
-        back: {subject: Tighina Fortress}
+          numerals: [[0.03, 0.07, 0.09, 0.12], [0.44, 0.32, 0.13, 0.21], [0.03, 0.83, 0.09, 0.11], [0.86, 0.82, 0.07, 0.09]]
+          name_at: [[0.35, 0.05, 0.3, 0.24]]
+          words_at: [[0.35, 0.52, 0.31, 0.26]]
+        back:
+          subject: Tighina Fortress
+          numerals: [[0.84, 0.46, 0.08, 0.09], [0.88, 0.12, 0.09, 0.09], [0.88, 0.8, 0.09, 0.09], [0.04, 0.8, 0.08, 0.09]]
+          name_at: [[0.35, 0.08, 0.42, 0.08]]
+          words_at: [[0.35, 0.8, 0.42, 0.1]]
+        serial: {masks: ['@#### ######'], copies: 2, regions: [[0.19, 0.86, 0.14, 0.08], [0.84, 0.68, 0.13, 0.06]]}
         history: The hundred shows the fortress of Tighina, or Bender, on the Dniester. The town has been controlled by breakaway
           Transnistria since 1992, which gives the choice of picture a political edge.
       - id: md-1992-200
@@ -176,10 +184,22 @@ series:
         estimates: {UNC: 20}
         front:
           subject: Stephen the Great
+          text: [BANCA NAȚIONALĂ A MOLDOVEI]
           colors: [purple, pink]
-          numerals: [[0.46, 0.34, 0.1, 0.18], [0.04, 0.07, 0.07, 0.09], [0.04, 0.84, 0.07, 0.09], [0.85, 0.85, 0.09, 0.12]]
-          name_at: [[0.37, 0.05, 0.26, 0.17]]
-        back: {subject: Chișinău City Hall}
+          numerals: [[0.44, 0.32, 0.14, 0.22], [0.02, 0.85, 0.1, 0.1], [0.85, 0.83, 0.07, 0.07]]
+          name_at: [[0.37, 0.05, 0.27, 0.21]]
+          words_at: [[0.37, 0.58, 0.27, 0.19]]
+        back:
+          subject: Chișinău City Hall
+          numerals:
+            - [0.52, 0.05, 0.1, 0.1]
+            - [0.83, 0.44, 0.1, 0.1]
+            - [0.09, 0.11, 0.07, 0.07]
+            - [0.09, 0.81, 0.07, 0.08]
+            - [0.89, 0.86, 0.07, 0.08]
+          name_at: [[0.02, 0.04, 0.04, 0.91]]
+          words_at: [[0.44, 0.78, 0.27, 0.17]]
+        serial: {masks: ['@#### ######'], copies: 2, regions: [[0.16, 0.81, 0.13, 0.06], [0.82, 0.74, 0.12, 0.07]]}
         history: The back shows the capital's city hall, built in an Italian Gothic manner at the start of the twentieth century.
           Printings from 2015 add color-changing ink and marks for blind users.
       - id: md-1992-500
@@ -189,8 +209,24 @@ series:
         size: [133, 66]
         printer: moldova-contractors
         estimates: {UNC: 48}
-        front: {subject: Stephen the Great, colors: [orange, green]}
-        back: {subject: The Nativity Cathedral in Chișinău}
+        front:
+          subject: Stephen the Great
+          text: [GUVERNATOR, BANCA NAȚIONALĂ A MOLDOVEI]
+          colors: [orange, green]
+          numerals: [[0.44, 0.31, 0.13, 0.21], [0.03, 0.85, 0.09, 0.09]]
+          name_at: [[0.37, 0.05, 0.27, 0.2]]
+          words_at: [[0.37, 0.58, 0.27, 0.19]]
+        back:
+          subject: The Nativity Cathedral in Chișinău
+          numerals:
+            - [0.52, 0.06, 0.1, 0.09]
+            - [0.83, 0.45, 0.1, 0.09]
+            - [0.09, 0.11, 0.07, 0.08]
+            - [0.09, 0.82, 0.07, 0.07]
+            - [0.89, 0.86, 0.07, 0.08]
+          name_at: [[0.02, 0.05, 0.04, 0.9]]
+          words_at: [[0.44, 0.78, 0.27, 0.17]]
+        serial: {masks: ['@#### ######'], copies: 2, regions: [[0.16, 0.81, 0.12, 0.06], [0.82, 0.75, 0.12, 0.07]]}
         history: Chișinău's neoclassical cathedral served as an exhibition hall in Soviet times. The note is dated 1992 in its
           first version, but was not needed until the end of that decade.
       - id: md-1992-1000
@@ -200,8 +236,19 @@ series:
         size: [133, 66]
         printer: moldova-contractors
         estimates: {UNC: 90}
-        front: {subject: Stephen the Great, colors: [blue, purple]}
-        back: {subject: The presidential palace in Chișinău}
+        front:
+          subject: Stephen the Great
+          text: [GUVERNATOR, BANCA NAȚIONALĂ A MOLDOVEI]
+          colors: [blue, purple]
+          numerals: [[0.43, 0.31, 0.16, 0.22], [0.03, 0.85, 0.12, 0.09]]
+          name_at: [[0.38, 0.05, 0.26, 0.2]]
+          words_at: [[0.4, 0.58, 0.22, 0.19]]
+        back:
+          subject: The presidential palace in Chișinău
+          numerals: [[0.51, 0.06, 0.13, 0.09], [0.83, 0.51, 0.12, 0.1], [0.09, 0.1, 0.09, 0.07], [0.09, 0.83, 0.09, 0.08]]
+          name_at: [[0.03, 0.05, 0.03, 0.9]]
+          words_at: [[0.47, 0.77, 0.21, 0.19]]
+        serial: {masks: ['@#### ######'], copies: 2, regions: [[0.17, 0.82, 0.12, 0.06], [0.82, 0.74, 0.12, 0.07]]}
         history: The highest value shows the glass-walled seat of the president. It was released in 2003 and is seldom met in
           shops, so few collectors hold the complete series.
   - id: md-cupon

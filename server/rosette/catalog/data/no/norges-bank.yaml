@@ -141,11 +141,14 @@ series:
           subject: Peter Christen Asbjørnsen
           colors: [green]
           numerals: [[0.02, 0.76, 0.15, 0.2], [0.88, 0.12, 0.09, 0.24]]
+          name_at: [[0.02, 0.17, 0.04, 0.59]]
+          words_at: [[0.28, 0.77, 0.22, 0.19]]
         back:
           subject: Water lilies and a dragonfly
           numerals: [[0.02, 0.74, 0.18, 0.22], [0.78, 0.05, 0.14, 0.18]]
-          name_at: [left]
-        serial: {masks: ['##########', '@#########'], copies: 1, regions: [[0.03, 0.04, 0.23, 0.11]]}
+          name_at: [[0.03, 0.07, 0.04, 0.63]]
+          words_at: [[0.31, 0.86, 0.43, 0.09]]
+        serial: {masks: ['##########', '@#########'], copies: 1, regions: [[0.04, 0.09, 0.21, 0.08]]}
         history: Asbjørnsen, a forester by profession, collected Norway's folk tales with his friend Jørgen Moe. The forest pool
           on the back comes from his story of a summer night in the woods near Oslo.
       - id: no-7-100
@@ -155,8 +158,18 @@ series:
         years: [1995, 2015]
         size: [136, 65]
         estimates: {VF: 12, UNC: 23}
-        front: {subject: Kirsten Flagstad, colors: [red, brown], numerals: [bottom-left, top-right]}
-        back: {subject: The plan of an opera house auditorium}
+        front:
+          subject: Kirsten Flagstad
+          colors: [red, brown]
+          numerals: [[0.02, 0.75, 0.19, 0.2]]
+          name_at: [[0.02, 0.18, 0.03, 0.58]]
+          words_at: [[0.26, 0.76, 0.22, 0.19]]
+        back:
+          subject: The plan of an opera house auditorium
+          numerals: [[0.03, 0.75, 0.2, 0.21], [0.79, 0.07, 0.15, 0.16]]
+          name_at: [[0.04, 0.06, 0.04, 0.63]]
+          words_at: [[0.26, 0.86, 0.5, 0.09]]
+        serial: {masks: ['##########', '@#########'], copies: 1, regions: [[0.03, 0.08, 0.2, 0.07]]}
         varieties:
           - {year: 1995, pick: '47'}
           - {year: 2003, pick: '49'}
@@ -169,8 +182,18 @@ series:
         years: [1994, 2014]
         size: [144, 70]
         estimates: {VF: 23, UNC: 42}
-        front: {subject: Kristian Birkeland, colors: [blue], numerals: [bottom-left, top-right]}
-        back: {subject: The northern lights over a map of the Arctic}
+        front:
+          subject: Kristian Birkeland
+          colors: [blue]
+          numerals: [[0.02, 0.77, 0.21, 0.19]]
+          name_at: [[0.03, 0.15, 0.03, 0.6]]
+          words_at: [[0.26, 0.77, 0.28, 0.19]]
+        back:
+          subject: The northern lights over a map of the Arctic
+          numerals: [[0.03, 0.75, 0.23, 0.2], [0.78, 0.05, 0.16, 0.15]]
+          name_at: [[0.03, 0.05, 0.04, 0.68]]
+          words_at: [[0.26, 0.85, 0.49, 0.09]]
+        serial: {masks: ['##########', '@#########'], copies: 1, regions: [[0.04, 0.07, 0.18, 0.06]]}
         varieties:
           - {year: 1994, pick: '48'}
           - {year: 2002, pick: '50'}
@@ -183,8 +206,18 @@ series:
         years: [1999, 2015]
         size: [152, 75]
         estimates: {VF: 56, UNC: 90}
-        front: {subject: Sigrid Undset, colors: [brown, yellow], numerals: [bottom-left, top-right]}
-        back: {subject: A wreath of wheat and roses}
+        front:
+          subject: Sigrid Undset
+          colors: [brown, yellow]
+          numerals: [[0.02, 0.77, 0.21, 0.19]]
+          name_at: [[0.02, 0.16, 0.04, 0.6]]
+          words_at: [[0.27, 0.78, 0.29, 0.17]]
+        back:
+          subject: A wreath of wheat and roses
+          numerals: [[0.02, 0.76, 0.22, 0.2], [0.78, 0.06, 0.16, 0.15]]
+          name_at: [[0.02, 0.04, 0.04, 0.67]]
+          words_at: [[0.26, 0.86, 0.5, 0.09]]
+        serial: {masks: ['##########', '@#########'], copies: 1, regions: [[0.04, 0.06, 0.18, 0.06]]}
         features:
           - {id: holographic-stripe, side: front}
         history: Sigrid Undset won the Nobel Prize in 1928 for her novels of medieval Norway. The wreath on the back refers to the
@@ -196,8 +229,18 @@ series:
         years: [2001, 2004]
         size: [160, 80]
         estimates: {XF: 120, UNC: 170}
-        front: {subject: Edvard Munch, colors: [purple], numerals: [bottom-left, top-right]}
-        back: {subject: His painting The Sun}
+        front:
+          subject: Edvard Munch
+          colors: [purple]
+          numerals: [[0.02, 0.79, 0.23, 0.18]]
+          name_at: [[0.03, 0.17, 0.03, 0.6]]
+          words_at: [[0.26, 0.8, 0.19, 0.17]]
+        back:
+          subject: His painting The Sun
+          numerals: [[0.02, 0.77, 0.26, 0.19], [0.77, 0.08, 0.18, 0.14]]
+          name_at: [[0.02, 0.06, 0.04, 0.62]]
+          words_at: [[0.36, 0.86, 0.38, 0.09]]
+        serial: {masks: ['##########', '@#########'], copies: 1, regions: [[0.04, 0.07, 0.16, 0.06]]}
         history: The young Edvard Munch appears before a detail of Melancholy. The back shows a study for The Sun, painted for the
           university hall in Oslo. It ceased to be legal tender in 2020.
   - id: no-6

@@ -56,8 +56,18 @@ series:
         pick: '183'
         size: [120, 60]
         estimates: {UNC: 5}
-        front: {subject: Duke Mieszko I, text: [MIESZKO I], colors: [brown, green]}
-        back: {subject: A silver denar}
+        front:
+          subject: Duke Mieszko I
+          text: [MIESZKO I]
+          colors: [brown, green]
+          numerals: [[0.01, 0.04, 0.13, 0.35], [0.81, 0.07, 0.12, 0.14]]
+          words_at: [[0.16, 0.04, 0.05, 0.67]]
+        back: {subject: A silver denar, words_at: [[0.59, 0.75, 0.19, 0.17]]}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['[YZ]@ #######']
+          copies: 2
+          regions: [[0.17, 0.84, 0.23, 0.07], [0.73, 0.67, 0.23, 0.08]]
         varieties:
           - {year: 1994, pick: '173', estimates: {UNC: 9}}
           - {year: 2012, pick: '183'}
@@ -70,8 +80,19 @@ series:
         pick: '184'
         size: [126, 63]
         estimates: {UNC: 9}
-        front: {subject: King Bolesław I the Brave, text: [BOLESŁAW I CHROBRY], colors: [pink, purple]}
-        back: {subject: A denar and the rotunda at Cieszyn, colors: [pink, gray]}
+        front:
+          subject: King Bolesław I the Brave
+          text: [BOLESŁAW I CHROBRY]
+          colors: [pink, purple]
+          numerals: [[0.02, 0.03, 0.14, 0.4], [0.83, 0.07, 0.14, 0.15]]
+          name_at: [[0.22, 0.01, 0.27, 0.31]]
+          words_at: [[0.18, 0.04, 0.04, 0.8]]
+        back: {subject: A denar and the rotunda at Cieszyn, colors: [pink, gray], words_at: [[0.53, 0.76, 0.25, 0.16]]}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['[YZ]@ #######']
+          copies: 2
+          regions: [[0.22, 0.85, 0.22, 0.08], [0.76, 0.69, 0.22, 0.08]]
         varieties:
           - {year: 1994, pick: '174', estimates: {UNC: 15}}
           - {year: 2012, pick: '184'}
@@ -84,8 +105,22 @@ series:
         pick: '185'
         size: [132, 66]
         estimates: {UNC: 19}
-        front: {subject: King Casimir III the Great, text: [KAZIMIERZ III WIELKI], colors: [blue]}
-        back: {subject: 'The eagle from the royal seal, and Kraków'}
+        front:
+          subject: King Casimir III the Great
+          text: [KAZIMIERZ III WIELKI]
+          colors: [blue]
+          numerals: [[0.02, 0.04, 0.13, 0.39], [0.79, 0.08, 0.15, 0.14]]
+          name_at: [[0.22, 0.02, 0.27, 0.31]]
+          words_at: [[0.18, 0.04, 0.05, 0.76]]
+        back:
+          subject: The eagle from the royal seal, and Kraków
+          numerals: [[0.81, 0.08, 0.16, 0.19], [0.04, 0.76, 0.12, 0.14]]
+          words_at: [[0.51, 0.74, 0.26, 0.17]]
+        serial:
+          masks: ['@@ #######']
+          replacement: ['[YZ]@ #######']
+          copies: 2
+          regions: [[0.26, 0.84, 0.21, 0.09], [0.93, 0.27, 0.03, 0.58]]
         varieties:
           - {year: 1994, pick: '175', estimates: {UNC: 28}}
           - {year: 2012, pick: '185'}
@@ -98,8 +133,22 @@ series:
         pick: '186'
         size: [138, 69]
         estimates: {UNC: 35}
-        front: {subject: King Władysław II Jagiełło, text: [WŁADYSŁAW II JAGIEŁŁO], colors: [green]}
-        back: {subject: 'An eagle, two swords and Malbork Castle'}
+        front:
+          subject: King Władysław II Jagiełło
+          text: [WŁADYSŁAW II JAGIEŁŁO]
+          colors: [green]
+          numerals: [[0.01, 0.04, 0.13, 0.5], [0.77, 0.08, 0.19, 0.15]]
+          name_at: [[0.29, 0.03, 0.26, 0.31]]
+          words_at: [[0.18, 0.06, 0.04, 0.46]]
+        back:
+          subject: An eagle, two swords and Malbork Castle
+          name_at: [[0.03, 0.08, 0.67, 0.13]]
+          words_at: [[0.6, 0.79, 0.17, 0.15]]
+        serial:
+          masks: ['@@ #######']
+          replacement: ['[YZ]@ #######']
+          copies: 2
+          regions: [[0.24, 0.9, 0.21, 0.07], [0.92, 0.29, 0.03, 0.56]]
         varieties:
           - {year: 1994, pick: '176', estimates: {UNC: 48}}
           - {year: 2012, pick: '186'}
@@ -112,8 +161,22 @@ series:
         pick: '189'
         size: [144, 72]
         estimates: {UNC: 66}
-        front: {subject: King Sigismund I the Old, text: [ZYGMUNT I STARY], colors: [yellow, brown]}
-        back: {subject: An eagle and the courtyard of Wawel Castle}
+        front:
+          subject: King Sigismund I the Old
+          text: [ZYGMUNT I STARY]
+          colors: [yellow, brown]
+          numerals: [[0.0, 0.03, 0.13, 0.51], [0.77, 0.08, 0.19, 0.15]]
+          name_at: [[0.27, 0.02, 0.25, 0.3]]
+          words_at: [[0.16, 0.04, 0.04, 0.6]]
+        back:
+          subject: An eagle and the courtyard of Wawel Castle
+          numerals: [[0.78, 0.13, 0.19, 0.19], [0.04, 0.77, 0.19, 0.15]]
+          words_at: [[0.61, 0.77, 0.16, 0.15]]
+        serial:
+          masks: ['@@ #######']
+          replacement: ['[YZ]@ #######']
+          copies: 2
+          regions: [[0.27, 0.86, 0.2, 0.09], [0.93, 0.26, 0.03, 0.61]]
         varieties:
           - {year: 1994, pick: '177', estimates: {UNC: 85}}
           - {year: 2015, pick: '189'}

@@ -55,7 +55,13 @@ series:
           colors: [green]
           numerals: [[0.03, 0.76, 0.05, 0.19], [0.91, 0.06, 0.06, 0.09]]
           name_at: [[0.11, 0.05, 0.5, 0.08]]
-        back: {subject: The cathedral of Curtea de Argeș}
+          words_at: [[0.93, 0.71, 0.04, 0.25]]
+        back:
+          subject: The cathedral of Curtea de Argeș
+          numerals: [[0.91, 0.77, 0.08, 0.21], [0.03, 0.05, 0.08, 0.12]]
+          name_at: [[0.24, 0.05, 0.58, 0.09]]
+          words_at: [[0.69, 0.85, 0.2, 0.13]]
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.55, 0.73, 0.35, 0.1], [0.1, 0.13, 0.03, 0.66]]}
         history: Nicolae Iorga was an immensely prolific historian and briefly prime minister, murdered by fascists in 1940. The
           cathedral on the back is the burial place of Romania's kings. This is one of the cheapest polymer notes to collect.
       - id: ro-2005-5
@@ -70,7 +76,13 @@ series:
           colors: [purple]
           numerals: [[0.03, 0.79, 0.07, 0.18], [0.92, 0.05, 0.07, 0.1]]
           name_at: [[0.13, 0.06, 0.56, 0.07]]
-        back: {subject: The Romanian Athenaeum and a piano}
+          words_at: [[0.94, 0.68, 0.04, 0.29]]
+        back:
+          subject: The Romanian Athenaeum and a piano
+          numerals: [[0.9, 0.79, 0.08, 0.19], [0.02, 0.05, 0.07, 0.12]]
+          name_at: [[0.31, 0.07, 0.56, 0.08]]
+          words_at: [[0.67, 0.86, 0.21, 0.11]]
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.55, 0.76, 0.33, 0.1], [0.06, 0.17, 0.03, 0.6]]}
         history: The composer and violinist George Enescu appears with the domed concert hall of Bucharest and a passage from his
           opera Oedipe. The window is shaped like a musical note, a touch that pleases thematic collectors.
       - id: ro-2005-10
@@ -85,7 +97,13 @@ series:
           colors: [pink, red]
           numerals: [[0.02, 0.79, 0.12, 0.18], [0.92, 0.06, 0.06, 0.15]]
           name_at: [[0.13, 0.06, 0.5, 0.07]]
-        back: {subject: 'A woman with a water jar, and a village house'}
+          words_at: [[0.94, 0.7, 0.03, 0.26]]
+        back:
+          subject: A woman with a water jar, and a village house
+          numerals: [[0.85, 0.79, 0.13, 0.19], [0.01, 0.03, 0.08, 0.19]]
+          name_at: [[0.28, 0.04, 0.51, 0.08]]
+          words_at: [[0.63, 0.86, 0.22, 0.11]]
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.66, 0.24, 0.32, 0.1], [0.03, 0.21, 0.03, 0.56]]}
         history: Nicolae Grigorescu founded modern Romanian painting with his sunlit scenes of peasant life, one of which is on
           the back. The window takes the form of a palette. The note was revised in 2008 to make it cheaper to print.
       - id: ro-2005-20
@@ -115,7 +133,13 @@ series:
           colors: [yellow]
           numerals: [[0.02, 0.81, 0.12, 0.16], [0.92, 0.04, 0.06, 0.16]]
           name_at: [[0.13, 0.05, 0.49, 0.07]]
-        back: {subject: His airplane and an eagle's head}
+          words_at: [[0.94, 0.57, 0.04, 0.38]]
+        back:
+          subject: His airplane and an eagle's head
+          numerals: [[0.85, 0.79, 0.13, 0.19], [0.02, 0.02, 0.07, 0.19]]
+          name_at: [[0.28, 0.03, 0.49, 0.08]]
+          words_at: [[0.56, 0.88, 0.28, 0.09]]
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.68, 0.25, 0.3, 0.09], [0.1, 0.01, 0.03, 0.53]]}
         history: Aurel Vlaicu built and flew his own airplanes, and died in 1913 trying to be the first to cross the Carpathians
           by air. The back shows one of his machines and a drawing of its engine.
       - id: ro-2005-100
@@ -130,7 +154,13 @@ series:
           colors: [blue]
           numerals: [[0.02, 0.83, 0.15, 0.15], [0.93, 0.05, 0.06, 0.22]]
           name_at: [[0.16, 0.04, 0.46, 0.08]]
-        back: {subject: The old National Theater in Bucharest}
+          words_at: [[0.95, 0.62, 0.04, 0.35]]
+        back:
+          subject: The old National Theater in Bucharest
+          numerals: [[0.8, 0.82, 0.18, 0.17], [0.01, 0.04, 0.07, 0.23]]
+          name_at: [[0.31, 0.04, 0.46, 0.08]]
+          words_at: [[0.53, 0.88, 0.27, 0.1]]
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.69, 0.28, 0.29, 0.09], [0.05, 0.29, 0.03, 0.5]]}
         history: Caragiale's comedies of vain and corrupt politicians are still quoted daily in Romania. Theater masks form the
           window, and the back shows his statue with the old National Theater, which was bombed in 1944.
       - id: ro-2005-200
@@ -146,7 +176,13 @@ series:
           colors: [orange, brown]
           numerals: [[0.02, 0.82, 0.17, 0.15], [0.93, 0.03, 0.05, 0.23]]
           name_at: [[0.14, 0.04, 0.49, 0.07]]
-        back: {subject: A water mill and the Thinker of Hamangia}
+          words_at: [[0.95, 0.57, 0.03, 0.39]]
+        back:
+          subject: A water mill and the Thinker of Hamangia
+          numerals: [[0.8, 0.82, 0.18, 0.17], [0.01, 0.03, 0.07, 0.24]]
+          name_at: [[0.26, 0.04, 0.45, 0.08]]
+          words_at: [[0.5, 0.88, 0.29, 0.1]]
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.69, 0.19, 0.28, 0.09], [0.04, 0.28, 0.03, 0.5]]}
         history: Lucian Blaga was a poet and philosopher of the Romanian village, silenced under communism. The seated clay figure
           on the back is about seven thousand years old. This value had no counterpart in the old currency.
       - id: ro-2005-500
@@ -161,7 +197,14 @@ series:
           colors: [blue, purple]
           numerals: [[0.03, 0.81, 0.16, 0.16], [0.93, 0.02, 0.05, 0.23]]
           name_at: [[0.12, 0.03, 0.46, 0.08]]
-        back: {subject: The university library at Iași and the newspaper Timpul}
+          words_at: [[0.95, 0.59, 0.04, 0.37]]
+        back:
+          subject: The university library at Iași and the newspaper Timpul
+          text: [TIMPUL]
+          numerals: [[0.81, 0.8, 0.18, 0.18], [0.02, 0.02, 0.07, 0.25], [0.08, 0.03, 0.24, 0.24]]
+          name_at: [[0.38, 0.03, 0.44, 0.08]]
+          words_at: [[0.52, 0.88, 0.28, 0.1]]
+        serial: {masks: ['###@#######'], side: back, copies: 2, regions: [[0.71, 0.16, 0.28, 0.09], [0.08, 0.28, 0.03, 0.5]]}
         history: Romania's largest note honors its national poet, Mihai Eminescu, with the lime blossom that recurs in his verse.
           The back shows the library in Iași that he once directed and the newspaper that he edited.
   - id: ro-1996

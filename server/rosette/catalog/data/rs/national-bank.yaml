@@ -54,8 +54,23 @@ series:
         years: [2006, null]
         size: [131, 62]
         estimates: {UNC: 0.7}
-        front: {subject: Vuk Karadžić, text: [ВУК СТЕФАНОВИЋ КАРАЏИЋ], colors: [yellow, brown]}
-        back: {subject: Karadžić and delegates to the Slavic Congress}
+        front:
+          subject: Vuk Karadžić
+          text: [ВУК СТЕФАНОВИЋ КАРАЏИЋ]
+          colors: [yellow, brown]
+          numerals: [[0.57, 0.04, 0.14, 0.26], [0.8, 0.66, 0.18, 0.32]]
+          words_at: [[0.63, 0.45, 0.08, 0.53]]
+        back:
+          subject: Karadžić and delegates to the Slavic Congress
+          is_vertical: true
+          numerals: [[0.65, 0.02, 0.35, 0.15], [0.05, 0.82, 0.32, 0.17]]
+          words_at: [[0.55, 0.31, 0.43, 0.09]]
+        serial:
+          masks: ['@@ #######']
+          replacement: ['Z@ #######']
+          side: back
+          copies: 2
+          regions: [[0.46, 0.03, 0.07, 0.22], [0.86, 0.7, 0.07, 0.22]]
         varieties:
           - {year: 2006, pick: '46'}
           - {year: 2011, pick: '54'}
@@ -68,7 +83,12 @@ series:
         years: [2006, null]
         size: [135, 64]
         estimates: {UNC: 0.8}
-        front: {subject: Petar II Petrović-Njegoš, text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ], colors: [green]}
+        front:
+          subject: Petar II Petrović-Njegoš
+          text: [ПЕТАР II ПЕТРОВИЋ ЊЕГОШ]
+          colors: [green]
+          numerals: [[0.55, 0.03, 0.17, 0.26], [0.78, 0.64, 0.2, 0.31]]
+          words_at: [[0.64, 0.38, 0.08, 0.55]]
         back: {subject: His statue on Mount Lovćen}
         varieties:
           - {year: 2006, pick: '47'}
@@ -86,7 +106,13 @@ series:
           subject: Stevan Mokranjac and a violin
           text: [СТЕВАН СТОЈАНОВИЋ МОКРАЊАЦ, STEVAN STOJANOVIĆ MOKRANJAC]
           colors: [purple]
-        back: {subject: 'Mokranjac standing, with a medieval illumination'}
+          numerals: [[0.51, 0.04, 0.17, 0.27], [0.76, 0.66, 0.2, 0.3]]
+          words_at: [[0.48, 0.06, 0.04, 0.42], [0.63, 0.48, 0.04, 0.43]]
+        back:
+          subject: Mokranjac standing, with a medieval illumination
+          is_vertical: true
+          numerals: [[0.58, 0.03, 0.4, 0.14], [0.01, 0.81, 0.3, 0.18]]
+          words_at: [[0.49, 0.31, 0.46, 0.08]]
         varieties:
           - {year: 2005, pick: '40'}
           - {year: 2011, pick: '56'}
@@ -98,8 +124,17 @@ series:
         pick: '57'
         size: [143, 68]
         estimates: {UNC: 2.5}
-        front: {subject: Nikola Tesla, text: [НИКОЛА ТЕСЛА], colors: [blue]}
-        back: {subject: 'Tesla, a dove and his induction motor'}
+        front:
+          subject: Nikola Tesla
+          text: [НИКОЛА ТЕСЛА]
+          colors: [blue]
+          numerals: [[0.47, 0.05, 0.21, 0.27], [0.73, 0.68, 0.24, 0.28]]
+          words_at: [[0.49, 0.6, 0.04, 0.37], [0.67, 0.07, 0.04, 0.37]]
+        back:
+          subject: Tesla, a dove and his induction motor
+          is_vertical: true
+          numerals: [[0.53, 0.01, 0.46, 0.14], [0.07, 0.73, 0.29, 0.22]]
+          words_at: [[0.63, 0.28, 0.34, 0.08]]
         varieties:
           - {year: 2003, pick: '41'}
           - {year: 2006, pick: '49'}
@@ -114,8 +149,19 @@ series:
         years: [2005, null]
         size: [147, 70]
         estimates: {UNC: 4}
-        front: {subject: Nadežda Petrović, text: [НАДЕЖДА ПЕТРОВИЋ], colors: [brown, orange]}
-        back: {subject: 'Petrović as a nurse, and Gračanica Monastery'}
+        front:
+          subject: Nadežda Petrović
+          text: [НАДЕЖДА ПЕТРОВИЋ]
+          colors: [brown, orange]
+          numerals: [[0.48, 0.05, 0.21, 0.22], [0.73, 0.69, 0.25, 0.3]]
+          words_at: [[0.49, 0.46, 0.04, 0.48], [0.67, 0.07, 0.04, 0.42]]
+        back: {subject: 'Petrović as a nurse, and Gračanica Monastery', numerals: [[0.5, 0.01, 0.44, 0.13], [0.11, 0.69, 0.2, 0.3]]}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['Z@ #######']
+          side: back
+          copies: 2
+          regions: [[0.4, 0.02, 0.07, 0.22], [0.91, 0.65, 0.06, 0.22]]
         varieties:
           - {year: 2005, pick: '42'}
           - {year: 2011, pick: '58'}
@@ -128,8 +174,19 @@ series:
         years: [2004, null]
         size: [147, 70]
         estimates: {UNC: 8}
-        front: {subject: Jovan Cvijić, text: [ЈОВАН ЦВИЈИЋ], colors: [teal, green]}
-        back: {subject: 'Cvijić seated, with folk motifs'}
+        front:
+          subject: Jovan Cvijić
+          text: [ЈОВАН ЦВИЈИЋ]
+          colors: [teal, green]
+          numerals: [[0.48, 0.05, 0.2, 0.24], [0.7, 0.67, 0.26, 0.3]]
+          words_at: [[0.41, 0.51, 0.03, 0.45], [0.67, 0.07, 0.04, 0.44]]
+        back: {subject: 'Cvijić seated, with folk motifs', numerals: [[0.49, 0.02, 0.43, 0.13], [0.14, 0.69, 0.19, 0.3]]}
+        serial:
+          masks: ['@@ #######']
+          replacement: ['Z@ #######']
+          side: back
+          copies: 2
+          regions: [[0.31, 0.02, 0.06, 0.21], [0.06, 0.78, 0.06, 0.18]]
         features:
           - {id: hologram, side: front}
         varieties:
@@ -144,8 +201,21 @@ series:
         pick: '60'
         size: [151, 72]
         estimates: {UNC: 15}
-        front: {subject: Đorđe Vajfert, text: [ЂОРЂЕ ВАЈФЕРТ], colors: [red]}
-        back: {subject: 'Vajfert seated, and the national bank''s hall'}
+        front:
+          subject: Đorđe Vajfert
+          text: [ЂОРЂЕ ВАЈФЕРТ]
+          colors: [red]
+          numerals: [[0.4, 0.02, 0.27, 0.27], [0.69, 0.69, 0.28, 0.28]]
+          words_at: [[0.47, 0.45, 0.04, 0.52], [0.66, 0.05, 0.04, 0.49]]
+        back:
+          subject: Vajfert seated, and the national bank's hall
+          numerals: [[0.44, 0.01, 0.49, 0.14], [0.04, 0.68, 0.19, 0.31]]
+        serial:
+          masks: ['@@ #######']
+          replacement: ['Z@ #######']
+          side: back
+          copies: 2
+          regions: [[0.35, 0.02, 0.05, 0.21], [0.87, 0.67, 0.06, 0.21]]
         features:
           - {id: hologram, side: front}
         varieties:
@@ -161,8 +231,22 @@ series:
         years: [2011, null]
         size: [155, 74]
         estimates: {UNC: 28}
-        front: {subject: Milutin Milanković, text: [МИЛУТИН МИЛАНКОВИЋ], colors: [gray, olive]}
-        back: {subject: 'Milanković as a student, and the sun''s disc'}
+        front:
+          subject: Milutin Milanković
+          text: [МИЛУТИН МИЛАНКОВИЋ]
+          colors: [gray, olive]
+          numerals: [[0.41, 0.04, 0.27, 0.26], [0.69, 0.7, 0.29, 0.26]]
+          words_at: [[0.48, 0.43, 0.03, 0.52], [0.67, 0.06, 0.03, 0.52]]
+        back:
+          subject: Milanković as a student, and the sun's disc
+          is_vertical: true
+          numerals: [[0.45, 0.01, 0.54, 0.11], [0.06, 0.68, 0.24, 0.27]]
+        serial:
+          masks: ['@@ #######']
+          replacement: ['Z@ #######']
+          side: back
+          copies: 2
+          regions: [[0.35, 0.02, 0.08, 0.19], [0.91, 0.69, 0.07, 0.19]]
         features:
           - {id: hologram, side: front}
         history: Milutin Milanković calculated how slow changes in the Earth's orbit bring on the ice ages, cycles that are now
@@ -172,7 +256,13 @@ series:
         words: [ПЕТ ХИЉАДА ДИНАРА, PET HILJADA DINARA]
         size: [159, 76]
         estimates: {UNC: 62}
-        front: {subject: Slobodan Jovanović, text: [СЛОБОДАН ЈОВАНОВИЋ], colors: [green, purple]}
-        back: {subject: Jovanović and the parliament building}
+        front:
+          subject: Slobodan Jovanović
+          text: [СЛОБОДАН ЈОВАНОВИЋ]
+          colors: [green, purple]
+          numerals: [[0.45, 0.06, 0.05, 0.28], [0.7, 0.74, 0.27, 0.25]]
+          words_at: [[0.49, 0.08, 0.04, 0.43], [0.67, 0.54, 0.03, 0.43]]
+        back: {subject: Jovanović and the parliament building, numerals: [[0.32, 0.01, 0.47, 0.12], [0.02, 0.6, 0.2, 0.4]]}
+        serial: {masks: ['@@ #######'], replacement: ['Z@ #######'], side: back, regions: [[0.87, 0.01, 0.06, 0.19]]}
         history: Slobodan Jovanović was a jurist and historian who led the Yugoslav government in exile during the Second World
           War. Serbia's highest value is seldom met in daily shopping, and few collectors put it aside.

@@ -136,9 +136,15 @@ series:
           text: [АРХАНГЕЛЬСК]
           colors: [purple, pink]
           numerals: [[0.22, 0.05, 0.17, 0.17], [0.01, 0.75, 0.12, 0.14], [0.86, 0.72, 0.07, 0.1]]
-          name_at: [[0.51, 0.03, 0.43, 0.09]]
-        back: {subject: The Solovetsky Monastery}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.03, 0.63, 0.21, 0.08], [0.8, 0.15, 0.18, 0.07]]}
+          name_at: [[0.54, 0.04, 0.44, 0.09]]
+        back:
+          subject: The Solovetsky Monastery
+          numerals: [[0.61, 0.55, 0.27, 0.31], [0.04, 0.11, 0.15, 0.14], [0.81, 0.12, 0.14, 0.14]]
+          words_at: [[0.02, 0.83, 0.46, 0.12]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          copies: 2
+          regions: [[0.02, 0.46, 0.19, 0.08], [0.78, 0.14, 0.19, 0.08], [0.03, 0.63, 0.21, 0.08]]
         features:
           - id: watermark
             side: front
@@ -158,9 +164,15 @@ series:
           text: [ЯРОСЛАВЛЬ]
           colors: [teal, green]
           numerals: [[0.19, 0.05, 0.19, 0.16], [0.02, 0.76, 0.14, 0.14], [0.85, 0.72, 0.06, 0.1]]
-          name_at: [[0.52, 0.03, 0.41, 0.09]]
-        back: {subject: The Church of St John the Baptist}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.02, 0.64, 0.2, 0.07], [0.81, 0.13, 0.17, 0.08]]}
+          name_at: [[0.56, 0.04, 0.42, 0.09]]
+        back:
+          subject: The Church of St John the Baptist
+          numerals: [[0.58, 0.68, 0.28, 0.27], [0.04, 0.09, 0.15, 0.13], [0.78, 0.09, 0.16, 0.13]]
+          words_at: [[0.04, 0.83, 0.41, 0.12]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          copies: 2
+          regions: [[0.03, 0.44, 0.18, 0.08], [0.81, 0.13, 0.17, 0.08], [0.02, 0.64, 0.2, 0.07]]
         features:
           - id: watermark
             side: front
@@ -181,8 +193,14 @@ series:
           colors: [orange, red]
           numerals: [[0.21, 0.06, 0.2, 0.17], [0.02, 0.75, 0.12, 0.12], [0.85, 0.71, 0.07, 0.09]]
           name_at: [[0.5, 0.04, 0.43, 0.09]]
-        back: {subject: The bridge over the Amur}
-        serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.02, 0.64, 0.2, 0.09], [0.8, 0.17, 0.17, 0.07]]}
+        back:
+          subject: The bridge over the Amur
+          numerals: [[0.62, 0.71, 0.27, 0.26], [0.05, 0.1, 0.16, 0.12], [0.8, 0.1, 0.15, 0.12]]
+          words_at: [[0.03, 0.83, 0.53, 0.12]]
+        serial:
+          masks: ['[А-Я][А-Я] #######']
+          copies: 2
+          regions: [[0.02, 0.42, 0.17, 0.08], [0.77, 0.14, 0.21, 0.08], [0.02, 0.64, 0.2, 0.09]]
         features:
           - id: watermark
             side: front

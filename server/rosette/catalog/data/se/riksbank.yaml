@@ -140,8 +140,18 @@ series:
         years: [1991, 2008]
         size: [120, 67]
         estimates: {VF: 2.5, UNC: 6}
-        front: {subject: Selma Lagerlöf, text: [Selma Lagerlöf], colors: [purple]}
-        back: {subject: Nils Holgersson flying on a goose}
+        front:
+          subject: Selma Lagerlöf
+          text: [Selma Lagerlöf]
+          colors: [purple]
+          numerals: [[0.03, 0.05, 0.16, 0.19], [0.8, 0.75, 0.17, 0.19]]
+          name_at: [[0.03, 0.24, 0.03, 0.71]]
+          words_at: [[0.2, 0.06, 0.68, 0.11]]
+        back:
+          subject: Nils Holgersson flying on a goose
+          numerals: [[0.04, 0.07, 0.17, 0.18], [0.8, 0.74, 0.17, 0.19]]
+          words_at: [[0.04, 0.81, 0.68, 0.11]]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.08, 0.9, 0.21, 0.06]]}
         history: Selma Lagerlöf was the first woman to win the Nobel Prize for Literature. On the back her tiny hero Nils rides a
           goose over the fields of Skåne. The first version, before 1997, is slightly larger.
       - id: se-1985-50
@@ -151,8 +161,17 @@ series:
         years: [1996, 2011]
         size: [120, 77]
         estimates: {VF: 6, UNC: 13}
-        front: {subject: Jenny Lind, text: [Jenny Lind], colors: [yellow, orange]}
-        back: {subject: A keyed fiddle}
+        front:
+          subject: Jenny Lind
+          text: [Jenny Lind]
+          colors: [yellow, orange]
+          numerals: [[0.03, 0.03, 0.18, 0.22], [0.77, 0.74, 0.21, 0.24]]
+          words_at: [[0.28, 0.04, 0.69, 0.11]]
+        back:
+          subject: A keyed fiddle
+          numerals: [[0.04, 0.07, 0.22, 0.25], [0.78, 0.08, 0.19, 0.19]]
+          words_at: [[0.05, 0.83, 0.68, 0.11]]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.15, 0.9, 0.22, 0.06]]}
         history: Jenny Lind, the Swedish Nightingale, was the most famous singer of the nineteenth century and toured America with
           P. T. Barnum. The back shows a nyckelharpa, the keyed fiddle of Swedish folk music.
       - id: se-1985-100
@@ -185,8 +204,18 @@ series:
         pick: '66'
         size: [150, 82]
         estimates: {VF: 55, UNC: 90}
-        front: {subject: King Charles XI, colors: [red, gray]}
-        back: {subject: Christopher Polhem and the Falun copper mine}
+        front:
+          subject: King Charles XI
+          colors: [red, gray]
+          numerals: [[0.02, 0.05, 0.22, 0.16], [0.75, 0.78, 0.22, 0.18]]
+          name_at: [[0.03, 0.2, 0.21, 0.04]]
+          words_at: [[0.25, 0.05, 0.72, 0.1]]
+        back:
+          subject: Christopher Polhem and the Falun copper mine
+          text: [CHR. POLHEM 1661-1751]
+          numerals: [[0.77, 0.03, 0.2, 0.17], [0.04, 0.81, 0.2, 0.16]]
+          words_at: [[0.25, 0.86, 0.72, 0.09]]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.12, 0.88, 0.18, 0.07]]}
         history: The Riksbank was founded in the reign of Charles XI. The back honors Christopher Polhem, the engineer who
           mechanized Sweden's mines. The first version was gray-blue, and was changed to red to avoid confusion with the hundred.
       - id: se-1985-1000
@@ -196,8 +225,17 @@ series:
         years: [1989, 2005]
         size: [160, 82]
         estimates: {XF: 125, UNC: 190}
-        front: {subject: King Gustav Vasa, colors: [gray, yellow, red]}
-        back: {subject: A harvest scene from Olaus Magnus}
+        front:
+          subject: King Gustav Vasa
+          colors: [gray, yellow, red]
+          numerals: [[0.02, 0.05, 0.25, 0.17], [0.74, 0.78, 0.24, 0.16]]
+          name_at: [[0.02, 0.21, 0.04, 0.75]]
+          words_at: [[0.37, 0.04, 0.6, 0.11]]
+        back:
+          subject: A harvest scene from Olaus Magnus
+          numerals: [[0.03, 0.07, 0.25, 0.16], [0.73, 0.78, 0.24, 0.16]]
+          words_at: [[0.03, 0.82, 0.6, 0.1]]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.08, 0.89, 0.16, 0.07]]}
         varieties: [{year: 1989, pick: '60'}, {year: 2005, pick: '67'}]
         history: Gustav Vasa broke with Denmark in 1523 and founded the modern Swedish state. The threshing scene comes from a
           sixteenth-century history of the northern peoples. The later version adds a moving-image thread.

@@ -206,7 +206,7 @@ series:
     material: paper
     front: {text: [НАЦІОНАЛЬНИЙ БАНК УКРАЇНИ, ГОЛОВА], numerals: [bottom-left, top-right, bottom-right], name_at: [top-left]}
     back: {text: [УКРАЇНА], numerals: [bottom-right, left, top-left]}
-    serial: {masks: ['[А-Я][А-Я] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
+    serial: {masks: ['[А-ЯЄ][А-ЯЄ] #######'], side: back, copies: 2, regions: [top-right, bottom-left]}
     features:
       - id: watermark
         side: front
@@ -237,7 +237,7 @@ series:
         back: {subject: Volodymyr's walled town in Kyiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
         serial:
-          masks: ['[А-Я][А-Я] #######']
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
           side: back
           copies: 2
           regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
@@ -260,7 +260,7 @@ series:
         back: {subject: Volodymyr's walled town in Kyiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
         serial:
-          masks: ['[А-Я][А-Я] #######']
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
           side: back
           copies: 2
           regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
@@ -278,12 +278,12 @@ series:
           text: [ЯРОСЛАВ МУДРИЙ]
           colors: [orange, brown]
           numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
-          name_at: [[0.01, 0.06, 0.37, 0.11]]
+          name_at: [[0.03, 0.06, 0.34, 0.06]]
           words_at: [[0.93, 0.22, 0.06, 0.66]]
         back: {subject: St Sophia Cathedral in Kyiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
         serial:
-          masks: ['[А-Я][А-Я] #######']
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
           side: back
           copies: 2
           regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
@@ -301,12 +301,12 @@ series:
           text: [БОГДАН ХМЕЛЬНИЦЬКИЙ]
           colors: [blue]
           numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
-          name_at: [[0.01, 0.06, 0.37, 0.11]]
+          name_at: [[0.01, 0.04, 0.34, 0.06]]
           words_at: [[0.93, 0.22, 0.06, 0.66]]
         back: {subject: St Elias Church at Subotiv, numerals: [[0.78, 0.7, 0.14, 0.22], [0.07, 0.38, 0.11, 0.22]]}
         tender: exchangeable
         serial:
-          masks: ['[А-Я][А-Я] #######']
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
           side: back
           copies: 2
           regions: [[0.71, 0.15, 0.28, 0.12], [0.07, 0.86, 0.29, 0.11]]
@@ -323,11 +323,20 @@ series:
           subject: Ivan Mazepa
           text: [ІВАН МАЗЕПА]
           colors: [red]
-          numerals: [[0.08, 0.7, 0.14, 0.22], [0.86, 0.06, 0.09, 0.18], [0.86, 0.74, 0.09, 0.2]]
-          name_at: [[0.01, 0.06, 0.37, 0.11]]
-          words_at: [[0.93, 0.22, 0.06, 0.66]]
-        back: {subject: The Dormition Cathedral of the Kyiv Caves Monastery}
+          numerals: [[0.08, 0.74, 0.12, 0.17], [0.86, 0.06, 0.07, 0.19], [0.86, 0.76, 0.07, 0.19]]
+          name_at: [[0.02, 0.06, 0.3, 0.06]]
+          words_at: [[0.94, 0.21, 0.03, 0.59]]
+        back:
+          subject: The Dormition Cathedral of the Kyiv Caves Monastery
+          text: [УСПЕНСЬКИЙ СОБОР КИЄВО-ПЕЧЕРСЬКОЇ ЛАВРИ]
+          numerals: [[0.79, 0.72, 0.14, 0.22], [0.07, 0.37, 0.11, 0.27]]
+          words_at: [[0.04, 0.18, 0.03, 0.6]]
         tender: exchangeable
+        serial:
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
+          side: back
+          copies: 2
+          regions: [[0.73, 0.19, 0.25, 0.08], [0.07, 0.87, 0.26, 0.09]]
         varieties:
           - {year: 2004, pick: '119', estimates: {UNC: 5}}
           - {year: 2006, pick: 119A}
@@ -342,11 +351,21 @@ series:
         estimates: {UNC: 2}
         front:
           subject: Ivan Franko
-          text: [ІВАН ФРАНКО]
+          text: [ІВАН ФРАНКО, 'Земле, моя всеплодющая мати']
           colors: [green]
           numerals: [[0.08, 0.79, 0.09, 0.11], [0.87, 0.09, 0.05, 0.15], [0.87, 0.79, 0.05, 0.17]]
           name_at: [[0.03, 0.04, 0.29, 0.06]]
-        back: {subject: The Lviv Opera House}
+          words_at: [[0.93, 0.17, 0.04, 0.66]]
+        back:
+          subject: The Lviv Opera House
+          text: [ЛЬВІВСЬКИЙ ОПЕРНИЙ ТЕАТР]
+          numerals: [[0.81, 0.75, 0.14, 0.21], [0.07, 0.37, 0.11, 0.29]]
+          words_at: [[0.04, 0.19, 0.04, 0.62]]
+        serial:
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
+          side: back
+          copies: 2
+          regions: [[0.75, 0.12, 0.24, 0.08], [0.07, 0.88, 0.24, 0.07]]
         history: The first note of the series shows the writer Ivan Franko with lines of his verse in his own hand. On the back is
           the Lviv Opera and the winged figure of Glory that crowns its roof.
       - id: ua-2003-50
@@ -360,9 +379,19 @@ series:
           subject: Mykhailo Hrushevsky
           text: [МИХАЙЛО ГРУШЕВСЬКИЙ]
           colors: [purple]
-          numerals: [[0.08, 0.79, 0.09, 0.11], [0.87, 0.09, 0.05, 0.15], [0.87, 0.79, 0.05, 0.17]]
-          name_at: [[0.03, 0.04, 0.29, 0.06]]
-        back: {subject: The Central Rada building in Kyiv}
+          numerals: [[0.07, 0.75, 0.16, 0.21], [0.86, 0.07, 0.07, 0.19], [0.86, 0.77, 0.07, 0.2]]
+          name_at: [[0.04, 0.07, 0.29, 0.05]]
+          words_at: [[0.93, 0.19, 0.04, 0.65]]
+        back:
+          subject: The Central Rada building in Kyiv
+          text: [БУДИНОК УКРАЇНСЬКОЇ ЦЕНТРАЛЬНОЇ РАДИ]
+          numerals: [[0.78, 0.75, 0.15, 0.21], [0.06, 0.38, 0.11, 0.29]]
+          words_at: [[0.03, 0.21, 0.04, 0.63]]
+        serial:
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
+          side: back
+          copies: 2
+          regions: [[0.73, 0.15, 0.23, 0.08], [0.05, 0.89, 0.23, 0.08]]
         history: Hrushevsky wrote a ten-volume history of Ukraine before leading its short-lived republic of 1917 and 1918. The
           peasant woman and worker on the back are borrowed from that republic's own banknotes, a detail that collectors enjoy.
       - id: ua-2003-100
@@ -379,7 +408,15 @@ series:
           numerals: [[0.02, 0.71, 0.24, 0.22], [0.86, 0.27, 0.07, 0.47]]
           name_at: [[0.03, 0.05, 0.3, 0.06]]
           words_at: [[0.93, 0.2, 0.04, 0.65]]
-        back: {subject: A blind minstrel and his guide above the Dnipro}
+        back:
+          subject: A blind minstrel and his guide above the Dnipro
+          numerals: [[0.75, 0.73, 0.21, 0.21], [0.06, 0.29, 0.11, 0.41]]
+          words_at: [[0.03, 0.22, 0.03, 0.55]]
+        serial:
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
+          side: back
+          copies: 2
+          regions: [[0.75, 0.17, 0.22, 0.08], [0.06, 0.88, 0.23, 0.07]]
         history: A young Shevchenko, after his self-portrait of 1840, replaces the familiar old man with a moustache. The back
           shows a kobzar, the wandering minstrel who gave his name to the poet's most famous book.
       - id: ua-2003-200
@@ -391,11 +428,21 @@ series:
         estimates: {UNC: 11}
         front:
           subject: Lesya Ukrainka
-          text: [ЛЕСЯ УКРАЇНКА]
+          text: [ЛЕСЯ УКРАЇНКА, УКРАЇНА, 'За правду, браття, єднаймось щиро']
           colors: [pink]
-          numerals: [[0.02, 0.71, 0.24, 0.22], [0.86, 0.27, 0.07, 0.47]]
-          name_at: [[0.03, 0.05, 0.3, 0.06]]
-        back: {subject: The gate tower of Lutsk Castle}
+          numerals: [[0.67, 0.7, 0.26, 0.26], [0.02, 0.04, 0.1, 0.38]]
+          name_at: [[0.65, 0.08, 0.31, 0.06]]
+          words_at: [[0.02, 0.51, 0.11, 0.45]]
+        back:
+          subject: The gate tower of Lutsk Castle
+          text: [Київ, В'їзна вежа Луцького замку]
+          numerals: [[0.08, 0.69, 0.23, 0.25], [0.85, 0.03, 0.09, 0.27], [0.85, 0.7, 0.09, 0.27]]
+          words_at: [[0.41, 0.03, 0.44, 0.22]]
+        serial:
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
+          side: back
+          copies: 2
+          regions: [[0.11, 0.06, 0.21, 0.07], [0.64, 0.85, 0.21, 0.08]]
         history: Lesya Ukrainka, author of the verse play The Forest Song, wrote through a lifelong struggle with tuberculosis.
           The tower on the back guards the medieval castle of Lutsk, in her native Volhynia. This value completed the series in
           2007.
@@ -408,11 +455,21 @@ series:
         estimates: {UNC: 22}
         front:
           subject: Hryhorii Skovoroda
-          text: [ГРИГОРІЙ СКОВОРОДА]
+          text: [ГРИГОРІЙ СКОВОРОДА, УКРАЇНА, 1722-1794]
           colors: [brown, orange]
-          numerals: [[0.02, 0.71, 0.24, 0.22], [0.86, 0.27, 0.07, 0.47]]
-          name_at: [[0.03, 0.05, 0.3, 0.06]]
-        back: {subject: The Kyiv-Mohyla Academy}
+          numerals: [[0.68, 0.7, 0.25, 0.26], [0.02, 0.06, 0.09, 0.35]]
+          name_at: [[0.67, 0.07, 0.29, 0.06]]
+          words_at: [[0.02, 0.44, 0.08, 0.51]]
+        back:
+          subject: The Kyiv-Mohyla Academy
+          text: [Київ, Києво-Могилянська академія]
+          numerals: [[0.08, 0.71, 0.22, 0.25], [0.89, 0.02, 0.08, 0.27], [0.89, 0.71, 0.08, 0.26]]
+          words_at: [[0.34, 0.04, 0.47, 0.2]]
+        serial:
+          masks: ['[А-ЯЄ][А-ЯЄ] #######']
+          side: back
+          copies: 2
+          regions: [[0.12, 0.06, 0.15, 0.06], [0.67, 0.84, 0.2, 0.08]]
         history: Ukraine's first 500-hryvnia note honors the wandering philosopher Skovoroda, with symbols taken from his own
           drawings. It was worth about a hundred dollars when issued, and was forged often enough to prompt an early redesign.
   - id: ua-1994
