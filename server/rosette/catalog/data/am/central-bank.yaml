@@ -121,8 +121,14 @@ series:
         words: [ՏԱՍԸ ԴՐԱՄ]
         pick: '33'
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
-        front: {subject: The statue of David of Sasun and Yerevan station, colors: [brown, purple]}
+        front:
+          subject: The statue of David of Sasun and Yerevan station
+          numerals: [[0.3, 0.5, 0.14, 0.23], [0.79, 0.08, 0.13, 0.21]]
+          name_at: [[0.13, 0.06, 0.48, 0.09]]
+          words_at: [[0.3, 0.72, 0.14, 0.07], [0.14, 0.34, 0.05, 0.38]]
+          colors: [brown, purple]
         back: {subject: Mount Ararat}
+        serial: {masks: ['########'], regions: [[0.08, 0.23, 0.21, 0.07]], copies: 1}
         history: David of Sasun, hero of the national epic, rears his horse outside Yerevan's railway station. The back shows
           Ararat, the symbol of Armenia, which dominates the capital's skyline but stands across the border in Türkiye.
       - id: am-1993-25
@@ -130,8 +136,14 @@ series:
         words: [ՔՍԱՆՀԻՆԳ ԴՐԱՄ]
         pick: '34'
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: A cuneiform tablet and a lion from Erebuni, colors: [brown, yellow]}
+        front:
+          subject: A cuneiform tablet and a lion from Erebuni
+          numerals: [[0.29, 0.51, 0.15, 0.23], [0.77, 0.08, 0.15, 0.2]]
+          name_at: [[0.13, 0.06, 0.48, 0.09]]
+          words_at: [[0.29, 0.73, 0.14, 0.05], [0.14, 0.31, 0.07, 0.4]]
+          colors: [brown, yellow]
         back: {subject: An ancient ornament}
+        serial: {masks: ['########'], regions: [[0.07, 0.2, 0.22, 0.08]], copies: 1}
         history: The cuneiform inscription and the lion come from the kingdom of Urartu, whose fortress of Erebuni, founded in 782
           BC, gave Yerevan its name. Few banknotes show this ancient script, which adds to the note's appeal.
       - id: am-1993-50
@@ -139,8 +151,14 @@ series:
         words: [ՀԻՍՈՒՆ ԴՐԱՄ]
         pick: '35'
         estimates: {F: 0.5, XF: 1.5, UNC: 4}
-        front: {subject: The National Gallery and History Museum, colors: [blue, red]}
+        front:
+          subject: The National Gallery and History Museum
+          numerals: [[0.29, 0.51, 0.17, 0.22], [0.78, 0.08, 0.16, 0.2]]
+          name_at: [[0.13, 0.06, 0.48, 0.09]]
+          words_at: [[0.27, 0.72, 0.2, 0.08], [0.14, 0.28, 0.04, 0.46]]
+          colors: [blue, red]
         back: {subject: The parliament building}
+        serial: {masks: ['########'], regions: [[0.07, 0.2, 0.22, 0.07]], copies: 1}
         history: The museum building on Yerevan's Republic Square is faced with the volcanic stone that gives the city its color.
           The parliament on the back had been the headquarters of the Communist Party until 1991.
       - id: am-1993-100
@@ -148,8 +166,14 @@ series:
         words: [ՀԱՐՅՈՒՐ ԴՐԱՄ]
         pick: '36'
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: Mount Ararat and Zvartnots Cathedral, colors: [purple, blue]}
+        front:
+          subject: Mount Ararat and Zvartnots Cathedral
+          numerals: [[0.28, 0.47, 0.2, 0.21], [0.76, 0.08, 0.21, 0.21]]
+          name_at: [[0.17, 0.06, 0.48, 0.09]]
+          words_at: [[0.27, 0.69, 0.21, 0.07], [0.12, 0.28, 0.05, 0.45]]
+          colors: [purple, blue]
         back: {subject: The Yerevan Opera House}
+        serial: {masks: ['########'], regions: [[0.08, 0.17, 0.2, 0.08]], copies: 1}
         history: The round cathedral of Zvartnots, built in the seventh century and later ruined, is shown reconstructed in front
           of Ararat. The opera house on the back overlooks the square where the independence movement gathered in 1988.
       - id: am-1993-200
@@ -159,8 +183,14 @@ series:
         years: [1993, 1993]
         size: [135, 62]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: The Church of Saint Hripsime, colors: [brown, green]}
+        front:
+          subject: The Church of Saint Hripsime
+          numerals: [[0.28, 0.47, 0.2, 0.21], [0.76, 0.08, 0.21, 0.21]]
+          name_at: [[0.17, 0.06, 0.48, 0.09]]
+          words_at: [[0.27, 0.69, 0.21, 0.07], [0.12, 0.28, 0.05, 0.45]]
+          colors: [brown, green]
         back: {subject: A round ornament}
+        serial: {masks: ['########'], regions: [[0.08, 0.17, 0.2, 0.08]], copies: 1}
         history: The seventh-century church at Etchmiadzin is among the oldest that still stand in Armenia. No later series has
           included this value, which was replaced by a coin.
       - id: am-1993-500
@@ -221,8 +251,15 @@ series:
         printer: de-la-rue
         size: [122, 65]
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: Aram Khachaturian and the Yerevan opera house, colors: [pink, blue], text: [1903-1978]}
+        front:
+          subject: Aram Khachaturian and the Yerevan opera house
+          text: [1903-1978, CENTRAL BANK OF THE REPUBLIC OF ARMENIA]
+          numerals: [[0.81, 0.7, 0.16, 0.25], [0.05, 0.05, 0.07, 0.21]]
+          name_at: [[0.3, 0.04, 0.69, 0.08]]
+          words_at: [[0.46, 0.85, 0.35, 0.11]]
+          colors: [pink, blue]
         back: {subject: 'A scene from Gayane, and Mount Ararat'}
+        serial: {masks: ['########'], copies: 2, regions: [[0.66, 0.14, 0.23, 0.09], [0.05, 0.27, 0.04, 0.59]]}
         history: Aram Khachaturian wrote the ballet Gayane, famous for its Sabre Dance. The note was withdrawn in 2004, and unused
           stocks have made it a staple of beginners' collections.
       - id: am-1998-100
@@ -234,8 +271,15 @@ series:
         printer: de-la-rue
         size: [122, 65]
         estimates: {XF: 1, UNC: 2.5}
-        front: {subject: Viktor Hambardzumyan and the planets, colors: [blue, gray], text: [1908-1996]}
+        front:
+          subject: Viktor Hambardzumyan and the planets
+          text: [1908-1996, CENTRAL BANK OF THE REPUBLIC OF ARMENIA]
+          numerals: [[0.77, 0.72, 0.2, 0.24], [0.04, 0.06, 0.07, 0.26]]
+          name_at: [[0.29, 0.04, 0.68, 0.08]]
+          words_at: [[0.38, 0.86, 0.39, 0.11]]
+          colors: [blue, gray]
         back: {subject: A telescope of the Byurakan Observatory}
+        serial: {masks: ['########'], copies: 2, regions: [[0.67, 0.16, 0.23, 0.09], [0.04, 0.34, 0.04, 0.58]]}
         history: The astrophysicist Viktor Hambardzumyan founded the observatory on the slopes of Mount Aragats. The chart of the
           solar system makes this a favorite with collectors of science themes.
       - id: am-1998-500
@@ -246,8 +290,15 @@ series:
         printer: de-la-rue
         size: [129, 72]
         estimates: {XF: 2.5, UNC: 6}
-        front: {subject: Alexander Tamanian and his plan of Yerevan, colors: [gray, brown], text: [1878-1936]}
+        front:
+          subject: Alexander Tamanian and his plan of Yerevan
+          text: [1878-1936, CENTRAL BANK OF THE REPUBLIC OF ARMENIA]
+          numerals: [[0.72, 0.73, 0.25, 0.24], [0.03, 0.07, 0.06, 0.21]]
+          name_at: [[0.37, 0.04, 0.6, 0.07]]
+          words_at: [[0.36, 0.78, 0.36, 0.19]]
+          colors: [gray, brown]
         back: {subject: Government House in Yerevan}
+        serial: {masks: ['########'], copies: 2, regions: [[0.7, 0.12, 0.2, 0.07], [0.04, 0.28, 0.04, 0.5]]}
         history: The architect Alexander Tamanian laid out modern Yerevan in the 1920s, with ring boulevards and buildings of pink
           tuff. The back shows his best-known work, on Republic Square.
       - id: am-1998-1000
@@ -258,9 +309,16 @@ series:
         size: [136, 72]
         printer: armenia-contractors
         estimates: {UNC: 6}
-        front: {subject: Yeghishe Charents, colors: [green, teal], text: [1897-1937]}
+        front:
+          subject: Yeghishe Charents
+          text: [1897-1937, CENTRAL BANK OF THE REPUBLIC OF ARMENIA]
+          numerals: [[0.68, 0.74, 0.29, 0.24], [0.03, 0.05, 0.07, 0.29]]
+          name_at: [[0.36, 0.05, 0.61, 0.07]]
+          words_at: [[0.38, 0.88, 0.31, 0.1]]
+          colors: [green, teal]
         back: {subject: A carriage in old Yerevan}
         varieties: [{year: 1999, pick: '45'}, {year: 2001, pick: '50'}, {year: 2011, pick: '55'}, {year: 2015, pick: '59'}]
+        serial: {masks: ['########'], copies: 2, regions: [[0.69, 0.17, 0.22, 0.08], [0.03, 0.36, 0.04, 0.56]]}
         history: The poet Yeghishe Charents welcomed the revolution and died in one of its prisons in 1937. The back shows the low
           houses of the Yerevan that he knew.
       - id: am-1998-5000
@@ -271,9 +329,16 @@ series:
         size: [143, 72]
         printer: armenia-contractors
         estimates: {UNC: 24}
-        front: {subject: Hovhannes Tumanyan, colors: [yellow, green], text: [1869-1923]}
+        front:
+          subject: Hovhannes Tumanyan
+          text: [1869-1923, CENTRAL BANK OF THE REPUBLIC OF ARMENIA]
+          numerals: [[0.69, 0.73, 0.28, 0.23], [0.02, 0.04, 0.07, 0.26]]
+          name_at: [[0.36, 0.03, 0.61, 0.07]]
+          words_at: [[0.37, 0.76, 0.32, 0.2]]
+          colors: [yellow, green]
         back: {subject: 'The mountains of Lori, after Martiros Saryan'}
         varieties: [{year: 1999, pick: '46'}, {year: 2003, pick: '51'}, {year: 2012, pick: '56'}]
+        serial: {masks: ['########'], copies: 2, regions: [[0.69, 0.13, 0.21, 0.07], [0.03, 0.3, 0.03, 0.46]]}
         history: Hovhannes Tumanyan's poems and tales are known to every Armenian child. The landscape on the back shows his
           native Lori, in the wooded north of the country.
       - id: am-1998-10000
@@ -284,9 +349,16 @@ series:
         size: [150, 72]
         printer: armenia-contractors
         estimates: {UNC: 45}
-        front: {subject: Avetik Isahakyan, colors: [purple], text: [1875-1957]}
+        front:
+          subject: Avetik Isahakyan
+          text: [1875-1957, CENTRAL BANK OF THE REPUBLIC OF ARMENIA]
+          numerals: [[0.7, 0.76, 0.28, 0.2], [0.02, 0.06, 0.16, 0.11]]
+          name_at: [[0.39, 0.05, 0.58, 0.08]]
+          words_at: [[0.43, 0.77, 0.28, 0.18]]
+          colors: [purple]
         back: {subject: An old town view}
         varieties: [{year: 2003, pick: '52'}, {year: 2012, pick: '57'}]
+        serial: {masks: ['########'], copies: 2, regions: [[0.72, 0.17, 0.19, 0.07], [0.02, 0.25, 0.04, 0.47]]}
         history: The lyric poet Avetik Isahakyan spent many years in exile before returning to Soviet Armenia. His note filled a
           gap in the series in 2003, and only crisp examples carry a premium.
       - id: am-1998-20000
@@ -297,8 +369,15 @@ series:
         size: [155, 72]
         printer: armenia-contractors
         estimates: {UNC: 85}
-        front: {subject: Martiros Saryan, colors: [yellow, orange, brown], text: [1880-1972]}
+        front:
+          subject: Martiros Saryan
+          text: [1880-1972, CENTRAL BANK OF THE REPUBLIC OF ARMENIA]
+          numerals: [[0.66, 0.73, 0.32, 0.22], [0.03, 0.03, 0.06, 0.36]]
+          name_at: [[0.37, 0.02, 0.61, 0.07]]
+          words_at: [[0.39, 0.77, 0.28, 0.18]]
+          colors: [yellow, orange, brown]
         back: {subject: A detail of his painting Armenia}
         varieties: [{year: 1999, pick: '47'}, {year: 2007, pick: '53'}, {year: 2012, pick: '58'}]
+        serial: {masks: ['########'], copies: 2, regions: [[0.71, 0.14, 0.2, 0.06], [0.03, 0.39, 0.04, 0.55]]}
         history: Martiros Saryan painted his homeland in flat, sunlit colors and founded its modern school of art. The first date,
           1999, is the one that collectors find hardest to obtain.

@@ -60,7 +60,12 @@ series:
         years: [2005, 2017]
         size: [127, 70]
         estimates: {UNC: 6}
-        front: {subject: Books and statues of writers, colors: [orange]}
+        front:
+          subject: Books and statues of writers
+          numerals: [[0.78, 0.01, 0.16, 0.44], [0.1, 0.79, 0.07, 0.18]]
+          name_at: [[0.07, 0.03, 0.39, 0.07]]
+          words_at: [[0.89, 0.51, 0.05, 0.46], [0.18, 0.88, 0.16, 0.09]]
+          colors: [orange]
         back: {subject: A map of Azerbaijan and rock drawings}
         varieties:
           - {year: 2005, pick: '26'}
@@ -75,7 +80,12 @@ series:
         years: [2005, 2018]
         size: [134, 70]
         estimates: {UNC: 11}
-        front: {subject: The old city of Baku, colors: [teal]}
+        front:
+          subject: The old city of Baku
+          numerals: [[0.68, 0, 0.26, 0.41], [0.07, 0.79, 0.1, 0.17]]
+          name_at: [[0.06, 0.02, 0.36, 0.08]]
+          words_at: [[0.89, 0.47, 0.05, 0.41], [0.2, 0.87, 0.15, 0.08]]
+          colors: [teal]
         back: {subject: A map of Azerbaijan and carpet patterns}
         history: History is represented by the walled heart of Baku, with the Maiden Tower and the Palace of the Shirvanshahs. The
           quarter is a World Heritage Site, and its tower was on the country's first notes too.
@@ -86,7 +96,12 @@ series:
         years: [2005, 2021]
         size: [141, 70]
         estimates: {UNC: 19}
-        front: {subject: 'A sword, helmet and shield', colors: [green]}
+        front:
+          subject: 'A sword, helmet and shield'
+          numerals: [[0.7, 0.02, 0.24, 0.35], [0.06, 0.79, 0.11, 0.18]]
+          name_at: [[0.06, 0.03, 0.35, 0.07]]
+          words_at: [[0.9, 0.47, 0.04, 0.47], [0.18, 0.88, 0.15, 0.08]]
+          colors: [green]
         back: {subject: A map of Azerbaijan and carpet patterns}
         history: The theme is Karabakh, the region over which Azerbaijan and Armenia fought for three decades. Old weapons appear
           with the khari bulbul, an orchid of that area which Azerbaijanis treat as its emblem.
@@ -97,7 +112,12 @@ series:
         years: [2005, 2020]
         size: [148, 70]
         estimates: {UNC: 50}
-        front: {subject: 'Students, a staircase and the sun', colors: [yellow, olive]}
+        front:
+          subject: 'Students, a staircase and the sun'
+          numerals: [[0.72, 0.02, 0.22, 0.35], [0.05, 0.79, 0.12, 0.17]]
+          name_at: [[0.06, 0.04, 0.33, 0.07]]
+          words_at: [[0.89, 0.52, 0.05, 0.43], [0.17, 0.88, 0.14, 0.08]]
+          colors: [yellow, olive]
         back: {subject: A map of Azerbaijan}
         history: Education and the future are the theme, with young people climbing stairs among scientific symbols. Like the rest
           of the series, it is the work of the euro's designer, Robert Kalina.
@@ -107,7 +127,12 @@ series:
         pick: '30'
         size: [155, 70]
         estimates: {UNC: 95}
-        front: {subject: Baku's old gates and the manat sign, colors: [purple]}
+        front:
+          subject: Baku's old gates and the manat sign
+          numerals: [[0.68, 0.01, 0.27, 0.33], [0.04, 0.79, 0.16, 0.18]]
+          name_at: [[0.05, 0.03, 0.33, 0.08]]
+          words_at: [[0.91, 0.49, 0.04, 0.46], [0.21, 0.88, 0.14, 0.08]]
+          colors: [purple]
         back: {subject: A map of Azerbaijan}
         varieties: [{year: 2005, pick: '30'}, {year: 2013, pick: '36'}]
         history: The economy is represented by architecture from medieval gates to modern towers, and by the manat sign, which

@@ -595,8 +595,19 @@ series:
         years: [2011, 2011]
         size: [122, 60]
         estimates: {UNC: 3}
-        front: {subject: Sheikh Mujibur Rahman and the Martyrs' Memorial, colors: [red, orange, green]}
+        front:
+          subject: Sheikh Mujibur Rahman and the Martyrs' Memorial
+          text:
+            - Commemorative Note
+            - Victory Anniversary of Bangladesh
+            - Father of the Nation Bangabandhu Sheikh Mujibur Rahman
+            - স্মারক নোট
+          numerals: [[0.86, 0.15, 0.12, 0.1], [0.06, 0.83, 0.09, 0.1]]
+          name_at: [[0.42, 0.05, 0.33, 0.11]]
+          words_at: [[0.52, 0.21, 0.16, 0.09]]
+          colors: [red, orange, green]
         back: {subject: Armed freedom fighters}
+        serial: {masks: ['#######'], regions: [[0.16, 0.08, 0.26, 0.08], [0.68, 0.83, 0.26, 0.07]], copies: 2}
         history: Forty taka stands for forty years since the victory of 16 December 1971. The back shows guerrillas of the Mukti
           Bahini, the force that fought the Pakistani army.
       - id: bd-commemorative-60
@@ -606,8 +617,15 @@ series:
         years: [2012, 2012]
         size: [130, 60]
         estimates: {UNC: 3}
-        front: {subject: The Shaheed Minar, colors: [orange, brown]}
+        front:
+          subject: The Shaheed Minar
+          text: [স্মারক নোট, ভাষা আন্দোলনের]
+          numerals: [[0.83, 0.07, 0.13, 0.15], [0.81, 0.79, 0.16, 0.16]]
+          name_at: [[0.08, 0.07, 0.33, 0.11]]
+          words_at: [[0.14, 0.21, 0.17, 0.09]]
+          colors: [orange, brown]
         back: {subject: Five martyrs of the language movement}
+        serial: {masks: ['#######'], regions: [[0.56, 0.07, 0.25, 0.08]], copies: 1}
         history: Sixty years after police fired on marchers for the Bengali language on 21 February 1952, this note pictured the
           dead. The date is now International Mother Language Day.
       - id: bd-commemorative-25
@@ -617,8 +635,15 @@ series:
         years: [2013, 2013]
         size: [123, 60]
         estimates: {UNC: 2}
-        front: {subject: 'The Martyrs'' Memorial, with notes and stamps', colors: [blue, purple]}
+        front:
+          subject: 'The Martyrs'' Memorial, with notes and stamps'
+          text: [SILVER JUBILEE OF SPCBL, স্মারক নোট]
+          numerals: [[0.82, 0.06, 0.13, 0.12], [0.08, 0.06, 0.15, 0.13], [0.8, 0.77, 0.14, 0.13]]
+          name_at: [[0.43, 0.07, 0.34, 0.1]]
+          words_at: [[0.47, 0.22, 0.19, 0.1]]
+          colors: [blue, purple]
         back: {subject: The security printing works at Gazipur}
+        serial: {masks: ['#######'], regions: [[0.07, 0.72, 0.26, 0.08]], copies: 1}
         history: >-
           The state printer celebrated its own silver jubilee with a note that pictures its products and its factory. Notes that show
           other notes are a collecting theme of their own.

@@ -41,8 +41,14 @@ series:
         printer: note-printing-australia
         size: [141, 69]
         estimates: {UNC: 3}
-        front: {subject: Sultan Hassanal Bolkiah and a riverside simpur, colors: [blue]}
+        front:
+          subject: Sultan Hassanal Bolkiah and a riverside simpur
+          numerals: [[0.87, 0.02, 0.11, 0.19], [0, 0.76, 0.11, 0.2]]
+          name_at: [[0.05, 0.01, 0.53, 0.09]]
+          words_at: [[0.35, 0.18, 0.23, 0.07]]
+          colors: [blue]
         back: {subject: A rainforest waterfall}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.19, 0.87, 0.19, 0.11], [0.94, 0.24, 0.04, 0.55]]}
         history: The yellow simpur is the national flower, and most of the country is still covered in forest. This early polymer
           note is a standard item in collections of plastic money.
       - id: bn-polymer-1
@@ -92,8 +98,14 @@ series:
         years: [1996, 2002]
         size: [141, 69]
         estimates: {UNC: 10}
-        front: {subject: Sultan Hassanal Bolkiah and a pitcher plant, colors: [green]}
+        front:
+          subject: Sultan Hassanal Bolkiah and a pitcher plant
+          numerals: [[0.87, 0.02, 0.11, 0.19], [0, 0.76, 0.11, 0.2]]
+          name_at: [[0.05, 0.01, 0.53, 0.09]]
+          words_at: [[0.35, 0.18, 0.23, 0.07]]
+          colors: [green]
         back: {subject: The rainforest floor}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.19, 0.87, 0.19, 0.11], [0.94, 0.24, 0.04, 0.55]]}
         history: >-
           Pitcher plants trap insects to make up for the poor soil of Borneo's forests, which hold more kinds than anywhere else.
           The note is dated 1996 or 2002.
@@ -104,8 +116,14 @@ series:
         years: [1996, 2008]
         size: [141, 69]
         estimates: {UNC: 17}
-        front: {subject: Sultan Hassanal Bolkiah and a forest yam, colors: [red]}
+        front:
+          subject: Sultan Hassanal Bolkiah and a forest yam
+          numerals: [[0.79, 0.02, 0.19, 0.19], [0, 0.76, 0.19, 0.2]]
+          name_at: [[0.05, 0.01, 0.53, 0.09]]
+          words_at: [[0.35, 0.18, 0.23, 0.07]]
+          colors: [red]
         back: {subject: The rainforest canopy}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.19, 0.87, 0.19, 0.11], [0.94, 0.24, 0.04, 0.55]]}
         history: >-
           The back looks across the treetops of a forest that oil wealth has allowed Brunei to leave standing. It completes the
           trio of the country's first polymer notes.
@@ -156,8 +174,15 @@ series:
         words: [SATU RINGGIT]
         pick: '13'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [blue, purple]}
+        front:
+          subject: Sultan Hassanal Bolkiah
+          text: [THIS NOTE IS LEGAL TENDER FOR, KELUARAN]
+          numerals: [[0.04, 0.07, 0.06, 0.15], [0.88, 0.07, 0.06, 0.15], [0.07, 0.75, 0.07, 0.17]]
+          name_at: [[0.13, 0.06, 0.72, 0.1]]
+          words_at: [[0.26, 0.27, 0.34, 0.08], [0.29, 0.39, 0.28, 0.08]]
+          colors: [blue, purple]
         back: {subject: An aerial view of Bandar Seri Begawan}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.03, 0.25, 0.21, 0.11], [0.58, 0.77, 0.22, 0.12]]}
         history: >-
           The capital was renamed in 1970 after the title that the sultan's father took on abdicating. This is the commonest of
           Brunei's paper notes, and is collected by date.
@@ -166,8 +191,14 @@ series:
         words: [LIMA RINGGIT]
         pick: '14'
         estimates: {VF: 6, UNC: 16}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [green]}
+        front:
+          subject: Sultan Hassanal Bolkiah
+          numerals: [[0.04, 0.07, 0.06, 0.15], [0.88, 0.07, 0.06, 0.15], [0.07, 0.75, 0.07, 0.17]]
+          name_at: [[0.13, 0.06, 0.72, 0.1]]
+          words_at: [[0.26, 0.27, 0.34, 0.08], [0.29, 0.39, 0.28, 0.08]]
+          colors: [green]
         back: {subject: Houses and boats of the water village}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.03, 0.25, 0.21, 0.11], [0.58, 0.77, 0.22, 0.12]]}
         history: >-
           Much of the capital's population long lived in Kampong Ayer, a town on stilts in the river. The scene on the back was
           drawn from a well-known photograph.
@@ -176,8 +207,14 @@ series:
         words: [SEPULUH RINGGIT]
         pick: '15'
         estimates: {VF: 11, UNC: 28}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [red, orange]}
+        front:
+          subject: Sultan Hassanal Bolkiah
+          numerals: [[0.04, 0.07, 0.1, 0.15], [0.84, 0.07, 0.1, 0.15], [0.07, 0.75, 0.12, 0.17]]
+          name_at: [[0.13, 0.06, 0.72, 0.1]]
+          words_at: [[0.26, 0.27, 0.34, 0.08], [0.29, 0.39, 0.28, 0.08]]
+          colors: [red, orange]
         back: {subject: The water village and a mosque}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.03, 0.25, 0.21, 0.11], [0.58, 0.77, 0.22, 0.12]]}
         history: >-
           Stilt houses crowd the waterfront below a mosque, the classic view of the capital. The humid climate wore these notes
           quickly, which encouraged the early move to polymer.
@@ -246,8 +283,15 @@ series:
         years: [1972, 1988]
         size: [121, 64]
         estimates: {F: 2, XF: 5, UNC: 14}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [blue]}
+        front:
+          subject: Sultan Hassanal Bolkiah
+          text: [GOVERNMENT OF BRUNEI, KELUARAN, SERIES]
+          numerals: [[0.06, 0.12, 0.06, 0.13], [0.9, 0.12, 0.06, 0.13], [0.06, 0.78, 0.06, 0.13], [0.9, 0.78, 0.06, 0.13]]
+          name_at: [[0.31, 0.09, 0.4, 0.08]]
+          words_at: [[0.41, 0.26, 0.2, 0.16], [0.43, 0.44, 0.16, 0.13]]
+          colors: [blue]
         back: {subject: The Omar Ali Saifuddien Mosque}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.14, 0.22, 0.21, 0.12], [0.66, 0.79, 0.21, 0.12]]}
         history: >-
           The young sultan, fresh from Sandhurst, replaced his father on an otherwise unchanged design. The note ran for sixteen
           years, and the dates of the 1970s are the scarcer ones.
@@ -258,8 +302,14 @@ series:
         years: [1979, 1986]
         size: [127, 71]
         estimates: {F: 7, XF: 16, UNC: 45}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [green]}
+        front:
+          subject: Sultan Hassanal Bolkiah
+          numerals: [[0.06, 0.12, 0.06, 0.13], [0.9, 0.12, 0.06, 0.13], [0.06, 0.78, 0.06, 0.13], [0.9, 0.78, 0.06, 0.13]]
+          name_at: [[0.31, 0.09, 0.4, 0.08]]
+          words_at: [[0.41, 0.26, 0.2, 0.16], [0.43, 0.44, 0.16, 0.13]]
+          colors: [green]
         back: {subject: The Omar Ali Saifuddien Mosque}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.14, 0.22, 0.21, 0.12], [0.66, 0.79, 0.21, 0.12]]}
         history: >-
           Stocks of the first five lasted so long that the new sultan did not appear on this value until 1979. It circulated
           through the oil boom and independence.
@@ -270,8 +320,14 @@ series:
         years: [1976, 1986]
         size: [133, 79]
         estimates: {F: 12, XF: 28, UNC: 75}
-        front: {subject: Sultan Hassanal Bolkiah, colors: [red]}
+        front:
+          subject: Sultan Hassanal Bolkiah
+          numerals: [[0.06, 0.12, 0.1, 0.13], [0.86, 0.12, 0.1, 0.13], [0.06, 0.78, 0.1, 0.13], [0.86, 0.78, 0.1, 0.13]]
+          name_at: [[0.31, 0.09, 0.4, 0.08]]
+          words_at: [[0.41, 0.26, 0.2, 0.16], [0.43, 0.44, 0.16, 0.13]]
+          colors: [red]
         back: {subject: The Omar Ali Saifuddien Mosque}
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.14, 0.22, 0.21, 0.12], [0.66, 0.79, 0.21, 0.12]]}
         history: >-
           The ten was the workhorse of a state that oil and gas were making one of the richest in the world. Collectors in
           Singapore and Malaysia seek it as keenly as Bruneians.

@@ -137,8 +137,13 @@ series:
         pick: '327'
         years: [1930, 1930]
         estimates: {F: 1, XF: 4, UNC: 10}
-        front: {subject: Sun Yat-sen, colors: [olive, gray]}
+        front:
+          subject: Sun Yat-sen
+          name_at: [[0.32, 0.15, 0.39, 0.08]]
+          words_at: [[0.43, 0.52, 0.14, 0.33]]
+          colors: [olive, gray]
         back: {subject: The Shanghai Custom House}
+        serial: {masks: ['######', '@######', '@@######'], regions: [[0.22, 0.6, 0.11, 0.07], [0.68, 0.6, 0.12, 0.07]], copies: 2}
         history: >-
           The tall format follows the tradition of old Chinese bank drafts, rendered in New York steel engraving. That combination has
           made the series a lasting favorite with collectors.
@@ -148,7 +153,7 @@ series:
         years: [1930, 1930]
         pick: '328'
         estimates: {F: 2, XF: 5, UNC: 14}
-        front: {subject: Sun Yat-sen, name_at: [[0.31, 0.14, 0.4, 0.07]], colors: [green]}
+        front: {subject: Sun Yat-sen, name_at: [[0.32, 0.15, 0.39, 0.08]], words_at: [[0.43, 0.52, 0.14, 0.33]], colors: [green]}
         back: {subject: The Shanghai Custom House}
         serial:
           masks: ['######', '@######', '@@######']
@@ -163,8 +168,9 @@ series:
         pick: '329'
         years: [1930, 1930]
         estimates: {F: 2, XF: 5, UNC: 14}
-        front: {subject: Sun Yat-sen, colors: [purple]}
+        front: {subject: Sun Yat-sen, name_at: [[0.32, 0.15, 0.39, 0.08]], words_at: [[0.43, 0.52, 0.14, 0.33]], colors: [purple]}
         back: {subject: The Shanghai Custom House}
+        serial: {masks: ['######', '@######', '@@######'], regions: [[0.22, 0.6, 0.11, 0.07], [0.68, 0.6, 0.12, 0.07]], copies: 2}
         history: Although it names Shanghai, the note was issued from Chongqing while that city was in Japanese hands. Swindlers
           still offer bundles as a claim on hidden Nationalist gold.
       - id: cn-customs-gold-100
@@ -173,8 +179,9 @@ series:
         pick: '330'
         years: [1930, 1930]
         estimates: {F: 2, XF: 6, UNC: 16}
-        front: {subject: Sun Yat-sen, colors: [red]}
+        front: {subject: Sun Yat-sen, name_at: [[0.32, 0.15, 0.39, 0.08]], words_at: [[0.43, 0.52, 0.14, 0.33]], colors: [red]}
         back: {subject: The Shanghai Custom House}
+        serial: {masks: ['######', '@######', '@@######'], regions: [[0.22, 0.6, 0.11, 0.07], [0.68, 0.6, 0.12, 0.07]], copies: 2}
         history: The red hundred was a fortune when ordered and small change by 1947. Later printings in the same style climbed to
           250,000 units before the system was scrapped.
   - id: cn-gold-yuan

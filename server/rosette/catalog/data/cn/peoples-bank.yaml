@@ -292,8 +292,14 @@ series:
         years: [1980, 1998]
         size: [140, 63]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: A Dong woman and a Yao woman, colors: [red, pink]}
+        front:
+          subject: A Dong woman and a Yao woman
+          numerals: [[0.1, 0.73, 0.05, 0.16], [0.85, 0.78, 0.05, 0.13], [0.92, 0.12, 0.04, 0.11]]
+          name_at: [[0.17, 0.05, 0.38, 0.1]]
+          words_at: [[0.23, 0.34, 0.23, 0.21]]
+          colors: [red, pink]
         back: {subject: The Great Wall}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.54, 0.84, 0.23, 0.08]]}
         features:
           - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of ancient coins.}
           - {id: raised-print}
@@ -306,8 +312,14 @@ series:
         years: [1980, 1996]
         size: [145, 63]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: A Uyghur woman and a Yi woman, colors: [green]}
+        front:
+          subject: A Uyghur woman and a Yi woman
+          numerals: [[0.09, 0.71, 0.07, 0.17], [0.85, 0.75, 0.06, 0.14], [0.91, 0.09, 0.05, 0.12]]
+          name_at: [[0.17, 0.05, 0.38, 0.1]]
+          words_at: [[0.24, 0.33, 0.22, 0.22]]
+          colors: [green]
         back: {subject: 'The Southern Pillar of Heaven rock, Hainan'}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.55, 0.82, 0.22, 0.08]]}
         features:
           - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of ancient coins.}
           - {id: raised-print}
@@ -320,8 +332,14 @@ series:
         years: [1980, 1998]
         size: [150, 70]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: A Tibetan woman and a Hui man, colors: [brown]}
+        front:
+          subject: A Tibetan woman and a Hui man
+          numerals: [[0.07, 0.73, 0.08, 0.17], [0.83, 0.76, 0.07, 0.15], [0.9, 0.1, 0.04, 0.11]]
+          name_at: [[0.15, 0.03, 0.39, 0.1]]
+          words_at: [[0.22, 0.33, 0.24, 0.21]]
+          colors: [brown]
         back: {subject: The Wu Gorge of the Yangtze, text: ['1980']}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.55, 0.8, 0.21, 0.09]]}
         features:
           - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of ancient coins.}
           - {id: raised-print}
@@ -334,8 +352,14 @@ series:
         years: [1980, 1998]
         size: [155, 70]
         estimates: {F: 2, XF: 5, UNC: 10}
-        front: {subject: A Han man and a Mongol man, colors: [blue, gray]}
+        front:
+          subject: A Han man and a Mongol man
+          numerals: [[0.07, 0.74, 0.11, 0.15], [0.82, 0.78, 0.1, 0.12], [0.9, 0.1, 0.05, 0.11]]
+          name_at: [[0.17, 0.04, 0.39, 0.1]]
+          words_at: [[0.26, 0.33, 0.21, 0.21]]
+          colors: [blue, gray]
         back: {subject: Mount Everest, text: ['1980']}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.56, 0.86, 0.2, 0.08]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a farmer's head.}
           - {id: raised-print}
@@ -348,8 +372,14 @@ series:
         years: [1980, 1998]
         size: [160, 77]
         estimates: {F: 10, XF: 20, UNC: 40}
-        front: {subject: 'An intellectual, a farmer and a worker', colors: [green, black, yellow]}
+        front:
+          subject: 'An intellectual, a farmer and a worker'
+          numerals: [[0.07, 0.74, 0.13, 0.13], [0.81, 0.11, 0.12, 0.15]]
+          name_at: [[0.05, 0.04, 0.4, 0.1]]
+          words_at: [[0.6, 0.71, 0.24, 0.14]]
+          colors: [green, black, yellow]
         back: {subject: The Hukou Waterfall of the Yellow River}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.79, 0.58, 0.19, 0.07]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a worker's head.}
           - {id: raised-print}
@@ -366,8 +396,14 @@ series:
         years: [1980, 1998]
         size: [165, 77]
         estimates: {F: 16, XF: 25, UNC: 45}
-        front: {subject: 'Mao Zedong, Zhou Enlai, Liu Shaoqi and Zhu De', colors: [blue, gray, black]}
+        front:
+          subject: 'Mao Zedong, Zhou Enlai, Liu Shaoqi and Zhu De'
+          numerals: [[0.07, 0.72, 0.13, 0.14], [0.8, 0.11, 0.15, 0.15]]
+          name_at: [[0.04, 0.04, 0.41, 0.09]]
+          words_at: [[0.62, 0.72, 0.23, 0.14]]
+          colors: [blue, gray, black]
         back: {subject: The Jinggang Mountains}
+        serial: {masks: ['@@########', '@#@#######'], copies: 1, regions: [[0.8, 0.58, 0.18, 0.07]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Mao Zedong in profile.}
           - {id: raised-print}
@@ -656,8 +692,11 @@ series:
         pick: '860'
         size: [90, 42.5]
         estimates: {VF: 0.1, UNC: 0.5}
-        front: {subject: A truck, colors: [yellow, brown], name_at: [[0.31, 0.07, 0.38, 0.15]],
-            words_at: [[0.13, 0.4, 0.22, 0.21]]}
+        front:
+          subject: A truck
+          name_at: [[0.32, 0.07, 0.36, 0.12]]
+          words_at: [[0.13, 0.41, 0.24, 0.19]]
+          colors: [yellow, brown]
         back: {subject: The national emblem, text: [中國人民銀行]}
         history: Worth a hundredth of a yuan, the yellow truck note is among the cheapest in the world. Many were folded into
           paper pineapples and boats as household ornaments.
@@ -669,7 +708,11 @@ series:
         pick: '861'
         size: [95, 45]
         estimates: {VF: 0.2, UNC: 0.7}
-        front: {subject: A twin-engined airliner, colors: [blue, teal]}
+        front:
+          subject: A twin-engined airliner
+          name_at: [[0.33, 0.09, 0.35, 0.11]]
+          words_at: [[0.12, 0.45, 0.22, 0.2]]
+          colors: [blue, teal]
         back: {subject: The national emblem}
         history: >-
           The propeller airliner is a Soviet-built Lisunov Li-2, the mainstay of China's early civil aviation. Examples with a seven-digit
@@ -682,7 +725,11 @@ series:
         pick: '862'
         size: [100, 47.5]
         estimates: {VF: 0.3, UNC: 1}
-        front: {subject: A cargo steamer, colors: [green]}
+        front:
+          subject: A cargo steamer
+          name_at: [[0.34, 0.03, 0.33, 0.11]]
+          words_at: [[0.12, 0.41, 0.21, 0.19]]
+          colors: [green]
         back: {subject: The national emblem}
         history: The steamer is the Hailiao, whose crew defected from the Nationalists and sailed to Dalian in 1949. The numbered
           first printing is the scarcest of the three fen notes.
@@ -712,8 +759,15 @@ series:
         material: paper
         size: [165, 80]
         estimates: {UNC: 25}
-        front: {subject: Mao Zedong proclaiming the People's Republic, text: [庆祝中华人民共和国成立50周年], colors: [red]}
+        front:
+          subject: Mao Zedong proclaiming the People's Republic
+          text: [庆祝中华人民共和国成立50周年]
+          numerals: [[0.05, 0.05, 0.18, 0.24], [0.91, 0.7, 0.06, 0.2]]
+          name_at: [[0.25, 0.05, 0.31, 0.1]]
+          words_at: [[0.04, 0.7, 0.19, 0.13]]
+          colors: [red]
         back: {subject: 'Doves, stone lions and a globe'}
+        serial: {masks: ['@########'], regions: [[0.12, 0.86, 0.2, 0.09]], copies: 1}
         history: Mao stands at the microphones on Tiananmen on 1 October 1949. Issued for the fiftieth anniversary of that day,
           this was the first commemorative renminbi note.
       - id: cn-commemorative-2000-100
@@ -725,10 +779,15 @@ series:
         size: [165, 80]
         rarity: scarce
         estimates: {UNC: 250}
-        front: {subject: A dragon from the Nine-Dragon Wall, text: [迎接新世纪纪念钞], colors: [orange, yellow], numerals: [top-left,
-            top-right, bottom-right], name_at: [top], words_at: [bottom]}
+        front:
+          subject: A dragon from the Nine-Dragon Wall
+          text: [迎接新世纪纪念钞]
+          numerals: [[0.02, 0.06, 0.19, 0.11], [0.74, 0.74, 0.23, 0.19], [0.93, 0.06, 0.05, 0.16]]
+          name_at: [[0.25, 0.06, 0.42, 0.11]]
+          words_at: [[0.23, 0.82, 0.22, 0.12]]
+          colors: [orange, yellow]
         back: {subject: The China Millennium Monument}
-        serial: {masks: ['@########'], copies: 1, regions: [bottom-left]}
+        serial: {masks: ['@########'], copies: 1, regions: [[0.03, 0.83, 0.19, 0.08]]}
         history: China's first polymer note welcomed the new century in a year of the dragon. Only ten million were made, and
           souvenir copies far outnumber the real ones.
       - id: cn-commemorative-2008-10

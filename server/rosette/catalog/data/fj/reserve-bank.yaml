@@ -242,8 +242,14 @@ series:
         size: [131, 67]
         pick: '109'
         estimates: {UNC: 4.5}
-        front: {colors: [green]}
+        front:
+          text: [Mohar, This Note is Legal Tender in Fiji for, GOVERNOR]
+          numerals: [[0.02, 0.04, 0.1, 0.27], [0.83, 0.77, 0.09, 0.19]]
+          name_at: [[0.25, 0.04, 0.26, 0.34]]
+          words_at: [[0.29, 0.42, 0.24, 0.18]]
+          colors: [green]
         back: {subject: Children and the national stadium}
+        serial: {masks: ['@@ ######'], regions: [[0.05, 0.28, 0.19, 0.09], [0.94, 0.26, 0.04, 0.56]], copies: 2}
         history: >-
           Schoolchildren and the stadium in Suva appear on Fiji's last regular two-dollar note. A coin replaced it when
           the Queen's portrait was dropped, so it has no counterpart in the next series.
@@ -253,8 +259,14 @@ series:
         size: [136, 67]
         pick: '110'
         estimates: {UNC: 9}
-        front: {colors: [brown]}
+        front:
+          text: [Kato ni Masima, This Note is Legal Tender in Fiji for, GOVERNOR]
+          numerals: [[0.03, 0.02, 0.1, 0.27], [0.83, 0.79, 0.08, 0.18]]
+          name_at: [[0.25, 0.04, 0.25, 0.34]]
+          words_at: [[0.3, 0.42, 0.24, 0.18]]
+          colors: [brown, pink]
         back: {subject: A crested iguana and a palm}
+        serial: {masks: ['@@ ######'], regions: [[0.05, 0.27, 0.19, 0.1], [0.92, 0.27, 0.04, 0.57]], copies: 2}
         history: >-
           The crested iguana on the back was unknown to science until 1979 and survives on only a few dry islands. This
           paper five was followed by a green note of polymer.
@@ -264,8 +276,14 @@ series:
         size: [141, 67]
         pick: '111'
         estimates: {UNC: 16}
-        front: {colors: [purple]}
+        front:
+          text: [Buburau ni Bete, This Note is Legal Tender in Fiji for, GOVERNOR]
+          numerals: [[0.01, 0.02, 0.17, 0.27], [0.83, 0.75, 0.11, 0.2]]
+          name_at: [[0.23, 0.03, 0.26, 0.34]]
+          words_at: [[0.32, 0.41, 0.23, 0.17]]
+          colors: [purple]
         back: {subject: The Grand Pacific Hotel and Joske's Thumb}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           The Grand Pacific Hotel opened in Suva in 1914 for passengers of the ocean liners. The rock spire beside it
           defeated Edmund Hillary on his first attempt, years before he climbed Everest.
@@ -275,8 +293,13 @@ series:
         size: [146, 67]
         pick: '112'
         estimates: {UNC: 30}
-        front: {colors: [blue]}
+        front:
+          numerals: [[0.01, 0.02, 0.17, 0.27], [0.83, 0.75, 0.11, 0.2]]
+          name_at: [[0.23, 0.03, 0.26, 0.34]]
+          words_at: [[0.32, 0.41, 0.23, 0.17]]
+          colors: [blue]
         back: {subject: 'Fishing, forestry and mining'}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           The back surveys the industries that support the islands besides sugar and tourism. Gold has been mined at
           Vatukoula since the 1930s, and Fiji has large plantations of pine and mahogany.
@@ -286,8 +309,13 @@ series:
         size: [151, 67]
         pick: '113'
         estimates: {UNC: 65}
-        front: {colors: [red, orange]}
+        front:
+          numerals: [[0.01, 0.02, 0.17, 0.27], [0.83, 0.75, 0.11, 0.2]]
+          name_at: [[0.23, 0.03, 0.26, 0.34]]
+          words_at: [[0.32, 0.41, 0.23, 0.17]]
+          colors: [red, orange]
         back: {subject: The presentation of a whale's tooth}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           The tabua, a polished tooth of the sperm whale, is the most precious gift in Fijian custom. It is presented to
           welcome a guest, to ask for a marriage or to seek forgiveness.
@@ -297,8 +325,13 @@ series:
         size: [156, 67]
         pick: '114'
         estimates: {UNC: 120}
-        front: {colors: [yellow]}
+        front:
+          numerals: [[0.01, 0.02, 0.24, 0.27], [0.78, 0.75, 0.16, 0.2]]
+          name_at: [[0.23, 0.03, 0.26, 0.34]]
+          words_at: [[0.32, 0.41, 0.23, 0.17]]
+          colors: [yellow]
         back: {subject: A map of Fiji and scenes of tourism}
+        serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           This was the first regular hundred of the dollar era and the only one to carry the Queen. That distinction,
           and its short life, make it popular with collectors of her portraits.
@@ -343,9 +376,16 @@ series:
         words: [TEN DOLLARS]
         pick: '116'
         estimates: {UNC: 9}
-        front: {subject: A beli fish, text: [BELI], colors: [purple]}
+        front:
+          subject: A beli fish
+          text: [BELI]
+          numerals: [[0.01, 0.03, 0.19, 0.28], [0.81, 0.79, 0.12, 0.17]]
+          name_at: [[0.25, 0.04, 0.24, 0.34]]
+          words_at: [[0.3, 0.42, 0.22, 0.18]]
+          colors: [purple]
         back: {subject: The Grand Pacific Hotel and Joske's Thumb}
         size: [141, 67]
+        serial: {masks: ['@@@ #######'], regions: [[0.01, 0.31, 0.22, 0.1], [0.93, 0.25, 0.04, 0.69]], copies: 2}
         features:
           - {id: watermark}
           - {id: windowed-thread}
@@ -357,9 +397,16 @@ series:
         words: [TWENTY DOLLARS]
         pick: '117'
         estimates: {UNC: 16}
-        front: {subject: A Fiji petrel, text: [KACAU NI GAU], colors: [blue]}
+        front:
+          subject: A Fiji petrel
+          text: [KACAU NI GAU]
+          numerals: [[0.01, 0.03, 0.19, 0.28], [0.81, 0.79, 0.12, 0.17]]
+          name_at: [[0.25, 0.04, 0.24, 0.34]]
+          words_at: [[0.3, 0.42, 0.22, 0.18]]
+          colors: [blue]
         back: {subject: 'Fishing, forestry and mining'}
         size: [146, 67]
+        serial: {masks: ['@@@ #######'], regions: [[0.01, 0.31, 0.22, 0.1], [0.93, 0.25, 0.04, 0.69]], copies: 2}
         features:
           - {id: watermark}
           - {id: windowed-thread}
@@ -371,9 +418,16 @@ series:
         words: [FIFTY DOLLARS]
         pick: '118'
         estimates: {UNC: 36}
-        front: {subject: The tagimoucia flower, text: [TAGIMOUCIA], colors: [red, orange]}
+        front:
+          subject: The tagimoucia flower
+          text: [TAGIMOUCIA, This Note is Legal Tender in Fiji for, Wasekaseka]
+          numerals: [[0.01, 0.03, 0.19, 0.28], [0.81, 0.79, 0.12, 0.17]]
+          name_at: [[0.25, 0.04, 0.24, 0.34]]
+          words_at: [[0.3, 0.42, 0.22, 0.18]]
+          colors: [red, orange]
         back: {subject: The presentation of a whale's tooth}
         size: [151, 67]
+        serial: {masks: ['@@@ #######'], regions: [[0.01, 0.31, 0.22, 0.1], [0.93, 0.25, 0.04, 0.69]], copies: 2}
         features:
           - {id: watermark}
           - {id: windowed-thread}
@@ -385,9 +439,16 @@ series:
         words: [ONE HUNDRED DOLLARS]
         pick: '119'
         estimates: {UNC: 68}
-        front: {subject: The nanai cicada, text: [NANAI], colors: [yellow]}
+        front:
+          subject: The nanai cicada
+          text: [NANAI, This Note is Legal Tender in Fiji for, GOVERNOR, Buli Kula]
+          numerals: [[0.01, 0.05, 0.23, 0.27], [0.75, 0.75, 0.16, 0.19]]
+          name_at: [[0.27, 0.04, 0.22, 0.33]]
+          words_at: [[0.31, 0.41, 0.21, 0.24]]
+          colors: [yellow]
         back: {subject: A map of Fiji and scenes of tourism}
         size: [156, 67]
+        serial: {masks: ['@@@ #######'], regions: [[0.06, 0.32, 0.2, 0.1], [0.92, 0.29, 0.04, 0.64]], copies: 2}
         features:
           - {id: watermark}
           - {id: windowed-thread}

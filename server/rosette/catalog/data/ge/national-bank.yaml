@@ -125,9 +125,16 @@ series:
         size: [115, 61]
         printer: georgia-contractors
         estimates: {XF: 1, UNC: 3}
-        front: {subject: Niko Pirosmani, colors: [purple, blue, gray], text: [1862-1918]}
+        front:
+          subject: Niko Pirosmani
+          text: [1862-1918]
+          numerals: [[0.84, 0.65, 0.1, 0.32]]
+          name_at: [[0.07, 0.27, 0.25, 0.08]]
+          words_at: [[0.86, 0.25, 0.06, 0.41]]
+          colors: [gray, blue]
         back: {subject: 'A stag from his painting, and a view of Tbilisi'}
         varieties: [{year: 1995, pick: '53'}, {year: 1999, pick: '61'}, {year: 2002, pick: '68'}]
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.77, 0.07, 0.21, 0.08], [0.09, 0.81, 0.21, 0.08]]}
         history: Niko Pirosmani painted tavern signs and animals on black oilcloth and died in poverty in 1918. His note gave way
           to a coin, and is an inexpensive favorite of collectors.
       - id: ge-1995-2
@@ -138,9 +145,16 @@ series:
         size: [115, 61]
         printer: georgia-contractors
         estimates: {XF: 2, UNC: 5}
-        front: {subject: Zakaria Paliashvili and a page of music, colors: [orange, olive], text: [1871-1933]}
+        front:
+          subject: Zakaria Paliashvili and a page of music
+          text: [1871-1933]
+          numerals: [[0.82, 0.74, 0.09, 0.23]]
+          name_at: [[0.07, 0.08, 0.35, 0.11]]
+          words_at: [[0.83, 0.48, 0.06, 0.26]]
+          colors: [gray, pink, green]
         back: {subject: The Tbilisi opera house}
         varieties: [{year: 1995, pick: '54'}, {year: 1999, pick: '62'}, {year: 2002, pick: '69'}]
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.76, 0.07, 0.19, 0.08], [0.06, 0.82, 0.18, 0.08]]}
         history: Zakaria Paliashvili founded Georgian opera, and the score behind him is from Abesalom and Eteri. The
           Moorish-style theater on the back bears his name. A coin replaced the note.
       - id: ge-1995-5
@@ -151,9 +165,16 @@ series:
         size: [115, 61]
         printer: georgia-contractors
         estimates: {XF: 3, UNC: 7}
-        front: {subject: Ivane Javakhishvili, colors: [brown], text: [1876-1940]}
+        front:
+          subject: Ivane Javakhishvili
+          text: [1876-1940]
+          numerals: [[0.81, 0.68, 0.09, 0.28]]
+          name_at: [[0.04, 0.07, 0.07, 0.71]]
+          words_at: [[0.82, 0.21, 0.07, 0.46]]
+          colors: [brown, red]
         back: {subject: Tbilisi State University}
         varieties: [{year: 1995, pick: '55'}, {year: 1999, pick: '63'}, {year: 2002, pick: '70'}]
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.77, 0.05, 0.19, 0.08], [0.04, 0.81, 0.19, 0.08]]}
         history: The historian Ivane Javakhishvili helped to found the country's first university in 1918, and it now bears his
           name. The first date of this note is the least common.
       - id: ge-1995-10
@@ -164,9 +185,16 @@ series:
         size: [125, 63]
         printer: georgia-contractors
         estimates: {XF: 6, UNC: 12}
-        front: {subject: Akaki Tsereteli and a swallow, colors: [blue], text: [1840-1915]}
+        front:
+          subject: Akaki Tsereteli and a swallow
+          text: [1840-1915]
+          numerals: [[0.8, 0.66, 0.15, 0.19]]
+          name_at: [[0.04, 0.07, 0.35, 0.1]]
+          words_at: [[0.8, 0.85, 0.15, 0.09]]
+          colors: [blue, gray]
         back: {subject: 'A woman spinning, after David Kakabadze'}
         varieties: [{year: 1995, pick: '56'}, {year: 1999, pick: '64'}, {year: 2002, pick: '71'}]
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.79, 0.06, 0.18, 0.08], [0.04, 0.85, 0.17, 0.08]]}
         history: The poet Akaki Tsereteli wrote the words of Suliko, Georgia's best-known song. The back borrows from a painting
           of his native Imereti, in the west of the country.
       - id: ge-1995-20
@@ -177,9 +205,16 @@ series:
         size: [131, 65]
         printer: georgia-contractors
         estimates: {XF: 11, UNC: 22}
-        front: {subject: Ilia Chavchavadze, colors: [brown, red], text: [1837-1907]}
+        front:
+          subject: Ilia Chavchavadze
+          text: [1837-1907]
+          numerals: [[0.79, 0.66, 0.17, 0.2]]
+          name_at: [[0.03, 0.07, 0.06, 0.68]]
+          words_at: [[0.79, 0.86, 0.17, 0.09]]
+          colors: [brown, gray]
         back: {subject: The statue of King Vakhtang Gorgasali}
         varieties: [{year: 1995, pick: '57'}, {year: 1999, pick: '65'}, {year: 2002, pick: '72'}]
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.79, 0.05, 0.17, 0.07], [0.04, 0.84, 0.17, 0.07]]}
         history: Ilia Chavchavadze, a writer, editor and banker, led the national revival of the nineteenth century. The horseman
           on the back is the fifth-century king who founded Tbilisi.
       - id: ge-1995-50
@@ -190,9 +225,15 @@ series:
         size: [135, 66]
         printer: georgia-contractors
         estimates: {XF: 26, UNC: 48}
-        front: {subject: Queen Tamar, colors: [green]}
+        front:
+          subject: Queen Tamar
+          numerals: [[0.81, 0.71, 0.15, 0.24]]
+          name_at: [[0.02, 0.08, 0.05, 0.77]]
+          words_at: [[0.07, 0.11, 0.03, 0.67]]
+          colors: [green, gray, brown]
         back: {subject: 'Sagittarius, from a medieval manuscript'}
         varieties: [{year: 1995, pick: '58'}, {year: 1999, pick: '66'}, {year: 2004, pick: '73'}]
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.8, 0.1, 0.17, 0.07], [0.12, 0.88, 0.16, 0.07]]}
         history: Queen Tamar ruled at the height of Georgia's power, around 1200. The archer on the back comes from an
           astrological manuscript of her time. Few were saved in new condition.
       - id: ge-1995-100
@@ -202,9 +243,15 @@ series:
         size: [140, 67]
         printer: georgia-contractors
         estimates: {XF: 50, UNC: 90}
-        front: {subject: Shota Rustaveli, colors: [olive, purple]}
+        front:
+          subject: Shota Rustaveli
+          numerals: [[0.79, 0.72, 0.16, 0.16]]
+          name_at: [[0.18, 0.27, 0.27, 0.08]]
+          words_at: [[0.8, 0.88, 0.15, 0.07]]
+          colors: [gray, olive, brown]
         back: {subject: A relief of Daniel in the lions' den}
         varieties: [{year: 1995, pick: '59'}, {year: 1999, pick: '67'}, {year: 2004, pick: '74'}]
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.79, 0.11, 0.16, 0.07], [0.15, 0.84, 0.17, 0.07]]}
         history: Shota Rustaveli wrote the national epic, The Knight in the Panther's Skin. The relief on the back is from the
           church at Martvili. The early dates bring the highest prices.
       - id: ge-1995-200
@@ -215,8 +262,15 @@ series:
         size: [146, 72]
         printer: giesecke-devrient
         estimates: {UNC: 125}
-        front: {subject: Kakutsa Cholokashvili, colors: [yellow, blue]}
+        front:
+          subject: Kakutsa Cholokashvili
+          text: [National Bank of Georgia]
+          numerals: [[0.79, 0.71, 0.18, 0.21], [0.03, 0.06, 0.13, 0.5]]
+          name_at: [[0.93, 0.13, 0.04, 0.52]]
+          words_at: [[0.79, 0.91, 0.18, 0.07]]
+          colors: [yellow, blue]
         back: {subject: A view of Sukhumi}
+        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.76, 0.07, 0.17, 0.07], [0.02, 0.91, 0.17, 0.07]]}
         history: Kakutsa Cholokashvili led the armed resistance to Soviet rule in the 1920s. The back shows the capital of
           Abkhazia, which has been outside the government's control since 1993.
   - id: ge-kuponi

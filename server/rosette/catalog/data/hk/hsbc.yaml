@@ -270,8 +270,15 @@ series:
         printer: de-la-rue
         size: [138, 69]
         estimates: {VF: 2, UNC: 6}
-        front: {subject: The bank's coat of arms, colors: [green]}
+        front:
+          subject: The bank's coat of arms
+          text: [GENERAL MANAGER]
+          numerals: [[0.04, 0.07, 0.1, 0.13], [0.86, 0.07, 0.09, 0.13]]
+          name_at: [[0.17, 0.15, 0.65, 0.08], [0.34, 0.08, 0.32, 0.08]]
+          words_at: [[0.43, 0.4, 0.14, 0.11], [0.38, 0.52, 0.24, 0.12]]
+          colors: [green]
         back: {subject: 'The headquarters, its lions, a sampan and a ship'}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.16, 0.84, 0.16, 0.07], [0.69, 0.84, 0.15, 0.07]]}
         history: The green ten was the traditional note for new year envelopes until a coin replaced it in the 1990s. Families
           kept so many that it is still common unused.
       - id: hk-hsbc-1985-20
@@ -281,9 +288,15 @@ series:
         years: [1993, 2002]
         size: [143, 72]
         estimates: {VF: 3, UNC: 8}
-        front: {subject: A lion's head and the skyline, colors: [gray, blue],
-            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        front:
+          subject: A lion's head and the skyline
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, 憑票即付, 承董事會命]
+          numerals: [[0.86, 0.05, 0.1, 0.13]]
+          name_at: [[0.25, 0.08, 0.57, 0.08], [0.35, 0.18, 0.36, 0.07]]
+          words_at: [[0.39, 0.28, 0.29, 0.12], [0.37, 0.45, 0.32, 0.13]]
+          colors: [gray, purple]
         back: {subject: The headquarters and the Kowloon clock tower}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.2, 0.83, 0.19, 0.09], [0.74, 0.23, 0.04, 0.53]]}
         history: The clock tower is all that remains of the terminus from which trains once left for Canton. Dates on either side
           of the 1997 handover are collected as a pair.
       - id: hk-hsbc-1985-100
@@ -293,9 +306,15 @@ series:
         years: [1993, 2002]
         size: [153, 77]
         estimates: {VF: 14, UNC: 28}
-        front: {subject: A lion's head and the skyline, colors: [red],
-            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        front:
+          subject: A lion's head and the skyline
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, 憑票即付, 承董事會命]
+          numerals: [[0.84, 0.06, 0.13, 0.12]]
+          name_at: [[0.26, 0.09, 0.57, 0.07], [0.37, 0.18, 0.36, 0.07]]
+          words_at: [[0.39, 0.3, 0.32, 0.1], [0.4, 0.45, 0.3, 0.14]]
+          colors: [red]
         back: {subject: The headquarters and a pagoda at Sha Tin}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.18, 0.86, 0.18, 0.09], [0.74, 0.27, 0.04, 0.5]]}
         history: The pagoda belongs to the Ten Thousand Buddhas Monastery in the New Territories. Notes dated 1 July 1997, the day
           of the handover, are the most sought.
       - id: hk-hsbc-1985-50
@@ -305,9 +324,15 @@ series:
         years: [1993, 2002]
         size: [148, 74]
         estimates: {VF: 8, UNC: 20}
-        front: {subject: A lion's head and the skyline, colors: [purple],
-            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        front:
+          subject: A lion's head and the skyline
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]
+          numerals: [[0.86, 0.05, 0.1, 0.13]]
+          name_at: [[0.25, 0.08, 0.57, 0.08], [0.35, 0.18, 0.36, 0.07]]
+          words_at: [[0.39, 0.28, 0.29, 0.12], [0.37, 0.45, 0.32, 0.13]]
+          colors: [purple]
         back: {subject: The headquarters and dragon boats}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.2, 0.83, 0.19, 0.09], [0.74, 0.23, 0.04, 0.53]]}
         history: >-
           Crews race dragon boats on the back of the bank's last purple fifty. The value was printed in smaller numbers than its
           neighbors, and some dates are hard to find.
@@ -318,9 +343,15 @@ series:
         years: [1993, 2002]
         size: [158, 79]
         estimates: {VF: 68, UNC: 105}
-        front: {subject: A lion's head and the skyline, colors: [brown],
-            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        front:
+          subject: A lion's head and the skyline
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]
+          numerals: [[0.84, 0.06, 0.13, 0.12]]
+          name_at: [[0.26, 0.09, 0.57, 0.07], [0.37, 0.18, 0.36, 0.07]]
+          words_at: [[0.39, 0.3, 0.32, 0.1], [0.4, 0.45, 0.3, 0.14]]
+          colors: [brown]
         back: {subject: The headquarters and Government House}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.18, 0.86, 0.18, 0.09], [0.74, 0.27, 0.04, 0.5]]}
         history: >-
           Government House was home to the British governors until 1997, and its Japanese-style tower was added during the wartime
           occupation. The note stayed in production across the handover.
@@ -331,9 +362,15 @@ series:
         years: [1993, 2002]
         size: [163, 82]
         estimates: {VF: 135, UNC: 195}
-        front: {subject: A lion's head and the skyline, colors: [orange, yellow],
-            text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
+        front:
+          subject: A lion's head and the skyline
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]
+          numerals: [[0.8, 0.06, 0.17, 0.12]]
+          name_at: [[0.26, 0.09, 0.57, 0.07], [0.37, 0.18, 0.36, 0.07]]
+          words_at: [[0.39, 0.3, 0.32, 0.1], [0.4, 0.45, 0.3, 0.14]]
+          colors: [orange, yellow]
         back: {subject: The headquarters and the Legislative Council Building}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.18, 0.86, 0.18, 0.09], [0.74, 0.27, 0.04, 0.5]]}
         history: >-
           The domed building beside the bank was the old Supreme Court and then housed the legislature. A version dated from 2000
           adds a windowed thread and other defenses against forgers.
@@ -345,8 +382,14 @@ series:
         printer: de-la-rue
         size: [143, 72]
         estimates: {VF: 4, UNC: 14}
-        front: {subject: The bank's coat of arms, colors: [gray, green]}
+        front:
+          subject: The bank's coat of arms
+          numerals: [[0.04, 0.07, 0.1, 0.13], [0.86, 0.07, 0.09, 0.13]]
+          name_at: [[0.17, 0.15, 0.65, 0.08], [0.34, 0.08, 0.32, 0.08]]
+          words_at: [[0.43, 0.4, 0.14, 0.11], [0.38, 0.52, 0.24, 0.12]]
+          colors: [gray, green]
         back: {subject: The headquarters and the Kowloon clock tower}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.16, 0.84, 0.16, 0.07], [0.69, 0.84, 0.15, 0.07]]}
         history: >-
           The bank introduced this value in 1986, when the ten alone could no longer keep up with prices. Its background was
           changed to a warmer orange in 1990.
@@ -358,8 +401,14 @@ series:
         printer: de-la-rue
         size: [148, 74]
         estimates: {VF: 9, UNC: 30}
-        front: {subject: The bank's coat of arms, colors: [purple]}
+        front:
+          subject: The bank's coat of arms
+          numerals: [[0.04, 0.07, 0.1, 0.13], [0.86, 0.07, 0.09, 0.13]]
+          name_at: [[0.17, 0.15, 0.65, 0.08], [0.34, 0.08, 0.32, 0.08]]
+          words_at: [[0.43, 0.4, 0.14, 0.11], [0.38, 0.52, 0.24, 0.12]]
+          colors: [purple]
         back: {subject: The headquarters and a boat in the harbor}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.16, 0.84, 0.16, 0.07], [0.69, 0.84, 0.15, 0.07]]}
         history: >-
           The fifty changed from blue to purple with this smaller design. Its colonial coat of arms was dropped after 1992, and
           collectors of the British period look for it.
@@ -371,8 +420,15 @@ series:
         printer: de-la-rue
         size: [153, 77]
         estimates: {VF: 16, UNC: 40}
-        front: {subject: The bank's coat of arms, colors: [red]}
+        front:
+          subject: The bank's coat of arms
+          text: [GENERAL MANAGER]
+          numerals: [[0.03, 0.07, 0.12, 0.14], [0.84, 0.07, 0.12, 0.14]]
+          name_at: [[0.18, 0.14, 0.63, 0.07], [0.35, 0.06, 0.31, 0.08]]
+          words_at: [[0.37, 0.35, 0.26, 0.29]]
+          colors: [red]
         back: {subject: The headquarters and the Tiger Balm Garden pagoda}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.16, 0.84, 0.15, 0.07], [0.69, 0.84, 0.14, 0.07]]}
         history: >-
           The white pagoda stood in the garden of the family that made Tiger Balm ointment, since cleared for apartments. The
           colors of the note were strengthened in 1989.
@@ -384,8 +440,14 @@ series:
         printer: de-la-rue
         size: [158, 79]
         estimates: {VF: 72, UNC: 140}
-        front: {subject: The bank's coat of arms, colors: [brown]}
+        front:
+          subject: The bank's coat of arms
+          numerals: [[0.03, 0.07, 0.12, 0.14], [0.84, 0.07, 0.12, 0.14]]
+          name_at: [[0.18, 0.14, 0.63, 0.07], [0.35, 0.06, 0.31, 0.08]]
+          words_at: [[0.37, 0.35, 0.26, 0.29]]
+          colors: [brown]
         back: {subject: The headquarters and Government House}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.16, 0.84, 0.15, 0.07], [0.69, 0.84, 0.14, 0.07]]}
         history: >-
           Locals call the brown 500 the big ox. This version with the bank's arms had only six years of printing, and most were
           later returned and destroyed.
@@ -397,8 +459,14 @@ series:
         printer: de-la-rue
         size: [163, 82]
         estimates: {VF: 145, UNC: 270}
-        front: {subject: The bank's coat of arms, colors: [orange, yellow]}
+        front:
+          subject: The bank's coat of arms
+          numerals: [[0.03, 0.07, 0.16, 0.14], [0.8, 0.07, 0.16, 0.14]]
+          name_at: [[0.18, 0.14, 0.63, 0.07], [0.35, 0.06, 0.31, 0.08]]
+          words_at: [[0.37, 0.35, 0.26, 0.29]]
+          colors: [orange, yellow]
         back: {subject: The headquarters and the old Supreme Court}
+        serial: {masks: ['@@######'], copies: 2, regions: [[0.16, 0.84, 0.15, 0.07], [0.69, 0.84, 0.14, 0.07]]}
         history: >-
           The gold-colored thousand appeared in the year that the new headquarters was finished. So high a value was rarely put
           aside, which makes it the key to the set.

@@ -494,7 +494,13 @@ series:
         years: [1984, 1991]
         size: [136, 68]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: A Victoria crowned pigeon, text: ['1984', GOURA VICTORIA], colors: [red]}
+        front:
+          subject: A Victoria crowned pigeon
+          text: ['1984', GOURA VICTORIA, DIREKTUR]
+          numerals: [[0.01, 0.03, 0.11, 0.12], [0.43, 0.41, 0.21, 0.17], [0.87, 0.84, 0.1, 0.12]]
+          name_at: [[0.39, 0.19, 0.29, 0.2]]
+          words_at: [[0.34, 0.59, 0.38, 0.1]]
+          colors: [red]
         back: {subject: The Tangga dam on the Asahan River, text: [BENDUNGAN TANGGA ASAHAN]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows the Garuda emblem.}
@@ -518,7 +524,13 @@ series:
         years: [1992, 2000]
         size: [136, 68]
         estimates: {F: 0.2, XF: 0.5, UNC: 1}
-        front: {subject: A pinisi schooner, text: [PERAHU PINISI, '1992'], colors: [red, orange]}
+        front:
+          subject: A pinisi schooner
+          text: [PERAHU PINISI, '1992', DIREKTUR]
+          numerals: [[0.04, 0.08, 0.14, 0.14], [0.73, 0.8, 0.17, 0.14]]
+          name_at: [[0.57, 0.11, 0.28, 0.08]]
+          words_at: [[0.71, 0.57, 0.21, 0.17]]
+          colors: [red, orange]
         back: {subject: Anak Krakatau, text: [ANAK GUNUNG KRAKATAU]}
         history: The pinisi is the wooden trading ship of South Sulawesi. Online rumors of rare versions worth fortunes are
           unfounded; this last 100 rupiah note is extremely common.
@@ -529,7 +541,13 @@ series:
         years: [1992, 1999]
         size: [140, 68]
         estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
-        front: {subject: An orangutan, text: [ORANG UTAN, '1992'], colors: [green]}
+        front:
+          subject: An orangutan
+          text: [ORANG UTAN, '1992', DIREKTUR]
+          numerals: [[0.04, 0.08, 0.15, 0.14], [0.82, 0.77, 0.15, 0.15]]
+          name_at: [[0.46, 0.08, 0.32, 0.08]]
+          words_at: [[0.32, 0.84, 0.46, 0.11]]
+          colors: [green, brown]
         back: {subject: A traditional house of East Kalimantan, text: [RUMAH ADAT KALIMANTAN TIMUR]}
         history: The lounging orangutan made this the best-loved Indonesian note, and the butt of countless playground jokes. It
           is a staple of wildlife collections and remains plentiful.
@@ -541,7 +559,18 @@ series:
         size: [144, 68]
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
         front: {subject: Lake Toba, text: [DANAU TOBA, '1992'], colors: [blue]}
-        back: {subject: Stone jumping on Nias, text: [LOMPAT BATU PULAU NIAS]}
+        back:
+          subject: Stone jumping on Nias
+          text: [LOMPAT BATU PULAU NIAS]
+          numerals: [[0.05, 0.1, 0.17, 0.14], [0.81, 0.81, 0.15, 0.12]]
+          name_at: [[0.35, 0.06, 0.41, 0.1]]
+          words_at: [[0.1, 0.82, 0.3, 0.09]]
+        serial:
+          masks: ['@@@######']
+          side: back
+          copies: 2
+          replacement: [X@@######]
+          regions: [[0.07, 0.73, 0.21, 0.07], [0.76, 0.16, 0.21, 0.08]]
         history: Lake Toba fills the crater of a supervolcano in Sumatra. On the island of Nias, young men prove themselves by
           leaping a stone pillar two meters high.
       - id: id-1992-5000
@@ -551,7 +580,13 @@ series:
         years: [1992, 2001]
         size: [144, 72]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: A sasando and Rote weaving, text: [SASANDO ROTE, '1992'], colors: [brown]}
+        front:
+          subject: A sasando and Rote weaving
+          text: [SASANDO ROTE, '1992']
+          numerals: [[0.04, 0.12, 0.29, 0.17], [0.69, 0.79, 0.29, 0.18]]
+          name_at: [[0.72, 0.07, 0.25, 0.18]]
+          words_at: [[0.01, 0.03, 0.4, 0.09]]
+          colors: [brown]
         back: {subject: The crater lakes of Kelimutu, text: [DANAU KELIMUTU]}
         history: The sasando is a tube zither from Rote with a resonator of palm leaf. Kelimutu, on Flores, has three crater lakes
           that change color independently of each other.
@@ -562,7 +597,13 @@ series:
         years: [1992, 1998]
         size: [148, 72]
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: Sultan Hamengkubuwono IX and a scout camp, text: [HAMENGKU BUWONO IX, '1992'], colors: [purple, pink]}
+        front:
+          subject: Sultan Hamengkubuwono IX and a scout camp
+          text: [HAMENGKU BUWONO IX, '1992', SRI SULTAN HAMENGKU BUWONO IX]
+          numerals: [[0.03, 0.07, 0.18, 0.11], [0.69, 0.83, 0.29, 0.15]]
+          name_at: [[0.46, 0.04, 0.41, 0.09]]
+          words_at: [[0.43, 0.76, 0.47, 0.09]]
+          colors: [purple, pink]
         back: {subject: Borobudur, text: [CANDI BOROBUDUR]}
         history: The sultan of Yogyakarta backed the revolution, served as vice president and led the scout movement. Borobudur,
           built around 800, is the world's largest Buddhist temple.
@@ -573,7 +614,13 @@ series:
         years: [1992, 1998]
         size: [152, 72]
         estimates: {F: 2, XF: 6, UNC: 15}
-        front: {subject: A red bird of paradise, text: [CENDRAWASIH MERAH], colors: [green, olive]}
+        front:
+          subject: A red bird of paradise
+          text: [CENDRAWASIH MERAH]
+          numerals: [[0.03, 0.15, 0.25, 0.13], [0.71, 0.85, 0.27, 0.12]]
+          name_at: [[0.01, 0.02, 0.39, 0.09]]
+          words_at: [[0.23, 0.78, 0.38, 0.18]]
+          colors: [gray, green, red]
         back: {subject: Cloves and a map of Indonesia, text: [CENGKEH]}
         history: The first 20,000 rupiah note pairs a bird of paradise with the spice that drew Europeans to the islands. A 1995
           version has a revised security thread.
@@ -757,7 +804,13 @@ series:
         years: [1987, 1991]
         size: [144, 68]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
-        front: {subject: Sisingamangaraja XII, text: [SISINGAMANGARAJA XII, '1987'], colors: [blue, gray]}
+        front:
+          subject: Sisingamangaraja XII
+          text: [SISINGAMANGARAJA XII, '1987', RAJA SISINGAMANGARAJA XII]
+          numerals: [[0.77, 0.02, 0.21, 0.16], [0.03, 0.81, 0.23, 0.17]]
+          name_at: [[0.07, 0.03, 0.37, 0.09]]
+          words_at: [[0.06, 0.15, 0.39, 0.11]]
+          colors: [blue, gray]
         back: {subject: The sultan's palace in Yogyakarta}
         history: The last priest-king of the Batak fought the Dutch for thirty years and was killed in 1907. No photograph of him
           exists, so the portrait follows a later painting.
@@ -921,7 +974,12 @@ series:
         words: [SERATUS RUPIAH]
         pick: '108'
         estimates: {F: 1, XF: 4, UNC: 10}
-        front: {subject: General Sudirman, colors: [red]}
+        front:
+          subject: General Sudirman
+          numerals: [[0.03, 0.03, 0.09, 0.11], [0.78, 0.09, 0.14, 0.11], [0.04, 0.76, 0.13, 0.12], [0.8, 0.71, 0.1, 0.12]]
+          name_at: [[0.41, 0.39, 0.21, 0.07]]
+          words_at: [[0.39, 0.47, 0.25, 0.19]]
+          colors: [red]
         back: {subject: The port of Tanjung Priok}
         history: >-
           Tanjung Priok is the harbor of Jakarta and the busiest in the country. The red hundred was an everyday note for nearly a
@@ -1140,8 +1198,15 @@ series:
         printer: de-la-rue
         size: [134, 68]
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: Flowers, text: [1 DJANUARI 1959], colors: [green, purple, red], numerals: [top-left, top-right]}
+        front:
+          subject: Flowers
+          text: [1 DJANUARI 1959, DJAKARTA]
+          numerals: [[0.1, 0.11, 0.08, 0.11], [0.82, 0.11, 0.09, 0.11]]
+          name_at: [[0.25, 0.08, 0.52, 0.09]]
+          words_at: [[0.69, 0.35, 0.27, 0.2]]
+          colors: [pink, red, green]
         back: {subject: Salmon-crested cockatoos}
+        serial: {masks: ['##@@@#####', '##@@#####'], copies: 2, regions: [[0.04, 0.6, 0.25, 0.09], [0.62, 0.26, 0.26, 0.09]]}
         history: >-
           The pink-crested cockatoo lives only on Seram and nearby islands in the Moluccas. Serials with one, two or three letters mark
           successive printings, the first being scarcest.
@@ -1175,7 +1240,13 @@ series:
         years: [1963, 1963]
         printer: pertjetakan-kebajoran
         estimates: {F: 0.3, XF: 1, UNC: 3}
-        front: {subject: A woodcarver, text: ['1963']}
+        front:
+          subject: A woodcarver
+          text: ['1963']
+          numerals: [[0.04, 0.06, 0.1, 0.19], [0.87, 0.75, 0.09, 0.19]]
+          name_at: [[0.27, 0.12, 0.47, 0.11]]
+          words_at: [[0.35, 0.27, 0.31, 0.27]]
+          colors: [gray, blue, brown]
         back: {subject: A traditional house}
         history: >-
           A carver shapes a statue on this note of the handicrafts series. The design was first dated 1958 and returned in new
@@ -1242,7 +1313,13 @@ series:
         pick: '90'
         size: [104, 52]
         estimates: {VF: 0.2, UNC: 0.5}
-        front: {subject: A farmer in a straw hat, colors: [green, blue, brown]}
+        front:
+          subject: A farmer in a straw hat
+          text: [GUBERNUR, DIREKTUR]
+          numerals: [[0.07, 0.3, 0.07, 0.38], [0.88, 0.11, 0.06, 0.18]]
+          name_at: [[0.06, 0.09, 0.48, 0.1]]
+          words_at: [[0.06, 0.78, 0.31, 0.11]]
+          colors: [green, blue, brown]
         back: {subject: An ornamental pattern}
         history: >-
           The peasant stands for the ordinary people whom Sukarno claimed as his following. A hundredth of a rupiah, this is often cited
@@ -1293,7 +1370,13 @@ series:
         pick: '93'
         size: [112, 56]
         estimates: {VF: 0.2, UNC: 0.6}
-        front: {subject: A male volunteer in uniform, colors: [red], numerals: [top-right, left]}
+        front:
+          subject: A male volunteer in uniform
+          text: [GUBERNUR, DIREKTUR]
+          numerals: [[0.05, 0.26, 0.28, 0.48], [0.82, 0.06, 0.12, 0.19]]
+          name_at: [[0.03, 0.05, 0.45, 0.11]]
+          words_at: [[0.02, 0.77, 0.67, 0.12]]
+          colors: [red]
         back: {subject: An ornamental pattern}
         history: Volunteers like this one were sent on raids across the border in Borneo, against British and Commonwealth troops.
           Few of the notes ever passed through a shop.
@@ -1305,7 +1388,13 @@ series:
         pick: '94'
         size: [112, 56]
         estimates: {VF: 0.2, UNC: 0.6}
-        front: {subject: A male volunteer in uniform, colors: [purple], numerals: [top-right, left]}
+        front:
+          subject: A male volunteer in uniform
+          text: [GUBERNUR, DIREKTUR]
+          numerals: [[0.06, 0.29, 0.28, 0.46], [0.83, 0.09, 0.13, 0.19]]
+          name_at: [[0.04, 0.09, 0.45, 0.1]]
+          words_at: [[0.04, 0.78, 0.53, 0.12]]
+          colors: [purple]
         back: {subject: An ornamental pattern}
         history: The highest of the five sen notes completes a set that dealers have long used to fill packets of world money.
           Worn examples are actually harder to find than new ones.

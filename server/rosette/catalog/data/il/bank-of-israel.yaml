@@ -132,7 +132,13 @@ series:
         words: [חמישים שקלים חדשים, 50 NEW SHEQALIM]
         pick: '60'
         estimates: {UNC: 25}
-        front: {subject: Shmuel Yosef Agnon, text: [שמואל יוסף עגנון], colors: [purple]}
+        front:
+          subject: Shmuel Yosef Agnon
+          text: [שמואל יוסף עגנון]
+          numerals: [[0.67, 0.01, 0.31, 0.19], [0.11, 0.85, 0.24, 0.09]]
+          name_at: [[0.75, 0.04, 0.09, 0.2]]
+          words_at: [[0.83, 0.04, 0.09, 0.39]]
+          colors: [purple]
         back: {subject: 'Agnon''s lectern, pen and glasses'}
         history: Agnon won the Nobel Prize in Literature in 1966, and the note quotes his acceptance speech. The back lists the
           titles of his books beside the stand at which he wrote.
@@ -141,7 +147,13 @@ series:
         words: [מאה שקלים חדשים, 100 NEW SHEQALIM]
         pick: '61'
         estimates: {UNC: 46}
-        front: {subject: Yitzhak Ben-Zvi, text: [יצחק בן-צבי], colors: [brown]}
+        front:
+          subject: Yitzhak Ben-Zvi
+          text: [יצחק בן-צבי]
+          numerals: [[0.67, 0.03, 0.31, 0.25], [0.11, 0.85, 0.28, 0.09]]
+          name_at: [[0.75, 0.04, 0.09, 0.2]]
+          words_at: [[0.83, 0.04, 0.09, 0.34]]
+          colors: [brown]
         back: {subject: The synagogue of Peki'in}
         history: >-
           The second president, a historian of scattered Jewish communities, received guests in a wooden hut. Peki'in in Galilee is
@@ -152,7 +164,13 @@ series:
         pick: '62'
         years: [1999, 2014]
         estimates: {UNC: 86}
-        front: {subject: Zalman Shazar, text: [זלמן שזר], colors: [red]}
+        front:
+          subject: Zalman Shazar
+          text: [זלמן שזר]
+          numerals: [[0.68, 0.01, 0.31, 0.29], [0.14, 0.85, 0.31, 0.09]]
+          name_at: [[0.76, 0.04, 0.09, 0.2]]
+          words_at: [[0.84, 0.04, 0.08, 0.39]]
+          colors: [red]
         back: {subject: An alley in Safed}
         history: >-
           Shazar, later the third president, brought in compulsory schooling as education minister in 1949. The lane is in Safed, the

@@ -51,8 +51,15 @@ series:
         pick: 78A
         years: [1981, 1994]
         estimates: {F: 0.3, XF: 0.7, UNC: 1.5}
-        front: {subject: The rupee coin with the lion capital, colors: [blue, purple], text: [MINISTRY OF FINANCE, भारत सरकार]}
+        front:
+          subject: The rupee coin with the lion capital
+          text: [MINISTRY OF FINANCE, भारत सरकार, 'SECRETARY, MINISTRY OF FINANCE']
+          numerals: [[0.05, 0.04, 0.07, 0.2]]
+          name_at: [[0.17, 0.14, 0.51, 0.09], [0.24, 0.05, 0.39, 0.09]]
+          words_at: [[0.06, 0.82, 0.28, 0.11], [0.39, 0.34, 0.25, 0.33]]
+          colors: [purple, gray, pink]
         back: {subject: The Sagar Samrat oil rig, text: [भारत सरकार]}
+        serial: {masks: ['##@ ######', '@## ######'], copies: 1, regions: [[0.51, 0.82, 0.41, 0.11]]}
         history: Sagar Samrat drilled the first well in the Bombay High offshore field in 1974. Printing stopped in 1994, when the
           note cost more to make than it was worth.
       - id: in-one-rupee-2015

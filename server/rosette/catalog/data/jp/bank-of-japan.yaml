@@ -120,9 +120,16 @@ series:
         pick: '105'
         size: [156, 76]
         estimates: {UNC: 42}
-        front: {subject: Higuchi Ichiyo, text: [樋口一葉], colors: [purple, brown, gray]}
+        front:
+          subject: Higuchi Ichiyo
+          text: [樋口一葉]
+          numerals: [[0.02, 0.03, 0.14, 0.16], [0.84, 0.03, 0.14, 0.16]]
+          name_at: [[0.09, 0.31, 0.24, 0.09]]
+          words_at: [[0.07, 0.41, 0.27, 0.14]]
+          colors: [purple, brown, gray]
         back: {subject: Ogata Korin's Irises, numerals: [[0.02, 0.06, 0.14, 0.15], [0.83, 0.06, 0.14, 0.15]],
             name_at: [[0.3, 0.08, 0.36, 0.1]]}
+        serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [[0.15, 0.2, 0.18, 0.08], [0.66, 0.85, 0.17, 0.08]]}
         features:
           - {id: hologram, side: front, at: [0.11, 0.82]}
         history: Higuchi wrote her stories of Tokyo's poor before dying of tuberculosis at 24. The irises come from a gilded
@@ -167,11 +174,18 @@ series:
         pick: '100'
         size: [150, 76]
         estimates: {UNC: 13}
-        front: {subject: Natsume Soseki, text: [夏目漱石], colors: [gray, blue, brown]}
+        front:
+          subject: Natsume Soseki
+          text: [夏目漱石]
+          numerals: [[0.01, 0.03, 0.14, 0.16], [0.84, 0.03, 0.15, 0.16]]
+          name_at: [[0.1, 0.23, 0.28, 0.08]]
+          words_at: [[0.14, 0.39, 0.21, 0.19]]
+          colors: [gray, blue, brown]
         back: {subject: Two red-crowned cranes}
         varieties:
           - {name: Without microprinting, pick: '97'}
           - {name: With microprinting, pick: '100'}
+        serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [[0.16, 0.12, 0.19, 0.07], [0.59, 0.83, 0.2, 0.07]]}
         history: Soseki wrote I Am a Cat and Kokoro. Collectors seek his note with serials in four colors, black, blue, brown and
           green, and with three successive printer's imprints.
       - id: jp-series-d-2000
@@ -524,10 +538,12 @@ series:
         front:
           subject: Sugawara no Michizane and Kitano Shrine
           text: [日本銀行兌換券]
-          name_at: [[0.34, 0.18, 0.34, 0.14]]
+          numerals: [[0.07, 0.07, 0.05, 0.12], [0.89, 0.07, 0.05, 0.12]]
+          name_at: [[0.33, 0.18, 0.35, 0.13]]
+          words_at: [[0.46, 0.35, 0.09, 0.36]]
           colors: [black, green, yellow]
         back: {subject: An ornamental frame}
-        serial: {masks: ['######'], regions: [[0.18, 0.11, 0.17, 0.07], [0.67, 0.81, 0.16, 0.07]], copies: 2}
+        serial: {masks: ['######'], regions: [[0.18, 0.11, 0.16, 0.07], [0.67, 0.8, 0.16, 0.08]], copies: 2}
         history: >-
           Michizane, a ninth-century scholar who died in exile, is worshipped at Kitano in Kyoto as the god of learning.
           The note promised gold on demand, a pledge suspended in 1931.

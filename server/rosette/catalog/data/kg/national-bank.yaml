@@ -433,8 +433,15 @@ series:
         years: [2002, 2009]
         size: [145, 70]
         estimates: {UNC: 3}
-        front: {subject: Kurmanjan Datka, colors: [brown, red], name_at: [top-left], numerals: [bottom-left, top-right, center]}
+        front:
+          subject: Kurmanjan Datka
+          text: [КУРМАНЖАН ДАТКА]
+          numerals: [[0.01, 0.77, 0.16, 0.22], [0.81, 0.05, 0.13, 0.17]]
+          name_at: [[0.01, 0.06, 0.4, 0.11]]
+          words_at: [[0.23, 0.87, 0.31, 0.13]]
+          colors: [purple, pink]
         back: {subject: The minaret and mausoleums of Uzgen}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.07, 0.18, 0.2, 0.07], [0.85, 0.21, 0.05, 0.54]]}
         history: Kurmanjan Datka, called the queen of the Alay, wears the tall white turban of a married woman. Uzgen, shown on
           the back, was a capital of the Karakhanid dynasty.
       - id: kg-2000-100
@@ -446,10 +453,12 @@ series:
         estimates: {UNC: 5}
         front:
           subject: Toktogul Satylganov
+          numerals: [[0.01, 0.77, 0.23, 0.22], [0.76, 0.05, 0.18, 0.17]]
+          name_at: [[0.01, 0.06, 0.4, 0.11]]
+          words_at: [[0.23, 0.87, 0.31, 0.13]]
           colors: [green, purple]
-          name_at: [top-left]
-          numerals: [bottom-left, top-right, center]
         back: {subject: Khan Tengri}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.07, 0.18, 0.2, 0.07], [0.85, 0.21, 0.05, 0.54]]}
         history: The singer Toktogul is paired here with Khan Tengri, a marble peak of about seven thousand meters on the eastern
           border. Other series show his namesake dam instead.
       - id: kg-2000-200

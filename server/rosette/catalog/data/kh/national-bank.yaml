@@ -62,8 +62,14 @@ series:
         printer: de-la-rue
         size: [130, 60]
         estimates: {UNC: 0.5}
-        front: {subject: The Independence Monument, colors: [purple, brown, green]}
+        front:
+          subject: The Independence Monument
+          numerals: [[0.23, 0.07, 0.15, 0.12], [0.88, 0.86, 0.1, 0.1]]
+          name_at: [[0.53, 0.1, 0.39, 0.11]]
+          words_at: [[0.64, 0.85, 0.24, 0.12]]
+          colors: [purple, brown, green]
         back: {subject: A school and pupils, text: [NATIONAL BANK OF CAMBODIA, '2001']}
+        serial: {masks: ['#######'], regions: [[0.04, 0.77, 0.25, 0.09]], copies: 1}
         history: The lotus-shaped tower in Phnom Penh was designed by Vann Molyvann to mark freedom from France. The school stands
           for an education system rebuilt from nothing after 1979.
       - id: kh-kingdom-100-2014
@@ -150,8 +156,14 @@ series:
         years: [2007, 2015]
         size: [146, 68]
         estimates: {UNC: 1.5}
-        front: {subject: Preah Vihear temple, colors: [green]}
+        front:
+          subject: Preah Vihear temple
+          numerals: [[0.18, 0.07, 0.18, 0.11], [0.64, 0.33, 0.19, 0.12], [0.8, 0.85, 0.15, 0.1]]
+          name_at: [[0.57, 0.08, 0.3, 0.1]]
+          words_at: [[0.4, 0.74, 0.28, 0.17]]
+          colors: [gray, green, orange]
         back: {subject: Angkor Wat and a rice harvest, text: [NATIONAL BANK OF CAMBODIA]}
+        serial: {masks: ['#######'], regions: [[0.66, 0.22, 0.2, 0.08], [0.03, 0.77, 0.2, 0.08]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a stone face of the Bayon.}
         history: Preah Vihear stands on a cliff at the Thai border and was awarded to Cambodia by the World Court. Fighting broke
@@ -209,8 +221,14 @@ series:
         years: [2001, 2007]
         size: [146, 68]
         estimates: {UNC: 4}
-        front: {subject: King Norodom Sihanouk, colors: [green, gray]}
+        front:
+          subject: King Norodom Sihanouk
+          numerals: [[0.22, 0.07, 0.18, 0.11], [0.42, 0.28, 0.24, 0.15], [0.82, 0.85, 0.15, 0.09]]
+          name_at: [[0.41, 0.07, 0.27, 0.09]]
+          words_at: [[0.35, 0.75, 0.24, 0.13]]
+          colors: [green, blue, gray]
         back: {subject: The ancient bridge at Kampong Kdei, text: [NATIONAL BANK OF CAMBODIA]}
+        serial: {masks: ['#######'], regions: [[0.45, 0.18, 0.21, 0.08], [0.02, 0.73, 0.21, 0.08]], copies: 2}
         history: >-
           Sihanouk was still on the throne when this note appeared, three years before he abdicated in favor of his son. The
           bridge carried the royal road east from Angkor.
@@ -221,8 +239,14 @@ series:
         years: [2001, 2006]
         size: [146, 68]
         estimates: {UNC: 7}
-        front: {subject: King Norodom Sihanouk, colors: [purple, brown]}
+        front:
+          subject: King Norodom Sihanouk
+          numerals: [[0.23, 0.06, 0.23, 0.11], [0.34, 0.51, 0.3, 0.15], [0.81, 0.86, 0.17, 0.09]]
+          name_at: [[0.46, 0.07, 0.25, 0.09]]
+          words_at: [[0.36, 0.73, 0.25, 0.13]]
+          colors: [blue, purple, brown]
         back: {subject: The Water Festival before the Royal Palace, text: [NATIONAL BANK OF CAMBODIA]}
+        serial: {masks: ['#######'], regions: [[0.39, 0.29, 0.2, 0.08], [0.04, 0.73, 0.2, 0.08]], copies: 2}
         history: >-
           Longboats race past the palace each November, when the Tonle Sap river reverses its flow. The note was worth about two
           and a half dollars throughout its life.
@@ -233,8 +257,14 @@ series:
         years: [2008, 2008]
         size: [155, 72]
         estimates: {UNC: 10}
-        front: {subject: King Norodom Sihamoni, colors: [purple]}
+        front:
+          subject: King Norodom Sihamoni
+          numerals: [[0.2, 0.06, 0.31, 0.17], [0.76, 0.5, 0.21, 0.14], [0.79, 0.75, 0.15, 0.08]]
+          name_at: [[0.7, 0.07, 0.27, 0.08]]
+          words_at: [[0.28, 0.74, 0.25, 0.14]]
+          colors: [purple, pink]
         back: {subject: Angkor Wat and a stone face, text: [NATIONAL BANK OF CAMBODIA, '2008']}
+        serial: {masks: ['#######'], regions: [[0.76, 0.2, 0.19, 0.09], [0.29, 0.62, 0.2, 0.08]], copies: 2}
         history: >-
           This was the first note to show King Sihamoni, four years after his coronation. Dollars were then used for most sums of
           this size, so it circulated only lightly.
@@ -257,8 +287,14 @@ series:
         years: [2001, 2001]
         size: [150, 70]
         estimates: {UNC: 26}
-        front: {subject: King Norodom Sihanouk, colors: [brown, olive]}
+        front:
+          subject: King Norodom Sihanouk
+          numerals: [[0.23, 0.06, 0.21, 0.11], [0.35, 0.47, 0.29, 0.16], [0.8, 0.87, 0.18, 0.09]]
+          name_at: [[0.44, 0.08, 0.25, 0.08]]
+          words_at: [[0.37, 0.7, 0.24, 0.15]]
+          colors: [brown, pink, olive]
         back: {subject: An ancient temple, text: [NATIONAL BANK OF CAMBODIA, '2001']}
+        serial: {masks: ['#######'], regions: [[0.4, 0.26, 0.2, 0.09], [0.03, 0.73, 0.21, 0.09]], copies: 2}
         history: >-
           At more than twelve US dollars, this was a large note in a country where teachers earned little more in a week. It was
           seldom seen in markets and few were saved.
@@ -340,8 +376,14 @@ series:
         years: [1995, 1998]
         printer: national-bank-of-cambodia
         estimates: {UNC: 0.7}
-        front: {subject: The Independence Monument, colors: [green, brown]}
+        front:
+          subject: The Independence Monument
+          numerals: [[0.07, 0.1, 0.11, 0.1], [0.83, 0.1, 0.11, 0.11]]
+          name_at: [[0.33, 0.14, 0.33, 0.1]]
+          words_at: [[0.1, 0.66, 0.26, 0.13]]
+          colors: [gray, green, pink]
         back: {subject: Rubber tapping}
+        serial: {masks: ['#######', '######'], copies: 1, regions: [[0.36, 0.26, 0.26, 0.09]]}
         history: >-
           Rubber plantations on the red soils of the east date from French times and were a leading export. The note is dated 1995
           or 1998, and both are very common.
@@ -352,8 +394,14 @@ series:
         years: [1995, 1998]
         printer: national-bank-of-cambodia
         estimates: {UNC: 0.7}
-        front: {subject: Floodgates, colors: [olive, brown]}
+        front:
+          subject: Floodgates
+          numerals: [[0.07, 0.08, 0.12, 0.11], [0.81, 0.08, 0.13, 0.12]]
+          name_at: [[0.35, 0.18, 0.33, 0.1]]
+          words_at: [[0.2, 0.59, 0.19, 0.1]]
+          colors: [olive, brown]
         back: {subject: The stone faces of the Bayon}
+        serial: {masks: ['#######', '######'], copies: 1, regions: [[0.36, 0.29, 0.26, 0.08]]}
         history: >-
           The sluice gates stand for the irrigation on which the rice crop depends. Worth a few US cents, this was Cambodia's only
           200 riel design for over twenty years.
@@ -631,8 +679,14 @@ series:
         years: [1963, 1972]
         printer: giesecke-devrient
         estimates: {F: 0.4, XF: 1, UNC: 3}
-        front: {subject: Preah Vihear temple, colors: [green, blue, brown]}
+        front:
+          subject: Preah Vihear temple
+          numerals: [[0.03, 0.07, 0.13, 0.11], [0.81, 0.09, 0.17, 0.19], [0.68, 0.85, 0.1, 0.1]]
+          name_at: [[0.31, 0.11, 0.4, 0.13]]
+          words_at: [[0.4, 0.47, 0.32, 0.16]]
+          colors: [green, blue, brown]
         back: {subject: An aerial view of the temple on its cliff}
+        serial: {masks: ['######'], copies: 2, regions: [[0.4, 0.34, 0.17, 0.07], [0.82, 0.86, 0.16, 0.08]]}
         history: >-
           The World Court awarded the clifftop temple to Cambodia rather than Thailand in 1962, and this note celebrated the
           verdict. The dispute has flared again several times since.
@@ -710,8 +764,15 @@ series:
         pick: '35'
         years: [1992, 1992]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.2}
-        front: {subject: A male portrait, colors: [brown], text: ['1992']}
+        front:
+          subject: A male portrait
+          text: ['1992']
+          numerals: [[0.1, 0.21, 0.17, 0.34], [0.15, 0.81, 0.09, 0.13], [0.86, 0.66, 0.08, 0.13]]
+          name_at: [[0.41, 0.1, 0.19, 0.1]]
+          words_at: [[0.14, 0.54, 0.23, 0.13]]
+          colors: [purple, brown, green]
         back: {subject: Ships in the port of Kompong Som}
+        serial: {masks: ['#######'], regions: [[0.34, 0.2, 0.26, 0.08]], copies: 1}
         history: >-
           Kompong Som, now Sihanoukville, is the country's only deep-water port. The note appeared in the year that prices more
           than doubled, and it was almost useless from the start.
@@ -805,8 +866,14 @@ series:
         label: 2 Kak
         size: [107, 53]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: The state emblem, colors: [green, brown]}
+        front:
+          subject: The state emblem
+          numerals: [[0.04, 0.07, 0.1, 0.1], [0.86, 0.07, 0.1, 0.1], [0.05, 0.84, 0.1, 0.1], [0.85, 0.84, 0.09, 0.1]]
+          name_at: [[0.22, 0.07, 0.56, 0.1]]
+          words_at: [[0.41, 0.73, 0.18, 0.12]]
+          colors: [green, brown]
         back: {subject: Planting rice}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.55, 0.57, 0.26, 0.09]]}
         history: Replanting the rice fields was the most urgent task after the famine of 1979. The value is written as a decimal,
           an oddity that attracts collectors of unusual denominations.
       - id: kh-1979-0.5
@@ -817,8 +884,14 @@ series:
         label: 5 Kak
         size: [114, 57]
         estimates: {F: 0.2, XF: 0.4, UNC: 1}
-        front: {subject: A passenger train, colors: [red, orange]}
+        front:
+          subject: A passenger train
+          numerals: [[0.04, 0.09, 0.08, 0.1], [0.88, 0.09, 0.07, 0.1], [0.06, 0.85, 0.08, 0.1], [0.85, 0.85, 0.09, 0.1]]
+          name_at: [[0.27, 0.07, 0.45, 0.09]]
+          words_at: [[0.41, 0.73, 0.17, 0.13]]
+          colors: [red, orange]
         back: {subject: Fishing on the Tonle Sap}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.12, 0.66, 0.24, 0.09]]}
         history: The great lake swells several times over each monsoon and supplies much of Cambodia's food. The train on the
           front earns this note a place in railway collections.
       - id: kh-1979-1
@@ -827,8 +900,14 @@ series:
         pick: '28'
         size: [124, 62]
         estimates: {F: 0.2, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [brown, yellow]}
+        front:
+          subject: The state emblem
+          numerals: [[0.12, 0.11, 0.05, 0.09], [0.83, 0.11, 0.06, 0.09], [0.1, 0.82, 0.05, 0.1], [0.85, 0.82, 0.06, 0.1]]
+          name_at: [[0.28, 0.09, 0.43, 0.08]]
+          words_at: [[0.39, 0.66, 0.22, 0.13]]
+          colors: [brown, yellow]
         back: {subject: The rice harvest}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.59, 0.54, 0.23, 0.08]]}
         history: The emblem shows the five towers of Angkor Wat, which every Cambodian government has claimed as its symbol.
           Inflation in the late 1980s ended the note's useful life.
       - id: kh-1979-5
@@ -856,8 +935,19 @@ series:
         words: [ម្ភៃរៀល]
         pick: '31'
         estimates: {F: 0.3, XF: 0.8, UNC: 2}
-        front: {subject: The state emblem, colors: [purple]}
+        front:
+          subject: The state emblem
+          numerals:
+            - [0.09, 0.1, 0.08, 0.08]
+            - [0.82, 0.1, 0.09, 0.08]
+            - [0.44, 0.71, 0.12, 0.14]
+            - [0.05, 0.82, 0.08, 0.08]
+            - [0.86, 0.82, 0.09, 0.08]
+          name_at: [[0.26, 0.1, 0.48, 0.09]]
+          words_at: [[0.39, 0.25, 0.23, 0.15]]
+          colors: [purple, pink]
         back: {subject: Water buffalo hauling logs}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.18, 0.68, 0.2, 0.07], [0.66, 0.68, 0.19, 0.07]]}
         history: >-
           Draft animals were desperately short after the war, and the buffalo on the back were as precious as machines. The note
           lost its worth in the inflation of the late 1980s.
@@ -866,8 +956,14 @@ series:
         words: [ហាសិបរៀល]
         pick: '32'
         estimates: {F: 0.4, XF: 1, UNC: 2.5}
-        front: {subject: A stone face of the Bayon, colors: [red]}
+        front:
+          subject: A stone face of the Bayon
+          numerals: [[0.03, 0.06, 0.1, 0.09], [0.86, 0.06, 0.1, 0.09]]
+          name_at: [[0.28, 0.11, 0.44, 0.1]]
+          words_at: [[0.36, 0.78, 0.28, 0.12]]
+          colors: [red, pink, green]
         back: {subject: Angkor Wat}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.18, 0.66, 0.18, 0.08], [0.69, 0.23, 0.19, 0.07]]}
         history: >-
           The highest value of the issue turns from socialist themes to the temples of Angkor. It remained the largest note for
           ten years, until the hundred of 1990.

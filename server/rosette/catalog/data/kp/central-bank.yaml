@@ -311,8 +311,14 @@ series:
         pick: '19'
         size: [140, 70]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: A worker with a book and a farmer with wheat, colors: [blue, gray]}
+        front:
+          subject: A worker with a book and a farmer with wheat
+          numerals: [[0.85, 0.1, 0.08, 0.17], [0.1, 0.67, 0.07, 0.18]]
+          name_at: [[0.02, 0.36, 0.26, 0.16]]
+          words_at: [[0.83, 0.65, 0.11, 0.21]]
+          colors: [blue, gray]
         back: {subject: Mount Kumgang}
+        serial: {masks: ['######'], copies: 2, regions: [[0.19, 0.2, 0.2, 0.08], [0.75, 0.56, 0.19, 0.09]]}
         history: The worker holds a volume of Kim Il Sung's writings in front of a gear and an atom. The mountain's granite peaks have
           inspired Korean painters for centuries.
       - id: kp-1978-10

@@ -141,8 +141,15 @@ series:
         pick: '47'
         size: [151, 76]
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Yi Hwang, text: [퇴계 이황], colors: [purple, pink], numerals: [top-left, bottom-right]}
+        front:
+          subject: Yi Hwang
+          text: [퇴계 이황]
+          numerals: [[0.04, 0.07, 0.19, 0.16], [0.84, 0.83, 0.14, 0.15]]
+          name_at: [[0.28, 0.12, 0.27, 0.1]]
+          words_at: [[0.33, 0.25, 0.23, 0.15]]
+          colors: [purple, pink]
         back: {subject: The Dosan Seowon academy, text: [도산서원]}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.04, 0.25, 0.22, 0.07], [0.59, 0.86, 0.22, 0.08]]}
         history: The academy near Andong grew from the school where Yi Hwang taught in retirement. The jar and arrows beside him
           belong to tuho, a throwing game that he recommended.
       - id: kr-1983-5000
@@ -151,11 +158,18 @@ series:
         pick: '48'
         size: [156, 76]
         estimates: {VF: 4, UNC: 10}
-        front: {subject: Yi I, text: [율곡 이이], colors: [orange, brown]}
+        front:
+          subject: Yi I
+          text: [율곡 이이]
+          numerals: [[0.05, 0.06, 0.17, 0.16], [0.84, 0.84, 0.14, 0.15]]
+          name_at: [[0.28, 0.13, 0.28, 0.09]]
+          words_at: [[0.29, 0.26, 0.27, 0.15]]
+          colors: [orange, brown]
         back: {subject: 'Ojukheon, his birthplace', text: [오죽헌]}
         varieties:
           - {name: '1983', pick: '48'}
           - {name: '2002, with a windowed thread', pick: '51'}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.03, 0.24, 0.22, 0.07], [0.57, 0.85, 0.23, 0.08]]}
         history: Yi I came first in nine state examinations. A single forger passed tens of thousands of copies of this note, all
           with serials containing 77246, before his arrest in 2013.
       - id: kr-1983-10000
@@ -164,12 +178,19 @@ series:
         pick: '50'
         size: [161, 76]
         estimates: {VF: 8, UNC: 18}
-        front: {subject: King Sejong and a water clock, text: [세종대왕], colors: [green]}
+        front:
+          subject: King Sejong and a water clock
+          text: [세종대왕]
+          numerals: [[0.04, 0.07, 0.19, 0.14], [0.84, 0.83, 0.14, 0.14]]
+          name_at: [[0.31, 0.1, 0.26, 0.1]]
+          words_at: [[0.32, 0.23, 0.23, 0.15]]
+          colors: [green]
         back: {subject: The Gyeonghoeru pavilion, text: [경회루]}
         varieties:
           - {name: '1983', pick: '49'}
           - {name: '1994, with a windowed thread', pick: '50'}
           - {name: '2000, with color-shifting ink', pick: '52'}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.03, 0.24, 0.21, 0.07], [0.6, 0.87, 0.21, 0.08]]}
         history: The self-striking water clock was built for Sejong in 1434. Versions of 1983, 1994 and 2000 differ in their
           security features, and the first is the most valuable.
       - id: kr-1983-500
@@ -179,8 +200,14 @@ series:
         years: [1973, 1993]
         size: [159, 69]
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Admiral Yi Sun-sin and a turtle ship, colors: [green, blue, pink]}
+        front:
+          subject: Admiral Yi Sun-sin and a turtle ship
+          numerals: [[0.01, 0.51, 0.11, 0.22]]
+          name_at: [[0.49, 0.12, 0.28, 0.09]]
+          words_at: [[0.62, 0.25, 0.27, 0.16]]
+          colors: [gray, green, pink]
         back: {subject: The Hyeonchungsa shrine}
+        serial: {masks: ['########'], copies: 2, regions: [[0.75, 0.07, 0.21, 0.07], [0.14, 0.86, 0.21, 0.08]]}
         history: >-
           Yi Sun-sin defeated the Japanese fleets of the 1590s with armored turtle ships. A coin replaced the note from
           1982.
@@ -210,8 +237,15 @@ series:
         years: [1975, 1983]
         size: [163, 73]
         estimates: {VF: 3, UNC: 12}
-        front: {subject: Yi Hwang and hibiscus flowers, colors: [purple, pink], text: [퇴계 이황]}
+        front:
+          subject: Yi Hwang and hibiscus flowers
+          text: [퇴계 이황]
+          numerals: [[0.86, 0.1, 0.11, 0.15], [0.05, 0.71, 0.13, 0.18]]
+          name_at: [[0.28, 0.12, 0.28, 0.1]]
+          words_at: [[0.29, 0.24, 0.25, 0.17]]
+          colors: [purple, pink]
         back: {subject: The Dosan Seowon academy, text: [도산서원]}
+        serial: {masks: ['#######'], regions: [[0.03, 0.07, 0.2, 0.08], [0.59, 0.88, 0.21, 0.08]], copies: 2}
         history: >-
           The first 1,000 won note came after the two values above it. It is longer than its successor of 1983 and lacks that
           note's raised dots for blind users.
@@ -223,8 +257,15 @@ series:
         size: [167, 77]
         rarity: scarce
         estimates: {VF: 20, UNC: 90}
-        front: {subject: Yi I, colors: [brown, green], text: [율곡 이이]}
+        front:
+          subject: Yi I
+          text: [율곡 이이]
+          numerals: [[0.04, 0.12, 0.13, 0.1], [0.85, 0.18, 0.13, 0.08], [0.82, 0.79, 0.12, 0.09]]
+          name_at: [[0.23, 0.18, 0.27, 0.09]]
+          words_at: [[0.23, 0.32, 0.28, 0.15]]
+          colors: [brown, pink]
         back: {subject: The Bank of Korea}
+        serial: {masks: ['#######'], regions: [[0.03, 0.3, 0.2, 0.07], [0.59, 0.88, 0.21, 0.07]], copies: 2}
         history: >-
           The portrait was engraved in England, and Koreans complained that the scholar had been given a Westerner's nose. A new
           likeness by a Korean painter replaced it in 1977.
@@ -235,8 +276,15 @@ series:
         years: [1977, 1983]
         size: [167, 77]
         estimates: {VF: 15, UNC: 70}
-        front: {subject: Yi I, colors: [orange, brown], text: [율곡 이이]}
+        front:
+          subject: Yi I
+          text: [율곡 이이]
+          numerals: [[0.04, 0.75, 0.15, 0.18], [0.83, 0.75, 0.14, 0.18]]
+          name_at: [[0.3, 0.15, 0.27, 0.1]]
+          words_at: [[0.3, 0.27, 0.27, 0.16]]
+          colors: [orange, brown]
         back: {subject: 'Ojukheon, his birthplace', text: [오죽헌]}
+        serial: {masks: ['#######'], regions: [[0.04, 0.07, 0.2, 0.07], [0.59, 0.85, 0.2, 0.08]], copies: 2}
         history: >-
           This redesign adopted the official standard portrait of Yi I and put his birthplace at Gangneung on the back. It is
           larger than the similar note of 1983, and scarcer.
@@ -248,8 +296,15 @@ series:
         size: [171, 81]
         rarity: scarce
         estimates: {VF: 35, UNC: 160}
-        front: {subject: King Sejong, colors: [brown], text: [세종대왕]}
+        front:
+          subject: King Sejong
+          text: [세종대왕]
+          numerals: [[0.07, 0.7, 0.21, 0.16], [0.81, 0.78, 0.13, 0.13]]
+          name_at: [[0.52, 0.21, 0.26, 0.09]]
+          words_at: [[0.53, 0.34, 0.24, 0.15]]
+          colors: [gray, brown]
         back: {subject: The throne hall of Gyeongbokgung Palace}
+        serial: {masks: ['#######'], regions: [[0.03, 0.07, 0.2, 0.07], [0.56, 0.87, 0.2, 0.08]], copies: 2}
         history: >-
           The note was meant to show the Buddha of Seokguram, but religious objections forced a change to King Sejong. It is the
           only 10,000 won that is not green.
@@ -260,8 +315,15 @@ series:
         years: [1979, 1983]
         size: [171, 81]
         estimates: {VF: 20, UNC: 90}
-        front: {subject: King Sejong and a water clock, colors: [green], text: [세종대왕]}
+        front:
+          subject: King Sejong and a water clock
+          text: [세종대왕]
+          numerals: [[0.05, 0.8, 0.13, 0.12], [0.82, 0.79, 0.13, 0.12]]
+          name_at: [[0.36, 0.12, 0.26, 0.09]]
+          words_at: [[0.38, 0.23, 0.22, 0.14]]
+          colors: [gray, green]
         back: {subject: The Gyeonghoeru pavilion, text: [경회루]}
+        serial: {masks: ['#######'], regions: [[0.03, 0.06, 0.2, 0.08], [0.6, 0.84, 0.2, 0.07]], copies: 2}
         history: >-
           This design fixed the green color and the subjects that the value kept until 2007. It was printed for only four years
           before a smaller version took its place.
@@ -293,7 +355,13 @@ series:
         calendar: gregorian
         size: [90, 50]
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: The value in an ornament, colors: [blue]}
+        front:
+          subject: The value in an ornament
+          text: [한국조폐공사제조]
+          numerals: [[0.43, 0.35, 0.14, 0.27], [0.04, 0.83, 0.11, 0.08], [0.86, 0.83, 0.11, 0.08]]
+          name_at: [[0.31, 0.12, 0.39, 0.1]]
+          words_at: [[0.11, 0.29, 0.21, 0.25]]
+          colors: [blue]
         back: {subject: An ornamental pattern}
         history: The jeon notes were needed only to settle odd sums left by the conversion from hwan. They hardly circulated, and
           are the smallest notes that the bank has issued.
@@ -307,7 +375,13 @@ series:
         calendar: gregorian
         size: [90, 50]
         estimates: {VF: 0.5, UNC: 2}
-        front: {subject: The value in an ornament, colors: [brown]}
+        front:
+          subject: The value in an ornament
+          text: [한국조폐공사제조]
+          numerals: [[0.65, 0.31, 0.17, 0.25], [0.03, 0.8, 0.17, 0.1]]
+          name_at: [[0.15, 0.13, 0.39, 0.1]]
+          words_at: [[0.15, 0.27, 0.38, 0.18]]
+          colors: [gray, green, blue]
         back: {subject: An ornamental pattern}
         history: Half a won bought next to nothing even in 1962. The note has a block number but no serial, and is usually sold
           together with the ten jeon.
@@ -319,8 +393,14 @@ series:
         printer: de-la-rue
         size: [94, 50]
         estimates: {VF: 1, UNC: 4}
-        front: {subject: The bank's emblem, colors: [purple, pink]}
+        front:
+          subject: The bank's emblem
+          numerals: [[0.88, 0.13, 0.06, 0.17]]
+          name_at: [[0.29, 0.15, 0.44, 0.14]]
+          words_at: [[0.17, 0.33, 0.1, 0.34]]
+          colors: [purple, orange]
         back: {subject: An ornamental pattern}
+        serial: {masks: ['@#######'], regions: [[0.15, 0.72, 0.28, 0.1]], copies: 1}
         history: This is one of the notes shipped from England in crates marked as machinery, to keep the reform secret. A brass
           coin took its place in 1966.
       - id: kr-1962-10
@@ -330,7 +410,13 @@ series:
         years: [1962, 1965]
         size: [140, 63]
         estimates: {VF: 2, UNC: 10}
-        front: {subject: The Cheomseongdae observatory, colors: [purple, brown, green], text: [한국은행권]}
+        front:
+          subject: The Cheomseongdae observatory
+          text: [한국은행권]
+          numerals: [[0.72, 0.38, 0.11, 0.23], [0.03, 0.11, 0.07, 0.14]]
+          name_at: [[0.36, 0.24, 0.28, 0.09]]
+          words_at: [[0.38, 0.41, 0.24, 0.14]]
+          colors: [purple, pink]
         back: {subject: A turtle ship}
         history: The bottle-shaped stone tower at Gyeongju, built in the seventh century, is the oldest surviving observatory in
           Asia. The armored ship is Admiral Yi Sun-sin's.
@@ -341,8 +427,15 @@ series:
         years: [1965, 1969]
         size: [156, 66]
         estimates: {VF: 4, UNC: 20}
-        front: {subject: King Sejong, colors: [green], text: [한국은행권]}
+        front:
+          subject: King Sejong
+          text: [한국은행권]
+          numerals: [[0.03, 0.07, 0.11, 0.1], [0.03, 0.85, 0.11, 0.1]]
+          name_at: [[0.26, 0.24, 0.28, 0.09]]
+          words_at: [[0.28, 0.39, 0.24, 0.16]]
+          colors: [green]
         back: {subject: The Bank of Korea}
+        serial: {masks: ['########'], regions: [[0.18, 0.15, 0.23, 0.07], [0.59, 0.81, 0.22, 0.08]], copies: 2}
         history: Sejong, creator of the Korean alphabet, appears with the bank's stone headquarters of 1912, now a money museum.
           This was the first engraved won note made in Korea.
       - id: kr-1962-5
@@ -353,8 +446,14 @@ series:
         printer: de-la-rue
         size: [94, 50]
         estimates: {VF: 2, UNC: 8}
-        front: {subject: The bank's emblem, colors: [blue]}
+        front:
+          subject: The bank's emblem
+          numerals: [[0.89, 0.11, 0.05, 0.17]]
+          name_at: [[0.3, 0.15, 0.44, 0.12]]
+          words_at: [[0.17, 0.29, 0.11, 0.39]]
+          colors: [gray, blue]
         back: {subject: An ornamental pattern}
+        serial: {masks: ['@@#######'], regions: [[0.11, 0.71, 0.3, 0.11]], copies: 1}
         history: >-
           The five shares its tiny format and plain design with the one won. Both were printed in England and gave way to coins
           before the decade was out.
@@ -365,7 +464,13 @@ series:
         years: [1969, 1972]
         size: [149, 64]
         estimates: {VF: 3, UNC: 12}
-        front: {subject: The pavilion in Tapgol Park, colors: [black, green, brown], text: [한국은행권]}
+        front:
+          subject: The pavilion in Tapgol Park
+          text: [한국은행권]
+          numerals: [[0.04, 0.41, 0.06, 0.14], [0.9, 0.41, 0.07, 0.14]]
+          name_at: [[0.36, 0.2, 0.28, 0.09]]
+          words_at: [[0.54, 0.38, 0.27, 0.15]]
+          colors: [black, green, brown]
         back: {subject: A torch and hibiscus flowers}
         history: >-
           The declaration of independence from Japan was read out in this Seoul park on 1 March 1919. A coin introduced in 1972
@@ -390,8 +495,15 @@ series:
         years: [1966, 1973]
         size: [165, 73]
         estimates: {VF: 3, UNC: 15}
-        front: {subject: 'Namdaemun, the south gate of Seoul', colors: [black, gray], text: [한국은행권]}
+        front:
+          subject: 'Namdaemun, the south gate of Seoul'
+          text: [한국은행권]
+          numerals: [[0.89, 0.07, 0.09, 0.11], [0.03, 0.85, 0.15, 0.1]]
+          name_at: [[0.38, 0.18, 0.25, 0.09]]
+          words_at: [[0.53, 0.33, 0.26, 0.14]]
+          colors: [gray, blue]
         back: {subject: Turtle ships}
+        serial: {masks: ['########'], regions: [[0.23, 0.77, 0.21, 0.07], [0.67, 0.2, 0.2, 0.08]], copies: 2}
         history: >-
           The great south gate is the first entry on the list of national treasures. This was the country's largest note until
           1972, and many came home with American soldiers.

@@ -52,8 +52,13 @@ series:
         years: [1979, 1979]
         size: [106, 52]
         estimates: {UNC: 0.4}
-        front: {subject: Shoppers at a state store, colors: [green]}
+        front:
+          subject: Shoppers at a state store
+          numerals: [[0.07, 0.4, 0.07, 0.19], [0.86, 0.4, 0.07, 0.19]]
+          name_at: [[0.28, 0.23, 0.35, 0.08]]
+          colors: [green]
         back: {subject: Elephants hauling logs}
+        serial: {masks: ['@@#######'], regions: [[0.55, 0.63, 0.26, 0.1]], copies: 1}
         history: Laos was once called the Land of a Million Elephants, and they still worked in its forests. The well-stocked shop
           was more a hope than a fact in 1979.
       - id: la-1979-10
@@ -63,8 +68,13 @@ series:
         years: [1979, 1988]
         size: [114, 56]
         estimates: {UNC: 0.4}
-        front: {subject: A sawmill, colors: [brown, red]}
+        front:
+          subject: A sawmill
+          numerals: [[0.09, 0.68, 0.05, 0.13], [0.85, 0.68, 0.06, 0.13]]
+          name_at: [[0.31, 0.2, 0.38, 0.08]]
+          colors: [brown, olive, yellow]
         back: {subject: A hospital scene}
+        serial: {masks: ['@@#######'], regions: [[0.55, 0.63, 0.25, 0.1]], copies: 1}
         history: Timber was one of the country's few exports. The back shows medical care reaching the people, and earns the note
           a place in collections on the theme of medicine.
       - id: la-1979-20
@@ -73,8 +83,13 @@ series:
         pick: '28'
         years: [1979, 1988]
         estimates: {UNC: 0.4}
-        front: {subject: 'A tank, soldiers and a river patrol boat', colors: [brown, red]}
+        front:
+          subject: 'A tank, soldiers and a river patrol boat'
+          numerals: [[0.07, 0.44, 0.07, 0.11], [0.86, 0.44, 0.07, 0.11]]
+          name_at: [[0.27, 0.21, 0.45, 0.09]]
+          colors: [red, brown, pink]
         back: {subject: A textile mill}
+        serial: {masks: ['@@#######'], regions: [[0.57, 0.69, 0.23, 0.08]], copies: 1}
         history: The armor and gunboat reflect tense years on the Mekong border with Thailand. Military collectors like this note
           as one of the few to put a tank on the front.
       - id: la-1979-50
@@ -83,8 +98,13 @@ series:
         pick: '29'
         years: [1979, 1988]
         estimates: {UNC: 0.4}
-        front: {subject: Rice planting, colors: [red, brown]}
+        front:
+          subject: Rice planting
+          numerals: [[0.06, 0.71, 0.09, 0.15], [0.84, 0.71, 0.1, 0.15]]
+          name_at: [[0.27, 0.18, 0.46, 0.08]]
+          colors: [red, pink]
         back: {subject: The Nam Ngum dam}
+        serial: {masks: ['@@#######'], regions: [[0.57, 0.66, 0.22, 0.09]], copies: 1}
         history: The dam north of Vientiane sold power to Thailand even while the two governments were enemies. It began the
           country's career as an exporter of electricity.
       - id: la-1979-100
@@ -94,8 +114,13 @@ series:
         years: [1979, 1988]
         size: [136, 68]
         estimates: {UNC: 0.5}
-        front: {subject: Harvesting grain, colors: [blue, teal]}
+        front:
+          subject: Harvesting grain
+          numerals: [[0.04, 0.81, 0.11, 0.1], [0.84, 0.81, 0.11, 0.1]]
+          name_at: [[0.23, 0.13, 0.53, 0.08]]
+          colors: [blue, teal]
         back: {subject: 'A bridge, storage tanks and a soldier'}
+        serial: {masks: ['@@#######'], regions: [[0.67, 0.62, 0.21, 0.08]], copies: 1}
         history: The highest value of the reform shows farm, industry and army together. Tourists are sometimes sold it as a
           souvenir for hundreds of times its face value.
       - id: la-1979-500
@@ -144,7 +169,11 @@ series:
         pick: '39'
         size: [144, 66]
         estimates: {UNC: 0.6}
-        front: {subject: Three women and That Luang, colors: [green, blue]}
+        front:
+          subject: Three women and That Luang
+          numerals: [[0.04, 0.06, 0.16, 0.13], [0.68, 0.78, 0.2, 0.17]]
+          name_at: [[0.38, 0.07, 0.6, 0.1]]
+          colors: [green, blue]
         back: {subject: Cattle grazing}
         history: >-
           The three women wear the dress of the lowland, midland and highland peoples into which the state groups its many ethnicities.
@@ -187,8 +216,13 @@ series:
         years: [2002, 2019]
         size: [152, 68]
         estimates: {UNC: 1.5}
-        front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, green]}
+        front:
+          subject: Kaysone Phomvihane and That Luang
+          numerals: [[0.77, 0.05, 0.19, 0.15], [0.06, 0.75, 0.32, 0.2]]
+          name_at: [[0.03, 0.09, 0.41, 0.09]]
+          colors: [blue, gray]
         back: {subject: The bridge over the Mekong at Pakse}
+        serial: {masks: ['@@#######'], regions: [[0.03, 0.31, 0.18, 0.07], [0.76, 0.87, 0.18, 0.08]], copies: 2}
         history: The long bridge at Pakse was built with Japanese aid and opened in 2000. Visitors often confuse this note with
           others, since the Lao numerals are unfamiliar.
       - id: la-1992-20000
@@ -198,8 +232,13 @@ series:
         years: [2002, 2019]
         size: [152, 68]
         estimates: {UNC: 2.5}
-        front: {subject: Kaysone Phomvihane and Haw Phra Kaew, colors: [red, orange, pink]}
+        front:
+          subject: Kaysone Phomvihane and Haw Phra Kaew
+          numerals: [[0.75, 0.06, 0.2, 0.15], [0.13, 0.51, 0.29, 0.23]]
+          name_at: [[0.04, 0.1, 0.41, 0.1]]
+          colors: [red, orange, pink]
         back: {subject: The Theun-Hinboun power plant}
+        serial: {masks: ['@@#######'], regions: [[0.02, 0.3, 0.19, 0.08], [0.76, 0.88, 0.19, 0.07]], copies: 2}
         history: The temple in Vientiane once housed the Emerald Buddha, now in Bangkok. The power plant belongs to the plan to
           make Laos the battery of Southeast Asia.
       - id: la-1992-50000
@@ -209,8 +248,13 @@ series:
         years: [2004, 2019]
         size: [152, 68]
         estimates: {UNC: 5}
-        front: {subject: Kaysone Phomvihane and That Luang, colors: [orange, red, brown]}
+        front:
+          subject: Kaysone Phomvihane and That Luang
+          numerals: [[0.04, 0.04, 0.19, 0.15], [0.61, 0.75, 0.27, 0.19]]
+          name_at: [[0.42, 0.05, 0.55, 0.1]]
+          colors: [red, pink]
         back: {subject: The Presidential Palace}
+        serial: {masks: ['@@#######'], regions: [[0.77, 0.15, 0.19, 0.08], [0.05, 0.85, 0.18, 0.08]], copies: 2}
         history: >-
           The palace in Vientiane was begun for the royal government and finished by its successors. This is the usual note from cash
           machines, where a modest withdrawal makes a millionaire.
@@ -233,8 +277,13 @@ series:
         years: [2011, 2019]
         printer: goznak
         estimates: {UNC: 10}
-        front: {subject: Kaysone Phomvihane and That Luang, colors: [blue, green, purple]}
+        front:
+          subject: Kaysone Phomvihane and That Luang
+          numerals: [[0.02, 0.02, 0.08, 0.59], [0.68, 0.75, 0.3, 0.18]]
+          name_at: [[0.49, 0.03, 0.49, 0.1]]
+          colors: [green, orange, gray]
         back: {subject: A statue and museum of Kaysone}
+        serial: {masks: ['@@#######'], regions: [[0.48, 0.83, 0.2, 0.07], [0.78, 0.15, 0.21, 0.08]], copies: 2}
         history: >-
           The highest value went into circulation in February 2012, to persuade people to use kip instead of dollars and Thai baht
           for large payments. It was printed in Russia.

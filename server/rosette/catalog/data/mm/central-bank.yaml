@@ -41,8 +41,13 @@ series:
         years: [1994, 1994]
         size: [110, 55]
         estimates: {UNC: 0.5}
-        front: {subject: A Burmese harp, colors: [purple, orange]}
+        front:
+          subject: A Burmese harp
+          numerals: [[0.8, 0.1, 0.1, 0.12], [0.1, 0.33, 0.1, 0.45]]
+          name_at: [[0.39, 0.25, 0.41, 0.11]]
+          colors: [purple, orange]
         back: {subject: An ornamental rosette}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.01, 0.18, 0.29, 0.11]]}
         history: The saung, an arched harp with silk strings, has been played in Burma for over a thousand years. Worth half a
           kyat, this note bought almost nothing even when new.
       - id: mm-chinthe-1
@@ -52,8 +57,14 @@ series:
         years: [1996, 1996]
         size: [110, 55]
         estimates: {UNC: 0.5}
-        front: {subject: A chinthe, colors: [blue, purple]}
+        front:
+          subject: A chinthe
+          numerals: [[0.89, 0.06, 0.05, 0.15], [0.88, 0.78, 0.07, 0.12], [0.07, 0.13, 0.09, 0.15]]
+          name_at: [[0.24, 0.09, 0.34, 0.11]]
+          words_at: [[0.29, 0.44, 0.27, 0.17]]
+          colors: [blue, purple]
         back: {subject: A boat race on Kandawgyi Lake}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.03, 0.65, 0.29, 0.11]]}
         history: Rowers race before the Karaweik, a hall built in the form of a royal barge in Yangon. This was the last one kyat
           note, and is a staple of beginners' packets.
       - id: mm-chinthe-5
@@ -102,9 +113,14 @@ series:
         years: [1994, 1994]
         size: [145, 70]
         estimates: {UNC: 0.6}
-        front: {subject: A chinthe, colors: [green]}
+        front:
+          subject: A chinthe
+          numerals: [[0.06, 0.09, 0.1, 0.12], [0.84, 0.06, 0.11, 0.16], [0.04, 0.78, 0.1, 0.14]]
+          name_at: [[0.41, 0.08, 0.31, 0.1]]
+          words_at: [[0.41, 0.45, 0.3, 0.16]]
+          colors: [green]
         back: {subject: 'The elephant fountain in People''s Park, Yangon', numerals: [top-left, top-right, bottom-right]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [top-left, bottom-right]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.78, 0.87, 0.2, 0.07], [0.02, 0.25, 0.24, 0.1]]}
         history: The fountain of white elephants stands in a park below the Shwedagon Pagoda. This note marked a return to
           ordinary values after Ne Win's 15s, 45s and 90s.
       - id: mm-chinthe-50
@@ -248,11 +264,17 @@ series:
         words: [FIVE THOUSAND KYATS, ငါးထောင်ကျပ်]
         pick: '83'
         estimates: {UNC: 5}
-        front: {subject: A white elephant, colors: [pink, red, orange]}
+        front:
+          subject: A white elephant
+          numerals: [[0.05, 0.1, 0.15, 0.1], [0.81, 0.1, 0.16, 0.12], [0.04, 0.83, 0.15, 0.1]]
+          name_at: [[0.42, 0.1, 0.3, 0.1]]
+          words_at: [[0.58, 0.28, 0.16, 0.28]]
+          colors: [pink, red, orange]
         back: {subject: The parliament complex in Naypyidaw}
         varieties:
           - {name: '2009', pick: '81'}
           - {name: '2014, varnished', pick: '83'}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.78, 0.85, 0.21, 0.06], [0.03, 0.27, 0.21, 0.07]]}
         history: >-
           White elephants are taken as a sign of just rule, and the generals kept several in their new capital. A varnished version
           with better security followed the first printing in 2014.

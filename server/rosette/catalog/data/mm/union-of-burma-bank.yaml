@@ -41,8 +41,14 @@ series:
         years: [1972, 1985]
         size: [124, 60]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: General Aung San, colors: [green]}
+        front:
+          subject: General Aung San
+          numerals: [[0.85, 0.75, 0.05, 0.15], [0.68, 0.85, 0.06, 0.11]]
+          name_at: [[0.4, 0.15, 0.34, 0.12]]
+          words_at: [[0.4, 0.42, 0.34, 0.15]]
+          colors: [green]
         back: {subject: A spinning wheel}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.76, 0.1, 0.24, 0.08], [0.12, 0.83, 0.27, 0.1]]}
         history: >-
           Aung San founded the Burmese army and won the promise of independence before his murder at 32. The ornamented wheel stands
           for village weaving. Unused bundles remain plentiful.
@@ -53,8 +59,14 @@ series:
         years: [1973, 1985]
         size: [136, 70]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: General Aung San, colors: [blue, purple]}
+        front:
+          subject: General Aung San
+          numerals: [[0.02, 0.07, 0.05, 0.11], [0.91, 0.8, 0.05, 0.14]]
+          name_at: [[0.41, 0.07, 0.46, 0.12]]
+          words_at: [[0.46, 0.41, 0.28, 0.18]]
+          colors: [blue, purple]
         back: {subject: A toddy palm}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.77, 0.27, 0.21, 0.08], [0.12, 0.76, 0.24, 0.09]]}
         history: >-
           The toddy palm of the dry central plain gives sugar, drink, thatch and the leaves on which scriptures were once written. This
           inexpensive note escaped both of the great demonetizations.

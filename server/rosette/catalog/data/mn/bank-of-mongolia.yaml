@@ -38,8 +38,13 @@ series:
         calendar: none
         size: [90, 45]
         estimates: {UNC: 0.5}
-        front: {subject: Archers, is_vertical: true, colors: [pink, red]}
+        front:
+          subject: Archers
+          numerals: [[0.31, 0.43, 0.36, 0.13], [0.09, 0.83, 0.24, 0.09], [0.68, 0.07, 0.21, 0.09]]
+          colors: [pink, red]
+          is_vertical: true
         back: {subject: Archers, is_vertical: true}
+        serial: {masks: ['@@#######'], regions: [[0.85, 0.53, 0.07, 0.43]], copies: 1}
         history: Archery is one of the three manly games of the Naadam festival. This tiny upright note was worthless from the day
           of issue, and almost all went to collectors.
       - id: mn-1993-0.2
@@ -51,8 +56,13 @@ series:
         calendar: none
         size: [90, 45]
         estimates: {UNC: 0.5}
-        front: {subject: Wrestlers, is_vertical: true, colors: [yellow, brown]}
+        front:
+          subject: Wrestlers
+          numerals: [[0.29, 0.43, 0.39, 0.13], [0.07, 0.83, 0.25, 0.09], [0.64, 0.07, 0.24, 0.09]]
+          colors: [yellow, brown]
+          is_vertical: true
         back: {subject: Wrestlers, is_vertical: true}
+        serial: {masks: ['@@#######'], regions: [[0.84, 0.53, 0.07, 0.43]], copies: 1}
         history: >-
           Mongolian wrestlers compete without weight classes, in boots and open-fronted jackets. The note is the second of three miniature
           issues that are nearly always sold together.
@@ -65,8 +75,13 @@ series:
         calendar: none
         size: [90, 45]
         estimates: {UNC: 0.5}
-        front: {subject: Horse riders, is_vertical: true, colors: [green, teal]}
+        front:
+          subject: Horse riders
+          numerals: [[0.27, 0.44, 0.36, 0.13], [0.11, 0.83, 0.27, 0.1], [0.66, 0.07, 0.24, 0.09]]
+          colors: [green, teal]
+          is_vertical: true
         back: {subject: Horse riders, is_vertical: true}
+        serial: {masks: ['@@#######'], regions: [[0.86, 0.53, 0.07, 0.43]], copies: 1}
         history: Naadam horse races are run over many kilometers of open steppe, with children as jockeys. The note completes the
           set of the three national sports.
       - id: mn-1993-1
@@ -191,8 +206,12 @@ series:
         printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 1.5}
-        front: {subject: Genghis Khan, colors: [blue, gray]}
+        front:
+          subject: Genghis Khan
+          numerals: [[0.14, 0.12, 0.13, 0.11], [0.73, 0.12, 0.19, 0.14], [0.14, 0.79, 0.12, 0.11]]
+          colors: [blue, gray, orange]
         back: {subject: Oxen pulling a great yurt on wheels, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.69, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
@@ -206,8 +225,12 @@ series:
         printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 4}
-        front: {subject: Genghis Khan, colors: [purple, pink]}
+        front:
+          subject: Genghis Khan
+          numerals: [[0.12, 0.12, 0.12, 0.11], [0.73, 0.12, 0.18, 0.13], [0.14, 0.76, 0.12, 0.1]]
+          colors: [purple, pink]
         back: {subject: The Silver Tree fountain at Karakorum, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.67, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
@@ -221,8 +244,12 @@ series:
         printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 7}
-        front: {subject: Genghis Khan, colors: [orange, green]}
+        front:
+          subject: Genghis Khan
+          numerals: [[0.12, 0.1, 0.15, 0.1], [0.71, 0.11, 0.22, 0.14], [0.14, 0.75, 0.13, 0.11]]
+          colors: [orange, gray]
         back: {subject: The Silver Tree fountain at Karakorum, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.68, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
@@ -237,8 +264,13 @@ series:
         printer: giesecke-devrient
         size: [150, 72]
         estimates: {UNC: 12}
-        front: {subject: Genghis Khan, colors: [olive, green, purple]}
+        front:
+          subject: Genghis Khan
+          text: [CHINGGIS KHAAN]
+          numerals: [[0.14, 0.11, 0.15, 0.11], [0.72, 0.1, 0.24, 0.15], [0.14, 0.75, 0.15, 0.12]]
+          colors: [olive, green, purple]
         back: {subject: The nine white banners, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.75, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: color-shift-thread}

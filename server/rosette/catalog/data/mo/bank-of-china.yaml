@@ -36,8 +36,14 @@ series:
         words: [DEZ PATACAS, 拾圓]
         size: [138, 69]
         estimates: {UNC: 3}
-        front: {subject: A lion dance, colors: [red, orange]}
+        front:
+          subject: A lion dance
+          numerals: [[0.04, 0.05, 0.11, 0.16], [0.79, 0.66, 0.15, 0.21]]
+          name_at: [[0.81, 0.06, 0.15, 0.13]]
+          words_at: [[0.8, 0.86, 0.13, 0.07], [0.06, 0.2, 0.11, 0.04]]
+          colors: [red, orange]
         back: {subject: Landmarks of Macau}
+        serial: {masks: ['@@######'], regions: [[0.06, 0.29, 0.03, 0.46], [0.78, 0.56, 0.17, 0.07]], copies: 2}
         history: >-
           The ten was released just before the lunar new year of 2024, when fresh notes are wanted for red envelopes. Its lion has
           made it popular with collectors on the mainland.
@@ -46,8 +52,14 @@ series:
         words: [VINTE PATACAS, 貳拾圓]
         size: [143, 72]
         estimates: {UNC: 5}
-        front: {subject: A lion dance, colors: [purple]}
+        front:
+          subject: A lion dance
+          numerals: [[0.04, 0.05, 0.11, 0.16], [0.79, 0.66, 0.15, 0.21]]
+          name_at: [[0.81, 0.06, 0.15, 0.13]]
+          words_at: [[0.8, 0.86, 0.13, 0.07], [0.06, 0.2, 0.11, 0.04]]
+          colors: [purple]
         back: {subject: Landmarks of Macau}
+        serial: {masks: ['@@######'], regions: [[0.06, 0.29, 0.03, 0.46], [0.78, 0.56, 0.17, 0.07]], copies: 2}
         history: >-
           The purple twenty appeared together with the ten. Each bank was authorized to issue up to 120 million, more than of any
           other value, so it is easy to find.

@@ -110,7 +110,12 @@ series:
         pick: '81'
         size: [143, 72]
         estimates: {UNC: 5}
-        front: {subject: Macau International Airport, colors: [purple]}
+        front:
+          subject: Macau International Airport
+          numerals: [[0.79, 0.69, 0.17, 0.18], [0.03, 0.05, 0.06, 0.19]]
+          name_at: [[0.42, 0.05, 0.54, 0.08]]
+          words_at: [[0.64, 0.69, 0.05, 0.26], [0.8, 0.87, 0.16, 0.07]]
+          colors: [purple]
         back: {subject: The bank's headquarters}
         history: The airport opened in 1995, with its runway on a strip of land raised from the sea. This is the note most often received
           in change by day trippers.
@@ -120,7 +125,12 @@ series:
         pick: '82'
         size: [153, 77]
         estimates: {UNC: 19}
-        front: {subject: Senado Square, colors: [blue]}
+        front:
+          subject: Senado Square
+          numerals: [[0.72, 0.67, 0.24, 0.2], [0.03, 0.05, 0.07, 0.26]]
+          name_at: [[0.42, 0.05, 0.54, 0.08]]
+          words_at: [[0.64, 0.68, 0.05, 0.26], [0.77, 0.87, 0.19, 0.07]]
+          colors: [blue]
         back: {subject: The bank's headquarters}
         history: The square, paved in Portuguese waves of black and white stone, has been the heart of the city for four centuries.
           It belongs to Macau's World Heritage district.
@@ -131,7 +141,13 @@ series:
         years: [2009, 2017]
         size: [148, 74]
         estimates: {UNC: 11}
-        front: {subject: The Sai Van Bridge, colors: [brown, yellow]}
+        front:
+          subject: The Sai Van Bridge
+          text: [PONTE DE SAI VAN]
+          numerals: [[0.81, 0.65, 0.15, 0.21], [0.03, 0.06, 0.06, 0.17]]
+          name_at: [[0.42, 0.05, 0.54, 0.07]]
+          words_at: [[0.64, 0.68, 0.05, 0.27], [0.8, 0.88, 0.16, 0.07]]
+          colors: [brown, yellow]
         back: {subject: The bank's headquarters}
         history: >-
           The cable-stayed bridge opened in 2004 as the third link between the peninsula and Taipa, with an enclosed lower deck
@@ -142,7 +158,12 @@ series:
         pick: '83'
         size: [158, 79]
         estimates: {UNC: 80}
-        front: {subject: The Macau Tower, colors: [green]}
+        front:
+          subject: The Macau Tower
+          numerals: [[0.72, 0.67, 0.24, 0.2], [0.03, 0.05, 0.07, 0.26]]
+          name_at: [[0.42, 0.05, 0.54, 0.08]]
+          words_at: [[0.64, 0.68, 0.05, 0.26], [0.77, 0.87, 0.19, 0.07]]
+          colors: [green]
         back: {subject: The bank's headquarters}
         history: >-
           The 338-meter tower was finished in 2001 and is known for the bungee jump from its rim. Casinos deal mostly in Hong Kong
@@ -153,7 +174,12 @@ series:
         pick: '84'
         size: [163, 82]
         estimates: {UNC: 155}
-        front: {subject: The Macau Cultural Center, colors: [orange]}
+        front:
+          subject: The Macau Cultural Center
+          numerals: [[0.69, 0.7, 0.28, 0.17], [0.04, 0.06, 0.05, 0.29]]
+          name_at: [[0.43, 0.05, 0.54, 0.08]]
+          words_at: [[0.65, 0.68, 0.04, 0.27], [0.8, 0.87, 0.17, 0.07]]
+          colors: [orange]
         back: {subject: The bank's headquarters}
         history: >-
           The theater complex on reclaimed land opened in 1999, the year of the handover. This is the territory's highest value,

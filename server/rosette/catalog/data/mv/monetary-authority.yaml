@@ -40,8 +40,12 @@ series:
         pick: A26
         years: [2017, null]
         estimates: {UNC: 1.5}
-        front: {subject: Footballers, colors: [gray, red], numerals: [top-left, top-right]}
+        front:
+          subject: Footballers
+          numerals: [[0.03, 0.04, 0.06, 0.18], [0.94, 0.04, 0.04, 0.08], [0.95, 0.85, 0.03, 0.09]]
+          colors: [gray, red]
         back: {subject: A conch shell}
+        serial: {masks: ['@######'], copies: 2, regions: [[0.23, 0.8, 0.15, 0.07], [0.93, 0.16, 0.04, 0.41]]}
         features:
           - {id: clear-window, side: front, at: [0.2, 0.55]}
         history: Football is the islands' passion, played on sand wherever there is room. This value was meant to become a coin,
@@ -156,8 +160,9 @@ series:
         pick: '19'
         years: [1983, 2006]
         estimates: {VF: 1, UNC: 3.5}
-        front: {colors: [brown]}
+        front: {numerals: [[0.04, 0.19, 0.1, 0.16], [0.85, 0.66, 0.09, 0.16]], colors: [brown]}
         back: {subject: A village scene}
+        serial: {masks: ['@######'], copies: 2, regions: [[0.14, 0.31, 0.03, 0.47], [0.68, 0.75, 0.15, 0.09]]}
         history: >-
           The back shows everyday work in an island village, where the coconut palm supplied rope, thatch and timber. Notes dated 1983
           are scarcer than the later ones.
@@ -167,8 +172,9 @@ series:
         pick: '20'
         years: [1983, 2008]
         estimates: {VF: 2, UNC: 6}
-        front: {colors: [pink, purple]}
+        front: {numerals: [[0.05, 0.18, 0.1, 0.16], [0.85, 0.65, 0.1, 0.16]], colors: [pink, purple]}
         back: {subject: The harbor of Malé}
+        serial: {masks: ['@######'], copies: 2, regions: [[0.13, 0.32, 0.04, 0.47], [0.69, 0.74, 0.15, 0.1]]}
         history: >-
           Boats from the outer atolls crowd the inner harbor of Malé, bringing fish and taking home supplies. The capital is among the
           most densely settled islands anywhere.
@@ -178,8 +184,9 @@ series:
         pick: '21'
         years: [1983, 2008]
         estimates: {VF: 4, UNC: 12}
-        front: {colors: [blue]}
+        front: {numerals: [[0.04, 0.19, 0.08, 0.14], [0.88, 0.67, 0.08, 0.15]], colors: [blue]}
         back: {subject: The market in Malé}
+        serial: {masks: ['@######'], copies: 2, regions: [[0.12, 0.34, 0.04, 0.48], [0.68, 0.72, 0.16, 0.1]]}
         history: >-
           Nearly all fresh produce reaches the capital by boat and is sold at the waterfront market shown here. Later printings have
           stronger security features than the first.
@@ -189,8 +196,9 @@ series:
         pick: '22'
         years: [1983, 2013]
         estimates: {VF: 7, UNC: 20}
-        front: {colors: [green]}
+        front: {numerals: [[0.05, 0.2, 0.11, 0.12], [0.85, 0.65, 0.11, 0.14]], colors: [green]}
         back: {subject: The Medhu Ziyaaraiy shrine in Malé}
+        serial: {masks: ['@######'], copies: 2, regions: [[0.17, 0.31, 0.03, 0.47], [0.69, 0.73, 0.16, 0.1]]}
         history: >-
           The shrine holds the tomb of the scholar credited with converting the islands to Islam in 1153. This value was printed later
           than any other of the series.
@@ -201,8 +209,9 @@ series:
         years: [1990, 2008]
         printer: de-la-rue
         estimates: {VF: 30, UNC: 75}
-        front: {colors: [orange, green]}
+        front: {numerals: [[0.04, 0.21, 0.13, 0.14], [0.83, 0.67, 0.13, 0.14]], colors: [orange, red, pink]}
         back: {subject: The Islamic Centre in Malé}
+        serial: {masks: ['@######'], copies: 2, regions: [[0.16, 0.32, 0.04, 0.45], [0.67, 0.74, 0.15, 0.1]]}
         history: >-
           The golden dome of the Grand Friday Mosque, opened in 1984, is the landmark of Malé. Few tourists kept so large a sum, so the
           note is uncommon abroad.

@@ -63,8 +63,14 @@ series:
         years: [2008, null]
         size: [133, 70]
         estimates: {UNC: 0.7}
-        front: {subject: Mount Everest and Vishnu on Garuda, colors: [brown, green]}
+        front:
+          subject: Mount Everest and Vishnu on Garuda
+          numerals: [[0.01, 0.05, 0.09, 0.12], [0.88, 0.05, 0.08, 0.12]]
+          name_at: [[0.37, 0.08, 0.24, 0.1]]
+          words_at: [[0.41, 0.47, 0.17, 0.09]]
+          colors: [brown, green]
         back: {subject: Blackbuck, colors: [green, brown]}
+        serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.78, 0.25, 0.12], [0.67, 0.77, 0.25, 0.12]]}
         history: The carving is from Changu Narayan, reckoned the oldest temple in the Kathmandu Valley. The spiral-horned
           blackbuck survives in Nepal only in small protected herds.
       - id: np-everest-20
@@ -74,8 +80,14 @@ series:
         years: [2009, null]
         size: [138, 70]
         estimates: {UNC: 0.9}
-        front: {subject: Mount Everest and the Krishna temple at Patan, colors: [orange, brown]}
+        front:
+          subject: Mount Everest and the Krishna temple at Patan
+          numerals: [[0.04, 0.05, 0.08, 0.13], [0.84, 0.05, 0.09, 0.12]]
+          name_at: [[0.38, 0.18, 0.24, 0.1]]
+          words_at: [[0.42, 0.57, 0.17, 0.09]]
+          colors: [orange, brown]
         back: {subject: Deer}
+        serial: {masks: ['######'], copies: 2, regions: [[0.1, 0.76, 0.24, 0.12], [0.66, 0.75, 0.23, 0.12]]}
         history: The stone temple of 1637 stands in Patan's royal square and survived the earthquake of 2015. The deer on the back
           were redrawn in 2016, making two types.
       - id: np-everest-50
@@ -85,8 +97,14 @@ series:
         years: [2008, null]
         size: [142, 70]
         estimates: {UNC: 1.5}
-        front: {subject: Mount Everest and the Janaki temple, colors: [purple, green, blue]}
+        front:
+          subject: Mount Everest and the Janaki temple
+          numerals: [[0.04, 0.07, 0.1, 0.13], [0.88, 0.07, 0.09, 0.12]]
+          name_at: [[0.37, 0.17, 0.3, 0.11]]
+          words_at: [[0.42, 0.55, 0.18, 0.08]]
+          colors: [purple, green, blue]
         back: {subject: 'A snow leopard, or a tahr on earlier notes'}
+        serial: {masks: ['######'], copies: 2, regions: [[0.1, 0.76, 0.24, 0.12], [0.68, 0.76, 0.24, 0.12]]}
         history: >-
           The temple at Janakpur marks the legendary birthplace of Sita. A snow leopard replaced the Himalayan tahr in
           2015.
@@ -97,8 +115,15 @@ series:
         years: [2008, null]
         size: [146, 70]
         estimates: {UNC: 2}
-        front: {subject: 'Mount Everest, a map and the Ashoka pillar', colors: [green]}
+        front:
+          subject: 'Mount Everest, a map and the Ashoka pillar'
+          text: [LUMBINI, THE BIRTH PLACE OF LORD BUDDHA]
+          numerals: [[0.01, 0.85, 0.11, 0.11], [0.89, 0.84, 0.09, 0.11]]
+          name_at: [[0.39, 0.2, 0.21, 0.09]]
+          words_at: [[0.4, 0.46, 0.2, 0.09]]
+          colors: [green]
         back: {subject: One-horned rhinoceros}
+        serial: {masks: ['######'], copies: 2, regions: [[0.11, 0.82, 0.23, 0.12], [0.69, 0.76, 0.22, 0.12]]}
         history: The pillar marks Lumbini, and the note states that the Buddha was born there, a point of national pride. The
           rhinoceros has recovered strongly in Chitwan's grasslands.
       - id: np-everest-500
@@ -107,8 +132,14 @@ series:
         pick: '81'
         size: [160, 70]
         estimates: {UNC: 7}
-        front: {subject: Mount Everest and Tengboche Monastery, colors: [brown, orange]}
+        front:
+          subject: Mount Everest and Tengboche Monastery
+          numerals: [[0.02, 0.85, 0.09, 0.11], [0.91, 0.85, 0.07, 0.1]]
+          name_at: [[0.42, 0.2, 0.19, 0.1]]
+          words_at: [[0.42, 0.51, 0.2, 0.1]]
+          colors: [brown, orange]
         back: {subject: Tigers}
+        serial: {masks: ['######'], copies: 2, regions: [[0.1, 0.82, 0.2, 0.12], [0.71, 0.78, 0.2, 0.11]]}
         history: Climbers stop at Tengboche for a blessing on the way to Everest. The 2007 printing of this value was the first
           Nepalese note without a king.
       - id: np-everest-1000
@@ -118,8 +149,14 @@ series:
         years: [2008, null]
         size: [172, 70]
         estimates: {UNC: 12}
-        front: {subject: Mount Everest and the Swayambhunath stupa, colors: [gray, blue]}
+        front:
+          subject: Mount Everest and the Swayambhunath stupa
+          numerals: [[0.01, 0.83, 0.11, 0.12], [0.9, 0.77, 0.08, 0.11]]
+          name_at: [[0.42, 0.25, 0.22, 0.1]]
+          words_at: [[0.42, 0.55, 0.22, 0.1]]
+          colors: [gray, blue]
         back: {subject: Elephants}
+        serial: {masks: ['######'], copies: 2, regions: [[0.11, 0.82, 0.19, 0.12], [0.7, 0.79, 0.2, 0.12]]}
         history: The painted eyes of Swayambhunath look out over Kathmandu. Nepalis call this note the elephant; printings from
           2019 show twin calves born at a breeding center in Chitwan.
   - id: np-birendra
@@ -172,8 +209,13 @@ series:
         years: [1991, 2001]
         size: [107, 70]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: King Birendra in the plumed crown, colors: [purple, blue]}
+        front:
+          subject: King Birendra in the plumed crown
+          name_at: [[0.34, 0.15, 0.31, 0.1]]
+          words_at: [[0.35, 0.5, 0.26, 0.12]]
+          colors: [purple, blue]
         back: {subject: Two musk deer and Ama Dablam}
+        serial: {masks: ['######'], regions: [[0.66, 0.79, 0.3, 0.12]], copies: 1}
         history: Nepal's last one rupee note shows the peak that towers over the trail to Everest. It was replaced by a coin, and
           is a staple of beginners' packets.
       - id: np-birendra-2
@@ -261,8 +303,14 @@ series:
         years: [1985, 2001]
         size: [133, 70]
         estimates: {F: 0.4, XF: 1, UNC: 2.5}
-        front: {subject: 'King Birendra in the plumed crown, and Vishnu on Garuda', colors: [brown, purple]}
+        front:
+          subject: 'King Birendra in the plumed crown, and Vishnu on Garuda'
+          numerals: [[0.01, 0.05, 0.09, 0.12], [0.88, 0.05, 0.08, 0.12]]
+          name_at: [[0.37, 0.08, 0.24, 0.1]]
+          words_at: [[0.41, 0.47, 0.17, 0.09]]
+          colors: [brown, purple]
         back: {subject: Blackbuck}
+        serial: {masks: ['######'], regions: [[0.07, 0.78, 0.25, 0.12], [0.67, 0.77, 0.25, 0.12]], copies: 2}
         history: >-
           The kings of Nepal were revered as incarnations of Vishnu, shown here riding the bird Garuda. The sculpture stands at the
           ancient temple of Changu Narayan.
@@ -273,8 +321,14 @@ series:
         years: [1982, 2001]
         size: [138, 70]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
-        front: {subject: 'King Birendra in the plumed crown, and the Krishna temple at Patan', colors: [orange]}
+        front:
+          subject: 'King Birendra in the plumed crown, and the Krishna temple at Patan'
+          numerals: [[0.05, 0.08, 0.07, 0.1], [0.85, 0.08, 0.07, 0.1]]
+          name_at: [[0.39, 0.37, 0.24, 0.09]]
+          words_at: [[0.43, 0.58, 0.15, 0.08]]
+          colors: [orange]
         back: {subject: A sambar deer}
+        serial: {masks: ['######'], regions: [[0.13, 0.81, 0.22, 0.1], [0.69, 0.81, 0.22, 0.1]], copies: 2}
         history: >-
           The twenty was added to the series in 1982. Patan's Krishna temple, built of stone in 1637, stands in the old royal square of
           the city.
@@ -285,8 +339,14 @@ series:
         years: [1983, 2001]
         size: [142, 70]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: 'King Birendra in the plumed crown, and the Janaki temple', colors: [blue]}
+        front:
+          subject: 'King Birendra in the plumed crown, and the Janaki temple'
+          numerals: [[0.04, 0.07, 0.1, 0.13], [0.88, 0.07, 0.09, 0.12]]
+          name_at: [[0.37, 0.17, 0.3, 0.11]]
+          words_at: [[0.42, 0.55, 0.18, 0.08]]
+          colors: [blue]
         back: {subject: A Himalayan tahr}
+        serial: {masks: ['######'], regions: [[0.1, 0.76, 0.24, 0.12], [0.68, 0.76, 0.24, 0.12]], copies: 2}
         history: >-
           The tahr is a wild goat of steep Himalayan slopes, often seen by trekkers on the way to Everest. Collectors sort this note by
           the governor's signature.
@@ -357,8 +417,14 @@ series:
         pick: '46'
         size: [120, 70]
         estimates: {VF: 0.4, UNC: 1.5}
-        front: {subject: King Gyanendra and the Taleju temple, colors: [red, brown]}
+        front:
+          subject: King Gyanendra and the Taleju temple
+          numerals: [[0.04, 0.05, 0.06, 0.12], [0.92, 0.06, 0.05, 0.11]]
+          name_at: [[0.37, 0.07, 0.27, 0.1]]
+          words_at: [[0.41, 0.69, 0.2, 0.08]]
+          colors: [red, brown]
         back: {subject: Two yaks below Everest}
+        serial: {masks: ['######'], regions: [[0.12, 0.78, 0.22, 0.1], [0.7, 0.78, 0.22, 0.1]], copies: 2}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -414,8 +480,14 @@ series:
         years: [2002, 2005]
         size: [142, 70]
         estimates: {VF: 1, UNC: 3.5}
-        front: {subject: King Gyanendra and the Janaki temple, colors: [blue]}
+        front:
+          subject: King Gyanendra and the Janaki temple
+          numerals: [[0.04, 0.07, 0.1, 0.13], [0.88, 0.07, 0.09, 0.12]]
+          name_at: [[0.37, 0.17, 0.3, 0.11]]
+          words_at: [[0.42, 0.55, 0.18, 0.08]]
+          colors: [blue]
         back: {subject: A Himalayan tahr}
+        serial: {masks: ['######'], regions: [[0.1, 0.76, 0.24, 0.12], [0.68, 0.76, 0.24, 0.12]], copies: 2}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -490,8 +562,13 @@ series:
         years: [1960, 1972]
         printer: india-security-press
         estimates: {F: 1, XF: 3, UNC: 8}
-        front: {subject: A coin and a temple, colors: [purple, olive]}
+        front:
+          subject: A coin and a temple
+          name_at: [[0.36, 0.11, 0.29, 0.11]]
+          words_at: [[0.38, 0.68, 0.22, 0.1]]
+          colors: [purple, olive]
         back: {subject: A coin}
+        serial: {masks: ['######'], regions: [[0.64, 0.74, 0.31, 0.12]], copies: 1}
         history: >-
           Like the Indian rupee note on which it was modeled, this one pictures the coin that it stood for. It is the only value without
           the king's portrait.

@@ -308,8 +308,15 @@ series:
         size: [135, 66]
         pick: '185'
         estimates: {UNC: 7}
-        front: {subject: Edmund Hillary and Aoraki Mount Cook, text: [SIR EDMUND HILLARY], colors: [orange, brown]}
+        front:
+          subject: Edmund Hillary and Aoraki Mount Cook
+          text: [SIR EDMUND HILLARY]
+          numerals: [[0.07, 0.23, 0.07, 0.18], [0.88, 0.72, 0.1, 0.24]]
+          name_at: [[0.1, 0.05, 0.29, 0.15]]
+          words_at: [[0.18, 0.76, 0.2, 0.14], [0.12, 0.9, 0.29, 0.07]]
+          colors: [orange, brown]
         back: {subject: A yellow-eyed penguin on Campbell Island, text: [HOIHO]}
+        serial: {masks: ['@@ ########'], regions: [[0.75, 0.03, 0.22, 0.07], [0.02, 0.04, 0.04, 0.56]], copies: 2}
         history: >-
           Edmund Hillary, who climbed Everest with Tenzing Norgay in 1953, was honored in his own lifetime and asked for
           a New Zealand peak beside him. Notes that he autographed sell for hundreds of dollars.
@@ -319,8 +326,15 @@ series:
         size: [140, 68]
         pick: '186'
         estimates: {UNC: 12}
-        front: {subject: Kate Sheppard and a white camellia, text: [KATE SHEPPARD], colors: [blue]}
+        front:
+          subject: Kate Sheppard and a white camellia
+          text: [KATE SHEPPARD]
+          numerals: [[0.09, 0.23, 0.1, 0.17], [0.86, 0.73, 0.13, 0.23]]
+          name_at: [[0.18, 0.06, 0.29, 0.16]]
+          words_at: [[0.18, 0.76, 0.2, 0.14], [0.13, 0.9, 0.3, 0.07]]
+          colors: [blue]
         back: {subject: A pair of blue ducks, text: [WHIO]}
+        serial: {masks: ['@@ ########'], regions: [[0.76, 0.05, 0.21, 0.06], [0.02, 0.06, 0.04, 0.56]], copies: 2}
         history: >-
           Kate Sheppard led the campaign that made New Zealand the first self-governing country to give women the vote,
           in 1893. White camellias like the one shown were presented to the members of Parliament who supported it.
@@ -330,8 +344,14 @@ series:
         size: [145, 70]
         pick: '187'
         estimates: {UNC: 21}
-        front: {subject: Elizabeth II and the Parliament buildings, colors: [green]}
+        front:
+          subject: Elizabeth II and the Parliament buildings
+          numerals: [[0.09, 0.19, 0.11, 0.16], [0.82, 0.73, 0.16, 0.23]]
+          name_at: [[0.1, 0.05, 0.33, 0.15]]
+          words_at: [[0.11, 0.74, 0.3, 0.12], [0.11, 0.87, 0.3, 0.07]]
+          colors: [green]
         back: {subject: A New Zealand falcon, text: [KAREAREA]}
+        serial: {masks: ['@@ ########'], regions: [[0.76, 0.04, 0.21, 0.06], [0.01, 0.05, 0.04, 0.53]], copies: 2}
         history: >-
           The Queen appears with the Wellington government building known as the Beehive. The kārearea, a fearless
           native falcon, hunts over the mountains on the back of the first value to be issued in polymer.
@@ -341,8 +361,15 @@ series:
         size: [150, 72]
         pick: '188'
         estimates: {UNC: 48}
-        front: {subject: Āpirana Ngata and the Porourangi meeting house, text: [SIR APIRANA NGATA], colors: [purple]}
+        front:
+          subject: Āpirana Ngata and the Porourangi meeting house
+          text: [SIR APIRANA NGATA]
+          numerals: [[0.08, 0.2, 0.12, 0.16], [0.84, 0.74, 0.15, 0.24]]
+          name_at: [[0.12, 0.06, 0.32, 0.15]]
+          words_at: [[0.16, 0.78, 0.21, 0.12], [0.12, 0.9, 0.29, 0.07]]
+          colors: [purple]
         back: {subject: A kōkako, text: [KOKAKO]}
+        serial: {masks: ['@@ ########'], regions: [[0.78, 0.05, 0.19, 0.06], [0.02, 0.06, 0.04, 0.52]], copies: 2}
         history: >-
           Āpirana Ngata was the first Māori graduate of a New Zealand university and sat in Parliament for thirty-eight
           years. The blue-wattled kōkako shares the back with a sky-blue mushroom of the native forest.
@@ -352,8 +379,15 @@ series:
         size: [155, 74]
         pick: '189'
         estimates: {UNC: 90}
-        front: {subject: Ernest Rutherford and his Nobel medal, text: [LORD RUTHERFORD OF NELSON], colors: [red]}
+        front:
+          subject: Ernest Rutherford and his Nobel medal
+          text: [LORD RUTHERFORD OF NELSON]
+          numerals: [[0.08, 0.19, 0.13, 0.14], [0.77, 0.75, 0.2, 0.22]]
+          name_at: [[0.09, 0.05, 0.31, 0.15]]
+          words_at: [[0.1, 0.77, 0.25, 0.2]]
+          colors: [red]
         back: {subject: A yellowhead in a beech forest, text: [MOHUA]}
+        serial: {masks: ['@@ ########'], regions: [[0.78, 0.04, 0.19, 0.06], [0.01, 0.05, 0.03, 0.51]], copies: 2}
         history: >-
           Ernest Rutherford, born near Nelson, discovered the atomic nucleus, and the curves beside him plot radioactive
           decay. The mōhua, or yellowhead, sits on a red beech in Fiordland's Eglinton Valley.

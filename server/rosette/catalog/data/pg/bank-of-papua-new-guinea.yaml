@@ -111,8 +111,14 @@ series:
         size: [140, 70]
         pick: '28'
         estimates: {UNC: 2.5}
-        front: {colors: [green]}
+        front:
+          text: [GOVERNOR, SECRETARY, DEPARTMENT OF TREASURY]
+          numerals: [[0.85, 0.05, 0.11, 0.15]]
+          name_at: [[0.28, 0.05, 0.5, 0.1]]
+          words_at: [[0.77, 0.3, 0.15, 0.08]]
+          colors: [green]
         back: {subject: 'A stone axe, a clay pot and shell ornaments'}
+        serial: {masks: ['@@ ########'], regions: [[0.24, 0.88, 0.23, 0.07], [0.76, 0.88, 0.21, 0.07]], copies: 2}
         history: >-
           The objects on the back include a ceremonial axe from Mount Hagen and an armband of dogs' teeth. The two has
           been issued with many anniversary overprints, which make an inexpensive collection of their own.
@@ -122,8 +128,14 @@ series:
         size: [145, 72]
         pick: '29'
         estimates: {UNC: 4}
-        front: {colors: [purple]}
+        front:
+          text: [GOVERNOR, SECRETARY, DEPARTMENT OF TREASURY]
+          numerals: [[0.87, 0.04, 0.1, 0.16]]
+          name_at: [[0.3, 0.05, 0.49, 0.1]]
+          words_at: [[0.8, 0.35, 0.14, 0.07]]
+          colors: [purple]
         back: {subject: A mask and a kina shell}
+        serial: {masks: ['@@ ########'], regions: [[0.26, 0.9, 0.23, 0.06], [0.78, 0.9, 0.21, 0.06]], copies: 2}
         history: >-
           The crescent on the back is a kina, the polished pearl shell that gave the currency its name. Such shells were
           traded from the coast to the highlands, where they are still presented at weddings.
@@ -133,8 +145,14 @@ series:
         size: [150, 75]
         pick: '30'
         estimates: {UNC: 6}
-        front: {colors: [blue]}
+        front:
+          text: [GOVERNOR, SECRETARY, DEPARTMENT OF TREASURY]
+          numerals: [[0.83, 0.04, 0.14, 0.14]]
+          name_at: [[0.27, 0.05, 0.48, 0.1]]
+          words_at: [[0.77, 0.35, 0.14, 0.07]]
+          colors: [blue]
         back: {subject: 'A carved bowl, boar''s tusks and a ring of shell money'}
+        serial: {masks: ['@@ ########'], regions: [[0.26, 0.91, 0.22, 0.06], [0.77, 0.91, 0.2, 0.06]], copies: 2}
         history: >-
           The great ring is made of tabu, strings of tiny shells that the Tolai people of New Britain store in coils.
           They can still be used there to buy food and to pay local taxes.
@@ -144,8 +162,14 @@ series:
         size: [150, 75]
         pick: '31'
         estimates: {UNC: 11}
-        front: {numerals: [top-right], name_at: [[0.28, 0.04, 0.52, 0.13]], colors: [red]}
+        front:
+          text: [GOVERNOR, SECRETARY, DEPARTMENT OF TREASURY]
+          numerals: [[0.81, 0.05, 0.17, 0.14]]
+          name_at: [[0.28, 0.05, 0.47, 0.1]]
+          words_at: [[0.72, 0.35, 0.19, 0.08]]
+          colors: [red]
         back: {subject: The head of a boar and shell ornaments, numerals: [top-left, top-right]}
+        serial: {masks: ['@@ ########'], regions: [[0.27, 0.89, 0.23, 0.06], [0.77, 0.89, 0.2, 0.07]], copies: 2}
         features:
           - {id: clear-window, side: front, at: [0.81, 0.58]}
         history: >-
@@ -158,8 +182,15 @@ series:
         pick: '32'
         size: [150, 75]
         estimates: {UNC: 32}
-        front: {subject: The Parliament House, colors: [yellow, orange]}
+        front:
+          subject: The Parliament House
+          text: [GOVERNOR, SECRETARY, DEPARTMENT OF TREASURY]
+          numerals: [[0.81, 0.06, 0.16, 0.12]]
+          name_at: [[0.27, 0.05, 0.46, 0.09]]
+          words_at: [[0.81, 0.16, 0.15, 0.07]]
+          colors: [yellow, orange]
         back: {subject: Michael Somare and ceremonial masks}
+        serial: {masks: ['@@ ########'], regions: [[0.29, 0.91, 0.23, 0.06], [0.76, 0.91, 0.2, 0.06]], copies: 2}
         history: >-
           Michael Somare, known as the Grand Chief, led the country to independence in 1975. The parliament on the front
           is modeled on the spirit houses of his home region, the Sepik.
@@ -170,8 +201,15 @@ series:
         pick: '33'
         size: [150, 75]
         estimates: {UNC: 58}
-        front: {subject: The Parliament House, colors: [green, yellow]}
+        front:
+          subject: The Parliament House
+          text: [GOVERNOR, SECRETARY, DEPARTMENT OF TREASURY]
+          numerals: [[0.76, 0.04, 0.2, 0.13]]
+          name_at: [[0.27, 0.05, 0.46, 0.09]]
+          words_at: [[0.76, 0.17, 0.21, 0.07]]
+          colors: [green, yellow]
         back: {subject: 'A tanker, an aircraft and a radio tower'}
+        serial: {masks: ['@@ ########'], regions: [[0.3, 0.91, 0.22, 0.07], [0.78, 0.91, 0.19, 0.07]], copies: 2}
         history: >-
           The highest value was introduced for the thirtieth year of independence. Its back turns from traditional
           wealth to the mines, oil fields and transport links on which the modern economy depends.

@@ -69,14 +69,15 @@ series:
         front:
           subject: Sergio Osmeña
           text: [SERGIO OSMEÑA]
-          numerals: [[0.03, 0.09, 0.11, 0.38], [0.88, 0.84, 0.08, 0.13]]
-          name_at: [[0.42, 0.06, 0.35, 0.08]]
+          numerals: [[0.02, 0.04, 0.12, 0.41], [0.87, 0.83, 0.09, 0.15]]
+          name_at: [[0.41, 0.05, 0.36, 0.09]]
+          words_at: [[0.51, 0.89, 0.25, 0.08]]
           colors: [red, pink]
         back: {subject: Taal Lake and a giant trevally, text: [TAAL LAKE]}
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
-          regions: [[0.79, 0.08, 0.16, 0.11], [0.04, 0.72, 0.16, 0.11]]
+          regions: [[0.07, 0.74, 0.15, 0.11], [0.8, 0.09, 0.15, 0.11]]
         history: >-
           Osmeña waded ashore at Leyte with MacArthur in 1944, a scene shown beside him. Taal is a volcano within a
           lake, home to a prized freshwater trevally.
@@ -109,14 +110,15 @@ series:
         front:
           subject: Diosdado Macapagal
           text: [DIOSDADO P. MACAPAGAL]
-          numerals: [[0.02, 0.09, 0.11, 0.53], [0.84, 0.81, 0.11, 0.14]]
-          name_at: [[0.41, 0.04, 0.35, 0.09]]
+          numerals: [[0.01, 0.07, 0.13, 0.56], [0.84, 0.83, 0.12, 0.15]]
+          name_at: [[0.41, 0.06, 0.35, 0.09]]
+          words_at: [[0.45, 0.89, 0.32, 0.08]]
           colors: [green]
         back: {subject: The Chocolate Hills and a tarsier, text: [CHOCOLATE HILLS]}
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
-          regions: [[0.79, 0.07, 0.16, 0.11], [0.05, 0.74, 0.17, 0.11]]
+          regions: [[0.07, 0.74, 0.16, 0.11], [0.81, 0.1, 0.15, 0.1]]
         features:
           - {id: color-shift-thread}
         history: >-
@@ -150,16 +152,17 @@ series:
         pick: '211'
         estimates: {UNC: 24}
         front:
-          subject: José Abad Santos, Vicente Lim and Josefa Llanes Escoda
+          subject: 'José Abad Santos, Vicente Lim and Josefa Llanes Escoda'
           text: [JOSE ABAD SANTOS, VICENTE LIM, JOSEFA LLANES ESCODA]
-          numerals: [[0.03, 0.11, 0.09, 0.55], [0.82, 0.81, 0.13, 0.14]]
-          name_at: [[0.42, 0.04, 0.34, 0.09]]
+          numerals: [[0.01, 0.08, 0.13, 0.66], [0.81, 0.82, 0.15, 0.13]]
+          name_at: [[0.41, 0.05, 0.35, 0.09]]
+          words_at: [[0.52, 0.88, 0.24, 0.08]]
           colors: [blue]
         back: {subject: Tubbataha Reefs and a South Sea pearl, text: [TUBBATAHA REEFS NATURAL PARK]}
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
-          regions: [[0.78, 0.08, 0.17, 0.11], [0.04, 0.71, 0.16, 0.11]]
+          regions: [[0.07, 0.75, 0.15, 0.1], [0.79, 0.09, 0.15, 0.11]]
         features:
           - {id: color-shift-thread}
           - {id: hologram, side: front, at: [0.1, 0.55]}
@@ -257,8 +260,15 @@ series:
         years: [1985, 1995]
         calendar: none
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: Emilio Aguinaldo, text: [EMILIO AGUINALDO], colors: [green]}
+        front:
+          subject: Emilio Aguinaldo
+          text: [EMILIO AGUINALDO]
+          numerals: [[0.01, 0.06, 0.06, 0.2], [0.93, 0.05, 0.06, 0.15], [0.93, 0.81, 0.06, 0.18], [0.04, 0.85, 0.05, 0.11]]
+          name_at: [[0.47, 0.05, 0.44, 0.1]]
+          words_at: [[0.57, 0.76, 0.24, 0.1]]
+          colors: [green]
         back: {subject: The declaration of independence at Kawit}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.02, 0.72, 0.18, 0.08], [0.58, 0.22, 0.19, 0.08]]}
         history: Aguinaldo proclaimed independence from Spain at his house in Kawit on 12 June 1898. This last five peso note
           comes with several commemorative overprints, all inexpensive.
       - id: ph-new-design-10
@@ -268,8 +278,15 @@ series:
         years: [1985, 1997]
         calendar: none
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: Apolinario Mabini, text: [APOLINARIO MABINI], colors: [brown]}
+        front:
+          subject: Apolinario Mabini
+          text: [APOLINARIO MABINI]
+          numerals: [[0.91, 0.06, 0.07, 0.15], [0.06, 0.82, 0.07, 0.13], [0.02, 0.13, 0.07, 0.17]]
+          name_at: [[0.46, 0.06, 0.42, 0.09]]
+          words_at: [[0.5, 0.77, 0.29, 0.1]]
+          colors: [brown]
         back: {subject: Barasoain Church, text: [BARASOAIN]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.07, 0.6, 0.17, 0.09], [0.59, 0.29, 0.18, 0.08]]}
         history: Mabini, paralyzed by polio, was the chief thinker of the revolution and its first prime minister. The congress
           that wrote the constitution of 1899 met in the church.
       - id: ph-new-design-10-1997
@@ -278,8 +295,15 @@ series:
         pick: '187'
         years: [1997, 2001]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: Apolinario Mabini and Andrés Bonifacio, text: [APOLINARIO MABINI, ANDRES BONIFACIO], colors: [brown]}
+        front:
+          subject: Apolinario Mabini and Andrés Bonifacio
+          text: [APOLINARIO MABINI, ANDRES BONIFACIO, KARTILYA NG KATIPUNAN]
+          numerals: [[0.91, 0.05, 0.08, 0.15], [0.05, 0.82, 0.08, 0.12], [0.04, 0.12, 0.06, 0.16]]
+          name_at: [[0.46, 0.05, 0.43, 0.09]]
+          words_at: [[0.58, 0.77, 0.24, 0.09]]
+          colors: [brown]
         back: {subject: Barasoain Church and a Katipunan blood compact}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.06, 0.61, 0.18, 0.09], [0.58, 0.29, 0.19, 0.09]]}
         history: Bonifacio, founder of the secret Katipunan society, joined Mabini on the ten for the centenary of the revolution.
           A coin with both men replaced it four years later.
       - id: ph-new-design-20
@@ -288,8 +312,15 @@ series:
         pick: '182'
         years: [1986, 2012]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: Manuel Quezon, text: [MANUEL L. QUEZON, WIKANG PAMBANSA], colors: [orange]}
+        front:
+          subject: Manuel Quezon
+          text: [MANUEL L. QUEZON, WIKANG PAMBANSA, SALIGANG BATAS 1935]
+          numerals: [[0.91, 0.04, 0.07, 0.15], [0.91, 0.83, 0.07, 0.15], [0.03, 0.83, 0.08, 0.12], [0.03, 0.07, 0.07, 0.28]]
+          name_at: [[0.46, 0.05, 0.44, 0.1]]
+          words_at: [[0.47, 0.75, 0.36, 0.1]]
+          colors: [orange]
         back: {subject: Malacañang Palace, text: [MALAKANYANG]}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.06, 0.65, 0.18, 0.09], [0.61, 0.23, 0.18, 0.08]]}
         history: Quezon was the first Filipino to live in Malacañang, the riverside palace of the Spanish and American governors.
           The note is collected by its long run of dates.
       - id: ph-new-design-50
@@ -308,8 +339,15 @@ series:
         pick: '194'
         years: [1987, 2013]
         estimates: {F: 1, XF: 3, UNC: 6}
-        front: {subject: Manuel Roxas, text: [MANUEL A. ROXAS], colors: [purple]}
+        front:
+          subject: Manuel Roxas
+          text: [MANUEL A. ROXAS]
+          numerals: [[0.86, 0.04, 0.11, 0.12], [0.01, 0.8, 0.11, 0.13], [0.03, 0.06, 0.07, 0.3]]
+          name_at: [[0.44, 0.05, 0.42, 0.09]]
+          words_at: [[0.5, 0.72, 0.29, 0.09]]
+          colors: [purple]
         back: {subject: The central bank complex in Manila}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.03, 0.67, 0.18, 0.09], [0.68, 0.25, 0.17, 0.09]]}
         history: The American flag comes down beside Roxas as the Philippine flag rises in 1946. A 2005 printing that misspelled
           President Arroyo's name as Arrovo is a sought-after error.
       - id: ph-new-design-200
@@ -329,8 +367,15 @@ series:
         years: [1987, 2013]
         material: cotton-abaca
         estimates: {F: 4, XF: 9, UNC: 20}
-        front: {subject: Benigno Aquino Jr., text: [BENIGNO S. AQUINO, THE FILIPINO IS WORTH DYING FOR], colors: [yellow, black]}
+        front:
+          subject: Benigno Aquino Jr.
+          text: [BENIGNO S. AQUINO, THE FILIPINO IS WORTH DYING FOR, Faith in our people, and faith in God]
+          numerals: [[0.01, 0.05, 0.14, 0.14], [0.85, 0.05, 0.13, 0.13]]
+          name_at: [[0.44, 0.05, 0.4, 0.1]]
+          words_at: [[0.53, 0.78, 0.32, 0.09]]
+          colors: [yellow, black]
         back: {subject: Scenes from Aquino's life}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.01, 0.64, 0.17, 0.09], [0.64, 0.27, 0.17, 0.09]]}
         history: A 500 with Marcos's portrait was ready when he fell in 1986. It was scrapped for this one of his murdered rival,
           in the yellow of the protest movement.
       - id: ph-new-design-1000
@@ -372,8 +417,15 @@ series:
         years: [1969, 1973]
         printer: de-la-rue-and-giesecke
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: José Rizal, text: [RIZAL], colors: [blue]}
+        front:
+          subject: José Rizal
+          text: [RIZAL, JOSE RIZAL]
+          numerals: [[0.05, 0.15, 0.09, 0.29], [0.84, 0.64, 0.09, 0.23]]
+          name_at: [[0.32, 0.09, 0.46, 0.09]]
+          words_at: [[0.42, 0.8, 0.25, 0.14]]
+          colors: [blue, gray]
         back: {subject: The declaration of independence in 1898}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.06, 0.85, 0.18, 0.08], [0.78, 0.18, 0.18, 0.09]]}
         history: Rizal's novels awakened Filipino nationalism, and Spain executed him in 1896. This was the last one peso note,
           replaced by a coin before the New Society slogan appeared.
       - id: ph-bagong-lipunan-2
@@ -382,8 +434,15 @@ series:
         pick: '159'
         years: [1973, 1985]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: José Rizal, text: [RIZAL, ANG BAGONG LIPUNAN], colors: [blue]}
+        front:
+          subject: José Rizal
+          text: [RIZAL, ANG BAGONG LIPUNAN, JOSE RIZAL]
+          numerals: [[0.07, 0.19, 0.07, 0.16], [0.07, 0.67, 0.07, 0.16], [0.84, 0.38, 0.08, 0.21]]
+          name_at: [[0.33, 0.03, 0.46, 0.09]]
+          words_at: [[0.36, 0.83, 0.38, 0.1]]
+          colors: [blue]
         back: {subject: The declaration of independence in 1898}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.14, 0.85, 0.15, 0.07], [0.81, 0.08, 0.16, 0.07]]}
         history: Rizal moved to the two when the one peso note was dropped. A version overprinted for Pope John Paul II's visit in
           1981 is a popular and cheap commemorative.
       - id: ph-bagong-lipunan-5
@@ -392,8 +451,15 @@ series:
         pick: '160'
         years: [1973, 1985]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: Andrés Bonifacio, text: [BONIFACIO, ANG BAGONG LIPUNAN], colors: [green]}
+        front:
+          subject: Andrés Bonifacio
+          text: [BONIFACIO, ANG BAGONG LIPUNAN, ANDRES BONIFACIO]
+          numerals: [[0.05, 0.05, 0.06, 0.17], [0.86, 0.23, 0.07, 0.17], [0.06, 0.71, 0.05, 0.14]]
+          name_at: [[0.19, 0.02, 0.63, 0.1]]
+          words_at: [[0.39, 0.84, 0.41, 0.09]]
+          colors: [green]
         back: {subject: Members of the Katipunan signing in blood}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.13, 0.82, 0.18, 0.08], [0.82, 0.01, 0.17, 0.09]]}
         history: Bonifacio, a warehouse clerk, began the revolution of 1896. Recruits to his secret society signed their oath in
           their own blood, as the back of the note shows.
       - id: ph-bagong-lipunan-10
@@ -445,8 +511,15 @@ series:
         years: [1969, 1973]
         printer: de-la-rue-and-giesecke
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: Andrés Bonifacio, colors: [green], text: [BONIFACIO]}
+        front:
+          subject: Andrés Bonifacio
+          text: [BONIFACIO]
+          numerals: [[0.06, 0.05, 0.05, 0.15], [0.84, 0.25, 0.07, 0.18], [0.06, 0.73, 0.05, 0.15]]
+          name_at: [[0.18, 0.04, 0.63, 0.09]]
+          words_at: [[0.39, 0.86, 0.4, 0.09]]
+          colors: [green]
         back: {subject: Members of the Katipunan signing in blood}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.03, 0.9, 0.14, 0.08], [0.83, 0.04, 0.14, 0.07]]}
         history: >-
           The founder of the Katipunan moved to the five when the notes changed to Filipino. This first version lacks the New
           Society slogan, which was added over the watermark area later.

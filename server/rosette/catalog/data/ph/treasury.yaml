@@ -40,8 +40,15 @@ series:
         words: [ONE PESO]
         pick: '94'
         estimates: {F: 3, XF: 10, UNC: 30}
-        front: {subject: Apolinario Mabini, text: [MABINI], colors: [black, orange]}
+        front:
+          subject: Apolinario Mabini
+          text: [MABINI, PAYABLE TO THE BEARER ON DEMAND]
+          numerals: [[0.04, 0.11, 0.06, 0.19], [0.92, 0.11, 0.06, 0.19], [0.05, 0.71, 0.05, 0.16], [0.92, 0.71, 0.05, 0.16]]
+          name_at: [[0.28, 0.17, 0.46, 0.2]]
+          words_at: [[0.37, 0.35, 0.28, 0.13]]
+          colors: [black, orange]
         back: {subject: An ornamental frame with the VICTORY overprint, colors: [orange]}
+        serial: {masks: [F########], copies: 2, regions: [[0.24, 0.73, 0.18, 0.1], [0.72, 0.37, 0.17, 0.09]]}
         history: >-
           Mabini had been exiled by the Americans for refusing to swear allegiance, yet they later put him on the peso. This is the
           commonest value, often found signed by shipmates.
@@ -50,8 +57,15 @@ series:
         words: [TWO PESOS]
         pick: '95'
         estimates: {F: 5, XF: 18, UNC: 50}
-        front: {subject: José Rizal, text: [RIZAL], colors: [black, blue]}
+        front:
+          subject: José Rizal
+          text: [RIZAL, PAYABLE TO THE BEARER ON DEMAND]
+          numerals: [[0.45, 0.61, 0.11, 0.25], [0.85, 0.05, 0.1, 0.22], [0.07, 0.76, 0.06, 0.16], [0.89, 0.76, 0.07, 0.16]]
+          name_at: [[0.3, 0.15, 0.44, 0.21]]
+          words_at: [[0.35, 0.34, 0.32, 0.1]]
+          colors: [black, blue]
         back: {subject: An ornamental frame with the VICTORY overprint, colors: [blue]}
+        serial: {masks: [F########], copies: 2, regions: [[0.17, 0.76, 0.17, 0.08], [0.67, 0.15, 0.16, 0.08]]}
         history: >-
           Two pesos equaled one US dollar. The colonial government promoted Rizal as the national hero, since he had sought reform by
           the pen. Two signature pairs exist, one of them scarce.

@@ -38,7 +38,11 @@ series:
         printer: de-la-rue
         size: [140, 70]
         estimates: {VF: 1, UNC: 3}
-        front: {colors: [green]}
+        front:
+          numerals: [[0.86, 0.05, 0.07, 0.16], [0.04, 0.73, 0.06, 0.16], [0.91, 0.74, 0.06, 0.16]]
+          name_at: [[0.17, 0.1, 0.46, 0.1]]
+          words_at: [[0.34, 0.26, 0.24, 0.17]]
+          colors: [green]
         back: {subject: Men fishing from a platform}
         history: >-
           Fishermen work their nets from a frame of poles on the back of the smallest note. It was printed once on
@@ -49,7 +53,12 @@ series:
         pick: '26'
         printer: de-la-rue
         estimates: {VF: 1.2, UNC: 3.5}
-        front: {colors: [blue]}
+        front:
+          text: [IN SOLOMON ISLANDS, Governor, 'Secretary, Finance', TO LEAD IS TO SERVE]
+          numerals: [[0.86, 0.05, 0.07, 0.16], [0.04, 0.73, 0.06, 0.16], [0.91, 0.74, 0.06, 0.16]]
+          name_at: [[0.17, 0.1, 0.46, 0.1]]
+          words_at: [[0.34, 0.26, 0.24, 0.17]]
+          colors: [blue]
         back: {subject: A war canoe}
         history: >-
           The tall-prowed canoes of the western islands were inlaid with shell and carried raiders over long distances.
@@ -61,7 +70,12 @@ series:
         pick: '27'
         printer: de-la-rue
         estimates: {VF: 2, UNC: 6}
-        front: {colors: [purple, red]}
+        front:
+          text: [IN SOLOMON ISLANDS, Governor, 'Secretary, Finance', TO LEAD IS TO SERVE]
+          numerals: [[0.81, 0.08, 0.12, 0.17], [0.04, 0.79, 0.1, 0.17], [0.85, 0.79, 0.11, 0.17]]
+          name_at: [[0.21, 0.12, 0.45, 0.1]]
+          words_at: [[0.33, 0.28, 0.24, 0.17]]
+          colors: [purple, red]
         back: {subject: A woman making shell money}
         history: >-
           The back shows the handwork behind the islands' traditional wealth. In the lagoons of Malaita, women still
@@ -73,7 +87,12 @@ series:
         pick: '28'
         printer: de-la-rue
         estimates: {VF: 4, UNC: 11}
-        front: {colors: [brown]}
+        front:
+          text: [IN SOLOMON ISLANDS, Governor, 'Secretary, Finance', TO LEAD IS TO SERVE]
+          numerals: [[0.8, 0.07, 0.12, 0.15], [0.05, 0.75, 0.12, 0.15], [0.77, 0.75, 0.13, 0.15]]
+          name_at: [[0.26, 0.11, 0.39, 0.09]]
+          words_at: [[0.34, 0.26, 0.22, 0.17]]
+          colors: [brown]
         back: {subject: Warriors in ceremonial dress}
         history: >-
           The men on the back carry the shields and weapons now seen at festivals. The twenty was the largest note for
@@ -137,17 +156,18 @@ series:
         size: [137, 67]
         estimates: {UNC: 6}
         front:
-          subject: The coat of arms, the flag and a stadium
-          text: [PACIFIC GAMES, '2023']
-          numerals: [top-right, bottom-left, bottom-right]
-          name_at: [[0.29, 0.07, 0.52, 0.11]]
+          subject: 'The coat of arms, the flag and a stadium'
+          text: [PACIFIC GAMES, '2023', IN SOLOMON ISLANDS]
+          numerals: [[0.82, 0.04, 0.12, 0.21], [0.07, 0.76, 0.12, 0.22], [0.82, 0.76, 0.13, 0.22]]
+          name_at: [[0.28, 0.06, 0.53, 0.12]]
+          words_at: [[0.46, 0.26, 0.22, 0.19]]
           colors: [pink, red, purple]
         back:
           subject: Athletes
           text: [PACIFIC GAMES, '2023']
           numerals: [top-right, bottom-left, bottom-right]
           name_at: [[0.22, 0.07, 0.54, 0.11]]
-        serial: {masks: ['SI 23 ######'], regions: [[0.17, 0.22, 0.18, 0.12], [0.88, 0.22, 0.05, 0.52]], copies: 2}
+        serial: {masks: ['SI 23 ######'], regions: [[0.17, 0.22, 0.18, 0.11], [0.89, 0.25, 0.05, 0.48]], copies: 2}
         history: >-
           Honiara hosted the Pacific Games for the first time in November 2023. This note shows the new national
           stadium, and its window holds a nguzunguzu, the carved figurehead of a war canoe.

@@ -271,8 +271,18 @@ series:
         printer: de-la-rue
         size: [141, 69]
         estimates: {VF: 9, UNC: 16}
-        front: {subject: A palari trading schooner, text: [PALARI, MINISTER FOR FINANCE], colors: [red, orange]}
+        front:
+          subject: A palari trading schooner
+          text: [PALARI, MINISTER FOR FINANCE]
+          numerals: [[0.82, 0.12, 0.13, 0.13], [0.04, 0.73, 0.13, 0.14]]
+          name_at: [[0.26, 0.06, 0.48, 0.1]]
+          words_at: [[0.56, 0.75, 0.16, 0.11], [0.53, 0.87, 0.24, 0.11]]
+          colors: [red, orange]
         back: {subject: Public housing blocks}
+        serial:
+          masks: ['@/## ######', '@/# ######', '@@######']
+          copies: 2
+          regions: [[0.2, 0.79, 0.15, 0.11], [0.63, 0.21, 0.16, 0.11]]
         history: Bugis traders from Sulawesi sailed palari to Singapore with each monsoon. The apartment blocks are of the kind in
           which about four in five Singaporeans live.
       - id: sg-ship-50

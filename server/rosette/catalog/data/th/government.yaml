@@ -448,8 +448,17 @@ series:
         years: [1981, 2003]
         size: [139, 72]
         estimates: {F: 0.8, XF: 1.5, UNC: 3}
-        front: {subject: King Bhumibol in uniform, colors: [green], name_at: [top]}
+        front:
+          subject: King Bhumibol in uniform
+          numerals: [[0.05, 0.81, 0.09, 0.14], [0.86, 0.75, 0.1, 0.16], [0.84, 0.13, 0.11, 0.11], [0.3, 0.61, 0.12, 0.12]]
+          name_at: [[0.33, 0.18, 0.25, 0.14]]
+          words_at: [[0.35, 0.36, 0.21, 0.13]]
+          colors: [green]
         back: {subject: The monument to King Taksin at Chanthaburi}
+        serial:
+          masks: ['#@#######', '@######', '#@######', '##@######']
+          regions: [[0.23, 0.11, 0.21, 0.08], [0.61, 0.84, 0.23, 0.07]]
+          copies: 2
         history: >-
           Taksin rides with four companions at the town where he gathered his fleet to drive out the Burmese. In use for over twenty
           years, the note has more than a dozen signature pairs.

@@ -190,8 +190,14 @@ series:
         printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.4}
-        front: {subject: The Ayni Opera and Ballet Theater, colors: [brown, red]}
+        front:
+          subject: The Ayni Opera and Ballet Theater
+          numerals: [[0.13, 0.76, 0.08, 0.2], [0.91, 0.13, 0.06, 0.15], [0.91, 0.82, 0.06, 0.14]]
+          name_at: [[0.25, 0.08, 0.31, 0.15]]
+          words_at: [[0.51, 0.77, 0.2, 0.2]]
+          colors: [brown, red]
         back: {subject: The Pamir mountains}
+        serial: {masks: ['@@#######'], regions: [[0.71, 0.04, 0.28, 0.08]], copies: 1}
         history: The Pamirs, called the Roof of the World, cover nearly half of the country. Worth about a tenth of a US cent, the
           note exists mainly in collectors' packets.
       - id: tj-somoni-0.05
@@ -204,8 +210,14 @@ series:
         printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.4}
-        front: {subject: The Arbob Palace, colors: [blue]}
+        front:
+          subject: The Arbob Palace
+          numerals: [[0.12, 0.76, 0.09, 0.2], [0.89, 0.13, 0.07, 0.15], [0.89, 0.82, 0.07, 0.14]]
+          name_at: [[0.24, 0.08, 0.32, 0.15]]
+          words_at: [[0.5, 0.77, 0.2, 0.2]]
+          colors: [blue]
         back: {subject: The tomb of Mirzo Tursunzoda}
+        serial: {masks: ['@@#######'], regions: [[0.7, 0.04, 0.28, 0.08]], copies: 1}
         history: The palace near Khujand was built by a collective farm in imitation of the tsars' Peterhof. Parliament met there
           in 1992 and chose the leader who has ruled since.
       - id: tj-somoni-0.2
@@ -218,8 +230,14 @@ series:
         printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.5}
-        front: {subject: A meeting hall, colors: [green]}
+        front:
+          subject: A meeting hall
+          numerals: [[0.09, 0.77, 0.18, 0.19], [0.86, 0.14, 0.13, 0.14], [0.86, 0.82, 0.13, 0.14]]
+          name_at: [[0.25, 0.08, 0.31, 0.15]]
+          words_at: [[0.51, 0.78, 0.21, 0.19]]
+          colors: [green]
         back: {subject: A mountain road}
+        serial: {masks: ['@@#######'], regions: [[0.71, 0.05, 0.29, 0.07]], copies: 1}
         history: High passes link the country's regions and were closed by snow for half the year until tunnels were dug. The
           diram's name descends from the Greek drachma.
       - id: tj-somoni-0.5
@@ -232,8 +250,14 @@ series:
         printer: giesecke-devrient
         size: [100, 60]
         estimates: {UNC: 0.6}
-        front: {subject: Ismail Samani on horseback, colors: [purple]}
+        front:
+          subject: Ismail Samani on horseback
+          numerals: [[0.09, 0.77, 0.18, 0.19], [0.86, 0.14, 0.13, 0.14], [0.86, 0.82, 0.13, 0.14]]
+          name_at: [[0.25, 0.08, 0.31, 0.15]]
+          words_at: [[0.51, 0.78, 0.21, 0.19]]
+          colors: [purple]
         back: {subject: A mountain valley}
+        serial: {masks: ['@@#######'], regions: [[0.71, 0.05, 0.29, 0.07]], copies: 1}
         history: Samani ruled from Bukhara over an empire in which Persian literature was reborn. This is the highest of the four
           small notes that are usually sold as a set.
       - id: tj-somoni-1
@@ -242,8 +266,14 @@ series:
         pick: '14'
         size: [141, 65]
         estimates: {UNC: 1}
-        front: {subject: Mirzo Tursunzoda, colors: [green]}
+        front:
+          subject: Mirzo Tursunzoda
+          numerals: [[0.32, 0.55, 0.09, 0.27], [0.03, 0.83, 0.06, 0.12], [0.9, 0.04, 0.05, 0.11]]
+          name_at: [[0.4, 0.07, 0.2, 0.13]]
+          words_at: [[0.32, 0.84, 0.24, 0.09]]
+          colors: [green]
         back: {subject: The National Bank}
+        serial: {masks: ['@@#######'], regions: [[0.03, 0.03, 0.18, 0.07], [0.9, 0.34, 0.04, 0.59]], copies: 2}
         history: Tursunzoda was the leading poet of Soviet Tajikistan, and a town bears his name. The globe beside him recalls his
           work as an envoy to writers in Asia and Africa.
       - id: tj-somoni-3
@@ -268,8 +298,14 @@ series:
         pick: '15'
         size: [144, 65]
         estimates: {UNC: 2}
-        front: {subject: Sadriddin Ayni, colors: [blue]}
+        front:
+          subject: Sadriddin Ayni
+          numerals: [[0.3, 0.56, 0.11, 0.29], [0.01, 0.87, 0.05, 0.1]]
+          name_at: [[0.39, 0.08, 0.21, 0.14]]
+          words_at: [[0.3, 0.87, 0.32, 0.1]]
+          colors: [blue]
         back: {subject: The tomb of Rudaki}
+        serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.2, 0.06], [0.95, 0.38, 0.03, 0.59]], copies: 2}
         history: Ayni, flogged by the emir of Bukhara as a reformer, wrote the first Tajik novels. Rudaki, who died in 941, is
           called the father of Persian poetry.
       - id: tj-somoni-10
@@ -278,8 +314,14 @@ series:
         pick: '16'
         size: [147, 65]
         estimates: {UNC: 3}
-        front: {subject: Mir Sayyid Ali Hamadani, colors: [red, orange]}
+        front:
+          subject: Mir Sayyid Ali Hamadani
+          numerals: [[0.31, 0.57, 0.18, 0.28], [0.02, 0.86, 0.06, 0.1], [0.91, 0.04, 0.06, 0.11]]
+          name_at: [[0.39, 0.07, 0.21, 0.15]]
+          words_at: [[0.31, 0.85, 0.25, 0.1]]
+          colors: [red, orange]
         back: {subject: His mausoleum in Kulob}
+        serial: {masks: ['@@#######'], regions: [[0.02, 0.04, 0.2, 0.07], [0.93, 0.37, 0.03, 0.59]], copies: 2}
         history: Hamadani was a fourteenth-century Sufi poet and teacher who helped to spread Islam in Kashmir. His tomb in the
           southern city of Kulob is a place of pilgrimage.
       - id: tj-somoni-20
@@ -288,8 +330,14 @@ series:
         pick: '17'
         size: [150, 65]
         estimates: {UNC: 5}
-        front: {subject: Avicenna, colors: [brown, yellow]}
+        front:
+          subject: Avicenna
+          numerals: [[0.31, 0.57, 0.19, 0.28], [0.01, 0.84, 0.08, 0.1], [0.89, 0.05, 0.09, 0.11]]
+          name_at: [[0.39, 0.05, 0.2, 0.15]]
+          words_at: [[0.31, 0.85, 0.26, 0.1]]
+          colors: [brown, yellow]
         back: {subject: The Hisor fortress}
+        serial: {masks: ['@@#######'], regions: [[0.01, 0.04, 0.2, 0.07], [0.94, 0.38, 0.04, 0.58]], copies: 2}
         history: Avicenna, born near Bukhara about 980, wrote a medical canon that was taught in Europe for centuries. The gate on
           the back belongs to a fortress west of Dushanbe.
       - id: tj-somoni-50
@@ -298,8 +346,14 @@ series:
         pick: '18'
         size: [153, 65]
         estimates: {UNC: 11}
-        front: {subject: Bobojon Ghafurov, colors: [blue]}
+        front:
+          subject: Bobojon Ghafurov
+          numerals: [[0.3, 0.55, 0.2, 0.28], [0.02, 0.85, 0.07, 0.11], [0.89, 0.06, 0.1, 0.14]]
+          name_at: [[0.39, 0.08, 0.2, 0.15]]
+          words_at: [[0.3, 0.84, 0.31, 0.09]]
+          colors: [blue]
         back: {subject: The Sino teahouse}
+        serial: {masks: ['@@#######'], regions: [[0.02, 0.06, 0.19, 0.08], [0.95, 0.39, 0.04, 0.57]], copies: 2}
         history: Bobojon Ghafurov led Soviet Tajikistan after the war and wrote the standard history of its people. The back shows
           a teahouse with carved columns in the traditional style.
       - id: tj-somoni-100
@@ -308,8 +362,14 @@ series:
         pick: '19'
         size: [156, 65]
         estimates: {UNC: 20}
-        front: {subject: Ismail Samani, colors: [brown]}
+        front:
+          subject: Ismail Samani
+          numerals: [[0.29, 0.61, 0.23, 0.24], [0.01, 0.85, 0.09, 0.11], [0.89, 0.05, 0.09, 0.1]]
+          name_at: [[0.37, 0.08, 0.21, 0.15]]
+          words_at: [[0.29, 0.85, 0.24, 0.09]]
+          colors: [brown]
         back: {subject: A state palace in Dushanbe}
+        serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.19, 0.07], [0.94, 0.36, 0.04, 0.58]], copies: 2}
         history: The currency is named for Ismail Samani, whose Persian-speaking state flourished around the year 900. His note
           was the highest value for the somoni's first ten years.
       - id: tj-somoni-200
@@ -319,8 +379,14 @@ series:
         years: [2010, null]
         size: [159, 68]
         estimates: {UNC: 38}
-        front: {subject: Nusratullo Makhsum, colors: [brown, yellow]}
+        front:
+          subject: Nusratullo Makhsum
+          numerals: [[0.29, 0.61, 0.23, 0.24], [0.01, 0.85, 0.09, 0.11], [0.89, 0.05, 0.09, 0.1]]
+          name_at: [[0.37, 0.08, 0.21, 0.15]]
+          words_at: [[0.29, 0.85, 0.24, 0.09]]
+          colors: [brown, yellow]
         back: {subject: The National Library in Dushanbe}
+        serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.19, 0.07], [0.94, 0.36, 0.04, 0.58]], copies: 2}
         history: Nusratullo Makhsum was the first head of Soviet Tajikistan and died in Stalin's purges. The value was added in
           2010, on the tenth anniversary of the currency.
       - id: tj-somoni-500
@@ -330,7 +396,13 @@ series:
         years: [2010, null]
         size: [162, 71]
         estimates: {UNC: 85}
-        front: {subject: Rudaki, colors: [purple, gray]}
+        front:
+          subject: Rudaki
+          numerals: [[0.29, 0.61, 0.23, 0.24], [0.01, 0.85, 0.09, 0.11], [0.89, 0.05, 0.09, 0.1]]
+          name_at: [[0.37, 0.08, 0.21, 0.15]]
+          words_at: [[0.29, 0.85, 0.24, 0.09]]
+          colors: [purple, gray]
         back: {subject: The Palace of the Nation}
+        serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.19, 0.07], [0.94, 0.36, 0.04, 0.58]], copies: 2}
         history: Rudaki, court poet to the Samanids, is regarded as the father of Persian literature. The back shows the
           president's domed palace. This top value is seldom collected.

@@ -41,8 +41,14 @@ series:
         calendar: none
         size: [120, 60]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: The Academy of Sciences, colors: [orange, brown]}
+        front:
+          subject: The Academy of Sciences
+          numerals: [[0.89, 0.08, 0.05, 0.13], [0.06, 0.79, 0.04, 0.14]]
+          name_at: [[0.17, 0.18, 0.6, 0.07]]
+          words_at: [[0.32, 0.84, 0.37, 0.11]]
+          colors: [red, pink, orange]
         back: {subject: The mausoleum of Il Arslan}
+        serial: {masks: ['@@#######'], regions: [[0.16, 0.76, 0.24, 0.09], [0.65, 0.75, 0.23, 0.08]], copies: 2}
         history: The twelfth-century tomb with its tent-shaped roof stands at Konye-Urgench, once capital of Khwarezm. Niyazov
           later closed the academy that is shown on the front.
       - id: tm-1993-5
@@ -53,8 +59,14 @@ series:
         calendar: none
         size: [126, 63]
         estimates: {F: 0.5, XF: 1, UNC: 2}
-        front: {subject: A music school and a drinking horn, colors: [blue]}
+        front:
+          subject: A music school and a drinking horn
+          numerals: [[0.89, 0.08, 0.06, 0.14], [0.05, 0.8, 0.06, 0.14]]
+          name_at: [[0.17, 0.18, 0.62, 0.07]]
+          words_at: [[0.35, 0.84, 0.35, 0.11]]
+          colors: [blue]
         back: {subject: The mausoleum of Abu Said}
+        serial: {masks: ['@@#######'], regions: [[0.14, 0.76, 0.24, 0.08], [0.68, 0.76, 0.23, 0.08]], copies: 2}
         history: The ivory drinking horn is one of a hoard found at Nisa, the Parthian royal city near Ashgabat. This is one of
           only two values without the president.
       - id: tm-1993-10
@@ -65,8 +77,14 @@ series:
         calendar: none
         size: [132, 66]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Saparmurat Niyazov, colors: [brown]}
+        front:
+          subject: Saparmurat Niyazov
+          numerals: [[0.89, 0.08, 0.07, 0.13], [0.06, 0.8, 0.07, 0.14]]
+          name_at: [[0.11, 0.17, 0.6, 0.08]]
+          words_at: [[0.33, 0.84, 0.35, 0.11]]
+          colors: [brown, purple, pink]
         back: {subject: The mausoleum of Tekesh}
+        serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: Niyazov, an orphan who rose to lead the local Communist Party, makes his first appearance on this value. The tomb
           is that of a shah of Khwarezm who died in 1200.
       - id: tm-1993-20
@@ -262,8 +280,14 @@ series:
         words: [ELLI MANAT]
         pick: '17'
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: Saparmurat Niyazov, colors: [purple]}
+        front:
+          subject: Saparmurat Niyazov
+          numerals: [[0.8, 0.02, 0.14, 0.17], [0.13, 0.11, 0.08, 0.09]]
+          name_at: [[0.21, 0.03, 0.43, 0.07]]
+          words_at: [[0.07, 0.82, 0.2, 0.08]]
+          colors: [purple]
         back: {subject: An Akhal-Teke horse and a racecourse}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.09, 0.65, 0.2, 0.09], [0.93, 0.17, 0.04, 0.58]]}
         history: The golden stallion Yanardag belonged to the president and also appears in the state emblem. The note was worth
           far less than a US cent, and hardly circulated.
       - id: tm-2005-100
@@ -271,8 +295,14 @@ series:
         words: [ÝÜZ MANAT]
         pick: '18'
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: Saparmurat Niyazov, colors: [red]}
+        front:
+          subject: Saparmurat Niyazov
+          numerals: [[0.8, 0.01, 0.18, 0.17], [0.1, 0.13, 0.11, 0.09]]
+          name_at: [[0.21, 0.03, 0.48, 0.07]]
+          words_at: [[0.07, 0.83, 0.17, 0.07]]
+          colors: [red]
         back: {subject: The central bank building}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.07, 0.67, 0.21, 0.1], [0.94, 0.17, 0.04, 0.58]]}
         history: The back shows the headquarters of the central bank, one of the towers built with the income from natural gas.
           Collectors mostly buy this value as part of a set.
       - id: tm-2005-500
@@ -280,8 +310,14 @@ series:
         words: [BÄŞ ÝÜZ MANAT]
         pick: '19'
         estimates: {XF: 1, UNC: 2.5}
-        front: {subject: Saparmurat Niyazov, colors: [brown]}
+        front:
+          subject: Saparmurat Niyazov
+          numerals: [[0.8, 0.02, 0.2, 0.15], [0.1, 0.1, 0.11, 0.08]]
+          name_at: [[0.22, 0.03, 0.46, 0.07]]
+          words_at: [[0.07, 0.82, 0.22, 0.08]]
+          colors: [brown]
         back: {subject: Turkmen jewelry}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.09, 0.65, 0.19, 0.09], [0.94, 0.19, 0.04, 0.55]]}
         history: Heavy silver ornaments set with carnelian, like those on the back, were the traditional wealth of Turkmen brides.
           The note became ten tenge in the reform of 2009.
       - id: tm-2005-1000
@@ -305,7 +341,13 @@ series:
         words: [BÄŞ MÜŇ MANAT]
         pick: '21'
         estimates: {XF: 2, UNC: 5}
-        front: {subject: Saparmurat Niyazov, colors: [blue]}
+        front:
+          subject: Saparmurat Niyazov
+          numerals: [[0.71, 0.02, 0.28, 0.15], [0.06, 0.09, 0.14, 0.08]]
+          name_at: [[0.21, 0.03, 0.46, 0.07]]
+          words_at: [[0.06, 0.82, 0.23, 0.08]]
+          colors: [blue]
         back: {subject: The presidential palace}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.07, 0.65, 0.19, 0.1], [0.93, 0.23, 0.04, 0.54]]}
         history: This note equaled exactly one new manat at the redenomination. It saw more real use than the lower values, but is
           still easy to find in uncirculated condition.

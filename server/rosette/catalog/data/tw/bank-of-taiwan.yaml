@@ -37,8 +37,16 @@ series:
         pick: '1971'
         years: [1961, 1961]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: Sun Yat-sen and the Qingshui cliffs, colors: [blue, green]}
+        front:
+          subject: Sun Yat-sen and the Qingshui cliffs
+          name_at: [[0.38, 0.13, 0.25, 0.14]]
+          words_at: [[0.43, 0.43, 0.15, 0.15]]
+          colors: [green, teal, purple]
         back: {subject: The Presidential Office Building}
+        serial:
+          masks: ['@######@', '@######@@', '@@######@@']
+          copies: 2
+          regions: [[0.14, 0.11, 0.2, 0.11], [0.67, 0.13, 0.18, 0.11]]
         history: The cliffs drop straight into the Pacific along the east coast highway. This was the last one dollar note, and it comes
           in engraved and lithographed printings.
       - id: tw-bank-of-taiwan-10
@@ -47,8 +55,16 @@ series:
         pick: '1979'
         years: [1969, 1975]
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
-        front: {subject: Sun Yat-sen, colors: [blue]}
+        front:
+          subject: Sun Yat-sen
+          name_at: [[0.47, 0.73, 0.21, 0.1], [0.46, 0.13, 0.21, 0.12]]
+          words_at: [[0.53, 0.39, 0.07, 0.28]]
+          colors: [red, pink]
         back: {subject: The Chung-Shan Building}
+        serial:
+          masks: ['@######@', '@######@@', '@@######@@']
+          copies: 2
+          regions: [[0.28, 0.22, 0.17, 0.08], [0.69, 0.21, 0.17, 0.09]]
         history: The palace-style hall was built on a sulfur spring north of Taipei for the centenary of Sun's birth. A small plate
           letter distinguishes a second printing of the note.
       - id: tw-bank-of-taiwan-10-1976
@@ -57,8 +73,17 @@ series:
         pick: '1984'
         years: [1976, 1976]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Sun Yat-sen, colors: [red]}
+        front:
+          subject: Sun Yat-sen
+          numerals: [[0.03, 0.08, 0.07, 0.13], [0.9, 0.83, 0.08, 0.14], [0.51, 0.33, 0.15, 0.32]]
+          name_at: [[0.51, 0.65, 0.16, 0.09], [0.47, 0.15, 0.23, 0.13]]
+          words_at: [[0.47, 0.38, 0.23, 0.18]]
+          colors: [red]
         back: {subject: The Bank of Taiwan head office}
+        serial:
+          masks: ['@######@', '@######@@', '@@######@@']
+          copies: 2
+          regions: [[0.23, 0.78, 0.18, 0.07], [0.76, 0.75, 0.18, 0.08]]
         history: The last regular ten dollar note shows the bank's granite headquarters, built under Japanese rule. A coin took over
           in 1981, and unused notes are plentiful.
       - id: tw-bank-of-taiwan-50
@@ -67,7 +92,12 @@ series:
         pick: '1982'
         years: [1970, 1972]
         estimates: {F: 2, XF: 3, UNC: 7}
-        front: {subject: Sun Yat-sen, colors: [purple]}
+        front:
+          subject: Sun Yat-sen
+          numerals: [[0.02, 0.05, 0.07, 0.12], [0.83, 0.06, 0.09, 0.14], [0.68, 0.8, 0.07, 0.12]]
+          name_at: [[0.42, 0.63, 0.16, 0.09], [0.39, 0.23, 0.23, 0.12]]
+          words_at: [[0.37, 0.39, 0.27, 0.18]]
+          colors: [purple]
         back: {subject: The Chung-Shan Building}
         varieties:
           - {name: '1970', pick: '1980'}
@@ -80,11 +110,20 @@ series:
         pick: '1983'
         years: [1970, 1986]
         estimates: {F: 3.5, XF: 5, UNC: 10}
-        front: {subject: Sun Yat-sen, colors: [green]}
+        front:
+          subject: Sun Yat-sen
+          numerals: [[0.03, 0.05, 0.09, 0.13], [0.83, 0.06, 0.11, 0.14], [0.67, 0.81, 0.09, 0.14]]
+          name_at: [[0.42, 0.63, 0.18, 0.1], [0.39, 0.21, 0.23, 0.12], [0.53, 0.72, 0.2, 0.11], [0.52, 0.13, 0.23, 0.13]]
+          words_at: [[0.35, 0.37, 0.3, 0.21], [0.48, 0.41, 0.29, 0.22]]
+          colors: [green]
         back: {subject: The Presidential Office Building}
         varieties:
           - {name: '1970', pick: '1981'}
           - {name: '1972', pick: '1983'}
+        serial:
+          masks: ['@######@', '@######@@', '@@######@@']
+          copies: 2
+          regions: [[0.14, 0.79, 0.14, 0.08], [0.81, 0.76, 0.14, 0.09], [0.39, 0.27, 0.17, 0.08], [0.69, 0.26, 0.16, 0.09]]
         history: The red-brick building with its tall tower was put up for the Japanese governors in 1919. This green hundred was the
           island's largest note until 1980.
       - id: tw-bank-of-taiwan-100-1987
@@ -94,8 +133,17 @@ series:
         years: [1987, 2000]
         size: [160, 70]
         estimates: {F: 3.5, XF: 5, UNC: 8}
-        front: {subject: Sun Yat-sen, colors: [red]}
+        front:
+          subject: Sun Yat-sen
+          numerals: [[0.79, 0.05, 0.19, 0.2]]
+          name_at: [[0.47, 0.64, 0.17, 0.1], [0.4, 0.08, 0.29, 0.13]]
+          words_at: [[0.4, 0.37, 0.29, 0.2]]
+          colors: [red]
         back: {subject: The Chung-Shan Building}
+        serial:
+          masks: ['@######@', '@######@@', '@@######@@']
+          copies: 2
+          regions: [[0.2, 0.75, 0.18, 0.08], [0.76, 0.74, 0.17, 0.07]]
         history: Dated the year that martial law ended, this note turned the hundred red, the lucky color for gifts. Its successor from
           the central bank kept both color and subjects.
       - id: tw-bank-of-taiwan-5-1961
@@ -119,8 +167,16 @@ series:
         years: [1969, 1969]
         size: [155, 66]
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
-        front: {subject: Sun Yat-sen, colors: [blue]}
+        front:
+          subject: Sun Yat-sen
+          name_at: [[0.5, 0.72, 0.2, 0.1], [0.47, 0.12, 0.21, 0.13]]
+          words_at: [[0.53, 0.35, 0.08, 0.27]]
+          colors: [blue]
         back: {subject: The Chung-Shan Building}
+        serial:
+          masks: ['@######@', '@######@@', '@@######@@']
+          copies: 2
+          regions: [[0.28, 0.23, 0.17, 0.08], [0.69, 0.23, 0.17, 0.08]]
         history: >-
           This was the last five dollar note, and a coin began to replace it the following year. Unused examples were saved in
           quantity and are easy to buy.
@@ -130,11 +186,19 @@ series:
         pick: '1969'
         years: [1960, 1968]
         estimates: {F: 1, XF: 4, UNC: 10}
-        front: {subject: Sun Yat-sen and the Xiluo Bridge, colors: [blue, red]}
+        front:
+          subject: Sun Yat-sen and the Xiluo Bridge
+          name_at: [[0.39, 0.17, 0.23, 0.13]]
+          words_at: [[0.43, 0.44, 0.15, 0.14]]
+          colors: [blue, red]
         back: {subject: The Presidential Office Building}
         varieties:
           - {name: Blue, pick: '1969'}
           - {name: Red, pick: '1970'}
+        serial:
+          masks: ['@######@', '@######@@', '@@######@@']
+          copies: 2
+          regions: [[0.14, 0.14, 0.18, 0.09], [0.69, 0.14, 0.17, 0.09]]
         history: >-
           The long steel bridge over the Zhuoshui River opened in 1953 with American aid and joined the island's north and south
           by road. A red printing followed the blue one.

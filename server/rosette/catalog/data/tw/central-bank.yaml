@@ -61,8 +61,14 @@ series:
         years: [2001, null]
         size: [150, 70]
         estimates: {UNC: 10}
-        front: {subject: Chiang Kai-shek, colors: [green]}
+        front:
+          subject: Chiang Kai-shek
+          numerals: [[0.04, 0.05, 0.25, 0.23], [0.07, 0.8, 0.17, 0.11]]
+          name_at: [[0.36, 0.05, 0.26, 0.15], [0.41, 0.22, 0.17, 0.1]]
+          words_at: [[0.73, 0.65, 0.24, 0.17]]
+          colors: [green]
         back: {subject: The Presidential Office Building}
+        serial: {masks: ['@@######@@'], copies: 2, regions: [[0.1, 0.28, 0.18, 0.07], [0.77, 0.08, 0.18, 0.08]]}
         history: Scenes of land reform and schooling appear behind Chiang. The value never caught on, and many Taiwanese have
           hardly seen one, which makes it a curiosity to keep.
       - id: tw-2000-500
@@ -72,11 +78,17 @@ series:
         years: [2000, null]
         size: [155, 70]
         estimates: {UNC: 22}
-        front: {subject: A youth baseball team, colors: [brown]}
+        front:
+          subject: A youth baseball team
+          numerals: [[0.06, 0.05, 0.24, 0.24], [0.06, 0.81, 0.17, 0.13]]
+          name_at: [[0.4, 0.05, 0.27, 0.15], [0.43, 0.2, 0.19, 0.1]]
+          words_at: [[0.75, 0.63, 0.23, 0.18]]
+          colors: [brown, purple]
         back: {subject: Sika deer and Mount Dabajian}
         varieties:
           - {name: Without a foil stripe, pick: '1993'}
           - {name: With a foil stripe, pick: '1996'}
+        serial: {masks: ['@@######@@'], copies: 2, regions: [[0.1, 0.28, 0.18, 0.07], [0.69, 0.09, 0.18, 0.07]]}
         history: The boys throwing their caps in the air are from a school team in Taitung. The first version, without a foil
           stripe, was called in and replaced from 2005.
       - id: tw-2000-1000
@@ -85,11 +97,17 @@ series:
         pick: '1997'
         size: [160, 70]
         estimates: {UNC: 42}
-        front: {subject: Schoolchildren studying a globe, colors: [blue]}
+        front:
+          subject: Schoolchildren studying a globe
+          numerals: [[0.03, 0.03, 0.27, 0.22], [0.03, 0.78, 0.2, 0.15]]
+          name_at: [[0.38, 0.05, 0.26, 0.14], [0.42, 0.2, 0.18, 0.1]]
+          words_at: [[0.71, 0.63, 0.24, 0.19]]
+          colors: [blue]
         back: {subject: Mikado pheasants and Yushan}
         varieties:
           - {name: Without a foil stripe, pick: '1994'}
           - {name: With a foil stripe, pick: '1997'}
+        serial: {masks: ['@@######@@'], copies: 2, regions: [[0.12, 0.27, 0.17, 0.08], [0.67, 0.13, 0.18, 0.08]]}
         history: >-
           Everyone in Taiwan calls this note the little friends, after its four pupils. Yushan is the island's highest peak. Sharp-eyed
           users found mistakes in the first printing's globe.
@@ -100,7 +118,13 @@ series:
         years: [2001, null]
         size: [165, 70]
         estimates: {UNC: 82}
-        front: {subject: Dish antennas and a satellite, colors: [purple]}
+        front:
+          subject: Dish antennas and a satellite
+          numerals: [[0.01, 0.03, 0.29, 0.23], [0.01, 0.8, 0.2, 0.13]]
+          name_at: [[0.41, 0.05, 0.25, 0.14], [0.45, 0.2, 0.17, 0.1]]
+          words_at: [[0.77, 0.63, 0.21, 0.18]]
+          colors: [purple]
         back: {subject: Formosan landlocked salmon and Mount Nanhu}
+        serial: {masks: ['@@######@@'], copies: 2, regions: [[0.14, 0.26, 0.16, 0.08], [0.76, 0.1, 0.17, 0.08]]}
         history: The salmon, stranded since the ice age, survives in a few mountain streams. The note is nearly as elusive, since
           cash machines seldom stock it.

@@ -40,8 +40,13 @@ series:
         years: [1994, 1994]
         size: [120, 62]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [green]}
+        front:
+          subject: The state emblem
+          numerals: [[0.69, 0.33, 0.11, 0.3]]
+          name_at: [[0.23, 0.07, 0.55, 0.08]]
+          colors: [green]
         back: {subject: The Navoi Theater in Tashkent}
+        serial: {masks: ['@@#######'], regions: [[0.14, 0.74, 0.27, 0.1]], copies: 1}
         history: Japanese prisoners of war helped to build the opera house, which came through the earthquake of 1966 unharmed.
           The note soon lost all value and survives in bundles.
       - id: uz-1994-3
@@ -51,8 +56,13 @@ series:
         years: [1994, 1994]
         size: [120, 62]
         estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
-        front: {subject: The state emblem, colors: [red, pink]}
+        front:
+          subject: The state emblem
+          numerals: [[0.7, 0.32, 0.11, 0.27], [0.23, 0.81, 0.05, 0.09], [0.73, 0.81, 0.05, 0.09]]
+          name_at: [[0.23, 0.06, 0.55, 0.08]]
+          colors: [red, pink]
         back: {subject: The Chashma Ayub mausoleum in Bukhara}
+        serial: {masks: ['@@#######'], regions: [[0.12, 0.7, 0.28, 0.09]], copies: 1}
         history: The shrine covers a spring that the prophet Job is said to have struck from the ground. The value of three is a
           holdover from Soviet money.
       - id: uz-1994-5
@@ -63,8 +73,14 @@ series:
         printer: giesecke-devrient
         size: [142, 69]
         estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
-        front: {subject: The state emblem, colors: [blue, orange]}
+        front:
+          subject: The state emblem
+          numerals: [[0.46, 0.49, 0.07, 0.18], [0.81, 0.68, 0.04, 0.1]]
+          name_at: [[0.28, 0.07, 0.41, 0.06]]
+          words_at: [[0.38, 0.66, 0.22, 0.09]]
+          colors: [blue, orange]
         back: {subject: The Alisher Navoi monument in Tashkent}
+        serial: {masks: ['@@#######'], regions: [[0.06, 0.17, 0.17, 0.09], [0.75, 0.8, 0.18, 0.09]], copies: 2}
         history: Navoi, a fifteenth-century statesman in Herat, proved that great poetry could be written in a Turkic language.
           His statue stands under a blue dome in the capital.
       - id: uz-1994-10
@@ -74,8 +90,14 @@ series:
         years: [1994, 1994]
         size: [142, 69]
         estimates: {F: 0.3, XF: 0.5, UNC: 1.5}
-        front: {subject: The state emblem, colors: [purple, blue]}
+        front:
+          subject: The state emblem
+          numerals: [[0.45, 0.45, 0.11, 0.2], [0.81, 0.67, 0.07, 0.1]]
+          name_at: [[0.29, 0.06, 0.41, 0.07]]
+          words_at: [[0.4, 0.64, 0.2, 0.08]]
+          colors: [purple, blue]
         back: {subject: The Gur-e-Amir in Samarkand}
+        serial: {masks: ['@@#######'], regions: [[0.07, 0.17, 0.17, 0.08], [0.76, 0.82, 0.17, 0.09]], copies: 2}
         history: Timur lies beneath the ribbed turquoise dome, under a slab of dark jade. The building was a model for the Mughal
           tombs raised by his descendants in India.
       - id: uz-1994-25
@@ -85,8 +107,14 @@ series:
         years: [1994, 1994]
         size: [142, 69]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [blue, pink]}
+        front:
+          subject: The state emblem
+          numerals: [[0.45, 0.52, 0.11, 0.17], [0.81, 0.67, 0.07, 0.1]]
+          name_at: [[0.28, 0.06, 0.43, 0.07]]
+          words_at: [[0.39, 0.68, 0.22, 0.15]]
+          colors: [blue, pink]
         back: {subject: The Shah-i-Zinda necropolis in Samarkand}
+        serial: {masks: ['@@#######'], regions: [[0.07, 0.17, 0.18, 0.08], [0.75, 0.8, 0.18, 0.09]], copies: 2}
         history: The avenue of tiled tombs grew up around the grave of a cousin of the Prophet. Like the three, the 25 follows the
           old ruble scale of values.
       - id: uz-1994-50
@@ -172,8 +200,14 @@ series:
         printer: davlat-belgisi
         size: [144, 78]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: The state emblem, colors: [gray, purple]}
+        front:
+          subject: The state emblem
+          numerals: [[0.39, 0.5, 0.3, 0.23], [0.09, 0.71, 0.12, 0.1], [0.78, 0.77, 0.2, 0.17]]
+          name_at: [[0.13, 0.11, 0.47, 0.07]]
+          words_at: [[0.42, 0.41, 0.26, 0.1], [0.47, 0.57, 0.2, 0.22]]
+          colors: [gray, purple]
         back: {subject: The Amir Timur Museum in Tashkent, text: ['2001']}
+        serial: {masks: ['@@#######'], regions: [[0.21, 0.7, 0.17, 0.07], [0.79, 0.7, 0.17, 0.07]], copies: 2}
         history: For twelve years this was the largest note, though it sank to about a third of a dollar. Travelers' photographs
           of brick-sized wads of it became a cliché.
   - id: uz-2013
@@ -391,9 +425,14 @@ series:
         pick: '64'
         size: [120, 61]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The state emblem, colors: [red], numerals: [right, center]}
+        front:
+          subject: The state emblem
+          numerals: [[0.56, 0.34, 0.28, 0.28]]
+          name_at: [[0.51, 0.16, 0.4, 0.13], [0.5, 0.74, 0.41, 0.07]]
+          words_at: [[0.64, 0.64, 0.14, 0.1]]
+          colors: [red]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
+        serial: {masks: ['@@########'], copies: 1, regions: [[0.05, 0.85, 0.34, 0.09]]}
         history: Red was the traditional color of ten rubles, and the coupon follows it. Collectors usually buy the low values
           together as a set, at very little cost.
       - id: uz-coupons-25
@@ -402,9 +441,14 @@ series:
         pick: '65'
         size: [120, 61]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: The state emblem, colors: [green, teal], numerals: [right, center]}
+        front:
+          subject: The state emblem
+          numerals: [[0.56, 0.34, 0.28, 0.28]]
+          name_at: [[0.51, 0.16, 0.4, 0.13], [0.5, 0.74, 0.41, 0.07]]
+          words_at: [[0.64, 0.64, 0.14, 0.1]]
+          colors: [green, teal]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
-        serial: {masks: ['@@########'], copies: 1, regions: [bottom-left]}
+        serial: {masks: ['@@########'], copies: 1, regions: [[0.05, 0.85, 0.34, 0.09]]}
         history: The 25 belongs to the old Russian scale of values, which Uzbekistan kept for one more series. A loaf of bread
           soon cost many of these notes.
       - id: uz-coupons-50
@@ -413,8 +457,14 @@ series:
         pick: '66'
         size: [144, 69]
         estimates: {XF: 0.5, UNC: 1.5}
-        front: {subject: The state emblem, colors: [red, pink]}
+        front:
+          subject: The state emblem
+          numerals: [[0.56, 0.34, 0.28, 0.28]]
+          name_at: [[0.51, 0.16, 0.4, 0.13], [0.5, 0.74, 0.41, 0.07]]
+          words_at: [[0.64, 0.64, 0.14, 0.1]]
+          colors: [red, pink]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], regions: [[0.05, 0.85, 0.34, 0.09]], copies: 1}
         history: The larger coupons begin with this value. Like the rest, it shows a madrasa on Samarkand's Registan, and it was
           valid for less than a year before the permanent som arrived.
       - id: uz-coupons-100
@@ -423,8 +473,14 @@ series:
         pick: '67'
         size: [144, 69]
         estimates: {F: 0.3, XF: 0.7, UNC: 2}
-        front: {subject: The state emblem, colors: [blue]}
+        front:
+          subject: The state emblem
+          numerals: [[0.5, 0.34, 0.4, 0.28]]
+          name_at: [[0.51, 0.16, 0.4, 0.13], [0.5, 0.74, 0.41, 0.07]]
+          words_at: [[0.64, 0.64, 0.14, 0.1]]
+          colors: [blue]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], regions: [[0.05, 0.85, 0.34, 0.09]], copies: 1}
         history: A hundred had been a month's wage in Soviet times and was small change by 1994. The series had to be extended to
           10,000 before the permanent sum arrived.
       - id: uz-coupons-200
@@ -433,8 +489,14 @@ series:
         pick: '68'
         size: [144, 69]
         estimates: {XF: 0.8, UNC: 2}
-        front: {subject: The state emblem, colors: [purple]}
+        front:
+          subject: The state emblem
+          numerals: [[0.5, 0.34, 0.4, 0.28]]
+          name_at: [[0.51, 0.16, 0.4, 0.13], [0.5, 0.74, 0.41, 0.07]]
+          words_at: [[0.64, 0.64, 0.14, 0.1]]
+          colors: [purple]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], regions: [[0.05, 0.85, 0.34, 0.09]], copies: 1}
         history: The bird in the emblem is the Humo, a bringer of happiness in Persian and Turkic legend. Two hundred coupons
           became just twenty tiyin in July 1994.
       - id: uz-coupons-500
@@ -443,8 +505,14 @@ series:
         pick: '69'
         size: [144, 69]
         estimates: {XF: 1, UNC: 2.5}
-        front: {subject: The state emblem, colors: [orange]}
+        front:
+          subject: The state emblem
+          numerals: [[0.5, 0.34, 0.4, 0.28]]
+          name_at: [[0.51, 0.16, 0.4, 0.13], [0.5, 0.74, 0.41, 0.07]]
+          words_at: [[0.64, 0.64, 0.14, 0.1]]
+          colors: [orange]
         back: {subject: The Sher-Dor Madrasa in Samarkand}
+        serial: {masks: ['@@########'], regions: [[0.05, 0.85, 0.34, 0.09]], copies: 1}
         history: Sher-Dor means bearing lions, after the striped beasts in the mosaic over its portal. Prices rose so fast that
           this value was small change within months of its release.
       - id: uz-coupons-1000

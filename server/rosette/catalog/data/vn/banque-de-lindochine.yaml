@@ -50,7 +50,13 @@ series:
         printer: banque-de-france
         size: [127, 80]
         estimates: {F: 2, XF: 6, UNC: 18}
-        front: {subject: A Vietnamese woman in a turban, colors: [brown, red, blue]}
+        front:
+          subject: A Vietnamese woman in a turban
+          text: [LE PRÉSIDENT, LE DIRECTEUR GÉNÉRAL ADJOINT]
+          numerals: [[0.88, 0.12, 0.05, 0.14]]
+          name_at: [[0.21, 0.09, 0.58, 0.08]]
+          words_at: [[0.31, 0.8, 0.38, 0.1]]
+          colors: [yellow, brown, purple]
         back: {subject: A man carrying baskets of fruit}
         history: >-
           The young woman wears the wrapped headdress of the north. Reprinted after the Second World War, this is the note that French

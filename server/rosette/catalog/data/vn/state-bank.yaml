@@ -132,8 +132,14 @@ series:
         size: [120, 59]
         material: cotton
         estimates: {UNC: 0.5}
-        front: {subject: The national emblem, colors: [brown, olive]}
+        front:
+          subject: The national emblem
+          numerals: [[0.11, 0.65, 0.18, 0.19], [0.81, 0.11, 0.13, 0.14], [0.49, 0.38, 0.23, 0.31]]
+          name_at: [[0.18, 0.1, 0.6, 0.1]]
+          words_at: [[0.44, 0.5, 0.34, 0.26]]
+          colors: [green, brown, orange]
         back: {subject: The Pho Minh pagoda tower, text: ['1991']}
+        serial: {masks: ['@@#######'], regions: [[0.37, 0.25, 0.22, 0.08]], copies: 1}
         history: The brick tower in Nam Dinh has stood since 1305. Worth less than half a US cent, the note is still valid but has
           vanished from use.
       - id: vn-1987-200
@@ -247,8 +253,14 @@ series:
         size: [140, 68]
         material: cotton
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: Ho Chi Minh, colors: [blue]}
+        front:
+          subject: Ho Chi Minh
+          numerals: [[0.8, 0.03, 0.18, 0.13], [0.01, 0.73, 0.22, 0.17]]
+          name_at: [[0.23, 0.1, 0.46, 0.08]]
+          words_at: [[0.28, 0.54, 0.35, 0.19]]
+          colors: [blue]
         back: {subject: A canning factory, text: ['1991']}
+        serial: {masks: ['@@#######'], regions: [[0.42, 0.2, 0.22, 0.08], [0.24, 0.74, 0.23, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Ho Chi Minh.}
         history: >-

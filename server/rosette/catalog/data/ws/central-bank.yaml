@@ -100,8 +100,15 @@ series:
         pick: '38'
         size: [139, 71]
         estimates: {UNC: 5}
-        front: {subject: A beach, colors: [red, pink]}
+        front:
+          subject: A beach
+          text: [Legal Tender in Samoa, Minister of Finance, Governor]
+          numerals: [[0.04, 0.71, 0.1, 0.26], [0.91, 0.08, 0.05, 0.13]]
+          name_at: [[0.33, 0.16, 0.38, 0.18], [0.32, 0.85, 0.38, 0.09], [0.34, 0.06, 0.36, 0.07]]
+          words_at: [[0.03, 0.08, 0.17, 0.13]]
+          colors: [red, pink]
         back: {subject: Robert Louis Stevenson's house at Vailima}
+        serial: {masks: ['@@ #######'], regions: [[0.05, 0.22, 0.21, 0.1], [0.92, 0.28, 0.04, 0.57]], copies: 2}
         history: >-
           The author of Treasure Island spent his last years at Vailima, above Apia, where Samoans called him Tusitala,
           the teller of tales. His house, on the back, is now a museum.
@@ -111,8 +118,15 @@ series:
         pick: '39'
         size: [139, 71]
         estimates: {UNC: 9}
-        front: {subject: The rugby sevens team of 2007, colors: [blue, green]}
+        front:
+          subject: The rugby sevens team of 2007
+          text: [Legal Tender in Samoa, Minister of Finance, Governor, CHAMPIONS HONG KONG SEVENS 2007]
+          numerals: [[0.01, 0.72, 0.21, 0.26], [0.87, 0.06, 0.09, 0.14]]
+          name_at: [[0.29, 0.15, 0.4, 0.18], [0.3, 0.84, 0.39, 0.09], [0.3, 0.05, 0.37, 0.07]]
+          words_at: [[0.01, 0.07, 0.17, 0.13]]
+          colors: [blue, green]
         back: {subject: Schoolchildren}
+        serial: {masks: ['@@ #######'], regions: [[0.03, 0.2, 0.2, 0.1], [0.92, 0.26, 0.04, 0.59]], copies: 2}
         history: >-
           The players on the front are celebrating their victory at the Hong Kong Sevens in 2007. Rugby is a national
           passion, and this note is sought by followers of the sport everywhere.
@@ -122,8 +136,15 @@ series:
         pick: '40'
         size: [139, 71]
         estimates: {UNC: 16}
-        front: {subject: A waterfall, colors: [yellow, orange]}
+        front:
+          subject: A waterfall
+          text: [Legal Tender in Samoa, Minister of Finance, Governor]
+          numerals: [[0.02, 0.71, 0.18, 0.27], [0.87, 0.06, 0.1, 0.14]]
+          name_at: [[0.32, 0.15, 0.38, 0.17], [0.33, 0.84, 0.37, 0.09], [0.33, 0.06, 0.36, 0.07]]
+          words_at: [[0.03, 0.08, 0.23, 0.12]]
+          colors: [yellow, olive, orange]
         back: {subject: The manumea and the teuila flower}
+        serial: {masks: ['@@ #######'], regions: [[0.03, 0.2, 0.2, 0.09], [0.9, 0.25, 0.04, 0.56]], copies: 2}
         history: >-
           The manumea, or tooth-billed pigeon, is a relative of the dodo that lives only in Samoa and is close to
           extinction. This golden note was voted banknote of the year for 2008.
@@ -132,8 +153,15 @@ series:
         words: [FIFTY TALA]
         pick: '41'
         estimates: {UNC: 36}
-        front: {subject: The government building in Apia, colors: [purple]}
+        front:
+          subject: The government building in Apia
+          text: [Legal Tender in Samoa, Minister of Finance, Governor]
+          numerals: [[0.01, 0.7, 0.19, 0.27], [0.87, 0.04, 0.1, 0.14]]
+          name_at: [[0.29, 0.14, 0.39, 0.17], [0.29, 0.82, 0.39, 0.09], [0.31, 0.04, 0.36, 0.07]]
+          words_at: [[0.01, 0.05, 0.28, 0.13]]
+          colors: [purple]
         back: {subject: The central bank building}
+        serial: {masks: ['@@ #######'], regions: [[0.04, 0.17, 0.2, 0.1], [0.91, 0.23, 0.03, 0.57]], copies: 2}
         history: >-
           Both sides show the modern offices that stand on reclaimed land beside Apia's harbor. The government building
           is crowned with the rounded roof of a fale, the traditional open-sided Samoan house.
@@ -142,8 +170,15 @@ series:
         words: [ONE HUNDRED TALA]
         pick: '43'
         estimates: {UNC: 68}
-        front: {subject: Malietoa Tanumafili II, colors: [green]}
+        front:
+          subject: Malietoa Tanumafili II
+          text: [MALIETOA TANUMAFILI II, Legal Tender in Samoa, Minister of Finance, Governor]
+          numerals: [[0.01, 0.7, 0.27, 0.27], [0.83, 0.04, 0.14, 0.15]]
+          name_at: [[0.29, 0.12, 0.39, 0.15], [0.29, 0.83, 0.39, 0.08], [0.3, 0.05, 0.36, 0.06]]
+          words_at: [[0.02, 0.06, 0.25, 0.13]]
+          colors: [green]
         back: {subject: The cathedral of Apia}
+        serial: {masks: ['@@ #######'], regions: [[0.06, 0.19, 0.2, 0.09], [0.92, 0.25, 0.03, 0.59]], copies: 2}
         history: >-
           Malietoa Tanumafili II was head of state from independence in 1962 until his death in 2007. The white
           cathedral on the back was demolished after an earthquake and has since been rebuilt.
