@@ -258,7 +258,11 @@ series:
           name_at: [[0.3, 0.04, 0.69, 0.08]]
           words_at: [[0.46, 0.85, 0.35, 0.11]]
           colors: [pink, blue]
-        back: {subject: 'A scene from Gayane, and Mount Ararat'}
+        back:
+          subject: 'A scene from Gayane, and Mount Ararat'
+          numerals: [[0.03, 0.7, 0.17, 0.25], [0.86, 0.11, 0.08, 0.22]]
+          name_at: [[0.29, 0.07, 0.65, 0.07]]
+          words_at: [[0.21, 0.84, 0.37, 0.1]]
         serial: {masks: ['########'], copies: 2, regions: [[0.66, 0.14, 0.23, 0.09], [0.05, 0.27, 0.04, 0.59]]}
         history: Aram Khachaturian wrote the ballet Gayane, famous for its Sabre Dance. The note was withdrawn in 2004, and unused
           stocks have made it a staple of beginners' collections.
@@ -278,7 +282,11 @@ series:
           name_at: [[0.29, 0.04, 0.68, 0.08]]
           words_at: [[0.38, 0.86, 0.39, 0.11]]
           colors: [blue, gray]
-        back: {subject: A telescope of the Byurakan Observatory}
+        back:
+          subject: A telescope of the Byurakan Observatory
+          numerals: [[0.06, 0.68, 0.21, 0.26], [0.88, 0.15, 0.07, 0.24]]
+          name_at: [[0.31, 0.08, 0.65, 0.07]]
+          words_at: [[0.28, 0.83, 0.37, 0.1]]
         serial: {masks: ['########'], copies: 2, regions: [[0.67, 0.16, 0.23, 0.09], [0.04, 0.34, 0.04, 0.58]]}
         history: The astrophysicist Viktor Hambardzumyan founded the observatory on the slopes of Mount Aragats. The chart of the
           solar system makes this a favorite with collectors of science themes.
@@ -297,7 +305,11 @@ series:
           name_at: [[0.37, 0.04, 0.6, 0.07]]
           words_at: [[0.36, 0.78, 0.36, 0.19]]
           colors: [gray, brown]
-        back: {subject: Government House in Yerevan}
+        back:
+          subject: Government House in Yerevan
+          numerals: [[0.02, 0.73, 0.25, 0.23], [0.91, 0.11, 0.06, 0.21]]
+          name_at: [[0.38, 0.04, 0.6, 0.06]]
+          words_at: [[0.29, 0.8, 0.37, 0.16]]
         serial: {masks: ['########'], copies: 2, regions: [[0.7, 0.12, 0.2, 0.07], [0.04, 0.28, 0.04, 0.5]]}
         history: The architect Alexander Tamanian laid out modern Yerevan in the 1920s, with ring boulevards and buildings of pink
           tuff. The back shows his best-known work, on Republic Square.
@@ -316,7 +328,11 @@ series:
           name_at: [[0.36, 0.05, 0.61, 0.07]]
           words_at: [[0.38, 0.88, 0.31, 0.1]]
           colors: [green, teal]
-        back: {subject: A carriage in old Yerevan}
+        back:
+          subject: A carriage in old Yerevan
+          numerals: [[0.02, 0.71, 0.28, 0.24], [0.91, 0.09, 0.06, 0.32]]
+          name_at: [[0.33, 0.04, 0.65, 0.06]]
+          words_at: [[0.3, 0.85, 0.33, 0.09]]
         varieties: [{year: 1999, pick: '45'}, {year: 2001, pick: '50'}, {year: 2011, pick: '55'}, {year: 2015, pick: '59'}]
         serial: {masks: ['########'], copies: 2, regions: [[0.69, 0.17, 0.22, 0.08], [0.03, 0.36, 0.04, 0.56]]}
         history: The poet Yeghishe Charents welcomed the revolution and died in one of its prisons in 1937. The back shows the low
@@ -336,7 +352,11 @@ series:
           name_at: [[0.36, 0.03, 0.61, 0.07]]
           words_at: [[0.37, 0.76, 0.32, 0.2]]
           colors: [yellow, green]
-        back: {subject: 'The mountains of Lori, after Martiros Saryan'}
+        back:
+          subject: 'The mountains of Lori, after Martiros Saryan'
+          numerals: [[0.02, 0.72, 0.28, 0.24], [0.91, 0.1, 0.07, 0.28]]
+          name_at: [[0.36, 0.04, 0.62, 0.06]]
+          words_at: [[0.32, 0.75, 0.32, 0.2]]
         varieties: [{year: 1999, pick: '46'}, {year: 2003, pick: '51'}, {year: 2012, pick: '56'}]
         serial: {masks: ['########'], copies: 2, regions: [[0.69, 0.13, 0.21, 0.07], [0.03, 0.3, 0.03, 0.46]]}
         history: Hovhannes Tumanyan's poems and tales are known to every Armenian child. The landscape on the back shows his
@@ -356,7 +376,11 @@ series:
           name_at: [[0.39, 0.05, 0.58, 0.08]]
           words_at: [[0.43, 0.77, 0.28, 0.18]]
           colors: [purple]
-        back: {subject: An old town view}
+        back:
+          subject: An old town view
+          numerals: [[0.02, 0.75, 0.28, 0.21], [0.9, 0.05, 0.06, 0.36]]
+          name_at: [[0.28, 0.05, 0.58, 0.08]]
+          words_at: [[0.3, 0.77, 0.26, 0.18]]
         varieties: [{year: 2003, pick: '52'}, {year: 2012, pick: '57'}]
         serial: {masks: ['########'], copies: 2, regions: [[0.72, 0.17, 0.19, 0.07], [0.02, 0.25, 0.04, 0.47]]}
         history: The lyric poet Avetik Isahakyan spent many years in exile before returning to Soviet Armenia. His note filled a
@@ -376,8 +400,60 @@ series:
           name_at: [[0.37, 0.02, 0.61, 0.07]]
           words_at: [[0.39, 0.77, 0.28, 0.18]]
           colors: [yellow, orange, brown]
-        back: {subject: A detail of his painting Armenia}
+        back:
+          subject: A detail of his painting Armenia
+          numerals: [[0.02, 0.74, 0.33, 0.22], [0.91, 0.08, 0.06, 0.38]]
+          name_at: [[0.36, 0.03, 0.62, 0.07]]
+          words_at: [[0.35, 0.85, 0.41, 0.09]]
         varieties: [{year: 1999, pick: '47'}, {year: 2007, pick: '53'}, {year: 2012, pick: '58'}]
         serial: {masks: ['########'], copies: 2, regions: [[0.71, 0.14, 0.2, 0.06], [0.03, 0.39, 0.04, 0.55]]}
         history: Martiros Saryan painted his homeland in flat, sunlit colors and founded its modern school of art. The first date,
           1999, is the one that collectors find hardest to obtain.
+      - id: am-1998-50000
+        value: 50000
+        words: [ՀԻՍՈՒՆ ՀԱԶԱՐ ԴՐԱՄ]
+        pick: '48'
+        years: [2001, 2001]
+        commemorative: true
+        size: [160, 79]
+        estimates: {UNC: 210}
+        front:
+          subject: Etchmiadzin Cathedral
+          text: ['1700']
+          numerals: [[0.04, 0.08, 0.18, 0.09], [0.76, 0.08, 0.18, 0.09], [0.48, 0.75, 0.3, 0.17]]
+          words_at: [[0.2, 0.75, 0.25, 0.15]]
+          colors: [brown, red]
+        back:
+          subject: 'Saint Gregory and King Tiridates holding a church, with Mount Ararat'
+          text: [ԱՍՏՎԱԾ ԸՆԴ ՄԵԶ Է, '2001']
+          numerals: [[0.03, 0.07, 0.16, 0.09], [0.49, 0.78, 0.32, 0.17]]
+          name_at: [[0.28, 0.05, 0.49, 0.06]]
+          words_at: [[0.24, 0.78, 0.26, 0.16]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.8, 0.18, 0.18, 0.07], [0.04, 0.43, 0.03, 0.47]]}
+        history: >-
+          This note marked 1,700 years since Armenia became the first state to adopt Christianity. The cathedral at Etchmiadzin is
+          the seat of the Armenian Church. The note circulated as the country's highest value until 2009, and few collectors set
+          it aside.
+      - id: am-1998-100000
+        value: 100000
+        words: [ՀԱՐՅՈՒՐ ՀԱԶԱՐ ԴՐԱՄ]
+        pick: '54'
+        years: [2009, 2009]
+        size: [160, 72]
+        estimates: {UNC: 380}
+        front:
+          subject: King Abgar V of Edessa
+          numerals: [[0.64, 0.74, 0.34, 0.21], [0.02, 0.05, 0.17, 0.1]]
+          name_at: [[0.4, 0.03, 0.58, 0.07]]
+          words_at: [[0.38, 0.78, 0.27, 0.17]]
+          colors: [blue, brown]
+        back:
+          subject: The apostle Thaddeus bringing the image of Christ to King Abgar
+          numerals: [[0.03, 0.76, 0.38, 0.2], [0.91, 0.07, 0.05, 0.4]]
+          name_at: [[0.03, 0.08, 0.55, 0.07]]
+          words_at: [[0.41, 0.85, 0.44, 0.1]]
+        serial: {masks: ['########'], copies: 2, regions: [[0.72, 0.12, 0.21, 0.08], [0.03, 0.22, 0.04, 0.57]]}
+        history: >-
+          Armenian tradition counts Abgar of Edessa as the first Christian king, healed by a cloth that bore the face of Christ.
+          The highest value that the country has issued was rarely seen in shops, and its face value keeps it out of most
+          collections.

@@ -338,7 +338,9 @@ series:
         front:
           subject: Banjo Paterson and wild horses
           text: [Waltzing Matilda, BANJO PATERSON]
-          numerals: [[0.79, 0.07, 0.19, 0.32]]
+          numerals: [[0.74, 0.09, 0.21, 0.4]]
+          name_at: [[0.04, 0.05, 0.06, 0.59]]
+          words_at: [[0.06, 0.85, 0.26, 0.09]]
           colors: [blue, green]
         back: {subject: Mary Gilmore and a bullock team, text: [MARY GILMORE], numerals: [[0.79, 0.07, 0.19, 0.32]]}
         features:
@@ -359,8 +361,9 @@ series:
         front:
           subject: Mary Reibey and her schooner Mercury
           text: [MARY REIBEY]
-          numerals: [[0.79, 0.07, 0.19, 0.32]]
-          name_at: [[0.27, 0.05, 0.1, 0.85]]
+          numerals: [[0.77, 0.06, 0.2, 0.33]]
+          name_at: [[0.27, 0.04, 0.08, 0.64]]
+          words_at: [[0.76, 0.37, 0.22, 0.06]]
           colors: [red, orange]
         back:
           subject: John Flynn, an air ambulance and a camel
@@ -385,8 +388,9 @@ series:
         front:
           subject: David Unaipon and the Raukkan church
           text: [DAVID UNAIPON]
-          numerals: [[0.8, 0.08, 0.18, 0.28]]
-          name_at: [[0.03, 0.29, 0.07, 0.61]]
+          numerals: [[0.79, 0.05, 0.19, 0.32]]
+          name_at: [[0.04, 0.28, 0.06, 0.63]]
+          words_at: [[0.02, 0.08, 0.26, 0.07]]
           colors: [yellow, green]
         back:
           subject: Edith Cowan and the Western Australian parliament
@@ -438,8 +442,10 @@ series:
         commemorative: true
         front:
           subject: Henry Parkes and the opening of the first parliament
-          text: [HENRY PARKES]
-          numerals: [[0.87, 0.07, 0.11, 0.32]]
+          text: [HENRY PARKES, THIS AUSTRALIAN NOTE IS LEGAL TENDER]
+          numerals: [[0.86, 0.14, 0.11, 0.32]]
+          name_at: [[0.04, 0.08, 0.06, 0.55]]
+          words_at: [[0.76, 0.09, 0.2, 0.06]]
           colors: [pink, purple, yellow]
         back:
           subject: Catherine Helen Spence and other federation leaders

@@ -47,10 +47,14 @@ series:
           colors: [gray]
           numerals: [[0.77, 0.04, 0.13, 0.42], [0.08, 0.79, 0.06, 0.16]]
           name_at: [[0.08, 0.03, 0.51, 0.07]]
-        back: {subject: A map of Azerbaijan and carpet patterns}
+        back:
+          subject: A map of Azerbaijan and carpet patterns
+          numerals: [[0.13, 0.07, 0.1, 0.27], [0.81, 0.8, 0.08, 0.17]]
+          words_at: [[0.29, 0.89, 0.25, 0.08]]
         varieties:
           - {year: 2005, pick: '24'}
           - {year: 2009, pick: '31'}
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.75, 0.08, 0.2, 0.07], [0.07, 0.14, 0.04, 0.47]]}
         history: Culture is the theme, represented by the tar, the kamancha and the frame drum that accompany mugham, the
           country's classical song. Printings from 2009 name the Central Bank instead of the National Bank.
       - id: az-2005-5
@@ -66,10 +70,14 @@ series:
           name_at: [[0.07, 0.03, 0.39, 0.07]]
           words_at: [[0.89, 0.51, 0.05, 0.46], [0.18, 0.88, 0.16, 0.09]]
           colors: [orange]
-        back: {subject: A map of Azerbaijan and rock drawings}
+        back:
+          subject: A map of Azerbaijan and rock drawings
+          numerals: [[0.13, 0.07, 0.1, 0.27], [0.81, 0.8, 0.08, 0.17]]
+          words_at: [[0.29, 0.89, 0.25, 0.08]]
         varieties:
           - {year: 2005, pick: '26'}
           - {year: 2009, pick: '32'}
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.75, 0.08, 0.2, 0.07], [0.07, 0.14, 0.04, 0.47]]}
         history: This note celebrates writing and literature, with lines from the national anthem and letters of the modern
           alphabet. Azerbaijani changed script three times in the twentieth century. The rock drawings on the back are from
           Gobustan.
@@ -86,7 +94,11 @@ series:
           name_at: [[0.06, 0.02, 0.36, 0.08]]
           words_at: [[0.89, 0.47, 0.05, 0.41], [0.2, 0.87, 0.15, 0.08]]
           colors: [teal]
-        back: {subject: A map of Azerbaijan and carpet patterns}
+        back:
+          subject: A map of Azerbaijan and carpet patterns
+          numerals: [[0.11, 0.05, 0.18, 0.27], [0.81, 0.79, 0.13, 0.17]]
+          words_at: [[0.26, 0.88, 0.25, 0.07]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.78, 0.08, 0.17, 0.06], [0.06, 0.13, 0.03, 0.47]]}
         history: History is represented by the walled heart of Baku, with the Maiden Tower and the Palace of the Shirvanshahs. The
           quarter is a World Heritage Site, and its tower was on the country's first notes too.
       - id: az-2005-20
@@ -102,7 +114,11 @@ series:
           name_at: [[0.06, 0.03, 0.35, 0.07]]
           words_at: [[0.9, 0.47, 0.04, 0.47], [0.18, 0.88, 0.15, 0.08]]
           colors: [green]
-        back: {subject: A map of Azerbaijan and carpet patterns}
+        back:
+          subject: A map of Azerbaijan and carpet patterns
+          numerals: [[0.11, 0.05, 0.18, 0.27], [0.81, 0.79, 0.13, 0.17]]
+          words_at: [[0.26, 0.88, 0.25, 0.07]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.78, 0.08, 0.17, 0.06], [0.06, 0.13, 0.03, 0.47]]}
         history: The theme is Karabakh, the region over which Azerbaijan and Armenia fought for three decades. Old weapons appear
           with the khari bulbul, an orchid of that area which Azerbaijanis treat as its emblem.
       - id: az-2005-50
@@ -118,7 +134,11 @@ series:
           name_at: [[0.06, 0.04, 0.33, 0.07]]
           words_at: [[0.89, 0.52, 0.05, 0.43], [0.17, 0.88, 0.14, 0.08]]
           colors: [yellow, olive]
-        back: {subject: A map of Azerbaijan}
+        back:
+          subject: A map of Azerbaijan
+          numerals: [[0.11, 0.05, 0.17, 0.28], [0.81, 0.79, 0.12, 0.17]]
+          words_at: [[0.25, 0.88, 0.22, 0.08]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.78, 0.07, 0.17, 0.07], [0.06, 0.12, 0.03, 0.48]]}
         history: Education and the future are the theme, with young people climbing stairs among scientific symbols. Like the rest
           of the series, it is the work of the euro's designer, Robert Kalina.
       - id: az-2005-100
@@ -133,8 +153,12 @@ series:
           name_at: [[0.05, 0.03, 0.33, 0.08]]
           words_at: [[0.91, 0.49, 0.04, 0.46], [0.21, 0.88, 0.14, 0.08]]
           colors: [purple]
-        back: {subject: A map of Azerbaijan}
+        back:
+          subject: A map of Azerbaijan
+          numerals: [[0.1, 0.05, 0.24, 0.29], [0.8, 0.8, 0.15, 0.17]]
+          words_at: [[0.24, 0.89, 0.22, 0.08]]
         varieties: [{year: 2005, pick: '30'}, {year: 2013, pick: '36'}]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.79, 0.06, 0.17, 0.07], [0.04, 0.15, 0.04, 0.47]]}
         history: The economy is represented by architecture from medieval gates to modern towers, and by the manat sign, which
           resembles a euro sign turned on end. It was the top value until 2018.
       - id: az-2005-200

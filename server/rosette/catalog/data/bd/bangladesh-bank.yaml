@@ -606,7 +606,11 @@ series:
           name_at: [[0.42, 0.05, 0.33, 0.11]]
           words_at: [[0.52, 0.21, 0.16, 0.09]]
           colors: [red, orange, green]
-        back: {subject: Armed freedom fighters}
+        back:
+          subject: Armed freedom fighters
+          text: [1971-2011, বাংলাদেশের বিজয়ের চল্লিশ বৎসর]
+          numerals: [[0.06, 0.08, 0.1, 0.09], [0.06, 0.76, 0.11, 0.1]]
+          name_at: [[0.37, 0.84, 0.35, 0.08]]
         serial: {masks: ['#######'], regions: [[0.16, 0.08, 0.26, 0.08], [0.68, 0.83, 0.26, 0.07]], copies: 2}
         history: Forty taka stands for forty years since the victory of 16 December 1971. The back shows guerrillas of the Mukti
           Bahini, the force that fought the Pakistani army.
@@ -624,7 +628,11 @@ series:
           name_at: [[0.08, 0.07, 0.33, 0.11]]
           words_at: [[0.14, 0.21, 0.17, 0.09]]
           colors: [orange, brown]
-        back: {subject: Five martyrs of the language movement}
+        back:
+          subject: Five martyrs of the language movement
+          text: [60 Years of Language Movement 1952-2012, Commemorative Note]
+          numerals: [[0.04, 0.06, 0.11, 0.12], [0.04, 0.81, 0.14, 0.14]]
+          name_at: [[0.38, 0.85, 0.34, 0.08]]
         serial: {masks: ['#######'], regions: [[0.56, 0.07, 0.25, 0.08]], copies: 1}
         history: Sixty years after police fired on marchers for the Bengali language on 21 February 1952, this note pictured the
           dead. The date is now International Mother Language Day.
@@ -642,7 +650,11 @@ series:
           name_at: [[0.43, 0.07, 0.34, 0.1]]
           words_at: [[0.47, 0.22, 0.19, 0.1]]
           colors: [blue, purple]
-        back: {subject: The security printing works at Gazipur}
+        back:
+          subject: The security printing works at Gazipur
+          text: [The Security Printing Corporation (Bangladesh) Ltd., 1988-2013]
+          numerals: [[0.78, 0.77, 0.15, 0.13], [0.05, 0.04, 0.13, 0.11]]
+          name_at: [[0.92, 0.15, 0.04, 0.67]]
         serial: {masks: ['#######'], regions: [[0.07, 0.72, 0.26, 0.08]], copies: 1}
         history: >-
           The state printer celebrated its own silver jubilee with a note that pictures its products and its factory. Notes that show

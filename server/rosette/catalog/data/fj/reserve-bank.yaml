@@ -248,7 +248,12 @@ series:
           name_at: [[0.25, 0.04, 0.26, 0.34]]
           words_at: [[0.29, 0.42, 0.24, 0.18]]
           colors: [green]
-        back: {subject: Children and the national stadium}
+        back:
+          subject: Children and the national stadium
+          text: [Korobasabasaga]
+          numerals: [[0.88, 0.09, 0.1, 0.26], [0.04, 0.7, 0.1, 0.25]]
+          name_at: [[0.04, 0.09, 0.32, 0.14]]
+          words_at: [[0.36, 0.8, 0.33, 0.1]]
         serial: {masks: ['@@ ######'], regions: [[0.05, 0.28, 0.19, 0.09], [0.94, 0.26, 0.04, 0.56]], copies: 2}
         history: >-
           Schoolchildren and the stadium in Suva appear on Fiji's last regular two-dollar note. A coin replaced it when
@@ -265,7 +270,12 @@ series:
           name_at: [[0.25, 0.04, 0.25, 0.34]]
           words_at: [[0.3, 0.42, 0.24, 0.18]]
           colors: [brown, pink]
-        back: {subject: A crested iguana and a palm}
+        back:
+          subject: A crested iguana and a palm
+          text: [Balaka Palm, Masiratu, Crested Iguana]
+          numerals: [[0.87, 0.07, 0.09, 0.25], [0.03, 0.69, 0.09, 0.25]]
+          name_at: [[0.03, 0.07, 0.31, 0.15]]
+          words_at: [[0.39, 0.8, 0.31, 0.09]]
         serial: {masks: ['@@ ######'], regions: [[0.05, 0.27, 0.19, 0.1], [0.92, 0.27, 0.04, 0.57]], copies: 2}
         history: >-
           The crested iguana on the back was unknown to science until 1979 and survives on only a few dry islands. This
@@ -282,7 +292,12 @@ series:
           name_at: [[0.23, 0.03, 0.26, 0.34]]
           words_at: [[0.32, 0.41, 0.23, 0.17]]
           colors: [purple]
-        back: {subject: The Grand Pacific Hotel and Joske's Thumb}
+        back:
+          subject: The Grand Pacific Hotel and Joske's Thumb
+          text: [Grand Pacific Hotel, Joske's Thumb]
+          numerals: [[0.81, 0.04, 0.15, 0.26], [0.02, 0.66, 0.16, 0.25]]
+          name_at: [[0.03, 0.05, 0.3, 0.13]]
+          words_at: [[0.4, 0.76, 0.3, 0.09]]
         serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           The Grand Pacific Hotel opened in Suva in 1914 for passengers of the ocean liners. The rock spire beside it
@@ -298,7 +313,11 @@ series:
           name_at: [[0.23, 0.03, 0.26, 0.34]]
           words_at: [[0.32, 0.41, 0.23, 0.17]]
           colors: [blue]
-        back: {subject: 'Fishing, forestry and mining'}
+        back:
+          subject: 'Fishing, forestry and mining'
+          numerals: [[0.81, 0.04, 0.15, 0.26], [0.02, 0.66, 0.16, 0.25]]
+          name_at: [[0.03, 0.05, 0.3, 0.13]]
+          words_at: [[0.4, 0.76, 0.3, 0.09]]
         serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           The back surveys the industries that support the islands besides sugar and tourism. Gold has been mined at
@@ -314,7 +333,11 @@ series:
           name_at: [[0.23, 0.03, 0.26, 0.34]]
           words_at: [[0.32, 0.41, 0.23, 0.17]]
           colors: [red, orange]
-        back: {subject: The presentation of a whale's tooth}
+        back:
+          subject: The presentation of a whale's tooth
+          numerals: [[0.81, 0.04, 0.15, 0.26], [0.02, 0.66, 0.16, 0.25]]
+          name_at: [[0.03, 0.05, 0.3, 0.13]]
+          words_at: [[0.4, 0.76, 0.3, 0.09]]
         serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           The tabua, a polished tooth of the sperm whale, is the most precious gift in Fijian custom. It is presented to
@@ -330,7 +353,11 @@ series:
           name_at: [[0.23, 0.03, 0.26, 0.34]]
           words_at: [[0.32, 0.41, 0.23, 0.17]]
           colors: [yellow]
-        back: {subject: A map of Fiji and scenes of tourism}
+        back:
+          subject: A map of Fiji and scenes of tourism
+          numerals: [[0.75, 0.04, 0.21, 0.26], [0.02, 0.66, 0.23, 0.25]]
+          name_at: [[0.03, 0.05, 0.3, 0.13]]
+          words_at: [[0.4, 0.76, 0.3, 0.09]]
         serial: {masks: ['@@ ######'], regions: [[0.04, 0.29, 0.19, 0.1], [0.94, 0.27, 0.04, 0.56]], copies: 2}
         history: >-
           This was the first regular hundred of the dollar era and the only one to carry the Queen. That distinction,
@@ -383,7 +410,11 @@ series:
           name_at: [[0.25, 0.04, 0.24, 0.34]]
           words_at: [[0.3, 0.42, 0.22, 0.18]]
           colors: [purple]
-        back: {subject: The Grand Pacific Hotel and Joske's Thumb}
+        back:
+          subject: The Grand Pacific Hotel and Joske's Thumb
+          numerals: [[0.81, 0.1, 0.16, 0.25], [0.04, 0.69, 0.16, 0.24]]
+          name_at: [[0.04, 0.1, 0.28, 0.14]]
+          words_at: [[0.41, 0.78, 0.29, 0.09]]
         size: [141, 67]
         serial: {masks: ['@@@ #######'], regions: [[0.01, 0.31, 0.22, 0.1], [0.93, 0.25, 0.04, 0.69]], copies: 2}
         features:
@@ -404,7 +435,11 @@ series:
           name_at: [[0.25, 0.04, 0.24, 0.34]]
           words_at: [[0.3, 0.42, 0.22, 0.18]]
           colors: [blue]
-        back: {subject: 'Fishing, forestry and mining'}
+        back:
+          subject: 'Fishing, forestry and mining'
+          numerals: [[0.81, 0.1, 0.16, 0.25], [0.04, 0.69, 0.16, 0.24]]
+          name_at: [[0.04, 0.1, 0.28, 0.14]]
+          words_at: [[0.41, 0.78, 0.29, 0.09]]
         size: [146, 67]
         serial: {masks: ['@@@ #######'], regions: [[0.01, 0.31, 0.22, 0.1], [0.93, 0.25, 0.04, 0.69]], copies: 2}
         features:
@@ -425,7 +460,11 @@ series:
           name_at: [[0.25, 0.04, 0.24, 0.34]]
           words_at: [[0.3, 0.42, 0.22, 0.18]]
           colors: [red, orange]
-        back: {subject: The presentation of a whale's tooth}
+        back:
+          subject: The presentation of a whale's tooth
+          numerals: [[0.81, 0.1, 0.16, 0.25], [0.04, 0.69, 0.16, 0.24]]
+          name_at: [[0.04, 0.1, 0.28, 0.14]]
+          words_at: [[0.41, 0.78, 0.29, 0.09]]
         size: [151, 67]
         serial: {masks: ['@@@ #######'], regions: [[0.01, 0.31, 0.22, 0.1], [0.93, 0.25, 0.04, 0.69]], copies: 2}
         features:
@@ -446,7 +485,11 @@ series:
           name_at: [[0.27, 0.04, 0.22, 0.33]]
           words_at: [[0.31, 0.41, 0.21, 0.24]]
           colors: [yellow]
-        back: {subject: A map of Fiji and scenes of tourism}
+        back:
+          subject: A map of Fiji and scenes of tourism
+          numerals: [[0.75, 0.08, 0.21, 0.25], [0.03, 0.67, 0.2, 0.24]]
+          name_at: [[0.03, 0.08, 0.27, 0.13]]
+          words_at: [[0.27, 0.77, 0.45, 0.09]]
         size: [156, 67]
         serial: {masks: ['@@@ #######'], regions: [[0.06, 0.32, 0.2, 0.1], [0.92, 0.29, 0.04, 0.64]], copies: 2}
         features:

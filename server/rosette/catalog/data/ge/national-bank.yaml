@@ -132,7 +132,11 @@ series:
           name_at: [[0.07, 0.27, 0.25, 0.08]]
           words_at: [[0.86, 0.25, 0.06, 0.41]]
           colors: [gray, blue]
-        back: {subject: 'A stag from his painting, and a view of Tbilisi'}
+        back:
+          subject: 'A stag from his painting, and a view of Tbilisi'
+          numerals: [[0.91, 0.78, 0.04, 0.14], [0.12, 0.63, 0.05, 0.1]]
+          name_at: [[0.34, 0.85, 0.12, 0.08]]
+          words_at: [[0.45, 0.85, 0.11, 0.08], [0.12, 0.24, 0.05, 0.38]]
         varieties: [{year: 1995, pick: '53'}, {year: 1999, pick: '61'}, {year: 2002, pick: '68'}]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.77, 0.07, 0.21, 0.08], [0.09, 0.81, 0.21, 0.08]]}
         history: Niko Pirosmani painted tavern signs and animals on black oilcloth and died in poverty in 1918. His note gave way
@@ -152,7 +156,11 @@ series:
           name_at: [[0.07, 0.08, 0.35, 0.11]]
           words_at: [[0.83, 0.48, 0.06, 0.26]]
           colors: [gray, pink, green]
-        back: {subject: The Tbilisi opera house}
+        back:
+          subject: The Tbilisi opera house
+          numerals: [[0.86, 0.1, 0.08, 0.24], [0.07, 0.45, 0.09, 0.23]]
+          name_at: [[0.17, 0.73, 0.04, 0.22]]
+          words_at: [[0.17, 0.45, 0.04, 0.28], [0.1, 0.11, 0.04, 0.34]]
         varieties: [{year: 1995, pick: '54'}, {year: 1999, pick: '62'}, {year: 2002, pick: '69'}]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.76, 0.07, 0.19, 0.08], [0.06, 0.82, 0.18, 0.08]]}
         history: Zakaria Paliashvili founded Georgian opera, and the score behind him is from Abesalom and Eteri. The
@@ -172,7 +180,11 @@ series:
           name_at: [[0.04, 0.07, 0.07, 0.71]]
           words_at: [[0.82, 0.21, 0.07, 0.46]]
           colors: [brown, red]
-        back: {subject: Tbilisi State University}
+        back:
+          subject: Tbilisi State University
+          numerals: [[0.9, 0.76, 0.05, 0.19], [0.11, 0.52, 0.08, 0.12]]
+          name_at: [[0.22, 0.45, 0.05, 0.22]]
+          words_at: [[0.22, 0.2, 0.05, 0.25], [0.12, 0.05, 0.06, 0.46]]
         varieties: [{year: 1995, pick: '55'}, {year: 1999, pick: '63'}, {year: 2002, pick: '70'}]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.77, 0.05, 0.19, 0.08], [0.04, 0.81, 0.19, 0.08]]}
         history: The historian Ivane Javakhishvili helped to found the country's first university in 1918, and it now bears his
@@ -192,7 +204,11 @@ series:
           name_at: [[0.04, 0.07, 0.35, 0.1]]
           words_at: [[0.8, 0.85, 0.15, 0.09]]
           colors: [blue, gray]
-        back: {subject: 'A woman spinning, after David Kakabadze'}
+        back:
+          subject: 'A woman spinning, after David Kakabadze'
+          numerals: [[0.03, 0.05, 0.17, 0.18], [0.85, 0.8, 0.1, 0.12]]
+          name_at: [[0.24, 0.74, 0.04, 0.19]]
+          words_at: [[0.24, 0.56, 0.04, 0.18], [0.04, 0.23, 0.16, 0.08]]
         varieties: [{year: 1995, pick: '56'}, {year: 1999, pick: '64'}, {year: 2002, pick: '71'}]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.79, 0.06, 0.18, 0.08], [0.04, 0.85, 0.17, 0.08]]}
         history: The poet Akaki Tsereteli wrote the words of Suliko, Georgia's best-known song. The back borrows from a painting
@@ -212,7 +228,10 @@ series:
           name_at: [[0.03, 0.07, 0.06, 0.68]]
           words_at: [[0.79, 0.86, 0.17, 0.09]]
           colors: [brown, gray]
-        back: {subject: The statue of King Vakhtang Gorgasali}
+        back:
+          subject: The statue of King Vakhtang Gorgasali
+          numerals: [[0.04, 0.72, 0.17, 0.21], [0.85, 0.08, 0.11, 0.14]]
+          words_at: [[0.23, 0.45, 0.04, 0.38]]
         varieties: [{year: 1995, pick: '57'}, {year: 1999, pick: '65'}, {year: 2002, pick: '72'}]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.79, 0.05, 0.17, 0.07], [0.04, 0.84, 0.17, 0.07]]}
         history: Ilia Chavchavadze, a writer, editor and banker, led the national revival of the nineteenth century. The horseman
@@ -231,7 +250,11 @@ series:
           name_at: [[0.02, 0.08, 0.05, 0.77]]
           words_at: [[0.07, 0.11, 0.03, 0.67]]
           colors: [green, gray, brown]
-        back: {subject: 'Sagittarius, from a medieval manuscript'}
+        back:
+          subject: 'Sagittarius, from a medieval manuscript'
+          numerals: [[0.09, 0.78, 0.11, 0.17], [0.92, 0.83, 0.05, 0.12]]
+          name_at: [[0.31, 0.41, 0.06, 0.24]]
+          words_at: [[0.31, 0.07, 0.06, 0.33], [0.92, 0.05, 0.05, 0.77]]
         varieties: [{year: 1995, pick: '58'}, {year: 1999, pick: '66'}, {year: 2004, pick: '73'}]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.8, 0.1, 0.17, 0.07], [0.12, 0.88, 0.16, 0.07]]}
         history: Queen Tamar ruled at the height of Georgia's power, around 1200. The archer on the back comes from an
@@ -249,7 +272,11 @@ series:
           name_at: [[0.18, 0.27, 0.27, 0.08]]
           words_at: [[0.8, 0.88, 0.15, 0.07]]
           colors: [gray, olive, brown]
-        back: {subject: A relief of Daniel in the lions' den}
+        back:
+          subject: A relief of Daniel in the lions' den
+          numerals: [[0.06, 0.07, 0.1, 0.23], [0.83, 0.59, 0.13, 0.28]]
+          name_at: [[0.38, 0.72, 0.13, 0.06]]
+          words_at: [[0.51, 0.72, 0.3, 0.06], [0.83, 0.87, 0.13, 0.09]]
         varieties: [{year: 1995, pick: '59'}, {year: 1999, pick: '67'}, {year: 2004, pick: '74'}]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.79, 0.11, 0.16, 0.07], [0.15, 0.84, 0.17, 0.07]]}
         history: Shota Rustaveli wrote the national epic, The Knight in the Panther's Skin. The relief on the back is from the
@@ -269,7 +296,11 @@ series:
           name_at: [[0.93, 0.13, 0.04, 0.52]]
           words_at: [[0.79, 0.91, 0.18, 0.07]]
           colors: [yellow, blue]
-        back: {subject: A view of Sukhumi}
+        back:
+          subject: A view of Sukhumi
+          numerals: [[0.04, 0.75, 0.16, 0.15], [0.83, 0.4, 0.12, 0.49]]
+          name_at: [[0.82, 0.32, 0.14, 0.08]]
+          words_at: [[0.82, 0.9, 0.15, 0.06]]
         serial: {masks: ['########', '@########'], copies: 2, regions: [[0.76, 0.07, 0.17, 0.07], [0.02, 0.91, 0.17, 0.07]]}
         history: Kakutsa Cholokashvili led the armed resistance to Soviet rule in the 1920s. The back shows the capital of
           Abkhazia, which has been outside the government's control since 1993.
@@ -478,3 +509,19 @@ series:
         back: {subject: Bunches of grapes}
         history: The highest note in Georgian history was exchanged for exactly one lari. Most were handed in, and its round
           number keeps it in demand among collectors of inflation money.
+      - id: ge-kuponi-1
+        value: 1
+        pick: '33'
+        years: [1993, 1993]
+        calendar: none
+        estimates: {XF: 0.5, UNC: 1.5}
+        front:
+          subject: Tbilisi below Mount Mtatsminda
+          numerals: [[0.34, 0.35, 0.07, 0.22]]
+          words_at: [[0.56, 0.22, 0.22, 0.13]]
+          colors: [red, pink]
+        back: {subject: The cave monastery of Vardzia}
+        serial: {masks: ['######'], regions: [[0.67, 0.32, 0.22, 0.13]], copies: 1}
+        history: >-
+          The single coupon came with the second issue of 1993, when it could already buy nothing. The equestrian statue shows
+          King Vakhtang Gorgasali, the founder of Tbilisi. Unused bundles survived, so it is a common beginner's note.

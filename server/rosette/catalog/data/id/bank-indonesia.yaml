@@ -384,10 +384,22 @@ series:
         front:
           subject: Tuanku Imam Bonjol
           text: [TUANKU IMAM BONJOL]
-          numerals: [[0.05, 0.1, 0.22, 0.2], [0.92, 0.33, 0.05, 0.31]]
-          name_at: [[0.03, 0.8, 0.25, 0.08]]
+          numerals: [[0.05, 0.11, 0.23, 0.2], [0.92, 0.35, 0.05, 0.31]]
+          name_at: [[0.03, 0.8, 0.25, 0.07]]
+          words_at: [[0.03, 0.86, 0.33, 0.09]]
           colors: [brown, olive]
-        back: {subject: A weaver of Pandai Sikek, text: [PENGRAJIN TENUN, PANDAI SIKEK]}
+        back:
+          subject: A weaver of Pandai Sikek
+          text: [PENGRAJIN TENUN, PANDAI SIKEK, PANDAI SIKEK - SUMATERA BARAT]
+          numerals: [[0.74, 0.77, 0.24, 0.2], [0.03, 0.1, 0.06, 0.3]]
+          name_at: [[0.61, 0.06, 0.37, 0.09]]
+          words_at: [[0.26, 0.85, 0.48, 0.12]]
+        serial:
+          masks: ['@@@######']
+          side: back
+          copies: 2
+          regions: [[0.75, 0.18, 0.21, 0.07], [0.05, 0.86, 0.22, 0.08]]
+          replacement: [X@@######]
         history: >-
           Imam Bonjol led the Padri movement in West Sumatra and died in exile. The weaver is making songket, a cloth
           patterned with gold thread, in the same province.
@@ -400,13 +412,25 @@ series:
         front:
           subject: Sultan Mahmud Badaruddin II
           text: [SULTAN MAHMUD BADARUDDIN II]
-          numerals: [[0.02, 0.05, 0.25, 0.22], [0.9, 0.37, 0.05, 0.29]]
-          name_at: [[0.02, 0.73, 0.28, 0.09]]
+          numerals: [[0.03, 0.05, 0.25, 0.25], [0.9, 0.38, 0.06, 0.29]]
+          name_at: [[0.03, 0.75, 0.29, 0.09]]
+          words_at: [[0.03, 0.84, 0.34, 0.1]]
           colors: [purple]
-        back: {subject: A Limas house in Palembang, text: [RUMAH LIMAS, PALEMBANG]}
+        back:
+          subject: A Limas house in Palembang
+          text: [RUMAH LIMAS, PALEMBANG]
+          numerals: [[0.7, 0.69, 0.26, 0.25], [0.05, 0.07, 0.05, 0.31]]
+          name_at: [[0.67, 0.07, 0.29, 0.09]]
+          words_at: [[0.29, 0.81, 0.41, 0.12]]
         varieties:
           - {name: Red-purple, pick: '143'}
           - {name: Blue-purple, pick: '150'}
+        serial:
+          masks: ['@@@######']
+          side: back
+          copies: 2
+          regions: [[0.73, 0.16, 0.22, 0.09], [0.06, 0.82, 0.22, 0.1]]
+          replacement: [X@@######]
         history: >-
           The sultan of Palembang fought both the British and the Dutch. The first, reddish version was mistaken for the
           100,000, so it turned bluish purple in 2010.
@@ -420,13 +444,25 @@ series:
         front:
           subject: Oto Iskandar di Nata
           text: [OTO ISKANDAR DI NATA]
-          numerals: [[0.02, 0.05, 0.27, 0.2], [0.9, 0.31, 0.06, 0.38]]
-          name_at: [[0.02, 0.75, 0.28, 0.09]]
+          numerals: [[0.01, 0.03, 0.28, 0.23], [0.89, 0.3, 0.06, 0.38]]
+          name_at: [[0.01, 0.75, 0.29, 0.09]]
+          words_at: [[0.01, 0.83, 0.45, 0.11]]
           colors: [green]
-        back: {subject: Tea pickers, text: [PEMETIK TEH]}
+        back:
+          subject: Tea pickers
+          text: [PEMETIK TEH]
+          numerals: [[0.72, 0.72, 0.26, 0.23], [0.04, 0.06, 0.06, 0.38]]
+          name_at: [[0.66, 0.06, 0.32, 0.08]]
+          words_at: [[0.31, 0.85, 0.42, 0.1]]
         varieties:
           - {name: 2004 design, pick: '144'}
           - {name: 2011 revision, pick: '151'}
+        serial:
+          masks: ['@@@######']
+          side: back
+          copies: 2
+          regions: [[0.74, 0.19, 0.21, 0.1], [0.06, 0.84, 0.22, 0.1]]
+          replacement: [X@@######]
         history: >-
           Oto Iskandar di Nata, a Sundanese nationalist and minister in the first cabinet, was abducted and killed in
           1945. The tea gardens are those of his native West Java.
@@ -440,13 +476,25 @@ series:
         front:
           subject: I Gusti Ngurah Rai
           text: [I GUSTI NGURAH RAI]
-          numerals: [[0.02, 0.06, 0.26, 0.2], [0.9, 0.33, 0.06, 0.37]]
-          name_at: [[0.02, 0.75, 0.28, 0.09]]
+          numerals: [[0.01, 0.05, 0.27, 0.23], [0.89, 0.31, 0.05, 0.39]]
+          name_at: [[0.01, 0.75, 0.28, 0.09]]
+          words_at: [[0.01, 0.83, 0.4, 0.11]]
           colors: [blue]
-        back: {subject: 'The temple on Lake Beratan, Bali', text: [DANAU BERATAN, BEDUGUL]}
+        back:
+          subject: 'The temple on Lake Beratan, Bali'
+          text: [DANAU BERATAN, BEDUGUL]
+          numerals: [[0.71, 0.74, 0.26, 0.22], [0.05, 0.06, 0.05, 0.39]]
+          name_at: [[0.7, 0.07, 0.28, 0.08]]
+          words_at: [[0.3, 0.85, 0.39, 0.1]]
         varieties:
           - {name: 2005 design, pick: '145'}
           - {name: 2011 revision, pick: '152'}
+        serial:
+          masks: ['@@@######']
+          side: back
+          copies: 2
+          regions: [[0.75, 0.16, 0.21, 0.1], [0.07, 0.86, 0.22, 0.1]]
+          replacement: [X@@######]
         history: >-
           Ngurah Rai died with all his men in a last stand against the Dutch in 1946. Bali's airport bears his name, and
           the lake temple is a much photographed sight.
@@ -460,10 +508,21 @@ series:
         front:
           subject: Sukarno and Hatta with the proclamation
           text: [PROKLAMASI, SOEKARNO, MOHAMMAD HATTA]
-          numerals: [[0.01, 0.07, 0.22, 0.18], [0.9, 0.34, 0.05, 0.36]]
-          name_at: [[0.02, 0.79, 0.24, 0.08]]
+          numerals: [[0.01, 0.03, 0.23, 0.22], [0.91, 0.37, 0.05, 0.33]]
+          name_at: [[0.02, 0.77, 0.25, 0.09]]
+          words_at: [[0.02, 0.85, 0.34, 0.1]]
           colors: [red, pink]
-        back: {subject: The parliament building in Jakarta}
+        back:
+          subject: The parliament building in Jakarta
+          numerals: [[0.76, 0.75, 0.22, 0.21], [0.04, 0.07, 0.06, 0.32]]
+          name_at: [[0.7, 0.07, 0.28, 0.08]]
+          words_at: [[0.24, 0.85, 0.52, 0.11]]
+        serial:
+          masks: ['@@@######']
+          side: back
+          copies: 2
+          regions: [[0.78, 0.16, 0.2, 0.1], [0.04, 0.85, 0.21, 0.1]]
+          replacement: [X@@######]
         history: >-
           The two-sentence proclamation of independence is printed in full between its signers. A 2014 version with the
           republic's name in the title is collected as a separate variety.

@@ -139,7 +139,12 @@ series:
           name_at: [[0.75, 0.04, 0.09, 0.2]]
           words_at: [[0.83, 0.04, 0.09, 0.39]]
           colors: [purple]
-        back: {subject: 'Agnon''s lectern, pen and glasses'}
+        back:
+          subject: 'Agnon''s lectern, pen and glasses'
+          numerals: [[0.02, 0.01, 0.29, 0.2], [0.71, 0.86, 0.24, 0.09]]
+          name_at: [[0.16, 0.05, 0.08, 0.29]]
+          words_at: [[0.09, 0.05, 0.07, 0.29]]
+        serial: {masks: ['##########'], side: back, copies: 2, regions: [[0.06, 0.72, 0.07, 0.23], [0.88, 0.09, 0.07, 0.23]]}
         history: Agnon won the Nobel Prize in Literature in 1966, and the note quotes his acceptance speech. The back lists the
           titles of his books beside the stand at which he wrote.
       - id: il-series-b-100
@@ -154,7 +159,12 @@ series:
           name_at: [[0.75, 0.04, 0.09, 0.2]]
           words_at: [[0.83, 0.04, 0.09, 0.34]]
           colors: [brown]
-        back: {subject: The synagogue of Peki'in}
+        back:
+          subject: The synagogue of Peki'in
+          numerals: [[0.02, 0.02, 0.3, 0.27], [0.65, 0.86, 0.31, 0.1]]
+          name_at: [[0.17, 0.06, 0.08, 0.29]]
+          words_at: [[0.1, 0.06, 0.07, 0.29]]
+        serial: {masks: ['##########'], side: back, copies: 2, regions: [[0.07, 0.73, 0.07, 0.23], [0.89, 0.09, 0.06, 0.23]]}
         history: >-
           The second president, a historian of scattered Jewish communities, received guests in a wooden hut. Peki'in in Galilee is
           said to have had Jewish residents since antiquity.
@@ -171,7 +181,12 @@ series:
           name_at: [[0.76, 0.04, 0.09, 0.2]]
           words_at: [[0.84, 0.04, 0.08, 0.39]]
           colors: [red]
-        back: {subject: An alley in Safed}
+        back:
+          subject: An alley in Safed
+          numerals: [[0.02, 0.01, 0.3, 0.29], [0.6, 0.86, 0.36, 0.1]]
+          name_at: [[0.17, 0.06, 0.08, 0.28]]
+          words_at: [[0.1, 0.06, 0.07, 0.28]]
+        serial: {masks: ['##########'], side: back, copies: 2, regions: [[0.08, 0.72, 0.07, 0.23], [0.88, 0.09, 0.07, 0.22]]}
         history: >-
           Shazar, later the third president, brought in compulsory schooling as education minister in 1949. The lane is in Safed, the
           hill town of the Jewish mystics whom he studied.

@@ -137,6 +137,10 @@ series:
         size: [101, 63]
         estimates: {F: 3, XF: 10, UNC: 28}
         front: {subject: A rupee coin with the head of George VI, text: [GEORGE VI KING EMPEROR], colors: [blue, gray, green]}
-        back: {subject: The dated side of the coin and a language panel}
+        back:
+          subject: The dated side of the coin and a language panel
+          numerals: [[0.17, 0.55, 0.06, 0.16]]
+          name_at: [[0.34, 0.15, 0.23, 0.14]]
+          words_at: [[0.12, 0.71, 0.16, 0.15]]
         history: This is the most affordable note of British India, and a common find among veterans' papers. Serial numbers are
           black or green, and a red kind is scarce.

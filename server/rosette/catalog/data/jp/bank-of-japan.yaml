@@ -57,9 +57,15 @@ series:
         words: [五千円]
         size: [156, 76]
         estimates: {UNC: 42}
-        front: {subject: Tsuda Umeko, text: [津田梅子], colors: [purple, brown, gray], numerals: [[0.39, 0.32, 0.22, 0.23],
-            [0.85, 0.81, 0.12, 0.13]]}
+        front:
+          subject: Tsuda Umeko
+          text: [津田梅子]
+          numerals: [[0.39, 0.33, 0.23, 0.22], [0.84, 0.78, 0.13, 0.14]]
+          name_at: [[0.39, 0.16, 0.23, 0.08], [0.44, 0.55, 0.13, 0.09]]
+          words_at: [[0.02, 0.05, 0.19, 0.11]]
+          colors: [purple, brown, gray]
         back: {subject: Wisteria}
+        serial: {masks: ['@@######@@'], copies: 2, regions: [[0.07, 0.18, 0.21, 0.07], [0.63, 0.83, 0.2, 0.07]]}
         features:
           - {id: watermark, side: front, at: [0.16, 0.55], check: 'Hold the note up to a light. The watermark shows the same portrait,
               against fine patterns.'}
@@ -71,9 +77,15 @@ series:
         words: [壱万円]
         size: [160, 76]
         estimates: {UNC: 80}
-        front: {subject: Shibusawa Eiichi, text: [渋沢栄一], colors: [brown], numerals: [[0.17, 0.32, 0.25, 0.24],
-            [0.85, 0.83, 0.13, 0.11]]}
+        front:
+          subject: Shibusawa Eiichi
+          text: [渋沢栄一]
+          numerals: [[0.17, 0.32, 0.26, 0.24], [0.84, 0.81, 0.13, 0.12]]
+          name_at: [[0.42, 0.07, 0.22, 0.08], [0.24, 0.54, 0.14, 0.09]]
+          words_at: [[0.17, 0.05, 0.21, 0.11]]
+          colors: [brown]
         back: {subject: Tokyo Station, colors: [brown, red]}
+        serial: {masks: ['@@######@@'], copies: 2, regions: [[0.18, 0.18, 0.21, 0.07], [0.63, 0.83, 0.21, 0.07]]}
         features:
           - {id: watermark, side: front, at: [0.54, 0.5], check: 'Hold the note up to a light. The watermark shows the same portrait,
               against fine patterns.'}
@@ -140,9 +152,16 @@ series:
         pick: '106'
         size: [160, 76]
         estimates: {UNC: 80}
-        front: {subject: Fukuzawa Yukichi, text: [福沢諭吉], colors: [brown]}
+        front:
+          subject: Fukuzawa Yukichi
+          text: [福沢諭吉]
+          numerals: [[0.02, 0.04, 0.13, 0.15], [0.84, 0.04, 0.14, 0.15]]
+          name_at: [[0.04, 0.3, 0.24, 0.08]]
+          words_at: [[0.04, 0.4, 0.25, 0.14]]
+          colors: [brown]
         back: {subject: The phoenix of Byodo-in temple, colors: [brown, olive], numerals: [[0.82, 0.05, 0.15, 0.13],
             [0.03, 0.82, 0.15, 0.13]], name_at: [[0.18, 0.06, 0.49, 0.12]]}
+        serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [[0.09, 0.21, 0.19, 0.07], [0.65, 0.86, 0.18, 0.07]]}
         features:
           - {id: hologram, side: front, at: [0.11, 0.82]}
         history: Fukuzawa, founder of Keio University, was the only figure kept from the previous series. The bronze phoenix comes

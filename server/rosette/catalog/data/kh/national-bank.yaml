@@ -68,7 +68,12 @@ series:
           name_at: [[0.53, 0.1, 0.39, 0.11]]
           words_at: [[0.64, 0.85, 0.24, 0.12]]
           colors: [purple, brown, green]
-        back: {subject: A school and pupils, text: [NATIONAL BANK OF CAMBODIA, '2001']}
+        back:
+          subject: A school and pupils
+          text: [NATIONAL BANK OF CAMBODIA, '2001']
+          numerals: [[0.03, 0.07, 0.05, 0.22], [0.07, 0.68, 0.16, 0.11], [0.77, 0.71, 0.14, 0.1]]
+          name_at: [[0.21, 0.11, 0.37, 0.11], [0.74, 0.08, 0.2, 0.05]]
+          words_at: [[0.28, 0.72, 0.26, 0.13]]
         serial: {masks: ['#######'], regions: [[0.04, 0.77, 0.25, 0.09]], copies: 1}
         history: The lotus-shaped tower in Phnom Penh was designed by Vann Molyvann to mark freedom from France. The school stands
           for an education system rebuilt from nothing after 1979.
@@ -162,7 +167,12 @@ series:
           name_at: [[0.57, 0.08, 0.3, 0.1]]
           words_at: [[0.4, 0.74, 0.28, 0.17]]
           colors: [gray, green, orange]
-        back: {subject: Angkor Wat and a rice harvest, text: [NATIONAL BANK OF CAMBODIA]}
+        back:
+          subject: Angkor Wat and a rice harvest
+          text: [NATIONAL BANK OF CAMBODIA]
+          numerals: [[0.03, 0.09, 0.05, 0.29], [0.09, 0.74, 0.15, 0.1], [0.78, 0.74, 0.16, 0.1]]
+          name_at: [[0.1, 0.12, 0.37, 0.11], [0.76, 0.1, 0.2, 0.04]]
+          words_at: [[0.28, 0.75, 0.28, 0.13]]
         serial: {masks: ['#######'], regions: [[0.66, 0.22, 0.2, 0.08], [0.03, 0.77, 0.2, 0.08]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows a stone face of the Bayon.}
@@ -227,7 +237,12 @@ series:
           name_at: [[0.41, 0.07, 0.27, 0.09]]
           words_at: [[0.35, 0.75, 0.24, 0.13]]
           colors: [green, blue, gray]
-        back: {subject: The ancient bridge at Kampong Kdei, text: [NATIONAL BANK OF CAMBODIA]}
+        back:
+          subject: The ancient bridge at Kampong Kdei
+          text: [NATIONAL BANK OF CAMBODIA]
+          numerals: [[0.03, 0.06, 0.05, 0.29], [0.06, 0.67, 0.2, 0.14], [0.8, 0.7, 0.14, 0.11]]
+          name_at: [[0.22, 0.1, 0.39, 0.12], [0.77, 0.07, 0.2, 0.04]]
+          words_at: [[0.27, 0.71, 0.27, 0.14]]
         serial: {masks: ['#######'], regions: [[0.45, 0.18, 0.21, 0.08], [0.02, 0.73, 0.21, 0.08]], copies: 2}
         history: >-
           Sihanouk was still on the throne when this note appeared, three years before he abdicated in favor of his son. The
@@ -245,7 +260,12 @@ series:
           name_at: [[0.46, 0.07, 0.25, 0.09]]
           words_at: [[0.36, 0.73, 0.25, 0.13]]
           colors: [blue, purple, brown]
-        back: {subject: The Water Festival before the Royal Palace, text: [NATIONAL BANK OF CAMBODIA]}
+        back:
+          subject: The Water Festival before the Royal Palace
+          text: [NATIONAL BANK OF CAMBODIA]
+          numerals: [[0.03, 0.07, 0.04, 0.34], [0.04, 0.71, 0.2, 0.11], [0.74, 0.72, 0.2, 0.1]]
+          name_at: [[0.21, 0.09, 0.39, 0.12], [0.74, 0.08, 0.21, 0.05]]
+          words_at: [[0.24, 0.72, 0.27, 0.13]]
         serial: {masks: ['#######'], regions: [[0.39, 0.29, 0.2, 0.08], [0.04, 0.73, 0.2, 0.08]], copies: 2}
         history: >-
           Longboats race past the palace each November, when the Tonle Sap river reverses its flow. The note was worth about two
@@ -263,7 +283,12 @@ series:
           name_at: [[0.7, 0.07, 0.27, 0.08]]
           words_at: [[0.28, 0.74, 0.25, 0.14]]
           colors: [purple, pink]
-        back: {subject: Angkor Wat and a stone face, text: [NATIONAL BANK OF CAMBODIA, '2008']}
+        back:
+          subject: Angkor Wat and a stone face
+          text: [NATIONAL BANK OF CAMBODIA, '2008']
+          numerals: [[0.94, 0.09, 0.05, 0.35], [0.05, 0.75, 0.18, 0.1], [0.78, 0.75, 0.19, 0.1]]
+          name_at: [[0.36, 0.06, 0.35, 0.11], [0.04, 0.05, 0.2, 0.04]]
+          words_at: [[0.37, 0.73, 0.23, 0.12]]
         serial: {masks: ['#######'], regions: [[0.76, 0.2, 0.19, 0.09], [0.29, 0.62, 0.2, 0.08]], copies: 2}
         history: >-
           This was the first note to show King Sihamoni, four years after his coronation. Dollars were then used for most sums of
@@ -293,7 +318,12 @@ series:
           name_at: [[0.44, 0.08, 0.25, 0.08]]
           words_at: [[0.37, 0.7, 0.24, 0.15]]
           colors: [brown, pink, olive]
-        back: {subject: An ancient temple, text: [NATIONAL BANK OF CAMBODIA, '2001']}
+        back:
+          subject: An ancient temple
+          text: [NATIONAL BANK OF CAMBODIA, '2001']
+          numerals: [[0.03, 0.05, 0.05, 0.38], [0.06, 0.71, 0.19, 0.11], [0.76, 0.75, 0.17, 0.09]]
+          name_at: [[0.2, 0.09, 0.38, 0.12], [0.74, 0.08, 0.21, 0.04]]
+          words_at: [[0.27, 0.74, 0.22, 0.14]]
         serial: {masks: ['#######'], regions: [[0.4, 0.26, 0.2, 0.09], [0.03, 0.73, 0.21, 0.09]], copies: 2}
         history: >-
           At more than twelve US dollars, this was a large note in a country where teachers earned little more in a week. It was

@@ -457,6 +457,25 @@ series:
         history: >-
           The five shares its tiny format and plain design with the one won. Both were printed in England and gave way to coins
           before the decade was out.
+      - id: kr-1962-10-emblem
+        value: 10
+        words: [십원, 10 WON]
+        pick: '32'
+        years: [1962, 1962]
+        printer: de-la-rue
+        size: [108, 54]
+        estimates: {VF: 10, UNC: 45}
+        front:
+          subject: The bank's emblem
+          numerals: [[0.88, 0.11, 0.07, 0.19]]
+          name_at: [[0.28, 0.14, 0.43, 0.13]]
+          words_at: [[0.15, 0.27, 0.1, 0.46]]
+          colors: [brown, gray, green]
+        back: {subject: An ornamental pattern}
+        serial: {masks: ['@@#######'], regions: [[0.09, 0.74, 0.28, 0.1]], copies: 1}
+        history: >-
+          The notes for the surprise currency reform of June 1962 were printed in secret in England. This ten lasted only a few
+          months before a Korean-made design replaced it, so it is much harder to find than the one and the five.
       - id: kr-1962-50
         value: 50
         words: [오십원, 50 WON]

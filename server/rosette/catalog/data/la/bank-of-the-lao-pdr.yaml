@@ -57,7 +57,12 @@ series:
           numerals: [[0.07, 0.4, 0.07, 0.19], [0.86, 0.4, 0.07, 0.19]]
           name_at: [[0.28, 0.23, 0.35, 0.08]]
           colors: [green]
-        back: {subject: Elephants hauling logs}
+        back:
+          subject: Elephants hauling logs
+          text: [ທະນາຄານແຫ່ງຊາດ]
+          numerals: [[0.86, 0.24, 0.06, 0.14], [0.07, 0.66, 0.05, 0.15]]
+          name_at: [[0.36, 0.27, 0.26, 0.08]]
+          words_at: [[0.65, 0.48, 0.15, 0.1]]
         serial: {masks: ['@@#######'], regions: [[0.55, 0.63, 0.26, 0.1]], copies: 1}
         history: Laos was once called the Land of a Million Elephants, and they still worked in its forests. The well-stocked shop
           was more a hope than a fact in 1979.
@@ -73,7 +78,12 @@ series:
           numerals: [[0.09, 0.68, 0.05, 0.13], [0.85, 0.68, 0.06, 0.13]]
           name_at: [[0.31, 0.2, 0.38, 0.08]]
           colors: [brown, olive, yellow]
-        back: {subject: A hospital scene}
+        back:
+          subject: A hospital scene
+          text: [ທະນາຄານແຫ່ງຊາດ]
+          numerals: [[0.09, 0.2, 0.05, 0.1], [0.84, 0.2, 0.07, 0.1], [0.09, 0.66, 0.05, 0.1], [0.84, 0.66, 0.07, 0.1]]
+          name_at: [[0.36, 0.22, 0.26, 0.08]]
+          words_at: [[0.65, 0.45, 0.15, 0.11]]
         serial: {masks: ['@@#######'], regions: [[0.55, 0.63, 0.25, 0.1]], copies: 1}
         history: Timber was one of the country's few exports. The back shows medical care reaching the people, and earns the note
           a place in collections on the theme of medicine.
@@ -88,7 +98,12 @@ series:
           numerals: [[0.07, 0.44, 0.07, 0.11], [0.86, 0.44, 0.07, 0.11]]
           name_at: [[0.27, 0.21, 0.45, 0.09]]
           colors: [red, brown, pink]
-        back: {subject: A textile mill}
+        back:
+          subject: A textile mill
+          text: [ທະນາຄານແຫ່ງຊາດ]
+          numerals: [[0.85, 0.12, 0.07, 0.16], [0.07, 0.64, 0.07, 0.14]]
+          name_at: [[0.35, 0.19, 0.3, 0.09]]
+          words_at: [[0.78, 0.49, 0.16, 0.11]]
         serial: {masks: ['@@#######'], regions: [[0.57, 0.69, 0.23, 0.08]], copies: 1}
         history: The armor and gunboat reflect tense years on the Mekong border with Thailand. Military collectors like this note
           as one of the few to put a tank on the front.
@@ -103,7 +118,12 @@ series:
           numerals: [[0.06, 0.71, 0.09, 0.15], [0.84, 0.71, 0.1, 0.15]]
           name_at: [[0.27, 0.18, 0.46, 0.08]]
           colors: [red, pink]
-        back: {subject: The Nam Ngum dam}
+        back:
+          subject: The Nam Ngum dam
+          text: [ທະນາຄານແຫ່ງຊາດ]
+          numerals: [[0.11, 0.58, 0.07, 0.15], [0.85, 0.57, 0.07, 0.15]]
+          name_at: [[0.36, 0.2, 0.3, 0.09]]
+          words_at: [[0.42, 0.78, 0.18, 0.09]]
         serial: {masks: ['@@#######'], regions: [[0.57, 0.66, 0.22, 0.09]], copies: 1}
         history: The dam north of Vientiane sold power to Thailand even while the two governments were enemies. It began the
           country's career as an exporter of electricity.
@@ -119,7 +139,12 @@ series:
           numerals: [[0.04, 0.81, 0.11, 0.1], [0.84, 0.81, 0.11, 0.1]]
           name_at: [[0.23, 0.13, 0.53, 0.08]]
           colors: [blue, teal]
-        back: {subject: 'A bridge, storage tanks and a soldier'}
+        back:
+          subject: 'A bridge, storage tanks and a soldier'
+          text: [ທະນາຄານແຫ່ງລັດ]
+          numerals: [[0.13, 0.15, 0.14, 0.11], [0.73, 0.15, 0.14, 0.11]]
+          name_at: [[0.28, 0.13, 0.43, 0.1]]
+          words_at: [[0.2, 0.68, 0.25, 0.14]]
         serial: {masks: ['@@#######'], regions: [[0.67, 0.62, 0.21, 0.08]], copies: 1}
         history: The highest value of the reform shows farm, industry and army together. Tourists are sometimes sold it as a
           souvenir for hundreds of times its face value.
@@ -174,7 +199,12 @@ series:
           numerals: [[0.04, 0.06, 0.16, 0.13], [0.68, 0.78, 0.2, 0.17]]
           name_at: [[0.38, 0.07, 0.6, 0.1]]
           colors: [green, blue]
-        back: {subject: Cattle grazing}
+        back:
+          subject: Cattle grazing
+          numerals: [[0.81, 0.06, 0.17, 0.19], [0.17, 0.83, 0.17, 0.12]]
+          name_at: [[0.16, 0.05, 0.49, 0.12]]
+          words_at: [[0.51, 0.81, 0.25, 0.14]]
+          colors: [blue, purple, green]
         history: >-
           The three women wear the dress of the lowland, midland and highland peoples into which the state groups its many ethnicities.
           Dates run from 1992, with small changes of design.
@@ -221,7 +251,11 @@ series:
           numerals: [[0.77, 0.05, 0.19, 0.15], [0.06, 0.75, 0.32, 0.2]]
           name_at: [[0.03, 0.09, 0.41, 0.09]]
           colors: [blue, gray]
-        back: {subject: The bridge over the Mekong at Pakse}
+        back:
+          subject: The bridge over the Mekong at Pakse
+          numerals: [[0.05, 0.08, 0.15, 0.09], [0.8, 0.08, 0.16, 0.09], [0.03, 0.75, 0.23, 0.13]]
+          name_at: [[0.28, 0.12, 0.44, 0.1]]
+          words_at: [[0.3, 0.72, 0.21, 0.12]]
         serial: {masks: ['@@#######'], regions: [[0.03, 0.31, 0.18, 0.07], [0.76, 0.87, 0.18, 0.08]], copies: 2}
         history: The long bridge at Pakse was built with Japanese aid and opened in 2000. Visitors often confuse this note with
           others, since the Lao numerals are unfamiliar.
@@ -237,7 +271,11 @@ series:
           numerals: [[0.75, 0.06, 0.2, 0.15], [0.13, 0.51, 0.29, 0.23]]
           name_at: [[0.04, 0.1, 0.41, 0.1]]
           colors: [red, orange, pink]
-        back: {subject: The Theun-Hinboun power plant}
+        back:
+          subject: The Theun-Hinboun power plant
+          numerals: [[0.09, 0.1, 0.18, 0.12], [0.74, 0.1, 0.19, 0.12], [0.73, 0.77, 0.22, 0.16]]
+          name_at: [[0.29, 0.12, 0.43, 0.1]]
+          words_at: [[0.45, 0.75, 0.25, 0.14]]
         serial: {masks: ['@@#######'], regions: [[0.02, 0.3, 0.19, 0.08], [0.76, 0.88, 0.19, 0.07]], copies: 2}
         history: The temple in Vientiane once housed the Emerald Buddha, now in Bangkok. The power plant belongs to the plan to
           make Laos the battery of Southeast Asia.
@@ -253,7 +291,11 @@ series:
           numerals: [[0.04, 0.04, 0.19, 0.15], [0.61, 0.75, 0.27, 0.19]]
           name_at: [[0.42, 0.05, 0.55, 0.1]]
           colors: [red, pink]
-        back: {subject: The Presidential Palace}
+        back:
+          subject: The Presidential Palace
+          numerals: [[0.04, 0.04, 0.21, 0.12], [0.77, 0.83, 0.2, 0.12]]
+          name_at: [[0.54, 0.05, 0.43, 0.09]]
+          words_at: [[0.25, 0.8, 0.27, 0.13]]
         serial: {masks: ['@@#######'], regions: [[0.77, 0.15, 0.19, 0.08], [0.05, 0.85, 0.18, 0.08]], copies: 2}
         history: >-
           The palace in Vientiane was begun for the royal government and finished by its successors. This is the usual note from cash
@@ -282,7 +324,11 @@ series:
           numerals: [[0.02, 0.02, 0.08, 0.59], [0.68, 0.75, 0.3, 0.18]]
           name_at: [[0.49, 0.03, 0.49, 0.1]]
           colors: [green, orange, gray]
-        back: {subject: A statue and museum of Kaysone}
+        back:
+          subject: A statue and museum of Kaysone
+          numerals: [[0.01, 0.03, 0.31, 0.18], [0.67, 0.74, 0.3, 0.21]]
+          name_at: [[0.55, 0.04, 0.42, 0.11]]
+          words_at: [[0.39, 0.79, 0.29, 0.14]]
         serial: {masks: ['@@#######'], regions: [[0.48, 0.83, 0.2, 0.07], [0.78, 0.15, 0.21, 0.08]], copies: 2}
         history: >-
           The highest value went into circulation in February 2012, to persuade people to use kip instead of dollars and Thai baht

@@ -53,8 +53,18 @@ series:
         pick: '123'
         size: [128, 67]
         estimates: {UNC: 0.7}
-        front: {subject: The port of Colombo and a Serendib scops owl, colors: [red, purple]}
+        front:
+          subject: The port of Colombo and a Serendib scops owl
+          numerals: [[0.04, 0.06, 0.11, 0.11], [0.82, 0.72, 0.14, 0.22], [0.21, 0.71, 0.08, 0.18]]
+          name_at: [[0.34, 0.05, 0.38, 0.09], [0.56, 0.14, 0.24, 0.05]]
+          words_at: [[0.29, 0.85, 0.52, 0.08]]
+          colors: [red, purple]
         back: {subject: A Ves dancer and drummer}
+        serial:
+          masks: ['@/### ######', '@/## ######', '@/# ######']
+          copies: 2
+          replacement: ['Z/## ######', 'Z/# ######']
+          regions: [[0.09, 0.24, 0.19, 0.11], [0.77, 0.25, 0.04, 0.55]]
         history: The little owl was discovered only in 2001, the island's first new bird in over a century. The Ves dance of Kandy
           is performed in a silver headdress.
       - id: lk-2010-50
@@ -63,8 +73,18 @@ series:
         pick: '124'
         size: [133, 67]
         estimates: {UNC: 1}
-        front: {subject: The Manampitiya bridges and a dull-blue flycatcher, colors: [blue]}
+        front:
+          subject: The Manampitiya bridges and a dull-blue flycatcher
+          numerals: [[0.03, 0.07, 0.11, 0.11], [0.82, 0.72, 0.13, 0.22], [0.21, 0.69, 0.08, 0.18]]
+          name_at: [[0.33, 0.05, 0.35, 0.09], [0.56, 0.13, 0.22, 0.06]]
+          words_at: [[0.29, 0.85, 0.51, 0.07]]
+          colors: [blue]
         back: {subject: A Vadiga Patuna dancer and drummer}
+        serial:
+          masks: ['@/### ######', '@/## ######', '@/# ######']
+          copies: 2
+          replacement: ['Z/## ######', 'Z/# ######']
+          regions: [[0.09, 0.23, 0.18, 0.12], [0.74, 0.24, 0.04, 0.55]]
         history: Old and new bridges cross the Mahaweli, the island's longest river. The dance comes from the low country of the
           south, and portrays Brahmins arriving from India.
       - id: lk-2010-100
@@ -73,8 +93,18 @@ series:
         pick: '125'
         size: [138, 67]
         estimates: {UNC: 1.5}
-        front: {subject: The Norochcholai power station and an orange-billed babbler, colors: [orange, red]}
+        front:
+          subject: The Norochcholai power station and an orange-billed babbler
+          numerals: [[0.03, 0.08, 0.14, 0.11], [0.81, 0.75, 0.16, 0.2], [0.18, 0.72, 0.1, 0.18]]
+          name_at: [[0.39, 0.06, 0.37, 0.09], [0.6, 0.14, 0.22, 0.06]]
+          words_at: [[0.3, 0.87, 0.51, 0.08]]
+          colors: [orange, red]
         back: {subject: A Bharatanatyam dancer and drummer}
+        serial:
+          masks: ['@/### ######', '@/## ######', '@/# ######']
+          copies: 2
+          replacement: ['Z/## ######', 'Z/# ######']
+          regions: [[0.09, 0.25, 0.18, 0.11], [0.76, 0.29, 0.04, 0.55]]
         history: The classical dance on the back represents the Tamil community, a gesture of inclusion after the war. The coal
           plant was built with Chinese loans.
       - id: lk-2010-500
@@ -83,8 +113,18 @@ series:
         pick: '126'
         size: [143, 67]
         estimates: {UNC: 4}
-        front: {subject: Colombo's World Trade Center and a Layard's parakeet, colors: [purple]}
+        front:
+          subject: Colombo's World Trade Center and a Layard's parakeet
+          numerals: [[0.03, 0.08, 0.14, 0.11], [0.81, 0.75, 0.16, 0.2], [0.18, 0.71, 0.11, 0.18]]
+          name_at: [[0.37, 0.06, 0.36, 0.09], [0.6, 0.14, 0.22, 0.06]]
+          words_at: [[0.3, 0.86, 0.51, 0.08]]
+          colors: [purple]
         back: {subject: A Thelme dancer and drummer}
+        serial:
+          masks: ['@/### ######', '@/## ######', '@/# ######']
+          copies: 2
+          replacement: ['Z/## ######', 'Z/# ######']
+          regions: [[0.08, 0.26, 0.18, 0.11], [0.75, 0.25, 0.04, 0.55]]
         history: Colombo's twin towers are paired with the fourteenth-century Lankatilaka temple. A version of 2013 carries the
           emblem of the Commonwealth summit held in the city.
       - id: lk-2010-1000
@@ -93,8 +133,18 @@ series:
         pick: '127'
         size: [148, 67]
         estimates: {UNC: 6}
-        front: {subject: The Ramboda tunnel and a hanging parrot, colors: [green]}
+        front:
+          subject: The Ramboda tunnel and a hanging parrot
+          numerals: [[0.02, 0.09, 0.15, 0.11], [0.79, 0.77, 0.17, 0.19], [0.18, 0.7, 0.12, 0.16]]
+          name_at: [[0.37, 0.06, 0.37, 0.09], [0.56, 0.15, 0.22, 0.06]]
+          words_at: [[0.29, 0.88, 0.5, 0.07]]
+          colors: [green]
         back: {subject: A Malpadaya dancer and drummer}
+        serial:
+          masks: ['@/### ######', '@/## ######', '@/# ######']
+          copies: 2
+          replacement: ['Z/## ######', 'Z/# ######']
+          regions: [[0.07, 0.27, 0.17, 0.12], [0.72, 0.25, 0.04, 0.56]]
         history: The road tunnel climbs toward the tea country of Nuwara Eliya. A commemorative of 2018 replaces it with a temple,
           a mosque, a kovil and a church.
       - id: lk-2010-5000
@@ -103,8 +153,18 @@ series:
         pick: '128'
         size: [153, 67]
         estimates: {UNC: 24}
-        front: {subject: The Weheragala dam and a yellow-eared bulbul, colors: [yellow, olive]}
+        front:
+          subject: The Weheragala dam and a yellow-eared bulbul
+          numerals: [[0.02, 0.07, 0.16, 0.11], [0.78, 0.74, 0.19, 0.19], [0.17, 0.7, 0.11, 0.16]]
+          name_at: [[0.4, 0.05, 0.37, 0.08], [0.56, 0.13, 0.23, 0.06]]
+          words_at: [[0.3, 0.85, 0.48, 0.08]]
+          colors: [yellow, olive]
         back: {subject: Nagaraksha and Guruluraksha mask dancers}
+        serial:
+          masks: ['@/### ######', '@/## ######', '@/# ######']
+          copies: 2
+          replacement: ['Z/## ######', 'Z/# ######']
+          regions: [[0.07, 0.25, 0.17, 0.12], [0.73, 0.26, 0.05, 0.55]]
         history: The dancers wear the carved masks of the cobra demon and the bird that hunts it. The country's highest note lost
           almost half its value in the debt crisis of 2022.
   - id: lk-heritage

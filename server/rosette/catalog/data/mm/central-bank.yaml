@@ -63,7 +63,11 @@ series:
           name_at: [[0.24, 0.09, 0.34, 0.11]]
           words_at: [[0.29, 0.44, 0.27, 0.17]]
           colors: [blue, purple]
-        back: {subject: A boat race on Kandawgyi Lake}
+        back:
+          subject: A boat race on Kandawgyi Lake
+          numerals: [[0.88, 0.37, 0.07, 0.23], [0.06, 0.76, 0.06, 0.16], [0.06, 0.08, 0.06, 0.14]]
+          name_at: [[0.19, 0.1, 0.5, 0.09]]
+          words_at: [[0.29, 0.78, 0.28, 0.1]]
         serial: {masks: ['#######'], copies: 1, regions: [[0.03, 0.65, 0.29, 0.11]]}
         history: Rowers race before the Karaweik, a hall built in the form of a royal barge in Yangon. This was the last one kyat
           note, and is a staple of beginners' packets.
@@ -119,7 +123,11 @@ series:
           name_at: [[0.41, 0.08, 0.31, 0.1]]
           words_at: [[0.41, 0.45, 0.3, 0.16]]
           colors: [green]
-        back: {subject: 'The elephant fountain in People''s Park, Yangon', numerals: [top-left, top-right, bottom-right]}
+        back:
+          subject: 'The elephant fountain in People''s Park, Yangon'
+          numerals: [[0.06, 0.1, 0.12, 0.16], [0.83, 0.77, 0.11, 0.13], [0.83, 0.15, 0.11, 0.16]]
+          name_at: [[0.38, 0.12, 0.44, 0.08]]
+          words_at: [[0.44, 0.8, 0.32, 0.1]]
         serial: {masks: ['@@#######'], copies: 2, regions: [[0.78, 0.87, 0.2, 0.07], [0.02, 0.25, 0.24, 0.1]]}
         history: The fountain of white elephants stands in a park below the Shwedagon Pagoda. This note marked a return to
           ordinary values after Ne Win's 15s, 45s and 90s.
@@ -270,7 +278,11 @@ series:
           name_at: [[0.42, 0.1, 0.3, 0.1]]
           words_at: [[0.58, 0.28, 0.16, 0.28]]
           colors: [pink, red, orange]
-        back: {subject: The parliament complex in Naypyidaw}
+        back:
+          subject: The parliament complex in Naypyidaw
+          numerals: [[0.06, 0.11, 0.14, 0.1], [0.8, 0.81, 0.14, 0.11], [0.79, 0.15, 0.15, 0.12]]
+          name_at: [[0.39, 0.17, 0.37, 0.08]]
+          words_at: [[0.3, 0.81, 0.47, 0.1]]
         varieties:
           - {name: '2009', pick: '81'}
           - {name: '2014, varnished', pick: '83'}

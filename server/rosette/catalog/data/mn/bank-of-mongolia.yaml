@@ -188,12 +188,14 @@ series:
         printer: giesecke-devrient
         size: [145, 70]
         estimates: {UNC: 1}
-        front: {subject: Genghis Khan, colors: [green, yellow], numerals: [[0.12, 0.08, 0.13, 0.14], [0.77, 0.08, 0.16, 0.15],
-            [0.19, 0.75, 0.12, 0.15]]}
+        front:
+          subject: Genghis Khan
+          numerals: [[0.13, 0.11, 0.13, 0.12], [0.77, 0.11, 0.16, 0.14], [0.15, 0.76, 0.13, 0.11]]
+          colors: [green, yellow]
         back: {subject: Oxen pulling a great yurt on wheels, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ],
             numerals: [[0.07, 0.15, 0.15, 0.15], [0.9, 0.14, 0.06, 0.31], [0.07, 0.74, 0.15, 0.14]],
             name_at: [[0.48, 0.13, 0.34, 0.1], [0.32, 0.5, 0.06, 0.4]]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [[0.14, 0.33, 0.05, 0.55], [0.77, 0.26, 0.2, 0.09]]}
+        serial: {masks: ['@@#######'], copies: 2, regions: [[0.77, 0.27, 0.19, 0.07], [0.41, 0.68, 0.2, 0.07]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
@@ -210,7 +212,12 @@ series:
           subject: Genghis Khan
           numerals: [[0.14, 0.12, 0.13, 0.11], [0.73, 0.12, 0.19, 0.14], [0.14, 0.79, 0.12, 0.11]]
           colors: [blue, gray, orange]
-        back: {subject: Oxen pulling a great yurt on wheels, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        back:
+          subject: Oxen pulling a great yurt on wheels
+          text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]
+          numerals: [[0.07, 0.17, 0.16, 0.12], [0.04, 0.74, 0.17, 0.12], [0.89, 0.12, 0.06, 0.43]]
+          name_at: [[0.47, 0.14, 0.34, 0.11], [0.31, 0.46, 0.04, 0.39]]
+          words_at: [[0.53, 0.81, 0.21, 0.09]]
         serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.69, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
@@ -229,7 +236,12 @@ series:
           subject: Genghis Khan
           numerals: [[0.12, 0.12, 0.12, 0.11], [0.73, 0.12, 0.18, 0.13], [0.14, 0.76, 0.12, 0.1]]
           colors: [purple, pink]
-        back: {subject: The Silver Tree fountain at Karakorum, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        back:
+          subject: The Silver Tree fountain at Karakorum
+          text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]
+          numerals: [[0.09, 0.17, 0.15, 0.13], [0.06, 0.72, 0.17, 0.13], [0.89, 0.14, 0.07, 0.43]]
+          name_at: [[0.48, 0.15, 0.35, 0.1], [0.34, 0.46, 0.04, 0.39]]
+          words_at: [[0.55, 0.81, 0.22, 0.09]]
         serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.67, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
@@ -248,7 +260,12 @@ series:
           subject: Genghis Khan
           numerals: [[0.12, 0.1, 0.15, 0.1], [0.71, 0.11, 0.22, 0.14], [0.14, 0.75, 0.13, 0.11]]
           colors: [orange, gray]
-        back: {subject: The Silver Tree fountain at Karakorum, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        back:
+          subject: The Silver Tree fountain at Karakorum
+          text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]
+          numerals: [[0.07, 0.17, 0.2, 0.13], [0.04, 0.72, 0.19, 0.14], [0.89, 0.15, 0.07, 0.53]]
+          name_at: [[0.48, 0.15, 0.34, 0.11], [0.33, 0.46, 0.03, 0.4]]
+          words_at: [[0.54, 0.82, 0.22, 0.09]]
         serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.68, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
@@ -269,7 +286,12 @@ series:
           text: [CHINGGIS KHAAN]
           numerals: [[0.14, 0.11, 0.15, 0.11], [0.72, 0.1, 0.24, 0.15], [0.14, 0.75, 0.15, 0.12]]
           colors: [olive, green, purple]
-        back: {subject: The nine white banners, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]}
+        back:
+          subject: The nine white banners
+          text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]
+          numerals: [[0.09, 0.17, 0.19, 0.12], [0.04, 0.72, 0.2, 0.13], [0.89, 0.14, 0.07, 0.59], [0.71, 0.75, 0.15, 0.12]]
+          name_at: [[0.48, 0.15, 0.34, 0.1], [0.33, 0.46, 0.04, 0.39]]
+          words_at: [[0.47, 0.82, 0.22, 0.08]]
         serial: {masks: ['@@#######'], regions: [[0.75, 0.26, 0.19, 0.07], [0.41, 0.75, 0.19, 0.07]], copies: 2}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}

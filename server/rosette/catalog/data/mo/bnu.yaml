@@ -116,7 +116,12 @@ series:
           name_at: [[0.42, 0.05, 0.54, 0.08]]
           words_at: [[0.64, 0.69, 0.05, 0.26], [0.8, 0.87, 0.16, 0.07]]
           colors: [purple]
-        back: {subject: The bank's headquarters}
+        back:
+          subject: The bank's headquarters
+          numerals: [[0.03, 0.05, 0.05, 0.19]]
+          name_at: [[0.59, 0.05, 0.36, 0.15]]
+          words_at: [[0.71, 0.78, 0.24, 0.16]]
+        serial: {masks: ['@@######'], copies: 2, side: back, regions: [[0.7, 0.21, 0.19, 0.09], [0.1, 0.4, 0.04, 0.53]]}
         history: The airport opened in 1995, with its runway on a strip of land raised from the sea. This is the note most often received
           in change by day trippers.
       - id: mo-bnu-2005-100
@@ -131,7 +136,12 @@ series:
           name_at: [[0.42, 0.05, 0.54, 0.08]]
           words_at: [[0.64, 0.68, 0.05, 0.26], [0.77, 0.87, 0.19, 0.07]]
           colors: [blue]
-        back: {subject: The bank's headquarters}
+        back:
+          subject: The bank's headquarters
+          numerals: [[0.03, 0.05, 0.06, 0.27]]
+          name_at: [[0.6, 0.05, 0.36, 0.16]]
+          words_at: [[0.71, 0.78, 0.25, 0.17]]
+        serial: {masks: ['@@######'], copies: 2, side: back, regions: [[0.71, 0.22, 0.18, 0.09], [0.1, 0.45, 0.04, 0.46]]}
         history: The square, paved in Portuguese waves of black and white stone, has been the heart of the city for four centuries.
           It belongs to Macau's World Heritage district.
       - id: mo-bnu-2005-50
@@ -148,7 +158,12 @@ series:
           name_at: [[0.42, 0.05, 0.54, 0.07]]
           words_at: [[0.64, 0.68, 0.05, 0.27], [0.8, 0.88, 0.16, 0.07]]
           colors: [brown, yellow]
-        back: {subject: The bank's headquarters}
+        back:
+          subject: The bank's headquarters
+          numerals: [[0.03, 0.05, 0.06, 0.18]]
+          name_at: [[0.6, 0.05, 0.35, 0.15]]
+          words_at: [[0.7, 0.77, 0.25, 0.16]]
+        serial: {masks: ['@@######'], copies: 2, side: back, regions: [[0.7, 0.21, 0.18, 0.09], [0.1, 0.39, 0.04, 0.5]]}
         history: >-
           The cable-stayed bridge opened in 2004 as the third link between the peninsula and Taipa, with an enclosed lower deck
           for typhoon days. The fifty joined the series four years late.
@@ -164,7 +179,12 @@ series:
           name_at: [[0.42, 0.05, 0.54, 0.08]]
           words_at: [[0.64, 0.68, 0.05, 0.26], [0.77, 0.87, 0.19, 0.07]]
           colors: [green]
-        back: {subject: The bank's headquarters}
+        back:
+          subject: The bank's headquarters
+          numerals: [[0.03, 0.05, 0.06, 0.27]]
+          name_at: [[0.6, 0.05, 0.36, 0.16]]
+          words_at: [[0.71, 0.78, 0.25, 0.17]]
+        serial: {masks: ['@@######'], copies: 2, side: back, regions: [[0.71, 0.22, 0.18, 0.09], [0.1, 0.45, 0.04, 0.46]]}
         history: >-
           The 338-meter tower was finished in 2001 and is known for the bungee jump from its rim. Casinos deal mostly in Hong Kong
           dollars, so large pataca notes stay with residents.
@@ -180,7 +200,12 @@ series:
           name_at: [[0.43, 0.05, 0.54, 0.08]]
           words_at: [[0.65, 0.68, 0.04, 0.27], [0.8, 0.87, 0.17, 0.07]]
           colors: [orange]
-        back: {subject: The bank's headquarters}
+        back:
+          subject: The bank's headquarters
+          numerals: [[0.03, 0.05, 0.06, 0.3]]
+          name_at: [[0.6, 0.05, 0.35, 0.16]]
+          words_at: [[0.7, 0.79, 0.25, 0.16]]
+        serial: {masks: ['@@######'], copies: 2, side: back, regions: [[0.72, 0.23, 0.17, 0.09], [0.09, 0.45, 0.04, 0.46]]}
         history: >-
           The theater complex on reclaimed land opened in 1999, the year of the handover. This is the territory's highest value,
           and collectors seek it mainly with lucky serial numbers.

@@ -134,7 +134,11 @@ series:
         years: [1983, 1990]
         estimates: {VF: 1, UNC: 3}
         front: {colors: [olive, green]}
-        back: {subject: An island beach}
+        back:
+          subject: An island beach
+          numerals: [[0.13, 0.55, 0.06, 0.15], [0.92, 0.1, 0.04, 0.12], [0.89, 0.74, 0.04, 0.11]]
+          name_at: [[0.09, 0.8, 0.69, 0.1]]
+          words_at: [[0.65, 0.11, 0.23, 0.11]]
         history: >-
           The two rufiyaa note was printed with only two dates before a coin replaced it. Its back shows a village among palms at the
           water's edge.
@@ -161,7 +165,11 @@ series:
         years: [1983, 2006]
         estimates: {VF: 1, UNC: 3.5}
         front: {numerals: [[0.04, 0.19, 0.1, 0.16], [0.85, 0.66, 0.09, 0.16]], colors: [brown]}
-        back: {subject: A village scene}
+        back:
+          subject: A village scene
+          numerals: [[0.11, 0.55, 0.1, 0.15], [0.89, 0.1, 0.07, 0.12], [0.86, 0.74, 0.07, 0.11]]
+          name_at: [[0.09, 0.8, 0.69, 0.1]]
+          words_at: [[0.65, 0.11, 0.23, 0.11]]
         serial: {masks: ['@######'], copies: 2, regions: [[0.14, 0.31, 0.03, 0.47], [0.68, 0.75, 0.15, 0.09]]}
         history: >-
           The back shows everyday work in an island village, where the coconut palm supplied rope, thatch and timber. Notes dated 1983
@@ -173,7 +181,11 @@ series:
         years: [1983, 2008]
         estimates: {VF: 2, UNC: 6}
         front: {numerals: [[0.05, 0.18, 0.1, 0.16], [0.85, 0.65, 0.1, 0.16]], colors: [pink, purple]}
-        back: {subject: The harbor of Malé}
+        back:
+          subject: The harbor of Malé
+          numerals: [[0.1, 0.55, 0.13, 0.16], [0.86, 0.08, 0.09, 0.12], [0.84, 0.71, 0.1, 0.13]]
+          name_at: [[0.07, 0.8, 0.71, 0.1]]
+          words_at: [[0.62, 0.1, 0.24, 0.09]]
         serial: {masks: ['@######'], copies: 2, regions: [[0.13, 0.32, 0.04, 0.47], [0.69, 0.74, 0.15, 0.1]]}
         history: >-
           Boats from the outer atolls crowd the inner harbor of Malé, bringing fish and taking home supplies. The capital is among the
@@ -185,7 +197,11 @@ series:
         years: [1983, 2008]
         estimates: {VF: 4, UNC: 12}
         front: {numerals: [[0.04, 0.19, 0.08, 0.14], [0.88, 0.67, 0.08, 0.15]], colors: [blue]}
-        back: {subject: The market in Malé}
+        back:
+          subject: The market in Malé
+          numerals: [[0.09, 0.53, 0.1, 0.16], [0.89, 0.1, 0.07, 0.12], [0.86, 0.71, 0.08, 0.11]]
+          name_at: [[0.09, 0.79, 0.71, 0.1]]
+          words_at: [[0.65, 0.1, 0.24, 0.1]]
         serial: {masks: ['@######'], copies: 2, regions: [[0.12, 0.34, 0.04, 0.48], [0.68, 0.72, 0.16, 0.1]]}
         history: >-
           Nearly all fresh produce reaches the capital by boat and is sold at the waterfront market shown here. Later printings have
@@ -197,7 +213,11 @@ series:
         years: [1983, 2013]
         estimates: {VF: 7, UNC: 20}
         front: {numerals: [[0.05, 0.2, 0.11, 0.12], [0.85, 0.65, 0.11, 0.14]], colors: [green]}
-        back: {subject: The Medhu Ziyaaraiy shrine in Malé}
+        back:
+          subject: The Medhu Ziyaaraiy shrine in Malé
+          numerals: [[0.09, 0.51, 0.15, 0.16], [0.85, 0.1, 0.1, 0.13], [0.83, 0.7, 0.1, 0.11]]
+          name_at: [[0.1, 0.77, 0.69, 0.09]]
+          words_at: [[0.62, 0.11, 0.24, 0.1]]
         serial: {masks: ['@######'], copies: 2, regions: [[0.17, 0.31, 0.03, 0.47], [0.69, 0.73, 0.16, 0.1]]}
         history: >-
           The shrine holds the tomb of the scholar credited with converting the islands to Islam in 1153. This value was printed later
@@ -210,7 +230,11 @@ series:
         printer: de-la-rue
         estimates: {VF: 30, UNC: 75}
         front: {numerals: [[0.04, 0.21, 0.13, 0.14], [0.83, 0.67, 0.13, 0.14]], colors: [orange, red, pink]}
-        back: {subject: The Islamic Centre in Malé}
+        back:
+          subject: The Islamic Centre in Malé
+          numerals: [[0.1, 0.5, 0.16, 0.16], [0.81, 0.14, 0.13, 0.14], [0.81, 0.74, 0.13, 0.13]]
+          name_at: [[0.08, 0.8, 0.7, 0.1]]
+          words_at: [[0.59, 0.14, 0.23, 0.08]]
         serial: {masks: ['@######'], copies: 2, regions: [[0.16, 0.32, 0.04, 0.45], [0.67, 0.74, 0.15, 0.1]]}
         history: >-
           The golden dome of the Grand Friday Mosque, opened in 1984, is the landmark of Malé. Few tourists kept so large a sum, so the

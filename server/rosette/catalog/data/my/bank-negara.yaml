@@ -102,8 +102,9 @@ series:
         estimates: {UNC: 17}
         front:
           subject: Tuanku Abdul Rahman
-          numerals: [[0.47, 0.6, 0.13, 0.21], [0.8, 0.05, 0.12, 0.14]]
-          name_at: [[0.27, 0.05, 0.33, 0.07]]
+          numerals: [[0.48, 0.59, 0.14, 0.24], [0.85, 0.05, 0.09, 0.15]]
+          name_at: [[0.28, 0.06, 0.34, 0.06]]
+          words_at: [[0.64, 0.9, 0.28, 0.06]]
           colors: [teal, blue, green]
         back: {subject: 'Tunku Abdul Rahman declaring independence, and oil palms'}
         serial:
@@ -134,8 +135,9 @@ series:
         estimates: {UNC: 33}
         front:
           subject: Tuanku Abdul Rahman
-          numerals: [[0.49, 0.6, 0.17, 0.22], [0.8, 0.05, 0.15, 0.13]]
-          name_at: [[0.34, 0.05, 0.32, 0.07]]
+          numerals: [[0.48, 0.59, 0.18, 0.24], [0.83, 0.05, 0.12, 0.13]]
+          name_at: [[0.33, 0.05, 0.33, 0.06]]
+          words_at: [[0.67, 0.9, 0.28, 0.06]]
           colors: [purple]
         back: {subject: Mount Kinabalu and the Mulu pinnacles}
         features:

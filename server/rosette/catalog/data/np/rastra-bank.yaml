@@ -69,7 +69,12 @@ series:
           name_at: [[0.37, 0.08, 0.24, 0.1]]
           words_at: [[0.41, 0.47, 0.17, 0.09]]
           colors: [brown, green]
-        back: {subject: Blackbuck, colors: [green, brown]}
+        back:
+          subject: Blackbuck
+          numerals: [[0.88, 0.1, 0.07, 0.13], [0.07, 0.1, 0.09, 0.13]]
+          name_at: [[0.3, 0.27, 0.42, 0.08]]
+          words_at: [[0.41, 0.81, 0.21, 0.07]]
+          colors: [green, brown]
         serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.78, 0.25, 0.12], [0.67, 0.77, 0.25, 0.12]]}
         history: The carving is from Changu Narayan, reckoned the oldest temple in the Kathmandu Valley. The spiral-horned
           blackbuck survives in Nepal only in small protected herds.
@@ -86,7 +91,11 @@ series:
           name_at: [[0.38, 0.18, 0.24, 0.1]]
           words_at: [[0.42, 0.57, 0.17, 0.09]]
           colors: [orange, brown]
-        back: {subject: Deer}
+        back:
+          subject: Deer
+          numerals: [[0.85, 0.13, 0.09, 0.11], [0.06, 0.13, 0.08, 0.12]]
+          name_at: [[0.38, 0.25, 0.24, 0.06]]
+          words_at: [[0.37, 0.83, 0.26, 0.07]]
         serial: {masks: ['######'], copies: 2, regions: [[0.1, 0.76, 0.24, 0.12], [0.66, 0.75, 0.23, 0.12]]}
         history: The stone temple of 1637 stands in Patan's royal square and survived the earthquake of 2015. The deer on the back
           were redrawn in 2016, making two types.
@@ -103,7 +112,11 @@ series:
           name_at: [[0.37, 0.17, 0.3, 0.11]]
           words_at: [[0.42, 0.55, 0.18, 0.08]]
           colors: [purple, green, blue]
-        back: {subject: 'A snow leopard, or a tahr on earlier notes'}
+        back:
+          subject: 'A snow leopard, or a tahr on earlier notes'
+          numerals: [[0.82, 0.1, 0.1, 0.11], [0.04, 0.1, 0.1, 0.11]]
+          name_at: [[0.32, 0.25, 0.33, 0.06]]
+          words_at: [[0.36, 0.84, 0.24, 0.06]]
         serial: {masks: ['######'], copies: 2, regions: [[0.1, 0.76, 0.24, 0.12], [0.68, 0.76, 0.24, 0.12]]}
         history: >-
           The temple at Janakpur marks the legendary birthplace of Sita. A snow leopard replaced the Himalayan tahr in
@@ -122,7 +135,11 @@ series:
           name_at: [[0.39, 0.2, 0.21, 0.09]]
           words_at: [[0.4, 0.46, 0.2, 0.09]]
           colors: [green]
-        back: {subject: One-horned rhinoceros}
+        back:
+          subject: One-horned rhinoceros
+          numerals: [[0.81, 0.75, 0.13, 0.11], [0.09, 0.74, 0.12, 0.12]]
+          name_at: [[0.41, 0.15, 0.26, 0.05]]
+          words_at: [[0.39, 0.79, 0.31, 0.07]]
         serial: {masks: ['######'], copies: 2, regions: [[0.11, 0.82, 0.23, 0.12], [0.69, 0.76, 0.22, 0.12]]}
         history: The pillar marks Lumbini, and the note states that the Buddha was born there, a point of national pride. The
           rhinoceros has recovered strongly in Chitwan's grasslands.
@@ -332,6 +349,26 @@ series:
         history: >-
           The twenty was added to the series in 1982. Patan's Krishna temple, built of stone in 1637, stands in the old royal square of
           the city.
+      - id: np-birendra-25
+        value: 25
+        words: [रूपैयाँ पच्चीस, RUPEES TWENTY FIVE]
+        pick: '41'
+        years: [1997, 1997]
+        commemorative: true
+        estimates: {VF: 1, UNC: 3}
+        front:
+          subject: 'King Birendra in the plumed crown, and the Hanuman Dhoka palace'
+          name_at: [[0.38, 0.28, 0.21, 0.08]]
+          words_at: [[0.36, 0.61, 0.18, 0.08]]
+          colors: [olive, brown]
+        back:
+          subject: A cow below the Himalayas
+          numerals: [[0.79, 0.76, 0.1, 0.09], [0.13, 0.76, 0.1, 0.12]]
+          words_at: [[0.41, 0.83, 0.26, 0.07], [0.45, 0.16, 0.2, 0.09]]
+        serial: {masks: ['######'], regions: [[0.1, 0.71, 0.23, 0.13], [0.73, 0.71, 0.24, 0.13]], copies: 2}
+        history: >-
+          The unusual value marks the silver jubilee of King Birendra's accession. The cow on the back is the national animal,
+          sacred to Hindus and protected by law. The note entered ordinary circulation and is an inexpensive commemorative.
       - id: np-birendra-50
         value: 50
         words: [RUPEES FIFTY, रूपैयाँ पचास]
@@ -362,6 +399,26 @@ series:
         history: >-
           The king's jeweled crown is topped with bird of paradise plumes. The rhinoceros recovered during his reign, under army guard
           in Chitwan National Park.
+      - id: np-birendra-250
+        value: 250
+        words: [रूपैयाँ दुइ शय पचास, RUPEES TWO HUNDRED FIFTY]
+        pick: '42'
+        years: [1997, 1997]
+        commemorative: true
+        estimates: {XF: 6, UNC: 12}
+        front:
+          subject: 'King Birendra in the plumed crown, and the Hanuman Dhoka palace'
+          name_at: [[0.4, 0.51, 0.17, 0.08]]
+          words_at: [[0.37, 0.67, 0.23, 0.08]]
+          colors: [teal, gray, purple]
+        back:
+          subject: A cow below the Himalayas
+          numerals: [[0.81, 0.77, 0.11, 0.08], [0.09, 0.76, 0.11, 0.11]]
+          words_at: [[0.36, 0.81, 0.36, 0.08], [0.41, 0.15, 0.25, 0.09]]
+        serial: {masks: ['######'], regions: [[0.07, 0.72, 0.2, 0.12], [0.79, 0.72, 0.18, 0.12]], copies: 2}
+        history: >-
+          The larger of the two notes for King Birendra's silver jubilee is the only one of this value that Nepal has issued. It
+          was sold in a presentation folder, and most examples were kept as souvenirs and never spent.
       - id: np-birendra-500
         value: 500
         words: [RUPEES FIVE HUNDRED, रूपैयाँ पाँच सय]

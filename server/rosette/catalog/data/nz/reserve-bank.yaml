@@ -315,7 +315,12 @@ series:
           name_at: [[0.1, 0.05, 0.29, 0.15]]
           words_at: [[0.18, 0.76, 0.2, 0.14], [0.12, 0.9, 0.29, 0.07]]
           colors: [orange, brown]
-        back: {subject: A yellow-eyed penguin on Campbell Island, text: [HOIHO]}
+        back:
+          subject: A yellow-eyed penguin on Campbell Island
+          text: [HOIHO]
+          numerals: [[0.02, 0.04, 0.1, 0.25], [0.89, 0.05, 0.07, 0.16]]
+          name_at: [[0.14, 0.05, 0.37, 0.09]]
+          words_at: [[0.51, 0.05, 0.16, 0.09]]
         serial: {masks: ['@@ ########'], regions: [[0.75, 0.03, 0.22, 0.07], [0.02, 0.04, 0.04, 0.56]], copies: 2}
         history: >-
           Edmund Hillary, who climbed Everest with Tenzing Norgay in 1953, was honored in his own lifetime and asked for
@@ -333,7 +338,12 @@ series:
           name_at: [[0.18, 0.06, 0.29, 0.16]]
           words_at: [[0.18, 0.76, 0.2, 0.14], [0.13, 0.9, 0.3, 0.07]]
           colors: [blue]
-        back: {subject: A pair of blue ducks, text: [WHIO]}
+        back:
+          subject: A pair of blue ducks
+          text: [WHIO]
+          numerals: [[0.01, 0.05, 0.16, 0.24], [0.68, 0.06, 0.12, 0.18]]
+          name_at: [[0.18, 0.05, 0.37, 0.1]]
+          words_at: [[0.54, 0.05, 0.13, 0.1]]
         serial: {masks: ['@@ ########'], regions: [[0.76, 0.05, 0.21, 0.06], [0.02, 0.06, 0.04, 0.56]], copies: 2}
         history: >-
           Kate Sheppard led the campaign that made New Zealand the first self-governing country to give women the vote,
@@ -350,7 +360,12 @@ series:
           name_at: [[0.1, 0.05, 0.33, 0.15]]
           words_at: [[0.11, 0.74, 0.3, 0.12], [0.11, 0.87, 0.3, 0.07]]
           colors: [green]
-        back: {subject: A New Zealand falcon, text: [KAREAREA]}
+        back:
+          subject: A New Zealand falcon
+          text: [KAREAREA]
+          numerals: [[0.01, 0.05, 0.17, 0.24], [0.81, 0.05, 0.13, 0.18]]
+          name_at: [[0.2, 0.05, 0.34, 0.1]]
+          words_at: [[0.54, 0.05, 0.24, 0.1]]
         serial: {masks: ['@@ ########'], regions: [[0.76, 0.04, 0.21, 0.06], [0.01, 0.05, 0.04, 0.53]], copies: 2}
         history: >-
           The Queen appears with the Wellington government building known as the Beehive. The kārearea, a fearless
@@ -368,7 +383,12 @@ series:
           name_at: [[0.12, 0.06, 0.32, 0.15]]
           words_at: [[0.16, 0.78, 0.21, 0.12], [0.12, 0.9, 0.29, 0.07]]
           colors: [purple]
-        back: {subject: A kōkako, text: [KOKAKO]}
+        back:
+          subject: A kōkako
+          text: [KOKAKO]
+          numerals: [[0.03, 0.05, 0.16, 0.24], [0.69, 0.07, 0.12, 0.17]]
+          name_at: [[0.2, 0.06, 0.33, 0.1]]
+          words_at: [[0.53, 0.06, 0.16, 0.1]]
         serial: {masks: ['@@ ########'], regions: [[0.78, 0.05, 0.19, 0.06], [0.02, 0.06, 0.04, 0.52]], copies: 2}
         history: >-
           Āpirana Ngata was the first Māori graduate of a New Zealand university and sat in Parliament for thirty-eight
@@ -386,7 +406,12 @@ series:
           name_at: [[0.09, 0.05, 0.31, 0.15]]
           words_at: [[0.1, 0.77, 0.25, 0.2]]
           colors: [red]
-        back: {subject: A yellowhead in a beech forest, text: [MOHUA]}
+        back:
+          subject: A yellowhead in a beech forest
+          text: [MOHUA]
+          numerals: [[0.01, 0.04, 0.2, 0.22], [0.86, 0.05, 0.12, 0.15]]
+          name_at: [[0.21, 0.05, 0.28, 0.09]]
+          words_at: [[0.49, 0.05, 0.37, 0.09]]
         serial: {masks: ['@@ ########'], regions: [[0.78, 0.04, 0.19, 0.06], [0.01, 0.05, 0.03, 0.51]], copies: 2}
         history: >-
           Ernest Rutherford, born near Nelson, discovered the atomic nucleus, and the curves beside him plot radioactive

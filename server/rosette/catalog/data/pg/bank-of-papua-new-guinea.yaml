@@ -117,7 +117,11 @@ series:
           name_at: [[0.28, 0.05, 0.5, 0.1]]
           words_at: [[0.77, 0.3, 0.15, 0.08]]
           colors: [green]
-        back: {subject: 'A stone axe, a clay pot and shell ornaments'}
+        back:
+          subject: 'A stone axe, a clay pot and shell ornaments'
+          numerals: [[0.1, 0.07, 0.1, 0.15]]
+          name_at: [[0.02, 0.86, 0.48, 0.09]]
+          words_at: [[0.94, 0.32, 0.04, 0.34]]
         serial: {masks: ['@@ ########'], regions: [[0.24, 0.88, 0.23, 0.07], [0.76, 0.88, 0.21, 0.07]], copies: 2}
         history: >-
           The objects on the back include a ceremonial axe from Mount Hagen and an armband of dogs' teeth. The two has
@@ -134,7 +138,11 @@ series:
           name_at: [[0.3, 0.05, 0.49, 0.1]]
           words_at: [[0.8, 0.35, 0.14, 0.07]]
           colors: [purple]
-        back: {subject: A mask and a kina shell}
+        back:
+          subject: A mask and a kina shell
+          numerals: [[0.07, 0.06, 0.1, 0.15]]
+          name_at: [[0.02, 0.86, 0.46, 0.09]]
+          words_at: [[0.94, 0.31, 0.04, 0.34]]
         serial: {masks: ['@@ ########'], regions: [[0.26, 0.9, 0.23, 0.06], [0.78, 0.9, 0.21, 0.06]], copies: 2}
         history: >-
           The crescent on the back is a kina, the polished pearl shell that gave the currency its name. Such shells were
@@ -151,7 +159,11 @@ series:
           name_at: [[0.27, 0.05, 0.48, 0.1]]
           words_at: [[0.77, 0.35, 0.14, 0.07]]
           colors: [blue]
-        back: {subject: 'A carved bowl, boar''s tusks and a ring of shell money'}
+        back:
+          subject: 'A carved bowl, boar''s tusks and a ring of shell money'
+          numerals: [[0.03, 0.04, 0.17, 0.15]]
+          name_at: [[0.03, 0.87, 0.43, 0.08]]
+          words_at: [[0.94, 0.36, 0.04, 0.28]]
         serial: {masks: ['@@ ########'], regions: [[0.26, 0.91, 0.22, 0.06], [0.77, 0.91, 0.2, 0.06]], copies: 2}
         history: >-
           The great ring is made of tabu, strings of tiny shells that the Tolai people of New Britain store in coils.
@@ -168,7 +180,11 @@ series:
           name_at: [[0.28, 0.05, 0.47, 0.1]]
           words_at: [[0.72, 0.35, 0.19, 0.08]]
           colors: [red]
-        back: {subject: The head of a boar and shell ornaments, numerals: [top-left, top-right]}
+        back:
+          subject: The head of a boar and shell ornaments
+          numerals: [[0.03, 0.05, 0.19, 0.16]]
+          name_at: [[0.02, 0.88, 0.43, 0.08]]
+          words_at: [[0.94, 0.3, 0.04, 0.36]]
         serial: {masks: ['@@ ########'], regions: [[0.27, 0.89, 0.23, 0.06], [0.77, 0.89, 0.2, 0.07]], copies: 2}
         features:
           - {id: clear-window, side: front, at: [0.81, 0.58]}
@@ -189,7 +205,11 @@ series:
           name_at: [[0.27, 0.05, 0.46, 0.09]]
           words_at: [[0.81, 0.16, 0.15, 0.07]]
           colors: [yellow, orange]
-        back: {subject: Michael Somare and ceremonial masks}
+        back:
+          subject: Michael Somare and ceremonial masks
+          numerals: [[0.03, 0.05, 0.2, 0.15]]
+          name_at: [[0.03, 0.88, 0.42, 0.08]]
+          words_at: [[0.94, 0.33, 0.05, 0.32]]
         serial: {masks: ['@@ ########'], regions: [[0.29, 0.91, 0.23, 0.06], [0.76, 0.91, 0.2, 0.06]], copies: 2}
         history: >-
           Michael Somare, known as the Grand Chief, led the country to independence in 1975. The parliament on the front
@@ -208,7 +228,11 @@ series:
           name_at: [[0.27, 0.05, 0.46, 0.09]]
           words_at: [[0.76, 0.17, 0.21, 0.07]]
           colors: [green, yellow]
-        back: {subject: 'A tanker, an aircraft and a radio tower'}
+        back:
+          subject: 'A tanker, an aircraft and a radio tower'
+          numerals: [[0.03, 0.05, 0.28, 0.16]]
+          name_at: [[0.02, 0.88, 0.41, 0.08]]
+          words_at: [[0.94, 0.26, 0.05, 0.42]]
         serial: {masks: ['@@ ########'], regions: [[0.3, 0.91, 0.22, 0.07], [0.78, 0.91, 0.19, 0.07]], copies: 2}
         history: >-
           The highest value was introduced for the thirtieth year of independence. Its back turns from traditional

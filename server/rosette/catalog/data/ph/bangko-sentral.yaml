@@ -53,7 +53,11 @@ series:
           numerals: [[0.03, 0.08, 0.12, 0.38], [0.89, 0.84, 0.08, 0.13]]
           name_at: [[0.43, 0.05, 0.34, 0.08]]
           colors: [orange]
-        back: {subject: The Banaue rice terraces and a palm civet, text: [BANAUE RICE TERRACES]}
+        back:
+          subject: The Banaue rice terraces and a palm civet
+          text: [BANAUE RICE TERRACES]
+          numerals: [[0.02, 0.09, 0.09, 0.15], [0.87, 0.08, 0.11, 0.34]]
+          words_at: [[0.49, 0.87, 0.28, 0.08]]
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
@@ -73,7 +77,11 @@ series:
           name_at: [[0.41, 0.05, 0.36, 0.09]]
           words_at: [[0.51, 0.89, 0.25, 0.08]]
           colors: [red, pink]
-        back: {subject: Taal Lake and a giant trevally, text: [TAAL LAKE]}
+        back:
+          subject: Taal Lake and a giant trevally
+          text: [TAAL LAKE]
+          numerals: [[0.03, 0.08, 0.09, 0.15], [0.88, 0.09, 0.1, 0.33]]
+          words_at: [[0.49, 0.87, 0.23, 0.08]]
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
@@ -89,14 +97,19 @@ series:
         front:
           subject: Manuel Roxas
           text: [MANUEL A. ROXAS]
-          numerals: [[0.03, 0.07, 0.11, 0.48], [0.86, 0.81, 0.11, 0.14]]
-          name_at: [[0.43, 0.03, 0.34, 0.09]]
+          numerals: [[0.03, 0.06, 0.11, 0.49], [0.86, 0.82, 0.11, 0.15]]
+          name_at: [[0.42, 0.04, 0.35, 0.08]]
+          words_at: [[0.53, 0.88, 0.24, 0.08]]
           colors: [purple, blue]
-        back: {subject: Mayon Volcano and a whale shark, text: [MAYON VOLCANO]}
+        back:
+          subject: Mayon Volcano and a whale shark
+          text: [MAYON VOLCANO]
+          numerals: [[0.03, 0.07, 0.11, 0.15], [0.86, 0.08, 0.11, 0.47]]
+          words_at: [[0.48, 0.87, 0.22, 0.08]]
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
-          regions: [[0.78, 0.11, 0.17, 0.11], [0.04, 0.72, 0.16, 0.11]]
+          regions: [[0.07, 0.73, 0.16, 0.11], [0.81, 0.07, 0.15, 0.11]]
         features:
           - {id: color-shift-thread}
         history: >-
@@ -114,7 +127,11 @@ series:
           name_at: [[0.41, 0.06, 0.35, 0.09]]
           words_at: [[0.45, 0.89, 0.32, 0.08]]
           colors: [green]
-        back: {subject: The Chocolate Hills and a tarsier, text: [CHOCOLATE HILLS]}
+        back:
+          subject: The Chocolate Hills and a tarsier
+          text: [CHOCOLATE HILLS]
+          numerals: [[0.03, 0.08, 0.12, 0.14], [0.88, 0.08, 0.11, 0.5]]
+          words_at: [[0.49, 0.86, 0.3, 0.08]]
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
@@ -132,14 +149,19 @@ series:
         front:
           subject: Corazon and Benigno Aquino
           text: [CORAZON C. AQUINO, BENIGNO S. AQUINO JR.]
-          numerals: [[0.03, 0.1, 0.11, 0.5], [0.83, 0.82, 0.12, 0.12]]
-          name_at: [[0.42, 0.05, 0.34, 0.08]]
+          numerals: [[0.02, 0.08, 0.12, 0.55], [0.84, 0.82, 0.12, 0.15]]
+          name_at: [[0.41, 0.04, 0.36, 0.08]]
+          words_at: [[0.49, 0.88, 0.27, 0.08]]
           colors: [yellow]
-        back: {subject: The Puerto Princesa underground river and a parrot, text: [SUBTERRANEAN RIVER]}
+        back:
+          subject: The Puerto Princesa underground river and a parrot
+          text: [SUBTERRANEAN RIVER]
+          numerals: [[0.02, 0.08, 0.12, 0.15], [0.88, 0.06, 0.1, 0.53]]
+          words_at: [[0.49, 0.88, 0.25, 0.08]]
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
-          regions: [[0.8, 0.09, 0.15, 0.1], [0.04, 0.73, 0.17, 0.12]]
+          regions: [[0.08, 0.75, 0.15, 0.1], [0.8, 0.09, 0.15, 0.1]]
         features:
           - {id: color-shift-thread}
           - {id: hologram, side: front, at: [0.1, 0.55]}
@@ -158,7 +180,11 @@ series:
           name_at: [[0.41, 0.05, 0.35, 0.09]]
           words_at: [[0.52, 0.88, 0.24, 0.08]]
           colors: [blue]
-        back: {subject: Tubbataha Reefs and a South Sea pearl, text: [TUBBATAHA REEFS NATURAL PARK]}
+        back:
+          subject: Tubbataha Reefs and a South Sea pearl
+          text: [TUBBATAHA REEFS NATURAL PARK]
+          numerals: [[0.03, 0.09, 0.14, 0.15], [0.88, 0.08, 0.1, 0.64]]
+          words_at: [[0.49, 0.88, 0.22, 0.08]]
         serial:
           masks: ['@######', '@@######', '@#######', '@@#######']
           copies: 2
@@ -197,8 +223,15 @@ series:
         pick: '241'
         printer: note-printing-australia
         estimates: {UNC: 24}
-        front: {subject: A Philippine eagle and a sampaguita flower, text: [PHILIPPINE EAGLE], colors: [blue]}
+        front:
+          subject: A Philippine eagle and a sampaguita flower
+          text: [PHILIPPINE EAGLE]
+          numerals: [[0.04, 0.11, 0.08, 0.47], [0.82, 0.85, 0.08, 0.08]]
+          name_at: [[0.41, 0.05, 0.34, 0.08]]
+          words_at: [[0.52, 0.85, 0.24, 0.08]]
+          colors: [blue]
         back: {subject: Tubbataha Reefs and a South Sea pearl, text: [TUBBATAHA REEFS NATURAL PARK]}
+        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
         history: The critically endangered Philippine eagle is among the largest in the world. The design was voted Bank Note of
           the Year for 2022 by the International Bank Note Society.
       - id: ph-polymer-500
@@ -206,8 +239,15 @@ series:
         words: [LIMANDAANG PISO]
         years: [2024, null]
         estimates: {UNC: 13}
-        front: {subject: A Visayan spotted deer, text: [VISAYAN SPOTTED DEER], colors: [yellow]}
+        front:
+          subject: A Visayan spotted deer
+          text: [VISAYAN SPOTTED DEER]
+          numerals: [[0.04, 0.11, 0.06, 0.47], [0.83, 0.85, 0.06, 0.08]]
+          name_at: [[0.41, 0.05, 0.34, 0.08]]
+          words_at: [[0.52, 0.85, 0.24, 0.08]]
+          colors: [yellow]
         back: {subject: The Puerto Princesa underground river and a parrot, text: [SUBTERRANEAN RIVER]}
+        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
         history: The spotted deer survives only in the forests of Panay and Negros. It replaced the Aquinos under a president
           named Marcos, a change that did not go unremarked.
       - id: ph-polymer-100
@@ -215,8 +255,15 @@ series:
         words: [SANDAANG PISO]
         years: [2024, null]
         estimates: {UNC: 3}
-        front: {subject: A Palawan peacock-pheasant, text: [PALAWAN PEACOCK-PHEASANT], colors: [purple]}
+        front:
+          subject: A Palawan peacock-pheasant
+          text: [PALAWAN PEACOCK-PHEASANT]
+          numerals: [[0.04, 0.11, 0.06, 0.47], [0.83, 0.85, 0.06, 0.08]]
+          name_at: [[0.41, 0.05, 0.34, 0.08]]
+          words_at: [[0.52, 0.85, 0.24, 0.08]]
+          colors: [purple]
         back: {subject: Mayon Volcano and a whale shark, text: [MAYON VOLCANO]}
+        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
         history: >-
           The peacock-pheasant, with its metallic blue plumage, lives only on Palawan. Mayon's near-perfect cone is kept from the paper
           note, and bird collectors have taken up the new one.
@@ -226,8 +273,15 @@ series:
         pick: '237'
         years: [2024, null]
         estimates: {UNC: 2}
-        front: {subject: A Visayan leopard cat, text: [VISAYAN LEOPARD CAT], colors: [red, pink]}
+        front:
+          subject: A Visayan leopard cat
+          text: [VISAYAN LEOPARD CAT]
+          numerals: [[0.04, 0.11, 0.04, 0.47], [0.84, 0.85, 0.04, 0.08]]
+          name_at: [[0.41, 0.05, 0.34, 0.08]]
+          words_at: [[0.52, 0.85, 0.24, 0.08]]
+          colors: [red, pink]
         back: {subject: Taal Lake and a giant trevally, text: [TAAL LAKE]}
+        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
         history: The small leopard cat hunts rats in the sugarcane fields of the central islands. As the cheapest of the polymer
           set, this is the one most often kept as a souvenir.
   - id: ph-new-design
@@ -267,7 +321,10 @@ series:
           name_at: [[0.47, 0.05, 0.44, 0.1]]
           words_at: [[0.57, 0.76, 0.24, 0.1]]
           colors: [green]
-        back: {subject: The declaration of independence at Kawit}
+        back:
+          subject: The declaration of independence at Kawit
+          numerals: [[0.02, 0.1, 0.06, 0.17], [0.89, 0.11, 0.08, 0.23], [0.91, 0.8, 0.06, 0.17]]
+          words_at: [[0.06, 0.87, 0.26, 0.09]]
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.02, 0.72, 0.18, 0.08], [0.58, 0.22, 0.19, 0.08]]}
         history: Aguinaldo proclaimed independence from Spain at his house in Kawit on 12 June 1898. This last five peso note
           comes with several commemorative overprints, all inexpensive.
@@ -302,7 +359,11 @@ series:
           name_at: [[0.46, 0.05, 0.43, 0.09]]
           words_at: [[0.58, 0.77, 0.24, 0.09]]
           colors: [brown]
-        back: {subject: Barasoain Church and a Katipunan blood compact}
+        back:
+          subject: Barasoain Church and a Katipunan blood compact
+          text: [SIMBAHAN NG BARASOAIN]
+          numerals: [[0.02, 0.05, 0.08, 0.16], [0.9, 0.79, 0.08, 0.15], [0.9, 0.07, 0.05, 0.17]]
+          words_at: [[0.17, 0.87, 0.3, 0.09]]
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.06, 0.61, 0.18, 0.09], [0.58, 0.29, 0.19, 0.09]]}
         history: Bonifacio, founder of the secret Katipunan society, joined Mabini on the ten for the centenary of the revolution.
           A coin with both men replaced it four years later.
@@ -424,7 +485,10 @@ series:
           name_at: [[0.32, 0.09, 0.46, 0.09]]
           words_at: [[0.42, 0.8, 0.25, 0.14]]
           colors: [blue, gray]
-        back: {subject: The declaration of independence in 1898}
+        back:
+          subject: The declaration of independence in 1898
+          numerals: [[0.09, 0.22, 0.06, 0.23], [0.87, 0.69, 0.06, 0.18]]
+          words_at: [[0.84, 0.11, 0.12, 0.08], [0.07, 0.83, 0.13, 0.08]]
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.06, 0.85, 0.18, 0.08], [0.78, 0.18, 0.18, 0.09]]}
         history: Rizal's novels awakened Filipino nationalism, and Spain executed him in 1896. This was the last one peso note,
           replaced by a coin before the New Society slogan appeared.
@@ -441,7 +505,10 @@ series:
           name_at: [[0.33, 0.03, 0.46, 0.09]]
           words_at: [[0.36, 0.83, 0.38, 0.1]]
           colors: [blue]
-        back: {subject: The declaration of independence in 1898}
+        back:
+          subject: The declaration of independence in 1898
+          numerals: [[0.11, 0.23, 0.07, 0.2], [0.87, 0.18, 0.06, 0.17], [0.04, 0.75, 0.06, 0.16], [0.91, 0.75, 0.05, 0.17]]
+          words_at: [[0.4, 0.85, 0.39, 0.1]]
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.14, 0.85, 0.15, 0.07], [0.81, 0.08, 0.16, 0.07]]}
         history: Rizal moved to the two when the one peso note was dropped. A version overprinted for Pope John Paul II's visit in
           1981 is a popular and cheap commemorative.

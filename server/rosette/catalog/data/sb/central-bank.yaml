@@ -18,7 +18,7 @@ series:
     calendar: none
     material: paper
     rarity: common
-    front: {subject: The coat of arms, text: [CENTRAL BANK OF SOLOMON ISLANDS, THIS NOTE IS LEGAL TENDER FOR]}
+    front: {subject: The coat of arms, text: [SOLOMON ISLANDS, THIS NOTE IS LEGAL TENDER FOR]}
     back: {text: [SOLOMON ISLANDS]}
     serial: {masks: ['@ # ######']}
     features:
@@ -59,7 +59,11 @@ series:
           name_at: [[0.17, 0.1, 0.46, 0.1]]
           words_at: [[0.34, 0.26, 0.24, 0.17]]
           colors: [blue]
-        back: {subject: A war canoe}
+        back:
+          subject: A war canoe
+          numerals: [[0.81, 0.07, 0.07, 0.16], [0.04, 0.71, 0.06, 0.14], [0.89, 0.7, 0.07, 0.15]]
+          name_at: [[0.36, 0.1, 0.42, 0.09]]
+          words_at: [[0.61, 0.8, 0.27, 0.1]]
         history: >-
           The tall-prowed canoes of the western islands were inlaid with shell and carried raiders over long distances.
           This paper five stayed in print until a polymer note succeeded it in 2019.
@@ -76,7 +80,11 @@ series:
           name_at: [[0.21, 0.12, 0.45, 0.1]]
           words_at: [[0.33, 0.28, 0.24, 0.17]]
           colors: [purple, red]
-        back: {subject: A woman making shell money}
+        back:
+          subject: A woman making shell money
+          numerals: [[0.1, 0.11, 0.11, 0.14], [0.05, 0.68, 0.11, 0.15], [0.82, 0.74, 0.11, 0.14]]
+          name_at: [[0.41, 0.13, 0.4, 0.08]]
+          words_at: [[0.56, 0.78, 0.25, 0.09]]
         history: >-
           The back shows the handwork behind the islands' traditional wealth. In the lagoons of Malaita, women still
           break, drill and string tiny discs of shell, whose value depends upon their color.
@@ -93,7 +101,11 @@ series:
           name_at: [[0.26, 0.11, 0.39, 0.09]]
           words_at: [[0.34, 0.26, 0.22, 0.17]]
           colors: [brown]
-        back: {subject: Warriors in ceremonial dress}
+        back:
+          subject: Warriors in ceremonial dress
+          numerals: [[0.07, 0.11, 0.13, 0.15], [0.81, 0.13, 0.13, 0.15], [0.78, 0.69, 0.13, 0.15]]
+          name_at: [[0.21, 0.11, 0.38, 0.09]]
+          words_at: [[0.41, 0.26, 0.16, 0.19]]
         history: >-
           The men on the back carry the shields and weapons now seen at festivals. The twenty was the largest note for
           the first years of the currency, until inflation called for higher ones.
@@ -109,6 +121,27 @@ series:
         history: >-
           The fifty is devoted to the wildlife of the rainforest, much of which is found nowhere else. Logging of that
           forest has long been the country's main source of export income.
+      - id: sb-1986-100
+        value: 100
+        words: [ONE HUNDRED DOLLARS]
+        pick: '30'
+        years: [2006, 2009]
+        estimates: {XF: 18, UNC: 35}
+        front:
+          text: [IN SOLOMON ISLANDS, Governor, 'Secretary, Finance', TO LEAD IS TO SERVE]
+          numerals: [[0.81, 0.05, 0.16, 0.17], [0.05, 0.75, 0.16, 0.16], [0.81, 0.75, 0.16, 0.16]]
+          name_at: [[0.33, 0.1, 0.37, 0.09]]
+          words_at: [[0.35, 0.28, 0.3, 0.16]]
+          colors: [brown, yellow, red]
+        back:
+          subject: A man husking coconuts
+          numerals: [[0.02, 0.07, 0.17, 0.17], [0.8, 0.07, 0.17, 0.17], [0.8, 0.74, 0.16, 0.17]]
+          name_at: [[0.24, 0.1, 0.37, 0.09]]
+          words_at: [[0.4, 0.79, 0.41, 0.1]]
+        serial: {masks: ['@ # ######'], regions: [[0.08, 0.21, 0.16, 0.12], [0.94, 0.19, 0.04, 0.52]], copies: 2}
+        history: >-
+          The hundred was introduced in 2006 as the country's highest value. Its back is devoted to the coconut, whose dried
+          flesh, copra, is the main source of cash for many villages. A new design replaced it in 2015.
   - id: sb-2019
     name: Polymer notes
     years: [2019, null]

@@ -87,11 +87,16 @@ series:
         estimates: {UNC: 50}
         front:
           subject: Yusof bin Ishak
-          numerals: [[0.41, 0.13, 0.16, 0.28], [0.83, 0.7, 0.15, 0.24]]
-          name_at: [[0.29, 0.83, 0.27, 0.11], [0.29, 0.03, 0.28, 0.07]]
+          numerals: [[0.4, 0.14, 0.18, 0.29], [0.83, 0.7, 0.16, 0.24]]
+          name_at: [[0.28, 0.85, 0.28, 0.1]]
+          words_at: [[0.28, 0.49, 0.18, 0.15]]
           colors: [blue]
-        back: {subject: Paintings and musical instruments, text: [ARTS]}
-        serial: {masks: ['#@@######'], copies: 2, regions: [[0.05, 0.87, 0.18, 0.1], [0.89, 0.11, 0.04, 0.55]]}
+        back:
+          subject: Paintings and musical instruments
+          text: [ARTS]
+          numerals: [[0.03, 0.07, 0.16, 0.27], [0.58, 0.79, 0.1, 0.16]]
+          name_at: [[0.28, 0.08, 0.3, 0.1]]
+        serial: {masks: ['#@@######'], copies: 2, regions: [[0.05, 0.86, 0.18, 0.1], [0.9, 0.12, 0.03, 0.55]]}
         features:
           - id: watermark
             side: front
@@ -110,11 +115,16 @@ series:
         estimates: {UNC: 98}
         front:
           subject: Yusof bin Ishak
-          numerals: [[0.39, 0.18, 0.18, 0.22], [0.81, 0.75, 0.16, 0.19]]
-          name_at: [[0.26, 0.85, 0.28, 0.1], [0.26, 0.04, 0.28, 0.07]]
+          numerals: [[0.39, 0.17, 0.19, 0.25], [0.81, 0.75, 0.17, 0.2]]
+          name_at: [[0.27, 0.84, 0.28, 0.1]]
+          words_at: [[0.27, 0.51, 0.26, 0.14]]
           colors: [orange]
-        back: {subject: Young people in uniformed groups, text: [YOUTH]}
-        serial: {masks: ['#@@######'], copies: 2, regions: [[0.05, 0.86, 0.17, 0.09], [0.92, 0.16, 0.03, 0.54]]}
+        back:
+          subject: Young people in uniformed groups
+          text: [YOUTH]
+          numerals: [[0.03, 0.04, 0.21, 0.26], [0.56, 0.79, 0.14, 0.15]]
+          name_at: [[0.41, 0.05, 0.3, 0.11]]
+        serial: {masks: ['#@@######'], copies: 2, regions: [[0.05, 0.85, 0.18, 0.09], [0.92, 0.16, 0.03, 0.54]]}
         features:
           - id: watermark
             side: front
@@ -134,11 +144,16 @@ series:
         estimates: {UNC: 880}
         front:
           subject: Yusof bin Ishak
-          numerals: [[0.29, 0.37, 0.2, 0.2], [0.8, 0.79, 0.18, 0.17]]
-          name_at: [[0.29, 0.87, 0.26, 0.09], [0.29, 0.04, 0.27, 0.06]]
+          numerals: [[0.28, 0.37, 0.22, 0.19], [0.8, 0.78, 0.19, 0.17]]
+          name_at: [[0.28, 0.86, 0.28, 0.09]]
+          words_at: [[0.28, 0.58, 0.28, 0.13]]
           colors: [purple, pink]
-        back: {subject: 'Parliament House, the Istana and the Supreme Court', text: [GOVERNMENT]}
-        serial: {masks: ['#@@######'], copies: 2, regions: [[0.06, 0.88, 0.16, 0.09], [0.91, 0.17, 0.04, 0.49]]}
+        back:
+          subject: 'Parliament House, the Istana and the Supreme Court'
+          text: [GOVERNMENT]
+          numerals: [[0.03, 0.05, 0.26, 0.26], [0.56, 0.82, 0.15, 0.13]]
+          name_at: [[0.32, 0.06, 0.28, 0.1]]
+        serial: {masks: ['#@@######'], copies: 2, regions: [[0.06, 0.87, 0.17, 0.1], [0.91, 0.16, 0.04, 0.5]]}
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Yusof bin Ishak.}
           - {id: hologram}

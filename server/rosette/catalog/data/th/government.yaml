@@ -486,6 +486,27 @@ series:
         history: >-
           Prajadhipok was the last absolute monarch and the first constitutional one. The series was planned around Bangkok's bicentenary,
           and brought back a value unused for decades.
+      - id: th-1969-50-1996
+        value: 50
+        words: [ห้าสิบบาท]
+        pick: '99'
+        years: [1996, 1996]
+        commemorative: true
+        material: polymer
+        printer: note-printing-australia
+        estimates: {VF: 2.5, UNC: 6}
+        front:
+          subject: 'King Bhumibol in royal robes, and the golden jubilee emblem'
+          numerals: [[0.85, 0.78, 0.12, 0.17], [0.82, 0.06, 0.13, 0.16], [0.04, 0.81, 0.12, 0.14]]
+          name_at: [[0.32, 0.17, 0.23, 0.13]]
+          words_at: [[0.32, 0.36, 0.22, 0.12]]
+          colors: [blue, purple]
+        back: {subject: King Bhumibol among his people}
+        serial: {masks: ['#@#######'], copies: 2, regions: [[0.26, 0.09, 0.22, 0.07], [0.61, 0.86, 0.21, 0.08]]}
+        features: [{id: clear-window}]
+        history: >-
+          This polymer note marked King Bhumibol's fifty years on the throne in 1996. The clear window holds his silhouette. It
+          was issued in great numbers and many Thai families kept one, so unused examples remain easy to find.
       - id: th-1969-100-1994
         value: 100
         words: [หนึ่งร้อยบาท]

@@ -272,7 +272,11 @@ series:
           name_at: [[0.4, 0.07, 0.2, 0.13]]
           words_at: [[0.32, 0.84, 0.24, 0.09]]
           colors: [green]
-        back: {subject: The National Bank}
+        back:
+          subject: The National Bank
+          numerals: [[0.6, 0.03, 0.08, 0.22], [0.01, 0.84, 0.06, 0.11], [0.81, 0.75, 0.08, 0.2]]
+          name_at: [[0.02, 0.04, 0.04, 0.78]]
+          words_at: [[0.3, 0.03, 0.28, 0.1]]
         serial: {masks: ['@@#######'], regions: [[0.03, 0.03, 0.18, 0.07], [0.9, 0.34, 0.04, 0.59]], copies: 2}
         history: Tursunzoda was the leading poet of Soviet Tajikistan, and a town bears his name. The globe beside him recalls his
           work as an envoy to writers in Asia and Africa.
@@ -304,7 +308,11 @@ series:
           name_at: [[0.39, 0.08, 0.21, 0.14]]
           words_at: [[0.3, 0.87, 0.32, 0.1]]
           colors: [blue]
-        back: {subject: The tomb of Rudaki}
+        back:
+          subject: The tomb of Rudaki
+          numerals: [[0.66, 0.03, 0.08, 0.22], [0.02, 0.86, 0.04, 0.12], [0.85, 0.76, 0.08, 0.22]]
+          name_at: [[0.02, 0.05, 0.04, 0.8]]
+          words_at: [[0.35, 0.04, 0.27, 0.1]]
         serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.2, 0.06], [0.95, 0.38, 0.03, 0.59]], copies: 2}
         history: Ayni, flogged by the emir of Bukhara as a reformer, wrote the first Tajik novels. Rudaki, who died in 941, is
           called the father of Persian poetry.
@@ -320,7 +328,11 @@ series:
           name_at: [[0.39, 0.07, 0.21, 0.15]]
           words_at: [[0.31, 0.85, 0.25, 0.1]]
           colors: [red, orange]
-        back: {subject: His mausoleum in Kulob}
+        back:
+          subject: His mausoleum in Kulob
+          numerals: [[0.63, 0.03, 0.12, 0.2], [0.03, 0.84, 0.06, 0.11], [0.82, 0.75, 0.14, 0.21]]
+          name_at: [[0.03, 0.04, 0.04, 0.79]]
+          words_at: [[0.36, 0.03, 0.26, 0.11]]
         serial: {masks: ['@@#######'], regions: [[0.02, 0.04, 0.2, 0.07], [0.93, 0.37, 0.03, 0.59]], copies: 2}
         history: Hamadani was a fourteenth-century Sufi poet and teacher who helped to spread Islam in Kashmir. His tomb in the
           southern city of Kulob is a place of pilgrimage.
@@ -336,7 +348,11 @@ series:
           name_at: [[0.39, 0.05, 0.2, 0.15]]
           words_at: [[0.31, 0.85, 0.26, 0.1]]
           colors: [brown, yellow]
-        back: {subject: The Hisor fortress}
+        back:
+          subject: The Hisor fortress
+          numerals: [[0.63, 0.04, 0.14, 0.2], [0.03, 0.85, 0.07, 0.11], [0.82, 0.74, 0.15, 0.19]]
+          name_at: [[0.03, 0.04, 0.04, 0.8]]
+          words_at: [[0.28, 0.03, 0.34, 0.11]]
         serial: {masks: ['@@#######'], regions: [[0.01, 0.04, 0.2, 0.07], [0.94, 0.38, 0.04, 0.58]], copies: 2}
         history: Avicenna, born near Bukhara about 980, wrote a medical canon that was taught in Europe for centuries. The gate on
           the back belongs to a fortress west of Dushanbe.
@@ -352,7 +368,11 @@ series:
           name_at: [[0.39, 0.08, 0.2, 0.15]]
           words_at: [[0.3, 0.84, 0.31, 0.09]]
           colors: [blue]
-        back: {subject: The Sino teahouse}
+        back:
+          subject: The Sino teahouse
+          numerals: [[0.62, 0.05, 0.15, 0.21], [0.01, 0.86, 0.07, 0.11], [0.82, 0.75, 0.15, 0.21]]
+          name_at: [[0.02, 0.04, 0.04, 0.81]]
+          words_at: [[0.3, 0.04, 0.28, 0.11]]
         serial: {masks: ['@@#######'], regions: [[0.02, 0.06, 0.19, 0.08], [0.95, 0.39, 0.04, 0.57]], copies: 2}
         history: Bobojon Ghafurov led Soviet Tajikistan after the war and wrote the standard history of its people. The back shows
           a teahouse with carved columns in the traditional style.
@@ -368,7 +388,11 @@ series:
           name_at: [[0.37, 0.08, 0.21, 0.15]]
           words_at: [[0.29, 0.85, 0.24, 0.09]]
           colors: [brown]
-        back: {subject: A state palace in Dushanbe}
+        back:
+          subject: A state palace in Dushanbe
+          numerals: [[0.57, 0.04, 0.19, 0.21], [0.02, 0.84, 0.07, 0.11], [0.81, 0.77, 0.16, 0.18]]
+          name_at: [[0.04, 0.04, 0.04, 0.79]]
+          words_at: [[0.29, 0.04, 0.27, 0.19]]
         serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.19, 0.07], [0.94, 0.36, 0.04, 0.58]], copies: 2}
         history: The currency is named for Ismail Samani, whose Persian-speaking state flourished around the year 900. His note
           was the highest value for the somoni's first ten years.
@@ -385,7 +409,11 @@ series:
           name_at: [[0.37, 0.08, 0.21, 0.15]]
           words_at: [[0.29, 0.85, 0.24, 0.09]]
           colors: [brown, yellow]
-        back: {subject: The National Library in Dushanbe}
+        back:
+          subject: The National Library in Dushanbe
+          numerals: [[0.57, 0.04, 0.19, 0.21], [0.02, 0.84, 0.07, 0.11], [0.81, 0.77, 0.16, 0.18]]
+          name_at: [[0.04, 0.04, 0.04, 0.79]]
+          words_at: [[0.29, 0.04, 0.27, 0.19]]
         serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.19, 0.07], [0.94, 0.36, 0.04, 0.58]], copies: 2}
         history: Nusratullo Makhsum was the first head of Soviet Tajikistan and died in Stalin's purges. The value was added in
           2010, on the tenth anniversary of the currency.
@@ -402,7 +430,11 @@ series:
           name_at: [[0.37, 0.08, 0.21, 0.15]]
           words_at: [[0.29, 0.85, 0.24, 0.09]]
           colors: [purple, gray]
-        back: {subject: The Palace of the Nation}
+        back:
+          subject: The Palace of the Nation
+          numerals: [[0.57, 0.04, 0.19, 0.21], [0.02, 0.84, 0.07, 0.11], [0.81, 0.77, 0.16, 0.18]]
+          name_at: [[0.04, 0.04, 0.04, 0.79]]
+          words_at: [[0.29, 0.04, 0.27, 0.19]]
         serial: {masks: ['@@#######'], regions: [[0.01, 0.05, 0.19, 0.07], [0.94, 0.36, 0.04, 0.58]], copies: 2}
         history: Rudaki, court poet to the Samanids, is regarded as the father of Persian literature. The back shows the
           president's domed palace. This top value is seldom collected.

@@ -45,7 +45,10 @@ series:
           numerals: [[0.69, 0.33, 0.11, 0.3]]
           name_at: [[0.23, 0.07, 0.55, 0.08]]
           colors: [green]
-        back: {subject: The Navoi Theater in Tashkent}
+        back:
+          subject: The Navoi Theater in Tashkent
+          numerals: [[0.15, 0.45, 0.07, 0.23]]
+          words_at: [[0.1, 0.86, 0.15, 0.07], [0.75, 0.86, 0.15, 0.07]]
         serial: {masks: ['@@#######'], regions: [[0.14, 0.74, 0.27, 0.1]], copies: 1}
         history: Japanese prisoners of war helped to build the opera house, which came through the earthquake of 1966 unharmed.
           The note soon lost all value and survives in bundles.
@@ -61,7 +64,10 @@ series:
           numerals: [[0.7, 0.32, 0.11, 0.27], [0.23, 0.81, 0.05, 0.09], [0.73, 0.81, 0.05, 0.09]]
           name_at: [[0.23, 0.06, 0.55, 0.08]]
           colors: [red, pink]
-        back: {subject: The Chashma Ayub mausoleum in Bukhara}
+        back:
+          subject: The Chashma Ayub mausoleum in Bukhara
+          numerals: [[0.18, 0.32, 0.1, 0.29], [0.86, 0.68, 0.08, 0.2]]
+          words_at: [[0.27, 0.85, 0.13, 0.08], [0.65, 0.86, 0.13, 0.07]]
         serial: {masks: ['@@#######'], regions: [[0.12, 0.7, 0.28, 0.09]], copies: 1}
         history: The shrine covers a spring that the prophet Job is said to have struck from the ground. The value of three is a
           holdover from Soviet money.
@@ -79,7 +85,9 @@ series:
           name_at: [[0.28, 0.07, 0.41, 0.06]]
           words_at: [[0.38, 0.66, 0.22, 0.09]]
           colors: [blue, orange]
-        back: {subject: The Alisher Navoi monument in Tashkent}
+        back:
+          subject: The Alisher Navoi monument in Tashkent
+          numerals: [[0.12, 0.8, 0.06, 0.1], [0.33, 0.75, 0.05, 0.1], [0.84, 0.75, 0.06, 0.1]]
         serial: {masks: ['@@#######'], regions: [[0.06, 0.17, 0.17, 0.09], [0.75, 0.8, 0.18, 0.09]], copies: 2}
         history: Navoi, a fifteenth-century statesman in Herat, proved that great poetry could be written in a Turkic language.
           His statue stands under a blue dome in the capital.
@@ -96,7 +104,10 @@ series:
           name_at: [[0.29, 0.06, 0.41, 0.07]]
           words_at: [[0.4, 0.64, 0.2, 0.08]]
           colors: [purple, blue]
-        back: {subject: The Gur-e-Amir in Samarkand}
+        back:
+          subject: The Gur-e-Amir in Samarkand
+          numerals: [[0.77, 0.16, 0.11, 0.18], [0.12, 0.76, 0.08, 0.13], [0.32, 0.71, 0.07, 0.11], [0.82, 0.7, 0.07, 0.11]]
+          words_at: [[0.73, 0.33, 0.19, 0.09]]
         serial: {masks: ['@@#######'], regions: [[0.07, 0.17, 0.17, 0.08], [0.76, 0.82, 0.17, 0.09]], copies: 2}
         history: Timur lies beneath the ribbed turquoise dome, under a slab of dark jade. The building was a model for the Mughal
           tombs raised by his descendants in India.
@@ -113,7 +124,10 @@ series:
           name_at: [[0.28, 0.06, 0.43, 0.07]]
           words_at: [[0.39, 0.68, 0.22, 0.15]]
           colors: [blue, pink]
-        back: {subject: The Shah-i-Zinda necropolis in Samarkand}
+        back:
+          subject: The Shah-i-Zinda necropolis in Samarkand
+          numerals: [[0.11, 0.77, 0.08, 0.12], [0.29, 0.77, 0.07, 0.12], [0.88, 0.76, 0.07, 0.12]]
+          words_at: [[0.38, 0.83, 0.12, 0.1], [0.74, 0.83, 0.12, 0.1]]
         serial: {masks: ['@@#######'], regions: [[0.07, 0.17, 0.18, 0.08], [0.75, 0.8, 0.18, 0.09]], copies: 2}
         history: The avenue of tiled tombs grew up around the grave of a cousin of the Prophet. Like the three, the 25 follows the
           old ruble scale of values.
@@ -206,7 +220,11 @@ series:
           name_at: [[0.13, 0.11, 0.47, 0.07]]
           words_at: [[0.42, 0.41, 0.26, 0.1], [0.47, 0.57, 0.2, 0.22]]
           colors: [gray, purple]
-        back: {subject: The Amir Timur Museum in Tashkent, text: ['2001']}
+        back:
+          subject: The Amir Timur Museum in Tashkent
+          text: ['2001']
+          numerals: [[0.27, 0.09, 0.22, 0.16], [0.06, 0.73, 0.12, 0.1], [0.82, 0.79, 0.12, 0.16]]
+          words_at: [[0.3, 0.03, 0.19, 0.07], [0.36, 0.18, 0.14, 0.11]]
         serial: {masks: ['@@#######'], regions: [[0.21, 0.7, 0.17, 0.07], [0.79, 0.7, 0.17, 0.07]], copies: 2}
         history: For twelve years this was the largest note, though it sank to about a third of a dollar. Travelers' photographs
           of brick-sized wads of it became a cliché.

@@ -61,3 +61,20 @@ series:
         history: >-
           The young woman wears the wrapped headdress of the north. Reprinted after the Second World War, this is the note that French
           soldiers most often brought back from Indochina.
+      - id: vn-indochine-5-1936
+        value: 5
+        words: [CINQ PIASTRES]
+        pick: '55'
+        years: [1936, 1949]
+        printer: banque-de-france
+        estimates: {F: 4, XF: 15, UNC: 45}
+        front:
+          subject: 'A helmeted woman with a lance, representing France'
+          numerals: [[0.9, 0.02, 0.08, 0.17]]
+          name_at: [[0.31, 0.85, 0.46, 0.09]]
+          words_at: [[0.3, 0.04, 0.39, 0.1]]
+          colors: [brown, orange, yellow]
+        back: {subject: 'A woman in a headdress, and Khmer sculpture'}
+        history: >-
+          France appears as a helmeted woman crowned with laurel, in the soft colors typical of notes printed in Paris. The note
+          was issued from 1936 and again after the Second World War. Its thin paper is seldom found without folds or pinholes.

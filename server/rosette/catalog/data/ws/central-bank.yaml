@@ -41,6 +41,31 @@ series:
         history: >-
           The carver on the front practices a craft that supplies the bowls used in the kava ceremony. This paper note
           was succeeded by a polymer two, among the first of its kind anywhere.
+      - id: ws-1985-2-polymer
+        value: 2
+        words: [TWO TALA, LUA TALA]
+        pick: '31'
+        years: [1990, 2006]
+        material: polymer
+        printer: note-printing-australia
+        estimates: {VF: 1.5, UNC: 4}
+        front:
+          subject: Malietoa Tanumafili II and a village
+          text: [MINISTER OF FINANCE, IN WESTERN SAMOA]
+          numerals: [[0.03, 0.05, 0.07, 0.19], [0.91, 0.05, 0.06, 0.19]]
+          name_at: [[0.24, 0.89, 0.5, 0.07], [0.32, 0.1, 0.22, 0.17]]
+          words_at: [[0.03, 0.23, 0.18, 0.08], [0.8, 0.26, 0.19, 0.08]]
+          colors: [gray, purple, yellow]
+        back:
+          subject: A family at a kava ceremony
+          text: [FALETUPE TUTOTONU O SAMOA]
+          numerals: [[0.07, 0.04, 0.07, 0.16], [0.9, 0.8, 0.07, 0.16]]
+          name_at: [[0.17, 0.05, 0.52, 0.08], [0.16, 0.88, 0.52, 0.07]]
+        serial: {masks: ['@@@ ######'], regions: [[0.03, 0.88, 0.2, 0.07]], copies: 1}
+        history: >-
+          Issued in 1990 for the golden jubilee of the head of state, Malietoa Tanumafili II, this was one of the first polymer
+          notes outside Australia. It was reprinted for everyday use, and collectors tell the printings apart by their serial
+          prefixes.
       - id: ws-1985-5
         value: 5
         words: [FIVE TALA]
@@ -107,7 +132,11 @@ series:
           name_at: [[0.33, 0.16, 0.38, 0.18], [0.32, 0.85, 0.38, 0.09], [0.34, 0.06, 0.36, 0.07]]
           words_at: [[0.03, 0.08, 0.17, 0.13]]
           colors: [red, pink]
-        back: {subject: Robert Louis Stevenson's house at Vailima}
+        back:
+          subject: Robert Louis Stevenson's house at Vailima
+          numerals: [[0.86, 0.69, 0.1, 0.27], [0.03, 0.8, 0.06, 0.15], [0.89, 0.13, 0.07, 0.1]]
+          name_at: [[0.29, 0.12, 0.39, 0.18], [0.29, 0.86, 0.39, 0.08], [0.33, 0.08, 0.33, 0.07]]
+          words_at: [[0.02, 0.07, 0.08, 0.32]]
         serial: {masks: ['@@ #######'], regions: [[0.05, 0.22, 0.21, 0.1], [0.92, 0.28, 0.04, 0.57]], copies: 2}
         history: >-
           The author of Treasure Island spent his last years at Vailima, above Apia, where Samoans called him Tusitala,
@@ -125,7 +154,11 @@ series:
           name_at: [[0.29, 0.15, 0.4, 0.18], [0.3, 0.84, 0.39, 0.09], [0.3, 0.05, 0.37, 0.07]]
           words_at: [[0.01, 0.07, 0.17, 0.13]]
           colors: [blue, green]
-        back: {subject: Schoolchildren}
+        back:
+          subject: Schoolchildren
+          numerals: [[0.81, 0.68, 0.17, 0.28], [0.03, 0.8, 0.1, 0.15], [0.9, 0.07, 0.08, 0.19]]
+          name_at: [[0.33, 0.1, 0.38, 0.18], [0.33, 0.88, 0.38, 0.08], [0.36, 0.05, 0.33, 0.07]]
+          words_at: [[0.03, 0.05, 0.08, 0.37]]
         serial: {masks: ['@@ #######'], regions: [[0.03, 0.2, 0.2, 0.1], [0.92, 0.26, 0.04, 0.59]], copies: 2}
         history: >-
           The players on the front are celebrating their victory at the Hong Kong Sevens in 2007. Rugby is a national
@@ -143,7 +176,11 @@ series:
           name_at: [[0.32, 0.15, 0.38, 0.17], [0.33, 0.84, 0.37, 0.09], [0.33, 0.06, 0.36, 0.07]]
           words_at: [[0.03, 0.08, 0.23, 0.12]]
           colors: [yellow, olive, orange]
-        back: {subject: The manumea and the teuila flower}
+        back:
+          subject: The manumea and the teuila flower
+          numerals: [[0.8, 0.67, 0.18, 0.28], [0.03, 0.81, 0.11, 0.15], [0.91, 0.1, 0.07, 0.21]]
+          name_at: [[0.33, 0.13, 0.39, 0.19], [0.33, 0.89, 0.38, 0.07], [0.36, 0.08, 0.33, 0.07]]
+          words_at: [[0.04, 0.07, 0.08, 0.45]]
         serial: {masks: ['@@ #######'], regions: [[0.03, 0.2, 0.2, 0.09], [0.9, 0.25, 0.04, 0.56]], copies: 2}
         history: >-
           The manumea, or tooth-billed pigeon, is a relative of the dodo that lives only in Samoa and is close to
@@ -160,7 +197,11 @@ series:
           name_at: [[0.29, 0.14, 0.39, 0.17], [0.29, 0.82, 0.39, 0.09], [0.31, 0.04, 0.36, 0.07]]
           words_at: [[0.01, 0.05, 0.28, 0.13]]
           colors: [purple]
-        back: {subject: The central bank building}
+        back:
+          subject: The central bank building
+          numerals: [[0.8, 0.67, 0.19, 0.28], [0.04, 0.8, 0.1, 0.15], [0.9, 0.08, 0.08, 0.21]]
+          name_at: [[0.35, 0.11, 0.38, 0.19], [0.35, 0.88, 0.38, 0.08], [0.38, 0.05, 0.33, 0.07]]
+          words_at: [[0.04, 0.07, 0.08, 0.54]]
         serial: {masks: ['@@ #######'], regions: [[0.04, 0.17, 0.2, 0.1], [0.91, 0.23, 0.03, 0.57]], copies: 2}
         history: >-
           Both sides show the modern offices that stand on reclaimed land beside Apia's harbor. The government building
@@ -177,7 +218,11 @@ series:
           name_at: [[0.29, 0.12, 0.39, 0.15], [0.29, 0.83, 0.39, 0.08], [0.3, 0.05, 0.36, 0.06]]
           words_at: [[0.02, 0.06, 0.25, 0.13]]
           colors: [green]
-        back: {subject: The cathedral of Apia}
+        back:
+          subject: The cathedral of Apia
+          numerals: [[0.76, 0.71, 0.22, 0.25], [0.01, 0.81, 0.16, 0.15], [0.89, 0.06, 0.08, 0.29]]
+          name_at: [[0.34, 0.11, 0.38, 0.18], [0.34, 0.88, 0.38, 0.08], [0.37, 0.06, 0.33, 0.07]]
+          words_at: [[0.03, 0.05, 0.07, 0.47]]
         serial: {masks: ['@@ #######'], regions: [[0.06, 0.19, 0.2, 0.09], [0.92, 0.25, 0.03, 0.59]], copies: 2}
         history: >-
           Malietoa Tanumafili II was head of state from independence in 1962 until his death in 2007. The white
