@@ -151,6 +151,117 @@ series:
         history: >-
           Issued with the fifty in 2004, this note completed the change of Brunei's everyday money to polymer. Its high face value
           means that collectors seldom pay much more than that.
+  - id: bn-2024
+    name: 2024 series
+    years: [2024, null]
+    calendar: gregorian
+    tender: current
+    material: polymer
+    rarity: common
+    front: {text: [NEGARA BRUNEI DARUSSALAM, WANG INI SAH DIPERLAKUKAN DENGAN NILAI, SULTAN]}
+    back: {text: [نڬارا بروني دارالسلام, '2024']}
+    serial: {masks: ['@/# ######', '@/## ######'], copies: 2}
+    features: [{id: clear-window}, {id: raised-print}]
+    history: >-
+      The notes dated 2024 name the currency the Brunei dollar in Malay as well as in English, where earlier series said ringgit.
+      All values share one layout, with a mosque in a tall arched window and native flowers beside the portrait. The backs are
+      inscribed in Jawi, the Arabic script of Malay. The dollar remains interchangeable with Singapore's.
+    types:
+      - id: bn-2024-1
+        value: 1
+        words: [SATU DOLAR BRUNEI, ONE BRUNEI DOLLAR]
+        estimates: {UNC: 2.5}
+        front:
+          subject: Sultan Hassanal Bolkiah and flowers
+          numerals: [[0.84, 0.07, 0.06, 0.18]]
+          name_at: [[0.22, 0.07, 0.38, 0.08]]
+          words_at: [[0.38, 0.21, 0.22, 0.06]]
+          colors: [blue, teal]
+        back:
+          subject: An aerial view of Bandar Seri Begawan
+          numerals: [[0.09, 0.75, 0.05, 0.2]]
+          name_at: [[0.06, 0.05, 0.47, 0.14]]
+          words_at: [[0.13, 0.88, 0.19, 0.06], [0.48, 0.85, 0.28, 0.1]]
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.23, 0.86, 0.18, 0.1], [0.95, 0.1, 0.03, 0.54]]}
+        history: >-
+          The simpur, the national flower, stays on the lowest value, as it has since the first polymer notes of 1996. The back
+          looks down on the center of the capital and its mosque. This is the cheapest way to own the series.
+      - id: bn-2024-5
+        value: 5
+        words: [LIMA DOLAR BRUNEI, FIVE BRUNEI DOLLARS]
+        estimates: {UNC: 7}
+        front:
+          subject: Sultan Hassanal Bolkiah and flowers
+          numerals: [[0.83, 0.05, 0.07, 0.19]]
+          name_at: [[0.21, 0.06, 0.39, 0.08]]
+          words_at: [[0.37, 0.2, 0.23, 0.06]]
+          colors: [green]
+        back:
+          subject: A ceremonial hall with a fountain
+          numerals: [[0.09, 0.75, 0.08, 0.2]]
+          name_at: [[0.06, 0.05, 0.47, 0.14]]
+          words_at: [[0.15, 0.88, 0.2, 0.06], [0.51, 0.85, 0.27, 0.1]]
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.22, 0.86, 0.19, 0.1], [0.95, 0.09, 0.03, 0.55]]}
+        history: >-
+          The five keeps the green that this value has worn since Brunei's first notes of 1967. Sultan Hassanal Bolkiah, who came
+          to the throne in that same year, has appeared on the country's money since 1972.
+      - id: bn-2024-10
+        value: 10
+        words: [SEPULUH DOLAR BRUNEI, TEN BRUNEI DOLLARS]
+        estimates: {UNC: 13}
+        front:
+          subject: Sultan Hassanal Bolkiah and flowers
+          numerals: [[0.82, 0.06, 0.11, 0.18]]
+          name_at: [[0.21, 0.06, 0.38, 0.08]]
+          words_at: [[0.33, 0.2, 0.26, 0.07]]
+          colors: [red, pink]
+        back:
+          subject: The Jame' Asr Hassanil Bolkiah Mosque
+          numerals: [[0.09, 0.75, 0.11, 0.2]]
+          name_at: [[0.06, 0.06, 0.47, 0.14]]
+          words_at: [[0.2, 0.88, 0.19, 0.06], [0.44, 0.85, 0.33, 0.1]]
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.23, 0.86, 0.18, 0.1], [0.94, 0.1, 0.04, 0.54]]}
+        history: >-
+          The mosque on the back was built for the sultan's silver jubilee and is the largest in the country. It has twenty-nine
+          golden domes, because he is the twenty-ninth ruler of his line. Collectors look for the first prefix.
+      - id: bn-2024-100
+        value: 100
+        words: [SERATUS DOLAR BRUNEI, ONE HUNDRED BRUNEI DOLLARS]
+        estimates: {UNC: 105}
+        front:
+          subject: Sultan Hassanal Bolkiah and flowers
+          numerals: [[0.79, 0.05, 0.14, 0.17]]
+          name_at: [[0.24, 0.06, 0.36, 0.07]]
+          words_at: [[0.35, 0.19, 0.25, 0.06]]
+          colors: [brown, pink]
+        back:
+          subject: Chermin Island
+          numerals: [[0.08, 0.77, 0.15, 0.19]]
+          name_at: [[0.05, 0.05, 0.42, 0.13]]
+          words_at: [[0.22, 0.9, 0.25, 0.05], [0.49, 0.85, 0.3, 0.11]]
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.24, 0.87, 0.18, 0.1], [0.95, 0.15, 0.03, 0.51]]}
+        history: >-
+          The forested island on the back, Pulau Chermin, guards the mouth of the Brunei River and was a stronghold in the civil
+          war of the seventeenth century. The high face value means that collectors seldom pay much of a premium.
+      - id: bn-2024-500
+        value: 500
+        words: [LIMA RATUS DOLAR BRUNEI, FIVE HUNDRED BRUNEI DOLLARS]
+        estimates: {UNC: 480}
+        front:
+          subject: Sultan Omar Ali Saifuddien III and flowers
+          numerals: [[0.82, 0.05, 0.14, 0.16]]
+          name_at: [[0.23, 0.05, 0.32, 0.07]]
+          words_at: [[0.3, 0.17, 0.25, 0.06]]
+          colors: [blue, orange, pink]
+        back:
+          subject: The Omar Ali Saifuddien Mosque and the center of Bandar Seri Begawan
+          numerals: [[0.12, 0.78, 0.15, 0.18]]
+          name_at: [[0.1, 0.05, 0.39, 0.12]]
+          words_at: [[0.26, 0.9, 0.23, 0.05], [0.49, 0.85, 0.3, 0.11]]
+        serial: {masks: ['@/# ######', '@/## ######'], copies: 2, regions: [[0.24, 0.88, 0.16, 0.09], [0.95, 0.29, 0.04, 0.47]]}
+        history: >-
+          This value honors the present sultan's father, Omar Ali Saifuddien III, who is remembered as the architect of modern
+          Brunei. The mosque on the back bears his name. Few collectors can afford to set so large a sum aside.
   - id: bn-1989
     name: Independence series
     years: [1989, 1995]

@@ -108,7 +108,7 @@ series:
     tender: current
     rarity: common
     material: paper
-    front: {text: [საქართველოს ეროვნული ბანკი]}
+    front: {text: [საქართველოს ეროვნული ბანკი, საქართველო]}
     back: {text: [NATIONAL BANK OF GEORGIA]}
     serial: {masks: ['########', '@########'], copies: 2}
     features: [{id: watermark}, {id: security-thread}, {id: raised-print}, {id: see-through-register}]
@@ -210,7 +210,10 @@ series:
           name_at: [[0.24, 0.74, 0.04, 0.19]]
           words_at: [[0.24, 0.56, 0.04, 0.18], [0.04, 0.23, 0.16, 0.08]]
         varieties: [{year: 1995, pick: '56'}, {year: 1999, pick: '64'}, {year: 2002, pick: '71'}]
-        serial: {masks: ['########', '@########'], copies: 2, regions: [[0.79, 0.06, 0.18, 0.08], [0.04, 0.85, 0.17, 0.08]]}
+        serial:
+          masks: ['########', '@########', '@@#######']
+          copies: 2
+          regions: [[0.79, 0.06, 0.18, 0.08], [0.04, 0.85, 0.17, 0.08]]
         history: The poet Akaki Tsereteli wrote the words of Suliko, Georgia's best-known song. The back borrows from a painting
           of his native Imereti, in the west of the country.
       - id: ge-1995-20
@@ -327,7 +330,11 @@ series:
         years: [1993, 1993]
         calendar: none
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: Tbilisi below Mount Mtatsminda, colors: [brown]}
+        front:
+          subject: Tbilisi below Mount Mtatsminda
+          numerals: [[0.32, 0.35, 0.1, 0.22]]
+          words_at: [[0.56, 0.22, 0.22, 0.13]]
+          colors: [brown]
         back: {subject: The cave monastery of Vardzia}
         history: The lowest value of the first issue shows the capital beneath its holy mountain. It matched five rubles on the
           first day and was worthless within weeks.
@@ -337,7 +344,11 @@ series:
         years: [1993, 1993]
         calendar: none
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: Tbilisi below Mount Mtatsminda, colors: [yellow, brown]}
+        front:
+          subject: Tbilisi below Mount Mtatsminda
+          numerals: [[0.28, 0.35, 0.18, 0.22]]
+          words_at: [[0.56, 0.22, 0.22, 0.13]]
+          colors: [yellow, brown]
         back: {subject: The cave monastery of Vardzia}
         history: Vardzia, on the back, is a monastery of hundreds of rooms cut into a cliff in the twelfth century. Collectors
           separate two printings of this value by their ornaments.
@@ -347,7 +358,11 @@ series:
         years: [1993, 1993]
         calendar: none
         estimates: {XF: 0.7, UNC: 2}
-        front: {subject: Tbilisi below Mount Mtatsminda, colors: [blue]}
+        front:
+          subject: Tbilisi below Mount Mtatsminda
+          numerals: [[0.28, 0.35, 0.18, 0.22]]
+          words_at: [[0.56, 0.22, 0.22, 0.13]]
+          colors: [blue]
         back: {subject: The cave monastery of Vardzia}
         history: The coupons were meant to circulate beside the ruble only briefly. Traders soon refused them, and small values
           such as this one were left unspent in large numbers.

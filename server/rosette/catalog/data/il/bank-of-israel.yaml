@@ -235,7 +235,12 @@ series:
         years: [1978, 1978]
         size: [141, 76]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Chaim Weizmann, colors: [green], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
+        front:
+          subject: Chaim Weizmann
+          numerals: [[0.85, 0.07, 0.13, 0.18], [0.01, 0.06, 0.13, 0.17]]
+          name_at: [[0.25, 0.8, 0.27, 0.13]]
+          words_at: [[0.29, 0.12, 0.2, 0.24]]
+          colors: [green]
         back: {subject: The Damascus Gate}
         features:
           - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait
@@ -250,7 +255,12 @@ series:
         years: [1978, 1978]
         size: [147, 76]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Theodor Herzl, colors: [blue], numerals: [top-left, top-right], name_at: [bottom-left, bottom]}
+        front:
+          subject: Theodor Herzl
+          numerals: [[0.85, 0.07, 0.13, 0.18], [0.01, 0.06, 0.13, 0.17]]
+          name_at: [[0.25, 0.8, 0.27, 0.13]]
+          words_at: [[0.29, 0.12, 0.2, 0.24]]
+          colors: [blue]
         back: {subject: The Zion Gate}
         features:
           - {id: watermark, side: front, at: [0.1, 0.45], check: Hold the note up to a light. The watermark repeats the portrait

@@ -245,11 +245,18 @@ series:
         pick: '102'
         size: [160, 76]
         estimates: {UNC: 90}
-        front: {subject: Fukuzawa Yukichi, text: [福沢諭吉], colors: [brown]}
+        front:
+          subject: Fukuzawa Yukichi
+          text: [福沢諭吉]
+          numerals: [[0.02, 0.04, 0.13, 0.15], [0.84, 0.04, 0.14, 0.15]]
+          name_at: [[0.04, 0.3, 0.24, 0.08]]
+          words_at: [[0.04, 0.4, 0.25, 0.14]]
+          colors: [brown]
         back: {subject: A pair of green pheasants}
         varieties:
           - {name: Without microprinting, pick: '99'}
           - {name: With microprinting, pick: '102'}
+        serial: {masks: ['@######@', '@@######@'], copies: 2, regions: [[0.09, 0.21, 0.19, 0.07], [0.65, 0.86, 0.18, 0.07]]}
         history: Fukuzawa urged Meiji Japan to learn from the West, and his name became slang for this note. The pheasants,
           Japan's national bird, distinguish it from its 2004 successor.
   - id: jp-series-c

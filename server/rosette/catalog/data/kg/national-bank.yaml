@@ -377,8 +377,15 @@ series:
         words: [ЭЛҮҮ СОМ]
         pick: '11'
         estimates: {XF: 2, UNC: 4}
-        front: {subject: Kurmanjan Datka, colors: [brown, red]}
+        front:
+          subject: Kurmanjan Datka
+          text: [ТӨРАГА, КУРМАНЖАН ДАТКА]
+          numerals: [[0.02, 0.73, 0.17, 0.25], [0.86, 0.06, 0.13, 0.18]]
+          name_at: [[0.02, 0.05, 0.43, 0.11]]
+          words_at: [[0.21, 0.81, 0.35, 0.14]]
+          colors: [pink, red, brown]
         back: {subject: The minaret and mausoleums of Uzgen}
+        serial: {masks: ['@@#######'], side: back}
         history: Kurmanjan Datka ruled the Kyrgyz of the Alay mountains in the nineteenth century and made peace with Russia. The
           brick monuments of Uzgen are about nine hundred years old.
       - id: kg-1994-100
@@ -386,8 +393,15 @@ series:
         words: [ЖҮЗ СОМ]
         pick: '12'
         estimates: {XF: 3, UNC: 6}
-        front: {subject: Toktogul Satylganov, colors: [olive, brown]}
+        front:
+          subject: Toktogul Satylganov
+          text: [ТӨРАГА, ТОКТОГУЛ]
+          numerals: [[0.01, 0.75, 0.23, 0.24], [0.81, 0.07, 0.17, 0.18]]
+          name_at: [[0.01, 0.07, 0.44, 0.11]]
+          words_at: [[0.25, 0.84, 0.32, 0.13]]
+          colors: [pink, olive, brown]
         back: {subject: The Toktogul dam}
+        serial: {masks: ['@@#######'], side: back}
         history: Toktogul Satylganov was an improvising poet who was exiled to Siberia under the tsar. The dam that bears his name
           supplies much of the country's electricity.
   - id: kg-2000

@@ -43,7 +43,12 @@ series:
           numerals: [[0.31, 0.43, 0.36, 0.13], [0.09, 0.83, 0.24, 0.09], [0.68, 0.07, 0.21, 0.09]]
           colors: [pink, red]
           is_vertical: true
-        back: {subject: Archers, is_vertical: true}
+        back:
+          subject: Archers
+          numerals: [[0.33, 0.36, 0.35, 0.15], [0.14, 0.8, 0.2, 0.09], [0.68, 0.05, 0.2, 0.09]]
+          name_at: [[0.09, 0.2, 0.84, 0.07], [0.23, 0.88, 0.57, 0.06]]
+          words_at: [[0.3, 0.53, 0.41, 0.07]]
+          is_vertical: true
         serial: {masks: ['@@#######'], regions: [[0.85, 0.53, 0.07, 0.43]], copies: 1}
         history: Archery is one of the three manly games of the Naadam festival. This tiny upright note was worthless from the day
           of issue, and almost all went to collectors.
@@ -61,7 +66,12 @@ series:
           numerals: [[0.29, 0.43, 0.39, 0.13], [0.07, 0.83, 0.25, 0.09], [0.64, 0.07, 0.24, 0.09]]
           colors: [yellow, brown]
           is_vertical: true
-        back: {subject: Wrestlers, is_vertical: true}
+        back:
+          subject: Wrestlers
+          numerals: [[0.34, 0.36, 0.36, 0.15], [0.14, 0.8, 0.22, 0.09], [0.69, 0.05, 0.2, 0.09]]
+          name_at: [[0.11, 0.2, 0.84, 0.07], [0.23, 0.88, 0.58, 0.06]]
+          words_at: [[0.32, 0.53, 0.4, 0.07]]
+          is_vertical: true
         serial: {masks: ['@@#######'], regions: [[0.84, 0.53, 0.07, 0.43]], copies: 1}
         history: >-
           Mongolian wrestlers compete without weight classes, in boots and open-fronted jackets. The note is the second of three miniature
@@ -80,7 +90,12 @@ series:
           numerals: [[0.27, 0.44, 0.36, 0.13], [0.11, 0.83, 0.27, 0.1], [0.66, 0.07, 0.24, 0.09]]
           colors: [green, teal]
           is_vertical: true
-        back: {subject: Horse riders, is_vertical: true}
+        back:
+          subject: Horse riders
+          numerals: [[0.3, 0.36, 0.39, 0.15], [0.12, 0.8, 0.21, 0.09], [0.66, 0.05, 0.22, 0.09]]
+          name_at: [[0.07, 0.2, 0.84, 0.07], [0.22, 0.88, 0.57, 0.06]]
+          words_at: [[0.29, 0.53, 0.41, 0.07]]
+          is_vertical: true
         serial: {masks: ['@@#######'], regions: [[0.86, 0.53, 0.07, 0.43]], copies: 1}
         history: Naadam horse races are run over many kilometers of open steppe, with children as jockeys. The note completes the
           set of the three national sports.

@@ -230,7 +230,11 @@ series:
           name_at: [[0.41, 0.05, 0.34, 0.08]]
           words_at: [[0.52, 0.85, 0.24, 0.08]]
           colors: [blue]
-        back: {subject: Tubbataha Reefs and a South Sea pearl, text: [TUBBATAHA REEFS NATURAL PARK]}
+        back:
+          subject: Tubbataha Reefs and a South Sea pearl
+          text: [TUBBATAHA REEFS NATURAL PARK]
+          numerals: [[0.88, 0.07, 0.1, 0.62]]
+          words_at: [[0.55, 0.87, 0.22, 0.08]]
         serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
         history: The critically endangered Philippine eagle is among the largest in the world. The design was voted Bank Note of
           the Year for 2022 by the International Bank Note Society.
@@ -242,12 +246,16 @@ series:
         front:
           subject: A Visayan spotted deer
           text: [VISAYAN SPOTTED DEER]
-          numerals: [[0.04, 0.11, 0.06, 0.47], [0.83, 0.85, 0.06, 0.08]]
-          name_at: [[0.41, 0.05, 0.34, 0.08]]
-          words_at: [[0.52, 0.85, 0.24, 0.08]]
+          numerals: [[0.03, 0.1, 0.09, 0.42], [0.82, 0.87, 0.07, 0.08]]
+          name_at: [[0.41, 0.05, 0.35, 0.08]]
+          words_at: [[0.49, 0.87, 0.27, 0.08]]
           colors: [yellow]
-        back: {subject: The Puerto Princesa underground river and a parrot, text: [SUBTERRANEAN RIVER]}
-        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
+        back:
+          subject: The Puerto Princesa underground river and a parrot
+          text: [SUBTERRANEAN RIVER]
+          numerals: [[0.88, 0.07, 0.1, 0.48]]
+          words_at: [[0.55, 0.85, 0.25, 0.09]]
+        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.24, 0.19, 0.1], [0.05, 0.76, 0.18, 0.1]]}
         history: The spotted deer survives only in the forests of Panay and Negros. It replaced the Aquinos under a president
           named Marcos, a change that did not go unremarked.
       - id: ph-polymer-100
@@ -258,12 +266,16 @@ series:
         front:
           subject: A Palawan peacock-pheasant
           text: [PALAWAN PEACOCK-PHEASANT]
-          numerals: [[0.04, 0.11, 0.06, 0.47], [0.83, 0.85, 0.06, 0.08]]
-          name_at: [[0.41, 0.05, 0.34, 0.08]]
-          words_at: [[0.52, 0.85, 0.24, 0.08]]
+          numerals: [[0.03, 0.11, 0.09, 0.36], [0.81, 0.82, 0.1, 0.13]]
+          name_at: [[0.41, 0.05, 0.35, 0.08]]
+          words_at: [[0.52, 0.86, 0.24, 0.09]]
           colors: [purple]
-        back: {subject: Mayon Volcano and a whale shark, text: [MAYON VOLCANO]}
-        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
+        back:
+          subject: Mayon Volcano and a whale shark
+          text: [MAYON VOLCANO]
+          numerals: [[0.88, 0.09, 0.1, 0.46]]
+          words_at: [[0.54, 0.86, 0.22, 0.08]]
+        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.24, 0.19, 0.1], [0.05, 0.76, 0.18, 0.1]]}
         history: >-
           The peacock-pheasant, with its metallic blue plumage, lives only on Palawan. Mayon's near-perfect cone is kept from the paper
           note, and bird collectors have taken up the new one.
@@ -276,12 +288,16 @@ series:
         front:
           subject: A Visayan leopard cat
           text: [VISAYAN LEOPARD CAT]
-          numerals: [[0.04, 0.11, 0.04, 0.47], [0.84, 0.85, 0.04, 0.08]]
-          name_at: [[0.41, 0.05, 0.34, 0.08]]
-          words_at: [[0.52, 0.85, 0.24, 0.08]]
+          numerals: [[0.03, 0.1, 0.07, 0.28], [0.82, 0.81, 0.08, 0.15]]
+          name_at: [[0.41, 0.05, 0.35, 0.08]]
+          words_at: [[0.5, 0.87, 0.26, 0.08]]
           colors: [red, pink]
-        back: {subject: Taal Lake and a giant trevally, text: [TAAL LAKE]}
-        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.25, 0.18, 0.09], [0.05, 0.75, 0.18, 0.1]]}
+        back:
+          subject: Taal Lake and a giant trevally
+          text: [TAAL LAKE]
+          numerals: [[0.88, 0.06, 0.1, 0.35]]
+          words_at: [[0.55, 0.86, 0.23, 0.08]]
+        serial: {masks: ['@@#######', '@#######'], copies: 2, regions: [[0.58, 0.24, 0.19, 0.1], [0.05, 0.76, 0.18, 0.1]]}
         history: The small leopard cat hunts rats in the sugarcane fields of the central islands. As the cheapest of the polymer
           set, this is the one most often kept as a souvenir.
   - id: ph-new-design
@@ -390,8 +406,15 @@ series:
         pick: '193'
         years: [1987, 2013]
         estimates: {F: 0.7, XF: 1.5, UNC: 4}
-        front: {subject: Sergio Osmeña, text: [SERGIO OSMEÑA], colors: [red, pink]}
+        front:
+          subject: Sergio Osmeña
+          text: [SERGIO OSMEÑA]
+          numerals: [[0.89, 0.04, 0.08, 0.12], [0.01, 0.8, 0.08, 0.13], [0.03, 0.06, 0.05, 0.3]]
+          name_at: [[0.44, 0.05, 0.42, 0.09]]
+          words_at: [[0.5, 0.72, 0.29, 0.09]]
+          colors: [red, pink]
         back: {subject: The old Legislative Building}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.03, 0.67, 0.18, 0.09], [0.68, 0.25, 0.17, 0.09]]}
         history: Osmeña was the first speaker of the Philippine Assembly in 1907. The building became the National Museum, and the
           caption on later printings was changed to say so.
       - id: ph-new-design-100
@@ -535,8 +558,14 @@ series:
         pick: '161'
         years: [1973, 1985]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Apolinario Mabini, text: [MABINI, ANG BAGONG LIPUNAN], colors: [brown]}
+        front:
+          subject: Apolinario Mabini
+          text: [MABINI, ANG BAGONG LIPUNAN]
+          name_at: [[0.19, 0.02, 0.63, 0.1]]
+          words_at: [[0.39, 0.84, 0.41, 0.09]]
+          colors: [brown]
         back: {subject: Barasoain Church}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.13, 0.82, 0.18, 0.08], [0.82, 0.01, 0.17, 0.09]]}
         history: Mabini drafted the decrees of the first republic, whose congress met in this church at Malolos. An overprint of
           1981 marks Marcos's inauguration and adds his portrait.
       - id: ph-bagong-lipunan-20
@@ -597,8 +626,14 @@ series:
         years: [1969, 1973]
         printer: de-la-rue-and-giesecke
         estimates: {F: 0.7, XF: 2, UNC: 5}
-        front: {subject: Apolinario Mabini, colors: [brown], text: [MABINI]}
+        front:
+          subject: Apolinario Mabini
+          text: [MABINI]
+          name_at: [[0.18, 0.04, 0.63, 0.09]]
+          words_at: [[0.39, 0.86, 0.4, 0.09]]
+          colors: [brown]
         back: {subject: Barasoain Church}
+        serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.03, 0.9, 0.14, 0.08], [0.83, 0.04, 0.14, 0.07]]}
         history: >-
           Mabini and the church at Malolos had shared the one peso note of the English series before moving to the ten. Printings
           from before martial law carry no New Society slogan.

@@ -197,9 +197,10 @@ series:
           colors: [pink, red, purple]
         back:
           subject: Athletes
-          text: [PACIFIC GAMES, '2023']
-          numerals: [top-right, bottom-left, bottom-right]
-          name_at: [[0.22, 0.07, 0.54, 0.11]]
+          text: [PACIFIC GAMES, '2023', CHALLENGE CELEBRATE UNITE]
+          numerals: [[0.07, 0.67, 0.13, 0.28], [0.82, 0.07, 0.12, 0.18], [0.84, 0.77, 0.1, 0.17]]
+          name_at: [[0.22, 0.07, 0.54, 0.13]]
+          words_at: [[0.32, 0.83, 0.33, 0.1]]
         serial: {masks: ['SI 23 ######'], regions: [[0.17, 0.22, 0.18, 0.11], [0.89, 0.25, 0.05, 0.48]], copies: 2}
         history: >-
           Honiara hosted the Pacific Games for the first time in November 2023. This note shows the new national

@@ -514,9 +514,14 @@ series:
         years: [1994, 2004]
         size: [150, 72]
         estimates: {F: 3.5, XF: 5, UNC: 8}
-        front: {subject: King Bhumibol, colors: [red]}
+        front:
+          subject: King Bhumibol
+          numerals: [[0.8, 0.05, 0.17, 0.17], [0.18, 0.74, 0.28, 0.21]]
+          name_at: [[0.06, 0.33, 0.21, 0.12]]
+          words_at: [[0.06, 0.52, 0.22, 0.12]]
+          colors: [red]
         back: {subject: 'Kings Chulalongkorn and Vajiravudh, with schoolchildren'}
-        serial: {masks: ['#@#######'], copies: 2}
+        serial: {masks: ['#@#######'], copies: 2, regions: [[0.76, 0.86, 0.19, 0.08], [0.17, 0.15, 0.23, 0.08]]}
         history: Father and son are honored for founding modern schooling, which moved lessons from the temple to the classroom.
           Both kinds of teaching are pictured beside their statue.
       - id: th-1969-60

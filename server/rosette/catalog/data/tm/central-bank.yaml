@@ -94,8 +94,14 @@ series:
         years: [1993, 1995]
         size: [138, 69]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Saparmurat Niyazov and the National Library, colors: [blue]}
+        front:
+          subject: Saparmurat Niyazov and the National Library
+          numerals: [[0.89, 0.08, 0.07, 0.13], [0.06, 0.8, 0.07, 0.14]]
+          name_at: [[0.11, 0.17, 0.6, 0.08]]
+          words_at: [[0.33, 0.84, 0.35, 0.11]]
+          colors: [blue]
         back: {subject: The Astana Baba mausoleum}
+        serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: >-
           The library is a noted work of Soviet modernism. The president later ordered rural libraries shut, saying that villagers did
           not read. The note comes undated or dated 1995.
@@ -106,8 +112,14 @@ series:
         years: [1993, 1995]
         size: [144, 72]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Saparmurat Niyazov and a war memorial, colors: [orange, brown]}
+        front:
+          subject: Saparmurat Niyazov and a war memorial
+          numerals: [[0.89, 0.08, 0.07, 0.13], [0.06, 0.8, 0.07, 0.14]]
+          name_at: [[0.11, 0.17, 0.6, 0.08]]
+          words_at: [[0.33, 0.84, 0.35, 0.11]]
+          colors: [orange, brown]
         back: {subject: The mosque at Anau}
+        serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: The fifteenth-century mosque, famous for the dragons on its portal, fell in the earthquake of 1948 that also
           killed Niyazov's mother and brothers.
       - id: tm-1993-100
@@ -117,8 +129,14 @@ series:
         years: [1993, 1995]
         size: [150, 75]
         estimates: {F: 0.5, XF: 1.5, UNC: 3}
-        front: {subject: Saparmurat Niyazov and the presidential palace, colors: [blue, gray]}
+        front:
+          subject: Saparmurat Niyazov and the presidential palace
+          numerals: [[0.86, 0.08, 0.1, 0.13], [0.06, 0.8, 0.1, 0.14]]
+          name_at: [[0.11, 0.17, 0.6, 0.08]]
+          words_at: [[0.33, 0.84, 0.35, 0.11]]
+          colors: [blue, gray]
         back: {subject: The mausoleum of Sultan Sanjar}
+        serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: Sanjar's domed tomb is the chief survivor of Merv, one of the world's largest cities until the Mongols came. At
           the launch rate this note was worth fifty dollars.
       - id: tm-1993-500
@@ -128,8 +146,14 @@ series:
         years: [1993, 1995]
         size: [156, 78]
         estimates: {F: 0.7, XF: 2, UNC: 4}
-        front: {subject: Saparmurat Niyazov and a theater, colors: [red, orange]}
+        front:
+          subject: Saparmurat Niyazov and a theater
+          numerals: [[0.86, 0.08, 0.1, 0.13], [0.06, 0.8, 0.1, 0.14]]
+          name_at: [[0.11, 0.17, 0.6, 0.08]]
+          words_at: [[0.33, 0.84, 0.35, 0.11]]
+          colors: [red, orange]
         back: {subject: The mausoleum of Turabek Khanum}
+        serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: The tomb at Konye-Urgench has a mosaic dome that is read as a calendar. This was the top value at the launch, and
           the undated printing is the scarcer.
       - id: tm-1993-1000

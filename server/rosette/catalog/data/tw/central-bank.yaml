@@ -67,7 +67,10 @@ series:
           name_at: [[0.36, 0.05, 0.26, 0.15], [0.41, 0.22, 0.17, 0.1]]
           words_at: [[0.73, 0.65, 0.24, 0.17]]
           colors: [green]
-        back: {subject: The Presidential Office Building}
+        back:
+          subject: The Presidential Office Building
+          numerals: [[0.04, 0.06, 0.25, 0.24]]
+          words_at: [[0.71, 0.74, 0.25, 0.17]]
         serial: {masks: ['@@######@@'], copies: 2, regions: [[0.1, 0.28, 0.18, 0.07], [0.77, 0.08, 0.18, 0.08]]}
         history: Scenes of land reform and schooling appear behind Chiang. The value never caught on, and many Taiwanese have
           hardly seen one, which makes it a curiosity to keep.
@@ -84,7 +87,7 @@ series:
           name_at: [[0.4, 0.05, 0.27, 0.15], [0.43, 0.2, 0.19, 0.1]]
           words_at: [[0.75, 0.63, 0.23, 0.18]]
           colors: [brown, purple]
-        back: {subject: Sika deer and Mount Dabajian}
+        back: {subject: Sika deer and Mount Dabajian, numerals: [[0.07, 0.09, 0.16, 0.16]], words_at: [[0.7, 0.74, 0.25, 0.17]]}
         varieties:
           - {name: Without a foil stripe, pick: '1993'}
           - {name: With a foil stripe, pick: '1996'}
@@ -103,7 +106,7 @@ series:
           name_at: [[0.38, 0.05, 0.26, 0.14], [0.42, 0.2, 0.18, 0.1]]
           words_at: [[0.71, 0.63, 0.24, 0.19]]
           colors: [blue]
-        back: {subject: Mikado pheasants and Yushan}
+        back: {subject: Mikado pheasants and Yushan, numerals: [[0.05, 0.06, 0.18, 0.15]], words_at: [[0.73, 0.75, 0.23, 0.16]]}
         varieties:
           - {name: Without a foil stripe, pick: '1994'}
           - {name: With a foil stripe, pick: '1997'}
@@ -124,7 +127,10 @@ series:
           name_at: [[0.41, 0.05, 0.25, 0.14], [0.45, 0.2, 0.17, 0.1]]
           words_at: [[0.77, 0.63, 0.21, 0.18]]
           colors: [purple]
-        back: {subject: Formosan landlocked salmon and Mount Nanhu}
+        back:
+          subject: Formosan landlocked salmon and Mount Nanhu
+          numerals: [[0.03, 0.05, 0.28, 0.22]]
+          words_at: [[0.73, 0.75, 0.22, 0.18]]
         serial: {masks: ['@@######@@'], copies: 2, regions: [[0.14, 0.26, 0.16, 0.08], [0.76, 0.1, 0.17, 0.08]]}
         history: The salmon, stranded since the ice age, survives in a few mountain streams. The note is nearly as elusive, since
           cash machines seldom stock it.

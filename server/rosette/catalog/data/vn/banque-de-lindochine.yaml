@@ -57,7 +57,11 @@ series:
           name_at: [[0.21, 0.09, 0.58, 0.08]]
           words_at: [[0.31, 0.8, 0.38, 0.1]]
           colors: [yellow, brown, purple]
-        back: {subject: A man carrying baskets of fruit}
+        back:
+          subject: A man carrying baskets of fruit
+          text: [東方滙理銀行, GIẤY MỘT ĐỒNG VÀNG]
+          name_at: [[0.06, 0.16, 0.06, 0.54]]
+          words_at: [[0.45, 0.11, 0.44, 0.08], [0.14, 0.11, 0.09, 0.24]]
         history: >-
           The young woman wears the wrapped headdress of the north. Reprinted after the Second World War, this is the note that French
           soldiers most often brought back from Indochina.
@@ -74,7 +78,11 @@ series:
           name_at: [[0.31, 0.85, 0.46, 0.09]]
           words_at: [[0.3, 0.04, 0.39, 0.1]]
           colors: [brown, orange, yellow]
-        back: {subject: 'A woman in a headdress, and Khmer sculpture'}
+        back:
+          subject: A Khmer dancer and a tower of Angkor
+          text: [東方滙理銀行, GIẤY NĂM ĐỒNG VÀNG]
+          name_at: [[0.9, 0.24, 0.06, 0.48]]
+          words_at: [[0.28, 0.86, 0.42, 0.08], [0.82, 0.3, 0.07, 0.25]]
         history: >-
           France appears as a helmeted woman crowned with laurel, in the soft colors typical of notes printed in Paris. The note
           was issued from 1936 and again after the Second World War. Its thin paper is seldom found without folds or pinholes.
