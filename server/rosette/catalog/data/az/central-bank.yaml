@@ -326,10 +326,15 @@ series:
         estimates: {UNC: 1.5}
         front:
           subject: Folk instruments
+          numerals: [[0.2, 0.55, 0.14, 0.4], [0.87, 0.08, 0.1, 0.11]]
+          name_at: [[0.08, 0.04, 0.59, 0.09]]
+          words_at: [[0.03, 0.35, 0.04, 0.33]]
           colors: [gray, yellow]
-          numerals: [[0.19, 0.56, 0.13, 0.38], [0.88, 0.09, 0.09, 0.1]]
-          name_at: [[0.08, 0.04, 0.59, 0.08]]
-        back: {subject: A map of Azerbaijan}
+        back:
+          subject: A map of Azerbaijan
+          numerals: [[0.05, 0.75, 0.19, 0.19], [0.84, 0.07, 0.11, 0.11]]
+          words_at: [[0.55, 0.02, 0.4, 0.05]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.13, 0.09, 0.07, 0.2], [0.53, 0.92, 0.35, 0.04]]}
         history: Culture is the theme of the smallest note, with the lute, spike fiddle and frame drum that accompany mugham
           singing. Its low face value makes it the usual souvenir of a visit to Baku.
       - id: az-2020-5
@@ -337,8 +342,17 @@ series:
         words: [BEŞ MANAT]
         size: [127, 70]
         estimates: {UNC: 5}
-        front: {subject: 'Books, a quill and lines of the national anthem', colors: [orange]}
-        back: {subject: A map of Azerbaijan and the Gobustan rock drawings}
+        front:
+          subject: 'Books, a quill and lines of the national anthem'
+          numerals: [[0.2, 0.55, 0.14, 0.4], [0.87, 0.08, 0.1, 0.11]]
+          name_at: [[0.08, 0.04, 0.59, 0.09]]
+          words_at: [[0.03, 0.35, 0.04, 0.33]]
+          colors: [orange]
+        back:
+          subject: A map of Azerbaijan and the Gobustan rock drawings
+          numerals: [[0.05, 0.75, 0.19, 0.19], [0.84, 0.07, 0.11, 0.11]]
+          words_at: [[0.55, 0.02, 0.4, 0.05]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.13, 0.09, 0.07, 0.2], [0.53, 0.92, 0.35, 0.04]]}
         history: The five is devoted to writing and literature. It sets the modern Latin alphabet against old Turkic script and
           the prehistoric rock drawings of Gobustan, a World Heritage Site south of Baku.
       - id: az-2020-10
@@ -349,10 +363,15 @@ series:
         estimates: {UNC: 9}
         front:
           subject: The old city of Baku
+          numerals: [[0.22, 0.55, 0.26, 0.4], [0.88, 0.08, 0.09, 0.21], [0.78, 0.07, 0.08, 0.14]]
+          name_at: [[0.07, 0.04, 0.53, 0.09]]
+          words_at: [[0.03, 0.35, 0.04, 0.31]]
           colors: [teal]
-          numerals: [[0.23, 0.57, 0.23, 0.37], [0.78, 0.09, 0.07, 0.1], [0.89, 0.09, 0.08, 0.2]]
-          name_at: [[0.08, 0.04, 0.52, 0.08]]
-        back: {subject: A map of Azerbaijan}
+        back:
+          subject: A map of Azerbaijan
+          numerals: [[0.08, 0.78, 0.38, 0.17], [0.73, 0.06, 0.22, 0.1]]
+          words_at: [[0.56, 0.02, 0.39, 0.04]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.15, 0.07, 0.07, 0.19], [0.53, 0.92, 0.34, 0.04]]}
         history: The ten stands for history, and shows the walled inner city of Baku with the Maiden Tower and the palace of the
           Shirvanshahs. It followed the first renewed values a year later.
       - id: az-2020-20
@@ -361,8 +380,17 @@ series:
         years: [2021, null]
         size: [141, 70]
         estimates: {UNC: 20}
-        front: {subject: 'A sword, helmet and shield', colors: [green]}
-        back: {subject: A map of Azerbaijan}
+        front:
+          subject: 'A sword, helmet and shield'
+          numerals: [[0.22, 0.55, 0.26, 0.4], [0.88, 0.08, 0.09, 0.21], [0.78, 0.07, 0.08, 0.14]]
+          name_at: [[0.07, 0.04, 0.53, 0.09]]
+          words_at: [[0.03, 0.35, 0.04, 0.31]]
+          colors: [green]
+        back:
+          subject: A map of Azerbaijan
+          numerals: [[0.08, 0.78, 0.38, 0.17], [0.73, 0.06, 0.22, 0.1]]
+          words_at: [[0.56, 0.02, 0.39, 0.04]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.15, 0.07, 0.07, 0.19], [0.53, 0.92, 0.34, 0.04]]}
         history: Karabakh remains the theme of this value, told through old weapons and the khari bulbul orchid of Shusha. The
           redesigned note entered circulation in 2022 beside its predecessor.
       - id: az-2020-50
@@ -372,8 +400,17 @@ series:
         printer: giesecke-devrient
         pick: '42'
         estimates: {UNC: 45}
-        front: {subject: 'Students, a staircase and scientific symbols', colors: [brown, yellow]}
-        back: {subject: A map of Azerbaijan}
+        front:
+          subject: 'Students, a staircase and scientific symbols'
+          numerals: [[0.22, 0.55, 0.26, 0.4], [0.88, 0.08, 0.09, 0.21], [0.78, 0.07, 0.08, 0.14]]
+          name_at: [[0.07, 0.04, 0.53, 0.09]]
+          words_at: [[0.03, 0.35, 0.04, 0.31]]
+          colors: [brown, yellow]
+        back:
+          subject: A map of Azerbaijan
+          numerals: [[0.08, 0.78, 0.38, 0.17], [0.73, 0.06, 0.22, 0.1]]
+          words_at: [[0.56, 0.02, 0.39, 0.04]]
+        serial: {masks: ['@ ########'], side: back, copies: 2, regions: [[0.15, 0.07, 0.07, 0.19], [0.53, 0.92, 0.34, 0.04]]}
         history: The renewed fifty keeps its theme of education and adds a holographic stripe and color-changing ink. It was among
           the first values of the upgrade, released at the start of 2021.
   - id: az-1992

@@ -122,8 +122,19 @@ series:
         words: [עשרים שקלים חדשים, 20 NEW SHEQALIM]
         pick: '59'
         estimates: {UNC: 11}
-        front: {subject: Moshe Sharett, text: [משה שרת], numerals: [[0.53, 0.02, 0.37, 0.17]], colors: [green]}
-        back: {subject: Jewish Brigade volunteers and a watchtower}
+        front:
+          subject: Moshe Sharett
+          text: [משה שרת]
+          numerals: [[0.69, 0.01, 0.28, 0.23], [0.12, 0.85, 0.23, 0.1]]
+          name_at: [[0.77, 0.04, 0.06, 0.2]]
+          words_at: [[0.83, 0.04, 0.07, 0.36]]
+          colors: [green]
+        back:
+          subject: Jewish Brigade volunteers and a watchtower
+          numerals: [[0.02, 0.01, 0.29, 0.2], [0.71, 0.86, 0.24, 0.09]]
+          name_at: [[0.16, 0.05, 0.08, 0.29]]
+          words_at: [[0.09, 0.05, 0.07, 0.29]]
+        serial: {masks: ['##########'], side: back, copies: 2, regions: [[0.06, 0.72, 0.07, 0.23], [0.88, 0.09, 0.07, 0.23]]}
         history: >-
           Sharett, the second prime minister, is shown with the raising of Israel's flag at the United Nations in 1949.
           The design also appeared on polymer in 2008.

@@ -207,10 +207,16 @@ series:
           subject: Genghis Khan
           numerals: [[0.13, 0.11, 0.13, 0.12], [0.77, 0.11, 0.16, 0.14], [0.15, 0.76, 0.13, 0.11]]
           colors: [green, yellow]
-        back: {subject: Oxen pulling a great yurt on wheels, text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ],
-            numerals: [[0.07, 0.15, 0.15, 0.15], [0.9, 0.14, 0.06, 0.31], [0.07, 0.74, 0.15, 0.14]],
-            name_at: [[0.48, 0.13, 0.34, 0.1], [0.32, 0.5, 0.06, 0.4]]}
-        serial: {masks: ['@@#######'], copies: 2, regions: [[0.77, 0.27, 0.19, 0.07], [0.41, 0.68, 0.2, 0.07]]}
+        back:
+          subject: Oxen pulling a great yurt on wheels
+          text: [МОНГОЛ УЛС, МОНГОЛБАНК, ТӨГРӨГ]
+          numerals: [[0.07, 0.17, 0.14, 0.13], [0.07, 0.75, 0.15, 0.12], [0.89, 0.13, 0.07, 0.32]]
+          name_at: [[0.47, 0.14, 0.36, 0.1], [0.33, 0.46, 0.03, 0.39]]
+          words_at: [[0.54, 0.82, 0.23, 0.09]]
+        serial:
+          masks: ['@@#######']
+          copies: 2
+          regions: [[0.77, 0.27, 0.19, 0.07], [0.41, 0.68, 0.2, 0.07], [0.14, 0.33, 0.04, 0.53]]
         features:
           - {id: watermark, check: Hold the note up to a light. The watermark shows Genghis Khan.}
           - {id: security-thread}
