@@ -44,11 +44,21 @@ series:
         words: [HALF DINAR, نصف دينار]
         pick: '25'
         estimates: {UNC: 3}
-        front: {subject: The old Bahrain court, colors: [orange, brown]}
-        back: {subject: The Bahrain International Circuit}
+        front:
+          subject: The old Bahrain court
+          colors: [orange, brown]
+          numerals: [[0.02, 0.04, 0.06, 0.34], [0.87, 0.62, 0.06, 0.33]]
+          name_at: [[0.46, 0.04, 0.3, 0.16]]
+          words_at: [[0.46, 0.71, 0.29, 0.2]]
+        back:
+          subject: The Bahrain International Circuit
+          numerals: [[0.06, 0.08, 0.06, 0.3]]
+          name_at: [[0.28, 0.07, 0.39, 0.08]]
+          words_at: [[0.37, 0.78, 0.25, 0.09]]
         varieties:
           - {name: First printing, pick: '25'}
           - {name: Revised printing of 2016, pick: '30'}
+        serial: {masks: ['######'], copies: 2, regions: [[0.09, 0.08, 0.16, 0.09], [0.88, 0.15, 0.03, 0.47]]}
         history: The desert track at Sakhir held the Middle East's first Formula One race in 2004. Motor racing fans seek this
           note, which is also the cheapest of the series.
       - id: bh-fourth-1

@@ -20,7 +20,7 @@ series:
     tender: current
     material: paper
     rarity: common
-    front: {text: [SERIES, GOVERNOR]}
+    front: {text: [SERIES]}
     back: {text: [ROYAL MONETARY AUTHORITY OF BHUTAN]}
     serial:
       masks: ['@#######', '@########']
@@ -48,6 +48,7 @@ series:
           colors: [blue]
           numerals: [[0.04, 0.06, 0.11, 0.2], [0.84, 0.72, 0.12, 0.2]]
           name_at: [[0.18, 0.05, 0.52, 0.15]]
+          text: [GOVERNOR]
         back:
           subject: Simtokha Dzong
           numerals: [[0.06, 0.08, 0.1, 0.2], [0.84, 0.08, 0.11, 0.2], [0.07, 0.72, 0.09, 0.2], [0.84, 0.72, 0.11, 0.2]]
@@ -68,6 +69,7 @@ series:
           colors: [yellow, orange, brown]
           numerals: [[0.04, 0.06, 0.11, 0.2], [0.84, 0.72, 0.12, 0.2]]
           name_at: [[0.18, 0.05, 0.52, 0.15]]
+          text: [GOVERNOR]
         back:
           subject: The Tiger's Nest monastery
           numerals: [[0.06, 0.08, 0.1, 0.2], [0.84, 0.08, 0.11, 0.2], [0.07, 0.72, 0.09, 0.2], [0.84, 0.72, 0.11, 0.2]]
@@ -82,8 +84,23 @@ series:
         printer: de-la-rue-and-successors
         size: [125, 65]
         estimates: {UNC: 1}
-        front: {subject: King Jigme Singye Wangchuck, colors: [purple]}
-        back: {subject: Paro Dzong}
+        front:
+          subject: King Jigme Singye Wangchuck
+          colors: [purple]
+          numerals: [[0.04, 0.05, 0.12, 0.16], [0.88, 0.79, 0.08, 0.14]]
+          name_at: [[0.18, 0.06, 0.53, 0.15]]
+          words_at: [[0.38, 0.57, 0.26, 0.11]]
+        back:
+          subject: Paro Dzong
+          text: [PARO DZONG]
+          numerals: [[0.03, 0.07, 0.1, 0.15], [0.86, 0.08, 0.1, 0.14], [0.04, 0.78, 0.08, 0.14], [0.86, 0.79, 0.09, 0.13]]
+          name_at: [[0.17, 0.1, 0.62, 0.08]]
+          words_at: [[0.2, 0.85, 0.22, 0.07]]
+        serial:
+          masks: ['@#######', '@########']
+          copies: 2
+          replacement: [Z#######, Z########]
+          regions: [[0.71, 0.11, 0.22, 0.08], [0.05, 0.88, 0.23, 0.07]]
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -96,8 +113,23 @@ series:
         printer: de-la-rue-and-successors
         size: [130, 65]
         estimates: {UNC: 1.5}
-        front: {subject: King Jigme Dorji Wangchuck, colors: [green, yellow]}
-        back: {subject: Punakha Dzong}
+        front:
+          subject: King Jigme Dorji Wangchuck
+          colors: [green, yellow]
+          numerals: [[0.02, 0.05, 0.13, 0.16], [0.87, 0.8, 0.09, 0.15]]
+          name_at: [[0.17, 0.06, 0.54, 0.15]]
+          words_at: [[0.38, 0.57, 0.23, 0.12]]
+        back:
+          subject: Punakha Dzong
+          text: [PUNAKHA DZONG]
+          numerals: [[0.04, 0.08, 0.13, 0.16], [0.84, 0.08, 0.12, 0.15], [0.04, 0.74, 0.1, 0.16], [0.87, 0.79, 0.09, 0.15]]
+          name_at: [[0.21, 0.11, 0.58, 0.08]]
+          words_at: [[0.25, 0.84, 0.27, 0.08]]
+        serial:
+          masks: ['@#######', '@########']
+          copies: 2
+          replacement: [Z#######, Z########]
+          regions: [[0.73, 0.12, 0.21, 0.08], [0.05, 0.87, 0.21, 0.08]]
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -110,8 +142,23 @@ series:
         years: [2008, null]
         size: [145, 70]
         estimates: {UNC: 3}
-        front: {subject: King Jigme Khesar Namgyel Wangchuck, colors: [pink, red, orange]}
-        back: {subject: Trongsa Dzong}
+        front:
+          subject: King Jigme Khesar Namgyel Wangchuck
+          colors: [pink, red, orange]
+          numerals: [[0.02, 0.04, 0.11, 0.14], [0.87, 0.79, 0.09, 0.13]]
+          name_at: [[0.23, 0.04, 0.49, 0.16]]
+          words_at: [[0.37, 0.58, 0.23, 0.12]]
+        back:
+          subject: Trongsa Dzong
+          text: [TRONGSA DZONG]
+          numerals: [[0.04, 0.07, 0.1, 0.14], [0.83, 0.08, 0.1, 0.13], [0.05, 0.79, 0.08, 0.13], [0.84, 0.79, 0.09, 0.13]]
+          name_at: [[0.19, 0.09, 0.53, 0.08]]
+          words_at: [[0.25, 0.82, 0.22, 0.08]]
+        serial:
+          masks: ['@#######', '@########']
+          copies: 2
+          replacement: [Z#######, Z########]
+          regions: [[0.92, 0.07, 0.04, 0.55], [0.05, 0.85, 0.2, 0.08]]
         history: >-
           This note was released for the coronation of the fifth king in 2008. Trongsa, in the center of the country, is the ancestral
           seat of the royal family.
@@ -133,8 +180,24 @@ series:
         pick: '33'
         size: [155, 70]
         estimates: {UNC: 14}
-        front: {subject: King Ugyen Wangchuck, colors: [red, orange]}
-        back: {subject: Punakha Dzong}
+        front:
+          subject: King Ugyen Wangchuck
+          colors: [red, orange]
+          text: [GOVERNOR]
+          numerals: [[0.01, 0.04, 0.16, 0.14], [0.84, 0.79, 0.14, 0.14]]
+          name_at: [[0.26, 0.04, 0.48, 0.16]]
+          words_at: [[0.4, 0.61, 0.22, 0.11]]
+        back:
+          subject: Punakha Dzong
+          text: [PUNAKHA DZONG]
+          numerals: [[0.03, 0.09, 0.15, 0.14], [0.83, 0.08, 0.14, 0.14], [0.03, 0.78, 0.14, 0.13], [0.83, 0.79, 0.14, 0.13]]
+          name_at: [[0.25, 0.09, 0.5, 0.08]]
+          words_at: [[0.26, 0.84, 0.32, 0.07]]
+        serial:
+          masks: ['@#######', '@########']
+          copies: 2
+          replacement: [Z#######, Z########]
+          regions: [[0.93, 0.06, 0.04, 0.55], [0.04, 0.86, 0.19, 0.08]]
         history: >-
           Ugyen Wangchuck, shown in the raven crown, was chosen as Bhutan's first hereditary king in 1907. The ceremony took place in
           the fortress on the back.
@@ -145,8 +208,23 @@ series:
         years: [2008, null]
         size: [165, 70]
         estimates: {UNC: 25}
-        front: {subject: King Jigme Khesar Namgyel Wangchuck, colors: [yellow, orange]}
-        back: {subject: Tashichho Dzong in Thimphu}
+        front:
+          subject: King Jigme Khesar Namgyel Wangchuck
+          colors: [yellow, orange]
+          numerals: [[0.03, 0.79, 0.16, 0.15], [0.92, 0.04, 0.06, 0.41]]
+          name_at: [[0.29, 0.04, 0.4, 0.11]]
+          words_at: [[0.35, 0.69, 0.23, 0.1]]
+        back:
+          subject: Tashichho Dzong in Thimphu
+          text: [TASHICHHO DZONG]
+          numerals: [[0.04, 0.04, 0.06, 0.41], [0.81, 0.8, 0.17, 0.15]]
+          name_at: [[0.15, 0.04, 0.63, 0.08]]
+          words_at: [[0.15, 0.75, 0.4, 0.08]]
+        serial:
+          masks: ['@#######', '@########']
+          copies: 2
+          replacement: [Z#######, Z########]
+          regions: [[0.52, 0.17, 0.18, 0.08], [0.02, 0.15, 0.04, 0.55]]
         history: >-
           Bhutan's highest value was introduced for the coronation of 2008. It is printed in the golden yellow that stands for the king
           on the national flag.
@@ -175,8 +253,14 @@ series:
         years: [1986, 1990]
         size: [114, 62]
         estimates: {UNC: 1}
-        front: {subject: Two dragons and the royal crest, colors: [blue, orange]}
+        front:
+          subject: Two dragons and the royal crest
+          colors: [blue, orange]
+          text: [Chairman]
+          numerals: [[0.12, 0.11, 0.06, 0.14], [0.86, 0.75, 0.05, 0.16]]
+          name_at: [[0.34, 0.08, 0.33, 0.12]]
         back: {subject: Simtokha Dzong, text: [SIMTOKHA DZONG]}
+        serial: {masks: ['@/# #######'], copies: 2, regions: [[0.69, 0.17, 0.23, 0.12], [0.1, 0.76, 0.23, 0.11]]}
         history: Simtokha, built in 1629 near Thimphu, is the oldest of the dzongs founded by the lama who unified Bhutan. The
           note is a fixture of beginners' packets of world money.
       - id: bt-1986-2

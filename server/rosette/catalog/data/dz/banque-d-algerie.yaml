@@ -22,8 +22,8 @@ series:
     tender: current
     printer: banque-d-algerie
     serial: {masks: ['##########']}
-    front: {text: [بنك الجزائر]}
-    back: {text: [بنك الجزائر]}
+    front: {text: [بنك الجزائر, المحافظ, المدير العام للخزينة العامة]}
+    back: {text: [بنك الجزائر, المادة 197 من قانون العقوبات تعاقب المزورين]}
     features:
       - {id: watermark}
       - {id: security-thread}
@@ -40,10 +40,21 @@ series:
         words: [مائة دينار]
         pick: '137'
         estimates: {VF: 1.5, UNC: 5}
-        front: {subject: Charging horsemen, colors: [blue]}
-        back: {subject: A galley and a battle scene}
+        front:
+          subject: Charging horsemen
+          colors: [blue]
+          text: ['1992-05-21']
+          numerals: [[0.26, 0.65, 0.24, 0.3], [0.81, 0.09, 0.11, 0.14]]
+          name_at: [[0.42, 0.08, 0.35, 0.15]]
+          words_at: [[0.36, 0.26, 0.17, 0.17]]
+        back:
+          subject: A galley and a battle scene
+          numerals: [[0.08, 0.64, 0.24, 0.3], [0.82, 0.74, 0.1, 0.12]]
+          name_at: [[0.15, 0.09, 0.48, 0.11]]
+          words_at: [[0.06, 0.72, 0.29, 0.13]]
         years: [1992, 1992]
         size: [130, 72]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.56, 0.84, 0.21, 0.07]]}
         history: >-
           The horsemen and galley recall the centuries when Algiers was a naval power and beat off repeated Spanish
           attacks. The note was little printed, since a coin of the same value appeared at about the same time.
@@ -52,10 +63,21 @@ series:
         words: [مائتا دينار]
         pick: '138'
         estimates: {VF: 2, UNC: 6}
-        front: {subject: A Koranic school, colors: [brown, red]}
-        back: {subject: A mosque with olive and fig branches}
+        front:
+          subject: A Koranic school
+          colors: [brown, red]
+          text: ['1992-05-21']
+          numerals: [[0.25, 0.69, 0.23, 0.27], [0.81, 0.13, 0.09, 0.12]]
+          name_at: [[0.45, 0.1, 0.29, 0.15]]
+          words_at: [[0.65, 0.6, 0.28, 0.11]]
+        back:
+          subject: A mosque with olive and fig branches
+          numerals: [[0.03, 0.68, 0.24, 0.27], [0.81, 0.77, 0.1, 0.11]]
+          name_at: [[0.36, 0.12, 0.4, 0.1]]
+          words_at: [[0.07, 0.77, 0.27, 0.1]]
         years: [1992, 1992]
         size: [140, 72]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.62, 0.82, 0.19, 0.07]]}
         history: >-
           Pupils with their writing boards represent the coming of Islam and Arabic learning. This note was notorious
           for circulating in tatters, held together with tape, and a crisp one is a pleasant surprise.
@@ -64,10 +86,20 @@ series:
         words: [خمسمائة دينار]
         pick: '141'
         estimates: {VF: 5, UNC: 11}
-        front: {subject: Numidian troops and elephants in battle, colors: [purple, pink]}
-        back: {subject: An ancient royal tomb}
+        front:
+          subject: Numidian troops and elephants in battle
+          colors: [purple, pink]
+          numerals: [[0.24, 0.66, 0.22, 0.28], [0.8, 0.1, 0.12, 0.11]]
+          name_at: [[0.43, 0.08, 0.31, 0.15]]
+          words_at: [[0.33, 0.29, 0.29, 0.11]]
+        back:
+          subject: An ancient royal tomb
+          numerals: [[0.55, 0.04, 0.13, 0.11], [0.83, 0.71, 0.13, 0.13], [0.04, 0.6, 0.2, 0.28]]
+          name_at: [[0.16, 0.08, 0.35, 0.11]]
+          words_at: [[0.27, 0.8, 0.25, 0.09]]
         years: [1992, 2018]
         size: [150, 72]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.55, 0.84, 0.24, 0.08]]}
         history: >-
           War elephants charge in a scene from the age of Numidia, the Berber kingdom that fought alongside and
           against both Carthage and Rome. The tomb on the back is attributed to its great king Masinissa.
@@ -76,10 +108,19 @@ series:
         words: [ألف دينار]
         pick: '142'
         estimates: {VF: 9, UNC: 18}
-        front: {subject: A buffalo and rock art of the Tassili, colors: [red, brown]}
-        back: {subject: Rock paintings of the Hoggar}
+        front:
+          subject: A buffalo and rock art of the Tassili
+          colors: [red, brown]
+          numerals: [[0.7, 0.74, 0.24, 0.2], [0.23, 0.12, 0.06, 0.39]]
+          name_at: [[0.32, 0.08, 0.28, 0.15]]
+          words_at: [[0.39, 0.5, 0.24, 0.13]]
+        back:
+          subject: Rock paintings of the Hoggar
+          numerals: [[0.03, 0.74, 0.27, 0.19], [0.8, 0.78, 0.14, 0.09]]
+          name_at: [[0.07, 0.11, 0.39, 0.11]]
         years: [1992, 2018]
         size: [160, 72]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.68, 0.24, 0.24, 0.08]]}
         history: >-
           The cattle and antelopes come from rock art thousands of years old, made when the Sahara was green. The
           Tassili plateau holds some fifteen thousand such pictures and is a World Heritage Site.
@@ -137,8 +178,20 @@ series:
         pick: '144'
         size: [160, 72]
         estimates: {UNC: 26}
-        front: {subject: A lecture hall and a laboratory, colors: [teal, blue, green]}
-        back: {subject: 'A palm, an olive tree, a building and a reservoir'}
+        front:
+          subject: A lecture hall and a laboratory
+          colors: [teal, blue, green]
+          text: [المحافظ, المدير العام للخزينة العامة]
+          numerals: [[0.28, 0.76, 0.2, 0.15], [0.9, 0.16, 0.07, 0.69]]
+          name_at: [[0.64, 0.17, 0.26, 0.15]]
+          words_at: [[0.66, 0.4, 0.2, 0.11]]
+        back:
+          subject: 'A palm, an olive tree, a building and a reservoir'
+          text: [المادة 197 من قانون العقوبات تعاقب المزورين]
+          numerals: [[0.05, 0.18, 0.11, 0.61], [0.84, 0.74, 0.13, 0.13]]
+          name_at: [[0.17, 0.23, 0.35, 0.12]]
+          words_at: [[0.34, 0.38, 0.3, 0.09]]
+        serial: {masks: ['##########'], copies: 1, regions: [[0.67, 0.34, 0.23, 0.07]]}
         features:
           - {id: hologram}
         history: >-

@@ -20,7 +20,7 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [جمهورية مصر العربية]}
+    front: {text: [جمهورية مصر العربية, أوراق عملة رسمية, وزير المالية, صدرت بمقتضى القانون, رقم ٥٠ سنة ١٩٤٠]}
     back: {text: [THE ARAB REPUBLIC OF EGYPT, CURRENCY NOTE]}
     serial: {masks: ['######']}
     features:
@@ -78,8 +78,14 @@ series:
         printer: egypt-postal-printing-house
         size: [117, 62]
         estimates: {F: 0.3, XF: 0.5, UNC: 1}
-        front: {subject: The Sphinx and the pyramids of Giza}
+        front:
+          subject: The Sphinx and the pyramids of Giza
+          numerals: [[0.89, 0.09, 0.06, 0.11], [0.07, 0.71, 0.06, 0.12]]
+          name_at: [[0.39, 0.09, 0.23, 0.1]]
+          words_at: [[0.43, 0.44, 0.15, 0.13]]
+          colors: [purple, gray, orange]
         back: {subject: The mosque of Muhammad Ali}
+        serial: {masks: ['######'], copies: 2, regions: [[0.13, 0.2, 0.17, 0.1], [0.44, 0.7, 0.17, 0.1]]}
         history: >-
           The last ten piastres shows the two sights that every visitor to Cairo is taken to see. It is more often met as a souvenir
           than it was as money.

@@ -193,7 +193,14 @@ series:
     tender: withdrawn
     material: paper
     rarity: common
-    front: {text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, GOVERNOR, የኢትዮጵያ ብሔራዊ ባንክ]}
+    front:
+      text:
+        - NATIONAL BANK OF ETHIOPIA
+        - PAYABLE TO THE BEARER ON DEMAND
+        - GOVERNOR
+        - የኢትዮጵያ ብሔራዊ ባንክ
+        - ላምጭው እንዲከፈል ሕግ ያስገድዳል
+        - ገዥ
     serial: {masks: ['@@ #######']}
     features:
       - {id: security-thread}
@@ -225,36 +232,63 @@ series:
           the Blue Nile, which Ethiopians call Tis Isat, the smoke of fire.
       - id: et-1976-5
         value: 5
-        words: [FIVE BIRR]
+        words: [FIVE BIRR, አምስት ብር]
         tender: current
         size: [140, 65]
         pick: '47'
         estimates: {VF: 0.7, UNC: 2.5}
-        front: {subject: A coffee picker, colors: [blue]}
-        back: {subject: A kudu and a caracal}
+        front:
+          subject: A coffee picker
+          colors: [blue]
+          numerals: [[0.09, 0.76, 0.05, 0.14], [0.85, 0.77, 0.05, 0.12]]
+          name_at: [[0.16, 0.12, 0.39, 0.15]]
+          words_at: [[0.2, 0.47, 0.28, 0.08]]
+        back:
+          subject: A kudu and a caracal
+          numerals: [[0.88, 0.12, 0.05, 0.11], [0.17, 0.79, 0.05, 0.11]]
+          words_at: [[0.24, 0.1, 0.22, 0.08]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.04, 0.32, 0.2, 0.07], [0.78, 0.67, 0.19, 0.07]]}
         history: >-
           Coffee comes from the forests of southwestern Ethiopia and is still the country's main export. A kudu and a
           wild cat stand before the Simien Mountains on the back. The five was left out of the 2020 exchange.
       - id: et-1976-10
         value: 10
-        words: [TEN BIRR]
+        words: [TEN BIRR, አሥር ብር]
         size: [142, 67]
         pick: '48'
         estimates: {VF: 0.8, UNC: 3}
-        front: {subject: A woman weaving a basket, colors: [brown, red]}
-        back: {subject: A tractor plowing}
+        front:
+          subject: A woman weaving a basket
+          colors: [brown, red]
+          numerals: [[0.08, 0.76, 0.08, 0.11], [0.79, 0.79, 0.08, 0.11]]
+          name_at: [[0.19, 0.12, 0.38, 0.15]]
+          words_at: [[0.21, 0.46, 0.25, 0.07]]
+        back:
+          subject: A tractor plowing
+          numerals: [[0.74, 0.17, 0.06, 0.1], [0.23, 0.82, 0.06, 0.09]]
+          words_at: [[0.27, 0.11, 0.22, 0.09]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.32, 0.2, 0.07], [0.78, 0.7, 0.2, 0.08]]}
         history: >-
           The weaver is making one of the colorful coiled baskets from which Ethiopians eat their flat injera bread. The
           tractor on the back expressed the revolution's hopes for a countryside that still plowed with oxen.
       - id: et-1976-50
         value: 50
-        words: [FIFTY BIRR]
+        words: [FIFTY BIRR, አምሳ ብር]
         years: [1997, 2017]
         size: [145, 70]
         pick: '51'
         estimates: {VF: 1.5, UNC: 6}
-        front: {subject: A farmer plowing with oxen, colors: [yellow, orange]}
-        back: {subject: The castle at Gondar}
+        front:
+          subject: A farmer plowing with oxen
+          colors: [yellow, orange]
+          numerals: [[0.03, 0.72, 0.09, 0.11], [0.8, 0.76, 0.09, 0.1]]
+          name_at: [[0.17, 0.09, 0.38, 0.14]]
+          words_at: [[0.13, 0.4, 0.27, 0.08]]
+        back:
+          subject: The castle at Gondar
+          numerals: [[0.75, 0.21, 0.08, 0.1], [0.23, 0.79, 0.1, 0.1]]
+          words_at: [[0.3, 0.13, 0.22, 0.09]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.03, 0.28, 0.2, 0.07], [0.78, 0.68, 0.2, 0.07]]}
         features:
           - {id: watermark}
         history: >-
@@ -262,7 +296,7 @@ series:
           Africa's Camelot. Holders had three months to exchange this note in 2020, after which it became void.
       - id: et-1976-50-students
         value: 50
-        words: [FIFTY BIRR]
+        words: [FIFTY BIRR, አምሳ ብር]
         years: [1976, 1996]
         pick: '33'
         estimates: {VF: 10, UNC: 45}
@@ -273,13 +307,22 @@ series:
           Eritrea introduced its own money and Ethiopia changed its high values in response.
       - id: et-1976-100
         value: 100
-        words: [ONE HUNDRED BIRR]
+        words: [ONE HUNDRED BIRR, መቶ ብር]
         years: [1997, 2017]
         size: [147, 72]
         pick: '52'
         estimates: {VF: 2, UNC: 8}
-        front: {subject: A farmer plowing with oxen, colors: [green]}
-        back: {subject: A man at a microscope}
+        front:
+          subject: A farmer plowing with oxen
+          colors: [green, gray]
+          numerals: [[0.04, 0.76, 0.13, 0.11], [0.8, 0.76, 0.13, 0.11]]
+          name_at: [[0.19, 0.11, 0.38, 0.15]]
+          words_at: [[0.2, 0.44, 0.24, 0.15]]
+        back:
+          subject: A man at a microscope
+          numerals: [[0.8, 0.23, 0.12, 0.1], [0.19, 0.81, 0.11, 0.1]]
+          words_at: [[0.38, 0.12, 0.21, 0.09]]
+        serial: {masks: ['@@ #######'], copies: 2, regions: [[0.02, 0.29, 0.19, 0.08], [0.77, 0.67, 0.19, 0.07]]}
         features:
           - {id: watermark}
         history: >-
@@ -287,7 +330,7 @@ series:
           for more than forty years, and so the main target of the currency exchange of 2020.
       - id: et-1976-100-warrior
         value: 100
-        words: [ONE HUNDRED BIRR]
+        words: [ONE HUNDRED BIRR, መቶ ብር]
         years: [1976, 1996]
         pick: '34'
         estimates: {VF: 15, UNC: 65}

@@ -41,8 +41,19 @@ series:
         tender: withdrawn
         printer: de-la-rue
         estimates: {VF: 0.5, UNC: 1.5}
-        front: {subject: Grain silos at Basra, colors: [purple]}
-        back: {subject: Date palms}
+        front:
+          subject: Grain silos at Basra
+          colors: [purple]
+          text: [عن البنك المركزي العراقي, سايلو البصرة, ١٤٢٤هـ - ٢٠٠٣م]
+          numerals: [[0.05, 0.07, 0.08, 0.12], [0.86, 0.07, 0.08, 0.12], [0.1, 0.77, 0.09, 0.11], [0.82, 0.77, 0.08, 0.11]]
+          name_at: [[0.36, 0.06, 0.27, 0.13]]
+          words_at: [[0.4, 0.21, 0.18, 0.12]]
+        back:
+          subject: Date palms
+          numerals: [[0.87, 0.12, 0.08, 0.12], [0.09, 0.73, 0.08, 0.12]]
+          name_at: [[0.07, 0.09, 0.4, 0.09]]
+          words_at: [[0.71, 0.8, 0.24, 0.09]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.63, 0.21, 0.21, 0.09], [0.04, 0.62, 0.21, 0.1]]}
         history: Iraq was once the world's leading exporter of dates. This lowest value was so little used that it was withdrawn
           in 2015, and it was never revised with Kurdish text.
       - id: iq-2003-250
@@ -338,8 +349,14 @@ series:
         pick: '77'
         years: [1993, 1993]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: Date palms, colors: [green]}
+        front:
+          subject: Date palms
+          colors: [green, pink]
+          numerals: [[0.07, 0.03, 0.05, 0.22], [0.87, 0.03, 0.05, 0.22], [0.07, 0.72, 0.05, 0.2], [0.87, 0.72, 0.05, 0.2]]
+          name_at: [[0.33, 0.07, 0.33, 0.13]]
+          words_at: [[0.69, 0.44, 0.26, 0.14]]
         back: {subject: A gateway building}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.01, 0.33, 0.23, 0.09]]}
         history: >-
           This flat offset copy of the engraved quarter dinar was almost worthless when issued. Whole bundles went unused, and it is
           common in new condition.
@@ -351,8 +368,15 @@ series:
         pick: '78'
         years: [1993, 1993]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: An astrolabe, colors: [brown]}
+        front:
+          subject: An astrolabe
+          colors: [brown, purple]
+          numerals: [[0.05, 0.07, 0.06, 0.21], [0.87, 0.08, 0.05, 0.2], [0.04, 0.73, 0.05, 0.18], [0.89, 0.72, 0.05, 0.19]]
+          name_at: [[0.29, 0.09, 0.39, 0.14]]
+          words_at: [[0.34, 0.36, 0.27, 0.14]]
+          text: [١٤١٣هـ - ١٩٩٣م]
         back: {subject: The spiral minaret of Samarra}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.12, 0.43, 0.22, 0.08]]}
         history: >-
           The half dinar repeats the design of 1980 without its raised print. It was the last Iraqi note of less than one dinar,
           together with the quarter.
@@ -362,8 +386,14 @@ series:
         pick: '79'
         years: [1992, 1992]
         estimates: {F: 0.3, XF: 0.6, UNC: 1.5}
-        front: {subject: A gold dinar coin, colors: [green, brown]}
+        front:
+          subject: A gold dinar coin
+          colors: [blue, green, pink]
+          numerals: [[0.03, 0.06, 0.06, 0.21], [0.92, 0.06, 0.06, 0.21], [0.03, 0.75, 0.06, 0.2], [0.92, 0.75, 0.06, 0.2]]
+          name_at: [[0.33, 0.09, 0.34, 0.13]]
+          words_at: [[0.64, 0.49, 0.27, 0.13]]
         back: {subject: The Mustansiriya school in Baghdad}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.04, 0.56, 0.25, 0.12], [0.67, 0.36, 0.24, 0.1]]}
         history: >-
           One dinar had officially been worth more than three US dollars. By the time of this simplified reprint it bought a few cents
           on the street.
@@ -395,8 +425,14 @@ series:
         pick: '67'
         years: [1979, 1979]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: Date palms, colors: [green]}
+        front:
+          subject: Date palms
+          colors: [green]
+          numerals: [[0.07, 0.03, 0.05, 0.22], [0.87, 0.03, 0.05, 0.22], [0.07, 0.72, 0.05, 0.2], [0.87, 0.72, 0.05, 0.2]]
+          name_at: [[0.33, 0.07, 0.33, 0.13]]
+          words_at: [[0.69, 0.44, 0.26, 0.14]]
         back: {subject: A gateway building}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.01, 0.33, 0.23, 0.09]]}
         history: Tens of millions of palms lined the Shatt al-Arab before the war with Iran destroyed most of them. A crude
           lithographed version of this note followed in 1993.
       - id: iq-swiss-0.5
@@ -407,8 +443,14 @@ series:
         pick: '68'
         years: [1980, 1985]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: An astrolabe, colors: [brown]}
+        front:
+          subject: An astrolabe
+          colors: [brown]
+          numerals: [[0.05, 0.07, 0.06, 0.21], [0.87, 0.08, 0.05, 0.2], [0.04, 0.73, 0.05, 0.18], [0.89, 0.72, 0.05, 0.19]]
+          name_at: [[0.29, 0.09, 0.39, 0.14]]
+          words_at: [[0.34, 0.36, 0.27, 0.14]]
         back: {subject: The spiral minaret of Samarra}
+        serial: {masks: ['#######'], copies: 1, regions: [[0.12, 0.43, 0.22, 0.08]]}
         history: Samarra was the caliphs' capital in the ninth century, and its mosque the largest in the world. Both sides of
           this design were reused for the 250 dinars of 2003.
       - id: iq-swiss-1
@@ -417,8 +459,14 @@ series:
         pick: '69'
         years: [1979, 1984]
         estimates: {F: 0.5, XF: 1, UNC: 3}
-        front: {subject: A gold dinar coin, colors: [olive, green, blue]}
+        front:
+          subject: A gold dinar coin
+          colors: [olive, green, blue]
+          numerals: [[0.03, 0.06, 0.06, 0.21], [0.92, 0.06, 0.06, 0.21], [0.03, 0.75, 0.06, 0.2], [0.92, 0.75, 0.06, 0.2]]
+          name_at: [[0.33, 0.09, 0.34, 0.13]]
+          words_at: [[0.64, 0.49, 0.27, 0.13]]
         back: {subject: The Mustansiriya school in Baghdad}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.04, 0.56, 0.25, 0.12], [0.67, 0.36, 0.24, 0.1]]}
         history: The coin is of the kind that gave the currency its name. When new, this note was worth over three US dollars; its
           design returned on the 1,000 of 2003.
       - id: iq-swiss-5

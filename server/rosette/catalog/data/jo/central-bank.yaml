@@ -54,7 +54,12 @@ series:
           colors: [green]
           text: [الشريف حسين بن علي]
           words_at: [[0.26, 0.38, 0.25, 0.17]]
-        back: {subject: Camel riders of the Great Arab Revolt, text: [GREAT ARAB REVOLT]}
+        back:
+          subject: Camel riders of the Great Arab Revolt
+          text: [GREAT ARAB REVOLT]
+          numerals: [[0.03, 0.06, 0.05, 0.14], [0.91, 0.11, 0.04, 0.13], [0.91, 0.71, 0.04, 0.14]]
+          name_at: [[0.2, 0.07, 0.52, 0.19]]
+          words_at: [[0.63, 0.8, 0.26, 0.09]]
         serial: {masks: ['######'], copies: 2, regions: [[0.29, 0.84, 0.21, 0.07], [0.91, 0.06, 0.04, 0.44]]}
         history: >-
           Sharif Hussein of Mecca launched the revolt of 1916 in which Lawrence of Arabia served. Visitors to Petra
@@ -65,8 +70,20 @@ series:
         pick: '35'
         size: [137, 74]
         estimates: {UNC: 11}
-        front: {subject: King Abdullah I, colors: [orange, brown]}
-        back: {subject: The Ma'an Palace}
+        front:
+          subject: King Abdullah I
+          colors: [orange, brown]
+          text: [الملك عبدالله بن الحسين]
+          numerals: [[0.02, 0.07, 0.07, 0.16], [0.8, 0.07, 0.07, 0.16]]
+          name_at: [[0.1, 0.05, 0.37, 0.24]]
+          words_at: [[0.27, 0.35, 0.26, 0.19]]
+        back:
+          subject: The Ma'an Palace
+          text: [MA'AN PALACE]
+          numerals: [[0.08, 0.12, 0.05, 0.12], [0.04, 0.8, 0.04, 0.13], [0.88, 0.76, 0.06, 0.13]]
+          name_at: [[0.42, 0.07, 0.52, 0.06], [0.65, 0.17, 0.27, 0.13]]
+          words_at: [[0.57, 0.79, 0.28, 0.1]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.25, 0.82, 0.17, 0.08], [0.88, 0.12, 0.04, 0.44]]}
         history: Abdullah made a railway building at Ma'an his headquarters in 1920, on the way to founding Transjordan. He was
           assassinated in Jerusalem in 1951.
       - id: jo-fourth-10
@@ -80,7 +97,14 @@ series:
           numerals: [[0.02, 0.07, 0.09, 0.16], [0.86, 0.04, 0.09, 0.16]]
           name_at: [[0.11, 0.05, 0.41, 0.27]]
           colors: [blue]
-        back: {subject: The first parliament building}
+          text: [الملك طلال بن عبدالله]
+          words_at: [[0.3, 0.38, 0.25, 0.17]]
+        back:
+          subject: The first parliament building
+          text: [FIRST PARLIAMENT]
+          numerals: [[0.03, 0.12, 0.08, 0.13], [0.79, 0.13, 0.09, 0.14], [0.1, 0.73, 0.07, 0.13]]
+          name_at: [[0.03, 0.07, 0.5, 0.05], [0.68, 0.79, 0.27, 0.13]]
+          words_at: [[0.12, 0.17, 0.25, 0.09]]
         serial: {masks: ['######'], copies: 2, regions: [[0.21, 0.82, 0.16, 0.08], [0.93, 0.21, 0.04, 0.44]]}
         history: >-
           Talal reigned for barely a year before illness forced him to abdicate, but gave Jordan its constitution of
@@ -91,8 +115,20 @@ series:
         pick: '37'
         size: [145, 74]
         estimates: {UNC: 38}
-        front: {subject: King Hussein, colors: [teal, green]}
-        back: {subject: The Dome of the Rock}
+        front:
+          subject: King Hussein
+          colors: [teal, green]
+          text: [الملك الحسين بن طلال]
+          numerals: [[0.03, 0.07, 0.08, 0.18], [0.86, 0.07, 0.07, 0.14]]
+          name_at: [[0.14, 0.06, 0.35, 0.24]]
+          words_at: [[0.29, 0.41, 0.3, 0.2]]
+        back:
+          subject: The Dome of the Rock
+          text: [DOME OF THE ROCK - JERUSALEM]
+          numerals: [[0.86, 0.07, 0.1, 0.14], [0.07, 0.72, 0.09, 0.13]]
+          name_at: [[0.46, 0.8, 0.5, 0.13]]
+          words_at: [[0.19, 0.09, 0.31, 0.09]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.23, 0.79, 0.17, 0.08], [0.95, 0.12, 0.04, 0.42]]}
         history: Hussein ruled for 46 years and sold a house in London to pay for regilding the dome. The Hashemites remain
           custodians of Jerusalem's Muslim holy places.
       - id: jo-fourth-50
@@ -101,8 +137,19 @@ series:
         pick: '38'
         size: [149, 74]
         estimates: {UNC: 88}
-        front: {subject: King Abdullah II, colors: [brown, purple]}
-        back: {subject: Raghadan Palace}
+        front:
+          subject: King Abdullah II
+          colors: [brown, purple]
+          numerals: [[0.02, 0.06, 0.11, 0.18], [0.86, 0.72, 0.11, 0.19]]
+          name_at: [[0.13, 0.05, 0.35, 0.24]]
+          words_at: [[0.25, 0.38, 0.31, 0.2]]
+        back:
+          subject: Raghadan Palace
+          text: [RAGHADAN PALACE]
+          numerals: [[0.74, 0.1, 0.09, 0.13], [0.04, 0.75, 0.1, 0.13]]
+          name_at: [[0.26, 0.1, 0.49, 0.13]]
+          words_at: [[0.22, 0.85, 0.27, 0.09]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.25, 0.78, 0.15, 0.08], [0.92, 0.19, 0.04, 0.44]]}
         history: Raghadan, built in Amman in the 1920s, was the dynasty's first palace and holds the throne room. This was the
           country's first fifty dinar note.
   - id: jo-fifth
@@ -180,7 +227,12 @@ series:
     rarity: common
     front:
       subject: King Hussein in a headdress
-      text: [البنك المركزي الأردني, المحافظ, وزير المالية, المملكة الأردنية الهاشمية]
+      text:
+        - البنك المركزي الأردني
+        - المحافظ
+        - وزير المالية
+        - المملكة الأردنية الهاشمية
+        - ورقة نقد صادرة بموجب قانون البنك المركزي الأردني
     back: {text: [CENTRAL BANK OF JORDAN]}
     features:
       - {id: watermark}
@@ -200,8 +252,13 @@ series:
         years: [1992, 1997]
         size: [131, 62]
         estimates: {VF: 1.5, UNC: 5}
-        front: {colors: [brown, purple]}
+        front:
+          colors: [brown, pink, purple]
+          numerals: [[0.93, 0.05, 0.06, 0.23], [0.02, 0.28, 0.05, 0.21], [0.92, 0.7, 0.06, 0.24]]
+          name_at: [[0.08, 0.08, 0.35, 0.25]]
+          words_at: [[0.13, 0.42, 0.27, 0.17]]
         back: {subject: Qusayr Amra}
+        serial: {masks: ['######'], copies: 2, regions: [[0.77, 0.2, 0.16, 0.09], [0.11, 0.71, 0.16, 0.09]]}
         history: >-
           Qusayr Amra is an eighth-century desert bathhouse, famous for its wall paintings. This was Jordan's last half dinar note, as a
           seven-sided coin took over the value.

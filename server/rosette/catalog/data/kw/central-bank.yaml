@@ -20,7 +20,7 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [بنك الكويت المركزي, المحافظ, وزير المالية]}
+    front: {text: [بنك الكويت المركزي, المحافظ, وزير المالية, ورقة نقد صادرة بموجب قانون بنك الكويت المركزي]}
     back: {text: [Central Bank of Kuwait]}
     serial: {masks: ['######'], copies: 2}
     features:
@@ -42,8 +42,18 @@ series:
         pick: '29'
         size: [110, 68]
         estimates: {UNC: 2}
-        front: {subject: The Liberation Tower and a dhow, colors: [brown]}
-        back: {subject: A wooden door and the first Kuwaiti coin}
+        front:
+          subject: The Liberation Tower and a dhow
+          colors: [brown]
+          numerals: [[0.04, 0.04, 0.08, 0.36], [0.89, 0.74, 0.05, 0.22]]
+          name_at: [[0.12, 0.04, 0.37, 0.18]]
+          words_at: [[0.24, 0.62, 0.25, 0.33]]
+        back:
+          subject: A wooden door and the first Kuwaiti coin
+          numerals: [[0.79, 0.06, 0.17, 0.38], [0.02, 0.11, 0.04, 0.12], [0.04, 0.71, 0.05, 0.21]]
+          name_at: [[0.34, 0.06, 0.43, 0.19]]
+          words_at: [[0.48, 0.77, 0.47, 0.17]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.59, 0.79, 0.22, 0.09], [0.05, 0.43, 0.05, 0.44]]}
         history: >-
           The telecommunications tower was unfinished when Iraq invaded, and was renamed on completion to mark the liberation. The note's
           fractional value makes it a popular curiosity.
@@ -55,8 +65,18 @@ series:
         pick: '30'
         size: [120, 68]
         estimates: {UNC: 3.5}
-        front: {subject: The Kuwait Towers and a dhow, colors: [green]}
-        back: {subject: A hawksbill turtle and a silver pomfret}
+        front:
+          subject: The Kuwait Towers and a dhow
+          colors: [green]
+          numerals: [[0.03, 0.04, 0.08, 0.37], [0.9, 0.74, 0.05, 0.22]]
+          name_at: [[0.16, 0.04, 0.34, 0.19]]
+          words_at: [[0.18, 0.71, 0.32, 0.25]]
+        back:
+          subject: A hawksbill turtle and a silver pomfret
+          numerals: [[0.76, 0.05, 0.2, 0.4], [0.02, 0.11, 0.04, 0.13], [0.04, 0.7, 0.05, 0.21]]
+          name_at: [[0.33, 0.05, 0.42, 0.19]]
+          words_at: [[0.62, 0.76, 0.34, 0.17]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.58, 0.8, 0.2, 0.09], [0.05, 0.44, 0.04, 0.44]]}
         history: The spheres of the Kuwait Towers hold water and a restaurant, and have been the national symbol since 1979. The
           pomfret, called zubaidi, is the favorite local fish.
       - id: kw-sixth-1
@@ -65,8 +85,18 @@ series:
         pick: '31'
         size: [130, 68]
         estimates: {UNC: 6}
-        front: {subject: The Grand Mosque and a dhow, colors: [gray, blue]}
-        back: {subject: Greek remains from Failaka Island}
+        front:
+          subject: The Grand Mosque and a dhow
+          colors: [gray, blue]
+          numerals: [[0.05, 0.05, 0.08, 0.34], [0.91, 0.81, 0.04, 0.15]]
+          name_at: [[0.17, 0.05, 0.33, 0.18]]
+          words_at: [[0.18, 0.71, 0.32, 0.26]]
+        back:
+          subject: Greek remains from Failaka Island
+          numerals: [[0.87, 0.07, 0.09, 0.39], [0.03, 0.78, 0.04, 0.16]]
+          name_at: [[0.33, 0.07, 0.41, 0.18]]
+          words_at: [[0.63, 0.79, 0.29, 0.16]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.57, 0.77, 0.18, 0.09], [0.03, 0.42, 0.05, 0.45]]}
         history: >-
           Successors of Alexander the Great built a fort and temples on Failaka, which they called Ikaros. Collectors like to own this
           note as the world's most valuable single unit.
@@ -76,8 +106,18 @@ series:
         pick: '32'
         size: [140, 68]
         estimates: {UNC: 23}
-        front: {subject: The central bank's tower, colors: [purple]}
-        back: {subject: An oil refinery and a tanker}
+        front:
+          subject: The central bank's tower
+          colors: [purple]
+          numerals: [[0.03, 0.07, 0.12, 0.33], [0.9, 0.82, 0.06, 0.15]]
+          name_at: [[0.17, 0.09, 0.33, 0.19]]
+          words_at: [[0.17, 0.76, 0.33, 0.22]]
+        back:
+          subject: An oil refinery and a tanker
+          numerals: [[0.8, 0.08, 0.16, 0.39], [0.04, 0.78, 0.05, 0.17]]
+          name_at: [[0.35, 0.09, 0.37, 0.17]]
+          words_at: [[0.62, 0.78, 0.29, 0.17]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.54, 0.79, 0.17, 0.09], [0.04, 0.46, 0.05, 0.43]]}
         history: The bank's new headquarters, a sliced pyramid of stone and glass, was still being finished when it appeared here.
           Oil provides about nine tenths of the state's income.
       - id: kw-sixth-10
@@ -86,8 +126,18 @@ series:
         pick: '33'
         size: [150, 68]
         estimates: {UNC: 43}
-        front: {subject: The National Assembly, colors: [pink, orange, red]}
-        back: {subject: A falcon and a saddled camel}
+        front:
+          subject: The National Assembly
+          colors: [pink, orange, red]
+          numerals: [[0.03, 0.05, 0.14, 0.33], [0.86, 0.81, 0.09, 0.16]]
+          name_at: [[0.17, 0.07, 0.33, 0.19]]
+          words_at: [[0.22, 0.75, 0.28, 0.21]]
+        back:
+          subject: A falcon and a saddled camel
+          numerals: [[0.73, 0.09, 0.24, 0.37], [0.03, 0.8, 0.07, 0.15]]
+          name_at: [[0.37, 0.08, 0.34, 0.18]]
+          words_at: [[0.61, 0.8, 0.29, 0.16]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.56, 0.8, 0.17, 0.09], [0.03, 0.43, 0.05, 0.45]]}
         history: The parliament, with a roof like a billowing tent, is by Jørn Utzon, architect of the Sydney Opera House. Falcon
           and camel recall the Bedouin side of Kuwait's past.
       - id: kw-sixth-20
@@ -96,8 +146,18 @@ series:
         pick: '34'
         size: [160, 68]
         estimates: {UNC: 82}
-        front: {subject: Seif Palace, colors: [blue]}
-        back: {subject: A pearl diver and a dhow}
+        front:
+          subject: Seif Palace
+          colors: [blue]
+          numerals: [[0.02, 0.05, 0.14, 0.32], [0.87, 0.8, 0.09, 0.16]]
+          name_at: [[0.18, 0.06, 0.32, 0.19]]
+          words_at: [[0.18, 0.74, 0.32, 0.22]]
+        back:
+          subject: A pearl diver and a dhow
+          numerals: [[0.71, 0.06, 0.26, 0.38], [0.04, 0.79, 0.07, 0.15]]
+          name_at: [[0.38, 0.06, 0.32, 0.19]]
+          words_at: [[0.54, 0.79, 0.33, 0.16]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.58, 0.79, 0.16, 0.09], [0.03, 0.45, 0.04, 0.45]]}
         history: The emir's palace is known for its gilded clock tower. Before oil, hundreds of Kuwaiti boats sailed each summer
           to the pearl banks. This is the country's highest value.
   - id: kw-third

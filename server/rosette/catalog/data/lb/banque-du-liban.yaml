@@ -217,9 +217,22 @@ series:
         pick: '92'
         size: [127, 66]
         estimates: {UNC: 1.5}
-        front: {subject: Geometric patterns, colors: [yellow, orange]}
-        back: {subject: The Martyrs' Monument in Beirut}
-        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
+        front:
+          subject: Geometric patterns
+          colors: [yellow, orange]
+          numerals: [[0.41, 0.25, 0.44, 0.38], [0.1, 0.05, 0.15, 0.12], [0.76, 0.82, 0.16, 0.14]]
+          name_at: [[0.39, 0.04, 0.31, 0.14]]
+          words_at: [[0.42, 0.81, 0.24, 0.15]]
+        back:
+          subject: The Martyrs' Monument in Beirut
+          numerals: [[0.02, 0.05, 0.18, 0.11], [0.8, 0.05, 0.17, 0.11], [0.02, 0.86, 0.18, 0.11], [0.8, 0.86, 0.17, 0.11]]
+          name_at: [[0.24, 0.05, 0.52, 0.12]]
+          words_at: [[0.31, 0.87, 0.38, 0.09]]
+        serial:
+          masks: ['@#########', '#######']
+          copies: 2
+          side: back
+          regions: [[0.75, 0.66, 0.19, 0.1], [0.05, 0.25, 0.21, 0.11]]
         history: The bronze group honors nationalists hanged by the Ottomans in 1916 and is riddled with civil war bullet holes.
           Its square was the center of the protests of 2019.
       - id: lb-2011-20000
@@ -228,9 +241,23 @@ series:
         pick: '93'
         size: [130, 72]
         estimates: {UNC: 2}
-        front: {subject: Geometric patterns, colors: [red, orange]}
-        back: {subject: Geometric patterns and a cedar}
-        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
+        front:
+          subject: Geometric patterns
+          colors: [pink, red]
+          numerals: [[0.41, 0.25, 0.46, 0.39], [0.09, 0.04, 0.15, 0.11], [0.76, 0.82, 0.16, 0.14]]
+          name_at: [[0.39, 0.03, 0.33, 0.14]]
+          words_at: [[0.41, 0.83, 0.3, 0.13]]
+        back:
+          subject: 'A rosette, a cedar and the word Liban'
+          text: [LIBAN]
+          numerals: [[0.02, 0.04, 0.18, 0.1], [0.79, 0.04, 0.18, 0.1], [0.02, 0.86, 0.18, 0.1], [0.79, 0.86, 0.18, 0.1]]
+          name_at: [[0.24, 0.04, 0.51, 0.1]]
+          words_at: [[0.29, 0.87, 0.41, 0.09]]
+        serial:
+          masks: ['@#########', '#######']
+          copies: 2
+          side: back
+          regions: [[0.74, 0.65, 0.2, 0.11], [0.06, 0.24, 0.21, 0.11]]
         history: >-
           Worth thirteen dollars under the old peg, this was the everyday note of Beirut's cash machines. Collectors now buy it as a
           record of one of the worst modern financial collapses.
@@ -240,9 +267,22 @@ series:
         pick: '94'
         size: [140, 77]
         estimates: {UNC: 2.5}
-        front: {subject: Geometric patterns and a cedar, colors: [blue]}
-        back: {subject: Stylized boats}
-        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
+        front:
+          subject: Geometric patterns and a cedar
+          colors: [blue]
+          numerals: [[0.41, 0.25, 0.47, 0.39], [0.09, 0.04, 0.16, 0.12], [0.76, 0.83, 0.16, 0.13]]
+          name_at: [[0.38, 0.04, 0.33, 0.14]]
+          words_at: [[0.41, 0.83, 0.29, 0.14]]
+        back:
+          subject: Stylized boats
+          numerals: [[0.02, 0.05, 0.18, 0.11], [0.79, 0.05, 0.18, 0.11], [0.02, 0.85, 0.18, 0.11], [0.79, 0.85, 0.18, 0.11]]
+          name_at: [[0.25, 0.05, 0.5, 0.11]]
+          words_at: [[0.25, 0.86, 0.5, 0.09]]
+        serial:
+          masks: ['@#########', '#######']
+          copies: 2
+          side: back
+          regions: [[0.75, 0.66, 0.19, 0.11], [0.06, 0.24, 0.21, 0.11]]
         history: The boats allude to the Phoenician traders from whom many Lebanese claim descent. Three polymer commemoratives of
           the same value appeared between 2013 and 2015.
       - id: lb-2011-100000
@@ -251,9 +291,22 @@ series:
         pick: '95'
         size: [147, 82]
         estimates: {UNC: 4}
-        front: {subject: Geometric patterns and a cedar, colors: [green]}
-        back: {subject: Grapes and ears of grain}
-        serial: {masks: ['@#########', '#######'], side: back, copies: 2}
+        front:
+          subject: Geometric patterns and a cedar
+          colors: [green]
+          numerals: [[0.39, 0.27, 0.58, 0.39], [0.1, 0.04, 0.15, 0.12], [0.77, 0.85, 0.17, 0.12]]
+          name_at: [[0.37, 0.04, 0.35, 0.17]]
+          words_at: [[0.42, 0.84, 0.25, 0.14]]
+        back:
+          subject: Grapes and ears of grain
+          numerals: [[0.03, 0.08, 0.18, 0.11], [0.79, 0.08, 0.18, 0.11], [0.03, 0.84, 0.18, 0.11], [0.79, 0.84, 0.18, 0.11]]
+          name_at: [[0.25, 0.08, 0.5, 0.11]]
+          words_at: [[0.29, 0.85, 0.42, 0.09]]
+        serial:
+          masks: ['@#########', '#######']
+          copies: 2
+          side: back
+          regions: [[0.75, 0.68, 0.19, 0.11], [0.07, 0.24, 0.2, 0.11]]
         history: The highest value fell from about 66 dollars to little more than one, so that a restaurant bill came to need a
           thick wad. The fruit stands for the Bekaa's farms.
   - id: lb-1994

@@ -22,7 +22,13 @@ series:
     printer: de-la-rue-and-successors
     material: paper
     rarity: common
-    front: {text: [مصرف ليبيا المركزي, المحافظ]}
+    front:
+      text:
+        - مصرف ليبيا المركزي
+        - المحافظ
+        - هذه الأوراق النقدية صالحة قانوناً لسداد أي مبلغ
+        - صدرت بموجب القانون
+        - عن مصرف ليبيا المركزي
     back: {text: [CENTRAL BANK OF LIBYA]}
     features:
       - {id: raised-print}
@@ -40,8 +46,18 @@ series:
         years: [2013, 2013]
         size: [130, 65]
         estimates: {UNC: 2}
-        front: {subject: A crowd waving the flag, colors: [purple]}
-        back: {subject: The flag and doves}
+        front:
+          subject: A crowd waving the flag
+          colors: [purple]
+          numerals: [[0.07, 0.68, 0.07, 0.28], [0.86, 0.11, 0.06, 0.16]]
+          name_at: [[0.29, 0.07, 0.42, 0.2]]
+          words_at: [[0.38, 0.37, 0.25, 0.16]]
+        back:
+          subject: The flag and doves
+          numerals: [[0.11, 0.05, 0.07, 0.29], [0.86, 0.72, 0.06, 0.19]]
+          name_at: [[0.23, 0.1, 0.47, 0.09]]
+          words_at: [[0.04, 0.45, 0.24, 0.09]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.17, 0.24, 0.12], [0.93, 0.26, 0.05, 0.69]]}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -114,8 +130,18 @@ series:
         years: [2013, 2016]
         tender: withdrawn
         estimates: {UNC: 9}
-        front: {subject: The Al-Atiq Mosque at Awjila, colors: [orange, brown]}
-        back: {subject: A school in Ghadames}
+        front:
+          subject: The Al-Atiq Mosque at Awjila
+          colors: [orange, brown]
+          numerals: [[0.02, 0.7, 0.16, 0.26], [0.88, 0.04, 0.09, 0.17]]
+          name_at: [[0.3, 0.04, 0.39, 0.17]]
+          words_at: [[0.38, 0.33, 0.26, 0.18]]
+        back:
+          subject: A school in Ghadames
+          numerals: [[0.11, 0.04, 0.17, 0.26], [0.85, 0.76, 0.11, 0.18]]
+          name_at: [[0.33, 0.07, 0.4, 0.09]]
+          words_at: [[0.05, 0.44, 0.28, 0.09]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.06, 0.12, 0.2, 0.11], [0.92, 0.3, 0.04, 0.63]]}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -145,8 +171,18 @@ series:
         years: [2013, 2016]
         tender: withdrawn
         estimates: {UNC: 18}
-        front: {subject: The lighthouse of Benghazi, colors: [green]}
-        back: {subject: A rock arch in the Acacus Mountains}
+        front:
+          subject: The lighthouse of Benghazi
+          colors: [green]
+          numerals: [[0.02, 0.72, 0.15, 0.26], [0.88, 0.05, 0.09, 0.17]]
+          name_at: [[0.27, 0.05, 0.38, 0.17]]
+          words_at: [[0.36, 0.38, 0.24, 0.16]]
+        back:
+          subject: A rock arch in the Acacus Mountains
+          numerals: [[0.07, 0.06, 0.15, 0.25], [0.84, 0.79, 0.11, 0.16]]
+          name_at: [[0.27, 0.1, 0.39, 0.08]]
+          words_at: [[0.04, 0.83, 0.22, 0.08]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.13, 0.2, 0.12], [0.93, 0.29, 0.04, 0.6]]}
         features:
           - {id: watermark}
           - {id: security-thread}
@@ -206,23 +242,41 @@ series:
           abroad.
       - id: ly-2008-5
         value: 5
-        words: [خمسة دنانير]
+        words: [خمسة دنانير, Five Dinars]
         pick: '72'
         years: [2009, 2012]
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Two camels, colors: [red, brown]}
-        back: {subject: The monument to the battle of Al-Hani}
+        front:
+          subject: Two camels
+          colors: [red, brown]
+          numerals: [[0.03, 0.11, 0.06, 0.15], [0.86, 0.15, 0.06, 0.14], [0.92, 0.78, 0.07, 0.18]]
+          name_at: [[0.22, 0.09, 0.33, 0.17]]
+          words_at: [[0.26, 0.35, 0.28, 0.17]]
+        back:
+          subject: The monument to the battle of Al-Hani
+          text: [Central Bank of Libya]
+          numerals: [[0.9, 0.09, 0.07, 0.16], [0.91, 0.76, 0.07, 0.18]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.67, 0.83, 0.22, 0.12], [0.04, 0.29, 0.05, 0.64]]}
         history: >-
           The monument recalls a battle against the Italian invasion of 1911. The note was reissued after the revolution with the old
           regime's emblems removed.
       - id: ly-2008-10
         value: 10
-        words: [عشرة دنانير]
+        words: [عشرة دنانير, TEN DINARS]
         pick: '73'
         years: [2009, 2012]
         estimates: {VF: 4, UNC: 10}
-        front: {subject: Omar Mukhtar, colors: [green]}
-        back: {subject: The fortress of Sabha}
+        front:
+          subject: Omar Mukhtar
+          colors: [green]
+          numerals: [[0.01, 0.11, 0.11, 0.16], [0.84, 0.79, 0.12, 0.18]]
+          name_at: [[0.23, 0.17, 0.32, 0.17]]
+          words_at: [[0.26, 0.41, 0.28, 0.16]]
+        back:
+          subject: The fortress of Sabha
+          text: [CENTRAL BANK OF LIBYA]
+          numerals: [[0.88, 0.09, 0.11, 0.18], [0.03, 0.79, 0.1, 0.16]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.64, 0.84, 0.18, 0.11], [0.02, 0.35, 0.04, 0.53]]}
         history: >-
           The resistance leader has been on the ten since the dinar was created. His note was kept in use by the new government with
           small changes.

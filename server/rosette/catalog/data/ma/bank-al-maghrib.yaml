@@ -130,31 +130,51 @@ series:
     types:
       - id: ma-2002-20
         value: 20
-        words: [VINGT DIRHAMS, عشرون درهما]
+        words: [20 DIRHAMS, عشرون درهما]
         years: [2005, 2005]
         size: [140, 70]
         pick: '68'
         estimates: {VF: 3, UNC: 6}
-        front: {subject: Mohammed VI and the gate of Chellah, colors: [purple]}
-        back: {subject: The Kasbah of the Udayas}
+        front:
+          subject: Mohammed VI and the gate of Chellah
+          colors: [purple]
+          numerals: [[0.58, 0.73, 0.14, 0.22], [0.02, 0.21, 0.07, 0.2], [0.91, 0.56, 0.05, 0.15]]
+          name_at: [[0.42, 0.07, 0.3, 0.11]]
+          words_at: [[0.43, 0.18, 0.29, 0.12]]
+        back:
+          subject: The Kasbah of the Udayas
+          numerals: [[0.04, 0.07, 0.1, 0.16], [0.85, 0.67, 0.1, 0.28], [0.04, 0.74, 0.04, 0.11]]
+          name_at: [[0.27, 0.12, 0.36, 0.09]]
+          words_at: [[0.27, 0.21, 0.22, 0.11]]
+        serial: {masks: ['## ######', '######'], copies: 2, regions: [[0.06, 0.05, 0.21, 0.08], [0.76, 0.88, 0.22, 0.08]]}
         history: >-
           Both sides show Rabat. Chellah is a walled royal cemetery built over a Roman town, where storks nest on the
           minaret, and the Kasbah of the Udayas guards the mouth of the river.
       - id: ma-2002-50
         value: 50
-        words: [CINQUANTE DIRHAMS, خمسون درهما]
+        words: [50 DIRHAMS, خمسون درهما]
         years: [2002, 2002]
         size: [147, 70]
         pick: '69'
         estimates: {VF: 6, UNC: 12}
-        front: {subject: Mohammed VI and a dam, colors: [green]}
-        back: {subject: Earthen fortified houses}
+        front:
+          subject: Mohammed VI and a dam
+          colors: [green]
+          numerals: [[0.61, 0.75, 0.13, 0.21], [0.03, 0.22, 0.06, 0.21], [0.92, 0.55, 0.05, 0.15]]
+          name_at: [[0.47, 0.09, 0.26, 0.11]]
+          words_at: [[0.48, 0.21, 0.25, 0.11]]
+        back:
+          subject: Earthen fortified houses
+          numerals: [[0.03, 0.07, 0.11, 0.16], [0.87, 0.67, 0.09, 0.28], [0.03, 0.74, 0.04, 0.13]]
+          name_at: [[0.26, 0.11, 0.35, 0.1]]
+          words_at: [[0.26, 0.21, 0.22, 0.1]]
+        serial: {masks: ['## ######', '######'], copies: 2, regions: [[0.05, 0.08, 0.2, 0.09], [0.77, 0.85, 0.21, 0.09]]}
         history: >-
           A dam on the front recalls the royal policy of storing every possible drop of water for farming. The towers of
           rammed earth on the back are typical of the oasis valleys south of the Atlas.
       - id: ma-2002-100
         value: 100
-        words: [CENT DIRHAMS, مائة درهم]
+        words: [100 DIRHAMS, مائة درهم]
         years: [2002, 2002]
         size: [150, 78]
         pick: '70'
@@ -165,7 +185,11 @@ series:
           name_at: [[0.44, 0.03, 0.28, 0.14]]
           colors: [brown]
           words_at: [[0.52, 0.18, 0.2, 0.09]]
-        back: {subject: The Green March}
+        back:
+          subject: The Green March
+          numerals: [[0.02, 0.07, 0.15, 0.16], [0.86, 0.64, 0.1, 0.32], [0.02, 0.73, 0.05, 0.14]]
+          name_at: [[0.28, 0.1, 0.34, 0.08]]
+          words_at: [[0.28, 0.18, 0.23, 0.09]]
         serial: {masks: ['## ######', '######'], copies: 2, regions: [[0.05, 0.07, 0.19, 0.07], [0.77, 0.88, 0.2, 0.07]]}
         features:
           - id: watermark
@@ -178,13 +202,23 @@ series:
           and the present monarch. The back again commemorates the march into Western Sahara in 1975.
       - id: ma-2002-200
         value: 200
-        words: [DEUX CENTS DIRHAMS, مائتا درهم]
+        words: [200 DIRHAMS, مائتا درهم]
         years: [2002, 2002]
         size: [158, 78]
         pick: '71'
         estimates: {VF: 23, UNC: 40}
-        front: {subject: 'Mohammed VI and Hassan II, with the Hassan II Mosque', colors: [blue]}
-        back: {subject: A window and a lighthouse}
+        front:
+          subject: 'Mohammed VI and Hassan II, with the Hassan II Mosque'
+          colors: [blue]
+          numerals: [[0.56, 0.78, 0.17, 0.17], [0.02, 0.19, 0.06, 0.26], [0.93, 0.44, 0.04, 0.18]]
+          name_at: [[0.48, 0.05, 0.25, 0.11]]
+          words_at: [[0.52, 0.17, 0.21, 0.11]]
+        back:
+          subject: A window and a lighthouse
+          numerals: [[0.03, 0.07, 0.15, 0.15], [0.87, 0.55, 0.1, 0.41], [0.03, 0.7, 0.04, 0.15]]
+          name_at: [[0.26, 0.1, 0.32, 0.09]]
+          words_at: [[0.26, 0.19, 0.23, 0.09]]
+        serial: {masks: ['## ######', '######'], copies: 2, regions: [[0.09, 0.08, 0.19, 0.08], [0.77, 0.87, 0.19, 0.08]]}
         history: >-
           Father and son appear beside the great mosque of Casablanca, and the back continues the maritime theme of the
           earlier 200. Moroccans call this note the zarqa, the blue one, as slang for serious money.

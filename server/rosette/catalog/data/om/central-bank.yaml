@@ -174,8 +174,19 @@ series:
         pick: '33'
         size: [136, 64]
         estimates: {VF: 1.5, UNC: 4}
-        front: {subject: Sultan Qaboos and Bahla Fort, colors: [brown, purple]}
-        back: {subject: The forts of Al Hazm and Nakhal, text: ['1995']}
+        front:
+          subject: Sultan Qaboos and Bahla Fort
+          colors: [brown, purple]
+          numerals: [[0.28, 0.65, 0.06, 0.27], [0.85, 0.27, 0.1, 0.11]]
+          name_at: [[0.25, 0.11, 0.36, 0.15]]
+          words_at: [[0.25, 0.3, 0.24, 0.1]]
+        back:
+          subject: The forts of Al Hazm and Nakhal
+          text: ['1995', 1416H/1995G]
+          numerals: [[0.79, 0.12, 0.11, 0.17], [0.07, 0.21, 0.06, 0.2]]
+          name_at: [[0.28, 0.12, 0.46, 0.09]]
+          words_at: [[0.59, 0.21, 0.15, 0.08]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.75, 0.1, 0.2, 0.11], [0.07, 0.78, 0.2, 0.11]]}
         history: Mud-brick Bahla was Oman's first World Heritage Site. With three of the country's hundreds of forts on one note,
           this is a natural choice for collectors of castles.
       - id: om-1995-1
@@ -184,8 +195,19 @@ series:
         pick: '34'
         size: [146, 76]
         estimates: {VF: 2.5, UNC: 7}
-        front: {subject: Sultan Qaboos and a sports complex, colors: [purple]}
-        back: {subject: 'A khanjar, silver jewelry and dhows', text: ['1995']}
+        front:
+          subject: Sultan Qaboos and a sports complex
+          colors: [purple]
+          numerals: [[0.27, 0.7, 0.06, 0.23], [0.86, 0.25, 0.09, 0.09]]
+          name_at: [[0.26, 0.09, 0.32, 0.12]]
+          words_at: [[0.26, 0.25, 0.21, 0.09]]
+        back:
+          subject: 'A khanjar, silver jewelry and dhows'
+          text: ['1995', 1416H/1995G]
+          numerals: [[0.83, 0.12, 0.05, 0.16], [0.06, 0.28, 0.06, 0.09]]
+          name_at: [[0.24, 0.1, 0.51, 0.09]]
+          words_at: [[0.58, 0.19, 0.17, 0.08]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.75, 0.08, 0.19, 0.11], [0.07, 0.83, 0.19, 0.11]]}
         history: The khanjar, a curved dagger in a silver sheath, is the national emblem and part of formal dress. Commemorative
           rials of 2005 and 2015 later circulated beside this one.
       - id: om-1995-5
@@ -195,8 +217,18 @@ series:
         years: [1995, 2000]
         size: [153, 76]
         estimates: {VF: 12, UNC: 28}
-        front: {subject: Sultan Qaboos and his university, colors: [red]}
-        back: {subject: The city of Nizwa}
+        front:
+          subject: Sultan Qaboos and his university
+          colors: [red]
+          numerals: [[0.04, 0.07, 0.08, 0.17], [0.11, 0.73, 0.08, 0.17]]
+          name_at: [[0.25, 0.07, 0.39, 0.15]]
+          words_at: [[0.3, 0.4, 0.28, 0.12]]
+        back:
+          subject: The city of Nizwa
+          numerals: [[0.82, 0.15, 0.07, 0.17], [0.05, 0.61, 0.06, 0.13], [0.67, 0.61, 0.05, 0.13]]
+          name_at: [[0.17, 0.07, 0.44, 0.07]]
+          words_at: [[0.27, 0.81, 0.24, 0.08]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.06, 0.23, 0.17, 0.1], [0.64, 0.75, 0.17, 0.1]]}
         history: >-
           Oman's first university opened in 1986. The high values of this series were reissued in 2000 with a foil stripe, and those
           without it were cancelled first.
@@ -207,8 +239,19 @@ series:
         years: [1995, 2000]
         size: [160, 76]
         estimates: {VF: 24, UNC: 52}
-        front: {subject: Sultan Qaboos and a tower in Salalah, colors: [brown]}
-        back: {subject: Muttrah Fort and the corniche}
+        front:
+          subject: Sultan Qaboos and a tower in Salalah
+          colors: [brown]
+          numerals: [[0.08, 0.8, 0.07, 0.12]]
+          name_at: [[0.33, 0.09, 0.34, 0.14]]
+          words_at: [[0.34, 0.65, 0.24, 0.11]]
+        back:
+          subject: Muttrah Fort and the corniche
+          text: [مطرح]
+          numerals: [[0.04, 0.08, 0.13, 0.16], [0.08, 0.78, 0.08, 0.11], [0.83, 0.79, 0.07, 0.11]]
+          name_at: [[0.19, 0.11, 0.5, 0.08]]
+          words_at: [[0.5, 0.74, 0.22, 0.08]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.04, 0.24, 0.17, 0.11], [0.68, 0.76, 0.17, 0.11]]}
         history: >-
           The sultan was born in Salalah, capital of the southern province of Dhofar. The Portuguese-era fort on the back guards the old
           harbor of Muttrah.
@@ -219,8 +262,18 @@ series:
         years: [1995, 2000]
         size: [167, 76]
         estimates: {VF: 45, UNC: 95}
-        front: {subject: Sultan Qaboos and the central bank, colors: [green]}
-        back: {subject: The Muscat stock exchange and an industrial estate}
+        front:
+          subject: Sultan Qaboos and the central bank
+          colors: [green]
+          numerals: [[0.06, 0.05, 0.07, 0.15], [0.8, 0.79, 0.05, 0.11]]
+          name_at: [[0.25, 0.22, 0.35, 0.15]]
+          words_at: [[0.31, 0.57, 0.23, 0.12]]
+        back:
+          subject: The Muscat stock exchange and an industrial estate
+          numerals: [[0.05, 0.11, 0.08, 0.11], [0.73, 0.79, 0.08, 0.11]]
+          name_at: [[0.24, 0.11, 0.48, 0.08]]
+          words_at: [[0.38, 0.82, 0.29, 0.08]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.22, 0.16, 0.11], [0.57, 0.73, 0.16, 0.1]]}
         history: >-
           This note is given to finance and industry, with the stock exchange that opened in 1989. The value changed from green to blue
           in 2010.
@@ -231,8 +284,18 @@ series:
         years: [1995, 2000]
         size: [174, 76]
         estimates: {VF: 110, UNC: 210}
-        front: {subject: Sultan Qaboos and the finance ministry, colors: [purple, pink]}
-        back: {subject: Government buildings}
+        front:
+          subject: Sultan Qaboos and the finance ministry
+          colors: [purple, pink]
+          numerals: [[0.1, 0.77, 0.09, 0.15], [0.9, 0.12, 0.07, 0.13]]
+          name_at: [[0.17, 0.09, 0.31, 0.15]]
+          words_at: [[0.23, 0.35, 0.25, 0.13]]
+        back:
+          subject: Government buildings
+          numerals: [[0.01, 0.04, 0.11, 0.13], [0.87, 0.04, 0.1, 0.13], [0.33, 0.73, 0.15, 0.2]]
+          name_at: [[0.17, 0.06, 0.46, 0.08]]
+          words_at: [[0.29, 0.66, 0.23, 0.07]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.05, 0.26, 0.16, 0.11], [0.69, 0.52, 0.16, 0.1]]}
         history: >-
           Worth about 130 US dollars, this was among the most valuable notes in everyday use anywhere. Few were put aside before the
           series was withdrawn.

@@ -206,12 +206,21 @@ series:
         years: [1976, 1999]
         size: [127, 73]
         estimates: {F: 0.3, XF: 1, UNC: 2}
-        front: {subject: Muhammad Ali Jinnah, colors: [brown, pink]}
+        front:
+          subject: Muhammad Ali Jinnah
+          colors: [brown, pink]
+          numerals: [[0.93, 0.07, 0.05, 0.11], [0.03, 0.8, 0.06, 0.14]]
+          name_at: [[0.33, 0.23, 0.33, 0.1]]
+          words_at: [[0.38, 0.33, 0.22, 0.11]]
         back: {subject: The Khojak railway tunnel}
         varieties:
           - {name: No Urdu line on the back, pick: '28'}
           - {name: First Urdu motto, pick: '33'}
           - {name: Revised Urdu motto, pick: '38'}
+        serial:
+          masks: ['@######', '@@######', '@@#######', '@@@#######']
+          copies: 2
+          regions: [[0.09, 0.35, 0.28, 0.08], [0.64, 0.82, 0.27, 0.08]]
         history: >-
           The Khojak Tunnel, almost four kilometers long, has carried the railway from Quetta to the Afghan border since 1891. Railway
           collectors seek the note for its castle-like portal.

@@ -192,8 +192,18 @@ series:
         pick: '26'
         size: [158, 72]
         estimates: {VF: 30, UNC: 45}
-        front: {subject: The state emblem, colors: [green, purple]}
-        back: {subject: A mosque and the Al Shaqab riding center}
+        front:
+          subject: The state emblem
+          colors: [green, purple]
+          numerals: [[0.02, 0.74, 0.12, 0.19], [0.67, 0.6, 0.15, 0.21], [0.86, 0.05, 0.1, 0.13]]
+          name_at: [[0.38, 0.11, 0.29, 0.18]]
+          words_at: [[0.3, 0.34, 0.24, 0.14]]
+        back:
+          subject: A mosque and the Al Shaqab riding center
+          numerals: [[0.86, 0.06, 0.11, 0.15], [0.03, 0.79, 0.13, 0.15]]
+          name_at: [[0.15, 0.1, 0.31, 0.09]]
+          words_at: [[0.59, 0.83, 0.38, 0.09]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.79, 0.79, 0.16, 0.12], [0.05, 0.38, 0.04, 0.39]]}
         history: >-
           Al Shaqab was founded to breed Arabian horses. From 2007 this note was made with a clear window, one of the first set into a
           paper note.
@@ -203,8 +213,18 @@ series:
         pick: '27'
         size: [164, 74]
         estimates: {VF: 145, UNC: 190}
-        front: {subject: The state emblem and a falcon, colors: [blue, gray]}
-        back: {subject: The emir's palace and Al Wajbah Fort}
+        front:
+          subject: The state emblem
+          colors: [blue, gray]
+          numerals: [[0.02, 0.72, 0.15, 0.19], [0.67, 0.61, 0.18, 0.24], [0.86, 0.06, 0.11, 0.14]]
+          name_at: [[0.37, 0.12, 0.29, 0.19]]
+          words_at: [[0.31, 0.35, 0.23, 0.14]]
+        back:
+          subject: 'A falcon, the emir''s palace and Al Wajbah Fort'
+          numerals: [[0.86, 0.05, 0.11, 0.12], [0.03, 0.78, 0.14, 0.14]]
+          name_at: [[0.15, 0.09, 0.31, 0.09]]
+          words_at: [[0.6, 0.81, 0.37, 0.1]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.76, 0.81, 0.17, 0.11], [0.04, 0.36, 0.04, 0.39]]}
         history: >-
           Al Wajbah was the site of a victory over the Ottomans in 1893. The falcon stands for the favorite sport of Qatar's ruling
           family.

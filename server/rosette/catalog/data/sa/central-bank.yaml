@@ -168,8 +168,17 @@ series:
         pick: '31'
         size: [133, 63]
         estimates: {UNC: 1}
-        front: {subject: King Abdullah and an early gold dinar, colors: [green, olive]}
-        back: {subject: The Monetary Agency's headquarters}
+        front:
+          subject: King Abdullah and an early gold dinar
+          colors: [green, olive]
+          numerals: [[0.05, 0.59, 0.08, 0.35], [0.89, 0.07, 0.04, 0.18]]
+          name_at: [[0.19, 0.07, 0.4, 0.12]]
+          words_at: [[0.5, 0.8, 0.22, 0.16]]
+        back:
+          subject: The Monetary Agency's headquarters
+          numerals: [[0.04, 0.08, 0.08, 0.22], [0.91, 0.79, 0.05, 0.14]]
+          name_at: [[0.13, 0.11, 0.66, 0.08]]
+          words_at: [[0.68, 0.82, 0.18, 0.07]]
         history: The coin is one of the first Islamic dinars, struck at the end of the seventh century. This was the last one
           riyal note, and is the commonest Saudi note in collections.
       - id: sa-fifth-5
@@ -178,8 +187,17 @@ series:
         pick: '32'
         size: [145, 66]
         estimates: {UNC: 3}
-        front: {subject: King Abdullah and the Ras Tanura refinery, colors: [purple]}
-        back: {subject: A tanker loading at Ras Tanura}
+        front:
+          subject: King Abdullah and the Ras Tanura refinery
+          colors: [purple]
+          numerals: [[0.04, 0.63, 0.11, 0.33], [0.88, 0.08, 0.07, 0.17]]
+          name_at: [[0.2, 0.07, 0.4, 0.12]]
+          words_at: [[0.51, 0.8, 0.23, 0.16]]
+        back:
+          subject: A tanker loading at Ras Tanura
+          numerals: [[0.04, 0.06, 0.07, 0.2], [0.92, 0.79, 0.05, 0.14]]
+          name_at: [[0.13, 0.08, 0.62, 0.09]]
+          words_at: [[0.7, 0.82, 0.2, 0.07]]
         history: Ras Tanura on the Gulf shipped the kingdom's first tanker of crude in 1939 and became one of the world's great
           oil ports. The note comes with three dates.
       - id: sa-fifth-10
@@ -188,8 +206,17 @@ series:
         pick: '33'
         size: [150, 68]
         estimates: {UNC: 5}
-        front: {subject: King Abdullah and King Abdulaziz's palace, colors: [brown, gray]}
-        back: {subject: The King Abdulaziz Historical Center}
+        front:
+          subject: King Abdullah and King Abdulaziz's palace
+          colors: [brown, gray]
+          numerals: [[0.05, 0.62, 0.12, 0.33], [0.88, 0.09, 0.06, 0.15]]
+          name_at: [[0.2, 0.06, 0.39, 0.11]]
+          words_at: [[0.5, 0.79, 0.24, 0.17]]
+        back:
+          subject: The King Abdulaziz Historical Center
+          numerals: [[0.04, 0.07, 0.12, 0.18], [0.88, 0.79, 0.09, 0.15]]
+          name_at: [[0.18, 0.1, 0.59, 0.08]]
+          words_at: [[0.67, 0.83, 0.2, 0.07]]
         history: The historical quarter of Riyadh was restored in 1999, a hundred Islamic years after Ibn Saud captured the city.
           Crisp examples cost only a little over face value.
       - id: sa-fifth-50
@@ -198,29 +225,56 @@ series:
         pick: '34'
         size: [155, 70]
         estimates: {UNC: 20}
-        front: {subject: King Abdullah and the Dome of the Rock, colors: [green]}
-        back: {subject: Al-Aqsa Mosque}
+        front:
+          subject: King Abdullah and the Dome of the Rock
+          colors: [green]
+          numerals: [[0.03, 0.65, 0.15, 0.32], [0.85, 0.1, 0.09, 0.15]]
+          name_at: [[0.22, 0.07, 0.38, 0.12]]
+          words_at: [[0.5, 0.8, 0.24, 0.16]]
+        back:
+          subject: Al-Aqsa Mosque
+          numerals: [[0.04, 0.1, 0.13, 0.18], [0.88, 0.81, 0.09, 0.14]]
+          name_at: [[0.19, 0.11, 0.58, 0.08]]
+          words_at: [[0.61, 0.84, 0.24, 0.08]]
         history: The Dome of the Rock in Jerusalem, finished around 691, is the oldest great monument of Islamic architecture. The
           first date, 2007, is the one that collectors prefer.
       - id: sa-fifth-100
         value: 100
-        words: [ONE HUNDRED RIYALS, مائة ريال]
+        words: [ONE HUNDRED RIYALS, مئة ريال]
         pick: '35'
         size: [160, 72]
         estimates: {UNC: 38}
-        front: {subject: King Abdullah and the Green Dome, colors: [red]}
-        back: {subject: The Prophet's Mosque in Medina}
+        front:
+          subject: King Abdullah and the Green Dome
+          colors: [red]
+          numerals: [[0.04, 0.66, 0.16, 0.29], [0.85, 0.1, 0.09, 0.14]]
+          name_at: [[0.23, 0.06, 0.37, 0.12]]
+          words_at: [[0.51, 0.81, 0.23, 0.15]]
+        back:
+          subject: The Prophet's Mosque in Medina
+          numerals: [[0.04, 0.06, 0.18, 0.18], [0.83, 0.8, 0.13, 0.14]]
+          name_at: [[0.25, 0.09, 0.56, 0.08]]
+          words_at: [[0.58, 0.78, 0.25, 0.13]]
         history: The mosque in Medina has been enlarged many times by the Saudi kings, who style themselves its custodians. Most
           of these notes were exchanged when King Salman's appeared.
       - id: sa-fifth-500
         value: 500
-        words: [FIVE HUNDRED RIYALS, خمسمائة ريال]
+        words: [FIVE HUNDRED RIYALS, خمس مئة ريال]
         pick: '36'
         years: [2007, 2012]
         size: [166, 74]
         estimates: {UNC: 175}
-        front: {subject: King Abdulaziz and the Kaaba, colors: [blue]}
-        back: {subject: The Great Mosque of Mecca}
+        front:
+          subject: King Abdulaziz and the Kaaba
+          colors: [blue]
+          numerals: [[0.03, 0.66, 0.19, 0.29], [0.83, 0.1, 0.11, 0.16]]
+          name_at: [[0.23, 0.06, 0.36, 0.12]]
+          words_at: [[0.49, 0.79, 0.24, 0.16]]
+        back:
+          subject: The Great Mosque of Mecca
+          numerals: [[0.03, 0.06, 0.2, 0.19], [0.83, 0.8, 0.15, 0.14]]
+          name_at: [[0.25, 0.08, 0.53, 0.08]]
+          words_at: [[0.59, 0.79, 0.24, 0.14]]
         history: >-
           The highest value shows the kingdom's founder in place of the reigning king. It is worth about 133 US dollars, so few are kept
           by collectors.

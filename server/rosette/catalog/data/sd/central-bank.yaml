@@ -100,22 +100,43 @@ series:
     types:
       - id: sd-2006-1
         value: 1
-        words: [One Sudanese Pound, جنيه سوداني واحد]
+        words: [One Sudanese Pound, واحد جنيه سوداني]
         pick: '64'
         years: [2006, 2006]
         tender: withdrawn
         estimates: {VF: 1, UNC: 3}
-        front: {subject: The central bank in Khartoum, colors: [yellow, brown]}
-        back: {subject: Doves}
+        front:
+          subject: The central bank in Khartoum
+          colors: [yellow, brown]
+          text: [٩ يوليو ٢٠٠٦]
+          numerals: [[0.02, 0.04, 0.06, 0.22], [0.93, 0.71, 0.06, 0.23]]
+          name_at: [[0.32, 0.04, 0.28, 0.15]]
+          words_at: [[0.58, 0.7, 0.25, 0.12]]
+        back:
+          subject: Doves
+          text: [July 9 2006]
+          numerals: [[0.01, 0.03, 0.05, 0.24], [0.92, 0.71, 0.06, 0.26]]
+          name_at: [[0.26, 0.04, 0.44, 0.09]]
+          words_at: [[0.75, 0.72, 0.17, 0.25]]
+        serial: {masks: ['@@########'], copies: 2, regions: [[0.62, 0.05, 0.24, 0.08], [0.04, 0.88, 0.21, 0.07]]}
         history: >-
           The doves stand for the peace that had ended two decades of war with the south. The value was left out of the reissue of 2011.
       - id: sd-2006-2
         value: 2
-        words: [Two Sudanese Pounds]
+        words: [Two Sudanese Pounds, جنيهان سودانيان]
         pick: '71'
         estimates: {VF: 0.6, UNC: 1.5}
-        front: {subject: Pottery}
-        back: {subject: Musical instruments}
+        front:
+          subject: Pottery
+          numerals: [[0.02, 0.04, 0.07, 0.27], [0.91, 0.7, 0.07, 0.26]]
+          name_at: [[0.31, 0.05, 0.28, 0.16]]
+          words_at: [[0.55, 0.71, 0.24, 0.13]]
+        back:
+          subject: Musical instruments
+          numerals: [[0.02, 0.03, 0.07, 0.22], [0.9, 0.7, 0.09, 0.26]]
+          name_at: [[0.29, 0.04, 0.42, 0.08]]
+          words_at: [[0.73, 0.71, 0.18, 0.25]]
+        serial: {masks: ['@@########'], copies: 2, regions: [[0.64, 0.09, 0.23, 0.08], [0.05, 0.91, 0.2, 0.07]]}
         history: >-
           Pots, drums and stringed instruments from different regions represent the country's many cultures. Printings dated 2006 are
           scarcer than those from after the separation.
@@ -124,8 +145,17 @@ series:
         words: [Five Sudanese Pounds, خمسة جنيهات سودانية]
         pick: '72'
         estimates: {VF: 0.7, UNC: 2}
-        front: {subject: A carved wall and a satellite}
-        back: {subject: A hydroelectric dam}
+        front:
+          subject: A carved wall and a satellite
+          numerals: [[0.02, 0.05, 0.07, 0.25], [0.88, 0.7, 0.08, 0.24]]
+          name_at: [[0.29, 0.04, 0.26, 0.16]]
+          words_at: [[0.51, 0.74, 0.27, 0.1]]
+        back:
+          subject: A hydroelectric dam
+          numerals: [[0.02, 0.02, 0.07, 0.2], [0.91, 0.72, 0.07, 0.24]]
+          name_at: [[0.3, 0.05, 0.41, 0.09]]
+          words_at: [[0.75, 0.72, 0.16, 0.24]]
+        serial: {masks: ['@@########'], copies: 2, regions: [[0.58, 0.06, 0.23, 0.07], [0.04, 0.82, 0.18, 0.07]]}
         history: >-
           The five sets ancient ornament beside modern communications and electric power. Inflation had made it almost worthless within
           a few years of its last printing.
@@ -154,8 +184,17 @@ series:
         words: [Twenty Sudanese Pounds, عشرون جنيهاً سودانياً]
         pick: '74'
         estimates: {VF: 1, UNC: 3}
-        front: {subject: Machinery and oil derricks}
-        back: {subject: A factory and a radio antenna}
+        front:
+          subject: Machinery and oil derricks
+          numerals: [[0.02, 0.04, 0.11, 0.24], [0.88, 0.73, 0.1, 0.23]]
+          name_at: [[0.28, 0.05, 0.25, 0.15]]
+          words_at: [[0.61, 0.75, 0.26, 0.11]]
+        back:
+          subject: A factory and a radio antenna
+          numerals: [[0.01, 0.04, 0.12, 0.18], [0.83, 0.74, 0.15, 0.24]]
+          name_at: [[0.31, 0.06, 0.37, 0.08]]
+          words_at: [[0.65, 0.75, 0.18, 0.22]]
+        serial: {masks: ['@@########'], copies: 2, regions: [[0.62, 0.06, 0.21, 0.07], [0.03, 0.87, 0.17, 0.08]]}
         history: >-
           Oil exports began in 1999 and paid for a decade of growth. Three quarters of the fields went to South Sudan while this design
           was in use.
@@ -165,8 +204,17 @@ series:
         pick: '75'
         tender: withdrawn
         estimates: {VF: 2, UNC: 6}
-        front: {subject: Elephants and other wildlife}
-        back: {subject: 'Sheep, cattle and camels'}
+        front:
+          subject: Elephants and other wildlife
+          numerals: [[0.02, 0.04, 0.11, 0.24], [0.88, 0.73, 0.1, 0.23]]
+          name_at: [[0.28, 0.05, 0.25, 0.15]]
+          words_at: [[0.61, 0.75, 0.26, 0.11]]
+        back:
+          subject: 'Sheep, cattle and camels'
+          numerals: [[0.01, 0.03, 0.11, 0.18], [0.84, 0.74, 0.14, 0.23]]
+          name_at: [[0.31, 0.05, 0.36, 0.08]]
+          words_at: [[0.7, 0.75, 0.14, 0.22]]
+        serial: {masks: ['@@########'], copies: 2, regions: [[0.62, 0.06, 0.21, 0.07], [0.03, 0.87, 0.17, 0.08]]}
         history: >-
           Livestock is one of Sudan's chief exports, while most of the wild animals on the front lived in the south. The note was
           withdrawn in 2018.
@@ -344,11 +392,21 @@ series:
           piastres.
       - id: sd-1985-1
         value: 1
-        words: [ONE SUDANESE POUND, جنيه سوداني واحد]
+        words: [ONE SUDANESE POUND, واحد جنيه]
         pick: '39'
         years: [1985, 1987]
         estimates: {VF: 0.4, UNC: 1.2}
-        front: {subject: Cotton bolls, colors: [green, blue]}
+        front:
+          subject: Cotton bolls
+          colors: [green, blue]
+          text: [أتعهد بأن أدفع عند الطلب لحامل هذا السند مبلغ]
+          numerals: [[0.06, 0.09, 0.05, 0.13], [0.07, 0.79, 0.04, 0.15]]
+          name_at: [[0.38, 0.08, 0.27, 0.11]]
+          words_at: [[0.63, 0.82, 0.2, 0.11]]
+        serial:
+          masks: ['@/# ######', '@/## ######', '@/### ######']
+          copies: 2
+          regions: [[0.68, 0.17, 0.19, 0.11], [0.24, 0.82, 0.2, 0.1]]
         history: >-
           Cotton from the irrigated Gezira plain, between the two Niles, was Sudan's leading export for most of the twentieth century.
           Notes dated 1985 are scarcer.

@@ -177,12 +177,19 @@ series:
           His portrait makes this the favorite of the set.
       - id: sy-1977-100
         value: 100
-        words: [ONE HUNDRED SYRIAN POUNDS, مئة ليرة سورية]
+        words: [ONE HUNDRED SYRIAN POUNDS, مائة ليرة سورية]
         pick: '104'
         years: [1977, 1990]
         estimates: {F: 1, XF: 2, UNC: 5}
-        front: {subject: Queen Zenobia and the ruins of Palmyra, colors: [blue]}
+        front:
+          subject: Queen Zenobia and the ruins of Palmyra
+          colors: [blue, green, pink]
+          text: [وزير الاقتصاد, الحاكم]
+          numerals: [[0.04, 0.1, 0.07, 0.1], [0.9, 0.09, 0.06, 0.1], [0.04, 0.78, 0.07, 0.09], [0.9, 0.78, 0.06, 0.09]]
+          name_at: [[0.25, 0.06, 0.3, 0.12]]
+          words_at: [[0.29, 0.21, 0.24, 0.11]]
         back: {subject: Grain silos at Latakia}
+        serial: {masks: ['######'], copies: 2, regions: [[0.14, 0.2, 0.15, 0.1], [0.67, 0.73, 0.15, 0.1]]}
         history: Zenobia led Palmyra in revolt against Rome and briefly ruled Egypt in the third century. The monumental arch
           beside her was destroyed by Islamic State in 2015.
       - id: sy-1977-50-1998
@@ -229,8 +236,15 @@ series:
         pick: '111'
         years: [1997, 1997]
         estimates: {F: 1, XF: 3, UNC: 7}
-        front: {subject: Hafez al-Assad and the Umayyad Mosque, colors: [green], name_at: [top]}
+        front:
+          subject: Hafez al-Assad and the Umayyad Mosque
+          colors: [green]
+          name_at: [[0.37, 0.09, 0.27, 0.13]]
+          text: [وزير الاقتصاد, الحاكم, ١٤١٨ هـ ١٩٩٧ م]
+          numerals: [[0.04, 0.09, 0.09, 0.11], [0.89, 0.08, 0.08, 0.11], [0.04, 0.75, 0.08, 0.1], [0.89, 0.75, 0.08, 0.1]]
+          words_at: [[0.39, 0.24, 0.21, 0.11]]
         back: {subject: 'Oil workers, a harvester and a fishing boat', name_at: [top-left, top], words_at: [bottom]}
+        serial: {masks: ['#######'], copies: 2, regions: [[0.69, 0.77, 0.16, 0.11], [0.07, 0.18, 0.04, 0.54]]}
         history: The president appeared on a note only in the last years of his life. Printings with and without a small map on
           the back are collected separately.
       - id: sy-1977-1
@@ -257,12 +271,19 @@ series:
           pound note in 1998.
       - id: sy-1977-500
         value: 500
-        words: [FIVE HUNDRED SYRIAN POUNDS, خمسمئة ليرة سورية]
+        words: [FIVE HUNDRED SYRIAN POUNDS, خمسمائة ليرة سورية]
         pick: '105'
         years: [1976, 1992]
         estimates: {F: 2, XF: 5, UNC: 12}
-        front: {subject: Finds from Ugarit, colors: [purple, brown]}
+        front:
+          subject: Finds from Ugarit
+          colors: [purple, brown]
+          text: [وزير الاقتصاد, الحاكم]
+          numerals: [[0.15, 0.06, 0.07, 0.08], [0.79, 0.06, 0.07, 0.08], [0.15, 0.78, 0.07, 0.09], [0.78, 0.78, 0.08, 0.09]]
+          name_at: [[0.36, 0.1, 0.29, 0.14]]
+          words_at: [[0.36, 0.25, 0.28, 0.13]]
         back: {subject: A gold bowl from Ugarit}
+        serial: {masks: ['######'], copies: 2, regions: [[0.11, 0.18, 0.16, 0.09], [0.71, 0.7, 0.15, 0.09]]}
         history: >-
           Ugarit, on the coast near Latakia, produced one of the earliest alphabets. The design dates from 1958 and was Syria's highest
           value for almost forty years.
@@ -292,16 +313,19 @@ series:
           pilgrim railway to Medina.
       - id: sy-1977-500-1998
         value: 500
-        words: [FIVE HUNDRED SYRIAN POUNDS, خمسمئة ليرة سورية]
+        words: [FIVE HUNDRED SYRIAN POUNDS, خمسمائة ليرة سورية]
         pick: '110'
         years: [1998, 1998]
         estimates: {F: 0.7, XF: 2, UNC: 4}
         front:
           subject: Queen Zenobia and the ruins of Palmyra
           colors: [gray, green, brown]
-          name_at: [top]
-          text: [١٤١٩ هـ ١٩٩٨ م]
+          name_at: [[0.36, 0.1, 0.28, 0.14]]
+          text: [١٤١٩ هـ ١٩٩٨ م, وزير الاقتصاد, الحاكم]
+          numerals: [[0.02, 0.05, 0.09, 0.08], [0.9, 0.05, 0.08, 0.08], [0.04, 0.79, 0.09, 0.1], [0.87, 0.79, 0.09, 0.1]]
+          words_at: [[0.39, 0.25, 0.23, 0.11]]
         back: {subject: The Tabqa Dam and irrigated fields, text: ['1998']}
+        serial: {masks: ['######', '#######'], copies: 2, regions: [[0.66, 0.78, 0.17, 0.1], [0.06, 0.29, 0.03, 0.4]]}
         history: >-
           Zenobia led Palmyra's revolt against Rome in the third century. The Tabqa Dam on the Euphrates, built with Soviet help, holds
           back the country's largest lake.

@@ -20,7 +20,9 @@ series:
     printer: de-la-rue
     material: paper
     rarity: common
-    front: {text: [البنك المركزي اليمني, المحافظ], name_at: [top]}
+    front:
+      text: [البنك المركزي اليمني, المحافظ, صدرت بموجب, قانون البنك المركزي اليمني, عن البنك المركزي اليمني]
+      name_at: [top]
     back: {text: [CENTRAL BANK OF YEMEN]}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the state emblem.}
@@ -61,8 +63,19 @@ series:
         calendar: none
         size: [150, 75]
         estimates: {UNC: 2}
-        front: {subject: An ancient bronze statue, colors: [olive, brown]}
-        back: {subject: The city of Shibam}
+        front:
+          subject: An ancient bronze statue
+          colors: [olive, brown]
+          numerals: [[0.04, 0.09, 0.08, 0.12], [0.89, 0.09, 0.08, 0.12], [0.04, 0.79, 0.08, 0.13], [0.89, 0.79, 0.08, 0.12]]
+          name_at: [[0.31, 0.1, 0.39, 0.13]]
+          words_at: [[0.36, 0.25, 0.3, 0.15]]
+        back:
+          subject: The city of Shibam
+          text: [شبام حضرموت]
+          numerals: [[0.11, 0.19, 0.11, 0.12], [0.76, 0.71, 0.11, 0.12]]
+          name_at: [[0.3, 0.08, 0.39, 0.08]]
+          words_at: [[0.38, 0.86, 0.23, 0.07]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.73, 0.28, 0.18, 0.09], [0.25, 0.76, 0.18, 0.09]]}
         history: Shibam's mud-brick towers, up to eleven stories high, have earned it the name Manhattan of the desert. The bronze
           figure comes from a Sabaean temple at Marib.
       - id: ye-1990-100
@@ -73,8 +86,19 @@ series:
         calendar: none
         size: [150, 75]
         estimates: {UNC: 2.5}
-        front: {subject: The cisterns of Aden, colors: [purple, red]}
-        back: {subject: The old city of Sanaa}
+        front:
+          subject: The cisterns of Aden
+          colors: [purple, red]
+          numerals: [[0.04, 0.11, 0.08, 0.12], [0.88, 0.11, 0.08, 0.12], [0.04, 0.78, 0.08, 0.12], [0.88, 0.78, 0.08, 0.12]]
+          name_at: [[0.32, 0.09, 0.35, 0.12]]
+          words_at: [[0.4, 0.24, 0.2, 0.12]]
+        back:
+          subject: The old city of Sanaa
+          text: [صنعاء القديمة]
+          numerals: [[0.08, 0.25, 0.1, 0.09], [0.81, 0.7, 0.1, 0.09]]
+          name_at: [[0.38, 0.11, 0.24, 0.15]]
+          words_at: [[0.4, 0.78, 0.21, 0.14]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.69, 0.22, 0.17, 0.1], [0.16, 0.77, 0.17, 0.1]]}
         history: The ancient tanks catch the rare rain that falls in Aden's volcanic crater. With Sanaa's patterned houses on the
           back, the note joins the two former capitals.
       - id: ye-1990-200
@@ -84,8 +108,19 @@ series:
         years: [1996, 1996]
         size: [155, 75]
         estimates: {UNC: 3}
-        front: {subject: An alabaster sculpture, colors: [green]}
-        back: {subject: The harbor of Mukalla}
+        front:
+          subject: An alabaster sculpture
+          colors: [green]
+          numerals: [[0.87, 0.08, 0.1, 0.19], [0.03, 0.76, 0.1, 0.2]]
+          name_at: [[0.35, 0.09, 0.29, 0.1]]
+          words_at: [[0.37, 0.23, 0.25, 0.12]]
+        back:
+          subject: The harbor of Mukalla
+          text: [المكلا]
+          numerals: [[0.74, 0.25, 0.13, 0.12], [0.11, 0.62, 0.14, 0.13]]
+          name_at: [[0.34, 0.08, 0.33, 0.17]]
+          words_at: [[0.39, 0.77, 0.23, 0.15]]
+        serial: {masks: ['######'], copies: 2, regions: [[0.74, 0.28, 0.17, 0.09], [0.08, 0.66, 0.17, 0.1]]}
         history: >-
           Mukalla is the chief port of the Hadramaut, in the former South Yemen. The sculpture on the front comes from the ancient
           incense kingdoms.
@@ -98,8 +133,19 @@ series:
         printer: goznak
         size: [158, 75]
         estimates: {UNC: 3}
-        front: {subject: The Al Saleh Mosque in Sanaa, colors: [orange, blue]}
-        back: {subject: The waterfront of Mukalla}
+        front:
+          subject: The Al Saleh Mosque in Sanaa
+          colors: [orange, blue]
+          numerals: [[0.02, 0.04, 0.15, 0.24], [0.76, 0.78, 0.13, 0.19]]
+          name_at: [[0.21, 0.04, 0.36, 0.12]]
+          words_at: [[0.29, 0.16, 0.19, 0.07]]
+        back:
+          subject: The waterfront of Mukalla
+          text: [خور المكلا]
+          numerals: [[0.08, 0.05, 0.17, 0.19], [0.84, 0.81, 0.12, 0.15]]
+          name_at: [[0.31, 0.06, 0.42, 0.09]]
+          words_at: [[0.31, 0.88, 0.41, 0.08]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.74, 0.1, 0.18, 0.11], [0.04, 0.38, 0.04, 0.52]]}
         history: >-
           The huge mosque on this note was opened in 2008 and named for President Ali Abdullah Saleh. The unusual value was printed with
           only one date.
@@ -117,20 +163,44 @@ series:
       - id: ye-1990-500-2001
         value: 500
         words: [FIVE HUNDRED RIALS, خمسمائة ريال]
+        pick: '31'
+        years: [2001, 2001]
+        calendar: gregorian
+        estimates: {UNC: 5}
+        front:
+          subject: The Dar al-Hajar palace
+          colors: [blue]
+          text: [دار الحجر]
+          numerals: [[0.02, 0.04, 0.23, 0.29], [0.75, 0.73, 0.2, 0.19]]
+          name_at: [[0.31, 0.07, 0.38, 0.13]]
+          words_at: [[0.11, 0.24, 0.18, 0.1], [0.82, 0.9, 0.14, 0.07]]
+        back:
+          subject: The Al Muhdhar Mosque in Tarim
+          text: [جامع المحضار]
+          numerals: [[0.06, 0.09, 0.2, 0.17], [0.79, 0.77, 0.16, 0.15]]
+          name_at: [[0.44, 0.04, 0.51, 0.09]]
+          words_at: [[0.06, 0.25, 0.2, 0.06], [0.8, 0.92, 0.15, 0.05]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.75, 0.04, 0.18, 0.09], [0.17, 0.86, 0.19, 0.1]]}
+        history: >-
+          The imam's summer palace stands on a pillar of rock near Sanaa. The minaret at Tarim, on the back, is among the tallest built
+          of mud brick.
+      - id: ye-1990-500-2007
+        value: 500
+        words: [FIVE HUNDRED RIALS, خمسمائة ريال]
         pick: '34'
-        years: [2001, 2007]
+        years: [2007, 2007]
         calendar: gregorian
         estimates: {UNC: 5}
         front: {subject: The Dar al-Hajar palace, colors: [blue]}
         back: {subject: The Al Muhdhar Mosque in Tarim}
         history: >-
-          The imam's summer palace stands on a pillar of rock near Sanaa. The minaret at Tarim, on the back, is among the tallest built
-          of mud brick.
+          The Dar al-Hajar, an imam's summer palace, stands on a pillar of rock in a valley near Sanaa. The note of 2007
+          keeps the buildings of the 2001 issue, the palace and the mosque at Tarim, in a redrawn design.
       - id: ye-1990-1000
         value: 1000
         words: [ONE THOUSAND RIALS, ألف ريال]
         pick: '36'
-        years: [1998, 2017]
+        years: [2009, 2017]
         calendar: gregorian
         estimates: {UNC: 7}
         front: {subject: The sultan's palace at Seiyun, colors: [green, yellow, pink]}
@@ -138,6 +208,29 @@ series:
         history: >-
           The white palace at Seiyun is one of the largest mud-brick buildings in the world. These large notes are the ones still
           accepted in the north.
+      - id: ye-1990-1000-1998
+        value: 1000
+        words: [ONE THOUSAND RIALS, ألف ريال]
+        pick: '33'
+        years: [1998, 2006]
+        calendar: gregorian
+        estimates: {UNC: 7}
+        front:
+          subject: The sultan's palace at Seiyun
+          colors: [green, yellow, pink]
+          text: [قصر سيئون]
+          numerals: [[0.03, 0.04, 0.25, 0.24], [0.78, 0.71, 0.2, 0.2]]
+          name_at: [[0.32, 0.04, 0.38, 0.11]]
+          words_at: [[0.06, 0.21, 0.2, 0.1], [0.81, 0.88, 0.16, 0.08]]
+        back:
+          subject: The Bab al-Yaman gate in Sanaa
+          numerals: [[0.02, 0.06, 0.26, 0.18], [0.78, 0.81, 0.19, 0.13]]
+          name_at: [[0.31, 0.06, 0.5, 0.1]]
+          words_at: [[0.03, 0.24, 0.25, 0.06], [0.79, 0.93, 0.17, 0.05]]
+        serial: {masks: ['#######'], copies: 2, regions: [[0.77, 0.04, 0.18, 0.09], [0.03, 0.88, 0.18, 0.09]]}
+        history: >-
+          The mud-brick palace at Seiyun was the seat of the Kathiri sultans of Hadhramaut until 1967. This first
+          version of Yemen's highest note has a foil stripe at the left, and was replaced by a redrawn design in 2009.
   - id: ye-2017
     name: Aden issues
     years: [2017, null]
