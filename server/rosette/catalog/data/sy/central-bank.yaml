@@ -113,7 +113,14 @@ series:
           subject: Bashar al-Assad and the Umayyad Mosque
           colors: [purple, pink, blue]
           text: [UMAYYAD MOSQUE, الجامع الأموي]
+          numerals: [[0.81, 0.06, 0.15, 0.19], [0.04, 0.77, 0.12, 0.17]]
+          name_at: [[0.31, 0.06, 0.29, 0.15]]
+          words_at: [[0.31, 0.8, 0.27, 0.13]]
         back: {subject: The chamber of parliament, colors: [purple, red, orange]}
+        serial:
+          masks: ['@#######', '@########', '@/## #######', '#######']
+          copies: 2
+          regions: [[0.07, 0.08, 0.17, 0.12], [0.93, 0.42, 0.03, 0.53]]
         history: The only note to show Bashar al-Assad was released in 2017, as the war turned in his favor. Collectors' interest
           rose sharply when he fled in December 2024.
       - id: sy-2009-5000
@@ -122,8 +129,17 @@ series:
         years: [2019, 2021]
         printer: goznak
         estimates: {UNC: 3}
-        front: {subject: A soldier saluting the flag, colors: [brown, olive]}
+        front:
+          subject: A soldier saluting the flag
+          colors: [brown, olive]
+          numerals: [[0.8, 0.05, 0.16, 0.16], [0.04, 0.78, 0.11, 0.14]]
+          name_at: [[0.31, 0.04, 0.31, 0.16]]
+          words_at: [[0.33, 0.8, 0.29, 0.16]]
         back: {subject: An eagle carved at Palmyra}
+        serial:
+          masks: ['@#######', '@########', '@/## #######', '#######']
+          copies: 2
+          regions: [[0.06, 0.06, 0.18, 0.13], [0.91, 0.42, 0.04, 0.54]]
         history: The last and highest note of the Assad era was worth under two dollars when it appeared in 2021. Syrians were
           soon carrying it in bags for ordinary shopping.
   - id: sy-1977
