@@ -23,7 +23,12 @@ series:
     material: cotton
     rarity: common
     front:
-      text: [الإمارات العربية المتحدة, المصرف المركزي, ورقة نقدية مضمونة القيمة بموجب القانون]
+      text:
+        - الإمارات العربية المتحدة
+        - المصرف المركزي
+        - ورقة نقدية مضمونة القيمة بموجب القانون
+        - رئيس مجلس الإدارة
+        - وزير المالية
       name_at: [[0.31, 0.06, 0.38, 0.26]]
       numerals: [[0.88, 0.07, 0.1, 0.18], [0.08, 0.76, 0.11, 0.16], [0.85, 0.76, 0.11, 0.16]]
       words_at: [[0.36, 0.48, 0.28, 0.14]]
@@ -48,8 +53,18 @@ series:
         words: [Five Dirhams, خمسة دراهم]
         size: [143, 60]
         estimates: {UNC: 3}
-        front: {subject: The Central Souk in Sharjah, colors: [brown, orange]}
-        back: {subject: A bay and mosque at Khor Fakkan}
+        front:
+          subject: The Central Souk in Sharjah
+          colors: [brown, orange, pink]
+          numerals: [[0.05, 0.12, 0.06, 0.15], [0.88, 0.12, 0.06, 0.13], [0.09, 0.74, 0.05, 0.13], [0.89, 0.74, 0.06, 0.13]]
+          name_at: [[0.32, 0.09, 0.36, 0.23]]
+          words_at: [[0.37, 0.54, 0.26, 0.1]]
+        back:
+          subject: A bay and mosque at Khor Fakkan
+          numerals: [[0.08, 0.21, 0.04, 0.1], [0.87, 0.17, 0.05, 0.11], [0.87, 0.72, 0.05, 0.11]]
+          name_at: [[0.22, 0.11, 0.57, 0.08]]
+          words_at: [[0.2, 0.83, 0.26, 0.09]]
+        serial: {masks: ['#########'], copies: 2, regions: [[0.62, 0.8, 0.21, 0.08], [0.01, 0.21, 0.03, 0.55]]}
         history: The barrel-vaulted Blue Souk, with its wind towers, opened in the late 1970s. Travelers changing planes in Dubai
           make this one of the most scattered notes in the world.
       - id: ae-paper-10
@@ -69,14 +84,15 @@ series:
         estimates: {UNC: 9}
         front:
           subject: The Dubai Creek Golf and Yacht Club
-          numerals:
-            - [0.09, 0.1, 0.07, 0.11]
-            - [0.89, 0.1, 0.06, 0.11]
-            - [0.12, 0.75, 0.06, 0.13]
-            - [0.86, 0.75, 0.06, 0.13]
+          numerals: [[0.09, 0.1, 0.07, 0.11], [0.89, 0.1, 0.06, 0.11], [0.12, 0.75, 0.06, 0.13], [0.86, 0.75, 0.06, 0.13]]
           name_at: [[0.3, 0.05, 0.35, 0.22]]
           colors: [blue, teal]
-        back: {subject: A dhow under sail}
+          words_at: [[0.35, 0.57, 0.25, 0.11]]
+        back:
+          subject: A dhow under sail
+          numerals: [[0.06, 0.16, 0.08, 0.11], [0.87, 0.13, 0.08, 0.11], [0.86, 0.73, 0.07, 0.11]]
+          name_at: [[0.19, 0.09, 0.61, 0.08]]
+          words_at: [[0.23, 0.84, 0.31, 0.08]]
         serial: {masks: ['#########'], copies: 2, regions: [[0.61, 0.77, 0.2, 0.08], [0.04, 0.18, 0.03, 0.53]]}
         history: >-
           The clubhouse roof imitates the sails of a dhow like the one on the back. The twenty was added in 1997, and is
@@ -91,7 +107,12 @@ series:
           numerals: [[0.07, 0.1, 0.07, 0.12], [0.89, 0.12, 0.07, 0.12], [0.09, 0.76, 0.07, 0.12]]
           name_at: [[0.33, 0.05, 0.34, 0.21]]
           colors: [purple, brown]
-        back: {subject: Al Jahili Fort in Al Ain}
+          words_at: [[0.38, 0.49, 0.25, 0.11]]
+        back:
+          subject: Al Jahili Fort in Al Ain
+          numerals: [[0.07, 0.23, 0.07, 0.1], [0.87, 0.21, 0.06, 0.1], [0.85, 0.79, 0.07, 0.09]]
+          name_at: [[0.21, 0.09, 0.58, 0.08]]
+          words_at: [[0.19, 0.84, 0.25, 0.08]]
         serial: {masks: ['#########'], copies: 2, regions: [[0.63, 0.8, 0.2, 0.08], [0.02, 0.25, 0.03, 0.56]]}
         history: >-
           The oryx died out in the wild in 1972 and was restored from captive herds, including Abu Dhabi's. The
@@ -106,7 +127,12 @@ series:
           numerals: [[0.08, 0.08, 0.09, 0.12], [0.87, 0.08, 0.09, 0.12], [0.08, 0.71, 0.09, 0.12]]
           name_at: [[0.33, 0.05, 0.34, 0.21]]
           colors: [red, pink]
-        back: {subject: The Dubai World Trade Centre}
+          words_at: [[0.37, 0.53, 0.24, 0.1]]
+        back:
+          subject: The Dubai World Trade Centre
+          numerals: [[0.08, 0.18, 0.09, 0.09], [0.85, 0.18, 0.08, 0.1], [0.85, 0.73, 0.09, 0.1]]
+          name_at: [[0.32, 0.12, 0.47, 0.07]]
+          words_at: [[0.23, 0.86, 0.37, 0.08]]
         serial: {masks: ['#########'], copies: 2, regions: [[0.75, 0.86, 0.19, 0.08], [0.01, 0.23, 0.03, 0.58]]}
         history: >-
           The fort is the oldest building in Dubai, and the trade center of 1979 was its first skyscraper. Early dates
@@ -119,14 +145,15 @@ series:
         estimates: {UNC: 70}
         front:
           subject: Zayed Sports City and the Sharia court
-          numerals:
-            - [0.03, 0.07, 0.09, 0.13]
-            - [0.89, 0.07, 0.09, 0.13]
-            - [0.03, 0.82, 0.09, 0.12]
-            - [0.89, 0.82, 0.09, 0.12]
+          numerals: [[0.03, 0.07, 0.09, 0.13], [0.89, 0.07, 0.09, 0.13], [0.03, 0.82, 0.09, 0.12], [0.89, 0.82, 0.09, 0.12]]
           name_at: [[0.33, 0.09, 0.36, 0.21]]
-          colors: [brown, orange]
-        back: {subject: The central bank in Abu Dhabi}
+          colors: [brown, yellow, green]
+          words_at: [[0.38, 0.52, 0.22, 0.1]]
+        back:
+          subject: The central bank in Abu Dhabi
+          numerals: [[0.07, 0.15, 0.1, 0.1], [0.84, 0.15, 0.1, 0.1], [0.83, 0.77, 0.1, 0.1]]
+          name_at: [[0.23, 0.07, 0.56, 0.08]]
+          words_at: [[0.22, 0.87, 0.37, 0.07]]
         serial: {masks: ['#########'], copies: 2, regions: [[0.6, 0.84, 0.19, 0.07], [0.02, 0.26, 0.03, 0.5]]}
         history: >-
           This value arrived in 1989, later than its companions, and has been printed only occasionally. Travelers meet
@@ -141,7 +168,12 @@ series:
           numerals: [[0.07, 0.1, 0.09, 0.12], [0.08, 0.74, 0.08, 0.12]]
           name_at: [[0.33, 0.08, 0.32, 0.21]]
           colors: [blue]
-        back: {subject: The Jumeirah Mosque in Dubai}
+          words_at: [[0.35, 0.53, 0.28, 0.09]]
+        back:
+          subject: The Jumeirah Mosque in Dubai
+          numerals: [[0.07, 0.15, 0.1, 0.1], [0.84, 0.17, 0.1, 0.09], [0.82, 0.73, 0.1, 0.11]]
+          name_at: [[0.23, 0.08, 0.55, 0.09]]
+          words_at: [[0.26, 0.84, 0.39, 0.08]]
         serial: {masks: ['#########'], copies: 2, regions: [[0.63, 0.84, 0.19, 0.08], [0.04, 0.26, 0.03, 0.49]]}
         history: >-
           Falconry fed Bedouin families through the winter and remains the national sport. The mosque on the back is
@@ -157,7 +189,12 @@ series:
           numerals: [[0.07, 0.08, 0.1, 0.11], [0.86, 0.08, 0.09, 0.11], [0.22, 0.78, 0.12, 0.14]]
           name_at: [[0.34, 0.06, 0.31, 0.2]]
           colors: [brown, green]
-        back: {subject: The Abu Dhabi waterfront}
+          words_at: [[0.38, 0.5, 0.24, 0.1]]
+        back:
+          subject: The Abu Dhabi waterfront
+          numerals: [[0.06, 0.16, 0.12, 0.09], [0.87, 0.17, 0.09, 0.1], [0.84, 0.77, 0.12, 0.09]]
+          name_at: [[0.25, 0.07, 0.58, 0.08]]
+          words_at: [[0.25, 0.86, 0.41, 0.08]]
         serial: {masks: ['#########'], copies: 2, regions: [[0.62, 0.79, 0.18, 0.08], [0.03, 0.24, 0.03, 0.47]]}
         history: >-
           The white fort began as a watchtower over the island's fresh water and became the ruler's palace. The towers

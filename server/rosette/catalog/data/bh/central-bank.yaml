@@ -71,7 +71,11 @@ series:
           numerals: [[0.03, 0.03, 0.06, 0.22], [0.89, 0.73, 0.06, 0.21]]
           name_at: [[0.46, 0.04, 0.3, 0.15]]
           colors: [red]
-        back: {subject: Arabian horses and the Sail and Pearl monument}
+        back:
+          subject: Arabian horses and the Sail and Pearl monument
+          numerals: [[0.03, 0.09, 0.06, 0.16], [0.88, 0.75, 0.05, 0.14]]
+          name_at: [[0.28, 0.09, 0.39, 0.09]]
+          words_at: [[0.36, 0.79, 0.24, 0.08]]
         serial: {masks: ['######'], copies: 2, regions: [[0.12, 0.02, 0.16, 0.09], [0.91, 0.1, 0.03, 0.52]]}
         varieties:
           - {name: First printing, pick: '26'}
@@ -89,7 +93,11 @@ series:
           numerals: [[0.03, 0.06, 0.08, 0.24], [0.86, 0.72, 0.08, 0.21]]
           name_at: [[0.48, 0.07, 0.3, 0.16]]
           colors: [blue]
-        back: {subject: The first oil well and an aluminum smelter}
+        back:
+          subject: The first oil well and an aluminum smelter
+          numerals: [[0.04, 0.1, 0.07, 0.16], [0.87, 0.7, 0.07, 0.15]]
+          name_at: [[0.28, 0.07, 0.39, 0.09]]
+          words_at: [[0.35, 0.75, 0.24, 0.09]]
         serial: {masks: ['######'], copies: 2, regions: [[0.27, 0.05, 0.15, 0.09], [0.89, 0.16, 0.04, 0.51]]}
         varieties:
           - {name: First printing, pick: '27'}
@@ -107,7 +115,11 @@ series:
           numerals: [[0.03, 0.03, 0.09, 0.19], [0.85, 0.71, 0.11, 0.21]]
           name_at: [[0.53, 0.03, 0.3, 0.16]]
           colors: [green]
-        back: {subject: The Sheikh Isa bin Salman Causeway}
+        back:
+          subject: The Sheikh Isa bin Salman Causeway
+          numerals: [[0.03, 0.09, 0.11, 0.17], [0.85, 0.71, 0.11, 0.15]]
+          name_at: [[0.29, 0.08, 0.39, 0.09]]
+          words_at: [[0.36, 0.79, 0.25, 0.08]]
         serial: {masks: ['######'], copies: 2, regions: [[0.01, 0.6, 0.17, 0.09], [0.86, 0.11, 0.03, 0.52]]}
         varieties:
           - {name: First printing, pick: '28'}
@@ -125,7 +137,11 @@ series:
           numerals: [[0.04, 0.02, 0.09, 0.19], [0.86, 0.71, 0.1, 0.2]]
           name_at: [[0.53, 0.03, 0.3, 0.16]]
           colors: [brown, gray, blue]
-        back: {subject: The Al Fateh Grand Mosque}
+        back:
+          subject: The Al Fateh Grand Mosque
+          numerals: [[0.03, 0.11, 0.12, 0.17], [0.83, 0.71, 0.11, 0.14]]
+          name_at: [[0.27, 0.07, 0.4, 0.09]]
+          words_at: [[0.3, 0.77, 0.34, 0.09]]
         serial: {masks: ['######'], copies: 2, regions: [[0.02, 0.56, 0.17, 0.1], [0.88, 0.11, 0.03, 0.5]]}
         varieties:
           - {name: First printing, pick: '29'}

@@ -212,9 +212,9 @@ series:
           words_at: [[0.19, 0.22, 0.21, 0.14]]
         back:
           subject: A statue of a seated scribe
-          numerals: [bottom-left, top-right]
-          name_at: [[0.44, 0.06, 0.36, 0.16]]
-          words_at: [[0.49, 0.29, 0.3, 0.18], [0.83, 0.73, 0.15, 0.2]]
+          numerals: [[0.03, 0.68, 0.13, 0.2], [0.88, 0.05, 0.08, 0.13]]
+          name_at: [[0.47, 0.05, 0.37, 0.17]]
+          words_at: [[0.51, 0.28, 0.29, 0.18], [0.85, 0.71, 0.14, 0.18]]
         serial: {masks: ['#######'], regions: [[0.52, 0.04, 0.28, 0.12], [0.22, 0.37, 0.26, 0.12]], copies: 2}
         features:
           - {id: watermark, side: front, at: [0.14, 0.45]}

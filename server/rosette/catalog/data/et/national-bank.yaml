@@ -225,7 +225,10 @@ series:
           numerals: [[0.05, 0.78, 0.04, 0.12], [0.88, 0.77, 0.04, 0.12]]
           name_at: [[0.16, 0.12, 0.39, 0.17]]
           words_at: [[0.22, 0.47, 0.27, 0.08]]
-        back: {subject: Birds and the Blue Nile Falls}
+        back:
+          subject: Birds and the Blue Nile Falls
+          numerals: [[0.08, 0.17, 0.04, 0.14], [0.85, 0.76, 0.04, 0.11]]
+          words_at: [[0.28, 0.11, 0.21, 0.09]]
         serial: {masks: ['@@ #######'], copies: 2, regions: [[0.05, 0.31, 0.2, 0.08], [0.76, 0.68, 0.2, 0.08]]}
         history: >-
           A laughing herd boy makes this one of the most cheerful notes in any collection. The back shows the falls of
@@ -347,7 +350,13 @@ series:
     material: paper
     rarity: common
     front:
-      text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, '2012', '2020', GOVERNOR, የኢትዮጵያ ብሔራዊ ባንክ]
+      text:
+        - NATIONAL BANK OF ETHIOPIA
+        - PAYABLE TO THE BEARER ON DEMAND
+        - GOVERNOR
+        - የኢትዮጵያ ብሔራዊ ባንክ
+        - ላምጭው እንዲከፈል ሕግ ያስገድዳል
+        - ገዥ
       numerals: [bottom-left, bottom-right]
       name_at: [[0.3, 0.08, 0.42, 0.2]]
     back: {numerals: [top-right, bottom-left]}
@@ -384,8 +393,14 @@ series:
         size: [145, 70]
         pick: '56'
         estimates: {UNC: 2.5}
-        front: {subject: A tractor, colors: [red]}
+        front:
+          subject: A tractor
+          colors: [red]
+          numerals: [[0.04, 0.71, 0.08, 0.11], [0.8, 0.76, 0.09, 0.11]]
+          name_at: [[0.17, 0.09, 0.38, 0.14]]
+          words_at: [[0.23, 0.33, 0.27, 0.07]]
         back: {subject: A factory, numerals: [[0.74, 0.21, 0.09, 0.11], [0.23, 0.78, 0.09, 0.1]]}
+        serial: {masks: ['@@ #######'], regions: [[0.03, 0.26, 0.2, 0.08], [0.77, 0.65, 0.2, 0.07]], copies: 2}
         history: >-
           The ox plow of the old fifty has given way to a tractor and a factory, expressing the government's ambition to
           industrialize. The color changed too, so that old notes could be spotted at a glance.
@@ -395,8 +410,14 @@ series:
         size: [147, 72]
         pick: '57'
         estimates: {UNC: 3.5}
-        front: {subject: A castle at Gondar, colors: [blue]}
+        front:
+          subject: A castle at Gondar
+          colors: [blue]
+          numerals: [[0.05, 0.73, 0.12, 0.11], [0.8, 0.75, 0.13, 0.11]]
+          name_at: [[0.31, 0.1, 0.37, 0.15]]
+          words_at: [[0.38, 0.44, 0.24, 0.15]]
         back: {subject: The Sof Omar caves and a gate of Harar, numerals: [[0.8, 0.21, 0.12, 0.1], [0.19, 0.79, 0.1, 0.09]]}
+        serial: {masks: ['@@ #######'], regions: [[0.03, 0.29, 0.19, 0.08], [0.75, 0.65, 0.19, 0.07]], copies: 2}
         history: >-
           Three historic places balance the country's regions and faiths: the Christian emperors' castles at Gondar, the
           sacred Sof Omar caves in Oromia and a gate of the walled Muslim city of Harar.

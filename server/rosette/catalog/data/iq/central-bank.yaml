@@ -21,7 +21,7 @@ series:
     printer: de-la-rue-and-successors
     material: paper
     rarity: common
-    front: {text: [البنك المركزي العراقي, ورقة نقدية صادرة بموجب القانون, المحافظ], name_at: [top]}
+    front: {text: [البنك المركزي العراقي, ورقة نقدية صادرة بموجب القانون, المحافظ, عن البنك المركزي العراقي], name_at: [top]}
     back: {text: [CENTRAL BANK OF IRAQ]}
     serial: {masks: ['#######'], copies: 2}
     features:
@@ -44,7 +44,7 @@ series:
         front:
           subject: Grain silos at Basra
           colors: [purple]
-          text: [عن البنك المركزي العراقي, سايلو البصرة, ١٤٢٤هـ - ٢٠٠٣م]
+          text: [سايلو البصرة, ١٤٢٤هـ - ٢٠٠٣م]
           numerals: [[0.05, 0.07, 0.08, 0.12], [0.86, 0.07, 0.08, 0.12], [0.1, 0.77, 0.09, 0.11], [0.82, 0.77, 0.08, 0.11]]
           name_at: [[0.36, 0.06, 0.27, 0.13]]
           words_at: [[0.4, 0.21, 0.18, 0.12]]
@@ -63,14 +63,16 @@ series:
         estimates: {UNC: 1}
         front:
           subject: An astrolabe
-          numerals:
-            - [0.06, 0.15, 0.09, 0.12]
-            - [0.84, 0.15, 0.09, 0.12]
-            - [0.06, 0.76, 0.1, 0.12]
-            - [0.85, 0.76, 0.1, 0.12]
+          numerals: [[0.06, 0.15, 0.09, 0.12], [0.84, 0.15, 0.09, 0.12], [0.06, 0.76, 0.1, 0.12], [0.85, 0.76, 0.1, 0.12]]
           name_at: [[0.3, 0.11, 0.37, 0.14]]
           colors: [blue]
-        back: {subject: The spiral minaret of Samarra}
+          words_at: [[0.34, 0.37, 0.29, 0.14]]
+        back:
+          subject: The spiral minaret of Samarra
+          text: [المئذنة الملوية في سامراء]
+          numerals: [[0.06, 0.14, 0.12, 0.12], [0.83, 0.14, 0.11, 0.12], [0.06, 0.78, 0.12, 0.11], [0.83, 0.78, 0.11, 0.11]]
+          name_at: [[0.25, 0.12, 0.48, 0.09]]
+          words_at: [[0.19, 0.83, 0.61, 0.09]]
         serial: {masks: ['#######'], copies: 2, regions: [[0.58, 0.26, 0.21, 0.13], [0.15, 0.63, 0.21, 0.12]]}
         history: >-
           The astrolabe recalls the astronomers of Abbasid Baghdad, and the minaret with its outside ramp dates from
@@ -83,14 +85,17 @@ series:
         estimates: {UNC: 1.5}
         front:
           subject: The Dukan Dam
-          numerals:
-            - [0.04, 0.09, 0.09, 0.12]
-            - [0.87, 0.09, 0.09, 0.12]
-            - [0.09, 0.76, 0.09, 0.12]
-            - [0.83, 0.76, 0.09, 0.12]
+          numerals: [[0.04, 0.09, 0.09, 0.12], [0.87, 0.09, 0.09, 0.12], [0.09, 0.76, 0.09, 0.12], [0.83, 0.76, 0.09, 0.12]]
           name_at: [[0.38, 0.08, 0.24, 0.11]]
           colors: [teal, green]
-        back: {subject: An Assyrian winged bull}
+          text: [سد دوكان]
+          words_at: [[0.34, 0.26, 0.3, 0.13]]
+        back:
+          subject: An Assyrian winged bull
+          text: [الثور المجنح]
+          numerals: [[0.87, 0.11, 0.1, 0.11], [0.06, 0.72, 0.1, 0.12]]
+          name_at: [[0.05, 0.09, 0.37, 0.09]]
+          words_at: [[0.55, 0.8, 0.41, 0.1]]
         serial: {masks: ['#######'], copies: 2, regions: [[0.7, 0.22, 0.19, 0.11], [0.04, 0.6, 0.2, 0.11]]}
         history: >-
           The dam is on the Little Zab in Kurdistan. Human-headed bulls guarded the palace gates of Assyrian kings. The
@@ -102,13 +107,10 @@ series:
         estimates: {UNC: 2}
         front:
           subject: A gold dinar coin
-          numerals:
-            - [0.05, 0.12, 0.11, 0.12]
-            - [0.84, 0.12, 0.12, 0.12]
-            - [0.05, 0.78, 0.11, 0.12]
-            - [0.84, 0.78, 0.12, 0.12]
+          numerals: [[0.05, 0.12, 0.11, 0.12], [0.84, 0.12, 0.12, 0.12], [0.05, 0.78, 0.11, 0.12], [0.84, 0.78, 0.12, 0.12]]
           name_at: [[0.34, 0.09, 0.31, 0.14]]
           colors: [brown, yellow]
+          words_at: [[0.67, 0.46, 0.22, 0.13]]
         back: {subject: The Mustansiriya school in Baghdad}
         serial: {masks: ['#######'], copies: 2, regions: [[0.72, 0.35, 0.2, 0.11], [0.07, 0.6, 0.21, 0.11]]}
         history: >-
@@ -124,7 +126,12 @@ series:
           numerals: [[0.05, 0.1, 0.12, 0.12], [0.84, 0.1, 0.12, 0.12], [0.84, 0.75, 0.12, 0.12]]
           name_at: [[0.32, 0.06, 0.32, 0.13]]
           colors: [blue, purple]
-        back: {subject: The fortress of Al-Ukhaidir}
+        back:
+          subject: The fortress of Al-Ukhaidir
+          text: [حصن الأخيضر]
+          numerals: [[0.04, 0.18, 0.14, 0.11], [0.83, 0.18, 0.13, 0.11], [0.04, 0.79, 0.14, 0.11], [0.83, 0.79, 0.13, 0.11]]
+          name_at: [[0.25, 0.08, 0.46, 0.1]]
+          words_at: [[0.27, 0.82, 0.44, 0.1]]
         serial: {masks: ['#######'], copies: 2, regions: [[0.68, 0.28, 0.18, 0.11], [0.1, 0.62, 0.18, 0.11]]}
         features:
           - {id: raised-print}
@@ -137,11 +144,16 @@ series:
         pick: '95'
         estimates: {UNC: 12}
         front:
-          subject: Ibn al-Haytham, or the Freedom Monument on later notes
+          subject: 'Ibn al-Haytham, or the Freedom Monument on later notes'
           numerals: [[0.05, 0.08, 0.15, 0.12], [0.82, 0.08, 0.14, 0.12], [0.82, 0.78, 0.14, 0.12]]
           name_at: [[0.32, 0.07, 0.3, 0.13]]
           colors: [green]
-        back: {subject: The leaning minaret of Mosul}
+          words_at: [[0.29, 0.35, 0.29, 0.13]]
+        back:
+          subject: The leaning minaret of Mosul
+          numerals: [[0.04, 0.12, 0.18, 0.11], [0.78, 0.12, 0.17, 0.11], [0.04, 0.78, 0.18, 0.11]]
+          name_at: [[0.26, 0.07, 0.46, 0.1]]
+          words_at: [[0.54, 0.79, 0.42, 0.1]]
         serial: {masks: ['#######'], copies: 2, regions: [[0.66, 0.16, 0.18, 0.1], [0.14, 0.66, 0.17, 0.1]]}
         features:
           - {id: raised-print}
@@ -159,7 +171,12 @@ series:
           numerals: [[0.04, 0.09, 0.15, 0.12], [0.82, 0.09, 0.14, 0.12]]
           name_at: [[0.36, 0.07, 0.28, 0.13]]
           colors: [red, pink]
-        back: {subject: Hammurabi receiving the laws}
+          words_at: [[0.37, 0.26, 0.28, 0.12]]
+        back:
+          subject: Hammurabi receiving the laws
+          numerals: [[0.04, 0.15, 0.16, 0.12], [0.79, 0.15, 0.16, 0.12], [0.79, 0.79, 0.16, 0.12]]
+          name_at: [[0.27, 0.07, 0.44, 0.11]]
+          words_at: [[0.33, 0.74, 0.33, 0.21]]
         serial: {masks: ['#######'], copies: 2, regions: [[0.07, 0.37, 0.04, 0.43], [0.71, 0.85, 0.16, 0.1]]}
         features:
           - {id: raised-print}
@@ -432,7 +449,6 @@ series:
           name_at: [[0.33, 0.07, 0.33, 0.13]]
           words_at: [[0.69, 0.44, 0.26, 0.14]]
         back: {subject: A gateway building}
-        serial: {masks: ['#######'], copies: 1, regions: [[0.01, 0.33, 0.23, 0.09]]}
         history: Tens of millions of palms lined the Shatt al-Arab before the war with Iran destroyed most of them. A crude
           lithographed version of this note followed in 1993.
       - id: iq-swiss-0.5
@@ -450,7 +466,6 @@ series:
           name_at: [[0.29, 0.09, 0.39, 0.14]]
           words_at: [[0.34, 0.36, 0.27, 0.14]]
         back: {subject: The spiral minaret of Samarra}
-        serial: {masks: ['#######'], copies: 1, regions: [[0.12, 0.43, 0.22, 0.08]]}
         history: Samarra was the caliphs' capital in the ninth century, and its mosque the largest in the world. Both sides of
           this design were reused for the 250 dinars of 2003.
       - id: iq-swiss-1
@@ -466,7 +481,6 @@ series:
           name_at: [[0.33, 0.09, 0.34, 0.13]]
           words_at: [[0.64, 0.49, 0.27, 0.13]]
         back: {subject: The Mustansiriya school in Baghdad}
-        serial: {masks: ['#######'], copies: 2, regions: [[0.04, 0.56, 0.25, 0.12], [0.67, 0.36, 0.24, 0.1]]}
         history: The coin is of the kind that gave the currency its name. When new, this note was worth over three US dollars; its
           design returned on the 1,000 of 2003.
       - id: iq-swiss-5

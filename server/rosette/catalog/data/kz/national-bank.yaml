@@ -668,7 +668,11 @@ series:
         years: [2011, 2011]
         size: [134, 70]
         estimates: {UNC: 9}
-        front: {subject: A dome of the Yasawi mausoleum, colors: [green, teal], is_vertical: true}
+        front:
+          subject: A dome of the Yasawi mausoleum
+          colors: [green, teal]
+          is_vertical: true
+          numerals: [[0.21, 0.71, 0.54, 0.15]]
         back:
           subject: The Yasawi mausoleum
           colors: [blue, teal]

@@ -268,21 +268,17 @@ series:
         size: [140, 77]
         estimates: {UNC: 2.5}
         front:
-          subject: Geometric patterns and a cedar
+          subject: A stylized boat and a cedar
           colors: [blue]
-          numerals: [[0.41, 0.25, 0.47, 0.39], [0.09, 0.04, 0.16, 0.12], [0.76, 0.83, 0.16, 0.13]]
-          name_at: [[0.38, 0.04, 0.33, 0.14]]
-          words_at: [[0.41, 0.83, 0.29, 0.14]]
+          numerals: [[0.41, 0.21, 0.51, 0.36], [0.09, 0.04, 0.17, 0.12], [0.75, 0.84, 0.17, 0.12]]
+          name_at: [[0.37, 0.04, 0.34, 0.14]]
+          words_at: [[0.4, 0.81, 0.29, 0.15]]
+          text: [لبنان]
+        serial: {masks: ['@#########', '#######'], side: back}
         back:
           subject: Stylized boats
           numerals: [[0.02, 0.05, 0.18, 0.11], [0.79, 0.05, 0.18, 0.11], [0.02, 0.85, 0.18, 0.11], [0.79, 0.85, 0.18, 0.11]]
           name_at: [[0.25, 0.05, 0.5, 0.11]]
-          words_at: [[0.25, 0.86, 0.5, 0.09]]
-        serial:
-          masks: ['@#########', '#######']
-          copies: 2
-          side: back
-          regions: [[0.75, 0.66, 0.19, 0.11], [0.06, 0.24, 0.21, 0.11]]
         history: The boats allude to the Phoenician traders from whom many Lebanese claim descent. Three polymer commemoratives of
           the same value appeared between 2013 and 2015.
       - id: lb-2011-100000

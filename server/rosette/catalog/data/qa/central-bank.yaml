@@ -134,7 +134,11 @@ series:
           numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
           name_at: [[0.39, 0.14, 0.32, 0.23]]
           words_at: [[0.38, 0.46, 0.25, 0.13]]
-        back: {subject: Three native birds}
+        back:
+          subject: Three native birds
+          numerals: [[0.9, 0.09, 0.05, 0.17], [0.04, 0.76, 0.05, 0.16]]
+          name_at: [[0.06, 0.09, 0.38, 0.1]]
+          words_at: [[0.73, 0.81, 0.2, 0.1]]
         serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: A crested lark, a bee-eater and a plover make this one of the cheapest attractive bird notes. The printings of
           2003 and 2008 differ in their security features.
@@ -150,7 +154,11 @@ series:
           numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
           name_at: [[0.39, 0.14, 0.32, 0.23]]
           words_at: [[0.38, 0.46, 0.25, 0.13]]
-        back: {subject: 'The National Museum, a camel and oryx'}
+        back:
+          subject: 'The National Museum, a camel and oryx'
+          numerals: [[0.89, 0.08, 0.06, 0.16], [0.05, 0.77, 0.06, 0.15]]
+          name_at: [[0.06, 0.08, 0.36, 0.09]]
+          words_at: [[0.75, 0.81, 0.2, 0.1]]
         serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: The old museum occupied a former ruler's palace, now enclosed by a new building shaped like a desert rose.
           Migrant workers carried many of these notes home to South Asia.
@@ -166,7 +174,11 @@ series:
           numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
           name_at: [[0.39, 0.14, 0.32, 0.23]]
           words_at: [[0.38, 0.46, 0.25, 0.13]]
-        back: {subject: A dhow and the dunes of Khor Al Adaid}
+        back:
+          subject: A dhow and the dunes of Khor Al Adaid
+          numerals: [[0.87, 0.07, 0.09, 0.15], [0.04, 0.75, 0.09, 0.14]]
+          name_at: [[0.1, 0.06, 0.35, 0.1]]
+          words_at: [[0.76, 0.77, 0.19, 0.1]]
         serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: At Khor Al Adaid, the Inland Sea, desert dunes run straight down into tidal water. The note is undated, so
           collectors distinguish printings by signature.
@@ -181,7 +193,11 @@ series:
           numerals: [[0.91, 0.06, 0.06, 0.15], [0.02, 0.71, 0.08, 0.22], [0.65, 0.71, 0.07, 0.2]]
           name_at: [[0.39, 0.14, 0.32, 0.23]]
           words_at: [[0.38, 0.46, 0.25, 0.13]]
-        back: {subject: The central bank and the Pearl Monument}
+        back:
+          subject: The central bank and the Pearl Monument
+          numerals: [[0.86, 0.08, 0.09, 0.15], [0.04, 0.77, 0.1, 0.15]]
+          name_at: [[0.09, 0.07, 0.34, 0.1]]
+          words_at: [[0.75, 0.8, 0.2, 0.1]]
         serial: {masks: ['######'], copies: 2, regions: [[0.07, 0.58, 0.17, 0.11], [0.79, 0.77, 0.17, 0.11]]}
         history: >-
           The open oyster on Doha's waterfront recalls the pearl fishery, which was Qatar's livelihood until cultured pearls ruined the
