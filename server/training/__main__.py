@@ -11,13 +11,13 @@ from training.evaluation import evaluate_head
 from training.head import export_head, train_head
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
-HELD_OUT_SHARD_COUNT = 4
+HELD_OUT_SHARD_COUNT = 6
 DIRECTORY_TYPE = click.Path(file_okay=False, path_type=Path)
 
 
 @click.command(help=__doc__, context_settings={"show_default": True})
-@click.option("--general-shards", default=44, help="Thousands of lines of generated text.")
-@click.option("--catalog-shards", default=10, help="Thousands of lines of catalog inscriptions.")
+@click.option("--general-shards", default=96, help="Thousands of lines of generated text.")
+@click.option("--catalog-shards", default=24, help="Thousands of lines of catalog inscriptions.")
 @click.option("--epochs", default=8)
 @click.option("--jobs", default=2, help="Processor cores to use.")
 @click.option(

@@ -14,13 +14,16 @@ import numpy as np
 from numpy.typing import NDArray
 
 from rosette.analysis.images import Pixels
-from rosette.analysis.reading.recognizer import Recognizer
+from rosette.analysis.reading.recognizer import DRAFT_QUALITY, FULL_QUALITY, Quality, Recognizer
 from training.fonts import Font, find_fonts
 from training.rendering import render_line
 from training.scripts import Script, load_scripts
 from training.texts import convert_to_label, generate_text, sample_inscription
 
 LINES_PER_SHARD = 1000
+# The head learns to read nothing in a line that is upside down, which tells the note's way up.
+INVERTED_SHARE = 0.07
+MIN_INVERTED_LETTER_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -33,6 +36,11 @@ class Shard:
     @property
     def name(self) -> str:
         return f"{self.source}-{self.index:03}"
+
+    @property
+    def quality(self) -> Quality:
+        """One head reads the features of both recognizers."""
+        return FULL_QUALITY if self.index % 2 else DRAFT_QUALITY
 
 
 @dataclass(frozen=True)
@@ -57,27 +65,31 @@ def render_shard(shard: Shard) -> Iterator[tuple[Script, str, Pixels]]:
     seed = zlib.crc32(shard.name.encode())
     random, rng = Random(seed), np.random.default_rng(seed)
     is_catalog = shard.source == "catalog"
-    scripts = [script for script in load_scripts() if script.languages or not is_catalog]
+    scripts = [script for script in load_scripts() if script.vocabulary or not is_catalog]
     for script in random.choices(scripts, [item.weight for item in scripts], k=LINES_PER_SHARD):
         fonts: list[Font] = []
         while not fonts:
             text = (sample_inscription if is_catalog else generate_text)(script, random)
             fonts = find_fonts(script, text, is_held_out=shard.source == "held_out")
         image = render_line(text, random.choice(fonts).path, script.has_shaping, rng)
-        yield script, convert_to_label(text, script), image
+        label = convert_to_label(text, script)
+        has_words = sum(map(str.isalpha, label)) >= MIN_INVERTED_LETTER_COUNT
+        if has_words and shard.source != "held_out" and random.random() < INVERTED_SHARE:
+            label, image = "", np.ascontiguousarray(image[::-1, ::-1])
+        yield script, label, image
 
 
 @cache
-def _get_recognizer() -> Recognizer:
+def _get_recognizer(quality: Quality) -> Recognizer:
     cv2.setNumThreads(1)
-    return Recognizer(thread_count=1)
+    return Recognizer(thread_count=1, quality=quality)
 
 
 def _build_shard(shard: Shard, cache_directory: Path) -> Path:
     path = cache_directory / f"{shard.name}.npz"
     if path.exists():
         return path
-    recognizer = _get_recognizer()
+    recognizer = _get_recognizer(shard.quality)
     scripts, labels, images = zip(*render_shard(shard), strict=True)
     features = [recognizer.run_line(image)[1][0, :, 0].astype(np.float16) for image in images]
     partial_path = path.with_suffix(".partial.npz")

@@ -11,9 +11,10 @@ import onnx
 from rapidfuzz.distance import Levenshtein
 
 from rosette.analysis.reading.runtime import create_session
+from rosette.catalog.text import fold_look_alikes
 from training.dataset import Sample
 
-_LOOK_ALIKE_LETTERS = str.maketrans("АВЕІЈКМНОРСЅТУХیکہھ", "ABEIJKMHOPCSTYXيكهه")
+_ARABIC_VARIANTS = str.maketrans("یکہھ", "يكهه")
 
 
 def evaluate_head(model_path: Path, symbols: Sequence[str], samples: Sequence[Sample]) -> str:
@@ -45,5 +46,5 @@ def evaluate_head(model_path: Path, symbols: Sequence[str], samples: Sequence[Sa
 
 def _normalize_text(text: str) -> str:
     """Drop spaces, and merge look-alike letters and the digits of all scripts."""
-    letters = text.replace(" ", "").translate(_LOOK_ALIKE_LETTERS)
+    letters = fold_look_alikes(text.replace(" ", "")).translate(_ARABIC_VARIANTS)
     return "".join(str(unicodedata.digit(character, character)) for character in letters)

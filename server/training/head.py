@@ -110,9 +110,10 @@ def _compute_loss(
 ) -> Tensor:
     lines = [torch.from_numpy(sample.features).T for sample in batch]
     features = nn.utils.rnn.pad_sequence(lines, batch_first=True).float().transpose(1, 2)
+    classes = [class_by_symbol[symbol] for sample in batch for symbol in sample.label]
     return nn.functional.ctc_loss(
         head(features.unsqueeze(2)).transpose(0, 1),
-        torch.tensor([class_by_symbol[symbol] for sample in batch for symbol in sample.label]),
+        torch.tensor(classes, dtype=torch.long),
         input_lengths=torch.tensor([len(line) for line in lines]),
         target_lengths=torch.tensor([len(sample.label) for sample in batch]),
         zero_infinity=True,

@@ -85,18 +85,77 @@
     신사임당 조선민주주의인민공화국 조선중앙은행 중앙은행 주체 김일성 오십원 이백원 이천원 일원 외화와 바꾼돈표
   fonts: [Un*, Nanum*]
   held_out_fonts: [NanumMyeongjo*, UnGraphic*]
+- name: khmer
+  weight: 6
+  number_share: 0.3
+  has_shaping: true
+  letters: កខគឃងចឆជឈញដឋឌឍណតថទធនបផពភមយរលវសហឡអឥឧឯាិីឹឺុូួើឿៀេែៃោៅំះៈ៉៊់៌៍័្
+  digits: [០១២៣៤៥៦៧៨៩]
+  languages: [km]
+  vocabulary: >-
+    ធនាគារជាតិ នៃ កម្ពុជា ធនាគារកម្ពុជា ព្រះរាជាណាចក្រកម្ពុជា សាធារណរដ្ឋ ប្រជាមានិត ប្រជាធិបតេយ្យ រដ្ឋកម្ពុជា រៀល មួយរយរៀល
+    ប្រាំរយរៀល ហាសិបរៀល ដប់រៀល ម្ភៃរៀល មួយពាន់រៀល ប្រាំម៉ឺនរៀល ដប់ម៉ឺនរៀល កាក់ ទេសាភិបាល អគ្គបេឡា អគ្គនាយក អគ្គពិនិត្យ
+    អ្នកក្លែងក្រដាសប្រាក់ នឹងត្រូវផ្តន្ទាទោស តាមច្បាប់ ទីប្រឹក្សាមួយនាក់ ភ្នំពេញ អង្គរវត្ត ឆ្នាំ ខែ ថ្ងៃ សេដ្ឋកិច្ច ឯករាជ្យ
+  fonts: [KhmerOS*, KhmerOSmuol*, KhmerOSmuol*, Noto*Khmer-*, Mondulkiri-*]
+  held_out_fonts: [KhmerOSbattambang*, KhmerOSmuollight*]
+- name: lao
+  weight: 3.5
+  number_share: 0.25
+  has_shaping: true
+  letters: ກຂຄງຈຊຍດຕຖທນບປຜຝພຟມຢຣລວສຫອຮະັາຳິີຶືຸູົຼຽເແໂໃໄ່້ໍ
+  digits: [໐໑໒໓໔໕໖໗໘໙]
+  dictionaries: [lo_LA]
+  vocabulary: >-
+    ສາທາລະນະລັດ ປະຊາທິປະໄຕ ປະຊາຊົນລາວ ທະນາຄານແຫ່ງ ສປປ ລາວ ທະນາຄານແຫ່ງຊາດລາວ ພຣະຣາຊອານາຈັກລາວ ກີບ ສິບກີບ ຊາວກີບ ຫ້າສິບກີບ
+    ຮ້ອຍກີບ ຫ້າຮ້ອຍກີບ ຫນຶ່ງພັນກີບ ສອງພັນກີບ ຫ້າພັນກີບ ຫນຶ່ງແສນກີບ
+  fonts: [Noto*Lao-*, Phetsarath*]
+  held_out_fonts: [NotoSerifLao-Regular*]
+- name: burmese
+  weight: 4.5
+  number_share: 0.4
+  has_shaping: true
+  letters: ကခဂဃငစဆဇဈညဉဋဌဍဏတထဒဓနပဖဗဘမယရလဝသဟဠအဥါာိီုူေဲံ့း္်ျြွှ
+  digits: [၀၁၂၃၄၅၆၇၈၉]
+  languages: [my]
+  vocabulary: >-
+    မြန်မာနိုင်ငံတော်ဗဟိုဘဏ် ပြည်ထောင်စု မြန်မာနိုင်ငံဘဏ် ပြည်သူ့ဘဏ် ကျပ် ပြား တစ်ကျပ် ငါးကျပ် တစ်ဆယ်ကျပ် နှစ်ဆယ်ကျပ်
+    ငါးဆယ်ကျပ် တစ်ရာကျပ် နှစ်ရာကျပ် ငါးရာကျပ် တစ်ထောင်ကျပ် တစ်သောင်းကျပ် သမ္မတ အစိုးရ ဥက္ကဋ္ဌ ငွေစက္ကူ လဲလှယ်
+  fonts: [Noto*Myanmar-*, Padauk*, Pyidaungsu*, 'Myanmar[CGKNSTWY]*']
+  held_out_fonts: [MyanmarTagu*, MyanmarWaso*]
 - name: devanagari
-  weight: 2.5
+  weight: 5
+  number_share: 0.4
+  has_shaping: true
+  letters: अआइईउऊएऐओऔकखगघङचछजझञटठडढणतथदधनपफबभमयरलवशषसहँं़ािीुूृेैोौ्
   digits: [०१२३४५६७८९]
+  languages: [hi, ne]
+  dictionaries: [hi_IN, ne_NP]
+  vocabulary: >-
+    नेपाल राष्ट्र बैंक श्री सरकारको जमानत प्राप्त यसको रुपैयाँ भुक्तानी माग्न आएमा बैंकबाट तुरुन्त पाइनेछ गभर्नर भारतीय रिज़र्व
+    भारत सरकार केन्द्रीय द्वारा प्रत्याभूत मैं धारक को रुपये रुपया अदा करने का वचन देता हूँ गवर्नर महात्मा गांधी
   fonts: [Noto*Devanagari-*, Lohit-Devanagari*, chandas*, kalimati*, samanata*, FreeSerif.ttf, FreeSerifBold.ttf, FreeSans.ttf, FreeSansBold.ttf]
   held_out_fonts: [samanata*]
 - name: bengali
-  weight: 2.5
+  weight: 5
+  number_share: 0.45
+  has_shaping: true
+  letters: অআইঈউএঐওকখগঘঙচছজঝঞটঠডঢণতথদধনপফবভমযরলশষসহঁং়ািীুূৃেৈোৌ্
   digits: [০১২৩৪৫৬৭৮৯]
+  dictionaries: [bn_BD]
+  vocabulary: >-
+    বাংলাদেশ ব্যাংক গণপ্রজাতন্ত্রী সরকার টাকা এক দুই পাঁচ দশ বিশ পঞ্চাশ একশত দুইশত পাঁচশত হাজার চাহিবামাত্র ইহার বাহককে দিতে
+    বাধ্য থাকিবে সরকারের দায়িত্বে প্রবর্তিত গভর্নর অর্থ সচিব
   fonts: [Noto*Bengali-*, Ani.ttf, Jamrul*, Likhan*, MitraMono*, Mukti*, FreeSerif.ttf, FreeSans.ttf]
   held_out_fonts: [Likhan*]
-- name: burmese
-  weight: 2
-  digits: [၀၁၂၃၄၅၆၇၈၉]
-  fonts: [Noto*Myanmar-*, Padauk*]
-  held_out_fonts: [NotoSerifMyanmar-Regular*]
+- name: greek
+  weight: 2.5
+  number_share: 0
+  letters: ΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩΆΈΉΊΌΎΏ
+  digits: ['0123456789']
+  languages: [el]
+  vocabulary: >-
+    τραπεζα της ελλαδος βασιλειον ελληνικη πολιτεια δραχμαι δραχμες πληρωτεαι επι τη εμφανισει εν αθηναις ο διοικητης
+    διευθυντης εκατομμυρια χιλιαδες κεντρικη κυπρου λιρες ευρω εκδοσις δευτερα
+  fonts: [OldStandard-*, 'cmun[brs]*', LinLibertine_R*, LinBiolinum_R*, FreeSerif*, FreeSans*, DejaVuSerif*, Liberation*,
+    NotoSerif-*, NotoSans-*, GFSBodoni*, Play-*.ttf, P052-*]
+  held_out_fonts: [P052-*, LinBiolinum_R*]

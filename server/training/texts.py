@@ -15,13 +15,16 @@ from training.scripts import Script
 DICTIONARY_DIRECTORY = Path("/usr/share/hunspell")
 MAX_TEXT_LENGTH = 22
 COMMON_SYLLABLE_COUNT = 220
+ISSUER_NAME_SHARE = 0.3
+VIRAMA_CLASS = 9
+WORD_KIND_WEIGHTS = {"vocabulary": 25, "number_words": 20, "letters": 5, "digits": 4, "other": 46}
 WESTERN_DIGITS = "0123456789"
 _NUMBER_PATTERN = re.compile(r"\d+(?:[./]\d+)*")
 
 
 def convert_to_label(text: str, script: Script) -> str:
-    """Return `text` in upper case and in visual left-to-right order."""
-    label = text.upper()
+    """Return `text` in upper case and in visual order, without the marks that matching ignores."""
+    label = "".join(char for char in text.upper() if not unicodedata.category(char).startswith("M"))
     if script.is_right_to_left and any(map(str.isalpha, label)):
         return _NUMBER_PATTERN.sub(lambda number: number[0][::-1], label[::-1])
     return label
@@ -39,7 +42,7 @@ def generate_text(script: Script, random: Random) -> str:
 
 def sample_inscription(script: Script, random: Random) -> str:
     """Return consecutive words of a catalog inscription, or other text if `script` has none."""
-    inscriptions = _list_inscriptions(script)
+    inscriptions = _list_inscriptions(script, is_name=random.random() < ISSUER_NAME_SHARE)
     if not inscriptions:
         return generate_text(script, random)
     words = random.choice(inscriptions).split()
@@ -80,19 +83,37 @@ def _generate_serial(script: Script, random: Random) -> str:
 
 
 def _generate_word(script: Script, random: Random) -> str:
-    kind = random.random()
-    if kind < 0.25:
+    kind = random.choices(tuple(WORD_KIND_WEIGHTS), tuple(WORD_KIND_WEIGHTS.values()))[0]
+    if kind == "vocabulary":
         return random.choice(script.vocabulary.split())
-    if kind < 0.45 or not script.dictionaries:
+    if kind == "number_words" and script.languages:
         engine = _get_number_engine(random.choice(script.languages))
         words = engine.format_number(_choose_denomination(random)).text
         return _remove_unknown_characters(words, script) or random.choice(script.vocabulary.split())
-    if kind < 0.5:
+    if kind == "letters":
         return "".join(random.choices(_list_base_letters(script), k=random.randint(2, 6)))
-    if kind < 0.54:
+    if kind == "digits":
         digits = str.maketrans(WESTERN_DIGITS, script.digits[0])
         return str(random.randint(1, 2035)).translate(digits)
+    if not script.dictionaries:
+        return _join_word_halves(script, random)
     return random.choice(_load_words(script, random.choice(script.dictionaries)))
+
+
+def _join_word_halves(script: Script, random: Random) -> str:
+    """Stand in for a dictionary: the start of one known word, and the end of another."""
+    first, second = random.choices(script.vocabulary.split(), k=2)
+    first_cut, second_cut = (random.choice(_list_cuts(word)) for word in (first, second))
+    return first[:first_cut] + second[second_cut:] or first
+
+
+def _list_cuts(word: str) -> list[int]:
+    """Return the indexes of the letters that start a syllable, which a stacked one does not."""
+    return [
+        index
+        for index, character in enumerate(word)
+        if character.isalpha() and unicodedata.combining(word[index - 1]) != VIRAMA_CLASS
+    ] or [0]
 
 
 def _truncate_words(words: list[str]) -> str:
@@ -133,7 +154,7 @@ def _list_letters(script: Script) -> str:
 
 @cache
 def _list_base_letters(script: Script) -> list[str]:
-    return [letter for letter in _list_letters(script) if unicodedata.category(letter) != "Mn"]
+    return [letter for letter in _list_letters(script) if letter.isalpha()]
 
 
 def _read_dictionary(name: str) -> list[str]:
@@ -150,11 +171,17 @@ def _load_words(script: Script, dictionary_name: str) -> list[str]:
 
 
 @cache
-def _list_inscriptions(script: Script) -> list[str]:
-    catalog = get_catalog()
-    phrases = {name for issuer in catalog.issuers.values() for name in issuer.printed_names}
-    for note_type in catalog.types.values():
-        phrases.update(note_type.words, note_type.front.text, note_type.back.text)
+def _list_inscriptions(script: Script, *, is_name: bool) -> list[str]:
+    """Return the issuers' names, or else all other inscriptions."""
+    phrases = {
+        phrase
+        for item in get_catalog().types.values()
+        for phrase in (
+            item.issuer.printed_names
+            if is_name
+            else (*item.words, *item.front.text, *item.back.text)
+        )
+    }
     cleaned = {phrase: _remove_unknown_characters(phrase, script) for phrase in phrases}
     return sorted(
         {

@@ -9,6 +9,7 @@ _VARIANTS = str.maketrans("△∧ŁØĐİЁЪѢЄЇيىےکڪةہھךםןףץ", 
 _LOOK_ALIKES = str.maketrans("АВЕКМНОРСТУХІЈЅΑΒΕΖΗΙΚΜΝΟΡΤΥΧΓΠΦ", "ABEKMHOPCTYXIJSABEZHIKMNOPTYXГПФ")
 # Calligraphy scatters the dots that tell these letters apart.
 _ARABIC_SKELETONS = str.maketrans("تثنیپٹجخچذڈزژڑشضظغقگ", "ببببببحححددرررسصطعفك")
+_SHARED_DIGIT_SCRIPTS = {"KHMER": "THAI", "LAO": "THAI"}
 _TOKEN_PATTERN = re.compile(r"\d+|[^\W\d_]+")
 
 
@@ -38,3 +39,9 @@ def get_script(character: str) -> str:
         return ""
     name = unicodedata.name(character, "").removeprefix("EXTENDED ")
     return re.split(r"[ -]", name)[0]
+
+
+def get_digit_script(character: str) -> str:
+    """As `get_script`, but Khmer and Lao count as Thai: engraved, their digits look the same."""
+    script = get_script(character)
+    return _SHARED_DIGIT_SCRIPTS.get(script, script)

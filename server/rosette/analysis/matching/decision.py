@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from rosette.analysis.findings import MatchLevel
 from rosette.analysis.matching.evidence import SideEvidence
+from rosette.analysis.matching.explanation import count_unknown_lines, measure_explained_share
 from rosette.analysis.matching.matcher import Candidate, Matcher
 
 # What establishes the issuer. "Shaped" means that a photo shows the outline of a note.
@@ -13,8 +14,10 @@ CONCLUSIVE_SHAPED_EVIDENCE = 9.8
 MIN_UNSHAPED_ISSUER_EVIDENCE = 8
 MIN_ISSUER_EVIDENCE = 3.8
 MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
+MIN_PARTIAL_ISSUER_EVIDENCE = 3
 MIN_SCORE = 6
 MIN_COUNTRY_MARGIN = 0.5
+MIN_PARTIAL_COUNTRY_MARGIN = 1.5
 MIN_EXPLAINED_SHARE = 0.25
 
 # What establishes the value.
@@ -30,11 +33,10 @@ STRONG_OWN_EVIDENCE = 1.5
 STRONG_EXPLAINED_SHARE = 0.25
 STRONG_IDENTITY_MARGIN = 2.5
 STRONG_TYPE_MARGIN = 1.2
-STRONG_DESIGN_SCORE = 0.8
-CONTRADICTING_COLOR_SCORE = -1.5
-CONTRADICTING_LAYOUT_SCORE = -0.4
-# Several elements in their exact regions, which a different design seldom repeats.
-CONCLUSIVE_LAYOUT_SCORE = 2.7
+STRONG_SERIES_SCORE = 1.4
+NOTABLE_MISSING_TEXT_SCORE = -0.2
+UNKNOWN_LINE_SCORE = -0.5
+MAX_UNKNOWN_LINE_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -42,9 +44,9 @@ class Match:
     """The best candidate and how far it can be trusted.
 
     The margins are its lead over the best candidate of another country, of another country or
-    value, and of another type. `has_outline` is true when a photo shows a note's shape,
-    `has_value_conflict` when another value was read nearly as well as the best one's, and
-    `is_near_gap` when the catalog may lack a design that resembles the best one.
+    value, and of another type. `has_outline` is true when a photo shows a note's shape, and
+    `has_value_conflict` when another value was read nearly as well as the best one's.
+    `series_score` weighs the best type against a sibling design that the catalog lacks.
     """
 
     best: Candidate
@@ -55,7 +57,7 @@ class Match:
     explained_share: float
     has_outline: bool
     has_value_conflict: bool
-    is_near_gap: bool
+    series_score: float
 
     @property
     def level(self) -> MatchLevel | None:
@@ -84,20 +86,11 @@ class Match:
     def _has_series(self) -> bool:
         """Sibling series share words, serials and colors, so a year or the layout must agree."""
         sides = self.best.sides
-        is_contradicted = any(
-            side.year < 0
-            or side.serial < 0
-            or side.color < CONTRADICTING_COLOR_SCORE
-            or side.layout < CONTRADICTING_LAYOUT_SCORE
-            for side in sides
-        )
-        has_conclusive_layout = any(side.layout >= CONCLUSIVE_LAYOUT_SCORE for side in sides)
         return (
             self.type_margin >= STRONG_TYPE_MARGIN
-            and sum(side.design for side in sides) >= STRONG_DESIGN_SCORE
+            and self.series_score >= STRONG_SERIES_SCORE
             and any(side.year > 0 or side.layout > 0 for side in sides)
-            and not is_contradicted
-            and (has_conclusive_layout or not self.is_near_gap)
+            and not any(side.year < 0 or side.serial < 0 for side in sides)
         )
 
     @property
@@ -117,11 +110,21 @@ class Match:
         if self.best.score < MIN_SCORE:
             return False
         has_clear_numeral = sum(side.numeral for side in self.best.sides) >= CLEAR_VALUE_EVIDENCE
+        is_explained = self.explained_share >= MIN_EXPLAINED_SHARE / 2
         if self.has_outline and has_clear_numeral and self.country_margin >= MIN_COUNTRY_MARGIN:
-            is_explained = self.explained_share >= MIN_EXPLAINED_SHARE / 2
             return evidence >= MIN_SUPPORTED_ISSUER_EVIDENCE and is_explained
+        if self.has_outline and self._is_clear_partial:
+            return evidence >= MIN_PARTIAL_ISSUER_EVIDENCE and is_explained
         minimum = MIN_ISSUER_EVIDENCE if self.has_outline else MIN_UNSHAPED_ISSUER_EVIDENCE
         return evidence >= minimum and self.explained_share >= MIN_EXPLAINED_SHARE
+
+    @property
+    def _is_clear_partial(self) -> bool:
+        return (
+            self.best.note_type is None
+            and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
+            and self.country_margin >= MIN_PARTIAL_COUNTRY_MARGIN
+        )
 
     @property
     def _has_value(self) -> bool:
@@ -158,8 +161,8 @@ def decide_match(matcher: Matcher, evidence: Sequence[SideEvidence]) -> Match | 
             and rival.score > best.score - CONFLICT_SCORE_RANGE
             for rival in rivals
         ),
-        is_near_gap=best.note_type is not None and matcher.is_near_gap(best.note_type, evidence),
-        explained_share=matcher.measure_explained_share(best.issuer, evidence),
+        series_score=_score_series(matcher, best, evidence),
+        explained_share=measure_explained_share(matcher.vocabulary, best.issuer, evidence),
         has_outline=any(side.has_note_shape for side in evidence),
     )
 
@@ -171,3 +174,14 @@ def has_same_identity(first: Candidate, second: Candidate) -> bool:
 
 def _measure_lead(best: Candidate, rivals: Sequence[Candidate]) -> float:
     return best.score - (rivals[0].score if rivals else 0)
+
+
+def _score_series(matcher: Matcher, best: Candidate, evidence: Sequence[SideEvidence]) -> float:
+    if best.note_type is None:
+        return 0
+    score = sum(side.series for side in best.sides) + matcher.score_gap(best.note_type, evidence)
+    # Words that the entry lacks are often just unlisted; in place of listed ones, they are not.
+    if any(side.missing_text < NOTABLE_MISSING_TEXT_SCORE for side in best.sides):
+        line_count = count_unknown_lines(matcher.vocabulary, best.note_type, evidence)
+        score += UNKNOWN_LINE_SCORE * min(line_count, MAX_UNKNOWN_LINE_COUNT)
+    return score

@@ -14,7 +14,7 @@ from rosette.analysis.matching.vocabulary import Vocabulary, WordHits
 from rosette.analysis.reading.lines import Line, Reading
 from rosette.analysis.serials.fitting import may_be_serial
 from rosette.analysis.serials.voting import do_lines_overlap
-from rosette.catalog.text import get_script
+from rosette.catalog.text import get_digit_script
 
 MAX_SERIAL_HEIGHT = 0.17
 
@@ -81,7 +81,7 @@ def _count_native_digits(lines: Sequence[Line]) -> dict[str, float]:
     counts: dict[str, float] = {}
     for reading in (line.best_reading for line in lines):
         digits = [
-            (get_script(character), confidence)
+            (get_digit_script(character), confidence)
             for character, confidence in zip(reading.text, reading.confidences, strict=True)
             if character.isdecimal() and not character.isascii() and confidence > 0.7
         ]

@@ -11,7 +11,6 @@ from rosette.analysis.matching.scoring import IssuerScorer, SideScore, score_dig
 from rosette.analysis.matching.serial_shapes import SerialShapes
 from rosette.analysis.matching.timeline import Timeline
 from rosette.analysis.matching.vocabulary import Vocabulary, WordHits, list_issuer_phrases
-from rosette.analysis.reading.lines import Line
 from rosette.catalog import Catalog, NoteType
 from rosette.catalog.entries import IssuerEntry, Rarity, Tender
 
@@ -31,6 +30,9 @@ SCRIPT_EVIDENCE_FACTOR = 0.5
 UNCATALOGUED_PRIOR = -2.2
 SHARED_WORDING_FACTOR = 0.7
 VALUELESS_SCORE = -2
+# Beyond this, a type's lead in wording mostly means that its siblings' entries list less of theirs.
+MAX_TELLING_TEXT_LEAD = 3
+EXCESS_TEXT_FACTOR = 0.9
 _RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
 
 
@@ -48,6 +50,10 @@ class Candidate:
     score: float
     issuer_evidence: float
     value_evidence: float
+
+    @property
+    def text_score(self) -> float:
+        return sum(side.text + side.missing_text for side in self.sides)
 
 
 @dataclass(frozen=True)
@@ -70,11 +76,11 @@ class Matcher:
             for issuer in catalog.issuers.values()
         }
 
-    def is_near_gap(self, note_type: NoteType, evidence: Sequence[SideEvidence]) -> bool:
-        """True if the photos could as well show a neighboring design that the catalog lacks."""
+    def score_gap(self, note_type: NoteType, evidence: Sequence[SideEvidence]) -> float:
+        """Negative if the photos could as well show a neighboring design that the catalog lacks."""
         printed_years = {year for side in evidence for year in side.printed_years}
         timeline = Timeline(note_type.issuer, self._types[note_type.issuer.id])
-        return timeline.is_near_gap(note_type, select_type_year(printed_years, note_type))
+        return timeline.score_gap(note_type, select_type_year(printed_years, note_type))
 
     def credit_issuers(self, hits: WordHits) -> dict[str, dict[str, float]]:
         """Return the word credits of the issuers that print the most telling of these words."""
@@ -93,26 +99,6 @@ class Matcher:
             candidate for result in _favor_named_issuer(results) for candidate in result.candidates
         ]
         return sorted(candidates, key=lambda candidate: -candidate.score)
-
-    def measure_explained_share(
-        self, issuer: IssuerEntry, evidence: Sequence[SideEvidence]
-    ) -> float:
-        """Return the share of clearly read letters that belong to words which `issuer` prints."""
-        explained = total = 0.0
-        for side in evidence:
-            letter_counts: dict[Line, float] = defaultdict(float)
-            for word, credit in self.vocabulary.credit_issuer(issuer.id, side.word_hits).items():
-                for line in side.word_hits[word].lines:
-                    letter_counts[line] += len(word) * credit / self.vocabulary.weights[word]
-            for line in side.lines:
-                reading = line.best_reading
-                letter_count = sum(map(str.isalpha, reading.folded_text))
-                is_clear = reading.confidence > 0.9 and reading.script in ("", "CYRILLIC")
-                if is_clear and letter_count > 3:
-                    total += letter_count
-                    explained += min(letter_counts[line], letter_count)
-        # The constant keeps one stray word on a nearly wordless side from deciding the share.
-        return (explained + 6) / (total + 12)
 
     def _select_issuers(self, evidence: Sequence[SideEvidence]) -> list[IssuerEntry]:
         scores: dict[str, float] = defaultdict(float)
@@ -143,8 +129,7 @@ class Matcher:
             sum(self.vocabulary.credit_words(phrases, side.word_hits).values()) for side in evidence
         )
         script_score = sum(scorer.script_score for scorer in scorers)
-        typed_scores = (sum(side.text + side.missing_text for side in item.sides) for item in typed)
-        text_score = max(issuer_score, *typed_scores, 0)
+        text_score = max(issuer_score, *(item.text_score for item in typed), 0)
         wording_score = max(issuer_score, SHARED_WORDING_FACTOR * text_score)
         prior = UNCATALOGUED_PRIOR + _get_issuer_prior(issuer)
         uncatalogued = [
@@ -160,7 +145,16 @@ class Matcher:
             for value, (numeral, words) in _list_read_values(scorers).items()
         ]
         name_score = sum(scorer.name_score for scorer in scorers)
+        typed = [_share_wording(item, text_score) for item in typed]
         return _IssuerResult(typed + uncatalogued, name_score, text_score)
+
+
+def _share_wording(candidate: Candidate, best_text_score: float) -> Candidate:
+    """Keep a long clause that only one series lists from outweighing a year and a layout."""
+    excess = best_text_score - candidate.text_score - MAX_TELLING_TEXT_LEAD
+    if excess <= 0:
+        return candidate
+    return replace(candidate, score=candidate.score + EXCESS_TEXT_FACTOR * excess)
 
 
 def _favor_named_issuer(results: Sequence[_IssuerResult]) -> list[_IssuerResult]:

@@ -3,6 +3,7 @@
 import math
 from collections import defaultdict
 from collections.abc import Sequence
+from functools import lru_cache
 from itertools import combinations
 
 from rosette.analysis.geometry import get_quad_size
@@ -23,6 +24,12 @@ NOTE_RADIUS = 1.1
 
 def credit_best_issuer(matcher: Matcher, lines: Sequence[Line]) -> tuple[float, list[Line]]:
     """Return the best issuer's credit, and the lines that consist largely of its words."""
+    return _credit_best_issuer(matcher, tuple(lines))
+
+
+# The outline is fitted several times to the same lines.
+@lru_cache(maxsize=1)
+def _credit_best_issuer(matcher: Matcher, lines: tuple[Line, ...]) -> tuple[float, list[Line]]:
     hits = matcher.vocabulary.find_words(lines)
     word_credits = max(
         matcher.credit_issuers(hits).values(), key=lambda c: sum(c.values()), default={}

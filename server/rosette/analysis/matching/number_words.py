@@ -10,7 +10,7 @@ from rapidfuzz import fuzz, process
 from rapidfuzz.distance import Levenshtein
 from unicode_rbnf import RbnfEngine
 
-from rosette.analysis.matching.vocabulary import IDEOGRAPHIC_SCRIPTS, split_words
+from rosette.analysis.matching.vocabulary import IDEOGRAPHIC_SCRIPTS, UNSPACED_SCRIPTS, split_words
 from rosette.analysis.reading.lines import Reading
 from rosette.catalog.entries import IssuerEntry
 from rosette.catalog.models import NoteType
@@ -19,6 +19,8 @@ from rosette.catalog.text import fold_inscription, get_script
 STANDARD_VALUES = frozenset(
     {3, 15, 30, 300} | {base * 10**power for base in (1, 2, 25, 5) for power in range(10)}
 )
+# Commemoratives often take an anniversary as their value.
+ANNIVERSARY_VALUES = frozenset({40, 60, 70, 75, 80})
 SCALES = frozenset({10**3, 10**6, 10**9, 10**12})
 MIN_SIMILARITY = 75
 MIN_LETTER_COUNT = 4
@@ -78,7 +80,7 @@ class Lexicon:
         text = "".join(words)
         for unit in self._units:
             # These scripts join the unit to the number.
-            if get_script(unit[0]) in (*IDEOGRAPHIC_SCRIPTS, "THAI", "HANGUL"):
+            if get_script(unit[0]) in (*IDEOGRAPHIC_SCRIPTS, *UNSPACED_SCRIPTS, "HANGUL"):
                 text = text.removesuffix(unit)
         return "" if text.isdecimal() else text
 
@@ -126,7 +128,7 @@ def _spell_standard_values(language: str) -> dict[str, float]:
     engine = RbnfEngine.for_language(language)
     spellings = {
         fold_inscription(text).replace(" ", ""): value
-        for value in sorted(STANDARD_VALUES)
+        for value in sorted(STANDARD_VALUES | ANNIVERSARY_VALUES)
         for text in engine.format_number(value).text_by_ruleset.values()
     }
     for scale in SCALES:

@@ -7,7 +7,7 @@ from collections.abc import Mapping, Sequence
 import numpy as np
 
 from rosette.analysis.reading.lines import Line
-from rosette.catalog.text import fold_text, get_script
+from rosette.catalog.text import fold_text, get_digit_script
 
 # A numeral's weight by its height, as a fraction of the note's short edge.
 WEIGHT_BY_HEIGHT = ((0.03, 0.07, 0.12, 0.22), (0.5, 1.3, 3, 4.5))
@@ -73,7 +73,7 @@ def _list_numerals(line: Line, script: str) -> dict[str, float]:
         for d, p in line.numerals.get(script, {}).items()
     }
     for match in _NUMBER_PATTERN.finditer(reading.text):
-        if get_script(match[0][0]) == script:
+        if get_digit_script(match[0][0]) == script:
             digits = fold_text(match[0]).replace(" ", "")
             probability = min(reading.confidences[slice(*match.span())])
             numerals[digits] = max(numerals.get(digits, 0), probability**2 * 0.8)

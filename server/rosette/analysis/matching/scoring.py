@@ -17,7 +17,7 @@ from rosette.analysis.matching.serial_shapes import score_serial_format
 from rosette.analysis.matching.vocabulary import Vocabulary, list_imprints
 from rosette.catalog.entries import SIDES, Color, IssuerEntry, SerialFormat, Side
 from rosette.catalog.models import NoteType
-from rosette.catalog.text import get_script
+from rosette.catalog.text import get_digit_script
 
 OTHER_SIDE_FACTOR = 0.7
 LEGIBLE_CREDIT = 15
@@ -53,12 +53,12 @@ class SideScore:
 
     @property
     def total(self) -> float:
-        return self.text + self.script + self.missing_text + self.numeral + self.words + self.design
+        return self.text + self.script + self.serial + self.numeral + self.words + self.series
 
     @property
-    def design(self) -> float:
-        """The part that tests the series, as opposed to the issuer and the value."""
-        return self.serial + self.year + self.color + self.aspect + self.layout
+    def series(self) -> float:
+        """The part that tests the series. Its siblings share most words and the serial's shape."""
+        return self.year + self.color + self.aspect + self.layout + self.missing_text
 
 
 class IssuerScorer:
@@ -74,6 +74,9 @@ class IssuerScorer:
         self._score_serial_format = cache(
             partial(score_serial_format, serial_lines=evidence.serial_lines)
         )
+        self._score_colors = cache(partial(_score_colors, evidence.color_shares))
+        self._score_missing_text = cache(self._score_missing_text_uncached)
+        self._get_numeral_evidence = cache(lambda text: get_numeral_evidence(text, self.numerals))
         name_credits = self._credit_words(issuer.printed_names)
         self.name_score = sum(name_credits.values())
         name_words = sorted(name_credits, key=name_credits.__getitem__)[-1:]
@@ -97,7 +100,7 @@ class IssuerScorer:
         """Return the evidence for the type's value from numerals, and from words."""
         spelled_values = self._lexicon.spelled_values[note_type.id]
         return (
-            get_numeral_evidence(note_type.numeral, self.numerals),
+            self._get_numeral_evidence(note_type.numeral),
             max(self.number_words.get(value, 0) for value in spelled_values),
         )
 
@@ -150,11 +153,7 @@ class IssuerScorer:
             missing_text=self._score_missing_text(note_type.get_face(side).text),
         )
 
-    def _score_colors(self, colors: tuple[Color, ...]) -> float:
-        agreement = measure_color_agreement(self._evidence.color_shares, colors)
-        return 0 if agreement is None else float(np.interp(agreement, *COLOR_SCORE_BY_AGREEMENT))
-
-    def _score_missing_text(self, phrases: tuple[str, ...]) -> float:
+    def _score_missing_text_uncached(self, phrases: tuple[str, ...]) -> float:
         """Small print often goes unread, so a missing phrase costs less than a found one earns."""
         weights = self._vocabulary.weigh_missing_phrases(phrases, self._evidence.word_hits)
         costs = (min(MISSING_TEXT_FACTOR * weight, MAX_MISSING_PHRASE_COST) for weight in weights)
@@ -178,7 +177,7 @@ def score_digit_scripts(issuer: IssuerEntry, evidence: SideEvidence) -> float:
 
 @cache
 def _list_scripts(printed_names: tuple[str, ...]) -> set[str]:
-    return set(map(get_script, "".join(printed_names)))
+    return set(map(get_digit_script, "".join(printed_names)))
 
 
 def _select_numerals(
@@ -198,6 +197,11 @@ def _merge_credits(*weighted_credits: tuple[float, dict[str, float]]) -> dict[st
         for word, credit in word_credits.items():
             merged[word] = max(merged.get(word, 0), credit * factor)
     return merged
+
+
+def _score_colors(color_shares: dict[str, float], colors: tuple[Color, ...]) -> float:
+    agreement = measure_color_agreement(color_shares, colors)
+    return 0 if agreement is None else float(np.interp(agreement, *COLOR_SCORE_BY_AGREEMENT))
 
 
 def _score_year(printed_years: set[int], note_type: NoteType, side: Side) -> float:

@@ -18,6 +18,8 @@ MAX_VALUE_GAP_YEAR_COUNT = 30
 RESEMBLANCE_YEAR_COUNT = 20
 # A year read on the note must lie this far from a gap, since successive series overlap.
 OVERLAP_YEAR_COUNT = 2
+GAP_SCORE = -2.5
+CURRENT_GAP_SCORE = -5
 
 Period = tuple[int, int]
 
@@ -27,22 +29,28 @@ class Timeline:
         self._issuer = issuer
         self._regular_types = [item for item in note_types if not item.is_commemorative]
         self._end_year = issuer.years[1] or datetime.now(UTC).year - 1
+        self._gaps = self._find_gaps(
+            self._regular_types, (issuer.years[0], self._end_year), MIN_GAP_YEAR_COUNT
+        )
+        # Most photos are of current notes, so any old design may be mistaken for a missing one.
+        self._lacks_current_series = not issuer.years[1] and any(
+            last == self._end_year for _, last in self._gaps
+        )
+
+    def score_gap(self, note_type: NoteType, year: int | None) -> float:
+        """Return the evidence against `note_type`, 0 or less, from the designs that are missing."""
+        if not self.is_near_gap(note_type, year):
+            return 0
+        return CURRENT_GAP_SCORE if self._lacks_current_series else GAP_SCORE
 
     def is_near_gap(self, note_type: NoteType, year: int | None) -> bool:
         """True if an uncatalogued design could pass for `note_type`; `year` was read on it."""
-        gaps = self._find_gaps(
-            self._regular_types, (self._issuer.years[0], self._end_year), MIN_GAP_YEAR_COUNT
-        )
         value_gaps = self._find_value_gaps(note_type)
         if year:
-            return _is_near([*gaps, *value_gaps], (year, year), OVERLAP_YEAR_COUNT)
-        # Most photos are of current notes, so any old design may be mistaken for a missing one.
-        lacks_current_series = not self._issuer.years[1] and any(
-            last == self._end_year for _, last in gaps
-        )
+            return _is_near([*self._gaps, *value_gaps], (year, year), OVERLAP_YEAR_COUNT)
         return (
-            lacks_current_series
-            or _is_near(gaps, note_type.years, RESEMBLANCE_YEAR_COUNT)
+            self._lacks_current_series
+            or _is_near(self._gaps, note_type.years, RESEMBLANCE_YEAR_COUNT)
             or _is_near(value_gaps, note_type.years, 1)
         )
 

@@ -7,18 +7,21 @@ from dataclasses import dataclass
 from functools import cache, lru_cache
 from itertools import pairwise
 
-from rapidfuzz import fuzz
+from rapidfuzz import fuzz, process
 
 from rosette.analysis.reading.lines import Line, Reading
 from rosette.catalog import Catalog
-from rosette.catalog.entries import SIDES, IssuerEntry
+from rosette.catalog.entries import IssuerEntry
 from rosette.catalog.models import NoteType
 from rosette.catalog.text import fold_inscription, get_script
 
 IDEOGRAPHIC_SCRIPTS = ("CJK", "HIRAGANA", "KATAKANA")
-THAI_PIECE_LENGTH = 6
+UNSPACED_SCRIPTS = ("THAI", "LAO", "KHMER", "MYANMAR")
+PIECE_LENGTH = 6
 WEIGHT_BY_LENGTH = {2: 0.12, 3: 0.35, 4: 0.6, 5: 0.75, 6: 0.9}
 MIN_SIMILARITY = 0.78
+MIN_NAME_SIMILARITY = 92
+NAME_WORD_STRENGTH = 0.7
 MIN_READING_CONFIDENCE = 0.35
 MIN_PHRASE_COVERAGE = 0.25
 # Text that a better word already explains counts this much for a second word.
@@ -44,8 +47,8 @@ def split_words(phrase: str) -> tuple[str, ...]:
         script = get_script(token[0])
         if script in IDEOGRAPHIC_SCRIPTS:
             words += [token[start : start + 2] for start in range(len(token) - 1)]
-        elif script == "THAI":
-            piece_count = max(1, round(len(token) / THAI_PIECE_LENGTH))
+        elif script in UNSPACED_SCRIPTS:
+            piece_count = max(1, round(len(token) / PIECE_LENGTH))
             cuts = [len(token) * index // piece_count for index in range(piece_count + 1)]
             words += [token[start:stop] for start, stop in pairwise(cuts)]
         elif len(token) >= (3 if token.isdecimal() else 2):
@@ -66,17 +69,25 @@ def list_imprints(note_type: NoteType) -> tuple[str, ...]:
     return (*imprints, *sorted(signers))
 
 
+def list_type_phrases(note_type: NoteType) -> tuple[str, ...]:
+    """Return every phrase that may stand on either side of the type."""
+    return (
+        *note_type.issuer.printed_names,
+        *note_type.currency.printed,
+        *note_type.words,
+        *list_imprints(note_type),
+        *note_type.front.text,
+        *note_type.back.text,
+    )
+
+
 class Vocabulary:
     def __init__(self, catalog: Catalog) -> None:
         phrases_by_issuer = {
             issuer.id: set(list_issuer_phrases(issuer)) for issuer in catalog.issuers.values()
         }
         for note_type in catalog.types.values():
-            phrases_by_issuer[note_type.issuer.id].update(
-                note_type.words,
-                list_imprints(note_type),
-                *(note_type.get_face(side).text for side in SIDES),
-            )
+            phrases_by_issuer[note_type.issuer.id].update(list_type_phrases(note_type))
         self.issuer_ids_by_word: dict[str, set[str]] = defaultdict(set)
         self._phrases_by_issuer_word: dict[tuple[str, str], list[str]] = defaultdict(list)
         for issuer_id, phrases in phrases_by_issuer.items():
@@ -93,6 +104,12 @@ class Vocabulary:
             if len(word) >= 4 and not word.isdecimal():
                 for trigram in _list_trigrams(word):
                     self._words_by_trigram[trigram].append(word)
+        self._names_by_text = {
+            fold_inscription(name).replace(" ", ""): name
+            for issuer in catalog.issuers.values()
+            for name in issuer.printed_names
+        }
+        self._name_texts = sorted(self._names_by_text)
         # A photo's lines are searched again after each further step of reading.
         self._search_reading = lru_cache(maxsize=1024)(self._search_reading_uncached)
 
@@ -153,7 +170,16 @@ class Vocabulary:
         # Short words arise from noise by chance, so they count only as far as the reading is sure.
         for word in {*tokens, *_list_ideograph_pairs(text)} & self.weights.keys():
             strengths[word] = max(strengths.get(word, 0), reading.confidence**2)
+        for word in self._search_issuer_name(text):
+            strengths[word] = max(strengths.get(word, 0), NAME_WORD_STRENGTH * reading.confidence)
         return strengths
+
+    def _search_issuer_name(self, text: str) -> tuple[str, ...]:
+        """Return the words of the name that `text` nearly is: CHLE is CHILE only in its context."""
+        found = process.extractOne(
+            text, self._name_texts, scorer=fuzz.ratio, score_cutoff=MIN_NAME_SIMILARITY
+        )
+        return split_words(self._names_by_text[found[0]]) if found else ()
 
     def _search_inexact(self, text: str, confidence: float) -> Iterator[tuple[str, float]]:
         shared_counts = Counter(

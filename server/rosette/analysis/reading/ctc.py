@@ -9,7 +9,7 @@ import numpy as np
 
 from rosette.analysis.images import Floats
 from rosette.analysis.reading.lines import Reading
-from rosette.catalog.text import get_script
+from rosette.catalog.text import get_digit_script
 
 BEAM_WIDTH = 8
 MIN_DIGIT_PROBABILITY = 0.02
@@ -33,7 +33,7 @@ class NumeralDecoder:
         digits = {
             index: unicodedata.decimal(symbol)
             for index, symbol in enumerate(symbols)
-            if symbol.isdecimal() and get_script(symbol) == script
+            if symbol.isdecimal() and get_digit_script(symbol) == script
         }
         self._indexes = list(digits)
         self._digit_matrix = np.eye(10, dtype=np.float32)[list(digits.values())]

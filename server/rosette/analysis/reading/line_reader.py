@@ -6,7 +6,7 @@ from rosette.analysis.reading.ctc import NumeralDecoder, decode_greedy
 from rosette.analysis.reading.lines import Line
 from rosette.analysis.reading.recognizer import Quality, Recognizer
 from rosette.analysis.reading.script_head import ScriptHead
-from rosette.catalog.text import get_script
+from rosette.catalog.text import get_digit_script
 
 MAX_NUMERAL_FRAME_COUNT = 48
 SCRIPT_HEAD_FACTOR = 0.7
@@ -20,7 +20,9 @@ class LineReader:
         symbols = self._script_head.symbols
         self._script_numerals = {
             script: NumeralDecoder(symbols, script)
-            for script in sorted({get_script(symbol) for symbol in symbols if symbol.isdecimal()})
+            for script in sorted(
+                {get_digit_script(symbol) for symbol in symbols if symbol.isdecimal()}
+            )
         }
 
     def read_line(self, pixels: Pixels, corners: Points, *, is_window: bool = False) -> Line:

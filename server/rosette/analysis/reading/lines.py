@@ -48,7 +48,7 @@ class Line:
 
     def is_plausible(self, reading: Reading) -> bool:
         """The second head reads any print as one of its scripts, Latin that is clear included."""
-        if reading.script in ("", "LATIN", "CYRILLIC") or reading is self.best_reading:
+        if reading.script in ("", "LATIN", "CYRILLIC", "GREEK") or reading is self.best_reading:
             return True
         return self.best_reading.confidence < 0.9 and reading.confidence > 0.55
 
