@@ -58,6 +58,7 @@ series:
           colors: [pink, purple]
           text: ['1939', په وخت کې یوه افغانی ورکړي]
           numerals: [[0.1, 0.06, 0.06, 0.16], [0.1, 0.78, 0.05, 0.15], [0.8, 0.74, 0.06, 0.18]]
+          name_at: [[0.31, 0.08, 0.31, 0.13], [0.74, 0.6, 0.18, 0.1]]
         back: {subject: The Blue Mosque at Mazar-i-Sharif}
         history: Many Afghans believe that the shrine holds the tomb of Ali, the Prophet's son-in-law. A coin replaced this note
           in 2005, and the remaining stock went to collectors.
@@ -74,6 +75,7 @@ series:
           colors: [blue, gray]
           text: ['1939', په وخت کې دوې افغانی ورکړي]
           numerals: [[0.1, 0.06, 0.06, 0.16], [0.1, 0.78, 0.05, 0.15], [0.8, 0.74, 0.06, 0.18]]
+          name_at: [[0.31, 0.08, 0.31, 0.13], [0.74, 0.6, 0.18, 0.1]]
         back: {subject: The victory arch at Paghman}
         history: King Amanullah built the arch in European style to celebrate independence from Britain in 1919. The note had a
           short life before a coin took its place.
@@ -89,6 +91,7 @@ series:
           colors: [brown, olive]
           text: ['1939', په وخت کې پنځه افغانی ورکړي]
           numerals: [[0.1, 0.06, 0.06, 0.16], [0.1, 0.78, 0.05, 0.15], [0.8, 0.74, 0.06, 0.18]]
+          name_at: [[0.31, 0.08, 0.31, 0.13], [0.74, 0.6, 0.18, 0.1]]
         back: {subject: The Bala Hissar fortress in Kabul}
         history: >-
           The citadel above Kabul has been fought over for fifteen centuries and was partly demolished by the British in 1880. Foreign
@@ -227,7 +230,7 @@ series:
         front:
           subject: The bank's seal
           colors: [olive, green]
-          text: [په وخت کې لس افغانی ورکړي, د مالیې وزیر]
+          text: [په وخت کې لس افغانی ورکړي, د مالیې وزیر, AFGHANIS]
           numerals: [[0.08, 0.11, 0.07, 0.13], [0.87, 0.11, 0.07, 0.13], [0.85, 0.7, 0.07, 0.1]]
           name_at: [[0.3, 0.1, 0.29, 0.14]]
         back: {subject: A mountain road}
@@ -243,7 +246,7 @@ series:
         front:
           subject: The bank's seal
           colors: [purple, pink]
-          text: [په وخت کې شل افغانی ورکړي, د مالیې وزیر]
+          text: [په وخت کې شل افغانی ورکړي, د مالیې وزیر, AFGHANIS]
           numerals: [[0.05, 0.09, 0.06, 0.13], [0.9, 0.09, 0.06, 0.13], [0.87, 0.71, 0.08, 0.11]]
           name_at: [[0.27, 0.1, 0.28, 0.13]]
         back: {subject: A lake and mountains}
@@ -260,7 +263,7 @@ series:
         front:
           subject: The bank's seal
           colors: [teal, green]
-          text: [په وخت کې پنځوس افغانی ورکړي, د مالیې وزیر]
+          text: [په وخت کې پنځوس افغانی ورکړي, د مالیې وزیر, AFGHANIS]
           numerals: [[0.07, 0.09, 0.08, 0.13], [0.88, 0.09, 0.08, 0.13], [0.88, 0.74, 0.08, 0.1]]
           name_at: [[0.43, 0.1, 0.29, 0.13]]
         back: {subject: The Darul Aman Palace}
@@ -277,7 +280,7 @@ series:
         front:
           subject: A farmer in a wheat field
           colors: [red, pink]
-          text: [په وخت کې سل افغانی ورکړي, د مالیې وزیر]
+          text: [په وخت کې سل افغانی ورکړي, د مالیې وزیر, AFGHANIS]
           numerals: [[0.03, 0.08, 0.09, 0.12], [0.84, 0.75, 0.11, 0.11]]
           name_at: [[0.13, 0.25, 0.14, 0.45]]
         back:

@@ -163,6 +163,7 @@ series:
         varieties:
           - {name: Without overprint, pick: '8', estimates: {F: 4, XF: 12, UNC: 30}}
           - {name: Deutschösterreich overprint, pick: '59'}
+        serial: {masks: ['#####'], regions: [[0.16, 0.37, 0.08, 0.05]]}
         history: This big blue note was a small fortune in 1902 and would hardly buy a bread roll twenty years later. Nearly all
           survivors are postwar printings with the red overprint, which still bear the original date.
       - id: at-kronen-10000

@@ -362,7 +362,7 @@ series:
           subject: Mary Reibey and her schooner Mercury
           text: [MARY REIBEY]
           numerals: [[0.77, 0.06, 0.2, 0.33]]
-          name_at: [[0.27, 0.04, 0.08, 0.64]]
+          name_at: [[0.27, 0.04, 0.08, 0.64], [0.06, 0.23, 0.18, 0.13]]
           words_at: [[0.76, 0.37, 0.22, 0.06]]
           colors: [red, orange]
         back:

@@ -677,7 +677,11 @@ series:
           numerals: [[0.02, 0.78, 0.14, 0.18], [0.88, 0.06, 0.08, 0.11]]
           colors: [brown, black]
           name_at: [[0.02, 0.05, 0.53, 0.09]]
-        back: {subject: 'The poet writing, with one of his poems', numerals: [[0.08, 0.7, 0.14, 0.23], top-right]}
+        back:
+          subject: 'The poet writing, with one of his poems'
+          numerals: [[0.08, 0.71, 0.14, 0.22], [0.84, 0.05, 0.1, 0.15]]
+          text: [Eu preparo uma canção, que faça acordar os homens]
+          words_at: [[0.23, 0.78, 0.71, 0.11]]
         serial: {masks: ['@ ########## @'], regions: [[0.08, 0.19, 0.24, 0.08], [0.73, 0.88, 0.24, 0.08]], copies: 2}
         features:
           - {id: see-through-register, side: front, at: [0.94, 0.32]}

@@ -34,7 +34,7 @@ series:
       numerals: [[0.03, 0.02, 0.48, 0.14]]
       name_at: [[0.02, 0.5, 0.16, 0.48]]
       words_at: [[0.5, 0.6, 0.47, 0.12]]
-    serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.82, 0.15, 0.14, 0.3], [0.2, 0.6, 0.12, 0.28]]}
+    serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.86, 0.25, 0.07, 0.2], [0.21, 0.63, 0.07, 0.2]]}
     features:
       - {id: rolling-ink, side: front, at: [0.68, 0.52], check: Tilt the note. A golden arc sweeps across the globe.}
       - id: clear-window
@@ -60,8 +60,15 @@ series:
         front:
           subject: 'Hands conducting with a baton, and time zones'
           colors: [yellow, orange]
-          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]
-        back: {subject: A watch movement and railway lines, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Banknoten sind strafrechtlich geschützt,
+            Las bancnotas èn protegidas dal dretg penal]
+          numerals: [[0.02, 0.73, 0.36, 0.17]]
+        back:
+          subject: A watch movement and railway lines
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
+            Les billets de banque sont protégés par le droit pénal, Le banconote sono protette dal diritto penale,
+            Le président du Conseil, Un membre de la Direction générale]
+          numerals: [[0.01, 0.01, 0.34, 0.14]]
         history: 'Time is the theme, standing for Swiss organization: a conductor''s hands, a watch movement and the railway network.
           The International Bank Note Society named it the best note of 2017.'
       - id: ch-9-20
@@ -70,8 +77,17 @@ series:
         pick: '76'
         size: [70, 130]
         estimates: {UNC: 32}
-        front: {subject: A hand holding a prism, colors: [red, pink], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
-        back: {subject: The Locarno film festival and butterflies, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        front:
+          subject: A hand holding a prism
+          colors: [red, pink]
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
+            Les billets de banque sont protégés par le droit pénal, Le banconote sono protette dal diritto penale]
+          numerals: [[0.02, 0.73, 0.41, 0.17]]
+        back:
+          subject: The Locarno film festival and butterflies
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Banknoten sind strafrechtlich geschützt,
+            Las bancnotas èn protegidas dal dretg penal, Der Präsident des Bankrats, Ein Mitglied des Direktoriums]
+          numerals: [[0.01, 0.01, 0.34, 0.14]]
         history: Light stands for creativity here. A prism splits a beam on the front, and the back shows a film projected onto
           the open-air screen in Locarno's Piazza Grande.
       - id: ch-9-50
@@ -80,8 +96,18 @@ series:
         pick: '77'
         size: [70, 137]
         estimates: {UNC: 75}
-        front: {subject: A hand holding a dandelion, colors: [green], text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
-        back: {subject: A paraglider over the Alps, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        front:
+          subject: A hand holding a dandelion
+          colors: [green]
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Banknoten sind strafrechtlich geschützt,
+            Las bancnotas èn protegidas dal dretg penal]
+          numerals: [[0.02, 0.73, 0.41, 0.17]]
+        back:
+          subject: A paraglider over the Alps
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
+            Les billets de banque sont protégés par le droit pénal, Le banconote sono protette dal diritto penale,
+            Le président du Conseil, Un membre de la Direction générale]
+          numerals: [[0.01, 0.01, 0.34, 0.14]]
         history: The first of the series takes wind as its subject, scattering dandelion seeds and carrying a paraglider over
           glaciated peaks. Collectors voted it the best banknote of 2016.
       - id: ch-9-100
@@ -90,8 +116,15 @@ series:
         years: [2017, null]
         size: [70, 144]
         estimates: {UNC: 145}
-        front: {subject: Cupped hands holding water, colors: [blue], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
-        back: {subject: An irrigation channel on a cliff in Valais, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        front:
+          subject: Cupped hands holding water
+          colors: [blue]
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
+            Les billets de banque sont protégés par le droit pénal, Le banconote sono protette dal diritto penale]
+        back:
+          subject: An irrigation channel on a cliff in Valais
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Banknoten sind strafrechtlich geschützt,
+            Las bancnotas èn protegidas dal dretg penal, Der Präsident des Bankrats, Ein Mitglied des Direktoriums]
         history: Water represents the country's humanitarian tradition. The back shows one of the old channels that carry
           meltwater along cliff faces in Valais. Issued in September 2019, it completed the series.
       - id: ch-9-200
@@ -100,9 +133,16 @@ series:
         years: [2016, null]
         size: [70, 151]
         estimates: {UNC: 280}
-        front: {subject: A hand pointing along three axes, colors: [brown], text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA
-                SVIZRA]}
-        back: {subject: A particle collision in a detector, text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
+        front:
+          subject: A hand pointing along three axes
+          colors: [brown]
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Banknoten sind strafrechtlich geschützt,
+            Las bancnotas èn protegidas dal dretg penal]
+        back:
+          subject: A particle collision in a detector
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
+            Les billets de banque sont protégés par le droit pénal, Le banconote sono protette dal diritto penale,
+            Le président du Conseil, Un membre de la Direction générale]
         history: Matter and science are the theme, with a particle collision like those recorded at CERN near Geneva. The globe
           shows the continents as they lay in the age of the dinosaurs.
       - id: ch-9-1000
@@ -111,8 +151,15 @@ series:
         years: [2017, null]
         size: [70, 158]
         estimates: {UNC: 1320}
-        front: {subject: A handshake, colors: [purple], text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]}
-        back: {subject: The Federal Assembly in Bern, text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA]}
+        front:
+          subject: A handshake
+          colors: [purple]
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
+            Les billets de banque sont protégés par le droit pénal, Le banconote sono protette dal diritto penale]
+        back:
+          subject: The Federal Assembly in Bern
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Banknoten sind strafrechtlich geschützt,
+            Las bancnotas èn protegidas dal dretg penal, Der Präsident des Bankrats, Ein Mitglied des Direktoriums]
         history: One of the world's most valuable circulating notes is devoted to language, with a handshake and the multilingual
           parliament. It is mostly used for saving, and collectors pay little above face value.
   - id: ch-8
@@ -160,7 +207,8 @@ series:
           name_at: [[0.84, 0.56, 0.11, 0.42]]
         back:
           subject: Buildings at Chandigarh and the Modulor
-          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Zehn Franken, Diesch Francs]
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Zehn Franken, Diesch Francs,
+            Banknoten sind strafrechtlich geschützt]
           numerals: [[0.05, 0.24, 0.21, 0.18], [0.87, 0.02, 0.07, 0.06]]
           name_at: [[0.82, 0.44, 0.14, 0.56]]
           words_at: [[0.82, 0.23, 0.13, 0.26]]
@@ -313,7 +361,8 @@ series:
           words_at: [[0.79, 0.25, 0.16, 0.2]]
         back:
           subject: Details of ancient and Renaissance architecture
-          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
+            Les billets de banque sont protégés par le droit pénal]
           numerals: [[0.05, 0.25, 0.43, 0.11], [0.8, 0.01, 0.13, 0.05]]
         serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.05, 0.0, 0.05, 0.2], [0.55, 0.79, 0.05, 0.21]]}
         features:

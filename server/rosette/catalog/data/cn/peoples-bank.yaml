@@ -842,7 +842,7 @@ series:
           is_vertical: true
         back:
           subject: The National Aquatics Center
-          text: [ZHONGGUO RENMIN YINHANG]
+          text: [ZHONGGUO RENMIN YINHANG, 第24届冬季奥林匹克运动会纪念, 2022年]
           name_at: [top]
           is_vertical: true
         serial: {masks: [J#########], copies: 1, regions: [[0.41, 0.92, 0.41, 0.04]]}
@@ -867,9 +867,10 @@ series:
           is_vertical: true
         back:
           subject: The National Ski Jumping Center and the Great Wall
-          text: [ZHONGGUO RENMIN YINHANG]
-          name_at: [top]
+          text: [ZHONGGUO RENMIN YINHANG, 第24届冬季奥林匹克运动会纪念, 2022年]
+          name_at: [[0.08, 0.04, 0.84, 0.04]]
           is_vertical: true
+          numerals: [[0.05, 0.43, 0.33, 0.13], [0.73, 0.85, 0.21, 0.12]]
         serial: {masks: [J#########], copies: 1, regions: [[0.13, 0.92, 0.4, 0.04]]}
         history: >-
           The ski jump at Zhangjiakou is shaped like a ruyi, a scepter of good fortune. Two hundred million pairs were

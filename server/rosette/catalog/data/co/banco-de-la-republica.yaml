@@ -93,6 +93,8 @@ series:
           numerals: [[0.07, 0.62, 0.07, 0.16], [0.92, 0.11, 0.04, 0.12], [0.93, 0.82, 0.03, 0.11]]
           colors: [green]
           name_at: [[0.24, 0.05, 0.38, 0.07]]
+          text: [SECRETARIO]
+          words_at: [[0.28, 0.16, 0.32, 0.08]]
         back: {subject: 'The fortress of San Felipe, Cartagena'}
         serial:
           masks: ['########', '#########', '##########']
@@ -112,6 +114,8 @@ series:
           numerals: [[0.05, 0.06, 0.07, 0.14], [0.9, 0.06, 0.07, 0.14], [0.8, 0.66, 0.09, 0.21]]
           colors: [purple, green]
           name_at: [[0.4, 0.08, 0.38, 0.08]]
+          text: [SECRETARIO, NARIÑO]
+          words_at: [[0.47, 0.21, 0.24, 0.08]]
         back: {subject: Statues at San Agustín, numerals: [left, right], colors: [blue, red]}
         serial:
           masks: ['########', '#########', '##########']

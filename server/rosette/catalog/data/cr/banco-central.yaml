@@ -240,9 +240,13 @@ series:
     printer: oberthur-and-orell-fussli
     material: polymer
     rarity: common
-    front: {text: [BANCO CENTRAL DE COSTA RICA, MIL COLONES]}
+    front: {text: [MIL COLONES, COSTA RICA, PRESIDENTE, GERENTE, ACUERDO, SERIE], name_at: [[0.94, 0.04, 0.04, 0.42]]}
     back: {text: [BANCO CENTRAL DE COSTA RICA], numerals: [bottom-right, top-left], name_at: [[0.3, 0.03, 0.5, 0.12]]}
-    serial: {masks: ['@ #########'], side: back, regions: [[0.7, 0.15, 0.26, 0.12], [0.02, 0.35, 0.06, 0.6]], copies: 2}
+    serial:
+      masks: ['@ #########']
+      side: back
+      regions: [[0.74, 0.14, 0.24, 0.11], [0.02, 0.33, 0.04, 0.64]]
+      copies: 2
     features:
       - {id: raised-print, side: front}
       - {id: color-shift-ink, side: front, check: Tilt the note and watch the map of Costa Rica change color.}
@@ -293,13 +297,15 @@ series:
         estimates: {UNC: 4}
         front:
           subject: Braulio Carrillo
-          text: [BRAULIO CARRILLO COLINA]
-          numerals: [[0.44, 0.72, 0.12, 0.24], top-left]
+          text: [BRAULIO CARRILLO COLINA, de setiembre de, ESTADO DE COSTA RICA]
+          numerals: [[0.44, 0.73, 0.07, 0.22], [0.03, 0.03, 0.06, 0.28], [0.82, 0.82, 0.06, 0.07]]
           colors: [red]
+          words_at: [[0.5, 0.74, 0.15, 0.19]]
         back:
           subject: A white-tailed deer in dry forest
-          text: [BOSQUE SECO]
-          numerals: [[0.64, 0.72, 0.32, 0.24], top-left]
+          text: [BOSQUE SECO, Guanacaste, Pitahaya]
+          numerals: [[0.62, 0.71, 0.35, 0.27], [0.02, 0.03, 0.05, 0.24]]
+          name_at: [[0.31, 0.03, 0.53, 0.08]]
         features:
           - {id: clear-window}
         history: >-
@@ -315,11 +321,16 @@ series:
         estimates: {UNC: 8}
         front:
           subject: Mauro Fernández
-          text: [MAURO FERNÁNDEZ ACUÑA]
-          numerals: [[0.44, 0.72, 0.12, 0.24], top-left]
-          name_at: [[0.93, 0.04, 0.06, 0.43]]
+          text: [MAURO FERNÁNDEZ ACUÑA, de setiembre de]
+          numerals: [[0.46, 0.62, 0.13, 0.34], [0.02, 0.02, 0.06, 0.33], [0.83, 0.82, 0.06, 0.07]]
           colors: [blue]
-        back: {subject: A bull shark on a coral reef, text: [ARRECIFE CORALINO]}
+          words_at: [[0.57, 0.77, 0.13, 0.18]]
+        back:
+          subject: A bull shark on a coral reef
+          text: [ARRECIFE CORALINO, Tiburón toro]
+          numerals: [[0.73, 0.69, 0.13, 0.29], [0.02, 0.02, 0.05, 0.23]]
+          words_at: [[0.85, 0.8, 0.12, 0.17]]
+          name_at: [[0.29, 0.03, 0.51, 0.07]]
         features:
           - {id: clear-window}
         history: >-
@@ -335,15 +346,16 @@ series:
         estimates: {UNC: 17}
         front:
           subject: Alfredo González Flores
-          text: [ALFREDO GONZÁLEZ FLORES]
-          numerals: [[0.44, 0.72, 0.12, 0.24], top-left]
-          name_at: [[0.93, 0.04, 0.06, 0.43]]
+          text: [ALFREDO GONZÁLEZ FLORES, de setiembre de]
+          numerals: [[0.47, 0.63, 0.13, 0.34], [0.02, 0.01, 0.06, 0.34], [0.83, 0.84, 0.05, 0.06]]
           colors: [yellow]
+          words_at: [[0.59, 0.78, 0.13, 0.19]]
         back:
           subject: A capuchin monkey in the mangroves
-          text: [MANGLAR]
-          numerals: [[0.75, 0.7, 0.11, 0.29], [0.02, 0.01, 0.05, 0.24]]
-          name_at: [[0.29, 0.03, 0.48, 0.08]]
+          text: [MANGLAR, Mono cariblanca, Mangle colorado]
+          numerals: [[0.74, 0.69, 0.13, 0.3], [0.02, 0.01, 0.05, 0.25]]
+          name_at: [[0.28, 0.02, 0.49, 0.08]]
+          words_at: [[0.84, 0.81, 0.13, 0.18]]
         features:
           - {id: clear-window}
         history: >-
@@ -358,11 +370,16 @@ series:
         estimates: {UNC: 32}
         front:
           subject: José Figueres
-          text: [JOSÉ FIGUERES FERRER]
-          numerals: [[0.44, 0.72, 0.21, 0.24], top-left]
-          name_at: [[0.93, 0.04, 0.06, 0.43]]
+          text: [JOSÉ FIGUERES FERRER, de setiembre de]
+          numerals: [[0.42, 0.63, 0.18, 0.34], [0.02, 0.02, 0.06, 0.38]]
           colors: [green]
-        back: {subject: A three-toed sloth in the rainforest, text: [BOSQUE LLUVIOSO]}
+          words_at: [[0.59, 0.77, 0.12, 0.19]]
+        back:
+          subject: A three-toed sloth in the rainforest
+          text: [BOSQUE LLUVIOSO]
+          numerals: [[0.72, 0.68, 0.16, 0.31], [0.02, 0.02, 0.05, 0.28]]
+          words_at: [[0.86, 0.78, 0.12, 0.18]]
+          name_at: [[0.3, 0.03, 0.45, 0.07]]
         features:
           - {id: clear-window}
         history: >-
@@ -378,8 +395,7 @@ series:
         front:
           subject: Carmen Lyra
           text: [MARÍA ISABEL CARVAJAL]
-          numerals: [[0.44, 0.72, 0.21, 0.24], top-left]
-          name_at: [[0.93, 0.04, 0.06, 0.43]]
+          numerals: [[0.42, 0.63, 0.2, 0.34], [0.02, 0.02, 0.06, 0.38]]
           colors: [orange]
         back: {subject: A hummingbird in the páramo, text: [PÁRAMO]}
         features:
@@ -396,7 +412,7 @@ series:
     material: cotton
     rarity: common
     front:
-      text: [MIL COLONES, COSTA RICA, PRESIDENTE, GERENTE, 2 de setiembre de 2009]
+      text: [MIL COLONES, COSTA RICA, PRESIDENTE, GERENTE, ACUERDO, SERIE, de setiembre de]
       numerals: [bottom, top-left]
       name_at: [[0.94, 0.04, 0.03, 0.44]]
     back: {text: [BANCO CENTRAL DE COSTA RICA], numerals: [bottom-right, top-left], name_at: [[0.3, 0.03, 0.5, 0.12]]}

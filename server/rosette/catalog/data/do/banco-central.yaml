@@ -440,9 +440,17 @@ series:
     material: paper
     size: [156, 67]
     rarity: common
-    front: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA, PESOS DOMINICANOS, ESTE BILLETE TIENE FUERZA LIBERATORIA]}
-    back: {text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA]}
-    serial: {masks: ['@@ #######'], regions: [[0.08, 0.15, 0.2, 0.12], [0.93, 0.15, 0.06, 0.51]], copies: 2}
+    front:
+      text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA, PESOS DOMINICANOS, ESTE BILLETE TIENE FUERZA LIBERATORIA,
+        PARA EL PAGO DE TODAS, LAS OBLIGACIONES PUBLICAS O PRIVADAS, GOBERNADOR DEL BANCO CENTRAL, MINISTRO DE HACIENDA,
+        BCRD]
+      name_at: [[0.02, 0.03, 0.71, 0.1]]
+      words_at: [[0.47, 0.75, 0.3, 0.18]]
+    back:
+      text: [BANCO CENTRAL DE LA REPÚBLICA DOMINICANA, PESOS DOMINICANOS]
+      name_at: [[0.03, 0.05, 0.71, 0.11]]
+      words_at: [[0.24, 0.72, 0.3, 0.18]]
+    serial: {masks: ['@@ #######'], regions: [[0.08, 0.17, 0.18, 0.08], [0.94, 0.13, 0.03, 0.58]], copies: 2}
     features:
       - id: watermark
         check: Hold the note up to a light. The watermark shows the portrait of Juan Pablo Duarte.
@@ -466,12 +474,12 @@ series:
         front:
           subject: The cathedral of Santo Domingo
           text: [CATEDRAL]
-          numerals: [[0.84, 0.72, 0.14, 0.22]]
+          numerals: [[0.84, 0.7, 0.15, 0.28]]
           colors: [purple]
         back:
           subject: The basilica at Higüey
           text: [NUESTRA SEÑORA DE LA ALTAGRACIA]
-          numerals: [[0.02, 0.7, 0.15, 0.22], top-right, bottom-right]
+          numerals: [[0.02, 0.65, 0.16, 0.29], [0.88, 0.04, 0.1, 0.19], [0.84, 0.7, 0.15, 0.27]]
         history: >-
           Two churches four centuries apart share this note: the first cathedral of the Americas, finished about 1540,
           and the soaring concrete arch of the basilica at Higüey, the country's chief place of pilgrimage.
@@ -481,14 +489,14 @@ series:
         pick: '190'
         estimates: {UNC: 4}
         front:
-          subject: Duarte, Sánchez and Mella
-          text: [DUARTE, SÁNCHEZ, MELLA]
-          numerals: [[0.78, 0.72, 0.2, 0.22]]
+          subject: 'Duarte, Sánchez and Mella'
+          text: [DUARTE, SÁNCHEZ, MELLA, JUAN PABLO DUARTE, FRANCISCO DEL ROSARIO SÁNCHEZ, MATÍAS RAMÓN MELLA]
+          numerals: [[0.79, 0.7, 0.2, 0.28], [0.82, 0.2, 0.04, 0.17]]
           colors: [orange]
         back:
           subject: The Puerta del Conde
           text: [PUERTA DEL CONDE]
-          numerals: [[0.02, 0.7, 0.22, 0.22], top-right, bottom-right]
+          numerals: [[0.02, 0.65, 0.21, 0.29], [0.85, 0.04, 0.13, 0.19], [0.8, 0.7, 0.19, 0.27]]
         history: >-
           The three fathers of the nation led the secret society that won independence from Haiti. The city gate on the
           back is where the Dominican flag was first raised, on 27 February 1844.
@@ -499,10 +507,13 @@ series:
         estimates: {UNC: 7}
         front:
           subject: The Mirabal sisters
-          text: [MIRABAL]
-          numerals: [[0.78, 0.72, 0.2, 0.22]]
+          text: [MIRABAL, PATRIA MIRABAL, MINERVA MIRABAL, MARÍA TERESA MIRABAL]
+          numerals: [[0.76, 0.7, 0.23, 0.28], [0.8, 0.21, 0.04, 0.18]]
           colors: [pink, gray]
-        back: {subject: The monument to the sisters, numerals: [[0.02, 0.7, 0.22, 0.22], top-right, bottom-right]}
+        back:
+          subject: The monument to the sisters
+          numerals: [[0.02, 0.65, 0.23, 0.29], [0.83, 0.04, 0.15, 0.19], [0.78, 0.7, 0.21, 0.27]]
+          text: [MONUMENTO A LAS HERMANAS MIRABAL]
         history: >-
           Patria, Minerva and María Teresa Mirabal opposed the dictator Trujillo and were murdered on 25 November 1960.
           The United Nations marks that date as its day for ending violence against women.
@@ -514,9 +525,11 @@ series:
         front:
           subject: Salomé Ureña and Pedro Henríquez Ureña
           text: [SALOMÉ UREÑA, PEDRO HENRÍQUEZ UREÑA]
-          numerals: [[0.78, 0.72, 0.2, 0.22]]
+          numerals: [[0.76, 0.7, 0.23, 0.28]]
           colors: [teal, green]
-        back: {subject: The central bank building, numerals: [[0.02, 0.7, 0.22, 0.22], top-right, bottom-right]}
+        back:
+          subject: The central bank building
+          numerals: [[0.02, 0.65, 0.24, 0.29], [0.83, 0.04, 0.15, 0.19], [0.78, 0.7, 0.21, 0.27]]
         history: >-
           A mother and son appear together. The poet Salomé Ureña founded the country's first institute of higher
           learning for women, and Pedro became one of the most respected literary scholars of the Spanish-speaking
@@ -529,12 +542,13 @@ series:
         front:
           subject: The National Palace
           text: [PALACIO NACIONAL]
-          numerals: [[0.72, 0.72, 0.26, 0.22]]
+          numerals: [[0.72, 0.7, 0.27, 0.28], [0.8, 0.2, 0.04, 0.24]]
           colors: [red]
         back:
           subject: The Alcázar de Colón
           text: [ALCÁZAR]
-          numerals: [[0.02, 0.7, 0.29, 0.22], top-right, bottom-right]
+          numerals: [[0.02, 0.65, 0.27, 0.29], [0.81, 0.04, 0.17, 0.19], [0.74, 0.7, 0.25, 0.27]]
+          words_at: [[0.3, 0.72, 0.3, 0.18]]
         history: >-
           The domed National Palace houses the presidency. The Alcázar on the back was built of coral stone for Diego
           Columbus, the explorer's son, who governed Spain's new possessions from it in the early 1500s.
@@ -546,12 +560,13 @@ series:
         front:
           subject: Emilio Prud'Homme and José Reyes
           text: [EMILIO PRUD, JOSÉ REYES]
-          numerals: [[0.72, 0.72, 0.26, 0.22]]
+          numerals: [[0.69, 0.7, 0.3, 0.28], [0.79, 0.2, 0.04, 0.25]]
           colors: [blue]
         back:
           subject: The National Theater
-          text: [TEATRO NACIONAL]
-          numerals: [[0.02, 0.7, 0.29, 0.22], top-right, bottom-right]
+          text: [TEATRO NACIONAL EDUARDO BRITO]
+          numerals: [[0.02, 0.65, 0.3, 0.29], [0.79, 0.04, 0.19, 0.19], [0.73, 0.7, 0.26, 0.27]]
+          words_at: [[0.3, 0.72, 0.3, 0.18]]
         history: >-
           The poet Emilio Prud'Homme and the musician José Reyes wrote the national anthem in 1883. The denomination was
           first issued for the year 2000, matching its value to its date, and is still the highest.

@@ -48,6 +48,7 @@ series:
         estimates: {VF: 0.7, UNC: 2.5}
         front: {subject: Kristjan Raud, text: [K. RAUD], colors: [brown, orange]}
         back: {subject: Toompea Castle in Tallinn}
+        serial: {masks: ['@@ #######', '@@ ######'], copies: 2, replacement: ['Z@ #######', 'Z@ ######']}
         history: Kristjan Raud illustrated the national epic, Kalevipoeg. The back shows the castle where parliament sits
           and the tower from which the Estonian flag was raised again in 1989. A coin soon replaced this note.
       - id: ee-1991-2
@@ -73,10 +74,10 @@ series:
           - {year: 2006, pick: '85'}
           - {year: 2007, pick: '85'}
         serial:
-          masks: ['@@ ######']
+          masks: ['@@ #######']
           copies: 2
           regions: [[0.58, 0.34, 0.21, 0.06], [0.04, 0.86, 0.21, 0.07]]
-          replacement: ['Z@ ######']
+          replacement: ['Z@ #######']
         history: Karl Ernst von Baer, a Baltic German born in Estonia, discovered the mammalian egg cell and founded embryology.
           He studied at the university on the back. This was the smallest note in daily use.
       - id: ee-1991-5

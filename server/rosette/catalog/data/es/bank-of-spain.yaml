@@ -552,3 +552,36 @@ series:
         serial: {masks: ['@#######', '#######'], copies: 1, regions: [[0.51, 0.69, 0.31, 0.12]]}
         history: Isabella of Castile takes the place that her husband Ferdinand held on the note of 1943, within a very similar
           frame. The two are usually collected as a pair, and first printings without a series letter are the most sought after.
+  - id: es-1948
+    name: One-peseta note of 1948
+    years: [1948, 1948]
+    calendar: gregorian
+    tender: withdrawn
+    rarity: common
+    material: paper
+    printer: fnmt
+    front: {text: [BANCO DE ESPAÑA, DE CURSO LEGAL, EL GOBERNADOR, EL INTERVENTOR, EL CAJERO]}
+    serial: {masks: ['@########', '@#######', '########', '#######'], side: back, copies: 1}
+    features: [{id: underprint}]
+    history: >-
+      Spain remained short of coins for years after the civil war, and the national mint went on printing small
+      one-peseta notes to make up for them. They passed from hand to hand like change and wore out quickly, so the
+      design was replaced every few years until the last one, dated 1953.
+    types:
+      - id: es-1948-1
+        value: 1
+        words: [UNA PESETA]
+        pick: '135'
+        estimates: {F: 1, XF: 4, UNC: 10}
+        front:
+          subject: The Lady of Elche
+          text: [Madrid 19 de Junio de 1948]
+          colors: [brown]
+          numerals: [[0.07, 0.06, 0.05, 0.13], [0.09, 0.67, 0.08, 0.23], [0.88, 0.79, 0.05, 0.13]]
+          name_at: [[0.16, 0.14, 0.39, 0.18]]
+          words_at: [[0.22, 0.34, 0.32, 0.07]]
+        back: {subject: An orange branch}
+        history: >-
+          The Lady of Elche is an Iberian limestone bust, unearthed in 1897 and sold to the Louvre. It returned to Spain
+          in 1941, seven years before it appeared on this note. Worn examples are plentiful, and crisp ones remain
+          affordable.

@@ -350,13 +350,8 @@ series:
     material: paper
     rarity: common
     front:
-      text:
-        - NATIONAL BANK OF ETHIOPIA
-        - PAYABLE TO THE BEARER ON DEMAND
-        - GOVERNOR
-        - የኢትዮጵያ ብሔራዊ ባንክ
-        - ላምጭው እንዲከፈል ሕግ ያስገድዳል
-        - ገዥ
+      text: [NATIONAL BANK OF ETHIOPIA, PAYABLE TO THE BEARER ON DEMAND, GOVERNOR, የኢትዮጵያ ብሔራዊ ባንክ,
+        ላምጭው እንዲከፈል ሕግ ያስገድዳል, ገዥ, '2012', '2015']
       numerals: [bottom-left, bottom-right]
       name_at: [[0.3, 0.08, 0.42, 0.2]]
     back: {numerals: [top-right, bottom-left]}

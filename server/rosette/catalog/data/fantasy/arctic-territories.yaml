@@ -45,7 +45,13 @@ series:
         words: [TWO POLAR DOLLARS]
         years: [2010, 2010]
         estimates: {UNC: 4}
-        front: {subject: A harp seal pup, colors: [blue, purple]}
+        front:
+          subject: A harp seal pup
+          colors: [blue, purple]
+          text: [This instrument is redeemable at par in United States dollars, until 31st December 2013]
+          numerals: [[0.86, 0.66, 0.11, 0.26]]
+          name_at: [[0.04, 0.07, 0.6, 0.11]]
+          words_at: [[0.69, 0.81, 0.16, 0.1]]
         back: {subject: Fridtjof Nansen and the ship Fram, text: [Fridtjof Wedel-Jarlsberg Nansen]}
         history: A harp seal pup fills the front. The back honors Fridtjof Nansen, who crossed Greenland on skis and let his ship
           Fram freeze into the ice to drift toward the pole.
@@ -99,7 +105,13 @@ series:
         words: [TEN POLAR DOLLARS]
         years: [2010, 2010]
         estimates: {UNC: 9}
-        front: {subject: A polar bear, colors: [green]}
+        front:
+          subject: A polar bear
+          colors: [green]
+          text: [This instrument is redeemable at par in United States dollars, until 31st December 2013]
+          numerals: [[0.81, 0.66, 0.18, 0.28]]
+          name_at: [[0.04, 0.07, 0.6, 0.11]]
+          words_at: [[0.67, 0.81, 0.15, 0.1]]
         back: {subject: Fridtjof Nansen and a sledge party, text: [Fridtjof Wedel-Jarlsberg Nansen]}
         history: One of the first values sold, the ten pairs a polar bear with Fridtjof Nansen, the Norwegian explorer who later
           won the Nobel Peace Prize for his work with refugees.

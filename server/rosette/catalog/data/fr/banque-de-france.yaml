@@ -54,6 +54,7 @@ series:
           subject: Antoine de Saint-Exupéry and the Little Prince
           text: [Antoine de Saint-Exupéry, 1900-1944]
           colors: [blue]
+          numerals: [[0.68, 0.6, 0.28, 0.34], [0.01, 0.86, 0.06, 0.11]]
         back: {subject: A biplane over the desert}
         features:
           - {id: color-shift-ink, side: front}
@@ -91,7 +92,10 @@ series:
         years: [1994, 2000]
         size: [153, 80]
         estimates: {F: 22, XF: 50, UNC: 100}
-        front: {subject: Marie and Pierre Curie, text: [Pierre et Marie Curie], colors: [green]}
+        front:
+          subject: Marie and Pierre Curie
+          text: [Marie Curie, Pierre Curie, 1867-1934, 1859-1906]
+          colors: [green]
         back: {subject: Their laboratory equipment}
         history: Marie and Pierre Curie discovered radium in a Paris shed and shared a Nobel Prize in 1903. Their note was worth
           about 76 euros at the changeover, so few people kept one as a souvenir.

@@ -59,7 +59,10 @@ series:
         printer: pwpw
         estimates: {UNC: 7}
         front: {subject: Akaki Tsereteli and a swallow, colors: [blue]}
-        back: {subject: David Kakabadze's painting of his mother in Imereti}
+        back:
+          subject: David Kakabadze's painting of his mother in Imereti
+          numerals: [[0.76, 0.64, 0.22, 0.32], [0.03, 0.05, 0.08, 0.2]]
+          name_at: [[0.95, 0.33, 0.03, 0.33], [0.79, 0.14, 0.03, 0.29]]
         history: The poet Akaki Tsereteli wrote the words of Suliko, Georgia's most famous song. The woman knitting on the back is
           from a painting of his native region, Imereti. This value completed the upgraded series.
       - id: ge-2016-20

@@ -20,9 +20,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
-        BY ORDER OF THE BOARD OF DIRECTORS], numerals: [[0.02, 0.04, 0.21, 0.21], [0.47, 0.62, 0.15, 0.17]],
-        name_at: [[0.45, 0.07, 0.33, 0.13]], words_at: [[0.45, 0.31, 0.3, 0.19]]}
+    front:
+      text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS, 憑票即付, 承董事會命, 總裁, CHIEF EXECUTIVE]
+      numerals: [[0.02, 0.04, 0.21, 0.21], [0.47, 0.62, 0.15, 0.17]]
+      name_at: [[0.45, 0.07, 0.33, 0.13]]
+      words_at: [[0.45, 0.31, 0.3, 0.19]]
     back: {numerals: [[0.04, 0.04, 0.2, 0.21], [0.89, 0.64, 0.07, 0.29]], name_at: [[0.61, 0.07, 0.36, 0.14]],
         text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
     serial: {masks: ['@@######'], copies: 2, regions: [[0.04, 0.78, 0.19, 0.11], [0.9, 0.28, 0.06, 0.54]]}
@@ -98,9 +101,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
-        BY ORDER OF THE BOARD OF DIRECTORS], numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15],
-        [0.75, 0.8, 0.17, 0.16]], name_at: [[0.32, 0.03, 0.32, 0.13]], words_at: [[0.03, 0.36, 0.19, 0.14]]}
+    front:
+      text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS, 憑票即付, 承董事會命, 總裁, CHIEF EXECUTIVE]
+      numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15], [0.75, 0.8, 0.17, 0.16]]
+      name_at: [[0.32, 0.03, 0.32, 0.13]]
+      words_at: [[0.03, 0.36, 0.19, 0.14]]
     back: {is_vertical: true, numerals: [[0.75, 0.04, 0.2, 0.23], [0.04, 0.79, 0.33, 0.12]], name_at: [[0.04, 0.91, 0.72, 0.08]],
         text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司]}
     serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.79, 0.19, 0.1], [0.9, 0.38, 0.06, 0.44]]}
@@ -172,9 +178,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [BANK OF CHINA (HONG KONG) LIMITED, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
-        BY ORDER OF THE BOARD OF DIRECTORS, 中國銀行(香港)有限公司], numerals: [[0.03, 0.06, 0.14, 0.18], [0.36, 0.44, 0.19, 0.2],
-        [0.81, 0.79, 0.14, 0.14]], name_at: [[0.35, 0.06, 0.34, 0.12]], words_at: [[0.36, 0.24, 0.34, 0.2]]}
+    front:
+      text: [BANK OF CHINA (HONG KONG) LIMITED, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS, 中國銀行(香港)有限公司, 憑票即付, 承董事會命, 總裁, CHIEF EXECUTIVE]
+      numerals: [[0.03, 0.06, 0.14, 0.18], [0.36, 0.44, 0.19, 0.2], [0.81, 0.79, 0.14, 0.14]]
+      name_at: [[0.35, 0.06, 0.34, 0.12]]
+      words_at: [[0.36, 0.24, 0.34, 0.2]]
     back: {text: [BANK OF CHINA (HONG KONG) LIMITED, 中國銀行(香港)有限公司], numerals: [[0.84, 0.07, 0.13, 0.15],
         [0.24, 0.71, 0.17, 0.21], [0.87, 0.71, 0.09, 0.25]], name_at: [[0.26, 0.06, 0.3, 0.12]]}
     serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.24, 0.05, 0.52], [0.62, 0.16, 0.15, 0.08]]}
@@ -248,8 +257,9 @@ series:
     printer: tai-po-works
     material: paper
     rarity: common
-    front: {text: [BANK OF CHINA, 中國銀行, 香港分行, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
-        BY ORDER OF THE BOARD OF DIRECTORS]}
+    front:
+      text: [BANK OF CHINA, 中國銀行, 香港分行, PROMISES TO PAY THE BEARER ON DEMAND AT ITS OFFICE HERE,
+        BY ORDER OF THE BOARD OF DIRECTORS, 憑票即付, 承董事會命]
     back: {text: [BANK OF CHINA, 中國銀行]}
     serial: {masks: ['@@######'], copies: 2}
     features:

@@ -20,10 +20,13 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
-        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC],
-        numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15], [0.75, 0.8, 0.17, 0.16]],
-        name_at: [[0.18, 0.02, 0.52, 0.14]], words_at: [[0.03, 0.36, 0.19, 0.14]]}
+    front:
+      text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC, 憑票即付, 承董事會命,
+        行政總裁, CHIEF EXECUTIVE]
+      numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15], [0.75, 0.8, 0.17, 0.16]]
+      name_at: [[0.18, 0.02, 0.52, 0.14]]
+      words_at: [[0.03, 0.36, 0.19, 0.14]]
     back: {is_vertical: true, numerals: [[0.75, 0.04, 0.2, 0.23], [0.04, 0.79, 0.33, 0.12]], name_at: [[0.04, 0.91, 0.72, 0.08]],
         text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, HSBC]}
     serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.79, 0.19, 0.1], [0.9, 0.38, 0.06, 0.44]]}
@@ -94,10 +97,13 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
-        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC],
-        numerals: [[0.02, 0.04, 0.21, 0.22], [0.45, 0.52, 0.13, 0.15]], name_at: [[0.2, 0.04, 0.55, 0.15]],
-        words_at: [[0.45, 0.29, 0.29, 0.24]]}
+    front:
+      text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC, 憑票即付, 承董事會命,
+        行政總裁, Chief Executive]
+      numerals: [[0.02, 0.04, 0.21, 0.22], [0.45, 0.52, 0.13, 0.15]]
+      name_at: [[0.2, 0.04, 0.55, 0.15]]
+      words_at: [[0.45, 0.29, 0.29, 0.24]]
     back: {numerals: [[0.05, 0.05, 0.23, 0.22], [0.88, 0.62, 0.08, 0.3]], name_at: [[0.4, 0.04, 0.57, 0.14]],
         text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]}
     serial: {masks: ['@@######'], copies: 2, regions: [[0.04, 0.78, 0.19, 0.11], [0.9, 0.28, 0.06, 0.54]]}
@@ -174,11 +180,16 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
-        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC],
-        numerals: [[0.02, 0.05, 0.2, 0.2], [0.83, 0.06, 0.14, 0.15]], name_at: [[0.02, 0.24, 0.96, 0.08]],
-        words_at: [[0.4, 0.36, 0.34, 0.3]]}
-    back: {numerals: [[0.89, 0.66, 0.08, 0.3]], text: [HSBC]}
+    front:
+      text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, HSBC, 憑票即付, 承董事會命]
+      numerals: [[0.02, 0.05, 0.2, 0.2], [0.83, 0.06, 0.14, 0.15]]
+      name_at: [[0.03, 0.25, 0.53, 0.06], [0.67, 0.25, 0.31, 0.06]]
+      words_at: [[0.4, 0.36, 0.34, 0.3]]
+    back:
+      numerals: [[0.89, 0.66, 0.08, 0.3]]
+      text: [HSBC, The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]
+      name_at: [[0.18, 0.13, 0.51, 0.06], [0.18, 0.17, 0.29, 0.06]]
     serial: {masks: ['@@######'], copies: 2, regions: [[0.03, 0.32, 0.06, 0.55], [0.61, 0.13, 0.17, 0.09]]}
     features:
       - {id: watermark, side: front, at: [0.8, 0.58], check: Hold the note up to a light. The watermark shows a bauhinia flower.}
@@ -326,7 +337,7 @@ series:
         estimates: {VF: 8, UNC: 20}
         front:
           subject: A lion's head and the skyline
-          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, 憑票即付, 承董事會命]
           numerals: [[0.86, 0.05, 0.1, 0.13]]
           name_at: [[0.25, 0.08, 0.57, 0.08], [0.35, 0.18, 0.36, 0.07]]
           words_at: [[0.39, 0.28, 0.29, 0.12], [0.37, 0.45, 0.32, 0.13]]
@@ -345,7 +356,7 @@ series:
         estimates: {VF: 68, UNC: 105}
         front:
           subject: A lion's head and the skyline
-          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, 憑票即付, 承董事會命]
           numerals: [[0.84, 0.06, 0.13, 0.12]]
           name_at: [[0.26, 0.09, 0.57, 0.07], [0.37, 0.18, 0.36, 0.07]]
           words_at: [[0.39, 0.3, 0.32, 0.1], [0.4, 0.45, 0.3, 0.14]]
@@ -364,7 +375,7 @@ series:
         estimates: {VF: 135, UNC: 195}
         front:
           subject: A lion's head and the skyline
-          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司]
+          text: [The Hongkong and Shanghai Banking Corporation Limited, 香港上海滙豐銀行有限公司, 憑票即付, 承董事會命]
           numerals: [[0.8, 0.06, 0.17, 0.12]]
           name_at: [[0.26, 0.09, 0.57, 0.07], [0.37, 0.18, 0.36, 0.07]]
           words_at: [[0.39, 0.3, 0.32, 0.1], [0.4, 0.45, 0.3, 0.14]]

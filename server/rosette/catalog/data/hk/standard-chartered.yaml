@@ -21,10 +21,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司,
-        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors],
-        numerals: [[0.02, 0.03, 0.22, 0.21], [0.78, 0.07, 0.15, 0.21]], name_at: [[0.38, 0.05, 0.3, 0.25]],
-        words_at: [[0.38, 0.4, 0.28, 0.2]]}
+    front:
+      text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, 憑票即付, 承董事會命]
+      numerals: [[0.02, 0.03, 0.22, 0.21], [0.78, 0.07, 0.15, 0.21]]
+      name_at: [[0.38, 0.05, 0.3, 0.25]]
+      words_at: [[0.38, 0.4, 0.28, 0.2]]
     back: {numerals: [[0.05, 0.04, 0.23, 0.2], [0.88, 0.64, 0.08, 0.3]], name_at: [[0.42, 0.06, 0.48, 0.22]],
         text: [Standard Chartered Bank, 渣打銀行(香港)有限公司, HERITAGE AND TECHNOLOGY]}
     serial: {masks: ['@@######', '@######'], copies: 2, regions: [[0.04, 0.78, 0.19, 0.11], [0.9, 0.28, 0.06, 0.54]]}
@@ -100,10 +102,12 @@ series:
     printer: hong-kong-note-printing
     material: paper
     rarity: common
-    front: {text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司,
-        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors],
-        numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15], [0.75, 0.8, 0.17, 0.16]],
-        name_at: [[0.27, 0.03, 0.37, 0.13]], words_at: [[0.03, 0.36, 0.19, 0.14]]}
+    front:
+      text: [Standard Chartered Bank (Hong Kong) Limited, 渣打銀行(香港)有限公司,
+        Promises to pay the bearer on demand at its Office here, By order of the Board of Directors, 憑票即付, 承董事會命]
+      numerals: [[0.01, 0.05, 0.24, 0.23], [0.75, 0.13, 0.14, 0.15], [0.75, 0.8, 0.17, 0.16]]
+      name_at: [[0.27, 0.03, 0.37, 0.13]]
+      words_at: [[0.03, 0.36, 0.19, 0.14]]
     back: {is_vertical: true, numerals: [[0.75, 0.04, 0.2, 0.23], [0.04, 0.79, 0.33, 0.12]], name_at: [[0.04, 0.91, 0.72, 0.08]],
         text: [Standard Chartered Bank, 渣打銀行(香港)]}
     serial: {masks: ['@@######'], copies: 2, regions: [[0.05, 0.79, 0.19, 0.1], [0.9, 0.38, 0.06, 0.44]]}
@@ -218,8 +222,13 @@ series:
         printer: hong-kong-note-printing
         size: [143, 72]
         estimates: {VF: 3, UNC: 7}
-        front: {subject: A dragon carp, colors: [blue], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
-            name_at: [[0.38, 0.04, 0.34, 0.27]], text: ['2003'], words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        front:
+          subject: A dragon carp
+          colors: [blue]
+          numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]]
+          name_at: [[0.38, 0.04, 0.34, 0.27]]
+          text: ['2003', 憑票即付, 承董事會命]
+          words_at: [[0.38, 0.46, 0.26, 0.18]]
         back: {subject: Hong Kong harbor around 1850, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
             name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -233,8 +242,13 @@ series:
         printer: hong-kong-note-printing
         size: [148, 74]
         estimates: {UNC: 14}
-        front: {subject: A dragon tortoise, colors: [green], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
-            name_at: [[0.38, 0.04, 0.34, 0.27]], text: ['2003'], words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        front:
+          subject: A dragon tortoise
+          colors: [green]
+          numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]]
+          name_at: [[0.38, 0.04, 0.34, 0.27]]
+          text: ['2003', 憑票即付, 承董事會命]
+          words_at: [[0.38, 0.46, 0.26, 0.18]]
         back: {subject: Hong Kong harbor around 1890, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
             name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -248,8 +262,13 @@ series:
         printer: hong-kong-note-printing
         size: [153, 77]
         estimates: {UNC: 24}
-        front: {subject: A qilin, colors: [red], numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]],
-            name_at: [[0.38, 0.04, 0.34, 0.27]], text: ['2003'], words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        front:
+          subject: A qilin
+          colors: [red]
+          numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]]
+          name_at: [[0.38, 0.04, 0.34, 0.27]]
+          text: ['2003', 憑票即付, 承董事會命]
+          words_at: [[0.38, 0.46, 0.26, 0.18]]
         back: {subject: Hong Kong harbor around 1930, numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]],
             name_at: [[0.29, 0.09, 0.68, 0.1]], text: [Standard Chartered Bank, 香港渣打銀行]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -311,8 +330,13 @@ series:
         printer: hong-kong-note-printing
         size: [158, 79]
         estimates: {UNC: 95}
-        front: {subject: A phoenix, colors: [brown], text: ['2003'], numerals: [[0.03, 0.02, 0.19, 0.24],
-            [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]], words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        front:
+          subject: A phoenix
+          colors: [brown]
+          text: ['2003', 憑票即付, 承董事會命]
+          numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]]
+          name_at: [[0.38, 0.04, 0.34, 0.27]]
+          words_at: [[0.38, 0.46, 0.26, 0.18]]
         back: {subject: Hong Kong harbor around 1970, text: [Standard Chartered Bank, 香港渣打銀行],
             numerals: [[0.03, 0.09, 0.08, 0.21], [0.87, 0.6, 0.09, 0.32]], name_at: [[0.29, 0.09, 0.68, 0.1]]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}
@@ -327,8 +351,13 @@ series:
         printer: hong-kong-note-printing
         size: [163, 82]
         estimates: {UNC: 175}
-        front: {subject: A dragon, colors: [yellow, orange], text: ['2003'], numerals: [[0.03, 0.02, 0.19, 0.24],
-            [0.91, 0.05, 0.07, 0.22]], name_at: [[0.38, 0.04, 0.34, 0.27]], words_at: [[0.38, 0.46, 0.26, 0.18]]}
+        front:
+          subject: A dragon
+          colors: [yellow, orange]
+          text: ['2003', 憑票即付, 承董事會命]
+          numerals: [[0.03, 0.02, 0.19, 0.24], [0.91, 0.05, 0.07, 0.22]]
+          name_at: [[0.38, 0.04, 0.34, 0.27]]
+          words_at: [[0.38, 0.46, 0.26, 0.18]]
         back: {subject: Victoria Harbour in 2003, text: [Standard Chartered Bank, 香港渣打銀行], numerals: [[0.03, 0.09, 0.08, 0.21],
             [0.87, 0.6, 0.09, 0.32]], name_at: [[0.29, 0.09, 0.68, 0.1]]}
         serial: {masks: ['@######', '@@######'], copies: 2, regions: [[0.04, 0.29, 0.04, 0.54], [0.58, 0.14, 0.15, 0.08]]}

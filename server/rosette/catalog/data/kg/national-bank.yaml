@@ -25,7 +25,11 @@ series:
       text: [КЫРГЫЗ РЕСПУБЛИКАСЫ]
       numerals: [[0.04, 0.07, 0.2, 0.16], [0.76, 0.77, 0.2, 0.16]]
       name_at: [[0.22, 0.1, 0.58, 0.22]]
-    back: {text: [КЫРГЫЗ РЕСПУБЛИКАСЫ], numerals: [[0.04, 0.07, 0.2, 0.16], [0.76, 0.77, 0.2, 0.16]]}
+    back:
+      text: [КЫРГЫЗ РЕСПУБЛИКАСЫ]
+      numerals: [[0.04, 0.07, 0.2, 0.16], [0.76, 0.77, 0.2, 0.16]]
+      name_at: [[0.23, 0.09, 0.55, 0.32]]
+      words_at: [[0.27, 0.64, 0.47, 0.29]]
     serial: {masks: ['########'], copies: 1, regions: [[0.15, 0.82, 0.3, 0.11]]}
     features:
       - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a repeating pattern.}

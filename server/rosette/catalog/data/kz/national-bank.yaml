@@ -123,7 +123,7 @@ series:
       numerals: [[0.05, 0.45, 0.9, 0.15]]
       name_at: [[0.86, 0.58, 0.11, 0.41], [0.14, 0.67, 0.68, 0.05]]
     back:
-      text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ]
+      text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ, ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, '2006']
       numerals: [[0.04, 0.7, 0.3, 0.22], [0.82, 0.05, 0.16, 0.13], [0.9, 0.6, 0.09, 0.32]]
       name_at: [[0.36, 0.05, 0.37, 0.1]]
       words_at: [[0.35, 0.78, 0.5, 0.14]]
@@ -157,7 +157,10 @@ series:
         size: [130, 67]
         estimates: {UNC: 3}
         front: {subject: The Baiterek tower and an open palm, colors: [blue, gray]}
-        back: {subject: The finance ministry and gulls over the sea}
+        back:
+          subject: The finance ministry and gulls over the sea
+          numerals: [[0.05, 0.71, 0.23, 0.22], [0.83, 0.07, 0.13, 0.13], [0.89, 0.69, 0.07, 0.24]]
+          words_at: [[0.37, 0.81, 0.39, 0.1]]
         history: Gulls over the Caspian represent the oil-rich west. The open hand is often linked to the gilded print of
           President Nazarbayev's palm at the top of the tower.
       - id: kz-2006-1000
@@ -540,7 +543,11 @@ series:
           numerals: [[0.36, 0.36, 0.24, 0.24], [0.08, 0.78, 0.19, 0.17], [0.86, 0.02, 0.13, 0.12]]
           name_at: [[0.01, 0.05, 0.07, 0.9]]
           words_at: [[0.36, 0.24, 0.24, 0.5]]
-        back: {subject: The domes of the Yasawi mausoleum, numerals: [[0.46, 0.38, 0.24, 0.24], [0.76, 0.76, 0.19, 0.17]]}
+        back:
+          subject: The domes of the Yasawi mausoleum
+          numerals: [[0.46, 0.38, 0.24, 0.24], [0.76, 0.76, 0.19, 0.17]]
+          text: [БАНКНОТТАРДЫ ҚОЛДАН ЖАСАУ ЗАҢМЕН ҚУДАЛАНАДЫ]
+          words_at: [[0.48, 0.28, 0.21, 0.47]]
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.07, 0.07, 0.33, 0.17], [0.91, 0.08, 0.08, 0.66]]}
         varieties: [{year: 1993, pick: '14'}, {year: 1999, pick: '20'}]
         history: Dated 1993, this value followed the first tenge notes within a few months. The ribbed turquoise dome on the back
@@ -558,7 +565,12 @@ series:
           numerals: [[0.36, 0.36, 0.24, 0.24], [0.08, 0.78, 0.19, 0.17], [0.86, 0.02, 0.13, 0.12]]
           name_at: [[0.01, 0.05, 0.07, 0.9]]
           words_at: [[0.36, 0.24, 0.24, 0.5]]
-        back: {subject: The Yasawi mausoleum, numerals: [[0.46, 0.38, 0.24, 0.24], [0.76, 0.76, 0.19, 0.17]]}
+        back:
+          subject: The Yasawi mausoleum
+          numerals: [[0.46, 0.38, 0.24, 0.24], [0.76, 0.76, 0.19, 0.17]]
+          text: [ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, НАЦИОНАЛЬНЫЙ БАНК КАЗАХСТАНА]
+          name_at: [[0.49, 0.75, 0.19, 0.04]]
+          words_at: [[0.47, 0.29, 0.23, 0.46]]
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.07, 0.07, 0.33, 0.17], [0.91, 0.08, 0.08, 0.66]]}
         varieties: [{year: 1994, pick: '15'}, {year: 1999, pick: '21'}]
         history: Al-Farabi was known in the medieval world as the second teacher, after Aristotle. The original of 1994 is
@@ -576,7 +588,13 @@ series:
           numerals: [[0.36, 0.36, 0.24, 0.24], [0.08, 0.78, 0.19, 0.17], [0.86, 0.02, 0.13, 0.12]]
           name_at: [[0.01, 0.05, 0.07, 0.9]]
           words_at: [[0.36, 0.24, 0.24, 0.5]]
-        back: {subject: The Yasawi mausoleum, numerals: [[0.46, 0.38, 0.24, 0.24], [0.76, 0.76, 0.19, 0.17]]}
+        back:
+          subject: The Yasawi mausoleum
+          numerals: [[0.47, 0.48, 0.21, 0.18], [0.76, 0.75, 0.17, 0.15]]
+          text: [ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, НАЦИОНАЛЬНЫЙ БАНК КАЗАХСТАНА]
+          name_at: [[0.49, 0.75, 0.19, 0.04]]
+          words_at: [[0.48, 0.38, 0.19, 0.36]]
+          colors: [green, blue, gray]
         serial: {masks: ['[А-Я][А-Я] #######'], copies: 2, regions: [[0.07, 0.07, 0.33, 0.17], [0.91, 0.08, 0.08, 0.66]]}
         varieties: [{year: 1994, pick: '16'}, {year: 2000, pick: '22'}]
         history: Kazakhstan's first thousand came out less than two years after the tenge itself, a measure of the early
@@ -676,8 +694,10 @@ series:
         back:
           subject: The Yasawi mausoleum
           colors: [blue, teal]
-          text: ['2011']
+          text: ['2011', ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ, ПОДДЕЛКА БАНКНОТ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, ТӨРАҒА]
           numerals: [[0.15, 0.8, 0.16, 0.14], [0.78, 0.8, 0.16, 0.14], [0.38, 0.74, 0.2, 0.16]]
+          name_at: [[0.37, 0.2, 0.32, 0.06]]
+          words_at: [[0.06, 0.81, 0.09, 0.13]]
         history: This note marks the year in which Kazakhstan chaired the Organisation of the Islamic Conference. Both sides show
           the country's most revered shrine, in the city of Turkistan.
       - id: kz-commemorative-1000-kultegin
@@ -710,8 +730,12 @@ series:
           numerals: [[0.03, 0.07, 0.09, 0.4], [0.81, 0.8, 0.15, 0.15]]
         back:
           subject: Wartime scenes on a map of Kazakhstan
-          text: [ҰЛЫ ЖЕҢІС, ВЕЛИКАЯ ПОБЕДА, 1941-1945]
+          text: [ҰЛЫ ЖЕҢІС, ВЕЛИКАЯ ПОБЕДА, 1941-1945, ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ,
+            БАНКНОТТАРДЫ ҚОЛДАН ЖАСАУ ЗАҢМЕН ҚУДАЛАНАДЫ, ТӨРАҒА]
           numerals: [[0.05, 0.09, 0.3, 0.22], [0.88, 0.08, 0.08, 0.3]]
+          name_at: [[0.44, 0.08, 0.34, 0.07]]
+          words_at: [[0.3, 0.81, 0.41, 0.11]]
+          colors: [yellow, pink, brown]
         history: Issued eighty years after the end of the Second World War, the note honors Kazakhs who served at the front and in
           the factories. The memorial stands in Almaty's Panfilov Park.
       - id: kz-commemorative-10000-independence
@@ -737,6 +761,11 @@ series:
           subject: The state emblem and a map of the regions
           colors: [purple, blue, pink]
           numerals: [[0.49, 0.8, 0.32, 0.16]]
-        back: {subject: The tenge sign, numerals: [[0.04, 0.1, 0.32, 0.16]]}
+        back:
+          subject: The tenge sign
+          numerals: [[0.04, 0.1, 0.32, 0.16]]
+          text: [ҚАЗАҚСТАН ҰЛТТЫҚ БАНКІ, БАНКНОТТАРДЫ ҚОЛДАН ЖАСАУ ЗАҢМЕН ҚУДАЛАНАДЫ, ТӨРАҒА]
+          name_at: [[0.65, 0.1, 0.3, 0.06]]
+          words_at: [[0.57, 0.81, 0.37, 0.11]]
         history: The thirtieth anniversary of the national currency is marked with its symbol, chosen in a public competition, and
           a map of the country's regions. It was released in a limited printing.

@@ -482,8 +482,11 @@ series:
     material: paper
     size: [160, 66]
     rarity: common
-    front: {text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, Pangulo ng Pilipinas, Tagapangasiwa ng Bangko Sentral,
-        ANG SALAPING PAPEL NA ITO AY ISANG BAYARIN NG BANGKO SENTRAL]}
+    front:
+      text: [REPUBLIKA NG PILIPINAS, BANGKO SENTRAL NG PILIPINAS, Pangulo ng Pilipinas, Tagapangasiwa ng Bangko Sentral,
+        ANG SALAPING PAPEL NA ITO AY ISANG BAYARIN NG BANGKO SENTRAL,
+        AT LUBOS NA PINANANAGUTAN NG PAMAHALAAN NG REPUBLIKA NG PILIPINAS,
+        ANG PAPEL NA ITO AY SALAPING UMIIRAL SA PILIPINAS AT PAMBAYAD SA LAHAT NG URI NG PAGKAKAUTANG, '1949']
     serial: {masks: ['@######', '@@######'], copies: 2}
     features:
       - {id: watermark, check: Hold the note up to a light. The watermark shows the portrait.}

@@ -34,10 +34,10 @@ series:
         estimates: {F: 1.5, XF: 4, UNC: 10}
         front:
           subject: A seated woman with a sword
-          text: ['БЕОГРАД, 1 МАЈ 1941']
+          text: ['БЕОГРАД, 1 МАЈ 1941', СРПСКИХ]
           colors: [purple, yellow]
           numerals: [[0.06, 0.09, 0.08, 0.16], [0.87, 0.09, 0.08, 0.16]]
-          name_at: [[0.25, 0.06, 0.42, 0.11]]
+          name_at: [[0.25, 0.06, 0.42, 0.11], [0.13, 0.56, 0.22, 0.05]]
           words_at: [[0.15, 0.21, 0.36, 0.22]]
         history: This is the Yugoslav hundred dinara of 1929, with dark panels printed over the name of the kingdom's bank and its
           signatures. The overprint is dated two weeks after the surrender. It is among the commonest notes of the occupation.

@@ -24,7 +24,7 @@ series:
     rarity: common
     material: paper
     front: {text: [NÁRODNÁ BANKA SLOVENSKA]}
-    serial: {masks: ['@########'], side: back, copies: 2}
+    serial: {masks: ['@########'], copies: 2}
     features:
       - id: watermark
         side: front

@@ -406,11 +406,15 @@ series:
         estimates: {F: 2, XF: 6, UNC: 15}
         front:
           subject: The Soviet arms
-          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОДИН КАРБОВАНЕЦЬ, АДЗІН РУБЕЛЬ, VIENAS RUBLIS, VIENS RUBLIS,
+            ÜKS RUBLA]
           colors: [yellow, black]
           is_vertical: true
-        back: {subject: The value in an ornament, is_vertical: true, text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ
-                ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, ОДИН КАРБОВАНЕЦЬ, АДЗІН РУБЕЛЬ, VIENAS RUBLIS, VIENS RUBLIS, ÜKS RUBLA]}
+        back:
+          subject: The value in an ornament
+          is_vertical: true
+          text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ,
+            ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
         varieties:
           - {name: 16 ribbons, pick: '216'}
           - {name: 15 ribbons, pick: '217'}
@@ -424,20 +428,16 @@ series:
         estimates: {F: 3, XF: 10, UNC: 25}
         front:
           subject: The Soviet arms
-          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ТРИ КАРБОВАНЦІ, ТРЫ РУБЛІ, TRYS RUBLIAI, TRĪS RUBĻI,
+            KOLM RUBLA]
           colors: [green]
           is_vertical: true
           numerals: [[0.42, 0.48, 0.16, 0.18]]
           name_at: [[0.25, 0.37, 0.54, 0.11]]
         back:
           subject: The value in an ornament
-          text:
-            - ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ
-            - ТРИ КАРБОВАНЦІ
-            - ТРЫ РУБЛІ
-            - TRYS RUBLIAI
-            - TRĪS RUBĻI
-            - KOLM RUBLA
+          text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ,
+            ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
           is_vertical: true
           numerals: [[0.08, 0.82, 0.13, 0.12], [0.79, 0.82, 0.13, 0.12]]
         serial: {masks: ['[А-Я][А-Я] ######'], copies: 2, regions: [[0.62, 0.71, 0.31, 0.06], [0.09, 0.93, 0.32, 0.05]]}
@@ -453,11 +453,15 @@ series:
         estimates: {F: 4, XF: 12, UNC: 35}
         front:
           subject: The Soviet arms
-          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
+          text: [ГОСУДАРСТВЕННЫЙ КАЗНАЧЕЙСКИЙ БИЛЕТ СССР, П'ЯТЬ КАРБОВАНЦІВ, ПЯЦЬ РУБЛЁЎ, PENKI RUBLIAI, PIECI RUBĻI,
+            VIIS RUBLA]
           colors: [blue]
           is_vertical: true
-        back: {subject: The value in an ornament, is_vertical: true, text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ
-                ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ, П'ЯТЬ КАРБОВАНЦІВ, ПЯЦЬ РУБЛЁЎ, PENKI RUBLIAI, PIECI RUBĻI, VIIS RUBLA]}
+        back:
+          subject: The value in an ornament
+          is_vertical: true
+          text: [ПОДДЕЛКА ГОСУДАРСТВЕННЫХ КАЗНАЧЕЙСКИХ БИЛЕТОВ ПРЕСЛЕДУЕТСЯ ПО ЗАКОНУ,
+            ОБЕСПЕЧИВАЮТСЯ ВСЕМ ДОСТОЯНИЕМ СОЮЗА ССР]
         varieties:
           - {name: 16 ribbons, pick: '220'}
           - {name: 15 ribbons, pick: '221'}

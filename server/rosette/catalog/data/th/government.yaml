@@ -592,7 +592,7 @@ series:
           shown on one of their working visits to the countryside.
   - id: th-commemorative
     name: Royal commemorative notes
-    years: [2006, 2016]
+    years: [2004, 2016]
     calendar: none
     tender: current
     commemorative: true
@@ -652,6 +652,25 @@ series:
         history: >-
           Issued for Queen Sirikit's eightieth birthday on 12 August 2012, the note is in her color, blue. The back recalls her
           support for village crafts and her visits to the provinces.
+      - id: th-commemorative-100-2004
+        value: 100
+        words: [หนึ่งร้อยบาท]
+        pick: '111'
+        years: [2004, 2004]
+        estimates: {UNC: 9}
+        front:
+          subject: King Bhumibol and Queen Sirikit
+          colors: [orange, yellow, brown]
+          is_vertical: true
+          numerals: [[0.68, 0.03, 0.25, 0.06], [0.46, 0.88, 0.48, 0.07]]
+          name_at: [[0.5, 0.77, 0.43, 0.06]]
+          words_at: [[0.51, 0.83, 0.4, 0.04]]
+        back: {subject: Queen Sirikit}
+        serial: {masks: ['#@#######'], copies: 1, regions: [[0.45, 0.95, 0.46, 0.04]]}
+        history: >-
+          The note marks the seventy-second birthday of Queen Sirikit in August 2004. That age completes six cycles of
+          the twelve-year zodiac, which Thais celebrate as a milestone. Its upright front shows the royal couple at full
+          length.
   - id: th-series-9
     name: Series 9
     years: [1948, 1969]

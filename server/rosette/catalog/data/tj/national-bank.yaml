@@ -25,6 +25,7 @@ series:
     material: paper
     rarity: common
     front: {text: [БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, '1994'], name_at: [top]}
+    back: {text: [БАРОИ СОХТАНИ БИЛЕТҲОИ ҚАЛБАКИИ БОНКИ МИЛЛИИ ҶУМҲУРИИ ТОҶИКИСТОН, МУВОФИҚИ ҚОНУН ҶАЗО ДОДА МЕШАВАД]}
     serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [right]}
     features:
       - {id: pattern-watermark, check: Hold the note up to a light. The paper shows a pattern of stars.}
@@ -100,6 +101,8 @@ series:
         back:
           subject: The parliament building
           numerals: [[0.21, 0.07, 0.11, 0.16], [0.79, 0.07, 0.11, 0.16], [0.03, 0.7, 0.13, 0.18]]
+          name_at: [[0.03, 0.09, 0.14, 0.07]]
+          words_at: [[0.33, 0.82, 0.46, 0.08]]
         serial: {masks: ['@@ #######', '[А-Я][А-Я] #######'], copies: 1, regions: [[0.7, 0.52, 0.28, 0.13]]}
         history: The twenty took over the violet of the Soviet 25. The square before the parliament was the scene of the rival
           demonstrations that led to war in 1992.

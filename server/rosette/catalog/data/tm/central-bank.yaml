@@ -47,6 +47,7 @@ series:
           name_at: [[0.17, 0.18, 0.6, 0.07]]
           words_at: [[0.32, 0.84, 0.37, 0.11]]
           colors: [red, pink, orange]
+          text: [TÜRKMENISTANYŇ MERKEZI DÖWLET BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
         back: {subject: The mausoleum of Il Arslan}
         serial: {masks: ['@@#######'], regions: [[0.16, 0.76, 0.24, 0.09], [0.65, 0.75, 0.23, 0.08]], copies: 2}
         history: The twelfth-century tomb with its tent-shaped roof stands at Konye-Urgench, once capital of Khwarezm. Niyazov
@@ -65,6 +66,7 @@ series:
           name_at: [[0.17, 0.18, 0.62, 0.07]]
           words_at: [[0.35, 0.84, 0.35, 0.11]]
           colors: [blue]
+          text: [TÜRKMENISTANYŇ MERKEZI DÖWLET BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
         back: {subject: The mausoleum of Abu Said}
         serial: {masks: ['@@#######'], regions: [[0.14, 0.76, 0.24, 0.08], [0.68, 0.76, 0.23, 0.08]], copies: 2}
         history: The ivory drinking horn is one of a hoard found at Nisa, the Parthian royal city near Ashgabat. This is one of
@@ -83,6 +85,7 @@ series:
           name_at: [[0.11, 0.17, 0.6, 0.08]]
           words_at: [[0.33, 0.84, 0.35, 0.11]]
           colors: [brown, purple, pink]
+          text: [TÜRKMENISTANYŇ MERKEZI DÖWLET BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
         back: {subject: The mausoleum of Tekesh}
         serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: Niyazov, an orphan who rose to lead the local Communist Party, makes his first appearance on this value. The tomb
@@ -100,6 +103,7 @@ series:
           name_at: [[0.11, 0.17, 0.6, 0.08]]
           words_at: [[0.33, 0.84, 0.35, 0.11]]
           colors: [blue]
+          text: [TÜRKMENISTANYŇ MERKEZI DÖWLET BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
         back: {subject: The Astana Baba mausoleum}
         serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: >-
@@ -118,6 +122,7 @@ series:
           name_at: [[0.11, 0.17, 0.6, 0.08]]
           words_at: [[0.33, 0.84, 0.35, 0.11]]
           colors: [orange, brown]
+          text: [TÜRKMENISTANYŇ MERKEZI DÖWLET BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
         back: {subject: The mosque at Anau}
         serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: The fifteenth-century mosque, famous for the dragons on its portal, fell in the earthquake of 1948 that also
@@ -135,6 +140,7 @@ series:
           name_at: [[0.11, 0.17, 0.6, 0.08]]
           words_at: [[0.33, 0.84, 0.35, 0.11]]
           colors: [blue, gray]
+          text: [TÜRKMENISTANYŇ MERKEZI DÖWLET BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
         back: {subject: The mausoleum of Sultan Sanjar}
         serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: Sanjar's domed tomb is the chief survivor of Merv, one of the world's largest cities until the Mongols came. At
@@ -152,6 +158,7 @@ series:
           name_at: [[0.11, 0.17, 0.6, 0.08]]
           words_at: [[0.33, 0.84, 0.35, 0.11]]
           colors: [red, orange]
+          text: [TÜRKMENISTANYŇ MERKEZI DÖWLET BANKY, ŞU BANKNOT TÖLEGLERIŇ ÄHLI GÖRNÜŞLERI ÜÇIN ÝÖREÝÄR]
         back: {subject: The mausoleum of Turabek Khanum}
         serial: {masks: ['@@#######'], regions: [[0.17, 0.75, 0.22, 0.07], [0.86, 0.23, 0.05, 0.59]], copies: 2}
         history: The tomb at Konye-Urgench has a mosaic dome that is read as a calendar. This was the top value at the launch, and

@@ -1330,16 +1330,18 @@ series:
         estimates: {F: 100, XF: 200, UNC: 420}
         front:
           subject: Thomas Jefferson and the Capitol
-          text:
-            - SERIES OF 1917
-            - UNITED STATES NOTE
-            - Will pay to the Bearer
-            - WASHINGTON, D.C.
-            - THIS NOTE IS A LEGAL TENDER FOR
+          text: [SERIES OF 1917, UNITED STATES NOTE, Will pay to the Bearer, 'WASHINGTON, D.C.',
+            THIS NOTE IS A LEGAL TENDER FOR, JEFFERSON]
           numerals: [[0.81, 0.09, 0.15, 0.34]]
+          words_at: [[0.39, 0.75, 0.3, 0.1]]
+          name_at: [[0.3, 0.07, 0.5, 0.26], [0.42, 0.94, 0.25, 0.06]]
         back:
           subject: Ornamental lathe work
           numerals: [top-left, top-right, bottom-left, bottom-right, [0.45, 0.36, 0.11, 0.27]]
+        serial:
+          masks: ['@########@', '@#######@', '@######@', '@########', '@#######', '@######']
+          copies: 2
+          regions: [[0.07, 0.8, 0.21, 0.11], [0.62, 0.05, 0.2, 0.1]]
         history: >-
           Jefferson sits beside a view of the Capitol in a layout dating from 1869. Collectors call the ornament on the
           reverse the bracelet back. It is the easiest large-size two to find, even in high grade.

@@ -112,8 +112,11 @@ series:
           subject: A coin with the head of Simón Bolívar
           numerals: [[0.13, 0.22, 0.15, 0.54]]
           colors: [blue, purple]
+          text: [PRESIDENTE, PRIMER VICE-PRESIDENTE]
+          name_at: [[0.05, 0.09, 0.9, 0.09]]
+          words_at: [[0.41, 0.8, 0.54, 0.11]]
         back: {subject: The coat of arms}
-        serial: {masks: ['@ ########', '@ #######'], regions: [[0.09, 0.76, 0.25, 0.14]], copies: 1}
+        serial: {masks: ['@ ########', '@ #######'], regions: [[0.1, 0.83, 0.22, 0.09]], copies: 1}
         history: >-
           When the nickel in coins became worth more than their face value, they vanished, and this tiny note filled the
           gap. Venezuelans called it the tinoquito, after the bank's president, Pedro Tinoco.

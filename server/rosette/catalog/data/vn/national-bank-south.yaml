@@ -442,7 +442,13 @@ series:
           words_at: [bottom]
           name_at: [[0.18, 0.03, 0.64, 0.08]]
           colors: [blue]
-        back: {subject: The value in an ornament, numerals: [[0.43, 0.41, 0.14, 0.19]], colors: [orange, red]}
+        back:
+          subject: The value in an ornament
+          numerals: [[0.43, 0.41, 0.14, 0.19]]
+          colors: [orange, red]
+          text: [HÌNH LUẬT PHẠT KHỔ-SAI NHỮNG KẺ NÀO LÀM GIẢ MẠO GIẤY BẠC DO NGÂN-HÀNG QUỐC-GIA VIỆT-NAM PHÁT RA]
+          words_at: [[0.06, 0.29, 0.11, 0.42], [0.83, 0.29, 0.11, 0.43]]
+          name_at: [[0.36, 0.09, 0.28, 0.09], [0.21, 0.85, 0.59, 0.05]]
         serial: {masks: ['@######'], copies: 2, regions: [[0.16, 0.19, 0.15, 0.07], [0.69, 0.19, 0.15, 0.07]]}
         history: >-
           The seven-story tower overlooks the Perfume River in the old imperial capital. This American-printed top value

@@ -363,8 +363,14 @@ series:
         pick: '125'
         size: [163, 83]
         estimates: {UNC: 5}
-        front: {subject: Ho Chi Minh, colors: [red, pink], text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM, KỶ NIỆM 65 NĂM THÀNH LẬP,
-            1951-2016], numerals: [[0.8, 0.83, 0.15, 0.14]], name_at: [[0.66, 0.03, 0.31, 0.17]]}
+        front:
+          subject: Ho Chi Minh
+          colors: [red, pink]
+          text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM, KỶ NIỆM 65 NĂM THÀNH LẬP, 1951-2016, CHỦ TỊCH HỒ CHÍ MINH,
+            THỐNG ĐỐC NGÂN HÀNG NHÀ NƯỚC VIỆT NAM, NGUYỄN VĂN BÌNH]
+          numerals: [[0.8, 0.83, 0.15, 0.14]]
+          name_at: [[0.66, 0.03, 0.31, 0.17], [0.04, 0.7, 0.21, 0.04]]
+          words_at: [[0.69, 0.74, 0.28, 0.09]]
         back: {subject: The State Bank building in Hanoi, text: [NGÂN HÀNG NHÀ NƯỚC VIỆT NAM, TIỀN LƯU NIỆM],
             numerals: [[0.02, 0.05, 0.2, 0.19], [0.75, 0.81, 0.17, 0.16]], name_at: [top]}
         history: >-
