@@ -6,7 +6,9 @@ from functools import cache
 
 # Letters that NFKD leaves whole, and letters that differ only in typeface between languages.
 _VARIANTS = str.maketrans("△∧ŁØĐİЁЪѢЄЇيىےکڪةہھךםןףץ", "ΔΛLODIЕЬЕЕІیییككهههכמנפצ", "ـ'’")
-_LOOK_ALIKES = str.maketrans("АВЕКМНОРСТУХІЈЅΑΒΕΖΗΙΚΜΝΟΡΤΥΧΓΠΦ", "ABEKMHOPCTYXIJSABEZHIKMNOPTYXГПФ")
+_LOOK_ALIKES = str.maketrans(
+    "АВЕКМНОРСТУХІЈЅΑΒΕΖΗΙΚΜΝΟΡΤΥΧΓΠΦΛΔ", "ABEKMHOPCTYXIJSABEZHIKMNOPTYXГПФЛД"
+)
 # Calligraphy scatters the dots that tell these letters apart.
 _ARABIC_SKELETONS = str.maketrans("تثنیپٹجخچذڈزژڑشضظغقگ", "ببببببحححددرررسصطعفك")
 _SHARED_DIGIT_SCRIPTS = {"KHMER": "THAI", "LAO": "THAI"}

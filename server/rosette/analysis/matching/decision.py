@@ -14,10 +14,10 @@ CONCLUSIVE_SHAPED_EVIDENCE = 9.8
 MIN_UNSHAPED_ISSUER_EVIDENCE = 8
 MIN_ISSUER_EVIDENCE = 3.8
 MIN_SUPPORTED_ISSUER_EVIDENCE = 1.3
-MIN_PARTIAL_ISSUER_EVIDENCE = 3
+MIN_WORD_EVIDENCE = 1
+MIN_WORDLESS_LAYOUT_SCORE = 1
 MIN_SCORE = 6
 MIN_COUNTRY_MARGIN = 0.5
-MIN_PARTIAL_COUNTRY_MARGIN = 1.5
 MIN_EXPLAINED_SHARE = 0.25
 
 # What establishes the value.
@@ -107,23 +107,22 @@ class Match:
         evidence = self.best.issuer_evidence
         if evidence >= (CONCLUSIVE_SHAPED_EVIDENCE if self.has_outline else CONCLUSIVE_EVIDENCE):
             return True
-        if self.best.score < MIN_SCORE:
+        if self.best.score < MIN_SCORE or self._is_generic:
             return False
         has_clear_numeral = sum(side.numeral for side in self.best.sides) >= CLEAR_VALUE_EVIDENCE
-        is_explained = self.explained_share >= MIN_EXPLAINED_SHARE / 2
         if self.has_outline and has_clear_numeral and self.country_margin >= MIN_COUNTRY_MARGIN:
+            is_explained = self.explained_share >= MIN_EXPLAINED_SHARE / 2
             return evidence >= MIN_SUPPORTED_ISSUER_EVIDENCE and is_explained
-        if self.has_outline and self._is_clear_partial:
-            return evidence >= MIN_PARTIAL_ISSUER_EVIDENCE and is_explained
         minimum = MIN_ISSUER_EVIDENCE if self.has_outline else MIN_UNSHAPED_ISSUER_EVIDENCE
         return evidence >= minimum and self.explained_share >= MIN_EXPLAINED_SHARE
 
     @property
-    def _is_clear_partial(self) -> bool:
-        return (
-            self.best.note_type is None
-            and self.best.value_evidence >= CLEAR_VALUE_EVIDENCE
-            and self.country_margin >= MIN_PARTIAL_COUNTRY_MARGIN
+    def _is_generic(self) -> bool:
+        """A numeral, a color and a serial's shape fit some note of many countries."""
+        sides = self.best.sides
+        return bool(sides) and (
+            sum(side.text + side.words + side.script for side in sides) < MIN_WORD_EVIDENCE
+            and sum(side.layout for side in sides) < MIN_WORDLESS_LAYOUT_SCORE
         )
 
     @property

@@ -1,6 +1,7 @@
 """The second recognizer head, for scripts that the stock head lacks."""
 
 import re
+from collections.abc import Sequence
 from pathlib import Path
 
 import numpy as np
@@ -10,7 +11,7 @@ from rosette.analysis.images import Floats
 from rosette.analysis.reading.ctc import decode_greedy
 from rosette.analysis.reading.lines import Reading
 from rosette.analysis.reading.runtime import create_session
-from rosette.catalog.text import get_script
+from rosette.catalog.text import fold_look_alikes, get_script
 
 MODEL_DIRECTORY = Path(__file__).parent.parent / "models"
 RIGHT_TO_LEFT_SCRIPTS = ("ARABIC", "HEBREW")
@@ -31,6 +32,10 @@ class ScriptHead:
             [[own == script for own in symbol_scripts] for script in self._scripts], np.float32
         )
         self._common_mask = np.array([own == "" for own in symbol_scripts], np.float32)
+        self._look_alikes = {
+            "CYRILLIC": _pair_look_alikes(self.symbols, "CYRILLIC", "GREEK"),
+            "GREEK": _pair_look_alikes(self.symbols, "GREEK", "CYRILLIC"),
+        }
 
     def run_features(self, features: Floats) -> Floats:
         """Return the probabilities [frames, symbols]."""
@@ -41,8 +46,11 @@ class ScriptHead:
         """Decode within the likeliest script, because a free decoding mixes their digits."""
         index = int(np.argmax(self._script_masks @ probabilities.sum(axis=0)))
         allowed = probabilities * (self._script_masks[index] + self._common_mask)
-        visual = decode_greedy(allowed, self.symbols)
         script = self._scripts[index]
+        if script in self._look_alikes:
+            own_indexes, other_indexes = self._look_alikes[script]
+            allowed[:, own_indexes] += probabilities[:, other_indexes]
+        visual = decode_greedy(allowed, self.symbols)
         if script not in RIGHT_TO_LEFT_SCRIPTS or not any(map(str.isalpha, visual.text)):
             return Reading(visual.text, visual.confidences, script)
         # Numbers run left to right inside right-to-left text.
@@ -50,6 +58,18 @@ class ScriptHead:
         order = [position for run in runs for position in range(*run.span())]
         text = "".join(visual.text[position] for position in order)
         return Reading(text, tuple(visual.confidences[position] for position in order), script)
+
+
+def _pair_look_alikes(
+    symbols: Sequence[str], script: str, other_script: str
+) -> tuple[list[int], list[int]]:
+    """Return the indexes of the letters that look alike: engravers often draw Л as the Greek Λ."""
+    own, other = (
+        {fold_look_alikes(s): index for index, s in enumerate(symbols) if _classify_symbol(s) == name}
+        for name in (script, other_script)
+    )
+    shapes = sorted(own.keys() & other.keys())
+    return [own[shape] for shape in shapes], [other[shape] for shape in shapes]
 
 
 def _classify_symbol(symbol: str) -> str:

@@ -60,7 +60,8 @@ def extract_serial(
             fits += fit_line(rereads[-1], masks)
     for window in windows:
         if not any(do_lines_overlap(Line(window, ()), fit.line) for fit in fits):
-            fits += fit_line(line_reader.read_line(pixels, window, is_window=True), masks)
+            line = line_reader.read_line(pixels, window, is_window=True)
+            fits += [] if _is_fragment(line, candidates) else fit_line(line, masks)
 
     fits = [fit for fit in fits if fit.mean_weight > 0.3]
     if not fits:
@@ -72,6 +73,12 @@ def extract_serial(
     copies = tuple(map(vote_serial, groups))
     kept_fits = [fit for group in groups for fit in group]
     return SerialResult(_choose_serial(kept_fits, copies, serial_format), copies)
+
+
+def _is_fragment(window: Line, lines: Sequence[Line]) -> bool:
+    """A window can cut the end off a serial, and what remains may fit a shorter mask."""
+    text, *others = (line.best_reading.folded_text.replace(" ", "") for line in (window, *lines))
+    return any(text in other and text != other for other in others)
 
 
 def _drop_noise(groups: list[list[SerialFit]]) -> list[list[SerialFit]]:

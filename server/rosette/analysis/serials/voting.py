@@ -26,12 +26,19 @@ def vote_serial(fits: Sequence[SerialFit]) -> Vote:
     for position in range(len(best.text)):
         doubts: dict[str, float] = defaultdict(lambda: 1)
         totals: dict[str, float] = defaultdict(float)
+        peaks: dict[str, float] = defaultdict(float)
         for fit in voters:
+            peaks[fit.text[position]] = max(peaks[fit.text[position]], fit.weights[position])
             doubts[fit.text[position]] *= 1 - fit.weights[position]
             totals[fit.text[position]] += fit.weights[position] ** 3
         winner = max(totals, key=totals.__getitem__)
         text += winner
-        confidences.append((1 - doubts[winner]) * totals[winner] / max(sum(totals.values()), 1e-9))
+        share = totals[winner] / max(sum(totals.values()), 1e-9)
+        # Readings of one glyph repeat its fault, so their number does not settle a disagreement.
+        doubt, rival_doubt = 1 - peaks.pop(winner), 1 - max(peaks.values(), default=0)
+        if peaks:
+            share = min(share, rival_doubt / max(doubt + rival_doubt, 1e-9))
+        confidences.append((1 - doubts[winner]) * share)
     return Vote(text, min(confidences), best.line)
 
 

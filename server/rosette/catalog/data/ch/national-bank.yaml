@@ -174,7 +174,10 @@ series:
       is_vertical: true
       numerals: [top-left, left, top-right]
       name_at: [right, bottom-right]
-    back: {is_vertical: true}
+      text: [Les billets de banque sont protégés par le droit pénal, Le banconote sono protette dal diritto penale]
+    back:
+      is_vertical: true
+      text: [Banknoten sind strafrechtlich geschützt, Las bancnotas èn protegidas dal dretg penal]
     serial: {masks: ['##@#######'], side: back, copies: 2}
     features:
       - id: watermark
@@ -207,8 +210,7 @@ series:
           name_at: [[0.84, 0.56, 0.11, 0.42]]
         back:
           subject: Buildings at Chandigarh and the Modulor
-          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Zehn Franken, Diesch Francs,
-            Banknoten sind strafrechtlich geschützt]
+          text: [SCHWEIZERISCHE NATIONALBANK, BANCA NAZIUNALA SVIZRA, Zehn Franken, Diesch Francs]
           numerals: [[0.05, 0.24, 0.21, 0.18], [0.87, 0.02, 0.07, 0.06]]
           name_at: [[0.82, 0.44, 0.14, 0.56]]
           words_at: [[0.82, 0.23, 0.13, 0.26]]
@@ -361,8 +363,7 @@ series:
           words_at: [[0.79, 0.25, 0.16, 0.2]]
         back:
           subject: Details of ancient and Renaissance architecture
-          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA,
-            Les billets de banque sont protégés par le droit pénal]
+          text: [BANQUE NATIONALE SUISSE, BANCA NAZIONALE SVIZZERA]
           numerals: [[0.05, 0.25, 0.43, 0.11], [0.8, 0.01, 0.13, 0.05]]
         serial: {masks: ['##@#######'], side: back, copies: 2, regions: [[0.05, 0.0, 0.05, 0.2], [0.55, 0.79, 0.05, 0.21]]}
         features:
