@@ -145,16 +145,19 @@ class Matcher:
             for value, (numeral, words) in _list_read_values(scorers).items()
         ]
         name_score = sum(scorer.name_score for scorer in scorers)
-        typed = [_share_wording(item, text_score) for item in typed]
-        return _IssuerResult(typed + uncatalogued, name_score, text_score)
+        return _IssuerResult(_share_wording(typed) + uncatalogued, name_score, text_score)
 
 
-def _share_wording(candidate: Candidate, best_text_score: float) -> Candidate:
-    """Keep a long clause that only one series lists from outweighing a year and a layout."""
-    excess = best_text_score - candidate.text_score - MAX_TELLING_TEXT_LEAD
-    if excess <= 0:
-        return candidate
-    return replace(candidate, score=candidate.score + EXCESS_TEXT_FACTOR * excess)
+def _share_wording(candidates: Sequence[Candidate]) -> list[Candidate]:
+    """Keep a long clause that one design of a value lists from outweighing another's year."""
+    best_scores: dict[float, float] = defaultdict(float)
+    for item in candidates:
+        best_scores[item.face_value] = max(best_scores[item.face_value], item.text_score)
+    shared = []
+    for item in candidates:
+        excess = max(0, best_scores[item.face_value] - item.text_score - MAX_TELLING_TEXT_LEAD)
+        shared.append(replace(item, score=item.score + EXCESS_TEXT_FACTOR * excess))
+    return shared
 
 
 def _favor_named_issuer(results: Sequence[_IssuerResult]) -> list[_IssuerResult]:

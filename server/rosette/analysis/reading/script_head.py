@@ -65,7 +65,11 @@ def _pair_look_alikes(
 ) -> tuple[list[int], list[int]]:
     """Return the indexes of the letters that look alike: engravers often draw Л as the Greek Λ."""
     own, other = (
-        {fold_look_alikes(s): index for index, s in enumerate(symbols) if _classify_symbol(s) == name}
+        {
+            fold_look_alikes(s): index
+            for index, s in enumerate(symbols)
+            if _classify_symbol(s) == name
+        }
         for name in (script, other_script)
     )
     shapes = sorted(own.keys() & other.keys())

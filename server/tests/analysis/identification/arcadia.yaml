@@ -4,7 +4,7 @@ country: Arcadia
 country_code: XA
 region: Europe
 years: [1900, null]
-printed_names: [RESERVE BANK OF ARCADIA, 桃源銀行]
+printed_names: [RESERVE BANK OF ARCADIA, 桃源銀行, ធនាគារជាតិអាកាឌា]
 languages: [en, zh_Hant]
 currencies:
   crown: {unit: Crown, plural: Crowns, printed: [CROWNS, 圓]}
@@ -18,6 +18,7 @@ series:
     history: The era.
     serial: {masks: ['@ ######']}
     front: {text: [RESERVE BANK OF ARCADIA, PAYABLE IN SILVER ON DEMAND], numerals: [top-left]}
+    back: {text: [COUNTERFEITERS WILL BE PUNISHED WITH LIFELONG IMPRISONMENT]}
     types:
       - {id: xa-1960-5, value: 5, words: [FIVE CROWNS], history: A note., front: {colors: [green]}}
       - {id: xa-1960-500, value: 500, words: [FIVE HUNDRED CROWNS], history: A note.}

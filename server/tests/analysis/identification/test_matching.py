@@ -19,10 +19,16 @@ ISSUER_LINE = create_line("RESERVE BANK OF ARCADIA", y=50)
 FIVE_WORDS = create_line("FIVE CROWNS", y=400)
 
 
+def create_evidence(lines, corners=NOTE_CORNERS):
+    return [collect_evidence(MATCHER.vocabulary, lines, corners, GREEN_SHARES, has_outline=True)]
+
+
+def match_lines(*lines):
+    return decide_match(MATCHER, create_evidence(lines))
+
+
 def identify(*lines, corners=NOTE_CORNERS):
-    evidence = [
-        collect_evidence(MATCHER.vocabulary, lines, corners, GREEN_SHARES, has_outline=True)
-    ]
+    evidence = create_evidence(lines, corners)
     match = decide_match(MATCHER, evidence)
     if match is None or match.level is None:
         return None
@@ -31,6 +37,32 @@ def identify(*lines, corners=NOTE_CORNERS):
 
 def test_misread_issuer_name_still_matches():
     assert identify(create_line("RESERUE BANKOF ARCAD1A", y=50), FIVE_WORDS).issuer_id == "xa-bank"
+
+
+def test_short_word_of_a_name_is_found_in_its_context():
+    hits = MATCHER.vocabulary.find_words([create_line("RESERVEBNKOFARCADIA")])
+
+    assert "BANK" in hits
+
+
+def test_part_of_a_name_does_not_stand_for_the_rest():
+    assert "ARCADIA" not in MATCHER.vocabulary.find_words([create_line("RESERVE BANK OF")])
+
+
+def test_khmer_name_is_found_without_its_vowel_signs():
+    name = create_line("ធនគរជតអកឌ", y=50, script="KHMER")
+
+    assert identify(name, create_line("100", 880, 420, height=110)).issuer_id == "xa-bank"
+
+
+def test_khmer_numeral_counts_when_it_is_read_as_thai():
+    assert identify(ISSUER_LINE, create_line("๑๐๐", 880, 420, height=110)).face_value == 100
+
+
+def test_numeral_and_serial_without_a_word_are_no_match():
+    serials = (create_line("KL 4829137", 200, 100), create_line("KL 4829137", 200, 400))
+
+    assert identify(*serials, create_line("100", 880, 420, height=110)) is None
 
 
 def test_number_word_does_not_count_inside_a_longer_one():
@@ -137,6 +169,21 @@ def test_year_well_inside_a_series_makes_a_match_beside_a_gap_strong():
     assert identify(ISSUER_LINE, FIVE_WORDS, *clues).match_level is MatchLevel.STRONG
 
 
+def test_year_outweighs_a_clause_that_only_another_series_lists():
+    clause = create_line("COUNTERFEITERS WILL BE PUNISHED WITH LIFELONG IMPRISONMENT", height=20)
+
+    identification = identify(ISSUER_LINE, FIVE_WORDS, clause, create_line("2005", y=320))
+
+    assert identification.type_id == "xa-2000-5"
+
+
+def test_unknown_captions_in_place_of_listed_wording_count_against_the_series():
+    lines = (ISSUER_LINE, FIVE_WORDS, create_line("1966", y=320))
+    captions = (create_line("ADMIRAL QUENTIN", y=150), create_line("LIGHTHOUSE", y=200))
+
+    assert match_lines(*lines, *captions).series_score < match_lines(*lines).series_score
+
+
 def test_life_span_is_not_the_year_of_issue():
     assert identify(ISSUER_LINE, FIVE_WORDS, create_line("1901-1966")).year is None
 
@@ -151,6 +198,10 @@ def test_value_outside_the_catalog_gives_a_partial_match():
     identification = identify(ISSUER_LINE, create_line("TWO THOUSAND CROWNS", y=400))
 
     assert (identification.type_id, identification.face_value) == (None, 2000)
+
+
+def test_anniversary_value_in_words_gives_a_partial_match():
+    assert identify(ISSUER_LINE, create_line("SEVENTY CROWNS", y=400)).face_value == 70
 
 
 def test_color_agrees_more_with_its_own_name():

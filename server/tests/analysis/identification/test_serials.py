@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from rosette.analysis.serials.extraction import extract_serial
@@ -49,6 +51,20 @@ def test_copy_that_lost_a_character_is_not_a_mismatch():
 
 def test_doubtful_reading_is_withheld():
     assert extract(["B 12345678 A"], confidence=0.6).serial is None
+
+
+def test_repeated_readings_do_not_outvote_an_equally_sure_one():
+    texts = ["C 12345678 A"] * 5 + ["G 12345678 A"]
+
+    assert extract(texts, confidence=0.9).serial is None
+
+
+def test_piece_that_a_window_cuts_from_a_longer_line_is_no_serial():
+    line = create_line("7512345678 A", 500, 100)
+    piece = create_line("512345678 A", 500, 100)
+    reader = Mock(read_line=lambda pixels, corners, is_window=False: piece if is_window else line)
+
+    assert extract_serial(reader, None, [line], [piece.corners], DOLLAR_FORMAT).serial is None
 
 
 def test_checksum_chooses_between_copies():

@@ -39,6 +39,18 @@ def test_missing_current_series_counts_for_every_era():
     assert is_near_gap(create_type(1950, 1969), create_type(1970, 2015))
 
 
+def test_missing_current_series_counts_more_than_an_older_gap():
+    note_type = create_type(1950, 1979)
+    older_gap, current_gap = (
+        Timeline(TEMPLATE.issuer, [note_type, create_type(1990, last_year)]).score_gap(
+            note_type, year=None
+        )
+        for last_year in (None, 2015)
+    )
+
+    assert current_gap < older_gap < 0
+
+
 def test_years_after_the_issuer_closed_are_no_gap():
     assert not is_near_gap(create_type(1950, 1990), issuer_years=(1950, 1990))
 
