@@ -61,9 +61,10 @@ def find_outlines(photo: Photo) -> list[Outline]:
     is_inside = (np.abs(crossings) <= center + MAX_CORNER_OVERHANG).all(axis=2)
     sides = _list_side_combinations(edges, is_inside)
     # Side i runs from corner i to corner i + 1.
-    corners = crossings[np.roll(sides, 1, axis=1), sides]
+    corners = np.asfortranarray(crossings[np.roll(sides, 1, axis=1), sides])
     is_possible = _check_shapes(corners)
-    sides, corners = sides[is_possible], corners[is_possible]
+    # Sums and minima over the four sides are several times faster in column-major order.
+    sides, corners = np.asfortranarray(sides[is_possible]), np.asfortranarray(corners[is_possible])
     has_edges = sides.min(axis=1) >= BORDER_COUNT
     scores = _score_sides(edges, sides, corners) + _score_shapes(corners, center, has_edges)
 

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from functools import lru_cache
 
 import numpy as np
 
@@ -102,7 +103,9 @@ def _get_center(box: Box) -> tuple[float, float]:
     return box.x + box.w / 2, box.y + box.h / 2
 
 
-def _score_position(found: Box, regions: Sequence[Region]) -> float:
+# The types of a series share their regions.
+@lru_cache(maxsize=1024)
+def _score_position(found: Box, regions: tuple[Region, ...]) -> float:
     x, y = _get_center(found)
     distance = min(
         math.hypot(max(box.x - x, x - box.x - box.w, 0), max(box.y - y, y - box.y - box.h, 0))

@@ -35,7 +35,7 @@ class NumeralDecoder:
             for index, symbol in enumerate(symbols)
             if symbol.isdecimal() and get_digit_script(symbol) == script
         }
-        self._indexes = list(digits)
+        self._indexes = np.array(list(digits))
         self._digit_matrix = np.eye(10, dtype=np.float32)[list(digits.values())]
 
     def decode_numerals(self, probabilities: Floats) -> dict[str, float]:
