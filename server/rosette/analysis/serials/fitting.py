@@ -17,6 +17,7 @@ LOOK_ALIKE_FACTOR = 0.8
 _LOOK_ALIKE_GROUPS = ("0O", "0D", "0Q", "1I", "2Z", "5S", "6G", "8B", "3З", "6Б", "4Ч")  # fmt: skip
 # A round number, or a smaller one repeated as microprint.
 _FACE_VALUE_PATTERN = re.compile(r"\D?[1-9]\d?0{3,}|0*([125]0+)\1+[125]?0*")
+_DATE_PATTERN = re.compile(r"\D*(\d\d?([./-] ?)\d\d?\2\d{4}|\d{4}([./-] ?)\d\d?\3\d\d?)\D*")
 _DIGIT_RUN_PATTERN = re.compile(r"\d(?: ?\d)*")
 
 
@@ -46,7 +47,9 @@ def count_longest_digit_run(reading: Reading) -> int:
 
 
 def may_be_serial(line: Line) -> bool:
-    """True for a short line that is mostly digits, other than a round or a repeated number."""
+    """True for a short line that is mostly digits, other than a date or a face value."""
+    if _DATE_PATTERN.fullmatch(line.best_reading.text):
+        return False
     likely_numerals = (digits for digits, p in line.western_numerals.items() if p > 0.3)
     texts = (line.best_reading.folded_text.replace(" ", ""), *likely_numerals)
     if any(map(_FACE_VALUE_PATTERN.fullmatch, texts)) and not _has_prefix(line.best_reading):

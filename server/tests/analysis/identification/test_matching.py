@@ -138,6 +138,10 @@ def test_year_in_another_calendar_is_converted():
     assert identify(ISSUER_LINE, FIVE_WORDS, create_line("๒๕๔๘")).year == 2005
 
 
+def test_year_is_read_from_a_date_in_digits():
+    assert identify(ISSUER_LINE, FIVE_WORDS, create_line("28.11.1966")).year == 1966
+
+
 def test_old_style_one_is_read_in_a_year():
     assert identify(ISSUER_LINE, FIVE_WORDS, create_line("SERIES I966")).year == 1966
 

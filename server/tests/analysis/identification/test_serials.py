@@ -49,6 +49,12 @@ def test_copy_that_lost_a_character_is_not_a_mismatch():
     assert len(copies) == 1
 
 
+def test_date_is_no_copy_of_the_serial():
+    result = extract(["AE 060080", "01.06.2022"], SerialFormat(masks=("@@ ######",)))
+
+    assert [copy.text for copy in result.copies] == ["AE060080"]
+
+
 def test_doubtful_reading_is_withheld():
     assert extract(["B 12345678 A"], confidence=0.6).serial is None
 
