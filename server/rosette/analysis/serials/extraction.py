@@ -95,7 +95,10 @@ def _drop_noise(groups: list[list[SerialFit]]) -> list[list[SerialFit]]:
 
 def _is_shifted(text: str, best_text: str) -> bool:
     """A dropped character shifts the rest, which a numbering machine's error never does."""
-    return Levenshtein.distance(text, best_text) < Hamming.distance(text, best_text)
+    has_lost_character = sorted(text) != sorted(best_text)
+    return has_lost_character and Levenshtein.distance(text, best_text) < Hamming.distance(
+        text, best_text
+    )
 
 
 def _is_settled(fits: Sequence[SerialFit], line: Line) -> bool:

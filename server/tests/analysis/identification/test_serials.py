@@ -49,6 +49,10 @@ def test_copy_that_lost_a_character_is_not_a_mismatch():
     assert len(copies) == 1
 
 
+def test_copy_with_its_digits_in_another_order_is_a_mismatch():
+    assert len(extract(["B 12345678 A", "B 12453678 A"]).copies) == 2
+
+
 def test_date_is_no_copy_of_the_serial():
     result = extract(["AE 060080", "01.06.2022"], SerialFormat(masks=("@@ ######",)))
 
