@@ -109,7 +109,10 @@ class Matcher:
                 scores[issuer_id] += score
             for issuer in self._issuers.values():
                 scores[issuer.id] += score_digit_scripts(issuer, side)
-        ranked = sorted(scores, key=lambda key: -scores[key])[:MAX_ISSUER_COUNT]
+        # Issuers that share a serial shape or a script tie, and arrive in the order of a set.
+        ranked = sorted(
+            scores, key=lambda key: (-scores[key], not self._issuers[key].widely_held, key)
+        )[:MAX_ISSUER_COUNT]
         floor = max(scores[ranked[0]] - ISSUER_SCORE_WINDOW, 0)
         return [self._issuers[issuer_id] for issuer_id in ranked if scores[issuer_id] > floor]
 
