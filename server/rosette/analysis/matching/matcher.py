@@ -31,7 +31,7 @@ UNCATALOGUED_PRIOR = -2.2
 SHARED_WORDING_FACTOR = 0.7
 VALUELESS_SCORE = -2
 # Beyond this, a type's lead in wording mostly means that its siblings' entries list less of theirs.
-MAX_TELLING_TEXT_LEAD = 3
+MAX_TEXT_SCORE_LEAD = 3
 EXCESS_TEXT_FACTOR = 0.9
 _RARITY_PRIORS = {Rarity.SCARCE: -0.3, Rarity.RARE: -1, Rarity.VERY_RARE: -1.5}
 
@@ -158,7 +158,7 @@ def _share_wording(candidates: Sequence[Candidate]) -> list[Candidate]:
         best_scores[item.face_value] = max(best_scores[item.face_value], item.text_score)
     shared = []
     for item in candidates:
-        excess = max(0, best_scores[item.face_value] - item.text_score - MAX_TELLING_TEXT_LEAD)
+        excess = max(0, best_scores[item.face_value] - item.text_score - MAX_TEXT_SCORE_LEAD)
         shared.append(replace(item, score=item.score + EXCESS_TEXT_FACTOR * excess))
     return shared
 

@@ -61,7 +61,8 @@ def extract_serial(
     for window in windows:
         if not any(do_lines_overlap(Line(window, ()), fit.line) for fit in fits):
             line = line_reader.read_line(pixels, window, is_window=True)
-            fits += [] if _is_fragment(line, candidates) else fit_line(line, masks)
+            if not _is_fragment(line, candidates):
+                fits += fit_line(line, masks)
 
     fits = [fit for fit in fits if fit.mean_weight > 0.3]
     if not fits:
@@ -95,10 +96,9 @@ def _drop_noise(groups: list[list[SerialFit]]) -> list[list[SerialFit]]:
 
 def _is_shifted(text: str, best_text: str) -> bool:
     """A dropped character shifts the rest, which a numbering machine's error never does."""
-    has_lost_character = sorted(text) != sorted(best_text)
-    return has_lost_character and Levenshtein.distance(text, best_text) < Hamming.distance(
-        text, best_text
-    )
+    is_permutation = sorted(text) == sorted(best_text)
+    has_offset = Levenshtein.distance(text, best_text) < Hamming.distance(text, best_text)
+    return has_offset and not is_permutation
 
 
 def _is_settled(fits: Sequence[SerialFit], line: Line) -> bool:
